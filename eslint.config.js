@@ -1,0 +1,50 @@
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+const notInHermes = "Hermes, which runs the phone app, lacks it.";
+
+export default defineConfig([
+  globalIgnores(["dist/", "build/", "**/.expo/", "test-results/"]),
+  expoConfig,
+  {
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: notInHermes },
+        { object: "Object", property: "groupBy", message: notInHermes },
+        { object: "Map", property: "groupBy", message: notInHermes },
+        { object: "Alert", property: "alert", message: "It does nothing on web. Use Dialog." },
+      ],
+    },
+  },
+  {
+    files: ["app/**", "modules/**", "index.js"],
+    rules: {
+      "no-console": "error",
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            { target: ["./app", "./modules", "./index.js"], from: ["./dev", "./tests"] },
+            { target: "./modules", from: "./app" },
+            { target: "./app/store", from: ["./app/hooks", "./app/components", "./app/screens"] },
+            { target: "./app/hooks", from: ["./app/components", "./app/screens"] },
+            { target: "./app/components", from: "./app/screens" },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["modules/**", "app/content/**"],
+    rules: {
+      "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*"] }],
+    },
+  },
+  {
+    files: ["scripts/**", "tests/**", "**/*.config.{js,cjs}"],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ["tests/screens/**"], languageOptions: { globals: globals.jest } },
+]);
