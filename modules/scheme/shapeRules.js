@@ -1,0 +1,51 @@
+// Rules that tie several props together. Each returns `{field, message}`, or null when all is well.
+
+const mm = (value) => `${Number(value.toPrecision(6))} mm`;
+
+export function lensRule({ widthMm, r1Mm, r2Mm, idealFocalMm }) {
+  if (idealFocalMm !== null) return null;
+  const tightest = Math.min(Math.abs(r1Mm ?? Infinity), Math.abs(r2Mm ?? Infinity));
+  if (widthMm <= 2 * tightest) return null;
+  return {
+    field: "widthMm",
+    message: `Width (${mm(widthMm)}) must not exceed twice the radius (${mm(tightest)}).`,
+  };
+}
+
+export function mirrorRule({ lengthMm, curvatureMm, conic, holeMm }) {
+  if (holeMm >= lengthMm) {
+    return { field: "holeMm", message: "The hole must be smaller than the mirror." };
+  }
+  if (curvatureMm === null || conic <= -1) return null;
+  const widest = (2 * Math.abs(curvatureMm)) / Math.sqrt(1 + conic);
+  if (lengthMm <= widest) return null;
+  return {
+    field: "lengthMm",
+    message: `Length (${mm(lengthMm)}) must not exceed the width of this curve (${mm(widest)}).`,
+  };
+}
+
+export function slitRule({ widthMm, count, pitchMm }) {
+  if (count < 2 || widthMm <= pitchMm) return null;
+  return {
+    field: "pitchMm",
+    message: `The opening (${mm(widthMm)}) must not exceed the pitch (${mm(pitchMm)}).`,
+  };
+}
+
+const turn = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
+const straddles = (a, b, c, d) => turn(a, b, c) * turn(a, b, d) < 0;
+
+export function polygonRule({ shape, vertices }) {
+  if (shape !== "polygon") return null;
+  const edges = vertices.map((vertex, i) => [vertex, vertices[(i + 1) % vertices.length]]);
+  const crossed = edges.some(([a, b], i) =>
+    edges.some(([c, d], j) => j > i && straddles(a, b, c, d) && straddles(c, d, a, b)),
+  );
+  if (crossed) return { field: "vertices", message: "The outline must not cross itself." };
+  const area = edges.reduce((sum, [a, b]) => sum + turn(vertices[0], a, b) / 2, 0);
+  if (Math.abs(area) < 1e-6) {
+    return { field: "vertices", message: "The outline must enclose an area." };
+  }
+  return null;
+}
