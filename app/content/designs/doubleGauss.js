@@ -1,0 +1,31 @@
+// prettier-ignore
+export default {
+  id: "double-gauss",
+  title: "Double Gauss 100 mm f/2 (Lee, 1935)",
+  source: "US 2,117,252, example I (H. W. Lee; priority 1935, granted 1938)",
+  readIn: "nzhagen/LensLibrary",
+  checkedAgainstOriginal: true,
+  publishedEflMm: 100,
+  publishedFNumber: 2,
+  eflMm: 100.590182,
+  bflMm: 65.773493,
+  exactRays: [
+    { wavelengthNm: 486.13, heightMm: 17.6033, crossingMm: 65.369088 },
+    { wavelengthNm: 587.56, heightMm: 17.6033, crossingMm: 65.406667 },
+    { wavelengthNm: 656.27, heightMm: 17.6033, crossingMm: 65.417327 },
+  ],
+  surfaces: [
+    { radiusMm: 64.4, thicknessMm: 8, nd: 1.61, vd: 53.3, semiDiameterMm: null },
+    { radiusMm: 265, thicknessMm: 0.5, nd: null, vd: null, semiDiameterMm: null },
+    { radiusMm: 40.4, thicknessMm: 14.6, nd: 1.6234, vd: 56.2, semiDiameterMm: null },
+    { radiusMm: 226.7, thicknessMm: 4, nd: 1.6083, vd: 39.6, semiDiameterMm: null },
+    { radiusMm: 24.7, thicknessMm: 10, nd: null, vd: null, semiDiameterMm: null },
+    { radiusMm: null, thicknessMm: 10, nd: null, vd: null, semiDiameterMm: null, stop: true },
+    { radiusMm: -28.9, thicknessMm: 4, nd: 1.6054, vd: 38, semiDiameterMm: null },
+    { radiusMm: 46.4, thicknessMm: 13, nd: 1.6209, vd: 57.2, semiDiameterMm: null },
+    { radiusMm: -37.4, thicknessMm: 0.5, nd: null, vd: null, semiDiameterMm: null },
+    { radiusMm: 178.9, thicknessMm: 8.1, nd: 1.6234, vd: 56.2, semiDiameterMm: null },
+    { radiusMm: -104, thicknessMm: 65.77345, nd: null, vd: null, semiDiameterMm: null },
+  ],
+  lensWidthRangesMm: [[50.295, 69.923], [46.387, 65.874], [40.24, 49.4], [35.048, 57.8], [36.591, 44.467], [35.597, 64.667]],
+};

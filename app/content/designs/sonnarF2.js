@@ -1,0 +1,30 @@
+// prettier-ignore
+export default {
+  id: "sonnar-f2",
+  title: "Sonnar 100 mm f/2 (Bertele, 1931)",
+  source: "US 1,998,704, example I (L. Bertele, Zeiss Ikon; priority 1931, granted 1935)",
+  readIn: "nzhagen/LensLibrary",
+  checkedAgainstOriginal: true,
+  publishedEflMm: 100,
+  publishedFNumber: 2,
+  eflMm: 100.029608,
+  bflMm: 48.366086,
+  exactRays: [
+    { wavelengthNm: 486.13, heightMm: 17.5052, crossingMm: 47.699574 },
+    { wavelengthNm: 587.56, heightMm: 17.5052, crossingMm: 47.906131 },
+    { wavelengthNm: 656.27, heightMm: 17.5052, crossingMm: 47.991511 },
+  ],
+  surfaces: [
+    { radiusMm: 57, thicknessMm: 8, nd: 1.6185, vd: 60.5, semiDiameterMm: 28.546 },
+    { radiusMm: 146.3, thicknessMm: 0.4, nd: null, vd: null, semiDiameterMm: 27.69 },
+    { radiusMm: 36.2, thicknessMm: 10, nd: 1.6711, vd: 47.3, semiDiameterMm: 24.983 },
+    { radiusMm: 110, thicknessMm: 6, nd: 1.4645, vd: 65.7, semiDiameterMm: 23.547 },
+    { radiusMm: -300, thicknessMm: 6.8, nd: 1.689, vd: 31.2, semiDiameterMm: 21.893 },
+    { radiusMm: 23.7, thicknessMm: 7, nd: null, vd: null, semiDiameterMm: 15.338 },
+    { radiusMm: null, thicknessMm: 8, nd: null, vd: null, semiDiameterMm: 14.938, stop: true },
+    { radiusMm: 200, thicknessMm: 2, nd: 1.5647, vd: 55.8, semiDiameterMm: 15.856 },
+    { radiusMm: 30.7, thicknessMm: 12, nd: 1.6711, vd: 47.3, semiDiameterMm: 16.082 },
+    { radiusMm: -152.64, thicknessMm: 48.36598, nd: null, vd: null, semiDiameterMm: 16.05 },
+  ],
+  lensWidthRangesMm: [[50.015, 70.882], [45.961, 56.753], [42.722, 61.675], [39.778, 47.4], [28.137, 61.4], [27.282, 45.831]],
+};
