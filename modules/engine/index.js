@@ -1,0 +1,50 @@
+// The ray tracer, and the geometry that it shares with everything that draws an element.
+// Millimetres and degrees; docs/physics.md has the model.
+//
+// GEOMETRY, of whole elements, in the element's own frame: points are [u, v]
+//   shapeOf(element) → {isBody, curves}
+//     A curve is {role, from, to, curvature, conic, vertexU}: straight when `curvature` is 0, else
+//     u = vertexU + sag(curvature, conic, v), a circle of radius 1/curvature when `conic` is 0.
+//     A body's curves join end to end, counter-clockwise, with the roles "face" and "rim":
+//       lens    front face (+v to −v), lower rim, back face, upper rim; no rims at a knife edge
+//       prism   from the apex: the −u leg, the base, the +u leg
+//       box     the −u face first; a disc is two half circles
+//     A sheet's curves are its solid parts, from −v to +v, with the role "sheet": two for a mirror
+//     with a hole, and a slit's bars. Openings too fine to draw are one curve of role "grating".
+//     A source is the line of its beam width, which may have no length.
+//   outlineOf(element) → runs of points: one closed run for a body, one open run per sheet curve
+//   worldOutlineOf(element) → the same as [x, y];  sampleCurve(curve) → one curve's points
+//   toWorld(element, [u, v]), toLocal(element, [x, y]);  diffracts(slitProps)
+//
+// TRACING
+//   trace(elements) → {segments, hits, power, pruned, thinned}, with one object per segment
+//   traceRays(elements, {budget}) → rays, the same light in flat buffers, in at most `budget` segments
+//   createTracer(elements, {budget}) → {advance(maxSegments) → done, rays}; read `rays` once done
+//
+//   `rays` holds `count`, and one typed array of that length for each of:
+//     x1, y1, x2, y2   the segment; an escaping one ends a finite way beyond the scene
+//     wavelengthNm
+//     intensity        at its start; a ray is launched at 1
+//     share, endShare  the part of its source's output that it carries at its start and at its end
+//     s1, s2, s3       Stokes parameters over intensity: s1 = 1 lies in the board, −1 stands out of it
+//     parent           the segment that it came from, always an earlier one; −1 from a source
+//     source           index in `elements` of the source of its light
+//     medium           index in `elements` of the body that it runs through; −1 in air
+//     element          index in `elements` of what it ends on; −1 when it escapes
+//     surface          which face it ends on, as a number for this trace only; −1 when it escapes
+//     began            a BEGAN value: EMITTED, TRANSMITTED, REFLECTED, DIFFRACTED, FLUORESCED
+//     ended            an ENDED value: ESCAPED, FACE, SHEET (mirror, filter…), ABSORBED, DETECTED
+//     wave             a WAVE value: ISOTROPIC, ORDINARY, EXTRAORDINARY
+//   and beside them:
+//     hits             [{elementId, intensity}] for each screen and detector, in shares of one source
+//     power            {emitted, absorbed, escaped, dropped, truncated}
+//     pruned, thinned  whether the budget cost it dim branches, or rays of its sources
+//
+//   describeFace(rays, i) → what segment i meets at its end, or null when it escapes:
+//     {x, y, normal: [x, y] toward the light, isInterface, incidenceDeg, refractionDeg (null when
+//      nothing refracts), n1, n2, Rs, Rp}
+//   polarizationOf(s1, s2, s3) → {angleDeg, ellipticityDeg, degree}
+export { sag, sampleCurve } from "./geometry/curves.js";
+export { cosDeg, RADIANS_PER_DEGREE, sinDeg, toLocal, toWorld } from "./geometry/frame.js";
+export { outlineOf, shapeOf, worldOutlineOf } from "./geometry/shapes.js";
+export { diffracts } from "./geometry/slits.js";
