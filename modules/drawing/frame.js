@@ -1,0 +1,59 @@
+import { PALETTES } from "./palette.js";
+
+const ZOOM_RANGE = [0.001, 5000];
+
+export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
+
+export const clampZoom = (zoom) => clamp(zoom, ...ZOOM_RANGE);
+
+/**
+ * All that drawing needs to know about a picture: its view (`zoom` in points per millimetre and
+ * the world point at its centre), its size in points, its colours and the reader's settings.
+ * `symbolScale` shrinks what has no true size, such as a lamp's housing, in small pictures.
+ */
+export function createFrame({
+  view,
+  width,
+  height,
+  palette = "dark",
+  textScale = 1,
+  pixelRatio = 1,
+  angleUnit = "deg",
+}) {
+  return {
+    zoom: view.zoom,
+    cx: view.cx,
+    cy: view.cy,
+    width,
+    height,
+    colors: PALETTES[palette],
+    symbolScale: clamp(Math.max(width, height) / 320, 0.55, 1),
+    textScale,
+    pixelRatio,
+    angleUnit,
+  };
+}
+
+export const toScreen = (frame, point) => [
+  frame.width / 2 + (point[0] - frame.cx) * frame.zoom,
+  frame.height / 2 - (point[1] - frame.cy) * frame.zoom,
+];
+
+export const fromScreen = (frame, point) => [
+  frame.cx + (point[0] - frame.width / 2) / frame.zoom,
+  frame.cy - (point[1] - frame.height / 2) / frame.zoom,
+];
+
+export const isOnScreen = (frame, [x, y], margin = 0) =>
+  x >= -margin && x <= frame.width + margin && y >= -margin && y <= frame.height + margin;
+
+/** The view, `factor` times closer, in which what was at screen point `from` lies at `to`. */
+export function movedView(frame, from, to, factor = 1) {
+  const [x, y] = fromScreen(frame, from);
+  const zoom = clampZoom(frame.zoom * factor);
+  return {
+    zoom,
+    cx: x - (to[0] - frame.width / 2) / zoom,
+    cy: y + (to[1] - frame.height / 2) / zoom,
+  };
+}

@@ -1,0 +1,63 @@
+// A shape is a plain object in screen points, y down:
+//   {type: "path", d, fill, fillOpacity, sheen, stroke, strokeWidth, strokeOpacity, dash, cap}
+//   {type: "text", x, y, text, fill, fontSize, anchor, halo}
+// Nothing is filled or stroked unless it has a colour. `sheen` shades a fill like polished glass.
+// `dash` is a list of lengths. Text is centred on its `y`; `halo` is the colour of its outline.
+
+const TEXT_SIZE = 12;
+const MEAN_GLYPH_WIDTH = 0.58;
+
+export const hundredths = (value) => Math.round(value * 100) / 100;
+
+const pair = (point) => `${hundredths(point[0])} ${hundredths(point[1])}`;
+const through = (points) => `M${points.map(pair).join("L")}`;
+const path = (d, style) => ({ type: "path", d, ...style });
+
+export const polyline = (points, style) => path(through(points), style);
+
+/** Several polylines in one shape. */
+export const polylines = (runs, style) => path(runs.map(through).join(""), style);
+
+export const polygon = (points, style) => path(`${through(points)}Z`, style);
+
+/** Several polygons in one shape. */
+export const polygons = (outlines, style) =>
+  path(outlines.map((points) => `${through(points)}Z`).join(""), style);
+
+export function circle([x, y], radius, style) {
+  const half = `A${pair([radius, radius])} 0 1 0 `;
+  const left = pair([x - radius, y]);
+  return path(`M${left}${half}${pair([x + radius, y])}${half}${left}Z`, style);
+}
+
+/** Less than a full turn. Angles are the board's own: radians, counter-clockwise from +x. */
+export function arc([x, y], radius, from, sweep, style) {
+  const at = (angle) => pair([x + radius * Math.cos(angle), y - radius * Math.sin(angle)]);
+  const flags = `${Math.abs(sweep) > Math.PI ? 1 : 0} ${sweep > 0 ? 0 : 1}`;
+  return path(`M${at(from)}A${pair([radius, radius])} 0 ${flags} ${at(from + sweep)}`, style);
+}
+
+/** One line of text in the frame's ink and text size, outlined so that it reads over rays. */
+export function text(frame, [x, y], content, { fontSize = TEXT_SIZE, ...style } = {}) {
+  return {
+    type: "text",
+    x,
+    y,
+    text: content,
+    fontSize: fontSize * frame.textScale,
+    fill: frame.colors.ink,
+    halo: frame.colors.ground,
+    anchor: "middle",
+    ...style,
+  };
+}
+
+/** About where a text shape lies. No font can be measured here, so the width is an estimate. */
+export function textBox({ x, y, text: content, fontSize, anchor }) {
+  const width = content.length * fontSize * MEAN_GLYPH_WIDTH;
+  const left = x - width * { start: 0, middle: 0.5, end: 1 }[anchor];
+  return { left, right: left + width, top: y - 0.65 * fontSize, bottom: y + 0.65 * fontSize };
+}
+
+export const boxesOverlap = (a, b) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
