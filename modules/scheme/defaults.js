@@ -1,5 +1,7 @@
-import { ELEMENT_FIELDS, KINDS, OVERLAY_FIELDS } from "./kinds.js";
+import { ELEMENT_FIELDS, KINDS, OVERLAY_FIELDS, SCHEME_NAME } from "./kinds.js";
 import { SCHEMA_VERSION } from "./limits.js";
+
+export const DEFAULT_VIEW = { zoom: 2, cx: 0, cy: 0 };
 
 export function fallbackOf(field, values) {
   return typeof field.fallback === "function" ? field.fallback(values) : field.fallback;
@@ -30,8 +32,8 @@ export function createScheme({ elements = [], overlays, createdAt, updatedAt, ..
   return {
     schemaVersion: SCHEMA_VERSION,
     id: "",
-    name: "Untitled",
-    view: { zoom: 2, cx: 0, cy: 0 },
+    name: SCHEME_NAME.fallback,
+    view: DEFAULT_VIEW,
     sourceExampleId: null,
     previewPng: "",
     createdAt: created,

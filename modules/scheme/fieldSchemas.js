@@ -17,7 +17,8 @@ function numberSchema({ label, unit, min, max, minMagnitude = 0, integer }) {
 }
 
 function listSchema({ label, minItems, maxItems }, item) {
-  const message = `${label} must be a list of ${minItems} to ${maxItems}.`;
+  const size = minItems === maxItems ? minItems : `${minItems} to ${maxItems}`;
+  const message = `${label} must be a list of ${size}.`;
   // The length comes first, so that a huge list is refused without reading it.
   const fits = (list) => Array.isArray(list) && list.length >= minItems && list.length <= maxItems;
   return v.pipe(v.custom(fits, message), v.array(item));
@@ -28,12 +29,27 @@ function pairSchema(field) {
   return v.strictTuple([item, item], `${field.item.label} must be a pair of numbers.`);
 }
 
+function textSchema({ label, maxLength, mayBeBlank }) {
+  // An emoji is one character to a person and two to JavaScript.
+  const fits = (text) => text.length <= 2 * maxLength && [...text].length <= maxLength;
+  return v.pipe(
+    v.string(`${label} must be text.`),
+    v.check(fits, `${label} must be at most ${maxLength} characters long.`),
+    v.check((text) => mayBeBlank || text.trim() !== "", `${label} must not be empty.`),
+  );
+}
+
 const SCHEMA_BY_TYPE = {
   number: numberSchema,
+  text: textSchema,
   toggle: ({ label }) => v.boolean(`${label} must be true or false.`),
   choice: ({ label, choices }) =>
     v.picklist(Object.keys(choices), `${label} must be one of ${Object.keys(choices).join(", ")}.`),
-  glass: ({ parts }) => fieldsSchema(parts),
+  glass: ({ label, parts }) =>
+    v.object(
+      { A: numberSchema(parts.A), B: numberSchema(parts.B) },
+      `${label} must have the Cauchy terms A and B.`,
+    ),
   band: (field) =>
     v.pipe(
       pairSchema(field),
@@ -48,32 +64,37 @@ const SCHEMA_BY_TYPE = {
     ),
 };
 
-/** The Valibot schema of an object that holds the given fields. Unknown keys are dropped. */
-export function fieldsSchema(fields) {
-  const entries = Object.entries(fields).map(([name, field]) => {
-    const bare = SCHEMA_BY_TYPE[field.type](field);
-    const schema = field.nullLabel ? v.nullable(bare) : bare;
-    return [name, field.optional ? v.optional(schema) : schema];
-  });
-  return v.object(Object.fromEntries(entries), "It is missing.");
+const schemas = new WeakMap();
+
+/** Valibot's verdict on one field's value: `{success, output, issues}`. */
+export function checkField(field, value) {
+  if (!schemas.has(field)) {
+    const schema = SCHEMA_BY_TYPE[field.type](field);
+    schemas.set(field, field.nullLabel ? v.nullable(schema) : schema);
+  }
+  return v.safeParse(schemas.get(field), value, { abortEarly: true });
 }
 
-const PLACEMENT_SCHEMA = fieldsSchema(ELEMENT_FIELDS);
-const PROPS_SCHEMAS = Object.fromEntries(
-  Object.entries(KINDS).map(([kind, { fields }]) => [kind, fieldsSchema(fields)]),
-);
+/** Why a value does not suit a field, or null when it does. */
+export function fieldProblem(field, value) {
+  return checkField(field, value).issues?.[0].message ?? null;
+}
 
-function firstProblem(schema, values) {
-  const [issue] = v.safeParse(schema, values, { abortEarly: true }).issues ?? [];
-  return issue ? { field: issue.path?.[0].key, message: issue.message } : null;
+function firstProblem(fields, values) {
+  for (const name in fields) {
+    const message = fieldProblem(fields[name], values[name]);
+    if (message) return { field: name, message };
+  }
+  return null;
 }
 
 /** Why a whole element is not valid, as `{field, message}`, or null when it is. */
 export function findProblem(element) {
+  const { fields, rule } = KINDS[element.kind];
   return (
-    firstProblem(PLACEMENT_SCHEMA, element) ??
-    firstProblem(PROPS_SCHEMAS[element.kind], element.props) ??
-    KINDS[element.kind].rule?.(element.props) ??
+    firstProblem(ELEMENT_FIELDS, element) ??
+    firstProblem(fields, element.props) ??
+    rule?.(element.props) ??
     null
   );
 }

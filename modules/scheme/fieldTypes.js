@@ -77,6 +77,8 @@ export const toggle = (label, fallback, options) => ({
   ...options,
 });
 
+export const text = (label, fallback, options) => ({ type: "text", label, fallback, ...options });
+
 /** `choices` maps each stored value to its label; the first is the fallback. */
 export const choice = (label, choices, options) => ({
   type: "choice",
@@ -122,3 +124,6 @@ export const vertices = (label, fallback, options) => ({
   maxItems: LIMITS.vertices,
   ...options,
 });
+
+export const points = (count) =>
+  vertices("Points", undefined, { item: coordinate("Point"), minItems: count, maxItems: count });

@@ -1,4 +1,24 @@
 export { createScheme, elementName, withDefaults } from "./defaults.js";
-export { findProblem } from "./fieldSchemas.js";
-export { ANNOTATION_POINTS, ELEMENT_FIELDS, KIND_NAMES, KINDS, OVERLAY_FIELDS } from "./kinds.js";
+export { fieldProblem, findProblem } from "./fieldSchemas.js";
+export {
+  ANNOTATION_POINTS,
+  ANNOTATION_TEXT,
+  ELEMENT_FIELDS,
+  KIND_NAMES,
+  KINDS,
+  OVERLAY_FIELDS,
+  SCHEME_NAME,
+} from "./kinds.js";
 export { LIMITS, SCHEMA_VERSION } from "./limits.js";
+
+// Each reader gives whole, valid schemes, or throws a SchemeError whose message is fit to show.
+export {
+  checkFileSize,
+  parseImport,
+  parseScheme,
+  serializeBackup,
+  serializeScheme,
+} from "./files.js";
+export { decodeFragment, encodeFragment, findFragment } from "./links.js";
+export { readScheme } from "./readScheme.js";
+export { SchemeError } from "./SchemeError.js";

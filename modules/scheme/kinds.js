@@ -191,6 +191,17 @@ export const KIND_NAMES = Object.keys(KINDS);
 /** How many [x, y] points each annotation has. A protractor's vertex is its middle point. */
 export const ANNOTATION_POINTS = { label: 1, ruler: 2, protractor: 3 };
 
+export const ANNOTATION_TEXT = field.text("Text", "", {
+  optional,
+  mayBeBlank: true,
+  maxLength: LIMITS.labelLength,
+});
+
+export const SCHEME_NAME = field.text("Name", "Untitled", {
+  optional,
+  maxLength: LIMITS.nameLength,
+});
+
 export const OVERLAY_FIELDS = {
   axis: field.toggle("Axis and focal points", false, { optional }),
   arrows: field.toggle("Direction arrows", false, { optional }),

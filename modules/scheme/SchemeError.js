@@ -1,0 +1,19 @@
+/** Why a file or link cannot be opened, in words that are fit to show. */
+export class SchemeError extends Error {
+  name = "SchemeError";
+}
+
+/** Runs `read`, and puts the place in front of whatever it finds wrong. */
+export function within(place, read) {
+  try {
+    return read();
+  } catch (error) {
+    throw error instanceof SchemeError ? new SchemeError(`${place}${error.message}`) : error;
+  }
+}
+
+/** A value from a file, cut short enough to repeat in a message. */
+export function quoted(value) {
+  if (typeof value !== "string") return String(value);
+  return `“${value.length > 24 ? `${value.slice(0, 24)}…` : value}”`;
+}

@@ -1,0 +1,95 @@
+import { createScheme } from "./defaults.js";
+import { LIMITS, SCHEMA_VERSION } from "./limits.js";
+import { decodeFragment, findFragment } from "./links.js";
+import { checkVersion, readScheme } from "./readScheme.js";
+import { SchemeError, within } from "./SchemeError.js";
+
+/** A scheme's parts in the order of a file. The preview's path belongs to one device alone. */
+function exported(scheme) {
+  const { id, name, elements, annotations, overlays, view, sourceExampleId, createdAt, updatedAt } =
+    createScheme(scheme);
+  return {
+    schemaVersion: scheme.schemaVersion ?? SCHEMA_VERSION,
+    id,
+    name,
+    elements,
+    annotations,
+    overlays,
+    view,
+    sourceExampleId,
+    createdAt,
+    updatedAt,
+    previewPng: "",
+  };
+}
+
+export function serializeScheme(scheme) {
+  return `${JSON.stringify(exported(scheme), null, 2)}\n`;
+}
+
+/** Many schemes as one file, one to a line. */
+export function serializeBackup(schemes) {
+  const lines = schemes.map((scheme) => JSON.stringify(exported(scheme)));
+  return `{"schemaVersion":${SCHEMA_VERSION},"schemes":[\n${lines.join(",\n")}\n]}\n`;
+}
+
+/** Refuses a file by its size, so that a huge one need not be read. */
+export function checkFileSize(bytes) {
+  if (bytes <= LIMITS.fileBytes) return;
+  throw new SchemeError(`This file is too large. The limit is ${LIMITS.fileBytes / 1e6} MB.`);
+}
+
+function parseJson(text) {
+  // Python writes an infinite radius as a bare word, which JSON does not allow.
+  const json = text.replace(/^\uFEFF/, "").replace(/(Mm"\s*:\s*)-?Infinity/g, '$1"inf"');
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    const position = /at position (\d+)/.exec(error.message)?.[1];
+    const place = position ? ` at line ${json.slice(0, Number(position)).split("\n").length}` : "";
+    throw new SchemeError(
+      `This is not valid JSON${place}. It may be damaged, cut short or not saved as UTF-8.`,
+    );
+  }
+}
+
+function readBackup(data) {
+  checkVersion(data);
+  if (data.schemes.length === 0) throw new SchemeError("This backup is empty.");
+  if (data.schemes.length > LIMITS.backupSchemes) {
+    throw new SchemeError(`A backup holds at most ${LIMITS.backupSchemes} schemes.`);
+  }
+  return data.schemes.map((scheme, index) =>
+    within(`Scheme ${index + 1} of this backup: `, () => readScheme(scheme)),
+  );
+}
+
+function readImport(text) {
+  checkFileSize(text.length);
+  const trimmed = text.trim();
+  if (trimmed === "") throw new SchemeError("There is nothing to import: it is empty.");
+  const fragment = /^[{[]/.test(trimmed) ? null : findFragment(trimmed);
+  if (fragment) return { format: "link", results: [decodeFragment(fragment)] };
+  const data = parseJson(text);
+  if (Array.isArray(data?.schemes) && !data.elements) {
+    return { format: "backup", results: readBackup(data) };
+  }
+  return { format: "scheme", results: [readScheme(data)] };
+}
+
+/** `{format, schemes, skipped}` from whatever was picked or pasted: "scheme", "backup" or "link". */
+export function parseImport(text) {
+  const { format, results } = readImport(text);
+  return {
+    format,
+    schemes: results.map(({ scheme }) => scheme),
+    skipped: results.reduce((sum, { skipped }) => sum + skipped, 0),
+  };
+}
+
+/** `{scheme, skipped}` from one scheme's JSON or link. */
+export function parseScheme(text) {
+  const { format, results } = readImport(text);
+  if (format === "backup") throw new SchemeError("This is a backup, not a single scheme.");
+  return results[0];
+}

@@ -1,0 +1,48 @@
+import { fallbackOf, fillFields } from "./defaults.js";
+import { checkField } from "./fieldSchemas.js";
+import { quoted, SchemeError } from "./SchemeError.js";
+
+export const isRecord = (value) =>
+  typeof value === "object" && value !== null && !Array.isArray(value);
+
+const isInfinite = (value) =>
+  typeof value === "string"
+    ? /^[+-]?(inf|infinity|∞)$/i.test(value)
+    : value === Infinity || value === -Infinity;
+
+// What people write in a field that does not apply, such as the emission of a clear medium.
+const isBlank = (value) => value === null || value === 0 || value.length === 0;
+
+function describeIssue(name, { path = [], message, input }) {
+  const steps = path.map(({ key }) => (typeof key === "number" ? `[${key}]` : `.${key}`));
+  const isShort = input === null || !["object", "undefined"].includes(typeof input);
+  return `${name}${steps.join("")}: ${message}${isShort ? ` It is ${quoted(input)}.` : ""}`;
+}
+
+/**
+ * The checked value of each of `fields`, without any other key. A field may be missing when it is
+ * optional or has no effect, and any may be when the source is `sparse`, as a link is.
+ */
+export function readFields(fields, given, { sparse = false } = {}) {
+  const values = fillFields(fields, given);
+  for (const name in fields) {
+    if (fields[name].nullLabel && isInfinite(values[name])) values[name] = null;
+    if (values[name] === null && fields[name].optional && !fields[name].nullLabel) {
+      values[name] = fallbackOf(fields[name], values);
+    }
+  }
+  for (const name in fields) {
+    const field = fields[name];
+    const isUsed = field.usedWhen?.(values) ?? true;
+    if (given[name] === undefined) {
+      const mayBeMissing = sparse || field.optional || !isUsed;
+      if (mayBeMissing && values[name] !== undefined) continue;
+      throw new SchemeError(`${name}: It is missing.`);
+    }
+    const { success, output, issues } = checkField(field, values[name]);
+    if (success) values[name] = output;
+    else if (!isUsed && isBlank(values[name])) values[name] = fallbackOf(field, values);
+    else throw new SchemeError(describeIssue(name, issues[0]));
+  }
+  return values;
+}
