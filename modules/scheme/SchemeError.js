@@ -12,8 +12,5 @@ export function within(place, read) {
   }
 }
 
-/** A value from a file, cut short enough to repeat in a message. */
-export function quoted(value) {
-  if (typeof value !== "string") return String(value);
-  return `“${value.length > 24 ? `${value.slice(0, 24)}…` : value}”`;
-}
+/** Text from a file, cut short enough to repeat in a message. */
+export const quoted = (text) => `“${text.length > 24 ? `${text.slice(0, 24)}…` : text}”`;

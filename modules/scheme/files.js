@@ -1,6 +1,7 @@
 import { createScheme } from "./defaults.js";
 import { LIMITS, SCHEMA_VERSION } from "./limits.js";
 import { decodeFragment, findFragment } from "./links.js";
+import { parseJson } from "./parseJson.js";
 import { checkVersion, readScheme } from "./readScheme.js";
 import { SchemeError, within } from "./SchemeError.js";
 
@@ -37,20 +38,6 @@ export function serializeBackup(schemes) {
 export function checkFileSize(bytes) {
   if (bytes <= LIMITS.fileBytes) return;
   throw new SchemeError(`This file is too large. The limit is ${LIMITS.fileBytes / 1e6} MB.`);
-}
-
-function parseJson(text) {
-  // Python writes an infinite radius as a bare word, which JSON does not allow.
-  const json = text.replace(/^\uFEFF/, "").replace(/(Mm"\s*:\s*)-?Infinity/g, '$1"inf"');
-  try {
-    return JSON.parse(json);
-  } catch (error) {
-    const position = /at position (\d+)/.exec(error.message)?.[1];
-    const place = position ? ` at line ${json.slice(0, Number(position)).split("\n").length}` : "";
-    throw new SchemeError(
-      `This is not valid JSON${place}. It may be damaged, cut short or not saved as UTF-8.`,
-    );
-  }
 }
 
 function readBackup(data) {

@@ -101,7 +101,7 @@ export function decodeFragment(fragment) {
  * message or an embed snippet, and may have been broken over lines by a mail program.
  */
 export function findFragment(text) {
-  const address = text.indexOf("://");
+  const address = text.search(/:\/\/|\.html#/);
   const hash = address < 0 ? -1 : text.indexOf("#", address);
   if (hash < 0) return null;
   const [run] = /^[\w\r\n-]*/.exec(text.slice(hash + 1, hash + 2 + LIMITS.inflatedLinkBytes));

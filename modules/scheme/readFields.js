@@ -13,10 +13,21 @@ const isInfinite = (value) =>
 // What people write in a field that does not apply, such as the emission of a clear medium.
 const isBlank = (value) => value === null || value === 0 || value.length === 0;
 
+/** A word from a fixed list, such as a kind, in whatever case it was typed. */
+export const keyword = (value) => (typeof value === "string" ? value.trim().toLowerCase() : value);
+
+/** The stored form of a value that was written another way with the same meaning. */
+function usualForm(field, value, values) {
+  if (field.nullLabel) return isInfinite(value) ? null : value;
+  if (value === null && field.optional) return fallbackOf(field, values);
+  return field.type === "choice" ? keyword(value) : value;
+}
+
 function describeIssue(name, { path = [], message, input }) {
   const steps = path.map(({ key }) => (typeof key === "number" ? `[${key}]` : `.${key}`));
-  const isShort = input === null || !["object", "undefined"].includes(typeof input);
-  return `${name}${steps.join("")}: ${message}${isShort ? ` It is ${quoted(input)}.` : ""}`;
+  const problem = `${name}${steps.join("")}: ${message}`;
+  if (input === undefined || input === "" || (input && typeof input === "object")) return problem;
+  return `${problem} It is ${typeof input === "string" ? `the text ${quoted(input)}` : input}.`;
 }
 
 /**
@@ -25,12 +36,7 @@ function describeIssue(name, { path = [], message, input }) {
  */
 export function readFields(fields, given, { sparse = false } = {}) {
   const values = fillFields(fields, given);
-  for (const name in fields) {
-    if (fields[name].nullLabel && isInfinite(values[name])) values[name] = null;
-    if (values[name] === null && fields[name].optional && !fields[name].nullLabel) {
-      values[name] = fallbackOf(fields[name], values);
-    }
-  }
+  for (const name in fields) values[name] = usualForm(fields[name], values[name], values);
   for (const name in fields) {
     const field = fields[name];
     const isUsed = field.usedWhen?.(values) ?? true;

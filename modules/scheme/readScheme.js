@@ -11,7 +11,7 @@ import {
   SCHEME_NAME,
 } from "./kinds.js";
 import { LIMITS, SCHEMA_VERSION } from "./limits.js";
-import { isRecord, readFields } from "./readFields.js";
+import { isRecord, keyword, readFields } from "./readFields.js";
 import { quoted, SchemeError, within } from "./SchemeError.js";
 
 const between = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
@@ -42,8 +42,8 @@ function readDetails(data) {
   return v.parse(detailsSchema, data);
 }
 
-function readElement(given, options) {
-  const { fields, rule } = KINDS[given.kind];
+function readElement(kind, given, options) {
+  const { fields, rule } = KINDS[kind];
   const placement = readFields(ELEMENT_FIELDS, given, options);
   const props = readFields(fields, recordAt(given, "props"), options);
   const problem = rule?.(props);
@@ -53,12 +53,12 @@ function readElement(given, options) {
 
 const annotationFields = {};
 
-function readAnnotation(given) {
-  annotationFields[given.kind] ??= {
-    points: points(ANNOTATION_POINTS[given.kind]),
+function readAnnotation(kind, given) {
+  annotationFields[kind] ??= {
+    points: points(ANNOTATION_POINTS[kind]),
     text: ANNOTATION_TEXT,
   };
-  return readFields(annotationFields[given.kind], given);
+  return readFields(annotationFields[kind], given);
 }
 
 const ELEMENTS = { key: "elements", noun: "Element", kinds: KINDS, read: readElement };
@@ -84,21 +84,22 @@ function readList(data, { key, noun, kinds, read }, options) {
   const list = data[key] ?? [];
   if (!Array.isArray(list)) throw new SchemeError(`${key}: It must be a list, in [ ].`);
   const knownKinds = Object.keys(kinds);
-  const count = list.filter((given) => knownKinds.includes(given?.kind)).length;
+  const count = list.filter((given) => knownKinds.includes(keyword(given?.kind))).length;
   if (count > LIMITS[key]) {
     throw new SchemeError(`A scheme holds at most ${LIMITS[key]} ${key}. This one has ${count}.`);
   }
   const items = [];
   list.forEach((given, index) => {
-    if (typeof given?.kind !== "string") {
+    const kind = keyword(given?.kind);
+    if (typeof kind !== "string") {
       throw new SchemeError(
         `${noun} ${index + 1}, kind: It must be one of ${knownKinds.join(", ")}.`,
       );
     }
-    if (!knownKinds.includes(given.kind)) return;
+    if (!knownKinds.includes(kind)) return;
     const id = givenId(given);
-    const place = `${noun} ${index + 1} (${given.kind}${id && ` ${quoted(id)}`}), `;
-    items.push({ id, kind: given.kind, ...within(place, () => read(given, options)) });
+    const place = `${noun} ${index + 1} (${kind}${id && ` ${quoted(id)}`}), `;
+    items.push({ id, kind, ...within(place, () => read(kind, given, options)) });
   });
   return { items, skipped: list.length - count };
 }
@@ -125,7 +126,7 @@ export function checkVersion(data) {
   throw new SchemeError(
     typeof version === "number" && version > SCHEMA_VERSION
       ? "Made with a newer version of Sundog. Update the app to open it."
-      : `schemaVersion: It must be the number ${SCHEMA_VERSION}.`,
+      : `schemaVersion: It must be the number ${SCHEMA_VERSION}, without quotes.`,
   );
 }
 

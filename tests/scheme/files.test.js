@@ -1,0 +1,155 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import {
+  LIMITS,
+  parseImport,
+  parseScheme,
+  serializeBackup,
+  serializeScheme,
+} from "../../modules/scheme/index.js";
+import { readFixture } from "../support/fixtures.js";
+
+const FILE = readFixture("version-1-scheme.json");
+const SCHEME = JSON.parse(FILE);
+
+/** The file after a change, which is handed the scheme and its elements by id. */
+function changed(change) {
+  const scheme = structuredClone(SCHEME);
+  change(scheme, Object.fromEntries(scheme.elements.map((element) => [element.id, element])));
+  return JSON.stringify(scheme);
+}
+
+const refuses = (text, message) =>
+  assert.throws(() => parseImport(text), { name: "SchemeError", message });
+
+const everyObject = (change) =>
+  JSON.stringify(SCHEME, (_, value) => (value?.constructor === Object ? change(value) : value));
+
+test("a byte-order mark, CRLF, a code fence, capitals, reordered and unknown keys change nothing", () => {
+  const variants = [
+    `\uFEFF${FILE.replaceAll("\n", "\r\n")}\r\n\r\n`,
+    "```json\n" + FILE + "```\n",
+    FILE.replace('"lens"', '"Lens"').replace('"linear"', '" LINEAR "'),
+    everyObject((object) => Object.fromEntries(Object.entries(object).reverse())),
+    everyObject((object) => ({ comment: "https://example.org/#notes", ...object })),
+  ];
+  for (const text of variants) assert.deepEqual(parseScheme(text), { scheme: SCHEME, skipped: 0 });
+});
+
+test("a scheme written by hand needs only the fields that shape its light", () => {
+  const at = { x: 0, y: 0, angleDeg: 0 };
+  const water = { glass: { A: 1.33, B: 0 }, absorptionPerMm: 0, fluorescent: false };
+  const elements = [
+    { kind: "lens", ...at, props: { widthMm: 30, idealFocalMm: 50 } },
+    { kind: "medium", ...at, locked: null, props: { ...water, emissionNm: 0, vertices: [] } },
+  ];
+  const { scheme } = parseScheme(JSON.stringify({ name: "Tank", elements }));
+  const [lens, medium] = scheme.elements;
+  assert.deepEqual([lens.id, lens.enabled, lens.props.coated], ["lens-1", true, false]);
+  assert.deepEqual([medium.locked, medium.props.shape, medium.props.widthMm], [false, "box", 40]);
+  assert.deepEqual([scheme.schemaVersion, scheme.annotations], [1, []]);
+});
+
+test("a flat face may be written as null or as infinity", () => {
+  for (const flat of ['"Infinity"', '"∞"', '"inf"', "Infinity", "-Infinity", "1e999"]) {
+    const text = FILE.replace('"r2Mm": null', `"r2Mm": ${flat}`);
+    assert.notEqual(text, FILE);
+    assert.deepEqual(parseScheme(text).scheme, SCHEME, flat);
+  }
+});
+
+test("an error names the element, the field and the value", () => {
+  refuses(
+    changed((_, { objective }) => (objective.props.glass.A = "1,5")),
+    "Element 6 (lens “objective”), glass.A: Cauchy A must be a number. It is the text “1,5”.",
+  );
+  refuses(
+    changed((_, { objective }) => delete objective.props.r1Mm),
+    "Element 6 (lens “objective”), r1Mm: It is missing.",
+  );
+  refuses(
+    changed((_, { objective }) => (objective.props.widthMm = 120)),
+    /^Element 6 .*widthMm: Width \(120 mm\) must not exceed twice the radius/,
+  );
+  refuses(
+    changed((_, { lamp }) => (lamp.props.wavelengthsNm[2] = 0.656)),
+    /^Element 1 .*wavelengthsNm\[2\]: Wavelength must be at least 100 nm/,
+  );
+  refuses(
+    changed((scheme) => scheme.annotations[1].points.pop()),
+    /^Annotation 2 \(ruler “span”\), points/,
+  );
+});
+
+test("repeated and missing ids are mended, and the others kept", () => {
+  const text = changed(({ elements, annotations }) => {
+    [elements[1].id, elements[2].id, elements[3].id] = ["lamp", "lamp-2", undefined];
+    [elements[4].id, annotations[0].id] = [7, "lamp"];
+  });
+  const { elements, annotations } = parseScheme(text).scheme;
+  assert.deepEqual(
+    [...elements.slice(0, 6), annotations[0]].map(({ id }) => id),
+    ["lamp", "lamp-3", "lamp-2", "crystal-1", "7", "objective", "lamp-4"],
+  );
+});
+
+test("unknown kinds are skipped and counted", () => {
+  const text = changed(({ elements }) => elements.push({ kind: "fibre" }, { kind: "constructor" }));
+  assert.deepEqual(parseScheme(text), { scheme: SCHEME, skipped: 2 });
+});
+
+test("a newer version is refused before anything else is judged", () => {
+  refuses('{"schemaVersion": 2, "parts": []}', /^Made with a newer version/);
+  refuses('{"schemaVersion": 2, "schemes": []}', /^Made with a newer version/);
+});
+
+test("an empty, corrupt or foreign file says which it is", () => {
+  refuses("\uFEFF \r\n", /empty/);
+  refuses(FILE.slice(0, 900), /not valid JSON/);
+  refuses('{\n"name": "A",\n"elements": [],\n}', /line 3 has a comma/);
+  refuses(`// Monday\n${FILE}`, /line 1 has a comment/);
+  refuses(FILE.replace("-120", "NaN"), /line 9 has a word/);
+  refuses("{“elements”: []}", /line 1 has curly or single quotes/);
+  for (const text of ["null", "[]", "42", '{"objs": []}']) refuses(text, /not a Sundog scheme/);
+});
+
+test("each limit admits its last value and refuses the next", () => {
+  const circle = (count) =>
+    Array.from({ length: count }, (_, i) => [Math.cos((6 * i) / count), Math.sin((6 * i) / count)]);
+  const ofSize = {
+    elements: (count) => (scheme) => (scheme.elements = Array(count).fill(SCHEME.elements[1])),
+    annotations: (count) => (scheme) =>
+      (scheme.annotations = Array(count).fill(SCHEME.annotations[0])),
+    nameLength: (count) => (scheme) => (scheme.name = "🌈".repeat(count)),
+    labelLength: (count) => (scheme) => (scheme.annotations[0].text = "a".repeat(count)),
+    raysPerSource: (count) => (scheme) => (scheme.elements[0].props.rayCount = count),
+    wavelengths: (count) => (scheme) =>
+      (scheme.elements[0].props.wavelengthsNm = Array(count).fill(550)),
+    vertices: (count) => (scheme) => (scheme.elements[4].props.vertices = circle(count)),
+    distanceMm: (x) => (scheme) => (scheme.elements[0].x = x),
+  };
+  for (const [limit, change] of Object.entries(ofSize)) {
+    assert.equal(parseScheme(changed(change(LIMITS[limit]))).skipped, 0);
+    refuses(changed(change(LIMITS[limit] + 1)), new RegExp(`\\b${LIMITS[limit]}\\b`));
+  }
+  refuses(FILE.padEnd(LIMITS.fileBytes + 1), /too large. The limit is 20 MB/);
+});
+
+test("a reading is not trusted from a file, and a preview's path never travels", () => {
+  const text = changed((scheme, { meter }) => {
+    meter.props.readout = 0.99;
+    scheme.previewPng = "previews/a.png";
+  });
+  assert.deepEqual(parseScheme(text).scheme, SCHEME);
+  assert.doesNotMatch(serializeScheme(JSON.parse(text)), /previews/);
+});
+
+test("a backup gives back its schemes, and names the one that is wrong", () => {
+  const schemes = [SCHEME, { ...SCHEME, id: "b", name: "Second" }];
+  const backup = serializeBackup(schemes);
+  assert.deepEqual(JSON.parse(backup), { schemaVersion: 1, schemes });
+  assert.deepEqual(parseImport(backup), { format: "backup", schemes, skipped: 0 });
+  refuses(backup.replace('"Second"', '""'), /^Scheme 2 of this backup: .*Name must not be empty/);
+  assert.throws(() => parseScheme(backup), /is a backup/);
+});

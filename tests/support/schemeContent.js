@@ -1,0 +1,10 @@
+const withoutId = ({ id, ...item }) => item;
+
+/** What a copy of a scheme must keep: everything but its ids, dates and preview. */
+export function schemeContent({ id, createdAt, updatedAt, previewPng, ...scheme }) {
+  return {
+    ...scheme,
+    elements: scheme.elements.map(withoutId),
+    annotations: scheme.annotations.map(withoutId),
+  };
+}
