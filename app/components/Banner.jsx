@@ -1,0 +1,27 @@
+import { View } from "react-native";
+
+import useStyles from "./Banner.styles.js";
+import Button from "./Button.jsx";
+import Icon from "./Icon.jsx";
+import IconButton from "./IconButton.jsx";
+import Text from "./Text.jsx";
+
+const KINDS = {
+  problem: { role: "alert", icon: "alert-circle-outline", tone: "danger", dismiss: "Dismiss" },
+  hint: { role: "note", icon: "bulb-outline", tone: "muted", dismiss: "Dismiss hint" },
+};
+
+export default function Banner({ kind, text, action, onDismiss, style }) {
+  const styles = useStyles();
+  const { role, icon, tone, dismiss } = KINDS[kind];
+  return (
+    <View role={role} style={[styles.banner, styles[kind], style]}>
+      <Icon name={icon} tone={tone} small />
+      <Text variant="detail" style={styles.text}>
+        {text}
+      </Text>
+      {action && <Button compact kind="quiet" {...action} />}
+      <IconButton label={dismiss} icon="close" tone="muted" onPress={onDismiss} />
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import Icon from "./Icon.jsx";
+import useStyles from "./IconButton.styles.js";
+import Touchable from "./Touchable.jsx";
+
+/** Pass `active` only for a toggle. `filled` gives it a solid tile, for use over the board. */
+export default function IconButton({ label, icon, tone, active, filled, style, ...rest }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      role={active === undefined ? "button" : "switch"}
+      aria-checked={active}
+      style={[styles.button, active && styles.active, filled && styles.filled, style]}
+      {...rest}
+    >
+      <Icon name={icon} tone={active ? "accent" : tone} />
+    </Touchable>
+  );
+}

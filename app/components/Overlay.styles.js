@@ -1,0 +1,18 @@
+import { themedStyles } from "../hooks/themedStyles.js";
+
+export default themedStyles(({ colors, radii, space }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: "center", justifyContent: "center", padding: space.gutter },
+  docked: { justifyContent: "flex-end", paddingHorizontal: 0, paddingBottom: 0 },
+  outside: { position: "absolute", inset: 0, cursor: "auto" },
+  panel: {
+    zIndex: 1,
+    width: "100%",
+    flexShrink: 1,
+    overflow: "hidden",
+    borderRadius: radii.dialog,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

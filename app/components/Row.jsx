@@ -1,0 +1,31 @@
+import { View } from "react-native";
+
+import Icon from "./Icon.jsx";
+import useStyles from "./Row.styles.js";
+import Text from "./Text.jsx";
+import Touchable from "./Touchable.jsx";
+
+/** A row of a Section. `trailing` stands at its end, and `children` under its text. */
+export default function Row({ icon, title, detail, tone, trailing, children, ...press }) {
+  const styles = useStyles();
+  const Container = press.onPress ? Touchable : View;
+  return (
+    <Container style={styles.row} {...press}>
+      <View style={styles.line}>
+        {icon && <Icon name={icon} tone={tone ?? "muted"} />}
+        <View style={styles.words}>
+          <Text variant="strong" tone={tone}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="detail" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {children}
+    </Container>
+  );
+}

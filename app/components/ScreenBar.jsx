@@ -1,0 +1,17 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+
+import IconButton from "./IconButton.jsx";
+import TitleBar from "./TitleBar.jsx";
+
+/** Every screen has one: a large title on a `tab`, and a Back button anywhere else. */
+export default function ScreenBar({ tab, title, children }) {
+  const navigation = useNavigation();
+  const back = !tab && (
+    <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
+  );
+  return (
+    <TitleBar title={title} large={tab} leading={back} inFront={useIsFocused()}>
+      {children}
+    </TitleBar>
+  );
+}

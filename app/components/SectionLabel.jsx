@@ -1,0 +1,17 @@
+import useStyles from "./SectionLabel.styles.js";
+import Text from "./Text.jsx";
+
+export default function SectionLabel({ style, children }) {
+  const styles = useStyles();
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="caption"
+      tone="faint"
+      style={[styles.label, style]}
+    >
+      {children}
+    </Text>
+  );
+}

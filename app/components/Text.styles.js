@@ -1,0 +1,6 @@
+import { themedStyles } from "../hooks/themedStyles.js";
+
+export default themedStyles(({ type }) => ({
+  ...type,
+  numeric: { fontVariant: ["tabular-nums"] },
+}));

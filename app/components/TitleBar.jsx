@@ -1,0 +1,65 @@
+import { View } from "react-native";
+
+import { useShownMessages } from "../context/MessagesContext.jsx";
+import Banner from "./Banner.jsx";
+import Dialog from "./Dialog.jsx";
+import Text from "./Text.jsx";
+import useStyles from "./TitleBar.styles.js";
+
+/**
+ * The bar atop a screen or sheet. While `inFront`, it also shows the app's messages.
+ * `title` is text, or an element to stand in its place; `children` are the bar's buttons.
+ */
+export default function TitleBar({ title, large, leading, inFront = true, children }) {
+  const styles = useStyles();
+  const { notice, problems, question } = useShownMessages(inFront);
+  const heading =
+    typeof title === "string" ? (
+      <Text role="heading" aria-level={1} variant={large ? "title" : "heading"} numberOfLines={1}>
+        {title}
+      </Text>
+    ) : (
+      title
+    );
+
+  return (
+    <View>
+      <View style={[styles.bar, large && styles.large]}>
+        {leading}
+        <View style={[styles.title, !leading && styles.indented]}>
+          <View style={notice && styles.covered}>{heading}</View>
+          <View role="status" style={styles.notice}>
+            {notice && (
+              <Text variant="control" tone="accent" numberOfLines={2}>
+                {notice.text}
+              </Text>
+            )}
+          </View>
+        </View>
+        {children}
+      </View>
+      {problems.map(({ text, action, dismiss }) => (
+        <Banner
+          key={text}
+          kind="problem"
+          text={text}
+          action={action}
+          onDismiss={dismiss}
+          style={styles.problem}
+        />
+      ))}
+      {/* Asked from here because iOS presents a modal only from within the one in front. */}
+      {question && (
+        <Dialog
+          title={question.title}
+          message={question.message}
+          onClose={() => question.answer(null)}
+          actions={question.choices.map(({ value, ...button }) => ({
+            ...button,
+            onPress: () => question.answer(value),
+          }))}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { themedStyles } from "../hooks/themedStyles.js";
+
+export default themedStyles(({ sizes, space }) => ({
+  bar: {
+    minHeight: sizes.bar,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: space.xs,
+  },
+  large: { minHeight: sizes.row, marginTop: space.xs },
+  title: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
+  indented: { marginLeft: space.lg },
+  covered: { opacity: 0 },
+  notice: { position: "absolute", inset: 0, justifyContent: "center", pointerEvents: "none" },
+  problem: { marginHorizontal: space.md, marginBottom: space.sm },
+}));

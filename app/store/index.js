@@ -1,0 +1,16 @@
+import { combineSlices, configureStore } from "@reduxjs/toolkit";
+
+import { settingsSlice } from "./settingsSlice.js";
+
+export function createAppStore(services) {
+  return configureStore({
+    reducer: combineSlices(settingsSlice),
+    // The development checks walk every scheme on every action, which would make drags stutter.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

@@ -1,0 +1,91 @@
+export const COLORS = {
+  page: "#000000",
+  card: "#111111",
+  pressed: "#1a1a1a",
+  input: "#222222",
+  border: "#252525",
+  outline: "#3a3a3a",
+  scrim: "rgba(0, 0, 0, 0.72)",
+  accent: "#ffaa00",
+  onAccent: "#171000",
+  accentFill: "rgba(255, 170, 0, 0.11)",
+  accentOutline: "rgba(255, 170, 0, 0.48)",
+  text: "#f4f4f4",
+  muted: "#aaaaaa",
+  faint: "#909090",
+  danger: "#ff6868",
+  dangerFill: "#2a1212",
+  success: "#63d996",
+  clear: "transparent",
+};
+
+export const FONTS = { medium: "Inter-Medium", semibold: "Inter-SemiBold", bold: "Inter-Bold" };
+
+export const MOTION = { fadeMs: 190, panelMs: 280, noticeMs: 1800 };
+
+const RADII = {
+  dial: 8,
+  input: 10,
+  tile: 11,
+  card: 14,
+  frame: 20,
+  dialog: 24,
+  sheet: 32,
+  pill: 999,
+};
+const SPACE = { hair: 2, xs: 6, sm: 8, md: 10, lg: 12, card: 16, gutter: 18, section: 26 };
+const OPACITY = { pressed: 0.82, hovered: 0.9, disabled: 0.4 };
+
+// [size, line height, face]
+const TYPE = {
+  caption: [12, 16, FONTS.medium],
+  detail: [13, 18, FONTS.medium],
+  control: [13, 18, FONTS.semibold],
+  body: [15, 22, FONTS.medium],
+  strong: [15, 20, FONTS.semibold],
+  heading: [18, 24, FONTS.semibold],
+  title: [26, 32, FONTS.bold],
+  hero: [42, 48, FONTS.bold],
+};
+
+const CONTROL_SIZES = { touch: 44, button: 50, bar: 52, row: 58, icon: 22, smallIcon: 17 };
+const TEXT_WIDTHS = { dialog: 360, sheet: 460, column: 620, panel: 280, card: 168, sidebar: 168 };
+
+const SCALES = {
+  phone: { text: 1, control: 1 },
+  tablet: { text: 1.1, control: 1 },
+  desktop: { text: 1.2, control: 1.1 },
+};
+const LARGE_TEXT = 1.2;
+
+export function formFactorOf({ width, height, hasMouse }) {
+  if (width >= (hasMouse ? 1000 : 1400)) return "desktop";
+  return Math.min(width, height) >= 600 ? "tablet" : "phone";
+}
+
+/** Whether controls stand beside the content rather than under it. */
+export const isWide = ({ width, height }) => width >= 740 || (width >= 560 && width > height);
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+
+export function createTheme({ formFactor, wide, largeText }) {
+  const scale = SCALES[formFactor];
+  const textScale = scale.text * (largeText ? LARGE_TEXT : 1);
+  return {
+    formFactor,
+    wide,
+    textScale,
+    colors: COLORS,
+    radii: RADII,
+    space: SPACE,
+    opacity: OPACITY,
+    sizes: mapValues(CONTROL_SIZES, (size) => Math.round(size * scale.control)),
+    widths: mapValues(TEXT_WIDTHS, (width) => Math.round(width * textScale)),
+    type: mapValues(TYPE, ([size, lineHeight, fontFamily]) => ({
+      fontFamily,
+      fontSize: Math.round(size * textScale),
+      lineHeight: Math.round(lineHeight * textScale),
+    })),
+  };
+}
