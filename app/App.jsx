@@ -1,0 +1,53 @@
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider as StoreProvider } from "react-redux";
+
+import LiveRegion from "./components/LiveRegion.jsx";
+import { MessagesProvider } from "./context/MessagesContext.jsx";
+import { ServicesContext } from "./context/ServicesContext.js";
+import { ThemeProvider } from "./context/ThemeContext.jsx";
+import Navigator from "./navigation/Navigator.jsx";
+import { createAppStore } from "./store/index.js";
+import { FONTS } from "./theme.js";
+
+const FONT_FILES = {
+  [FONTS.medium]: Inter_500Medium,
+  [FONTS.semibold]: Inter_600SemiBold,
+  [FONTS.bold]: Inter_700Bold,
+  ...Ionicons.font,
+};
+
+SplashScreen.preventAutoHideAsync();
+
+/** The whole app. It reaches the platform only through the `services` that it is handed. */
+export default function App({ services }) {
+  const [store] = useState(() => createAppStore(services));
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  if (!fontsLoaded && !fontError) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <ThemeProvider>
+              <MessagesProvider>
+                <StatusBar style="light" />
+                <Navigator />
+                <LiveRegion />
+              </MessagesProvider>
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useState } from "react";
+
+import { useTheme } from "../context/ThemeContext.jsx";
+import { useSetting } from "../hooks/useSetting.js";
+import SettingsScreen from "../screens/SettingsScreen.jsx";
+import TabBar from "./TabBar.jsx";
+
+const Tabs = createBottomTabNavigator();
+
+const SCREENS = {
+  Settings: SettingsScreen,
+};
+
+export default function HomeTabs() {
+  const { wide } = useTheme();
+  const [lastTab, setLastTab] = useSetting("lastTab");
+  const [firstTab] = useState(lastTab in SCREENS ? lastTab : undefined);
+  return (
+    <Tabs.Navigator
+      initialRouteName={firstTab}
+      backBehavior="fullHistory"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
+      screenListeners={({ route }) => ({ focus: () => setLastTab(route.name) })}
+    >
+      {Object.entries(SCREENS).map(([name, screen]) => (
+        <Tabs.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+import { getPathFromState, getStateFromPath } from "@react-navigation/native";
+
+const PAGES = {
+  initialRouteName: "Home",
+  screens: {
+    Home: {
+      path: "",
+      screens: { Examples: "examples", Studio: "studio", Puzzles: "puzzles", Settings: "settings" },
+    },
+    Example: "examples/:id",
+    Editor: "editor",
+    Viewer: "editor/3d",
+    Puzzle: "puzzles/:id",
+    About: "about",
+  },
+};
+
+/**
+ * Keeps the browser's address in step with the screen. The screen goes in the query, as in
+ * `?page=examples/tessar`, so that any static host serves it from any folder without rewrites.
+ */
+export function createAddresses(sitePath) {
+  return {
+    enabled: sitePath !== null,
+    prefixes: [],
+    config: PAGES,
+    getPathFromState(state, config) {
+      const [page] = getPathFromState(state, config).slice(1).split("?");
+      return page ? `${sitePath}?page=${page}` : sitePath;
+    },
+    getStateFromPath(path, config) {
+      const page = new URLSearchParams(path.split("?")[1]).get("page");
+      return page ? getStateFromPath(page, config) : undefined;
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import Column from "../components/Column.jsx";
+import Row from "../components/Row.jsx";
+import Screen from "../components/Screen.jsx";
+import ScreenBar from "../components/ScreenBar.jsx";
+import Section from "../components/Section.jsx";
+import Segmented from "../components/Segmented.jsx";
+import { useMessages } from "../context/MessagesContext.jsx";
+import { useSetting } from "../hooks/useSetting.js";
+import { SETTING_CHOICES } from "../store/settingsSlice.js";
+
+function ChoiceRow({ setting, ...row }) {
+  const [value, setValue] = useSetting(setting);
+  return (
+    <Row {...row}>
+      <Segmented
+        label={row.title}
+        choices={SETTING_CHOICES[setting]}
+        value={value}
+        onChange={setValue}
+      />
+    </Row>
+  );
+}
+
+export default function SettingsScreen() {
+  const { notify } = useMessages();
+  const [, setDismissedHints] = useSetting("dismissedHints");
+
+  const showHints = () => {
+    setDismissedHints([]);
+    notify("Hints will show again");
+  };
+
+  return (
+    <Screen tab>
+      <ScreenBar tab title="Settings" />
+      <Column>
+        <Section title="Display">
+          <ChoiceRow setting="textScale" icon="text-outline" title="Text size" />
+          <ChoiceRow setting="angleUnit" icon="compass-outline" title="Angle units" />
+          <ChoiceRow
+            setting="wavelengthDisplay"
+            icon="color-filter-outline"
+            title="Wavelength display"
+          />
+        </Section>
+        <Section title="Start afresh">
+          <Row icon="bulb-outline" title="Show hints again" onPress={showHints} />
+        </Section>
+      </Column>
+    </Screen>
+  );
+}

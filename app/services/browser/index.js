@@ -1,0 +1,13 @@
+import { newId } from "../newId.js";
+import { haptics } from "./haptics.js";
+
+export function createBrowserServices() {
+  return {
+    device: {
+      hasMouse: !window.matchMedia("(pointer: coarse)").matches,
+      sitePath: window.location.pathname,
+    },
+    haptics,
+    newId,
+  };
+}

@@ -1,0 +1,10 @@
+import { newId } from "../newId.js";
+import { haptics } from "./haptics.js";
+
+export function createPhoneServices() {
+  return {
+    device: { hasMouse: false, sitePath: null },
+    haptics,
+    newId,
+  };
+}
