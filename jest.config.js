@@ -1,0 +1,22 @@
+// These ship as ES modules or JSX, which Jest has to transform.
+const UNCOMPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@reduxjs",
+  "immer",
+  "react-redux",
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/screens/*.test.jsx"],
+  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFilesAfterEnv: ["<rootDir>/tests/screens/support/setup.js"],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
+});
+
+export default { projects: [project("ios"), project("android")], testTimeout: 60_000 };

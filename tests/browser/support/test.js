@@ -1,0 +1,24 @@
+import { test as base, expect } from "@playwright/test";
+
+/** Playwright's `test`, which also fails on an uncaught error or a request that leaves the machine. */
+export const test = base.extend({
+  watchdog: [
+    async ({ context }, run) => {
+      const faults = [];
+      context.on("weberror", (webError) => faults.push(webError.error().stack));
+      context.on("request", (request) => {
+        const { protocol, hostname, href } = new URL(request.url());
+        if (protocol.startsWith("http") && hostname !== "127.0.0.1") faults.push(href);
+      });
+      await run();
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
+
+export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
+
+export const openTab = (page, name) => page.getByRole("tab", { name }).click();

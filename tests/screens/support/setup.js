@@ -1,0 +1,11 @@
+// The libraries' own stand-ins for their native halves.
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// The preset's mock fills in nothing, which would give every element the same id.
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (array) => jest.requireActual("node:crypto").randomFillSync(array),
+}));
