@@ -29,7 +29,7 @@ export function designElements(design, { widthsMm, coated = true } = {}) {
     }
     x = tidy(x + surface.thicknessMm);
   });
-  return { lenses, stopX, lastVertexX };
+  return { lenses, stopX, lastVertexX, imageX: x };
 }
 
 // Seven decimals keep every published digit, and keep rounding noise out of links and the inspector.

@@ -1,0 +1,37 @@
+import { createScheme } from "../../../modules/scheme/index.js";
+import lenses from "./lenses/index.js";
+import prisms from "./prisms/index.js";
+
+const BY_CATEGORY = { Lenses: lenses, Prisms: prisms };
+
+// A fixed date keeps the bundled schemes the same on every launch.
+const BUNDLED_AT = "2027-01-01T00:00:00.000Z";
+
+function schemeOf({ id, title, elements, annotations = [], overlays }) {
+  return createScheme({
+    id: `example-${id}`,
+    name: title,
+    sourceExampleId: id,
+    createdAt: BUNDLED_AT,
+    elements,
+    annotations: annotations.map((mark, i) => ({ id: `mark-${i + 1}`, ...mark })),
+    overlays,
+  });
+}
+
+export const CATEGORIES = Object.keys(BY_CATEGORY);
+
+/** Every bundled example, in the catalog's order. `idea` is the one line on its card. */
+export const examples = CATEGORIES.flatMap((category) =>
+  BY_CATEGORY[category].map((entry) => ({ ...entry, category })),
+).map((entry, sortIndex) => ({
+  id: entry.id,
+  title: entry.title,
+  category: entry.category,
+  idea: entry.idea,
+  // Notes are wrapped in their files; a paragraph or a list item is one line here.
+  note: entry.note.trim().replace(/([^\n])\n *(?!\n|- |\d\. )/g, "$1 "),
+  scheme: schemeOf(entry),
+  supports3D: true,
+  sortIndex,
+}));

@@ -1,0 +1,63 @@
+// What examples are written with. docs/adding-an-example.md shows them in use.
+import { toWorld } from "../../../modules/engine/index.js";
+import { GLASSES } from "../../../modules/materials/index.js";
+
+/** A builder of one kind of element, from its id and its place and props side by side. */
+const builderOf =
+  (kind) =>
+  (id, { x, y, angleDeg, enabled, ...props } = {}) => ({
+    id,
+    kind,
+    x,
+    y,
+    angleDeg,
+    enabled,
+    props,
+  });
+
+export const source = builderOf("source");
+export const mirror = builderOf("mirror");
+export const lens = builderOf("lens");
+export const prism = builderOf("prism");
+export const filter = builderOf("filter");
+export const slit = builderOf("slit");
+export const crystal = builderOf("crystal");
+export const medium = builderOf("medium");
+export const screen = builderOf("screen");
+export const detector = builderOf("detector");
+
+export const label = (text, point) => ({ kind: "label", points: [point], text });
+export const ruler = (from, to, text = "") => ({ kind: "ruler", points: [from, to], text });
+export const protractor = (from, vertex, to, text = "") => ({
+  kind: "protractor",
+  points: [from, vertex, to],
+  text,
+});
+
+/** Lists of one wavelength, far enough apart to tell bundles from each other. */
+export const BLUE = [470];
+export const GREEN = [530];
+export const YELLOW = [588];
+export const RED = [640];
+
+/** The Cauchy terms of a material in the catalog, such as "n-bk7" or "water". */
+export function glass(id) {
+  const { A, B } = GLASSES.find((entry) => entry.id === id);
+  return { A, B };
+}
+
+// A micron is finer than any layout needs, and short numbers keep links short.
+const toMicron = (value) => Math.round(value * 1000) / 1000 + 0;
+
+/** The point `distance` from [x, y] along a heading; a negative distance goes back. */
+export const along = ([x, y], angleDeg, distance) =>
+  toWorld({ x, y, angleDeg }, [distance, 0]).map(toMicron);
+
+/** The place of an element that stands `distance` past a point, square to a beam at that heading. */
+export function past(point, angleDeg, distance) {
+  const [x, y] = along(point, angleDeg, distance);
+  return { x, y, angleDeg };
+}
+
+/** The place of a source that shines at a point, along a heading, from `distance` away. */
+export const aimedAt = (point, angleDeg, distance) => past(point, angleDeg, -distance);

@@ -1,0 +1,3 @@
+import whiteLight from "./whiteLight.js";
+
+export default [whiteLight];

@@ -1,0 +1,33 @@
+import { WHITE_LIGHT_NM } from "../../../../modules/materials/index.js";
+import { aimedAt, glass, prism, screen, source } from "../parts.js";
+
+export default {
+  id: "white-light",
+  title: "White light",
+  idea: "The index of glass depends on colour",
+  elements: [
+    source("lamp", { ...aimedAt([-10, 5.774], 24.1, 36), wavelengthsNm: WHITE_LIGHT_NM }),
+    prism("prism", { glass: glass("f2"), coated: true }),
+    screen("screen", { x: 110, y: -40, angleDeg: -90, lengthMm: 44 }),
+  ],
+  note: `
+The prism adds nothing to the beam. Every colour on the screen was already in the white light,
+travelling along the same line as all the others. The glass only sorts them.
+
+Light slows down in glass, and the *refractive index* says by how much. The index is not quite one
+number, though. In this flint glass, called F2, it is 1.613 for the deepest red here and 1.647 for
+violet. The slower colour is bent more sharply on the way in, and because the two faces lean towards
+each other, it is bent further the same way on the way out.
+
+The effect, *dispersion*, is smaller than posters suggest. The whole beam turns through 48°, yet the
+standard blue and red of glass catalogues, 486 and 656 nm, leave just 1.68° apart. To see a broad
+spectrum you need distance, or a slanting screen like this one. That is why a crystal hanging in a
+sunny window throws its best colours on the floor across the room.
+
+## Make a better rainbow
+
+- Change the prism's **Material** to SF11, a denser flint, and the fan opens much wider.
+- Set the source's **Rays** to 9 and its **Beam width** to 10 mm. Neighbouring spectra overlap, and
+  only the edges keep their colour.
+`,
+};

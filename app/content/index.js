@@ -1,0 +1,1 @@
+export { CATEGORIES, examples } from "./examples/index.js";
