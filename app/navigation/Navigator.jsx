@@ -1,8 +1,9 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import * as SplashScreen from "expo-splash-screen";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 
+import ErrorBoundary from "../components/ErrorBoundary.jsx";
 import { useServices } from "../context/ServicesContext.js";
 import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
@@ -19,19 +20,26 @@ const PAGE_TITLE = {
   formatter: (options, route) => `${options?.title ?? route?.name} · Sundog`,
 };
 
+// After a failure, the address still names the screen that failed.
+const STUDIO_HOME = { routes: [{ name: "Home", state: { routes: [{ name: "Studio" }] } }] };
+
 export default function Navigator() {
   const { sitePath } = useServices().device;
   const addresses = useMemo(() => createAddresses(sitePath), [sitePath]);
+  const [restarted, setRestarted] = useState(false);
+  useEffect(() => SplashScreen.hide(), []);
   return (
-    <NavigationContainer
-      theme={THEME}
-      linking={addresses}
-      documentTitle={PAGE_TITLE}
-      onReady={SplashScreen.hide}
-    >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home" component={HomeTabs} />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <ErrorBoundary onRestart={() => setRestarted(true)}>
+      <NavigationContainer
+        theme={THEME}
+        linking={addresses}
+        documentTitle={PAGE_TITLE}
+        initialState={restarted ? STUDIO_HOME : undefined}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }
