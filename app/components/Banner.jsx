@@ -9,6 +9,7 @@ import Text from "./Text.jsx";
 const KINDS = {
   problem: { role: "alert", icon: "alert-circle-outline", tone: "danger", dismiss: "Dismiss" },
   hint: { role: "note", icon: "bulb-outline", tone: "muted", dismiss: "Dismiss hint" },
+  news: { role: "note", icon: "sparkles-outline", tone: "accent", dismiss: "Not now" },
 };
 
 export default function Banner({ kind, text, action, onDismiss, style }) {

@@ -8,8 +8,8 @@ export default themedStyles(({ colors, radii, space }) => ({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.pressed,
   },
   problem: { backgroundColor: colors.dangerFill },
-  hint: { backgroundColor: colors.pressed },
   text: { flexGrow: 1, flexShrink: 1, paddingLeft: space.md, paddingVertical: space.sm },
 }));

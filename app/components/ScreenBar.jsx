@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 
 import IconButton from "./IconButton.jsx";
+import ReleaseOffer from "./ReleaseOffer.jsx";
 import TitleBar from "./TitleBar.jsx";
 
 /** Every screen has one: a large title on a `tab`, and a Back button anywhere else. */
@@ -10,8 +11,11 @@ export default function ScreenBar({ tab, title, children }) {
     <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
   );
   return (
-    <TitleBar title={title} large={tab} leading={back} inFront={useIsFocused()}>
-      {children}
-    </TitleBar>
+    <>
+      <TitleBar title={title} large={tab} leading={back} inFront={useIsFocused()}>
+        {children}
+      </TitleBar>
+      {tab && <ReleaseOffer />}
+    </>
   );
 }

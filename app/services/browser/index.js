@@ -1,5 +1,6 @@
 import { newId } from "../newId.js";
 import { haptics } from "./haptics.js";
+import { watchForRelease } from "./nextRelease.js";
 
 export function createBrowserServices() {
   return {
@@ -9,5 +10,6 @@ export function createBrowserServices() {
     },
     haptics,
     newId,
+    nextRelease: watchForRelease(),
   };
 }

@@ -6,5 +6,7 @@ export function createPhoneServices() {
     device: { hasMouse: false, sitePath: null },
     haptics,
     newId,
+    // The app stores deliver releases.
+    nextRelease: Promise.resolve(null),
   };
 }
