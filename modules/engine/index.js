@@ -38,13 +38,20 @@
 //   and beside them:
 //     hits             [{elementId, intensity}] for each screen and detector, in shares of one source
 //     power            {emitted, absorbed, escaped, dropped, truncated}
-//     pruned, thinned  whether the budget cost it dim branches, or rays of its sources
+//     pruned, thinned  whether the budget cost it dim branches, or rays of its sources and fans
+//     elements         the list that was traced
+//   A ray of a glow or of fringes has its whole fan's intensity, so weigh those by `share`.
 //
 //   describeFace(rays, i) → what segment i meets at its end, or null when it escapes:
 //     {x, y, normal: [x, y] toward the light, isInterface, incidenceDeg, refractionDeg (null when
-//      nothing refracts), n1, n2, Rs, Rp}
+//      nothing refracts), n1, n2, Rs, Rp (null unless it is an interface)}
+//     Into a crystal it describes the p wave of light that is mostly p, and else the s wave.
 //   polarizationOf(s1, s2, s3) → {angleDeg, ellipticityDeg, degree}
+export { BEGAN, ENDED, TRACE_LIMITS, WAVE } from "./constants.js";
 export { sag, sampleCurve } from "./geometry/curves.js";
 export { cosDeg, RADIANS_PER_DEGREE, sinDeg, toLocal, toWorld } from "./geometry/frame.js";
 export { outlineOf, shapeOf, worldOutlineOf } from "./geometry/shapes.js";
 export { diffracts } from "./geometry/slits.js";
+export { polarizationOf } from "./optics/polarization.js";
+export { describeFace } from "./tracing/describeFace.js";
+export { createTracer, trace, traceRays } from "./tracing/tracer.js";

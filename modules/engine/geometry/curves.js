@@ -62,3 +62,19 @@ function circularSegmentArea(curvature, chord) {
   if (Math.abs(angle) < 1e-3) return (curvature * chord ** 3) / 12;
   return (angle - Math.sin(angle)) / (2 * curvature * curvature);
 }
+
+/** Whether a closed run of curves surrounds a point: a line from it along +u crosses an odd number. */
+export function encloses(curves, u, v) {
+  let inside = false;
+  for (let i = 0; i < curves.length; i++) {
+    const curve = curves[i];
+    const { from, to } = curve;
+    if (from[1] > v === to[1] > v) continue;
+    const crossing =
+      curve.curvature === 0
+        ? from[0] + ((to[0] - from[0]) * (v - from[1])) / (to[1] - from[1])
+        : curve.vertexU + sag(curve.curvature, curve.conic, v);
+    if (crossing > u) inside = !inside;
+  }
+  return inside;
+}

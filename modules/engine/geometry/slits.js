@@ -1,3 +1,4 @@
+import { TIE_MM } from "../constants.js";
 import { line } from "./curves.js";
 
 const WIDEST_DIFFRACTING_MM = 0.2;
@@ -9,6 +10,13 @@ export const diffracts = ({ count, widthMm }) => count > 0 && widthMm <= WIDEST_
 /** The width of the central strip of a plate in which narrow openings diffract every ray. */
 export const diffractingWindowMm = ({ count, pitchMm }) =>
   Math.max(NARROWEST_WINDOW_MM, count > 1 ? count * pitchMm : 0);
+
+/** Whether height v of the plate is in an opening, edges included. */
+export function isOpenAt({ count, widthMm, pitchMm }, v) {
+  const middle = (count - 1) / 2;
+  const nearest = Math.max(0, Math.min(count - 1, Math.round(v / pitchMm + middle)));
+  return Math.abs(v - (nearest - middle) * pitchMm) <= widthMm / 2 + TIE_MM;
+}
 
 const strip = (role, fromV, toV) => line(role, [0, fromV], [0, toV]);
 

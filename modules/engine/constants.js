@@ -1,0 +1,19 @@
+export const TRACE_LIMITS = Object.freeze({ segments: 200_000, bounces: 20, cutOff: 0.001 });
+
+export const BEGAN = Object.freeze({
+  EMITTED: 0,
+  TRANSMITTED: 1,
+  REFLECTED: 2,
+  DIFFRACTED: 3,
+  FLUORESCED: 4,
+});
+
+export const ENDED = Object.freeze({ ESCAPED: 0, FACE: 1, SHEET: 2, ABSORBED: 3, DETECTED: 4 });
+
+export const WAVE = Object.freeze({ ISOTROPIC: 0, ORDINARY: 1, EXTRAORDINARY: 2 });
+
+/** Points this close are the same point: a thousand times the rounding error at the board's edge. */
+export const TIE_MM = 1e-8;
+
+/** Surfaces this close are one joint. */
+export const JOINT_MM = 0.0001 + TIE_MM;

@@ -1,0 +1,56 @@
+import { BEGAN } from "../constants.js";
+import { cosDeg, sinDeg } from "../geometry/frame.js";
+import { partIntoWaves } from "../optics/crystals.js";
+import { stokesOfSource } from "../optics/polarization.js";
+import { Ray } from "../optics/Ray.js";
+
+/** A source element as an emitter (see tracing/schedule.js). */
+export class Lamp {
+  constructor({ element, index }) {
+    this.element = element;
+    this.share = 1;
+    this.rayCount = 0;
+    this.colourCount = 0;
+    this.next = Object.assign(new Ray(), stokesOfSource(element.props));
+    this.next.beginAs(BEGAN.EMITTED, index, -1);
+    this.next.intensity = 1;
+  }
+
+  /** Thinning takes rays first, and wavelengths only from a source that is down to one ray. */
+  countAt(density) {
+    const { rayCount, wavelengthsNm } = this.element.props;
+    const rays = rayCount * density;
+    if (rays >= 1) return Math.floor(rays) * wavelengthsNm.length;
+    return Math.max(1, Math.floor(rays * wavelengthsNm.length));
+  }
+
+  prepare(density) {
+    const count = this.countAt(density);
+    this.colourCount = Math.min(count, this.element.props.wavelengthsNm.length);
+    this.rayCount = count / this.colourCount;
+    this.next.weight = 1 / count;
+    return count;
+  }
+
+  launch(run, i) {
+    const { next, colourCount } = this;
+    const { wavelengthsNm } = this.element.props;
+    const colour = i % colourCount;
+    if (colour === 0) this.aim(run.scene, i / colourCount);
+    next.wavelengthNm = wavelengthsNm[(((colour + 0.5) * wavelengthsNm.length) / colourCount) | 0];
+    run.ray.copy(next);
+    if (next.medium.crystal !== null) partIntoWaves(run, null, 0);
+  }
+
+  aim(scene, i) {
+    const { next, rayCount } = this;
+    const { x, y, angleDeg, props } = this.element;
+    const gaps = props.spreadDeg >= 360 ? rayCount : rayCount - 1;
+    const t = rayCount === 1 ? 0 : i / gaps - 0.5;
+    next.x = x - t * props.beamWidthMm * sinDeg(angleDeg);
+    next.y = y + t * props.beamWidthMm * cosDeg(angleDeg);
+    next.dx = cosDeg(angleDeg + t * props.spreadDeg);
+    next.dy = sinDeg(angleDeg + t * props.spreadDeg);
+    next.medium = scene.mediumAhead(next);
+  }
+}

@@ -1,0 +1,61 @@
+import { Fringes } from "./Fringes.js";
+import { Glow } from "./Glow.js";
+
+function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+const pairKey = (source, element) => source * 65536 + element;
+
+/**
+ * Glows and fringe patterns wait here until the light that feeds them has been traced. Then all
+ * that one source makes at one element share a ration of rays, however many rays the source has.
+ */
+export class WaitingFans {
+  constructor() {
+    this.shareSoFar = new Map();
+    this.clear();
+  }
+
+  clear() {
+    this.pumpSegments = [];
+    this.fringes = [];
+    /** The intensity of the brightest one; 0 when none waits. */
+    this.brightest = 0;
+  }
+
+  addGlow(segment, intensity) {
+    this.pumpSegments.push(segment);
+    if (intensity > this.brightest) this.brightest = intensity;
+  }
+
+  addFringes(ray, hit) {
+    this.fringes.push(new Fringes(ray, hit));
+    if (ray.intensity > this.brightest) this.brightest = ray.intensity;
+  }
+
+  /** Hands over all that wait, as emitters. */
+  take(scene, log) {
+    const groups = groupBy(this.fringes, ({ ray }) => pairKey(ray.source, ray.surface.part.index));
+    const pumps = groupBy(this.pumpSegments, (i) => pairKey(log.source[i], log.medium[i]));
+    pumps.forEach((segments, key) => {
+      const dye = scene.bodies.find(({ index }) => index === log.medium[segments[0]]);
+      groups.set(key, [new Glow(log, dye, segments)]);
+    });
+    groups.forEach((fans, key) => {
+      const total = fans.reduce((sum, fan) => sum + fan.share, this.shareSoFar.get(key) ?? 0);
+      this.shareSoFar.set(key, total);
+      fans.forEach((fan) => fan.plan(scene, fan.share / total));
+    });
+    this.clear();
+    return Array.from(groups.values())
+      .flat()
+      .filter((fan) => fan.share > 0);
+  }
+}

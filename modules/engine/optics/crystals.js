@@ -1,0 +1,79 @@
+// With the optic axis in the board or square to it, s and p never mix: each is one of the crystal's
+// two waves, and crosses a face by its own index surface.
+import { WAVE } from "../constants.js";
+import { Fresnel } from "./fresnel.js";
+import { BACK, IndexSurface, ONWARD } from "./IndexSurface.js";
+import { ONLY_P, ONLY_S } from "./polarization.js";
+import { Ray } from "./Ray.js";
+
+const fresnel = new Fresnel();
+const waves = new IndexSurface();
+const unparted = new Ray();
+
+export function waveOf({ medium, s1 }) {
+  return s1 > 0 === medium.crystal.axisOutOfPlane ? WAVE.ORDINARY : WAVE.EXTRAORDINARY;
+}
+
+/** The ratio of the tangential fields, squared: E over H for p, and H over E for s. */
+function fieldRatioSquared(medium, isP, ray, hit, tangential) {
+  const flowSquared = waves.set(medium, isP, ray.wavelengthNm, hit).flowSquared(tangential);
+  return isP ? flowSquared : flowSquared / waves.determinant;
+}
+
+function setSides(amplitude, isP, ray, hit, tangential) {
+  amplitude.near = Math.sqrt(Math.max(0, fieldRatioSquared(ray.medium, isP, ray, hit, tangential)));
+  amplitude.farSquared = fieldRatioSquared(hit.beyond, isP, ray, hit, tangential);
+}
+
+/** Fresnel's equations between any two media. The result holds until the next call. */
+export function solveAnyFace(ray, hit, tangential) {
+  setSides(fresnel.s, false, ray, hit, tangential);
+  setSides(fresnel.p, true, ray, hit, tangential);
+  fresnel.solve(hit.isCoated);
+  return fresnel;
+}
+
+/** Reflects a ray in any medium. An extraordinary ray's two angles are not equal. */
+export function reflect(ray, hit) {
+  if (ray.medium.crystal === null) {
+    ray.bounce(hit);
+    return;
+  }
+  const tangential = waves.setFor(ray, hit).tangentialOf(ray);
+  ray.bounce(hit);
+  waves.aim(ray, tangential, BACK);
+}
+
+function sendWave(run, only, hit, tangential) {
+  const wave = run.twin.copy(unparted);
+  only.applyTo(wave);
+  if (wave.intensity === 0) return;
+  if (hit === null || waves.setFor(wave, hit).aim(wave, tangential, ONWARD)) run.keepBrighter();
+  else run.absorb(wave, 0);
+}
+
+function sendWaves(run, hit, tangential) {
+  sendWave(run, ONLY_S, hit, tangential);
+  sendWave(run, ONLY_P, hit, tangential);
+}
+
+/**
+ * Parts the current ray, which is in a crystal, into the two waves. They go on from a sheet with
+ * the given tangential wave vector; with no `hit`, both keep the ray's direction.
+ */
+export function partIntoWaves(run, hit, tangential) {
+  unparted.copy(run.ray);
+  run.ray.intensity = 0;
+  sendWaves(run, hit, tangential);
+}
+
+export function crossCrystalFace(run, hit) {
+  const { ray } = run;
+  const tangential = waves.setFor(ray, hit).tangentialOf(ray);
+  const { reflection, transmission } = solveAnyFace(ray, hit, tangential);
+  transmission.applyTo(unparted.copy(ray));
+  unparted.medium = hit.beyond;
+  reflect(ray, hit);
+  reflection.applyTo(ray);
+  sendWaves(run, hit, tangential);
+}

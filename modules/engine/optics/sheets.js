@@ -1,0 +1,71 @@
+// What each kind of sheet does to the run's current ray. Each returns how the segment ended.
+import { ENDED } from "../constants.js";
+import { isInBand } from "./absorption.js";
+import { partIntoWaves, reflect } from "./crystals.js";
+import { IndexSurface } from "./IndexSurface.js";
+import { PERFECT_CONDUCTOR, polarize, retard } from "./polarization.js";
+
+const waves = new IndexSurface();
+
+function reflectAsMetal(ray, hit) {
+  reflect(ray, hit);
+  PERFECT_CONDUCTOR.applyTo(ray);
+}
+
+export function meetWall(run) {
+  run.absorb(run.ray, 0);
+  return ENDED.ABSORBED;
+}
+
+export function meetDetector(run, hit) {
+  const { ray } = run;
+  run.readings[hit.surface.part.index] += ray.intensity * ray.weight;
+  run.absorb(ray, 0);
+  return ENDED.DETECTED;
+}
+
+export function meetMirror(run, hit) {
+  const { ray } = run;
+  const { reflectance, opaqueBack } = hit.surface.part.props;
+  if (opaqueBack && hit.isFromBehind) return meetWall(run);
+  if (opaqueBack || reflectance === 1) {
+    run.absorb(ray, reflectance);
+    reflectAsMetal(ray, hit);
+  } else {
+    run.twin.copy(ray).intensity *= 1 - reflectance;
+    ray.intensity *= reflectance;
+    reflectAsMetal(ray, hit);
+    run.keepBrighter();
+  }
+  return ENDED.SHEET;
+}
+
+/** tan θ′ = tan θ − v/f, from either side. */
+export function meetIdealLens({ ray }, hit) {
+  const { ux, uy, part } = hit.surface;
+  const slope = (ray.dy * ux - ray.dx * uy) / hit.cos - hit.v / part.props.idealFocalMm;
+  const cos = 1 / Math.sqrt(1 + slope * slope);
+  ray.dx = (hit.nx - slope * uy) * cos;
+  ray.dy = (hit.ny + slope * ux) * cos;
+  return ENDED.SHEET;
+}
+
+export function meetFilter(run, hit) {
+  const { ray } = run;
+  const { props } = hit.surface.part;
+  if (!isInBand(props.passBandNm, ray.wavelengthNm)) {
+    if (props.dichroic) reflectAsMetal(ray, hit);
+    else run.absorb(ray, 0);
+    return ENDED.SHEET;
+  }
+  run.absorb(ray, props.transmittance);
+  if (props.mode === "band") return ENDED.SHEET;
+
+  const isInCrystal = ray.medium.crystal !== null;
+  const tangential = isInCrystal ? waves.setFor(ray, hit).tangentialOf(ray) : 0;
+  const axisDeg = hit.isFromBehind ? -props.axisDeg : props.axisDeg;
+  if (props.mode === "polarizer") run.absorb(ray, polarize(ray, axisDeg));
+  else retard(ray, axisDeg, props.retardanceDeg);
+  if (isInCrystal) partIntoWaves(run, hit, tangential);
+  return ENDED.SHEET;
+}

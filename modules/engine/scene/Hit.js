@@ -1,0 +1,118 @@
+import { JOINT_MM, TIE_MM } from "../constants.js";
+import { joinNeighbours } from "./joints.js";
+import { findNearest } from "./nearest.js";
+import { AIR } from "./Scene.js";
+
+const { sqrt } = Math;
+
+const SIDESTEPS_MM = [20 * TIE_MM, JOINT_MM / 10, 3 * JOINT_MM];
+
+/** Where a ray's segment ends. One is reused for a whole trace. */
+export class Hit {
+  constructor() {
+    /** The surface that acts on the ray, or null when it escapes. */
+    this.surface = null;
+    this.leastDistance = NaN;
+    this.distance = NaN;
+    this.x = NaN;
+    this.y = NaN;
+    /** The height on the surface. */
+    this.v = NaN;
+    /** The unit normal that points onward, and the cosine of the angle of incidence. */
+    this.nx = NaN;
+    this.ny = NaN;
+    this.cos = NaN;
+    /** Whether the light comes from the surface's +u side. */
+    this.isFromBehind = false;
+    /** The medium on the far side. */
+    this.beyond = AIR;
+    this.isCoated = false;
+    this.isCorner = false;
+    /** Whether the ray has only gone from one layer of a joint to the next. */
+    this.isInSameJoint = false;
+  }
+
+  find(scene, ray) {
+    findNearest(scene, ray, this);
+    if (this.surface === null && ray.medium !== AIR) {
+      // It crossed the very end of a joint, and passed beside the body that it was handed to.
+      const medium = scene.mediumAhead(ray);
+      ray.medium = medium === ray.medium ? AIR : medium;
+      findNearest(scene, ray, this);
+    }
+    if (this.surface === null) this.distance = scene.escapeMm;
+    this.x = ray.x + this.distance * ray.dx;
+    this.y = ray.y + this.distance * ray.dy;
+    this.isInSameJoint = false;
+    if (this.surface === null) return;
+    this.survey(scene, ray);
+    for (let i = 0; this.isCorner && !this.isInSameJoint && i < SIDESTEPS_MM.length; i++) {
+      this.sidestep(scene, ray, SIDESTEPS_MM[i]);
+    }
+  }
+
+  /** Works out the rest from `surface`, `distance`, `x` and `y`. */
+  survey(scene, ray) {
+    const { surface } = this;
+    const { part } = surface;
+    this.moveTo(surface, ray);
+    this.beyond = part.isBody ? (part === ray.medium ? AIR : part) : ray.medium;
+    this.isCoated = part.coated;
+    this.isCorner = part.hasCorners && surface.isNearEnd(this.v, 2 * TIE_MM);
+    this.isInSameJoint = part.order > ray.passed && this.distance * this.cos < JOINT_MM;
+    const neighbours = scene.neighboursOf(part);
+    if (neighbours.length > 0) joinNeighbours(neighbours, ray, this);
+  }
+
+  /** Makes `surface`, which passes through the hit's point, the one that acts. */
+  moveTo(surface, ray) {
+    const { ux, uy } = surface;
+    const x = this.x - surface.x;
+    const y = this.y - surface.y;
+    const v = y * ux - x * uy;
+    let nx = ux;
+    let ny = uy;
+    if (!surface.isFlat) {
+      const normalU = 1 - surface.curvature * (1 + surface.conic) * (x * ux + y * uy);
+      const normalV = -surface.curvature * v;
+      const scale = 1 / sqrt(normalU * normalU + normalV * normalV);
+      nx = (normalU * ux - normalV * uy) * scale;
+      ny = (normalU * uy + normalV * ux) * scale;
+    }
+    const cos = ray.dx * nx + ray.dy * ny;
+    const onward = cos < 0 ? -1 : 1;
+    this.surface = surface;
+    this.v = v;
+    this.nx = onward * nx;
+    this.ny = onward * ny;
+    this.cos = onward * cos;
+    this.isFromBehind = cos < 0;
+  }
+
+  /**
+   * A corner has no normal, so the ray lands a hair nearer the middle of the surface instead. The
+   * path to that point is searched afresh, because the corner's other surface may hide it.
+   */
+  sidestep(scene, ray, stepMm) {
+    const { surface, distance } = this;
+    const { dx, dy } = ray;
+    const isAboveMiddle = this.v > (surface.minV + surface.maxV) / 2 + JOINT_MM;
+    const step = isAboveMiddle === this.isFromBehind ? stepMm : -stepMm;
+    const toX = this.x - step * this.ny - ray.x;
+    const toY = this.y + step * this.nx - ray.y;
+    const length = sqrt(toX * toX + toY * toY);
+    ray.dx = toX / length;
+    ray.dy = toY / length;
+    findNearest(scene, ray, this);
+    if (this.distance < length + JOINT_MM) {
+      this.x = ray.x + this.distance * ray.dx;
+      this.y = ray.y + this.distance * ray.dy;
+    } else {
+      this.surface = surface;
+      this.distance = distance;
+    }
+    ray.dx = dx;
+    ray.dy = dy;
+    this.survey(scene, ray);
+  }
+}

@@ -1,0 +1,93 @@
+import { enclosedArea, encloses } from "../geometry/curves.js";
+import { cosDeg, sinDeg } from "../geometry/frame.js";
+import { flatSheet, shapeOf } from "../geometry/shapes.js";
+import { diffracts } from "../geometry/slits.js";
+
+/** What a part does to light. Sheets that lie on one another act in this order, and faces last. */
+export const ROLE = Object.freeze({
+  APERTURE: 0,
+  FILTER: 1,
+  DIFFRACTOR: 2,
+  IDEAL_LENS: 3,
+  MIRROR: 4,
+  DETECTOR: 5,
+  SCREEN: 6,
+  WALL: 7,
+  BODY: 8,
+});
+
+/** An order after that of every part. */
+export const LAST = 1 << 20;
+
+function roleOf({ kind, props }) {
+  switch (kind) {
+    case "slit":
+      if (props.count === 0) return ROLE.WALL;
+      return diffracts(props) ? ROLE.DIFFRACTOR : ROLE.APERTURE;
+    case "lens":
+      return props.idealFocalMm === null ? ROLE.BODY : ROLE.IDEAL_LENS;
+    case "filter":
+      return ROLE.FILTER;
+    case "mirror":
+      return ROLE.MIRROR;
+    case "detector":
+      return ROLE.DETECTOR;
+    case "screen":
+      return ROLE.SCREEN;
+    default:
+      return ROLE.BODY;
+  }
+}
+
+function crystalOf({ angleDeg, props }) {
+  const { ordinaryN, extraordinaryN, axisDeg, axisOutOfPlane } = props;
+  return {
+    axisX: cosDeg(angleDeg + axisDeg),
+    axisY: sinDeg(angleDeg + axisDeg),
+    axisOutOfPlane,
+    sIndex: axisOutOfPlane ? extraordinaryN : ordinaryN,
+    pIndexAlongAxis: ordinaryN,
+    pIndexAcrossAxis: axisOutOfPlane ? ordinaryN : extraordinaryN,
+  };
+}
+
+/** An element as the tracer sees it: a sheet, or a body that is also the medium inside it. */
+export class Part {
+  constructor(element, index) {
+    const { kind, props } = element;
+    this.id = element.id;
+    this.index = index;
+    this.props = props;
+    this.role = roleOf(element);
+    this.isBody = this.role === ROLE.BODY;
+    this.isAperture = this.role === ROLE.APERTURE;
+    this.takesReadings = this.role === ROLE.DETECTOR || this.role === ROLE.SCREEN;
+
+    this.x = element.x;
+    this.y = element.y;
+    this.cos = cosDeg(element.angleDeg);
+    this.sin = sinDeg(element.angleDeg);
+    // A slit may have a million openings, so they are found by arithmetic on one whole plate.
+    this.curves = (kind === "slit" ? flatSheet(props.lengthMm) : shapeOf(element)).curves;
+    this.area = this.isBody ? enclosedArea(this.curves) : 0;
+    this.hasCorners = this.isBody && props.shape !== "disc";
+    this.mayTouchItself = props.shape === "polygon";
+
+    this.glass = props.glass ? { A: props.glass.A, B: props.glass.B } : null;
+    this.crystal = kind === "crystal" ? crystalOf(element) : null;
+    this.coated = props.coated === true;
+    this.absorbs = props.absorptionPerMm > 0;
+
+    // The scene fills these in.
+    this.order = LAST;
+    this.surfaces = null;
+    this.box = null;
+    this.neighbours = null;
+  }
+
+  contains(point) {
+    const x = point.x - this.x;
+    const y = point.y - this.y;
+    return encloses(this.curves, x * this.cos + y * this.sin, y * this.cos - x * this.sin);
+  }
+}

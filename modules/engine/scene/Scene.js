@@ -1,0 +1,106 @@
+import { withDefaults } from "../../scheme/index.js";
+import { JOINT_MM } from "../constants.js";
+import { boxAround, buildBoxTree } from "./Box.js";
+import { LAST, Part } from "./Part.js";
+import { Surface } from "./Surface.js";
+
+const SAME_AREA = 1e-12;
+const SHORTEST_ESCAPE_MM = 1000;
+const BESIDE_MM = 1e-10;
+
+/** The medium outside every body. */
+export const AIR = new Part(
+  withDefaults({ id: "", kind: "medium", props: { glass: { A: 1, B: 0 } } }),
+  -1,
+);
+
+const byId = (a, b) => (a.id < b.id ? -1 : Number(a.id > b.id));
+
+function byPrecedence(a, b) {
+  if (a.role !== b.role) return a.role - b.role;
+  return Math.abs(a.area - b.area) > SAME_AREA * a.area ? a.area - b.area : byId(a, b);
+}
+
+const left = { x: NaN, y: NaN };
+const right = { x: NaN, y: NaN };
+
+/**
+ * Elements made ready to trace. A part's `order` settles every tie without regard to list order:
+ * sheets come first, in the order in which they act, then bodies from the smallest to the largest.
+ */
+export class Scene {
+  constructor(elements) {
+    this.sources = [];
+    this.parts = [];
+    this.surfaces = [];
+    elements.forEach((given, index) => {
+      const element = withDefaults(given);
+      if (!element.enabled) return;
+      if (element.kind === "source") this.sources.push({ id: element.id, index, element });
+      else this.parts.push(new Part(element, index));
+    });
+    this.sources.sort(byId);
+    this.parts = this.parts.filter((part) => part.curves.length > 0).sort(byPrecedence);
+    this.parts.forEach((part, order) => this.place(part, order));
+    this.bodies = this.parts.filter((part) => part.isBody);
+    this.tree = buildBoxTree(this.parts.map((part) => part.box));
+    this.escapeMm = this.measureEscape();
+  }
+
+  place(part, order) {
+    part.order = order;
+    part.surfaces = [];
+    const boxes = [];
+    for (let i = 0; i < part.curves.length; i++) {
+      const surface = new Surface(part, part.curves[i], this.surfaces.length);
+      this.surfaces.push(surface);
+      part.surfaces.push(surface);
+      boxes.push(surface.bounds());
+    }
+    part.box = boxes.length === 1 ? boxes[0] : boxAround(boxes);
+    part.box.part = part;
+  }
+
+  /** A length that takes any ray clear of the scene, in round steps so that it seldom changes. */
+  measureEscape() {
+    if (this.tree === null) return SHORTEST_ESCAPE_MM;
+    const { x, y, halfWidth, halfHeight } = this.tree;
+    const radius = this.sources.reduce(
+      (farthest, { element }) => Math.max(farthest, Math.hypot(element.x - x, element.y - y)),
+      Math.hypot(halfWidth, halfHeight),
+    );
+    return SHORTEST_ESCAPE_MM * Math.ceil((2 * radius) / SHORTEST_ESCAPE_MM);
+  }
+
+  mediumOfOrder(order) {
+    return order === LAST ? AIR : this.parts[order];
+  }
+
+  /** The parts that may touch or overlap this one, in order. */
+  neighboursOf(part) {
+    if (part.neighbours === null) {
+      const { parts } = this;
+      part.neighbours = [];
+      for (let i = 0; i < parts.length; i++) {
+        const other = parts[i];
+        const isNear = other === part ? part.mayTouchItself : other.box.overlaps(part.box);
+        if (isNear) part.neighbours.push(other);
+      }
+    }
+    return part.neighbours;
+  }
+
+  /** The medium that a ray sets out in. On a face that is the one ahead; along a face, the body. */
+  mediumAhead({ x, y, dx, dy }) {
+    left.x = x + JOINT_MM * dx - BESIDE_MM * dy;
+    left.y = y + JOINT_MM * dy + BESIDE_MM * dx;
+    right.x = x + JOINT_MM * dx + BESIDE_MM * dy;
+    right.y = y + JOINT_MM * dy - BESIDE_MM * dx;
+    const { bodies } = this;
+    for (let i = 0; i < bodies.length; i++) {
+      const body = bodies[i];
+      if (body.box.holds(left) && (body.contains(left) || body.contains(right))) return body;
+    }
+    return AIR;
+  }
+}

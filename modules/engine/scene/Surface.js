@@ -1,0 +1,93 @@
+import { JOINT_MM, TIE_MM } from "../constants.js";
+import { sag } from "../geometry/curves.js";
+import { Box } from "./Box.js";
+
+const { abs, sqrt } = Math;
+
+/** Where a point lies relative to a surface: its height, its distance, and the unit normal there. */
+export class Foot {
+  constructor() {
+    this.v = NaN;
+    this.distance = NaN;
+    this.nx = NaN;
+    this.ny = NaN;
+  }
+}
+
+/**
+ * The one shape that light meets: the conic c·(v² + (1 + k)·u²) = 2u from minV to maxV, which is a
+ * straight line when c is 0. Its frame is at (x, y), and on a body (ux, uy) points outward.
+ */
+export class Surface {
+  constructor(part, curve, id) {
+    const { from, to, curvature } = curve;
+    const isFlat = curvature === 0;
+    const alongU = isFlat ? to[0] - from[0] : 0;
+    const alongV = to[1] - from[1];
+    const chord = sqrt(alongU * alongU + alongV * alongV);
+    const axisU = alongV / chord;
+    const axisV = -alongU / chord;
+    const originU = isFlat ? (from[0] + to[0]) / 2 : curve.vertexU;
+    const originV = isFlat ? (from[1] + to[1]) / 2 : 0;
+    const { cos, sin } = part;
+    // Every surface overhangs its ends, so that no ray slips between two that meet.
+    const overhang = part.isBody ? TIE_MM : JOINT_MM;
+
+    this.id = id;
+    this.part = part;
+    this.isRim = curve.role === "rim";
+    this.isFlat = isFlat;
+    this.x = part.x + originU * cos - originV * sin;
+    this.y = part.y + originU * sin + originV * cos;
+    this.ux = axisU * cos - axisV * sin;
+    this.uy = axisU * sin + axisV * cos;
+    this.curvature = curvature * axisU;
+    this.conic = curve.conic;
+    this.minV = (isFlat ? -chord / 2 : from[1] * axisU) - overhang;
+    this.maxV = (isFlat ? chord / 2 : to[1] * axisU) + overhang;
+    // An ellipse's far half, where the normal's u is negative, is no part of the surface.
+    this.leastNormalU = -overhang * abs(curvature);
+  }
+
+  bounds() {
+    const { ux, uy, minV, maxV } = this;
+    const u = this.isFlat ? 0 : sag(this.curvature, this.conic, maxV > -minV ? maxV : minV) / 2;
+    const v = (minV + maxV) / 2;
+    const halfU = abs(u) + 2 * JOINT_MM;
+    const halfV = maxV - v + 2 * JOINT_MM;
+    const cos = abs(ux);
+    const sin = abs(uy);
+    return new Box(
+      this.x + u * ux - v * uy,
+      this.y + u * uy + v * ux,
+      halfU * cos + halfV * sin,
+      halfU * sin + halfV * cos,
+    );
+  }
+
+  isNearEnd(v, withinMm) {
+    return v < this.minV + withinMm || v > this.maxV - withinMm;
+  }
+
+  /** Whether a point is within a joint's width of the surface. If so, `foot` says where. */
+  isAt(point, foot) {
+    const { ux, uy, curvature } = this;
+    const x = point.x - this.x;
+    const y = point.y - this.y;
+    const v = y * ux - x * uy;
+    if (v < this.minV || v > this.maxV) return false;
+    const u = x * ux + y * uy;
+    const normalU = 1 - curvature * (1 + this.conic) * u;
+    const normalV = -curvature * v;
+    const slopeSquared = normalU * normalU + normalV * normalV;
+    const excess = (u * (1 + normalU) + v * normalV) / 2;
+    if (excess * excess >= JOINT_MM * JOINT_MM * slopeSquared) return false;
+    if (normalU < this.leastNormalU) return false;
+    const slope = sqrt(slopeSquared);
+    foot.v = v;
+    foot.distance = abs(excess) / slope;
+    foot.nx = (normalU * ux - normalV * uy) / slope;
+    foot.ny = (normalU * uy + normalV * ux) / slope;
+    return true;
+  }
+}

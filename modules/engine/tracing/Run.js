@@ -1,0 +1,112 @@
+import { TRACE_LIMITS } from "../constants.js";
+import { WaitingFans } from "../emitters/WaitingFans.js";
+import { Ray } from "../optics/Ray.js";
+import { Hit } from "../scene/Hit.js";
+import { Scene } from "../scene/Scene.js";
+import { BranchQueue } from "./BranchQueue.js";
+import { SegmentLog } from "./SegmentLog.js";
+
+const MOST_BOUNCES = TRACE_LIMITS.bounces;
+// Rounding must not drop a ray that is exactly at the cut-off, nor choose between equal halves.
+const FAINTEST = TRACE_LIMITS.cutOff * (1 - 1e-12);
+const CLEARLY_BRIGHTER = 1 + 1e-9;
+
+// A drag traces every frame, so a finished run leaves its buffers for the next.
+let spareBuffers = null;
+
+/** The state of one trace, and its account of where the light goes. */
+export class Run {
+  constructor(elements, budget) {
+    this.scene = new Scene(elements);
+    this.budget = budget;
+    const { log, queue } = spareBuffers ?? { log: new SegmentLog(), queue: new BranchQueue() };
+    spareBuffers = null;
+    this.log = log;
+    this.queue = queue;
+    this.fans = new WaitingFans();
+
+    /** The ray being followed, and room for a second one where it splits. */
+    this.ray = new Ray();
+    this.twin = new Ray();
+    this.hit = new Hit();
+
+    this.power = { absorbed: 0, escaped: 0, dropped: 0, truncated: 0 };
+    this.readings = new Float64Array(elements.length);
+    this.ranOutOfRoom = false;
+    this.pruned = false;
+    this.thinned = false;
+    /** The length of the log at which the run next pauses. */
+    this.pauseAt = 0;
+  }
+
+  room() {
+    return this.budget - this.log.count;
+  }
+
+  /** Absorbs all of a ray but the part `kept`. */
+  absorb(ray, kept) {
+    this.power.absorbed += (1 - kept) * ray.intensity * ray.weight;
+    ray.intensity *= kept;
+  }
+
+  /** Whether a ray is within the cut-off and the bounce limit. If not, it is written off. */
+  admits(ray) {
+    if (ray.intensity < FAINTEST) this.power.dropped += ray.intensity * ray.weight;
+    else if (ray.bounces > MOST_BOUNCES) this.power.truncated += ray.intensity * ray.weight;
+    else return true;
+    return false;
+  }
+
+  /** Writes off light for which the budget has no room. */
+  prune(share) {
+    this.power.truncated += share;
+    this.pruned = true;
+  }
+
+  /** After a split into `ray` and `twin`, goes on with the brighter and queues the other. */
+  keepBrighter() {
+    const { ray, twin, queue } = this;
+    let dimmer = twin;
+    if (twin.intensity > ray.intensity * CLEARLY_BRIGHTER) {
+      dimmer = ray;
+      this.ray = twin;
+      this.twin = ray;
+    }
+    if (!this.admits(dimmer)) return;
+    const room = this.room();
+    if (queue.size >= room && queue.isFullFor(dimmer.intensity, room)) {
+      this.prune(dimmer.intensity * dimmer.weight);
+    } else {
+      queue.push(dimmer);
+    }
+  }
+
+  /** Taken while no fan waits. */
+  checkpoint() {
+    return {
+      count: this.log.count,
+      queue: this.queue.checkpoint(),
+      power: { ...this.power },
+      readings: this.readings.slice(),
+      pruned: this.pruned,
+    };
+  }
+
+  restore({ count, queue, power, readings, pruned }) {
+    this.pauseAt -= this.log.count - count;
+    this.log.count = count;
+    this.queue.restore(queue);
+    this.fans.clear();
+    Object.assign(this.power, power);
+    this.readings.set(readings);
+    this.pruned = pruned;
+    this.ranOutOfRoom = false;
+  }
+
+  /** Gives up the buffers; the log must not be read afterwards. */
+  release() {
+    this.log.count = 0;
+    this.queue.clear();
+    spareBuffers = { log: this.log, queue: this.queue };
+  }
+}

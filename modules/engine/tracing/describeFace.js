@@ -1,0 +1,57 @@
+import { ENDED } from "../constants.js";
+import { RADIANS_PER_DEGREE } from "../geometry/frame.js";
+import { solveAnyFace } from "../optics/crystals.js";
+import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
+import { Ray } from "../optics/Ray.js";
+import { Hit } from "../scene/Hit.js";
+import { AIR, Scene } from "../scene/Scene.js";
+
+const sceneOfRays = new WeakMap();
+
+function replay(rays, i) {
+  if (!sceneOfRays.has(rays)) sceneOfRays.set(rays, new Scene(rays.elements));
+  const scene = sceneOfRays.get(rays);
+  const distance = Math.hypot(rays.x2[i] - rays.x1[i], rays.y2[i] - rays.y1[i]);
+  const ray = Object.assign(new Ray(), {
+    dx: (rays.x2[i] - rays.x1[i]) / distance,
+    dy: (rays.y2[i] - rays.y1[i]) / distance,
+    wavelengthNm: rays.wavelengthNm[i],
+    s1: rays.s1[i],
+    medium: scene.bodies.find(({ index }) => index === rays.medium[i]) ?? AIR,
+  });
+  const surface = scene.surfaces[rays.surface[i]];
+  const hit = Object.assign(new Hit(), { surface, distance, x: rays.x2[i], y: rays.y2[i] });
+  hit.survey(scene, ray);
+  return { ray, hit };
+}
+
+const degreesFromNormal = ({ dx, dy }, { nx, ny }) =>
+  Math.atan2(Math.abs(dy * nx - dx * ny), dx * nx + dy * ny) / RADIANS_PER_DEGREE;
+
+export function describeFace(rays, i) {
+  if (rays.ended[i] === ENDED.ESCAPED) return null;
+  const { ray, hit } = replay(rays, i);
+  const waves = new IndexSurface().setFor(ray, hit);
+  const tangential = waves.tangentialOf(ray);
+  const n1 = waves.indexAt(tangential);
+  const landing = {
+    x: hit.x,
+    y: hit.y,
+    normal: [0 - hit.nx, 0 - hit.ny],
+    isInterface: rays.ended[i] === ENDED.FACE,
+    incidenceDeg: degreesFromNormal(ray, hit),
+    n1,
+  };
+  if (!landing.isInterface) return { ...landing, refractionDeg: null, n2: n1, Rs: null, Rp: null };
+
+  const { reflection } = solveAnyFace(ray, hit, tangential);
+  ray.medium = hit.beyond;
+  const refracts = waves.setFor(ray, hit).aim(ray, tangential, ONWARD);
+  return {
+    ...landing,
+    refractionDeg: refracts ? degreesFromNormal(ray, hit) : null,
+    n2: waves.indexAt(tangential),
+    Rs: reflection.s,
+    Rp: reflection.p,
+  };
+}

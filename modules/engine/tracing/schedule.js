@@ -1,0 +1,116 @@
+// The order in which light is traced, so that whatever the budget, the brightest is there: the
+// direct rays of the sources, then of the fans that they make, then branches from bright to dim.
+//
+// Sources and fans are emitters, which can give their light in more or fewer rays:
+//   share             all the light that it gives
+//   countAt(density)  about how many rays it has at a density from 0 (one ray) to 1 (all it wants)
+//   prepare(density)  gets those rays ready, and returns their exact number
+//   launch(run, i)    makes ray i the run's current ray; called in order
+import { Lamp } from "../emitters/Lamp.js";
+import { follow } from "./follow.js";
+
+// The part of the room that thinned rays aim to fill. The rest is for their fans and branches.
+const FILL = 0.7;
+// With more rays than this a small trial comes first, since a pass that overflows is wasted.
+const trialThreshold = (room) => Math.max(200, room / 25);
+const trialSize = (room) => Math.max(16, room / 200);
+// How far a trial's estimate may exceed the room before the full pass is not even tried.
+const TRIAL_DOUBT = 1.25;
+
+function followBranch(run) {
+  run.queue.popInto(run.ray, run.scene);
+  follow(run);
+}
+
+/** Traces an emitter's direct rays from `first` until a pause is due, and returns the next one. */
+function launchSome(run, emitter, first, count) {
+  const { log, queue } = run;
+  let next = first;
+  while (next < count && log.count < run.pauseAt) {
+    emitter.launch(run, next++);
+    follow(run);
+    while (queue.hasDirectLight()) followBranch(run);
+    if (run.ranOutOfRoom) break;
+  }
+  return next;
+}
+
+/** Returns how many rays were launched. Only the last pass goes on when the room runs out. */
+function* launchAll(run, emitters, density, isLastPass) {
+  let launched = 0;
+  for (let i = 0; i < emitters.length; i++) {
+    const count = emitters[i].prepare(density);
+    for (let next = 0; next < count;) {
+      if (run.log.count >= run.pauseAt) yield;
+      next = launchSome(run, emitters[i], next, count);
+      if (run.ranOutOfRoom && !isLastPass) return launched + next;
+    }
+    launched += count;
+  }
+  return launched;
+}
+
+const countRays = (emitters, density) =>
+  emitters.reduce((sum, emitter) => sum + emitter.countAt(density), 0);
+
+/** The highest density, up to `limit`, at which the emitters have no more than so many rays. */
+function densityFor(emitters, rays, limit) {
+  if (rays <= emitters.length) return 0;
+  let density = limit;
+  for (let count = countRays(emitters, limit); count > rays; count = countRays(emitters, density)) {
+    density *= Math.min(0.9, Math.sqrt(rays / count));
+  }
+  return density;
+}
+
+/** Traces the emitters' direct rays as densely as fits, up to `limit`, and returns that density. */
+function* shine(run, emitters, limit) {
+  const room = run.room();
+  const wanted = countRays(emitters, limit);
+  const start = run.checkpoint();
+  let isTrial = wanted > Math.min(room, trialThreshold(room)) && wanted > emitters.length;
+  let density = isTrial ? densityFor(emitters, trialSize(room), limit) : limit;
+  for (;;) {
+    const planned = countRays(emitters, density);
+    const isFewest = planned === emitters.length;
+    const launched = yield* launchAll(run, emitters, density, isFewest);
+    const fitted = !run.ranOutOfRoom;
+    if (fitted ? !isTrial : isFewest) {
+      if (planned < wanted) run.thinned = true;
+      return density;
+    }
+    const affordable = (launched * room) / Math.max(1, room - run.room());
+    if (fitted && wanted <= affordable * TRIAL_DOUBT) density = limit;
+    else if (fitted) density = densityFor(emitters, FILL * affordable, limit);
+    else density = densityFor(emitters, FILL * Math.min(affordable, planned), density);
+    isTrial = false;
+    run.restore(start);
+  }
+}
+
+function followBranches(run) {
+  const { log, queue, fans } = run;
+  const stopAt = Math.min(run.pauseAt, run.budget);
+  while (log.count < stopAt && queue.hasBrighterThan(fans.brightest)) followBranch(run);
+}
+
+/** Traces a whole run, yielding whenever its log reaches `run.pauseAt`. */
+export function* traceRun(run) {
+  const { scene, log, queue, fans } = run;
+  const lamps = scene.sources.map((source) => new Lamp(source));
+  yield* shine(run, lamps, 1);
+
+  let fanDensity = 1;
+  while (run.room() > 0 && (fans.brightest > 0 || queue.size > 0)) {
+    while (run.room() > 0 && fans.brightest > 0) {
+      fanDensity = yield* shine(run, fans.take(scene, log), fanDensity);
+    }
+    while (run.room() > 0 && queue.hasBrighterThan(fans.brightest)) {
+      if (log.count >= run.pauseAt) yield;
+      followBranches(run);
+    }
+  }
+
+  if (queue.size > 0) run.prune(queue.waitingShare());
+  if (fans.brightest > 0) fans.take(scene, log).forEach((fan) => run.prune(fan.share));
+}
