@@ -1,0 +1,156 @@
+import { createSelector, createSlice, original } from "@reduxjs/toolkit";
+
+import { LIMITS } from "../../modules/scheme/index.js";
+import * as History from "./history.js";
+
+// The open scheme is kept in two parts. Its elements, annotations and overlays are the present of
+// an undo history. Its `details` (id, name, view, dates) stay as they are through any undo.
+const CLOSED = {
+  details: null,
+  history: History.createHistory(null),
+  selection: [],
+  // The name and content as opened or last saved; null for a restored draft.
+  baseline: null,
+  isStored: false,
+  openings: 0,
+};
+
+function split({ elements, annotations, overlays, ...details }) {
+  const content = { elements, annotations, overlays };
+  return { details, content, baseline: { name: details.name, content } };
+}
+
+/** Why `added`, as `{elements, annotations}`, does not fit in the scheme, or null when it does. */
+export function limitProblem(scheme, added) {
+  const full = ["elements", "annotations"].find(
+    (list) => scheme[list].length + (added[list]?.length ?? 0) > LIMITS[list],
+  );
+  return full ? `A scheme holds at most ${LIMITS[full]} ${full}. Delete some to make room.` : null;
+}
+
+/** A reducer from a change to the history. Whatever the change removes leaves the selection too. */
+const throughHistory = (change) => (draft, action) => {
+  const editor = original(draft);
+  if (!editor.details) return editor;
+  const history = change(editor.history, action.payload);
+  if (history === editor.history) return editor;
+  const { elements, annotations } = history.present;
+  const ids = new Set([...elements, ...annotations].map((item) => item.id));
+  return { ...editor, history, selection: without(editor.selection, (id) => !ids.has(id)) };
+};
+
+/** A reducer that edits the elements and the annotations alike. */
+const throughLists = (change) =>
+  throughHistory((history, payload) => {
+    const { present } = history;
+    const elements = change(present.elements, payload, "elements");
+    const annotations = change(present.annotations, payload, "annotations");
+    return History.record(history, { ...present, elements, annotations }, payload.run);
+  });
+
+// These return the very list when it does not change, so that moving a label traces nothing.
+const without = (list, goes) => (list.some(goes) ? list.filter((item) => !goes(item)) : list);
+const extended = (list, added = []) => (added.length > 0 ? [...list, ...added] : list);
+const replaced = (list, changed = []) =>
+  changed.length > 0 ? list.map((item) => changed.find(({ id }) => id === item.id) ?? item) : list;
+
+export const editorSlice = createSlice({
+  name: "editor",
+  initialState: CLOSED,
+  reducers: {
+    schemeOpened(editor, { payload: { scheme, saved = false, changed = false } }) {
+      const { details, content, baseline } = split(scheme);
+      return {
+        ...CLOSED,
+        details,
+        history: History.createHistory(content),
+        baseline: changed ? null : baseline,
+        isStored: saved,
+        openings: editor.openings + 1,
+      };
+    },
+    schemeSaved(editor, { payload: scheme }) {
+      if (!editor.details) return;
+      const { details, baseline } = split(scheme);
+      editor.details = { ...details, view: editor.details.view };
+      editor.baseline = baseline;
+      editor.isStored = true;
+      editor.history = History.endRun(original(editor).history);
+    },
+    editorClosed: (editor) => ({ ...CLOSED, openings: editor.openings }),
+    schemeRenamed(editor, { payload: name }) {
+      if (editor.details) editor.details.name = name;
+    },
+    viewChanged(editor, { payload: view }) {
+      if (editor.details) editor.details.view = view;
+    },
+    selected(editor, { payload: ids }) {
+      const { selection, history } = original(editor);
+      if (History.sameData(selection, ids)) return;
+      editor.selection = ids;
+      editor.history = History.endRun(history);
+    },
+    itemsAdded: throughHistory((history, added) => {
+      const { present } = history;
+      if (limitProblem(present, added)) return history;
+      const elements = extended(present.elements, added.elements);
+      const annotations = extended(present.annotations, added.annotations);
+      return History.record(history, { ...present, elements, annotations });
+    }),
+    itemsChanged: throughLists((list, changed, name) => replaced(list, changed[name])),
+    itemsRemoved: throughLists((list, ids) => without(list, ({ id }) => ids.includes(id))),
+    overlaysChanged: throughHistory((history, { run, ...changed }) => {
+      const overlays = { ...history.present.overlays, ...changed };
+      return History.record(history, { ...history.present, overlays }, run);
+    }),
+    gestureStarted: throughHistory(History.beginGesture),
+    gestureEnded: throughHistory(History.endGesture),
+    gestureCancelled: throughHistory(History.cancelGesture),
+    undone: throughHistory(History.undo),
+    redone: throughHistory(History.redo),
+  },
+});
+
+export const {
+  editorClosed,
+  gestureCancelled,
+  gestureEnded,
+  gestureStarted,
+  itemsAdded,
+  itemsChanged,
+  itemsRemoved,
+  overlaysChanged,
+  redone,
+  schemeOpened,
+  schemeRenamed,
+  schemeSaved,
+  selected,
+  undone,
+  viewChanged,
+} = editorSlice.actions;
+
+const selectContent = (state) => state.editor.history.present;
+
+/** The open scheme, or null. */
+export const selectScheme = createSelector(
+  [(state) => state.editor.details, selectContent],
+  (details, content) => details && { ...details, ...content },
+);
+
+export const selectName = (state) => state.editor.details?.name;
+export const selectSelection = (state) => state.editor.selection;
+export const selectCanUndo = (state) => History.canUndo(state.editor.history);
+export const selectCanRedo = (state) => History.canRedo(state.editor.history);
+export const selectInGesture = (state) => History.inGesture(state.editor.history);
+
+/** Goes up with each scheme that is opened. An id would not do, since saving may change it. */
+export const selectOpenings = (state) => state.editor.openings;
+
+/** Whether leaving would lose work. */
+export const selectHasChanges = createSelector(
+  [(state) => state.editor.baseline, selectName, selectContent],
+  (baseline, name, content) => content !== null && !History.sameData(baseline, { name, content }),
+);
+
+/** Whether the library holds the scheme just as it stands. */
+export const selectIsSaved = (state) => state.editor.isStored && !selectHasChanges(state);
