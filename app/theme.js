@@ -21,7 +21,7 @@ export const COLORS = {
 
 export const FONTS = { medium: "Inter-Medium", semibold: "Inter-SemiBold", bold: "Inter-Bold" };
 
-export const MOTION = { fadeMs: 190, panelMs: 280, noticeMs: 1800 };
+export const MOTION = { fadeMs: 190, panelMs: 280, noticeMs: 1800, repeatMs: 70 };
 
 const RADII = {
   dial: 8,

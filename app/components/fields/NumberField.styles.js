@@ -1,0 +1,14 @@
+import { themedStyles } from "../../hooks/themedStyles.js";
+
+export default themedStyles(({ colors, sizes, space }) => ({
+  input: { paddingRight: space.hair, fontVariant: ["tabular-nums"] },
+  unit: { marginRight: space.sm },
+  key: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    borderLeftWidth: 1,
+    borderLeftColor: colors.card,
+  },
+}));

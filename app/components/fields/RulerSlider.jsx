@@ -1,0 +1,157 @@
+import Slider from "@react-native-community/slider";
+import { useRef, useState } from "react";
+import { Platform, View } from "react-native";
+
+import { fieldProblem } from "../../../modules/scheme/index.js";
+import { useServices } from "../../context/ServicesContext.js";
+import { useOnUnmount } from "../../hooks/useOnUnmount.js";
+import { useSetting } from "../../hooks/useSetting.js";
+import { formatAmount, shownUnitSize } from "../../utils/numbers.js";
+import { fineStep, nudged, ticked, tickStep } from "../../utils/ruler.js";
+import NudgeButton from "./NudgeButton.jsx";
+import useStyles from "./RulerSlider.styles.js";
+import RulerTicks, { TICK_PITCH } from "./RulerTicks.jsx";
+
+// The slider lies unseen over the ruler and far past its ends. Only its travel counts, so a touch
+// never makes the value jump, and a scrub may run on beyond the ruler.
+const TRAVEL_TICKS = 400;
+// iOS follows only a touch that lands on the thumb, so there the thumb covers the whole ruler.
+const THUMB_SIZE = Platform.select({ ios: 480 });
+const TRACK = { width: TRAVEL_TICKS * TICK_PITCH + (THUMB_SIZE ?? 0) };
+
+const KEY_TICKS = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  PageUp: 10,
+  PageDown: -10,
+};
+const ACTION_TICKS = { increment: 1, decrement: -1 };
+const ACTIONS = Object.keys(ACTION_TICKS).map((name) => ({ name }));
+
+/**
+ * A ticked ruler that slides under a needle, between two fine-nudge buttons, for a number `field`
+ * as in modules/scheme. `onChange(value)` may refuse a value by returning the reason, and the ruler
+ * then stops at the last one that is taken. Changes outside a scrub are nudges.
+ */
+export default function RulerSlider({
+  field,
+  value,
+  label = field.label,
+  disabled,
+  style,
+  onChange,
+  onScrubStart,
+  onScrubEnd,
+  onScrubCancel = onScrubEnd,
+}) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const [angleUnit] = useSetting("angleUnit");
+  const [scrubStep, setScrubStep] = useState(null);
+  const [scrubCount, setScrubCount] = useState(0);
+  const scrub = useRef(null);
+  const step = scrubStep ?? tickStep(field, value, angleUnit);
+  const unitSize = shownUnitSize(field.unit, angleUnit);
+
+  const offer = (next) => {
+    if (fieldProblem(field, next) || typeof onChange(next) === "string") return false;
+    if (next !== value) haptics.tick();
+    return true;
+  };
+
+  const startScrub = () => {
+    scrub.current = { from: value, anchor: null, ticks: 0 };
+    setScrubStep(step);
+    onScrubStart?.();
+  };
+
+  const slide = (position) => {
+    const { current } = scrub;
+    if (!current) return;
+    current.anchor ??= position;
+    let ticks = Math.round(current.anchor - position);
+    while (ticks !== current.ticks && !offer(ticked(field, current.from, ticks, step))) {
+      ticks += Math.sign(current.ticks - ticks);
+    }
+    current.ticks = ticks;
+  };
+
+  const finishScrub = (tell) => {
+    if (!scrub.current) return;
+    scrub.current = null;
+    setScrubStep(null);
+    // A new slider starts from the middle of its travel again.
+    setScrubCount((count) => count + 1);
+    tell?.();
+  };
+  useOnUnmount(() => finishScrub(onScrubEnd));
+
+  const moveBy = (ticks) => !disabled && offer(ticked(field, value, ticks, step));
+  const nudge = (sign) => offer(nudged(field, value, sign * fineStep(field, value, angleUnit)));
+
+  const moveByKey = (event) => {
+    if (!KEY_TICKS[event.key]) return;
+    event.preventDefault();
+    moveBy(KEY_TICKS[event.key] * (event.shiftKey ? 10 : 1));
+  };
+
+  return (
+    <View style={[styles.row, style]}>
+      <NudgeButton
+        label={`Decrease ${label}`}
+        icon="remove"
+        disabled={disabled}
+        onNudge={() => nudge(-1)}
+      />
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityActions={ACTIONS}
+        aria-label={`${label} ruler`}
+        aria-disabled={disabled}
+        aria-valuenow={Math.round(value ?? 0)}
+        aria-valuetext={
+          value === null ? field.nullLabel : formatAmount(value, field.unit, { angleUnit })
+        }
+        tabIndex={disabled ? -1 : 0}
+        onAccessibilityAction={({ nativeEvent }) => moveBy(ACTION_TICKS[nativeEvent.actionName])}
+        onKeyDown={moveByKey}
+        style={[styles.ruler, disabled && styles.disabled]}
+      >
+        <View aria-hidden style={styles.window}>
+          <RulerTicks
+            value={value && value / unitSize}
+            step={step / unitSize}
+            min={field.min / unitSize}
+            max={field.max / unitSize}
+          />
+          <Slider
+            key={scrubCount}
+            testID="ruler-track"
+            disabled={disabled}
+            maximumValue={TRAVEL_TICKS}
+            value={TRAVEL_TICKS / 2}
+            step={1}
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
+            thumbTintColor="transparent"
+            thumbSize={THUMB_SIZE}
+            onSlidingStart={startScrub}
+            onValueChange={slide}
+            onSlidingComplete={() => finishScrub(onScrubEnd)}
+            onResponderTerminate={() => finishScrub(onScrubCancel)}
+            style={[styles.track, TRACK]}
+          />
+        </View>
+      </View>
+      <NudgeButton
+        label={`Increase ${label}`}
+        icon="add"
+        disabled={disabled}
+        onNudge={() => nudge(1)}
+      />
+    </View>
+  );
+}
