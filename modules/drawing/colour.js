@@ -1,6 +1,13 @@
 /** Light outside this band is drawn dashed: ultraviolet in lilac, infrared in dusty red. */
 export const VISIBLE_NM = Object.freeze([380, 780]);
 
+export const BAND = Object.freeze({ VISIBLE: 0, ULTRAVIOLET: 1, INFRARED: 2 });
+
+export function bandOf(nm) {
+  if (nm < VISIBLE_NM[0]) return BAND.ULTRAVIOLET;
+  return nm > VISIBLE_NM[1] ? BAND.INFRARED : BAND.VISIBLE;
+}
+
 const ULTRAVIOLET = [196, 160, 255];
 const INFRARED = [226, 116, 116];
 
@@ -39,10 +46,12 @@ export const linearRgb = (nm) => wavelengthRgb(nm).map((value) => (value / 255) 
 // The eye takes a nearly even mixture for white.
 const WHITE_ABOVE = 0.66;
 
+export const isWhite = (r, g, b) => Math.min(r, g, b) >= WHITE_ABOVE * Math.max(r, g, b);
+
 /** The hue of a sum of linear colours at full brightness, as [r, g, b] from 0 to 255. */
 export function hueOfSum(r, g, b) {
+  if (isWhite(r, g, b)) return [255, 255, 255];
   const peak = Math.max(r, g, b);
-  if (Math.min(r, g, b) >= WHITE_ABOVE * peak) return [255, 255, 255];
   return [r, g, b].map((value) => Math.round(255 * Math.sqrt(value / peak)));
 }
 

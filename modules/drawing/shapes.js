@@ -9,7 +9,7 @@ const MEAN_GLYPH_WIDTH = 0.58;
 
 export const hundredths = (value) => Math.round(value * 100) / 100;
 
-const pair = (point) => `${hundredths(point[0])} ${hundredths(point[1])}`;
+export const pair = (point) => `${hundredths(point[0])} ${hundredths(point[1])}`;
 const through = (points) => `M${points.map(pair).join("L")}`;
 const path = (d, style) => ({ type: "path", d, ...style });
 

@@ -1,0 +1,92 @@
+import { cosDeg, outlineOf, sinDeg } from "../../engine/index.js";
+import { cauchyIndex, LINE_NM } from "../../materials/index.js";
+import { lightColor, wavelengthRgb } from "../colour.js";
+import { clamp } from "../frame.js";
+import { polylines } from "../shapes.js";
+import { tintOutside } from "./tints.js";
+
+const HATCH_SPACING = 9;
+const MOST_HATCH_LINES = 30;
+const AIR_BELOW_INDEX = 1.01;
+
+/** Denser glass is drawn denser, so that flint stands out from crown, and glass from water. */
+const densityOf = (index) => clamp((index - 1.12) * 0.85, 0.14, 0.62);
+
+function polished({ curves, pen, colors }, { fill, edge, bloom = fill, density }) {
+  const area = pen.area(curves, { fill, fillOpacity: density, sheen: true });
+  const rims = curves.filter((curve) => curve.role === "rim");
+  const shapes = [
+    { ...area, stroke: bloom, strokeWidth: pen.size(4), strokeOpacity: 0.16 },
+    { type: "path", d: area.d, stroke: edge, strokeWidth: pen.size(1.1), strokeOpacity: 0.9 },
+  ];
+  if (rims.length === 0) return shapes;
+  return [...shapes, pen.strokes(rims, { stroke: colors.housingEdge, strokeWidth: pen.size(2) })];
+}
+
+export function glassShapes(parts) {
+  const { props, curves, pen, colors } = parts;
+  const index = cauchyIndex(props.glass, LINE_NM.d);
+  if (index < AIR_BELOW_INDEX) {
+    return [pen.area(curves, { fill: colors.ground, fillOpacity: 0.85, stroke: colors.glassEdge })];
+  }
+  return polished(parts, {
+    fill: colors.glass,
+    edge: colors.glassEdge,
+    bloom: props.coated ? colors.coating : colors.glass,
+    density: densityOf(index),
+  });
+}
+
+export function mediumShapes(parts) {
+  const { props, colors } = parts;
+  if (!props.fluorescent && props.absorptionPerMm === 0) return glassShapes(parts);
+  let tint = props.absorbBandNm ? tintOutside(props.absorbBandNm, colors) : colors.smoke;
+  if (props.fluorescent) tint = lightColor(wavelengthRgb(props.emissionNm), colors);
+  const density = tint === colors.smoke ? 0.45 : 0.24;
+  return polished(parts, { fill: tint, edge: colors.glassEdge, density });
+}
+
+/** Parallel lines at `angleDeg`, cut to the inside of a closed outline. */
+function hatch(outline, angleDeg, leastSpacing) {
+  const cos = cosDeg(angleDeg);
+  const sin = sinDeg(angleDeg);
+  const turned = outline.map(([u, v]) => [u * cos + v * sin, v * cos - u * sin]);
+  const heights = turned.map((point) => point[1]);
+  const low = Math.min(...heights);
+  const range = Math.max(...heights) - low;
+  const count = Math.min(MOST_HATCH_LINES, Math.ceil(range / leastSpacing));
+  const lines = [];
+  for (let line = 0; line < count; line++) {
+    const height = low + (range * (line + 0.5)) / count;
+    const crossings = turned
+      .flatMap((a, i) => {
+        const b = turned[(i + 1) % turned.length];
+        if (a[1] > height === b[1] > height) return [];
+        return [a[0] + ((b[0] - a[0]) * (height - a[1])) / (b[1] - a[1])];
+      })
+      .sort((a, b) => a - b)
+      .map((along) => [along * cos - height * sin, along * sin + height * cos]);
+    for (let i = 0; i < crossings.length; i += 2) lines.push(crossings.slice(i, i + 2));
+  }
+  return { lines, spacing: range / count };
+}
+
+/** A crystal is ruled along its optic axis, or dotted when the axis stands out of the board. */
+export function crystalShapes(parts) {
+  const { element, props, pen, frame, colors } = parts;
+  const { lines, spacing } = hatch(
+    outlineOf(element)[0],
+    props.axisOutOfPlane ? 0 : props.axisDeg,
+    pen.size(HATCH_SPACING) / frame.zoom,
+  );
+  const grain = props.axisOutOfPlane
+    ? { strokeWidth: pen.size(2), strokeOpacity: 0.55, dash: [0.01, spacing * frame.zoom] }
+    : { strokeWidth: 0.7, strokeOpacity: 0.32 };
+  return [
+    ...polished(parts, { fill: colors.crystal, edge: colors.crystalEdge, density: 0.26 }),
+    polylines(
+      lines.map((ends) => ends.map((end) => pen.at(end))),
+      { stroke: colors.crystalEdge, ...grain },
+    ),
+  ];
+}

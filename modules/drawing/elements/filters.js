@@ -1,0 +1,73 @@
+import { cosDeg, sinDeg } from "../../engine/index.js";
+import { circle, polygon, polyline, polylines, text } from "../shapes.js";
+import { pointsAlong } from "./pen.js";
+import { tintInside, tintOutside } from "./tints.js";
+
+const HALF_THICKNESS = 3.5;
+const DIAL_RADIUS = 6.5;
+const DIAL_OFFSET = 11;
+const RETARDANCE_NAMES = { 90: "λ/4", 180: "λ/2", 270: "3λ/4", 360: "λ" };
+
+const pane = ({ curves, pen }, fill, stroke = fill) =>
+  polygon(pen.bar(curves[0], -HALF_THICKNESS, HALF_THICKNESS), {
+    fill,
+    fillOpacity: 0.42,
+    stroke,
+    strokeWidth: pen.size(1.1),
+  });
+
+/** The filter seen face on, at its +v end: the line is its axis, along v at 0°. */
+function axisDial({ props, curves: [{ to }], pen, colors }, stroke) {
+  const reach = DIAL_RADIUS - 1.5;
+  const [u, v] = [reach * sinDeg(props.axisDeg), reach * cosDeg(props.axisDeg)];
+  return [
+    circle(pen.at(to, 0, DIAL_OFFSET), pen.size(DIAL_RADIUS), {
+      fill: colors.ground,
+      stroke,
+      strokeWidth: pen.size(1),
+    }),
+    polyline([pen.at(to, -u, DIAL_OFFSET - v), pen.at(to, u, DIAL_OFFSET + v)], {
+      stroke: colors.ink,
+      strokeWidth: pen.size(1.6),
+    }),
+  ];
+}
+
+const SHAPES_BY_MODE = {
+  band: (parts, tint) => [pane(parts, tint)],
+
+  polarizer(parts, tint) {
+    const { curves, pen, frame, colors } = parts;
+    const wires = pointsAlong(curves[0], frame, pen.size(4.5)).map((point) => [
+      pen.at(point, -HALF_THICKNESS, -1.5),
+      pen.at(point, HALF_THICKNESS, 1.5),
+    ]);
+    return [
+      pane(parts, tint, colors.muted),
+      polylines(wires, { stroke: colors.ink, strokeWidth: pen.size(0.8), strokeOpacity: 0.7 }),
+      ...axisDial(parts, colors.muted),
+    ];
+  },
+
+  waveplate(parts, tint) {
+    const { props, curves, pen, frame, colors } = parts;
+    const name =
+      RETARDANCE_NAMES[props.retardanceDeg] ?? `${(props.retardanceDeg / 360).toFixed(2)}λ`;
+    return [
+      pane(parts, tint === colors.smoke ? colors.crystal : tint, colors.crystalEdge),
+      ...axisDial(parts, colors.crystalEdge),
+      text(frame, pen.at(curves[0].from, 0, -13), name, { fill: colors.crystalEdge, fontSize: 11 }),
+    ];
+  },
+};
+
+export function filterShapes(parts) {
+  const { props, curves, pen, colors } = parts;
+  const shapes = SHAPES_BY_MODE[props.mode](parts, tintInside(props.passBandNm, colors));
+  if (!props.dichroic) return shapes;
+  const reflected = tintOutside(props.passBandNm, colors);
+  return [
+    ...shapes,
+    pen.strokes(curves, { stroke: reflected, strokeWidth: pen.size(2.2), cap: "butt" }),
+  ];
+}

@@ -1,0 +1,70 @@
+import { cosDeg, sag, sampleCurve, sinDeg } from "../../engine/index.js";
+import { toScreen } from "../frame.js";
+import { pair } from "../shapes.js";
+
+const FLAT_BELOW_PT = 0.02;
+
+/** Draws in an element's own frame: places in millimetres, and offsets from them in points. */
+export function createPen(element, frame) {
+  const [originX, originY] = toScreen(frame, [element.x, element.y]);
+  const cos = cosDeg(element.angleDeg);
+  const sin = sinDeg(element.angleDeg);
+  const { zoom, symbolScale } = frame;
+
+  function at(point, offsetU = 0, offsetV = 0) {
+    const u = point[0] * zoom + offsetU * symbolScale;
+    const v = point[1] * zoom + offsetV * symbolScale;
+    return [originX + u * cos - v * sin, originY - u * sin - v * cos];
+  }
+
+  function follow(curve) {
+    const { from, to, curvature, conic, vertexU } = curve;
+    const bulge = (Math.abs(curvature) * (to[1] - from[1]) ** 2 * zoom) / 8;
+    if (bulge < FLAT_BELOW_PT) return `L${pair(at(to))}`;
+    if (conic !== 0) return sampleCurve(curve).reduce((d, point) => `${d}L${pair(at(point))}`, "");
+    // In two halves, as rounding the ends of one half circle would move its centre visibly.
+    const v = (from[1] + to[1]) / 2;
+    const radius = zoom / Math.abs(curvature);
+    const turn = `A${pair([radius, radius])} 0 0 ${curvature * (to[1] - from[1]) > 0 ? 1 : 0} `;
+    return turn + pair(at([vertexU + sag(curvature, 0, v), v])) + turn + pair(at(to));
+  }
+
+  const start = (curve) => `M${pair(at(curve.from))}`;
+
+  return {
+    at,
+    /** A line width or another length in points, at the frame's symbol size. */
+    size: (points) => points * symbolScale,
+    /** Each curve by itself. */
+    strokes: (curves, style) => ({
+      type: "path",
+      d: curves.map((curve) => start(curve) + follow(curve)).join(""),
+      ...style,
+    }),
+    /** The area inside curves that join end to end. */
+    area: (curves, style) => ({
+      type: "path",
+      d: `${start(curves[0])}${curves.map(follow).join("")}Z`,
+      ...style,
+    }),
+    /** The corners of a bar along a straight sheet, between two offsets from it. */
+    bar: ({ from, to }, near, far, overhang = 0) => [
+      at(from, near, -overhang),
+      at(from, far, -overhang),
+      at(to, far, overhang),
+      at(to, near, overhang),
+    ],
+  };
+}
+
+const MOST_TICKS = 60;
+
+/** Points along a sheet's curve, about `spacing` points apart on screen. */
+export function pointsAlong({ from, to, curvature, conic, vertexU }, frame, spacing) {
+  const height = to[1] - from[1];
+  const count = Math.min(MOST_TICKS, Math.ceil((height * frame.zoom) / spacing));
+  return Array.from({ length: count }, (_, i) => {
+    const v = from[1] + (height * (i + 0.5)) / count;
+    return [vertexU + sag(curvature, conic, v), v];
+  });
+}

@@ -1,0 +1,103 @@
+import { polygon, polygons, polylines } from "../shapes.js";
+import { pointsAlong } from "./pen.js";
+
+// Sheets have no thickness, so each is drawn as a symbol a few points thick, centred on its line.
+
+const MOST_SHOWN_OPENINGS = 5;
+
+export function idealLensShapes({ props, curves, pen, colors }) {
+  const [{ from, to }] = curves;
+  const inward = props.idealFocalMm > 0 ? 7 : -7;
+  const arrowhead = (tip, back) => [pen.at(tip, -5.5, back), pen.at(tip), pen.at(tip, 5.5, back)];
+  return [
+    pen.strokes(curves, { stroke: colors.glass, strokeWidth: pen.size(7), strokeOpacity: 0.22 }),
+    polylines([[pen.at(from), pen.at(to)], arrowhead(from, inward), arrowhead(to, -inward)], {
+      stroke: colors.glassEdge,
+      strokeWidth: pen.size(1.7),
+    }),
+  ];
+}
+
+export function mirrorShapes({ props, curves, pen, frame, colors }) {
+  const isSplitter = props.reflectance < 1;
+  const line = pen.strokes(curves, { cap: "butt" });
+  const plate = isSplitter
+    ? { stroke: colors.glass, strokeOpacity: 0.4 }
+    : { stroke: colors.steel };
+  const dash = isSplitter ? [pen.size(4), pen.size(3)] : undefined;
+  const shapes = [
+    { ...line, ...plate, strokeWidth: pen.size(5) },
+    { ...line, stroke: colors.metal, strokeWidth: pen.size(2), dash },
+  ];
+  if (!props.opaqueBack) return shapes;
+  const hatching = curves
+    .flatMap((curve) => pointsAlong(curve, frame, pen.size(6)))
+    .map((point) => [pen.at(point, 2, 2), pen.at(point, 7.5, -2.5)]);
+  return [
+    polylines(hatching, { stroke: colors.housingEdge, strokeWidth: pen.size(1.2) }),
+    ...shapes,
+  ];
+}
+
+/** Openings too fine to see: a few are drawn larger than life, and many as a fine ruling. */
+function fineOpeningShapes({ props, pen, frame, colors }, strip) {
+  const pitch = 4;
+  const across = (point, offset) => [pen.at(point, -3, offset), pen.at(point, 3, offset)];
+  if (props.count <= MOST_SHOWN_OPENINGS) {
+    const gaps = Array.from({ length: props.count }, (_, i) =>
+      across([0, 0], (i - (props.count - 1) / 2) * (pitch + 1)),
+    );
+    return [polylines(gaps, { stroke: colors.ground, strokeWidth: pen.size(2.4) })];
+  }
+  const reach = Math.max(strip.to[1], Math.min(props.lengthMm / 2, pen.size(12) / frame.zoom));
+  const ruled = pen.strokes([{ ...strip, from: [0, -reach], to: [0, reach] }], { cap: "butt" });
+  const dash = [pen.size(1.2), pen.size(1.6)];
+  return [
+    { ...ruled, stroke: colors.ground, strokeWidth: pen.size(6.5) },
+    { ...ruled, stroke: colors.metal, strokeWidth: pen.size(5.5), dash },
+  ];
+}
+
+export function slitShapes(parts) {
+  const { curves, pen, colors } = parts;
+  const plate = polygons(
+    curves.map((curve) => pen.bar(curve, -2.25, 2.25)),
+    { fill: colors.housing, stroke: colors.housingEdge, strokeWidth: pen.size(1.1) },
+  );
+  const strip = curves.find((curve) => curve.role === "grating");
+  return strip ? [plate, ...fineOpeningShapes(parts, strip)] : [plate];
+}
+
+export function screenShapes({ curves: [sheet], pen, colors }) {
+  const foot = (end) => [pen.at(end, -6, 0), pen.at(end, 6, 0)];
+  return [
+    polygon(pen.bar(sheet, -3, 3), {
+      fill: colors.paper,
+      fillOpacity: 0.26,
+      stroke: colors.paper,
+      strokeWidth: pen.size(1),
+      strokeOpacity: 0.75,
+    }),
+    polylines([foot(sheet.from), foot(sheet.to)], {
+      stroke: colors.paper,
+      strokeWidth: pen.size(2.2),
+    }),
+  ];
+}
+
+export function detectorShapes({ curves, pen, colors }) {
+  return [
+    polygon(pen.bar(curves[0], -5, 5, 3), {
+      fill: colors.housing,
+      stroke: colors.sensor,
+      strokeWidth: pen.size(1.3),
+    }),
+    pen.strokes(curves, {
+      stroke: colors.sensor,
+      strokeWidth: pen.size(4),
+      strokeOpacity: 0.7,
+      dash: [pen.size(3), pen.size(1.5)],
+      cap: "butt",
+    }),
+  ];
+}

@@ -1,0 +1,52 @@
+import { lightColor, mixedRgb } from "../colour.js";
+import { circle, polygon } from "../shapes.js";
+
+const LASER_BORE = 7;
+const BARE_FROM_DEG = 150;
+
+const housed = ({ pen, colors }, corners) =>
+  polygon(corners, {
+    fill: colors.housing,
+    stroke: colors.housingEdge,
+    strokeWidth: pen.size(1.2),
+  });
+
+function laser(parts, color) {
+  const { curves, pen, frame, props } = parts;
+  const girth = (half) => half - (props.beamWidthMm * frame.zoom) / 2 / frame.symbolScale;
+  return [
+    circle(pen.at([0, 0]), pen.size(6), { fill: color, fillOpacity: 0.22 }),
+    housed(parts, pen.bar(curves[0], -5, 0, girth(3.5))),
+    housed(parts, pen.bar(curves[0], -22, -4, girth(5.5))),
+    polygon(pen.bar(curves[0], -10, -7.5, girth(4.9)), { fill: color }),
+  ];
+}
+
+function lightBox(parts, color) {
+  const { curves, pen } = parts;
+  return [
+    pen.strokes(curves, { stroke: color, strokeWidth: pen.size(9), strokeOpacity: 0.16 }),
+    housed(parts, pen.bar(curves[0], -10, -0.5, 4)),
+    pen.strokes(curves, { stroke: color, strokeWidth: pen.size(2.6) }),
+  ];
+}
+
+function lamp(parts, color) {
+  const { props, pen } = parts;
+  const at = (u, v) => pen.at([0, 0], u, v);
+  const bulb = [
+    circle(at(0, 0), pen.size(11), { fill: color, fillOpacity: 0.12 }),
+    circle(at(0, 0), pen.size(7), { fill: color, fillOpacity: 0.26 }),
+    circle(at(0, 0), pen.size(3.8), { fill: color }),
+  ];
+  if (props.spreadDeg >= BARE_FROM_DEG) return bulb;
+  const shade = [at(0, 7.5), at(-8, 3.5), at(-13, 3.5), at(-13, -3.5), at(-8, -3.5), at(0, -7.5)];
+  return [housed(parts, shade), ...bulb];
+}
+
+export function sourceShapes(parts) {
+  const { props, pen, frame, colors } = parts;
+  const color = lightColor(mixedRgb(props.wavelengthsNm), colors);
+  if (props.beamWidthMm * frame.zoom > pen.size(LASER_BORE)) return lightBox(parts, color);
+  return props.spreadDeg > 0 && props.rayCount > 1 ? lamp(parts, color) : laser(parts, color);
+}

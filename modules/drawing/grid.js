@@ -1,0 +1,50 @@
+import { fromScreen, toScreen } from "./frame.js";
+import { polylines } from "./shapes.js";
+
+const LEAST_CELL = 14;
+const LEAST_SCALE_BAR = 36;
+
+/** The smallest of 1, 2, 5, 10, 20… (or their tenths) that is at least `least`. */
+export function roundStep(least) {
+  const decade = 10 ** Math.floor(Math.log10(least));
+  const multiple = [1, 2, 5, 10].find((factor) => factor * decade >= least) ?? 10;
+  return Number((multiple * decade).toPrecision(1));
+}
+
+/** The distance between grid lines, which is also what a drag snaps to. */
+export const gridStepMm = (zoom) => roundStep(LEAST_CELL / zoom);
+
+export function gridShapes(frame) {
+  const { width, height, colors, pixelRatio } = frame;
+  const step = gridStepMm(frame.zoom);
+  const perMajor = Math.round(roundStep(4.5 * step) / step);
+  const [left, top] = fromScreen(frame, [0, 0]);
+  const [right, bottom] = fromScreen(frame, [width, height]);
+  const crisp = (value) => (Math.floor(value * pixelRatio) + 0.5) / pixelRatio;
+  const minor = [];
+  const major = [];
+  const rule = (index, from, to) => (index % perMajor === 0 ? major : minor).push([from, to]);
+  for (let column = Math.ceil(left / step); column * step <= right; column++) {
+    const x = crisp(toScreen(frame, [column * step, 0])[0]);
+    rule(column, [x, 0], [x, height]);
+  }
+  for (let row = Math.ceil(bottom / step); row * step <= top; row++) {
+    const y = crisp(toScreen(frame, [0, row * step])[1]);
+    rule(row, [0, y], [width, y]);
+  }
+  return [
+    polylines(minor, { stroke: colors.grid, strokeWidth: 1 / pixelRatio, cap: "butt" }),
+    polylines(major, { stroke: colors.gridMajor, strokeWidth: 1 / pixelRatio, cap: "butt" }),
+  ];
+}
+
+function lengthName(mm) {
+  if (mm >= 1000) return `${mm / 1000} m`;
+  return mm < 0.1 ? `${Math.round(mm * 1000)} µm` : `${mm} mm`;
+}
+
+/** A round length to measure the board by: its `name`, and its `width` in points. */
+export function scaleBarOf(zoom) {
+  const mm = roundStep(LEAST_SCALE_BAR / zoom);
+  return { name: lengthName(mm), width: mm * zoom };
+}

@@ -1,0 +1,113 @@
+import { cosDeg, shapeOf, sinDeg } from "../engine/index.js";
+import { createPen } from "./elements/pen.js";
+import { toScreen } from "./frame.js";
+import { clip, shown } from "./rays/clip.js";
+import { circle, polygon, polyline, polylines } from "./shapes.js";
+
+/** In points, at any zoom. */
+export const HANDLE_SIZE = 24;
+
+const RIM = 1.25;
+const RADIUS = (HANDLE_SIZE - RIM) / 2;
+
+// Glyphs are polylines about the handle's centre, with x along its heading and y up.
+// prettier-ignore
+const doubleArrow = (reach, barb) => [
+  [[-reach, 0], [reach, 0]],
+  [[barb - reach, barb], [-reach, 0], [barb - reach, -barb]],
+  [[reach - barb, barb], [reach, 0], [reach - barb, -barb]],
+];
+const swapped = (runs) => runs.map((run) => run.map(([x, y]) => [y, x]));
+const bow = (radius, centreX, fromDeg, toDeg) =>
+  Array.from({ length: 13 }, (_, i) => {
+    const angle = fromDeg + ((toDeg - fromDeg) * i) / 12;
+    return [centreX + radius * cosDeg(angle), radius * sinDeg(angle)];
+  });
+
+// prettier-ignore
+const GLYPHS = {
+  move: [...doubleArrow(7, 2), ...swapped(doubleArrow(7, 2))],
+  rotate: [bow(5.5, 0, 35, 330), [[5, 6.8], [5, 2.8], [1, 2.8]]],
+  width: doubleArrow(6.5, 3),
+  vertex: [[[-4.5, 0], [0, 4.5], [4.5, 0], [0, -4.5], [-4.5, 0]]],
+  curvature: [bow(8, -5.8, -52, 52)],
+  point: [[[3, 0], [7, 0]], [[-3, 0], [-7, 0]], [[0, 3], [0, 7]], [[0, -3], [0, -7]]],
+};
+
+/** A handle's disc and glyph. One that marks an exact point is see-through. */
+export function handleShapes(handle, frame, isDragged) {
+  const { colors } = frame;
+  const [x, y] = toScreen(frame, handle.point);
+  const cos = cosDeg(handle.headingDeg);
+  const sin = sinDeg(handle.headingDeg);
+  const glyph = GLYPHS[handle.type].map((run) =>
+    run.map(([u, v]) => [x + u * cos - v * sin, y - u * sin - v * cos]),
+  );
+  return [
+    circle([x, y], HANDLE_SIZE / 2, {
+      fill: isDragged ? colors.dragged : colors.handle,
+      fillOpacity: isDragged ? 1 : handle.type === "point" ? 0.35 : 0.86,
+    }),
+    circle([x, y], RADIUS, {
+      stroke: isDragged ? colors.onHandle : colors.selection,
+      strokeWidth: RIM,
+    }),
+    polylines(glyph, { stroke: colors.onHandle, strokeWidth: 1.4 }),
+  ];
+}
+
+/** The dragged handle as the magnifier shows it: a ring that hides nothing. */
+export const reticleShapes = (point, frame) => [
+  circle(toScreen(frame, point), HANDLE_SIZE / 2, {
+    stroke: frame.colors.dragged,
+    strokeWidth: 1.25,
+  }),
+  circle(toScreen(frame, point), 1, { fill: frame.colors.dragged }),
+];
+
+/** The lines that tie handles to what they act on. */
+export const stemShapes = (handles, frame) => [
+  polylines(
+    handles.map(({ anchor, point }) => [toScreen(frame, anchor), toScreen(frame, point)]),
+    { stroke: frame.colors.selection, strokeOpacity: 0.55 },
+  ),
+];
+
+/** A halo around a selected element, or along a selected annotation. */
+export function selectionShapes(item, frame) {
+  const halo = { stroke: frame.colors.selection, strokeOpacity: 0.2 };
+  if (item.points) {
+    const points = item.points.map((point) => toScreen(frame, point));
+    return [polyline([points[0], ...points], { ...halo, strokeWidth: 14 })];
+  }
+  const pen = createPen(item, frame);
+  const { isBody, curves } = shapeOf(item);
+  if (isBody) {
+    const outline = pen.area(curves, { ...halo, strokeWidth: 7 });
+    return [outline, { ...outline, strokeWidth: 1.5, strokeOpacity: 1 }];
+  }
+  return [pen.strokes(curves, { ...halo, strokeWidth: item.kind === "source" ? 30 : 16 })];
+}
+
+/** The part on screen of a straight guide, which may be kilometres long. */
+function visiblePart([from, to], frame) {
+  const [dx, dy] = [to[0] - from[0], to[1] - from[1]];
+  if (!clip(frame, 1, from[0], from[1], dx, dy)) return [];
+  return [[shown.from, shown.to].map((t) => [from[0] + t * dx, from[1] + t * dy])];
+}
+
+export function guideShapes({ guides, isFace }, frame) {
+  const runs = guides.map((run) => run.map((point) => toScreen(frame, point)));
+  const stroke = frame.colors.guide;
+  if (isFace) return [polylines(runs, { stroke, strokeWidth: 3 })];
+  const lines = runs.flatMap((run) => visiblePart(run, frame));
+  return [polylines(lines, { stroke, dash: [5, 4], cap: "butt" })];
+}
+
+export function marqueeShapes(corners, frame) {
+  const [[left, top], [right, bottom]] = corners.map((corner) => toScreen(frame, corner));
+  const { selection } = frame.colors;
+  // prettier-ignore
+  const box = [[left, top], [right, top], [right, bottom], [left, bottom]];
+  return [polygon(box, { fill: selection, fillOpacity: 0.1, stroke: selection })];
+}

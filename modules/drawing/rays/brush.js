@@ -1,0 +1,146 @@
+import { ENDED } from "../../engine/index.js";
+import { bandOf, linearRgb } from "../colour.js";
+import { NONE } from "./bundles.js";
+import { FAINTEST_LEVEL } from "./exposure.js";
+
+// Colours closer together than a line is wide are drawn as their sum. As they part, the sum
+// lingers over them as a veil, so that white turns into a spectrum without a seam.
+const UNSPLIT_WIDTH = 0.7;
+const VEILS = [
+  { width: 1.1, strength: 0.6 },
+  { width: 1.6, strength: 0.3 },
+  { width: 2.3, strength: 0.08 },
+];
+const FADE_PIECE_LENGTH = 4;
+const MOST_FADE_PIECES = 16;
+
+const { ceil, log, max, min, sqrt } = Math;
+
+/** Returns a function that turns one bundle of segments into strokes on the screen. */
+export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
+  const { x1, y1, x2, y2, wavelengthNm, share, endShare, ended } = rays;
+  const { zoom, width, height } = frame;
+  const left = width / 2 - frame.cx * zoom;
+  const top = height / 2 + frame.cy * zoom;
+  const lights = new Map();
+  const mixture = { r: 0, g: 0, b: 0, band: 0 };
+
+  // The segment in hand, on screen: from (x, y) along (dx, dy).
+  let x, y, dx, dy;
+
+  function take(i) {
+    x = left + x1[i] * zoom;
+    y = top - y1[i] * zoom;
+    dx = left + x2[i] * zoom - x;
+    dy = top - y2[i] * zoom - y;
+    if (ended[i] !== ENDED.ESCAPED) return;
+    const stretch = (sqrt(x * x + y * y) + width + height) / sqrt(dx * dx + dy * dy);
+    dx *= stretch;
+    dy *= stretch;
+  }
+
+  function lightOf(i) {
+    const nm = wavelengthNm[i];
+    let light = lights.get(nm);
+    if (!light) {
+      const [r, g, b] = linearRgb(nm);
+      lights.set(nm, (light = { r, g, b, band: bandOf(nm) }));
+    }
+    return light;
+  }
+
+  /** Sums the members from `first` until `stop` into `mixture`, and returns the highest level. */
+  function mix(first, stop, t) {
+    let [r, g, b, highest] = [0, 0, 0, 0];
+    for (let i = first; i !== stop; i = nextMember[i]) {
+      const light = lightOf(i);
+      const level = t === 0 ? levelOf(i) : levelOf(i) * (endShare[i] / share[i]) ** t;
+      r += level * light.r;
+      g += level * light.g;
+      b += level * light.b;
+      if (level > highest) highest = level;
+      mixture.band = light.band;
+    }
+    const peak = max(r, g, b);
+    mixture.r = r / peak;
+    mixture.g = g / peak;
+    mixture.b = b / peak;
+    return highest;
+  }
+
+  const stroke = (from, to, light, level, isVeil) =>
+    addStroke(x + from * dx, y + from * dy, x + to * dx, y + to * dy, light, level, isVeil);
+
+  /** Draws part of the segment in hand, in as many pieces as its fading needs. */
+  function draw(first, stop, from, to, strength) {
+    let loss = 0;
+    let lasts = 0;
+    for (let i = first; i !== stop; i = nextMember[i]) {
+      const kept = max(endShare[i] / share[i], Number.MIN_VALUE);
+      if (kept < 1) loss = max(loss, sqrt(levelOf(i)) * (1 - kept));
+      lasts = max(lasts, kept < 1 ? log(FAINTEST_LEVEL / levelOf(i)) / log(kept) : 1);
+    }
+    const span = min(to, lasts) - from;
+    if (span <= 0) return;
+    const fitting = (span * sqrt(dx * dx + dy * dy)) / FADE_PIECE_LENGTH;
+    const pieces = max(1, ceil(min(fitting, loss * MOST_FADE_PIECES)));
+    for (let piece = 0; piece < pieces; piece++) {
+      const start = from + (span * piece) / pieces;
+      const end = from + (span * (piece + 1)) / pieces;
+      const level = mix(first, stop, loss === 0 ? 0 : (start + end) / 2);
+      stroke(start, end, mixture, level * strength, strength < 1);
+    }
+  }
+
+  function drawAlone(i, from, to) {
+    take(i);
+    if (endShare[i] === share[i]) stroke(from, to, lightOf(i), levelOf(i), false);
+    else draw(i, nextMember[i], from, to, 1);
+  }
+
+  /** Takes the middle line of a bundle in hand, and returns the bundle's width at both ends. */
+  function takeMiddle(leader) {
+    take(leader);
+    const [ownX, ownY, ownDx, ownDy] = [x, y, dx, dy];
+    const length = sqrt(dx * dx + dy * dy) || 1;
+    const acrossX = -dy / length;
+    const acrossY = dx / length;
+    let [startLow, startHigh, endLow, endHigh] = [0, 0, 0, 0];
+    for (let i = nextMember[leader]; i !== NONE; i = nextMember[i]) {
+      take(i);
+      const start = (x - ownX) * acrossX + (y - ownY) * acrossY;
+      const end = start + dx * acrossX + dy * acrossY;
+      if (start < startLow) startLow = start;
+      if (start > startHigh) startHigh = start;
+      if (end < endLow) endLow = end;
+      if (end > endHigh) endHigh = end;
+    }
+    const shift = (startLow + startHigh) / 2;
+    const lean = (endLow + endHigh) / 2 - shift;
+    x = ownX + shift * acrossX;
+    y = ownY + shift * acrossY;
+    dx = ownDx + lean * acrossX;
+    dy = ownDy + lean * acrossY;
+    return { atStart: startHigh - startLow, atEnd: endHigh - endLow };
+  }
+
+  function drawTogether(leader) {
+    const { atStart, atEnd } = takeMiddle(leader);
+    if (max(atStart, atEnd) <= UNSPLIT_WIDTH) return draw(leader, NONE, 0, 1, 1);
+    const narrowEnd = atStart <= atEnd ? 0 : 1;
+    const reaches = (limit) => min(1, max(0, (limit - atStart) / (atEnd - atStart)));
+    const split = reaches(UNSPLIT_WIDTH);
+    draw(leader, NONE, min(narrowEnd, split), max(narrowEnd, split), 1);
+    let from = split;
+    for (const veil of VEILS) {
+      const to = reaches(veil.width);
+      if (to !== from) draw(leader, NONE, min(from, to), max(from, to), veil.strength);
+      from = to;
+    }
+    for (let i = leader; i !== NONE; i = nextMember[i]) {
+      drawAlone(i, min(split, 1 - narrowEnd), max(split, 1 - narrowEnd));
+    }
+  }
+
+  return (leader) => (nextMember[leader] === NONE ? drawAlone(leader, 0, 1) : drawTogether(leader));
+}

@@ -1,0 +1,57 @@
+import { BEGAN } from "../../engine/index.js";
+import { bandOf } from "../colour.js";
+
+export const NONE = -1;
+
+/**
+ * Groups the wavelengths of one source ray for as long as they meet the same faces in the same
+ * way. A bundle is named by its first segment, and `nextMember` leads on through the others.
+ */
+export function createBundles(elements, rays) {
+  const { count, parent, source, x1, y1, x2, y2, surface, began, wave, wavelengthNm } = rays;
+  const links = () => new Int32Array(count).fill(NONE);
+  const leaderOf = links();
+  const nextMember = links();
+  const firstChild = links();
+  const nextSibling = links();
+  let lastRoot = NONE;
+  const isMixed = elements.map(({ props }) => props.wavelengthsNm?.length > 1);
+
+  const goTogether = (a, b) =>
+    surface[a] === surface[b] &&
+    began[a] === began[b] &&
+    wave[a] === wave[b] &&
+    bandOf(wavelengthNm[a]) === bandOf(wavelengthNm[b]);
+
+  // A source launches all the wavelengths of one ray before the next ray.
+  function rootOfSameRay(i) {
+    const j = lastRoot;
+    const isSame = source[i] === source[j] && x1[i] === x1[j] && y1[i] === y1[j];
+    return isSame && x2[i] === x2[j] && y2[i] === y2[j] ? j : NONE;
+  }
+
+  /** Segments must be added in order. Returns whether this one starts a bundle. */
+  function add(i) {
+    leaderOf[i] = i;
+    if (!isMixed[source[i]] || began[i] === BEGAN.DIFFRACTED || began[i] === BEGAN.FLUORESCED) {
+      return true;
+    }
+    const isRoot = parent[i] === NONE;
+    const origin = isRoot ? NONE : leaderOf[parent[i]];
+    if (!isRoot && origin === NONE) return true;
+    const first = isRoot ? rootOfSameRay(i) : firstChild[origin];
+    for (let leader = first; leader !== NONE; leader = nextSibling[leader]) {
+      if (!goTogether(leader, i)) continue;
+      leaderOf[i] = leader;
+      nextMember[i] = nextMember[leader];
+      nextMember[leader] = i;
+      return false;
+    }
+    nextSibling[i] = first;
+    if (isRoot) lastRoot = i;
+    else firstChild[origin] = i;
+    return true;
+  }
+
+  return { add, nextMember };
+}

@@ -1,0 +1,62 @@
+import { createTracer } from "../../engine/index.js";
+import { createBatches } from "./batches.js";
+import { createBrush } from "./brush.js";
+import { createBundles } from "./bundles.js";
+import { createExposure, FAINTEST_LEVEL } from "./exposure.js";
+import { createStrokes } from "./strokes.js";
+
+/** How many segments can be traced and drawn within a frame. A phone has no compiling engine. */
+export const DRAFT_BUDGET = Object.freeze({ phone: 700, browser: 3000 });
+
+/** A screen cannot tell more lines apart, so a larger trace is drawn from its brightest part. */
+export const PICTURE_BUDGET = 24_000;
+
+const SLICE = 500;
+
+function repeat(work, from, to) {
+  for (let i = from; i < to; i++) work(i);
+}
+
+function* inSlices(count, work) {
+  for (let from = 0; from < count; from += SLICE) {
+    repeat(work, from, Math.min(count, from + SLICE));
+    yield;
+  }
+}
+
+const brightestParts = new WeakMap();
+
+function* brightestPart(elements, rays) {
+  if (!brightestParts.has(rays)) {
+    const tracer = createTracer(elements, { budget: PICTURE_BUDGET });
+    while (!tracer.advance(SLICE)) yield;
+    brightestParts.set(rays, tracer.rays);
+  }
+  return brightestParts.get(rays);
+}
+
+/** Draws a trace a slice at a time, yielding between slices, and returns its shapes. */
+export function* paintRays({ elements, overlays }, trace, frame) {
+  const rays = trace.count > PICTURE_BUDGET ? yield* brightestPart(elements, trace) : trace;
+  const levelOf = createExposure(elements, rays, overlays.brightness);
+  const { add, nextMember } = createBundles(elements, rays);
+  const batches = createBatches(frame);
+  const strokes = createStrokes(frame, batches.paint);
+  const brush = createBrush({ rays, frame, levelOf, nextMember, addStroke: strokes.add });
+
+  const leaders = [];
+  yield* inSlices(rays.count, (i) => levelOf(i) >= FAINTEST_LEVEL && add(i) && leaders.push(i));
+  yield* inSlices(leaders.length, (i) => brush(leaders[i]));
+  const lines = strokes.lines();
+  yield* inSlices(lines.length, (i) => strokes.paintLine(lines[i]));
+  return batches.shapes();
+}
+
+/** The rays of a trace as a few paths. */
+export function rayShapes(scheme, rays, frame) {
+  const painter = paintRays(scheme, rays, frame);
+  for (;;) {
+    const { done, value } = painter.next();
+    if (done) return value;
+  }
+}

@@ -1,0 +1,62 @@
+import { isOnScreen, toScreen } from "../frame.js";
+import { circle, polylines, text } from "../shapes.js";
+
+const MOST_ENDS = 200;
+const MOST_MARKS = 5;
+const TOGETHER_WITHIN = 70;
+const LEAST_SHARE = 0.001;
+const ARM = 2.6;
+const LABEL_ROOM = 130;
+
+const endsByTrace = new WeakMap();
+
+/** Where light was cut off. Of very many ends a sample stands in, carrying the share of all. */
+function truncatedEnds(rays) {
+  if (endsByTrace.has(rays)) return endsByTrace.get(rays);
+  const { count, truncated, x2, y2 } = rays;
+  const portion = rays.power.truncated / MOST_ENDS;
+  const ends = [];
+  for (let i = 0, share = 0; i < count; i++) {
+    share += truncated[i];
+    if (share < portion) continue;
+    ends.push({ point: [x2[i], y2[i]], share });
+    share = 0;
+  }
+  ends.sort((a, b) => b.share - a.share);
+  endsByTrace.set(rays, ends);
+  return ends;
+}
+
+function markShapes({ x, y, share }, frame) {
+  const { ground, warning } = frame.colors;
+  const side = x > frame.width - LABEL_ROOM * frame.textScale ? -1 : 1;
+  const percent = Number((100 * share).toPrecision(2));
+  // prettier-ignore
+  const cross = [[[x - ARM, y - ARM], [x + ARM, y + ARM]], [[x - ARM, y + ARM], [x + ARM, y - ARM]]];
+  return [
+    circle([x, y], 6.5, { fill: ground, stroke: warning, strokeWidth: 1.3 }),
+    polylines(cross, { stroke: warning, strokeWidth: 1.3 }),
+    text(frame, [x + side * 10, y - 13], `${percent}% not traced`, {
+      fill: warning,
+      anchor: side > 0 ? "start" : "end",
+    }),
+  ];
+}
+
+/** A cross wherever light met the bounce limit or the budget, with its share of a source. */
+export function truncationShapes(rays, frame) {
+  if (rays.power.truncated < LEAST_SHARE) return [];
+  const marks = [];
+  for (const { point, share } of truncatedEnds(rays)) {
+    const [x, y] = toScreen(frame, point);
+    if (!isOnScreen(frame, [x, y])) continue;
+    const near = marks.find((mark) => Math.hypot(mark.x - x, mark.y - y) < TOGETHER_WITHIN);
+    if (near) near.share += share;
+    else marks.push({ x, y, share });
+  }
+  return marks
+    .filter((mark) => mark.share >= LEAST_SHARE)
+    .sort((a, b) => b.share - a.share)
+    .slice(0, MOST_MARKS)
+    .flatMap((mark) => markShapes(mark, frame));
+}
