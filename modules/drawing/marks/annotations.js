@@ -1,0 +1,140 @@
+import { RADIANS_PER_DEGREE } from "../../engine/index.js";
+import {
+  annotationReading,
+  cornerDeg,
+  headingDeg,
+  withoutTrailingZeros,
+} from "../../instruments/index.js";
+import { clamp, toScreen } from "../frame.js";
+import { roundStep } from "../grid.js";
+import { arc, circle, polyline, polylines, text } from "../shapes.js";
+import { anchorToward, around, facing, visiblePart } from "./pen.js";
+
+const END_STOP = 6;
+const LEAST_TICK_SPACING = 7;
+const CAPTION_GAP = 13;
+const ARC_RADIUS = [16, 72];
+const LINE_LENGTH = 34;
+const LINE_HEIGHT = 16;
+
+function caption(annotation, frame) {
+  const reading = withoutTrailingZeros(annotationReading(annotation, frame.angleUnit));
+  return annotation.text.trim() ? `${annotation.text.trim()} = ${reading}` : reading;
+}
+
+/** Marks at round distances from the ruler's start, along the part of it that shows. */
+function rulerTicks(start, pen, [near, far], frame) {
+  const spacing = roundStep(LEAST_TICK_SPACING / frame.zoom) * frame.zoom;
+  const last = facing(start, far).length / spacing;
+  const ticks = [];
+  for (let tick = Math.floor(facing(start, near).length / spacing) + 1; tick < last; tick++) {
+    const size = (tick % 5 === 0 ? 5 : 2.5) * frame.symbolScale;
+    ticks.push([pen.at(start, tick * spacing), pen.at(start, tick * spacing, size)]);
+  }
+  return ticks;
+}
+
+/** Ticks stand on its left, as one walks from its first point, and the reading on its right. */
+function rulerShapes(ruler, frame) {
+  const [start, end] = ruler.points.map((point) => toScreen(frame, point));
+  const pen = facing(start, end);
+  const shownPart = visiblePart(frame, ...ruler.points);
+  const [near, far] = shownPart.length > 0 ? shownPart : [start, end];
+  const middle = [(near[0] + far[0]) / 2, (near[1] + far[1]) / 2];
+  const stop = END_STOP * frame.symbolScale;
+  const stops = [start, end].map((point) => [pen.at(point, 0, -stop), pen.at(point, 0, stop)]);
+  const stroke = frame.colors.measure;
+  const ticks = shownPart.length > 0 ? rulerTicks(start, pen, shownPart, frame) : [];
+  return [
+    polylines([[near, far], ...ticks], {
+      stroke,
+      strokeWidth: frame.symbolScale,
+      strokeOpacity: 0.75,
+    }),
+    polylines(stops, { stroke, strokeWidth: 1.5 * frame.symbolScale }),
+    text(frame, pen.at(middle, 0, -CAPTION_GAP * frame.textScale), caption(ruler, frame), {
+      fill: stroke,
+      anchor: anchorToward(2 * pen.at([0, 0], 0, -1)[0]),
+    }),
+  ];
+}
+
+/** A shaded wedge at a screen point, from one of the board's headings through a turn, and its name. */
+export function angleShapes(frame, vertex, { fromDeg, turnDeg, radius, name, color }) {
+  const from = fromDeg * RADIANS_PER_DEGREE;
+  const turn = turnDeg * RADIANS_PER_DEGREE;
+  const rim = arc(vertex, radius, from, turn, {
+    stroke: color,
+    strokeWidth: 1.4 * frame.symbolScale,
+  });
+  const middle = from + turn / 2;
+  return [
+    { type: "path", d: `${rim.d}L${vertex.join(" ")}Z`, fill: color, fillOpacity: 0.14 },
+    rim,
+    text(frame, around(vertex, radius + 0.8 * CAPTION_GAP * frame.textScale, middle), name, {
+      fill: color,
+      anchor: anchorToward(Math.cos(middle)),
+    }),
+  ];
+}
+
+function protractorShapes(protractor, frame) {
+  const { points } = protractor;
+  const [first, vertex, second] = points.map((point) => toScreen(frame, point));
+  const shorterArm = Math.min(facing(vertex, first).length, facing(vertex, second).length);
+  const color = frame.colors.measure;
+  return [
+    polylines(
+      [
+        [vertex, first],
+        [vertex, second],
+      ],
+      {
+        stroke: color,
+        strokeWidth: frame.symbolScale,
+        strokeOpacity: 0.75,
+      },
+    ),
+    ...angleShapes(frame, vertex, {
+      fromDeg: headingDeg(points[1], points[0]),
+      turnDeg: cornerDeg(points),
+      radius: clamp(0.75 * shorterArm, ...ARC_RADIUS.map((size) => size * frame.symbolScale)),
+      name: caption(protractor, frame),
+      color,
+    }),
+  ];
+}
+
+function wrapped(content) {
+  const lines = [];
+  for (const word of content.split(" ")) {
+    if (lines.length > 0 && lines.at(-1).length + word.length < LINE_LENGTH) {
+      lines.push(`${lines.pop()} ${word}`);
+    } else lines.push(word);
+  }
+  return lines;
+}
+
+/** Centred on its point. An empty one shows a faint word, so that it can still be found. */
+function labelShapes({ points, text: content }, frame) {
+  const [x, y] = toScreen(frame, points[0]);
+  if (!content.trim()) return [text(frame, [x, y], "Label", { fill: frame.colors.muted })];
+  const lines = content.trim().split("\n").flatMap(wrapped);
+  const lineY = (row) => y + (row - (lines.length - 1) / 2) * LINE_HEIGHT * frame.textScale;
+  return lines.map((line, row) => text(frame, [x, lineY(row)], line));
+}
+
+const SHAPES_BY_KIND = { ruler: rulerShapes, protractor: protractorShapes, label: labelShapes };
+
+export const annotationShapes = (annotation, frame) =>
+  SHAPES_BY_KIND[annotation.kind](annotation, frame);
+
+/** The points of an annotation that is still being placed. */
+export function draftShapes(points, frame) {
+  const placed = points.map((point) => toScreen(frame, point));
+  const { measure, ground } = frame.colors;
+  return [
+    ...(placed.length > 1 ? [polyline(placed, { stroke: measure })] : []),
+    ...placed.map((point) => circle(point, 5, { fill: measure, stroke: ground, strokeWidth: 2 })),
+  ];
+}

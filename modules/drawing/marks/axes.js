@@ -1,0 +1,65 @@
+import { findFoci, footOn, pointOn } from "../../instruments/index.js";
+import { isOnScreen, toScreen } from "../frame.js";
+import { circle, polylines, text } from "../shapes.js";
+import { hasRoomForCaptions, visibleParts } from "./pen.js";
+
+const MOST_FOCI = 24;
+const TOGETHER_WITHIN = 10;
+const PLANE_OVERHANG = 16;
+
+function axisLines(axes, frame) {
+  const reach = (frame.width + frame.height) / frame.zoom;
+  const lines = axes.map((axis) => {
+    const [x, y] = footOn(axis, [frame.cx, frame.cy]);
+    return [-reach, reach].map((end) => pointOn({ ...axis, x, y }, end));
+  });
+  return polylines(visibleParts(frame, lines), {
+    stroke: frame.colors.muted,
+    strokeWidth: 0.9 * frame.symbolScale,
+    strokeOpacity: 0.55,
+    dash: [9, 4, 1.5, 4],
+    cap: "butt",
+  });
+}
+
+function focusShapes(foci, frame) {
+  const { ink, ground } = frame.colors;
+  const named = [];
+  return foci
+    .map(({ name, point }) => ({ name, at: toScreen(frame, point) }))
+    .filter(({ at }) => isOnScreen(frame, at))
+    .slice(0, MOST_FOCI)
+    .flatMap(({ name, at: [x, y] }) => {
+      const dot = circle([x, y], 3 * frame.symbolScale, { fill: ink, stroke: ground });
+      const isNamed = named.some(
+        (other) => Math.hypot(other[0] - x, other[1] - y) < TOGETHER_WITHIN,
+      );
+      if (isNamed || !hasRoomForCaptions(frame)) return [dot];
+      named.push([x, y]);
+      return [dot, text(frame, [x, y + 13 * frame.textScale], name, { fontSize: 11 })];
+    });
+}
+
+export function axisShapes(elements, frame) {
+  const { axes, foci } = findFoci(elements);
+  return [axisLines(axes, frame), ...focusShapes(foci, frame)];
+}
+
+/** The principal planes of a lens report, and its axis and foci unless an overlay `showsAxis`. */
+export function lensReportShapes(report, showsAxis, frame) {
+  const { axis, foci = [], principalPoints = [], pupilMm } = report;
+  const { measure } = frame.colors;
+  const planes = principalPoints.flatMap(([x, y], i) => {
+    // The two often lie close together, so one is named at its top and the other at its foot.
+    const at = (points) =>
+      toScreen(frame, pointOn({ ...axis, x, y }, 0, ((i === 0 ? 1 : -1) * points) / frame.zoom));
+    const reach = (pupilMm / 2) * frame.zoom + PLANE_OVERHANG;
+    return [
+      polylines([[at(-reach), at(reach)]], { stroke: measure, dash: [4, 3], cap: "butt" }),
+      text(frame, at(reach + 10), i === 0 ? "H" : "H′", { fill: measure, fontSize: 11 }),
+    ];
+  });
+  if (showsAxis) return planes;
+  const named = foci.map((point, i) => ({ point, name: i === 0 ? "F" : "F′" }));
+  return [axisLines([axis], frame), ...planes, ...focusShapes(named, frame)];
+}

@@ -1,0 +1,40 @@
+import { toScreen } from "../frame.js";
+import { clip, shown } from "../rays/clip.js";
+
+const CAPTIONS_FROM_WIDTH = 280;
+
+/** A card has no room for the words that go with a mark. */
+export const hasRoomForCaptions = (frame) => frame.width >= CAPTIONS_FROM_WIDTH;
+
+/** The screen points of as much of a line on the board as shows: two, or none. */
+export function visiblePart(frame, from, to) {
+  const [x, y] = toScreen(frame, from);
+  const dx = (to[0] - from[0]) * frame.zoom;
+  const dy = (from[1] - to[1]) * frame.zoom;
+  if (!clip(frame, 0, x, y, dx, dy)) return [];
+  return [shown.from, shown.to].map((fraction) => [x + fraction * dx, y + fraction * dy]);
+}
+
+export const visibleParts = (frame, lines) =>
+  lines.map(([from, to]) => visiblePart(frame, from, to)).filter((part) => part.length > 0);
+
+/** Places points `ahead` of a screen point and to its `left`, facing from `from` to `to`. */
+export function facing(from, to) {
+  const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
+  const dx = length > 0 ? (to[0] - from[0]) / length : 1;
+  const dy = length > 0 ? (to[1] - from[1]) / length : 0;
+  const at = (point, ahead, left = 0) => [
+    point[0] + ahead * dx + left * dy,
+    point[1] + ahead * dy - left * dx,
+  ];
+  return { at, length };
+}
+
+/** The screen point at a distance from another, at one of the board's own angles in radians. */
+export const around = ([x, y], radius, angle) => [
+  x + radius * Math.cos(angle),
+  y - radius * Math.sin(angle),
+];
+
+/** The anchor that keeps text clear of a point from which it lies `dx` to the right, of 1 at most. */
+export const anchorToward = (dx) => (dx > 0.4 ? "start" : dx < -0.4 ? "end" : "middle");

@@ -1,0 +1,109 @@
+import {
+  between,
+  endOf,
+  oncePerTrace,
+  polarizationFigure,
+  startOf,
+} from "../../instruments/index.js";
+import { lightColor, mixedRgb } from "../colour.js";
+import { circle, polygons, polylines } from "../shapes.js";
+import { facing, visiblePart } from "./pen.js";
+
+const MOST_SEGMENTS_READ = 6000;
+const MOST_BEAMS = 48;
+const FAINTEST_WITH_DIAL = 0.05;
+const FAINTEST_WITH_ARROW = 0.1;
+const ARROWS_PER_BEAM = 5;
+const ROOM_FOR_MARK = 34;
+const DIAL_RADIUS = 9.5;
+/** A mark sits this far along a long ray at most, near to what sent it on its way. */
+const FURTHEST_ALONG = 90;
+
+/** The bright segments, as lists of those that run side by side from one face to another. */
+const beamsOf = oncePerTrace(({ count, intensity, parent, surface, source, began, wave }) => {
+  const beams = new Map();
+  for (let i = 0; i < count && i < MOST_SEGMENTS_READ; i++) {
+    if (intensity[i] < FAINTEST_WITH_DIAL) continue;
+    const from = parent[i] < 0 ? -1 : surface[parent[i]];
+    const key = (((from * 16_384 + surface[i]) * 128 + source[i]) * 8 + began[i]) * 4 + wave[i];
+    const beam = beams.get(key);
+    if (beam) beam.push(i);
+    else if (beams.size < MOST_BEAMS) beams.set(key, [i]);
+  }
+  return Array.from(beams.values());
+});
+
+/** Where a mark goes on a segment, with a pen that faces along it; null if there is no room. */
+function placeOn(rays, i, fraction, frame) {
+  const [from, to] = visiblePart(frame, startOf(rays, i), endOf(rays, i));
+  if (!from) return null;
+  const { at, length } = facing(from, to);
+  if (length < ROOM_FOR_MARK * frame.symbolScale) return null;
+  const stretch = Math.min(1, (2 * FURTHEST_ALONG * frame.symbolScale) / length);
+  return { point: between(from, to, fraction * stretch), at };
+}
+
+/** A beam's segments, as a list for each ray. A source launches all the colours of a ray together. */
+function raysOf({ wavelengthNm }, beam) {
+  const lists = [];
+  for (let k = 0; k < beam.length; k++) {
+    if (wavelengthNm[beam[k]] === wavelengthNm[beam[0]]) lists.push([]);
+    lists[lists.length - 1].push(beam[k]);
+  }
+  return lists;
+}
+
+const middleOf = (list) => list[list.length >> 1];
+
+export function directionShapes(rays, frame) {
+  const heads = new Map();
+  const size = 4 * frame.symbolScale;
+  for (const beam of beamsOf(rays)) {
+    if (rays.intensity[middleOf(beam)] < FAINTEST_WITH_ARROW) continue;
+    const all = raysOf(rays, beam);
+    const chosen = all.length > ARROWS_PER_BEAM ? [all[0], middleOf(all), all.at(-1)] : all;
+    for (const colours of chosen) {
+      const i = middleOf(colours);
+      const place = placeOn(rays, i, 0.62, frame);
+      if (!place) continue;
+      const { point, at } = place;
+      const endsAlike = (k) =>
+        Math.hypot(rays.x2[k] - rays.x2[i], rays.y2[k] - rays.y2[i]) * frame.zoom < size;
+      const key = colours
+        .filter(endsAlike)
+        .map((k) => rays.wavelengthNm[k])
+        .join();
+      if (!heads.has(key)) heads.set(key, []);
+      // prettier-ignore
+      heads.get(key).push([at(point, size), at(point, -size, 0.8 * size), at(point, -0.5 * size), at(point, -size, -0.8 * size)]);
+    }
+  }
+  return Array.from(heads, ([key, outlines]) =>
+    polygons(outlines, { fill: lightColor(mixedRgb(key.split(",").map(Number)), frame.colors) }),
+  );
+}
+
+/** One dial on each beam, like the one on a polarizer: the light's state, seen end on. */
+export function polarizationShapes(rays, frame) {
+  const { ground, muted, ink } = frame.colors;
+  const radius = DIAL_RADIUS * frame.symbolScale;
+  const centres = [];
+  const figures = [];
+  for (const beam of beamsOf(rays)) {
+    const i = middleOf(middleOf(raysOf(rays, beam)));
+    const place = placeOn(rays, i, 0.45, frame);
+    if (!place) continue;
+    const { point, at } = place;
+    if (centres.some(([x, y]) => Math.hypot(x - point[0], y - point[1]) < 2 * radius)) continue;
+    centres.push(point);
+    for (const run of polarizationFigure([rays.s1[i], rays.s2[i], rays.s3[i]])) {
+      figures.push(run.map(([out, up]) => at(point, 0.72 * radius * out, 0.72 * radius * up)));
+    }
+  }
+  return [
+    ...centres.map((centre) =>
+      circle(centre, radius, { fill: ground, stroke: muted, strokeWidth: 0.8 * frame.symbolScale }),
+    ),
+    polylines(figures, { stroke: ink, strokeWidth: 1.3 * frame.symbolScale }),
+  ];
+}

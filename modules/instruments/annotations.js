@@ -1,0 +1,8 @@
+import { formatAngle, formatLength } from "./format.js";
+import { cornerDeg, distance } from "./lines.js";
+
+/** What a ruler or a protractor measures, as text. A label measures nothing. */
+export function annotationReading({ kind, points }, angleUnit) {
+  if (kind === "ruler") return formatLength(distance(...points));
+  return kind === "protractor" ? formatAngle(Math.abs(cornerDeg(points)), angleUnit) : "";
+}

@@ -1,0 +1,62 @@
+import { ENDED, traceRays } from "../engine/index.js";
+import { findProblem } from "../scheme/index.js";
+import { findBundles, waistOf } from "./bundles.js";
+import { firstSource } from "./foci.js";
+import { lensReport } from "./lensReport.js";
+import { across, along, axisOf, headingDeg, pointOn } from "./lines.js";
+import { isTarget } from "./spot.js";
+
+/** A focus that gathers less than this part of what the best one does is made by stray rays. */
+const STRAY_BELOW = 0.2;
+const FACING_ABOVE = Math.SQRT1_2;
+
+function lastWaist(elements, source) {
+  const optics = elements
+    .filter((element) => element.kind !== "source" && !isTarget(element))
+    .map((element) => ({ ...element, props: { ...element.props, coated: true } }));
+  const rays = traceRays([source, ...optics]);
+  const foci = findBundles(rays, () => true).flatMap(({ parent, segments }) => {
+    const waist = parent && waistOf(rays, segments);
+    const runsOn = segments.every((i) => rays.ended[i] === ENDED.ESCAPED);
+    if (!waist || waist.fromStartMm <= 0 || (waist.toEndMm < 0 && !runsOn)) return [];
+    return [{ ...waist, share: segments.reduce((sum, i) => sum + rays.share[i], 0) }];
+  });
+  const most = Math.max(...foci.map(({ share }) => share));
+  return foci.filter(({ share }) => share >= STRAY_BELOW * most).at(-1) ?? null;
+}
+
+/** A single ray has no focus of its own, so the lenses' focal point stands in. */
+function focalPoint(elements) {
+  const { bflMm, foci, axis } = lensReport(elements);
+  return bflMm > 0 && bflMm < Infinity ? { point: foci[1], axis } : null;
+}
+
+const tidy = (value) => Number(value.toFixed(4)) + 0;
+
+/**
+ * A screen or detector moved to where the first source's light makes its smallest spot, or null if
+ * that light has no real focus. It slides along its own axis if that catches the light, and is
+ * otherwise set square across the beam.
+ */
+export function atBestFocus(elements, screen) {
+  const source = firstSource(elements);
+  if (!source) return null;
+  const { rayCount, spreadDeg, beamWidthMm } = source.props;
+  const isBeam = rayCount > 1 && (spreadDeg > 0 || beamWidthMm > 0);
+  const focus = isBeam ? lastWaist(elements, source) : focalPoint(elements);
+  if (!focus) return null;
+
+  const own = axisOf(screen);
+  const catches =
+    Math.abs(own.cos * focus.axis.cos + own.sin * focus.axis.sin) > FACING_ABOVE &&
+    Math.abs(across(own, ...focus.point)) < screen.props.lengthMm / 2;
+  const [x, y] = catches ? pointOn(own, along(own, ...focus.point)) : focus.point;
+  const heading = tidy(headingDeg([0, 0], [focus.axis.cos, focus.axis.sin]));
+  const moved = {
+    ...screen,
+    x: tidy(x),
+    y: tidy(y),
+    angleDeg: catches ? screen.angleDeg : heading,
+  };
+  return findProblem(moved) ? null : moved;
+}

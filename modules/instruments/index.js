@@ -1,0 +1,24 @@
+// Measurements made from traces. Millimetres and degrees; points are [x, y], and `rays` is what the
+// engine's traceRays gives. docs/instruments.md defines each figure.
+
+export { annotationReading } from "./annotations.js";
+export { atBestFocus } from "./bestFocus.js";
+export { lightBudget } from "./budget.js";
+export { findFoci, workingWavelength } from "./foci.js";
+export {
+  formatAngle,
+  formatFixed,
+  formatLength,
+  formatReading,
+  formatShare,
+  withoutTrailingZeros,
+} from "./format.js";
+export { findImages } from "./images.js";
+export { lensReport } from "./lensReport.js";
+export { between, cornerDeg, footOn, headingDeg, pointOn, turnDeg } from "./lines.js";
+export { endOf, oncePerTrace, startOf } from "./paths.js";
+export { describePolarization, polarizationFigure } from "./polarization.js";
+export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe.js";
+export { profileOf } from "./profile.js";
+export { snapPoint } from "./snap.js";
+export { isTarget } from "./spot.js";

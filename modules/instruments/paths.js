@@ -1,0 +1,51 @@
+import { BEGAN } from "../engine/index.js";
+import { headingDeg } from "./lines.js";
+
+export const startOf = (rays, i) => [rays.x1[i], rays.y1[i]];
+
+export const endOf = (rays, i) => [rays.x2[i], rays.y2[i]];
+
+export const headingOf = (rays, i) => headingDeg(startOf(rays, i), endOf(rays, i));
+
+/** Wraps `work(rays)` so that it runs once for each trace, however often the view changes. */
+export function oncePerTrace(work) {
+  const results = new WeakMap();
+  return (rays) => {
+    if (!results.has(rays)) results.set(rays, work(rays));
+    return results.get(rays);
+  };
+}
+
+/** The segments from the source to segment `i`, which is the last. */
+export function pathTo({ parent }, i) {
+  const path = [];
+  for (let segment = i; segment >= 0; segment = parent[segment]) path.push(segment);
+  return path.reverse();
+}
+
+const strongestBranches = oncePerTrace(({ count, parent, share, began }) => {
+  const next = new Int32Array(count).fill(-1);
+  for (let i = 0; i < count; i++) {
+    const from = parent[i];
+    if (from < 0 || began[i] === BEGAN.FLUORESCED) continue;
+    if (next[from] < 0 || share[i] > share[next[from]]) next[from] = i;
+  }
+  return next;
+});
+
+/** Segment `i` and what follows it, taking the brightest branch at each face. */
+export function pathFrom(rays, i) {
+  const next = strongestBranches(rays);
+  const path = [];
+  for (let segment = i; segment >= 0; segment = next[segment]) path.push(segment);
+  return path;
+}
+
+/** The segments that segment `i` gives rise to; with −1, those that leave the sources. */
+export function branchesOf({ count, parent }, i) {
+  const branches = [];
+  for (let segment = i + 1; segment < count; segment++) {
+    if (parent[segment] === i) branches.push(segment);
+  }
+  return branches;
+}

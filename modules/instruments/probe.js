@@ -1,0 +1,122 @@
+import { BEGAN, describeFace, ENDED } from "../engine/index.js";
+import { distance, nearestFraction, turnDeg } from "./lines.js";
+import { branchesOf, endOf, headingOf, pathFrom, pathTo, startOf } from "./paths.js";
+
+// A probe names a ray by its history, not by its place or its index, so that it stays on that ray
+// while the scheme is edited: {sourceId, launch, turns, atFace}.
+
+/** How much of the reach a ray loses by being faint, so that a tap prefers the ray that is seen. */
+const FAINTNESS_HANDICAP = 0.6;
+
+/** The segment within `reachMm` of a point that a tap there most likely means, or −1. */
+export function nearestSegment({ count, x1, y1, x2, y2, intensity }, [x, y], reachMm) {
+  let nearest = -1;
+  let least = Infinity;
+  for (let i = 0; i < count; i++) {
+    const handicap = FAINTNESS_HANDICAP * reachMm * (1 - Math.sqrt(intensity[i]));
+    if (handicap >= least) continue;
+    const fraction = nearestFraction(x1[i], y1[i], x2[i], y2[i], x, y);
+    const dx = x1[i] + fraction * (x2[i] - x1[i]) - x;
+    const dy = y1[i] + fraction * (y2[i] - y1[i]) - y;
+    const gap = Math.sqrt(dx * dx + dy * dy);
+    if (gap > reachMm || gap + handicap >= least) continue;
+    nearest = i;
+    least = gap + handicap;
+  }
+  return nearest;
+}
+
+const mannerOf = ({ began, wave }, i) => began[i] * 4 + wave[i];
+
+const launchedBy = (rays, sourceId) =>
+  branchesOf(rays, -1).filter((i) => rays.elements[rays.source[i]].id === sourceId);
+
+function probeOn(rays, segment, atFace) {
+  const [first, ...rest] = pathTo(rays, segment);
+  const turns = rest.map((i) => {
+    const manner = mannerOf(rays, i);
+    let skip = 0;
+    for (let other = rays.parent[i] + 1; other < i; other++) {
+      if (rays.parent[other] === rays.parent[i] && mannerOf(rays, other) === manner) skip++;
+    }
+    return { manner, skip };
+  });
+  const sourceId = rays.elements[rays.source[first]].id;
+  return {
+    sourceId,
+    launch: launchedBy(rays, sourceId).indexOf(first),
+    turns,
+    atFace,
+  };
+}
+
+/** A probe on the ray at a point, or on the face if the point is near one; null if there is no ray. */
+export function probeAt(rays, point, reachMm) {
+  const i = nearestSegment(rays, point, reachMm);
+  if (i < 0) return null;
+  const startsOnFace = rays.parent[i] >= 0 && rays.began[i] !== BEGAN.FLUORESCED;
+  const toStart = startsOnFace ? distance(point, startOf(rays, i)) : Infinity;
+  const toEnd = rays.ended[i] === ENDED.ESCAPED ? Infinity : distance(point, endOf(rays, i));
+  if (Math.min(toStart, toEnd) > reachMm) return probeOn(rays, i, false);
+  return probeOn(rays, toStart < toEnd ? rays.parent[i] : i, true);
+}
+
+/** The probe's segment in this trace. If its ray now ends sooner, the last one that is left. */
+function locate(rays, { sourceId, launch, turns, atFace }) {
+  const launched = launchedBy(rays, sourceId);
+  let segment = launched[launch] ?? launched.at(-1);
+  if (segment === undefined) return null;
+  let taken = 0;
+  for (let i = segment + 1, skipped = 0; i < rays.count && taken < turns.length; i++) {
+    if (rays.parent[i] !== segment || mannerOf(rays, i) !== turns[taken].manner) continue;
+    if (skipped++ === turns[taken].skip) [segment, skipped, taken] = [i, 0, taken + 1];
+  }
+  const escapes = rays.ended[segment] === ENDED.ESCAPED;
+  return { segment, atFace: (atFace || taken < turns.length) && !escapes };
+}
+
+/**
+ * What a probe reads in a trace, or null when its source is gone. `path` is the whole ray as pairs
+ * of points, `face` is null unless the probe is on one, and `moves` are the places for `moveProbe`.
+ */
+export function readProbe(rays, probe) {
+  const place = locate(rays, probe);
+  if (!place) return null;
+  const { segment: i, atFace } = place;
+  const before = pathTo(rays, i);
+  const after = pathFrom(rays, i).slice(1);
+  const move = (segment, toFace) => (segment >= 0 ? { segment, atFace: toFace } : null);
+  const branches = branchesOf(rays, atFace ? i : rays.parent[i]);
+  const otherBranch = branches[(branches.indexOf(atFace ? after[0] : i) + 1) % branches.length];
+  const forks = branches.length > 1 && (atFace || rays.parent[i] >= 0);
+  return {
+    path: [...before, ...after].map((k) => [startOf(rays, k), endOf(rays, k)]),
+    from: startOf(rays, i),
+    to: endOf(rays, i),
+    wavelengthNm: rays.wavelengthNm[i],
+    intensity: rays.intensity[i],
+    endIntensity: (rays.intensity[i] * rays.endShare[i]) / rays.share[i],
+    stokes: [rays.s1[i], rays.s2[i], rays.s3[i]],
+    deviationDeg: Math.abs(turnDeg(headingOf(rays, before[0]), headingOf(rays, i))),
+    source: rays.elements[rays.source[i]],
+    medium: rays.elements[rays.medium[i]] ?? null,
+    face: atFace ? { ...describeFace(rays, i), element: rays.elements[rays.element[i]] } : null,
+    moves: {
+      back: atFace ? move(i, false) : move(rays.parent[i], rays.began[i] !== BEGAN.FLUORESCED),
+      forward: atFace ? move(after[0], false) : move(rays.element[i] >= 0 ? i : -1, true),
+      branch: forks ? move(otherBranch, false) : null,
+    },
+  };
+}
+
+export const moveProbe = (rays, { segment, atFace }) => probeOn(rays, segment, atFace);
+
+/** The same place on the next ray; with no probe yet, the start of the first. Null without light. */
+export function probeNextRay(rays, probe) {
+  const launched = branchesOf(rays, -1);
+  if (launched.length === 0) return null;
+  const place = probe && locate(rays, probe);
+  if (!place) return probeOn(rays, launched[0], false);
+  const next = launched[(launched.indexOf(pathTo(rays, place.segment)[0]) + 1) % launched.length];
+  return { ...probeOn(rays, next, probe.atFace), turns: probe.turns };
+}
