@@ -26,9 +26,11 @@
 //     wavelengthNm
 //     intensity        at its start; a ray is launched at 1
 //     share, endShare  the part of its source's output that it carries at its start and at its end
+//     truncated        the share that could not go on from it, for the bounce limit or the budget
 //     s1, s2, s3       Stokes parameters over intensity: s1 = 1 lies in the board, −1 stands out of it
 //     parent           the segment that it came from, always an earlier one; −1 from a source
 //     source           index in `elements` of the source of its light
+//     launch           which of that source's rays it comes from, whatever the wavelength
 //     medium           index in `elements` of the body that it runs through; −1 in air
 //     element          index in `elements` of what it ends on; −1 when it escapes
 //     surface          which face it ends on, as a number for this trace only; −1 when it escapes

@@ -30,6 +30,7 @@ export class Fringes {
     const { count, widthMm, pitchMm } = hit.surface.part.props;
     this.ray = new Ray().copy(ray);
     this.share = ray.intensity * ray.weight;
+    this.parent = ray.parent;
     this.openings = count;
     this.pitchInWidths = pitchMm / widthMm;
     this.fringesPerLobe = (count - 1) * this.pitchInWidths + 1;

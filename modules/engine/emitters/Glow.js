@@ -37,6 +37,7 @@ export class Glow {
   constructor(log, dye, segments) {
     this.dye = dye;
     this.segments = segments;
+    this.parent = segments[0];
     this.shares = segments.map(
       (i) => (log.share[i] - log.endShare[i]) * glowYield(dye.props, log.wavelengthNm[i]),
     );
@@ -83,6 +84,7 @@ export class Glow {
     const sin = Math.sin(angle);
 
     ray.beginAs(BEGAN.FLUORESCED, log.source[pump], pump);
+    ray.launch = log.launch[pump];
     ray.x = log.x1[pump] + along * alongX;
     ray.y = log.y1[pump] + along * alongY;
     ray.dx = cos * dye.cos - sin * dye.sin;

@@ -8,7 +8,6 @@ import { Ray } from "../optics/Ray.js";
 export class Lamp {
   constructor({ element, index }) {
     this.element = element;
-    this.share = 1;
     this.rayCount = 0;
     this.colourCount = 0;
     this.next = Object.assign(new Ray(), stokesOfSource(element.props));
@@ -42,11 +41,14 @@ export class Lamp {
     if (next.medium.crystal !== null) partIntoWaves(run, null, 0);
   }
 
+  /** Thinned rays are some of the full set, so that a picture only gains lines as it refines. */
   aim(scene, i) {
     const { next, rayCount } = this;
     const { x, y, angleDeg, props } = this.element;
-    const gaps = props.spreadDeg >= 360 ? rayCount : rayCount - 1;
-    const t = rayCount === 1 ? 0 : i / gaps - 0.5;
+    const ends = props.spreadDeg >= 360 ? 0 : 1;
+    const gaps = props.rayCount - ends;
+    next.launch = rayCount === 1 ? 0 : Math.round((i * gaps) / (rayCount - ends));
+    const t = rayCount === 1 ? 0 : next.launch / gaps - 0.5;
     next.x = x - t * props.beamWidthMm * sinDeg(angleDeg);
     next.y = y + t * props.beamWidthMm * cosDeg(angleDeg);
     next.dx = cosDeg(angleDeg + t * props.spreadDeg);

@@ -2,7 +2,7 @@ const { sqrt } = Math;
 
 const TOP_LEVEL = 63;
 const NONE = -1;
-const STRIDE = 18;
+const STRIDE = 19;
 
 // Branches from about a tenth up, such as a beam splitter's, are direct light: the top level. The
 // figure is not round, so that no common intensity lies where rounding would choose its level.
@@ -67,6 +67,7 @@ export class BranchQueue {
     records[at + 15] = ray.began;
     records[at + 16] = ray.parent;
     records[at + 17] = ray.source;
+    records[at + 18] = ray.launch;
     this.heads[level] = at;
     this.counts[level] += 1;
     this.end += STRIDE;
@@ -96,6 +97,7 @@ export class BranchQueue {
     ray.began = records[at + 15] | 0;
     ray.parent = records[at + 16] | 0;
     ray.source = records[at + 17] | 0;
+    ray.launch = records[at + 18] | 0;
     heads[level] = records[at];
     this.counts[level] -= 1;
     this.size -= 1;
@@ -110,15 +112,14 @@ export class BranchQueue {
     this.records = records;
   }
 
-  waitingShare() {
+  /** Calls `visit(share, parent)` for each ray that waits. */
+  forEach(visit) {
     const { records, heads } = this;
-    let share = 0;
     for (let level = 0; level <= this.level; level++) {
       for (let at = heads[level]; at !== NONE; at = records[at] | 0) {
-        share += records[at + 1] * records[at + 2];
+        visit(records[at + 1] * records[at + 2], records[at + 16] | 0);
       }
     }
-    return share;
   }
 
   /** Records are never overwritten while they wait, so this is all that going back needs. */

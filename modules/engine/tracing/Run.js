@@ -52,14 +52,19 @@ export class Run {
   /** Whether a ray is within the cut-off and the bounce limit. If not, it is written off. */
   admits(ray) {
     if (ray.intensity < FAINTEST) this.power.dropped += ray.intensity * ray.weight;
-    else if (ray.bounces > MOST_BOUNCES) this.power.truncated += ray.intensity * ray.weight;
+    else if (ray.bounces > MOST_BOUNCES) this.truncate(ray.intensity * ray.weight, ray.parent);
     else return true;
     return false;
   }
 
-  /** Writes off light for which the budget has no room. */
-  prune(share) {
+  truncate(share, lastSegment) {
     this.power.truncated += share;
+    if (lastSegment >= 0) this.log.truncated[lastSegment] += share;
+  }
+
+  /** Writes off light for which the budget has no room. */
+  prune(share, lastSegment) {
+    this.truncate(share, lastSegment);
     this.pruned = true;
   }
 
@@ -75,7 +80,7 @@ export class Run {
     if (!this.admits(dimmer)) return;
     const room = this.room();
     if (queue.size >= room && queue.isFullFor(dimmer.intensity, room)) {
-      this.prune(dimmer.intensity * dimmer.weight);
+      this.prune(dimmer.intensity * dimmer.weight, dimmer.parent);
     } else {
       queue.push(dimmer);
     }
@@ -85,6 +90,7 @@ export class Run {
   checkpoint() {
     return {
       count: this.log.count,
+      truncated: this.log.truncated.slice(0, this.log.count),
       queue: this.queue.checkpoint(),
       power: { ...this.power },
       readings: this.readings.slice(),
@@ -92,9 +98,10 @@ export class Run {
     };
   }
 
-  restore({ count, queue, power, readings, pruned }) {
+  restore({ count, truncated, queue, power, readings, pruned }) {
     this.pauseAt -= this.log.count - count;
     this.log.count = count;
+    this.log.truncated.set(truncated);
     this.queue.restore(queue);
     this.fans.clear();
     Object.assign(this.power, power);

@@ -30,7 +30,7 @@ export function follow(run) {
   const { scene, log, hit, budget } = run;
   for (let ray = run.ray; run.admits(ray); ray = run.ray) {
     if (log.count >= budget) {
-      run.prune(ray.intensity * ray.weight);
+      run.prune(ray.intensity * ray.weight, ray.parent);
       run.ranOutOfRoom = true;
       return;
     }

@@ -2,7 +2,6 @@
 // direct rays of the sources, then of the fans that they make, then branches from bright to dim.
 //
 // Sources and fans are emitters, which can give their light in more or fewer rays:
-//   share             all the light that it gives
 //   countAt(density)  about how many rays it has at a density from 0 (one ray) to 1 (all it wants)
 //   prepare(density)  gets those rays ready, and returns their exact number
 //   launch(run, i)    makes ray i the run's current ray; called in order
@@ -111,6 +110,6 @@ export function* traceRun(run) {
     }
   }
 
-  if (queue.size > 0) run.prune(queue.waitingShare());
-  if (fans.brightest > 0) fans.take(scene, log).forEach((fan) => run.prune(fan.share));
+  queue.forEach((share, parent) => run.prune(share, parent));
+  if (fans.brightest > 0) fans.take(scene, log).forEach((fan) => run.prune(fan.share, fan.parent));
 }
