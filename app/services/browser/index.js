@@ -1,6 +1,11 @@
 import { newId } from "../newId.js";
+import { clipboard } from "./clipboard.js";
+import { files } from "./files.js";
 import { haptics } from "./haptics.js";
+import { createLifecycle } from "./lifecycle.js";
+import { createLinks } from "./links.js";
 import { watchForRelease } from "./nextRelease.js";
+import { storage } from "./storage.js";
 
 export function createBrowserServices() {
   return {
@@ -8,6 +13,13 @@ export function createBrowserServices() {
       hasMouse: !window.matchMedia("(pointer: coarse)").matches,
       sitePath: window.location.pathname,
     },
+    storage,
+    files,
+    // A browser's storage is too small for pictures, so previews are drawn each time.
+    previews: null,
+    clipboard,
+    links: createLinks(),
+    lifecycle: createLifecycle(),
     haptics,
     newId,
     nextRelease: watchForRelease(),

@@ -4,6 +4,12 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+// Every test starts as a fresh install.
+beforeEach(() => jest.requireMock("@react-native-async-storage/async-storage").clear());
 
 // The preset's mock fills in nothing, which would give every element the same id.
 jest.mock("expo-crypto", () => ({

@@ -1,0 +1,24 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import { pickDocument } from "../pickDocument.js";
+import { safeFileName } from "../safeFileName.js";
+
+export function writeToCache(path, { text, base64 }) {
+  const file = new File(Paths.cache, path);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(text ?? base64, { encoding: text === undefined ? "base64" : "utf8" });
+  return file;
+}
+
+export const files = {
+  async pick() {
+    const document = await pickDocument();
+    return document && new File(document.uri);
+  },
+
+  async share({ name, mimeType, ...content }) {
+    const file = writeToCache(`shared/${safeFileName(name)}`, content);
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+};
