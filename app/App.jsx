@@ -5,10 +5,11 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
+import { PersistGate } from "redux-persist/integration/react";
 
 import LiveRegion from "./components/LiveRegion.jsx";
 import { MessagesProvider } from "./context/MessagesContext.jsx";
@@ -29,24 +30,27 @@ SplashScreen.preventAutoHideAsync();
 
 /** The whole app. It reaches the platform only through the `services` that it is handed. */
 export default function App({ services }) {
-  const [store] = useState(() => createAppStore(services));
+  const [{ store, persistor, watch }] = useState(() => createAppStore(services));
+  useEffect(() => watch(), [watch]);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   if (!fontsLoaded && !fontError) return null;
 
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <ThemeProvider>
-              <MessagesProvider>
-                <StatusBar style="light" />
-                <Navigator />
-                <LiveRegion />
-              </MessagesProvider>
-            </ThemeProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <PersistGate persistor={persistor}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <ThemeProvider>
+                <MessagesProvider>
+                  <StatusBar style="light" />
+                  <Navigator />
+                  <LiveRegion />
+                </MessagesProvider>
+              </ThemeProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </PersistGate>
       </StoreProvider>
     </ServicesContext>
   );

@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { useTheme } from "../context/ThemeContext.jsx";
 import { useSetting } from "../hooks/useSetting.js";
+import { useStorageProblems } from "../hooks/useStorageProblems.js";
 import SettingsScreen from "../screens/SettingsScreen.jsx";
 import TabBar from "./TabBar.jsx";
 
@@ -16,13 +17,14 @@ export default function HomeTabs() {
   const { wide } = useTheme();
   const [lastTab, setLastTab] = useSetting("lastTab");
   const [firstTab] = useState(lastTab in SCREENS ? lastTab : undefined);
+  useStorageProblems();
   return (
     <Tabs.Navigator
       initialRouteName={firstTab}
       backBehavior="fullHistory"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
-      screenListeners={({ route }) => ({ focus: () => setLastTab(route.name) })}
+      screenListeners={({ route }) => ({ tabPress: () => setLastTab(route.name) })}
     >
       {Object.entries(SCREENS).map(([name, screen]) => (
         <Tabs.Screen key={name} name={name} component={screen} />

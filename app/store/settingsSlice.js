@@ -1,4 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
+import * as v from "valibot";
 
 /** Each setting that is one of a few values, with their labels. The first is the default. */
 export const SETTING_CHOICES = {
@@ -9,14 +10,25 @@ export const SETTING_CHOICES = {
   lastTab: { Examples: "Examples", Studio: "Studio", Puzzles: "Puzzles", Settings: "Settings" },
 };
 
-const firstChoices = Object.entries(SETTING_CHOICES).map(([name, choices]) => [
-  name,
-  Object.keys(choices)[0],
-]);
+const choiceSettings = Object.entries(SETTING_CHOICES).map(([name, choices]) => {
+  const values = Object.keys(choices);
+  return [name, v.optional(v.picklist(values), values[0])];
+});
+
+/** Every setting, with what it may hold and its default. */
+const SETTINGS = {
+  ...Object.fromEntries(choiceSettings),
+  snapping: v.optional(v.boolean(), true),
+  dismissedHints: v.optional(v.array(v.string()), []),
+};
+
+/** A setting that only a newer release knows is kept as it is. */
+export const settingSchema = (name) =>
+  Object.hasOwn(SETTINGS, name) ? SETTINGS[name] : v.unknown();
 
 export const settingsSlice = createSlice({
   name: "settings",
-  initialState: { ...Object.fromEntries(firstChoices), snapping: true, dismissedHints: [] },
+  initialState: v.getDefaults(v.object(SETTINGS)),
   reducers: {
     settingsChanged: (settings, { payload }) => void Object.assign(settings, payload),
   },

@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { useMessages } from "../../context/MessagesContext.jsx";
+import { useServices } from "../../context/ServicesContext.js";
+import Icon from "../Icon.jsx";
+import Row from "../Row.jsx";
+import TextField from "../TextField.jsx";
+import useStyles from "./CopyRow.styles.js";
+
+/**
+ * A Row that copies `text`, then shows it, since a browser can refuse the clipboard in silence.
+ * `noun` names the text: "Link" gives the notice "Link copied".
+ */
+export default function CopyRow({ noun, text, ...row }) {
+  const styles = useStyles();
+  const { clipboard } = useServices();
+  const { notify } = useMessages();
+  const [outcome, setOutcome] = useState(null);
+
+  async function copy() {
+    const copied = await clipboard.copy(text).catch(() => false);
+    setOutcome({ copied });
+    if (copied) notify(`${noun} copied`);
+  }
+
+  const mark = outcome?.copied ? (
+    <Icon name="checkmark" tone="success" small />
+  ) : (
+    <Icon name="copy-outline" tone="faint" small />
+  );
+
+  return (
+    <View>
+      <Row onPress={copy} trailing={mark} {...row} />
+      {outcome && (
+        <TextField
+          hideLabel
+          label={noun}
+          value={text}
+          selectTextOnFocus
+          showSoftInputOnFocus={false}
+          spellCheck={false}
+          error={outcome.copied ? null : "It may not have been copied. Select it here and copy it."}
+          style={styles.copy}
+        />
+      )}
+    </View>
+  );
+}

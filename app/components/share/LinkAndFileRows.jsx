@@ -1,0 +1,56 @@
+import { useMemo } from "react";
+
+import { encodeFragment, LIMITS } from "../../../modules/scheme/index.js";
+import { useServices } from "../../context/ServicesContext.js";
+import { useShareFile } from "../../hooks/useShareFile.js";
+import { schemeFile } from "../../utils/jsonFiles.js";
+import Icon from "../Icon.jsx";
+import Row from "../Row.jsx";
+import Section from "../Section.jsx";
+import CopyRow from "./CopyRow.jsx";
+
+const MESSENGER_LIMIT = 2000;
+
+function describeLink(link, siteUrl) {
+  if (link.length > MESSENGER_LIMIT) return "A long link, which some messengers cut short";
+  return siteUrl ? "Opens a copy in any browser" : "Opens a copy in the Sundog app";
+}
+
+export default function LinkAndFileRows({ scheme }) {
+  const { links } = useServices();
+  const shareFile = useShareFile();
+  const link = useMemo(() => links.linkTo(encodeFragment(scheme)), [links, scheme]);
+  const file = useMemo(() => schemeFile(scheme), [scheme]);
+  const sendsFile = {
+    onPress: () => shareFile(file),
+    trailing: <Icon name="download-outline" tone="faint" small />,
+  };
+
+  return (
+    <Section title="To open and change">
+      {link.length <= LIMITS.linkLength ? (
+        <CopyRow
+          icon="link-outline"
+          title="Copy link"
+          detail={describeLink(link, links.siteUrl)}
+          noun="Link"
+          text={link}
+        />
+      ) : (
+        <Row
+          icon="unlink-outline"
+          title="Too large for a link"
+          detail={`Links hold up to ${LIMITS.linkLength / 1024} KB. Send the file instead.`}
+          {...sendsFile}
+        />
+      )}
+      <Row
+        icon="document-text-outline"
+        title="JSON file"
+        detail="To keep, or to import elsewhere"
+        {...sendsFile}
+      />
+      <CopyRow icon="code-outline" title="Copy JSON" noun="JSON" text={file.text} />
+    </Section>
+  );
+}
