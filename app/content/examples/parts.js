@@ -1,5 +1,5 @@
 // What examples are written with. docs/adding-an-example.md shows them in use.
-import { toWorld } from "../../../modules/engine/index.js";
+import { RADIANS_PER_DEGREE, toWorld } from "../../../modules/engine/index.js";
 import { GLASSES } from "../../../modules/materials/index.js";
 
 /** A builder of one kind of element, from its id and its place and props side by side. */
@@ -46,12 +46,12 @@ export function glass(id) {
   return { A, B };
 }
 
-// A micron is finer than any layout needs, and short numbers keep links short.
-const toMicron = (value) => Math.round(value * 1000) / 1000 + 0;
+// Three decimals are finer than a layout needs, and short numbers keep links short.
+const rounded = (value) => Math.round(value * 1000) / 1000 + 0;
 
 /** The point `distance` from [x, y] along a heading; a negative distance goes back. */
 export const along = ([x, y], angleDeg, distance) =>
-  toWorld({ x, y, angleDeg }, [distance, 0]).map(toMicron);
+  toWorld({ x, y, angleDeg }, [distance, 0]).map(rounded);
 
 /** The place of an element that stands `distance` past a point, square to a beam at that heading. */
 export function past(point, angleDeg, distance) {
@@ -61,3 +61,10 @@ export function past(point, angleDeg, distance) {
 
 /** The place of a source that shines at a point, along a heading, from `distance` away. */
 export const aimedAt = (point, angleDeg, distance) => past(point, angleDeg, -distance);
+
+/** The place and spread of a point source whose rays fan out to just cover a line's two ends. */
+export function fanningFrom([x, y], ...ends) {
+  const [a, b] = ends.map(([endX, endY]) => Math.atan2(endY - y, endX - x) / RADIANS_PER_DEGREE);
+  const turn = ((b - a + 540) % 360) - 180;
+  return { x, y, angleDeg: rounded(a + turn / 2), spreadDeg: rounded(Math.abs(turn)) };
+}

@@ -22,18 +22,21 @@ Three distant lamps shine into a camera: a green one straight ahead, and a red a
 either side. Each sends a bundle of parallel rays, and each bundle closes to its own point on the
 flat sensor. That is all a photograph is, repeated for millions of directions at once.
 
-One lens cannot do it. Its rim focuses too soon, its colours focus apart, and its sharpest image
-lies on a bowl. Such faults are called *aberrations*. A diverging lens has the same faults with the
-opposite sign, so the triplet puts a strong one, of flint glass, between two converging lenses.
+One lens cannot do it well. Its rim focuses too soon, its colours focus apart, and its sharpest
+image lies on a bowl. Such faults are called *aberrations*. A diverging lens has the same faults
+with the opposite sign, so the triplet puts a strong one, of flint glass, between two converging
+lenses.
 
 Why doesn't it cancel the focusing too? Look at the green bundle: it has already narrowed by the
 time it gets there. A lens bends a ray less the nearer it passes to the centre, so the middle lens
-takes away only part of the convergence. What remains is a focal length of 52.04 mm. With six curves
-and two gaps to choose, a designer has just enough freedom to tame every main aberration.
+loses some of its grip. What remains is a focal length of 52.04 mm. With six curves and two gaps to
+choose, a designer has just enough freedom to tame every main aberration, which is why you find
+triplets in so many slide projectors and simple film cameras.
 
 ## Upset the balance
 
-- Select Lens 2 and turn off **Switched on**. The light now focuses far too early.
+- Select Lens 2 and turn off **Switched on**. The focal length collapses to 20.9 mm, so you can see
+  how hard that thin piece was pushing back.
 - Close the slit's **Opening** to 6 mm. Fewer rays get through, but all three points stay where they
   were: a stop sets the brightness, not the framing.
 

@@ -23,16 +23,20 @@ diverging one, a stop, and a converging lens at the back. But zoom in on that la
 find a seam. It is two lenses, ground to the same curve and cemented together.
 
 The middle of a picture is the easy part. The hard part is the corner, where light arrives on a
-slant, as the red and blue bundles do here at 22°. The buried surface is there for them. On one side
-of it the index is 1.60 and on the other 1.79, a much smaller step than from air to glass. Rays that
-meet it nearly square hardly notice it, while the steepest rays get a useful extra nudge. So the
-designer can work on the edge of the picture and leave the centre almost alone, all at a focal
-length of 52.03 mm.
+slant, as the red and blue bundles do here at 22°. The buried surface helps to bring them to the
+same flat plane as the yellow one. On one side of it the index is 1.60 and on the other 1.79, a much
+gentler step than from air to glass. So the designer gains one more curve to play with, and the lens
+gains almost no glare, weight or length.
 
-## Look closer
+The whole stack is 20 mm deep, for a focal length of 52.03 mm. If you have seen an old folding
+camera, or a flat "pancake" lens on a new one, you may well have met this layout.
 
-- Give Lens 3 the same **Material** as Lens 4, so that the seam vanishes, and watch the focus drift.
-- Set the screen's **X** to 64 mm. Every point swells into a patch, which is what out of focus means.
+## What is the seam worth?
+
+- Make the **Back radius** of Lens 3 and the **Front radius** of Lens 4 flat. Blue now focuses 3.2
+  mm further back than yellow, so no position of the sensor suits both.
+- Undo that, and set the screen's **X** to 66 mm. The yellow point swells to a patch 0.9 mm wide,
+  which is all that "out of focus" means.
 
 > Prescription: Smith (1998), 52 mm f/3.5, from the LensLibrary collection.
 `,

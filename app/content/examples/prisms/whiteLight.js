@@ -19,15 +19,17 @@ number, though. In this flint glass, called F2, it is 1.613 for the deepest red 
 violet. The slower colour is bent more sharply on the way in, and because the two faces lean towards
 each other, it is bent further the same way on the way out.
 
-The effect, *dispersion*, is smaller than posters suggest. The whole beam turns through 48°, yet the
+The effect, *dispersion*, is smaller than posters suggest. Yellow light turns through 48°, yet the
 standard blue and red of glass catalogues, 486 and 656 nm, leave just 1.68° apart. To see a broad
 spectrum you need distance, or a slanting screen like this one. That is why a crystal hanging in a
 sunny window throws its best colours on the floor across the room.
 
-## Make a better rainbow
+## Three ways to spoil a rainbow
 
-- Change the prism's **Material** to SF11, a denser flint, and the fan opens much wider.
 - Set the source's **Rays** to 9 and its **Beam width** to 10 mm. Neighbouring spectra overlap, and
-  only the edges keep their colour.
+  only the two ends stay pure.
+- Change the prism's **Material** to Water. The fan closes from 3.4° to 0.9°.
+- Invent an impossible glass by setting **Cauchy B** to 0. It treats all colours alike, so the beam
+  bends and stays white.
 `,
 };

@@ -1,0 +1,78 @@
+import assert from "node:assert/strict";
+import { readdirSync, readFileSync } from "node:fs";
+import { describe, test } from "node:test";
+
+import { CATEGORIES, examples } from "../../app/content/index.js";
+import { BEGAN, traceRays } from "../../modules/engine/index.js";
+import {
+  decodeFragment,
+  encodeFragment,
+  parseScheme,
+  serializeScheme,
+} from "../../modules/scheme/index.js";
+import { schemeContent } from "../support/schemeContent.js";
+
+const SITE = "https://physics.a-school-with-a-long-name.example/year-11/optics/sundog/viewer.html#";
+const MOST_SEGMENTS = 1500;
+
+const wordsOf = (text) => text.split(/\s+/).filter((word) => /[\p{L}\d]/u.test(word));
+const repeated = (items) => items.filter((item, i) => items.indexOf(item) !== i);
+
+const sentencesOf = (note) =>
+  note
+    .replace(/^> .*/gm, "")
+    .split(/(?<=[.?!])\s+|\n+/)
+    .map((sentence) => wordsOf(sentence).join(" ").toLowerCase())
+    .filter((sentence) => sentence.includes(" "));
+
+describe("the catalog", () => {
+  test("repeats no id, title or idea", () => {
+    for (const field of ["id", "title", "idea"]) {
+      assert.deepEqual(repeated(examples.map((example) => example[field])), []);
+    }
+  });
+
+  test("is numbered in order, one category after another", () => {
+    examples.forEach((example, i) => assert.equal(example.sortIndex, i));
+    const runs = examples.map(({ category }) => category).filter((c, i, all) => c !== all[i - 1]);
+    assert.deepEqual(runs, CATEGORIES);
+  });
+
+  test("shares no sentence or heading between notes", () => {
+    assert.deepEqual(repeated(examples.flatMap(({ note }) => sentencesOf(note))), []);
+  });
+
+  test("has a test of its own for every example", () => {
+    const tests = readdirSync("tests/examples")
+      .filter((name) => name.endsWith(".test.js"))
+      .map((name) => readFileSync(`tests/examples/${name}`, "utf8"))
+      .join("");
+    const untested = examples.filter(({ id }) => !tests.includes(`checkExample("${id}"`));
+    assert.deepEqual(
+      untested.map(({ id }) => id),
+      [],
+    );
+  });
+});
+
+for (const { id, title, idea, note, scheme } of examples) {
+  test(`${title} is a valid, light scheme with a short link and a note of the right length`, () => {
+    assert.match(id, /^[a-z\d]+(-[a-z\d]+)*$/);
+    assert.ok(idea.length <= 52, "The idea must fit a card.");
+    const words = [wordsOf(note).length, note.split(/\s+/).length];
+    assert.ok(words[0] >= 150 && words[1] <= 400, `The note has ${words[0]} words.`);
+
+    assert.deepEqual(repeated(scheme.elements.map((element) => element.id)), []);
+    const fragment = encodeFragment(scheme);
+    for (const copy of [parseScheme(serializeScheme(scheme)), decodeFragment(fragment)]) {
+      assert.deepEqual(schemeContent(copy.scheme), schemeContent(scheme));
+    }
+    assert.ok((SITE + fragment).length < 2000, `Its fragment has ${fragment.length} characters.`);
+
+    // Glows and fringes are sampled coarsely during a drag, so only they may need more segments.
+    const { count, began, power, thinned } = traceRays(scheme.elements);
+    const hasFans = began.includes(BEGAN.DIFFRACTED) || began.includes(BEGAN.FLUORESCED);
+    assert.ok(hasFans ? !thinned : count <= MOST_SEGMENTS, `It has ${count} segments.`);
+    assert.ok(power.truncated < 0.02 * power.emitted, `${power.truncated} is truncated.`);
+  });
+}

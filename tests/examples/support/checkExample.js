@@ -1,0 +1,101 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { examples } from "../../../app/content/index.js";
+import { ELEMENT_FIELDS, elementName, KINDS } from "../../../modules/scheme/index.js";
+import { createBench } from "./bench.js";
+
+const NUMBER = String.raw`−?\d+(?:\.\d+)?`;
+const KIND_LABELS = Object.values(KINDS).map(({ label }) => label);
+const ELEMENT_NAME = new RegExp(`(?:${KIND_LABELS.join("|")}) \\d+`, "g");
+const CITATION_OR_LIST_MARK = /^> .*|^\d\. /gm;
+// Digits that touch a letter, as in SF11 and 3D, are part of a name.
+const LONE_NUMBER = /.{0,25}(?<![A-Z\d])\d+(?![A-Z\d]).{0,25}/g;
+
+const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
+const valueOf = (written) => Number(written.replace("−", "-"));
+
+export function assertNear(actual, expected, tolerance = 1e-6) {
+  assert.ok(
+    Math.abs(actual - expected) <= tolerance,
+    `${actual} is not ${expected} ± ${tolerance}.`,
+  );
+}
+
+function assertRoundsTo(measured, written, where) {
+  const decimals = written.split(".")[1]?.length ?? 0;
+  const agrees = Math.abs(measured - valueOf(written)) <= 0.5001 * 10 ** -decimals;
+  assert.ok(agrees, `${where} has ${written}, but the trace gives ${measured}.`);
+}
+
+/** An instruction must name its elements, fields and values as the inspector shows them. */
+function assertDescribes(words, changes, bench) {
+  const names = Object.keys(changes).map((id) => elementName(bench.element(id), bench.elements));
+  for (const name of words.match(ELEMENT_NAME) ?? []) {
+    assert.ok(names.includes(name), `"${words}" changes ${names}, not ${name}.`);
+  }
+  const numbers = (words.match(new RegExp(NUMBER, "g")) ?? []).map(valueOf);
+  for (const [id, fields] of Object.entries(changes)) {
+    const { kind, props } = bench.element(id);
+    for (const [name, value] of Object.entries(fields)) {
+      const { label, usedWhen, parts = {} } = ELEMENT_FIELDS[name] ?? KINDS[kind].fields[name];
+      const labels = [label, ...Object.values(parts).map((part) => part.label)];
+      const isNamed = labels.some((each) => words.includes(`**${each}**`));
+      if (!isNamed && name in ELEMENT_FIELDS) continue;
+      assert.ok(isNamed, `"${words}" does not name **${label}**.`);
+      assert.ok(usedWhen?.(props) ?? true, `The inspector does not show ${label} for ${id}.`);
+      assert.ok(typeof value !== "number" || numbers.includes(value), `"${words}" lacks ${value}.`);
+    }
+  }
+}
+
+/**
+ * The test of one example. `check` gets its `bench` and these, and must account for every number
+ * in the note:
+ *   figure(measured, "52.04")     the trace gives the textbook figure, to its last digit
+ *   says`a focus ${mm} mm away`   the note has these words, with each value rounded as it is there
+ *   tries(words, changes, added)  the note suggests this experiment; returns the bench after it
+ */
+export function checkExample(id, check) {
+  const { title, note, scheme } = examples.find((example) => example.id === id);
+
+  test(`${title}: the trace bears out its figure, its note and its experiments`, () => {
+    const bench = createBench(scheme.elements);
+    const experiments = new Set();
+    let figures = 0;
+    let unchecked = note;
+
+    function quote(pieces) {
+      const found = new RegExp(pieces.map(escaped).join(`(${NUMBER})`)).exec(note);
+      assert.ok(found, `The note does not say "${pieces.join("…")}".`);
+      const [start, end] = [found.index, found.index + found[0].length];
+      unchecked = unchecked.slice(0, start).padEnd(end) + unchecked.slice(end);
+      return found;
+    }
+
+    check({
+      bench,
+      figure(measured, written) {
+        assertRoundsTo(measured, written, "The figure");
+        figures++;
+      },
+      says(pieces, ...measured) {
+        const [words, ...written] = quote(pieces);
+        written.forEach((number, i) => assertRoundsTo(measured[i], number, `"${words}"`));
+      },
+      tries(words, changes, added) {
+        quote([words]);
+        const after = bench.with(changes, added);
+        assertDescribes(words, changes, after);
+        experiments.add(words);
+        return after;
+      },
+    });
+
+    assert.ok(figures > 0, "No figure was checked.");
+    assert.ok(experiments.size >= 2, "Fewer than two experiments were tried.");
+    const rest = unchecked.replace(CITATION_OR_LIST_MARK, "").replace(ELEMENT_NAME, "");
+    assert.deepEqual(rest.match(LONE_NUMBER), null, `Not checked: ${rest.match(LONE_NUMBER)}`);
+    assert.doesNotMatch(rest, /\*\*/, `Not tried: ${rest.match(/\*\*.+?\*\*/g)}`);
+  });
+}
