@@ -16,6 +16,10 @@ const FAINTEST_WITH_ARROW = 0.1;
 const ARROWS_PER_BEAM = 5;
 const ROOM_FOR_MARK = 34;
 const DIAL_RADIUS = 9.5;
+const OUT_OF_BOARD_BELOW = -0.99;
+/** The textbook sign for a field that points at the reader. */
+// prettier-ignore
+const DOT = [[[0, 0], [0.2, 0], [0.1, 0.17], [-0.1, 0.17], [-0.2, 0], [-0.1, -0.17], [0.1, -0.17], [0.2, 0]]];
 /** A mark sits this far along a long ray at most, near to what sent it on its way. */
 const FURTHEST_ALONG = 90;
 
@@ -96,7 +100,8 @@ export function polarizationShapes(rays, frame) {
     const { point, at } = place;
     if (centres.some(([x, y]) => Math.hypot(x - point[0], y - point[1]) < 2 * radius)) continue;
     centres.push(point);
-    for (const run of polarizationFigure([rays.s1[i], rays.s2[i], rays.s3[i]])) {
+    const stokes = [rays.s1[i], rays.s2[i], rays.s3[i]];
+    for (const run of stokes[0] < OUT_OF_BOARD_BELOW ? DOT : polarizationFigure(stokes)) {
       figures.push(run.map(([out, up]) => at(point, 0.72 * radius * out, 0.72 * radius * up)));
     }
   }
