@@ -30,7 +30,6 @@
 //     s1, s2, s3       Stokes parameters over intensity: s1 = 1 lies in the board, −1 stands out of it
 //     parent           the segment that it came from, always an earlier one; −1 from a source
 //     source           index in `elements` of the source of its light
-//     launch           which of that source's rays it comes from, whatever the wavelength
 //     medium           index in `elements` of the body that it runs through; −1 in air
 //     element          index in `elements` of what it ends on; −1 when it escapes
 //     surface          which face it ends on, as a number for this trace only; −1 when it escapes

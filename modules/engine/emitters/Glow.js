@@ -84,7 +84,6 @@ export class Glow {
     const sin = Math.sin(angle);
 
     ray.beginAs(BEGAN.FLUORESCED, log.source[pump], pump);
-    ray.launch = log.launch[pump];
     ray.x = log.x1[pump] + along * alongX;
     ray.y = log.y1[pump] + along * alongY;
     ray.dx = cos * dye.cos - sin * dye.sin;

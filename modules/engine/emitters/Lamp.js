@@ -47,8 +47,7 @@ export class Lamp {
     const { x, y, angleDeg, props } = this.element;
     const ends = props.spreadDeg >= 360 ? 0 : 1;
     const gaps = props.rayCount - ends;
-    next.launch = rayCount === 1 ? 0 : Math.round((i * gaps) / (rayCount - ends));
-    const t = rayCount === 1 ? 0 : next.launch / gaps - 0.5;
+    const t = rayCount === 1 ? 0 : Math.round((i * gaps) / (rayCount - ends)) / gaps - 0.5;
     next.x = x - t * props.beamWidthMm * sinDeg(angleDeg);
     next.y = y + t * props.beamWidthMm * cosDeg(angleDeg);
     next.dx = cosDeg(angleDeg + t * props.spreadDeg);

@@ -28,7 +28,6 @@ export class Ray {
     this.began = EMITTED;
     this.parent = -1;
     this.source = -1;
-    this.launch = 0;
   }
 
   copy(other) {
@@ -49,7 +48,6 @@ export class Ray {
     this.began = other.began;
     this.parent = other.parent;
     this.source = other.source;
-    this.launch = other.launch;
     return this;
   }
 

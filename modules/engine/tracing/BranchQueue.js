@@ -2,7 +2,7 @@ const { sqrt } = Math;
 
 const TOP_LEVEL = 63;
 const NONE = -1;
-const STRIDE = 19;
+const STRIDE = 18;
 
 // Branches from about a tenth up, such as a beam splitter's, are direct light: the top level. The
 // figure is not round, so that no common intensity lies where rounding would choose its level.
@@ -67,7 +67,6 @@ export class BranchQueue {
     records[at + 15] = ray.began;
     records[at + 16] = ray.parent;
     records[at + 17] = ray.source;
-    records[at + 18] = ray.launch;
     this.heads[level] = at;
     this.counts[level] += 1;
     this.end += STRIDE;
@@ -97,7 +96,6 @@ export class BranchQueue {
     ray.began = records[at + 15] | 0;
     ray.parent = records[at + 16] | 0;
     ray.source = records[at + 17] | 0;
-    ray.launch = records[at + 18] | 0;
     heads[level] = records[at];
     this.counts[level] -= 1;
     this.size -= 1;

@@ -25,7 +25,6 @@ export class SegmentLog {
     this.parent = new Int32Array(FIRST_CAPACITY);
     this.surface = new Int32Array(FIRST_CAPACITY);
     this.source = new Int16Array(FIRST_CAPACITY);
-    this.launch = new Int16Array(FIRST_CAPACITY);
     this.medium = new Int16Array(FIRST_CAPACITY);
     this.element = new Int16Array(FIRST_CAPACITY);
     this.began = new Uint8Array(FIRST_CAPACITY);
@@ -55,7 +54,6 @@ export class SegmentLog {
     this.parent[i] = ray.parent;
     this.surface[i] = surface === null ? -1 : surface.id;
     this.source[i] = ray.source;
-    this.launch[i] = ray.launch;
     this.medium[i] = medium.index;
     this.element[i] = surface === null ? -1 : surface.part.index;
     this.began[i] = ray.began;
