@@ -1,9 +1,41 @@
 // A scheme and its trace as plain shapes, for the board, previews, exports and the static viewer.
 // Points are [x, y]. Shapes are in screen points (see shapes.js); a frame (see frame.js) maps the
 // world onto them, so whatever draws is a function of a frame that returns a list of shapes.
+//
+//   shapesToSvg(drawScheme(scheme, {width, height, palette}), {width, height})
 
 export { lightColor, mixedRgb, VISIBLE_NM, wavelengthRgb } from "./colour.js";
+export { drawScheme } from "./drawScheme.js";
+export { lockBadge } from "./elements/badges.js";
+export { elementShapes, stackElements } from "./elements/index.js";
+export { tintInside, tintOutside } from "./elements/tints.js";
+export { fitView, revealingView } from "./fit.js";
 export { clamp, createFrame, fromScreen, isOnScreen, movedView, toScreen } from "./frame.js";
+export { gridShapes, gridStepMm, roundStep, scaleBarOf } from "./grid.js";
+export {
+  guideShapes,
+  HANDLE_SIZE,
+  handleShapes,
+  marqueeShapes,
+  reticleShapes,
+  selectionShapes,
+  stemShapes,
+} from "./handles.js";
+export { annotationShapes, overlayShapes } from "./marks/index.js";
 export { PALETTES } from "./palette.js";
-export { arc, circle, polygon, polygons, polyline, polylines, text } from "./shapes.js";
+export { createExposure, FAINTEST_LEVEL } from "./rays/exposure.js";
+export { DRAFT_BUDGET, paintRays, PICTURE_BUDGET, rayShapes } from "./rays/index.js";
+export { truncationShapes } from "./rays/truncation.js";
+export { wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
+export {
+  arc,
+  boxesOverlap,
+  circle,
+  polygon,
+  polygons,
+  polyline,
+  polylines,
+  text,
+  textBox,
+} from "./shapes.js";
 export { pathAttributes, shapesToSvg, SHEEN, textLayers } from "./svg.js";

@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+
+import { PALETTES } from "../../../modules/drawing/index.js";
+
+export default StyleSheet.create({
+  // The focus ring lies inside, where the frame around the board cannot clip it.
+  board: { flex: 1, overflow: "hidden", outlineOffset: -3, backgroundColor: PALETTES.dark.ground },
+});

@@ -1,0 +1,92 @@
+import { useMemo } from "react";
+
+import {
+  annotationShapes,
+  elementShapes,
+  lockBadge,
+  marqueeShapes,
+  overlayShapes,
+  selectionShapes,
+  stackElements,
+  truncationShapes,
+  wavelengthLabelShapes,
+} from "../../../modules/drawing/index.js";
+import { useRayPicture } from "../../hooks/useRayPicture.js";
+import { useSetting } from "../../hooks/useSetting.js";
+import { Drawn, DrawnEach } from "./Drawn.jsx";
+import Grid from "./Grid.jsx";
+import Handles from "./Handles.jsx";
+import Magnifier from "./Magnifier.jsx";
+import RayLayer from "./RayLayer.jsx";
+import ScaleBar from "./ScaleBar.jsx";
+import Shapes from "./Shapes.jsx";
+import { Layer, Stage } from "./Stage.jsx";
+
+/** Everything that the board shows, from the grid up to the magnifier. */
+export default function Picture({
+  scheme,
+  rays,
+  selection,
+  handles,
+  marks,
+  held,
+  frame,
+  liveView,
+}) {
+  const [wavelengthDisplay] = useSetting("wavelengthDisplay");
+  const { elements, annotations } = scheme;
+  const drag = held?.drag;
+  const stack = useMemo(() => stackElements(elements), [elements]);
+  const light = useRayPicture(scheme, rays, frame, Boolean(drag));
+  const overlays = useMemo(
+    () => (rays ? overlayShapes(scheme, rays, frame) : []),
+    [scheme, rays, frame],
+  );
+  const extras = useMemo(() => marks?.(frame) ?? [], [marks, frame]);
+  const selected = [...elements, ...annotations].filter(({ id }) => selection.includes(id));
+  const locked = handles === "all" ? elements.filter((element) => element.locked) : [];
+
+  return (
+    <>
+      <Stage frame={frame} liveView={liveView}>
+        <Layer frame={frame}>
+          <Grid frame={frame} originTestID="board-origin" />
+          <DrawnEach draw={elementShapes} items={stack.under} frame={frame} />
+          <DrawnEach draw={selectionShapes} items={selected} frame={frame} />
+        </Layer>
+        <RayLayer picture={light} />
+        <Layer frame={frame}>
+          <DrawnEach draw={elementShapes} items={stack.over} frame={frame} />
+          <DrawnEach draw={lockBadge} items={locked} frame={frame} />
+          <Shapes shapes={overlays} />
+          {rays && wavelengthDisplay === "labelled" && (
+            <Drawn draw={wavelengthLabelShapes} item={rays.draft ?? rays} frame={frame} />
+          )}
+          {rays && !rays.isDraft && <Drawn draw={truncationShapes} item={rays} frame={frame} />}
+          <DrawnEach draw={annotationShapes} items={annotations} frame={frame} />
+          <Shapes shapes={extras} />
+          {held?.marquee && <Drawn draw={marqueeShapes} item={held.marquee} frame={frame} />}
+          {handles && (
+            <Handles
+              scheme={scheme}
+              selection={selection}
+              frame={frame}
+              mode={handles}
+              drag={drag}
+            />
+          )}
+        </Layer>
+      </Stage>
+      <ScaleBar zoom={frame.zoom} />
+      {drag && (
+        <Magnifier
+          drag={drag}
+          frame={frame}
+          stack={stack}
+          annotations={annotations}
+          rayShapes={light.shapes}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { scaleBarOf } from "../../../modules/drawing/index.js";
+import Text from "../Text.jsx";
+import useStyles from "./ScaleBar.styles.js";
+
+export default memo(function ScaleBar({ zoom }) {
+  const styles = useStyles();
+  const { name, width } = scaleBarOf(zoom);
+  return (
+    <View testID="scale-bar" style={styles.row}>
+      <View style={[styles.bar, { width }]} />
+      <Text variant="caption" tone="muted" numeric>
+        {name}
+      </Text>
+    </View>
+  );
+});

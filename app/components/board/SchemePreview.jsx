@@ -1,0 +1,45 @@
+import { memo, useEffect, useRef } from "react";
+import { PixelRatio } from "react-native";
+import Svg, { Rect } from "react-native-svg";
+
+import { drawScheme, PALETTES } from "../../../modules/drawing/index.js";
+import Shapes from "./Shapes.jsx";
+
+const BUDGET = 1200;
+const LABELLED_FROM_WIDTH = 320;
+const SIZES_KEPT = 3;
+
+const pictures = new WeakMap();
+
+function pictureOf(scheme, palette, width, height) {
+  const key = `${palette} ${width} ${height}`;
+  const kept = pictures.get(scheme) ?? [];
+  let picture = kept.find((other) => other.key === key);
+  if (!picture) {
+    const labels = width >= LABELLED_FROM_WIDTH;
+    const options = {
+      palette,
+      width,
+      height,
+      labels,
+      budget: BUDGET,
+      pixelRatio: PixelRatio.get(),
+    };
+    picture = { key, shapes: drawScheme(scheme, options) };
+    pictures.set(scheme, [picture, ...kept].slice(0, SIZES_KEPT));
+  }
+  return picture.shapes;
+}
+
+/** A still picture of a scheme, traced when first needed and kept. `onDrawn` gets its `<Svg>`. */
+export default memo(function SchemePreview({ scheme, palette = "dark", width, height, onDrawn }) {
+  const svg = useRef(null);
+  const shapes = pictureOf(scheme, palette, width, height);
+  useEffect(() => void onDrawn?.(svg.current), [onDrawn, shapes]);
+  return (
+    <Svg ref={svg} width={width} height={height} aria-hidden testID="scheme-preview">
+      <Rect width={width} height={height} fill={PALETTES[palette].ground} />
+      <Shapes shapes={shapes} />
+    </Svg>
+  );
+});

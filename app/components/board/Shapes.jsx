@@ -1,0 +1,39 @@
+import { Fragment, memo, useId } from "react";
+import { Defs, LinearGradient, Path, Stop, Text } from "react-native-svg";
+
+import { pathAttributes, SHEEN, textLayers } from "../../../modules/drawing/index.js";
+import { FONTS } from "../../theme.js";
+
+const Sheen = memo(function Sheen({ id, color }) {
+  return (
+    <Defs>
+      <LinearGradient id={id} {...SHEEN.line}>
+        {SHEEN.stops.map((stop) => (
+          <Stop key={stop.offset} {...stop} stopColor={color} />
+        ))}
+      </LinearGradient>
+    </Defs>
+  );
+});
+
+/** Draws a list of shapes from modules/drawing inside an `<Svg>`. */
+export default memo(function Shapes({ shapes }) {
+  const prefix = `sheen${useId().replace(/\W/g, "")}`;
+  return shapes.map((shape, index) => {
+    if (shape.type === "text") {
+      return textLayers(shape).map((layer, depth) => (
+        <Text key={`${index}-${depth}`} {...layer} fontFamily={FONTS.medium}>
+          {shape.text}
+        </Text>
+      ));
+    }
+    if (!shape.sheen) return <Path key={index} {...pathAttributes(shape)} />;
+    const id = `${prefix}-${index}`;
+    return (
+      <Fragment key={index}>
+        <Sheen id={id} color={shape.fill} />
+        <Path {...pathAttributes(shape, id)} />
+      </Fragment>
+    );
+  });
+});

@@ -1,0 +1,31 @@
+import { useEffect, useMemo, useState } from "react";
+
+import { paintRays, rayShapes } from "../../modules/drawing/index.js";
+import { runInSlices } from "../utils/runInSlices.js";
+
+const REST_MS = 60;
+
+/**
+ * The rays as `{shapes, frame}`. A light trace, or the draft of a heavy one, is drawn at once. The
+ * full picture of a heavy one is drawn in slices once nothing `isHeld`, so its `frame` may lag; it
+ * carries the `sketch` that it took over from.
+ */
+export function useRayPicture({ elements, overlays }, rays, frame, isHeld) {
+  const [fine, setFine] = useState(null);
+  const isFine = fine !== null && fine.rays === rays;
+  const sketched = rays?.draft ?? rays;
+
+  const sketch = useMemo(() => {
+    if (isFine) return null;
+    return { frame, shapes: sketched ? rayShapes({ elements, overlays }, sketched, frame) : [] };
+  }, [isFine, elements, overlays, sketched, frame]);
+
+  const isCurrent = isFine && fine.frame === frame && fine.overlays === overlays;
+  useEffect(() => {
+    if (!rays?.draft || isHeld || isCurrent) return undefined;
+    const finish = (shapes) => setFine({ rays, overlays, frame, shapes, sketch });
+    return runInSlices(paintRays({ elements, overlays }, rays, frame), finish, REST_MS);
+  }, [elements, overlays, rays, frame, isHeld, isCurrent, sketch]);
+
+  return isFine ? fine : sketch;
+}

@@ -1,0 +1,31 @@
+import { traceRays } from "../engine/index.js";
+import { elementShapes, stackElements } from "./elements/index.js";
+import { fitView } from "./fit.js";
+import { createFrame } from "./frame.js";
+import { annotationShapes, overlayShapes } from "./marks/index.js";
+import { PICTURE_BUDGET, rayShapes } from "./rays/index.js";
+import { wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
+
+/**
+ * A whole picture of a scheme, on no background. Beside a frame's options it takes:
+ *   view               fitted to the scheme unless given
+ *   rays, budget       a trace to draw, or else how many segments to trace
+ *   labels             false leaves out all text, as a thumbnail must
+ *   wavelengthLabels   true names the colours of the rays
+ */
+export function drawScheme(scheme, options) {
+  const { budget = PICTURE_BUDGET, labels = true, wavelengthLabels } = options;
+  const rays = options.rays ?? traceRays(scheme.elements, { budget });
+  const view = options.view ?? fitView(scheme, { ...options, rays });
+  const frame = createFrame({ ...options, view });
+  const { under, over } = stackElements(scheme.elements);
+  const shapes = [
+    ...under.flatMap((element) => elementShapes(element, frame)),
+    ...rayShapes(scheme, rays, frame),
+    ...over.flatMap((element) => elementShapes(element, frame)),
+    ...overlayShapes(scheme, rays, frame),
+    ...(wavelengthLabels ? wavelengthLabelShapes(rays, frame) : []),
+    ...scheme.annotations.flatMap((annotation) => annotationShapes(annotation, frame)),
+  ];
+  return labels ? shapes : shapes.filter(({ type }) => type !== "text");
+}

@@ -1,0 +1,120 @@
+import { BEGAN, ENDED, worldOutlineOf } from "../engine/index.js";
+import { clamp, clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
+import { annotationShapes } from "./marks/index.js";
+import { textBox } from "./shapes.js";
+
+// What must be in view is a list of spots: a world point, and the room in points that its symbol
+// or label needs on each side, as [left, right] and [below, above].
+
+const SYMBOL_ROOM = { source: 22, filter: 18, detector: 6, screen: 6, mirror: 6 };
+const LEAST_SPAN_MM = 10;
+const LONE_SOURCE_SPAN_MM = 120;
+const ESCAPE = { part: 0.22, leastIntensity: 0.2, mostSegments: 2000 };
+const MOST_ROOM = 0.3;
+const REVEAL_ROOM = 30;
+
+const spot = (point, room = 0) => ({ point, room: [[room, room], [room, room]] }); // prettier-ignore
+
+const elementSpots = (element, room) =>
+  worldOutlineOf(element)
+    .flat()
+    .map((point) => spot(point, room));
+
+function extent(spots, axis, zoom, mostRoom) {
+  let [low, high] = [Infinity, -Infinity];
+  for (const { point, room } of spots) {
+    low = Math.min(low, point[axis] * zoom - Math.min(room[axis][0], mostRoom));
+    high = Math.max(high, point[axis] * zoom + Math.min(room[axis][1], mostRoom));
+  }
+  return { size: high - low, middle: (low + high) / 2 / zoom, low: low / zoom, high: high / zoom };
+}
+
+const spanOf = (spots) => Math.max(extent(spots, 0, 1, 0).size, extent(spots, 1, 1, 0).size);
+
+function viewAround(spots, { width, height }) {
+  const margin = clamp(0.04 * Math.min(width, height), 6, 40);
+  const sizes = [width - 2 * margin, height - 2 * margin].map((size) => Math.max(size, 1));
+  const extents = (zoom) => sizes.map((size, axis) => extent(spots, axis, zoom, MOST_ROOM * size));
+  let zoom = Math.max(...sizes) / Math.max(spanOf(spots), LEAST_SPAN_MM);
+  // Symbols keep their size as the zoom falls, so it takes a few rounds to close in.
+  for (let round = 0; round < 6; round++) {
+    zoom /= Math.max(1, ...extents(zoom).map(({ size }, axis) => size / sizes[axis]));
+  }
+  const [cx, cy] = extents(zoom).map(({ middle }) => middle);
+  return { zoom: clampZoom(zoom), cx, cy };
+}
+
+/** A first stretch of each bright ray that leaves the bench, so that one sees where it goes. */
+function escapeSpots(rays, span) {
+  const spots = [];
+  const reach = span < LEAST_SPAN_MM ? LONE_SOURCE_SPAN_MM : ESCAPE.part * span;
+  const meetsNothing = rays.ended.every((end) => end === ENDED.ESCAPED);
+  const stride = Math.ceil(rays.count / ESCAPE.mostSegments);
+  for (let i = 0; i < rays.count; i += stride) {
+    const isSpill = rays.began[i] === BEGAN.FLUORESCED || rays.began[i] === BEGAN.EMITTED;
+    const leaves = rays.ended[i] === ENDED.ESCAPED && rays.intensity[i] >= ESCAPE.leastIntensity;
+    if (!leaves || (isSpill && !meetsNothing)) continue;
+    const [dx, dy] = [rays.x2[i] - rays.x1[i], rays.y2[i] - rays.y1[i]];
+    const part = (meetsNothing ? Math.max(reach, LONE_SOURCE_SPAN_MM) : reach) / Math.hypot(dx, dy);
+    spots.push(spot([rays.x1[i] + part * dx, rays.y1[i] + part * dy]));
+  }
+  return spots;
+}
+
+const labelSpots = (annotations, frame) =>
+  annotations
+    .flatMap((annotation) => annotationShapes(annotation, frame))
+    .filter(({ type }) => type === "text")
+    .map((label) => {
+      const { x, y } = label;
+      const { left, right, top, bottom } = textBox(label);
+      // prettier-ignore
+      return { point: fromScreen(frame, [x, y]), room: [[x - left, right - x], [bottom - y, y - top]] };
+    });
+
+/**
+ * The view in which a scheme fills a picture. Beside a frame's options it takes `rays`, to leave
+ * room for light that leaves; `labels: false`, to leave none for text; or `points`, to frame
+ * exactly those.
+ */
+export function fitView(scheme, { rays, points, labels = true, ...picture }) {
+  if (points)
+    return viewAround(
+      points.map((point) => spot(point)),
+      picture,
+    );
+  const { symbolScale } = createFrame({ ...picture, view: scheme.view });
+  const parts = [
+    ...scheme.elements.flatMap((element) =>
+      elementSpots(element, symbolScale * (SYMBOL_ROOM[element.kind] ?? 0)),
+    ),
+    ...scheme.annotations
+      .filter(({ kind }) => labels || kind !== "label")
+      .flatMap((annotation) => annotation.points.map((point) => spot(point))),
+  ];
+  if (parts.length === 0) return scheme.view;
+  const spots = rays ? parts.concat(escapeSpots(rays, spanOf(parts))) : parts;
+  const withLabels = (view) =>
+    viewAround(
+      spots.concat(labelSpots(scheme.annotations, createFrame({ ...picture, view }))),
+      picture,
+    );
+  const bare = viewAround(spots, picture);
+  return labels && scheme.annotations.length > 0 ? withLabels(withLabels(bare)) : bare;
+}
+
+/** The least change of view that shows some elements and annotations, or null if they show. */
+export function revealingView(items, frame) {
+  const spots = items.flatMap((item) =>
+    item.points
+      ? item.points.map((point) => spot(point, REVEAL_ROOM))
+      : elementSpots(item, REVEAL_ROOM),
+  );
+  if (spots.every(({ point }) => isOnScreen(frame, toScreen(frame, point)))) return null;
+  const zoom = Math.min(frame.zoom, viewAround(spots, frame).zoom);
+  const [cx, cy] = [frame.width, frame.height].map((size, axis) => {
+    const { low, high } = extent(spots, axis, zoom, REVEAL_ROOM);
+    return clamp([frame.cx, frame.cy][axis], high - size / 2 / zoom, low + size / 2 / zoom);
+  });
+  return { zoom, cx, cy };
+}

@@ -1,0 +1,44 @@
+import { BEGAN, ENDED, toWorld, traceRays } from "../engine/index.js";
+import { LIMITS } from "../scheme/index.js";
+import { distance, minus, originOf, plus, times } from "./vectors.js";
+
+const CHIEF_RAY_BUDGET = 400;
+// Just above a reflection from plain glass, which is no beam to build on.
+const FAINTEST_BEAM = 0.05;
+
+function chiefRayOnly(element) {
+  if (element.kind !== "source") return element;
+  const { wavelengthsNm } = element.props;
+  const sampled =
+    wavelengthsNm.length > 3 ? [wavelengthsNm[wavelengthsNm.length >> 1]] : wavelengthsNm;
+  return {
+    ...element,
+    props: { ...element.props, rayCount: 1, spreadDeg: 0, wavelengthsNm: sampled },
+  };
+}
+
+/** The path of the middle of every beam, as `{from, to}` stretches. */
+export function beamAxes(elements) {
+  const rays = traceRays(elements.map(chiefRayOnly), { budget: CHIEF_RAY_BUDGET });
+  const axes = [];
+  for (let i = 0; i < rays.count; i++) {
+    const isBeam = rays.intensity[i] >= FAINTEST_BEAM && rays.share[i] >= FAINTEST_BEAM / 3;
+    const from = [rays.x1[i], rays.y1[i]];
+    const end = [rays.x2[i], rays.y2[i]];
+    const length = distance(from, end);
+    if (!isBeam || length === 0 || rays.began[i] === BEGAN.FLUORESCED) continue;
+    const stretch = rays.ended[i] === ENDED.ESCAPED ? LIMITS.distanceMm / length : 1;
+    axes.push({ from, to: plus(from, times(minus(end, from), stretch)) });
+  }
+  return axes;
+}
+
+const hasAxis = ({ kind, props }) =>
+  kind === "source" || kind === "lens" || (kind === "mirror" && props.curvatureMm !== null);
+
+/** The axes of lenses and curved mirrors, and the line ahead of each source, lit or not. */
+export const elementAxes = (elements) =>
+  elements.filter(hasAxis).map((element) => ({
+    from: element.kind === "source" ? originOf(element) : toWorld(element, [-LIMITS.distanceMm, 0]),
+    to: toWorld(element, [LIMITS.distanceMm, 0]),
+  }));

@@ -1,0 +1,68 @@
+import { createFrame, fitView, movedView, revealingView } from "../drawing/index.js";
+
+/**
+ * Keeps the board's size and view. `getProps()` gives the Board's current props, and
+ * `onChange({view, width, height}, {isGesture})` hears of each change.
+ */
+export function createCamera(getProps, onChange) {
+  let size = null;
+  let view = null;
+  let reader = {};
+  // The elements that the view was fitted to, until somebody moves it.
+  let fitted = null;
+
+  const getFrame = () => createFrame({ ...size, ...reader, view });
+
+  function show(next, isGesture = false) {
+    view = next;
+    fitted = null;
+    onChange({ ...size, view }, { isGesture });
+  }
+
+  function fit() {
+    if (!size) return;
+    const { scheme, rays, fitTo } = getProps();
+    show(fitView(scheme, { ...size, ...reader, rays: rays?.draft ?? rays, points: fitTo }));
+    fitted = scheme.elements;
+  }
+
+  function move(from, to, factor) {
+    if (size) show(movedView(getFrame(), from, to, factor), true);
+  }
+
+  function resize({ width, height }, isHeld) {
+    // A screen that is covered by another reports no size, and must keep its view.
+    if (!width || !height || (width === size?.width && height === size?.height)) return;
+    const { scheme, fitTo } = getProps();
+    const before = size;
+    size = { width, height };
+    const isAsFitted = fitted !== null && (Boolean(fitTo) || fitted === scheme.elements);
+    if (!before || (isAsFitted && !isHeld)) return fit();
+    // When only the deck below has changed, what is on the board stays under the finger.
+    const grown = width === before.width ? height - before.height : 0;
+    show({ ...view, cy: view.cy - grown / 2 / view.zoom });
+  }
+
+  function reveal(ids) {
+    const { elements, annotations } = getProps().scheme;
+    const items = [...elements, ...annotations].filter(({ id }) => ids.includes(id));
+    const next = size && revealingView(items, getFrame());
+    if (next) show(next);
+  }
+
+  function zoomBy(factor) {
+    const centre = size && [size.width / 2, size.height / 2];
+    move(centre, centre, factor);
+  }
+
+  return {
+    fit,
+    move,
+    resize,
+    reveal,
+    zoomBy,
+    getFrame,
+    getView: () => view ?? getProps().scheme.view,
+    setReader: (settings) => void (reader = settings),
+  };
+}

@@ -1,0 +1,115 @@
+import { sag, sampleCurve, shapeOf, toWorld } from "../engine/index.js";
+import { tidy, wrapDeg } from "./rounding.js";
+import {
+  directionOf,
+  distance,
+  dot,
+  headingDeg,
+  midpoint,
+  minus,
+  nearest,
+  originOf,
+  plus,
+  remainder,
+  times,
+} from "./vectors.js";
+
+// Face-to-face snapping. A contact is `{element, face, isJoint}`: the element laid exactly against
+// its neighbour, the points of the face where they meet, and whether that is one cemented surface.
+
+const SQUARES_UP_WITHIN_DEG = 6;
+
+const isGlassLens = ({ kind, props }) => kind === "lens" && props.idealFocalMm === null;
+
+const turnedBy = (element, turn) =>
+  tidy(turn) === 0 ? element : { ...element, angleDeg: wrapDeg(element.angleDeg + turn) };
+
+const placedAt = (element, [x, y]) => ({ ...element, x: tidy(x), y: tidy(y) });
+
+/** A lens's front face (`side` −1) or back face (+1). */
+const lensFace = (lens, side) =>
+  shapeOf(lens).curves.filter(({ role }) => role === "face")[side > 0 ? 1 : 0];
+
+function lensContact(lens, other) {
+  const turn = remainder(other.angleDeg - lens.angleDeg, 180);
+  if (Math.abs(turn) > SQUARES_UP_WITHIN_DEG) return [];
+  const apart = minus(originOf(lens), originOf(other));
+  const otherSide = Math.sign(dot(apart, directionOf(other.angleDeg))) || 1;
+  const ownSide = -otherSide * Math.sign(directionOf(lens.angleDeg - other.angleDeg)[0]);
+  const [own, facing] = [lensFace(lens, ownSide), lensFace(other, otherSide)];
+
+  // Faces that do not match touch at their vertices, or else at the rim of the smaller one.
+  const height = Math.min(Math.abs(own.to[1]), Math.abs(facing.to[1]));
+  const rimOverlap =
+    ownSide * sag(own.curvature, 0, height) + otherSide * sag(facing.curvature, 0, height);
+  const reach = (lens.props.thicknessMm + other.props.thicknessMm) / 2 + Math.max(0, rimOverlap);
+  return {
+    element: placedAt(turnedBy(lens, turn), toWorld(other, [otherSide * reach, 0])),
+    face: () => sampleCurve(facing).map((point) => toWorld(other, point)),
+    isJoint: tidy(rimOverlap) === 0,
+  };
+}
+
+/** The flat faces of an element on the board. A sheet is one face, which looks both ways. */
+function flatFacesOf(element) {
+  if (element.kind === "source") return [];
+  const { isBody, curves } = shapeOf(element);
+  const flat = curves.filter(({ curvature, role }) => curvature === 0 && role !== "rim");
+  const faces = isBody || flat.length < 2 ? flat : [{ from: flat[0].from, to: flat.at(-1).to }];
+  return faces.map((curve, index) => {
+    const ends = [toWorld(element, curve.from), toWorld(element, curve.to)];
+    const [middle, half] = [midpoint(...ends), distance(...ends) / 2];
+    return { element, index, isBody, ends, middle, half, heading: headingDeg(...ends) };
+  });
+}
+
+function flatContact(own, facing, reachMm) {
+  const isJoint = own.isBody && facing.isBody;
+  const turn = remainder(facing.heading + 180 - own.heading, isJoint ? 360 : 180);
+  if (Math.abs(turn) > SQUARES_UP_WITHIN_DEG) return [];
+  const element = turnedBy(own.element, turn);
+  const { middle } = flatFacesOf(element)[own.index];
+  const along = directionOf(facing.heading);
+  const slide = dot(minus(middle, facing.middle), along);
+  if (Math.abs(slide) >= own.half + facing.half) return [];
+  const flush = facing.half - own.half;
+  const stop =
+    nearest([-flush, flush, 0], (place) => Math.abs(place - slide), reachMm / 2) ?? slide;
+  const shift = minus(plus(facing.middle, times(along, stop)), middle);
+  return {
+    element: placedAt(element, plus(originOf(element), shift)),
+    face: () => facing.ends,
+    isJoint,
+  };
+}
+
+/** The faces that stay where they are during a drag. */
+export const surveyFaces = (elements) => ({
+  lenses: elements.filter(isGlassLens),
+  flats: elements.flatMap(flatFacesOf),
+});
+
+const mayMeet = (own, facing) =>
+  (own.isBody || facing.isBody) &&
+  distance(own.middle, facing.middle) < own.half + facing.half &&
+  !(isGlassLens(own.element) && isGlassLens(facing.element));
+
+/** The contact that moves the element least, if any is within reach. */
+export function findContact(element, { lenses, flats }, reachMm) {
+  const isNear = ({ x, y, props }) =>
+    distance([x, y], originOf(element)) <
+    props.thicknessMm + element.props.thicknessMm + props.widthMm + reachMm;
+  const contacts = [
+    ...(isGlassLens(element) ? lenses.filter(isNear) : []).flatMap((other) =>
+      lensContact(element, other),
+    ),
+    ...flatFacesOf(element).flatMap((own) =>
+      flats
+        .filter((facing) => mayMeet(own, facing))
+        .flatMap((facing) => flatContact(own, facing, reachMm)),
+    ),
+  ];
+  const moveOf = (contact) => distance(originOf(contact.element), originOf(element));
+  const best = nearest(contacts, moveOf, reachMm);
+  return best && { ...best, face: best.face() };
+}

@@ -1,0 +1,120 @@
+import { toLocal } from "../engine/index.js";
+import { snapPoint } from "../instruments/index.js";
+import { anchorsOf, movableItems, moveItems, turnItems, turnPoint } from "./moves.js";
+import { reshape } from "./reshape.js";
+import { createSnapper, REACH } from "./snapping.js";
+import { distance, headingDeg, minus, originOf, plus, times } from "./vectors.js";
+
+const lengths = (point) => point.map((value) => ({ value, unit: "mm" }));
+
+const shifted = (handle, shift) => ({
+  ...handle,
+  point: plus(handle.point, shift),
+  anchor: plus(handle.anchor, shift),
+});
+
+function moveDrag({ items, handle, snapper }) {
+  const [start, ...others] = anchorsOf(items);
+  const lone = others.length === 0 ? items.elements[0] : undefined;
+
+  function settle(target) {
+    if (!lone) return snapper.place(target, start);
+    const { element, snap } = snapper.move(lone, target);
+    return { point: originOf(element), turn: element.angleDeg - lone.angleDeg, snap };
+  }
+
+  return (shift) => {
+    const { point, turn, snap } = settle(plus(start, shift));
+    const changes = moveItems(turn ? turnItems(items, turn) : items, minus(point, start));
+    const [reached] = anchorsOf(changes);
+    return {
+      changes,
+      handle: shifted(handle, minus(reached, start)),
+      snap,
+      readings: lengths(reached),
+    };
+  };
+}
+
+function turnDrag({ items, handle, snapper, zoom }) {
+  const pivot = handle.anchor;
+  const startDeg = items.elements[0]?.angleDeg ?? 0;
+  return (shift) => {
+    const finger = plus(handle.point, shift);
+    const wanted = startDeg + headingDeg(pivot, finger) - headingDeg(pivot, handle.point);
+    const arm = distance(pivot, finger) * zoom;
+    const { angleDeg, snap } = snapper.turn(wanted, pivot, arm);
+    const point = turnPoint(handle.point, angleDeg - startDeg, pivot);
+    const spoke = times(minus(point, pivot), 1.6);
+    return {
+      changes: turnItems(items, angleDeg - startDeg, pivot),
+      handle: { ...handle, point },
+      snap: snap && { ...snap, guides: [[minus(pivot, spoke), plus(pivot, spoke)]] },
+      readings: [{ value: angleDeg, unit: "deg" }],
+    };
+  };
+}
+
+function gripDrag({ items, handle, snapping, zoom }) {
+  const [start] = items.elements;
+  const axes = { x: 0, y: 0, angleDeg: start.angleDeg };
+  return (shift) => {
+    const result = reshape(start, handle.grip, toLocal(axes, shift), { zoom, snapping });
+    const { point } = shifted(handle, turnPoint(result.shift, start.angleDeg, [0, 0]));
+    let snap = result.isSnapped ? { key: `shape ${result.readings[0].value}`, guides: [] } : null;
+    if (result.isAtLimit) snap = { key: "limit", name: "At its limit", guides: [] };
+    return {
+      changes: { elements: [result.element], annotations: [] },
+      handle: { ...handle, point, anchor: point },
+      snap,
+      readings: result.readings,
+    };
+  };
+}
+
+function pointDrag({ scheme, rays, items, handle, snapping, snapper, zoom }) {
+  const [annotation] = items.annotations;
+  const end = { elements: [], annotations: [{ points: [handle.point] }] };
+
+  function settle(target) {
+    const reachMm = REACH.light / zoom;
+    const found =
+      snapping && rays && snapPoint(target, { elements: scheme.elements, rays, reachMm });
+    if (!found) return snapper.place(target, handle.point);
+    return {
+      point: found.point,
+      snap: {
+        key: found.kind,
+        name: found.kind === "hit" ? "On the ray" : `On the ${found.kind}`,
+        guides: [],
+      },
+    };
+  }
+
+  return (shift) => {
+    const { point: wanted, snap } = settle(plus(handle.point, shift));
+    const [point] = anchorsOf(moveItems(end, minus(wanted, handle.point)));
+    const points = annotation.points.map((old, index) => (index === handle.index ? point : old));
+    return {
+      changes: { elements: [], annotations: [{ ...annotation, points }] },
+      handle: { ...handle, point, anchor: point },
+      snap,
+      readings: lengths(point),
+    };
+  };
+}
+
+const DRAG_BY_TYPE = { move: moveDrag, rotate: turnDrag, point: pointDrag };
+
+/**
+ * Takes hold of a handle of the selection. Returns a function from the finger's whole shift so far,
+ * in millimetres, to `{changes, handle, snap, readings}`. Every step starts from the scheme as it
+ * was, so rounding never builds up.
+ */
+export function startDrag({ scheme, rays, selection, handle, zoom, snapping }) {
+  const items = movableItems(scheme, selection);
+  const staying = scheme.elements.filter((element) => !items.elements.includes(element));
+  const snapper = createSnapper(snapping, staying, zoom);
+  const drag = DRAG_BY_TYPE[handle.type] ?? gripDrag;
+  return drag({ scheme, rays, items, handle, snapper, zoom, snapping });
+}

@@ -1,0 +1,48 @@
+import { toWorld } from "../engine/index.js";
+import { LIMITS } from "../scheme/index.js";
+import { tidy, wrapDeg } from "./rounding.js";
+import { minus, originOf, plus, times } from "./vectors.js";
+
+// "Items" are `{elements, annotations}`: some of a scheme's, or changed copies of them.
+
+/** The items among `ids` that may move: everything but locked elements. */
+export const movableItems = (scheme, ids) => ({
+  elements: scheme.elements.filter(({ id, locked }) => !locked && ids.includes(id)),
+  annotations: scheme.annotations.filter(({ id }) => ids.includes(id)),
+});
+
+export const anchorsOf = ({ elements, annotations }) => [
+  ...elements.map(originOf),
+  ...annotations.flatMap(({ points }) => points),
+];
+
+export function centreOf(items) {
+  const anchors = anchorsOf(items);
+  return times(anchors.reduce(plus, [0, 0]), 1 / anchors.length);
+}
+
+const isOnBoard = (point) => point.every((value) => Math.abs(value) <= LIMITS.distanceMm);
+
+/** Maps every anchor. A move that would take any of them off the board changes nothing. */
+function transformed(items, map, turnDeg) {
+  // A coordinate that does not change may have been typed, so it keeps every digit.
+  const place = (point) =>
+    map(point).map((value, axis) => (value === point[axis] ? value : tidy(value)));
+  const changed = {
+    elements: items.elements.map((element) => {
+      const [x, y] = place(originOf(element));
+      const angleDeg = turnDeg === 0 ? element.angleDeg : wrapDeg(element.angleDeg + turnDeg);
+      return { ...element, x, y, angleDeg };
+    }),
+    annotations: items.annotations.map((note) => ({ ...note, points: note.points.map(place) })),
+  };
+  return anchorsOf(changed).every(isOnBoard) ? changed : items;
+}
+
+export const moveItems = (items, shift) => transformed(items, (point) => plus(point, shift), 0);
+
+export const turnPoint = (point, angleDeg, [x, y]) =>
+  toWorld({ x, y, angleDeg }, minus(point, [x, y]));
+
+export const turnItems = (items, angleDeg, pivot = centreOf(items)) =>
+  transformed(items, (point) => turnPoint(point, angleDeg, pivot), angleDeg);
