@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 
 import { useTheme } from "../context/ThemeContext.jsx";
+import { useArrivals } from "../hooks/useArrivals.js";
 import { useSetting } from "../hooks/useSetting.js";
 import { useStorageProblems } from "../hooks/useStorageProblems.js";
 import SettingsScreen from "../screens/SettingsScreen.jsx";
@@ -17,6 +18,7 @@ export default function HomeTabs() {
   const { wide } = useTheme();
   const [lastTab, setLastTab] = useSetting("lastTab");
   const [firstTab] = useState(lastTab in SCREENS ? lastTab : undefined);
+  useArrivals();
   useStorageProblems();
   return (
     <Tabs.Navigator

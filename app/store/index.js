@@ -1,7 +1,9 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { persistStore } from "redux-persist";
 
-import { editorSlice } from "./editorSlice.js";
+import { DRAFT, draftsSlice } from "./drafts/draftsSlice.js";
+import { keepDraft } from "./drafts/keepDraft.js";
+import { editorSlice, schemeOpened } from "./editorSlice.js";
 import { createShelf } from "./library/createShelf.js";
 import { followLibrary, librarySlice } from "./library/librarySlice.js";
 import { createPersistence } from "./persistence/createPersistence.js";
@@ -13,7 +15,10 @@ const SLICES = [editorSlice, librarySlice, problemsSlice];
 // Slices that outlast the app. Each is an object of independent entries, checked one at a time by
 // the Valibot schema from `schemaOf(name)`. When one entry was changed both here and in storage,
 // ours wins, unless the slice has a `merge(ours, theirs)`.
-const KEPT_SLICES = [{ slice: settingsSlice, label: "settings", schemaOf: settingSchema }];
+const KEPT_SLICES = [
+  { slice: settingsSlice, label: "settings", schemaOf: settingSchema },
+  { slice: draftsSlice, label: "unsaved work", schemaOf: () => DRAFT },
+];
 
 /** `watch` starts the store's background work, and returns the function that stops it. */
 export function createAppStore(services) {
@@ -33,10 +38,17 @@ export function createAppStore(services) {
         serializableCheck: false,
       }),
   });
-  const persistor = persistStore(store);
+  const persistor = persistStore(store, null, () => {
+    const draftBeforeReload = store.getState().drafts[services.lifecycle.windowId];
+    if (draftBeforeReload) store.dispatch(schemeOpened(draftBeforeReload));
+  });
 
   function watch() {
-    const stops = [persistence.followOtherTabs(), store.dispatch(followLibrary())];
+    const stops = [
+      persistence.followOtherTabs(),
+      store.dispatch(followLibrary()),
+      keepDraft(store, persistor, services.lifecycle),
+    ];
     return () => stops.forEach((stop) => stop());
   }
 

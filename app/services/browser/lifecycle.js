@@ -29,7 +29,7 @@ export function createLifecycle() {
       const locks = await navigator.locks?.query().catch(() => null);
       return locks?.held.map(({ name }) => name) ?? [];
     },
-    onPause(listener) {
+    onVisibilityChange(listener) {
       const stops = ["visibilitychange", "pagehide"].map((type) => listen(type, listener));
       return () => stops.forEach((stop) => stop());
     },

@@ -7,10 +7,8 @@ export function createLifecycle() {
   return {
     windowId,
     openWindowIds: async () => [windowId],
-    onPause(listener) {
-      const subscription = AppState.addEventListener("change", (state) => {
-        if (state !== "active") listener();
-      });
+    onVisibilityChange(listener) {
+      const subscription = AppState.addEventListener("change", listener);
       return () => subscription.remove();
     },
     // A phone closes an app without asking it; the draft is offered at the next launch.

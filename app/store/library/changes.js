@@ -1,11 +1,18 @@
 // Every change to the saved schemes. Each settles only once storage has, and rejects if it failed.
 import { SchemeError, SCHEME_NAME } from "../../../modules/scheme/index.js";
+import {
+  editorClosed,
+  schemeSaved,
+  selectHasChanges,
+  selectOpenings,
+  selectScheme,
+} from "../editorSlice.js";
 import { contentOf } from "./entries.js";
 import { entriesStored, entryRemoved, selectEntries } from "./librarySlice.js";
 import { copyName, firstName, untitledName } from "./names.js";
 
 /** Makes a thunk creator of `change(tools, ...arguments)`, which runs with the shelf to itself. */
-export const libraryChange =
+const libraryChange =
   (change) =>
   (...values) =>
   (dispatch, getState, { shelf, newId }) =>
@@ -30,8 +37,7 @@ async function store({ dispatch, shelf }, scheme, old) {
   return { ...scheme, previewPng: entry.previewPng };
 }
 
-/** Stores an edited scheme. If another tab has saved it since it was opened, both are kept. */
-export async function storeEdited(tools, scheme) {
+async function storeEdited(tools, scheme) {
   const { shelf, newId, entries } = tools;
   const old = await shelf.read(scheme.id);
   const isCopy = Boolean(old?.updatedAt) && old.updatedAt !== scheme.updatedAt;
@@ -43,11 +49,27 @@ export async function storeEdited(tools, scheme) {
   return { isCopy, scheme: await store(tools, touched({ ...scheme, name }), old) };
 }
 
+/** Saves the editor's scheme. If another tab has saved it meanwhile, this one `isCopy`. */
+export const saveOpenScheme = libraryChange(async (tools) => {
+  const { dispatch, getState } = tools;
+  const opening = selectOpenings(getState());
+  const { scheme, isCopy } = await storeEdited(tools, selectScheme(getState()));
+  if (selectOpenings(getState()) === opening) dispatch(schemeSaved(scheme));
+  return { name: scheme.name, isCopy };
+});
+
+// The editor keeps its last scheme for the browser's Forward button.
+function closeIfStale({ dispatch, getState }, id) {
+  const state = getState();
+  if (selectScheme(state)?.id === id && !selectHasChanges(state)) dispatch(editorClosed());
+}
+
 export const renameScheme = libraryChange(async (tools, id, name) => {
   const old = await tools.shelf.read(id);
   const { scheme, problem } = old ? contentOf(old) : { problem: "It has been deleted." };
   if (problem) throw new SchemeError(problem);
-  return store(tools, touched({ ...scheme, name }), old);
+  await store(tools, touched({ ...scheme, name }), old);
+  closeIfStale(tools, id);
 });
 
 export const duplicateScheme = libraryChange((tools, scheme) =>
@@ -57,9 +79,10 @@ export const duplicateScheme = libraryChange((tools, scheme) =>
   ),
 );
 
-export const deleteScheme = libraryChange(async ({ dispatch, shelf }, entry) => {
-  await shelf.remove(entry);
-  dispatch(entryRemoved(entry.id));
+export const deleteScheme = libraryChange(async (tools, entry) => {
+  await tools.shelf.remove(entry);
+  tools.dispatch(entryRemoved(entry.id));
+  closeIfStale(tools, entry.id);
 });
 
 export const importScheme = libraryChange((tools, scheme) => {

@@ -1,14 +1,13 @@
 import * as v from "valibot";
 
+import { sameData } from "../history.js";
 import { createQueue } from "./createQueue.js";
 import { setAside } from "./keys.js";
 
 const READ_TIMEOUT_MS = 5000;
 
-const same = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
-
 const differingNames = (a, b) =>
-  Object.keys({ ...a, ...b }).filter((name) => !same(a[name], b[name]));
+  Object.keys({ ...a, ...b }).filter((name) => !sameData(a[name], b[name]));
 
 /** `entries` after `changes`, in which undefined removes an entry. */
 export function withChanges(entries, changes) {
@@ -61,13 +60,14 @@ export function createRecord({ storage, key, schemaOf, defaults, merge }) {
     const changes = {};
     for (const name of names) {
       const [ours, theirs] = [entries[name], stored.entries[name]];
-      const bothChanged = ours && theirs && !same(theirs, agreed[name]);
+      const bothChanged = ours && theirs && !sameData(theirs, agreed[name]);
       changes[name] = merge && bothChanged ? merge(ours, theirs) : ours;
     }
     if (stored.damaged) await setAside(storage, key, stored.text);
-    await storage.setItem(key, JSON.stringify(withChanges(stored.entries, changes)));
+    const merged = withChanges(stored.entries, changes);
+    await storage.setItem(key, JSON.stringify(merged));
     agreed = entries;
-    return true;
+    return !sameData(merged, entries);
   }
 
   return {
@@ -78,7 +78,7 @@ export function createRecord({ storage, key, schemaOf, defaults, merge }) {
       return stored;
     },
 
-    /** Stores what has changed, with whatever an earlier call failed to. False if nothing had. */
+    /** Stores every change not yet stored. True if storage turned out to hold others too. */
     save(entries) {
       current = entries;
       return enqueue(write);
@@ -89,7 +89,7 @@ export function createRecord({ storage, key, schemaOf, defaults, merge }) {
       enqueue(async () => {
         const { entries, damaged } = await read();
         const names = differingNames(entries, agreed).filter((name) =>
-          same(current[name], agreed[name]),
+          sameData(current[name], agreed[name]),
         );
         if (damaged || names.length === 0) return;
         const changes = Object.fromEntries(names.map((name) => [name, entries[name]]));

@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useSelector, useStore } from "react-redux";
+
+import { useServices } from "../../context/ServicesContext.js";
+import { useSettleChanges } from "../../hooks/useSettleChanges.js";
+import { editorClosed, selectHasChanges, selectScheme } from "../../store/editorSlice.js";
+
+/** Asks before the editor is left with unsaved changes, and leaves an editor that has no scheme. */
+export default function DraftGuard() {
+  const store = useStore();
+  const navigation = useNavigation();
+  const { lifecycle } = useServices();
+  const hasChanges = useSelector(selectHasChanges);
+  const settle = useSettleChanges();
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (!(await settle())) return;
+    navigation.dispatch(data.action);
+    if (selectHasChanges(store.getState())) store.dispatch(editorClosed());
+  });
+
+  useEffect(() => (hasChanges ? lifecycle.guardExit() : undefined), [hasChanges, lifecycle]);
+
+  useEffect(() => {
+    if (!selectScheme(store.getState())) navigation.popTo("Home", { screen: "Studio" });
+  }, [navigation, store]);
+
+  return null;
+}
