@@ -21,7 +21,13 @@ export const COLORS = {
 
 export const FONTS = { medium: "Inter-Medium", semibold: "Inter-SemiBold", bold: "Inter-Bold" };
 
-export const MOTION = { fadeMs: 190, panelMs: 280, noticeMs: 1800, repeatMs: 70 };
+export const MOTION = {
+  fadeMs: 190,
+  panelMs: 280,
+  noticeMs: 1800,
+  readingRestMs: 700,
+  repeatMs: 70,
+};
 
 const RADII = {
   dial: 8,
@@ -49,7 +55,15 @@ const TYPE = {
 };
 
 const CONTROL_SIZES = { touch: 44, button: 50, bar: 52, row: 58, icon: 22, smallIcon: 17 };
-const TEXT_WIDTHS = { dialog: 360, sheet: 460, column: 620, panel: 280, card: 168, sidebar: 168 };
+const TEXT_WIDTHS = {
+  dialog: 360,
+  sheet: 460,
+  column: 620,
+  panel: 280,
+  card: 168,
+  sidebar: 168,
+  readout: 116,
+};
 
 const SCALES = {
   phone: { text: 1, control: 1 },

@@ -1,0 +1,44 @@
+import { ScrollView } from "react-native";
+
+import { formatShare } from "../../../modules/instruments/index.js";
+import { elementName } from "../../../modules/scheme/index.js";
+import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
+import Metric from "./Metric.jsx";
+import useStyles from "./ReadoutStrip.styles.js";
+
+/** What each detector receives, as a part of one source's light. Without detectors, nothing. */
+export default function ReadoutStrip({ elements, rays, settled }) {
+  const styles = useStyles();
+  const readouts = elements
+    .filter(({ kind }) => kind === "detector")
+    .map((detector) => {
+      const { intensity } = rays.hits.find(({ elementId }) => elementId === detector.id);
+      const value = detector.enabled ? formatShare(intensity) : "Off";
+      return { label: elementName(detector, elements), value };
+    });
+  const spoken = readouts.map(({ label, value }) => `${label}: ${value}`).join(". ");
+  useAnnounceAtRest(settled ? spoken : "");
+  if (readouts.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Detector readouts"
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.row}
+    >
+      {readouts.map((readout, i) => (
+        <Metric
+          key={readout.label}
+          {...readout}
+          large
+          rough={!settled}
+          style={[styles.readout, i > 0 && styles.divided]}
+        />
+      ))}
+    </ScrollView>
+  );
+}
