@@ -36,8 +36,10 @@ export const protractor = (from, vertex, to, text = "") => ({
 
 /** Lists of one wavelength, far enough apart to tell bundles from each other. */
 export const BLUE = [470];
+export const CYAN = [490];
 export const GREEN = [530];
 export const YELLOW = [588];
+export const ORANGE = [605];
 export const RED = [640];
 
 /** The Cauchy terms of a material in the catalog, such as "n-bk7" or "water". */
