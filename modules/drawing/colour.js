@@ -46,12 +46,12 @@ export const linearRgb = (nm) => wavelengthRgb(nm).map((value) => (value / 255) 
 // The eye takes a nearly even mixture for white.
 const WHITE_ABOVE = 0.66;
 
-export const isWhite = (r, g, b) => Math.min(r, g, b) >= WHITE_ABOVE * Math.max(r, g, b);
+export const isWhite = (leastChannel, peakChannel) => leastChannel >= WHITE_ABOVE * peakChannel;
 
 /** The hue of a sum of linear colours at full brightness, as [r, g, b] from 0 to 255. */
 export function hueOfSum(r, g, b) {
-  if (isWhite(r, g, b)) return [255, 255, 255];
   const peak = Math.max(r, g, b);
+  if (isWhite(Math.min(r, g, b), peak)) return [255, 255, 255];
   return [r, g, b].map((value) => Math.round(255 * Math.sqrt(value / peak)));
 }
 

@@ -1,5 +1,5 @@
 import { traceRays } from "../engine/index.js";
-import { elementShapes, stackElements } from "./elements/index.js";
+import { shapesOverLight, shapesUnderLight, stackElements } from "./elements/index.js";
 import { fitView } from "./fit.js";
 import { createFrame } from "./frame.js";
 import { annotationShapes, overlayShapes } from "./marks/index.js";
@@ -18,11 +18,11 @@ export function drawScheme(scheme, options) {
   const rays = options.rays ?? traceRays(scheme.elements, { budget });
   const view = options.view ?? fitView(scheme, { ...options, rays });
   const frame = createFrame({ ...options, view });
-  const { under, over } = stackElements(scheme.elements);
+  const stack = stackElements(scheme.elements);
   const shapes = [
-    ...under.flatMap((element) => elementShapes(element, frame)),
+    ...stack.flatMap((element) => shapesUnderLight(element, frame)),
     ...rayShapes(scheme, rays, frame),
-    ...over.flatMap((element) => elementShapes(element, frame)),
+    ...stack.flatMap((element) => shapesOverLight(element, frame)),
     ...overlayShapes(scheme, rays, frame),
     ...(wavelengthLabels ? wavelengthLabelShapes(rays, frame) : []),
     ...scheme.annotations.flatMap((annotation) => annotationShapes(annotation, frame)),

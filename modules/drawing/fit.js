@@ -1,6 +1,6 @@
 import { BEGAN, ENDED, worldOutlineOf } from "../engine/index.js";
 import { clamp, clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
-import { annotationShapes } from "./marks/index.js";
+import { annotationShapes, overlayPoints } from "./marks/index.js";
 import { textBox } from "./shapes.js";
 
 // What must be in view is a list of spots: a world point, and the room in points that its symbol
@@ -10,6 +10,7 @@ const SYMBOL_ROOM = { source: 22, filter: 18, detector: 6, screen: 6, mirror: 6 
 const LEAST_SPAN_MM = 10;
 const LONE_SOURCE_SPAN_MM = 120;
 const ESCAPE = { part: 0.22, leastIntensity: 0.2, mostSegments: 2000 };
+const IMAGE = { room: 24, mostSpans: 6 };
 const MOST_ROOM = 0.3;
 const REVEAL_ROOM = 30;
 
@@ -61,6 +62,12 @@ function escapeSpots(rays, span) {
   return spots;
 }
 
+/** The image points that the scheme shows, unless one is so far off that it would dwarf the bench. */
+const imageSpots = (scheme, rays, parts, symbolScale) =>
+  overlayPoints(scheme, rays)
+    .map((point) => spot(point, IMAGE.room * symbolScale))
+    .filter((image) => spanOf([...parts, image]) <= IMAGE.mostSpans * spanOf(parts));
+
 const labelSpots = (annotations, frame) =>
   annotations
     .flatMap((annotation) => annotationShapes(annotation, frame))
@@ -93,7 +100,13 @@ export function fitView(scheme, { rays, points, labels = true, ...picture }) {
       .flatMap((annotation) => annotation.points.map((point) => spot(point))),
   ];
   if (parts.length === 0) return scheme.view;
-  const spots = rays ? parts.concat(escapeSpots(rays, spanOf(parts))) : parts;
+  const spots = rays
+    ? [
+        ...parts,
+        ...escapeSpots(rays, spanOf(parts)),
+        ...imageSpots(scheme, rays, parts, symbolScale),
+      ]
+    : parts;
   const withLabels = (view) =>
     viewAround(
       spots.concat(labelSpots(scheme.annotations, createFrame({ ...picture, view }))),

@@ -1,7 +1,7 @@
 import { cosDeg, shapeOf, sinDeg } from "../engine/index.js";
 import { createPen } from "./elements/pen.js";
 import { toScreen } from "./frame.js";
-import { clip, shown } from "./rays/clip.js";
+import { visibleParts } from "./marks/pen.js";
 import { circle, polygon, polyline, polylines } from "./shapes.js";
 
 /** In points, at any zoom. */
@@ -89,19 +89,12 @@ export function selectionShapes(item, frame) {
   return [pen.strokes(curves, { ...halo, strokeWidth: item.kind === "source" ? 30 : 16 })];
 }
 
-/** The part on screen of a straight guide, which may be kilometres long. */
-function visiblePart([from, to], frame) {
-  const [dx, dy] = [to[0] - from[0], to[1] - from[1]];
-  if (!clip(frame, 1, from[0], from[1], dx, dy)) return [];
-  return [[shown.from, shown.to].map((t) => [from[0] + t * dx, from[1] + t * dy])];
-}
-
 export function guideShapes({ guides, isFace }, frame) {
-  const runs = guides.map((run) => run.map((point) => toScreen(frame, point)));
   const stroke = frame.colors.guide;
-  if (isFace) return [polylines(runs, { stroke, strokeWidth: 3 })];
-  const lines = runs.flatMap((run) => visiblePart(run, frame));
-  return [polylines(lines, { stroke, dash: [5, 4], cap: "butt" })];
+  if (!isFace)
+    return [polylines(visibleParts(frame, guides), { stroke, dash: [5, 4], cap: "butt" })];
+  const faces = guides.map((run) => run.map((point) => toScreen(frame, point)));
+  return [polylines(faces, { stroke, strokeWidth: 3 })];
 }
 
 export function marqueeShapes(corners, frame) {

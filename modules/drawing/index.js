@@ -7,7 +7,12 @@
 export { lightColor, mixedRgb, VISIBLE_NM, wavelengthRgb } from "./colour.js";
 export { drawScheme } from "./drawScheme.js";
 export { lockBadge } from "./elements/badges.js";
-export { elementShapes, stackElements } from "./elements/index.js";
+export {
+  elementShapes,
+  shapesOverLight,
+  shapesUnderLight,
+  stackElements,
+} from "./elements/index.js";
 export { tintInside, tintOutside } from "./elements/tints.js";
 export { fitView, revealingView } from "./fit.js";
 export { clamp, createFrame, fromScreen, isOnScreen, movedView, toScreen } from "./frame.js";
@@ -21,7 +26,13 @@ export {
   selectionShapes,
   stemShapes,
 } from "./handles.js";
-export { annotationShapes, overlayShapes } from "./marks/index.js";
+export {
+  annotationShapes,
+  draftShapes,
+  lensReportShapes,
+  overlayShapes,
+  probeShapes,
+} from "./marks/index.js";
 export { PALETTES } from "./palette.js";
 export { createExposure, FAINTEST_LEVEL } from "./rays/exposure.js";
 export { DRAFT_BUDGET, paintRays, PICTURE_BUDGET, rayShapes } from "./rays/index.js";

@@ -40,12 +40,11 @@ function gapToAnnotation(annotation, point, frame) {
  * of a body that fills the view, where a drag should pan.
  */
 export function itemAt({ elements, annotations }, point, frame, { sparesBackdrops } = {}) {
-  const { under, over } = stackElements(elements);
   const gapTo = (item) =>
     item.points
       ? gapToAnnotation(item, point, frame)
       : gapToElement(item, point, frame, sparesBackdrops);
-  return nearest([...under, ...over, ...annotations], gapTo, REACH);
+  return nearest([...stackElements(elements), ...annotations], gapTo, REACH);
 }
 
 /** The ids of the items that lie in the box between two corners. */

@@ -4,9 +4,10 @@ import Svg from "react-native-svg";
 import {
   annotationShapes,
   clamp,
-  elementShapes,
   guideShapes,
   reticleShapes,
+  shapesOverLight,
+  shapesUnderLight,
   toScreen,
 } from "../../../modules/drawing/index.js";
 import { formatAmount } from "../../utils/numbers.js";
@@ -45,9 +46,9 @@ export default function Magnifier({ drag, frame, stack, annotations, rayShapes }
       <View style={styles.lens}>
         <Svg width={size} height={size} viewBox={`${x - span / 2} ${y - span / 2} ${span} ${span}`}>
           <Grid frame={frame} />
-          <DrawnEach draw={elementShapes} items={stack.under} frame={frame} />
+          <DrawnEach draw={shapesUnderLight} items={stack} frame={frame} />
           <Shapes shapes={rayShapes} />
-          <DrawnEach draw={elementShapes} items={stack.over} frame={frame} />
+          <DrawnEach draw={shapesOverLight} items={stack} frame={frame} />
           <DrawnEach draw={annotationShapes} items={annotations} frame={frame} />
           {drag.snap && <Shapes shapes={guideShapes(drag.snap, frame)} />}
           <Shapes shapes={reticleShapes(drag.handle.point, frame)} />

@@ -2,11 +2,12 @@ import { useMemo } from "react";
 
 import {
   annotationShapes,
-  elementShapes,
   lockBadge,
   marqueeShapes,
   overlayShapes,
   selectionShapes,
+  shapesOverLight,
+  shapesUnderLight,
   stackElements,
   truncationShapes,
   wavelengthLabelShapes,
@@ -51,12 +52,12 @@ export default function Picture({
       <Stage frame={frame} liveView={liveView}>
         <Layer frame={frame}>
           <Grid frame={frame} originTestID="board-origin" />
-          <DrawnEach draw={elementShapes} items={stack.under} frame={frame} />
+          <DrawnEach draw={shapesUnderLight} items={stack} frame={frame} />
           <DrawnEach draw={selectionShapes} items={selected} frame={frame} />
         </Layer>
         <RayLayer picture={light} />
         <Layer frame={frame}>
-          <DrawnEach draw={elementShapes} items={stack.over} frame={frame} />
+          <DrawnEach draw={shapesOverLight} items={stack} frame={frame} />
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
           <Shapes shapes={overlays} />
           {rays && wavelengthDisplay === "labelled" && (

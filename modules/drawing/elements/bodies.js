@@ -10,10 +10,10 @@ const MOST_HATCH_LINES = 30;
 const AIR_BELOW_INDEX = 1.01;
 
 /** Denser glass is drawn denser, so that flint stands out from crown, and glass from water. */
-const densityOf = (index) => clamp((index - 1.12) * 0.85, 0.14, 0.62);
+const densityOf = (index) => clamp((index - 1.05) * 0.85, 0.16, 0.66);
 
 function polished({ curves, pen, colors }, { fill, edge, bloom = fill, density }) {
-  const area = pen.area(curves, { fill, fillOpacity: density, sheen: true });
+  const area = pen.area(curves, { fill, fillOpacity: density, sheen: true, isLit: true });
   const rims = curves.filter((curve) => curve.role === "rim");
   const shapes = [
     { ...area, stroke: bloom, strokeWidth: pen.size(4), strokeOpacity: 0.16 },
@@ -27,7 +27,8 @@ export function glassShapes(parts) {
   const { props, curves, pen, colors } = parts;
   const index = cauchyIndex(props.glass, LINE_NM.d);
   if (index < AIR_BELOW_INDEX) {
-    return [pen.area(curves, { fill: colors.ground, fillOpacity: 0.85, stroke: colors.glassEdge })];
+    const hollow = { fill: colors.ground, fillOpacity: 0.85, isLit: true };
+    return [pen.area(curves, hollow), pen.area(curves, { stroke: colors.glassEdge })];
   }
   return polished(parts, {
     fill: colors.glass,
@@ -86,7 +87,7 @@ export function crystalShapes(parts) {
     ...polished(parts, { fill: colors.crystal, edge: colors.crystalEdge, density: 0.26 }),
     polylines(
       lines.map((ends) => ends.map((end) => pen.at(end))),
-      { stroke: colors.crystalEdge, ...grain },
+      { stroke: colors.crystalEdge, ...grain, isLit: true },
     ),
   ];
 }

@@ -33,7 +33,7 @@ const faded = (shape) => ({
   strokeOpacity: (shape.strokeOpacity ?? 1) * OFF_OPACITY,
 });
 
-export function elementShapes(element, frame) {
+function draw(element, frame) {
   const { isBody, curves } = shapeOf(element);
   const { colors } = frame;
   const pen = createPen(element, frame);
@@ -47,6 +47,23 @@ export function elementShapes(element, frame) {
   ];
 }
 
+const drawings = new WeakMap();
+
+export function elementShapes(element, frame) {
+  if (drawings.get(element)?.frame !== frame) {
+    drawings.set(element, { frame, shapes: draw(element, frame) });
+  }
+  return drawings.get(element).shapes;
+}
+
+/** What light shows on: the inside of glass, and the face of a screen or detector. */
+export const shapesUnderLight = (element, frame) =>
+  elementShapes(element, frame).filter(({ isLit }) => isLit);
+
+/** Edges, plates and housings, which no beam may hide. */
+export const shapesOverLight = (element, frame) =>
+  elementShapes(element, frame).filter(({ isLit }) => !isLit);
+
 const areas = new WeakMap();
 
 function areaOf(element) {
@@ -57,17 +74,9 @@ function areaOf(element) {
   return areas.get(element.props);
 }
 
-const COVERS_LIGHT = new Set(["source", "mirror", "filter", "slit"]);
-
-/**
- * The elements in painting order. Light shows on glass and screens, so they lie `under` it,
- * larger bodies first; housings and plates lie `over` it.
- */
-export function stackElements(elements) {
-  return {
-    under: elements
-      .filter((element) => !COVERS_LIGHT.has(element.kind))
-      .sort((a, b) => areaOf(b) - areaOf(a)),
-    over: elements.filter((element) => COVERS_LIGHT.has(element.kind)),
-  };
-}
+/** The elements in painting order: a smaller body lies on a larger one, and sheets on both. */
+export const stackElements = (elements) =>
+  elements
+    .map((element) => ({ element, area: areaOf(element) }))
+    .sort((a, b) => b.area - a.area)
+    .map(({ element }) => element);

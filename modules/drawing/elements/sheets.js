@@ -73,7 +73,8 @@ export function screenShapes({ curves: [sheet], pen, colors }) {
   return [
     polygon(pen.bar(sheet, -3, 3), {
       fill: colors.paper,
-      fillOpacity: 0.26,
+      fillOpacity: 0.16,
+      isLit: true,
       stroke: colors.paper,
       strokeWidth: pen.size(1),
       strokeOpacity: 0.75,
@@ -90,12 +91,14 @@ export function detectorShapes({ curves, pen, colors }) {
     polygon(pen.bar(curves[0], -5, 5, 3), {
       fill: colors.housing,
       stroke: colors.sensor,
+      isLit: true,
       strokeWidth: pen.size(1.3),
     }),
     pen.strokes(curves, {
       stroke: colors.sensor,
+      isLit: true,
       strokeWidth: pen.size(4),
-      strokeOpacity: 0.7,
+      strokeOpacity: 0.45,
       dash: [pen.size(3), pen.size(1.5)],
       cap: "butt",
     }),

@@ -5,20 +5,28 @@ import { FAINTEST_LEVEL, opacityOf, stepOf, STEPS } from "./exposure.js";
 // Paths are written in whole eighths of a point, as Hermes prints integers far faster than decimals.
 const UNITS = 8;
 const HUE_STEPS = 15;
+const PALE_ABOVE = 0.1;
 const WHITE = 0xfff;
 
-const RAY_WIDTH = 1.4;
+// A lone laser is a bold line; the more rays there are, the finer each is drawn.
+const RAY_WIDTH = { alone: 1.5, least: 0.8, halfwayAt: 90 };
 const GLOW = { width: 5, opacity: 0.14, fromStep: STEPS - 4, mostStrokes: 160 };
 // Wide lines cost several times more to paint than hairlines, and in a crowd they only smear.
 const MOST_WIDE_STROKES = 700;
 const DASHES = { [BAND.ULTRAVIOLET]: [3, 3], [BAND.INFRARED]: [10, 4] };
 
-const { max, sqrt } = Math;
+const { max, min, sqrt } = Math;
 
+/** A hue in four bits a channel. Pale mixtures are many and look alike, so they get coarser steps. */
 function hueCode(r, g, b) {
-  if (isWhite(r, g, b)) return WHITE;
-  const scale = (HUE_STEPS * HUE_STEPS) / max(r, g, b);
-  return ((sqrt(r * scale) + 0.5) << 8) | ((sqrt(g * scale) + 0.5) << 4) | (sqrt(b * scale) + 0.5);
+  const peak = max(r, g, b);
+  const least = min(r, g, b);
+  if (isWhite(least, peak)) return WHITE;
+  const stride = least > PALE_ABOVE * peak ? 3 : 1;
+  const scale = (HUE_STEPS * HUE_STEPS) / (stride * stride * peak);
+  const code =
+    ((sqrt(r * scale) + 0.5) << 8) | ((sqrt(g * scale) + 0.5) << 4) | (sqrt(b * scale) + 0.5);
+  return stride * code;
 }
 
 const rgbOfCode = (code) => hueOfSum((code >> 8) ** 2, ((code >> 4) & 15) ** 2, (code & 15) ** 2);
@@ -43,24 +51,28 @@ export function createBatches(frame) {
     const sorted = Array.from(batches.values()).sort((a, b) => a.key - b.key);
     const strokesFrom = (least) =>
       sorted.reduce((sum, { step, count }) => (opacityOf(step) >= least ? sum + count : sum), 0);
-    const fullWidth = RAY_WIDTH * max(0.75, frame.symbolScale);
-    const hairline = Math.min(fullWidth, 1 / frame.pixelRatio);
+    const bright = strokesFrom(opacityOf(GLOW.fromStep));
+    const { alone, least, halfwayAt } = RAY_WIDTH;
+    const fullWidth =
+      (least + (alone - least) / (1 + (bright / halfwayAt) ** 2)) * max(0.7, frame.symbolScale);
+    const hairline = min(fullWidth, 1 / frame.pixelRatio);
     const isCrowded = strokesFrom(hairline / fullWidth) > MOST_WIDE_STROKES;
-    const glowing = strokesFrom(opacityOf(GLOW.fromStep)) / GLOW.mostStrokes;
+    const glowing = bright / GLOW.mostStrokes;
     const glow = frame.colors.isDark ? GLOW.opacity * clamp(1.5 * (1 - glowing), 0, 1) : 0;
 
     const glows = [];
     const lines = sorted.map(({ step, band, hue, words }) => {
       const opacity = opacityOf(step);
-      // A faint line is drawn as a hairline with the same amount of ink.
-      const width = isCrowded || opacity * fullWidth < hairline ? hairline : fullWidth;
+      // A weak ray is drawn thinner as well as paler, with the same amount of ink.
+      const isFine = isCrowded || opacity * fullWidth < hairline;
+      const width = isFine ? hairline : fullWidth * sqrt(opacity);
       const line = {
         type: "path",
         d: words.join(" "),
         transform: `scale(${1 / UNITS})`,
         stroke: lightColor(rgbOfCode(hue), frame.colors),
         strokeWidth: width * UNITS,
-        strokeOpacity: Math.min(1, (opacity * fullWidth) / width),
+        strokeOpacity: min(1, (opacity * fullWidth) / width),
         dash: DASHES[band]?.map((length) => length * UNITS),
         cap: "butt",
       };

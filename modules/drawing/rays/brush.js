@@ -1,24 +1,26 @@
-import { ENDED } from "../../engine/index.js";
+import { cosDeg, ENDED, sinDeg } from "../../engine/index.js";
 import { bandOf, linearRgb } from "../colour.js";
 import { NONE } from "./bundles.js";
 import { FAINTEST_LEVEL } from "./exposure.js";
 
 // Colours closer together than a line is wide are drawn as their sum. As they part, the sum
 // lingers over them as a veil, so that white turns into a spectrum without a seam.
-const UNSPLIT_WIDTH = 0.7;
+const UNSPLIT_WIDTH = 0.9;
 const VEILS = [
-  { width: 1.1, strength: 0.6 },
-  { width: 1.6, strength: 0.3 },
-  { width: 2.3, strength: 0.08 },
+  { width: 1.4, strength: 0.9 },
+  { width: 1.9, strength: 0.5 },
+  { width: 2.6, strength: 0.15 },
 ];
 const FADE_PIECE_LENGTH = 4;
 const MOST_FADE_PIECES = 16;
+// Light that lands is marked across the thickness of the screen or detector.
+const LANDING = { halfLength: 2.6, gain: 5 };
 
 const { ceil, log, max, min, sqrt } = Math;
 
 /** Returns a function that turns one bundle of segments into strokes on the screen. */
-export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
-  const { x1, y1, x2, y2, wavelengthNm, share, endShare, ended } = rays;
+export function createBrush({ elements, rays, frame, levelOf, nextMember, addStroke }) {
+  const { x1, y1, x2, y2, wavelengthNm, share, endShare, ended, element } = rays;
   const { zoom, width, height } = frame;
   const left = width / 2 - frame.cx * zoom;
   const top = height / 2 + frame.cy * zoom;
@@ -26,13 +28,14 @@ export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
   const mixture = { r: 0, g: 0, b: 0, band: 0 };
 
   // The segment in hand, on screen: from (x, y) along (dx, dy).
-  let x, y, dx, dy;
+  let x, y, dx, dy, landsOn;
 
   function take(i) {
     x = left + x1[i] * zoom;
     y = top - y1[i] * zoom;
     dx = left + x2[i] * zoom - x;
     dy = top - y2[i] * zoom - y;
+    landsOn = ended[i] === ENDED.DETECTED ? elements[element[i]] : null;
     if (ended[i] !== ENDED.ESCAPED) return;
     const stretch = (sqrt(x * x + y * y) + width + height) / sqrt(dx * dx + dy * dy);
     dx *= stretch;
@@ -68,8 +71,15 @@ export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
     return highest;
   }
 
-  const stroke = (from, to, light, level, isVeil) =>
-    addStroke(x + from * dx, y + from * dy, x + to * dx, y + to * dy, light, level, isVeil);
+  function stroke(from, to, light, level, isVeil) {
+    const endX = x + to * dx;
+    const endY = y + to * dy;
+    addStroke(x + from * dx, y + from * dy, endX, endY, light, level, isVeil);
+    if (landsOn === null || to < 1 || from === 1 || isVeil) return;
+    const u = LANDING.halfLength * frame.symbolScale * cosDeg(landsOn.angleDeg);
+    const v = LANDING.halfLength * frame.symbolScale * sinDeg(landsOn.angleDeg);
+    addStroke(endX - u, endY + v, endX + u, endY - v, light, LANDING.gain * level, false);
+  }
 
   /** Draws part of the segment in hand, in as many pieces as its fading needs. */
   function draw(first, stop, from, to, strength) {

@@ -42,7 +42,7 @@ export function* paintRays({ elements, overlays }, trace, frame) {
   const { add, nextMember } = createBundles(elements, rays);
   const batches = createBatches(frame);
   const strokes = createStrokes(frame, batches.paint);
-  const brush = createBrush({ rays, frame, levelOf, nextMember, addStroke: strokes.add });
+  const brush = createBrush({ elements, rays, frame, levelOf, nextMember, addStroke: strokes.add });
 
   const leaders = [];
   yield* inSlices(rays.count, (i) => levelOf(i) >= FAINTEST_LEVEL && add(i) && leaders.push(i));
