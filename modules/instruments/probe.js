@@ -3,7 +3,7 @@ import { distance, nearestFraction, turnDeg } from "./lines.js";
 import { branchesOf, endOf, headingOf, pathFrom, pathTo, startOf } from "./paths.js";
 
 // A probe names a ray by its history, not by its place or its index, so that it stays on that ray
-// while the scheme is edited: {sourceId, launch, wavelengthNm, turns, atFace}.
+// while the scheme is edited: {sourceId, launch, turns, atFace}.
 
 /** How much of the reach a ray loses by being faint, so that a tap prefers the ray that is seen. */
 const FAINTNESS_HANDICAP = 0.6;
@@ -28,6 +28,9 @@ export function nearestSegment({ count, x1, y1, x2, y2, intensity }, [x, y], rea
 
 const mannerOf = ({ began, wave }, i) => began[i] * 4 + wave[i];
 
+const launchedBy = (rays, sourceId) =>
+  branchesOf(rays, -1).filter((i) => rays.elements[rays.source[i]].id === sourceId);
+
 function probeOn(rays, segment, atFace) {
   const [first, ...rest] = pathTo(rays, segment);
   const turns = rest.map((i) => {
@@ -38,10 +41,10 @@ function probeOn(rays, segment, atFace) {
     }
     return { manner, skip };
   });
+  const sourceId = rays.elements[rays.source[first]].id;
   return {
-    sourceId: rays.elements[rays.source[first]].id,
-    launch: rays.launch[first],
-    wavelengthNm: rays.wavelengthNm[first],
+    sourceId,
+    launch: launchedBy(rays, sourceId).indexOf(first),
     turns,
     atFace,
   };
@@ -59,12 +62,9 @@ export function probeAt(rays, point, reachMm) {
 }
 
 /** The probe's segment in this trace. If its ray now ends sooner, the last one that is left. */
-function locate(rays, { sourceId, launch, wavelengthNm, turns, atFace }) {
-  const mismatch = (i) =>
-    1e4 * Math.abs(rays.launch[i] - launch) + Math.abs(rays.wavelengthNm[i] - wavelengthNm);
-  let [segment] = branchesOf(rays, -1)
-    .filter((i) => rays.elements[rays.source[i]].id === sourceId)
-    .sort((a, b) => mismatch(a) - mismatch(b));
+function locate(rays, { sourceId, launch, turns, atFace }) {
+  const launched = launchedBy(rays, sourceId);
+  let segment = launched[launch] ?? launched.at(-1);
   if (segment === undefined) return null;
   let taken = 0;
   for (let i = segment + 1, skipped = 0; i < rays.count && taken < turns.length; i++) {

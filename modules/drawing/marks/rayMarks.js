@@ -47,11 +47,14 @@ function placeOn(rays, i, fraction, frame) {
   return { point: between(from, to, fraction * stretch), at };
 }
 
-/** A beam's segments, as a list of colours for each of its source's rays. */
-function raysOf({ launch }, beam) {
-  const byLaunch = [];
-  for (let k = 0; k < beam.length; k++) (byLaunch[launch[beam[k]]] ??= []).push(beam[k]);
-  return byLaunch.filter(Boolean);
+/** A beam's segments, as a list for each ray. A source launches all the colours of a ray together. */
+function raysOf({ wavelengthNm }, beam) {
+  const lists = [];
+  for (let k = 0; k < beam.length; k++) {
+    if (wavelengthNm[beam[k]] === wavelengthNm[beam[0]]) lists.push([]);
+    lists[lists.length - 1].push(beam[k]);
+  }
+  return lists;
 }
 
 const middleOf = (list) => list[list.length >> 1];
