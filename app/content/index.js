@@ -1,1 +1,2 @@
 export { CATEGORIES, examples } from "./examples/index.js";
+export { chapters, puzzles } from "./puzzles/index.js";

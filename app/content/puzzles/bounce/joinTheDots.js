@@ -1,0 +1,21 @@
+import { routePuzzle } from "../define.js";
+import { at, laser, mirror, target, tool } from "../parts.js";
+
+const MIRROR = mirror();
+
+export default routePuzzle({
+  id: "join-the-dots",
+  title: "Join the dots",
+  goal: "Light all four with as few mirrors as you can.",
+  hints: [
+    "Light passes through a target and carries on.",
+    "Any two targets lie on a straight line. Follow such lines back to the beam.",
+    "Begin far to the right. The second mirror goes where your two lines cross.",
+  ],
+  lesson:
+    "Between mirrors light travels in straight lines, so the only places that need a mirror are where those lines meet.",
+  board: [laser([20, 25], 0)],
+  targets: [target([113, 63]), target([88, 106]), target([50, 121]), target([35, 65])],
+  toolkit: [tool(MIRROR, 5)],
+  solution: [at(MIRROR, [135, 25], -30), at(MIRROR, [60, 155], 97.5)],
+});

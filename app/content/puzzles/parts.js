@@ -1,0 +1,118 @@
+// What puzzles are written with. docs/puzzles.md shows them in use.
+// A part is `{kind, label, props}`: an element that has no place yet.
+import { distance, headingDeg, midpoint, minus, roundTo } from "../../../modules/editing/index.js";
+import { toWorld } from "../../../modules/engine/index.js";
+
+export const RED = 640;
+export const GREEN = 532;
+export const BLUE = 470;
+
+/** A material that treats every colour alike. */
+export const withIndex = (index) => ({ A: index, B: 0 });
+export const AIR = withIndex(1);
+export const WATER = withIndex(1.333);
+
+export const part = (kind, label, props) => ({ kind, label, props });
+
+/** A part that pieces may be pushed into, or a piece that may be laid over other things. */
+export const liquid = (solid) => ({ ...solid, isLiquid: true });
+
+export const mirror = (lengthMm = 24) => part("mirror", "Mirror", { lengthMm });
+
+/** Coated, so that no reflection off a face can stand in for a mirror. */
+export const prism = (label, apexDeg, sideMm, props) =>
+  part("prism", label, { apexDeg, sideMm, coated: true, ...props });
+
+export const block = (label, thicknessMm, widthMm, props) =>
+  part("medium", label, { thicknessMm, widthMm, ...props });
+
+const LENS_INDEX = 1.8;
+const THINNEST_GLASS_MM = 2;
+
+/** A coated lens with two equal faces, of a glass dense enough to keep its focus tight. */
+export function lens(focalMm, widthMm) {
+  const radius = 2 * (LENS_INDEX - 1) * focalMm;
+  const bulges = focalMm > 0 ? Math.ceil(widthMm ** 2 / (4 * radius)) : 0;
+  return part("lens", `Lens, f ${focalMm} mm`.replace("-", "−"), {
+    widthMm,
+    thicknessMm: THINNEST_GLASS_MM + bulges,
+    r1Mm: radius,
+    r2Mm: -radius,
+    glass: withIndex(LENS_INDEX),
+    coated: true,
+  });
+}
+
+/** Behind it, a target needs 5% ÷ `transmittance` of the light. */
+export const darkGlass = (transmittance) => part("filter", "Dark glass", { transmittance });
+
+export const WALL = part("slit", "Wall", { count: 0 });
+export const SCREEN = part("screen", "Screen");
+
+const tidy = (value) => roundTo(value, 1e-6);
+
+/** A part with its origin at a point. */
+export const at = (what, [x, y], angleDeg = 0) => ({
+  ...what,
+  x: tidy(x),
+  y: tidy(y),
+  angleDeg: tidy(angleDeg),
+});
+
+/** A sheet stretched between two points. */
+export const between = (sheet, from, to) =>
+  at(
+    { ...sheet, props: { ...sheet.props, lengthMm: tidy(distance(from, to)) } },
+    midpoint(from, to),
+    headingDeg(from, to) - 90,
+  );
+
+/** Opaque walls along a polyline. */
+export const wall = (...points) => points.slice(1).map((to, i) => between(WALL, points[i], to));
+
+/** A medium with the given corners on the board. */
+export function body(corners, props) {
+  const origin = [0, 1].map((axis) =>
+    Math.round(corners.reduce((sum, corner) => sum + corner[axis], 0) / corners.length),
+  );
+  const vertices = corners.map((corner) => minus(corner, origin).map(tidy));
+  return at(part("medium", "Medium", { shape: "polygon", vertices, ...props }), origin);
+}
+
+/** An upright box of a medium, from its lower left corner to its upper right. */
+export const slab = (from, to, props) =>
+  at(block("Medium", ...minus(to, from), props), midpoint(from, to));
+
+/**
+ * Three walls around a point, open toward `facingDeg`. A deep one admits light from that direction
+ * only, and a `window` (any sheet) across its mouth sets a condition on what enters.
+ */
+export function hood([x, y], facingDeg, { widthMm = 16, depthMm = 10, window } = {}) {
+  const half = widthMm / 2;
+  // prettier-ignore
+  const corners = [[depthMm, half], [-half, half], [-half, -half], [depthMm, -half]]
+    .map((corner) => toWorld({ x, y, angleDeg: facingDeg }, corner));
+  return [...wall(...corners), ...(window ? [between(window, corners[3], corners[0])] : [])];
+}
+
+/** One ray, green unless `props` say otherwise. */
+export const laser = (point, angleDeg, props) =>
+  at(part("source", "Source", { wavelengthsNm: [GREEN], ...props }), point, angleDeg);
+
+// Each ray carries under 2.5%, so that no two stray rays can light a target.
+const BUNDLE_RAYS = 41;
+
+export const beam = (point, angleDeg, beamWidthMm, props) =>
+  laser(point, angleDeg, { rayCount: BUNDLE_RAYS, beamWidthMm, ...props });
+
+export const lamp = (point, angleDeg, spreadDeg, props) =>
+  laser(point, angleDeg, { rayCount: BUNDLE_RAYS, spreadDeg, ...props });
+
+export const target = ([x, y], radiusMm = 6) => ({ x, y, radiusMm });
+
+/** A box on the board, from its lower left corner to its upper right. */
+export const area = ([left, bottom], [right, top]) => ({ left, right, bottom, top });
+
+export const tool = (what, count = 1) => ({ ...what, count });
+
+export { along, glass, label } from "../examples/parts.js";

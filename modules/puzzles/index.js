@@ -1,0 +1,56 @@
+// The rules of the puzzles, free of React. docs/puzzles.md has the rules in words.
+// Points are [x, y] in millimetres. `pieces` are the whole elements that the player has placed.
+//
+// A PUZZLE (app/content/puzzles)
+//   {id, chapter, type, title, goal, hints, lesson, bounds, closed, board, annotations, toolkit,
+//    targets, predictTolerance}; a toolkit entry is {kind, count, props, label}
+//   type "route" adds {minPieces, solution, liquidIds}; "predict" adds {follow, misconception}
+//
+// THE BOARD
+//   playScheme(puzzle, pieces) → the Board's `scheme`;  boardCorners(puzzle) → its `fitTo`
+//   studioScheme(puzzle, pieces) → the same, unlocked and with its targets labelled
+//   SNAPPING → the Board's `snapping`;  FINE_TURN_DEG → the step of the fine-turn ruler
+//
+// PLACING
+//   toolkitPieces(puzzle) → for each toolkit entry, all its pieces, lying at the origin
+//   sparePieces(puzzle, pieces) → the same without those that are placed
+//   placementProblem(puzzle, pieces, piece) → a message fit to show, or null where it may lie
+//   nearestFreePlace(puzzle, pieces, piece, point?) → the piece at the nearest legal grid point to
+//     `point` (the middle of the board unless given), or null when it fits nowhere
+//   posesOf(pieces) → [{id, x, y, angleDeg}] to store;  piecesFrom(puzzle, poses) → the legal ones
+//
+// A SHOT
+//   fireBeam(puzzle, pieces) → {rays, shares (one for each target), solved, stars}
+//   isLit(share) → whether it reaches REQUIRED_SHARE
+//   aimLines(puzzle, pieces, heldId) → [{points, intensity}]: light into and out of a held piece
+//
+// A PREDICTION
+//   predictionOf(puzzle) → {rays, shown, hidden, wavelengthNm}: the path to follow, as two polylines.
+//     A guess is a list of points that carries on from hidden[0]; the player need not repeat it.
+//   judgeGuess(puzzle, guess) → {guess (as it was scored), deviationMm, solved, stars}
+//
+// MARKS, each giving shapes for a frame, for the Board's `marks`
+//   boardMarks(puzzle, shares | null, frame)   the edge, closed areas, and targets with their shares
+//   aimMarks(lines, frame);  refusedMarks(piece, frame)   a held piece that may not lie there
+//   predictionMarks(prediction, guess, isRevealed, frame)
+//
+// PROGRESS. `records` maps a puzzle's id to its PuzzleProgress; only tried puzzles need one.
+//   recordAttempt(record | undefined, {puzzleId, solved, stars, deviationMm?, at (ISO)}) → record
+//   chapterProgress(chapter, records) → {records (one a puzzle, with its state), solved, stars}
+//   nextPuzzle(chapters, records, afterId?) → the next open puzzle that is unsolved, or null
+export { aimLines } from "./aim.js";
+export { evenSamples, isInBox, segmentsCross } from "./geometry.js";
+export { aimMarks, boardMarks, predictionMarks, refusedMarks } from "./marks.js";
+export {
+  FINE_TURN_DEG,
+  nearestFreePlace,
+  piecesFrom,
+  placementProblem,
+  posesOf,
+  SNAPPING,
+} from "./placement.js";
+export { judgeGuess, predictionOf } from "./prediction.js";
+export { chapterProgress, MOST_STARS, nextPuzzle, recordAttempt } from "./progress.js";
+export { boardCorners, playScheme, studioScheme } from "./schemes.js";
+export { fireBeam, isLit, REQUIRED_SHARE, segmentEnds } from "./shot.js";
+export { sparePieces, toolkitPieces } from "./toolkit.js";

@@ -1,0 +1,25 @@
+import { originOf } from "../editing/index.js";
+import { createScheme } from "../scheme/index.js";
+import { cornersOfBox } from "./geometry.js";
+
+export const boardCorners = ({ bounds }) => cornersOfBox(bounds);
+
+// The elements keep their identity, so that the board redraws only the piece that moves.
+export const playScheme = ({ id, title, board, annotations }, pieces) => ({
+  ...createScheme({ id, name: title, annotations }),
+  elements: [...board, ...pieces],
+});
+
+export function studioScheme({ title, board, annotations, targets }, pieces) {
+  const labels = targets.map((target, i) => ({
+    id: `target-${i + 1}`,
+    kind: "label",
+    points: [originOf(target)],
+    text: "Target",
+  }));
+  return createScheme({
+    name: title,
+    elements: [...board, ...pieces].map((element) => ({ ...element, locked: false })),
+    annotations: [...annotations, ...labels],
+  });
+}
