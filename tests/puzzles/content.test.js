@@ -1,0 +1,102 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { chapters, puzzles } from "../../app/content/puzzles/index.js";
+import { distance, originOf } from "../../modules/editing/index.js";
+import { toWorld, worldOutlineOf } from "../../modules/engine/index.js";
+import {
+  isInBox,
+  nearestFreePlace,
+  studioScheme,
+  toolkitPieces,
+} from "../../modules/puzzles/index.js";
+import { parseScheme, serializeScheme } from "../../modules/scheme/index.js";
+import { phoneFrame } from "./support/layouts.js";
+
+const routes = puzzles.filter(({ type }) => type === "route");
+
+test("each chapter has six routes and two predictions", () => {
+  chapters.forEach((chapter, i) => {
+    const count = (wanted) => chapter.puzzles.filter(({ type }) => type === wanted).length;
+    assert.deepEqual([chapter.number, count("route"), count("predict")], [i + 1, 6, 2]);
+  });
+});
+
+test("no id or title is used twice", () => {
+  for (const key of ["id", "title"]) {
+    const values = [...chapters, ...puzzles].map((each) => each[key]);
+    assert.deepEqual(values, [...new Set(values)]);
+  }
+});
+
+test("each puzzle has a short title, a one-line goal, staged hints and a lesson", () => {
+  for (const { id, title, goal, hints, lesson } of puzzles) {
+    assert.ok(title.length <= 22, `${id}: the title is too long`);
+    assert.ok(goal.length <= 48, `${id}: the goal is too long`);
+    assert.ok(hints.length >= 2, `${id}: too few hints`);
+    for (const sentence of [goal, ...hints, lesson]) assert.match(sentence, /^\S.*[.?]$/, id);
+  }
+});
+
+test("each board has one source, is locked, and fits a 360-point phone", () => {
+  for (const puzzle of puzzles) {
+    const { id, board, bounds, targets } = puzzle;
+    const { zoom } = phoneFrame(puzzle);
+    const points = [...board.flatMap(worldOutlineOf).flat(), ...targets.map(originOf)];
+    assert.equal(board.filter(({ kind }) => kind === "source").length, 1, id);
+    for (const { locked } of board) assert.ok(locked, id);
+    for (const point of points)
+      assert.ok(isInBox(bounds, point.map(Math.round)), `${id}: ${point}`);
+    for (const { radiusMm } of targets) assert.ok(radiusMm * zoom >= 6, `${id}: a target is tiny`);
+  }
+});
+
+test("a toolkit holds at most five pieces, and the board has room for each", () => {
+  for (const puzzle of routes) {
+    const kit = toolkitPieces(puzzle);
+    assert.ok(kit.flat().length <= 5, puzzle.id);
+    for (const [piece] of kit) assert.ok(nearestFreePlace(puzzle, [], piece), puzzle.id);
+  }
+});
+
+test("each solved puzzle opens in Studio as a scheme that can be saved and read back", () => {
+  for (const puzzle of puzzles) {
+    const scheme = studioScheme(puzzle, puzzle.solution ?? []);
+    const read = parseScheme(serializeScheme(scheme)).scheme;
+    assert.deepEqual([read.elements, read.annotations], [scheme.elements, scheme.annotations]);
+  }
+});
+
+/** The distances between a puzzle's parts, which moving, turning and mirroring leave as they are. */
+function distancesIn({ board, targets }) {
+  const parts = [...board, ...targets];
+  return parts
+    .flatMap((a, i) => parts.slice(0, i).map((b) => distance(originOf(a), originOf(b))))
+    .sort((a, b) => a - b);
+}
+
+function areAlike(first, second) {
+  const kindsIn = ({ board, targets }) => [board.map(({ kind }) => kind).sort(), targets.length];
+  if (String(kindsIn(first)) !== String(kindsIn(second))) return false;
+  const others = distancesIn(second);
+  return distancesIn(first).every((length, i) => Math.abs(length - others[i]) < 3);
+}
+
+test("a puzzle is recognised after it is mirrored, turned and moved", () => {
+  const disguised = (part) => {
+    const [x, y] = toWorld({ x: 40, y: -15, angleDeg: 70 }, [-part.x, part.y]);
+    return { ...part, x, y };
+  };
+  for (const { board, targets } of puzzles) {
+    const copy = { board: board.map(disguised).reverse(), targets: targets.map(disguised) };
+    assert.ok(areAlike({ board, targets }, copy));
+  }
+});
+
+test("no puzzle is another one moved, turned or mirrored", () => {
+  puzzles.forEach((puzzle, i) => {
+    for (const other of puzzles.slice(0, i)) {
+      assert.ok(!areAlike(puzzle, other), `${puzzle.id} is like ${other.id}`);
+    }
+  });
+});
