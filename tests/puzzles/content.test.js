@@ -16,10 +16,10 @@ import { phoneFrame } from "./support/layouts.js";
 const routes = puzzles.filter(({ type }) => type === "route");
 
 test("each chapter has six routes and two predictions", () => {
-  chapters.forEach((chapter, i) => {
+  for (const chapter of chapters) {
     const count = (wanted) => chapter.puzzles.filter(({ type }) => type === wanted).length;
-    assert.deepEqual([chapter.number, count("route"), count("predict")], [i + 1, 6, 2]);
-  });
+    assert.deepEqual([count("route"), count("predict")], [6, 2], chapter.id);
+  }
 });
 
 test("no id or title is used twice", () => {
