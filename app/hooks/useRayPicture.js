@@ -10,22 +10,22 @@ const REST_MS = 60;
  * full picture of a heavy one is drawn in slices once nothing `isHeld`, so its `frame` may lag; it
  * carries the `sketch` that it took over from.
  */
-export function useRayPicture({ elements, overlays }, rays, frame, isHeld) {
+export function useRayPicture({ overlays }, rays, frame, isHeld) {
   const [fine, setFine] = useState(null);
   const isFine = fine !== null && fine.rays === rays;
   const sketched = rays?.draft ?? rays;
 
   const sketch = useMemo(() => {
     if (isFine) return null;
-    return { frame, shapes: sketched ? rayShapes({ elements, overlays }, sketched, frame) : [] };
-  }, [isFine, elements, overlays, sketched, frame]);
+    return { frame, shapes: sketched ? rayShapes({ overlays }, sketched, frame) : [] };
+  }, [isFine, overlays, sketched, frame]);
 
   const isCurrent = isFine && fine.frame === frame && fine.overlays === overlays;
   useEffect(() => {
     if (!rays?.draft || isHeld || isCurrent) return undefined;
     const finish = (shapes) => setFine({ rays, overlays, frame, shapes, sketch });
-    return runInSlices(paintRays({ elements, overlays }, rays, frame), finish, REST_MS);
-  }, [elements, overlays, rays, frame, isHeld, isCurrent, sketch]);
+    return runInSlices(paintRays({ overlays }, rays, frame), finish, REST_MS);
+  }, [overlays, rays, frame, isHeld, isCurrent, sketch]);
 
   return isFine ? fine : sketch;
 }

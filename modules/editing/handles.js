@@ -11,7 +11,8 @@ export const TOUCH_SIZE = 44;
 const RESHAPES_FROM = 40;
 const SPACING = HANDLE_SIZE + 8;
 const STAND_OFF = HANDLE_SIZE / 2 + 2;
-const SHORTEST_ARM = 60;
+// Without other handles there is room for a longer arm, which turns more finely.
+const SHORTEST_ARM = { all: 60, "move-turn": 76 };
 
 /** The size that the 40 pt rule looks at: the aperture, or the longer side of a block or prism. */
 function widthMmOf(element) {
@@ -46,7 +47,7 @@ export const plainHandle = (type, point, anchor = point) => ({
 });
 
 /** The turning handle takes the first side of `body` where it is on screen and clear of `others`. */
-function turnHandle(body, outline, sides, others, frame) {
+function turnHandle(body, outline, sides, others, frame, mode) {
   const isClear = (point) =>
     others.every((other) => distance(other.point, point) * frame.zoom >= SPACING - 1e-6);
   function placeOn(side, reach) {
@@ -55,8 +56,8 @@ function turnHandle(body, outline, sides, others, frame) {
   }
   const edgeOn = (side) => Math.max(0, ...outline.map((point) => dot(point, side))) * frame.zoom;
   const places = [
-    ...sides.map((side) => placeOn(side, Math.max(SHORTEST_ARM, edgeOn(side) + SPACING))),
-    ...sides.map((side) => placeOn(side, SHORTEST_ARM)),
+    ...sides.map((side) => placeOn(side, Math.max(SHORTEST_ARM[mode], edgeOn(side) + SPACING))),
+    ...sides.map((side) => placeOn(side, SHORTEST_ARM[mode])),
   ];
   const shown = places.find((point) => isOnScreen(frame, toScreen(frame, point), -STAND_OFF));
   return plainHandle("rotate", shown ?? places[0], originOf(body));
@@ -75,7 +76,7 @@ function elementHandles(element, frame, mode) {
     plainHandle("move", originOf(element)),
   ];
   const sides = element.kind === "source" ? AHEAD_FIRST : ABOVE_FIRST;
-  return [turnHandle(element, outlineOf(element).flat(), sides, handles, frame), ...handles];
+  return [turnHandle(element, outlineOf(element).flat(), sides, handles, frame, mode), ...handles];
 }
 
 function annotationHandles({ points }, frame) {
@@ -89,12 +90,12 @@ function annotationHandles({ points }, frame) {
   }));
 }
 
-function groupHandles(items, frame) {
+function groupHandles(items, frame, mode) {
   const [x, y] = centreOf(items);
   const move = plainHandle("move", [x, y]);
   const outline = [...anchorsOf(items), ...items.elements.flatMap(worldOutlineOf).flat()];
   const around = outline.map((point) => plus(point, [-x, -y]));
-  return [turnHandle({ x, y, angleDeg: 0 }, around, ABOVE_FIRST, [move], frame), move];
+  return [turnHandle({ x, y, angleDeg: 0 }, around, ABOVE_FIRST, [move], frame, mode), move];
 }
 
 /** The handles of a selection. `mode` is "all", or "move-turn" to leave shapes alone. */
@@ -102,7 +103,7 @@ export function handlesOf(scheme, selection, frame, mode = "all") {
   const items = movableItems(scheme, selection);
   const count = items.elements.length + items.annotations.length;
   if (count === 0) return [];
-  if (count > 1) return groupHandles(items, frame);
+  if (count > 1) return groupHandles(items, frame, mode);
   const [element] = items.elements;
   return element
     ? elementHandles(element, frame, mode)

@@ -35,16 +35,30 @@ const rgbOfCode = (code) => hueOfSum((code >> 8) ** 2, ((code >> 4) & 15) ** 2, 
 export function createBatches(frame) {
   const batches = new Map();
 
-  function paint(x1, y1, x2, y2, r, g, b, level, band, isVeil) {
-    if (!(level >= FAINTEST_LEVEL)) return;
+  function batchFor(r, g, b, level, band, isVeil) {
     const step = stepOf(level);
     const hue = hueCode(r, g, b);
     // Keys sort into painting order: faint before bright, colours before white, and veils last.
     const key = (isVeil ? 1 << 20 : 0) | (step << 14) | (band << 12) | hue;
     let batch = batches.get(key);
-    if (!batch) batches.set(key, (batch = { key, step, band, hue, count: 0, words: [] }));
+    if (!batch) batches.set(key, (batch = { key, step, band, hue, count: 0, d: "" }));
+    return batch;
+  }
+
+  // Most strokes are in the same light as the one before.
+  let batch, lastR, lastG, lastB, wasVeil;
+
+  function paint(x1, y1, x2, y2, r, g, b, level, band, isVeil) {
+    if (!(level >= FAINTEST_LEVEL)) return;
+    if (r !== lastR || g !== lastG || b !== lastB || isVeil !== wasVeil) {
+      batch = batchFor(r, g, b, level, band, isVeil);
+      lastR = r;
+      lastG = g;
+      lastB = b;
+      wasVeil = isVeil;
+    }
     batch.count++;
-    batch.words.push("M", (x1 * UNITS) | 0, (y1 * UNITS) | 0, (x2 * UNITS) | 0, (y2 * UNITS) | 0);
+    batch.d += `M${(x1 * UNITS) | 0} ${(y1 * UNITS) | 0} ${(x2 * UNITS) | 0} ${(y2 * UNITS) | 0}`;
   }
 
   function shapes() {
@@ -61,14 +75,14 @@ export function createBatches(frame) {
     const glow = frame.colors.isDark ? GLOW.opacity * clamp(1.5 * (1 - glowing), 0, 1) : 0;
 
     const glows = [];
-    const lines = sorted.map(({ step, band, hue, words }) => {
+    const lines = sorted.map(({ step, band, hue, d }) => {
       const opacity = opacityOf(step);
       // A weak ray is drawn thinner as well as paler, with the same amount of ink.
       const isFine = isCrowded || opacity * fullWidth < hairline;
       const width = isFine ? hairline : fullWidth * sqrt(opacity);
       const line = {
         type: "path",
-        d: words.join(" "),
+        d,
         transform: `scale(${1 / UNITS})`,
         stroke: lightColor(rgbOfCode(hue), frame.colors),
         strokeWidth: width * UNITS,

@@ -19,12 +19,13 @@ const LANDING = { halfLength: 2.6, gain: 5 };
 const { ceil, log, max, min, sqrt } = Math;
 
 /** Returns a function that turns one bundle of segments into strokes on the screen. */
-export function createBrush({ elements, rays, frame, levelOf, nextMember, addStroke }) {
-  const { x1, y1, x2, y2, wavelengthNm, share, endShare, ended, element } = rays;
+export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
+  const { x1, y1, x2, y2, wavelengthNm, share, endShare, ended, element, elements } = rays;
   const { zoom, width, height } = frame;
   const left = width / 2 - frame.cx * zoom;
   const top = height / 2 + frame.cy * zoom;
   const lights = new Map();
+  let lastLight;
   const mixture = { r: 0, g: 0, b: 0, band: 0 };
 
   // The segment in hand, on screen: from (x, y) along (dx, dy).
@@ -44,17 +45,20 @@ export function createBrush({ elements, rays, frame, levelOf, nextMember, addStr
 
   function lightOf(i) {
     const nm = wavelengthNm[i];
-    let light = lights.get(nm);
-    if (!light) {
+    if (nm !== lastLight?.nm) lastLight = lights.get(nm);
+    if (!lastLight) {
       const [r, g, b] = linearRgb(nm);
-      lights.set(nm, (light = { r, g, b, band: bandOf(nm) }));
+      lights.set(nm, (lastLight = { nm, r, g, b, band: bandOf(nm) }));
     }
-    return light;
+    return lastLight;
   }
 
   /** Sums the members from `first` until `stop` into `mixture`, and returns the highest level. */
   function mix(first, stop, t) {
-    let [r, g, b, highest] = [0, 0, 0, 0];
+    let r = 0;
+    let g = 0;
+    let b = 0;
+    let highest = 0;
     for (let i = first; i !== stop; i = nextMember[i]) {
       const light = lightOf(i);
       const level = t === 0 ? levelOf(i) : levelOf(i) * (endShare[i] / share[i]) ** t;
@@ -111,14 +115,14 @@ export function createBrush({ elements, rays, frame, levelOf, nextMember, addStr
   /** Takes the middle line of a bundle in hand, and returns the bundle's width at both ends. */
   function takeMiddle(leader) {
     take(leader);
-    const [ownX, ownY, ownDx, ownDy] = [x, y, dx, dy];
+    const own = { x, y, dx, dy };
     const length = sqrt(dx * dx + dy * dy) || 1;
     const acrossX = -dy / length;
     const acrossY = dx / length;
     let [startLow, startHigh, endLow, endHigh] = [0, 0, 0, 0];
     for (let i = nextMember[leader]; i !== NONE; i = nextMember[i]) {
       take(i);
-      const start = (x - ownX) * acrossX + (y - ownY) * acrossY;
+      const start = (x - own.x) * acrossX + (y - own.y) * acrossY;
       const end = start + dx * acrossX + dy * acrossY;
       if (start < startLow) startLow = start;
       if (start > startHigh) startHigh = start;
@@ -127,10 +131,10 @@ export function createBrush({ elements, rays, frame, levelOf, nextMember, addStr
     }
     const shift = (startLow + startHigh) / 2;
     const lean = (endLow + endHigh) / 2 - shift;
-    x = ownX + shift * acrossX;
-    y = ownY + shift * acrossY;
-    dx = ownDx + lean * acrossX;
-    dy = ownDy + lean * acrossY;
+    x = own.x + shift * acrossX;
+    y = own.y + shift * acrossY;
+    dx = own.dx + lean * acrossX;
+    dy = own.dy + lean * acrossY;
     return { atStart: startHigh - startLow, atEnd: endHigh - endLow };
   }
 

@@ -7,7 +7,7 @@ export const NONE = -1;
  * Groups the wavelengths of one source ray for as long as they meet the same faces in the same
  * way. A bundle is named by its first segment, and `nextMember` leads on through the others.
  */
-export function createBundles(elements, rays) {
+export function createBundles(rays) {
   const { count, parent, source, x1, y1, x2, y2, surface, began, wave, wavelengthNm } = rays;
   const links = () => new Int32Array(count).fill(NONE);
   const leaderOf = links();
@@ -15,7 +15,7 @@ export function createBundles(elements, rays) {
   const firstChild = links();
   const nextSibling = links();
   let lastRoot = NONE;
-  const isMixed = elements.map(({ props }) => props.wavelengthsNm?.length > 1);
+  const isMixed = rays.elements.map(({ props }) => props.wavelengthsNm?.length > 1);
 
   const goTogether = (a, b) =>
     surface[a] === surface[b] &&

@@ -26,9 +26,9 @@ function* inSlices(count, work) {
 
 const brightestParts = new WeakMap();
 
-function* brightestPart(elements, rays) {
+function* brightestPart(rays) {
   if (!brightestParts.has(rays)) {
-    const tracer = createTracer(elements, { budget: PICTURE_BUDGET });
+    const tracer = createTracer(rays.elements, { budget: PICTURE_BUDGET });
     while (!tracer.advance(SLICE)) yield;
     brightestParts.set(rays, tracer.rays);
   }
@@ -36,16 +36,19 @@ function* brightestPart(elements, rays) {
 }
 
 /** Draws a trace a slice at a time, yielding between slices, and returns its shapes. */
-export function* paintRays({ elements, overlays }, trace, frame) {
-  const rays = trace.count > PICTURE_BUDGET ? yield* brightestPart(elements, trace) : trace;
+export function* paintRays({ overlays }, trace, frame) {
+  const { elements } = trace;
+  const rays = trace.count > PICTURE_BUDGET ? yield* brightestPart(trace) : trace;
   const levelOf = createExposure(elements, rays, overlays.brightness);
-  const { add, nextMember } = createBundles(elements, rays);
-  const batches = createBatches(frame);
-  const strokes = createStrokes(frame, batches.paint);
-  const brush = createBrush({ elements, rays, frame, levelOf, nextMember, addStroke: strokes.add });
-
+  const { add, nextMember } = createBundles(rays);
   const leaders = [];
-  yield* inSlices(rays.count, (i) => levelOf(i) >= FAINTEST_LEVEL && add(i) && leaders.push(i));
+  yield* inSlices(rays.count, (i) => {
+    if (levelOf(i) >= FAINTEST_LEVEL && add(i)) leaders.push(i);
+  });
+
+  const batches = createBatches(frame);
+  const strokes = createStrokes(frame, leaders.length + (leaders.length >> 1), batches.paint);
+  const brush = createBrush({ rays, frame, levelOf, nextMember, addStroke: strokes.add });
   yield* inSlices(leaders.length, (i) => brush(leaders[i]));
   const lines = strokes.lines();
   yield* inSlices(lines.length, (i) => strokes.paintLine(lines[i]));

@@ -11,14 +11,16 @@ const DIRECTION_STEPS = 2000;
 const LONGEST_SEARCH = 24;
 
 // A stroke is a run of numbers in one flat list. NEAR and FAR are its ends' places along its line.
-const [X1, Y1, X2, Y2, NEAR, FAR, R, G, B, LEVEL, BAND, NEXT] = Array(12).keys();
+const STRIDE = 12;
+const [X1, Y1, X2, Y2, NEAR, FAR, R, G, B, LEVEL, BAND, NEXT] = Array(STRIDE).keys();
 const NONE = -1;
 
 const { round, sqrt } = Math;
 
-/** Collects strokes, and hands each merged one to `paint`. */
-export function createStrokes(frame, paint) {
-  const data = [];
+/** Collects about `expected` strokes, and hands each merged one to `paint`. */
+export function createStrokes(frame, expected, paint) {
+  let data = new Float64Array((expected + 16) * STRIDE);
+  let used = 0;
   const lines = new Map();
 
   function add(startX, startY, endX, endY, light, level, isVeil) {
@@ -59,8 +61,29 @@ export function createStrokes(frame, paint) {
       }
       tries++;
     }
-    lines.set(line, data.length);
-    data.push(x1, y1, x2, y2, near, far, r, g, b, level, light.band, first);
+    if (used === data.length) grow();
+    const s = used;
+    const list = data;
+    used += STRIDE;
+    lines.set(line, s);
+    list[s + X1] = x1;
+    list[s + Y1] = y1;
+    list[s + X2] = x2;
+    list[s + Y2] = y2;
+    list[s + NEAR] = near;
+    list[s + FAR] = far;
+    list[s + R] = r;
+    list[s + G] = g;
+    list[s + B] = b;
+    list[s + LEVEL] = level;
+    list[s + BAND] = light.band;
+    list[s + NEXT] = first;
+  }
+
+  function grow() {
+    const larger = new Float64Array(2 * data.length);
+    larger.set(data);
+    data = larger;
   }
 
   function paintWhole(s) {
@@ -77,7 +100,7 @@ export function createStrokes(frame, paint) {
     ends.sort((a, b) => data[a] - data[b]);
     let [x, y, place, r, g, b, level] = [0, 0, 0, 0, 0, 0, 0];
     for (const end of ends) {
-      const opens = end % (NEXT + 1) === NEAR;
+      const opens = end % STRIDE === NEAR;
       const s = end - (opens ? NEAR : FAR);
       const nextX = data[s + (opens ? X1 : X2)];
       const nextY = data[s + (opens ? Y1 : Y2)];
