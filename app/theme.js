@@ -11,6 +11,7 @@ export const COLORS = {
   accentFill: "rgba(255, 170, 0, 0.11)",
   accentOutline: "rgba(255, 170, 0, 0.48)",
   text: "#f4f4f4",
+  prose: "#d0d0d0",
   muted: "#aaaaaa",
   faint: "#909090",
   danger: "#ff6868",

@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 
 import IconButton from "./IconButton.jsx";
 import ReleaseOffer from "./ReleaseOffer.jsx";
@@ -7,6 +8,12 @@ import TitleBar from "./TitleBar.jsx";
 /** Every screen has one: a large title on a `tab`, and a Back button anywhere else. */
 export default function ScreenBar({ tab, title, children }) {
   const navigation = useNavigation();
+  // The browser shows this as the page's title.
+  const pageTitle = typeof title === "string" ? title : null;
+  useEffect(
+    () => void (pageTitle && navigation.setOptions({ title: pageTitle })),
+    [navigation, pageTitle],
+  );
   const back = !tab && (
     <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
   );

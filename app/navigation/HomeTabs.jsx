@@ -5,12 +5,14 @@ import { useTheme } from "../context/ThemeContext.jsx";
 import { useArrivals } from "../hooks/useArrivals.js";
 import { useSetting } from "../hooks/useSetting.js";
 import { useStorageProblems } from "../hooks/useStorageProblems.js";
+import ExamplesScreen from "../screens/ExamplesScreen.jsx";
 import SettingsScreen from "../screens/SettingsScreen.jsx";
 import TabBar from "./TabBar.jsx";
 
 const Tabs = createBottomTabNavigator();
 
 const SCREENS = {
+  Examples: ExamplesScreen,
   Settings: SettingsScreen,
 };
 

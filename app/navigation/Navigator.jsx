@@ -5,6 +5,8 @@ import { useEffect, useMemo, useState } from "react";
 
 import ErrorBoundary from "../components/ErrorBoundary.jsx";
 import { useServices } from "../context/ServicesContext.js";
+import AboutScreen from "../screens/AboutScreen.jsx";
+import ExampleScreen from "../screens/ExampleScreen.jsx";
 import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
 import HomeTabs from "./HomeTabs.jsx";
@@ -38,6 +40,8 @@ export default function Navigator() {
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="Example" component={ExampleScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
       </NavigationContainer>
     </ErrorBoundary>

@@ -1,5 +1,6 @@
-import { View } from "react-native";
+import { Image, View } from "react-native";
 
+import mark from "../../assets/mark.png";
 import Icon from "../components/Icon.jsx";
 import Text from "../components/Text.jsx";
 import Touchable from "../components/Touchable.jsx";
@@ -31,6 +32,12 @@ export default function TabBar({ state, navigation, insets }) {
 
   return (
     <View role="navigation" style={[styles.bar, clearance]}>
+      {formFactor === "desktop" && (
+        <View style={styles.brand}>
+          <Image aria-hidden source={mark} style={styles.mark} />
+          <Text variant="heading">Sundog</Text>
+        </View>
+      )}
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, i) => {
           const selected = i === state.index;

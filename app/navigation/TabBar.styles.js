@@ -24,6 +24,14 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
   };
   return {
     bar: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
+    brand: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: space.md,
+      marginTop: space.md,
+      marginLeft: space.gutter,
+    },
+    mark: { width: sizes.button, height: sizes.button },
     tabs: { gap: space.xs, padding: space.md },
     tab: {
       paddingHorizontal: space.sm,

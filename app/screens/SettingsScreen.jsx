@@ -1,4 +1,5 @@
 import Column from "../components/Column.jsx";
+import Icon from "../components/Icon.jsx";
 import Row from "../components/Row.jsx";
 import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
@@ -22,7 +23,7 @@ function ChoiceRow({ setting, ...row }) {
   );
 }
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
   const { notify } = useMessages();
   const [, setDismissedHints] = useSetting("dismissedHints");
 
@@ -46,6 +47,15 @@ export default function SettingsScreen() {
         </Section>
         <Section title="Start afresh">
           <Row icon="bulb-outline" title="Show hints again" onPress={showHints} />
+        </Section>
+        <Section title="Sundog">
+          <Row
+            icon="information-circle-outline"
+            title="About"
+            detail="Engine, privacy and credits"
+            trailing={<Icon name="chevron-forward" tone="faint" small />}
+            onPress={() => navigation.navigate("About")}
+          />
         </Section>
       </Column>
     </Screen>

@@ -1,0 +1,8 @@
+import { themedStyles } from "../../hooks/themedStyles.js";
+
+export default themedStyles(({ space }) => ({
+  grid: { flex: 1 },
+  content: { paddingLeft: space.gutter, paddingBottom: space.gutter },
+  heading: { marginVertical: space.lg },
+  row: { flexDirection: "row", gap: space.lg, marginBottom: space.lg },
+}));

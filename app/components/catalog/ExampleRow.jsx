@@ -1,0 +1,73 @@
+import { useMemo, useRef } from "react";
+import { FlatList, View } from "react-native";
+
+import { examples } from "../../content/index.js";
+import { useServices } from "../../context/ServicesContext.js";
+import { useTheme } from "../../context/ThemeContext.jsx";
+import { useSetting } from "../../hooks/useSetting.js";
+import { sortExamples } from "../../utils/catalog.js";
+import IconButton from "../IconButton.jsx";
+import SectionLabel from "../SectionLabel.jsx";
+import ExampleCard from "./ExampleCard.jsx";
+import useStyles from "./ExampleRow.styles.js";
+
+const CARD_SCALE = 0.88;
+const CARDS_PER_STEP = 3;
+
+/** The whole catalog, in its order, as one row that runs from edge to edge. */
+export default function ExampleRow({ style }) {
+  const styles = useStyles();
+  const { space, widths } = useTheme();
+  const { hasMouse } = useServices().device;
+  const [order] = useSetting("catalogSort");
+  const sorted = useMemo(() => sortExamples(examples, order), [order]);
+  const list = useRef(null);
+  const offset = useRef(0);
+  const width = Math.round(widths.card * CARD_SCALE);
+
+  const step = (direction) =>
+    list.current.scrollToOffset({
+      offset: offset.current + direction * CARDS_PER_STEP * (width + space.lg),
+    });
+
+  return (
+    <View style={style}>
+      <View style={styles.header}>
+        <SectionLabel style={styles.label}>Start from an example</SectionLabel>
+        {hasMouse && (
+          <>
+            <IconButton
+              label="Earlier examples"
+              icon="chevron-back"
+              tone="muted"
+              onPress={() => step(-1)}
+            />
+            <IconButton
+              label="Later examples"
+              icon="chevron-forward"
+              tone="muted"
+              onPress={() => step(1)}
+            />
+          </>
+        )}
+      </View>
+      <FlatList
+        ref={list}
+        horizontal
+        testID="example-row"
+        data={sorted}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <ExampleCard brief example={item} width={width} />
+          </View>
+        )}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.x)}
+        initialNumToRender={3}
+        maxToRenderPerBatch={3}
+        windowSize={5}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { useWindowDimensions, View } from "react-native";
+
+import { traceRays } from "../../modules/engine/index.js";
+import Board from "../components/board/Board.jsx";
+import Button from "../components/Button.jsx";
+import Note from "../components/catalog/Note.jsx";
+import Column from "../components/Column.jsx";
+import NotFound from "../components/NotFound.jsx";
+import Screen from "../components/Screen.jsx";
+import ScreenBar from "../components/ScreenBar.jsx";
+import SectionLabel from "../components/SectionLabel.jsx";
+import Text from "../components/Text.jsx";
+import Viewfinder from "../components/Viewfinder.jsx";
+import { examples } from "../content/index.js";
+import { useOpenInStudio } from "../hooks/useOpenInStudio.js";
+import useStyles from "./ExampleScreen.styles.js";
+
+export default function ExampleScreen({ route }) {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const openInStudio = useOpenInStudio();
+  const example = examples.find(({ id }) => id === route.params.id);
+  if (!example) return <NotFound thing="example" />;
+
+  const beside = width > height;
+  return (
+    <Screen>
+      <ScreenBar title={example.title} />
+      <View style={[styles.body, beside && styles.bodyBeside]}>
+        <Viewfinder style={beside ? styles.stageBeside : styles.stageAbove}>
+          <Board scheme={example.scheme} rays={traceRays(example.scheme.elements)} />
+        </Viewfinder>
+        <View style={beside ? styles.readingBeside : styles.readingBelow}>
+          <Column>
+            <View>
+              <SectionLabel>{example.category}</SectionLabel>
+              <Text variant="heading" style={styles.idea}>
+                {example.idea}
+              </Text>
+              <Note markdown={example.note} />
+            </View>
+          </Column>
+          <Button
+            kind="primary"
+            icon="prism-outline"
+            label="Open in Studio"
+            onPress={() => openInStudio(example.scheme)}
+            style={styles.open}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}

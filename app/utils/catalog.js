@@ -1,0 +1,38 @@
+/** Text as search compares it: without case, accents, apostrophes or Markdown's emphasis. */
+const fold = (text) =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f'’*]/g, "")
+    .toLowerCase();
+
+/** The order of the catalog and of Studio's row alike. `order` is "category" or "title". */
+export function sortExamples(examples, order) {
+  const byTitle = (a, b) => (fold(a.title) < fold(b.title) ? -1 : 1);
+  const byCategory = (a, b) => a.sortIndex - b.sortIndex;
+  return [...examples].sort(order === "title" ? byTitle : byCategory);
+}
+
+function searchSections(examples, words) {
+  const holdsAll = (text) => words.every((word) => text.includes(word));
+  const card = ({ title, category, idea }) => fold(`${title} ${category} ${idea}`);
+  const best = examples.filter((example) => holdsAll(card(example)));
+  const mentioned = examples.filter(
+    (example) => !best.includes(example) && holdsAll(`${card(example)} ${fold(example.note)}`),
+  );
+  return [
+    { title: "Best matches", examples: best },
+    { title: "Mentioned in the note", examples: mentioned },
+  ].filter((section) => section.examples.length > 0);
+}
+
+/** What the catalog shows, as `[{title, examples}]`. A search must find every word of `query`. */
+export function catalogSections(examples, { order, query }) {
+  const sorted = sortExamples(examples, order);
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  if (words.length > 0) return searchSections(sorted, words);
+  if (order === "title") return [{ title: "All examples", examples: sorted }];
+  return [...new Set(sorted.map((example) => example.category))].map((title) => ({
+    title,
+    examples: sorted.filter((example) => example.category === title),
+  }));
+}

@@ -1,0 +1,10 @@
+/** The columns, two at least, that fill `width` with cells nearest to `idealWidth`. */
+export function fitColumns(width, idealWidth, gap) {
+  const columns = Math.max(2, Math.floor((width + gap) / (idealWidth + gap)));
+  return { columns, cellWidth: Math.floor((width + gap) / columns - gap) };
+}
+
+export const inRows = (items, columns) =>
+  Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
