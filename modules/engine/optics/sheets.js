@@ -43,10 +43,11 @@ export function meetMirror(run, hit) {
 /** tan θ′ = tan θ − v/f, from either side. */
 export function meetIdealLens({ ray }, hit) {
   const { ux, uy, part } = hit.surface;
-  const slope = (ray.dy * ux - ray.dx * uy) / hit.cos - hit.v / part.props.idealFocalMm;
-  const cos = 1 / Math.sqrt(1 + slope * slope);
-  ray.dx = (hit.nx - slope * uy) * cos;
-  ray.dy = (hit.ny + slope * ux) * cos;
+  const onward = hit.cos;
+  const sideways = ray.dy * ux - ray.dx * uy - (onward * hit.v) / part.props.idealFocalMm;
+  const scale = 1 / Math.sqrt(onward * onward + sideways * sideways);
+  ray.dx = (onward * hit.nx - sideways * uy) * scale;
+  ray.dy = (onward * hit.ny + sideways * ux) * scale;
   return ENDED.SHEET;
 }
 

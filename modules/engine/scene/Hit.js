@@ -36,8 +36,7 @@ export class Hit {
     findNearest(scene, ray, this);
     if (this.surface === null && ray.medium !== AIR) {
       // It crossed the very end of a joint, and passed beside the body that it was handed to.
-      const medium = scene.mediumAhead(ray);
-      ray.medium = medium === ray.medium ? AIR : medium;
+      ray.medium = scene.mediumAhead(ray, ray.medium);
       findNearest(scene, ray, this);
     }
     if (this.surface === null) this.distance = scene.escapeMm;

@@ -91,7 +91,7 @@ export class Scene {
   }
 
   /** The medium that a ray sets out in. On a face that is the one ahead; along a face, the body. */
-  mediumAhead({ x, y, dx, dy }) {
+  mediumAhead({ x, y, dx, dy }, except = null) {
     left.x = x + JOINT_MM * dx - BESIDE_MM * dy;
     left.y = y + JOINT_MM * dy + BESIDE_MM * dx;
     right.x = x + JOINT_MM * dx + BESIDE_MM * dy;
@@ -99,7 +99,8 @@ export class Scene {
     const { bodies } = this;
     for (let i = 0; i < bodies.length; i++) {
       const body = bodies[i];
-      if (body.box.holds(left) && (body.contains(left) || body.contains(right))) return body;
+      if (body === except || !body.box.holds(left)) continue;
+      if (body.contains(left) || body.contains(right)) return body;
     }
     return AIR;
   }

@@ -72,7 +72,7 @@ export function joinNeighbours(neighbours, ray, hit) {
   const struck = hit.surface;
   for (let i = 0; i < neighbours.length; i++) {
     const part = neighbours[i];
-    if (part.order > hit.beyond.order && part !== ray.medium) continue;
+    if (part.order > hit.beyond.order && part.order > ray.medium.order) continue;
     if (!part.box.holds(hit)) continue;
     const surface = surfaceAlong(part, hit, struck);
     if (!part.isBody) {

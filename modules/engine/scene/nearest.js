@@ -12,7 +12,9 @@ const { EMITTED } = BEGAN;
 const OUTWARD = 1;
 const INWARD = -1;
 const EITHER_WAY = 0;
-const EDGE_ON = 1e-12;
+// Cosines of incidence below which a ray runs along a surface instead of crossing it.
+const ALONG_FACE = 1e-12;
+const GRAZING = 1e-6;
 
 /** Whether a sheet is there for a ray that crosses it at height v, a distance t ahead. */
 function isSheetInTheWay(surface, ray, t, v, mayBeAtStart) {
@@ -32,12 +34,12 @@ function meetLine(surface, ray, way, hit) {
   const { ux, uy } = surface;
   const { dx, dy } = ray;
   const du = dx * ux + dy * uy;
-  if ((way === EITHER_WAY ? (du < 0 ? -du : du) : way * du) < EDGE_ON) return;
+  if (way === EITHER_WAY ? du < GRAZING && du > -GRAZING : way * du < ALONG_FACE) return;
   const x = ray.x - surface.x;
   const y = ray.y - surface.y;
   const u = x * ux + y * uy;
   const t = -u / du;
-  if (t < hit.leastDistance || t > hit.distance + TIE_MM) return;
+  if (!(t > hit.leastDistance && t < hit.distance + TIE_MM)) return;
   const v = (y + t * dy) * ux - (x + t * dx) * uy;
   if (v < surface.minV || v > surface.maxV) return;
   if (way !== EITHER_WAY || isSheetInTheWay(surface, ray, t, v, u < JOINT_MM && u > -JOINT_MM)) {
@@ -63,12 +65,12 @@ function meetConic(surface, ray, way, hit) {
   const b = du - squash * u * du - curvature * v * dv;
   const c = curvature * v * v + squash * u * u - 2 * u;
   const discriminant = b * b - a * c;
-  if (discriminant < EDGE_ON) return;
+  if (discriminant < GRAZING * GRAZING) return;
   const root = way * sqrt(discriminant);
   const s = way * b > 0 ? c / (b + root) : (b - root) / a;
 
   const t = lead + s;
-  if (t < hit.leastDistance || t >= hit.distance + TIE_MM) return;
+  if (!(t > hit.leastDistance && t < hit.distance + TIE_MM)) return;
   const height = v + s * dv;
   if (height < surface.minV || height > surface.maxV) return;
   if (1 - squash * (u + s * du) < surface.leastNormalU) return;
