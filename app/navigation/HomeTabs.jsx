@@ -7,12 +7,14 @@ import { useSetting } from "../hooks/useSetting.js";
 import { useStorageProblems } from "../hooks/useStorageProblems.js";
 import ExamplesScreen from "../screens/ExamplesScreen.jsx";
 import SettingsScreen from "../screens/SettingsScreen.jsx";
+import StudioScreen from "../screens/StudioScreen.jsx";
 import TabBar from "./TabBar.jsx";
 
 const Tabs = createBottomTabNavigator();
 
 const SCREENS = {
   Examples: ExamplesScreen,
+  Studio: StudioScreen,
   Settings: SettingsScreen,
 };
 

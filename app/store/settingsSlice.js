@@ -7,6 +7,7 @@ export const SETTING_CHOICES = {
   angleUnit: { deg: "Degrees", rad: "Radians" },
   wavelengthDisplay: { colour: "Colour", labelled: "Colour and nm" },
   catalogSort: { category: "Category", title: "A–Z" },
+  librarySort: { recent: "Recent", name: "A–Z" },
   lastTab: { Examples: "Examples", Studio: "Studio", Puzzles: "Puzzles", Settings: "Settings" },
 };
 

@@ -1,9 +1,4 @@
-/** Text as search compares it: without case, accents, apostrophes or Markdown's emphasis. */
-const fold = (text) =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f'’*]/g, "")
-    .toLowerCase();
+import { fold, wordsOf } from "./search.js";
 
 /** The order of the catalog and of Studio's row alike. `order` is "category" or "title". */
 export function sortExamples(examples, order) {
@@ -20,19 +15,19 @@ function searchSections(examples, words) {
     (example) => !best.includes(example) && holdsAll(`${card(example)} ${fold(example.note)}`),
   );
   return [
-    { title: "Best matches", examples: best },
-    { title: "Mentioned in the note", examples: mentioned },
-  ].filter((section) => section.examples.length > 0);
+    { title: "Best matches", items: best },
+    { title: "Mentioned in the note", items: mentioned },
+  ].filter((section) => section.items.length > 0);
 }
 
-/** What the catalog shows, as `[{title, examples}]`. A search must find every word of `query`. */
+/** What the catalog shows, as `[{title, items}]`. A search must find every word of `query`. */
 export function catalogSections(examples, { order, query }) {
   const sorted = sortExamples(examples, order);
-  const words = fold(query).split(/\s+/).filter(Boolean);
+  const words = wordsOf(query);
   if (words.length > 0) return searchSections(sorted, words);
-  if (order === "title") return [{ title: "All examples", examples: sorted }];
+  if (order === "title") return [{ title: "All examples", items: sorted }];
   return [...new Set(sorted.map((example) => example.category))].map((title) => ({
     title,
-    examples: sorted.filter((example) => example.category === title),
+    items: sorted.filter((example) => example.category === title),
   }));
 }

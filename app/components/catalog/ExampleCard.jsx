@@ -3,28 +3,21 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import SchemePreview from "../board/SchemePreview.jsx";
+import Card, { pictureSize } from "../Card.jsx";
 import Text from "../Text.jsx";
-import Touchable from "../Touchable.jsx";
 import useStyles from "./ExampleCard.styles.js";
-
-const PICTURE_SHAPE = 3 / 4;
 
 function ExampleCard({ example, width, brief }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <Touchable
+    <Card
       testID="example-card"
       aria-label={`${example.title}, ${example.category}`}
       onPress={() => navigation.navigate("Example", { id: example.id })}
-      style={[styles.card, { width }]}
+      width={width}
     >
-      <SchemePreview
-        scheme={example.scheme}
-        palette="dark"
-        width={width - 2}
-        height={Math.round(width * PICTURE_SHAPE)}
-      />
+      <SchemePreview scheme={example.scheme} palette="dark" {...pictureSize(width)} />
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
           {example.title}
@@ -38,7 +31,7 @@ function ExampleCard({ example, width, brief }) {
           {example.category}
         </Text>
       </View>
-    </Touchable>
+    </Card>
   );
 }
 

@@ -1,10 +1,14 @@
 import Sheet from "../Sheet.jsx";
 import LinkAndFileRows from "./LinkAndFileRows.jsx";
 
+export function ShareRows({ scheme }) {
+  return <LinkAndFileRows scheme={scheme} />;
+}
+
 export default function ShareSheet({ scheme, visible, onClose }) {
   return (
     <Sheet title="Share" visible={visible} onClose={onClose}>
-      <LinkAndFileRows scheme={scheme} />
+      <ShareRows scheme={scheme} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 // Every change to the saved schemes. Each settles only once storage has, and rejects if it failed.
-import { SchemeError, SCHEME_NAME } from "../../../modules/scheme/index.js";
+import { SCHEME_NAME, SchemeError, serializeScheme } from "../../../modules/scheme/index.js";
 import {
   editorClosed,
   schemeSaved,
@@ -90,13 +90,15 @@ export const importScheme = libraryChange((tools, scheme) => {
   return store(tools, asNewScheme({ ...scheme, name }, tools.newId()));
 });
 
-const withoutId = (scheme) => JSON.stringify({ ...scheme, id: "" });
+const withoutId = (scheme) => serializeScheme({ ...scheme, id: "" });
 
 /** Adds each scheme of a backup that is not here already, all or none, and says how many. */
 export const restoreBackup = libraryChange(async ({ dispatch, shelf, newId, entries }, schemes) => {
   const dates = new Set(schemes.map(({ createdAt }) => createdAt));
   const lookalikes = entries.filter(({ createdAt }) => dates.has(createdAt));
-  const present = new Set(lookalikes.map((entry) => withoutId(contentOf(entry).scheme)));
+  const present = new Set(
+    lookalikes.flatMap((entry) => contentOf(entry).scheme ?? []).map(withoutId),
+  );
   const missing = schemes.filter((scheme) => present.size === 0 || !present.has(withoutId(scheme)));
   const added = [];
   try {

@@ -1,0 +1,32 @@
+import { View } from "react-native";
+
+import IconButton from "./IconButton.jsx";
+import useStyles from "./SearchControls.styles.js";
+import Segmented from "./Segmented.jsx";
+import TextField from "./TextField.jsx";
+
+/** A search box and a choice of sort `orders`, on a solid background above a list. */
+export default function SearchControls({ label, query, onSearch, orders, order, onSort }) {
+  const styles = useStyles();
+  const clear = (
+    <IconButton label="Clear search" icon="close" tone="muted" onPress={() => onSearch("")} />
+  );
+  return (
+    <View style={styles.controls}>
+      <TextField
+        hideLabel
+        label={label}
+        placeholder="Search"
+        icon="search-outline"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={onSearch}
+        trailing={query ? clear : null}
+        style={styles.search}
+      />
+      <Segmented label="Sort" choices={orders} value={order} onChange={onSort} />
+    </View>
+  );
+}

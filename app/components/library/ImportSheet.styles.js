@@ -1,0 +1,7 @@
+import { themedStyles } from "../../hooks/themedStyles.js";
+
+export default themedStyles(({ space, type }) => ({
+  text: { flex: 1, height: 5 * type.body.lineHeight, verticalAlign: "top" },
+  buttons: { flexDirection: "row", gap: space.md },
+  button: { flex: 1 },
+}));

@@ -1,0 +1,26 @@
+import { useState } from "react";
+
+import { fieldProblem, SCHEME_NAME } from "../../../modules/scheme/index.js";
+import Button from "../Button.jsx";
+import TextField from "../TextField.jsx";
+
+export default function RenameForm({ name, onRename }) {
+  const [typed, setTyped] = useState(name);
+  const problem = fieldProblem(SCHEME_NAME, typed.trim());
+  const submit = () => !problem && onRename(typed.trim());
+  return (
+    <>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label="Name"
+        enterKeyHint="done"
+        value={typed}
+        error={problem}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+      />
+      <Button kind="primary" label="Rename" disabled={Boolean(problem)} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { useServices } from "../../context/ServicesContext.js";
+import { useOpenInStudio } from "../../hooks/useOpenInStudio.js";
+import { contentOf } from "../../store/library/entries.js";
+import { describeScheme } from "../../utils/library.js";
+import Card, { pictureSize } from "../Card.jsx";
+import Icon from "../Icon.jsx";
+import IconButton from "../IconButton.jsx";
+import Text from "../Text.jsx";
+import SavedPreview from "./SavedPreview.jsx";
+import useStyles from "./SchemeCard.styles.js";
+
+function SchemeCard({ entry, width, onActions }) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const open = useOpenInStudio();
+  const { scheme } = contentOf(entry);
+  const detail = scheme ? describeScheme(scheme) : "Cannot be opened";
+
+  function showActions(event) {
+    event.preventDefault();
+    haptics.tick();
+    onActions(entry.id);
+  }
+
+  return (
+    <View style={styles.cell}>
+      <Card
+        testID="scheme-card"
+        aria-label={`${entry.name}, ${detail}`}
+        width={width}
+        onPress={scheme ? () => open(scheme, { saved: true }) : showActions}
+        onLongPress={showActions}
+        onContextMenu={showActions}
+      >
+        {scheme ? (
+          <SavedPreview scheme={scheme} path={entry.previewPng} {...pictureSize(width)} />
+        ) : (
+          <View style={[styles.noPicture, pictureSize(width)]}>
+            <Icon name="alert-circle-outline" tone="danger" />
+          </View>
+        )}
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2} style={styles.name}>
+            {entry.name}
+          </Text>
+          <Text variant="caption" tone={scheme ? "faint" : "danger"}>
+            {detail}
+          </Text>
+        </View>
+      </Card>
+      <IconButton
+        label={`Actions for ${entry.name}`}
+        icon="ellipsis-horizontal"
+        tone="muted"
+        onPress={showActions}
+        style={[styles.more, { top: pictureSize(width).height }]}
+      />
+    </View>
+  );
+}
+
+export default memo(SchemeCard);

@@ -1,0 +1,12 @@
+import { themedStyles } from "../../hooks/themedStyles.js";
+
+export default themedStyles(({ space, wide }) => ({
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.lg,
+    paddingHorizontal: wide ? space.lg : space.gutter,
+    paddingVertical: space.hair,
+  },
+  button: { flexGrow: 1, paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,6 @@
+import { themedStyles } from "../../hooks/themedStyles.js";
+
+export default themedStyles(({ space, widths }) => ({
+  section: { maxWidth: widths.column, marginHorizontal: space.gutter, marginTop: space.card },
+  buttons: { flexDirection: "row", marginRight: -space.md },
+}));

@@ -1,0 +1,85 @@
+import { useDeferredValue, useMemo, useState } from "react";
+import { useSelector } from "react-redux";
+
+import CardGrid from "../components/CardGrid.jsx";
+import ExampleRow from "../components/catalog/ExampleRow.jsx";
+import ImportSheet from "../components/library/ImportSheet.jsx";
+import LibraryHeading from "../components/library/LibraryHeading.jsx";
+import NothingListed from "../components/library/NothingListed.jsx";
+import SchemeActions from "../components/library/SchemeActions.jsx";
+import SchemeCard from "../components/library/SchemeCard.jsx";
+import StartButtons from "../components/library/StartButtons.jsx";
+import StrandedDrafts from "../components/library/StrandedDrafts.jsx";
+import Screen from "../components/Screen.jsx";
+import ScreenBar from "../components/ScreenBar.jsx";
+import SearchControls from "../components/SearchControls.jsx";
+import { useTheme } from "../context/ThemeContext.jsx";
+import { useLibraryActions } from "../hooks/useLibraryActions.js";
+import { useSetting } from "../hooks/useSetting.js";
+import { selectEntries } from "../store/library/librarySlice.js";
+import { SETTING_CHOICES } from "../store/settingsSlice.js";
+import { librarySections } from "../utils/library.js";
+
+const SEARCHABLE_FROM = 7;
+
+export default function StudioScreen() {
+  const { wide } = useTheme();
+  const entries = useSelector(selectEntries);
+  const { create, exportAll } = useLibraryActions();
+  const [order, setOrder] = useSetting("librarySort");
+  const [typed, setTyped] = useState("");
+  const [importing, setImporting] = useState(false);
+  const [chosenId, setChosenId] = useState(null);
+  const chosen = entries.find(({ id }) => id === chosenId);
+  const query = useDeferredValue(typed);
+  const sections = useMemo(
+    () => librarySections(entries, { order, query }),
+    [entries, order, query],
+  );
+
+  const startButtons = <StartButtons onCreate={create} onImport={() => setImporting(true)} />;
+  const header = (
+    <>
+      {!wide && startButtons}
+      <StrandedDrafts />
+      <ExampleRow />
+      {entries.length > 0 && <LibraryHeading onExportAll={exportAll} />}
+    </>
+  );
+
+  return (
+    <Screen tab>
+      <ScreenBar tab title="Studio">
+        {wide && startButtons}
+      </ScreenBar>
+      {(entries.length >= SEARCHABLE_FROM || typed !== "") && (
+        <SearchControls
+          label="Search your schemes"
+          query={typed}
+          onSearch={setTyped}
+          orders={SETTING_CHOICES.librarySort}
+          order={order}
+          onSort={setOrder}
+        />
+      )}
+      <CardGrid
+        testID="scheme-grid"
+        sections={sections}
+        rewindOn={`${order} ${query} ${sections[0]?.items[0].id}`}
+        renderCard={(entry, width) => (
+          <SchemeCard key={entry.id} entry={entry} width={width} onActions={setChosenId} />
+        )}
+        header={query ? null : header}
+        empty={
+          <NothingListed
+            searching={query !== ""}
+            onClearSearch={() => setTyped("")}
+            onCreate={create}
+          />
+        }
+      />
+      <ImportSheet visible={importing} onClose={() => setImporting(false)} />
+      {chosen && <SchemeActions entry={chosen} onClose={() => setChosenId(null)} />}
+    </Screen>
+  );
+}
