@@ -1,0 +1,16 @@
+import { Platform } from "react-native";
+
+import { createBrowserServices } from "./browser/index.js";
+import { createPhoneServices } from "./phone/index.js";
+
+/**
+ * This platform's real services. Each `on…`, and `guardExit`, returns the function that stops it.
+ *   storage    getItem, setItem, removeItem, getAllKeys; onOutsideChange(key or null for all)
+ *   files      pick() → {size, text()} or null; share({name, mimeType, text | base64})
+ *   previews   find(path) → uri or null, write(path, base64), remove(path); null in a browser
+ *   clipboard  copy(text) → whether it surely worked; paste() → text
+ *   links      siteUrl or null, linkTo(fragment), takeLaunchUrl() (only once), onUrl(url)
+ *   lifecycle  windowId (kept through a reload), openWindowIds(), onVisibilityChange, guardExit()
+ */
+export const createServices = () =>
+  Platform.OS === "web" ? createBrowserServices() : createPhoneServices();

@@ -1,0 +1,29 @@
+// The app on stand-ins, which never touches real storage. For example:
+//   EXPO_PUBLIC_STAND_INS=failing-writes npm run dev:stand-ins
+import { registerRootComponent } from "expo";
+
+import App from "../app/App.jsx";
+import { createServices } from "../app/services/index.js";
+import { createFailingStorage } from "./failingStorage.js";
+import { createMemoryStorage } from "./memoryStorage.js";
+
+const failingWhen =
+  (fails) =>
+  ({ storage }) => ({ storage: createFailingStorage(storage, fails) });
+
+/** Each takes the services so far, and gives those that it replaces. */
+const STAND_INS = {
+  "failing-reads": failingWhen((operation) => operation.startsWith("get")),
+  "failing-writes": failingWhen((operation) => !operation.startsWith("get")),
+};
+
+const services = { ...createServices(), storage: createMemoryStorage() };
+
+for (const name of process.env.EXPO_PUBLIC_STAND_INS?.match(/[\w-]+/g) ?? []) {
+  if (!STAND_INS[name]) throw new Error(`Stand-ins are: ${Object.keys(STAND_INS).join(", ")}`);
+  Object.assign(services, STAND_INS[name](services));
+}
+
+registerRootComponent(function SundogWithStandIns() {
+  return <App services={services} />;
+});
