@@ -64,11 +64,11 @@ export function mixedRgb(wavelengthsNm, weights) {
   return hueOfSum(...sum);
 }
 
-const BRIGHTEST_ON_PAPER = 150;
+const BRIGHTEST_ON_PAPER = 135;
 const WHITE_ON_PAPER = [52, 58, 70];
 
 function onPaper(rgb) {
-  const luma = 0.3 * rgb[0] + 0.59 * rgb[1] + 0.11 * rgb[2];
+  const luma = 0.21 * rgb[0] + 0.72 * rgb[1] + 0.07 * rgb[2];
   const dim = Math.min(1, BRIGHTEST_ON_PAPER / luma);
   const whiteness = (Math.min(...rgb) / Math.max(...rgb, 1)) ** 3;
   return rgb.map((value, i) => value * dim * (1 - whiteness) + WHITE_ON_PAPER[i] * whiteness);
