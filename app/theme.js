@@ -64,6 +64,10 @@ const TEXT_WIDTHS = {
   card: 168,
   sidebar: 168,
   readout: 116,
+  tab: 62,
+  dial: 76,
+  lowPlot: 132,
+  plot: 180,
 };
 
 const SCALES = {

@@ -34,6 +34,9 @@ export {
   probeShapes,
 } from "./marks/index.js";
 export { PALETTES } from "./palette.js";
+export { aberrationPlot, sweepPlot } from "./plots/curves.js";
+export { polarizationPlot } from "./plots/polarization.js";
+export { profilePlot, spectrumPlot } from "./plots/profile.js";
 export { createExposure, FAINTEST_LEVEL } from "./rays/exposure.js";
 export { DRAFT_BUDGET, paintRays, PICTURE_BUDGET, rayShapes } from "./rays/index.js";
 export { truncationShapes } from "./rays/truncation.js";

@@ -24,5 +24,12 @@ export const formatAngle = (degrees, angleUnit) =>
 
 export const formatShare = (share) => `${formatReading(100 * share, 1, 4)}%`;
 
+/** A reading in its unit, which is "mm", "deg" or "share"; a dash when there is none. */
+export function formatInUnit(value, unit, angleUnit) {
+  if (value === null) return "–";
+  if (unit === "deg") return formatAngle(value, angleUnit);
+  return unit === "mm" ? formatLength(value) : formatShare(value);
+}
+
 /** "150.00 mm" as "150 mm", for the board, where room matters more than steady digits. */
 export const withoutTrailingZeros = (text) => text.replace(/(\.\d*?[1-9])0+\b|\.0+\b/g, "$1");

@@ -4,10 +4,12 @@
 export { annotationReading } from "./annotations.js";
 export { atBestFocus } from "./bestFocus.js";
 export { lightBudget } from "./budget.js";
-export { findFoci, workingWavelength } from "./foci.js";
+export { sweepToCsv } from "./csv.js";
+export { findFoci } from "./foci.js";
 export {
   formatAngle,
   formatFixed,
+  formatInUnit,
   formatLength,
   formatReading,
   formatShare,
@@ -16,9 +18,12 @@ export {
 export { findImages } from "./images.js";
 export { lensReport } from "./lensReport.js";
 export { between, cornerDeg, footOn, headingDeg, pointOn, turnDeg } from "./lines.js";
+export { valueAt, withValueAt } from "./numbers.js";
 export { endOf, oncePerTrace, startOf } from "./paths.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe.js";
 export { profileOf } from "./profile.js";
 export { snapPoint } from "./snap.js";
+export { snellsLaw } from "./snell.js";
 export { isTarget } from "./spot.js";
+export { extremesOf, nearestPoint, planSweep, sweep, SWEEP_STEPS, sweepNow } from "./sweep.js";

@@ -1,48 +1,15 @@
-import { diffracts } from "../engine/index.js";
 import { LINE_NM } from "../materials/index.js";
-import { elementName, withDefaults } from "../scheme/index.js";
-import { createBench, isGlass, paraxialFocus, reversed, sendBeam } from "./bench.js";
-import { firstSource, standsOn, workingWavelength } from "./foci.js";
-import { across, along, axisOf, pointOn, turnDeg } from "./lines.js";
+import { withDefaults } from "../scheme/index.js";
+import { paraxialFocus, reversed, sendBeam } from "./bench.js";
+import { workingWavelength } from "./foci.js";
+import { pointOn } from "./lines.js";
+import { benchOnAxis } from "./train.js";
 
 const APERTURE_RAYS = 33;
 const APERTURE_ROUNDS = 4;
 const ABERRATION_RAYS = 20;
 
 const noReport = (reason) => ({ reason, eflMm: null, bflMm: null });
-
-/** How far from the source its axis crosses a lens, or Infinity if it passes by. */
-function distanceToLens(beam, lens) {
-  const axis = axisOf(lens);
-  const reach = -along(axis, beam.x, beam.y) / (beam.cos * axis.cos + beam.sin * axis.sin);
-  const isHit =
-    reach >= 0 && Math.abs(across(axis, ...pointOn(beam, reach))) <= lens.props.widthMm / 2;
-  return isHit ? reach : Infinity;
-}
-
-/**
- * The lenses to report on, and the `origin` from which to look along their axis. That axis is the
- * first lens's own, since an object usually stands to one side of it.
- */
-function findTrain(elements, source) {
-  const lenses = elements.filter(({ kind, enabled }) => kind === "lens" && enabled);
-  const crossedBy = (beam) =>
-    lenses
-      .map((lens) => ({ lens, reach: distanceToLens(beam, lens) }))
-      .filter(({ reach }) => reach < Infinity)
-      .sort((a, b) => a.reach - b.reach)
-      .map(({ lens }) => lens);
-  const [first] = crossedBy(axisOf(source));
-  if (!first) return { lenses: [] };
-  const isReversed = Math.abs(turnDeg(source.angleDeg, first.angleDeg)) > 90;
-  const angleDeg = first.angleDeg + (isReversed ? 180 : 0);
-  const axis = axisOf({ ...first, angleDeg });
-  const [x, y] = pointOn(axis, along(axis, source.x, source.y));
-  return {
-    origin: { x, y, angleDeg },
-    lenses: [...new Set([first, ...crossedBy({ ...axis, x, y })])],
-  };
-}
 
 /** Half the width of the widest parallel beam that gets past every rim and stop. */
 function pupilRadius(bench, wavelengthNm, stops) {
@@ -89,6 +56,12 @@ function aberrations(bench, wavelengthNm, radiusMm, bflMm) {
   };
 }
 
+/** The `eflMm` and `bflMm` of a report alone, for a tenth of the work. */
+export function focalLengths(elements) {
+  const { bench, reason } = benchOnAxis(elements);
+  return (bench && paraxialFocus(bench, workingWavelength(elements))) ?? noReport(reason);
+}
+
 /**
  * The lenses on the first source's axis, measured by tracing them; docs/instruments.md names every
  * figure. Without a report, `reason` says why and the lengths are null. A telescope `isAfocal`: its
@@ -97,28 +70,8 @@ function aberrations(bench, wavelengthNm, radiusMm, bflMm) {
 export function lensReport(givenElements, givenWavelengthNm) {
   const elements = givenElements.map(withDefaults);
   const wavelengthNm = givenWavelengthNm ?? workingWavelength(elements);
-  const source = firstSource(elements);
-  if (!source) return noReport("There is no light. Add a source, and aim it at a lens.");
-  const { origin, lenses } = findTrain(elements, source);
-  const nameOf = (element) => elementName(element, elements);
-  if (lenses.length === 0) {
-    return noReport(`No lens stands on the axis of ${nameOf(source)}. Put one in front of it.`);
-  }
-  const axis = axisOf(origin);
-  const askew = lenses.find((lens) => !standsOn(axis, lens));
-  if (askew) {
-    return noReport(
-      `${nameOf(askew)} is tilted or off the axis of ${nameOf(lenses[0])}. Line them up.`,
-    );
-  }
-
-  const present = elements.filter(({ enabled }) => enabled);
-  const isStop = ({ kind, props }) => kind === "slit" && props.count === 1 && !diffracts(props);
-  const bench = createBench(origin, {
-    lenses,
-    glass: present.filter(isGlass),
-    stops: present.filter((element) => isStop(element) && standsOn(axis, element)),
-  });
+  const { bench, axis, reason } = benchOnAxis(elements);
+  if (reason) return noReport(reason);
   const forward = paraxialFocus(bench, wavelengthNm);
   const backward = paraxialFocus(reversed(bench), wavelengthNm);
   if (!forward || !backward) {
@@ -128,7 +81,7 @@ export function lensReport(givenElements, givenWavelengthNm) {
   const { eflMm, bflMm } = forward;
   const common = {
     reason: null,
-    lensIds: lenses.map(({ id }) => id),
+    lensIds: bench.lenses.map(({ id }) => id),
     wavelengthNm,
     axis,
     eflMm,

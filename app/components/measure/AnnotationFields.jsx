@@ -1,0 +1,59 @@
+import { View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { annotationReading, withValueAt } from "../../../modules/instruments/index.js";
+import { ANNOTATION_TEXT, ELEMENT_FIELDS } from "../../../modules/scheme/index.js";
+import { useSetting } from "../../hooks/useSetting.js";
+import { itemsChanged } from "../../store/editorSlice.js";
+import NumberField from "../fields/NumberField.jsx";
+import TextField from "../TextField.jsx";
+import { ANNOTATION_KINDS } from "./annotationKinds.js";
+import Metrics from "./Metrics.jsx";
+import useStyles from "./tools.styles.js";
+
+/** The reading, text and points of a ruler, protractor or label. `children` stand beside the first. */
+export default function AnnotationFields({ annotation, children }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const [angleUnit] = useSetting("angleUnit");
+  const { measures, pointNames } = ANNOTATION_KINDS[annotation.kind];
+  const change = (path, value, run) =>
+    dispatch(itemsChanged({ annotations: [withValueAt(annotation, path, value)], run }));
+
+  const textField = (
+    <TextField
+      label={measures ? "Name" : "Text"}
+      value={annotation.text}
+      maxLength={ANNOTATION_TEXT.maxLength}
+      autoCapitalize={measures ? "none" : "sentences"}
+      enterKeyHint="done"
+      onChangeText={(text) => change(["text"], text, `${annotation.id} text`)}
+    />
+  );
+  const reading = { [measures]: annotationReading(annotation, angleUnit) };
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          {measures ? <Metrics announced large readings={reading} /> : textField}
+        </View>
+        {children}
+      </View>
+      {measures && textField}
+      {pointNames.map((name, point) => (
+        <View key={name} style={styles.wrap}>
+          {[ELEMENT_FIELDS.x, ELEMENT_FIELDS.y].map((field, axis) => (
+            <NumberField
+              key={field.label}
+              field={field}
+              label={`${name} ${field.label}`}
+              value={annotation.points[point][axis]}
+              style={styles.half}
+              onChange={(value) => change(["points", point, axis], value)}
+            />
+          ))}
+        </View>
+      ))}
+    </>
+  );
+}

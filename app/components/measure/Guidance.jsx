@@ -1,0 +1,20 @@
+import { View } from "react-native";
+
+import Text from "../Text.jsx";
+import ToolBody from "./ToolBody.jsx";
+import useStyles from "./tools.styles.js";
+
+/** An instrument that has nothing to show yet, and what to do about it. */
+export default function Guidance({ title, message, actions }) {
+  const styles = useStyles();
+  return (
+    <ToolBody actions={actions}>
+      <View aria-live="polite" style={styles.stack}>
+        <Text variant="heading">{title}</Text>
+        <Text variant="detail" tone="muted">
+          {message}
+        </Text>
+      </View>
+    </ToolBody>
+  );
+}

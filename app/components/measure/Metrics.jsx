@@ -1,0 +1,32 @@
+import { View } from "react-native";
+
+import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
+import Metric from "./Metric.jsx";
+import useStyles from "./Metrics.styles.js";
+
+/** A grid of readings, from a map of each name to its text. Those with no text are left out. */
+export default function Metrics({
+  readings,
+  swatches,
+  announced,
+  large,
+  halves = large,
+  thirds,
+  rough,
+}) {
+  const styles = useStyles();
+  const shown = Object.entries(readings).filter(([, value]) => value);
+  useAnnounceAtRest(announced && !rough ? shown.map((pair) => pair.join(": ")).join(". ") : "");
+  return (
+    <View style={styles.grid}>
+      {shown.map(([label, value]) => (
+        <Metric
+          key={label}
+          {...{ label, value, large, rough }}
+          swatch={swatches?.[label]}
+          style={[styles.cell, halves && styles.half, thirds && styles.third]}
+        />
+      ))}
+    </View>
+  );
+}

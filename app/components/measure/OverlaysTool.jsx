@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
+import { overlaysChanged } from "../../store/editorSlice.js";
+import RulerSlider from "../fields/RulerSlider.jsx";
+import Row from "../Row.jsx";
+import ToggleRow from "../ToggleRow.jsx";
+import useStyles from "./OverlaysTool.styles.js";
+import ToolBody from "./ToolBody.jsx";
+
+const { brightness: BRIGHTNESS, ...SWITCHES } = OVERLAY_FIELDS;
+
+export default function OverlaysTool({ scheme: { overlays } }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  return (
+    <ToolBody>
+      <View style={styles.rows}>
+        {Object.entries(SWITCHES).map(([name, { label }]) => (
+          <ToggleRow
+            key={name}
+            title={label}
+            value={overlays[name]}
+            style={styles.switch}
+            onChange={(value) => dispatch(overlaysChanged({ [name]: value }))}
+          />
+        ))}
+        <Row
+          title={BRIGHTNESS.label}
+          detail="Below 0 hides weak reflections, and above 0 lifts them. No reading changes."
+          style={styles.slider}
+        >
+          <RulerSlider
+            field={BRIGHTNESS}
+            value={overlays.brightness}
+            onChange={(brightness) => dispatch(overlaysChanged({ brightness, run: "brightness" }))}
+          />
+        </Row>
+      </View>
+    </ToolBody>
+  );
+}

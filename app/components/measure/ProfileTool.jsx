@@ -1,0 +1,93 @@
+import { useDeferredValue, useMemo, useState } from "react";
+import { View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { profilePlot, spectrumPlot } from "../../../modules/drawing/index.js";
+import { formatLength, formatShare, profileOf } from "../../../modules/instruments/index.js";
+import { elementName } from "../../../modules/scheme/index.js";
+import { useTarget } from "../../hooks/useTarget.js";
+import { selected } from "../../store/editorSlice.js";
+import Chip from "../Chip.jsx";
+import Segmented from "../Segmented.jsx";
+import Text from "../Text.jsx";
+import BestFocusButton from "./BestFocusButton.jsx";
+import Figure from "./Figure.jsx";
+import Guidance from "./Guidance.jsx";
+import Metrics from "./Metrics.jsx";
+import Polarization from "./Polarization.jsx";
+import ToolBody from "./ToolBody.jsx";
+import useStyles from "./tools.styles.js";
+
+const EXTENTS = { lit: "Close-up", whole: "Whole length" };
+
+function Profile({ rays, targetId, settled }) {
+  const [extent, setExtent] = useState("lit");
+  const shownRays = useDeferredValue(rays);
+  const profile = useMemo(() => {
+    const target = shownRays.elements.find(({ id }) => id === targetId);
+    return target && profileOf(shownRays, target, { closeUp: extent === "lit" });
+  }, [shownRays, targetId, extent]);
+  if (!profile) return <Text tone="muted">No light lands on it. Move it into the beam.</Text>;
+
+  const lines = profile.spectrum.map(
+    ({ wavelengthNm, share }) => `${wavelengthNm} nm ${formatShare(share)}`,
+  );
+  return (
+    <>
+      <Metrics
+        announced
+        rough={!settled}
+        readings={{
+          Intensity: formatShare(profile.share),
+          Centroid: formatLength(profile.centroidMm),
+          "Spot size (RMS)": formatLength(profile.spotMm),
+        }}
+      />
+      <Figure
+        label={`Profile, lit from ${profile.spanMm.map(formatLength).join(" to ")}`}
+        draw={profilePlot}
+        data={profile}
+      />
+      <Segmented label="Profile shows" choices={EXTENTS} value={extent} onChange={setExtent} />
+      <Figure
+        size="low"
+        label={`Spectrum: ${lines.join(", ")}`}
+        draw={spectrumPlot}
+        data={profile}
+      />
+      <Polarization stokes={profile.stokes} />
+    </>
+  );
+}
+
+export default function ProfileTool({ scheme, rays, settled }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const { targets, target } = useTarget(scheme.elements);
+  if (!target) {
+    return (
+      <Guidance
+        title="No screen or detector"
+        message="Put one in the light to see its profile, spot size, spectrum and polarization."
+      />
+    );
+  }
+  return (
+    <ToolBody>
+      {targets.length > 1 && (
+        <View role="radiogroup" aria-label="Screen or detector" style={styles.wrap}>
+          {targets.map((other) => (
+            <Chip
+              key={other.id}
+              label={elementName(other, scheme.elements)}
+              selected={other === target}
+              onPress={() => dispatch(selected([other.id]))}
+            />
+          ))}
+        </View>
+      )}
+      <Profile rays={rays} targetId={target.id} settled={settled} />
+      <BestFocusButton scheme={scheme} target={target} />
+    </ToolBody>
+  );
+}

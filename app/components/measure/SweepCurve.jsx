@@ -1,0 +1,59 @@
+import { useMemo } from "react";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { sweepPlot } from "../../../modules/drawing/index.js";
+import { nearestPoint } from "../../../modules/instruments/index.js";
+import { useLatest } from "../../hooks/useLatest.js";
+import { useSetting } from "../../hooks/useSetting.js";
+import { shownUnitSize, unitSymbol } from "../../utils/numbers.js";
+import Shapes from "../board/Shapes.jsx";
+import { FigureWindow, useFigureFrame } from "./Figure.jsx";
+
+/** A finger must go this far sideways to scrub, so that the panel can still be scrolled. */
+const SCRUB_SLOP = [-5, 5];
+
+/** Degrees and percentages are written on the ticks; any other unit goes in the title. */
+function axisUnit(name, unit, angleUnit) {
+  if (unit === "share") return { name, size: 0.01, suffix: "%" };
+  const symbol = unitSymbol(unit, angleUnit);
+  const size = shownUnitSize(unit, angleUnit);
+  if (symbol === "°") return { name, size, suffix: symbol };
+  return { name: symbol ? `${name} (${symbol})` : name, size };
+}
+
+export default function SweepCurve({ result: { plan, points }, cursor, onScrub }) {
+  const [angleUnit] = useSetting("angleUnit");
+  const { frame, onLayout } = useFigureFrame();
+
+  const plot = useMemo(() => {
+    const valueUnit = axisUnit(plan.name, plan.number.field.unit, angleUnit);
+    const readingUnit = axisUnit(plan.reading.name, plan.reading.unit, angleUnit);
+    return frame && sweepPlot({ points, title: readingUnit.name, valueUnit, readingUnit }, frame);
+  }, [plan, points, angleUnit, frame]);
+
+  const getScrub = useLatest(({ x }) => onScrub?.(nearestPoint(points, plot.valueAt(x))[0]));
+  const gesture = useMemo(() => {
+    const scrub = (event) => getScrub()(event);
+    return Gesture.Race(
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX(SCRUB_SLOP)
+        .onUpdate(scrub)
+        .withTestId("sweep-scrub"),
+      Gesture.Tap().runOnJS(true).onEnd(scrub),
+    );
+  }, [getScrub]);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <FigureWindow
+        label={`${plan.reading.name} against ${plan.name}`}
+        frame={frame}
+        onLayout={onLayout}
+      >
+        <Shapes shapes={plot?.shapes} />
+        {plot && cursor && <Shapes shapes={plot.cursorShapes(cursor.value, cursor.reading)} />}
+      </FigureWindow>
+    </GestureDetector>
+  );
+}

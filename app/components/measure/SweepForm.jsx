@@ -1,0 +1,77 @@
+import { View } from "react-native";
+
+import { SWEEP_STEPS } from "../../../modules/instruments/index.js";
+import { elementName } from "../../../modules/scheme/index.js";
+import Button from "../Button.jsx";
+import NumberField from "../fields/NumberField.jsx";
+import Picker from "./Picker.jsx";
+import ToolBody from "./ToolBody.jsx";
+import useStyles from "./tools.styles.js";
+
+const ENDS = { from: "From", to: "To" };
+const FRESH_RANGE = { from: null, to: null };
+
+export default function SweepForm({ elements, plan, setChoices, onRun }) {
+  const styles = useStyles();
+  const { element, number, reading } = plan;
+  const choose = (change) =>
+    setChoices((choices) => ({
+      ...choices,
+      elementId: element.id,
+      numberKey: number.key,
+      ...change,
+    }));
+  // A range has no flat end.
+  const { nullLabel, ...endField } = number.field;
+
+  return (
+    <ToolBody
+      actions={
+        <Button
+          compact
+          kind="primary"
+          icon="play"
+          label="Run sweep"
+          style={styles.grow}
+          onPress={onRun}
+        />
+      }
+    >
+      <View style={styles.wrap}>
+        <Picker
+          label="Element"
+          choices={elements.map((other) => ({ key: other.id, name: elementName(other, elements) }))}
+          value={element.id}
+          style={styles.half}
+          onChange={(elementId) => choose({ elementId, ...FRESH_RANGE })}
+        />
+        <Picker
+          label="Vary"
+          choices={plan.numbers.map(({ key, field }) => ({ key, name: field.label }))}
+          value={number.key}
+          style={styles.half}
+          onChange={(numberKey) => choose({ numberKey, ...FRESH_RANGE })}
+        />
+      </View>
+      <View style={styles.wrap}>
+        {Object.entries(ENDS).map(([end, label]) => (
+          <NumberField
+            key={end}
+            field={endField}
+            label={label}
+            value={plan[end]}
+            style={styles.half}
+            onChange={(value) => choose({ [end]: value })}
+          />
+        ))}
+      </View>
+      <Picker
+        label="Reading"
+        choices={plan.readings}
+        value={reading.key}
+        onChange={(readingKey) => choose({ readingKey })}
+      />
+      <NumberField field={SWEEP_STEPS} value={plan.steps} onChange={(steps) => choose({ steps })} />
+    </ToolBody>
+  );
+}

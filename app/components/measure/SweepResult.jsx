@@ -1,0 +1,102 @@
+import { useMemo } from "react";
+import { useDispatch } from "react-redux";
+
+import {
+  extremesOf,
+  formatInUnit,
+  sweepNow,
+  sweepToCsv,
+  withValueAt,
+} from "../../../modules/instruments/index.js";
+import { findProblem } from "../../../modules/scheme/index.js";
+import { useSetting } from "../../hooks/useSetting.js";
+import { useShareFile } from "../../hooks/useShareFile.js";
+import { itemsChanged } from "../../store/editorSlice.js";
+import { formatAmount } from "../../utils/numbers.js";
+import Button from "../Button.jsx";
+import RulerSlider from "../fields/RulerSlider.jsx";
+import IconButton from "../IconButton.jsx";
+import Text from "../Text.jsx";
+import Guidance from "./Guidance.jsx";
+import Metrics from "./Metrics.jsx";
+import SweepCurve from "./SweepCurve.jsx";
+import ToolBody from "./ToolBody.jsx";
+import useStyles from "./tools.styles.js";
+
+const EXTREMES = { lowest: "Lowest", highest: "Highest" };
+
+export default function SweepResult({ scheme, rays, settled, result, onClose }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const shareFile = useShareFile();
+  const [angleUnit] = useSetting("angleUnit");
+  const { plan, points } = result;
+  const { field, path } = plan.number;
+  const extremes = useMemo(() => extremesOf(points), [points]);
+  const now = useMemo(() => sweepNow(result, rays), [result, rays]);
+
+  if (!extremes || plan.from === plan.to) {
+    const message = extremes
+      ? "From and To are the same. Give the sweep a range."
+      : `${plan.reading.name} has no value anywhere in this range. Check that light gets there.`;
+    const back = <Button compact label="Change the sweep" style={styles.grow} onPress={onClose} />;
+    return <Guidance title="No curve" message={message} actions={back} />;
+  }
+
+  const canScrub = now !== null && !now.element.locked;
+  function scrubTo(value) {
+    const moved = withValueAt(now.element, path, value);
+    const problem = findProblem(moved);
+    if (!problem) dispatch(itemsChanged({ elements: [moved], run: "sweep" }));
+    return problem?.message;
+  }
+  const exportCsv = () =>
+    shareFile({
+      name: `${scheme.name} sweep.csv`,
+      mimeType: "text/csv",
+      text: sweepToCsv(plan, points, angleUnit),
+    });
+
+  const actions = (
+    <>
+      <IconButton filled label="Change the sweep" icon="options-outline" onPress={onClose} />
+      {Object.entries(EXTREMES).map(([end, label]) => (
+        <Button
+          key={end}
+          compact
+          label={label}
+          disabled={!canScrub}
+          style={styles.grow}
+          onPress={() => scrubTo(extremes[end][0])}
+        />
+      ))}
+      <Button compact kind="primary" label="Export CSV" style={styles.grow} onPress={exportCsv} />
+    </>
+  );
+  return (
+    <ToolBody actions={actions}>
+      {now && (
+        <Metrics
+          announced
+          halves
+          rough={!settled}
+          readings={{
+            [plan.name]: formatAmount(now.value, field.unit, { angleUnit }),
+            [plan.reading.name]: formatInUnit(now.reading, plan.reading.unit, angleUnit),
+          }}
+        />
+      )}
+      {!canScrub && (
+        <Text variant="detail" tone="muted">
+          {now
+            ? "This element is locked. Unlock it to scrub along the curve."
+            : "The scheme has changed since this curve was drawn. Undo the change, or sweep again."}
+        </Text>
+      )}
+      <SweepCurve result={result} cursor={now} onScrub={canScrub ? scrubTo : undefined} />
+      {canScrub && (
+        <RulerSlider field={field} label={plan.name} value={now.value} onChange={scrubTo} />
+      )}
+    </ToolBody>
+  );
+}

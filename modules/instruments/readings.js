@@ -1,0 +1,84 @@
+import { polarizationOf, traceRays } from "../engine/index.js";
+import { elementName } from "../scheme/index.js";
+import { focalLengths } from "./lensReport.js";
+import { turnDeg } from "./lines.js";
+import { headingOf, pathFrom } from "./paths.js";
+import { isTarget, landingsOn, measureSpot } from "./spot.js";
+
+/** The brightest path is traced first, so a small budget loses nothing of it. */
+const ONE_PATH_BUDGET = 2000;
+
+const ofSpot = (figureOf) => (rays, index) => {
+  const spot = measureSpot(rays.elements[index], rays, landingsOn(rays, index));
+  return spot && figureOf(spot);
+};
+
+const TARGET_READINGS = [
+  {
+    label: "intensity",
+    unit: "share",
+    read: ({ elements, hits }, index) =>
+      hits.find(({ elementId }) => elementId === elements[index].id).intensity,
+  },
+  { label: "spot size", unit: "mm", read: ofSpot(({ spotMm }) => spotMm) },
+  { label: "centroid", unit: "mm", read: ofSpot(({ centroidMm }) => centroidMm) },
+  {
+    label: "degree of polarization",
+    unit: "share",
+    read: ofSpot(({ stokes }) => polarizationOf(...stokes).degree),
+  },
+];
+
+/** How far the middle ray of a source's middle wavelength is turned, on its brightest path. */
+function beamDeviation(elements, index) {
+  const { props, ...source } = elements[index];
+  const wavelengthsNm = [props.wavelengthsNm[props.wavelengthsNm.length >> 1]];
+  const rays = traceRays(
+    [
+      { ...source, props: { ...props, wavelengthsNm, rayCount: 1 } },
+      ...elements.filter(({ kind }) => kind !== "source"),
+    ],
+    { budget: ONE_PATH_BUDGET },
+  );
+  if (rays.count === 0) return null;
+  return Math.abs(turnDeg(headingOf(rays, 0), headingOf(rays, pathFrom(rays, 0).at(-1))));
+}
+
+/**
+ * Everything that can be read from some elements, as `{key, name, unit}` with either `ofRays(rays)`
+ * or `ofElements(elements)`. These take the same list with other numbers in it, and give null when
+ * there is nothing to read. A unit is "mm", "deg" or "share".
+ */
+export function readingsOf(elements) {
+  const ofEach = (isWanted, readingsAt) =>
+    elements.flatMap((element, index) =>
+      (element.enabled && isWanted(element) ? readingsAt(index) : []).map(({ label, ...rest }) => ({
+        key: `${label} of ${element.id}`,
+        name: `${elementName(element, elements)} ${label}`,
+        ...rest,
+      })),
+    );
+  const ofLenses = (key, name) => ({
+    key,
+    name,
+    unit: "mm",
+    ofElements: (list) => focalLengths(list)[key],
+  });
+  return [
+    ...ofEach(isTarget, (index) =>
+      TARGET_READINGS.map(({ read, ...rest }) => ({
+        ...rest,
+        ofRays: (rays) => read(rays, index),
+      })),
+    ),
+    ...ofEach(
+      ({ kind }) => kind === "source",
+      (index) => [
+        { label: "beam deviation", unit: "deg", ofElements: (list) => beamDeviation(list, index) },
+      ],
+    ),
+    ...(elements.some(({ kind }) => kind === "lens")
+      ? [ofLenses("eflMm", "Focal length"), ofLenses("bflMm", "Back focus")]
+      : []),
+  ];
+}
