@@ -52,4 +52,4 @@ export {
   text,
   textBox,
 } from "./shapes.js";
-export { pathAttributes, shapesToSvg, SHEEN, textLayers } from "./svg.js";
+export { escaped, pathAttributes, shapesToSvg, SHEEN, textLayers } from "./svg.js";

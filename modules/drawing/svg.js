@@ -49,7 +49,7 @@ export function textLayers({ x, y, fontSize, anchor, fill, halo }) {
 // XML has no way to write most control characters, or half of a surrogate pair.
 const NOT_XML = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
-const escaped = (value) =>
+export const escaped = (value) =>
   String(value)
     .replace(NOT_XML, "")
     .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);

@@ -1,8 +1,10 @@
 import Sheet from "../Sheet.jsx";
+import PictureAndEmbedRows from "../viewer/PictureAndEmbedRows.jsx";
 import LinkAndFileRows from "./LinkAndFileRows.jsx";
 
 export function ShareRows({ scheme }) {
-  return <LinkAndFileRows scheme={scheme} />;
+  return <LinkAndFileRows scheme={scheme} />
+      <PictureAndEmbedRows scheme={scheme} />;
 }
 
 export default function ShareSheet({ scheme, visible, onClose }) {

@@ -1,3 +1,4 @@
+import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
 import { files } from "./files.js";
@@ -6,6 +7,7 @@ import { createLifecycle } from "./lifecycle.js";
 import { createLinks } from "./links.js";
 import { watchForRelease } from "./nextRelease.js";
 import { storage } from "./storage.js";
+import ViewerHost from "./ViewerHost.jsx";
 
 export function createBrowserServices() {
   return {
@@ -20,6 +22,7 @@ export function createBrowserServices() {
     clipboard,
     links: createLinks(),
     lifecycle: createLifecycle(),
+    viewer: { Host: ViewerHost, loadPage: loadViewerPage },
     haptics,
     newId,
     nextRelease: watchForRelease(),

@@ -1,3 +1,4 @@
+import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
 import { files } from "./files.js";
@@ -6,6 +7,7 @@ import { createLifecycle } from "./lifecycle.js";
 import { createLinks } from "./links.js";
 import { previews } from "./previews.js";
 import { storage } from "./storage.js";
+import ViewerHost from "./ViewerHost.jsx";
 
 export function createPhoneServices() {
   return {
@@ -16,6 +18,7 @@ export function createPhoneServices() {
     clipboard,
     links: createLinks(),
     lifecycle: createLifecycle(),
+    viewer: { Host: ViewerHost, loadPage: loadViewerPage },
     haptics,
     newId,
     // The app stores deliver releases.

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { ActivityIndicator, View } from "react-native";
+
+import { boardSvg, canShowIn3D, PICTURE_SIZE } from "../../../modules/viewer/index.js";
+import { useTheme } from "../../context/ThemeContext.jsx";
+import { useSetting } from "../../hooks/useSetting.js";
+import { useShareFile } from "../../hooks/useShareFile.js";
+import Icon from "../Icon.jsx";
+import Row from "../Row.jsx";
+import Section from "../Section.jsx";
+import Darkroom from "./Darkroom.jsx";
+
+export default function PictureRows({ scheme }) {
+  const { colors } = useTheme();
+  const shareFile = useShareFile();
+  const [angleUnit] = useSetting("angleUnit");
+  const [wavelengthDisplay] = useSetting("wavelengthDisplay");
+  const [job, setJob] = useState(null);
+
+  const drawing = (palette) =>
+    boardSvg(scheme, palette, PICTURE_SIZE, {
+      angleUnit,
+      wavelengthLabels: wavelengthDisplay === "labelled",
+    });
+
+  const bench = {
+    name: `${scheme.name} 3D`,
+    async develop(page) {
+      await page.request("show", { scheme });
+      return page.request("photograph", { size: PICTURE_SIZE });
+    },
+  };
+  const board = {
+    name: scheme.name,
+    develop: (page) => page.request("rasterize", { svg: drawing("dark"), size: PICTURE_SIZE }),
+  };
+  const shareSvg = () =>
+    shareFile({ name: `${scheme.name}.svg`, mimeType: "image/svg+xml", text: drawing("light") });
+
+  const download = <Icon name="download-outline" tone="faint" small />;
+  const starts = (wanted) => ({
+    onPress: () => setJob(wanted),
+    trailing:
+      job?.name === wanted.name ? (
+        <ActivityIndicator aria-label="Making the image" color={colors.muted} />
+      ) : (
+        download
+      ),
+  });
+
+  return (
+    <View>
+      <Section title="As an image">
+        {canShowIn3D(scheme) && (
+          <Row icon="cube-outline" title="3D image" detail="A PNG of the bench" {...starts(bench)} />
+        )}
+        <Row icon="image-outline" title="Board image" detail="A PNG of the board" {...starts(board)} />
+        <Row
+          icon="print-outline"
+          title="Worksheet drawing"
+          detail="An SVG on white, sharp at any size"
+          trailing={download}
+          onPress={shareSvg}
+        />
+      </Section>
+      {job && <Darkroom key={job.name} {...job} onDone={() => setJob(null)} />}
+    </View>
+  );
+}

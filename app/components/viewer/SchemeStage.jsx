@@ -1,0 +1,60 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { canShowIn3D, fallbackNote } from "../../../modules/viewer/index.js";
+import { useMessages } from "../../context/MessagesContext.jsx";
+import Icon from "../Icon.jsx";
+import Segmented from "../Segmented.jsx";
+import Text from "../Text.jsx";
+import BenchView from "./BenchView.jsx";
+import FlatView from "./FlatView.jsx";
+import useStyles from "./SchemeStage.styles.js";
+
+const VIEWS = { flat: "2D", bench: "3D" };
+
+/**
+ * A scheme to look at, filling its parent. It opens in 3D, and falls back to 2D with a note;
+ * choosing 3D then tries again.
+ */
+export default function SchemeStage({ scheme, supports3D }) {
+  const styles = useStyles();
+  const { announce } = useMessages();
+  const [view, setView] = useState("bench");
+  const [note, setNote] = useState(null);
+  // A screen under another stays mounted, and need not hold on to the GPU.
+  const isInFront = useIsFocused();
+  const offers3D = supports3D || canShowIn3D(scheme);
+
+  function choose(chosen) {
+    setView(chosen);
+    if (chosen === "bench") setNote(null);
+  }
+
+  function fallBack({ message }) {
+    setView("flat");
+    setNote(fallbackNote(message));
+    announce(fallbackNote(message));
+  }
+
+  return (
+    <View style={styles.stage}>
+      {offers3D && (
+        <Segmented label="View" choices={VIEWS} value={view} onChange={choose} style={styles.views} />
+      )}
+      {offers3D && view === "bench" ? (
+        isInFront && <BenchView scheme={scheme} onUnavailable={fallBack} />
+      ) : (
+        <FlatView scheme={scheme} />
+      )}
+      {note && (
+        <View role="note" style={styles.note}>
+          <Icon name="information-circle-outline" tone="muted" small />
+          <Text variant="detail" tone="muted" style={styles.words}>
+            {note}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

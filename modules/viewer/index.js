@@ -1,0 +1,7 @@
+// The app's side of the 3D view. The page itself starts at page/main.js and is bundled by
+// scripts/buildViewer.js; nothing here imports three.js, which would put it in the app's script.
+
+export { canShowIn3D, fallbackNote } from "./availability.js";
+export { ANSWER_WITHIN_MS, createConnection, FAILURES, FINISH_WITHIN_MS } from "./connection.js";
+export { embedCode, hostedPage, VIEWER_FILE, viewerAddress, viewerFile } from "./embed.js";
+export { boardSvg, PICTURE_SIZE, pngFile } from "./pictures.js";

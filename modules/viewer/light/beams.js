@@ -1,0 +1,100 @@
+import { clamp, mixedRgb } from "../../drawing/index.js";
+import { cosDeg, sinDeg, toLocal, toWorld } from "../../engine/index.js";
+import { dimmed, fromBytes } from "../palette.js";
+import { apparent, colorOf, evenSteps, stationOf, stepsOf, turned } from "./strokes.js";
+
+const MOST_BEAMS = 90;
+const HAZE_FROM_INTENSITY = 0.03;
+const CONE = { strength: 0.2, steps: evenSteps(12), turns: evenSteps(28), leastCosine: 0.4 };
+const SHEET_STRENGTH = 0.13;
+const SPECTRUM = { strength: 0.8, widestGapNm: 40, mostRays: 9 };
+
+/** At most three colours of a beam, which stand for its red, green and blue parts. */
+function bandsOf(beam) {
+  const size = Math.ceil(beam.length / 3);
+  const bands = [];
+  for (let first = 0; first < beam.length; first += size) {
+    const members = beam.slice(first, first + size);
+    const color = fromBytes(mixedRgb(members.map(([ray]) => ray.nm)));
+    bands.push({ rays: members[members.length >> 1], color });
+  }
+  return bands.map(({ rays, color }) => ({ rays, color: dimmed(color, bands.length ** -0.55) }));
+}
+
+/** The surface that wraps a turned beam. It is brighter where the same light is narrower. */
+function paintCone({ rays, color }, box, paint) {
+  const [{ source, intensity }] = rays;
+  const axis = [cosDeg(source.angleDeg), sinDeg(source.angleDeg)];
+  const cosines = rays.map(({ heading }) => heading[0] * axis[0] + heading[1] * axis[1]);
+  if (cosines.some((cosine) => cosine * Math.sign(cosines[0]) < CONE.leastCosine)) return;
+
+  const sections = CONE.steps.map((t) => {
+    const crossings = rays
+      .map((ray) => {
+        const { point, left } = stationOf(ray, box, t);
+        const [u, v] = toLocal(source, point);
+        return { u, radius: Math.abs(v), left };
+      })
+      .sort((a, b) => b.radius - a.radius);
+    const isHollow = rays.at(-1).launch - rays[0].launch >= rays.length;
+    const hollow = isHollow ? crossings.at(-1).radius / (crossings[0].radius || 1) : 0;
+    return { ...crossings[0], hollow };
+  });
+  const rows = sections.map(({ u, radius, left, hollow }) => {
+    const density = clamp(((0.06 * box.span) / radius) ** 0.45, 0.6, 3);
+    const shade = dimmed(color, CONE.strength * apparent(intensity) * left * density);
+    return CONE.turns.map((turn) => {
+      const angle = 2 * Math.PI * turn;
+      return {
+        point: turned(source, toWorld(source, [u, radius]), angle),
+        color: shade,
+        normal: [-axis[1] * Math.cos(angle), axis[0] * Math.cos(angle), Math.sin(angle)],
+        cone: [...axis, hollow],
+      };
+    });
+  });
+  paint.haze(rows);
+}
+
+const between = (rays, box, colorAt, steps) =>
+  steps.map((t) =>
+    rays.map((ray) => {
+      const { point, left } = stationOf(ray, box, t);
+      return { point: [...point, 0], color: dimmed(colorAt(ray), apparent(ray.intensity) * left) };
+    }),
+  );
+
+/** The light between neighbouring rays of a beam that stays in the plane. */
+function paintSheet({ rays, color }, box, paint) {
+  const runs = [[rays[0]]];
+  for (const ray of rays.slice(1)) {
+    if (ray.launch === runs.at(-1).at(-1).launch + 1) runs.at(-1).push(ray);
+    else runs.push([ray]);
+  }
+  for (const run of runs.filter(({ length }) => length > 2)) {
+    paint.haze(between(run, box, () => dimmed(color, SHEET_STRENGTH), CONE.steps));
+  }
+}
+
+/** The colours between the sampled wavelengths of white light, so that its spectrum is whole. */
+function paintSpectrum(beam, box, paint) {
+  beam.slice(1).forEach((rays, i) => {
+    if (rays.length > SPECTRUM.mostRays || rays[0].nm - beam[i][0].nm > SPECTRUM.widestGapNm) return;
+    for (const ray of rays) {
+      const bluer = beam[i].find(({ launch }) => launch === ray.launch);
+      const colorAt = ({ nm }) => dimmed(colorOf(nm), SPECTRUM.strength);
+      if (bluer) paint.spectrum(between([bluer, ray], box, colorAt, stepsOf(ray)));
+    }
+  });
+}
+
+/** The body of each beam, as if there were a little smoke in the room. */
+export function paintBeams({ beams, cones, box }, paint) {
+  const bright = beams.filter(([[ray]]) => ray.intensity >= HAZE_FROM_INTENSITY);
+  for (const beam of bright.slice(0, MOST_BEAMS)) {
+    paintSpectrum(beam, box, paint);
+    for (const band of bandsOf(beam)) {
+      (cones.isTurned(band.rays[0]) ? paintCone : paintSheet)(band, box, paint);
+    }
+  }
+}

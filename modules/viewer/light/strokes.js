@@ -1,0 +1,32 @@
+import { wavelengthRgb } from "../../drawing/index.js";
+import { toLocal, toWorld } from "../../engine/index.js";
+import { fromBytes } from "../palette.js";
+import { along, reachOf } from "../plan/extent.js";
+
+export const FADE_STEPS = 6;
+
+export const colorOf = (nm) => fromBytes(wavelengthRgb(nm));
+
+/** How bright a linear level of light looks. */
+export const apparent = (level) => Math.min(1, level) ** 0.42;
+
+/** The `point` a part `t` of the way along a ray, and the part of its brightness `left` there. */
+export function stationOf(ray, box, t) {
+  const { length, fadesFrom } = reachOf(ray, box);
+  const faded = t * length > fadesFrom ? (t * length - fadesFrom) / (length - fadesFrom) : 0;
+  return { point: along(ray, t * length), left: apparent(ray.kept ** t) * (1 - faded ** 2) };
+}
+
+export const evenSteps = (count) => Array.from({ length: count + 1 }, (_, i) => i / count);
+
+/** Where along a ray its brightness must be sampled: closely at first, if it is soon absorbed. */
+export function stepsOf({ target, kept }) {
+  if (target && kept > 0.7) return [0, 1];
+  return evenSteps(FADE_STEPS).map((t) => (kept < 0.01 ? t ** 3 : t));
+}
+
+/** A point of the board, turned out of it about a source's axis. */
+export function turned(source, point, angle) {
+  const [u, v] = toLocal(source, point);
+  return [...toWorld(source, [u, v * Math.cos(angle)]), v * Math.sin(angle)];
+}

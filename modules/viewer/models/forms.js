@@ -1,0 +1,67 @@
+import { BoxGeometry, ExtrudeGeometry, LatheGeometry, Shape, Vector2 } from "three";
+import { toCreasedNormals } from "three/addons/utils/BufferGeometryUtils.js";
+
+// Geometry in an element's own frame: x is u, y is v, and z is up.
+
+const FULL_TURN = 2 * Math.PI;
+const FACETS = 56;
+const POST_FACETS = 20;
+const CREASE_FROM = 0.3;
+
+const vectors = (points) => points.map(([x, y]) => new Vector2(x, y));
+
+/** A smooth run of [u, v] points, turned about u: all the way round, or through `sweep` at the bottom. */
+export function turn(run, sweep = FULL_TURN) {
+  const facets = Math.ceil((FACETS * sweep) / FULL_TURN);
+  const profile = vectors(run.map(([u, v]) => [v, u]));
+  return new LatheGeometry(profile, facets, Math.PI - sweep / 2, sweep).rotateZ(-Math.PI / 2);
+}
+
+const sidesOf = (corners) => corners.slice(1).map((corner, i) => [corners[i], corner]);
+
+/** The same with a sharp edge at each of the `corners`. */
+export const turnSharp = (corners, sweep) => sidesOf(corners).map((side) => turn(side, sweep));
+
+/** A band about u with chamfered edges, which catch the light. */
+export function band([front, back], inner, outer, sweep) {
+  const chamfer = 0.25 * Math.min(back - front, outer - inner);
+  // prettier-ignore
+  return turnSharp([
+    [front, inner], [front, outer - chamfer], [front + chamfer, outer], [back - chamfer, outer],
+    [back, outer - chamfer], [back, inner], [front, inner],
+  ], sweep);
+}
+
+/** An upright of round section, from its [radius, z] corners. */
+export const pillar = (corners, [x, y] = [0, 0]) =>
+  sidesOf(corners).map((side) => new LatheGeometry(vectors(side), POST_FACETS).translate(x, y, 0));
+
+/** A box between two values each of u, v and z. */
+export function block(...spans) {
+  const sizes = spans.map(([from, to]) => Math.abs(to - from));
+  return new BoxGeometry(...sizes).translate(...spans.map(([from, to]) => (from + to) / 2));
+}
+
+export function extrude(outline, bottom, top, chamfer = 0) {
+  const solid = new ExtrudeGeometry(new Shape(vectors(outline)), {
+    depth: top - bottom - 2 * chamfer,
+    bevelEnabled: chamfer > 0,
+    bevelSize: chamfer,
+    bevelThickness: chamfer,
+    bevelSegments: 1,
+  });
+  return toCreasedNormals(solid, CREASE_FROM).translate(0, 0, bottom + chamfer);
+}
+
+/** Points on a circle about u. */
+export const hoop = (u, radius) =>
+  Array.from({ length: FACETS + 1 }, (_, i) => {
+    const angle = (FULL_TURN * i) / FACETS;
+    return [u, radius * Math.cos(angle), radius * Math.sin(angle)];
+  });
+
+/** The closed edge of an upright rectangle across u. */
+// prettier-ignore
+export const frameAt = (u, v, z) => [[u, -v, -z], [u, v, -z], [u, v, z], [u, -v, z], [u, -v, -z]];
+
+export const around = (half) => [-half, half];

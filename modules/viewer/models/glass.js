@@ -1,0 +1,116 @@
+import { clamp, PALETTES, tintOutside } from "../../drawing/index.js";
+import { cosDeg, outlineOf, sampleCurve, shapeOf, sinDeg } from "../../engine/index.js";
+import { cauchyIndex, LINE_NM } from "../../materials/index.js";
+import { colorOf } from "../light/strokes.js";
+import { blend, dimmed, fromHex, TINTS } from "../palette.js";
+import { boxAround } from "../plan/extent.js";
+import { around, extrude, hoop, turn } from "./forms.js";
+import { cradle, table } from "./holders.js";
+
+const EDGE_BRIGHTNESS = 0.52;
+const DENSE_FLINT_B = 0.012;
+const CORNER_FROM = 0.3;
+
+export const edgeOf = (tint, strength = 1) =>
+  dimmed(blend(tint, TINTS.white, 0.5), EDGE_BRIGHTNESS * strength);
+
+/** Flint is greener than crown and denser glass is cloudier, so that joined pieces stand apart. */
+function lookOf(glass) {
+  return {
+    tint: blend(TINTS.crown, TINTS.flint, clamp(glass.B / DENSE_FLINT_B, 0, 1) ** 2),
+    body: clamp(0.13 * (cauchyIndex(glass, LINE_NM.d) - 1), 0, 0.1),
+    opacity: 0.1,
+  };
+}
+
+/** The half of a curve that lies at v ≥ 0, from the axis outward. */
+export const halfOf = (curve) =>
+  sampleCurve(curve)
+    .filter(([, v]) => v > 1e-9)
+    .concat(curve.from[1] * curve.to[1] < 0 ? [[curve.vertexU, 0]] : [])
+    .sort((a, b) => a[1] - b[1]);
+
+export function buildLens(kit, element) {
+  const look = lookOf(element.props.glass);
+  const { curves } = shapeOf(element);
+  const faces = curves.filter(({ role }) => role !== "rim").map(halfOf);
+  const [front, back = front] = faces.map((face) => face.at(-1));
+
+  for (const face of faces) {
+    kit.glass(turn(face), faces.length === 1 ? { ...look, body: 2 * look.body } : look);
+    kit.edge(hoop(...face.at(-1)), edgeOf(look.tint));
+    // The upright section shows the curve, which clear glass alone would not.
+    for (const side of [-1, 1]) {
+      kit.edge(
+        face.map(([u, v]) => [u, 0, side * v]),
+        edgeOf(look.tint, 0.45),
+      );
+    }
+  }
+  if (curves.some(({ role }) => role === "rim")) {
+    kit.glass(turn([front, back]), { ...look, body: 1.6 * look.body });
+  }
+  if (!kit.isNested) cradle(kit, [front[0], back[0]], front[1]);
+}
+
+function cornersOf(outline) {
+  const heading = (a, b) => Math.atan2(b[1] - a[1], b[0] - a[0]);
+  return outline.filter((point, i) => {
+    const bend = heading(point, outline[(i + 1) % outline.length]) - heading(outline.at(i - 1), point);
+    return Math.cos(bend) < Math.cos(CORNER_FROM);
+  });
+}
+
+function buildBlock(kit, element, look) {
+  const [outline] = outlineOf(element);
+  const levels = around(kit.halfHeight);
+  const edge = edgeOf(look.tint, look.edges);
+  kit.glass(extrude(outline, ...levels), look);
+  for (const z of levels) {
+    kit.edge(
+      [...outline, outline[0]].map((point) => [...point, z]),
+      dimmed(edge, z > 0 ? 1 : 0.7),
+    );
+  }
+  for (const corner of cornersOf(outline)) {
+    kit.edge(
+      levels.map((z) => [...corner, z]),
+      edge,
+    );
+  }
+  if (!kit.isNested) table(kit, outline, levels[0]);
+}
+
+export const buildPrism = (kit, element) => buildBlock(kit, element, lookOf(element.props.glass));
+
+export function buildMedium(kit, element) {
+  const { glass, fluorescent, emissionNm, absorptionPerMm, absorbBandNm } = element.props;
+  let look = lookOf(glass);
+  if (fluorescent) {
+    const tint = colorOf(emissionNm);
+    look = { tint, body: 0.06 + 0.12 * kit.glow, opacity: 0.12, edges: 1 + 0.7 * kit.glow };
+  } else if (absorptionPerMm > 0) {
+    const tint = absorbBandNm ? fromHex(tintOutside(absorbBandNm, PALETTES.dark)) : TINTS.smoke;
+    look = { tint, body: 0.11, opacity: 0.16 };
+  }
+  buildBlock(kit, element, look);
+}
+
+/** A crystal has its optic axis drawn through it, above the light. */
+export function buildCrystal(kit, element) {
+  buildBlock(kit, element, { tint: TINTS.crystal, body: 0.075, opacity: 0.1 });
+  const { axisDeg, axisOutOfPlane } = element.props;
+  const [outline] = outlineOf(element);
+  const middle = [0, 1].map((axis) => outline.reduce((sum, point) => sum + point[axis], 0) / outline.length);
+  const reach = 0.22 * Math.min(...boxAround(outline).size);
+  const ends = around(1).map((side) =>
+    axisOutOfPlane
+      ? [...middle, side * kit.halfHeight]
+      : [
+          middle[0] + side * reach * cosDeg(axisDeg),
+          middle[1] + side * reach * sinDeg(axisDeg),
+          kit.halfHeight,
+        ],
+  );
+  kit.arrow(ends, axisOutOfPlane ? [1, 0, 0] : [-sinDeg(axisDeg), cosDeg(axisDeg), 0]);
+}

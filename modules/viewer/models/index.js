@@ -1,0 +1,75 @@
+import { Matrix4 } from "three";
+
+import { RADIANS_PER_DEGREE, toWorld } from "../../engine/index.js";
+import { dyeBrightness } from "../light/dyes.js";
+import { blend, dimmed, TINTS } from "../palette.js";
+import { buildFilter } from "./filters.js";
+import { buildCrystal, buildLens, buildMedium, buildPrism } from "./glass.js";
+import { buildDetector, buildMirror, buildScreen, buildSlit } from "./plates.js";
+import { buildPosts } from "./posts.js";
+import { buildSource } from "./sources.js";
+
+const BUILD_BY_KIND = {
+  source: buildSource,
+  mirror: buildMirror,
+  lens: buildLens,
+  prism: buildPrism,
+  filter: buildFilter,
+  slit: buildSlit,
+  crystal: buildCrystal,
+  medium: buildMedium,
+  screen: buildScreen,
+  detector: buildDetector,
+};
+
+const EDGE_RADIUS_PT = 1;
+const ARROW = { radiusPt: 1.5, color: dimmed(TINTS.white, 0.95), headLength: 0.13, headWidth: 0.06 };
+
+/** What a builder is handed: the element's measures, and ways to add parts in its own frame. */
+function createKit(element, sizes, paint, seats) {
+  const place = new Matrix4()
+    .makeRotationZ(element.angleDeg * RADIANS_PER_DEGREE)
+    .setPosition(element.x, element.y, 0);
+  const placed = (forms) => [forms].flat().map((form) => form.applyMatrix4(place));
+  const inWorld = ([u, v, z]) => [...toWorld(element, [u, v]), z];
+  const line = (points, color, radiusPt) =>
+    paint.thread(
+      points.map((point) => ({ point: inWorld(point), color })),
+      radiusPt,
+    );
+  const isNested = sizes.isNested(element);
+
+  return {
+    gauge: sizes.gauge,
+    skin: sizes.skin,
+    isNested,
+    isRound: sizes.isRound(element),
+    halfHeight: sizes.halfHeightOf(element),
+    darkSide: sizes.darkSideOf(element),
+    solid: (forms, finish) => paint.solid(placed(forms), finish),
+    glass: (forms, look) => paint.glass(placed(forms), look),
+    edge: (points, color) => line(points, color, EDGE_RADIUS_PT),
+    glint: (point, color, size) => paint.glint(inWorld(point), color, size),
+    /** Where a post should end, under something that extends `reach` from it. */
+    seat: (point, reach) => isNested || seats.push({ point: inWorld(point), reach }),
+    /** A line with a head at both ends, which spread along the unit vector `across`. */
+    arrow([a, b], across) {
+      const width = ARROW.headWidth * Math.hypot(...a.map((value, i) => value - b[i]));
+      const barb = (tip, tail, side) =>
+        blend(tip, tail, ARROW.headLength).map((value, i) => value + side * width * across[i]);
+      const head = (tip, tail) => [barb(tip, tail, -1), tip, barb(tip, tail, 1)];
+      for (const run of [[a, b], head(a, b), head(b, a)]) line(run, ARROW.color, ARROW.radiusPt);
+    },
+  };
+}
+
+/** Adds every element on its mount, and returns the level of the bench. */
+export function buildElements({ elements, rays, sizes }, paint) {
+  const glows = dyeBrightness(rays);
+  const seats = [];
+  for (const element of elements) {
+    const kit = { ...createKit(element, sizes, paint, seats), glow: glows.get(element) ?? 0 };
+    BUILD_BY_KIND[element.kind](kit, element);
+  }
+  return buildPosts(seats, sizes.gauge, paint.solid);
+}

@@ -1,0 +1,47 @@
+import { clamp } from "../../drawing/index.js";
+import { distance } from "../../editing/index.js";
+import { FINISHES } from "../palette.js";
+import { pillar } from "./forms.js";
+
+const CLEARANCE_GAUGES = 7;
+const FOOT = 3.4;
+
+/** One post for seats too close for two, such as those of cemented lenses. */
+function postsFor(seats, gauge) {
+  const posts = [];
+  for (const { point, reach } of [...seats].sort((a, b) => a.point[2] - b.point[2])) {
+    const radius = clamp(0.085 * reach, 0.5 * gauge, 0.95 * gauge);
+    const isFree = posts.every((post) => distance(post.point, point) > 1.2 * (post.radius + radius));
+    if (isFree) posts.push({ point, radius });
+  }
+  return posts;
+}
+
+function thumbscrew([x, y], radius, z) {
+  // prettier-ignore
+  const corners = [[0.3, 1.5], [0.3, 2.1], [0.85, 2.1], [0.85, 2.7], [0.7, 2.85], [0, 2.85]];
+  return pillar(corners.map((corner) => corner.map((value) => value * radius))).map((side) =>
+    side.rotateX(Math.PI / 2).translate(x, y, z),
+  );
+}
+
+/** Stands each seat on a post, and returns the level of the bench that they all stand on. */
+export function buildPosts(seats, gauge, solid) {
+  const benchZ = Math.min(0, ...seats.map(({ point }) => point[2])) - CLEARANCE_GAUGES * gauge;
+  const footTop = benchZ + 0.8 * gauge;
+  for (const { point, radius } of postsFor(seats, gauge)) {
+    const top = benchZ + 0.62 * (point[2] - benchZ);
+    const chamfer = 0.25 * radius;
+    const [foot, sleeve] = [FOOT * radius, 1.75 * radius];
+    // prettier-ignore
+    const holder = [
+      [foot, benchZ], [foot, footTop - chamfer], [foot - chamfer, footTop], [sleeve, footTop],
+      [sleeve, top - chamfer], [sleeve - chamfer, top], [radius, top],
+    ];
+    solid(pillar(holder, point), FINISHES.anodized);
+    // prettier-ignore
+    solid(pillar([[radius, top], [radius, point[2] - radius], [radius / 2, point[2]]], point), FINISHES.steel);
+    solid(thumbscrew(point, radius, top - 1.3 * radius), FINISHES.brass);
+  }
+  return benchZ;
+}

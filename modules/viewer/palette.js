@@ -1,0 +1,39 @@
+// Every colour of the bench. Surfaces are in linear light, as [r, g, b] from 0 to 1.
+
+export const ROOM = [0.0005, 0.0007, 0.0012];
+export const BENCH = [0.03, 0.034, 0.042];
+
+/** `metal` and `gloss` run from 0 to 1. A surface that `emits` ignores the room's light. */
+const finish = (color, metal, gloss, emits = 0) => ({ color, surface: [metal, gloss, emits] });
+
+export const FINISHES = {
+  anodized: finish([0.016, 0.017, 0.021], 0.25, 0.5),
+  blackened: finish([0.03, 0.032, 0.038], 0.3, 0.25),
+  steel: finish([0.36, 0.38, 0.42], 0.9, 0.62),
+  brass: finish([0.42, 0.3, 0.12], 0.85, 0.55),
+  silver: finish([0.4, 0.46, 0.55], 0.72, 0.8),
+  groundGlass: finish([0.08, 0.11, 0.115], 0.1, 0.3),
+  paper: finish([0.15, 0.15, 0.155], 0, 0),
+  silicon: finish([0.012, 0.045, 0.055], 0.35, 0.8),
+  engraving: finish([0.55, 0.57, 0.6], 0, 0, 0.6),
+};
+
+export const lit = (color) => finish(color, 0, 0, 1);
+
+// Glass and light are in screen values from 0 to 1, as they are laid over the finished picture.
+export const TINTS = {
+  crown: [0.46, 0.74, 1],
+  flint: [0.6, 0.9, 0.8],
+  crystal: [0.6, 0.92, 0.88],
+  sensor: [0.1, 0.9, 0.65],
+  smoke: [0.5, 0.55, 0.64],
+  white: [1, 1, 1],
+};
+
+export const fromBytes = (rgb) => rgb.map((value) => value / 255);
+
+export const fromHex = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255);
+
+export const dimmed = ([r, g, b], factor) => [r * factor, g * factor, b * factor];
+
+export const blend = (from, to, t) => from.map((value, i) => value + (to[i] - value) * t);

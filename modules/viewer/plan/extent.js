@@ -1,0 +1,67 @@
+import { distance } from "../../editing/index.js";
+import { worldOutlineOf } from "../../engine/index.js";
+
+const SPAN_OF_A_POINT_MM = 100;
+const FURTHEST_FOCUS = 4;
+const FRAMED_FROM_INTENSITY = 0.25;
+
+// Light that leaves the scheme runs on for this part of its span, and fades as it goes.
+const RUN_OUT = 0.34;
+const FRAMED_RUN_OUT = 0.12;
+
+export const along = ({ from, heading }, length) => [
+  from[0] + heading[0] * length,
+  from[1] + heading[1] * length,
+];
+
+export function boxAround(points) {
+  const [first = [0, 0]] = points;
+  const edge = (pick) =>
+    [0, 1].map((axis) => points.reduce((most, point) => pick(most, point[axis]), first[axis]));
+  const [low, high] = [edge(Math.min), edge(Math.max)];
+  return {
+    low,
+    high,
+    centre: [(low[0] + high[0]) / 2, (low[1] + high[1]) / 2],
+    size: [high[0] - low[0], high[1] - low[1]],
+    span: distance(low, high) || SPAN_OF_A_POINT_MM,
+  };
+}
+
+/** Where the outer rays of a beam that leaves the scheme cross, if they do so nearby. */
+function focusOf([rays], span) {
+  const [a, b] = [rays[0], rays.at(-1)];
+  if (a.target || a.intensity < FRAMED_FROM_INTENSITY) return [];
+  const across = ([x, y]) => x * b.heading[1] - y * b.heading[0];
+  const length = across([b.from[0] - a.from[0], b.from[1] - a.from[1]]) / across(a.heading);
+  return length > 0 && length < FURTHEST_FOCUS * span ? [along(a, length)] : [];
+}
+
+function lengthInside({ low, high }, { from, heading }) {
+  const toWall = (axis) =>
+    heading[axis] === 0
+      ? Infinity
+      : ((heading[axis] > 0 ? high : low)[axis] - from[axis]) / heading[axis];
+  return Math.max(0, Math.min(toWall(0), toWall(1)));
+}
+
+/** The box that holds the elements, their labels and any focus just beyond them. */
+export function extentOf(elements, labels, beams) {
+  const points = elements.flatMap((element) => worldOutlineOf(element).flat());
+  const { span } = boxAround(points);
+  const foci = beams.flatMap((beam) => focusOf(beam, span));
+  return boxAround([...points, ...foci, ...labels.map((label) => label.point)]);
+}
+
+/** How far a ray is drawn, and from where it fades out. */
+export function reachOf(ray, box) {
+  if (ray.target) return { length: distance(ray.from, ray.to), fadesFrom: Infinity };
+  const fadesFrom = lengthInside(box, ray);
+  return { length: fadesFrom + RUN_OUT * box.span, fadesFrom };
+}
+
+/** Points that keep the light leaving the scheme in the picture. */
+export const exitPoints = (rays, box) =>
+  rays
+    .filter((ray) => !ray.target && !ray.isScattered && ray.intensity >= FRAMED_FROM_INTENSITY)
+    .map((ray) => [...along(ray, Math.max(lengthInside(box, ray), FRAMED_RUN_OUT * box.span)), 0]);

@@ -1,0 +1,89 @@
+import { cosDeg, sinDeg } from "../../engine/index.js";
+
+export const FIELD_OF_VIEW_DEG = 24;
+
+const MARGIN_PT = 14;
+
+// A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
+const YAWS_DEG = [20, 28, 36, 44, 52, 60, 68, 74].flatMap((yaw) => [yaw, -yaw]);
+const PITCHES_DEG = [20, 26, 32, 38, 44, 50];
+const BEST_PITCH_DEG = 24;
+
+const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
+const greatest = (items, valueOf) =>
+  items.reduce((most, item) => Math.max(most, valueOf(item)), -Infinity);
+const range = (items, valueOf) => greatest(items, valueOf) + greatest(items, (x) => -valueOf(x));
+
+/** The tangents of half the field of view, across and up. The longer side has the full field. */
+export function halfFieldOf({ width, height }) {
+  const perPoint = sinDeg(FIELD_OF_VIEW_DEG / 2) / cosDeg(FIELD_OF_VIEW_DEG / 2);
+  return [width, height].map((side) => (perPoint * side) / Math.max(width, height));
+}
+
+/** The nearest camera that sees every point from one direction, and where the points then fall. */
+function fit(points, yaw, pitch, size) {
+  const right = [cosDeg(yaw), -sinDeg(yaw), 0];
+  const up = [sinDeg(yaw) * sinDeg(pitch), cosDeg(yaw) * sinDeg(pitch), cosDeg(pitch)];
+  const back = [-sinDeg(yaw) * cosDeg(pitch), -cosDeg(yaw) * cosDeg(pitch), sinDeg(pitch)];
+  const seen = points.map((point) => [dot(point, right), dot(point, up), dot(point, back)]);
+  const sides = [size.width, size.height];
+  const [across, upward] = halfFieldOf(size).map((field, axis) => {
+    const slope = field * Math.max(0.5, 0.97 - (2 * MARGIN_PT) / sides[axis]);
+    const far = greatest(seen, (point) => point[axis] + slope * point[2]);
+    const near = greatest(seen, (point) => slope * point[2] - point[axis]);
+    return { middle: (far - near) / 2, depth: (far + near) / (2 * slope) };
+  });
+  const depth = Math.max(across.depth, upward.depth);
+  const at = (c) => right.map((_, i) => across.middle * right[i] + upward.middle * up[i] + c * back[i]);
+  const nearest = greatest(seen, (point) => point[2]);
+  return {
+    back,
+    position: at(depth),
+    target: at(nearest - range(seen, (point) => point[2]) / 2),
+    picture: seen.map(([a, b, c]) => [
+      (a - across.middle) / (depth - c),
+      (b - upward.middle) / (depth - c),
+    ]),
+  };
+}
+
+/** Grows with the box around a picture, and with the room that it takes along both diagonals. */
+function fullness(picture) {
+  const extent = (x, y) => range(picture, (point) => point[0] * x + point[1] * y);
+  return extent(1, 0) * extent(0, 1) * Math.sqrt(extent(1, 1) * extent(1, -1));
+}
+
+/** From −1 to 1: how well the faces that the light falls on are turned to the camera. */
+function exposure(faces, back) {
+  const seen = faces.map((normal) => Math.max(-1, Math.min(1, 2.5 * dot(normal, back))));
+  return seen.reduce((sum, value) => sum + value, 0) / Math.max(1, faces.length);
+}
+
+/** Of many points, those that stand furthest out. Only they can touch the frame. */
+function outermost(points) {
+  const kept = new Set();
+  for (let pitch = -75; pitch <= 75; pitch += 25) {
+    for (let yaw = 0; yaw < 360; yaw += 15) {
+      const outward = [cosDeg(yaw) * cosDeg(pitch), sinDeg(yaw) * cosDeg(pitch), sinDeg(pitch)];
+      kept.add(points.reduce((a, b) => (dot(b, outward) > dot(a, outward) ? b : a)));
+    }
+  }
+  return [...kept];
+}
+
+/**
+ * The camera's `position` and `target` at the angle from which `points` best fill a frame.
+ * `faces` are the normals of the surfaces that the light falls on.
+ */
+export function openingView({ points, faces }, size) {
+  const outline = outermost(points);
+  const views = YAWS_DEG.flatMap((yaw) =>
+    PITCHES_DEG.map((pitch) => {
+      const { position, target, picture, back } = fit(outline, yaw, pitch, size);
+      const ease = 1 / (1 + ((pitch - BEST_PITCH_DEG) / 24) ** 2);
+      const merit = fullness(picture) * ease * (2 + exposure(faces, back)) * (yaw > 0 ? 1.05 : 1);
+      return { position, target, merit };
+    }),
+  );
+  return views.reduce((best, view) => (view.merit > best.merit ? view : best));
+}

@@ -1,0 +1,72 @@
+import { cosDeg, diffracts, sinDeg, toLocal } from "../../engine/index.js";
+
+const PARALLEL_WITHIN = 1e-4;
+const CENTRED_WITHIN_MM = 0.005;
+
+/** Stray reflections below this intensity stay in the plane, and have no say in the matter. */
+const STRAY_BELOW = 0.1;
+
+const isWide = ({ rayCount, beamWidthMm, spreadDeg }) =>
+  rayCount > 1 && (beamWidthMm > 0 || spreadDeg > 0);
+
+/** How a part stands to a source's axis, for light that meets it `radius` from that axis. */
+function standing(source, element, radius) {
+  const tilt = element.angleDeg - source.angleDeg;
+  const offset = Math.abs(toLocal(source, [element.x, element.y])[1]);
+  return {
+    isSquare: Math.abs(sinDeg(tilt)) < PARALLEL_WITHIN,
+    isSideways: Math.abs(cosDeg(tilt)) < PARALLEL_WITHIN,
+    isCentred: offset < CENTRED_WITHIN_MM,
+    spans: (lengthMm) => offset + radius < lengthMm / 2 - CENTRED_WITHIN_MM,
+  };
+}
+
+const centred = ({ isSquare, isCentred }) => isSquare && isCentred;
+
+/** A flat plate has no axis of its own, so it need only catch the whole circle. */
+const flat = (at, { lengthMm }) => at.isSquare && (at.isCentred || at.spans(lengthMm));
+
+const ACTS_ALIKE_ALL_ROUND = {
+  lens: centred,
+  mirror: (at, props) => (props.curvatureMm || props.holeMm ? centred(at) : flat(at, props)),
+  slit: (at, props) =>
+    props.count === 0 ? flat(at, props) : props.count === 1 && !diffracts(props) && centred(at),
+  filter: flat,
+  screen: flat,
+  detector: flat,
+  medium: (at, { shape, widthMm, thicknessMm }) =>
+    shape === "box" && (at.isSquare ? at.spans(widthMm) : at.isSideways && at.spans(thicknessMm)),
+  prism: () => false,
+  crystal: () => false,
+};
+
+/**
+ * Decides, source by source, whose light may be turned about its axis into a cone.
+ * `isTurned(ray)` says so of one ray. `parts` maps each element in a cone, its source included,
+ * to the cone's greatest `radius` there and to whether it `isCentred` on the axis.
+ */
+export function findCones(rays) {
+  const counts = (ray) => !ray.isGlow && ray.intensity >= STRAY_BELOW && isWide(ray.source.props);
+  const meetings = rays
+    .filter((ray) => ray.target && counts(ray))
+    .map(({ source, target, to }) => {
+      const radius = Math.abs(toLocal(source, to)[1]);
+      return { source, target, radius, at: standing(source, target, radius) };
+    });
+
+  const sources = new Set(rays.filter(counts).map((ray) => ray.source));
+  for (const { source, target, at } of meetings) {
+    if (!ACTS_ALIKE_ALL_ROUND[target.kind](at, target.props)) sources.delete(source);
+  }
+
+  const parts = new Map();
+  for (const source of sources) {
+    parts.set(source, { radius: source.props.beamWidthMm / 2, isCentred: true });
+  }
+  for (const { source, target, radius, at } of meetings) {
+    if (sources.has(source) && radius >= (parts.get(target)?.radius ?? 0)) {
+      parts.set(target, { radius, isCentred: at.isCentred });
+    }
+  }
+  return { parts, isTurned: (ray) => sources.has(ray.source) && counts(ray) };
+}

@@ -1,0 +1,62 @@
+import {
+  CustomBlending,
+  DoubleSide,
+  LessDepth,
+  MaxEquation,
+  OneFactor,
+  OneMinusSrcAlphaFactor,
+  OneMinusSrcColorFactor,
+  ShaderMaterial,
+} from "three";
+
+import { BENCH, ROOM } from "../palette.js";
+import { BENCH_TOP, BLUR, SHADOW } from "./shaders/bench.js";
+import { HAZE, RIBBON } from "./shaders/light.js";
+import { GLASS, SOLID } from "./shaders/surfaces.js";
+
+/** The lamp stands behind the bench and to the left, so that shadows fall toward the opening view. */
+export const TO_LAMP = [-0.3, 0.42, 0.856];
+
+const SET_BY_THE_SCENE =
+  "patchPlace pool holePitch benchZ lowDown weights shadows shadowStrength spill picture reach";
+const SET_BY_THE_CAMERA = "viewSize lineScale near focus";
+
+const blended = (blendDst) => ({ blending: CustomBlending, blendSrc: OneFactor, blendDst });
+const veil = (blendDst) => ({ ...blended(blendDst), transparent: true, depthWrite: false });
+
+const SCREENED = veil(OneMinusSrcColorFactor);
+// Where the colours of a ray lie on one line, the brightest of each channel makes white.
+const BRIGHTEST = { ...veil(OneFactor), blendEquation: MaxEquation };
+
+/** Every material of the bench. They share their uniforms, which `set` changes by name. */
+export function createMaterials() {
+  const names = `${SET_BY_THE_SCENE} ${SET_BY_THE_CAMERA}`.split(" ");
+  const uniforms = {
+    ...Object.fromEntries(names.map((name) => [name, { value: null }])),
+    toLamp: { value: TO_LAMP },
+    steel: { value: BENCH },
+    room: { value: ROOM },
+  };
+  const material = (shader, options, isGlow = false) =>
+    new ShaderMaterial({
+      ...shader,
+      ...options,
+      side: DoubleSide,
+      uniforms: { ...uniforms, isGlow: { value: isGlow } },
+    });
+
+  return {
+    bench: material(BENCH_TOP),
+    shadow: material(SHADOW, { ...blended(OneFactor), depthFunc: LessDepth }),
+    blur: material(BLUR, { depthTest: false }),
+    solid: material(SOLID),
+    thread: material(RIBBON, BRIGHTEST),
+    spectrum: material(HAZE, BRIGHTEST),
+    glass: material(GLASS, veil(OneMinusSrcAlphaFactor)),
+    haze: material(HAZE, SCREENED),
+    glow: material(RIBBON, SCREENED, true),
+    set(values) {
+      for (const name in values) uniforms[name].value = values[name];
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { BufferGeometry, Float32BufferAttribute, Group, Mesh } from "three";
+
+const NONE = [0, 0, 0];
+
+const SURFACE = { position: 3, normal: 3, shade: 3, surface: 3 };
+const RIBBON = { position: 3, tip: 3, shade: 3, corner: 4 };
+const HAZE = { position: 3, normal: 3, shade: 3, cone: 3 };
+
+/** Each material's attributes, in drawing order. */
+const LAYERS = {
+  solid: SURFACE,
+  spectrum: HAZE,
+  thread: RIBBON,
+  glass: SURFACE,
+  haze: HAZE,
+  glow: RIBBON,
+};
+
+const emptyLayer = (attributes) =>
+  Object.fromEntries([...Object.keys(attributes), "index"].map((name) => [name, []]));
+
+function addForms(layer, forms, shade, surface) {
+  for (const { attributes, index } of forms) {
+    const first = layer.position.length / 3;
+    const { count, array } = attributes.position;
+    for (let i = 0; i < 3 * count; i++) {
+      layer.position.push(array[i]);
+      layer.normal.push(attributes.normal.array[i]);
+      layer.shade.push(shade[i % 3]);
+      layer.surface.push(surface[i % 3]);
+    }
+    for (let i = 0; i < (index?.count ?? count); i++) {
+      layer.index.push(first + (index ? index.array[i] : i));
+    }
+  }
+}
+
+function addRibbon(layer, stations, { radiusPt = 0, radiusMm = 0 }) {
+  for (let i = 1; i < stations.length; i++) {
+    const first = layer.position.length / 3;
+    for (let corner = 0; corner < 4; corner++) {
+      const end = corner >> 1;
+      layer.position.push(...stations[i - 1].point);
+      layer.tip.push(...stations[i].point);
+      layer.shade.push(...stations[i - 1 + end].color);
+      layer.corner.push(end, corner & 1 ? 1 : -1, radiusPt, radiusMm);
+    }
+    layer.index.push(first, first + 1, first + 2, first + 2, first + 1, first + 3);
+  }
+}
+
+function addGrid(layer, rows) {
+  const width = rows[0].length;
+  rows.forEach((row, down) =>
+    row.forEach(({ point, color, normal = NONE, cone = NONE }, across) => {
+      const at = layer.position.length / 3;
+      layer.position.push(...point);
+      layer.normal.push(...normal);
+      layer.shade.push(...color);
+      layer.cone.push(...cone);
+      if (down === 0 || across === 0) return;
+      layer.index.push(at, at - 1, at - width, at - width, at - 1, at - width - 1);
+    }),
+  );
+}
+
+/** Gathers parts and light into one mesh for each material. A station is `{point, color}`. */
+export function createPainter() {
+  const layers = Object.fromEntries(
+    Object.entries(LAYERS).map(([name, attributes]) => [name, emptyLayer(attributes)]),
+  );
+
+  function meshOf(name, material, renderOrder) {
+    const geometry = new BufferGeometry().setIndex(layers[name].index);
+    for (const [attribute, size] of Object.entries(LAYERS[name])) {
+      geometry.setAttribute(attribute, new Float32BufferAttribute(layers[name][attribute], size));
+    }
+    return Object.assign(new Mesh(geometry, material), { name, renderOrder, frustumCulled: false });
+  }
+
+  return {
+    solid: (forms, { color, surface }) => addForms(layers.solid, forms, color, surface),
+    glass: (forms, { tint, body, opacity }) =>
+      addForms(layers.glass, forms, tint, [body, opacity, 0]),
+    thread: (stations, radiusPt) => addRibbon(layers.thread, stations, { radiusPt }),
+    glow: (stations, size) => addRibbon(layers.glow, stations, size),
+    glint: (point, color, size) => addRibbon(layers.glow, Array(2).fill({ point, color }), size),
+    haze: (rows) => addGrid(layers.haze, rows),
+    spectrum: (rows) => addGrid(layers.spectrum, rows),
+    toGroup: (materials) =>
+      new Group().add(...Object.keys(LAYERS).map((name, i) => meshOf(name, materials[name], i))),
+  };
+}

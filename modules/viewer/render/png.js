@@ -1,0 +1,22 @@
+const LONG_SIDE_PX = 1920;
+
+/** Pixels per point in an exported picture. */
+export const pictureScale = ({ width, height }) => LONG_SIDE_PX / Math.max(width, height);
+
+/** An SVG as a PNG data URL, over what a `backdrop` canvas holds at the moment of the call. */
+export async function toPng({ svg, size, backdrop }) {
+  const canvas = document.createElement("canvas");
+  canvas.width = Math.round(size.width * pictureScale(size));
+  canvas.height = Math.round(size.height * pictureScale(size));
+  // A canvas that is read back once is quicker in memory than on the GPU.
+  const context = canvas.getContext("2d", { willReadFrequently: true });
+  if (backdrop) context.drawImage(backdrop, 0, 0, canvas.width, canvas.height);
+
+  const image = new Image();
+  // Unlike decode(), the load event also comes in a page that is not on screen.
+  await new Promise((onload, onerror) => {
+    Object.assign(image, { onload, onerror, src: `data:image/svg+xml,${encodeURIComponent(svg)}` });
+  });
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
+  return canvas.toDataURL("image/png");
+}

@@ -1,0 +1,68 @@
+import {
+  Camera,
+  InstancedBufferAttribute,
+  InstancedBufferGeometry,
+  Mesh,
+  PlaneGeometry,
+  WebGLRenderTarget,
+} from "three";
+
+import { clamp } from "../../drawing/index.js";
+import { TO_LAMP } from "./materials.js";
+
+const SIZE = 512;
+const TRIANGLE_BUDGET = 400_000;
+const LAMP_RADIUS = 0.13;
+const ROOM_RADIUS = 1.6;
+const GLASS_SHADOW = 0.42;
+const GOLDEN_ANGLE = 2.39996;
+
+/** Slopes spread evenly over a disc. */
+const sunflower = (count, [x, y], radius) =>
+  Array.from({ length: count }, (_, i) => {
+    const out = radius * Math.sqrt((i + 0.5) / count);
+    return [x + out * Math.cos(i * GOLDEN_ANGLE), y + out * Math.sin(i * GOLDEN_ANGLE)];
+  });
+
+function lightsFor(count) {
+  const toLamp = [TO_LAMP[0] / TO_LAMP[2], TO_LAMP[1] / TO_LAMP[2]];
+  const slopes = [...sunflower(count, toLamp, LAMP_RADIUS), ...sunflower(count, [0, 0], ROOM_RADIUS)];
+  const values = slopes.flatMap((slope, i) => [...slope, i / slopes.length, i < count ? 0 : 1]);
+  return new InstancedBufferAttribute(new Float32Array(values), 4);
+}
+
+/**
+ * The soft shadows of a group's solids and glass on the bench, as a render target. Nothing on the
+ * bench moves, so they are worked out once and cost nothing while the view turns.
+ */
+export function bakeShadows(renderer, materials, group) {
+  const casters = ["solid", "glass"].map((name) => group.getObjectByName(name).geometry);
+  const triangles = casters.reduce((sum, { index }) => sum + index.count / 3, 0);
+  const count = clamp(Math.floor(TRIANGLE_BUDGET / triangles / 2), 2, 10);
+  const sharp = new WebGLRenderTarget(SIZE, SIZE);
+  const soft = new WebGLRenderTarget(SIZE, SIZE, { depthBuffer: false });
+
+  function draw(geometry, material) {
+    renderer.render(Object.assign(new Mesh(geometry, material), { frustumCulled: false }), new Camera());
+    geometry.dispose();
+  }
+
+  renderer.setRenderTarget(sharp);
+  casters.forEach(({ index, attributes }, i) => {
+    const flattened = new InstancedBufferGeometry()
+      .setIndex(index)
+      .setAttribute("position", attributes.position)
+      .setAttribute("light", lightsFor(count));
+    flattened.instanceCount = i === 0 ? 2 * count : count;
+    materials.set({ weights: [(i === 0 ? 1 : GLASS_SHADOW) / count, 1 / count] });
+    renderer.clearDepth();
+    draw(flattened, materials.shadow);
+  });
+
+  renderer.setRenderTarget(soft);
+  materials.set({ picture: sharp.texture, reach: 1.4 / SIZE });
+  draw(new PlaneGeometry(2, 2), materials.blur);
+  renderer.setRenderTarget(null);
+  sharp.dispose();
+  return soft;
+}

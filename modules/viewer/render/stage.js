@@ -1,0 +1,88 @@
+import { Color, LinearSRGBColorSpace, WebGLRenderer } from "three";
+
+import { clamp } from "../../drawing/index.js";
+import { ROOM } from "../palette.js";
+import { createBench } from "./bench.js";
+import { labelsSvg } from "./labels.js";
+import { createMaterials } from "./materials.js";
+import { createOrbit } from "./orbit.js";
+import { pictureScale, toPng } from "./png.js";
+
+const HIGHEST_PIXEL_RATIO = 2;
+const LINES_SUIT_PT = 520;
+
+/**
+ * The 3D view inside `holder`, or null on a device without WebGL.
+ * It draws only when something has changed.
+ */
+export function createStage(holder, onLost) {
+  const canvas = holder.querySelector("canvas");
+  const overlay = holder.querySelector("div");
+  const context = canvas.getContext("webgl2", { alpha: false, antialias: true });
+  if (!context) return null;
+
+  const renderer = new WebGLRenderer({ canvas, context });
+  // The shaders write screen values themselves.
+  Object.assign(renderer, { outputColorSpace: LinearSRGBColorSpace, autoClear: false });
+  renderer.setClearColor(new Color(...ROOM.map(Math.sqrt)));
+  const materials = createMaterials();
+  let pendingFrame = 0;
+  const orbit = createOrbit(canvas, () => (pendingFrame ||= requestAnimationFrame(draw)));
+  let shown = null;
+  let size = null;
+
+  function draw() {
+    cancelAnimationFrame(pendingFrame);
+    pendingFrame = 0;
+    const { width, height } = size;
+    const lineScale = clamp(Math.sqrt(width * height) / LINES_SUIT_PT, 0.9, 1.35);
+    materials.set({ ...orbit.focus(), lineScale, viewSize: [width, height] });
+    renderer.clear();
+    renderer.render(shown.bench.scene, orbit.camera);
+    const labels = labelsSvg(shown.bench.labels, orbit.camera, size, shown.textScale);
+    overlay.innerHTML = labels;
+    return labels;
+  }
+
+  function drawAt(newSize, pixelRatio) {
+    size = newSize;
+    renderer.setDrawingBufferSize(size.width, size.height, pixelRatio);
+    orbit.frame(shown.bench, size);
+    return draw();
+  }
+
+  const sizeOnScreen = () => ({ width: holder.clientWidth || 1, height: holder.clientHeight || 1 });
+  const drawOnScreen = () => drawAt(sizeOnScreen(), Math.min(devicePixelRatio, HIGHEST_PIXEL_RATIO));
+
+  canvas.addEventListener("webglcontextlost", onLost);
+  new ResizeObserver(() => {
+    const { width, height } = sizeOnScreen();
+    if (shown && (width !== size.width || height !== size.height)) drawOnScreen();
+  }).observe(holder);
+
+  return {
+    /** Returns once the first frame is on the canvas. */
+    show({ scheme, elementsHidden = false, textScale = 1 }) {
+      shown?.bench.dispose();
+      shown = { bench: createBench(scheme, renderer, materials), textScale };
+      shown.bench.showElements(!elementsHidden);
+      drawOnScreen();
+      context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));
+    },
+
+    hideElements({ hidden }) {
+      shown.bench.showElements(!hidden);
+      draw();
+    },
+
+    resetView: () => orbit.reset(),
+
+    /** What is on screen, or the same bench in a frame of another `size`, as a PNG data URL. */
+    photograph({ size: wanted = size }) {
+      const labels = drawAt(wanted, pictureScale(wanted));
+      const png = toPng({ svg: labels, size: wanted, backdrop: canvas });
+      drawOnScreen();
+      return png;
+    },
+  };
+}
