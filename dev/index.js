@@ -6,6 +6,7 @@ import App from "../app/App.jsx";
 import { createServices } from "../app/services/index.js";
 import { createFailingStorage } from "./failingStorage.js";
 import { createMemoryStorage } from "./memoryStorage.js";
+import { withoutGpu } from "./noGpu.jsx";
 
 const failingWhen =
   (fails) =>
@@ -15,6 +16,7 @@ const failingWhen =
 const STAND_INS = {
   "failing-reads": failingWhen((operation) => operation.startsWith("get")),
   "failing-writes": failingWhen((operation) => !operation.startsWith("get")),
+  "no-gpu": ({ viewer }) => ({ viewer: withoutGpu(viewer) }),
 };
 
 const services = { ...createServices(), storage: createMemoryStorage() };

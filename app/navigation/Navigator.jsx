@@ -7,6 +7,7 @@ import ErrorBoundary from "../components/ErrorBoundary.jsx";
 import { useServices } from "../context/ServicesContext.js";
 import AboutScreen from "../screens/AboutScreen.jsx";
 import ExampleScreen from "../screens/ExampleScreen.jsx";
+import ViewerScreen from "../screens/ViewerScreen.jsx";
 import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
 import HomeTabs from "./HomeTabs.jsx";
@@ -41,6 +42,7 @@ export default function Navigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="Example" component={ExampleScreen} />
+          <Stack.Screen name="Viewer" component={ViewerScreen} options={{ title: "3D view" }} />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
       </NavigationContainer>

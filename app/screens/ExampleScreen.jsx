@@ -1,7 +1,5 @@
 import { useWindowDimensions, View } from "react-native";
 
-import { traceRays } from "../../modules/engine/index.js";
-import Board from "../components/board/Board.jsx";
 import Button from "../components/Button.jsx";
 import Note from "../components/catalog/Note.jsx";
 import Column from "../components/Column.jsx";
@@ -10,6 +8,7 @@ import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
 import SectionLabel from "../components/SectionLabel.jsx";
 import Text from "../components/Text.jsx";
+import SchemeStage from "../components/viewer/SchemeStage.jsx";
 import Viewfinder from "../components/Viewfinder.jsx";
 import { examples } from "../content/index.js";
 import { useOpenInStudio } from "../hooks/useOpenInStudio.js";
@@ -28,7 +27,7 @@ export default function ExampleScreen({ route }) {
       <ScreenBar title={example.title} />
       <View style={[styles.body, beside && styles.bodyBeside]}>
         <Viewfinder style={beside ? styles.stageBeside : styles.stageAbove}>
-          <Board scheme={example.scheme} rays={traceRays(example.scheme.elements)} />
+          <SchemeStage scheme={example.scheme} supports3D={example.supports3D} />
         </Viewfinder>
         <View style={beside ? styles.readingBeside : styles.readingBelow}>
           <Column>

@@ -27,8 +27,16 @@ export default function ViewerScreen({ navigation }) {
     return (
       <Screen>
         <ScreenBar title="3D view" />
-        <EmptyState icon="cube-outline" title="No scheme is open" message="Open one in Studio to see it in 3D.">
-          <Button kind="primary" label="Go to Studio" onPress={() => navigation.popTo("Home", { screen: "Studio" })} />
+        <EmptyState
+          icon="cube-outline"
+          title="No scheme is open"
+          message="Open one in Studio to see it in 3D."
+        >
+          <Button
+            kind="primary"
+            label="Go to Studio"
+            onPress={() => navigation.popTo("Home", { screen: "Studio" })}
+          />
         </EmptyState>
       </Screen>
     );

@@ -10,7 +10,8 @@ export const embedCode = (name, address) =>
   `style="max-width: 100%; border: 0" loading="lazy"></iframe>`;
 
 /** The built page as the app hosts it: bare, and waiting for requests. */
-export const hostedPage = (page) => page.replace('<body data-view="loading">', '<body data-view="hosted">');
+export const hostedPage = (page) =>
+  page.replace('<body data-view="loading">', '<body data-view="hosted">');
 
 /** The built page as a file for another site, where "Open in Sundog" must lead to `appAddress`. */
 export const viewerFile = (page, appAddress) => ({

@@ -3,8 +3,12 @@ import PictureAndEmbedRows from "../viewer/PictureAndEmbedRows.jsx";
 import LinkAndFileRows from "./LinkAndFileRows.jsx";
 
 export function ShareRows({ scheme }) {
-  return <LinkAndFileRows scheme={scheme} />
-      <PictureAndEmbedRows scheme={scheme} />;
+  return (
+    <>
+      <LinkAndFileRows scheme={scheme} />
+      <PictureAndEmbedRows scheme={scheme} />
+    </>
+  );
 }
 
 export default function ShareSheet({ scheme, visible, onClose }) {

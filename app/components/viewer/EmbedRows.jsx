@@ -1,7 +1,12 @@
 import { useMemo } from "react";
 
 import { encodeFragment, LIMITS } from "../../../modules/scheme/index.js";
-import { embedCode, VIEWER_FILE, viewerAddress, viewerFile } from "../../../modules/viewer/index.js";
+import {
+  embedCode,
+  VIEWER_FILE,
+  viewerAddress,
+  viewerFile,
+} from "../../../modules/viewer/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useShareFile } from "../../hooks/useShareFile.js";
 import Icon from "../Icon.jsx";
@@ -12,7 +17,10 @@ import CopyRow from "../share/CopyRow.jsx";
 export default function EmbedRows({ scheme }) {
   const { links, viewer } = useServices();
   const shareFile = useShareFile();
-  const address = useMemo(() => viewerAddress(links.siteUrl, encodeFragment(scheme)), [links, scheme]);
+  const address = useMemo(
+    () => viewerAddress(links.siteUrl, encodeFragment(scheme)),
+    [links, scheme],
+  );
   const fits = address.length <= LIMITS.linkLength;
 
   return (
@@ -21,7 +29,11 @@ export default function EmbedRows({ scheme }) {
         <CopyRow
           icon="code-slash-outline"
           title="Copy embed code"
-          detail={links.siteUrl ? "A live view in 2D and 3D" : `A live view, once ${VIEWER_FILE} is beside it`}
+          detail={
+            links.siteUrl
+              ? "A live view in 2D and 3D"
+              : `A live view, once ${VIEWER_FILE} is beside it`
+          }
           noun="Embed code"
           text={embedCode(scheme.name, address)}
         />

@@ -15,7 +15,12 @@ export default function FlatView({ scheme }) {
     <View style={styles.bench}>
       <Board ref={board} scheme={scheme} rays={rays} />
       <View style={styles.tools}>
-        <IconButton filled label="Reset view" icon="scan-outline" onPress={() => board.current.fit()} />
+        <IconButton
+          filled
+          label="Reset view"
+          icon="scan-outline"
+          onPress={() => board.current.fit()}
+        />
       </View>
     </View>
   );

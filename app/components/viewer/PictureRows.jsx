@@ -52,9 +52,19 @@ export default function PictureRows({ scheme }) {
     <View>
       <Section title="As an image">
         {canShowIn3D(scheme) && (
-          <Row icon="cube-outline" title="3D image" detail="A PNG of the bench" {...starts(bench)} />
+          <Row
+            icon="cube-outline"
+            title="3D image"
+            detail="A PNG of the bench"
+            {...starts(bench)}
+          />
         )}
-        <Row icon="image-outline" title="Board image" detail="A PNG of the board" {...starts(board)} />
+        <Row
+          icon="image-outline"
+          title="Board image"
+          detail="A PNG of the board"
+          {...starts(board)}
+        />
         <Row
           icon="print-outline"
           title="Worksheet drawing"

@@ -40,7 +40,13 @@ export default function SchemeStage({ scheme, supports3D }) {
   return (
     <View style={styles.stage}>
       {offers3D && (
-        <Segmented label="View" choices={VIEWS} value={view} onChange={choose} style={styles.views} />
+        <Segmented
+          label="View"
+          choices={VIEWS}
+          value={view}
+          onChange={choose}
+          style={styles.views}
+        />
       )}
       {offers3D && view === "bench" ? (
         isInFront && <BenchView scheme={scheme} onUnavailable={fallBack} />

@@ -21,6 +21,13 @@ export default function ViewerHost({ ref, html, label, unseen, onMessage }) {
   );
 
   return (
-    <iframe ref={frame} title={label} inert={unseen} sandbox="allow-scripts" srcDoc={html} style={FILL} />
+    <iframe
+      ref={frame}
+      title={label}
+      inert={unseen}
+      sandbox="allow-scripts"
+      srcDoc={html}
+      style={FILL}
+    />
   );
 }

@@ -79,7 +79,8 @@ function paintSheet({ rays, color }, box, paint) {
 /** The colours between the sampled wavelengths of white light, so that its spectrum is whole. */
 function paintSpectrum(beam, box, paint) {
   beam.slice(1).forEach((rays, i) => {
-    if (rays.length > SPECTRUM.mostRays || rays[0].nm - beam[i][0].nm > SPECTRUM.widestGapNm) return;
+    if (rays.length > SPECTRUM.mostRays || rays[0].nm - beam[i][0].nm > SPECTRUM.widestGapNm)
+      return;
     for (const ray of rays) {
       const bluer = beam[i].find(({ launch }) => launch === ray.launch);
       const colorAt = ({ nm }) => dimmed(colorOf(nm), SPECTRUM.strength);

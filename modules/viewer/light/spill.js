@@ -8,9 +8,7 @@ const BLUR_PASSES = 5;
 const FULL_AT = 0.34;
 
 function blurred(cells, stride) {
-  return cells.map(
-    (value, i) => (value + (cells[i - stride] ?? 0) + (cells[i + stride] ?? 0)) / 3,
-  );
+  return cells.map((value, i) => (value + (cells[i - stride] ?? 0) + (cells[i + stride] ?? 0)) / 3);
 }
 
 /** The light that beams scatter onto a square of the bench, as RGBA bytes. */

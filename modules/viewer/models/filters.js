@@ -11,7 +11,11 @@ const WIRES = [-0.8, -0.6, -0.4, -0.2, 0.2, 0.4, 0.6, 0.8];
 function markAxis(kit, { mode, axisDeg }, radius) {
   const [cos, sin] = [cosDeg(axisDeg), sinDeg(axisDeg)];
   const chord = (offset, half) =>
-    around(half).map((at) => [0, radius * (at * cos - offset * sin), radius * (at * sin + offset * cos)]);
+    around(half).map((at) => [
+      0,
+      radius * (at * cos - offset * sin),
+      radius * (at * sin + offset * cos),
+    ]);
   kit.arrow(chord(0, 0.9), [0, -sin, cos]);
   if (mode !== "polarizer") return;
   for (const offset of WIRES) {

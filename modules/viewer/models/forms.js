@@ -34,7 +34,9 @@ export function band([front, back], inner, outer, sweep) {
 
 /** An upright of round section, from its [radius, z] corners. */
 export const pillar = (corners, [x, y] = [0, 0]) =>
-  sidesOf(corners).map((side) => new LatheGeometry(vectors(side), POST_FACETS).translate(x, y, 0));
+  sidesOf(corners).map((side) =>
+    new LatheGeometry(vectors(side), POST_FACETS).rotateX(Math.PI / 2).translate(x, y, 0),
+  );
 
 /** A box between two values each of u, v and z. */
 export function block(...spans) {

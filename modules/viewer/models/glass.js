@@ -56,7 +56,8 @@ export function buildLens(kit, element) {
 function cornersOf(outline) {
   const heading = (a, b) => Math.atan2(b[1] - a[1], b[0] - a[0]);
   return outline.filter((point, i) => {
-    const bend = heading(point, outline[(i + 1) % outline.length]) - heading(outline.at(i - 1), point);
+    const bend =
+      heading(point, outline[(i + 1) % outline.length]) - heading(outline.at(i - 1), point);
     return Math.cos(bend) < Math.cos(CORNER_FROM);
   });
 }
@@ -101,7 +102,9 @@ export function buildCrystal(kit, element) {
   buildBlock(kit, element, { tint: TINTS.crystal, body: 0.075, opacity: 0.1 });
   const { axisDeg, axisOutOfPlane } = element.props;
   const [outline] = outlineOf(element);
-  const middle = [0, 1].map((axis) => outline.reduce((sum, point) => sum + point[axis], 0) / outline.length);
+  const middle = [0, 1].map(
+    (axis) => outline.reduce((sum, point) => sum + point[axis], 0) / outline.length,
+  );
   const reach = 0.22 * Math.min(...boxAround(outline).size);
   const ends = around(1).map((side) =>
     axisOutOfPlane

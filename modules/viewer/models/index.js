@@ -23,7 +23,12 @@ const BUILD_BY_KIND = {
 };
 
 const EDGE_RADIUS_PT = 1;
-const ARROW = { radiusPt: 1.5, color: dimmed(TINTS.white, 0.95), headLength: 0.13, headWidth: 0.06 };
+const ARROW = {
+  radiusPt: 1.5,
+  color: dimmed(TINTS.white, 0.95),
+  headLength: 0.13,
+  headWidth: 0.06,
+};
 
 /** What a builder is handed: the element's measures, and ways to add parts in its own frame. */
 function createKit(element, sizes, paint, seats) {

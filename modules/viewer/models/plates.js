@@ -113,5 +113,8 @@ export function buildDetector(kit, { props }) {
   const border = clamp(0.1 * props.lengthMm, 0.5 * kit.gauge, 1.1 * kit.gauge);
   const depth = around(0.25 * border).map((u) => (u * kit.darkSide > 0 ? 7 * u : u));
   buildPanel(kit, props, { finish: FINISHES.silicon, frame: FINISHES.anodized, border, depth });
-  kit.edge(frameAt(0, props.lengthMm / 2 - 0.2 * border, kit.halfHeight - 0.2 * border), edgeOf(TINTS.sensor));
+  kit.edge(
+    frameAt(0, props.lengthMm / 2 - 0.2 * border, kit.halfHeight - 0.2 * border),
+    edgeOf(TINTS.sensor),
+  );
 }

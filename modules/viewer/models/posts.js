@@ -11,7 +11,9 @@ function postsFor(seats, gauge) {
   const posts = [];
   for (const { point, reach } of [...seats].sort((a, b) => a.point[2] - b.point[2])) {
     const radius = clamp(0.085 * reach, 0.5 * gauge, 0.95 * gauge);
-    const isFree = posts.every((post) => distance(post.point, point) > 1.2 * (post.radius + radius));
+    const isFree = posts.every(
+      (post) => distance(post.point, point) > 1.2 * (post.radius + radius),
+    );
     if (isFree) posts.push({ point, radius });
   }
   return posts;

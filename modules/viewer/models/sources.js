@@ -51,7 +51,10 @@ function barLamp(kit, color, half) {
   const { gauge } = kit;
   const depth = [-1.6 * gauge, -0.2 * gauge];
   kit.solid(block(depth, around(half + 0.6 * gauge), around(0.7 * gauge)), FINISHES.anodized);
-  kit.solid(block([-0.4 * gauge, 0], around(half + 0.2 * gauge), around(0.75 * gauge)), glowing(color));
+  kit.solid(
+    block([-0.4 * gauge, 0], around(half + 0.2 * gauge), around(0.75 * gauge)),
+    glowing(color),
+  );
   kit.seat([-0.9 * gauge, 0, -0.5 * gauge], 0);
 }
 

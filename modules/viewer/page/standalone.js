@@ -4,7 +4,8 @@ import { FAILURES } from "../connection.js";
 import { boardSvg } from "../pictures.js";
 import { createStage } from "../render/stage.js";
 
-const NO_SCHEME = "This address has no scheme in it. Copy the embed code from Sundog’s Share sheet.";
+const NO_SCHEME =
+  "This address has no scheme in it. Copy the embed code from Sundog’s Share sheet.";
 
 const byId = (id) => document.getElementById(id);
 
@@ -17,7 +18,8 @@ function present(scheme, holder) {
 
   function drawBoard() {
     const { clientWidth: width, clientHeight: height } = byId("board");
-    if (width > 0 && height > 0) byId("board").innerHTML = boardSvg(scheme, "dark", { width, height });
+    if (width > 0 && height > 0)
+      byId("board").innerHTML = boardSvg(scheme, "dark", { width, height });
   }
 
   function choose(view) {

@@ -5,7 +5,7 @@ export const FIELD_OF_VIEW_DEG = 24;
 const MARGIN_PT = 14;
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
-const YAWS_DEG = [20, 28, 36, 44, 52, 60, 68, 74].flatMap((yaw) => [yaw, -yaw]);
+const YAWS_DEG = [24, 30, 36, 42, 48, 54, 60, 66, 72].flatMap((yaw) => [yaw, -yaw]);
 const PITCHES_DEG = [20, 26, 32, 38, 44, 50];
 const BEST_PITCH_DEG = 24;
 
@@ -34,7 +34,8 @@ function fit(points, yaw, pitch, size) {
     return { middle: (far - near) / 2, depth: (far + near) / (2 * slope) };
   });
   const depth = Math.max(across.depth, upward.depth);
-  const at = (c) => right.map((_, i) => across.middle * right[i] + upward.middle * up[i] + c * back[i]);
+  const at = (c) =>
+    right.map((_, i) => across.middle * right[i] + upward.middle * up[i] + c * back[i]);
   const nearest = greatest(seen, (point) => point[2]);
   return {
     back,
@@ -59,6 +60,12 @@ function exposure(faces, back) {
   return seen.reduce((sum, value) => sum + value, 0) / Math.max(1, faces.length);
 }
 
+/** From 0 to 1: how far from end-on the light is seen. Bends and foci show only from the side. */
+function broadside(runs, yaw) {
+  const across = runs.reduce((sum, [x, y]) => sum + Math.abs(x * cosDeg(yaw) - y * sinDeg(yaw)), 0);
+  return across / runs.reduce((sum, run) => sum + Math.hypot(...run), 0) || 1;
+}
+
 /** Of many points, those that stand furthest out. Only they can touch the frame. */
 function outermost(points) {
   const kept = new Set();
@@ -73,15 +80,16 @@ function outermost(points) {
 
 /**
  * The camera's `position` and `target` at the angle from which `points` best fill a frame.
- * `faces` are the normals of the surfaces that the light falls on.
+ * `faces` are the normals of the surfaces that the light falls on, and `runs` its paths, as [x, y].
  */
-export function openingView({ points, faces }, size) {
+export function openingView({ points, faces, runs }, size) {
   const outline = outermost(points);
   const views = YAWS_DEG.flatMap((yaw) =>
     PITCHES_DEG.map((pitch) => {
       const { position, target, picture, back } = fit(outline, yaw, pitch, size);
       const ease = 1 / (1 + ((pitch - BEST_PITCH_DEG) / 24) ** 2);
-      const merit = fullness(picture) * ease * (2 + exposure(faces, back)) * (yaw > 0 ? 1.05 : 1);
+      const clarity = (2.5 + exposure(faces, back)) * broadside(runs, yaw) ** 3;
+      const merit = fullness(picture) * ease * clarity * (yaw > 0 ? 1.05 : 1);
       return { position, target, merit };
     }),
   );

@@ -12,6 +12,6 @@ export function planScene(scheme) {
   const rays = visibleRays(elements, scheme.overlays.brightness);
   const beams = beamsOf(rays);
   const box = extentOf(elements, labels, beams);
-  const plan = { elements, labels, rays, beams, box, cones: findCones(rays) };
+  const plan = { elements, labels, rays, beams, box, cones: findCones(elements, rays) };
   return { ...plan, sizes: chooseSizes(plan) };
 }

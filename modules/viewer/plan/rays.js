@@ -39,7 +39,8 @@ export function visibleRays(elements, brightness) {
     const source = elements[trace.source[i]];
     const { rayCount, wavelengthsNm } = source.props;
     // A source launches all the wavelengths of one ray before the next ray.
-    launchOf[i] = parent < 0 ? launched[trace.source[i]]++ / wavelengthsNm.length : launchOf[parent];
+    launchOf[i] =
+      parent < 0 ? launched[trace.source[i]]++ / wavelengthsNm.length : launchOf[parent];
     const launches = rayCount * wavelengthsNm.length;
     const isScattered = glows[i] === 1 || trace.share[i] * launches < 0.9 * trace.intensity[i];
     const level = levelOf(i);

@@ -1,6 +1,14 @@
 import { clamp } from "../../drawing/index.js";
 import { encloses } from "../../editing/index.js";
-import { cosDeg, enclosedArea, outlineOf, shapeOf, sinDeg, toLocal, toWorld } from "../../engine/index.js";
+import {
+  cosDeg,
+  enclosedArea,
+  outlineOf,
+  shapeOf,
+  sinDeg,
+  toLocal,
+  toWorld,
+} from "../../engine/index.js";
 import { boxAround } from "./extent.js";
 
 const EXTRUDED = ["prism", "crystal", "medium"];

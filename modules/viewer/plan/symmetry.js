@@ -1,4 +1,4 @@
-import { cosDeg, diffracts, sinDeg, toLocal } from "../../engine/index.js";
+import { cosDeg, diffracts, sinDeg, toLocal, toWorld } from "../../engine/index.js";
 
 const PARALLEL_WITHIN = 1e-4;
 const CENTRED_WITHIN_MM = 0.005;
@@ -40,19 +40,32 @@ const ACTS_ALIKE_ALL_ROUND = {
   crystal: () => false,
 };
 
+/** The trace does not record where a ray goes through the opening of a slit. */
+function passages({ from, to }, slits) {
+  return slits.flatMap((slit) => {
+    const [[u1, v1], [u2, v2]] = [toLocal(slit, from), toLocal(slit, to)];
+    const v = v1 + ((v2 - v1) * u1) / (u1 - u2);
+    const passes = u1 * u2 <= 0 && Math.abs(v) < slit.props.lengthMm / 2;
+    return passes ? [{ target: slit, to: toWorld(slit, [0, v]) }] : [];
+  });
+}
+
 /**
  * Decides, source by source, whose light may be turned about its axis into a cone.
  * `isTurned(ray)` says so of one ray. `parts` maps each element in a cone, its source included,
  * to the cone's greatest `radius` there and to whether it `isCentred` on the axis.
  */
-export function findCones(rays) {
+export function findCones(elements, rays) {
   const counts = (ray) => !ray.isGlow && ray.intensity >= STRAY_BELOW && isWide(ray.source.props);
-  const meetings = rays
-    .filter((ray) => ray.target && counts(ray))
-    .map(({ source, target, to }) => {
-      const radius = Math.abs(toLocal(source, to)[1]);
-      return { source, target, radius, at: standing(source, target, radius) };
-    });
+  const slits = elements.filter(({ kind }) => kind === "slit");
+  const meetings = rays.filter(counts).flatMap((ray) =>
+    [ray, ...passages(ray, slits)]
+      .filter(({ target }) => target)
+      .map(({ target, to }) => {
+        const radius = Math.abs(toLocal(ray.source, to)[1]);
+        return { source: ray.source, target, radius, at: standing(ray.source, target, radius) };
+      }),
+  );
 
   const sources = new Set(rays.filter(counts).map((ray) => ray.source));
   for (const { source, target, at } of meetings) {

@@ -26,7 +26,10 @@ const sunflower = (count, [x, y], radius) =>
 
 function lightsFor(count) {
   const toLamp = [TO_LAMP[0] / TO_LAMP[2], TO_LAMP[1] / TO_LAMP[2]];
-  const slopes = [...sunflower(count, toLamp, LAMP_RADIUS), ...sunflower(count, [0, 0], ROOM_RADIUS)];
+  const slopes = [
+    ...sunflower(count, toLamp, LAMP_RADIUS),
+    ...sunflower(count, [0, 0], ROOM_RADIUS),
+  ];
   const values = slopes.flatMap((slope, i) => [...slope, i / slopes.length, i < count ? 0 : 1]);
   return new InstancedBufferAttribute(new Float32Array(values), 4);
 }
@@ -43,7 +46,10 @@ export function bakeShadows(renderer, materials, group) {
   const soft = new WebGLRenderTarget(SIZE, SIZE, { depthBuffer: false });
 
   function draw(geometry, material) {
-    renderer.render(Object.assign(new Mesh(geometry, material), { frustumCulled: false }), new Camera());
+    renderer.render(
+      Object.assign(new Mesh(geometry, material), { frustumCulled: false }),
+      new Camera(),
+    );
     geometry.dispose();
   }
 

@@ -52,7 +52,8 @@ export function createStage(holder, onLost) {
   }
 
   const sizeOnScreen = () => ({ width: holder.clientWidth || 1, height: holder.clientHeight || 1 });
-  const drawOnScreen = () => drawAt(sizeOnScreen(), Math.min(devicePixelRatio, HIGHEST_PIXEL_RATIO));
+  const drawOnScreen = () =>
+    drawAt(sizeOnScreen(), Math.min(devicePixelRatio, HIGHEST_PIXEL_RATIO));
 
   canvas.addEventListener("webglcontextlost", onLost);
   new ResizeObserver(() => {

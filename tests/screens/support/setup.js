@@ -15,3 +15,5 @@ beforeEach(() => jest.requireMock("@react-native-async-storage/async-storage").c
 jest.mock("expo-crypto", () => ({
   getRandomValues: (array) => jest.requireActual("node:crypto").randomFillSync(array),
 }));
+
+jest.mock("react-native-webview", () => jest.requireActual("./webView.jsx"));
