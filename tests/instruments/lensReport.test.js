@@ -1,0 +1,138 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { designElements } from "../../app/content/designElements.js";
+import * as designs from "../../app/content/designs/index.js";
+import { lensReport } from "../../modules/instruments/index.js";
+import { glassFromAbbe, LINE_NM } from "../../modules/materials/index.js";
+import {
+  assertNear,
+  carried,
+  filter,
+  FRAMES,
+  indexOf,
+  laser,
+  lens,
+  medium,
+  prism,
+  screen,
+  slit,
+} from "../support/optics.js";
+import { ideal, objectAt } from "./support/bench.js";
+
+const singlet = (fields) => lens("singlet", { r1Mm: 100, r2Mm: -100, thicknessMm: 5, ...fields });
+const planoConvex = (fields) =>
+  singlet({ r1Mm: 50, r2Mm: null, thicknessMm: 4, widthMm: 20, ...fields });
+
+function lensmaker(n, r1, r2, thickness) {
+  const eflMm = 1 / ((n - 1) * (1 / r1 - 1 / r2 + ((n - 1) * thickness) / (n * r1 * r2)));
+  return { eflMm, bflMm: eflMm * (1 - ((n - 1) * thickness) / (n * r1)) };
+}
+
+function assertFocus(report, { eflMm, bflMm }, tolerance = 1e-4) {
+  assert.equal(report.reason, null);
+  assertNear(report.eflMm, eflMm, tolerance, "focal length");
+  assertNear(report.bflMm, bflMm, tolerance, "back focus");
+}
+
+for (const design of Object.values(designs)) {
+  test(`${design.title} has its focal length and back focus on a bench at any angle`, () => {
+    const bench = [laser(), ...designElements(design, { coated: false }).lenses];
+    for (const frame of FRAMES)
+      assertFocus(lensReport(carried(bench, frame), LINE_NM.d), design, 0.001);
+  });
+}
+
+test("a thick lens follows the lensmaker's equation at the wavelength asked for", () => {
+  const bench = [laser(), singlet({ glass: { A: 1.5, B: 0.01 } })];
+  assertFocus(lensReport(bench, 400), lensmaker(1.5 + 0.01 / 0.16, 100, -100, 5));
+  assertFocus(lensReport(bench), lensmaker(1.5 + 0.01 / 0.3025, 100, -100, 5));
+});
+
+test("a diverging lens has a virtual focus", () => {
+  const report = lensReport([laser(), singlet({ r1Mm: -30, r2Mm: 60 })]);
+  assertFocus(report, lensmaker(1.5, -30, 60, 5));
+});
+
+test("turning a lens round keeps its focal length and moves its planes and its aberration", () => {
+  const [curvedFirst, flatFirst] = [0, 180].map((angleDeg) =>
+    lensReport([laser(), planoConvex({ angleDeg })]),
+  );
+  assertFocus(curvedFirst, { eflMm: 100, bflMm: 100 - 4 / 1.5 });
+  assertFocus(flatFirst, { eflMm: 100, bflMm: 100 });
+  assertNear(curvedFirst.frontPrincipalMm, 0, 1e-5);
+  assertNear(curvedFirst.backPrincipalMm, -4 / 1.5, 1e-5);
+  assertNear(flatFirst.frontPrincipalMm, 4 / 1.5, 1e-5);
+
+  // Flat side first, the ray at 10 mm is bent once, at the sphere.
+  const [inside, outside] = [Math.asin(10 / 50), Math.asin((1.5 * 10) / 50)];
+  const crossing = 10 / Math.tan(outside - inside) - 50 * (1 - Math.cos(inside));
+  assertNear(flatFirst.sphericalMm, crossing - 100, 1e-3);
+  assertNear(curvedFirst.sphericalMm, -1.17, 0.005);
+});
+
+test("a thin singlet's blue focus falls short of its red one by f/V", () => {
+  const glass = glassFromAbbe(1.5168, 64.17);
+  const report = lensReport([laser(), singlet({ glass, thicknessMm: 0.5, widthMm: 5 })], LINE_NM.d);
+  assertNear(report.colourMm, -report.eflMm / 64.17, 0.02);
+});
+
+test("under water the index ratio takes the place of the index", () => {
+  const tank = medium("tank", { thicknessMm: 60, widthMm: 80, glass: indexOf(1.333) });
+  assertFocus(lensReport([laser(), tank, singlet()]), lensmaker(1.5 / 1.333, 100, -100, 5));
+});
+
+test("two ideal lenses combine as 1/f = 1/f₁ + 1/f₂ − d/f₁f₂, in whatever order they are listed", () => {
+  const report = lensReport([ideal("back", -50, { x: 70 }), laser(), ideal("front", 100)]);
+  assertFocus(report, { eflMm: 250, bflMm: 75 });
+  assert.deepEqual(report.lensIds, ["front", "back"]);
+  assertNear(report.sphericalMm, 0, 1e-6);
+});
+
+test("the f-number is set by whichever rim or stop narrows the beam most", () => {
+  const fNumberWith = (...stops) => lensReport([laser(), ideal("lens", 100), ...stops]).fNumber;
+  assertNear(fNumberWith(), 2.5, 1e-4);
+  assertNear(fNumberWith(slit("before", { x: -10, widthMm: 25, lengthMm: 60 })), 4, 1e-4);
+  assertNear(fNumberWith(slit("behind", { x: 20, widthMm: 10, lengthMm: 60 })), 8, 1e-4);
+});
+
+test("screens, filters, and lenses that are off, behind or aside change nothing", () => {
+  const bench = [
+    objectAt(-80, 12),
+    singlet(),
+    screen("in-the-way", { x: -20 }),
+    filter("dark", { x: 10, transmittance: 0 }),
+    ideal("off", 20, { x: 30, enabled: false }),
+    ideal("behind", 20, { x: -120 }),
+    ideal("aside", 20, { x: 30, y: 90 }),
+  ];
+  assertFocus(lensReport(bench), lensmaker(1.5, 100, -100, 5));
+});
+
+test("a telescope is afocal, and magnifies angles by −f₁/f₂", () => {
+  for (const eyepieceMm of [25, -50]) {
+    const report = lensReport([
+      laser(),
+      ideal("a", 200),
+      ideal("b", eyepieceMm, { x: 200 + eyepieceMm }),
+    ]);
+    assert.equal(report.eflMm, Infinity);
+    assertNear(report.angularMagnification, -200 / eyepieceMm, 1e-6);
+  }
+});
+
+test("where there is no report, it says why", () => {
+  const reasonFor = (...elements) => lensReport(elements).reason;
+  assert.match(reasonFor(singlet()), /Add a source/);
+  assert.match(reasonFor(laser(), singlet({ y: 50 })), /No lens stands on the axis of Source/);
+  assert.match(
+    reasonFor(laser(), singlet(), ideal("b", 50, { x: 40, y: 5 })),
+    /Lens 2 is tilted or off/,
+  );
+  assert.match(
+    reasonFor(laser(), singlet(), ideal("b", 50, { x: 40, angleDeg: 10 })),
+    /Lens 2 is tilted/,
+  );
+  const wedge = prism("wedge", { x: 20, apexDeg: 10 });
+  assert.match(reasonFor(laser(), singlet(), wedge, ideal("b", 50, { x: 40 })), /off their axis/);
+});

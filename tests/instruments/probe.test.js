@@ -1,0 +1,96 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import {
+  describePolarization,
+  moveProbe,
+  probeAt,
+  probeNextRay,
+  readProbe,
+  snellsLaw,
+} from "../../modules/instruments/index.js";
+import {
+  assertNear,
+  beyond,
+  crystal,
+  degrees,
+  filter,
+  laser,
+  linear,
+  medium,
+  radians,
+} from "../support/optics.js";
+import { assertAt, lit } from "./support/bench.js";
+
+const block = medium("block", { x: 50, thicknessMm: 100, widthMm: 400 });
+const arrivingAt = (angleDeg) => lit([laser(beyond([0, 0], angleDeg, -40)), block]);
+const readAt = (rays, point) => readProbe(rays, probeAt(rays, point, 3));
+
+test("at a face the probe gives Snell's angles and Fresnel's reflectances", () => {
+  const { face } = readAt(arrivingAt(45), [1, 1]);
+  const [incidence, refraction] = [radians(45), Math.asin(Math.SQRT1_2 / 1.5)];
+  assertAt(face.normal, [-1, 0]);
+  assertAt(
+    [face.incidenceDeg, face.refractionDeg, face.n1, face.n2],
+    [45, degrees(refraction), 1, 1.5],
+  );
+  assertNear(face.Rs, (Math.sin(incidence - refraction) / Math.sin(incidence + refraction)) ** 2);
+  assertNear(face.Rp, (Math.tan(incidence - refraction) / Math.tan(incidence + refraction)) ** 2);
+  assert.equal(snellsLaw(face, "deg").sum, "1.0000 sin 45.00° = 1.5000 sin 28.13°");
+  assert.equal(snellsLaw(face, "rad").sum, "1.0000 sin 0.7854 rad = 1.5000 sin 0.4909 rad");
+});
+
+test("Snell's law is not claimed past the critical angle, nor for a ray that walks off", () => {
+  const trapped = readAt(arrivingAt(120), [0, 0]).face;
+  assert.match(snellsLaw(trapped, "deg").note, /critical angle of 41\.81°/);
+  const walking = readAt(lit([laser(linear(0)), crystal("calcite", { x: 10 })]), [0, 0]).face;
+  assert.match(snellsLaw(walking, "deg").sum, /≠ .* sin 6\.2\d°/);
+});
+
+test("on a ray it gives the whole path, the intensity and the polarization", () => {
+  const brewsterDeg = degrees(Math.atan(1.5));
+  const { x, y } = beyond([0, 0], 180 - brewsterDeg, 20);
+  const reading = readAt(arrivingAt(brewsterDeg), [x, y]);
+  assert.equal(reading.face, null);
+  assert.equal(reading.path.length, 2);
+  assertNear(reading.intensity, (1.25 / 3.25) ** 2 / 2);
+  assertNear(reading.deviationDeg, 180 - 2 * brewsterDeg);
+  assertAt(reading.stokes, [-1, 0, 0]);
+  assert.equal(probeAt(arrivingAt(0), [-20, 30], 3), null);
+});
+
+test("a tap prefers the beam to the faint reflection that lies on top of it", () => {
+  assert.equal(readAt(arrivingAt(0), [-20, 0]).intensity, 1);
+});
+
+test("a probe stays on its ray as the scheme changes, and goes with its source", () => {
+  const probe = probeAt(arrivingAt(30), [0, 0], 3);
+  assertNear(readProbe(arrivingAt(70), probe).face.incidenceDeg, 70);
+  assert.equal(readProbe(lit([block]), probe), null);
+});
+
+test("a probe can be walked along a ray, down either branch, and on to the next ray", () => {
+  const rays = lit([laser({ wavelengthsNm: [450, 650] }), block]);
+  const walk = (...moves) =>
+    moves.reduce(
+      (probe, move) => moveProbe(rays, readProbe(rays, probe).moves[move]),
+      probeNextRay(rays, null),
+    );
+  assert.equal(readProbe(rays, walk()).moves.back, null);
+  assertNear(readProbe(rays, walk("forward")).face.Rs, 0.04);
+  assertNear(readProbe(rays, walk("forward", "forward")).intensity, 0.96);
+  assertNear(readProbe(rays, walk("forward", "branch")).intensity, 0.04);
+  assert.deepEqual(walk("forward", "branch", "back", "back"), walk());
+  const next = readProbe(rays, probeNextRay(rays, walk("forward", "forward")));
+  assert.deepEqual([next.wavelengthNm, next.medium.id], [650, "block"]);
+});
+
+test("each state of polarization has its name", () => {
+  const nameAfter = (retardanceDeg) => {
+    const rays = lit([laser(linear(45)), filter("plate", { mode: "waveplate", retardanceDeg })]);
+    return describePolarization(readAt(rays, [15, 0]).stokes).name;
+  };
+  assert.deepEqual([0, 45, 90].map(nameAfter), ["Linear", "Elliptical", "Circular"]);
+  assert.equal(describePolarization([0, 0, 0]).name, "Unpolarized");
+  assert.equal(describePolarization([0.4, 0, 0]).name, "Partly linear");
+});
