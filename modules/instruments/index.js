@@ -17,7 +17,16 @@ export {
 } from "./format.js";
 export { findImages } from "./images.js";
 export { lensReport } from "./lensReport.js";
-export { between, cornerDeg, footOn, headingDeg, pointOn, turnDeg } from "./lines.js";
+export {
+  between,
+  cornerDeg,
+  distance,
+  footOn,
+  headingDeg,
+  nearestOnSegment,
+  pointOn,
+  turnDeg,
+} from "./lines.js";
 export { valueAt, withValueAt } from "./numbers.js";
 export { endOf, oncePerTrace, startOf } from "./paths.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";

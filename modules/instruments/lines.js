@@ -45,3 +45,6 @@ export const between = (from, to, fraction) => [
   from[0] + fraction * (to[0] - from[0]),
   from[1] + fraction * (to[1] - from[1]),
 ];
+
+export const nearestOnSegment = ([x, y], from, to) =>
+  between(from, to, nearestFraction(from[0], from[1], to[0], to[1], x, y));

@@ -1,12 +1,9 @@
 import { ENDED, shapeOf, toWorld, worldOutlineOf } from "../engine/index.js";
 import { findFoci } from "./foci.js";
 import { findImages } from "./images.js";
-import { between, distance, nearestFraction } from "./lines.js";
+import { distance, nearestOnSegment } from "./lines.js";
 import { endOf, startOf } from "./paths.js";
 import { nearestSegment } from "./probe.js";
-
-const nearestBetween = (from, to, [x, y]) =>
-  between(from, to, nearestFraction(from[0], from[1], to[0], to[1], x, y));
 
 const named = (kind, points) => points.filter(Boolean).map((point) => ({ kind, point }));
 
@@ -39,8 +36,9 @@ function lines({ elements, rays, segment, point }) {
       const runs = worldOutlineOf(element);
       return shapeOf(element).isBody ? runs.map((run) => [...run, run[0]]) : runs;
     })
-    .flatMap((run) => run.slice(1).map((to, i) => nearestBetween(run[i], to, point)));
-  const onRay = segment >= 0 && nearestBetween(startOf(rays, segment), endOf(rays, segment), point);
+    .flatMap((run) => run.slice(1).map((to, i) => nearestOnSegment(point, run[i], to)));
+  const onRay =
+    segment >= 0 && nearestOnSegment(point, startOf(rays, segment), endOf(rays, segment));
   return [...named("ray", [onRay]), ...named("face", onFaces)];
 }
 
