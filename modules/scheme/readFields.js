@@ -43,7 +43,7 @@ export function readFields(fields, given, { sparse = false } = {}) {
     if (given[name] === undefined) {
       const mayBeMissing = sparse || field.optional || !isUsed;
       if (mayBeMissing && values[name] !== undefined) continue;
-      throw new SchemeError(`${name}: It is missing.`);
+      throw new SchemeError(`${name}: This field is missing.`);
     }
     const { success, output, issues } = checkField(field, values[name]);
     if (success) values[name] = output;

@@ -66,7 +66,7 @@ test("an error names the element, the field and the value", () => {
   );
   refuses(
     changed((_, { objective }) => delete objective.props.r1Mm),
-    "Element 6 (lens “objective”), r1Mm: It is missing.",
+    "Element 6 (lens “objective”), r1Mm: This field is missing.",
   );
   refuses(
     changed((_, { objective }) => (objective.props.widthMm = 120)),

@@ -6,7 +6,8 @@ export default themedStyles(({ space, wide }) => ({
     flexWrap: "wrap",
     gap: space.lg,
     paddingHorizontal: wide ? space.lg : space.gutter,
-    paddingVertical: space.hair,
+    paddingTop: space.hair,
+    paddingBottom: wide ? space.hair : space.lg,
   },
   button: { flexGrow: 1, paddingHorizontal: space.lg },
 }));

@@ -23,18 +23,6 @@ function keepSlice({ slice, label, ...rules }, storage, dispatch) {
   const refresh = () =>
     record.refresh((changes) => dispatch(changedElsewhere({ name, changes }))).catch(() => {});
 
-  async function load() {
-    const { entries, damaged } = await record.load();
-    if (damaged) {
-      dispatch(
-        problemFound(
-          `Sundog could not read your ${label}, and started from defaults. Nothing was erased.`,
-        ),
-      );
-    }
-    return [name, entries];
-  }
-
   async function save(state) {
     try {
       if (await record.save(state[name])) await refresh();
@@ -45,7 +33,17 @@ function keepSlice({ slice, label, ...rules }, storage, dispatch) {
     }
   }
 
-  return { key, load, save, refresh };
+  return { name, key, label, load: record.load, save, refresh };
+}
+
+async function loadAll(keepers, dispatch) {
+  const records = await Promise.all(keepers.map(({ load }) => load()));
+  const labels = keepers.filter((_, i) => records[i].damaged).map(({ label }) => label);
+  if (labels.length > 0) {
+    const problem = `Sundog could not read your ${labels.join(" or ")}, and started from defaults.`;
+    dispatch(problemFound(`${problem} Nothing was erased.`));
+  }
+  return Object.fromEntries(keepers.map(({ name }, i) => [name, records[i].entries]));
 }
 
 /**
@@ -56,7 +54,7 @@ function keepSlice({ slice, label, ...rules }, storage, dispatch) {
 export function createPersistence({ reducer, kept, storage, dispatch }) {
   const keepers = kept.map((rules) => keepSlice(rules, storage, dispatch));
   const engine = {
-    getItem: async () => Object.fromEntries(await Promise.all(keepers.map(({ load }) => load()))),
+    getItem: () => loadAll(keepers, dispatch),
     setItem: (_, state) => Promise.all(keepers.map(({ save }) => save(state))),
   };
   const config = {
