@@ -7,15 +7,13 @@ export const BENCH = [0.03, 0.034, 0.042];
 const finish = (color, metal, gloss, emits = 0) => ({ color, surface: [metal, gloss, emits] });
 
 export const FINISHES = {
-  anodized: finish([0.016, 0.017, 0.021], 0.25, 0.5),
+  anodized: finish([0.011, 0.012, 0.016], 0.25, 0.5),
   blackened: finish([0.03, 0.032, 0.038], 0.3, 0.25),
-  steel: finish([0.36, 0.38, 0.42], 0.9, 0.62),
+  steel: finish([0.6, 0.62, 0.66], 0.88, 0.58),
   brass: finish([0.42, 0.3, 0.12], 0.85, 0.55),
-  silver: finish([0.4, 0.46, 0.55], 0.72, 0.8),
   groundGlass: finish([0.08, 0.11, 0.115], 0.1, 0.3),
-  paper: finish([0.15, 0.15, 0.155], 0, 0),
+  paper: finish([0.085, 0.088, 0.098], 0, 0),
   silicon: finish([0.012, 0.045, 0.055], 0.35, 0.8),
-  engraving: finish([0.55, 0.57, 0.6], 0, 0, 0.6),
 };
 
 export const lit = (color) => finish(color, 0, 0, 1);
@@ -26,6 +24,7 @@ export const TINTS = {
   flint: [0.6, 0.9, 0.8],
   crystal: [0.6, 0.92, 0.88],
   sensor: [0.1, 0.9, 0.65],
+  silver: [0.76, 0.85, 1],
   smoke: [0.5, 0.55, 0.64],
   white: [1, 1, 1],
 };

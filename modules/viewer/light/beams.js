@@ -5,7 +5,7 @@ import { apparent, colorOf, evenSteps, stationOf, stepsOf, turned } from "./stro
 
 const MOST_BEAMS = 90;
 const HAZE_FROM_INTENSITY = 0.03;
-const CONE = { strength: 0.2, steps: evenSteps(12), turns: evenSteps(28), leastCosine: 0.4 };
+const CONE = { strength: 0.15, steps: evenSteps(12), turns: evenSteps(28), leastCosine: 0.4 };
 const SHEET_STRENGTH = 0.13;
 const SPECTRUM = { strength: 0.8, widestGapNm: 40, mostRays: 9 };
 

@@ -1,7 +1,7 @@
 import { PALETTES, tintInside } from "../../drawing/index.js";
 import { cosDeg, sinDeg } from "../../engine/index.js";
 import { fromHex, TINTS } from "../palette.js";
-import { around, block, frameAt, hoop, turn } from "./forms.js";
+import { around, disc, frameAt, hoop, pane } from "./forms.js";
 import { edgeOf } from "./glass.js";
 import { cradle, edgeClamp } from "./holders.js";
 
@@ -31,13 +31,11 @@ export function buildFilter(kit, { props }) {
   const look = { tint, body: isClear ? 0.13 : 0.3, opacity: 0.3 - 0.1 * props.transmittance };
 
   if (kit.isRound) {
-    // prettier-ignore
-    kit.glass(turn([[0, 0], [0, half]]), look);
+    kit.glass(disc(0, half), look);
     kit.edge(hoop(0, 0.99 * half), edgeOf(tint));
     cradle(kit, [0, 0], half, 2 * Math.PI);
   } else {
-    const pane = block([0, 0], around(half), around(kit.halfHeight));
-    kit.glass(pane, { tint, body: look.body / 2, opacity: look.opacity / 2 });
+    kit.glass(pane(0, half, kit.halfHeight), look);
     kit.edge(frameAt(0, half, kit.halfHeight), edgeOf(tint));
     edgeClamp(kit, [0, 0], half, kit.halfHeight);
   }

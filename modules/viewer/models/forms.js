@@ -1,4 +1,4 @@
-import { BoxGeometry, ExtrudeGeometry, LatheGeometry, Shape, Vector2 } from "three";
+import { BoxGeometry, ExtrudeGeometry, LatheGeometry, PlaneGeometry, Shape, Vector2 } from "three";
 import { toCreasedNormals } from "three/addons/utils/BufferGeometryUtils.js";
 
 // Geometry in an element's own frame: x is u, y is v, and z is up.
@@ -43,6 +43,14 @@ export function block(...spans) {
   const sizes = spans.map(([from, to]) => Math.abs(to - from));
   return new BoxGeometry(...sizes).translate(...spans.map(([from, to]) => (from + to) / 2));
 }
+
+/** An upright rectangle across u. */
+export const pane = (u, halfWidth, halfHeight) =>
+  new PlaneGeometry(2 * halfHeight, 2 * halfWidth).rotateY(Math.PI / 2).translate(u, 0, 0);
+
+/** An upright disc across u. */
+// prettier-ignore
+export const disc = (u, radius) => turn([[u, 0], [u, radius]]);
 
 export function extrude(outline, bottom, top, chamfer = 0) {
   const solid = new ExtrudeGeometry(new Shape(vectors(outline)), {

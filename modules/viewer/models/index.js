@@ -52,6 +52,7 @@ function createKit(element, sizes, paint, seats) {
     halfHeight: sizes.halfHeightOf(element),
     darkSide: sizes.darkSideOf(element),
     solid: (forms, finish) => paint.solid(placed(forms), finish),
+    mirror: (form) => paint.mirror(placed(form)),
     glass: (forms, look) => paint.glass(placed(forms), look),
     edge: (points, color) => line(points, color, EDGE_RADIUS_PT),
     glint: (point, color, size) => paint.glint(inWorld(point), color, size),

@@ -1,7 +1,7 @@
 import { clamp } from "../../drawing/index.js";
 import { shapeOf } from "../../engine/index.js";
 import { FINISHES, TINTS } from "../palette.js";
-import { around, band, block, frameAt, hoop, turn } from "./forms.js";
+import { around, band, block, frameAt, hoop, pane, turn } from "./forms.js";
 import { edgeOf, halfOf } from "./glass.js";
 import { cradle, edgeClamp } from "./holders.js";
 
@@ -20,18 +20,22 @@ export function buildMirror(kit, element) {
   const [rimU, radius] = face.at(-1);
   const isSplitter = reflectance < 0.9 && !opaqueBack;
   const depth = depthOf(kit, radius, isSplitter ? 0 : opaqueBack ? 1 : kit.darkSide);
-  const silver = (form) =>
-    isSplitter
-      ? kit.glass(form, { tint: TINTS.smoke, body: 0.08 + 0.15 * reflectance, opacity: 0.12 })
-      : kit.solid(form, FINISHES.silver);
+  function silver(form) {
+    if (!isSplitter) kit.mirror(form.clone());
+    kit.glass(form, {
+      tint: TINTS.silver,
+      body: isSplitter ? 0.08 : 0.17,
+      opacity: 0,
+      polish: isSplitter ? 1 : 2,
+    });
+  }
   const backing = (form) => (isSplitter ? silver(form) : kit.solid(form, FINISHES.groundGlass));
   const edge = edgeOf(TINTS.white, 1.1);
 
   if (!kit.isRound) {
     const [width, height] = [around(radius), around(kit.halfHeight)];
-    const coat = depth[0] === 0 ? depth[1] / 8 : depth[1];
-    silver(block([depth[0], coat], width, height));
-    if (depth[0] === 0) backing(block([coat, depth[1]], width, height));
+    for (const u of depth[0] === 0 ? [0] : depth) silver(pane(u, radius, kit.halfHeight));
+    if (depth[0] === 0) backing(block([depth[1] / 5, depth[1]], width, height));
     kit.edge(frameAt(0, radius, kit.halfHeight), edge);
     return edgeClamp(kit, depth, radius, kit.halfHeight);
   }
@@ -52,7 +56,7 @@ function fineOpenings(kit, { count, lengthMm }, strip, halfHeight) {
   }
   const half = clamp(strip.to[1], 0.36 * lengthMm, 0.47 * lengthMm);
   const look = { tint: TINTS.crown, body: 0.05, opacity: 0.1 };
-  kit.glass(block([0, 0], around(half), around(halfHeight)), look);
+  kit.glass(pane(0, half, halfHeight), look);
   for (let line = 0; line <= RULINGS; line++) {
     const v = half * ((2 * line) / RULINGS - 1);
     kit.edge(
@@ -95,7 +99,7 @@ export function buildSlit(kit, element) {
 /** A face of no thickness, open on both sides, in a frame. */
 function buildPanel(kit, { lengthMm }, { finish, border, depth, frame }) {
   const [v, z] = [lengthMm / 2, kit.halfHeight];
-  kit.solid(block([0, 0], around(v), around(z)), finish);
+  kit.solid(pane(0, v, z), finish);
   for (const side of [-1, 1]) {
     kit.solid(block(depth, [side * v, side * (v + border)], around(z)), frame);
     kit.solid(block(depth, around(v + border), [side * z, side * (z + border)]), frame);

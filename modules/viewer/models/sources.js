@@ -2,7 +2,7 @@ import { SphereGeometry } from "three";
 
 import { mixedRgb } from "../../drawing/index.js";
 import { blend, dimmed, FINISHES, fromBytes, lit, TINTS } from "../palette.js";
-import { around, band, block, hoop, pillar, turn, turnSharp } from "./forms.js";
+import { around, band, block, disc, hoop, pillar, turnSharp } from "./forms.js";
 import { cradle } from "./holders.js";
 
 const LASER_BORE_GAUGES = 3.2;
@@ -20,8 +20,7 @@ function laser(kit, color, half) {
   kit.solid(turnSharp(scaled(barrel, radius)), FINISHES.anodized);
   kit.solid(turnSharp(scaled(nose, radius)), FINISHES.steel);
   kit.solid(band([-1.3 * radius, -1.12 * radius], radius, 1.03 * radius), glowing(color));
-  // prettier-ignore
-  kit.solid(turn(scaled([[-0.1, 0], [-0.1, 0.62]], radius)), glowing(color));
+  kit.solid(disc(-0.1 * radius, 0.62 * radius), glowing(color));
   kit.glint([0, 0, 0], dimmed(color, 0.6), { radiusMm: 2.6 * radius });
   cradle(kit, [-3.7 * radius, -2.7 * radius], radius, 2 * Math.PI);
 }
@@ -40,8 +39,7 @@ function bulb(kit, color) {
 /** A wide round beam leaves an open ring of light, which hides nothing behind it. */
 function ringLamp(kit, color, half) {
   const radius = 1.06 * half;
-  // prettier-ignore
-  kit.glass(turn([[0, 0], [0, radius]]), { tint: color, body: 0.14, opacity: 0 });
+  kit.glass(disc(0, radius), { tint: color, body: 0.1, opacity: 0, polish: 0 });
   kit.edge(hoop(0, 1.01 * half), color);
   cradle(kit, [0, 0], radius, 2 * Math.PI);
 }

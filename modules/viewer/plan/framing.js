@@ -1,13 +1,15 @@
+import { clamp } from "../../drawing/index.js";
 import { cosDeg, sinDeg } from "../../engine/index.js";
 
-export const FIELD_OF_VIEW_DEG = 24;
+const FIELD_OF_VIEW_DEG = 24;
 
 const MARGIN_PT = 14;
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
-const YAWS_DEG = [24, 30, 36, 42, 48, 54, 60, 66, 72].flatMap((yaw) => [yaw, -yaw]);
+const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 14 + 6 * i).flatMap((yaw) => [yaw, -yaw]);
 const PITCHES_DEG = [20, 26, 32, 38, 44, 50];
-const BEST_PITCH_DEG = 24;
+const BEST_PITCH_DEG = 26;
+const BEST_BROADSIDE = 0.82;
 
 const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 const greatest = (items, valueOf) =>
@@ -27,24 +29,29 @@ function fit(points, yaw, pitch, size) {
   const back = [-sinDeg(yaw) * cosDeg(pitch), -cosDeg(yaw) * cosDeg(pitch), sinDeg(pitch)];
   const seen = points.map((point) => [dot(point, right), dot(point, up), dot(point, back)]);
   const sides = [size.width, size.height];
-  const [across, upward] = halfFieldOf(size).map((field, axis) => {
-    const slope = field * Math.max(0.5, 0.97 - (2 * MARGIN_PT) / sides[axis]);
-    const far = greatest(seen, (point) => point[axis] + slope * point[2]);
-    const near = greatest(seen, (point) => slope * point[2] - point[axis]);
-    return { middle: (far - near) / 2, depth: (far + near) / (2 * slope) };
+  const slopes = halfFieldOf(size).map(
+    (field, axis) => field * Math.max(0.5, 0.97 - (2 * MARGIN_PT) / sides[axis]),
+  );
+  const reaches = (axis, slope) =>
+    [1, -1].map((side) => greatest(seen, (point) => side * point[axis] + slope * point[2]));
+  const depth = Math.max(
+    ...slopes.map((slope, axis) => reaches(axis, slope).reduce((a, b) => a + b) / (2 * slope)),
+  );
+  // Perspective shifts the middle of the side that has room to spare, so it is found in steps.
+  const [across, upward] = slopes.map((slope, axis) => {
+    let middle = 0;
+    for (let step = 0, taken = slope; step < 3; step++) {
+      middle = reaches(axis, taken).reduce((a, b) => a - b) / 2;
+      taken = range(seen, (point) => (point[axis] - middle) / (depth - point[2])) / 2;
+    }
+    return middle;
   });
-  const depth = Math.max(across.depth, upward.depth);
-  const at = (c) =>
-    right.map((_, i) => across.middle * right[i] + upward.middle * up[i] + c * back[i]);
+  const at = (c) => right.map((_, i) => across * right[i] + upward * up[i] + c * back[i]);
   const nearest = greatest(seen, (point) => point[2]);
   return {
-    back,
     position: at(depth),
     target: at(nearest - range(seen, (point) => point[2]) / 2),
-    picture: seen.map(([a, b, c]) => [
-      (a - across.middle) / (depth - c),
-      (b - upward.middle) / (depth - c),
-    ]),
+    picture: seen.map(([a, b, c]) => [(a - across) / (depth - c), (b - upward) / (depth - c)]),
   };
 }
 
@@ -55,8 +62,11 @@ function fullness(picture) {
 }
 
 /** From −1 to 1: how well the faces that the light falls on are turned to the camera. */
-function exposure(faces, back) {
-  const seen = faces.map((normal) => Math.max(-1, Math.min(1, 2.5 * dot(normal, back))));
+function exposure(faces, position) {
+  const seen = faces.map(({ point, normal }) => {
+    const toCamera = position.map((value, i) => value - point[i]);
+    return clamp((2.2 * dot(normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
+  });
   return seen.reduce((sum, value) => sum + value, 0) / Math.max(1, faces.length);
 }
 
@@ -80,15 +90,16 @@ function outermost(points) {
 
 /**
  * The camera's `position` and `target` at the angle from which `points` best fill a frame.
- * `faces` are the normals of the surfaces that the light falls on, and `runs` its paths, as [x, y].
+ * `faces` are the surfaces that the light falls on, and `runs` its paths, as [x, y].
  */
 export function openingView({ points, faces, runs }, size) {
   const outline = outermost(points);
   const views = YAWS_DEG.flatMap((yaw) =>
     PITCHES_DEG.map((pitch) => {
-      const { position, target, picture, back } = fit(outline, yaw, pitch, size);
+      const { position, target, picture } = fit(outline, yaw, pitch, size);
       const ease = 1 / (1 + ((pitch - BEST_PITCH_DEG) / 24) ** 2);
-      const clarity = (2.5 + exposure(faces, back)) * broadside(runs, yaw) ** 3;
+      const angled = BEST_BROADSIDE - Math.abs(BEST_BROADSIDE - broadside(runs, yaw));
+      const clarity = (1.4 + exposure(faces, position)) * angled ** 2.5;
       const merit = fullness(picture) * ease * clarity * (yaw > 0 ? 1.05 : 1);
       return { position, target, merit };
     }),

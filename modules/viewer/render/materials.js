@@ -20,10 +20,13 @@ export const TO_LAMP = [-0.3, 0.42, 0.856];
 const SET_BY_THE_SCENE =
   "patchPlace pool holePitch benchZ lowDown weights shadows shadowStrength spill picture reach";
 const SET_BY_THE_CAMERA = "viewSize lineScale near focus";
+// Materials that differ only by one of these share a program, and compiling is slow.
+const SWITCHES = ["isGlow", "refracts", "reflects"];
 
 const blended = (blendDst) => ({ blending: CustomBlending, blendSrc: OneFactor, blendDst });
 const veil = (blendDst) => ({ ...blended(blendDst), transparent: true, depthWrite: false });
 
+const BEHIND_ITS_SHEEN = { polygonOffset: true, polygonOffsetFactor: 0.5, polygonOffsetUnits: 4 };
 const SCREENED = veil(OneMinusSrcColorFactor);
 // Where the colours of a ray lie on one line, the brightest of each channel makes white.
 const BRIGHTEST = { ...veil(OneFactor), blendEquation: MaxEquation };
@@ -37,16 +40,21 @@ export function createMaterials() {
     steel: { value: BENCH },
     room: { value: ROOM },
   };
-  const material = (shader, options, isGlow = false) =>
+  const material = (shader, options, switchedOn) =>
     new ShaderMaterial({
       ...shader,
       ...options,
       side: DoubleSide,
-      uniforms: { ...uniforms, isGlow: { value: isGlow } },
+      uniforms: {
+        ...uniforms,
+        ...Object.fromEntries(SWITCHES.map((name) => [name, { value: name === switchedOn }])),
+      },
     });
 
   return {
     bench: material(BENCH_TOP),
+    refraction: material(BENCH_TOP, { depthWrite: false }, "refracts"),
+    mirror: material(BENCH_TOP, BEHIND_ITS_SHEEN, "reflects"),
     shadow: material(SHADOW, { ...blended(OneFactor), depthFunc: LessDepth }),
     blur: material(BLUR, { depthTest: false }),
     solid: material(SOLID),
@@ -54,7 +62,7 @@ export function createMaterials() {
     spectrum: material(HAZE, BRIGHTEST),
     glass: material(GLASS, veil(OneMinusSrcAlphaFactor)),
     haze: material(HAZE, SCREENED),
-    glow: material(RIBBON, SCREENED, true),
+    glow: material(RIBBON, SCREENED, "isGlow"),
     set(values) {
       for (const name in values) uniforms[name].value = values[name];
     },

@@ -9,6 +9,7 @@ const HAZE = { position: 3, normal: 3, shade: 3, cone: 3 };
 /** Each material's attributes, in drawing order. */
 const LAYERS = {
   solid: SURFACE,
+  mirror: SURFACE,
   spectrum: HAZE,
   thread: RIBBON,
   glass: SURFACE,
@@ -80,14 +81,20 @@ export function createPainter() {
 
   return {
     solid: (forms, { color, surface }) => addForms(layers.solid, forms, color, surface),
-    glass: (forms, { tint, body, opacity }) =>
-      addForms(layers.glass, forms, tint, [body, opacity, 0]),
+    mirror: (forms) => addForms(layers.mirror, forms, NONE, NONE),
+    glass: (forms, { tint, body, opacity, polish = 1 }) =>
+      addForms(layers.glass, forms, tint, [body, opacity, polish]),
     thread: (stations, radiusPt) => addRibbon(layers.thread, stations, { radiusPt }),
     glow: (stations, size) => addRibbon(layers.glow, stations, size),
     glint: (point, color, size) => addRibbon(layers.glow, Array(2).fill({ point, color }), size),
     haze: (rows) => addGrid(layers.haze, rows),
     spectrum: (rows) => addGrid(layers.spectrum, rows),
-    toGroup: (materials) =>
-      new Group().add(...Object.keys(LAYERS).map((name, i) => meshOf(name, materials[name], i))),
+    toGroup(materials) {
+      const meshes = Object.keys(LAYERS).map((name, i) => meshOf(name, materials[name], i + 1));
+      const group = new Group().add(...meshes);
+      // Glass bends only the bench, so that is drawn first and everything else goes over it.
+      const bending = { name: "refraction", material: materials.refraction, renderOrder: 0 };
+      return group.add(Object.assign(group.getObjectByName("glass").clone(), bending));
+    },
   };
 }

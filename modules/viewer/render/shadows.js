@@ -14,7 +14,7 @@ const SIZE = 512;
 const TRIANGLE_BUDGET = 400_000;
 const LAMP_RADIUS = 0.13;
 const ROOM_RADIUS = 1.6;
-const GLASS_SHADOW = 0.42;
+const SHADOW_BY_LAYER = { solid: 1, mirror: 0.6, glass: 0.42 };
 const GOLDEN_ANGLE = 2.39996;
 
 /** Slopes spread evenly over a disc. */
@@ -39,8 +39,8 @@ function lightsFor(count) {
  * bench moves, so they are worked out once and cost nothing while the view turns.
  */
 export function bakeShadows(renderer, materials, group) {
-  const casters = ["solid", "glass"].map((name) => group.getObjectByName(name).geometry);
-  const triangles = casters.reduce((sum, { index }) => sum + index.count / 3, 0);
+  const casters = Object.keys(SHADOW_BY_LAYER).map((name) => group.getObjectByName(name));
+  const triangles = casters.reduce((sum, { geometry }) => sum + geometry.index.count / 3, 0);
   const count = clamp(Math.floor(TRIANGLE_BUDGET / triangles / 2), 2, 10);
   const sharp = new WebGLRenderTarget(SIZE, SIZE);
   const soft = new WebGLRenderTarget(SIZE, SIZE, { depthBuffer: false });
@@ -54,13 +54,13 @@ export function bakeShadows(renderer, materials, group) {
   }
 
   renderer.setRenderTarget(sharp);
-  casters.forEach(({ index, attributes }, i) => {
+  casters.forEach(({ name, geometry: { index, attributes } }) => {
     const flattened = new InstancedBufferGeometry()
       .setIndex(index)
       .setAttribute("position", attributes.position)
       .setAttribute("light", lightsFor(count));
-    flattened.instanceCount = i === 0 ? 2 * count : count;
-    materials.set({ weights: [(i === 0 ? 1 : GLASS_SHADOW) / count, 1 / count] });
+    flattened.instanceCount = name === "solid" ? 2 * count : count;
+    materials.set({ weights: [SHADOW_BY_LAYER[name] / count, 1 / count] });
     renderer.clearDepth();
     draw(flattened, materials.shadow);
   });

@@ -43,7 +43,7 @@ export const SOLID = {
       n *= sign(dot(n, toEye));
       float facing = dot(n, toEye);
       vec3 beams = texture2D(spill, (vPlace.xy - patchPlace.xy) / patchPlace.z).rgb;
-      vec3 light = 0.16 + 0.75 * max(0.0, dot(n, toLamp)) + 0.34 * facing + 0.5 * beams * beams;
+      vec3 light = 0.16 + 0.75 * max(0.0, dot(n, toLamp)) + 0.34 * facing + 0.22 * beams * beams;
       float grazing = (1.0 - facing) * (1.0 - facing);
       vec3 mirrored = mix(vec3(0.09 + 0.1 * grazing * grazing) * gloss, vShade, metal);
       vec3 color = vShade * (1.0 - 0.92 * metal) * light
@@ -59,13 +59,16 @@ export const GLASS = {
   fragmentShader: /* glsl */ `
     ${studio}
     void main() {
-      float body = vSurface.x, opacity = vSurface.y;
+      float body = vSurface.x, opacity = vSurface.y, polish = vSurface.z;
       vec3 toEye = normalize(cameraPosition - vPlace);
       vec3 n = normalize(vNormal);
       float slant = 1.0 - abs(dot(n, toEye));
       float fresnel = slant * slant * slant;
-      vec3 sheen = studio(toEye, n, 0.035) * mix(vShade, vec3(1.0), 0.6);
-      vec3 color = vShade * body * (0.7 + 2.2 * fresnel) + sheen * (0.15 + 0.14 * fresnel);
+      // A flat face would mirror one soft box from edge to edge, and hide the light behind it.
+      float curved = smoothstep(0.0, 12.0, length(fwidth(n)) / length(fwidth(toEye)));
+      vec3 mirrored = studio(toEye, n, 0.03);
+      vec3 sheen = mirrored * mirrored * mix(vShade, vec3(1.0), 0.7) * mix(0.08, 0.36, curved);
+      vec3 color = vShade * body * (0.55 + 1.8 * fresnel) + polish * sheen;
       gl_FragColor = vec4(color, opacity + 0.1 * fresnel);
     }`,
 };
