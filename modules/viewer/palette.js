@@ -9,6 +9,7 @@ const finish = (color, metal, gloss, emits = 0) => ({ color, surface: [metal, gl
 export const FINISHES = {
   anodized: finish([0.011, 0.012, 0.016], 0.25, 0.5),
   blackened: finish([0.03, 0.032, 0.038], 0.3, 0.25),
+  felt: finish([0.004, 0.004, 0.006], 0, 0.25),
   steel: finish([0.6, 0.62, 0.66], 0.88, 0.58),
   brass: finish([0.42, 0.3, 0.12], 0.85, 0.55),
   groundGlass: finish([0.08, 0.11, 0.115], 0.1, 0.3),
@@ -36,3 +37,6 @@ export const fromHex = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at 
 export const dimmed = ([r, g, b], factor) => [r * factor, g * factor, b * factor];
 
 export const blend = (from, to, t) => from.map((value, i) => value + (to[i] - value) * t);
+
+/** Light too bright for a camera loses some of its colour. */
+export const whitened = (color) => blend(color, dimmed(TINTS.white, Math.max(...color)), 0.45);

@@ -1,5 +1,5 @@
 import { toLocal, toWorld } from "../../engine/index.js";
-import { dimmed } from "../palette.js";
+import { dimmed, whitened } from "../palette.js";
 import { groupBy } from "../plan/rays.js";
 import { apparent, colorOf, evenSteps } from "./strokes.js";
 
@@ -7,7 +7,7 @@ const SAMPLES = 320;
 const RINGS = 36;
 const SOFT_EDGE = [0, 0.3, 0.85, 1, 0.85, 0.3, 0];
 const SPOT_RADIUS = 0.004;
-const BLOOM = { radiusPt: 17, strength: 0.55, most: 48 };
+const BLOOM = { radiusPt: 24, strength: 1.1, most: 48 };
 
 const spread = (values) => Math.max(...values) - Math.min(...values);
 
@@ -87,8 +87,10 @@ function paintBlooms(rays, spot, paint) {
   );
   for (const group of foci.slice(0, BLOOM.most)) {
     const { to, nm, source } = group[group.length >> 1];
-    const strength = (BLOOM.strength * peakOf(group)) / source.props.wavelengthsNm.length ** 0.6;
-    paint.glint([...to, 0], dimmed(colorOf(nm), strength), { radiusPt: BLOOM.radiusPt });
+    const strength = (BLOOM.strength * peakOf(group)) / source.props.wavelengthsNm.length ** 0.75;
+    const color = dimmed(colorOf(nm), strength);
+    paint.glint([...to, 0], dimmed(color, 0.6), { radiusPt: BLOOM.radiusPt });
+    paint.glint([...to, 0], whitened(color), { radiusPt: BLOOM.radiusPt / 3 });
   }
 }
 

@@ -1,5 +1,5 @@
 import { clamp, FAINTEST_LEVEL } from "../../drawing/index.js";
-import { dimmed } from "../palette.js";
+import { dimmed, whitened } from "../palette.js";
 import { apparent, colorOf, stationOf, stepsOf, turned } from "./strokes.js";
 
 const MOST_LINES = 3000;
@@ -7,6 +7,7 @@ const MOST_SCATTERED_LINES = 500;
 const MOST_HALOS = 400;
 const LINES_IN_A_CONE = 26;
 const TURNED_BRIGHTNESS = 0.55;
+const SPARK = { radiusPt: 6, strength: 0.9 };
 const HALO = { radiusPt: 11, strength: 0.42, fromIntensity: 0.1 };
 
 /** The angles about its source's axis at which a ray is drawn. Its twin supplies the other half. */
@@ -46,6 +47,9 @@ export function paintLines({ rays, cones, box }, paint) {
     if (rank < MOST_HALOS && !ray.isScattered && ray.intensity >= HALO.fromIntensity) {
       const crowd = rayCount ** 0.75 * wavelengthsNm.length ** 0.75;
       paint.glow(stroke(0, HALO.strength / crowd), { radiusPt: HALO.radiusPt });
+      // Dust on a face sparkles where a ray crosses it.
+      const { point, color: arriving } = stroke(0, SPARK.strength / crowd ** 0.6).at(-1);
+      if (ray.target) paint.glint(point, whitened(arriving), { radiusPt: SPARK.radiusPt });
     }
   });
 }

@@ -7,7 +7,8 @@ import { boxAround } from "../plan/extent.js";
 import { around, extrude, hoop, turn } from "./forms.js";
 import { cradle, table } from "./holders.js";
 
-const EDGE_BRIGHTNESS = 0.52;
+const EDGE_BRIGHTNESS = 0.58;
+const BLOCK_BODY = 1.5;
 const DENSE_FLINT_B = 0.012;
 const CORNER_FROM = 0.3;
 
@@ -66,7 +67,11 @@ function buildBlock(kit, element, look) {
   const [outline] = outlineOf(element);
   const levels = around(kit.halfHeight);
   const edge = edgeOf(look.tint, look.edges);
-  kit.glass(extrude(outline, ...levels), look);
+  kit.glass(extrude(outline, ...levels), { ...look, body: BLOCK_BODY * look.body });
+  kit.sheen(
+    [...outline, outline[0]].map((point) => [...point, levels[1]]),
+    dimmed(look.tint, 0.16),
+  );
   for (const z of levels) {
     kit.edge(
       [...outline, outline[0]].map((point) => [...point, z]),
@@ -74,10 +79,9 @@ function buildBlock(kit, element, look) {
     );
   }
   for (const corner of cornersOf(outline)) {
-    kit.edge(
-      levels.map((z) => [...corner, z]),
-      edge,
-    );
+    const upright = levels.map((z) => [...corner, z]);
+    kit.edge(upright, edge);
+    kit.sheen(upright, dimmed(look.tint, 0.16));
   }
   if (!kit.isNested) table(kit, outline, levels[0]);
 }

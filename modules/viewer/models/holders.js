@@ -59,7 +59,7 @@ function legsUnder(outline, gauge) {
 /** A table cut to the shape of the block that stands on it. */
 export function table(kit, outline, top) {
   const { gauge } = kit;
-  kit.solid(extrude(outline, top - gauge, top - kit.skin, 0.25 * gauge), FINISHES.anodized);
+  kit.solid(extrude(outline, top - gauge, top - kit.skin, 0.25 * gauge), FINISHES.felt);
   const reach = boxAround(outline).span / 2;
   for (const leg of legsUnder(outline, gauge)) kit.seat([...leg, top - gauge], reach);
 }

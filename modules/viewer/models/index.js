@@ -23,6 +23,7 @@ const BUILD_BY_KIND = {
 };
 
 const EDGE_RADIUS_PT = 1;
+const SHEEN_RADIUS_PT = 7;
 const ARROW = {
   radiusPt: 1.5,
   color: dimmed(TINTS.white, 0.95),
@@ -37,11 +38,8 @@ function createKit(element, sizes, paint, seats) {
     .setPosition(element.x, element.y, 0);
   const placed = (forms) => [forms].flat().map((form) => form.applyMatrix4(place));
   const inWorld = ([u, v, z]) => [...toWorld(element, [u, v]), z];
-  const line = (points, color, radiusPt) =>
-    paint.thread(
-      points.map((point) => ({ point: inWorld(point), color })),
-      radiusPt,
-    );
+  const stations = (points, color) => points.map((point) => ({ point: inWorld(point), color }));
+  const line = (points, color, radiusPt) => paint.thread(stations(points, color), radiusPt);
   const isNested = sizes.isNested(element);
 
   return {
@@ -55,6 +53,7 @@ function createKit(element, sizes, paint, seats) {
     mirror: (form) => paint.mirror(placed(form)),
     glass: (forms, look) => paint.glass(placed(forms), look),
     edge: (points, color) => line(points, color, EDGE_RADIUS_PT),
+    sheen: (points, color) => paint.glow(stations(points, color), { radiusPt: SHEEN_RADIUS_PT }),
     glint: (point, color, size) => paint.glint(inWorld(point), color, size),
     /** Where a post should end, under something that extends `reach` from it. */
     seat: (point, reach) => isNested || seats.push({ point: inWorld(point), reach }),

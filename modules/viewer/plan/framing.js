@@ -1,5 +1,5 @@
 import { clamp } from "../../drawing/index.js";
-import { cosDeg, sinDeg } from "../../engine/index.js";
+import { cosDeg, sinDeg, toLocal } from "../../engine/index.js";
 
 const FIELD_OF_VIEW_DEG = 24;
 
@@ -61,9 +61,17 @@ function fullness(picture) {
   return extent(1, 0) * extent(0, 1) * Math.sqrt(extent(1, 1) * extent(1, -1));
 }
 
+function hides({ element, halfHeight }, point, position) {
+  const [[u1, v1], [u2, v2]] = [toLocal(element, point), toLocal(element, position)];
+  const t = u1 / (u1 - u2);
+  const isWithin = Math.abs(v1 + t * (v2 - v1)) < 0.55 * element.props.lengthMm;
+  return t > 0 && t < 1 && isWithin && t * position[2] < halfHeight;
+}
+
 /** From −1 to 1: how well the faces that the light falls on are turned to the camera. */
 function exposure(faces, position) {
   const seen = faces.map(({ point, normal }) => {
+    if (faces.some((other) => other.point !== point && hides(other, point, position))) return -1;
     const toCamera = position.map((value, i) => value - point[i]);
     return clamp((2.2 * dot(normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
   });

@@ -56,7 +56,7 @@ export function chooseSizes({ elements, rays, box, cones }) {
     .filter(({ kind }) => EXTRUDED.includes(kind))
     .map((block) => Math.min(...localBox(block).size));
   // Blocks share one height, so that those that touch look like one piece.
-  const blockHalfHeight = clamp(0.36 * Math.max(0, ...girths), 3 * gauge, 8 * gauge);
+  const blockHalfHeight = clamp(0.3 * Math.max(0, ...girths), 2.5 * gauge, 6 * gauge);
 
   function isRound(element) {
     const { kind, props } = element;

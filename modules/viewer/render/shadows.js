@@ -12,7 +12,7 @@ import { TO_LAMP } from "./materials.js";
 
 const SIZE = 512;
 const TRIANGLE_BUDGET = 400_000;
-const LAMP_RADIUS = 0.13;
+const LAMP_RADIUS = 0.075;
 const ROOM_RADIUS = 1.6;
 const SHADOW_BY_LAYER = { solid: 1, mirror: 0.6, glass: 0.42 };
 const GOLDEN_ANGLE = 2.39996;
@@ -66,7 +66,7 @@ export function bakeShadows(renderer, materials, group) {
   });
 
   renderer.setRenderTarget(soft);
-  materials.set({ picture: sharp.texture, reach: 1.4 / SIZE });
+  materials.set({ picture: sharp.texture, reach: 1.1 / SIZE });
   draw(new PlaneGeometry(2, 2), materials.blur);
   renderer.setRenderTarget(null);
   sharp.dispose();

@@ -45,7 +45,7 @@ export const SOLID = {
       vec3 beams = texture2D(spill, (vPlace.xy - patchPlace.xy) / patchPlace.z).rgb;
       vec3 light = 0.16 + 0.75 * max(0.0, dot(n, toLamp)) + 0.34 * facing + 0.22 * beams * beams;
       float grazing = (1.0 - facing) * (1.0 - facing);
-      vec3 mirrored = mix(vec3(0.09 + 0.1 * grazing * grazing) * gloss, vShade, metal);
+      vec3 mirrored = mix(vec3(0.12 + 0.14 * grazing * grazing) * gloss, vShade, metal);
       vec3 color = vShade * (1.0 - 0.92 * metal) * light
         + mirrored * studio(toEye, n, 0.5 * (1.0 - gloss) * (1.0 - gloss) + 0.03);
       gl_FragColor = vec4(sqrt(mix(color, vShade, vSurface.z)), 1.0);
@@ -66,9 +66,12 @@ export const GLASS = {
       float fresnel = slant * slant * slant;
       // A flat face would mirror one soft box from edge to edge, and hide the light behind it.
       float curved = smoothstep(0.0, 12.0, length(fwidth(n)) / length(fwidth(toEye)));
-      vec3 mirrored = studio(toEye, n, 0.03);
-      vec3 sheen = mirrored * mirrored * mix(vShade, vec3(1.0), 0.7) * mix(0.08, 0.36, curved);
-      vec3 color = vShade * body * (0.55 + 1.8 * fresnel) + polish * sheen;
+      vec3 r = mat3(viewMatrix) * reflect(-toEye, n);
+      float tubes = sin(7.0 * dot(r, vec3(-0.5, 0.62, 0.6)));
+      float gleam = smoothstep(0.86 - fwidth(tubes), 0.98, tubes) * smoothstep(-0.9, 0.5, r.y);
+      vec3 sheen = (0.45 * studio(toEye, n, 0.04) + gleam) * mix(vShade, vec3(1.0), 0.7);
+      float depth = 0.6 + 0.22 * tubes + 1.8 * fresnel;
+      vec3 color = vShade * body * depth + polish * sheen * mix(0.12, 0.26, curved);
       gl_FragColor = vec4(color, opacity + 0.1 * fresnel);
     }`,
 };
