@@ -14,13 +14,14 @@
 //   startDrag({scheme, rays, selection, handle, zoom, snapping}) → (shift) → {changes, …},
 //     which is exactly what the board does with a finger
 
+export { beamAxes } from "./axes.js";
 export { createCamera } from "./camera.js";
 export { createBoardController } from "./controller.js";
 export { startDrag } from "./drags.js";
 export { handlesOf } from "./handles.js";
-export { movableItems, moveItems, turnItems } from "./moves.js";
+export { centreOf, movableItems, moveItems, turnItems } from "./moves.js";
 export { createSnapper } from "./snapping.js";
-export { roundTo } from "./rounding.js";
+export { roundTo, wrapDeg } from "./rounding.js";
 export {
   directionOf,
   distance,

@@ -1,0 +1,40 @@
+import { drawScheme } from "../drawing/index.js";
+import { diffracts, worldOutlineOf } from "../engine/index.js";
+import { createScheme } from "../scheme/index.js";
+import { NAMED_LIGHTS } from "./named.js";
+
+const BUDGET = 160;
+const MARGIN_POINTS = 4;
+
+const BUNDLE = { ...NAMED_LIGHTS.Green, rayCount: 3, beamWidthMm: 22 };
+
+/** The light that best shows what an element does. */
+function sampleLight({ kind, props }) {
+  if (kind === "lens" || props.curvatureMm || props.shape === "disc") return BUNDLE;
+  if (kind === "slit") return diffracts(props) ? NAMED_LIGHTS.Red : BUNDLE;
+  if (props.fluorescent) return NAMED_LIGHTS.Blue;
+  return kind === "prism" || props.mode === "band" ? NAMED_LIGHTS.White : NAMED_LIGHTS.Green;
+}
+
+/** A small picture of an element, as shapes. */
+export function drawElement(given, { lit, ...picture }) {
+  const element = { ...given, x: 0, y: 0, enabled: true };
+  const isSource = element.kind === "source";
+  const points = worldOutlineOf(element).flat();
+  const [xs, ys] = [0, 1].map((axis) => [0, ...points.map((point) => point[axis])]);
+  const middleOf = (values) => (Math.min(...values) + Math.max(...values)) / 2;
+  const sizeOf = (values) => Math.max(...values) - Math.min(...values);
+  const size = Math.max(sizeOf(xs), sizeOf(ys), isSource ? 36 : 1);
+  const zoom = (Math.min(picture.width, picture.height) - 2 * MARGIN_POINTS) / size;
+  const ahead = isSource && element.props.spreadDeg < 180 ? (0.12 * picture.width) / zoom : 0;
+
+  const light = {
+    id: "light",
+    kind: "source",
+    x: -picture.width / zoom,
+    props: sampleLight(element),
+  };
+  const scheme = createScheme({ elements: lit && !isSource ? [light, element] : [element] });
+  const view = { zoom, cx: middleOf(xs) + ahead, cy: middleOf(ys) };
+  return drawScheme(scheme, { ...picture, view, labels: false, budget: BUDGET });
+}

@@ -1,0 +1,26 @@
+import { centreOf, moveItems, turnItems } from "../editing/index.js";
+import { ELEMENT_FIELDS } from "../scheme/index.js";
+
+const CENTRE = ["x", "y"].map((name, axis) => ({
+  field: ELEMENT_FIELDS[name],
+  get: (items) => Number(centreOf(items)[axis].toFixed(6)),
+  set(items, value) {
+    const shift = centreOf(items).map((now, i) => (i === axis ? value - now : 0));
+    return onBoard(moveItems(items, shift), items);
+  },
+}));
+
+const ANGLE = {
+  field: ELEMENT_FIELDS.angleDeg,
+  get: (items) => items.elements[0].angleDeg,
+  set: (items, value) => onBoard(turnItems(items, value - ANGLE.get(items)), items),
+};
+
+const onBoard = (changed, items) =>
+  changed === items ? { problem: "That would take part of the selection off the board." } : changed;
+
+/** Several items move by their centre, and turn about it by the angle of their first element. */
+export function groupParametersOf({ elements, annotations }) {
+  if (elements.length > 0) return [...CENTRE, ANGLE];
+  return annotations.length > 0 ? CENTRE : [];
+}
