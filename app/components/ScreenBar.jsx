@@ -6,7 +6,7 @@ import ReleaseOffer from "./ReleaseOffer.jsx";
 import TitleBar from "./TitleBar.jsx";
 
 /** Every screen has one: a large title on a `tab`, and a Back button anywhere else. */
-export default function ScreenBar({ tab, title, children }) {
+export default function ScreenBar({ tab, title, pinned, children }) {
   const navigation = useNavigation();
   // The browser shows this as the page's title.
   const pageTitle = typeof title === "string" ? title : null;
@@ -19,7 +19,7 @@ export default function ScreenBar({ tab, title, children }) {
   );
   return (
     <>
-      <TitleBar title={title} large={tab} leading={back} inFront={useIsFocused()}>
+      <TitleBar title={title} large={tab} leading={back} pinned={pinned} inFront={useIsFocused()}>
         {children}
       </TitleBar>
       {tab && <ReleaseOffer />}

@@ -1,18 +1,24 @@
 import { View } from "react-native";
 
 import { useShownMessages } from "../context/MessagesContext.jsx";
+import { useTheme } from "../context/ThemeContext.jsx";
 import Banner from "./Banner.jsx";
 import Dialog from "./Dialog.jsx";
 import Text from "./Text.jsx";
 import useStyles from "./TitleBar.styles.js";
 
+const SHORT_NOTICE = 10;
+
 /**
  * The bar atop a screen or sheet. While `inFront`, it also shows the app's messages.
  * `title` is text, or an element to stand in its place; `children` are the bar's buttons.
+ * A bar with `pinned` buttons as well is full on a phone, where a long notice displaces the others.
  */
-export default function TitleBar({ title, large, leading, inFront = true, children }) {
+export default function TitleBar({ title, large, leading, pinned, inFront = true, children }) {
   const styles = useStyles();
   const { notice, problems, question } = useShownMessages(inFront);
+  const { wide } = useTheme();
+  const needsRoom = pinned && !wide && notice?.text.length > SHORT_NOTICE;
   const heading =
     typeof title === "string" ? (
       <Text role="heading" aria-level={1} variant={large ? "title" : "heading"} numberOfLines={1}>
@@ -36,7 +42,8 @@ export default function TitleBar({ title, large, leading, inFront = true, childr
             )}
           </View>
         </View>
-        {children}
+        {!needsRoom && children}
+        {pinned}
       </View>
       {problems.map(({ text, action, dismiss }) => (
         <Banner

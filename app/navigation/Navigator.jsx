@@ -6,6 +6,7 @@ import { useEffect, useMemo, useState } from "react";
 import ErrorBoundary from "../components/ErrorBoundary.jsx";
 import { useServices } from "../context/ServicesContext.js";
 import AboutScreen from "../screens/AboutScreen.jsx";
+import EditorScreen from "../screens/EditorScreen.jsx";
 import ExampleScreen from "../screens/ExampleScreen.jsx";
 import ViewerScreen from "../screens/ViewerScreen.jsx";
 import { COLORS } from "../theme.js";
@@ -42,6 +43,7 @@ export default function Navigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="Example" component={ExampleScreen} />
+          <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="Viewer" component={ViewerScreen} options={{ title: "3D view" }} />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>

@@ -1,14 +1,18 @@
 import { useRef, useState } from "react";
 
+import { fieldProblem } from "../../../modules/scheme/index.js";
 import { useOnUnmount } from "../../hooks/useOnUnmount.js";
+import { useRefusal } from "../../hooks/useRefusal.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { formatNumber, readNumber, shownUnitSize, unitSymbol } from "../../utils/numbers.js";
+import { ticked, tickStep } from "../../utils/ruler.js";
 import Text from "../Text.jsx";
 import TextField from "../TextField.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./NumberField.styles.js";
 
 const MINUS = "−";
+const KEY_TICKS = { ArrowUp: 1, ArrowDown: -1 };
 
 const withOtherSign = (text) =>
   /^\s*[-−]/.test(text) ? text.replace(/[-−]/, "") : MINUS + text.replace(/^\s*\+?/, "");
@@ -30,7 +34,8 @@ function Key({ symbol, active, ...press }) {
 /**
  * A typed number, for a number `field` as in modules/scheme. It is handed over on Enter or on
  * leaving. `onChange` may refuse it by returning the reason, which is shown under the field, or
- * handed to `onProblem` by a parent that has a better place for it.
+ * handed to `onProblem` by a parent that has a better place for it. The up and down keys
+ * step it, through `onNudge`.
  */
 export default function NumberField({
   field,
@@ -38,6 +43,7 @@ export default function NumberField({
   label = field.label,
   disabled,
   onChange,
+  onNudge = onChange,
   onProblem,
   onFocus,
   ...rest
@@ -45,16 +51,15 @@ export default function NumberField({
   const styles = useStyles();
   const [angleUnit] = useSetting("angleUnit");
   const [draft, setDraft] = useState(null);
-  const [refusal, setRefusal] = useState(null);
+  const [refusal, setRefusal] = useRefusal(value);
   const isFocused = useRef(false);
-  if (refusal && refusal.keptValue !== value) setRefusal(null);
 
-  const report =
-    onProblem ?? ((reason) => setRefusal(reason ? { reason, keptValue: value } : null));
+  const report = onProblem ?? setRefusal;
 
-  const offer = (read) => {
+  const offer = (read, take = onChange) => {
     setDraft(null);
-    report(read.problem ?? onChange(read.value) ?? null);
+    const reason = read.problem ?? take(read.value);
+    report(typeof reason === "string" ? reason : null);
   };
 
   const negate = () => offer({ value: value && -value });
@@ -66,6 +71,16 @@ export default function NumberField({
   useOnUnmount(commit);
 
   const changeSign = () => (isFocused.current ? setDraft(withOtherSign(draft ?? "")) : negate());
+
+  const onKeyPress = (event) => {
+    const { key, shiftKey } = event.nativeEvent;
+    if (key === "Escape") setDraft(null);
+    if (!KEY_TICKS[key] || disabled || draft !== null) return;
+    event.preventDefault();
+    const ticks = KEY_TICKS[key] * (shiftKey ? 10 : 1);
+    const next = ticked(field, value, ticks, tickStep(field, value, angleUnit));
+    offer({ value: next, problem: fieldProblem(field, next) }, onNudge);
+  };
 
   const trailing = (
     <>
@@ -101,7 +116,7 @@ export default function NumberField({
     <TextField
       label={label}
       value={draft ?? formatNumber(value && value / shownUnitSize(field.unit, angleUnit))}
-      error={refusal?.reason}
+      error={refusal}
       trailing={trailing}
       readOnly={disabled}
       inputMode={field.integer ? "numeric" : "decimal"}
@@ -124,7 +139,7 @@ export default function NumberField({
         isFocused.current = false;
         commit();
       }}
-      onKeyPress={({ nativeEvent }) => nativeEvent.key === "Escape" && setDraft(null)}
+      onKeyPress={onKeyPress}
       {...rest}
     />
   );

@@ -33,7 +33,8 @@ const ACTIONS = Object.keys(ACTION_TICKS).map((name) => ({ name }));
 /**
  * A ticked ruler that slides under a needle, between two fine-nudge buttons, for a number `field`
  * as in modules/scheme. `onChange(value)` may refuse a value by returning the reason, and the ruler
- * then stops at the last one that is taken. Changes outside a scrub are nudges.
+ * then stops at the last one that is taken. Changes outside a scrub are nudges; `onProblem` hears
+ * why one at the end of the scale did nothing.
  */
 export default function RulerSlider({
   field,
@@ -42,6 +43,7 @@ export default function RulerSlider({
   disabled,
   style,
   onChange,
+  onProblem,
   onScrubStart,
   onScrubEnd,
   onScrubCancel = onScrubEnd,
@@ -89,7 +91,12 @@ export default function RulerSlider({
   useOnUnmount(() => finishScrub(onScrubEnd));
 
   const moveBy = (ticks) => !disabled && offer(ticked(field, value, ticks, step));
-  const nudge = (sign) => offer(nudged(field, value, sign * fineStep(field, value, angleUnit)));
+  const nudge = (sign) => {
+    const amount = sign * fineStep(field, value, angleUnit);
+    const next = nudged(field, value, amount);
+    if (next === value) onProblem?.(fieldProblem(field, value + amount));
+    else offer(next);
+  };
 
   const moveByKey = (event) => {
     if (!KEY_TICKS[event.key]) return;

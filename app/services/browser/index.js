@@ -3,6 +3,7 @@ import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
 import { files } from "./files.js";
 import { haptics } from "./haptics.js";
+import { keyboard } from "./keyboard.js";
 import { createLifecycle } from "./lifecycle.js";
 import { createLinks } from "./links.js";
 import { watchForRelease } from "./nextRelease.js";
@@ -24,6 +25,7 @@ export function createBrowserServices() {
     lifecycle: createLifecycle(),
     viewer: { Host: ViewerHost, loadPage: loadViewerPage },
     haptics,
+    keyboard,
     newId,
     nextRelease: watchForRelease(),
   };

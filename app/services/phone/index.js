@@ -20,6 +20,8 @@ export function createPhoneServices() {
     lifecycle: createLifecycle(),
     viewer: { Host: ViewerHost, loadPage: loadViewerPage },
     haptics,
+    // React Native reports no keys outside a text input.
+    keyboard: { onKey: () => () => {} },
     newId,
     // The app stores deliver releases.
     nextRelease: Promise.resolve(null),

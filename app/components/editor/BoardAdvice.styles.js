@@ -1,0 +1,14 @@
+import { themedStyles } from "../../hooks/themedStyles.js";
+
+export default themedStyles(({ space, widths }) => ({
+  advice: {
+    position: "absolute",
+    inset: 0,
+    bottom: "54%",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: space.xs,
+    pointerEvents: "none",
+  },
+  words: { maxWidth: widths.panel, textAlign: "center" },
+}));

@@ -1,0 +1,50 @@
+import { ScrollView, View } from "react-native";
+
+import { useServices } from "../../context/ServicesContext.js";
+import Chip from "../Chip.jsx";
+import useStyles from "./ChoiceControl.styles.js";
+
+export const isFewChoices = ({ choices }) => Object.keys(choices).length <= 3;
+
+/** One of a field's choices. Many of them wrap in a panel, and slide in two rows in the deck. */
+export default function ChoiceControl({ field, value, disabled, inDeck, onChange }) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const chips = Object.entries(field.choices).map(([choice, label]) => (
+    <Chip
+      key={choice}
+      label={label}
+      selected={choice === value}
+      disabled={disabled}
+      style={styles.chip}
+      onPress={() => {
+        haptics.tick();
+        onChange(choice);
+      }}
+    />
+  ));
+
+  if (!inDeck || isFewChoices(field)) {
+    return (
+      <View role="radiogroup" aria-label={field.label} style={[styles.row, styles.wrapped]}>
+        {chips}
+      </View>
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.grown}
+    >
+      <View role="radiogroup" aria-label={field.label} style={[styles.rows, styles.grown]}>
+        {[0, 1].map((row) => (
+          <View key={row} style={styles.row}>
+            {chips.filter((_, i) => i % 2 === row)}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,122 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { canShowIn3D } from "../../../modules/viewer/index.js";
+import { useTheme } from "../../context/ThemeContext.jsx";
+import { useSaveScheme } from "../../hooks/useSaveScheme.js";
+import { useShortcuts } from "../../hooks/useShortcuts.js";
+import {
+  redone,
+  schemeRenamed,
+  selectCanRedo,
+  selectCanUndo,
+  selectIsSaved,
+  selectName,
+  selectScheme,
+  undone,
+} from "../../store/editorSlice.js";
+import IconButton from "../IconButton.jsx";
+import RenameForm from "../library/RenameForm.jsx";
+import ScreenBar from "../ScreenBar.jsx";
+import ShareSheet from "../share/ShareSheet.jsx";
+import Sheet from "../Sheet.jsx";
+import Text from "../Text.jsx";
+import Touchable from "../Touchable.jsx";
+import useStyles from "./EditorBar.styles.js";
+
+/** Takes the focus from a field, so that what was typed into it counts before `then` runs. */
+const afterTyping = (then) => () => {
+  if (Keyboard.isVisible()) {
+    const hiding = Keyboard.addListener("keyboardDidHide", () => {
+      hiding.remove();
+      then();
+    });
+    Keyboard.dismiss();
+  } else {
+    Keyboard.dismiss();
+    then();
+  }
+};
+
+export default function EditorBar() {
+  const styles = useStyles();
+  const { wide } = useTheme();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const [open, setOpen] = useState(null);
+  const name = useSelector(selectName);
+  const isSaved = useSelector(selectIsSaved);
+  const canUndo = useSelector(selectCanUndo);
+  const canRedo = useSelector(selectCanRedo);
+  const has3D = useSelector((state) => canShowIn3D(selectScheme(state)));
+  const shared = useSelector((state) => open === "share" && selectScheme(state));
+
+  const save = afterTyping(useSaveScheme());
+  const undo = () => dispatch(undone());
+  const redo = () => dispatch(redone());
+  const close = () => setOpen(null);
+  useShortcuts({ "mod+z": undo, "mod+shift+z": redo, "mod+y": redo, "mod+s": save });
+
+  const rename = (typed) => {
+    dispatch(schemeRenamed(typed));
+    close();
+  };
+
+  const status = isSaved ? "On this device" : "Unsaved";
+  const title = (
+    <Touchable
+      aria-label={`Rename ${name}, ${status}`}
+      style={styles.title}
+      onPress={() => setOpen("rename")}
+    >
+      <Text
+        role="heading"
+        aria-level={1}
+        variant={wide ? "heading" : "control"}
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {name}
+      </Text>
+      <Text variant="caption" tone={isSaved ? "faint" : "accent"} numberOfLines={1}>
+        {status}
+      </Text>
+    </Touchable>
+  );
+  const history = (
+    <>
+      <IconButton label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={undo} />
+      <IconButton label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={redo} />
+    </>
+  );
+
+  return (
+    <>
+      <ScreenBar title={title} pinned={history}>
+        <IconButton
+          label="3D view"
+          icon="cube-outline"
+          disabled={!has3D}
+          onPress={afterTyping(() => navigation.navigate("Viewer"))}
+        />
+        <IconButton
+          label="Share"
+          icon="share-outline"
+          onPress={afterTyping(() => setOpen("share"))}
+        />
+        <IconButton
+          label="Save"
+          icon="save-outline"
+          tone={isSaved ? "text" : "accent"}
+          onPress={save}
+        />
+      </ScreenBar>
+      {shared && <ShareSheet scheme={shared} visible onClose={close} />}
+      <Sheet title="Rename scheme" visible={open === "rename"} onClose={close}>
+        <RenameForm name={name} onRename={rename} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { memo, useCallback, useState } from "react";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { groupParametersOf, parametersOf } from "../../../modules/studio/index.js";
+import { useRefusal } from "../../hooks/useRefusal.js";
+import { selectChosenItems, subjectOf } from "../../store/editorCommands.js";
+import { selectSelection } from "../../store/editorSlice.js";
+import AnnotationInspector from "./AnnotationInspector.jsx";
+import useStyles from "./Inspector.styles.js";
+import InspectorHeader from "./InspectorHeader.jsx";
+import Overview from "./Overview.jsx";
+import ParameterDeck from "./ParameterDeck.jsx";
+import ParameterList from "./ParameterList.jsx";
+
+// The inspector opens on the first of these that the selection has.
+const LEADING = ["Focal length", "Axis", "Tint", "Optic axis", "Opening", "Colour", "Angle", "X"];
+
+/** The selection's parameters: one at a time in the deck, and all at once in a side panel. */
+export default memo(function Inspector({ layout, room, multiSelect, commands }) {
+  const styles = useStyles();
+  const ids = useSelector(selectSelection);
+  const items = useSelector(selectChosenItems);
+  const [pickedByKind, setPickedByKind] = useState({});
+  const [refusal, refuse] = useRefusal(items);
+
+  const subject = subjectOf(items, ids);
+  const kind = subject.kind ?? "group";
+  const pick = useCallback(
+    ({ field }) => setPickedByKind((picked) => ({ ...picked, [kind]: field.label })),
+    [kind],
+  );
+  const report = useCallback(
+    (parameter, reason) => refuse(reason && { parameter, reason }),
+    [refuse],
+  );
+  const change = useCallback((...edit) => commands.change(ids, ...edit), [commands, ids]);
+
+  const isDeck = layout === "deck";
+  if (ids.length === 0)
+    return <Overview isDeck={isDeck} multiSelect={multiSelect} commands={commands} />;
+
+  const parameters = subject.kind ? parametersOf(subject) : groupParametersOf(subject);
+  const active = [pickedByKind[kind], ...LEADING]
+    .map((label) => parameters.find(({ field }) => field.label === label))
+    .find(Boolean);
+  const annotation = ids.length === 1 && items.annotations[0];
+  const Parameters = isDeck ? ParameterDeck : ParameterList;
+
+  return (
+    <View role="region" aria-label="Inspector" style={isDeck ? styles.deck : styles.panel}>
+      {room !== "cramped" && <InspectorHeader isDeck={isDeck} commands={commands} />}
+      {annotation && <AnnotationInspector annotation={annotation} />}
+      {active && !annotation && (
+        <Parameters
+          key={ids.join()}
+          parameters={parameters}
+          active={active}
+          room={room}
+          controlOf={(parameter) => ({
+            parameter,
+            value: parameter.get(subject),
+            problem: refusal?.parameter === parameter ? refusal.reason : undefined,
+            disabled: subject.locked,
+            onPick: pick,
+            onChange: change,
+            onProblem: report,
+          })}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,90 @@
+import { memo, useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { KIND_NAMES, KINDS } from "../../../modules/scheme/index.js";
+import { PRESETS } from "../../../modules/studio/index.js";
+import { useServices } from "../../context/ServicesContext.js";
+import SectionLabel from "../SectionLabel.jsx";
+import Text from "../Text.jsx";
+import Touchable from "../Touchable.jsx";
+import ElementPicture from "./ElementPicture.jsx";
+import useStyles from "./Palette.styles.js";
+
+const PICTURES = {
+  small: { kind: { width: 44, height: 30 }, preset: { width: 76, height: 46 } },
+  large: { kind: { width: 52, height: 42 }, preset: { width: 76, height: 62 } },
+};
+
+/** The ten kinds, and under them the presets of the chosen one. A tap on a preset adds it. */
+export default memo(function Palette({ layout, roomy, onAdd }) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const [chosen, setChosen] = useState(KIND_NAMES[0]);
+  const pictures = PICTURES[roomy ? "large" : "small"];
+
+  const kinds = (
+    <View role="tablist" aria-label="Palette" style={styles.kinds}>
+      {KIND_NAMES.map((kind) => (
+        <Touchable
+          key={kind}
+          role="tab"
+          aria-selected={kind === chosen}
+          style={[
+            styles.kind,
+            layout === "flanked" && styles.paired,
+            kind === chosen && styles.chosen,
+          ]}
+          onPress={() => {
+            haptics.tick();
+            setChosen(kind);
+          }}
+        >
+          <ElementPicture element={PRESETS[kind][0].element} {...pictures.kind} />
+          <Text variant="caption" tone={kind === chosen ? "accent" : "muted"} numberOfLines={1}>
+            {KINDS[kind].label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+
+  const presets = PRESETS[chosen].map(({ name, element }) => (
+    <Touchable
+      key={name}
+      aria-label={`Add ${name}`}
+      style={[styles.preset, styles[`${layout}Preset`]]}
+      onPress={() => onAdd(element)}
+    >
+      <ElementPicture lit element={element} {...pictures.preset} />
+      <View style={styles.caption}>
+        <Text variant="caption" style={styles.name}>
+          {name}
+        </Text>
+      </View>
+    </Touchable>
+  ));
+
+  if (layout === "deck") {
+    return (
+      <View style={styles.deck}>
+        {kinds}
+        <ScrollView
+          key={chosen}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.presets}
+        >
+          {presets}
+        </ScrollView>
+      </View>
+    );
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.panel}>
+      {kinds}
+      <SectionLabel>{`Add a ${KINDS[chosen].label.toLowerCase()}`}</SectionLabel>
+      <View style={[styles.presets, styles.wrapped]}>{presets}</View>
+    </ScrollView>
+  );
+});

@@ -1,0 +1,35 @@
+import { memo } from "react";
+
+import { useServices } from "../../context/ServicesContext.js";
+import { useSetting } from "../../hooks/useSetting.js";
+import { describeValue } from "../../utils/describeValue.js";
+import Text from "../Text.jsx";
+import Touchable from "../Touchable.jsx";
+import useStyles from "./ParameterChip.styles.js";
+
+/** A parameter's name and value in the phone's picker. */
+export default memo(function ParameterChip({ parameter, value, isActive, onPick }) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const [angleUnit] = useSetting("angleUnit");
+  const { field } = parameter;
+  const shown = describeValue(field, value, angleUnit);
+  return (
+    <Touchable
+      aria-label={`${field.label}: ${shown}`}
+      aria-expanded={isActive}
+      style={[styles.chip, isActive && styles.active]}
+      onPress={() => {
+        haptics.tick();
+        onPick(parameter);
+      }}
+    >
+      <Text variant="caption" tone={isActive ? "accent" : "muted"} numberOfLines={1}>
+        {field.label}
+      </Text>
+      <Text variant="control" numeric numberOfLines={1}>
+        {shown}
+      </Text>
+    </Touchable>
+  );
+});

@@ -1,0 +1,79 @@
+import { memo } from "react";
+
+import NumberField from "../fields/NumberField.jsx";
+import RulerSlider from "../fields/RulerSlider.jsx";
+import { useScrubGesture } from "../../hooks/useScrubGesture.js";
+import Text from "../Text.jsx";
+import ToggleRow from "../ToggleRow.jsx";
+import ChoiceControl from "./ChoiceControl.jsx";
+import useStyles from "./ParameterControl.styles.js";
+import VerticesControl from "./VerticesControl.jsx";
+import WavelengthsControl from "./WavelengthsControl.jsx";
+
+/** A parameter's callbacks in the form that fields take. Each returns the reason for a refusal. */
+function bind({ parameter, value, disabled, onChange, onProblem }) {
+  const change = (options) => (next) => {
+    const reason = onChange(parameter, next, options);
+    onProblem(parameter, reason);
+    return reason;
+  };
+  return {
+    field: parameter.field,
+    value,
+    disabled,
+    onChange: change(),
+    onNudge: change({ isNudge: true }),
+    onProblem: (reason) => onProblem(parameter, reason),
+  };
+}
+
+function ToggleControl({ field, value, disabled, inDeck, onChange }) {
+  const styles = useStyles();
+  return (
+    <ToggleRow
+      title={field.label}
+      value={value}
+      disabled={disabled}
+      onChange={onChange}
+      style={[styles.toggle, inDeck && styles.card]}
+    />
+  );
+}
+
+const CONTROLS = {
+  toggle: ToggleControl,
+  choice: ChoiceControl,
+  wavelengths: WavelengthsControl,
+  vertices: VerticesControl,
+};
+
+/** The control that suits a parameter's type, with the reason for a refusal under it. */
+export const ParameterControl = memo(function ParameterControl({
+  problem,
+  inDeck,
+  onPick,
+  ...props
+}) {
+  const { parameter } = props;
+  if (parameter.field.type === "number") {
+    return (
+      <NumberField hideLabel error={problem} onFocus={() => onPick(parameter)} {...bind(props)} />
+    );
+  }
+  const Control = CONTROLS[parameter.field.type];
+  return (
+    <>
+      <Control inDeck={inDeck} {...bind(props)} />
+      {problem && (
+        <Text role="alert" variant="detail" tone="danger">
+          {problem}
+        </Text>
+      )}
+    </>
+  );
+});
+
+export const ParameterRuler = memo(function ParameterRuler(props) {
+  const { onNudge, ...bound } = bind(props);
+  return <RulerSlider {...bound} {...useScrubGesture()} onChange={onNudge} />;
+});

@@ -1,0 +1,32 @@
+import { ScrollView, View } from "react-native";
+
+import Text from "../Text.jsx";
+import { ParameterRuler } from "./ParameterControl.jsx";
+import useStyles from "./ParameterList.styles.js";
+import ParameterRow from "./ParameterRow.jsx";
+
+/** A side panel's inspector: a row for each parameter, over one ruler for the number last used. */
+export default function ParameterList({ parameters, active, room, controlOf }) {
+  const styles = useStyles();
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rows}>
+        {parameters.map((parameter) => (
+          <ParameterRow
+            key={parameter.field.label}
+            isActive={parameter === active}
+            {...controlOf(parameter)}
+          />
+        ))}
+      </ScrollView>
+      {active.field.type === "number" && room !== "cramped" && (
+        <View style={styles.footer}>
+          <Text variant="caption" tone="accent" style={styles.centred}>
+            {active.field.label}
+          </Text>
+          <ParameterRuler key={active.field.label} {...controlOf(active)} />
+        </View>
+      )}
+    </>
+  );
+}

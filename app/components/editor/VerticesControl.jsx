@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { midpoint } from "../../../modules/editing/index.js";
+import { formatNumber } from "../../utils/numbers.js";
+import NumberField from "../fields/NumberField.jsx";
+import ItemStrip from "./ItemStrip.jsx";
+import useStyles from "./ItemStrip.styles.js";
+
+const chipOf = (vertex) => ({ label: vertex.map((mm) => formatNumber(mm, 0)).join(", ") });
+
+/** A polygon's corners, along and across its element's axis. A new one splits the next edge. */
+export default function VerticesControl(list) {
+  const styles = useStyles();
+  const [picked, setPicked] = useState(0);
+  const { field, value, disabled, onChange, onProblem } = list;
+  const index = Math.min(picked, value.length - 1);
+  const vertex = value[index];
+
+  const change = (axis, mm) => {
+    const moved = vertex.map((old, i) => (i === axis ? mm : old));
+    return onChange(value.map((old, i) => (i === index ? moved : old)));
+  };
+
+  return (
+    <>
+      <ItemStrip
+        {...list}
+        index={index}
+        chipOf={chipOf}
+        newItem={() => midpoint(vertex, value[(index + 1) % value.length])}
+        onIndex={setPicked}
+      />
+      <View key={index} style={styles.row}>
+        {["along", "across"].map((way, axis) => (
+          <NumberField
+            key={way}
+            hideLabel
+            label={`Vertex ${way}`}
+            field={field.item}
+            value={vertex[axis]}
+            disabled={disabled}
+            style={styles.fill}
+            onChange={(mm) => change(axis, mm)}
+            onProblem={onProblem}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { lightColor, PALETTES, VISIBLE_NM, wavelengthRgb } from "../../../modules/drawing/index.js";
+import { useScrubGesture } from "../../hooks/useScrubGesture.js";
+import { formatNumber } from "../../utils/numbers.js";
+import NumberField from "../fields/NumberField.jsx";
+import RulerSlider from "../fields/RulerSlider.jsx";
+import ItemStrip from "./ItemStrip.jsx";
+import useStyles from "./ItemStrip.styles.js";
+
+/** The middle of the widest stretch of the visible spectrum that the list leaves out. */
+function missingColour(list) {
+  const [violet, red] = VISIBLE_NM;
+  const marks = [violet, ...list.filter((nm) => nm > violet && nm < red), red].sort(
+    (a, b) => a - b,
+  );
+  const gaps = marks.slice(1).map((nm, i) => nm - marks[i]);
+  const widest = gaps.indexOf(Math.max(...gaps));
+  return Math.round(marks[widest] + gaps[widest] / 2);
+}
+
+export default function WavelengthsControl({ onNudge, ...list }) {
+  const styles = useStyles();
+  const [picked, setPicked] = useState(0);
+  const { field, value, disabled, onChange, onProblem } = list;
+  const index = Math.min(picked, value.length - 1);
+  const withItem = (nm) => value.map((old, i) => (i === index ? nm : old));
+  const item = { field: field.item, value: value[index], disabled, onProblem };
+
+  const chipOf = (nm) => ({
+    label: formatNumber(nm),
+    leading: (
+      <View
+        style={[styles.dot, { backgroundColor: lightColor(wavelengthRgb(nm), PALETTES.dark) }]}
+      />
+    ),
+  });
+
+  return (
+    <>
+      <ItemStrip
+        {...list}
+        index={index}
+        chipOf={chipOf}
+        newItem={() => missingColour(value)}
+        onIndex={setPicked}
+      />
+      <View key={index} style={styles.row}>
+        <NumberField
+          {...item}
+          hideLabel
+          style={styles.short}
+          onChange={(nm) => onChange(withItem(nm))}
+        />
+        <RulerSlider
+          {...item}
+          {...useScrubGesture()}
+          style={styles.fill}
+          onChange={(nm) => onNudge(withItem(nm))}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,142 @@
+import { useCallback, useRef, useState } from "react";
+import { View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { useEditorCommands } from "../../hooks/useEditorCommands.js";
+import { useEditorLayout } from "../../hooks/useEditorLayout.js";
+import { useEditorShortcuts } from "../../hooks/useEditorShortcuts.js";
+import { useMeasure } from "../../hooks/useMeasure.js";
+import { useSelectionInView } from "../../hooks/useSelectionInView.js";
+import { useSetting } from "../../hooks/useSetting.js";
+import { useTrace } from "../../hooks/useTrace.js";
+import * as editor from "../../store/editorSlice.js";
+import Board from "../board/Board.jsx";
+import MeasurePanel from "../measure/MeasurePanel.jsx";
+import ReadoutStrip from "../measure/ReadoutStrip.jsx";
+import Viewfinder from "../Viewfinder.jsx";
+import BoardAdvice from "./BoardAdvice.jsx";
+import Dock from "./Dock.jsx";
+import Inspector from "./Inspector.jsx";
+import Palette from "./Palette.jsx";
+import useStyles from "./Workspace.styles.js";
+
+// In a "cramped" workspace the phone's keyboard is open, and the deck keeps only its field.
+function roomOf(layout, height) {
+  if (height < (layout === "deck" ? 480 : 230)) return "cramped";
+  return height < 690 ? "short" : "tall";
+}
+
+/** Everything under the editor's bar: the board, its readouts and tools, and the panels. */
+export default function Workspace() {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const scheme = useSelector(editor.selectScheme);
+  const selection = useSelector(editor.selectSelection);
+  const [snapping] = useSetting("snapping");
+  const [mode, setMode] = useState("build");
+  const [height, setHeight] = useState(Infinity);
+  const { rays, settled } = useTrace(scheme.elements);
+  const isMeasuring = mode === "measure";
+  const measure = useMeasure({ scheme, rays, settled, active: isMeasuring });
+
+  const boardRef = useRef(null);
+  const sight = useSelectionInView(boardRef);
+  const commands = useEditorCommands(sight);
+  const fit = useCallback(() => boardRef.current.fit(), []);
+  const showPalette = useCallback(() => {
+    commands.select([]);
+    setMode("build");
+  }, [commands]);
+  useEditorShortcuts(commands, {
+    onFit: fit,
+    onEscape: selection.length > 0 ? () => commands.select([]) : showPalette,
+  });
+
+  const layout = useEditorLayout();
+  const room = roomOf(layout, height);
+  const isDeck = layout === "deck";
+  const takesTurns = isDeck || layout === "side";
+  const inspects = mode === "select" || (mode === "build" && selection.length > 0);
+  const unlessCramped = room === "cramped" && styles.hidden;
+  const panel = isDeck ? [styles.deck, styles[room]] : [styles.panel, styles[`${layout}Panel`]];
+
+  const dock = (
+    <View style={unlessCramped}>
+      <Dock
+        upright={layout === "side"}
+        mode={mode}
+        showsPalette={mode === "build" && !inspects}
+        onAdd={takesTurns ? showPalette : undefined}
+        onMode={setMode}
+        onFit={fit}
+        commands={commands}
+      />
+    </View>
+  );
+  const tools = isMeasuring ? (
+    <View style={[styles.panel, styles[`${layout}Panel`], isDeck && styles[`${room}Instruments`]]}>
+      <MeasurePanel measure={measure} boardRef={boardRef} />
+    </View>
+  ) : (
+    <View
+      style={[
+        panel,
+        layout === "flanked" && styles.narrow,
+        takesTurns && inspects && styles.hidden,
+      ]}
+    >
+      <Palette layout={layout} roomy={room === "tall"} onAdd={commands.add} />
+    </View>
+  );
+
+  return (
+    <View
+      style={styles.workspace}
+      onLayout={({ nativeEvent }) => setHeight((old) => nativeEvent.layout.height || old)}
+    >
+      <View style={[styles.body, styles[`${layout}Body`]]}>
+        {layout === "side" && dock}
+        {layout === "flanked" && tools}
+        <View style={styles.stage}>
+          <Viewfinder>
+            <View style={styles.fill} onLayout={sight.onLayout}>
+              <Board
+                ref={boardRef}
+                scheme={scheme}
+                rays={rays}
+                selection={selection}
+                multiSelect={mode === "select"}
+                snapping={snapping}
+                marks={measure.marks}
+                onTap={measure.onTap}
+                onSelect={(ids) => dispatch(editor.selected(ids))}
+                onDragStart={() => dispatch(editor.gestureStarted())}
+                onDrag={(changed) => dispatch(editor.itemsChanged(changed))}
+                onDragEnd={() => dispatch(editor.gestureEnded())}
+                onDragCancel={() => dispatch(editor.gestureCancelled())}
+                onViewChange={(view) => dispatch(editor.viewChanged(view))}
+              />
+              {scheme.elements.length === 0 && <BoardAdvice />}
+            </View>
+          </Viewfinder>
+          {room !== "cramped" && (
+            <ReadoutStrip elements={scheme.elements} rays={rays} settled={settled} />
+          )}
+          {!takesTurns && dock}
+        </View>
+        <View style={[styles.tray, styles[`${layout}Tray`]]}>
+          {layout !== "flanked" && tools}
+          <View style={[panel, takesTurns && !inspects && styles.hidden]}>
+            <Inspector
+              layout={layout}
+              room={room}
+              multiSelect={mode === "select"}
+              commands={commands}
+            />
+          </View>
+        </View>
+      </View>
+      {isDeck && dock}
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import { useSelector } from "react-redux";
+
+import EditorBar from "../components/editor/EditorBar.jsx";
+import Workspace from "../components/editor/Workspace.jsx";
+import DraftGuard from "../components/library/DraftGuard.jsx";
+import Screen from "../components/Screen.jsx";
+import { selectOpenings, selectScheme } from "../store/editorSlice.js";
+
+export default function EditorScreen() {
+  const isOpen = useSelector((state) => selectScheme(state) !== null);
+  const openings = useSelector(selectOpenings);
+  return (
+    <Screen>
+      <DraftGuard />
+      {isOpen && <EditorBar />}
+      {isOpen && <Workspace key={openings} />}
+    </Screen>
+  );
+}
