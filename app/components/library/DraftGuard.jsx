@@ -15,7 +15,11 @@ export default function DraftGuard() {
   const settle = useSettleChanges();
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (!(await settle())) return;
+    if (!(await settle())) {
+      // After a reload, a refused Back leaves the wrong address. Any change of state rewrites it.
+      navigation.setParams({});
+      return;
+    }
     navigation.dispatch(data.action);
     if (selectHasChanges(store.getState())) store.dispatch(editorClosed());
   });
