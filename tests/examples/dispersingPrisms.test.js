@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 
 import { glass } from "../../app/content/examples/parts.js";
 import { LINE_NM } from "../../modules/materials/index.js";
-import { assertNear, checkExample } from "./support/checkExample.js";
+import { assertNear } from "../support/optics.js";
+import { checkExample } from "./support/checkExample.js";
 
 const VIOLET = { wavelengthNm: 410 };
 const DEEP_RED = { wavelengthNm: 685 };
@@ -31,4 +32,72 @@ checkExample("white-light", ({ bench, figure, says, tries }) => {
 
   const even = tries("**Cauchy B** to 0", { prism: { glass: { ...glass("f2"), B: 0 } } });
   assertNear(even.beam("lamp").spreadDeg, 0);
+});
+
+checkExample("undoing-a-prism", ({ bench, figure, says, tries }) => {
+  const ribbon = bench.beam("lamp", { from: "twin", onto: "screen" });
+  assertNear(ribbon.share, 1);
+  figure(ribbon.turnDeg, "0.000000");
+  figure(ribbon.spreadDeg, "0.000000");
+  says`out over ${bench.beam("lamp", { from: "first" }).spreadDeg}°`;
+  says`a total bend of ${ribbon.turnDeg}°`;
+  says`a ribbon ${ribbon.widthMm} mm wide`;
+
+  const close = tries("Prism 2 up close, to an **X** of 38 mm and a **Y** of −8 mm", {
+    twin: { x: 38, y: -8 },
+  });
+  assertNear(close.beam("lamp").spreadDeg, 0);
+  says`narrows to ${close.beam("lamp").widthMm} mm`;
+
+  const unlike = tries("**Material** of Prism 2 to F2", { twin: { glass: glass("f2") } });
+  says`leave ${unlike.beam("lamp").spreadDeg}° apart`;
+});
+
+checkExample("direct-vision", ({ bench, figure, says, tries }) => {
+  const yellowTurn = (lit, lamp) => leaving(lit, lamp, LINE_NM.d).turnDeg;
+  const apexOf = (id) => bench.element(id).props.apexDeg;
+  figure(yellowTurn(bench, "upper-lamp"), "0.0");
+  const crownTurn = bench.beam("upper-lamp", { from: "crown" }).turnDeg;
+  says`a ${apexOf("crown")}° wedge of crown bends the ray down by ${-crownTurn}°`;
+  says`An ${apexOf("flint")}° wedge`;
+  says`within ${Math.abs(yellowTurn(bench, "upper-lamp"))}°`;
+  says`A fan of ${bench.beam("upper-lamp").spreadDeg}°`;
+  assertNear(yellowTurn(bench, "lower-lamp"), 0, 0.1);
+  assert.ok(bench.paths("lower-lamp").every((path) => path.length === 5));
+  says`now ${bench.beam("lower-lamp").spreadDeg}° wide`;
+
+  const thinned = tries("Prism 2, to an **Apex angle** of 4.8°", { flint: { apexDeg: 4.8 } });
+  assertNear(thinned.beam("upper-lamp").spreadDeg, 0, 0.005);
+  says`${-yellowTurn(thinned, "upper-lamp")}° of bend survives`;
+
+  const lighter = tries("**Material** of Prism 4, the dense flint, to SF2", {
+    "fat-flint": { glass: glass("sf2") },
+  });
+  says`dives by ${-yellowTurn(lighter, "lower-lamp")}°`;
+});
+
+checkExample("ice-halo", ({ bench, figure, says, tries, marks }) => {
+  const YELLOW = { wavelengthNm: 585 };
+  const bendOf = (sky, colour = YELLOW) => -sky.beam("sun", { from: "ice-3", ...colour }).turnDeg;
+  const least = bendOf(bench);
+  figure(least, "21.8");
+  marks(least);
+  says`a 60° prism`;
+  says`a range of ${bench.element("ice-1").angleDeg - bench.element("ice-5").angleDeg}°`;
+  says`only ${bench.beam("sun", YELLOW).spreadDeg}° between them`;
+  says`less than ${least}°, the minimum for an index of ${bench.index("ice-3")}`;
+  says`${bendOf(bench, DEEP_RED)}° against ${bendOf(bench, VIOLET)}° for violet`;
+
+  const spun = tries("Medium 3, either way. At an **Angle** of −20°", {
+    "ice-3": { angleDeg: -20 },
+  });
+  says`is bent by ${bendOf(spun)}°`;
+  for (const angleDeg of [-25, -15, -12, -10, -5, 0]) {
+    assert.ok(bendOf(bench.with({ "ice-3": { angleDeg } })) > least);
+  }
+
+  const silica = tries("**Material** of Medium 3 to Fused silica", {
+    "ice-3": { glass: glass("fused-silica") },
+  });
+  says`stand ${bendOf(silica)}° from the Sun`;
 });

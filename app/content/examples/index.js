@@ -1,8 +1,9 @@
 import { createScheme } from "../../../modules/scheme/index.js";
 import lenses from "./lenses/index.js";
 import prisms from "./prisms/index.js";
+import telescopes from "./telescopes/index.js";
 
-const BY_CATEGORY = { Lenses: lenses, Prisms: prisms };
+const BY_CATEGORY = { Lenses: lenses, Telescopes: telescopes, Prisms: prisms };
 
 // A fixed date keeps the bundled schemes the same on every launch.
 const BUNDLED_AT = "2027-01-01T00:00:00.000Z";

@@ -1,5 +1,6 @@
 // What examples are written with. docs/adding-an-example.md shows them in use.
-import { RADIANS_PER_DEGREE, toWorld } from "../../../modules/engine/index.js";
+import { toWorld } from "../../../modules/engine/index.js";
+import { headingDeg, turnDeg } from "../../../modules/instruments/index.js";
 import { GLASSES } from "../../../modules/materials/index.js";
 
 /** A builder of one kind of element, from its id and its place and props side by side. */
@@ -66,7 +67,7 @@ export const aimedAt = (point, angleDeg, distance) => past(point, angleDeg, -dis
 
 /** The place and spread of a point source whose rays fan out to just cover a line's two ends. */
 export function fanningFrom([x, y], ...ends) {
-  const [a, b] = ends.map(([endX, endY]) => Math.atan2(endY - y, endX - x) / RADIANS_PER_DEGREE);
-  const turn = ((b - a + 540) % 360) - 180;
+  const [a, b] = ends.map((end) => headingDeg([x, y], end));
+  const turn = turnDeg(a, b);
   return { x, y, angleDeg: rounded(a + turn / 2), spreadDeg: rounded(Math.abs(turn)) };
 }

@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 
 import { cosDeg, sinDeg } from "../../../modules/engine/index.js";
+import { turnDeg } from "../../../modules/instruments/index.js";
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 const mean = (values) => sum(values) / values.length;
 const range = (values) => Math.max(...values) - Math.min(...values);
 
-/** The turn from one heading to another, from −180° to 180°, counter-clockwise positive. */
-const turnDeg = (fromDeg, toDeg) => ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
+export const tanDeg = (degrees) => sinDeg(degrees) / cosDeg(degrees);
 
 const launchOf = (segment) => (segment.parent ? launchOf(segment.parent) : segment);
 

@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { examples } from "../../../app/content/index.js";
+import { annotationReading } from "../../../modules/instruments/index.js";
 import { ELEMENT_FIELDS, elementName, KINDS } from "../../../modules/scheme/index.js";
+import { assertNear } from "../../support/optics.js";
 import { createBench } from "./bench.js";
 
 const NUMBER = String.raw`−?\d+(?:\.\d+)?`;
@@ -15,12 +17,7 @@ const LONE_NUMBER = /.{0,25}(?<![A-Z\d])\d+(?![A-Z\d]).{0,25}/g;
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
 const valueOf = (written) => Number(written.replace("−", "-"));
 
-export function assertNear(actual, expected, tolerance = 1e-6) {
-  assert.ok(
-    Math.abs(actual - expected) <= tolerance,
-    `${actual} is not ${expected} ± ${tolerance}.`,
-  );
-}
+const readingOf = (mark) => parseFloat(annotationReading(mark, "deg"));
 
 function assertRoundsTo(measured, written, where) {
   const decimals = written.split(".")[1]?.length ?? 0;
@@ -54,6 +51,7 @@ function assertDescribes(words, changes, bench) {
  * in the note:
  *   figure(measured, "52.04")     the trace gives the textbook figure, to its last digit
  *   says`a focus ${mm} mm away`   the note has these words, with each value rounded as it is there
+ *   marks(…measured)              its rulers and protractors, in order, read these values
  *   tries(words, changes, added)  the note suggests this experiment; returns the bench after it
  */
 export function checkExample(id, check) {
@@ -82,6 +80,11 @@ export function checkExample(id, check) {
       says(pieces, ...measured) {
         const [words, ...written] = quote(pieces);
         written.forEach((number, i) => assertRoundsTo(measured[i], number, `"${words}"`));
+      },
+      marks(...measured) {
+        const readings = scheme.annotations.filter(({ kind }) => kind !== "label").map(readingOf);
+        assert.equal(readings.length, measured.length);
+        readings.forEach((reading, i) => assertNear(reading, measured[i], 0.011));
       },
       tries(words, changes, added) {
         quote([words]);

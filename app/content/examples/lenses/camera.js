@@ -9,7 +9,7 @@ import { aimedAt, screen, slit, source } from "../parts.js";
 export function camera(design, { widthsMm, stop, sensorMm, startX, bundles }) {
   const { lenses, stopX, imageX } = designElements(design, { widthsMm });
   const sources = bundles.map(({ id, fieldDeg = 0, pupilX = 0, ...props }) =>
-    source(id, { ...aimedAt([pupilX, 0], fieldDeg, pupilX - startX), rayCount: 9, ...props }),
+    source(id, { ...aimedAt([pupilX, 0], fieldDeg, pupilX - startX), rayCount: 5, ...props }),
   );
   return [
     ...sources,

@@ -1,5 +1,5 @@
 import { sonnarF2 } from "../../designs/index.js";
-import { BLUE, GREEN, RED } from "../parts.js";
+import { CYAN, RED } from "../parts.js";
 import { camera } from "./camera.js";
 
 export default {
@@ -8,13 +8,12 @@ export default {
   idea: "High speed with only six air faces",
   elements: camera(sonnarF2, {
     widthsMm: [57, 50, 47, 44, 33, 33],
-    stop: { widthMm: 30, lengthMm: 50 },
+    stop: { widthMm: 30, lengthMm: 33.5 },
     sensorMm: 74,
-    startX: -72,
+    startX: -30,
     bundles: [
-      { id: "centre", wavelengthsNm: RED, beamWidthMm: 49, rayCount: 11 },
-      { id: "rising", wavelengthsNm: GREEN, beamWidthMm: 22, fieldDeg: 18, pupilX: 51.7 },
-      { id: "falling", wavelengthsNm: BLUE, beamWidthMm: 22, fieldDeg: -18, pupilX: 51.7 },
+      { id: "centre", wavelengthsNm: RED, beamWidthMm: 49, rayCount: 7 },
+      { id: "rising", wavelengthsNm: CYAN, beamWidthMm: 22, fieldDeg: 18, pupilX: 51.7 },
     ],
   }),
   note: `

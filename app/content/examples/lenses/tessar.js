@@ -10,7 +10,7 @@ export default {
     widthsMm: [22, 16, 19, 19],
     stop: { widthMm: 12, lengthMm: 26 },
     sensorMm: 46,
-    startX: -30,
+    startX: -14,
     bundles: [
       { id: "centre", wavelengthsNm: YELLOW, beamWidthMm: 14 },
       { id: "rising", wavelengthsNm: BLUE, beamWidthMm: 12, fieldDeg: 22, pupilX: 11.8 },
@@ -33,7 +33,7 @@ camera, or a flat "pancake" lens on a new one, you may well have met this layout
 
 ## What is the seam worth?
 
-- Make the **Back radius** of Lens 3 and the **Front radius** of Lens 4 flat. Blue now focuses 3.2
+- Make the **Back radius** of Lens 3 and the **Front radius** of Lens 4 flat. Blue now focuses 3.3
   mm further back than yellow, so no position of the sensor suits both.
 - Undo that, and set the screen's **X** to 66 mm. The yellow point swells to a patch 0.9 mm wide,
   which is all that "out of focus" means.

@@ -1,3 +1,21 @@
+import binocularPrism from "./binocularPrism.js";
+import diamond from "./diamond.js";
+import directVision from "./directVision.js";
+import iceHalo from "./iceHalo.js";
+import minimumDeviation from "./minimumDeviation.js";
+import pentaprism from "./pentaprism.js";
+import thinWedge from "./thinWedge.js";
+import undoingAPrism from "./undoingAPrism.js";
 import whiteLight from "./whiteLight.js";
 
-export default [whiteLight];
+export default [
+  whiteLight,
+  minimumDeviation,
+  undoingAPrism,
+  thinWedge,
+  binocularPrism,
+  pentaprism,
+  directVision,
+  iceHalo,
+  diamond,
+];

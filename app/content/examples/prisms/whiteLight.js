@@ -6,9 +6,9 @@ export default {
   title: "White light",
   idea: "The index of glass depends on colour",
   elements: [
-    source("lamp", { ...aimedAt([-10, 5.774], 24.1, 36), wavelengthsNm: WHITE_LIGHT_NM }),
-    prism("prism", { glass: glass("f2"), coated: true }),
-    screen("screen", { x: 110, y: -40, angleDeg: -90, lengthMm: 44 }),
+    source("lamp", { ...aimedAt([-12, 9], 14.1, 34), wavelengthsNm: WHITE_LIGHT_NM }),
+    prism("prism", { angleDeg: -10, sideMm: 54, glass: glass("f2"), coated: true }),
+    screen("screen", { x: 108, y: -62, angleDeg: -106, lengthMm: 64 }),
   ],
   note: `
 The prism adds nothing to the beam. Every colour on the screen was already in the white light,

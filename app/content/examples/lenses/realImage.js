@@ -1,0 +1,38 @@
+import { fanningFrom, lens, ORANGE, screen, source } from "../parts.js";
+
+export default {
+  id: "real-image",
+  title: "A real image",
+  idea: "Rays from one point meet again",
+  elements: [
+    source("tip", {
+      ...fanningFrom([-150, 80], [0, -115], [0, 80]),
+      wavelengthsNm: ORANGE,
+      rayCount: 7,
+    }),
+    lens("lens", { widthMm: 260, idealFocalMm: 100 }),
+    screen("screen", { x: 300, y: -50, lengthMm: 320 }),
+  ],
+  overlays: { axis: true, objectArrows: true },
+  note: `
+The tip of the arrow on the left throws light in many directions. Left alone, those rays would never
+meet again. The lens bends each one by a different amount, more at the rim and not at all in the
+middle, and the amounts are exactly right to gather them at a single point. Every other point of the
+arrow gets the same treatment, so a copy of it appears on the screen, upside down.
+
+The copy is called *real* because light really passes through it. Put paper there, or a camera
+sensor, or your retina, and the picture is on it. A cinema screen holds nothing else.
+
+Where it forms follows one short rule: 1/u + 1/v = 1/f. Here the object distance u is 150 mm and the
+focal length f is 100 mm, which leaves 300 mm for the image distance v. Twice as far away means
+twice as tall. Check the top ray, too: it sets off parallel to the axis, so the lens must send it
+through the focal point, F.
+
+## Predict, then drag
+
+1. Set the source's **X** to −200 mm. The image comes in to 200 mm and is life size, while the
+   screen, left behind, catches only a blur.
+2. Now bring its **X** to −100 mm, level with the focal point. The rays leave parallel and the image
+   has gone off to infinity. You have built a searchlight.
+`,
+};

@@ -1,0 +1,38 @@
+import { aimedAt, GREEN, label, lens, RED, source } from "../parts.js";
+
+const STARLIGHT = { rayCount: 5, beamWidthMm: 90 };
+
+export default {
+  id: "galileo",
+  title: "Galileo's telescope",
+  idea: "A diverging eyepiece keeps the view upright",
+  elements: [
+    source("centre-star", { ...STARLIGHT, x: -30, wavelengthsNm: GREEN }),
+    source("high-star", { ...STARLIGHT, ...aimedAt([0, 0], -4, 30), wavelengthsNm: RED }),
+    lens("objective", { widthMm: 110, idealFocalMm: 200 }),
+    lens("eyepiece", { x: 150, widthMm: 60, idealFocalMm: -50 }),
+  ],
+  annotations: [label("Objective", [0, 66]), label("Eyepiece", [150, 44]), label("Eye", [220, 24])],
+  note: `
+In this telescope the light never comes to a focus. The objective starts it towards one, 200 mm
+away, but a diverging eyepiece steps in 50 mm early and straightens the rays out again. Its focal
+length is −50 mm, exactly what that takes.
+
+Since the rays never cross, nothing gets turned over. The red bundle enters sloping down and leaves
+sloping down, 4 times as steeply. You get an upright view from just two lenses, in a tube only 150
+mm long. Opera glasses and toy spyglasses are made this way, and so are many of the little
+telescopes that dentists wear on their spectacles.
+
+So why isn't every telescope like it? Look at what comes out. The red and green bundles are already
+parting company as they leave the eyepiece, and there is nowhere to put your eye where all of both
+will enter. In Kepler's design they cross at one convenient spot. Here you seem to peer through a
+keyhole, and the keyhole shrinks as the magnification grows.
+
+## Push your luck
+
+- For twice the power, set the **Ideal focal length** of Lens 2 to −25 mm and its **X** to 175 mm.
+  The two bundles no longer overlap at all.
+- Reveal the focus that never was, by turning off **Switched on** for Lens 2. The green rays meet 50
+  mm beyond it.
+`,
+};
