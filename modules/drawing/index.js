@@ -9,6 +9,7 @@ export { drawScheme } from "./drawScheme.js";
 export { lockBadge } from "./elements/badges.js";
 export {
   elementShapes,
+  elementsInView,
   shapesOverLight,
   shapesUnderLight,
   stackElements,

@@ -68,7 +68,14 @@ function faceGrip(props, face, name, side) {
     };
   }
   const id = side < 0 ? "curvature-front" : "curvature-back";
-  return { id, type: "curvature", at: [face.vertexU, 0], outward: [side, 0], axis: U, pull };
+  return {
+    id,
+    type: "curvature",
+    at: [face.vertexU, 0],
+    outward: [side, 0],
+    axis: [side, 0],
+    pull,
+  };
 }
 
 function focusGrip({ idealFocalMm }) {

@@ -1,25 +1,19 @@
-import { cosDeg, RADIANS_PER_DEGREE, sinDeg } from "../engine/index.js";
+import { cosDeg, sinDeg } from "../engine/index.js";
+import { distance, headingDeg, nearestOnSegment } from "../instruments/index.js";
+
+export { distance, headingDeg, nearestOnSegment };
 
 export const plus = (a, b) => [a[0] + b[0], a[1] + b[1]];
 export const minus = (a, b) => [a[0] - b[0], a[1] - b[1]];
 export const times = (a, factor) => [a[0] * factor, a[1] * factor];
 export const dot = (a, b) => a[0] * b[0] + a[1] * b[1];
-export const distance = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1]);
 export const midpoint = (a, b) => times(plus(a, b), 0.5);
 
 export const originOf = (element) => [element.x, element.y];
 export const directionOf = (degrees) => [cosDeg(degrees), sinDeg(degrees)];
-export const headingDeg = (from, to) =>
-  Math.atan2(to[1] - from[1], to[0] - from[0]) / RADIANS_PER_DEGREE;
 
 /** What is left of `value` after the nearest multiple of `period`. */
 export const remainder = (value, period) => value - period * Math.round(value / period);
-
-export function nearestOnSegment(point, from, to) {
-  const along = minus(to, from);
-  const t = dot(minus(point, from), along) / dot(along, along) || 0;
-  return plus(from, times(along, Math.min(1, Math.max(0, t))));
-}
 
 /** The item with the least `measure`, if that is within `reach`. The last of equals wins. */
 export function nearest(items, measure, reach) {

@@ -1,10 +1,12 @@
 import { View } from "react-native";
-import Svg from "react-native-svg";
+import Svg, { G } from "react-native-svg";
 
 import {
   annotationShapes,
   clamp,
+  elementsInView,
   guideShapes,
+  rayShapes,
   reticleShapes,
   shapesOverLight,
   shapesUnderLight,
@@ -29,11 +31,15 @@ function sideFor({ from, finger: [x, y] }, frame, size) {
 }
 
 /** The board under the dragged handle at twice the size, with the value being set. */
-export default function Magnifier({ drag, frame, stack, annotations, rayShapes }) {
+export default function Magnifier({ drag, frame, stack, scheme, rays }) {
   const styles = useStyles();
   const size = Math.round(clamp(0.32 * Math.min(frame.width, frame.height), 96, 168));
   const span = size / MAGNIFICATION;
-  const [x, y] = toScreen(frame, drag.handle.point);
+  const [cx, cy] = drag.handle.point;
+  const [left, top] = toScreen(frame, [cx, cy]).map((middle) => middle - span / 2);
+  // Elements are the board's own drawings, enlarged. Rays are drawn afresh, as few pass this way.
+  const closeUp = { ...frame, cx, cy, zoom: MAGNIFICATION * frame.zoom, width: size, height: size };
+  const near = elementsInView(stack, { ...frame, cx, cy, width: span, height: span });
   const readings = drag.readings.map(({ value, unit }) =>
     value === null ? "Flat" : formatAmount(Number(value.toFixed(3)), unit, frame),
   );
@@ -44,12 +50,14 @@ export default function Magnifier({ drag, frame, stack, annotations, rayShapes }
       style={[styles.corner, styles[sideFor(drag, frame, size)]]}
     >
       <View style={styles.lens}>
-        <Svg width={size} height={size} viewBox={`${x - span / 2} ${y - span / 2} ${span} ${span}`}>
+        <Svg width={size} height={size} viewBox={`${left} ${top} ${span} ${span}`}>
           <Grid frame={frame} />
-          <DrawnEach draw={shapesUnderLight} items={stack} frame={frame} />
-          <Shapes shapes={rayShapes} />
-          <DrawnEach draw={shapesOverLight} items={stack} frame={frame} />
-          <DrawnEach draw={annotationShapes} items={annotations} frame={frame} />
+          <DrawnEach draw={shapesUnderLight} items={near} frame={frame} />
+          <G transform={`translate(${left} ${top}) scale(${1 / MAGNIFICATION})`}>
+            {rays && <Shapes shapes={rayShapes(scheme, rays.draft ?? rays, closeUp)} />}
+          </G>
+          <DrawnEach draw={shapesOverLight} items={near} frame={frame} />
+          <DrawnEach draw={annotationShapes} items={scheme.annotations} frame={frame} />
           {drag.snap && <Shapes shapes={guideShapes(drag.snap, frame)} />}
           <Shapes shapes={reticleShapes(drag.handle.point, frame)} />
         </Svg>

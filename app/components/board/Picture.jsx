@@ -2,6 +2,7 @@ import { useMemo } from "react";
 
 import {
   annotationShapes,
+  elementsInView,
   lockBadge,
   marqueeShapes,
   overlayShapes,
@@ -37,7 +38,7 @@ export default function Picture({
   const [wavelengthDisplay] = useSetting("wavelengthDisplay");
   const { elements, annotations } = scheme;
   const drag = held?.drag;
-  const stack = useMemo(() => stackElements(elements), [elements]);
+  const stack = useMemo(() => stackElements(elementsInView(elements, frame)), [elements, frame]);
   const light = useRayPicture(scheme, rays, frame, Boolean(drag));
   const overlays = useMemo(
     () => (rays ? overlayShapes(scheme, rays, frame) : []),
@@ -45,7 +46,7 @@ export default function Picture({
   );
   const extras = useMemo(() => marks?.(frame) ?? [], [marks, frame]);
   const selected = [...elements, ...annotations].filter(({ id }) => selection.includes(id));
-  const locked = handles === "all" ? elements.filter((element) => element.locked) : [];
+  const locked = handles === "all" ? stack.filter((element) => element.locked) : [];
 
   return (
     <>
@@ -79,15 +80,7 @@ export default function Picture({
         </Layer>
       </Stage>
       <ScaleBar zoom={frame.zoom} />
-      {drag && (
-        <Magnifier
-          drag={drag}
-          frame={frame}
-          stack={stack}
-          annotations={annotations}
-          rayShapes={light.shapes}
-        />
-      )}
+      {drag && <Magnifier drag={drag} frame={frame} stack={stack} scheme={scheme} rays={rays} />}
     </>
   );
 }

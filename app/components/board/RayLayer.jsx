@@ -7,7 +7,7 @@ import Shapes from "./Shapes.jsx";
 import { Layer } from "./Stage.jsx";
 
 const Rays = ({ picture, testID }) => (
-  <Layer frame={picture.frame} testID={testID}>
+  <Layer frame={picture.frame} isCostly={Boolean(picture.rays)} testID={testID}>
     <Shapes shapes={picture.shapes} />
   </Layer>
 );

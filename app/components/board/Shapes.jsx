@@ -27,7 +27,7 @@ export default memo(function Shapes({ shapes }) {
         </Text>
       ));
     }
-    if (!shape.sheen) return <Path key={index} {...pathAttributes(shape)} />;
+    if (!shape.sheen) return <Path key={shape.key ?? index} {...pathAttributes(shape)} />;
     const id = `${prefix}-${index}`;
     return (
       <Fragment key={index}>

@@ -32,13 +32,14 @@ export function Stage({ frame, liveView, children }) {
   );
 }
 
-export function Layer({ frame, testID, children }) {
+export function Layer({ frame, isCostly, testID, children }) {
   const { width, height } = frame;
   const transform = transformBetween(frame, useContext(CommonView));
   return (
     <View
       style={[
         styles.layer,
+        isCostly && styles.costly,
         { marginLeft: -width / 2, marginTop: -height / 2, width, height, transform },
       ]}
     >

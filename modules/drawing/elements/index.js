@@ -1,4 +1,5 @@
 import { enclosedArea, shapeOf } from "../../engine/index.js";
+import { isOnScreen, toScreen } from "../frame.js";
 import { offBadge } from "./badges.js";
 import { crystalShapes, glassShapes, mediumShapes } from "./bodies.js";
 import { filterShapes } from "./filters.js";
@@ -13,6 +14,7 @@ import {
 import { sourceShapes } from "./sources.js";
 
 const OFF_OPACITY = 0.25;
+const SYMBOL_REACH = 30;
 
 const SHAPES_BY_KIND = {
   source: sourceShapes,
@@ -64,19 +66,35 @@ export const shapesUnderLight = (element, frame) =>
 export const shapesOverLight = (element, frame) =>
   elementShapes(element, frame).filter(({ isLit }) => !isLit);
 
-const areas = new WeakMap();
+const sizes = new WeakMap();
 
-function areaOf(element) {
-  if (!areas.has(element.props)) {
+function sizeOf(element) {
+  if (!sizes.has(element.props)) {
     const { isBody, curves } = shapeOf(element);
-    areas.set(element.props, isBody ? enclosedArea(curves) : 0);
+    const reaches = curves.map(({ from, to, vertexU }) =>
+      Math.max(Math.hypot(...from), Math.hypot(...to), Math.abs(vertexU)),
+    );
+    sizes.set(element.props, {
+      area: isBody ? enclosedArea(curves) : 0,
+      reach: Math.max(...reaches),
+    });
   }
-  return areas.get(element.props);
+  return sizes.get(element.props);
 }
+
+/** Those elements of which some part may show. */
+export const elementsInView = (elements, frame) =>
+  elements.filter((element) =>
+    isOnScreen(
+      frame,
+      toScreen(frame, [element.x, element.y]),
+      sizeOf(element).reach * frame.zoom + SYMBOL_REACH,
+    ),
+  );
 
 /** The elements in painting order: a smaller body lies on a larger one, and sheets on both. */
 export const stackElements = (elements) =>
   elements
-    .map((element) => ({ element, area: areaOf(element) }))
+    .map((element) => ({ element, area: sizeOf(element).area }))
     .sort((a, b) => b.area - a.area)
     .map(({ element }) => element);

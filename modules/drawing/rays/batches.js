@@ -7,6 +7,9 @@ const UNITS = 8;
 const HUE_STEPS = 15;
 const PALE_ABOVE = 0.1;
 const WHITE = 0xfff;
+const MOST_FINE_PATHS = 64;
+const COARSE_HUE = 5;
+const COARSE_STEPS = [0, 3, 3, 3, 4, 5, 7, 7, 7, 10, 10, 10, 13, 13, 13, 16, 16];
 
 // A lone laser is a bold line; the more rays there are, the finer each is drawn.
 const RAY_WIDTH = { alone: 1.5, least: 0.8, halfwayAt: 90 };
@@ -15,7 +18,7 @@ const GLOW = { width: 5, opacity: 0.14, fromStep: STEPS - 4, mostStrokes: 160 };
 const MOST_WIDE_STROKES = 700;
 const DASHES = { [BAND.ULTRAVIOLET]: [3, 3], [BAND.INFRARED]: [10, 4] };
 
-const { max, min, sqrt } = Math;
+const { max, min, round, sqrt } = Math;
 
 /** A hue in four bits a channel. Pale mixtures are many and look alike, so they get coarser steps. */
 function hueCode(r, g, b) {
@@ -31,19 +34,39 @@ function hueCode(r, g, b) {
 
 const rgbOfCode = (code) => hueOfSum((code >> 8) ** 2, ((code >> 4) & 15) ** 2, (code & 15) ** 2);
 
+// Keys sort into painting order: faint before bright, colours before white, and veils last.
+const keyOf = (step, hue, band, isVeil) =>
+  (isVeil ? 1 << 20 : 0) | (step << 14) | (band << 12) | hue;
+
+function batchIn(batches, step, hue, band, isVeil) {
+  const key = keyOf(step, hue, band, isVeil);
+  let batch = batches.get(key);
+  if (!batch) batches.set(key, (batch = { key, step, hue, band, isVeil, count: 0, d: "" }));
+  return batch;
+}
+
+/** Each path has its price, so when there are many, those that look nearly alike are joined. */
+function fewer(batches) {
+  if (batches.size <= MOST_FINE_PATHS) return batches;
+  const joined = new Map();
+  batches.forEach(({ step, hue, band, isVeil, count, d }) => {
+    const coarse = (shift) => (COARSE_HUE * round(((hue >> shift) & 15) / COARSE_HUE)) << shift;
+    const batch = batchIn(
+      joined,
+      COARSE_STEPS[step],
+      coarse(8) | coarse(4) | coarse(0),
+      band,
+      isVeil,
+    );
+    batch.count += count;
+    batch.d += d;
+  });
+  return joined;
+}
+
 /** Sorts strokes into one path for each colour and opacity. */
 export function createBatches(frame) {
   const batches = new Map();
-
-  function batchFor(r, g, b, level, band, isVeil) {
-    const step = stepOf(level);
-    const hue = hueCode(r, g, b);
-    // Keys sort into painting order: faint before bright, colours before white, and veils last.
-    const key = (isVeil ? 1 << 20 : 0) | (step << 14) | (band << 12) | hue;
-    let batch = batches.get(key);
-    if (!batch) batches.set(key, (batch = { key, step, band, hue, count: 0, d: "" }));
-    return batch;
-  }
 
   // Most strokes are in the same light as the one before.
   let batch, lastR, lastG, lastB, wasVeil;
@@ -51,7 +74,7 @@ export function createBatches(frame) {
   function paint(x1, y1, x2, y2, r, g, b, level, band, isVeil) {
     if (!(level >= FAINTEST_LEVEL)) return;
     if (r !== lastR || g !== lastG || b !== lastB || isVeil !== wasVeil) {
-      batch = batchFor(r, g, b, level, band, isVeil);
+      batch = batchIn(batches, stepOf(level), hueCode(r, g, b), band, isVeil);
       lastR = r;
       lastG = g;
       lastB = b;
@@ -62,7 +85,7 @@ export function createBatches(frame) {
   }
 
   function shapes() {
-    const sorted = Array.from(batches.values()).sort((a, b) => a.key - b.key);
+    const sorted = Array.from(fewer(batches).values()).sort((a, b) => a.key - b.key);
     const strokesFrom = (least) =>
       sorted.reduce((sum, { step, count }) => (opacityOf(step) >= least ? sum + count : sum), 0);
     const bright = strokesFrom(opacityOf(GLOW.fromStep));
@@ -75,13 +98,14 @@ export function createBatches(frame) {
     const glow = frame.colors.isDark ? GLOW.opacity * clamp(1.5 * (1 - glowing), 0, 1) : 0;
 
     const glows = [];
-    const lines = sorted.map(({ step, band, hue, d }) => {
+    const lines = sorted.map(({ key, step, band, hue, d }) => {
       const opacity = opacityOf(step);
       // A weak ray is drawn thinner as well as paler, with the same amount of ink.
       const isFine = isCrowded || opacity * fullWidth < hairline;
       const width = isFine ? hairline : fullWidth * sqrt(opacity);
       const line = {
         type: "path",
+        key,
         d,
         transform: `scale(${1 / UNITS})`,
         stroke: lightColor(rgbOfCode(hue), frame.colors),
@@ -92,7 +116,7 @@ export function createBatches(frame) {
       };
       if (glow > 0 && step >= GLOW.fromStep && band === BAND.VISIBLE) {
         const strokeWidth = GLOW.width * frame.symbolScale * UNITS;
-        glows.push({ ...line, strokeWidth, strokeOpacity: glow * opacity });
+        glows.push({ ...line, key: -key, strokeWidth, strokeOpacity: glow * opacity });
       }
       return line;
     });

@@ -6,7 +6,7 @@ import { BEGAN } from "../../engine/index.js";
 const GAMMA = 0.6;
 const GAMMA_RANGE = 2.4;
 const { EMITTED, TRANSMITTED, REFLECTED, DIFFRACTED, FLUORESCED } = BEGAN;
-const INK_IN_FULL_RAYS = { [EMITTED]: 24, [DIFFRACTED]: 36, [FLUORESCED]: 70 };
+const INK_IN_FULL_RAYS = { [EMITTED]: 24, [DIFFRACTED]: 36, [FLUORESCED]: 60 };
 const FAINTEST_FAN_OPACITY = 0.04;
 
 /** Opacity comes in steps, so that strokes can share paths. */
