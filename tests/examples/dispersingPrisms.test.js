@@ -58,7 +58,7 @@ checkExample("direct-vision", ({ bench, figure, says, tries }) => {
   const apexOf = (id) => bench.element(id).props.apexDeg;
   figure(yellowTurn(bench, "upper-lamp"), "0.0");
   const crownTurn = bench.beam("upper-lamp", { from: "crown" }).turnDeg;
-  says`a ${apexOf("crown")}° wedge of crown bends the ray down by ${-crownTurn}°`;
+  says`a ${apexOf("crown")}° wedge of crown bends the ray by ${-crownTurn}°`;
   says`An ${apexOf("flint")}° wedge`;
   says`within ${Math.abs(yellowTurn(bench, "upper-lamp"))}°`;
   says`A fan of ${bench.beam("upper-lamp").spreadDeg}°`;
@@ -73,7 +73,7 @@ checkExample("direct-vision", ({ bench, figure, says, tries }) => {
   const lighter = tries("**Material** of Prism 4, the dense flint, to SF2", {
     "fat-flint": { glass: glass("sf2") },
   });
-  says`dives by ${-yellowTurn(lighter, "lower-lamp")}°`;
+  says`swings aside by ${-yellowTurn(lighter, "lower-lamp")}°`;
 });
 
 checkExample("ice-halo", ({ bench, figure, says, tries, marks }) => {

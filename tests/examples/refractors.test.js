@@ -49,7 +49,7 @@ checkExample("galileo", ({ bench, figure, says, tries }) => {
   assert.ok(Math.abs(spot.y) > spot.sizeMm);
 
   const open = tries("**Switched on** for Lens 2", { eyepiece: { enabled: false } });
-  says`meet ${open.beam("centre-star").focus.x - eyepiece.x} mm beyond it`;
+  says`meet ${open.beam("centre-star").focus.x} mm from the objective`;
 });
 
 checkExample("barlow", ({ bench, figure, says, tries, marks }) => {
@@ -61,7 +61,7 @@ checkExample("barlow", ({ bench, figure, says, tries, marks }) => {
 
   figure(gainOf(bench), "2.00");
   assertNear(bench.beam("long-edge").spot.sizeMm, 0);
-  says`land ${gapMm("plain")} mm apart. On the lower one they land ${gapMm("long")} mm apart`;
+  says`land ${gapMm("plain")} mm apart. On the other they land ${gapMm("long")} mm apart`;
   marks(gapMm("plain"), gapMm("long"));
   const { x, props } = bench.element("barlow");
   says`${plain.x - x} mm short of its focus`;

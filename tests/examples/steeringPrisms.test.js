@@ -13,7 +13,7 @@ checkExample("minimum-deviation", ({ bench, figure, says, tries, marks }) => {
   const [least, top, bottom] = ["middle", "upper", "lower"].map((id) => bendOf(bench, `${id}-ray`));
   figure(least, "37.18");
   marks(least, top, bottom);
-  says`bent by ${top}° and the bottom one by ${bottom}°, but the one between them by just ${least}°`;
+  says`bent by ${top}° and ${bottom}°, but the one between them by just ${least}°`;
   const { angleDeg, props } = bench.element("middle");
   assertNear(bench.beam("middle-ray", { inside: "middle" }).headingDeg, angleDeg, 0.01);
   says`the ${props.apexDeg}° of the apex`;

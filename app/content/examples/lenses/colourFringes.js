@@ -31,14 +31,14 @@ export default {
   annotations: [label("Crown alone", [50, 74]), label("Crown and flint", [50, 18])],
   note: `
 Look at the Moon through a toy telescope and it wears a purple rim. Glass bends blue light more than
-red, so a simple lens has a different focus for every colour. In the upper lens here, made of
+red, so a simple lens has a different focus for every colour. In the single lens here, made of
 ordinary *crown* glass with a focal length of 100 mm, that length is 1.55 mm less for blue than for
 red.
 
 That is hard to see at this scale, so a tiny, perfect lens sits at each focus and exaggerates any
-miss, much as an eyepiece would. Two white rays go in at the top, and two rainbows come out.
+miss, much as an eyepiece would. White light goes into the crown lens, and a rainbow comes out.
 
-The lower lens has the same focal length, yet its rays stay white. It is an *achromat*: a crown lens
+The other lens has the same focal length, yet its rays stay white. It is an *achromat*: a crown lens
 that is deliberately too strong, cemented to a diverging lens of *flint* glass. Flint spreads
 colours about twice as much for the same amount of bending. So a flint lens of half the strength
 undoes all of the spreading but only half of the focusing, and the gap between blue and red closes
@@ -48,8 +48,8 @@ to 0.09 mm. Almost every pair of binoculars has one at the front.
 
 - Change the **Material** of Lens 2, the flint, to N-BK7, which is crown. The focus jumps closer,
   and blue and red are 1.3 mm apart again.
-- Turn off **Switched on** for Lens 5, the upper magnifier, then zoom far in on that focus. You will
-  find the colours strung out along the axis, violet first.
+- Turn off **Switched on** for Lens 5, the tiny one at the root of the rainbow, then zoom far in on
+  that focus. You will find the colours strung out along the axis, violet first.
 
 > The achromat is Edmund Optics part 32-327, from its maker's design file.
 `,

@@ -37,8 +37,8 @@ triplets in so many slide projectors and simple film cameras.
 
 - Select Lens 2 and turn off **Switched on**. The focal length collapses to 20.9 mm, so you can see
   how hard that thin piece was pushing back.
-- Close the slit's **Opening** to 6 mm. Fewer rays get through, but all three points stay where they
-  were: a stop sets the brightness, not the framing.
+- Switch it back on, and close the slit's **Opening** to 6 mm. Fewer rays get through, but all three
+  points stay where they were: a stop sets the brightness, not the framing.
 
 > Prescription: Smith (1998), 52 mm f/3.5, from the LensLibrary collection.
 `,

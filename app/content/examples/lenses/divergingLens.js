@@ -18,10 +18,10 @@ Borrow the glasses of a short-sighted friend and hold them at arm's length. Ever
 through them is small, sharp and the right way up, however near or far it is. Those lenses are
 thinnest in the middle, and they push rays apart.
 
-Two rays tell the whole story. The lowest one goes through the centre of the lens and carries
-straight on. The highest arrives parallel to the axis and is kicked outwards, as if it had come from
-the focal point, F. Follow the pair backwards and they cross at the tip of the dashed arrow. So do
-all the others.
+Two rays tell the whole story. One goes through the centre of the lens and carries straight on. The
+outermost arrives parallel to the axis and is kicked outwards, as if it had come from the focal
+point, F. Follow the pair backwards and they cross at the tip of the dashed arrow. So do all the
+others.
 
 A focal length of −100 mm and an object 200 mm away put that virtual image 66.7 mm from the lens, on
 the object's own side, at a third of the height. The whole world, from the glass out to the horizon,

@@ -20,12 +20,12 @@ export default {
 Fold this lens in half at its stop and the two sides nearly match: a converging lens on the outside,
 then a thick cemented pair, hollow towards the middle. The likeness is the design.
 
-Follow the yellow bundle, which comes from a point 18° off the axis. It goes through the *top* of
-the front half and the *bottom* of the back half. Whatever lopsided error it collects on the way in,
-it collects in reverse on the way out. Three faults are lopsided in this way: stars growing comet
-tails, colours landing side by side, and straight lines bowing. A symmetrical lens is largely rid of
-them before its designer has done any work, which leaves every curve free for the fight against the
-others.
+Follow the yellow bundle, which comes from a point 18° off the axis. It crosses the front half on
+one side of the axis and the back half on the other. Whatever lopsided error it collects on the way
+in, it collects in reverse on the way out. Three faults are lopsided in this way: stars growing
+comet tails, colours landing side by side, and straight lines bowing. A symmetrical lens is largely
+rid of them before its designer has done any work, which leaves every curve free for the fight
+against the others.
 
 The result is a focal length of 100.59 mm, an aperture of f/2, and a yellow point that lands only
 0.6% from where perfect perspective would put it. The standard lens on a great many film cameras is

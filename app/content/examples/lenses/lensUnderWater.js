@@ -18,9 +18,9 @@ export default {
   ],
   annotations: [label("Air", [40, 218]), label("Water", [200, 44])],
   note: `
-These two lenses are identical: the same glass, the same curves. The upper one, in air, has a focal
-length of 100.8 mm. The lower one sits in a tank of water, where it manages only 400.2 mm. Three
-quarters of its strength has gone.
+These two lenses are identical: the same glass, the same curves. The one in air has a focal length
+of 100.8 mm. The other sits in a tank of water, where it manages only 400.2 mm. Three quarters of
+its strength has gone.
 
 A surface does not bend light because of what it is made of. It bends light because of how
 *different* its two sides are. Glass of index 1.5 is very unlike air, but rather like water, at

@@ -15,8 +15,8 @@ export default {
   ],
   annotations: [label("Objective", [38, 0]), label("Eyepiece", [125, 48]), label("Eye", [154, 92])],
   note: `
-At the bottom are two specks, one red and one blue, 2 mm apart. A microscope enlarges them in two
-stages, and its trick is that the second stage works on the result of the first.
+On the slide are two glowing specks, one red and one blue, 2 mm apart. A microscope enlarges them in
+two stages, and its trick is that the second stage works on the result of the first.
 
 1. The *objective* has a focal length of only 16 mm, and the specks lie just outside it. Like a
    projector, it throws a real image a long way off, 160 mm beyond its own focal point. Find the

@@ -6,7 +6,7 @@ export default {
   idea: "Rays from one point meet again",
   elements: [
     source("tip", {
-      ...fanningFrom([-150, 80], [0, -115], [0, 80]),
+      ...fanningFrom([-150, 80], [0, -75], [0, 80]),
       wavelengthsNm: ORANGE,
       rayCount: 7,
     }),
@@ -15,17 +15,17 @@ export default {
   ],
   overlays: { axis: true, objectArrows: true },
   note: `
-The tip of the arrow on the left throws light in many directions. Left alone, those rays would never
-meet again. The lens bends each one by a different amount, more at the rim and not at all in the
-middle, and the amounts are exactly right to gather them at a single point. Every other point of the
-arrow gets the same treatment, so a copy of it appears on the screen, upside down.
+The lamp at the tip of the small arrow throws light in many directions. Left alone, those rays would
+never meet again. The lens bends each one by a different amount, more at the rim and not at all in
+the middle, and the amounts are exactly right to gather them at a single point. Every other point of
+the arrow gets the same treatment, so a copy of it appears on the screen, upside down.
 
 The copy is called *real* because light really passes through it. Put paper there, or a camera
 sensor, or your retina, and the picture is on it. A cinema screen holds nothing else.
 
 Where it forms follows one short rule: 1/u + 1/v = 1/f. Here the object distance u is 150 mm and the
 focal length f is 100 mm, which leaves 300 mm for the image distance v. Twice as far away means
-twice as tall. Check the top ray, too: it sets off parallel to the axis, so the lens must send it
+twice as tall. Find the one ray that sets off parallel to the axis, too. The lens must send it
 through the focal point, F.
 
 ## Predict, then drag

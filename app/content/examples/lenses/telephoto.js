@@ -1,5 +1,5 @@
 import { telephoto } from "../../designs/index.js";
-import { GREEN, lens, RED, ruler, screen, source, aimedAt } from "../parts.js";
+import { aimedAt, GREEN, label, lens, RED, ruler, screen, source } from "../parts.js";
 import { camera } from "./camera.js";
 
 const CENTRE = { wavelengthsNm: GREEN, beamWidthMm: 21, rayCount: 4 };
@@ -25,15 +25,20 @@ export default {
     lens("plain-lens", { x: -20.93, y: -62, widthMm: 30, idealFocalMm: 127.02 }),
     screen("plain-sensor", { x: 106.09, y: -62, lengthMm: 42 }),
   ],
-  annotations: [ruler([0, -26], [106.09, -26]), ruler([-20.93, -88], [106.09, -88])],
+  annotations: [
+    label("Telephoto", [20, 22]),
+    label("Single lens", [14, -46]),
+    ruler([0, -22], [106.09, -22]),
+    ruler([-20.93, -88], [106.09, -88]),
+  ],
   note: `
-A distant bird makes a bigger image if the focal length is longer. With a single lens, like the
-lower one here, that means a longer camera: the glass has to stand a full focal length from the
-sensor. Wildlife photographers would need very long bags.
+A distant bird makes a bigger image if the focal length is longer. With a single lens, that means a
+longer camera: the glass has to stand a full focal length from the sensor. Wildlife photographers
+would need very long bags.
 
-The upper lens takes the same picture. Its red and green points land 15.6 mm apart, just as they do
-below, so it must have the same focal length, 127.02 mm. But read the rulers. From its front to the
-sensor is only 106.09 mm.
+The telephoto beside it takes the same picture. Its red and green points land 15.6 mm apart, just as
+they do behind the single lens, so it must have the same focal length, 127.02 mm. But read the
+rulers. From its front to the sensor is only 106.09 mm.
 
 The front pair is much stronger than it needs to be, and starts the light converging steeply. Before
 the rays can meet, the rear group, which diverges, eases them into a slimmer cone. All that the

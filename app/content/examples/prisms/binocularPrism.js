@@ -24,8 +24,8 @@ metal coating does as well, and there is nothing to tarnish.
 The only losses are at the front face, which turns back 4% on the way in and again on the way out.
 That leaves 0.922 of the green ray on its first pass to the detector.
 
-Now read the colours from top to bottom. They go in red, green, blue and come out blue, green, red.
-A second prism, set crosswise, swaps left and right in the same way, and together they turn a
+Now read the colours across the beam. They go in red, green, blue and come out blue, green, red. A
+second prism, set crosswise, swaps left and right in the same way, and together they turn a
 telescope's inverted image upright. The pair is what gives traditional binoculars their broad
 shoulders.
 

@@ -28,12 +28,12 @@ A prism does two things at once: it bends light and it spreads the colours. The 
 since it means that a spectroscope has to look round a corner. Can you keep the spread and lose the
 bend?
 
-You can with two kinds of glass. In the upper row, a 10° wedge of crown bends the ray down by 5.2°.
-An 8.3° wedge of flint, the other way up, bends it back, and yellow light leaves within 0.03° of its
+You can with two kinds of glass. In the thin pair, a 10° wedge of crown bends the ray by 5.2°. An
+8.3° wedge of flint, the other way up, bends it back, and yellow light leaves within 0.03° of its
 first direction. But flint spreads colours much more for the same bend, so it overshoots on that
 score. A fan of 0.12° is left over, too slim to see without zooming in.
 
-The lower row is the same idea with the volume turned up: a fat prism of very dense flint, cemented
+The big block is the same idea with the volume turned up: a fat prism of very dense flint, cemented
 between two of crown. Yellow still goes straight ahead, and the fan is now 6° wide. A block like
 this sits inside the pocket spectroscopes that gem dealers use. You point the tube straight at a
 stone, or a street lamp, and see what its light is made of.
@@ -43,6 +43,6 @@ stone, or a street lamp, and see what its light is made of.
 - Thin the flint wedge, Prism 2, to an **Apex angle** of 4.8°. Now the spreads cancel and 2.2° of
   bend survives. Bending without colour is the principle of the achromatic lens.
 - Change the **Material** of Prism 4, the dense flint, to SF2. The crowns win the tug of war, and
-  the spectrum dives by 22°.
+  the spectrum swings aside by 22°.
 `,
 };

@@ -40,7 +40,7 @@ side of the Sun. Those are *sundogs*. Hide the Sun itself behind a wall before y
 
 - Spin the middle crystal, Medium 3, either way. At an **Angle** of −20° its yellow ray is bent by
   22.5°, and you will not get it under the protractor's mark.
-- Imagine a cloud of glass, by setting the **Material** of Medium 3 to Fused silica. That halo would
-  stand 34° from the Sun.
+- Undo the spin and imagine a cloud of glass, by setting the **Material** of Medium 3 to Fused
+  silica. That halo would stand 34° from the Sun.
 `,
 };

@@ -26,10 +26,9 @@ Hold a prism in a sunbeam and twist it steadily. The patch of light on the wall 
 stops, and then goes back the way it came, although you are still twisting in the same direction.
 You have passed through *minimum deviation*.
 
-Here are three moments from that experiment. The prisms are identical, and so are the rays. The top
-one is bent by 47.1° and the bottom one by 45.7°, but the one between them by just 37.18°. Look
-inside the middle prism: the ray runs parallel to the base, and goes out at the same angle as it
-came in.
+Here are three moments from that experiment. The prisms are identical, and so are the rays. The
+outer two are bent by 47.1° and 45.7°, but the one between them by just 37.18°. Look inside the
+middle prism: the ray runs parallel to the base, and goes out at the same angle as it came in.
 
 There is a neat reason why the turning point must be the symmetrical one. Any path works backwards
 too, so each lopsided path has a mirror twin with the same bend. The bends come in pairs, one on

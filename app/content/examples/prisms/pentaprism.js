@@ -34,8 +34,8 @@ export default {
 Suppose you need to turn a beam through a perfect right angle. A single mirror will do it, until
 somebody bumps the table. Tilt a mirror by one degree and the beam swings by two.
 
-Now look at these five-sided prisms. The one on the right has been knocked 12° out of true, and the
-path inside it is quite different. Yet both rays come out turned by 90.00°.
+Now look at these five-sided prisms. The one with the red ray has been knocked 12° out of true, and
+the path inside it is quite different. Yet both rays come out turned by 90.00°.
 
 The secret is to reflect twice. Whatever error the tilt adds at the first mirror, it takes away at
 the second. All that survives is the angle between the two, 45°, doubled. That angle is ground into
@@ -49,7 +49,7 @@ roof-shaped top fills the hump on an SLR camera.
 
 1. Aim Source 1 askew, at an **Angle** of 5°. The ray comes out askew by just as much, so the turn
    is the same.
-2. Turn off **Switched on** for Mirror 1. The light meets that face at only 22.5°, far too square
-   for total reflection, and it escapes. These faces have to be silvered.
+2. Aim it straight again, and turn off **Switched on** for Mirror 1. The light meets that face at
+   only 22.5°, far too square for total reflection, and it escapes. These faces have to be silvered.
 `,
 };

@@ -25,10 +25,10 @@ Refraction usually means sines and a calculator. For a thin sliver of glass you 
 head: the bend is the angle of the wedge times (n − 1), where n is the index. For ordinary glass,
 with an index of 1.5, that is simply half the wedge.
 
-These wedges are 4°, 8° and 16°, from the top down, and they bend their rays by 2.0°, 4.0° and 8.1°,
-always towards the thick end. The rulers show how far each spot has dropped. The rule works because
-the sine of a small angle is almost proportional to the angle, and in the last wedge you can see it
-just beginning to fail.
+These wedges are 4°, 8° and 16°, and they bend their rays by 2.0°, 4.0° and 8.1°, always towards the
+thick end. The rulers show how far each spot has dropped. The rule works because the sine of a small
+angle is almost proportional to the angle, and in the last wedge you can see it just beginning to
+fail.
 
 Opticians grind a wedge into spectacles for people whose eyes do not quite point the same way. They
 rate it by how many millimetres it shifts a ray in a hundred, so the top one is 3.5 *prism

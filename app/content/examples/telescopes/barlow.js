@@ -26,9 +26,9 @@ export default {
     ruler([212, 0], [212, 24]),
   ],
   note: `
-Two identical telescopes are pointed at the same pair of stars. On the upper sensor the stars land
-12 mm apart. On the lower one they land 24 mm apart, thanks to one extra lens. Oddly, it is a
-diverging lens, the kind that usually makes things look smaller.
+Two identical telescopes are pointed at the same pair of stars. On one sensor the stars land 12 mm
+apart. On the other they land 24 mm apart, thanks to one extra lens. Oddly, it is a diverging lens,
+the kind that usually makes things look smaller.
 
 What matters is where it stands. Light is already converging when it gets there, 50 mm short of its
 focus. The Barlow, with a focal length of −100 mm, is too weak to stop that, so it only delays it,

@@ -42,7 +42,7 @@ The Hubble Space Telescope and most large observatories use versions of this lay
 
 - Nudge Mirror 2 by one millimetre, to an **X** of −151 mm. The focus leaps back 17 mm. Many
   telescopes are focused this way, with a very fine screw.
-- Make Mirror 2 a plain sphere, with a **Conic constant** of 0. The star swells from a point to a
-  blob 2.5 mm across.
+- Undo the nudge and make Mirror 2 a plain sphere, with a **Conic constant** of 0. The star swells
+  from a point to a blob 2.5 mm across.
 `,
 };

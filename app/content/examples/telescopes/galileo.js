@@ -18,8 +18,8 @@ In this telescope the light never comes to a focus. The objective starts it towa
 away, but a diverging eyepiece steps in 50 mm early and straightens the rays out again. Its focal
 length is −50 mm, exactly what that takes.
 
-Since the rays never cross, nothing gets turned over. The red bundle enters sloping down and leaves
-sloping down, 4 times as steeply. You get an upright view from just two lenses, in a tube only 150
+Since the rays never cross, nothing gets turned over. The red bundle leaves slanting the same way as
+it came in, but 4 times as steeply. You get an upright view from just two lenses, in a tube only 150
 mm long. Opera glasses and toy spyglasses are made this way, and so are many of the little
 telescopes that dentists wear on their spectacles.
 
@@ -32,7 +32,7 @@ keyhole, and the keyhole shrinks as the magnification grows.
 
 - For twice the power, set the **Ideal focal length** of Lens 2 to −25 mm and its **X** to 175 mm.
   The two bundles no longer overlap at all.
-- Reveal the focus that never was, by turning off **Switched on** for Lens 2. The green rays meet 50
-  mm beyond it.
+- Reveal the focus that never was, by turning off **Switched on** for Lens 2. The green rays meet
+  200 mm from the objective, just as promised.
 `,
 };

@@ -37,7 +37,7 @@ it reaches anything delicate. And as the image is turned over twice, it ends up 
 
 - Look at a star a little higher in the sky, by setting the source's **Angle** to −0.5°. Its image
   moves *up* by 5.3 mm. After a single mirror it would have moved down.
-- Round the ellipse into a circle: give Mirror 2 a **Conic constant** of 0. The first focus is as
-  sharp as ever, but the second is 1.8 mm wide.
+- Level the source again, and round the ellipse into a circle: give Mirror 2 a **Conic constant**
+  of 0. The first focus is as sharp as ever, but the second is 1.8 mm wide.
 `,
 };

@@ -26,12 +26,12 @@ and the two points are 10.5 mm apart. From the objective, 200 mm away, that gap 
 eyepiece views the very same gap from 25 mm, so it sends the bundles out on a slope 8 times as
 steep. Divide one focal length by the other and you have the magnification.
 
-Notice that the blue light came in heading down and goes out heading up. The view is upside down, so
-the magnification is properly written −8. Astronomers do not mind. Birdwatchers do, and their
-binoculars add prisms to turn it back.
+Notice that the blue light leaves slanting the opposite way to how it came in. The view is upside
+down, so the magnification is properly written −8. Astronomers do not mind. Birdwatchers do, and
+their binoculars add prisms to turn it back.
 
-The beam has also become eight times narrower, which lets a whole lensful of starlight into one
-pupil. For faint things that matters more than the magnifying.
+The beam has also become eight times narrower, which is how a telescope funnels a lensful of
+starlight towards one small pupil. For faint things that matters more than the magnifying.
 
 ## Swap the eyepiece
 

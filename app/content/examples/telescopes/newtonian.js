@@ -1,4 +1,4 @@
-import { aimedAt, BLUE, mirror, screen, source, YELLOW } from "../parts.js";
+import { aimedAt, BLUE, label, mirror, screen, source, YELLOW } from "../parts.js";
 
 export default {
   id: "newtonian",
@@ -21,6 +21,7 @@ export default {
     mirror("flat", { x: -532, y: -8, angleDeg: -135, lengthMm: 130, opaqueBack: true }),
     screen("sensor", { x: -540, y: 210, angleDeg: 90, lengthMm: 60 }),
   ],
+  annotations: [label("Parabola", [-30, 185]), label("Sensor", [-440, 210])],
   note: `
 A mirror has one great advantage over a lens: it treats all colours alike. It also has one great
 drawback. It forms its image in front of itself, where your head would block the light.

@@ -23,13 +23,13 @@ a radius of 1500 mm, for a focal length of 750 mm. But the sphere keeps curving 
 way out, while the parabola gradually relaxes.
 
 Starlight falls on both. The rim of the sphere is tilted a little too steeply, so it throws its rays
-across the axis too low, and only 67% of them find the detector. The parabola is the one curve whose
-tilt is right everywhere. Every ray goes through a single point. Satellite dishes have that shape,
-and so do the reflectors of torches, which run the light the other way.
+across the axis too soon, and only 67% of them find the detector. The parabola is the one curve
+whose tilt is right everywhere. Every ray goes through a single point. Satellite dishes have that
+shape, and so do the reflectors of torches, which run the light the other way.
 
 These mirrors are made very deep so that you can see the difference. In a garden telescope it is far
 subtler, yet a sphere is so much easier to grind that mirror makers start with one, and then polish
-it into a parabola by removing less than a thousandth of a millimetre of glass.
+it into a parabola by removing a thousandth of a millimetre of glass, or less.
 
 ## Grind your own
 
