@@ -43,9 +43,7 @@ export function useEditorCommands(sight) {
       nudge: (shift) => move(command.nudgeSelection(shift)),
       turn: (degrees) => move(command.turnSelection(degrees)),
       remove() {
-        const before = store.getState();
-        const problem = dispatch(command.removeSelection());
-        if (problem || store.getState() !== before) notify(problem ?? "Deleted");
+        notify(dispatch(command.removeSelection()) ?? "Deleted");
         dismissLimit.current?.();
       },
       flag(flags) {

@@ -5,6 +5,15 @@ import { useServices } from "../context/ServicesContext.js";
 import { useLatest } from "./useLatest.js";
 
 const WHILE_TYPING = ["mod+s"];
+const ARROWS = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, 1], ArrowDown: [0, -1] };
+
+/** Shortcuts that call `move([dx, dy])`, from steps by modifier, as in `{"": 1, "shift+": 10}`. */
+export const arrowShortcuts = (steps, move) =>
+  Object.fromEntries(
+    Object.entries(ARROWS).flatMap(([key, [dx, dy]]) =>
+      Object.entries(steps).map(([held, step]) => [held + key, () => move([dx * step, dy * step])]),
+    ),
+  );
 
 /**
  * Keyboard shortcuts for the screen in front, as in `{"mod+shift+z": redo, ArrowLeft: nudge}`.

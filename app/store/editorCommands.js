@@ -10,20 +10,22 @@ import {
   itemsChanged,
   itemsRemoved,
   limitProblem,
+  selectContent,
   selected,
   selectScheme,
   selectSelection,
 } from "./editorSlice.js";
 
-const LOCKED = "Unlock it first";
-
 export const allOf = ({ elements, annotations }) => [...elements, ...annotations];
 const idsOf = (items) => allOf(items).map(({ id }) => id);
 
-export const selectChosenItems = createSelector([selectScheme, selectSelection], (scheme, ids) => ({
-  elements: scheme?.elements.filter(({ id }) => ids.includes(id)) ?? [],
-  annotations: scheme?.annotations.filter(({ id }) => ids.includes(id)) ?? [],
-}));
+export const selectChosenItems = createSelector(
+  [selectContent, selectSelection],
+  (content, ids) => ({
+    elements: content?.elements.filter(({ id }) => ids.includes(id)) ?? [],
+    annotations: content?.annotations.filter(({ id }) => ids.includes(id)) ?? [],
+  }),
+);
 
 const selectMovable = (state) => movableItems(selectChosenItems(state), selectSelection(state));
 
@@ -64,15 +66,14 @@ export const addElement = (element, frame) =>
 
 export const duplicateSelection = (frame) => (dispatch, getState) => {
   const items = selectChosenItems(getState());
-  if (idsOf(items).length === 0) return undefined;
   return dispatch(addAndSelect(items, (others) => placeCopies(items, others, frame)));
 };
 
 /** Dispatches `act(items)` for what is selected and not locked. */
 const withMovable = (act) => (dispatch, getState) => {
   const items = selectMovable(getState());
-  if (idsOf(items).length > 0) dispatch(act(items));
-  else if (selectSelection(getState()).length > 0) return LOCKED;
+  if (idsOf(items).length === 0) return "Locked. Unlock it first";
+  dispatch(act(items));
 };
 
 export const removeSelection = () => withMovable((items) => itemsRemoved(idsOf(items)));

@@ -129,7 +129,8 @@ export const {
   viewChanged,
 } = editorSlice.actions;
 
-const selectContent = (state) => state.editor.history.present;
+/** The elements, annotations and overlays, which a pan or a zoom leaves as they are. */
+export const selectContent = (state) => state.editor.history.present;
 
 /** The open scheme, or null. */
 export const selectScheme = createSelector(

@@ -5,12 +5,14 @@ import { NAMED_LIGHTS } from "./named.js";
 
 const BUDGET = 160;
 const MARGIN_POINTS = 4;
+const LEAST_LIT_MM = 36;
 
 const BUNDLE = { ...NAMED_LIGHTS.Green, rayCount: 3, beamWidthMm: 22 };
 
 /** The light that best shows what an element does. */
 function sampleLight({ kind, props }) {
-  if (kind === "lens" || props.curvatureMm || props.shape === "disc") return BUNDLE;
+  if (kind === "lens" || kind === "screen" || props.curvatureMm || props.shape === "disc")
+    return BUNDLE;
   if (kind === "slit") return diffracts(props) ? NAMED_LIGHTS.Red : BUNDLE;
   if (props.fluorescent) return NAMED_LIGHTS.Blue;
   return kind === "prism" || props.mode === "band" ? NAMED_LIGHTS.White : NAMED_LIGHTS.Green;
@@ -24,7 +26,7 @@ export function drawElement(given, { lit, ...picture }) {
   const [xs, ys] = [0, 1].map((axis) => [0, ...points.map((point) => point[axis])]);
   const middleOf = (values) => (Math.min(...values) + Math.max(...values)) / 2;
   const sizeOf = (values) => Math.max(...values) - Math.min(...values);
-  const size = Math.max(sizeOf(xs), sizeOf(ys), isSource ? 36 : 1);
+  const size = Math.max(sizeOf(xs), sizeOf(ys), isSource || lit ? LEAST_LIT_MM : 0);
   const zoom = (Math.min(picture.width, picture.height) - 2 * MARGIN_POINTS) / size;
   const ahead = isSource && element.props.spreadDeg < 180 ? (0.12 * picture.width) / zoom : 0;
 

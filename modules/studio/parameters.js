@@ -104,9 +104,11 @@ const focalLength = {
     if (!bent) return { problem: "No lens of this shape and thickness has that focal length." };
     const result = withProps(element, bent);
     const isTooWide = result.problem && !withProps(element, { ...bent, widthMm: 1 }).problem;
-    return isTooWide
-      ? { problem: "That is too short for a lens this wide. Narrow it first." }
-      : result;
+    if (!isTooWide) return result;
+    const widest = 2 * Math.min(...Object.values(bent).map((mm) => Math.abs(mm ?? Infinity)));
+    return {
+      problem: `So strong a lens is at most ${Math.floor(widest)} mm wide. Narrow it first.`,
+    };
   },
 };
 

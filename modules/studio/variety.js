@@ -1,8 +1,6 @@
-import { diffracts } from "../engine/index.js";
+import { diffracts, FEWEST_GRATING_OPENINGS } from "../engine/index.js";
 import { KINDS } from "../scheme/index.js";
 import { focalLengthOf } from "./focalLength.js";
-
-const GRATING_OPENINGS = 20;
 
 function lensVariety(props) {
   if (props.idealFocalMm !== null) return "Ideal";
@@ -23,7 +21,7 @@ function mirrorVariety({ reflectance, curvatureMm, conic }) {
 function slitVariety(props) {
   if (props.count === 0) return "Wall";
   if (!diffracts(props)) return props.count === 1 ? "Iris" : "Mask";
-  if (props.count >= GRATING_OPENINGS) return "Grating";
+  if (props.count >= FEWEST_GRATING_OPENINGS) return "Grating";
   return { 1: "Single slit", 2: "Double slit" }[props.count] ?? `${props.count} slits`;
 }
 

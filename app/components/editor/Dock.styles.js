@@ -1,7 +1,12 @@
 import { themedStyles } from "../../hooks/themedStyles.js";
 
-export default themedStyles(({ radii, sizes, space }) => ({
-  row: { flexDirection: "row", justifyContent: "center", paddingVertical: space.hair },
+export default themedStyles(({ radii, sizes, space, wide }) => ({
+  row: {
+    flexDirection: "row",
+    justifyContent: "center",
+    paddingTop: wide ? 0 : space.sm,
+    paddingBottom: space.hair,
+  },
   rail: { flex: 1, justifyContent: "center" },
   tool: {
     flexGrow: 1,

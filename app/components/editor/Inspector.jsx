@@ -36,7 +36,7 @@ export default memo(function Inspector({ layout, room, multiSelect, commands }) 
   );
   const change = useCallback((...edit) => commands.change(ids, ...edit), [commands, ids]);
 
-  const isDeck = layout === "deck";
+  const isDeck = layout === "deck" || layout === "side";
   if (ids.length === 0)
     return <Overview isDeck={isDeck} multiSelect={multiSelect} commands={commands} />;
 
@@ -48,7 +48,7 @@ export default memo(function Inspector({ layout, room, multiSelect, commands }) 
   const Parameters = isDeck ? ParameterDeck : ParameterList;
 
   return (
-    <View role="region" aria-label="Inspector" style={isDeck ? styles.deck : styles.panel}>
+    <View role="region" aria-label="Inspector" style={isDeck ? styles[layout] : styles.panel}>
       {room !== "cramped" && <InspectorHeader isDeck={isDeck} commands={commands} />}
       {annotation && <AnnotationInspector annotation={annotation} />}
       {active && !annotation && (
@@ -56,7 +56,8 @@ export default memo(function Inspector({ layout, room, multiSelect, commands }) 
           key={ids.join()}
           parameters={parameters}
           active={active}
-          room={room}
+          isCramped={room === "cramped"}
+          rows={layout === "deck" && room === "short" ? 1 : 2}
           controlOf={(parameter) => ({
             parameter,
             value: parameter.get(subject),

@@ -12,7 +12,7 @@ import useStyles from "./Palette.styles.js";
 
 const PICTURES = {
   small: { kind: { width: 44, height: 30 }, preset: { width: 76, height: 46 } },
-  large: { kind: { width: 52, height: 42 }, preset: { width: 76, height: 62 } },
+  large: { kind: { width: 52, height: 46 }, preset: { width: 76, height: 68 } },
 };
 
 /** The ten kinds, and under them the presets of the chosen one. A tap on a preset adds it. */
@@ -39,7 +39,10 @@ export default memo(function Palette({ layout, roomy, onAdd }) {
             setChosen(kind);
           }}
         >
-          <ElementPicture element={PRESETS[kind][0].element} {...pictures.kind} />
+          <ElementPicture
+            element={PRESETS[kind][0].element}
+            {...(layout === "flanked" ? PICTURES.small : pictures).kind}
+          />
           <Text variant="caption" tone={kind === chosen ? "accent" : "muted"} numberOfLines={1}>
             {KINDS[kind].label}
           </Text>

@@ -33,5 +33,5 @@ export default themedStyles(({ colors, radii, space, type, widths }) => ({
   belowPreset: { width: "23.6%" },
   flankedPreset: { width: "48.4%" },
   caption: { minHeight: 2 * type.caption.lineHeight, justifyContent: "center" },
-  name: { textAlign: "center" },
+  name: { paddingHorizontal: space.hair, textAlign: "center" },
 }));

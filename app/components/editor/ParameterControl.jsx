@@ -51,13 +51,20 @@ const CONTROLS = {
 export const ParameterControl = memo(function ParameterControl({
   problem,
   inDeck,
+  labelled,
   onPick,
   ...props
 }) {
   const { parameter } = props;
   if (parameter.field.type === "number") {
     return (
-      <NumberField hideLabel error={problem} onFocus={() => onPick(parameter)} {...bind(props)} />
+      <NumberField
+        hideLabel={!labelled}
+        narrow={!inDeck}
+        error={problem}
+        onFocus={() => onPick(parameter)}
+        {...bind(props)}
+      />
     );
   }
   const Control = CONTROLS[parameter.field.type];

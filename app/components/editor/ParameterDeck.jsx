@@ -6,7 +6,7 @@ import { ParameterControl, ParameterRuler } from "./ParameterControl.jsx";
 import useStyles from "./ParameterDeck.styles.js";
 
 // Up to here a chip shows whole on the narrowest phone.
-const SEEN_WIDTH = 300;
+const SEEN_WIDTH = 280;
 
 const inColumnsOf = (size, list) =>
   Array.from({ length: Math.ceil(list.length / size) }, (_, i) =>
@@ -14,11 +14,10 @@ const inColumnsOf = (size, list) =>
   );
 
 /** The phone's inspector: a picker that shows every value, over the control of the picked one. */
-export default function ParameterDeck({ parameters, active, room, controlOf }) {
+export default function ParameterDeck({ parameters, active, rows, isCramped, controlOf }) {
   const styles = useStyles();
   const picker = useRef(null);
   const hasOpened = useRef(false);
-  const isCramped = room === "cramped";
 
   const openAt = ({ nativeEvent: { layout } }) => {
     if (hasOpened.current) return;
@@ -39,7 +38,7 @@ export default function ParameterDeck({ parameters, active, room, controlOf }) {
         style={[styles.picker, isCramped && styles.hidden]}
         contentContainerStyle={styles.columns}
       >
-        {inColumnsOf(room === "short" ? 1 : 2, parameters).map((column, i) => (
+        {inColumnsOf(rows, parameters).map((column, i) => (
           <View
             key={i}
             style={styles.column}
@@ -56,7 +55,7 @@ export default function ParameterDeck({ parameters, active, room, controlOf }) {
         ))}
       </ScrollView>
       <View key={active.field.label} style={!isCramped && styles.control}>
-        <ParameterControl inDeck {...controlOf(active)} />
+        <ParameterControl inDeck labelled={isCramped} {...controlOf(active)} />
         {active.field.type === "number" && !isCramped && <ParameterRuler {...controlOf(active)} />}
       </View>
     </>

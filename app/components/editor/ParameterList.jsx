@@ -6,7 +6,7 @@ import useStyles from "./ParameterList.styles.js";
 import ParameterRow from "./ParameterRow.jsx";
 
 /** A side panel's inspector: a row for each parameter, over one ruler for the number last used. */
-export default function ParameterList({ parameters, active, room, controlOf }) {
+export default function ParameterList({ parameters, active, isCramped, controlOf }) {
   const styles = useStyles();
   return (
     <>
@@ -19,7 +19,7 @@ export default function ParameterList({ parameters, active, room, controlOf }) {
           />
         ))}
       </ScrollView>
-      {active.field.type === "number" && room !== "cramped" && (
+      {active.field.type === "number" && !isCramped && (
         <View style={styles.footer}>
           <Text variant="caption" tone="accent" style={styles.centred}>
             {active.field.label}

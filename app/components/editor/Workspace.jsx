@@ -11,6 +11,7 @@ import { useSetting } from "../../hooks/useSetting.js";
 import { useTrace } from "../../hooks/useTrace.js";
 import * as editor from "../../store/editorSlice.js";
 import Board from "../board/Board.jsx";
+import Hint from "../Hint.jsx";
 import MeasurePanel from "../measure/MeasurePanel.jsx";
 import ReadoutStrip from "../measure/ReadoutStrip.jsx";
 import Viewfinder from "../Viewfinder.jsx";
@@ -20,11 +21,7 @@ import Inspector from "./Inspector.jsx";
 import Palette from "./Palette.jsx";
 import useStyles from "./Workspace.styles.js";
 
-// In a "cramped" workspace the phone's keyboard is open, and the deck keeps only its field.
-function roomOf(layout, height) {
-  if (height < (layout === "deck" ? 480 : 230)) return "cramped";
-  return height < 690 ? "short" : "tall";
-}
+const HINT = <Hint id="editor" text="Drag an element to move it. Tap it to change it." />;
 
 /** Everything under the editor's bar: the board, its readouts and tools, and the panels. */
 export default function Workspace() {
@@ -34,7 +31,7 @@ export default function Workspace() {
   const selection = useSelector(editor.selectSelection);
   const [snapping] = useSetting("snapping");
   const [mode, setMode] = useState("build");
-  const [height, setHeight] = useState(Infinity);
+  const [cameBuilt] = useState(scheme.elements.length > 0);
   const { rays, settled } = useTrace(scheme.elements);
   const isMeasuring = mode === "measure";
   const measure = useMeasure({ scheme, rays, settled, active: isMeasuring });
@@ -48,12 +45,12 @@ export default function Workspace() {
     setMode("build");
   }, [commands]);
   useEditorShortcuts(commands, {
+    hasSelection: selection.length > 0,
     onFit: fit,
-    onEscape: selection.length > 0 ? () => commands.select([]) : showPalette,
+    onLeaveMode: showPalette,
   });
 
-  const layout = useEditorLayout();
-  const room = roomOf(layout, height);
+  const { layout, room, onLayout } = useEditorLayout();
   const isDeck = layout === "deck";
   const takesTurns = isDeck || layout === "side";
   const inspects = mode === "select" || (mode === "build" && selection.length > 0);
@@ -90,10 +87,7 @@ export default function Workspace() {
   );
 
   return (
-    <View
-      style={styles.workspace}
-      onLayout={({ nativeEvent }) => setHeight((old) => nativeEvent.layout.height || old)}
-    >
+    <View style={styles.workspace} onLayout={onLayout}>
       <View style={[styles.body, styles[`${layout}Body`]]}>
         {layout === "side" && dock}
         {layout === "flanked" && tools}
@@ -119,6 +113,7 @@ export default function Workspace() {
               {scheme.elements.length === 0 && <BoardAdvice />}
             </View>
           </Viewfinder>
+          {cameBuilt && room !== "cramped" && !isMeasuring && HINT}
           {room !== "cramped" && (
             <ReadoutStrip elements={scheme.elements} rays={rays} settled={settled} />
           )}

@@ -12,6 +12,8 @@ import Touchable from "../Touchable.jsx";
 import useStyles from "./NumberField.styles.js";
 
 const MINUS = "−";
+// In a `narrow` field, the unit gives way to any more than these.
+const DIGITS_BESIDE_TWO_KEYS = 5;
 const KEY_TICKS = { ArrowUp: 1, ArrowDown: -1 };
 
 const withOtherSign = (text) =>
@@ -41,6 +43,7 @@ export default function NumberField({
   field,
   value,
   label = field.label,
+  narrow,
   disabled,
   onChange,
   onNudge = onChange,
@@ -82,9 +85,11 @@ export default function NumberField({
     offer({ value: next, problem: fieldProblem(field, next) }, onNudge);
   };
 
+  const text = draft ?? formatNumber(value && value / shownUnitSize(field.unit, angleUnit));
+  const isCrowded = narrow && field.nullLabel && text.length > DIGITS_BESIDE_TWO_KEYS;
   const trailing = (
     <>
-      {value !== null && field.unit ? (
+      {value !== null && field.unit && !isCrowded ? (
         <Text variant="detail" tone="muted" style={styles.unit}>
           {unitSymbol(field.unit, angleUnit)}
         </Text>
@@ -115,7 +120,7 @@ export default function NumberField({
   return (
     <TextField
       label={label}
-      value={draft ?? formatNumber(value && value / shownUnitSize(field.unit, angleUnit))}
+      value={text}
       error={refusal}
       trailing={trailing}
       readOnly={disabled}
@@ -125,7 +130,7 @@ export default function NumberField({
       autoCorrect={false}
       selectTextOnFocus
       disableFullscreenUI
-      inputStyle={styles.input}
+      inputStyle={[styles.input, disabled && styles.fixed]}
       onChangeText={(text) => {
         setDraft(text);
         report(null);

@@ -6,6 +6,8 @@ function comboOf({ key, ctrlKey, metaKey, altKey, shiftKey }) {
 const isTextInput = ({ tagName }) => tagName === "INPUT" || tagName === "TEXTAREA";
 
 export const keyboard = {
+  isTyping: () => isTextInput(document.activeElement),
+
   /** `listener(combo, {isTyping})` returns true for a key that it takes. Returns what stops it. */
   onKey(listener) {
     const listening = new AbortController();

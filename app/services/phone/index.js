@@ -3,6 +3,7 @@ import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
 import { files } from "./files.js";
 import { haptics } from "./haptics.js";
+import { keyboard } from "./keyboard.js";
 import { createLifecycle } from "./lifecycle.js";
 import { createLinks } from "./links.js";
 import { previews } from "./previews.js";
@@ -20,8 +21,7 @@ export function createPhoneServices() {
     lifecycle: createLifecycle(),
     viewer: { Host: ViewerHost, loadPage: loadViewerPage },
     haptics,
-    // React Native reports no keys outside a text input.
-    keyboard: { onKey: () => () => {} },
+    keyboard,
     newId,
     // The app stores deliver releases.
     nextRelease: Promise.resolve(null),

@@ -4,7 +4,7 @@ import { IndexSurface, ONWARD } from "./IndexSurface.js";
 import { Ray } from "./Ray.js";
 import { meetWall } from "./sheets.js";
 
-const FEWEST_GRATING_OPENINGS = 20;
+export const FEWEST_GRATING_OPENINGS = 20;
 const GRAZING = 1e-12;
 // Order m carries at most 1/(πm)² of a ray, so none beyond this one reaches the cut-off.
 const HIGHEST_ORDER = Math.floor(1 / (Math.PI * Math.sqrt(TRACE_LIMITS.cutOff)));
