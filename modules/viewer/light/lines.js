@@ -48,7 +48,7 @@ export function paintLines({ rays, cones, box }, paint) {
       const crowd = rayCount ** 0.75 * wavelengthsNm.length ** 0.75;
       paint.glow(stroke(0, HALO.strength / crowd), { radiusPt: HALO.radiusPt });
       // Dust on a face sparkles where a ray crosses it.
-      const { point, color: arriving } = stroke(0, SPARK.strength / crowd ** 0.6).at(-1);
+      const { point, color: arriving } = stroke(0, SPARK.strength / crowd).at(-1);
       if (ray.target) paint.glint(point, whitened(arriving), { radiusPt: SPARK.radiusPt });
     }
   });

@@ -3,7 +3,7 @@ import { cosDeg, sinDeg, toLocal } from "../../engine/index.js";
 
 const FIELD_OF_VIEW_DEG = 24;
 
-const MARGIN_PT = 14;
+const MARGIN_PT = 10;
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
 const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 14 + 6 * i).flatMap((yaw) => [yaw, -yaw]);
@@ -105,9 +105,9 @@ export function openingView({ points, faces, runs }, size) {
   const views = YAWS_DEG.flatMap((yaw) =>
     PITCHES_DEG.map((pitch) => {
       const { position, target, picture } = fit(outline, yaw, pitch, size);
-      const ease = 1 / (1 + ((pitch - BEST_PITCH_DEG) / 24) ** 2);
+      const ease = 1 / (1 + ((pitch - BEST_PITCH_DEG) / 30) ** 2);
       const angled = BEST_BROADSIDE - Math.abs(BEST_BROADSIDE - broadside(runs, yaw));
-      const clarity = (1.4 + exposure(faces, position)) * angled ** 2.5;
+      const clarity = (1.4 + exposure(faces, position)) * angled ** 1.6;
       const merit = fullness(picture) * ease * clarity * (yaw > 0 ? 1.05 : 1);
       return { position, target, merit };
     }),

@@ -1,7 +1,7 @@
-const LONG_SIDE_PX = 1920;
+const PIXELS = 1920 * 1200;
 
 /** Pixels per point in an exported picture. */
-export const pictureScale = ({ width, height }) => LONG_SIDE_PX / Math.max(width, height);
+export const pictureScale = ({ width, height }) => Math.sqrt(PIXELS / (width * height));
 
 /** An SVG as a PNG data URL, over what a `backdrop` canvas holds at the moment of the call. */
 export async function toPng({ svg, size, backdrop }) {
