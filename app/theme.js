@@ -25,6 +25,7 @@ export const FONTS = { medium: "Inter-Medium", semibold: "Inter-SemiBold", bold:
 export const MOTION = {
   fadeMs: 190,
   panelMs: 280,
+  flightMs: 700,
   noticeMs: 1800,
   readingRestMs: 700,
   repeatMs: 70,
@@ -55,7 +56,15 @@ const TYPE = {
   hero: [42, 48, FONTS.bold],
 };
 
-const CONTROL_SIZES = { touch: 44, button: 50, bar: 52, row: 58, icon: 22, smallIcon: 17 };
+const CONTROL_SIZES = {
+  touch: 44,
+  button: 50,
+  bar: 52,
+  row: 58,
+  trigger: 76,
+  icon: 22,
+  smallIcon: 17,
+};
 const TEXT_WIDTHS = {
   dialog: 360,
   sheet: 460,

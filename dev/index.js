@@ -3,10 +3,12 @@
 import { registerRootComponent } from "expo";
 
 import App from "../app/App.jsx";
+import { puzzles } from "../app/content/index.js";
 import { createServices } from "../app/services/index.js";
 import { createFailingStorage } from "./failingStorage.js";
 import { createMemoryStorage } from "./memoryStorage.js";
 import { withoutGpu } from "./noGpu.jsx";
+import { solvedProgress } from "./solvedProgress.js";
 
 const failingWhen =
   (fails) =>
@@ -16,6 +18,9 @@ const failingWhen =
 const STAND_INS = {
   "failing-reads": failingWhen((operation) => operation.startsWith("get")),
   "failing-writes": failingWhen((operation) => !operation.startsWith("get")),
+  "solved-puzzles": () => ({
+    storage: createMemoryStorage(new Map(Object.entries(solvedProgress(puzzles)))),
+  }),
   "no-gpu": ({ viewer }) => ({ viewer: withoutGpu(viewer) }),
 };
 

@@ -6,6 +6,7 @@ import { useArrivals } from "../hooks/useArrivals.js";
 import { useSetting } from "../hooks/useSetting.js";
 import { useStorageProblems } from "../hooks/useStorageProblems.js";
 import ExamplesScreen from "../screens/ExamplesScreen.jsx";
+import PuzzlesScreen from "../screens/PuzzlesScreen.jsx";
 import SettingsScreen from "../screens/SettingsScreen.jsx";
 import StudioScreen from "../screens/StudioScreen.jsx";
 import TabBar from "./TabBar.jsx";
@@ -15,6 +16,7 @@ const Tabs = createBottomTabNavigator();
 const SCREENS = {
   Examples: ExamplesScreen,
   Studio: StudioScreen,
+  Puzzles: PuzzlesScreen,
   Settings: SettingsScreen,
 };
 

@@ -8,6 +8,7 @@ import { useServices } from "../context/ServicesContext.js";
 import AboutScreen from "../screens/AboutScreen.jsx";
 import EditorScreen from "../screens/EditorScreen.jsx";
 import ExampleScreen from "../screens/ExampleScreen.jsx";
+import PuzzleScreen from "../screens/PuzzleScreen.jsx";
 import ViewerScreen from "../screens/ViewerScreen.jsx";
 import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
@@ -45,6 +46,11 @@ export default function Navigator() {
           <Stack.Screen name="Example" component={ExampleScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="Viewer" component={ViewerScreen} options={{ title: "3D view" }} />
+          <Stack.Screen
+            name="Puzzle"
+            component={PuzzleScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
       </NavigationContainer>

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import Button from "../components/Button.jsx";
 import Note from "../components/catalog/Note.jsx";
 import Column from "../components/Column.jsx";
-import NotFound from "../components/NotFound.jsx";
+import DeadEnd from "../components/DeadEnd.jsx";
 import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
 import SectionLabel from "../components/SectionLabel.jsx";
@@ -19,7 +19,7 @@ export default function ExampleScreen({ route }) {
   const { width, height } = useWindowDimensions();
   const openInStudio = useOpenInStudio();
   const example = examples.find(({ id }) => id === route.params.id);
-  if (!example) return <NotFound thing="example" />;
+  if (!example) return <DeadEnd title="No such example" />;
 
   const beside = width > height;
   return (

@@ -1,3 +1,5 @@
+import { useDispatch } from "react-redux";
+
 import Column from "../components/Column.jsx";
 import Icon from "../components/Icon.jsx";
 import Row from "../components/Row.jsx";
@@ -7,6 +9,7 @@ import Section from "../components/Section.jsx";
 import Segmented from "../components/Segmented.jsx";
 import { useMessages } from "../context/MessagesContext.jsx";
 import { useSetting } from "../hooks/useSetting.js";
+import { progressReset } from "../store/progressSlice.js";
 import { SETTING_CHOICES } from "../store/settingsSlice.js";
 
 function ChoiceRow({ setting, ...row }) {
@@ -24,13 +27,29 @@ function ChoiceRow({ setting, ...row }) {
 }
 
 export default function SettingsScreen({ navigation }) {
-  const { notify } = useMessages();
+  const dispatch = useDispatch();
+  const { ask, notify } = useMessages();
   const [, setDismissedHints] = useSetting("dismissedHints");
 
   const showHints = () => {
     setDismissedHints([]);
     notify("Hints will show again");
   };
+
+  async function resetProgress() {
+    const isSure = await ask({
+      title: "Reset puzzle progress?",
+      message:
+        "Every star, attempt and placed piece will be erased. Your schemes and settings stay.",
+      choices: [
+        { label: "Keep progress", value: false },
+        { label: "Reset", value: true, kind: "danger" },
+      ],
+    });
+    if (!isSure) return;
+    dispatch(progressReset());
+    notify("Progress reset");
+  }
 
   return (
     <Screen tab>
@@ -47,6 +66,12 @@ export default function SettingsScreen({ navigation }) {
         </Section>
         <Section title="Start afresh">
           <Row icon="bulb-outline" title="Show hints again" onPress={showHints} />
+          <Row
+            icon="refresh-outline"
+            tone="danger"
+            title="Reset progress"
+            onPress={resetProgress}
+          />
         </Section>
         <Section title="Sundog">
           <Row

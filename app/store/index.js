@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { persistStore } from "redux-persist";
 
+import { ANSWER, answersSlice } from "./answersSlice.js";
 import { DRAFT, draftsSlice } from "./drafts/draftsSlice.js";
 import { keepDraft } from "./drafts/keepDraft.js";
 import { editorSlice, schemeOpened } from "./editorSlice.js";
@@ -8,6 +9,7 @@ import { createShelf } from "./library/createShelf.js";
 import { followLibrary, librarySlice } from "./library/librarySlice.js";
 import { createPersistence } from "./persistence/createPersistence.js";
 import { problemsSlice } from "./persistence/problemsSlice.js";
+import { mergeRecords, PROGRESS_RECORD, progressSlice } from "./progressSlice.js";
 import { settingSchema, settingsSlice } from "./settingsSlice.js";
 
 const SLICES = [editorSlice, librarySlice, problemsSlice];
@@ -16,6 +18,13 @@ const SLICES = [editorSlice, librarySlice, problemsSlice];
 // the Valibot schema from `schemaOf(name)`. When one entry was changed both here and in storage,
 // ours wins, unless the slice has a `merge(ours, theirs)`.
 const KEPT_SLICES = [
+  {
+    slice: progressSlice,
+    label: "puzzle progress",
+    schemaOf: () => PROGRESS_RECORD,
+    merge: mergeRecords,
+  },
+  { slice: answersSlice, label: "puzzle boards", schemaOf: () => ANSWER },
   { slice: settingsSlice, label: "settings", schemaOf: settingSchema },
   { slice: draftsSlice, label: "unsaved work", schemaOf: () => DRAFT },
 ];

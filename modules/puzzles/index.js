@@ -17,21 +17,24 @@
 //   placementProblem(puzzle, pieces, piece) → a message fit to show, or null where it may lie
 //   nearestFreePlace(puzzle, pieces, piece, point?) → the piece at the nearest legal grid point to
 //     `point` (the middle of the board unless given), or null when it fits nowhere
+//   stepPiece(puzzle, pieces, piece, shift) → the piece at the next legal place that way
 //   posesOf(pieces) → [{id, x, y, angleDeg}] to store;  piecesFrom(puzzle, poses) → the legal ones
 //
 // A SHOT
 //   fireBeam(puzzle, pieces) → {rays, shares (one for each target), solved, stars}
+//   flightOf(rays) → (progress) → the rays as far as the light has come
 //   isLit(share) → whether it reaches REQUIRED_SHARE
 //   aimLines(puzzle, pieces, heldId) → [{points, intensity}]: light into and out of a held piece
 //
 // A PREDICTION
 //   predictionOf(puzzle) → {rays, shown, hidden, wavelengthNm}: the path to follow, as two polylines.
 //     A guess is a list of points that carries on from hidden[0]; the player need not repeat it.
+//   addCorner, moveCorner, startStroke   what a tap, a key and a drag do to a guess
 //   judgeGuess(puzzle, guess) → {guess (as it was scored), deviationMm, solved, stars}
 //
 // MARKS, each giving shapes for a frame, for the Board's `marks`
 //   boardMarks(puzzle, shares | null, frame)   the edge, closed areas, and targets with their shares
-//   aimMarks(lines, frame);  refusedMarks(piece, frame)   a held piece that may not lie there
+//   routeMarks({puzzle, pieces, held, shares}, frame)   the same, with the held piece's aim
 //   predictionMarks(prediction, guess, isRevealed, frame)
 //
 // PROGRESS. `records` maps a puzzle's id to its PuzzleProgress; only tried puzzles need one.
@@ -39,8 +42,11 @@
 //   chapterProgress(chapter, records) → {records (one a puzzle, with its state), solved, stars}
 //   nextPuzzle(chapters, records, afterId?) → the next open puzzle that is unsolved, or null
 export { aimLines } from "./aim.js";
+export { flightOf } from "./flight.js";
 export { evenSamples, isInBox, segmentsCross } from "./geometry.js";
-export { aimMarks, boardMarks, predictionMarks, refusedMarks } from "./marks.js";
+export { addCorner, moveCorner, startStroke } from "./guess.js";
+export { boardMarks, percentOf, predictionMarks } from "./marks.js";
+export { puzzlePicture, routeMarks } from "./picture.js";
 export {
   FINE_TURN_DEG,
   nearestFreePlace,
@@ -53,4 +59,5 @@ export { judgeGuess, predictionOf } from "./prediction.js";
 export { chapterProgress, MOST_STARS, nextPuzzle, recordAttempt } from "./progress.js";
 export { boardCorners, playScheme, studioScheme } from "./schemes.js";
 export { fireBeam, isLit, REQUIRED_SHARE, segmentEnds } from "./shot.js";
+export { stepPiece } from "./steps.js";
 export { sparePieces, toolkitPieces } from "./toolkit.js";

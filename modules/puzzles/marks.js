@@ -38,7 +38,7 @@ function closedArea(box, frame) {
 }
 
 // Rounded down, so that a target which falls just short never reads as 5%.
-function percentOf(share) {
+export function percentOf(share) {
   const tenths = Math.floor(share * 1000 + 1e-6);
   return `${tenths >= 100 ? Math.floor(tenths / 10) : tenths / 10}%`;
 }

@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { chapterProgress, MOST_STARS } from "../../../modules/puzzles/index.js";
+import { recordWords } from "../../utils/puzzleWording.js";
+import Row from "../Row.jsx";
+import Section from "../Section.jsx";
+import Text from "../Text.jsx";
+import Stars from "./Stars.jsx";
+
+const TYPE_ICONS = { route: "flash-outline", predict: "pencil-outline" };
+const STATE_ICONS = { locked: "lock-closed-outline", solved: "checkmark-circle" };
+
+export default function ChapterCard({ chapter, progress, style }) {
+  const navigation = useNavigation();
+  const { records, solved } = chapterProgress(chapter, progress);
+  return (
+    <Section title={`Chapter ${chapter.number} · ${chapter.title}`} style={style}>
+      <Row
+        title={chapter.idea}
+        tone="muted"
+        trailing={
+          <Text numeric variant="detail" tone="muted">
+            {solved} of {records.length}
+          </Text>
+        }
+      />
+      {chapter.puzzles.map((puzzle, i) => {
+        const { state, stars } = records[i];
+        return (
+          <Row
+            key={puzzle.id}
+            aria-label={`${puzzle.title}, ${state}, ${stars} of ${MOST_STARS} stars`}
+            icon={STATE_ICONS[state] ?? TYPE_ICONS[puzzle.type]}
+            title={puzzle.title}
+            detail={recordWords(puzzle, records[i])}
+            trailing={<Stars small count={stars} />}
+            disabled={state === "locked"}
+            onPress={() => navigation.navigate("Puzzle", { id: puzzle.id })}
+          />
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,27 @@
+import { FINE_TURN_DEG } from "../../../modules/puzzles/index.js";
+import { ELEMENT_FIELDS } from "../../../modules/scheme/index.js";
+import RulerSlider from "../fields/RulerSlider.jsx";
+import IconButton from "../IconButton.jsx";
+import useStyles from "./PieceControls.styles.js";
+
+const ANGLE = { ...ELEMENT_FIELDS.angleDeg, step: FINE_TURN_DEG };
+
+/** The fine-turn ruler of the selected piece, and the way back into the toolkit. */
+export default function PieceControls({ play }) {
+  const styles = useStyles();
+  const { selected, answer } = play;
+  return (
+    <>
+      <RulerSlider
+        field={ANGLE}
+        value={selected.angleDeg}
+        onChange={(angleDeg) => play.adjust({ ...selected, angleDeg }, `turn ${selected.id}`)}
+        onScrubStart={answer.hold}
+        onScrubEnd={answer.release}
+        onScrubCancel={answer.cancel}
+        style={styles.ruler}
+      />
+      <IconButton label="Take back" icon="trash-outline" onPress={() => play.takeBack(selected)} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { View } from "react-native";
+
+import { MOST_STARS } from "../../../modules/puzzles/index.js";
+import Icon from "../Icon.jsx";
+import useStyles from "./Stars.styles.js";
+
+export default function Stars({ count, small }) {
+  const styles = useStyles();
+  return (
+    <View accessible role="img" aria-label={`${count} of ${MOST_STARS} stars`} style={styles.stars}>
+      {Array.from({ length: MOST_STARS }, (_, i) => (
+        <Icon
+          key={i}
+          name={i < count ? "star" : "star-outline"}
+          tone={i < count ? "accent" : "faint"}
+          small={small}
+        />
+      ))}
+    </View>
+  );
+}

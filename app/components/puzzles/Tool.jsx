@@ -1,0 +1,50 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { useTheme } from "../../context/ThemeContext.jsx";
+import { useLatest } from "../../hooks/useLatest.js";
+import ElementPicture from "../editor/ElementPicture.jsx";
+import Text from "../Text.jsx";
+import Touchable from "../Touchable.jsx";
+import useStyles from "./Tool.styles.js";
+
+const PULL_PT = 12;
+
+/** One entry of the toolkit. `onPull(phase, [x, y])` follows a drag out of it, in window points. */
+export default function Tool({ label, sample, left, onPress, onPull }) {
+  const styles = useStyles();
+  const { sizes } = useTheme();
+  const getOnPull = useLatest(onPull);
+  const pull = useMemo(() => {
+    const report = (phase, event) => getOnPull()(phase, [event.absoluteX, event.absoluteY]);
+    return Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(PULL_PT)
+      .maxPointers(1)
+      .onStart((event) => report("start", event))
+      .onUpdate((event) => report("move", event))
+      .onEnd((event, finished) => report(finished ? "end" : "cancel", event));
+  }, [getOnPull]);
+
+  return (
+    <GestureDetector gesture={pull}>
+      <View collapsable={false} style={styles.slot}>
+        <Touchable
+          aria-label={`${label}, ${left} left`}
+          disabled={left === 0}
+          onPress={onPress}
+          style={styles.tool}
+        >
+          <ElementPicture element={sample} width={sizes.touch} height={sizes.touch - 6} />
+          <Text variant="caption" numberOfLines={2} style={styles.label}>
+            {label}
+          </Text>
+          <Text numeric variant="caption" tone="accent" style={styles.count}>
+            ×{left}
+          </Text>
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,17 @@
+import Icon from "../Icon.jsx";
+import Text from "../Text.jsx";
+import Touchable from "../Touchable.jsx";
+import useStyles from "./Trigger.styles.js";
+
+/** The one glowing button of a puzzle. */
+export default function Trigger({ label, icon, ...press }) {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.trigger} {...press}>
+      <Icon name={icon} tone="accent" />
+      <Text variant="control" tone="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,25 @@
+import { useSelector } from "react-redux";
+
+import { chapterProgress } from "../../modules/puzzles/index.js";
+import DeadEnd from "../components/DeadEnd.jsx";
+import PredictionPlay from "../components/puzzles/PredictionPlay.jsx";
+import RoutePlay from "../components/puzzles/RoutePlay.jsx";
+import { chapters, puzzles } from "../content/index.js";
+import { selectProgress } from "../store/progressSlice.js";
+
+const PLAYS = { route: RoutePlay, predict: PredictionPlay };
+
+export default function PuzzleScreen({ route }) {
+  const progress = useSelector(selectProgress);
+  const puzzle = puzzles.find(({ id }) => id === route.params.id);
+  if (!puzzle) return <DeadEnd title="No such puzzle" />;
+
+  const chapter = chapters.find(({ number }) => number === puzzle.chapter);
+  const place = chapter.puzzles.indexOf(puzzle);
+  if (chapterProgress(chapter, progress).records[place].state === "locked") {
+    const message = `It opens once you have solved “${chapter.puzzles[place - 1].title}”.`;
+    return <DeadEnd icon="lock-closed-outline" title="This puzzle is locked" message={message} />;
+  }
+  const Play = PLAYS[puzzle.type];
+  return <Play key={puzzle.id} puzzle={puzzle} />;
+}

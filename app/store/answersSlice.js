@@ -1,0 +1,23 @@
+import { createSlice } from "@reduxjs/toolkit";
+import * as v from "valibot";
+
+import { progressReset } from "./progressSlice.js";
+
+const POSE = v.object({ id: v.string(), x: v.number(), y: v.number(), angleDeg: v.number() });
+
+export const ANSWER = v.object({
+  poses: v.optional(v.array(POSE)),
+  guess: v.optional(v.array(v.strictTuple([v.number(), v.number()]))),
+});
+
+/** What the player left on each puzzle's board, finished or not, by the puzzle's id. */
+export const answersSlice = createSlice({
+  name: "answers",
+  initialState: {},
+  reducers: {
+    answerKept: (answers, { payload }) => void (answers[payload.puzzleId] = payload.answer),
+  },
+  extraReducers: (builder) => builder.addCase(progressReset, () => ({})),
+});
+
+export const { answerKept } = answersSlice.actions;
