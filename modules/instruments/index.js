@@ -27,7 +27,7 @@ export {
   pointOn,
   turnDeg,
 } from "./lines.js";
-export { valueAt, withValueAt } from "./numbers.js";
+export { withValueAt } from "./numbers.js";
 export { endOf, oncePerTrace, startOf } from "./paths.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe.js";

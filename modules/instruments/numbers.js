@@ -1,49 +1,29 @@
-import { ELEMENT_FIELDS, KINDS } from "../scheme/index.js";
+/** A copy of nested objects and lists, with another value at the end of a path of keys. */
+export function withValueAt(data, [key, ...rest], value) {
+  if (key === undefined) return value;
+  const copy = Array.isArray(data) ? [...data] : { ...data };
+  copy[key] = withValueAt(data[key], rest, value);
+  return copy;
+}
+
+const itemOf = ({ field, get, set }, path, suffix) => ({
+  field: { ...field.item, label: `${field.item.label} ${suffix}`.trim() },
+  get: (element) => path.reduce((part, key) => part?.[key], get(element)),
+  set: (element, value) => set(element, withValueAt(get(element), path, value)),
+});
 
 const NUMBERS_BY_TYPE = {
-  number: (field) => [{ field, path: [] }],
-  glass: ({ parts }) => Object.entries(parts).map(([name, field]) => ({ field, path: [name] })),
-  band: ({ label, item }, band) =>
-    (band ?? []).map((_, end) => ({
-      field: { ...item, label: `${label} ${end === 0 ? "from" : "to"}` },
-      path: [end],
-    })),
-  wavelengths: ({ item }, list) =>
-    list.map((_, i) => ({
-      field: list.length > 1 ? { ...item, label: `${item.label} ${i + 1}` } : item,
-      path: [i],
-    })),
-  vertices: ({ item }, list) =>
+  number: (parameter) => [parameter],
+  wavelengths: (parameter, list) =>
+    list.map((_, i) => itemOf(parameter, [i], list.length > 1 ? i + 1 : "")),
+  vertices: (parameter, list) =>
     list.flatMap((_, i) =>
-      ["u", "v"].map((name, axis) => ({
-        field: { ...item, label: `${item.label} ${i + 1} ${name}` },
-        path: [i, axis],
-      })),
+      ["along", "across"].map((way, axis) => itemOf(parameter, [i, axis], `${i + 1} ${way}`)),
     ),
 };
 
-/** Every number that has an effect on an element, as `{key, field, path}`. */
-export function numbersOf(element) {
-  const within = (fields, values, prefix) =>
-    Object.entries(fields)
-      .filter(([, { usedWhen }]) => usedWhen?.(values) ?? true)
-      .flatMap(([name, field]) =>
-        (NUMBERS_BY_TYPE[field.type]?.(field, values[name]) ?? []).map((number) => {
-          const path = [...prefix, name, ...number.path];
-          return { key: path.join("."), field: number.field, path };
-        }),
-      );
-  return [
-    ...within(ELEMENT_FIELDS, element, []),
-    ...within(KINDS[element.kind].fields, element.props, ["props"]),
-  ].filter(({ key }) => key !== "props.idealFocalMm" || element.props.idealFocalMm !== null);
-}
-
-export const valueAt = (data, path) => path.reduce((part, name) => part[name], data);
-
-export function withValueAt(data, [name, ...rest], value) {
-  if (name === undefined) return value;
-  const copy = Array.isArray(data) ? [...data] : { ...data };
-  copy[name] = withValueAt(data[name], rest, value);
-  return copy;
-}
+/** An element's parameters that are numbers, with one more for each number in a list. */
+export const numbersAmong = (parameters, element) =>
+  parameters.flatMap(
+    (parameter) => NUMBERS_BY_TYPE[parameter.field.type]?.(parameter, parameter.get(element)) ?? [],
+  );

@@ -1,6 +1,6 @@
 import { createTracer } from "../engine/index.js";
-import { elementName, findProblem } from "../scheme/index.js";
-import { numbersOf, valueAt, withValueAt } from "./numbers.js";
+import { elementName } from "../scheme/index.js";
+import { numbersAmong } from "./numbers.js";
 import { readingsOf } from "./readings.js";
 
 export const SWEEP_STEPS = {
@@ -18,38 +18,42 @@ const PLACE_REACH = 20;
 
 export const rounded = (value) => Number(value.toPrecision(12)) + 0;
 
-function suggestedRange({ field, path }, value) {
-  const isPlace = path.length === 1 || path[1] === "vertices";
+function suggestedRange({ span, unit, minMagnitude }, value) {
+  if (value === null) return [Math.max(span[0], span[1] / 10), span[1]];
+  const isPlace = unit !== "" && span[0] < 0 && !minMagnitude;
   if (isPlace) return [Math.round(value) - PLACE_REACH, Math.round(value) + PLACE_REACH];
-  if (value === null) return [field.span[1] / 10, field.span[1]];
-  if (field.unit !== "mm" || value === 0) return field.span;
+  if (unit !== "mm" || value === 0) return span;
   return [0.5, 1.5].map((part) => Number((part * value).toPrecision(2))).sort((a, b) => a - b);
 }
 
+const midSentence = (label) => label.replace(/^(?!Abbe|Cauchy)\w/, (first) => first.toLowerCase());
+
 /**
- * A whole plan from whichever of `{elementId, numberKey, readingKey, from, to, steps}` are chosen,
- * along with the `numbers` and `readings` to choose from. Null if there is nothing to sweep.
+ * A whole plan from whichever of `{elementId, numberLabel, readingKey, from, to, steps}` are chosen,
+ * along with the `numbers` and `readings` to choose from; null if there is nothing to read.
+ * `parametersOf(element)` lists what can be set, as modules/studio does for the inspector.
  */
-export function planSweep(elements, choices) {
+export function planSweep(elements, choices, parametersOf) {
   const readings = readingsOf(elements);
   if (readings.length === 0) return null;
   const element =
     elements.find(({ id }) => id === choices.elementId) ??
     elements.find(({ kind }) => kind !== "source") ??
     elements[0];
-  const numbers = numbersOf(element);
+  const numbers = numbersAmong(parametersOf(element), element);
   const chosen =
-    element.id === choices.elementId && numbers.find(({ key }) => key === choices.numberKey);
+    element.id === choices.elementId &&
+    numbers.find(({ field }) => field.label === choices.numberLabel);
   const number = chosen || numbers[0];
   const { min, max, label } = number.field;
-  const [from, to] = suggestedRange(number, valueAt(element, number.path)).map((end) =>
+  const [from, to] = suggestedRange(number.field, number.get(element)).map((end) =>
     Math.min(max, Math.max(min, end)),
   );
   return {
     element,
     number,
     numbers,
-    name: `${elementName(element, elements)} ${label.replace(/^(?!Cauchy)\w/, (first) => first.toLowerCase())}`,
+    name: `${elementName(element, elements)} ${midSentence(label)}`,
     reading: readings.find(({ key }) => key === choices.readingKey) ?? readings[0],
     readings,
     from: (chosen ? choices.from : null) ?? from,
@@ -82,9 +86,9 @@ export function* sweep(elements, plan, onProgress) {
   const values = valuesOf(plan);
   const points = [];
   for (const value of values) {
-    const varied = withValueAt(plan.element, plan.number.path, value);
-    const trial = elements.map((element) => (element.id === varied.id ? varied : element));
-    const reading = findProblem(varied) ? null : yield* takeReading(plan.reading, trial);
+    const [varied] = plan.number.set(plan.element, value).elements ?? [];
+    const trial = elements.map((element) => (element === plan.element ? varied : element));
+    const reading = varied ? yield* takeReading(plan.reading, trial) : null;
     points.push([value, Number.isFinite(reading) ? reading : null]);
     onProgress?.(points.length / values.length);
     yield;
@@ -109,23 +113,28 @@ export function extremesOf(points) {
 export const nearestPoint = (points, wanted) =>
   leastBy(points, ([value]) => Math.abs(value - wanted));
 
+function effective(key, value) {
+  if (key === "locked") return undefined;
+  return typeof value === "number" ? Math.fround(value) : value;
+}
+
+const actsAlike = (a, b) =>
+  a === b || JSON.stringify(a, effective) === JSON.stringify(b, effective);
+
 /**
  * Where a trace stands on a sweep's curve, as `{element, value, reading}`, or null if anything but
  * the swept number has changed since, so that the curve no longer describes it.
  */
 export function sweepNow({ elements, plan: { element: swept, number, reading } }, rays) {
-  const fixedPart = (list) =>
-    JSON.stringify(
-      list.map(({ locked, ...rest }) =>
-        rest.id === swept.id ? withValueAt(rest, number.path, 0) : rest,
-      ),
-    );
   const element = rays.elements.find(({ id }) => id === swept.id);
-  const hasNumber = element && numbersOf(element).some(({ key }) => key === number.key);
-  if (!hasNumber || fixedPart(rays.elements) !== fixedPart(elements)) return null;
-  return {
-    element,
-    value: valueAt(element, number.path),
-    reading: reading.ofRays ? reading.ofRays(rays) : reading.ofElements(rays.elements),
-  };
+  if (!element) return null;
+  const value = number.get(element);
+  const [scrubbed] = element === swept ? [swept] : (number.set(swept, value).elements ?? []);
+  const expected = elements.map((other) => (other === swept ? scrubbed : other));
+  const isOnCurve =
+    expected.length === rays.elements.length &&
+    expected.every((other, i) => actsAlike(other, rays.elements[i]));
+  if (!isOnCurve) return null;
+  const now = reading.ofRays ? reading.ofRays(rays) : reading.ofElements(rays.elements);
+  return { element, value, reading: now };
 }

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
+import { useScrubGesture } from "../../hooks/useScrubGesture.js";
 import { overlaysChanged } from "../../store/editorSlice.js";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import Row from "../Row.jsx";
@@ -14,6 +15,7 @@ const { brightness: BRIGHTNESS, ...SWITCHES } = OVERLAY_FIELDS;
 export default function OverlaysTool({ scheme: { overlays } }) {
   const styles = useStyles();
   const dispatch = useDispatch();
+  const scrubGesture = useScrubGesture();
   return (
     <ToolBody>
       <View style={styles.rows}>
@@ -32,6 +34,7 @@ export default function OverlaysTool({ scheme: { overlays } }) {
           style={styles.slider}
         >
           <RulerSlider
+            {...scrubGesture}
             field={BRIGHTNESS}
             value={overlays.brightness}
             onChange={(brightness) => dispatch(overlaysChanged({ brightness, run: "brightness" }))}

@@ -18,7 +18,7 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
     setChoices((choices) => ({
       ...choices,
       elementId: element.id,
-      numberKey: number.key,
+      numberLabel: number.field.label,
       ...change,
     }));
   // A range has no flat end.
@@ -47,10 +47,10 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
         />
         <Picker
           label="Vary"
-          choices={plan.numbers.map(({ key, field }) => ({ key, name: field.label }))}
-          value={number.key}
+          choices={plan.numbers.map(({ field }) => ({ key: field.label, name: field.label }))}
+          value={number.field.label}
           style={styles.half}
-          onChange={(numberKey) => choose({ numberKey, ...FRESH_RANGE })}
+          onChange={(numberLabel) => choose({ numberLabel, ...FRESH_RANGE })}
         />
       </View>
       <View style={styles.wrap}>

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 
 import { planSweep, sweep } from "../../../modules/instruments/index.js";
+import { parametersOf } from "../../../modules/studio/index.js";
 import { runInSlices } from "../../utils/runInSlices.js";
 import Button from "../Button.jsx";
 import Metric from "./Metric.jsx";
@@ -20,7 +21,7 @@ export default function SweepProgress({ choices, onStop, ...props }) {
 
   // A number that was still being typed arrives in `choices` just after the start.
   useEffect(() => {
-    const plan = planSweep(elements, choices);
+    const plan = planSweep(elements, choices, parametersOf);
     const steps = sweep(elements, plan, (part) => setPercent(Math.floor(100 * part)));
     return runInSlices(steps, (points) => finish({ elements, plan, points }));
   }, [elements, choices]);

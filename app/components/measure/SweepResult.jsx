@@ -6,9 +6,8 @@ import {
   formatInUnit,
   sweepNow,
   sweepToCsv,
-  withValueAt,
 } from "../../../modules/instruments/index.js";
-import { findProblem } from "../../../modules/scheme/index.js";
+import { useScrubGesture } from "../../hooks/useScrubGesture.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useShareFile } from "../../hooks/useShareFile.js";
 import { itemsChanged } from "../../store/editorSlice.js";
@@ -29,9 +28,10 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
   const styles = useStyles();
   const dispatch = useDispatch();
   const shareFile = useShareFile();
+  const scrubGesture = useScrubGesture();
   const [angleUnit] = useSetting("angleUnit");
   const { plan, points } = result;
-  const { field, path } = plan.number;
+  const { field } = plan.number;
   const extremes = useMemo(() => extremesOf(points), [points]);
   const now = useMemo(() => sweepNow(result, rays), [result, rays]);
 
@@ -45,10 +45,9 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
 
   const canScrub = now !== null && !now.element.locked;
   function scrubTo(value) {
-    const moved = withValueAt(now.element, path, value);
-    const problem = findProblem(moved);
-    if (!problem) dispatch(itemsChanged({ elements: [moved], run: "sweep" }));
-    return problem?.message;
+    const { elements, problem } = plan.number.set({ ...plan.element, locked: false }, value);
+    if (!problem) dispatch(itemsChanged({ elements, run: "sweep" }));
+    return problem;
   }
   const exportCsv = () =>
     shareFile({
@@ -95,7 +94,13 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
       )}
       <SweepCurve result={result} cursor={now} onScrub={canScrub ? scrubTo : undefined} />
       {canScrub && (
-        <RulerSlider field={field} label={plan.name} value={now.value} onChange={scrubTo} />
+        <RulerSlider
+          {...scrubGesture}
+          field={field}
+          label={plan.name}
+          value={now.value}
+          onChange={scrubTo}
+        />
       )}
     </ToolBody>
   );

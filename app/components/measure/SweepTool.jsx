@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { planSweep } from "../../../modules/instruments/index.js";
+import { parametersOf } from "../../../modules/studio/index.js";
 import Guidance from "./Guidance.jsx";
 import SweepForm from "./SweepForm.jsx";
 import SweepProgress from "./SweepProgress.jsx";
@@ -10,7 +11,7 @@ export default function SweepTool({ scheme, rays, settled, sweep }) {
   const { elements } = scheme;
   const { choices, setChoices, result, setResult } = sweep;
   const [isRunning, setRunning] = useState(false);
-  const plan = useMemo(() => planSweep(elements, choices), [elements, choices]);
+  const plan = useMemo(() => planSweep(elements, choices, parametersOf), [elements, choices]);
 
   if (result) {
     return <SweepResult {...{ scheme, rays, settled, result }} onClose={() => setResult(null)} />;

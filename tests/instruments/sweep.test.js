@@ -1,0 +1,133 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { sweepPlot } from "../../modules/drawing/index.js";
+import { TRACE_LIMITS } from "../../modules/engine/index.js";
+import {
+  extremesOf,
+  nearestPoint,
+  planSweep,
+  sweep,
+  sweepNow,
+  sweepToCsv,
+} from "../../modules/instruments/index.js";
+import { withDefaults } from "../../modules/scheme/index.js";
+import { parametersOf, PRESETS } from "../../modules/studio/index.js";
+import { frameOf } from "../drawing/support/picture.js";
+import {
+  assertNear,
+  degrees,
+  detector,
+  filter,
+  laser,
+  lens,
+  linear,
+  mirror,
+  prism,
+  radians,
+  screen,
+} from "../support/optics.js";
+import { ideal, lit } from "./support/bench.js";
+
+function run(parts, choices, onProgress) {
+  const elements = parts.map(withDefaults);
+  const plan = planSweep(elements, choices, parametersOf);
+  const steps = sweep(elements, plan, onProgress);
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return { elements, plan, points: value };
+  }
+}
+
+function assertCurve({ points }, formula, tolerance) {
+  assert.equal(points.length, 201);
+  for (const [value, reading] of points) assertNear(reading, formula(value), tolerance);
+}
+
+const over = (elementId, numberLabel, from, to, more) => ({
+  elementId,
+  numberLabel,
+  from,
+  to,
+  ...more,
+});
+const analyzer = (fields) => filter("analyzer", { mode: "polarizer", ...fields });
+const malus = (fields) => [laser(linear(0)), analyzer(fields), detector("=1+1", { x: 50 })];
+
+test("a detector behind a turning polarizer follows Malus's law, down to the cut-off", () => {
+  const progress = [];
+  const result = run(malus(), over("analyzer", "Axis"), (part) => progress.push(part));
+  assertCurve(result, (axisDeg) => {
+    const passed = Math.cos(radians(axisDeg)) ** 2;
+    return passed < TRACE_LIMITS.cutOff ? 0 : passed;
+  });
+  assert.deepEqual([progress.length, progress.at(-1)], [201, 1]);
+  assert.equal(nearestPoint(result.points, 89.8)[0], 90);
+});
+
+test("a prism deviates least, by 2 asin(n sin ½A) − A, on the symmetric path", () => {
+  const { points } = run([laser(), prism("prism")], over("prism", "Angle", -5, -40));
+  const [angleDeg, deviationDeg] = extremesOf(points).lowest;
+  assertNear(deviationDeg, 2 * degrees(Math.asin(0.75)) - 60, 1e-3);
+  assertNear(angleDeg, -deviationDeg / 2, 0.1);
+});
+
+test("spot size, centroid and focal length follow their formulas", () => {
+  const bench = [
+    laser({ rayCount: 2, beamWidthMm: 20 }),
+    ideal("lens", 100),
+    screen("screen", { x: 100 }),
+  ];
+  const spot = run(bench, over("screen", "X", 50, 150, { readingKey: "spot size of screen" }));
+  assertCurve(spot, (x) => Math.abs(x - 100) / 10);
+  assertCurve(run(bench, over("lens", "Y", -5, 5, { readingKey: "centroid of screen" })), (y) => y);
+
+  const planoConvex = [laser(), lens("lens", { r1Mm: 50, r2Mm: null })];
+  const focal = run(planoConvex, over("lens", "Index", 1.3, 2, { readingKey: "eflMm" }));
+  assertCurve(focal, (index) => 50 / (index - 1), 1e-4);
+});
+
+test("steps at which the element is not valid, or nothing is read, are gaps", () => {
+  const bench = [laser(), mirror("mirror", { angleDeg: -45, curvatureMm: 50 })];
+  const { points } = run(bench, over("mirror", "Radius", -30, 30, { steps: 4 }));
+  assert.deepEqual(
+    points.map(([, reading]) => reading && Math.round(reading)),
+    [90, null, null, null, 90],
+  );
+  const dark = over("screen", "Y", 100, 200, { readingKey: "centroid of screen" });
+  assert.equal(extremesOf(run([laser(), screen("screen")], dark).points), null);
+});
+
+test("every number of every preset can be swept over its suggested range, and plotted", () => {
+  for (const { element } of Object.values(PRESETS).flat()) {
+    const bench = [laser({ x: -100 }), element, detector("meter", { x: 100 })];
+    const { numbers } = run(bench, { elementId: element.id, steps: 2 }).plan;
+    for (const { field } of numbers) {
+      const { plan, points } = run(bench, {
+        elementId: element.id,
+        numberLabel: field.label,
+        steps: 4,
+      });
+      assert.ok(plan.from < plan.to && extremesOf(points), plan.name);
+      const units = { valueUnit: { size: 1 }, readingUnit: { size: 0.01, suffix: "%" } };
+      const { shapes } = sweepPlot({ points, title: plan.name, ...units }, frameOf());
+      assert.doesNotMatch(shapes.flatMap(Object.values).join(" "), /NaN|Infinity/, plan.name);
+    }
+  }
+});
+
+test("a curve holds while only the swept number changes", () => {
+  const result = run(malus(), over("analyzer", "Axis"));
+  assertNear(sweepNow(result, lit(malus({ axisDeg: 60 }))).reading, 0.25);
+  assert.equal(sweepNow(result, lit(malus({ transmittance: 0.5 }))), null);
+  assert.equal(sweepNow(result, lit(malus().slice(0, 2))), null);
+});
+
+test("CSV has a header with units and plain numbers, and none of a scheme's own text", () => {
+  const { plan, points } = run(malus(), over("analyzer", "Axis", 0, -90, { steps: 2 }));
+  assert.equal(
+    sweepToCsv(plan, points, "deg"),
+    "Filter axis (deg),Detector intensity (fraction)\r\n-90,0\r\n-45,0.5\r\n0,1\r\n",
+  );
+  assert.match(sweepToCsv(plan, points, "rad"), /^Filter axis \(rad\),.*\r\n-1\.57079632679,0\r\n/);
+});
