@@ -127,7 +127,7 @@ const actsAlike = (a, b) =>
  */
 export function sweepNow({ elements, plan: { element: swept, number, reading } }, rays) {
   const element = rays.elements.find(({ id }) => id === swept.id);
-  if (!element) return null;
+  if (!element || number.usedWhen?.(element.props) === false) return null;
   const value = number.get(element);
   const [scrubbed] = element === swept ? [swept] : (number.set(swept, value).elements ?? []);
   const expected = elements.map((other) => (other === swept ? scrubbed : other));

@@ -8,20 +8,30 @@ import {
 } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import SectionLabel from "../SectionLabel.jsx";
+import { formatAmount } from "../../utils/numbers.js";
 import Text from "../Text.jsx";
 import useStyles from "./FaceReading.styles.js";
 import Metrics from "./Metrics.jsx";
 import Polarization from "./Polarization.jsx";
 
-export default function FaceReading({ reading: { face, endIntensity, stokes }, elements }) {
+/** On a narrow panel the line then breaks only between its two sides. */
+const unbroken = (sum) => sum.replace(/ (?![=≠>])/g, "\u00a0");
+
+export default function FaceReading({ reading, elements }) {
+  const { face, wavelengthNm, endIntensity, stokes } = reading;
   const styles = useStyles();
   const [angleUnit] = useSetting("angleUnit");
   const incidence = formatAngle(face.incidenceDeg, angleUnit);
+  const coating = face.isInterface && face.element.props.coated ? ", which is coated" : "";
+  const title = (
+    <Text variant="control" tone="muted">
+      {`${formatAmount(wavelengthNm, "nm")} at ${elementName(face.element, elements)}${coating}`}
+    </Text>
+  );
   if (!face.isInterface) {
     return (
       <>
-        <SectionLabel>{`Arriving at ${elementName(face.element, elements)}`}</SectionLabel>
+        {title}
         <Metrics
           announced
           readings={{ Incidence: incidence, Intensity: formatShare(endIntensity) }}
@@ -36,6 +46,7 @@ export default function FaceReading({ reading: { face, endIntensity, stokes }, e
     face.refractionDeg === null ? "None" : formatAngle(face.refractionDeg, angleUnit);
   return (
     <>
+      {title}
       <Metrics
         announced
         thirds
@@ -50,7 +61,7 @@ export default function FaceReading({ reading: { face, endIntensity, stokes }, e
       />
       <View style={styles.law}>
         <Text numeric variant="strong">
-          {sum}
+          {unbroken(sum)}
         </Text>
         <Text variant="detail" tone="muted">
           {note}

@@ -2,6 +2,7 @@ import { aberrationPlot } from "../../../modules/drawing/index.js";
 import { formatLength, formatReading } from "../../../modules/instruments/index.js";
 import { elementName, KINDS } from "../../../modules/scheme/index.js";
 import { useTarget } from "../../hooks/useTarget.js";
+import { formatAmount } from "../../utils/numbers.js";
 import NumberField from "../fields/NumberField.jsx";
 import Text from "../Text.jsx";
 import BestFocusButton from "./BestFocusButton.jsx";
@@ -11,7 +12,7 @@ import Metrics from "./Metrics.jsx";
 import ToolBody from "./ToolBody.jsx";
 
 const WAVELENGTH = KINDS.source.fields.wavelengthsNm.item;
-const MOST_NAMED = 3;
+const MOST_NAMED = 2;
 
 function FocalFigures({ report }) {
   return (
@@ -26,12 +27,13 @@ function FocalFigures({ report }) {
       />
       <Figure label="Spherical and colour aberration" draw={aberrationPlot} data={report} />
       <Metrics
+        halves
         readings={{
           "Spherical shift": formatLength(report.sphericalMm),
           "Colour shift": formatLength(report.colourMm),
-          Aperture: formatLength(report.pupilMm),
           "Principal plane H": formatLength(report.frontPrincipalMm),
           "Principal plane H′": formatLength(report.backPrincipalMm),
+          Aperture: formatLength(report.pupilMm),
           "Front focus": formatLength(report.fflMm),
         }}
       />
@@ -39,17 +41,23 @@ function FocalFigures({ report }) {
   );
 }
 
-function summaryOf({ lensIds, isAfocal, bflMm }, elements) {
-  const names = lensIds.map((id) =>
+function titleOf({ lensIds, wavelengthNm }, elements) {
+  const nameOf = (id) =>
     elementName(
       elements.find((lens) => lens.id === id),
       elements,
-    ),
-  );
-  const lenses = names.length > MOST_NAMED ? `${names.length} lenses` : names.join(" + ");
-  if (isAfocal) return `${lenses}: afocal. Parallel light leaves parallel, as from a telescope.`;
-  const virtual = bflMm < 0 ? " Parallel light leaves spreading, so the focus is virtual." : "";
-  return `${lenses}. H is measured from the first vertex and H′ from the last, along the light.${virtual}`;
+    );
+  const lenses =
+    lensIds.length > MOST_NAMED ? `${lensIds.length} lenses` : lensIds.map(nameOf).join(" and ");
+  return `${lenses} at ${formatAmount(wavelengthNm, "nm")}`;
+}
+
+function noteOn({ isAfocal, bflMm }) {
+  if (isAfocal) return "Parallel light leaves parallel, as it does from a telescope.";
+  const planes = "H is measured from the first vertex and H′ from the last, along the light.";
+  return bflMm < 0
+    ? `Parallel light leaves spreading, so the back focus is virtual. ${planes}`
+    : planes;
 }
 
 export default function LensTool({ scheme, lens: { report, setWavelength } }) {
@@ -57,6 +65,9 @@ export default function LensTool({ scheme, lens: { report, setWavelength } }) {
   if (report.reason) return <Guidance title="No lens report" message={report.reason} />;
   return (
     <ToolBody actions={!report.isAfocal && <BestFocusButton scheme={scheme} target={target} />}>
+      <Text variant="control" tone="muted">
+        {titleOf(report, scheme.elements)}
+      </Text>
       {report.isAfocal ? (
         <Metrics
           announced
@@ -70,7 +81,7 @@ export default function LensTool({ scheme, lens: { report, setWavelength } }) {
         <FocalFigures report={report} />
       )}
       <Text variant="detail" tone="muted">
-        {summaryOf(report, scheme.elements)}
+        {noteOn(report)}
       </Text>
       <NumberField
         field={WAVELENGTH}

@@ -40,7 +40,7 @@ function Profile({ rays, targetId, settled }) {
         readings={{
           Intensity: formatShare(profile.share),
           Centroid: formatLength(profile.centroidMm),
-          "Spot size (RMS)": formatLength(profile.spotMm),
+          "RMS spot": formatLength(profile.spotMm),
         }}
       />
       <Figure

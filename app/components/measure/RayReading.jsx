@@ -2,7 +2,7 @@ import { formatAngle, formatShare } from "../../../modules/instruments/index.js"
 import { elementName } from "../../../modules/scheme/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { formatAmount } from "../../utils/numbers.js";
-import SectionLabel from "../SectionLabel.jsx";
+import Text from "../Text.jsx";
 import Metrics from "./Metrics.jsx";
 import Polarization from "./Polarization.jsx";
 
@@ -12,7 +12,10 @@ export default function RayReading({ reading, elements }) {
   const place = medium ? elementName(medium, elements) : "air";
   return (
     <>
-      <SectionLabel>{`Ray from ${elementName(source, elements)}, in ${place}`}</SectionLabel>
+      <Text
+        variant="control"
+        tone="muted"
+      >{`Ray from ${elementName(source, elements)}, in ${place}`}</Text>
       <Metrics
         announced
         readings={{

@@ -1,6 +1,7 @@
 import { useDispatch, useSelector } from "react-redux";
 
 import { annotationReading } from "../../../modules/instruments/index.js";
+import { useEditorLayout } from "../../hooks/useEditorLayout.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { itemsRemoved, selected, selectSelection } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
@@ -40,6 +41,7 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
   const dispatch = useDispatch();
   const selection = useSelector(selectSelection);
   const [angleUnit] = useSetting("angleUnit");
+  const hidesInspector = ["deck", "side"].includes(useEditorLayout());
   if (draft.kind) return <Placing draft={draft} boardRef={boardRef} />;
 
   const actions = Object.entries(ANNOTATION_KINDS).map(([kind, { label }]) => (
@@ -58,9 +60,9 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
   }
 
   const chosen = selection.length === 1 && annotations.find(({ id }) => id === selection[0]);
-  return (
-    <ToolBody actions={actions}>
-      {chosen ? (
+  if (chosen && hidesInspector) {
+    return (
+      <ToolBody actions={actions}>
         <AnnotationFields key={chosen.id} annotation={chosen}>
           <IconButton
             label={`Delete ${chosen.kind}`}
@@ -70,19 +72,27 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
           />
           <IconButton label="Show all" icon="list-outline" onPress={() => dispatch(selected([]))} />
         </AnnotationFields>
-      ) : (
-        <Section>
-          {annotations.map((annotation) => (
-            <Row
-              key={annotation.id}
-              icon={ANNOTATION_KINDS[annotation.kind].icon}
-              title={annotation.text.trim() || ANNOTATION_KINDS[annotation.kind].label}
-              detail={annotationReading(annotation, angleUnit)}
-              onPress={() => dispatch(selected([annotation.id]))}
-            />
-          ))}
-        </Section>
-      )}
+      </ToolBody>
+    );
+  }
+  return (
+    <ToolBody actions={actions}>
+      <Section>
+        {annotations.map((annotation) => (
+          <Row
+            key={annotation.id}
+            icon={ANNOTATION_KINDS[annotation.kind].icon}
+            title={annotation.text.trim() || ANNOTATION_KINDS[annotation.kind].label}
+            tone={annotation === chosen ? "accent" : undefined}
+            trailing={
+              <Text numeric variant="heading">
+                {annotationReading(annotation, angleUnit)}
+              </Text>
+            }
+            onPress={() => dispatch(selected([annotation.id]))}
+          />
+        ))}
+      </Section>
     </ToolBody>
   );
 }

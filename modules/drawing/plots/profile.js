@@ -1,11 +1,12 @@
 import { lightColor, mixedRgb, VISIBLE_NM, wavelengthRgb } from "../colour.js";
-import { circle, polygon, polyline, polylines } from "../shapes.js";
+import { circle, polygons, polyline, polylines } from "../shapes.js";
 import { createChart } from "./chart.js";
 
 /** Where the strip of light stands, in heights of the curve's peak. */
 const STRIP = [1.12, 1.45];
 /** The eye sees faint light as brighter than it is. */
-const GAMMA = 0.5;
+const GAMMA = 0.6;
+const SHADES = 25;
 
 const sumOf = (shares) => shares.reduce((sum, share) => sum + share, 0);
 
@@ -29,14 +30,19 @@ export function profilePlot({ bins, spectrum, rangeMm, centroidMm }, frame) {
     ...[bin, bin + 1].map((side) => [edge(side), chart.y.place(high)]),
     ...[bin + 1, bin].map((side) => [edge(side), chart.y.place(low)]),
   ];
-  const bars = bins.flatMap((shares, bin) => {
-    if (levels[bin] === 0) return [];
+  const batches = new Map();
+  function paint(outline, fill, fillOpacity) {
+    const key = fill + fillOpacity;
+    if (!batches.has(key)) batches.set(key, { outlines: [], style: { fill, fillOpacity } });
+    batches.get(key).outlines.push(outline);
+  }
+  bins.forEach((shares, bin) => {
+    if (levels[bin] === 0) return;
     const fill = lightColor(mixedRgb(wavelengthsNm, shares), colors);
-    return [
-      polygon(bar(bin, 0, levels[bin]), { fill, fillOpacity: 0.7 }),
-      polygon(bar(bin, ...STRIP), { fill, fillOpacity: levels[bin] ** GAMMA }),
-    ];
+    paint(bar(bin, 0, levels[bin]), fill, 0.7);
+    paint(bar(bin, ...STRIP), fill, Math.round(SHADES * levels[bin] ** GAMMA) / SHADES);
   });
+  const bars = Array.from(batches.values(), ({ outlines, style }) => polygons(outlines, style));
   const centroid = polylines([[0, STRIP[0]].map((level) => chart.at(centroidMm, level))], {
     stroke: colors.measure,
     dash: [3, 3],
