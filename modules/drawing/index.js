@@ -28,6 +28,7 @@ export {
   stemShapes,
 } from "./handles.js";
 export {
+  annotationCaption,
   annotationShapes,
   draftShapes,
   lensReportShapes,

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from "react-native";
 import { pngFile } from "../../../modules/viewer/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useLatest } from "../../hooks/useLatest.js";
+import { useSetting } from "../../hooks/useSetting.js";
 import { useShareFile } from "../../hooks/useShareFile.js";
 import IconButton from "../IconButton.jsx";
 import useStyles from "./BenchView.styles.js";
@@ -16,6 +17,7 @@ const reportedElsewhere = () => {};
 export default function BenchView({ scheme, onUnavailable }) {
   const styles = useStyles();
   const { colors, textScale } = useTheme();
+  const [angleUnit] = useSetting("angleUnit");
   const shareFile = useShareFile();
   const page = useRef(null);
   const [isDrawn, setDrawn] = useState(false);
@@ -25,9 +27,9 @@ export default function BenchView({ scheme, onUnavailable }) {
 
   useEffect(() => {
     page.current
-      .request("show", { scheme, textScale, elementsHidden: getHidden() })
+      .request("show", { scheme, textScale, angleUnit, elementsHidden: getHidden() })
       .then(() => setDrawn(true), reportedElsewhere);
-  }, [scheme, textScale, getHidden]);
+  }, [scheme, textScale, angleUnit, getHidden]);
 
   function toggleElements() {
     setHidden(!hidden);

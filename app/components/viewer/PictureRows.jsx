@@ -26,7 +26,7 @@ export default function PictureRows({ scheme }) {
   const bench = {
     name: `${scheme.name} 3D`,
     async develop(page) {
-      await page.request("show", { scheme });
+      await page.request("show", { scheme, angleUnit });
       return page.request("photograph", { size: PICTURE_SIZE });
     },
   };

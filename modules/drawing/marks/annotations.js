@@ -17,8 +17,8 @@ const ARC_RADIUS = [16, 72];
 const LINE_LENGTH = 34;
 const LINE_HEIGHT = 16;
 
-function caption(annotation, frame) {
-  const reading = withoutTrailingZeros(annotationReading(annotation, frame.angleUnit));
+export function annotationCaption(annotation, angleUnit) {
+  const reading = withoutTrailingZeros(annotationReading(annotation, angleUnit));
   return annotation.text.trim() ? `${annotation.text.trim()} = ${reading}` : reading;
 }
 
@@ -52,10 +52,15 @@ function rulerShapes(ruler, frame) {
       strokeOpacity: 0.75,
     }),
     polylines(stops, { stroke, strokeWidth: 1.5 * frame.symbolScale }),
-    text(frame, pen.at(middle, 0, -CAPTION_GAP * frame.textScale), caption(ruler, frame), {
-      fill: stroke,
-      anchor: anchorToward(2 * pen.at([0, 0], 0, -1)[0]),
-    }),
+    text(
+      frame,
+      pen.at(middle, 0, -CAPTION_GAP * frame.textScale),
+      annotationCaption(ruler, frame.angleUnit),
+      {
+        fill: stroke,
+        anchor: anchorToward(2 * pen.at([0, 0], 0, -1)[0]),
+      },
+    ),
   ];
 }
 
@@ -99,7 +104,7 @@ function protractorShapes(protractor, frame) {
       fromDeg: headingDeg(points[1], points[0]),
       turnDeg: cornerDeg(points),
       radius: clamp(0.75 * shorterArm, ...ARC_RADIUS.map((size) => size * frame.symbolScale)),
-      name: caption(protractor, frame),
+      name: annotationCaption(protractor, frame.angleUnit),
       color,
     }),
   ];

@@ -3,7 +3,7 @@ import { axisShapes } from "./axes.js";
 import { imageShapes } from "./images.js";
 import { directionShapes, polarizationShapes } from "./rayMarks.js";
 
-export { annotationShapes, draftShapes } from "./annotations.js";
+export { annotationCaption, annotationShapes, draftShapes } from "./annotations.js";
 export { lensReportShapes } from "./axes.js";
 export { probeShapes } from "./probe.js";
 

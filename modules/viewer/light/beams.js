@@ -41,7 +41,7 @@ function paintCone({ rays, color }, box, paint) {
     return { ...crossings[0], hollow };
   });
   const rows = sections.map(({ u, radius, left, hollow }) => {
-    const density = clamp(((0.06 * box.span) / radius) ** 0.45, 0.6, 3);
+    const density = clamp(((0.07 * box.span) / radius) ** 0.7, 0.3, 3);
     const shade = dimmed(color, CONE.strength * apparent(intensity) * left * density);
     return CONE.turns.map((turn) => {
       const angle = 2 * Math.PI * turn;

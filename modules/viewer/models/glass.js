@@ -1,6 +1,6 @@
 import { clamp, PALETTES, tintOutside } from "../../drawing/index.js";
 import { cosDeg, outlineOf, sampleCurve, shapeOf, sinDeg } from "../../engine/index.js";
-import { cauchyIndex, LINE_NM } from "../../materials/index.js";
+import { abbeOfGlass, cauchyIndex, LINE_NM } from "../../materials/index.js";
 import { colorOf } from "../light/strokes.js";
 import { blend, dimmed, fromHex, TINTS } from "../palette.js";
 import { boxAround } from "../plan/extent.js";
@@ -9,7 +9,8 @@ import { cradle, table } from "./holders.js";
 
 const EDGE_BRIGHTNESS = 0.58;
 const BLOCK_BODY = 1.5;
-const DENSE_FLINT_B = 0.012;
+const SLIM_RADIUS_WIDTHS = 3.6;
+const FLINT_ABBE = 36;
 const CORNER_FROM = 0.3;
 
 export const edgeOf = (tint, strength = 1) =>
@@ -18,7 +19,7 @@ export const edgeOf = (tint, strength = 1) =>
 /** Flint is greener than crown and denser glass is cloudier, so that joined pieces stand apart. */
 function lookOf(glass) {
   return {
-    tint: blend(TINTS.crown, TINTS.flint, clamp(glass.B / DENSE_FLINT_B, 0, 1) ** 2),
+    tint: blend(TINTS.crown, TINTS.flint, clamp(FLINT_ABBE / abbeOfGlass(glass) || 0, 0, 1) ** 4),
     body: clamp(0.13 * (cauchyIndex(glass, LINE_NM.d) - 1), 0, 0.1),
     opacity: 0.1,
   };
@@ -31,14 +32,24 @@ export const halfOf = (curve) =>
     .concat(curve.from[1] * curve.to[1] < 0 ? [[curve.vertexU, 0]] : [])
     .sort((a, b) => a[1] - b[1]);
 
+/** An ideal lens has no shape. It is shown as a slim one that bends light the same way. */
+function shapedLike(element) {
+  const { idealFocalMm, widthMm } = element.props;
+  if (idealFocalMm === null) return element;
+  const r1Mm = Math.sign(idealFocalMm) * SLIM_RADIUS_WIDTHS * widthMm;
+  const bulge = idealFocalMm > 0 ? 1 / (4 * SLIM_RADIUS_WIDTHS) : 0;
+  const thicknessMm = (bulge + 0.01) * widthMm;
+  return { kind: "lens", props: { idealFocalMm: null, widthMm, thicknessMm, r1Mm, r2Mm: -r1Mm } };
+}
+
 export function buildLens(kit, element) {
   const look = lookOf(element.props.glass);
-  const { curves } = shapeOf(element);
+  const { curves } = shapeOf(shapedLike(element));
   const faces = curves.filter(({ role }) => role !== "rim").map(halfOf);
-  const [front, back = front] = faces.map((face) => face.at(-1));
+  const [front, back] = faces.map((face) => face.at(-1));
 
   for (const face of faces) {
-    kit.glass(turn(face), faces.length === 1 ? { ...look, body: 2 * look.body } : look);
+    kit.glass(turn(face), look);
     kit.edge(hoop(...face.at(-1)), edgeOf(look.tint));
     // The upright section shows the curve, which clear glass alone would not.
     for (const side of [-1, 1]) {

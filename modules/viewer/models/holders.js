@@ -11,7 +11,7 @@ import { around, band, block, extrude } from "./forms.js";
 const CRADLE_SWEEP = 1.9;
 const ONE_LEG_UP_TO_GAUGES = 42;
 
-const wallOf = (radius, gauge) => clamp(0.085 * radius, 0.35 * gauge, 1.3 * gauge);
+const wallOf = (radius, gauge) => clamp(0.085 * radius, 0.35 * gauge, 0.95 * gauge);
 
 /** An arc, or with a full `sweep` a ring, around a rim that lies between two values of u. */
 export function cradle(kit, [front, back], radius, sweep = CRADLE_SWEEP) {

@@ -39,7 +39,7 @@ function bulb(kit, color) {
 /** A wide round beam leaves an open ring of light, which hides nothing behind it. */
 function ringLamp(kit, color, half) {
   const radius = 1.06 * half;
-  kit.glass(disc(0, radius), { tint: color, body: 0.1, opacity: 0, polish: 0 });
+  kit.glass(disc(0, radius), { tint: color, body: 0.07, opacity: 0, polish: 0 });
   kit.edge(hoop(0, 1.01 * half), color);
   cradle(kit, [0, 0], radius, 2 * Math.PI);
 }

@@ -2,7 +2,7 @@ import { distance } from "../../editing/index.js";
 import { worldOutlineOf } from "../../engine/index.js";
 
 const SPAN_OF_A_POINT_MM = 100;
-const FURTHEST_FOCUS = 4;
+const NEAR_WITHIN_SPANS = 4;
 const FRAMED_FROM_INTENSITY = 0.25;
 
 // Light that leaves the scheme runs on for this part of its span, and fades as it goes.
@@ -28,13 +28,13 @@ export function boxAround(points) {
   };
 }
 
-/** Where the outer rays of a beam that leaves the scheme cross, if they do so nearby. */
-function focusOf([rays], span) {
+/** Where the outer rays of a beam that leaves the scheme cross, if they do. */
+function focusOf([rays]) {
   const [a, b] = [rays[0], rays.at(-1)];
   if (a.target || a.intensity < FRAMED_FROM_INTENSITY) return [];
   const across = ([x, y]) => x * b.heading[1] - y * b.heading[0];
   const length = across([b.from[0] - a.from[0], b.from[1] - a.from[1]]) / across(a.heading);
-  return length > 0 && length < FURTHEST_FOCUS * span ? [along(a, length)] : [];
+  return length > 0 ? [along(a, length)] : [];
 }
 
 function lengthInside({ low, high }, { from, heading }) {
@@ -45,12 +45,12 @@ function lengthInside({ low, high }, { from, heading }) {
   return Math.max(0, Math.min(toWall(0), toWall(1)));
 }
 
-/** The box that holds the elements, their labels and any focus just beyond them. */
-export function extentOf(elements, labels, beams) {
+/** The box that holds the elements, with the `marked` points and the foci that lie near them. */
+export function extentOf(elements, marked, beams) {
   const points = elements.flatMap((element) => worldOutlineOf(element).flat());
-  const { span } = boxAround(points);
-  const foci = beams.flatMap((beam) => focusOf(beam, span));
-  return boxAround([...points, ...foci, ...labels.map((label) => label.point)]);
+  const { centre, span } = boxAround(points);
+  const isNear = (point) => distance(point, centre) < NEAR_WITHIN_SPANS * span;
+  return boxAround([...points, ...[...marked, ...beams.flatMap(focusOf)].filter(isNear)]);
 }
 
 /** How far a ray is drawn, and from where it fades out. */

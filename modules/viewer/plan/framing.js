@@ -6,10 +6,9 @@ const FIELD_OF_VIEW_DEG = 24;
 const MARGIN_PT = 10;
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
-const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 14 + 6 * i).flatMap((yaw) => [yaw, -yaw]);
-const PITCHES_DEG = [20, 26, 32, 38, 44, 50];
-const BEST_PITCH_DEG = 26;
-const BEST_BROADSIDE = 0.82;
+const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i).flatMap((yaw) => [yaw, -yaw]);
+const PITCH_CHANGES_DEG = [-12, -8, -4, 0, 4, 8, 12, 16];
+const BEST_BROADSIDE = 0.76;
 
 const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 const greatest = (items, valueOf) =>
@@ -22,12 +21,13 @@ export function halfFieldOf({ width, height }) {
   return [width, height].map((side) => (perPoint * side) / Math.max(width, height));
 }
 
-/** The nearest camera that sees every point from one direction, and where the points then fall. */
+/** The nearest camera that sees every point from one direction. */
 function fit(points, yaw, pitch, size) {
   const right = [cosDeg(yaw), -sinDeg(yaw), 0];
   const up = [sinDeg(yaw) * sinDeg(pitch), cosDeg(yaw) * sinDeg(pitch), cosDeg(pitch)];
   const back = [-sinDeg(yaw) * cosDeg(pitch), -cosDeg(yaw) * cosDeg(pitch), sinDeg(pitch)];
-  const seen = points.map((point) => [dot(point, right), dot(point, up), dot(point, back)]);
+  const toView = (point) => [dot(point, right), dot(point, up), dot(point, back)];
+  const seen = points.map(toView);
   const sides = [size.width, size.height];
   const slopes = halfFieldOf(size).map(
     (field, axis) => field * Math.max(0.5, 0.97 - (2 * MARGIN_PT) / sides[axis]),
@@ -51,7 +51,10 @@ function fit(points, yaw, pitch, size) {
   return {
     position: at(depth),
     target: at(nearest - range(seen, (point) => point[2]) / 2),
-    picture: seen.map(([a, b, c]) => [(a - across) / (depth - c), (b - upward) / (depth - c)]),
+    project(point) {
+      const [a, b, c] = toView(point);
+      return [(a - across) / (depth - c) / slopes[0], (b - upward) / (depth - c) / slopes[1]];
+    },
   };
 }
 
@@ -61,7 +64,8 @@ function fullness(picture) {
   return extent(1, 0) * extent(0, 1) * Math.sqrt(extent(1, 1) * extent(1, -1));
 }
 
-function hides({ element, halfHeight }, point, position) {
+function hides({ element, halfHeight, isOpaque }, point, position) {
+  if (!isOpaque) return false;
   const [[u1, v1], [u2, v2]] = [toLocal(element, point), toLocal(element, position)];
   const t = u1 / (u1 - u2);
   const isWithin = Math.abs(v1 + t * (v2 - v1)) < 0.55 * element.props.lengthMm;
@@ -70,12 +74,15 @@ function hides({ element, halfHeight }, point, position) {
 
 /** From −1 to 1: how well the faces that the light falls on are turned to the camera. */
 function exposure(faces, position) {
-  const seen = faces.map(({ point, normal }) => {
-    if (faces.some((other) => other.point !== point && hides(other, point, position))) return -1;
-    const toCamera = position.map((value, i) => value - point[i]);
-    return clamp((2.2 * dot(normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
-  });
-  return seen.reduce((sum, value) => sum + value, 0) / Math.max(1, faces.length);
+  let [seen, all] = [0, 0];
+  for (const face of faces) {
+    const toCamera = position.map((value, i) => value - face.point[i]);
+    const facing = clamp((2.2 * dot(face.normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
+    const isHidden = faces.some((other) => other !== face && hides(other, face.point, position));
+    seen += Math.sqrt(face.halfHeight) * (isHidden ? -1 : facing);
+    all += Math.sqrt(face.halfHeight);
+  }
+  return seen / all || 0;
 }
 
 /** From 0 to 1: how far from end-on the light is seen. Bends and foci show only from the side. */
@@ -96,21 +103,20 @@ function outermost(points) {
   return [...kept];
 }
 
-/**
- * The camera's `position` and `target` at the angle from which `points` best fill a frame.
- * `faces` are the surfaces that the light falls on, and `runs` its paths, as [x, y].
- */
-export function openingView({ points, faces, runs }, size) {
+/** The camera's `position` and `target` at the angle from which a subject best fills a frame. */
+export function openingView({ points, faces, runs, pitchDeg }, size) {
   const outline = outermost(points);
-  const views = YAWS_DEG.flatMap((yaw) =>
-    PITCHES_DEG.map((pitch) => {
-      const { position, target, picture } = fit(outline, yaw, pitch, size);
-      const ease = 1 / (1 + ((pitch - BEST_PITCH_DEG) / 30) ** 2);
-      const angled = BEST_BROADSIDE - Math.abs(BEST_BROADSIDE - broadside(runs, yaw));
-      const clarity = (1.4 + exposure(faces, position)) * angled ** 1.6;
-      const merit = fullness(picture) * ease * clarity * (yaw > 0 ? 1.05 : 1);
-      return { position, target, merit };
-    }),
-  );
+  // Posts must be in the picture, but it is the optics that should fill it.
+  const top = greatest(points, (point) => point[2]);
+  const optics = outline.map(([x, y, z]) => [x, y, z < -top ? 0 : z]);
+  const views = YAWS_DEG.flatMap((yaw) => {
+    const angled = Math.min(BEST_BROADSIDE, broadside(runs, yaw));
+    return PITCH_CHANGES_DEG.map((change) => {
+      const { position, target, project } = fit(outline, yaw, pitchDeg + change, size);
+      const ease = (yaw > 0 ? 2 : 1) / (1 + (change / 18) ** 2 + (yaw / 80) ** 4);
+      const clarity = (1.4 + exposure(faces, position)) * angled ** 1.8;
+      return { position, target, merit: fullness(optics.map(project)) * ease * clarity };
+    });
+  });
   return views.reduce((best, view) => (view.merit > best.merit ? view : best));
 }

@@ -1,17 +1,23 @@
+import { traceRays } from "../../engine/index.js";
 import { extentOf } from "./extent.js";
+import { marksOf, pinToParts } from "./marks.js";
 import { beamsOf, visibleRays } from "./rays.js";
 import { chooseSizes } from "./sizes.js";
 import { findCones } from "./symmetry.js";
 
+const TRACE_BUDGET = 12_000;
+
 /** What there is to show of a scheme. The board is the plane z = 0, and z points up. */
-export function planScene(scheme) {
+export function planScene(scheme, angleUnit = "deg") {
   const elements = scheme.elements.filter((element) => element.enabled);
-  const labels = scheme.annotations
-    .filter(({ kind, text }) => kind === "label" && text.trim() !== "")
-    .map(({ points, text }) => ({ point: [...points[0], 0], text }));
-  const rays = visibleRays(elements, scheme.overlays.brightness);
+  const trace = traceRays(elements, { budget: TRACE_BUDGET });
+  const rays = visibleRays(trace, scheme.overlays.brightness);
   const beams = beamsOf(rays);
-  const box = extentOf(elements, labels, beams);
-  const plan = { elements, labels, rays, beams, box, cones: findCones(elements, rays) };
-  return { ...plan, sizes: chooseSizes(plan) };
+  const { lines, captions } = marksOf(scheme, trace, angleUnit);
+  const marked = [...lines.flatMap(({ points }) => points), ...captions.map(({ point }) => point)];
+  const box = extentOf(elements, marked, beams);
+  const cones = findCones(elements, rays);
+  const sizes = chooseSizes({ elements, rays, box, cones });
+  const marks = { lines, captions: pinToParts(captions, elements, sizes) };
+  return { elements, rays, beams, box, cones, sizes, marks };
 }

@@ -1,7 +1,6 @@
 import { createExposure, FAINTEST_LEVEL } from "../../drawing/index.js";
-import { BEGAN, cosDeg, sinDeg, traceRays } from "../../engine/index.js";
+import { BEGAN, cosDeg, sinDeg } from "../../engine/index.js";
 
-const TRACE_BUDGET = 20_000;
 const MM_PER_NM = 1e-6;
 
 function headingOf({ x1, y1, x2, y2 }, i) {
@@ -22,8 +21,8 @@ function orderOf(elements, trace, i) {
  * left one source and met the same faces in the same way. A ray `isScattered` when it is one of
  * the many in a glow or a fringe pattern.
  */
-export function visibleRays(elements, brightness) {
-  const trace = traceRays(elements, { budget: TRACE_BUDGET });
+export function visibleRays(trace, brightness) {
+  const { elements } = trace;
   const levelOf = createExposure(elements, trace, brightness);
   const routes = new Map();
   const routeOf = new Int32Array(trace.count);

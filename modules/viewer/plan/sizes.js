@@ -11,9 +11,10 @@ import {
 } from "../../engine/index.js";
 import { boxAround } from "./extent.js";
 
-const EXTRUDED = ["prism", "crystal", "medium"];
 const NESTED_HEIGHT = 0.9;
 const LIT_FROM_SHARE = 0.02;
+
+const isBlock = ({ kind }) => ["prism", "crystal", "medium"].includes(kind);
 
 const areaOf = (element) => (shapeOf(element).isBody ? enclosedArea(shapeOf(element).curves) : 0);
 
@@ -22,7 +23,7 @@ const localBox = (element) => boxAround(outlineOf(element).flat());
 /** For each element, the blocks of glass or liquid that it lies inside. */
 function findHosts(elements) {
   const blocks = elements
-    .filter(({ kind }) => EXTRUDED.includes(kind))
+    .filter(isBlock)
     .map((block) => ({ block, area: areaOf(block), outline: outlineOf(block)[0] }));
   return new Map(
     elements.map((element) => {
@@ -52,11 +53,9 @@ export function chooseSizes({ elements, rays, box, cones }) {
   const gauge = box.span / 100;
   const hosts = findHosts(elements);
   const lighting = findLighting(rays);
-  const girths = elements
-    .filter(({ kind }) => EXTRUDED.includes(kind))
-    .map((block) => Math.min(...localBox(block).size));
+  const girths = elements.filter(isBlock).map((block) => Math.min(...localBox(block).size));
   // Blocks share one height, so that those that touch look like one piece.
-  const blockHalfHeight = clamp(0.3 * Math.max(0, ...girths), 2.5 * gauge, 6 * gauge);
+  const blockHalfHeight = clamp(0.2 * Math.max(0, ...girths), 2 * gauge, 4.5 * gauge);
 
   function isRound(element) {
     const { kind, props } = element;
@@ -68,7 +67,7 @@ export function chooseSizes({ elements, rays, box, cones }) {
 
   function ownHalfHeight(element) {
     const coneRadius = 1.2 * (cones.parts.get(element)?.radius ?? 0);
-    if (EXTRUDED.includes(element.kind)) {
+    if (isBlock(element)) {
       return Math.max(coneRadius, blockHalfHeight * NESTED_HEIGHT ** hosts.get(element).length);
     }
     const halfWidth = localBox(element).size[1] / 2;
@@ -85,6 +84,7 @@ export function chooseSizes({ elements, rays, box, cones }) {
     gauge,
     /** How far light on a face stands off it, so that the two do not flicker. */
     skin: 0.04 * gauge,
+    isBlock,
     isRound,
     halfHeightOf: (element) => halfHeights.get(element),
     isNested: (element) => hosts.get(element).length > 0,

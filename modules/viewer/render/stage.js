@@ -2,8 +2,9 @@ import { Color, LinearSRGBColorSpace, WebGLRenderer } from "three";
 
 import { clamp } from "../../drawing/index.js";
 import { ROOM } from "../palette.js";
+import { planScene } from "../plan/index.js";
 import { createBench } from "./bench.js";
-import { labelsSvg } from "./labels.js";
+import { marksSvg } from "./marks.js";
 import { createMaterials } from "./materials.js";
 import { createOrbit } from "./orbit.js";
 import { pictureScale, toPng } from "./png.js";
@@ -39,9 +40,9 @@ export function createStage(holder, onLost) {
     materials.set({ ...orbit.focus(), lineScale, viewSize: [width, height] });
     renderer.clear();
     renderer.render(shown.bench.scene, orbit.camera);
-    const labels = labelsSvg(shown.bench.labels, orbit.camera, size, shown.textScale);
-    overlay.innerHTML = labels;
-    return labels;
+    const marks = marksSvg(shown.bench.marks, orbit.camera, size, shown.textScale);
+    overlay.innerHTML = marks;
+    return marks;
   }
 
   function drawAt(newSize, pixelRatio) {
@@ -63,9 +64,9 @@ export function createStage(holder, onLost) {
 
   return {
     /** Returns once the first frame is on the canvas. */
-    show({ scheme, elementsHidden = false, textScale = 1 }) {
+    show({ scheme, elementsHidden = false, textScale = 1, angleUnit }) {
       shown?.bench.dispose();
-      shown = { bench: createBench(scheme, renderer, materials), textScale };
+      shown = { bench: createBench(planScene(scheme, angleUnit), renderer, materials), textScale };
       shown.bench.showElements(!elementsHidden);
       drawOnScreen();
       context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));
@@ -80,8 +81,8 @@ export function createStage(holder, onLost) {
 
     /** What is on screen, or the same bench in a frame of another `size`, as a PNG data URL. */
     photograph({ size: wanted = size }) {
-      const labels = drawAt(wanted, pictureScale(wanted));
-      const png = toPng({ svg: labels, size: wanted, backdrop: canvas });
+      const marks = drawAt(wanted, pictureScale(wanted));
+      const png = toPng({ svg: marks, size: wanted, backdrop: canvas });
       drawOnScreen();
       return png;
     },
