@@ -5,6 +5,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useBoardTouches } from "../../hooks/useBoardTouches.js";
 import { useBoardView } from "../../hooks/useBoardView.js";
 import { useLatest } from "../../hooks/useLatest.js";
+import { useNoFling } from "../../hooks/useNoFling.js";
 import { useWheelAndKeys } from "../../hooks/useWheelAndKeys.js";
 import styles from "./Board.styles.js";
 import Picture from "./Picture.jsx";
@@ -43,6 +44,7 @@ export default function Board({
   const { camera, frame, liveView } = useBoardView(getProps, scheme.id);
   const { controller, gesture, held } = useBoardTouches(getProps, camera);
   const surface = useWheelAndKeys(getProps, camera, controller);
+  useNoFling(surface);
 
   useImperativeHandle(ref, () => {
     const { fit, zoomBy, getView } = camera;

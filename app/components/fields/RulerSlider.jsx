@@ -4,6 +4,7 @@ import { Platform, View } from "react-native";
 
 import { fieldProblem } from "../../../modules/scheme/index.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { useNoFling } from "../../hooks/useNoFling.js";
 import { useOnUnmount } from "../../hooks/useOnUnmount.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { formatAmount, shownUnitSize } from "../../utils/numbers.js";
@@ -54,6 +55,8 @@ export default function RulerSlider({
   const [scrubStep, setScrubStep] = useState(null);
   const [scrubCount, setScrubCount] = useState(0);
   const scrub = useRef(null);
+  const ruler = useRef(null);
+  useNoFling(ruler);
   const step = scrubStep ?? tickStep(field, value, angleUnit);
   const unitSize = shownUnitSize(field.unit, angleUnit);
 
@@ -113,6 +116,7 @@ export default function RulerSlider({
         onNudge={() => nudge(-1)}
       />
       <View
+        ref={ruler}
         accessible
         accessibilityRole="adjustable"
         accessibilityActions={ACTIONS}
