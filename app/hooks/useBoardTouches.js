@@ -18,6 +18,7 @@ export function useBoardTouches(getProps, camera) {
       Gesture.Pan()
         .withTestId("board-touches")
         .minDistance(0)
+        .activeCursor("grabbing")
         .runOnJS(true)
         .onTouchesDown((event) => controller.down(event.changedTouches))
         .onTouchesMove((event) => controller.move(event.changedTouches))

@@ -12,7 +12,7 @@ const REST_MS = 60;
  */
 export function useRayPicture({ overlays }, rays, frame, isHeld) {
   const [fine, setFine] = useState(null);
-  const isFine = fine !== null && fine.rays === rays;
+  const isFine = fine !== null && fine.rays === rays && fine.overlays === overlays;
   const sketched = rays?.draft ?? rays;
 
   const sketch = useMemo(() => {
@@ -20,7 +20,7 @@ export function useRayPicture({ overlays }, rays, frame, isHeld) {
     return { frame, shapes: sketched ? rayShapes({ overlays }, sketched, frame) : [] };
   }, [isFine, overlays, sketched, frame]);
 
-  const isCurrent = isFine && fine.frame === frame && fine.overlays === overlays;
+  const isCurrent = isFine && fine.frame === frame;
   useEffect(() => {
     if (!rays?.draft || isHeld || isCurrent) return undefined;
     const finish = (shapes) => setFine({ rays, overlays, frame, shapes, sketch });

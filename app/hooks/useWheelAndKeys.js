@@ -30,10 +30,11 @@ export function useWheelAndKeys(getProps, camera, controller) {
     function onKeyDown(event) {
       const { key, ctrlKey, metaKey, altKey } = event;
       if (ctrlKey || metaKey || altKey) return;
+      const { selection, onStroke } = getProps();
+      const arrowsAreFree = selection.length === 0 && !onStroke;
       if (key in KEY_ZOOM) camera.zoomBy(KEY_ZOOM[key]);
       else if (key === "0") camera.fit();
-      else if (key in KEY_PAN && getProps().selection.length === 0)
-        camera.move([0, 0], KEY_PAN[key]);
+      else if (key in KEY_PAN && arrowsAreFree) camera.move([0, 0], KEY_PAN[key]);
       else if (key === "Escape" && controller.isHeld()) controller.cancel();
       else return;
       event.preventDefault();

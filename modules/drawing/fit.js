@@ -8,6 +8,7 @@ import { textBox } from "./shapes.js";
 
 const SYMBOL_ROOM = { source: 22, filter: 18, detector: 6, screen: 6, mirror: 6 };
 const LEAST_SPAN_MM = 10;
+const EMPTY_SPAN_MM = 220;
 const LONE_SOURCE_SPAN_MM = 120;
 const ESCAPE = { part: 0.22, leastIntensity: 0.2, mostSegments: 2000 };
 const IMAGE = { room: 24, mostSpans: 6 };
@@ -99,7 +100,7 @@ export function fitView(scheme, { rays, points, labels = true, ...picture }) {
       .filter(({ kind }) => labels || kind !== "label")
       .flatMap((annotation) => annotation.points.map((point) => spot(point))),
   ];
-  if (parts.length === 0) return scheme.view;
+  if (parts.length === 0) return { zoom: Math.max(2, picture.width / EMPTY_SPAN_MM), cx: 0, cy: 0 };
   const spots = rays
     ? [
         ...parts,

@@ -1,4 +1,11 @@
-import { createFrame, fitView, movedView, revealingView } from "../drawing/index.js";
+import {
+  createFrame,
+  fitView,
+  fromScreen,
+  isOnScreen,
+  movedView,
+  revealingView,
+} from "../drawing/index.js";
 
 /**
  * Keeps the board's size and view. `getProps()` gives the Board's current props, and
@@ -55,6 +62,9 @@ export function createCamera(getProps, onChange) {
     move(centre, centre, factor);
   }
 
+  const worldPoint = (point) =>
+    isOnScreen(getFrame(), point) ? fromScreen(getFrame(), point) : null;
+
   return {
     fit,
     move,
@@ -62,6 +72,7 @@ export function createCamera(getProps, onChange) {
     reveal,
     zoomBy,
     getFrame,
+    worldPoint,
     getView: () => view ?? getProps().scheme.view,
     setReader: (settings) => void (reader = settings),
   };

@@ -30,7 +30,8 @@ const VIEW_REST_MS = 200;
  *   marks             `(frame) => shapes` to draw on top
  *   fitTo             world points to frame in place of the scheme
  *   onViewChange      gets the view whenever it has come to rest
- *   ref               fit(), reveal(ids), zoomBy(factor), getView()
+ *   ref               fit(), reveal(ids), zoomBy(factor), getView(), and pointAt([x, y]), which
+ *                     gives the world point at a place in the window, or null off the board
  */
 export default function Board({
   ref,
@@ -50,8 +51,12 @@ export default function Board({
     const { fit, zoomBy, getView } = camera;
     // The board must not move under a finger, and what a finger holds is in view already.
     const reveal = (ids) => void (controller.isHeld() || camera.reveal(ids));
-    return { fit, zoomBy, getView, reveal };
-  }, [camera, controller]);
+    function pointAt([windowX, windowY]) {
+      const { left, top } = surface.current.getBoundingClientRect();
+      return camera.worldPoint([windowX - left, windowY - top]);
+    }
+    return { fit, zoomBy, getView, reveal, pointAt };
+  }, [camera, controller, surface]);
 
   useEffect(() => {
     if (!frame) return undefined;

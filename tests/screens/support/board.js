@@ -41,3 +41,10 @@ export async function dragOnBoard(points, { during } = {}) {
   await during?.();
   await touch("up", [rest.at(-1)]);
 }
+
+/** The centre of a handle, whose disc is drawn from its leftmost point. */
+export function handlePoint(id) {
+  const [disc] = screen.getByTestId(`handle-${id}`).findAllByType("RNSVGPath");
+  const [left, y, radius] = disc.props.d.match(/-?[\d.]+/g).map(Number);
+  return [left + radius, y];
+}
