@@ -8,6 +8,7 @@ import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
+import Text from "../Text.jsx";
 import AnnotationFields from "./AnnotationFields.jsx";
 import { ANNOTATION_KINDS } from "./annotationKinds.js";
 import Guidance from "./Guidance.jsx";
