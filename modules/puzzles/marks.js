@@ -15,6 +15,8 @@ import { isLit } from "./shot.js";
 
 const HATCH_PITCH_MM = 5;
 const SHARE_OFFSET_PT = 11;
+// A share is written outside the walls that often stand round a target.
+const HOOD_REACH_MM = 9;
 // prettier-ignore
 const TICK = [[-0.42, 0.02], [-0.12, 0.32], [0.44, -0.3]];
 
@@ -52,8 +54,9 @@ function targetMarks(target, share, bounds, frame) {
   const bullseye = (color) => [ring(color), circle(centre, radius * 0.3, { fill: color })];
   if (share === undefined) return bullseye(ink);
 
-  const hasRoomBelow = (target.y - bounds.bottom) * frame.zoom > radius + 2 * SHARE_OFFSET_PT;
-  const beside = plus(centre, [0, (hasRoomBelow ? 1 : -1) * (radius + SHARE_OFFSET_PT)]);
+  const offset = Math.max(radius, HOOD_REACH_MM * frame.zoom) + SHARE_OFFSET_PT;
+  const hasRoomBelow = (target.y - bounds.bottom) * frame.zoom > offset;
+  const beside = plus(centre, [0, hasRoomBelow ? offset : -offset]);
   const reading = (fill) => text(frame, beside, percentOf(share), { fill });
   if (!isLit(share)) return [...bullseye(warning), reading(warning)];
   const tick = TICK.map((point) => plus(centre, times(point, radius)));

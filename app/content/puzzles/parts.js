@@ -2,10 +2,14 @@
 // A part is `{kind, label, props}`: an element that has no place yet.
 import { distance, headingDeg, midpoint, minus, roundTo } from "../../../modules/editing/index.js";
 import { toWorld } from "../../../modules/engine/index.js";
+import { along } from "../examples/parts.js";
 
 export const RED = 640;
 export const GREEN = 532;
 export const BLUE = 470;
+
+export const RED_LIGHT = { wavelengthsNm: [RED] };
+export const CYAN_LIGHT = { wavelengthsNm: [495] };
 
 /** A material that treats every colour alike. */
 export const withIndex = (index) => ({ A: index, B: 0 });
@@ -43,6 +47,8 @@ export function lens(focalMm, widthMm) {
   });
 }
 
+export const idealLens = (idealFocalMm, widthMm) => part("lens", "Lens", { idealFocalMm, widthMm });
+
 /** Behind it, a target needs 5% ÷ `transmittance` of the light. */
 export const darkGlass = (transmittance) => part("filter", "Dark glass", { transmittance });
 
@@ -70,6 +76,14 @@ export const between = (sheet, from, to) =>
 /** Opaque walls along a polyline. */
 export const wall = (...points) => points.slice(1).map((to, i) => between(WALL, points[i], to));
 
+/** Half of a circular mirror about `centre`, hollow toward `facingDeg`. */
+export const halfRing = (centre, radiusMm, facingDeg, props) =>
+  at(
+    part("mirror", "Mirror", { lengthMm: 2 * radiusMm, curvatureMm: radiusMm, ...props }),
+    along(centre, facingDeg, -radiusMm),
+    facingDeg,
+  );
+
 /** A medium with the given corners on the board. */
 export function body(corners, props) {
   const origin = [0, 1].map((axis) =>
@@ -82,6 +96,9 @@ export function body(corners, props) {
 /** An upright box of a medium, from its lower left corner to its upper right. */
 export const slab = (from, to, props) =>
   at(block("Medium", ...minus(to, from), props), midpoint(from, to));
+
+/** Water over the whole board. */
+export const flood = () => liquid(slab([0, 0], [160, 180], { glass: WATER }));
 
 /**
  * Three walls around a point, open toward `facingDeg`. A deep one admits light from that direction
@@ -115,4 +132,4 @@ export const area = ([left, bottom], [right, top]) => ({ left, right, bottom, to
 
 export const tool = (what, count = 1) => ({ ...what, count });
 
-export { along, glass, label } from "../examples/parts.js";
+export { along, glass, label, protractor } from "../examples/parts.js";

@@ -1,5 +1,5 @@
 import { predictPuzzle } from "../define.js";
-import { between, laser, mirror } from "../parts.js";
+import { between, laser, mirror, RED_LIGHT } from "../parts.js";
 
 export default predictPuzzle({
   id: "cornered",
@@ -12,7 +12,7 @@ export default predictPuzzle({
   lesson:
     "Two mirrors at a right angle send any beam back parallel to the way it came. Bicycle reflectors, and those left on the Moon, work like this.",
   board: [
-    laser([20, 75], -32),
+    laser([20, 75], -32, RED_LIGHT),
     between(mirror(), [40, 25], [145, 25]),
     between(mirror(), [145, 25], [145, 130]),
   ],

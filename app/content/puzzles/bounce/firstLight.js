@@ -1,5 +1,5 @@
 import { routePuzzle } from "../define.js";
-import { at, laser, mirror, target, tool } from "../parts.js";
+import { at, laser, mirror, RED_LIGHT, target, tool } from "../parts.js";
 
 const MIRROR = mirror(30);
 
@@ -14,7 +14,7 @@ export default routePuzzle({
   ],
   lesson:
     "Light leaves a mirror at the same angle as it arrives, so a mirror at 45° turns a beam through a right angle.",
-  board: [laser([25, 50], 0)],
+  board: [laser([25, 50], 0, RED_LIGHT)],
   targets: [target([105, 130], 12)],
   toolkit: [tool(MIRROR)],
   solution: [at(MIRROR, [105, 50], -45)],

@@ -1,5 +1,5 @@
 import { predictPuzzle } from "../define.js";
-import { at, laser, mirror } from "../parts.js";
+import { at, laser, mirror, RED_LIGHT } from "../parts.js";
 
 export default predictPuzzle({
   id: "glancing-blow",
@@ -11,6 +11,6 @@ export default predictPuzzle({
   ],
   lesson:
     "The angles are measured from the mirror, however it is tilted. This beam arrives 25° from its surface and leaves 25° from it, so it turns by only 50°.",
-  board: [laser([20, 65], -10), at(mirror(70), [75, 55], -75)],
+  board: [laser([20, 65], -10, RED_LIGHT), at(mirror(70), [75, 55], -75)],
   misconception: [[98, 180]],
 });

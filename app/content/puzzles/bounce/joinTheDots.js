@@ -1,5 +1,5 @@
 import { routePuzzle } from "../define.js";
-import { at, laser, mirror, target, tool } from "../parts.js";
+import { at, laser, mirror, RED_LIGHT, target, tool } from "../parts.js";
 
 const MIRROR = mirror();
 
@@ -14,7 +14,7 @@ export default routePuzzle({
   ],
   lesson:
     "Between mirrors light travels in straight lines, so the only places that need a mirror are where those lines meet.",
-  board: [laser([20, 25], 0)],
+  board: [laser([20, 25], 0, RED_LIGHT)],
   targets: [target([113, 63]), target([88, 106]), target([50, 121]), target([35, 65])],
   toolkit: [tool(MIRROR, 5)],
   solution: [at(MIRROR, [135, 25], -30), at(MIRROR, [60, 155], 97.5)],

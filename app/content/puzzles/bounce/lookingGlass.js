@@ -1,5 +1,5 @@
 import { routePuzzle } from "../define.js";
-import { area, at, between, laser, mirror, target, tool, wall } from "../parts.js";
+import { area, at, between, laser, mirror, RED_LIGHT, target, tool, wall } from "../parts.js";
 
 const MIRROR = mirror();
 
@@ -15,7 +15,7 @@ export default routePuzzle({
   lesson:
     "A flat mirror makes an image as far behind it as the object is in front. Light aimed at the image lands on the object.",
   board: [
-    laser([140, 20], 180),
+    laser([140, 20], 180, RED_LIGHT),
     wall([0, 55], [48, 55]),
     wall([62, 55], [160, 55]),
     wall([95, 55], [95, 105]),

@@ -1,5 +1,5 @@
 import { routePuzzle } from "../define.js";
-import { at, hood, laser, mirror, target, tool, wall } from "../parts.js";
+import { at, hood, laser, mirror, RED_LIGHT, target, tool, wall } from "../parts.js";
 
 const MIRROR = mirror();
 
@@ -14,7 +14,11 @@ export default routePuzzle({
   ],
   lesson:
     "The second of two parallel mirrors undoes the turn of the first, so the beam moves sideways and keeps its direction.",
-  board: [laser([20, 35], 0), wall([90, 0], [90, 132]), hood([140, 140], 180, { depthMm: 50 })],
+  board: [
+    laser([20, 35], 0, RED_LIGHT),
+    wall([90, 0], [90, 132]),
+    hood([140, 140], 180, { depthMm: 50 }),
+  ],
   targets: [target([140, 140])],
   toolkit: [tool(MIRROR, 3)],
   solution: [at(MIRROR, [60, 35], -45), at(MIRROR, [60, 140], -45)],

@@ -1,5 +1,5 @@
 import { routePuzzle } from "../define.js";
-import { at, between, hood, laser, mirror, target, tool } from "../parts.js";
+import { at, between, hood, laser, mirror, RED_LIGHT, target, tool } from "../parts.js";
 
 const MIRROR = mirror(50);
 
@@ -15,7 +15,7 @@ export default routePuzzle({
   lesson:
     "A corner returns the beam parallel to itself, so a second bounce off the same mirror undoes the first turn and sends the light home.",
   board: [
-    laser([20, 45], 0),
+    laser([20, 45], 0, RED_LIGHT),
     hood([20, 65], 0, { widthMm: 12, depthMm: 60 }),
     between(mirror(), [90, 130], [120, 160]),
     between(mirror(), [120, 160], [150, 130]),

@@ -1,5 +1,17 @@
 import { routePuzzle } from "../define.js";
-import { AIR, along, area, at, laser, mirror, part, target, tool } from "../parts.js";
+import {
+  AIR,
+  along,
+  area,
+  at,
+  halfRing,
+  laser,
+  mirror,
+  part,
+  RED_LIGHT,
+  target,
+  tool,
+} from "../parts.js";
 
 const MIRROR = mirror();
 const CENTRE = [80, 112];
@@ -10,13 +22,6 @@ const PILLAR = part("medium", "Pillar", {
   glass: AIR,
   absorptionPerMm: 10,
 });
-
-const halfRing = (facingDeg, holeMm) =>
-  at(
-    part("mirror", "Mirror", { lengthMm: 2 * RADIUS, curvatureMm: RADIUS, holeMm }),
-    along(CENTRE, facingDeg, -RADIUS),
-    facingDeg,
-  );
 
 export default routePuzzle({
   id: "whispering-gallery",
@@ -29,7 +34,12 @@ export default routePuzzle({
   ],
   lesson:
     "Inside a circle a ray meets the wall at the same angle every time, so it never comes any nearer to the centre. Whispers run round a dome in the same way.",
-  board: [laser([20, 20], 0), halfRing(90, 12), halfRing(-90, 0), at(PILLAR, CENTRE)],
+  board: [
+    laser([20, 20], 0, RED_LIGHT),
+    halfRing(CENTRE, RADIUS, 90, { holeMm: 12 }),
+    halfRing(CENTRE, RADIUS, -90),
+    at(PILLAR, CENTRE),
+  ],
   closed: [area([0, 50], [160, 180])],
   targets: [-30, 90, 210].map((angleDeg) => target(along(CENTRE, angleDeg, 47), 5)),
   toolkit: [tool(MIRROR, 2)],

@@ -1,0 +1,22 @@
+import { routePuzzle } from "../define.js";
+import { at, beam, CYAN_LIGHT, darkGlass, hood, label, lens, target, tool } from "../parts.js";
+
+const LENS = lens(60, 52);
+
+export default routePuzzle({
+  id: "burning-glass",
+  title: "Burning glass",
+  goal: "Gather enough light to beat the dark glass.",
+  hints: [
+    "The dark glass passes so little that the target needs most of the beam.",
+    "A lens brings parallel rays together one focal length behind it.",
+    "Centre the lens on the beam, square to it, about halfway to the target.",
+  ],
+  lesson:
+    "A converging lens bends each ray more the further it is from the centre, so that parallel rays all meet at one point: the focus.",
+  board: [beam([80, 165], -90, 44, CYAN_LIGHT), hood([80, 35], 90, { window: darkGlass(0.08) })],
+  annotations: [label("Dark glass", [113, 45])],
+  targets: [target([80, 35], 4)],
+  toolkit: [tool(LENS, 2)],
+  solution: [at(LENS, [80, 90], 90)],
+});
