@@ -15,12 +15,14 @@ const nicheOf = (pieces) =>
     .join();
 
 function searchOnce(puzzle, mostPieces, warmthOf, random) {
-  const layouts = [];
+  // One pool for each number of pieces, or those that spend pieces freely would crowd out the rest.
+  const pools = [];
   const niches = new Map();
 
   function attempt(pieces) {
     const shot = fireBeam(puzzle, pieces);
     const layout = { pieces, warmth: warmthOf(shot) };
+    const layouts = (pools[pieces.length] ??= []);
     const niche = nicheOf(pieces);
     if (!niches.has(niche)) niches.set(niche, layouts.length);
     const place = niches.get(niche);
@@ -29,6 +31,7 @@ function searchOnce(puzzle, mostPieces, warmthOf, random) {
   }
 
   function promisingPieces() {
+    const layouts = random.pick(pools);
     let best = random.pick(layouts);
     for (let rivals = layouts.length ** random.between(0, 1.1); rivals > 1; rivals--) {
       const rival = random.pick(layouts);
@@ -50,7 +53,7 @@ function searchOnce(puzzle, mostPieces, warmthOf, random) {
 
   attempt([]);
   for (let shots = 0; shots < SHOTS_PER_START;) {
-    const [staying, piece] = vary(random.chance(0.1) ? [] : promisingPieces());
+    const [staying, piece] = vary(promisingPieces());
     if (placementProblem(puzzle, staying, piece)) continue;
     shots++;
     if (attempt([...staying, piece])) return { pieces: [...staying, piece], shots };
