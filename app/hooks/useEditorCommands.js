@@ -32,9 +32,9 @@ export function useEditorCommands(sight) {
     }
 
     function move(thunk) {
+      sight.follow();
       const problem = dispatch(thunk);
       if (problem) notify(problem);
-      else sight.follow();
     }
 
     return {
@@ -51,9 +51,8 @@ export function useEditorCommands(sight) {
         dispatch(command.flagSelection(flags));
       },
       change(...change) {
-        const problem = dispatch(command.changeParameter(...change));
-        if (!problem) sight.follow();
-        return problem;
+        sight.follow();
+        return dispatch(command.changeParameter(...change));
       },
       select(ids) {
         dispatch(selected(ids));
