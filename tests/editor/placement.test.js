@@ -1,0 +1,60 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { createFrame } from "../../modules/drawing/index.js";
+import { distance, originOf } from "../../modules/editing/index.js";
+import { trace, traceRays } from "../../modules/engine/index.js";
+import { findProblem, KIND_NAMES } from "../../modules/scheme/index.js";
+import { isInView, placeElement, PRESETS } from "../../modules/studio/index.js";
+
+const ALL = Object.values(PRESETS).flat();
+const phoneAt = (view) => createFrame({ view, width: 374, height: 480 });
+const HOME = phoneAt({ zoom: 2, cx: 0, cy: 0 });
+
+const build = (names, frame = HOME) =>
+  names.reduce((elements, name, i) => {
+    const { element } = ALL.find((preset) => preset.name === name);
+    return [...elements, { ...placeElement(element, elements, frame), id: `${i}` }];
+  }, []);
+
+test("every preset of the ten kinds is valid, and lands in view and in the light", () => {
+  assert.deepEqual(Object.keys(PRESETS), KIND_NAMES);
+  for (const frame of [HOME, phoneAt({ zoom: 0.3, cx: 4321, cy: -77 })]) {
+    for (const { name } of ALL) {
+      const elements = build(["Beam", name], frame);
+      assert.equal(findProblem(elements[1]), null, name);
+      assert.ok(isInView(frame, originOf(elements[1])), name);
+      const { source, element } = traceRays(elements, { budget: 2000 });
+      assert.ok(source.includes(1) || element.includes(1), name);
+    }
+  }
+});
+
+test("elements follow the beam in order, round corners and past the edge of the view", () => {
+  const names = [
+    "Laser",
+    "Polarizer",
+    "Plane mirror",
+    "Biconvex",
+    "Plane mirror",
+    "Iris",
+    "Iris",
+    "Detector",
+  ];
+  assert.ok(Math.abs(trace(build(names)).hits[0].intensity - 0.5) < 1e-9);
+});
+
+test("a beam that ends on a screen takes new elements before the screen", () => {
+  const [, screen, filter] = build(["Laser", "Screen", "Polarizer"]);
+  assert.ok(filter.x < screen.x && filter.y === screen.y);
+});
+
+test("nothing lands on another element, with light or without", () => {
+  for (const first of ["Laser", "Block"]) {
+    const elements = build([first, "Wall", ...Array(8).fill("Biconvex"), "Lamp", "Laser"]);
+    for (const a of elements) {
+      const near = elements.filter((b) => distance(originOf(a), originOf(b)) < 10);
+      assert.deepEqual(near, [a]);
+    }
+  }
+});
