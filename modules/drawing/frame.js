@@ -6,10 +6,12 @@ export const clamp = (value, least, most) => Math.min(most, Math.max(least, valu
 
 export const clampZoom = (zoom) => clamp(zoom, ...ZOOM_RANGE);
 
+const symbolScaleOf = (size) => clamp(size / 320, 0.55, 1) * clamp(size / 700, 1, 1.25);
+
 /**
  * All that drawing needs to know about a picture: its view (`zoom` in points per millimetre and
  * the world point at its centre), its size in points, its colours and the reader's settings.
- * `symbolScale` shrinks what has no true size, such as a lamp's housing, in small pictures.
+ * `symbolScale` suits what has no true size, such as a lamp's housing, to the picture's size.
  */
 export function createFrame({
   view,
@@ -27,7 +29,7 @@ export function createFrame({
     width,
     height,
     colors: PALETTES[palette],
-    symbolScale: clamp(Math.max(width, height) / 320, 0.55, 1),
+    symbolScale: symbolScaleOf(Math.max(width, height)),
     textScale,
     pixelRatio,
     angleUnit,

@@ -94,7 +94,7 @@ export function guideShapes({ guides, isFace }, frame) {
   if (!isFace)
     return [polylines(visibleParts(frame, guides), { stroke, dash: [5, 4], cap: "butt" })];
   const faces = guides.map((run) => run.map((point) => toScreen(frame, point)));
-  return [polylines(faces, { stroke, strokeWidth: 3 })];
+  return [polylines(faces, { stroke, strokeWidth: 2 })];
 }
 
 export function marqueeShapes(corners, frame) {

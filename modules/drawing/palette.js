@@ -44,7 +44,7 @@ const light = {
   smoke: "#586273",
   metal: "#2d3644",
   steel: "#b9c5d6",
-  housing: "#465062",
+  housing: "#9aa4b4",
   housingEdge: "#2d3644",
   paper: "#6b7382",
   sensor: "#12a37f",

@@ -34,7 +34,9 @@ function axisDial({ props, curves: [{ to }], pen, colors }, stroke) {
 }
 
 const SHAPES_BY_MODE = {
-  band: (parts, tint) => [pane(parts, tint)],
+  band: (parts, tint) => [
+    pane(parts, tint, tint === parts.colors.smoke ? parts.colors.glassEdge : tint),
+  ],
 
   polarizer(parts, tint) {
     const { curves, pen, frame, colors } = parts;

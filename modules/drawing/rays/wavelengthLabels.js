@@ -1,12 +1,11 @@
 import { BEGAN, ENDED } from "../../engine/index.js";
-import { isOnScreen, toScreen } from "../frame.js";
-import { boxesOverlap, text, textBox } from "../shapes.js";
+import { toScreen } from "../frame.js";
+import { boxesOverlap, polyline, text, textBox } from "../shapes.js";
 import { clip, shown } from "./clip.js";
 
 const MOST_SEGMENTS_READ = 3000;
 const EDGE = 30;
 const TOGETHER_WITHIN = 13;
-const LIFT = 11;
 
 /** How good a place for a label a segment is: colours are furthest apart on their last stretch. */
 function merit({ intensity, ended, began }, i, length) {
@@ -28,7 +27,7 @@ function bestPlaces(rays, frame) {
     const key = rays.source[i] * 10_000 + nm;
     const score = merit(rays, i, Math.hypot(dx, dy) * (shown.to - shown.from));
     if (score <= (places.get(key)?.score ?? 0)) continue;
-    const t = shown.from + 0.7 * (shown.to - shown.from);
+    const t = shown.from + 0.55 * (shown.to - shown.from);
     places.set(key, { nm, score, x: x + t * dx, y: y + t * dy });
   }
   return Array.from(places.values()).sort((a, b) => a.nm - b.nm);
@@ -39,22 +38,30 @@ function nameOf(group) {
   return `${all.length > 3 ? `${all[0]}–${all.at(-1)}` : all.join(" + ")} nm`;
 }
 
-/** "532 nm" beside each colour of light. Colours that run together share one label. */
+function plateUnder(label, frame) {
+  const { left, right, top, bottom } = textBox(label);
+  const ends = [left + 3, right - 3].map((x) => [x, label.y]);
+  return polyline(ends, {
+    stroke: frame.colors.ground,
+    strokeWidth: bottom - top,
+    strokeOpacity: 0.85,
+  });
+}
+
+/** "532 nm" on each colour of light. Colours that run together, or side by side, share one. */
 export function wavelengthLabelShapes(rays, frame) {
   const groups = [];
   for (const place of bestPlaces(rays, frame)) {
-    const isNear = ([first]) => Math.hypot(first.x - place.x, first.y - place.y) < TOGETHER_WITHIN;
-    const group = groups.find(isNear);
+    const isNear = ({ x, y }) => Math.hypot(x - place.x, y - place.y) < TOGETHER_WITHIN;
+    const group = groups.find((members) => isNear(members.at(-1)));
     if (group) group.push(place);
     else groups.push([place]);
   }
   const labels = [];
   for (const group of groups) {
     const { x, y } = group[group.length >> 1];
-    const free = [0, -LIFT, LIFT]
-      .map((lift) => text(frame, [x, y + lift], nameOf(group), { fontSize: 11 }))
-      .find((label) => !labels.some((other) => boxesOverlap(textBox(other), textBox(label))));
-    if (free && isOnScreen(frame, [free.x, free.y])) labels.push(free);
+    const label = text(frame, [x, y], nameOf(group), { fontSize: 11, halo: null });
+    if (!labels.some((other) => boxesOverlap(textBox(other), textBox(label)))) labels.push(label);
   }
-  return labels;
+  return labels.flatMap((label) => [plateUnder(label, frame), label]);
 }
