@@ -42,7 +42,7 @@ export function paintLines({ rays, cones, box }, paint) {
     const radiusPt = ray.isScattered ? 1.1 : 1.15 + 1.1 / rayCount;
     for (const angle of turnsOf(ray, cones)) {
       if (angle === 0) paint.thread(stroke(0, 1), radiusPt);
-      else paint.thread(stroke(angle, TURNED_BRIGHTNESS), 1);
+      else paint.thread(stroke(angle, TURNED_BRIGHTNESS / Math.max(1, rayCount / 10) ** 0.5), 1);
     }
     if (rank < MOST_HALOS && !ray.isScattered && ray.intensity >= HALO.fromIntensity) {
       const crowd = rayCount ** 0.75 * wavelengthsNm.length ** 0.75;

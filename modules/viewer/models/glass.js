@@ -19,7 +19,7 @@ export const edgeOf = (tint, strength = 1) =>
 /** Flint is greener than crown and denser glass is cloudier, so that joined pieces stand apart. */
 function lookOf(glass) {
   return {
-    tint: blend(TINTS.crown, TINTS.flint, clamp(FLINT_ABBE / abbeOfGlass(glass) || 0, 0, 1) ** 4),
+    tint: blend(TINTS.crown, TINTS.flint, clamp(FLINT_ABBE / abbeOfGlass(glass).vd, 0, 1) ** 4),
     body: clamp(0.13 * (cauchyIndex(glass, LINE_NM.d) - 1), 0, 0.1),
     opacity: 0.1,
   };

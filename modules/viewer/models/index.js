@@ -50,6 +50,7 @@ function createKit(element, sizes, paint, seats) {
     halfHeight: sizes.halfHeightOf(element),
     darkSide: sizes.darkSideOf(element),
     solid: (forms, finish) => paint.solid(placed(forms), finish),
+    facing: (form, finish) => paint.facing(placed(form), finish),
     mirror: (form) => paint.mirror(placed(form)),
     glass: (forms, look) => paint.glass(placed(forms), look),
     edge: (points, color) => line(points, color, EDGE_RADIUS_PT),

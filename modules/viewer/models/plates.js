@@ -7,6 +7,7 @@ import { cradle, edgeClamp } from "./holders.js";
 
 const MOST_WIDENED_OPENINGS = 5;
 const RULINGS = 15;
+const FROSTED = { tint: TINTS.smoke, body: 0.26, opacity: 0.3, polish: 0 };
 
 /** A sheet has no thickness. It is given some on the side that no light falls on. */
 function depthOf(kit, halfWidth, side = kit.darkSide) {
@@ -96,10 +97,14 @@ export function buildSlit(kit, element) {
   return edgeClamp(kit, depth, half, kit.halfHeight);
 }
 
-/** A face of no thickness, open on both sides, in a frame. */
+/** A face in a frame. From behind it is like ground glass, so that it never hides its light. */
 function buildPanel(kit, { lengthMm }, { finish, border, depth, frame }) {
   const [v, z] = [lengthMm / 2, kit.halfHeight];
-  kit.solid(pane(0, v, z), finish);
+  for (const side of [-1, 1]) {
+    const face = pane(0, v, z).rotateZ(side > 0 ? 0 : Math.PI);
+    if (side !== kit.darkSide) kit.facing(face, finish);
+    else kit.glass(face.translate((side * kit.skin) / 2, 0, 0), FROSTED);
+  }
   for (const side of [-1, 1]) {
     kit.solid(block(depth, [side * v, side * (v + border)], around(z)), frame);
     kit.solid(block(depth, around(v + border), [side * z, side * (z + border)]), frame);

@@ -6,7 +6,7 @@ const FIELD_OF_VIEW_DEG = 24;
 const MARGIN_PT = 10;
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
-const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i).flatMap((yaw) => [yaw, -yaw]);
+const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i).flatMap((yaw) => [yaw, -yaw, 180 - yaw]);
 const PITCH_CHANGES_DEG = [-12, -8, -4, 0, 4, 8, 12, 16];
 const BEST_BROADSIDE = 0.76;
 
@@ -79,7 +79,7 @@ function exposure(faces, position) {
     const toCamera = position.map((value, i) => value - face.point[i]);
     const facing = clamp((2.2 * dot(face.normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
     const isHidden = faces.some((other) => other !== face && hides(other, face.point, position));
-    seen += Math.sqrt(face.halfHeight) * (isHidden ? -1 : facing);
+    seen += Math.sqrt(face.halfHeight) * (isHidden ? -1 : Math.max(face.isOpaque ? -1 : 0, facing));
     all += Math.sqrt(face.halfHeight);
   }
   return seen / all || 0;
@@ -113,8 +113,8 @@ export function openingView({ points, faces, runs, pitchDeg }, size) {
     const angled = Math.min(BEST_BROADSIDE, broadside(runs, yaw));
     return PITCH_CHANGES_DEG.map((change) => {
       const { position, target, project } = fit(outline, yaw, pitchDeg + change, size);
-      const ease = (yaw > 0 ? 2 : 1) / (1 + (change / 18) ** 2 + (yaw / 80) ** 4);
-      const clarity = (1.4 + exposure(faces, position)) * angled ** 1.8;
+      const ease = (yaw > 0 ? 2 : 1) / (1 + (change / 18) ** 2 + Math.min(2.5, (yaw / 80) ** 4));
+      const clarity = (1.15 + exposure(faces, position)) * angled ** 1.8;
       return { position, target, merit: fullness(optics.map(project)) * ease * clarity };
     });
   });

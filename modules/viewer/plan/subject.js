@@ -13,7 +13,7 @@ const facesOf = ({ elements, sizes }) =>
     .slice(0, MOST_FACES)
     .map((element) => ({
       element,
-      isOpaque: element.kind !== "lens",
+      isOpaque: element.kind === "mirror",
       halfHeight: sizes.halfHeightOf(element),
       point: [element.x, element.y, 0],
       normal: [...times(directionOf(element.angleDeg), -sizes.darkSideOf(element)), 0],

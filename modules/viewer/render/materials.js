@@ -21,7 +21,7 @@ const SET_BY_THE_SCENE =
   "patchPlace pool holePitch benchZ lowDown weights shadows shadowStrength spill picture reach";
 const SET_BY_THE_CAMERA = "viewSize lineScale near focus";
 // Materials that differ only by one of these share a program, and compiling is slow.
-const SWITCHES = ["isGlow", "refracts", "reflects"];
+const SWITCHES = ["isGlow", "isOneSided", "refracts", "reflects"];
 
 const blended = (blendDst) => ({ blending: CustomBlending, blendSrc: OneFactor, blendDst });
 const veil = (blendDst) => ({ ...blended(blendDst), transparent: true, depthWrite: false });
@@ -58,6 +58,7 @@ export function createMaterials() {
     shadow: material(SHADOW, { ...blended(OneFactor), depthFunc: LessDepth }),
     blur: material(BLUR, { depthTest: false }),
     solid: material(SOLID),
+    facing: material(SOLID, {}, "isOneSided"),
     thread: material(RIBBON, BRIGHTEST),
     spectrum: material(HAZE, BRIGHTEST),
     glass: material(GLASS, veil(OneMinusSrcAlphaFactor)),

@@ -9,6 +9,7 @@ const HAZE = { position: 3, normal: 3, shade: 3, cone: 3 };
 /** Each material's attributes, in drawing order. */
 const LAYERS = {
   solid: SURFACE,
+  facing: SURFACE,
   mirror: SURFACE,
   spectrum: HAZE,
   thread: RIBBON,
@@ -81,6 +82,7 @@ export function createPainter() {
 
   return {
     solid: (forms, { color, surface }) => addForms(layers.solid, forms, color, surface),
+    facing: (forms, { color, surface }) => addForms(layers.facing, forms, color, surface),
     mirror: (forms) => addForms(layers.mirror, forms, NONE, NONE),
     glass: (forms, { tint, body, opacity, polish = 1 }) =>
       addForms(layers.glass, forms, tint, [body, opacity, polish]),

@@ -14,7 +14,7 @@ const SIZE = 512;
 const TRIANGLE_BUDGET = 400_000;
 const LAMP_RADIUS = 0.075;
 const ROOM_RADIUS = 1.6;
-const SHADOW_BY_LAYER = { solid: 1, mirror: 0.6, glass: 0.42 };
+const SHADOW_BY_LAYER = { solid: 1, facing: 0.6, mirror: 0.6, glass: 0.42 };
 const GOLDEN_ANGLE = 2.39996;
 
 /** Slopes spread evenly over a disc. */

@@ -3,6 +3,7 @@
 
 const vertexShader = /* glsl */ `
   attribute vec3 shade, surface;
+  uniform bool isOneSided;
   varying vec3 vShade, vSurface, vNormal, vPlace;
   void main() {
     vShade = shade;
@@ -10,6 +11,7 @@ const vertexShader = /* glsl */ `
     vNormal = normal;
     vPlace = position;
     gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
+    if (isOneSided && dot(normal, cameraPosition - position) < 0.0) gl_Position = vec4(2.0, 2.0, 2.0, 1.0);
   }`;
 
 const studio = /* glsl */ `
