@@ -17,3 +17,6 @@ export const TIE_MM = 1e-8;
 
 /** Surfaces this close are one joint. */
 export const JOINT_MM = 0.0001 + TIE_MM;
+
+/** The cosine of incidence below which a ray runs along a surface instead of crossing it. */
+export const GRAZING = 1e-6;

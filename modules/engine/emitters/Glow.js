@@ -1,5 +1,4 @@
 import { BEGAN } from "../constants.js";
-import { glowYield } from "../optics/absorption.js";
 import { ROLE } from "../scene/Part.js";
 
 const FEWEST_RAYS = 2584;
@@ -29,19 +28,32 @@ function raysNeeded(scene, dye) {
   return Math.min(MOST_RAYS, needed);
 }
 
+/** The segment just traced by `ray`, of which a dye took the part `absorptance`. */
+export class Streak {
+  constructor(ray, intensity, absorptance) {
+    this.x = ray.x;
+    this.y = ray.y;
+    this.dx = ray.dx;
+    this.dy = ray.dy;
+    this.dye = ray.medium;
+    this.source = ray.source;
+    this.parent = ray.parent;
+    this.absorptance = absorptance;
+    this.intensity = intensity;
+    this.share = intensity * ray.weight;
+  }
+}
+
 /**
- * The light that one dye gives back from some segments of one source, as an emitter. Its rays are
+ * The light that one dye gives back from some streaks of one source, as an emitter. Its rays are
  * a Fibonacci lattice: evenly spaced along the absorbed power, and evenly spaced in direction.
  */
 export class Glow {
-  constructor(log, dye, segments) {
-    this.dye = dye;
-    this.segments = segments;
-    this.parent = segments[0];
-    this.shares = segments.map(
-      (i) => (log.share[i] - log.endShare[i]) * glowYield(dye.props, log.wavelengthNm[i]),
-    );
-    this.share = this.shares.reduce((sum, share) => sum + share, 0);
+  constructor(streaks) {
+    this.streaks = streaks;
+    this.dye = streaks[0].dye;
+    this.parent = streaks[0].parent;
+    this.share = streaks.reduce((sum, { share }) => sum + share, 0);
     this.wanted = 0;
     this.lattice = null;
     this.cursor = 0;
@@ -64,33 +76,29 @@ export class Glow {
     return this.lattice.count;
   }
 
-  launch({ ray, log }, i) {
-    const { dye, shares } = this;
+  launch({ ray }, i) {
+    const { dye, streaks } = this;
     const { count, stride } = this.lattice;
     const shareBefore = ((i + 0.5) / count) * this.share;
-    // A ray that falls between two segments goes to the first, whatever the rounding.
-    while (this.shareBeforeCursor + shares[this.cursor] < shareBefore * (1 - 1e-9)) {
-      this.shareBeforeCursor += shares[this.cursor++];
+    // A ray that falls between two streaks goes to the first, whatever the rounding.
+    while (this.shareBeforeCursor + streaks[this.cursor].share < shareBefore * (1 - 1e-9)) {
+      this.shareBeforeCursor += streaks[this.cursor++].share;
     }
-    const pump = this.segments[this.cursor];
-    const part = Math.min(1 - 1e-6, (shareBefore - this.shareBeforeCursor) / shares[this.cursor]);
-
-    const alongX = log.x2[pump] - log.x1[pump];
-    const alongY = log.y2[pump] - log.y1[pump];
-    const depth = dye.props.absorptionPerMm * Math.sqrt(alongX * alongX + alongY * alongY);
-    const along = -Math.log1p(part * Math.expm1(-depth)) / depth;
+    const streak = streaks[this.cursor];
+    const part = Math.min(1 - 1e-6, (shareBefore - this.shareBeforeCursor) / streak.share);
+    const depthMm = -Math.log1p(-part * streak.absorptance) / dye.props.absorptionPerMm;
     const angle = (2 * Math.PI * (((i * stride) % count) + 0.5)) / count;
     const cos = Math.cos(angle);
     const sin = Math.sin(angle);
 
-    ray.beginAs(BEGAN.FLUORESCED, log.source[pump], pump);
-    ray.x = log.x1[pump] + along * alongX;
-    ray.y = log.y1[pump] + along * alongY;
+    ray.beginAs(BEGAN.FLUORESCED, streak.source, streak.parent);
+    ray.x = streak.x + depthMm * streak.dx;
+    ray.y = streak.y + depthMm * streak.dy;
     ray.dx = cos * dye.cos - sin * dye.sin;
     ray.dy = cos * dye.sin + sin * dye.cos;
     ray.medium = dye;
     ray.wavelengthNm = dye.props.emissionNm;
-    ray.intensity = (shares[this.cursor] * log.intensity[pump]) / log.share[pump];
+    ray.intensity = streak.intensity;
     ray.weight = this.share / count / ray.intensity;
     ray.s1 = 0;
     ray.s2 = 0;

@@ -1,5 +1,5 @@
 import { Fringes } from "./Fringes.js";
-import { Glow } from "./Glow.js";
+import { Glow, Streak } from "./Glow.js";
 
 function groupBy(items, keyOf) {
   const groups = new Map();
@@ -24,14 +24,14 @@ export class WaitingFans {
   }
 
   clear() {
-    this.pumpSegments = [];
+    this.streaks = [];
     this.fringes = [];
     /** The intensity of the brightest one; 0 when none waits. */
     this.brightest = 0;
   }
 
-  addGlow(segment, intensity) {
-    this.pumpSegments.push(segment);
+  addGlow(ray, intensity, absorptance) {
+    this.streaks.push(new Streak(ray, intensity, absorptance));
     if (intensity > this.brightest) this.brightest = intensity;
   }
 
@@ -41,13 +41,10 @@ export class WaitingFans {
   }
 
   /** Hands over all that wait, as emitters. */
-  take(scene, log) {
+  take(scene) {
     const groups = groupBy(this.fringes, ({ ray }) => pairKey(ray.source, ray.surface.part.index));
-    const pumps = groupBy(this.pumpSegments, (i) => pairKey(log.source[i], log.medium[i]));
-    pumps.forEach((segments, key) => {
-      const dye = scene.bodies.find(({ index }) => index === log.medium[segments[0]]);
-      groups.set(key, [new Glow(log, dye, segments)]);
-    });
+    const glows = groupBy(this.streaks, ({ source, dye }) => pairKey(source, dye.index));
+    glows.forEach((streaks, key) => groups.set(key, [new Glow(streaks)]));
     groups.forEach((fans, key) => {
       const total = fans.reduce((sum, fan) => sum + fan.share, this.shareSoFar.get(key) ?? 0);
       this.shareSoFar.set(key, total);

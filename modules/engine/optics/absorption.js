@@ -9,21 +9,22 @@ function absorbsAt({ absorbBandNm, fluorescent, emissionNm }, wavelengthNm) {
 }
 
 /** The part of the absorbed power that a dye gives back: fewer photons, each with less energy. */
-export function glowYield({ fluorescent, emissionNm, quantumYield }, wavelengthNm) {
+function glowYield({ fluorescent, emissionNm, quantumYield }, wavelengthNm) {
   return fluorescent && wavelengthNm < emissionNm ? (quantumYield * wavelengthNm) / emissionNm : 0;
 }
 
-/** Beer–Lambert along the segment just logged, which is left waiting to glow if it is in a dye. */
-export function attenuate(run, segment, hit) {
-  const { ray, power } = run;
-  const { props } = ray.medium;
-  if (hit.distance <= 0 || !absorbsAt(props, ray.wavelengthNm)) return;
-  const left = ray.intensity * Math.exp(-props.absorptionPerMm * hit.distance);
-  const lost = ray.intensity - left;
-  const glow = lost * glowYield(props, ray.wavelengthNm);
-  ray.intensity = left;
-  run.log.endShare[segment] = left * ray.weight;
+/** The Beer–Lambert law: the part of a ray that is left at the end of its segment. */
+export function transmittanceTo({ distance }, { medium: { props }, wavelengthNm }) {
+  const absorbs = distance > 0 && absorbsAt(props, wavelengthNm);
+  return absorbs ? Math.exp(-props.absorptionPerMm * distance) : 1;
+}
+
+/** Takes from the current ray what its segment absorbs, and leaves a dye's part waiting to glow. */
+export function attenuate({ ray, power, fans }, transmittance) {
+  const lost = ray.intensity * (1 - transmittance);
+  const glow = lost * glowYield(ray.medium.props, ray.wavelengthNm);
+  ray.intensity *= transmittance;
   power.absorbed += (lost - glow) * ray.weight;
-  if (glow >= TRACE_LIMITS.cutOff) run.fans.addGlow(segment, glow);
+  if (glow >= TRACE_LIMITS.cutOff) fans.addGlow(ray, glow, 1 - transmittance);
   else power.dropped += glow * ray.weight;
 }

@@ -1,8 +1,6 @@
-import { BEGAN, ENDED, TIE_MM, TRACE_LIMITS } from "../constants.js";
-import { diffractingWindowMm } from "../geometry/slits.js";
+import { BEGAN, TRACE_LIMITS } from "../constants.js";
 import { IndexSurface, ONWARD } from "./IndexSurface.js";
 import { Ray } from "./Ray.js";
-import { meetWall } from "./sheets.js";
 
 export const FEWEST_GRATING_OPENINGS = 20;
 const GRAZING = 1e-12;
@@ -51,7 +49,6 @@ function splitIntoOrders(run, hit, open) {
 export function meetDiffractor(run, hit) {
   const { ray } = run;
   const { props } = hit.surface.part;
-  if (Math.abs(hit.v) > diffractingWindowMm(props) / 2 + TIE_MM) return meetWall(run);
   const open = props.count === 1 ? 1 : Math.min(1, props.widthMm / props.pitchMm);
   ray.began = BEGAN.DIFFRACTED;
   if (props.count >= FEWEST_GRATING_OPENINGS) {
@@ -61,5 +58,4 @@ export function meetDiffractor(run, hit) {
     if (run.admits(ray)) run.fans.addFringes(ray, hit);
     ray.intensity = 0;
   }
-  return ENDED.SHEET;
 }

@@ -2,11 +2,10 @@ import { Response } from "./polarization.js";
 
 const { sqrt } = Math;
 
-/**
- * One polarization at a face. The tangential fields are continuous, which gives the amplitude
- * r = (near − far) / (near + far), where each side's term is n·cos θ for s and cos θ / n for p.
- * Past the critical angle the far term is imaginary, and r is a pure phase.
- */
+/** From the continuity of the tangential fields. A side's term is n·cos θ for s, cos θ / n for p. */
+export const reflectedAmplitude = (near, far) => (near - far) / (near + far);
+
+/** One polarization at a face. Past the critical angle `far` is imaginary, and r is a pure phase. */
 class Amplitude {
   constructor() {
     this.near = NaN;
@@ -20,7 +19,7 @@ class Amplitude {
     const { near, farSquared } = this;
     if (farSquared > 0) {
       const far = sqrt(farSquared);
-      const r = isCoated ? 0 : (near - far) / (near + far);
+      const r = isCoated ? 0 : reflectedAmplitude(near, far);
       this.re = r;
       this.im = 0;
       this.reflectance = r * r;

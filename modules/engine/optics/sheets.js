@@ -1,5 +1,4 @@
-// What each kind of sheet does to the run's current ray. Each returns how the segment ended.
-import { ENDED } from "../constants.js";
+// What each kind of sheet does to the run's current ray.
 import { isInBand } from "./absorption.js";
 import { partIntoWaves, reflect } from "./crystals.js";
 import { IndexSurface } from "./IndexSurface.js";
@@ -12,22 +11,15 @@ function reflectAsMetal(ray, hit) {
   PERFECT_CONDUCTOR.applyTo(ray);
 }
 
-export function meetWall(run) {
-  run.absorb(run.ray, 0);
-  return ENDED.ABSORBED;
-}
-
 export function meetDetector(run, hit) {
   const { ray } = run;
   run.readings[hit.surface.part.index] += ray.intensity * ray.weight;
   run.absorb(ray, 0);
-  return ENDED.DETECTED;
 }
 
 export function meetMirror(run, hit) {
   const { ray } = run;
   const { reflectance, opaqueBack } = hit.surface.part.props;
-  if (opaqueBack && hit.isFromBehind) return meetWall(run);
   if (opaqueBack || reflectance === 1) {
     run.absorb(ray, reflectance);
     reflectAsMetal(ray, hit);
@@ -37,7 +29,6 @@ export function meetMirror(run, hit) {
     reflectAsMetal(ray, hit);
     run.keepBrighter();
   }
-  return ENDED.SHEET;
 }
 
 /** tan θ′ = tan θ − v/f, from either side. */
@@ -48,7 +39,6 @@ export function meetIdealLens({ ray }, hit) {
   const scale = 1 / Math.sqrt(onward * onward + sideways * sideways);
   ray.dx = (onward * hit.nx - sideways * uy) * scale;
   ray.dy = (onward * hit.ny + sideways * ux) * scale;
-  return ENDED.SHEET;
 }
 
 export function meetFilter(run, hit) {
@@ -57,10 +47,10 @@ export function meetFilter(run, hit) {
   if (!isInBand(props.passBandNm, ray.wavelengthNm)) {
     if (props.dichroic) reflectAsMetal(ray, hit);
     else run.absorb(ray, 0);
-    return ENDED.SHEET;
+    return;
   }
   run.absorb(ray, props.transmittance);
-  if (props.mode === "band") return ENDED.SHEET;
+  if (props.mode === "band") return;
 
   const isInCrystal = ray.medium.crystal !== null;
   const tangential = isInCrystal ? waves.setFor(ray, hit).tangentialOf(ray) : 0;
@@ -68,5 +58,4 @@ export function meetFilter(run, hit) {
   if (props.mode === "polarizer") run.absorb(ray, polarize(ray, axisDeg));
   else retard(ray, axisDeg, props.retardanceDeg);
   if (isInCrystal) partIntoWaves(run, hit, tangential);
-  return ENDED.SHEET;
 }

@@ -13,6 +13,7 @@ export class Hit {
     /** The surface that acts on the ray, or null when it escapes. */
     this.surface = null;
     this.leastDistance = NaN;
+    this.greatestDistance = NaN;
     this.distance = NaN;
     this.x = NaN;
     this.y = NaN;
@@ -34,20 +35,28 @@ export class Hit {
 
   find(scene, ray) {
     findNearest(scene, ray, this);
-    if (this.surface === null && ray.medium !== AIR) {
-      // It crossed the very end of a joint, and passed beside the body that it was handed to.
-      ray.medium = scene.mediumAhead(ray, ray.medium);
-      findNearest(scene, ray, this);
-    }
+    if (this.surface === null && ray.medium !== AIR) this.findAfresh(scene, ray);
     if (this.surface === null) this.distance = scene.escapeMm;
     this.x = ray.x + this.distance * ray.dx;
     this.y = ray.y + this.distance * ray.dy;
     this.isInSameJoint = false;
     if (this.surface === null) return;
     this.survey(scene, ray);
-    for (let i = 0; this.isCorner && !this.isInSameJoint && i < SIDESTEPS_MM.length; i++) {
-      this.sidestep(scene, ray, SIDESTEPS_MM[i]);
-    }
+    if (this.isCorner) this.leaveCorner(scene, ray);
+  }
+
+  /** For a ray that crossed the very end of a joint, and missed the body that it was handed to. */
+  findAfresh(scene, ray) {
+    ray.medium = scene.mediumAhead(ray, ray.medium);
+    findNearest(scene, ray, this);
+  }
+
+  /** Of surfaces at the same distance the earliest wins, so that rounding decides nothing. */
+  propose(surface, distance) {
+    if (distance < this.distance - TIE_MM || surface.id < this.surface.id) this.surface = surface;
+    if (distance > this.distance) return;
+    this.distance = distance;
+    this.greatestDistance = distance + TIE_MM;
   }
 
   /** Works out the rest from `surface`, `distance`, `x` and `y`. */
@@ -59,8 +68,7 @@ export class Hit {
     this.isCoated = part.coated;
     this.isCorner = part.hasCorners && surface.isNearEnd(this.v, 2 * TIE_MM);
     this.isInSameJoint = part.order > ray.passed && this.distance * this.cos < JOINT_MM;
-    const neighbours = scene.neighboursOf(part);
-    if (neighbours.length > 0) joinNeighbours(neighbours, ray, this);
+    if (!part.isAlone) joinNeighbours(scene.grid, ray, this);
   }
 
   /** Makes `surface`, which passes through the hit's point, the one that acts. */
@@ -86,6 +94,12 @@ export class Hit {
     this.ny = onward * ny;
     this.cos = onward * cos;
     this.isFromBehind = cos < 0;
+  }
+
+  leaveCorner(scene, ray) {
+    for (let i = 0; this.isCorner && !this.isInSameJoint && i < SIDESTEPS_MM.length; i++) {
+      this.sidestep(scene, ray, SIDESTEPS_MM[i]);
+    }
   }
 
   /**

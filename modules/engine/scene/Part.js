@@ -71,7 +71,6 @@ export class Part {
     this.curves = (kind === "slit" ? flatSheet(props.lengthMm) : shapeOf(element)).curves;
     this.area = this.isBody ? enclosedArea(this.curves) : 0;
     this.hasCorners = this.isBody && props.shape !== "disc";
-    this.mayTouchItself = props.shape === "polygon";
 
     this.glass = props.glass ? { A: props.glass.A, B: props.glass.B } : null;
     this.crystal = kind === "crystal" ? crystalOf(element) : null;
@@ -80,9 +79,12 @@ export class Part {
 
     // The scene fills these in.
     this.order = LAST;
-    this.surfaces = null;
+    this.surfaces = [];
     this.box = null;
-    this.neighbours = null;
+    /** Whether nothing can touch it. A polygon may touch itself. */
+    this.isAlone = false;
+    /** The bodies that may surround some of this one, smallest first. */
+    this.largerNeighbours = [];
   }
 
   contains(point) {

@@ -1,11 +1,12 @@
 import { withDefaults } from "../../scheme/index.js";
 import { JOINT_MM } from "../constants.js";
-import { boxAround, buildBoxTree } from "./Box.js";
-import { LAST, Part } from "./Part.js";
+import { Box, boxAround } from "./Box.js";
+import { Grid } from "./Grid.js";
+import { Part } from "./Part.js";
 import { Surface } from "./Surface.js";
 
 const SAME_AREA = 1e-12;
-const SHORTEST_ESCAPE_MM = 1000;
+const ESCAPE_STEP_MM = 1000;
 const BESIDE_MM = 1e-10;
 
 /** The medium outside every body. */
@@ -43,51 +44,42 @@ export class Scene {
     this.parts = this.parts.filter((part) => part.curves.length > 0).sort(byPrecedence);
     this.parts.forEach((part, order) => this.place(part, order));
     this.bodies = this.parts.filter((part) => part.isBody);
-    this.tree = buildBoxTree(this.parts.map((part) => part.box));
+    this.grid = new Grid(this.surfaces);
+    this.findNeighbours();
     this.escapeMm = this.measureEscape();
   }
 
   place(part, order) {
     part.order = order;
-    part.surfaces = [];
-    const boxes = [];
+    part.isAlone = part.props.shape !== "polygon";
     for (let i = 0; i < part.curves.length; i++) {
       const surface = new Surface(part, part.curves[i], this.surfaces.length);
       this.surfaces.push(surface);
       part.surfaces.push(surface);
-      boxes.push(surface.bounds());
     }
-    part.box = boxes.length === 1 ? boxes[0] : boxAround(boxes);
-    part.box.part = part;
+    part.box = boxAround(part.surfaces);
+  }
+
+  findNeighbours() {
+    const { parts } = this;
+    for (let i = 0; i < parts.length; i++) {
+      const part = parts[i];
+      for (let j = i + 1; j < parts.length; j++) {
+        if (!part.box.overlaps(parts[j].box)) continue;
+        part.isAlone = false;
+        parts[j].isAlone = false;
+        if (part.isBody) part.largerNeighbours.push(parts[j]);
+      }
+    }
   }
 
   /** A length that takes any ray clear of the scene, in round steps so that it seldom changes. */
   measureEscape() {
-    if (this.tree === null) return SHORTEST_ESCAPE_MM;
-    const { x, y, halfWidth, halfHeight } = this.tree;
-    const radius = this.sources.reduce(
-      (farthest, { element }) => Math.max(farthest, Math.hypot(element.x - x, element.y - y)),
-      Math.hypot(halfWidth, halfHeight),
+    const lamps = this.sources.map(({ element: { x, y } }) => ({ box: new Box(x, x, y, y) }));
+    const { left, right, bottom, top } = boxAround(this.parts.concat(lamps));
+    return (
+      ESCAPE_STEP_MM * Math.ceil((1.5 * Math.hypot(right - left, top - bottom, 1)) / ESCAPE_STEP_MM)
     );
-    return SHORTEST_ESCAPE_MM * Math.ceil((2 * radius) / SHORTEST_ESCAPE_MM);
-  }
-
-  mediumOfOrder(order) {
-    return order === LAST ? AIR : this.parts[order];
-  }
-
-  /** The parts that may touch or overlap this one, in order. */
-  neighboursOf(part) {
-    if (part.neighbours === null) {
-      const { parts } = this;
-      part.neighbours = [];
-      for (let i = 0; i < parts.length; i++) {
-        const other = parts[i];
-        const isNear = other === part ? part.mayTouchItself : other.box.overlaps(part.box);
-        if (isNear) part.neighbours.push(other);
-      }
-    }
-    return part.neighbours;
   }
 
   /** The medium that a ray sets out in. On a face that is the one ahead; along a face, the body. */

@@ -1,8 +1,11 @@
-import { JOINT_MM, TIE_MM } from "../constants.js";
+import { GRAZING, JOINT_MM, TIE_MM } from "../constants.js";
 import { sag } from "../geometry/curves.js";
 import { Box } from "./Box.js";
 
 const { abs, sqrt } = Math;
+
+// A ray that slipped unnoticed through a face would be in the wrong medium, so faces are stricter.
+const ALONG_FACE = GRAZING * GRAZING;
 
 /** Where a point lies relative to a surface: its height, its distance, and the unit normal there. */
 export class Foot {
@@ -35,6 +38,8 @@ export class Surface {
 
     this.id = id;
     this.part = part;
+    this.order = part.order;
+    this.isSheet = !part.isBody;
     this.isRim = curve.role === "rim";
     this.isFlat = isFlat;
     this.x = part.x + originU * cos - originV * sin;
@@ -47,6 +52,14 @@ export class Surface {
     this.maxV = (isFlat ? chord / 2 : to[1] * axisU) + overhang;
     // An ellipse's far half, where the normal's u is negative, is no part of the surface.
     this.leastNormalU = -overhang * abs(curvature);
+    // A ray can cross toward +u only if its cosine with u is at least this, and likewise for −u.
+    this.leastCos = isFlat ? (part.isBody ? ALONG_FACE : GRAZING) : -this.steepestSine();
+    this.box = this.bounds();
+  }
+
+  steepestSine() {
+    const bend = abs(this.curvature) * Math.max(this.maxV, -this.minV);
+    return bend / sqrt(Math.max(bend * bend, 1 - this.conic * bend * bend));
   }
 
   bounds() {
@@ -55,14 +68,11 @@ export class Surface {
     const v = (minV + maxV) / 2;
     const halfU = abs(u) + 2 * JOINT_MM;
     const halfV = maxV - v + 2 * JOINT_MM;
-    const cos = abs(ux);
-    const sin = abs(uy);
-    return new Box(
-      this.x + u * ux - v * uy,
-      this.y + u * uy + v * ux,
-      halfU * cos + halfV * sin,
-      halfU * sin + halfV * cos,
-    );
+    const x = this.x + u * ux - v * uy;
+    const y = this.y + u * uy + v * ux;
+    const halfWidth = halfU * abs(ux) + halfV * abs(uy);
+    const halfHeight = halfU * abs(uy) + halfV * abs(ux);
+    return new Box(x - halfWidth, x + halfWidth, y - halfHeight, y + halfHeight);
   }
 
   isNearEnd(v, withinMm) {

@@ -10,6 +10,7 @@ const ALONG_ITSELF = 1e-6;
 
 const foot = new Foot();
 const startFoot = new Foot();
+const bodiesLeft = [];
 
 function areAlong(a, b, sine) {
   const cross = a.nx * b.ny - a.ny * b.nx;
@@ -27,22 +28,6 @@ export function startsOn(ray, sheet) {
   );
 }
 
-/** The surface of `part` that lies along the hit, with `foot` on it, or null. Notes any corner. */
-function surfaceAlong(part, hit, struck) {
-  const { surfaces } = part;
-  const sine = part === struck.part ? ALONG_ITSELF : ALONG_ANOTHER;
-  for (let i = 0; i < surfaces.length; i++) {
-    const surface = surfaces[i];
-    if (surface === struck || !surface.isAt(hit, foot)) continue;
-    if (areAlong(foot, hit, sine)) {
-      if (part.hasCorners && surface.isNearEnd(foot.v, 2 * TIE_MM)) hit.isCorner = true;
-      return surface;
-    }
-    if (foot.distance < TIE_MM) hit.isCorner = true;
-  }
-  return null;
-}
-
 function joinSheet(sheet, ray, hit) {
   const { order } = sheet.part;
   if (hit.isInSameJoint && order <= ray.passed) return;
@@ -56,29 +41,40 @@ function joinSheet(sheet, ray, hit) {
   if (order < acting.part.order) hit.moveTo(sheet, ray);
 }
 
-function joinBody(body, face, ray, hit) {
-  const isEntered = face !== null && foot.nx * hit.nx + foot.ny * hit.ny < 0;
-  const isBeyond =
-    body.order < hit.beyond.order &&
-    (face === null ? body.order > ray.medium.order && body.contains(hit) : isEntered);
-  if (isBeyond) hit.beyond = body;
-  if (face === null || !(isBeyond || body === ray.medium)) return;
+function joinFace(face, ray, hit) {
+  const body = face.part;
+  if (body.hasCorners && face.isNearEnd(foot.v, 2 * TIE_MM)) hit.isCorner = true;
+  if (hit.surface.isSheet) return;
+  const isEntered = foot.nx * hit.nx + foot.ny * hit.ny < 0;
+  if (isEntered && body.order < hit.beyond.order) hit.beyond = body;
+  if (!isEntered) bodiesLeft.push(body);
+  if (body !== hit.beyond && body !== ray.medium) return;
   if (body.coated) hit.isCoated = true;
   if (face.isRim) hit.moveTo(face, ray);
 }
 
-/** Lets the parts around a hit decide which surface acts first, and which medium lies beyond. */
-export function joinNeighbours(neighbours, ray, hit) {
-  const struck = hit.surface;
-  for (let i = 0; i < neighbours.length; i++) {
-    const part = neighbours[i];
-    if (part.order > hit.beyond.order && part.order > ray.medium.order) continue;
-    if (!part.box.holds(hit)) continue;
-    const surface = surfaceAlong(part, hit, struck);
-    if (!part.isBody) {
-      if (surface !== null) joinSheet(surface, ray, hit);
-    } else if (hit.surface.part.isBody) {
-      joinBody(part, surface, ray, hit);
-    }
+/** A ray that leaves a body is in the smallest other one around the point. */
+function enterSurroundings({ largerNeighbours }, hit) {
+  for (let i = 0; i < largerNeighbours.length; i++) {
+    const body = largerNeighbours[i];
+    if (body.order >= hit.beyond.order) return;
+    if (body.box.holds(hit) && body.contains(hit) && !bodiesLeft.includes(body)) hit.beyond = body;
   }
+}
+
+/** Lets the surfaces around a hit decide which of them acts first, and which medium lies beyond. */
+export function joinNeighbours(grid, ray, hit) {
+  const struck = hit.surface;
+  const surfaces = grid.surfacesAt(hit) ?? [];
+  if (bodiesLeft.length > 0) bodiesLeft.length = 0;
+  for (let i = 0; i < surfaces.length; i++) {
+    const surface = surfaces[i];
+    if (surface.order > hit.beyond.order && surface.order > ray.medium.order) break;
+    if (surface === struck || !surface.isAt(hit, foot)) continue;
+    if (!areAlong(foot, hit, surface.part === struck.part ? ALONG_ITSELF : ALONG_ANOTHER)) {
+      if (foot.distance < TIE_MM) hit.isCorner = true;
+    } else if (surface.isSheet) joinSheet(surface, ray, hit);
+    else joinFace(surface, ray, hit);
+  }
+  if (struck.part === ray.medium) enterSurroundings(ray.medium, hit);
 }

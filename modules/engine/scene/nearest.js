@@ -1,20 +1,15 @@
 // Finds the first surface on a ray's path. A ray knows its medium, so it can meet only the faces by
 // which it leaves that body, the faces by which it enters a smaller one, and sheets. Faces are thus
 // one-sided, and a ray cannot meet again the face that it has just crossed.
-import { BEGAN, JOINT_MM, TIE_MM } from "../constants.js";
+import { BEGAN, GRAZING, JOINT_MM, TIE_MM } from "../constants.js";
 import { isOpenAt } from "../geometry/slits.js";
 import { startsOn } from "./joints.js";
-import { AIR } from "./Scene.js";
 
 const { sqrt } = Math;
 const { EMITTED } = BEGAN;
 
 const OUTWARD = 1;
 const INWARD = -1;
-const EITHER_WAY = 0;
-// Cosines of incidence below which a ray runs along a surface instead of crossing it.
-const ALONG_FACE = 1e-12;
-const GRAZING = 1e-6;
 
 /** Whether a sheet is there for a ray that crosses it at height v, a distance t ahead. */
 function isSheetInTheWay(surface, ray, t, v, mayBeAtStart) {
@@ -22,29 +17,6 @@ function isSheetInTheWay(surface, ray, t, v, mayBeAtStart) {
   if (part.isAperture && isOpenAt(part.props, v)) return false;
   if (mayBeAtStart && startsOn(ray, surface)) return part.order > ray.passed;
   return t > TIE_MM / 10;
-}
-
-/** Of surfaces at the same distance the earliest wins, so that rounding decides nothing. */
-function propose(surface, t, hit) {
-  if (t < hit.distance - TIE_MM || surface.id < hit.surface.id) hit.surface = surface;
-  if (t < hit.distance) hit.distance = t;
-}
-
-function meetLine(surface, ray, way, hit) {
-  const { ux, uy } = surface;
-  const { dx, dy } = ray;
-  const du = dx * ux + dy * uy;
-  if (way === EITHER_WAY ? du < GRAZING && du > -GRAZING : way * du < ALONG_FACE) return;
-  const x = ray.x - surface.x;
-  const y = ray.y - surface.y;
-  const u = x * ux + y * uy;
-  const t = -u / du;
-  if (!(t > hit.leastDistance && t < hit.distance + TIE_MM)) return;
-  const v = (y + t * dy) * ux - (x + t * dx) * uy;
-  if (v < surface.minV || v > surface.maxV) return;
-  if (way !== EITHER_WAY || isSheetInTheWay(surface, ray, t, v, u < JOINT_MM && u > -JOINT_MM)) {
-    propose(surface, t, hit);
-  }
 }
 
 function meetConic(surface, ray, way, hit) {
@@ -70,79 +42,73 @@ function meetConic(surface, ray, way, hit) {
   const s = way * b > 0 ? c / (b + root) : (b - root) / a;
 
   const t = lead + s;
-  if (!(t > hit.leastDistance && t < hit.distance + TIE_MM)) return;
+  if (!(t > hit.leastDistance && t < hit.greatestDistance)) return;
   const height = v + s * dv;
   if (height < surface.minV || height > surface.maxV) return;
   if (1 - squash * (u + s * du) < surface.leastNormalU) return;
   const isNearerRoot = way * (b + a * lead) > 0;
-  if (surface.part.isBody || isSheetInTheWay(surface, ray, t, height, isNearerRoot)) {
-    propose(surface, t, hit);
+  if (!surface.isSheet || isSheetInTheWay(surface, ray, t, height, isNearerRoot)) {
+    hit.propose(surface, t);
   }
 }
 
-function meetPart(part, ray, hit) {
-  const { surfaces } = part;
-  const way = part.isBody ? (part === ray.medium ? OUTWARD : INWARD) : EITHER_WAY;
-  for (let i = 0; i < surfaces.length; i++) {
-    const surface = surfaces[i];
-    if (surface.isFlat) {
-      if (surface !== ray.surface) meetLine(surface, ray, way, hit);
-    } else if (way !== EITHER_WAY) {
-      meetConic(surface, ray, way, hit);
-    } else {
-      meetConic(surface, ray, OUTWARD, hit);
-      meetConic(surface, ray, INWARD, hit);
-    }
-  }
-}
-
-const boxesToVisit = [];
-
-function meetTree(tree, ray, hit) {
+function meetSurfaces(surfaces, ray, hit) {
   const { x, y, dx, dy } = ray;
   const { order } = ray.medium;
-  const runX = dx < 0 ? -dx : dx;
-  const runY = dy < 0 ? -dy : dy;
-  let waiting = 0;
-  let box = tree;
-  for (;;) {
-    const { halfWidth, halfHeight } = box;
-    const toX = box.x - x;
-    const toY = box.y - y;
-    const aside = toY * dx - toX * dy;
-    const breadth = halfWidth * runY + halfHeight * runX;
-    if (aside <= breadth && aside >= -breadth) {
-      const aheadX = dx < 0 ? -toX : toX;
-      const aheadY = dy < 0 ? -toY : toY;
-      const isBehind = aheadX < -halfWidth || aheadY < -halfHeight;
-      const reach = hit.distance;
-      if (!(isBehind || aheadX - halfWidth > reach * runX || aheadY - halfHeight > reach * runY)) {
-        const { part } = box;
-        if (part === null) {
-          const lowIsNearer = (box.splitsX ? dx : dy) > 0;
-          boxesToVisit[waiting++] = lowIsNearer ? box.high : box.low;
-          box = lowIsNearer ? box.low : box.high;
-          continue;
-        }
-        if (part.order < order) meetPart(part, ray, hit);
-      }
+  for (let i = 0; i < surfaces.length; i++) {
+    const surface = surfaces[i];
+    if (surface.order > order) return;
+    const { ux, uy, isSheet } = surface;
+    const du = dx * ux + dy * uy;
+    const isOutward = isSheet ? du > 0 : surface.order === order;
+    const cos = isOutward ? du : -du;
+    if (cos < surface.leastCos) continue;
+
+    if (!surface.isFlat) {
+      meetConic(surface, ray, isOutward ? OUTWARD : INWARD, hit);
+      const mayCrossBack = isSheet && -cos >= surface.leastCos;
+      if (mayCrossBack) meetConic(surface, ray, isOutward ? INWARD : OUTWARD, hit);
+      continue;
     }
-    if (waiting === 0) return;
-    box = boxesToVisit[--waiting];
+
+    const toX = surface.x - x;
+    const toY = surface.y - y;
+    const t = (toX * ux + toY * uy) / du;
+    if (!(t > hit.leastDistance && t < hit.greatestDistance)) continue;
+    const v = (t * dy - toY) * ux - (t * dx - toX) * uy;
+    if (v < surface.minV || v > surface.maxV || surface === ray.surface) continue;
+    if (!isSheet || isSheetInTheWay(surface, ray, t, v, t * cos < JOINT_MM))
+      hit.propose(surface, t);
   }
+}
+
+/** Walks the cells that the ray passes through, until one holds the nearest hit. */
+function walkGrid(grid, ray, hit) {
+  const { cutsX, cutsY, cells, columns } = grid;
+  const { x, y, dx, dy } = ray;
+  let surfaces = grid.surfacesAt(ray);
+  let { column, row } = grid;
+  for (;;) {
+    if (surfaces !== null) meetSurfaces(surfaces, ray, hit);
+    const toSide = dx === 0 ? Infinity : (cutsX[dx > 0 ? column + 1 : column] - x) / dx;
+    const toEnd = dy === 0 ? Infinity : (cutsY[dy > 0 ? row + 1 : row] - y) / dy;
+    if (!(toSide < hit.distance || toEnd < hit.distance)) break;
+    if (toSide < toEnd) column += dx > 0 ? 1 : -1;
+    else row += dy > 0 ? 1 : -1;
+    surfaces = cells[row * columns + column];
+  }
+  grid.column = column;
+  grid.row = row;
 }
 
 /** Sets `hit.surface` and `hit.distance`; the surface is null when the ray meets nothing. */
-export function findNearest(scene, ray, hit) {
+export function findNearest({ grid }, ray, hit) {
   hit.surface = null;
   hit.distance = Infinity;
+  hit.greatestDistance = Infinity;
   hit.leastDistance = ray.began === EMITTED ? JOINT_MM : -TIE_MM;
   const { medium } = ray;
-  if (medium !== AIR) {
-    meetPart(medium, ray, hit);
-    if (hit.surface === null) return;
-    const neighbours = scene.neighboursOf(medium);
-    if (neighbours.length === 0 || neighbours[0].order >= medium.order) return;
-  }
-  if (scene.tree !== null) meetTree(scene.tree, ray, hit);
+  if (medium.isAlone) meetSurfaces(medium.surfaces, ray, hit);
+  else if (grid.cells.length > 1) walkGrid(grid, ray, hit);
+  else if (grid.cells[0] !== null) meetSurfaces(grid.cells[0], ray, hit);
 }

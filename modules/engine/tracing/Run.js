@@ -4,25 +4,23 @@ import { Ray } from "../optics/Ray.js";
 import { Hit } from "../scene/Hit.js";
 import { Scene } from "../scene/Scene.js";
 import { BranchQueue } from "./BranchQueue.js";
-import { SegmentLog } from "./SegmentLog.js";
 
 const MOST_BOUNCES = TRACE_LIMITS.bounces;
 // Rounding must not drop a ray that is exactly at the cut-off, nor choose between equal halves.
 const FAINTEST = TRACE_LIMITS.cutOff * (1 - 1e-12);
 const CLEARLY_BRIGHTER = 1 + 1e-9;
 
-// A drag traces every frame, so a finished run leaves its buffers for the next.
-let spareBuffers = null;
+// A drag traces every frame, so a finished run leaves its queue's buffers for the next.
+let spareQueue = null;
 
 /** The state of one trace, and its account of where the light goes. */
 export class Run {
-  constructor(elements, budget) {
+  constructor(elements, budget, log) {
     this.scene = new Scene(elements);
     this.budget = budget;
-    const { log, queue } = spareBuffers ?? { log: new SegmentLog(), queue: new BranchQueue() };
-    spareBuffers = null;
     this.log = log;
-    this.queue = queue;
+    this.queue = spareQueue ?? new BranchQueue();
+    spareQueue = null;
     this.fans = new WaitingFans();
 
     /** The ray being followed, and room for a second one where it splits. */
@@ -32,6 +30,8 @@ export class Run {
 
     this.power = { absorbed: 0, escaped: 0, dropped: 0, truncated: 0 };
     this.readings = new Float64Array(elements.length);
+    /** Pairs of a segment and a share that could not go on from it. */
+    this.truncations = [];
     this.ranOutOfRoom = false;
     this.pruned = false;
     this.thinned = false;
@@ -59,7 +59,7 @@ export class Run {
 
   truncate(share, lastSegment) {
     this.power.truncated += share;
-    if (lastSegment >= 0) this.log.truncated[lastSegment] += share;
+    if (lastSegment >= 0) this.truncations.push(lastSegment, share);
   }
 
   /** Writes off light for which the budget has no room. */
@@ -90,7 +90,7 @@ export class Run {
   checkpoint() {
     return {
       count: this.log.count,
-      truncated: this.log.truncated.slice(0, this.log.count),
+      truncations: this.truncations.length,
       queue: this.queue.checkpoint(),
       power: { ...this.power },
       readings: this.readings.slice(),
@@ -98,10 +98,10 @@ export class Run {
     };
   }
 
-  restore({ count, truncated, queue, power, readings, pruned }) {
+  restore({ count, truncations, queue, power, readings, pruned }) {
     this.pauseAt -= this.log.count - count;
     this.log.count = count;
-    this.log.truncated.set(truncated);
+    this.truncations.length = truncations;
     this.queue.restore(queue);
     this.fans.clear();
     Object.assign(this.power, power);
@@ -110,10 +110,8 @@ export class Run {
     this.ranOutOfRoom = false;
   }
 
-  /** Gives up the buffers; the log must not be read afterwards. */
+  /** Leaves the queue, which is empty by now, to the next run. */
   release() {
-    this.log.count = 0;
-    this.queue.clear();
-    spareBuffers = { log: this.log, queue: this.queue };
+    spareQueue = this.queue;
   }
 }

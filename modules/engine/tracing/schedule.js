@@ -102,7 +102,7 @@ export function* traceRun(run) {
   let fanDensity = 1;
   while (run.room() > 0 && (fans.brightest > 0 || queue.size > 0)) {
     while (run.room() > 0 && fans.brightest > 0) {
-      fanDensity = yield* shine(run, fans.take(scene, log), fanDensity);
+      fanDensity = yield* shine(run, fans.take(scene), fanDensity);
     }
     while (run.room() > 0 && queue.hasBrighterThan(fans.brightest)) {
       if (log.count >= run.pauseAt) yield;
@@ -110,6 +110,9 @@ export function* traceRun(run) {
     }
   }
 
-  queue.forEach((share, parent) => run.prune(share, parent));
-  if (fans.brightest > 0) fans.take(scene, log).forEach((fan) => run.prune(fan.share, fan.parent));
+  while (queue.size > 0) {
+    queue.popInto(run.ray, scene);
+    run.prune(run.ray.intensity * run.ray.weight, run.ray.parent);
+  }
+  if (fans.brightest > 0) fans.take(scene).forEach((fan) => run.prune(fan.share, fan.parent));
 }

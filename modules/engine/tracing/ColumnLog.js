@@ -1,12 +1,14 @@
-import { ENDED, WAVE } from "../constants.js";
+import { WAVE } from "../constants.js";
 import { waveOf } from "../optics/crystals.js";
+import { endingOf } from "../optics/meet.js";
 
 const FIRST_CAPACITY = 1024;
-const { ESCAPED } = ENDED;
 const { ISOTROPIC } = WAVE;
 
+let spareLog = null;
+
 /** The segments of a trace, one typed array for each column. index.js says what they mean. */
-export class SegmentLog {
+class ColumnLog {
   constructor() {
     this.count = 0;
     this.capacity = FIRST_CAPACITY;
@@ -18,7 +20,6 @@ export class SegmentLog {
     this.intensity = new Float64Array(FIRST_CAPACITY);
     this.share = new Float64Array(FIRST_CAPACITY);
     this.endShare = new Float64Array(FIRST_CAPACITY);
-    this.truncated = new Float64Array(FIRST_CAPACITY);
     this.s1 = new Float64Array(FIRST_CAPACITY);
     this.s2 = new Float64Array(FIRST_CAPACITY);
     this.s3 = new Float64Array(FIRST_CAPACITY);
@@ -32,8 +33,7 @@ export class SegmentLog {
     this.wave = new Uint8Array(FIRST_CAPACITY);
   }
 
-  /** Logs a ray's path to a hit, as if it lost nothing on the way and then escaped. */
-  add(ray, hit) {
+  add(ray, hit, transmittance) {
     if (this.count === this.capacity) this.grow();
     const i = this.count++;
     const { surface } = hit;
@@ -46,8 +46,7 @@ export class SegmentLog {
     this.wavelengthNm[i] = ray.wavelengthNm;
     this.intensity[i] = intensity;
     this.share[i] = share;
-    this.endShare[i] = share;
-    this.truncated[i] = 0;
+    this.endShare[i] = share * transmittance;
     this.s1[i] = ray.s1;
     this.s2[i] = ray.s2;
     this.s3[i] = ray.s3;
@@ -57,7 +56,7 @@ export class SegmentLog {
     this.medium[i] = medium.index;
     this.element[i] = surface === null ? -1 : surface.part.index;
     this.began[i] = ray.began;
-    this.ended[i] = ESCAPED;
+    this.ended[i] = endingOf(hit);
     this.wave[i] = medium.crystal === null ? ISOTROPIC : waveOf(ray);
     return i;
   }
@@ -71,14 +70,24 @@ export class SegmentLog {
     }
   }
 
-  /** A copy that later traces leave alone. */
-  copyColumns() {
-    const columns = { count: this.count };
+  /** Returns a copy that later traces leave alone, and leaves the buffers to the next of them. */
+  close({ truncations }) {
+    const truncated = new Float64Array(this.count);
+    for (let i = 0; i < truncations.length; i += 2) truncated[truncations[i]] += truncations[i + 1];
+    const columns = { count: this.count, truncated };
     for (const name of COLUMNS) columns[name] = this[name].slice(0, this.count);
+    this.count = 0;
+    spareLog = this;
     return columns;
   }
 }
 
-const COLUMNS = Object.entries(new SegmentLog())
+export function openColumnLog() {
+  const log = spareLog ?? new ColumnLog();
+  spareLog = null;
+  return log;
+}
+
+const COLUMNS = Object.entries(new ColumnLog())
   .filter(([, value]) => ArrayBuffer.isView(value))
   .map(([name]) => name);
