@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 
-import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { assertNear } from "../support/optics.js";
 import { tanDeg } from "./support/beam.js";
 import { checkExample } from "./support/checkExample.js";
@@ -34,12 +33,12 @@ checkExample("cooke-triplet", ({ bench, figure, says, tries }) => {
   says`${bench.element("rising").angleDeg}° to either side`;
   says`a focal length of ${focalMm} mm`;
 
-  const pair = tries("Select Lens 2 and turn off **Switched on**", {
-    "lens-2": { enabled: false },
+  const pair = tries("**Switch off** Lens 2", {
+    "lens-2": { "Switch off": true },
   });
   says`collapses to ${pair.paraxial().focalMm} mm`;
 
-  const stopped = tries("the slit's **Opening** to 6 mm", { stop: { widthMm: 6 } });
+  const stopped = tries("the slit's **Opening** to 6 mm", { stop: { Opening: 6 } });
   for (const bundle of idsOf(bench, "source")) {
     assert.ok(onSensor(stopped, bundle).share < 0.7);
     assertNear(onSensor(stopped, bundle).spot.y, onSensor(bench, bundle).spot.y, 0.05);
@@ -56,12 +55,12 @@ checkExample("tessar", ({ bench, figure, says, tries }) => {
   says`${depthMm} mm deep, for a focal length of ${focalMm} mm`;
 
   const flat = tries("the **Back radius** of Lens 3 and the **Front radius** of Lens 4 flat", {
-    "lens-3": { r2Mm: null },
-    "lens-4": { r1Mm: null },
+    "lens-3": { "Back radius": null },
+    "lens-4": { "Front radius": null },
   });
   says`focuses ${flat.beam("rising").focus.x - flat.beam("centre").focus.x} mm further back`;
 
-  const moved = tries("the screen's **X** to 66 mm", { sensor: { x: 66 } });
+  const moved = tries("the screen's **X** to 66 mm", { sensor: { X: 66 } });
   says`a patch ${moved.beam("centre").spot.sizeMm} mm wide`;
 });
 
@@ -75,11 +74,11 @@ checkExample("sonnar", ({ bench, figure, says, tries }) => {
   const crossesAirFace = ({ inside, parent }) => parent && !inside !== !parent.inside;
   assert.equal(bench.paths("centre")[0].filter(crossesAirFace).length, 6);
 
-  const uncoated = each(idsOf(bench, "lens"), { coated: false });
+  const uncoated = each(idsOf(bench, "lens"), { Coated: false });
   const bare = tries("Turn off **Coated** on all six", uncoated);
   says`Only ${100 * bare.paths("centre")[3].at(-1).intensity}% of the central ray`;
 
-  const stopped = tries("the slit's **Opening** to 15 mm", { stop: { widthMm: 15 } });
+  const stopped = tries("the slit's **Opening** to 15 mm", { stop: { Opening: 15 } });
   says`about f/${fNumber(stopped)}`;
   assert.ok(stopped.beam("centre", { onto: "stop" }).share > 0.4);
 });
@@ -99,13 +98,15 @@ checkExample("double-gauss", ({ bench, figure, says, tries }) => {
     const landing = (wavelengthNm) => lit.beam("falling", { onto: "sensor", wavelengthNm }).spot.y;
     return Math.abs(landing(410) - landing(685));
   }
-  const white = { falling: { wavelengthsNm: WHITE_LIGHT_NM } };
-  const balanced = tries("the **Wavelengths** of Source 2 to white", white);
+  const balanced = tries("the **Colour** of Source 2 to White", { falling: { Colour: "White" } });
   says`within ${colourGapMm(balanced)} mm`;
 
-  const glass = { ...bench.element("lens-6").props.glass, B: 0 };
-  const lopsided = tries("Lens 6 with a **Cauchy B** of 0", { "lens-6": { glass } });
-  says`grows to ${colourGapMm(lopsided.with(white))} mm`;
+  const lopsided = tries(
+    "Lens 6 with a **Cauchy B** of 0",
+    { "lens-6": { "Cauchy B": 0 } },
+    balanced,
+  );
+  says`grows to ${colourGapMm(lopsided)} mm`;
 });
 
 checkExample("petzval", ({ bench, figure, says, tries }) => {
@@ -117,15 +118,15 @@ checkExample("petzval", ({ bench, figure, says, tries }) => {
   says`${beamWidthMm} mm across, shrinks to a spot of ${bench.beam("centre").spot.sizeMm} mm`;
   says`${bench.element("rising").angleDeg}° off the axis`;
 
-  const moved = tries("an **X** of 148.8 mm", { sensor: { x: 148.8 } });
+  const moved = tries("an **X** of 148.8 mm", { sensor: { X: 148.8 } });
   says`swells to ${moved.beam("centre").spot.sizeMm} mm`;
   for (const bundle of ["rising", "falling"]) {
     says`about ${bench.beam(bundle).focus.x - bench.element("sensor").x} mm before`;
     assert.ok(moved.beam(bundle).spot.sizeMm < bench.beam(bundle).spot.sizeMm / 2);
   }
 
-  const rearOff = each(["lens-3", "lens-4"], { enabled: false });
-  const front = tries("**Switched on** for Lens 3 and Lens 4", rearOff);
+  const rearOff = each(["lens-3", "lens-4"], { "Switch off": true });
+  const front = tries("**Switch off** Lens 3 and Lens 4", rearOff);
   says`with a focal length of ${front.paraxial().focalMm} mm`;
 });
 
@@ -141,10 +142,10 @@ checkExample("telephoto", ({ bench, figure, says, tries, marks }) => {
   marks(bench.element("sensor").x, focalMm);
   assertNear(focusX - focalMm, bench.element("plain-lens").x, 0.5);
 
-  const rearOff = each(["lens-3", "lens-4", "lens-5"], { enabled: false });
-  const front = tries("**Switched on** for Lens 3, Lens 4 and Lens 5", rearOff);
+  const rearOff = each(["lens-3", "lens-4", "lens-5"], { "Switch off": true });
+  const front = tries("**Switch off** Lens 3, Lens 4 and Lens 5", rearOff);
   says`a focal length of just ${front.paraxial().focalMm} mm`;
 
-  const short = tries("Lens 6 to an **X** of 0 mm", { "plain-lens": { x: 0 } });
+  const short = tries("Lens 6 to an **X** of 0 mm", { "plain-lens": { X: 0 } });
   says`a blur ${short.beam("plain-centre").spot.sizeMm} mm wide`;
 });

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 
-import { glass } from "../../app/content/examples/parts.js";
 import { LINE_NM } from "../../modules/materials/index.js";
 import { assertNear } from "../support/optics.js";
 import { checkExample } from "./support/checkExample.js";
@@ -21,16 +20,16 @@ checkExample("white-light", ({ bench, figure, says, tries }) => {
   says`${LINE_NM.F} and ${LINE_NM.C} nm, leave just ${spreadDeg}° apart`;
 
   const wide = tries("**Rays** to 9 and its **Beam width** to 10 mm", {
-    lamp: { rayCount: 9, beamWidthMm: 10 },
+    lamp: { Rays: 9, "Beam width": 10 },
   });
   const [violet, red] = [VIOLET, DEEP_RED].map((colour) => wide.beam("lamp", colour).spot);
   assert.ok(red.x - violet.x < violet.sizeMm);
   assertNear(wide.reading("screen"), 1);
 
-  const water = tries("**Material** to Water", { prism: { glass: glass("water") } });
+  const water = tries("**Material** to Water", { prism: { Material: "Water" } });
   says`from ${bench.beam("lamp").spreadDeg}° to ${water.beam("lamp").spreadDeg}°`;
 
-  const even = tries("**Cauchy B** to 0", { prism: { glass: { ...glass("f2"), B: 0 } } });
+  const even = tries("**Cauchy B** to 0", { prism: { "Cauchy B": 0 } });
   assertNear(even.beam("lamp").spreadDeg, 0);
 });
 
@@ -44,12 +43,12 @@ checkExample("undoing-a-prism", ({ bench, figure, says, tries }) => {
   says`a ribbon ${ribbon.widthMm} mm wide`;
 
   const close = tries("Prism 2 up close, to an **X** of 38 mm and a **Y** of −8 mm", {
-    twin: { x: 38, y: -8 },
+    twin: { X: 38, Y: -8 },
   });
   assertNear(close.beam("lamp").spreadDeg, 0);
   says`narrows to ${close.beam("lamp").widthMm} mm`;
 
-  const unlike = tries("**Material** of Prism 2 to F2", { twin: { glass: glass("f2") } });
+  const unlike = tries("**Material** of Prism 2 to F2", { twin: { Material: "F2" } });
   says`leave ${unlike.beam("lamp").spreadDeg}° apart`;
 });
 
@@ -66,12 +65,12 @@ checkExample("direct-vision", ({ bench, figure, says, tries }) => {
   assert.ok(bench.paths("lower-lamp").every((path) => path.length === 5));
   says`now ${bench.beam("lower-lamp").spreadDeg}° wide`;
 
-  const thinned = tries("Prism 2, to an **Apex angle** of 4.8°", { flint: { apexDeg: 4.8 } });
+  const thinned = tries("Prism 2, to an **Apex angle** of 4.8°", { flint: { "Apex angle": 4.8 } });
   assertNear(thinned.beam("upper-lamp").spreadDeg, 0, 0.005);
   says`${-yellowTurn(thinned, "upper-lamp")}° of bend survives`;
 
   const lighter = tries("**Material** of Prism 4, the dense flint, to SF2", {
-    "fat-flint": { glass: glass("sf2") },
+    "fat-flint": { Material: "SF2" },
   });
   says`swings aside by ${-yellowTurn(lighter, "lower-lamp")}°`;
 });
@@ -89,7 +88,7 @@ checkExample("ice-halo", ({ bench, figure, says, tries, marks }) => {
   says`${bendOf(bench, DEEP_RED)}° against ${bendOf(bench, VIOLET)}° for violet`;
 
   const spun = tries("Medium 3, either way. At an **Angle** of −20°", {
-    "ice-3": { angleDeg: -20 },
+    "ice-3": { Angle: -20 },
   });
   says`is bent by ${bendOf(spun)}°`;
   for (const angleDeg of [-25, -15, -12, -10, -5, 0]) {
@@ -97,7 +96,7 @@ checkExample("ice-halo", ({ bench, figure, says, tries, marks }) => {
   }
 
   const silica = tries("**Material** of Medium 3 to Fused silica", {
-    "ice-3": { glass: glass("fused-silica") },
+    "ice-3": { Material: "Fused silica" },
   });
   says`stand ${bendOf(silica)}° from the Sun`;
 });

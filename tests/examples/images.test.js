@@ -18,11 +18,11 @@ checkExample("real-image", ({ bench, figure, says, tries }) => {
   says`u is ${u} mm and the focal length f is ${f} mm, which leaves ${v} mm`;
   assertNear(bench.paths("tip").at(-1)[0].headingDeg, 0, 0.001);
 
-  const further = tries("the source's **X** to −200 mm", { tip: { x: -200 } });
+  const further = tries("the source's **X** to −200 mm", { tip: { X: -200 } });
   says`comes in to ${imageOf(further).x} mm`;
   assertNear(magnificationOf(further), -1);
 
-  const atFocus = tries("its **X** to −100 mm", { tip: { x: -100 } });
+  const atFocus = tries("its **X** to −100 mm", { tip: { X: -100 } });
   assertNear(atFocus.beam("tip").spreadDeg, 0);
 });
 
@@ -35,10 +35,10 @@ checkExample("magnifying-glass", ({ bench, figure, says, tries, marks }) => {
   says`${magnificationOf(bench)} times the size`;
   marks(-imageOf(bench).x);
 
-  const nearer = tries("an **X** of −25 mm", { tip: { x: -25 } });
+  const nearer = tries("an **X** of −25 mm", { tip: { X: -25 } });
   says`drops to ${magnificationOf(nearer)}`;
 
-  const outside = tries("an **X** of −75 mm", { tip: { x: -75 } });
+  const outside = tries("an **X** of −75 mm", { tip: { X: -75 } });
   assert.ok(imageOf(outside).x > 0 && magnificationOf(outside) < 0);
 });
 
@@ -48,10 +48,10 @@ checkExample("diverging-lens", ({ bench, figure, says, tries }) => {
   says`focal length of ${bench.paraxial().focalMm} mm and an object ${-bench.element("tip").x} mm`;
   says`image ${-imageOf(bench).x} mm from the lens`;
 
-  const nearer = tries("its **X** is −150 mm", { lens: { x: -150 } });
+  const nearer = tries("its **X** is −150 mm", { lens: { X: -150 } });
   says`only to ${magnificationOf(nearer)} of life size`;
 
-  const stronger = tries("an **Ideal focal length** of −25 mm", { lens: { idealFocalMm: -25 } });
+  const stronger = tries("an **Focal length** of −25 mm", { lens: { "Focal length": -25 } });
   says`shrinks to ${magnificationOf(stronger)}`;
 });
 
@@ -61,7 +61,7 @@ checkExample("cover-half-the-lens", ({ bench, figure, says, tries }) => {
   figure(ratio, "0.50");
   says`receives ${ratio} of the light`;
 
-  const ring = tries("the card's **Y** to 0 mm", { card: { y: 0 } });
+  const ring = tries("the card's **Y** to 0 mm", { card: { Y: 0 } });
   const landing = (covered, lamp) => covered.beam(lamp, { onto: "screen" });
   for (const lamp of ["top", "middle", "bottom"]) {
     assertNear(landing(bench, lamp).share, 0.5);
@@ -69,7 +69,7 @@ checkExample("cover-half-the-lens", ({ bench, figure, says, tries }) => {
     assert.equal(landing(ring, lamp).segments.length, 2);
   }
 
-  const late = tries("an **X** of 95 mm", { card: { x: 95 } });
+  const late = tries("an **X** of 95 mm", { card: { X: 95 } });
   assertNear(late.beam("bottom", { onto: "card" }).share, 1);
   assertNear(landing(late, "top").share, 1);
 });
@@ -94,12 +94,12 @@ checkExample("microscope", ({ bench, figure, says, tries }) => {
   says`were ${power(bench)} times further apart`;
 
   const stronger = tries(
-    "Lens 2 an **Ideal focal length** of 12.5 mm, then refocus by setting its **X** to 112.5 mm",
-    { eyepiece: { idealFocalMm: 12.5, x: 112.5 } },
+    "Lens 2 an **Focal length** of 12.5 mm, then refocus by setting its **X** to 112.5 mm",
+    { eyepiece: { "Focal length": 12.5, X: 112.5 } },
   );
   assertNear(stronger.beam("right-speck").spreadDeg, 0);
   says`now have ${power(stronger)} times`;
 
-  const raised = tries("Lens 1 by a hair, to a **Y** of 0.2 mm", { objective: { y: 0.2 } });
+  const raised = tries("Lens 1 by a hair, to a **Y** of 0.2 mm", { objective: { Y: 0.2 } });
   says`leaps ${x - innerImage(raised).x} mm`;
 });

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 
-import { glass } from "../../app/content/examples/parts.js";
 import { LINE_NM, WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { assertNear } from "../support/optics.js";
 import { checkExample } from "./support/checkExample.js";
@@ -17,12 +16,12 @@ checkExample("lens-under-water", ({ bench, figure, says, tries }) => {
   says`Glass of index ${bench.index("wet-lens")}`;
   says`water, at ${bench.index("tank")}`;
 
-  const matched = tries("**Cauchy A**, which sets its index, to 1.5", {
-    tank: { glass: { A: 1.5, B: 0 } },
+  const matched = tries("**Index** to 1.5", {
+    tank: { Index: 1.5 },
   });
   assertNear(matched.beam("wet-beam").spreadDeg, 0);
 
-  const bubble = tries("Lens 1 a **Cauchy A** of 1", { "wet-lens": { glass: { A: 1, B: 0 } } });
+  const bubble = tries("Lens 1 an **Index** of 1", { "wet-lens": { Index: 1 } });
   assert.ok(bubble.paraxial().focalMm < 0);
 });
 
@@ -42,11 +41,11 @@ checkExample("which-way-round", ({ bench, figure, says, tries }) => {
   says`just ${shared} mm short`;
 
   const blurMm = (lit) => lit.beam("lower-beam").spot.sizeMm;
-  const spun = tries("Lens 2 round to an **Angle** of 180°", { "flat-first": { angleDeg: 180 } });
+  const spun = tries("Lens 2 round to an **Angle** of 180°", { "flat-first": { Angle: 180 } });
   says`from ${blurMm(bench)} mm to ${blurMm(spun)} mm`;
 
   const narrow = tries("**Beam width** of Source 2 to 18 mm", {
-    "lower-beam": { beamWidthMm: 18 },
+    "lower-beam": { "Beam width": 18 },
   });
   says`the blur to ${blurMm(narrow)} mm`;
 });
@@ -68,12 +67,12 @@ checkExample("colour-fringes", ({ bench, figure, says, tries }) => {
   assertNear(bench.reading("screen"), 2);
 
   const crown = tries("**Material** of Lens 2, the flint, to N-BK7", {
-    "lens-2": { glass: glass("n-bk7") },
+    "lens-2": { Material: "N-BK7" },
   });
   assert.ok(unmagnified(crown).paraxial().focalMm < 90);
   says`are ${colourShiftMm(crown, 0)} mm apart again`;
 
-  const bare = tries("**Switched on** for Lens 5", { "upper-magnifier": OFF });
+  const bare = tries("**Switch off** Lens 5", { "upper-magnifier": { "Switch off": true } });
   const foci = WHITE_LIGHT_NM.map(
     (wavelengthNm) => bare.beam("upper-rays", { wavelengthNm }).focus,
   );
@@ -96,9 +95,11 @@ checkExample("short-sight", ({ bench, figure, says, tries }) => {
   says`sits ${focalMm - focusX} mm in front, so it needs a focal length of ${focalMm} mm`;
   says`${1000 / focalMm} *dioptres*`;
 
-  const wrong = tries("the **Back radius** of Lens 1 to 120 mm", { glasses: { r2Mm: 120 } });
+  const wrong = tries("the **Back radius** of Lens 1 to 120 mm", {
+    glasses: { "Back radius": 120 },
+  });
   assert.ok(wrong.beam("aided-light").focus.x > retinaX + 5);
 
-  const squint = tries("**Beam width** of Source 2 to 8 mm", { "bare-light": { beamWidthMm: 8 } });
+  const squint = tries("**Beam width** of Source 2 to 8 mm", { "bare-light": { "Beam width": 8 } });
   says`from ${blurMm(bench, "bare-light")} mm to ${blurMm(squint, "bare-light")} mm`;
 });

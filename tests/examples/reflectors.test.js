@@ -26,13 +26,15 @@ checkExample("sphere-or-parabola", ({ bench, figure, says, tries }) => {
   assertNear(bench.reading("right-detector"), 1);
 
   const small = tries("**Beam width** of Source 1 to 150 mm", {
-    "left-star": { beamWidthMm: 150 },
+    "left-star": { "Beam width": 150 },
   });
   const edgeRays = small.with({ "left-star": { rayCount: 2 } }).beam("left-star");
   figure(focus.y - edgeRays.focus.y, "0.94");
   says`focus ${focus.y - edgeRays.focus.y} mm short`;
 
-  const figured = tries("**Conic constant** of Mirror 1 down to −1", { sphere: { conic: -1 } });
+  const figured = tries("**Conic constant** of Mirror 1 down to −1", {
+    sphere: { "Conic constant": -1 },
+  });
   assertNear(figured.beam("left-star").spot.sizeMm, 0);
 });
 
@@ -53,12 +55,12 @@ checkExample("newtonian", ({ bench, figure, says, tries }) => {
   says`its image ${moonMm} mm wide`;
   says`measure ${Math.abs(top.x - bottom.x)} mm`;
 
-  const unfolded = tries("**Switched on** for Mirror 2", { flat: { enabled: false } });
+  const unfolded = tries("**Switch off** Mirror 2", { flat: { "Switch off": true } });
   const [low, high] = edges.map((edge) => primeFocusOf(unfolded, edge));
   assertNear(low.x, -(out + up), 0.1);
   says`it is ${high.y - low.y} mm wide as before`;
 
-  const knocked = tries("its **Angle** to −133°", { flat: { angleDeg: -133 } });
+  const knocked = tries("its **Angle** to −133°", { flat: { Angle: -133 } });
   says`the Moon by ${Math.abs(spotsOf(knocked)[0].x - top.x)} mm`;
 });
 
@@ -75,12 +77,12 @@ checkExample("cassegrain", ({ bench, figure, says, tries }) => {
   says`${focalMm / -prime.x} times slimmer`;
 
   const nudged = tries("Mirror 2 by one millimetre, to an **X** of −151 mm", {
-    secondary: { x: -151 },
+    secondary: { X: -151 },
   });
   says`leaps back ${imageOf(nudged).focus.x - focus.x} mm`;
 
   const sphere = tries("Mirror 2 a plain sphere, with a **Conic constant** of 0", {
-    secondary: { conic: 0 },
+    secondary: { "Conic constant": 0 },
   });
   says`a blob ${imageOf(sphere).spot.sizeMm} mm across`;
 });
@@ -96,10 +98,12 @@ checkExample("gregorian", ({ bench, figure, says, tries }) => {
   says`${focus.x - x} mm from the small mirror`;
   says`a focal length of ${focalMm} mm`;
 
-  const higher = tries("the source's **Angle** to −0.5°", { star: { angleDeg: -0.5 } });
+  const higher = tries("the source's **Angle** to −0.5°", { star: { Angle: -0.5 } });
   says`*up* by ${imageOf(higher).spot.y} mm`;
   assert.ok(primeFocusOf(higher).y < 0);
 
-  const circle = tries("Mirror 2 a **Conic constant** of 0", { secondary: { conic: 0 } });
+  const circle = tries("Mirror 2 a **Conic constant** of 0", {
+    secondary: { "Conic constant": 0 },
+  });
   says`the second is ${imageOf(circle).spot.sizeMm} mm wide`;
 });

@@ -23,12 +23,12 @@ checkExample("kepler", ({ bench, figure, says, tries }) => {
   says`written ${powerOf(bench)}`;
   assertNear(bench.beam("centre-star").widthMm, bench.element("centre-star").props.beamWidthMm / 8);
 
-  const weaker = tries("Lens 2 an **Ideal focal length** of 50 mm and an **X** of 250 mm", {
-    eyepiece: { idealFocalMm: 50, x: 250 },
+  const weaker = tries("Lens 2 an **Focal length** of 50 mm and an **X** of 250 mm", {
+    eyepiece: { "Focal length": 50, X: 250 },
   });
   says`a weaker one: ${powerOf(weaker)}`;
 
-  const drawnOut = tries("Lens 2 alone to an **X** of 235 mm", { eyepiece: { x: 235 } });
+  const drawnOut = tries("Lens 2 alone to an **X** of 235 mm", { eyepiece: { X: 235 } });
   says`image ${drawnOut.beam("centre-star").focus.x - 235} mm behind it`;
 });
 
@@ -41,14 +41,16 @@ checkExample("galileo", ({ bench, figure, says, tries }) => {
   says`${powerOf(bench)} times as steeply`;
   says`only ${eyepiece.x} mm long`;
 
-  const stronger = tries("**Ideal focal length** of Lens 2 to −25 mm and its **X** to 175 mm", {
-    eyepiece: { idealFocalMm: -25, x: 175 },
+  const stronger = tries("**Focal length** of Lens 2 to −25 mm and its **X** to 175 mm", {
+    eyepiece: { "Focal length": -25, X: 175 },
   });
   assertNear(powerOf(stronger), 8);
-  const { spot } = stronger.beam("high-star", { onto: "eyepiece" });
-  assert.ok(Math.abs(spot.y) > spot.sizeMm);
+  const [green, red] = ["centre-star", "high-star"].map(
+    (star) => stronger.beam(star, { onto: "eyepiece" }).spot,
+  );
+  assert.ok(green.y - red.y > (green.sizeMm + red.sizeMm) / 2);
 
-  const open = tries("**Switched on** for Lens 2", { eyepiece: { enabled: false } });
+  const open = tries("**Switch off** Lens 2", { eyepiece: { "Switch off": true } });
   says`meet ${open.beam("centre-star").focus.x} mm from the objective`;
 });
 
@@ -68,9 +70,9 @@ checkExample("barlow", ({ bench, figure, says, tries, marks }) => {
   says`a focal length of ${props.idealFocalMm} mm`;
   says`take ${throwMm(bench)} mm to meet`;
 
-  const forward = tries("Lens 2 forward to an **X** of 90 mm", { barlow: { x: 90 } });
+  const forward = tries("Lens 2 forward to an **X** of 90 mm", { barlow: { X: 90 } });
   says`${throwMm(forward)} mm behind it, and the gain rises to ${gainOf(forward)}`;
-  says`the gain is ${gainOf(tries("an **X** of 130 mm", { barlow: { x: 130 } }))}`;
+  says`the gain is ${gainOf(tries("an **X** of 130 mm", { barlow: { X: 130 } }))}`;
 });
 
 checkExample("plossl", ({ bench, figure, says, tries }) => {
@@ -87,8 +89,8 @@ checkExample("plossl", ({ bench, figure, says, tries }) => {
   const seen = (eye) =>
     stars.map((star) => eye.beam(star).segments.filter(({ onto }) => !onto).length);
   assert.deepEqual(seen(bench), [5, 5, 5]);
-  assert.deepEqual(seen(tries("its **X** to 78 mm", { pupil: { x: 78 } })), [5, 0, 0]);
-  assert.deepEqual(seen(tries("its **Opening** to 3 mm", { pupil: { widthMm: 3 } })), [3, 3, 3]);
+  assert.deepEqual(seen(tries("its **X** to 78 mm", { pupil: { X: 78 } })), [5, 0, 0]);
+  assert.deepEqual(seen(tries("its **Opening** to 3 mm", { pupil: { Opening: 3 } })), [3, 3, 3]);
 });
 
 checkExample("beam-expander", ({ bench, figure, says, tries }) => {
@@ -100,12 +102,12 @@ checkExample("beam-expander", ({ bench, figure, says, tries }) => {
   says`it gets ${bench.element("large-lens").x - x} mm`;
   says`A beam ${narrow.widthMm} mm wide leaves ${wide.widthMm} mm wide`;
 
-  const wobbled = tries("an **Angle** of 2°", { laser: { angleDeg: 2 } });
+  const wobbled = tries("an **Angle** of 2°", { laser: { Angle: 2 } });
   assertNear(powerOf(wobbled, "laser"), -1 / 4);
   says`by only ${-wobbled.beam("laser").headingDeg}°`;
 
-  const short = tries("**Ideal focal length** of Lens 1 to −25 mm and its **X** to 50 mm", {
-    "small-lens": { idealFocalMm: -25, x: 50 },
+  const short = tries("**Focal length** of Lens 1 to −25 mm and its **X** to 50 mm", {
+    "small-lens": { "Focal length": -25, X: 50 },
   });
   assertNear(short.beam("laser").widthMm, wide.widthMm);
   assertNear(short.beam("laser").spreadDeg, 0);

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 
-import { glass } from "../../app/content/examples/parts.js";
 import { sinDeg } from "../../modules/engine/index.js";
 import { assertNear, degrees } from "../support/optics.js";
 import { beamOf } from "./support/beam.js";
@@ -19,10 +18,10 @@ checkExample("minimum-deviation", ({ bench, figure, says, tries, marks }) => {
   says`the ${props.apexDeg}° of the apex`;
   says`the index: ${sinDeg((least + props.apexDeg) / 2) / sinDeg(props.apexDeg / 2)}`;
 
-  const shaken = tries("Prism 1 to an **Angle** of −24°", { middle: { angleDeg: -24 } });
+  const shaken = tries("Prism 1 to an **Angle** of −24°", { middle: { Angle: -24 } });
   says`creeps up to ${bendOf(shaken, "middle-ray")}°`;
 
-  const tooFar = tries("an **Angle** of 5°", { middle: { angleDeg: 5 } });
+  const tooFar = tries("an **Angle** of 5°", { middle: { Angle: 5 } });
   assert.equal(tooFar.paths("middle-ray")[0][2].inside, "middle");
 });
 
@@ -39,10 +38,10 @@ checkExample("thin-wedge", ({ bench, figure, says, tries, marks }) => {
   says`${(100 * dropMm(bench, "thin")) / bench.element("screen").x} *prism dioptres*`;
   marks(...wedges.map((id) => dropMm(bench, id)));
 
-  const tilted = tries("Prism 1 to an **Angle** of 10°", { thin: { angleDeg: 10 } });
+  const tilted = tries("Prism 1 to an **Angle** of 10°", { thin: { Angle: 10 } });
   says`moves only ${dropMm(tilted, "thin") - dropMm(bench, "thin")} mm`;
 
-  const dense = tries("its **Cauchy A** to 2", { thin: { glass: { A: 2, B: 0 } } });
+  const dense = tries("its **Index** to 2", { thin: { Index: 2 } });
   says`doubles, to ${bendOf(dense, "thin-ray")}°`;
 });
 
@@ -58,14 +57,14 @@ checkExample("binocular-prism", ({ bench, figure, says, tries }) => {
   says`leaves ${left.intensity} of the green ray`;
   assert.ok(bench.beam("top-ray").spot.y < bench.beam("bottom-ray").spot.y);
 
-  const water = tries("**Material** to Water", { prism: { glass: glass("water") } });
+  const water = tries("**Material** to Water", { prism: { Material: "Water" } });
   says`Its limit is ${criticalDeg(water.index("prism"))}°`;
   assert.ok(water.reading("detector") < 0.05);
 
-  const rocked = tries("an **Angle** of −87°", { prism: { angleDeg: -87 } });
+  const rocked = tries("an **Angle** of −87°", { prism: { Angle: -87 } });
   assertNear(Math.abs(bendOf(rocked, "middle-ray")), 180);
   assert.ok(rocked.reading("detector") > 0.92);
-  const leaking = tries("an **Angle** of −82°", { prism: { angleDeg: -82 } });
+  const leaking = tries("an **Angle** of −82°", { prism: { Angle: -82 } });
   says`falls to ${100 * leaking.reading("detector")}%`;
 });
 
@@ -78,10 +77,10 @@ checkExample("pentaprism", ({ bench, figure, says, tries }) => {
   const [far, top] = ["level-far-face", "level-top-face"].map(bench.element);
   says`between the two, ${180 - (top.angleDeg - far.angleDeg)}°`;
 
-  const askew = tries("Source 1 askew, at an **Angle** of 5°", { "level-ray": { angleDeg: 5 } });
+  const askew = tries("Source 1 askew, at an **Angle** of 5°", { "level-ray": { Angle: 5 } });
   assertNear(askew.beam("level-ray").headingDeg, -85);
 
-  const bare = tries("**Switched on** for Mirror 1", { "level-far-face": { enabled: false } });
+  const bare = tries("**Switch off** Mirror 1", { "level-far-face": { "Switch off": true } });
   const [, inside, next] = bare.paths("level-ray")[0];
   says`at only ${bare.face(inside).incidenceDeg}°`;
   assert.equal(next.inside, undefined);
@@ -115,12 +114,12 @@ checkExample("diamond", ({ bench, figure, says, tries }) => {
     return Math.max(...paths.map((path) => beamOf(flashOf(path)).spreadDeg));
   }
   const sapphire = tries("**Material** of Medium 1 to Sapphire", {
-    diamond: { glass: glass("sapphire") },
+    diamond: { Material: "Sapphire" },
   });
   says`Its index of ${indexOf(sapphire)}`;
   assert.ok(returnedPercent(sapphire, "right-lamp") > 85);
   says`from ${widestFlashDeg(bench)}° to ${widestFlashDeg(sapphire)}°`;
 
-  const tipped = tries("Medium 2, to an **Angle** of −6°", { fake: { angleDeg: -6 } });
+  const tipped = tries("Medium 2, to an **Angle** of −6°", { fake: { Angle: -6 } });
   says`it returns ${returnedPercent(tipped, "left-lamp")}%`;
 });

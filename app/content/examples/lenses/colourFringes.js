@@ -48,8 +48,8 @@ to 0.09 mm. Almost every pair of binoculars has one at the front.
 
 - Change the **Material** of Lens 2, the flint, to N-BK7, which is crown. The focus jumps closer,
   and blue and red are 1.3 mm apart again.
-- Turn off **Switched on** for Lens 5, the tiny one at the root of the rainbow, then zoom far in on
-  that focus. You will find the colours strung out along the axis, violet first.
+- **Switch off** Lens 5, the tiny one at the root of the rainbow, then zoom far in on that focus.
+  You will find the colours strung out along the axis, violet first.
 
 > The achromat is Edmund Optics part 32-327, from its maker's design file.
 `,

@@ -35,8 +35,8 @@ triplets in so many slide projectors and simple film cameras.
 
 ## Upset the balance
 
-- Select Lens 2 and turn off **Switched on**. The focal length collapses to 20.9 mm, so you can see
-  how hard that thin piece was pushing back.
+- **Switch off** Lens 2. The focal length collapses to 20.9 mm, so you can see how hard that thin
+  piece was pushing back.
 - Switch it back on, and close the slit's **Opening** to 6 mm. Fewer rays get through, but all three
   points stay where they were: a stop sets the brightness, not the framing.
 

@@ -33,8 +33,8 @@ a close relative of this one.
 
 ## Break the symmetry
 
-- Set the **Wavelengths** of Source 2 to white. Even this far off the axis, the colours land within
-  0.2 mm of each other.
+- Set the **Colour** of Source 2 to White. Even this far off the axis, the colours land within 0.2
+  mm of each other.
 - Now "improve" Lens 6 with a **Cauchy B** of 0, so that it spreads no colour at all. The gap grows
   to 0.6 mm, because that lens was cancelling its partner at the front.
 

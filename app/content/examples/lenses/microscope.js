@@ -13,7 +13,7 @@ export default {
     mirror("fold", { y: 76, angleDeg: 135, lengthMm: 38, opaqueBack: true }),
     lens("eyepiece", { x: 125, y: 76, widthMm: 36, idealFocalMm: 25 }),
   ],
-  annotations: [label("Objective", [38, 0]), label("Eyepiece", [125, 48]), label("Eye", [154, 92])],
+  annotations: [label("Objective", [32, 0]), label("Eyepiece", [125, 48]), label("Eye", [154, 92])],
   note: `
 On the slide are two glowing specks, one red and one blue, 2 mm apart. A microscope enlarges them in
 two stages, and its trick is that the second stage works on the result of the first.
@@ -32,8 +32,8 @@ that you can sit up while you look.
 
 ## At the bench
 
-- Fit a stronger eyepiece: give Lens 2 an **Ideal focal length** of 12.5 mm, then refocus by setting
-  its **X** to 112.5 mm. You now have 200 times.
+- Fit a stronger eyepiece: give Lens 2 an **Focal length** of 12.5 mm, then refocus by setting its
+  **X** to 112.5 mm. You now have 200 times.
 - Raise Lens 1 by a hair, to a **Y** of 0.2 mm. The inner image leaps 18 mm along the tube, and you
   see why microscopes have a fine focus knob.
 `,

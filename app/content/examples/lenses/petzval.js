@@ -43,8 +43,8 @@ in surroundings that melt away.
 
 - Move the screen to an **X** of 148.8 mm. The outer points sharpen, and the central one swells to
   1.1 mm.
-- Turn off **Switched on** for Lens 3 and Lens 4. What is left is a telescope lens, with a focal
-  length of 180 mm. The rear pair is there to make the image smaller, and so much brighter.
+- **Switch off** Lens 3 and Lens 4. What is left is a telescope lens, with a focal length of 180 mm.
+  The rear pair is there to make the image smaller, and so much brighter.
 
 > Prescription: US patent 1,843,519 (R. Richter, Carl Zeiss; priority 1930).
 `,

@@ -26,9 +26,9 @@ export default {
     screen("plain-sensor", { x: 106.09, y: -62, lengthMm: 42 }),
   ],
   annotations: [
-    label("Telephoto", [20, 22]),
-    label("Single lens", [14, -46]),
-    ruler([0, -22], [106.09, -22]),
+    label("Telephoto", [20, -21]),
+    label("Single lens", [0, -42]),
+    ruler([106.09, 27], [0, 27]),
     ruler([-20.93, -88], [106.09, -88]),
   ],
   note: `
@@ -48,8 +48,8 @@ single lens. Focal length is measured from that spot, the *principal plane*.
 
 ## Take it apart
 
-- Turn off **Switched on** for Lens 3, Lens 4 and Lens 5. On its own, the front pair has a focal
-  length of just 71 mm.
+- **Switch off** Lens 3, Lens 4 and Lens 5. On its own, the front pair has a focal length of just 71
+  mm.
 - Try shortening the simple camera instead: move Lens 6 to an **X** of 0 mm. Each point turns into a
   blur 3.5 mm wide.
 

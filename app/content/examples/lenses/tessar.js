@@ -1,6 +1,8 @@
 import { tessar } from "../../designs/index.js";
-import { BLUE, RED, YELLOW } from "../parts.js";
+import { BLUE, CYAN, GREEN, RED, YELLOW } from "../parts.js";
 import { camera } from "./camera.js";
+
+const SLANTED = { pupilX: 11.8, beamWidthMm: 9, rayCount: 3 };
 
 export default {
   id: "tessar",
@@ -12,9 +14,11 @@ export default {
     sensorMm: 46,
     startX: -14,
     bundles: [
-      { id: "centre", wavelengthsNm: YELLOW, beamWidthMm: 14 },
-      { id: "rising", wavelengthsNm: BLUE, beamWidthMm: 12, fieldDeg: 22, pupilX: 11.8 },
-      { id: "falling", wavelengthsNm: RED, beamWidthMm: 12, fieldDeg: -22, pupilX: 11.8 },
+      { id: "centre", wavelengthsNm: GREEN, beamWidthMm: 14, rayCount: 3 },
+      { ...SLANTED, id: "rising", wavelengthsNm: BLUE, fieldDeg: 22 },
+      { ...SLANTED, id: "half-rising", wavelengthsNm: CYAN, fieldDeg: 11 },
+      { ...SLANTED, id: "half-falling", wavelengthsNm: YELLOW, fieldDeg: -11 },
+      { ...SLANTED, id: "falling", wavelengthsNm: RED, fieldDeg: -22 },
     ],
   }),
   note: `
@@ -24,7 +28,7 @@ find a seam. It is two lenses, ground to the same curve and cemented together.
 
 The middle of a picture is the easy part. The hard part is the corner, where light arrives on a
 slant, as the red and blue bundles do here at 22°. The buried surface helps to bring them to the
-same flat plane as the yellow one. On one side of it the index is 1.60 and on the other 1.79, a much
+same flat plane as the green one. On one side of it the index is 1.60 and on the other 1.79, a much
 gentler step than from air to glass. So the designer gains one more curve to play with, and the lens
 gains almost no glare, weight or length.
 
@@ -33,9 +37,9 @@ camera, or a flat "pancake" lens on a new one, you may well have met this layout
 
 ## What is the seam worth?
 
-- Make the **Back radius** of Lens 3 and the **Front radius** of Lens 4 flat. Blue now focuses 3.3
-  mm further back than yellow, so no position of the sensor suits both.
-- Undo that, and set the screen's **X** to 66 mm. The yellow point swells to a patch 0.9 mm wide,
+- Make the **Back radius** of Lens 3 and the **Front radius** of Lens 4 flat. Blue now focuses 2.4
+  mm further back than green, so no position of the sensor suits both.
+- Undo that, and set the screen's **X** to 66 mm. The green point swells to a patch 0.9 mm wide,
   which is all that "out of focus" means.
 
 > Prescription: Smith (1998), 52 mm f/3.5, from the LensLibrary collection.

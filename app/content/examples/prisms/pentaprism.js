@@ -49,7 +49,7 @@ roof-shaped top fills the hump on an SLR camera.
 
 1. Aim Source 1 askew, at an **Angle** of 5°. The ray comes out askew by just as much, so the turn
    is the same.
-2. Aim it straight again, and turn off **Switched on** for Mirror 1. The light meets that face at
-   only 22.5°, far too square for total reflection, and it escapes. These faces have to be silvered.
+2. Aim it straight again, then **Switch off** Mirror 1. The light meets that face at only 22.5°, far
+   too square for total reflection, and it escapes. These faces have to be silvered.
 `,
 };

@@ -8,7 +8,7 @@ export default {
   elements: [
     source("lamp", { ...aimedAt([-12, 9], 14.1, 34), wavelengthsNm: WHITE_LIGHT_NM }),
     prism("prism", { angleDeg: -10, sideMm: 54, glass: glass("f2"), coated: true }),
-    screen("screen", { x: 108, y: -62, angleDeg: -106, lengthMm: 64 }),
+    screen("screen", { x: 108, y: -62, angleDeg: -96, lengthMm: 50 }),
   ],
   note: `
 The prism adds nothing to the beam. Every colour on the screen was already in the white light,

@@ -29,7 +29,7 @@ backwards through a telescope for just this reason.
 1. Wobble the laser, by giving the source an **Angle** of 2°. The big beam tilts by only 0.5°, and
    the other way.
 2. A powerful laser can strike a spark in the air at that inner focus. Get rid of it: set the
-   **Ideal focal length** of Lens 1 to −25 mm and its **X** to 50 mm. The same beam comes out, from
-   a device that is shorter too.
+   **Focal length** of Lens 1 to −25 mm and its **X** to 50 mm. The same beam comes out, from a
+   device that is shorter too.
 `,
 };

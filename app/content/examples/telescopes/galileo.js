@@ -1,14 +1,17 @@
 import { aimedAt, GREEN, label, lens, RED, source } from "../parts.js";
 
-const STARLIGHT = { rayCount: 5, beamWidthMm: 90 };
-
 export default {
   id: "galileo",
   title: "Galileo's telescope",
   idea: "A diverging eyepiece keeps the view upright",
   elements: [
-    source("centre-star", { ...STARLIGHT, x: -30, wavelengthsNm: GREEN }),
-    source("high-star", { ...STARLIGHT, ...aimedAt([0, 0], -4, 30), wavelengthsNm: RED }),
+    source("centre-star", { x: -40, wavelengthsNm: GREEN, rayCount: 5, beamWidthMm: 96 }),
+    source("high-star", {
+      ...aimedAt([0, 0], -4, 40),
+      wavelengthsNm: RED,
+      rayCount: 4,
+      beamWidthMm: 72,
+    }),
     lens("objective", { widthMm: 110, idealFocalMm: 200 }),
     lens("eyepiece", { x: 150, widthMm: 60, idealFocalMm: -50 }),
   ],
@@ -30,9 +33,9 @@ keyhole, and the keyhole shrinks as the magnification grows.
 
 ## Push your luck
 
-- For twice the power, set the **Ideal focal length** of Lens 2 to −25 mm and its **X** to 175 mm.
-  The two bundles no longer overlap at all.
-- Reveal the focus that never was, by turning off **Switched on** for Lens 2. The green rays meet
-  200 mm from the objective, just as promised.
+- For twice the power, set the **Focal length** of Lens 2 to −25 mm and its **X** to 175 mm. The two
+  bundles no longer overlap at all.
+- **Switch off** Lens 2 to reveal the focus that never was. The green rays meet 200 mm from the
+  objective, just as promised.
 `,
 };

@@ -1,28 +1,31 @@
 import { aimedAt, BLUE, label, lens, source, YELLOW } from "../parts.js";
 
-const STARLIGHT = { rayCount: 5, beamWidthMm: 110 };
-
 export default {
   id: "kepler",
   title: "Kepler's telescope",
   idea: "A telescope magnifies angles",
   elements: [
-    source("centre-star", { ...STARLIGHT, x: -30, wavelengthsNm: YELLOW }),
-    source("high-star", { ...STARLIGHT, ...aimedAt([0, 0], -3, 30), wavelengthsNm: BLUE }),
-    lens("objective", { widthMm: 130, idealFocalMm: 200 }),
-    lens("eyepiece", { x: 225, widthMm: 56, idealFocalMm: 25 }),
+    source("centre-star", { x: -50, wavelengthsNm: YELLOW, rayCount: 5, beamWidthMm: 120 }),
+    source("high-star", {
+      ...aimedAt([0, 0], -4, 50),
+      wavelengthsNm: BLUE,
+      rayCount: 4,
+      beamWidthMm: 90,
+    }),
+    lens("objective", { widthMm: 140, idealFocalMm: 200 }),
+    lens("eyepiece", { x: 225, widthMm: 64, idealFocalMm: 25 }),
   ],
   annotations: [
-    label("Objective", [0, 78]),
-    label("Eyepiece", [225, 42]),
+    label("Objective", [0, 84]),
+    label("Eyepiece", [222, 46]),
     label("Eye", [280, -22]),
   ],
   note: `
 No telescope brings a star closer. Its light arrives as parallel rays and leaves as parallel rays,
 just as far away as ever. What changes is the *angle* between one star and the next.
 
-The blue star here is 3° above the yellow one. The big lens, the objective, focuses each to a point,
-and the two points are 10.5 mm apart. From the objective, 200 mm away, that gap looks small. But the
+The blue star here is 4° above the yellow one. The big lens, the objective, focuses each to a point,
+and the two points are 14 mm apart. From the objective, 200 mm away, that gap looks small. But the
 eyepiece views the very same gap from 25 mm, so it sends the bundles out on a slope 8 times as
 steep. Divide one focal length by the other and you have the magnification.
 
@@ -35,8 +38,8 @@ starlight towards one small pupil. For faint things that matters more than the m
 
 ## Swap the eyepiece
 
-- Give Lens 2 an **Ideal focal length** of 50 mm and an **X** of 250 mm. A longer eyepiece is a
-  weaker one: −4.
+- Give Lens 2 an **Focal length** of 50 mm and an **X** of 250 mm. A longer eyepiece is a weaker
+  one: −4.
 - Start again, and move Lens 2 alone to an **X** of 235 mm. The light now closes to a second image
   87.5 mm behind it, ready for a camera.
 `,

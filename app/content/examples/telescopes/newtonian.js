@@ -41,8 +41,8 @@ one curved surface to make, this is the cheapest big telescope you can buy.
 
 ## What does the flat do?
 
-- Find out by turning off **Switched on** for Mirror 2. The image forms out in front, and it is 6.6
-  mm wide as before.
+- **Switch off** Mirror 2 to find out. The image forms out in front, and it is 6.6 mm wide as
+  before.
 - Bring it back and knock its **Angle** to −133°. A nudge of two degrees moves the Moon by 15 mm,
   which is why owners are forever realigning them.
 `,
