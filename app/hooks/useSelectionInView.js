@@ -6,6 +6,8 @@ import { centreOf, originOf } from "../../modules/editing/index.js";
 import { isInView } from "../../modules/studio/index.js";
 import { selectChosenItems } from "../store/editorCommands.js";
 import { selectScheme, selectSelection } from "../store/editorSlice.js";
+import { MOTION } from "../theme.js";
+import { useOnUnmount } from "./useOnUnmount.js";
 
 /**
  * Keeps the selection in sight on the board, but leaves alone someone who has zoomed in on its edge.
@@ -17,6 +19,8 @@ import { selectScheme, selectSelection } from "../store/editorSlice.js";
 export function useSelectionInView(boardRef) {
   const store = useStore();
   const size = useRef({ width: 0, height: 0 });
+  const resizing = useRef(null);
+  useOnUnmount(() => clearTimeout(resizing.current?.timer));
   const [request, setRequest] = useState(null);
 
   const sight = useMemo(() => {
@@ -30,7 +34,14 @@ export function useSelectionInView(boardRef) {
       showWhole: () => setRequest({ whole: true }),
       onLayout({ nativeEvent: { layout } }) {
         if (!layout.width) return;
-        setRequest({ formerSize: size.current });
+        // The board passes through other sizes as the keyboard rises and the deck folds away.
+        const formerSize = resizing.current?.formerSize ?? size.current;
+        clearTimeout(resizing.current?.timer);
+        const timer = setTimeout(() => {
+          resizing.current = null;
+          setRequest({ formerSize });
+        }, MOTION.fadeMs);
+        resizing.current = { formerSize, timer };
         size.current = { width: layout.width, height: layout.height };
       },
     };

@@ -16,6 +16,7 @@
 
 export { beamAxes } from "./axes.js";
 export { createCamera } from "./camera.js";
+export { findContact, surveyFaces } from "./contact.js";
 export { createBoardController } from "./controller.js";
 export { startDrag } from "./drags.js";
 export { handlesOf } from "./handles.js";

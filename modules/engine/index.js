@@ -48,7 +48,7 @@
 //      nothing refracts), n1, n2, Rs, Rp (null unless it is an interface)}
 //     Into a crystal it describes the p wave of light that is mostly p, and else the s wave.
 //   polarizationOf(s1, s2, s3) → {angleDeg, ellipticityDeg, degree}
-export { BEGAN, ENDED, TRACE_LIMITS, WAVE } from "./constants.js";
+export { BEGAN, ENDED, JOINT_MM, TRACE_LIMITS, WAVE } from "./constants.js";
 export { enclosedArea, sag, sampleCurve } from "./geometry/curves.js";
 export { cosDeg, RADIANS_PER_DEGREE, sinDeg, toLocal, toWorld } from "./geometry/frame.js";
 export { outlineOf, shapeOf, worldOutlineOf } from "./geometry/shapes.js";

@@ -3,8 +3,10 @@ import { diffracts, worldOutlineOf } from "../engine/index.js";
 import { createScheme } from "../scheme/index.js";
 import { NAMED_LIGHTS } from "./named.js";
 
-const BUDGET = 160;
+const BUDGET = 1200;
 const MARGIN_POINTS = 4;
+// Polarizers and wave plates carry a dial that shows their axis.
+const DIAL_POINTS = 12;
 const LEAST_LIT_MM = 36;
 
 const BUNDLE = { ...NAMED_LIGHTS.Green, rayCount: 3, beamWidthMm: 22 };
@@ -27,7 +29,8 @@ export function drawElement(given, { lit, ...picture }) {
   const middleOf = (values) => (Math.min(...values) + Math.max(...values)) / 2;
   const sizeOf = (values) => Math.max(...values) - Math.min(...values);
   const size = Math.max(sizeOf(xs), sizeOf(ys), isSource || lit ? LEAST_LIT_MM : 0);
-  const zoom = (Math.min(picture.width, picture.height) - 2 * MARGIN_POINTS) / size;
+  const dial = element.kind === "filter" && element.props.mode !== "band" ? DIAL_POINTS : 0;
+  const zoom = (Math.min(picture.width, picture.height) - 2 * MARGIN_POINTS - dial) / size;
   const ahead = isSource && element.props.spreadDeg < 180 ? (0.12 * picture.width) / zoom : 0;
 
   const light = {
@@ -37,6 +40,6 @@ export function drawElement(given, { lit, ...picture }) {
     props: sampleLight(element),
   };
   const scheme = createScheme({ elements: lit && !isSource ? [light, element] : [element] });
-  const view = { zoom, cx: middleOf(xs) + ahead, cy: middleOf(ys) };
+  const view = { zoom, cx: middleOf(xs) + ahead, cy: middleOf(ys) + dial / 2 / zoom };
   return drawScheme(scheme, { ...picture, view, labels: false, budget: BUDGET });
 }

@@ -11,4 +11,4 @@ export { groupParametersOf } from "./groupParameters.js";
 export { parametersOf } from "./parameters.js";
 export { isInView, placeCopies, placeElement } from "./placement.js";
 export { PRESETS } from "./presets.js";
-export { varietyOf } from "./variety.js";
+export { isCemented, varietyOf } from "./variety.js";

@@ -39,13 +39,16 @@ function boundsOf(items) {
   );
 }
 
-/** A test of whether some items keep clear of all the `elements`. */
+/** `(items) => (shift) =>` whether the items, so moved, keep clear of all the `elements`. */
 function clearOf(elements) {
   const taken = elements.map((element) => boundsOf(alone(element)));
   const isApart = (a, b) => a[0] - b[1] >= CLEARANCE_MM || b[0] - a[1] >= CLEARANCE_MM;
   return (items) => {
     const own = boundsOf(items);
-    return taken.every((other) => isApart(own[0], other[0]) || isApart(own[1], other[1]));
+    return (shift) => {
+      const [xs, ys] = own.map((ends, axis) => ends.map((end) => end + shift[axis]));
+      return taken.every((other) => isApart(xs, other[0]) || isApart(ys, other[1]));
+    };
   };
 }
 
@@ -59,22 +62,16 @@ function nearestClear(items, wanted, elements, frame) {
   const shifts = [];
   for (let x = EDGE_POINTS; x <= frame.width - EDGE_POINTS; x += step * frame.zoom) {
     for (let y = EDGE_POINTS; y <= frame.height - EDGE_POINTS; y += step * frame.zoom) {
-      shifts.push(minus(fromScreen(frame, [x, y]), centre));
+      shifts.push(minus(fromScreen(frame, [x, y]), centre).map((mm) => roundTo(mm, step)));
     }
   }
   const best = minus(wanted, centre);
   shifts.sort((a, b) => distance(a, best) - distance(b, best));
-  const movedBy = (shift) =>
-    moveItems(
-      items,
-      shift.map((mm) => roundTo(mm, step)),
-    );
-  const isClear = clearOf(elements);
+
   // Within a tank that fills the view nothing is clear, but two things can still be told apart.
-  const standsOut = (moved) =>
-    elements.every((other) => distance(originOf(other), centreOf(moved)) > 1.5 * step);
-  const firstThat = (holds) => shifts.find((shift) => holds(movedBy(shift)));
-  return movedBy(firstThat(isClear) ?? firstThat(standsOut) ?? best);
+  const standsOut = (shift) =>
+    elements.every((other) => distance(originOf(other), plus(centre, shift)) > 1.5 * step);
+  return moveItems(items, shifts.find(clearOf(elements)(items)) ?? shifts.find(standsOut) ?? best);
 }
 
 /** The stretches of every beam, each from its far end, first the beam that was last built on. */
@@ -117,9 +114,9 @@ function onBeam(element, elements, frame) {
     const angleDeg = wrapDeg(
       element.angleDeg + roundTo(headingDeg(stretch.from, stretch.to), 1e-4),
     );
-    const at = (point) => moveItems(alone({ ...element, angleDeg }), point);
-    const place = placesAlong(stretch, frame).find((point) => isClear(at(point)));
-    if (place) return at(place);
+    const turned = alone({ ...element, angleDeg });
+    const place = placesAlong(stretch, frame).find(isClear(turned));
+    if (place) return moveItems(turned, place);
   }
   return null;
 }

@@ -32,6 +32,7 @@ const TABLE = {
     "Plano-concave": lens(-60, null, 3),
     "Negative meniscus": lens(60, 30, 3),
     "Ideal lens": { ...CROWN, idealFocalMm: 60 },
+    Eyepiece: { ...lens(20, -20, 5), widthMm: 18 },
   },
   prism: {
     Equilateral: { ...NAMED_GLASSES.F2, angleDeg: -25 },
@@ -39,10 +40,10 @@ const TABLE = {
     Wedge: { ...CROWN, apexDeg: 15 },
   },
   filter: {
-    Polarizer: { mode: "polarizer" },
     "Red filter": NAMED_BANDS.Red,
     "Green filter": NAMED_BANDS.Green,
     "Blue filter": NAMED_BANDS.Blue,
+    Polarizer: { mode: "polarizer" },
     "Quarter-wave plate": { mode: "waveplate", retardanceDeg: 90, axisDeg: 45 },
     "Half-wave plate": { mode: "waveplate", retardanceDeg: 180, axisDeg: 45 },
     Dichroic: { ...NAMED_BANDS.Red, dichroic: true, angleDeg: -45 },

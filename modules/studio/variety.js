@@ -1,4 +1,5 @@
-import { diffracts, FEWEST_GRATING_OPENINGS } from "../engine/index.js";
+import { distance, findContact, originOf, surveyFaces } from "../editing/index.js";
+import { diffracts, FEWEST_GRATING_OPENINGS, JOINT_MM } from "../engine/index.js";
 import { KINDS } from "../scheme/index.js";
 import { focalLengthOf } from "./focalLength.js";
 
@@ -43,3 +44,14 @@ const VARIETIES = {
 
 /** What sort of its kind an element is, such as "Biconvex", or null for a kind without sorts. */
 export const varietyOf = ({ kind, props }) => VARIETIES[kind]?.(props) ?? null;
+
+/** Whether a lens shares a face with another of the `elements`. */
+export function isCemented(element, elements) {
+  const mayTouch = (other) =>
+    other !== element &&
+    other.kind === "lens" &&
+    distance(originOf(other), originOf(element)) <
+      other.props.thicknessMm + element.props.thicknessMm;
+  const neighbours = element.kind === "lens" ? elements.filter(mayTouch) : [];
+  return neighbours.some((other) => findContact(element, surveyFaces([other]), JOINT_MM)?.isJoint);
+}

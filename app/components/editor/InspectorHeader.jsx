@@ -2,8 +2,9 @@ import { memo } from "react";
 import { View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 
-import { varietyOf } from "../../../modules/studio/index.js";
+import { isCemented, varietyOf } from "../../../modules/studio/index.js";
 import { selectChosenItems, selectSelectionName } from "../../store/editorCommands.js";
+import { selectContent } from "../../store/editorSlice.js";
 import IconButton from "../IconButton.jsx";
 import Text from "../Text.jsx";
 import useStyles from "./InspectorHeader.styles.js";
@@ -11,9 +12,11 @@ import useStyles from "./InspectorHeader.styles.js";
 function selectSummary(state) {
   const { elements, annotations } = selectChosenItems(state);
   const hasElements = elements.length > 0;
+  const only = elements.length === 1 && annotations.length === 0 && elements[0];
   return {
     name: selectSelectionName(state),
-    variety: elements.length === 1 && annotations.length === 0 && varietyOf(elements[0]),
+    variety: only && varietyOf(only),
+    isJoined: only && isCemented(only, selectContent(state).elements),
     hasElements,
     isLocked: hasElements && elements.every(({ locked }) => locked),
     isOff: hasElements && elements.every(({ enabled }) => !enabled),
@@ -23,8 +26,13 @@ function selectSummary(state) {
 /** The selection's name, and what can be done to it as a whole. */
 export default memo(function InspectorHeader({ isDeck, commands }) {
   const styles = useStyles();
-  const { name, variety, hasElements, isLocked, isOff } = useSelector(selectSummary, shallowEqual);
-  const detail = [isLocked && "Locked", isOff && "Off", variety].filter(Boolean).join(" · ");
+  const { name, variety, isJoined, hasElements, isLocked, isOff } = useSelector(
+    selectSummary,
+    shallowEqual,
+  );
+  const detail = [isLocked && "Locked", isOff && "Off", isJoined && "Cemented", variety]
+    .filter(Boolean)
+    .join(" · ");
   return (
     <View style={[styles.header, !isDeck && styles.ruled]}>
       <View style={styles.words}>

@@ -1,12 +1,10 @@
-import { useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import ParameterChip from "./ParameterChip.jsx";
 import { ParameterControl, ParameterRuler } from "./ParameterControl.jsx";
 import useStyles from "./ParameterDeck.styles.js";
-
-// Up to here a chip shows whole on the narrowest phone.
-const SEEN_WIDTH = 280;
 
 const inColumnsOf = (size, list) =>
   Array.from({ length: Math.ceil(list.length / size) }, (_, i) =>
@@ -17,16 +15,28 @@ const inColumnsOf = (size, list) =>
 export default function ParameterDeck({ parameters, active, rows, isCramped, controlOf }) {
   const styles = useStyles();
   const picker = useRef(null);
-  const hasOpened = useRef(false);
+  const layouts = useRef({});
+  const animated = !useReducedMotion();
+  const activeColumn = Math.floor(parameters.indexOf(active) / rows);
 
-  const openAt = ({ nativeEvent: { layout } }) => {
-    if (hasOpened.current) return;
-    hasOpened.current = true;
-    picker.current.scrollTo({
-      x: Math.max(0, layout.x + layout.width - SEEN_WIDTH),
-      animated: false,
+  // Centring the picked chip shows that there are more to either side.
+  const centre = useCallback((column, options) => {
+    const { [column]: chip, picker: whole } = layouts.current;
+    if (!chip || !whole) return;
+    picker.current?.scrollTo({
+      x: Math.max(0, chip.x + (chip.width - whole.width) / 2),
+      ...options,
     });
-  };
+  }, []);
+  useEffect(() => centre(activeColumn, { animated }), [activeColumn, animated, centre]);
+
+  const measure =
+    (part) =>
+    ({ nativeEvent: { layout } }) => {
+      const hasAppeared = !layouts.current[part]?.width;
+      layouts.current[part] = layout;
+      if (hasAppeared) centre(activeColumn, { animated: false });
+    };
 
   return (
     <>
@@ -37,13 +47,10 @@ export default function ParameterDeck({ parameters, active, rows, isCramped, con
         keyboardShouldPersistTaps="handled"
         style={[styles.picker, isCramped && styles.hidden]}
         contentContainerStyle={styles.columns}
+        onLayout={measure("picker")}
       >
         {inColumnsOf(rows, parameters).map((column, i) => (
-          <View
-            key={i}
-            style={styles.column}
-            onLayout={column.includes(active) ? openAt : undefined}
-          >
+          <View key={i} style={styles.column} onLayout={measure(i)}>
             {column.map((parameter) => (
               <ParameterChip
                 key={parameter.field.label}
