@@ -1,5 +1,5 @@
-export const ANSWER_WITHIN_MS = 3000;
-export const FINISH_WITHIN_MS = 60_000;
+const ANSWER_WITHIN_MS = 3000;
+const FINISH_WITHIN_MS = 60_000;
 const TICK_MS = 100;
 
 /** Why there is no 3D view, in words that are fit to show. */

@@ -11,6 +11,7 @@ const EDGE_BRIGHTNESS = 0.58;
 const BLOCK_BODY = 1.5;
 const SLIM_RADIUS_WIDTHS = 3.6;
 const FLINT_ABBE = 36;
+const ON_AXIS_MM = 1e-9;
 const CORNER_FROM = 0.3;
 
 export const edgeOf = (tint, strength = 1) =>
@@ -28,8 +29,8 @@ function lookOf(glass) {
 /** The half of a curve that lies at v ≥ 0, from the axis outward. */
 export const halfOf = (curve) =>
   sampleCurve(curve)
-    .filter(([, v]) => v > 1e-9)
-    .concat(curve.from[1] * curve.to[1] < 0 ? [[curve.vertexU, 0]] : [])
+    .filter(([, v]) => v > ON_AXIS_MM)
+    .concat(Math.min(curve.from[1], curve.to[1]) <= ON_AXIS_MM ? [[curve.vertexU, 0]] : [])
     .sort((a, b) => a[1] - b[1]);
 
 /** An ideal lens has no shape. It is shown as a slim one that bends light the same way. */

@@ -6,7 +6,11 @@ const FIELD_OF_VIEW_DEG = 24;
 const MARGIN_PT = 10;
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
-const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i).flatMap((yaw) => [yaw, -yaw, 180 - yaw]);
+const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i).flatMap((yaw) => [
+  yaw,
+  -yaw,
+  180 - yaw,
+]);
 const PITCH_CHANGES_DEG = [-12, -8, -4, 0, 4, 8, 12, 16];
 const BEST_BROADSIDE = 0.76;
 

@@ -38,6 +38,9 @@ export function createOrbit(canvas, onChange) {
     onChange();
   });
 
+  // Without this, Chromium spends the tap after a quick drag on stopping an unseen fling.
+  canvas.addEventListener("touchmove", (event) => event.preventDefault(), { passive: false });
+
   canvas.addEventListener("keydown", (event) => {
     const { key, shiftKey, ctrlKey, metaKey, altKey } = event;
     if (ctrlKey || metaKey || altKey) return;
