@@ -51,7 +51,7 @@ checkExample("diverging-lens", ({ bench, figure, says, tries }) => {
   const nearer = tries("its **X** is −150 mm", { lens: { X: -150 } });
   says`only to ${magnificationOf(nearer)} of life size`;
 
-  const stronger = tries("an **Focal length** of −25 mm", { lens: { "Focal length": -25 } });
+  const stronger = tries("a **Focal length** of −25 mm", { lens: { "Focal length": -25 } });
   says`shrinks to ${magnificationOf(stronger)}`;
 });
 
@@ -94,7 +94,7 @@ checkExample("microscope", ({ bench, figure, says, tries }) => {
   says`were ${power(bench)} times further apart`;
 
   const stronger = tries(
-    "Lens 2 an **Focal length** of 12.5 mm, then refocus by setting its **X** to 112.5 mm",
+    "Lens 2 a **Focal length** of 12.5 mm, then refocus by setting its **X** to 112.5 mm",
     { eyepiece: { "Focal length": 12.5, X: 112.5 } },
   );
   assertNear(stronger.beam("right-speck").spreadDeg, 0);

@@ -23,7 +23,7 @@ checkExample("kepler", ({ bench, figure, says, tries }) => {
   says`written ${powerOf(bench)}`;
   assertNear(bench.beam("centre-star").widthMm, bench.element("centre-star").props.beamWidthMm / 8);
 
-  const weaker = tries("Lens 2 an **Focal length** of 50 mm and an **X** of 250 mm", {
+  const weaker = tries("Lens 2 a **Focal length** of 50 mm and an **X** of 250 mm", {
     eyepiece: { "Focal length": 50, X: 250 },
   });
   says`a weaker one: ${powerOf(weaker)}`;

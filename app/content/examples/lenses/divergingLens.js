@@ -34,7 +34,7 @@ You cannot, but it is worth failing for yourself.
 
 - Drag the lens towards the arrow, until its **X** is −150 mm. The image grows, but only to 0.67 of
   life size.
-- Put it back and strengthen it, with an **Focal length** of −25 mm. The image shrinks to 0.11, and
+- Put it back and strengthen it, with a **Focal length** of −25 mm. The image shrinks to 0.11, and
   you have the spyhole.
 `,
 };

@@ -32,7 +32,7 @@ that you can sit up while you look.
 
 ## At the bench
 
-- Fit a stronger eyepiece: give Lens 2 an **Focal length** of 12.5 mm, then refocus by setting its
+- Fit a stronger eyepiece: give Lens 2 a **Focal length** of 12.5 mm, then refocus by setting its
   **X** to 112.5 mm. You now have 200 times.
 - Raise Lens 1 by a hair, to a **Y** of 0.2 mm. The inner image leaps 18 mm along the tube, and you
   see why microscopes have a fine focus knob.

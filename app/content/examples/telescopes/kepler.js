@@ -38,8 +38,8 @@ starlight towards one small pupil. For faint things that matters more than the m
 
 ## Swap the eyepiece
 
-- Give Lens 2 an **Focal length** of 50 mm and an **X** of 250 mm. A longer eyepiece is a weaker
-  one: −4.
+- Give Lens 2 a **Focal length** of 50 mm and an **X** of 250 mm. A longer eyepiece is a weaker one:
+  −4.
 - Start again, and move Lens 2 alone to an **X** of 235 mm. The light now closes to a second image
   87.5 mm behind it, ready for a camera.
 `,
