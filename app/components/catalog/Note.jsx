@@ -6,6 +6,9 @@ import useStyles from "./Note.styles.js";
 // The typographer would turn "(c)" and "(r)" into symbols.
 const PARSER = MarkdownIt({ typographer: false });
 
+// A line must not break between the two.
+const NUMBER_BEFORE_UNIT = /(\d) (?=(mm|nm|µm|cm|m)\b)/g;
+
 const plainText = (node) => node.content || node.children.map(plainText).join("");
 
 const RULES = {
@@ -19,7 +22,7 @@ const RULES = {
 export default function Note({ markdown }) {
   return (
     <Markdown markdownit={PARSER} rules={RULES} style={useStyles()}>
-      {markdown}
+      {markdown.replace(NUMBER_BEFORE_UNIT, "$1\u00a0")}
     </Markdown>
   );
 }

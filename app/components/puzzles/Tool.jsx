@@ -1,9 +1,10 @@
-import { useMemo } from "react";
+import { useMemo, useRef } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useLatest } from "../../hooks/useLatest.js";
+import { useNoFling } from "../../hooks/useNoFling.js";
 import ElementPicture from "../editor/ElementPicture.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
@@ -15,6 +16,8 @@ const PULL_PT = 12;
 export default function Tool({ label, sample, left, onPress, onPull }) {
   const styles = useStyles();
   const { sizes } = useTheme();
+  const slot = useRef(null);
+  useNoFling(slot);
   const getOnPull = useLatest(onPull);
   const pull = useMemo(() => {
     const report = (phase, event) => getOnPull()(phase, [event.absoluteX, event.absoluteY]);
@@ -29,7 +32,7 @@ export default function Tool({ label, sample, left, onPress, onPull }) {
 
   return (
     <GestureDetector gesture={pull}>
-      <View collapsable={false} style={styles.slot}>
+      <View ref={slot} collapsable={false} style={styles.slot}>
         <Touchable
           aria-label={`${label}, ${left} left`}
           disabled={left === 0}
