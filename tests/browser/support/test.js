@@ -5,7 +5,7 @@ export const test = base.extend({
   watchdog: [
     async ({ context }, run) => {
       const faults = [];
-      context.on("weberror", (webError) => faults.push(webError.error().stack));
+      context.on("weberror", (webError) => faults.push(webError.error().message));
       context.on("request", (request) => {
         const { protocol, hostname, href } = new URL(request.url());
         if (protocol.startsWith("http") && hostname !== "127.0.0.1") faults.push(href);

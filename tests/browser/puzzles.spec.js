@@ -1,0 +1,159 @@
+import { chapters } from "../../app/content/index.js";
+import { predictionOf } from "../../modules/puzzles/index.js";
+import {
+  boardView,
+  centreOf,
+  dragOnBoard,
+  handle,
+  pagePoint,
+  rayPaths,
+  tapBoard,
+  touchDrag,
+} from "./support/board.js";
+import { openPuzzle, placePiece, puzzleById, tool } from "./support/puzzles.js";
+import { SCREENS } from "./support/screens.js";
+import { button, expect, openTab, test } from "./support/test.js";
+
+const [first, second] = chapters[0].puzzles;
+const glancingBlow = puzzleById("glancing-blow");
+
+const heading = (page, name) => page.getByRole("heading", { name, exact: true });
+const listed = (page, { title }, state, stars) =>
+  button(page, `${title}, ${state}, ${stars} of 3 stars`);
+
+async function solve(page, puzzle) {
+  for (const piece of puzzle.solution) await placePiece(page, puzzle, piece);
+  await button(page, "Fire beam").tap();
+  await expect(heading(page, "Solved")).toBeVisible();
+  await expect(page.getByRole("img", { name: "3 of 3 stars" })).toBeVisible();
+}
+
+test("Acceptance check 10: Route puzzle", async ({ page }) => {
+  await page.goto("?page=puzzles");
+  await expect(listed(page, second, "locked", 0)).toBeDisabled();
+  await listed(page, first, "open", 0).tap();
+
+  await button(page, "Fire beam").tap();
+  await expect(page.getByText("The target got 0%. It needs 5%.", { exact: true })).toBeVisible();
+  await solve(page, first);
+
+  await button(page, "Back").tap();
+  await expect(listed(page, second, "open", 0)).toBeEnabled();
+  await expect(page).toHaveURL(/page=puzzles$/);
+  await page.reload();
+  await expect(listed(page, first, "solved", 3)).toContainText("2 attempts");
+});
+
+test("Acceptance check 11: Prediction puzzle", async ({ page }) => {
+  const { hidden } = predictionOf(glancingBlow);
+  await openPuzzle(page, glancingBlow);
+  await expect(button(page, "Reveal")).toBeDisabled();
+  expect(await rayPaths(page)).toEqual([]);
+
+  await tapBoard(page, glancingBlow.misconception.at(-1));
+  await button(page, "Reveal").tap();
+  await expect(heading(page, "Fail")).toBeVisible();
+  expect((await rayPaths(page)).length).toBeGreaterThan(0);
+
+  await button(page, "Try again").tap();
+  await dragOnBoard(page, hidden[0], hidden.at(-1));
+  await button(page, "Reveal").tap();
+  await expect(heading(page, "Pass")).toBeVisible();
+  await expect(page.getByText(/^Mean deviation 0\.\d mm/)).toBeVisible();
+  await expect(page.getByText(glancingBlow.lesson)).toBeVisible();
+});
+
+for (const chapter of chapters) {
+  const puzzle = chapter.puzzles.findLast(({ type }) => type === "route");
+  test(`the last route of chapter ${chapter.number} is solved by touch`, async ({ page }) => {
+    await openPuzzle(page, puzzle);
+    await solve(page, puzzle);
+  });
+}
+
+test("a piece dragged out of the toolkit is kept through a reload, and can be taken back", async ({
+  page,
+}) => {
+  await openPuzzle(page, first);
+  await touchDrag(page, await centreOf(tool(page, 0)), await pagePoint(page, [60, 100]));
+  await expect(tool(page, 0)).toHaveAccessibleName("Mirror, 0 left");
+
+  await page.reload();
+  await tapBoard(page, [60, 100]);
+  await button(page, "Take back").tap();
+  await expect(tool(page, 0)).toHaveAccessibleName("Mirror, 1 left");
+  await button(page, "Undo").tap();
+  await expect(tool(page, 0)).toHaveAccessibleName("Mirror, 0 left");
+});
+
+test("a piece dropped on a target is moved aside, with the reason", async ({ page }) => {
+  const [{ x, y, radiusMm }] = first.targets;
+  await openPuzzle(page, first);
+  await placePiece(page, first, { ...first.solution[0], x, y, angleDeg: 0 });
+  await expect(
+    page.getByText("A piece can’t cover a target.", { exact: true }).first(),
+  ).toBeVisible();
+  const landed = (await boardView(page)).toWorld(await centreOf(handle(page, "move")));
+  expect(Math.hypot(landed[0] - x, landed[1] - y)).toBeGreaterThan(radiusMm);
+});
+
+test("a solved puzzle opens in Studio, leads to the next, and is erased by a reset", async ({
+  page,
+}) => {
+  await openPuzzle(page, first);
+  await solve(page, first);
+  await button(page, "Open in Studio").tap();
+  await expect(page.getByText("Unsaved", { exact: true })).toBeVisible();
+  await button(page, "Back").tap();
+  await button(page, "Next puzzle").tap();
+  await expect(heading(page, second.title)).toBeVisible();
+  await button(page, "Back").tap();
+
+  for (const [answer, state, stars] of [
+    ["Keep progress", "solved", 3],
+    ["Reset", "open", 0],
+  ]) {
+    await openTab(page, "Settings");
+    await button(page, "Reset progress").tap();
+    await button(page, answer).tap();
+    await openTab(page, "Puzzles");
+    await expect(listed(page, first, state, stars)).toBeVisible();
+  }
+});
+
+test("a locked puzzle does not open by its address", async ({ page }) => {
+  await page.goto(`?page=puzzles/${second.id}`);
+  await expect(page.getByText("This puzzle is locked")).toBeVisible();
+});
+
+test.describe("by keyboard alone", () => {
+  test.use(SCREENS.desktop);
+
+  async function pressTimes(page, key, times) {
+    for (let i = 0; i < times; i++) await page.keyboard.press(key);
+  }
+
+  async function arrowBy(page, dx, dy) {
+    await pressTimes(page, dx > 0 ? "ArrowRight" : "ArrowLeft", Math.round(Math.abs(dx) / 5));
+    await pressTimes(page, dy > 0 ? "ArrowUp" : "ArrowDown", Math.round(Math.abs(dy) / 5));
+  }
+
+  test("a route is solved", async ({ page }) => {
+    const [{ x, y, angleDeg }] = first.solution;
+    await openPuzzle(page, first);
+    await tool(page, 0).press("Enter");
+    const start = (await boardView(page)).toWorld(await centreOf(handle(page, "move")));
+    await arrowBy(page, x - start[0], y - start[1]);
+    await pressTimes(page, "Shift+R", -angleDeg / 7.5);
+    await button(page, "Fire beam").press("Enter");
+    await expect(heading(page, "Solved")).toBeVisible();
+  });
+
+  test("a prediction is drawn", async ({ page }) => {
+    const [from, to] = predictionOf(glancingBlow).hidden;
+    await openPuzzle(page, glancingBlow);
+    await arrowBy(page, to[0] - from[0], to[1] - from[1]);
+    await button(page, "Reveal").press("Enter");
+    await expect(heading(page, "Pass")).toBeVisible();
+  });
+});
