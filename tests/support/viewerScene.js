@@ -1,0 +1,16 @@
+import { createScheme } from "../../modules/scheme/index.js";
+import { planScene } from "../../modules/viewer/plan/index.js";
+import { assemble } from "../../modules/viewer/render/assemble.js";
+import { createMaterials } from "../../modules/viewer/render/materials.js";
+
+/** Everything that the 3D page works out before it needs a GPU. */
+export function sceneOf(parts) {
+  const plan = planScene(createScheme(parts));
+  return { plan, ...assemble(plan, createMaterials()) };
+}
+
+/** The [x, y, z] of every vertex in one layer of a group, or another of their attributes. */
+export function verticesOf(group, layer, attribute = "position") {
+  const { count, array } = group.getObjectByName(layer).geometry.attributes[attribute];
+  return Array.from({ length: count }, (_, i) => [...array.subarray(3 * i, 3 * i + 3)]);
+}

@@ -1,0 +1,88 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { withDefaults } from "../../modules/scheme/index.js";
+import {
+  assertNear,
+  carried,
+  crystal,
+  detector,
+  filter,
+  FRAMES,
+  laser,
+  lens,
+  medium,
+  mirror,
+  prism,
+  screen,
+  slit,
+} from "../support/optics.js";
+import { sceneOf, verticesOf } from "../support/viewerScene.js";
+
+const beam = (fields) => laser({ beamWidthMm: 20, rayCount: 6, ...fields });
+
+function turnedSources(elements) {
+  const { rays, cones } = sceneOf({ elements }).plan;
+  return [...new Set(rays.filter(cones.isTurned).map((ray) => ray.source.id))];
+}
+
+const ROUND = {
+  "a centred lens": lens("part"),
+  "a lens facing the other way": lens("part", { angleDeg: 180 }),
+  "a curved mirror with a hole": mirror("part", { curvatureMm: -200, holeMm: 6 }),
+  "a polarizer": filter("part", { mode: "polarizer", axisDeg: 30 }),
+  "a stop": slit("part", { widthMm: 10 }),
+  "a slab": medium("part"),
+  "a shifted screen that catches the whole beam": screen("part", { y: 15 }),
+};
+
+const LOPSIDED = {
+  "a shifted lens": lens("part", { y: 1 }),
+  "a tilted lens": lens("part", { angleDeg: 2 }),
+  "a folding mirror": mirror("part", { angleDeg: 45 }),
+  "a card over half the beam": slit("part", { y: 20, count: 0 }),
+  "two openings, even if no ray touches the plate": slit("part", {
+    count: 2,
+    widthMm: 12,
+    pitchMm: 13,
+  }),
+  "a prism": prism("part"),
+  "a crystal": crystal("part"),
+  "a cylinder": medium("part", { shape: "disc" }),
+};
+
+for (const [parts, expected] of [
+  [ROUND, ["laser"]],
+  [LOPSIDED, []],
+]) {
+  for (const [name, part] of Object.entries(parts)) {
+    test(`light that meets ${name} ${parts === ROUND ? "is a cone" : "stays flat"}`, () => {
+      for (const frame of FRAMES.slice(0, 3)) {
+        assert.deepEqual(turnedSources(carried([beam(), part].map(withDefaults), frame)), expected);
+      }
+    });
+  }
+}
+
+test("each source is judged by what its own light meets", () => {
+  const sources = [beam({ id: "axial" }), beam({ id: "slanting", y: -5, angleDeg: 5 })];
+  assert.deepEqual(turnedSources([...sources, lens("lens"), prism("unlit", { y: 200 })]), [
+    "axial",
+  ]);
+});
+
+test("turned rays narrow to the focus in every direction", () => {
+  const elements = [
+    beam({ rayCount: 2 }),
+    lens("lens", { idealFocalMm: 100 }),
+    detector("end", { x: 60 }),
+  ];
+  const ends = verticesOf(sceneOf({ elements }).light, "thread", "tip").filter(([x]) => x > 59);
+  for (const [, y, z] of ends) assertNear(Math.hypot(y, z), 10 * (1 - 60 / 100), 1e-4);
+  assertNear(Math.max(...ends.map(([, , z]) => z)), 4, 1e-4);
+});
+
+test("a stop that the whole cone clears is still round", () => {
+  const { elements, sizes } = sceneOf({ elements: [beam(), slit("stop", { widthMm: 30 })] }).plan;
+  assert.ok(sizes.isRound(elements[1]));
+});
