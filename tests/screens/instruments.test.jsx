@@ -1,0 +1,108 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo, Linking } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { createScheme, encodeFragment } from "../../modules/scheme/index.js";
+import { ideal, objectAt } from "../instruments/support/bench.js";
+import { beyond, detector, filter, laser, linear, medium } from "../support/optics.js";
+import { layOutBoard, tapBoard } from "./support/board.js";
+import { renderApp } from "./support/renderApp.jsx";
+
+const PATIENCE = { timeout: 20_000 };
+
+const press = (name) =>
+  fireEvent.press(screen.queryAllByLabelText(name)[0] ?? screen.getByText(name));
+const expectShown = (...names) =>
+  names.forEach((name) => expect(screen.getByLabelText(name)).toBeOnTheScreen());
+
+function layOutPlot(name) {
+  const plot = screen.getByLabelText(name);
+  fireEvent(plot, "layout", { nativeEvent: { layout: { x: 0, y: 0, width: 350, height: 140 } } });
+  return plot.findAllByType("RNSVGPath");
+}
+
+async function measure(elements, { angleUnit } = {}) {
+  Linking.addEventListener.mockClear();
+  const files = { share: jest.fn(async () => {}) };
+  await renderApp({ files });
+  if (angleUnit) {
+    press("Settings");
+    press(angleUnit);
+  }
+  const url = `sundog://#${encodeFragment(createScheme({ name: "Bench", elements }))}`;
+  await act(async () => Linking.addEventListener.mock.calls.forEach(([, open]) => open({ url })));
+  await layOutBoard();
+  press("Measure");
+  return { files };
+}
+
+test("a ruler snaps from a lens to its image, and the lens report puts a screen there", async () => {
+  await measure([objectAt(-90, 10), ideal("lens", 30)]);
+  ["Overlays", "Image points", "Fit all", "Rulers", "Add Ruler"].forEach(press);
+  await tapBoard([1, 0]);
+  await tapBoard([46, 0]);
+  expectShown("Length: 45.00 mm");
+
+  press("Profile");
+  expect(screen.getByText("No screen or detector")).toBeOnTheScreen();
+  press("Lens");
+  expectShown("Focal length: 30.00 mm", "Back focus: 30.00 mm");
+  expect(layOutPlot("Spherical and colour aberration")).not.toHaveLength(0);
+  press("Add a screen at best focus");
+  press("Profile");
+  expectShown("Intensity: 100.0%", "Centroid: −5.00 mm", "RMS spot: 0.00 mm");
+  expect(layOutPlot(/^Profile, lit/)).not.toHaveLength(0);
+});
+
+test("the probe reads a face in radians when Settings asks for them", async () => {
+  const block = medium("block", { x: 20, thicknessMm: 40, widthMm: 100 });
+  await measure([laser(beyond([0, 0], 45, -40)), block], { angleUnit: "Radians" });
+  press("Probe");
+  await tapBoard([0, 0]);
+  expectShown("Incidence θ₁: 0.7854 rad", "Refraction θ₂: 0.4909 rad", "Rs: 9.20%", "Rp: 0.847%");
+  press("Take the other branch");
+  expect(screen.getByText("Partly linear")).toBeOnTheScreen();
+});
+
+test("a sweep is scrubbed with the board following, announced, and shared as CSV", async () => {
+  const { files } = await measure([
+    laser(linear(90)),
+    filter("analyzer", { mode: "polarizer", axisDeg: 30 }),
+    detector("meter", { x: 50 }),
+  ]);
+  press("Sweep");
+  press("Vary: X");
+  press("Axis");
+  fireEvent.changeText(screen.getByLabelText("To"), "60");
+  press("Run sweep");
+  fireEvent.press(await screen.findByText("Export CSV", {}, PATIENCE));
+  expect(files.share).toHaveBeenCalledWith({
+    name: "Bench sweep.csv",
+    mimeType: "text/csv",
+    text: expect.stringMatching(/\r\n45,0\.5\r\n.*\r\n60,0\.75\r\n$/s),
+  });
+
+  layOutPlot("Detector intensity against Filter axis");
+  act(() =>
+    fireGestureHandler(getByGestureTestId("sweep-scrub"), [{ x: 100 }, { x: 200 }, { x: 349 }]),
+  );
+  expectShown("Filter axis: 60°", "Detector: 75.0%");
+  await waitFor(
+    () =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Detector: 75.0%"),
+    PATIENCE,
+  );
+});
+
+test("hiding faint rays changes no reading", async () => {
+  await measure([laser(), medium("pane"), detector("meter", { x: 50 })]);
+  press("Overlays");
+  for (let step = 0; step < 10; step++) {
+    fireEvent(screen.getByLabelText("Faint rays ruler"), "accessibilityAction", {
+      nativeEvent: { actionName: "decrement" },
+    });
+  }
+  expect(screen.getByLabelText("Faint rays ruler")).toHaveAccessibilityValue({ text: "−1" });
+  press("Light");
+  expectShown("Detector: 92.3%", "Detected: 92.3%", "Escaped: 7.69%");
+});
