@@ -42,7 +42,7 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
   const dispatch = useDispatch();
   const selection = useSelector(selectSelection);
   const [angleUnit] = useSetting("angleUnit");
-  const hidesInspector = ["deck", "side"].includes(useEditorLayout());
+  const hidesInspector = ["deck", "side"].includes(useEditorLayout().layout);
   if (draft.kind) return <Placing draft={draft} boardRef={boardRef} />;
 
   const actions = Object.entries(ANNOTATION_KINDS).map(([kind, { label }]) => (
