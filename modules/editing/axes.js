@@ -3,6 +3,7 @@ import { LIMITS } from "../scheme/index.js";
 import { distance, minus, originOf, plus, times } from "./vectors.js";
 
 const CHIEF_RAY_BUDGET = 400;
+const ATTRACTING_AXES = 4;
 // Just above a reflection from plain glass, which is no beam to build on.
 const FAINTEST_BEAM = 0.05;
 
@@ -41,4 +42,13 @@ export const elementAxes = (elements) =>
   elements.filter(hasAxis).map((element) => ({
     from: element.kind === "source" ? originOf(element) : toWorld(element, [-LIMITS.distanceMm, 0]),
     to: toWorld(element, [LIMITS.distanceMm, 0]),
+    origin: originOf(element),
   }));
+
+/** Only the axes of the nearest few elements attract, or a crowded board would have no free place. */
+export const nearestAxes = (axes, point) =>
+  axes
+    .map((axis) => ({ axis, gap: distance(axis.origin, point) }))
+    .sort((a, b) => a.gap - b.gap)
+    .slice(0, ATTRACTING_AXES)
+    .map(({ axis }) => axis);

@@ -1,3 +1,4 @@
+import { PICTURE_BUDGET } from "../drawing/index.js";
 import { toLocal } from "../engine/index.js";
 import { snapPoint } from "../instruments/index.js";
 import { anchorsOf, movableItems, moveItems, turnItems, turnPoint } from "./moves.js";
@@ -76,10 +77,13 @@ function pointDrag({ scheme, rays, items, handle, snapping, snapper, zoom }) {
   const [annotation] = items.annotations;
   const end = { elements: [], annotations: [{ points: [handle.point] }] };
 
+  // Searching every segment of a huge trace at each step would hold the finger up.
+  const light = rays?.count > PICTURE_BUDGET ? (rays.draft ?? rays) : rays;
+
   function settle(target) {
     const reachMm = REACH.light / zoom;
     const found =
-      snapping && rays && snapPoint(target, { elements: scheme.elements, rays, reachMm });
+      snapping && rays && snapPoint(target, { elements: scheme.elements, rays: light, reachMm });
     if (!found) return snapper.place(target, handle.point);
     return {
       point: found.point,

@@ -1,6 +1,6 @@
 import { gridStepMm } from "../drawing/index.js";
 import { RADIANS_PER_DEGREE } from "../engine/index.js";
-import { beamAxes, elementAxes } from "./axes.js";
+import { beamAxes, elementAxes, nearestAxes } from "./axes.js";
 import { findContact, surveyFaces } from "./contact.js";
 import { roundMm, roundTo, tidy, wrapDeg } from "./rounding.js";
 import {
@@ -46,7 +46,9 @@ function snapToAxis(point, start, { beams, axes }, zoom) {
   // Where a beam runs along an axis, the beam is the better name for it.
   const bias = (line) => (beams.includes(line) ? 0 : 1e-6);
   const gap = gapTo(point);
-  const near = [...axes, ...beams].filter((line) => gap(line) <= REACH.axis / zoom);
+  const near = [...nearestAxes(axes, point), ...beams].filter(
+    (line) => gap(line) <= REACH.axis / zoom,
+  );
   const line = nearest(near, (candidate) => gap(candidate) + bias(candidate), Infinity);
   if (!line) return null;
 

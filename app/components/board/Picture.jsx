@@ -36,15 +36,16 @@ export default function Picture({
   liveView,
 }) {
   const [wavelengthDisplay] = useSetting("wavelengthDisplay");
-  const { elements, annotations } = scheme;
+  const { elements, annotations, overlays } = scheme;
   const drag = held?.drag;
   const stack = useMemo(() => stackElements(elementsInView(elements, frame)), [elements, frame]);
   const light = useRayPicture(scheme, rays, frame, Boolean(drag));
-  const overlays = useMemo(
-    () => (rays ? overlayShapes(scheme, rays, frame) : []),
-    [scheme, rays, frame],
+  const overlaid = useMemo(
+    () => (rays ? overlayShapes({ elements, overlays }, rays, frame) : []),
+    [elements, overlays, rays, frame],
   );
   const extras = useMemo(() => marks?.(frame) ?? [], [marks, frame]);
+  const showsFullTrace = Boolean(rays?.draft ? light.rays : rays && !rays.isDraft);
   const selected = [...elements, ...annotations].filter(({ id }) => selection.includes(id));
   const locked = handles === "all" ? stack.filter((element) => element.locked) : [];
 
@@ -60,11 +61,11 @@ export default function Picture({
         <Layer frame={frame}>
           <DrawnEach draw={shapesOverLight} items={stack} frame={frame} />
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
-          <Shapes shapes={overlays} />
+          <Shapes shapes={overlaid} />
           {rays && wavelengthDisplay === "labelled" && (
             <Drawn draw={wavelengthLabelShapes} item={rays.draft ?? rays} frame={frame} />
           )}
-          {rays && !rays.isDraft && <Drawn draw={truncationShapes} item={rays} frame={frame} />}
+          {showsFullTrace && <Drawn draw={truncationShapes} item={rays} frame={frame} />}
           <DrawnEach draw={annotationShapes} items={annotations} frame={frame} />
           <Shapes shapes={extras} />
           {held?.marquee && <Drawn draw={marqueeShapes} item={held.marquee} frame={frame} />}

@@ -3,10 +3,9 @@ import { circle, polylines, text } from "../shapes.js";
 
 const MOST_ENDS = 200;
 const MOST_MARKS = 5;
-const TOGETHER_WITHIN = 70;
 const LEAST_SHARE = 0.001;
 const ARM = 2.6;
-const LABEL_ROOM = 130;
+const LABEL = { width: 125, height: 40 };
 
 const endsByTrace = new WeakMap();
 
@@ -29,7 +28,7 @@ function truncatedEnds(rays) {
 
 function markShapes({ x, y, share }, frame) {
   const { ground, warning } = frame.colors;
-  const side = x > frame.width - LABEL_ROOM * frame.textScale ? -1 : 1;
+  const side = x > frame.width - LABEL.width * frame.textScale ? -1 : 1;
   const percent = Number((100 * share).toPrecision(2));
   // prettier-ignore
   const cross = [[[x - ARM, y - ARM], [x + ARM, y + ARM]], [[x - ARM, y + ARM], [x + ARM, y - ARM]]];
@@ -43,20 +42,25 @@ function markShapes({ x, y, share }, frame) {
   ];
 }
 
-/** A cross wherever light met the bounce limit or the budget, with its share of a source. */
+/**
+ * A cross where light met the bounce limit or the budget, with its share of a source. Ends that lie
+ * close together are counted at the brightest of them.
+ */
 export function truncationShapes(rays, frame) {
   if (rays.power.truncated < LEAST_SHARE) return [];
   const marks = [];
   for (const { point, share } of truncatedEnds(rays)) {
     const [x, y] = toScreen(frame, point);
     if (!isOnScreen(frame, [x, y])) continue;
-    const near = marks.find((mark) => Math.hypot(mark.x - x, mark.y - y) < TOGETHER_WITHIN);
-    if (near) near.share += share;
+    // Measured in labels, which are much wider than they are high.
+    const gapTo = (mark) =>
+      Math.max(Math.abs(mark.x - x) / (2 * LABEL.width), Math.abs(mark.y - y) / LABEL.height) /
+      frame.textScale;
+    const [nearest] = [...marks].sort((a, b) => gapTo(a) - gapTo(b));
+    if (nearest && (gapTo(nearest) < 1 || marks.length === MOST_MARKS)) nearest.share += share;
     else marks.push({ x, y, share });
   }
   return marks
     .filter((mark) => mark.share >= LEAST_SHARE)
-    .sort((a, b) => b.share - a.share)
-    .slice(0, MOST_MARKS)
     .flatMap((mark) => markShapes(mark, frame));
 }
