@@ -17,7 +17,7 @@ export {
 export { tintInside, tintOutside } from "./elements/tints.js";
 export { fitView, revealingView } from "./fit.js";
 export { clamp, createFrame, fromScreen, isOnScreen, movedView, toScreen } from "./frame.js";
-export { gridShapes, gridStepMm, roundStep, scaleBarOf } from "./grid.js";
+export { gridShapes, gridStepMm, scaleBarOf } from "./grid.js";
 export {
   guideShapes,
   HANDLE_SIZE,

@@ -3,7 +3,7 @@
 //   {type: "text", x, y, text, fill, fontSize, anchor, halo}
 // Nothing is filled or stroked unless it has a colour. `sheen` shades a fill like polished glass.
 // `dash` is a list of lengths. Text is centred on its `y`; `halo` is the colour of its outline.
-// A path may have a `transform`, and a `key` by which it is known from one frame to the next.
+// A path may have a transform `matrix`, and a `key` by which it is known from one frame to the next.
 
 const TEXT_SIZE = 12;
 const MEAN_GLYPH_WIDTH = 0.58;

@@ -20,7 +20,7 @@ export function pathAttributes(shape, sheenId) {
     fill: shape.sheen ? `url(#${sheenId})` : (shape.fill ?? "none"),
   };
   if (shape.fillOpacity !== undefined) attributes.fillOpacity = shape.fillOpacity;
-  if (shape.transform) attributes.transform = shape.transform;
+  if (shape.matrix) attributes.transform = shape.matrix;
   if (shape.stroke) {
     attributes.stroke = shape.stroke;
     attributes.strokeWidth = shape.strokeWidth ?? 1;
@@ -71,7 +71,10 @@ function shapeToSvg(shape, index) {
       .join("");
   }
   const id = `sheen-${index}`;
-  const outline = tag("path", pathAttributes(shape, id));
+  const outline = tag("path", {
+    ...pathAttributes(shape, id),
+    ...(shape.matrix && { transform: `matrix(${shape.matrix})` }),
+  });
   if (!shape.sheen) return outline;
   const stops = SHEEN.stops.map((stop) => tag("stop", { ...stop, stopColor: shape.fill }));
   return tag("linearGradient", { id, ...SHEEN.line }, stops.join("")) + outline;

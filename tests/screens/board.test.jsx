@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { examples } from "../../app/content/index.js";
+import { traceRays } from "../../modules/engine/index.js";
 import {
   boardPoint,
   dragOnBoard,
@@ -10,6 +11,11 @@ import {
   touch,
 } from "./support/board.js";
 import { renderApp } from "./support/renderApp.jsx";
+
+jest.mock("../../modules/engine/index.js", () => {
+  const engine = jest.requireActual("../../modules/engine/index.js");
+  return { ...engine, traceRays: jest.fn(engine.traceRays) };
+});
 
 const { title, scheme } = examples.find(({ id }) => id === "cooke-triplet");
 const { x, y, props } = scheme.elements.findLast(({ kind }) => kind === "lens");
@@ -68,6 +74,18 @@ test("pinched under 40 points, a lens loses its shape handles and still moves an
   await touch("down", [handlePoint("rotate")]);
   await touch("move", [[centreX - 50, centreY - 50]]);
   expect(magnifier()).toHaveTextContent(/45°/);
+});
+
+test("panning and zooming redraw the rays without tracing them again", async () => {
+  await openTriplet();
+  const before = rayPaths();
+  expect(traceRays).toHaveBeenCalled();
+  traceRays.mockClear();
+  await touch("down", { 0: [40, 440], 1: [140, 440] });
+  await touch("move", { 0: [60, 400], 1: [260, 400] });
+  await touch("up", { 0: [60, 400], 1: [260, 400] });
+  expect(rayPaths()).not.toEqual(before);
+  expect(traceRays).not.toHaveBeenCalled();
 });
 
 test("a second finger and a cancelled touch leave the scheme as it was", async () => {

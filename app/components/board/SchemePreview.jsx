@@ -5,7 +5,8 @@ import Svg, { Rect } from "react-native-svg";
 import { drawScheme, PALETTES } from "../../../modules/drawing/index.js";
 import Shapes from "./Shapes.jsx";
 
-const BUDGET = 1200;
+// A glow needs many more rays than a beam, or it looks like a scribble.
+const BUDGET = { plain: 1200, glowing: 8000 };
 const LABELLED_FROM_WIDTH = 320;
 const SIZES_KEPT = 3;
 
@@ -22,7 +23,9 @@ function pictureOf(scheme, palette, width, height) {
       width,
       height,
       labels,
-      budget: BUDGET,
+      budget: scheme.elements.some(({ props }) => props.fluorescent)
+        ? BUDGET.glowing
+        : BUDGET.plain,
       pixelRatio: PixelRatio.get(),
     };
     picture = { key, shapes: drawScheme(scheme, options) };

@@ -4,6 +4,7 @@ import { FAINTEST_LEVEL, opacityOf, stepOf, STEPS } from "./exposure.js";
 
 // Paths are written in whole eighths of a point, as Hermes prints integers far faster than decimals.
 const UNITS = 8;
+const FROM_UNITS = [1 / UNITS, 0, 0, 1 / UNITS, 0, 0];
 const HUE_STEPS = 15;
 const PALE_ABOVE = 0.1;
 const WHITE = 0xfff;
@@ -107,7 +108,7 @@ export function createBatches(frame) {
         type: "path",
         key,
         d,
-        transform: `scale(${1 / UNITS})`,
+        matrix: FROM_UNITS,
         stroke: lightColor(rgbOfCode(hue), frame.colors),
         strokeWidth: width * UNITS,
         strokeOpacity: min(1, (opacity * fullWidth) / width),

@@ -15,7 +15,7 @@ export function drawnLines(elements, { overlays, budget, ...options } = {}) {
   const scheme = createScheme({ elements, overlays });
   const frame = frameOf(options);
   return rayShapes(scheme, traceRays(scheme.elements, { budget }), frame).flatMap((shape) => {
-    const scale = Number(/[\d.]+/.exec(shape.transform)[0]);
+    const [scale] = shape.matrix;
     const width = shape.strokeWidth * scale;
     if (width > WIDEST_LINE) return [];
     const style = { rgb: rgbOf(shape.stroke), ink: width * shape.strokeOpacity, dash: shape.dash };
