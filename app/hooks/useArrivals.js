@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useStore } from "react-redux";
 
@@ -5,13 +6,15 @@ import { decodeFragment, findFragment } from "../../modules/scheme/index.js";
 import { useMessages } from "../context/MessagesContext.jsx";
 import { useServices } from "../context/ServicesContext.js";
 import { draftOffered, strandedDrafts } from "../store/drafts/draftsSlice.js";
+import { selectHasChanges, selectScheme } from "../store/editorSlice.js";
 import { skippedWarning } from "../utils/wording.js";
 import { useDraftActions } from "./useDrafts.js";
-import { useOpenInStudio } from "./useOpenInStudio.js";
+import { showEditor, useOpenInStudio } from "./useOpenInStudio.js";
 
-/** Opens share links, at launch and later. A launch without one offers back a stranded draft. */
+/** Opens share links, at launch and later. Any other fresh launch offers back a stranded draft. */
 export function useArrivals() {
   const store = useStore();
+  const navigation = useNavigation();
   const { lifecycle, links } = useServices();
   const { ask, warn } = useMessages();
   const open = useOpenInStudio();
@@ -20,6 +23,8 @@ export function useArrivals() {
   async function openLink(fragment) {
     try {
       const { scheme, skipped } = decodeFragment(fragment);
+      // The work that the user is about to be asked about should be in view.
+      if (selectHasChanges(store.getState())) showEditor(navigation);
       if ((await open(scheme)) && skipped > 0) warn(skippedWarning(skipped));
     } catch (error) {
       warn(error.message);
@@ -46,7 +51,7 @@ export function useArrivals() {
   const arrive = useEffectEvent((url, isLaunch) => {
     const fragment = findFragment(url ?? "");
     if (fragment) openLink(fragment);
-    else if (isLaunch) offerDraft();
+    else if (isLaunch && !selectScheme(store.getState())) offerDraft();
   });
 
   useEffect(() => {

@@ -15,6 +15,9 @@ const PAGES = {
   },
 };
 
+// The 3D view lies on the editor, which guards the unsaved work that both show.
+const withEditor = (route) => (route.name === "Viewer" ? [{ name: "Editor" }, route] : route);
+
 /**
  * Keeps the browser's address in step with the screen. The screen goes in the query, as in
  * `?page=examples/tessar`, so that any static host serves it from any folder without rewrites.
@@ -30,7 +33,8 @@ export function createAddresses(sitePath) {
     },
     getStateFromPath(path, config) {
       const page = new URLSearchParams(path.split("?")[1]).get("page");
-      return page ? getStateFromPath(page, config) : undefined;
+      const state = page ? getStateFromPath(page, config) : undefined;
+      return state && { routes: state.routes.flatMap(withEditor) };
     },
   };
 }

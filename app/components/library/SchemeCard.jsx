@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useRef } from "react";
 import { View } from "react-native";
 
 import { useServices } from "../../context/ServicesContext.js";
@@ -16,11 +16,13 @@ function SchemeCard({ entry, width, onActions }) {
   const styles = useStyles();
   const { haptics } = useServices();
   const open = useOpenInStudio();
+  const wasHeld = useRef(false);
   const { scheme } = contentOf(entry);
   const detail = scheme ? describeScheme(scheme) : "Cannot be opened";
 
   function showActions(event) {
     event.preventDefault();
+    wasHeld.current = true;
     haptics.tick();
     onActions(entry.id);
   }
@@ -34,6 +36,9 @@ function SchemeCard({ entry, width, onActions }) {
         onPress={scheme ? () => open(scheme, { saved: true }) : showActions}
         onLongPress={showActions}
         onContextMenu={showActions}
+        onTouchStart={() => (wasHeld.current = false)}
+        // A browser would take the lifting finger for a tap on the sheet that is now under it.
+        onTouchEnd={(event) => wasHeld.current && event.preventDefault()}
       >
         {scheme ? (
           <SavedPreview scheme={scheme} path={entry.previewPng} {...pictureSize(width)} />
