@@ -10,6 +10,7 @@ import {
   selectScheme,
 } from "../../app/store/editorSlice.js";
 import { createRecord } from "../../app/store/persistence/createRecord.js";
+import { attempted } from "../../app/store/progressSlice.js";
 import { settingsChanged, settingsSlice } from "../../app/store/settingsSlice.js";
 import { createFailingStorage } from "../../dev/failingStorage.js";
 import { createMemoryStorage } from "../../dev/memoryStorage.js";
@@ -105,6 +106,22 @@ test("two tabs see and keep each other's settings", async (t) => {
   const expected = { ...DEFAULTS, angleUnit: "rad", textScale: "large" };
   for (const tab of [...tabs, await launchStore(t, disk)]) {
     assert.deepEqual(tab.getState().settings, expected);
+  }
+});
+
+test("tabs that have not heard from each other keep each other's stars", async (t) => {
+  const records = new Map();
+  const launchDeafTab = () => launchStore(t, createMemoryStorage(records));
+  const [first, second] = [await launchDeafTab(), await launchDeafTab()];
+  const play = (tab, puzzleId, stars) => {
+    tab.dispatch(attempted({ puzzleId, stars, solved: stars > 0, at: SCHEME.createdAt }));
+    return tab.settle();
+  };
+  await play(first, "a", 3);
+  await play(first, "b", 2);
+  await play(second, "a", 0);
+  for (const { a, b } of [stored({ records }, "progress"), second.getState().progress]) {
+    assert.deepEqual([a.stars, b.stars], [3, 2]);
   }
 });
 

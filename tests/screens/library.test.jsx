@@ -1,0 +1,169 @@
+// Studio home on the phone's real adapters. Only the native halves of the libraries stand in.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { getStringAsync, setStringAsync } from "expo-clipboard";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { AppState, Linking, NativeModules } from "react-native";
+
+import { createPhoneServices } from "../../app/services/phone/index.js";
+import { encodeFragment } from "../../modules/scheme/index.js";
+import { readFixture } from "../support/fixtures.js";
+import { schemeContent } from "../support/schemeContent.js";
+import { renderApp } from "./support/renderApp.jsx";
+
+jest.mock("expo-clipboard", () => ({
+  getStringAsync: jest.fn(),
+  setStringAsync: jest.fn(async () => true),
+}));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+
+const FILE = readFixture("version-1-scheme.json");
+const LINK = readFixture("version-1-link.txt").trim();
+const SAMPLE = JSON.parse(FILE);
+const PNG = "iVBORw0KGgo=";
+const PATIENTLY = { timeout: 20_000 };
+
+const findButton = (name) => screen.findByRole("button", { name }, PATIENTLY);
+
+async function launch() {
+  const { user } = await renderApp();
+  return { user, press: async (name) => user.press(await findButton(name)) };
+}
+
+async function launchStudio() {
+  const app = await launch();
+  await app.user.press(screen.getByRole("tab", { name: "Studio" }));
+  return app;
+}
+
+function offerFile(text) {
+  const file = new File(Paths.cache, "picked.json");
+  file.create({ overwrite: true });
+  file.write(text);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: file.uri }] });
+}
+
+async function importSample(press) {
+  offerFile(`\uFEFF${FILE}`);
+  await press("Import JSON");
+  await press(/Choose a file/);
+  return screen.findByTestId("scheme-card", {}, PATIENTLY);
+}
+
+/** Sends an event to whoever has subscribed to it on a module that the preset mocks. */
+function emit({ addEventListener }, type, event) {
+  const subscriptions = addEventListener.mock.calls.filter(([name]) => name === type);
+  return act(async () => subscriptions.forEach(([, listener]) => listener(event)));
+}
+
+const schemeKeys = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.includes(":scheme:"));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  NativeModules.RNSVGSvgViewModule.toDataURL.mockImplementation((view, size, done) => done(PNG));
+});
+
+test("a picked file is imported, and exported through the system's share sheet", async () => {
+  const { user, press } = await launchStudio();
+  await user.longPress(await importSample(press));
+  await press("Export");
+
+  const [uri, options] = shareAsync.mock.lastCall;
+  const exported = JSON.parse(await new File(uri).text());
+  expect(options.mimeType).toBe("application/json");
+  expect(schemeContent(exported)).toEqual(schemeContent(SAMPLE));
+  expect(exported.previewPng).toBe("");
+
+  await press("Share");
+  await press(/Copy link/);
+  expect(setStringAsync).toHaveBeenCalledWith(`sundog://#${encodeFragment(SAMPLE)}`);
+});
+
+test("a cancelled picker and a corrupt file change nothing", async () => {
+  const { press } = await launchStudio();
+  await press("Import JSON");
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await press(/Choose a file/);
+  expect(screen.queryByRole("button", { name: "Dismiss" })).toBeNull();
+
+  offerFile(FILE.slice(0, 300));
+  await press(/Choose a file/);
+  await screen.findByText(/not valid JSON/, {}, PATIENTLY);
+  expect(await schemeKeys()).toEqual([]);
+});
+
+test("a preview is kept under a relative path, and drawn again when its file has gone", async () => {
+  await importSample((await launchStudio()).press);
+  const { previewPng } = JSON.parse(await AsyncStorage.getItem((await schemeKeys())[0]));
+  expect(previewPng).toMatch(/^previews\/[\w-]+\.png$/);
+  const picture = new File(Paths.cache, previewPng);
+  await waitFor(async () => expect(await picture.base64()).toBe(PNG), PATIENTLY);
+
+  const keptPicture = () => screen.queryByTestId("preview-png", { includeHiddenElements: true });
+  const relaunch = async () => {
+    screen.unmount();
+    await launch();
+    await screen.findByTestId("scheme-card", {}, PATIENTLY);
+  };
+  await relaunch();
+  expect(keptPicture()).toHaveProp("source", { uri: picture.uri });
+
+  picture.delete();
+  await relaunch();
+  expect(keptPicture()).toBeNull();
+  await waitFor(() => expect(picture.exists).toBe(true), PATIENTLY);
+});
+
+test("a link opens at launch, and a later one asks about unsaved work first", async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(LINK);
+  const { press } = await launch();
+  await findButton(`Rename ${SAMPLE.name}, Unsaved`);
+  expect(await schemeKeys()).toEqual([]);
+
+  await press("Add Laser");
+  await emit(Linking, "url", { url: `sundog://#${encodeFragment({ ...SAMPLE, name: "Second" })}` });
+  await press("Discard");
+  await findButton("Rename Second, Unsaved");
+});
+
+test("leaving asks first, and work that the system cut off is offered again", async () => {
+  const { press } = await launchStudio();
+  getStringAsync.mockResolvedValueOnce(LINK);
+  for (const name of ["Import JSON", "Paste", "Import", "Add Laser", "Back"]) await press(name);
+  expect(screen.getByText("Save changes?")).toBeOnTheScreen();
+  await press("Cancel");
+
+  // iOS holds back the swipe, and reports that it did.
+  const [editor] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+  await act(async () =>
+    editor.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }),
+  );
+  await press("Cancel");
+
+  await emit(AppState, "change", "background");
+  screen.unmount();
+  const next = await launch();
+  const offer = within(await screen.findByLabelText("Restore unsaved work?", {}, PATIENTLY));
+  await next.user.press(offer.getByRole("button", { name: "Restore" }));
+  await next.press("Save");
+  await waitFor(async () => expect(await schemeKeys()).toHaveLength(1), PATIENTLY);
+  const saved = JSON.parse(await AsyncStorage.getItem((await schemeKeys())[0]));
+  expect(saved.elements).toHaveLength(SAMPLE.elements.length + 1);
+});
+
+test("a file's name cannot lead out of its folder", async () => {
+  const { files } = createPhoneServices();
+  const names = {
+    "../../a/b?.png": "a b.png",
+    "CON.png": "Sundog CON.png",
+    "...png": "Sundog.png",
+  };
+  for (const [name, safe] of Object.entries(names)) {
+    await files.share({ name, mimeType: "image/png", base64: PNG });
+    expect(decodeURI(shareAsync.mock.lastCall[0])).toBe(`${Paths.cache.uri}shared/${safe}`);
+  }
+});
