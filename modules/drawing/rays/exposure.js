@@ -7,6 +7,8 @@ const GAMMA = 0.6;
 const GAMMA_RANGE = 2.4;
 const { EMITTED, TRANSMITTED, REFLECTED, DIFFRACTED, FLUORESCED } = BEGAN;
 const INK_IN_FULL_RAYS = { [EMITTED]: 24, [DIFFRACTED]: 36, [FLUORESCED]: 60 };
+// A few sharp lines look brighter than a haze of the same ink, so a coarse glow gets a little less.
+const COARSE_GLOW_GAIN = 0.72;
 const FAINTEST_FAN_OPACITY = 0.04;
 
 /** Opacity comes in steps, so that strokes can share paths. */
@@ -36,9 +38,9 @@ export function createExposure(elements, rays, brightness) {
   function dimmingAtBirth(i) {
     const part = (share[i] / intensity[i]) * elements[source[i]].props.wavelengthsNm.length;
     const ink = part * INK_IN_FULL_RAYS[began[i]];
-    if (ink >= 1) return 1;
     const least = Math.min(1, FAINTEST_FAN_OPACITY / intensity[i] ** GAMMA);
-    if (ink >= least) return ink ** (1 / GAMMA);
+    const gain = began[i] === FLUORESCED ? (ink / least) ** COARSE_GLOW_GAIN : ink / least;
+    if (gain >= 1) return Math.min(1, gain * least) ** (1 / GAMMA);
     saved += ink / least;
     if (saved < 1) return 0;
     saved -= 1;
