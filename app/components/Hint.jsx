@@ -1,10 +1,16 @@
+import { useEffect } from "react";
+
 import { useSetting } from "../hooks/useSetting.js";
 import Banner from "./Banner.jsx";
 
-/** A first-use hint. Mount it at the moment it helps; once dismissed, its `id` stays away. */
-export default function Hint({ id, text, style }) {
+/** A first-use hint. Mount it when it helps; once dismissed or `learnt`, its `id` stays away. */
+export default function Hint({ id, text, learnt, style }) {
   const [dismissed, setDismissed] = useSetting("dismissedHints");
-  if (dismissed.includes(id)) return null;
+  const isGone = dismissed.includes(id);
+  useEffect(() => {
+    if (learnt && !isGone) setDismissed([...dismissed, id]);
+  }, [dismissed, id, isGone, learnt, setDismissed]);
+  if (isGone) return null;
   return (
     <Banner
       kind="hint"

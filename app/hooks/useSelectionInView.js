@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useStore } from "react-redux";
 
-import { createFrame, isOnScreen, toScreen } from "../../modules/drawing/index.js";
+import { isOnScreen, toScreen } from "../../modules/drawing/index.js";
 import { centreOf, originOf } from "../../modules/editing/index.js";
 import { isInView } from "../../modules/studio/index.js";
 import { selectChosenItems } from "../store/editorCommands.js";
@@ -24,7 +24,7 @@ export function useSelectionInView(boardRef) {
   const [request, setRequest] = useState(null);
 
   const sight = useMemo(() => {
-    const getFrame = () => createFrame({ ...size.current, view: boardRef.current.getView() });
+    const getFrame = () => boardRef.current.getFrame();
     return {
       getFrame,
       follow() {

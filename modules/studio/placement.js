@@ -9,15 +9,19 @@ import {
   headingDeg,
   minus,
   moveItems,
+  nearest,
   originOf,
   plus,
   roundTo,
   times,
   wrapDeg,
 } from "../editing/index.js";
-import { worldOutlineOf } from "../engine/index.js";
+import { diffracts, worldOutlineOf } from "../engine/index.js";
+import { findProblem, KINDS } from "../scheme/index.js";
 
-const CLEARANCE_MM = 6;
+const CLEARANCE = { mm: 6, points: 12 };
+const SHRINKAGES = [0.5, 0.25, 0.1];
+const USUAL_VIEW_MM = 300;
 const SPACING_MM = 40;
 const EDGE_POINTS = 36;
 
@@ -40,14 +44,25 @@ function boundsOf(items) {
 }
 
 /** `(items) => (shift) =>` whether the items, so moved, keep clear of all the `elements`. */
-function clearOf(elements) {
-  const taken = elements.map((element) => boundsOf(alone(element)));
-  const isApart = (a, b) => a[0] - b[1] >= CLEARANCE_MM || b[0] - a[1] >= CLEARANCE_MM;
+function clearOf(elements, frame) {
+  const gap = Math.min(CLEARANCE.mm, CLEARANCE.points / frame.zoom);
+  const taken = elements.map((element) => ({
+    kind: element.kind,
+    bounds: boundsOf(alone(element)),
+  }));
+  const isApart = (a, b) => a[0] - b[1] >= gap || b[0] - a[1] >= gap;
+  const isWithin = (a, b) => a[0] - b[0] >= gap && b[1] - a[1] >= gap;
   return (items) => {
     const own = boundsOf(items);
     return (shift) => {
       const [xs, ys] = own.map((ends, axis) => ends.map((end) => end + shift[axis]));
-      return taken.every((other) => isApart(xs, other[0]) || isApart(ys, other[1]));
+      // A medium with room to spare is a tank, in which things are meant to stand.
+      return taken.every(
+        ({ kind, bounds: [otherXs, otherYs] }) =>
+          isApart(xs, otherXs) ||
+          isApart(ys, otherYs) ||
+          (kind === "medium" && isWithin(xs, otherXs) && isWithin(ys, otherYs)),
+      );
     };
   };
 }
@@ -55,23 +70,25 @@ function clearOf(elements) {
 export const isInView = (frame, point) =>
   isOnScreen(frame, toScreen(frame, point), -EDGE_POINTS / 2);
 
-/** The items moved by whole grid steps to the clear place in view that is nearest to `wanted`. */
-function nearestClear(items, wanted, elements, frame) {
+/** Whole grid steps, as far either way as the view is long. */
+function gridOffsets({ width, height, zoom }) {
+  const step = gridStepMm(zoom);
+  const reach = Math.ceil(Math.max(width, height) / zoom / step);
+  return Array.from({ length: 2 * reach + 1 }, (_, i) => (i - reach) * step);
+}
+
+/** The items moved by whole grid steps to a clear place near `wanted`, in view if there is one. */
+function nearestClear(items, wanted, isClear, frame) {
   const step = gridStepMm(frame.zoom);
   const centre = centreOf(items);
-  const shifts = [];
-  for (let x = EDGE_POINTS; x <= frame.width - EDGE_POINTS; x += step * frame.zoom) {
-    for (let y = EDGE_POINTS; y <= frame.height - EDGE_POINTS; y += step * frame.zoom) {
-      shifts.push(minus(fromScreen(frame, [x, y]), centre).map((mm) => roundTo(mm, step)));
-    }
-  }
-  const best = minus(wanted, centre);
-  shifts.sort((a, b) => distance(a, best) - distance(b, best));
-
-  // Within a tank that fills the view nothing is clear, but two things can still be told apart.
-  const standsOut = (shift) =>
-    elements.every((other) => distance(originOf(other), plus(centre, shift)) > 1.5 * step);
-  return moveItems(items, shifts.find(clearOf(elements)(items)) ?? shifts.find(standsOut) ?? best);
+  const best = minus(wanted, centre).map((mm) => roundTo(mm, step));
+  const offsets = gridOffsets(frame);
+  const clear = offsets
+    .flatMap((dx) => offsets.map((dy) => plus(best, [dx, dy])))
+    .filter(isClear(items));
+  const nearestOf = (shifts) => nearest(shifts, (shift) => distance(shift, best), Infinity);
+  const inView = clear.filter((shift) => isInView(frame, plus(centre, shift)));
+  return moveItems(items, nearestOf(inView) ?? nearestOf(clear) ?? best);
 }
 
 /** The stretches of every beam, each from its far end, first the beam that was last built on. */
@@ -93,30 +110,53 @@ function placesAlong({ from, to }, frame) {
   const unit = times(minus(to, from), 1 / length);
   const lead = Math.abs(unit[0]) >= Math.abs(unit[1]) ? 0 : 1;
   const step = gridStepMm(frame.zoom);
-  const reach = Math.ceil(Math.max(frame.width, frame.height) / frame.zoom / step);
   const spacing = Math.min(Math.max(SPACING_MM, 2 * step), length / 2);
   // A bench that has grown to the edge goes on in order, and the board then widens its view.
   const mayOverrun = isInView(frame, from);
-  return Array.from({ length: 2 * reach + 1 }, (_, i) => {
-    const gridLine = roundTo([frame.cx, frame.cy][lead], step) + (i - reach) * step;
-    const along = (gridLine - from[lead]) / unit[lead];
-    return { along, point: plus(from, times(unit, along)).map((mm) => roundTo(mm, 1e-6)) };
-  })
+  return gridOffsets(frame)
+    .map((offset) => {
+      const gridLine = roundTo([frame.cx, frame.cy][lead], step) + offset;
+      const along = (gridLine - from[lead]) / unit[lead];
+      return { along, point: plus(from, times(unit, along)).map((mm) => roundTo(mm, 1e-6)) };
+    })
     .filter(({ along }) => along >= spacing / 2 && along < length)
     .filter(({ along, point }) => isInView(frame, point) || (mayOverrun && along <= 1.5 * spacing))
     .sort((a, b) => Math.abs(a.along - spacing) - Math.abs(b.along - spacing))
     .map(({ point }) => point);
 }
 
-function onBeam(element, elements, frame) {
-  const isClear = clearOf(elements);
+function shrunk(element, factor) {
+  const { kind, props } = element;
+  const keepsOpenings = kind === "slit" && diffracts(props);
+  const scaled = Object.entries(KINDS[kind].fields).map(([name, { type, unit }]) => {
+    const value = props[name];
+    if (type === "vertices")
+      return [name, value.map((vertex) => vertex.map((mm) => roundTo(mm * factor, 1e-6)))];
+    const isSize = unit === "mm" && value !== null && (!keepsOpenings || name === "lengthMm");
+    return [name, isSize ? roundTo(value * factor, 1e-6) : value];
+  });
+  return { ...element, props: Object.fromEntries(scaled) };
+}
+
+/** The element, and smaller ones for a bench like a camera lens, where it would dwarf the rest. */
+function sizesOf(element, { width, zoom }) {
+  const factors = SHRINKAGES.filter((factor) => width / zoom <= factor * USUAL_VIEW_MM);
+  return [
+    element,
+    ...factors.map((factor) => shrunk(element, factor)).filter((small) => !findProblem(small)),
+  ];
+}
+
+function onBeam(element, elements, isClear, frame) {
+  const sizes = sizesOf(element, frame);
   for (const stretch of stretchesByPromise(elements)) {
-    const angleDeg = wrapDeg(
-      element.angleDeg + roundTo(headingDeg(stretch.from, stretch.to), 1e-4),
-    );
-    const turned = alone({ ...element, angleDeg });
-    const place = placesAlong(stretch, frame).find(isClear(turned));
-    if (place) return moveItems(turned, place);
+    const heading = roundTo(headingDeg(stretch.from, stretch.to), 1e-4);
+    const places = placesAlong(stretch, frame);
+    for (const sized of sizes) {
+      const turned = alone({ ...sized, angleDeg: wrapDeg(element.angleDeg + heading) });
+      const place = places.find(isClear(turned));
+      if (place) return moveItems(turned, place);
+    }
   }
   return null;
 }
@@ -128,9 +168,10 @@ export function placeElement(element, elements, frame) {
   // A source starts at the left, level with what it is to shine on.
   const level = elements.find((other) => isInView(frame, originOf(other)))?.y ?? frame.cy;
   const wanted = [isSource ? left : frame.cx, level];
+  const isClear = clearOf(elements, frame);
   const placed =
-    (!isSource && onBeam(element, elements, frame)) ||
-    nearestClear(alone(element), wanted, elements, frame);
+    (!isSource && onBeam(element, elements, isClear, frame)) ||
+    nearestClear(alone(element), wanted, isClear, frame);
   return placed.elements[0];
 }
 
@@ -139,5 +180,5 @@ export function placeCopies(items, elements, frame) {
   const [[left, right]] = boundsOf(items);
   const gap = 2 * gridStepMm(frame.zoom);
   const aside = items.elements.length > 0 ? [right - left + gap, 0] : [0, -gap];
-  return nearestClear(items, plus(centreOf(items), aside), elements, frame);
+  return nearestClear(items, plus(centreOf(items), aside), clearOf(elements, frame), frame);
 }

@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { createFrame } from "../../modules/drawing/index.js";
+import { examples } from "../../app/content/index.js";
+import { createFrame, fitView } from "../../modules/drawing/index.js";
 import { distance, originOf } from "../../modules/editing/index.js";
-import { trace, traceRays } from "../../modules/engine/index.js";
+import { trace, traceRays, worldOutlineOf } from "../../modules/engine/index.js";
 import { findProblem, KIND_NAMES } from "../../modules/scheme/index.js";
 import { isInView, placeElement, PRESETS } from "../../modules/studio/index.js";
 
@@ -56,5 +57,22 @@ test("nothing lands on another element, with light or without", () => {
       const near = elements.filter((b) => distance(originOf(a), originOf(b)) < 10);
       assert.deepEqual(near, [a]);
     }
+  }
+});
+
+test("in a camera lens every preset finds room on the axis, behind the last lens", () => {
+  const { scheme } = examples.find(({ id }) => id === "cooke-triplet");
+  const frame = phoneAt(fitView(scheme, HOME));
+  const [lens, sensor] = ["lens", "screen"].map((kind) =>
+    scheme.elements.findLast((element) => element.kind === kind),
+  );
+  for (const { name, element } of ALL.filter((preset) => preset.element.kind !== "source")) {
+    const placed = placeElement(element, scheme.elements, frame);
+    const xs = worldOutlineOf(placed).flatMap((run) => run.map(([x]) => x));
+    assert.ok(
+      Math.min(...xs) > lens.x + lens.props.thicknessMm && Math.max(...xs) < sensor.x,
+      name,
+    );
+    assert.deepEqual([placed.y, findProblem(placed)], [0, null], name);
   }
 });

@@ -30,7 +30,7 @@ const VIEW_REST_MS = 200;
  *   marks             `(frame) => shapes` to draw on top
  *   fitTo             world points to frame in place of the scheme
  *   onViewChange      gets the view whenever it has come to rest
- *   ref               fit(), reveal(ids), zoomBy(factor), getView(), and pointAt([x, y]), which
+ *   ref               fit(), reveal(ids), zoomBy(factor), getFrame(), getView(), and pointAt([x, y]), which
  *                     gives the world point at a place in the window, or null off the board
  */
 export default function Board({
@@ -48,14 +48,14 @@ export default function Board({
   useNoFling(surface);
 
   useImperativeHandle(ref, () => {
-    const { fit, zoomBy, getView } = camera;
+    const { fit, zoomBy, getFrame, getView } = camera;
     // The board must not move under a finger, and what a finger holds is in view already.
     const reveal = (ids) => void (controller.isHeld() || camera.reveal(ids));
     function pointAt([windowX, windowY]) {
       const { left, top } = surface.current.getBoundingClientRect();
       return camera.worldPoint([windowX - left, windowY - top]);
     }
-    return { fit, zoomBy, getView, reveal, pointAt };
+    return { fit, zoomBy, getFrame, getView, reveal, pointAt };
   }, [camera, controller, surface]);
 
   useEffect(() => {

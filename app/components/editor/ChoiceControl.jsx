@@ -1,8 +1,9 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { useServices } from "../../context/ServicesContext.js";
 import Chip from "../Chip.jsx";
 import useStyles from "./ChoiceControl.styles.js";
+import Strip from "./Strip.jsx";
 
 export const isFewChoices = ({ choices }) => Object.keys(choices).length <= 3;
 
@@ -32,19 +33,14 @@ export default function ChoiceControl({ field, value, disabled, inDeck, onChange
     );
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.grown}
-    >
-      <View role="radiogroup" aria-label={field.label} style={[styles.rows, styles.grown]}>
+    <Strip bleeds>
+      <View role="radiogroup" aria-label={field.label} style={styles.rows}>
         {[0, 1].map((row) => (
           <View key={row} style={styles.row}>
             {chips.filter((_, i) => i % 2 === row)}
           </View>
         ))}
       </View>
-    </ScrollView>
+    </Strip>
   );
 }

@@ -1,8 +1,9 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import Chip from "../Chip.jsx";
 import IconButton from "../IconButton.jsx";
 import useStyles from "./ItemStrip.styles.js";
+import Strip from "./Strip.jsx";
 
 /**
  * The items of a list field as chips, to pick one, take it out, or put `newItem()` in after it.
@@ -40,11 +41,7 @@ export default function ItemStrip({
 
   return (
     <View style={styles.row}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
+      <Strip>
         <View role="radiogroup" aria-label={field.label} style={styles.row}>
           {value.map((item, i) => (
             <Chip
@@ -56,7 +53,7 @@ export default function ItemStrip({
             />
           ))}
         </View>
-      </ScrollView>
+      </Strip>
       <IconButton
         filled
         label={`Remove ${noun}`}

@@ -9,6 +9,7 @@ import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import ElementPicture from "./ElementPicture.jsx";
 import useStyles from "./Palette.styles.js";
+import Strip from "./Strip.jsx";
 
 const PICTURES = {
   small: { kind: { width: 44, height: 30 }, preset: { width: 76, height: 46 } },
@@ -71,15 +72,9 @@ export default memo(function Palette({ layout, roomy, onAdd }) {
     return (
       <View style={styles.deck}>
         {kinds}
-        <ScrollView
-          key={chosen}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.presets}
-        >
+        <Strip key={chosen} bleeds>
           {presets}
-        </ScrollView>
+        </Strip>
       </View>
     );
   }
@@ -87,7 +82,7 @@ export default memo(function Palette({ layout, roomy, onAdd }) {
     <ScrollView contentContainerStyle={styles.panel}>
       {kinds}
       <SectionLabel>{`Add a ${KINDS[chosen].label.toLowerCase()}`}</SectionLabel>
-      <View style={[styles.presets, styles.wrapped]}>{presets}</View>
+      <View style={styles.presets}>{presets}</View>
     </ScrollView>
   );
 });

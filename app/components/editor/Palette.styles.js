@@ -15,9 +15,7 @@ export default themedStyles(({ colors, radii, space, type, widths }) => ({
   },
   paired: { width: "50%" },
   chosen: { backgroundColor: colors.accentFill, borderColor: colors.accentOutline },
-  strip: { flexGrow: 0, marginHorizontal: -space.sm },
-  presets: { flexDirection: "row", gap: space.xs, paddingHorizontal: space.sm },
-  wrapped: { flexWrap: "wrap", paddingHorizontal: 0 },
+  presets: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   preset: {
     alignItems: "center",
     overflow: "hidden",

@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import ParameterChip from "./ParameterChip.jsx";
 import { ParameterControl, ParameterRuler } from "./ParameterControl.jsx";
 import useStyles from "./ParameterDeck.styles.js";
+import Strip from "./Strip.jsx";
 
 const inColumnsOf = (size, list) =>
   Array.from({ length: Math.ceil(list.length / size) }, (_, i) =>
@@ -40,15 +41,7 @@ export default function ParameterDeck({ parameters, active, rows, isCramped, con
 
   return (
     <>
-      <ScrollView
-        ref={picker}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={[styles.picker, isCramped && styles.hidden]}
-        contentContainerStyle={styles.columns}
-        onLayout={measure("picker")}
-      >
+      <Strip ref={picker} bleeds style={isCramped && styles.hidden} onLayout={measure("picker")}>
         {inColumnsOf(rows, parameters).map((column, i) => (
           <View key={i} style={styles.column} onLayout={measure(i)}>
             {column.map((parameter) => (
@@ -60,7 +53,7 @@ export default function ParameterDeck({ parameters, active, rows, isCramped, con
             ))}
           </View>
         ))}
-      </ScrollView>
+      </Strip>
       <View key={active.field.label} style={!isCramped && styles.control}>
         <ParameterControl inDeck labelled={isCramped} {...controlOf(active)} />
         {active.field.type === "number" && !isCramped && <ParameterRuler {...controlOf(active)} />}

@@ -1,35 +1,29 @@
 import { useCallback, useRef, useState } from "react";
 import { View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 
 import { useEditorCommands } from "../../hooks/useEditorCommands.js";
 import { useEditorLayout } from "../../hooks/useEditorLayout.js";
 import { useEditorShortcuts } from "../../hooks/useEditorShortcuts.js";
 import { useMeasure } from "../../hooks/useMeasure.js";
 import { useSelectionInView } from "../../hooks/useSelectionInView.js";
-import { useSetting } from "../../hooks/useSetting.js";
 import { useTrace } from "../../hooks/useTrace.js";
-import * as editor from "../../store/editorSlice.js";
-import Board from "../board/Board.jsx";
+import { selectCanUndo, selectScheme, selectSelection } from "../../store/editorSlice.js";
 import Hint from "../Hint.jsx";
 import MeasurePanel from "../measure/MeasurePanel.jsx";
 import ReadoutStrip from "../measure/ReadoutStrip.jsx";
-import Viewfinder from "../Viewfinder.jsx";
-import BoardAdvice from "./BoardAdvice.jsx";
 import Dock from "./Dock.jsx";
+import EditorBoard from "./EditorBoard.jsx";
 import Inspector from "./Inspector.jsx";
 import Palette from "./Palette.jsx";
 import useStyles from "./Workspace.styles.js";
 
-const HINT = <Hint id="editor" text="Drag an element to move it. Tap it to change it." />;
-
 /** Everything under the editor's bar: the board, its readouts and tools, and the panels. */
 export default function Workspace() {
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const scheme = useSelector(editor.selectScheme);
-  const selection = useSelector(editor.selectSelection);
-  const [snapping] = useSetting("snapping");
+  const scheme = useSelector(selectScheme);
+  const selection = useSelector(selectSelection);
+  const isEdited = useSelector(selectCanUndo);
   const [mode, setMode] = useState("build");
   const [cameBuilt] = useState(scheme.elements.length > 0);
   const { rays, settled } = useTrace(scheme.elements);
@@ -92,28 +86,19 @@ export default function Workspace() {
         {layout === "side" && dock}
         {layout === "flanked" && tools}
         <View style={styles.stage}>
-          <Viewfinder>
-            <View style={styles.fill} onLayout={sight.onLayout}>
-              <Board
-                ref={boardRef}
-                scheme={scheme}
-                rays={rays}
-                selection={selection}
-                multiSelect={mode === "select"}
-                snapping={snapping}
-                marks={measure.marks}
-                onTap={measure.onTap}
-                onSelect={(ids) => dispatch(editor.selected(ids))}
-                onDragStart={() => dispatch(editor.gestureStarted())}
-                onDrag={(changed) => dispatch(editor.itemsChanged(changed))}
-                onDragEnd={() => dispatch(editor.gestureEnded())}
-                onDragCancel={() => dispatch(editor.gestureCancelled())}
-                onViewChange={(view) => dispatch(editor.viewChanged(view))}
-              />
-              {scheme.elements.length === 0 && <BoardAdvice />}
-            </View>
-          </Viewfinder>
-          {cameBuilt && room !== "cramped" && !isMeasuring && HINT}
+          <EditorBoard
+            ref={boardRef}
+            scheme={scheme}
+            rays={rays}
+            selection={selection}
+            multiSelect={mode === "select"}
+            marks={measure.marks}
+            onTap={measure.onTap}
+            onLayout={sight.onLayout}
+          />
+          {cameBuilt && room !== "cramped" && !isMeasuring && (
+            <Hint id="editor" text="Drag an element, or tap it to change it." learnt={isEdited} />
+          )}
           {room !== "cramped" && (
             <ReadoutStrip elements={scheme.elements} rays={rays} settled={settled} />
           )}

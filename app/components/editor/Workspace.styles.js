@@ -9,7 +9,6 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => {
     sideBody: { flexDirection: "row", paddingBottom: space.sm },
     flankedBody: { flexDirection: "row", gap: space.sm, paddingBottom: space.sm },
     stage: { flex: 1, gap: space.xs },
-    fill: { flex: 1 },
     tray: { flexDirection: "row", gap: space.sm },
     belowTray: { height: "38%", paddingBottom: space.sm },
     deck: { flex: 1 },

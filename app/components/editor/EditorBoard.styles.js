@@ -1,6 +1,7 @@
 import { themedStyles } from "../../hooks/themedStyles.js";
 
 export default themedStyles(({ space, widths }) => ({
+  fill: { flex: 1 },
   advice: {
     position: "absolute",
     inset: 0,

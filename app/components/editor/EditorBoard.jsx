@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { useSetting } from "../../hooks/useSetting.js";
+import * as editor from "../../store/editorSlice.js";
+import Board from "../board/Board.jsx";
+import Text from "../Text.jsx";
+import Viewfinder from "../Viewfinder.jsx";
+import useStyles from "./EditorBoard.styles.js";
+import ExampleNote from "./ExampleNote.jsx";
+
+/** The board in its viewfinder, editing the open scheme. */
+export default function EditorBoard({ scheme, onLayout, ...board }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const [snapping] = useSetting("snapping");
+  return (
+    <Viewfinder>
+      <View style={styles.fill} onLayout={onLayout}>
+        <Board
+          scheme={scheme}
+          snapping={snapping}
+          onSelect={(ids) => dispatch(editor.selected(ids))}
+          onDragStart={() => dispatch(editor.gestureStarted())}
+          onDrag={(changed) => dispatch(editor.itemsChanged(changed))}
+          onDragEnd={() => dispatch(editor.gestureEnded())}
+          onDragCancel={() => dispatch(editor.gestureCancelled())}
+          onViewChange={(view) => dispatch(editor.viewChanged(view))}
+          {...board}
+        />
+        {scheme.elements.length === 0 && (
+          <View style={styles.advice}>
+            <Text variant="heading">Start with a light</Text>
+            <Text variant="detail" tone="muted" style={styles.words}>
+              Pick a source from the palette. Whatever you add next lands on its beam.
+            </Text>
+          </View>
+        )}
+        <ExampleNote exampleId={scheme.sourceExampleId} />
+      </View>
+    </Viewfinder>
+  );
+}

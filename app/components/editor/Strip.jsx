@@ -1,0 +1,20 @@
+import { ScrollView } from "react-native";
+
+import { useServices } from "../../context/ServicesContext.js";
+import useStyles from "./Strip.styles.js";
+
+/** A row that slides sideways. One that `bleeds` runs to the edges of the deck, past its padding. */
+export default function Strip({ bleeds, style, ...rest }) {
+  const styles = useStyles();
+  const { hasMouse } = useServices().device;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={hasMouse}
+      style={[bleeds && styles.bleeding, style]}
+      contentContainerStyle={[styles.content, bleeds && styles.inset]}
+      {...rest}
+    />
+  );
+}
