@@ -54,6 +54,7 @@ export { cosDeg, RADIANS_PER_DEGREE, sinDeg, toLocal, toWorld } from "./geometry
 export { outlineOf, shapeOf, worldOutlineOf } from "./geometry/shapes.js";
 export { diffracts } from "./geometry/slits.js";
 export { FEWEST_GRATING_OPENINGS } from "./optics/diffraction.js";
+export { groupBy } from "./groupBy.js";
 export { polarizationOf } from "./optics/polarization.js";
 export { describeFace } from "./tracing/describeFace.js";
 export { createTracer, trace, traceRays } from "./tracing/tracer.js";

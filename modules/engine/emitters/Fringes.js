@@ -41,6 +41,7 @@ export class Fringes {
     this.highest = (this.waves.grazingTangential() - this.tangential) / this.lobe;
     this.scene = null;
     this.wanted = 0;
+    this.wantsScouting = false;
     this.directions = [];
     this.powers = [];
     this.totalPower = 0;

@@ -1,9 +1,10 @@
 import { BEGAN } from "../constants.js";
-import { ROLE } from "../scene/Part.js";
+import { raysBySector, spreadOver } from "./sectors.js";
 
-const FEWEST_RAYS = 2584;
-const MOST_RAYS = 17711;
-const RAYS_ON_SMALLEST_SHEET = 160;
+const EVEN_RAYS = 1597;
+const MOST_ADDED_RAYS = 16_200;
+// A lesser part of a glow, such as that of the pump's own reflection, is too small to spoil a reading.
+const LEAST_SCOUTED_PORTION = 0.25;
 
 /** The largest Fibonacci number up to `limit`, and the one before it. */
 function fibonacciUpTo(limit) {
@@ -14,18 +15,6 @@ function fibonacciUpTo(limit) {
     stride = count - stride;
   }
   return { count, stride };
-}
-
-/** Enough rays that the sheet which looks smallest from the dye gets its share within 2%. */
-function raysNeeded(scene, dye) {
-  let needed = FEWEST_RAYS;
-  for (const { isBody, isAperture, role, props, x, y } of scene.parts) {
-    if (isBody || role === ROLE.WALL) continue;
-    const sizeMm = isAperture || role === ROLE.IDEAL_LENS ? props.widthMm : props.lengthMm;
-    const partOfCircle = sizeMm / (2 * Math.PI * Math.hypot(x - dye.x, y - dye.y));
-    needed = Math.max(needed, RAYS_ON_SMALLEST_SHEET / partOfCircle);
-  }
-  return Math.min(MOST_RAYS, needed);
 }
 
 /** The segment just traced by `ray`, of which a dye took the part `absorptance`. */
@@ -46,7 +35,7 @@ export class Streak {
 
 /**
  * The light that one dye gives back from some streaks of one source, as an emitter. Its rays are
- * a Fibonacci lattice: evenly spaced along the absorbed power, and evenly spaced in direction.
+ * a Fibonacci lattice: evenly spaced along the absorbed power, and in the list of directions.
  */
 export class Glow {
   constructor(streaks) {
@@ -55,14 +44,33 @@ export class Glow {
     this.parent = streaks[0].parent;
     this.share = streaks.reduce((sum, { share }) => sum + share, 0);
     this.wanted = 0;
+    this.wantsScouting = false;
+    this.sectorRays = [1];
     this.lattice = null;
+    this.directions = null;
     this.cursor = 0;
     this.shareBeforeCursor = 0;
   }
 
   /** `portion` is its part of all that this dye has given back from this source. */
   plan(scene, portion) {
-    this.wanted = portion * raysNeeded(scene, this.dye);
+    this.wanted = portion * EVEN_RAYS;
+    this.wantsScouting =
+      portion > LEAST_SCOUTED_PORTION && scene.parts.some((part) => part.takesReadings);
+  }
+
+  /** Learns from a trial at full density which detector, or null, read each of its rays. */
+  heedScouts(detectors) {
+    const landings = detectors
+      .map((detector, i) => ({ detector, turn: this.directions.turns[this.slotOf(i)] }))
+      .filter(({ detector }) => detector !== null);
+    if (landings.length === 0) return;
+    this.sectorRays = raysBySector(landings, detectors.length, this.wanted, MOST_ADDED_RAYS);
+    this.wanted = this.sectorRays.reduce((sum, rays) => sum + rays);
+  }
+
+  slotOf(i) {
+    return (i * this.lattice.stride) % this.lattice.count;
   }
 
   countAt(density) {
@@ -71,15 +79,16 @@ export class Glow {
 
   prepare(density) {
     this.lattice = fibonacciUpTo(this.wanted * density);
+    const fillsEverySector = Math.min(...this.sectorRays) * this.lattice.count > this.wanted;
+    this.directions = spreadOver(fillsEverySector ? this.sectorRays : [1], this.lattice.count);
     this.cursor = 0;
     this.shareBeforeCursor = 0;
     return this.lattice.count;
   }
 
   launch({ ray }, i) {
-    const { dye, streaks } = this;
-    const { count, stride } = this.lattice;
-    const shareBefore = ((i + 0.5) / count) * this.share;
+    const { dye, streaks, directions } = this;
+    const shareBefore = ((i + 0.5) / this.lattice.count) * this.share;
     // A ray that falls between two streaks goes to the first, whatever the rounding.
     while (this.shareBeforeCursor + streaks[this.cursor].share < shareBefore * (1 - 1e-9)) {
       this.shareBeforeCursor += streaks[this.cursor++].share;
@@ -87,7 +96,8 @@ export class Glow {
     const streak = streaks[this.cursor];
     const part = Math.min(1 - 1e-6, (shareBefore - this.shareBeforeCursor) / streak.share);
     const depthMm = -Math.log1p(-part * streak.absorptance) / dye.props.absorptionPerMm;
-    const angle = (2 * Math.PI * (((i * stride) % count) + 0.5)) / count;
+    const slot = this.slotOf(i);
+    const angle = 2 * Math.PI * directions.turns[slot];
     const cos = Math.cos(angle);
     const sin = Math.sin(angle);
 
@@ -99,7 +109,7 @@ export class Glow {
     ray.medium = dye;
     ray.wavelengthNm = dye.props.emissionNm;
     ray.intensity = streak.intensity;
-    ray.weight = this.share / count / ray.intensity;
+    ray.weight = (this.share * directions.parts[slot]) / ray.intensity;
     ray.s1 = 0;
     ray.s2 = 0;
     ray.s3 = 0;

@@ -1,15 +1,6 @@
+import { groupBy } from "../groupBy.js";
 import { Fringes } from "./Fringes.js";
 import { Glow, Streak } from "./Glow.js";
-
-function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 const pairKey = (source, element) => source * 65536 + element;
 

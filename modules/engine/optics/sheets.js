@@ -14,6 +14,7 @@ function reflectAsMetal(ray, hit) {
 export function meetDetector(run, hit) {
   const { ray } = run;
   run.readings[hit.surface.part.index] += ray.intensity * ray.weight;
+  run.lastDetector = hit.surface.part;
   run.absorb(ray, 0);
 }
 

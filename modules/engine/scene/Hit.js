@@ -110,7 +110,13 @@ export class Hit {
     const { surface, distance } = this;
     const { dx, dy } = ray;
     const isAboveMiddle = this.v > (surface.minV + surface.maxV) / 2 + JOINT_MM;
-    const step = isAboveMiddle === this.isFromBehind ? stepMm : -stepMm;
+    const inward = isAboveMiddle === this.isFromBehind ? stepMm : -stepMm;
+    // A ray that runs along a face of its own body must not be moved out of it.
+    const halfway = {
+      x: (ray.x + this.x - inward * this.ny) / 2,
+      y: (ray.y + this.y + inward * this.nx) / 2,
+    };
+    const step = ray.medium === AIR || ray.medium.contains(halfway) ? inward : -inward;
     const toX = this.x - step * this.ny - ray.x;
     const toY = this.y + step * this.nx - ray.y;
     const length = sqrt(toX * toX + toY * toY);

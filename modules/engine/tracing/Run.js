@@ -30,6 +30,7 @@ export class Run {
 
     this.power = { absorbed: 0, escaped: 0, dropped: 0, truncated: 0 };
     this.readings = new Float64Array(elements.length);
+    this.lastDetector = null;
     /** Pairs of a segment and a share that could not go on from it. */
     this.truncations = [];
     this.ranOutOfRoom = false;
