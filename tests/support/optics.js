@@ -56,7 +56,6 @@ export const FRAMES = [0, 17, 45, 90, 133.7, 180, 211, 300.01].map((angleDeg, i)
 }));
 
 export const headingOf = ({ x1, y1, x2, y2 }) => degrees(Math.atan2(y2 - y1, x2 - x1));
-export const lengthOf = ({ x1, y1, x2, y2 }) => Math.hypot(x2 - x1, y2 - y1);
 export const axisCrossingOf = ({ x1, y1, x2, y2 }) => x1 - (y1 * (x2 - x1)) / (y2 - y1);
 export const totalShare = (segments) => segments.reduce((sum, { share }) => sum + share, 0);
 
@@ -64,7 +63,7 @@ export const totalShare = (segments) => segments.reduce((sum, { share }) => sum 
 export function mainPath(elements) {
   const { segments } = trace(elements);
   const breaks = ({ x1, y1 }, i) =>
-    i > 0 && (x1 !== segments[i - 1].x2 || y1 !== segments[i - 1].y2);
+    i > 0 && Math.hypot(x1 - segments[i - 1].x2, y1 - segments[i - 1].y2) > 0.001;
   const end = segments.findIndex(breaks);
   return end < 0 ? segments : segments.slice(0, end);
 }
@@ -88,3 +87,13 @@ export function assertBalanced({ power }) {
     emitted,
   );
 }
+
+export const inEveryFrame = (elements, check) =>
+  FRAMES.forEach((frame) => check(carried(elements, frame)));
+
+/** Asserts a bench's readings, wherever it stands and however it is turned. */
+export const assertReads = (elements, expected) =>
+  inEveryFrame(elements, (bench) => {
+    const actual = readings(bench);
+    expected.forEach((value, i) => assertNear(actual[i], value));
+  });
