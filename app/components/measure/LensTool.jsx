@@ -64,7 +64,10 @@ export default function LensTool({ scheme, lens: { report, setWavelength } }) {
   const { target } = useTarget(scheme.elements);
   if (report.reason) return <Guidance title="No lens report" message={report.reason} />;
   return (
-    <ToolBody actions={!report.isAfocal && <BestFocusButton scheme={scheme} target={target} />}>
+    <ToolBody
+      hasPlot
+      actions={!report.isAfocal && <BestFocusButton scheme={scheme} target={target} />}
+    >
       <Text variant="control" tone="muted">
         {titleOf(report, scheme.elements)}
       </Text>

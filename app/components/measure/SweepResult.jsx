@@ -73,7 +73,7 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
     </>
   );
   return (
-    <ToolBody actions={actions}>
+    <ToolBody hasPlot actions={actions}>
       {now && (
         <Metrics
           announced

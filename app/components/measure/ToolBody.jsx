@@ -1,10 +1,17 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import useStyles from "./ToolBody.styles.js";
 
-/** An instrument's scrolling content, over the `actions` that always stay in reach. */
-export default function ToolBody({ actions, children }) {
+const TALL_WINDOW = 780;
+
+/**
+ * An instrument's scrolling content, over `actions` that stay in reach. Where that would leave too
+ * little height for a plot, they scroll with it.
+ */
+export default function ToolBody({ actions, hasPlot, children }) {
   const styles = useStyles();
+  const isPinned = useWindowDimensions().height >= TALL_WINDOW || !hasPlot;
+  const bar = actions && <View style={[styles.actions, isPinned && styles.pinned]}>{actions}</View>;
   return (
     <>
       <ScrollView
@@ -14,8 +21,9 @@ export default function ToolBody({ actions, children }) {
         contentContainerStyle={styles.content}
       >
         {children}
+        {!isPinned && bar}
       </ScrollView>
-      {actions && <View style={styles.actions}>{actions}</View>}
+      {isPinned && bar}
     </>
   );
 }

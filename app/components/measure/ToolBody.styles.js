@@ -3,11 +3,6 @@ import { themedStyles } from "../../hooks/themedStyles.js";
 export default themedStyles(({ space, wide }) => ({
   scroller: { flexGrow: wide ? 0 : 1, outlineOffset: -2 },
   content: { gap: space.lg, padding: space.lg },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: space.xs,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-  },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  pinned: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 }));

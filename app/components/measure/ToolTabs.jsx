@@ -1,16 +1,16 @@
 import { memo } from "react";
 import { ScrollView, View } from "react-native";
 
-import { useTheme } from "../../context/ThemeContext.jsx";
+import { useEditorLayout } from "../../hooks/useEditorLayout.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./ToolTabs.styles.js";
 
-/** One row that scrolls on a phone, where height is scarce, and wraps anywhere else. */
+/** One row that scrolls, since height is scarce. In a tall side panel it wraps instead. */
 export default memo(function ToolTabs({ tools, value, onChange }) {
   const styles = useStyles();
-  const scrolls = useTheme().formFactor === "phone";
+  const scrolls = useEditorLayout().layout !== "flanked";
   const tabs = (
     <View role="tablist" aria-label="Instruments" style={[styles.tabs, !scrolls && styles.wrapped]}>
       {Object.entries(tools).map(([tool, { label, icon }]) => {

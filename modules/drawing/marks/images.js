@@ -1,7 +1,7 @@
 import { findImages, formatReading, withoutTrailingZeros } from "../../instruments/index.js";
-import { clamp, isOnScreen, toScreen } from "../frame.js";
+import { isOnScreen, toScreen } from "../frame.js";
 import { boxesOverlap, circle, polygon, polyline, polylines, text, textBox } from "../shapes.js";
-import { facing, hasRoomForCaptions, visibleParts } from "./pen.js";
+import { facing, hasRoomForCaptions, keptInside, visibleParts } from "./pen.js";
 
 const MOST_IMAGES = 16;
 const MOST_CAPTIONED = 3;
@@ -64,7 +64,6 @@ function arrowShapes({ point, foot, isReal = true }, frame) {
   ];
 }
 
-/** Beyond the tip, and slid sideways where it would run off the picture. */
 function captionShape({ point, foot, isReal, magnification }, withSize, frame) {
   const [x, y] = toScreen(frame, point);
   const size =
@@ -73,9 +72,8 @@ function captionShape({ point, foot, isReal, magnification }, withSize, frame) {
       : "";
   const side = foot && foot[1] > point[1] + 1 / frame.zoom ? 1 : -1;
   const name = `${isReal ? "Real" : "Virtual"} image${size}`;
-  const shape = text(frame, [x, y + side * 15 * frame.textScale], name, { fontSize: 11 });
-  const margin = x - textBox(shape).left + 4;
-  return { ...shape, x: clamp(x, margin, frame.width - margin) };
+  const at = [x, y + side * 15 * frame.textScale];
+  return keptInside(frame, text(frame, at, name, { fontSize: 11 }));
 }
 
 function captionShapes(images, withSize, frame) {

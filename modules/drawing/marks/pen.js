@@ -1,7 +1,9 @@
-import { toScreen } from "../frame.js";
+import { clamp, toScreen } from "../frame.js";
 import { clip, shown } from "../rays/clip.js";
+import { textBox } from "../shapes.js";
 
 const CAPTIONS_FROM_WIDTH = 280;
+const TEXT_MARGIN = 4;
 
 /** A card has no room for the words that go with a mark. */
 export const hasRoomForCaptions = (frame) => frame.width >= CAPTIONS_FROM_WIDTH;
@@ -38,3 +40,9 @@ export const around = ([x, y], radius, angle) => [
 
 /** The anchor that keeps text clear of a point from which it lies `dx` to the right, of 1 at most. */
 export const anchorToward = (dx) => (dx > 0.4 ? "start" : dx < -0.4 ? "end" : "middle");
+
+/** A text shape, slid sideways where it would run off the picture. */
+export function keptInside(frame, shape) {
+  const { left, right } = textBox(shape);
+  return { ...shape, x: shape.x + clamp(0, TEXT_MARGIN - left, frame.width - TEXT_MARGIN - right) };
+}

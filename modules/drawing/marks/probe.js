@@ -1,9 +1,9 @@
 import { formatAngle, headingDeg, turnDeg } from "../../instruments/index.js";
 import { lightColor, wavelengthRgb } from "../colour.js";
-import { toScreen } from "../frame.js";
+import { isOnScreen, toScreen } from "../frame.js";
 import { circle, polyline, polylines } from "../shapes.js";
 import { angleShapes } from "./annotations.js";
-import { visibleParts } from "./pen.js";
+import { keptInside, visibleParts } from "./pen.js";
 
 const NORMAL_REACH = 72;
 const WEDGE_RADIUS = 46;
@@ -21,7 +21,7 @@ function faceShapes({ face, from, to }, frame) {
       radius: WEDGE_RADIUS,
       name: formatAngle(degrees, frame.angleUnit),
       color: measure,
-    });
+    }).map((shape) => (shape.text && isOnScreen(frame, vertex) ? keptInside(frame, shape) : shape));
   const normal = [-NORMAL_REACH, NORMAL_REACH].map((reach) => [
     vertex[0] + reach * normalX,
     vertex[1] - reach * normalY,
