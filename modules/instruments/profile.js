@@ -4,6 +4,7 @@ import { landingsOn, measureSpot } from "./spot.js";
 const BINS = 120;
 const NARROWEST_RANGE_MM = 0.02;
 const RANGE_PER_SPOT = 1.5;
+const SKIRT = 0.03;
 /** A gap this many times wider than the one beside it is a shadow, not the spacing of rays. */
 const SHADOW_RATIO = 2;
 
@@ -42,7 +43,17 @@ function footprint(beam, k) {
   return [positionMm - reach(below), positionMm + reach(above)];
 }
 
-function litRange({ spanMm: [low, high] }, halfLength) {
+/** The first place, going through the landings in order, by which they add up to `share`. */
+function placeOfShare(landings, share) {
+  let sum = 0;
+  return landings.find((landing) => (sum += landing.share) >= share).positionMm;
+}
+
+/** Around most of the light: the faint skirts of a fringe pattern would reach to the screen's ends. */
+function litRange(landings, { share }, halfLength) {
+  const sorted = [...landings].sort((a, b) => a.positionMm - b.positionMm);
+  const low = placeOfShare(sorted, SKIRT * share);
+  const high = placeOfShare(sorted.reverse(), SKIRT * share);
   const middle = (low + high) / 2;
   const half = Math.max(NARROWEST_RANGE_MM, RANGE_PER_SPOT * (high - low)) / 2;
   return [Math.max(-halfLength, middle - half), Math.min(halfLength, middle + half)];
@@ -71,7 +82,7 @@ export function profileOf(rays, target, { closeUp = false } = {}) {
   const spectrum = spectrumOf(rays, landings);
   const lineOf = new Map(spectrum.map(({ wavelengthNm }, line) => [wavelengthNm, line]));
   const halfLength = target.props.lengthMm / 2;
-  const rangeMm = closeUp ? litRange(spot, halfLength) : [-halfLength, halfLength];
+  const rangeMm = closeUp ? litRange(landings, spot, halfLength) : [-halfLength, halfLength];
   const inBins = (positionMm) => (BINS * (positionMm - rangeMm[0])) / (rangeMm[1] - rangeMm[0]);
   const onTarget = (positionMm) => Math.min(halfLength, Math.max(-halfLength, positionMm));
   const bins = Array.from({ length: BINS }, () => spectrum.map(() => 0));

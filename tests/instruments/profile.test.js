@@ -70,6 +70,14 @@ test("a double slit's fringes are λL/d apart, and a grating's orders stay separ
   assert.equal(orders.bins.filter((shares) => sum(shares) > 0).length, 5);
 });
 
+test("a close-up frames the fringes, however long the screen", () => {
+  const pair = slit("pair", { count: 2, widthMm: 0.05, pitchMm: 0.2 });
+  const wall = screen("screen", { x: 200, lengthMm: 500 });
+  const { rangeMm } = profileOn([laser(), pair, wall], { closeUp: true });
+  const firstDarkMm = (550e-6 * 200) / 0.05;
+  assert.ok(rangeMm[1] > firstDarkMm && rangeMm[1] < 4 * firstDarkMm);
+});
+
 test("the spectrum lists what lands, and crossed beams add up to partly polarized light", () => {
   const { spectrum, stokes } = profileOn([
     laser({ id: "a", wavelengthsNm: [650, 450], ...linear(0) }),
