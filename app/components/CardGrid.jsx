@@ -47,7 +47,7 @@ export default function CardGrid({ sections, renderCard, header, empty, rewindOn
           testID={testID}
           data={rows}
           renderItem={renderRow}
-          initialNumToRender={3}
+          initialNumToRender={header ? 1 : 3}
           maxToRenderPerBatch={1}
           windowSize={9}
           keyboardShouldPersistTaps="handled"

@@ -35,9 +35,12 @@ export function serializeBackup(schemes) {
 }
 
 /** Refuses a file by its size, so that a huge one need not be read. */
-export function checkFileSize(bytes) {
-  if (bytes <= LIMITS.fileBytes) return;
-  throw new SchemeError(`This file is too large. The limit is ${LIMITS.fileBytes / 1e6} MB.`);
+export function checkFileSize(bytes, { mayBeBackup = true } = {}) {
+  if (bytes <= (mayBeBackup ? LIMITS.backupBytes : LIMITS.schemeBytes)) return;
+  const [scheme, backup] = [LIMITS.schemeBytes / 1e6, LIMITS.backupBytes / 1e6];
+  throw new SchemeError(
+    `This file is too large. The limit is ${scheme} MB for a scheme and ${backup} MB for a backup.`,
+  );
 }
 
 function readBackup(data) {
@@ -52,7 +55,7 @@ function readBackup(data) {
 }
 
 function readImport(text) {
-  checkFileSize(text.length);
+  checkFileSize(text.length, { mayBeBackup: text.includes('"schemes"') });
   const trimmed = text.trim();
   if (trimmed === "") throw new SchemeError("There is nothing to import: it is empty.");
   const fragment = /^[{[]/.test(trimmed) ? null : findFragment(trimmed);

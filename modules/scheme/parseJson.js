@@ -22,7 +22,7 @@ function describeSlip(json) {
 export function parseJson(text) {
   const json = text
     .replace(/^\uFEFF/, "")
-    .replace(/^\s*```\w*([^]*)```\s*$/, "$1")
+    .replace(/^\s*```(?:json)?([^]*)```\s*$/i, "$1")
     .replace(/(Mm"\s*:\s*)-?Infinity/g, '$1"Infinity"');
   try {
     return JSON.parse(json);

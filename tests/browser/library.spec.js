@@ -47,7 +47,7 @@ test("Acceptance check 7: Export and import", async ({ page }) => {
     ["", "it is empty"],
     [file.text.replace('"schemaVersion": 1', '"schemaVersion": 2'), "Made with a newer version"],
     [file.text.replace('"r1Mm": 51.68', '"r1Mm": 0.5'), "Element 6 (lens “objective”), r1Mm"],
-    [file.text.padEnd(LIMITS.fileBytes + 1), "too large"],
+    [file.text.padEnd(LIMITS.schemeBytes + 1), "too large"],
   ];
   for (const [text, message] of refusals) {
     await importFile(page, { text });

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import {
+  encodeFragment,
   LIMITS,
   parseImport,
   parseScheme,
@@ -22,6 +23,9 @@ function changed(change) {
 
 const refuses = (text, message) =>
   assert.throws(() => parseImport(text), { name: "SchemeError", message });
+
+const circle = (count) =>
+  Array.from({ length: count }, (_, i) => [Math.cos((6 * i) / count), Math.sin((6 * i) / count)]);
 
 const everyObject = (change) =>
   JSON.stringify(SCHEME, (_, value) => (value?.constructor === Object ? change(value) : value));
@@ -115,8 +119,6 @@ test("an empty, corrupt or foreign file says which it is", () => {
 });
 
 test("each limit admits its last value and refuses the next", () => {
-  const circle = (count) =>
-    Array.from({ length: count }, (_, i) => [Math.cos((6 * i) / count), Math.sin((6 * i) / count)]);
   const ofSize = {
     elements: (count) => (scheme) => (scheme.elements = Array(count).fill(SCHEME.elements[1])),
     annotations: (count) => (scheme) =>
@@ -133,7 +135,22 @@ test("each limit admits its last value and refuses the next", () => {
     assert.equal(parseScheme(changed(change(LIMITS[limit]))).skipped, 0);
     refuses(changed(change(LIMITS[limit] + 1)), new RegExp(`\\b${LIMITS[limit]}\\b`));
   }
-  refuses(FILE.padEnd(LIMITS.fileBytes + 1), /too large. The limit is 20 MB/);
+  refuses(FILE.padEnd(LIMITS.schemeBytes + 1), /too large/);
+  refuses(serializeBackup([SCHEME]).padEnd(LIMITS.backupBytes + 1), /too large/);
+});
+
+test("the largest scheme that the limits allow fits in a file and in a fragment", () => {
+  const vertices = circle(LIMITS.vertices);
+  const body = { ...SCHEME.elements[4], props: { ...SCHEME.elements[4].props, vertices } };
+  const label = { ...SCHEME.annotations[2], text: "🌈".repeat(LIMITS.labelLength) };
+  const largest = {
+    ...SCHEME,
+    elements: Array(LIMITS.elements).fill(body),
+    annotations: Array(LIMITS.annotations).fill(label),
+  };
+  for (const text of [serializeScheme(largest), `sundog://#${encodeFragment(largest)}`]) {
+    assert.deepEqual(parseScheme(text).scheme.elements.at(-1).props.vertices, vertices);
+  }
 });
 
 test("a reading is not trusted from a file, and a preview's path never travels", () => {
