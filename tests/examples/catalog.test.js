@@ -26,6 +26,11 @@ const sentencesOf = (note) =>
     .filter((sentence) => sentence.includes(" "));
 
 describe("the catalog", () => {
+  test("has sixty examples or more, in six categories", () => {
+    assert.ok(examples.length >= 60);
+    assert.equal(CATEGORIES.join(), "Lenses,Telescopes,Prisms,Polarization,Fluorescence,Other");
+  });
+
   test("repeats no id, title or idea", () => {
     for (const field of ["id", "title", "idea"]) {
       assert.deepEqual(repeated(examples.map((example) => example[field])), []);

@@ -22,7 +22,7 @@ checkExample("sphere-or-parabola", ({ bench, figure, says, tries }) => {
   figure(spot.sizeMm, "0.000000");
   says`a radius of ${-bench.element("sphere").props.curvatureMm} mm`;
   says`a focal length of ${focus.y} mm`;
-  says`only ${100 * bench.reading("left-detector")}% of them`;
+  says`only ${bench.percent("left-detector")}% of them`;
   assertNear(bench.reading("right-detector"), 1);
 
   const small = tries("**Beam width** of Source 1 to 150 mm", {

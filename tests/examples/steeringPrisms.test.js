@@ -4,6 +4,7 @@ import { sinDeg } from "../../modules/engine/index.js";
 import { assertNear, degrees } from "../support/optics.js";
 import { beamOf } from "./support/beam.js";
 import { checkExample } from "./support/checkExample.js";
+import { threshold } from "./support/threshold.js";
 
 const bendOf = (bench, ray) => -bench.beam(ray).turnDeg;
 const criticalDeg = (index) => degrees(Math.asin(1 / index));
@@ -65,7 +66,7 @@ checkExample("binocular-prism", ({ bench, figure, says, tries }) => {
   assertNear(Math.abs(bendOf(rocked, "middle-ray")), 180);
   assert.ok(rocked.reading("detector") > 0.92);
   const leaking = tries("an **Angle** of −82°", { prism: { Angle: -82 } });
-  says`falls to ${100 * leaking.reading("detector")}%`;
+  says`falls to ${leaking.percent("detector")}%`;
 });
 
 checkExample("pentaprism", ({ bench, figure, says, tries }) => {
@@ -88,13 +89,12 @@ checkExample("pentaprism", ({ bench, figure, says, tries }) => {
 
 checkExample("diamond", ({ bench, figure, says, tries }) => {
   const indexOf = (lit) => lit.index("diamond");
-  figure(criticalDeg(indexOf(bench)), "24.4");
   const escapesAt = (slantDeg) =>
     !bench
       .litBy({ angleDeg: 90 - slantDeg, wavelengthsNm: [588] })
       .paths("probe")[0][0]
       .children.every(({ inside }) => inside);
-  assert.deepEqual([24.35, 24.45].map(escapesAt), [true, false]);
+  figure(threshold(escapesAt, 10, 40), "24.4");
   says`is ${criticalDeg(bench.index("fake"))}°. Diamond has an index of ${indexOf(bench)}`;
   says`is just ${criticalDeg(indexOf(bench))}°`;
   says`meets them at ${bench.face(bench.paths("left-lamp")[0][1]).incidenceDeg}°`;

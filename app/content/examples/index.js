@@ -1,9 +1,19 @@
 import { createScheme } from "../../../modules/scheme/index.js";
+import fluorescence from "./fluorescence/index.js";
 import lenses from "./lenses/index.js";
+import other from "./other/index.js";
+import polarization from "./polarization/index.js";
 import prisms from "./prisms/index.js";
 import telescopes from "./telescopes/index.js";
 
-const BY_CATEGORY = { Lenses: lenses, Telescopes: telescopes, Prisms: prisms };
+const BY_CATEGORY = {
+  Lenses: lenses,
+  Telescopes: telescopes,
+  Prisms: prisms,
+  Polarization: polarization,
+  Fluorescence: fluorescence,
+  Other: other,
+};
 
 // A fixed date keeps the bundled schemes the same on every launch.
 const BUNDLED_AT = "2027-01-01T00:00:00.000Z";

@@ -27,6 +27,10 @@ export const medium = builderOf("medium");
 export const screen = builderOf("screen");
 export const detector = builderOf("detector");
 
+export const wall = (id, fields) => slit(id, { count: 0, ...fields });
+export const polarizer = (id, fields) => filter(id, { mode: "polarizer", ...fields });
+export const wavePlate = (id, fields) => filter(id, { mode: "waveplate", ...fields });
+
 export const label = (text, point) => ({ kind: "label", points: [point], text });
 export const ruler = (from, to, text = "") => ({ kind: "ruler", points: [from, to], text });
 export const protractor = (from, vertex, to, text = "") => ({

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { cosDeg, sinDeg } from "../../../modules/engine/index.js";
+import { cosDeg, polarizationOf, sinDeg } from "../../../modules/engine/index.js";
 import { turnDeg } from "../../../modules/instruments/index.js";
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -35,6 +35,8 @@ export function beamOf(segments) {
   const turns = segments.map((segment) => turnDeg(first, segment.headingDeg));
   const headingDeg = first + mean(turns);
   const [xs, ys] = [segments.map(({ x2 }) => x2), segments.map(({ y2 }) => y2)];
+  const share = sum(segments.map(({ endShare }) => endShare));
+  const stokes = (name) => sum(segments.map((each) => each[name] * each.endShare)) / share;
   return {
     segments,
     headingDeg,
@@ -43,6 +45,7 @@ export function beamOf(segments) {
     widthMm: range(segments.map(({ x1, y1 }) => y1 * cosDeg(headingDeg) - x1 * sinDeg(headingDeg))),
     focus: crossingOf(segments),
     spot: { x: mean(xs), y: mean(ys), sizeMm: Math.hypot(range(xs), range(ys)) },
-    share: sum(segments.map(({ endShare }) => endShare)),
+    share,
+    polarization: polarizationOf(stokes("s1"), stokes("s2"), stokes("s3")),
   };
 }

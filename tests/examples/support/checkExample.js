@@ -24,7 +24,7 @@ function assertRoundsTo(measured, written, where) {
 /**
  * The test of one example. `check` gets its `bench` and these, and must account for every number
  * in the note:
- *   figure(measured, "52.04")     the trace gives the textbook figure, to its last digit
+ *   figure(measured, "52.04")     the trace gives the textbook figure, to its last digit or a given part
  *   says`a focus ${mm} mm away`   the note has these words, with each value rounded as it is there
  *   marks(…measured)              its rulers and protractors, in order, read these values
  *   tries(words, settings, start) the note suggests this experiment; returns the bench after it
@@ -48,8 +48,9 @@ export function checkExample(id, check) {
 
     check({
       bench,
-      figure(measured, written) {
-        assertRoundsTo(measured, written, "The figure");
+      figure(measured, written, accuracy) {
+        if (accuracy) assertNear(measured / valueOf(written), 1, accuracy);
+        else assertRoundsTo(measured, written, "The figure");
         figures++;
       },
       says(pieces, ...measured) {

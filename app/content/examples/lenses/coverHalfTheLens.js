@@ -1,4 +1,4 @@
-import { BLUE, fanningFrom, GREEN, label, lens, RED, screen, slit, source } from "../parts.js";
+import { BLUE, fanningFrom, GREEN, label, lens, RED, screen, source, wall } from "../parts.js";
 
 const lampAt = (y) => ({ ...fanningFrom([-100, y], [0, -36], [0, 36]), rayCount: 6 });
 
@@ -10,7 +10,7 @@ export default {
     source("middle", { ...lampAt(0), wavelengthsNm: GREEN }),
     source("top", { ...lampAt(36), wavelengthsNm: RED }),
     source("bottom", { ...lampAt(-36), wavelengthsNm: BLUE }),
-    slit("card", { x: -5, y: 26, count: 0, lengthMm: 52 }),
+    wall("card", { x: -5, y: 26, lengthMm: 52 }),
     lens("lens", { widthMm: 90, idealFocalMm: 50 }),
     screen("screen", { x: 100, lengthMm: 100 }),
   ],

@@ -1,0 +1,7 @@
+import fluorescenceMicroscope from "./fluorescenceMicroscope.js";
+import glowingEdges from "./glowingEdges.js";
+import leaf from "./leaf.js";
+import quinine from "./quinine.js";
+import redCannotMakeGreen from "./redCannotMakeGreen.js";
+
+export default [quinine, redCannotMakeGreen, fluorescenceMicroscope, glowingEdges, leaf];
