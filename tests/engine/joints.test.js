@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { ENDED, trace, traceRays } from "../../modules/engine/index.js";
+import { ENDED, traceRays } from "../../modules/engine/index.js";
 import {
   assertNear,
   assertReads,
