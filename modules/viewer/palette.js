@@ -1,7 +1,7 @@
 // Every colour of the bench. Surfaces are in linear light, as [r, g, b] from 0 to 1.
 
 export const ROOM = [0.0005, 0.0007, 0.0012];
-export const BENCH = [0.038, 0.045, 0.06];
+export const BENCH = [0.044, 0.052, 0.068];
 
 /** `metal` and `gloss` run from 0 to 1. A surface that `emits` ignores the room's light. */
 const finish = (color, metal, gloss, emits = 0) => ({ color, surface: [metal, gloss, emits] });

@@ -1,7 +1,15 @@
 import { clamp, mixedRgb } from "../../drawing/index.js";
 import { cosDeg, sinDeg, toLocal, toWorld } from "../../engine/index.js";
 import { dimmed, fromBytes } from "../palette.js";
-import { apparent, colorOf, evenSteps, stationOf, stepsOf, turned } from "./strokes.js";
+import {
+  apparent,
+  colorOf,
+  evenSteps,
+  sheetBetween,
+  stationOf,
+  stepsOf,
+  turned,
+} from "./strokes.js";
 
 const MOST_BEAMS = 90;
 const HAZE_FROM_INTENSITY = 0.03;
@@ -56,14 +64,6 @@ function paintCone({ rays, color }, box, paint) {
   paint.haze(rows);
 }
 
-const between = (rays, box, colorAt, steps) =>
-  steps.map((t) =>
-    rays.map((ray) => {
-      const { point, left } = stationOf(ray, box, t);
-      return { point: [...point, 0], color: dimmed(colorAt(ray), apparent(ray.intensity) * left) };
-    }),
-  );
-
 /** The light between neighbouring rays of a beam that stays in the plane. */
 function paintSheet({ rays, color }, box, paint) {
   const runs = [[rays[0]]];
@@ -71,8 +71,9 @@ function paintSheet({ rays, color }, box, paint) {
     if (ray.launch === runs.at(-1).at(-1).launch + 1) runs.at(-1).push(ray);
     else runs.push([ray]);
   }
+  const colorAt = ({ intensity }) => dimmed(color, SHEET_STRENGTH * apparent(intensity));
   for (const run of runs.filter(({ length }) => length > 2)) {
-    paint.haze(between(run, box, () => dimmed(color, SHEET_STRENGTH), CONE.steps));
+    paint.haze(sheetBetween(run, box, colorAt, CONE.steps));
   }
 }
 
@@ -83,8 +84,8 @@ function paintSpectrum(beam, box, paint) {
       return;
     for (const ray of rays) {
       const bluer = beam[i].find(({ launch }) => launch === ray.launch);
-      const colorAt = ({ nm }) => dimmed(colorOf(nm), SPECTRUM.strength);
-      if (bluer) paint.spectrum(between([bluer, ray], box, colorAt, stepsOf(ray)));
+      const colorAt = ({ nm, level }) => dimmed(colorOf(nm), SPECTRUM.strength * apparent(level));
+      if (bluer) paint.spectrum(sheetBetween([bluer, ray], box, colorAt, stepsOf(ray)));
     }
   });
 }

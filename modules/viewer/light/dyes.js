@@ -1,14 +1,12 @@
 import { dimmed } from "../palette.js";
 import { groupBy } from "../plan/rays.js";
-import { apparent, colorOf } from "./strokes.js";
+import { apparent, colorOf, shareOf } from "./strokes.js";
 
 const MOST_CLOUDS = 40;
 
-const shareOf = (rays) => rays.reduce((sum, ray) => sum + ray.share, 0);
-
 const glowsOf = (rays) =>
   groupBy(
-    rays.filter((ray) => ray.startsGlow && ray.medium),
+    rays.filter((ray) => ray.isGlow && ray.fanRoot === ray && ray.medium),
     (ray) => ray.medium,
   );
 
@@ -21,15 +19,15 @@ export function paintDyes({ rays, sizes }, paint) {
   const brightness = dyeBrightness(rays);
   for (const glow of glowsOf(rays)) {
     const [{ medium, nm }] = glow;
-    const radiusMm = 1.3 * sizes.halfHeightOf(medium);
+    const radiusMm = Math.min(9 * sizes.gauge, 2 * sizes.halfHeightOf(medium));
     const cellOf = ({ from }) => from.map((value) => Math.round((4 * value) / radiusMm)).join();
     const clouds = groupBy(glow, cellOf)
       .map((cloud) => ({ point: [...cloud[0].from, 0], weight: Math.sqrt(shareOf(cloud)) }))
       .sort((a, b) => b.weight - a.weight)
       .slice(0, Math.ceil(MOST_CLOUDS / brightness.size));
-    const total = clouds.reduce((sum, { weight }) => sum + weight, 0);
+    const overlap = clouds.slice(0, 3).reduce((sum, { weight }) => sum + weight, 0);
     for (const { point, weight } of clouds) {
-      const strength = Math.min(0.9, (3.5 * weight) / total) * brightness.get(medium);
+      const strength = Math.min(0.9, (1.9 * weight) / overlap) * brightness.get(medium);
       paint.glint(point, dimmed(colorOf(nm), strength), { radiusMm });
     }
   }

@@ -1,4 +1,5 @@
 import { toLocal, toWorld } from "../../engine/index.js";
+import { isTarget } from "../../instruments/index.js";
 import { dimmed, whitened } from "../palette.js";
 import { groupBy } from "../plan/rays.js";
 import { apparent, colorOf, evenSteps } from "./strokes.js";
@@ -50,10 +51,11 @@ const peakOf = (rays) =>
 /** Light that stays in the plane lands in a band: a thin one, or a tall one for fringes. */
 function bandRows(rays, { target, halfHeight }, spot) {
   const half = target.props.lengthMm / 2;
-  const least = Math.max((2 * half) / SAMPLES, rays[0].isScattered ? 0 : spot);
+  const least = Math.max((2 * half) / SAMPLES, rays[0].fanRoot ? 0 : spot);
   const patches = patchesOf(rays, (ray) => toLocal(target, ray.to)[1], least);
-  const profile = profileOf(patches, -half, half, SAMPLES, peakOf(rays));
-  const reach = rays[0].isScattered ? 0.9 * halfHeight : Math.min(halfHeight, 1.6 * spot);
+  const peak = peakOf(rays) ** (rays[0].fanRoot ? 0.5 : 1);
+  const profile = profileOf(patches, -half, half, SAMPLES, peak);
+  const reach = rays[0].fanRoot ? 0.9 * halfHeight : Math.min(halfHeight, 1.6 * spot);
   return SOFT_EDGE.map((strength, row) =>
     profile.map(({ place, color }) => ({
       v: place,
@@ -82,8 +84,7 @@ function discRows(rays, { target, halfHeight }, spot) {
 function paintBlooms(rays, spot, paint) {
   const foci = groupBy(rays, (ray) => `${ray.route} ${ray.nm}`).filter(
     (group) =>
-      !group[0].isScattered &&
-      spread(group.map((ray) => toLocal(ray.target, ray.to)[1])) < 4 * spot,
+      !group[0].fanRoot && spread(group.map((ray) => toLocal(ray.target, ray.to)[1])) < 4 * spot,
   );
   for (const group of foci.slice(0, BLOOM.most)) {
     const { to, nm, source } = group[group.length >> 1];
@@ -97,11 +98,11 @@ function paintBlooms(rays, spot, paint) {
 /** The light on each screen and detector. It shows on both sides, as on ground glass. */
 export function paintLandings({ rays, cones, box, sizes }, paint) {
   const spot = SPOT_RADIUS * box.span;
-  const landed = rays.filter(({ target }) => ["screen", "detector"].includes(target?.kind));
+  const landed = rays.filter(({ target }) => target && isTarget(target));
   for (const onTarget of groupBy(landed, (ray) => ray.target)) {
     const [{ target }] = onTarget;
     const face = { target, halfHeight: sizes.halfHeightOf(target) };
-    for (const group of groupBy(onTarget, (ray) => `${ray.isScattered} ${ray.source.id}`)) {
+    for (const group of groupBy(onTarget, (ray) => `${Boolean(ray.fanRoot)} ${ray.source.id}`)) {
       const rows = (cones.isTurned(group[0]) ? discRows : bandRows)(group, face, spot);
       for (const u of [-sizes.skin, sizes.skin]) {
         const onFace = ({ v, z, color }) => ({ point: [...toWorld(target, [u, v]), z], color });

@@ -1,11 +1,13 @@
 import { wavelengthRgb } from "../../drawing/index.js";
 import { toLocal, toWorld } from "../../engine/index.js";
-import { fromBytes } from "../palette.js";
+import { dimmed, fromBytes } from "../palette.js";
 import { along, reachOf } from "../plan/extent.js";
 
-export const FADE_STEPS = 6;
+const FADE_STEPS = 6;
 
 export const colorOf = (nm) => fromBytes(wavelengthRgb(nm));
+
+export const shareOf = (rays) => rays.reduce((sum, ray) => sum + ray.share, 0);
 
 /** How bright a linear level of light looks. */
 export const apparent = (level) => Math.min(1, level) ** 0.42;
@@ -30,3 +32,22 @@ export function turned(source, point, angle) {
   const [u, v] = toLocal(source, point);
   return [...toWorld(source, [u, v * Math.cos(angle)]), v * Math.sin(angle)];
 }
+
+/** A ray as stations of `{point, color}`, turned by `angle` about its source's axis. */
+export const strokeOf = (ray, box, strength, angle = 0) =>
+  stepsOf(ray).map((t) => {
+    const { point, left } = stationOf(ray, box, t);
+    return {
+      point: turned(ray.source, point, angle),
+      color: dimmed(colorOf(ray.nm), left * strength),
+    };
+  });
+
+/** Rows of stations across rays that run side by side. */
+export const sheetBetween = (rays, box, colorAt, steps) =>
+  steps.map((t) =>
+    rays.map((ray) => {
+      const { point, left } = stationOf(ray, box, t);
+      return { point: [...point, 0], color: dimmed(colorAt(ray), left) };
+    }),
+  );

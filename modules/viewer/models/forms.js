@@ -1,4 +1,13 @@
-import { BoxGeometry, ExtrudeGeometry, LatheGeometry, PlaneGeometry, Shape, Vector2 } from "three";
+import {
+  BoxGeometry,
+  ExtrudeGeometry,
+  LatheGeometry,
+  Path,
+  PlaneGeometry,
+  Shape,
+  ShapeGeometry,
+  Vector2,
+} from "three";
 import { toCreasedNormals } from "three/addons/utils/BufferGeometryUtils.js";
 
 // Geometry in an element's own frame: x is u, y is v, and z is up.
@@ -47,6 +56,13 @@ export function block(...spans) {
 /** An upright rectangle across u. */
 export const pane = (u, halfWidth, halfHeight) =>
   new PlaneGeometry(2 * halfHeight, 2 * halfWidth).rotateY(Math.PI / 2).translate(u, 0, 0);
+
+/** The same at u = 0, with a round hole in the middle. */
+export function piercedPane(halfWidth, halfHeight, radius) {
+  const shape = new Shape(vectors(frameAt(0, halfWidth, halfHeight).map(([, v, z]) => [z, v])));
+  shape.holes.push(new Path().absarc(0, 0, radius, 0, FULL_TURN));
+  return new ShapeGeometry(shape).rotateY(Math.PI / 2);
+}
 
 /** An upright disc across u. */
 // prettier-ignore

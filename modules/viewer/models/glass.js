@@ -105,10 +105,10 @@ export function buildMedium(kit, element) {
   let look = lookOf(glass);
   if (fluorescent) {
     const tint = colorOf(emissionNm);
-    look = { tint, body: 0.06 + 0.12 * kit.glow, opacity: 0.12, edges: 1 + 0.7 * kit.glow };
+    look = { tint, body: 0.03 + 0.07 * kit.glow, opacity: 0.12, edges: 0.8 + 0.9 * kit.glow };
   } else if (absorptionPerMm > 0) {
     const tint = absorbBandNm ? fromHex(tintOutside(absorbBandNm, PALETTES.dark)) : TINTS.smoke;
-    look = { tint, body: 0.11, opacity: 0.16 };
+    look = { tint, body: 0.055, opacity: 0.12 };
   }
   buildBlock(kit, element, look);
 }

@@ -1,7 +1,7 @@
 import { clamp } from "../../drawing/index.js";
 import { shapeOf } from "../../engine/index.js";
 import { FINISHES, TINTS } from "../palette.js";
-import { around, band, block, frameAt, hoop, pane, turn } from "./forms.js";
+import { around, band, block, frameAt, hoop, pane, piercedPane, turn } from "./forms.js";
 import { edgeOf, halfOf } from "./glass.js";
 import { cradle, edgeClamp } from "./holders.js";
 
@@ -75,6 +75,14 @@ export function buildSlit(kit, element) {
   const depth = around(0.06 * kit.gauge);
   const edge = edgeOf(TINTS.smoke, 0.75);
 
+  if (kit.isRound && kit.halfHeight < half) {
+    kit.solid(
+      piercedPane(half, kit.halfHeight, Math.min(widthMm / 2, 0.9 * kit.halfHeight)),
+      FINISHES.blackened,
+    );
+    kit.edge(frameAt(0, half, kit.halfHeight), edge);
+    return edgeClamp(kit, depth, half, kit.halfHeight);
+  }
   if (kit.isRound) {
     const opening = Math.min(half, (count * widthMm) / 2);
     kit.solid(band(depth, opening, Math.max(half, 1.02 * opening)), FINISHES.blackened);

@@ -7,6 +7,7 @@ const FRAMED_FROM_INTENSITY = 0.25;
 
 // Light that leaves the scheme runs on for this part of its span, and fades as it goes.
 const RUN_OUT = 0.34;
+const GLOW_RUN_OUT = 0.15;
 const FRAMED_RUN_OUT = 0.12;
 
 export const along = ({ from, heading }, length) => [
@@ -56,6 +57,7 @@ export function extentOf(elements, marked, beams) {
 /** How far a ray is drawn, and from where it fades out. */
 export function reachOf(ray, box) {
   if (ray.target) return { length: distance(ray.from, ray.to), fadesFrom: Infinity };
+  if (ray.isGlow) return { length: GLOW_RUN_OUT * box.span, fadesFrom: 0 };
   const fadesFrom = lengthInside(box, ray);
   return { length: fadesFrom + RUN_OUT * box.span, fadesFrom };
 }
@@ -63,5 +65,5 @@ export function reachOf(ray, box) {
 /** Points that keep the light leaving the scheme in the picture. */
 export const exitPoints = (rays, box) =>
   rays
-    .filter((ray) => !ray.target && !ray.isScattered && ray.intensity >= FRAMED_FROM_INTENSITY)
+    .filter((ray) => !ray.target && !ray.fanRoot && ray.intensity >= FRAMED_FROM_INTENSITY)
     .map((ray) => [...along(ray, Math.max(lengthInside(box, ray), FRAMED_RUN_OUT * box.span)), 0]);

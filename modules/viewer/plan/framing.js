@@ -6,12 +6,10 @@ const FIELD_OF_VIEW_DEG = 24;
 const MARGIN_PT = 10;
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
-const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i).flatMap((yaw) => [
-  yaw,
-  -yaw,
-  180 - yaw,
-]);
-const PITCH_CHANGES_DEG = [-12, -8, -4, 0, 4, 8, 12, 16];
+const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i).flatMap((yaw) => [yaw, -yaw]);
+const PITCH_CHANGES_DEG = [-10, -5, 0, 5, 10];
+const TALL_FRAME_PITCH_DEG = 46;
+const HIGHEST_PITCH_DEG = 52;
 const BEST_BROADSIDE = 0.76;
 
 const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
@@ -65,7 +63,7 @@ function fit(points, yaw, pitch, size) {
 /** Grows with the box around a picture, and with the room that it takes along both diagonals. */
 function fullness(picture) {
   const extent = (x, y) => range(picture, (point) => point[0] * x + point[1] * y);
-  return extent(1, 0) * extent(0, 1) * Math.sqrt(extent(1, 1) * extent(1, -1));
+  return (extent(1, 0) * extent(0, 1)) ** 2.2 * (extent(1, 1) * extent(1, -1)) ** 0.3;
 }
 
 function hides({ element, halfHeight, isOpaque }, point, position) {
@@ -83,16 +81,20 @@ function exposure(faces, position) {
     const toCamera = position.map((value, i) => value - face.point[i]);
     const facing = clamp((2.2 * dot(face.normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
     const isHidden = faces.some((other) => other !== face && hides(other, face.point, position));
-    seen += Math.sqrt(face.halfHeight) * (isHidden ? -1 : Math.max(face.isOpaque ? -1 : 0, facing));
-    all += Math.sqrt(face.halfHeight);
+    seen += face.weight * (isHidden ? -1 : face.isOpaque ? facing : Math.max(facing, -facing / 2));
+    all += face.weight;
   }
   return seen / all || 0;
 }
 
 /** From 0 to 1: how far from end-on the light is seen. Bends and foci show only from the side. */
-function broadside(runs, yaw) {
-  const across = runs.reduce((sum, [x, y]) => sum + Math.abs(x * cosDeg(yaw) - y * sinDeg(yaw)), 0);
-  return across / runs.reduce((sum, run) => sum + Math.hypot(...run), 0) || 1;
+function broadside(runs, yaw, pitch) {
+  const [cos, sin, tilt] = [cosDeg(yaw), sinDeg(yaw), sinDeg(pitch) ** 2];
+  const seen = runs.reduce(
+    (sum, [x, y]) => sum + Math.hypot(x * cos - y * sin, tilt * (x * sin + y * cos)),
+    0,
+  );
+  return seen / runs.reduce((sum, run) => sum + Math.hypot(...run), 0) || 1;
 }
 
 /** Of many points, those that stand furthest out. Only they can touch the frame. */
@@ -113,14 +115,25 @@ export function openingView({ points, faces, runs, pitchDeg }, size) {
   // Posts must be in the picture, but it is the optics that should fill it.
   const top = greatest(points, (point) => point[2]);
   const optics = outline.map(([x, y, z]) => [x, y, z < -top ? 0 : z]);
-  const views = YAWS_DEG.flatMap((yaw) => {
-    const angled = Math.min(BEST_BROADSIDE, broadside(runs, yaw));
-    return PITCH_CHANGES_DEG.map((change) => {
-      const { position, target, project } = fit(outline, yaw, pitchDeg + change, size);
-      const ease = (yaw > 0 ? 2 : 1) / (1 + (change / 18) ** 2 + Math.min(2.5, (yaw / 80) ** 4));
-      const clarity = (1.15 + exposure(faces, position)) * angled ** 1.8;
-      return { position, target, merit: fullness(optics.map(project)) * ease * clarity };
-    });
-  });
-  return views.reduce((best, view) => (view.merit > best.merit ? view : best));
+  const tallness = clamp(size.height / size.width - 1, 0, 1);
+  const bestPitch = pitchDeg + tallness * (TALL_FRAME_PITCH_DEG - pitchDeg);
+
+  function viewFrom(yaw, change) {
+    const pitch = Math.min(HIGHEST_PITCH_DEG, bestPitch + change);
+    const { position, target, project } = fit(outline, yaw, pitch, size);
+    const shown = exposure(faces, position);
+    const clarity = (1.15 + shown) * Math.min(BEST_BROADSIDE, broadside(runs, yaw, pitch)) ** 3;
+    const ease = (yaw > 0 ? 2 : 1) / (1 + (change / 14) ** 2);
+    return { position, target, shown, merit: fullness(optics.map(project)) * clarity * ease };
+  }
+  const bestOf = (yaws) =>
+    yaws
+      .flatMap((yaw) => PITCH_CHANGES_DEG.map((change) => viewFrom(yaw, change)))
+      .reduce((best, view) => (view.merit > best.merit ? view : best));
+
+  // From the near side, left and right are as on the board. The far side must be much better.
+  const near = bestOf(YAWS_DEG);
+  const far = near.shown < 0 ? bestOf(YAWS_DEG.map((yaw) => 180 - yaw)) : near;
+  const { position, target } = far.merit > 1.5 * near.merit ? far : near;
+  return { position, target };
 }

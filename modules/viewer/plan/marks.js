@@ -3,9 +3,9 @@ import { distance, midpoint, nearest } from "../../editing/index.js";
 import { outlineOf, toLocal } from "../../engine/index.js";
 import { findImages } from "../../instruments/index.js";
 import { boxAround } from "./extent.js";
+import { UPRIGHT_KINDS } from "./sizes.js";
 
-const UPRIGHT = ["lens", "mirror", "filter", "slit", "screen", "detector"];
-const NAMES_WITHIN_GAUGES = 11;
+const NAMES_WITHIN_GAUGES = 14;
 const MOST_IMAGES = 8;
 const MOST_CAPTIONED_IMAGES = 3;
 
@@ -25,7 +25,10 @@ function imageMarks({ images: showsExtensions, objectArrows }, trace) {
     .filter(({ foot }) => foot)
     .map(({ foot, point, isReal = true }) => lineOf([foot, point], isReal ? "real" : "virtual"));
   return {
-    lines: [...(showsExtensions ? extensions : []), ...(objectArrows ? arrows : [])],
+    lines: [
+      ...(showsExtensions ? extensions : []),
+      ...(objectArrows ? arrows : images.map(({ point }) => lineOf([point], "spot"))),
+    ],
     captions: (images.length > MOST_CAPTIONED_IMAGES ? [] : images).map(({ point, isReal }) => ({
       point: onBoard(point),
       text: isReal ? "Real image" : "Virtual image",
@@ -54,7 +57,7 @@ export function marksOf({ annotations, overlays }, trace, angleUnit) {
 /** On the board a part is named beside its rim. On the bench, that place is above it. */
 export function pinToParts(captions, elements, sizes) {
   const parts = elements
-    .filter(({ kind }) => UPRIGHT.includes(kind))
+    .filter(({ kind }) => UPRIGHT_KINDS.includes(kind))
     .map((element) => ({ element, half: boxAround(outlineOf(element).flat()).size[1] / 2 }));
   const partOf = ({ point, isPinned }) => {
     const gapTo = ({ element, half }) => {

@@ -16,61 +16,64 @@ function orderOf(elements, trace, i) {
   return Math.round((turn * props.pitchMm) / (trace.wavelengthNm[i] * MM_PER_NM));
 }
 
+function rayOf(trace, i, level) {
+  const { elements } = trace;
+  return {
+    index: i,
+    from: [trace.x1[i], trace.y1[i]],
+    to: [trace.x2[i], trace.y2[i]],
+    heading: headingOf(trace, i),
+    nm: trace.wavelengthNm[i],
+    level,
+    intensity: trace.intensity[i],
+    share: trace.share[i],
+    kept: trace.endShare[i] / trace.share[i] || 0,
+    source: elements[trace.source[i]],
+    medium: elements[trace.medium[i]],
+    target: elements[trace.element[i]],
+  };
+}
+
 /**
- * The segments of a trace that are bright enough to see, brightest first. Those with one `route`
- * left one source and met the same faces in the same way. A ray `isScattered` when it is one of
- * the many in a glow or a fringe pattern.
+ * The segments of a trace that can be seen, brightest first. Each also has:
+ *   launch   which of its source's rays it began as
+ *   route    the same for rays that left one source and met the same faces in the same way
+ *   fanRoot  in a glow (`isGlow`) or a fringe pattern, the ray of the fan that it began as
  */
 export function visibleRays(trace, brightness) {
   const { elements } = trace;
   const levelOf = createExposure(elements, trace, brightness);
   const routes = new Map();
-  const routeOf = new Int32Array(trace.count);
-  const glows = new Uint8Array(trace.count);
-  const launchOf = new Uint8Array(trace.count);
   const launched = elements.map(() => 0);
-  const rays = [];
+  const rays = Array(trace.count).fill(null);
 
   for (let i = 0; i < trace.count; i++) {
-    const parent = trace.parent[i];
+    const parent = rays[trace.parent[i]];
     const began = trace.began[i];
-    glows[i] = began === BEGAN.FLUORESCED || glows[parent];
-    const source = elements[trace.source[i]];
-    const { rayCount, wavelengthsNm } = source.props;
-    // A source launches all the wavelengths of one ray before the next ray.
-    launchOf[i] =
-      parent < 0 ? launched[trace.source[i]]++ / wavelengthsNm.length : launchOf[parent];
-    const launches = rayCount * wavelengthsNm.length;
-    const isScattered = glows[i] === 1 || trace.share[i] * launches < 0.9 * trace.intensity[i];
     const level = levelOf(i);
-    if (level < FAINTEST_LEVEL && !isScattered) continue;
+    if (parent === null) continue;
+    const isGlow = began === BEGAN.FLUORESCED || Boolean(parent?.isGlow);
+    // A grating's order carries the share that its intensity implies. A fan's ray carries less.
+    const isFringe =
+      began === BEGAN.DIFFRACTED &&
+      trace.share[i] / trace.intensity[i] < (0.9 * parent.share) / parent.intensity;
+    const startsFan = isFringe || began === BEGAN.FLUORESCED;
+    if (parent && level < FAINTEST_LEVEL && !startsFan && !parent.fanRoot) continue;
 
-    const order = began === BEGAN.DIFFRACTED && !isScattered ? orderOf(elements, trace, i) : 0;
-    const origin = parent < 0 ? -1 - trace.source[i] : routeOf[parent];
+    const order = began === BEGAN.DIFFRACTED && !isFringe ? orderOf(elements, trace, i) : 0;
+    const origin = parent?.route ?? -1 - trace.source[i];
     const key = `${origin} ${trace.surface[i]} ${began} ${trace.wave[i]} ${order}`;
     if (!routes.has(key)) routes.set(key, routes.size);
-    routeOf[i] = routes.get(key);
 
-    rays.push({
-      from: [trace.x1[i], trace.y1[i]],
-      to: [trace.x2[i], trace.y2[i]],
-      heading: headingOf(trace, i),
-      nm: trace.wavelengthNm[i],
-      level,
-      intensity: trace.intensity[i],
-      share: trace.share[i],
-      kept: trace.endShare[i] / trace.share[i],
-      source,
-      launch: launchOf[i],
-      route: routeOf[i],
-      medium: elements[trace.medium[i]],
-      target: elements[trace.element[i]],
-      isScattered,
-      isGlow: glows[i] === 1,
-      startsGlow: began === BEGAN.FLUORESCED,
-    });
+    const ray = (rays[i] = rayOf(trace, i, level));
+    // A source launches all the wavelengths of one ray before the next ray.
+    const colours = ray.source.props.wavelengthsNm.length;
+    ray.launch = parent?.launch ?? Math.floor(launched[trace.source[i]]++ / colours);
+    ray.route = routes.get(key);
+    ray.fanRoot = startsFan ? ray : parent?.fanRoot;
+    ray.isGlow = isGlow;
   }
-  return rays.sort((a, b) => b.level - a.level);
+  return rays.filter(Boolean).sort((a, b) => b.level - a.level);
 }
 
 export function groupBy(items, keyOf) {
@@ -85,7 +88,7 @@ export function groupBy(items, keyOf) {
 
 /** The beams among some rays. A beam is a list of colours, each a list of rays side by side. */
 export function beamsOf(rays) {
-  const direct = rays.filter((ray) => !ray.isScattered);
+  const direct = rays.filter((ray) => !ray.fanRoot);
   return groupBy(direct, (ray) => ray.route).map((beam) =>
     groupBy(
       beam.sort((a, b) => a.nm - b.nm || a.launch - b.launch),

@@ -11,6 +11,8 @@ import {
 } from "../../engine/index.js";
 import { boxAround } from "./extent.js";
 
+export const UPRIGHT_KINDS = ["lens", "mirror", "filter", "slit", "screen", "detector"];
+
 const NESTED_HEIGHT = 0.9;
 const LIT_FROM_SHARE = 0.02;
 
@@ -60,7 +62,7 @@ export function chooseSizes({ elements, rays, box, cones }) {
   function isRound(element) {
     const { kind, props } = element;
     if (kind === "lens" || props.curvatureMm || props.holeMm) return true;
-    if (kind === "filter" && props.lengthMm < 0.45 * box.span) return true;
+    if (kind === "filter" && props.lengthMm < 0.36 * box.span) return true;
     const mayBeRound = ["source", "mirror", "filter", "slit"].includes(kind);
     return mayBeRound && Boolean(cones.parts.get(element)?.isCentred);
   }
@@ -71,7 +73,13 @@ export function chooseSizes({ elements, rays, box, cones }) {
       return Math.max(coneRadius, blockHalfHeight * NESTED_HEIGHT ** hosts.get(element).length);
     }
     const halfWidth = localBox(element).size[1] / 2;
-    return isRound(element) ? halfWidth : Math.min(halfWidth, Math.max(coneRadius, 7.5 * gauge));
+    const needed = Math.min(halfWidth, Math.max(coneRadius, 7.5 * gauge));
+    // As a disc, a wide plate with a small hole would hide what is behind it.
+    const isPinhole =
+      element.kind === "slit" &&
+      element.props.count === 1 &&
+      halfWidth > 2 * Math.max(needed, element.props.widthMm);
+    return isRound(element) && !isPinhole ? halfWidth : needed;
   }
 
   const halfHeights = new Map(elements.map((element) => [element, ownHalfHeight(element)]));

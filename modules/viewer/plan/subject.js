@@ -1,19 +1,25 @@
-import { directionOf, distance, times } from "../../editing/index.js";
+import { directionOf, distance, headingDeg, plus, times } from "../../editing/index.js";
+import { isTarget } from "../../instruments/index.js";
 import { exitPoints, reachOf } from "./extent.js";
+import { groupBy } from "./rays.js";
+import { UPRIGHT_KINDS } from "./sizes.js";
 
 const MOST_RUNS = 400;
+const RUNS_APART_DEG = 15;
 const MOST_FACES = 12;
-const PITCH_DEG = { cones: 28, sheets: 32, blocks: 43 };
+const PITCH_DEG = { cones: 28, round: 32, low: 40 };
 const CAPTION_HEIGHT_GAUGES = 4;
 
-/** Screens, detectors, mirrors and lenses, each with a normal toward the light if that is on one side. */
-const facesOf = ({ elements, sizes }) =>
+/** The upright parts, each with a normal toward the light if that is on one side. */
+const facesOf = ({ elements, box, sizes }) =>
   elements
-    .filter(({ kind }) => ["screen", "detector", "mirror", "lens"].includes(kind))
+    .filter(({ kind }) => UPRIGHT_KINDS.includes(kind))
     .slice(0, MOST_FACES)
     .map((element) => ({
       element,
-      isOpaque: element.kind === "mirror",
+      isOpaque: element.kind === "mirror" || element.kind === "slit",
+      // Where the light ends up matters most, however small it is.
+      weight: Math.sqrt(isTarget(element) ? box.span / 3 : sizes.halfHeightOf(element)),
       halfHeight: sizes.halfHeightOf(element),
       point: [element.x, element.y, 0],
       normal: [...times(directionOf(element.angleDeg), -sizes.darkSideOf(element)), 0],
@@ -22,7 +28,16 @@ const facesOf = ({ elements, sizes }) =>
 /** Cones look best from the side. What light does in a prism shows only from above. */
 function pitchFor({ elements, cones, sizes }) {
   if (cones.parts.size > 1) return PITCH_DEG.cones;
-  return elements.some(sizes.isBlock) ? PITCH_DEG.blocks : PITCH_DEG.sheets;
+  const isLow = elements.some(sizes.isBlock) || !elements.some(sizes.isRound);
+  return isLow ? PITCH_DEG.low : PITCH_DEG.round;
+}
+
+/** The paths of the light, summed into one [x, y] for each direction that it takes. */
+function runsOf({ rays, box }) {
+  const bearingOf = ({ heading }) => Math.round(headingDeg([0, 0], heading) / RUNS_APART_DEG);
+  return groupBy(rays.slice(0, MOST_RUNS), bearingOf).map((alike) =>
+    alike.map((ray) => times(ray.heading, ray.share * reachOf(ray, box).length)).reduce(plus),
+  );
 }
 
 function markedPoints({ marks, box, sizes }) {
@@ -51,8 +66,6 @@ export function subjectOf(plan, corners) {
     ],
     pitchDeg: pitchFor(plan),
     faces: facesOf(plan),
-    runs: rays
-      .slice(0, MOST_RUNS)
-      .map((ray) => times(ray.heading, ray.share * reachOf(ray, box).length)),
+    runs: runsOf(plan),
   };
 }

@@ -1,5 +1,6 @@
 import { paintBeams } from "../light/beams.js";
 import { paintDyes } from "../light/dyes.js";
+import { paintFans } from "../light/fans.js";
 import { paintLandings } from "../light/landings.js";
 import { paintLines } from "../light/lines.js";
 import { buildElements } from "../models/index.js";
@@ -26,7 +27,7 @@ export function assemble(plan, materials) {
   const elements = hardware.toGroup(materials);
 
   const light = createPainter();
-  for (const paintPart of [paintLines, paintBeams, paintDyes]) paintPart(plan, light);
+  for (const paintPart of [paintLines, paintBeams, paintFans, paintDyes]) paintPart(plan, light);
 
   return {
     elements,

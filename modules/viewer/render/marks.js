@@ -3,6 +3,7 @@ import { Vector3 } from "three";
 import {
   annotationShapes,
   boxesOverlap,
+  circle,
   clamp,
   createFrame,
   fromScreen,
@@ -20,6 +21,7 @@ const { ink, muted, measure } = PALETTES.dark;
 const EDGE_PT = 8;
 const STALK_PT = 9;
 const STEP_PT = 17;
+const SPOT_RADIUS_PT = 3.5;
 const BARB_PT = 6;
 const STEPS_UP = { pinned: [0, 1, 2, 3, -2], centred: [0, 1, -1, 2, -2] };
 
@@ -28,6 +30,7 @@ const LINE_STYLES = {
   ruler: { stroke: measure, strokeOpacity: 0.8, barbs: [90, 90] },
   protractor: { stroke: measure, strokeOpacity: 0.7, dash: [3, 4] },
   extension: { stroke: muted, strokeOpacity: 0.8, dash: [3, 5] },
+  spot: { stroke: ink, strokeWidth: 1.3 },
   real: { stroke: ink, strokeWidth: 1.8, barbs: [0, 30] },
   virtual: { stroke: ink, strokeWidth: 1.8, dash: [3, 5], barbs: [0, 30] },
 };
@@ -39,6 +42,7 @@ function barbAt(tip, tail, angleDeg) {
 
 function lineShapes(points, { barbs, ...style }) {
   if (points.includes(null)) return [];
+  if (points.length === 1) return [circle(points[0], SPOT_RADIUS_PT, style)];
   if (!barbs) return [polyline(points, style)];
   const ends = barbs.map((angleDeg, end) => barbAt(points[end], points[1 - end], angleDeg));
   return [polyline(points, style), polylines(ends, { ...style, dash: null })];

@@ -73,7 +73,7 @@ export const GLASS = {
       float gleam = smoothstep(0.86 - fwidth(tubes), 0.98, tubes) * smoothstep(-0.9, 0.5, r.y);
       vec3 sheen = (0.45 * studio(toEye, n, 0.04) + gleam) * mix(vShade, vec3(1.0), 0.7);
       float depth = 0.6 + 0.22 * tubes + 1.8 * fresnel;
-      vec3 color = vShade * body * depth + polish * sheen * mix(0.12, 0.26, curved);
+      vec3 color = vShade * body * depth + polish * sheen * mix(0.085, 0.26, curved);
       gl_FragColor = vec4(color, opacity + 0.1 * fresnel);
     }`,
 };

@@ -1,0 +1,76 @@
+import { dimmed } from "../palette.js";
+import { groupBy } from "../plan/rays.js";
+import { apparent, colorOf, evenSteps, shareOf, sheetBetween, strokeOf } from "./strokes.js";
+
+// A glow or a fringe pattern is traced as thousands of rays, each too faint to be seen alone.
+
+const GLOW = { lines: 130, level: 0.4, escapingStrength: 0.6, mostStrokes: 900 };
+const FRINGES = { strength: 0.85, mostSheets: 48, steps: evenSteps(3) };
+
+/** A sample of each glow's rays, drawn from end to end as if they carried all of it. */
+function paintGlows(rays, box, paint) {
+  const glows = groupBy(rays, (ray) => ray.source);
+  for (const glow of glows) {
+    const starts = glow.filter((ray) => ray.fanRoot === ray).sort((a, b) => a.index - b.index);
+    const total = shareOf(starts);
+    // This stride does not fall into step with the one that spreads the rays round the circle.
+    const chosen = new Set(
+      starts.filter((ray, i) => (i * Math.SQRT2) % 1 < (GLOW.lines * ray.share) / total),
+    );
+    const drawn = glow.filter((ray) => chosen.has(ray.fanRoot));
+    for (const ray of drawn.slice(0, GLOW.mostStrokes / glows.length)) {
+      const level = (GLOW.level * Math.sqrt(total) * ray.share) / ray.fanRoot.share;
+      const strength = apparent(level) * (ray.target ? 1 : GLOW.escapingStrength);
+      paint.thread(strokeOf(ray, box, strength), 1);
+    }
+  }
+}
+
+/** The unbroken runs of one fan's rays, in order across it. */
+function runsOf(fan) {
+  const [x, y] = fan[0].fanRoot.heading;
+  const bearing = ({ fanRoot: { heading } }) =>
+    Math.atan2(x * heading[1] - y * heading[0], x * heading[0] + y * heading[1]);
+  fan.sort((a, b) => bearing(a) - bearing(b));
+  const gaps = fan.slice(1).map((ray, i) => bearing(ray) - bearing(fan[i]));
+  const runs = [[fan[0]]];
+  gaps.forEach((gap, i) => {
+    if (gap > 3 * Math.min(gaps[i - 1] ?? Infinity, gaps[i + 1] ?? Infinity)) runs.push([]);
+    runs.at(-1).push(fan[i + 1]);
+  });
+  return runs.filter(({ length }) => length > 2);
+}
+
+/** Diffracted light as a sheet, with a bright streak for each fringe. */
+function paintFringes(rays, box, paint) {
+  for (const light of groupBy(rays, (ray) => ray.source)) {
+    const fanOf = ({ fanRoot }) => `${fanRoot.nm} ${fanRoot.from}`;
+    const sheets = groupBy(light, (ray) => `${ray.route} ${fanOf(ray)}`).slice(
+      0,
+      FRINGES.mostSheets,
+    );
+    const crowd = new Set(sheets.map(([ray]) => fanOf(ray))).size ** 0.8;
+    const [brightest] = light;
+    const colorAt = ({ nm, share }) =>
+      dimmed(
+        colorOf(nm),
+        (FRINGES.strength / crowd) * Math.sqrt((brightest.intensity * share) / brightest.share),
+      );
+    for (const run of sheets.flatMap(runsOf))
+      paint.haze(sheetBetween(run, box, colorAt, FRINGES.steps));
+  }
+}
+
+export function paintFans({ rays, box }, paint) {
+  const scattered = rays.filter((ray) => ray.fanRoot);
+  paintGlows(
+    scattered.filter((ray) => ray.isGlow),
+    box,
+    paint,
+  );
+  paintFringes(
+    scattered.filter((ray) => !ray.isGlow),
+    box,
+    paint,
+  );
+}
