@@ -87,8 +87,8 @@ export default function RulerSlider({
     if (!scrub.current) return;
     scrub.current = null;
     setScrubStep(null);
-    // A new slider starts from the middle of its travel again.
-    setScrubCount((count) => count + 1);
+    // Only a new slider has its thumb over the ruler again.
+    if (THUMB_SIZE) setScrubCount((count) => count + 1);
     tell?.();
   };
   useOnUnmount(() => finishScrub(onScrubEnd));
