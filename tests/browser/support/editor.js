@@ -83,3 +83,13 @@ export async function choose(page, label, choice) {
 /** A detector's readout, whose accessible name is like "Detector: 50.0%". */
 export const readout = (page, name = "Detector") =>
   page.getByRole("group", { name: startingWith(`${name}:`) });
+
+/** Saves, and reads the elements back from the one scheme in the browser's storage. */
+export async function savedElements(page) {
+  await press(button(page, "Save"));
+  await expect(page.getByText("On this device", { exact: true })).toBeAttached();
+  const stored = await page.evaluate(() =>
+    Object.entries(localStorage).find(([key]) => key.includes("scheme:")),
+  );
+  return JSON.parse(stored[1]).elements;
+}

@@ -1,0 +1,80 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { dragOnBoard, layOutBoard, tapBoard } from "./support/board.js";
+import { renderApp } from "./support/renderApp.jsx";
+
+// The board and the notices set timers, which would otherwise fire between the steps of a test.
+jest.useFakeTimers();
+
+const button = (name) => screen.getByRole("button", { name });
+const press = (name) => fireEvent.press(button(name));
+
+async function build(...presets) {
+  const haptics = { tick: jest.fn(), thud: jest.fn(), success: jest.fn(), failure: jest.fn() };
+  await renderApp({ haptics });
+  fireEvent.press(screen.getByRole("tab", { name: "Studio" }));
+  fireEvent.press((await screen.findAllByRole("button", { name: "New scheme" }))[0]);
+  await layOutBoard();
+  for (const [kind, preset] of presets) {
+    press("Add element");
+    fireEvent.press(screen.getByRole("tab", { name: kind }));
+    press(`Add ${preset}`);
+  }
+  return { haptics };
+}
+
+function setField(label, text) {
+  press(new RegExp(`^${label}:`));
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  fireEvent(screen.getByLabelText(label), "submitEditing");
+}
+
+test("crossed polarizers darken the detector, until one is dragged out of the beam", async () => {
+  await build(
+    ["Source", "Laser"],
+    ["Filter", "Polarizer"],
+    ["Filter", "Polarizer"],
+    ["Detector", "Detector"],
+  );
+  expect(screen.getByLabelText("Detector: 50.0%")).toBeOnTheScreen();
+  await tapBoard([20, 0]);
+  setField("Axis", "90");
+  expect(screen.getByLabelText("Detector: 0.0%")).toBeOnTheScreen();
+
+  // prettier-ignore
+  await dragOnBoard([[20, 0], [20, 30], [20, 50]]);
+  expect(screen.getByLabelText("Detector: 50.0%")).toBeOnTheScreen();
+  press("Undo");
+  expect(screen.getByLabelText("Detector: 0.0%")).toBeOnTheScreen();
+});
+
+test("a lens keeps its width when given one that its faces cannot span", async () => {
+  await build(["Lens", "Biconvex"]);
+  setField("Width", "121");
+  expect(screen.getByRole("alert")).toHaveTextContent(/twice the radius/);
+  expect(screen.getByLabelText("Width")).toHaveDisplayValue("40");
+});
+
+test("a number left in a field counts, though a tap elsewhere does not blur it", async () => {
+  await build(["Lens", "Biconvex"]);
+  fireEvent.changeText(screen.getByLabelText("Focal length"), "80,5");
+  press(/^Width:/);
+  expect(button("Focal length: 80.5 mm")).toBeOnTheScreen();
+});
+
+test("the ruler ticks at each step of a scrub, and answers a screen reader", async () => {
+  const { haptics } = await build(["Filter", "Polarizer"]);
+  haptics.tick.mockClear();
+  const track = screen.getByTestId("ruler-track", { includeHiddenElements: true });
+  fireEvent(track, "slidingStart", 200);
+  for (const position of [215, 214, 213, 213, 212]) fireEvent(track, "valueChange", position);
+  fireEvent(track, "slidingComplete", 212);
+  expect(haptics.tick).toHaveBeenCalledTimes(3);
+
+  const ruler = screen.getByRole("adjustable", { name: "Axis ruler" });
+  fireEvent(ruler, "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+  expect(ruler).toHaveAccessibilityValue({ text: "4°" });
+  press("Undo");
+  press("Undo");
+  expect(ruler).toHaveAccessibilityValue({ text: "0°" });
+});
