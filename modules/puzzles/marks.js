@@ -11,12 +11,10 @@ import {
 import { originOf, plus, times } from "../editing/index.js";
 import { shapeOf, worldOutlineOf } from "../engine/index.js";
 import { cornersOfBox } from "./geometry.js";
+import { readingSpots } from "./readingSpots.js";
 import { isLit } from "./shot.js";
 
 const HATCH_PITCH_MM = 5;
-const SHARE_OFFSET_PT = 11;
-// A share is written outside the walls that often stand round a target.
-const HOOD_REACH_MM = 9;
 // prettier-ignore
 const TICK = [[-0.42, 0.02], [-0.12, 0.32], [0.44, -0.3]];
 
@@ -45,7 +43,7 @@ export function percentOf(share) {
   return `${tenths >= 100 ? Math.floor(tenths / 10) : tenths / 10}%`;
 }
 
-function targetMarks(target, share, bounds, frame) {
+function targetMarks(target, share, spot, frame) {
   const centre = toScreen(frame, originOf(target));
   const radius = target.radiusMm * frame.zoom;
   const { ink, success, warning } = frame.colors;
@@ -54,10 +52,7 @@ function targetMarks(target, share, bounds, frame) {
   const bullseye = (color) => [ring(color), circle(centre, radius * 0.3, { fill: color })];
   if (share === undefined) return bullseye(ink);
 
-  const offset = Math.max(radius, HOOD_REACH_MM * frame.zoom) + SHARE_OFFSET_PT;
-  const hasRoomBelow = (target.y - bounds.bottom) * frame.zoom > offset;
-  const beside = plus(centre, [0, hasRoomBelow ? offset : -offset]);
-  const reading = (fill) => text(frame, beside, percentOf(share), { fill });
+  const reading = (fill) => text(frame, toScreen(frame, spot), percentOf(share), { fill });
   if (!isLit(share)) return [...bullseye(warning), reading(warning)];
   const tick = TICK.map((point) => plus(centre, times(point, radius)));
   return [
@@ -68,14 +63,18 @@ function targetMarks(target, share, bounds, frame) {
   ];
 }
 
-export const boardMarks = ({ bounds, closed, targets }, shares, frame) => [
-  polygon(onScreen(frame, cornersOfBox(bounds)), {
-    stroke: frame.colors.muted,
-    strokeOpacity: 0.3,
-  }),
-  ...closed.flatMap((box) => closedArea(box, frame)),
-  ...targets.flatMap((target, i) => targetMarks(target, shares?.[i], bounds, frame)),
-];
+export function boardMarks(puzzle, shares, frame) {
+  const { bounds, closed, targets } = puzzle;
+  const spots = shares && readingSpots(puzzle);
+  return [
+    polygon(onScreen(frame, cornersOfBox(bounds)), {
+      stroke: frame.colors.muted,
+      strokeOpacity: 0.3,
+    }),
+    ...closed.flatMap((box) => closedArea(box, frame)),
+    ...targets.flatMap((target, i) => targetMarks(target, shares?.[i], spots?.[i], frame)),
+  ];
+}
 
 export const aimMarks = (lines, frame) =>
   lines.map(({ points, intensity }) =>

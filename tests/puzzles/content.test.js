@@ -5,6 +5,7 @@ import { chapters, puzzles } from "../../app/content/puzzles/index.js";
 import { distance, originOf } from "../../modules/editing/index.js";
 import { toWorld, worldOutlineOf } from "../../modules/engine/index.js";
 import {
+  fireBeam,
   isInBox,
   nearestFreePlace,
   studioScheme,
@@ -20,7 +21,8 @@ const pointsOf = ({ board, targets }) => [
   ...targets.map(originOf),
 ];
 
-test("each chapter has six routes and two predictions", () => {
+test("each of the eight chapters has six routes and two predictions", () => {
+  assert.equal(chapters.map(({ number }) => number).join(""), "12345678");
   for (const chapter of chapters) {
     const count = (wanted) => chapter.puzzles.filter(({ type }) => type === wanted).length;
     assert.deepEqual([count("route"), count("predict")], [6, 2], chapter.id);
@@ -36,8 +38,8 @@ test("no id or title is used twice", () => {
 
 test("each puzzle has a short title, a one-line goal, staged hints and a lesson", () => {
   for (const { id, title, goal, hints, lesson } of puzzles) {
-    assert.ok(title.length <= 22, `${id}: the title is too long`);
-    assert.ok(goal.length <= 48, `${id}: the goal is too long`);
+    assert.ok(title.length <= 18, `${id}: the title is too long`);
+    assert.ok(goal.length <= 42, `${id}: the goal is too long`);
     assert.ok(hints.length >= 2, `${id}: too few hints`);
     for (const sentence of [goal, ...hints, lesson]) assert.match(sentence, /^\S.*[.?]$/, id);
   }
@@ -55,11 +57,17 @@ test("each board has one source, is locked, and fits a 360-point phone", () => {
   }
 });
 
-test("a toolkit holds at most five pieces, and the board has room for each", () => {
+test("a toolkit holds at most five pieces, and none wins just where a tap sets it down", () => {
   for (const puzzle of routes) {
     const kit = toolkitPieces(puzzle);
     assert.ok(kit.flat().length <= 5, puzzle.id);
-    for (const [piece] of kit) assert.ok(nearestFreePlace(puzzle, [], piece), puzzle.id);
+    for (const [piece] of kit) {
+      assert.equal(
+        fireBeam(puzzle, [nearestFreePlace(puzzle, [], piece)]).solved,
+        false,
+        puzzle.id,
+      );
+    }
   }
 });
 

@@ -2,6 +2,7 @@
 // A part is `{kind, label, props}`: an element that has no place yet.
 import { distance, headingDeg, midpoint, minus, roundTo } from "../../../modules/editing/index.js";
 import { toWorld } from "../../../modules/engine/index.js";
+import { WHITE_LIGHT_NM } from "../../../modules/materials/index.js";
 import { along } from "../examples/parts.js";
 
 export const RED = 640;
@@ -9,7 +10,12 @@ export const GREEN = 532;
 export const BLUE = 470;
 
 export const RED_LIGHT = { wavelengthsNm: [RED] };
+export const BLUE_LIGHT = { wavelengthsNm: [BLUE] };
+export const THREE_COLOURS = { wavelengthsNm: [450, GREEN, RED] };
+export const WHITE_LIGHT = { wavelengthsNm: WHITE_LIGHT_NM };
 export const CYAN_LIGHT = { wavelengthsNm: [495] };
+
+export const polarizedAt = (polAngleDeg) => ({ polarization: "linear", polAngleDeg });
 
 /** A material that treats every colour alike. */
 export const withIndex = (index) => ({ A: index, B: 0 });
@@ -21,7 +27,9 @@ export const part = (kind, label, props) => ({ kind, label, props });
 /** A part that pieces may be pushed into, or a piece that may be laid over other things. */
 export const liquid = (solid) => ({ ...solid, isLiquid: true });
 
-export const mirror = (lengthMm = 24) => part("mirror", "Mirror", { lengthMm });
+const SHEET_MM = 24;
+
+export const mirror = (lengthMm = SHEET_MM) => part("mirror", "Mirror", { lengthMm });
 
 /** Coated, so that no reflection off a face can stand in for a mirror. */
 export const prism = (label, apexDeg, sideMm, props) =>
@@ -51,6 +59,54 @@ export const idealLens = (idealFocalMm, widthMm) => part("lens", "Lens", { ideal
 
 /** Behind it, a target needs 5% ÷ `transmittance` of the light. */
 export const darkGlass = (transmittance) => part("filter", "Dark glass", { transmittance });
+
+const colourFilter = (label, passBandNm, props) =>
+  part("filter", label, { passBandNm, lengthMm: SHEET_MM, ...props });
+
+export const RED_FILTER = colourFilter("Red filter", [600, 720]);
+export const GREEN_FILTER = colourFilter("Green filter", [505, 560]);
+export const BLUE_FILTER = colourFilter("Blue filter", [400, 495]);
+
+/** It passes one band and reflects the rest. */
+export const dichroic = (label, passBandNm, lengthMm = SHEET_MM) =>
+  colourFilter(label, passBandNm, { dichroic: true, lengthMm });
+
+export const grating = (linesPerMm) =>
+  part("slit", `${linesPerMm} lines/mm`, {
+    count: linesPerMm * SHEET_MM,
+    pitchMm: 1 / linesPerMm,
+    widthMm: 0.5 / linesPerMm,
+    lengthMm: SHEET_MM,
+  });
+
+export const splitter = (reflectance, lengthMm = SHEET_MM) =>
+  part("mirror", `${Math.round(100 * reflectance)}% mirror`, { lengthMm, reflectance });
+
+export const polarizer = (axisDeg, props) =>
+  part("filter", `Polarizer ${axisDeg}°`, {
+    mode: "polarizer",
+    axisDeg,
+    lengthMm: SHEET_MM,
+    ...props,
+  });
+
+const wavePlate = (label, retardanceDeg) =>
+  part("filter", label, { mode: "waveplate", axisDeg: 45, retardanceDeg, lengthMm: SHEET_MM });
+
+export const QUARTER_WAVE = wavePlate("Quarter-wave plate", 90);
+export const HALF_WAVE = wavePlate("Half-wave plate", 180);
+
+/** Long enough to part its two rays by almost 9 mm. */
+export const CALCITE = part("crystal", "Calcite", { thicknessMm: 80, widthMm: 28 });
+
+/** The props of a medium that takes in blue and ultraviolet light and glows at `emissionNm`. */
+export const dyed = (emissionNm, absorptionPerMm) => ({
+  fluorescent: true,
+  emissionNm,
+  absorptionPerMm,
+  absorbBandNm: [300, 500],
+  quantumYield: 0.97,
+});
 
 export const WALL = part("slit", "Wall", { count: 0 });
 export const SCREEN = part("screen", "Screen");
@@ -109,7 +165,7 @@ export function hood([x, y], facingDeg, { widthMm = 16, depthMm = 10, window } =
   // prettier-ignore
   const corners = [[depthMm, half], [-half, half], [-half, -half], [depthMm, -half]]
     .map((corner) => toWorld({ x, y, angleDeg: facingDeg }, corner));
-  return [...wall(...corners), ...(window ? [between(window, corners[3], corners[0])] : [])];
+  return [...wall(...corners), ...(window ? [between(window, corners[0], corners[3])] : [])];
 }
 
 /** One ray, green unless `props` say otherwise. */

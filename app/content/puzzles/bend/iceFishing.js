@@ -6,7 +6,7 @@ const MIRROR = mirror();
 export default routePuzzle({
   id: "ice-fishing",
   title: "Ice fishing",
-  goal: "Reach the target through the hole in the ice.",
+  goal: "Hit the target through the ice hole.",
   hints: [
     "A beam aimed straight at the target passes underneath it.",
     "Light dives more steeply once it is in the water.",

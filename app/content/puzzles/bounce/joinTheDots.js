@@ -6,7 +6,7 @@ const MIRROR = mirror();
 export default routePuzzle({
   id: "join-the-dots",
   title: "Join the dots",
-  goal: "Light all four with as few mirrors as you can.",
+  goal: "Light all four, using few mirrors.",
   hints: [
     "Light passes through a target and carries on.",
     "Any two targets lie on a straight line. Follow such lines back to the beam.",

@@ -6,7 +6,7 @@ const LENS = lens(60, 52);
 export default routePuzzle({
   id: "burning-glass",
   title: "Burning glass",
-  goal: "Gather enough light to beat the dark glass.",
+  goal: "Gather light to beat the dark glass.",
   hints: [
     "The dark glass passes so little that the target needs most of the beam.",
     "A lens brings parallel rays together one focal length behind it.",

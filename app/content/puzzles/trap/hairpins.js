@@ -6,7 +6,7 @@ const PRISM = prism("90° prism", 90, 36);
 export default routePuzzle({
   id: "hairpins",
   title: "Hairpins",
-  goal: "Take both bends with as few prisms as you can.",
+  goal: "Take both bends, using few prisms.",
   hints: [
     "Two prisms make a U-turn. So can one.",
     "Go in square to the long face, to one side of its middle.",

@@ -15,11 +15,11 @@ export default routePuzzle({
   lesson:
     "Every ray that enters the end of a glass rod meets its sides beyond the critical angle. It keeps its slant, and leaves upward or downward by the number of bounces.",
   board: [
-    lamp([12, 103], -45, 22, { ...RED_LIGHT, rayCount: 7 }),
-    wall([85, 0], [85, 80]),
-    wall([85, 100], [85, 180]),
+    lamp([12, 83], -45, 22, { ...RED_LIGHT, rayCount: 7 }),
+    wall([85, 0], [85, 60]),
+    wall([85, 80], [85, 180]),
   ],
-  targets: [target([146, 112], 8), target([146, 68], 8)],
+  targets: [target([146, 92], 8), target([146, 48], 8)],
   toolkit: [tool(ROD)],
-  solution: [at(ROD, [75, 90])],
+  solution: [at(ROD, [75, 70])],
 });

@@ -8,7 +8,7 @@ export default routePuzzle({
   title: "No silver",
   goal: "Turn the corner without a mirror.",
   hints: [
-    "Refraction alone cannot turn the beam this far.",
+    "Refraction alone will not turn the beam this far.",
     "From inside, glass is a perfect mirror to light that strikes it at a slant.",
     "Go in square to a short face, so that the beam meets the long face at 45°.",
   ],

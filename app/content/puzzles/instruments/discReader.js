@@ -1,0 +1,48 @@
+import { routePuzzle } from "../define.js";
+import {
+  at,
+  CALCITE,
+  darkGlass,
+  HALF_WAVE,
+  hood,
+  label,
+  laser,
+  lens,
+  mirror,
+  polarizedAt,
+  QUARTER_WAVE,
+  RED_LIGHT,
+  target,
+  tool,
+  wall,
+} from "../parts.js";
+
+export default routePuzzle({
+  id: "disc-reader",
+  title: "Disc reader",
+  goal: "Bring the disc’s echo to the target.",
+  hints: [
+    "The echo retraces its path into the laser, unless something about it has changed.",
+    "Calcite lets 90° light go straight, and shifts 0° light sideways.",
+    "Go through the calcite, then out and back through a quarter-wave plate.",
+  ],
+  lesson:
+    "Two passes through a quarter-wave plate twist the echo by 90°, so a crystal can tell it from the outgoing beam. Disc players part the two by polarization like this.",
+  board: [
+    laser([14, 50], 0, { ...RED_LIGHT, ...polarizedAt(90) }),
+    wall([137, 25], [137, 48.5]),
+    wall([137, 51.5], [137, 75]),
+    at(lens(12, 12), [143, 50]),
+    at(mirror(50), [156.5, 50]),
+    at(mirror(9), [30, 58.7], 45),
+    hood([30, 150], -90, { widthMm: 14, depthMm: 35, window: darkGlass(0.1) }),
+  ],
+  annotations: [
+    label("Polarized at 90°", [32, 28]),
+    label("Disc", [149, 83]),
+    label("Dark glass", [60, 116]),
+  ],
+  targets: [target([30, 150], 4.5)],
+  toolkit: [tool(CALCITE), tool(HALF_WAVE), tool(QUARTER_WAVE)],
+  solution: [at(CALCITE, [80, 55]), at(QUARTER_WAVE, [130, 50])],
+});

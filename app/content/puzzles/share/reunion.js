@@ -1,0 +1,39 @@
+import { routePuzzle } from "../define.js";
+import {
+  area,
+  at,
+  darkGlass,
+  hood,
+  label,
+  laser,
+  mirror,
+  RED_LIGHT,
+  splitter,
+  target,
+  tool,
+} from "../parts.js";
+
+const MIRROR = mirror();
+
+export default routePuzzle({
+  id: "reunion",
+  title: "Reunion",
+  goal: "Bring both halves to the one target.",
+  hints: [
+    "The dark glass needs more than either half can give.",
+    "A second splitter joins the beams, but throws half of each out of its other side.",
+    "The beams need not be joined. They only have to cross on the target.",
+  ],
+  lesson:
+    "A splitter splits whatever it is given, so it makes a poor joiner. Light passes freely through light, though, and beams that arrive from different sides simply add up.",
+  board: [
+    laser([20, 30], 0, RED_LIGHT),
+    at(splitter(0.5, 16), [30, 30], -45),
+    hood([118, 122], -135, { widthMm: 26, depthMm: 9, window: darkGlass(0.06) }),
+  ],
+  closed: [area([0, 15], [40, 45])],
+  annotations: [label("Dark glass", [118, 148])],
+  targets: [target([118, 122], 7)],
+  toolkit: [tool(splitter(0.5)), tool(MIRROR, 3)],
+  solution: [at(MIRROR, [95, 30], -52.5), at(MIRROR, [30, 100], -37.5)],
+});
