@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 
 import { aimedAt } from "../../app/content/examples/parts.js";
-import { assertNear, lengthOf } from "../support/optics.js";
+import { assertNear } from "../support/optics.js";
 import { beamOf } from "./support/beam.js";
 import { checkExample } from "./support/checkExample.js";
 import { threshold } from "./support/threshold.js";
@@ -26,7 +26,7 @@ checkExample("pinhole-camera", ({ bench, figure, says, tries }) => {
 checkExample("two-mirrors", ({ bench, figure, says, tries }) => {
   /** A reflected ray seems to come from as far straight behind it as it has really travelled. */
   function imagesOf(lit) {
-    const travelled = (segment) => (segment ? lengthOf(segment) + travelled(segment.parent) : 0);
+    const travelled = (segment) => (segment ? segment.lengthMm + travelled(segment.parent) : 0);
     const points = lit.segments
       .filter(({ parent }) => parent)
       .map((ray) => aimedAt([ray.x1, ray.y1], ray.headingDeg, travelled(ray.parent)));
@@ -146,7 +146,7 @@ checkExample("optical-fibre", ({ bench, figure, says, tries }) => {
   const endings = ["guided", "gentle", "too-steep"].map((ray) => bench.beam(ray).segments[0].onto);
   assert.deepEqual(endings, ["detector", "detector", "lower-jacket"]);
   const leg = bench.paths("guided")[0][2];
-  says`is ${100 * (lengthOf(leg) / (leg.x2 - leg.x1) - 1)}% longer`;
+  says`is ${100 * (leg.lengthMm / (leg.x2 - leg.x1) - 1)}% longer`;
 
   const stepped = tries("**Index** of Medium 2 to 1.4", { cladding: { Index: 1.4 } });
   says`opens to ${coneDeg(stepped)}°`;

@@ -24,10 +24,11 @@ function assertRoundsTo(measured, written, where) {
 /**
  * The test of one example. `check` gets its `bench` and these, and must account for every number
  * in the note:
- *   figure(measured, "52.04")     the trace gives the textbook figure, to its last digit or a given part
- *   says`a focus ${mm} mm away`   the note has these words, with each value rounded as it is there
- *   marks(…measured)              its rulers and protractors, in order, read these values
- *   tries(words, settings, start) the note suggests this experiment; returns the bench after it
+ *   figure(measured, "52.04", accuracy)  the trace gives the textbook figure: to its last digit,
+ *                                        unless a relative accuracy is given
+ *   says`a focus ${mm} mm away`          the note has these words, and each value, rounded
+ *   marks(…measured)                     its rulers and protractors, in order, read these values
+ *   tries(words, settings, start)        the note suggests this; returns the bench after it
  */
 export function checkExample(id, check) {
   const { title, note, scheme } = examples.find((example) => example.id === id);

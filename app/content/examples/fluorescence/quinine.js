@@ -1,4 +1,4 @@
-import { detector, glass, medium, source } from "../parts.js";
+import { detector, glass, label, medium, source } from "../parts.js";
 
 // prettier-ignore
 const TUMBLER = [[-24, -40], [24, -40], [32, 40], [-32, 40]];
@@ -13,7 +13,7 @@ export default {
       shape: "polygon",
       vertices: TUMBLER,
       glass: glass("water"),
-      absorptionPerMm: 0.04,
+      absorptionPerMm: 0.05,
       absorbBandNm: [290, 385],
       fluorescent: true,
       emissionNm: 450,
@@ -21,7 +21,8 @@ export default {
     }),
     detector("detector", { x: 58, y: 4, lengthMm: 14 }),
   ],
-  overlays: { brightness: 0.3 },
+  annotations: [label("Ultraviolet", [-52, 10]), label("Tonic water", [0, 47])],
+  overlays: { brightness: 0.8 },
   note: `
 Take a glass of tonic water under an ultraviolet lamp and it lights up sky blue. The beam going in,
 which has a wavelength of 350 nm, is invisible to you. The light coming out, at 450 nm, is not.

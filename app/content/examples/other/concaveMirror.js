@@ -25,7 +25,7 @@ between C and the mirror. The focal length is therefore 100 mm, and no index or 
 it.
 
 From there, the mirror obeys the same equation as a lens. The arrow is 300 mm away, so rays near the
-axis meet at 150 mm, in an image half as tall. The outer rays cross a touch sooner.
+axis meet at 150 mm, in an image about half as tall. The outer rays cross a touch sooner.
 
 ## Walk up to it
 

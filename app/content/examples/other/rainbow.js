@@ -1,5 +1,5 @@
 import { WHITE_LIGHT_NM } from "../../../../modules/materials/index.js";
-import { aimedAt, along, glass, medium, screen, source } from "../parts.js";
+import { aimedAt, along, glass, label, medium, screen, source } from "../parts.js";
 
 export default {
   id: "rainbow",
@@ -15,6 +15,7 @@ export default {
     medium("drop", { shape: "disc", widthMm: 80, glass: glass("water") }),
     screen("ground", { x: -188, y: -112, angleDeg: -90, lengthMm: 56 }),
   ],
+  annotations: [label("Sunlight", [-104, 44]), label("Raindrop", [14, -56])],
   overlays: { brightness: 1 },
   note: `
 Most of the sunlight that enters a raindrop goes out through the back. A few per cent reflects there

@@ -1,4 +1,4 @@
-import { crystal, GREEN, screen, source } from "../parts.js";
+import { crystal, GREEN, label, screen, source } from "../parts.js";
 
 export default {
   id: "calcite",
@@ -9,6 +9,7 @@ export default {
     crystal("calcite", { thicknessMm: 130, widthMm: 90 }),
     screen("screen", { x: 102, y: -7, lengthMm: 60 }),
   ],
+  annotations: [label("Ordinary", [34, 9]), label("Extraordinary", [26, -23])],
   overlays: { polarization: true },
   note: `
 Lay a clear piece of calcite on a printed page and every letter appears twice. This is why.

@@ -27,7 +27,7 @@ way about.
 
 At the joint, one polarization feels that it is entering denser glass, and bends one way. The other
 feels that it is entering thinner glass, and bends the opposite way. They leave as a tidy fork, 7.2°
-wide, with 45% of the lamp's light in each prong.
+wide, with 45% of the lamp's light in each prong. One prong vibrates level, and the other upright.
 
 Astronomers use the fork to measure how polarized a star's light is. A passing wisp of cloud dims
 both beams together, so their ratio can be trusted even when their brightness cannot. Some

@@ -26,7 +26,7 @@ head: the bend is the angle of the wedge times (n − 1), where n is the index. 
 with an index of 1.5, that is simply half the wedge.
 
 These wedges are 4°, 8° and 16°, and they bend their rays by 2.0°, 4.0° and 8.1°, always towards the
-thick end. The rulers show how far each spot has dropped. The rule works because the sine of a small
+thick end. The rulers show how far each spot has moved. The rule works because the sine of a small
 angle is almost proportional to the angle, and in the last wedge you can see it just beginning to
 fail.
 
