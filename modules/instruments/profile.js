@@ -12,13 +12,13 @@ const SHADOW_RATIO = 2;
 const isOfFan = ({ share, intensity, parent }, i) =>
   share[i] / intensity[i] < (0.99 * share[parent[i]]) / intensity[parent[i]];
 
-/** Rays with equal keys are neighbouring samples of one beam. A grating's orders are separate beams. */
+/** Rays with equal keys are neighbouring samples of one beam. Grating orders and glows stand alone. */
 function beamKey(rays, segment) {
   const { parent, began, source, wavelengthNm } = rays;
   let depth = 0;
   for (let i = segment; parent[i] >= 0; i = parent[i], depth++) {
     if (began[i] === BEGAN.DIFFRACTED) return isOfFan(rays, i) ? `fan ${parent[i]} ${depth}` : i;
-    if (began[i] === BEGAN.FLUORESCED) return `glow ${rays.x1[i]} ${rays.y1[i]} ${depth}`;
+    if (began[i] === BEGAN.FLUORESCED) return i;
   }
   return `${source[segment]} ${wavelengthNm[segment]} ${depth}`;
 }

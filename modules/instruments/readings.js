@@ -2,6 +2,7 @@ import { polarizationOf, traceRays } from "../engine/index.js";
 import { elementName } from "../scheme/index.js";
 import { focalLengths } from "./lensReport.js";
 import { turnDeg } from "./lines.js";
+import { withValueAt } from "./numbers.js";
 import { headingOf, pathFrom } from "./paths.js";
 import { isTarget, landingsOn, measureSpot } from "./spot.js";
 
@@ -29,6 +30,9 @@ const TARGET_READINGS = [
   },
 ];
 
+const withoutGlow = (element) =>
+  element.props.fluorescent ? withValueAt(element, ["props", "quantumYield"], 0) : element;
+
 /** How far the middle ray of a source's middle wavelength is turned, on its brightest path. */
 function beamDeviation(elements, index) {
   const { props, ...source } = elements[index];
@@ -36,7 +40,7 @@ function beamDeviation(elements, index) {
   const rays = traceRays(
     [
       { ...source, props: { ...props, wavelengthsNm, rayCount: 1 } },
-      ...elements.filter(({ kind }) => kind !== "source"),
+      ...elements.filter(({ kind }) => kind !== "source").map(withoutGlow),
     ],
     { budget: ONE_PATH_BUDGET },
   );

@@ -5,6 +5,8 @@ import { distance, nearestOnSegment } from "./lines.js";
 import { endOf, startOf } from "./paths.js";
 import { nearestSegment } from "./probe.js";
 
+const MOST_SEGMENTS_READ = 10_000;
+
 const named = (kind, points) => points.filter(Boolean).map((point) => ({ kind, point }));
 
 function landmarks({ elements, rays }) {
@@ -47,7 +49,8 @@ function lines({ elements, rays, segment, point }) {
  * is within reach. Centres, foci and images come first, then corners and hits, then rays and faces.
  */
 export function snapPoint(point, { elements, rays, reachMm }) {
-  const scene = { elements, rays, point, segment: nearestSegment(rays, point, reachMm) };
+  const brightest = { ...rays, count: Math.min(rays.count, MOST_SEGMENTS_READ) };
+  const scene = { elements, rays, point, segment: nearestSegment(brightest, point, reachMm) };
   for (const candidatesOf of [landmarks, meetings, lines]) {
     let nearest = null;
     let least = reachMm;

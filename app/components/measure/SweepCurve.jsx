@@ -1,9 +1,10 @@
-import { useMemo } from "react";
+import { useMemo, useRef, useState } from "react";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { sweepPlot } from "../../../modules/drawing/index.js";
 import { nearestPoint } from "../../../modules/instruments/index.js";
 import { useLatest } from "../../hooks/useLatest.js";
+import { useNoFling } from "../../hooks/useNoFling.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { shownUnitSize, unitSymbol } from "../../utils/numbers.js";
 import Shapes from "../board/Shapes.jsx";
@@ -21,9 +22,12 @@ function axisUnit(name, unit, angleUnit) {
   return { name: symbol ? `${name} (${symbol})` : name, size };
 }
 
-export default function SweepCurve({ result: { plan, points }, cursor, onScrub }) {
+export default function SweepCurve({ plan, points, cursor, onScrub }) {
   const [angleUnit] = useSetting("angleUnit");
   const { frame, onLayout } = useFigureFrame();
+  const surface = useRef(null);
+  const [isScrubbing, setScrubbing] = useState(false);
+  useNoFling(surface, isScrubbing);
 
   const plot = useMemo(() => {
     const valueUnit = axisUnit(plan.name, plan.number.field.unit, angleUnit);
@@ -38,7 +42,9 @@ export default function SweepCurve({ result: { plan, points }, cursor, onScrub }
       Gesture.Pan()
         .runOnJS(true)
         .activeOffsetX(SCRUB_SLOP)
+        .onStart(() => setScrubbing(true))
         .onUpdate(scrub)
+        .onFinalize(() => setScrubbing(false))
         .withTestId("sweep-scrub"),
       Gesture.Tap().runOnJS(true).onEnd(scrub),
     );
@@ -47,6 +53,7 @@ export default function SweepCurve({ result: { plan, points }, cursor, onScrub }
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <FigureWindow
+        ref={surface}
         label={`${plan.reading.name} against ${plan.name}`}
         frame={frame}
         onLayout={onLayout}

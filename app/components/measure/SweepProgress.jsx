@@ -1,11 +1,12 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { planSweep, sweep } from "../../../modules/instruments/index.js";
+import { extremesOf, planSweep, sweep } from "../../../modules/instruments/index.js";
 import { parametersOf } from "../../../modules/studio/index.js";
 import { runInSlices } from "../../utils/runInSlices.js";
 import Button from "../Button.jsx";
-import Metric from "./Metric.jsx";
+import Text from "../Text.jsx";
+import SweepCurve from "./SweepCurve.jsx";
 import useStyles from "./SweepProgress.styles.js";
 import ToolBody from "./ToolBody.jsx";
 
@@ -17,20 +18,25 @@ export default function SweepProgress({ choices, onStop, ...props }) {
   const styles = useStyles();
   const [elements] = useState(props.elements);
   const [percent, setPercent] = useState(0);
-  const finish = useEffectEvent(onStop);
-
+  const [outline, setOutline] = useState([]);
   // A number that was still being typed arrives in `choices` just after the start.
-  useEffect(() => {
-    const plan = planSweep(elements, choices, parametersOf);
-    const steps = sweep(elements, plan, (part) => setPercent(Math.floor(100 * part)));
-    return runInSlices(steps, (points) => finish({ elements, plan, points }));
-  }, [elements, choices]);
+  const plan = useMemo(() => planSweep(elements, choices, parametersOf), [elements, choices]);
 
+  const finish = useEffectEvent((points) => onStop({ elements, plan, points }));
+  useEffect(() => {
+    const steps = sweep(elements, plan, (part, points) => {
+      setPercent(Math.floor(100 * part));
+      setOutline(points);
+    });
+    return runInSlices(steps, (points) => finish(points));
+  }, [elements, plan]);
+
+  const hasCurve = plan.from !== plan.to && extremesOf(outline) !== null;
   return (
     <ToolBody
       actions={<Button compact label="Cancel" style={styles.cancel} onPress={() => onStop(null)} />}
     >
-      <Metric large label="Swept" value={`${percent}%`} />
+      <Text numeric variant="control">{`Sweeping ${plan.name}: ${percent}%`}</Text>
       <View
         accessible
         role="progressbar"
@@ -42,6 +48,7 @@ export default function SweepProgress({ choices, onStop, ...props }) {
       >
         <View style={[styles.done, { width: `${percent}%` }]} />
       </View>
+      {hasCurve && <SweepCurve plan={plan} points={outline} />}
     </ToolBody>
   );
 }

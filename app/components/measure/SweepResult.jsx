@@ -92,7 +92,12 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
             : "The scheme has changed since this curve was drawn. Undo the change, or sweep again."}
         </Text>
       )}
-      <SweepCurve result={result} cursor={now} onScrub={canScrub ? scrubTo : undefined} />
+      <SweepCurve
+        plan={plan}
+        points={points}
+        cursor={now}
+        onScrub={canScrub ? scrubTo : undefined}
+      />
       {canScrub && (
         <RulerSlider
           {...scrubGesture}
