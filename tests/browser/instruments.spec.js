@@ -77,6 +77,7 @@ test("the lens report measures a camera lens, and brings its screen into focus",
 test("scrubbing a curve turns the element with it, as one undo step", async ({ page }) => {
   await openScheme(page, { elements: POLARIMETER });
   await runSweep(page, { Vary: "Axis" });
+  await expect(button(page, "Export CSV")).toBeVisible();
   const curve = instrument(page).getByRole("img", {
     name: "Detector intensity against Filter axis",
   });
