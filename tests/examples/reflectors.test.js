@@ -21,7 +21,7 @@ checkExample("sphere-or-parabola", ({ bench, figure, says, tries }) => {
   const { focus, spot } = bench.beam("right-star");
   figure(spot.sizeMm, "0.000000");
   says`a radius of ${-bench.element("sphere").props.curvatureMm} mm`;
-  says`a focal length of ${focus.y} mm`;
+  says`a focal length of ${-focus.y} mm`;
   says`only ${bench.percent("left-detector")}% of them`;
   assertNear(bench.reading("right-detector"), 1);
 
@@ -29,8 +29,8 @@ checkExample("sphere-or-parabola", ({ bench, figure, says, tries }) => {
     "left-star": { "Beam width": 150 },
   });
   const edgeRays = small.with({ "left-star": { rayCount: 2 } }).beam("left-star");
-  figure(focus.y - edgeRays.focus.y, "0.94");
-  says`focus ${focus.y - edgeRays.focus.y} mm short`;
+  figure(edgeRays.focus.y - focus.y, "0.94");
+  says`focus ${edgeRays.focus.y - focus.y} mm short`;
 
   const figured = tries("**Conic constant** of Mirror 1 down to −1", {
     sphere: { "Conic constant": -1 },

@@ -12,7 +12,7 @@ export default {
     }),
     lens("lens", { widthMm: 112, idealFocalMm: 50 }),
   ],
-  annotations: [label("Eye", [50, 48]), ruler([-250, -72], [0, -72])],
+  annotations: [label("Eye", [50, -56]), ruler([-250, -72], [0, -72])],
   overlays: { axis: true, images: true, objectArrows: true },
   note: `
 To see something small, you bring it closer. That works until about 250 mm, the customary *near

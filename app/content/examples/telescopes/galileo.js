@@ -15,7 +15,11 @@ export default {
     lens("objective", { widthMm: 110, idealFocalMm: 200 }),
     lens("eyepiece", { x: 150, widthMm: 60, idealFocalMm: -50 }),
   ],
-  annotations: [label("Objective", [0, 66]), label("Eyepiece", [150, 44]), label("Eye", [220, 24])],
+  annotations: [
+    label("Objective", [0, 66]),
+    label("Eyepiece", [150, 44]),
+    label("Eye", [215, -42]),
+  ],
   note: `
 In this telescope the light never comes to a focus. The objective starts it towards one, 200 mm
 away, but a diverging eyepiece steps in 50 mm early and straightens the rays out again. Its focal

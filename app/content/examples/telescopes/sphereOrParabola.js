@@ -1,8 +1,8 @@
 import { CYAN, detector, label, mirror, ORANGE, source } from "../parts.js";
 
-const STARLIGHT = { y: 1150, angleDeg: -90, rayCount: 12, beamWidthMm: 1100 };
-const DISH = { angleDeg: -90, lengthMm: 1200, curvatureMm: -1500 };
-const AT_FOCUS = { y: 750, angleDeg: 90, lengthMm: 40 };
+const STARLIGHT = { y: -1150, angleDeg: 90, rayCount: 12, beamWidthMm: 1100 };
+const DISH = { angleDeg: 90, lengthMm: 1200, curvatureMm: -1500 };
+const AT_FOCUS = { y: -750, angleDeg: 90, lengthMm: 40 };
 
 export default {
   id: "sphere-or-parabola",
@@ -16,9 +16,9 @@ export default {
     detector("left-detector", AT_FOCUS),
     detector("right-detector", { ...AT_FOCUS, x: 1350 }),
   ],
-  annotations: [label("Sphere", [0, -130]), label("Parabola", [1350, -130])],
+  annotations: [label("Sphere", [0, 130]), label("Parabola", [1350, 130])],
   note: `
-At a glance these two mirrors have the same shape, and at the very bottom they do: each curves with
+At a glance these two mirrors have the same shape, and at the very centre they do: each curves with
 a radius of 1500 mm, for a focal length of 750 mm. But the sphere keeps curving at that rate all the
 way out, while the parabola gradually relaxes.
 
