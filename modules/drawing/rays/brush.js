@@ -1,7 +1,7 @@
 import { cosDeg, ENDED, sinDeg } from "../../engine/index.js";
 import { bandOf, linearRgb } from "../colour.js";
 import { NONE } from "./bundles.js";
-import { FAINTEST_LEVEL } from "./exposure.js";
+import { FAINTEST_LEVEL, stepOf } from "./exposure.js";
 
 // Colours closer together than a line is wide are drawn as their sum. As they part, the sum
 // lingers over them as a veil, so that white turns into a spectrum without a seam.
@@ -12,7 +12,6 @@ const VEILS = [
   { width: 2.6, strength: 0.15 },
 ];
 const FADE_PIECE_LENGTH = 4;
-const MOST_FADE_PIECES = 16;
 // Light that lands is marked across the thickness of the screen or detector.
 const LANDING = { halfLength: 2.6, gain: 5 };
 
@@ -87,21 +86,21 @@ export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
 
   /** Draws part of the segment in hand, in as many pieces as its fading needs. */
   function draw(first, stop, from, to, strength) {
-    let loss = 0;
+    let stepsLost = 0;
     let lasts = 0;
     for (let i = first; i !== stop; i = nextMember[i]) {
       const kept = max(endShare[i] / share[i], Number.MIN_VALUE);
-      if (kept < 1) loss = max(loss, sqrt(levelOf(i)) * (1 - kept));
+      if (kept < 1) stepsLost = max(stepsLost, stepOf(levelOf(i)) - stepOf(levelOf(i) * kept));
       lasts = max(lasts, kept < 1 ? log(FAINTEST_LEVEL / levelOf(i)) / log(kept) : 1);
     }
     const span = min(to, lasts) - from;
     if (span <= 0) return;
     const fitting = (span * sqrt(dx * dx + dy * dy)) / FADE_PIECE_LENGTH;
-    const pieces = max(1, ceil(min(fitting, loss * MOST_FADE_PIECES)));
+    const pieces = max(1, ceil(min(fitting, stepsLost)));
     for (let piece = 0; piece < pieces; piece++) {
       const start = from + (span * piece) / pieces;
       const end = from + (span * (piece + 1)) / pieces;
-      const level = mix(first, stop, loss === 0 ? 0 : (start + end) / 2);
+      const level = mix(first, stop, stepsLost === 0 ? 0 : (start + end) / 2);
       stroke(start, end, mixture, level * strength, strength < 1);
     }
   }
