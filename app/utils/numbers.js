@@ -26,10 +26,9 @@ const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2},\d{3}$/;
 /** Drops the noise that binary arithmetic leaves, as in 0.1 + 0.2. */
 export const tidy = (value) => Number(value.toPrecision(14)) + 0;
 
-const inRadians = (unit, angleUnit) => unit === "deg" && angleUnit === "rad";
-
 /** The size of the unit that is shown, in the unit that is kept. */
-export const shownUnitSize = (unit, angleUnit) => (inRadians(unit, angleUnit) ? RADIAN : 1);
+export const shownUnitSize = (unit, angleUnit) =>
+  unit === "deg" && angleUnit === "rad" ? RADIAN : 1;
 
 export function unitSymbol(unit, angleUnit) {
   if (unit !== "deg") return unit;
@@ -48,11 +47,9 @@ export function formatNumber(value, decimals) {
 }
 
 /** A value with its unit: "12.5 mm", "45°", "0.785 rad". */
-export function formatAmount(value, unit, { angleUnit, decimals } = {}) {
+export function formatAmount(value, unit, { angleUnit } = {}) {
   if (value === null) return "∞";
-  const radians = inRadians(unit, angleUnit);
-  const places = radians && decimals !== undefined ? decimals + 2 : decimals;
-  const number = formatNumber(value / shownUnitSize(unit, angleUnit), places);
+  const number = formatNumber(value / shownUnitSize(unit, angleUnit));
   const symbol = unitSymbol(unit, angleUnit);
   return symbol === "°" ? `${number}°` : `${number} ${symbol}`.trim();
 }

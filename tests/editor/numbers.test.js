@@ -75,7 +75,7 @@ test("a typed value is shown whole, and a computed one briefly", () => {
   assert.equal(formatNumber(-12.3456789), "−12.3456789");
   assert.equal(formatNumber(0.1 + 0.2), "0.3");
   assert.equal(formatNumber(100 / 3), "33.3333");
-  assert.equal(formatAmount(-0.001, "mm", { decimals: 1 }), "0.0 mm");
+  assert.equal(formatNumber(-0.001, 1), "0.0");
 });
 
 test("a ruler lands on its ticks, while a nudge keeps the typed digits", () => {
