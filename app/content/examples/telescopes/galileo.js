@@ -18,7 +18,7 @@ export default {
   annotations: [
     label("Objective", [0, 66]),
     label("Eyepiece", [150, 44]),
-    label("Eye", [215, -42]),
+    label("Eye", [212, -52]),
   ],
   note: `
 In this telescope the light never comes to a focus. The objective starts it towards one, 200 mm
