@@ -25,6 +25,7 @@ const SAMPLE = part("medium", "Sample", {
   widthMm: 10,
   glass: AIR,
   ...dyed(GREEN, 0.6),
+  quantumYield: 0.65,
 });
 
 export default routePuzzle({

@@ -10,16 +10,16 @@ export default routePuzzle({
   hints: [
     "Whatever enters the end of a rod cannot leave by its sides, however slanted it is.",
     "The rod does not have to point the way the lamp does.",
-    "Lay it level through the gap, with its left end in the light.",
+    "Stand it upright in the gap, with its lower end in the light.",
   ],
   lesson:
     "Every ray that enters the end of a glass rod meets its sides beyond the critical angle. It keeps its slant, and leaves upward or downward by the number of bounces.",
   board: [
-    lamp([12, 83], -45, 22, { ...RED_LIGHT, rayCount: 7 }),
-    wall([85, 0], [85, 60]),
-    wall([85, 80], [85, 180]),
+    lamp([68, 22], 135, 22, { ...RED_LIGHT, rayCount: 7 }),
+    wall([0, 95], [45, 95]),
+    wall([65, 95], [160, 95]),
   ],
-  targets: [target([146, 92], 8), target([146, 48], 8)],
+  targets: [target([33, 156], 8), target([77, 156], 8)],
   toolkit: [tool(ROD)],
-  solution: [at(ROD, [75, 70])],
+  solution: [at(ROD, [55, 85], 90)],
 });
