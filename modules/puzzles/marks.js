@@ -1,6 +1,7 @@
 import {
   circle,
   lightColor,
+  overlayShapes,
   polygon,
   polyline,
   polylines,
@@ -64,13 +65,14 @@ function targetMarks(target, share, spot, frame) {
 }
 
 export function boardMarks(puzzle, shares, frame) {
-  const { bounds, closed, targets } = puzzle;
+  const { board, bounds, closed, showsFoci, targets } = puzzle;
   const spots = shares && readingSpots(puzzle);
   return [
     polygon(onScreen(frame, cornersOfBox(bounds)), {
       stroke: frame.colors.muted,
       strokeOpacity: 0.3,
     }),
+    ...overlayShapes({ elements: board, overlays: { axis: showsFoci } }, null, frame),
     ...closed.flatMap((box) => closedArea(box, frame)),
     ...targets.flatMap((target, i) => targetMarks(target, shares?.[i], spots?.[i], frame)),
   ];

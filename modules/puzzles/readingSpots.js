@@ -6,7 +6,7 @@ const SIDES_DEG = [-90, 90, 0, 180];
 const STAND_OFFS_MM = [7, 11, 15];
 // Half the width and half the height of a reading on a phone, with a little air.
 const [HALF_WIDTH_MM, CLEARANCE_MM] = [5, 4.5];
-const WINDOW_CLEARANCE_MM = 8;
+const WINDOW_CLEARANCE_MM = 11;
 
 /** For each target, the nearest spot where its share can be written clear of walls and targets. */
 export function readingSpots({ board, bounds, targets }) {

@@ -57,10 +57,10 @@ test("each board has one source, is locked, and fits a 360-point phone", () => {
   }
 });
 
-test("a toolkit holds at most five pieces, and none wins just where a tap sets it down", () => {
+test("a toolkit holds up to five pieces of three kinds, and none wins where a tap puts it", () => {
   for (const puzzle of routes) {
     const kit = toolkitPieces(puzzle);
-    assert.ok(kit.flat().length <= 5, puzzle.id);
+    assert.ok(kit.length <= 3 && kit.flat().length <= 5, puzzle.id);
     for (const [piece] of kit) {
       assert.equal(
         fireBeam(puzzle, [nearestFreePlace(puzzle, [], piece)]).solved,

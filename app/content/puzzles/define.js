@@ -13,6 +13,7 @@ const puzzle = (type, { board, annotations = [], ...rest }) => ({
   type,
   bounds: BOUNDS,
   closed: [],
+  showsFoci: false,
   toolkit: [],
   targets: [],
   predictTolerance: TOLERANCE_MM,

@@ -13,7 +13,7 @@ export default predictPuzzle({
   lesson:
     "The rays of a textbook diagram are only the easy ones to draw. Every ray from a point goes through that point’s image, and most go nowhere near the focal point.",
   board: [laser([15, 115], -47, CYAN_LIGHT), at(idealLens(30, 120), [75, 95])],
-  overlays: { axis: true },
+  showsFoci: true,
   // Through the focal point.
   misconception: [[160, 176]],
 });

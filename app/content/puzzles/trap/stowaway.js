@@ -38,7 +38,7 @@ export default routePuzzle({
     "No ray from the air can enter a guide’s side at an angle that would trap it. A prism offers a tilted face to enter by, which is how light is fed into optical chips.",
   board: [
     laser([105, 70], 180, RED_LIGHT),
-    liquid(body(GUIDE)),
+    liquid(body(GUIDE, { absorptionPerMm: 0.004 })),
     wall([15, 27], [15, 45.5]),
     hood([50, 143.75], 0, { widthMm: 19, depthMm: 40 }),
   ],

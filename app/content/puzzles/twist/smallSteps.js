@@ -10,7 +10,7 @@ export default routePuzzle({
   hints: [
     "One polarizer at 45° leaves only a quarter of the light, and the dark window needs about half.",
     "A step of 45° loses half the light. A step of half that size loses only 15%.",
-    "Use all the slanted ones, in rising order and all facing the same way.",
+    "Use all three, in rising order and all facing the same way.",
   ],
   lesson:
     "By Malus’s law a polarizer passes cos² of the step, so small steps cost very little. With enough of them, light could be twisted with almost no loss.",
@@ -20,8 +20,8 @@ export default routePuzzle({
     between(polarizer(90, { transmittance: 0.12 }), [122, 100], [122, 128]),
     wall([122, 128], [160, 150]),
   ],
-  annotations: [label("Polarized at 0°", [34, 38]), label("90°, dark", [141, 98])],
+  annotations: [label("Polarized at 0°", [34, 38]), label("90°, dark", [142, 95])],
   targets: [target([143, 126])],
-  toolkit: [tool(SECOND), tool(THIRD), tool(FIRST), tool(polarizer(90))],
+  toolkit: [tool(SECOND), tool(THIRD), tool(FIRST)],
   solution: [at(FIRST, [45, 70], 30), at(SECOND, [70, 85], 30), at(THIRD, [95, 100], 30)],
 });
