@@ -18,11 +18,15 @@ function describeSlip(json) {
   return "it is damaged, cut short or not saved as UTF-8";
 }
 
-/** JSON as people hand it over: after a byte-order mark, in a chat's code fence, or from Python. */
+/**
+ * JSON as people hand it over: after a byte-order mark, in a chat's code fence, indented with a web
+ * page's no-break spaces, or with Python's bare Infinity for a flat face.
+ */
 export function parseJson(text) {
   const json = text
     .replace(/^\uFEFF/, "")
     .replace(/^\s*```(?:json)?([^]*)```\s*$/i, "$1")
+    .replace(/\n[ \u00A0]+/g, "\n")
     .replace(/(Mm"\s*:\s*)-?Infinity/g, '$1"Infinity"');
   try {
     return JSON.parse(json);

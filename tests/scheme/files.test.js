@@ -34,6 +34,7 @@ test("a byte-order mark, CRLF, a code fence, capitals, reordered and unknown key
   const variants = [
     `\uFEFF${FILE.replaceAll("\n", "\r\n")}\r\n\r\n`,
     "```json\n" + FILE + "```\n",
+    FILE.replaceAll("  ", "\u00A0 "),
     FILE.replace('"lens"', '"Lens"').replace('"linear"', '" LINEAR "'),
     everyObject((object) => Object.fromEntries(Object.entries(object).reverse())),
     everyObject((object) => ({ comment: "https://example.org/#notes", ...object })),
