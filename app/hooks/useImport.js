@@ -8,7 +8,7 @@ import { counted, skippedWarning } from "../utils/wording.js";
 import { useOpenInStudio } from "./useOpenInStudio.js";
 
 /**
- * `await importText(text)` saves a scheme or a backup, or opens a link, calling `onAccepted` first.
+ * `await importText(text)` saves a scheme or a backup, or opens a link, and calls `onAccepted`.
  * It gives back why the text was refused, or null.
  */
 export function useImport(onAccepted) {

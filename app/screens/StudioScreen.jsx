@@ -23,7 +23,7 @@ import { librarySections } from "../utils/library.js";
 const SEARCHABLE_FROM = 7;
 
 export default function StudioScreen() {
-  const { wide } = useTheme();
+  const { formFactor, wide } = useTheme();
   const entries = useSelector(selectEntries);
   const { create, exportAll } = useLibraryActions();
   const [order, setOrder] = useSetting("librarySort");
@@ -38,11 +38,13 @@ export default function StudioScreen() {
   );
 
   const startButtons = <StartButtons onCreate={create} onImport={() => setImporting(true)} />;
+  // A phone on its side has room for the examples or for the empty state, but not for both.
+  const examplesLast = wide && formFactor === "phone" && entries.length === 0;
   const header = (
     <>
       {!wide && startButtons}
       <StrandedDrafts />
-      <ExampleRow />
+      {!examplesLast && <ExampleRow />}
       {entries.length > 0 && <LibraryHeading onExportAll={exportAll} />}
     </>
   );
@@ -71,11 +73,14 @@ export default function StudioScreen() {
         )}
         header={query ? null : header}
         empty={
-          <NothingListed
-            searching={query !== ""}
-            onClearSearch={() => setTyped("")}
-            onCreate={create}
-          />
+          <>
+            <NothingListed
+              searching={query !== ""}
+              onClearSearch={() => setTyped("")}
+              onCreate={create}
+            />
+            {examplesLast && <ExampleRow />}
+          </>
         }
       />
       <ImportSheet visible={importing} onClose={() => setImporting(false)} />

@@ -3,6 +3,7 @@ import { PNG } from "pngjs";
 import { createScheme, LIMITS } from "../../modules/scheme/index.js";
 import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { schemeContent } from "../support/schemeContent.js";
+import { expectAccessible } from "./support/accessibility.js";
 import { board, centreOf, touchscreen } from "./support/board.js";
 import {
   chooseAction,
@@ -97,6 +98,19 @@ test("a long press offers rename, duplicate, export, share and delete", async ({
   await button(dialog(page, "Delete this scheme?"), "Delete").click();
   await expect(schemeCards(page)).toHaveCount(1);
   expect(await storedSchemes(page)).toMatchObject([{ name: `${name} (copy)` }]);
+});
+
+test("Studio home and its sheets are accessible, and work by keyboard", async ({ page }) => {
+  await openStudioWith(page, { ...recordsOf([SAMPLE]), "sundog:scheme:cut": "{" });
+  await expect(schemeCards(page).first()).toBeVisible();
+  await expectAccessible(page);
+  for (const opener of ["Import JSON", `Actions for ${SAMPLE.name}`]) {
+    await button(page, opener).press("Enter");
+    await expect(page.getByRole("dialog")).toBeVisible();
+    await expectAccessible(page);
+    await page.keyboard.press("Escape");
+    await expect(button(page, opener)).toBeFocused();
+  }
 });
 
 test("500 schemes are drawn a screenful at a time, searched, backed up and restored", async ({

@@ -11,6 +11,7 @@ import { createPhoneServices } from "../../app/services/phone/index.js";
 import { encodeFragment } from "../../modules/scheme/index.js";
 import { readFixture } from "../support/fixtures.js";
 import { schemeContent } from "../support/schemeContent.js";
+import { layOutBoard } from "./support/board.js";
 import { renderApp } from "./support/renderApp.jsx";
 
 jest.mock("expo-clipboard", () => ({
@@ -124,6 +125,7 @@ test("a link opens at launch, and a later one asks about unsaved work first", as
   await findButton(`Rename ${SAMPLE.name}, Unsaved`);
   expect(await schemeKeys()).toEqual([]);
 
+  await layOutBoard();
   await press("Add Laser");
   await emit(Linking, "url", { url: `sundog://#${encodeFragment({ ...SAMPLE, name: "Second" })}` });
   await press("Discard");
@@ -133,7 +135,10 @@ test("a link opens at launch, and a later one asks about unsaved work first", as
 test("leaving asks first, and work that the system cut off is offered again", async () => {
   const { press } = await launchStudio();
   getStringAsync.mockResolvedValueOnce(LINK);
-  for (const name of ["Import JSON", "Paste", "Import", "Add Laser", "Back"]) await press(name);
+  for (const name of ["Import JSON", "Paste", "Import"]) await press(name);
+  await layOutBoard();
+  await press("Add Laser");
+  await press("Back");
   expect(screen.getByText("Save changes?")).toBeOnTheScreen();
   await press("Cancel");
 

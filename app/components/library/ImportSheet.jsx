@@ -20,6 +20,7 @@ export default function ImportSheet({ visible, onClose }) {
   const { clipboard, files } = useServices();
   const [typed, setTyped] = useState("");
   const [problems, setProblems] = useState({});
+  const [busy, setBusy] = useState(false);
 
   function type(text) {
     setTyped(text);
@@ -36,12 +37,18 @@ export default function ImportSheet({ visible, onClose }) {
     close();
   });
 
+  async function submit(source, text) {
+    setBusy(true);
+    setProblems({ [source]: await importText(text) });
+    setBusy(false);
+  }
+
   async function chooseFile() {
     try {
       const file = await files.pick();
       if (!file) return;
       checkFileSize(file.size);
-      setProblems({ file: await importText(await file.text()) });
+      await submit("file", await file.text());
     } catch (error) {
       setProblems({ file: error instanceof SchemeError ? error.message : UNREADABLE });
     }
@@ -60,6 +67,7 @@ export default function ImportSheet({ visible, onClose }) {
           icon="folder-open-outline"
           title="Choose a file"
           detail="One scheme, or a backup of many"
+          disabled={busy}
           onPress={chooseFile}
         />
       </Section>
@@ -81,8 +89,9 @@ export default function ImportSheet({ visible, onClose }) {
         <Button label="Paste" icon="clipboard-outline" onPress={paste} style={styles.button} />
         <Button
           kind="primary"
-          label="Import"
-          onPress={async () => setProblems({ typed: await importText(typed) })}
+          label={busy ? "Importing…" : "Import"}
+          disabled={busy}
+          onPress={() => submit("typed", typed)}
           style={styles.button}
         />
       </View>

@@ -14,13 +14,9 @@ export function createShelf({ storage, previews }) {
     return text === null ? null : createEntry(id, text);
   }
 
-  async function replace(old, change) {
-    if (old?.text && contentOf(old).problem) {
-      await setAside(storage, SCHEME_PREFIX + old.id, old.text);
-    }
-    await change();
-    // A preview that stays behind is only a file in a cache.
-    if (old?.previewPng) previews?.remove(old.previewPng).catch(() => {});
+  function dropPreview(entry) {
+    // One that stays behind is only a file in a cache.
+    if (entry?.previewPng) previews?.remove(entry.previewPng).catch(() => {});
   }
 
   return {
@@ -38,11 +34,16 @@ export function createShelf({ storage, previews }) {
       const { id, updatedAt } = scheme;
       const previewPng = previews ? `previews/${id}-${Date.parse(updatedAt)}.png` : "";
       const text = JSON.stringify({ ...scheme, previewPng });
-      await replace(old, () => storage.setItem(SCHEME_PREFIX + id, text));
+      if (old && contentOf(old).problem) await setAside(storage, SCHEME_PREFIX + id, old.text);
+      await storage.setItem(SCHEME_PREFIX + id, text);
+      dropPreview(old);
       return createEntry(id, text);
     },
 
-    remove: (entry) => replace(entry, () => storage.removeItem(SCHEME_PREFIX + entry.id)),
+    async remove(entry) {
+      await storage.removeItem(SCHEME_PREFIX + entry.id);
+      dropPreview(entry);
+    },
 
     /** Keeps one job's reads and writes from falling between another's. */
     inTurn: createQueue(),

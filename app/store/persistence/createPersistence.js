@@ -40,7 +40,8 @@ async function loadAll(keepers, dispatch) {
   const records = await Promise.all(keepers.map(({ load }) => load()));
   const labels = keepers.filter((_, i) => records[i].damaged).map(({ label }) => label);
   if (labels.length > 0) {
-    const problem = `Sundog could not read your ${labels.join(" or ")}, and started from defaults.`;
+    const what = labels.length > 2 ? "stored data" : labels.join(" or ");
+    const problem = `Sundog could not read your ${what}, and started from defaults.`;
     dispatch(problemFound(`${problem} Nothing was erased.`));
   }
   return Object.fromEntries(keepers.map(({ name }, i) => [name, records[i].entries]));
