@@ -27,10 +27,12 @@ export default memo(function Shapes({ shapes }) {
         </Text>
       ));
     }
-    if (!shape.sheen) return <Path key={shape.key ?? index} {...pathAttributes(shape)} />;
+    // On iOS a path that has been dashed stays dashed, so it must not be reused for a solid one.
+    const key = `${shape.key ?? index}${shape.dash ? " dashed" : ""}`;
+    if (!shape.sheen) return <Path key={key} {...pathAttributes(shape)} />;
     const id = `${prefix}-${index}`;
     return (
-      <Fragment key={index}>
+      <Fragment key={key}>
         <Sheen id={id} color={shape.fill} />
         <Path {...pathAttributes(shape, id)} />
       </Fragment>
