@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 
-import Button from "../components/Button.jsx";
-import EmptyState from "../components/EmptyState.jsx";
 import Hint from "../components/Hint.jsx";
 import IconButton from "../components/IconButton.jsx";
 import Screen from "../components/Screen.jsx";
@@ -17,30 +15,13 @@ import useStyles from "./ViewerScreen.styles.js";
 const MOUSE_HINT = "Drag to orbit, scroll to zoom, and drag with Shift to pan.";
 const TOUCH_HINT = "Drag to orbit. Use two fingers to zoom and pan.";
 
-export default function ViewerScreen({ navigation }) {
+export default function ViewerScreen() {
   const styles = useStyles();
   const scheme = useSelector(selectScheme);
   const { hasMouse } = useServices().device;
   const [isSharing, setSharing] = useState(false);
 
-  if (!scheme) {
-    return (
-      <Screen>
-        <ScreenBar title="3D view" />
-        <EmptyState
-          icon="cube-outline"
-          title="No scheme is open"
-          message="Open one in Studio to see it in 3D."
-        >
-          <Button
-            kind="primary"
-            label="Go to Studio"
-            onPress={() => navigation.popTo("Home", { screen: "Studio" })}
-          />
-        </EmptyState>
-      </Screen>
-    );
-  }
+  if (!scheme) return null;
 
   return (
     <Screen>

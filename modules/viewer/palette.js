@@ -22,8 +22,8 @@ export const lit = (color) => finish(color, 0, 0, 1);
 // Glass and light are in screen values from 0 to 1, as they are laid over the finished picture.
 export const TINTS = {
   crown: [0.46, 0.74, 1],
-  flint: [0.6, 0.9, 0.8],
-  crystal: [0.6, 0.92, 0.88],
+  flint: [0.5, 0.9, 0.9],
+  crystal: [0.78, 0.8, 1],
   sensor: [0.1, 0.9, 0.65],
   silver: [0.76, 0.85, 1],
   smoke: [0.5, 0.55, 0.64],

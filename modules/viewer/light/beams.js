@@ -1,6 +1,7 @@
 import { clamp, mixedRgb } from "../../drawing/index.js";
 import { cosDeg, sinDeg, toLocal, toWorld } from "../../engine/index.js";
 import { dimmed, fromBytes } from "../palette.js";
+import { reachOf } from "../plan/extent.js";
 import {
   apparent,
   colorOf,
@@ -13,9 +14,14 @@ import {
 
 const MOST_BEAMS = 90;
 const HAZE_FROM_INTENSITY = 0.03;
-const CONE = { strength: 0.15, steps: evenSteps(12), turns: evenSteps(28), leastCosine: 0.4 };
+const CONE = { strength: 0.15, turns: evenSteps(24), leastCosine: 0.4 };
+const STEPS_ALONG_A_SPAN = 24;
 const SHEET_STRENGTH = 0.13;
 const SPECTRUM = { strength: 0.8, widestGapNm: 40, mostRays: 9 };
+
+/** A long beam narrows or fades on its way; a short one between two faces hardly does. */
+const stepsAlong = (ray, box) =>
+  evenSteps(clamp(Math.ceil((STEPS_ALONG_A_SPAN * reachOf(ray, box).length) / box.span), 1, 12));
 
 /** At most three colours of a beam, which stand for its red, green and blue parts. */
 function bandsOf(beam) {
@@ -36,7 +42,7 @@ function paintCone({ rays, color }, box, paint) {
   const cosines = rays.map(({ heading }) => heading[0] * axis[0] + heading[1] * axis[1]);
   if (cosines.some((cosine) => cosine * Math.sign(cosines[0]) < CONE.leastCosine)) return;
 
-  const sections = CONE.steps.map((t) => {
+  const sections = stepsAlong(rays[0], box).map((t) => {
     const crossings = rays
       .map((ray) => {
         const { point, left } = stationOf(ray, box, t);
@@ -73,7 +79,7 @@ function paintSheet({ rays, color }, box, paint) {
   }
   const colorAt = ({ intensity }) => dimmed(color, SHEET_STRENGTH * apparent(intensity));
   for (const run of runs.filter(({ length }) => length > 2)) {
-    paint.haze(sheetBetween(run, box, colorAt, CONE.steps));
+    paint.haze(sheetBetween(run, box, colorAt, stepsAlong(run[0], box)));
   }
 }
 

@@ -1,11 +1,11 @@
 import { dimmed } from "../palette.js";
-import { groupBy } from "../plan/rays.js";
+import { groupsOf } from "../plan/rays.js";
 import { apparent, colorOf, shareOf } from "./strokes.js";
 
 const MOST_CLOUDS = 40;
 
 const glowsOf = (rays) =>
-  groupBy(
+  groupsOf(
     rays.filter((ray) => ray.isGlow && ray.fanRoot === ray && ray.medium),
     (ray) => ray.medium,
   );
@@ -21,7 +21,7 @@ export function paintDyes({ rays, sizes }, paint) {
     const [{ medium, nm }] = glow;
     const radiusMm = Math.min(9 * sizes.gauge, 2 * sizes.halfHeightOf(medium));
     const cellOf = ({ from }) => from.map((value) => Math.round((4 * value) / radiusMm)).join();
-    const clouds = groupBy(glow, cellOf)
+    const clouds = groupsOf(glow, cellOf)
       .map((cloud) => ({ point: [...cloud[0].from, 0], weight: Math.sqrt(shareOf(cloud)) }))
       .sort((a, b) => b.weight - a.weight)
       .slice(0, Math.ceil(MOST_CLOUDS / brightness.size));

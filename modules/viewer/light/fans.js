@@ -1,15 +1,15 @@
 import { dimmed } from "../palette.js";
-import { groupBy } from "../plan/rays.js";
+import { groupsOf } from "../plan/rays.js";
 import { apparent, colorOf, evenSteps, shareOf, sheetBetween, strokeOf } from "./strokes.js";
 
 // A glow or a fringe pattern is traced as thousands of rays, each too faint to be seen alone.
 
 const GLOW = { lines: 130, level: 0.4, escapingStrength: 0.6, mostStrokes: 900 };
-const FRINGES = { strength: 0.85, mostSheets: 48, steps: evenSteps(3) };
+const FRINGES = { strength: 0.85, faintest: 0.001, mostSheets: 48, steps: evenSteps(3) };
 
 /** A sample of each glow's rays, drawn from end to end as if they carried all of it. */
 function paintGlows(rays, box, paint) {
-  const glows = groupBy(rays, (ray) => ray.source);
+  const glows = groupsOf(rays, (ray) => ray.source);
   for (const glow of glows) {
     const starts = glow.filter((ray) => ray.fanRoot === ray).sort((a, b) => a.index - b.index);
     const total = shareOf(starts);
@@ -43,14 +43,14 @@ function runsOf(fan) {
 
 /** Diffracted light as a sheet, with a bright streak for each fringe. */
 function paintFringes(rays, box, paint) {
-  for (const light of groupBy(rays, (ray) => ray.source)) {
-    const fanOf = ({ fanRoot }) => `${fanRoot.nm} ${fanRoot.from}`;
-    const sheets = groupBy(light, (ray) => `${ray.route} ${fanOf(ray)}`).slice(
-      0,
-      FRINGES.mostSheets,
-    );
-    const crowd = new Set(sheets.map(([ray]) => fanOf(ray))).size ** 0.8;
+  for (const light of groupsOf(rays, (ray) => ray.source)) {
     const [brightest] = light;
+    const fanOf = ({ fanRoot }) => `${fanRoot.nm} ${fanRoot.launch}`;
+    const sheets = groupsOf(
+      light.filter(({ share }) => share > FRINGES.faintest * brightest.share),
+      (ray) => `${ray.route} ${fanOf(ray)}`,
+    ).slice(0, FRINGES.mostSheets);
+    const crowd = new Set(sheets.map(([ray]) => fanOf(ray))).size ** 0.8;
     const colorAt = ({ nm, share }) =>
       dimmed(
         colorOf(nm),

@@ -1,12 +1,12 @@
 import { toLocal, toWorld } from "../../engine/index.js";
 import { isTarget } from "../../instruments/index.js";
 import { dimmed, whitened } from "../palette.js";
-import { groupBy } from "../plan/rays.js";
+import { groupsOf } from "../plan/rays.js";
 import { apparent, colorOf, evenSteps } from "./strokes.js";
 
 const SAMPLES = 320;
-const RINGS = 36;
-const SOFT_EDGE = [0, 0.3, 0.85, 1, 0.85, 0.3, 0];
+const RINGS = 28;
+const SOFT_EDGE = [0, 0.7, 1, 0.7, 0];
 const SPOT_RADIUS = 0.004;
 const BLOOM = { radiusPt: 24, strength: 1.1, most: 48 };
 
@@ -14,7 +14,7 @@ const spread = (values) => Math.max(...values) - Math.min(...values);
 
 /** Each ray as a patch that reaches to its neighbours, so that a beam lands without gaps. */
 function patchesOf(rays, placeOf, leastWidth) {
-  return groupBy(rays, (ray) => `${ray.route} ${ray.nm}`).flatMap((group) => {
+  return groupsOf(rays, (ray) => `${ray.route} ${ray.nm}`).flatMap((group) => {
     const places = group.map(placeOf);
     const gap = group.length > 2 ? spread(places) / (group.length - 1) : 0;
     const width = Math.max(leastWidth, group[0].isGlow ? spread(places) / 4 : gap);
@@ -54,7 +54,10 @@ function bandRows(rays, { target, halfHeight }, spot) {
   const least = Math.max((2 * half) / SAMPLES, rays[0].fanRoot ? 0 : spot);
   const patches = patchesOf(rays, (ray) => toLocal(target, ray.to)[1], least);
   const peak = peakOf(rays) ** (rays[0].fanRoot ? 0.5 : 1);
-  const profile = profileOf(patches, -half, half, SAMPLES, peak);
+  const isLit = (sample) => sample?.color.some((value) => value > 0);
+  const profile = profileOf(patches, -half, half, SAMPLES, peak).filter(
+    (sample, i, all) => isLit(all[i - 1]) || isLit(sample) || isLit(all[i + 1]),
+  );
   const reach = rays[0].fanRoot ? 0.9 * halfHeight : Math.min(halfHeight, 1.6 * spot);
   return SOFT_EDGE.map((strength, row) =>
     profile.map(({ place, color }) => ({
@@ -71,7 +74,7 @@ function discRows(rays, { target, halfHeight }, spot) {
   const [, axisV] = toLocal(target, [source.x, source.y]);
   const patches = patchesOf(rays, (ray) => toLocal(source, ray.to)[1], spot);
   const edge = Math.min(halfHeight, spot + Math.max(...patches.map(({ place }) => place)));
-  return profileOf(patches, 0, edge, RINGS, 0.85 * peakOf(rays)).map(({ place, color }, ring) =>
+  return profileOf(patches, 0, edge, RINGS, 0.72 * peakOf(rays)).map(({ place, color }, ring) =>
     evenSteps(RINGS).map((turn) => ({
       v: axisV + place * Math.cos(2 * Math.PI * turn),
       z: place * Math.sin(2 * Math.PI * turn),
@@ -82,7 +85,7 @@ function discRows(rays, { target, halfHeight }, spot) {
 
 /** A beam that lands on one point dazzles. */
 function paintBlooms(rays, spot, paint) {
-  const foci = groupBy(rays, (ray) => `${ray.route} ${ray.nm}`).filter(
+  const foci = groupsOf(rays, (ray) => `${ray.route} ${ray.nm}`).filter(
     (group) =>
       !group[0].fanRoot && spread(group.map((ray) => toLocal(ray.target, ray.to)[1])) < 4 * spot,
   );
@@ -99,10 +102,10 @@ function paintBlooms(rays, spot, paint) {
 export function paintLandings({ rays, cones, box, sizes }, paint) {
   const spot = SPOT_RADIUS * box.span;
   const landed = rays.filter(({ target }) => target && isTarget(target));
-  for (const onTarget of groupBy(landed, (ray) => ray.target)) {
+  for (const onTarget of groupsOf(landed, (ray) => ray.target)) {
     const [{ target }] = onTarget;
     const face = { target, halfHeight: sizes.halfHeightOf(target) };
-    for (const group of groupBy(onTarget, (ray) => `${Boolean(ray.fanRoot)} ${ray.source.id}`)) {
+    for (const group of groupsOf(onTarget, (ray) => `${Boolean(ray.fanRoot)} ${ray.source.id}`)) {
       const rows = (cones.isTurned(group[0]) ? discRows : bandRows)(group, face, spot);
       for (const u of [-sizes.skin, sizes.skin]) {
         const onFace = ({ v, z, color }) => ({ point: [...toWorld(target, [u, v]), z], color });

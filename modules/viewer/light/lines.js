@@ -23,7 +23,7 @@ export function paintLines({ rays, cones, box }, paint) {
     const { rayCount, wavelengthsNm } = ray.source.props;
     const stroke = (strength, angle) => strokeOf(ray, box, strength * apparent(ray.level), angle);
 
-    paint.thread(stroke(1), 1.15 + 1.1 / rayCount);
+    paint.thread(stroke(1), 1.15 + 1.4 / rayCount);
     for (const angle of turnsOf(ray, cones)) {
       paint.thread(stroke(TURNED_BRIGHTNESS / Math.max(1, rayCount / 10) ** 0.5, angle), 1);
     }

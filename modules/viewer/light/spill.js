@@ -1,10 +1,10 @@
 import { reachOf } from "../plan/extent.js";
 import { colorOf, stationOf } from "./strokes.js";
 
-export const SPILL_CELLS = 48;
+export const SPILL_CELLS = 40;
 
-const MOST_RAYS = 1200;
-const BLUR_PASSES = 5;
+const MOST_RAYS = 500;
+const BLUR_PASSES = 4;
 const FULL_AT = 0.34;
 
 function blurred(cells, stride) {

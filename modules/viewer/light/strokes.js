@@ -5,7 +5,12 @@ import { along, reachOf } from "../plan/extent.js";
 
 const FADE_STEPS = 6;
 
-export const colorOf = (nm) => fromBytes(wavelengthRgb(nm));
+const colors = new Map();
+
+export function colorOf(nm) {
+  if (!colors.has(nm)) colors.set(nm, fromBytes(wavelengthRgb(nm)));
+  return colors.get(nm);
+}
 
 export const shareOf = (rays) => rays.reduce((sum, ray) => sum + ray.share, 0);
 

@@ -13,17 +13,34 @@ import { toCreasedNormals } from "three/addons/utils/BufferGeometryUtils.js";
 // Geometry in an element's own frame: x is u, y is v, and z is up.
 
 const FULL_TURN = 2 * Math.PI;
-const FACETS = 56;
-const POST_FACETS = 20;
+const FACETS = 48;
+const POST_FACETS = 16;
 const CREASE_FROM = 0.3;
 
 const vectors = (points) => points.map(([x, y]) => new Vector2(x, y));
 
+/** A lathe turns about y. Swapping that with another axis is much quicker than rotating. */
+function withAxisAlong(axis, form) {
+  for (const { array } of [form.attributes.position, form.attributes.normal]) {
+    for (let i = 0; i < array.length; i += 3) {
+      const y = array[i + 1];
+      array[i + 1] = array[i + axis];
+      array[i + axis] = y;
+    }
+  }
+  return form;
+}
+
 /** A smooth run of [u, v] points, turned about u: all the way round, or through `sweep` at the bottom. */
 export function turn(run, sweep = FULL_TURN) {
   const facets = Math.ceil((FACETS * sweep) / FULL_TURN);
-  const profile = vectors(run.map(([u, v]) => [v, u]));
-  return new LatheGeometry(profile, facets, Math.PI - sweep / 2, sweep).rotateZ(-Math.PI / 2);
+  const form = new LatheGeometry(
+    vectors(run.map(([u, v]) => [v, u])),
+    facets,
+    Math.PI - sweep / 2,
+    sweep,
+  );
+  return withAxisAlong(0, form);
 }
 
 const sidesOf = (corners) => corners.slice(1).map((corner, i) => [corners[i], corner]);
@@ -41,10 +58,10 @@ export function band([front, back], inner, outer, sweep) {
   ], sweep);
 }
 
-/** An upright of round section, from its [radius, z] corners. */
-export const pillar = (corners, [x, y] = [0, 0]) =>
+/** A small round part, from its [radius, z] corners; with `axis` 1 they are [radius, y]. */
+export const pillar = (corners, axis = 2) =>
   sidesOf(corners).map((side) =>
-    new LatheGeometry(vectors(side), POST_FACETS).rotateX(Math.PI / 2).translate(x, y, 0),
+    withAxisAlong(axis, new LatheGeometry(vectors(side), POST_FACETS)),
   );
 
 /** A box between two values each of u, v and z. */
@@ -91,3 +108,5 @@ export const hoop = (u, radius) =>
 export const frameAt = (u, v, z) => [[u, -v, -z], [u, v, -z], [u, v, z], [u, -v, z], [u, -v, -z]];
 
 export const around = (half) => [-half, half];
+
+export const scaled = (corners, unit) => corners.map(([a, b]) => [a * unit, b * unit]);

@@ -1,6 +1,4 @@
-import { Matrix4 } from "three";
-
-import { RADIANS_PER_DEGREE, toWorld } from "../../engine/index.js";
+import { toWorld } from "../../engine/index.js";
 import { dyeBrightness } from "../light/dyes.js";
 import { blend, dimmed, TINTS } from "../palette.js";
 import { buildFilter } from "./filters.js";
@@ -33,10 +31,6 @@ const ARROW = {
 
 /** What a builder is handed: the element's measures, and ways to add parts in its own frame. */
 function createKit(element, sizes, paint, seats) {
-  const place = new Matrix4()
-    .makeRotationZ(element.angleDeg * RADIANS_PER_DEGREE)
-    .setPosition(element.x, element.y, 0);
-  const placed = (forms) => [forms].flat().map((form) => form.applyMatrix4(place));
   const inWorld = ([u, v, z]) => [...toWorld(element, [u, v]), z];
   const stations = (points, color) => points.map((point) => ({ point: inWorld(point), color }));
   const line = (points, color, radiusPt) => paint.thread(stations(points, color), radiusPt);
@@ -49,10 +43,10 @@ function createKit(element, sizes, paint, seats) {
     isRound: sizes.isRound(element),
     halfHeight: sizes.halfHeightOf(element),
     darkSide: sizes.darkSideOf(element),
-    solid: (forms, finish) => paint.solid(placed(forms), finish),
-    facing: (form, finish) => paint.facing(placed(form), finish),
-    mirror: (form) => paint.mirror(placed(form)),
-    glass: (forms, look) => paint.glass(placed(forms), look),
+    solid: (forms, finish) => paint.solid(forms, finish, element),
+    facing: (form, finish) => paint.facing(form, finish, element),
+    mirror: (form) => paint.mirror(form, element),
+    glass: (forms, look) => paint.glass(forms, look, element),
     edge: (points, color) => line(points, color, EDGE_RADIUS_PT),
     sheen: (points, color) => paint.glow(stations(points, color), { radiusPt: SHEEN_RADIUS_PT }),
     glint: (point, color, size) => paint.glint(inWorld(point), color, size),

@@ -1,7 +1,7 @@
 import { clamp } from "../../drawing/index.js";
 import { distance } from "../../editing/index.js";
 import { FINISHES } from "../palette.js";
-import { pillar } from "./forms.js";
+import { pillar, scaled } from "./forms.js";
 
 const CLEARANCE_GAUGES = 7;
 const FOOT = 3.4;
@@ -19,13 +19,11 @@ function postsFor(seats, gauge) {
   return posts;
 }
 
-function thumbscrew([x, y], radius, z) {
-  // prettier-ignore
-  const corners = [[0.3, 1.5], [0.3, 2.1], [0.85, 2.1], [0.85, 2.7], [0.7, 2.85], [0, 2.85]];
-  return pillar(corners.map((corner) => corner.map((value) => value * radius))).map((side) =>
-    side.rotateX(Math.PI / 2).translate(x, y, z),
-  );
-}
+// prettier-ignore
+const THUMBSCREW = [[0.3, -1.5], [0.3, -2.1], [0.85, -2.1], [0.85, -2.7], [0.7, -2.85], [0, -2.85]];
+
+const thumbscrew = (radius, z) =>
+  pillar(scaled(THUMBSCREW, radius), 1).map((side) => side.translate(0, 0, z));
 
 /** Stands each seat on a post, and returns the level of the bench that they all stand on. */
 export function buildPosts(seats, gauge, solid) {
@@ -33,6 +31,7 @@ export function buildPosts(seats, gauge, solid) {
   const footTop = benchZ + 0.8 * gauge;
   for (const { point, radius } of postsFor(seats, gauge)) {
     const top = benchZ + 0.62 * (point[2] - benchZ);
+    const place = { x: point[0], y: point[1], angleDeg: 0 };
     const chamfer = 0.25 * radius;
     const [foot, sleeve] = [FOOT * radius, 1.75 * radius];
     // prettier-ignore
@@ -40,10 +39,10 @@ export function buildPosts(seats, gauge, solid) {
       [foot, benchZ], [foot, footTop - chamfer], [foot - chamfer, footTop], [sleeve, footTop],
       [sleeve, top - chamfer], [sleeve - chamfer, top], [radius, top],
     ];
-    solid(pillar(holder, point), FINISHES.anodized);
+    solid(pillar(holder), FINISHES.anodized, place);
     // prettier-ignore
-    solid(pillar([[radius, top], [radius, point[2] - radius], [radius / 2, point[2]]], point), FINISHES.steel);
-    solid(thumbscrew(point, radius, top - 1.3 * radius), FINISHES.brass);
+    solid(pillar([[radius, top], [radius, point[2] - radius], [radius / 2, point[2]]]), FINISHES.steel, place);
+    solid(thumbscrew(radius, top - 1.3 * radius), FINISHES.brass, place);
   }
   return benchZ;
 }

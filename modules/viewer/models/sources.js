@@ -2,12 +2,10 @@ import { SphereGeometry } from "three";
 
 import { mixedRgb } from "../../drawing/index.js";
 import { blend, dimmed, FINISHES, fromBytes, lit, TINTS } from "../palette.js";
-import { around, band, block, disc, hoop, pillar, turnSharp } from "./forms.js";
+import { around, band, block, disc, hoop, pillar, scaled, turnSharp } from "./forms.js";
 import { cradle } from "./holders.js";
 
 const LASER_BORE_GAUGES = 3.2;
-
-const scaled = (corners, unit) => corners.map((corner) => corner.map((value) => value * unit));
 
 const glowing = (color) => lit(color.map((value) => value ** 2));
 

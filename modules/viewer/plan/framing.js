@@ -6,16 +6,24 @@ const FIELD_OF_VIEW_DEG = 24;
 const MARGIN_PT = 10;
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
-const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i).flatMap((yaw) => [yaw, -yaw]);
+const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i);
 const PITCH_CHANGES_DEG = [-10, -5, 0, 5, 10];
 const TALL_FRAME_PITCH_DEG = 46;
 const HIGHEST_PITCH_DEG = 52;
 const BEST_BROADSIDE = 0.76;
 
 const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-const greatest = (items, valueOf) =>
-  items.reduce((most, item) => Math.max(most, valueOf(item)), -Infinity);
-const range = (items, valueOf) => greatest(items, valueOf) + greatest(items, (x) => -valueOf(x));
+
+/** The least and the greatest of `weights` · point. */
+function extremes(points, weights) {
+  let [least, most] = [Infinity, -Infinity];
+  for (let i = 0; i < points.length; i++) {
+    const value = dot(points[i], weights);
+    if (value < least) least = value;
+    if (value > most) most = value;
+  }
+  return { least, most, middle: (least + most) / 2, size: most - least };
+}
 
 /** The tangents of half the field of view, across and up. The longer side has the full field. */
 export function halfFieldOf({ width, height }) {
@@ -35,34 +43,37 @@ function fit(points, yaw, pitch, size) {
     (field, axis) => field * Math.max(0.5, 0.97 - (2 * MARGIN_PT) / sides[axis]),
   );
   const reaches = (axis, slope) =>
-    [1, -1].map((side) => greatest(seen, (point) => side * point[axis] + slope * point[2]));
+    [1, -1].map((side) => extremes(seen, axis === 0 ? [side, 0, slope] : [0, side, slope]).most);
   const depth = Math.max(
     ...slopes.map((slope, axis) => reaches(axis, slope).reduce((a, b) => a + b) / (2 * slope)),
   );
-  // Perspective shifts the middle of the side that has room to spare, so it is found in steps.
-  const [across, upward] = slopes.map((slope, axis) => {
-    let middle = 0;
-    for (let step = 0, taken = slope; step < 3; step++) {
-      middle = reaches(axis, taken).reduce((a, b) => a - b) / 2;
-      taken = range(seen, (point) => (point[axis] - middle) / (depth - point[2])) / 2;
-    }
-    return middle;
-  });
-  const at = (c) => right.map((_, i) => across * right[i] + upward * up[i] + c * back[i]);
-  const nearest = greatest(seen, (point) => point[2]);
+  const centreFor = (taken) =>
+    taken.map((slope, axis) => reaches(axis, slope).reduce((a, b) => a - b) / 2);
+  const bearingFrom = (centre) => (point) => {
+    const away = depth - point[2];
+    return [
+      (point[0] - centre[0]) / away / slopes[0],
+      (point[1] - centre[1]) / away / slopes[1],
+      0,
+    ];
+  };
+  // Perspective shifts the middle of the side that has room to spare, so it is found twice.
+  const draft = seen.map(bearingFrom(centreFor(slopes)));
+  const centre = centreFor(
+    slopes.map((slope, axis) => (slope * extremes(draft, [1 - axis, axis, 0]).size) / 2),
+  );
+
+  const at = (c) => right.map((_, i) => centre[0] * right[i] + centre[1] * up[i] + c * back[i]);
   return {
     position: at(depth),
-    target: at(nearest - range(seen, (point) => point[2]) / 2),
-    project(point) {
-      const [a, b, c] = toView(point);
-      return [(a - across) / (depth - c) / slopes[0], (b - upward) / (depth - c) / slopes[1]];
-    },
+    target: at(extremes(seen, [0, 0, 1]).middle),
+    pictureOf: (some) => some.map(toView).map(bearingFrom(centre)),
   };
 }
 
 /** Grows with the box around a picture, and with the room that it takes along both diagonals. */
 function fullness(picture) {
-  const extent = (x, y) => range(picture, (point) => point[0] * x + point[1] * y);
+  const extent = (x, y) => extremes(picture, [x, y, 0]).size;
   return (extent(1, 0) * extent(0, 1)) ** 2.2 * (extent(1, 1) * extent(1, -1)) ** 0.3;
 }
 
@@ -113,27 +124,27 @@ function outermost(points) {
 export function openingView({ points, faces, runs, pitchDeg }, size) {
   const outline = outermost(points);
   // Posts must be in the picture, but it is the optics that should fill it.
-  const top = greatest(points, (point) => point[2]);
+  const top = extremes(outline, [0, 0, 1]).most;
   const optics = outline.map(([x, y, z]) => [x, y, z < -top ? 0 : z]);
   const tallness = clamp(size.height / size.width - 1, 0, 1);
   const bestPitch = pitchDeg + tallness * (TALL_FRAME_PITCH_DEG - pitchDeg);
 
   function viewFrom(yaw, change) {
     const pitch = Math.min(HIGHEST_PITCH_DEG, bestPitch + change);
-    const { position, target, project } = fit(outline, yaw, pitch, size);
+    const { position, target, pictureOf } = fit(outline, yaw, pitch, size);
     const shown = exposure(faces, position);
     const clarity = (1.15 + shown) * Math.min(BEST_BROADSIDE, broadside(runs, yaw, pitch)) ** 3;
-    const ease = (yaw > 0 ? 2 : 1) / (1 + (change / 14) ** 2);
-    return { position, target, shown, merit: fullness(optics.map(project)) * clarity * ease };
+    const ease = 1 / (1 + (change / 14) ** 2);
+    return { position, target, shown, merit: fullness(pictureOf(optics)) * clarity * ease };
   }
   const bestOf = (yaws) =>
     yaws
       .flatMap((yaw) => PITCH_CHANGES_DEG.map((change) => viewFrom(yaw, change)))
       .reduce((best, view) => (view.merit > best.merit ? view : best));
 
-  // From the near side, left and right are as on the board. The far side must be much better.
+  // From the near left, the bench reads like the board. Any other side must be much better.
   const near = bestOf(YAWS_DEG);
-  const far = near.shown < 0 ? bestOf(YAWS_DEG.map((yaw) => 180 - yaw)) : near;
-  const { position, target } = far.merit > 1.5 * near.merit ? far : near;
+  const far = near.shown < 0.2 ? bestOf(YAWS_DEG.flatMap((yaw) => [-yaw, 180 - yaw])) : near;
+  const { position, target } = far.merit > 1.8 * near.merit ? far : near;
   return { position, target };
 }

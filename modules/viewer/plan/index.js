@@ -5,7 +5,7 @@ import { beamsOf, visibleRays } from "./rays.js";
 import { chooseSizes } from "./sizes.js";
 import { findCones } from "./symmetry.js";
 
-const TRACE_BUDGET = 12_000;
+const TRACE_BUDGET = 6000;
 
 /** What there is to show of a scheme. The board is the plane z = 0, and z points up. */
 export function planScene(scheme, angleUnit = "deg") {

@@ -1,5 +1,5 @@
 import { createExposure, FAINTEST_LEVEL } from "../../drawing/index.js";
-import { BEGAN, cosDeg, sinDeg } from "../../engine/index.js";
+import { BEGAN, cosDeg, groupBy, sinDeg } from "../../engine/index.js";
 
 const MM_PER_NM = 1e-6;
 
@@ -76,21 +76,13 @@ export function visibleRays(trace, brightness) {
   return rays.filter(Boolean).sort((a, b) => b.level - a.level);
 }
 
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
-}
+export const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
 
 /** The beams among some rays. A beam is a list of colours, each a list of rays side by side. */
 export function beamsOf(rays) {
   const direct = rays.filter((ray) => !ray.fanRoot);
-  return groupBy(direct, (ray) => ray.route).map((beam) =>
-    groupBy(
+  return groupsOf(direct, (ray) => ray.route).map((beam) =>
+    groupsOf(
       beam.sort((a, b) => a.nm - b.nm || a.launch - b.launch),
       (ray) => ray.nm,
     ),

@@ -55,9 +55,9 @@ export function chooseSizes({ elements, rays, box, cones }) {
   const gauge = box.span / 100;
   const hosts = findHosts(elements);
   const lighting = findLighting(rays);
-  const girths = elements.filter(isBlock).map((block) => Math.min(...localBox(block).size));
+  const girths = elements.filter(isBlock).map((block) => localBox(block).span);
   // Blocks share one height, so that those that touch look like one piece.
-  const blockHalfHeight = clamp(0.2 * Math.max(0, ...girths), 2 * gauge, 4.5 * gauge);
+  const blockHalfHeight = clamp(0.13 * Math.max(0, ...girths), 2 * gauge, 4.5 * gauge);
 
   function isRound(element) {
     const { kind, props } = element;

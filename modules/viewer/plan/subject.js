@@ -1,7 +1,7 @@
 import { directionOf, distance, headingDeg, plus, times } from "../../editing/index.js";
 import { isTarget } from "../../instruments/index.js";
 import { exitPoints, reachOf } from "./extent.js";
-import { groupBy } from "./rays.js";
+import { groupsOf } from "./rays.js";
 import { UPRIGHT_KINDS } from "./sizes.js";
 
 const MOST_RUNS = 400;
@@ -35,7 +35,7 @@ function pitchFor({ elements, cones, sizes }) {
 /** The paths of the light, summed into one [x, y] for each direction that it takes. */
 function runsOf({ rays, box }) {
   const bearingOf = ({ heading }) => Math.round(headingDeg([0, 0], heading) / RUNS_APART_DEG);
-  return groupBy(rays.slice(0, MOST_RUNS), bearingOf).map((alike) =>
+  return groupsOf(rays.slice(0, MOST_RUNS), bearingOf).map((alike) =>
     alike.map((ray) => times(ray.heading, ray.share * reachOf(ray, box).length)).reduce(plus),
   );
 }

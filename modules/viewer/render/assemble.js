@@ -7,7 +7,7 @@ import { buildElements } from "../models/index.js";
 import { subjectOf } from "../plan/subject.js";
 import { createPainter } from "./painter.js";
 
-const MOST_FRAMED_POINTS = 1500;
+const MOST_FRAMED_POINTS = 900;
 
 const cornersOf = (group) =>
   ["solid", "glass"].flatMap((name) => {

@@ -17,9 +17,33 @@ import { GLASS, SOLID } from "./shaders/surfaces.js";
 /** The lamp stands behind the bench and to the left, so that shadows fall toward the opening view. */
 export const TO_LAMP = [-0.3, 0.42, 0.856];
 
-const SET_BY_THE_SCENE =
-  "patchPlace pool holePitch benchZ lowDown weights shadows shadowStrength spill picture reach";
-const SET_BY_THE_CAMERA = "viewSize lineScale near focus";
+const FIRST_VALUES = {
+  toLamp: TO_LAMP,
+  steel: BENCH,
+  room: ROOM,
+  // Set for each bench.
+  patchPlace: [0, 0, 1],
+  pool: [0, 0, 1, 1],
+  holePitch: 1,
+  benchZ: 0,
+  spill: null,
+  shadows: null,
+  shadowStrength: 1,
+  lowDown: 1,
+  // Set while its shadows are made.
+  weights: [1, 1],
+  picture: null,
+  reach: 0,
+  // Set for each frame.
+  viewSize: [1, 1],
+  lineScale: 1,
+  near: 1,
+  focus: 1,
+};
+
+const asUniforms = (entries) =>
+  Object.fromEntries(entries.map(([name, value]) => [name, { value }]));
+
 // Materials that differ only by one of these share a program, and compiling is slow.
 const SWITCHES = ["isGlow", "isOneSided", "refracts", "reflects"];
 
@@ -33,13 +57,7 @@ const BRIGHTEST = { ...veil(OneFactor), blendEquation: MaxEquation };
 
 /** Every material of the bench. They share their uniforms, which `set` changes by name. */
 export function createMaterials() {
-  const names = `${SET_BY_THE_SCENE} ${SET_BY_THE_CAMERA}`.split(" ");
-  const uniforms = {
-    ...Object.fromEntries(names.map((name) => [name, { value: null }])),
-    toLamp: { value: TO_LAMP },
-    steel: { value: BENCH },
-    room: { value: ROOM },
-  };
+  const uniforms = asUniforms(Object.entries(FIRST_VALUES));
   const material = (shader, options, switchedOn) =>
     new ShaderMaterial({
       ...shader,
@@ -47,7 +65,7 @@ export function createMaterials() {
       side: DoubleSide,
       uniforms: {
         ...uniforms,
-        ...Object.fromEntries(SWITCHES.map((name) => [name, { value: name === switchedOn }])),
+        ...asUniforms(SWITCHES.map((name) => [name, name === switchedOn])),
       },
     });
 

@@ -1,4 +1,6 @@
-import { BufferGeometry, Float32BufferAttribute, Group, Mesh } from "three";
+import { BufferGeometry, Float32BufferAttribute, Group, Mesh, Sphere } from "three";
+
+import { cosDeg, sinDeg } from "../../engine/index.js";
 
 const NONE = [0, 0, 0];
 
@@ -21,15 +23,21 @@ const LAYERS = {
 const emptyLayer = (attributes) =>
   Object.fromEntries([...Object.keys(attributes), "index"].map((name) => [name, []]));
 
-function addForms(layer, forms, shade, surface) {
-  for (const { attributes, index } of forms) {
+function addForms(layer, forms, shade, surface, { x, y, angleDeg }) {
+  const [cos, sin] = [cosDeg(angleDeg), sinDeg(angleDeg)];
+  for (const { attributes, index } of [forms].flat()) {
     const first = layer.position.length / 3;
-    const { count, array } = attributes.position;
-    for (let i = 0; i < 3 * count; i++) {
-      layer.position.push(array[i]);
-      layer.normal.push(attributes.normal.array[i]);
-      layer.shade.push(shade[i % 3]);
-      layer.surface.push(surface[i % 3]);
+    const { count, array: at } = attributes.position;
+    const { array: n } = attributes.normal;
+    for (let i = 0; i < 3 * count; i += 3) {
+      layer.position.push(
+        x + cos * at[i] - sin * at[i + 1],
+        y + sin * at[i] + cos * at[i + 1],
+        at[i + 2],
+      );
+      layer.normal.push(cos * n[i] - sin * n[i + 1], sin * n[i] + cos * n[i + 1], n[i + 2]);
+      layer.shade.push(shade[0], shade[1], shade[2]);
+      layer.surface.push(surface[0], surface[1], surface[2]);
     }
     for (let i = 0; i < (index?.count ?? count); i++) {
       layer.index.push(first + (index ? index.array[i] : i));
@@ -66,6 +74,12 @@ function addGrid(layer, rows) {
   );
 }
 
+/** A mesh that is never culled. It is given bounds so that three.js does not work them out. */
+export function alwaysDrawn(geometry, material, options) {
+  geometry.boundingSphere = new Sphere();
+  return Object.assign(new Mesh(geometry, material), { frustumCulled: false, ...options });
+}
+
 /** Gathers parts and light into one mesh for each material. A station is `{point, color}`. */
 export function createPainter() {
   const layers = Object.fromEntries(
@@ -77,15 +91,21 @@ export function createPainter() {
     for (const [attribute, size] of Object.entries(LAYERS[name])) {
       geometry.setAttribute(attribute, new Float32BufferAttribute(layers[name][attribute], size));
     }
-    return Object.assign(new Mesh(geometry, material), { name, renderOrder, frustumCulled: false });
+    return alwaysDrawn(geometry, material, {
+      name,
+      renderOrder,
+      visible: layers[name].index.length > 0,
+    });
   }
 
   return {
-    solid: (forms, { color, surface }) => addForms(layers.solid, forms, color, surface),
-    facing: (forms, { color, surface }) => addForms(layers.facing, forms, color, surface),
-    mirror: (forms) => addForms(layers.mirror, forms, NONE, NONE),
-    glass: (forms, { tint, body, opacity, polish = 1 }) =>
-      addForms(layers.glass, forms, tint, [body, opacity, polish]),
+    solid: (forms, finish, place) =>
+      addForms(layers.solid, forms, finish.color, finish.surface, place),
+    facing: (forms, finish, place) =>
+      addForms(layers.facing, forms, finish.color, finish.surface, place),
+    mirror: (forms, place) => addForms(layers.mirror, forms, NONE, NONE, place),
+    glass: (forms, { tint, body, opacity, polish = 1 }, place) =>
+      addForms(layers.glass, forms, tint, [body, opacity, polish], place),
     thread: (stations, radiusPt) => addRibbon(layers.thread, stations, { radiusPt }),
     glow: (stations, size) => addRibbon(layers.glow, stations, size),
     glint: (point, color, size) => addRibbon(layers.glow, Array(2).fill({ point, color }), size),

@@ -2,16 +2,16 @@ import {
   Camera,
   InstancedBufferAttribute,
   InstancedBufferGeometry,
-  Mesh,
   PlaneGeometry,
   WebGLRenderTarget,
 } from "three";
 
 import { clamp } from "../../drawing/index.js";
 import { TO_LAMP } from "./materials.js";
+import { alwaysDrawn } from "./painter.js";
 
 const SIZE = 512;
-const TRIANGLE_BUDGET = 400_000;
+const TRIANGLE_BUDGET = 160_000;
 const LAMP_RADIUS = 0.075;
 const ROOM_RADIUS = 1.6;
 const SHADOW_BY_LAYER = { solid: 1, facing: 0.6, mirror: 0.6, glass: 0.42 };
@@ -41,15 +41,12 @@ function lightsFor(count) {
 export function bakeShadows(renderer, materials, group) {
   const casters = Object.keys(SHADOW_BY_LAYER).map((name) => group.getObjectByName(name));
   const triangles = casters.reduce((sum, { geometry }) => sum + geometry.index.count / 3, 0);
-  const count = clamp(Math.floor(TRIANGLE_BUDGET / triangles / 2), 2, 10);
+  const count = clamp(Math.floor(TRIANGLE_BUDGET / triangles / 2), 2, 7);
   const sharp = new WebGLRenderTarget(SIZE, SIZE);
   const soft = new WebGLRenderTarget(SIZE, SIZE, { depthBuffer: false });
 
   function draw(geometry, material) {
-    renderer.render(
-      Object.assign(new Mesh(geometry, material), { frustumCulled: false }),
-      new Camera(),
-    );
+    renderer.render(alwaysDrawn(geometry, material), new Camera());
     geometry.dispose();
   }
 

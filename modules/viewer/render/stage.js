@@ -8,6 +8,7 @@ import { marksSvg } from "./marks.js";
 import { createMaterials } from "./materials.js";
 import { createOrbit } from "./orbit.js";
 import { pictureScale, toPng } from "./png.js";
+import { warmUp } from "./warmUp.js";
 
 const HIGHEST_PIXEL_RATIO = 2;
 const LINES_SUIT_PT = 520;
@@ -26,7 +27,9 @@ export function createStage(holder, onLost) {
   // The shaders write screen values themselves.
   Object.assign(renderer, { outputColorSpace: LinearSRGBColorSpace, autoClear: false });
   renderer.setClearColor(new Color(...ROOM.map(Math.sqrt)));
+  renderer.debug.onShaderError = onLost;
   const materials = createMaterials();
+  warmUp(renderer, materials);
   let pendingFrame = 0;
   const orbit = createOrbit(canvas, () => (pendingFrame ||= requestAnimationFrame(draw)));
   let shown = null;
@@ -47,8 +50,8 @@ export function createStage(holder, onLost) {
 
   function drawAt(newSize, pixelRatio) {
     size = newSize;
-    renderer.setDrawingBufferSize(size.width, size.height, pixelRatio);
     orbit.frame(shown.bench, size);
+    renderer.setDrawingBufferSize(size.width, size.height, pixelRatio);
     return draw();
   }
 

@@ -60,6 +60,7 @@ export const GLASS = {
   vertexShader,
   fragmentShader: /* glsl */ `
     ${studio}
+    uniform float lowDown;
     void main() {
       float body = vSurface.x, opacity = vSurface.y, polish = vSurface.z;
       vec3 toEye = normalize(cameraPosition - vPlace);
@@ -72,7 +73,9 @@ export const GLASS = {
       float tubes = sin(7.0 * dot(r, vec3(-0.5, 0.62, 0.6)));
       float gleam = smoothstep(0.86 - fwidth(tubes), 0.98, tubes) * smoothstep(-0.9, 0.5, r.y);
       vec3 sheen = (0.45 * studio(toEye, n, 0.04) + gleam) * mix(vShade, vec3(1.0), 0.7);
-      float depth = 0.6 + 0.22 * tubes + 1.8 * fresnel;
+      // Upright facets brighten toward the top, and each by its own amount, so a block looks solid.
+      float facet = (1.0 - curved) * (1.0 - abs(n.z)) * (0.25 + n.x * n.x);
+      float depth = 0.5 + 0.22 * tubes + 1.8 * fresnel + facet * smoothstep(-2.0, 2.2, vPlace.z / lowDown);
       vec3 color = vShade * body * depth + polish * sheen * mix(0.085, 0.26, curved);
       gl_FragColor = vec4(color, opacity + 0.1 * fresnel);
     }`,
