@@ -129,6 +129,14 @@ test("a sheet on a face acts first, and what it passes then crosses the face", (
   }
 });
 
+test("a stop that lies on a face, a lens or a detector passes what falls in its opening", () => {
+  const beam = laser({ rayCount: 4, beamWidthMm: 12 });
+  const stop = slit("stop", { widthMm: 5 });
+  assertReads([beam, stop, detector("d")], [0.5]);
+  assertReads([beam, stop, lens("l", { idealFocalMm: 80 }), ...BOTH_WAYS], [0.5]);
+  assertReads([beam, stop, medium("m", { x: 10 }), detector("d", { x: 10 })], [0.48]);
+});
+
 test("a face goes on working beside a detector that covers part of it", () => {
   const beam = laser({ rayCount: 2, beamWidthMm: 10 });
   const patch = detector("patch", { x: 10, y: 5, lengthMm: 4 });

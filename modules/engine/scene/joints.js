@@ -1,6 +1,7 @@
 // What else is at the point where a ray lands: sheets and faces that lie along the surface and make
 // one joint with it, bodies that surround the point, and surfaces that cross it in a corner.
 import { JOINT_MM, TIE_MM } from "../constants.js";
+import { isOpenAt } from "../geometry/slits.js";
 import { Foot } from "./Surface.js";
 
 // Sines of the angle within which two surfaces lie along each other. A body's own faces must be
@@ -29,7 +30,8 @@ export function startsOn(ray, sheet) {
 }
 
 function joinSheet(sheet, ray, hit) {
-  const { order } = sheet.part;
+  const { order, isAperture, props } = sheet.part;
+  if (isAperture && isOpenAt(props, foot.v)) return;
   if (hit.isInSameJoint && order <= ray.passed) return;
   const acting = hit.surface;
   // Where two sheets are laid end to end, the ray belongs to one of them only.
