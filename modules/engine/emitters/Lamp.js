@@ -1,6 +1,7 @@
+import { LIMITS } from "../../scheme/index.js";
 import { BEGAN } from "../constants.js";
 import { cosDeg, sinDeg } from "../geometry/frame.js";
-import { partIntoWaves } from "../optics/crystals.js";
+import { partIntoWaves } from "../optics/faces.js";
 import { stokesOfSource } from "../optics/polarization.js";
 import { Ray } from "../optics/Ray.js";
 
@@ -8,6 +9,7 @@ import { Ray } from "../optics/Ray.js";
 export class Lamp {
   constructor({ element, index }) {
     this.element = element;
+    this.fullRayCount = Math.min(element.props.rayCount, LIMITS.raysPerSource);
     this.rayCount = 0;
     this.colourCount = 0;
     this.next = Object.assign(new Ray(), stokesOfSource(element.props));
@@ -17,8 +19,8 @@ export class Lamp {
 
   /** Thinning takes rays first, and wavelengths only from a source that is down to one ray. */
   countAt(density) {
-    const { rayCount, wavelengthsNm } = this.element.props;
-    const rays = rayCount * density;
+    const { wavelengthsNm } = this.element.props;
+    const rays = this.fullRayCount * density;
     if (rays >= 1) return Math.floor(rays) * wavelengthsNm.length;
     return Math.max(1, Math.floor(rays * wavelengthsNm.length));
   }
@@ -46,7 +48,7 @@ export class Lamp {
     const { next, rayCount } = this;
     const { x, y, angleDeg, props } = this.element;
     const ends = props.spreadDeg >= 360 ? 0 : 1;
-    const gaps = props.rayCount - ends;
+    const gaps = this.fullRayCount - ends;
     const t = rayCount === 1 ? 0 : Math.round((i * gaps) / (rayCount - ends)) / gaps - 0.5;
     next.x = x - t * props.beamWidthMm * sinDeg(angleDeg);
     next.y = y + t * props.beamWidthMm * cosDeg(angleDeg);

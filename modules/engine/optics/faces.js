@@ -1,9 +1,9 @@
-// With the optic axis in the board or square to it, s and p never mix: each is one of the crystal's
-// two waves, and crosses a face by its own index surface.
+// A face between any two media. With a crystal's optic axis in the board or square to it, s and p
+// never mix: each is one of its two waves, and crosses a face by its own index surface.
 import { WAVE } from "../constants.js";
 import { Fresnel } from "./fresnel.js";
 import { BACK, IndexSurface, ONWARD } from "./IndexSurface.js";
-import { ONLY_P, ONLY_S } from "./polarization.js";
+import { BOTH, ONLY_P, ONLY_S } from "./polarization.js";
 import { Ray } from "./Ray.js";
 
 const fresnel = new Fresnel();
@@ -67,7 +67,7 @@ export function partIntoWaves(run, hit, tangential) {
   sendWaves(run, hit, tangential);
 }
 
-export function crossCrystalFace(run, hit) {
+export function crossAnyFace(run, hit) {
   const { ray } = run;
   const tangential = waves.setFor(ray, hit).tangentialOf(ray);
   const { reflection, transmission } = solveAnyFace(ray, hit, tangential);
@@ -75,5 +75,6 @@ export function crossCrystalFace(run, hit) {
   unparted.medium = hit.beyond;
   reflect(ray, hit);
   reflection.applyTo(ray);
-  sendWaves(run, hit, tangential);
+  if (hit.beyond.crystal === null) sendWave(run, BOTH, hit, tangential);
+  else sendWaves(run, hit, tangential);
 }

@@ -1,59 +1,46 @@
-// A face between two isotropic media. Most of a trace is spent here, so it has a short way of its
-// own; crystals.js has the general one.
+// A face between two isotropic media, for light with no phase between its p and s parts. Most of a
+// trace is spent here, so it has this short way of its own; faces.js has the general one.
 import { cauchyIndex } from "../../materials/index.js";
 import { TRACE_LIMITS } from "../constants.js";
-import { Fresnel, reflectedAmplitude } from "./fresnel.js";
+import { AIR } from "../scene/Scene.js";
+import { reflectedAmplitude } from "./fresnel.js";
 
 const { sqrt } = Math;
 const { cutOff } = TRACE_LIMITS;
 
-const fresnel = new Fresnel();
-const { reflection, transmission } = fresnel;
-
-function reflectTotally(ray, hit, ratio, cos2Squared) {
-  fresnel.s.near = ratio * hit.cos;
-  fresnel.s.farSquared = cos2Squared;
-  fresnel.p.near = hit.cos;
-  fresnel.p.farSquared = ratio * ratio * cos2Squared;
-  fresnel.solve(hit.isCoated);
-  ray.bounce(hit);
-  reflection.applyTo(ray);
-}
-
-export function crossGlassFace(run, hit) {
-  const { ray } = run;
-  const { wavelengthNm, s1 } = ray;
+export function crossGlassFace(run, ray, hit) {
+  const { medium, wavelengthNm } = ray;
   const { beyond, cos: cos1 } = hit;
+  const n1 = medium === AIR ? 1 : cauchyIndex(medium.glass, wavelengthNm);
+  const n2 = beyond === AIR ? 1 : cauchyIndex(beyond.glass, wavelengthNm);
   // Snell's law, n1·sin θ1 = n2·sin θ2.
-  const ratio =
-    cauchyIndex(ray.medium.glass, wavelengthNm) / cauchyIndex(beyond.glass, wavelengthNm);
+  const ratio = n1 / n2;
   const cos2Squared = 1 - ratio * ratio + ratio * ratio * cos1 * cos1;
   if (cos2Squared <= 0) {
-    reflectTotally(ray, hit, ratio, cos2Squared);
+    ray.bounce(hit);
     return;
   }
   const cos2 = sqrt(cos2Squared);
 
   let splits = false;
   if (!hit.isCoated) {
-    const rs = reflectedAmplitude(ratio * cos1, cos2);
+    const { intensity, s1 } = ray;
     const rp = reflectedAmplitude(cos1, ratio * cos2);
-    const reflected = (ray.intensity * (rp * rp * (1 + s1) + rs * rs * (1 - s1))) / 2;
-    splits = reflected >= cutOff;
+    const rs = reflectedAmplitude(ratio * cos1, cos2);
+    const reflectedP = rp * rp * (0.5 + 0.5 * s1);
+    const reflectedS = rs * rs * (0.5 - 0.5 * s1);
+    const reflected = reflectedP + reflectedS;
+    splits = intensity * reflected >= cutOff;
     if (splits) {
-      run.twin.copy(ray).bounce(hit);
-      reflection.p = rp * rp;
-      reflection.s = rs * rs;
-      reflection.re = rp * rs;
-      reflection.im = 0;
-      reflection.applyTo(run.twin);
+      const twin = run.twin.copy(ray);
+      twin.bounce(hit);
+      twin.intensity = intensity * reflected;
+      twin.s1 = (reflectedP - reflectedS) / reflected;
     } else {
-      run.power.dropped += reflected * ray.weight;
+      run.power.dropped += intensity * reflected * ray.weight;
     }
-    transmission.p = 1 - rp * rp;
-    transmission.s = 1 - rs * rs;
-    transmission.re = sqrt(transmission.p * transmission.s);
-    transmission.applyTo(ray);
+    ray.intensity = intensity * (1 - reflected);
+    ray.s1 = (s1 - reflectedP + reflectedS) / (1 - reflected);
   }
 
   const bend = cos2 - ratio * cos1;

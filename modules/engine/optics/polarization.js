@@ -32,6 +32,7 @@ export class Response {
 }
 
 export const PERFECT_CONDUCTOR = new Response(1, 1, -1, 0);
+export const BOTH = new Response(1, 1, 1, 0);
 export const ONLY_P = new Response(1, 0, 0, 0);
 export const ONLY_S = new Response(0, 1, 0, 0);
 

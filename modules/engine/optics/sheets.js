@@ -1,6 +1,6 @@
 // What each kind of sheet does to the run's current ray.
 import { isInBand } from "./absorption.js";
-import { partIntoWaves, reflect } from "./crystals.js";
+import { partIntoWaves, reflect } from "./faces.js";
 import { IndexSurface } from "./IndexSurface.js";
 import { PERFECT_CONDUCTOR, polarize, retard } from "./polarization.js";
 

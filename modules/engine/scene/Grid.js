@@ -1,16 +1,22 @@
+const { abs, max, min } = Math;
+
 const FEW_SURFACES = 8;
-const MOST_SAMPLES = 128;
+const MOST_SAMPLES = 256;
+const CROWD = 10;
+// Cells across a typical surface's box.
+const COARSE = 2;
+const FINE = 10;
 
 const ascending = (a, b) => a - b;
 
 /**
  * Where to cut one axis, given the boxes' lower and upper edges on it: between boxes, but no closer
- * together than about the size of a box. So cells are small only where small surfaces crowd.
+ * together than a part of the size of a box. So cells are small only where small surfaces crowd.
  */
-function chooseCuts(lows, highs) {
+function chooseCuts(lows, highs, cellsPerBox) {
   const middles = lows.map((low, i) => (low + highs[i]) / 2).sort(ascending);
   const sizes = lows.map((low, i) => highs[i] - low).sort(ascending);
-  const narrowest = sizes[Math.floor(0.75 * sizes.length)] / 2;
+  const narrowest = sizes[Math.floor(0.75 * sizes.length)] / cellsPerBox;
   const cuts = [-Infinity];
   let last = middles[0];
   for (let i = 1; i < middles.length; i++) {
@@ -23,7 +29,7 @@ function chooseCuts(lows, highs) {
 }
 
 /** The strip between two cuts in which a coordinate lies, looking outward from strip `from`. */
-export function stripAt(cuts, coordinate, from) {
+function stripAt(cuts, coordinate, from) {
   let strip = from;
   while (coordinate < cuts[strip]) strip -= 1;
   while (coordinate > cuts[strip + 1]) strip += 1;
@@ -33,31 +39,72 @@ export function stripAt(cuts, coordinate, from) {
 /** The spatial index: unequal cells that cover the plane, each with its surfaces in order. */
 export class Grid {
   constructor(surfaces) {
-    const stride = Math.ceil(surfaces.length / MOST_SAMPLES) | 1;
-    const sample = surfaces.filter((_, i) => i % stride === 0 && surfaces.length > FEW_SURFACES);
-    const edges = (side) => sample.map(({ box }) => box[side]);
-    this.cutsX = chooseCuts(edges("left"), edges("right"));
-    this.cutsY = chooseCuts(edges("bottom"), edges("top"));
-    this.columns = this.cutsX.length - 1;
-    this.cells = new Array(this.columns * (this.cutsY.length - 1)).fill(null);
+    this.surfaces = surfaces;
+    this.cutsX = null;
+    this.cutsY = null;
+    this.columns = 0;
+    this.cells = null;
     // The cell last looked at. The next point is seldom far from it.
     this.column = 0;
     this.row = 0;
-    for (let i = 0; i < surfaces.length; i++) this.add(surfaces[i]);
+    const entries = this.build(COARSE);
+    // Finer cells help only where surfaces crowd, and repay their cost only in a long trace.
+    const isCrowded = entries > CROWD * this.cells.length;
+    this.walksUntilFine = isCrowded ? entries / 2 : Infinity;
   }
 
-  add(surface) {
+  noteWalk() {
+    this.walksUntilFine -= 1;
+    if (this.walksUntilFine > 0) return;
+    this.walksUntilFine = Infinity;
+    this.build(FINE);
+  }
+
+  /** Returns how many entries the cells hold in all. */
+  build(cellsPerBox) {
+    const { surfaces } = this;
+    const stride = Math.ceil(surfaces.length / MOST_SAMPLES) | 1;
+    const sample =
+      surfaces.length > FEW_SURFACES ? surfaces.filter((_, i) => i % stride === 0) : [];
+    const edges = (side) => sample.map(({ box }) => box[side]);
+    this.cutsX = chooseCuts(edges("left"), edges("right"), cellsPerBox);
+    this.cutsY = chooseCuts(edges("bottom"), edges("top"), cellsPerBox);
+    this.columns = this.cutsX.length - 1;
+    this.cells = new Array(this.columns * (this.cutsY.length - 1)).fill(null);
+    this.column = 0;
+    this.row = 0;
+    let entries = 0;
+    for (let i = 0; i < surfaces.length; i++)
+      entries += this.add(surfaces[i], cellsPerBox === FINE);
+    return entries;
+  }
+
+  add(surface, isExact) {
     const { cutsX, cutsY, cells, columns } = this;
     const { left, right, bottom, top } = surface.box;
     this.column = stripAt(cutsX, left, this.column);
     this.row = stripAt(cutsY, bottom, this.row);
+    let entries = 0;
     for (let { row } = this; cutsY[row] <= top; row++) {
       for (let { column } = this; cutsX[column] <= right; column++) {
+        if (isExact && this.isBeside(surface, column, row)) continue;
         const cell = cells[row * columns + column];
         if (cell === null) cells[row * columns + column] = [surface];
         else cell.push(surface);
+        entries += 1;
       }
     }
+    return entries;
+  }
+
+  /** Whether a slanting surface misses a cell that its box overlaps. */
+  isBeside({ box, middleX, middleY, ux, uy, halfDepth }, column, row) {
+    const left = max(box.left, this.cutsX[column]);
+    const right = min(box.right, this.cutsX[column + 1]);
+    const bottom = max(box.bottom, this.cutsY[row]);
+    const top = min(box.top, this.cutsY[row + 1]);
+    const offset = ((left + right) / 2 - middleX) * ux + ((bottom + top) / 2 - middleY) * uy;
+    return abs(offset) > halfDepth + ((right - left) * abs(ux) + (top - bottom) * abs(uy)) / 2;
   }
 
   /** The surfaces that may pass through a point, or null when none does. */

@@ -25,7 +25,7 @@ export class Hit {
     this.cos = NaN;
     /** Whether the light comes from the surface's +u side. */
     this.isFromBehind = false;
-    /** The medium on the far side. */
+    /** The medium on the far side of a face. */
     this.beyond = AIR;
     this.isCoated = false;
     this.isCorner = false;
@@ -36,11 +36,14 @@ export class Hit {
   find(scene, ray) {
     findNearest(scene, ray, this);
     if (this.surface === null && ray.medium !== AIR) this.findAfresh(scene, ray);
-    if (this.surface === null) this.distance = scene.escapeMm;
-    this.x = ray.x + this.distance * ray.dx;
-    this.y = ray.y + this.distance * ray.dy;
-    this.isInSameJoint = false;
-    if (this.surface === null) return;
+    const escapes = this.surface === null;
+    const distance = escapes ? scene.escapeMm : this.distance;
+    this.x = ray.x + distance * ray.dx;
+    this.y = ray.y + distance * ray.dy;
+    if (escapes) {
+      this.isInSameJoint = false;
+      return;
+    }
     this.survey(scene, ray);
     if (this.isCorner) this.leaveCorner(scene, ray);
   }
@@ -64,7 +67,7 @@ export class Hit {
     const { surface } = this;
     const { part } = surface;
     this.moveTo(surface, ray);
-    this.beyond = part.isBody ? (part === ray.medium ? AIR : part) : ray.medium;
+    this.beyond = part === ray.medium ? AIR : part;
     this.isCoated = part.coated;
     this.isCorner = part.hasCorners && surface.isNearEnd(this.v, 2 * TIE_MM);
     this.isInSameJoint = part.order > ray.passed && this.distance * this.cos < JOINT_MM;
@@ -73,15 +76,15 @@ export class Hit {
 
   /** Makes `surface`, which passes through the hit's point, the one that acts. */
   moveTo(surface, ray) {
-    const { ux, uy } = surface;
+    const { ux, uy, curvature } = surface;
     const x = this.x - surface.x;
     const y = this.y - surface.y;
     const v = y * ux - x * uy;
     let nx = ux;
     let ny = uy;
-    if (!surface.isFlat) {
-      const normalU = 1 - surface.curvature * (1 + surface.conic) * (x * ux + y * uy);
-      const normalV = -surface.curvature * v;
+    if (curvature !== 0) {
+      const normalU = 1 - curvature * (1 + surface.conic) * (x * ux + y * uy);
+      const normalV = -curvature * v;
       const scale = 1 / sqrt(normalU * normalU + normalV * normalV);
       nx = (normalU * ux - normalV * uy) * scale;
       ny = (normalU * uy + normalV * ux) * scale;

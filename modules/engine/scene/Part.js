@@ -87,6 +87,26 @@ export class Part {
     this.largerNeighbours = [];
   }
 
+  /** The least and greatest that its points measure along another part's u axis. */
+  spanAlong({ cos, sin }) {
+    const span = { least: Infinity, greatest: -Infinity };
+    for (let i = 0; i < this.surfaces.length; i++) {
+      const surface = this.surfaces[i];
+      const middle = surface.middleX * cos + surface.middleY * sin;
+      const reach = surface.reachAlong(cos, sin);
+      if (middle - reach < span.least) span.least = middle - reach;
+      if (middle + reach > span.greatest) span.greatest = middle + reach;
+    }
+    return span;
+  }
+
+  /** Whether there is room between the two along this one's axis, as in any train of lenses. */
+  isClearOf(other) {
+    const own = this.spanAlong(this);
+    const others = other.spanAlong(this);
+    return others.least > own.greatest || others.greatest < own.least;
+  }
+
   contains(point) {
     const x = point.x - this.x;
     const y = point.y - this.y;

@@ -65,10 +65,12 @@ export class Scene {
     for (let i = 0; i < parts.length; i++) {
       const part = parts[i];
       for (let j = i + 1; j < parts.length; j++) {
-        if (!part.box.overlaps(parts[j].box)) continue;
+        const other = parts[j];
+        if (!part.box.overlaps(other.box)) continue;
+        if ((part.isAlone || other.isAlone) && part.isClearOf(other)) continue;
         part.isAlone = false;
-        parts[j].isAlone = false;
-        if (part.isBody) part.largerNeighbours.push(parts[j]);
+        other.isAlone = false;
+        if (part.isBody) part.largerNeighbours.push(other);
       }
     }
   }

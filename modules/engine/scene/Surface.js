@@ -6,6 +6,10 @@ const { abs, sqrt } = Math;
 
 // A ray that slipped unnoticed through a face would be in the wrong medium, so faces are stricter.
 const ALONG_FACE = GRAZING * GRAZING;
+const MARGIN_MM = 2 * JOINT_MM;
+
+const steepestSine = (bend, conic) =>
+  abs(bend) / sqrt(Math.max(bend * bend, 1 - conic * bend * bend));
 
 /** Where a point lies relative to a surface: its height, its distance, and the unit normal there. */
 export class Foot {
@@ -41,7 +45,6 @@ export class Surface {
     this.order = part.order;
     this.isSheet = !part.isBody;
     this.isRim = curve.role === "rim";
-    this.isFlat = isFlat;
     this.x = part.x + originU * cos - originV * sin;
     this.y = part.y + originU * sin + originV * cos;
     this.ux = axisU * cos - axisV * sin;
@@ -53,26 +56,33 @@ export class Surface {
     // An ellipse's far half, where the normal's u is negative, is no part of the surface.
     this.leastNormalU = -overhang * abs(curvature);
     // A ray can cross toward +u only if its cosine with u is at least this, and likewise for −u.
-    this.leastCos = isFlat ? (part.isBody ? ALONG_FACE : GRAZING) : -this.steepestSine();
-    this.box = this.bounds();
+    const farthestV = this.maxV > -this.minV ? this.maxV : -this.minV;
+    if (isFlat) this.leastCos = part.isBody ? ALONG_FACE : GRAZING;
+    else this.leastCos = -steepestSine(curvature * farthestV, curve.conic);
+
+    // The rectangle around it, along its own axes.
+    const middleU = isFlat ? 0 : sag(this.curvature, curve.conic, farthestV) / 2;
+    const middleV = (this.minV + this.maxV) / 2;
+    const middleX = this.x + middleU * this.ux - middleV * this.uy;
+    const middleY = this.y + middleU * this.uy + middleV * this.ux;
+    this.middleX = middleX;
+    this.middleY = middleY;
+    this.halfDepth = abs(middleU) + MARGIN_MM;
+    this.halfLength = this.maxV - middleV + MARGIN_MM;
+    const halfWidth = this.reachAlong(1, 0);
+    const halfHeight = this.reachAlong(0, 1);
+    this.box = new Box(
+      middleX - halfWidth,
+      middleX + halfWidth,
+      middleY - halfHeight,
+      middleY + halfHeight,
+    );
   }
 
-  steepestSine() {
-    const bend = abs(this.curvature) * Math.max(this.maxV, -this.minV);
-    return bend / sqrt(Math.max(bend * bend, 1 - this.conic * bend * bend));
-  }
-
-  bounds() {
-    const { ux, uy, minV, maxV } = this;
-    const u = this.isFlat ? 0 : sag(this.curvature, this.conic, maxV > -minV ? maxV : minV) / 2;
-    const v = (minV + maxV) / 2;
-    const halfU = abs(u) + 2 * JOINT_MM;
-    const halfV = maxV - v + 2 * JOINT_MM;
-    const x = this.x + u * ux - v * uy;
-    const y = this.y + u * uy + v * ux;
-    const halfWidth = halfU * abs(ux) + halfV * abs(uy);
-    const halfHeight = halfU * abs(uy) + halfV * abs(ux);
-    return new Box(x - halfWidth, x + halfWidth, y - halfHeight, y + halfHeight);
+  /** How far it reaches from its middle, either way along a unit direction. */
+  reachAlong(x, y) {
+    const { ux, uy } = this;
+    return this.halfDepth * abs(x * ux + y * uy) + this.halfLength * abs(y * ux - x * uy);
   }
 
   isNearEnd(v, withinMm) {

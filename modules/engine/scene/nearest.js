@@ -23,9 +23,11 @@ function meetConic(surface, ray, way, hit) {
   const { ux, uy, curvature } = surface;
   const { dx, dy } = ray;
   // Solving from the ray's closest approach to the vertex keeps the digits of a distant start.
-  const lead = (surface.x - ray.x) * dx + (surface.y - ray.y) * dy;
-  const x = ray.x - surface.x + lead * dx;
-  const y = ray.y - surface.y + lead * dy;
+  const toX = surface.x - ray.x;
+  const toY = surface.y - ray.y;
+  const lead = toX * dx + toY * dy;
+  const x = lead * dx - toX;
+  const y = lead * dy - toY;
   const u = x * ux + y * uy;
   const v = y * ux - x * uy;
   const du = dx * ux + dy * uy;
@@ -64,7 +66,12 @@ function meetSurfaces(surfaces, ray, hit) {
     const cos = isOutward ? du : -du;
     if (cos < surface.leastCos) continue;
 
-    if (!surface.isFlat) {
+    if (surface.curvature !== 0) {
+      // Most are ruled out by the slab that holds them, before any square root.
+      const depth = (surface.middleX - x) * ux + (surface.middleY - y) * uy;
+      const ahead = du < 0 ? -depth : depth;
+      const { halfDepth } = surface;
+      if (ahead < -halfDepth || ahead - halfDepth > hit.greatestDistance) continue;
       meetConic(surface, ray, isOutward ? OUTWARD : INWARD, hit);
       const mayCrossBack = isSheet && -cos >= surface.leastCos;
       if (mayCrossBack) meetConic(surface, ray, isOutward ? INWARD : OUTWARD, hit);
@@ -84,6 +91,7 @@ function meetSurfaces(surfaces, ray, hit) {
 
 /** Walks the cells that the ray passes through, until one holds the nearest hit. */
 function walkGrid(grid, ray, hit) {
+  grid.noteWalk();
   const { cutsX, cutsY, cells, columns } = grid;
   const { x, y, dx, dy } = ray;
   let surfaces = grid.surfacesAt(ray);
@@ -110,5 +118,5 @@ export function findNearest({ grid }, ray, hit) {
   const { medium } = ray;
   if (medium.isAlone) meetSurfaces(medium.surfaces, ray, hit);
   else if (grid.cells.length > 1) walkGrid(grid, ray, hit);
-  else if (grid.cells[0] !== null) meetSurfaces(grid.cells[0], ray, hit);
+  else meetSurfaces(grid.surfaces, ray, hit);
 }

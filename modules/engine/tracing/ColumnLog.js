@@ -1,5 +1,5 @@
 import { WAVE } from "../constants.js";
-import { waveOf } from "../optics/crystals.js";
+import { waveOf } from "../optics/faces.js";
 import { endingOf } from "../optics/meet.js";
 
 const FIRST_CAPACITY = 1024;

@@ -1,6 +1,6 @@
 import { ENDED } from "../constants.js";
 import { RADIANS_PER_DEGREE } from "../geometry/frame.js";
-import { solveAnyFace } from "../optics/crystals.js";
+import { solveAnyFace } from "../optics/faces.js";
 import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
 import { Ray } from "../optics/Ray.js";
 import { Hit } from "../scene/Hit.js";

@@ -1,6 +1,6 @@
 import { BEGAN, TIE_MM } from "../constants.js";
 import { attenuate, transmittanceTo } from "../optics/absorption.js";
-import { meet } from "../optics/meet.js";
+import { meetBody, meetSheet } from "../optics/meet.js";
 import { LAST } from "../scene/Part.js";
 
 const { TRANSMITTED } = BEGAN;
@@ -42,7 +42,12 @@ export function follow(run) {
     ray.x = hit.x;
     ray.y = hit.y;
     ray.surface = surface;
-    ray.passed = surface.isSheet ? surface.order : LAST;
-    meet(run, hit);
+    if (surface.isSheet) {
+      ray.passed = surface.order;
+      meetSheet(run, hit);
+    } else {
+      ray.passed = LAST;
+      meetBody(run, hit);
+    }
   }
 }
