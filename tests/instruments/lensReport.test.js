@@ -54,6 +54,18 @@ test("a diverging lens has a virtual focus", () => {
   assertFocus(report, lensmaker(1.5, -30, 60, 5));
 });
 
+test("lenses that touch at their vertices add their powers", () => {
+  const first = planoConvex({ angleDeg: 180 });
+  for (const r1Mm of [50, null, -52]) {
+    const second = lens("second", { ...first.props, x: 4, r1Mm });
+    const eflMm = 1 / (0.5 / 50 + 0.5 / (r1Mm ?? Infinity));
+    for (const frame of FRAMES) {
+      const report = lensReport(carried([laser(), first, second], frame));
+      assertFocus(report, { eflMm, bflMm: eflMm - 4 / 1.5 }, 1e-4 * eflMm);
+    }
+  }
+});
+
 test("turning a lens round keeps its focal length and moves its planes and its aberration", () => {
   const [curvedFirst, flatFirst] = [0, 180].map((angleDeg) =>
     lensReport([laser(), planoConvex({ angleDeg })]),
