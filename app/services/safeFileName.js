@@ -1,4 +1,4 @@
-const FORBIDDEN = /[\u0000-\u001f\u007f"#%*/:<>?\\|\u202a-\u202e]+/g;
+const FORBIDDEN = /[\u0000-\u001f\u007f"#%*/:<>?[\\\]^`{|}\u202a-\u202e]+/g;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 
 /** The nearest name to `name` that every system accepts and that cannot leave its folder. */

@@ -163,7 +163,7 @@ test("leaving asks first, and work that the system cut off is offered again", as
 test("a file's name cannot lead out of its folder", async () => {
   const { files } = createPhoneServices();
   const names = {
-    "../../a/b?.png": "a b.png",
+    "../../a/[b]?.png": "a b.png",
     "CON.png": "Sundog CON.png",
     "...png": "Sundog.png",
   };

@@ -1,19 +1,26 @@
-import { useCallback, useState } from "react";
+import { useEffect, useState } from "react";
 import { Image } from "react-native";
 
 import { useServices } from "../../context/ServicesContext.js";
 import SchemePreview from "../board/SchemePreview.jsx";
 
+// iOS has no pixels to give until it has painted the view.
+const PAINT_MS = 500;
+
 function CachedPreview({ path, scheme, ...size }) {
   const { previews } = useServices();
   const [uri, setUri] = useState(() => previews.find(path));
-  // A picture that could not be kept is simply drawn again next time.
-  const keep = useCallback(
-    (svg) => svg.toDataURL((base64) => base64 && previews.write(path, base64).catch(() => {})),
-    [path, previews],
-  );
+  const [svg, setSvg] = useState(null);
 
-  if (!uri) return <SchemePreview scheme={scheme} palette="light" onDrawn={keep} {...size} />;
+  useEffect(() => {
+    if (!svg) return undefined;
+    // A picture that could not be kept is simply drawn again next time.
+    const keep = (base64) => base64 && previews.write(path, base64).catch(() => {});
+    const timer = setTimeout(() => svg.toDataURL(keep), PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [path, previews, svg]);
+
+  if (!uri) return <SchemePreview scheme={scheme} palette="light" onDrawn={setSvg} {...size} />;
   return (
     <Image
       aria-hidden
