@@ -9,6 +9,7 @@ import {
   headingOf,
   indexOf,
   laser,
+  lens,
   medium,
   radians,
   reading,
@@ -30,6 +31,7 @@ const fanOf = (elements) =>
 
 const GREEN = { wavelengthsNm: [532] };
 const RED = { wavelengthsNm: [633] };
+const YOUNG = slit("young", { count: 2, widthMm: 0.01, pitchMm: 0.05 });
 const PITCH_MM = 1 / 600;
 const GRATING = slit("grating", { count: 6000, pitchMm: PITCH_MM, widthMm: 0.4 * PITCH_MM });
 
@@ -65,8 +67,7 @@ test("narrow openings diffract what lands in their window, and the plate stops t
 });
 
 test("a double slit's fringes are λL/d apart, with at least eight rays each", () => {
-  const young = slit("s", { count: 2, widthMm: 0.01, pitchMm: 0.05 });
-  const fan = fanOf([laser(RED), young, screen("screen", { x: 200 })]);
+  const fan = fanOf([laser(RED), YOUNG, screen("screen", { x: 200 })]);
   const isDarkest = ({ share }, i) => share < fan[i - 1]?.share && share < fan[i + 1]?.share;
   const dark = fan.filter(isDarkest).filter(({ y2 }) => abs(y2) < 10);
   assert.equal(dark.length, 8);
@@ -76,7 +77,22 @@ test("a double slit's fringes are λL/d apart, with at least eight rays each", (
   fan.forEach(({ intensity }) => assertNear(intensity, 0.2));
 });
 
-test("a detector anywhere in a pattern reads the far-field integral within 2%", () => {
+/** The share that a fan of red light has between two heights, 200 mm from its plate. */
+function farField({ props: { count, widthMm, pitchMm } }, y, lengthMm) {
+  function powerBetween(from, to, steps) {
+    let sum = 0;
+    for (let step = 0.37; step < steps; step++) {
+      const perMm = (from + ((to - from) * step) / steps) / 633e-6;
+      const phase = PI * pitchMm * perMm;
+      sum += sincSquared(widthMm * perMm) * (sin(count * phase) / sin(phase)) ** 2;
+    }
+    return (sum * (to - from)) / steps;
+  }
+  const [from, to] = [y - lengthMm / 2, y + lengthMm / 2].map((h) => h / Math.hypot(h, 200));
+  return ((widthMm / pitchMm) * powerBetween(from, to, 4000)) / powerBetween(-1, 1, 20_000);
+}
+
+test("a detector anywhere in a pattern, or on a dark fringe, reads the far-field integral", () => {
   for (const [count, widthMm, pitchMm] of [
     [1, 0.05, 0.05],
     [1, 0.001, 0.001],
@@ -84,27 +100,42 @@ test("a detector anywhere in a pattern reads the far-field integral within 2%", 
     [5, 0.01, 0.03],
     [19, 0.004, 0.008],
   ]) {
-    function powerBetween(from, to, steps) {
-      let sum = 0;
-      for (let step = 0.37; step < steps; step++) {
-        const perMm = (from + ((to - from) * step) / steps) / 633e-6;
-        const phase = PI * pitchMm * perMm;
-        sum += sincSquared(widthMm * perMm) * (sin(count * phase) / sin(phase)) ** 2;
-      }
-      return (sum * (to - from)) / steps;
-    }
-    const whole = powerBetween(-1, 1, 20_000);
+    const plate = slit("s", { count, widthMm, pitchMm });
     for (const [y, lengthMm] of [
       [0, 1],
+      [0.633, 0.25],
       [1.3, 2],
       [16, 5],
       [90, 60],
     ]) {
-      const [from, to] = [y - lengthMm / 2, y + lengthMm / 2].map((h) => h / Math.hypot(h, 200));
-      const expected = ((widthMm / pitchMm) * powerBetween(from, to, 4000)) / whole;
-      const plate = slit("s", { count, widthMm, pitchMm });
       const read = reading([laser(RED), plate, detector("d", { x: 200, y, lengthMm })]);
+      const expected = farField(plate, y, lengthMm);
       assertNear(read / expected, 1, 0.02, `${count} openings, detector at ${y}:`);
     }
   }
+});
+
+test("a lens gathers a beam's fringes in its focal plane, whatever the ray count", () => {
+  const gatherer = lens("l", { x: 10, idealFocalMm: 200 });
+  for (const rayCount of [1, 2, 9]) {
+    for (const y of [0, 0.7, 3.4]) {
+      const beam = laser({ ...RED, rayCount, beamWidthMm: 0.8 });
+      const read = reading([beam, YOUNG, gatherer, detector("d", { x: 210, y, lengthMm: 2 })]);
+      assertNear(read / farField(YOUNG, y, 2), 1, 0.02, `${rayCount} rays, detector at ${y}:`);
+    }
+  }
+});
+
+test("light that narrow slits diffract in turn all reaches the screen", () => {
+  const [one, many] = [1, 16].map((rayCount) =>
+    trace([
+      laser({ ...RED, rayCount }),
+      slit("first", { x: -40, widthMm: 0.1 }),
+      slit("second", { x: -20, widthMm: 0.1 }),
+      YOUNG,
+      detector("d", { x: 200, lengthMm: 10 }),
+    ]),
+  );
+  assert.deepEqual([one.power.truncated, many.power.truncated], [0, 0]);
+  assertNear(many.hits[0].intensity / one.hits[0].intensity, 1, 0.02);
 });

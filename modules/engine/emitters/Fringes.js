@@ -6,11 +6,15 @@ const { abs, ceil, log, max, min, PI, sin, cos } = Math;
 
 const RAYS_PER_FRINGE = 8;
 const RAYS_PER_PATTERN = 3000;
+// The central lobe has nine tenths of the light, and behind a lens its rays alone make a reading.
+const RAYS_ADDED_TO_CENTRE = 2400;
 const FEWEST_RAYS = 8;
 // How far to each side fringes are drawn: at best, in one of many fans, and on a tight budget.
 const LOBES = { most: 16, shared: 6, fewest: 1 };
 const TAIL_RAYS_PER_RAY = 1 / 32;
 const ROUNDING = 1e-6;
+// Gauss's two-point rule samples a cell this far to each side of its middle.
+const GAUSS_OFFSET = 1 / Math.sqrt(12);
 
 const sincSquared = (x) => (abs(x) < ROUNDING ? 1 : (sin(PI * x) / (PI * x)) ** 2);
 
@@ -40,7 +44,10 @@ export class Fringes {
     this.lowest = (-this.waves.grazingTangential() - this.tangential) / this.lobe;
     this.highest = (this.waves.grazingTangential() - this.tangential) / this.lobe;
     this.scene = null;
+    this.evenRays = 0;
     this.wanted = 0;
+    /** The part of a cell by which its rays are shifted, to fall between those of like fans. */
+    this.stagger = 0;
     this.wantsScouting = false;
     this.directions = [];
     this.powers = [];
@@ -56,7 +63,8 @@ export class Fringes {
     const perLobe = RAYS_PER_FRINGE * this.fringesPerLobe;
     const alone = max(RAYS_PER_PATTERN, perLobe * this.spanOf(LOBES.most));
     this.scene = scene;
-    this.wanted = max(portion * alone, perLobe * this.spanOf(LOBES.shared), 4 * FEWEST_RAYS);
+    this.evenRays = max(portion * alone, perLobe * this.spanOf(LOBES.shared), 4 * FEWEST_RAYS);
+    this.wanted = this.evenRays + portion * RAYS_ADDED_TO_CENTRE;
   }
 
   countAt(density) {
@@ -90,18 +98,23 @@ export class Fringes {
       this.addCell(0, 1);
       return 1;
     }
-    const affordable = count / (RAYS_PER_FRINGE * this.fringesPerLobe);
+    const evenRays = min(count, this.evenRays);
+    const affordable = evenRays / (RAYS_PER_FRINGE * this.fringesPerLobe);
     const coversAll = affordable + ROUNDING >= this.spanOf(LOBES.most);
     const lobes = coversAll ? LOBES.most : max(LOBES.fewest, Math.floor(affordable / 2 + ROUNDING));
-    const breaks = [-lobes, lobes, ...this.readingEdges()]
+    const breaks = [-lobes, -1, 1, lobes, ...this.readingEdges()]
       .filter((x) => x > this.lowest && x < this.highest)
       .concat(this.lowest, this.highest)
       .sort((a, b) => a - b);
+    const perLobe = evenRays / this.spanOf(lobes);
+    const perCentralLobe = perLobe + (count - evenRays) / this.spanOf(1);
+    const perEFold = (evenRays * TAIL_RAYS_PER_RAY) / log(this.spanOf(Infinity) / lobes);
     for (let i = 1; i < breaks.length; i++) {
       const from = breaks[i - 1];
       const to = breaks[i];
-      if (abs(from + to) / 2 < lobes) this.addFringes(from, to, count / this.spanOf(lobes));
-      else this.addTail(from, to, (count * TAIL_RAYS_PER_RAY) / log(this.spanOf(Infinity) / lobes));
+      const middle = abs(from + to) / 2;
+      if (middle < lobes) this.addFringes(from, to, middle < 1 ? perCentralLobe : perLobe);
+      else this.addTail(from, to, perEFold);
     }
     return this.directions.length;
   }
@@ -114,14 +127,23 @@ export class Fringes {
 
   addFringes(from, to, cellsPerLobe) {
     const cells = ceil((to - from) * cellsPerLobe - ROUNDING);
+    if (cells === 0) return;
     const width = (to - from) / cells;
     // Too few rays would show false fringes, so they carry the envelope alone.
     const showsFringes = cellsPerLobe >= 2 * this.fringesPerLobe;
-    for (let cell = 0; cell < cells; cell++) {
-      const x = from + (cell + 0.5) * width;
-      const contrast = showsFringes ? interference(this.openings, PI * x * this.pitchInWidths) : 1;
-      this.addCell(x, sincSquared(x) * contrast * width);
+    for (let cell = -this.stagger; cell < cells; cell++) {
+      const start = from + max(0, cell) * width;
+      const size = from + min(cells, cell + 1) * width - start;
+      const x = start + size / 2;
+      const below = this.brightnessAt(x - GAUSS_OFFSET * size, showsFringes);
+      const above = this.brightnessAt(x + GAUSS_OFFSET * size, showsFringes);
+      this.addCell(x, ((below + above) / 2) * size);
     }
+  }
+
+  brightnessAt(x, showsFringes) {
+    const contrast = showsFringes ? interference(this.openings, PI * x * this.pitchInWidths) : 1;
+    return sincSquared(x) * contrast;
   }
 
   /** The faint outskirts, in ever wider cells that average over the fringes. */
@@ -134,7 +156,8 @@ export class Fringes {
   }
 
   launch({ ray }, i) {
-    ray.copy(this.ray).weight *= this.powers[i] / this.totalPower;
+    ray.copy(this.ray).weight =
+      (this.share * this.powers[i]) / this.totalPower / this.ray.intensity;
     this.waves.aim(ray, this.tangential + this.directions[i] * this.lobe, ONWARD);
   }
 }

@@ -2,7 +2,38 @@ import { groupBy } from "../groupBy.js";
 import { Fringes } from "./Fringes.js";
 import { Glow, Streak } from "./Glow.js";
 
+// More than a source has rays, so this limits only the fans that another fan makes.
+const MOST_FRINGES_OF_A_COLOUR = 128;
+const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;
+
 const pairKey = (source, element) => source * 65536 + element;
+
+const totalShare = (fans) => fans.reduce((sum, fan) => sum + fan.share, 0);
+
+/** Cuts the fans' light into `count` equal lots, and lets one fan from each carry the whole lot. */
+function representatives(fans, count) {
+  const lot = totalShare(fans) / count;
+  let passed = 0;
+  let next = 0;
+  for (const fan of fans) {
+    passed += fan.share;
+    fan.share = 0;
+    // The place moves from lot to lot, or like lots would all be sent the same way.
+    for (; (next + (((next + 1) * GOLDEN_STEP) % 1)) * lot < passed; next++) fan.share += lot;
+  }
+  return fans.filter((fan) => fan.share > 0);
+}
+
+/** The fringes of one source at one plate: few enough to trace each finely, and interleaved. */
+function arrange(fringes) {
+  const colours = groupBy(fringes, ({ ray }) => ray.wavelengthNm);
+  return Array.from(colours.values()).flatMap((all) => {
+    const isCrowded = all.length > MOST_FRINGES_OF_A_COLOUR;
+    const fans = isCrowded ? representatives(all, MOST_FRINGES_OF_A_COLOUR) : all;
+    fans.forEach((fan, i) => (fan.stagger = i / fans.length));
+    return fans;
+  });
+}
 
 /**
  * Glows and fringe patterns wait here until the light that feeds them has been traced. Then all
@@ -34,10 +65,11 @@ export class WaitingFans {
   /** Hands over all that wait, as emitters. */
   take(scene) {
     const groups = groupBy(this.fringes, ({ ray }) => pairKey(ray.source, ray.surface.part.index));
+    groups.forEach((fringes, key) => groups.set(key, arrange(fringes)));
     const glows = groupBy(this.streaks, ({ source, dye }) => pairKey(source, dye.index));
     glows.forEach((streaks, key) => groups.set(key, [new Glow(streaks)]));
     groups.forEach((fans, key) => {
-      const total = fans.reduce((sum, fan) => sum + fan.share, this.shareSoFar.get(key) ?? 0);
+      const total = totalShare(fans) + (this.shareSoFar.get(key) ?? 0);
       this.shareSoFar.set(key, total);
       fans.forEach((fan) => fan.plan(scene, fan.share / total));
     });
