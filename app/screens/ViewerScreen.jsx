@@ -13,7 +13,7 @@ import { selectScheme } from "../store/editorSlice.js";
 import useStyles from "./ViewerScreen.styles.js";
 
 const MOUSE_HINT = "Drag to orbit, scroll to zoom, and drag with Shift to pan.";
-const TOUCH_HINT = "Drag to orbit. Use two fingers to zoom and pan.";
+const TOUCH_HINT = "Drag to orbit. Two fingers zoom and pan.";
 
 export default function ViewerScreen() {
   const styles = useStyles();

@@ -118,6 +118,10 @@ button:disabled {
   user-select: none;
 }
 
+svg {
+  font-family: inherit;
+}
+
 #bench > div {
   pointer-events: none;
 }
