@@ -1,6 +1,7 @@
 import { themedStyles } from "../hooks/themedStyles.js";
 
 export default themedStyles(({ colors, radii, space }) => ({
+  above: { position: "absolute", inset: 0, zIndex: 2 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: "center", justifyContent: "center", padding: space.gutter },
   docked: { justifyContent: "flex-end", paddingHorizontal: 0, paddingBottom: 0 },

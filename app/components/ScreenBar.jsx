@@ -1,6 +1,8 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { useShownMessages } from "../context/MessagesContext.jsx";
+import Dialog from "./Dialog.jsx";
 import IconButton from "./IconButton.jsx";
 import ReleaseOffer from "./ReleaseOffer.jsx";
 import TitleBar from "./TitleBar.jsx";
@@ -8,6 +10,7 @@ import TitleBar from "./TitleBar.jsx";
 /** Every screen has one: a large title on a `tab`, and a Back button anywhere else. */
 export default function ScreenBar({ tab, title, pinned, children }) {
   const navigation = useNavigation();
+  const { notice, problems, question } = useShownMessages(useIsFocused());
   // The browser shows this as the page's title.
   const pageTitle = typeof title === "string" ? title : null;
   useEffect(
@@ -19,10 +22,18 @@ export default function ScreenBar({ tab, title, pinned, children }) {
   );
   return (
     <>
-      <TitleBar title={title} large={tab} leading={back} pinned={pinned} inFront={useIsFocused()}>
+      <TitleBar
+        title={title}
+        large={tab}
+        leading={back}
+        pinned={pinned}
+        notice={notice}
+        problems={problems}
+      >
         {children}
       </TitleBar>
       {tab && <ReleaseOffer />}
+      {question && <Dialog {...question} />}
     </>
   );
 }

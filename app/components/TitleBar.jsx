@@ -1,22 +1,19 @@
 import { View } from "react-native";
 
-import { useShownMessages } from "../context/MessagesContext.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
 import Banner from "./Banner.jsx";
-import Dialog from "./Dialog.jsx";
 import Text from "./Text.jsx";
 import useStyles from "./TitleBar.styles.js";
 
 const SHORT_NOTICE = 10;
 
 /**
- * The bar atop a screen or sheet. While `inFront`, it also shows the app's messages.
+ * The bar atop a screen or sheet, which also shows the app's `notice` and `problems`.
  * `title` is text, or an element to stand in its place; `children` are the bar's buttons.
  * A bar with `pinned` buttons as well is full on a phone, where a long notice displaces the others.
  */
-export default function TitleBar({ title, large, leading, pinned, inFront = true, children }) {
+export default function TitleBar({ title, large, leading, pinned, notice, problems, children }) {
   const styles = useStyles();
-  const { notice, problems, question } = useShownMessages(inFront);
   const { wide } = useTheme();
   const needsRoom = pinned && !wide && notice?.text.length > SHORT_NOTICE;
   const heading =
@@ -55,18 +52,6 @@ export default function TitleBar({ title, large, leading, pinned, inFront = true
           style={styles.problem}
         />
       ))}
-      {/* Asked from here because iOS presents a modal only from within the one in front. */}
-      {question && (
-        <Dialog
-          title={question.title}
-          message={question.message}
-          onClose={() => question.answer(null)}
-          actions={question.choices.map(({ value, ...button }) => ({
-            ...button,
-            onPress: () => question.answer(value),
-          }))}
-        />
-      )}
     </View>
   );
 }

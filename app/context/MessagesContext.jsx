@@ -74,7 +74,7 @@ export const useMessages = () => useContext(SendContext);
 
 export const useAnnouncement = () => useContext(AnnouncementContext);
 
-/** The messages for a title bar to show. Only the bar that came to the front last gets any. */
+/** The messages for a screen or sheet to show. Only the last to come to the front gets any. */
 export function useShownMessages(inFront) {
   const id = useId();
   const shown = useContext(ShownContext);
@@ -84,5 +84,5 @@ export function useShownMessages(inFront) {
     setHosts((all) => [...all, id]);
     return () => setHosts((all) => all.filter((other) => other !== id));
   }, [id, inFront, setHosts]);
-  return shown.topHost === id ? shown : NOTHING;
+  return inFront && shown.topHost === id ? shown : NOTHING;
 }

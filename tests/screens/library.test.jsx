@@ -5,7 +5,7 @@ import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { AppState, Linking, NativeModules } from "react-native";
+import { AppState, Linking, Modal, NativeModules, Platform } from "react-native";
 
 import { createPhoneServices } from "../../app/services/phone/index.js";
 import { encodeFragment } from "../../modules/scheme/index.js";
@@ -82,6 +82,18 @@ test("a picked file is imported, and exported through the system's share sheet",
   await press("Share");
   await press(/Copy link/);
   expect(setStringAsync).toHaveBeenCalledWith(`sundog://#${encodeFragment(SAMPLE)}`);
+});
+
+test("Delete asks first, on iOS within the sheet's own modal", async () => {
+  const { user, press } = await launchStudio();
+  await user.longPress(await importSample(press));
+  await press("Delete");
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === "ios" ? 1 : 2);
+
+  const question = within(screen.getByLabelText("Delete this scheme?"));
+  await user.press(question.getByRole("button", { name: "Delete" }));
+  await screen.findByText("No schemes yet", {}, PATIENTLY);
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
 test("a cancelled picker and a corrupt file change nothing", async () => {
