@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
+import { Platform } from "react-native";
 
 import { useTheme } from "../context/ThemeContext.jsx";
 import { useArrivals } from "../hooks/useArrivals.js";
@@ -19,6 +20,8 @@ const SCREENS = {
   Puzzles: PuzzlesScreen,
   Settings: SettingsScreen,
 };
+// A browser's Back retraces every step; Android's returns to the first tab, then leaves the app.
+const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "initialRoute";
 
 export default function HomeTabs() {
   const { wide } = useTheme();
@@ -29,7 +32,7 @@ export default function HomeTabs() {
   return (
     <Tabs.Navigator
       initialRouteName={firstTab}
-      backBehavior="fullHistory"
+      backBehavior={BACK_BEHAVIOR}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
       screenListeners={({ route }) => ({ tabPress: () => setLastTab(route.name) })}

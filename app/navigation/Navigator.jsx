@@ -21,6 +21,8 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: COLORS.page, primary: COLORS.accent },
 };
 
+// From iOS 26 a swipe anywhere goes back, which would take drags from the ruler and the 3D view.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const PAGE_TITLE = {
   formatter: (options, route) => `${options?.title ?? route?.name} · Sundog`,
 };
@@ -41,16 +43,12 @@ export default function Navigator() {
         documentTitle={PAGE_TITLE}
         initialState={restarted ? STUDIO_HOME : undefined}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="Example" component={ExampleScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="Viewer" component={ViewerScreen} options={{ title: "3D view" }} />
-          <Stack.Screen
-            name="Puzzle"
-            component={PuzzleScreen}
-            options={{ fullScreenGestureEnabled: false }}
-          />
+          <Stack.Screen name="Puzzle" component={PuzzleScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
       </NavigationContainer>
