@@ -1,9 +1,10 @@
-import { useState } from "react";
-import { TextInput, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Keyboard, Platform, TextInput, View } from "react-native";
 
 import { useTheme } from "../context/ThemeContext.jsx";
+import AlertText from "./AlertText.jsx";
 import Icon from "./Icon.jsx";
-import Text from "./Text.jsx";
+import Text, { MAX_SYSTEM_SCALE } from "./Text.jsx";
 import useStyles from "./TextField.styles.js";
 
 /** A text input with its label above (unless `hideLabel`) and its error below. */
@@ -22,6 +23,14 @@ export default function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
+
+  // Android's Back closes the keyboard but leaves the focus, so what was typed would not count.
+  useEffect(() => {
+    if (!focused || Platform.OS !== "android") return undefined;
+    const hiding = Keyboard.addListener("keyboardDidHide", () => Keyboard.dismiss());
+    return () => hiding.remove();
+  }, [focused]);
+
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (
@@ -36,7 +45,11 @@ export default function TextField({
           aria-invalid={Boolean(error)}
           keyboardAppearance="dark"
           placeholderTextColor={colors.faint}
-          selectionColor={colors.accent}
+          // Android paints a selection as opaque as it is given, and white on amber cannot be read.
+          selectionColor={Platform.OS === "android" ? colors.accentOutline : colors.accent}
+          selectionHandleColor={colors.accent}
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_SYSTEM_SCALE}
           style={[styles.input, inputStyle]}
           onFocus={(event) => {
             setFocused(true);
@@ -50,11 +63,7 @@ export default function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <Text role="alert" variant="detail" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <AlertText variant="detail" text={error} /> : null}
     </View>
   );
 }

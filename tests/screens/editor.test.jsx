@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from "react-native";
 
 import { dragOnBoard, layOutBoard, tapBoard } from "./support/board.js";
 import { renderApp } from "./support/renderApp.jsx";
@@ -52,6 +53,7 @@ test("a lens keeps its width when given one that its faces cannot span", async (
   await build(["Lens", "Biconvex"]);
   setField("Width", "121");
   expect(screen.getByRole("alert")).toHaveTextContent(/twice the radius/);
+  expect(AccessibilityInfo.announceForAccessibility.mock.lastCall[0]).toMatch(/twice the radius/);
   expect(screen.getByLabelText("Width")).toHaveDisplayValue("40");
 });
 
@@ -60,6 +62,20 @@ test("a number left in a field counts, though a tap elsewhere does not blur it",
   fireEvent.changeText(screen.getByLabelText("Focal length"), "80,5");
   press(/^Width:/);
   expect(button("Focal length: 80.5 mm")).toBeOnTheScreen();
+});
+
+test("a field is left when Android's Back closes the keyboard, but not when an iPad undocks it", async () => {
+  await build(["Lens", "Biconvex"]);
+  const leave = jest.spyOn(Keyboard, "dismiss");
+  fireEvent(screen.getByLabelText("Focal length"), "focus");
+  await act(async () => void DeviceEventEmitter.emit("keyboardDidHide"));
+  expect(leave).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
+});
+
+test("only a swipe from the edge leaves the editor", async () => {
+  await build();
+  const editor = screen.UNSAFE_getAllByType("RNSScreen").at(-1);
+  expect(editor.props.fullScreenSwipeEnabled).toBe("false");
 });
 
 test("the ruler ticks at each step of a scrub, and answers a screen reader", async () => {

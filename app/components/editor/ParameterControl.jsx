@@ -1,9 +1,9 @@
 import { memo } from "react";
 
+import AlertText from "../AlertText.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import { useScrubGesture } from "../../hooks/useScrubGesture.js";
-import Text from "../Text.jsx";
 import ToggleRow from "../ToggleRow.jsx";
 import ChoiceControl from "./ChoiceControl.jsx";
 import useStyles from "./ParameterControl.styles.js";
@@ -71,11 +71,7 @@ export const ParameterControl = memo(function ParameterControl({
   return (
     <>
       <Control inDeck={inDeck} {...bind(props)} />
-      {problem && (
-        <Text role="alert" variant="detail" tone="danger">
-          {problem}
-        </Text>
-      )}
+      {problem && <AlertText variant="detail" text={problem} />}
     </>
   );
 });

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
+import AlertText from "../AlertText.jsx";
 import Button from "../Button.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
 import Sheet from "../Sheet.jsx";
-import Text from "../Text.jsx";
 
 export default function HintSheet({ hints, ...sheet }) {
   const [given, setGiven] = useState(1);
@@ -14,9 +14,7 @@ export default function HintSheet({ hints, ...sheet }) {
       <Section>
         {hints.slice(0, given).map((hint, i) => (
           <Row key={hint} icon="bulb-outline" title={`Hint ${i + 1} of ${hints.length}`}>
-            <Text role="alert" tone="prose">
-              {hint}
-            </Text>
+            <AlertText tone="prose" text={hint} />
           </Row>
         ))}
       </Section>

@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { useServices } from "../../context/ServicesContext.js";
 import { useShortcuts } from "../../hooks/useShortcuts.js";
+import AlertText from "../AlertText.jsx";
 import IconButton from "../IconButton.jsx";
 import Screen from "../Screen.jsx";
 import ScreenBar from "../ScreenBar.jsx";
@@ -25,11 +26,7 @@ export default function PlayLayout({ puzzle, answer, board, keys, refusal, onFit
       <Text tone="prose" style={refusal && styles.covered}>
         {puzzle.goal}
       </Text>
-      {refusal && (
-        <Text role="alert" tone="danger" style={styles.refusal}>
-          {refusal}
-        </Text>
-      )}
+      {refusal && <AlertText text={refusal} style={styles.refusal} />}
     </View>
   );
   return (
