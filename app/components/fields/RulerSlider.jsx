@@ -18,7 +18,11 @@ import RulerTicks, { TICK_PITCH } from "./RulerTicks.jsx";
 const TRAVEL_TICKS = 400;
 // iOS follows only a touch that lands on the thumb, so there the thumb covers the whole ruler.
 const THUMB_SIZE = Platform.select({ ios: 480 });
-const TRACK = { width: TRAVEL_TICKS * TICK_PITCH + (THUMB_SIZE ?? 0) };
+const TRACK = {
+  width: TRAVEL_TICKS * TICK_PITCH + (THUMB_SIZE ?? 0),
+  // Android's slider is only as tall as its thumb whatever its style says, and ripples when held.
+  ...Platform.select({ android: { transform: [{ scaleY: 3 }], opacity: 0 } }),
+};
 
 const KEY_TICKS = {
   ArrowRight: 1,

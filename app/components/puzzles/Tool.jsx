@@ -10,7 +10,8 @@ import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./Tool.styles.js";
 
-const PULL_PT = 12;
+// Any further, and a deck that scrolls would take the drag first on a phone.
+const PULL_PT = 8;
 
 /** One entry of the toolkit. `onPull(phase, [x, y])` follows a drag out of it, in window points. */
 export default function Tool({ label, sample, left, onPress, onPull }) {
