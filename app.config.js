@@ -1,4 +1,15 @@
+import plugins from "expo/config-plugins.js";
+
 const BLACK = "#000000";
+
+// Under a right-to-left language Android would mirror the app, which is in English: the ruler would
+// run backwards, and the magnifier would move under the finger.
+const withoutMirroring = (config) =>
+  plugins.withAndroidManifest(config, (mod) => {
+    const application = plugins.AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$["android:supportsRtl"] = "false";
+    return mod;
+  });
 
 export default ({ config }) => ({
   ...config,
@@ -15,6 +26,8 @@ export default ({ config }) => ({
   android: {
     package: "app.sundog.lab",
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BLACK },
+    // Android would otherwise copy the app's storage to the user's Google account.
+    allowBackup: false,
     // Expo's template asks for these. Sundog needs only VIBRATE, for haptics.
     blockedPermissions: [
       "android.permission.INTERNET",
@@ -25,6 +38,7 @@ export default ({ config }) => ({
   },
   web: { output: "single" },
   plugins: [
+    withoutMirroring,
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 180, backgroundColor: BLACK }],
   ],
   experiments: { baseUrl: process.env.SUNDOG_BASE_URL },
