@@ -1,4 +1,4 @@
-import { laser, screen } from "../support/optics.js";
+import { screen } from "../support/optics.js";
 import { board, centreOf, rayPaths, touchscreen } from "./support/board.js";
 import { toggle } from "./support/editor.js";
 import { button, expect, test } from "./support/test.js";

@@ -4,22 +4,20 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import { Raycaster, Vector3 } from "three";
 
-import { KIND_NAMES } from "../../modules/scheme/index.js";
-import { canShowIn3D } from "../../modules/viewer/index.js";
-import { openingView } from "../../modules/viewer/plan/framing.js";
-import { arbitraryScheme } from "../support/arbitrarySchemes.js";
 import {
-  assertNear,
-  degrees,
   filter,
-  laser,
   lens,
   medium,
   mirror,
   prism,
   screen,
   slit,
-} from "../support/optics.js";
+} from "../../app/content/examples/parts.js";
+import { KIND_NAMES } from "../../modules/scheme/index.js";
+import { canShowIn3D } from "../../modules/viewer/index.js";
+import { openingView } from "../../modules/viewer/plan/framing.js";
+import { arbitraryScheme } from "../support/arbitrarySchemes.js";
+import { assertNear, degrees, laser } from "../support/optics.js";
 import { sceneOf, verticesOf } from "../support/viewerScene.js";
 
 const partsOf = (...elements) => sceneOf({ elements }).elements;

@@ -90,7 +90,8 @@ function paintSpectrum(beam, box, paint) {
       return;
     for (const ray of rays) {
       const bluer = beam[i].find(({ launch }) => launch === ray.launch);
-      const colorAt = ({ nm, level }) => dimmed(colorOf(nm), SPECTRUM.strength * apparent(level));
+      const colorAt = ({ nm, level }) =>
+        dimmed(colorOf(nm), SPECTRUM.strength * apparent(level) ** 0.7);
       if (bluer) paint.spectrum(sheetBetween([bluer, ray], box, colorAt, stepsOf(ray)));
     }
   });

@@ -1,5 +1,6 @@
 import { clamp } from "../../drawing/index.js";
 import { cosDeg, sinDeg, toLocal } from "../../engine/index.js";
+import { isTarget } from "../../instruments/index.js";
 
 const FIELD_OF_VIEW_DEG = 24;
 
@@ -85,14 +86,18 @@ function hides({ element, halfHeight, isOpaque }, point, position) {
   return t > 0 && t < 1 && isWithin && t * position[2] < halfHeight;
 }
 
+const isAnyHidden = (faces, position) =>
+  faces.some(
+    (face) => isTarget(face.element) && faces.some((other) => hides(other, face.point, position)),
+  );
+
 /** From −1 to 1: how well the faces that the light falls on are turned to the camera. */
 function exposure(faces, position) {
   let [seen, all] = [0, 0];
   for (const face of faces) {
     const toCamera = position.map((value, i) => value - face.point[i]);
     const facing = clamp((2.2 * dot(face.normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
-    const isHidden = faces.some((other) => other !== face && hides(other, face.point, position));
-    seen += face.weight * (isHidden ? -1 : face.isOpaque ? facing : Math.max(facing, -facing / 2));
+    seen += face.weight * (face.isOpaque ? facing : Math.max(facing, -facing / 2));
     all += face.weight;
   }
   return seen / all || 0;
@@ -134,7 +139,7 @@ export function openingView({ points, faces, runs, pitchDeg }, size) {
     const { position, target, pictureOf } = fit(outline, yaw, pitch, size);
     const shown = exposure(faces, position);
     const clarity = (1.15 + shown) * Math.min(BEST_BROADSIDE, broadside(runs, yaw, pitch)) ** 3;
-    const ease = 1 / (1 + (change / 14) ** 2);
+    const ease = (isAnyHidden(faces, position) ? 0.3 : 1) / (1 + (change / 14) ** 2);
     return { position, target, shown, merit: fullness(pictureOf(optics)) * clarity * ease };
   }
   const bestOf = (yaws) =>

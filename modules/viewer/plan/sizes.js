@@ -78,7 +78,7 @@ export function chooseSizes({ elements, rays, box, cones }) {
     const isPinhole =
       element.kind === "slit" &&
       element.props.count === 1 &&
-      halfWidth > 2 * Math.max(needed, element.props.widthMm);
+      halfWidth > 1.4 * Math.max(needed, 1.5 * element.props.widthMm);
     return isRound(element) && !isPinhole ? halfWidth : needed;
   }
 
