@@ -24,7 +24,9 @@ const partsOf = (...elements) => sceneOf({ elements }).elements;
 
 function isBlocked(group, y, z) {
   const sight = new Raycaster(new Vector3(-30, y, z), new Vector3(1, 0, 0));
-  return sight.intersectObject(group.getObjectByName("solid")).length > 0;
+  const solid = group.getObjectByName("solid");
+  solid.geometry.computeBoundingSphere();
+  return sight.intersectObject(solid).length > 0;
 }
 
 /** The vertices of a layer that are bright in one channel of red, green and blue. */

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { withDefaults } from "../../modules/scheme/index.js";
 import {
   assertNear,
@@ -85,4 +86,11 @@ test("turned rays narrow to the focus in every direction", () => {
 test("a stop that the whole cone clears is still round", () => {
   const { elements, sizes } = sceneOf({ elements: [beam(), slit("stop", { widthMm: 30 })] }).plan;
   assert.ok(sizes.isRound(elements[1]));
+});
+
+test("a beam too crowded to draw whole still reaches its end", () => {
+  const white = beam({ rayCount: 64, wavelengthsNm: WHITE_LIGHT_NM });
+  const lenses = [0, 20, 40].map((x) => lens(`lens ${x}`, { x }));
+  const { light } = sceneOf({ elements: [white, ...lenses, screen("end", { x: 70 })] });
+  assert.ok(verticesOf(light, "thread", "tip").some(([x]) => Math.abs(x - 70) < 1e-3));
 });

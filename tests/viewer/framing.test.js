@@ -4,7 +4,8 @@ import { test } from "node:test";
 import { PerspectiveCamera, Vector3 } from "three";
 
 import { examples } from "../../app/content/index.js";
-import { halfFieldOf, openingView } from "../../modules/viewer/plan/framing.js";
+import { halfFieldOf } from "../../modules/viewer/plan/fit.js";
+import { openingView } from "../../modules/viewer/plan/framing.js";
 import { degrees } from "../support/optics.js";
 import { sceneOf, verticesOf } from "../support/viewerScene.js";
 

@@ -4,7 +4,7 @@ import { apparent, colorOf, evenSteps, shareOf, sheetBetween, strokeOf } from ".
 
 // A glow or a fringe pattern is traced as thousands of rays, each too faint to be seen alone.
 
-const GLOW = { lines: 130, level: 0.1, radiusPt: 2.6, escapingStrength: 0.6, mostStrokes: 900 };
+const GLOW = { lines: 130, level: 0.07, radiusPt: 2.6, escapingStrength: 0.6, mostStrokes: 900 };
 const FRINGES = { strength: 0.85, faintest: 0.001, mostSheets: 48, steps: evenSteps(3) };
 
 /** A sample of each glow's rays, drawn from end to end as if they carried all of it. */

@@ -76,10 +76,9 @@ export function buildSlit(kit, element) {
   const edge = edgeOf(TINTS.smoke, 0.75);
 
   if (kit.isRound && kit.halfHeight < half) {
-    kit.solid(
-      piercedPane(half, kit.halfHeight, Math.min(widthMm / 2, 0.9 * kit.halfHeight)),
-      FINISHES.blackened,
-    );
+    const opening = widthMm / 2;
+    kit.solid(piercedPane(half, kit.halfHeight, opening), FINISHES.blackened);
+    kit.edge(hoop(0, opening), edge);
     kit.edge(frameAt(0, half, kit.halfHeight), edge);
     return edgeClamp(kit, depth, half, kit.halfHeight);
   }

@@ -1,3 +1,4 @@
+import { clamp, PICTURE_BUDGET } from "../../drawing/index.js";
 import { traceRays } from "../../engine/index.js";
 import { extentOf } from "./extent.js";
 import { marksOf, pinToParts } from "./marks.js";
@@ -5,12 +6,21 @@ import { beamsOf, visibleRays } from "./rays.js";
 import { chooseSizes } from "./sizes.js";
 import { findCones } from "./symmetry.js";
 
-const TRACE_BUDGET = 6000;
+const BUDGET = { least: 6000, perLaunch: 16 };
+
+/** A glow fills any budget, so it is kept small unless the sources' own rays need more. */
+function budgetFor(elements) {
+  const launches = elements.reduce(
+    (sum, { props }) => sum + (props.rayCount * props.wavelengthsNm?.length || 0),
+    0,
+  );
+  return clamp(BUDGET.perLaunch * launches, BUDGET.least, PICTURE_BUDGET);
+}
 
 /** What there is to show of a scheme. The board is the plane z = 0, and z points up. */
 export function planScene(scheme, angleUnit = "deg") {
   const elements = scheme.elements.filter((element) => element.enabled);
-  const trace = traceRays(elements, { budget: TRACE_BUDGET });
+  const trace = traceRays(elements, { budget: budgetFor(elements) });
   const rays = visibleRays(trace, scheme.overlays.brightness);
   const beams = beamsOf(rays);
   const { lines, captions } = marksOf(scheme, trace, angleUnit);

@@ -73,12 +73,11 @@ export function chooseSizes({ elements, rays, box, cones }) {
       return Math.max(coneRadius, blockHalfHeight * NESTED_HEIGHT ** hosts.get(element).length);
     }
     const halfWidth = localBox(element).size[1] / 2;
-    const needed = Math.min(halfWidth, Math.max(coneRadius, 7.5 * gauge));
+    const opening =
+      element.kind === "slit" && isRound(element) ? element.props.count * element.props.widthMm : 0;
+    const needed = Math.min(halfWidth, Math.max(coneRadius, opening, 7.5 * gauge));
     // As a disc, a wide plate with a small hole would hide what is behind it.
-    const isPinhole =
-      element.kind === "slit" &&
-      element.props.count === 1 &&
-      halfWidth > 1.4 * Math.max(needed, 1.5 * element.props.widthMm);
+    const isPinhole = opening > 0 && halfWidth > 1.4 * needed;
     return isRound(element) && !isPinhole ? halfWidth : needed;
   }
 

@@ -7,16 +7,24 @@ import { buildElements } from "../models/index.js";
 import { subjectOf } from "../plan/subject.js";
 import { createPainter } from "./painter.js";
 
-const MOST_FRAMED_POINTS = 900;
+const CELL_GAUGES = 0.8;
 
-const cornersOf = (group) =>
-  ["solid", "glass"].flatMap((name) => {
-    const { count, array } = group.getObjectByName(name).geometry.attributes.position;
-    const stride = Math.ceil(count / MOST_FRAMED_POINTS) | 1;
-    return Array.from({ length: count / stride }, (_, i) =>
-      [0, 1, 2].map((axis) => array[3 * stride * i + axis]),
-    );
-  });
+/** One vertex from each small cell of space that the solids and the glass reach into. */
+function cornersOf(group, { box, sizes }) {
+  const corners = new Map();
+  const cellOf = (offset) => Math.round(offset / (CELL_GAUGES * sizes.gauge)) & 1023;
+  for (const name of ["solid", "glass"]) {
+    const { array } = group.getObjectByName(name).geometry.attributes.position;
+    for (let i = 0; i < array.length; i += 3) {
+      const cell =
+        (cellOf(array[i] - box.centre[0]) << 20) |
+        (cellOf(array[i + 1] - box.centre[1]) << 10) |
+        cellOf(array[i + 2]);
+      if (!corners.has(cell)) corners.set(cell, [array[i], array[i + 1], array[i + 2]]);
+    }
+  }
+  return [...corners.values()];
+}
 
 /** A planned scene as two groups of meshes. It needs no GPU. */
 export function assemble(plan, materials) {
@@ -33,6 +41,6 @@ export function assemble(plan, materials) {
     elements,
     light: light.toGroup(materials),
     benchZ,
-    subject: subjectOf(plan, cornersOf(elements)),
+    subject: subjectOf(plan, cornersOf(elements, plan)),
   };
 }

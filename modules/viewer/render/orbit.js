@@ -2,7 +2,8 @@ import { PerspectiveCamera } from "three";
 import { OrbitControls } from "three/addons/controls/OrbitControls.js";
 
 import { RADIANS_PER_DEGREE } from "../../engine/index.js";
-import { halfFieldOf, openingView } from "../plan/framing.js";
+import { halfFieldOf } from "../plan/fit.js";
+import { openingView } from "../plan/framing.js";
 import { BENCH_SPANS } from "./bench.js";
 
 const KEY_TURN = 0.12;
