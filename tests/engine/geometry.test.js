@@ -67,6 +67,11 @@ test("a source spreads its rays evenly over its width and angle, once for each w
   assert.ok(segments.every(({ intensity, share }) => intensity === 1 && share === 1 / 6));
 });
 
+test("a source has at most 64 rays, and one with none emits nothing", () => {
+  assert.equal(trace([laser({ rayCount: 200 })]).segments.length, 64);
+  assert.equal(trace([laser({ wavelengthsNm: [] })]).power.emitted, 0);
+});
+
 test("a full circle of rays has none twice", () => {
   const { segments } = trace([laser({ rayCount: 4, spreadDeg: 360, angleDeg: 10 })]);
   assert.deepEqual(segments.map(headingOf).map(Math.round), [-170, -80, 10, 100]);

@@ -15,6 +15,8 @@ export const AIR = new Part(
   -1,
 );
 
+const givesLight = ({ rayCount, wavelengthsNm }) => rayCount >= 1 && wavelengthsNm.length > 0;
+
 const byId = (a, b) => (a.id < b.id ? -1 : Number(a.id > b.id));
 
 function byPrecedence(a, b) {
@@ -37,8 +39,8 @@ export class Scene {
     elements.forEach((given, index) => {
       const element = withDefaults(given);
       if (!element.enabled) return;
-      if (element.kind === "source") this.sources.push({ id: element.id, index, element });
-      else this.parts.push(new Part(element, index));
+      if (element.kind !== "source") this.parts.push(new Part(element, index));
+      else if (givesLight(element.props)) this.sources.push({ id: element.id, index, element });
     });
     this.sources.sort(byId);
     this.parts = this.parts.filter((part) => part.curves.length > 0).sort(byPrecedence);
