@@ -76,6 +76,17 @@ test("a detector of any size reads the angle that it fills, within 2%", () => {
   }
 });
 
+test("a glow's reading does not move with the pump's ray count", () => {
+  const beside = [
+    quinine({ absorptionPerMm: 0.01 }),
+    detector("d", { x: 2, y: -51, angleDeg: 272, lengthMm: 6.4 }),
+  ];
+  const expected = reading([pump(), ...beside]);
+  for (const rayCount of [2, 8, 13, 21, 34, 55, 64]) {
+    assertNear(reading([pump({ rayCount }), ...beside]) / expected, 1, 0.02, `${rayCount} rays:`);
+  }
+});
+
 test("red light cannot make a dye glow blue, and a dye is clear to its own colour", () => {
   const red = [pump({ wavelengthsNm: [633] }), quinine()];
   assert.deepEqual(glowOf(red), []);

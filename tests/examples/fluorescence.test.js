@@ -88,7 +88,7 @@ checkExample("glowing-edges", ({ bench, figure, says, tries }) => {
   says`only ${heldPercent(loose)}% is held`;
 
   const moved = tries("an **X** of 45 mm", { daylight: { X: 45 } });
-  says`gets ${moved.reading("left-edge") / moved.reading("right-edge")} times as much`;
+  says`gets about ${moved.reading("left-edge") / moved.reading("right-edge")} times as much`;
 });
 
 checkExample("leaf", ({ bench, figure, says, tries }) => {

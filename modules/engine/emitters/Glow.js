@@ -5,6 +5,9 @@ const EVEN_RAYS = 1597;
 const MOST_ADDED_RAYS = 16_200;
 // A lesser part of a glow, such as that of the pump's own reflection, is too small to spoil a reading.
 const LEAST_SCOUTED_PORTION = 0.25;
+// Unrelated to the lattice's golden ratio, so that no number of streaks falls in step with it.
+const STREAK_STEP = Math.SQRT2;
+const SCOUT_STEP = Math.sqrt(3);
 
 /** The largest Fibonacci number up to `limit`, and the one before it. */
 function fibonacciUpTo(limit) {
@@ -35,21 +38,22 @@ export class Streak {
 
 /**
  * The light that one dye gives back from some streaks of one source, as an emitter. Its rays are
- * a Fibonacci lattice: evenly spaced along the absorbed power, and in the list of directions.
+ * a Fibonacci lattice: evenly spaced along the power absorbed in a streak, and in the list of
+ * directions. Neighbouring directions are dealt to the streaks in proportion to their shares.
  */
 export class Glow {
   constructor(streaks) {
     this.streaks = streaks;
     this.dye = streaks[0].dye;
     this.parent = streaks[0].parent;
-    this.share = streaks.reduce((sum, { share }) => sum + share, 0);
+    this.share = 0;
+    this.runningShares = streaks.map(({ share }) => (this.share += share));
     this.wanted = 0;
     this.wantsScouting = false;
+    this.isScouting = false;
     this.sectorRays = [1];
     this.lattice = null;
     this.directions = null;
-    this.cursor = 0;
-    this.shareBeforeCursor = 0;
   }
 
   /** `portion` is its part of all that this dye has given back from this source. */
@@ -59,8 +63,15 @@ export class Glow {
       portion > LEAST_SCOUTED_PORTION && scene.parts.some((part) => part.takesReadings);
   }
 
+  /** A lattice has empty lanes in which a narrow detector can hide, so scouts start off it. */
+  prepareScouts() {
+    this.isScouting = true;
+    return this.prepare(1);
+  }
+
   /** Learns from a trial at full density which detector, or null, read each of its rays. */
   heedScouts(detectors) {
+    this.isScouting = false;
     const landings = detectors
       .map((detector, i) => ({ detector, turn: this.directions.turns[this.slotOf(i)] }))
       .filter(({ detector }) => detector !== null);
@@ -81,22 +92,30 @@ export class Glow {
     this.lattice = fibonacciUpTo(this.wanted * density);
     const fillsEverySector = Math.min(...this.sectorRays) * this.lattice.count > this.wanted;
     this.directions = spreadOver(fillsEverySector ? this.sectorRays : [1], this.lattice.count);
-    this.cursor = 0;
-    this.shareBeforeCursor = 0;
     return this.lattice.count;
   }
 
-  launch({ ray }, i) {
-    const { dye, streaks, directions } = this;
-    const shareBefore = ((i + 0.5) / this.lattice.count) * this.share;
-    // A ray that falls between two streaks goes to the first, whatever the rounding.
-    while (this.shareBeforeCursor + streaks[this.cursor].share < shareBefore * (1 - 1e-9)) {
-      this.shareBeforeCursor += streaks[this.cursor++].share;
+  /** The streak at a part of the way through all their shares. */
+  streakAt(part) {
+    const share = part * this.share;
+    let low = 0;
+    for (let high = this.streaks.length - 1; low < high;) {
+      const middle = (low + high) >> 1;
+      if (this.runningShares[middle] < share) low = middle + 1;
+      else high = middle;
     }
-    const streak = streaks[this.cursor];
-    const part = Math.min(1 - 1e-6, (shareBefore - this.shareBeforeCursor) / streak.share);
-    const depthMm = -Math.log1p(-part * streak.absorptance) / dye.props.absorptionPerMm;
+    return this.streaks[low];
+  }
+
+  launch({ ray }, i) {
+    const { dye, directions } = this;
     const slot = this.slotOf(i);
+    const place = this.isScouting ? slot * slot : slot;
+    const streak = this.streakAt(((place + 0.5) * STREAK_STEP) % 1);
+    const part = this.isScouting
+      ? ((place + 0.5) * SCOUT_STEP) % 1
+      : (i + 0.5) / this.lattice.count;
+    const depthMm = -Math.log1p(-part * streak.absorptance) / dye.props.absorptionPerMm;
     const angle = 2 * Math.PI * directions.turns[slot];
     const cos = Math.cos(angle);
     const sin = Math.sin(angle);

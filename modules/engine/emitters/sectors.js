@@ -4,6 +4,8 @@ import { groupBy } from "../groupBy.js";
 
 const SECTORS = 72;
 const RAYS_PER_READING = 1600;
+// Where scouts land one to a sector, this many on each side may have been missed by chance.
+const WIDEST_REACH = 5;
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
@@ -15,9 +17,11 @@ export function raysBySector(landings, scouts, fewest, mostAdded) {
   const added = new Array(SECTORS).fill(0);
   groupBy(landings, ({ detector }) => detector).forEach((ofOneDetector) => {
     const needed = ((RAYS_PER_READING * scouts) / ofOneDetector.length - fewest) / SECTORS;
-    for (const { turn } of ofOneDetector) {
-      for (const beside of [-1, 0, 1]) {
-        const sector = (Math.floor(turn * SECTORS) + beside + SECTORS) % SECTORS;
+    const struck = new Set(ofOneDetector.map(({ turn }) => Math.floor(turn * SECTORS)));
+    const reach = Math.ceil((WIDEST_REACH * struck.size) / ofOneDetector.length);
+    for (const middle of struck) {
+      for (let beside = -reach; beside <= reach; beside++) {
+        const sector = (middle + beside + SECTORS) % SECTORS;
         added[sector] = Math.max(added[sector], needed);
       }
     }

@@ -92,7 +92,7 @@ function* shine(run, emitters, limit) {
 /** Traces a fan once and takes it back, to tell it which of its rays are read. */
 function* scout(run, fan) {
   const start = run.checkpoint();
-  const count = fan.prepare(1);
+  const count = fan.prepareScouts();
   const detectors = [];
   for (let i = 0; i < count; i++) {
     if (run.log.count >= run.pauseAt) yield;
