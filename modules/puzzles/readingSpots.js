@@ -3,7 +3,7 @@ import { shapeOf, worldOutlineOf } from "../engine/index.js";
 import { isInBox } from "./geometry.js";
 
 const SIDES_DEG = [-90, 90, 0, 180];
-const STAND_OFFS_MM = [7, 11, 15];
+const STAND_OFFS_MM = [7, 11, 15, 20];
 // Half the width and half the height of a reading on a phone, with a little air.
 const [HALF_WIDTH_MM, CLEARANCE_MM] = [5, 4.5];
 const WINDOW_CLEARANCE_MM = 11;

@@ -7,7 +7,7 @@ import { along } from "../examples/parts.js";
 
 export const RED = 640;
 export const GREEN = 532;
-export const BLUE = 470;
+const BLUE = 470;
 
 export const RED_LIGHT = { wavelengthsNm: [RED] };
 export const BLUE_LIGHT = { wavelengthsNm: [BLUE] };
@@ -108,7 +108,7 @@ export const dyed = (emissionNm, absorptionPerMm) => ({
   quantumYield: 0.97,
 });
 
-export const WALL = part("slit", "Wall", { count: 0 });
+const WALL = part("slit", "Wall", { count: 0 });
 export const SCREEN = part("screen", "Screen");
 
 const tidy = (value) => roundTo(value, 1e-6);

@@ -19,7 +19,7 @@ export default routePuzzle({
     hood([140, 48], 180, { widthMm: 20, window: polarizer(0, { transmittance: 0.104 }) }),
     hood([110, 137], -110, { widthMm: 22, window: polarizer(90) }),
   ],
-  annotations: [label("0°, dark", [134, 75]), label("90°", [87, 132])],
+  annotations: [label("0°, dark", [134, 75]), label("90°", [131, 124])],
   targets: [target([140, 48]), target([110, 137], 7)],
   toolkit: [tool(PANE)],
   solution: [at(PANE, [60, 50], -60)],

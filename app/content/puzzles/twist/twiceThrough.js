@@ -32,7 +32,7 @@ export default routePuzzle({
       window: polarizer(90, { transmittance: 0.08 }),
     }),
   ],
-  annotations: [label("Polarized at 0°", [34, 150]), label("90°, dark", [62, 40])],
+  annotations: [label("Polarized at 0°", [34, 150]), label("90°, dark", [66, 40])],
   targets: [target(along([140, 90], 200, 120))],
   toolkit: [tool(QUARTER_WAVE, 2), tool(polarizer(45))],
   solution: [at(QUARTER_WAVE, [125, 90])],
