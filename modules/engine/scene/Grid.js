@@ -3,6 +3,7 @@ const { abs, max, min } = Math;
 const FEW_SURFACES = 8;
 const MOST_SAMPLES = 256;
 const CROWD = 10;
+const LONG_TRACE = 3000;
 // Cells across a typical surface's box.
 const COARSE = 2;
 const FINE = 10;
@@ -50,7 +51,7 @@ export class Grid {
     const entries = this.build(COARSE);
     // Finer cells help only where surfaces crowd, and repay their cost only in a long trace.
     const isCrowded = entries > CROWD * this.cells.length;
-    this.walksUntilFine = isCrowded ? entries / 2 : Infinity;
+    this.walksUntilFine = isCrowded ? LONG_TRACE + entries / 2 : Infinity;
   }
 
   noteWalk() {

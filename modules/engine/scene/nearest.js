@@ -56,13 +56,14 @@ function meetConic(surface, ray, way, hit) {
 
 function meetSurfaces(surfaces, ray, hit) {
   const { x, y, dx, dy } = ray;
-  const { order } = ray.medium;
-  for (let i = 0; i < surfaces.length; i++) {
+  const ownOrder = ray.medium.order;
+  const count = surfaces.length;
+  for (let i = 0; i < count; i++) {
     const surface = surfaces[i];
-    if (surface.order > order) return;
-    const { ux, uy, isSheet } = surface;
+    const { order, ux, uy, isSheet } = surface;
+    if (order > ownOrder) return;
     const du = dx * ux + dy * uy;
-    const isOutward = isSheet ? du > 0 : surface.order === order;
+    const isOutward = isSheet ? du > 0 : order === ownOrder;
     const cos = isOutward ? du : -du;
     if (cos < surface.leastCos) continue;
 

@@ -10,9 +10,7 @@ import { follow } from "./follow.js";
 
 // The part of the room that thinned rays aim to fill. The rest is for their fans and branches.
 const FILL = 0.7;
-// With more rays than this a small trial comes first, since a pass that overflows is wasted.
-const trialThreshold = (room) => Math.max(200, room / 25);
-const trialSize = (room) => Math.max(16, room / 200);
+const TRIAL_RAYS = 16;
 // How far a trial's estimate may exceed the room before the full pass is not even tried.
 const TRIAL_DOUBT = 1.25;
 // With less room than this, a fan could not afford the rays that scouting would ask for.
@@ -64,26 +62,36 @@ function densityFor(emitters, rays, limit) {
   return density;
 }
 
+/** A pass that overflows is wasted, so where one might, a few rays measure the cost first. */
+function deservesTrial(run, emitters, wanted) {
+  const isCheap = wanted > 4 * Math.max(TRIAL_RAYS, emitters.length);
+  return isCheap && wanted * (run.scene.surfaces.length + 1) > run.room();
+}
+
 /** Traces the emitters' direct rays as densely as fits, up to `limit`, and returns that density. */
 function* shine(run, emitters, limit) {
   const room = run.room();
   const wanted = countRays(emitters, limit);
   const start = run.checkpoint();
-  let isTrial = wanted > Math.min(room, trialThreshold(room)) && wanted > emitters.length;
-  let density = isTrial ? densityFor(emitters, trialSize(room), limit) : limit;
+  let isTrial = deservesTrial(run, emitters, wanted);
+  let density = isTrial ? densityFor(emitters, TRIAL_RAYS, limit) : limit;
+  let hasOverflowed = false;
   for (;;) {
     const planned = countRays(emitters, density);
     const isFewest = planned === emitters.length;
     const launched = yield* launchAll(run, emitters, density, isFewest);
-    const fitted = !run.ranOutOfRoom;
-    if (fitted ? !isTrial : isFewest) {
+    const affordable = (launched * room) / Math.max(1, room - run.room());
+    hasOverflowed ||= run.ranOutOfRoom;
+    if (run.ranOutOfRoom && !isFewest) {
+      density = densityFor(emitters, FILL * Math.min(affordable, planned), density);
+    } else if (!hasOverflowed && planned < wanted && wanted <= affordable * TRIAL_DOUBT) {
+      density = limit;
+    } else if (!hasOverflowed && isTrial) {
+      density = densityFor(emitters, FILL * affordable, limit);
+    } else {
       if (planned < wanted) run.thinned = true;
       return density;
     }
-    const affordable = (launched * room) / Math.max(1, room - run.room());
-    if (fitted && wanted <= affordable * TRIAL_DOUBT) density = limit;
-    else if (fitted) density = densityFor(emitters, FILL * affordable, limit);
-    else density = densityFor(emitters, FILL * Math.min(affordable, planned), density);
     isTrial = false;
     run.restore(start);
   }
