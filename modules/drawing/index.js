@@ -42,7 +42,7 @@ export { profilePlot, spectrumPlot } from "./plots/profile.js";
 export { createExposure, FAINTEST_LEVEL } from "./rays/exposure.js";
 export { DRAFT_BUDGET, paintRays, PICTURE_BUDGET, rayShapes } from "./rays/index.js";
 export { truncationShapes } from "./rays/truncation.js";
-export { wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
+export { nameWavelengths, wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
 export {
   arc,
   boxesOverlap,

@@ -1,7 +1,7 @@
 import { drawScheme, PALETTES, shapesToSvg } from "../drawing/index.js";
 
 /** The size, in points, of a picture made from the share sheet. */
-export const PICTURE_SIZE = { width: 960, height: 600 };
+export const PICTURE_SIZE = { width: 640, height: 400 };
 
 /** The whole board as an SVG document: "dark" as on screen, or "light" for paper. */
 export function boardSvg(scheme, palette, size = PICTURE_SIZE, settings = {}) {

@@ -1,21 +1,24 @@
 import { screen } from "../support/optics.js";
 import { board, centreOf, rayPaths, touchscreen } from "./support/board.js";
 import { toggle } from "./support/editor.js";
-import { button, expect, test } from "./support/test.js";
+import { button, test } from "./support/test.js";
 import {
   benchCanvas,
   benchDrawn,
   benchFrame,
+  expect,
   exportedPicture,
   FOCUS,
   isGreenLight,
   openIn3D,
+  PATIENCE_MS,
   pictureOf,
   shareOf,
   viewChoice,
 } from "./support/viewer.js";
 
-test.describe.configure({ timeout: 240_000 });
+test.use({ actionTimeout: PATIENCE_MS });
+test.describe.configure({ timeout: 4 * PATIENCE_MS });
 
 const TILES_ACROSS = 24;
 

@@ -8,12 +8,14 @@ import { board } from "./support/board.js";
 import { openScheme } from "./support/editor.js";
 import { downloadFrom } from "./support/library.js";
 import { SCREENS } from "./support/screens.js";
-import { button, expect, test } from "./support/test.js";
+import { button, test } from "./support/test.js";
 import {
+  expect,
   FOCUS,
   FULL_OF_MARKUP,
   isGreenLight,
   MARKUP,
+  PATIENCE_MS,
   pictureOf,
   sharedPicture,
   shareOf,
@@ -21,7 +23,8 @@ import {
 } from "./support/viewer.js";
 
 test.use({ ...SCREENS.desktop, viewport: { width: 800, height: 600 } });
-test.describe.configure({ timeout: 240_000 });
+test.use({ actionTimeout: PATIENCE_MS });
+test.describe.configure({ timeout: 4 * PATIENCE_MS });
 
 const expectLight = (locator) =>
   expect

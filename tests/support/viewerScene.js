@@ -4,8 +4,8 @@ import { assemble } from "../../modules/viewer/render/assemble.js";
 import { createMaterials } from "../../modules/viewer/render/materials.js";
 
 /** Everything that the 3D page works out before it needs a GPU. */
-export function sceneOf(parts) {
-  const plan = planScene(createScheme(parts));
+export function sceneOf(parts, notation) {
+  const plan = planScene(createScheme(parts), notation);
   return { plan, ...assemble(plan, createMaterials()) };
 }
 

@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from "react-native";
 import { pngFile } from "../../../modules/viewer/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useLatest } from "../../hooks/useLatest.js";
-import { useSetting } from "../../hooks/useSetting.js";
+import { useNotation } from "../../hooks/useNotation.js";
 import { useShareFile } from "../../hooks/useShareFile.js";
 import IconButton from "../IconButton.jsx";
 import useStyles from "./BenchView.styles.js";
@@ -17,7 +17,7 @@ const reportedElsewhere = () => {};
 export default function BenchView({ scheme, onUnavailable }) {
   const styles = useStyles();
   const { colors, textScale } = useTheme();
-  const [angleUnit] = useSetting("angleUnit");
+  const notation = useNotation();
   const shareFile = useShareFile();
   const page = useRef(null);
   const [isDrawn, setDrawn] = useState(false);
@@ -27,9 +27,9 @@ export default function BenchView({ scheme, onUnavailable }) {
 
   useEffect(() => {
     page.current
-      .request("show", { scheme, textScale, angleUnit, elementsHidden: getHidden() })
+      .request("show", { scheme, textScale, notation, elementsHidden: getHidden() })
       .then(() => setDrawn(true), reportedElsewhere);
-  }, [scheme, textScale, angleUnit, getHidden]);
+  }, [scheme, textScale, notation, getHidden]);
 
   function toggleElements() {
     setHidden(!hidden);

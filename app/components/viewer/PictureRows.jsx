@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from "react-native";
 
 import { boardSvg, canShowIn3D, PICTURE_SIZE } from "../../../modules/viewer/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { useSetting } from "../../hooks/useSetting.js";
+import { useNotation } from "../../hooks/useNotation.js";
 import { useShareFile } from "../../hooks/useShareFile.js";
 import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
@@ -13,20 +13,15 @@ import Darkroom from "./Darkroom.jsx";
 export default function PictureRows({ scheme }) {
   const { colors } = useTheme();
   const shareFile = useShareFile();
-  const [angleUnit] = useSetting("angleUnit");
-  const [wavelengthDisplay] = useSetting("wavelengthDisplay");
+  const notation = useNotation();
   const [job, setJob] = useState(null);
 
-  const drawing = (palette) =>
-    boardSvg(scheme, palette, PICTURE_SIZE, {
-      angleUnit,
-      wavelengthLabels: wavelengthDisplay === "labelled",
-    });
+  const drawing = (palette) => boardSvg(scheme, palette, PICTURE_SIZE, notation);
 
   const bench = {
     name: `${scheme.name} 3D`,
     async develop(page) {
-      await page.request("show", { scheme, angleUnit });
+      await page.request("show", { scheme, notation });
       return page.request("photograph", { size: PICTURE_SIZE });
     },
   };

@@ -33,8 +33,8 @@ function bestPlaces(rays, frame) {
   return Array.from(places.values()).sort((a, b) => a.nm - b.nm);
 }
 
-function nameOf(group) {
-  const all = [...new Set(group.map(({ nm }) => nm))];
+export function nameWavelengths(wavelengthsNm) {
+  const all = [...new Set(wavelengthsNm.map(Math.round))].sort((a, b) => a - b);
   return `${all.length > 3 ? `${all[0]}–${all.at(-1)}` : all.join(" + ")} nm`;
 }
 
@@ -60,7 +60,10 @@ export function wavelengthLabelShapes(rays, frame) {
   const labels = [];
   for (const group of groups) {
     const { x, y } = group[group.length >> 1];
-    const label = text(frame, [x, y], nameOf(group), { fontSize: 11, halo: null });
+    const label = text(frame, [x, y], nameWavelengths(group.map(({ nm }) => nm)), {
+      fontSize: 11,
+      halo: null,
+    });
     if (!labels.some((other) => boxesOverlap(textBox(other), textBox(label)))) labels.push(label);
   }
   return labels.flatMap((label) => [plateUnder(label, frame), label]);

@@ -1,7 +1,7 @@
 import { clamp, PICTURE_BUDGET } from "../../drawing/index.js";
 import { traceRays } from "../../engine/index.js";
 import { extentOf } from "./extent.js";
-import { marksOf, pinToParts } from "./marks.js";
+import { marksOf, pinToParts, wavelengthCaptions } from "./marks.js";
 import { beamsOf, visibleRays } from "./rays.js";
 import { chooseSizes } from "./sizes.js";
 import { findCones } from "./symmetry.js";
@@ -18,7 +18,7 @@ function budgetFor(elements) {
 }
 
 /** What there is to show of a scheme. The board is the plane z = 0, and z points up. */
-export function planScene(scheme, angleUnit = "deg") {
+export function planScene(scheme, { angleUnit = "deg", wavelengthLabels } = {}) {
   const elements = scheme.elements.filter((element) => element.enabled);
   const trace = traceRays(elements, { budget: budgetFor(elements) });
   const rays = visibleRays(trace, scheme.overlays.brightness);
@@ -29,5 +29,6 @@ export function planScene(scheme, angleUnit = "deg") {
   const cones = findCones(elements, rays);
   const sizes = chooseSizes({ elements, rays, box, cones });
   const marks = { lines, captions: pinToParts(captions, elements, sizes) };
+  if (wavelengthLabels) marks.captions.push(...wavelengthCaptions(rays, sizes));
   return { elements, rays, beams, box, cones, sizes, marks };
 }

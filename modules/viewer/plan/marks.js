@@ -1,4 +1,4 @@
-import { annotationCaption } from "../../drawing/index.js";
+import { annotationCaption, nameWavelengths } from "../../drawing/index.js";
 import { distance, midpoint, nearest } from "../../editing/index.js";
 import { outlineOf, toLocal } from "../../engine/index.js";
 import { findImages } from "../../instruments/index.js";
@@ -71,4 +71,20 @@ export function pinToParts(captions, elements, sizes) {
     if (!part) return caption;
     return { ...caption, point: [part.x, part.y, sizes.halfHeightOf(part)], isPinned: true };
   });
+}
+
+/** The wavelengths of each source and each glowing dye, written above it. */
+export function wavelengthCaptions(rays, sizes) {
+  const emitters = rays.map((ray) =>
+    ray.fanRoot?.medium?.props.fluorescent ? ray.fanRoot.medium : ray.source,
+  );
+  return [...new Set(emitters)].map((emitter) => ({
+    point: [
+      emitter.x,
+      emitter.y,
+      sizes.isRound(emitter) ? sizes.halfHeightOf(emitter) : sizes.gauge,
+    ],
+    text: nameWavelengths(emitter.props.wavelengthsNm ?? [emitter.props.emissionNm]),
+    isPinned: true,
+  }));
 }

@@ -67,9 +67,9 @@ export function createStage(holder, onLost) {
 
   return {
     /** Returns once the first frame is on the canvas. */
-    show({ scheme, elementsHidden = false, textScale = 1, angleUnit }) {
+    show({ scheme, elementsHidden = false, textScale = 1, notation }) {
       shown?.bench.dispose();
-      shown = { bench: createBench(planScene(scheme, angleUnit), renderer, materials), textScale };
+      shown = { bench: createBench(planScene(scheme, notation), renderer, materials), textScale };
       shown.bench.showElements(!elementsHidden);
       drawOnScreen();
       context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));

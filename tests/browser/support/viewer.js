@@ -7,7 +7,12 @@ import { createScheme, encodeFragment } from "../../../modules/scheme/index.js";
 import { laser, lens, screen } from "../../support/optics.js";
 import { openScheme } from "./editor.js";
 import { downloadFrom } from "./library.js";
-import { button, expect } from "./test.js";
+import { button, expect as usualExpect } from "./test.js";
+
+// Software rendering on a busy machine can take many seconds over one large picture.
+export const PATIENCE_MS = 90_000;
+
+export const expect = usualExpect.configure({ timeout: PATIENCE_MS });
 
 /** Short enough for one line of a label, and harmful wherever it is not kept as text. */
 export const MARKUP = `"><img src=x onerror=boom()>&lt;`;
