@@ -16,11 +16,12 @@ export default ({ config }) => ({
   name: "Sundog",
   scheme: "sundog",
   orientation: "default",
+  userInterfaceStyle: "dark",
+  backgroundColor: BLACK,
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: "app.sundog.lab",
     supportsTablet: true,
-    userInterfaceStyle: "dark",
     config: { usesNonExemptEncryption: false },
   },
   android: {
