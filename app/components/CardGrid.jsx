@@ -53,7 +53,7 @@ export default function CardGrid({ sections, renderCard, header, empty, rewindOn
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           ListHeaderComponent={header}
-          ListEmptyComponent={empty}
+          ListEmptyComponent={<View>{empty}</View>}
         />
       )}
     </View>
