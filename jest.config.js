@@ -16,6 +16,8 @@ const project = (platform) => ({
   testMatch: ["<rootDir>/tests/screens/*.test.jsx"],
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/tests/screens/support/setup.js"],
+  // The board and the notices set timers, which would otherwise fire between the steps of a test.
+  fakeTimers: { enableGlobally: true },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
 });
 

@@ -4,9 +4,6 @@ import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from "react
 import { dragOnBoard, layOutBoard, tapBoard } from "./support/board.js";
 import { renderApp } from "./support/renderApp.jsx";
 
-// The board and the notices set timers, which would otherwise fire between the steps of a test.
-jest.useFakeTimers();
-
 const button = (name) => screen.getByRole("button", { name });
 const press = (name) => fireEvent.press(button(name));
 
