@@ -17,3 +17,9 @@ jest.mock("expo-crypto", () => ({
 }));
 
 jest.mock("react-native-webview", () => jest.requireActual("./webView.jsx"));
+
+// The preset's mock has only the calls that iOS has.
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  performAndroidHapticsAsync: async () => {},
+}));
