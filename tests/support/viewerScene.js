@@ -14,3 +14,11 @@ export function verticesOf(group, layer, attribute = "position") {
   const { count, array } = group.getObjectByName(layer).geometry.attributes[attribute];
   return Array.from({ length: count }, (_, i) => [...array.subarray(3 * i, 3 * i + 3)]);
 }
+
+export const partsOf = (...elements) => sceneOf({ elements }).elements;
+
+/** The vertices of a layer that are bright in one channel of red, green and blue. */
+export function brightVertices(group, layer, channel, least) {
+  const shades = verticesOf(group, layer, "shade");
+  return verticesOf(group, layer).filter((_, i) => shades[i][channel] > least);
+}

@@ -4,35 +4,19 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import { Raycaster, Vector3 } from "three";
 
-import {
-  filter,
-  lens,
-  medium,
-  mirror,
-  prism,
-  screen,
-  slit,
-} from "../../app/content/examples/parts.js";
+import { filter, lens, medium, mirror, prism, slit } from "../../app/content/examples/parts.js";
 import { KIND_NAMES } from "../../modules/scheme/index.js";
 import { canShowIn3D } from "../../modules/viewer/index.js";
 import { openingView } from "../../modules/viewer/plan/framing.js";
 import { arbitraryScheme } from "../support/arbitrarySchemes.js";
 import { assertNear, degrees, laser } from "../support/optics.js";
-import { sceneOf, verticesOf } from "../support/viewerScene.js";
-
-const partsOf = (...elements) => sceneOf({ elements }).elements;
+import { brightVertices, partsOf, sceneOf, verticesOf } from "../support/viewerScene.js";
 
 function isBlocked(group, y, z) {
   const sight = new Raycaster(new Vector3(-30, y, z), new Vector3(1, 0, 0));
   const solid = group.getObjectByName("solid");
   solid.geometry.computeBoundingSphere();
   return sight.intersectObject(solid).length > 0;
-}
-
-/** The vertices of a layer that are bright in one channel of red, green and blue. */
-function brightVertices(group, layer, channel, least) {
-  const shades = verticesOf(group, layer, "shade");
-  return verticesOf(group, layer).filter((_, i) => shades[i][channel] > least);
 }
 
 test("each of the ten kinds is offered in 3D, and stands on the bench", () => {
@@ -104,25 +88,6 @@ test("a body inside another is enclosed by it, and has no mount of its own", () 
 
 test("an element that is switched off is left out", () => {
   assert.deepEqual(verticesOf(partsOf(laser(), lens("a", { enabled: false })), "glass"), []);
-});
-
-test("a screen is lit where the light lands, in its colour", () => {
-  const parts = partsOf(laser({ y: 12, wavelengthsNm: [640] }), screen("a"));
-  const red = brightVertices(parts, "haze", 0, 0.5);
-  assert.ok(red.length > 0 && red.every(([, y, z]) => Math.hypot(y - 12, z) < 1));
-  assert.deepEqual(brightVertices(parts, "haze", 2, 0.5), []);
-});
-
-test("a green dye glows under violet light, and not under red", () => {
-  const dye = medium("a", { fluorescent: true, absorptionPerMm: 0.1, emissionNm: 535 });
-  const isGreen = ([red, green, blue]) => green > 0.05 && green > 2 * Math.max(red, blue);
-  const glows = (nm) =>
-    verticesOf(
-      sceneOf({ elements: [laser({ wavelengthsNm: [nm] }), dye] }).light,
-      "glow",
-      "shade",
-    ).some(isGreen);
-  assert.deepEqual([glows(405), glows(650)], [true, false]);
 });
 
 test("any valid scheme gives finite geometry and a finite camera", () => {
