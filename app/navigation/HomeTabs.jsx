@@ -6,19 +6,15 @@ import { useTheme } from "../context/ThemeContext.jsx";
 import { useArrivals } from "../hooks/useArrivals.js";
 import { useSetting } from "../hooks/useSetting.js";
 import { useStorageProblems } from "../hooks/useStorageProblems.js";
-import ExamplesScreen from "../screens/ExamplesScreen.jsx";
-import PuzzlesScreen from "../screens/PuzzlesScreen.jsx";
-import SettingsScreen from "../screens/SettingsScreen.jsx";
-import StudioScreen from "../screens/StudioScreen.jsx";
 import TabBar from "./TabBar.jsx";
 
 const Tabs = createBottomTabNavigator();
 
 const SCREENS = {
-  Examples: ExamplesScreen,
-  Studio: StudioScreen,
-  Puzzles: PuzzlesScreen,
-  Settings: SettingsScreen,
+  Examples: () => require("../screens/ExamplesScreen.jsx").default,
+  Studio: () => require("../screens/StudioScreen.jsx").default,
+  Puzzles: () => require("../screens/PuzzlesScreen.jsx").default,
+  Settings: () => require("../screens/SettingsScreen.jsx").default,
 };
 // A browser's Back retraces every step; Android's returns to the first tab, then leaves the app.
 const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "initialRoute";
@@ -38,7 +34,7 @@ export default function HomeTabs() {
       screenListeners={({ route }) => ({ tabPress: () => setLastTab(route.name) })}
     >
       {Object.entries(SCREENS).map(([name, screen]) => (
-        <Tabs.Screen key={name} name={name} component={screen} />
+        <Tabs.Screen key={name} name={name} getComponent={screen} />
       ))}
     </Tabs.Navigator>
   );

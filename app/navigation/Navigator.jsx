@@ -5,11 +5,6 @@ import { useEffect, useMemo, useState } from "react";
 
 import ErrorBoundary from "../components/ErrorBoundary.jsx";
 import { useServices } from "../context/ServicesContext.js";
-import AboutScreen from "../screens/AboutScreen.jsx";
-import EditorScreen from "../screens/EditorScreen.jsx";
-import ExampleScreen from "../screens/ExampleScreen.jsx";
-import PuzzleScreen from "../screens/PuzzleScreen.jsx";
-import ViewerScreen from "../screens/ViewerScreen.jsx";
 import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
 import HomeTabs from "./HomeTabs.jsx";
@@ -45,11 +40,27 @@ export default function Navigator() {
       >
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Home" component={HomeTabs} />
-          <Stack.Screen name="Example" component={ExampleScreen} />
-          <Stack.Screen name="Editor" component={EditorScreen} />
-          <Stack.Screen name="Viewer" component={ViewerScreen} options={{ title: "3D view" }} />
-          <Stack.Screen name="Puzzle" component={PuzzleScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen
+            name="Example"
+            getComponent={() => require("../screens/ExampleScreen.jsx").default}
+          />
+          <Stack.Screen
+            name="Editor"
+            getComponent={() => require("../screens/EditorScreen.jsx").default}
+          />
+          <Stack.Screen
+            name="Viewer"
+            getComponent={() => require("../screens/ViewerScreen.jsx").default}
+            options={{ title: "3D view" }}
+          />
+          <Stack.Screen
+            name="Puzzle"
+            getComponent={() => require("../screens/PuzzleScreen.jsx").default}
+          />
+          <Stack.Screen
+            name="About"
+            getComponent={() => require("../screens/AboutScreen.jsx").default}
+          />
         </Stack.Navigator>
       </NavigationContainer>
     </ErrorBoundary>
