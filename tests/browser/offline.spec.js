@@ -3,6 +3,7 @@ import { appendFile, cp, readFile, writeFile } from "node:fs/promises";
 import { serveFolder } from "../../scripts/serveFolder.js";
 import { addPreset } from "./support/editor.js";
 import { button, expect, openTab, test as base } from "./support/test.js";
+import { benchDrawn } from "./support/viewer.js";
 
 // A copy of the site in a folder of a plain static host, which a test may change or switch off.
 const test = base.extend({
@@ -28,7 +29,7 @@ test("after one visit, everything works offline and nothing has left the site", 
 }) => {
   site.switchOff();
   await page.goto(`${site.url}?page=examples/white-light`);
-  await expect(button(page, "Reset view")).toBeVisible({ timeout: 60_000 });
+  await benchDrawn(page);
   await button(page, "Open in Studio").tap();
   await button(page, "Save").tap();
   await expect(page.getByText("On this device")).toBeVisible();
