@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import { useShownMessages } from "../context/MessagesContext.jsx";
+import { useScreenFocus } from "../hooks/useScreenFocus.js";
 import Dialog from "./Dialog.jsx";
 import IconButton from "./IconButton.jsx";
 import ReleaseOffer from "./ReleaseOffer.jsx";
@@ -11,6 +12,7 @@ import TitleBar from "./TitleBar.jsx";
 export default function ScreenBar({ tab, title, pinned, children }) {
   const navigation = useNavigation();
   const { notice, problems, question } = useShownMessages(useIsFocused());
+  const bar = useScreenFocus(tab);
   // The browser shows this as the page's title.
   const pageTitle = typeof title === "string" ? title : null;
   useEffect(
@@ -23,6 +25,7 @@ export default function ScreenBar({ tab, title, pinned, children }) {
   return (
     <>
       <TitleBar
+        ref={bar}
         title={title}
         large={tab}
         leading={back}

@@ -12,7 +12,16 @@ const SHORT_NOTICE = 10;
  * `title` is text, or an element to stand in its place; `children` are the bar's buttons.
  * A bar with `pinned` buttons as well is full on a phone, where a long notice displaces the others.
  */
-export default function TitleBar({ title, large, leading, pinned, notice, problems, children }) {
+export default function TitleBar({
+  ref,
+  title,
+  large,
+  leading,
+  pinned,
+  notice,
+  problems,
+  children,
+}) {
   const styles = useStyles();
   const { wide } = useTheme();
   const needsRoom = pinned && !wide && notice?.text.length > SHORT_NOTICE;
@@ -27,7 +36,7 @@ export default function TitleBar({ title, large, leading, pinned, notice, proble
 
   return (
     <View>
-      <View style={[styles.bar, large && styles.large]}>
+      <View ref={ref} tabIndex={ref && -1} style={[styles.bar, large && styles.large]}>
         {leading}
         <View style={[styles.title, !leading && styles.indented]}>
           <View style={notice && styles.covered}>{heading}</View>

@@ -6,6 +6,8 @@ export default themedStyles(({ sizes, space }) => ({
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: space.xs,
+    outlineWidth: 0,
+    outlineStyle: "solid",
   },
   large: { minHeight: sizes.row, marginTop: space.xs },
   title: { flex: 1, alignSelf: "stretch", justifyContent: "center" },

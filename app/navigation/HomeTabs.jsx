@@ -7,6 +7,7 @@ import { useArrivals } from "../hooks/useArrivals.js";
 import { useSetting } from "../hooks/useSetting.js";
 import { useStorageProblems } from "../hooks/useStorageProblems.js";
 import TabBar from "./TabBar.jsx";
+import TabPage from "./TabPage.jsx";
 
 const Tabs = createBottomTabNavigator();
 
@@ -30,6 +31,7 @@ export default function HomeTabs() {
       initialRouteName={firstTab}
       backBehavior={BACK_BEHAVIOR}
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
       screenListeners={({ route }) => ({ tabPress: () => setLastTab(route.name) })}
     >

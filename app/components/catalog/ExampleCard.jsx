@@ -7,7 +7,7 @@ import Card, { pictureSize } from "../Card.jsx";
 import Text from "../Text.jsx";
 import useStyles from "./ExampleCard.styles.js";
 
-function ExampleCard({ example, width, brief }) {
+function ExampleCard({ example, width, brief, ...card }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -16,6 +16,7 @@ function ExampleCard({ example, width, brief }) {
       aria-label={`${example.title}, ${example.category}`}
       onPress={() => navigation.navigate("Example", { id: example.id })}
       width={width}
+      {...card}
     >
       <SchemePreview scheme={example.scheme} palette="dark" {...pictureSize(width)} />
       <View style={styles.words}>

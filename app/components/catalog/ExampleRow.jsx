@@ -13,6 +13,7 @@ import useStyles from "./ExampleRow.styles.js";
 
 const CARD_SCALE = 0.88;
 const CARDS_PER_STEP = 3;
+const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** The whole catalog, in its order, as one row that runs from edge to edge. */
 export default function ExampleRow({ style }) {
@@ -29,6 +30,14 @@ export default function ExampleRow({ style }) {
     list.current.scrollToOffset({
       offset: offset.current + direction * CARDS_PER_STEP * (width + space.lg),
     });
+
+  // The row is one stop for the Tab key, or sixty would lie before the saved schemes.
+  const cards = useRef([]);
+  function moveByKey(event, index) {
+    if (!KEY_STEPS[event.key] || event.altKey || event.metaKey) return;
+    event.preventDefault();
+    cards.current[index + KEY_STEPS[event.key]]?.focus();
+  }
 
   return (
     <View style={style}>
@@ -56,9 +65,16 @@ export default function ExampleRow({ style }) {
         horizontal
         testID="example-row"
         data={sorted}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <View style={styles.cell}>
-            <ExampleCard brief example={item} width={width} />
+            <ExampleCard
+              brief
+              ref={(card) => void (cards.current[index] = card)}
+              example={item}
+              width={width}
+              tabIndex={hasMouse && index > 0 ? -1 : 0}
+              onKeyDown={(event) => moveByKey(event, index)}
+            />
           </View>
         )}
         onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.x)}

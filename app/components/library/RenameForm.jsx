@@ -1,11 +1,13 @@
 import { useState } from "react";
 
 import { fieldProblem, SCHEME_NAME } from "../../../modules/scheme/index.js";
+import { useFocusReturn } from "../../hooks/useFocusReturn.js";
 import Button from "../Button.jsx";
 import TextField from "../TextField.jsx";
 
 export default function RenameForm({ name, onRename }) {
   const [typed, setTyped] = useState(name);
+  useFocusReturn();
   const problem = fieldProblem(SCHEME_NAME, typed.trim());
   const submit = () => !problem && onRename(typed.trim());
   return (
@@ -15,6 +17,7 @@ export default function RenameForm({ name, onRename }) {
         selectTextOnFocus
         label="Name"
         enterKeyHint="done"
+        blurOnSubmit={!problem}
         value={typed}
         error={problem}
         onChangeText={setTyped}
