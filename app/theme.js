@@ -25,6 +25,7 @@ export const FONTS = { medium: "Inter-Medium", semibold: "Inter-SemiBold", bold:
 export const MOTION = {
   fadeMs: 190,
   panelMs: 280,
+  doubleTapMs: 300,
   flightMs: 700,
   noticeMs: 1800,
   readingRestMs: 700,

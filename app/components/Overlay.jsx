@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from "react-na
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import DoubleTapGuard from "./DoubleTapGuard.jsx";
 import useStyles from "./Overlay.styles.js";
 
 const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
@@ -28,6 +29,7 @@ export default function Overlay({ label, docked, above, onClose, style, children
           {children}
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <DoubleTapGuard />
       </View>
     </KeyboardAvoidingView>
   );

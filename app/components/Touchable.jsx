@@ -20,6 +20,7 @@ export default function Touchable({ role = "button", disabled, style, onPress, .
       onPress={onPress}
       onKeyDown={pressOnSpace}
       style={({ pressed, hovered }) => [
+        styles.control,
         style,
         hovered && styles.hovered,
         pressed && styles.pressed,

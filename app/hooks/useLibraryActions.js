@@ -42,7 +42,7 @@ export function useLibraryActions() {
       const confirmed = await ask({
         title: "Delete this scheme?",
         message: `“${entry.name}” will be gone for good.`,
-        choices: [{ label: "Delete", value: true, kind: "danger" }, { label: "Cancel" }],
+        choices: [{ label: "Cancel" }, { label: "Delete", value: true, kind: "danger" }],
       });
       return confirmed && attempt(deleteScheme(entry), "Deleted", "Could not delete.");
     },

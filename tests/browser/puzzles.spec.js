@@ -63,6 +63,20 @@ test("Acceptance check 11: Prediction puzzle", async ({ page }) => {
   await expect(page.getByText(glancingBlow.lesson)).toBeVisible();
 });
 
+test("a double tap on Reveal leaves the verdict standing", async ({ page }) => {
+  await page.clock.install();
+  await openPuzzle(page, glancingBlow);
+  await tapBoard(page, glancingBlow.misconception.at(-1));
+  await expect(button(page, "Reveal")).toBeEnabled();
+  const { x, y } = await centreOf(button(page, "Reveal"));
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.mouse.click(x, y);
+  await expect(heading(page, "Fail")).toBeVisible();
+  await page.mouse.click(x, y);
+  await page.clock.resume();
+  await expect(heading(page, "Fail")).toBeVisible();
+});
+
 for (const chapter of chapters) {
   const puzzle = chapter.puzzles.findLast(({ type }) => type === "route");
   test(`the last route of chapter ${chapter.number} is solved by touch`, async ({ page }) => {

@@ -20,7 +20,7 @@ export default function StrandedDrafts() {
     const confirmed = await ask({
       title: "Discard unsaved work?",
       message: `The changes to “${draft.scheme.name}” will be gone for good.`,
-      choices: [{ label: "Discard", value: true, kind: "danger" }, { label: "Cancel" }],
+      choices: [{ label: "Cancel" }, { label: "Discard", value: true, kind: "danger" }],
     });
     if (confirmed) discard(draft);
   }

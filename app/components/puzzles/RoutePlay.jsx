@@ -15,6 +15,9 @@ import Toolkit from "./Toolkit.jsx";
 import Trigger from "./Trigger.jsx";
 import Verdict from "./Verdict.jsx";
 
+const KEYS =
+  "Arrows move a piece, R and Shift+R turn it, N picks the next, and Delete takes it back.";
+
 export default function RoutePlay({ puzzle }) {
   const play = useRoutePlay(puzzle);
   const { answer, pieces, selected } = play;
@@ -32,6 +35,7 @@ export default function RoutePlay({ puzzle }) {
   );
 
   const fire = () => {
+    if (answer.verdict && !landed) return;
     play.select(null);
     answer.submit();
   };
@@ -40,7 +44,7 @@ export default function RoutePlay({ puzzle }) {
     <PlayLayout
       puzzle={puzzle}
       answer={answer}
-      keys="Arrows move a piece, R and Shift+R turn it, N picks the next, and Delete takes it back."
+      keys={!shot?.solved && KEYS}
       refusal={play.refusal}
       onFit={() => board.current.fit()}
       board={

@@ -7,6 +7,7 @@ import { chapters } from "../../content/index.js";
 import { useOpenInStudio } from "../../hooks/useOpenInStudio.js";
 import { selectProgress } from "../../store/progressSlice.js";
 import Button from "../Button.jsx";
+import DoubleTapGuard from "../DoubleTapGuard.jsx";
 import Text from "../Text.jsx";
 import Stars from "./Stars.jsx";
 import useStyles from "./Verdict.styles.js";
@@ -61,6 +62,7 @@ export default function Verdict({ puzzle, pieces = [], verdict, title, detail, o
           style={styles.action}
         />
       </View>
+      <DoubleTapGuard />
     </View>
   );
 }
