@@ -10,7 +10,7 @@ export default {
     widthsMm: [22, 16, 19],
     stop: { widthMm: 11.9, lengthMm: 26 },
     sensorMm: 44,
-    startX: -16,
+    startX: -34,
     bundles: [
       { id: "centre", wavelengthsNm: GREEN, beamWidthMm: 14 },
       { id: "rising", wavelengthsNm: RED, beamWidthMm: 13, fieldDeg: 20, pupilX: 12 },

@@ -10,7 +10,7 @@ export default {
     widthsMm: [58, 50, 41, 41, 43, 48],
     stop: { widthMm: 32.3, lengthMm: 39.6 },
     sensorMm: 74,
-    startX: -28,
+    startX: -78,
     bundles: [
       { id: "centre", wavelengthsNm: BLUE, beamWidthMm: 48, rayCount: 7 },
       { id: "falling", wavelengthsNm: YELLOW, beamWidthMm: 24, fieldDeg: -18, pupilX: 46.9 },

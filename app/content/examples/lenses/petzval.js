@@ -9,7 +9,7 @@ export default {
   elements: camera(petzval, {
     widthsMm: [54.5, 54.5, 39, 39],
     sensorMm: 64,
-    startX: -22,
+    startX: -66,
     bundles: [
       { id: "centre", wavelengthsNm: YELLOW, beamWidthMm: 50, rayCount: 7 },
       { id: "rising", wavelengthsNm: BLUE, beamWidthMm: 14, fieldDeg: 15, pupilX: 72, rayCount: 3 },

@@ -10,7 +10,7 @@ export default {
     widthsMm: [57, 50, 47, 44, 33, 33],
     stop: { widthMm: 30, lengthMm: 33.5 },
     sensorMm: 74,
-    startX: -30,
+    startX: -72,
     bundles: [
       { id: "centre", wavelengthsNm: RED, beamWidthMm: 49, rayCount: 7 },
       { id: "rising", wavelengthsNm: CYAN, beamWidthMm: 22, fieldDeg: 18, pupilX: 51.7 },

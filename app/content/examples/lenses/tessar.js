@@ -1,5 +1,5 @@
 import { tessar } from "../../designs/index.js";
-import { BLUE, CYAN, GREEN, RED, YELLOW } from "../parts.js";
+import { BLUE, GREEN, RED } from "../parts.js";
 import { camera } from "./camera.js";
 
 const SLANTED = { pupilX: 11.8, beamWidthMm: 9, rayCount: 3 };
@@ -12,12 +12,10 @@ export default {
     widthsMm: [22, 16, 19, 19],
     stop: { widthMm: 12, lengthMm: 26 },
     sensorMm: 46,
-    startX: -14,
+    startX: -26,
     bundles: [
       { id: "centre", wavelengthsNm: GREEN, beamWidthMm: 14, rayCount: 3 },
       { ...SLANTED, id: "rising", wavelengthsNm: BLUE, fieldDeg: 22 },
-      { ...SLANTED, id: "half-rising", wavelengthsNm: CYAN, fieldDeg: 11 },
-      { ...SLANTED, id: "half-falling", wavelengthsNm: YELLOW, fieldDeg: -11 },
       { ...SLANTED, id: "falling", wavelengthsNm: RED, fieldDeg: -22 },
     ],
   }),
