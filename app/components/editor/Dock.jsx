@@ -1,38 +1,12 @@
 import { memo, useState } from "react";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 
-import { useServices } from "../../context/ServicesContext.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import Icon from "../Icon.jsx";
 import Sheet from "../Sheet.jsx";
-import Text from "../Text.jsx";
-import Touchable from "../Touchable.jsx";
 import useStyles from "./Dock.styles.js";
+import DockTool from "./DockTool.jsx";
 import ElementList from "./ElementList.jsx";
-
-/** With `on` it is a switch. `lit` marks a plain button whose panel is showing. */
-function Tool({ caption, label = caption, icon, on, lit = on, onPress }) {
-  const styles = useStyles();
-  const { haptics } = useServices();
-  const tone = lit ? "accent" : "muted";
-  return (
-    <Touchable
-      role={on === undefined ? "button" : "switch"}
-      aria-label={label}
-      aria-checked={on}
-      style={styles.tool}
-      onPress={() => {
-        haptics.tick();
-        onPress();
-      }}
-    >
-      <Icon name={lit ? icon : `${icon}-outline`} tone={tone} />
-      <Text variant="caption" tone={tone} numberOfLines={1}>
-        {caption}
-      </Text>
-    </Touchable>
-  );
-}
+import ExampleNote from "./ExampleNote.jsx";
 
 /** The board's tools. `mode` is "build", "select" (several at once) or "measure". */
 export default memo(function Dock({ upright, mode, showsPalette, commands, onAdd, onMode, onFit }) {
@@ -50,9 +24,18 @@ export default memo(function Dock({ upright, mode, showsPalette, commands, onAdd
   };
 
   return (
-    <View role="toolbar" aria-label="Board tools" style={upright ? styles.rail : styles.row}>
+    <ScrollView
+      role="toolbar"
+      aria-label="Board tools"
+      horizontal={!upright}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={[styles.tools, !upright && styles.row]}
+    >
       {onAdd && (
-        <Tool
+        <DockTool
           caption="Add"
           label="Add element"
           icon="add-circle"
@@ -60,25 +43,26 @@ export default memo(function Dock({ upright, mode, showsPalette, commands, onAdd
           onPress={onAdd}
         />
       )}
-      <Tool caption="List" label="Element list" icon="list" onPress={() => setListing(true)} />
-      <Tool
+      <DockTool caption="List" label="Element list" icon="list" onPress={() => setListing(true)} />
+      <DockTool
         caption="Select"
         label="Select several"
         icon="checkmark-done-circle"
         {...switchFor("select")}
       />
-      <Tool
+      <DockTool
         caption="Snap"
         label="Snapping"
         icon="magnet"
         on={snapping}
         onPress={() => setSnapping(!snapping)}
       />
-      <Tool caption="Fit all" icon="scan" onPress={onFit} />
-      <Tool caption="Measure" icon="speedometer" {...switchFor("measure")} />
+      <DockTool caption="Fit all" icon="scan" onPress={onFit} />
+      <DockTool caption="Measure" icon="speedometer" {...switchFor("measure")} />
+      <ExampleNote />
       <Sheet visible={isListing} title="Elements" onClose={() => setListing(false)}>
         <ElementList multiSelect={mode === "select"} onSelect={pick} />
       </Sheet>
-    </View>
+    </ScrollView>
   );
 });

@@ -7,7 +7,6 @@ import Board from "../board/Board.jsx";
 import Text from "../Text.jsx";
 import Viewfinder from "../Viewfinder.jsx";
 import useStyles from "./EditorBoard.styles.js";
-import ExampleNote from "./ExampleNote.jsx";
 
 /** The board in its viewfinder, editing the open scheme. */
 export default function EditorBoard({ scheme, onLayout, ...board }) {
@@ -36,7 +35,6 @@ export default function EditorBoard({ scheme, onLayout, ...board }) {
             </Text>
           </View>
         )}
-        <ExampleNote exampleId={scheme.sourceExampleId} />
       </View>
     </Viewfinder>
   );

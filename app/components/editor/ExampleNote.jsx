@@ -1,30 +1,26 @@
-import { memo, useState } from "react";
+import { useState } from "react";
+import { useSelector } from "react-redux";
 
 import { examples } from "../../content/index.js";
+import { selectScheme } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
 import Note from "../catalog/Note.jsx";
 import Sheet from "../Sheet.jsx";
-import useStyles from "./ExampleNote.styles.js";
+import DockTool from "./DockTool.jsx";
 
 /** Keeps an example's note, with the things that it says to try, at hand while they are tried. */
-export default memo(function ExampleNote({ exampleId }) {
-  const styles = useStyles();
+export default function ExampleNote() {
   const [isOpen, setOpen] = useState(false);
+  const exampleId = useSelector((state) => selectScheme(state)?.sourceExampleId);
   const example = examples.find(({ id }) => id === exampleId);
   if (!example) return null;
   return (
     <>
-      <Button
-        compact
-        label="Note"
-        icon="book-outline"
-        style={styles.corner}
-        onPress={() => setOpen(true)}
-      />
+      <DockTool caption="Note" icon="book" onPress={() => setOpen(true)} />
       <Sheet visible={isOpen} title={example.title} onClose={() => setOpen(false)}>
         <Note markdown={example.note} />
         <Button label="Back to the board" onPress={() => setOpen(false)} />
       </Sheet>
     </>
   );
-});
+}
