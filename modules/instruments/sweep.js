@@ -16,6 +16,15 @@ export const SWEEP_STEPS = {
 const SEGMENTS_PER_SLICE = 1000;
 const STRIDES = [20, 10, 5, 1];
 const PLACE_REACH = 20;
+// Sliding one of these along its beam changes nothing, so a sweep starts with another number.
+const FIRST_VARIED = {
+  mirror: "Angle",
+  prism: "Angle",
+  medium: "Angle",
+  filter: "Axis",
+  crystal: "Optic axis",
+  slit: "Opening",
+};
 
 export const rounded = (value) => Number(value.toPrecision(12)) + 0;
 
@@ -42,10 +51,9 @@ export function planSweep(elements, choices, parametersOf) {
     elements.find(({ kind }) => kind !== "source") ??
     elements[0];
   const numbers = numbersAmong(parametersOf(element), element);
-  const chosen =
-    element.id === choices.elementId &&
-    numbers.find(({ field }) => field.label === choices.numberLabel);
-  const number = chosen || numbers[0];
+  const numberNamed = (label) => numbers.find(({ field }) => field.label === label);
+  const chosen = element.id === choices.elementId && numberNamed(choices.numberLabel);
+  const number = chosen || numberNamed(FIRST_VARIED[element.kind]) || numbers[0];
   const { min, max, label } = number.field;
   const [from, to] = suggestedRange(number.field, number.get(element)).map((end) =>
     Math.min(max, Math.max(min, end)),

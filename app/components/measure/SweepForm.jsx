@@ -21,6 +21,10 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
       numberLabel: number.field.label,
       ...change,
     }));
+  const run = () => {
+    choose({});
+    onRun();
+  };
   // A range has no flat end.
   const { nullLabel, ...endField } = number.field;
 
@@ -33,7 +37,7 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
           icon="play"
           label="Run sweep"
           style={styles.grow}
-          onPress={onRun}
+          onPress={run}
         />
       }
     >
@@ -43,7 +47,7 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
           choices={elements.map((other) => ({ key: other.id, name: elementName(other, elements) }))}
           value={element.id}
           style={styles.half}
-          onChange={(elementId) => choose({ elementId, ...FRESH_RANGE })}
+          onChange={(elementId) => choose({ elementId, numberLabel: null, ...FRESH_RANGE })}
         />
         <Picker
           label="Vary"

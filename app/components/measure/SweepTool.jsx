@@ -1,7 +1,9 @@
 import { useMemo, useState } from "react";
+import { useSelector } from "react-redux";
 
 import { planSweep } from "../../../modules/instruments/index.js";
 import { parametersOf } from "../../../modules/studio/index.js";
+import { selectSelection } from "../../store/editorSlice.js";
 import Guidance from "./Guidance.jsx";
 import SweepForm from "./SweepForm.jsx";
 import SweepProgress from "./SweepProgress.jsx";
@@ -11,7 +13,11 @@ export default function SweepTool({ scheme, rays, settled, sweep }) {
   const { elements } = scheme;
   const { choices, setChoices, result, setResult } = sweep;
   const [isRunning, setRunning] = useState(false);
-  const plan = useMemo(() => planSweep(elements, choices, parametersOf), [elements, choices]);
+  const [elementId] = useSelector(selectSelection);
+  const plan = useMemo(
+    () => planSweep(elements, { elementId, ...choices }, parametersOf),
+    [elements, elementId, choices],
+  );
 
   if (result) {
     return <SweepResult {...{ scheme, rays, settled, result }} onClose={() => setResult(null)} />;
