@@ -30,6 +30,7 @@ export {
 export {
   annotationCaption,
   annotationShapes,
+  axisShapes,
   draftShapes,
   lensReportShapes,
   overlayShapes,

@@ -32,6 +32,7 @@ export { endOf, oncePerTrace, startOf } from "./paths.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe.js";
 export { profileOf } from "./profile.js";
+export { isDetector, readoutOf, withReadouts } from "./readouts.js";
 export { snapPoint } from "./snap.js";
 export { snellsLaw } from "./snell.js";
 export { isTarget } from "./spot.js";

@@ -4,6 +4,7 @@ import { focalLengths } from "./lensReport.js";
 import { turnDeg } from "./lines.js";
 import { withValueAt } from "./numbers.js";
 import { headingOf, pathFrom } from "./paths.js";
+import { readoutOf } from "./readouts.js";
 import { isTarget, landingsOn, measureSpot } from "./spot.js";
 
 /** The brightest path is traced first, so a small budget loses nothing of it. */
@@ -18,8 +19,7 @@ const TARGET_READINGS = [
   {
     label: "intensity",
     unit: "share",
-    read: ({ elements, hits }, index) =>
-      hits.find(({ elementId }) => elementId === elements[index].id).intensity,
+    read: (rays, index) => readoutOf(rays.elements[index], rays),
   },
   { label: "spot size", unit: "mm", read: ofSpot(({ spotMm }) => spotMm) },
   { label: "centroid", unit: "mm", read: ofSpot(({ centroidMm }) => centroidMm) },

@@ -1,7 +1,7 @@
 import {
+  axisShapes,
   circle,
   lightColor,
-  overlayShapes,
   polygon,
   polyline,
   polylines,
@@ -72,7 +72,7 @@ export function boardMarks(puzzle, shares, frame) {
       stroke: frame.colors.muted,
       strokeOpacity: 0.3,
     }),
-    ...overlayShapes({ elements: board, overlays: { axis: showsFoci } }, null, frame),
+    ...(showsFoci ? axisShapes(board, frame) : []),
     ...closed.flatMap((box) => closedArea(box, frame)),
     ...targets.flatMap((target, i) => targetMarks(target, shares?.[i], spots?.[i], frame)),
   ];

@@ -28,9 +28,11 @@ export function serializeScheme(scheme) {
   return `${JSON.stringify(exported(scheme), null, 2)}\n`;
 }
 
-/** Many schemes as one file, one to a line. */
+const withoutReadouts = (key, value) => (key === "readout" ? undefined : value);
+
+/** Many schemes as one file, one to a line. They are too many to trace for their readouts. */
 export function serializeBackup(schemes) {
-  const lines = schemes.map((scheme) => JSON.stringify(exported(scheme)));
+  const lines = schemes.map((scheme) => JSON.stringify(exported(scheme), withoutReadouts));
   return `{"schemaVersion":${SCHEMA_VERSION},"schemes":[\n${lines.join(",\n")}\n]}\n`;
 }
 

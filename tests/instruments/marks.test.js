@@ -88,10 +88,10 @@ test("each overlay draws only when it is on", () => {
   assert.equal(drawn({ polarization: true }).filter(({ fill }) => fill).length, 2);
 });
 
-function assertEveryInstrumentDraws({ elements }) {
+function assertEveryInstrumentDraws({ elements, annotations }) {
   const frame = frameOf();
   const rays = traceRays(elements, { budget: 3000 });
-  const shapes = overlayShapes({ elements, overlays: EVERY_OVERLAY }, rays, frame);
+  const shapes = overlayShapes({ elements, annotations, overlays: EVERY_OVERLAY }, rays, frame);
 
   const report = lensReport(elements);
   if (report.axis) shapes.push(...lensReportShapes(report, false, frame));

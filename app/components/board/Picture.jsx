@@ -41,8 +41,8 @@ export default function Picture({
   const stack = useMemo(() => stackElements(elementsInView(elements, frame)), [elements, frame]);
   const light = useRayPicture(scheme, rays, frame, Boolean(drag));
   const overlaid = useMemo(
-    () => (rays ? overlayShapes({ elements, overlays }, rays, frame) : []),
-    [elements, overlays, rays, frame],
+    () => (rays ? overlayShapes({ elements, annotations, overlays }, rays, frame) : []),
+    [elements, annotations, overlays, rays, frame],
   );
   const extras = useMemo(() => marks?.(frame) ?? [], [marks, frame]);
   const showsFullTrace = Boolean(rays?.draft ? light.rays : rays && !rays.isDraft);

@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 
-import { formatShare } from "../../../modules/instruments/index.js";
+import { formatShare, isDetector, readoutOf } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
 import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
 import Metric from "./Metric.jsx";
@@ -9,13 +9,10 @@ import useStyles from "./ReadoutStrip.styles.js";
 /** What each detector receives, as a part of one source's light. Without detectors, nothing. */
 export default function ReadoutStrip({ elements, rays, settled }) {
   const styles = useStyles();
-  const readouts = elements
-    .filter(({ kind }) => kind === "detector")
-    .map((detector) => {
-      const { intensity } = rays.hits.find(({ elementId }) => elementId === detector.id);
-      const value = detector.enabled ? formatShare(intensity) : "Off";
-      return { label: elementName(detector, elements), value };
-    });
+  const readouts = elements.filter(isDetector).map((detector) => {
+    const value = detector.enabled ? formatShare(readoutOf(detector, rays)) : "Off";
+    return { label: elementName(detector, elements), value };
+  });
   const spoken = readouts.map(({ label, value }) => `${label}: ${value}`).join(". ");
   useAnnounceAtRest(settled ? spoken : "");
   if (readouts.length === 0) return null;

@@ -9,18 +9,19 @@ import TextField from "../TextField.jsx";
 import useStyles from "./CopyRow.styles.js";
 
 /**
- * A Row that copies `text`, then shows it, since a browser can refuse the clipboard in silence.
+ * A Row that copies `getText()`, then shows it, since a browser can refuse the clipboard in silence.
  * `noun` names the text: "Link" gives the notice "Link copied".
  */
-export default function CopyRow({ noun, text, ...row }) {
+export default function CopyRow({ noun, getText, ...row }) {
   const styles = useStyles();
   const { clipboard } = useServices();
   const { notify } = useMessages();
   const [outcome, setOutcome] = useState(null);
 
   async function copy() {
+    const text = getText();
     const copied = await clipboard.copy(text).catch(() => false);
-    setOutcome({ copied });
+    setOutcome({ text, copied });
     if (copied) notify(`${noun} copied`);
   }
 
@@ -37,7 +38,7 @@ export default function CopyRow({ noun, text, ...row }) {
         <TextField
           hideLabel
           label={noun}
-          value={text}
+          value={outcome.text}
           selectTextOnFocus
           showSoftInputOnFocus={false}
           spellCheck={false}

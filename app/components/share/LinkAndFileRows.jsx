@@ -20,9 +20,8 @@ export default function LinkAndFileRows({ scheme }) {
   const { links } = useServices();
   const shareFile = useShareFile();
   const link = useMemo(() => links.linkTo(encodeFragment(scheme)), [links, scheme]);
-  const file = useMemo(() => schemeFile(scheme), [scheme]);
   const sendsFile = {
-    onPress: () => shareFile(file),
+    onPress: () => shareFile(schemeFile(scheme)),
     trailing: <Icon name="download-outline" tone="faint" small />,
   };
 
@@ -34,7 +33,7 @@ export default function LinkAndFileRows({ scheme }) {
           title="Copy link"
           detail={describeLink(link, links.siteUrl)}
           noun="Link"
-          text={link}
+          getText={() => link}
         />
       ) : (
         <Row
@@ -50,7 +49,12 @@ export default function LinkAndFileRows({ scheme }) {
         detail="To keep, or to import elsewhere"
         {...sendsFile}
       />
-      <CopyRow icon="code-outline" title="Copy JSON" noun="JSON" text={file.text} />
+      <CopyRow
+        icon="code-outline"
+        title="Copy JSON"
+        noun="JSON"
+        getText={() => schemeFile(scheme).text}
+      />
     </Section>
   );
 }

@@ -35,7 +35,7 @@ export default function EmbedRows({ scheme }) {
               : `A live view, once ${VIEWER_FILE} is beside it`
           }
           noun="Embed code"
-          text={embedCode(scheme.name, address)}
+          getText={() => embedCode(scheme.name, address)}
         />
       ) : (
         <Row

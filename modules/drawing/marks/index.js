@@ -2,20 +2,22 @@ import { findImages } from "../../instruments/index.js";
 import { axisShapes } from "./axes.js";
 import { imageShapes } from "./images.js";
 import { directionShapes, polarizationShapes } from "./rayMarks.js";
+import { readoutShapes } from "./readouts.js";
 
 export { annotationCaption, annotationShapes, draftShapes } from "./annotations.js";
-export { lensReportShapes } from "./axes.js";
+export { axisShapes, lensReportShapes } from "./axes.js";
 export { probeShapes } from "./probe.js";
 
 const showsImages = (overlays) => overlays.images || overlays.objectArrows;
 
-/** Whichever of its overlays a scheme has switched on. Brightness is applied to the rays instead. */
-export function overlayShapes({ elements, overlays }, rays, frame) {
+/** Detectors' readings, and the overlays that are on. Brightness is applied to the rays instead. */
+export function overlayShapes({ elements, annotations, overlays }, rays, frame) {
   return [
     ...(overlays.axis ? axisShapes(elements, frame) : []),
     ...(overlays.arrows ? directionShapes(rays, frame) : []),
     ...(showsImages(overlays) ? imageShapes(overlays, rays, frame) : []),
     ...(overlays.polarization ? polarizationShapes(rays, frame) : []),
+    ...readoutShapes(annotations, rays, frame),
   ];
 }
 

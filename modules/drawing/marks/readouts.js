@@ -1,0 +1,64 @@
+import { worldOutlineOf } from "../../engine/index.js";
+import { formatShare, isDetector, readoutOf } from "../../instruments/index.js";
+import { isOnScreen, toScreen } from "../frame.js";
+import { boxesOverlap, text, textBox } from "../shapes.js";
+import { annotationShapes } from "./annotations.js";
+import { keptInside } from "./pen.js";
+
+const GAP = 11;
+
+// A detector may stand inside a medium, and its reading with it.
+const isSolid = ({ kind }) => kind !== "medium";
+
+function screenBox(element, frame) {
+  const points = worldOutlineOf(element)
+    .flat()
+    .map((point) => toScreen(frame, point));
+  const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));
+  return {
+    left: Math.min(...xs),
+    right: Math.max(...xs),
+    top: Math.min(...ys),
+    bottom: Math.max(...ys),
+  };
+}
+
+/** The places for a caption, best first: under a box, over it, to its right and to its left. */
+function captionsAround({ left, right, top, bottom }, content, fill, frame) {
+  const [x, y, gap] = [(left + right) / 2, (top + bottom) / 2, GAP * frame.textScale];
+  return [
+    keptInside(frame, text(frame, [x, bottom + gap], content, { fill })),
+    keptInside(frame, text(frame, [x, top - gap], content, { fill })),
+    text(frame, [right + GAP, y], content, { fill, anchor: "start" }),
+    text(frame, [left - GAP, y], content, { fill, anchor: "end" }),
+  ];
+}
+
+/** Each detector's reading beside it, wherever there is room clear of elements and other words. */
+export function readoutShapes(annotations, rays, frame) {
+  const shows = ({ enabled, x, y }) => enabled && isOnScreen(frame, toScreen(frame, [x, y]));
+  const detectors = rays.elements.filter(isDetector).filter(shows);
+  if (detectors.length === 0) return [];
+
+  const taken = [
+    ...rays.elements.filter(isSolid).map((element) => screenBox(element, frame)),
+    ...annotations
+      .flatMap((annotation) => annotationShapes(annotation, frame))
+      .filter(({ type }) => type === "text")
+      .map(textBox),
+  ];
+  const fits = (box) =>
+    isOnScreen(frame, [box.left, box.top]) &&
+    isOnScreen(frame, [box.right, box.bottom]) &&
+    !taken.some((other) => boxesOverlap(box, other));
+  const fill = rays.isDraft ? frame.colors.muted : frame.colors.measure;
+  const about = rays.pruned || rays.thinned ? "≈" : "";
+
+  return detectors.flatMap((detector) => {
+    const reading = about + formatShare(readoutOf(detector, rays));
+    const captions = captionsAround(screenBox(detector, frame), reading, fill, frame);
+    const caption = captions.find((shape) => fits(textBox(shape)));
+    if (caption) taken.push(textBox(caption));
+    return caption ?? [];
+  });
+}

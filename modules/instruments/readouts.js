@@ -1,0 +1,20 @@
+import { traceRays } from "../engine/index.js";
+import { withValueAt } from "./numbers.js";
+
+const DIGITS = 6;
+
+export const isDetector = ({ kind }) => kind === "detector";
+
+/** What lands on a screen or detector, as a part of one source's light. */
+export const readoutOf = ({ id }, { hits }) =>
+  hits.find(({ elementId }) => elementId === id).intensity;
+
+/** The elements with each detector's `readout` taken from a full trace. */
+export function withReadouts(elements) {
+  if (!elements.some(isDetector)) return elements;
+  const rays = traceRays(elements);
+  const read = (detector) => Number(readoutOf(detector, rays).toPrecision(DIGITS));
+  return elements.map((element) =>
+    isDetector(element) ? withValueAt(element, ["props", "readout"], read(element)) : element,
+  );
+}
