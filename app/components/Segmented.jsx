@@ -4,8 +4,8 @@ import { useServices } from "../context/ServicesContext.js";
 import Chip from "./Chip.jsx";
 import useStyles from "./Segmented.styles.js";
 
-/** One choice of a few. `choices` maps each value to its label. */
-export default function Segmented({ label, choices, value, onChange, style }) {
+/** One choice of a few. `choices` maps each value to its label; `even` gives each the same width. */
+export default function Segmented({ label, choices, value, even, onChange, style }) {
   const styles = useStyles();
   const { haptics } = useServices();
   const choose = (choice) => {
@@ -20,7 +20,7 @@ export default function Segmented({ label, choices, value, onChange, style }) {
           label={choiceLabel}
           selected={choice === value}
           onPress={() => choose(choice)}
-          style={styles.segment}
+          style={[styles.segment, even && styles.even]}
         />
       ))}
     </View>

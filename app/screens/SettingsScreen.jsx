@@ -17,6 +17,7 @@ function ChoiceRow({ setting, ...row }) {
   return (
     <Row {...row}>
       <Segmented
+        even
         label={row.title}
         choices={SETTING_CHOICES[setting]}
         value={value}

@@ -7,7 +7,7 @@ import { useServices } from "../../context/ServicesContext.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { useOnUnmount } from "../../hooks/useOnUnmount.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import { formatAmount, shownUnitSize } from "../../utils/numbers.js";
+import { formatAmount, shownUnitSize, unitSymbol } from "../../utils/numbers.js";
 import { fineStep, nudged, ticked, tickStep } from "../../utils/ruler.js";
 import NudgeButton from "./NudgeButton.jsx";
 import useStyles from "./RulerSlider.styles.js";
@@ -141,6 +141,7 @@ export default function RulerSlider({
             step={step / unitSize}
             min={field.min / unitSize}
             max={field.max / unitSize}
+            suffix={unitSymbol(field.unit, angleUnit) === "°" ? "°" : ""}
           />
           <Slider
             key={scrubCount}

@@ -11,7 +11,7 @@ const TOP = 3;
 const DIGIT_WIDTH = 0.62;
 
 /** The scale, slid so that `value` lies under the needle. Both numbers are in the shown unit. */
-export default function RulerTicks({ value, step, min, max }) {
+export default function RulerTicks({ value, step, min, max, suffix }) {
   const { colors, sizes, type } = useTheme();
   const [width, setWidth] = useState(0);
   const { fontFamily, fontSize } = type.caption;
@@ -26,7 +26,10 @@ export default function RulerTicks({ value, step, min, max }) {
   const xOf = (tick) => width / 2 + (tick - place) * TICK_PITCH;
   const line = (tick, size) => `M${xOf(tick).toFixed(1)} ${TOP}v${TICK_HEIGHTS[size]}`;
   const labels = majors
-    .map((tick) => ({ tick, text: value === null ? "∞" : formatNumber(tidy(tick * step)) }))
+    .map((tick) => ({
+      tick,
+      text: value === null ? "∞" : formatNumber(tidy(tick * step)) + suffix,
+    }))
     .filter(({ tick, text }) => {
       const textWidth = text.length * fontSize * DIGIT_WIDTH;
       const isCrowded = textWidth > 9 * TICK_PITCH && tick % 20 !== 0;

@@ -14,6 +14,9 @@ import useStyles from "./FaceReading.styles.js";
 import Metrics from "./Metrics.jsx";
 import Polarization from "./Polarization.jsx";
 
+// The first is the widest, for an angle in radians.
+const COLUMNS = ["41%", "30%", "28%"];
+
 /** On a narrow panel the line then breaks only between its two sides. */
 const unbroken = (sum) => sum.replace(/ (?![=≠>])/g, "\u00a0");
 
@@ -49,7 +52,7 @@ export default function FaceReading({ reading, elements }) {
       {title}
       <Metrics
         announced
-        thirds
+        columns={COLUMNS}
         readings={{
           "Incidence θ₁": incidence,
           "Index n₁": formatFixed(face.n1, 4),

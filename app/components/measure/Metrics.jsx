@@ -4,14 +4,17 @@ import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
 import Metric from "./Metric.jsx";
 import useStyles from "./Metrics.styles.js";
 
-/** A grid of readings, from a map of each name to its text. Those with no text are left out. */
+/**
+ * A grid of readings, from a map of each name to its text. Those with no text are left out.
+ * `columns` fixes their widths, for readings that must line up.
+ */
 export default function Metrics({
   readings,
   swatches,
   announced,
   large,
   halves = large,
-  thirds,
+  columns,
   rough,
 }) {
   const styles = useStyles();
@@ -19,12 +22,14 @@ export default function Metrics({
   useAnnounceAtRest(announced && !rough ? shown.map((pair) => pair.join(": ")).join(". ") : "");
   return (
     <View style={styles.grid}>
-      {shown.map(([label, value]) => (
+      {shown.map(([label, value], i) => (
         <Metric
           key={label}
           {...{ label, value, large, rough }}
           swatch={swatches?.[label]}
-          style={[styles.cell, halves && styles.half, thirds && styles.third]}
+          style={
+            columns ? { width: columns[i % columns.length] } : [styles.cell, halves && styles.half]
+          }
         />
       ))}
     </View>

@@ -27,7 +27,10 @@ function Profile({ rays, targetId, settled }) {
     const target = shownRays.elements.find(({ id }) => id === targetId);
     return target && profileOf(shownRays, target, { closeUp: extent === "lit" });
   }, [shownRays, targetId, extent]);
-  if (!profile) return <Text tone="muted">No light lands on it. Move it into the beam.</Text>;
+  if (!profile)
+    return (
+      <Text tone="muted">No light lands on it: the beam misses it, or is stopped on the way.</Text>
+    );
 
   const lines = profile.spectrum.map(
     ({ wavelengthNm, share }) => `${wavelengthNm} nm ${formatShare(share)}`,

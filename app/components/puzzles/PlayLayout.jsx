@@ -1,12 +1,14 @@
 import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
+import { chapters } from "../../content/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useShortcuts } from "../../hooks/useShortcuts.js";
 import AlertText from "../AlertText.jsx";
 import IconButton from "../IconButton.jsx";
 import Screen from "../Screen.jsx";
 import ScreenBar from "../ScreenBar.jsx";
+import SectionLabel from "../SectionLabel.jsx";
 import Text from "../Text.jsx";
 import Viewfinder from "../Viewfinder.jsx";
 import HintSheet from "./HintSheet.jsx";
@@ -21,9 +23,11 @@ export default function PlayLayout({ puzzle, answer, board, keys, refusal, onFit
   useShortcuts({ "mod+z": answer.undo, "mod+shift+z": answer.redo, f: onFit });
 
   const beside = width > height;
+  const chapter = chapters.find(({ number }) => number === puzzle.chapter);
+  const place = `${chapter.puzzles.indexOf(puzzle) + 1} of ${chapter.puzzles.length}`;
   const goal = (
     <View style={styles.goal}>
-      <Text tone="prose" style={refusal && styles.covered}>
+      <Text variant={beside ? "heading" : "body"} tone="prose" style={refusal && styles.covered}>
         {puzzle.goal}
       </Text>
       {refusal && <AlertText text={refusal} style={styles.refusal} />}
@@ -49,10 +53,15 @@ export default function PlayLayout({ puzzle, answer, board, keys, refusal, onFit
           contentContainerStyle={styles.deckContent}
           alwaysBounceVertical={false}
         >
-          {beside && goal}
+          {beside && (
+            <View>
+              <SectionLabel style={styles.goal}>{`${chapter.title} · ${place}`}</SectionLabel>
+              {goal}
+            </View>
+          )}
           <View style={styles.deck}>
             {children}
-            {hasMouse && (
+            {hasMouse && keys && (
               <Text variant="caption" tone="faint" style={styles.keys}>
                 {keys}
               </Text>

@@ -27,6 +27,7 @@ const RULES = {
   keep: (guess) => ({ guess }),
   judge: judgeGuess,
 };
+const KEYS = "Arrows move the end of your line, N starts a new leg, and Backspace removes one.";
 const STEPS_MM = { "": 5, "shift+": 25, "alt+": 1 };
 
 export default function PredictionPlay({ puzzle }) {
@@ -80,7 +81,7 @@ export default function PredictionPlay({ puzzle }) {
     <PlayLayout
       puzzle={puzzle}
       answer={answer}
-      keys="Arrows move the end of your line, N starts a new leg, and Backspace removes one."
+      keys={!verdict && KEYS}
       onFit={() => board.current.fit()}
       board={
         <Board
