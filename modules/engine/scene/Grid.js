@@ -5,7 +5,7 @@ const MOST_SAMPLES = 256;
 const CROWD = 10;
 const LONG_TRACE = 3000;
 // Cells across a typical surface's box.
-const COARSE = 2;
+const COARSE = 1;
 const FINE = 10;
 
 const ascending = (a, b) => a - b;

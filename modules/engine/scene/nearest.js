@@ -97,13 +97,22 @@ function walkGrid(grid, ray, hit) {
   const { x, y, dx, dy } = ray;
   let surfaces = grid.surfacesAt(ray);
   let { column, row } = grid;
+  // A cell's far cut is the one after it for a ray that climbs the axis, and its own otherwise.
+  const farX = dx < 0 ? 0 : 1;
+  const farY = dy < 0 ? 0 : 1;
+  let toSide = dx === 0 ? Infinity : (cutsX[column + farX] - x) / dx;
+  let toEnd = dy === 0 ? Infinity : (cutsY[row + farY] - y) / dy;
   for (;;) {
     if (surfaces !== null) meetSurfaces(surfaces, ray, hit);
-    const toSide = dx === 0 ? Infinity : (cutsX[dx > 0 ? column + 1 : column] - x) / dx;
-    const toEnd = dy === 0 ? Infinity : (cutsY[dy > 0 ? row + 1 : row] - y) / dy;
-    if (!(toSide < hit.distance || toEnd < hit.distance)) break;
-    if (toSide < toEnd) column += dx > 0 ? 1 : -1;
-    else row += dy > 0 ? 1 : -1;
+    if (toSide < toEnd) {
+      if (toSide >= hit.distance) break;
+      column += 2 * farX - 1;
+      toSide = (cutsX[column + farX] - x) / dx;
+    } else {
+      if (!(toEnd < hit.distance)) break;
+      row += 2 * farY - 1;
+      toEnd = (cutsY[row + farY] - y) / dy;
+    }
     surfaces = cells[row * columns + column];
   }
   grid.column = column;
