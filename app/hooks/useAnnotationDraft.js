@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 
+import { distance } from "../../modules/basics/index.js";
 import { createSnapper } from "../../modules/editing/index.js";
-import { distance, snapPoint } from "../../modules/instruments/index.js";
+import { snapPoint } from "../../modules/instruments/index.js";
 import { ANNOTATION_POINTS, LIMITS } from "../../modules/scheme/index.js";
 import { useMessages } from "../context/MessagesContext.jsx";
 import { useServices } from "../context/ServicesContext.js";

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { originOf } from "../../modules/editing/index.js";
+import { originOf } from "../../modules/basics/index.js";
 import {
   fireBeam,
   nearestFreePlace,

@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useStore } from "react-redux";
 
+import { originOf } from "../../modules/basics/index.js";
 import { isOnScreen, toScreen } from "../../modules/drawing/index.js";
-import { centreOf, originOf } from "../../modules/editing/index.js";
+import { centreOf } from "../../modules/editing/index.js";
 import { isInView } from "../../modules/studio/index.js";
 import { selectChosenItems } from "../store/editorCommands.js";
 import { selectScheme, selectSelection } from "../store/editorSlice.js";

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import { Platform } from "react-native";
 
-import { clamp } from "../../modules/drawing/index.js";
+import { clamp } from "../../modules/basics/index.js";
 
 const ZOOM_PER_PIXEL = 0.002;
 // A trackpad pinch arrives as small wheel steps with the control key set.

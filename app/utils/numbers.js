@@ -1,7 +1,7 @@
 // Numbers as people type and read them. A `field` is a number row of the table in modules/scheme.
 // Angles are always kept in degrees; `angleUnit` says how they are typed and shown.
 
-import { RADIANS_PER_DEGREE } from "../../modules/engine/index.js";
+import { RADIANS_PER_DEGREE } from "../../modules/basics/index.js";
 import { fieldProblem } from "../../modules/scheme/index.js";
 
 const RADIAN = 1 / RADIANS_PER_DEGREE;

@@ -1,6 +1,6 @@
 // The arithmetic of a ticked ruler. Values and steps are in the unit that the field is kept in.
 
-import { clamp } from "../../modules/drawing/index.js";
+import { clamp } from "../../modules/basics/index.js";
 import { shownUnitSize, tidy } from "./numbers.js";
 
 const powerOfTenUpTo = (value) => Number(`1e${Math.floor(Math.log10(value))}`);

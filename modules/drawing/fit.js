@@ -1,5 +1,6 @@
+import { clamp } from "../basics/index.js";
 import { BEGAN, ENDED, worldOutlineOf } from "../engine/index.js";
-import { clamp, clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
+import { clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
 import { annotationShapes, overlayPoints } from "./marks/index.js";
 import { textBox } from "./shapes.js";
 

@@ -1,8 +1,7 @@
+import { clamp } from "../basics/index.js";
 import { PALETTES } from "./palette.js";
 
 const ZOOM_RANGE = [0.001, 5000];
-
-export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
 export const clampZoom = (zoom) => clamp(zoom, ...ZOOM_RANGE);
 

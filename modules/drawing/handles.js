@@ -1,4 +1,5 @@
-import { cosDeg, shapeOf, sinDeg } from "../engine/index.js";
+import { cosDeg, sinDeg } from "../basics/index.js";
+import { shapeOf } from "../engine/index.js";
 import { createPen } from "./elements/pen.js";
 import { toScreen } from "./frame.js";
 import { visibleParts } from "./marks/pen.js";

@@ -16,7 +16,7 @@ export {
 } from "./elements/index.js";
 export { tintInside, tintOutside } from "./elements/tints.js";
 export { fitView, revealingView } from "./fit.js";
-export { clamp, createFrame, fromScreen, isOnScreen, movedView, toScreen } from "./frame.js";
+export { createFrame, fromScreen, isOnScreen, movedView, toScreen } from "./frame.js";
 export { gridShapes, gridStepMm, scaleBarOf } from "./grid.js";
 export {
   guideShapes,

@@ -1,6 +1,6 @@
-import { BEGAN, ENDED, toWorld, traceRays } from "../engine/index.js";
+import { distance, minus, originOf, plus, times, toWorld } from "../basics/index.js";
+import { BEGAN, ENDED, traceRays } from "../engine/index.js";
 import { LIMITS } from "../scheme/index.js";
-import { distance, minus, originOf, plus, times } from "./vectors.js";
 
 const CHIEF_RAY_BUDGET = 400;
 const ATTRACTING_AXES = 4;

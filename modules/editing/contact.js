@@ -1,5 +1,3 @@
-import { sag, sampleCurve, shapeOf, toWorld } from "../engine/index.js";
-import { tidy, wrapDeg } from "./rounding.js";
 import {
   directionOf,
   distance,
@@ -12,7 +10,10 @@ import {
   plus,
   remainder,
   times,
-} from "./vectors.js";
+  toWorld,
+} from "../basics/index.js";
+import { sag, sampleCurve, shapeOf } from "../engine/index.js";
+import { tidy, wrapDeg } from "./rounding.js";
 
 // Face-to-face snapping. A contact is `{element, face, isJoint}`: the element laid exactly against
 // its neighbour, the points of the face where they meet, and whether that is one cemented surface.

@@ -1,9 +1,9 @@
-import { clamp, fromScreen, toScreen } from "../drawing/index.js";
+import { clamp, minus } from "../basics/index.js";
+import { fromScreen, toScreen } from "../drawing/index.js";
 import { startDrag } from "./drags.js";
 import { handleAt, handlesOf, plainHandle } from "./handles.js";
 import { idsInBox, itemAt } from "./hitTest.js";
 import { createTouchTracker } from "./touches.js";
-import { minus } from "./vectors.js";
 
 const unlocked = ({ elements, annotations }) => ({
   elements: elements.filter(({ locked }) => !locked),

@@ -1,10 +1,9 @@
+import { distance, headingDeg, minus, originOf, plus, times, toLocal } from "../basics/index.js";
 import { PICTURE_BUDGET } from "../drawing/index.js";
-import { toLocal } from "../engine/index.js";
 import { snapPoint } from "../instruments/index.js";
 import { anchorsOf, movableItems, moveItems, turnItems, turnPoint } from "./moves.js";
 import { reshape } from "./reshape.js";
 import { createSnapper, REACH } from "./snapping.js";
-import { distance, headingDeg, minus, originOf, plus, times } from "./vectors.js";
 
 const lengths = (point) => point.map((value) => ({ value, unit: "mm" }));
 

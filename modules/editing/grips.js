@@ -1,7 +1,16 @@
-import { cosDeg, RADIANS_PER_DEGREE, sag, shapeOf, sinDeg } from "../engine/index.js";
-import { roundMm, roundRadius, roundTo, tidy } from "./rounding.js";
+import {
+  cosDeg,
+  distance,
+  plus,
+  RADIANS_PER_DEGREE,
+  remainder,
+  roundTo,
+  sinDeg,
+  times,
+} from "../basics/index.js";
+import { sag, shapeOf } from "../engine/index.js";
+import { roundMm, roundRadius, tidy } from "./rounding.js";
 import { TURN_STEP_DEG } from "./snapping.js";
-import { distance, plus, remainder, times } from "./vectors.js";
 
 // The places by which each kind can be reshaped, in the element's own frame. A grip has:
 //   id, type   "width", "vertex" or "curvature"

@@ -1,8 +1,17 @@
+import {
+  distance,
+  dot,
+  headingDeg,
+  nearest,
+  originOf,
+  plus,
+  times,
+  toWorld,
+} from "../basics/index.js";
 import { HANDLE_SIZE, isOnScreen, toScreen } from "../drawing/index.js";
-import { outlineOf, toWorld, worldOutlineOf } from "../engine/index.js";
+import { outlineOf, worldOutlineOf } from "../engine/index.js";
 import { gripsOf } from "./grips.js";
 import { anchorsOf, centreOf, movableItems } from "./moves.js";
-import { distance, dot, headingDeg, nearest, originOf, plus, times } from "./vectors.js";
 
 // A handle is `{id, type, point, anchor, headingDeg}`: drawn at `point`, tied by a stem to the
 // `anchor` that it acts on, with its arrows along `headingDeg`. Sizes here are in points.

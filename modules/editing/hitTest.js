@@ -1,7 +1,7 @@
+import { distance, encloses, gapToRun, nearest, toLocal } from "../basics/index.js";
 import { annotationShapes, stackElements, textBox, toScreen } from "../drawing/index.js";
-import { outlineOf, shapeOf, toLocal } from "../engine/index.js";
+import { outlineOf, shapeOf } from "../engine/index.js";
 import { TOUCH_SIZE } from "./handles.js";
-import { distance, encloses, gapToRun, nearest } from "./vectors.js";
 
 // Gaps are in points on screen.
 const REACH = TOUCH_SIZE / 2;

@@ -22,19 +22,4 @@ export { startDrag } from "./drags.js";
 export { handlesOf } from "./handles.js";
 export { centreOf, movableItems, moveItems, turnItems } from "./moves.js";
 export { createSnapper } from "./snapping.js";
-export { roundTo, wrapDeg } from "./rounding.js";
-export {
-  directionOf,
-  distance,
-  dot,
-  encloses,
-  gapToRun,
-  headingDeg,
-  midpoint,
-  minus,
-  nearest,
-  nearestOnSegment,
-  originOf,
-  plus,
-  times,
-} from "./vectors.js";
+export { wrapDeg } from "./rounding.js";

@@ -1,7 +1,6 @@
-import { toWorld } from "../engine/index.js";
+import { minus, originOf, plus, times, toWorld } from "../basics/index.js";
 import { LIMITS } from "../scheme/index.js";
 import { tidy, wrapDeg } from "./rounding.js";
-import { minus, originOf, plus, times } from "./vectors.js";
 
 // "Items" are `{elements, annotations}`: some of a scheme's, or changed copies of them.
 

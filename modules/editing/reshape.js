@@ -1,7 +1,6 @@
-import { toWorld } from "../engine/index.js";
+import { dot, times, toWorld } from "../basics/index.js";
 import { findProblem, KINDS } from "../scheme/index.js";
 import { tidy } from "./rounding.js";
-import { dot, times } from "./vectors.js";
 
 const LIMIT_SEARCH_STEPS = 14;
 

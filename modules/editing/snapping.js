@@ -1,8 +1,3 @@
-import { gridStepMm } from "../drawing/index.js";
-import { RADIANS_PER_DEGREE } from "../engine/index.js";
-import { beamAxes, elementAxes, nearestAxes } from "./axes.js";
-import { findContact, surveyFaces } from "./contact.js";
-import { roundMm, roundTo, tidy, wrapDeg } from "./rounding.js";
 import {
   distance,
   headingDeg,
@@ -10,8 +5,14 @@ import {
   nearest,
   nearestOnSegment,
   originOf,
+  RADIANS_PER_DEGREE,
   remainder,
-} from "./vectors.js";
+  roundTo,
+} from "../basics/index.js";
+import { gridStepMm } from "../drawing/index.js";
+import { beamAxes, elementAxes, nearestAxes } from "./axes.js";
+import { findContact, surveyFaces } from "./contact.js";
+import { roundMm, tidy, wrapDeg } from "./rounding.js";
 
 // A snapped value comes with `snap`, which is null when nothing caught it, and otherwise
 // `{key, name, guides}`: a key that changes with each new catch, a word for it if it needs one,

@@ -1,4 +1,4 @@
-import { distance, midpoint } from "./vectors.js";
+import { distance, midpoint } from "../basics/index.js";
 
 const SLOP = 4;
 const LONG_PRESS_MS = 550;

@@ -14,7 +14,7 @@
 //     A source is the line of its beam width, which may have no length.
 //   outlineOf(element) → runs of points: one closed run for a body, one open run per sheet curve
 //   worldOutlineOf(element) → the same as [x, y];  sampleCurve(curve) → one curve's points
-//   toWorld(element, [u, v]), toLocal(element, [x, y]);  diffracts(slitProps)
+//   diffracts(slitProps) → whether its openings are narrow enough to diffract
 //
 // TRACING
 //   trace(elements) → {segments, hits, power, pruned, thinned}, with one object per segment
@@ -50,11 +50,9 @@
 //   polarizationOf(s1, s2, s3) → {angleDeg, ellipticityDeg, degree}
 export { BEGAN, ENDED, JOINT_MM, TRACE_LIMITS, WAVE } from "./constants.js";
 export { enclosedArea, sag, sampleCurve } from "./geometry/curves.js";
-export { cosDeg, RADIANS_PER_DEGREE, sinDeg, toLocal, toWorld } from "./geometry/frame.js";
 export { outlineOf, shapeOf, worldOutlineOf } from "./geometry/shapes.js";
 export { diffracts } from "./geometry/slits.js";
 export { FEWEST_GRATING_OPENINGS } from "./optics/diffraction.js";
-export { groupBy } from "./groupBy.js";
 export { polarizationOf } from "./optics/polarization.js";
 export { describeFace } from "./tracing/describeFace.js";
 export { createTracer, trace, traceRays } from "./tracing/tracer.js";

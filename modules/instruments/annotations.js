@@ -1,5 +1,5 @@
+import { cornerDeg, distance } from "../basics/index.js";
 import { formatAngle, formatLength } from "./format.js";
-import { cornerDeg, distance } from "./lines.js";
 
 /** What a ruler or a protractor measures, as text. A label measures nothing. */
 export function annotationReading({ kind, points }, angleUnit) {

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "../engine/index.js";
+import { RADIANS_PER_DEGREE } from "../basics/index.js";
 import { rounded } from "./sweep.js";
 
 // In ASCII, which a spreadsheet reads rightly whatever encoding it assumes.

@@ -1,4 +1,4 @@
-import { toWorld } from "../engine/index.js";
+import { toWorld } from "../basics/index.js";
 import { LINE_NM } from "../materials/index.js";
 import { createBench, halfThickness, isGlass, paraxialFocus, reversed } from "./bench.js";
 import { across, along, axisOf } from "./lines.js";

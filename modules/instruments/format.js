@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "../engine/index.js";
+import { RADIANS_PER_DEGREE } from "../basics/index.js";
 
 const NOISE = 1e-9;
 

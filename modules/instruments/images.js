@@ -1,7 +1,8 @@
+import { distance } from "../basics/index.js";
 import { ENDED } from "../engine/index.js";
 import { LINE_NM } from "../materials/index.js";
 import { findBundles, meanAxis, waistOf } from "./bundles.js";
-import { across, along, axisOf, distance, footOn, pointOn } from "./lines.js";
+import { across, along, axisOf, footOn, pointOn } from "./lines.js";
 import { endOf, oncePerTrace, startOf } from "./paths.js";
 
 const MOST_OBJECTS = 6;

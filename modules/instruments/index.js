@@ -17,16 +17,7 @@ export {
 } from "./format.js";
 export { findImages } from "./images.js";
 export { lensReport } from "./lensReport.js";
-export {
-  between,
-  cornerDeg,
-  distance,
-  footOn,
-  headingDeg,
-  nearestOnSegment,
-  pointOn,
-  turnDeg,
-} from "./lines.js";
+export { footOn, pointOn } from "./lines.js";
 export { withValueAt } from "./numbers.js";
 export { endOf, oncePerTrace, startOf } from "./paths.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";

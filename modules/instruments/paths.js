@@ -1,5 +1,5 @@
+import { headingDeg } from "../basics/index.js";
 import { BEGAN } from "../engine/index.js";
-import { headingDeg } from "./lines.js";
 
 export const startOf = (rays, i) => [rays.x1[i], rays.y1[i]];
 

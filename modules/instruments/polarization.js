@@ -1,4 +1,5 @@
-import { cosDeg, polarizationOf, sinDeg } from "../engine/index.js";
+import { cosDeg, sinDeg } from "../basics/index.js";
+import { polarizationOf } from "../engine/index.js";
 
 const UNPOLARIZED_BELOW = 0.005;
 const POLARIZED_ABOVE = 0.95;

@@ -1,5 +1,5 @@
+import { distance, nearestFraction, turnDeg } from "../basics/index.js";
 import { BEGAN, describeFace, ENDED } from "../engine/index.js";
-import { distance, nearestFraction, turnDeg } from "./lines.js";
 import { branchesOf, endOf, headingOf, pathFrom, pathTo, startOf } from "./paths.js";
 
 // A probe names a ray by its history, not by its place or its index, so that it stays on that ray

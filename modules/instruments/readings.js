@@ -1,7 +1,7 @@
+import { turnDeg } from "../basics/index.js";
 import { polarizationOf, traceRays } from "../engine/index.js";
 import { elementName } from "../scheme/index.js";
 import { focalLengths } from "./lensReport.js";
-import { turnDeg } from "./lines.js";
 import { withValueAt } from "./numbers.js";
 import { headingOf, pathFrom } from "./paths.js";
 import { readoutOf } from "./readouts.js";

@@ -1,7 +1,7 @@
-import { ENDED, shapeOf, toWorld, worldOutlineOf } from "../engine/index.js";
+import { distance, nearestOnSegment, toWorld } from "../basics/index.js";
+import { ENDED, shapeOf, worldOutlineOf } from "../engine/index.js";
 import { findFoci } from "./foci.js";
 import { findImages } from "./images.js";
-import { distance, nearestOnSegment } from "./lines.js";
 import { endOf, startOf } from "./paths.js";
 import { nearestSegment } from "./probe.js";
 

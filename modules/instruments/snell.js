@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, sinDeg } from "../engine/index.js";
+import { RADIANS_PER_DEGREE, sinDeg } from "../basics/index.js";
 import { formatAngle, formatFixed } from "./format.js";
 
 const AGREES_WITHIN = 5e-5;

@@ -1,5 +1,4 @@
-import { distance } from "../editing/index.js";
-import { pointBetween } from "./geometry.js";
+import { between, distance } from "../basics/index.js";
 import { REQUIRED_SHARE, segmentEnds, traceBoard } from "./shot.js";
 
 const ARRIVING_MM = 12;
@@ -7,7 +6,7 @@ const LEAVING_MM = 28;
 const MOST_LINES = 12;
 
 const toward = (from, to, lengthMm) =>
-  pointBetween(from, to, Math.min(1, lengthMm / distance(from, to)));
+  between(from, to, Math.min(1, lengthMm / distance(from, to)));
 
 /** From just before the piece, through it, to a short way along segment `leaving`. */
 function lineThrough(rays, leaving, held) {

@@ -1,6 +1,4 @@
-import { distance, minus, plus, times } from "../editing/index.js";
-
-export const pointBetween = (from, to, fraction) => plus(from, times(minus(to, from), fraction));
+import { between, distance } from "../basics/index.js";
 
 export const isInBox = ({ left, right, bottom, top }, [x, y]) =>
   x >= left && x <= right && y >= bottom && y <= top;
@@ -17,12 +15,6 @@ export const cornersOfBox = ({ left, right, bottom, top }) => [
   [left, top],
 ];
 
-const side = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
-
-/** Whether a–b and c–d pass through each other. Merely touching is not crossing. */
-export const segmentsCross = (a, b, c, d) =>
-  side(a, b, c) * side(a, b, d) < 0 && side(c, d, a) * side(c, d, b) < 0;
-
 /** A polyline that starts in a box, as far as it first leaves. */
 export function untilOutside(box, points) {
   const outside = points.findIndex((point) => !isInBox(box, point));
@@ -33,7 +25,7 @@ export function untilOutside(box, points) {
       ? 1
       : ((to[axis] > from[axis] ? most : least) - from[axis]) / (to[axis] - from[axis]);
   const exit = Math.min(exitOn(0, box.left, box.right), exitOn(1, box.bottom, box.top));
-  return [...points.slice(0, outside), pointBetween(from, to, exit)];
+  return [...points.slice(0, outside), between(from, to, exit)];
 }
 
 /** The middles of `count` equal lengths of a polyline. */
@@ -45,7 +37,7 @@ export function evenSamples(points, count) {
   let ahead = step / 2;
   lengths.forEach((length, i) => {
     for (; ahead < length; ahead += step) {
-      samples.push(pointBetween(points[i], points[i + 1], ahead / length));
+      samples.push(between(points[i], points[i + 1], ahead / length));
     }
     ahead -= length;
   });

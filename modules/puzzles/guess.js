@@ -1,4 +1,4 @@
-import { distance, gapToRun, minus, nearest, plus, roundTo } from "../editing/index.js";
+import { distance, gapToRun, minus, nearest, plus, roundTo } from "../basics/index.js";
 
 const CORNER_REACH_PT = 22;
 const LEG_REACH_PT = 12;

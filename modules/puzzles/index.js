@@ -43,7 +43,7 @@
 //   nextPuzzle(chapters, records, afterId?) → the next open puzzle that is unsolved, or null
 export { aimLines } from "./aim.js";
 export { flightOf } from "./flight.js";
-export { evenSamples, isInBox, segmentsCross } from "./geometry.js";
+export { evenSamples, isInBox } from "./geometry.js";
 export { addCorner, moveCorner, startStroke } from "./guess.js";
 export { boardMarks, percentOf, predictionMarks } from "./marks.js";
 export { puzzlePicture, routeMarks } from "./picture.js";

@@ -1,3 +1,4 @@
+import { originOf, plus, times } from "../basics/index.js";
 import {
   axisShapes,
   circle,
@@ -9,7 +10,6 @@ import {
   toScreen,
   wavelengthRgb,
 } from "../drawing/index.js";
-import { originOf, plus, times } from "../editing/index.js";
 import { shapeOf, worldOutlineOf } from "../engine/index.js";
 import { cornersOfBox } from "./geometry.js";
 import { readingSpots } from "./readingSpots.js";

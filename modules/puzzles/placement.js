@@ -1,6 +1,14 @@
-import { distance, encloses, gapToRun, originOf, roundTo } from "../editing/index.js";
-import { shapeOf, toWorld, worldOutlineOf } from "../engine/index.js";
-import { centreOfBox, cornersOfBox, isInBox, segmentsCross } from "./geometry.js";
+import {
+  distance,
+  encloses,
+  gapToRun,
+  originOf,
+  roundTo,
+  segmentsCross,
+  toWorld,
+} from "../basics/index.js";
+import { shapeOf, worldOutlineOf } from "../engine/index.js";
+import { centreOfBox, cornersOfBox, isInBox } from "./geometry.js";
 import { toolkitPieces } from "./toolkit.js";
 
 /** Coarse enough that a finger which slips by 3 pt on a small phone still lands on the same step. */

@@ -1,5 +1,5 @@
-import { gapToRun } from "../editing/index.js";
-import { evenSamples, pointBetween, untilOutside } from "./geometry.js";
+import { between, gapToRun } from "../basics/index.js";
+import { evenSamples, untilOutside } from "./geometry.js";
 import { segmentEnds, traceBoard } from "./shot.js";
 
 const SAMPLES = 200;
@@ -28,7 +28,7 @@ export function predictionOf(puzzle) {
 
   const { shownLegs, wavelengthNm } = puzzle.follow;
   const leg = Math.floor(shownLegs);
-  const split = pointBetween(path[leg], path[leg + 1], shownLegs - leg);
+  const split = between(path[leg], path[leg + 1], shownLegs - leg);
   return {
     rays,
     wavelengthNm,

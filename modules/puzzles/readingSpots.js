@@ -1,4 +1,4 @@
-import { directionOf, distance, gapToRun, originOf, plus, times } from "../editing/index.js";
+import { directionOf, distance, gapToRun, originOf, plus, times } from "../basics/index.js";
 import { shapeOf, worldOutlineOf } from "../engine/index.js";
 import { isInBox } from "./geometry.js";
 

@@ -1,4 +1,4 @@
-import { originOf } from "../editing/index.js";
+import { originOf } from "../basics/index.js";
 import { createScheme } from "../scheme/index.js";
 import { cornersOfBox } from "./geometry.js";
 

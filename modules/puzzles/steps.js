@@ -1,4 +1,5 @@
-import { moveItems, originOf } from "../editing/index.js";
+import { originOf } from "../basics/index.js";
+import { moveItems } from "../editing/index.js";
 import { isInBox } from "./geometry.js";
 import { placementProblem } from "./placement.js";
 

@@ -1,4 +1,5 @@
 // Rules that tie several props together. Each returns `{field, message}`, or null when all is well.
+import { segmentsCross, triangleArea } from "../basics/index.js";
 
 const mm = (value) => `${Number(value.toPrecision(6))} mm`;
 
@@ -33,17 +34,14 @@ export function slitRule({ widthMm, count, pitchMm }) {
   };
 }
 
-const turn = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
-const straddles = (a, b, c, d) => turn(a, b, c) * turn(a, b, d) < 0;
-
 export function polygonRule({ shape, vertices }) {
   if (shape !== "polygon") return null;
   const edges = vertices.map((vertex, i) => [vertex, vertices[(i + 1) % vertices.length]]);
   const crossed = edges.some(([a, b], i) =>
-    edges.some(([c, d], j) => j > i && straddles(a, b, c, d) && straddles(c, d, a, b)),
+    edges.some(([c, d], j) => j > i && segmentsCross(a, b, c, d)),
   );
   if (crossed) return { field: "vertices", message: "The outline must not cross itself." };
-  const area = edges.reduce((sum, [a, b]) => sum + turn(vertices[0], a, b) / 2, 0);
+  const area = edges.reduce((sum, [a, b]) => sum + triangleArea(vertices[0], a, b), 0);
   if (Math.abs(area) < 1e-6) {
     return { field: "vertices", message: "The outline must enclose an area." };
   }

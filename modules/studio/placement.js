@@ -1,21 +1,18 @@
 // Where new things land. `frame` is the board as it is seen; see modules/drawing.
 
-import { fromScreen, gridStepMm, isOnScreen, toScreen } from "../drawing/index.js";
 import {
-  beamAxes,
-  centreOf,
   distance,
   gapToRun,
   headingDeg,
   minus,
-  moveItems,
   nearest,
   originOf,
   plus,
   roundTo,
   times,
-  wrapDeg,
-} from "../editing/index.js";
+} from "../basics/index.js";
+import { fromScreen, gridStepMm, isOnScreen, toScreen } from "../drawing/index.js";
+import { beamAxes, centreOf, moveItems, wrapDeg } from "../editing/index.js";
 import { diffracts, worldOutlineOf } from "../engine/index.js";
 import { findProblem, KINDS } from "../scheme/index.js";
 

@@ -1,4 +1,5 @@
-import { distance, findContact, originOf, surveyFaces } from "../editing/index.js";
+import { distance, originOf } from "../basics/index.js";
+import { findContact, surveyFaces } from "../editing/index.js";
 import { diffracts, FEWEST_GRATING_OPENINGS, JOINT_MM } from "../engine/index.js";
 import { KINDS } from "../scheme/index.js";
 import { focalLengthOf } from "./focalLength.js";

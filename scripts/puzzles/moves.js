@@ -9,7 +9,7 @@ import {
   plus,
   roundTo,
   times,
-} from "../../modules/editing/index.js";
+} from "../../modules/basics/index.js";
 import { outlineOf, worldOutlineOf } from "../../modules/engine/index.js";
 import { isInBox, segmentEnds, SNAPPING } from "../../modules/puzzles/index.js";
 

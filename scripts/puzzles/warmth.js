@@ -1,7 +1,14 @@
 // How near a layout is to winning. A shot only says hit or miss, and a search needs a slope.
-import { distance, minus, originOf, plus, times } from "../../modules/editing/index.js";
+import {
+  distance,
+  minus,
+  originOf,
+  plus,
+  segmentsCross,
+  times,
+} from "../../modules/basics/index.js";
 import { worldOutlineOf } from "../../modules/engine/index.js";
-import { isInBox, isLit, REQUIRED_SHARE, segmentsCross } from "../../modules/puzzles/index.js";
+import { isInBox, isLit, REQUIRED_SHARE } from "../../modules/puzzles/index.js";
 
 const CELL_MM = 2.5;
 const STEP_MM = 4;

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 
 import { lens, screen, source } from "../../app/content/examples/parts.js";
+import { distance } from "../../modules/basics/index.js";
 import {
   drawScheme,
   elementShapes,
@@ -18,7 +19,6 @@ import {
   textBox,
   toScreen,
 } from "../../modules/drawing/index.js";
-import { distance } from "../../modules/editing/index.js";
 import { worldOutlineOf } from "../../modules/engine/index.js";
 import { createScheme, KIND_NAMES, withDefaults } from "../../modules/scheme/index.js";
 import { arbitraryScheme } from "../support/arbitrarySchemes.js";

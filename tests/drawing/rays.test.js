@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { glass, lens, medium, mirror, screen, source } from "../../app/content/examples/parts.js";
 import { examples } from "../../app/content/index.js";
+import { distance } from "../../modules/basics/index.js";
 import {
   paintRays,
   PICTURE_BUDGET,
@@ -10,7 +11,6 @@ import {
   truncationShapes,
   wavelengthLabelShapes,
 } from "../../modules/drawing/index.js";
-import { distance } from "../../modules/editing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
 import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { createScheme } from "../../modules/scheme/index.js";

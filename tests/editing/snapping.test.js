@@ -2,14 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { lens, medium, mirror, prism, source } from "../../app/content/examples/parts.js";
-import {
-  distance,
-  movableItems,
-  moveItems,
-  originOf,
-  turnItems,
-} from "../../modules/editing/index.js";
-import { toWorld, traceRays } from "../../modules/engine/index.js";
+import { distance, originOf, toWorld } from "../../modules/basics/index.js";
+import { movableItems, moveItems, turnItems } from "../../modules/editing/index.js";
+import { traceRays } from "../../modules/engine/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
 import { dragHandle, swing } from "./support/bench.js";
 

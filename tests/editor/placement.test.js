@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { examples } from "../../app/content/index.js";
+import { distance, originOf } from "../../modules/basics/index.js";
 import { createFrame, fitView } from "../../modules/drawing/index.js";
-import { distance, originOf } from "../../modules/editing/index.js";
 import { trace, traceRays, worldOutlineOf } from "../../modules/engine/index.js";
 import { findProblem, KIND_NAMES } from "../../modules/scheme/index.js";
 import { isInView, placeElement, PRESETS } from "../../modules/studio/index.js";

@@ -2,7 +2,7 @@ import { test } from "node:test";
 
 import { designElements } from "../../app/content/designElements.js";
 import * as designs from "../../app/content/designs/index.js";
-import { toLocal } from "../../modules/engine/index.js";
+import { toLocal } from "../../modules/basics/index.js";
 import { LINE_NM } from "../../modules/materials/index.js";
 import { assertNear, axisCrossingOf, carried, FRAMES, laser, mainPath } from "../support/optics.js";
 

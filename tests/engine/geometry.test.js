@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { outlineOf, shapeOf, toLocal, toWorld, trace } from "../../modules/engine/index.js";
+import { toLocal, toWorld } from "../../modules/basics/index.js";
+import { outlineOf, shapeOf, trace } from "../../modules/engine/index.js";
 import { withDefaults } from "../../modules/scheme/index.js";
 import {
   assertNear,

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { sinDeg } from "../../modules/engine/index.js";
+import { sinDeg } from "../../modules/basics/index.js";
 import { assertNear, totalShare } from "../support/optics.js";
 import { beamOf } from "./support/beam.js";
 import { checkExample } from "./support/checkExample.js";

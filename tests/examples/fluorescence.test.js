@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 
-import { BEGAN, cosDeg } from "../../modules/engine/index.js";
+import { cosDeg } from "../../modules/basics/index.js";
+import { BEGAN } from "../../modules/engine/index.js";
 import { degrees, totalShare } from "../support/optics.js";
 import { beamOf } from "./support/beam.js";
 import { checkExample } from "./support/checkExample.js";

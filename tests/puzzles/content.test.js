@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { chapters, puzzles } from "../../app/content/puzzles/index.js";
-import { distance, originOf } from "../../modules/editing/index.js";
-import { toWorld, worldOutlineOf } from "../../modules/engine/index.js";
+import { distance, originOf, toWorld } from "../../modules/basics/index.js";
+import { worldOutlineOf } from "../../modules/engine/index.js";
 import {
   fireBeam,
   isInBox,

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 
 import { puzzles } from "../../app/content/puzzles/index.js";
-import { plus } from "../../modules/editing/index.js";
+import { plus } from "../../modules/basics/index.js";
 import { evenSamples, judgeGuess, predictionOf } from "../../modules/puzzles/index.js";
 import { seededRandom } from "../support/seededRandom.js";
 

@@ -1,5 +1,6 @@
 // Checks a trace against the elements' outlines alone, with none of the tracer's own reasoning.
-import { ENDED, sag, shapeOf, toLocal } from "../../modules/engine/index.js";
+import { toLocal } from "../../modules/basics/index.js";
+import { ENDED, sag, shapeOf } from "../../modules/engine/index.js";
 import { withDefaults } from "../../modules/scheme/index.js";
 
 const MARGIN_MM = 0.002;

@@ -2,7 +2,8 @@
 import assert from "node:assert/strict";
 
 import { source } from "../../app/content/examples/parts.js";
-import { toWorld, trace } from "../../modules/engine/index.js";
+import { toWorld } from "../../modules/basics/index.js";
+import { trace } from "../../modules/engine/index.js";
 
 export {
   crystal,

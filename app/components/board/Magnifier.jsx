@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import Svg, { G } from "react-native-svg";
 
+import { clamp } from "../../../modules/basics/index.js";
 import {
   annotationShapes,
-  clamp,
   elementsInView,
   guideShapes,
   rayShapes,

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { midpoint } from "../../../modules/editing/index.js";
+import { midpoint } from "../../../modules/basics/index.js";
 import { formatNumber } from "../../utils/numbers.js";
 import NumberField from "../fields/NumberField.jsx";
 import ItemStrip from "./ItemStrip.jsx";

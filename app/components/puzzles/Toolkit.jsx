@@ -1,7 +1,7 @@
 import { useMemo, useRef } from "react";
 import { View } from "react-native";
 
-import { roundTo } from "../../../modules/editing/index.js";
+import { roundTo } from "../../../modules/basics/index.js";
 import { SNAPPING, sparePieces, toolkitPieces } from "../../../modules/puzzles/index.js";
 import Tool from "./Tool.jsx";
 import useStyles from "./Toolkit.styles.js";

@@ -1,6 +1,5 @@
 // What examples are written with. docs/adding-an-example.md shows them in use.
-import { toWorld } from "../../../modules/engine/index.js";
-import { headingDeg, turnDeg } from "../../../modules/instruments/index.js";
+import { headingDeg, toWorld, turnDeg } from "../../../modules/basics/index.js";
 import { GLASSES } from "../../../modules/materials/index.js";
 
 /** A builder of one kind of element, from its id and its place and props side by side. */

@@ -1,7 +1,13 @@
 // What puzzles are written with. docs/puzzles.md shows them in use.
 // A part is `{kind, label, props}`: an element that has no place yet.
-import { distance, headingDeg, midpoint, minus, roundTo } from "../../../modules/editing/index.js";
-import { toWorld } from "../../../modules/engine/index.js";
+import {
+  distance,
+  headingDeg,
+  midpoint,
+  minus,
+  roundTo,
+  toWorld,
+} from "../../../modules/basics/index.js";
 import { WHITE_LIGHT_NM } from "../../../modules/materials/index.js";
 import { along } from "../examples/parts.js";
 

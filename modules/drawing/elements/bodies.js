@@ -1,7 +1,7 @@
-import { cosDeg, outlineOf, sinDeg } from "../../engine/index.js";
+import { clamp, cosDeg, sinDeg } from "../../basics/index.js";
+import { outlineOf } from "../../engine/index.js";
 import { cauchyIndex, LINE_NM } from "../../materials/index.js";
 import { lightColor, wavelengthRgb } from "../colour.js";
-import { clamp } from "../frame.js";
 import { polylines } from "../shapes.js";
 import { tintOutside } from "./tints.js";
 

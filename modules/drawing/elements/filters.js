@@ -1,4 +1,4 @@
-import { cosDeg, sinDeg } from "../../engine/index.js";
+import { cosDeg, sinDeg } from "../../basics/index.js";
 import { circle, polygon, polyline, polylines, text } from "../shapes.js";
 import { pointsAlong } from "./pen.js";
 import { tintInside, tintOutside } from "./tints.js";

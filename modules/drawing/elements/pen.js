@@ -1,4 +1,5 @@
-import { cosDeg, sag, sampleCurve, sinDeg } from "../../engine/index.js";
+import { cosDeg, sinDeg } from "../../basics/index.js";
+import { sag, sampleCurve } from "../../engine/index.js";
 import { toScreen } from "../frame.js";
 import { pair } from "../shapes.js";
 

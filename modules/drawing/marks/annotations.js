@@ -1,11 +1,6 @@
-import { RADIANS_PER_DEGREE } from "../../engine/index.js";
-import {
-  annotationReading,
-  cornerDeg,
-  headingDeg,
-  withoutTrailingZeros,
-} from "../../instruments/index.js";
-import { clamp, toScreen } from "../frame.js";
+import { clamp, cornerDeg, headingDeg, RADIANS_PER_DEGREE } from "../../basics/index.js";
+import { annotationReading, withoutTrailingZeros } from "../../instruments/index.js";
+import { toScreen } from "../frame.js";
 import { roundStep } from "../grid.js";
 import { arc, circle, polyline, polylines, text } from "../shapes.js";
 import { anchorToward, around, facing, visiblePart } from "./pen.js";

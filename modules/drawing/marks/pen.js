@@ -1,4 +1,5 @@
-import { clamp, toScreen } from "../frame.js";
+import { clamp } from "../../basics/index.js";
+import { toScreen } from "../frame.js";
 import { clip, shown } from "../rays/clip.js";
 import { textBox } from "../shapes.js";
 

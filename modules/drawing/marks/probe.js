@@ -1,4 +1,5 @@
-import { formatAngle, headingDeg, turnDeg } from "../../instruments/index.js";
+import { headingDeg, turnDeg } from "../../basics/index.js";
+import { formatAngle } from "../../instruments/index.js";
 import { lightColor, wavelengthRgb } from "../colour.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, polyline, polylines } from "../shapes.js";

@@ -1,10 +1,5 @@
-import {
-  between,
-  endOf,
-  oncePerTrace,
-  polarizationFigure,
-  startOf,
-} from "../../instruments/index.js";
+import { between } from "../../basics/index.js";
+import { endOf, oncePerTrace, polarizationFigure, startOf } from "../../instruments/index.js";
 import { lightColor, mixedRgb } from "../colour.js";
 import { circle, polygons, polylines } from "../shapes.js";
 import { facing, visiblePart } from "./pen.js";

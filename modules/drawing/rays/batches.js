@@ -1,5 +1,5 @@
+import { clamp } from "../../basics/index.js";
 import { BAND, hueOfSum, isWhite, lightColor } from "../colour.js";
-import { clamp } from "../frame.js";
 import { FAINTEST_LEVEL, opacityOf, stepOf, STEPS } from "./exposure.js";
 
 // Paths are written in whole eighths of a point, as Hermes prints integers far faster than decimals.

@@ -1,4 +1,5 @@
-import { cosDeg, ENDED, sinDeg } from "../../engine/index.js";
+import { cosDeg, sinDeg } from "../../basics/index.js";
+import { ENDED } from "../../engine/index.js";
 import { bandOf, linearRgb } from "../colour.js";
 import { NONE } from "./bundles.js";
 import { FAINTEST_LEVEL, stepOf } from "./exposure.js";

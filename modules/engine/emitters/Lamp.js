@@ -1,6 +1,6 @@
+import { cosDeg, sinDeg } from "../../basics/index.js";
 import { LIMITS } from "../../scheme/index.js";
 import { BEGAN } from "../constants.js";
-import { cosDeg, sinDeg } from "../geometry/frame.js";
 import { partIntoWaves } from "../optics/faces.js";
 import { stokesOfSource } from "../optics/polarization.js";
 import { Ray } from "../optics/Ray.js";

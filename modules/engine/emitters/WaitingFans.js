@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../basics/index.js";
 import { Fringes } from "./Fringes.js";
 import { Glow, Streak } from "./Glow.js";
 

@@ -1,6 +1,6 @@
 // A small detector gets a small part of a glow, and needs many rays to read it within 2%. So the
 // circle of directions is cut into sectors of equal power, and those that feed one get more rays.
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../basics/index.js";
 
 const SECTORS = 72;
 const RAYS_PER_READING = 1600;

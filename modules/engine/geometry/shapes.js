@@ -1,5 +1,5 @@
+import { cosDeg, sinDeg, toWorld } from "../../basics/index.js";
 import { arc, curvatureOf, enclosedArea, line, sag, sampleCurve } from "./curves.js";
-import { cosDeg, sinDeg, toWorld } from "./frame.js";
 import { slitCurves } from "./slits.js";
 
 const sheet = (curves) => ({ isBody: false, curves });

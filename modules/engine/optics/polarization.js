@@ -1,7 +1,7 @@
 // A ray's own axes are p, in the board and to the left of its direction, and s, toward the viewer.
 // With fields that go as exp(−iωt): s1 = |Ep|² − |Es|², and s2 + i·s3 = 2·conj(Ep)·Es.
 // So s2 = 1 is linear at 45° from p toward s, and s3 = 1 turns from p toward s.
-import { cosDeg, RADIANS_PER_DEGREE, sinDeg } from "../geometry/frame.js";
+import { cosDeg, RADIANS_PER_DEGREE, sinDeg } from "../../basics/index.js";
 
 const ROUNDING = 1e-9;
 

@@ -1,5 +1,5 @@
+import { cosDeg, sinDeg } from "../../basics/index.js";
 import { enclosedArea, encloses } from "../geometry/curves.js";
-import { cosDeg, sinDeg } from "../geometry/frame.js";
 import { flatSheet, shapeOf } from "../geometry/shapes.js";
 import { diffracts } from "../geometry/slits.js";
 

@@ -1,5 +1,5 @@
+import { RADIANS_PER_DEGREE } from "../../basics/index.js";
 import { ENDED } from "../constants.js";
-import { RADIANS_PER_DEGREE } from "../geometry/frame.js";
 import { solveAnyFace } from "../optics/faces.js";
 import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
 import { Ray } from "../optics/Ray.js";

@@ -1,5 +1,5 @@
-import { clamp, mixedRgb } from "../../drawing/index.js";
-import { cosDeg, sinDeg, toLocal, toWorld } from "../../engine/index.js";
+import { clamp, cosDeg, sinDeg, toLocal, toWorld } from "../../basics/index.js";
+import { mixedRgb } from "../../drawing/index.js";
 import { dimmed, fromBytes } from "../palette.js";
 import { reachOf } from "../plan/extent.js";
 import {

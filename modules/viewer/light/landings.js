@@ -1,4 +1,4 @@
-import { toLocal, toWorld } from "../../engine/index.js";
+import { toLocal, toWorld } from "../../basics/index.js";
 import { isTarget } from "../../instruments/index.js";
 import { dimmed, whitened } from "../palette.js";
 import { groupsOf } from "../plan/rays.js";

@@ -1,4 +1,4 @@
-import { clamp } from "../../drawing/index.js";
+import { clamp } from "../../basics/index.js";
 import { whitened } from "../palette.js";
 import { apparent, strokeOf } from "./strokes.js";
 

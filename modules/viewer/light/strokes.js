@@ -1,5 +1,5 @@
+import { toLocal, toWorld } from "../../basics/index.js";
 import { wavelengthRgb } from "../../drawing/index.js";
-import { toLocal, toWorld } from "../../engine/index.js";
 import { dimmed, fromBytes } from "../palette.js";
 import { along, reachOf } from "../plan/extent.js";
 

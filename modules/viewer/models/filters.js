@@ -1,5 +1,5 @@
+import { cosDeg, sinDeg } from "../../basics/index.js";
 import { PALETTES, tintInside } from "../../drawing/index.js";
-import { cosDeg, sinDeg } from "../../engine/index.js";
 import { fromHex, TINTS } from "../palette.js";
 import { around, disc, frameAt, hoop, pane } from "./forms.js";
 import { edgeOf } from "./glass.js";

@@ -1,5 +1,6 @@
-import { clamp, PALETTES, tintOutside } from "../../drawing/index.js";
-import { cosDeg, outlineOf, sampleCurve, shapeOf, sinDeg } from "../../engine/index.js";
+import { clamp, cosDeg, sinDeg } from "../../basics/index.js";
+import { PALETTES, tintOutside } from "../../drawing/index.js";
+import { outlineOf, sampleCurve, shapeOf } from "../../engine/index.js";
 import { abbeOfGlass, cauchyIndex, LINE_NM } from "../../materials/index.js";
 import { colorOf } from "../light/strokes.js";
 import { blend, dimmed, fromHex, TINTS } from "../palette.js";

@@ -1,7 +1,6 @@
 import { ShapeUtils, Vector2 } from "three";
 
-import { clamp } from "../../drawing/index.js";
-import { distance } from "../../editing/index.js";
+import { clamp, distance } from "../../basics/index.js";
 import { FINISHES } from "../palette.js";
 import { boxAround } from "../plan/extent.js";
 import { around, band, block, extrude } from "./forms.js";

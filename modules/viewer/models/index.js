@@ -1,4 +1,4 @@
-import { toWorld } from "../../engine/index.js";
+import { toWorld } from "../../basics/index.js";
 import { dyeBrightness } from "../light/dyes.js";
 import { blend, dimmed, TINTS } from "../palette.js";
 import { buildFilter } from "./filters.js";

@@ -1,4 +1,4 @@
-import { clamp } from "../../drawing/index.js";
+import { clamp } from "../../basics/index.js";
 import { shapeOf } from "../../engine/index.js";
 import { FINISHES, TINTS } from "../palette.js";
 import { around, band, block, frameAt, hoop, pane, piercedPane, turn } from "./forms.js";

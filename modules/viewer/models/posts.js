@@ -1,5 +1,4 @@
-import { clamp } from "../../drawing/index.js";
-import { distance } from "../../editing/index.js";
+import { clamp, distance } from "../../basics/index.js";
 import { FINISHES } from "../palette.js";
 import { pillar, scaled } from "./forms.js";
 

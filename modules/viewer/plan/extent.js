@@ -1,4 +1,4 @@
-import { distance } from "../../editing/index.js";
+import { distance } from "../../basics/index.js";
 import { worldOutlineOf } from "../../engine/index.js";
 
 const SPAN_OF_A_POINT_MM = 100;

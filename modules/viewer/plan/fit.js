@@ -1,4 +1,4 @@
-import { cosDeg, sinDeg } from "../../engine/index.js";
+import { cosDeg, sinDeg } from "../../basics/index.js";
 
 const FIELD_OF_VIEW_DEG = 24;
 const MARGIN_PT = 10;

@@ -1,5 +1,4 @@
-import { clamp } from "../../drawing/index.js";
-import { cosDeg, sinDeg, toLocal } from "../../engine/index.js";
+import { clamp, cosDeg, sinDeg, toLocal } from "../../basics/index.js";
 import { isTarget } from "../../instruments/index.js";
 import { dot, extremes, fit, outermost } from "./fit.js";
 

@@ -1,4 +1,5 @@
-import { clamp, PICTURE_BUDGET } from "../../drawing/index.js";
+import { clamp } from "../../basics/index.js";
+import { PICTURE_BUDGET } from "../../drawing/index.js";
 import { traceRays } from "../../engine/index.js";
 import { extentOf } from "./extent.js";
 import { marksOf, pinToParts, wavelengthCaptions } from "./marks.js";

@@ -1,6 +1,6 @@
+import { distance, midpoint, nearest, toLocal } from "../../basics/index.js";
 import { annotationCaption, nameWavelengths } from "../../drawing/index.js";
-import { distance, midpoint, nearest } from "../../editing/index.js";
-import { outlineOf, toLocal } from "../../engine/index.js";
+import { outlineOf } from "../../engine/index.js";
 import { findImages } from "../../instruments/index.js";
 import { boxAround } from "./extent.js";
 import { UPRIGHT_KINDS } from "./sizes.js";

@@ -1,5 +1,6 @@
+import { cosDeg, groupBy, sinDeg } from "../../basics/index.js";
 import { createExposure, FAINTEST_LEVEL } from "../../drawing/index.js";
-import { BEGAN, cosDeg, groupBy, sinDeg } from "../../engine/index.js";
+import { BEGAN } from "../../engine/index.js";
 
 const MM_PER_NM = 1e-6;
 

@@ -1,14 +1,5 @@
-import { clamp } from "../../drawing/index.js";
-import { encloses } from "../../editing/index.js";
-import {
-  cosDeg,
-  enclosedArea,
-  outlineOf,
-  shapeOf,
-  sinDeg,
-  toLocal,
-  toWorld,
-} from "../../engine/index.js";
+import { clamp, cosDeg, encloses, sinDeg, toLocal, toWorld } from "../../basics/index.js";
+import { enclosedArea, outlineOf, shapeOf } from "../../engine/index.js";
 import { boxAround } from "./extent.js";
 
 export const UPRIGHT_KINDS = ["lens", "mirror", "filter", "slit", "screen", "detector"];

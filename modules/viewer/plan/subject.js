@@ -1,4 +1,4 @@
-import { directionOf, distance, headingDeg, plus, times } from "../../editing/index.js";
+import { directionOf, distance, headingDeg, plus, times } from "../../basics/index.js";
 import { isTarget } from "../../instruments/index.js";
 import { exitPoints, reachOf } from "./extent.js";
 import { groupsOf } from "./rays.js";

@@ -1,4 +1,5 @@
-import { cosDeg, diffracts, sinDeg, toLocal, toWorld } from "../../engine/index.js";
+import { cosDeg, sinDeg, toLocal, toWorld } from "../../basics/index.js";
+import { diffracts } from "../../engine/index.js";
 
 const PARALLEL_WITHIN = 1e-4;
 const CENTRED_WITHIN_MM = 0.005;

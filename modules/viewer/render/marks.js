@@ -1,10 +1,10 @@
 import { Vector3 } from "three";
 
+import { clamp, directionOf, headingDeg, plus, times } from "../../basics/index.js";
 import {
   annotationShapes,
   boxesOverlap,
   circle,
-  clamp,
   createFrame,
   fromScreen,
   isOnScreen,
@@ -14,7 +14,6 @@ import {
   shapesToSvg,
   textBox,
 } from "../../drawing/index.js";
-import { directionOf, headingDeg, plus, times } from "../../editing/index.js";
 
 const { ink, muted, measure } = PALETTES.dark;
 

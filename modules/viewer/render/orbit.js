@@ -1,7 +1,7 @@
 import { PerspectiveCamera } from "three";
 import { OrbitControls } from "three/addons/controls/OrbitControls.js";
 
-import { RADIANS_PER_DEGREE } from "../../engine/index.js";
+import { RADIANS_PER_DEGREE } from "../../basics/index.js";
 import { halfFieldOf } from "../plan/fit.js";
 import { openingView } from "../plan/framing.js";
 import { BENCH_SPANS } from "./bench.js";

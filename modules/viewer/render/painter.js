@@ -1,6 +1,6 @@
 import { BufferGeometry, Float32BufferAttribute, Group, Mesh, Sphere } from "three";
 
-import { cosDeg, sinDeg } from "../../engine/index.js";
+import { cosDeg, sinDeg } from "../../basics/index.js";
 
 const NONE = [0, 0, 0];
 

@@ -6,7 +6,7 @@ import {
   WebGLRenderTarget,
 } from "three";
 
-import { clamp } from "../../drawing/index.js";
+import { clamp } from "../../basics/index.js";
 import { TO_LAMP } from "./materials.js";
 import { alwaysDrawn } from "./painter.js";
 

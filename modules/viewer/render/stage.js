@@ -1,6 +1,6 @@
 import { Color, LinearSRGBColorSpace, WebGLRenderer } from "three";
 
-import { clamp } from "../../drawing/index.js";
+import { clamp } from "../../basics/index.js";
 import { ROOM } from "../palette.js";
 import { planScene } from "../plan/index.js";
 import { createBench } from "./bench.js";

@@ -1,5 +1,5 @@
+import { gapToRun } from "../../../modules/basics/index.js";
 import { createFrame, fromScreen, rayShapes } from "../../../modules/drawing/index.js";
-import { gapToRun } from "../../../modules/editing/index.js";
 import { traceRays } from "../../../modules/engine/index.js";
 import { createScheme } from "../../../modules/scheme/index.js";
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 
-import { cosDeg, polarizationOf, sinDeg } from "../../../modules/engine/index.js";
-import { turnDeg } from "../../../modules/instruments/index.js";
+import { cosDeg, sinDeg, turnDeg } from "../../../modules/basics/index.js";
+import { polarizationOf } from "../../../modules/engine/index.js";
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 const mean = (values) => sum(values) / values.length;

@@ -1,16 +1,16 @@
 // Ways of laying pieces on a board: by an unsteady finger, slightly off, and at random.
-import { createFrame, fitView } from "../../../modules/drawing/index.js";
 import {
   directionOf,
-  handlesOf,
   minus,
   originOf,
   plus,
   roundTo,
-  startDrag,
   times,
-} from "../../../modules/editing/index.js";
-import { toLocal, toWorld } from "../../../modules/engine/index.js";
+  toLocal,
+  toWorld,
+} from "../../../modules/basics/index.js";
+import { createFrame, fitView } from "../../../modules/drawing/index.js";
+import { handlesOf, startDrag } from "../../../modules/editing/index.js";
 import {
   boardCorners,
   placementProblem,

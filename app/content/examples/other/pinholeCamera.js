@@ -1,4 +1,4 @@
-import { headingDeg } from "../../../../modules/instruments/index.js";
+import { headingDeg } from "../../../../modules/basics/index.js";
 import { CYAN, GREEN, RED, screen, slit, source, YELLOW } from "../parts.js";
 
 const lamp = (id, y, wavelengthsNm) =>

@@ -1,0 +1,28 @@
+// Numbers, lists and plane geometry, for every other module. Points are [x, y], and angles are
+// degrees, counter-clockwise from +x.
+export { cosDeg, RADIANS_PER_DEGREE, sinDeg, turnDeg } from "./angles.js";
+export { groupBy, nearest } from "./lists.js";
+export { clamp, remainder, roundTo, roundToDecimals, roundToDigits } from "./numbers.js";
+export {
+  between,
+  cornerDeg,
+  directionOf,
+  distance,
+  dot,
+  headingDeg,
+  midpoint,
+  minus,
+  originOf,
+  plus,
+  times,
+  toLocal,
+  toWorld,
+} from "./points.js";
+export {
+  encloses,
+  gapToRun,
+  nearestFraction,
+  nearestOnSegment,
+  segmentsCross,
+  triangleArea,
+} from "./polylines.js";

@@ -1,0 +1,22 @@
+/** Map.groupBy, which Hermes lacks. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group === undefined) groups.set(key, [item]);
+    else group.push(item);
+  }
+  return groups;
+}
+
+/** The item with the least `measure`, if that is within `reach`. The last of equals wins. */
+export function nearest(items, measure, reach) {
+  let best = null;
+  let least = reach;
+  for (const item of items) {
+    const gap = measure(item);
+    if (gap <= least) [best, least] = [item, gap];
+  }
+  return best;
+}

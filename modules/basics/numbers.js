@@ -1,0 +1,13 @@
+export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
+
+/** What is left of `value` after the nearest multiple of `period`. */
+export const remainder = (value, period) => value - period * Math.round(value / period);
+
+// Adding zero turns −0 into 0.
+export const roundToDecimals = (value, decimals) => Number(value.toFixed(decimals)) + 0;
+
+/** To so many significant digits. */
+export const roundToDigits = (value, digits) => Number(value.toPrecision(digits)) + 0;
+
+/** The nearest multiple of `step`, without the noise that multiplying leaves. */
+export const roundTo = (value, step) => roundToDecimals(Math.round(value / step) * step, 8);
