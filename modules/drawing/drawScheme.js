@@ -6,6 +6,17 @@ import { annotationShapes, overlayShapes } from "./marks/index.js";
 import { PICTURE_BUDGET, rayShapes } from "./rays/index.js";
 import { wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
 
+const notesOf = ({ annotations }, frame) =>
+  annotations.flatMap((annotation) => annotationShapes(annotation, frame));
+
+/** A scheme's overlays and, if asked for, wavelength labels wherever no other words are. */
+export function captionedOverlays(scheme, rays, frame, wavelengthLabels) {
+  const shapes = overlayShapes(scheme, rays, frame);
+  if (!wavelengthLabels) return shapes;
+  const others = [...shapes, ...notesOf(scheme, frame)];
+  return [...shapes, ...wavelengthLabelShapes(rays.draft ?? rays, frame, others)];
+}
+
 /**
  * A whole picture of a scheme, on no background. Beside a frame's options it takes:
  *   view               fitted to the scheme unless given
@@ -23,9 +34,8 @@ export function drawScheme(scheme, options) {
     ...stack.flatMap((element) => shapesUnderLight(element, frame)),
     ...rayShapes(scheme, rays, frame),
     ...stack.flatMap((element) => shapesOverLight(element, frame)),
-    ...overlayShapes(scheme, rays, frame),
-    ...(wavelengthLabels ? wavelengthLabelShapes(rays, frame) : []),
-    ...scheme.annotations.flatMap((annotation) => annotationShapes(annotation, frame)),
+    ...captionedOverlays(scheme, rays, frame, wavelengthLabels),
+    ...notesOf(scheme, frame),
   ];
   return labels ? shapes : shapes.filter(({ type }) => type !== "text");
 }

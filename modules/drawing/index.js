@@ -5,7 +5,7 @@
 //   shapesToSvg(drawScheme(scheme, {width, height, palette}), {width, height})
 
 export { lightColor, mixedRgb, VISIBLE_NM, wavelengthRgb } from "./colour.js";
-export { drawScheme } from "./drawScheme.js";
+export { captionedOverlays, drawScheme } from "./drawScheme.js";
 export { lockBadge } from "./elements/badges.js";
 export {
   elementShapes,

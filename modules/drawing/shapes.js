@@ -60,5 +60,13 @@ export function textBox({ x, y, text: content, fontSize, anchor }) {
   return { left, right: left + width, top: y - 0.65 * fontSize, bottom: y + 0.65 * fontSize };
 }
 
+/** A text shape on a plate of the ground's colour, for words that must lie on bright light. */
+export function plated(label, frame) {
+  const { left, right, top, bottom } = textBox(label);
+  const ends = [left + 3, right - 3].map((x) => [x, label.y]);
+  const plate = { stroke: frame.colors.ground, strokeWidth: bottom - top, strokeOpacity: 0.9 };
+  return [polyline(ends, plate), { ...label, halo: null }];
+}
+
 export const boxesOverlap = (a, b) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;

@@ -150,6 +150,14 @@ test("wavelength labels name a laser, a mixture and white light", () => {
   assert.deepEqual(labelsOf(WHITE_LIGHT_NM), ["410–685 nm"]);
 });
 
+test("a wavelength label slides along its ray, clear of other words", () => {
+  const rays = traced([laser(532)]);
+  const first = wavelengthLabelShapes(rays, frameOf());
+  const second = wavelengthLabelShapes(rays, frameOf(), first);
+  assert.equal(second.at(-1).y, first.at(-1).y);
+  assert.ok(Math.abs(second.at(-1).x - first.at(-1).x) > 38);
+});
+
 test("light that meets the bounce limit is marked with its share", () => {
   const cavity = (reflectance) => [
     source("laser", {}),

@@ -2,16 +2,15 @@ import { useMemo } from "react";
 
 import {
   annotationShapes,
+  captionedOverlays,
   elementsInView,
   lockBadge,
   marqueeShapes,
-  overlayShapes,
   selectionShapes,
   shapesOverLight,
   shapesUnderLight,
   stackElements,
   truncationShapes,
-  wavelengthLabelShapes,
 } from "../../../modules/drawing/index.js";
 import { useRayPicture } from "../../hooks/useRayPicture.js";
 import { useSetting } from "../../hooks/useSetting.js";
@@ -35,14 +34,15 @@ export default function Picture({
   frame,
   liveView,
 }) {
-  const [wavelengthDisplay] = useSetting("wavelengthDisplay");
+  const isLabelled = useSetting("wavelengthDisplay")[0] === "labelled";
   const { elements, annotations, overlays } = scheme;
   const drag = held?.drag;
   const stack = useMemo(() => stackElements(elementsInView(elements, frame)), [elements, frame]);
   const light = useRayPicture(scheme, rays, frame, Boolean(drag));
   const overlaid = useMemo(
-    () => (rays ? overlayShapes({ elements, annotations, overlays }, rays, frame) : []),
-    [elements, annotations, overlays, rays, frame],
+    () =>
+      rays ? captionedOverlays({ elements, annotations, overlays }, rays, frame, isLabelled) : [],
+    [elements, annotations, overlays, rays, frame, isLabelled],
   );
   const extras = useMemo(() => marks?.(frame) ?? [], [marks, frame]);
   const showsFullTrace = Boolean(rays?.draft ? light.rays : rays && !rays.isDraft);
@@ -62,9 +62,6 @@ export default function Picture({
           <DrawnEach draw={shapesOverLight} items={stack} frame={frame} />
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
           <Shapes shapes={overlaid} />
-          {rays && wavelengthDisplay === "labelled" && (
-            <Drawn draw={wavelengthLabelShapes} item={rays.draft ?? rays} frame={frame} />
-          )}
           {showsFullTrace && <Drawn draw={truncationShapes} item={rays} frame={frame} />}
           <DrawnEach draw={annotationShapes} items={annotations} frame={frame} />
           <Shapes shapes={extras} />

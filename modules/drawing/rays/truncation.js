@@ -1,5 +1,5 @@
 import { isOnScreen, toScreen } from "../frame.js";
-import { circle, polylines, text } from "../shapes.js";
+import { circle, plated, polylines, text } from "../shapes.js";
 
 const MOST_ENDS = 200;
 const MOST_MARKS = 5;
@@ -35,10 +35,13 @@ function markShapes({ x, y, share }, frame) {
   return [
     circle([x, y], 6.5, { fill: ground, stroke: warning, strokeWidth: 1.3 }),
     polylines(cross, { stroke: warning, strokeWidth: 1.3 }),
-    text(frame, [x + side * 10, y - 13], `${percent}% not traced`, {
-      fill: warning,
-      anchor: side > 0 ? "start" : "end",
-    }),
+    ...plated(
+      text(frame, [x + side * 10, y - 13], `${percent}% not traced`, {
+        fill: warning,
+        anchor: side > 0 ? "start" : "end",
+      }),
+      frame,
+    ),
   ];
 }
 

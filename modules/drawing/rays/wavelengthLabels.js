@@ -1,10 +1,12 @@
+import { distance } from "../../basics/index.js";
 import { BEGAN, ENDED } from "../../engine/index.js";
 import { toScreen } from "../frame.js";
-import { boxesOverlap, polyline, text, textBox } from "../shapes.js";
+import { boxesOverlap, plated, text, textBox } from "../shapes.js";
 import { clip, shown } from "./clip.js";
 
 const MOST_SEGMENTS_READ = 3000;
 const EDGE = 30;
+const STOPS = [0.55, 0.8, 0.3, 1, 0.05];
 const TOGETHER_WITHIN = 13;
 
 /** How good a place for a label a segment is: colours are furthest apart on their last stretch. */
@@ -27,8 +29,12 @@ function bestPlaces(rays, frame) {
     const key = rays.source[i] * 10_000 + nm;
     const score = merit(rays, i, Math.hypot(dx, dy) * (shown.to - shown.from));
     if (score <= (places.get(key)?.score ?? 0)) continue;
-    const t = shown.from + 0.55 * (shown.to - shown.from);
-    places.set(key, { nm, score, x: x + t * dx, y: y + t * dy });
+    const { from, to } = shown;
+    function pointAt(stop) {
+      const t = from + stop * (to - from);
+      return [x + t * dx, y + t * dy];
+    }
+    places.set(key, { nm, score, pointAt, point: pointAt(STOPS[0]) });
   }
   return Array.from(places.values()).sort((a, b) => a.nm - b.nm);
 }
@@ -38,33 +44,26 @@ export function nameWavelengths(wavelengthsNm) {
   return `${all.length > 3 ? `${all[0]}–${all.at(-1)}` : all.join(" + ")} nm`;
 }
 
-function plateUnder(label, frame) {
-  const { left, right, top, bottom } = textBox(label);
-  const ends = [left + 3, right - 3].map((x) => [x, label.y]);
-  return polyline(ends, {
-    stroke: frame.colors.ground,
-    strokeWidth: bottom - top,
-    strokeOpacity: 0.85,
-  });
-}
-
-/** "532 nm" on each colour of light. Colours that run together, or side by side, share one. */
-export function wavelengthLabelShapes(rays, frame) {
+/**
+ * "532 nm" on each colour of light. Colours that run together, or side by side, share one label.
+ * It slides along its ray to keep clear of any text among the `others` shapes.
+ */
+export function wavelengthLabelShapes(rays, frame, others = []) {
   const groups = [];
   for (const place of bestPlaces(rays, frame)) {
-    const isNear = ({ x, y }) => Math.hypot(x - place.x, y - place.y) < TOGETHER_WITHIN;
+    const isNear = ({ point }) => distance(point, place.point) < TOGETHER_WITHIN;
     const group = groups.find((members) => isNear(members.at(-1)));
     if (group) group.push(place);
     else groups.push([place]);
   }
-  const labels = [];
-  for (const group of groups) {
-    const { x, y } = group[group.length >> 1];
-    const label = text(frame, [x, y], nameWavelengths(group.map(({ nm }) => nm)), {
-      fontSize: 11,
-      halo: null,
-    });
-    if (!labels.some((other) => boxesOverlap(textBox(other), textBox(label)))) labels.push(label);
-  }
-  return labels.flatMap((label) => [plateUnder(label, frame), label]);
+  const taken = others.filter(({ type }) => type === "text").map(textBox);
+  return groups.flatMap((group) => {
+    const name = nameWavelengths(group.map(({ nm }) => nm));
+    const label = STOPS.map(group[group.length >> 1].pointAt)
+      .map((point) => text(frame, point, name, { fontSize: 11 }))
+      .find((shape) => !taken.some((box) => boxesOverlap(box, textBox(shape))));
+    if (!label) return [];
+    taken.push(textBox(label));
+    return plated(label, frame);
+  });
 }
