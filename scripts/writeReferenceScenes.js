@@ -3,9 +3,10 @@ import { writeFileSync } from "node:fs";
 
 import { format, resolveConfig } from "prettier";
 
+import { roundToDecimals } from "../modules/basics/index.js";
 import { referenceScenes, summaryOf } from "../tests/support/referenceScenes.js";
 
-const rounded = (_, value) => (typeof value === "number" ? Number(value.toFixed(6)) : value);
+const rounded = (_, value) => (typeof value === "number" ? roundToDecimals(value, 6) : value);
 
 for (const { path, elements } of referenceScenes()) {
   const expected = JSON.stringify(summaryOf(elements), rounded);

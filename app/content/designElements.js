@@ -1,3 +1,4 @@
+import { roundToDecimals } from "../../modules/basics/index.js";
 import { glassFromAbbe } from "../../modules/materials/index.js";
 import { withDefaults } from "../../modules/scheme/index.js";
 
@@ -33,7 +34,7 @@ export function designElements(design, { widthsMm, coated = true } = {}) {
 }
 
 // Seven decimals keep every published digit, and keep rounding noise out of links and the inspector.
-const tidy = (value) => Number(value.toFixed(7));
+const tidy = (value) => roundToDecimals(value, 7);
 
 function roundedGlass({ nd, vd }) {
   const { A, B } = glassFromAbbe(nd, vd);

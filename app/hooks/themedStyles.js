@@ -1,13 +1,12 @@
 import { StyleSheet } from "react-native";
 
+import { memoized } from "../../modules/basics/index.js";
 import { useTheme } from "../context/ThemeContext.jsx";
 
 /** Turns `(theme) => styles` into the hook that a `.styles.js` file exports. */
 export function themedStyles(describe) {
-  const sheets = new WeakMap();
+  const sheetOf = memoized((theme) => StyleSheet.create(describe(theme)));
   return function useStyles() {
-    const theme = useTheme();
-    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
-    return sheets.get(theme);
+    return sheetOf(useTheme());
   };
 }

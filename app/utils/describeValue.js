@@ -1,3 +1,4 @@
+import { roundToDigits } from "../../modules/basics/index.js";
 import { formatAmount, shownUnitSize } from "./numbers.js";
 
 const BRIEF_DIGITS = 5;
@@ -5,7 +6,7 @@ const BRIEF_DIGITS = 5;
 function briefAmount({ unit, nullLabel, integer }, value, angleUnit) {
   if (value === null) return nullLabel;
   const size = shownUnitSize(unit, angleUnit);
-  const brief = integer ? value : Number((value / size).toPrecision(BRIEF_DIGITS)) * size;
+  const brief = integer ? value : roundToDigits(value / size, BRIEF_DIGITS) * size;
   return formatAmount(brief, unit, { angleUnit });
 }
 

@@ -1,7 +1,7 @@
 // Numbers as people type and read them. A `field` is a number row of the table in modules/scheme.
 // Angles are always kept in degrees; `angleUnit` says how they are typed and shown.
 
-import { RADIANS_PER_DEGREE } from "../../modules/basics/index.js";
+import { RADIANS_PER_DEGREE, roundToDecimals, roundToDigits } from "../../modules/basics/index.js";
 import { fieldProblem } from "../../modules/scheme/index.js";
 
 const RADIAN = 1 / RADIANS_PER_DEGREE;
@@ -24,7 +24,7 @@ const GROUPED = /^([1-9]\d{0,2}([ ',.])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2},\d{3}$/;
 
 /** Drops the noise that binary arithmetic leaves, as in 0.1 + 0.2. */
-export const tidy = (value) => Number(value.toPrecision(14)) + 0;
+export const tidy = (value) => roundToDigits(value, 14);
 
 /** The size of the unit that is shown, in the unit that is kept. */
 export const shownUnitSize = (unit, angleUnit) =>
@@ -38,11 +38,11 @@ export function unitSymbol(unit, angleUnit) {
 /** With `decimals` it rounds. Without, a typed value keeps every digit and a computed one six. */
 export function formatNumber(value, decimals) {
   if (value === null || !Number.isFinite(value)) return "∞";
-  const wasTyped = Number(value.toPrecision(11)) === tidy(value);
+  const wasTyped = roundToDigits(value, 11) === tidy(value);
   const text =
     decimals === undefined
-      ? String(wasTyped ? tidy(value) : Number(value.toPrecision(6)))
-      : (Number(value.toFixed(decimals)) + 0).toFixed(decimals);
+      ? String(wasTyped ? tidy(value) : roundToDigits(value, 6))
+      : roundToDecimals(value, decimals).toFixed(decimals);
   return text.replace(/^-/, "−");
 }
 

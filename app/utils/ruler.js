@@ -1,6 +1,6 @@
 // The arithmetic of a ticked ruler. Values and steps are in the unit that the field is kept in.
 
-import { clamp } from "../../modules/basics/index.js";
+import { clamp, roundToDecimals } from "../../modules/basics/index.js";
 import { shownUnitSize, tidy } from "./numbers.js";
 
 const powerOfTenUpTo = (value) => Number(`1e${Math.floor(Math.log10(value))}`);
@@ -33,7 +33,7 @@ export function nudged(field, value, amount) {
 /** The value of the tick that lies `ticks` away. A value between ticks comes onto one. */
 export function ticked(field, value, ticks, step) {
   if (ticks === 0) return value;
-  const place = Number(((value ?? nudged(field, null, ticks)) / step).toFixed(6));
+  const place = roundToDecimals((value ?? nudged(field, null, ticks)) / step, 6);
   const from = ticks > 0 ? Math.floor(place) : Math.ceil(place);
   return clamp(tidy((from + ticks) * step), field.min, field.max);
 }

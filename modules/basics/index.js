@@ -1,7 +1,7 @@
 // Numbers, lists and plane geometry, for every other module. Points are [x, y], and angles are
 // degrees, counter-clockwise from +x.
 export { cosDeg, RADIANS_PER_DEGREE, sinDeg, turnDeg } from "./angles.js";
-export { groupBy, nearest } from "./lists.js";
+export { groupBy, middleItem, nearest, spreadOf, sumOf } from "./lists.js";
 export { clamp, remainder, roundTo, roundToDecimals, roundToDigits } from "./numbers.js";
 export {
   between,
@@ -10,6 +10,7 @@ export {
   distance,
   dot,
   headingDeg,
+  meanPoint,
   midpoint,
   minus,
   originOf,
@@ -26,3 +27,4 @@ export {
   segmentsCross,
   triangleArea,
 } from "./polylines.js";
+export { memoized, runToEnd } from "./work.js";

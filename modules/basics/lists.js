@@ -20,3 +20,14 @@ export function nearest(items, measure, reach) {
   }
   return best;
 }
+
+export function sumOf(items, valueOf = (item) => item) {
+  let sum = 0;
+  for (let i = 0; i < items.length; i++) sum += valueOf(items[i]);
+  return sum;
+}
+
+/** From the least of some numbers to the greatest. */
+export const spreadOf = (values) => Math.max(...values) - Math.min(...values);
+
+export const middleItem = (items) => items[items.length >> 1];

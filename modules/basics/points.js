@@ -1,10 +1,14 @@
 import { cosDeg, RADIANS_PER_DEGREE, sinDeg, turnDeg } from "./angles.js";
+import { sumOf } from "./lists.js";
 
 export const plus = (a, b) => [a[0] + b[0], a[1] + b[1]];
 export const minus = (a, b) => [a[0] - b[0], a[1] - b[1]];
 export const times = (a, factor) => [a[0] * factor, a[1] * factor];
 export const dot = (a, b) => a[0] * b[0] + a[1] * b[1];
 export const midpoint = (a, b) => times(plus(a, b), 0.5);
+
+export const meanPoint = (points) =>
+  [0, 1].map((axis) => sumOf(points, (point) => point[axis]) / points.length);
 
 export const between = (from, to, fraction) => [
   from[0] + fraction * (to[0] - from[0]),

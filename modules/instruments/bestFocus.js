@@ -1,4 +1,4 @@
-import { headingDeg } from "../basics/index.js";
+import { headingDeg, roundToDecimals, sumOf } from "../basics/index.js";
 import { ENDED, traceRays } from "../engine/index.js";
 import { findProblem } from "../scheme/index.js";
 import { findBundles, waistOf } from "./bundles.js";
@@ -10,6 +10,7 @@ import { isTarget } from "./spot.js";
 /** A focus that gathers less than this part of what the best one does is made by stray rays. */
 const STRAY_BELOW = 0.2;
 const FACING_ABOVE = Math.SQRT1_2;
+const DECIMALS = 4;
 
 function lastWaist(elements, source) {
   const optics = elements
@@ -20,7 +21,7 @@ function lastWaist(elements, source) {
     const waist = parent && waistOf(rays, segments);
     const runsOn = segments.every((i) => rays.ended[i] === ENDED.ESCAPED);
     if (!waist || waist.fromStartMm <= 0 || (waist.toEndMm < 0 && !runsOn)) return [];
-    return [{ ...waist, share: segments.reduce((sum, i) => sum + rays.share[i], 0) }];
+    return [{ ...waist, share: sumOf(segments, (i) => rays.share[i]) }];
   });
   const most = Math.max(...foci.map(({ share }) => share));
   return foci.filter(({ share }) => share >= STRAY_BELOW * most).at(-1) ?? null;
@@ -31,8 +32,6 @@ function focalPoint(elements) {
   const { bflMm, foci, axis } = lensReport(elements);
   return bflMm > 0 && bflMm < Infinity ? { point: foci[1], axis } : null;
 }
-
-const tidy = (value) => Number(value.toFixed(4)) + 0;
 
 /**
  * A screen or detector moved to where the first source's light makes its smallest spot, or null if
@@ -52,11 +51,11 @@ export function atBestFocus(elements, screen) {
     Math.abs(own.cos * focus.axis.cos + own.sin * focus.axis.sin) > FACING_ABOVE &&
     Math.abs(across(own, ...focus.point)) < screen.props.lengthMm / 2;
   const [x, y] = catches ? pointOn(own, along(own, ...focus.point)) : focus.point;
-  const heading = tidy(headingDeg([0, 0], [focus.axis.cos, focus.axis.sin]));
+  const heading = roundToDecimals(headingDeg([0, 0], [focus.axis.cos, focus.axis.sin]), DECIMALS);
   const moved = {
     ...screen,
-    x: tidy(x),
-    y: tidy(y),
+    x: roundToDecimals(x, DECIMALS),
+    y: roundToDecimals(y, DECIMALS),
     angleDeg: catches ? screen.angleDeg : heading,
   };
   return findProblem(moved) ? null : moved;

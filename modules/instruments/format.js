@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "../basics/index.js";
+import { clamp, RADIANS_PER_DEGREE, roundToDigits } from "../basics/index.js";
 
 const NOISE = 1e-9;
 
@@ -9,10 +9,10 @@ export const formatFixed = (value, decimals) => withMinusSign(value.toFixed(deci
 /** At least `decimals` decimals, and up to `most` where a small value needs them to show 3 digits. */
 export function formatReading(value, decimals, most = decimals + 2) {
   if (!Number.isFinite(value)) return "∞";
-  const size = Math.abs(Number(value.toPrecision(3)));
+  const size = Math.abs(roundToDigits(value, 3));
   const needed = size < NOISE ? 0 : 2 - Math.floor(Math.log10(size));
   const vanishes = size < 0.5 * 10 ** -most;
-  return formatFixed(value, vanishes ? decimals : Math.min(most, Math.max(decimals, needed)));
+  return formatFixed(value, vanishes ? decimals : clamp(needed, decimals, most));
 }
 
 export const formatLength = (mm) => `${formatReading(mm, 2)} mm`;

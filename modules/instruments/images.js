@@ -1,9 +1,9 @@
-import { distance } from "../basics/index.js";
+import { distance, memoized } from "../basics/index.js";
 import { ENDED } from "../engine/index.js";
 import { LINE_NM } from "../materials/index.js";
 import { findBundles, meanAxis, waistOf } from "./bundles.js";
 import { across, along, axisOf, footOn, pointOn } from "./lines.js";
-import { endOf, oncePerTrace, startOf } from "./paths.js";
+import { endOf, startOf } from "./paths.js";
 
 const MOST_OBJECTS = 6;
 const MOST_SEGMENTS_READ = 30_000;
@@ -110,7 +110,7 @@ function axisNear(source, elements) {
  * axis. An image adds `isReal`, its `magnification` in size, and the points from which rays must be
  * `extendedFrom` to reach it. `foot` and `magnification` are null where they have no meaning.
  */
-export const findImages = oncePerTrace((rays) => {
+export const findImages = memoized((rays) => {
   const { elements } = rays;
   const objects = new Map();
   elements.forEach((source, index) => {

@@ -19,7 +19,7 @@ export { findImages } from "./images.js";
 export { lensReport } from "./lensReport.js";
 export { footOn, pointOn } from "./lines.js";
 export { withValueAt } from "./numbers.js";
-export { endOf, oncePerTrace, startOf } from "./paths.js";
+export { endOf, startOf } from "./paths.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe.js";
 export { profileOf } from "./profile.js";

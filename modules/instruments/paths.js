@@ -1,4 +1,4 @@
-import { headingDeg } from "../basics/index.js";
+import { headingDeg, memoized } from "../basics/index.js";
 import { BEGAN } from "../engine/index.js";
 
 export const startOf = (rays, i) => [rays.x1[i], rays.y1[i]];
@@ -7,15 +7,6 @@ export const endOf = (rays, i) => [rays.x2[i], rays.y2[i]];
 
 export const headingOf = (rays, i) => headingDeg(startOf(rays, i), endOf(rays, i));
 
-/** Wraps `work(rays)` so that it runs once for each trace, however often the view changes. */
-export function oncePerTrace(work) {
-  const results = new WeakMap();
-  return (rays) => {
-    if (!results.has(rays)) results.set(rays, work(rays));
-    return results.get(rays);
-  };
-}
-
 /** The segments from the source to segment `i`, which is the last. */
 export function pathTo({ parent }, i) {
   const path = [];
@@ -23,7 +14,7 @@ export function pathTo({ parent }, i) {
   return path.reverse();
 }
 
-const strongestBranches = oncePerTrace(({ count, parent, share, began }) => {
+const strongestBranches = memoized(({ count, parent, share, began }) => {
   const next = new Int32Array(count).fill(-1);
   for (let i = 0; i < count; i++) {
     const from = parent[i];

@@ -1,3 +1,4 @@
+import { clamp, groupBy } from "../basics/index.js";
 import { BEGAN } from "../engine/index.js";
 import { landingsOn, measureSpot } from "./spot.js";
 
@@ -24,12 +25,7 @@ function beamKey(rays, segment) {
 }
 
 function beamsOf(rays, landings) {
-  const beams = new Map();
-  for (const landing of landings) {
-    const key = beamKey(rays, landing.segment);
-    if (beams.has(key)) beams.get(key).push(landing);
-    else beams.set(key, [landing]);
-  }
+  const beams = groupBy(landings, ({ segment }) => beamKey(rays, segment));
   return Array.from(beams.values(), (beam) => beam.sort((a, b) => a.positionMm - b.positionMm));
 }
 
@@ -84,7 +80,7 @@ export function profileOf(rays, target, { closeUp = false } = {}) {
   const halfLength = target.props.lengthMm / 2;
   const rangeMm = closeUp ? litRange(landings, spot, halfLength) : [-halfLength, halfLength];
   const inBins = (positionMm) => (BINS * (positionMm - rangeMm[0])) / (rangeMm[1] - rangeMm[0]);
-  const onTarget = (positionMm) => Math.min(halfLength, Math.max(-halfLength, positionMm));
+  const onTarget = (positionMm) => clamp(positionMm, -halfLength, halfLength);
   const bins = Array.from({ length: BINS }, () => spectrum.map(() => 0));
 
   for (const beam of beamsOf(rays, landings)) {

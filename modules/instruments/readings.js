@@ -1,4 +1,4 @@
-import { turnDeg } from "../basics/index.js";
+import { middleItem, turnDeg } from "../basics/index.js";
 import { polarizationOf, traceRays } from "../engine/index.js";
 import { elementName } from "../scheme/index.js";
 import { focalLengths } from "./lensReport.js";
@@ -36,7 +36,7 @@ const withoutGlow = (element) =>
 /** How far the middle ray of a source's middle wavelength is turned, on its brightest path. */
 function beamDeviation(elements, index) {
   const { props, ...source } = elements[index];
-  const wavelengthsNm = [props.wavelengthsNm[props.wavelengthsNm.length >> 1]];
+  const wavelengthsNm = [middleItem(props.wavelengthsNm)];
   const rays = traceRays(
     [
       { ...source, props: { ...props, wavelengthsNm, rayCount: 1 } },

@@ -1,3 +1,4 @@
+import { roundToDigits } from "../basics/index.js";
 import { traceRays } from "../engine/index.js";
 import { withValueAt } from "./numbers.js";
 
@@ -13,7 +14,7 @@ export const readoutOf = ({ id }, { hits }) =>
 export function withReadouts(elements) {
   if (!elements.some(isDetector)) return elements;
   const rays = traceRays(elements);
-  const read = (detector) => Number(readoutOf(detector, rays).toPrecision(DIGITS));
+  const read = (detector) => roundToDigits(readoutOf(detector, rays), DIGITS);
   return elements.map((element) =>
     isDetector(element) ? withValueAt(element, ["props", "readout"], read(element)) : element,
   );

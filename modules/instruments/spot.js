@@ -1,3 +1,4 @@
+import { sumOf } from "../basics/index.js";
 import { ENDED } from "../engine/index.js";
 import { across, along, axisOf } from "./lines.js";
 
@@ -18,8 +19,7 @@ export function landingsOn(rays, index) {
   return landings;
 }
 
-const total = (landings, valueOf) =>
-  landings.reduce((sum, landing) => sum + landing.share * valueOf(landing), 0);
+const total = (landings, valueOf) => sumOf(landings, (landing) => landing.share * valueOf(landing));
 
 const mean = (landings, valueOf) => total(landings, valueOf) / total(landings, () => 1);
 

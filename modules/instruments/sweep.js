@@ -1,3 +1,4 @@
+import { clamp, roundToDigits } from "../basics/index.js";
 import { createTracer } from "../engine/index.js";
 import { elementName } from "../scheme/index.js";
 import { numbersAmong } from "./numbers.js";
@@ -26,14 +27,14 @@ const FIRST_VARIED = {
   slit: "Opening",
 };
 
-export const rounded = (value) => Number(value.toPrecision(12)) + 0;
+export const rounded = (value) => roundToDigits(value, 12);
 
 function suggestedRange({ span, unit, minMagnitude }, value) {
   if (value === null) return [Math.max(span[0], span[1] / 10), span[1]];
   const isPlace = unit !== "" && span[0] < 0 && !minMagnitude;
   if (isPlace) return [Math.round(value) - PLACE_REACH, Math.round(value) + PLACE_REACH];
   if (unit !== "mm" || value === 0) return span;
-  return [0.5, 1.5].map((part) => Number((part * value).toPrecision(2))).sort((a, b) => a - b);
+  return [0.5, 1.5].map((part) => roundToDigits(part * value, 2)).sort((a, b) => a - b);
 }
 
 const midSentence = (label) => label.replace(/^(?!Abbe|Cauchy)\w/, (first) => first.toLowerCase());
@@ -56,7 +57,7 @@ export function planSweep(elements, choices, parametersOf) {
   const number = chosen || numberNamed(FIRST_VARIED[element.kind]) || numbers[0];
   const { min, max, label } = number.field;
   const [from, to] = suggestedRange(number.field, number.get(element)).map((end) =>
-    Math.min(max, Math.max(min, end)),
+    clamp(end, min, max),
   );
   return {
     element,

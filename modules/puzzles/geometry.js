@@ -1,4 +1,4 @@
-import { between, distance } from "../basics/index.js";
+import { between, distance, sumOf } from "../basics/index.js";
 
 export const isInBox = ({ left, right, bottom, top }, [x, y]) =>
   x >= left && x <= right && y >= bottom && y <= top;
@@ -31,7 +31,7 @@ export function untilOutside(box, points) {
 /** The middles of `count` equal lengths of a polyline. */
 export function evenSamples(points, count) {
   const lengths = points.slice(1).map((point, i) => distance(points[i], point));
-  const step = lengths.reduce((sum, length) => sum + length, 0) / count;
+  const step = sumOf(lengths) / count;
   if (step === 0) return [points[0]];
   const samples = [];
   let ahead = step / 2;

@@ -2,6 +2,7 @@ import {
   distance,
   encloses,
   gapToRun,
+  memoized,
   originOf,
   roundTo,
   segmentsCross,
@@ -22,20 +23,13 @@ const LEAST_GAP_MM = 0.05;
 
 const filled = (corners) => ({ isFilled: true, runs: [[...corners, corners[0]]] });
 
-function measureFootprint(element) {
+/** The room that an element takes up: polylines, and whether they enclose material. */
+const footprintOf = memoized((element) => {
   const runs = worldOutlineOf(element);
   if (shapeOf(element).isBody) return filled(runs[0]);
   if (element.kind !== "source") return { runs };
   return { runs: [...runs, [originOf(element), toWorld(element, [-HOUSING_LENGTH_MM, 0])]] };
-}
-
-const footprints = new WeakMap();
-
-/** The room that an element takes up: polylines, and whether they enclose material. */
-function footprintOf(element) {
-  if (!footprints.has(element)) footprints.set(element, measureFootprint(element));
-  return footprints.get(element);
-}
+});
 
 function areFarApart(a, b, gapMm) {
   const isBeyond = (axis, low, high) =>

@@ -1,4 +1,4 @@
-import { between, gapToRun } from "../basics/index.js";
+import { between, gapToRun, sumOf } from "../basics/index.js";
 import { evenSamples, untilOutside } from "./geometry.js";
 import { segmentEnds, traceBoard } from "./shot.js";
 
@@ -39,7 +39,7 @@ export function predictionOf(puzzle) {
 
 function meanDistance(from, to) {
   const samples = evenSamples(from, SAMPLES);
-  return samples.reduce((sum, point) => sum + gapToRun(point, to), 0) / samples.length;
+  return sumOf(samples, (point) => gapToRun(point, to)) / samples.length;
 }
 
 function starsForDeviation(deviationMm, toleranceMm) {

@@ -1,3 +1,5 @@
+import { sumOf } from "../basics/index.js";
+
 export const MOST_STARS = 3;
 
 const untried = (puzzleId, state) => ({
@@ -32,7 +34,7 @@ export function chapterProgress({ puzzles }, stored) {
   return {
     records,
     solved: records.filter(({ state }) => state === "solved").length,
-    stars: records.reduce((sum, { stars }) => sum + stars, 0),
+    stars: sumOf(records, ({ stars }) => stars),
   };
 }
 

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { memoized } from "../basics/index.js";
 import { ELEMENT_FIELDS, KINDS } from "./kinds.js";
 
 function numberSchema({ label, unit, min, max, minMagnitude = 0, integer }) {
@@ -64,15 +65,14 @@ const SCHEMA_BY_TYPE = {
     ),
 };
 
-const schemas = new WeakMap();
+const schemaOf = memoized((field) => {
+  const schema = SCHEMA_BY_TYPE[field.type](field);
+  return field.nullLabel ? v.nullable(schema) : schema;
+});
 
 /** Valibot's verdict on one field's value: `{success, output, issues}`. */
 export function checkField(field, value) {
-  if (!schemas.has(field)) {
-    const schema = SCHEMA_BY_TYPE[field.type](field);
-    schemas.set(field, field.nullLabel ? v.nullable(schema) : schema);
-  }
-  return v.safeParse(schemas.get(field), value, { abortEarly: true });
+  return v.safeParse(schemaOf(field), value, { abortEarly: true });
 }
 
 /** Why a value does not suit a field, or null when it does. */

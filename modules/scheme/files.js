@@ -1,3 +1,4 @@
+import { sumOf } from "../basics/index.js";
 import { createScheme } from "./defaults.js";
 import { LIMITS, SCHEMA_VERSION } from "./limits.js";
 import { decodeFragment, findFragment } from "./links.js";
@@ -75,7 +76,7 @@ export function parseImport(text) {
   return {
     format,
     schemes: results.map(({ scheme }) => scheme),
-    skipped: results.reduce((sum, { skipped }) => sum + skipped, 0),
+    skipped: sumOf(results, ({ skipped }) => skipped),
   };
 }
 

@@ -1,7 +1,7 @@
 // Rules that tie several props together. Each returns `{field, message}`, or null when all is well.
-import { segmentsCross, triangleArea } from "../basics/index.js";
+import { roundToDigits, segmentsCross, sumOf, triangleArea } from "../basics/index.js";
 
-const mm = (value) => `${Number(value.toPrecision(6))} mm`;
+const mm = (value) => `${roundToDigits(value, 6)} mm`;
 
 export function lensRule({ widthMm, r1Mm, r2Mm, idealFocalMm }) {
   if (idealFocalMm !== null) return null;
@@ -41,7 +41,7 @@ export function polygonRule({ shape, vertices }) {
     edges.some(([c, d], j) => j > i && segmentsCross(a, b, c, d)),
   );
   if (crossed) return { field: "vertices", message: "The outline must not cross itself." };
-  const area = edges.reduce((sum, [a, b]) => sum + triangleArea(vertices[0], a, b), 0);
+  const area = sumOf(edges, ([a, b]) => triangleArea(vertices[0], a, b));
   if (Math.abs(area) < 1e-6) {
     return { field: "vertices", message: "The outline must enclose an area." };
   }

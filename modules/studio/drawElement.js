@@ -1,3 +1,4 @@
+import { spreadOf } from "../basics/index.js";
 import { drawScheme } from "../drawing/index.js";
 import { diffracts, worldOutlineOf } from "../engine/index.js";
 import { createScheme } from "../scheme/index.js";
@@ -27,8 +28,7 @@ export function drawElement(given, { lit, ...picture }) {
   const points = worldOutlineOf(element).flat();
   const [xs, ys] = [0, 1].map((axis) => [0, ...points.map((point) => point[axis])]);
   const middleOf = (values) => (Math.min(...values) + Math.max(...values)) / 2;
-  const sizeOf = (values) => Math.max(...values) - Math.min(...values);
-  const size = Math.max(sizeOf(xs), sizeOf(ys), isSource || lit ? LEAST_LIT_MM : 0);
+  const size = Math.max(spreadOf(xs), spreadOf(ys), isSource || lit ? LEAST_LIT_MM : 0);
   const dial = element.kind === "filter" && element.props.mode !== "band" ? DIAL_POINTS : 0;
   const zoom = (Math.min(picture.width, picture.height) - 2 * MARGIN_POINTS - dial) / size;
   const ahead = isSource && element.props.spreadDeg < 180 ? (0.12 * picture.width) / zoom : 0;

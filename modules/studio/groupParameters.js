@@ -1,9 +1,10 @@
+import { roundToDecimals } from "../basics/index.js";
 import { centreOf, moveItems, turnItems } from "../editing/index.js";
 import { ELEMENT_FIELDS } from "../scheme/index.js";
 
 const CENTRE = ["x", "y"].map((name, axis) => ({
   field: ELEMENT_FIELDS[name],
-  get: (items) => Number(centreOf(items)[axis].toFixed(6)),
+  get: (items) => roundToDecimals(centreOf(items)[axis], 6),
   set(items, value) {
     const shift = centreOf(items).map((now, i) => (i === axis ? value - now : 0));
     return onBoard(moveItems(items, shift), items);

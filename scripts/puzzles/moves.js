@@ -8,6 +8,7 @@ import {
   originOf,
   plus,
   roundTo,
+  sumOf,
   times,
 } from "../../modules/basics/index.js";
 import { outlineOf, worldOutlineOf } from "../../modules/engine/index.js";
@@ -21,7 +22,7 @@ const placed = (piece, [x, y], angleDeg) => ({ ...piece, x, y, angleDeg });
 function pointOnLight(rays, bounds, random) {
   const lengthOf = (i) => Math.min(LONGEST_LEG_MM, distance(...segmentEnds(rays, i)));
   const weights = Array.from(rays.share, (share, i) => Math.sqrt(share * lengthOf(i)));
-  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  const total = sumOf(weights);
   for (;;) {
     let left = random.between(0, total);
     const i = weights.findIndex((weight) => (left -= weight) <= 0);

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { sumOf } from "../../modules/basics/index.js";
 import {
   atBestFocus,
   describePolarization,
@@ -21,7 +22,6 @@ import {
 } from "../support/optics.js";
 import { assertAt, ideal, lit, objectAt } from "./support/bench.js";
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 const beam = (fields) => laser({ rayCount: 11, beamWidthMm: 20, ...fields });
 
 /** The profile on the last of the elements. */
@@ -38,7 +38,7 @@ function focused(...elements) {
 test("an even beam has an even profile, with its centroid and RMS size", () => {
   const { share, centroidMm, spotMm, bins } = profileOn([beam({ y: 4 }), screen("screen")]);
   assertAt([share, centroidMm, spotMm], [1, 4, 2 * Math.sqrt((11 ** 2 - 1) / 12)]);
-  const levels = bins.map(sum).filter((level) => level > 1e-9);
+  const levels = bins.map((shares) => sumOf(shares)).filter((level) => level > 1e-9);
   for (const level of levels) assertNear(level, 1 / levels.length);
   assert.equal(levels.length, (bins.length * 22) / 60);
 });
@@ -49,7 +49,7 @@ test("a shadow stays dark, and so does a screen out of the light", () => {
     slit("wall", { x: -20, count: 0, lengthMm: 7 }),
     screen("screen"),
   ]);
-  assert.equal(sum(bins[bins.length / 2]), 0);
+  assert.equal(sumOf(bins[bins.length / 2]), 0);
   assert.equal(profileOn([laser(), screen("screen", { y: 100 })]), null);
 });
 
@@ -57,7 +57,7 @@ test("a double slit's fringes are λL/d apart, and a grating's orders stay separ
   const red = laser({ wavelengthsNm: [633] });
   const wall = screen("screen", { x: 200, lengthMm: 12 });
   const { bins } = profileOn([red, slit("pair", { count: 2, widthMm: 0.01, pitchMm: 0.05 }), wall]);
-  const levelAt = (mm) => sum(bins[Math.floor(((mm + 6) / 12) * bins.length)]);
+  const levelAt = (mm) => sumOf(bins[Math.floor(((mm + 6) / 12) * bins.length)]);
   const spacing = (633e-6 * 200) / 0.05;
   assert.ok(levelAt(spacing) > 0.7 * levelAt(0));
   assert.ok(levelAt(spacing / 2) < 0.1 * levelAt(0));
@@ -67,7 +67,7 @@ test("a double slit's fringes are λL/d apart, and a grating's orders stay separ
     slit("grating", { count: 50, widthMm: 0.01, pitchMm: 0.05 }),
     wall,
   ]);
-  assert.equal(orders.bins.filter((shares) => sum(shares) > 0).length, 5);
+  assert.equal(orders.bins.filter((shares) => sumOf(shares) > 0).length, 5);
 });
 
 test("a close-up frames the fringes, however long the screen", () => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { runToEnd } from "../../modules/basics/index.js";
 import { sweepPlot } from "../../modules/drawing/index.js";
 import { TRACE_LIMITS } from "../../modules/engine/index.js";
 import {
@@ -32,11 +33,7 @@ import { ideal, lit } from "./support/bench.js";
 function run(parts, choices, onProgress) {
   const elements = parts.map(withDefaults);
   const plan = planSweep(elements, choices, parametersOf);
-  const steps = sweep(elements, plan, onProgress);
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return { elements, plan, points: value };
-  }
+  return { elements, plan, points: runToEnd(sweep(elements, plan, onProgress)) };
 }
 
 function assertCurve({ points }, formula, tolerance) {

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 
 import { source } from "../../app/content/examples/parts.js";
-import { toWorld } from "../../modules/basics/index.js";
+import { sumOf, toWorld } from "../../modules/basics/index.js";
 import { trace } from "../../modules/engine/index.js";
 
 export {
@@ -58,7 +58,7 @@ export const FRAMES = [0, 17, 45, 90, 133.7, 180, 211, 300.01].map((angleDeg, i)
 
 export const headingOf = ({ x1, y1, x2, y2 }) => degrees(Math.atan2(y2 - y1, x2 - x1));
 export const axisCrossingOf = ({ x1, y1, x2, y2 }) => x1 - (y1 * (x2 - x1)) / (y2 - y1);
-export const totalShare = (segments) => segments.reduce((sum, { share }) => sum + share, 0);
+export const totalShare = (segments) => sumOf(segments, ({ share }) => share);
 
 /** The first ray's brightest path, which the tracer lists first. */
 export function mainPath(elements) {
@@ -83,10 +83,7 @@ export function assertBalanced({ power }) {
   const { emitted, ...fates } = power;
   const amounts = Object.values(fates);
   assert.ok(Math.min(...amounts) > -1e-12, `negative power in ${JSON.stringify(power)}`);
-  assertNear(
-    amounts.reduce((sum, amount) => sum + amount),
-    emitted,
-  );
+  assertNear(sumOf(amounts), emitted);
 }
 
 export const inEveryFrame = (elements, check) =>

@@ -1,6 +1,7 @@
 // A reference scene is a JSON file of `elements` and what their trace is `expected` to give.
 import { readdirSync } from "node:fs";
 
+import { sumOf } from "../../modules/basics/index.js";
 import { trace } from "../../modules/engine/index.js";
 import { fixturePath, readFixture } from "./fixtures.js";
 
@@ -18,7 +19,7 @@ export const referenceScenes = () =>
 /** A trace in a few numbers: its first segments, and the mean of all of them weighted by share. */
 export function summaryOf(elements) {
   const { segments, hits, power } = trace(elements);
-  const weighted = (valueOf) => segments.reduce((sum, one) => sum + one.share * valueOf(one), 0);
+  const weighted = (valueOf) => sumOf(segments, (one) => one.share * valueOf(one));
   return {
     segments: segments.length,
     hits: Object.fromEntries(hits.map(({ elementId, intensity }) => [elementId, intensity])),

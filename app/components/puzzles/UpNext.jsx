@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
+import { sumOf } from "../../../modules/basics/index.js";
 import {
   chapterProgress,
   MOST_STARS,
@@ -23,7 +24,7 @@ export default function UpNext({ progress }) {
   const navigation = useNavigation();
   const side = Math.round(0.75 * useTheme().widths.card);
   const totals = chapters.map((chapter) => chapterProgress(chapter, progress));
-  const sum = (name) => totals.reduce((total, chapter) => total + chapter[name], 0);
+  const sum = (name) => sumOf(totals, (chapter) => chapter[name]);
   const next = nextPuzzle(chapters, progress);
 
   return (

@@ -3,6 +3,7 @@
 import {
   distance,
   headingDeg,
+  meanPoint,
   midpoint,
   minus,
   roundTo,
@@ -148,9 +149,7 @@ export const halfRing = (centre, radiusMm, facingDeg, props) =>
 
 /** A medium with the given corners on the board. */
 export function body(corners, props) {
-  const origin = [0, 1].map((axis) =>
-    Math.round(corners.reduce((sum, corner) => sum + corner[axis], 0) / corners.length),
-  );
+  const origin = meanPoint(corners).map(Math.round);
   const vertices = corners.map((corner) => minus(corner, origin).map(tidy));
   return at(part("medium", "Medium", { shape: "polygon", vertices, ...props }), origin);
 }

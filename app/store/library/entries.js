@@ -1,3 +1,4 @@
+import { memoized } from "../../../modules/basics/index.js";
 import { parseScheme, SchemeError } from "../../../modules/scheme/index.js";
 
 const textOr = (value, otherwise) => (typeof value === "string" && value ? value : otherwise);
@@ -36,10 +37,5 @@ function check({ id, text }) {
   }
 }
 
-const contents = new WeakMap();
-
 /** An entry's `{scheme}` or `{problem}`, checked only once asked for, so a long list loads fast. */
-export function contentOf(entry) {
-  if (!contents.has(entry)) contents.set(entry, check(entry));
-  return contents.get(entry);
-}
+export const contentOf = memoized(check);

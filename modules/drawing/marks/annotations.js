@@ -1,4 +1,11 @@
-import { clamp, cornerDeg, headingDeg, RADIANS_PER_DEGREE } from "../../basics/index.js";
+import {
+  clamp,
+  cornerDeg,
+  distance,
+  headingDeg,
+  midpoint,
+  RADIANS_PER_DEGREE,
+} from "../../basics/index.js";
 import { annotationReading, withoutTrailingZeros } from "../../instruments/index.js";
 import { toScreen } from "../frame.js";
 import { roundStep } from "../grid.js";
@@ -20,9 +27,9 @@ export function annotationCaption(annotation, angleUnit) {
 /** Marks at round distances from the ruler's start, along the part of it that shows. */
 function rulerTicks(start, pen, [near, far], frame) {
   const spacing = roundStep(LEAST_TICK_SPACING / frame.zoom) * frame.zoom;
-  const last = facing(start, far).length / spacing;
+  const last = distance(start, far) / spacing;
   const ticks = [];
-  for (let tick = Math.floor(facing(start, near).length / spacing) + 1; tick < last; tick++) {
+  for (let tick = Math.floor(distance(start, near) / spacing) + 1; tick < last; tick++) {
     const size = (tick % 5 === 0 ? 5 : 2.5) * frame.symbolScale;
     ticks.push([pen.at(start, tick * spacing), pen.at(start, tick * spacing, size)]);
   }
@@ -35,7 +42,7 @@ function rulerShapes(ruler, frame) {
   const pen = facing(start, end);
   const shownPart = visiblePart(frame, ...ruler.points);
   const [near, far] = shownPart.length > 0 ? shownPart : [start, end];
-  const middle = [(near[0] + far[0]) / 2, (near[1] + far[1]) / 2];
+  const middle = midpoint(near, far);
   const stop = END_STOP * frame.symbolScale;
   const stops = [start, end].map((point) => [pen.at(point, 0, -stop), pen.at(point, 0, stop)]);
   const stroke = frame.colors.measure;
@@ -81,7 +88,7 @@ export function angleShapes(frame, vertex, { fromDeg, turnDeg, radius, name, col
 function protractorShapes(protractor, frame) {
   const { points } = protractor;
   const [first, vertex, second] = points.map((point) => toScreen(frame, point));
-  const shorterArm = Math.min(facing(vertex, first).length, facing(vertex, second).length);
+  const shorterArm = Math.min(distance(vertex, first), distance(vertex, second));
   const color = frame.colors.measure;
   return [
     polylines(

@@ -1,3 +1,4 @@
+import { distance } from "../../basics/index.js";
 import { findFoci, footOn, pointOn } from "../../instruments/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, polylines, text } from "../shapes.js";
@@ -31,9 +32,7 @@ function focusShapes(foci, frame) {
     .slice(0, MOST_FOCI)
     .flatMap(({ name, at: [x, y] }) => {
       const dot = circle([x, y], 3 * frame.symbolScale, { fill: ink, stroke: ground });
-      const isNamed = named.some(
-        (other) => Math.hypot(other[0] - x, other[1] - y) < TOGETHER_WITHIN,
-      );
+      const isNamed = named.some((other) => distance(other, [x, y]) < TOGETHER_WITHIN);
       if (isNamed || !hasRoomForCaptions(frame)) return [dot];
       named.push([x, y]);
       return [dot, text(frame, [x, y + 13 * frame.textScale], name, { fontSize: 11 })];

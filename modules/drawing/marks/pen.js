@@ -1,4 +1,4 @@
-import { clamp } from "../../basics/index.js";
+import { clamp, distance } from "../../basics/index.js";
 import { toScreen } from "../frame.js";
 import { clip, shown } from "../rays/clip.js";
 import { textBox } from "../shapes.js";
@@ -23,7 +23,7 @@ export const visibleParts = (frame, lines) =>
 
 /** Places points `ahead` of a screen point and to its `left`, facing from `from` to `to`. */
 export function facing(from, to) {
-  const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
+  const length = distance(from, to);
   const dx = length > 0 ? (to[0] - from[0]) / length : 1;
   const dy = length > 0 ? (to[1] - from[1]) / length : 0;
   const at = (point, ahead, left = 0) => [

@@ -1,5 +1,5 @@
-import { between } from "../../basics/index.js";
-import { endOf, oncePerTrace, polarizationFigure, startOf } from "../../instruments/index.js";
+import { between, distance, memoized, middleItem } from "../../basics/index.js";
+import { endOf, polarizationFigure, startOf } from "../../instruments/index.js";
 import { lightColor, mixedRgb } from "../colour.js";
 import { circle, polygons, polylines } from "../shapes.js";
 import { facing, visiblePart } from "./pen.js";
@@ -19,7 +19,7 @@ const DOT = [[[0, 0], [0.2, 0], [0.1, 0.17], [-0.1, 0.17], [-0.2, 0], [-0.1, -0.
 const FURTHEST_ALONG = 90;
 
 /** The bright segments, as lists of those that run side by side from one face to another. */
-const beamsOf = oncePerTrace(({ count, intensity, parent, surface, source, began, wave }) => {
+const beamsOf = memoized(({ count, intensity, parent, surface, source, began, wave }) => {
   const beams = new Map();
   for (let i = 0; i < count && i < MOST_SEGMENTS_READ; i++) {
     if (intensity[i] < FAINTEST_WITH_DIAL) continue;
@@ -52,17 +52,15 @@ function raysOf({ wavelengthNm }, beam) {
   return lists;
 }
 
-const middleOf = (list) => list[list.length >> 1];
-
 export function directionShapes(rays, frame) {
   const heads = new Map();
   const size = 4 * frame.symbolScale;
   for (const beam of beamsOf(rays)) {
-    if (rays.intensity[middleOf(beam)] < FAINTEST_WITH_ARROW) continue;
+    if (rays.intensity[middleItem(beam)] < FAINTEST_WITH_ARROW) continue;
     const all = raysOf(rays, beam);
-    const chosen = all.length > ARROWS_PER_BEAM ? [all[0], middleOf(all), all.at(-1)] : all;
+    const chosen = all.length > ARROWS_PER_BEAM ? [all[0], middleItem(all), all.at(-1)] : all;
     for (const colours of chosen) {
-      const i = middleOf(colours);
+      const i = middleItem(colours);
       const place = placeOn(rays, i, 0.62, frame);
       if (!place) continue;
       const { point, at } = place;
@@ -89,11 +87,11 @@ export function polarizationShapes(rays, frame) {
   const centres = [];
   const figures = [];
   for (const beam of beamsOf(rays)) {
-    const i = middleOf(middleOf(raysOf(rays, beam)));
+    const i = middleItem(middleItem(raysOf(rays, beam)));
     const place = placeOn(rays, i, 0.45, frame);
     if (!place) continue;
     const { point, at } = place;
-    if (centres.some(([x, y]) => Math.hypot(x - point[0], y - point[1]) < 2 * radius)) continue;
+    if (centres.some((centre) => distance(centre, point) < 2 * radius)) continue;
     centres.push(point);
     const stokes = [rays.s1[i], rays.s2[i], rays.s3[i]];
     for (const run of stokes[0] < OUT_OF_BOARD_BELOW ? DOT : polarizationFigure(stokes)) {

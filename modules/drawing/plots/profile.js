@@ -1,3 +1,4 @@
+import { sumOf } from "../../basics/index.js";
 import { lightColor, mixedRgb, VISIBLE_NM, wavelengthRgb } from "../colour.js";
 import { circle, polygons, polyline, polylines } from "../shapes.js";
 import { createChart } from "./chart.js";
@@ -8,8 +9,6 @@ const STRIP = [1.12, 1.45];
 const GAMMA = 0.6;
 const SHADES = 25;
 
-const sumOf = (shares) => shares.reduce((sum, share) => sum + share, 0);
-
 /** The light along a screen: a strip as the eye would see it, over the curve of its brightness. */
 export function profilePlot({ bins, spectrum, rangeMm, centroidMm }, frame) {
   const { colors, pixelRatio } = frame;
@@ -19,13 +18,14 @@ export function profilePlot({ bins, spectrum, rangeMm, centroidMm }, frame) {
     y: { range: [0, STRIP[1]], bare: true },
   });
   const wavelengthsNm = spectrum.map(({ wavelengthNm }) => wavelengthNm);
-  const peak = Math.max(...bins.map(sumOf)) || 1;
+  const totals = bins.map((shares) => sumOf(shares));
+  const peak = Math.max(...totals) || 1;
   // On whole pixels, or a hairline would show between one bar and the next.
   const edge = (bin) => {
     const place = chart.x.place(rangeMm[0] + (bin * (rangeMm[1] - rangeMm[0])) / bins.length);
     return Math.round(place * pixelRatio) / pixelRatio;
   };
-  const levels = bins.map((shares) => sumOf(shares) / peak);
+  const levels = totals.map((total) => total / peak);
   const bar = (bin, low, high) => [
     ...[bin, bin + 1].map((side) => [edge(side), chart.y.place(high)]),
     ...[bin + 1, bin].map((side) => [edge(side), chart.y.place(low)]),

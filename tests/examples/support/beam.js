@@ -1,11 +1,9 @@
 import assert from "node:assert/strict";
 
-import { cosDeg, sinDeg, turnDeg } from "../../../modules/basics/index.js";
+import { cosDeg, sinDeg, spreadOf, sumOf, turnDeg } from "../../../modules/basics/index.js";
 import { polarizationOf } from "../../../modules/engine/index.js";
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
-const mean = (values) => sum(values) / values.length;
-const range = (values) => Math.max(...values) - Math.min(...values);
+const mean = (values) => sumOf(values) / values.length;
 
 export const tanDeg = (degrees) => sinDeg(degrees) / cosDeg(degrees);
 
@@ -17,7 +15,7 @@ function crossingOf(segments) {
     const [a, b] = [-sinDeg(headingDeg), cosDeg(headingDeg)];
     return { a, b, c: a * x1 + b * y1 };
   });
-  const dot = (p, q) => sum(lines.map((line) => line[p] * line[q]));
+  const dot = (p, q) => sumOf(lines.map((line) => line[p] * line[q]));
   const determinant = dot("a", "a") * dot("b", "b") - dot("a", "b") ** 2;
   return {
     x: (dot("a", "c") * dot("b", "b") - dot("b", "c") * dot("a", "b")) / determinant,
@@ -35,16 +33,18 @@ export function beamOf(segments) {
   const turns = segments.map((segment) => turnDeg(first, segment.headingDeg));
   const headingDeg = first + mean(turns);
   const [xs, ys] = [segments.map(({ x2 }) => x2), segments.map(({ y2 }) => y2)];
-  const share = sum(segments.map(({ endShare }) => endShare));
-  const stokes = (name) => sum(segments.map((each) => each[name] * each.endShare)) / share;
+  const share = sumOf(segments.map(({ endShare }) => endShare));
+  const stokes = (name) => sumOf(segments.map((each) => each[name] * each.endShare)) / share;
   return {
     segments,
     headingDeg,
     turnDeg: mean(segments.map((each) => turnDeg(launchOf(each).headingDeg, each.headingDeg))),
-    spreadDeg: range(turns),
-    widthMm: range(segments.map(({ x1, y1 }) => y1 * cosDeg(headingDeg) - x1 * sinDeg(headingDeg))),
+    spreadDeg: spreadOf(turns),
+    widthMm: spreadOf(
+      segments.map(({ x1, y1 }) => y1 * cosDeg(headingDeg) - x1 * sinDeg(headingDeg)),
+    ),
     focus: crossingOf(segments),
-    spot: { x: mean(xs), y: mean(ys), sizeMm: Math.hypot(range(xs), range(ys)) },
+    spot: { x: mean(xs), y: mean(ys), sizeMm: Math.hypot(spreadOf(xs), spreadOf(ys)) },
     share,
     polarization: polarizationOf(stokes("s1"), stokes("s2"), stokes("s3")),
   };
