@@ -71,8 +71,7 @@ test("a sweep is scrubbed with the board following, announced, and shared as CSV
     detector("meter", { x: 50 }),
   ]);
   press("Sweep");
-  press("Vary: X");
-  press("Axis");
+  expectShown("Vary: Axis");
   fireEvent.changeText(screen.getByLabelText("To"), "60");
   press("Run sweep");
   fireEvent.press(await screen.findByText("Export CSV", {}, PATIENCE));

@@ -8,7 +8,7 @@ import { shareAsync } from "expo-sharing";
 import { AppState, Linking, Modal, NativeModules, Platform } from "react-native";
 
 import { createPhoneServices } from "../../app/services/phone/index.js";
-import { encodeFragment } from "../../modules/scheme/index.js";
+import { encodeFragment, parseScheme } from "../../modules/scheme/index.js";
 import { readFixture } from "../support/fixtures.js";
 import { schemeContent } from "../support/schemeContent.js";
 import { layOutBoard } from "./support/board.js";
@@ -74,10 +74,10 @@ test("a picked file is imported, and exported through the system's share sheet",
   await press("Export");
 
   const [uri, options] = shareAsync.mock.lastCall;
-  const exported = JSON.parse(await new File(uri).text());
+  const exported = await new File(uri).text();
   expect(options.mimeType).toBe("application/json");
-  expect(schemeContent(exported)).toEqual(schemeContent(SAMPLE));
-  expect(exported.previewPng).toBe("");
+  expect(schemeContent(parseScheme(exported).scheme)).toEqual(schemeContent(SAMPLE));
+  expect(JSON.parse(exported).previewPng).toBe("");
 
   await press("Share");
   await press(/Copy link/);
