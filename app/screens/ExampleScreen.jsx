@@ -37,6 +37,9 @@ export default function ExampleScreen({ route }) {
                 {example.idea}
               </Text>
               <Note markdown={example.note} />
+              <Text variant="detail" tone="faint" style={styles.topics}>
+                {`Topics: ${example.topics.join(" · ")}`}
+              </Text>
             </View>
           </Column>
           <Button

@@ -8,5 +8,6 @@ export default themedStyles(({ space, widths }) => ({
   readingBelow: { flex: 1.1, width: "100%", maxWidth: widths.column, alignSelf: "center" },
   readingBeside: { width: "42%", maxWidth: widths.dialog + 2 * space.gutter },
   idea: { marginTop: space.xs, marginBottom: space.lg },
+  topics: { marginTop: space.sm },
   open: { marginHorizontal: space.gutter, marginTop: space.sm, marginBottom: space.lg },
 }));

@@ -1,4 +1,4 @@
-import { fold, wordsOf } from "./search.js";
+import { fold, holds, wordsOf } from "./search.js";
 
 /** The order of the catalog and of Studio's row alike. `order` is "category" or "title". */
 export function sortExamples(examples, order) {
@@ -8,8 +8,9 @@ export function sortExamples(examples, order) {
 }
 
 function searchSections(examples, words) {
-  const holdsAll = (text) => words.every((word) => text.includes(word));
-  const card = ({ title, category, idea }) => fold(`${title} ${category} ${idea}`);
+  const holdsAll = (text) => words.every((word) => holds(text, word));
+  const card = ({ title, category, idea, topics }) =>
+    fold([title, category, idea, ...topics].join(" "));
   const best = examples.filter((example) => holdsAll(card(example)));
   const mentioned = examples.filter(
     (example) => !best.includes(example) && holdsAll(`${card(example)} ${fold(example.note)}`),

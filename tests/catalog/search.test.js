@@ -20,6 +20,28 @@ test("search finds a whole category by its name", () => {
   assert.deepEqual(sectionsFor("telescopes")[0].items, telescopes);
 });
 
+test("search knows the syllabus's terms, in British or American spelling", () => {
+  const expected = {
+    "Snell’s law": "glass-block",
+    "total internal reflection": "optical-fibre",
+    "chromatic aberration": "colour-fringes",
+    "beer-lambert": "tinted-liquid",
+    TIR: "critical-angle",
+    diffraction: "grating",
+    myopia: "short-sight",
+    "color fringes": "colour-fringes",
+    fiber: "optical-fibre",
+    polariser: "crossed-polarizers",
+  };
+  for (const [query, id] of Object.entries(expected)) {
+    assert.ok(
+      sectionsFor(query)[0].items.some((example) => example.id === id),
+      query,
+    );
+  }
+  assert.ok(!found("TIR").some(({ id }) => id === "diverging-lens"));
+});
+
 test("search reaches into the notes", () => {
   const [section] = sectionsFor("Bertele");
   assert.equal(section.title, "Mentioned in the note");

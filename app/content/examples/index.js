@@ -40,6 +40,7 @@ export const examples = CATEGORIES.flatMap((category) =>
   title: entry.title,
   category: entry.category,
   idea: entry.idea,
+  topics: entry.topics,
   // Notes are wrapped in their files; a paragraph or a list item is one line here.
   note: entry.note.trim().replace(/([^\n])\n *(?!\n|- |\d\. )/g, "$1 "),
   scheme: schemeOf(entry),

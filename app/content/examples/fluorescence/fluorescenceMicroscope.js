@@ -4,6 +4,7 @@ export default {
   id: "fluorescence-microscope",
   title: "Fluorescence microscope",
   idea: "A dichroic mirror parts the glow from the lamp",
+  topics: ["dichroic mirror", "excitation and emission"],
   elements: [
     source("lamp", {
       x: 70,

@@ -4,6 +4,7 @@ export default {
   id: "glowing-edges",
   title: "Glowing edges",
   idea: "Light born inside a sheet is trapped there",
+  topics: ["total internal reflection (TIR)", "light guide"],
   elements: [
     source("daylight", { y: 48, angleDeg: -90, wavelengthsNm: BLUE }),
     medium("sheet", {

@@ -7,6 +7,7 @@ export default {
   id: "leaf",
   title: "Red glow of a leaf",
   idea: "Chlorophyll takes in blue and gives out red",
+  topics: ["absorption", "chlorophyll fluorescence"],
   elements: [
     source("violet-blue", { x: -64, y: 6, wavelengthsNm: [429] }),
     source("green", { x: -64, y: -14, wavelengthsNm: [545] }),

@@ -7,6 +7,7 @@ export default {
   id: "quinine",
   title: "Glowing quinine",
   idea: "The light that comes out has less energy",
+  topics: ["ultraviolet (UV)", "Stokes shift"],
   elements: [
     source("ultraviolet", { x: -58, wavelengthsNm: [350] }),
     medium("tonic", {

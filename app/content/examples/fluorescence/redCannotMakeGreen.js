@@ -19,6 +19,7 @@ export default {
   id: "red-cannot-make-green",
   title: "Red cannot make green",
   idea: "Only energetic photons can light a dye",
+  topics: ["photon energy", "absorption band"],
   elements: [
     ...row("blue", 30, BLUE),
     wall("divider", { angleDeg: 90, lengthMm: 150 }),

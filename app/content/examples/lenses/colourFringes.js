@@ -10,6 +10,7 @@ export default {
   id: "colour-fringes",
   title: "Curing colour fringes",
   idea: "Flint glass cancels the dispersion of crown",
+  topics: ["chromatic aberration", "achromatic doublet", "Abbe number"],
   elements: [
     source("lower-rays", TWO_WHITE_RAYS),
     source("upper-rays", { ...TWO_WHITE_RAYS, y: 56 }),

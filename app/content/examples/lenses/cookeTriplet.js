@@ -6,6 +6,7 @@ export default {
   id: "cooke-triplet",
   title: "Cooke triplet",
   idea: "Three lenses balance the main aberrations",
+  topics: ["camera lens", "aberrations", "aperture stop"],
   elements: camera(cookeTriplet, {
     widthsMm: [22, 16, 19],
     stop: { widthMm: 11.9, lengthMm: 26 },

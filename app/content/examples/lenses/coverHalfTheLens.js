@@ -6,6 +6,7 @@ export default {
   id: "cover-half-the-lens",
   title: "Cover half the lens",
   idea: "The image dims but stays whole",
+  topics: ["convex lens", "real image", "aperture"],
   elements: [
     source("middle", { ...lampAt(0), wavelengthsNm: GREEN }),
     source("top", { ...lampAt(36), wavelengthsNm: RED }),

@@ -4,6 +4,7 @@ export default {
   id: "diverging-lens",
   title: "Diverging lens",
   idea: "The image is always upright and smaller",
+  topics: ["concave lens", "virtual image", "ray diagram"],
   elements: [
     source("tip", {
       ...fanningFrom([-200, 90], [0, 0], [0, 90]),

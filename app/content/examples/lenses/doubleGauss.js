@@ -6,6 +6,7 @@ export default {
   id: "double-gauss",
   title: "Double Gauss",
   idea: "Symmetry about the stop cancels errors",
+  topics: ["camera lens", "aberrations", "aperture stop"],
   elements: camera(doubleGauss, {
     widthsMm: [58, 50, 41, 41, 43, 48],
     stop: { widthMm: 32.3, lengthMm: 39.6 },

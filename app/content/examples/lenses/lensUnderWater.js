@@ -7,6 +7,7 @@ export default {
   id: "lens-under-water",
   title: "A lens under water",
   idea: "Contrast of index does the bending",
+  topics: ["refractive index", "lensmaker's equation", "focal length"],
   elements: [
     source("wet-beam", { ...BEAM, wavelengthsNm: GREEN }),
     source("dry-beam", { ...BEAM, y: 170, wavelengthsNm: YELLOW }),

@@ -4,6 +4,7 @@ export default {
   id: "magnifying-glass",
   title: "Magnifying glass",
   idea: "Inside the focal length, the image is virtual",
+  topics: ["convex lens", "virtual image", "ray diagram", "magnifier"],
   elements: [
     source("tip", {
       ...fanningFrom([-41.6667, 24], [0, 0], [0, 48]),

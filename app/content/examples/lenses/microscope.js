@@ -6,6 +6,7 @@ export default {
   id: "microscope",
   title: "Microscope",
   idea: "Two magnifications multiply",
+  topics: ["compound microscope", "objective and eyepiece", "magnification"],
   elements: [
     source("left-speck", { ...speckAt(-1), wavelengthsNm: RED }),
     source("right-speck", { ...speckAt(1), wavelengthsNm: BLUE }),

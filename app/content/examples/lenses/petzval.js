@@ -6,6 +6,7 @@ export default {
   id: "petzval",
   title: "Petzval lens",
   idea: "A sharp centre on a curved field",
+  topics: ["camera lens", "field curvature"],
   elements: camera(petzval, {
     widthsMm: [54.5, 54.5, 39, 39],
     sensorMm: 64,

@@ -4,6 +4,7 @@ export default {
   id: "real-image",
   title: "A real image",
   idea: "Rays from one point meet again",
+  topics: ["convex lens", "thin lens equation", "ray diagram", "magnification"],
   elements: [
     source("tip", {
       ...fanningFrom([-150, 80], [0, -75], [0, 80]),

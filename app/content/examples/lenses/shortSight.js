@@ -22,6 +22,7 @@ export default {
   id: "short-sight",
   title: "Short sight and glasses",
   idea: "Glasses bring the horizon within reach",
+  topics: ["the eye", "myopia or nearsightedness", "concave lens"],
   elements: [
     source("aided-light", { ...FAR_LIGHT, wavelengthsNm: GREEN }),
     source("bare-light", { ...FAR_LIGHT, y: 110, wavelengthsNm: YELLOW }),

@@ -6,6 +6,7 @@ export default {
   id: "sonnar",
   title: "Sonnar",
   idea: "High speed with only six air faces",
+  topics: ["camera lens", "f-number", "anti-reflection coating"],
   elements: camera(sonnarF2, {
     widthsMm: [57, 50, 47, 44, 33, 33],
     stop: { widthMm: 30, lengthMm: 33.5 },

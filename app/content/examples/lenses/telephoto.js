@@ -9,6 +9,7 @@ export default {
   id: "telephoto",
   title: "Telephoto",
   idea: "A lens shorter than its focal length",
+  topics: ["camera lens", "focal length", "principal planes"],
   elements: [
     ...camera(telephoto, {
       widthsMm: [25, 25, 22, 24, 24],

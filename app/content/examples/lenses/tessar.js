@@ -8,6 +8,7 @@ export default {
   id: "tessar",
   title: "Tessar",
   idea: "A cemented rear pair improves the field",
+  topics: ["camera lens", "cemented doublet", "field curvature"],
   elements: camera(tessar, {
     widthsMm: [22, 16, 19, 19],
     stop: { widthMm: 12, lengthMm: 26 },

@@ -7,6 +7,7 @@ export default {
   id: "which-way-round",
   title: "Which way round?",
   idea: "Sharing the bend cuts spherical aberration",
+  topics: ["spherical aberration", "plano-convex lens"],
   elements: [
     source("upper-beam", { ...BEAM, wavelengthsNm: GREEN }),
     source("lower-beam", { ...BEAM, y: -50, wavelengthsNm: ORANGE }),

@@ -4,6 +4,7 @@ export default {
   id: "concave-mirror",
   title: "Concave mirror",
   idea: "The focus lies half way to the centre",
+  topics: ["law of reflection", "spherical mirror", "focal length"],
   elements: [
     source("tip", {
       ...fanningFrom([-300, 44], [0, -44], [0, 44]),

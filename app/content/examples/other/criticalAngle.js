@@ -8,6 +8,7 @@ export default {
   id: "critical-angle",
   title: "Critical angle",
   idea: "Refraction has a limit",
+  topics: ["total internal reflection (TIR)", "Snell's law"],
   elements: [
     rayAt("borderline", 41, GREEN),
     rayAt("steep", 22, RED),

@@ -4,6 +4,7 @@ export default {
   id: "double-slit",
   title: "Double slit",
   idea: "Where rays give way to waves",
+  topics: ["Young's experiment", "interference", "diffraction"],
   elements: [
     source("first-laser", { x: -30, y: 50, wavelengthsNm: [633] }),
     source("second-laser", { x: -30, y: -30, wavelengthsNm: [633] }),

@@ -4,6 +4,7 @@ export default {
   id: "glass-block",
   title: "Glass block",
   idea: "The ray steps sideways without turning",
+  topics: ["refraction", "Snell's law", "lateral displacement"],
   elements: [
     source("laser", { x: -40, wavelengthsNm: RED }),
     medium("block", { y: 3, angleDeg: 45, widthMm: 56 }),

@@ -5,6 +5,7 @@ export default {
   id: "grating",
   title: "Grating",
   idea: "Fine lines bend red more than blue",
+  topics: ["diffraction", "interference", "grating equation"],
   elements: [
     source("lamp", { x: -40, wavelengthsNm: WHITE_LIGHT_NM }),
     slit("grating", { count: 600, pitchMm: 0.0016667, widthMm: 0.00083 }),

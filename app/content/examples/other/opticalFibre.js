@@ -4,6 +4,7 @@ export default {
   id: "optical-fibre",
   title: "Optical fibre",
   idea: "Only a narrow cone of light is guided",
+  topics: ["total internal reflection (TIR)", "numerical aperture"],
   elements: [
     source("guided", { ...aimedAt([0, 0], 14, 36), wavelengthsNm: GREEN }),
     source("too-steep", { ...aimedAt([0, 0], -24, 36), wavelengthsNm: RED }),

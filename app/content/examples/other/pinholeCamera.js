@@ -15,6 +15,7 @@ export default {
   id: "pinhole-camera",
   title: "Pinhole camera",
   idea: "Straight rays turn the picture over",
+  topics: ["camera obscura", "rectilinear propagation"],
   elements: [
     lamp("red", 60, RED),
     lamp("yellow", 30, YELLOW),

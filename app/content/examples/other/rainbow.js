@@ -5,6 +5,7 @@ export default {
   id: "rainbow",
   title: "Rainbow",
   idea: "Rays bunch up at one extreme angle",
+  topics: ["dispersion", "refraction", "atmospheric optics"],
   elements: [
     source("sunbeam", {
       ...aimedAt(along([0, 0], 70, 34.4), -20, 90),

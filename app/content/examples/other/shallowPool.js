@@ -4,6 +4,7 @@ export default {
   id: "shallow-pool",
   title: "Shallow pool",
   idea: "Water is deeper than it looks",
+  topics: ["refraction", "apparent depth", "virtual image"],
   elements: [
     source("coin", { y: -100, angleDeg: 90, wavelengthsNm: YELLOW, rayCount: 4, spreadDeg: 24 }),
     medium("pool", { y: -54, thicknessMm: 170, widthMm: 108, glass: glass("water") }),

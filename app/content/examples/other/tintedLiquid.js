@@ -10,6 +10,7 @@ export default {
   id: "tinted-liquid",
   title: "Tinted liquid",
   idea: "Equal layers take equal fractions",
+  topics: ["absorption", "Beer–Lambert law"],
   elements: [
     ...row("near", 12, 10),
     ...row("middle", 4, 20),

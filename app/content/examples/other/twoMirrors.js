@@ -4,6 +4,7 @@ export default {
   id: "two-mirrors",
   title: "Two mirrors",
   idea: "Images have images of their own",
+  topics: ["law of reflection", "plane mirror", "virtual image"],
   elements: [
     source("candle", { y: 50, angleDeg: 10, wavelengthsNm: YELLOW, rayCount: 18, spreadDeg: 360 }),
     mirror("right-mirror", {

@@ -23,6 +23,7 @@ export default {
   id: "brewster",
   title: "Brewster's angle",
   idea: "One polarization does not reflect at all",
+  topics: ["polarization by reflection", "Fresnel equations"],
   elements: [
     ...rayAt("in-plane", [-24, 0], { wavelengthsNm: RED }),
     ...rayAt("out-of-plane", [24, 0], { wavelengthsNm: GREEN, polAngleDeg: 90 }),

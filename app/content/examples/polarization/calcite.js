@@ -4,6 +4,7 @@ export default {
   id: "calcite",
   title: "Calcite's double image",
   idea: "One ray goes in, and two come out",
+  topics: ["birefringence", "double refraction"],
   elements: [
     source("lamp", { x: -88, wavelengthsNm: GREEN }),
     crystal("calcite", { thicknessMm: 130, widthMm: 90 }),

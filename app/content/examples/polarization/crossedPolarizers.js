@@ -11,6 +11,7 @@ export default {
   id: "crossed-polarizers",
   title: "Crossed polarizers",
   idea: "What gets through depends on the angle",
+  topics: ["Malus's law", "polarizer and analyzer"],
   elements: [...row("crossed", 40, 90), ...row("slanted", 0, 60), ...row("parallel", -40, 0)],
   annotations: [
     label("Crossed", [68, 54]),

@@ -8,6 +8,7 @@ export default {
   id: "fresnel-rhomb",
   title: "Fresnel rhomb",
   idea: "Total reflection shifts the phase",
+  topics: ["circular polarization", "total internal reflection (TIR)"],
   elements: [
     source("laser", {
       x: -62,

@@ -8,6 +8,7 @@ export default {
   id: "glan-prism",
   title: "Glan prism",
   idea: "Total reflection picks one ray of the two",
+  topics: ["birefringence", "total internal reflection (TIR)"],
   elements: [
     source("lamp", { x: -56, wavelengthsNm: ORANGE }),
     crystal("front-wedge", { ...WEDGE, x: -1 }),

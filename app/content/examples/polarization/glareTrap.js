@@ -12,6 +12,7 @@ export default {
   id: "glare-trap",
   title: "Glare trap",
   idea: "Circular light cannot get back out",
+  topics: ["circular polarization", "quarter-wave plate"],
   elements: [
     ...row("trap", 32),
     wavePlate("plate", { x: -30, y: 32, axisDeg: 45, lengthMm: 30 }),

@@ -12,6 +12,7 @@ export default {
   id: "half-wave-plate",
   title: "Half-wave plate",
   idea: "Turning polarization without losing light",
+  topics: ["linear polarization", "birefringence", "retarder"],
   elements: [
     source("turned", { ...LASER, y: 28 }),
     source("filtered", { ...LASER, y: -28 }),

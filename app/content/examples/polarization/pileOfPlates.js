@@ -4,6 +4,7 @@ export default {
   id: "pile-of-plates",
   title: "Pile of plates",
   idea: "Plain glass can polarize, a little at a time",
+  topics: ["Brewster's angle", "Fresnel equations"],
   elements: [
     source("lamp", { x: -72, wavelengthsNm: GREEN }),
     ...[-24, -8, 8, 24].map((x, i) =>

@@ -4,6 +4,7 @@ export default {
   id: "quarter-wave-plate",
   title: "Quarter-wave plate",
   idea: "Straight vibrations become circular",
+  topics: ["circular polarization", "birefringence", "retarder"],
   elements: [
     source("laser", {
       x: -48,

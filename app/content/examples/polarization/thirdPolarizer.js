@@ -4,6 +4,7 @@ export default {
   id: "third-polarizer",
   title: "The third polarizer",
   idea: "Adding a filter lets more light through",
+  topics: ["Malus's law", "three polarizers"],
   elements: [
     source("lamp", { x: -80, wavelengthsNm: CYAN, rayCount: 6, beamWidthMm: 55 }),
     polarizer("first", { x: -40, lengthMm: 72 }),

@@ -8,6 +8,7 @@ export default {
   id: "wollaston",
   title: "Wollaston prism",
   idea: "Crossed wedges part the polarizations",
+  topics: ["birefringence", "polarizing beam splitter"],
   elements: [
     source("lamp", { x: -46, wavelengthsNm: YELLOW }),
     crystal("front-wedge", { ...WEDGE, x: -10, axisDeg: 90 }),

@@ -4,6 +4,7 @@ export default {
   id: "binocular-prism",
   title: "Binocular prism",
   idea: "Total reflection needs no silver",
+  topics: ["total internal reflection (TIR)", "Porro prism"],
   elements: [
     source("top-ray", { x: -60, y: 30, wavelengthsNm: RED }),
     source("middle-ray", { x: -60, y: 21, wavelengthsNm: GREEN }),

@@ -17,6 +17,7 @@ export default {
   id: "diamond",
   title: "Why diamonds sparkle",
   idea: "A high index traps light",
+  topics: ["total internal reflection (TIR)", "critical angle", "refractive index"],
   elements: [
     source("right-lamp", { ...OVERHEAD, x: -8 }),
     source("left-lamp", { ...OVERHEAD, x: -78, wavelengthsNm: [460, 535, 635] }),

@@ -12,6 +12,7 @@ export default {
   id: "direct-vision",
   title: "Direct-vision pair",
   idea: "A spectrum without a bend",
+  topics: ["dispersion", "Amici prism", "spectroscope"],
   elements: [
     source("upper-lamp", { x: -72, y: 44, wavelengthsNm: WHITE_LIGHT_NM }),
     source("lower-lamp", { x: -72, y: -4.5, wavelengthsNm: WHITE_LIGHT_NM }),

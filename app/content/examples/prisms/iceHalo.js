@@ -12,6 +12,7 @@ export default {
   id: "ice-halo",
   title: "Ice halo",
   idea: "Light piles up at minimum deviation",
+  topics: ["sundogs", "refraction", "atmospheric optics"],
   elements: [
     source("sun", { x: -60, y: 7.5, wavelengthsNm: WHITE_LIGHT_NM, rayCount: 5, beamWidthMm: 100 }),
     iceCrystal("ice-1", { x: 36, y: 50, angleDeg: 3 }),

@@ -8,6 +8,7 @@ export default {
   id: "minimum-deviation",
   title: "Minimum deviation",
   idea: "The symmetric path bends least",
+  topics: ["refraction", "Snell's law", "refractive index"],
   elements: [
     source("middle-ray", { x: -40, y: 8, wavelengthsNm: YELLOW }),
     source("upper-ray", { x: 0, y: 52, wavelengthsNm: YELLOW }),

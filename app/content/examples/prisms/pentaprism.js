@@ -22,6 +22,7 @@ export default {
   id: "pentaprism",
   title: "Pentaprism",
   idea: "Two reflections ignore a tilt",
+  topics: ["law of reflection", "constant deviation"],
   elements: [
     source("level-ray", { x: -48, wavelengthsNm: GREEN }),
     source("tilted-ray", { x: 62, wavelengthsNm: RED }),

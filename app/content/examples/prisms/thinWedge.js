@@ -9,6 +9,7 @@ export default {
   id: "thin-wedge",
   title: "Thin wedge",
   idea: "Twice the wedge gives twice the bend",
+  topics: ["refraction", "small-angle deviation"],
   elements: [
     ...row("thin", 0, 4),
     ...row("double", -32, 8),

@@ -7,6 +7,7 @@ export default {
   id: "undoing-a-prism",
   title: "Undoing a prism",
   idea: "A reversed twin makes the colours parallel",
+  topics: ["dispersion", "recombining a spectrum"],
   elements: [
     source("lamp", { x: -50, y: 14, wavelengthsNm: WHITE_LIGHT_NM }),
     prism("first", { ...DENSE_FLINT, angleDeg: -34 }),

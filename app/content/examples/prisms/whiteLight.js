@@ -5,6 +5,7 @@ export default {
   id: "white-light",
   title: "White light",
   idea: "The index of glass depends on colour",
+  topics: ["dispersion", "spectrum", "refraction"],
   elements: [
     source("lamp", { ...aimedAt([-12, 9], 14.1, 34), wavelengthsNm: WHITE_LIGHT_NM }),
     prism("prism", { angleDeg: -10, sideMm: 54, glass: glass("f2"), coated: true }),

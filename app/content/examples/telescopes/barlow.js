@@ -13,6 +13,7 @@ export default {
   id: "barlow",
   title: "Barlow lens",
   idea: "A diverging lens stretches the focus",
+  topics: ["concave lens", "focal length"],
   elements: [
     ...telescope("long", 0),
     lens("barlow", { x: 100, widthMm: 46, idealFocalMm: -100 }),

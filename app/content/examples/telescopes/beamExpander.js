@@ -4,6 +4,7 @@ export default {
   id: "beam-expander",
   title: "Beam expander",
   idea: "A telescope run backwards",
+  topics: ["laser", "collimation", "afocal system"],
   elements: [
     source("laser", { x: -40, wavelengthsNm: [633], rayCount: 9, beamWidthMm: 20 }),
     lens("small-lens", { widthMm: 36, idealFocalMm: 25 }),

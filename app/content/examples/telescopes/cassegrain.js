@@ -4,6 +4,7 @@ export default {
   id: "cassegrain",
   title: "Cassegrain",
   idea: "A long focus in a short tube",
+  topics: ["reflector", "convex mirror", "hyperbolic mirror"],
   elements: [
     source("star", { x: -185, wavelengthsNm: CYAN, rayCount: 14, beamWidthMm: 143 }),
     mirror("primary", {

@@ -4,6 +4,7 @@ export default {
   id: "galileo",
   title: "Galileo's telescope",
   idea: "A diverging eyepiece keeps the view upright",
+  topics: ["Galilean refractor", "angular magnification", "concave lens"],
   elements: [
     source("centre-star", { x: -40, wavelengthsNm: GREEN, rayCount: 5, beamWidthMm: 96 }),
     source("high-star", {

@@ -4,6 +4,7 @@ export default {
   id: "gregorian",
   title: "Gregorian",
   idea: "An ellipse relays one focus to the other",
+  topics: ["reflector", "concave mirror", "elliptical mirror"],
   elements: [
     source("star", { x: -285, wavelengthsNm: GREEN, rayCount: 12, beamWidthMm: 165 }),
     mirror("primary", { lengthMm: 180, curvatureMm: -400, conic: -1, opaqueBack: true }),

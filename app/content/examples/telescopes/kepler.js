@@ -4,6 +4,7 @@ export default {
   id: "kepler",
   title: "Kepler's telescope",
   idea: "A telescope magnifies angles",
+  topics: ["astronomical refractor", "angular magnification", "convex lenses"],
   elements: [
     source("centre-star", { x: -50, wavelengthsNm: YELLOW, rayCount: 5, beamWidthMm: 120 }),
     source("high-star", {

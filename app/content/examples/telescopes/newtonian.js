@@ -4,6 +4,7 @@ export default {
   id: "newtonian",
   title: "Newtonian",
   idea: "A flat mirror moves the focus and nothing else",
+  topics: ["reflector", "parabolic mirror"],
   elements: [
     source("moon-top", {
       ...aimedAt([0, 0], -0.25, 640),

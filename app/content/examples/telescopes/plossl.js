@@ -8,6 +8,7 @@ export default {
   id: "plossl",
   title: "Plössl eyepiece",
   idea: "Two doublets face each other",
+  topics: ["eyepiece", "cemented doublet"],
   elements: [
     source("centre-star", { ...starImage(0), wavelengthsNm: GREEN }),
     source("upper-star", { ...starImage(8), wavelengthsNm: RED }),

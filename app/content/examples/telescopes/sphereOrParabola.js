@@ -8,6 +8,7 @@ export default {
   id: "sphere-or-parabola",
   title: "Sphere or parabola",
   idea: "Only the parabola focuses a star exactly",
+  topics: ["spherical aberration", "parabolic mirror"],
   elements: [
     source("left-star", { ...STARLIGHT, wavelengthsNm: ORANGE }),
     source("right-star", { ...STARLIGHT, x: 1350, wavelengthsNm: CYAN }),
