@@ -100,6 +100,18 @@ test("a piece dragged out of the toolkit is kept through a reload, and can be ta
   await expect(tool(page, 0)).toHaveAccessibleName("Mirror, 0 left");
 });
 
+test("a mouse drags one piece at a time out of the toolkit", async ({ page }) => {
+  await openPuzzle(page, second);
+  const { x, y } = await pagePoint(page, [60, 35]);
+  await tool(page, 0).hover();
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: 6 });
+  await page.mouse.up();
+  await expect(tool(page, 0)).toHaveAccessibleName("Mirror, 2 left");
+  await button(page, "Undo").click();
+  await expect(tool(page, 0)).toHaveAccessibleName("Mirror, 3 left");
+});
+
 test("a piece dropped on a target is moved aside, with the reason", async ({ page }) => {
   const [{ x, y, radiusMm }] = first.targets;
   await openPuzzle(page, first);

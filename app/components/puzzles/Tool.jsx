@@ -19,7 +19,13 @@ export default function Tool({ label, sample, left, onPress, onPull }) {
   const { sizes } = useTheme();
   const slot = useRef(null);
   useNoFling(slot);
-  const getOnPull = useLatest(onPull);
+  // A mouse ends its drag with a click on the tool, which must not place a second piece.
+  const isPulled = useRef(false);
+  const getOnPull = useLatest((phase, point) => {
+    if (phase === "start") isPulled.current = true;
+    else if (phase !== "move") setTimeout(() => (isPulled.current = false));
+    onPull(phase, point);
+  });
   const pull = useMemo(() => {
     const report = (phase, event) => getOnPull()(phase, [event.absoluteX, event.absoluteY]);
     return Gesture.Pan()
@@ -37,7 +43,7 @@ export default function Tool({ label, sample, left, onPress, onPull }) {
         <Touchable
           aria-label={`${label}, ${left} left`}
           disabled={left === 0}
-          onPress={onPress}
+          onPress={() => isPulled.current || onPress()}
           style={styles.tool}
         >
           <ElementPicture element={sample} width={sizes.touch} height={sizes.touch - 6} />
