@@ -74,7 +74,7 @@ export default function Board({
         role="img"
         aria-label={`Board with ${count} ${count === 1 ? "element" : "elements"}`}
         tabIndex={0}
-        style={styles.board}
+        style={[styles.board, !frame && styles.unmeasured]}
         onLayout={(event) => camera.resize(event.nativeEvent.layout, controller.isHeld())}
       >
         {frame && (
