@@ -10,6 +10,7 @@ import {
   plus,
   roundTo,
   times,
+  toWorld,
 } from "../basics/index.js";
 import { fromScreen, gridStepMm, isOnScreen, toScreen } from "../drawing/index.js";
 import { beamAxes, centreOf, moveItems, wrapDeg } from "../editing/index.js";
@@ -21,6 +22,8 @@ const SHRINKAGES = [0.5, 0.25, 0.1];
 const USUAL_VIEW_MM = 300;
 const SPACING_MM = 40;
 const EDGE_POINTS = 36;
+
+const tidied = (mm) => roundTo(mm, 1e-6);
 
 const alone = (element) => ({ elements: [element], annotations: [] });
 
@@ -96,8 +99,14 @@ function stretchesByPromise(elements) {
     if (goesOn) beams.at(-1).unshift(stretch);
     else beams.push([stretch]);
   }
+  if (beams.length === 0) return [];
+  // Every beam that passes through a thick body counts as near as the next, so the brightest leads.
+  const last = elements.at(-1);
+  const girth = Math.min(...boundsOf(alone(last)).map(([low, high]) => (high - low) / 2));
   const gapOf = (beam) =>
-    Math.round(gapToRun(originOf(elements.at(-1)), [beam[0].to, ...beam.map(({ from }) => from)]));
+    Math.round(
+      Math.max(girth, gapToRun(originOf(last), [beam[0].to, ...beam.map(({ from }) => from)])),
+    );
   return beams.sort((a, b) => gapOf(a) - gapOf(b)).flat();
 }
 
@@ -114,7 +123,7 @@ function placesAlong({ from, to }, frame) {
     .map((offset) => {
       const gridLine = roundTo([frame.cx, frame.cy][lead], step) + offset;
       const along = (gridLine - from[lead]) / unit[lead];
-      return { along, point: plus(from, times(unit, along)).map((mm) => roundTo(mm, 1e-6)) };
+      return { along, point: plus(from, times(unit, along)).map(tidied) };
     })
     .filter(({ along }) => along >= spacing / 2 && along < length)
     .filter(({ along, point }) => isInView(frame, point) || (mayOverrun && along <= 1.5 * spacing))
@@ -128,11 +137,11 @@ function shrunk(element, factor) {
   const scaled = Object.entries(KINDS[kind].fields).map(([name, { type, unit }]) => {
     const value = props[name];
     if (type === "vertices")
-      return [name, value.map((vertex) => vertex.map((mm) => roundTo(mm * factor, 1e-6)))];
+      return [name, value.map((vertex) => vertex.map((mm) => tidied(mm * factor)))];
     const isSize = unit === "mm" && value !== null && (!keepsOpenings || name === "lengthMm");
-    return [name, isSize ? roundTo(value * factor, 1e-6) : value];
+    return [name, isSize ? tidied(value * factor) : value];
   });
-  return { ...element, props: Object.fromEntries(scaled) };
+  return { ...element, y: element.y * factor, props: Object.fromEntries(scaled) };
 }
 
 /** The element, and smaller ones for a bench like a camera lens, where it would dwarf the rest. */
@@ -150,7 +159,8 @@ function onBeam(element, elements, isClear, frame) {
     const heading = roundTo(headingDeg(stretch.from, stretch.to), 1e-4);
     const places = placesAlong(stretch, frame);
     for (const sized of sizes) {
-      const turned = alone({ ...sized, angleDeg: wrapDeg(element.angleDeg + heading) });
+      const [x, y] = toWorld({ x: 0, y: 0, angleDeg: heading }, [0, sized.y]).map(tidied);
+      const turned = alone({ ...sized, x, y, angleDeg: wrapDeg(element.angleDeg + heading) });
       const place = places.find(isClear(turned));
       if (place) return moveItems(turned, place);
     }
@@ -158,13 +168,21 @@ function onBeam(element, elements, isClear, frame) {
   return null;
 }
 
+function underSources({ props }, elements, { zoom }) {
+  const sources = elements.filter(({ kind }) => kind === "source");
+  if (sources.length === 0) return null;
+  const [, [bottom]] = boundsOf({ elements: sources, annotations: [] });
+  return bottom - props.beamWidthMm / 2 - gridStepMm(zoom);
+}
+
 /** A preset's element on the beam after what is there, or else in a clear place in view. */
 export function placeElement(element, elements, frame) {
   const isSource = element.kind === "source";
   const [left] = fromScreen(frame, [Math.max(EDGE_POINTS, frame.width / 8), 0]);
-  // A source starts at the left, level with what it is to shine on.
-  const level = elements.find((other) => isInView(frame, originOf(other)))?.y ?? frame.cy;
-  const wanted = [isSource ? left : frame.cx, level];
+  const seen = elements.filter((other) => isInView(frame, originOf(other)));
+  // A source starts at the left: level with what it is to shine on, or under the other sources.
+  const level = seen[0]?.y ?? frame.cy;
+  const wanted = isSource ? [left, underSources(element, seen, frame) ?? level] : [frame.cx, level];
   const isClear = clearOf(elements, frame);
   const placed =
     (!isSource && onBeam(element, elements, isClear, frame)) ||

@@ -8,7 +8,7 @@ const lens = (r1Mm, r2Mm, thicknessMm) => ({ ...CROWN, coated: true, r1Mm, r2Mm,
 
 const crystal = (name) => ({ ...NAMED_CRYSTALS[name], thicknessMm: 40, widthMm: 30 });
 
-// Each preset is its props, and an `angleDeg` against the beam on which it lands.
+// Each preset is its props, with an `angleDeg` against the beam on which it lands and a `y` across it.
 const TABLE = {
   source: {
     Laser: NAMED_LIGHTS.Green,
@@ -35,7 +35,8 @@ const TABLE = {
     Eyepiece: { ...lens(20, -20, 5), widthMm: 18 },
   },
   prism: {
-    Equilateral: { ...NAMED_GLASSES.F2, angleDeg: -25 },
+    // The beam meets the middle of a face; aimed at the centre, it would split on a corner.
+    Equilateral: { ...NAMED_GLASSES.F2, angleDeg: -25, y: -10 },
     "Right-angle": { ...CROWN, apexDeg: 90, angleDeg: 45, sideMm: 45 },
     Wedge: { ...CROWN, apexDeg: 15 },
   },
@@ -74,9 +75,9 @@ const TABLE = {
 export const PRESETS = Object.fromEntries(
   Object.entries(TABLE).map(([kind, presets]) => [
     kind,
-    Object.entries(presets).map(([name, { angleDeg, ...props }]) => ({
+    Object.entries(presets).map(([name, { y, angleDeg, ...props }]) => ({
       name,
-      element: withDefaults({ id: name, kind, angleDeg, props }),
+      element: withDefaults({ id: name, kind, y, angleDeg, props }),
     })),
   ]),
 );
