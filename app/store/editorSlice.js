@@ -1,5 +1,6 @@
 import { createSelector, createSlice, original } from "@reduxjs/toolkit";
 
+import { sameData } from "../../modules/basics/index.js";
 import { LIMITS } from "../../modules/scheme/index.js";
 import * as History from "./history.js";
 
@@ -86,7 +87,7 @@ export const editorSlice = createSlice({
     },
     selected(editor, { payload: ids }) {
       const { selection, history } = original(editor);
-      if (History.sameData(selection, ids)) return;
+      if (sameData(selection, ids)) return;
       editor.selection = ids;
       editor.history = History.endRun(history);
     },
@@ -150,7 +151,7 @@ export const selectOpenings = (state) => state.editor.openings;
 /** Whether leaving would lose work. */
 export const selectHasChanges = createSelector(
   [(state) => state.editor.baseline, selectName, selectContent],
-  (baseline, name, content) => content !== null && !History.sameData(baseline, { name, content }),
+  (baseline, name, content) => content !== null && !sameData(baseline, { name, content }),
 );
 
 /** Whether the library holds the scheme just as it stands. */

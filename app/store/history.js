@@ -1,15 +1,8 @@
 // An undo history of any immutable, JSON-like value. Every function is pure. In a Redux Toolkit
 // reducer, hand them `original(draft)` rather than the draft.
+import { sameData } from "../../modules/basics/index.js";
 
 const MAX_STEPS = 1000;
-
-/** Deep equality, which is quick for values that share most of their parts. */
-export function sameData(a, b) {
-  if (a === b) return true;
-  if (!a || !b || typeof a !== "object" || typeof b !== "object") return false;
-  const keys = Object.keys(a);
-  return keys.length === Object.keys(b).length && keys.every((key) => sameData(a[key], b[key]));
-}
 
 export const createHistory = (present) => ({
   past: [],

@@ -1,6 +1,7 @@
 // Numbers, lists and plane geometry, for every other module. Points are [x, y], and angles are
 // degrees, counter-clockwise from +x.
 export { cosDeg, RADIANS_PER_DEGREE, sinDeg, turnDeg } from "./angles.js";
+export { sameData, withValueAt } from "./data.js";
 export { groupBy, middleItem, nearest, spreadOf, sumOf } from "./lists.js";
 export { clamp, remainder, roundTo, roundToDecimals, roundToDigits } from "./numbers.js";
 export {

@@ -4,7 +4,7 @@ import { findProblem } from "../scheme/index.js";
 import { findBundles, waistOf } from "./bundles.js";
 import { firstSource } from "./foci.js";
 import { lensReport } from "./lensReport.js";
-import { across, along, axisOf, pointOn } from "./lines.js";
+import { across, along, axisOf, pointOn } from "./axes.js";
 import { isTarget } from "./spot.js";
 
 /** A focus that gathers less than this part of what the best one does is made by stray rays. */

@@ -1,5 +1,5 @@
 import { BEGAN, ENDED } from "../engine/index.js";
-import { pointOn } from "./lines.js";
+import { pointOn } from "./axes.js";
 
 const FAINTEST = 0.02;
 const PARALLEL_BELOW = 1e-7;

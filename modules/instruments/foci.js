@@ -1,7 +1,7 @@
 import { toWorld } from "../basics/index.js";
 import { LINE_NM } from "../materials/index.js";
 import { createBench, halfThickness, isGlass, paraxialFocus, reversed } from "./bench.js";
-import { across, along, axisOf } from "./lines.js";
+import { across, along, axisOf } from "./axes.js";
 
 const TILT_TOLERANCE = Math.sin(Math.PI / 360);
 const DECENTRE_TOLERANCE = 0.01;

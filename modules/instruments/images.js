@@ -2,7 +2,7 @@ import { distance, memoized } from "../basics/index.js";
 import { ENDED } from "../engine/index.js";
 import { LINE_NM } from "../materials/index.js";
 import { findBundles, meanAxis, waistOf } from "./bundles.js";
-import { across, along, axisOf, footOn, pointOn } from "./lines.js";
+import { across, along, axisOf, footOn, pointOn } from "./axes.js";
 import { endOf, startOf } from "./paths.js";
 
 const MOST_OBJECTS = 6;

@@ -2,9 +2,9 @@
 // engine's traceRays gives. docs/instruments.md defines each figure.
 
 export { annotationReading } from "./annotations.js";
+export { footOn, pointOn } from "./axes.js";
 export { atBestFocus } from "./bestFocus.js";
 export { lightBudget } from "./budget.js";
-export { sweepToCsv } from "./csv.js";
 export { findFoci } from "./foci.js";
 export {
   formatAngle,
@@ -17,14 +17,12 @@ export {
 } from "./format.js";
 export { findImages } from "./images.js";
 export { lensReport } from "./lensReport.js";
-export { footOn, pointOn } from "./lines.js";
-export { withValueAt } from "./numbers.js";
 export { endOf, startOf } from "./paths.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe.js";
 export { profileOf } from "./profile.js";
+export { readingsOf } from "./readings.js";
 export { isDetector, readoutOf, withReadouts } from "./readouts.js";
 export { snapPoint } from "./snap.js";
 export { snellsLaw } from "./snell.js";
 export { isTarget } from "./spot.js";
-export { extremesOf, nearestPoint, planSweep, sweep, SWEEP_STEPS, sweepNow } from "./sweep.js";

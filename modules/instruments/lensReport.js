@@ -2,7 +2,7 @@ import { LINE_NM } from "../materials/index.js";
 import { withDefaults } from "../scheme/index.js";
 import { paraxialFocus, reversed, sendBeam } from "./bench.js";
 import { workingWavelength } from "./foci.js";
-import { pointOn } from "./lines.js";
+import { pointOn } from "./axes.js";
 import { benchOnAxis } from "./train.js";
 
 const APERTURE_RAYS = 33;

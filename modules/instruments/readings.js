@@ -1,8 +1,7 @@
-import { middleItem, turnDeg } from "../basics/index.js";
+import { middleItem, turnDeg, withValueAt } from "../basics/index.js";
 import { polarizationOf, traceRays } from "../engine/index.js";
 import { elementName } from "../scheme/index.js";
 import { focalLengths } from "./lensReport.js";
-import { withValueAt } from "./numbers.js";
 import { headingOf, pathFrom } from "./paths.js";
 import { readoutOf } from "./readouts.js";
 import { isTarget, landingsOn, measureSpot } from "./spot.js";

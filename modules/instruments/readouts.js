@@ -1,6 +1,5 @@
-import { roundToDigits } from "../basics/index.js";
+import { roundToDigits, withValueAt } from "../basics/index.js";
 import { traceRays } from "../engine/index.js";
-import { withValueAt } from "./numbers.js";
 
 const DIGITS = 6;
 

@@ -1,6 +1,6 @@
 import { sumOf } from "../basics/index.js";
 import { ENDED } from "../engine/index.js";
-import { across, along, axisOf } from "./lines.js";
+import { across, along, axisOf } from "./axes.js";
 
 /** Rays under this part of the brightest are stray light, which would swamp the size of a focus. */
 const STRAY_BELOW = 0.02;

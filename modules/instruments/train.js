@@ -3,7 +3,7 @@ import { diffracts } from "../engine/index.js";
 import { elementName } from "../scheme/index.js";
 import { createBench, isGlass } from "./bench.js";
 import { firstSource, standsOn } from "./foci.js";
-import { across, along, axisOf, pointOn } from "./lines.js";
+import { across, along, axisOf, pointOn } from "./axes.js";
 
 const isStop = ({ kind, props }) => kind === "slit" && props.count === 1 && !diffracts(props);
 

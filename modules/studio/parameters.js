@@ -1,3 +1,4 @@
+import { withValueAt } from "../basics/index.js";
 import { abbeOfGlass, glassFromAbbe } from "../materials/index.js";
 import { ELEMENT_FIELDS, findProblem, KINDS } from "../scheme/index.js";
 import { bentToFocalLength, focalLengthOf } from "./focalLength.js";
@@ -79,7 +80,7 @@ function bandParameters(name, { label, item, nullLabel }) {
     derived(
       { ...item, label: label.replace("band", end), usedWhen: (props) => props[name] !== null },
       (props) => props[name][i],
-      (value, props) => ({ [name]: props[name].map((old, j) => (j === i ? value : old)) }),
+      (value, props) => ({ [name]: withValueAt(props[name], [i], value) }),
     ),
   );
   if (!nullLabel) return [oneOf("Tint", NAMED_BANDS), ...ends];

@@ -4,6 +4,8 @@ import { test } from "node:test";
 import { runToEnd } from "../../modules/basics/index.js";
 import { sweepPlot } from "../../modules/drawing/index.js";
 import { TRACE_LIMITS } from "../../modules/engine/index.js";
+import { withDefaults } from "../../modules/scheme/index.js";
+import { PRESETS } from "../../modules/studio/index.js";
 import {
   extremesOf,
   nearestPoint,
@@ -11,9 +13,7 @@ import {
   sweep,
   sweepNow,
   sweepToCsv,
-} from "../../modules/instruments/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
-import { parametersOf, PRESETS } from "../../modules/studio/index.js";
+} from "../../modules/sweep/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import {
   assertNear,
@@ -32,7 +32,7 @@ import { ideal, lit } from "./support/bench.js";
 
 function run(parts, choices, onProgress) {
   const elements = parts.map(withDefaults);
-  const plan = planSweep(elements, choices, parametersOf);
+  const plan = planSweep(elements, choices);
   return { elements, plan, points: runToEnd(sweep(elements, plan, onProgress)) };
 }
 

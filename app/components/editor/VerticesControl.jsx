@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { midpoint } from "../../../modules/basics/index.js";
+import { midpoint, withValueAt } from "../../../modules/basics/index.js";
 import { formatNumber } from "../../utils/numbers.js";
 import NumberField from "../fields/NumberField.jsx";
 import ItemStrip from "./ItemStrip.jsx";
@@ -17,10 +17,7 @@ export default function VerticesControl(list) {
   const index = Math.min(picked, value.length - 1);
   const vertex = value[index];
 
-  const change = (axis, mm) => {
-    const moved = vertex.map((old, i) => (i === axis ? mm : old));
-    return onChange(value.map((old, i) => (i === index ? moved : old)));
-  };
+  const change = (axis, mm) => onChange(withValueAt(value, [index, axis], mm));
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
+import { withValueAt } from "../../../modules/basics/index.js";
 import { lightColor, PALETTES, VISIBLE_NM, wavelengthRgb } from "../../../modules/drawing/index.js";
 import { useScrubGesture } from "../../hooks/useScrubGesture.js";
 import { formatNumber } from "../../utils/numbers.js";
@@ -25,7 +26,7 @@ export default function WavelengthsControl({ onNudge, ...list }) {
   const [picked, setPicked] = useState(0);
   const { field, value, disabled, onChange, onProblem } = list;
   const index = Math.min(picked, value.length - 1);
-  const withItem = (nm) => value.map((old, i) => (i === index ? nm : old));
+  const withItem = (nm) => withValueAt(value, [index], nm);
   const item = { field: field.item, value: value[index], disabled, onProblem };
 
   const chipOf = (nm) => ({

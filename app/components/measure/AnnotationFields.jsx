@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
-import { annotationReading, withValueAt } from "../../../modules/instruments/index.js";
+import { withValueAt } from "../../../modules/basics/index.js";
+import { annotationReading } from "../../../modules/instruments/index.js";
 import { ANNOTATION_TEXT, ELEMENT_FIELDS } from "../../../modules/scheme/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { itemsChanged } from "../../store/editorSlice.js";

@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from "react";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { sweepPlot } from "../../../modules/drawing/index.js";
-import { nearestPoint } from "../../../modules/instruments/index.js";
+import { nearestPoint } from "../../../modules/sweep/index.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { useSetting } from "../../hooks/useSetting.js";

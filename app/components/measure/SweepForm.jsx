@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import { SWEEP_STEPS } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
+import { SWEEP_STEPS } from "../../../modules/sweep/index.js";
 import Button from "../Button.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import Picker from "./Picker.jsx";

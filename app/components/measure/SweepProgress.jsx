@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { extremesOf, planSweep, sweep } from "../../../modules/instruments/index.js";
-import { parametersOf } from "../../../modules/studio/index.js";
+import { extremesOf, planSweep, sweep } from "../../../modules/sweep/index.js";
 import { runInSlices } from "../../utils/runInSlices.js";
 import Button from "../Button.jsx";
 import Text from "../Text.jsx";
@@ -20,7 +19,7 @@ export default function SweepProgress({ choices, onStop, ...props }) {
   const [percent, setPercent] = useState(0);
   const [outline, setOutline] = useState([]);
   // A number that was still being typed arrives in `choices` just after the start.
-  const plan = useMemo(() => planSweep(elements, choices, parametersOf), [elements, choices]);
+  const plan = useMemo(() => planSweep(elements, choices), [elements, choices]);
 
   const finish = useEffectEvent((points) => onStop({ elements, plan, points }));
   useEffect(() => {

@@ -1,12 +1,8 @@
 import { useMemo } from "react";
 import { useDispatch } from "react-redux";
 
-import {
-  extremesOf,
-  formatInUnit,
-  sweepNow,
-  sweepToCsv,
-} from "../../../modules/instruments/index.js";
+import { formatInUnit } from "../../../modules/instruments/index.js";
+import { extremesOf, sweepNow, sweepToCsv } from "../../../modules/sweep/index.js";
 import { useScrubGesture } from "../../hooks/useScrubGesture.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useShareFile } from "../../hooks/useShareFile.js";

@@ -1,8 +1,7 @@
 import { useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
-import { planSweep } from "../../../modules/instruments/index.js";
-import { parametersOf } from "../../../modules/studio/index.js";
+import { planSweep } from "../../../modules/sweep/index.js";
 import { selectSelection } from "../../store/editorSlice.js";
 import Guidance from "./Guidance.jsx";
 import SweepForm from "./SweepForm.jsx";
@@ -15,7 +14,7 @@ export default function SweepTool({ scheme, rays, settled, sweep }) {
   const [isRunning, setRunning] = useState(false);
   const [elementId] = useSelector(selectSelection);
   const plan = useMemo(
-    () => planSweep(elements, { elementId, ...choices }, parametersOf),
+    () => planSweep(elements, { elementId, ...choices }),
     [elements, elementId, choices],
   );
 

@@ -1,5 +1,5 @@
+import { sameData } from "../../../modules/basics/index.js";
 import { selectHasChanges, selectInGesture, selectOpenings, selectScheme } from "../editorSlice.js";
-import { sameData } from "../history.js";
 import { draftDropped, draftKept } from "./draftsSlice.js";
 
 const QUIET_MS = 400;

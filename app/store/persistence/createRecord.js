@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { sameData } from "../history.js";
+import { sameData } from "../../../modules/basics/index.js";
 import { createQueue } from "./createQueue.js";
 import { setAside } from "./keys.js";
 

@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from "../basics/index.js";
-import { rounded } from "./sweep.js";
+import { rounded } from "./run.js";
 
 // In ASCII, which a spreadsheet reads rightly whatever encoding it assumes.
 const CSV_UNITS = { share: "fraction", "/mm": "1/mm", "µm²": "um^2" };

@@ -1,10 +1,4 @@
-/** A copy of nested objects and lists, with another value at the end of a path of keys. */
-export function withValueAt(data, [key, ...rest], value) {
-  if (key === undefined) return value;
-  const copy = Array.isArray(data) ? [...data] : { ...data };
-  copy[key] = withValueAt(data[key], rest, value);
-  return copy;
-}
+import { withValueAt } from "../basics/index.js";
 
 const itemOf = ({ field, get, set }, path, suffix) => ({
   field: { ...field.item, label: `${field.item.label} ${suffix}`.trim() },

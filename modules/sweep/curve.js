@@ -1,0 +1,43 @@
+const leastBy = (points, scoreOf) =>
+  points.reduce(
+    (best, point) =>
+      point[1] !== null && (!best || scoreOf(point) < scoreOf(best)) ? point : best,
+    null,
+  );
+
+/** The points of a sweep with the `lowest` and the `highest` reading, or null if it has none. */
+export function extremesOf(points) {
+  const lowest = leastBy(points, ([, reading]) => reading);
+  return lowest && { lowest, highest: leastBy(points, ([, reading]) => -reading) };
+}
+
+/** The point with a reading that lies nearest to a value. */
+export const nearestPoint = (points, wanted) =>
+  leastBy(points, ([value]) => Math.abs(value - wanted));
+
+/** For JSON.stringify: leaves out the lock, and the last digits, which move no ray. */
+function effective(key, value) {
+  if (key === "locked") return undefined;
+  return typeof value === "number" ? Math.fround(value) : value;
+}
+
+const actsAlike = (a, b) =>
+  a === b || JSON.stringify(a, effective) === JSON.stringify(b, effective);
+
+/**
+ * Where a trace stands on a sweep's curve, as `{element, value, reading}`, or null if anything but
+ * the swept number has changed since, so that the curve no longer describes it.
+ */
+export function sweepNow({ elements, plan: { element: swept, number, reading } }, rays) {
+  const element = rays.elements.find(({ id }) => id === swept.id);
+  if (!element || number.usedWhen?.(element.props) === false) return null;
+  const value = number.get(element);
+  const [scrubbed] = element === swept ? [swept] : (number.set(swept, value).elements ?? []);
+  const expected = elements.map((other) => (other === swept ? scrubbed : other));
+  const isOnCurve =
+    expected.length === rays.elements.length &&
+    expected.every((other, i) => actsAlike(other, rays.elements[i]));
+  if (!isOnCurve) return null;
+  const now = reading.ofRays ? reading.ofRays(rays) : reading.ofElements(rays.elements);
+  return { element, value, reading: now };
+}

@@ -1,0 +1,6 @@
+// One number of one element, varied step by step against one reading. docs/instruments.md has the
+// rules. Plan it with planSweep, run it with sweep, and read its `[value, reading]` points.
+export { sweepToCsv } from "./csv.js";
+export { extremesOf, nearestPoint, sweepNow } from "./curve.js";
+export { planSweep, SWEEP_STEPS } from "./plan.js";
+export { sweep } from "./run.js";

@@ -1,0 +1,68 @@
+import { clamp, roundToDigits } from "../basics/index.js";
+import { readingsOf } from "../instruments/index.js";
+import { elementName } from "../scheme/index.js";
+import { parametersOf } from "../studio/index.js";
+import { numbersAmong } from "./numbers.js";
+
+export const SWEEP_STEPS = {
+  type: "number",
+  label: "Steps",
+  unit: "",
+  integer: true,
+  min: 2,
+  max: 2000,
+  fallback: 200,
+};
+
+const PLACE_REACH = 20;
+// Sliding one of these along its beam changes nothing, so a sweep starts with another number.
+const FIRST_VARIED = {
+  mirror: "Angle",
+  prism: "Angle",
+  medium: "Angle",
+  filter: "Axis",
+  crystal: "Optic axis",
+  slit: "Opening",
+};
+
+function suggestedRange({ span, unit, minMagnitude }, value) {
+  if (value === null) return [Math.max(span[0], span[1] / 10), span[1]];
+  const isPlace = unit !== "" && span[0] < 0 && !minMagnitude;
+  if (isPlace) return [Math.round(value) - PLACE_REACH, Math.round(value) + PLACE_REACH];
+  if (unit !== "mm" || value === 0) return span;
+  return [0.5, 1.5].map((part) => roundToDigits(part * value, 2)).sort((a, b) => a - b);
+}
+
+const midSentence = (label) => label.replace(/^(?!Abbe|Cauchy)\w/, (first) => first.toLowerCase());
+
+/**
+ * A whole plan from whichever of `{elementId, numberLabel, readingKey, from, to, steps}` are chosen,
+ * along with the `numbers` and `readings` to choose from; null if there is nothing to read.
+ */
+export function planSweep(elements, choices) {
+  const readings = readingsOf(elements);
+  if (readings.length === 0) return null;
+  const element =
+    elements.find(({ id }) => id === choices.elementId) ??
+    elements.find(({ kind }) => kind !== "source") ??
+    elements[0];
+  const numbers = numbersAmong(parametersOf(element), element);
+  const numberNamed = (label) => numbers.find(({ field }) => field.label === label);
+  const chosen = element.id === choices.elementId && numberNamed(choices.numberLabel);
+  const number = chosen || numberNamed(FIRST_VARIED[element.kind]) || numbers[0];
+  const { min, max, label } = number.field;
+  const [from, to] = suggestedRange(number.field, number.get(element)).map((end) =>
+    clamp(end, min, max),
+  );
+  return {
+    element,
+    number,
+    numbers,
+    name: `${elementName(element, elements)} ${midSentence(label)}`,
+    reading: readings.find(({ key }) => key === choices.readingKey) ?? readings[0],
+    readings,
+    from: (chosen ? choices.from : null) ?? from,
+    to: (chosen ? choices.to : null) ?? to,
+    steps: choices.steps ?? SWEEP_STEPS.fallback,
+  };
+}
