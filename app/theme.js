@@ -54,7 +54,6 @@ const TYPE = {
   strong: [15, 20, FONTS.semibold],
   heading: [18, 24, FONTS.semibold],
   title: [26, 32, FONTS.bold],
-  hero: [42, 48, FONTS.bold],
 };
 
 const CONTROL_SIZES = {

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 
 import { useTheme } from "../context/ThemeContext.jsx";
-import { fitColumns, inRows } from "../utils/grid.js";
+import { fitColumns, inGroupsOf } from "../utils/grid.js";
 import useStyles from "./CardGrid.styles.js";
 import SectionLabel from "./SectionLabel.jsx";
 
@@ -22,7 +22,7 @@ export default function CardGrid({ sections, renderCard, header, empty, rewindOn
 
   const { columns, cellWidth } = fitColumns(width - 2 * space.gutter, widths.card, space.lg);
   const rows = sections.flatMap(({ title, items }) =>
-    inRows(items, columns).map((cards, i) => ({
+    inGroupsOf(columns, items).map((cards, i) => ({
       key: cards[0].id,
       heading: i === 0 && `${title} · ${items.length}`,
       cards,

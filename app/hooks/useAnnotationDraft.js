@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useDispatch } from "react-redux";
 
 import { distance } from "../../modules/basics/index.js";
-import { createSnapper } from "../../modules/editing/index.js";
+import { roundMm } from "../../modules/editing/index.js";
 import { snapPoint } from "../../modules/instruments/index.js";
 import { ANNOTATION_POINTS, LIMITS } from "../../modules/scheme/index.js";
 import { useMessages } from "../context/MessagesContext.jsx";
@@ -12,7 +12,7 @@ import { itemsAdded, limitProblem, selected } from "../store/editorSlice.js";
 const SNAP_REACH = 14;
 const IDLE = { kind: null, points: [] };
 
-const rounded = (point, zoom) => createSnapper(false, [], zoom).place(point, [0, 0]).point;
+const rounded = (point, zoom) => point.map((mm) => roundMm(mm, zoom));
 
 /** A ruler, protractor or label while its points are being tapped out on the board. */
 export function useAnnotationDraft(scheme, rays) {

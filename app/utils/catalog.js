@@ -1,3 +1,4 @@
+import { groupBy } from "../../modules/basics/index.js";
 import { fold, holds, wordsOf } from "./search.js";
 
 /** The order of the catalog and of Studio's row alike. `order` is "category" or "title". */
@@ -27,8 +28,6 @@ export function catalogSections(examples, { order, query }) {
   const words = wordsOf(query);
   if (words.length > 0) return searchSections(sorted, words);
   if (order === "title") return [{ title: "All examples", items: sorted }];
-  return [...new Set(sorted.map((example) => example.category))].map((title) => ({
-    title,
-    items: sorted.filter((example) => example.category === title),
-  }));
+  const categories = groupBy(sorted, ({ category }) => category);
+  return Array.from(categories, ([title, items]) => ({ title, items }));
 }

@@ -4,7 +4,7 @@ export function fitColumns(width, idealWidth, gap) {
   return { columns, cellWidth: Math.floor((width + gap) / columns - gap) };
 }
 
-export const inRows = (items, columns) =>
-  Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
-    items.slice(row * columns, (row + 1) * columns),
+export const inGroupsOf = (size, items) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
+    items.slice(i * size, (i + 1) * size),
   );

@@ -2,7 +2,11 @@ import { fold, wordsOf } from "./search.js";
 import { counted } from "./wording.js";
 
 // Making a formatter takes milliseconds, so each is made once, and only when it is needed.
-const once = (make, made) => () => (made ??= make());
+function once(make) {
+  let made;
+  return () => (made ??= make());
+}
+
 const dateFormat = (options) => once(() => new Intl.DateTimeFormat(undefined, options));
 
 const clock = dateFormat({ hour: "numeric", minute: "2-digit" });

@@ -22,4 +22,4 @@ export { startDrag } from "./drags.js";
 export { handlesOf } from "./handles.js";
 export { centreOf, movableItems, moveItems, turnItems } from "./moves.js";
 export { createSnapper } from "./snapping.js";
-export { wrapDeg } from "./rounding.js";
+export { roundMm, wrapDeg } from "./rounding.js";

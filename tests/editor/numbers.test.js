@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { formatAmount, formatNumber, readNumber } from "../../app/utils/numbers.js";
+import { formatAmount, formatNumber } from "../../app/utils/numbers.js";
+import { readNumber } from "../../app/utils/readNumber.js";
 import { fineStep, nudged, ticked, tickStep } from "../../app/utils/ruler.js";
 import { ELEMENT_FIELDS, KINDS } from "../../modules/scheme/index.js";
 

@@ -2,15 +2,11 @@ import { useCallback, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { inGroupsOf } from "../../utils/grid.js";
 import ParameterChip from "./ParameterChip.jsx";
 import { ParameterControl, ParameterRuler } from "./ParameterControl.jsx";
 import useStyles from "./ParameterDeck.styles.js";
 import Strip from "./Strip.jsx";
-
-const inColumnsOf = (size, list) =>
-  Array.from({ length: Math.ceil(list.length / size) }, (_, i) =>
-    list.slice(i * size, (i + 1) * size),
-  );
 
 /** The phone's inspector: a picker that shows every value, over the control of the picked one. */
 export default function ParameterDeck({ parameters, active, rows, isCramped, controlOf }) {
@@ -42,7 +38,7 @@ export default function ParameterDeck({ parameters, active, rows, isCramped, con
   return (
     <>
       <Strip ref={picker} bleeds style={isCramped && styles.hidden} onLayout={measure("picker")}>
-        {inColumnsOf(rows, parameters).map((column, i) => (
+        {inGroupsOf(rows, parameters).map((column, i) => (
           <View key={i} style={styles.column} onLayout={measure(i)}>
             {column.map((parameter) => (
               <ParameterChip

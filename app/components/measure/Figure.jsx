@@ -1,27 +1,10 @@
-import { useMemo, useState } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { createFrame } from "../../../modules/drawing/index.js";
-import { useTheme } from "../../context/ThemeContext.jsx";
+import { useFigureFrame } from "../../hooks/useFigureFrame.js";
 import Shapes from "../board/Shapes.jsx";
 import useStyles from "./Figure.styles.js";
-
-const UNSCALED = { zoom: 1, cx: 0, cy: 0 };
-
-/** The drawing frame of a view that is given `onLayout`; null until it has a size. */
-export function useFigureFrame() {
-  const { textScale } = useTheme();
-  const [size, setSize] = useState(null);
-  const frame = useMemo(
-    () =>
-      size?.width > 0
-        ? createFrame({ ...size, view: UNSCALED, textScale, pixelRatio: PixelRatio.get() })
-        : null,
-    [size, textScale],
-  );
-  return { frame, onLayout: (event) => setSize(event.nativeEvent.layout) };
-}
 
 /** The dark window in which a plot is drawn. */
 export function FigureWindow({ frame, label, size = "plot", children, ...view }) {

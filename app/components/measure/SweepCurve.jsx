@@ -3,12 +3,13 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { sweepPlot } from "../../../modules/drawing/index.js";
 import { nearestPoint } from "../../../modules/sweep/index.js";
+import { useFigureFrame } from "../../hooks/useFigureFrame.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { shownUnitSize, unitSymbol } from "../../utils/numbers.js";
 import Shapes from "../board/Shapes.jsx";
-import { FigureWindow, useFigureFrame } from "./Figure.jsx";
+import { FigureWindow } from "./Figure.jsx";
 
 /** A finger must go this far sideways to scrub, so that the panel can still be scrolled. */
 const SCRUB_SLOP = [-5, 5];
