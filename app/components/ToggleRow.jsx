@@ -1,21 +1,16 @@
 import { View } from "react-native";
 
-import { useServices } from "../context/ServicesContext.js";
 import Row from "./Row.jsx";
 import useStyles from "./ToggleRow.styles.js";
 
 /** A Row that is one switch from edge to edge. */
 export default function ToggleRow({ value, onChange, ...row }) {
   const styles = useStyles();
-  const { haptics } = useServices();
-  const flip = () => {
-    haptics.tick();
-    onChange(!value);
-  };
+  const flip = () => onChange(!value);
   const track = (
     <View style={[styles.track, value && styles.trackOn]}>
       <View style={[styles.thumb, value && styles.thumbOn]} />
     </View>
   );
-  return <Row role="switch" aria-checked={value} onPress={flip} trailing={track} {...row} />;
+  return <Row role="switch" aria-checked={value} ticks onPress={flip} trailing={track} {...row} />;
 }

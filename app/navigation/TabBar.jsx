@@ -4,7 +4,6 @@ import mark from "../../assets/mark.png";
 import Icon from "../components/Icon.jsx";
 import Text from "../components/Text.jsx";
 import Touchable from "../components/Touchable.jsx";
-import { useServices } from "../context/ServicesContext.js";
 import { useTheme } from "../context/ThemeContext.jsx";
 import useStyles from "./TabBar.styles.js";
 
@@ -19,13 +18,11 @@ const ICONS = {
 export default function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const { wide, formFactor } = useTheme();
-  const { haptics } = useServices();
   const clearance = wide
     ? { paddingTop: insets.top, paddingLeft: insets.left, paddingBottom: insets.bottom }
     : { paddingBottom: insets.bottom };
 
   const open = (route) => {
-    haptics.tick();
     navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
     navigation.navigate(route.name);
   };
@@ -47,6 +44,7 @@ export default function TabBar({ state, navigation, insets }) {
               key={route.key}
               role="tab"
               aria-selected={selected}
+              ticks
               onPress={() => open(route)}
               style={[styles.tab, selected && styles.selected]}
             >

@@ -11,6 +11,11 @@ import { createPhoneServices } from "./phone/index.js";
  *   clipboard  copy(text) → whether it surely worked; paste() → text
  *   links      siteUrl or null, linkTo(fragment), takeLaunchUrl() (only once), onUrl(url)
  *   lifecycle  windowId (kept through a reload), openWindowIds(), onVisibilityChange, guardExit()
+ *   device     hasMouse; sitePath, which is null on a phone
+ *   viewer     Host, the component that runs the 3D page; loadPage() → its HTML
+ *   haptics    tick(), thud(), success(), failure()
+ *   keyboard   isTyping(), onKey(combo, {isTyping})
+ * Beside them are newId(), and nextRelease: a promise of `{install}`, or of null.
  */
 export const createServices = () =>
   Platform.OS === "web" ? createBrowserServices() : createPhoneServices();

@@ -1,6 +1,5 @@
 import { View } from "react-native";
 
-import { useServices } from "../../context/ServicesContext.js";
 import Chip from "../Chip.jsx";
 import useStyles from "./ChoiceControl.styles.js";
 import Strip from "./Strip.jsx";
@@ -10,7 +9,6 @@ export const isFewChoices = ({ choices }) => Object.keys(choices).length <= 3;
 /** One of a field's choices. Many of them wrap in a panel, and slide in two rows in the deck. */
 export default function ChoiceControl({ field, value, disabled, inDeck, onChange }) {
   const styles = useStyles();
-  const { haptics } = useServices();
   const chips = Object.entries(field.choices).map(([choice, label]) => (
     <Chip
       key={choice}
@@ -18,10 +16,8 @@ export default function ChoiceControl({ field, value, disabled, inDeck, onChange
       selected={choice === value}
       disabled={disabled}
       style={styles.chip}
-      onPress={() => {
-        haptics.tick();
-        onChange(choice);
-      }}
+      ticks
+      onPress={() => onChange(choice)}
     />
   ));
 

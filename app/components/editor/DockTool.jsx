@@ -1,4 +1,3 @@
-import { useServices } from "../../context/ServicesContext.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
@@ -7,7 +6,6 @@ import useStyles from "./DockTool.styles.js";
 /** With `on` it is a switch. `lit` marks a plain button whose panel is showing. */
 export default function DockTool({ caption, label = caption, icon, on, lit = on, onPress }) {
   const styles = useStyles();
-  const { haptics } = useServices();
   const tone = lit ? "accent" : "muted";
   return (
     <Touchable
@@ -15,10 +13,8 @@ export default function DockTool({ caption, label = caption, icon, on, lit = on,
       aria-label={label}
       aria-checked={on}
       style={styles.tool}
-      onPress={() => {
-        haptics.tick();
-        onPress();
-      }}
+      ticks
+      onPress={() => onPress()}
     >
       <Icon name={lit ? icon : `${icon}-outline`} tone={tone} />
       <Text variant="caption" tone={tone} numberOfLines={1}>

@@ -3,7 +3,6 @@ import { ScrollView, View } from "react-native";
 
 import { KIND_NAMES, KINDS } from "../../../modules/scheme/index.js";
 import { PRESETS } from "../../../modules/studio/index.js";
-import { useServices } from "../../context/ServicesContext.js";
 import SectionLabel from "../SectionLabel.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
@@ -19,7 +18,6 @@ const PICTURES = {
 /** The ten kinds, and under them the presets of the chosen one. A tap on a preset adds it. */
 export default memo(function Palette({ layout, roomy, onAdd }) {
   const styles = useStyles();
-  const { haptics } = useServices();
   const [chosen, setChosen] = useState(KIND_NAMES[0]);
   const pictures = PICTURES[roomy ? "large" : "small"];
 
@@ -35,10 +33,8 @@ export default memo(function Palette({ layout, roomy, onAdd }) {
             layout === "flanked" && styles.paired,
             kind === chosen && styles.chosen,
           ]}
-          onPress={() => {
-            haptics.tick();
-            setChosen(kind);
-          }}
+          ticks
+          onPress={() => setChosen(kind)}
         >
           <ElementPicture
             element={PRESETS[kind][0].element}

@@ -1,6 +1,5 @@
 import { memo } from "react";
 
-import { useServices } from "../../context/ServicesContext.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { describeValue } from "../../utils/describeValue.js";
 import Text from "../Text.jsx";
@@ -10,7 +9,6 @@ import useStyles from "./ParameterChip.styles.js";
 /** A parameter's name and value in the phone's picker. */
 export default memo(function ParameterChip({ parameter, value, isActive, onPick }) {
   const styles = useStyles();
-  const { haptics } = useServices();
   const [angleUnit] = useSetting("angleUnit");
   const { field } = parameter;
   const shown = describeValue(field, value, angleUnit);
@@ -19,10 +17,8 @@ export default memo(function ParameterChip({ parameter, value, isActive, onPick 
       aria-label={`${field.label}: ${shown}`}
       aria-expanded={isActive}
       style={[styles.chip, isActive && styles.active]}
-      onPress={() => {
-        haptics.tick();
-        onPick(parameter);
-      }}
+      ticks
+      onPress={() => onPick(parameter)}
     >
       <Text variant="caption" tone={isActive ? "accent" : "muted"} numberOfLines={1}>
         {field.label}
