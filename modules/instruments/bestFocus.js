@@ -1,11 +1,10 @@
 import { headingDeg, roundToDecimals, sumOf } from "../basics/index.js";
 import { ENDED, traceRays } from "../engine/index.js";
-import { findProblem } from "../scheme/index.js";
+import { findProblem, sendsBundle, takesReadings } from "../scheme/index.js";
 import { findBundles, waistOf } from "./bundles.js";
 import { firstSource } from "./foci.js";
 import { lensReport } from "./lensReport.js";
 import { across, along, axisOf, pointOn } from "./axes.js";
-import { isTarget } from "./spot.js";
 
 /** A focus that gathers less than this part of what the best one does is made by stray rays. */
 const STRAY_BELOW = 0.2;
@@ -14,7 +13,7 @@ const DECIMALS = 4;
 
 function lastWaist(elements, source) {
   const optics = elements
-    .filter((element) => element.kind !== "source" && !isTarget(element))
+    .filter((element) => element.kind !== "source" && !takesReadings(element))
     .map((element) => ({ ...element, props: { ...element.props, coated: true } }));
   const rays = traceRays([source, ...optics]);
   const foci = findBundles(rays, () => true).flatMap(({ parent, segments }) => {
@@ -41,9 +40,7 @@ function focalPoint(elements) {
 export function atBestFocus(elements, screen) {
   const source = firstSource(elements);
   if (!source) return null;
-  const { rayCount, spreadDeg, beamWidthMm } = source.props;
-  const isBeam = rayCount > 1 && (spreadDeg > 0 || beamWidthMm > 0);
-  const focus = isBeam ? lastWaist(elements, source) : focalPoint(elements);
+  const focus = sendsBundle(source) ? lastWaist(elements, source) : focalPoint(elements);
   if (!focus) return null;
 
   const own = axisOf(screen);

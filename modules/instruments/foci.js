@@ -1,6 +1,7 @@
 import { toWorld } from "../basics/index.js";
 import { LINE_NM } from "../materials/index.js";
-import { createBench, halfThickness, isGlass, paraxialFocus, reversed } from "./bench.js";
+import { hasOpticalAxis, isBlock, isCurvedMirror } from "../scheme/index.js";
+import { createBench, halfThickness, paraxialFocus, reversed } from "./bench.js";
 import { across, along, axisOf } from "./axes.js";
 
 const TILT_TOLERANCE = Math.sin(Math.PI / 360);
@@ -110,10 +111,9 @@ export function findFoci(elements) {
   const foci = [];
   for (const element of elements) {
     if (!element.enabled) continue;
-    if (isGlass(element)) bodies.push({ body: element, reach: reachOf(element) });
-    const isCurvedMirror = element.kind === "mirror" && element.props.curvatureMm !== null;
-    if (isCurvedMirror) foci.push(...mirrorFoci(element));
-    if (!isCurvedMirror && element.kind !== "lens") continue;
+    if (isBlock(element)) bodies.push({ body: element, reach: reachOf(element) });
+    if (isCurvedMirror(element)) foci.push(...mirrorFoci(element));
+    if (!hasOpticalAxis(element)) continue;
     const line = lines.find(({ axis }) => standsOn(axis, element));
     if (line) line.members.push(element);
     else lines.push({ axis: axisOf(element), members: [element] });

@@ -1,6 +1,7 @@
 import { distance, memoized } from "../basics/index.js";
 import { ENDED } from "../engine/index.js";
 import { LINE_NM } from "../materials/index.js";
+import { hasOpticalAxis } from "../scheme/index.js";
 import { findBundles, meanAxis, waistOf } from "./bundles.js";
 import { across, along, axisOf, footOn, pointOn } from "./axes.js";
 import { endOf, startOf } from "./paths.js";
@@ -73,9 +74,6 @@ function imageOf(rays, bundle) {
   return caught.length > 0 ? image(true, caught) : null;
 }
 
-const hasOwnAxis = ({ kind, props }) =>
-  kind === "lens" || (kind === "mirror" && props.curvatureMm !== null);
-
 /** The axis as a flat mirror shows it. */
 function mirrored(axis, mirror) {
   const normal = axisOf(mirror);
@@ -86,7 +84,7 @@ function mirrored(axis, mirror) {
 
 /** The axis on which a bundle's image stands, or null once a prism has bent it. */
 function axisAfter(before, element, reflected) {
-  if (hasOwnAxis(element)) return axisOf(element);
+  if (hasOpticalAxis(element)) return axisOf(element);
   if (!before || element.kind === "prism") return null;
   if (!reflected) return before;
   return element.kind === "mirror" || element.kind === "filter" ? mirrored(before, element) : null;

@@ -25,4 +25,3 @@ export { readingsOf } from "./readings.js";
 export { isDetector, readoutOf, withReadouts } from "./readouts.js";
 export { snapPoint } from "./snap.js";
 export { snellsLaw } from "./snell.js";
-export { isTarget } from "./spot.js";

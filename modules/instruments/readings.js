@@ -1,10 +1,10 @@
 import { middleItem, turnDeg, withValueAt } from "../basics/index.js";
 import { polarizationOf, traceRays } from "../engine/index.js";
-import { elementName } from "../scheme/index.js";
+import { elementName, takesReadings } from "../scheme/index.js";
 import { focalLengths } from "./lensReport.js";
 import { headingOf, pathFrom } from "./paths.js";
 import { readoutOf } from "./readouts.js";
-import { isTarget, landingsOn, measureSpot } from "./spot.js";
+import { landingsOn, measureSpot } from "./spot.js";
 
 /** The brightest path is traced first, so a small budget loses nothing of it. */
 const ONE_PATH_BUDGET = 2000;
@@ -68,7 +68,7 @@ export function readingsOf(elements) {
     ofElements: (list) => focalLengths(list)[key],
   });
   return [
-    ...ofEach(isTarget, (index) =>
+    ...ofEach(takesReadings, (index) =>
       TARGET_READINGS.map(({ read, ...rest }) => ({
         ...rest,
         ofRays: (rays) => read(rays, index),

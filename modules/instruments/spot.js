@@ -5,8 +5,6 @@ import { across, along, axisOf } from "./axes.js";
 /** Rays under this part of the brightest are stray light, which would swamp the size of a focus. */
 const STRAY_BELOW = 0.02;
 
-export const isTarget = ({ kind }) => kind === "screen" || kind === "detector";
-
 /** The light that lands on the element at `index`: `{segment, positionMm, share}` for each ray. */
 export function landingsOn(rays, index) {
   const { elements, count, element, ended, endShare, x2, y2 } = rays;

@@ -1,7 +1,7 @@
 import { turnDeg } from "../basics/index.js";
 import { diffracts } from "../engine/index.js";
-import { elementName } from "../scheme/index.js";
-import { createBench, isGlass } from "./bench.js";
+import { elementName, isBlock } from "../scheme/index.js";
+import { createBench } from "./bench.js";
 import { firstSource, standsOn } from "./foci.js";
 import { across, along, axisOf, pointOn } from "./axes.js";
 
@@ -58,5 +58,5 @@ export function benchOnAxis(elements) {
   }
   const present = elements.filter(({ enabled }) => enabled);
   const stops = present.filter((element) => isStop(element) && standsOn(axis, element));
-  return { axis, bench: createBench(origin, { lenses, glass: present.filter(isGlass), stops }) };
+  return { axis, bench: createBench(origin, { lenses, glass: present.filter(isBlock), stops }) };
 }

@@ -1,4 +1,5 @@
 import { between, gapToRun, sumOf } from "../basics/index.js";
+import { takesReadings } from "../scheme/index.js";
 import { evenSamples, untilOutside } from "./geometry.js";
 import { segmentEnds, traceBoard } from "./shot.js";
 
@@ -6,8 +7,7 @@ const SAMPLES = 200;
 
 /** Of all the ways that the followed ray takes, the one that leaves or lands brightest. */
 function brightestEnd(rays, { board, follow }) {
-  const endsJourney = (i) =>
-    rays.element[i] === -1 || ["screen", "detector"].includes(board[rays.element[i]].kind);
+  const endsJourney = (i) => rays.element[i] === -1 || takesReadings(board[rays.element[i]]);
   const segments = [...rays.parent.keys()];
   const launched = segments.filter(
     (i) => rays.parent[i] === -1 && rays.wavelengthNm[i] === follow.wavelengthNm,

@@ -9,7 +9,8 @@ export {
   OVERLAY_FIELDS,
   SCHEME_NAME,
 } from "./kinds.js";
-export { LIMITS, SCHEMA_VERSION } from "./limits.js";
+export { LIMITS } from "./limits.js";
+export { hasOpticalAxis, isBlock, isCurvedMirror, sendsBundle, takesReadings } from "./traits.js";
 
 // Each reader gives whole, valid schemes, or throws a SchemeError whose message is fit to show.
 export {

@@ -19,13 +19,13 @@ import {
   formatAngle,
   formatLength,
   formatShare,
-  isTarget,
   lensReport,
   moveProbe,
   probeNextRay,
   profileOf,
   readProbe,
 } from "../../modules/instruments/index.js";
+import { takesReadings } from "../../modules/scheme/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import { arbitraryScheme } from "../support/arbitrarySchemes.js";
 import { ideal, lit, objectAt } from "./support/bench.js";
@@ -96,7 +96,7 @@ function assertEveryInstrumentDraws({ elements, annotations }) {
   const report = lensReport(elements);
   if (report.axis) shapes.push(...lensReportShapes(report, false, frame));
   if (report.curves) shapes.push(...aberrationPlot(report, frame));
-  for (const target of elements.filter(isTarget)) {
+  for (const target of elements.filter(takesReadings)) {
     const profile = profileOf(rays, target, { closeUp: true });
     if (profile) shapes.push(...profilePlot(profile, frame), ...spectrumPlot(profile, frame));
   }

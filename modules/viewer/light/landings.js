@@ -1,5 +1,5 @@
 import { toLocal, toWorld } from "../../basics/index.js";
-import { isTarget } from "../../instruments/index.js";
+import { takesReadings } from "../../scheme/index.js";
 import { dimmed, whitened } from "../palette.js";
 import { groupsOf } from "../plan/rays.js";
 import { apparent, colorOf, evenSteps } from "./strokes.js";
@@ -101,7 +101,7 @@ function paintBlooms(rays, spot, paint) {
 /** The light on each screen and detector. It shows on both sides, as on ground glass. */
 export function paintLandings({ rays, cones, box, sizes }, paint) {
   const spot = SPOT_RADIUS * box.span;
-  const landed = rays.filter(({ target }) => target && isTarget(target));
+  const landed = rays.filter(({ target }) => target && takesReadings(target));
   for (const onTarget of groupsOf(landed, (ray) => ray.target)) {
     const [{ target }] = onTarget;
     const face = { target, halfHeight: sizes.halfHeightOf(target) };

@@ -1,5 +1,5 @@
 import { clamp, cosDeg, sinDeg, toLocal } from "../../basics/index.js";
-import { isTarget } from "../../instruments/index.js";
+import { takesReadings } from "../../scheme/index.js";
 import { dot, extremes, fit, outermost } from "./fit.js";
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
@@ -25,7 +25,8 @@ function hides({ element, halfHeight, isOpaque }, point, position) {
 
 const isAnyHidden = (faces, position) =>
   faces.some(
-    (face) => isTarget(face.element) && faces.some((other) => hides(other, face.point, position)),
+    (face) =>
+      takesReadings(face.element) && faces.some((other) => hides(other, face.point, position)),
   );
 
 /** From −1 to 1: how well the faces that the light falls on are turned to the camera. */

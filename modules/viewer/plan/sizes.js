@@ -1,13 +1,12 @@
 import { clamp, cosDeg, encloses, sinDeg, toLocal, toWorld } from "../../basics/index.js";
 import { enclosedArea, outlineOf, shapeOf } from "../../engine/index.js";
+import { isBlock } from "../../scheme/index.js";
 import { boxAround } from "./extent.js";
 
 export const UPRIGHT_KINDS = ["lens", "mirror", "filter", "slit", "screen", "detector"];
 
 const NESTED_HEIGHT = 0.9;
 const LIT_FROM_SHARE = 0.02;
-
-const isBlock = ({ kind }) => ["prism", "crystal", "medium"].includes(kind);
 
 const areaOf = (element) => (shapeOf(element).isBody ? enclosedArea(shapeOf(element).curves) : 0);
 
@@ -82,7 +81,6 @@ export function chooseSizes({ elements, rays, box, cones }) {
     gauge,
     /** How far light on a face stands off it, so that the two do not flicker. */
     skin: 0.04 * gauge,
-    isBlock,
     isRound,
     halfHeightOf: (element) => halfHeights.get(element),
     isNested: (element) => hosts.get(element).length > 0,

@@ -1,5 +1,5 @@
 import { directionOf, distance, headingDeg, plus, times } from "../../basics/index.js";
-import { isTarget } from "../../instruments/index.js";
+import { isBlock, takesReadings } from "../../scheme/index.js";
 import { exitPoints, reachOf } from "./extent.js";
 import { groupsOf } from "./rays.js";
 import { UPRIGHT_KINDS } from "./sizes.js";
@@ -19,7 +19,7 @@ const facesOf = ({ elements, box, sizes }) =>
       element,
       isOpaque: element.kind === "mirror" || element.kind === "slit",
       // Where the light ends up matters most, however small it is.
-      weight: Math.sqrt(isTarget(element) ? box.span / 3 : sizes.halfHeightOf(element)),
+      weight: Math.sqrt(takesReadings(element) ? box.span / 3 : sizes.halfHeightOf(element)),
       halfHeight: sizes.halfHeightOf(element),
       point: [element.x, element.y, 0],
       normal: [...times(directionOf(element.angleDeg), -sizes.darkSideOf(element)), 0],
@@ -28,7 +28,7 @@ const facesOf = ({ elements, box, sizes }) =>
 /** Cones look best from the side. What light does in a prism shows only from above. */
 function pitchFor({ elements, cones, sizes }) {
   if (cones.parts.size > 1) return PITCH_DEG.cones;
-  const isLow = elements.some(sizes.isBlock) || !elements.some(sizes.isRound);
+  const isLow = elements.some(isBlock) || !elements.some(sizes.isRound);
   return isLow ? PITCH_DEG.low : PITCH_DEG.round;
 }
 

@@ -1,14 +1,12 @@
 import { cosDeg, sinDeg, toLocal, toWorld } from "../../basics/index.js";
 import { diffracts } from "../../engine/index.js";
+import { sendsBundle } from "../../scheme/index.js";
 
 const PARALLEL_WITHIN = 1e-4;
 const CENTRED_WITHIN_MM = 0.005;
 
 /** Stray reflections below this intensity stay in the plane, and have no say in the matter. */
 const STRAY_BELOW = 0.1;
-
-const isWide = ({ rayCount, beamWidthMm, spreadDeg }) =>
-  rayCount > 1 && (beamWidthMm > 0 || spreadDeg > 0);
 
 /** How a part stands to a source's axis, for light that meets it `radius` from that axis. */
 function standing(source, element, radius) {
@@ -57,7 +55,7 @@ function passages({ from, to }, slits) {
  * to the cone's greatest `radius` there and to whether it `isCentred` on the axis.
  */
 export function findCones(elements, rays) {
-  const counts = (ray) => !ray.isGlow && ray.intensity >= STRAY_BELOW && isWide(ray.source.props);
+  const counts = (ray) => !ray.isGlow && ray.intensity >= STRAY_BELOW && sendsBundle(ray.source);
   const slits = elements.filter(({ kind }) => kind === "slit");
   const meetings = rays.filter(counts).flatMap((ray) =>
     [ray, ...passages(ray, slits)]
