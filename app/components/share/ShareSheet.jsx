@@ -1,12 +1,14 @@
 import Sheet from "../Sheet.jsx";
-import PictureAndEmbedRows from "../viewer/PictureAndEmbedRows.jsx";
+import EmbedRows from "./EmbedRows.jsx";
 import LinkAndFileRows from "./LinkAndFileRows.jsx";
+import PictureRows from "./PictureRows.jsx";
 
 export function ShareRows({ scheme }) {
   return (
     <>
       <LinkAndFileRows scheme={scheme} />
-      <PictureAndEmbedRows scheme={scheme} />
+      <PictureRows scheme={scheme} />
+      <EmbedRows scheme={scheme} />
     </>
   );
 }

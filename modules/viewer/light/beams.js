@@ -1,4 +1,4 @@
-import { clamp, cosDeg, sinDeg, toLocal, toWorld } from "../../basics/index.js";
+import { clamp, directionOf, dot, middleItem, toLocal, toWorld } from "../../basics/index.js";
 import { mixedRgb } from "../../drawing/index.js";
 import { dimmed, fromBytes } from "../palette.js";
 import { reachOf } from "../plan/extent.js";
@@ -30,7 +30,7 @@ function bandsOf(beam) {
   for (let first = 0; first < beam.length; first += size) {
     const members = beam.slice(first, first + size);
     const color = fromBytes(mixedRgb(members.map(([ray]) => ray.nm)));
-    bands.push({ rays: members[members.length >> 1], color });
+    bands.push({ rays: middleItem(members), color });
   }
   return bands.map(({ rays, color }) => ({ rays, color: dimmed(color, bands.length ** -0.55) }));
 }
@@ -38,8 +38,8 @@ function bandsOf(beam) {
 /** The surface that wraps a turned beam. It is brighter where the same light is narrower. */
 function paintCone({ rays, color }, box, paint) {
   const [{ source, intensity }] = rays;
-  const axis = [cosDeg(source.angleDeg), sinDeg(source.angleDeg)];
-  const cosines = rays.map(({ heading }) => heading[0] * axis[0] + heading[1] * axis[1]);
+  const axis = directionOf(source.angleDeg);
+  const cosines = rays.map(({ heading }) => dot(heading, axis));
   if (cosines.some((cosine) => cosine * Math.sign(cosines[0]) < CONE.leastCosine)) return;
 
   const sections = stepsAlong(rays[0], box).map((t) => {

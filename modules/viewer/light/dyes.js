@@ -1,3 +1,4 @@
+import { sumOf } from "../../basics/index.js";
 import { dimmed } from "../palette.js";
 import { groupsOf } from "../plan/rays.js";
 import { apparent, colorOf, shareOf } from "./strokes.js";
@@ -25,7 +26,7 @@ export function paintDyes({ rays, sizes }, paint) {
       .map((cloud) => ({ point: [...cloud[0].from, 0], weight: Math.sqrt(shareOf(cloud)) }))
       .sort((a, b) => b.weight - a.weight)
       .slice(0, Math.ceil(MOST_CLOUDS / brightness.size));
-    const overlap = clouds.slice(0, 3).reduce((sum, { weight }) => sum + weight, 0);
+    const overlap = sumOf(clouds.slice(0, 3), ({ weight }) => weight);
     for (const { point, weight } of clouds) {
       const strength = Math.min(0.9, (1.9 * weight) / overlap) * brightness.get(medium);
       paint.glint(point, dimmed(colorOf(nm), strength), { radiusMm });

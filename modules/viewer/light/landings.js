@@ -1,4 +1,4 @@
-import { toLocal, toWorld } from "../../basics/index.js";
+import { middleItem, spreadOf, toLocal, toWorld } from "../../basics/index.js";
 import { takesReadings } from "../../scheme/index.js";
 import { dimmed, whitened } from "../palette.js";
 import { groupsOf } from "../plan/rays.js";
@@ -10,14 +10,12 @@ const SOFT_EDGE = [0, 0.7, 1, 0.7, 0];
 const SPOT_RADIUS = 0.004;
 const BLOOM = { radiusPt: 24, strength: 1.1, most: 48 };
 
-const spread = (values) => Math.max(...values) - Math.min(...values);
-
 /** Each ray as a patch that reaches to its neighbours, so that a beam lands without gaps. */
 function patchesOf(rays, placeOf, leastWidth) {
   return groupsOf(rays, (ray) => `${ray.route} ${ray.nm}`).flatMap((group) => {
     const places = group.map(placeOf);
-    const gap = group.length > 2 ? spread(places) / (group.length - 1) : 0;
-    const width = Math.max(leastWidth, group[0].isGlow ? spread(places) / 4 : gap);
+    const gap = group.length > 2 ? spreadOf(places) / (group.length - 1) : 0;
+    const width = Math.max(leastWidth, group[0].isGlow ? spreadOf(places) / 4 : gap);
     const color = colorOf(group[0].nm).map((value) => value ** 2);
     return group.map((ray, i) => ({
       place: places[i],
@@ -87,10 +85,10 @@ function discRows(rays, { target, halfHeight }, spot) {
 function paintBlooms(rays, spot, paint) {
   const foci = groupsOf(rays, (ray) => `${ray.route} ${ray.nm}`).filter(
     (group) =>
-      !group[0].fanRoot && spread(group.map((ray) => toLocal(ray.target, ray.to)[1])) < 4 * spot,
+      !group[0].fanRoot && spreadOf(group.map((ray) => toLocal(ray.target, ray.to)[1])) < 4 * spot,
   );
   for (const group of foci.slice(0, BLOOM.most)) {
-    const { to, nm, source } = group[group.length >> 1];
+    const { to, nm, source } = middleItem(group);
     const strength = (BLOOM.strength * peakOf(group)) / source.props.wavelengthsNm.length ** 0.75;
     const color = dimmed(colorOf(nm), strength);
     paint.glint([...to, 0], dimmed(color, 0.6), { radiusPt: BLOOM.radiusPt });

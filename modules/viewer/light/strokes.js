@@ -1,4 +1,4 @@
-import { toLocal, toWorld } from "../../basics/index.js";
+import { sumOf, toLocal, toWorld } from "../../basics/index.js";
 import { wavelengthRgb } from "../../drawing/index.js";
 import { dimmed, fromBytes } from "../palette.js";
 import { along, reachOf } from "../plan/extent.js";
@@ -12,7 +12,7 @@ export function colorOf(nm) {
   return colors.get(nm);
 }
 
-export const shareOf = (rays) => rays.reduce((sum, ray) => sum + ray.share, 0);
+export const shareOf = (rays) => sumOf(rays, (ray) => ray.share);
 
 /** How bright a linear level of light looks. */
 export const apparent = (level) => Math.min(1, level) ** 0.42;

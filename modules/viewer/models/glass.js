@@ -1,4 +1,4 @@
-import { clamp, cosDeg, sinDeg } from "../../basics/index.js";
+import { clamp, cosDeg, meanPoint, sinDeg } from "../../basics/index.js";
 import { PALETTES, tintOutside } from "../../drawing/index.js";
 import { outlineOf, sampleCurve, shapeOf } from "../../engine/index.js";
 import { abbeOfGlass, cauchyIndex, LINE_NM } from "../../materials/index.js";
@@ -119,9 +119,7 @@ export function buildCrystal(kit, element) {
   buildBlock(kit, element, { tint: TINTS.crystal, body: 0.075, opacity: 0.1 });
   const { axisDeg, axisOutOfPlane } = element.props;
   const [outline] = outlineOf(element);
-  const middle = [0, 1].map(
-    (axis) => outline.reduce((sum, point) => sum + point[axis], 0) / outline.length,
-  );
+  const middle = meanPoint(outline);
   const reach = 0.22 * Math.min(...boxAround(outline).size);
   const ends = around(1).map((side) =>
     axisOutOfPlane

@@ -1,6 +1,6 @@
 import { ShapeUtils, Vector2 } from "three";
 
-import { clamp, distance } from "../../basics/index.js";
+import { clamp, distance, meanPoint, sumOf } from "../../basics/index.js";
 import { FINISHES } from "../palette.js";
 import { boxAround } from "../plan/extent.js";
 import { around, band, block, extrude } from "./forms.js";
@@ -39,10 +39,10 @@ function legsUnder(outline, gauge) {
   const corners = outline.map(([u, v]) => new Vector2(u, v));
   const pieces = ShapeUtils.triangulateShape(corners, []).map((triangle) => ({
     area: Math.abs(ShapeUtils.area(triangle.map((i) => corners[i]))),
-    middle: [0, 1].map((axis) => triangle.reduce((sum, i) => sum + outline[i][axis], 0) / 3),
+    middle: meanPoint(triangle.map((i) => outline[i])),
   }));
   const mean = (valueOf) =>
-    pieces.reduce((sum, piece) => sum + piece.area * valueOf(piece), 0) / ShapeUtils.area(corners);
+    sumOf(pieces, (piece) => piece.area * valueOf(piece)) / ShapeUtils.area(corners);
   const centre = [0, 1].map((axis) => mean(({ middle }) => middle[axis]));
   const { span } = boxAround(outline);
   const isSlender = ShapeUtils.area(corners) < 0.22 * span ** 2;

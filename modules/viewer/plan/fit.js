@@ -3,13 +3,13 @@ import { cosDeg, sinDeg } from "../../basics/index.js";
 const FIELD_OF_VIEW_DEG = 24;
 const MARGIN_PT = 10;
 
-export const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
+export const dot3 = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 
 /** How points spread along a direction. */
 export function extremes(points, direction) {
   let [least, most, furthest] = [Infinity, -Infinity, null];
   for (let i = 0; i < points.length; i++) {
-    const value = dot(points[i], direction);
+    const value = dot3(points[i], direction);
     if (value < least) least = value;
     if (value > most) {
       most = value;
@@ -30,7 +30,7 @@ export function fit(points, yaw, pitch, size) {
   const right = [cosDeg(yaw), -sinDeg(yaw), 0];
   const up = [sinDeg(yaw) * sinDeg(pitch), cosDeg(yaw) * sinDeg(pitch), cosDeg(pitch)];
   const back = [-sinDeg(yaw) * cosDeg(pitch), -cosDeg(yaw) * cosDeg(pitch), sinDeg(pitch)];
-  const toView = (point) => [dot(point, right), dot(point, up), dot(point, back)];
+  const toView = (point) => [dot3(point, right), dot3(point, up), dot3(point, back)];
   const seen = points.map(toView);
   const sides = [size.width, size.height];
   const slopes = halfFieldOf(size).map(

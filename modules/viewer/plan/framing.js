@@ -1,6 +1,6 @@
-import { clamp, cosDeg, sinDeg, toLocal } from "../../basics/index.js";
+import { clamp, cosDeg, sinDeg, sumOf, toLocal } from "../../basics/index.js";
 import { takesReadings } from "../../scheme/index.js";
-import { dot, extremes, fit, outermost } from "./fit.js";
+import { dot3, extremes, fit, outermost } from "./fit.js";
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
 const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i);
@@ -34,7 +34,7 @@ function exposure(faces, position) {
   let [seen, all] = [0, 0];
   for (const face of faces) {
     const toCamera = position.map((value, i) => value - face.point[i]);
-    const facing = clamp((2.2 * dot(face.normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
+    const facing = clamp((2.2 * dot3(face.normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
     seen += face.weight * (face.isOpaque ? facing : Math.max(facing, -facing / 2));
     all += face.weight;
   }
@@ -44,11 +44,8 @@ function exposure(faces, position) {
 /** From 0 to 1: how far from end-on the light is seen. Bends and foci show only from the side. */
 function broadside(runs, yaw, pitch) {
   const [cos, sin, tilt] = [cosDeg(yaw), sinDeg(yaw), sinDeg(pitch) ** 2];
-  const seen = runs.reduce(
-    (sum, [x, y]) => sum + Math.hypot(x * cos - y * sin, tilt * (x * sin + y * cos)),
-    0,
-  );
-  return seen / runs.reduce((sum, run) => sum + Math.hypot(...run), 0) || 1;
+  const seen = sumOf(runs, ([x, y]) => Math.hypot(x * cos - y * sin, tilt * (x * sin + y * cos)));
+  return seen / sumOf(runs, (run) => Math.hypot(...run)) || 1;
 }
 
 /** The camera's `position` and `target` at the angle from which a subject best fills a frame. */

@@ -1,4 +1,4 @@
-import { clamp } from "../../basics/index.js";
+import { clamp, sumOf } from "../../basics/index.js";
 import { PICTURE_BUDGET } from "../../drawing/index.js";
 import { traceRays } from "../../engine/index.js";
 import { extentOf } from "./extent.js";
@@ -11,10 +11,8 @@ const BUDGET = { least: 6000, perLaunch: 16 };
 
 /** A glow fills any budget, so it is kept small unless the sources' own rays need more. */
 function budgetFor(elements) {
-  const launches = elements.reduce(
-    (sum, { props }) => sum + (props.rayCount * props.wavelengthsNm?.length || 0),
-    0,
-  );
+  const sources = elements.filter(({ kind }) => kind === "source");
+  const launches = sumOf(sources, ({ props }) => props.rayCount * props.wavelengthsNm.length);
   return clamp(BUDGET.perLaunch * launches, BUDGET.least, PICTURE_BUDGET);
 }
 

@@ -1,4 +1,4 @@
-import { clamp, cosDeg, encloses, sinDeg, toLocal, toWorld } from "../../basics/index.js";
+import { clamp, directionOf, dot, encloses, toLocal, toWorld } from "../../basics/index.js";
 import { enclosedArea, outlineOf, shapeOf } from "../../engine/index.js";
 import { isBlock } from "../../scheme/index.js";
 import { boxAround } from "./extent.js";
@@ -34,7 +34,7 @@ function findLighting(rays) {
   const lighting = new Map();
   for (const { target, heading, share } of rays.filter((ray) => ray.target)) {
     if (!lighting.has(target)) lighting.set(target, [0, 0]);
-    const isAlong = heading[0] * cosDeg(target.angleDeg) + heading[1] * sinDeg(target.angleDeg) > 0;
+    const isAlong = dot(heading, directionOf(target.angleDeg)) > 0;
     lighting.get(target)[isAlong ? 0 : 1] += share;
   }
   return lighting;

@@ -44,7 +44,7 @@ function markedPoints({ marks, box, sizes }) {
   const lift = ({ point: [x, y, z], isPinned }) => [
     x,
     y,
-    z + isPinned * CAPTION_HEIGHT_GAUGES * sizes.gauge,
+    isPinned ? z + CAPTION_HEIGHT_GAUGES * sizes.gauge : z,
   ];
   return [...marks.lines.flatMap(({ points }) => points), ...marks.captions.map(lift)].filter(
     (point) => distance(point, box.centre) < 0.51 * box.span,

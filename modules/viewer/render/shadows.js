@@ -6,7 +6,7 @@ import {
   WebGLRenderTarget,
 } from "three";
 
-import { clamp } from "../../basics/index.js";
+import { clamp, sumOf } from "../../basics/index.js";
 import { TO_LAMP } from "./materials.js";
 import { alwaysDrawn } from "./painter.js";
 
@@ -40,7 +40,7 @@ function lightsFor(count) {
  */
 export function bakeShadows(renderer, materials, group) {
   const casters = Object.keys(SHADOW_BY_LAYER).map((name) => group.getObjectByName(name));
-  const triangles = casters.reduce((sum, { geometry }) => sum + geometry.index.count / 3, 0);
+  const triangles = sumOf(casters, ({ geometry }) => geometry.index.count / 3);
   const count = clamp(Math.floor(TRIANGLE_BUDGET / triangles / 2), 2, 7);
   const sharp = new WebGLRenderTarget(SIZE, SIZE);
   const soft = new WebGLRenderTarget(SIZE, SIZE, { depthBuffer: false });

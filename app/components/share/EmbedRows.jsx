@@ -12,7 +12,7 @@ import { useShareFile } from "../../hooks/useShareFile.js";
 import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
-import CopyRow from "../share/CopyRow.jsx";
+import CopyRow from "./CopyRow.jsx";
 
 export default function EmbedRows({ scheme }) {
   const { links, viewer } = useServices();

@@ -5,7 +5,7 @@ import { pngFile } from "../../../modules/viewer/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useShareFile } from "../../hooks/useShareFile.js";
 import styles from "./Darkroom.styles.js";
-import ViewerPage from "./ViewerPage.jsx";
+import ViewerPage from "../viewer/ViewerPage.jsx";
 
 /** Runs the viewer page out of sight until `develop(page)` has made a PNG, and hands that over. */
 export default function Darkroom({ name, develop, onDone }) {
