@@ -1,6 +1,7 @@
 // Numbers as people read them. Angles are kept in degrees; `angleUnit` says how they are shown.
 
-import { RADIANS_PER_DEGREE, roundToDecimals, roundToDigits } from "../../modules/basics/index.js";
+import { RADIANS_PER_DEGREE, roundToDigits } from "../../modules/basics/index.js";
+import { formatFixed } from "../../modules/instruments/index.js";
 
 export const RADIAN = 1 / RADIANS_PER_DEGREE;
 
@@ -19,12 +20,9 @@ export function unitSymbol(unit, angleUnit) {
 /** With `decimals` it rounds. Without, a typed value keeps every digit and a computed one six. */
 export function formatNumber(value, decimals) {
   if (value === null || !Number.isFinite(value)) return "∞";
+  if (decimals !== undefined) return formatFixed(value, decimals);
   const wasTyped = roundToDigits(value, 11) === tidy(value);
-  const text =
-    decimals === undefined
-      ? String(wasTyped ? tidy(value) : roundToDigits(value, 6))
-      : roundToDecimals(value, decimals).toFixed(decimals);
-  return text.replace(/^-/, "−");
+  return String(wasTyped ? tidy(value) : roundToDigits(value, 6)).replace(/^-/, "−");
 }
 
 /** A value with its unit: "12.5 mm", "45°", "0.785 rad". */

@@ -1,3 +1,4 @@
+// Named glasses, crystals and dyes, and Cauchy's equation for an index.
 export { CRYSTALS, DYES, GLASSES } from "./catalog.js";
 export { abbeOfGlass, cauchyIndex, glassFromAbbe, LINE_NM } from "./cauchy.js";
 

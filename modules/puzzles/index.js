@@ -23,7 +23,7 @@
 // A SHOT
 //   fireBeam(puzzle, pieces) → {rays, shares (one for each target), solved, stars}
 //   flightOf(rays) → (progress) → the rays as far as the light has come
-//   isLit(share) → whether it reaches REQUIRED_SHARE
+//   isLit(share) → whether it reaches REQUIRED_SHARE;  percentOf(share) → its text
 //   aimLines(puzzle, pieces, heldId) → [{points, intensity}]: light into and out of a held piece
 //
 // A PREDICTION
@@ -36,6 +36,7 @@
 //   boardMarks(puzzle, shares | null, frame)   the edge, closed areas, and targets with their shares
 //   routeMarks({puzzle, pieces, held, shares}, frame)   the same, with the held piece's aim
 //   predictionMarks(prediction, guess, isRevealed, frame)
+//   puzzlePicture(puzzle, size) → the shapes of a thumbnail of the bare board
 //
 // PROGRESS. `records` maps a puzzle's id to its PuzzleProgress; only tried puzzles need one.
 //   recordAttempt(record | undefined, {puzzleId, solved, stars, deviationMm?, at (ISO)}) → record

@@ -1,3 +1,5 @@
+// What a scheme holds: each kind's fields, defaults and limits, and the files and links that carry
+// it. docs/scheme-format.md describes the format.
 export { createScheme, elementName, withDefaults } from "./defaults.js";
 export { fieldProblem, findProblem } from "./fieldSchemas.js";
 export {

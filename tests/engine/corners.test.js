@@ -8,7 +8,6 @@ import { findLeak } from "../support/leaks.js";
 import {
   assertNear,
   assertReads,
-  between,
   beyond,
   crystal,
   degrees,
@@ -25,12 +24,13 @@ import {
   radians,
   reading,
   screen,
+  sheetBetween,
   slit,
 } from "../support/optics.js";
 
 const mirrorsThrough = (corners, shortByMm = 0) =>
   corners.slice(1).map((corner, i) => {
-    const { lengthMm, ...place } = between(corners[i], corner);
+    const { lengthMm, ...place } = sheetBetween(corners[i], corner);
     return mirror(`mirror-${i}`, { ...place, lengthMm: lengthMm - shortByMm });
   });
 

@@ -8,7 +8,6 @@ import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { withDefaults } from "../../modules/scheme/index.js";
 import {
   assertNear,
-  between,
   filter,
   indexOf,
   laser,
@@ -17,6 +16,7 @@ import {
   mirror,
   prism,
   screen,
+  sheetBetween,
 } from "../support/optics.js";
 import { assertAt, ideal, lit, objectAt } from "./support/bench.js";
 
@@ -77,8 +77,8 @@ test("a concave mirror images at f = R/2, and a fold carries the axis with it", 
 test("mirrors at 60° show five images", () => {
   const images = imagesOf(
     laser({ x: 50, y: 25, rayCount: 64, spreadDeg: 360 }),
-    mirror("a", between([0, 0], [200, 0])),
-    mirror("b", between([0, 0], [100, 100 * Math.sqrt(3)])),
+    mirror("a", sheetBetween([0, 0], [200, 0])),
+    mirror("b", sheetBetween([0, 0], [100, 100 * Math.sqrt(3)])),
   );
   assert.equal(images.length, 5);
   for (const { point } of images) assertNear(Math.hypot(...point), Math.hypot(50, 25), 1e-6);

@@ -35,7 +35,7 @@ export const beyond = ([x, y], angleDeg, distance) => ({
 });
 
 /** The place and length of a sheet that runs between two points. */
-export const between = ([x1, y1], [x2, y2]) => ({
+export const sheetBetween = ([x1, y1], [x2, y2]) => ({
   x: (x1 + x2) / 2,
   y: (y1 + y2) / 2,
   angleDeg: degrees(Math.atan2(y2 - y1, x2 - x1)) - 90,

@@ -1,4 +1,5 @@
 // Driving the board as a finger would. Page points are {x, y}; world points are [x, y] in mm.
+import { directionOf } from "../../../modules/basics/index.js";
 
 export const board = (page) => page.getByTestId("board").filter({ visible: true }).last();
 
@@ -11,7 +12,7 @@ export async function centreOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-export const nextFrame = (page) =>
+const nextFrame = (page) =>
   page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => resolve())));
 
 /** Where the board is once it has stopped moving: `{zoom, toPage([x, y]), toWorld({x, y})}`. */
@@ -94,7 +95,7 @@ export async function turnSelection(page, degrees, options) {
   await boardView(page);
   const pivot = await centreOf(handle(page, "move"));
   const from = await centreOf(handle(page, "rotate"));
-  const [cos, sin] = [Math.cos, Math.sin].map((f) => f((degrees * Math.PI) / 180));
+  const [cos, sin] = directionOf(degrees);
   const [dx, dy] = [from.x - pivot.x, from.y - pivot.y];
   const to = { x: pivot.x + dx * cos + dy * sin, y: pivot.y - dx * sin + dy * cos };
   await touchDrag(page, from, to, options);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-export const BOARD_SIZE = { width: 374, height: 480 };
+const BOARD_SIZE = { width: 374, height: 480 };
 
 // The numbers that Gesture Handler's native half gives its touch events.
 const TOUCH_EVENTS = { down: 1, move: 2, up: 3, cancel: 4 };
