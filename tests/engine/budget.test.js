@@ -143,3 +143,25 @@ test("a trace leaves its input and earlier results alone, and sees later changes
   elements[1].props.apexDeg = 20;
   assert.notDeepEqual(trace(elements).hits, results[0].hits);
 });
+
+test("a long trace among crowded surfaces, which refines the grid, reads like a short one", () => {
+  const heap = Array.from({ length: 60 }, (_, i) =>
+    (i % 10 ? prism : lens)(`e-${i}`, {
+      x: i % 7,
+      y: i % 11,
+      angleDeg: 37 * i,
+      coated: true,
+      glass: { A: 1.01 + i / 1000, B: 0 },
+    }),
+  );
+  const lit = (colours) =>
+    traceRays([
+      beam({ rayCount: 32, wavelengthsNm: new Array(colours).fill(550) }),
+      ...heap,
+      screen("s", { x: 90, lengthMm: 20 }),
+    ]);
+  const [short, long] = [lit(1), lit(32)];
+  assert.ok(short.count < 3000 && long.count > 10_000 && short.hits[0].intensity > 0);
+  assert.equal(long.count, 32 * short.count);
+  assertNear(long.hits[0].intensity, short.hits[0].intensity);
+});

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { trace } from "../../modules/engine/index.js";
+import { describeFace, trace, traceRays } from "../../modules/engine/index.js";
 import {
   assertNear,
   axisCrossingOf,
@@ -88,4 +88,12 @@ test("every screen and detector has a reading, and one that is switched off is n
     { elementId: "lit", intensity: 1 },
     { elementId: "shaded", intensity: 0 },
   ]);
+});
+
+test("a sheet is described by its normal and angle alone, and an escape not at all", () => {
+  const rays = traceRays([laser(), mirror("m", { angleDeg: 210 })]);
+  const { incidenceDeg, normal, isInterface, refractionDeg } = describeFace(rays, 0);
+  assertNear(incidenceDeg, 30);
+  assertNear(normal[1], -0.5);
+  assert.deepEqual([isInterface, refractionDeg, describeFace(rays, 1)], [false, null, null]);
 });
