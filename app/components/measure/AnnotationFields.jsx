@@ -4,6 +4,7 @@ import { useDispatch } from "react-redux";
 import { withValueAt } from "../../../modules/basics/index.js";
 import { annotationReading } from "../../../modules/instruments/index.js";
 import { ANNOTATION_TEXT, ELEMENT_FIELDS } from "../../../modules/scheme/index.js";
+import { useServices } from "../../context/ServicesContext.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { itemsChanged } from "../../store/editorSlice.js";
 import NumberField from "../fields/NumberField.jsx";
@@ -16,13 +17,17 @@ import useStyles from "./tools.styles.js";
 export default function AnnotationFields({ annotation, children }) {
   const styles = useStyles();
   const dispatch = useDispatch();
+  const { hasMouse } = useServices().device;
   const [angleUnit] = useSetting("angleUnit");
   const { measures, pointNames } = ANNOTATION_KINDS[annotation.kind];
   const change = (path, value, run) =>
     dispatch(itemsChanged({ annotations: [withValueAt(annotation, path, value)], run }));
 
+  // At a desk, whoever has just placed a label types at once, and the letters would be shortcuts.
+  const awaitsText = hasMouse && !measures && annotation.text === "";
   const textField = (
     <TextField
+      autoFocus={awaitsText}
       label={measures ? "Name" : "Text"}
       value={annotation.text}
       maxLength={ANNOTATION_TEXT.maxLength}
