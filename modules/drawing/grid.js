@@ -1,3 +1,4 @@
+import { roundToDigits } from "../basics/index.js";
 import { fromScreen, toScreen } from "./frame.js";
 import { polylines } from "./shapes.js";
 
@@ -8,7 +9,7 @@ const LEAST_SCALE_BAR = 36;
 export function roundStep(least) {
   const decade = 10 ** Math.floor(Math.log10(least));
   const multiple = [1, 2, 5, 10].find((factor) => factor * decade >= least) ?? 10;
-  return Number((multiple * decade).toPrecision(1));
+  return roundToDigits(multiple * decade, 1);
 }
 
 /** The distance between grid lines, which is also what a drag snaps to. */

@@ -44,15 +44,5 @@ export { createExposure, FAINTEST_LEVEL } from "./rays/exposure.js";
 export { DRAFT_BUDGET, paintRays, PICTURE_BUDGET, rayShapes } from "./rays/index.js";
 export { truncationShapes } from "./rays/truncation.js";
 export { nameWavelengths, wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
-export {
-  arc,
-  boxesOverlap,
-  circle,
-  polygon,
-  polygons,
-  polyline,
-  polylines,
-  text,
-  textBox,
-} from "./shapes.js";
+export { boxesOverlap, circle, polygon, polyline, polylines, text, textBox } from "./shapes.js";
 export { escaped, pathAttributes, shapesToSvg, SHEEN, textLayers } from "./svg.js";

@@ -1,6 +1,6 @@
-import { distance, minus, originOf, plus, times, toWorld } from "../basics/index.js";
+import { between, distance, middleItem, originOf, toWorld } from "../basics/index.js";
 import { BEGAN, ENDED, traceRays } from "../engine/index.js";
-import { LIMITS } from "../scheme/index.js";
+import { hasOpticalAxis, LIMITS } from "../scheme/index.js";
 
 const CHIEF_RAY_BUDGET = 400;
 const ATTRACTING_AXES = 4;
@@ -10,8 +10,7 @@ const FAINTEST_BEAM = 0.05;
 function chiefRayOnly(element) {
   if (element.kind !== "source") return element;
   const { wavelengthsNm } = element.props;
-  const sampled =
-    wavelengthsNm.length > 3 ? [wavelengthsNm[wavelengthsNm.length >> 1]] : wavelengthsNm;
+  const sampled = wavelengthsNm.length > 3 ? [middleItem(wavelengthsNm)] : wavelengthsNm;
   return {
     ...element,
     props: { ...element.props, rayCount: 1, spreadDeg: 0, wavelengthsNm: sampled },
@@ -29,13 +28,12 @@ export function beamAxes(elements) {
     const length = distance(from, end);
     if (!isBeam || length === 0 || rays.began[i] === BEGAN.FLUORESCED) continue;
     const stretch = rays.ended[i] === ENDED.ESCAPED ? LIMITS.distanceMm / length : 1;
-    axes.push({ from, to: plus(from, times(minus(end, from), stretch)) });
+    axes.push({ from, to: between(from, end, stretch) });
   }
   return axes;
 }
 
-const hasAxis = ({ kind, props }) =>
-  kind === "source" || kind === "lens" || (kind === "mirror" && props.curvatureMm !== null);
+const hasAxis = (element) => element.kind === "source" || hasOpticalAxis(element);
 
 /** The axes of lenses and curved mirrors, and the line ahead of each source, lit or not. */
 export const elementAxes = (elements) =>

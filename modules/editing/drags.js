@@ -1,4 +1,13 @@
-import { distance, headingDeg, minus, originOf, plus, times, toLocal } from "../basics/index.js";
+import {
+  distance,
+  headingDeg,
+  minus,
+  originOf,
+  plus,
+  times,
+  toLocal,
+  withValueAt,
+} from "../basics/index.js";
 import { PICTURE_BUDGET } from "../drawing/index.js";
 import { snapPoint } from "../instruments/index.js";
 import { anchorsOf, movableItems, moveItems, turnItems, turnPoint } from "./moves.js";
@@ -97,7 +106,7 @@ function pointDrag({ scheme, rays, items, handle, snapping, snapper, zoom }) {
   return (shift) => {
     const { point: wanted, snap } = settle(plus(handle.point, shift));
     const [point] = anchorsOf(moveItems(end, minus(wanted, handle.point)));
-    const points = annotation.points.map((old, index) => (index === handle.index ? point : old));
+    const points = withValueAt(annotation.points, [handle.index], point);
     return {
       changes: { elements: [], annotations: [{ ...annotation, points }] },
       handle: { ...handle, point, anchor: point },

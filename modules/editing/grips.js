@@ -7,6 +7,7 @@ import {
   roundTo,
   sinDeg,
   times,
+  withValueAt,
 } from "../basics/index.js";
 import { sag, shapeOf } from "../engine/index.js";
 import { roundMm, roundRadius, tidy } from "./rounding.js";
@@ -157,7 +158,7 @@ const cornerGrips = ({ vertices }) =>
     pull(shift, { zoom }) {
       const moved = plus(vertex, shift).map((value) => roundMm(value, zoom));
       return {
-        props: { vertices: vertices.map((old, i) => (i === index ? moved : old)) },
+        props: { vertices: withValueAt(vertices, [index], moved) },
         shown: [],
       };
     },

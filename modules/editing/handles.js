@@ -5,6 +5,7 @@ import {
   nearest,
   originOf,
   plus,
+  spreadOf,
   times,
   toWorld,
 } from "../basics/index.js";
@@ -27,8 +28,7 @@ const SHORTEST_ARM = { all: 60, "move-turn": 76 };
 function widthMmOf(element) {
   if (element.kind === "lens") return element.props.widthMm;
   const points = outlineOf(element).flat();
-  const extent = (values) => Math.max(...values) - Math.min(...values);
-  return Math.max(extent(points.map(([u]) => u)), extent(points.map(([, v]) => v)));
+  return Math.max(spreadOf(points.map(([u]) => u)), spreadOf(points.map(([, v]) => v)));
 }
 
 /** A grip's handle stands just outside the outline, and further out if it would meet the centre's. */

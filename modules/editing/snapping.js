@@ -120,7 +120,14 @@ function rounder(roundLength, roundAngle, caught) {
   };
 }
 
-/** See index.js. `others` are the elements that stay put; they are surveyed once for a whole drag. */
+/**
+ * `snapping` is true (faces, axes, grid and 15° steps attract), false (values are only rounded) or
+ * {gridMm, angleStepDeg} (always on those steps). `others` are the elements that stay put; they are
+ * surveyed once for a whole drag. It returns:
+ *   move(element, [x, y]) → {element, snap}
+ *   place([x, y], start) → {point, snap}
+ *   turn(angleDeg, pivot, armInPoints) → {angleDeg, snap}
+ */
 export function createSnapper(snapping, others, zoom) {
   if (!snapping)
     return rounder(

@@ -4,7 +4,7 @@ import { lightColor, mixedRgb, wavelengthRgb } from "../colour.js";
 const isInside = (nm, [from, to]) => nm >= from && nm <= to;
 
 function tintOf(wavelengthsNm, colors) {
-  const isNeutral = wavelengthsNm.length % WHITE_LIGHT_NM.length === 0;
+  const isNeutral = wavelengthsNm.length === 0 || wavelengthsNm.length === WHITE_LIGHT_NM.length;
   return isNeutral ? colors.smoke : lightColor(mixedRgb(wavelengthsNm), colors);
 }
 

@@ -1,3 +1,4 @@
+import { runToEnd } from "../../basics/index.js";
 import { createTracer } from "../../engine/index.js";
 import { createBatches } from "./batches.js";
 import { createBrush } from "./brush.js";
@@ -56,10 +57,4 @@ export function* paintRays({ overlays }, trace, frame) {
 }
 
 /** The rays of a trace as a few paths. */
-export function rayShapes(scheme, rays, frame) {
-  const painter = paintRays(scheme, rays, frame);
-  for (;;) {
-    const { done, value } = painter.next();
-    if (done) return value;
-  }
-}
+export const rayShapes = (scheme, rays, frame) => runToEnd(paintRays(scheme, rays, frame));

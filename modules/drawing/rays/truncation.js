@@ -1,3 +1,4 @@
+import { memoized, roundToDigits } from "../../basics/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, plated, polylines, text } from "../shapes.js";
 
@@ -7,11 +8,8 @@ const LEAST_SHARE = 0.001;
 const ARM = 2.6;
 const LABEL = { width: 125, height: 40 };
 
-const endsByTrace = new WeakMap();
-
 /** Where light was cut off. Of very many ends a sample stands in, carrying the share of all. */
-function truncatedEnds(rays) {
-  if (endsByTrace.has(rays)) return endsByTrace.get(rays);
+const truncatedEnds = memoized((rays) => {
   const { count, truncated, x2, y2 } = rays;
   const portion = rays.power.truncated / MOST_ENDS;
   const ends = [];
@@ -21,15 +19,13 @@ function truncatedEnds(rays) {
     ends.push({ point: [x2[i], y2[i]], share });
     share = 0;
   }
-  ends.sort((a, b) => b.share - a.share);
-  endsByTrace.set(rays, ends);
-  return ends;
-}
+  return ends.sort((a, b) => b.share - a.share);
+});
 
 function markShapes({ x, y, share }, frame) {
   const { ground, warning } = frame.colors;
   const side = x > frame.width - LABEL.width * frame.textScale ? -1 : 1;
-  const percent = Number((100 * share).toPrecision(2));
+  const percent = roundToDigits(100 * share, 2);
   // prettier-ignore
   const cross = [[[x - ARM, y - ARM], [x + ARM, y + ARM]], [[x - ARM, y + ARM], [x + ARM, y - ARM]]];
   return [

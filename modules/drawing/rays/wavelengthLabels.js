@@ -1,4 +1,4 @@
-import { distance } from "../../basics/index.js";
+import { distance, middleItem } from "../../basics/index.js";
 import { BEGAN, ENDED } from "../../engine/index.js";
 import { toScreen } from "../frame.js";
 import { boxesOverlap, plated, text, textBox } from "../shapes.js";
@@ -59,7 +59,7 @@ export function wavelengthLabelShapes(rays, frame, others = []) {
   const taken = others.filter(({ type }) => type === "text").map(textBox);
   return groups.flatMap((group) => {
     const name = nameWavelengths(group.map(({ nm }) => nm));
-    const label = STOPS.map(group[group.length >> 1].pointAt)
+    const label = STOPS.map(middleItem(group).pointAt)
       .map((point) => text(frame, point, name, { fontSize: 11 }))
       .find((shape) => !taken.some((box) => boxesOverlap(box, textBox(shape))));
     if (!label) return [];
