@@ -23,13 +23,17 @@ export const COLORS = {
 export const FONTS = { medium: "Inter-Medium", semibold: "Inter-SemiBold", bold: "Inter-Bold" };
 
 export const MOTION = {
-  fadeMs: 190,
-  panelMs: 280,
+  dissolveMs: 280,
   doubleTapMs: 300,
   flightMs: 700,
   noticeMs: 1800,
-  readingRestMs: 700,
   repeatMs: 70,
+  // How long each must hold still before the work that waits for it begins.
+  pictureRestMs: 60,
+  sceneRestMs: 120,
+  resizeRestMs: 190,
+  viewRestMs: 200,
+  readingRestMs: 700,
 };
 
 const RADII = {

@@ -1,9 +1,8 @@
 import { useEffect, useMemo, useState } from "react";
 
 import { paintRays, rayShapes } from "../../modules/drawing/index.js";
+import { MOTION } from "../theme.js";
 import { runInSlices } from "../utils/runInSlices.js";
-
-const REST_MS = 60;
 
 /**
  * The rays as `{shapes, frame}`. A light trace, or the draft of a heavy one, is drawn at once. The
@@ -24,7 +23,7 @@ export function useRayPicture({ overlays }, rays, frame, isHeld) {
   useEffect(() => {
     if (!rays?.draft || isHeld || isCurrent) return undefined;
     const finish = (shapes) => setFine({ rays, overlays, frame, shapes, sketch });
-    return runInSlices(paintRays({ overlays }, rays, frame), finish, REST_MS);
+    return runInSlices(paintRays({ overlays }, rays, frame), finish, MOTION.pictureRestMs);
   }, [overlays, rays, frame, isHeld, isCurrent, sketch]);
 
   return isFine ? fine : sketch;

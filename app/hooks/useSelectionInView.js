@@ -41,7 +41,7 @@ export function useSelectionInView(boardRef) {
         const timer = setTimeout(() => {
           resizing.current = null;
           setRequest({ formerSize });
-        }, MOTION.fadeMs);
+        }, MOTION.resizeRestMs);
         resizing.current = { formerSize, timer };
         size.current = { width: layout.width, height: layout.height };
       },

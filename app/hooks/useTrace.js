@@ -3,10 +3,10 @@ import { Platform } from "react-native";
 
 import { DRAFT_BUDGET } from "../../modules/drawing/index.js";
 import { createTracer, traceRays } from "../../modules/engine/index.js";
+import { MOTION } from "../theme.js";
 import { runInSlices } from "../utils/runInSlices.js";
 
 const budget = Platform.OS === "web" ? DRAFT_BUDGET.browser : DRAFT_BUDGET.phone;
-const REST_MS = 120;
 const SEGMENTS_PER_STEP = 500;
 
 function* traceInFull(elements) {
@@ -33,7 +33,7 @@ export function useTrace(elements) {
   useEffect(() => {
     if (first.settled) return undefined;
     const finish = (rays) => setRefined({ rays: { ...rays, draft: first.rays }, settled: true });
-    return runInSlices(traceInFull(elements), finish, REST_MS);
+    return runInSlices(traceInFull(elements), finish, MOTION.sceneRestMs);
   }, [elements, first]);
 
   return refined?.rays.draft === first.rays ? refined : first;

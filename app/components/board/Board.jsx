@@ -7,11 +7,12 @@ import { useBoardView } from "../../hooks/useBoardView.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { useWheelAndKeys } from "../../hooks/useWheelAndKeys.js";
+import { MOTION } from "../../theme.js";
+import { counted } from "../../utils/wording.js";
 import styles from "./Board.styles.js";
 import Picture from "./Picture.jsx";
 
 const NOTHING = [];
-const VIEW_REST_MS = 200;
 
 /**
  * A scheme and its light, to pan, zoom and edit. It fills its parent, opens fitted to the scheme,
@@ -60,11 +61,10 @@ export default function Board({
 
   useEffect(() => {
     if (!frame) return undefined;
-    const timer = setTimeout(() => getProps().onViewChange?.(camera.getView()), VIEW_REST_MS);
+    const timer = setTimeout(() => getProps().onViewChange?.(camera.getView()), MOTION.viewRestMs);
     return () => clearTimeout(timer);
   }, [frame, camera, getProps]);
 
-  const count = scheme.elements.length;
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -72,7 +72,7 @@ export default function Board({
         testID="board"
         accessible
         role="img"
-        aria-label={`Board with ${count} ${count === 1 ? "element" : "elements"}`}
+        aria-label={`Board with ${counted(scheme.elements.length, "element")}`}
         tabIndex={0}
         style={[styles.board, !frame && styles.unmeasured]}
         onLayout={(event) => camera.resize(event.nativeEvent.layout, controller.isHeld())}

@@ -15,7 +15,7 @@ const Rays = ({ picture, testID }) => (
 /** The full picture of a heavy scene dissolves in over its sketch. */
 function RefinedRays({ picture }) {
   const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, { duration: MOTION.panelMs })), [progress]);
+  useEffect(() => progress.set(withTiming(1, { duration: MOTION.dissolveMs })), [progress]);
   const coming = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const going = useAnimatedStyle(() => ({ opacity: 1 - progress.get() ** 2 }));
   return (
