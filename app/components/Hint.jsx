@@ -1,10 +1,10 @@
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 
 import { useSetting } from "../hooks/useSetting.js";
 import Banner from "./Banner.jsx";
 
 /** A first-use hint. Mount it when it helps; once dismissed or `learnt`, its `id` stays away. */
-export default function Hint({ id, text, learnt, style }) {
+export default memo(function Hint({ id, text, learnt, style }) {
   const [dismissed, setDismissed] = useSetting("dismissedHints");
   const isGone = dismissed.includes(id);
   useEffect(() => {
@@ -19,4 +19,4 @@ export default function Hint({ id, text, learnt, style }) {
       onDismiss={() => setDismissed([...dismissed, id])}
     />
   );
-}
+});

@@ -9,10 +9,14 @@ import Viewfinder from "../Viewfinder.jsx";
 import useStyles from "./EditorBoard.styles.js";
 
 /** The board in its viewfinder, editing the open scheme. */
-export default function EditorBoard({ scheme, onLayout, ...board }) {
+export default function EditorBoard({ scheme, onLayout, onDragging, ...board }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const [snapping] = useSetting("snapping");
+  const report = (isDragging, action) => () => {
+    onDragging(isDragging);
+    dispatch(action());
+  };
   return (
     <Viewfinder>
       <View style={styles.fill} onLayout={onLayout}>
@@ -20,10 +24,10 @@ export default function EditorBoard({ scheme, onLayout, ...board }) {
           scheme={scheme}
           snapping={snapping}
           onSelect={(ids) => dispatch(editor.selected(ids))}
-          onDragStart={() => dispatch(editor.gestureStarted())}
+          onDragStart={report(true, editor.gestureStarted)}
           onDrag={(changed) => dispatch(editor.itemsChanged(changed))}
-          onDragEnd={() => dispatch(editor.gestureEnded())}
-          onDragCancel={() => dispatch(editor.gestureCancelled())}
+          onDragEnd={report(false, editor.gestureEnded)}
+          onDragCancel={report(false, editor.gestureCancelled)}
           onViewChange={(view) => dispatch(editor.viewChanged(view))}
           {...board}
         />

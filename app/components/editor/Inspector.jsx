@@ -1,9 +1,10 @@
-import { memo, useCallback, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { groupParametersOf, parametersOf } from "../../../modules/studio/index.js";
 import { useRefusal } from "../../hooks/useRefusal.js";
+import { useSampled } from "../../hooks/useSampled.js";
 import { selectChosenItems, subjectOf } from "../../store/editorCommands.js";
 import { selectSelection } from "../../store/editorSlice.js";
 import AnnotationInspector from "./AnnotationInspector.jsx";
@@ -16,15 +17,13 @@ import ParameterList from "./ParameterList.jsx";
 // The inspector opens on the first of these that the selection has.
 const LEADING = ["Focal length", "Axis", "Tint", "Optic axis", "Opening", "Colour", "Angle", "X"];
 
-/** The selection's parameters: one at a time in the deck, and all at once in a side panel. */
-export default memo(function Inspector({ layout, room, multiSelect, commands }) {
+const Panel = memo(function Panel({ items, layout, room, multiSelect, commands }) {
   const styles = useStyles();
   const ids = useSelector(selectSelection);
-  const items = useSelector(selectChosenItems);
   const [pickedByKind, setPickedByKind] = useState({});
   const [refusal, refuse] = useRefusal(items);
 
-  const subject = subjectOf(items, ids);
+  const subject = useMemo(() => subjectOf(items, ids), [items, ids]);
   const kind = subject.kind ?? "group";
   const pick = useCallback(
     ({ field }) => setPickedByKind((picked) => ({ ...picked, [kind]: field.label })),
@@ -72,3 +71,11 @@ export default memo(function Inspector({ layout, room, multiSelect, commands }) 
     </View>
   );
 });
+
+/**
+ * The selection's parameters: one at a time in the deck, and all at once in a side panel. During a
+ * drag on the board they follow a few times a second, which leaves most frames to the rays.
+ */
+export default function Inspector({ isDragging, ...panel }) {
+  return <Panel items={useSampled(useSelector(selectChosenItems), isDragging)} {...panel} />;
+}

@@ -25,6 +25,7 @@ export default function Workspace() {
   const selection = useSelector(selectSelection);
   const isEdited = useSelector(selectCanUndo);
   const [mode, setMode] = useState("build");
+  const [isDragging, setDragging] = useState(false);
   const [cameBuilt] = useState(scheme.elements.length > 0);
   const { rays, settled } = useTrace(scheme.elements);
   const isMeasuring = mode === "measure";
@@ -95,6 +96,7 @@ export default function Workspace() {
             marks={measure.marks}
             onTap={measure.onTap}
             onLayout={sight.onLayout}
+            onDragging={setDragging}
           />
           {cameBuilt && room !== "cramped" && !isMeasuring && (
             <Hint id="editor" text="Drag an element, or tap it to change it." learnt={isEdited} />
@@ -110,6 +112,7 @@ export default function Workspace() {
             <Inspector
               layout={layout}
               room={room}
+              isDragging={isDragging}
               multiSelect={mode === "select"}
               commands={commands}
             />
