@@ -2,18 +2,12 @@ import { useEffect, useMemo, useState } from "react";
 import { Platform } from "react-native";
 
 import { DRAFT_BUDGET } from "../../modules/drawing/index.js";
-import { createTracer, traceRays } from "../../modules/engine/index.js";
+import { traceInSlices, traceRays } from "../../modules/engine/index.js";
 import { MOTION } from "../theme.js";
 import { runInSlices } from "../utils/runInSlices.js";
 
 const budget = Platform.OS === "web" ? DRAFT_BUDGET.browser : DRAFT_BUDGET.phone;
 const SEGMENTS_PER_STEP = 500;
-
-function* traceInFull(elements) {
-  const tracer = createTracer(elements);
-  while (!tracer.advance(SEGMENTS_PER_STEP)) yield;
-  return tracer.rays;
-}
 
 function traceAtOnce(elements) {
   const rays = traceRays(elements, { budget });
@@ -33,7 +27,7 @@ export function useTrace(elements) {
   useEffect(() => {
     if (first.settled) return undefined;
     const finish = (rays) => setRefined({ rays: { ...rays, draft: first.rays }, settled: true });
-    return runInSlices(traceInFull(elements), finish, MOTION.sceneRestMs);
+    return runInSlices(traceInSlices(elements, SEGMENTS_PER_STEP), finish, MOTION.sceneRestMs);
   }, [elements, first]);
 
   return refined?.rays.draft === first.rays ? refined : first;

@@ -1,5 +1,5 @@
 import { between, distance, middleItem, originOf, toWorld } from "../basics/index.js";
-import { BEGAN, ENDED, traceRays } from "../engine/index.js";
+import { BEGAN, ENDED, endsOf, traceRays } from "../engine/index.js";
 import { hasOpticalAxis, LIMITS } from "../scheme/index.js";
 
 const CHIEF_RAY_BUDGET = 400;
@@ -23,8 +23,7 @@ export function beamAxes(elements) {
   const axes = [];
   for (let i = 0; i < rays.count; i++) {
     const isBeam = rays.intensity[i] >= FAINTEST_BEAM && rays.share[i] >= FAINTEST_BEAM / 3;
-    const from = [rays.x1[i], rays.y1[i]];
-    const end = [rays.x2[i], rays.y2[i]];
+    const [from, end] = endsOf(rays, i);
     const length = distance(from, end);
     if (!isBeam || length === 0 || rays.began[i] === BEGAN.FLUORESCED) continue;
     const stretch = rays.ended[i] === ENDED.ESCAPED ? LIMITS.distanceMm / length : 1;

@@ -20,6 +20,7 @@
 //   trace(elements) → {segments, hits, power, pruned, thinned}, with one object per segment
 //   traceRays(elements, {budget}) → rays, the same light in flat buffers, in at most `budget` segments
 //   createTracer(elements, {budget}) → {advance(maxSegments) → done, rays}; read `rays` once done
+//   traceInSlices(elements, segmentsPerSlice, {budget}) → the same as a generator that returns rays
 //
 //   `rays` holds `count`, and one typed array of that length for each of:
 //     x1, y1, x2, y2   the segment; an escaping one ends a finite way beyond the scene
@@ -43,6 +44,7 @@
 //     elements         the list that was traced
 //   A ray of a glow or of fringes has its whole fan's intensity, so weigh those by `share`.
 //
+//   startOf(rays, i), endOf(rays, i) → [x, y];  endsOf(rays, i) → both
 //   describeFace(rays, i) → what segment i meets at its end, or null when it escapes:
 //     {x, y, normal: [x, y] toward the light, isInterface, incidenceDeg, refractionDeg (null when
 //      nothing refracts), n1, n2, Rs, Rp (null unless it is an interface)}
@@ -55,4 +57,5 @@ export { diffracts } from "./geometry/slits.js";
 export { FEWEST_GRATING_OPENINGS } from "./optics/diffraction.js";
 export { polarizationOf } from "./optics/polarization.js";
 export { describeFace } from "./tracing/describeFace.js";
-export { createTracer, trace, traceRays } from "./tracing/tracer.js";
+export { endOf, endsOf, startOf } from "./tracing/segmentEnds.js";
+export { createTracer, trace, traceInSlices, traceRays } from "./tracing/tracer.js";

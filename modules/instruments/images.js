@@ -1,10 +1,9 @@
 import { distance, memoized } from "../basics/index.js";
-import { ENDED } from "../engine/index.js";
+import { ENDED, endOf, startOf } from "../engine/index.js";
 import { LINE_NM } from "../materials/index.js";
 import { hasOpticalAxis } from "../scheme/index.js";
 import { findBundles, meanAxis, waistOf } from "./bundles.js";
 import { across, along, axisOf, footOn, pointOn } from "./axes.js";
-import { endOf, startOf } from "./paths.js";
 
 const MOST_OBJECTS = 6;
 const MOST_SEGMENTS_READ = 30_000;

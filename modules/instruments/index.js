@@ -17,7 +17,6 @@ export {
 } from "./format.js";
 export { findImages } from "./images.js";
 export { lensReport } from "./lensReport.js";
-export { endOf, startOf } from "./paths.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe.js";
 export { profileOf } from "./profile.js";

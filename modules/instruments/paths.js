@@ -1,9 +1,5 @@
 import { headingDeg, memoized } from "../basics/index.js";
-import { BEGAN } from "../engine/index.js";
-
-export const startOf = (rays, i) => [rays.x1[i], rays.y1[i]];
-
-export const endOf = (rays, i) => [rays.x2[i], rays.y2[i]];
+import { BEGAN, endOf, startOf } from "../engine/index.js";
 
 export const headingOf = (rays, i) => headingDeg(startOf(rays, i), endOf(rays, i));
 

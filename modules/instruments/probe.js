@@ -1,6 +1,6 @@
 import { distance, nearestFraction, turnDeg } from "../basics/index.js";
-import { BEGAN, describeFace, ENDED } from "../engine/index.js";
-import { branchesOf, endOf, headingOf, pathFrom, pathTo, startOf } from "./paths.js";
+import { BEGAN, describeFace, ENDED, endOf, endsOf, startOf } from "../engine/index.js";
+import { branchesOf, headingOf, pathFrom, pathTo } from "./paths.js";
 
 // A probe names a ray by its history, not by its place or its index, so that it stays on that ray
 // while the scheme is edited: {sourceId, launch, turns, atFace}.
@@ -90,7 +90,7 @@ export function readProbe(rays, probe) {
   const otherBranch = branches[(branches.indexOf(atFace ? after[0] : i) + 1) % branches.length];
   const forks = branches.length > 1 && (atFace || rays.parent[i] >= 0);
   return {
-    path: [...before, ...after].map((k) => [startOf(rays, k), endOf(rays, k)]),
+    path: [...before, ...after].map((k) => endsOf(rays, k)),
     from: startOf(rays, i),
     to: endOf(rays, i),
     wavelengthNm: rays.wavelengthNm[i],

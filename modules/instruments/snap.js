@@ -1,8 +1,7 @@
 import { distance, nearestOnSegment, toWorld } from "../basics/index.js";
-import { ENDED, shapeOf, worldOutlineOf } from "../engine/index.js";
+import { ENDED, endOf, shapeOf, startOf, worldOutlineOf } from "../engine/index.js";
 import { findFoci } from "./foci.js";
 import { findImages } from "./images.js";
-import { endOf, startOf } from "./paths.js";
 import { nearestSegment } from "./probe.js";
 
 const MOST_SEGMENTS_READ = 10_000;

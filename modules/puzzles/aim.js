@@ -1,5 +1,6 @@
 import { between, distance } from "../basics/index.js";
-import { REQUIRED_SHARE, segmentEnds, traceBoard } from "./shot.js";
+import { endsOf, startOf } from "../engine/index.js";
+import { REQUIRED_SHARE, traceBoard } from "./shot.js";
 
 const ARRIVING_MM = 12;
 const LEAVING_MM = 28;
@@ -10,13 +11,13 @@ const toward = (from, to, lengthMm) =>
 
 /** From just before the piece, through it, to a short way along segment `leaving`. */
 function lineThrough(rays, leaving, held) {
-  const [start, end] = segmentEnds(rays, leaving);
+  const [start, end] = endsOf(rays, leaving);
   const points = [start, toward(start, end, LEAVING_MM)];
   let i = rays.parent[leaving];
   for (; rays.medium[i] === held && rays.parent[i] >= 0; i = rays.parent[i]) {
-    points.unshift(segmentEnds(rays, i)[0]);
+    points.unshift(startOf(rays, i));
   }
-  return [toward(points[0], segmentEnds(rays, i)[0], ARRIVING_MM), ...points];
+  return [toward(points[0], startOf(rays, i), ARRIVING_MM), ...points];
 }
 
 /** Enough to aim by, and too short to show whether the shot will land. */

@@ -59,6 +59,6 @@ export {
 export { judgeGuess, predictionOf } from "./prediction.js";
 export { chapterProgress, MOST_STARS, nextPuzzle, recordAttempt } from "./progress.js";
 export { boardCorners, playScheme, studioScheme } from "./schemes.js";
-export { fireBeam, isLit, REQUIRED_SHARE, segmentEnds } from "./shot.js";
+export { fireBeam, isLit, REQUIRED_SHARE } from "./shot.js";
 export { stepPiece } from "./steps.js";
 export { sparePieces, toolkitPieces } from "./toolkit.js";

@@ -1,7 +1,8 @@
 import { between, gapToRun, sumOf } from "../basics/index.js";
+import { endOf, startOf } from "../engine/index.js";
 import { takesReadings } from "../scheme/index.js";
 import { evenSamples, untilOutside } from "./geometry.js";
-import { segmentEnds, traceBoard } from "./shot.js";
+import { traceBoard } from "./shot.js";
 
 const SAMPLES = 200;
 
@@ -22,8 +23,8 @@ function brightestEnd(rays, { board, follow }) {
 export function predictionOf(puzzle) {
   const rays = traceBoard(puzzle, []);
   const last = brightestEnd(rays, puzzle);
-  const corners = [segmentEnds(rays, last)[1]];
-  for (let i = last; i >= 0; i = rays.parent[i]) corners.unshift(segmentEnds(rays, i)[0]);
+  const corners = [endOf(rays, last)];
+  for (let i = last; i >= 0; i = rays.parent[i]) corners.unshift(startOf(rays, i));
   const path = untilOutside(puzzle.bounds, corners);
 
   const { shownLegs, wavelengthNm } = puzzle.follow;

@@ -13,11 +13,6 @@ export const isLit = (share) => share >= REQUIRED_SHARE - ROUNDING;
 export const traceBoard = (puzzle, pieces) =>
   traceRays([...puzzle.board, ...pieces], { budget: SEGMENT_BUDGET });
 
-export const segmentEnds = (rays, i) => [
-  [rays.x1[i], rays.y1[i]],
-  [rays.x2[i], rays.y2[i]],
-];
-
 /** How far along segment i, from 0 to 1, it first lies in the target; null if it never does. */
 function entryAlong(rays, i, { x, y, radiusMm }) {
   const dx = rays.x2[i] - rays.x1[i];

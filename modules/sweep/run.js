@@ -1,5 +1,5 @@
 import { roundToDigits } from "../basics/index.js";
-import { createTracer } from "../engine/index.js";
+import { traceInSlices } from "../engine/index.js";
 
 const SEGMENTS_PER_SLICE = 1000;
 const STRIDES = [20, 10, 5, 1];
@@ -16,9 +16,7 @@ function valuesOf({ number, from, to, steps }) {
 
 function* takeReading({ ofElements, ofRays }, elements) {
   if (ofElements) return ofElements(elements);
-  const tracer = createTracer(elements);
-  while (!tracer.advance(SEGMENTS_PER_SLICE)) yield;
-  return ofRays(tracer.rays);
+  return ofRays(yield* traceInSlices(elements, SEGMENTS_PER_SLICE));
 }
 
 function* pointAt(value, elements, plan) {

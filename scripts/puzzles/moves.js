@@ -11,8 +11,8 @@ import {
   sumOf,
   times,
 } from "../../modules/basics/index.js";
-import { outlineOf, worldOutlineOf } from "../../modules/engine/index.js";
-import { isInBox, segmentEnds, SNAPPING } from "../../modules/puzzles/index.js";
+import { endsOf, outlineOf, worldOutlineOf } from "../../modules/engine/index.js";
+import { isInBox, SNAPPING } from "../../modules/puzzles/index.js";
 
 const LONGEST_LEG_MM = 200;
 
@@ -20,13 +20,13 @@ const placed = (piece, [x, y], angleDeg) => ({ ...piece, x, y, angleDeg });
 
 /** A point of the traced light, bright and long stretches being the likeliest. */
 function pointOnLight(rays, bounds, random) {
-  const lengthOf = (i) => Math.min(LONGEST_LEG_MM, distance(...segmentEnds(rays, i)));
+  const lengthOf = (i) => Math.min(LONGEST_LEG_MM, distance(...endsOf(rays, i)));
   const weights = Array.from(rays.share, (share, i) => Math.sqrt(share * lengthOf(i)));
   const total = sumOf(weights);
   for (;;) {
     let left = random.between(0, total);
     const i = weights.findIndex((weight) => (left -= weight) <= 0);
-    const [from, to] = segmentEnds(rays, i);
+    const [from, to] = endsOf(rays, i);
     const heading = headingDeg(from, to);
     const point = plus(from, times(directionOf(heading), random.between(0, lengthOf(i))));
     if (isInBox(bounds, point)) return { point, heading };

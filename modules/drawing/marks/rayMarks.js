@@ -1,5 +1,6 @@
 import { between, distance, memoized, middleItem } from "../../basics/index.js";
-import { endOf, polarizationFigure, startOf } from "../../instruments/index.js";
+import { endOf, startOf } from "../../engine/index.js";
+import { polarizationFigure } from "../../instruments/index.js";
 import { lightColor, mixedRgb } from "../colour.js";
 import { circle, polygons, polylines } from "../shapes.js";
 import { facing, visiblePart } from "./pen.js";

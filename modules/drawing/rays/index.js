@@ -1,5 +1,5 @@
 import { runToEnd } from "../../basics/index.js";
-import { createTracer } from "../../engine/index.js";
+import { traceInSlices } from "../../engine/index.js";
 import { createBatches } from "./batches.js";
 import { createBrush } from "./brush.js";
 import { createBundles } from "./bundles.js";
@@ -29,9 +29,10 @@ const brightestParts = new WeakMap();
 
 function* brightestPart(rays) {
   if (!brightestParts.has(rays)) {
-    const tracer = createTracer(rays.elements, { budget: PICTURE_BUDGET });
-    while (!tracer.advance(SLICE)) yield;
-    brightestParts.set(rays, tracer.rays);
+    brightestParts.set(
+      rays,
+      yield* traceInSlices(rays.elements, SLICE, { budget: PICTURE_BUDGET }),
+    );
   }
   return brightestParts.get(rays);
 }

@@ -1,3 +1,4 @@
+import { sumOf } from "../../basics/index.js";
 import { BEGAN } from "../constants.js";
 import { raysBySector, spreadOver } from "./sectors.js";
 
@@ -77,7 +78,7 @@ export class Glow {
       .filter(({ detector }) => detector !== null);
     if (landings.length === 0) return;
     this.sectorRays = raysBySector(landings, detectors.length, this.wanted, MOST_ADDED_RAYS);
-    this.wanted = this.sectorRays.reduce((sum, rays) => sum + rays);
+    this.wanted = sumOf(this.sectorRays);
   }
 
   slotOf(i) {

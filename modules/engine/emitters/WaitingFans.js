@@ -1,4 +1,4 @@
-import { groupBy } from "../../basics/index.js";
+import { groupBy, sumOf } from "../../basics/index.js";
 import { Fringes } from "./Fringes.js";
 import { Glow, Streak } from "./Glow.js";
 
@@ -8,7 +8,7 @@ const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;
 
 const pairKey = (source, element) => source * 65536 + element;
 
-const totalShare = (fans) => fans.reduce((sum, fan) => sum + fan.share, 0);
+const totalShare = (fans) => sumOf(fans, (fan) => fan.share);
 
 /** Cuts the fans' light into `count` equal lots, and lets one fan from each carry the whole lot. */
 function representatives(fans, count) {

@@ -1,13 +1,11 @@
 // A small detector gets a small part of a glow, and needs many rays to read it within 2%. So the
 // circle of directions is cut into sectors of equal power, and those that feed one get more rays.
-import { groupBy } from "../../basics/index.js";
+import { groupBy, sumOf } from "../../basics/index.js";
 
 const SECTORS = 72;
 const RAYS_PER_READING = 1600;
 // Where scouts land one to a sector, this many on each side may have been missed by chance.
 const WIDEST_REACH = 5;
-
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 /**
  * How many rays each sector wants. `landings` are the `{turn, detector}` of those of `scouts` even
@@ -26,13 +24,13 @@ export function raysBySector(landings, scouts, fewest, mostAdded) {
       }
     }
   });
-  const scale = Math.min(1, mostAdded / sum(added));
+  const scale = Math.min(1, mostAdded / sumOf(added));
   return added.map((rays) => fewest / SECTORS + rays * scale);
 }
 
 /** Shares `count` rays among sectors. Returns each one's `turn`, in order, and `part` of the power. */
 export function spreadOver(sectorRays, count) {
-  const total = sum(sectorRays);
+  const total = sumOf(sectorRays);
   const turns = new Float64Array(count);
   const parts = new Float64Array(count);
   let wantedSoFar = 0;

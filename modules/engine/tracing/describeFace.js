@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "../../basics/index.js";
+import { memoized, RADIANS_PER_DEGREE } from "../../basics/index.js";
 import { ENDED } from "../constants.js";
 import { solveAnyFace } from "../optics/faces.js";
 import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
@@ -6,11 +6,10 @@ import { Ray } from "../optics/Ray.js";
 import { Hit } from "../scene/Hit.js";
 import { AIR, Scene } from "../scene/Scene.js";
 
-const sceneOfRays = new WeakMap();
+const sceneOf = memoized((rays) => new Scene(rays.elements));
 
 function replay(rays, i) {
-  if (!sceneOfRays.has(rays)) sceneOfRays.set(rays, new Scene(rays.elements));
-  const scene = sceneOfRays.get(rays);
+  const scene = sceneOf(rays);
   const distance = Math.hypot(rays.x2[i] - rays.x1[i], rays.y2[i] - rays.y1[i]);
   const ray = Object.assign(new Ray(), {
     dx: (rays.x2[i] - rays.x1[i]) / distance,

@@ -53,3 +53,9 @@ export function traceRays(elements, options) {
   tracer.advance();
   return tracer.rays;
 }
+
+export function* traceInSlices(elements, segmentsPerSlice, options) {
+  const tracer = createTracer(elements, options);
+  while (!tracer.advance(segmentsPerSlice)) yield;
+  return tracer.rays;
+}
