@@ -1,9 +1,7 @@
 import { useEffect, useState } from "react";
 
+import { MOTION } from "../theme.js";
 import { useLatest } from "./useLatest.js";
-
-// About as fast as changing digits can be read.
-const SAMPLE_MS = 120;
 
 /** `value`, but while `isRushing` only as it stood a few times a second. */
 export function useSampled(value, isRushing) {
@@ -12,7 +10,7 @@ export function useSampled(value, isRushing) {
 
   useEffect(() => {
     if (!isRushing) return undefined;
-    const timer = setInterval(() => setSample(getValue()), SAMPLE_MS);
+    const timer = setInterval(() => setSample(getValue()), MOTION.digitsMs);
     return () => {
       clearInterval(timer);
       setSample(null);
