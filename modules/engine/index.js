@@ -19,8 +19,7 @@
 // TRACING
 //   trace(elements) → {segments, hits, power, pruned, thinned}, with one object per segment
 //   traceRays(elements, {budget}) → rays, the same light in flat buffers, in at most `budget` segments
-//   createTracer(elements, {budget}) → {advance(maxSegments) → done, rays}; read `rays` once done
-//   traceInSlices(elements, segmentsPerSlice, {budget}) → the same as a generator that returns rays
+//   traceInSlices(elements, segmentsPerSlice, {budget}) → a generator that pauses, then returns rays
 //
 //   `rays` holds `count`, and one typed array of that length for each of:
 //     x1, y1, x2, y2   the segment; an escaping one ends a finite way beyond the scene
@@ -58,4 +57,4 @@ export { FEWEST_GRATING_OPENINGS } from "./optics/diffraction.js";
 export { polarizationOf } from "./optics/polarization.js";
 export { describeFace } from "./tracing/describeFace.js";
 export { endOf, endsOf, startOf } from "./tracing/segmentEnds.js";
-export { createTracer, trace, traceInSlices, traceRays } from "./tracing/tracer.js";
+export { trace, traceInSlices, traceRays } from "./tracing/tracer.js";

@@ -1,7 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { createTracer, ENDED, trace, TRACE_LIMITS, traceRays } from "../../modules/engine/index.js";
+import {
+  ENDED,
+  trace,
+  TRACE_LIMITS,
+  traceInSlices,
+  traceRays,
+} from "../../modules/engine/index.js";
 import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import {
   assertBalanced,
@@ -125,11 +131,15 @@ test("a trace in slices, with others in between, equals the trace in one go", ()
   const dye = medium("dye", { x: 60, absorptionPerMm: 0.1, fluorescent: true, emissionNm: 600 });
   const elements = [beam(), ...panes(2), dye, screen("s", { x: 100 })];
   for (const budget of [300, 30_000]) {
-    const tracer = createTracer(elements, { budget });
+    const steps = traceInSlices(elements, 100, { budget });
+    let step = steps.next();
     let slices = 1;
-    for (; !tracer.advance(100); slices++) traceRays([laser(), prism("p")]);
-    assert.ok(slices >= tracer.rays.count / 150);
-    assert.deepEqual(tracer.rays, traceRays(elements, { budget }));
+    for (; !step.done; slices++) {
+      traceRays([laser(), prism("p")]);
+      step = steps.next();
+    }
+    assert.ok(slices >= step.value.count / 150);
+    assert.deepEqual(step.value, traceRays(elements, { budget }));
   }
 });
 

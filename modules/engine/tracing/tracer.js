@@ -1,3 +1,4 @@
+import { runToEnd } from "../../basics/index.js";
 import { TRACE_LIMITS } from "../constants.js";
 import { openColumnLog } from "./ColumnLog.js";
 import { ObjectLog } from "./ObjectLog.js";
@@ -28,34 +29,19 @@ export function trace(elements) {
   return finish(run, elements);
 }
 
-export function createTracer(elements, { budget = Infinity } = {}) {
+export function* traceInSlices(elements, segmentsPerSlice, { budget = Infinity } = {}) {
   const run = new Run(
     elements,
     Math.floor(Math.min(budget, TRACE_LIMITS.segments)),
     openColumnLog(),
   );
   const steps = traceRun(run);
-  const tracer = {
-    rays: null,
-    advance(maxSegments = Infinity) {
-      if (tracer.rays !== null) return true;
-      run.pauseAt = run.log.count + Math.ceil(Math.min(maxSegments, NO_PAUSE));
-      if (!steps.next().done) return false;
-      tracer.rays = Object.assign(finish(run, elements), { elements });
-      return true;
-    },
-  };
-  return tracer;
+  for (;;) {
+    run.pauseAt = run.log.count + segmentsPerSlice;
+    if (steps.next().done) return Object.assign(finish(run, elements), { elements });
+    yield;
+  }
 }
 
-export function traceRays(elements, options) {
-  const tracer = createTracer(elements, options);
-  tracer.advance();
-  return tracer.rays;
-}
-
-export function* traceInSlices(elements, segmentsPerSlice, options) {
-  const tracer = createTracer(elements, options);
-  while (!tracer.advance(segmentsPerSlice)) yield;
-  return tracer.rays;
-}
+export const traceRays = (elements, options) =>
+  runToEnd(traceInSlices(elements, NO_PAUSE, options));
