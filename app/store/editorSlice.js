@@ -3,6 +3,7 @@ import { createSelector, createSlice, original } from "@reduxjs/toolkit";
 import { sameData } from "../../modules/basics/index.js";
 import { LIMITS } from "../../modules/scheme/index.js";
 import * as History from "./history.js";
+import { entryRemoved } from "./library/librarySlice.js";
 
 // The open scheme is kept in two parts. Its elements, annotations and overlays are the present of
 // an undo history. Its `details` (id, name, view, dates) stay as they are through any undo.
@@ -110,6 +111,11 @@ export const editorSlice = createSlice({
     undone: throughHistory(History.undo),
     redone: throughHistory(History.redo),
   },
+  // Once another tab has deleted the open scheme, this is its only copy.
+  extraReducers: (builder) =>
+    builder.addCase(entryRemoved, (editor, { payload: id }) => {
+      if (editor.details?.id === id) Object.assign(editor, { baseline: null, isStored: false });
+    }),
 });
 
 export const {

@@ -92,6 +92,16 @@ test("two tabs that save the same scheme keep both versions, and both list them"
   for (const tab of tabs) assert.deepEqual(firstXs(tab.schemes()), [1, 3]);
 });
 
+test("an open scheme counts as unsaved work once another tab deletes it", async (t) => {
+  const disk = storageWithScheme();
+  const [editor, other] = [await launchStore(t, disk), await launchStore(t, disk.inAnotherTab())];
+  editor.open(SCHEME, true);
+  await other.dispatch(deleteScheme(other.entries()[0]));
+  await editor.settle();
+  assert.equal(selectIsSaved(editor.getState()), false);
+  assert.equal(selectHasChanges(editor.getState()), true);
+});
+
 test("saving brings back a scheme that another tab deleted", async (t) => {
   const disk = storageWithScheme();
   const [editor, other] = [await editing(t, disk, 1), await launchStore(t, disk.inAnotherTab())];
