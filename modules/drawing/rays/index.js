@@ -7,7 +7,7 @@ import { createExposure, FAINTEST_LEVEL } from "./exposure.js";
 import { createStrokes } from "./strokes.js";
 
 /** How many segments can be traced and drawn within a frame. A phone has no compiling engine. */
-export const DRAFT_BUDGET = Object.freeze({ phone: 500, browser: 1500 });
+export const DRAFT_BUDGET = Object.freeze({ phone: 400, browser: 1500 });
 
 /** A screen cannot tell more lines apart, so a larger trace is drawn from its brightest part. */
 export const PICTURE_BUDGET = 24_000;
