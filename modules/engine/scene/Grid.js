@@ -33,7 +33,7 @@ function chooseCuts(lows, highs, cellsPerBox) {
 function stripAt(cuts, coordinate, from) {
   let strip = from;
   while (coordinate < cuts[strip]) strip -= 1;
-  while (coordinate > cuts[strip + 1]) strip += 1;
+  while (coordinate >= cuts[strip + 1]) strip += 1;
   return strip;
 }
 

@@ -39,36 +39,46 @@ export class Surface {
     const { cos, sin } = part;
     // Every surface overhangs its ends, so that no ray slips between two that meet.
     const overhang = part.isBody ? TIE_MM : JOINT_MM;
+    const x = part.x + originU * cos - originV * sin;
+    const y = part.y + originU * sin + originV * cos;
+    const ux = axisU * cos - axisV * sin;
+    const uy = axisU * sin + axisV * cos;
+    const minV = (isFlat ? -chord / 2 : from[1] * axisU) - overhang;
+    const maxV = (isFlat ? chord / 2 : to[1] * axisU) + overhang;
+    const farthestV = maxV > -minV ? maxV : -minV;
 
-    this.id = id;
-    this.part = part;
+    // The rectangle around it, along its own axes.
+    const middleU = isFlat ? 0 : sag(curvature * axisU, curve.conic, farthestV) / 2;
+    const middleV = (minV + maxV) / 2;
+    const middleX = x + middleU * ux - middleV * uy;
+    const middleY = y + middleU * uy + middleV * ux;
+
+    // What a search reads of every surface comes first, to lie together in memory.
     this.order = part.order;
+    this.ux = ux;
+    this.uy = uy;
+    this.middleX = middleX;
+    this.middleY = middleY;
+    this.halfLength = maxV - middleV + MARGIN_MM;
+    this.halfDepth = abs(middleU) + MARGIN_MM;
+    /** The most that its depth adds to the square of its reach, in any direction. */
+    this.bulge = this.halfDepth * (2 * this.halfLength + this.halfDepth);
     this.isSheet = !part.isBody;
-    this.isRim = curve.role === "rim";
-    this.x = part.x + originU * cos - originV * sin;
-    this.y = part.y + originU * sin + originV * cos;
-    this.ux = axisU * cos - axisV * sin;
-    this.uy = axisU * sin + axisV * cos;
-    this.curvature = curvature * axisU;
-    this.conic = curve.conic;
-    this.minV = (isFlat ? -chord / 2 : from[1] * axisU) - overhang;
-    this.maxV = (isFlat ? chord / 2 : to[1] * axisU) + overhang;
-    // An ellipse's far half, where the normal's u is negative, is no part of the surface.
-    this.leastNormalU = -overhang * abs(curvature);
     // A ray can cross toward +u only if its cosine with u is at least this, and likewise for −u.
-    const farthestV = this.maxV > -this.minV ? this.maxV : -this.minV;
     if (isFlat) this.leastCos = part.isBody ? ALONG_FACE : GRAZING;
     else this.leastCos = -steepestSine(curvature * farthestV, curve.conic);
 
-    // The rectangle around it, along its own axes.
-    const middleU = isFlat ? 0 : sag(this.curvature, curve.conic, farthestV) / 2;
-    const middleV = (this.minV + this.maxV) / 2;
-    const middleX = this.x + middleU * this.ux - middleV * this.uy;
-    const middleY = this.y + middleU * this.uy + middleV * this.ux;
-    this.middleX = middleX;
-    this.middleY = middleY;
-    this.halfDepth = abs(middleU) + MARGIN_MM;
-    this.halfLength = this.maxV - middleV + MARGIN_MM;
+    this.curvature = curvature * axisU;
+    this.x = x;
+    this.y = y;
+    this.minV = minV;
+    this.maxV = maxV;
+    this.id = id;
+    this.part = part;
+    this.isRim = curve.role === "rim";
+    this.conic = curve.conic;
+    // An ellipse's far half, where the normal's u is negative, is no part of the surface.
+    this.leastNormalU = -overhang * abs(curvature);
     const halfWidth = this.reachAlong(1, 0);
     const halfHeight = this.reachAlong(0, 1);
     this.box = new Box(

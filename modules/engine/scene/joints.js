@@ -69,9 +69,14 @@ export function joinNeighbours(grid, ray, hit) {
   const struck = hit.surface;
   const surfaces = grid.surfacesAt(hit) ?? [];
   if (bodiesLeft.length > 0) bodiesLeft.length = 0;
+  const { x, y } = hit;
+  const ownOrder = ray.medium.order;
   for (let i = 0; i < surfaces.length; i++) {
     const surface = surfaces[i];
-    if (surface.order > hit.beyond.order && surface.order > ray.medium.order) break;
+    const { order, halfDepth } = surface;
+    if (order > ownOrder && order > hit.beyond.order) break;
+    const depth = (x - surface.middleX) * surface.ux + (y - surface.middleY) * surface.uy;
+    if (depth * depth > halfDepth * halfDepth) continue;
     if (surface === struck || !surface.isAt(hit, foot)) continue;
     if (!areAlong(foot, hit, surface.part === struck.part ? ALONG_ITSELF : ALONG_ANOTHER)) {
       if (foot.distance < TIE_MM) hit.isCorner = true;

@@ -60,16 +60,23 @@ function meetSurfaces(surfaces, ray, hit) {
   const count = surfaces.length;
   for (let i = 0; i < count; i++) {
     const surface = surfaces[i];
-    const { order, ux, uy, isSheet } = surface;
+    const { order, ux, uy } = surface;
     if (order > ownOrder) return;
+    // Most surfaces lie wholly to one side of the ray.
     const du = dx * ux + dy * uy;
+    const toMiddleX = surface.middleX - x;
+    const toMiddleY = surface.middleY - y;
+    const aside = toMiddleX * dy - toMiddleY * dx;
+    const reach = du * surface.halfLength;
+    if (aside * aside > reach * reach + surface.bulge) continue;
+    const { isSheet } = surface;
     const isOutward = isSheet ? du > 0 : order === ownOrder;
     const cos = isOutward ? du : -du;
     if (cos < surface.leastCos) continue;
 
     if (surface.curvature !== 0) {
       // Most are ruled out by the slab that holds them, before any square root.
-      const depth = (surface.middleX - x) * ux + (surface.middleY - y) * uy;
+      const depth = toMiddleX * ux + toMiddleY * uy;
       const ahead = du < 0 ? -depth : depth;
       const { halfDepth } = surface;
       if (ahead < -halfDepth || ahead - halfDepth > hit.greatestDistance) continue;
@@ -100,8 +107,9 @@ function walkGrid(grid, ray, hit) {
   // A cell's far cut is the one after it for a ray that climbs the axis, and its own otherwise.
   const farX = dx < 0 ? 0 : 1;
   const farY = dy < 0 ? 0 : 1;
-  let toSide = dx === 0 ? Infinity : (cutsX[column + farX] - x) / dx;
-  let toEnd = dy === 0 ? Infinity : (cutsY[row + farY] - y) / dy;
+  // Adding 0 makes a −0 positive, so a cut that the ray runs along is infinitely far ahead.
+  let toSide = (cutsX[column + farX] - x) / (dx + 0);
+  let toEnd = (cutsY[row + farY] - y) / (dy + 0);
   for (;;) {
     if (surfaces !== null) meetSurfaces(surfaces, ray, hit);
     if (toSide < toEnd) {
