@@ -8,22 +8,19 @@ export function fallbackOf(field, values) {
 }
 
 /** The values of `fields`, in the table's order, with each missing one at its fallback. */
-export function fillFields(fields, given = {}) {
-  const values = {};
+export function fillFields(fields, given = {}, values = {}) {
   for (const name in fields) {
-    values[name] = given[name] === undefined ? fallbackOf(fields[name], values) : given[name];
+    const value = given[name];
+    values[name] = value === undefined ? fallbackOf(fields[name], values) : value;
   }
   return values;
 }
 
 /** A whole element from one that has at least its `id` and `kind`. */
 export function withDefaults(element) {
-  return {
-    id: element.id,
-    kind: element.kind,
-    ...fillFields(ELEMENT_FIELDS, element),
-    props: fillFields(KINDS[element.kind].fields, element.props),
-  };
+  const whole = fillFields(ELEMENT_FIELDS, element, { id: element.id, kind: element.kind });
+  whole.props = fillFields(KINDS[element.kind].fields, element.props);
+  return whole;
 }
 
 /** A whole scheme from any of its parts. `view.zoom` is in points per millimetre. */

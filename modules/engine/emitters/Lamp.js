@@ -10,6 +10,8 @@ export class Lamp {
   constructor({ element, index }) {
     this.element = element;
     this.fullRayCount = Math.min(element.props.rayCount, LIMITS.raysPerSource);
+    this.cos = cosDeg(element.angleDeg);
+    this.sin = sinDeg(element.angleDeg);
     this.rayCount = 0;
     this.colourCount = 0;
     this.next = Object.assign(new Ray(), stokesOfSource(element.props));
@@ -45,15 +47,15 @@ export class Lamp {
 
   /** Thinned rays are some of the full set, so that a picture only gains lines as it refines. */
   aim(scene, i) {
-    const { next, rayCount } = this;
+    const { next, rayCount, cos, sin } = this;
     const { x, y, angleDeg, props } = this.element;
     const ends = props.spreadDeg >= 360 ? 0 : 1;
     const gaps = this.fullRayCount - ends;
     const t = rayCount === 1 ? 0 : Math.round((i * gaps) / (rayCount - ends)) / gaps - 0.5;
-    next.x = x - t * props.beamWidthMm * sinDeg(angleDeg);
-    next.y = y + t * props.beamWidthMm * cosDeg(angleDeg);
-    next.dx = cosDeg(angleDeg + t * props.spreadDeg);
-    next.dy = sinDeg(angleDeg + t * props.spreadDeg);
+    next.x = x - t * props.beamWidthMm * sin;
+    next.y = y + t * props.beamWidthMm * cos;
+    next.dx = props.spreadDeg === 0 ? cos : cosDeg(angleDeg + t * props.spreadDeg);
+    next.dy = props.spreadDeg === 0 ? sin : sinDeg(angleDeg + t * props.spreadDeg);
     next.medium = scene.mediumAhead(next);
   }
 }
