@@ -1,3 +1,4 @@
+import { TRACE_LIMITS } from "../constants.js";
 import { RayStack } from "./RayStack.js";
 
 const { sqrt } = Math;
@@ -12,6 +13,8 @@ const LEVEL_SCALE = TOP_LEVEL / sqrt(sqrt(DIRECT_INTENSITY));
 
 const levelOf = (intensity) =>
   intensity >= DIRECT_INTENSITY ? TOP_LEVEL : (LEVEL_SCALE * sqrt(sqrt(intensity))) | 0;
+
+const LOWEST_LEVEL = levelOf(TRACE_LIMITS.cutOff);
 
 /** Rays that wait to be traced, brightest first: one stack for each level of intensity. */
 export class BranchQueue {
@@ -32,9 +35,9 @@ export class BranchQueue {
 
   /** Whether `room` rays would be traced before one of this intensity had its turn. */
   isFullFor(intensity, room) {
-    let ahead = 0;
-    for (let level = levelOf(intensity); level <= this.level; level++)
-      ahead += this.levels[level].count;
+    let ahead = this.size;
+    for (let level = levelOf(intensity) - 1; level >= LOWEST_LEVEL && ahead >= room; level--)
+      ahead -= this.levels[level].count;
     return ahead >= room && intensity < DIRECT_INTENSITY;
   }
 
