@@ -2,6 +2,8 @@ import { cosDeg, sinDeg } from "../../basics/index.js";
 import { enclosedArea, encloses } from "../geometry/curves.js";
 import { flatSheet, shapeOf } from "../geometry/shapes.js";
 import { diffracts } from "../geometry/slits.js";
+import { boxAround } from "./Box.js";
+import { Surface } from "./Surface.js";
 
 /** What a part does to light. Sheets that lie on one another act in this order, and faces last. */
 export const ROLE = Object.freeze({
@@ -77,14 +79,16 @@ export class Part {
     this.coated = props.coated === true;
     this.absorbs = props.absorptionPerMm > 0;
 
-    // The scene fills these in.
+    // The scene fills these in, and each surface's `id` and `order`.
     this.order = LAST;
-    this.surfaces = [];
-    this.box = null;
     /** Whether nothing can touch it. A polygon may touch itself. */
     this.isAlone = false;
     /** The bodies that may surround some of this one, smallest first. */
     this.largerNeighbours = [];
+
+    this.surfaces = [];
+    for (const curve of this.curves) this.surfaces.push(new Surface(this, curve));
+    this.box = boxAround(this.surfaces);
   }
 
   /** The least and greatest that its points measure along another part's u axis. */

@@ -3,7 +3,6 @@ import { JOINT_MM } from "../constants.js";
 import { Box, boxAround } from "./Box.js";
 import { Grid } from "./Grid.js";
 import { Part } from "./Part.js";
-import { Surface } from "./Surface.js";
 
 const SAME_AREA = 1e-12;
 const ESCAPE_STEP_MM = 1000;
@@ -24,26 +23,32 @@ function byPrecedence(a, b) {
   return Math.abs(a.area - b.area) > SAME_AREA * a.area ? a.area - b.area : byId(a, b);
 }
 
+const isImmutable = (value) =>
+  typeof value !== "object" ||
+  value === null ||
+  (Object.isFrozen(value) && Object.values(value).every(isImmutable));
+
 const left = { x: NaN, y: NaN };
 const right = { x: NaN, y: NaN };
 
 /**
  * Elements made ready to trace. A part's `order` settles every tie without regard to list order:
  * sheets come first, in the order in which they act, then bodies from the smallest to the largest.
+ * It takes over the parts of a `spare` scene that were made from the same frozen elements.
  */
 export class Scene {
-  constructor(elements) {
+  constructor(elements, spare = null) {
+    this.frozenElements = [];
+    this.partsByIndex = [];
     this.sources = [];
-    this.parts = [];
     this.surfaces = [];
     elements.forEach((given, index) => {
-      const element = withDefaults(given);
-      if (!element.enabled) return;
-      if (element.kind !== "source") this.parts.push(new Part(element, index));
-      else if (givesLight(element.props)) this.sources.push({ id: element.id, index, element });
+      const isSame = spare?.frozenElements[index] === given;
+      this.partsByIndex.push((isSame && spare.partsByIndex[index]) || this.admit(given, index));
+      this.frozenElements.push(isSame || isImmutable(given) ? given : null);
     });
     this.sources.sort(byId);
-    this.parts = this.parts.filter((part) => part.curves.length > 0).sort(byPrecedence);
+    this.parts = this.partsByIndex.filter((part) => part?.curves.length > 0).sort(byPrecedence);
     this.parts.forEach((part, order) => this.place(part, order));
     this.bodies = this.parts.filter((part) => part.isBody);
     this.grid = new Grid(this.surfaces);
@@ -51,15 +56,25 @@ export class Scene {
     this.escapeMm = this.measureEscape();
   }
 
+  /** Returns an element's part, or null for a source or one that is switched off. */
+  admit(given, index) {
+    const element = withDefaults(given);
+    if (!element.enabled) return null;
+    if (element.kind !== "source") return new Part(element, index);
+    if (givesLight(element.props)) this.sources.push({ id: element.id, index, element });
+    return null;
+  }
+
   place(part, order) {
     part.order = order;
     part.isAlone = part.props.shape !== "polygon";
-    for (let i = 0; i < part.curves.length; i++) {
-      const surface = new Surface(part, part.curves[i], this.surfaces.length);
+    part.largerNeighbours = [];
+    for (let i = 0; i < part.surfaces.length; i++) {
+      const surface = part.surfaces[i];
+      surface.order = order;
+      surface.id = this.surfaces.length;
       this.surfaces.push(surface);
-      part.surfaces.push(surface);
     }
-    part.box = boxAround(part.surfaces);
   }
 
   findNeighbours() {

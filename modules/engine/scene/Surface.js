@@ -26,7 +26,7 @@ export class Foot {
  * straight line when c is 0. Its frame is at (x, y), and on a body (ux, uy) points outward.
  */
 export class Surface {
-  constructor(part, curve, id) {
+  constructor(part, curve) {
     const { from, to, curvature } = curve;
     const isFlat = curvature === 0;
     const alongU = isFlat ? to[0] - from[0] : 0;
@@ -73,7 +73,7 @@ export class Surface {
     this.y = y;
     this.minV = minV;
     this.maxV = maxV;
-    this.id = id;
+    this.id = -1;
     this.part = part;
     this.isRim = curve.role === "rim";
     this.conic = curve.conic;

@@ -10,13 +10,15 @@ const MOST_BOUNCES = TRACE_LIMITS.bounces;
 const FAINTEST = TRACE_LIMITS.cutOff * (1 - 1e-12);
 const CLEARLY_BRIGHTER = 1 + 1e-9;
 
-// A drag traces every frame, so a finished run leaves its queue's buffers for the next.
+// A drag traces every frame, so a finished run leaves its parts and its queue's buffers for the next.
+let spareScene = null;
 let spareQueue = null;
 
 /** The state of one trace, and its account of where the light goes. */
 export class Run {
   constructor(elements, budget, log) {
-    this.scene = new Scene(elements);
+    this.scene = new Scene(elements, spareScene);
+    spareScene = null;
     this.budget = budget;
     this.log = log;
     this.queue = spareQueue ?? new BranchQueue();
@@ -111,8 +113,9 @@ export class Run {
     this.ranOutOfRoom = false;
   }
 
-  /** Leaves the queue, which is empty by now, to the next run. */
+  /** Leaves the scene and the queue, which is empty by now, to the next run. */
   release() {
+    spareScene = this.scene;
     spareQueue = this.queue;
   }
 }
