@@ -8,19 +8,28 @@ const LONG_TRACE = 3000;
 const COARSE = 1;
 const FINE = 10;
 
-const ascending = (a, b) => a - b;
+const sampledMiddles = new Float64Array(MOST_SAMPLES);
+const sampledSizes = new Float64Array(MOST_SAMPLES);
 
 /**
- * Where to cut one axis, given the boxes' lower and upper edges on it: between boxes, but no closer
+ * Where to cut one axis, given the names of a box's two edges on it: between boxes, but no closer
  * together than a part of the size of a box. So cells are small only where small surfaces crowd.
  */
-function chooseCuts(lows, highs, cellsPerBox) {
-  const middles = lows.map((low, i) => (low + highs[i]) / 2).sort(ascending);
-  const sizes = lows.map((low, i) => highs[i] - low).sort(ascending);
-  const narrowest = sizes[Math.floor(0.75 * sizes.length)] / cellsPerBox;
+function chooseCuts(surfaces, low, high, cellsPerBox) {
+  if (surfaces.length <= FEW_SURFACES) return [-Infinity, Infinity];
+  const stride = Math.ceil(surfaces.length / MOST_SAMPLES) | 1;
+  let count = 0;
+  for (let i = 0; i < surfaces.length; i += stride, count++) {
+    const { [low]: from, [high]: to } = surfaces[i].box;
+    sampledMiddles[count] = (from + to) / 2;
+    sampledSizes[count] = to - from;
+  }
+  const middles = sampledMiddles.subarray(0, count).sort();
+  const sizes = sampledSizes.subarray(0, count).sort();
+  const narrowest = sizes[Math.floor(0.75 * count)] / cellsPerBox;
   const cuts = [-Infinity];
   let last = middles[0];
-  for (let i = 1; i < middles.length; i++) {
+  for (let i = 1; i < count; i++) {
     if (middles[i] - last <= narrowest) continue;
     cuts.push((middles[i - 1] + middles[i]) / 2);
     last = middles[i];
@@ -64,12 +73,8 @@ export class Grid {
   /** Returns how many entries the cells hold in all. */
   build(cellsPerBox) {
     const { surfaces } = this;
-    const stride = Math.ceil(surfaces.length / MOST_SAMPLES) | 1;
-    const sample =
-      surfaces.length > FEW_SURFACES ? surfaces.filter((_, i) => i % stride === 0) : [];
-    const edges = (side) => sample.map(({ box }) => box[side]);
-    this.cutsX = chooseCuts(edges("left"), edges("right"), cellsPerBox);
-    this.cutsY = chooseCuts(edges("bottom"), edges("top"), cellsPerBox);
+    this.cutsX = chooseCuts(surfaces, "left", "right", cellsPerBox);
+    this.cutsY = chooseCuts(surfaces, "bottom", "top", cellsPerBox);
     this.columns = this.cutsX.length - 1;
     this.cells = new Array(this.columns * (this.cutsY.length - 1)).fill(null);
     this.column = 0;

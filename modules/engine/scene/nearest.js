@@ -10,6 +10,7 @@ const { EMITTED } = BEGAN;
 
 const OUTWARD = 1;
 const INWARD = -1;
+const JUST_BEHIND_MM = -TIE_MM;
 
 /** Whether a sheet is there for a ray that crosses it at height v, a distance t ahead. */
 function isSheetInTheWay(surface, ray, t, v, mayBeAtStart) {
@@ -132,7 +133,7 @@ export function findNearest({ grid }, ray, hit) {
   hit.surface = null;
   hit.distance = Infinity;
   hit.greatestDistance = Infinity;
-  hit.leastDistance = ray.began === EMITTED ? JOINT_MM : -TIE_MM;
+  hit.leastDistance = ray.began === EMITTED ? JOINT_MM : JUST_BEHIND_MM;
   const { medium } = ray;
   if (medium.isAlone) meetSurfaces(medium.surfaces, ray, hit);
   else if (grid.cells.length > 1) walkGrid(grid, ray, hit);

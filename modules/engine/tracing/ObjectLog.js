@@ -65,6 +65,6 @@ export class ObjectLog {
     for (let first = 0; first < this.count; first += BATCH) {
       batches.push(batchOfSegments(first, this.count));
     }
-    return { segments: [].concat(...batches) };
+    return { segments: batches.length === 1 ? batches[0] : [].concat(...batches) };
   }
 }
