@@ -63,7 +63,16 @@ function circularSegmentArea(curvature, chord) {
   return (angle - Math.sin(angle)) / (2 * curvature * curvature);
 }
 
-/** Whether a closed run of curves surrounds a point: a line from it along +u crosses an odd number. */
+/** Those of the curves that reach between two heights. */
+export const curvesBetween = (curves, low, high) =>
+  curves.filter(
+    ({ from, to }) => (from[1] >= low || to[1] >= low) && (from[1] <= high || to[1] <= high),
+  );
+
+/**
+ * Whether a closed run of curves surrounds a point: a line from it along +u crosses an odd number.
+ * Curves that do not reach its height may be left out.
+ */
 export function encloses(curves, u, v) {
   let inside = false;
   for (let i = 0; i < curves.length; i++) {

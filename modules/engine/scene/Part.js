@@ -1,5 +1,6 @@
 import { cosDeg, sinDeg } from "../../basics/index.js";
-import { enclosedArea, encloses } from "../geometry/curves.js";
+import { TIE_MM } from "../constants.js";
+import { curvesBetween, enclosedArea, encloses } from "../geometry/curves.js";
 import { flatSheet, shapeOf } from "../geometry/shapes.js";
 import { diffracts } from "../geometry/slits.js";
 import { boxAround } from "./Box.js";
@@ -20,6 +21,9 @@ export const ROLE = Object.freeze({
 
 /** An order after that of every part. */
 export const LAST = 1 << 20;
+
+const MANY_CURVES = 12;
+const BANDS = 16;
 
 function roleOf({ kind, props }) {
   switch (kind) {
@@ -89,6 +93,8 @@ export class Part {
     this.surfaces = [];
     for (const curve of this.curves) this.surfaces.push(new Surface(this, curve));
     this.box = boxAround(this.surfaces);
+    this.bands = this.curves.length > MANY_CURVES ? new Map() : null;
+    this.bandMm = (this.box.top - this.box.bottom) / BANDS;
   }
 
   /** The least and greatest that its points measure along another part's u axis. */
@@ -111,9 +117,22 @@ export class Part {
     return others.least > own.greatest || others.greatest < own.least;
   }
 
+  /** The curves that may reach height v. Those of a large polygon are kept by band of height. */
+  curvesNear(v) {
+    const { curves, bands, bandMm } = this;
+    if (bands === null) return curves;
+    const band = Math.floor(v / bandMm) | 0;
+    if (!bands.has(band)) {
+      const low = band * bandMm;
+      bands.set(band, curvesBetween(curves, low - TIE_MM, low + bandMm + TIE_MM));
+    }
+    return bands.get(band);
+  }
+
   contains(point) {
     const x = point.x - this.x;
     const y = point.y - this.y;
-    return encloses(this.curves, x * this.cos + y * this.sin, y * this.cos - x * this.sin);
+    const v = y * this.cos - x * this.sin;
+    return encloses(this.curvesNear(v), x * this.cos + y * this.sin, v);
   }
 }
