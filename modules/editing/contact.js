@@ -9,7 +9,9 @@ import {
   originOf,
   plus,
   remainder,
+  sinDeg,
   times,
+  toLocal,
   toWorld,
 } from "../basics/index.js";
 import { sag, sampleCurve, shapeOf } from "../engine/index.js";
@@ -57,10 +59,11 @@ function flatFacesOf(element) {
   const { isBody, curves } = shapeOf(element);
   const flat = curves.filter(({ curvature, role }) => curvature === 0 && role !== "rim");
   const faces = isBody || flat.length < 2 ? flat : [{ from: flat[0].from, to: flat.at(-1).to }];
-  return faces.map((curve, index) => {
+  return faces.map((curve) => {
     const ends = [toWorld(element, curve.from), toWorld(element, curve.to)];
     const [middle, half] = [midpoint(...ends), distance(...ends) / 2];
-    return { element, index, isBody, ends, middle, half, heading: headingDeg(...ends) };
+    const heading = headingDeg(...ends);
+    return { element, isBody, ends, middle, half, heading, normal: directionOf(heading + 90) };
   });
 }
 
@@ -69,7 +72,7 @@ function flatContact(own, facing, reachMm) {
   const turn = remainder(facing.heading + 180 - own.heading, isJoint ? 360 : 180);
   if (Math.abs(turn) > SQUARES_UP_WITHIN_DEG) return [];
   const element = turnedBy(own.element, turn);
-  const { middle } = flatFacesOf(element)[own.index];
+  const middle = toWorld(element, toLocal(own.element, own.middle));
   const along = directionOf(facing.heading);
   const slide = dot(minus(middle, facing.middle), along);
   if (Math.abs(slide) >= own.half + facing.half) return [];
@@ -90,10 +93,35 @@ export const surveyFaces = (elements) => ({
   flats: elements.flatMap(flatFacesOf),
 });
 
+/** A quick sieve, as polygons can make a hundred thousand pairs of faces. */
+function facesNear(own, flats, reachMm) {
+  const [x, y] = own.middle;
+  const swingMm = distance(own.middle, originOf(own.element)) * sinDeg(SQUARES_UP_WITHIN_DEG);
+  return flats.filter(({ middle, half, normal }) => {
+    const dx = middle[0] - x;
+    const dy = middle[1] - y;
+    const span = own.half + half;
+    return (
+      dx * dx + dy * dy < span * span &&
+      Math.abs(dx * normal[0] + dy * normal[1]) <= reachMm + swingMm
+    );
+  });
+}
+
 const mayMeet = (own, facing) =>
-  (own.isBody || facing.isBody) &&
-  distance(own.middle, facing.middle) < own.half + facing.half &&
-  !(isGlassLens(own.element) && isGlassLens(facing.element));
+  (own.isBody || facing.isBody) && !(isGlassLens(own.element) && isGlassLens(facing.element));
+
+function flatContacts(element, flats, reachMm) {
+  const origin = originOf(element);
+  const faces = flatFacesOf(element);
+  const extentMm = Math.max(...faces.map(({ middle, half }) => distance(middle, origin) + half));
+  const around = flats.filter(({ middle, half }) => distance(middle, origin) < extentMm + half);
+  return faces.flatMap((own) =>
+    facesNear(own, around, reachMm)
+      .filter((facing) => mayMeet(own, facing))
+      .flatMap((facing) => flatContact(own, facing, reachMm)),
+  );
+}
 
 /** The contact that moves the element least, if any is within reach. */
 export function findContact(element, { lenses, flats }, reachMm) {
@@ -104,11 +132,7 @@ export function findContact(element, { lenses, flats }, reachMm) {
     ...(isGlassLens(element) ? lenses.filter(isNear) : []).flatMap((other) =>
       lensContact(element, other),
     ),
-    ...flatFacesOf(element).flatMap((own) =>
-      flats
-        .filter((facing) => mayMeet(own, facing))
-        .flatMap((facing) => flatContact(own, facing, reachMm)),
-    ),
+    ...flatContacts(element, flats, reachMm),
   ];
   const moveOf = (contact) => distance(originOf(contact.element), originOf(element));
   const best = nearest(contacts, moveOf, reachMm);
