@@ -1,3 +1,6 @@
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
+
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
@@ -5,9 +8,14 @@ const config = getDefaultConfig(__dirname);
 // Metro caches files with the site's address already written in, and would reuse an old one.
 config.cacheVersion += process.env.EXPO_PUBLIC_SITE_URL ?? "";
 
-// Each module then runs when it is first used, so the catalog does not wait for the other screens.
+// Each file runs when it is first used, so the catalog does not wait for the other screens.
+// The optics are left out, because their inner loops would look up every import at every use.
+const optics = path.join(__dirname, "modules");
+const blockList = Object.fromEntries(
+  readdirSync(optics, { recursive: true }).map((file) => [path.join(optics, file), true]),
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 module.exports = config;
