@@ -6,7 +6,6 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 import { PersistGate } from "redux-persist/integration/react";
@@ -39,17 +38,15 @@ export default function App({ services }) {
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <PersistGate persistor={persistor}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider>
-              <ThemeProvider>
-                <MessagesProvider>
-                  <StatusBar style="light" />
-                  <Navigator />
-                  <LiveRegion />
-                </MessagesProvider>
-              </ThemeProvider>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
+          <SafeAreaProvider>
+            <ThemeProvider>
+              <MessagesProvider>
+                <StatusBar style="light" />
+                <Navigator />
+                <LiveRegion />
+              </MessagesProvider>
+            </ThemeProvider>
+          </SafeAreaProvider>
         </PersistGate>
       </StoreProvider>
     </ServicesContext>

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useMemo, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import ErrorBoundary from "../components/ErrorBoundary.jsx";
 import { useServices } from "../context/ServicesContext.js";
@@ -25,6 +26,9 @@ const PAGE_TITLE = {
 // After a failure, the address still names the screen that failed.
 const STUDIO_HOME = { routes: [{ name: "Home", state: { routes: [{ name: "Studio" }] } }] };
 
+// Only screens with a board have gestures, so the tabs start without loading their libraries.
+const withGestures = ({ children }) => <GestureHandlerRootView>{children}</GestureHandlerRootView>;
+
 export default function Navigator() {
   const { sitePath } = useServices().device;
   const addresses = useMemo(() => createAddresses(sitePath), [sitePath]);
@@ -40,23 +44,25 @@ export default function Navigator() {
       >
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Home" component={HomeTabs} />
-          <Stack.Screen
-            name="Example"
-            getComponent={() => require("../screens/ExampleScreen.jsx").default}
-          />
-          <Stack.Screen
-            name="Editor"
-            getComponent={() => require("../screens/EditorScreen.jsx").default}
-          />
-          <Stack.Screen
-            name="Viewer"
-            getComponent={() => require("../screens/ViewerScreen.jsx").default}
-            options={{ title: "3D view" }}
-          />
-          <Stack.Screen
-            name="Puzzle"
-            getComponent={() => require("../screens/PuzzleScreen.jsx").default}
-          />
+          <Stack.Group screenLayout={withGestures}>
+            <Stack.Screen
+              name="Example"
+              getComponent={() => require("../screens/ExampleScreen.jsx").default}
+            />
+            <Stack.Screen
+              name="Editor"
+              getComponent={() => require("../screens/EditorScreen.jsx").default}
+            />
+            <Stack.Screen
+              name="Viewer"
+              getComponent={() => require("../screens/ViewerScreen.jsx").default}
+              options={{ title: "3D view" }}
+            />
+            <Stack.Screen
+              name="Puzzle"
+              getComponent={() => require("../screens/PuzzleScreen.jsx").default}
+            />
+          </Stack.Group>
           <Stack.Screen
             name="About"
             getComponent={() => require("../screens/AboutScreen.jsx").default}

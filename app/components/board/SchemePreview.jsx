@@ -1,5 +1,5 @@
-import { memo, useEffect, useRef } from "react";
-import { PixelRatio } from "react-native";
+import { memo, useDeferredValue, useEffect, useRef } from "react";
+import { PixelRatio, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
 import { drawScheme, PALETTES } from "../../../modules/drawing/index.js";
@@ -34,8 +34,7 @@ function pictureOf(scheme, palette, width, height) {
   return picture.shapes;
 }
 
-/** A still picture of a scheme, traced when first needed and kept. `onDrawn` gets its `<Svg>`. */
-export default memo(function SchemePreview({ scheme, palette = "dark", width, height, onDrawn }) {
+function Still({ scheme, palette, width, height, onDrawn }) {
   const svg = useRef(null);
   const shapes = pictureOf(scheme, palette, width, height);
   useEffect(() => void onDrawn?.(svg.current), [onDrawn, shapes]);
@@ -45,4 +44,12 @@ export default memo(function SchemePreview({ scheme, palette = "dark", width, he
       <Shapes shapes={shapes} />
     </Svg>
   );
+}
+
+/** A still picture of a scheme, traced when first needed and kept. `onDrawn` gets its `<Svg>`. */
+export default memo(function SchemePreview({ width, height, palette, ...still }) {
+  // Traced after its card shows, one at a time, so that a row of them does not hold up a finger.
+  const isDue = useDeferredValue(true, false);
+  if (!isDue) return <View style={{ width, height, backgroundColor: PALETTES[palette].ground }} />;
+  return <Still width={width} height={height} palette={palette} {...still} />;
 });

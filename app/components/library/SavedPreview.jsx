@@ -1,7 +1,6 @@
-import { useDeferredValue, useEffect, useState } from "react";
-import { Image, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Image } from "react-native";
 
-import { PALETTES } from "../../../modules/drawing/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import SchemePreview from "../board/SchemePreview.jsx";
 
@@ -36,10 +35,6 @@ function CachedPreview({ path, scheme, ...size }) {
 /** A saved scheme on paper white. A phone keeps the picture at `path`, to spare tracing it again. */
 export default function SavedPreview({ path, ...picture }) {
   const { previews } = useServices();
-  // Traced after the card shows, one at a time, so that a row of them does not hold up scrolling.
-  const isDue = useDeferredValue(true, false);
   if (previews && path) return <CachedPreview key={path} path={path} {...picture} />;
-  const { width, height } = picture;
-  if (!isDue) return <View style={{ width, height, backgroundColor: PALETTES.light.ground }} />;
   return <SchemePreview palette="light" {...picture} />;
 }
