@@ -1,16 +1,16 @@
 import { useEffect, useMemo, useState } from "react";
 import { Platform } from "react-native";
 
-import { DRAFT_BUDGET } from "../../modules/drawing/index.js";
+import { draftBudget } from "../../modules/drawing/index.js";
 import { traceInSlices, traceRays } from "../../modules/engine/index.js";
 import { MOTION } from "../theme.js";
 import { runInSlices } from "../utils/runInSlices.js";
 
-const budget = Platform.OS === "web" ? DRAFT_BUDGET.browser : DRAFT_BUDGET.phone;
+const DEVICE = Platform.OS === "web" ? "browser" : "phone";
 const SEGMENTS_PER_STEP = 500;
 
 function traceAtOnce(elements) {
-  const rays = traceRays(elements, { budget });
+  const rays = traceRays(elements, { budget: draftBudget(elements, DEVICE) });
   const isDraft = rays.pruned || rays.thinned;
   return { rays: isDraft ? { ...rays, isDraft } : rays, settled: !isDraft };
 }
@@ -20,15 +20,18 @@ function traceAtOnce(elements) {
  * (`rays.isDraft`), and the full trace once it has come to rest. That keeps its `draft`, which the
  * board shows until it has drawn the rest.
  */
-export function useTrace(elements) {
+export function useTrace(elements, isHeld = false) {
   const first = useMemo(() => traceAtOnce(elements), [elements]);
   const [refined, setRefined] = useState(null);
+  const isRefined = refined?.rays.draft === first.rays;
 
   useEffect(() => {
-    if (first.settled) return undefined;
+    if (first.settled || isRefined) return undefined;
     const finish = (rays) => setRefined({ rays: { ...rays, draft: first.rays }, settled: true });
-    return runInSlices(traceInSlices(elements, SEGMENTS_PER_STEP), finish, MOTION.sceneRestMs);
-  }, [elements, first]);
+    // A finger often pauses, and a full trace begun then would only delay its next move.
+    const restMs = isHeld ? MOTION.readingRestMs : MOTION.sceneRestMs;
+    return runInSlices(traceInSlices(elements, SEGMENTS_PER_STEP), finish, restMs);
+  }, [elements, first, isHeld, isRefined]);
 
-  return refined?.rays.draft === first.rays ? refined : first;
+  return isRefined ? refined : first;
 }

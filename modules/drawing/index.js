@@ -41,7 +41,7 @@ export { aberrationPlot, sweepPlot } from "./plots/curves.js";
 export { polarizationPlot } from "./plots/polarization.js";
 export { profilePlot, spectrumPlot } from "./plots/profile.js";
 export { createExposure, FAINTEST_LEVEL } from "./rays/exposure.js";
-export { DRAFT_BUDGET, paintRays, PICTURE_BUDGET, rayShapes } from "./rays/index.js";
+export { draftBudget, paintRays, PICTURE_BUDGET, rayShapes } from "./rays/index.js";
 export { truncationShapes } from "./rays/truncation.js";
 export { nameWavelengths, wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
 export { boxesOverlap, circle, polygon, polyline, polylines, text, textBox } from "./shapes.js";

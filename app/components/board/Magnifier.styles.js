@@ -1,10 +1,17 @@
 import { PALETTES } from "../../../modules/drawing/index.js";
 import { themedStyles } from "../../hooks/themedStyles.js";
+import { OWN_PIXELS } from "./Stage.styles.js";
 
 const { dragged, ground, guide, handle } = PALETTES.dark;
 
 export default themedStyles(({ radii, space }) => ({
-  corner: { position: "absolute", top: space.sm, gap: space.hair, pointerEvents: "none" },
+  corner: {
+    position: "absolute",
+    top: space.sm,
+    gap: space.hair,
+    pointerEvents: "none",
+    ...OWN_PIXELS,
+  },
   left: { left: space.sm, alignItems: "flex-start" },
   right: { right: space.sm, alignItems: "flex-end" },
   lens: {

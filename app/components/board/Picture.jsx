@@ -52,13 +52,13 @@ export default function Picture({
   return (
     <>
       <Stage frame={frame} liveView={liveView}>
-        <Layer frame={frame}>
+        <Layer frame={frame} isCostly={Boolean(drag)}>
           <Grid frame={frame} originTestID="board-origin" />
           <DrawnEach draw={shapesUnderLight} items={stack} frame={frame} />
           <DrawnEach draw={selectionShapes} items={selected} frame={frame} />
         </Layer>
         <RayLayer picture={light} />
-        <Layer frame={frame}>
+        <Layer frame={frame} isCostly={Boolean(drag)}>
           <DrawnEach draw={shapesOverLight} items={stack} frame={frame} />
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
           <Shapes shapes={overlaid} />

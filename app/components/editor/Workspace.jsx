@@ -27,7 +27,7 @@ export default function Workspace() {
   const [mode, setMode] = useState("build");
   const [isDragging, setDragging] = useState(false);
   const [cameBuilt] = useState(scheme.elements.length > 0);
-  const { rays, settled } = useTrace(scheme.elements);
+  const { rays, settled } = useTrace(scheme.elements, isDragging);
   const isMeasuring = mode === "measure";
   const measure = useMeasure({ scheme, rays, settled, active: isMeasuring });
 
@@ -102,7 +102,12 @@ export default function Workspace() {
             <Hint id="editor" text="Drag an element, or tap it to change it." learnt={isEdited} />
           )}
           {room !== "cramped" && (
-            <ReadoutStrip elements={scheme.elements} rays={rays} settled={settled} />
+            <ReadoutStrip
+              elements={scheme.elements}
+              rays={rays}
+              settled={settled}
+              isDragging={isDragging}
+            />
           )}
           {!takesTurns && dock}
         </View>

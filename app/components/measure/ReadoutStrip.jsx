@@ -1,13 +1,14 @@
+import { memo } from "react";
 import { ScrollView } from "react-native";
 
 import { formatShare, isDetector, readoutOf } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
 import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
+import { useSampled } from "../../hooks/useSampled.js";
 import Metric from "./Metric.jsx";
 import useStyles from "./ReadoutStrip.styles.js";
 
-/** What each detector receives, as a part of one source's light. Without detectors, nothing. */
-export default function ReadoutStrip({ elements, rays, settled }) {
+const Readouts = memo(function Readouts({ elements, rays, settled }) {
   const styles = useStyles();
   const readouts = elements.filter(isDetector).map((detector) => {
     const value = detector.enabled ? formatShare(readoutOf(detector, rays)) : "Off";
@@ -38,4 +39,9 @@ export default function ReadoutStrip({ elements, rays, settled }) {
       ))}
     </ScrollView>
   );
+});
+
+/** What each detector receives, as a part of one source's light. Without detectors, nothing. */
+export default function ReadoutStrip({ isDragging, ...trace }) {
+  return <Readouts {...useSampled(trace, isDragging)} />;
 }

@@ -1,4 +1,4 @@
-import { clamp } from "../../basics/index.js";
+import { clamp, roundTo } from "../../basics/index.js";
 import { BAND, hueOfSum, isWhite, lightColor } from "../colour.js";
 import { FAINTEST_LEVEL, opacityOf, stepOf, STEPS } from "./exposure.js";
 
@@ -8,12 +8,13 @@ const FROM_UNITS = [1 / UNITS, 0, 0, 1 / UNITS, 0, 0];
 const HUE_STEPS = 15;
 const PALE_ABOVE = 0.1;
 const WHITE = 0xfff;
-const MOST_FINE_PATHS = 64;
+const MOST_FINE_PATHS = { picture: 64, closeUp: 12 };
 const COARSE_HUE = 5;
 const COARSE_STEPS = [0, 3, 3, 3, 4, 5, 7, 7, 7, 10, 10, 10, 13, 13, 13, 16, 16];
 
 // A lone laser is a bold line; the more rays there are, the finer each is drawn.
 const RAY_WIDTH = { alone: 1.5, least: 0.8, halfwayAt: 90 };
+const COUNTING_STEP = 20;
 const GLOW = { width: 5, opacity: 0.14, fromStep: STEPS - 4, mostStrokes: 160 };
 // Wide lines cost several times more to paint than hairlines, and in a crowd they only smear.
 const MOST_WIDE_STROKES = 700;
@@ -47,8 +48,8 @@ function batchIn(batches, step, hue, band, isVeil) {
 }
 
 /** Each path has its price, so when there are many, those that look nearly alike are joined. */
-function fewer(batches) {
-  if (batches.size <= MOST_FINE_PATHS) return batches;
+function fewer(batches, most) {
+  if (batches.size <= most) return batches;
   const joined = new Map();
   batches.forEach(({ step, hue, band, isVeil, count, d }) => {
     const coarse = (shift) => (COARSE_HUE * round(((hue >> shift) & 15) / COARSE_HUE)) << shift;
@@ -65,7 +66,7 @@ function fewer(batches) {
   return joined;
 }
 
-/** Sorts strokes into one path for each colour and opacity. */
+/** Sorts strokes into one path for each colour and opacity. A frame that `isCloseUp` gets few paths and no glow. */
 export function createBatches(frame) {
   const batches = new Map();
 
@@ -86,17 +87,20 @@ export function createBatches(frame) {
   }
 
   function shapes() {
-    const sorted = Array.from(fewer(batches).values()).sort((a, b) => a.key - b.key);
+    const most = frame.isCloseUp ? MOST_FINE_PATHS.closeUp : MOST_FINE_PATHS.picture;
+    const sorted = Array.from(fewer(batches, most).values()).sort((a, b) => a.key - b.key);
     const strokesFrom = (least) =>
       sorted.reduce((sum, { step, count }) => (opacityOf(step) >= least ? sum + count : sum), 0);
-    const bright = strokesFrom(opacityOf(GLOW.fromStep));
+    // Counted roughly, so that one ray more or less does not restyle every path.
+    const bright = roundTo(strokesFrom(opacityOf(GLOW.fromStep)), COUNTING_STEP);
     const { alone, least, halfwayAt } = RAY_WIDTH;
     const fullWidth =
       (least + (alone - least) / (1 + (bright / halfwayAt) ** 2)) * max(0.7, frame.symbolScale);
     const hairline = min(fullWidth, 1 / frame.pixelRatio);
     const isCrowded = strokesFrom(hairline / fullWidth) > MOST_WIDE_STROKES;
     const glowing = bright / GLOW.mostStrokes;
-    const glow = frame.colors.isDark ? GLOW.opacity * clamp(1.5 * (1 - glowing), 0, 1) : 0;
+    const glow =
+      frame.colors.isDark && !frame.isCloseUp ? GLOW.opacity * clamp(1.5 * (1 - glowing), 0, 1) : 0;
 
     const glows = [];
     const lines = sorted.map(({ key, step, band, hue, d }) => {

@@ -7,7 +7,16 @@ import { createExposure, FAINTEST_LEVEL } from "./exposure.js";
 import { createStrokes } from "./strokes.js";
 
 /** How many segments can be traced and drawn within a frame. A phone has no compiling engine. */
-export const DRAFT_BUDGET = Object.freeze({ phone: 400, browser: 1500 });
+const DRAFT_SEGMENTS = { phone: 400, browser: 1000 };
+const ALWAYS_WHOLE = 200;
+const HALVED_AT_ELEMENTS = 100;
+
+/** The budget of a draft on a "phone" or in a "browser". Among many elements, a segment costs more. */
+export const draftBudget = (elements, device) =>
+  Math.max(
+    ALWAYS_WHOLE,
+    DRAFT_SEGMENTS[device] / (1 + (elements.length / HALVED_AT_ELEMENTS) ** 2),
+  );
 
 /** A screen cannot tell more lines apart, so a larger trace is drawn from its brightest part. */
 export const PICTURE_BUDGET = 24_000;
