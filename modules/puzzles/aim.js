@@ -1,4 +1,5 @@
 import { between, distance } from "../basics/index.js";
+import { draftBudget } from "../drawing/index.js";
 import { endsOf, startOf } from "../engine/index.js";
 import { REQUIRED_SHARE, traceBoard } from "./shot.js";
 
@@ -25,7 +26,7 @@ export function aimLines(puzzle, pieces, heldId) {
   const index = pieces.findIndex(({ id }) => id === heldId);
   if (index === -1) return [];
   const held = puzzle.board.length + index;
-  const rays = traceBoard(puzzle, pieces);
+  const rays = traceBoard(puzzle, pieces, draftBudget(puzzle.board, "phone"));
   const leaving = [];
   for (let i = 0; i < rays.count; i++) {
     const before = rays.parent[i];

@@ -10,8 +10,8 @@ const ROUNDING = 1e-9;
 
 export const isLit = (share) => share >= REQUIRED_SHARE - ROUNDING;
 
-export const traceBoard = (puzzle, pieces) =>
-  traceRays([...puzzle.board, ...pieces], { budget: SEGMENT_BUDGET });
+export const traceBoard = (puzzle, pieces, budget = SEGMENT_BUDGET) =>
+  traceRays([...puzzle.board, ...pieces], { budget });
 
 /** How far along segment i, from 0 to 1, it first lies in the target; null if it never does. */
 function entryAlong(rays, i, { x, y, radiusMm }) {
