@@ -1,17 +1,10 @@
 import { PALETTES } from "../../../modules/drawing/index.js";
 import { themedStyles } from "../../hooks/themedStyles.js";
-import { OWN_PIXELS } from "./Stage.styles.js";
 
 const { dragged, ground, guide, handle } = PALETTES.dark;
 
 export default themedStyles(({ radii, space }) => ({
-  corner: {
-    position: "absolute",
-    top: space.sm,
-    gap: space.hair,
-    pointerEvents: "none",
-    ...OWN_PIXELS,
-  },
+  corner: { position: "absolute", top: space.sm, gap: space.hair, pointerEvents: "none" },
   left: { left: space.sm, alignItems: "flex-start" },
   right: { right: space.sm, alignItems: "flex-end" },
   lens: {

@@ -52,13 +52,13 @@ export default function Picture({
   return (
     <>
       <Stage frame={frame} liveView={liveView}>
-        <Layer frame={frame} isCostly={Boolean(drag)}>
+        <Layer frame={frame}>
           <Grid frame={frame} originTestID="board-origin" />
           <DrawnEach draw={shapesUnderLight} items={stack} frame={frame} />
           <DrawnEach draw={selectionShapes} items={selected} frame={frame} />
         </Layer>
         <RayLayer picture={light} />
-        <Layer frame={frame} isCostly={Boolean(drag)}>
+        <Layer frame={frame}>
           <DrawnEach draw={shapesOverLight} items={stack} frame={frame} />
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
           <Shapes shapes={overlaid} />
