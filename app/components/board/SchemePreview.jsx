@@ -50,6 +50,8 @@ function Still({ scheme, palette, width, height, onDrawn }) {
 export default memo(function SchemePreview({ width, height, palette, ...still }) {
   // Traced after its card shows, one at a time, so that a row of them does not hold up a finger.
   const isDue = useDeferredValue(true, false);
-  if (!isDue) return <View style={{ width, height, backgroundColor: PALETTES[palette].ground }} />;
+  // A touch that began on the blank would lose its end when the picture takes the blank's place.
+  const blank = { width, height, backgroundColor: PALETTES[palette].ground, pointerEvents: "none" };
+  if (!isDue) return <View style={blank} />;
   return <Still width={width} height={height} palette={palette} {...still} />;
 });
