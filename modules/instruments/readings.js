@@ -18,6 +18,7 @@ const TARGET_READINGS = [
   {
     label: "intensity",
     unit: "share",
+    keepsSegments: false,
     read: (rays, index) => readoutOf(rays.elements[index], rays),
   },
   { label: "spot size", unit: "mm", read: ofSpot(({ spotMm }) => spotMm) },
@@ -50,7 +51,7 @@ function beamDeviation(elements, index) {
 /**
  * Everything that can be read from some elements, as `{key, name, unit}` with either `ofRays(rays)`
  * or `ofElements(elements)`. These take the same list with other numbers in it, and give null when
- * there is nothing to read. A unit is "mm", "deg" or "share".
+ * there is nothing to read. A unit is "mm", "deg" or "share". `keepsSegments` is the tracer's option.
  */
 export function readingsOf(elements) {
   const ofEach = (isWanted, readingsAt) =>

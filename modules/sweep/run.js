@@ -14,9 +14,9 @@ function valuesOf({ number, from, to, steps }) {
   return number.field.integer ? [...new Set(values.map(Math.round))] : values;
 }
 
-function* takeReading({ ofElements, ofRays }, elements) {
+function* takeReading({ ofElements, ofRays, keepsSegments }, elements) {
   if (ofElements) return ofElements(elements);
-  return ofRays(yield* traceInSlices(elements, SEGMENTS_PER_SLICE));
+  return ofRays(yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { keepsSegments }));
 }
 
 function* pointAt(value, elements, plan) {

@@ -13,6 +13,7 @@ export const BACK = -1;
  */
 export class IndexSurface {
   constructor() {
+    this.isP = false;
     this.nx = NaN;
     this.ny = NaN;
     this.nn = NaN;
@@ -21,7 +22,8 @@ export class IndexSurface {
     this.determinant = NaN;
   }
 
-  set({ glass, crystal }, isP, wavelengthNm, { nx, ny }) {
+  set({ glass, crystal }, isP, { wavelengthNm }, { nx, ny }) {
+    this.isP = isP;
     this.nx = nx;
     this.ny = ny;
     if (crystal !== null && isP) {
@@ -44,7 +46,7 @@ export class IndexSurface {
 
   /** In a crystal a ray is wholly p or wholly s, and elsewhere the two share one surface. */
   setFor(ray, normal) {
-    return this.set(ray.medium, ray.s1 > 0, ray.wavelengthNm, normal);
+    return this.set(ray.medium, ray.s1 > 0, ray, normal);
   }
 
   /** The tangential part of the wave vector whose energy flows along a ray. */
@@ -64,6 +66,11 @@ export class IndexSurface {
   /** The square of Mk's normal part, (cos θ / n)² in glass; negative for an evanescent wave. */
   flowSquared(tangential) {
     return this.nn - this.determinant * tangential * tangential;
+  }
+
+  /** The ratio of the tangential fields, squared: E over H for p, and H over E for s. */
+  fieldRatioSquared(tangential) {
+    return this.flowSquared(tangential) / (this.isP ? 1 : this.determinant);
   }
 
   /** The refractive index of the onward wave, or of the grazing one when none goes onward. */

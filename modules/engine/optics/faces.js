@@ -1,28 +1,25 @@
 // A face between any two media. With a crystal's optic axis in the board or square to it, s and p
 // never mix: each is one of its two waves, and crosses a face by its own index surface.
 import { WAVE } from "../constants.js";
-import { Fresnel } from "./fresnel.js";
+import { Fresnel, reflectedAmplitude } from "./fresnel.js";
 import { BACK, IndexSurface, ONWARD } from "./IndexSurface.js";
 import { BOTH, ONLY_P, ONLY_S } from "./polarization.js";
 import { Ray } from "./Ray.js";
 
+const { max, sqrt } = Math;
+
 const fresnel = new Fresnel();
 const waves = new IndexSurface();
+const farWaves = new IndexSurface();
 const unparted = new Ray();
 
 export function waveOf({ medium, s1 }) {
   return s1 > 0 === medium.crystal.axisOutOfPlane ? WAVE.ORDINARY : WAVE.EXTRAORDINARY;
 }
 
-/** The ratio of the tangential fields, squared: E over H for p, and H over E for s. */
-function fieldRatioSquared(medium, isP, ray, hit, tangential) {
-  const flowSquared = waves.set(medium, isP, ray.wavelengthNm, hit).flowSquared(tangential);
-  return isP ? flowSquared : flowSquared / waves.determinant;
-}
-
 function setSides(amplitude, isP, ray, hit, tangential) {
-  amplitude.near = Math.sqrt(Math.max(0, fieldRatioSquared(ray.medium, isP, ray, hit, tangential)));
-  amplitude.farSquared = fieldRatioSquared(hit.beyond, isP, ray, hit, tangential);
+  amplitude.near = sqrt(max(0, waves.set(ray.medium, isP, ray, hit).fieldRatioSquared(tangential)));
+  amplitude.farSquared = waves.set(hit.beyond, isP, ray, hit).fieldRatioSquared(tangential);
 }
 
 /** Fresnel's equations between any two media. The result holds until the next call. */
@@ -67,13 +64,33 @@ export function partIntoWaves(run, hit, tangential) {
   sendWaves(run, hit, tangential);
 }
 
-export function crossAnyFace(run, hit) {
-  const { ray } = run;
+/** Light in a crystal is a single wave, so only its own polarization's equation is needed. */
+export function leaveCrystal(run, ray, hit) {
+  const isP = ray.s1 > 0;
+  const { beyond } = hit;
+  const tangential = waves.set(ray.medium, isP, ray, hit).tangentialOf(ray);
+  farWaves.set(beyond, isP, ray, hit);
+  const onward = run.twin.copy(ray);
+  ray.bounce(hit);
+  waves.aim(ray, tangential, BACK);
+  if (!farWaves.aim(onward, tangential, ONWARD)) return;
+
+  const near = sqrt(max(0, waves.fieldRatioSquared(tangential)));
+  const far = sqrt(farWaves.fieldRatioSquared(tangential));
+  const r = hit.isCoated ? 0 : reflectedAmplitude(near, far);
+  ray.intensity *= r * r;
+  onward.intensity *= 1 - r * r;
+  onward.medium = beyond;
+  run.keepBrighter();
+}
+
+/** From an isotropic medium, for light of any polarization. */
+export function crossAnyFace(run, ray, hit) {
   const tangential = waves.setFor(ray, hit).tangentialOf(ray);
   const { reflection, transmission } = solveAnyFace(ray, hit, tangential);
   transmission.applyTo(unparted.copy(ray));
   unparted.medium = hit.beyond;
-  reflect(ray, hit);
+  ray.bounce(hit);
   reflection.applyTo(ray);
   if (hit.beyond.crystal === null) sendWave(run, BOTH, hit, tangential);
   else sendWaves(run, hit, tangential);

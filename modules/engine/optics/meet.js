@@ -1,7 +1,7 @@
 import { ENDED, TIE_MM } from "../constants.js";
 import { diffractingWindowMm } from "../geometry/slits.js";
 import { ROLE } from "../scene/Part.js";
-import { crossAnyFace } from "./faces.js";
+import { crossAnyFace, leaveCrystal } from "./faces.js";
 import { meetDiffractor } from "./diffraction.js";
 import { crossGlassFace } from "./glass.js";
 import { meetDetector, meetFilter, meetIdealLens, meetMirror } from "./sheets.js";
@@ -31,8 +31,8 @@ export function meetSheet(run, hit) {
 export function meetBody(run, hit) {
   const { ray } = run;
   if (hit.surface.isRim) run.absorb(ray, 0);
-  else if (ray.s2 !== 0 || ray.s3 !== 0) crossAnyFace(run, hit);
-  else if (ray.medium.crystal !== null || hit.beyond.crystal !== null) crossAnyFace(run, hit);
+  else if (ray.medium.crystal !== null) leaveCrystal(run, ray, hit);
+  else if (ray.s2 !== 0 || ray.s3 !== 0 || hit.beyond.crystal !== null) crossAnyFace(run, ray, hit);
   else crossGlassFace(run, ray, hit);
 }
 

@@ -10,15 +10,6 @@ export class Box {
   holds({ x, y }) {
     return x >= this.left && x <= this.right && y >= this.bottom && y <= this.top;
   }
-
-  overlaps(other) {
-    return (
-      other.left <= this.right &&
-      other.right >= this.left &&
-      other.bottom <= this.top &&
-      other.top >= this.bottom
-    );
-  }
 }
 
 /** The box around things that each have a `box`. */

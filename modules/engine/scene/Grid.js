@@ -4,6 +4,7 @@ const FEW_SURFACES = 8;
 const MOST_SAMPLES = 256;
 const CROWD = 10;
 const LONG_TRACE = 3000;
+const NEVER = -1;
 // Cells across a typical surface's box.
 const COARSE = 1;
 const FINE = 10;
@@ -39,7 +40,7 @@ function chooseCuts(surfaces, low, high, cellsPerBox) {
 }
 
 /** The strip between two cuts in which a coordinate lies, looking outward from strip `from`. */
-function stripAt(cuts, coordinate, from) {
+export function stripAt(cuts, coordinate, from) {
   let strip = from;
   while (coordinate < cuts[strip]) strip -= 1;
   while (coordinate >= cuts[strip + 1]) strip += 1;
@@ -54,19 +55,17 @@ export class Grid {
     this.cutsY = null;
     this.columns = 0;
     this.cells = null;
-    // The cell last looked at. The next point is seldom far from it.
+    // The cell where the last surface began. The next one is seldom far from it.
     this.column = 0;
     this.row = 0;
     const entries = this.build(COARSE);
+    this.onlyCell = this.cells.length === 1 ? surfaces : null;
     // Finer cells help only where surfaces crowd, and repay their cost only in a long trace.
     const isCrowded = entries > CROWD * this.cells.length;
-    this.walksUntilFine = isCrowded ? LONG_TRACE + entries / 2 : Infinity;
+    this.walksUntilFine = isCrowded ? LONG_TRACE + (entries >> 1) : NEVER;
   }
 
-  noteWalk() {
-    this.walksUntilFine -= 1;
-    if (this.walksUntilFine > 0) return;
-    this.walksUntilFine = Infinity;
+  refine() {
     this.build(FINE);
   }
 
@@ -90,6 +89,8 @@ export class Grid {
     const { left, right, bottom, top } = surface.box;
     this.column = stripAt(cutsX, left, this.column);
     this.row = stripAt(cutsY, bottom, this.row);
+    surface.column = this.column;
+    surface.row = this.row;
     let entries = 0;
     for (let { row } = this; cutsY[row] <= top; row++) {
       for (let { column } = this; cutsX[column] <= right; column++) {
@@ -113,10 +114,9 @@ export class Grid {
     return abs(offset) > halfDepth + ((right - left) * abs(ux) + (top - bottom) * abs(uy)) / 2;
   }
 
-  /** The surfaces that may pass through a point, or null when none does. */
-  surfacesAt({ x, y }) {
-    this.column = stripAt(this.cutsX, x, this.column);
-    this.row = stripAt(this.cutsY, y, this.row);
-    return this.cells[this.row * this.columns + this.column];
+  /** The surfaces that may pass through a hit's point, or null when none does. */
+  surfacesAt({ x, y, surface }) {
+    const column = stripAt(this.cutsX, x, surface.column);
+    return this.cells[stripAt(this.cutsY, y, surface.row) * this.columns + column];
   }
 }

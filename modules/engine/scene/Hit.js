@@ -36,14 +36,11 @@ export class Hit {
   find(scene, ray) {
     findNearest(scene, ray, this);
     if (this.surface === null && ray.medium !== AIR) this.findAfresh(scene, ray);
-    const escapes = this.surface === null;
-    const distance = escapes ? scene.escapeMm : this.distance;
+    const { surface } = this;
+    const distance = surface === null ? scene.escapeMm : this.distance;
     this.x = ray.x + distance * ray.dx;
     this.y = ray.y + distance * ray.dy;
-    if (escapes) {
-      this.isInSameJoint = false;
-      return;
-    }
+    if (surface === null) return;
     this.survey(scene, ray);
     if (this.isCorner) this.leaveCorner(scene, ray);
   }
@@ -56,10 +53,12 @@ export class Hit {
 
   /** Of surfaces at the same distance the earliest wins, so that rounding decides nothing. */
   propose(surface, distance) {
-    if (distance < this.distance - TIE_MM || surface.id < this.surface.id) this.surface = surface;
-    if (distance > this.distance) return;
+    const nearest = this.distance;
+    const tied = distance + TIE_MM;
+    if (tied < nearest || surface.id < this.surface.id) this.surface = surface;
+    if (distance > nearest) return;
     this.distance = distance;
-    this.greatestDistance = distance + TIE_MM;
+    this.greatestDistance = tied;
   }
 
   /** Works out the rest from `surface`, `distance`, `x` and `y`. */
@@ -69,7 +68,7 @@ export class Hit {
     this.moveTo(surface, ray);
     this.beyond = part === ray.medium ? AIR : part;
     this.isCoated = part.coated;
-    this.isCorner = part.hasCorners && surface.isNearEnd(this.v, 2 * TIE_MM);
+    this.isCorner = this.v * this.v > surface.cornerVSquared;
     this.isInSameJoint = part.order > ray.passed && this.distance * this.cos < JOINT_MM;
     if (!part.isAlone) joinNeighbours(scene.grid, ray, this);
   }
@@ -77,15 +76,17 @@ export class Hit {
   /** Makes `surface`, which passes through the hit's point, the one that acts. */
   moveTo(surface, ray) {
     const { ux, uy, curvature } = surface;
-    const x = this.x - surface.x;
-    const y = this.y - surface.y;
+    const x = this.x - surface.vertexX;
+    const y = this.y - surface.vertexY;
     const v = y * ux - x * uy;
     let nx = ux;
     let ny = uy;
     if (curvature !== 0) {
-      const normalU = 1 - curvature * (1 + surface.conic) * (x * ux + y * uy);
+      const normalU = 1 - surface.squash * (x * ux + y * uy);
       const normalV = -curvature * v;
-      const scale = 1 / sqrt(normalU * normalU + normalV * normalV);
+      const squared = normalU * normalU + normalV * normalV;
+      // A circle's is of unit length but for rounding, which one step of Newton's method removes.
+      const scale = surface.conic === 0 ? 1.5 - 0.5 * squared : 1 / sqrt(squared);
       nx = (normalU * ux - normalV * uy) * scale;
       ny = (normalU * uy + normalV * ux) * scale;
     }

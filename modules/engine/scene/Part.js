@@ -57,6 +57,12 @@ function crystalOf({ angleDeg, props }) {
   };
 }
 
+const isConvex = (sides) =>
+  sides.every(({ ux, uy }, i) => {
+    const next = sides[(i + 1) % sides.length];
+    return ux * next.uy - uy * next.ux > 0;
+  });
+
 /** An element as the tracer sees it: a sheet, or a body that is also the medium inside it. */
 export class Part {
   constructor(element, index) {
@@ -85,13 +91,16 @@ export class Part {
 
     // The scene fills these in, and each surface's `id` and `order`.
     this.order = LAST;
-    /** Whether nothing can touch it. A polygon may touch itself. */
+    /** Whether nothing can touch it. */
     this.isAlone = false;
     /** The bodies that may surround some of this one, smallest first. */
     this.largerNeighbours = [];
 
     this.surfaces = [];
     for (const curve of this.curves) this.surfaces.push(new Surface(this, curve));
+    /** Whether its own faces may touch each other, or are too many to search without the grid. */
+    this.isIntricate =
+      props.shape === "polygon" && (this.curves.length > MANY_CURVES || !isConvex(this.surfaces));
     this.box = boxAround(this.surfaces);
     this.bands = this.curves.length > MANY_CURVES ? new Map() : null;
     this.bandMm = (this.box.top - this.box.bottom) / BANDS;

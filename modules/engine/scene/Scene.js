@@ -67,7 +67,7 @@ export class Scene {
 
   place(part, order) {
     part.order = order;
-    part.isAlone = part.props.shape !== "polygon";
+    part.isAlone = !part.isIntricate;
     part.largerNeighbours = [];
     for (let i = 0; i < part.surfaces.length; i++) {
       const surface = part.surfaces[i];
@@ -81,9 +81,11 @@ export class Scene {
     const { parts } = this;
     for (let i = 0; i < parts.length; i++) {
       const part = parts[i];
+      const { left, right, bottom, top } = part.box;
       for (let j = i + 1; j < parts.length; j++) {
         const other = parts[j];
-        if (!part.box.overlaps(other.box)) continue;
+        const { box } = other;
+        if (box.left > right || box.right < left || box.bottom > top || box.top < bottom) continue;
         if ((part.isAlone || other.isAlone) && part.isClearOf(other)) continue;
         part.isAlone = false;
         other.isAlone = false;

@@ -23,7 +23,7 @@ export class Foot {
 
 /**
  * The one shape that light meets: the conic c·(v² + (1 + k)·u²) = 2u from minV to maxV, which is a
- * straight line when c is 0. Its frame is at (x, y), and on a body (ux, uy) points outward.
+ * straight line when c is 0. Its frame is at its vertex, and on a body (ux, uy) points outward.
  */
 export class Surface {
   constructor(part, curve) {
@@ -53,6 +53,10 @@ export class Surface {
     const middleX = x + middleU * ux - middleV * uy;
     const middleY = y + middleU * uy + middleV * ux;
 
+    // A ray can cross toward +u only if its cosine with u is at least this, and likewise for −u.
+    const flatCos = part.isBody ? ALONG_FACE : GRAZING;
+    const leastCos = isFlat ? flatCos : -steepestSine(curvature * farthestV, curve.conic);
+
     // What a search reads of every surface comes first, to lie together in memory.
     this.order = part.order;
     this.ux = ux;
@@ -63,17 +67,24 @@ export class Surface {
     this.halfDepth = abs(middleU) + MARGIN_MM;
     /** The most that its depth adds to the square of its reach, in any direction. */
     this.bulge = this.halfDepth * (2 * this.halfLength + this.halfDepth);
+    // A body's face is met from one side only, and a sheet from both.
+    this.leastFacing = part.isBody ? leastCos : -Infinity;
+    this.leastCos = leastCos;
     this.isSheet = !part.isBody;
-    // A ray can cross toward +u only if its cosine with u is at least this, and likewise for −u.
-    if (isFlat) this.leastCos = part.isBody ? ALONG_FACE : GRAZING;
-    else this.leastCos = -steepestSine(curvature * farthestV, curve.conic);
+    this.isAperture = part.isAperture;
 
     this.curvature = curvature * axisU;
-    this.x = x;
-    this.y = y;
+    this.squash = this.curvature * (1 + curve.conic);
+    this.vertexX = x;
+    this.vertexY = y;
     this.minV = minV;
     this.maxV = maxV;
+    /** A body's face is even about v = 0, and past this its ends count as corners. */
+    this.cornerVSquared = part.hasCorners ? Math.max(0, maxV - 2 * TIE_MM) ** 2 : Infinity;
     this.id = -1;
+    /** The grid's cell in which it was last met, from which to look for the next ray's. */
+    this.column = 0;
+    this.row = 0;
     this.part = part;
     this.isRim = curve.role === "rim";
     this.conic = curve.conic;
@@ -102,12 +113,12 @@ export class Surface {
   /** Whether a point is within a joint's width of the surface. If so, `foot` says where. */
   isAt(point, foot) {
     const { ux, uy, curvature } = this;
-    const x = point.x - this.x;
-    const y = point.y - this.y;
+    const x = point.x - this.vertexX;
+    const y = point.y - this.vertexY;
     const v = y * ux - x * uy;
     if (v < this.minV || v > this.maxV) return false;
     const u = x * ux + y * uy;
-    const normalU = 1 - curvature * (1 + this.conic) * u;
+    const normalU = 1 - this.squash * u;
     const normalV = -curvature * v;
     const slopeSquared = normalU * normalU + normalV * normalV;
     const excess = (u * (1 + normalU) + v * normalV) / 2;

@@ -45,7 +45,7 @@ function joinSheet(sheet, ray, hit) {
 
 function joinFace(face, ray, hit) {
   const body = face.part;
-  if (body.hasCorners && face.isNearEnd(foot.v, 2 * TIE_MM)) hit.isCorner = true;
+  if (foot.v * foot.v > face.cornerVSquared) hit.isCorner = true;
   if (hit.surface.isSheet) return;
   const isEntered = foot.nx * hit.nx + foot.ny * hit.ny < 0;
   if (isEntered && body.order < hit.beyond.order) hit.beyond = body;

@@ -3,6 +3,7 @@
 // one-sided, and a ray cannot meet again the face that it has just crossed.
 import { BEGAN, GRAZING, JOINT_MM, TIE_MM } from "../constants.js";
 import { isOpenAt } from "../geometry/slits.js";
+import { stripAt } from "./Grid.js";
 import { startsOn } from "./joints.js";
 
 const { sqrt } = Math;
@@ -11,36 +12,33 @@ const { EMITTED } = BEGAN;
 const OUTWARD = 1;
 const INWARD = -1;
 const JUST_BEHIND_MM = -TIE_MM;
+const GRAZING_SQUARED = GRAZING * GRAZING;
 
-/** Whether a sheet is there for a ray that crosses it at height v, a distance t ahead. */
-function isSheetInTheWay(surface, ray, t, v, mayBeAtStart) {
-  const { part } = surface;
-  if (part.isAperture && isOpenAt(part.props, v)) return false;
-  if (mayBeAtStart && startsOn(ray, surface)) return part.order > ray.passed;
+/** Whether a sheet is there for a ray that crosses it a distance t ahead. */
+function isSheetInTheWay(surface, ray, t, mayBeAtStart) {
+  if (mayBeAtStart && startsOn(ray, surface)) return surface.order > ray.passed;
   return t > TIE_MM / 10;
 }
 
 function meetConic(surface, ray, way, hit) {
-  const { ux, uy, curvature } = surface;
+  const { ux, uy, curvature, squash } = surface;
   const { dx, dy } = ray;
   // Solving from the ray's closest approach to the vertex keeps the digits of a distant start.
-  const toX = surface.x - ray.x;
-  const toY = surface.y - ray.y;
+  const toX = surface.vertexX - ray.x;
+  const toY = surface.vertexY - ray.y;
   const lead = toX * dx + toY * dy;
-  const x = lead * dx - toX;
-  const y = lead * dy - toY;
-  const u = x * ux + y * uy;
-  const v = y * ux - x * uy;
+  const aside = toX * dy - toY * dx;
   const du = dx * ux + dy * uy;
   const dv = dy * ux - dx * uy;
+  const u = -aside * dv;
+  const v = aside * du;
 
   // a·s² − 2b·s + c = 0 has one root where the ray crosses outward, and one inward.
-  const squash = curvature * (1 + surface.conic);
   const a = curvature * dv * dv + squash * du * du;
   const b = du - squash * u * du - curvature * v * dv;
   const c = curvature * v * v + squash * u * u - 2 * u;
   const discriminant = b * b - a * c;
-  if (discriminant < GRAZING * GRAZING) return;
+  if (discriminant < GRAZING_SQUARED) return;
   const root = way * sqrt(discriminant);
   const s = way * b > 0 ? c / (b + root) : (b - root) / a;
 
@@ -49,83 +47,89 @@ function meetConic(surface, ray, way, hit) {
   const height = v + s * dv;
   if (height < surface.minV || height > surface.maxV) return;
   if (1 - squash * (u + s * du) < surface.leastNormalU) return;
-  const isNearerRoot = way * (b + a * lead) > 0;
-  if (!surface.isSheet || isSheetInTheWay(surface, ray, t, height, isNearerRoot)) {
+  if (!surface.isSheet || isSheetInTheWay(surface, ray, t, way * (b + a * lead) > 0)) {
     hit.propose(surface, t);
   }
 }
 
-function meetSurfaces(surfaces, ray, hit) {
+function meetSurfaces(surfaces, ray, ownOrder, hit) {
   const { x, y, dx, dy } = ray;
-  const ownOrder = ray.medium.order;
   const count = surfaces.length;
   for (let i = 0; i < count; i++) {
     const surface = surfaces[i];
-    const { order, ux, uy } = surface;
+    const { order } = surface;
     if (order > ownOrder) return;
-    // Most surfaces lie wholly to one side of the ray.
+    const { ux, uy } = surface;
     const du = dx * ux + dy * uy;
+    if ((order === ownOrder ? du : -du) < surface.leastFacing) continue;
+    // Most surfaces lie wholly to one side of the ray, behind it, or past a nearer hit.
     const toMiddleX = surface.middleX - x;
     const toMiddleY = surface.middleY - y;
     const aside = toMiddleX * dy - toMiddleY * dx;
     const reach = du * surface.halfLength;
     if (aside * aside > reach * reach + surface.bulge) continue;
-    const { isSheet } = surface;
-    const isOutward = isSheet ? du > 0 : order === ownOrder;
-    const cos = isOutward ? du : -du;
-    if (cos < surface.leastCos) continue;
+    const depth = toMiddleX * ux + toMiddleY * uy;
+    const ahead = du < 0 ? -depth : depth;
+    const { halfDepth } = surface;
+    if (ahead < -halfDepth || ahead - halfDepth > hit.greatestDistance) continue;
 
-    if (surface.curvature !== 0) {
-      // Most are ruled out by the slab that holds them, before any square root.
-      const depth = toMiddleX * ux + toMiddleY * uy;
-      const ahead = du < 0 ? -depth : depth;
-      const { halfDepth } = surface;
-      if (ahead < -halfDepth || ahead - halfDepth > hit.greatestDistance) continue;
-      meetConic(surface, ray, isOutward ? OUTWARD : INWARD, hit);
-      const mayCrossBack = isSheet && -cos >= surface.leastCos;
-      if (mayCrossBack) meetConic(surface, ray, isOutward ? INWARD : OUTWARD, hit);
-      continue;
-    }
-
-    const toX = surface.x - x;
-    const toY = surface.y - y;
-    const t = (toX * ux + toY * uy) / du;
-    if (!(t > hit.leastDistance && t < hit.greatestDistance)) continue;
-    const v = (t * dy - toY) * ux - (t * dx - toX) * uy;
-    if (v < surface.minV || v > surface.maxV || surface === ray.surface) continue;
-    if (!isSheet || isSheetInTheWay(surface, ray, t, v, t * cos < JOINT_MM))
+    if (surface.curvature === 0) {
+      const t = depth / du;
+      const edge = du * surface.maxV;
+      if (!(t > hit.leastDistance && t < hit.greatestDistance)) continue;
+      if (aside * aside > edge * edge || surface === ray.surface) continue;
+      if (surface.isSheet) {
+        if (du * du < GRAZING_SQUARED) continue;
+        if (surface.isAperture && isOpenAt(surface.part.props, aside / du)) continue;
+        if (ahead < JOINT_MM && !isSheetInTheWay(surface, ray, t, true)) continue;
+      }
       hit.propose(surface, t);
+    } else if (surface.isSheet) {
+      if (du >= surface.leastCos) meetConic(surface, ray, OUTWARD, hit);
+      if (-du >= surface.leastCos) meetConic(surface, ray, INWARD, hit);
+    } else {
+      meetConic(surface, ray, order === ownOrder ? OUTWARD : INWARD, hit);
+    }
   }
 }
 
 /** Walks the cells that the ray passes through, until one holds the nearest hit. */
-function walkGrid(grid, ray, hit) {
-  grid.noteWalk();
+function walkGrid(grid, ray, ownOrder, hit) {
+  if (--grid.walksUntilFine === 0) grid.refine();
   const { cutsX, cutsY, cells, columns } = grid;
   const { x, y, dx, dy } = ray;
-  let surfaces = grid.surfacesAt(ray);
-  let { column, row } = grid;
+  const near = ray.surface ?? grid.surfaces[0];
+  let column = stripAt(cutsX, x, near.column);
+  let row = stripAt(cutsY, y, near.row);
   // A cell's far cut is the one after it for a ray that climbs the axis, and its own otherwise.
   const farX = dx < 0 ? 0 : 1;
   const farY = dy < 0 ? 0 : 1;
   // Adding 0 makes a −0 positive, so a cut that the ray runs along is infinitely far ahead.
-  let toSide = (cutsX[column + farX] - x) / (dx + 0);
-  let toEnd = (cutsY[row + farY] - y) / (dy + 0);
+  const perX = 1 / (dx + 0);
+  const perY = 1 / (dy + 0);
+  let toSide = (cutsX[column + farX] - x) * perX;
+  let toEnd = (cutsY[row + farY] - y) * perY;
+  let distance = Infinity;
   for (;;) {
-    if (surfaces !== null) meetSurfaces(surfaces, ray, hit);
-    if (toSide < toEnd) {
-      if (toSide >= hit.distance) break;
-      column += 2 * farX - 1;
-      toSide = (cutsX[column + farX] - x) / dx;
-    } else {
-      if (!(toEnd < hit.distance)) break;
-      row += 2 * farY - 1;
-      toEnd = (cutsY[row + farY] - y) / dy;
+    const surfaces = cells[row * columns + column];
+    if (surfaces !== null) {
+      meetSurfaces(surfaces, ray, ownOrder, hit);
+      distance = hit.distance;
     }
-    surfaces = cells[row * columns + column];
+    if (toSide < toEnd) {
+      if (toSide >= distance) break;
+      column += 2 * farX - 1;
+      toSide = (cutsX[column + farX] - x) * perX;
+    } else {
+      if (!(toEnd < distance)) break;
+      row += 2 * farY - 1;
+      toEnd = (cutsY[row + farY] - y) * perY;
+    }
   }
-  grid.column = column;
-  grid.row = row;
+  const struck = hit.surface;
+  if (struck === null) return;
+  struck.column = column;
+  struck.row = row;
 }
 
 /** Sets `hit.surface` and `hit.distance`; the surface is null when the ray meets nothing. */
@@ -134,8 +138,8 @@ export function findNearest({ grid }, ray, hit) {
   hit.distance = Infinity;
   hit.greatestDistance = Infinity;
   hit.leastDistance = ray.began === EMITTED ? JOINT_MM : JUST_BEHIND_MM;
-  const { medium } = ray;
-  if (medium.isAlone) meetSurfaces(medium.surfaces, ray, hit);
-  else if (grid.cells.length > 1) walkGrid(grid, ray, hit);
-  else meetSurfaces(grid.surfaces, ray, hit);
+  const { order, isAlone, surfaces } = ray.medium;
+  if (isAlone) meetSurfaces(surfaces, ray, order, hit);
+  else if (grid.onlyCell === null) walkGrid(grid, ray, order, hit);
+  else meetSurfaces(grid.onlyCell, ray, order, hit);
 }

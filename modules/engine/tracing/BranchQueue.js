@@ -1,18 +1,20 @@
 import { TRACE_LIMITS } from "../constants.js";
 import { RayStack } from "./RayStack.js";
 
-const { sqrt } = Math;
-
 const TOP_LEVEL = 63;
 const NONE = -1;
 
 // Branches from about a tenth up, such as a beam splitter's, are direct light: the top level. The
 // figure is not round, so that no common intensity lies where rounding would choose its level.
 const DIRECT_INTENSITY = 0.0987;
-const LEVEL_SCALE = TOP_LEVEL / sqrt(sqrt(DIRECT_INTENSITY));
+
+// Below that, levels go as the fourth root of the intensity, which is quicker to look up.
+const SHADES = 2048;
+const SHADES_PER_UNIT = SHADES / DIRECT_INTENSITY;
+const LEVEL_OF_SHADE = new Uint8Array(SHADES + 1).map((_, i) => TOP_LEVEL * (i / SHADES) ** 0.25);
 
 const levelOf = (intensity) =>
-  intensity >= DIRECT_INTENSITY ? TOP_LEVEL : (LEVEL_SCALE * sqrt(sqrt(intensity))) | 0;
+  intensity >= DIRECT_INTENSITY ? TOP_LEVEL : LEVEL_OF_SHADE[(intensity * SHADES_PER_UNIT) | 0];
 
 const LOWEST_LEVEL = levelOf(TRACE_LIMITS.cutOff);
 
@@ -30,7 +32,7 @@ export class BranchQueue {
   }
 
   hasBrighterThan(intensity) {
-    return this.level > levelOf(intensity);
+    return this.level > (intensity === 0 ? NONE : levelOf(intensity));
   }
 
   /** Whether `room` rays would be traced before one of this intensity had its turn. */
@@ -62,11 +64,18 @@ export class BranchQueue {
 
   /** Takes back the rays queued since a checkpoint. */
   restore(counts) {
-    this.size = 0;
+    for (let level = Math.max(this.level, counts.length - 1); level >= 0; level--) {
+      const stack = this.levels[level];
+      const count = level < counts.length ? counts[level] : 0;
+      this.size += count - stack.count;
+      stack.count = count;
+    }
     this.level = counts.length - 1;
-    this.levels.forEach((stack, level) => {
-      stack.count = counts[level] ?? 0;
-      this.size += stack.count;
-    });
+  }
+
+  /** Has the run write off every ray that still waits. */
+  pruneAll(run) {
+    for (; this.level > NONE; this.level--) this.levels[this.level].pruneAll(run);
+    this.size = 0;
   }
 }

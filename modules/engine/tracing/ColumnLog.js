@@ -3,82 +3,100 @@ import { waveOf } from "../optics/faces.js";
 import { endingOf } from "../optics/meet.js";
 
 const FIRST_CAPACITY = 1024;
+// Columns that began at the same place in a page of memory would push each other out of the cache.
+const STAGGER_BYTES = 192;
 const { ISOTROPIC } = WAVE;
 
+// While it is written a column has its own key: Hermes is slow to read one key from two kinds of object.
+const ofType = (Type, ...names) => names.map((name) => ({ name, key: `${name}Of`, Type }));
+const COLUMNS = [
+  ...ofType(Float64Array, "x1", "y1", "x2", "y2", "s1", "s2", "s3"),
+  ...ofType(Float64Array, "wavelengthNm", "intensity", "share", "endShare"),
+  ...ofType(Int32Array, "parent", "surface"),
+  ...ofType(Int16Array, "source", "medium", "element"),
+  ...ofType(Uint8Array, "began", "ended", "wave"),
+];
+
 let spareLog = null;
+
+const createColumns = (capacity) =>
+  Object.fromEntries(
+    COLUMNS.map(({ key, Type }, i) => {
+      const offset = i * STAGGER_BYTES;
+      return [key, new Type(new ArrayBuffer(offset + capacity * Type.BYTES_PER_ELEMENT), offset)];
+    }),
+  );
 
 /** The segments of a trace, one typed array for each column. index.js says what they mean. */
 class ColumnLog {
   constructor() {
     this.count = 0;
     this.capacity = FIRST_CAPACITY;
-    this.x1 = new Float64Array(FIRST_CAPACITY);
-    this.y1 = new Float64Array(FIRST_CAPACITY);
-    this.x2 = new Float64Array(FIRST_CAPACITY);
-    this.y2 = new Float64Array(FIRST_CAPACITY);
-    this.wavelengthNm = new Float64Array(FIRST_CAPACITY);
-    this.intensity = new Float64Array(FIRST_CAPACITY);
-    this.share = new Float64Array(FIRST_CAPACITY);
-    this.endShare = new Float64Array(FIRST_CAPACITY);
-    this.s1 = new Float64Array(FIRST_CAPACITY);
-    this.s2 = new Float64Array(FIRST_CAPACITY);
-    this.s3 = new Float64Array(FIRST_CAPACITY);
-    this.parent = new Int32Array(FIRST_CAPACITY);
-    this.surface = new Int32Array(FIRST_CAPACITY);
-    this.source = new Int16Array(FIRST_CAPACITY);
-    this.medium = new Int16Array(FIRST_CAPACITY);
-    this.element = new Int16Array(FIRST_CAPACITY);
-    this.began = new Uint8Array(FIRST_CAPACITY);
-    this.ended = new Uint8Array(FIRST_CAPACITY);
-    this.wave = new Uint8Array(FIRST_CAPACITY);
+    this.columns = createColumns(FIRST_CAPACITY);
+    /** Pairs of a segment and a share that could not go on from it. */
+    this.truncations = [];
+    this.truncationsUsed = 0;
   }
 
   add(ray, hit, transmittance) {
-    if (this.count === this.capacity) this.grow();
     const i = this.count++;
+    if (i === this.capacity) this.grow();
+    const { columns } = this;
     const { surface } = hit;
     const { medium, intensity } = ray;
     const share = intensity * ray.weight;
-    this.x1[i] = ray.x;
-    this.y1[i] = ray.y;
-    this.x2[i] = hit.x;
-    this.y2[i] = hit.y;
-    this.wavelengthNm[i] = ray.wavelengthNm;
-    this.intensity[i] = intensity;
-    this.share[i] = share;
-    this.endShare[i] = share * transmittance;
-    this.s1[i] = ray.s1;
-    this.s2[i] = ray.s2;
-    this.s3[i] = ray.s3;
-    this.parent[i] = ray.parent;
-    this.surface[i] = surface === null ? -1 : surface.id;
-    this.source[i] = ray.source;
-    this.medium[i] = medium.index;
-    this.element[i] = surface === null ? -1 : surface.part.index;
-    this.began[i] = ray.began;
-    this.ended[i] = endingOf(hit);
-    this.wave[i] = medium.crystal === null ? ISOTROPIC : waveOf(ray);
+    columns.x1Of[i] = ray.x;
+    columns.y1Of[i] = ray.y;
+    columns.x2Of[i] = hit.x;
+    columns.y2Of[i] = hit.y;
+    columns.wavelengthNmOf[i] = ray.wavelengthNm;
+    columns.intensityOf[i] = intensity;
+    columns.shareOf[i] = share;
+    columns.endShareOf[i] = share * transmittance;
+    columns.s1Of[i] = ray.s1;
+    columns.s2Of[i] = ray.s2;
+    columns.s3Of[i] = ray.s3;
+    columns.parentOf[i] = ray.parent;
+    columns.surfaceOf[i] = surface === null ? -1 : surface.id;
+    columns.sourceOf[i] = ray.source;
+    columns.mediumOf[i] = medium.index;
+    columns.elementOf[i] = surface === null ? -1 : surface.part.index;
+    columns.beganOf[i] = ray.began;
+    columns.endedOf[i] = endingOf(hit);
+    columns.waveOf[i] = medium.crystal === null ? ISOTROPIC : waveOf(ray);
     return i;
   }
 
   grow() {
+    const full = this.columns;
     this.capacity *= 4;
-    for (const name of COLUMNS) {
-      const column = new this[name].constructor(this.capacity);
-      column.set(this[name]);
-      this[name] = column;
-    }
+    this.columns = createColumns(this.capacity);
+    for (const { key } of COLUMNS) this.columns[key].set(full[key]);
+  }
+
+  noteTruncation(segment, share) {
+    this.truncations[this.truncationsUsed++] = segment;
+    this.truncations[this.truncationsUsed++] = share;
+  }
+
+  checkpoint() {
+    return { count: this.count, truncationsUsed: this.truncationsUsed };
+  }
+
+  restore(checkpoint) {
+    Object.assign(this, checkpoint);
   }
 
   /** Returns a copy that later traces leave alone, and leaves the buffers to the next of them. */
-  close({ truncations }) {
-    const truncated = new Float64Array(this.count);
-    for (let i = 0; i < truncations.length; i += 2) truncated[truncations[i]] += truncations[i + 1];
-    const columns = { count: this.count, truncated };
-    for (const name of COLUMNS) columns[name] = this[name].slice(0, this.count);
-    this.count = 0;
+  close() {
+    const { count, columns, truncations, truncationsUsed } = this;
+    const truncated = new Float64Array(count);
+    for (let i = 0; i < truncationsUsed; i += 2) truncated[truncations[i]] += truncations[i + 1];
+    const rays = { count, truncated };
+    for (const { name, key } of COLUMNS) rays[name] = columns[key].slice(0, count);
+    this.restore({ count: 0, truncationsUsed: 0 });
     spareLog = this;
-    return columns;
+    return rays;
   }
 }
 
@@ -87,7 +105,3 @@ export function openColumnLog() {
   spareLog = null;
   return log;
 }
-
-const COLUMNS = Object.entries(new ColumnLog())
-  .filter(([, value]) => ArrayBuffer.isView(value))
-  .map(([name]) => name);

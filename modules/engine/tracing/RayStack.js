@@ -5,13 +5,14 @@ const STRIDE = 17;
 /** Rays packed into one buffer. As objects, a hundred thousand would keep the collector busy. */
 export class RayStack {
   constructor() {
-    this.records = new Float64Array(4 * STRIDE);
+    this.capacity = 4;
+    this.records = new Float64Array(this.capacity * STRIDE);
     this.count = 0;
   }
 
   push(ray) {
+    if (this.count === this.capacity) this.grow();
     const at = STRIDE * this.count++;
-    if (at === this.records.length) this.grow();
     const { records } = this;
     records[at] = ray.x;
     records[at + 1] = ray.y;
@@ -56,8 +57,17 @@ export class RayStack {
     ray.source = records[at + 16] | 0;
   }
 
+  pruneAll(run) {
+    const { records } = this;
+    for (let at = STRIDE * (this.count - 1); at >= 0; at -= STRIDE) {
+      run.prune(records[at + 5] * records[at + 6], records[at + 15] | 0);
+    }
+    this.count = 0;
+  }
+
   grow() {
-    const records = new Float64Array(4 * this.records.length);
+    this.capacity *= 4;
+    const records = new Float64Array(this.capacity * STRIDE);
     records.set(this.records);
     this.records = records;
   }

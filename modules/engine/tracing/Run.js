@@ -31,10 +31,8 @@ export class Run {
     this.hit = new Hit();
 
     this.power = { absorbed: 0, escaped: 0, dropped: 0, truncated: 0 };
-    this.readings = new Float64Array(elements.length);
+    this.readings = elements.map(() => 0);
     this.lastDetector = null;
-    /** Pairs of a segment and a share that could not go on from it. */
-    this.truncations = [];
     this.ranOutOfRoom = false;
     this.pruned = false;
     this.thinned = false;
@@ -62,7 +60,7 @@ export class Run {
 
   truncate(share, lastSegment) {
     this.power.truncated += share;
-    if (lastSegment >= 0) this.truncations.push(lastSegment, share);
+    if (lastSegment >= 0) this.log.noteTruncation(lastSegment, share);
   }
 
   /** Writes off light for which the budget has no room. */
@@ -73,27 +71,30 @@ export class Run {
 
   /** After a split into `ray` and `twin`, goes on with the brighter and queues the other. */
   keepBrighter() {
-    const { ray, twin, queue } = this;
-    let dimmer = twin;
+    const { ray, twin } = this;
     if (twin.intensity > ray.intensity * CLEARLY_BRIGHTER) {
-      dimmer = ray;
       this.ray = twin;
       this.twin = ray;
     }
-    if (!this.admits(dimmer)) return;
+    this.postpone(this.twin);
+  }
+
+  /** Queues a ray as it is now, unless the room would run out before its turn. */
+  postpone(ray) {
+    if (!this.admits(ray)) return;
+    const { queue } = this;
     const room = this.room();
-    if (queue.size >= room && queue.isFullFor(dimmer.intensity, room)) {
-      this.prune(dimmer.intensity * dimmer.weight, dimmer.parent);
+    if (queue.size >= room && queue.isFullFor(ray.intensity, room)) {
+      this.prune(ray.intensity * ray.weight, ray.parent);
     } else {
-      queue.push(dimmer);
+      queue.push(ray);
     }
   }
 
   /** Taken while no fan waits. */
   checkpoint() {
     return {
-      count: this.log.count,
-      truncations: this.truncations.length,
+      log: this.log.checkpoint(),
       queue: this.queue.checkpoint(),
       power: { ...this.power },
       readings: this.readings.slice(),
@@ -101,14 +102,14 @@ export class Run {
     };
   }
 
-  restore({ count, truncations, queue, power, readings, pruned }) {
-    this.pauseAt -= this.log.count - count;
-    this.log.count = count;
-    this.truncations.length = truncations;
+  restore({ log, queue, power, readings, pruned }) {
+    const untilPause = this.pauseAt - this.log.count;
+    this.log.restore(log);
+    this.pauseAt = this.log.count + untilPause;
     this.queue.restore(queue);
     this.fans.clear();
     Object.assign(this.power, power);
-    this.readings.set(readings);
+    this.readings = readings.slice();
     this.pruned = pruned;
     this.ranOutOfRoom = false;
   }

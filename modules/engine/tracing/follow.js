@@ -6,19 +6,12 @@ import { LAST } from "../scene/Part.js";
 const { TRANSMITTED } = BEGAN;
 const SLIVER_MM = 10 * TIE_MM;
 
-function travel(run, ray, hit) {
-  const transmittance = ray.medium.absorbs ? transmittanceTo(hit, ray) : 1;
-  ray.parent = run.log.add(ray, hit, transmittance);
-  ray.began = TRANSMITTED;
-  if (transmittance < 1) attenuate(run, transmittance);
-}
-
 /** A step between the layers of a joint is no segment, but every reading must have one. */
-function crossJoint(run, ray, hit) {
-  if (!hit.surface.part.takesReadings) return;
+function makesSliver(ray, hit) {
+  if (!hit.surface.part.takesReadings) return false;
   hit.x += SLIVER_MM * ray.dx;
   hit.y += SLIVER_MM * ray.dy;
-  travel(run, ray, hit);
+  return true;
 }
 
 /** Follows the run's current ray to its end, taking the brighter way at every split. */
@@ -31,10 +24,14 @@ export function follow(run) {
       return;
     }
     hit.find(scene, ray);
-    if (hit.isInSameJoint) crossJoint(run, ray, hit);
-    else travel(run, ray, hit);
-
     const { surface } = hit;
+    if (surface === null || !hit.isInSameJoint || makesSliver(ray, hit)) {
+      const transmittance = ray.medium.absorbs ? transmittanceTo(hit, ray) : 1;
+      ray.parent = log.add(ray, hit, transmittance);
+      ray.began = TRANSMITTED;
+      if (transmittance < 1) attenuate(run, transmittance);
+    }
+
     if (surface === null) {
       run.power.escaped += ray.intensity * ray.weight;
       return;

@@ -143,9 +143,6 @@ export function* traceRun(run) {
     }
   }
 
-  while (queue.size > 0) {
-    queue.popInto(run.ray, scene);
-    run.prune(run.ray.intensity * run.ray.weight, run.ray.parent);
-  }
+  queue.pruneAll(run);
   if (fans.brightest > 0) fans.take(scene).forEach((fan) => run.prune(fan.share, fan.parent));
 }
