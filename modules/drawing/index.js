@@ -40,7 +40,7 @@ export { PALETTES } from "./palette.js";
 export { aberrationPlot, sweepPlot } from "./plots/curves.js";
 export { polarizationPlot } from "./plots/polarization.js";
 export { profilePlot, spectrumPlot } from "./plots/profile.js";
-export { createExposure, FAINTEST_LEVEL } from "./rays/exposure.js";
+export { FAINTEST_LEVEL, levelsOf } from "./rays/exposure.js";
 export { draftBudget, paintRays, PICTURE_BUDGET, rayShapes } from "./rays/index.js";
 export { truncationShapes } from "./rays/truncation.js";
 export { nameWavelengths, wavelengthLabelShapes } from "./rays/wavelengthLabels.js";

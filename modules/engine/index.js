@@ -45,6 +45,7 @@
 //   A ray of a glow or of fringes has its whole fan's intensity, so weigh those by `share`.
 //
 //   startOf(rays, i), endOf(rays, i) → [x, y];  endsOf(rays, i) → both
+//   startsFringes(rays, i) → whether it leaves a slit as a ray of fringes, and not as a grating's order
 //   describeFace(rays, i) → what segment i meets at its end, or null when it escapes:
 //     {x, y, normal: [x, y] toward the light, isInterface, incidenceDeg, refractionDeg (null when
 //      nothing refracts), n1, n2, Rs, Rp (null unless it is an interface)}
@@ -57,5 +58,5 @@ export { diffracts } from "./geometry/slits.js";
 export { FEWEST_GRATING_OPENINGS } from "./optics/diffraction.js";
 export { polarizationOf } from "./optics/polarization.js";
 export { describeFace } from "./tracing/describeFace.js";
-export { endOf, endsOf, startOf } from "./tracing/segmentEnds.js";
+export { endOf, endsOf, startOf, startsFringes } from "./tracing/segments.js";
 export { trace, traceInSlices, traceRays } from "./tracing/tracer.js";

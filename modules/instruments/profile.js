@@ -1,5 +1,5 @@
 import { clamp, groupBy } from "../basics/index.js";
-import { BEGAN } from "../engine/index.js";
+import { BEGAN, startsFringes } from "../engine/index.js";
 import { landingsOn, measureSpot } from "./spot.js";
 
 const BINS = 120;
@@ -9,16 +9,13 @@ const SKIRT = 0.03;
 /** A gap this many times wider than the one beside it is a shadow, not the spacing of rays. */
 const SHADOW_RATIO = 2;
 
-/** A ray of a fan has the whole fan's intensity, but only its own part of the share. */
-const isOfFan = ({ share, intensity, parent }, i) =>
-  share[i] / intensity[i] < (0.99 * share[parent[i]]) / intensity[parent[i]];
-
 /** Rays with equal keys are neighbouring samples of one beam. Grating orders and glows stand alone. */
 function beamKey(rays, segment) {
   const { parent, began, source, wavelengthNm } = rays;
   let depth = 0;
   for (let i = segment; parent[i] >= 0; i = parent[i], depth++) {
-    if (began[i] === BEGAN.DIFFRACTED) return isOfFan(rays, i) ? `fan ${parent[i]} ${depth}` : i;
+    if (began[i] === BEGAN.DIFFRACTED)
+      return startsFringes(rays, i) ? `fan ${parent[i]} ${depth}` : i;
     if (began[i] === BEGAN.FLUORESCED) return i;
   }
   return `${source[segment]} ${wavelengthNm[segment]} ${depth}`;

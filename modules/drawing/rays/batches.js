@@ -1,15 +1,12 @@
 import { clamp, roundTo } from "../../basics/index.js";
-import { BAND, hueOfSum, isWhite, lightColor } from "../colour.js";
+import { BAND, lightColor } from "../colour.js";
 import { FAINTEST_LEVEL, opacityOf, stepOf, STEPS } from "./exposure.js";
+import { coarseHue, rgbOfHue } from "./lights.js";
 
 // Paths are written in whole eighths of a point, as Hermes prints integers far faster than decimals.
 const UNITS = 8;
 const FROM_UNITS = [1 / UNITS, 0, 0, 1 / UNITS, 0, 0];
-const HUE_STEPS = 15;
-const PALE_ABOVE = 0.1;
-const WHITE = 0xfff;
 const MOST_FINE_PATHS = { picture: 64, closeUp: 12 };
-const COARSE_HUE = 5;
 const COARSE_STEPS = [0, 3, 3, 3, 4, 5, 7, 7, 7, 10, 10, 10, 13, 13, 13, 16, 16];
 
 // A lone laser is a bold line; the more rays there are, the finer each is drawn.
@@ -20,28 +17,11 @@ const GLOW = { width: 5, opacity: 0.14, fromStep: STEPS - 4, mostStrokes: 160 };
 const MOST_WIDE_STROKES = 700;
 const DASHES = { [BAND.ULTRAVIOLET]: [3, 3], [BAND.INFRARED]: [10, 4] };
 
-const { max, min, round, sqrt } = Math;
-
-/** A hue in four bits a channel. Pale mixtures are many and look alike, so they get coarser steps. */
-function hueCode(r, g, b) {
-  const peak = max(r, g, b);
-  const least = min(r, g, b);
-  if (isWhite(least, peak)) return WHITE;
-  const stride = least > PALE_ABOVE * peak ? 3 : 1;
-  const scale = (HUE_STEPS * HUE_STEPS) / (stride * stride * peak);
-  const code =
-    ((sqrt(r * scale) + 0.5) << 8) | ((sqrt(g * scale) + 0.5) << 4) | (sqrt(b * scale) + 0.5);
-  return stride * code;
-}
-
-const rgbOfCode = (code) => hueOfSum((code >> 8) ** 2, ((code >> 4) & 15) ** 2, (code & 15) ** 2);
-
-// Keys sort into painting order: faint before bright, colours before white, and veils last.
-const keyOf = (step, hue, band, isVeil) =>
-  (isVeil ? 1 << 20 : 0) | (step << 14) | (band << 12) | hue;
+const { max, min, sqrt } = Math;
 
 function batchIn(batches, step, hue, band, isVeil) {
-  const key = keyOf(step, hue, band, isVeil);
+  // Keys sort into painting order: faint before bright, colours before white, and veils last.
+  const key = (isVeil ? 1 << 20 : 0) | (step << 14) | (band << 12) | hue;
   let batch = batches.get(key);
   if (!batch) batches.set(key, (batch = { key, step, hue, band, isVeil, count: 0, d: "" }));
   return batch;
@@ -52,14 +32,7 @@ function fewer(batches, most) {
   if (batches.size <= most) return batches;
   const joined = new Map();
   batches.forEach(({ step, hue, band, isVeil, count, d }) => {
-    const coarse = (shift) => (COARSE_HUE * round(((hue >> shift) & 15) / COARSE_HUE)) << shift;
-    const batch = batchIn(
-      joined,
-      COARSE_STEPS[step],
-      coarse(8) | coarse(4) | coarse(0),
-      band,
-      isVeil,
-    );
+    const batch = batchIn(joined, COARSE_STEPS[step], coarseHue(hue), band, isVeil);
     batch.count += count;
     batch.d += d;
   });
@@ -71,15 +44,14 @@ export function createBatches(frame) {
   const batches = new Map();
 
   // Most strokes are in the same light as the one before.
-  let batch, lastR, lastG, lastB, wasVeil;
+  let batch, lastLight, lastLevel, wasVeil;
 
-  function paint(x1, y1, x2, y2, r, g, b, level, band, isVeil) {
+  function paint(x1, y1, x2, y2, light, level, isVeil) {
     if (!(level >= FAINTEST_LEVEL)) return;
-    if (r !== lastR || g !== lastG || b !== lastB || isVeil !== wasVeil) {
-      batch = batchIn(batches, stepOf(level), hueCode(r, g, b), band, isVeil);
-      lastR = r;
-      lastG = g;
-      lastB = b;
+    if (level !== lastLevel || light !== lastLight || isVeil !== wasVeil) {
+      batch = batchIn(batches, stepOf(level), light.hue, light.band, isVeil);
+      lastLight = light;
+      lastLevel = level;
       wasVeil = isVeil;
     }
     batch.count++;
@@ -113,7 +85,7 @@ export function createBatches(frame) {
         key,
         d,
         matrix: FROM_UNITS,
-        stroke: lightColor(rgbOfCode(hue), frame.colors),
+        stroke: lightColor(rgbOfHue(hue), frame.colors),
         strokeWidth: width * UNITS,
         strokeOpacity: min(1, (opacity * fullWidth) / width),
         dash: DASHES[band]?.map((length) => length * UNITS),

@@ -1,8 +1,8 @@
 import { cosDeg, sinDeg } from "../../basics/index.js";
 import { ENDED } from "../../engine/index.js";
-import { bandOf, linearRgb } from "../colour.js";
 import { NONE } from "./bundles.js";
 import { FAINTEST_LEVEL, stepOf } from "./exposure.js";
+import { createLight, lightOfWavelength } from "./lights.js";
 
 // Colours closer together than a line is wide are drawn as their sum. As they part, the sum
 // lingers over them as a veil, so that white turns into a spectrum without a seam.
@@ -17,27 +17,30 @@ const FADE_PIECE_LENGTH = 4;
 const LANDING = { halfLength: 2.6, gain: 5 };
 
 const { ceil, log, max, min, sqrt } = Math;
+const { DETECTED, ESCAPED } = ENDED;
 
-/** Returns a function that turns one bundle of segments into strokes on the screen. */
-export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
+/** Returns a function that turns a run of the bundles into strokes on the screen. */
+export function createBrush({ rays, levels, leaders, nextMember }, frame, addStroke) {
   const { x1, y1, x2, y2, wavelengthNm, share, endShare, ended, element, elements } = rays;
   const { zoom, width, height } = frame;
   const left = width / 2 - frame.cx * zoom;
   const top = height / 2 + frame.cy * zoom;
   const lights = new Map();
-  let lastLight;
-  const mixture = { r: 0, g: 0, b: 0, band: 0 };
+  let lastNm, lastLight, mixture;
 
   // The segment in hand, on screen: from (x, y) along (dx, dy).
   let x, y, dx, dy, landsOn;
+  // Half of the mark where light last landed.
+  let landedOn, markX, markY;
 
   function take(i) {
+    const ending = ended[i];
     x = left + x1[i] * zoom;
     y = top - y1[i] * zoom;
     dx = left + x2[i] * zoom - x;
     dy = top - y2[i] * zoom - y;
-    landsOn = ended[i] === ENDED.DETECTED ? elements[element[i]] : null;
-    if (ended[i] !== ENDED.ESCAPED) return;
+    landsOn = ending === DETECTED ? elements[element[i]] : null;
+    if (ending !== ESCAPED) return;
     const stretch = (sqrt(x * x + y * y) + width + height) / sqrt(dx * dx + dy * dy);
     dx *= stretch;
     dy *= stretch;
@@ -45,34 +48,44 @@ export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
 
   function lightOf(i) {
     const nm = wavelengthNm[i];
-    if (nm !== lastLight?.nm) lastLight = lights.get(nm);
-    if (!lastLight) {
-      const [r, g, b] = linearRgb(nm);
-      lights.set(nm, (lastLight = { nm, r, g, b, band: bandOf(nm) }));
-    }
+    if (nm === lastNm) return lastLight;
+    lastNm = nm;
+    lastLight = lights.get(nm);
+    if (!lastLight) lights.set(nm, (lastLight = lightOfWavelength(nm)));
     return lastLight;
   }
 
+  /** A segment's level, the part t of the way along it. */
+  const levelAt = (i, t) => (t === 0 ? levels[i] : levels[i] * (endShare[i] / share[i]) ** t);
+
   /** Sums the members from `first` until `stop` into `mixture`, and returns the highest level. */
   function mix(first, stop, t) {
+    mixture = lightOf(first);
+    if (nextMember[first] === stop) return levelAt(first, t);
     let r = 0;
     let g = 0;
     let b = 0;
     let highest = 0;
     for (let i = first; i !== stop; i = nextMember[i]) {
       const light = lightOf(i);
-      const level = t === 0 ? levelOf(i) : levelOf(i) * (endShare[i] / share[i]) ** t;
+      const level = levelAt(i, t);
       r += level * light.r;
       g += level * light.g;
       b += level * light.b;
       if (level > highest) highest = level;
-      mixture.band = light.band;
     }
     const peak = max(r, g, b);
-    mixture.r = r / peak;
-    mixture.g = g / peak;
-    mixture.b = b / peak;
+    mixture = createLight(r / peak, g / peak, b / peak, mixture.band);
     return highest;
+  }
+
+  function markLanding(endX, endY, light, level) {
+    if (landedOn !== landsOn) {
+      landedOn = landsOn;
+      markX = LANDING.halfLength * frame.symbolScale * cosDeg(landsOn.angleDeg);
+      markY = LANDING.halfLength * frame.symbolScale * sinDeg(landsOn.angleDeg);
+    }
+    addStroke(endX - markX, endY + markY, endX + markX, endY - markY, light, level, false);
   }
 
   function stroke(from, to, light, level, isVeil) {
@@ -80,9 +93,7 @@ export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
     const endY = y + to * dy;
     addStroke(x + from * dx, y + from * dy, endX, endY, light, level, isVeil);
     if (landsOn === null || to < 1 || from === 1 || isVeil) return;
-    const u = LANDING.halfLength * frame.symbolScale * cosDeg(landsOn.angleDeg);
-    const v = LANDING.halfLength * frame.symbolScale * sinDeg(landsOn.angleDeg);
-    addStroke(endX - u, endY + v, endX + u, endY - v, light, LANDING.gain * level, false);
+    markLanding(endX, endY, light, LANDING.gain * level);
   }
 
   /** Draws part of the segment in hand, in as many pieces as its fading needs. */
@@ -91,8 +102,8 @@ export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
     let lasts = 0;
     for (let i = first; i !== stop; i = nextMember[i]) {
       const kept = max(endShare[i] / share[i], Number.MIN_VALUE);
-      if (kept < 1) stepsLost = max(stepsLost, stepOf(levelOf(i)) - stepOf(levelOf(i) * kept));
-      lasts = max(lasts, kept < 1 ? log(FAINTEST_LEVEL / levelOf(i)) / log(kept) : 1);
+      if (kept < 1) stepsLost = max(stepsLost, stepOf(levels[i]) - stepOf(levels[i] * kept));
+      lasts = max(lasts, kept < 1 ? log(FAINTEST_LEVEL / levels[i]) / log(kept) : 1);
     }
     const span = min(to, lasts) - from;
     if (span <= 0) return;
@@ -108,7 +119,7 @@ export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
 
   function drawAlone(i, from, to) {
     take(i);
-    if (endShare[i] === share[i]) stroke(from, to, lightOf(i), levelOf(i), false);
+    if (endShare[i] === share[i]) stroke(from, to, lightOf(i), levels[i], false);
     else draw(i, nextMember[i], from, to, 1);
   }
 
@@ -156,5 +167,11 @@ export function createBrush({ rays, frame, levelOf, nextMember, addStroke }) {
     }
   }
 
-  return (leader) => (nextMember[leader] === NONE ? drawAlone(leader, 0, 1) : drawTogether(leader));
+  return (from, to) => {
+    for (let i = from; i < to; i++) {
+      const leader = leaders[i];
+      if (nextMember[leader] === NONE) drawAlone(leader, 0, 1);
+      else drawTogether(leader);
+    }
+  };
 }

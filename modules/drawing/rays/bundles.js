@@ -1,5 +1,6 @@
 import { BEGAN } from "../../engine/index.js";
 import { bandOf } from "../colour.js";
+import { FAINTEST_LEVEL } from "./exposure.js";
 
 export const NONE = -1;
 
@@ -7,13 +8,15 @@ export const NONE = -1;
  * Groups the wavelengths of one source ray for as long as they meet the same faces in the same
  * way. A bundle is named by its first segment, and `nextMember` leads on through the others.
  */
-export function createBundles(rays) {
+export function createBundles(rays, levels) {
   const { count, parent, source, x1, y1, x2, y2, surface, began, wave, wavelengthNm } = rays;
   const links = () => new Int32Array(count).fill(NONE);
   const leaderOf = links();
   const nextMember = links();
   const firstChild = links();
   const nextSibling = links();
+  const leaders = new Int32Array(count);
+  let leaderCount = 0;
   let lastRoot = NONE;
   const isMixed = rays.elements.map(({ props }) => props.wavelengthsNm?.length > 1);
 
@@ -30,12 +33,9 @@ export function createBundles(rays) {
     return isSame && x2[i] === x2[j] && y2[i] === y2[j] ? j : NONE;
   }
 
-  /** Segments must be added in order. Returns whether this one starts a bundle. */
-  function add(i) {
+  function startsBundle(i) {
     leaderOf[i] = i;
-    if (!isMixed[source[i]] || began[i] === BEGAN.DIFFRACTED || began[i] === BEGAN.FLUORESCED) {
-      return true;
-    }
+    if (began[i] === BEGAN.DIFFRACTED || began[i] === BEGAN.FLUORESCED) return true;
     const isRoot = parent[i] === NONE;
     const origin = isRoot ? NONE : leaderOf[parent[i]];
     if (!isRoot && origin === NONE) return true;
@@ -53,5 +53,13 @@ export function createBundles(rays) {
     return true;
   }
 
-  return { add, nextMember };
+  /** Adds those of a run of segments that can be seen. The runs must come in order. */
+  function add(from, to) {
+    for (let i = from; i < to; i++) {
+      if (!(levels[i] >= FAINTEST_LEVEL)) continue;
+      if (!isMixed[source[i]] || startsBundle(i)) leaders[leaderCount++] = i;
+    }
+  }
+
+  return { add, close: () => ({ leaders: leaders.subarray(0, leaderCount), nextMember }) };
 }

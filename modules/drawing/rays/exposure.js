@@ -22,14 +22,14 @@ export const stepOf = (level) => (level >= 1 ? STEPS : (STEPS * level ** (GAMMA 
 export const opacityOf = (step) => (step / STEPS) ** 2;
 
 /**
- * A function that gives segment i's level. `brightness`, from −1 to 1, hides or lifts weak light.
+ * Each segment's level. `brightness`, from −1 to 1, hides or lifts weak light.
  *
  * A source or a fan has a fixed amount of ink to share among its rays, so it looks the same however
  * finely it is traced. Where that leaves rays too faint to see, only some are drawn, each with the
  * ink of the skipped ones.
  */
-export function createExposure(elements, rays, brightness) {
-  const { count, intensity, share, source, parent, began } = rays;
+export function levelsOf(rays, brightness) {
+  const { count, intensity, share, source, parent, began, elements } = rays;
   const lift = GAMMA_RANGE ** -brightness;
   const dimming = new Float32Array(count);
   const levels = new Float32Array(count);
@@ -53,5 +53,5 @@ export function createExposure(elements, rays, brightness) {
     dimming[i] = own;
     levels[i] = own * (lift === 1 ? intensity[i] : intensity[i] ** lift);
   }
-  return (i) => levels[i];
+  return levels;
 }

@@ -3,7 +3,7 @@ import { traceInSlices } from "../../engine/index.js";
 import { createBatches } from "./batches.js";
 import { createBrush } from "./brush.js";
 import { createBundles } from "./bundles.js";
-import { createExposure, FAINTEST_LEVEL } from "./exposure.js";
+import { levelsOf } from "./exposure.js";
 import { createStrokes } from "./strokes.js";
 
 /** How many segments can be traced and drawn within a frame. A phone has no compiling engine. */
@@ -23,46 +23,38 @@ export const PICTURE_BUDGET = 24_000;
 
 const SLICE = 500;
 
-function repeat(work, from, to) {
-  for (let i = from; i < to; i++) work(i);
-}
-
 function* inSlices(count, work) {
   for (let from = 0; from < count; from += SLICE) {
-    repeat(work, from, Math.min(count, from + SLICE));
+    work(from, Math.min(count, from + SLICE));
     yield;
   }
 }
 
-const brightestParts = new WeakMap();
+const exposures = new WeakMap();
 
-function* brightestPart(rays) {
-  if (!brightestParts.has(rays)) {
-    brightestParts.set(
-      rays,
-      yield* traceInSlices(rays.elements, SLICE, { budget: PICTURE_BUDGET }),
-    );
+/** What can be seen of a trace from any view, which the board and its magnifier both draw. */
+function* expose(trace, brightness) {
+  const known = exposures.get(trace);
+  if (known?.brightness === brightness) return known;
+  let rays = known?.rays ?? trace;
+  if (rays.count > PICTURE_BUDGET) {
+    rays = yield* traceInSlices(rays.elements, SLICE, { budget: PICTURE_BUDGET });
   }
-  return brightestParts.get(rays);
+  const levels = levelsOf(rays, brightness);
+  const bundles = createBundles(rays, levels);
+  yield* inSlices(rays.count, bundles.add);
+  const exposure = { rays, brightness, levels, ...bundles.close() };
+  exposures.set(trace, exposure);
+  return exposure;
 }
 
 /** Draws a trace a slice at a time, yielding between slices, and returns its shapes. */
 export function* paintRays({ overlays }, trace, frame) {
-  const { elements } = trace;
-  const rays = trace.count > PICTURE_BUDGET ? yield* brightestPart(trace) : trace;
-  const levelOf = createExposure(elements, rays, overlays.brightness);
-  const { add, nextMember } = createBundles(rays);
-  const leaders = [];
-  yield* inSlices(rays.count, (i) => {
-    if (levelOf(i) >= FAINTEST_LEVEL && add(i)) leaders.push(i);
-  });
-
+  const exposure = yield* expose(trace, overlays.brightness);
   const batches = createBatches(frame);
-  const strokes = createStrokes(frame, leaders.length + (leaders.length >> 1), batches.paint);
-  const brush = createBrush({ rays, frame, levelOf, nextMember, addStroke: strokes.add });
-  yield* inSlices(leaders.length, (i) => brush(leaders[i]));
-  const lines = strokes.lines();
-  yield* inSlices(lines.length, (i) => strokes.paintLine(lines[i]));
+  const strokes = createStrokes(frame, batches.paint);
+  yield* inSlices(exposure.leaders.length, createBrush(exposure, frame, strokes.add));
+  while (!strokes.paintLines(SLICE)) yield;
   return batches.shapes();
 }
 

@@ -1,6 +1,6 @@
 import { cosDeg, groupBy, sinDeg } from "../../basics/index.js";
-import { createExposure, FAINTEST_LEVEL } from "../../drawing/index.js";
-import { BEGAN } from "../../engine/index.js";
+import { FAINTEST_LEVEL, levelsOf } from "../../drawing/index.js";
+import { BEGAN, startsFringes } from "../../engine/index.js";
 
 const MM_PER_NM = 1e-6;
 
@@ -43,7 +43,7 @@ function rayOf(trace, i, level) {
  */
 export function visibleRays(trace, brightness) {
   const { elements } = trace;
-  const levelOf = createExposure(elements, trace, brightness);
+  const levels = levelsOf(trace, brightness);
   const routes = new Map();
   const launched = elements.map(() => 0);
   const rays = Array(trace.count).fill(null);
@@ -51,13 +51,10 @@ export function visibleRays(trace, brightness) {
   for (let i = 0; i < trace.count; i++) {
     const parent = rays[trace.parent[i]];
     const began = trace.began[i];
-    const level = levelOf(i);
+    const level = levels[i];
     if (parent === null) continue;
     const isGlow = began === BEGAN.FLUORESCED || Boolean(parent?.isGlow);
-    // A grating's order carries the share that its intensity implies. A fan's ray carries less.
-    const isFringe =
-      began === BEGAN.DIFFRACTED &&
-      trace.share[i] / trace.intensity[i] < (0.9 * parent.share) / parent.intensity;
+    const isFringe = startsFringes(trace, i);
     const startsFan = isFringe || began === BEGAN.FLUORESCED;
     if (parent && level < FAINTEST_LEVEL && !startsFan && !parent.fanRoot) continue;
 
