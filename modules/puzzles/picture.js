@@ -5,15 +5,18 @@ import { aimMarks, boardMarks, refusedMarks } from "./marks.js";
 import { placementProblem } from "./placement.js";
 import { boardCorners, playScheme } from "./schemes.js";
 
-function heldMarks(puzzle, pieces, held, frame) {
-  if (placementProblem(puzzle, pieces, held)) return refusedMarks(held, frame);
-  return aimMarks(aimLines(puzzle, pieces, held.id), frame);
+function heldMarks(puzzle, pieces, held) {
+  if (!held) return () => [];
+  if (placementProblem(puzzle, pieces, held)) return (frame) => refusedMarks(held, frame);
+  const lines = aimLines(puzzle, pieces, held.id);
+  return (frame) => aimMarks(lines, frame);
 }
 
-export const routeMarks = ({ puzzle, pieces, held, shares }, frame) => [
-  ...boardMarks(puzzle, shares, frame),
-  ...(held ? heldMarks(puzzle, pieces, held, frame) : []),
-];
+/** Traces the held piece's aim once, and returns a function that draws the marks in any frame. */
+export function routeMarks({ puzzle, pieces, held, shares }) {
+  const drawHeld = heldMarks(puzzle, pieces, held);
+  return (frame) => [...boardMarks(puzzle, shares, frame), ...drawHeld(frame)];
+}
 
 /** A thumbnail of the bare board. It is unlit, so that it gives nothing away. */
 export function puzzlePicture(puzzle, size) {

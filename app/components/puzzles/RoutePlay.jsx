@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from "react";
+import { useMemo, useRef } from "react";
 
 import { boardCorners, playScheme, routeMarks, SNAPPING } from "../../../modules/puzzles/index.js";
 import { useFlight } from "../../hooks/useFlight.js";
@@ -29,8 +29,8 @@ export default function RoutePlay({ puzzle }) {
   useVerdictCue(shot, words);
 
   const scheme = useMemo(() => playScheme(puzzle, pieces), [puzzle, pieces]);
-  const marks = useCallback(
-    (frame) => routeMarks({ puzzle, pieces, held: selected, shares: shot?.shares }, frame),
+  const marks = useMemo(
+    () => routeMarks({ puzzle, pieces, held: selected, shares: shot?.shares }),
     [puzzle, pieces, selected, shot],
   );
 
