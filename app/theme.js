@@ -28,8 +28,6 @@ export const MOTION = {
   flightMs: 700,
   noticeMs: 1800,
   repeatMs: 70,
-  // About as fast as changing digits can be read.
-  digitsMs: 120,
   // How long each must hold still before the work that waits for it begins.
   pictureRestMs: 60,
   sceneRestMs: 120,

@@ -1,21 +1,28 @@
 import { useEffect, useState } from "react";
 
-import { MOTION } from "../theme.js";
 import { useLatest } from "./useLatest.js";
 
-/** `value`, but while `isRushing` only as it stood a few times a second. */
-export function useSampled(value, isRushing) {
+// At 60 frames a second, about as fast as changing digits can be read.
+const FRAMES_PER_SAMPLE = 8;
+
+/**
+ * `value`, but while `isRushing` only as it stood every few frames, so that a slow device spends no
+ * greater part of its time on it. Two users keep out of each other's frames by their `turn`, 0 or 1.
+ */
+export function useSampled(value, isRushing, turn) {
   const getValue = useLatest(value);
   const [sample, setSample] = useState(null);
 
   useEffect(() => {
     if (!isRushing) return undefined;
-    const timer = setInterval(() => setSample(getValue()), MOTION.digitsMs);
-    return () => {
-      clearInterval(timer);
-      setSample(null);
-    };
-  }, [isRushing, getValue]);
+    let frames = (turn * FRAMES_PER_SAMPLE) / 2;
+    let request = requestAnimationFrame(function onFrame() {
+      if (++frames % FRAMES_PER_SAMPLE === 0) setSample(getValue());
+      request = requestAnimationFrame(onFrame);
+    });
+    return () => cancelAnimationFrame(request);
+  }, [isRushing, getValue, turn]);
 
-  return (isRushing && sample) || value;
+  if (isRushing !== (sample !== null)) setSample(isRushing ? value : null);
+  return sample ?? value;
 }

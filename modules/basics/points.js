@@ -15,7 +15,11 @@ export const between = (from, to, fraction) => [
   from[1] + fraction * (to[1] - from[1]),
 ];
 
-export const distance = (from, to) => Math.hypot(to[0] - from[0], to[1] - from[1]);
+export function distance(from, to) {
+  const dx = to[0] - from[0];
+  const dy = to[1] - from[1];
+  return Math.sqrt(dx * dx + dy * dy);
+}
 
 export const headingDeg = (from, to) =>
   Math.atan2(to[1] - from[1], to[0] - from[0]) / RADIANS_PER_DEGREE;

@@ -1,5 +1,5 @@
-import { useEffect, useImperativeHandle } from "react";
-import { View } from "react-native";
+import { memo, useEffect, useImperativeHandle } from "react";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { useBoardTouches } from "../../hooks/useBoardTouches.js";
@@ -13,6 +13,15 @@ import styles from "./Board.styles.js";
 import Picture from "./Picture.jsx";
 
 const NOTHING = [];
+
+// It lies over the picture, and not around it, because a detector is set up anew at each render.
+const TouchPane = memo(function TouchPane({ gesture }) {
+  return (
+    <GestureDetector gesture={gesture}>
+      <View style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+});
 
 /**
  * A scheme and its light, to pan, zoom and edit. It fills its parent, opens fitted to the scheme,
@@ -66,30 +75,29 @@ export default function Board({
   }, [frame, camera, getProps]);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        ref={surface}
-        testID="board"
-        accessible
-        role="img"
-        aria-label={`Board with ${counted(scheme.elements.length, "element")}`}
-        tabIndex={0}
-        style={[styles.board, !frame && styles.unmeasured]}
-        onLayout={(event) => camera.resize(event.nativeEvent.layout, controller.isHeld())}
-      >
-        {frame && (
-          <Picture
-            scheme={scheme}
-            rays={rays}
-            selection={selection}
-            handles={onDrag ? handles : null}
-            marks={marks}
-            held={held}
-            frame={frame}
-            liveView={liveView}
-          />
-        )}
-      </View>
-    </GestureDetector>
+    <View
+      ref={surface}
+      testID="board"
+      accessible
+      role="img"
+      aria-label={`Board with ${counted(scheme.elements.length, "element")}`}
+      tabIndex={0}
+      style={[styles.board, !frame && styles.unmeasured]}
+      onLayout={(event) => camera.resize(event.nativeEvent.layout, controller.isHeld())}
+    >
+      {frame && (
+        <Picture
+          scheme={scheme}
+          rays={rays}
+          selection={selection}
+          handles={onDrag ? handles : null}
+          marks={marks}
+          held={held}
+          frame={frame}
+          liveView={liveView}
+        />
+      )}
+      <TouchPane gesture={gesture} />
+    </View>
   );
 }

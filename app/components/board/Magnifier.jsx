@@ -19,7 +19,7 @@ import Text from "../Text.jsx";
 import { DrawnEach } from "./Drawn.jsx";
 import Grid from "./Grid.jsx";
 import useStyles from "./Magnifier.styles.js";
-import Shapes from "./Shapes.jsx";
+import Shapes, { RayShapes } from "./Shapes.jsx";
 
 const MAGNIFICATION = 2;
 const FINGER_ROOM = 70;
@@ -55,7 +55,7 @@ const CloseUp = memo(function CloseUp({ cx, cy, size, frame, snap, stack, scheme
       <Grid frame={frame} />
       <DrawnEach draw={shapesUnderLight} items={near} frame={frame} />
       <G transform={`translate(${left} ${top}) scale(${1 / MAGNIFICATION})`}>
-        {rays && <Shapes shapes={rayShapes(scheme, rays.draft ?? rays, closeUp)} />}
+        {rays && <RayShapes shapes={rayShapes(scheme, rays.draft ?? rays, closeUp)} />}
       </G>
       <DrawnEach draw={shapesOverLight} items={near} frame={frame} />
       <DrawnEach draw={annotationShapes} items={scheme.annotations} frame={frame} />

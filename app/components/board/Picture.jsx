@@ -15,13 +15,13 @@ import {
 import { useRayPicture } from "../../hooks/useRayPicture.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { Drawn, DrawnEach } from "./Drawn.jsx";
-import Grid from "./Grid.jsx";
+import ElementLayer from "./ElementLayer.jsx";
 import Handles from "./Handles.jsx";
 import Magnifier from "./Magnifier.jsx";
 import RayLayer from "./RayLayer.jsx";
 import ScaleBar from "./ScaleBar.jsx";
 import Shapes from "./Shapes.jsx";
-import { Layer, Stage } from "./Stage.jsx";
+import { Stage } from "./Stage.jsx";
 
 /** Everything that the board shows, from the grid up to the magnifier. */
 export default function Picture({
@@ -48,18 +48,16 @@ export default function Picture({
   const showsFullTrace = Boolean(rays?.draft ? light.rays : rays && !rays.isDraft);
   const selected = [...elements, ...annotations].filter(({ id }) => selection.includes(id));
   const locked = handles === "all" ? stack.filter((element) => element.locked) : [];
+  const layer = { items: stack, count: elements.length, selection, frame };
 
   return (
     <>
       <Stage frame={frame} liveView={liveView}>
-        <Layer frame={frame}>
-          <Grid frame={frame} originTestID="board-origin" />
-          <DrawnEach draw={shapesUnderLight} items={stack} frame={frame} />
+        <ElementLayer draw={shapesUnderLight} hasGrid {...layer}>
           <DrawnEach draw={selectionShapes} items={selected} frame={frame} />
-        </Layer>
+        </ElementLayer>
         <RayLayer picture={light} />
-        <Layer frame={frame}>
-          <DrawnEach draw={shapesOverLight} items={stack} frame={frame} />
+        <ElementLayer draw={shapesOverLight} {...layer}>
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
           <Shapes shapes={overlaid} />
           {showsFullTrace && <Drawn draw={truncationShapes} item={rays} frame={frame} />}
@@ -75,7 +73,7 @@ export default function Picture({
               drag={drag}
             />
           )}
-        </Layer>
+        </ElementLayer>
       </Stage>
       <ScaleBar zoom={frame.zoom} />
       {drag && <Magnifier drag={drag} frame={frame} stack={stack} scheme={scheme} rays={rays} />}

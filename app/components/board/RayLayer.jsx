@@ -3,12 +3,12 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { MOTION } from "../../theme.js";
-import Shapes from "./Shapes.jsx";
+import { RayShapes } from "./Shapes.jsx";
 import { Layer } from "./Stage.jsx";
 
 const Rays = ({ picture, testID }) => (
   <Layer frame={picture.frame} isCostly={Boolean(picture.rays)} testID={testID}>
-    <Shapes shapes={picture.shapes} />
+    <RayShapes shapes={picture.shapes} />
   </Layer>
 );
 

@@ -1,8 +1,14 @@
 import { Fragment, memo, useId } from "react";
-import { Defs, LinearGradient, Path, Stop, Text } from "react-native-svg";
+import { Defs, G, LinearGradient, Path as SvgPath, Stop, Text as SvgText } from "react-native-svg";
 
 import { pathAttributes, SHEEN, textLayers } from "../../../modules/drawing/index.js";
 import { FONTS } from "../../theme.js";
+
+const Path = memo(SvgPath);
+const Text = memo(SvgText);
+
+// On iOS a path that has been dashed stays dashed, so it must not be reused for a solid one.
+const keyOf = (shape, index) => `${shape.key ?? index}${shape.dash ? " dashed" : ""}`;
 
 const Sheen = memo(function Sheen({ id, color }) {
   return (
@@ -16,6 +22,25 @@ const Sheen = memo(function Sheen({ id, color }) {
   );
 });
 
+/** The shapes of rays. Dozens change at each step of a drag, so their group holds what they share. */
+export function RayShapes({ shapes }) {
+  if (shapes.length === 0) return null;
+  return (
+    <G transform={shapes[0].matrix} fill="none" strokeLinecap={shapes[0].cap}>
+      {shapes.map((shape) => (
+        <Path
+          key={keyOf(shape)}
+          d={shape.d}
+          stroke={shape.stroke}
+          strokeWidth={shape.strokeWidth}
+          strokeOpacity={shape.strokeOpacity}
+          {...(shape.dash && { strokeDasharray: shape.dash.join(" ") })}
+        />
+      ))}
+    </G>
+  );
+}
+
 /** Draws a list of shapes from modules/drawing inside an `<Svg>`. */
 export default memo(function Shapes({ shapes }) {
   const prefix = `sheen${useId().replace(/\W/g, "")}`;
@@ -27,8 +52,7 @@ export default memo(function Shapes({ shapes }) {
         </Text>
       ));
     }
-    // On iOS a path that has been dashed stays dashed, so it must not be reused for a solid one.
-    const key = `${shape.key ?? index}${shape.dash ? " dashed" : ""}`;
+    const key = keyOf(shape, index);
     if (!shape.sheen) return <Path key={key} {...pathAttributes(shape)} />;
     const id = `${prefix}-${index}`;
     return (

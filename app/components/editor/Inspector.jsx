@@ -77,5 +77,5 @@ const Panel = memo(function Panel({ items, layout, room, multiSelect, commands }
  * drag on the board they follow a few times a second, which leaves most frames to the rays.
  */
 export default function Inspector({ isDragging, ...panel }) {
-  return <Panel items={useSampled(useSelector(selectChosenItems), isDragging)} {...panel} />;
+  return <Panel items={useSampled(useSelector(selectChosenItems), isDragging, 0)} {...panel} />;
 }

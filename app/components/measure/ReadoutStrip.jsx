@@ -43,5 +43,5 @@ const Readouts = memo(function Readouts({ elements, rays, settled }) {
 
 /** What each detector receives, as a part of one source's light. Without detectors, nothing. */
 export default function ReadoutStrip({ isDragging, ...trace }) {
-  return <Readouts {...useSampled(trace, isDragging)} />;
+  return <Readouts {...useSampled(trace, isDragging, 1)} />;
 }

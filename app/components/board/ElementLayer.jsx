@@ -1,0 +1,53 @@
+import { memo } from "react";
+import { shallowEqual } from "react-redux";
+
+import { DrawnEach } from "./Drawn.jsx";
+import Grid from "./Grid.jsx";
+import { Layer } from "./Stage.jsx";
+
+// Fewer elements are quicker to paint again than to keep in a layer of their own.
+const CROWD = 24;
+
+const Backdrop = ({ hasGrid, ...drawn }) => (
+  <>
+    {hasGrid && <Grid frame={drawn.frame} originTestID="board-origin" />}
+    <DrawnEach {...drawn} />
+  </>
+);
+
+const StillLayer = memo(
+  function StillLayer(backdrop) {
+    return (
+      <Layer frame={backdrop.frame} isCostly>
+        <Backdrop {...backdrop} />
+      </Layer>
+    );
+  },
+  (before, now) => before.frame === now.frame && shallowEqual(before.items, now.items),
+);
+
+/**
+ * One part of each element, under the `children`. In a crowd, the elements that are not selected
+ * lie in a layer of their own, which a drag neither renders nor paints.
+ */
+export default function ElementLayer({ items, selection, children, ...backdrop }) {
+  const { draw, frame } = backdrop;
+  const isSelected = ({ id }) => selection.includes(id);
+  if (backdrop.count < CROWD) {
+    return (
+      <Layer frame={frame}>
+        <Backdrop {...backdrop} items={items} />
+        {children}
+      </Layer>
+    );
+  }
+  return (
+    <>
+      <StillLayer {...backdrop} items={items.filter((item) => !isSelected(item))} />
+      <Layer frame={frame}>
+        <DrawnEach draw={draw} items={items.filter(isSelected)} frame={frame} />
+        {children}
+      </Layer>
+    </>
+  );
+}
