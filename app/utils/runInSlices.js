@@ -7,11 +7,20 @@ const SLICE_MS = 6;
 export function runInSlices(steps, onDone, delayMs = 0) {
   let timer = setTimeout(slice, delayMs);
   function slice() {
+    // Set first, so that the 4 ms by which a browser delays a timer pass during the work.
+    timer = setTimeout(slice);
     const deadline = Date.now() + SLICE_MS;
-    let step = steps.next();
-    while (!step.done && Date.now() < deadline) step = steps.next();
-    if (step.done) onDone(step.value);
-    else timer = setTimeout(slice);
+    let step;
+    try {
+      do step = steps.next();
+      while (!step.done && Date.now() < deadline);
+    } catch (error) {
+      clearTimeout(timer);
+      throw error;
+    }
+    if (!step.done) return;
+    clearTimeout(timer);
+    onDone(step.value);
   }
   return () => clearTimeout(timer);
 }

@@ -161,6 +161,38 @@ test("a heavy scene is drawn in full at rest, and as a draft while it moves", as
   await expect.poll(lineCount).toBeGreaterThan(0.95 * 64 * 7);
 });
 
+for (const count of [3, 40]) {
+  test(`a drag among ${count} mirrors changes nothing of theirs`, async ({ page }) => {
+    const mirrors = Array.from({ length: count }, (_, i) =>
+      mirror(`mirror-${i}`, { x: 3 * i - 60, y: -70, lengthMm: 10 }),
+    );
+    await openScheme(page, { elements: [...BENCH.elements, ...mirrors] });
+    await tapBoard(page, [0, 15]);
+    const { toPage } = await boardView(page);
+    const watch = await board(page).evaluateHandle(
+      (root, belowY) => {
+        const paths = [...root.querySelectorAll("path")];
+        const theirs = paths.filter((path) => path.getBoundingClientRect().top > belowY);
+        const changed = new Set();
+        new MutationObserver((records) =>
+          records.forEach(({ target }) => changed.add(target)),
+        ).observe(root, { subtree: true, attributes: true });
+        return { theirs, changed };
+      },
+      toPage([0, -60]).y,
+    );
+
+    await touchDrag(page, await centreOf(handle(page, "move")), toPage([20, 0]));
+    const found = await watch.evaluate(({ theirs, changed }) => ({
+      watched: theirs.length,
+      touched: theirs.filter((path) => changed.has(path) || !path.isConnected).length,
+    }));
+    expect(await readField(page, "X")).toBeCloseTo(20, 0);
+    expect(found.watched).toBeGreaterThanOrEqual(count);
+    expect(found.touched).toBe(0);
+  });
+}
+
 test("light that meets the bounce limit is marked with its share", async ({ page }) => {
   const elements = [source("laser"), mirror("left", { x: -50 }), mirror("right", { x: 50 })];
   await openScheme(page, { name: "Cavity", elements });

@@ -143,6 +143,17 @@ test("a trace in slices, with others in between, equals the trace in one go", ()
   }
 });
 
+test("a trace that keeps no segments reads the same as one that does", () => {
+  const dye = medium("dye", { x: 60, absorptionPerMm: 0.1, fluorescent: true, emissionNm: 600 });
+  const elements = [beam(), ...panes(2), dye, screen("s", { x: 100 })];
+  for (const budget of [300, 30_000]) {
+    const { count, hits, power, pruned, thinned } = traceRays(elements, { budget });
+    assert.ok(hits[0].intensity > 0);
+    const summary = { count, hits, power, pruned, thinned, elements };
+    assert.deepEqual(traceRays(elements, { budget, keepsSegments: false }), summary);
+  }
+});
+
 test("a trace leaves its input and earlier results alone, and sees later changes", () => {
   const elements = [beam(), prism("p"), screen("s", { x: 60 })];
   const results = [trace(elements), traceRays(elements)];
