@@ -34,9 +34,10 @@ function meetConic(surface, ray, way, hit) {
   const v = aside * du;
 
   // a·s² − 2b·s + c = 0 has one root where the ray crosses outward, and one inward.
-  const a = curvature * dv * dv + squash * du * du;
-  const b = du - squash * u * du - curvature * v * dv;
-  const c = curvature * v * v + squash * u * u - 2 * u;
+  const unround = squash - curvature;
+  const a = curvature + unround * du * du;
+  const b = du - unround * u * du;
+  const c = curvature * aside * aside + (unround * u - 2) * u;
   const discriminant = b * b - a * c;
   if (discriminant < GRAZING_SQUARED) return;
   const root = way * sqrt(discriminant);
