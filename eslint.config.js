@@ -43,6 +43,11 @@ export default defineConfig([
     },
   },
   {
+    // babel.config.cjs copies these exports once, so each must be final when its file has run.
+    files: ["modules/**"],
+    rules: { "import/no-cycle": "error", "import/no-mutable-exports": "error" },
+  },
+  {
     files: ["scripts/**", "tests/**", "**/*.config.{js,cjs}"],
     languageOptions: { globals: globals.node },
   },
