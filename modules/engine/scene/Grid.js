@@ -12,18 +12,29 @@ const FINE = 10;
 const sampledMiddles = new Float64Array(MOST_SAMPLES);
 const sampledSizes = new Float64Array(MOST_SAMPLES);
 
+/** Some of the boxes to cut between. A part that stands alone is best left whole. */
+function sampleBoxes(surfaces) {
+  const boxes = [];
+  const stride = Math.ceil(surfaces.length / MOST_SAMPLES) | 1;
+  for (let i = 0, last = null; i < surfaces.length; i += stride) {
+    const { box } = surfaces[i].part.isAlone ? surfaces[i].part : surfaces[i];
+    if (box !== last) boxes.push(box);
+    last = box;
+  }
+  return boxes;
+}
+
 /**
  * Where to cut one axis, given the names of a box's two edges on it: between boxes, but no closer
  * together than a part of the size of a box. So cells are small only where small surfaces crowd.
  */
-function chooseCuts(surfaces, low, high, cellsPerBox) {
-  if (surfaces.length <= FEW_SURFACES) return [-Infinity, Infinity];
-  const stride = Math.ceil(surfaces.length / MOST_SAMPLES) | 1;
-  let count = 0;
-  for (let i = 0; i < surfaces.length; i += stride, count++) {
-    const { [low]: from, [high]: to } = surfaces[i].box;
-    sampledMiddles[count] = (from + to) / 2;
-    sampledSizes[count] = to - from;
+function chooseCuts(boxes, low, high, cellsPerBox) {
+  const count = boxes.length;
+  if (count === 0) return [-Infinity, Infinity];
+  for (let i = 0; i < count; i++) {
+    const { [low]: from, [high]: to } = boxes[i];
+    sampledMiddles[i] = (from + to) / 2;
+    sampledSizes[i] = to - from;
   }
   const middles = sampledMiddles.subarray(0, count).sort();
   const sizes = sampledSizes.subarray(0, count).sort();
@@ -72,8 +83,9 @@ export class Grid {
   /** Returns how many entries the cells hold in all. */
   build(cellsPerBox) {
     const { surfaces } = this;
-    this.cutsX = chooseCuts(surfaces, "left", "right", cellsPerBox);
-    this.cutsY = chooseCuts(surfaces, "bottom", "top", cellsPerBox);
+    const boxes = surfaces.length > FEW_SURFACES ? sampleBoxes(surfaces) : [];
+    this.cutsX = chooseCuts(boxes, "left", "right", cellsPerBox);
+    this.cutsY = chooseCuts(boxes, "bottom", "top", cellsPerBox);
     this.columns = this.cutsX.length - 1;
     this.cells = new Array(this.columns * (this.cutsY.length - 1)).fill(null);
     this.column = 0;

@@ -51,8 +51,8 @@ export class Scene {
     this.parts = this.partsByIndex.filter((part) => part?.curves.length > 0).sort(byPrecedence);
     this.parts.forEach((part, order) => this.place(part, order));
     this.bodies = this.parts.filter((part) => part.isBody);
-    this.grid = new Grid(this.surfaces);
     this.findNeighbours();
+    this.grid = new Grid(this.surfaces);
     this.escapeMm = this.measureEscape();
   }
 
