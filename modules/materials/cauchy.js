@@ -8,12 +8,6 @@ const F_TO_C = inverseSquareMicrons(LINE_NM.F) - inverseSquareMicrons(LINE_NM.C)
 export const cauchyIndex = (glass, wavelengthNm) =>
   glass.A + glass.B * inverseSquareMicrons(wavelengthNm);
 
-/** The index of one glass over that of another, in a single division. */
-export function relativeIndex(glass, other, wavelengthNm) {
-  const squareMicrons = 1e-6 * wavelengthNm * wavelengthNm;
-  return (glass.A * squareMicrons + glass.B) / (other.A * squareMicrons + other.B);
-}
-
 /** The glass with index `nd` and Abbe number `vd`. An infinite `vd` has no dispersion. */
 export function glassFromAbbe(nd, vd) {
   const B = (nd - 1) / vd / F_TO_C;
