@@ -30,13 +30,13 @@ const StillLayer = memo(
  * One part of each element, under the `children`. In a crowd, the elements that are not selected
  * lie in a layer of their own, which a drag neither renders nor paints.
  */
-export default function ElementLayer({ items, selection, children, ...backdrop }) {
-  const { draw, frame } = backdrop;
+export default function ElementLayer({ count, selection, children, ...backdrop }) {
+  const { draw, items, frame } = backdrop;
   const isSelected = ({ id }) => selection.includes(id);
-  if (backdrop.count < CROWD) {
+  if (count < CROWD) {
     return (
       <Layer frame={frame}>
-        <Backdrop {...backdrop} items={items} />
+        <Backdrop {...backdrop} />
         {children}
       </Layer>
     );

@@ -11,20 +11,19 @@ const GAP = 11;
 // A detector may stand inside a medium, and its reading with it.
 const isSolid = ({ kind }) => kind !== "medium";
 
-/** The top left and bottom right of an element's box, from its origin, at the angle that it last had. */
-const extentOf = memoized(() => ({ angleDeg: NaN, corners: null }));
+/** The top left and bottom right of an element's box on the board. */
+const cornersOf = memoized((element) => {
+  const points = worldOutlineOf(element).flat();
+  const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));
+  return [
+    [Math.min(...xs), Math.max(...ys)],
+    [Math.max(...xs), Math.min(...ys)],
+  ];
+});
 
 function screenBox(element, frame) {
-  const extent = extentOf(element.props);
-  if (extent.angleDeg !== element.angleDeg) {
-    const points = worldOutlineOf({ ...element, x: 0, y: 0 }).flat();
-    const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));
-    extent.angleDeg = element.angleDeg;
-    extent.corners = [Math.min(...xs), Math.max(...ys), Math.max(...xs), Math.min(...ys)];
-  }
-  const [x, y] = toScreen(frame, [element.x, element.y]);
-  const [left, top, right, bottom] = extent.corners.map((mm) => mm * frame.zoom);
-  return { left: x + left, right: x + right, top: y - top, bottom: y - bottom };
+  const [[left, top], [right, bottom]] = cornersOf(element).map((point) => toScreen(frame, point));
+  return { left, right, top, bottom };
 }
 
 /** The places for a caption, best first: under a box, over it, to its right and to its left. */

@@ -1,7 +1,7 @@
 // A face between any two media. With a crystal's optic axis in the board or square to it, s and p
 // never mix: each is one of its two waves, and crosses a face by its own index surface.
 import { WAVE } from "../constants.js";
-import { Fresnel, reflectedAmplitude } from "./fresnel.js";
+import { Fresnel } from "./fresnel.js";
 import { BACK, IndexSurface, ONWARD } from "./IndexSurface.js";
 import { BOTH, ONLY_P, ONLY_S } from "./polarization.js";
 import { Ray } from "./Ray.js";
@@ -67,20 +67,20 @@ export function partIntoWaves(run, hit, tangential) {
 /** Light in a crystal is a single wave, so only its own polarization's equation is needed. */
 export function leaveCrystal(run, ray, hit) {
   const isP = ray.s1 > 0;
-  const { beyond } = hit;
-  const tangential = waves.set(ray.medium, isP, ray, hit).tangentialOf(ray);
-  farWaves.set(beyond, isP, ray, hit);
+  const tangential = waves.setFor(ray, hit).tangentialOf(ray);
+  farWaves.set(hit.beyond, isP, ray, hit);
   const onward = run.twin.copy(ray);
   ray.bounce(hit);
   waves.aim(ray, tangential, BACK);
   if (!farWaves.aim(onward, tangential, ONWARD)) return;
 
-  const near = sqrt(max(0, waves.fieldRatioSquared(tangential)));
-  const far = sqrt(farWaves.fieldRatioSquared(tangential));
-  const r = hit.isCoated ? 0 : reflectedAmplitude(near, far);
-  ray.intensity *= r * r;
-  onward.intensity *= 1 - r * r;
-  onward.medium = beyond;
+  const amplitude = isP ? fresnel.p : fresnel.s;
+  amplitude.near = sqrt(max(0, waves.fieldRatioSquared(tangential)));
+  amplitude.farSquared = farWaves.fieldRatioSquared(tangential);
+  amplitude.solve(hit.isCoated);
+  ray.intensity *= amplitude.reflectance;
+  onward.intensity *= 1 - amplitude.reflectance;
+  onward.medium = hit.beyond;
   run.keepBrighter();
 }
 

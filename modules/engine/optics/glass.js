@@ -1,16 +1,20 @@
 // A face between two isotropic media, for light with no phase between its p and s parts. Most of a
 // trace is spent here, so it has this short way of its own; faces.js has the general one.
-import { relativeIndex } from "../../materials/index.js";
+import { cauchyIndex } from "../../materials/index.js";
 import { TRACE_LIMITS } from "../constants.js";
+import { AIR } from "../scene/Scene.js";
 import { reflectedAmplitude } from "./fresnel.js";
 
 const { sqrt } = Math;
 const { cutOff } = TRACE_LIMITS;
 
 export function crossGlassFace(run, ray, hit) {
+  const { medium, wavelengthNm } = ray;
   const { beyond, cos: cos1 } = hit;
+  const n1 = medium === AIR ? 1 : cauchyIndex(medium.glass, wavelengthNm);
+  const n2 = beyond === AIR ? 1 : cauchyIndex(beyond.glass, wavelengthNm);
   // Snell's law, n1·sin θ1 = n2·sin θ2.
-  const ratio = relativeIndex(ray.medium.glass, beyond.glass, ray.wavelengthNm);
+  const ratio = n1 / n2;
   const cos2Squared = 1 - ratio * ratio + ratio * ratio * cos1 * cos1;
   if (cos2Squared <= 0) {
     ray.bounce(hit);

@@ -71,7 +71,6 @@ export class Surface {
     this.leastFacing = part.isBody ? leastCos : -Infinity;
     this.leastCos = leastCos;
     this.isSheet = !part.isBody;
-    this.isAperture = part.isAperture;
 
     this.curvature = curvature * axisU;
     this.squash = this.curvature * (1 + curve.conic);

@@ -81,7 +81,7 @@ function meetSurfaces(surfaces, ray, ownOrder, hit) {
       if (aside * aside > edge * edge || surface === ray.surface) continue;
       if (surface.isSheet) {
         if (du * du < GRAZING_SQUARED) continue;
-        if (surface.isAperture && isOpenAt(surface.part.props, aside / du)) continue;
+        if (surface.part.isAperture && isOpenAt(surface.part.props, aside / du)) continue;
         if (ahead < JOINT_MM && !isSheetInTheWay(surface, ray, t, true)) continue;
       }
       hit.propose(surface, t);

@@ -72,10 +72,4 @@ export class BranchQueue {
     }
     this.level = counts.length - 1;
   }
-
-  /** Has the run write off every ray that still waits. */
-  pruneAll(run) {
-    for (; this.level > NONE; this.level--) this.levels[this.level].pruneAll(run);
-    this.size = 0;
-  }
 }

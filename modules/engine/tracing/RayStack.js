@@ -57,14 +57,6 @@ export class RayStack {
     ray.source = records[at + 16] | 0;
   }
 
-  pruneAll(run) {
-    const { records } = this;
-    for (let at = STRIDE * (this.count - 1); at >= 0; at -= STRIDE) {
-      run.prune(records[at + 5] * records[at + 6], records[at + 15] | 0);
-    }
-    this.count = 0;
-  }
-
   grow() {
     this.capacity *= 4;
     const records = new Float64Array(this.capacity * STRIDE);

@@ -143,6 +143,9 @@ export function* traceRun(run) {
     }
   }
 
-  queue.pruneAll(run);
+  while (queue.size > 0) {
+    queue.popInto(run.ray, scene);
+    run.prune(run.ray.intensity * run.ray.weight, run.ray.parent);
+  }
   if (fans.brightest > 0) fans.take(scene).forEach((fan) => run.prune(fan.share, fan.parent));
 }
