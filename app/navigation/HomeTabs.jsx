@@ -3,9 +3,9 @@ import { useState } from "react";
 import { Platform } from "react-native";
 
 import { useTheme } from "../context/ThemeContext.jsx";
-import { useArrivals } from "../hooks/useArrivals.js";
+import { useArrivals } from "../hooks/library/useArrivals.js";
 import { useSetting } from "../hooks/useSetting.js";
-import { useStorageProblems } from "../hooks/useStorageProblems.js";
+import { useStorageProblems } from "../hooks/library/useStorageProblems.js";
 import TabBar from "./TabBar.jsx";
 import TabPage from "./TabPage.jsx";
 

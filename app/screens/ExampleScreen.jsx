@@ -11,7 +11,7 @@ import Text from "../components/Text.jsx";
 import SchemeStage from "../components/viewer/SchemeStage.jsx";
 import Viewfinder from "../components/Viewfinder.jsx";
 import { examples } from "../content/index.js";
-import { useOpenInStudio } from "../hooks/useOpenInStudio.js";
+import { useOpenInStudio } from "../hooks/library/useOpenInStudio.js";
 import useStyles from "./ExampleScreen.styles.js";
 
 export default function ExampleScreen({ route }) {

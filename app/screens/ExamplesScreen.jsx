@@ -10,7 +10,7 @@ import SearchControls from "../components/SearchControls.jsx";
 import { examples } from "../content/index.js";
 import { useSetting } from "../hooks/useSetting.js";
 import { SETTING_CHOICES } from "../store/settingsSlice.js";
-import { catalogSections } from "../utils/catalog.js";
+import { catalogSections } from "../utils/catalog/catalog.js";
 
 export default function ExamplesScreen() {
   const [order, setOrder] = useSetting("catalogSort");

@@ -14,11 +14,11 @@ import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
 import SearchControls from "../components/SearchControls.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
-import { useLibraryActions } from "../hooks/useLibraryActions.js";
+import { useLibraryActions } from "../hooks/library/useLibraryActions.js";
 import { useSetting } from "../hooks/useSetting.js";
 import { selectEntries } from "../store/library/librarySlice.js";
 import { SETTING_CHOICES } from "../store/settingsSlice.js";
-import { librarySections } from "../utils/library.js";
+import { librarySections } from "../utils/library/library.js";
 
 const SEARCHABLE_FROM = 7;
 

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { CATEGORIES, examples } from "../../app/content/index.js";
-import { catalogSections, sortExamples } from "../../app/utils/catalog.js";
+import { catalogSections, sortExamples } from "../../app/utils/catalog/catalog.js";
 
 const sectionsFor = (query, order = "category") => catalogSections(examples, { order, query });
 const found = (query, order) => sectionsFor(query, order).flatMap(({ items }) => items);

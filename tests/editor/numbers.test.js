@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { formatAmount, formatNumber } from "../../app/utils/numbers.js";
-import { readNumber } from "../../app/utils/readNumber.js";
-import { fineStep, nudged, ticked, tickStep } from "../../app/utils/ruler.js";
+import { formatAmount, formatNumber } from "../../app/utils/fields/numbers.js";
+import { readNumber } from "../../app/utils/fields/readNumber.js";
+import { fineStep, nudged, ticked, tickStep } from "../../app/utils/fields/ruler.js";
 import { ELEMENT_FIELDS, KINDS } from "../../modules/scheme/index.js";
 
 const { x, angleDeg } = ELEMENT_FIELDS;

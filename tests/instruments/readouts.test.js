@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { examples } from "../../app/content/index.js";
-import { schemeFile } from "../../app/utils/jsonFiles.js";
+import { schemeFile } from "../../app/utils/library/jsonFiles.js";
 import { drawScheme } from "../../modules/drawing/index.js";
 
 const schemeOf = (wanted) => examples.find(({ id }) => id === wanted).scheme;

@@ -2,11 +2,11 @@ import { memo, useEffect, useImperativeHandle } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import { useBoardTouches } from "../../hooks/useBoardTouches.js";
-import { useBoardView } from "../../hooks/useBoardView.js";
+import { useBoardTouches } from "../../hooks/board/useBoardTouches.js";
+import { useBoardView } from "../../hooks/board/useBoardView.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
-import { useWheelAndKeys } from "../../hooks/useWheelAndKeys.js";
+import { useWheelAndKeys } from "../../hooks/board/useWheelAndKeys.js";
 import { MOTION } from "../../theme.js";
 import { counted } from "../../utils/wording.js";
 import styles from "./Board.styles.js";

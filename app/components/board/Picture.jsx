@@ -12,7 +12,7 @@ import {
   stackElements,
   truncationShapes,
 } from "../../../modules/drawing/index.js";
-import { useRayPicture } from "../../hooks/useRayPicture.js";
+import { useRayPicture } from "../../hooks/board/useRayPicture.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { Drawn, DrawnEach } from "./Drawn.jsx";
 import ElementLayer from "./ElementLayer.jsx";

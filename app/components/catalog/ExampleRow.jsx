@@ -5,7 +5,7 @@ import { examples } from "../../content/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useSetting } from "../../hooks/useSetting.js";
-import { sortExamples } from "../../utils/catalog.js";
+import { sortExamples } from "../../utils/catalog/catalog.js";
 import IconButton from "../IconButton.jsx";
 import SectionLabel from "../SectionLabel.jsx";
 import ExampleCard from "./ExampleCard.jsx";

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { canShowIn3D } from "../../../modules/viewer/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { useSaveScheme } from "../../hooks/useSaveScheme.js";
+import { useSaveScheme } from "../../hooks/library/useSaveScheme.js";
 import { useShortcuts } from "../../hooks/useShortcuts.js";
 import {
   redone,

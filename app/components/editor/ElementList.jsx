@@ -5,7 +5,7 @@ import { varietyOf } from "../../../modules/studio/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { allOf, itemName } from "../../store/editorCommands.js";
 import { selectScheme, selectSelection } from "../../store/editorSlice.js";
-import { formatNumber } from "../../utils/numbers.js";
+import { formatNumber } from "../../utils/fields/numbers.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { groupParametersOf, parametersOf } from "../../../modules/studio/index.js";
-import { useRefusal } from "../../hooks/useRefusal.js";
+import { useRefusal } from "../../hooks/fields/useRefusal.js";
 import { useSampled } from "../../hooks/useSampled.js";
 import { selectChosenItems, subjectOf } from "../../store/editorCommands.js";
 import { selectSelection } from "../../store/editorSlice.js";

@@ -1,7 +1,7 @@
 import { memo } from "react";
 
 import { useSetting } from "../../hooks/useSetting.js";
-import { describeValue } from "../../utils/describeValue.js";
+import { describeValue } from "../../utils/fields/describeValue.js";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./ParameterChip.styles.js";

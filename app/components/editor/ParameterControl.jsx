@@ -3,7 +3,7 @@ import { memo } from "react";
 import AlertText from "../AlertText.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
-import { useScrubGesture } from "../../hooks/useScrubGesture.js";
+import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import ToggleRow from "../ToggleRow.jsx";
 import ChoiceControl from "./ChoiceControl.jsx";
 import useStyles from "./ParameterControl.styles.js";

@@ -1,7 +1,7 @@
 import { memo, useState } from "react";
 import { View } from "react-native";
 
-import { describeValue } from "../../utils/describeValue.js";
+import { describeValue } from "../../utils/fields/describeValue.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { midpoint, withValueAt } from "../../../modules/basics/index.js";
-import { formatNumber } from "../../utils/numbers.js";
+import { formatNumber } from "../../utils/fields/numbers.js";
 import NumberField from "../fields/NumberField.jsx";
 import ItemStrip from "./ItemStrip.jsx";
 import useStyles from "./ItemStrip.styles.js";

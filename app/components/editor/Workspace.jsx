@@ -2,12 +2,12 @@ import { useCallback, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { useEditorCommands } from "../../hooks/useEditorCommands.js";
-import { useEditorLayout } from "../../hooks/useEditorLayout.js";
-import { useEditorShortcuts } from "../../hooks/useEditorShortcuts.js";
-import { useMeasure } from "../../hooks/useMeasure.js";
-import { useSelectionInView } from "../../hooks/useSelectionInView.js";
-import { useTrace } from "../../hooks/useTrace.js";
+import { useEditorCommands } from "../../hooks/editor/useEditorCommands.js";
+import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
+import { useEditorShortcuts } from "../../hooks/editor/useEditorShortcuts.js";
+import { useMeasure } from "../../hooks/measure/useMeasure.js";
+import { useSelectionInView } from "../../hooks/editor/useSelectionInView.js";
+import { useTrace } from "../../hooks/board/useTrace.js";
 import { selectCanUndo, selectScheme, selectSelection } from "../../store/editorSlice.js";
 import Hint from "../Hint.jsx";
 import MeasurePanel from "../measure/MeasurePanel.jsx";

@@ -2,11 +2,11 @@ import { useRef, useState } from "react";
 
 import { fieldProblem } from "../../../modules/scheme/index.js";
 import { useOnUnmount } from "../../hooks/useOnUnmount.js";
-import { useRefusal } from "../../hooks/useRefusal.js";
+import { useRefusal } from "../../hooks/fields/useRefusal.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import { formatNumber, shownUnitSize, unitSymbol } from "../../utils/numbers.js";
-import { readNumber } from "../../utils/readNumber.js";
-import { ticked, tickStep } from "../../utils/ruler.js";
+import { formatNumber, shownUnitSize, unitSymbol } from "../../utils/fields/numbers.js";
+import { readNumber } from "../../utils/fields/readNumber.js";
+import { ticked, tickStep } from "../../utils/fields/ruler.js";
 import Text from "../Text.jsx";
 import TextField from "../TextField.jsx";
 import Touchable from "../Touchable.jsx";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path, Text } from "react-native-svg";
 
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { formatNumber, tidy } from "../../utils/numbers.js";
+import { formatNumber, tidy } from "../../utils/fields/numbers.js";
 
 export const TICK_PITCH = 5;
 const TICK_HEIGHTS = { minor: 7, middle: 11, major: 15, needle: 23 };

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useSelector, useStore } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext.js";
-import { useSettleChanges } from "../../hooks/useSettleChanges.js";
+import { useSettleChanges } from "../../hooks/library/useSettleChanges.js";
 import { editorClosed, selectHasChanges, selectScheme } from "../../store/editorSlice.js";
 
 /** Asks before the editor is left with unsaved changes, and leaves an editor that has no scheme. */

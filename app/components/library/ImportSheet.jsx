@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { checkFileSize, SchemeError } from "../../../modules/scheme/index.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { useImport } from "../../hooks/useImport.js";
+import { useImport } from "../../hooks/library/useImport.js";
 import Banner from "../Banner.jsx";
 import Button from "../Button.jsx";
 import Row from "../Row.jsx";

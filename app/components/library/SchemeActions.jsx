@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useLibraryActions } from "../../hooks/useLibraryActions.js";
+import { useLibraryActions } from "../../hooks/library/useLibraryActions.js";
 import { contentOf } from "../../store/library/entries.js";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";

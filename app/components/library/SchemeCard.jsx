@@ -2,9 +2,9 @@ import { memo, useRef } from "react";
 import { View } from "react-native";
 
 import { useServices } from "../../context/ServicesContext.js";
-import { useOpenInStudio } from "../../hooks/useOpenInStudio.js";
+import { useOpenInStudio } from "../../hooks/library/useOpenInStudio.js";
 import { contentOf } from "../../store/library/entries.js";
-import { describeScheme } from "../../utils/library.js";
+import { describeScheme } from "../../utils/library/library.js";
 import Card, { pictureSize } from "../Card.jsx";
 import Icon from "../Icon.jsx";
 import IconButton from "../IconButton.jsx";

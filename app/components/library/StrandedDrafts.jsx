@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { useMessages } from "../../context/MessagesContext.jsx";
-import { useDraftActions, useStrandedDrafts } from "../../hooks/useDrafts.js";
-import { describeScheme } from "../../utils/library.js";
+import { useDraftActions, useStrandedDrafts } from "../../hooks/library/useDrafts.js";
+import { describeScheme } from "../../utils/library/library.js";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
 import Row from "../Row.jsx";

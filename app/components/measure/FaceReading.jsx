@@ -8,7 +8,7 @@ import {
 } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import { formatAmount } from "../../utils/numbers.js";
+import { formatAmount } from "../../utils/fields/numbers.js";
 import Text from "../Text.jsx";
 import useStyles from "./FaceReading.styles.js";
 import Metrics from "./Metrics.jsx";

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { useFigureFrame } from "../../hooks/useFigureFrame.js";
+import { useFigureFrame } from "../../hooks/measure/useFigureFrame.js";
 import Shapes from "../board/Shapes.jsx";
 import useStyles from "./Figure.styles.js";
 

@@ -1,8 +1,8 @@
 import { aberrationPlot } from "../../../modules/drawing/index.js";
 import { formatLength, formatReading } from "../../../modules/instruments/index.js";
 import { elementName, KINDS } from "../../../modules/scheme/index.js";
-import { useTarget } from "../../hooks/useTarget.js";
-import { formatAmount } from "../../utils/numbers.js";
+import { useTarget } from "../../hooks/measure/useTarget.js";
+import { formatAmount } from "../../utils/fields/numbers.js";
 import NumberField from "../fields/NumberField.jsx";
 import Text from "../Text.jsx";
 import BestFocusButton from "./BestFocusButton.jsx";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
+import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
 import Metric from "./Metric.jsx";
 import useStyles from "./Metrics.styles.js";
 

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
-import { useScrubGesture } from "../../hooks/useScrubGesture.js";
+import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import { overlaysChanged } from "../../store/editorSlice.js";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import Row from "../Row.jsx";

@@ -5,7 +5,7 @@ import { useDispatch } from "react-redux";
 import { profilePlot, spectrumPlot } from "../../../modules/drawing/index.js";
 import { formatLength, formatShare, profileOf } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
-import { useTarget } from "../../hooks/useTarget.js";
+import { useTarget } from "../../hooks/measure/useTarget.js";
 import { selected } from "../../store/editorSlice.js";
 import Chip from "../Chip.jsx";
 import Segmented from "../Segmented.jsx";

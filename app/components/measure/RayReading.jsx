@@ -1,7 +1,7 @@
 import { formatAngle, formatShare } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import { formatAmount } from "../../utils/numbers.js";
+import { formatAmount } from "../../utils/fields/numbers.js";
 import Text from "../Text.jsx";
 import Metrics from "./Metrics.jsx";
 import Polarization from "./Polarization.jsx";

@@ -3,7 +3,7 @@ import { ScrollView } from "react-native";
 
 import { formatShare, isDetector, readoutOf } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
-import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
+import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
 import { useSampled } from "../../hooks/useSampled.js";
 import Metric from "./Metric.jsx";
 import useStyles from "./ReadoutStrip.styles.js";

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from "react-redux";
 
 import { annotationReading } from "../../../modules/instruments/index.js";
-import { useEditorLayout } from "../../hooks/useEditorLayout.js";
+import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { itemsRemoved, selected, selectSelection } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";

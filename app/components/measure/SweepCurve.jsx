@@ -3,11 +3,11 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { sweepPlot } from "../../../modules/drawing/index.js";
 import { nearestPoint } from "../../../modules/sweep/index.js";
-import { useFigureFrame } from "../../hooks/useFigureFrame.js";
+import { useFigureFrame } from "../../hooks/measure/useFigureFrame.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import { shownUnitSize, unitSymbol } from "../../utils/numbers.js";
+import { shownUnitSize, unitSymbol } from "../../utils/fields/numbers.js";
 import Shapes from "../board/Shapes.jsx";
 import { FigureWindow } from "./Figure.jsx";
 

@@ -3,11 +3,11 @@ import { useDispatch } from "react-redux";
 
 import { formatInUnit } from "../../../modules/instruments/index.js";
 import { extremesOf, sweepNow, sweepToCsv } from "../../../modules/sweep/index.js";
-import { useScrubGesture } from "../../hooks/useScrubGesture.js";
+import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import { useShareFile } from "../../hooks/useShareFile.js";
+import { useShareFile } from "../../hooks/share/useShareFile.js";
 import { itemsChanged } from "../../store/editorSlice.js";
-import { formatAmount } from "../../utils/numbers.js";
+import { formatAmount } from "../../utils/fields/numbers.js";
 import Button from "../Button.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import IconButton from "../IconButton.jsx";

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { ScrollView, View } from "react-native";
 
-import { useEditorLayout } from "../../hooks/useEditorLayout.js";
+import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";

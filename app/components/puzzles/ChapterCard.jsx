@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { chapterProgress, MOST_STARS } from "../../../modules/puzzles/index.js";
-import { recordWords } from "../../utils/puzzleWording.js";
+import { recordWords } from "../../utils/puzzles/puzzleWording.js";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
 import Text from "../Text.jsx";

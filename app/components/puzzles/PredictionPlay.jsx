@@ -11,10 +11,10 @@ import {
   predictionOf,
   startStroke,
 } from "../../../modules/puzzles/index.js";
-import { useAnswer } from "../../hooks/useAnswer.js";
+import { useAnswer } from "../../hooks/puzzles/useAnswer.js";
 import { arrowShortcuts, useShortcuts } from "../../hooks/useShortcuts.js";
-import { useVerdictCue } from "../../hooks/useVerdictCue.js";
-import { guessAdvice, guessWords } from "../../utils/puzzleWording.js";
+import { useVerdictCue } from "../../hooks/puzzles/useVerdictCue.js";
+import { guessAdvice, guessWords } from "../../utils/puzzles/puzzleWording.js";
 import Board from "../board/Board.jsx";
 import IconButton from "../IconButton.jsx";
 import DeckRow from "./DeckRow.jsx";

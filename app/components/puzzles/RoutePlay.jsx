@@ -1,11 +1,11 @@
 import { useMemo, useRef } from "react";
 
 import { boardCorners, playScheme, routeMarks, SNAPPING } from "../../../modules/puzzles/index.js";
-import { useFlight } from "../../hooks/useFlight.js";
-import { useRoutePlay } from "../../hooks/useRoutePlay.js";
-import { useRouteShortcuts } from "../../hooks/useRouteShortcuts.js";
-import { useVerdictCue } from "../../hooks/useVerdictCue.js";
-import { routeAdvice, shotWords } from "../../utils/puzzleWording.js";
+import { useFlight } from "../../hooks/puzzles/useFlight.js";
+import { useRoutePlay } from "../../hooks/puzzles/useRoutePlay.js";
+import { useRouteShortcuts } from "../../hooks/puzzles/useRouteShortcuts.js";
+import { useVerdictCue } from "../../hooks/puzzles/useVerdictCue.js";
+import { routeAdvice, shotWords } from "../../utils/puzzles/puzzleWording.js";
 import Board from "../board/Board.jsx";
 import IconButton from "../IconButton.jsx";
 import DeckRow from "./DeckRow.jsx";

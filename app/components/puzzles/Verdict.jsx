@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 
 import { nextPuzzle, studioScheme } from "../../../modules/puzzles/index.js";
 import { chapters } from "../../content/index.js";
-import { useOpenInStudio } from "../../hooks/useOpenInStudio.js";
+import { useOpenInStudio } from "../../hooks/library/useOpenInStudio.js";
 import { selectProgress } from "../../store/progressSlice.js";
 import Button from "../Button.jsx";
 import DoubleTapGuard from "../DoubleTapGuard.jsx";

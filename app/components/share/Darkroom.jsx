@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { pngFile } from "../../../modules/viewer/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
-import { useShareFile } from "../../hooks/useShareFile.js";
+import { useShareFile } from "../../hooks/share/useShareFile.js";
 import styles from "./Darkroom.styles.js";
 import ViewerPage from "../viewer/ViewerPage.jsx";
 

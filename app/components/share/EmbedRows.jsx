@@ -8,7 +8,7 @@ import {
   viewerFile,
 } from "../../../modules/viewer/index.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { useShareFile } from "../../hooks/useShareFile.js";
+import { useShareFile } from "../../hooks/share/useShareFile.js";
 import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";

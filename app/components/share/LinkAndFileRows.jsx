@@ -2,8 +2,8 @@ import { useMemo } from "react";
 
 import { encodeFragment, LIMITS } from "../../../modules/scheme/index.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { useShareFile } from "../../hooks/useShareFile.js";
-import { schemeFile } from "../../utils/jsonFiles.js";
+import { useShareFile } from "../../hooks/share/useShareFile.js";
+import { schemeFile } from "../../utils/library/jsonFiles.js";
 import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";

@@ -3,8 +3,8 @@ import { ActivityIndicator, View } from "react-native";
 
 import { boardSvg, canShowIn3D, PICTURE_SIZE } from "../../../modules/viewer/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { useNotation } from "../../hooks/useNotation.js";
-import { useShareFile } from "../../hooks/useShareFile.js";
+import { useNotation } from "../../hooks/share/useNotation.js";
+import { useShareFile } from "../../hooks/share/useShareFile.js";
 import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";

@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { View } from "react-native";
 
-import { useTrace } from "../../hooks/useTrace.js";
+import { useTrace } from "../../hooks/board/useTrace.js";
 import Board from "../board/Board.jsx";
 import IconButton from "../IconButton.jsx";
 import useStyles from "./BenchView.styles.js";

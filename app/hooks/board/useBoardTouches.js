@@ -1,0 +1,32 @@
+import { useEffect, useMemo, useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+
+import { createBoardController } from "../../../modules/editing/index.js";
+import { useServices } from "../../context/ServicesContext.js";
+
+/** Feeds raw touches to the board's controller. `held` is what a finger is doing now, or null. */
+export function useBoardTouches(getProps, camera) {
+  const { haptics } = useServices();
+  const [held, show] = useState(null);
+  const [controller] = useState(() =>
+    createBoardController({ getProps, camera, show, tick: () => haptics.tick() }),
+  );
+
+  // As a pan it claims the touch from any scroll view or back swipe around the board.
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId("board-touches")
+        .minDistance(0)
+        .activeCursor("grabbing")
+        .runOnJS(true)
+        .onTouchesDown((event) => controller.down(event.changedTouches))
+        .onTouchesMove((event) => controller.move(event.changedTouches))
+        .onTouchesUp((event) => controller.up(event.changedTouches))
+        .onTouchesCancelled(() => controller.cancel()),
+    [controller],
+  );
+
+  useEffect(() => controller.cancel, [controller]);
+  return { controller, gesture, held };
+}

@@ -1,0 +1,37 @@
+import { startTransition, useLayoutEffect, useMemo, useState } from "react";
+import { PixelRatio } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+
+import { createFrame } from "../../../modules/drawing/index.js";
+import { createCamera } from "../../../modules/editing/index.js";
+import { useTheme } from "../../context/ThemeContext.jsx";
+import { useSetting } from "../useSetting.js";
+
+/**
+ * The board's camera, with its view in two forms. `liveView` changes at once, and slides and scales
+ * the picture that is already drawn. `frame` follows as fast as React can redraw without holding
+ * up the next touch; it is null until the board has a size.
+ */
+export function useBoardView(getProps, schemeId) {
+  const { textScale } = useTheme();
+  const [angleUnit] = useSetting("angleUnit");
+  const liveView = useSharedValue(null);
+  const [shot, setShot] = useState(null);
+
+  const [camera] = useState(() =>
+    createCamera(getProps, (next, { isGesture }) => {
+      liveView.set(next.view);
+      if (isGesture) startTransition(() => setShot(next));
+      else setShot(next);
+    }),
+  );
+
+  useLayoutEffect(() => camera.setReader({ textScale, angleUnit }), [camera, textScale, angleUnit]);
+  useLayoutEffect(() => camera.fit(), [camera, schemeId]);
+
+  const frame = useMemo(
+    () => shot && createFrame({ ...shot, textScale, angleUnit, pixelRatio: PixelRatio.get() }),
+    [shot, textScale, angleUnit],
+  );
+  return { camera, frame, liveView };
+}

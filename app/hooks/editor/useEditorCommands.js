@@ -1,0 +1,71 @@
+import { useMemo, useRef } from "react";
+import { useStore } from "react-redux";
+
+import { useMessages } from "../../context/MessagesContext.jsx";
+import { useServices } from "../../context/ServicesContext.js";
+import * as command from "../../store/editorCommands.js";
+import { selected } from "../../store/editorSlice.js";
+import { useOnUnmount } from "../useOnUnmount.js";
+
+/** The editor's commands with their feedback, for buttons and shortcuts alike. They never change. */
+export function useEditorCommands(sight) {
+  const store = useStore();
+  const { haptics } = useServices();
+  const { announce, notify, warn } = useMessages();
+  const dismissLimit = useRef(null);
+  useOnUnmount(() => dismissLimit.current?.());
+
+  return useMemo(() => {
+    const { dispatch } = store;
+    const selectionName = () => command.selectSelectionName(store.getState());
+
+    function introduce(verb) {
+      sight.showWhole();
+      announce(`${selectionName()} ${verb}`);
+    }
+
+    function grow(thunk) {
+      const problem = dispatch(thunk);
+      haptics[problem ? "failure" : "thud"]();
+      if (problem) dismissLimit.current = warn(problem);
+      else introduce("added");
+    }
+
+    function move(thunk) {
+      sight.follow();
+      const problem = dispatch(thunk);
+      if (problem) notify(problem);
+    }
+
+    return {
+      add: (element) => grow(command.addElement(element, sight.getFrame())),
+      duplicate: () => grow(command.duplicateSelection(sight.getFrame())),
+      nudge: (shift) => move(command.nudgeSelection(shift)),
+      turn: (degrees) => move(command.turnSelection(degrees)),
+      remove() {
+        notify(dispatch(command.removeSelection()) ?? "Deleted");
+        dismissLimit.current?.();
+      },
+      flag(flags) {
+        haptics.tick();
+        dispatch(command.flagSelection(flags));
+      },
+      change(...change) {
+        sight.follow();
+        return dispatch(command.changeParameter(...change));
+      },
+      select(ids) {
+        dispatch(selected(ids));
+        if (ids.length > 0) introduce("selected");
+      },
+      selectNeighbour(step) {
+        dispatch(command.selectNeighbour(step));
+        introduce("selected");
+      },
+      selectAll() {
+        dispatch(command.selectEverything());
+        introduce("selected");
+      },
+    };
+  }, [announce, haptics, notify, sight, store, warn]);
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { useStore } from "react-redux";
+
+import { decodeFragment, findFragment } from "../../../modules/scheme/index.js";
+import { useMessages } from "../../context/MessagesContext.jsx";
+import { useServices } from "../../context/ServicesContext.js";
+import { draftOffered, strandedDrafts } from "../../store/drafts/draftsSlice.js";
+import { selectHasChanges, selectScheme } from "../../store/editorSlice.js";
+import { skippedWarning } from "../../utils/wording.js";
+import { useDraftActions } from "./useDrafts.js";
+import { showEditor, useOpenInStudio } from "./useOpenInStudio.js";
+
+/** Opens share links, at launch and later. Any other fresh launch offers back a stranded draft. */
+export function useArrivals() {
+  const store = useStore();
+  const navigation = useNavigation();
+  const { lifecycle, links } = useServices();
+  const { ask, warn } = useMessages();
+  const open = useOpenInStudio();
+  const { resume, discard } = useDraftActions();
+
+  async function openLink(fragment) {
+    try {
+      const { scheme, skipped } = decodeFragment(fragment);
+      // The work that the user is about to be asked about should be in view.
+      if (selectHasChanges(store.getState())) showEditor(navigation);
+      if ((await open(scheme)) && skipped > 0) warn(skippedWarning(skipped));
+    } catch (error) {
+      warn(error.message);
+    }
+  }
+
+  async function offerDraft() {
+    const inUse = [lifecycle.windowId, ...(await lifecycle.openWindowIds())];
+    const [draft] = strandedDrafts(store.getState().drafts, inUse);
+    if (!draft || draft.offered) return;
+    const choice = await ask({
+      title: "Restore unsaved work?",
+      message: `“${draft.scheme.name}” was left with unsaved changes.`,
+      choices: [
+        { label: "Restore", value: resume, kind: "primary" },
+        { label: "Discard", value: discard, kind: "danger" },
+        { label: "Keep for later", value: null },
+      ],
+    });
+    if (choice) choice(draft);
+    else store.dispatch(draftOffered(draft.windowId));
+  }
+
+  const arrive = useEffectEvent((url, isLaunch) => {
+    const fragment = findFragment(url ?? "");
+    if (fragment) openLink(fragment);
+    else if (isLaunch && !selectScheme(store.getState())) offerDraft();
+  });
+
+  useEffect(() => {
+    links.takeLaunchUrl().then((url) => arrive(url, true));
+    return links.onUrl((url) => arrive(url, false));
+  }, [links]);
+}

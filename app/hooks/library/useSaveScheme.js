@@ -1,0 +1,41 @@
+import { useCallback } from "react";
+import { useStore } from "react-redux";
+
+import { useMessages } from "../../context/MessagesContext.jsx";
+import { useServices } from "../../context/ServicesContext.js";
+import { selectScheme } from "../../store/editorSlice.js";
+import { saveOpenScheme } from "../../store/library/changes.js";
+import { schemeFile } from "../../utils/library/jsonFiles.js";
+import { reasonFor } from "../../utils/library/storageFailure.js";
+import { useShareFile } from "../share/useShareFile.js";
+
+// The toolbar and the leaving prompt both save, and either one's success clears the last failure.
+let dismissFailure;
+
+export const forgetSaveFailure = () => dismissFailure?.();
+
+/** `await save()` stores the editor's scheme, tells the user how it went, and is true if it did. */
+export function useSaveScheme() {
+  const store = useStore();
+  const { haptics } = useServices();
+  const { notify, warn } = useMessages();
+  const shareFile = useShareFile();
+
+  return useCallback(async () => {
+    forgetSaveFailure();
+    const attempted = selectScheme(store.getState());
+    const exportIt = () => shareFile(schemeFile(selectScheme(store.getState()) ?? attempted));
+    try {
+      const { name, isCopy } = await store.dispatch(saveOpenScheme());
+      if (isCopy) warn(`This scheme was also changed elsewhere, so yours was saved as “${name}”.`);
+      notify("Saved");
+      haptics.success();
+      return true;
+    } catch (error) {
+      const problem = `Could not save. ${reasonFor(error)} Export a file to keep your work.`;
+      dismissFailure = warn(problem, { label: "Export", onPress: exportIt });
+      haptics.failure();
+      return false;
+    }
+  }, [haptics, notify, shareFile, store, warn]);
+}

@@ -1,0 +1,65 @@
+import { useMemo, useState } from "react";
+
+import { draftShapes, lensReportShapes, probeShapes } from "../../../modules/drawing/index.js";
+import { lensReport, probeAt, readProbe } from "../../../modules/instruments/index.js";
+import { useAnnotationDraft } from "./useAnnotationDraft.js";
+
+const PROBE_REACH = 16;
+
+/**
+ * The instruments of the open scheme, for `<MeasurePanel>`, with the `marks` and `onTap` for the
+ * board. Nothing is measured unless it is `active`, but the choices made are kept meanwhile.
+ */
+export function useMeasure({ scheme, rays, settled, active }) {
+  const [tool, setTool] = useState("rulers");
+  const [probe, setProbe] = useState(null);
+  const [reportNm, setReportNm] = useState();
+  const [sweepChoices, setSweepChoices] = useState({});
+  const [sweepResult, setSweepResult] = useState(null);
+  const draft = useAnnotationDraft(scheme, rays);
+  const { elements, overlays } = scheme;
+  const inUse = active ? tool : null;
+
+  const reading = useMemo(
+    () => (inUse === "probe" && probe ? readProbe(rays, probe) : null),
+    [inUse, rays, probe],
+  );
+  const report = useMemo(
+    () => (inUse === "lens" ? lensReport(elements, reportNm) : null),
+    [inUse, elements, reportNm],
+  );
+
+  const placed = inUse === "rulers" && draft.kind ? draft.points : null;
+  const marks = useMemo(() => {
+    if (placed) return (frame) => draftShapes(placed, frame);
+    if (reading) return (frame) => probeShapes(reading, frame);
+    return report?.axis && ((frame) => lensReportShapes(report, overlays.axis, frame));
+  }, [placed, reading, report, overlays.axis]);
+
+  // A tap that misses the light selects as usual, so that one can turn a prism while probing it.
+  function onTap(point, zoom) {
+    if (placed) return draft.addPoint(point, zoom);
+    const found = inUse === "probe" && probeAt(rays, point, PROBE_REACH / zoom);
+    if (found) setProbe(found);
+    return Boolean(found);
+  }
+
+  return {
+    scheme,
+    rays,
+    settled,
+    marks,
+    onTap,
+    tool,
+    setTool,
+    draft,
+    probing: { probe, setProbe, reading },
+    lens: { report, setWavelength: setReportNm },
+    sweep: {
+      choices: sweepChoices,
+      setChoices: setSweepChoices,
+      result: sweepResult,
+      setResult: setSweepResult,
+    },
+  };
+}
