@@ -8,6 +8,7 @@ export default defineConfig([
   globalIgnores(["dist/", "build/", "**/.expo/", "test-results/"]),
   expoConfig,
   {
+    languageOptions: { ecmaVersion: 2025 },
     rules: {
       "no-restricted-properties": [
         "error",

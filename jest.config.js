@@ -6,6 +6,7 @@ const UNCOMPILED = [
   "@react-navigation",
   "standard-navigation",
   "@reduxjs",
+  "@exodus",
   "immer",
   "react-redux",
 ];

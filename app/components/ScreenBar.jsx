@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { t } from "../../modules/text/index.js";
 import { useShownMessages } from "../context/MessagesContext.jsx";
 import { useScreenFocus } from "../hooks/useScreenFocus.js";
 import Dialog from "./Dialog.jsx";
@@ -20,7 +21,7 @@ export default function ScreenBar({ tab, title, pinned, children }) {
     [navigation, pageTitle],
   );
   const back = !tab && (
-    <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
+    <IconButton label={t("common:back")} icon="chevron-back" onPress={() => navigation.goBack()} />
   );
   return (
     <>

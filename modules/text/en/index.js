@@ -1,0 +1,14 @@
+export { default as board } from "./board.json" with { type: "json" };
+export { default as catalog } from "./catalog.json" with { type: "json" };
+export { default as common } from "./common.json" with { type: "json" };
+export { default as editor } from "./editor.json" with { type: "json" };
+export { default as kinds } from "./kinds.json" with { type: "json" };
+export { default as library } from "./library.json" with { type: "json" };
+export { default as measure } from "./measure.json" with { type: "json" };
+export { default as puzzles } from "./puzzles.json" with { type: "json" };
+export { default as scheme } from "./scheme.json" with { type: "json" };
+export { default as settings } from "./settings.json" with { type: "json" };
+export { default as share } from "./share.json" with { type: "json" };
+export { default as shell } from "./shell.json" with { type: "json" };
+export { default as studio } from "./studio.json" with { type: "json" };
+export { default as viewer } from "./viewer.json" with { type: "json" };

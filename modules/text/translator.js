@@ -1,0 +1,25 @@
+// Hermes has no plural rules of its own.
+import "intl-pluralrules";
+import { createInstance } from "i18next";
+
+import * as en from "./en/index.js";
+
+const translator = createInstance({
+  lng: "en",
+  fallbackLng: "en",
+  resources: { en: { ...en } },
+  defaultNS: false,
+  initAsync: false,
+  // Whatever writes a message into markup escapes it there.
+  interpolation: { escapeValue: false },
+  saveMissing: process.env.NODE_ENV !== "production",
+  missingKeyHandler(_languages, topic, key) {
+    throw new Error(`There is no message ${topic}:${key}`);
+  },
+});
+translator.init();
+
+/** The message `"topic:key"` in the user's language, with its placeholders filled in. */
+export const t = (key, values) => translator.t(key, values);
+
+export const inEnglish = translator.getFixedT("en");
