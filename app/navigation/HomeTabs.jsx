@@ -8,22 +8,17 @@ import { useSetting } from "../hooks/useSetting.js";
 import { useStorageProblems } from "../hooks/library/useStorageProblems.js";
 import TabBar from "./TabBar.jsx";
 import TabPage from "./TabPage.jsx";
+import { TABS } from "./tabs.js";
 
 const Tabs = createBottomTabNavigator();
 
-const SCREENS = {
-  Examples: () => require("../screens/ExamplesScreen.jsx").default,
-  Studio: () => require("../screens/StudioScreen.jsx").default,
-  Puzzles: () => require("../screens/PuzzlesScreen.jsx").default,
-  Settings: () => require("../screens/SettingsScreen.jsx").default,
-};
 // A browser's Back retraces every step; Android's returns to the first tab, then leaves the app.
 const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "initialRoute";
 
 export default function HomeTabs() {
   const { wide } = useTheme();
   const [lastTab, setLastTab] = useSetting("lastTab");
-  const [firstTab] = useState(lastTab in SCREENS ? lastTab : undefined);
+  const [firstTab] = useState(Object.hasOwn(TABS, lastTab) ? lastTab : undefined);
   useArrivals();
   useStorageProblems();
   return (
@@ -35,8 +30,8 @@ export default function HomeTabs() {
       screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
       screenListeners={({ route }) => ({ tabPress: () => setLastTab(route.name) })}
     >
-      {Object.entries(SCREENS).map(([name, screen]) => (
-        <Tabs.Screen key={name} name={name} getComponent={screen} />
+      {Object.entries(TABS).map(([name, { getScreen }]) => (
+        <Tabs.Screen key={name} name={name} getComponent={getScreen} />
       ))}
     </Tabs.Navigator>
   );

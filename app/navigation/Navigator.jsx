@@ -4,6 +4,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useMemo, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { t } from "../../modules/text/index.js";
 import ErrorBoundary from "../components/ErrorBoundary.jsx";
 import { useServices } from "../context/ServicesContext.js";
 import { COLORS } from "../theme.js";
@@ -19,12 +20,14 @@ const THEME = {
 
 // From iOS 26 a swipe anywhere goes back, which would take drags from the ruler and the 3D view.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+const titled = ({ route }) => ({ title: t(`shell:titles.${route.name}`) });
 const PAGE_TITLE = {
-  formatter: (options, route) => `${options?.title ?? route?.name} · Sundog`,
+  formatter: (options) =>
+    options?.title ? t("shell:pageTitle", { title: options.title }) : t("shell:appName"),
 };
 
 // After a failure, the address still names the screen that failed.
-const STUDIO_HOME = { routes: [{ name: "Home", state: { routes: [{ name: "Studio" }] } }] };
+const STUDIO_HOME = { routes: [{ name: "home", state: { routes: [{ name: "studio" }] } }] };
 
 // Only screens with a board have gestures, so the tabs start without loading their libraries.
 const withGestures = ({ children }) => <GestureHandlerRootView>{children}</GestureHandlerRootView>;
@@ -43,28 +46,27 @@ export default function Navigator() {
         initialState={restarted ? STUDIO_HOME : undefined}
       >
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          <Stack.Screen name="Home" component={HomeTabs} />
-          <Stack.Group screenLayout={withGestures}>
+          <Stack.Screen name="home" component={HomeTabs} />
+          <Stack.Group screenLayout={withGestures} screenOptions={titled}>
             <Stack.Screen
-              name="Example"
+              name="example"
               getComponent={() => require("../screens/ExampleScreen.jsx").default}
             />
             <Stack.Screen
-              name="Editor"
+              name="editor"
               getComponent={() => require("../screens/EditorScreen.jsx").default}
             />
             <Stack.Screen
-              name="Viewer"
+              name="viewer"
               getComponent={() => require("../screens/ViewerScreen.jsx").default}
-              options={{ title: "3D view" }}
             />
             <Stack.Screen
-              name="Puzzle"
+              name="puzzle"
               getComponent={() => require("../screens/PuzzleScreen.jsx").default}
             />
           </Stack.Group>
           <Stack.Screen
-            name="About"
+            name="about"
             getComponent={() => require("../screens/AboutScreen.jsx").default}
           />
         </Stack.Navigator>

@@ -1,18 +1,13 @@
 import { Image, View } from "react-native";
 
 import mark from "../../assets/mark.png";
+import { t } from "../../modules/text/index.js";
 import Icon from "../components/Icon.jsx";
 import Text from "../components/Text.jsx";
 import Touchable from "../components/Touchable.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
 import useStyles from "./TabBar.styles.js";
-
-const ICONS = {
-  Examples: "albums",
-  Studio: "prism",
-  Puzzles: "extension-puzzle",
-  Settings: "settings",
-};
+import { TABS } from "./tabs.js";
 
 /** The four tabs: along the bottom of a phone, and down the left edge of a wide screen. */
 export default function TabBar({ state, navigation, insets }) {
@@ -32,12 +27,13 @@ export default function TabBar({ state, navigation, insets }) {
       {formFactor === "desktop" && (
         <View style={styles.brand}>
           <Image aria-hidden source={mark} style={styles.mark} />
-          <Text variant="heading">Sundog</Text>
+          <Text variant="heading">{t("shell:appName")}</Text>
         </View>
       )}
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, i) => {
           const selected = i === state.index;
+          const { icon } = TABS[route.name];
           const tone = selected ? "accent" : "muted";
           return (
             <Touchable
@@ -48,16 +44,13 @@ export default function TabBar({ state, navigation, insets }) {
               onPress={() => open(route)}
               style={[styles.tab, selected && styles.selected]}
             >
-              <Icon
-                name={selected ? ICONS[route.name] : `${ICONS[route.name]}-outline`}
-                tone={tone}
-              />
+              <Icon name={selected ? icon : `${icon}-outline`} tone={tone} />
               <Text
                 variant={formFactor === "desktop" ? "strong" : "caption"}
                 tone={tone}
                 numberOfLines={1}
               >
-                {route.name}
+                {t(`shell:titles.${route.name}`)}
               </Text>
             </Touchable>
           );

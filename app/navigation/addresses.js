@@ -1,22 +1,24 @@
 import { getPathFromState, getStateFromPath } from "@react-navigation/native";
 
+import { TABS } from "./tabs.js";
+
 const PAGES = {
-  initialRouteName: "Home",
+  initialRouteName: "home",
   screens: {
-    Home: {
+    home: {
       path: "",
-      screens: { Examples: "examples", Studio: "studio", Puzzles: "puzzles", Settings: "settings" },
+      screens: Object.fromEntries(Object.keys(TABS).map((name) => [name, name])),
     },
-    Example: "examples/:id",
-    Editor: "editor",
-    Viewer: "editor/3d",
-    Puzzle: "puzzles/:id",
-    About: "about",
+    example: "examples/:id",
+    editor: "editor",
+    viewer: "editor/3d",
+    puzzle: "puzzles/:id",
+    about: "about",
   },
 };
 
 // The 3D view lies on the editor, which guards the unsaved work that both show.
-const withEditor = (route) => (route.name === "Viewer" ? [{ name: "Editor" }, route] : route);
+const withEditor = (route) => (route.name === "viewer" ? [{ name: "editor" }, route] : route);
 
 /**
  * Keeps the browser's address in step with the screen. The screen goes in the query, as in

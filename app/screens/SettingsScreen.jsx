@@ -80,7 +80,7 @@ export default function SettingsScreen({ navigation }) {
             title="About"
             detail="Engine, privacy and credits"
             trailing={<Icon name="chevron-forward" tone="faint" small />}
-            onPress={() => navigation.navigate("About")}
+            onPress={() => navigation.navigate("about")}
           />
         </Section>
       </Column>

@@ -8,7 +8,6 @@ export const SETTING_CHOICES = {
   wavelengthDisplay: { colour: "Colour", labelled: "Colour and nm" },
   catalogSort: { category: "Category", title: "A–Z" },
   librarySort: { recent: "Recent", name: "A–Z" },
-  lastTab: { Examples: "Examples", Studio: "Studio", Puzzles: "Puzzles", Settings: "Settings" },
 };
 
 const choiceSettings = Object.entries(SETTING_CHOICES).map(([name, choices]) => {
@@ -19,6 +18,8 @@ const choiceSettings = Object.entries(SETTING_CHOICES).map(([name, choices]) => 
 /** Every setting, with what it may hold and its default. */
 const SETTINGS = {
   ...Object.fromEntries(choiceSettings),
+  // A route name. Sundog 1.0.0 wrote it with a capital.
+  lastTab: v.optional(v.pipe(v.string(), v.toLowerCase()), "examples"),
   snapping: v.optional(v.boolean(), true),
   dismissedHints: v.optional(v.array(v.string()), []),
 };

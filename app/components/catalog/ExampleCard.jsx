@@ -14,7 +14,7 @@ function ExampleCard({ example, width, brief, ...card }) {
     <Card
       testID="example-card"
       aria-label={`${example.title}, ${example.category}`}
-      onPress={() => navigation.navigate("Example", { id: example.id })}
+      onPress={() => navigation.navigate("example", { id: example.id })}
       width={width}
       {...card}
     >

@@ -99,7 +99,7 @@ export default function EditorBar() {
           label="3D view"
           icon="cube-outline"
           disabled={!has3D}
-          onPress={afterTyping(() => navigation.navigate("Viewer"))}
+          onPress={afterTyping(() => navigation.navigate("viewer"))}
         />
         <IconButton
           label="Share"

@@ -27,7 +27,7 @@ export default function DraftGuard() {
   useEffect(() => (hasChanges ? lifecycle.guardExit() : undefined), [hasChanges, lifecycle]);
 
   useEffect(() => {
-    if (!selectScheme(store.getState())) navigation.popTo("Home", { screen: "Studio" });
+    if (!selectScheme(store.getState())) navigation.popTo("home", { screen: "studio" });
   }, [navigation, store]);
 
   return null;

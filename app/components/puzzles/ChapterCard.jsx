@@ -35,7 +35,7 @@ export default function ChapterCard({ chapter, progress, style }) {
             detail={recordWords(puzzle, records[i])}
             trailing={<Stars small count={stars} />}
             disabled={state === "locked"}
-            onPress={() => navigation.navigate("Puzzle", { id: puzzle.id })}
+            onPress={() => navigation.navigate("puzzle", { id: puzzle.id })}
           />
         );
       })}

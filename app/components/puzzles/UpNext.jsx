@@ -44,7 +44,7 @@ export default function UpNext({ progress }) {
               kind="primary"
               icon="play"
               label="Play"
-              onPress={() => navigation.navigate("Puzzle", { id: next.id })}
+              onPress={() => navigation.navigate("puzzle", { id: next.id })}
               style={styles.play}
             />
           </View>

@@ -7,7 +7,7 @@ import { schemeOpened } from "../../store/editorSlice.js";
 import { asNewScheme } from "../../store/library/changes.js";
 import { useSettleChanges } from "./useSettleChanges.js";
 
-export const showEditor = (navigation) => navigation.navigate("Editor", undefined, { pop: true });
+export const showEditor = (navigation) => navigation.navigate("editor", undefined, { pop: true });
 
 /**
  * `await open(scheme)` opens a new, unsaved copy in the editor; with `{saved}`, or `{changed}` for
