@@ -8,6 +8,8 @@ const POSE = v.object({ id: v.string(), x: v.number(), y: v.number(), angleDeg: 
 export const ANSWER = v.object({
   poses: v.optional(v.array(POSE)),
   guess: v.optional(v.array(v.strictTuple([v.number(), v.number()]))),
+  hintsShown: v.optional(v.number()),
+  playedAt: v.optional(v.string()),
 });
 
 /** What the player left on each puzzle's board, finished or not, by the puzzle's id. */
@@ -15,7 +17,9 @@ export const answersSlice = createSlice({
   name: "answers",
   initialState: {},
   reducers: {
-    answerKept: (answers, { payload }) => void (answers[payload.puzzleId] = payload.answer),
+    answerKept(answers, { payload: { puzzleId, answer } }) {
+      answers[puzzleId] = { ...answers[puzzleId], ...answer };
+    },
   },
   extraReducers: (builder) => builder.addCase(progressReset, () => ({})),
 });

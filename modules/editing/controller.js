@@ -1,5 +1,5 @@
 import { clamp, minus } from "../basics/index.js";
-import { fromScreen, toScreen } from "../drawing/index.js";
+import { fromScreen, isOnScreen, toScreen } from "../drawing/index.js";
 import { startDrag } from "./drags.js";
 import { handleAt, handlesOf, plainHandle } from "./handles.js";
 import { idsInBox, itemAt } from "./hitTest.js";
@@ -85,6 +85,7 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
     const { scheme, rays, snapping, onDragStart } = getProps();
     const dragBy = startDrag({ scheme, rays, selection, handle, snapping, zoom: getFrame().zoom });
     let last = {};
+    let isCarriedOff = false;
     onDragStart?.();
     function move(screenPoint) {
       const drag = dragBy(minus(worldPoint(screenPoint), start));
@@ -93,11 +94,12 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
       // While a snap holds the element still, there is nothing new to trace.
       if (step.changes !== last.changes) getProps().onDrag?.(drag.changes);
       last = step;
+      isCarriedOff = handle.type === "move" && !isOnScreen(getFrame(), screenPoint);
       show({ drag: { ...drag, from: toScreen(getFrame(), start), finger: screenPoint } });
     }
     const finish = (callback) => () => {
       show(null);
-      getProps()[callback]?.();
+      getProps()[callback]?.({ isCarriedOff });
     };
     return { move, end: finish("onDragEnd"), cancel: finish("onDragCancel") };
   }

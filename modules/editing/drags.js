@@ -58,7 +58,7 @@ function turnDrag({ items, handle, snapper, zoom }) {
     return {
       changes: turnItems(items, angleDeg - startDeg, pivot),
       handle: { ...handle, point },
-      snap: snap && { ...snap, guides: [[minus(pivot, spoke), plus(pivot, spoke)]] },
+      snap: snap && { guides: [[minus(pivot, spoke), plus(pivot, spoke)]], ...snap },
       readings: [{ value: angleDeg, unit: "deg" }],
     };
   };

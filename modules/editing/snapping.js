@@ -99,7 +99,7 @@ function snapTurn(angleDeg, pivot, arm, bench, zoom) {
   const reachDeg = Math.min(WIDEST_TURN_CATCH_DEG, REACH.turn / arm / RADIANS_PER_DEGREE);
   const stop = nearest(stops, (place) => Math.abs(place - angleDeg), reachDeg);
   if (stop === null) return { angleDeg: roundTurn(angleDeg, arm), snap: null };
-  return { angleDeg: wrapDeg(stop), snap: { key: `turn ${wrapDeg(stop)}`, guides: [] } };
+  return { angleDeg: wrapDeg(stop), snap: { key: `turn ${wrapDeg(stop)}` } };
 }
 
 function rounder(roundLength, roundAngle, caught) {

@@ -32,6 +32,7 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   multiSelect       taps add and remove, and a drag on the bare board selects a box
  *   onDrag            gets the changed `{elements, annotations}`, between onDragStart and either
  *                     onDragEnd or onDragCancel. Without it there are no handles.
+ *   onDragEnd         gets `{isCarriedOff}`: whether a move was let go outside the board
  *   handles           "all", or "move-turn", which also makes locked elements mere scenery
  *   snapping          true, false, or `{gridMm, angleStepDeg}` to keep to those steps
  *   onTap             gets `([x, y], zoom)`, and returns true to keep the tap from selecting
