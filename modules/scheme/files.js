@@ -31,10 +31,13 @@ export function serializeScheme(scheme) {
 
 const withoutReadouts = (key, value) => (key === "readout" ? undefined : value);
 
-/** Many schemes as one file, one to a line. They are too many to trace for their readouts. */
-export function serializeBackup(schemes) {
+/**
+ * Many schemes as one file, one to a line, with the app's other `records`. The schemes are too many
+ * to trace for their readouts.
+ */
+export function serializeBackup(schemes, records = {}) {
   const lines = schemes.map((scheme) => JSON.stringify(exported(scheme), withoutReadouts));
-  return `{"schemaVersion":${SCHEMA_VERSION},"schemes":[\n${lines.join(",\n")}\n]}\n`;
+  return `{"schemaVersion":${SCHEMA_VERSION},"records":${JSON.stringify(records)},"schemes":[\n${lines.join(",\n")}\n]}\n`;
 }
 
 /** Refuses a file by its size, so that a huge one need not be read. */
@@ -48,7 +51,8 @@ export function checkFileSize(bytes, { mayBeBackup = true } = {}) {
 
 function readBackup(data) {
   checkVersion(data);
-  if (data.schemes.length === 0) throw new SchemeError("This backup is empty.");
+  if (data.schemes.length + Object.keys(data.records ?? {}).length === 0)
+    throw new SchemeError("This backup is empty.");
   if (data.schemes.length > LIMITS.backupSchemes) {
     throw new SchemeError(`A backup holds at most ${LIMITS.backupSchemes} schemes.`);
   }
@@ -65,16 +69,16 @@ function readImport(text) {
   if (fragment) return { format: "link", results: [decodeFragment(fragment)] };
   const data = parseJson(text);
   if (Array.isArray(data?.schemes) && !data.elements) {
-    return { format: "backup", results: readBackup(data) };
+    return { format: "backup", results: readBackup(data), records: { ...data.records } };
   }
   return { format: "scheme", results: [readScheme(data)] };
 }
 
 /** `{format, schemes, skipped}` from whatever was picked or pasted: "scheme", "backup" or "link". */
 export function parseImport(text) {
-  const { format, results } = readImport(text);
+  const { results, ...found } = readImport(text);
   return {
-    format,
+    ...found,
     schemes: results.map(({ scheme }) => scheme),
     skipped: sumOf(results, ({ skipped }) => skipped),
   };

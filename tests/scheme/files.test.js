@@ -168,7 +168,7 @@ test("a backup gives back its schemes, and names the one that is wrong", () => {
   const backup = serializeBackup(schemes);
   assert.equal(JSON.parse(backup).schemaVersion, 1);
   assert.doesNotMatch(backup, /readout/);
-  assert.deepEqual(parseImport(backup), { format: "backup", schemes, skipped: 0 });
+  assert.deepEqual(parseImport(backup), { format: "backup", records: {}, schemes, skipped: 0 });
   refuses(backup.replace('"Second"', '""'), /^Scheme 2 of this backup: .*Name must not be empty/);
   assert.throws(() => parseScheme(backup), /is a backup/);
 });

@@ -27,8 +27,10 @@ test("version-1 storage opens whole, and is not rewritten", async (t) => {
   await app.hide();
 
   assertKeeps(app.schemes(), [SCHEME]);
-  for (const name of ["settings", "progress", "answers", "drafts"]) {
-    assertKeeps(app.getState()[name], JSON.parse(dump[`sundog:${name}`]), name);
+  const stored = (name) => JSON.parse(dump[`sundog:${name}`]);
+  assertKeeps(app.getState().settings, { ...stored("settings"), lastTab: "studio" });
+  for (const name of ["progress", "answers", "drafts"]) {
+    assertKeeps(app.getState()[name], stored(name), name);
   }
   assert.deepEqual(app.getState().storageProblems, []);
   assert.deepEqual(Object.fromEntries(disk.records), dump);
