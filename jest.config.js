@@ -7,6 +7,7 @@ const UNCOMPILED = [
   "standard-navigation",
   "@reduxjs",
   "@exodus",
+  "devalue",
   "immer",
   "react-redux",
 ];

@@ -32,6 +32,7 @@ export default function App({ services }) {
   const [{ store, persistor, watch }] = useState(() => createAppStore(services));
   useEffect(() => watch(), [watch]);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const ComputeHost = services.compute.Host;
   if (!fontsLoaded && !fontError) return null;
 
   return (
@@ -44,6 +45,7 @@ export default function App({ services }) {
                 <StatusBar style="light" />
                 <Navigator />
                 <LiveRegion />
+                {ComputeHost && <ComputeHost />}
               </MessagesProvider>
             </ThemeProvider>
           </SafeAreaProvider>

@@ -1,4 +1,5 @@
-// Bundles the viewer into one page: a file for the site, and a string for the app to host.
+// Bundles what runs outside the app's own thread, as strings for the app to host: the viewer's page,
+// which is also a file for the site, and the script that does heavy work.
 import { createHash } from "node:crypto";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 
@@ -8,15 +9,22 @@ import { COLORS } from "../app/theme.js";
 
 const SOURCE = "modules/viewer/page";
 
-const { outputFiles } = await build({
-  entryPoints: [`${SOURCE}/main.js`],
-  bundle: true,
-  minify: true,
-  format: "iife",
-  target: ["chrome90", "safari15"],
-  write: false,
-});
-const script = outputFiles[0].text;
+async function bundle(entryPoint) {
+  const { outputFiles } = await build({
+    entryPoints: [entryPoint],
+    bundle: true,
+    minify: true,
+    format: "iife",
+    target: ["chrome90", "safari15"],
+    write: false,
+  });
+  return outputFiles[0].text;
+}
+
+const writeAsModule = (name, text) =>
+  writeFile(`build/${name}.js`, `export default ${JSON.stringify(text)};\n`);
+
+const script = await bundle(`${SOURCE}/main.js`);
 
 const variables = Object.entries(COLORS).map(([name, color]) => `--${name}: ${color};`);
 const styles = `:root { ${variables.join("")} } ${await readFile(`${SOURCE}/page.css`, "utf8")}`;
@@ -28,6 +36,7 @@ const page = (await readFile(`${SOURCE}/page.html`, "utf8"))
   .replace("<script></script>", () => `<script>${script}</script>`);
 
 await mkdir("build", { recursive: true });
-await writeFile("build/viewerPage.js", `export default ${JSON.stringify(page)};\n`);
+await writeAsModule("viewerPage", page);
+await writeAsModule("computeScript", await bundle("modules/compute/thread.js"));
 // Expo serves public/ while developing, and copies it into the site.
 await writeFile("public/viewer.html", page);

@@ -13,6 +13,7 @@ import { createPhoneServices } from "./phone/index.js";
  *   lifecycle  windowId (kept through a reload), openWindowIds(), onVisibilityChange, guardExit()
  *   device     hasMouse; sitePath, which is null on a phone
  *   viewer     Host, the component that runs the 3D page; loadPage() → its HTML
+ *   compute    run(name, input, {signal, onProgress}); on phones also Host, which the app renders
  *   haptics    tick(), thud(), success(), failure()
  *   keyboard   isTyping(), onKey(combo, {isTyping})
  * Beside them are newId(), and nextRelease: a promise of `{install}`, or of null.

@@ -41,7 +41,7 @@ export { aberrationPlot, sweepPlot } from "./plots/curves.js";
 export { polarizationPlot } from "./plots/polarization.js";
 export { profilePlot, spectrumPlot } from "./plots/profile.js";
 export { FAINTEST_LEVEL, levelsOf } from "./rays/exposure.js";
-export { draftBudget, paintRays, PICTURE_BUDGET, rayShapes } from "./rays/index.js";
+export { draftBudget, paintRays, PICTURE_BUDGET, rayShapes, traceAndPaint } from "./rays/index.js";
 export { truncationShapes } from "./rays/truncation.js";
 export { nameWavelengths, wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
 export { boxesOverlap, circle, polygon, polyline, polylines, text, textBox } from "./shapes.js";

@@ -1,5 +1,5 @@
 import { headingDeg, roundToDecimals, sumOf } from "../basics/index.js";
-import { ENDED, traceRays } from "../engine/index.js";
+import { ENDED, traceInSlices } from "../engine/index.js";
 import { findProblem, sendsBundle, takesReadings } from "../scheme/index.js";
 import { findBundles, waistOf } from "./bundles.js";
 import { firstSource } from "./foci.js";
@@ -10,12 +10,13 @@ import { across, along, axisOf, pointOn } from "./axes.js";
 const STRAY_BELOW = 0.2;
 const FACING_ABOVE = Math.SQRT1_2;
 const DECIMALS = 4;
+const SEGMENTS_PER_SLICE = 64;
 
-function lastWaist(elements, source) {
+function* lastWaist(elements, source) {
   const optics = elements
     .filter((element) => element.kind !== "source" && !takesReadings(element))
     .map((element) => ({ ...element, props: { ...element.props, coated: true } }));
-  const rays = traceRays([source, ...optics]);
+  const rays = yield* traceInSlices([source, ...optics], SEGMENTS_PER_SLICE);
   const foci = findBundles(rays, () => true).flatMap(({ parent, segments }) => {
     const waist = parent && waistOf(rays, segments);
     const runsOn = segments.every((i) => rays.ended[i] === ENDED.ESCAPED);
@@ -35,12 +36,12 @@ function focalPoint(elements) {
 /**
  * A screen or detector moved to where the first source's light makes its smallest spot, or null if
  * that light has no real focus. It slides along its own axis if that catches the light, and is
- * otherwise set square across the beam.
+ * otherwise set square across the beam. It yields as it works.
  */
-export function atBestFocus(elements, screen) {
+export function* findBestFocus(elements, screen) {
   const source = firstSource(elements);
   if (!source) return null;
-  const focus = sendsBundle(source) ? lastWaist(elements, source) : focalPoint(elements);
+  const focus = sendsBundle(source) ? yield* lastWaist(elements, source) : focalPoint(elements);
   if (!focus) return null;
 
   const own = axisOf(screen);

@@ -3,7 +3,7 @@
 
 export { annotationReading } from "./annotations.js";
 export { footOn, pointOn } from "./axes.js";
-export { atBestFocus } from "./bestFocus.js";
+export { findBestFocus } from "./bestFocus.js";
 export { lightBudget } from "./budget.js";
 export { findFoci } from "./foci.js";
 export {

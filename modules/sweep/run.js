@@ -1,7 +1,7 @@
 import { roundToDigits } from "../basics/index.js";
 import { traceInSlices } from "../engine/index.js";
 
-const SEGMENTS_PER_SLICE = 1000;
+const SEGMENTS_PER_SLICE = 64;
 const STRIDES = [20, 10, 5, 1];
 
 export const rounded = (value) => roundToDigits(value, 12);
@@ -32,7 +32,7 @@ function* pointAt(value, elements, plan) {
  * read. It yields often, so that it can be run in slices and dropped at any time.
  *
  * It goes over the range in ever finer passes, so that a slow sweep shows its whole shape early:
- * `onProgress` gets the part that is done, and the points as of the last pass.
+ * `onProgress` gets the `part` that is done, and the `outline`: the points as of the last pass.
  */
 export function* sweep(elements, plan, onProgress) {
   const values = valuesOf(plan);
@@ -44,7 +44,7 @@ export function* sweep(elements, plan, onProgress) {
       if (points[i] || (i % stride !== 0 && i < values.length - 1)) continue;
       points[i] = yield* pointAt(values[i], elements, plan);
       done++;
-      onProgress?.(done / values.length, outline);
+      onProgress?.({ part: done / values.length, outline });
       yield;
     }
     outline = points.filter(Boolean);

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { sumOf } from "../../modules/basics/index.js";
+import { runToEnd, sumOf } from "../../modules/basics/index.js";
 import {
-  atBestFocus,
+  findBestFocus,
   describePolarization,
   lightBudget,
   profileOf,
@@ -32,7 +32,7 @@ function profileOn(elements, options) {
 
 function focused(...elements) {
   const whole = elements.map(withDefaults);
-  return atBestFocus(whole, whole.at(-1));
+  return runToEnd(findBestFocus(whole, whole.at(-1)));
 }
 
 test("an even beam has an even profile, with its centroid and RMS size", () => {

@@ -53,7 +53,7 @@ const malus = (fields) => [laser(linear(0)), analyzer(fields), detector("=1+1", 
 
 test("a detector behind a turning polarizer follows Malus's law, down to the cut-off", () => {
   const progress = [];
-  const result = run(malus(), over("analyzer", "Axis"), (part) => progress.push(part));
+  const result = run(malus(), over("analyzer", "Axis"), ({ part }) => progress.push(part));
   assertCurve(result, (axisDeg) => {
     const passed = Math.cos(radians(axisDeg)) ** 2;
     return passed < TRACE_LIMITS.cutOff ? 0 : passed;

@@ -1,9 +1,11 @@
+import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 
-import { atBestFocus } from "../../../modules/instruments/index.js";
 import { elementName, withDefaults } from "../../../modules/scheme/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
+import { useJob } from "../../hooks/compute/useJob.js";
 import { itemsAdded, itemsChanged, limitProblem, selected } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
 import useStyles from "./tools.styles.js";
@@ -14,6 +16,9 @@ export default function BestFocusButton({ scheme, target }) {
   const dispatch = useDispatch();
   const { notify, warn } = useMessages();
   const { newId } = useServices();
+  const { start, cancel, isRunning } = useJob("bestFocus");
+  // An edit made meanwhile may have moved the focus.
+  useEffect(() => cancel, [cancel, scheme.elements]);
 
   function problemWith(moved) {
     if (!moved)
@@ -24,11 +29,9 @@ export default function BestFocusButton({ scheme, target }) {
     );
   }
 
-  function focus() {
-    const moved = atBestFocus(
-      scheme.elements,
-      target ?? withDefaults({ id: newId(), kind: "screen" }),
-    );
+  async function focus() {
+    const screen = target ?? withDefaults({ id: newId(), kind: "screen" });
+    const moved = await start({ elements: scheme.elements, screen });
     const problem = problemWith(moved);
     if (problem) return void warn(problem);
     dispatch((target ? itemsChanged : itemsAdded)({ elements: [moved] }));
@@ -36,6 +39,9 @@ export default function BestFocusButton({ scheme, target }) {
     notify("At best focus");
   }
 
+  if (isRunning) {
+    return <Button compact disabled label={t("measure:findingFocus")} style={styles.grow} />;
+  }
   const label = target ? `Move ${target.kind} to best focus` : "Add a screen at best focus";
   return <Button compact icon="scan-outline" label={label} style={styles.grow} onPress={focus} />;
 }

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { extremesOf, planSweep, sweep } from "../../../modules/sweep/index.js";
-import { runInSlices } from "../../utils/runInSlices.js";
+import { extremesOf, planSweep } from "../../../modules/sweep/index.js";
+import { useJob } from "../../hooks/compute/useJob.js";
 import Button from "../Button.jsx";
 import Text from "../Text.jsx";
 import SweepCurve from "./SweepCurve.jsx";
@@ -10,25 +10,21 @@ import useStyles from "./SweepProgress.styles.js";
 import ToolBody from "./ToolBody.jsx";
 
 /**
- * Sweeps the elements as they were when it appeared, between touches, for as long as it is shown.
+ * Sweeps the elements as they were when it appeared, for as long as it is shown.
  * `onStop` gets `{elements, plan, points}`, or null on Cancel.
  */
 export default function SweepProgress({ choices, onStop, ...props }) {
   const styles = useStyles();
   const [elements] = useState(props.elements);
-  const [percent, setPercent] = useState(0);
-  const [outline, setOutline] = useState([]);
+  const { start, progress: { part = 0, outline = [] } = {} } = useJob("sweep");
+  const percent = Math.floor(100 * part);
   // A number that was still being typed arrives in `choices` just after the start.
   const plan = useMemo(() => planSweep(elements, choices), [elements, choices]);
 
   const finish = useEffectEvent((points) => onStop({ elements, plan, points }));
   useEffect(() => {
-    const steps = sweep(elements, plan, (part, points) => {
-      setPercent(Math.floor(100 * part));
-      setOutline(points);
-    });
-    return runInSlices(steps, (points) => finish(points));
-  }, [elements, plan]);
+    start({ elements, choices }).then((points) => finish(points));
+  }, [start, elements, choices]);
 
   const hasCurve = plan.from !== plan.to && extremesOf(outline) !== null;
   return (

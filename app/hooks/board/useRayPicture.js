@@ -1,30 +1,32 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 
-import { paintRays, rayShapes } from "../../../modules/drawing/index.js";
+import { rayShapes } from "../../../modules/drawing/index.js";
 import { MOTION } from "../../theme.js";
-import { runInSlices } from "../../utils/runInSlices.js";
+import { useComputed } from "../compute/useComputed.js";
 
 /**
  * The rays as `{shapes, frame}`. A light trace, or the draft of a heavy one, is drawn at once. The
- * full picture of a heavy one is drawn in slices once nothing `isHeld`, so its `frame` may lag; it
+ * full picture of a heavy one is computed once nothing `isHeld`, so its `frame` may lag; it
  * carries the `sketch` that it took over from.
  */
 export function useRayPicture({ overlays }, rays, frame, isHeld) {
-  const [fine, setFine] = useState(null);
-  const isFine = fine !== null && fine.rays === rays && fine.overlays === overlays;
+  const wanted = useMemo(
+    () => (rays?.draft ? { elements: rays.elements, count: rays.count, overlays, frame } : null),
+    [rays, overlays, frame],
+  );
+  const { value: shapes, input } = useComputed("rayShapes", isHeld ? null : wanted, {
+    restMs: MOTION.pictureRestMs,
+  });
+  const isFine =
+    Boolean(wanted) && input?.elements === rays.elements && input.overlays === overlays;
   const sketched = rays?.draft ?? rays;
+  const shown = isFine ? input.frame : frame;
 
-  const sketch = useMemo(() => {
-    if (isFine) return null;
-    return { frame, shapes: sketched ? rayShapes({ overlays }, sketched, frame) : [] };
-  }, [isFine, overlays, sketched, frame]);
-
-  const isCurrent = isFine && fine.frame === frame;
-  useEffect(() => {
-    if (!rays?.draft || isHeld || isCurrent) return undefined;
-    const finish = (shapes) => setFine({ rays, overlays, frame, shapes, sketch });
-    return runInSlices(paintRays({ overlays }, rays, frame), finish, MOTION.pictureRestMs);
-  }, [overlays, rays, frame, isHeld, isCurrent, sketch]);
-
-  return isFine ? fine : sketch;
+  return useMemo(() => {
+    const sketch = {
+      frame: shown,
+      shapes: sketched ? rayShapes({ overlays }, sketched, shown) : [],
+    };
+    return isFine ? { rays, frame: shown, shapes, sketch } : sketch;
+  }, [isFine, overlays, rays, shapes, shown, sketched]);
 }

@@ -1,18 +1,16 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { Platform } from "react-native";
 
 import { draftBudget } from "../../../modules/drawing/index.js";
-import { traceInSlices, traceRays } from "../../../modules/engine/index.js";
+import { traceRays } from "../../../modules/engine/index.js";
 import { MOTION } from "../../theme.js";
-import { runInSlices } from "../../utils/runInSlices.js";
+import { useComputed } from "../compute/useComputed.js";
 
 const DEVICE = Platform.OS === "web" ? "browser" : "phone";
-const SEGMENTS_PER_STEP = 500;
 
 function traceAtOnce(elements) {
   const rays = traceRays(elements, { budget: draftBudget(elements, DEVICE) });
-  const isDraft = rays.pruned || rays.thinned;
-  return { rays: isDraft ? { ...rays, isDraft } : rays, settled: !isDraft };
+  return rays.pruned || rays.thinned ? { ...rays, isDraft: true } : rays;
 }
 
 /**
@@ -21,17 +19,18 @@ function traceAtOnce(elements) {
  * board shows until it has drawn the rest.
  */
 export function useTrace(elements, isHeld = false) {
-  const first = useMemo(() => traceAtOnce(elements), [elements]);
-  const [refined, setRefined] = useState(null);
-  const isRefined = refined?.rays.draft === first.rays;
+  const draft = useMemo(() => traceAtOnce(elements), [elements]);
+  const input = useMemo(() => (draft.isDraft ? { elements } : null), [draft, elements]);
+  // A finger often pauses, and a full trace that arrived then would only delay its next move.
+  const restMs = isHeld ? MOTION.readingRestMs : MOTION.sceneRestMs;
+  const { value, isFinal } = useComputed("trace", input, { restMs });
+  const full = isFinal ? value : null;
 
-  useEffect(() => {
-    if (first.settled || isRefined) return undefined;
-    const finish = (rays) => setRefined({ rays: { ...rays, draft: first.rays }, settled: true });
-    // A finger often pauses, and a full trace begun then would only delay its next move.
-    const restMs = isHeld ? MOTION.readingRestMs : MOTION.sceneRestMs;
-    return runInSlices(traceInSlices(elements, SEGMENTS_PER_STEP), finish, restMs);
-  }, [elements, first, isHeld, isRefined]);
-
-  return isRefined ? refined : first;
+  return useMemo(
+    () =>
+      full
+        ? { rays: { ...full, elements, draft }, settled: true }
+        : { rays: draft, settled: !draft.isDraft },
+    [draft, elements, full],
+  );
 }

@@ -1,6 +1,7 @@
 import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
+import { createWorkerCompute } from "./compute.js";
 import { files } from "./files.js";
 import { haptics } from "./haptics.js";
 import { keyboard } from "./keyboard.js";
@@ -24,6 +25,7 @@ export function createBrowserServices() {
     links: createLinks(),
     lifecycle: createLifecycle(),
     viewer: { Host: ViewerHost, loadPage: loadViewerPage },
+    compute: createWorkerCompute(),
     haptics,
     keyboard,
     newId,

@@ -1,6 +1,7 @@
 import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
+import { createWebViewCompute } from "./compute.jsx";
 import { files } from "./files.js";
 import { haptics } from "./haptics.js";
 import { keyboard } from "./keyboard.js";
@@ -20,6 +21,7 @@ export function createPhoneServices() {
     links: createLinks(),
     lifecycle: createLifecycle(),
     viewer: { Host: ViewerHost, loadPage: loadViewerPage },
+    compute: createWebViewCompute(),
     haptics,
     keyboard,
     newId,

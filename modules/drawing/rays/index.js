@@ -22,6 +22,7 @@ export const draftBudget = (elements, device) =>
 export const PICTURE_BUDGET = 24_000;
 
 const SLICE = 500;
+const TRACED_SLICE = 64;
 
 function* inSlices(count, work) {
   for (let from = 0; from < count; from += SLICE) {
@@ -38,7 +39,7 @@ function* expose(trace, brightness) {
   if (known?.brightness === brightness) return known;
   let rays = known?.rays ?? trace;
   if (rays.count > PICTURE_BUDGET) {
-    rays = yield* traceInSlices(rays.elements, SLICE, { budget: PICTURE_BUDGET });
+    rays = yield* traceInSlices(rays.elements, TRACED_SLICE, { budget: PICTURE_BUDGET });
   }
   const levels = levelsOf(rays, brightness);
   const bundles = createBundles(rays, levels);
@@ -56,6 +57,13 @@ export function* paintRays({ overlays }, trace, frame) {
   yield* inSlices(exposure.leaders.length, createBrush(exposure, frame, strokes.add));
   while (!strokes.paintLines(SLICE)) yield;
   return batches.shapes();
+}
+
+/** The same from the elements alone, whose full trace is known to have `count` segments. */
+export function* traceAndPaint({ elements, count, overlays, frame }) {
+  const budget = count > PICTURE_BUDGET ? PICTURE_BUDGET : Infinity;
+  const rays = yield* traceInSlices(elements, TRACED_SLICE, { budget });
+  return yield* paintRays({ overlays }, rays, frame);
 }
 
 /** The rays of a trace as a few paths. */

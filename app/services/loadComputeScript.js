@@ -1,0 +1,2 @@
+/** The program of the thread that does heavy work, as text. It is fetched with the first job. */
+export const loadComputeScript = async () => (await import("../../build/computeScript.js")).default;

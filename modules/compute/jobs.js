@@ -1,0 +1,17 @@
+import { traceAndPaint } from "../drawing/index.js";
+import { traceInSlices } from "../engine/index.js";
+import { findBestFocus } from "../instruments/index.js";
+import { planSweep, sweep } from "../sweep/index.js";
+
+const SEGMENTS_PER_SLICE = 64;
+
+/**
+ * Each job is `(input, report) => generator`. The generator yields every few milliseconds and
+ * returns the result; `report(progress)` may be called at any rate. All three are plain data.
+ */
+export const JOBS = {
+  trace: ({ elements }) => traceInSlices(elements, SEGMENTS_PER_SLICE),
+  rayShapes: traceAndPaint,
+  sweep: ({ elements, choices }, report) => sweep(elements, planSweep(elements, choices), report),
+  bestFocus: ({ elements, screen }) => findBestFocus(elements, screen),
+};
