@@ -11,9 +11,12 @@ import { Provider as StoreProvider } from "react-redux";
 import { PersistGate } from "redux-persist/integration/react";
 
 import LiveRegion from "./components/LiveRegion.jsx";
+import SecondTapCover from "./components/SecondTapCover.jsx";
 import { MessagesProvider } from "./context/MessagesContext.jsx";
 import { ServicesContext } from "./context/ServicesContext.js";
+import { TapsProvider } from "./context/TapsContext.jsx";
 import { ThemeProvider } from "./context/ThemeContext.jsx";
+import { TypingProvider } from "./context/TypingContext.jsx";
 import Navigator from "./navigation/Navigator.jsx";
 import { createAppStore } from "./store/index.js";
 import { FONTS } from "./theme.js";
@@ -43,7 +46,12 @@ export default function App({ services }) {
             <ThemeProvider>
               <MessagesProvider>
                 <StatusBar style="light" />
-                <Navigator />
+                <TapsProvider>
+                  <TypingProvider>
+                    <Navigator />
+                  </TypingProvider>
+                  <SecondTapCover />
+                </TapsProvider>
                 <LiveRegion />
                 {ComputeHost && <ComputeHost />}
               </MessagesProvider>

@@ -36,6 +36,9 @@ export const MOTION = {
   readingRestMs: 700,
 };
 
+/** How far, in points, the second tap of a double tap may land from the first. */
+export const DOUBLE_TAP_REACH = 28;
+
 const RADII = {
   dial: 8,
   input: 10,

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import useStyles from "./Banner.styles.js";
+import useStyles from "./messages.styles.js";
 import Button from "./Button.jsx";
 import Icon from "./Icon.jsx";
 import IconButton from "./IconButton.jsx";
@@ -18,7 +18,7 @@ export default function Banner({ kind, text, action, onDismiss, style }) {
   return (
     <View role={role} style={[styles.banner, styles[kind], style]}>
       <Icon name={icon} tone={tone} small />
-      <Text variant="detail" style={styles.text}>
+      <Text variant="detail" style={styles.bannerText}>
         {text}
       </Text>
       {action && <Button compact kind="quiet" {...action} />}

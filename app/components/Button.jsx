@@ -1,4 +1,4 @@
-import useStyles from "./Button.styles.js";
+import useStyles from "./controls.styles.js";
 import Icon from "./Icon.jsx";
 import Text from "./Text.jsx";
 import Touchable from "./Touchable.jsx";

@@ -1,4 +1,4 @@
-import useStyles from "./Card.styles.js";
+import useStyles from "./layout.styles.js";
 import Touchable from "./Touchable.jsx";
 
 /** The 4:3 picture that fits inside the border of a card of this width. */

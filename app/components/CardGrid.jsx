@@ -4,7 +4,7 @@ import { FlatList, useWindowDimensions, View } from "react-native";
 
 import { useTheme } from "../context/ThemeContext.jsx";
 import { fitColumns, inGroupsOf } from "../utils/grid.js";
-import useStyles from "./CardGrid.styles.js";
+import useStyles from "./layout.styles.js";
 import SectionLabel from "./SectionLabel.jsx";
 
 /**
@@ -31,8 +31,8 @@ export default function CardGrid({ sections, renderCard, header, empty, rewindOn
 
   const renderRow = ({ item }) => (
     <View style={styles.gutter}>
-      {item.heading && <SectionLabel style={styles.heading}>{item.heading}</SectionLabel>}
-      <View style={styles.row}>{item.cards.map((card) => renderCard(card, cellWidth))}</View>
+      {item.heading && <SectionLabel style={styles.gridHeading}>{item.heading}</SectionLabel>}
+      <View style={styles.gridRow}>{item.cards.map((card) => renderCard(card, cellWidth))}</View>
     </View>
   );
 
@@ -51,7 +51,7 @@ export default function CardGrid({ sections, renderCard, header, empty, rewindOn
           maxToRenderPerBatch={1}
           windowSize={9}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={styles.gridContent}
           ListHeaderComponent={header}
           ListEmptyComponent={<View>{empty}</View>}
         />

@@ -1,4 +1,4 @@
-import useStyles from "./Chip.styles.js";
+import useStyles from "./controls.styles.js";
 import Text from "./Text.jsx";
 import Touchable from "./Touchable.jsx";
 

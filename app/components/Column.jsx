@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 
-import useStyles from "./Column.styles.js";
+import useStyles from "./layout.styles.js";
 
 /** Scrolling content, kept to a width that is easy to read. */
 export default function Column({ children }) {

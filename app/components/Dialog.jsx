@@ -1,7 +1,7 @@
 import { ScrollView, View } from "react-native";
 
 import Button from "./Button.jsx";
-import useStyles from "./Dialog.styles.js";
+import useStyles from "./overlays.styles.js";
 import Overlay from "./Overlay.jsx";
 import Text from "./Text.jsx";
 
@@ -10,12 +10,12 @@ export default function Dialog({ title, message, choices, answer }) {
   const styles = useStyles();
   return (
     <Overlay label={title} onClose={() => answer(null)} style={styles.dialog}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.dialogContent}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>
         {message ? <Text tone="muted">{message}</Text> : null}
-        <View style={styles.actions}>
+        <View style={styles.dialogActions}>
           {choices.map(({ value, ...button }) => (
             <Button key={button.label} onPress={() => answer(value)} {...button} />
           ))}

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import useStyles from "./EmptyState.styles.js";
+import useStyles from "./messages.styles.js";
 import Icon from "./Icon.jsx";
 import Text from "./Text.jsx";
 

@@ -1,5 +1,5 @@
 import Icon from "./Icon.jsx";
-import useStyles from "./IconButton.styles.js";
+import useStyles from "./controls.styles.js";
 import Touchable from "./Touchable.jsx";
 
 /** Pass `active` only for a toggle. `filled` gives it a solid tile, for use over the board. */
@@ -10,7 +10,7 @@ export default function IconButton({ label, icon, tone, active, filled, style, .
       aria-label={label}
       role={active === undefined ? "button" : "switch"}
       aria-checked={active}
-      style={[styles.button, active && styles.active, filled && styles.filled, style]}
+      style={[styles.iconButton, active && styles.selected, filled && styles.filled, style]}
       {...rest}
     >
       <Icon name={icon} tone={active ? "accent" : tone} />

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 import { useAnnouncement } from "../context/MessagesContext.jsx";
-import useStyles from "./LiveRegion.styles.js";
+import useStyles from "./messages.styles.js";
 import Text from "./Text.jsx";
 
 /** Browsers have no call that announces text; screen readers watch this region instead. */

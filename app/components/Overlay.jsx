@@ -1,10 +1,11 @@
-import { createContext, useContext } from "react";
+import { createContext, useContext, useState } from "react";
 import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import DoubleTapGuard from "./DoubleTapGuard.jsx";
-import useStyles from "./Overlay.styles.js";
+import { useTaps } from "../context/TapsContext.jsx";
+import useStyles from "./overlays.styles.js";
+import SecondTapCover from "./SecondTapCover.jsx";
 
 const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
 
@@ -12,11 +13,16 @@ const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
 // for good. So there, an overlay above another is drawn in the same modal.
 const SharesModal = createContext(false);
 
+/** False until a modal shows, since Android raises no keyboard for a field focused before then. */
+export const KeyboardReady = createContext(true);
+
 /** A panel over a dimmed page, closed by Escape, Back or a tap outside. Another may lie `above`. */
 export default function Overlay({ label, docked, above, onClose, style, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isInstant = useReducedMotion();
+  const taps = useTaps();
+  const [hasWindow, setHasWindow] = useState(Platform.OS !== "android");
   const sharesModal = useContext(SharesModal);
 
   const layer = (
@@ -28,8 +34,12 @@ export default function Overlay({ label, docked, above, onClose, style, children
         >
           {children}
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-        <DoubleTapGuard />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => taps.accept(event) && onClose()}
+          style={styles.outside}
+        />
       </View>
     </KeyboardAvoidingView>
   );
@@ -50,9 +60,11 @@ export default function Overlay({ label, docked, above, onClose, style, children
       animationType={isInstant ? "none" : "fade"}
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
+      onShow={() => setHasWindow(true)}
     >
-      {layer}
+      <KeyboardReady value={hasWindow}>{layer}</KeyboardReady>
       <SharesModal value={Platform.OS === "ios"}>{above}</SharesModal>
+      <SecondTapCover />
     </Modal>
   );
 }

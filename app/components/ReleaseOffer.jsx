@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useServices } from "../context/ServicesContext.js";
 import Banner from "./Banner.jsx";
-import useStyles from "./ReleaseOffer.styles.js";
+import useStyles from "./messages.styles.js";
 
 /** Offers a downloaded release. Only the tabs show it, so that it never interrupts work. */
 export default function ReleaseOffer() {

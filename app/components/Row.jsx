@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import Icon from "./Icon.jsx";
-import useStyles from "./Row.styles.js";
+import useStyles from "./layout.styles.js";
 import Text from "./Text.jsx";
 import Touchable from "./Touchable.jsx";
 
@@ -11,9 +11,9 @@ export default function Row({ icon, title, detail, tone, trailing, children, ...
   const Container = press.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...press}>
-      <View style={styles.line}>
+      <View style={styles.rowLine}>
         {icon && <Icon name={icon} tone={tone ?? "muted"} />}
-        <View style={styles.words}>
+        <View style={styles.rowWords}>
           <Text variant="strong" tone={tone}>
             {title}
           </Text>

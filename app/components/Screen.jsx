@@ -2,7 +2,7 @@ import { KeyboardAvoidingView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { useTheme } from "../context/ThemeContext.jsx";
-import useStyles from "./Screen.styles.js";
+import useStyles from "./layout.styles.js";
 
 const EDGES = ["top", "right", "bottom", "left"];
 

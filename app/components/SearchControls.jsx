@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import IconButton from "./IconButton.jsx";
-import useStyles from "./SearchControls.styles.js";
+import useStyles from "./controls.styles.js";
 import Segmented from "./Segmented.jsx";
 import TextField from "./TextField.jsx";
 
@@ -12,7 +12,7 @@ export default function SearchControls({ label, query, onSearch, orders, order, 
     <IconButton label="Clear search" icon="close" tone="muted" onPress={() => onSearch("")} />
   );
   return (
-    <View style={styles.controls}>
+    <View style={styles.searchControls}>
       <TextField
         hideLabel
         label={label}

@@ -1,18 +1,16 @@
 import { Children } from "react";
 import { View } from "react-native";
 
-import useCardStyles from "./Card.styles.js";
-import useStyles from "./Section.styles.js";
+import useStyles from "./layout.styles.js";
 import SectionLabel from "./SectionLabel.jsx";
 
 /** A grouped card, with a hairline between its children and an optional label above. */
 export default function Section({ title, style, children }) {
   const styles = useStyles();
-  const { card } = useCardStyles();
   return (
     <View style={[styles.section, style]}>
       {title && <SectionLabel>{title}</SectionLabel>}
-      <View style={card}>
+      <View style={styles.card}>
         {Children.toArray(children).map((child, i) => (
           <View key={child.key} style={i > 0 && styles.divided}>
             {child}

@@ -1,4 +1,4 @@
-import useStyles from "./SectionLabel.styles.js";
+import useStyles from "./layout.styles.js";
 import Text from "./Text.jsx";
 
 export default function SectionLabel({ style, children }) {
@@ -9,7 +9,7 @@ export default function SectionLabel({ style, children }) {
       aria-level={2}
       variant="caption"
       tone="faint"
-      style={[styles.label, style]}
+      style={[styles.sectionLabel, style]}
     >
       {children}
     </Text>

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
 import { ScrollView } from "react-native";
 
 import { useShownMessages } from "../context/MessagesContext.jsx";
@@ -5,25 +7,38 @@ import { useTheme } from "../context/ThemeContext.jsx";
 import Dialog from "./Dialog.jsx";
 import IconButton from "./IconButton.jsx";
 import Overlay from "./Overlay.jsx";
-import useStyles from "./Sheet.styles.js";
+import useStyles from "./overlays.styles.js";
 import TitleBar from "./TitleBar.jsx";
+
+/** A sheet would otherwise stay over the screen that a link or the browser's Back brings. */
+function useCloseWithScreen(onClose) {
+  const navigation = useNavigation();
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const stops = ["blur", "beforeRemove"].map((event) =>
+      navigation.addListener(event, () => close()),
+    );
+    return () => stops.forEach((stop) => stop());
+  }, [navigation]);
+}
 
 function OpenSheet({ title, onClose, children }) {
   const styles = useStyles();
   const { wide } = useTheme();
   const { notice, problems, question } = useShownMessages(true);
+  useCloseWithScreen(onClose);
   return (
     <Overlay
       label={title}
       docked={!wide}
       above={question && <Dialog {...question} />}
       onClose={onClose}
-      style={wide ? styles.centred : styles.docked}
+      style={wide ? styles.centredSheet : styles.dockedSheet}
     >
       <TitleBar title={title} notice={notice} problems={problems}>
         <IconButton label="Close" icon="close" tone="muted" onPress={onClose} />
       </TitleBar>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheetContent}>
         {children}
       </ScrollView>
     </Overlay>

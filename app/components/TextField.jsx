@@ -1,9 +1,10 @@
-import { useEffect, useState } from "react";
+import { useContext, useEffect, useRef, useState } from "react";
 import { Keyboard, Platform, TextInput, View } from "react-native";
 
 import { useTheme } from "../context/ThemeContext.jsx";
 import AlertText from "./AlertText.jsx";
 import Icon from "./Icon.jsx";
+import { KeyboardReady } from "./Overlay.jsx";
 import Text, { MAX_SYSTEM_SCALE } from "./Text.jsx";
 import useStyles from "./TextField.styles.js";
 
@@ -12,6 +13,7 @@ export default function TextField({
   label,
   hideLabel,
   error,
+  autoFocus,
   icon,
   trailing,
   style,
@@ -23,6 +25,11 @@ export default function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
+  const takesFocus = useContext(KeyboardReady) && autoFocus;
+  const field = useRef(null);
+  useEffect(() => {
+    if (takesFocus) field.current.focus();
+  }, [takesFocus]);
 
   // Android's Back closes the keyboard but leaves the focus, so what was typed would not count.
   useEffect(() => {
@@ -41,6 +48,8 @@ export default function TextField({
       <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
         {icon && <Icon name={icon} tone="faint" small style={styles.icon} />}
         <TextInput
+          ref={field}
+          autoFocus={takesFocus}
           aria-label={label}
           aria-invalid={Boolean(error)}
           keyboardAppearance="dark"

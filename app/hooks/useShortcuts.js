@@ -2,9 +2,11 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 
 import { useServices } from "../context/ServicesContext.js";
+import { useAfterTyping } from "../context/TypingContext.jsx";
 import { useLatest } from "./useLatest.js";
 
-const WHILE_TYPING = ["mod+s"];
+// A browser's own undo would change the text of a field and leave its value.
+const WHILE_TYPING = ["mod+s", "mod+z", "mod+shift+z", "mod+y"];
 const ARROWS = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, 1], ArrowDown: [0, -1] };
 
 /** Shortcuts that call `move([dx, dy])`, from steps by modifier, as in `{"": 1, "shift+": 10}`. */
@@ -22,16 +24,16 @@ export const arrowShortcuts = (steps, move) =>
 export function useShortcuts(shortcuts) {
   const { keyboard } = useServices();
   const getShortcuts = useLatest(shortcuts);
+  const run = useAfterTyping((combo) => shortcuts[combo]?.());
   useFocusEffect(
     useCallback(
       () =>
         keyboard.onKey((combo, { isTyping }) => {
-          const run = getShortcuts()[combo];
-          if (!run || (isTyping && !WHILE_TYPING.includes(combo))) return false;
-          run();
+          if (!getShortcuts()[combo] || (isTyping && !WHILE_TYPING.includes(combo))) return false;
+          run(combo);
           return true;
         }),
-      [keyboard, getShortcuts],
+      [keyboard, getShortcuts, run],
     ),
   );
 }

@@ -1,3 +1,4 @@
+import { Fragment } from "react";
 import { useSelector } from "react-redux";
 
 import EditorBar from "../components/editor/EditorBar.jsx";
@@ -12,8 +13,12 @@ export default function EditorScreen() {
   return (
     <Screen>
       <DraftGuard />
-      {isOpen && <EditorBar />}
-      {isOpen && <Workspace key={openings} />}
+      {isOpen && (
+        <Fragment key={openings}>
+          <EditorBar />
+          <Workspace />
+        </Fragment>
+      )}
     </Screen>
   );
 }

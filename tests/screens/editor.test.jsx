@@ -1,31 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from "react-native";
 
-import { dragOnBoard, layOutBoard, tapBoard } from "./support/board.js";
-import { renderApp } from "./support/renderApp.jsx";
-
-const button = (name) => screen.getByRole("button", { name });
-const press = (name) => fireEvent.press(button(name));
-
-async function build(...presets) {
-  const haptics = { tick: jest.fn(), thud: jest.fn(), success: jest.fn(), failure: jest.fn() };
-  await renderApp({ haptics });
-  fireEvent.press(screen.getByRole("tab", { name: "Studio" }));
-  fireEvent.press((await screen.findAllByRole("button", { name: "New scheme" }))[0]);
-  await layOutBoard();
-  for (const [kind, preset] of presets) {
-    press("Add element");
-    fireEvent.press(screen.getByRole("tab", { name: kind }));
-    press(`Add ${preset}`);
-  }
-  return { haptics };
-}
-
-function setField(label, text) {
-  press(new RegExp(`^${label}:`));
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  fireEvent(screen.getByLabelText(label), "submitEditing");
-}
+import { dragOnBoard, tapBoard } from "./support/board.js";
+import { build, button, press, setField } from "./support/editor.js";
 
 test("crossed polarizers darken the detector, until one is dragged out of the beam", async () => {
   await build(

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Keyboard } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { canShowIn3D } from "../../../modules/viewer/index.js";
@@ -26,20 +25,6 @@ import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./EditorBar.styles.js";
 
-/** Takes the focus from a field, so that what was typed into it counts before `then` runs. */
-const afterTyping = (then) => () => {
-  if (Keyboard.isVisible()) {
-    const hiding = Keyboard.addListener("keyboardDidHide", () => {
-      hiding.remove();
-      then();
-    });
-    Keyboard.dismiss();
-  } else {
-    Keyboard.dismiss();
-    then();
-  }
-};
-
 export default function EditorBar() {
   const styles = useStyles();
   const { wide } = useTheme();
@@ -53,7 +38,7 @@ export default function EditorBar() {
   const has3D = useSelector((state) => canShowIn3D(selectScheme(state)));
   const shared = useSelector((state) => open === "share" && selectScheme(state));
 
-  const save = afterTyping(useSaveScheme());
+  const save = useSaveScheme();
   const undo = () => dispatch(undone());
   const redo = () => dispatch(redone());
   const close = () => setOpen(null);
@@ -87,8 +72,20 @@ export default function EditorBar() {
   );
   const history = (
     <>
-      <IconButton label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={undo} />
-      <IconButton label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={redo} />
+      <IconButton
+        repeats
+        label="Undo"
+        icon="arrow-undo-outline"
+        disabled={!canUndo}
+        onPress={undo}
+      />
+      <IconButton
+        repeats
+        label="Redo"
+        icon="arrow-redo-outline"
+        disabled={!canRedo}
+        onPress={redo}
+      />
     </>
   );
 
@@ -99,18 +96,14 @@ export default function EditorBar() {
           label="3D view"
           icon="cube-outline"
           disabled={!has3D}
-          onPress={afterTyping(() => navigation.navigate("viewer"))}
+          onPress={() => navigation.navigate("viewer")}
         />
-        <IconButton
-          label="Share"
-          icon="share-outline"
-          onPress={afterTyping(() => setOpen("share"))}
-        />
+        <IconButton label="Share" icon="share-outline" onPress={() => setOpen("share")} />
         <IconButton
           label="Save"
           icon="save-outline"
           tone={isSaved ? "text" : "accent"}
-          onPress={save}
+          onPress={() => save()}
         />
       </ScreenBar>
       {shared && <ShareSheet scheme={shared} visible onClose={close} />}

@@ -15,6 +15,7 @@ export default function NudgeButton({ onNudge, ...button }) {
   return (
     <IconButton
       filled
+      repeats
       onPress={() => onNudge()}
       onLongPress={() => setHeld(true)}
       onPressOut={() => setHeld(false)}

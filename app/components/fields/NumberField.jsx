@@ -1,8 +1,9 @@
 import { useRef, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { fieldProblem } from "../../../modules/scheme/index.js";
-import { useOnUnmount } from "../../hooks/useOnUnmount.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
+import { useTypedText } from "../../hooks/fields/useTypedText.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { formatNumber, shownUnitSize, unitSymbol } from "../../utils/fields/numbers.js";
 import { readNumber } from "../../utils/fields/readNumber.js";
@@ -20,13 +21,10 @@ const KEY_TICKS = { ArrowUp: 1, ArrowDown: -1 };
 const withOtherSign = (text) =>
   /^\s*[-−]/.test(text) ? text.replace(/[-−]/, "") : MINUS + text.replace(/^\s*\+?/, "");
 
-// A browser would move the focus to the key, which closes the keypad in the middle of a number.
-const keepFocus = (event) => event.preventDefault();
-
 function Key({ symbol, active, ...press }) {
   const styles = useStyles();
   return (
-    <Touchable aria-checked={active} onMouseDown={keepFocus} style={styles.key} {...press}>
+    <Touchable aria-checked={active} partOfField style={styles.key} {...press}>
       <Text variant="heading" tone={active ? "accent" : "muted"}>
         {symbol}
       </Text>
@@ -35,10 +33,10 @@ function Key({ symbol, active, ...press }) {
 }
 
 /**
- * A typed number, for a number `field` as in modules/scheme. It is handed over on Enter or on
- * leaving. `onChange` may refuse it by returning the reason, which is shown under the field, or
- * handed to `onProblem` by a parent that has a better place for it. The up and down keys
- * step it, through `onNudge`.
+ * A typed number, for a number `field` as in modules/scheme. It is handed over on Enter, on leaving
+ * and before any other action. `onChange` may refuse it by returning the reason, which is shown under
+ * the field, or handed to `onProblem` by a parent that has a better place for it. The up and down
+ * keys step it, through `onNudge`.
  */
 export default function NumberField({
   field,
@@ -54,39 +52,50 @@ export default function NumberField({
 }) {
   const styles = useStyles();
   const [angleUnit] = useSetting("angleUnit");
-  const [draft, setDraft] = useState(null);
   const [refusal, setRefusal] = useRefusal(value);
+  const [selection, setSelection] = useState();
   const isFocused = useRef(false);
-
   const report = onProblem ?? setRefusal;
 
-  const offer = (read, take = onChange) => {
-    setDraft(null);
+  function offer(read, take = onChange) {
     const reason = read.problem ?? take(read.value);
-    report(typeof reason === "string" ? reason : null);
-  };
-
+    const isTaken = typeof reason !== "string";
+    report(isTaken ? null : reason);
+    return isTaken;
+  }
   const negate = () => offer({ value: value && -value });
 
-  const commit = () => {
-    if (draft === MINUS) negate();
-    else if (draft !== null) offer(readNumber(draft, field, angleUnit));
-  };
-  useOnUnmount(commit);
+  const { typed, setTyped, handOver } = useTypedText((text) =>
+    text === MINUS ? negate() : offer(readNumber(text, field, angleUnit)),
+  );
+  const text = typed ?? formatNumber(value && value / shownUnitSize(field.unit, angleUnit));
 
-  const changeSign = () => (isFocused.current ? setDraft(withOtherSign(draft ?? "")) : negate());
+  function changeSign() {
+    if (typed !== null) setTyped(withOtherSign(typed));
+    else if (!isFocused.current) negate();
+    else {
+      // The digits stay selected, so that typing replaces them and keeps the new sign.
+      const signed = withOtherSign(value ? text : "");
+      setTyped(signed);
+      setSelection({ start: signed.startsWith(MINUS) ? 1 : 0, end: signed.length });
+    }
+  }
+
+  function toggleInfinite() {
+    setTyped(null);
+    offer({ value: value === null ? (field.fallback ?? field.span[0]) : null });
+  }
 
   const onKeyPress = (event) => {
     const { key, shiftKey } = event.nativeEvent;
-    if (key === "Escape") setDraft(null);
-    if (!KEY_TICKS[key] || disabled || draft !== null) return;
+    if (key === "Escape") setTyped(null);
+    if (!KEY_TICKS[key] || disabled || typed !== null) return;
     event.preventDefault();
     const ticks = KEY_TICKS[key] * (shiftKey ? 10 : 1);
     const next = ticked(field, value, ticks, tickStep(field, value, angleUnit));
     offer({ value: next, problem: fieldProblem(field, next) }, onNudge);
   };
 
-  const text = draft ?? formatNumber(value && value / shownUnitSize(field.unit, angleUnit));
   const isCrowded = narrow && field.nullLabel && text.length > DIGITS_BESIDE_TWO_KEYS;
   const trailing = (
     <>
@@ -110,9 +119,7 @@ export default function NumberField({
           aria-label={`${label}: ${field.nullLabel}`}
           active={value === null}
           disabled={disabled}
-          onPress={() =>
-            offer({ value: value === null ? (field.fallback ?? field.span[0]) : null })
-          }
+          onPress={toggleInfinite}
         />
       )}
     </>
@@ -133,17 +140,21 @@ export default function NumberField({
       disableFullscreenUI
       inputStyle={[styles.input, disabled && styles.fixed]}
       onChangeText={(text) => {
-        setDraft(text);
+        setTyped(text);
+        setSelection(undefined);
         report(null);
       }}
-      onSubmitEditing={commit}
+      selection={selection}
+      onSelectionChange={() => setSelection(undefined)}
+      blurOnSubmit={false}
+      onSubmitEditing={() => handOver() && Keyboard.dismiss()}
       onFocus={() => {
         isFocused.current = true;
         onFocus?.();
       }}
       onBlur={() => {
         isFocused.current = false;
-        commit();
+        handOver();
       }}
       onKeyPress={onKeyPress}
       {...rest}

@@ -4,6 +4,7 @@ import { Platform, View } from "react-native";
 
 import { fieldProblem } from "../../../modules/scheme/index.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { useAfterTyping } from "../../context/TypingContext.jsx";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { useOnUnmount } from "../../hooks/useOnUnmount.js";
 import { useSetting } from "../../hooks/useSetting.js";
@@ -70,11 +71,11 @@ export default function RulerSlider({
     return true;
   };
 
-  const startScrub = () => {
+  const startScrub = useAfterTyping(() => {
     scrub.current = { from: value, anchor: null, ticks: 0 };
     setScrubStep(step);
     onScrubStart?.();
-  };
+  });
 
   const slide = (position) => {
     const { current } = scrub;
@@ -97,7 +98,7 @@ export default function RulerSlider({
   };
   useOnUnmount(() => finishScrub(onScrubEnd));
 
-  const moveBy = (ticks) => !disabled && offer(ticked(field, value, ticks, step));
+  const moveBy = useAfterTyping((ticks) => !disabled && offer(ticked(field, value, ticks, step)));
   const nudge = (sign) => {
     const amount = sign * fineStep(field, value, angleUnit);
     const next = nudged(field, value, amount);

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useSelector, useStore } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext.js";
+import { useIsNumberPending, useTyping } from "../../context/TypingContext.jsx";
 import { useSettleChanges } from "../../hooks/library/useSettleChanges.js";
 import { editorClosed, selectHasChanges, selectScheme } from "../../store/editorSlice.js";
 
@@ -12,10 +13,12 @@ export default function DraftGuard() {
   const navigation = useNavigation();
   const { lifecycle } = useServices();
   const hasChanges = useSelector(selectHasChanges);
+  const typing = useTyping();
+  const isNumberPending = useIsNumberPending();
   const settle = useSettleChanges();
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (!(await settle())) {
+  usePreventRemove(hasChanges || isNumberPending, async ({ data }) => {
+    if (!typing.settle() || !(await settle())) {
       // After a reload, a refused Back leaves the wrong address. Any change of state rewrites it.
       navigation.setParams({});
       return;

@@ -7,7 +7,6 @@ import { chapters } from "../../content/index.js";
 import { useOpenInStudio } from "../../hooks/library/useOpenInStudio.js";
 import { selectProgress } from "../../store/progressSlice.js";
 import Button from "../Button.jsx";
-import DoubleTapGuard from "../DoubleTapGuard.jsx";
 import Text from "../Text.jsx";
 import Stars from "./Stars.jsx";
 import useStyles from "./Verdict.styles.js";
@@ -62,7 +61,6 @@ export default function Verdict({ puzzle, pieces = [], verdict, title, detail, o
           style={styles.action}
         />
       </View>
-      <DoubleTapGuard />
     </View>
   );
 }

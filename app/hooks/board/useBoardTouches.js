@@ -3,6 +3,7 @@ import { Gesture } from "react-native-gesture-handler";
 
 import { createBoardController } from "../../../modules/editing/index.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { useAfterTyping } from "../../context/TypingContext.jsx";
 
 /** Feeds raw touches to the board's controller. `held` is what a finger is doing now, or null. */
 export function useBoardTouches(getProps, camera) {
@@ -11,6 +12,7 @@ export function useBoardTouches(getProps, camera) {
   const [controller] = useState(() =>
     createBoardController({ getProps, camera, show, tick: () => haptics.tick() }),
   );
+  const down = useAfterTyping(controller.down);
 
   // As a pan it claims the touch from any scroll view or back swipe around the board.
   const gesture = useMemo(
@@ -20,11 +22,11 @@ export function useBoardTouches(getProps, camera) {
         .minDistance(0)
         .activeCursor("grabbing")
         .runOnJS(true)
-        .onTouchesDown((event) => controller.down(event.changedTouches))
+        .onTouchesDown((event) => down(event.changedTouches))
         .onTouchesMove((event) => controller.move(event.changedTouches))
         .onTouchesUp((event) => controller.up(event.changedTouches))
         .onTouchesCancelled(() => controller.cancel()),
-    [controller],
+    [controller, down],
   );
 
   useEffect(() => controller.cancel, [controller]);

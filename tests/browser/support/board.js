@@ -1,5 +1,6 @@
 // Driving the board as a finger would. Page points are {x, y}; world points are [x, y] in mm.
 import { directionOf } from "../../../modules/basics/index.js";
+import { untilTouchable } from "./taps.js";
 
 export const board = (page) => page.getByTestId("board").filter({ visible: true }).last();
 
@@ -56,7 +57,10 @@ export async function touchscreen(page) {
     return session.send("Input.dispatchTouchEvent", { type, touchPoints });
   }
   return {
-    down: (...points) => send("touchStart", [...fingers, ...points]),
+    async down(...points) {
+      await untilTouchable(page, points[0]);
+      await send("touchStart", [...fingers, ...points]);
+    },
     async moveTo(targets, steps = 6) {
       const [starts, ends] = [fingers, [targets].flat()];
       for (let step = 1; step <= steps; step++) {
@@ -81,6 +85,7 @@ export async function touchDrag(page, from, to, { during } = {}) {
 
 export async function tapBoard(page, point) {
   const { x, y } = await pagePoint(page, point);
+  await untilTouchable(page, { x, y });
   await page.touchscreen.tap(x, y);
 }
 

@@ -1,6 +1,6 @@
 import { themedStyles } from "../hooks/themedStyles.js";
 
-export default themedStyles(({ colors, radii, space }) => ({
+export default themedStyles(({ colors, radii, space, widths }) => ({
   above: { position: "absolute", inset: 0, zIndex: 2 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: "center", justifyContent: "center", padding: space.gutter },
@@ -16,4 +16,19 @@ export default themedStyles(({ colors, radii, space }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+
+  dialog: { maxWidth: widths.dialog },
+  dialogContent: { gap: space.md, padding: space.gutter },
+  dialogActions: { gap: space.sm, marginTop: space.sm },
+
+  centredSheet: { maxWidth: widths.sheet, paddingTop: space.xs },
+  dockedSheet: {
+    paddingTop: space.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    borderBottomWidth: 0,
+  },
+  sheetContent: { gap: space.card, padding: space.gutter, paddingTop: space.xs },
 }));

@@ -1,6 +1,20 @@
 import { themedStyles } from "../hooks/themedStyles.js";
 
 export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.pressed,
+  },
+  problem: { backgroundColor: colors.dangerFill },
+  bannerText: { flexGrow: 1, flexShrink: 1, paddingLeft: space.md, paddingVertical: space.sm },
+
+  offer: { marginHorizontal: space.gutter, marginBottom: space.md },
+
   empty: { alignItems: "center", gap: space.sm, padding: space.section },
   badge: {
     width: sizes.row,
@@ -13,4 +27,6 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   },
   centred: { maxWidth: widths.dialog, textAlign: "center" },
   actions: { gap: space.sm, marginTop: space.md },
+
+  unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden", opacity: 0 },
 }));
