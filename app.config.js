@@ -40,6 +40,8 @@ export default ({ config }) => ({
   web: { output: "single" },
   plugins: [
     withoutMirroring,
+    // Without the scene life cycle, an app built by Xcode 27 stops at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 180, backgroundColor: BLACK }],
   ],
   experiments: { baseUrl: process.env.SUNDOG_BASE_URL },

@@ -20,7 +20,12 @@ export const COLORS = {
   clear: "transparent",
 };
 
-export const FONTS = { medium: "Inter-Medium", semibold: "Inter-SemiBold", bold: "Inter-Bold" };
+export const FONTS = {
+  medium: "Inter-Medium",
+  italic: "Inter-MediumItalic",
+  semibold: "Inter-SemiBold",
+  bold: "Inter-Bold",
+};
 
 export const MOTION = {
   dissolveMs: 280,

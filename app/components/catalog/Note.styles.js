@@ -8,7 +8,7 @@ export default themedStyles(({ colors, space, type }) => {
     paragraph: { marginTop: 0, marginBottom: space.lg },
     label: { marginVertical: space.lg },
     strong: { fontFamily: type.strong.fontFamily, fontWeight: "normal", color: colors.text },
-    em: { color: colors.text },
+    em: { color: colors.text, fontStyle: "normal" },
     list_item: { marginBottom: space.md },
     bullet_list_icon: marker,
     ordered_list_icon: marker,
