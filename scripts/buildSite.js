@@ -2,7 +2,7 @@
 import { execSync } from "node:child_process";
 import { readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 
-import { generateSW } from "workbox-build";
+import { writeServiceWorker } from "./writeServiceWorker.js";
 
 const SCRIPTS = "dist/_expo/static/js/web";
 
@@ -23,16 +23,5 @@ for (const name of await readdir(SCRIPTS)) {
   );
 }
 
-const { count, size, warnings } = await generateSW({
-  globDirectory: "dist",
-  globPatterns: ["**/*"],
-  swDest: "dist/sw.js",
-  // The query names the screen, and every screen is the same page.
-  ignoreURLParametersMatching: [/.*/],
-  maximumFileSizeToCacheInBytes: 8_000_000,
-  clientsClaim: true,
-  inlineWorkboxRuntime: true,
-  sourcemap: false,
-});
-if (warnings.length > 0) throw new Error(warnings.join("\n"));
+const { count, size } = await writeServiceWorker("dist");
 console.log(`Kept for offline use: ${count} files, ${(size / 1e6).toFixed(1)} MB`);

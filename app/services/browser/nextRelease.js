@@ -1,26 +1,26 @@
 import { Workbox } from "workbox-window";
 
-/**
- * Keeps the site for offline use. Resolves with `{install}` once a newer release has been
- * downloaded, or with null where none can come.
- */
-export function watchForRelease() {
-  // The development server has no worker to offer, and a plain-HTTP site may not have one.
-  if (__DEV__ || !navigator.serviceWorker) return Promise.resolve(null);
+const reload = () => window.location.reload();
 
+async function waitForRelease() {
   const worker = new Workbox("sw.js");
-  const registration = worker.register();
-  const reload = () => window.location.reload();
+  const downloaded = new Promise((resolve) => worker.addEventListener("waiting", resolve));
+  navigator.serviceWorker.controller?.postMessage({ type: "STARTED" });
+  const registration = await worker.register();
+  await downloaded;
 
-  async function install() {
+  function install() {
     // Another tab may have taken the release already.
-    if (!(await registration).waiting) return reload();
+    if (!registration.waiting) return reload();
     worker.addEventListener("controlling", reload);
     worker.messageSkipWaiting();
   }
-
-  return new Promise((resolve) => {
-    worker.addEventListener("waiting", () => resolve({ install }));
-    registration.catch(() => resolve(null));
-  });
+  return { install };
 }
+
+/**
+ * Keeps the site for offline use. Resolves with `{install}` once a newer release has been
+ * downloaded, or with null where none can come: from the development server, over plain HTTP, and
+ * in a sandboxed frame, which throws at the very mention of a service worker.
+ */
+export const watchForRelease = async () => (__DEV__ ? null : waitForRelease().catch(() => null));
