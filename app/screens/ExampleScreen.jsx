@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from "react-native";
 
+import { t } from "../../modules/text/index.js";
 import Button from "../components/Button.jsx";
 import Note from "../components/catalog/Note.jsx";
 import Column from "../components/Column.jsx";
@@ -12,6 +13,7 @@ import SchemeStage from "../components/viewer/SchemeStage.jsx";
 import Viewfinder from "../components/Viewfinder.jsx";
 import { examples } from "../content/index.js";
 import { useOpenInStudio } from "../hooks/library/useOpenInStudio.js";
+import { categoryOf } from "../utils/catalog/catalog.js";
 import useStyles from "./ExampleScreen.styles.js";
 
 export default function ExampleScreen({ route }) {
@@ -19,7 +21,7 @@ export default function ExampleScreen({ route }) {
   const { width, height } = useWindowDimensions();
   const openInStudio = useOpenInStudio();
   const example = examples.find(({ id }) => id === route.params.id);
-  if (!example) return <DeadEnd title="No such example" />;
+  if (!example) return <DeadEnd title={t("catalog:example.missing")} />;
 
   const beside = width > height;
   return (
@@ -32,20 +34,20 @@ export default function ExampleScreen({ route }) {
         <View style={beside ? styles.readingBeside : styles.readingBelow}>
           <Column>
             <View>
-              <SectionLabel>{example.category}</SectionLabel>
+              <SectionLabel>{categoryOf(example)}</SectionLabel>
               <Text variant="heading" style={styles.idea}>
                 {example.idea}
               </Text>
               <Note markdown={example.note} />
               <Text variant="detail" tone="faint" style={styles.topics}>
-                {`Topics: ${example.topics.join(" · ")}`}
+                {t("catalog:example.topics", { topics: example.topics.join(" · ") })}
               </Text>
             </View>
           </Column>
           <Button
             kind="primary"
             icon="prism-outline"
-            label="Open in Studio"
+            label={t("catalog:example.openInStudio")}
             onPress={() => openInStudio(example.scheme)}
             style={styles.open}
           />

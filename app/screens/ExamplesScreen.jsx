@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState } from "react";
 
+import { t } from "../../modules/text/index.js";
 import Button from "../components/Button.jsx";
 import CardGrid from "../components/CardGrid.jsx";
 import ExampleCard from "../components/catalog/ExampleCard.jsx";
@@ -21,9 +22,9 @@ export default function ExamplesScreen() {
 
   return (
     <Screen tab>
-      <ScreenBar tab title="Examples" />
+      <ScreenBar tab title={t("shell:titles.examples")} />
       <SearchControls
-        label="Search examples"
+        label={t("catalog:search.label")}
         query={typed}
         onSearch={setTyped}
         orders={SETTING_CHOICES.catalogSort}
@@ -40,10 +41,10 @@ export default function ExamplesScreen() {
         empty={
           <EmptyState
             icon="search-outline"
-            title="No examples found"
-            message="Try fewer words, or a topic such as lens, rainbow or polarizer."
+            title={t("catalog:nothingFound.title")}
+            message={t("catalog:nothingFound.message")}
           >
-            <Button label="Show all examples" onPress={clear} />
+            <Button label={t("catalog:nothingFound.showAll")} onPress={clear} />
           </EmptyState>
         }
       />

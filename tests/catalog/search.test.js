@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { CATEGORIES, examples } from "../../app/content/index.js";
 import { catalogSections, sortExamples } from "../../app/utils/catalog/catalog.js";
+import { matcherFor } from "../../app/utils/search.js";
 
 const sectionsFor = (query, order = "category") => catalogSections(examples, { order, query });
 const found = (query, order) => sectionsFor(query, order).flatMap(({ items }) => items);
@@ -32,6 +33,15 @@ test("search knows the syllabus's terms, in British or American spelling", () =>
     "color fringes": "colour-fringes",
     fiber: "optical-fibre",
     polariser: "crossed-polarizers",
+    gratings: "grating",
+    "concave mirrors": "concave-mirror",
+    "fiber optics": "optical-fibre",
+    "rainbow.": "rainbow",
+    "“rainbows”?": "rainbow",
+    "converging lens": "real-image",
+    "concave lenses": "diverging-lens",
+    nearsightedness: "short-sight",
+    waveplates: "half-wave-plate",
   };
   for (const [query, id] of Object.entries(expected)) {
     assert.ok(
@@ -46,6 +56,42 @@ test("search reaches into the notes", () => {
   const [section] = sectionsFor("Bertele");
   assert.equal(section.title, "Mentioned in the note");
   assert.ok(section.items.some(({ id }) => id === "sonnar"));
+});
+
+test("a match is never lost while its words are being typed", () => {
+  const pairs = [
+    ...examples.map(({ title }) => [title, title]),
+    ["fiber lab", "Fibre lab"],
+    ["colour centre", "Center of color"],
+    ["polarisation", "Polarization"],
+  ];
+  for (const [query, text] of pairs) {
+    for (let end = 1; end <= query.length; end += 1) {
+      assert.ok(matcherFor(query.slice(0, end))(text), `“${query.slice(0, end)}” in “${text}”`);
+    }
+  }
+});
+
+test("a name is found by what it holds, in any script, and by nothing else", () => {
+  const names = ["Fiber lab", "Prism test", "Year-9", "Réfraction 5µm", "凸透镜成像", "Линза 🌈"];
+  const expected = {
+    fibe: ["Fiber lab"],
+    "tests, prisms": ["Prism test"],
+    z: [],
+    "-": ["Year-9"],
+    ＹＥＡＲ９: ["Year-9"],
+    "refraction 5 μm": ["Réfraction 5µm"],
+    透镜: ["凸透镜成像"],
+    "成像，凸透镜。": ["凸透镜成像"],
+    镜透: [],
+    ЛИН: ["Линза 🌈"],
+    "🌈": ["Линза 🌈"],
+  };
+  for (const [query, matching] of Object.entries(expected)) {
+    assert.deepEqual(names.filter(matcherFor(query)), matching, query);
+  }
+  assert.equal(matcherFor("lens")("Focal length"), false);
+  assert.equal(matcherFor("  "), null);
 });
 
 test("a query is text, never a pattern", () => {

@@ -2,24 +2,27 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
+import { categoryOf } from "../../utils/catalog/catalog.js";
 import SchemePreview from "../board/SchemePreview.jsx";
 import Card, { pictureSize } from "../Card.jsx";
 import Text from "../Text.jsx";
-import useStyles from "./ExampleCard.styles.js";
+import useStyles from "./catalog.styles.js";
 
 function ExampleCard({ example, width, brief, ...card }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const category = categoryOf(example);
   return (
     <Card
       testID="example-card"
-      aria-label={`${example.title}, ${example.category}`}
+      aria-label={t("catalog:card", { title: example.title, category })}
       onPress={() => navigation.navigate("example", { id: example.id })}
       width={width}
       {...card}
     >
       <SchemePreview scheme={example.scheme} palette="dark" {...pictureSize(width)} />
-      <View style={styles.words}>
+      <View style={styles.cardWords}>
         <Text variant="strong" numberOfLines={2}>
           {example.title}
         </Text>
@@ -28,8 +31,8 @@ function ExampleCard({ example, width, brief, ...card }) {
             {example.idea}
           </Text>
         )}
-        <Text variant="caption" tone="faint" style={styles.category}>
-          {example.category}
+        <Text variant="caption" tone="faint" style={styles.cardCategory}>
+          {category}
         </Text>
       </View>
     </Card>

@@ -1,6 +1,7 @@
 import { useMemo, useRef } from "react";
 import { FlatList, View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { examples } from "../../content/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
@@ -8,8 +9,8 @@ import { useSetting } from "../../hooks/useSetting.js";
 import { sortExamples } from "../../utils/catalog/catalog.js";
 import IconButton from "../IconButton.jsx";
 import SectionLabel from "../SectionLabel.jsx";
+import useStyles from "./catalog.styles.js";
 import ExampleCard from "./ExampleCard.jsx";
-import useStyles from "./ExampleRow.styles.js";
 
 const CARD_SCALE = 0.88;
 const CARDS_PER_STEP = 3;
@@ -41,18 +42,18 @@ export default function ExampleRow({ style }) {
 
   return (
     <View style={style}>
-      <View style={styles.header}>
-        <SectionLabel style={styles.label}>Start from an example</SectionLabel>
+      <View style={styles.rowHeader}>
+        <SectionLabel style={styles.rowTitle}>{t("catalog:row.title")}</SectionLabel>
         {hasMouse && (
           <>
             <IconButton
-              label="Earlier examples"
+              label={t("catalog:row.earlier")}
               icon="chevron-back"
               tone="muted"
               onPress={() => step(-1)}
             />
             <IconButton
-              label="Later examples"
+              label={t("catalog:row.later")}
               icon="chevron-forward"
               tone="muted"
               onPress={() => step(1)}
@@ -66,7 +67,7 @@ export default function ExampleRow({ style }) {
         testID="example-row"
         data={sorted}
         renderItem={({ item, index }) => (
-          <View style={styles.cell}>
+          <View style={styles.rowCell}>
             <ExampleCard
               brief
               ref={(card) => void (cards.current[index] = card)}
@@ -82,7 +83,7 @@ export default function ExampleRow({ style }) {
         maxToRenderPerBatch={3}
         windowSize={5}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={styles.rowContent}
       />
     </View>
   );

@@ -1,5 +1,8 @@
 import { groupBy } from "../../../modules/basics/index.js";
-import { fold, holds, wordsOf } from "../search.js";
+import { t } from "../../../modules/text/index.js";
+import { fold, matcherFor } from "../search.js";
+
+export const categoryOf = (example) => t(`catalog:categories.${example.categoryId}`);
 
 /** The order of the catalog and of Studio's row alike. `order` is "category" or "title". */
 export function sortExamples(examples, order) {
@@ -8,26 +11,25 @@ export function sortExamples(examples, order) {
   return [...examples].sort(order === "title" ? byTitle : byCategory);
 }
 
-function searchSections(examples, words) {
-  const holdsAll = (text) => words.every((word) => holds(text, word));
-  const card = ({ title, category, idea, topics }) =>
-    fold([title, category, idea, ...topics].join(" "));
-  const best = examples.filter((example) => holdsAll(card(example)));
+const cardText = (example) =>
+  [example.title, categoryOf(example), example.idea, ...example.topics].join(" ");
+
+function searchSections(examples, matches) {
+  const best = examples.filter((example) => matches(cardText(example)));
   const mentioned = examples.filter(
-    (example) => !best.includes(example) && holdsAll(`${card(example)} ${fold(example.note)}`),
+    (example) => !best.includes(example) && matches(`${cardText(example)} ${example.note}`),
   );
   return [
-    { title: "Best matches", items: best },
-    { title: "Mentioned in the note", items: mentioned },
+    { title: t("catalog:sections.best"), items: best },
+    { title: t("catalog:sections.mentioned"), items: mentioned },
   ].filter((section) => section.items.length > 0);
 }
 
 /** What the catalog shows, as `[{title, items}]`. A search must find every word of `query`. */
 export function catalogSections(examples, { order, query }) {
   const sorted = sortExamples(examples, order);
-  const words = wordsOf(query);
-  if (words.length > 0) return searchSections(sorted, words);
-  if (order === "title") return [{ title: "All examples", items: sorted }];
-  const categories = groupBy(sorted, ({ category }) => category);
-  return Array.from(categories, ([title, items]) => ({ title, items }));
+  const matches = matcherFor(query);
+  if (matches) return searchSections(sorted, matches);
+  if (order === "title") return [{ title: t("catalog:sections.all"), items: sorted }];
+  return Array.from(groupBy(sorted, categoryOf), ([title, items]) => ({ title, items }));
 }

@@ -1,4 +1,4 @@
-import { fold, wordsOf } from "../search.js";
+import { matcherFor } from "../search.js";
 import { counted } from "../wording.js";
 
 // Making a formatter takes milliseconds, so each is made once, and only when it is needed.
@@ -44,9 +44,9 @@ function byPeriod(entries, now) {
 
 /** What Studio home lists, as `[{title, items}]`, from `entries` that come newest first. */
 export function librarySections(entries, { order, query }, now = new Date()) {
-  const words = wordsOf(query);
-  if (words.length === 0 && order === "recent") return byPeriod(entries, now);
-  const items = entries.filter(({ name }) => words.every((word) => fold(name).includes(word)));
+  const matches = matcherFor(query);
+  if (!matches && order === "recent") return byPeriod(entries, now);
+  const items = entries.filter(({ name }) => !matches || matches(name));
   if (order === "name") items.sort((a, b) => alphabet().compare(a.name, b.name));
-  return items.length > 0 ? [{ title: words.length > 0 ? "Found" : "A–Z", items }] : [];
+  return items.length > 0 ? [{ title: matches ? "Found" : "A–Z", items }] : [];
 }
