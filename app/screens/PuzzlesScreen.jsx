@@ -1,6 +1,7 @@
 import { FlatList, useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 
+import { t } from "../../modules/text/index.js";
 import ChapterCard from "../components/puzzles/ChapterCard.jsx";
 import UpNext from "../components/puzzles/UpNext.jsx";
 import Screen from "../components/Screen.jsx";
@@ -16,7 +17,7 @@ export default function PuzzlesScreen() {
   const columns = useWindowDimensions().width > 2 * useTheme().widths.dialog ? 2 : 1;
   return (
     <Screen tab>
-      <ScreenBar tab title="Puzzles" />
+      <ScreenBar tab title={t("shell:titles.puzzles")} />
       <FlatList
         key={columns}
         numColumns={columns}

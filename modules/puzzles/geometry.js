@@ -1,4 +1,4 @@
-import { between, distance, sumOf } from "../basics/index.js";
+import { between, distance, gapToRun, sumOf } from "../basics/index.js";
 
 export const isInBox = ({ left, right, bottom, top }, [x, y]) =>
   x >= left && x <= right && y >= bottom && y <= top;
@@ -28,18 +28,36 @@ export function untilOutside(box, points) {
   return [...points.slice(0, outside), between(from, to, exit)];
 }
 
+export const legsOf = (points) => points.slice(1).map((to, i) => [points[i], to]);
+
+export const lengthOf = (points) => sumOf(legsOf(points), (leg) => distance(...leg));
+
+/** The point `mm` along a polyline, or its end if it is shorter. */
+export function pointAlong(points, mm) {
+  let left = mm;
+  for (const leg of legsOf(points)) {
+    const length = distance(...leg);
+    if (left < length) return between(...leg, left / length);
+    left -= length;
+  }
+  return points.at(-1);
+}
+
 /** The middles of `count` equal lengths of a polyline. */
 export function evenSamples(points, count) {
-  const lengths = points.slice(1).map((point, i) => distance(points[i], point));
-  const step = sumOf(lengths) / count;
-  if (step === 0) return [points[0]];
-  const samples = [];
-  let ahead = step / 2;
-  lengths.forEach((length, i) => {
-    for (; ahead < length; ahead += step) {
-      samples.push(between(points[i], points[i + 1], ahead / length));
-    }
-    ahead -= length;
-  });
-  return samples;
+  const step = lengthOf(points) / count;
+  return Array.from({ length: count }, (_, i) => pointAlong(points, (i + 0.5) * step));
+}
+
+/** Douglas–Peucker: the corners of a polyline, without its wobbles. */
+export function cornersOf(points, wobbleMm) {
+  if (points.length < 3) return points;
+  const chord = [points[0], points.at(-1)];
+  const gaps = points.map((point) => gapToRun(point, chord));
+  const widest = gaps.indexOf(Math.max(...gaps));
+  if (gaps[widest] <= wobbleMm) return chord;
+  return [
+    ...cornersOf(points.slice(0, widest + 1), wobbleMm),
+    ...cornersOf(points.slice(widest), wobbleMm).slice(1),
+  ];
 }

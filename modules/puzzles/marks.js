@@ -1,25 +1,25 @@
-import { originOf, plus, times } from "../basics/index.js";
+import { directionOf, headingDeg, originOf, plus, times } from "../basics/index.js";
 import {
   axisShapes,
   circle,
-  lightColor,
   polygon,
   polyline,
   polylines,
   text,
   toScreen,
-  wavelengthRgb,
 } from "../drawing/index.js";
 import { shapeOf, worldOutlineOf } from "../engine/index.js";
+import { t } from "../text/index.js";
 import { cornersOfBox } from "./geometry.js";
 import { readingSpots } from "./readingSpots.js";
 import { isLit } from "./shot.js";
 
 const HATCH_PITCH_MM = 5;
+const BARB_PT = 7;
 // prettier-ignore
 const TICK = [[-0.42, 0.02], [-0.12, 0.32], [0.44, -0.3]];
 
-const onScreen = (frame, points) => points.map((point) => toScreen(frame, point));
+export const onScreen = (frame, points) => points.map((point) => toScreen(frame, point));
 
 function closedArea(box, frame) {
   const width = box.right - box.left;
@@ -38,10 +38,10 @@ function closedArea(box, frame) {
   ];
 }
 
-// Rounded down, so that a target which falls just short never reads as 5%.
+// A small share is rounded down, so that a target which falls just short never reads as 5%.
 export function percentOf(share) {
   const tenths = Math.floor(share * 1000 + 1e-6);
-  return `${tenths >= 100 ? Math.floor(tenths / 10) : tenths / 10}%`;
+  return t("puzzles:percent", { value: tenths >= 100 ? Math.round(100 * share) : tenths / 10 });
 }
 
 function targetMarks(target, share, spot, frame) {
@@ -78,33 +78,22 @@ export function boardMarks(puzzle, shares, frame) {
   ];
 }
 
+/** Solid and with a head, so that it is not taken for a guide or a handle's stem. */
 export const aimMarks = (lines, frame) =>
-  lines.map(({ points, intensity }) =>
-    polyline(onScreen(frame, points), {
+  lines.map(({ points, intensity }) => {
+    const shaft = onScreen(frame, points);
+    const [before, tip] = shaft.slice(-2);
+    const barb = (turnDeg) =>
+      plus(tip, times(directionOf(headingDeg(tip, before) + turnDeg), BARB_PT));
+    return polylines([shaft, [barb(-25), tip, barb(25)]], {
       stroke: frame.colors.ink,
       strokeWidth: 1.4,
-      strokeOpacity: 0.2 + 0.5 * Math.min(1, intensity),
-      dash: [2, 4],
-    }),
-  );
+      strokeOpacity: 0.3 + (0.6 * Math.min(1, intensity)) / Math.sqrt(lines.length),
+    });
+  });
 
 export function refusedMarks(piece, frame) {
   const runs = worldOutlineOf(piece).map((points) => onScreen(frame, points));
   const style = { stroke: frame.colors.warning, strokeWidth: 5, dash: [6, 5], cap: "butt" };
   return [shapeOf(piece).isBody ? polygon(runs[0], style) : polylines(runs, style)];
-}
-
-export function predictionMarks({ shown, hidden, wavelengthNm }, guess, isRevealed, frame) {
-  const { ink, ground, warning } = frame.colors;
-  const color = lightColor(wavelengthRgb(wavelengthNm), frame.colors);
-  const drawn = onScreen(frame, [hidden[0], ...guess]);
-  const light = onScreen(frame, isRevealed ? [...shown, ...hidden] : shown);
-  const gap = [...drawn, ...onScreen(frame, hidden).reverse()];
-  return [
-    ...(isRevealed ? [polygon(gap, { fill: warning, fillOpacity: 0.22 })] : []),
-    polyline(light, { stroke: color, strokeWidth: 7, strokeOpacity: 0.18 }),
-    polyline(light, { stroke: color, strokeWidth: 2.2 }),
-    polyline(drawn, { stroke: ink, strokeWidth: 2.2, dash: [7, 6] }),
-    circle(drawn.at(-1), 5, { fill: ground, stroke: ink, strokeWidth: 2 }),
-  ];
 }

@@ -2,6 +2,7 @@ import { createFrame, drawScheme, fitView } from "../drawing/index.js";
 import { traceRays } from "../engine/index.js";
 import { aimLines } from "./aim.js";
 import { aimMarks, boardMarks, refusedMarks } from "./marks.js";
+import { pieceLabels } from "./pieceLabels.js";
 import { placementProblem } from "./placement.js";
 import { boardCorners, playScheme } from "./schemes.js";
 
@@ -15,7 +16,10 @@ function heldMarks(puzzle, pieces, held) {
 /** Traces the held piece's aim once, and returns a function that draws the marks in any frame. */
 export function routeMarks({ puzzle, pieces, held, shares }) {
   const drawHeld = heldMarks(puzzle, pieces, held);
-  return (frame) => [...boardMarks(puzzle, shares, frame), ...drawHeld(frame)];
+  return (frame) => {
+    const board = boardMarks(puzzle, shares, frame);
+    return [...board, ...drawHeld(frame), ...pieceLabels(puzzle, pieces, board, frame)];
+  };
 }
 
 /** A thumbnail of the bare board. It is unlit, so that it gives nothing away. */

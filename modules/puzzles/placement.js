@@ -1,15 +1,6 @@
-import {
-  distance,
-  encloses,
-  gapToRun,
-  memoized,
-  originOf,
-  roundTo,
-  segmentsCross,
-  toWorld,
-} from "../basics/index.js";
+import { encloses, gapToRun, memoized, originOf, segmentsCross, toWorld } from "../basics/index.js";
 import { shapeOf, worldOutlineOf } from "../engine/index.js";
-import { centreOfBox, cornersOfBox, isInBox } from "./geometry.js";
+import { cornersOfBox, isInBox } from "./geometry.js";
 import { toolkitPieces } from "./toolkit.js";
 
 /** Coarse enough that a finger which slips by 3 pt on a small phone still lands on the same step. */
@@ -66,34 +57,18 @@ export function placementProblem(puzzle, pieces, piece) {
   const source = board.find(({ kind }) => kind === "source");
 
   if (!footprint.runs.flat().every((point) => isInBox(bounds, point))) {
-    return "Keep the whole piece on the board.";
+    return "offBoard";
   }
   if (closed.some((box) => meet(footprint, filled(cornersOfBox(box))))) {
-    return "Pieces can’t go in a hatched area.";
+    return "closedArea";
   }
   if (meet(footprint, footprintOf(source), SOURCE_CLEARANCE_MM)) {
-    return "That is too close to the source.";
+    return "nearSource";
   }
   if (targets.some((target) => meet(footprint, { runs: [[originOf(target)]] }, target.radiusMm))) {
-    return "A piece can’t cover a target.";
+    return "onTarget";
   }
-  return board.some(blocks) || pieces.some(blocks) ? "Something is in the way there." : null;
-}
-
-function gridPoints({ left, right, bottom, top }) {
-  const { gridMm } = SNAPPING;
-  const points = [];
-  for (let x = roundTo(left, gridMm); x <= right; x += gridMm) {
-    for (let y = roundTo(bottom, gridMm); y <= top; y += gridMm) points.push([x, y]);
-  }
-  return points;
-}
-
-export function nearestFreePlace(puzzle, pieces, piece, point = centreOfBox(puzzle.bounds)) {
-  const places = gridPoints(puzzle.bounds)
-    .sort((a, b) => distance(a, point) - distance(b, point))
-    .map(([x, y]) => ({ ...piece, x, y }));
-  return places.find((place) => !placementProblem(puzzle, pieces, place)) ?? null;
+  return board.some(blocks) || pieces.some(blocks) ? "occupied" : null;
 }
 
 export const posesOf = (pieces) => pieces.map(({ id, x, y, angleDeg }) => ({ id, x, y, angleDeg }));

@@ -1,10 +1,10 @@
-import { between, gapToRun, sumOf } from "../basics/index.js";
+import { between, memoized } from "../basics/index.js";
 import { endOf, startOf } from "../engine/index.js";
 import { takesReadings } from "../scheme/index.js";
-import { evenSamples, untilOutside } from "./geometry.js";
+import { compareLine } from "./compareLine.js";
+import { barriersOf } from "./completeLine.js";
+import { untilOutside } from "./geometry.js";
 import { traceBoard } from "./shot.js";
-
-const SAMPLES = 200;
 
 /** Of all the ways that the followed ray takes, the one that leaves or lands brightest. */
 function brightestEnd(rays, { board, follow }) {
@@ -20,7 +20,7 @@ function brightestEnd(rays, { board, follow }) {
     .reduce((best, i) => (rays.endShare[i] > rays.endShare[best] ? i : best));
 }
 
-export function predictionOf(puzzle) {
+export const predictionOf = memoized((puzzle) => {
   const rays = traceBoard(puzzle, []);
   const last = brightestEnd(rays, puzzle);
   const corners = [endOf(rays, last)];
@@ -35,13 +35,10 @@ export function predictionOf(puzzle) {
     wavelengthNm,
     shown: [...path.slice(0, Math.ceil(shownLegs)), split],
     hidden: [split, ...path.slice(leg + 1)],
+    bounds: puzzle.bounds,
+    barriers: barriersOf(puzzle.board),
   };
-}
-
-function meanDistance(from, to) {
-  const samples = evenSamples(from, SAMPLES);
-  return sumOf(samples, (point) => gapToRun(point, to)) / samples.length;
-}
+});
 
 function starsForDeviation(deviationMm, toleranceMm) {
   if (deviationMm > toleranceMm) return 0;
@@ -49,16 +46,17 @@ function starsForDeviation(deviationMm, toleranceMm) {
   return deviationMm <= (2 * toleranceMm) / 3 ? 2 : 1;
 }
 
-export function judgeGuess(puzzle, drawn) {
-  const { bounds, predictTolerance } = puzzle;
-  const { shown, hidden } = predictionOf(puzzle);
-  // Many people begin at the source. Going over what is already shown neither helps nor harms.
-  const isRetraced = (point) =>
-    gapToRun(point, shown) < Math.min(predictTolerance, gapToRun(point, hidden) + 1e-9);
-  const fresh = drawn.findIndex((point) => !isRetraced(point));
-  const guess = untilOutside(bounds, [hidden[0], ...(fresh === -1 ? [] : drawn.slice(fresh))]);
-  // A stub lies close to the path, and the path lies close to a scribble; neither holds both ways.
-  const deviationMm = Math.max(meanDistance(guess, hidden), meanDistance(hidden, guess));
-  const stars = starsForDeviation(deviationMm, predictTolerance);
-  return { guess, deviationMm, solved: stars > 0, stars };
+/** A path that `wasRevealed` can be copied, so it is then worth one star at most. */
+export function judgeGuess(puzzle, drawn, { wasRevealed = false } = {}) {
+  const { line, deviationMm, departure } = compareLine(predictionOf(puzzle), drawn);
+  const earned = starsForDeviation(deviationMm, puzzle.predictTolerance);
+  const solved = earned > 0;
+  return {
+    guess: line,
+    deviationMm,
+    solved,
+    stars: wasRevealed ? Math.min(earned, 1) : earned,
+    wasRevealed,
+    departure: solved ? null : departure,
+  };
 }

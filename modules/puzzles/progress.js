@@ -38,10 +38,22 @@ export function chapterProgress({ puzzles }, stored) {
   };
 }
 
+const openPuzzles = (chapters, stored) =>
+  chapters.flatMap((chapter) => {
+    const { records } = chapterProgress(chapter, stored);
+    return chapter.puzzles.filter((_, i) => records[i].state === "open");
+  });
+
 export function nextPuzzle(chapters, stored, afterId) {
   const puzzles = chapters.flatMap((chapter) => chapter.puzzles);
-  const records = chapters.flatMap((chapter) => chapterProgress(chapter, stored).records);
-  const open = puzzles.filter(({ id }, i) => records[i].state === "open" && id !== afterId);
+  const open = openPuzzles(chapters, stored).filter(({ id }) => id !== afterId);
   const after = puzzles.findIndex(({ id }) => id === afterId);
   return open.find((puzzle) => puzzles.indexOf(puzzle) > after) ?? open[0] ?? null;
+}
+
+export function puzzleToResume(chapters, stored, answers) {
+  const playedAt = ({ id }) => answers[id]?.playedAt ?? "";
+  return openPuzzles(chapters, stored)
+    .filter(({ id }) => id in answers || stored[id]?.attempts > 0)
+    .reduce((last, puzzle) => (last && playedAt(last) >= playedAt(puzzle) ? last : puzzle), null);
 }

@@ -1,5 +1,6 @@
 import { originOf } from "../basics/index.js";
 import { createScheme } from "../scheme/index.js";
+import { t } from "../text/index.js";
 import { cornersOfBox } from "./geometry.js";
 
 export const boardCorners = ({ bounds }) => cornersOfBox(bounds);
@@ -15,7 +16,7 @@ export function studioScheme({ title, board, annotations, showsFoci, targets }, 
     id: `target-${i + 1}`,
     kind: "label",
     points: [originOf(target)],
-    text: "Target",
+    text: t("puzzles:target"),
   }));
   return createScheme({
     name: title,

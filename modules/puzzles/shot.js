@@ -55,7 +55,9 @@ export function fireBeam(puzzle, pieces) {
   const shares = puzzle.targets.map((target) => shareEntering(rays, target));
   const solved = shares.every(isLit);
   return {
-    rays,
+    // Trapped light is part of the game, so the board is not to mark its end as a fault.
+    rays: { ...rays, power: { ...rays.power, truncated: 0 } },
+    isCutShort: isLit(rays.power.truncated),
     shares,
     solved,
     stars: solved ? starsForPieces(pieces.length, puzzle.minPieces) : 0,

@@ -11,3 +11,7 @@ export const sparePieces = (puzzle, pieces) =>
   toolkitPieces(puzzle).map((copies) =>
     copies.filter((copy) => !pieces.some((piece) => piece.id === copy.id)),
   );
+
+const toolOf = ({ id }) => Number(id.split("-")[1]) - 1;
+
+export const pieceName = ({ toolkit }, piece) => toolkit[toolOf(piece)].label;

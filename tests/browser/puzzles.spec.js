@@ -55,12 +55,16 @@ test("Acceptance check 11: Prediction puzzle", async ({ page }) => {
   await expect(heading(page, "Fail")).toBeVisible();
   expect((await rayPaths(page)).length).toBeGreaterThan(0);
 
+  await expect(page.getByText(/^Your line leaves the true path/)).toBeVisible();
+
   await button(page, "Try again").tap();
+  await expect(button(page, "Clear guess")).toBeEnabled();
   await dragOnBoard(page, hidden[0], hidden.at(-1));
   await button(page, "Reveal").tap();
   await expect(heading(page, "Pass")).toBeVisible();
   await expect(page.getByText(/^Mean deviation 0\.\d mm/)).toBeVisible();
   await expect(page.getByText(glancingBlow.lesson)).toBeVisible();
+  await expect(page.getByRole("img", { name: "1 of 3 stars" })).toBeVisible();
 });
 
 test("a double tap on Reveal leaves the verdict standing", async ({ page }) => {
@@ -100,6 +104,30 @@ test("a piece dragged out of the toolkit is kept through a reload, and can be ta
   await expect(tool(page, 0)).toHaveAccessibleName("Mirror, 0 left");
 });
 
+test("a placed piece is named, and goes back when it is dragged onto the toolkit", async ({
+  page,
+}) => {
+  await openPuzzle(page, puzzleById("fair-shares"));
+  await tool(page, 1).tap();
+  await expect(page.getByTestId("board")).toContainText("8% mirror");
+  await touchDrag(page, await centreOf(handle(page, "move")), await centreOf(tool(page, 0)));
+  await expect(tool(page, 1)).toHaveAccessibleName("8% mirror, 1 left");
+});
+
+test("a puzzle that was begun is up next, with its hints still open", async ({ page }) => {
+  const [puzzle] = chapters[1].puzzles;
+  await page.goto("?page=puzzles");
+  await listed(page, puzzle, "open", 0).tap();
+  await button(page, "Hint").tap();
+  await button(page, "Another hint").tap();
+  await button(page, "Another hint").tap();
+  await button(page, "Back to the puzzle").tap();
+  await button(page, "Back").tap();
+  await button(page, "Continue").tap();
+  await button(page, "Hint").tap();
+  await expect(page.getByRole("dialog")).toContainText(puzzle.hints[2]);
+});
+
 test("a mouse drags one piece at a time out of the toolkit", async ({ page }) => {
   await openPuzzle(page, second);
   const { x, y } = await pagePoint(page, [60, 35]);
@@ -119,6 +147,7 @@ test("a piece dropped on a target is moved aside, with the reason", async ({ pag
   await expect(
     page.getByText("A piece can’t cover a target.", { exact: true }).first(),
   ).toBeVisible();
+  await expect(page.getByText(first.goal)).toBeVisible();
   const landed = (await boardView(page)).toWorld(await centreOf(handle(page, "move")));
   expect(Math.hypot(landed[0] - x, landed[1] - y)).toBeGreaterThan(radiusMm);
 });

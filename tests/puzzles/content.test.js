@@ -7,7 +7,7 @@ import { worldOutlineOf } from "../../modules/engine/index.js";
 import {
   fireBeam,
   isInBox,
-  nearestFreePlace,
+  roomyPlace,
   studioScheme,
   toolkitPieces,
 } from "../../modules/puzzles/index.js";
@@ -62,11 +62,7 @@ test("a toolkit holds up to five pieces of three kinds, and none wins where a ta
     const kit = toolkitPieces(puzzle);
     assert.ok(kit.length <= 3 && kit.flat().length <= 5, puzzle.id);
     for (const [piece] of kit) {
-      assert.equal(
-        fireBeam(puzzle, [nearestFreePlace(puzzle, [], piece)]).solved,
-        false,
-        puzzle.id,
-      );
+      assert.equal(fireBeam(puzzle, [roomyPlace(puzzle, [], piece)]).solved, false, puzzle.id);
     }
   }
 });

@@ -44,37 +44,37 @@ const problemOf = (piece, others = []) => placementProblem(puzzle, others, piece
 
 test("a piece must lie wholly on the board and outside hatched areas", () => {
   assert.equal(problemOf(placed(first, 20, 10)), null);
-  assert.match(problemOf(placed(first, 20, 5)), /on the board/);
-  assert.match(problemOf(placed(first, 30, 135)), /hatched/);
-  assert.match(problemOf(placed(first, 30, 160)), /hatched/);
+  assert.equal(problemOf(placed(first, 20, 5)), "offBoard");
+  assert.equal(problemOf(placed(first, 30, 135)), "closedArea");
+  assert.equal(problemOf(placed(first, 30, 160)), "closedArea");
 });
 
 test("no piece, even a liquid, may cover the source or a target", () => {
   for (const piece of [first, glass, tray]) {
-    assert.match(problemOf(placed(piece, 25, 90)), /source/);
-    assert.match(problemOf(placed(piece, 15, 90)), /source/);
-    assert.match(problemOf(placed(piece, 140, 90)), /target/);
+    assert.equal(problemOf(placed(piece, 25, 90)), "nearSource");
+    assert.equal(problemOf(placed(piece, 15, 90)), "nearSource");
+    assert.equal(problemOf(placed(piece, 140, 90)), "onTarget");
   }
   assert.equal(problemOf(placed(first, 30, 90)), null);
 });
 
 test("a piece may reach through a gap, but not cross a wall or lie along it", () => {
   assert.equal(problemOf(placed(first, 80, 90, 90)), null);
-  assert.match(problemOf(placed(first, 80, 60, 90)), /in the way/);
-  assert.match(problemOf(placed(first, 80, 60)), /in the way/);
+  assert.equal(problemOf(placed(first, 80, 60, 90)), "occupied");
+  assert.equal(problemOf(placed(first, 80, 60)), "occupied");
 });
 
 test("solids may not lie in or around each other, and liquids may", () => {
-  assert.match(problemOf(placed(first, 120, 25)), /in the way/);
-  assert.match(problemOf(placed(glass, 50, 30)), /in the way/);
+  assert.equal(problemOf(placed(first, 120, 25)), "occupied");
+  assert.equal(problemOf(placed(glass, 50, 30)), "occupied");
   assert.equal(problemOf(placed(first, 120, 150)), null);
   assert.equal(problemOf(placed(tray, 50, 30)), null);
 });
 
 test("pieces keep clear of each other, but a piece is not in its own way", () => {
   const lying = placed(first, 50, 90);
-  assert.match(problemOf(placed(second, 50, 90), [lying]), /in the way/);
-  assert.match(problemOf(placed(second, 55, 90, 90), [lying]), /in the way/);
+  assert.equal(problemOf(placed(second, 50, 90), [lying]), "occupied");
+  assert.equal(problemOf(placed(second, 55, 90, 90), [lying]), "occupied");
   assert.equal(problemOf(placed(first, 50, 95), [lying]), null);
 });
 

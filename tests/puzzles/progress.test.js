@@ -1,7 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { chapterProgress, nextPuzzle, recordAttempt } from "../../modules/puzzles/index.js";
+import {
+  chapterProgress,
+  nextPuzzle,
+  puzzleToResume,
+  recordAttempt,
+} from "../../modules/puzzles/index.js";
 
 const MONDAY = "2026-03-02T09:00:00.000Z";
 const FRIDAY = "2026-03-06T09:00:00.000Z";
@@ -69,4 +74,13 @@ test("the next puzzle is the next open one, wrapping round until none is left", 
     nextPuzzle(chapters, played(...[...solved].map((each) => attempt(each, 3))), id)?.id;
   assert.deepEqual([after(""), after("d", "d"), after("abc", "c"), after("de", "e")], [..."aeda"]);
   assert.equal(after("abcde", "e"), undefined);
+});
+
+test("the puzzle to resume is the unsolved one that was played last", () => {
+  const resume = (records, answers) => puzzleToResume(chapters, records, answers)?.id;
+  const answers = { a: { playedAt: MONDAY }, d: { playedAt: FRIDAY } };
+  assert.equal(resume({}, {}), undefined);
+  assert.equal(resume(played(attempt("d", 0)), {}), "d");
+  assert.equal(resume({}, answers), "d");
+  assert.equal(resume(played(attempt("d", 3)), answers), "a");
 });

@@ -14,7 +14,7 @@ async function playNext(stored) {
     storage: createMemoryStorage(new Map(Object.entries(stored))),
   });
   await user.press(screen.getByRole("tab", { name: "Puzzles" }));
-  await user.press(screen.getByRole("button", { name: "Play" }));
+  await user.press(screen.getByRole("button", { name: /^(Play|Continue)$/ }));
   await layOutBoard();
   return user;
 }

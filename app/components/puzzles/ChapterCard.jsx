@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { chapterProgress, MOST_STARS } from "../../../modules/puzzles/index.js";
+import { t } from "../../../modules/text/index.js";
 import { recordWords } from "../../utils/puzzles/puzzleWording.js";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
@@ -14,13 +15,16 @@ export default function ChapterCard({ chapter, progress, style }) {
   const navigation = useNavigation();
   const { records, solved } = chapterProgress(chapter, progress);
   return (
-    <Section title={`Chapter ${chapter.number} · ${chapter.title}`} style={style}>
+    <Section
+      title={t("puzzles:list.chapter", { number: chapter.number, title: chapter.title })}
+      style={style}
+    >
       <Row
         title={chapter.idea}
         tone="muted"
         trailing={
           <Text numeric variant="detail" tone="muted">
-            {solved} of {records.length}
+            {t("puzzles:list.chapterSolved", { solved, total: records.length })}
           </Text>
         }
       />
@@ -29,7 +33,11 @@ export default function ChapterCard({ chapter, progress, style }) {
         return (
           <Row
             key={puzzle.id}
-            aria-label={`${puzzle.title}, ${state}, ${stars} of ${MOST_STARS} stars`}
+            aria-label={t(`puzzles:list.spoken.${state}`, {
+              title: puzzle.title,
+              stars,
+              most: MOST_STARS,
+            })}
             icon={STATE_ICONS[state] ?? TYPE_ICONS[puzzle.type]}
             title={puzzle.title}
             detail={recordWords(puzzle, records[i])}

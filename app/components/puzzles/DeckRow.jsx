@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import Text from "../Text.jsx";
-import useStyles from "./DeckRow.styles.js";
+import useStyles from "./puzzles.styles.js";
 
 /** One line of a puzzle's deck: a `status` that takes the spare room, then controls. */
 export default function DeckRow({ status, children }) {

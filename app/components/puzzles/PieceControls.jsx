@@ -1,8 +1,9 @@
 import { FINE_TURN_DEG } from "../../../modules/puzzles/index.js";
 import { ELEMENT_FIELDS } from "../../../modules/scheme/index.js";
+import { t } from "../../../modules/text/index.js";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import IconButton from "../IconButton.jsx";
-import useStyles from "./PieceControls.styles.js";
+import useStyles from "./puzzles.styles.js";
 
 const ANGLE = { ...ELEMENT_FIELDS.angleDeg, step: FINE_TURN_DEG };
 
@@ -21,7 +22,11 @@ export default function PieceControls({ play }) {
         onScrubCancel={answer.cancel}
         style={styles.ruler}
       />
-      <IconButton label="Take back" icon="trash-outline" onPress={() => play.takeBack(selected)} />
+      <IconButton
+        label={t("puzzles:route.takeBack")}
+        icon="trash-outline"
+        onPress={() => play.takeBack(selected)}
+      />
     </>
   );
 }

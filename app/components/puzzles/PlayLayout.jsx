@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { chapters } from "../../content/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useShortcuts } from "../../hooks/useShortcuts.js";
@@ -14,8 +15,17 @@ import Viewfinder from "../Viewfinder.jsx";
 import HintSheet from "./HintSheet.jsx";
 import useStyles from "./PlayLayout.styles.js";
 
-/** What both types of puzzle share: the bar, the goal, the `board`, and a deck of `children`. */
-export default function PlayLayout({ puzzle, answer, board, keys, refusal, onFit, children }) {
+/** The bar, the goal, the `board`, and a deck of `children` that gives way to a `verdict`. */
+export default function PlayLayout({
+  puzzle,
+  answer,
+  board,
+  keys,
+  warning,
+  verdict,
+  onFit,
+  children,
+}) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const { hasMouse } = useServices().device;
@@ -24,52 +34,58 @@ export default function PlayLayout({ puzzle, answer, board, keys, refusal, onFit
 
   const beside = width > height;
   const chapter = chapters.find(({ number }) => number === puzzle.chapter);
-  const place = `${chapter.puzzles.indexOf(puzzle) + 1} of ${chapter.puzzles.length}`;
+  const place = t("puzzles:play.place", {
+    chapter: chapter.title,
+    place: chapter.puzzles.indexOf(puzzle) + 1,
+    total: chapter.puzzles.length,
+  });
   const goal = (
-    <View style={styles.goal}>
-      <Text variant={beside ? "heading" : "body"} tone="prose" style={refusal && styles.covered}>
-        {puzzle.goal}
-      </Text>
-      {refusal && <AlertText text={refusal} style={styles.refusal} />}
-    </View>
+    <Text variant={beside ? "heading" : "body"} tone="prose" style={styles.goal}>
+      {puzzle.goal}
+    </Text>
   );
   return (
     <Screen>
       <ScreenBar title={puzzle.title}>
         <IconButton
-          label="Undo"
+          label={t("common:undo")}
           icon="arrow-undo-outline"
           disabled={!answer.canUndo}
           onPress={answer.undo}
         />
-        <IconButton label="Fit the board" icon="scan-outline" onPress={onFit} />
-        <IconButton label="Hint" icon="bulb-outline" onPress={() => setShowsHints(true)} />
+        <IconButton label={t("puzzles:play.fit")} icon="scan-outline" onPress={onFit} />
+        <IconButton
+          label={t("puzzles:play.hint")}
+          icon="bulb-outline"
+          onPress={() => setShowsHints(true)}
+        />
       </ScreenBar>
       {!beside && goal}
       <View style={[styles.body, beside && styles.bodyBeside]}>
-        <Viewfinder style={styles.board}>{board}</Viewfinder>
-        <ScrollView
-          style={beside ? styles.side : styles.below}
-          contentContainerStyle={styles.deckContent}
-          alwaysBounceVertical={false}
-        >
-          {beside && (
-            <View>
-              <SectionLabel style={styles.goal}>{`${chapter.title} · ${place}`}</SectionLabel>
-              {goal}
-            </View>
+        <Viewfinder style={styles.board}>
+          {board}
+          {warning && <AlertText variant="detail" text={warning} style={styles.warning} />}
+        </Viewfinder>
+        <View style={beside ? styles.side : styles.below}>
+          {beside && <SectionLabel style={styles.goal}>{place}</SectionLabel>}
+          {beside && goal}
+          {verdict || (
+            <ScrollView
+              style={styles.scroller}
+              contentContainerStyle={styles.deck}
+              alwaysBounceVertical={false}
+            >
+              {children}
+              {hasMouse && (
+                <Text variant="caption" tone="faint" style={styles.keys}>
+                  {keys}
+                </Text>
+              )}
+            </ScrollView>
           )}
-          <View style={styles.deck}>
-            {children}
-            {hasMouse && keys && (
-              <Text variant="caption" tone="faint" style={styles.keys}>
-                {keys}
-              </Text>
-            )}
-          </View>
-        </ScrollView>
+        </View>
       </View>
-      <HintSheet hints={puzzle.hints} visible={showsHints} onClose={() => setShowsHints(false)} />
+      <HintSheet puzzle={puzzle} visible={showsHints} onClose={() => setShowsHints(false)} />
     </Screen>
   );
 }

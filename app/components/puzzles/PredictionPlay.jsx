@@ -11,39 +11,39 @@ import {
   predictionOf,
   startStroke,
 } from "../../../modules/puzzles/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useAnswer } from "../../hooks/puzzles/useAnswer.js";
+import { useVerdictFeedback } from "../../hooks/puzzles/useVerdictFeedback.js";
 import { arrowShortcuts, useShortcuts } from "../../hooks/useShortcuts.js";
-import { useVerdictCue } from "../../hooks/puzzles/useVerdictCue.js";
 import { guessAdvice, guessWords } from "../../utils/puzzles/puzzleWording.js";
 import Board from "../board/Board.jsx";
 import IconButton from "../IconButton.jsx";
 import DeckRow from "./DeckRow.jsx";
 import PlayLayout from "./PlayLayout.jsx";
-import Trigger from "./Trigger.jsx";
+import SubmitButton from "./SubmitButton.jsx";
 import Verdict from "./Verdict.jsx";
 
 const RULES = {
   load: (puzzle, { guess = [] }) => guess,
   keep: (guess) => ({ guess }),
-  judge: judgeGuess,
+  judge: (puzzle, guess, wasTried) => judgeGuess(puzzle, guess, { wasRevealed: wasTried }),
 };
-const KEYS = "Arrows move the end of your line, N starts a new leg, and Backspace removes one.";
 const STEPS_MM = { "": 5, "shift+": 25, "alt+": 1 };
 
 export default function PredictionPlay({ puzzle }) {
   const answer = useAnswer(puzzle, RULES);
   const { value: guess, verdict } = answer;
   const words = verdict && guessWords(puzzle, verdict);
-  const prediction = useMemo(() => predictionOf(puzzle), [puzzle]);
+  const prediction = predictionOf(puzzle);
   const scheme = useMemo(() => playScheme(puzzle, []), [puzzle]);
   const board = useRef(null);
   const strokeTo = useRef(null);
-  useVerdictCue(verdict, words);
+  useVerdictFeedback(verdict, words);
 
   const marks = useCallback(
     (frame) => [
       ...boardMarks(puzzle, null, frame),
-      ...predictionMarks(prediction, verdict?.guess ?? guess, Boolean(verdict), frame),
+      ...predictionMarks(prediction, guess, verdict, frame),
     ],
     [puzzle, prediction, guess, verdict],
   );
@@ -64,6 +64,11 @@ export default function PredictionPlay({ puzzle }) {
     return true;
   }
 
+  function reveal() {
+    board.current.fit();
+    answer.submit();
+  }
+
   const clear = () => answer.change(() => []);
   const withNewLeg = (old) => addCorner(old, old.at(-1) ?? prediction.hidden[0]);
   const moveTip = (shift) =>
@@ -81,7 +86,17 @@ export default function PredictionPlay({ puzzle }) {
     <PlayLayout
       puzzle={puzzle}
       answer={answer}
-      keys={!verdict && KEYS}
+      keys={t("puzzles:prediction.keys")}
+      verdict={
+        verdict && (
+          <Verdict
+            puzzle={puzzle}
+            verdict={verdict}
+            words={words}
+            onRetry={answer.dismissVerdict}
+          />
+        )
+      }
       onFit={() => board.current.fit()}
       board={
         <Board
@@ -95,24 +110,20 @@ export default function PredictionPlay({ puzzle }) {
         />
       }
     >
-      {verdict ? (
-        <Verdict puzzle={puzzle} verdict={verdict} {...words} onRetry={clear} />
-      ) : (
-        <DeckRow status={guessAdvice(guess)}>
-          <IconButton
-            label="Clear guess"
-            icon="trash-outline"
-            disabled={guess.length === 0}
-            onPress={clear}
-          />
-          <Trigger
-            label="Reveal"
-            icon="eye"
-            disabled={guess.length === 0}
-            onPress={answer.submit}
-          />
-        </DeckRow>
-      )}
+      <DeckRow status={guessAdvice(guess, answer.wasTried)}>
+        <IconButton
+          label={t("puzzles:prediction.clear")}
+          icon="trash-outline"
+          disabled={guess.length === 0}
+          onPress={clear}
+        />
+        <SubmitButton
+          label={t("puzzles:prediction.reveal")}
+          icon="eye"
+          disabled={guess.length === 0}
+          onPress={reveal}
+        />
+      </DeckRow>
     </PlayLayout>
   );
 }

@@ -1,22 +1,20 @@
 import { useMemo, useRef } from "react";
 
 import { boardCorners, playScheme, routeMarks, SNAPPING } from "../../../modules/puzzles/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useFlight } from "../../hooks/puzzles/useFlight.js";
 import { useRoutePlay } from "../../hooks/puzzles/useRoutePlay.js";
 import { useRouteShortcuts } from "../../hooks/puzzles/useRouteShortcuts.js";
-import { useVerdictCue } from "../../hooks/puzzles/useVerdictCue.js";
+import { useVerdictFeedback } from "../../hooks/puzzles/useVerdictFeedback.js";
 import { routeAdvice, shotWords } from "../../utils/puzzles/puzzleWording.js";
 import Board from "../board/Board.jsx";
 import IconButton from "../IconButton.jsx";
 import DeckRow from "./DeckRow.jsx";
 import PieceControls from "./PieceControls.jsx";
 import PlayLayout from "./PlayLayout.jsx";
+import SubmitButton from "./SubmitButton.jsx";
 import Toolkit from "./Toolkit.jsx";
-import Trigger from "./Trigger.jsx";
 import Verdict from "./Verdict.jsx";
-
-const KEYS =
-  "Arrows move a piece, R and Shift+R turn it, N picks the next, and Delete takes it back.";
 
 export default function RoutePlay({ puzzle }) {
   const play = useRoutePlay(puzzle);
@@ -26,7 +24,7 @@ export default function RoutePlay({ puzzle }) {
   const words = shot && shotWords(puzzle, pieces, shot);
   const board = useRef(null);
   useRouteShortcuts(puzzle, play);
-  useVerdictCue(shot, words);
+  useVerdictFeedback(shot, words);
 
   const scheme = useMemo(() => playScheme(puzzle, pieces), [puzzle, pieces]);
   const marks = useMemo(
@@ -37,6 +35,7 @@ export default function RoutePlay({ puzzle }) {
   const fire = () => {
     if (answer.verdict && !landed) return;
     play.select(null);
+    board.current.fit();
     answer.submit();
   };
 
@@ -44,8 +43,19 @@ export default function RoutePlay({ puzzle }) {
     <PlayLayout
       puzzle={puzzle}
       answer={answer}
-      keys={!shot?.solved && KEYS}
-      refusal={play.refusal}
+      keys={t("puzzles:route.keys")}
+      warning={play.refusal ? t(`puzzles:refusals.${play.refusal}`) : words?.remark}
+      verdict={
+        shot?.solved && (
+          <Verdict
+            puzzle={puzzle}
+            pieces={pieces}
+            verdict={shot}
+            words={words}
+            onRetry={answer.dismissVerdict}
+          />
+        )
+      }
       onFit={() => board.current.fit()}
       board={
         <Board
@@ -65,36 +75,24 @@ export default function RoutePlay({ puzzle }) {
         />
       }
     >
-      {shot?.solved ? (
-        <Verdict
+      <DeckRow status={selected ? null : (words?.detail ?? routeAdvice(pieces))}>
+        {selected && <PieceControls play={play} />}
+        {pieces.length > (selected ? 1 : 0) && (
+          <IconButton
+            label={t("puzzles:route.selectNext")}
+            icon="swap-horizontal-outline"
+            onPress={play.selectNext}
+          />
+        )}
+      </DeckRow>
+      <DeckRow>
+        <Toolkit
           puzzle={puzzle}
-          pieces={pieces}
-          verdict={shot}
-          {...words}
-          onRetry={answer.dismissVerdict}
+          play={play}
+          pointOnBoard={(point) => board.current.pointAt(point)}
         />
-      ) : (
-        <>
-          <DeckRow status={selected ? null : (words?.detail ?? routeAdvice(pieces))}>
-            {selected && <PieceControls play={play} />}
-            {pieces.length > (selected ? 1 : 0) && (
-              <IconButton
-                label="Select next piece"
-                icon="swap-horizontal-outline"
-                onPress={play.selectNext}
-              />
-            )}
-          </DeckRow>
-          <DeckRow>
-            <Toolkit
-              puzzle={puzzle}
-              play={play}
-              pointOnBoard={(point) => board.current.pointAt(point)}
-            />
-            <Trigger label="Fire beam" icon="flash" onPress={fire} />
-          </DeckRow>
-        </>
-      )}
+        <SubmitButton label={t("puzzles:route.fire")} icon="flash" onPress={fire} />
+      </DeckRow>
     </PlayLayout>
   );
 }

@@ -2,13 +2,14 @@ import { useMemo, useRef } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import ElementPicture from "../editor/ElementPicture.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
-import useStyles from "./Tool.styles.js";
+import useStyles from "./puzzles.styles.js";
 
 // Any further, and a deck that scrolls would take the drag first on a phone.
 const PULL_PT = 8;
@@ -39,19 +40,19 @@ export default function Tool({ label, sample, left, onPress, onPull }) {
 
   return (
     <GestureDetector gesture={pull}>
-      <View ref={slot} collapsable={false} style={styles.slot}>
+      <View ref={slot} collapsable={false} style={styles.toolSlot}>
         <Touchable
-          aria-label={`${label}, ${left} left`}
+          aria-label={t("puzzles:route.tool", { label, left })}
           disabled={left === 0}
           onPress={() => isPulled.current || onPress()}
           style={styles.tool}
         >
           <ElementPicture element={sample} width={sizes.touch} height={sizes.touch - 6} />
-          <Text variant="caption" numberOfLines={2} style={styles.label}>
+          <Text variant="caption" numberOfLines={2} style={styles.toolLabel}>
             {label}
           </Text>
-          <Text numeric variant="caption" tone="accent" style={styles.count}>
-            ×{left}
+          <Text numeric variant="caption" tone="accent" style={styles.toolCount}>
+            {t("puzzles:route.toolCount", { left })}
           </Text>
         </Touchable>
       </View>

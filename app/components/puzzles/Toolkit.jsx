@@ -3,8 +3,9 @@ import { View } from "react-native";
 
 import { roundTo } from "../../../modules/basics/index.js";
 import { SNAPPING, sparePieces, toolkitPieces } from "../../../modules/puzzles/index.js";
+import { t } from "../../../modules/text/index.js";
 import Tool from "./Tool.jsx";
-import useStyles from "./Toolkit.styles.js";
+import useStyles from "./puzzles.styles.js";
 
 /** The spare pieces, to tap or to drag out. `pointOnBoard` maps a window point, or gives null. */
 export default function Toolkit({ puzzle, play, pointOnBoard }) {
@@ -25,7 +26,7 @@ export default function Toolkit({ puzzle, play, pointOnBoard }) {
   }
 
   return (
-    <View role="group" aria-label="Toolkit" style={styles.toolkit}>
+    <View role="group" aria-label={t("puzzles:route.toolkit")} style={styles.toolkit}>
       {puzzle.toolkit.map(({ label }, i) => (
         <Tool
           key={all[i][0].id}

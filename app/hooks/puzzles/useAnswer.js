@@ -1,15 +1,15 @@
 import { useEffect, useMemo, useRef, useState } from "react";
-import { useDispatch, useStore } from "react-redux";
+import { useDispatch, useSelector, useStore } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext.js";
 import { answerKept } from "../../store/answersSlice.js";
 import * as history from "../../store/history.js";
-import { attempted } from "../../store/progressSlice.js";
+import { attempted, selectProgress } from "../../store/progressSlice.js";
 
 /**
  * The player's answer to a puzzle: undoable, kept between visits, and judged on `submit`.
- * `rules` are `{load(puzzle, stored), keep(value), judge(puzzle, value)}`. The `verdict` stands
- * only until the answer changes.
+ * `rules` are `{load(puzzle, stored), keep(value), judge(puzzle, value, wasTried)}`. The `verdict`
+ * stands only until the answer changes.
  */
 export function useAnswer(puzzle, rules) {
   const dispatch = useDispatch();
@@ -19,6 +19,7 @@ export function useAnswer(puzzle, rules) {
     history.createHistory(rules.load(puzzle, store.getState().answers[puzzle.id] ?? {})),
   );
   const [judged, setJudged] = useState(null);
+  const wasTried = useSelector((state) => selectProgress(state)[puzzle.id]?.attempts > 0);
   const value = steps.present;
   const isHeld = history.inGesture(steps);
 
@@ -26,7 +27,8 @@ export function useAnswer(puzzle, rules) {
   useEffect(() => {
     if (isHeld || kept.current === value) return;
     kept.current = value;
-    dispatch(answerKept({ puzzleId: puzzle.id, answer: rules.keep(value) }));
+    const answer = { ...rules.keep(value), playedAt: new Date().toISOString() };
+    dispatch(answerKept({ puzzleId: puzzle.id, answer }));
   }, [dispatch, isHeld, puzzle, rules, value]);
 
   const edits = useMemo(
@@ -42,7 +44,7 @@ export function useAnswer(puzzle, rules) {
   );
 
   function submit() {
-    const verdict = rules.judge(puzzle, value);
+    const verdict = rules.judge(puzzle, value, wasTried);
     const { solved, stars, deviationMm } = verdict;
     const at = new Date().toISOString();
     haptics.thud();
@@ -54,6 +56,7 @@ export function useAnswer(puzzle, rules) {
     ...edits,
     value,
     isHeld,
+    wasTried,
     canUndo: history.canUndo(steps),
     verdict: judged?.value === value ? judged.verdict : null,
     submit,

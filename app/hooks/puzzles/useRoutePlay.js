@@ -7,9 +7,11 @@ import {
   piecesFrom,
   placementProblem,
   posesOf,
+  roomyPlace,
 } from "../../../modules/puzzles/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useAnswer } from "./useAnswer.js";
+import { useRefusal } from "./useRefusal.js";
 
 const RULES = {
   load: (puzzle, { poses = [] }) => piecesFrom(puzzle, poses),
@@ -25,7 +27,7 @@ const withPiece = (pieces, piece) =>
 export function useRoutePlay(puzzle) {
   const answer = useAnswer(puzzle, RULES);
   const { haptics } = useServices();
-  const [refusal, setRefusal] = useState(null);
+  const [refusal, setRefusal] = useRefusal();
   const [selectedId, select] = useState(null);
   const carried = useRef(null);
   const pieces = answer.value;
@@ -39,12 +41,10 @@ export function useRoutePlay(puzzle) {
 
   const takeBack = (piece) => answer.change((all) => without(all, piece));
 
-  /** At the legal place nearest to `point`, or to the middle of the board. */
-  function place(piece, point) {
-    const placed = nearestFreePlace(puzzle, pieces, piece, point);
-    if (placed) return put(placed);
-    takeBack(piece);
-    setRefusal("There is no room for that piece.");
+  function putOrTakeBack(piece, placed, problem = null) {
+    if (placed) put(placed);
+    else takeBack(piece);
+    setRefusal(placed ? problem : "noRoom");
   }
 
   return {
@@ -56,7 +56,7 @@ export function useRoutePlay(puzzle) {
       select(id);
       setRefusal(null);
     },
-    place,
+    place: (piece) => putOrTakeBack(piece, roomyPlace(puzzle, pieces, piece)),
     takeBack,
     selectNext: () => select(pieces[(pieces.indexOf(selected) + 1) % pieces.length]?.id),
 
@@ -65,12 +65,12 @@ export function useRoutePlay(puzzle) {
       carried.current = piece;
       put(piece);
     },
-    drop() {
+    drop({ isCarriedOff = false } = {}) {
       const piece = carried.current;
       const problem = piece && placementProblem(puzzle, pieces, piece);
-      if (problem) {
-        place(piece, originOf(piece));
-        setRefusal(problem);
+      if (piece && isCarriedOff) takeBack(piece);
+      else if (problem) {
+        putOrTakeBack(piece, nearestFreePlace(puzzle, pieces, piece, originOf(piece)), problem);
         haptics.failure();
       }
       answer.release();
@@ -80,12 +80,10 @@ export function useRoutePlay(puzzle) {
       answer.hold();
     },
 
-    /** Returns the reason, if the piece may not lie like that. */
     adjust(piece, run) {
       const problem = placementProblem(puzzle, pieces, piece);
       if (problem) setRefusal(problem);
       else put(piece, run);
-      return problem;
     },
   };
 }

@@ -1,5 +1,6 @@
 import { turnItems } from "../../../modules/editing/index.js";
-import { SNAPPING, stepPiece } from "../../../modules/puzzles/index.js";
+import { pieceName, SNAPPING, stepPiece } from "../../../modules/puzzles/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { arrowShortcuts, useShortcuts } from "../useShortcuts.js";
 
@@ -12,7 +13,9 @@ export function useRouteShortcuts(puzzle, { pieces, selected, ...play }) {
   const move = ifSelected((shift) => {
     const piece = stepPiece(puzzle, pieces, selected, shift);
     play.adjust(piece, `move ${piece.id}`);
-    announce(`At ${piece.x}, ${piece.y} millimetres`);
+    announce(
+      t("puzzles:route.position", { name: pieceName(puzzle, piece), x: piece.x, y: piece.y }),
+    );
   });
   const turn = ifSelected((degrees) => {
     const [piece] = turnItems({ elements: [selected], annotations: [] }, degrees).elements;

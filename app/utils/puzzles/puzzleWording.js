@@ -1,48 +1,62 @@
 import { MOST_STARS, percentOf, REQUIRED_SHARE } from "../../../modules/puzzles/index.js";
-import { counted } from "../wording.js";
+import { t } from "../../../modules/text/index.js";
 
-const STATES = { locked: "Locked", open: "Open", solved: "Solved" };
-const TYPES = { route: "Route", predict: "Prediction" };
+/**
+ * What is said about an answer.
+ * @typedef {{title: string, detail: string, remark?: string}} VerdictWords
+ */
 
-// Rounded up, so that a guess just outside the tolerance never reads as equal to it.
-const deviation = (mm) => `${(Math.ceil(mm * 10) / 10).toFixed(1)} mm`;
+// So that a guess just outside the tolerance never reads as equal to it.
+const roundedUp = (mm) => Math.ceil(mm * 10) / 10;
 
 export function recordWords({ type }, { state, attempts, bestDeviationMm }) {
   return [
-    TYPES[type],
-    STATES[state],
-    attempts > 0 && counted(attempts, "attempt"),
-    bestDeviationMm !== null && `best ${deviation(bestDeviationMm)}`,
+    t(`puzzles:list.types.${type}`),
+    t(`puzzles:list.states.${state}`),
+    attempts > 0 && t("puzzles:list.attempts", { count: attempts }),
+    bestDeviationMm !== null && t("puzzles:list.best", { mm: roundedUp(bestDeviationMm) }),
   ]
     .filter(Boolean)
     .join(" · ");
 }
 
 export const routeAdvice = (pieces) =>
-  pieces.length === 0
-    ? "Tap a piece, or drag it onto the board."
-    : "Drag a piece to move it. Tap it to turn it.";
+  t(pieces.length === 0 ? "puzzles:route.howToPlace" : "puzzles:route.howToMove");
 
-export function shotWords({ minPieces }, pieces, { solved, stars, shares }) {
-  if (!solved) {
-    const [who, each] = shares.length === 1 ? ["The target", "It"] : ["The targets", "Each"];
-    const detail = `${who} got ${shares.map(percentOf).join(", ")}. ${each} needs ${percentOf(REQUIRED_SHARE)}.`;
-    return { title: "Not yet", detail };
+/** @returns {VerdictWords} */
+export function shotWords({ minPieces }, pieces, { solved, stars, shares, isCutShort }) {
+  if (solved) {
+    const key = stars === MOST_STARS ? "puzzles:route.fewest" : "puzzles:route.spare";
+    const detail = t(key, { count: pieces.length, fewest: minPieces });
+    return { title: t("puzzles:route.solved"), detail };
   }
-  const used = counted(pieces.length, "piece");
-  const detail =
-    stars === MOST_STARS
-      ? `${used}, the fewest needed.`
-      : `${used}. It can be done with ${minPieces}.`;
-  return { title: "Solved", detail };
+  return {
+    title: t("puzzles:route.missed"),
+    detail: t("puzzles:route.shares", {
+      count: shares.length,
+      shares: shares.map(percentOf).join(", "),
+      needed: percentOf(REQUIRED_SHARE),
+    }),
+    remark: isCutShort ? t("puzzles:route.cutShort") : undefined,
+  };
 }
 
-export const guessAdvice = (guess) =>
-  guess.length === 0
-    ? "Draw on from the end of the beam, or tap each corner of its path."
-    : "Tap to go on. Drag a corner or a line to mend it.";
+export function guessAdvice(guess, wasRevealed) {
+  if (guess.length === 0) return t("puzzles:prediction.howToStart");
+  return t(wasRevealed ? "puzzles:prediction.howToMend" : "puzzles:prediction.howToGoOn");
+}
 
-export const guessWords = ({ predictTolerance }, { solved, deviationMm }) => ({
-  title: solved ? "Pass" : "Fail",
-  detail: `Mean deviation ${deviation(deviationMm)}; up to ${predictTolerance} mm passes.`,
+function guessRemark({ departure, wasRevealed }) {
+  if (departure) return t(`puzzles:prediction.departures.${departure.cause}`);
+  return wasRevealed ? t("puzzles:prediction.wasRevealed") : undefined;
+}
+
+/** @returns {VerdictWords} */
+export const guessWords = ({ predictTolerance }, verdict) => ({
+  title: t(verdict.solved ? "puzzles:prediction.pass" : "puzzles:prediction.fail"),
+  detail: t("puzzles:prediction.deviation", {
+    mm: roundedUp(verdict.deviationMm),
+    tolerance: predictTolerance,
+  }),
+  remark: guessRemark(verdict),
 });

@@ -13,6 +13,7 @@ export default predictPuzzle({
     "Parallel faces bend light by equal and opposite amounts. The beam leaves in its old direction, but it never returns to its old line.",
   board: [laser([70, 15], 90), at(block("Slab", 36, 96), [79, 62], 30)],
   follow: { shownLegs: 2 },
+  predictTolerance: 6,
   // It keeps the direction that it had in the glass.
   misconception: [[133, 180]],
 });

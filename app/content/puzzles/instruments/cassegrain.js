@@ -32,6 +32,7 @@ export default predictPuzzle({
     between(SCREEN, [20, 10], [140, 10]),
   ],
   follow: { shownLegs: 1.3 },
+  predictTolerance: 7,
   // A convex mirror is thought always to throw light away from the axis.
   misconception: [
     [66, 116],

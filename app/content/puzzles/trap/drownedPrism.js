@@ -18,5 +18,6 @@ export default predictPuzzle({
   ],
   annotations: [label("Water", [130, 20]), label("Glass", [91, 134])],
   follow: { shownLegs: 2 },
+  predictTolerance: 6,
   misconception: [[160, 115]],
 });

@@ -6,7 +6,7 @@ export default predictPuzzle({
   title: "One of two",
   goal: "Draw the ray that passes the polarizer.",
   hints: [
-    "Calcite splits the beam. One ray goes straight, and one slides sideways, away from the optic axis.",
+    "Calcite splits the beam. One ray goes straight, and one slides about 9 mm sideways, away from the optic axis.",
     "The straight ray vibrates across the optic axis, out of the board: at 90°.",
   ],
   lesson:
@@ -19,6 +19,7 @@ export default predictPuzzle({
     between(mirror(), [80.4, 142], [96.4, 158]),
   ],
   annotations: [label("Calcite", [115, 70]), label("0°", [108, 124])],
+  predictTolerance: 6,
   // The ray that obeys Snell's law is taken for the real one.
   misconception: [
     [76, 146],

@@ -1,13 +1,13 @@
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
-import useStyles from "./Trigger.styles.js";
+import useStyles from "./puzzles.styles.js";
 
 /** The one glowing button of a puzzle. */
-export default function Trigger({ label, icon, ...press }) {
+export default function SubmitButton({ label, icon, ...press }) {
   const styles = useStyles();
   return (
-    <Touchable style={styles.trigger} {...press}>
+    <Touchable style={styles.submit} {...press}>
       <Icon name={icon} tone="accent" />
       <Text variant="control" tone="accent">
         {label}

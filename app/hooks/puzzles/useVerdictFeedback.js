@@ -1,13 +1,14 @@
 import { useEffect } from "react";
 
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 
 /** Lets each new verdict be felt, and heard through a screen reader. */
-export function useVerdictCue(verdict, words) {
+export function useVerdictFeedback(verdict, words) {
   const { haptics } = useServices();
   const { announce } = useMessages();
-  const spoken = words && `${words.title}. ${words.detail}`;
+  const spoken = words && t("puzzles:verdict.spoken", { ...words, remark: words.remark ?? "" });
   useEffect(() => {
     if (!verdict) return;
     if (verdict.solved) haptics.success();

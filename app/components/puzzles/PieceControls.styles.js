@@ -1,3 +1,0 @@
-import { themedStyles } from "../../hooks/themedStyles.js";
-
-export default themedStyles(() => ({ ruler: { flex: 1 } }));
