@@ -38,11 +38,9 @@ function closedArea(box, frame) {
   ];
 }
 
-// A small share is rounded down, so that a target which falls just short never reads as 5%.
-export function percentOf(share) {
-  const tenths = Math.floor(share * 1000 + 1e-6);
-  return t("puzzles:percent", { value: tenths >= 100 ? Math.round(100 * share) : tenths / 10 });
-}
+// Rounded down, so that a target which falls just short never reads as 5%.
+export const percentOf = (share) =>
+  t("puzzles:percent", { value: Math.floor(share * 1000 + 1e-6) / 10 });
 
 function targetMarks(target, share, spot, frame) {
   const centre = toScreen(frame, originOf(target));

@@ -61,11 +61,14 @@ checkExample("concave-mirror", ({ bench, figure, says, tries }) => {
   says`a radius of ${-bench.element("mirror").props.curvatureMm} mm`;
   says`therefore ${-focusOf({ beamWidthMm: 1 }).x} mm`;
   says`is ${-tip.x} mm away, so rays near the axis meet at ${-image.x} mm`;
+  says`1/u + 1/v = 1/f`;
+  says`m = v/u, is ${image.x / tip.x}`;
   assertNear(bench.beam("tip").focus.x - image.x, 3, 3);
 
   const { focus } = tries("an **X** of −200 mm", { tip: { X: -200 } }).beam("tip");
   assertNear(focus.x, -200, 20);
   assertNear(focus.y / tip.y, -1, 0.1);
+  assertNear(focusOf({ x: -200, y: 0.1, spreadDeg: 0.1 }).y, -0.1, 1e-4);
 
   const virtual = tries("an **X** of −50 mm", { tip: { X: -50 } }).beam("tip").focus;
   assert.ok(virtual.x > 0);
@@ -145,6 +148,7 @@ checkExample("optical-fibre", ({ bench, figure, says, tries }) => {
   says`up to ${coneDeg(bench)}°`;
   const endings = ["guided", "gentle", "too-steep"].map((ray) => bench.beam(ray).segments[0].onto);
   assert.deepEqual(endings, ["detector", "detector", "lower-jacket"]);
+  says`each source as ${100}%, and reads ${bench.percent("detector")}%`;
   const leg = bench.paths("guided")[0][2];
   says`is ${100 * (leg.lengthMm / (leg.x2 - leg.x1) - 1)}% longer`;
 

@@ -64,10 +64,12 @@ checkExample("fluorescence-microscope", ({ bench, figure, says, tries }) => {
   const halfAngleDeg = degrees(Math.atan(props.widthMm / 2 / x));
   says`within ${halfAngleDeg}° of its axis`;
   says`that is one in ${100 / caughtPercent(bench)}`;
+  says`carries ${100 * glowFrom(bench, "lamp")}% of the lamp`;
+  says`the camera reads ${bench.percent("camera")}%`;
   says`catch only ${50 * (1 - cosDeg(halfAngleDeg))}%`;
 
   const narrow = tries("a **Width** of 24 mm for Lens 1", { objective: { Width: 24 } });
-  says`falls to ${caughtPercent(narrow)}%`;
+  says`falls to about ${narrow.percent("camera")}%`;
 
   const plain = tries("Turn off **Dichroic**", { dichroic: { Dichroic: false } });
   assert.equal(glowOf(plain).length, 0);
@@ -83,10 +85,14 @@ checkExample("glowing-edges", ({ bench, figure, says, tries }) => {
   const criticalDeg = degrees(Math.asin(1 / bench.index("sheet")));
   says`more than ${criticalDeg}° from square`;
   says`${100 * (1 - criticalDeg / 90)}% of the glow is caught`;
-  says`the share is ${100 * cosDeg(criticalDeg)}%`;
+  says`and ${100 * cosDeg(criticalDeg)}% of the glow is trapped`;
+  says`carries ${100 * glowFrom(bench, "daylight")}% of the beam`;
 
   const loose = tries("**Index** to 1.1", { sheet: { Index: 1.1 } });
-  says`only ${heldPercent(loose)}% is held`;
+  for (const edge of ["left-edge", "right-edge"]) {
+    says`each detector reads ${bench.percent(edge)}%`;
+    says`each detector falls to ${loose.percent(edge)}%`;
+  }
 
   const moved = tries("an **X** of 45 mm", { daylight: { X: 45 } });
   says`gets about ${moved.reading("left-edge") / moved.reading("right-edge")} times as much`;

@@ -16,6 +16,7 @@ checkExample("real-image", ({ bench, figure, says, tries }) => {
   assertNear(magnificationOf(bench), -2);
   says`1/u + 1/v = 1/f`;
   says`u is ${u} mm and the focal length f is ${f} mm, which leaves ${v} mm`;
+  says`m = v/u, so this image is ${-magnificationOf(bench)} times as tall`;
   assertNear(bench.paths("tip").at(-1)[0].headingDeg, 0, 0.001);
 
   const further = tries("the source's **X** to −200 mm", { tip: { X: -200 } });

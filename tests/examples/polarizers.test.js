@@ -19,6 +19,7 @@ checkExample("crossed-polarizers", ({ bench, figure, says, tries }) => {
   says`The crossed one, at ${axisOf(bench, "crossed-analyzer")}°`;
   says`and reads ${bench.percent("crossed-detector")}%`;
   says`at ${axisOf(bench, "slanted-analyzer")}°, passes a half times a half: ${passed("slanted")}`;
+  says`reaches it, and its detector reads ${bench.percent("slanted-detector")}%`;
 
   const eased = tries("**Axis** of Filter 2 from crossed to 80°", {
     "crossed-analyzer": { Axis: 80 },
@@ -126,6 +127,7 @@ checkExample("pile-of-plates", ({ bench, figure, says, tries }) => {
   says`loses ${100 * Rs}% at every face`;
   says`leave it ${percentWhenPassing((1 - Rs) ** 8)}% polarized`;
   says`only ${theory}%. This trace finds ${polarizedPercent(bench)}%`;
+  says`detector reads ${bench.percent("detector")}%`;
 
   const off = { "Switch off": true };
   const lone = tries("**Switch off** Medium 2, Medium 3 and Medium 4", {

@@ -45,14 +45,15 @@ time the plate is a window. It goes on to the camera, and none of the blue goes 
 things shine on a black background.
 
 The cell glows in all directions, and most of that is wasted. This objective catches the rays within
-30° of its axis. On a flat board that is one in 6. In 3D, where light also escapes above and below,
-the same lens would catch only 6.7%. This is why the best objectives are so fat, and sit so close
-that they nearly touch the slide.
+30° of its axis. On a flat board that is one in 6. The glow carries 77% of the lamp's power, so
+the camera reads 13%. In 3D, where light also escapes above and below, the same lens would catch
+only 6.7% of the glow. This is why the best objectives are so fat, and sit so close that they nearly
+touch the slide.
 
 ## Lose the signal
 
-- Economize on the objective, with a **Width** of 24 mm for Lens 1. The camera's share of the glow
-  falls to 12%.
+- Economize on the objective, with a **Width** of 24 mm for Lens 1. The camera's reading falls to
+  about 10%.
 - Turn off **Dichroic** on the filter. It now absorbs the blue instead of reflecting it, and the
   cell goes out.
 `,

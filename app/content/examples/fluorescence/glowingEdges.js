@@ -28,8 +28,9 @@ made it on the spot, out of the blue beam, and sent it off in every direction. A
 face more than 41.8° from square is totally reflected, and goes on being reflected until it reaches
 the end.
 
-On this flat board, 53.5% of the glow is caught like that. In 3D there are more sideways directions
-to choose from, and the share is 74.5%.
+On this flat board, 53.5% of the glow is caught like that. The glow carries 64% of the beam's
+power, and the two ends share what is caught, so each detector reads 17%. In 3D there are more
+sideways directions to choose from, and 74.5% of the glow is trapped.
 
 Put thin strips of solar cell where the two detectors are, and you have a tinted window that makes
 electricity, even under cloud. The bright bead on an archer's sight is a short fibre of the same
@@ -38,7 +39,7 @@ stuff.
 ## Loosen the trap
 
 - Lower the sheet's **Index** to 1.1. Much more of the glow finds a way out through the faces, and
-  only 27% is held.
+  each detector falls to 9%.
 - Undo that, and slide the source along to an **X** of 45 mm. The far edge gets about 0.98 times as
   much as the near one, for trapped light hardly cares how far it has to go.
 `,

@@ -28,11 +28,14 @@ export default {
 Crush some spinach in alcohol, strain it, and you have a bottle of clear green liquid. Shine a
 violet torch into it in the dark, and the beam's path turns blood red.
 
-The liquid is chlorophyll. It has little use for green light, and the green beam here goes straight
-through, which is why leaves are that colour. Light at 429 nm it absorbs greedily. In a living leaf,
-that energy would be passed along to make sugar. In a bottle it has nowhere to go, so about a third
-of the molecules give it back as light, at 666 nm. Each red photon is worth much less than the
-violet one that paid for it, and the glow comes to 0.21 of the absorbed power.
+The liquid is chlorophyll. It absorbs green light only weakly, and in this model the green beam goes
+straight through. A whole leaf absorbs most of the green light too. It looks green because it
+absorbs even more of the red and the blue.
+
+Light at 429 nm is absorbed strongly. In a living leaf, that energy would be passed along to make
+sugar. In a bottle it has nowhere to go, so about a third of the molecules give it back as light, at
+666 nm. Each red photon is worth much less than the violet one that paid for it, and the glow comes
+to 0.21 of the absorbed power.
 
 Healthy plants leak a little of this red too, far too faintly to notice by day. Satellites can pick
 it out, and use it to map how hard the world's forests and crops are working. Real chlorophyll also

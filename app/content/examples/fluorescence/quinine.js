@@ -27,7 +27,8 @@ export default {
   note: `
 Take a glass of tonic water under an ultraviolet lamp and it lights up sky blue. The beam going in,
 which has a wavelength of 350 nm, is invisible to you. The light coming out, at 450 nm, is not.
-Quinine, the bitter ingredient, has changed its colour.
+Quinine, the bitter ingredient, has changed its colour. Ultraviolet light harms eyes and skin, so
+never look into the lamp or shine it on anyone.
 
 A quinine molecule swallows one ultraviolet photon whole. It is left shaking, and passes some of the
 energy to the water around it as warmth. Some billionths of a second later it lets go of the rest,

@@ -36,9 +36,10 @@ nm, a blue one holds 2.6 electronvolts. A green one, at 520 nm, costs 2.4 to mak
 nm, brings just 2.0, and a million coins that are each too small will not work the machine. The glow
 from the red beam is 0.
 
-If light were nothing but a smooth wave, you could always make up for colour with brightness. That
-you cannot is everyday evidence for quantum physics. It is also why a red lamp is safe in a
-darkroom, and why you will never get a tan from a radiator.
+That a dye absorbs some colours and not others is no evidence for photons, since waves can be
+absorbed selectively too. What photons explain is why red light makes no green even when it is
+absorbed. Their low energy is also why a red lamp is safe in a darkroom, and why you will never get
+a tan from a radiator.
 
 ## Try to cheat
 

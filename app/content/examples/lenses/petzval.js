@@ -5,8 +5,8 @@ import { camera } from "./camera.js";
 export default {
   id: "petzval",
   title: "Petzval lens",
-  idea: "A sharp centre on a curved field",
-  topics: ["camera lens", "field curvature"],
+  idea: "A sharp centre, with astigmatism at the edges",
+  topics: ["camera lens", "astigmatism", "field curvature"],
   elements: camera(petzval, {
     widthsMm: [54.5, 54.5, 39, 39],
     sensorMm: 64,
@@ -30,11 +30,11 @@ cemented pairs stand far apart, and each bends the light only gently, so a very 
 very clean point. The focal length is 99.94 mm and the yellow bundle, 50 mm across, shrinks to a
 spot of 0.1 mm.
 
-The price is paid at the edges. A converging lens does not naturally form its image on a plane, and
-with two converging groups and nothing strong to oppose them, the surface of best focus stays
-curved. Zoom in on the red and blue bundles, 15° off the axis. They hit the flat sensor about 2 mm
-before they have finished converging. Rays above and below the board, which a flat trace leaves out,
-focus on a different curve again.
+The price is paid at the edges. Zoom in on the red and blue bundles, 15° off the axis. They hit the
+flat sensor about 2 mm before they have finished converging. This shift is *astigmatism*: rays in
+the plane of the board focus at one distance, and rays above and below it, which a flat trace leaves
+out, at another. The lens also has *field curvature*, but that alone would put the focus in front of
+the sensor.
 
 A film projector needs lots of light over a narrow angle, so the bargain suits it, and this version
 was designed for projection. Portrait photographers like the type for its very fault: a sharp face,

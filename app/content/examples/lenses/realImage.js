@@ -24,10 +24,12 @@ the arrow gets the same treatment, so a copy of it appears on the screen, upside
 The copy is called *real* because light really passes through it. Put paper there, or a camera
 sensor, or your retina, and the picture is on it. A cinema screen holds nothing else.
 
-Where it forms follows one short rule: 1/u + 1/v = 1/f. Here the object distance u is 150 mm and the
-focal length f is 100 mm, which leaves 300 mm for the image distance v. Twice as far away means
-twice as tall. Find the one ray that sets off parallel to the axis, too. The lens must send it
-through the focal point, F.
+Where it forms follows the lens equation, 1/u + 1/v = 1/f. This is the *real-is-positive* sign
+convention: distances to real objects and images are positive, and those to virtual ones negative.
+Here the object distance u is 150 mm and the focal length f is 100 mm, which leaves 300 mm for the
+image distance v. The magnification is m = v/u, so this image is 2 times as tall as the object. Find
+the one ray that sets off parallel to the axis, too. The lens must send it through the focal point,
+F.
 
 ## Predict, then drag
 

@@ -25,13 +25,15 @@ of such a line. For a ray that comes in parallel to the axis, that sends it thro
 between C and the mirror. The focal length is therefore 100 mm, and no index or colour comes into
 it.
 
-From there, the mirror obeys the same equation as a lens. The arrow is 300 mm away, so rays near the
-axis meet at 150 mm, in an image about half as tall. The outer rays cross a touch sooner.
+From there, the mirror obeys the same equation as a lens, 1/u + 1/v = 1/f, in the *real-is-positive*
+sign convention: the image distance v is negative only for a virtual image. The arrow is 300 mm
+away, so rays near the axis meet at 150 mm, and the magnification, m = v/u, is 0.5. The outer rays
+cross a touch sooner.
 
 ## Walk up to it
 
-- Bring the source to an **X** of −200 mm, level with the centre. The image comes out to meet it,
-  nearly as tall as the object and nearly as far away.
+- Bring the source to an **X** of −200 mm, level with the centre. Rays near the axis now form the
+  image there too, inverted and the same size as the object.
 - Carry on to an **X** of −50 mm, inside the focus. The rays no longer cross, and the image is
   behind the glass, upright and 2 times the size. That is a make-up mirror.
 `,

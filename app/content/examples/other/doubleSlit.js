@@ -19,10 +19,12 @@ If light were only rays, two slits would make two bright lines. Make them fine e
 enough, and you get a whole row of stripes instead, with the brightest one directly behind the
 barrier between the slits.
 
-Waves spread from both openings. In the middle of the screen they have come equally far, so crest
-meets crest. A little to one side, one has travelled half a wavelength further, crest meets trough,
-and light added to light makes darkness. Further out they are a whole wavelength apart and agree
-again.
+Waves diffract, or spread, from both slits. One laser lights both, so the waves are *coherent*: they
+have the same frequency and a constant phase difference. In the middle of the screen they have come
+equally far, so crest meets crest. A little to one side, one has travelled half a wavelength
+further, crest meets trough, and light added to light makes darkness. Further out this *path
+difference* is a whole wavelength, and they are in phase again. For wavelength λ, slit separation s
+and screen distance D, the stripes, or *fringes*, have a spacing w = λD/s.
 
 The first pair of slits is 0.05 mm apart. With light of 633 nm and a screen 200 mm away, its stripes
 come every 2.53 mm, so zoom in to see them. The second pair is five times closer, and its stripes
@@ -36,7 +38,7 @@ see their cousins by looking at a distant street lamp through the weave of an um
 
 - Cover one slit, by setting the **Openings** of Slit 2 to 1. The stripes vanish, and places that
   were dark become *brighter*.
-- Change the **Colour** of Source 1 to Blue. Shorter waves get out of step sooner, and the spacing
-  closes to 1.84 mm.
+- Change the **Colour** of Source 1 to Blue. Shorter waves need a smaller path difference, and the
+  spacing closes to 1.84 mm.
 `,
 };

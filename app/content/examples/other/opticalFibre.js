@@ -24,7 +24,9 @@ of glass. Here is a piece of one, hugely enlarged.
 It has no mirror coating. A *core* of index 1.50 is wrapped in a *cladding* of index 1.48, and that
 tiny step is enough to reflect light totally, provided that it arrives at a glancing angle. The
 green and cyan rays do, and they ricochet along with no loss at the walls. The red ray comes in too
-steeply. It crosses into the cladding and dies in the outer jacket.
+steeply. It crosses into the cladding and dies in the outer jacket. The detector counts each source
+as 100%, and reads 184.6% for the two guided rays, because the ends of the core reflect a little of
+each.
 
 So a fibre accepts only a narrow cone of light, up to 14.13° from its axis. The green ray is just
 inside it.

@@ -39,7 +39,8 @@ hole. The screen is 50 mm behind it, a third as far, so the yellow spot falls at
 nothing to focus: near and far are equally sharp, and equally dim.
 
 The round dapples of light under a tree are pinhole pictures of the Sun, made by gaps between the
-leaves. During a partial eclipse, they all turn into crescents.
+leaves. During a partial eclipse, they all turn into crescents. Watch them on the ground, and never
+look at the Sun itself, even through a pinhole or during an eclipse.
 
 ## Bigger, or brighter?
 

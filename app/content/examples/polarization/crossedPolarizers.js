@@ -27,9 +27,9 @@ Each beam then meets a second polarizer, set at its own angle. The parallel one 
 remove, so its detector reads 50%. The crossed one, at 90°, wants exactly the part that has already
 gone, and reads 0%. Two sheets that you can see through have made a wall.
 
-In between, the wave that gets through is shortened by the cosine of the angle. Brightness goes as
-the square of a wave's size, so the slanted sheet, at 60°, passes a half times a half: 0.25 of what
-reaches it. This is *Malus's law*.
+In between, the wave's *amplitude* is multiplied by the cosine of the angle between the axes.
+Intensity is proportional to the square of the amplitude, so the slanted sheet, at 60°, passes a
+half times a half: 0.25 of what reaches it, and its detector reads 12.5%. This is *Malus's law*.
 
 If you are reading on a liquid-crystal screen, you are looking through such a pair. Each pixel
 brightens or darkens by twisting the light between them. Put on polarizing sunglasses and tilt your

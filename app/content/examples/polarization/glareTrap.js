@@ -27,10 +27,11 @@ and 50% returns.
 The other row has a quarter-wave plate in front of its mirror. The plate is perfectly clear and the
 mirror is perfectly shiny, yet 0% comes back. The mirror looks black.
 
-On the way in, the plate winds the light into a corkscrew. A mirror swaps right for left, so the
-corkscrew that returns has the opposite twist. The plate unwinds it into a straight vibration again,
-but an opposite twist unwinds to the opposite line, at right angles to the first. The polarizer that
-let it in now refuses to let it out.
+On the way in, the plate winds the light into a corkscrew. A mirror reverses front and back: the
+vibration keeps turning the same way while the light travels the other way, so the corkscrew that
+returns has the opposite twist. The plate unwinds it into a straight vibration again, but an
+opposite twist unwinds to the opposite line, at right angles to the first. The polarizer that let it
+in now refuses to let it out.
 
 An OLED phone screen is backed by shiny metal, and would make a fair shaving mirror without this
 sandwich on top. Daylight has to cross it twice and is trapped. The screen's own light crosses only

@@ -26,9 +26,10 @@ material, but their optic axes are at right angles: one lies level, in the board
 stands upright. Light that is fast in the first wedge is therefore slow in the second, and the other
 way about.
 
-At the joint, one polarization feels that it is entering denser glass, and bends one way. The other
-feels that it is entering thinner glass, and bends the opposite way. They leave as a tidy fork, 7.2°
-wide, with 45% of the lamp's light in each prong. One prong vibrates level, and the other upright.
+At the joint, the refractive index of the calcite rises for one polarization, which refracts towards
+the normal. It falls for the other, which refracts away from the normal. They leave as a tidy fork,
+7.2° wide, with 45% of the lamp's light in each prong. One prong vibrates level, and the other
+upright.
 
 Astronomers use the fork to measure how polarized a star's light is. A passing wisp of cloud dims
 both beams together, so their ratio can be trusted even when their brightness cannot. Some

@@ -30,11 +30,12 @@ export default {
 Two stones, cut to exactly the same shape, lie under the same kind of lamp. The glass one lets most
 of the light fall out of its bottom. The diamond throws it back at you.
 
-Light can only escape from a material if it meets the surface nearly square. For glass the limit,
-called the *critical angle*, is 41.8°. Diamond has an index of 2.42, one of the highest of any clear
-material, and its limit is just 24.4°. The lower facets are cut so that light from above meets them
-at 41°. In glass that is just inside the limit, and the light gets out. In diamond it is far beyond,
-so the facets act as perfect mirrors.
+*Total internal reflection* needs two things: a lower refractive index beyond the surface, and an
+angle of incidence, measured from the normal, above the *critical angle*. From glass into air that
+limit is 41.8°. Diamond has an index of 2.42, one of the highest of any clear material, and its
+limit is just 24.4°. The lower facets are cut so that light from above meets them at 41°. In glass
+that is just inside the limit, and the light gets out. In diamond it is far beyond, so the facets
+act as perfect mirrors.
 
 Add up every ray on this flat board, and the diamond sends 88% of the light back upwards, against
 35% for the glass. It leaves through the top at a slant, which splits it into the flashes of colour

@@ -35,7 +35,8 @@ the crystal makes very little difference. The light piles up at that angle.
 So the sky glows in a ring that far from the Sun, about a spread hand at arm's length, and looks
 darker inside it. Red is bent least, 21.6° against 22.5° for violet, and colours the inner edge.
 When flat crystals settle level, like falling leaves, the ring gathers into a bright patch on either
-side of the Sun. Those are *sundogs*. Hide the Sun itself behind a wall before you look for them.
+side of the Sun. Those are *sundogs*. Never look straight at the Sun: hide it behind a wall before
+you look for them.
 
 ## Change the weather
 

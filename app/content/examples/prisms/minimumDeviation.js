@@ -25,7 +25,8 @@ export default {
   note: `
 Hold a prism in a sunbeam and twist it steadily. The patch of light on the wall slides along, slows,
 stops, and then goes back the way it came, although you are still twisting in the same direction.
-You have passed through *minimum deviation*.
+You have passed through *minimum deviation*. Never look at the Sun, either directly or through the
+prism.
 
 Here are three moments from that experiment. The prisms are identical, and so are the rays. The
 outer two are bent by 47.1° and 45.7°, but the one between them by just 37.18°. Look inside the

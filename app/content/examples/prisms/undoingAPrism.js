@@ -16,7 +16,7 @@ export default {
   ],
   note: `
 If one prism takes white light apart, can a second put it back together? Plenty of drawings say yes,
-and show a single white ray leaving the second prism. Here is what really happens.
+and show a single white ray leaving the second prism. Here is what happens to one thin ray.
 
 The first prism, of very dense flint, fans the colours out over 8°. Its twin is upside down, so that
 each of its faces is parallel to one of the first prism's. Whatever turn a colour made at one face,
@@ -24,7 +24,9 @@ it makes in reverse at the matching one. Every colour ends up with a total bend 
 exactly the way that the white ray was.
 
 But while they crossed the gap the colours drifted apart, and nothing has brought them back. They
-leave side by side, as a ribbon 11 mm wide. The twin undoes the *angles*, not the *distances*.
+leave side by side, as a ribbon 11 mm wide. The twin undoes the *angles*, not the *distances*. A
+beam much wider than this ribbon does come out white, because the ribbons of its rays overlap. Only
+its two edges are coloured.
 
 A window pane is just such a pair with no gap at all, and its ribbons are so thin, and overlap so
 well, that you never notice them. Laser builders open the gap on purpose, to give each colour in a

@@ -36,12 +36,12 @@ focus. The Barlow, with a focal length of −100 mm, is too weak to stop that, s
 and the rays now take 100 mm to meet. All that while the red bundle is drifting away from the blue
 one. Twice the distance gives twice the drift.
 
-Stargazers like it because it slips in ahead of any eyepiece and doubles its power, so three
+Stargazers like it because it slips in ahead of any eyepiece and doubles the magnification, so three
 eyepieces do the work of six. Photographers call the same thing a teleconverter. Neither gets
 something for nothing: no extra light has come in, and in 3D a picture twice as wide is spread over
 four times the area.
 
-## One lens, many powers
+## One lens, many magnifications
 
 The figure printed on a Barlow's barrel is true at only one spacing.
 

@@ -14,7 +14,8 @@ export default {
   annotations: [label("Laser", [-34, 22])],
   note: `
 A telescope takes in a wide beam and hands you a narrow one. Light is happy to make any journey in
-reverse, so shine a laser into the eyepiece and a wide beam comes out of the front.
+reverse, so shine a laser into the eyepiece and a wide beam comes out of the front. Try that only on
+this board. Never look into a laser beam or its reflection, or point one at a person or at the sky.
 
 The picture is two similar triangles, tip to tip. The first lens closes the beam to a point in 25
 mm. The light opens out again at the same angle, but this time it gets 100 mm to do so before the

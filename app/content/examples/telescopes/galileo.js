@@ -38,8 +38,8 @@ keyhole, and the keyhole shrinks as the magnification grows.
 
 ## Push your luck
 
-- For twice the power, set the **Focal length** of Lens 2 to −25 mm and its **X** to 175 mm. The two
-  bundles no longer overlap at all.
+- For twice the magnification, set the **Focal length** of Lens 2 to −25 mm and its **X** to 175 mm.
+  The two bundles no longer overlap at all.
 - **Switch off** Lens 2 to reveal the focus that never was. The green rays meet 200 mm from the
   objective, just as promised.
 `,

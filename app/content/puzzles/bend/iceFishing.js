@@ -13,7 +13,7 @@ export default routePuzzle({
     "Come in low, about 30° above the ice.",
   ],
   lesson:
-    "Light bends toward the normal as it enters water, so whatever lies below looks shallower than it is. A beam must be aimed where the target seems to be.",
+    "Light refracts toward the normal as it enters water. Light from the target takes the same path out, refracting away from the normal, so the target looks shallower than it is. Aim a beam where it seems to be.",
   board: [
     laser([20, 165], -90),
     slab([0, 0], [160, 75], { glass: WATER }),

@@ -10,7 +10,7 @@ export default routePuzzle({
   hints: [
     "The beam already points the right way. It is only in the wrong place.",
     "A tilted block shifts a beam without turning it.",
-    "The more you tilt it, the further the shift. This takes a little over 45°.",
+    "The more you tilt it, the further the shift. Try 52.5° on the ruler.",
   ],
   lesson:
     "A block with parallel faces moves a beam sideways, by more the thicker it is and the more it is tilted, and leaves its direction alone.",

@@ -11,10 +11,10 @@ export default routePuzzle({
   hints: [
     "Send the beam in through one sloping face of a prism and out through the other.",
     "It bends toward the thick end, and a wider tip bends it further.",
-    "Turning the prism hardly changes the bend. Slide it along the beam to aim.",
+    "While the beam crosses it nearly parallel to the base, turning the prism hardly changes the bend. Slide it along the beam to aim.",
   ],
   lesson:
-    "Light bends toward the normal as it enters glass and away from it as it leaves. A prism’s faces lean together, so the two bends add up toward its base.",
+    "Light refracts toward the normal as it enters glass and away from it as it leaves. When it crosses a prism nearly parallel to the base, both turns are toward the base, and their sum is near its minimum.",
   board: [laser([55, 20], 90)],
   targets: [target([79, 110], 7), target([100, 155], 7)],
   toolkit: [tool(THIN, 2), tool(THICK)],

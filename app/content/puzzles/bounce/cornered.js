@@ -10,7 +10,7 @@ export default predictPuzzle({
     "The mirrors meet at a right angle, so the two turns add up to a half turn.",
   ],
   lesson:
-    "Two mirrors at a right angle send any beam back parallel to the way it came. Bicycle reflectors, and those left on the Moon, work like this.",
+    "Two mirrors at a right angle send any beam in this plane back parallel to itself. Bicycle reflectors, and those on the Moon, have three such faces, so that it works in three dimensions.",
   board: [
     laser([20, 75], -32, RED_LIGHT),
     between(mirror(), [40, 25], [145, 25]),

@@ -9,11 +9,11 @@ export default routePuzzle({
   goal: "Bounce the beam up to the target.",
   hints: [
     "Take the mirror from the toolkit and drag it in front of the laser.",
-    "Turn it by its round handle. The dotted line shows where the beam will go.",
-    "Put it on the beam, straight below the target, and tilt it by 45°.",
+    "Turn it by its round handle. The arrow shows where the beam will go.",
+    "Put it on the beam, straight below the target, and turn it to −45° on the ruler.",
   ],
   lesson:
-    "Light leaves a mirror at the same angle as it arrives, so a mirror at 45° turns a beam through a right angle.",
+    "The angle of reflection equals the angle of incidence. Both are measured from the normal, the line perpendicular to the mirror. Here each is 45°, so the beam turns by 90°.",
   board: [laser([25, 50], 0, RED_LIGHT)],
   targets: [target([105, 130], 12)],
   toolkit: [tool(MIRROR)],

@@ -7,10 +7,10 @@ export default predictPuzzle({
   goal: "Draw the beam’s path after the mirror.",
   hints: [
     "A mirror does not always turn light through a right angle.",
-    "Look at the angle between the beam and the mirror, and copy it on the far side.",
+    "Imagine the normal, perpendicular to the mirror where the beam lands. The beam leaves at an equal angle on its other side.",
   ],
   lesson:
-    "The angles are measured from the mirror, however it is tilted. This beam arrives 25° from its surface and leaves 25° from it, so it turns by only 50°.",
+    "Angles are measured from the normal, the line perpendicular to the mirror. The angle of incidence equals the angle of reflection, i = r = 65°, so this beam turns by only 50°.",
   board: [laser([20, 65], -10, RED_LIGHT), at(mirror(70), [75, 55], -75)],
   misconception: [[98, 180]],
 });

@@ -11,10 +11,10 @@ export default routePuzzle({
   hints: [
     "White light is many beams in one, and glass bends each a little differently.",
     "Dense flint glass fans the colours out over five times as widely as crown glass.",
-    "Stand the flint prism near the laser, tip up, so that the fan has room to grow.",
+    "Stand the flint prism near the source, tip up, so that the fan has room to grow.",
   ],
   lesson:
-    "The index of glass is higher for violet than for red, so a prism bends violet further. It adds no colour: it only parts what was in the white light all along.",
+    "The refractive index of glass is higher for violet than for red, so a prism bends violet further. It adds no colour: it only parts what was in the white light all along.",
   board: [laser([12, 138], 30, WHITE_LIGHT)],
   targets: [target([150, 75]), target([139, 60])],
   toolkit: [tool(CROWN, 2), tool(FLINT)],

@@ -7,10 +7,10 @@ export default predictPuzzle({
   goal: "Violet lands at one mark. Draw the red.",
   hints: [
     "A grating does not work by slowing light, so forget the prism.",
-    "Waves from neighbouring lines must be one whole wavelength out of step, and red waves are long.",
+    "Waves from neighbouring lines are in phase where their path difference is one whole wavelength, and red waves are long.",
   ],
   lesson:
-    "Longer waves need a wider angle to fall into step, so a grating bends red the most. Its spectrum runs the opposite way to a prism’s.",
+    "Longer waves need a larger angle to be in phase again, so a grating diffracts red the most. Its spectrum runs the opposite way to a prism’s.",
   board: [
     laser([18, 45], 0, { wavelengthsNm: [680, 410] }),
     at(grating(1000), [45, 45]),

@@ -10,7 +10,7 @@ export default predictPuzzle({
     "Glass slows short waves more than long ones.",
   ],
   lesson:
-    "Violet has the shortest waves that we can see, and glass slows it most. It has the highest index, so it lands furthest from the straight path.",
+    "Violet has the shortest wavelength that we can see, and glass slows it most. The refractive index of the glass is highest for violet, so violet lands furthest from the straight path.",
   board: [
     laser([14, 55], -22, { wavelengthsNm: [400, 700] }),
     at(prism("Prism", 60, 50, { glass: glass("sf11") }), [49, 47], 187),

@@ -9,11 +9,11 @@ export default routePuzzle({
   goal: "Gather light to beat the dark glass.",
   hints: [
     "The dark glass passes so little that the target needs most of the beam.",
-    "A lens brings parallel rays together one focal length behind it.",
+    "A converging lens brings rays that are parallel to its principal axis together one focal length behind it.",
     "Centre the lens on the beam, square to it, about halfway to the target.",
   ],
   lesson:
-    "A converging lens bends each ray more the further it is from the centre, so that parallel rays all meet at one point: the focus.",
+    "A converging lens refracts each ray more the further it is from the centre. Rays parallel to its principal axis all meet at one point on that axis: the principal focus.",
   board: [beam([80, 165], -90, 44, CYAN_LIGHT), hood([80, 35], 90, { window: darkGlass(0.08) })],
   annotations: [label("Dark glass", [113, 45])],
   targets: [target([80, 35], 4)],

@@ -10,7 +10,7 @@ export default predictPuzzle({
     "A line through the centre of the lens finds it. The card does not change the rays that miss it.",
   ],
   lesson:
-    "Every part of a lens sends light to every part of the image, even the part right behind the card. Covering half the lens dims the picture and removes none of it.",
+    "Every part of a lens sends light to every part of the image, even the part of the image that lies behind the card. Covering half the lens dims the image and removes none of it.",
   board: [
     laser([108, 165], -82, CYAN_LIGHT),
     at(idealLens(37.5, 100), [80, 105], 90),

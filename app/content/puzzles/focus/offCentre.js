@@ -20,11 +20,11 @@ export default routePuzzle({
   goal: "Focus on a target beside the beam.",
   hints: [
     "The beam does not have to go through the middle of the lens.",
-    "Parallel rays meet on the lens’s own axis, wherever they enter.",
+    "Rays parallel to the lens’s principal axis meet on that axis, wherever they enter.",
     "Keep the lens upright, level with the target, and catch the beam with its lower part.",
   ],
   lesson:
-    "The focus belongs to the lens, not to the beam: move the lens sideways and the focus moves with it. Cameras steady their pictures by shifting a lens.",
+    "Rays parallel to the principal axis meet at the principal focus. Move the lens sideways, and its axis and focus move with it. Cameras steady their pictures by shifting a lens.",
   board: [beam([12, 75], 0, 28, CYAN_LIGHT), hood([135, 100], 180, { window: darkGlass(0.07) })],
   annotations: [label("Dark glass", [122, 117])],
   targets: [target([135, 100], 4)],

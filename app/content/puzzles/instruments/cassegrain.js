@@ -21,10 +21,10 @@ export default predictPuzzle({
   goal: "Follow this ray of starlight to its end.",
   hints: [
     "The big mirror aims the ray at a point some way behind the small one.",
-    "A convex mirror makes converging light converge more slowly. It need not spread it.",
+    "A convex mirror makes converging light meet further away. It need not make it diverge.",
   ],
   lesson:
-    "The convex mirror slows the cone of light and sends it back through the hole. This Cassegrain telescope fits a focal length of 385 mm into a tube of about 100.",
+    "The convex mirror makes the rays converge at a smaller angle, and sends them back through the hole. This Cassegrain telescope fits a focal length of 385 mm into a tube of about 100 mm.",
   board: [
     laser([25, 165], -90, CYAN_LIGHT),
     at(PRIMARY, [80, 35], -90),

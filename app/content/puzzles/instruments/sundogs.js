@@ -26,11 +26,11 @@ export default routePuzzle({
   goal: "Show the shaded eye two false suns.",
   hints: [
     "Any two faces of a hexagon, with one between them, make a 60° prism.",
-    "A prism of ice bends light by 22°, and turning it a little changes nothing.",
+    "A prism of ice bends light by at least 22°, and near that minimum, turning it changes very little.",
     "Hang a crystal high on each side, 22° from the sun as the eye sees it, with a corner nearly upward.",
   ],
   lesson:
-    "Ice crystals at many tilts all bend sunlight by close to 22°, so a cold sky shows a bright patch that far to each side of the sun. These are the sundogs.",
+    "Flat ice crystals lie level as they fall, so they refract sunlight sideways, by 22° or a little more. That makes a sundog on each side of the Sun; tumbling crystals make a ring. Never look straight at the Sun.",
   board: [
     beam([80, 172], -90, 126, { ...THREE_COLOURS, rayCount: 64 }),
     wall([72, 62], [88, 62]),

@@ -13,7 +13,7 @@ export default routePuzzle({
     "If it leaks too much, nothing is left for the last target. Too little, and none gets enough.",
   ],
   lesson:
-    "Each bounce lets out the same fraction of what is left, so the beams fade step by step: 20%, 16%, 13%, 10%. A laser lets its light out through just such a mirror.",
+    "Each bounce lets out the same fraction of what is left, so the beams fade step by step: 20%, 16%, 12.8%, 10.2%. A laser lets its light out through just such a mirror.",
   board: [laser([14, 73], -60, RED_LIGHT), between(mirror(), [15, 45], [150, 45])],
   targets: [125, 70, 110, 58].map((reach, rung) =>
     target(along([30 + 28.9 * rung, 45], 60, reach)),

@@ -21,11 +21,11 @@ export default routePuzzle({
   goal: "Bring both halves to the one target.",
   hints: [
     "The dark glass needs more than either half can give.",
-    "A second splitter joins the beams, but throws half of each out of its other side.",
+    "A second splitter has two ways out, and on average half of the light takes the wrong one.",
     "The beams need not be joined. They only have to cross on the target.",
   ],
   lesson:
-    "A splitter splits whatever it is given, so it makes a poor joiner. Light passes freely through light, though, and beams that arrive from different sides simply add up.",
+    "Beams pass through each other unchanged. These two are coherent, so where they cross they interfere, in fringes too fine to see. The target covers many bright and dark fringes, and gets the sum of both powers.",
   board: [
     laser([20, 30], 0, RED_LIGHT),
     at(splitter(0.5, 16), [30, 30], -45),

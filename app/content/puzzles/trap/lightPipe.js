@@ -13,7 +13,7 @@ export default routePuzzle({
     "Stand it upright in the gap, with its lower end in the light.",
   ],
   lesson:
-    "Every ray that enters the end of a glass rod meets its sides beyond the critical angle. It keeps its slant, and leaves upward or downward by the number of bounces.",
+    "Every ray that enters the end of this rod meets its sides beyond the critical angle, so it can leave only by the far end. It leans left or right there, as its number of reflections is even or odd.",
   board: [
     lamp([68, 22], 135, 22, { ...RED_LIGHT, rayCount: 7 }),
     wall([0, 95], [45, 95]),

@@ -13,7 +13,7 @@ export default routePuzzle({
     "Share the turn between two pockets, about 75° each.",
   ],
   lesson:
-    "From water to air the critical angle is 49°, so one total reflection can turn a beam by 83° at most. It is why bubbles look silver only round their edges.",
+    "From water to air the critical angle is 48.6°, so one total internal reflection can turn a beam by 83° at most. It is why bubbles look silver only round their edges.",
   board: [
     laser([25, 35], 0, RED_LIGHT),
     flood(),

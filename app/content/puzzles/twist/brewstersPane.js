@@ -10,7 +10,7 @@ export default routePuzzle({
   hints: [
     "The far target needs nearly all of the 0° light, so the pane must reflect none of that.",
     "At one steep tilt, glass reflects only light that is polarized at 90°.",
-    "Let the beam meet the pane 60° from its normal, and slide the pane to aim the reflection.",
+    "Let the beam meet the pane 60° from its normal, which is −60° on the ruler. Then slide the pane to aim the reflection.",
   ],
   lesson:
     "At Brewster’s angle, light polarized in the plane of the bounce enters glass with no reflection at all. What does reflect is perfectly polarized the other way.",

@@ -25,7 +25,7 @@ export default routePuzzle({
   hints: [
     "The beam meets the water at Brewster’s angle, polarized so that none of it reflects.",
     "Light polarized at 90° would reflect, but polarizers lose too much in getting there.",
-    "A half-wave plate twists the beam by 90° and loses nothing.",
+    "This half-wave plate has its axis at 45° to the polarization, so it turns the polarization by 90° and loses nothing.",
   ],
   lesson:
     "Water reflects mostly the light that vibrates parallel to its surface. That is why polarized sunglasses can remove glare, and why a half-wave plate switches this reflection on.",

@@ -8,7 +8,7 @@ export default routePuzzle({
   title: "Small steps",
   goal: "Twist the beam by 90° and keep half.",
   hints: [
-    "One polarizer at 45° leaves only a quarter of the light, and the dark window needs about half.",
+    "One polarizer at 45° halves the light, and the window’s polarizer halves it again. That leaves a quarter, and the target needs about half.",
     "A step of 45° loses half the light. A step of half that size loses only 15%.",
     "Use all three, in rising order and all facing the same way.",
   ],

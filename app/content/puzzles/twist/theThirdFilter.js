@@ -13,7 +13,7 @@ export default routePuzzle({
     "Try a slanted one, and think about where it has to stand.",
   ],
   lesson:
-    "Light that passes a polarizer forgets its old direction. Half survives each step of 45°, so a third filter between a crossed pair lets an eighth of the light through.",
+    "Light leaves a polarizer polarized along its axis. The first polarizer passes half of the unpolarized beam, and each step of 45° halves it again: ½ × ½ × ½ is an eighth, or 12.5%.",
   board: [
     laser([25, 115], 0),
     at(polarizer(0, { lengthMm: 50 }), [68, 115]),

@@ -19,11 +19,11 @@ export default routePuzzle({
   goal: "Twist the whole beam, using few plates.",
   hints: [
     "One quarter-wave plate makes the light circular, and only half of that passes the window.",
-    "Two quarters make a half, which twists the beam by 90°.",
+    "Two quarters make a half. With its axis at 45°, as here, that turns the polarization by 90°.",
     "There is a place where the beam can cross one plate twice.",
   ],
   lesson:
-    "Out and back through one quarter-wave plate is a half-wave in all, so the light returns twisted by 90°. Phone screens use this to swallow their own reflections.",
+    "Out and back through one quarter-wave plate is a half-wave in all. With the plate’s axis at 45°, the polarization returns turned by 90°. Phone screens use this to swallow their own reflections.",
   board: [
     laser(along([140, 90], 160, 125), -20, polarizedAt(0)),
     at(mirror(60), [140, 90]),
