@@ -5,6 +5,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { movableItems, moveItems, turnItems } from "../../modules/editing/index.js";
 import { elementName } from "../../modules/scheme/index.js";
 import { placeCopies, placeElement } from "../../modules/studio/index.js";
+import { say } from "../../modules/text/index.js";
 import {
   itemsAdded,
   itemsChanged,
@@ -98,8 +99,8 @@ export const changeParameter =
     if (!scheme || !ids.every((id) => allOf(scheme).some((item) => item.id === id)))
       return undefined;
     const { problem, ...changed } = parameter.set(subjectOf(scheme, ids), value);
-    if (problem) return problem;
-    dispatch(itemsChanged({ ...changed, run: isNudge ? parameter.field.label : null }));
+    if (problem) return say(problem);
+    dispatch(itemsChanged({ ...changed, run: isNudge ? parameter.id : null }));
   };
 
 export const selectEverything = () => (dispatch, getState) =>

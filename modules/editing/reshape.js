@@ -1,5 +1,5 @@
 import { dot, times, toWorld } from "../basics/index.js";
-import { findProblem, KINDS } from "../scheme/index.js";
+import { editProblem, KINDS } from "../kinds/index.js";
 import { tidy } from "./rounding.js";
 
 const LIMIT_SEARCH_STEPS = 14;
@@ -9,7 +9,7 @@ function attempt(element, grip, shift, options) {
   if (!change) return null;
   const reshaped = { ...element, props: { ...element.props, ...change.props } };
   if (change.slide) [reshaped.x, reshaped.y] = toWorld(element, [change.slide, 0]).map(tidy);
-  if (findProblem(reshaped)) return null;
+  if (editProblem(reshaped, element)) return null;
   const readings = (change.shown ?? Object.keys(change.props)).map((name) => ({
     value: reshaped.props[name],
     unit: KINDS[element.kind].fields[name].unit,

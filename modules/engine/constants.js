@@ -1,3 +1,5 @@
+import { TIE_MM } from "../kinds/index.js";
+
 export const TRACE_LIMITS = Object.freeze({ segments: 200_000, bounces: 20, cutOff: 0.001 });
 
 export const BEGAN = Object.freeze({
@@ -12,8 +14,7 @@ export const ENDED = Object.freeze({ ESCAPED: 0, FACE: 1, SHEET: 2, ABSORBED: 3,
 
 export const WAVE = Object.freeze({ ISOTROPIC: 0, ORDINARY: 1, EXTRAORDINARY: 2 });
 
-/** Points this close are the same point: a thousand times the rounding error at the board's edge. */
-export const TIE_MM = 1e-8;
+export { TIE_MM };
 
 /** Surfaces this close are one joint. */
 export const JOINT_MM = 0.0001 + TIE_MM;

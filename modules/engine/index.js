@@ -1,20 +1,5 @@
-// The ray tracer, and the geometry that it shares with everything that draws an element.
+// The ray tracer.
 // Millimetres and degrees; docs/physics.md has the model.
-//
-// GEOMETRY, of whole elements, in the element's own frame: points are [u, v]
-//   shapeOf(element) → {isBody, curves}
-//     A curve is {role, from, to, curvature, conic, vertexU}: straight when `curvature` is 0, else
-//     u = vertexU + sag(curvature, conic, v), a circle of radius 1/curvature when `conic` is 0.
-//     A body's curves join end to end, counter-clockwise, with the roles "face" and "rim":
-//       lens    front face (+v to −v), lower rim, back face, upper rim; no rims at a knife edge
-//       prism   from the apex: the −u leg, the base, the +u leg
-//       box     the −u face first; a disc is two half circles
-//     A sheet's curves are its solid parts, from −v to +v, with the role "sheet": two for a mirror
-//     with a hole, and a slit's bars. Openings too fine to draw are one curve of role "grating".
-//     A source is the line of its beam width, which may have no length.
-//   outlineOf(element) → runs of points: one closed run for a body, one open run per sheet curve
-//   worldOutlineOf(element) → the same as [x, y];  sampleCurve(curve) → one curve's points
-//   diffracts(slitProps) → whether its openings are narrow enough to diffract
 //
 // TRACING
 //   trace(elements) → {segments, hits, power, pruned, thinned}, with one object per segment
@@ -52,10 +37,16 @@
 //     Into a crystal it describes the p wave of light that is mostly p, and else the s wave.
 //   polarizationOf(s1, s2, s3) → {angleDeg, ellipticityDeg, degree}
 export { BEGAN, ENDED, JOINT_MM, TRACE_LIMITS, WAVE } from "./constants.js";
-export { enclosedArea, sag, sampleCurve } from "./geometry/curves.js";
-export { outlineOf, shapeOf, worldOutlineOf } from "./geometry/shapes.js";
-export { diffracts } from "./geometry/slits.js";
-export { FEWEST_GRATING_OPENINGS } from "./optics/diffraction.js";
+export {
+  diffracts,
+  enclosedArea,
+  FEWEST_GRATING_OPENINGS,
+  outlineOf,
+  sag,
+  sampleCurve,
+  shapeOf,
+  worldOutlineOf,
+} from "../kinds/index.js";
 export { polarizationOf } from "./optics/polarization.js";
 export { describeFace } from "./tracing/describeFace.js";
 export { endOf, endsOf, startOf, startsFringes } from "./tracing/segments.js";

@@ -1,18 +1,22 @@
-// What a scheme holds: each kind's fields, defaults and limits, and the files and links that carry
-// it. docs/scheme-format.md describes the format.
-export { createScheme, elementName, withDefaults } from "./defaults.js";
-export { fieldProblem, findProblem } from "./fieldSchemas.js";
+// What a scheme holds beside its elements, and the files and links that carry it.
+// docs/scheme-format.md describes the format.
 export {
-  ANNOTATION_POINTS,
-  ANNOTATION_TEXT,
   ELEMENT_FIELDS,
+  elementName,
+  fieldProblem,
+  findProblem,
+  hasOpticalAxis,
+  isBlock,
+  isCurvedMirror,
   KIND_NAMES,
   KINDS,
-  OVERLAY_FIELDS,
-  SCHEME_NAME,
-} from "./kinds.js";
+  sendsBundle,
+  takesReadings,
+  withDefaults,
+} from "../kinds/index.js";
+export { createScheme } from "./defaults.js";
+export { ANNOTATION_POINTS, ANNOTATION_TEXT, OVERLAY_FIELDS, SCHEME_NAME } from "./fields.js";
 export { LIMITS } from "./limits.js";
-export { hasOpticalAxis, isBlock, isCurvedMirror, sendsBundle, takesReadings } from "./traits.js";
 
 // Each reader gives whole, valid schemes, or throws a SchemeError whose message is fit to show.
 export {

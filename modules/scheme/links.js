@@ -1,7 +1,8 @@
 import { deflate, Inflate } from "pako";
 
-import { createScheme, DEFAULT_VIEW, fallbackOf } from "./defaults.js";
-import { ELEMENT_FIELDS, KINDS, OVERLAY_FIELDS } from "./kinds.js";
+import { ELEMENT_FIELDS, fallbackOf, KINDS } from "../kinds/index.js";
+import { createScheme, DEFAULT_VIEW } from "./defaults.js";
+import { OVERLAY_FIELDS } from "./fields.js";
 import { LIMITS, SCHEMA_VERSION } from "./limits.js";
 import { readScheme } from "./readScheme.js";
 import { SchemeError } from "./SchemeError.js";

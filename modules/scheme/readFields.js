@@ -1,5 +1,5 @@
-import { fallbackOf, fillFields } from "./defaults.js";
-import { checkField } from "./fieldSchemas.js";
+import { checkField, fallbackOf, fillFields } from "../kinds/index.js";
+import { say } from "../text/index.js";
 import { quoted, SchemeError } from "./SchemeError.js";
 
 export const isRecord = (value) =>
@@ -23,9 +23,9 @@ function usualForm(field, value, values) {
   return field.type === "choice" ? keyword(value) : value;
 }
 
-function describeIssue(name, { path = [], message, input }) {
-  const steps = path.map(({ key }) => (typeof key === "number" ? `[${key}]` : `.${key}`));
-  const problem = `${name}${steps.join("")}: ${message}`;
+function describeIssue(name, { path, problem: reason, input }) {
+  const steps = path.map((key) => (typeof key === "number" ? `[${key}]` : `.${key}`));
+  const problem = `${name}${steps.join("")}: ${say(reason)}`;
   if (input === undefined || input === "" || (input && typeof input === "object")) return problem;
   return `${problem} It is ${typeof input === "string" ? `the text ${quoted(input)}` : input}.`;
 }
@@ -45,10 +45,10 @@ export function readFields(fields, given, { sparse = false } = {}) {
       if (mayBeMissing && values[name] !== undefined) continue;
       throw new SchemeError(`${name}: This field is missing.`);
     }
-    const { success, output, issues } = checkField(field, values[name]);
-    if (success) values[name] = output;
+    const checked = checkField(field, values[name]);
+    if (!checked.problem) values[name] = checked.value;
     else if (!isUsed && isBlank(values[name])) values[name] = fallbackOf(field, values);
-    else throw new SchemeError(describeIssue(name, issues[0]));
+    else throw new SchemeError(describeIssue(name, checked));
   }
   return values;
 }

@@ -1,15 +1,9 @@
 import * as v from "valibot";
 
+import { ELEMENT_FIELDS, field, KINDS } from "../kinds/index.js";
+import { say } from "../text/index.js";
 import { createScheme, DEFAULT_VIEW } from "./defaults.js";
-import { points } from "./fieldTypes.js";
-import {
-  ANNOTATION_POINTS,
-  ANNOTATION_TEXT,
-  ELEMENT_FIELDS,
-  KINDS,
-  OVERLAY_FIELDS,
-  SCHEME_NAME,
-} from "./kinds.js";
+import { ANNOTATION_POINTS, ANNOTATION_TEXT, OVERLAY_FIELDS, SCHEME_NAME } from "./fields.js";
 import { LIMITS, SCHEMA_VERSION } from "./limits.js";
 import { isRecord, keyword, readFields } from "./readFields.js";
 import { quoted, SchemeError, within } from "./SchemeError.js";
@@ -47,7 +41,7 @@ function readElement(kind, given, options) {
   const placement = readFields(ELEMENT_FIELDS, given, options);
   const props = readFields(fields, recordAt(given, "props"), options);
   const problem = rule?.(props);
-  if (problem) throw new SchemeError(`${problem.field}: ${problem.message}`);
+  if (problem) throw new SchemeError(`${problem.field}: ${say(problem.phrase)}`);
   return { ...placement, props };
 }
 
@@ -55,7 +49,7 @@ const annotationFields = {};
 
 function readAnnotation(kind, given) {
   annotationFields[kind] ??= {
-    points: points(ANNOTATION_POINTS[kind]),
+    points: field.points(ANNOTATION_POINTS[kind]),
     text: ANNOTATION_TEXT,
   };
   return readFields(annotationFields[kind], given);

@@ -10,15 +10,15 @@ const MARGIN_POINTS = 4;
 const DIAL_POINTS = 12;
 const LEAST_LIT_MM = 36;
 
-const BUNDLE = { ...NAMED_LIGHTS.Green, rayCount: 3, beamWidthMm: 22 };
+const BUNDLE = { ...NAMED_LIGHTS.green, rayCount: 3, beamWidthMm: 22 };
 
 /** The light that best shows what an element does. */
 function sampleLight({ kind, props }) {
   if (kind === "lens" || kind === "screen" || props.curvatureMm || props.shape === "disc")
     return BUNDLE;
-  if (kind === "slit") return diffracts(props) ? NAMED_LIGHTS.Red : BUNDLE;
-  if (props.fluorescent) return NAMED_LIGHTS.Blue;
-  return kind === "prism" || props.mode === "band" ? NAMED_LIGHTS.White : NAMED_LIGHTS.Green;
+  if (kind === "slit") return diffracts(props) ? NAMED_LIGHTS.red : BUNDLE;
+  if (props.fluorescent) return NAMED_LIGHTS.blue;
+  return kind === "prism" || props.mode === "band" ? NAMED_LIGHTS.white : NAMED_LIGHTS.green;
 }
 
 /** A small picture of an element, as shapes. */

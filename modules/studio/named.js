@@ -1,14 +1,14 @@
-// Sets of props that go by a name, as `{name: props}`. Presets and the inspector both pick from them.
+// Sets of props that go by a name, as `{id: props}`. Presets and the inspector both pick from them.
 
 import { CRYSTALS, DYES, GLASSES, WHITE_LIGHT_NM } from "../materials/index.js";
-import { KINDS } from "../scheme/index.js";
+import { KINDS } from "../kinds/index.js";
 
-const byName = (entries, propsOf) =>
-  Object.fromEntries(entries.map((entry) => [entry.name, propsOf(entry)]));
+const byId = (entries, propsOf) =>
+  Object.fromEntries(entries.map((entry) => [entry.id, propsOf(entry)]));
 
-export const NAMED_GLASSES = byName(GLASSES, ({ A, B }) => ({ glass: { A, B } }));
+export const NAMED_GLASSES = byId(GLASSES, ({ A, B }) => ({ glass: { A, B } }));
 
-export const NAMED_CRYSTALS = byName(CRYSTALS, ({ no, ne }) => ({
+export const NAMED_CRYSTALS = byId(CRYSTALS, ({ no, ne }) => ({
   ordinaryN: no,
   extraordinaryN: ne,
 }));
@@ -23,24 +23,24 @@ const dyeProps = ({ absorptionPeakNm, emissionPeakNm, quantumYield }) => ({
   ),
 });
 
-export const NAMED_DYES = { None: { fluorescent: false }, ...byName(DYES, dyeProps) };
+export const NAMED_DYES = { none: { fluorescent: false }, ...byId(DYES, dyeProps) };
 
 export const NAMED_LIGHTS = {
-  White: { wavelengthsNm: WHITE_LIGHT_NM },
-  "Red, green, blue": { wavelengthsNm: [460, 532, 635] },
-  Red: { wavelengthsNm: [635] },
-  Yellow: { wavelengthsNm: [580] },
-  Green: { wavelengthsNm: [532] },
-  Blue: { wavelengthsNm: [460] },
-  Violet: { wavelengthsNm: [405] },
-  Ultraviolet: { wavelengthsNm: [365] },
+  white: { wavelengthsNm: WHITE_LIGHT_NM },
+  primaries: { wavelengthsNm: [460, 532, 635] },
+  red: { wavelengthsNm: [635] },
+  yellow: { wavelengthsNm: [580] },
+  green: { wavelengthsNm: [532] },
+  blue: { wavelengthsNm: [460] },
+  violet: { wavelengthsNm: [405] },
+  ultraviolet: { wavelengthsNm: [365] },
 };
 
 export const NAMED_BANDS = {
-  Clear: { passBandNm: KINDS.filter.fields.passBandNm.fallback },
-  Red: { passBandNm: [600, 780] },
-  Yellow: { passBandNm: [500, 780] },
-  Green: { passBandNm: [500, 570] },
-  Cyan: { passBandNm: [380, 570] },
-  Blue: { passBandNm: [380, 495] },
+  clear: { passBandNm: KINDS.filter.fields.passBandNm.fallback },
+  red: { passBandNm: [600, 780] },
+  yellow: { passBandNm: [500, 780] },
+  green: { passBandNm: [500, 570] },
+  cyan: { passBandNm: [380, 570] },
+  blue: { passBandNm: [380, 495] },
 };

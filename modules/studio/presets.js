@@ -1,83 +1,96 @@
-import { withDefaults } from "../scheme/index.js";
+import { withDefaults } from "../kinds/index.js";
+import { phrase, sayInEnglish } from "../text/index.js";
 import { NAMED_BANDS, NAMED_CRYSTALS, NAMED_DYES, NAMED_GLASSES, NAMED_LIGHTS } from "./named.js";
 
-const CROWN = NAMED_GLASSES["N-BK7"];
+const CROWN = NAMED_GLASSES["n-bk7"];
 
 // Most faces have a radius of 60 mm, so that a convex and a concave lens cement as they come.
 const lens = (r1Mm, r2Mm, thicknessMm) => ({ ...CROWN, coated: true, r1Mm, r2Mm, thicknessMm });
 
-const crystal = (name) => ({ ...NAMED_CRYSTALS[name], thicknessMm: 40, widthMm: 30 });
+const crystal = (id) => ({ ...NAMED_CRYSTALS[id], thicknessMm: 40, widthMm: 30 });
 
 // Each preset is its props, with an `angleDeg` against the beam on which it lands and a `y` across it.
 const TABLE = {
   source: {
-    Laser: NAMED_LIGHTS.Green,
-    Beam: { ...NAMED_LIGHTS.Green, rayCount: 7, beamWidthMm: 18 },
-    Lamp: { ...NAMED_LIGHTS.Yellow, rayCount: 9, spreadDeg: 30 },
-    "White light": NAMED_LIGHTS.White,
-    "Bare bulb": { ...NAMED_LIGHTS.Yellow, rayCount: 36, spreadDeg: 360 },
+    laser: NAMED_LIGHTS.green,
+    beam: { ...NAMED_LIGHTS.green, rayCount: 7, beamWidthMm: 18 },
+    lamp: { ...NAMED_LIGHTS.yellow, rayCount: 9, spreadDeg: 30 },
+    "white-light": NAMED_LIGHTS.white,
+    "bare-bulb": { ...NAMED_LIGHTS.yellow, rayCount: 36, spreadDeg: 360 },
   },
   mirror: {
-    "Plane mirror": { angleDeg: -45 },
-    "Spherical mirror": { curvatureMm: -60 },
-    "Parabolic mirror": { curvatureMm: -60, conic: -1 },
-    "Beam splitter": { angleDeg: -45, reflectance: 0.5 },
-    "Convex mirror": { curvatureMm: 60 },
+    "plane-mirror": { angleDeg: -45 },
+    "spherical-mirror": { curvatureMm: -60 },
+    "parabolic-mirror": { curvatureMm: -60, conic: -1 },
+    "beam-splitter": { angleDeg: -45, reflectance: 0.5 },
+    "convex-mirror": { curvatureMm: 60 },
   },
   lens: {
-    Biconvex: lens(60, -60, 9),
-    "Plano-convex": lens(60, null, 6),
-    "Positive meniscus": lens(30, 60, 7),
-    Biconcave: lens(-60, 60, 3),
-    "Plano-concave": lens(-60, null, 3),
-    "Negative meniscus": lens(60, 30, 3),
-    "Ideal lens": { ...CROWN, idealFocalMm: 60 },
-    Eyepiece: { ...lens(20, -20, 5), widthMm: 18 },
+    biconvex: lens(60, -60, 9),
+    "plano-convex": lens(60, null, 6),
+    "positive-meniscus": lens(30, 60, 7),
+    biconcave: lens(-60, 60, 3),
+    "plano-concave": lens(-60, null, 3),
+    "negative-meniscus": lens(60, 30, 3),
+    "ideal-lens": { ...CROWN, idealFocalMm: 60 },
+    eyepiece: { ...lens(20, -20, 5), widthMm: 18 },
   },
   prism: {
     // The beam meets the middle of a face; aimed at the centre, it would split on a corner.
-    Equilateral: { ...NAMED_GLASSES.F2, angleDeg: -25, y: -10 },
-    "Right-angle": { ...CROWN, apexDeg: 90, angleDeg: 45, sideMm: 45 },
-    Wedge: { ...CROWN, apexDeg: 15 },
+    equilateral: { ...NAMED_GLASSES.f2, angleDeg: -25, y: -10 },
+    "right-angle": { ...CROWN, apexDeg: 90, angleDeg: 45, sideMm: 45 },
+    wedge: { ...CROWN, apexDeg: 15 },
   },
   filter: {
-    "Red filter": NAMED_BANDS.Red,
-    "Green filter": NAMED_BANDS.Green,
-    "Blue filter": NAMED_BANDS.Blue,
-    Polarizer: { mode: "polarizer" },
-    "Quarter-wave plate": { mode: "waveplate", retardanceDeg: 90, axisDeg: 45 },
-    "Half-wave plate": { mode: "waveplate", retardanceDeg: 180, axisDeg: 45 },
-    Dichroic: { ...NAMED_BANDS.Red, dichroic: true, angleDeg: -45 },
+    "red-filter": NAMED_BANDS.red,
+    "green-filter": NAMED_BANDS.green,
+    "blue-filter": NAMED_BANDS.blue,
+    polarizer: { mode: "polarizer" },
+    "quarter-wave-plate": { mode: "waveplate", retardanceDeg: 90, axisDeg: 45 },
+    "half-wave-plate": { mode: "waveplate", retardanceDeg: 180, axisDeg: 45 },
+    dichroic: { ...NAMED_BANDS.red, dichroic: true, angleDeg: -45 },
   },
   slit: {
-    Iris: { widthMm: 10 },
-    Wall: { count: 0 },
-    "Double slit": { count: 2, widthMm: 0.002, pitchMm: 0.008 },
-    Grating: { count: 10_000, widthMm: 0.001, pitchMm: 0.002 },
-    "Single slit": { widthMm: 0.004 },
+    iris: { widthMm: 10 },
+    wall: { count: 0 },
+    "double-slit": { count: 2, widthMm: 0.002, pitchMm: 0.008 },
+    grating: { count: 10_000, widthMm: 0.001, pitchMm: 0.002 },
+    "single-slit": { widthMm: 0.004 },
   },
   crystal: {
-    Calcite: crystal("Calcite"),
-    Quartz: crystal("Crystal quartz"),
-    Rutile: crystal("Rutile"),
+    calcite: crystal("calcite"),
+    quartz: crystal("quartz"),
+    rutile: crystal("rutile"),
   },
   medium: {
-    Block: CROWN,
-    Drop: { ...NAMED_GLASSES.Water, shape: "disc" },
-    Polygon: { ...CROWN, shape: "polygon" },
-    "Dye cell": { ...NAMED_GLASSES.Ethanol, ...NAMED_DYES.Fluorescein, absorptionPerMm: 0.08 },
+    block: CROWN,
+    drop: { ...NAMED_GLASSES.water, shape: "disc" },
+    polygon: { ...CROWN, shape: "polygon" },
+    "dye-cell": { ...NAMED_GLASSES.ethanol, ...NAMED_DYES.fluorescein, absorptionPerMm: 0.08 },
   },
-  screen: { Screen: {}, "Wide screen": { lengthMm: 120 } },
-  detector: { Detector: {}, "Wide detector": { lengthMm: 50 } },
+  screen: { screen: {}, "wide-screen": { lengthMm: 120 } },
+  detector: { detector: {}, "wide-detector": { lengthMm: 50 } },
 };
 
-/** For each kind, its `{name, element}` presets. An element still needs an id and a place. */
+function presetOf(kind, id, { y, angleDeg, ...props }) {
+  const label = phrase(`studio:presets.${id}`);
+  return {
+    id,
+    label,
+    get name() {
+      return sayInEnglish(label);
+    },
+    element: withDefaults({ id, kind, y, angleDeg, props }),
+  };
+}
+
+/**
+ * For each kind, its `{id, label, name, element}` presets. Screens show the `label`, a phrase, and
+ * `name` is its English, for scripts. An element still needs an id of its own and a place.
+ */
 export const PRESETS = Object.fromEntries(
   Object.entries(TABLE).map(([kind, presets]) => [
     kind,
-    Object.entries(presets).map(([name, { y, angleDeg, ...props }]) => ({
-      name,
-      element: withDefaults({ id: name, kind, y, angleDeg, props }),
-    })),
+    Object.entries(presets).map(([id, settings]) => presetOf(kind, id, settings)),
   ]),
 );

@@ -1,7 +1,14 @@
 import { withValueAt } from "../basics/index.js";
+import { phrase } from "../text/index.js";
 
-const itemOf = ({ field, get, set }, path, suffix) => ({
-  field: { ...field.item, label: `${field.item.label} ${suffix}`.trim() },
+const numbered = (item, number, form) => ({
+  ...item,
+  label: phrase(`kinds:items.${form}`, { item: item.label, number }),
+});
+
+const itemOf = ({ id, field, get, set }, path, form) => ({
+  id: [id, ...path].join("."),
+  field: form ? numbered(field.item, path[0] + 1, form) : field.item,
   get: (element) => path.reduce((part, key) => part?.[key], get(element)),
   set: (element, value) => set(element, withValueAt(get(element), path, value)),
 });
@@ -9,10 +16,10 @@ const itemOf = ({ field, get, set }, path, suffix) => ({
 const NUMBERS_BY_TYPE = {
   number: (parameter) => [parameter],
   wavelengths: (parameter, list) =>
-    list.map((_, i) => itemOf(parameter, [i], list.length > 1 ? i + 1 : "")),
+    list.map((_, i) => itemOf(parameter, [i], list.length > 1 && "numbered")),
   vertices: (parameter, list) =>
     list.flatMap((_, i) =>
-      ["along", "across"].map((way, axis) => itemOf(parameter, [i, axis], `${i + 1} ${way}`)),
+      ["along", "across"].map((way, axis) => itemOf(parameter, [i, axis], way)),
     ),
 };
 

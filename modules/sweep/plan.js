@@ -1,28 +1,21 @@
 import { clamp, roundToDigits } from "../basics/index.js";
 import { readingsOf } from "../instruments/index.js";
-import { elementName } from "../scheme/index.js";
+import { elementName, field, isSource } from "../kinds/index.js";
 import { parametersOf } from "../studio/index.js";
+import { say } from "../text/index.js";
 import { numbersAmong } from "./numbers.js";
 
-export const SWEEP_STEPS = {
-  type: "number",
-  label: "Steps",
-  unit: "",
-  integer: true,
-  min: 2,
-  max: 2000,
-  fallback: 200,
-};
+export const SWEEP_STEPS = field.count("steps", 200, { min: 2, max: 2000 });
 
 const PLACE_REACH = 20;
 // Sliding one of these along its beam changes nothing, so a sweep starts with another number.
 const FIRST_VARIED = {
-  mirror: "Angle",
-  prism: "Angle",
-  medium: "Angle",
-  filter: "Axis",
-  crystal: "Optic axis",
-  slit: "Opening",
+  mirror: "angle",
+  prism: "angle",
+  medium: "angle",
+  filter: "axis",
+  crystal: "opticAxis",
+  slit: "slitWidth",
 };
 
 function suggestedRange({ span, unit, minMagnitude }, value) {
@@ -36,7 +29,7 @@ function suggestedRange({ span, unit, minMagnitude }, value) {
 const midSentence = (label) => label.replace(/^(?!Abbe|Cauchy)\w/, (first) => first.toLowerCase());
 
 /**
- * A whole plan from whichever of `{elementId, numberLabel, readingKey, from, to, steps}` are chosen,
+ * A whole plan from whichever of `{elementId, numberId, readingKey, from, to, steps}` are chosen,
  * along with the `numbers` and `readings` to choose from; null if there is nothing to read.
  */
 export function planSweep(elements, choices) {
@@ -44,12 +37,12 @@ export function planSweep(elements, choices) {
   if (readings.length === 0) return null;
   const element =
     elements.find(({ id }) => id === choices.elementId) ??
-    elements.find(({ kind }) => kind !== "source") ??
+    elements.find((other) => !isSource(other)) ??
     elements[0];
   const numbers = numbersAmong(parametersOf(element), element);
-  const numberNamed = (label) => numbers.find(({ field }) => field.label === label);
-  const chosen = element.id === choices.elementId && numberNamed(choices.numberLabel);
-  const number = chosen || numberNamed(FIRST_VARIED[element.kind]) || numbers[0];
+  const numberWithId = (id) => numbers.find((number) => number.id === id);
+  const chosen = element.id === choices.elementId && numberWithId(choices.numberId);
+  const number = chosen || numberWithId(FIRST_VARIED[element.kind]) || numbers[0];
   const { min, max, label } = number.field;
   const [from, to] = suggestedRange(number.field, number.get(element)).map((end) =>
     clamp(end, min, max),
@@ -58,7 +51,7 @@ export function planSweep(elements, choices) {
     element,
     number,
     numbers,
-    name: `${elementName(element, elements)} ${midSentence(label)}`,
+    name: `${elementName(element, elements)} ${midSentence(say(label))}`,
     reading: readings.find(({ key }) => key === choices.readingKey) ?? readings[0],
     readings,
     from: (chosen ? choices.from : null) ?? from,

@@ -38,7 +38,7 @@ checkExample("cooke-triplet", ({ bench, figure, says, tries }) => {
   });
   says`collapses to ${pair.paraxial().focalMm} mm`;
 
-  const stopped = tries("the slit's **Opening** to 6 mm", { stop: { Opening: 6 } });
+  const stopped = tries("the **Slit width** to 6 mm", { stop: { "Slit width": 6 } });
   for (const bundle of idsOf(bench, "source")) {
     assert.ok(onSensor(stopped, bundle).share < 0.7);
     assertNear(onSensor(stopped, bundle).spot.y, onSensor(bench, bundle).spot.y, 0.05);
@@ -78,7 +78,7 @@ checkExample("sonnar", ({ bench, figure, says, tries }) => {
   const bare = tries("Turn off **Coated** on all six", uncoated);
   says`Only ${100 * bare.paths("centre")[3].at(-1).intensity}% of the central ray`;
 
-  const stopped = tries("the slit's **Opening** to 15 mm", { stop: { Opening: 15 } });
+  const stopped = tries("the **Slit width** to 15 mm", { stop: { "Slit width": 15 } });
   says`about f/${fNumber(stopped)}`;
   assert.ok(stopped.beam("centre", { onto: "stop" }).share > 0.4);
 });

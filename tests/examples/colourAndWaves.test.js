@@ -25,7 +25,7 @@ checkExample("rainbow", ({ bench, figure, says, tries }) => {
   says`within ${beamOf(yellow.map(returning)).spreadDeg}°`;
   says`${bowDeg(bench, 400)}° for violet and ${bowDeg(bench, 700)}° for red`;
 
-  const salty = tries("**Index** to 1.34", { drop: { Index: 1.34 } });
+  const salty = tries("**Refractive index** to 1.34", { drop: { "Refractive index": 1.34 } });
   says`shrinks by ${bowDeg(bench) - bowDeg(salty)}°`;
 
   const bead = tries("**Material** N-BK7", { drop: { Material: "N-BK7" } });
@@ -49,7 +49,11 @@ checkExample("grating", ({ bench, figure, says, tries }) => {
   says`leave at ${greenDeg}°`;
   says`${1e6 * pitchMm} nm, and you have the wavelength: ${1e6 * pitchMm * sinDeg(greenDeg)} nm`;
 
-  const coarse = tries("a **Pitch** of 0.003 mm", { grating: { Pitch: 0.003 } }, green);
+  const coarse = tries(
+    "a **Slit separation** of 0.003 mm",
+    { grating: { "Slit separation": 0.003 } },
+    green,
+  );
   says`close in to ${firstOrderDeg(coarse, 532)}°`;
 });
 
@@ -92,7 +96,9 @@ checkExample("double-slit", ({ bench, figure, says, tries }) => {
   says`light of ${bench.segments[0].wavelengthNm} nm and a screen ${bench.element("first-screen").x} mm`;
   says`every ${fineMm} mm`;
 
-  const single = tries("**Openings** of Slit 2 to 1", { "close-pair": { Openings: 1 } });
+  const single = tries("**Number of slits** of Slit 2 to 1", {
+    "close-pair": { "Number of slits": 1 },
+  });
   const darkY = bench.element("second-screen").y + 2.5 * fineMm;
   const inTheDark = (lit) =>
     totalShare(

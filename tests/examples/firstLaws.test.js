@@ -18,7 +18,7 @@ checkExample("pinhole-camera", ({ bench, figure, says, tries }) => {
   const longer = tries("an **X** of 100 mm", { screen: { X: 100 } });
   assertNear(spotOf(longer, "yellow").y, 2 * spot.y);
 
-  const wide = tries("**Opening** to 30 mm", { pinhole: { Opening: 30 } });
+  const wide = tries("**Slit width** to 30 mm", { pinhole: { "Slit width": 30 } });
   assertNear(wide.reading("screen"), 3 * bench.reading("screen"));
   assert.ok(spotOf(wide, "yellow").sizeMm > 2 * Math.abs(spot.y));
 });
@@ -88,7 +88,7 @@ checkExample("glass-block", ({ bench, figure, says, tries, marks }) => {
   const thick = tries("**Thickness** to 40 mm", { block: { Thickness: 40 } });
   says`with it, to ${stepMm(thick)} mm`;
 
-  const dense = tries("**Index** up to 3", { block: { Index: 3 } });
+  const dense = tries("**Refractive index** up to 3", { block: { "Refractive index": 3 } });
   says`only ${stepMm(dense)} mm`;
 });
 
@@ -107,7 +107,11 @@ checkExample("shallow-pool", ({ bench, figure, says, tries, marks }) => {
   });
   says`a mere ${seenDepthMm(aslant)} mm deep`;
 
-  assertNear(seenDepthMm(tries("an **Index** of 2", { pool: { Index: 2 } })), depthMm / 2, 4);
+  assertNear(
+    seenDepthMm(tries("a **Refractive index** of 2", { pool: { "Refractive index": 2 } })),
+    depthMm / 2,
+    4,
+  );
 });
 
 checkExample("critical-angle", ({ bench, figure, says, tries }) => {
@@ -130,10 +134,14 @@ checkExample("critical-angle", ({ bench, figure, says, tries }) => {
   assert.equal(blue.refractionDeg, null);
   says`the inside one is ${limitOf(bench)}°`;
 
-  const denser = tries("**Index** up to 1.53", { "half-disc": { Index: 1.53 } });
+  const denser = tries("**Refractive index** up to 1.53", {
+    "half-disc": { "Refractive index": 1.53 },
+  });
   assert.ok(!escapes(denser, "borderline"));
 
-  const thinner = tries("**Index** to 1.1", { "half-disc": { Index: 1.1 } });
+  const thinner = tries("**Refractive index** to 1.1", {
+    "half-disc": { "Refractive index": 1.1 },
+  });
   says`out to ${limitOf(thinner)}°`;
   assert.ok(escapes(thinner, "shallow"));
 });
@@ -152,10 +160,14 @@ checkExample("optical-fibre", ({ bench, figure, says, tries }) => {
   const leg = bench.paths("guided")[0][2];
   says`is ${100 * (leg.lengthMm / (leg.x2 - leg.x1) - 1)}% longer`;
 
-  const stepped = tries("**Index** of Medium 2 to 1.4", { cladding: { Index: 1.4 } });
+  const stepped = tries("**Refractive index** of Medium 2 to 1.4", {
+    cladding: { "Refractive index": 1.4 },
+  });
   says`opens to ${coneDeg(stepped)}°`;
   assert.ok(isGuided(stepped, "too-steep"));
 
-  const matched = tries("that **Index** to 1.5", { cladding: { Index: 1.5 } });
+  const matched = tries("that **Refractive index** to 1.5", {
+    cladding: { "Refractive index": 1.5 },
+  });
   assertNear(beamOf(matched.paths("guided")[0].filter(({ inside }) => inside)).spreadDeg, 0);
 });

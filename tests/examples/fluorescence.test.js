@@ -88,7 +88,7 @@ checkExample("glowing-edges", ({ bench, figure, says, tries }) => {
   says`and ${100 * cosDeg(criticalDeg)}% of the glow is trapped`;
   says`carries ${100 * glowFrom(bench, "daylight")}% of the beam`;
 
-  const loose = tries("**Index** to 1.1", { sheet: { Index: 1.1 } });
+  const loose = tries("**Refractive index** to 1.1", { sheet: { "Refractive index": 1.1 } });
   for (const edge of ["left-edge", "right-edge"]) {
     says`each detector reads ${bench.percent(edge)}%`;
     says`each detector falls to ${loose.percent(edge)}%`;

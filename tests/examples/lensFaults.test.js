@@ -16,12 +16,14 @@ checkExample("lens-under-water", ({ bench, figure, says, tries }) => {
   says`Glass of index ${bench.index("wet-lens")}`;
   says`water, at ${bench.index("tank")}`;
 
-  const matched = tries("**Index** to 1.5", {
-    tank: { Index: 1.5 },
+  const matched = tries("**Refractive index** to 1.5", {
+    tank: { "Refractive index": 1.5 },
   });
   assertNear(matched.beam("wet-beam").spreadDeg, 0);
 
-  const bubble = tries("Lens 1 an **Index** of 1", { "wet-lens": { Index: 1 } });
+  const bubble = tries("Lens 1 a **Refractive index** of 1", {
+    "wet-lens": { "Refractive index": 1 },
+  });
   assert.ok(bubble.paraxial().focalMm < 0);
 });
 

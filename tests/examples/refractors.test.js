@@ -90,7 +90,10 @@ checkExample("plossl", ({ bench, figure, says, tries }) => {
     stars.map((star) => eye.beam(star).segments.filter(({ onto }) => !onto).length);
   assert.deepEqual(seen(bench), [5, 5, 5]);
   assert.deepEqual(seen(tries("its **X** to 78 mm", { pupil: { X: 78 } })), [5, 0, 0]);
-  assert.deepEqual(seen(tries("its **Opening** to 3 mm", { pupil: { Opening: 3 } })), [3, 3, 3]);
+  assert.deepEqual(
+    seen(tries("its **Slit width** to 3 mm", { pupil: { "Slit width": 3 } })),
+    [3, 3, 3],
+  );
 });
 
 checkExample("beam-expander", ({ bench, figure, says, tries }) => {

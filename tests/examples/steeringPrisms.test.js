@@ -42,7 +42,7 @@ checkExample("thin-wedge", ({ bench, figure, says, tries, marks }) => {
   const tilted = tries("Prism 1 to an **Angle** of 10°", { thin: { Angle: 10 } });
   says`moves only ${dropMm(tilted, "thin") - dropMm(bench, "thin")} mm`;
 
-  const dense = tries("its **Index** to 2", { thin: { Index: 2 } });
+  const dense = tries("its **Refractive index** to 2", { thin: { "Refractive index": 2 } });
   says`doubles, to ${bendOf(dense, "thin-ray")}°`;
 });
 

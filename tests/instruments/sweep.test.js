@@ -41,9 +41,9 @@ function assertCurve({ points }, formula, tolerance) {
   for (const [value, reading] of points) assertNear(reading, formula(value), tolerance);
 }
 
-const over = (elementId, numberLabel, from, to, more) => ({
+const over = (elementId, numberId, from, to, more) => ({
   elementId,
-  numberLabel,
+  numberId,
   from,
   to,
   ...more,
@@ -53,7 +53,7 @@ const malus = (fields) => [laser(linear(0)), analyzer(fields), detector("=1+1", 
 
 test("a detector behind a turning polarizer follows Malus's law, down to the cut-off", () => {
   const progress = [];
-  const result = run(malus(), over("analyzer", "Axis"), ({ part }) => progress.push(part));
+  const result = run(malus(), over("analyzer", "axis"), ({ part }) => progress.push(part));
   assertCurve(result, (axisDeg) => {
     const passed = Math.cos(radians(axisDeg)) ** 2;
     return passed < TRACE_LIMITS.cutOff ? 0 : passed;
@@ -63,7 +63,7 @@ test("a detector behind a turning polarizer follows Malus's law, down to the cut
 });
 
 test("a prism deviates least, by 2 asin(n sin ½A) − A, on the symmetric path", () => {
-  const { points } = run([laser(), prism("prism")], over("prism", "Angle", -5, -40));
+  const { points } = run([laser(), prism("prism")], over("prism", "angle", -5, -40));
   const [angleDeg, deviationDeg] = extremesOf(points).lowest;
   assertNear(deviationDeg, 2 * degrees(Math.asin(0.75)) - 60, 1e-3);
   assertNear(angleDeg, -deviationDeg / 2, 0.1);
@@ -75,23 +75,23 @@ test("spot size, centroid and focal length follow their formulas", () => {
     ideal("lens", 100),
     screen("screen", { x: 100 }),
   ];
-  const spot = run(bench, over("screen", "X", 50, 150, { readingKey: "spot size of screen" }));
+  const spot = run(bench, over("screen", "x", 50, 150, { readingKey: "spot size of screen" }));
   assertCurve(spot, (x) => Math.abs(x - 100) / 10);
-  assertCurve(run(bench, over("lens", "Y", -5, 5, { readingKey: "centroid of screen" })), (y) => y);
+  assertCurve(run(bench, over("lens", "y", -5, 5, { readingKey: "centroid of screen" })), (y) => y);
 
   const planoConvex = [laser(), lens("lens", { r1Mm: 50, r2Mm: null })];
-  const focal = run(planoConvex, over("lens", "Index", 1.3, 2, { readingKey: "eflMm" }));
+  const focal = run(planoConvex, over("lens", "refractiveIndex", 1.3, 2, { readingKey: "eflMm" }));
   assertCurve(focal, (index) => 50 / (index - 1), 1e-4);
 });
 
 test("steps at which the element is not valid, or nothing is read, are gaps", () => {
   const bench = [laser(), mirror("mirror", { angleDeg: -45, curvatureMm: 50 })];
-  const { points } = run(bench, over("mirror", "Radius", -30, 30, { steps: 4 }));
+  const { points } = run(bench, over("mirror", "radius", -30, 30, { steps: 4 }));
   assert.deepEqual(
     points.map(([, reading]) => reading && Math.round(reading)),
     [90, null, null, null, 90],
   );
-  const dark = over("screen", "Y", 100, 200, { readingKey: "centroid of screen" });
+  const dark = over("screen", "y", 100, 200, { readingKey: "centroid of screen" });
   assert.equal(extremesOf(run([laser(), screen("screen")], dark).points), null);
 });
 
@@ -99,10 +99,10 @@ test("every number of every preset can be swept over its suggested range, and pl
   for (const { element } of Object.values(PRESETS).flat()) {
     const bench = [laser({ x: -100 }), element, detector("meter", { x: 100 })];
     const { numbers } = run(bench, { elementId: element.id, steps: 2 }).plan;
-    for (const { field } of numbers) {
+    for (const { id } of numbers) {
       const { plan, points } = run(bench, {
         elementId: element.id,
-        numberLabel: field.label,
+        numberId: id,
         steps: 4,
       });
       assert.ok(plan.from < plan.to && extremesOf(points), plan.name);
@@ -114,14 +114,14 @@ test("every number of every preset can be swept over its suggested range, and pl
 });
 
 test("a curve holds while only the swept number changes", () => {
-  const result = run(malus(), over("analyzer", "Axis"));
+  const result = run(malus(), over("analyzer", "axis"));
   assertNear(sweepNow(result, lit(malus({ axisDeg: 60 }))).reading, 0.25);
   assert.equal(sweepNow(result, lit(malus({ transmittance: 0.5 }))), null);
   assert.equal(sweepNow(result, lit(malus().slice(0, 2))), null);
 });
 
 test("CSV has a header with units and plain numbers, and none of a scheme's own text", () => {
-  const { plan, points } = run(malus(), over("analyzer", "Axis", 0, -90, { steps: 2 }));
+  const { plan, points } = run(malus(), over("analyzer", "axis", 0, -90, { steps: 2 }));
   assert.equal(
     sweepToCsv(plan, points, "deg"),
     "Filter axis (deg),Detector intensity (fraction)\r\n-90,0\r\n-45,0.5\r\n0,1\r\n",

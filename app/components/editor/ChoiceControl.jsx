@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { say } from "../../../modules/text/index.js";
 import Chip from "../Chip.jsx";
 import useStyles from "./ChoiceControl.styles.js";
 import Strip from "./Strip.jsx";
@@ -12,7 +13,7 @@ export default function ChoiceControl({ field, value, disabled, inDeck, onChange
   const chips = Object.entries(field.choices).map(([choice, label]) => (
     <Chip
       key={choice}
-      label={label}
+      label={say(label)}
       selected={choice === value}
       disabled={disabled}
       style={styles.chip}
@@ -23,14 +24,14 @@ export default function ChoiceControl({ field, value, disabled, inDeck, onChange
 
   if (!inDeck || isFewChoices(field)) {
     return (
-      <View role="radiogroup" aria-label={field.label} style={[styles.row, styles.wrapped]}>
+      <View role="radiogroup" aria-label={say(field.label)} style={[styles.row, styles.wrapped]}>
         {chips}
       </View>
     );
   }
   return (
     <Strip bleeds>
-      <View role="radiogroup" aria-label={field.label} style={styles.rows}>
+      <View role="radiogroup" aria-label={say(field.label)} style={styles.rows}>
         {[0, 1].map((row) => (
           <View key={row} style={styles.row}>
             {chips.filter((_, i) => i % 2 === row)}

@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { varietyOf } from "../../../modules/studio/index.js";
+import { varietyOf } from "../../../modules/kinds/index.js";
+import { say } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { allOf, itemName } from "../../store/editorCommands.js";
 import { selectScheme, selectSelection } from "../../store/editorSlice.js";
@@ -15,7 +16,8 @@ import ElementPicture from "./ElementPicture.jsx";
 function detailOf(item) {
   const place = (item.points?.[0] ?? [item.x, item.y]).map((mm) => formatNumber(mm, 0)).join(", ");
   const states = [item.locked && "Locked", item.enabled === false && "Off"];
-  return [...states, item.points ? item.text : varietyOf(item), `at ${place}`]
+  const variety = !item.points && varietyOf(item);
+  return [...states, item.points ? item.text : variety && say(variety), `at ${place}`]
     .filter(Boolean)
     .join(" · ");
 }

@@ -15,7 +15,7 @@ import ParameterDeck from "./ParameterDeck.jsx";
 import ParameterList from "./ParameterList.jsx";
 
 // The inspector opens on the first of these that the selection has.
-const LEADING = ["Focal length", "Axis", "Tint", "Optic axis", "Opening", "Colour", "Angle", "X"];
+const LEADING = ["focalLength", "axis", "tint", "opticAxis", "slitWidth", "colour", "angle", "x"];
 
 const Panel = memo(function Panel({ items, layout, room, multiSelect, commands }) {
   const styles = useStyles();
@@ -26,7 +26,7 @@ const Panel = memo(function Panel({ items, layout, room, multiSelect, commands }
   const subject = useMemo(() => subjectOf(items, ids), [items, ids]);
   const kind = subject.kind ?? "group";
   const pick = useCallback(
-    ({ field }) => setPickedByKind((picked) => ({ ...picked, [kind]: field.label })),
+    ({ id }) => setPickedByKind((picked) => ({ ...picked, [kind]: id })),
     [kind],
   );
   const report = useCallback(
@@ -41,7 +41,7 @@ const Panel = memo(function Panel({ items, layout, room, multiSelect, commands }
 
   const parameters = subject.kind ? parametersOf(subject) : groupParametersOf(subject);
   const active = [pickedByKind[kind], ...LEADING]
-    .map((label) => parameters.find(({ field }) => field.label === label))
+    .map((id) => parameters.find((parameter) => parameter.id === id))
     .find(Boolean);
   const annotation = ids.length === 1 && items.annotations[0];
   const Parameters = isDeck ? ParameterDeck : ParameterList;

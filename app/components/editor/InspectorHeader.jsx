@@ -2,7 +2,9 @@ import { memo } from "react";
 import { View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 
-import { isCemented, varietyOf } from "../../../modules/studio/index.js";
+import { varietyOf } from "../../../modules/kinds/index.js";
+import { isCemented } from "../../../modules/studio/index.js";
+import { say } from "../../../modules/text/index.js";
 import { selectChosenItems, selectSelectionName } from "../../store/editorCommands.js";
 import { selectContent } from "../../store/editorSlice.js";
 import IconButton from "../IconButton.jsx";
@@ -13,9 +15,10 @@ function selectSummary(state) {
   const { elements, annotations } = selectChosenItems(state);
   const hasElements = elements.length > 0;
   const only = elements.length === 1 && annotations.length === 0 && elements[0];
+  const variety = only && varietyOf(only);
   return {
     name: selectSelectionName(state),
-    variety: only && varietyOf(only),
+    variety: variety && say(variety),
     isJoined: only && isCemented(only, selectContent(state).elements),
     hasElements,
     isLocked: hasElements && elements.every(({ locked }) => locked),

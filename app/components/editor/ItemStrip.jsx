@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { say } from "../../../modules/text/index.js";
 import Chip from "../Chip.jsx";
 import IconButton from "../IconButton.jsx";
 import useStyles from "./ItemStrip.styles.js";
@@ -21,13 +22,13 @@ export default function ItemStrip({
   onProblem,
 }) {
   const styles = useStyles();
-  const noun = field.item.label.toLowerCase();
+  const noun = say(field.item.label).toLowerCase();
 
   const resize = (list, nextIndex) => {
     const fits = list.length >= field.minItems && list.length <= field.maxItems;
     if (!fits)
       onProblem(
-        `There must be ${field.minItems} to ${field.maxItems} ${field.label.toLowerCase()}.`,
+        `There must be ${field.minItems} to ${field.maxItems} ${say(field.label).toLowerCase()}.`,
       );
     else if (!onChange(list)) onIndex(nextIndex);
   };
@@ -42,7 +43,7 @@ export default function ItemStrip({
   return (
     <View style={styles.row}>
       <Strip>
-        <View role="radiogroup" aria-label={field.label} style={styles.row}>
+        <View role="radiogroup" aria-label={say(field.label)} style={styles.row}>
           {value.map((item, i) => (
             <Chip
               key={i}

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 
 import { KIND_NAMES, KINDS } from "../../../modules/scheme/index.js";
 import { PRESETS } from "../../../modules/studio/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import SectionLabel from "../SectionLabel.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
@@ -41,24 +42,24 @@ export default memo(function Palette({ layout, roomy, onAdd }) {
             {...(layout === "flanked" ? PICTURES.small : pictures).kind}
           />
           <Text variant="caption" tone={kind === chosen ? "accent" : "muted"} numberOfLines={1}>
-            {KINDS[kind].label}
+            {say(KINDS[kind].label)}
           </Text>
         </Touchable>
       ))}
     </View>
   );
 
-  const presets = PRESETS[chosen].map(({ name, element }) => (
+  const presets = PRESETS[chosen].map(({ id, label, element }) => (
     <Touchable
-      key={name}
-      aria-label={`Add ${name}`}
+      key={id}
+      aria-label={`Add ${say(label)}`}
       style={[styles.preset, styles[`${layout}Preset`]]}
       onPress={() => onAdd(element)}
     >
       <ElementPicture lit element={element} {...pictures.preset} />
       <View style={styles.caption}>
         <Text variant="caption" style={styles.name}>
-          {name}
+          {say(label)}
         </Text>
       </View>
     </Touchable>
@@ -77,7 +78,7 @@ export default memo(function Palette({ layout, roomy, onAdd }) {
   return (
     <ScrollView contentContainerStyle={styles.panel}>
       {kinds}
-      <SectionLabel>{`Add a ${KINDS[chosen].label.toLowerCase()}`}</SectionLabel>
+      <SectionLabel>{t(`kinds:add.${chosen}`)}</SectionLabel>
       <View style={styles.presets}>{presets}</View>
     </ScrollView>
   );

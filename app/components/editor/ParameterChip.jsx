@@ -1,5 +1,6 @@
 import { memo } from "react";
 
+import { say } from "../../../modules/text/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { describeValue } from "../../utils/fields/describeValue.js";
 import Text from "../Text.jsx";
@@ -14,14 +15,14 @@ export default memo(function ParameterChip({ parameter, value, isActive, onPick 
   const shown = describeValue(field, value, angleUnit);
   return (
     <Touchable
-      aria-label={`${field.label}: ${shown}`}
+      aria-label={`${say(field.label)}: ${shown}`}
       aria-expanded={isActive}
       style={[styles.chip, isActive && styles.active]}
       ticks
       onPress={() => onPick(parameter)}
     >
       <Text variant="caption" tone={isActive ? "accent" : "muted"} numberOfLines={1}>
-        {field.label}
+        {say(field.label)}
       </Text>
       <Text variant="control" numeric numberOfLines={1}>
         {shown}

@@ -1,5 +1,6 @@
 import { memo } from "react";
 
+import { say } from "../../../modules/text/index.js";
 import AlertText from "../AlertText.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
@@ -31,7 +32,7 @@ function ToggleControl({ field, value, disabled, inDeck, onChange }) {
   const styles = useStyles();
   return (
     <ToggleRow
-      title={field.label}
+      title={say(field.label)}
       value={value}
       disabled={disabled}
       onChange={onChange}

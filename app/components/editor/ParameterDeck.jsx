@@ -42,7 +42,7 @@ export default function ParameterDeck({ parameters, active, rows, isCramped, con
           <View key={i} style={styles.column} onLayout={measure(i)}>
             {column.map((parameter) => (
               <ParameterChip
-                key={parameter.field.label}
+                key={parameter.id}
                 isActive={parameter === active}
                 {...controlOf(parameter)}
               />
@@ -50,7 +50,7 @@ export default function ParameterDeck({ parameters, active, rows, isCramped, con
           </View>
         ))}
       </Strip>
-      <View key={active.field.label} style={!isCramped && styles.control}>
+      <View key={active.id} style={!isCramped && styles.control}>
         <ParameterControl inDeck labelled={isCramped} {...controlOf(active)} />
         {active.field.type === "number" && !isCramped && <ParameterRuler {...controlOf(active)} />}
       </View>

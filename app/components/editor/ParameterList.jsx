@@ -1,5 +1,6 @@
 import { ScrollView, View } from "react-native";
 
+import { say } from "../../../modules/text/index.js";
 import Text from "../Text.jsx";
 import { ParameterRuler } from "./ParameterControl.jsx";
 import useStyles from "./ParameterList.styles.js";
@@ -13,7 +14,7 @@ export default function ParameterList({ parameters, active, isCramped, controlOf
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rows}>
         {parameters.map((parameter) => (
           <ParameterRow
-            key={parameter.field.label}
+            key={parameter.id}
             isActive={parameter === active}
             {...controlOf(parameter)}
           />
@@ -22,9 +23,9 @@ export default function ParameterList({ parameters, active, isCramped, controlOf
       {active.field.type === "number" && !isCramped && (
         <View style={styles.footer}>
           <Text variant="caption" tone="accent" style={styles.centred}>
-            {active.field.label}
+            {say(active.field.label)}
           </Text>
-          <ParameterRuler key={active.field.label} {...controlOf(active)} />
+          <ParameterRuler key={active.id} {...controlOf(active)} />
         </View>
       )}
     </>

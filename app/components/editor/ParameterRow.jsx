@@ -1,6 +1,7 @@
 import { memo, useState } from "react";
 import { View } from "react-native";
 
+import { say } from "../../../modules/text/index.js";
 import { describeValue } from "../../utils/fields/describeValue.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
@@ -19,7 +20,7 @@ export default memo(function ParameterRow({ isActive, ...props }) {
   const hasRuler = isActive && field.type === "number";
   const label = (
     <Text variant="detail" tone={hasRuler ? "accent" : "muted"}>
-      {field.label}
+      {say(field.label)}
     </Text>
   );
 
@@ -50,7 +51,7 @@ export default memo(function ParameterRow({ isActive, ...props }) {
       <View style={styles.row}>
         <View style={styles.label}>{label}</View>
         <Touchable
-          aria-label={`${field.label}: ${chosen}`}
+          aria-label={`${say(field.label)}: ${chosen}`}
           aria-expanded={isOpen}
           style={[styles.value, styles.fold]}
           onPress={() => setOpen(!isOpen)}

@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { fieldProblem } from "../../../modules/scheme/index.js";
+import { say } from "../../../modules/text/index.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
 import { useTypedText } from "../../hooks/fields/useTypedText.js";
 import { useSetting } from "../../hooks/useSetting.js";
@@ -41,7 +42,7 @@ function Key({ symbol, active, ...press }) {
 export default function NumberField({
   field,
   value,
-  label = field.label,
+  label = say(field.label),
   narrow,
   disabled,
   onChange,
@@ -93,7 +94,8 @@ export default function NumberField({
     event.preventDefault();
     const ticks = KEY_TICKS[key] * (shiftKey ? 10 : 1);
     const next = ticked(field, value, ticks, tickStep(field, value, angleUnit));
-    offer({ value: next, problem: fieldProblem(field, next) }, onNudge);
+    const problem = fieldProblem(field, next, angleUnit);
+    offer({ value: next, problem: problem && say(problem) }, onNudge);
   };
 
   const isCrowded = narrow && field.nullLabel && text.length > DIGITS_BESIDE_TWO_KEYS;
@@ -116,7 +118,7 @@ export default function NumberField({
         <Key
           symbol="∞"
           role="switch"
-          aria-label={`${label}: ${field.nullLabel}`}
+          aria-label={`${label}: ${say(field.nullLabel)}`}
           active={value === null}
           disabled={disabled}
           onPress={toggleInfinite}

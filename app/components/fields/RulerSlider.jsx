@@ -3,11 +3,13 @@ import { useRef, useState } from "react";
 import { Platform, View } from "react-native";
 
 import { fieldProblem } from "../../../modules/scheme/index.js";
+import { say } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useAfterTyping } from "../../context/TypingContext.jsx";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { useOnUnmount } from "../../hooks/useOnUnmount.js";
 import { useSetting } from "../../hooks/useSetting.js";
+import { describeValue } from "../../utils/fields/describeValue.js";
 import { formatAmount, shownUnitSize, unitSymbol } from "../../utils/fields/numbers.js";
 import { fineStep, nudged, ticked, tickStep } from "../../utils/fields/ruler.js";
 import NudgeButton from "./NudgeButton.jsx";
@@ -45,7 +47,7 @@ const ACTIONS = Object.keys(ACTION_TICKS).map((name) => ({ name }));
 export default function RulerSlider({
   field,
   value,
-  label = field.label,
+  label = say(field.label),
   disabled,
   style,
   onChange,
@@ -102,7 +104,8 @@ export default function RulerSlider({
   const nudge = (sign) => {
     const amount = sign * fineStep(field, value, angleUnit);
     const next = nudged(field, value, amount);
-    if (next === value) onProblem?.(fieldProblem(field, value + amount));
+    const problem = fieldProblem(field, value + amount, angleUnit);
+    if (next === value) onProblem?.(problem && say(problem));
     else offer(next);
   };
 
@@ -129,7 +132,9 @@ export default function RulerSlider({
         aria-disabled={disabled}
         aria-valuenow={Math.round(value ?? 0)}
         aria-valuetext={
-          value === null ? field.nullLabel : formatAmount(value, field.unit, { angleUnit })
+          value === null
+            ? describeValue(field, value)
+            : formatAmount(value, field.unit, { angleUnit })
         }
         tabIndex={disabled ? -1 : 0}
         onAccessibilityAction={({ nativeEvent }) => moveBy(ACTION_TICKS[nativeEvent.actionName])}

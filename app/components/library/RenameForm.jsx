@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { fieldProblem, SCHEME_NAME } from "../../../modules/scheme/index.js";
+import { say } from "../../../modules/text/index.js";
 import { useFocusReturn } from "../../hooks/useFocusReturn.js";
 import Button from "../Button.jsx";
 import TextField from "../TextField.jsx";
@@ -19,7 +20,7 @@ export default function RenameForm({ name, onRename }) {
         enterKeyHint="done"
         blurOnSubmit={!problem}
         value={typed}
-        error={problem}
+        error={problem && say(problem)}
         onChangeText={setTyped}
         onSubmitEditing={submit}
       />

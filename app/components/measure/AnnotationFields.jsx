@@ -4,6 +4,7 @@ import { useDispatch } from "react-redux";
 import { withValueAt } from "../../../modules/basics/index.js";
 import { annotationReading } from "../../../modules/instruments/index.js";
 import { ANNOTATION_TEXT, ELEMENT_FIELDS } from "../../../modules/scheme/index.js";
+import { say } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { itemsChanged } from "../../store/editorSlice.js";
@@ -50,9 +51,9 @@ export default function AnnotationFields({ annotation, children }) {
         <View key={name} style={styles.wrap}>
           {[ELEMENT_FIELDS.x, ELEMENT_FIELDS.y].map((field, axis) => (
             <NumberField
-              key={field.label}
+              key={field.id}
               field={field}
-              label={`${name} ${field.label}`}
+              label={`${name} ${say(field.label)}`}
               value={annotation.points[point][axis]}
               style={styles.half}
               onChange={(value) => change(["points", point, axis], value)}

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
+import { say } from "../../../modules/text/index.js";
 import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import { overlaysChanged } from "../../store/editorSlice.js";
 import RulerSlider from "../fields/RulerSlider.jsx";
@@ -22,14 +23,14 @@ export default function OverlaysTool({ scheme: { overlays } }) {
         {Object.entries(SWITCHES).map(([name, { label }]) => (
           <ToggleRow
             key={name}
-            title={label}
+            title={say(label)}
             value={overlays[name]}
             style={styles.switch}
             onChange={(value) => dispatch(overlaysChanged({ [name]: value }))}
           />
         ))}
         <Row
-          title={BRIGHTNESS.label}
+          title={say(BRIGHTNESS.label)}
           detail="Below 0 hides weak reflections, and above 0 lifts them. No reading changes."
           style={styles.slider}
         >

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { elementName } from "../../../modules/scheme/index.js";
 import { SWEEP_STEPS } from "../../../modules/sweep/index.js";
+import { say } from "../../../modules/text/index.js";
 import Button from "../Button.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import Picker from "./Picker.jsx";
@@ -18,7 +19,7 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
     setChoices((choices) => ({
       ...choices,
       elementId: element.id,
-      numberLabel: number.field.label,
+      numberId: number.id,
       ...change,
     }));
   const run = () => {
@@ -47,14 +48,14 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
           choices={elements.map((other) => ({ key: other.id, name: elementName(other, elements) }))}
           value={element.id}
           style={styles.half}
-          onChange={(elementId) => choose({ elementId, numberLabel: null, ...FRESH_RANGE })}
+          onChange={(elementId) => choose({ elementId, numberId: null, ...FRESH_RANGE })}
         />
         <Picker
           label="Vary"
-          choices={plan.numbers.map(({ field }) => ({ key: field.label, name: field.label }))}
-          value={number.field.label}
+          choices={plan.numbers.map(({ id, field }) => ({ key: id, name: say(field.label) }))}
+          value={number.id}
           style={styles.half}
-          onChange={(numberLabel) => choose({ numberLabel, ...FRESH_RANGE })}
+          onChange={(numberId) => choose({ numberId, ...FRESH_RANGE })}
         />
       </View>
       <View style={styles.wrap}>

@@ -1,6 +1,7 @@
-// Numbers as people type them. A `field` is a number row of the table in modules/scheme.
+// Numbers as people type them. A `field` is a number row of the table in modules/kinds.
 import { fieldProblem } from "../../../modules/scheme/index.js";
-import { formatAmount, RADIAN, shownUnitSize, tidy } from "./numbers.js";
+import { say } from "../../../modules/text/index.js";
+import { RADIAN, shownUnitSize, tidy } from "./numbers.js";
 
 /** For each unit that fields are kept in, the units that may be typed and their sizes in it. */
 const TYPED_UNITS = {
@@ -49,7 +50,7 @@ function parse(typed, field, angleUnit) {
 
   const [, sign, digits, exponent = "", unit] = AMOUNT.exec(text) ?? [];
   const plain = digits && plainDigits(digits);
-  if (!plain) return { problem: `${field.label} must be a number.` };
+  if (!plain) return { problem: `${say(field.label)} must be a number.` };
 
   const shownSize = shownUnitSize(field.unit, angleUnit);
   const mayBeThousands = field.integer || field.max / shownSize >= 1000 || unit;
@@ -67,14 +68,12 @@ function parse(typed, field, angleUnit) {
   }
   const expected = field.unit === "deg" ? "degrees or radians" : field.unit;
   const rule = expected ? `is in ${expected}` : "is a plain number";
-  return { problem: `${field.label} ${rule}, so “${unit}” cannot follow it.` };
+  return { problem: `${say(field.label)} ${rule}, so “${unit}” cannot follow it.` };
 }
 
 /** What was typed into a field: `{value}` within its limits, never rounded, or `{problem}`. */
 export function readNumber(text, field, angleUnit) {
   const read = parse(text, field, angleUnit);
-  const problem = read.problem ?? fieldProblem(field, read.value);
-  if (!problem) return read;
-  const inShownUnit = (_, degrees) => formatAmount(Number(degrees), "deg", { angleUnit });
-  return { problem: problem.replace(/(-?\d[\d.]*)°/, inShownUnit) };
+  const problem = !read.problem && fieldProblem(field, read.value, angleUnit);
+  return problem ? { problem: say(problem) } : read;
 }

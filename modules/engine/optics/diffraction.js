@@ -1,8 +1,8 @@
+import { FEWEST_GRATING_OPENINGS } from "../../kinds/index.js";
 import { BEGAN, TRACE_LIMITS } from "../constants.js";
 import { IndexSurface, ONWARD } from "./IndexSurface.js";
 import { Ray } from "./Ray.js";
 
-export const FEWEST_GRATING_OPENINGS = 20;
 const GRAZING = 1e-12;
 // Order m carries at most 1/(πm)² of a ray, so none beyond this one reaches the cut-off.
 const HIGHEST_ORDER = Math.floor(1 / (Math.PI * Math.sqrt(TRACE_LIMITS.cutOff)));

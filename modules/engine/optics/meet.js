@@ -1,6 +1,5 @@
+import { diffractingWindowMm, ROLE } from "../../kinds/index.js";
 import { ENDED, TIE_MM } from "../constants.js";
-import { diffractingWindowMm } from "../geometry/slits.js";
-import { ROLE } from "../scene/Part.js";
 import { crossAnyFace, leaveCrystal } from "./faces.js";
 import { meetDiffractor } from "./diffraction.js";
 import { crossGlassFace } from "./glass.js";

@@ -1,49 +1,24 @@
 import { cosDeg, sinDeg } from "../../basics/index.js";
+import {
+  curvesBetween,
+  enclosedArea,
+  encloses,
+  flatSheet,
+  hasOpenings,
+  isBirefringent,
+  ROLE,
+  roleOf,
+  shapeOf,
+} from "../../kinds/index.js";
 import { TIE_MM } from "../constants.js";
-import { curvesBetween, enclosedArea, encloses } from "../geometry/curves.js";
-import { flatSheet, shapeOf } from "../geometry/shapes.js";
-import { diffracts } from "../geometry/slits.js";
 import { boxAround } from "./Box.js";
 import { Surface } from "./Surface.js";
-
-/** What a part does to light. Sheets that lie on one another act in this order, and faces last. */
-export const ROLE = Object.freeze({
-  APERTURE: 0,
-  FILTER: 1,
-  DIFFRACTOR: 2,
-  IDEAL_LENS: 3,
-  MIRROR: 4,
-  DETECTOR: 5,
-  SCREEN: 6,
-  WALL: 7,
-  BODY: 8,
-});
 
 /** An order after that of every part. */
 export const LAST = 1 << 20;
 
 const MANY_CURVES = 12;
 const BANDS = 16;
-
-function roleOf({ kind, props }) {
-  switch (kind) {
-    case "slit":
-      if (props.count === 0) return ROLE.WALL;
-      return diffracts(props) ? ROLE.DIFFRACTOR : ROLE.APERTURE;
-    case "lens":
-      return props.idealFocalMm === null ? ROLE.BODY : ROLE.IDEAL_LENS;
-    case "filter":
-      return ROLE.FILTER;
-    case "mirror":
-      return ROLE.MIRROR;
-    case "detector":
-      return ROLE.DETECTOR;
-    case "screen":
-      return ROLE.SCREEN;
-    default:
-      return ROLE.BODY;
-  }
-}
 
 function crystalOf({ angleDeg, props }) {
   const { ordinaryN, extraordinaryN, axisDeg, axisOutOfPlane } = props;
@@ -66,7 +41,7 @@ const isConvex = (sides) =>
 /** An element as the tracer sees it: a sheet, or a body that is also the medium inside it. */
 export class Part {
   constructor(element, index) {
-    const { kind, props } = element;
+    const { props } = element;
     this.id = element.id;
     this.index = index;
     this.props = props;
@@ -80,12 +55,12 @@ export class Part {
     this.cos = cosDeg(element.angleDeg);
     this.sin = sinDeg(element.angleDeg);
     // A slit may have a million openings, so they are found by arithmetic on one whole plate.
-    this.curves = (kind === "slit" ? flatSheet(props.lengthMm) : shapeOf(element)).curves;
+    this.curves = (hasOpenings(element) ? flatSheet(props.lengthMm) : shapeOf(element)).curves;
     this.area = this.isBody ? enclosedArea(this.curves) : 0;
     this.hasCorners = this.isBody && props.shape !== "disc";
 
     this.glass = props.glass ? { A: props.glass.A, B: props.glass.B } : null;
-    this.crystal = kind === "crystal" ? crystalOf(element) : null;
+    this.crystal = isBirefringent(element) ? crystalOf(element) : null;
     this.coated = props.coated === true;
     this.absorbs = props.absorptionPerMm > 0;
 

@@ -1,5 +1,5 @@
+import { sag } from "../../kinds/index.js";
 import { GRAZING, JOINT_MM, TIE_MM } from "../constants.js";
-import { sag } from "../geometry/curves.js";
 import { Box } from "./Box.js";
 
 const { abs, sqrt } = Math;

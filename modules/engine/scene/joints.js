@@ -1,7 +1,7 @@
 // What else is at the point where a ray lands: sheets and faces that lie along the surface and make
 // one joint with it, bodies that surround the point, and surfaces that cross it in a corner.
+import { isOpenAt } from "../../kinds/index.js";
 import { JOINT_MM, TIE_MM } from "../constants.js";
-import { isOpenAt } from "../geometry/slits.js";
 import { Foot } from "./Surface.js";
 
 // Sines of the angle within which two surfaces lie along each other. A body's own faces must be

@@ -1,8 +1,8 @@
 // Finds the first surface on a ray's path. A ray knows its medium, so it can meet only the faces by
 // which it leaves that body, the faces by which it enters a smaller one, and sheets. Faces are thus
 // one-sided, and a ray cannot meet again the face that it has just crossed.
+import { isOpenAt } from "../../kinds/index.js";
 import { BEGAN, GRAZING, JOINT_MM, TIE_MM } from "../constants.js";
-import { isOpenAt } from "../geometry/slits.js";
 import { stripAt } from "./Grid.js";
 import { startsOn } from "./joints.js";
 

@@ -2,19 +2,20 @@ import assert from "node:assert/strict";
 
 import { elementName, KINDS } from "../../../modules/scheme/index.js";
 import { parametersOf } from "../../../modules/studio/index.js";
+import { say } from "../../../modules/text/index.js";
 
 export const NUMBER = String.raw`−?\d+(?:\.\d+)?`;
 export const valueOf = (written) => Number(written.replace("−", "-"));
 
-const KIND_LABELS = Object.values(KINDS).map(({ label }) => label);
+const KIND_LABELS = Object.values(KINDS).map(({ label }) => say(label));
 export const ELEMENT_NAME = new RegExp(`(?:${KIND_LABELS.join("|")}) \\d+`, "g");
 
 function setInInspector(element, [label, value]) {
   if (label === "Switch off") return { ...element, enabled: !value };
-  const parameter = parametersOf(element).find(({ field }) => field.label === label);
+  const parameter = parametersOf(element).find(({ field }) => say(field.label) === label);
   assert.ok(parameter, `The inspector shows no ${label} for ${element.id}.`);
   const { choices } = parameter.field;
-  const stored = choices ? Object.keys(choices).find((key) => choices[key] === value) : value;
+  const stored = choices ? Object.keys(choices).find((key) => say(choices[key]) === value) : value;
   assert.notEqual(stored, undefined, `${label} does not offer ${value}.`);
   const { elements, problem } = parameter.set(element, stored);
   assert.equal(problem, undefined);

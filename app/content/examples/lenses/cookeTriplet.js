@@ -38,7 +38,7 @@ triplets in so many slide projectors and simple film cameras.
 
 - **Switch off** Lens 2. The focal length collapses to 20.9 mm, so you can see how hard that thin
   piece was pushing back.
-- Switch it back on, and close the slit's **Opening** to 6 mm. Fewer rays get through, but all three
+- Switch it back on, and close the **Slit width** to 6 mm. Fewer rays get through, but all three
   points stay where they were: a stop sets the brightness, not the framing.
 
 > Prescription: Smith (1998), 52 mm f/3.5, from the LensLibrary collection.

@@ -34,9 +34,9 @@ just hold a pocket of air where your cornea expects one.
 
 ## Change the contrast
 
-- Select the medium and raise its **Index** to 1.5. The rays go dead straight: a lens in a matching
+- Select the medium and raise its **Refractive index** to 1.5. The rays go dead straight: a lens in a matching
   liquid is invisible.
-- Go back to water, and give Lens 1 an **Index** of 1, turning it into a bubble of air. It still
+- Go back to water, and give Lens 1 a **Refractive index** of 1, turning it into a bubble of air. It still
   bulges, but now it spreads the light out.
 `,
 };

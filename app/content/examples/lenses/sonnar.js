@@ -35,7 +35,7 @@ far less reflection.
 
 - These lenses have been given a perfect anti-reflection coating. Turn off **Coated** on all six and
   watch the stray light multiply. Only 69% of the central ray now goes straight through.
-- Narrow the slit's **Opening** to 15 mm. The lens is now about f/4, and the outer red rays end on
+- Narrow the **Slit width** to 15 mm. The lens is now about f/4, and the outer red rays end on
   the stop.
 
 > Prescription: US patent 1,998,704, example I (L. Bertele, Zeiss Ikon; priority 1931).

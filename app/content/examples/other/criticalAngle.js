@@ -35,7 +35,7 @@ when drops on the windscreen spoil such a reflection.
 
 ## Move the limit
 
-1. Nudge the lens's **Index** up to 1.53. That is enough to shut the green ray in.
-2. Drop its **Index** to 1.1. The limit moves out to 65°, and even blue escapes.
+1. Nudge the lens's **Refractive index** up to 1.53. That is enough to shut the green ray in.
+2. Drop its **Refractive index** to 1.1. The limit moves out to 65°, and even blue escapes.
 `,
 };

@@ -36,7 +36,7 @@ see their cousins by looking at a distant street lamp through the weave of an um
 
 ## Interfere
 
-- Cover one slit, by setting the **Openings** of Slit 2 to 1. The stripes vanish, and places that
+- Cover one slit, by setting the **Number of slits** of Slit 2 to 1. The stripes vanish, and places that
   were dark become *brighter*.
 - Change the **Colour** of Source 1 to Blue. Shorter waves need a smaller path difference, and the
   spacing closes to 1.84 mm.

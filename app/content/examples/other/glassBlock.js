@@ -32,7 +32,7 @@ reflections, one from each face, which is why a window at night shows a lamp twi
 ## Widen the step
 
 - Double the block's **Thickness** to 40 mm. The step doubles with it, to 13.2 mm.
-- Undo that, and push the **Index** up to 3. You get only 10.7 mm. However dense the block, the ray
+- Undo that, and push the **Refractive index** up to 3. You get only 10.7 mm. However dense the block, the ray
   can do no more than cross it squarely.
 `,
 };

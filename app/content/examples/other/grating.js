@@ -34,7 +34,7 @@ closer lines to read what stars are made of.
 
 1. Set the source's **Colour** to Green. The side beams leave at 18.61°. Multiply the sine of that
    by the spacing, 1667 nm, and you have the wavelength: 532 nm.
-2. Spread the slits out, to a **Pitch** of 0.003 mm. The green beams close in to 10.2°. The closer
+2. Spread the slits out, to a **Slit separation** of 0.003 mm. The green beams close in to 10.2°. The closer
    the lines, the larger the angle.
 `,
 };

@@ -38,8 +38,8 @@ ran into the next.
 
 ## Redesign the cladding
 
-- Lower the **Index** of Medium 2 to 1.4. The cone opens to 33°, and the red ray is guided with the
+- Lower the **Refractive index** of Medium 2 to 1.4. The cone opens to 33°, and the red ray is guided with the
   rest.
-- Raise that **Index** to 1.5, to match the core. With no step there is no wall, and no fibre.
+- Raise that **Refractive index** to 1.5, to match the core. With no step there is no wall, and no fibre.
 `,
 };

@@ -37,7 +37,7 @@ Further in, all the colours mix, which is why the sky is paler inside the bow th
 
 ## Other kinds of rain
 
-- Sea spray is a little denser. Set the drop's **Index** to 1.34 and the bow shrinks by 1°.
+- Sea spray is a little denser. Set the drop's **Refractive index** to 1.34 and the bow shrinks by 1°.
 - Make its **Material** N-BK7 glass, and the bow is only 21° in radius. You can see that one on
   freshly painted road markings, which are sprinkled with glass beads.
 `,

@@ -30,7 +30,7 @@ enters a drink. Herons, which hunt through the surface, have to allow for it at 
 - View it from the side of the pool, by setting the source's **Angle** to 55° and its **Spread** to
   4°. Now the coin seems a mere 36 mm deep. That is why the far end of a swimming pool always looks
   like the shallow end.
-- Start afresh, and fill the pool with something denser: an **Index** of 2. The coin rises to about
+- Start afresh, and fill the pool with something denser: a **Refractive index** of 2. The coin rises to about
   half its true depth.
 `,
 };

@@ -40,7 +40,7 @@ its ray a little more, you have invented the lens.
 
 - Tilt Prism 1 to an **Angle** of 10°. A mirror would swing the ray by twice that, but this spot
   moves only 0.03 mm.
-- Straighten it, and raise its **Index** to 2. The index has grown by a third, yet the bend doubles,
+- Straighten it, and raise its **Refractive index** to 2. The index has grown by a third, yet the bend doubles,
   to 4.0°.
 `,
 };

@@ -36,7 +36,7 @@ like this may well be in the box.
 
 - The slit plays the part of your pupil. Lean back, by setting its **X** to 78 mm. The outer stars
   are cut off, and only the middle of the view is left.
-- Return, and shrink its **Opening** to 3 mm, as daylight would. All three stars dim together, but
+- Return, and shrink its **Slit width** to 3 mm, as daylight would. All three stars dim together, but
   none disappears.
 
 > Prescription: MIL-HDBK-141, Optical Design (1962), table 14.5.

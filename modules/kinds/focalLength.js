@@ -1,6 +1,6 @@
 import { cauchyIndex, LINE_NM } from "../materials/index.js";
+import { curvatureOf } from "./geometry/curves.js";
 
-const curvature = (radiusMm) => (radiusMm === null ? 0 : 1 / radiusMm);
 const radius = (bend) => (bend === 0 ? null : 1 / bend);
 
 // The lensmaker's equation: with both curvatures multiplied by k, the power is thin·k + thick·k².
@@ -12,17 +12,14 @@ function powerTerms({ glass, thicknessMm }, front, back) {
 /** A lens's focal length in air at the d line, or null when it has no power. */
 export function focalLengthOf(props) {
   if (props.idealFocalMm !== null) return props.idealFocalMm;
-  const { thin, thick } = powerTerms(props, curvature(props.r1Mm), curvature(props.r2Mm));
+  const { thin, thick } = powerTerms(props, curvatureOf(props.r1Mm), curvatureOf(props.r2Mm));
   return radius(thin + thick);
 }
 
-/** The props that give a lens this focal length and keep its shape, or null when none can. */
+/** The radii that give a glass lens this focal length and keep its shape, or null when none can. */
 export function bentToFocalLength(props, focalMm) {
-  if (focalMm === null) return { r1Mm: null, r2Mm: null, idealFocalMm: null };
-  if (props.idealFocalMm !== null) return { idealFocalMm: focalMm };
-
   const isPlate = props.r1Mm === null && props.r2Mm === null;
-  const [front, back] = isPlate ? [1e-6, -1e-6] : [props.r1Mm, props.r2Mm].map(curvature);
+  const [front, back] = isPlate ? [1e-6, -1e-6] : [props.r1Mm, props.r2Mm].map(curvatureOf);
   const { thin, thick } = powerTerms(props, front, back);
   const root = Math.sqrt(thin ** 2 + (4 * thick) / focalMm);
   // Of the two solutions, this one is reached by bending the lens steadily from where it is.

@@ -1,9 +1,11 @@
-import { TIE_MM } from "../constants.js";
+import { TIE_MM } from "../limits.js";
 import { line } from "./curves.js";
 
 const WIDEST_DIFFRACTING_MM = 0.2;
 const NARROWEST_WINDOW_MM = 1;
 const MOST_DRAWN_OPENINGS = 200;
+
+export const FEWEST_GRATING_OPENINGS = 20;
 
 export const diffracts = ({ count, widthMm }) => count > 0 && widthMm <= WIDEST_DIFFRACTING_MM;
 

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { abbeOfGlass, GLASSES, glassFromAbbe } from "../../modules/materials/index.js";
-import { findProblem, KIND_NAMES, withDefaults } from "../../modules/scheme/index.js";
+import { findProblem, KIND_NAMES, withDefaults } from "../../modules/kinds/index.js";
+import { say } from "../../modules/text/index.js";
 
 const problemOf = (kind, props) => findProblem(withDefaults({ id: "a", kind, props }));
 
@@ -24,13 +25,13 @@ test("a lens needs thickness, radii of at least 1 mm, and a width within its rad
 
 test("the 65th ray is refused with the reason", () => {
   assert.equal(problemOf("source", { rayCount: 64 }), null);
-  assert.equal(problemOf("source", { rayCount: 65 }).message, "Rays must be at most 64.");
+  assert.equal(say(problemOf("source", { rayCount: 65 }).phrase), "Rays must be at most 64.");
 });
 
 test("a polygon may be concave but may not cross itself", () => {
   const polygon = (...vertices) => problemOf("medium", { shape: "polygon", vertices });
   assert.equal(polygon([0, 0], [10, 0], [2, 2], [0, 10]), null);
-  assert.match(polygon([0, 0], [10, 10], [10, 0], [0, 20]).message, /cross itself/);
+  assert.match(say(polygon([0, 0], [10, 10], [10, 0], [0, 20]).phrase), /cross itself/);
 });
 
 test("index and Abbe number give each catalogued glass's Cauchy terms, and back", () => {

@@ -1,0 +1,70 @@
+import { toWorld } from "../basics/index.js";
+import { fieldProblem } from "./fields/checks.js";
+import { fillFields } from "./fields/fallbacks.js";
+import * as field from "./fields/types.js";
+import { sampleCurve } from "./geometry/curves.js";
+import { ELEMENT_LIMITS } from "./limits.js";
+import { KINDS, modeOf } from "./table/index.js";
+
+/**
+ * One thing on the bench. It is whole when no field is missing, and is never changed in place.
+ * @typedef {{id: string, kind: string, name: string, x: number, y: number, angleDeg: number,
+ *   locked: boolean, enabled: boolean, props: object}} Element
+ */
+
+/** What every element has beside its `id`, `kind` and `props`. */
+export const ELEMENT_FIELDS = {
+  name: field.text("name", "", {
+    optional: true,
+    mayBeBlank: true,
+    maxLength: ELEMENT_LIMITS.elementNameLength,
+  }),
+  x: field.coordinate("x"),
+  y: field.coordinate("y"),
+  angleDeg: field.angle("angle", 0),
+  locked: field.toggle("locked", false, { optional: true }),
+  enabled: field.toggle("enabled", true, { optional: true }),
+};
+
+/** A whole element from one that has at least its `id` and `kind`. */
+export function withDefaults(element) {
+  const whole = fillFields(ELEMENT_FIELDS, element, { id: element.id, kind: element.kind });
+  whole.props = fillFields(KINDS[element.kind].fields, element.props);
+  return whole;
+}
+
+function firstProblem(fields, values) {
+  for (const name in fields) {
+    const phrase = fieldProblem(fields[name], values[name]);
+    if (phrase) return { field: name, phrase };
+  }
+  return null;
+}
+
+const problemInFields = (element) =>
+  firstProblem(ELEMENT_FIELDS, element) ?? firstProblem(KINDS[element.kind].fields, element.props);
+
+const brokenRule = ({ kind, props }) => KINDS[kind].rule?.(props) ?? null;
+
+/** Why a whole element is not valid, as `{field, phrase}`, or null when it is. */
+export const findProblem = (element) => problemInFields(element) ?? brokenRule(element);
+
+/** The same for an edit, which also may not state a size that the element would not have. */
+export const editProblem = (element, before) =>
+  problemInFields(element) ??
+  KINDS[element.kind].editRule?.(element.props, before.props) ??
+  brokenRule(element);
+
+export const roleOf = (element) => modeOf(element).role;
+
+export const shapeOf = (element) => modeOf(element).shape(element.props);
+
+/** Runs of [u, v] points: one closed run for a body, and an open run for each curve of a sheet. */
+export function outlineOf(element) {
+  const { isBody, curves } = shapeOf(element);
+  const runs = curves.map(sampleCurve);
+  return isBody ? [runs.flatMap((points) => points.slice(0, -1))] : runs;
+}
+
+export const worldOutlineOf = (element) =>
+  outlineOf(element).map((points) => points.map((point) => toWorld(element, point)));

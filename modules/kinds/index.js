@@ -1,0 +1,33 @@
+// The ten kinds of element. Each has one file in table/, with its fields, rules, shape, role, traits
+// and modes. docs/kinds.md shows how to add to them.
+import * as field from "./fields/types.js";
+
+export { field };
+export {
+  editProblem,
+  ELEMENT_FIELDS,
+  findProblem,
+  outlineOf,
+  roleOf,
+  shapeOf,
+  withDefaults,
+  worldOutlineOf,
+} from "./element.js";
+export { upperLimit } from "./fields/amounts.js";
+export { checkField, fieldProblem } from "./fields/checks.js";
+export { fallbackOf, fillFields } from "./fields/fallbacks.js";
+export { bentToFocalLength, focalLengthOf } from "./focalLength.js";
+export { curvesBetween, enclosedArea, encloses, sag, sampleCurve } from "./geometry/curves.js";
+export { flatSheet } from "./geometry/shapes.js";
+export {
+  diffractingWindowMm,
+  diffracts,
+  FEWEST_GRATING_OPENINGS,
+  isOpenAt,
+} from "./geometry/slits.js";
+export { ELEMENT_LIMITS, TIE_MM } from "./limits.js";
+export { elementLabel, elementName, varietyOf } from "./names.js";
+export { ROLE } from "./roles.js";
+export { entryFor, KIND_NAMES, KINDS, modeOf } from "./table/index.js";
+export { lensWidthMm, widestLensMm } from "./table/lens.js";
+export * from "./traits.js";

@@ -1,0 +1,46 @@
+// The box, disc or polygon that a crystal and a medium share.
+import { segmentsCross, sumOf, triangleArea } from "../../basics/index.js";
+import { broken } from "../defineKind.js";
+import * as field from "../fields/types.js";
+import { arc } from "../geometry/curves.js";
+import { body, polygon } from "../geometry/shapes.js";
+
+export const BLOCK_FIELDS = {
+  shape: field.choice("shape", ["box", "disc", "polygon"], { optional: true }),
+  thicknessMm: field.length("thickness", 20, {
+    optional: true,
+    usedWhen: ({ shape }) => shape === "box",
+  }),
+  widthMm: field.length("width", 40, {
+    optional: true,
+    usedWhen: ({ shape }) => shape !== "polygon",
+  }),
+  // prettier-ignore
+  vertices: field.vertices("vertices", [[-15, -20], [15, -20], [20, 5], [0, 20], [-20, 5]], {
+    optional: true,
+    usedWhen: ({ shape }) => shape === "polygon",
+  }),
+};
+
+/** A box starts with its −u face, and a disc is two half circles. */
+export function blockShape({ shape, thicknessMm, widthMm, vertices }) {
+  if (shape === "polygon") return polygon(vertices);
+  const u = thicknessMm / 2;
+  const v = widthMm / 2;
+  if (shape === "disc") {
+    return body([arc("face", -v, 1 / v, 0, v, -v), arc("face", v, -1 / v, 0, -v, v)]);
+  }
+  // prettier-ignore
+  return polygon([[-u, v], [-u, -v], [u, -v], [u, v]]);
+}
+
+export function blockRule({ shape, vertices }) {
+  if (shape !== "polygon") return null;
+  const edges = vertices.map((vertex, i) => [vertex, vertices[(i + 1) % vertices.length]]);
+  const crossed = edges.some(([a, b], i) =>
+    edges.some(([c, d], j) => j > i && segmentsCross(a, b, c, d)),
+  );
+  if (crossed) return broken("vertices", "outlineCrosses");
+  const area = sumOf(edges, ([a, b]) => triangleArea(vertices[0], a, b));
+  return Math.abs(area) < 1e-6 ? broken("vertices", "outlineEmpty") : null;
+}

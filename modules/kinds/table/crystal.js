@@ -1,0 +1,21 @@
+import { defineKind } from "../defineKind.js";
+import * as field from "../fields/types.js";
+import { ROLE } from "../roles.js";
+import { BLOCK_FIELDS, blockRule, blockShape } from "./block.js";
+
+export const crystal = defineKind("crystal", {
+  fields: {
+    ordinaryN: field.refractiveIndex("ordinaryIndex", 1.6584),
+    extraordinaryN: field.refractiveIndex("extraordinaryIndex", 1.4864),
+    axisDeg: field.angle("opticAxis", 45, {
+      span: [0, 180],
+      usedWhen: (props) => !props.axisOutOfPlane,
+    }),
+    axisOutOfPlane: field.toggle("axisOutOfPlane", false, { optional: true }),
+    ...BLOCK_FIELDS,
+  },
+  rule: blockRule,
+  role: ROLE.BODY,
+  shape: blockShape,
+  traits: { isBlock: true, isBirefringent: true },
+});

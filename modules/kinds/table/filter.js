@@ -1,0 +1,44 @@
+import { defineKind, variety } from "../defineKind.js";
+import * as field from "../fields/types.js";
+import { plate } from "../geometry/shapes.js";
+import { ELEMENT_LIMITS } from "../limits.js";
+import { ROLE } from "../roles.js";
+
+const modes = {
+  band: { variety: ({ dichroic }) => variety(dichroic ? "dichroic" : "colourFilter") },
+  polarizer: {
+    traits: { hasPolarizingAxis: true },
+    variety: () => variety("polarizer"),
+    sample: { mode: "polarizer" },
+  },
+  waveplate: {
+    traits: { hasPolarizingAxis: true },
+    variety: () => variety("wavePlate"),
+    sample: { mode: "waveplate" },
+  },
+};
+
+export const filter = defineKind("filter", {
+  fields: {
+    mode: field.choice("filterMode", Object.keys(modes), { optional: true }),
+    axisDeg: field.angle("axis", 0, {
+      optional: true,
+      span: [0, 180],
+      usedWhen: ({ mode }) => mode === "polarizer" || mode === "waveplate",
+    }),
+    retardanceDeg: field.angle("retardance", 90, {
+      optional: true,
+      span: [0, 360],
+      usedWhen: ({ mode }) => mode === "waveplate",
+    }),
+    passBandNm: field.band("passBand", [...ELEMENT_LIMITS.wavelengthNm]),
+    transmittance: field.fraction("transmittance", 1),
+    dichroic: field.toggle("dichroic", false, { optional: true }),
+    lengthMm: field.length("length", 40, { optional: true }),
+  },
+  role: ROLE.FILTER,
+  shape: plate,
+  traits: { isFilter: true },
+  pickMode: ({ mode }) => mode,
+  modes,
+});

@@ -1,0 +1,11 @@
+import { defineKind } from "../defineKind.js";
+import * as field from "../fields/types.js";
+import { plate } from "../geometry/shapes.js";
+import { ROLE } from "../roles.js";
+
+export const screen = defineKind("screen", {
+  fields: { lengthMm: field.length("length", 60) },
+  role: ROLE.SCREEN,
+  shape: plate,
+  traits: { takesReadings: true },
+});

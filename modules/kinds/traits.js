@@ -1,0 +1,54 @@
+// What other modules ask about a whole element. Each kind and mode states which are true of it.
+import { modeOf } from "./table/index.js";
+
+const trait = (name) => (element) => modeOf(element).traits[name] === true;
+
+export const isSource = trait("isSource");
+
+/** It stops light and measures it. */
+export const takesReadings = trait("takesReadings");
+
+/** Its reading is written beside it on the board. */
+export const showsReadout = trait("showsReadout");
+
+export const isLens = trait("isLens");
+
+/** A lens with two faces, which can be cemented to another. */
+export const isGlassLens = trait("isGlassLens");
+
+export const isMirror = trait("isMirror");
+
+export const isCurvedMirror = trait("isCurvedMirror");
+
+export const hasOpticalAxis = trait("hasOpticalAxis");
+
+/** Its edge may be what decides which rays form an image. */
+export const limitsBeam = trait("limitsBeam");
+
+/** A sheet that light goes straight through. */
+export const isFilter = trait("isFilter");
+
+/** Its `axisDeg` turns about the beam. */
+export const hasPolarizingAxis = trait("hasPolarizingAxis");
+
+/** A plate with `count` openings in it. */
+export const hasOpenings = trait("hasOpenings");
+
+export const isDiffractor = trait("isDiffractor");
+
+/** It hides what stands behind it. */
+export const isOpaque = trait("isOpaque");
+
+/** A body of glass, crystal or liquid that is not a lens. */
+export const isBlock = trait("isBlock");
+
+export const isPrism = trait("isPrism");
+
+export const isBirefringent = trait("isBirefringent");
+
+/** Other elements are meant to stand inside it. */
+export const isTank = trait("isTank");
+
+/** Whether a source's rays take more than one path. */
+export const sendsBundle = ({ props }) =>
+  props.rayCount > 1 && (props.spreadDeg > 0 || props.beamWidthMm > 0);

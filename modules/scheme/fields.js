@@ -1,0 +1,27 @@
+import { field } from "../kinds/index.js";
+import { LIMITS } from "./limits.js";
+
+const optional = true;
+
+/** How many [x, y] points each annotation has. A protractor's vertex is its middle point. */
+export const ANNOTATION_POINTS = { label: 1, ruler: 2, protractor: 3 };
+
+export const ANNOTATION_TEXT = field.text("text", "", {
+  optional,
+  mayBeBlank: true,
+  maxLength: LIMITS.labelLength,
+});
+
+export const SCHEME_NAME = field.text("name", "Untitled", {
+  optional,
+  maxLength: LIMITS.nameLength,
+});
+
+export const OVERLAY_FIELDS = {
+  axis: field.toggle("axisAndFoci", false, { optional }),
+  arrows: field.toggle("directionArrows", false, { optional }),
+  polarization: field.toggle("polarizationMarks", false, { optional }),
+  images: field.toggle("imagePoints", false, { optional }),
+  objectArrows: field.toggle("objectArrows", false, { optional }),
+  brightness: field.number("faintRays", 0, { optional, min: -1, max: 1, step: 0.1 }),
+};
