@@ -6,12 +6,14 @@ import {
   dragOnBoard,
   handle,
   pagePoint,
+  pinch,
   rayPaths,
   tapBoard,
   touchDrag,
 } from "./support/board.js";
 import { openPuzzle, placePiece, puzzleById, tool } from "./support/puzzles.js";
 import { SCREENS } from "./support/screens.js";
+import { doubleTap } from "./support/taps.js";
 import { button, expect, openTab, test } from "./support/test.js";
 
 const [first, second] = chapters[0].puzzles;
@@ -71,14 +73,38 @@ test("a double tap on Reveal leaves the verdict standing", async ({ page }) => {
   await page.clock.install();
   await openPuzzle(page, glancingBlow);
   await tapBoard(page, glancingBlow.misconception.at(-1));
-  await expect(button(page, "Reveal")).toBeEnabled();
-  const { x, y } = await centreOf(button(page, "Reveal"));
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await page.mouse.click(x, y);
+  await doubleTap(button(page, "Reveal"));
   await expect(heading(page, "Fail")).toBeVisible();
-  await page.mouse.click(x, y);
-  await page.clock.resume();
-  await expect(heading(page, "Fail")).toBeVisible();
+});
+
+test("a double tap on Next puzzle does not fire the next board", async ({ page }) => {
+  await page.clock.install();
+  await openPuzzle(page, first);
+  await solve(page, first);
+  await doubleTap(button(page, "Next puzzle"));
+  await expect(heading(page, second.title)).toBeVisible();
+  await button(page, "Back").tap();
+  await openTab(page, "Puzzles");
+  await expect(listed(page, second, "open", 0)).not.toContainText("attempt");
+});
+
+test.describe("on a small phone with large text", () => {
+  test.use(SCREENS.smallPhone);
+
+  test("Reveal refits a zoomed board, and the verdict's buttons show whole", async ({ page }) => {
+    await page.goto("?page=settings");
+    await page.getByRole("radio", { name: "Large" }).check();
+    await openPuzzle(page, glancingBlow);
+    const { zoom } = await boardView(page);
+    await tapBoard(page, glancingBlow.misconception.at(-1));
+    await pinch(page, 2);
+    expect((await boardView(page)).zoom).toBeGreaterThan(1.5 * zoom);
+    await button(page, "Reveal").tap();
+    for (const name of ["Open in Studio", "Try again"]) {
+      await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+    }
+    await expect.poll(async () => (await boardView(page)).zoom).toBeLessThanOrEqual(zoom);
+  });
 });
 
 for (const chapter of chapters) {

@@ -34,9 +34,10 @@ export default predictPuzzle({
       between(darkGlass(passes), [x - 12, y], [x + 12, y]),
     ),
   ],
-  annotations: DIMMERS.map(({ passes, point }) =>
-    label(`−${100 - 100 * passes}%`, along(point, 0, 25)),
-  ),
+  annotations: [
+    label("50% mirror", [45, 22]),
+    ...DIMMERS.map(({ passes, point }) => label(`−${100 - 100 * passes}%`, along(point, 0, 25))),
+  ],
   // Two halves are thought to take everything.
   misconception: [[45, 180]],
 });

@@ -32,7 +32,7 @@ export default routePuzzle({
     hood([118, 122], -135, { widthMm: 26, depthMm: 9, window: darkGlass(0.06) }),
   ],
   closed: [area([0, 15], [40, 45])],
-  annotations: [label("Dark glass", [86, 134])],
+  annotations: [label("50% mirror", [26, 8]), label("Dark glass", [86, 134])],
   targets: [target([118, 122], 7)],
   toolkit: [tool(splitter(0.5)), tool(MIRROR, 3)],
   solution: [at(MIRROR, [95, 30], -52.5), at(MIRROR, [30, 100], -37.5)],
