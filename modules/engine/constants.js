@@ -8,9 +8,18 @@ export const BEGAN = Object.freeze({
   REFLECTED: 2,
   DIFFRACTED: 3,
   FLUORESCED: 4,
+  SCATTERED: 5,
+  DIFFUSED: 6,
 });
 
-export const ENDED = Object.freeze({ ESCAPED: 0, FACE: 1, SHEET: 2, ABSORBED: 3, DETECTED: 4 });
+export const ENDED = Object.freeze({
+  ESCAPED: 0,
+  FACE: 1,
+  SHEET: 2,
+  ABSORBED: 3,
+  DETECTED: 4,
+  BENT: 5,
+});
 
 export const WAVE = Object.freeze({ ISOTROPIC: 0, ORDINARY: 1, EXTRAORDINARY: 2 });
 

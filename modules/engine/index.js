@@ -36,6 +36,12 @@
 //      nothing refracts), n1, n2, Rs, Rp (null unless it is an interface)}
 //     Into a crystal it describes the p wave of light that is mostly p, and else the s wave.
 //   polarizationOf(s1, s2, s3) → {angleDeg, ellipticityDeg, degree}
+//
+// SINGLE RAYS, with phase, for instruments that choose their own
+//   createTracer(elements) → {sources, surfaces, first, next, launch}; trees/createTracer.js has each
+//   startOnSource(element, across, turn) → one of a source's rays, which still needs a `wavelengthNm`
+//
+// LAWS: everything in laws/ is a function of plain values, for any tracer to use.
 export { BEGAN, ENDED, JOINT_MM, TRACE_LIMITS, WAVE } from "./constants.js";
 export {
   diffracts,
@@ -47,7 +53,14 @@ export {
   shapeOf,
   worldOutlineOf,
 } from "../kinds/index.js";
+export { startOnSource } from "./emitters/Lamp.js";
+export * from "./laws/faces.js";
+export * from "./laws/jones.js";
+export * from "./laws/matter.js";
+export * from "./laws/sheets.js";
+export * from "./laws/waves.js";
 export { polarizationOf } from "./optics/polarization.js";
 export { describeFace } from "./tracing/describeFace.js";
 export { endOf, endsOf, startOf, startsFringes } from "./tracing/segments.js";
 export { trace, traceInSlices, traceRays } from "./tracing/tracer.js";
+export { createTracer } from "./trees/createTracer.js";

@@ -24,6 +24,7 @@ export {
   diffracts,
   FEWEST_GRATING_OPENINGS,
   isOpenAt,
+  openingAt,
 } from "./geometry/slits.js";
 export { ELEMENT_LIMITS, TIE_MM } from "./limits.js";
 export { elementLabel, elementName, varietyOf } from "./names.js";

@@ -1,4 +1,5 @@
 // Directions are measured in lobes of one opening's pattern: x = width · n·(sin θ′ − sin θ) / λ.
+import { interferenceOfOpenings, orderSpacing, sinc } from "../laws/waves.js";
 import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
 import { Ray } from "../optics/Ray.js";
 
@@ -15,12 +16,6 @@ const TAIL_RAYS_PER_RAY = 1 / 32;
 const ROUNDING = 1e-6;
 // Gauss's two-point rule samples a cell this far to each side of its middle.
 const GAUSS_OFFSET = 1 / Math.sqrt(12);
-
-const sincSquared = (x) => (abs(x) < ROUNDING ? 1 : (sin(PI * x) / (PI * x)) ** 2);
-
-/** The interference of `count` openings whose phases step by 2·`phase`, with a mean of 1. */
-const interference = (count, phase) =>
-  abs(sin(phase)) < ROUNDING ? count : (sin(count * phase) / sin(phase)) ** 2 / count;
 
 /** The integral of sinc² from |x| ≥ 1 to infinity, by its asymptotic series. */
 function powerBeyond(x) {
@@ -40,7 +35,7 @@ export class Fringes {
     this.fringesPerLobe = (count - 1) * this.pitchInWidths + 1;
     this.waves = new IndexSurface().setFor(ray, hit);
     this.tangential = this.waves.tangentialOf(ray);
-    this.lobe = (ray.wavelengthNm * 1e-6) / widthMm;
+    this.lobe = orderSpacing(ray.wavelengthNm, widthMm);
     this.lowest = (-this.waves.grazingTangential() - this.tangential) / this.lobe;
     this.highest = (this.waves.grazingTangential() - this.tangential) / this.lobe;
     this.scene = null;
@@ -142,8 +137,10 @@ export class Fringes {
   }
 
   brightnessAt(x, showsFringes) {
-    const contrast = showsFringes ? interference(this.openings, PI * x * this.pitchInWidths) : 1;
-    return sincSquared(x) * contrast;
+    const contrast = showsFringes
+      ? interferenceOfOpenings(this.openings, PI * x * this.pitchInWidths)
+      : 1;
+    return sinc(x) ** 2 * contrast;
   }
 
   /** The faint outskirts, in ever wider cells that average over the fringes. */

@@ -1,5 +1,4 @@
 import { sumOf } from "../../basics/index.js";
-import { BEGAN } from "../constants.js";
 import { raysBySector, spreadOver } from "./sectors.js";
 
 const EVEN_RAYS = 1597;
@@ -21,22 +20,6 @@ function fibonacciUpTo(limit) {
   return { count, stride };
 }
 
-/** The segment just traced by `ray`, of which a dye took the part `absorptance`. */
-export class Streak {
-  constructor(ray, intensity, absorptance) {
-    this.x = ray.x;
-    this.y = ray.y;
-    this.dx = ray.dx;
-    this.dy = ray.dy;
-    this.dye = ray.medium;
-    this.source = ray.source;
-    this.parent = ray.parent;
-    this.absorptance = absorptance;
-    this.intensity = intensity;
-    this.share = intensity * ray.weight;
-  }
-}
-
 /**
  * The light that one dye gives back from some streaks of one source, as an emitter. Its rays are
  * a Fibonacci lattice: evenly spaced along the power absorbed in a streak, and in the list of
@@ -45,7 +28,6 @@ export class Streak {
 export class Glow {
   constructor(streaks) {
     this.streaks = streaks;
-    this.dye = streaks[0].dye;
     this.parent = streaks[0].parent;
     this.share = 0;
     this.runningShares = streaks.map(({ share }) => (this.share += share));
@@ -71,7 +53,7 @@ export class Glow {
   }
 
   /** Learns from a trial at full density which detector, or null, read each of its rays. */
-  heedScouts(detectors) {
+  favourDetectors(detectors) {
     this.isScouting = false;
     const landings = detectors
       .map((detector, i) => ({ detector, turn: this.directions.turns[this.slotOf(i)] }))
@@ -109,29 +91,14 @@ export class Glow {
   }
 
   launch({ ray }, i) {
-    const { dye, directions } = this;
+    const { directions } = this;
     const slot = this.slotOf(i);
     const place = this.isScouting ? slot * slot : slot;
     const streak = this.streakAt(((place + 0.5) * STREAK_STEP) % 1);
     const part = this.isScouting
       ? ((place + 0.5) * SCOUT_STEP) % 1
       : (i + 0.5) / this.lattice.count;
-    const depthMm = -Math.log1p(-part * streak.absorptance) / dye.props.absorptionPerMm;
-    const angle = 2 * Math.PI * directions.turns[slot];
-    const cos = Math.cos(angle);
-    const sin = Math.sin(angle);
-
-    ray.beginAs(BEGAN.FLUORESCED, streak.source, streak.parent);
-    ray.x = streak.x + depthMm * streak.dx;
-    ray.y = streak.y + depthMm * streak.dy;
-    ray.dx = cos * dye.cos - sin * dye.sin;
-    ray.dy = cos * dye.sin + sin * dye.cos;
-    ray.medium = dye;
-    ray.wavelengthNm = dye.props.emissionNm;
-    ray.intensity = streak.intensity;
+    streak.emit(ray, part, directions.turns[slot]);
     ray.weight = (this.share * directions.parts[slot]) / ray.intensity;
-    ray.s1 = 0;
-    ray.s2 = 0;
-    ray.s3 = 0;
   }
 }

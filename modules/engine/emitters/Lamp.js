@@ -1,9 +1,26 @@
 import { cosDeg, sinDeg } from "../../basics/index.js";
 import { LIMITS } from "../../scheme/index.js";
 import { BEGAN } from "../constants.js";
-import { partIntoWaves } from "../optics/faces.js";
+import { startInCrystal } from "../optics/crystals.js";
 import { stokesOfSource } from "../optics/polarization.js";
 import { Ray } from "../optics/Ray.js";
+
+function placeOnSource(ray, { element, cos, sin }, across, turn) {
+  const { x, y, angleDeg, props } = element;
+  ray.x = x - across * props.beamWidthMm * sin;
+  ray.y = y + across * props.beamWidthMm * cos;
+  ray.dx = props.spreadDeg === 0 ? cos : cosDeg(angleDeg + turn * props.spreadDeg);
+  ray.dy = props.spreadDeg === 0 ? sin : sinDeg(angleDeg + turn * props.spreadDeg);
+}
+
+/** A source's ray, by its place in the width and in the spread, each from −0.5 to 0.5. */
+export function startOnSource(element, across, turn = across) {
+  const { angleDeg, props } = element;
+  const { s1, s2, s3 } = stokesOfSource(props);
+  const start = { x: NaN, y: NaN, dx: NaN, dy: NaN, s1, s2, s3 };
+  placeOnSource(start, { element, cos: cosDeg(angleDeg), sin: sinDeg(angleDeg) }, across, turn);
+  return start;
+}
 
 /** A source element as an emitter (see tracing/schedule.js). */
 export class Lamp {
@@ -42,20 +59,17 @@ export class Lamp {
     if (colour === 0) this.aim(run.scene, i / colourCount);
     next.wavelengthNm = wavelengthsNm[(((colour + 0.5) * wavelengthsNm.length) / colourCount) | 0];
     run.ray.copy(next);
-    if (next.medium.crystal !== null) partIntoWaves(run, null, 0);
+    if (next.medium.crystal !== null) startInCrystal(run, run.ray);
   }
 
   /** Thinned rays are some of the full set, so that a picture only gains lines as it refines. */
   aim(scene, i) {
-    const { next, rayCount, cos, sin } = this;
-    const { x, y, angleDeg, props } = this.element;
+    const { next, rayCount } = this;
+    const { props } = this.element;
     const ends = props.spreadDeg >= 360 ? 0 : 1;
     const gaps = this.fullRayCount - ends;
     const t = rayCount === 1 ? 0 : Math.round((i * gaps) / (rayCount - ends)) / gaps - 0.5;
-    next.x = x - t * props.beamWidthMm * sin;
-    next.y = y + t * props.beamWidthMm * cos;
-    next.dx = props.spreadDeg === 0 ? cos : cosDeg(angleDeg + t * props.spreadDeg);
-    next.dy = props.spreadDeg === 0 ? sin : sinDeg(angleDeg + t * props.spreadDeg);
+    placeOnSource(next, this, t, t);
     next.medium = scene.mediumAhead(next);
   }
 }

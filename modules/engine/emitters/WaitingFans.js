@@ -1,6 +1,6 @@
 import { groupBy, sumOf } from "../../basics/index.js";
 import { Fringes } from "./Fringes.js";
-import { Glow, Streak } from "./Glow.js";
+import { Glow } from "./Glow.js";
 
 // More than a source has rays, so this limits only the fans that another fan makes.
 const MOST_FRINGES_OF_A_COLOUR = 128;
@@ -52,9 +52,9 @@ export class WaitingFans {
     this.brightest = 0;
   }
 
-  addGlow(ray, intensity, absorptance) {
-    this.streaks.push(new Streak(ray, intensity, absorptance));
-    if (intensity > this.brightest) this.brightest = intensity;
+  addStreak(streak) {
+    this.streaks.push(streak);
+    if (streak.intensity > this.brightest) this.brightest = streak.intensity;
   }
 
   addFringes(ray, hit) {
@@ -66,7 +66,7 @@ export class WaitingFans {
   take(scene) {
     const groups = groupBy(this.fringes, ({ ray }) => pairKey(ray.source, ray.surface.part.index));
     groups.forEach((fringes, key) => groups.set(key, arrange(fringes)));
-    const glows = groupBy(this.streaks, ({ source, dye }) => pairKey(source, dye.index));
+    const glows = groupBy(this.streaks, ({ source, part }) => pairKey(source, part.index));
     glows.forEach((streaks, key) => groups.set(key, [new Glow(streaks)]));
     groups.forEach((fans, key) => {
       const total = totalShare(fans) + (this.shareSoFar.get(key) ?? 0);

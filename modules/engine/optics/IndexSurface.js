@@ -1,4 +1,4 @@
-import { cauchyIndex } from "../../materials/index.js";
+import { goesAsP } from "./crystals.js";
 
 const { sqrt } = Math;
 
@@ -22,7 +22,8 @@ export class IndexSurface {
     this.determinant = NaN;
   }
 
-  set({ glass, crystal }, isP, { wavelengthNm }, { nx, ny }) {
+  set(medium, isP, ray, { nx, ny }) {
+    const { crystal } = medium;
     this.isP = isP;
     this.nx = nx;
     this.ny = ny;
@@ -35,7 +36,7 @@ export class IndexSurface {
       this.nt = (along - across) * axisN * axisT;
       this.tt = across + (along - across) * axisT * axisT;
     } else {
-      const index = crystal === null ? cauchyIndex(glass, wavelengthNm) : crystal.sIndex;
+      const index = crystal === null ? medium.indexFor(ray) : crystal.sIndex;
       this.nn = 1 / (index * index);
       this.nt = 0;
       this.tt = this.nn;
@@ -44,9 +45,10 @@ export class IndexSurface {
     return this;
   }
 
-  /** In a crystal a ray is wholly p or wholly s, and elsewhere the two share one surface. */
+  /** Outside crystals p and s share one surface. */
   setFor(ray, normal) {
-    return this.set(ray.medium, ray.s1 > 0, ray, normal);
+    const { medium } = ray;
+    return this.set(medium, medium.crystal === null ? ray.s1 > 0 : goesAsP(ray), ray, normal);
   }
 
   /** The tangential part of the wave vector whose energy flows along a ray. */

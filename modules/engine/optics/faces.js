@@ -1,71 +1,45 @@
-// A face between any two media. With a crystal's optic axis in the board or square to it, s and p
-// never mix: each is one of its two waves, and crosses a face by its own index surface.
+// A face between any two media, for light of any polarization.
 import { WAVE } from "../constants.js";
-import { Fresnel } from "./fresnel.js";
-import { BACK, IndexSurface, ONWARD } from "./IndexSurface.js";
-import { BOTH, ONLY_P, ONLY_S } from "./polarization.js";
-import { Ray } from "./Ray.js";
+import { partIntoWaves, waveIn } from "./crystals.js";
+import { BACK, ONWARD } from "./IndexSurface.js";
 
 const { max, sqrt } = Math;
 
-const fresnel = new Fresnel();
-const waves = new IndexSurface();
-const farWaves = new IndexSurface();
-const unparted = new Ray();
-
-export function waveOf({ medium, s1 }) {
-  return s1 > 0 === medium.crystal.axisOutOfPlane ? WAVE.ORDINARY : WAVE.EXTRAORDINARY;
-}
-
-function setSides(amplitude, isP, ray, hit, tangential) {
+function setSides(amplitude, isP, waves, ray, hit, tangential) {
   amplitude.near = sqrt(max(0, waves.set(ray.medium, isP, ray, hit).fieldRatioSquared(tangential)));
   amplitude.farSquared = waves.set(hit.beyond, isP, ray, hit).fieldRatioSquared(tangential);
 }
 
-/** Fresnel's equations between any two media. The result holds until the next call. */
-export function solveAnyFace(ray, hit, tangential) {
-  setSides(fresnel.s, false, ray, hit, tangential);
-  setSides(fresnel.p, true, ray, hit, tangential);
+/** Fresnel's equations between any two media, solved in the caller's `fresnel`. */
+export function solveAnyFace({ fresnel, waves }, ray, hit, tangential) {
+  setSides(fresnel.s, false, waves, ray, hit, tangential);
+  setSides(fresnel.p, true, waves, ray, hit, tangential);
   fresnel.solve(hit.isCoated);
   return fresnel;
 }
 
-/** Reflects a ray in any medium. An extraordinary ray's two angles are not equal. */
-export function reflect(ray, hit) {
-  if (ray.medium.crystal === null) {
-    ray.bounce(hit);
-    return;
+/** Aims a ray that leaves a surface ONWARD or BACK, in whatever medium it is now. */
+export function leaveSurface(run, ray, hit, tangential, side) {
+  if (ray.medium.crystal !== null) {
+    partIntoWaves(run, ray, hit, tangential, side);
+  } else {
+    ray.wave = WAVE.ISOTROPIC;
+    if (!run.waves.setFor(ray, hit).aim(ray, tangential, side)) run.absorb(ray, 0);
   }
-  const tangential = waves.setFor(ray, hit).tangentialOf(ray);
+}
+
+/** Reflects a ray in any medium. An extraordinary ray's two angles are not equal. */
+export function reflect(run, ray, hit, response) {
+  const isInCrystal = ray.medium.crystal !== null;
+  const tangential = isInCrystal ? run.waves.setFor(ray, hit).tangentialOf(ray) : 0;
   ray.bounce(hit);
-  waves.aim(ray, tangential, BACK);
+  response.applyTo(ray);
+  if (isInCrystal) partIntoWaves(run, ray, hit, tangential, BACK);
 }
 
-function sendWave(run, only, hit, tangential) {
-  const wave = run.twin.copy(unparted);
-  only.applyTo(wave);
-  if (wave.intensity === 0) return;
-  if (hit === null || waves.setFor(wave, hit).aim(wave, tangential, ONWARD)) run.keepBrighter();
-  else run.absorb(wave, 0);
-}
-
-function sendWaves(run, hit, tangential) {
-  sendWave(run, ONLY_S, hit, tangential);
-  sendWave(run, ONLY_P, hit, tangential);
-}
-
-/**
- * Parts the current ray, which is in a crystal, into the two waves. They go on from a sheet with
- * the given tangential wave vector; with no `hit`, both keep the ray's direction.
- */
-export function partIntoWaves(run, hit, tangential) {
-  unparted.copy(run.ray);
-  run.ray.intensity = 0;
-  sendWaves(run, hit, tangential);
-}
-
-/** Light in a crystal is a single wave, so only its own polarization's equation is needed. */
+/** The short way for one of a crystal's waves, with no phase: only its own equation is needed. */
 export function leaveCrystal(run, ray, hit) {
+  const { waves, farWaves, fresnel } = run;
   const isP = ray.s1 > 0;
   const tangential = waves.setFor(ray, hit).tangentialOf(ray);
   farWaves.set(hit.beyond, isP, ray, hit);
@@ -81,17 +55,18 @@ export function leaveCrystal(run, ray, hit) {
   ray.intensity *= amplitude.reflectance;
   onward.intensity *= 1 - amplitude.reflectance;
   onward.medium = hit.beyond;
+  onward.wave = waveIn(hit.beyond, isP);
   run.keepBrighter();
 }
 
-/** From an isotropic medium, for light of any polarization. */
 export function crossAnyFace(run, ray, hit) {
-  const tangential = waves.setFor(ray, hit).tangentialOf(ray);
-  const { reflection, transmission } = solveAnyFace(ray, hit, tangential);
-  transmission.applyTo(unparted.copy(ray));
-  unparted.medium = hit.beyond;
-  ray.bounce(hit);
-  reflection.applyTo(ray);
-  if (hit.beyond.crystal === null) sendWave(run, BOTH, hit, tangential);
-  else sendWaves(run, hit, tangential);
+  const tangential = run.waves.setFor(ray, hit).tangentialOf(ray);
+  const { reflection, transmission } = solveAnyFace(run, ray, hit, tangential);
+  const onward = run.twin.copy(ray);
+  reflect(run, ray, hit, reflection);
+  transmission.applyTo(onward);
+  if (onward.intensity === 0) return;
+  onward.medium = hit.beyond;
+  leaveSurface(run, onward, hit, tangential, ONWARD);
+  run.keepBrighter();
 }

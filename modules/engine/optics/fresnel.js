@@ -1,9 +1,7 @@
+import { reflectedAmplitude } from "../laws/faces.js";
 import { Response } from "./polarization.js";
 
 const { sqrt } = Math;
-
-/** From the continuity of the tangential fields. A side's term is n·cos θ for s, cos θ / n for p. */
-export const reflectedAmplitude = (near, far) => (near - far) / (near + far);
 
 /** One polarization at a face. Past the critical angle `far` is imaginary, and r is a pure phase. */
 class Amplitude {
@@ -38,19 +36,14 @@ export class Fresnel {
     this.s = new Amplitude();
     this.p = new Amplitude();
     this.reflection = new Response(NaN, NaN, NaN, NaN);
-    this.transmission = new Response(NaN, NaN, NaN, 0);
+    this.transmission = new Response(NaN, NaN, NaN, NaN);
   }
 
   solve(isCoated) {
     const { s, p, reflection, transmission } = this;
     s.solve(isCoated);
     p.solve(isCoated);
-    reflection.p = p.reflectance;
-    reflection.s = s.reflectance;
-    reflection.re = p.re * s.re + p.im * s.im;
-    reflection.im = p.re * s.im - p.im * s.re;
-    transmission.p = 1 - p.reflectance;
-    transmission.s = 1 - s.reflectance;
-    transmission.re = sqrt(transmission.p * transmission.s);
+    reflection.set(p.re, p.im, s.re, s.im);
+    transmission.set(sqrt(1 - p.reflectance), 0, sqrt(1 - s.reflectance), 0);
   }
 }

@@ -1,44 +1,54 @@
-import { diffractingWindowMm, ROLE } from "../../kinds/index.js";
-import { ENDED, TIE_MM } from "../constants.js";
+import { ROLE } from "../../kinds/index.js";
+import { ENDED } from "../constants.js";
+import { LAST } from "../scene/Part.js";
 import { crossAnyFace, leaveCrystal } from "./faces.js";
-import { meetDiffractor } from "./diffraction.js";
 import { crossGlassFace } from "./glass.js";
-import { meetDetector, meetFilter, meetIdealLens, meetMirror } from "./sheets.js";
+import { meetFilter, meetIdealLens, meetMirror } from "./sheets.js";
 
-const { APERTURE, DIFFRACTOR, FILTER, IDEAL_LENS, MIRROR, WALL } = ROLE;
+const { APERTURE, DETECTOR, DIFFRACTOR, FILTER, IDEAL_LENS, MIRROR, SCREEN, WALL } = ROLE;
 const { ABSORBED, DETECTED, ESCAPED, FACE, SHEET } = ENDED;
 
-function isOpaque(hit) {
+function isOpaque(run, ray, hit) {
   const { role, props } = hit.surface.part;
   if (role === MIRROR) return hit.isFromBehind && props.opaqueBack;
-  if (role === DIFFRACTOR) return Math.abs(hit.v) > diffractingWindowMm(props) / 2 + TIE_MM;
-  return role === APERTURE || role === WALL;
+  if (role === DIFFRACTOR || role === APERTURE) return !run.passesPlate(ray, hit);
+  return role === WALL;
 }
 
-/** Lets a sheet act on the run's current ray. */
-export function meetSheet(run, hit) {
-  const { role } = hit.surface.part;
-  if (isOpaque(hit)) run.absorb(run.ray, 0);
-  else if (role === MIRROR) meetMirror(run, hit);
-  else if (role === FILTER) meetFilter(run, hit);
-  else if (role === IDEAL_LENS) meetIdealLens(run, hit);
-  else if (role === DIFFRACTOR) meetDiffractor(run, hit);
-  else meetDetector(run, hit);
-}
-
-/** The same for a body's face or rim. */
-export function meetBody(run, hit) {
-  const { ray } = run;
-  if (hit.surface.isRim) run.absorb(ray, 0);
-  else if (ray.medium.crystal !== null) leaveCrystal(run, ray, hit);
-  else if (ray.s2 !== 0 || ray.s3 !== 0 || hit.beyond.crystal !== null) crossAnyFace(run, ray, hit);
-  else crossGlassFace(run, ray, hit);
-}
-
-export function endingOf(hit) {
+/** How the segment that ends at a hit ends, as an ENDED value. */
+export function endingOf(run, ray, hit) {
   const { surface } = hit;
   if (surface === null) return ESCAPED;
   if (!surface.isSheet) return surface.isRim ? ABSORBED : FACE;
   if (surface.part.takesReadings) return DETECTED;
-  return isOpaque(hit) ? ABSORBED : SHEET;
+  return isOpaque(run, ray, hit) ? ABSORBED : SHEET;
+}
+
+function meetSheet(run, ray, hit) {
+  const { role } = hit.surface.part;
+  if (role === MIRROR) meetMirror(run, ray, hit);
+  else if (role === FILTER) meetFilter(run, ray, hit);
+  else if (role === IDEAL_LENS) meetIdealLens(ray, hit);
+  else if (role === DIFFRACTOR || role === APERTURE) run.meetOpenings(ray, hit);
+  else if (role === DETECTOR || role === SCREEN) run.detect(ray, hit);
+  else throw new Error(`The tracer has no law for the role ${role}.`);
+}
+
+function meetFace(run, ray, hit) {
+  if (ray.s2 !== 0 || ray.s3 !== 0 || ray.jones !== null) crossAnyFace(run, ray, hit);
+  else if (ray.medium.crystal !== null) leaveCrystal(run, ray, hit);
+  else if (hit.beyond.crystal !== null) crossAnyFace(run, ray, hit);
+  else crossGlassFace(run, ray, hit);
+}
+
+/** Moves the run's current ray to the surface that it has hit, and lets that act on it. */
+export function meet(run, ray, hit, ending) {
+  const { surface } = hit;
+  ray.x = hit.x;
+  ray.y = hit.y;
+  ray.surface = surface;
+  ray.passed = ending === FACE ? LAST : surface.order;
+  if (ending === FACE) meetFace(run, ray, hit);
+  else if (ending === ABSORBED) run.absorb(ray, 0);
+  else meetSheet(run, ray, hit);
 }

@@ -2,19 +2,24 @@
 // With fields that go as exp(−iωt): s1 = |Ep|² − |Es|², and s2 + i·s3 = 2·conj(Ep)·Es.
 // So s2 = 1 is linear at 45° from p toward s, and s3 = 1 turns from p toward s.
 import { cosDeg, RADIANS_PER_DEGREE, sinDeg } from "../../basics/index.js";
+import { diagonalJones, jonesProduct, polarizerJones, retarderJones } from "../laws/jones.js";
 
 const ROUNDING = 1e-9;
 
-/**
- * What a surface does to the two polarizations: it keeps the parts `p` and `s` of their power, and
- * multiplies s2 + i·s3 by `re` + i·`im`, which for amplitudes ap and as is conj(ap)·as.
- */
+/** What a surface does to a field: it multiplies its p part and its s part by complex numbers. */
 export class Response {
-  constructor(p, s, re, im) {
-    this.p = p;
-    this.s = s;
-    this.re = re;
-    this.im = im;
+  constructor(pRe, pIm, sRe, sIm) {
+    this.set(pRe, pIm, sRe, sIm);
+  }
+
+  set(pRe, pIm, sRe, sIm) {
+    this.pRe = pRe;
+    this.pIm = pIm;
+    this.sRe = sRe;
+    this.sIm = sIm;
+    /** The parts of each polarization's power that it keeps. */
+    this.p = pRe * pRe + pIm * pIm;
+    this.s = sRe * sRe + sIm * sIm;
   }
 
   applyTo(ray) {
@@ -25,16 +30,23 @@ export class Response {
     ray.intensity *= kept;
     if (kept === 0) return;
     ray.s1 = (p - s) / (p + s);
-    if (s2 === 0 && s3 === 0) return;
-    ray.s2 = (s2 * this.re - s3 * this.im) / kept;
-    ray.s3 = (s2 * this.im + s3 * this.re) / kept;
+    if (s2 !== 0 || s3 !== 0 || ray.jones !== null) this.shiftPhases(ray, kept);
+  }
+
+  shiftPhases(ray, kept) {
+    const { pRe, pIm, sRe, sIm } = this;
+    const { s2, s3, jones } = ray;
+    const re = pRe * sRe + pIm * sIm;
+    const im = pRe * sIm - pIm * sRe;
+    ray.s2 = (s2 * re - s3 * im) / kept;
+    ray.s3 = (s2 * im + s3 * re) / kept;
+    if (jones !== null) ray.jones = jonesProduct(diagonalJones(pRe, pIm, sRe, sIm), jones);
   }
 }
 
-export const PERFECT_CONDUCTOR = new Response(1, 1, -1, 0);
-export const BOTH = new Response(1, 1, 1, 0);
+export const PERFECT_CONDUCTOR = new Response(1, 0, -1, 0);
 export const ONLY_P = new Response(1, 0, 0, 0);
-export const ONLY_S = new Response(0, 1, 0, 0);
+export const ONLY_S = new Response(0, 0, 1, 0);
 
 export function stokesOfSource({ polarization, polAngleDeg }) {
   const isLinear = polarization === "linear";
@@ -45,7 +57,7 @@ export function stokesOfSource({ polarization, polAngleDeg }) {
   };
 }
 
-/** Leaves the ray linear along the axis, and returns the part that passes: Malus's law. */
+/** Keeps the part of the ray that is linear along the axis: Malus's law. */
 export function polarize(ray, axisDeg) {
   const cos = cosDeg(2 * axisDeg);
   const sin = sinDeg(2 * axisDeg);
@@ -53,21 +65,27 @@ export function polarize(ray, axisDeg) {
   ray.s1 = cos;
   ray.s2 = sin;
   ray.s3 = 0;
-  return Math.max(0, Math.min(1, passed));
+  ray.intensity *= Math.max(0, Math.min(1, passed));
+  if (ray.jones !== null) ray.jones = jonesProduct(polarizerJones(cos, sin), ray.jones);
 }
 
-/** Delays the field across the fast axis: a turn of the Poincaré sphere about that axis. */
+/** Delays the state opposite to (a1, a2, a3): a turn of the Poincaré sphere about that axis. */
+export function turnPolarization(ray, a1, a2, a3, delayDeg) {
+  const { s1, s2, s3, jones } = ray;
+  const cos = cosDeg(delayDeg);
+  const sin = sinDeg(delayDeg);
+  const along = (a1 * s1 + a2 * s2 + a3 * s3) * (1 - cos);
+  ray.s1 = Math.max(-1, Math.min(1, s1 * cos + (a2 * s3 - a3 * s2) * sin + a1 * along));
+  ray.s2 = s2 * cos + (a3 * s1 - a1 * s3) * sin + a2 * along;
+  ray.s3 = s3 * cos + (a1 * s2 - a2 * s1) * sin + a3 * along;
+  if (jones === null) return;
+  ray.jones = jonesProduct(retarderJones(a1, a2, a3, delayDeg * RADIANS_PER_DEGREE), jones);
+}
+
+/** A wave plate, which delays the field across its fast axis. */
 export function retard(ray, fastAxisDeg, retardanceDeg) {
-  const cos = cosDeg(2 * fastAxisDeg);
-  const sin = sinDeg(2 * fastAxisDeg);
-  const cosDelay = cosDeg(retardanceDeg);
-  const sinDelay = sinDeg(retardanceDeg);
-  const along = ray.s1 * cos + ray.s2 * sin;
-  const across = ray.s2 * cos - ray.s1 * sin;
-  const turned = across * cosDelay - ray.s3 * sinDelay;
-  ray.s3 = across * sinDelay + ray.s3 * cosDelay;
-  ray.s1 = Math.max(-1, Math.min(1, along * cos - turned * sin));
-  ray.s2 = along * sin + turned * cos;
+  turnPolarization(ray, cosDeg(2 * fastAxisDeg), sinDeg(2 * fastAxisDeg), 0, retardanceDeg);
+  ray.delay((retardanceDeg / 2) * RADIANS_PER_DEGREE);
 }
 
 /** The major axis of the ellipse, from 0° up to 180°; 0 when there is none. */

@@ -1,52 +1,48 @@
-// What each kind of sheet does to the run's current ray.
-import { isInBand } from "./absorption.js";
-import { partIntoWaves, reflect } from "./faces.js";
-import { IndexSurface } from "./IndexSurface.js";
+// What mirrors, ideal lenses and filters do to a ray.
+import { idealLensSideways, isInBand } from "../laws/sheets.js";
+import { partIntoWaves } from "./crystals.js";
+import { reflect } from "./faces.js";
+import { ONWARD } from "./IndexSurface.js";
 import { PERFECT_CONDUCTOR, polarize, retard } from "./polarization.js";
 
-const waves = new IndexSurface();
+// A lossless splitter must put a quarter of a wave between its two outputs, or it would make power.
+const SPLITTER_PHASE = Math.PI / 2;
 
-function reflectAsMetal(ray, hit) {
-  reflect(ray, hit);
-  PERFECT_CONDUCTOR.applyTo(ray);
-}
-
-export function meetDetector(run, hit) {
-  const { ray } = run;
-  run.readings[hit.surface.part.index] += ray.intensity * ray.weight;
-  run.lastDetector = hit.surface.part;
-  run.absorb(ray, 0);
-}
-
-export function meetMirror(run, hit) {
-  const { ray } = run;
+export function meetMirror(run, ray, hit) {
   const { reflectance, opaqueBack } = hit.surface.part.props;
   if (opaqueBack || reflectance === 1) {
     run.absorb(ray, reflectance);
-    reflectAsMetal(ray, hit);
+    reflect(run, ray, hit, PERFECT_CONDUCTOR);
   } else {
-    run.twin.copy(ray).intensity *= 1 - reflectance;
-    ray.intensity *= reflectance;
-    reflectAsMetal(ray, hit);
+    const onward = run.twin.copy(ray);
+    onward.dim(1 - reflectance);
+    onward.delay(SPLITTER_PHASE);
+    ray.dim(reflectance);
+    reflect(run, ray, hit, PERFECT_CONDUCTOR);
     run.keepBrighter();
   }
 }
 
-/** tan θ′ = tan θ − v/f, from either side. */
-export function meetIdealLens({ ray }, hit) {
+export function meetIdealLens(ray, hit) {
   const { ux, uy, part } = hit.surface;
   const onward = hit.cos;
-  const sideways = ray.dy * ux - ray.dx * uy - (onward * hit.v) / part.props.idealFocalMm;
+  const before = ray.dy * ux - ray.dx * uy;
+  const sideways = idealLensSideways(before, onward, hit.v, part.props.idealFocalMm);
   const scale = 1 / Math.sqrt(onward * onward + sideways * sideways);
   ray.dx = (onward * hit.nx - sideways * uy) * scale;
   ray.dy = (onward * hit.ny + sideways * ux) * scale;
 }
 
-export function meetFilter(run, hit) {
-  const { ray } = run;
+function meetPolarizer(run, ray, axisDeg) {
+  const { intensity } = ray;
+  polarize(ray, axisDeg);
+  run.power.absorbed += (intensity - ray.intensity) * ray.weight;
+}
+
+export function meetFilter(run, ray, hit) {
   const { props } = hit.surface.part;
   if (!isInBand(props.passBandNm, ray.wavelengthNm)) {
-    if (props.dichroic) reflectAsMetal(ray, hit);
+    if (props.dichroic) reflect(run, ray, hit, PERFECT_CONDUCTOR);
     else run.absorb(ray, 0);
     return;
   }
@@ -54,9 +50,9 @@ export function meetFilter(run, hit) {
   if (props.mode === "band") return;
 
   const isInCrystal = ray.medium.crystal !== null;
-  const tangential = isInCrystal ? waves.setFor(ray, hit).tangentialOf(ray) : 0;
+  const tangential = isInCrystal ? run.waves.setFor(ray, hit).tangentialOf(ray) : 0;
   const axisDeg = hit.isFromBehind ? -props.axisDeg : props.axisDeg;
-  if (props.mode === "polarizer") run.absorb(ray, polarize(ray, axisDeg));
+  if (props.mode === "polarizer") meetPolarizer(run, ray, axisDeg);
   else retard(ray, axisDeg, props.retardanceDeg);
-  if (isInCrystal) partIntoWaves(run, hit, tangential);
+  if (isInCrystal) partIntoWaves(run, ray, hit, tangential, ONWARD);
 }

@@ -9,9 +9,6 @@ const NEVER = -1;
 const COARSE = 1;
 const FINE = 10;
 
-const sampledMiddles = new Float64Array(MOST_SAMPLES);
-const sampledSizes = new Float64Array(MOST_SAMPLES);
-
 /** Some of the boxes to cut between. A part that stands alone is best left whole. */
 function sampleBoxes(surfaces) {
   const boxes = [];
@@ -31,13 +28,15 @@ function sampleBoxes(surfaces) {
 function chooseCuts(boxes, low, high, cellsPerBox) {
   const count = boxes.length;
   if (count === 0) return [-Infinity, Infinity];
+  const middles = new Float64Array(count);
+  const sizes = new Float64Array(count);
   for (let i = 0; i < count; i++) {
     const { [low]: from, [high]: to } = boxes[i];
-    sampledMiddles[i] = (from + to) / 2;
-    sampledSizes[i] = to - from;
+    middles[i] = (from + to) / 2;
+    sizes[i] = to - from;
   }
-  const middles = sampledMiddles.subarray(0, count).sort();
-  const sizes = sampledSizes.subarray(0, count).sort();
+  middles.sort();
+  sizes.sort();
   const narrowest = sizes[Math.floor(0.75 * count)] / cellsPerBox;
   const cuts = [-Infinity];
   let last = middles[0];

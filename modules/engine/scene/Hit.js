@@ -2,6 +2,7 @@ import { JOINT_MM, TIE_MM } from "../constants.js";
 import { joinNeighbours } from "./joints.js";
 import { findNearest } from "./nearest.js";
 import { AIR } from "./Scene.js";
+import { Foot } from "./Surface.js";
 
 const { sqrt } = Math;
 
@@ -9,7 +10,9 @@ const SIDESTEPS_MM = [20 * TIE_MM, JOINT_MM / 10, 3 * JOINT_MM];
 
 /** Where a ray's segment ends. One is reused for a whole trace. */
 export class Hit {
-  constructor() {
+  constructor(skipsOpenings) {
+    /** Whether a ray passes a slit's wide opening as if nothing were there. */
+    this.skipsOpenings = skipsOpenings;
     /** The surface that acts on the ray, or null when it escapes. */
     this.surface = null;
     this.leastDistance = NaN;
@@ -31,6 +34,10 @@ export class Hit {
     this.isCorner = false;
     /** Whether the ray has only gone from one layer of a joint to the next. */
     this.isInSameJoint = false;
+    // Room for joints.js to work in.
+    this.foot = new Foot();
+    this.startFoot = new Foot();
+    this.bodiesLeft = [];
   }
 
   find(scene, ray) {

@@ -10,6 +10,7 @@ import {
   roleOf,
   shapeOf,
 } from "../../kinds/index.js";
+import { cauchyIndex } from "../../materials/index.js";
 import { TIE_MM } from "../constants.js";
 import { boxAround } from "./Box.js";
 import { Surface } from "./Surface.js";
@@ -62,7 +63,7 @@ export class Part {
     this.glass = props.glass ? { A: props.glass.A, B: props.glass.B } : null;
     this.crystal = isBirefringent(element) ? crystalOf(element) : null;
     this.coated = props.coated === true;
-    this.absorbs = props.absorptionPerMm > 0;
+    this.changesLight = props.absorptionPerMm > 0;
 
     // The scene fills these in, and each surface's `id` and `order`.
     this.order = LAST;
@@ -79,6 +80,15 @@ export class Part {
     this.box = boxAround(this.surfaces);
     this.bands = this.curves.length > MANY_CURVES ? new Map() : null;
     this.bandMm = (this.box.top - this.box.bottom) / BANDS;
+  }
+
+  indexFor({ wavelengthNm }) {
+    return cauchyIndex(this.glass, wavelengthNm);
+  }
+
+  /** By how much its group index exceeds its refractive index. */
+  groupExcessFor(ray) {
+    return this.glass === null ? 0 : 2 * (this.indexFor(ray) - this.glass.A);
   }
 
   /** The least and greatest that its points measure along another part's u axis. */

@@ -28,9 +28,6 @@ const isImmutable = (value) =>
   value === null ||
   (Object.isFrozen(value) && Object.values(value).every(isImmutable));
 
-const left = { x: NaN, y: NaN };
-const right = { x: NaN, y: NaN };
-
 /**
  * Elements made ready to trace. A part's `order` settles every tie without regard to list order:
  * sheets come first, in the order in which they act, then bodies from the smallest to the largest.
@@ -42,6 +39,7 @@ export class Scene {
     this.partsByIndex = [];
     this.sources = [];
     this.surfaces = [];
+    this.besideRay = { left: { x: NaN, y: NaN }, right: { x: NaN, y: NaN } };
     elements.forEach((given, index) => {
       const isSame = spare?.frozenElements[index] === given;
       this.partsByIndex.push((isSame && spare.partsByIndex[index]) || this.admit(given, index));
@@ -103,8 +101,14 @@ export class Scene {
     );
   }
 
+  /** The body with an index in the list of elements; −1 is the air. */
+  mediumOf(index) {
+    return index < 0 ? AIR : this.partsByIndex[index];
+  }
+
   /** The medium that a ray sets out in. On a face that is the one ahead; along a face, the body. */
   mediumAhead({ x, y, dx, dy }, except = null) {
+    const { left, right } = this.besideRay;
     left.x = x + JOINT_MM * dx - BESIDE_MM * dy;
     left.y = y + JOINT_MM * dy + BESIDE_MM * dx;
     right.x = x + JOINT_MM * dx + BESIDE_MM * dy;

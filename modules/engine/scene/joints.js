@@ -2,16 +2,11 @@
 // one joint with it, bodies that surround the point, and surfaces that cross it in a corner.
 import { isOpenAt } from "../../kinds/index.js";
 import { JOINT_MM, TIE_MM } from "../constants.js";
-import { Foot } from "./Surface.js";
 
 // Sines of the angle within which two surfaces lie along each other. A body's own faces must be
 // truly parallel, or the tip of a thin wedge would count as a joint.
 const ALONG_ANOTHER = 0.05;
 const ALONG_ITSELF = 1e-6;
-
-const foot = new Foot();
-const startFoot = new Foot();
-const bodiesLeft = [];
 
 function areAlong(a, b, sine) {
   const cross = a.nx * b.ny - a.ny * b.nx;
@@ -19,7 +14,7 @@ function areAlong(a, b, sine) {
 }
 
 /** Whether a sheet is in the joint from which a ray sets out. */
-export function startsOn(ray, sheet) {
+export function startsOn(ray, sheet, { foot, startFoot }) {
   if (ray.surface === sheet) return true;
   return (
     ray.surface !== null &&
@@ -31,7 +26,8 @@ export function startsOn(ray, sheet) {
 
 function joinSheet(sheet, ray, hit) {
   const { order, isAperture, props } = sheet.part;
-  if (isAperture && isOpenAt(props, foot.v)) return;
+  const { foot } = hit;
+  if (isAperture && hit.skipsOpenings && isOpenAt(props, foot.v)) return;
   if (hit.isInSameJoint && order <= ray.passed) return;
   const acting = hit.surface;
   // Where two sheets are laid end to end, the ray belongs to one of them only.
@@ -45,6 +41,7 @@ function joinSheet(sheet, ray, hit) {
 
 function joinFace(face, ray, hit) {
   const body = face.part;
+  const { foot, bodiesLeft } = hit;
   if (foot.v * foot.v > face.cornerVSquared) hit.isCorner = true;
   if (hit.surface.isSheet) return;
   const isEntered = foot.nx * hit.nx + foot.ny * hit.ny < 0;
@@ -60,7 +57,8 @@ function enterSurroundings({ largerNeighbours }, hit) {
   for (let i = 0; i < largerNeighbours.length; i++) {
     const body = largerNeighbours[i];
     if (body.order >= hit.beyond.order) return;
-    if (body.box.holds(hit) && body.contains(hit) && !bodiesLeft.includes(body)) hit.beyond = body;
+    if (body.box.holds(hit) && body.contains(hit) && !hit.bodiesLeft.includes(body))
+      hit.beyond = body;
   }
 }
 
@@ -68,8 +66,8 @@ function enterSurroundings({ largerNeighbours }, hit) {
 export function joinNeighbours(grid, ray, hit) {
   const struck = hit.surface;
   const surfaces = grid.surfacesAt(hit) ?? [];
+  const { x, y, foot, bodiesLeft } = hit;
   if (bodiesLeft.length > 0) bodiesLeft.length = 0;
-  const { x, y } = hit;
   const ownOrder = ray.medium.order;
   for (let i = 0; i < surfaces.length; i++) {
     const surface = surfaces[i];

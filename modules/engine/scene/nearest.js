@@ -15,8 +15,8 @@ const JUST_BEHIND_MM = -TIE_MM;
 const GRAZING_SQUARED = GRAZING * GRAZING;
 
 /** Whether a sheet is there for a ray that crosses it a distance t ahead. */
-function isSheetInTheWay(surface, ray, t, mayBeAtStart) {
-  if (mayBeAtStart && startsOn(ray, surface)) return surface.order > ray.passed;
+function isSheetInTheWay(surface, ray, hit, t, mayBeAtStart) {
+  if (mayBeAtStart && startsOn(ray, surface, hit)) return surface.order > ray.passed;
   return t > TIE_MM / 10;
 }
 
@@ -48,7 +48,7 @@ function meetConic(surface, ray, way, hit) {
   const height = v + s * dv;
   if (height < surface.minV || height > surface.maxV) return;
   if (1 - squash * (u + s * du) < surface.leastNormalU) return;
-  if (!surface.isSheet || isSheetInTheWay(surface, ray, t, way * (b + a * lead) > 0)) {
+  if (!surface.isSheet || isSheetInTheWay(surface, ray, hit, t, way * (b + a * lead) > 0)) {
     hit.propose(surface, t);
   }
 }
@@ -81,8 +81,9 @@ function meetSurfaces(surfaces, ray, ownOrder, hit) {
       if (aside * aside > edge * edge || surface === ray.surface) continue;
       if (surface.isSheet) {
         if (du * du < GRAZING_SQUARED) continue;
-        if (surface.part.isAperture && isOpenAt(surface.part.props, aside / du)) continue;
-        if (ahead < JOINT_MM && !isSheetInTheWay(surface, ray, t, true)) continue;
+        const { part } = surface;
+        if (part.isAperture && hit.skipsOpenings && isOpenAt(part.props, aside / du)) continue;
+        if (ahead < JOINT_MM && !isSheetInTheWay(surface, ray, hit, t, true)) continue;
       }
       hit.propose(surface, t);
     } else if (surface.isSheet) {

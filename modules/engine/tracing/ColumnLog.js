@@ -1,11 +1,6 @@
-import { WAVE } from "../constants.js";
-import { waveOf } from "../optics/faces.js";
-import { endingOf } from "../optics/meet.js";
-
 const FIRST_CAPACITY = 1024;
 // Columns that began at the same place in a page of memory would push each other out of the cache.
 const STAGGER_BYTES = 192;
-const { ISOTROPIC } = WAVE;
 
 // While it is written a column has its own key: Hermes is slow to read one key from two kinds of object.
 const ofType = (Type, ...names) => names.map((name) => ({ name, key: `${name}Of`, Type }));
@@ -17,8 +12,6 @@ const COLUMNS = [
   ...ofType(Uint8Array, "began", "ended", "wave"),
 ];
 
-let spareLog = null;
-
 const createColumns = (capacity) =>
   Object.fromEntries(
     COLUMNS.map(({ key, Type }, i) => {
@@ -28,7 +21,7 @@ const createColumns = (capacity) =>
   );
 
 /** The segments of a trace, one typed array for each column. index.js says what they mean. */
-class ColumnLog {
+export class ColumnLog {
   constructor() {
     this.count = 0;
     this.capacity = FIRST_CAPACITY;
@@ -38,7 +31,7 @@ class ColumnLog {
     this.truncationsUsed = 0;
   }
 
-  add(ray, hit, transmittance) {
+  add(ray, hit, ending) {
     const i = this.count++;
     if (i === this.capacity) this.grow();
     const { columns } = this;
@@ -52,7 +45,7 @@ class ColumnLog {
     columns.wavelengthNmOf[i] = ray.wavelengthNm;
     columns.intensityOf[i] = intensity;
     columns.shareOf[i] = share;
-    columns.endShareOf[i] = share * transmittance;
+    columns.endShareOf[i] = share;
     columns.s1Of[i] = ray.s1;
     columns.s2Of[i] = ray.s2;
     columns.s3Of[i] = ray.s3;
@@ -62,9 +55,14 @@ class ColumnLog {
     columns.mediumOf[i] = medium.index;
     columns.elementOf[i] = surface === null ? -1 : surface.part.index;
     columns.beganOf[i] = ray.began;
-    columns.endedOf[i] = endingOf(hit);
-    columns.waveOf[i] = medium.crystal === null ? ISOTROPIC : waveOf(ray);
+    columns.endedOf[i] = ending;
+    columns.waveOf[i] = ray.wave;
     return i;
+  }
+
+  /** For a ray that its medium has dimmed along the segment just added. */
+  noteEnd(ray) {
+    this.columns.endShareOf[ray.parent] = ray.intensity * ray.weight;
   }
 
   grow() {
@@ -87,7 +85,7 @@ class ColumnLog {
     Object.assign(this, checkpoint);
   }
 
-  /** Returns a copy that later traces leave alone, and leaves the buffers to the next of them. */
+  /** Returns a copy that later traces leave alone, and empties the buffers. */
   close() {
     const { count, columns, truncations, truncationsUsed } = this;
     const truncated = new Float64Array(count);
@@ -95,13 +93,6 @@ class ColumnLog {
     const rays = { count, truncated };
     for (const { name, key } of COLUMNS) rays[name] = columns[key].slice(0, count);
     this.restore({ count: 0, truncationsUsed: 0 });
-    spareLog = this;
     return rays;
   }
-}
-
-export function openColumnLog() {
-  const log = spareLog ?? new ColumnLog();
-  spareLog = null;
-  return log;
 }

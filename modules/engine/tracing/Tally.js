@@ -8,6 +8,8 @@ export class Tally {
     return this.count++;
   }
 
+  noteEnd() {}
+
   noteTruncation() {}
 
   checkpoint() {

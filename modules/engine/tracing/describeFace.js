@@ -1,10 +1,11 @@
 import { memoized, RADIANS_PER_DEGREE } from "../../basics/index.js";
 import { ENDED } from "../constants.js";
 import { solveAnyFace } from "../optics/faces.js";
+import { Fresnel } from "../optics/fresnel.js";
 import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
 import { Ray } from "../optics/Ray.js";
 import { Hit } from "../scene/Hit.js";
-import { AIR, Scene } from "../scene/Scene.js";
+import { Scene } from "../scene/Scene.js";
 
 const sceneOf = memoized((rays) => new Scene(rays.elements));
 
@@ -12,14 +13,17 @@ function replay(rays, i) {
   const scene = sceneOf(rays);
   const distance = Math.hypot(rays.x2[i] - rays.x1[i], rays.y2[i] - rays.y1[i]);
   const ray = Object.assign(new Ray(), {
+    x: rays.x2[i],
+    y: rays.y2[i],
     dx: (rays.x2[i] - rays.x1[i]) / distance,
     dy: (rays.y2[i] - rays.y1[i]) / distance,
     wavelengthNm: rays.wavelengthNm[i],
     s1: rays.s1[i],
-    medium: scene.bodies.find(({ index }) => index === rays.medium[i]) ?? AIR,
+    wave: rays.wave[i],
+    medium: scene.mediumOf(rays.medium[i]),
   });
   const surface = scene.surfaces[rays.surface[i]];
-  const hit = Object.assign(new Hit(), { surface, distance, x: rays.x2[i], y: rays.y2[i] });
+  const hit = Object.assign(new Hit(true), { surface, distance, x: rays.x2[i], y: rays.y2[i] });
   hit.survey(scene, ray);
   return { ray, hit };
 }
@@ -43,9 +47,8 @@ export function describeFace(rays, i) {
   };
   if (!landing.isInterface) return { ...landing, refractionDeg: null, n2: n1, Rs: null, Rp: null };
 
-  const { reflection } = solveAnyFace(ray, hit, tangential);
-  ray.medium = hit.beyond;
-  const refracts = waves.setFor(ray, hit).aim(ray, tangential, ONWARD);
+  const { reflection } = solveAnyFace({ fresnel: new Fresnel(), waves }, ray, hit, tangential);
+  const refracts = waves.set(hit.beyond, ray.s1 > 0, ray, hit).aim(ray, tangential, ONWARD);
   return {
     ...landing,
     refractionDeg: refracts ? degreesFromNormal(ray, hit) : null,

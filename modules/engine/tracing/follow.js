@@ -1,7 +1,6 @@
 import { BEGAN, TIE_MM } from "../constants.js";
-import { attenuate, transmittanceTo } from "../optics/absorption.js";
-import { meetBody, meetSheet } from "../optics/meet.js";
-import { LAST } from "../scene/Part.js";
+import { crossMedium } from "../optics/media.js";
+import { endingOf, meet } from "../optics/meet.js";
 
 const { TRANSMITTED } = BEGAN;
 const SLIVER_MM = 10 * TIE_MM;
@@ -25,26 +24,20 @@ export function follow(run) {
     }
     hit.find(scene, ray);
     const { surface } = hit;
+    const ending = endingOf(run, ray, hit);
     if (surface === null || !hit.isInSameJoint || makesSliver(ray, hit)) {
-      const transmittance = ray.medium.absorbs ? transmittanceTo(hit, ray) : 1;
-      ray.parent = log.add(ray, hit, transmittance);
+      ray.parent = log.add(ray, hit, ending);
       ray.began = TRANSMITTED;
-      if (transmittance < 1) attenuate(run, transmittance);
+      if (ray.medium.changesLight) {
+        crossMedium(run, hit.distance);
+        log.noteEnd(ray);
+      }
     }
 
     if (surface === null) {
       run.power.escaped += ray.intensity * ray.weight;
       return;
     }
-    ray.x = hit.x;
-    ray.y = hit.y;
-    ray.surface = surface;
-    if (surface.isSheet) {
-      ray.passed = surface.order;
-      meetSheet(run, hit);
-    } else {
-      ray.passed = LAST;
-      meetBody(run, hit);
-    }
+    meet(run, ray, hit, ending);
   }
 }

@@ -69,7 +69,7 @@ function deservesTrial(run, emitters, wanted) {
 }
 
 /** Traces the emitters' direct rays as densely as fits, up to `limit`, and returns that density. */
-function* shine(run, emitters, limit) {
+function* launchWithinBudget(run, emitters, limit) {
   const room = run.room();
   const wanted = countRays(emitters, limit);
   const start = run.checkpoint();
@@ -109,7 +109,7 @@ function* scout(run, fan) {
     detectors.push(run.lastDetector);
   }
   run.restore(start);
-  fan.heedScouts(detectors);
+  fan.favourDetectors(detectors);
 }
 
 function* openFans(run, limit) {
@@ -117,7 +117,7 @@ function* openFans(run, limit) {
   const unscouted = fans.filter((fan) => fan.wantsScouting);
   if (countRays(unscouted, 1) * ROOM_PER_SCOUT > run.room()) run.thinned = true;
   if (!run.thinned) for (const fan of unscouted) yield* scout(run, fan);
-  return yield* shine(run, fans, limit);
+  return yield* launchWithinBudget(run, fans, limit);
 }
 
 function followBranches(run) {
@@ -130,7 +130,7 @@ function followBranches(run) {
 export function* traceRun(run) {
   const { scene, log, queue, fans } = run;
   const lamps = scene.sources.map((source) => new Lamp(source));
-  yield* shine(run, lamps, 1);
+  yield* launchWithinBudget(run, lamps, 1);
 
   let fanDensity = 1;
   while (run.room() > 0 && (fans.brightest > 0 || queue.size > 0)) {

@@ -13,12 +13,14 @@ export const diffracts = ({ count, widthMm }) => count > 0 && widthMm <= WIDEST_
 export const diffractingWindowMm = ({ count, pitchMm }) =>
   Math.max(NARROWEST_WINDOW_MM, count > 1 ? count * pitchMm : 0);
 
-/** Whether height v of the plate is in an opening, edges included. */
-export function isOpenAt({ count, widthMm, pitchMm }, v) {
+/** The number of the opening at height v of the plate, edges included, or −1 on a bar. */
+export function openingAt({ count, widthMm, pitchMm }, v) {
   const middle = (count - 1) / 2;
   const nearest = Math.max(0, Math.min(count - 1, Math.round(v / pitchMm + middle)));
-  return Math.abs(v - (nearest - middle) * pitchMm) <= widthMm / 2 + TIE_MM;
+  return Math.abs(v - (nearest - middle) * pitchMm) <= widthMm / 2 + TIE_MM ? nearest : -1;
 }
+
+export const isOpenAt = (props, v) => openingAt(props, v) >= 0;
 
 const strip = (role, fromV, toV) => line(role, [0, fromV], [0, toV]);
 

@@ -1,0 +1,152 @@
+import { ROLE } from "../../kinds/index.js";
+import { BEGAN, ENDED } from "../constants.js";
+import { idealLensPathMm } from "../laws/sheets.js";
+import { orderSpacing } from "../laws/waves.js";
+import { goesAsP, indexAlong, waveVectorAside } from "../optics/crystals.js";
+
+const { DIFFRACTED, REFLECTED } = BEGAN;
+const NOTHING = Object.freeze([]);
+const NEARLY_ALL = 1 - 1e-9;
+
+/**
+ * One straight piece of a launched ray. Each surface that acts ends one, so in a joint some have no
+ * length. `began`, `ended`, `wave`, `medium`, `element` and `surface` are as in `traceRays`.
+ * @typedef {object} TreeSegment
+ * @property {?TreeSegment} parent
+ * @property {number} intensity  its power at its start, of 1 launched; `endIntensity` at its end
+ * @property {number} route  equal for segments of one tracer that came the same way to the same
+ *   surface: by the same surfaces, reflections, waves, orders and openings
+ * @property {number} branch  tells it from its siblings, and is the same for neighbouring rays
+ * @property {number} v  the height at which it ends on its surface; (nx, ny) is the onward normal
+ *   there, and `cos` the cosine of the angle of incidence
+ * @property {number} index  its optical path for each millimetre; (kx, ky) is its wave vector, in
+ *   units of the vacuum's
+ * @property {number} pathMm  the optical path from the launch to its end; `groupMm` the group path
+ * @property {?number[]} jones  from the launch to its end, less the phase of `pathMm`; (s1, s2, s3)
+ *   is the polarization there
+ * @property {number} glassReflections  how many of its `bounces` were partial, at a bare face
+ * @property {number} order  in which it leaves a grating, or 0
+ * @property {number} opening  in which it lands on a slit's plate, or −1
+ * @property {{cause: number, power: number, wavelengthNm: number, start: Function}[]} spread  light
+ *   that leaves it in many directions. `start(along, turn)`, each 0 to 1, is a ray of it to launch
+ * @property {boolean} isStopped
+ */
+
+/** The path that a grating adds, which is a whole number of waves at the middle of each opening. */
+function gratingPathMm({ surface, gratingOrder, wavelengthNm }, { v }) {
+  const { pitchMm, count } = surface.part.props;
+  const fromOpening = count % 2 === 0 ? v - pitchMm / 2 : v;
+  return gratingOrder * orderSpacing(wavelengthNm, pitchMm) * fromOpening;
+}
+
+function lensPathMm({ surface, dx, dy }, before) {
+  const { ux, uy, part } = surface;
+  if (part.role !== ROLE.IDEAL_LENS) return 0;
+  const sinBefore = before.dy * ux - before.dx * uy;
+  const cosAfter = dx * before.nx + dy * before.ny;
+  const { idealFocalMm } = part.props;
+  return before.index * idealLensPathMm(idealFocalMm, before.v, sinBefore, before.cos, cosAfter);
+}
+
+/** The segment from the run's ray to its hit, but for what the medium does on the way. */
+export function segmentOf({ ray, hit, scene, isLoneRay }, ended, parent) {
+  const { surface } = hit;
+  const lengthMm = surface === null ? scene.escapeMm : hit.distance;
+  const { began, medium } = ray;
+  const intensity = ray.intensity * ray.weight;
+  const { crystal } = medium;
+  const isP = crystal !== null && goesAsP(ray);
+  const index = crystal === null ? medium.indexFor(ray) : indexAlong(crystal, isP, ray);
+  const aside = isP ? waveVectorAside(crystal, ray) : 0;
+  const isFirst = parent === null;
+  const order = !isFirst && began === DIFFRACTED ? ray.gratingOrder : 0;
+  const isPartlyReflected =
+    began === REFLECTED &&
+    parent.ended === ENDED.FACE &&
+    intensity < parent.endIntensity * NEARLY_ALL;
+  const ruledMm = order === 0 ? 0 : gratingPathMm(ray, parent);
+  const lensMm = isFirst ? 0 : lensPathMm(ray, parent);
+  return {
+    parent,
+    x1: ray.x,
+    y1: ray.y,
+    x2: hit.x,
+    y2: hit.y,
+    dx: ray.dx,
+    dy: ray.dy,
+    kx: index * ray.dx - aside * ray.dy,
+    ky: index * ray.dy + aside * ray.dx,
+    lengthMm,
+    wavelengthNm: ray.wavelengthNm,
+    intensity,
+    endIntensity: intensity,
+    s1: ray.s1,
+    s2: ray.s2,
+    s3: ray.s3,
+    began,
+    ended,
+    wave: ray.wave,
+    medium: medium.index,
+    element: surface === null ? -1 : surface.part.index,
+    surface: surface === null ? -1 : surface.id,
+    branch: (order * 4 + ray.wave) * 8 + began,
+    route: 0,
+    v: surface === null ? NaN : hit.v,
+    nx: surface === null ? NaN : hit.nx,
+    ny: surface === null ? NaN : hit.ny,
+    cos: surface === null ? NaN : hit.cos,
+    index,
+    pathMm: (isFirst ? 0 : parent.pathMm) + ruledMm + lensMm + index * lengthMm,
+    groupMm:
+      (isFirst ? 0 : parent.groupMm) + lensMm + (index + medium.groupExcessFor(ray)) * lengthMm,
+    jones: ray.jones,
+    bounces: ray.bounces,
+    glassReflections: isFirst ? 0 : parent.glassReflections + Number(isPartlyReflected),
+    order,
+    opening: -1,
+    spread: NOTHING,
+    isStopped: false,
+    isFromBehind: hit.isFromBehind,
+    // What it takes to go on from its end.
+    beyond: hit.beyond.index,
+    isCoated: hit.isCoated,
+    weight: ray.weight,
+    isLoneRay,
+  };
+}
+
+/** Takes down what a medium has made of the ray by the segment's end. */
+export function noteEnd(segment, ray) {
+  segment.endIntensity = ray.intensity * ray.weight;
+  segment.s1 = ray.s1;
+  segment.s2 = ray.s2;
+  segment.s3 = ray.s3;
+  segment.jones = ray.jones;
+}
+
+/** Makes a ray and its hit what they were at the end of a segment. */
+export function resumeAtEnd(segment, ray, hit, scene) {
+  ray.beginAs(BEGAN.TRANSMITTED, -1, -1);
+  ray.dx = segment.dx;
+  ray.dy = segment.dy;
+  ray.wavelengthNm = segment.wavelengthNm;
+  ray.weight = segment.weight;
+  ray.intensity = segment.endIntensity / segment.weight;
+  ray.s1 = segment.s1;
+  ray.s2 = segment.s2;
+  ray.s3 = segment.s3;
+  ray.medium = scene.mediumOf(segment.medium);
+  ray.bounces = segment.bounces;
+  ray.wave = segment.wave;
+  ray.jones = segment.jones;
+  hit.surface = scene.surfaces[segment.surface];
+  hit.x = segment.x2;
+  hit.y = segment.y2;
+  hit.v = segment.v;
+  hit.nx = segment.nx;
+  hit.ny = segment.ny;
+  hit.cos = segment.cos;
+  hit.isFromBehind = segment.isFromBehind;
+  hit.beyond = scene.mediumOf(segment.beyond);
+  hit.isCoated = segment.isCoated;
+}
