@@ -10,7 +10,7 @@ import {
   triangleArea,
 } from "../basics/index.js";
 import { worldOutlineOf } from "../engine/index.js";
-import { takesReadings } from "../scheme/index.js";
+import { hasOpenings, isMirror, takesReadings } from "../kinds/index.js";
 import { cornersOf, evenSamples, legsOf, untilOutside } from "./geometry.js";
 
 /**
@@ -29,8 +29,8 @@ const AIMED_LEG_MM = 18;
 const FIT_SAMPLES = 20;
 const TOUCHING_MM = 0.5;
 
-const isFullMirror = ({ kind, props }) => kind === "mirror" && props.reflectance === 1;
-const isWall = ({ kind, props }) => kind === "slit" && props.count === 0;
+const isFullMirror = (element) => isMirror(element) && element.props.reflectance === 1;
+const isWall = (element) => hasOpenings(element) && element.props.count === 0;
 
 export const barriersOf = (elements) =>
   elements

@@ -1,5 +1,6 @@
 import { encloses, gapToRun, memoized, originOf, segmentsCross, toWorld } from "../basics/index.js";
 import { shapeOf, worldOutlineOf } from "../engine/index.js";
+import { isSource } from "../kinds/index.js";
 import { cornersOfBox, isInBox } from "./geometry.js";
 import { toolkitPieces } from "./toolkit.js";
 
@@ -54,7 +55,7 @@ export function placementProblem(puzzle, pieces, piece) {
     isSolid(piece) &&
     isSolid(other) &&
     meet(footprint, footprintOf(other));
-  const source = board.find(({ kind }) => kind === "source");
+  const source = board.find(isSource);
 
   if (!footprint.runs.flat().every((point) => isInBox(bounds, point))) {
     return "offBoard";

@@ -1,5 +1,6 @@
 import { directionOf, distance, gapToRun, originOf, plus, times } from "../basics/index.js";
 import { shapeOf, worldOutlineOf } from "../engine/index.js";
+import { isFilter } from "../kinds/index.js";
 import { isInBox } from "./geometry.js";
 
 const SIDES_DEG = [-90, 90, 0, 180];
@@ -12,7 +13,7 @@ const WINDOW_CLEARANCE_MM = 11;
 export function readingSpots({ board, bounds, targets }) {
   const sheets = board.filter((element) => !shapeOf(element).isBody).flatMap(worldOutlineOf);
   // Light comes in by a window, and a piece often stands right before it.
-  const windows = board.filter(({ kind }) => kind === "filter").flatMap(worldOutlineOf);
+  const windows = board.filter(isFilter).flatMap(worldOutlineOf);
   const isClear = (point) =>
     isInBox(bounds, point) &&
     sheets.every((run) => gapToRun(point, run) > CLEARANCE_MM) &&
