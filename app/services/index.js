@@ -6,7 +6,7 @@ import { createPhoneServices } from "./phone/index.js";
 /**
  * This platform's real services. Each `on…`, and `guardExit`, returns the function that stops it.
  *   storage    getItem, setItem, removeItem, getAllKeys; onOutsideChange(key or null for all)
- *   files      pick() → {size, text()} or null; share({name, mimeType, text | base64})
+ *   files      pick() → {name, size, arrayBuffer()} or null; share({name, mimeType, text | base64})
  *   previews   find(path) → uri or null, write(path, base64), remove(path); null in a browser
  *   clipboard  copy(text) → whether it surely worked; paste() → text
  *   links      siteUrl or null, linkTo(fragment), takeLaunchUrl() (only once), onUrl(url)

@@ -1,16 +1,21 @@
-/** Why a file or link cannot be opened, in words that are fit to show. */
-export class SchemeError extends Error {
+import { phrase, PhrasedError } from "../text/index.js";
+
+/** Why a file or link cannot be opened. Screens show `say(error.phrase)`. */
+export class SchemeError extends PhrasedError {
   name = "SchemeError";
 }
 
-/** Runs `read`, and puts the place in front of whatever it finds wrong. */
-export function within(place, read) {
+export const refusal = (id, values) => new SchemeError(phrase(`scheme:refusals.${id}`, values));
+
+/** Runs `read`, and names the place of whatever it finds wrong. */
+export function within(placeId, values, read) {
   try {
     return read();
   } catch (error) {
-    throw error instanceof SchemeError ? new SchemeError(`${place}${error.message}`) : error;
+    if (!(error instanceof SchemeError)) throw error;
+    throw new SchemeError(phrase(`scheme:places.${placeId}`, { ...values, problem: error.phrase }));
   }
 }
 
 /** Text from a file, cut short enough to repeat in a message. */
-export const quoted = (text) => `“${text.length > 24 ? `${text.slice(0, 24)}…` : text}”`;
+export const shortened = (text) => (text.length > 24 ? `${text.slice(0, 24)}…` : text);

@@ -1,5 +1,5 @@
 import { fillFields, withDefaults } from "../kinds/index.js";
-import { OVERLAY_FIELDS, SCHEME_NAME } from "./fields.js";
+import { OVERLAY_FIELDS, SCHEME_FIELDS } from "./fields.js";
 import { SCHEMA_VERSION } from "./limits.js";
 
 export const DEFAULT_VIEW = { zoom: 2, cx: 0, cy: 0 };
@@ -8,9 +8,7 @@ export const DEFAULT_VIEW = { zoom: 2, cx: 0, cy: 0 };
 export function createScheme({ elements = [], overlays, createdAt, updatedAt, ...parts }) {
   const created = createdAt ?? new Date().toISOString();
   return {
-    schemaVersion: SCHEMA_VERSION,
     id: "",
-    name: SCHEME_NAME.fallback,
     view: DEFAULT_VIEW,
     sourceExampleId: null,
     previewPng: "",
@@ -18,6 +16,8 @@ export function createScheme({ elements = [], overlays, createdAt, updatedAt, ..
     updatedAt: updatedAt ?? created,
     annotations: [],
     ...parts,
+    ...fillFields(SCHEME_FIELDS, parts),
+    schemaVersion: SCHEMA_VERSION,
     elements: elements.map(withDefaults),
     overlays: fillFields(OVERLAY_FIELDS, overlays),
   };

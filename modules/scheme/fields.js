@@ -17,6 +17,12 @@ export const SCHEME_NAME = field.text("name", "Untitled", {
   maxLength: LIMITS.nameLength,
 });
 
+/** The scheme's own fields. Files, links and the reader follow from this table. */
+export const SCHEME_FIELDS = {
+  name: SCHEME_NAME,
+  upright: field.toggle("upright", false, { optional }),
+};
+
 export const OVERLAY_FIELDS = {
   axis: field.toggle("axisAndFoci", false, { optional }),
   arrows: field.toggle("directionArrows", false, { optional }),

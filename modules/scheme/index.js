@@ -15,17 +15,29 @@ export {
   withDefaults,
 } from "../kinds/index.js";
 export { createScheme } from "./defaults.js";
-export { ANNOTATION_POINTS, ANNOTATION_TEXT, OVERLAY_FIELDS, SCHEME_NAME } from "./fields.js";
-export { LIMITS } from "./limits.js";
+export {
+  ANNOTATION_POINTS,
+  ANNOTATION_TEXT,
+  OVERLAY_FIELDS,
+  SCHEME_FIELDS,
+  SCHEME_NAME,
+} from "./fields.js";
+export { LIMITS, SCHEMA_VERSION } from "./limits.js";
 
-// Each reader gives whole, valid schemes, or throws a SchemeError whose message is fit to show.
+// Each reader gives whole, valid schemes, or throws a SchemeError that is fit to show.
+export { serializeBackup, serializeDocument, serializeScheme } from "./files.js";
+export { decodeFragment, encodeFragment, readSparseScheme, sparseScheme } from "./links.js";
 export {
   checkFileSize,
+  findDocuments,
   parseImport,
+  parseImportInSteps,
   parseScheme,
-  serializeBackup,
-  serializeScheme,
-} from "./files.js";
-export { decodeFragment, encodeFragment, findFragment } from "./links.js";
+} from "./parseImport.js";
 export { readScheme } from "./readScheme.js";
 export { SchemeError } from "./SchemeError.js";
+
+// Documents of any type travel the same way.
+export { asDocument, expectType } from "./documents.js";
+export { findFragment, findLinks } from "./findLinks.js";
+export { packDocument } from "./fragments.js";

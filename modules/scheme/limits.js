@@ -1,6 +1,6 @@
 import { ELEMENT_LIMITS } from "../kinds/index.js";
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 export const LIMITS = Object.freeze({
   ...ELEMENT_LIMITS,
@@ -10,8 +10,10 @@ export const LIMITS = Object.freeze({
   nameLength: 60,
   labelLength: 200,
   schemeBytes: 2_000_000,
-  backupBytes: 20_000_000,
-  backupSchemes: 5000,
+  backupBytes: 100_000_000,
+  backupSchemes: 20_000,
   linkLength: 8192,
   inflatedLinkBytes: 1_000_000,
+  linksInText: 1000,
+  inflatedTextBytes: 10_000_000,
 });

@@ -1,21 +1,33 @@
-import { SchemeError } from "./SchemeError.js";
+import { refusal } from "./SchemeError.js";
 
-// JavaScript engines word their own errors differently, and most give no line.
-const SLIPS = [
-  [/(^|\s)\/[/*]/, "a comment"],
-  [/[{,]\s*[“”‘']/, "curly or single quotes in place of straight double ones"],
-  [/[:[,]\s*-?(NaN|Infinity|True|False|None)\b/, "a word that is not true, false or null"],
-  [/,(?=\s*[}\]])/, "a comma with nothing after it"],
-];
+const QUOTED = /"[^"\\\n]*(?:\\["\\/bfnrtu][^"\\\n]*)*("?)/g;
+
+// JavaScript engines word their own errors differently, and most give no line. These are looked for
+// once each quoted text has become one ", or one \ if it does not close.
+const SLIPS = {
+  comment: /\/[/*]|#/,
+  quotes: /[“”‘']/,
+  bareKey: /[{,]\s*[A-Za-z_]\w*(?=\s*:)/,
+  bareWord: /[:[,]\s*-?(?!true\b|false\b|null\b)[A-Za-z]+(?=\s*[,}\]])/,
+  decimalComma: /:\s*-?\d+,\d/,
+  spareComma: /,(?=\s*[,}\]])/,
+  missingComma: /(?:["}\]\d]|true|false|null)(?=\s*["{[])|["\d](?=\s+-?\d)/,
+  badNumber: /[:[,]\s*(?:\+|-?\.\d|-?0\d)|\d ?[a-df-zµ°%]/,
+  openText: /\\(?!\\?\s*$)/,
+  wordsAround: /^\s*[^\s{[/#]|\}(?=\s*[A-Za-z])/,
+};
 
 function describeSlip(json) {
-  for (const [pattern, slip] of SLIPS) {
-    const found = pattern.exec(json);
-    if (!found) continue;
-    const line = json.slice(0, found.index + found[0].length).split("\n").length;
-    return `line ${line} has ${slip}`;
-  }
-  return "it is damaged, cut short or not saved as UTF-8";
+  if (!/^\s*\{|\{\s*"/.test(json)) return refusal("neitherJsonNorLink");
+  const outline = json.replace(QUOTED, (_, closing) => closing || "\\");
+  const [first] = Object.entries(SLIPS)
+    .flatMap(([id, pattern]) => {
+      const found = pattern.exec(outline);
+      return found ? [{ id, end: found.index + found[0].length }] : [];
+    })
+    .sort((a, b) => a.end - b.end);
+  if (!first) return refusal("json.damaged");
+  return refusal(`json.${first.id}`, { line: outline.slice(0, first.end).split("\n").length });
 }
 
 /**
@@ -23,14 +35,14 @@ function describeSlip(json) {
  * page's no-break spaces, or with Python's bare Infinity for a flat face.
  */
 export function parseJson(text) {
-  const json = text
+  const fenced = /^\s*\{/.test(text) ? null : /```(?:json)?([^]*)```/i.exec(text);
+  const json = (fenced?.[1] ?? text)
     .replace(/^\uFEFF/, "")
-    .replace(/^\s*```(?:json)?([^]*)```\s*$/i, "$1")
     .replace(/\n[ \u00A0]+/g, "\n")
     .replace(/(Mm"\s*:\s*)-?Infinity/g, '$1"Infinity"');
   try {
     return JSON.parse(json);
   } catch {
-    throw new SchemeError(`This is not valid JSON: ${describeSlip(json)}.`);
+    throw describeSlip(json);
   }
 }

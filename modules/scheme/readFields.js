@@ -1,6 +1,5 @@
 import { checkField, fallbackOf, fillFields } from "../kinds/index.js";
-import { say } from "../text/index.js";
-import { quoted, SchemeError } from "./SchemeError.js";
+import { refusal, shortened } from "./SchemeError.js";
 
 export const isRecord = (value) =>
   typeof value === "object" && value !== null && !Array.isArray(value);
@@ -18,16 +17,24 @@ export const keyword = (value) => (typeof value === "string" ? value.trim().toLo
 
 /** The stored form of a value that was written another way with the same meaning. */
 function usualForm(field, value, values) {
-  if (field.nullLabel) return isInfinite(value) ? null : value;
+  if (field.nullLabel && (value === null || isInfinite(value))) return null;
   if (value === null && field.optional) return fallbackOf(field, values);
-  return field.type === "choice" ? keyword(value) : value;
+  if (field.type !== "choice") return value;
+  return Object.keys(field.choices).find((choice) => keyword(choice) === keyword(value)) ?? value;
 }
 
-function describeIssue(name, { path, problem: reason, input }) {
+function wrongValue(fieldName, { path, problem, input }) {
   const steps = path.map((key) => (typeof key === "number" ? `[${key}]` : `.${key}`));
-  const problem = `${name}${steps.join("")}: ${say(reason)}`;
-  if (input === undefined || input === "" || (input && typeof input === "object")) return problem;
-  return `${problem} It is ${typeof input === "string" ? `the text ${quoted(input)}` : input}.`;
+  const name = fieldName + steps.join("");
+  if (input === undefined || input === "" || (input && typeof input === "object")) {
+    return refusal("field", { name, problem });
+  }
+  const value = shortened(String(input));
+  return refusal(typeof input === "string" ? "fieldIsText" : "fieldIsValue", {
+    name,
+    problem,
+    value,
+  });
 }
 
 /**
@@ -43,12 +50,12 @@ export function readFields(fields, given, { sparse = false } = {}) {
     if (given[name] === undefined) {
       const mayBeMissing = sparse || field.optional || !isUsed;
       if (mayBeMissing && values[name] !== undefined) continue;
-      throw new SchemeError(`${name}: This field is missing.`);
+      throw refusal("fieldMissing", { name });
     }
     const checked = checkField(field, values[name]);
     if (!checked.problem) values[name] = checked.value;
     else if (!isUsed && isBlank(values[name])) values[name] = fallbackOf(field, values);
-    else throw new SchemeError(describeIssue(name, checked));
+    else throw wrongValue(name, checked);
   }
   return values;
 }

@@ -1,12 +1,25 @@
 import * as v from "valibot";
 
 import { ELEMENT_FIELDS, field, KINDS } from "../kinds/index.js";
-import { say } from "../text/index.js";
+import { phrase } from "../text/index.js";
 import { createScheme, DEFAULT_VIEW } from "./defaults.js";
-import { ANNOTATION_POINTS, ANNOTATION_TEXT, OVERLAY_FIELDS, SCHEME_NAME } from "./fields.js";
-import { LIMITS, SCHEMA_VERSION } from "./limits.js";
+import { expectType, versionOf } from "./documents.js";
+import { ANNOTATION_POINTS, ANNOTATION_TEXT, OVERLAY_FIELDS, SCHEME_FIELDS } from "./fields.js";
+import { collectUnknownFields, nameList, notesOn } from "./leftOut.js";
+import { LIMITS } from "./limits.js";
 import { isRecord, keyword, readFields } from "./readFields.js";
-import { quoted, SchemeError, within } from "./SchemeError.js";
+import { refusal, shortened, within } from "./SchemeError.js";
+import { fromVersion1 } from "./version1.js";
+
+/**
+ * @typedef {object} ReadScheme
+ * @property {object} scheme Whole, valid and of the current version
+ * @property {number} skipped How many elements and annotations were of unknown kinds
+ * @property {object[]} notes Phrases that name whatever was left out
+ */
+
+/** The step from version 1 to 2 comes first, and each later version adds one. */
+const MIGRATIONS = [fromVersion1];
 
 const between = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
@@ -36,12 +49,12 @@ function readDetails(data) {
   return v.parse(detailsSchema, data);
 }
 
-function readElement(kind, given, options) {
+function readElement(kind, given, reading) {
   const { fields, rule } = KINDS[kind];
-  const placement = readFields(ELEMENT_FIELDS, given, options);
-  const props = readFields(fields, recordAt(given, "props"), options);
+  const placement = readFields(ELEMENT_FIELDS, given, reading);
+  const props = readFields(fields, recordAt(given, "props"), reading);
   const problem = rule?.(props);
-  if (problem) throw new SchemeError(`${problem.field}: ${say(problem.phrase)}`);
+  if (problem) throw refusal("field", { name: problem.field, problem: problem.phrase });
   return { ...placement, props };
 }
 
@@ -55,17 +68,12 @@ function readAnnotation(kind, given) {
   return readFields(annotationFields[kind], given);
 }
 
-const ELEMENTS = { key: "elements", noun: "Element", kinds: KINDS, read: readElement };
-const ANNOTATIONS = {
-  key: "annotations",
-  noun: "Annotation",
-  kinds: ANNOTATION_POINTS,
-  read: readAnnotation,
-};
+const ELEMENTS = { key: "elements", kinds: KINDS, read: readElement };
+const ANNOTATIONS = { key: "annotations", kinds: ANNOTATION_POINTS, read: readAnnotation };
 
 function recordAt(data, key) {
   const record = data[key] ?? {};
-  if (!isRecord(record)) throw new SchemeError(`${key}: It must be an object, in { }.`);
+  if (!isRecord(record)) throw refusal("notObject", { name: key });
   return record;
 }
 
@@ -74,28 +82,33 @@ function givenId({ id }) {
   return text.slice(0, LIMITS.idLength);
 }
 
-function readList(data, { key, noun, kinds, read }, options) {
+function kindOf(given, knownKinds) {
+  if (typeof given?.kind === "string") return keyword(given.kind);
+  throw refusal("noKind", { kinds: knownKinds.join(", ") });
+}
+
+function readList(data, { key, kinds, read }, reading) {
   const list = data[key] ?? [];
-  if (!Array.isArray(list)) throw new SchemeError(`${key}: It must be a list, in [ ].`);
+  if (!Array.isArray(list)) throw refusal("notList", { name: key });
   const knownKinds = Object.keys(kinds);
-  const count = list.filter((given) => knownKinds.includes(keyword(given?.kind))).length;
-  if (count > LIMITS[key]) {
-    throw new SchemeError(`A scheme holds at most ${LIMITS[key]} ${key}. This one has ${count}.`);
-  }
-  const items = [];
-  list.forEach((given, index) => {
-    const kind = keyword(given?.kind);
-    if (typeof kind !== "string") {
-      throw new SchemeError(
-        `${noun} ${index + 1}, kind: It must be one of ${knownKinds.join(", ")}.`,
-      );
+  const found = list.filter((given) => knownKinds.includes(keyword(given?.kind))).length;
+  if (found > LIMITS[key]) throw refusal(`tooMany.${key}`, { most: LIMITS[key], found });
+  return list.flatMap((given, index) => {
+    const number = index + 1;
+    const kind = within(key, { number }, () => kindOf(given, knownKinds));
+    if (!knownKinds.includes(kind)) {
+      reading.unknownKinds.push(kind);
+      return [];
     }
-    if (!knownKinds.includes(kind)) return;
     const id = givenId(given);
-    const place = `${noun} ${index + 1} (${kind}${id && ` ${quoted(id)}`}), `;
-    items.push({ id, kind, ...within(place, () => read(kind, given, options)) });
+    const called = id ? phrase("scheme:places.kindAndId", { kind, id: shortened(id) }) : kind;
+    const fields = within(`${key}OfKind`, { number, item: called }, () =>
+      read(kind, given, reading),
+    );
+    const item = { id, kind, ...fields };
+    collectUnknownFields(given, item, reading.unknownFields);
+    return item;
   });
-  return { items, skipped: list.length - count };
 }
 
 /** Gives each item an id of its own. The first bearer of a repeated id keeps it. */
@@ -114,32 +127,31 @@ function mendIds(items) {
   }
 }
 
-export function checkVersion(data) {
-  const version = data?.schemaVersion ?? SCHEMA_VERSION;
-  if (version === SCHEMA_VERSION) return;
-  throw new SchemeError(
-    typeof version === "number" && version > SCHEMA_VERSION
-      ? "Made with a newer version of Sundog. Update the app to open it."
-      : `schemaVersion: It must be the number ${SCHEMA_VERSION}, without quotes.`,
-  );
-}
+/**
+ * The one reader, for parsed JSON of any version. What is `sparse`, as a link is, may lack any field.
+ * @returns {ReadScheme}
+ */
+export function readScheme(given, { sparse = false } = {}) {
+  expectType(given, "scheme");
+  if (!Array.isArray(given.elements)) throw refusal("noElements");
+  const reading = { sparse, unknownKinds: [], unknownFields: new Set() };
+  const steps = MIGRATIONS.slice(versionOf(given) - 1);
+  const { type, idRanks, ...data } = steps.reduce((old, step) => step(old, reading), given);
 
-/** A whole, valid scheme from parsed JSON, and how many items of unknown kinds it `skipped`. */
-export function readScheme(data, options) {
-  checkVersion(data);
-  if (!isRecord(data) || !Array.isArray(data.elements)) {
-    throw new SchemeError("This is not a Sundog scheme: it has no list of “elements”.");
+  const elements = readList(data, ELEMENTS, reading);
+  if (elements.length === 0 && data.elements.length > 0) {
+    throw refusal("noKnownKinds", { names: nameList(reading.unknownKinds) });
   }
-  const elements = readList(data, ELEMENTS, options);
-  const annotations = readList(data, ANNOTATIONS);
-  mendIds([...elements.items, ...annotations.items]);
+  const annotations = readList(data, ANNOTATIONS, reading);
+  mendIds([...elements, ...annotations]);
   const overlays = recordAt(data, "overlays");
   const scheme = createScheme({
     ...readDetails(data),
-    ...within("Scheme, ", () => readFields({ name: SCHEME_NAME }, data)),
-    elements: elements.items,
-    annotations: annotations.items,
-    overlays: within("Overlays, ", () => readFields(OVERLAY_FIELDS, overlays)),
+    ...within("scheme", {}, () => readFields(SCHEME_FIELDS, data)),
+    elements,
+    annotations,
+    overlays: within("overlays", {}, () => readFields(OVERLAY_FIELDS, overlays)),
   });
-  return { scheme, skipped: elements.skipped + annotations.skipped };
+  collectUnknownFields(data, scheme, reading.unknownFields);
+  return { scheme, skipped: reading.unknownKinds.length, notes: notesOn(reading) };
 }

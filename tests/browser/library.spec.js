@@ -46,7 +46,7 @@ test("Acceptance check 7: Export and import", async ({ page }) => {
   const refusals = [
     [file.text.slice(0, 1500), "not valid JSON"],
     ["", "it is empty"],
-    [file.text.replace('"schemaVersion": 1', '"schemaVersion": 2'), "Made with a newer version"],
+    [file.text.replace('"schemaVersion": 2', '"schemaVersion": 3'), "Made with a newer version"],
     [file.text.replace('"r1Mm": 51.68', '"r1Mm": 0.5'), "Element 6 (lens “objective”), r1Mm"],
     [file.text.padEnd(LIMITS.schemeBytes + 1), "too large"],
   ];
@@ -69,7 +69,9 @@ test("pasted text is kept when the sheet closes, and unknown kinds are counted",
 
   await button(page, "Import JSON").click();
   await button(page, "Import").click();
-  await expect(page.getByRole("alert")).toContainText("Skipped 1 element");
+  await expect(page.getByRole("alert")).toContainText("Imported");
+  await expect(dialog(page, "Import JSON")).toContainText("Skipped 1 element");
+  await button(page, "Done").click();
   await expect(schemeCards(page)).toContainText("10 elements");
 });
 

@@ -6,13 +6,15 @@ import {
   LIMITS,
   parseImport,
   parseScheme,
+  SCHEMA_VERSION,
   serializeBackup,
   serializeScheme,
 } from "../../modules/scheme/index.js";
-import { readFixture } from "../support/fixtures.js";
+import { say } from "../../modules/text/index.js";
+import { readFixture, sampleScheme } from "../support/fixtures.js";
 
 const FILE = readFixture("version-1-scheme.json");
-const SCHEME = JSON.parse(FILE);
+const SCHEME = sampleScheme();
 
 /** The file after a change, which is handed the scheme and its elements by id. */
 function changed(change) {
@@ -30,16 +32,33 @@ const circle = (count) =>
 const everyObject = (change) =>
   JSON.stringify(SCHEME, (_, value) => (value?.constructor === Object ? change(value) : value));
 
-test("a byte-order mark, CRLF, a code fence, capitals, reordered and unknown keys change nothing", () => {
+test("a byte-order mark, CRLF, a code fence, capitals and reordered keys change nothing", () => {
   const variants = [
     `\uFEFF${FILE.replaceAll("\n", "\r\n")}\r\n\r\n`,
     "```json\n" + FILE + "```\n",
     FILE.replaceAll("  ", "\u00A0 "),
     FILE.replace('"lens"', '"Lens"').replace('"linear"', '" LINEAR "'),
     everyObject((object) => Object.fromEntries(Object.entries(object).reverse())),
-    everyObject((object) => ({ comment: "https://example.org/#notes", ...object })),
+    "Here is your scheme:\n```json\n" + FILE + "```\nOpen it in Studio.",
   ];
-  for (const text of variants) assert.deepEqual(parseScheme(text), { scheme: SCHEME, skipped: 0 });
+  for (const text of variants)
+    assert.deepEqual(parseScheme(text), { scheme: SCHEME, skipped: 0, notes: [] });
+});
+
+test("unknown keys change nothing, and are named", () => {
+  const everywhere = everyObject((object) => ({ comment: `#${encodeFragment({})}`, ...object }));
+  const misspelt = changed((_, { objective }) => {
+    objective.props.glass.C = 0.0001;
+    objective.props.coatd = true;
+  });
+  for (const [text, note] of [
+    [everywhere, /^Ignored 1 field .*: comment\.$/],
+    [misspelt, /^Ignored 2 fields .*: C, coatd\.$/],
+  ]) {
+    const { scheme, notes } = parseScheme(text);
+    assert.deepEqual(scheme, SCHEME);
+    assert.match(notes.map(say).join(), note);
+  }
 });
 
 test("a scheme written by hand needs only the fields that shape its light", () => {
@@ -53,7 +72,7 @@ test("a scheme written by hand needs only the fields that shape its light", () =
   const [lens, medium] = scheme.elements;
   assert.deepEqual([lens.id, lens.enabled, lens.props.coated], ["lens-1", true, false]);
   assert.deepEqual([medium.locked, medium.props.shape, medium.props.widthMm], [false, "box", 40]);
-  assert.deepEqual([scheme.schemaVersion, scheme.annotations], [1, []]);
+  assert.deepEqual([scheme.schemaVersion, scheme.annotations], [SCHEMA_VERSION, []]);
 });
 
 test("a flat face may be written as null or as infinity", () => {
@@ -101,12 +120,14 @@ test("repeated and missing ids are mended, and the others kept", () => {
 
 test("unknown kinds are skipped and counted", () => {
   const text = changed(({ elements }) => elements.push({ kind: "fibre" }, { kind: "constructor" }));
-  assert.deepEqual(parseScheme(text), { scheme: SCHEME, skipped: 2 });
+  const { notes, ...read } = parseScheme(text);
+  assert.deepEqual(read, { scheme: SCHEME, skipped: 2 });
+  assert.deepEqual(notes.map(say), ["Skipped 2 elements of unknown kind: fibre, constructor."]);
 });
 
 test("a newer version is refused before anything else is judged", () => {
-  refuses('{"schemaVersion": 2, "parts": []}', /^Made with a newer version/);
-  refuses('{"schemaVersion": 2, "schemes": []}', /^Made with a newer version/);
+  refuses(`{"schemaVersion": ${SCHEMA_VERSION + 1}, "type": "film"}`, /^Made with a newer version/);
+  refuses(`{"schemaVersion": ${SCHEMA_VERSION + 1}, "schemes": []}`, /^Made with a newer version/);
 });
 
 test("an empty, corrupt or foreign file says which it is", () => {
@@ -117,6 +138,40 @@ test("an empty, corrupt or foreign file says which it is", () => {
   refuses(FILE.replace("-120", "NaN"), /line 9 has a word/);
   refuses("{“elements”: []}", /line 1 has curly or single quotes/);
   for (const text of ["null", "[]", "42", '{"objs": []}']) refuses(text, /not a Sundog scheme/);
+  refuses('{"type":"drawing","elements":[]}', /not a Sundog scheme: its type is “drawing”/);
+  refuses('{"elements":[{"kind":"resistor"}]}', /all of its elements .* \(resistor\)/);
+  refuses("Homework #3 is at https://school.example/#optics", /no Sundog link/);
+});
+
+test("a slip in the JSON is named with its line, whatever the labels say", () => {
+  const slips = {
+    '"x": 1\n"y": 2': "lacks a comma",
+    '"x": [1 2]': "lacks a comma",
+    '"x" 1': "lacks a comma or a colon",
+    '"x": 1,5': "has a comma in place of a decimal point",
+    '"x": .5': "has a number",
+    '"x": 5 mm': "has a number",
+    "x: 1": "has a name without double quotes",
+    '"kind": lens': "has a word",
+    '"id": "C:\\data"': "has text with no closing quote, or with a single backslash",
+    '"id": "lamp,\n"x": 1': "has text with no closing quote",
+  };
+  for (const [slip, words] of Object.entries(slips)) {
+    refuses(
+      `{\n"name": "Ann's f // 2, “#1”,]", "y": 1e-5,\n${slip}\n}`,
+      new RegExp(`line 3 ${words}`),
+    );
+  }
+  for (const text of [`Here it is: ${FILE}`, `${FILE}That's it`])
+    refuses(text, /other text before/);
+  for (let end = 1; end < FILE.trim().length; end += 7) refuses(FILE.slice(0, end), /cut short/);
+});
+
+test("a file's own words stay text in a message", () => {
+  refuses(
+    changed((_, { lamp }) => Object.assign(lamp, { id: "$t(common:save)", x: "{{name}} $&" })),
+    "Element 1 (source “$t(common:save)”), x: X must be a number. It is the text “{{name}} $&”.",
+  );
 });
 
 test("each limit admits its last value and refuses the next", () => {
@@ -166,9 +221,15 @@ test("a reading is not trusted from a file, and a preview's path never travels",
 test("a backup gives back its schemes, and names the one that is wrong", () => {
   const schemes = [SCHEME, { ...SCHEME, id: "b", name: "Second" }];
   const backup = serializeBackup(schemes);
-  assert.equal(JSON.parse(backup).schemaVersion, 1);
+  assert.match(backup, /^\{"type":"backup","schemaVersion":2,/);
   assert.doesNotMatch(backup, /readout/);
-  assert.deepEqual(parseImport(backup), { format: "backup", records: {}, schemes, skipped: 0 });
+  assert.deepEqual(parseImport(backup), {
+    format: "backup",
+    records: {},
+    schemes,
+    skipped: 0,
+    notes: [],
+  });
   refuses(backup.replace('"Second"', '""'), /^Scheme 2 of this backup: .*Name must not be empty/);
   assert.throws(() => parseScheme(backup), /is a backup/);
 });

@@ -24,7 +24,7 @@ const LINK_JSON = inflateSync(Buffer.from(FRAGMENT, "base64url")).toString();
 
 test("any valid scheme survives a file and a link unchanged", () => {
   const survives = fc.property(arbitraryScheme, (scheme) => {
-    assert.deepEqual(parseScheme(serializeScheme(scheme)), { scheme, skipped: 0 });
+    assert.deepEqual(parseScheme(serializeScheme(scheme)), { scheme, skipped: 0, notes: [] });
     const linked = decodeFragment(encodeFragment(scheme)).scheme;
     assert.deepEqual(schemeContent(linked), schemeContent(scheme));
   });

@@ -9,7 +9,7 @@ import { AppState, Linking, Modal, NativeModules, Platform } from "react-native"
 
 import { createPhoneServices } from "../../app/services/phone/index.js";
 import { encodeFragment, parseScheme } from "../../modules/scheme/index.js";
-import { readFixture } from "../support/fixtures.js";
+import { readFixture, sampleScheme } from "../support/fixtures.js";
 import { schemeContent } from "../support/schemeContent.js";
 import { layOutBoard } from "./support/board.js";
 import { renderApp } from "./support/renderApp.jsx";
@@ -23,7 +23,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const FILE = readFixture("version-1-scheme.json");
 const LINK = readFixture("version-1-link.txt").trim();
-const SAMPLE = JSON.parse(FILE);
+const SAMPLE = sampleScheme();
 const PNG = "iVBORw0KGgo=";
 const PATIENTLY = { timeout: 20_000 };
 

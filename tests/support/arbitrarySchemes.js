@@ -9,7 +9,7 @@ import {
   findProblem,
   KINDS,
   OVERLAY_FIELDS,
-  SCHEME_NAME,
+  SCHEME_FIELDS,
 } from "../../modules/scheme/index.js";
 
 // Adding zero turns −0, which JSON cannot hold, into 0.
@@ -77,7 +77,7 @@ const withOwnIds = (item, maxLength) =>
 /** Any valid scheme, built from the table of fields so that a new field is covered at once. */
 export const arbitraryScheme = plainRecord({
   id: fc.uuid(),
-  name: valueOf(SCHEME_NAME),
+  ...Object.fromEntries(Object.entries(SCHEME_FIELDS).map(([key, field]) => [key, valueOf(field)])),
   elements: withOwnIds(element, 10),
   annotations: withOwnIds(annotation, 4),
   overlays: valuesOf(OVERLAY_FIELDS),

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { checkFileSize, SchemeError } from "../../../modules/scheme/index.js";
+import { t } from "../../../modules/text/index.js";
+import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useImport } from "../../hooks/library/useImport.js";
 import Banner from "../Banner.jsx";
@@ -10,17 +11,16 @@ import Row from "../Row.jsx";
 import Section from "../Section.jsx";
 import Sheet from "../Sheet.jsx";
 import TextField from "../TextField.jsx";
-import useStyles from "./ImportSheet.styles.js";
-
-const UNREADABLE = "This file could not be read. Save a copy on this device and choose that.";
-const NO_CLIPBOARD = "Nothing came from the clipboard. Paste into this box instead.";
+import useStyles from "./importing.styles.js";
+import ImportNotes from "./ImportNotes.jsx";
 
 export default function ImportSheet({ visible, onClose }) {
   const styles = useStyles();
-  const { clipboard, files } = useServices();
+  const { clipboard } = useServices();
+  const { notify } = useMessages();
   const [typed, setTyped] = useState("");
   const [problems, setProblems] = useState({});
-  const [busy, setBusy] = useState(false);
+  const [outcome, setOutcome] = useState(null);
 
   function type(text) {
     setTyped(text);
@@ -29,46 +29,41 @@ export default function ImportSheet({ visible, onClose }) {
 
   function close() {
     setProblems({});
+    setOutcome(null);
     onClose();
   }
 
-  const importText = useImport(() => {
+  const { isBusy, importChosenFile, importText } = useImport(({ summary, notes }) => {
     setTyped("");
+    if (notes.length > 0) return setOutcome({ summary, notes });
+    if (summary) notify(summary);
     close();
   });
-
-  async function submit(source, text) {
-    setBusy(true);
-    setProblems({ [source]: await importText(text) });
-    setBusy(false);
-  }
-
-  async function chooseFile() {
-    try {
-      const file = await files.pick();
-      if (!file) return;
-      checkFileSize(file.size);
-      await submit("file", await file.text());
-    } catch (error) {
-      setProblems({ file: error instanceof SchemeError ? error.message : UNREADABLE });
-    }
-  }
 
   async function paste() {
     const text = await clipboard.paste().catch(() => "");
     if (text) type(text);
-    else setProblems({ typed: NO_CLIPBOARD });
+    else setProblems({ typed: t("importing:noClipboard") });
+  }
+
+  const sheet = { title: t("importing:title"), visible, onClose: close };
+  if (outcome) {
+    return (
+      <Sheet {...sheet}>
+        <ImportNotes {...outcome} onDone={close} />
+      </Sheet>
+    );
   }
 
   return (
-    <Sheet title="Import JSON" visible={visible} onClose={close}>
+    <Sheet {...sheet}>
       <Section>
         <Row
           icon="folder-open-outline"
-          title="Choose a file"
-          detail="One scheme, or a backup of many"
-          disabled={busy}
-          onPress={chooseFile}
+          title={t("importing:choose.title")}
+          detail={t("importing:choose.detail")}
+          disabled={isBusy}
+          onPress={async () => setProblems({ file: await importChosenFile() })}
         />
       </Section>
       {problems.file && (
@@ -76,7 +71,7 @@ export default function ImportSheet({ visible, onClose }) {
       )}
       <TextField
         multiline
-        label="Or paste JSON or a share link"
+        label={t("importing:pasteHere")}
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}
@@ -86,13 +81,18 @@ export default function ImportSheet({ visible, onClose }) {
         inputStyle={styles.text}
       />
       <View style={styles.buttons}>
-        <Button label="Paste" icon="clipboard-outline" onPress={paste} style={styles.button} />
+        <Button
+          label={t("importing:paste")}
+          icon="clipboard-outline"
+          onPress={paste}
+          style={styles.fill}
+        />
         <Button
           kind="primary"
-          label={busy ? "Importing…" : "Import"}
-          disabled={busy}
-          onPress={() => submit("typed", typed)}
-          style={styles.button}
+          label={isBusy ? t("importing:importing") : t("importing:import")}
+          disabled={isBusy}
+          onPress={async () => setProblems({ typed: await importText(typed) })}
+          style={styles.fill}
         />
       </View>
     </Sheet>

@@ -3,11 +3,12 @@ import { useEffect, useEffectEvent } from "react";
 import { useStore } from "react-redux";
 
 import { decodeFragment, findFragment } from "../../../modules/scheme/index.js";
+import { say } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { draftOffered, strandedDrafts } from "../../store/drafts/draftsSlice.js";
 import { selectHasChanges, selectScheme } from "../../store/editorSlice.js";
-import { skippedWarning } from "../../utils/wording.js";
+import { reasonFor } from "../../utils/library/storageFailure.js";
 import { useDraftActions } from "./useDrafts.js";
 import { showEditor, useOpenInStudio } from "./useOpenInStudio.js";
 
@@ -22,12 +23,12 @@ export function useArrivals() {
 
   async function openLink(fragment) {
     try {
-      const { scheme, skipped } = decodeFragment(fragment);
+      const { scheme, notes } = decodeFragment(fragment);
       // The work that the user is about to be asked about should be in view.
       if (selectHasChanges(store.getState())) showEditor(navigation);
-      if ((await open(scheme)) && skipped > 0) warn(skippedWarning(skipped));
+      if ((await open(scheme)) && notes.length > 0) warn(notes.map(say).join(" "));
     } catch (error) {
-      warn(error.message);
+      warn(reasonFor(error));
     }
   }
 

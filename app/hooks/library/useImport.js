@@ -1,38 +1,55 @@
+import { useState } from "react";
 import { useDispatch } from "react-redux";
 
-import { parseImport } from "../../../modules/scheme/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
+import { useServices } from "../../context/ServicesContext.js";
 import { importScheme, restoreBackup } from "../../store/library/changes.js";
+import { chooseFile, firstNotes, readFile, readText } from "../../utils/library/readImport.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
-import { counted, skippedWarning } from "../../utils/wording.js";
+import { counted } from "../../utils/wording.js";
 import { useOpenInStudio } from "./useOpenInStudio.js";
 
 /**
- * `await importText(text)` saves a scheme or a backup, or opens a link, and calls `onAccepted`.
- * It gives back why the text was refused, or null.
+ * `importChosenFile()` and `importText(text)` save what they are given, or open a lone link, and
+ * call `onAccepted({summary, notes})`. Each resolves with why it was refused, or with null.
  */
 export function useImport(onAccepted) {
   const dispatch = useDispatch();
-  const { notify, warn } = useMessages();
+  const { files } = useServices();
+  const { warn } = useMessages();
   const open = useOpenInStudio();
+  const [isBusy, setBusy] = useState(false);
 
-  async function store(format, schemes) {
-    if (format === "scheme") return `Imported “${(await dispatch(importScheme(schemes[0]))).name}”`;
-    const added = await dispatch(restoreBackup(schemes));
-    const known = schemes.length - added;
-    return `Imported ${counted(added, "scheme")}${known > 0 ? `; ${known} already here` : ""}`;
+  async function save({ format, schemes }) {
+    if (format === "backup") {
+      const added = await dispatch(restoreBackup(schemes));
+      const known = schemes.length - added;
+      return `Imported ${counted(added, "scheme")}${known > 0 ? `; ${known} already here` : ""}`;
+    }
+    const saved = [];
+    for (const scheme of schemes) saved.push(await dispatch(importScheme(scheme)));
+    return saved.length === 1
+      ? t("importing:imported", { name: saved[0].name })
+      : t("importing:importedSchemes", { count: saved.length });
   }
 
-  return async function importText(text) {
-    try {
-      const { format, schemes, skipped } = parseImport(text);
-      if (format !== "link") notify(await store(format, schemes));
-      onAccepted();
-      if (format === "link") await open(schemes[0]);
-      if (skipped > 0) warn(skippedWarning(skipped));
-      return null;
-    } catch (error) {
-      return reasonFor(error);
+  async function accept(reading) {
+    setBusy(true);
+    const imported = await reading;
+    const { format, schemes, notes } = imported;
+    if (format !== "link" || schemes.length > 1) {
+      return onAccepted({ summary: await save(imported), notes });
     }
+    onAccepted({ summary: null, notes: [] });
+    if ((await open(schemes[0])) && notes.length > 0) warn(firstNotes(notes, 3).join(" "));
+  }
+
+  const refusalOf = (work) => work.then(() => null, reasonFor).finally(() => setBusy(false));
+  return {
+    isBusy,
+    importChosenFile: () =>
+      refusalOf(chooseFile(files).then((file) => file && accept(readFile(file)))),
+    importText: (text) => refusalOf(accept(readText(text))),
   };
 }

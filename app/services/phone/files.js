@@ -14,7 +14,10 @@ export function writeToCache(path, { text, base64 }) {
 export const files = {
   async pick() {
     const document = await pickDocument();
-    return document && new File(document.uri);
+    if (!document) return null;
+    // An Android document's address does not end in its name.
+    const file = new File(document.uri);
+    return { name: document.name, size: file.size, arrayBuffer: () => file.arrayBuffer() };
   },
 
   async share({ name, mimeType, ...content }) {

@@ -1,4 +1,4 @@
-import { decodeFragment } from "../../scheme/index.js";
+import { decodeFragment, findFragment } from "../../scheme/index.js";
 import { canShowIn3D, fallbackNote } from "../availability.js";
 import { FAILURES } from "../connection.js";
 import { boardSvg } from "../pictures.js";
@@ -64,7 +64,8 @@ function read(fragment) {
 /** The static viewer: shows the scheme in the address's fragment. */
 export function showFragment(holder) {
   window.addEventListener("hashchange", () => window.location.reload());
-  const fragment = window.location.hash.slice(1);
+  const { hash } = window.location;
+  const fragment = findFragment(hash) ?? hash.slice(1);
   const { scheme, skipped, problem } = read(fragment);
   if (problem) {
     document.body.dataset.view = "problem";

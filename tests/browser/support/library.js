@@ -1,10 +1,10 @@
 // Studio home, with the browser's real storage and real files.
 import { readFile } from "node:fs/promises";
 
-import { readFixture } from "../../support/fixtures.js";
+import { sampleScheme } from "../../support/fixtures.js";
 import { button, expect } from "./test.js";
 
-export const SAMPLE = JSON.parse(readFixture("version-1-scheme.json"));
+export const SAMPLE = sampleScheme();
 
 export const schemeCards = (page) => page.getByTestId("scheme-card");
 
