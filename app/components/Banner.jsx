@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { t } from "../../modules/text/index.js";
 import useStyles from "./messages.styles.js";
 import Button from "./Button.jsx";
 import Icon from "./Icon.jsx";
@@ -7,9 +8,14 @@ import IconButton from "./IconButton.jsx";
 import Text from "./Text.jsx";
 
 const KINDS = {
-  problem: { role: "alert", icon: "alert-circle-outline", tone: "danger", dismiss: "Dismiss" },
-  hint: { role: "note", icon: "bulb-outline", tone: "muted", dismiss: "Dismiss hint" },
-  news: { role: "note", icon: "sparkles-outline", tone: "accent", dismiss: "Not now" },
+  problem: {
+    role: "alert",
+    icon: "alert-circle-outline",
+    tone: "danger",
+    dismiss: "common:dismiss",
+  },
+  hint: { role: "note", icon: "bulb-outline", tone: "muted", dismiss: "common:dismissHint" },
+  news: { role: "note", icon: "sparkles-outline", tone: "accent", dismiss: "common:notNow" },
 };
 
 export default function Banner({ kind, text, action, onDismiss, style }) {
@@ -22,7 +28,7 @@ export default function Banner({ kind, text, action, onDismiss, style }) {
         {text}
       </Text>
       {action && <Button compact kind="quiet" {...action} />}
-      <IconButton label={dismiss} icon="close" tone="muted" onPress={onDismiss} />
+      <IconButton label={t(dismiss)} icon="close" tone="muted" onPress={onDismiss} />
     </View>
   );
 }

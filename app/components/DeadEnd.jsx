@@ -1,3 +1,4 @@
+import { t } from "../../modules/text/index.js";
 import EmptyState from "./EmptyState.jsx";
 import Screen from "./Screen.jsx";
 import ScreenBar from "./ScreenBar.jsx";
@@ -6,11 +7,11 @@ import ScreenBar from "./ScreenBar.jsx";
 export default function DeadEnd({
   title,
   icon = "help-outline",
-  message = "The address may be mistyped. Go back and choose from the list.",
+  message = t("common:notAvailable.message"),
 }) {
   return (
     <Screen>
-      <ScreenBar title="Not available" />
+      <ScreenBar title={t("common:notAvailable.title")} />
       <EmptyState icon={icon} title={title} message={message} />
     </Screen>
   );

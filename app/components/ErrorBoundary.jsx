@@ -1,5 +1,6 @@
 import { Component } from "react";
 
+import { t } from "../../modules/text/index.js";
 import Button from "./Button.jsx";
 import EmptyState from "./EmptyState.jsx";
 import Screen from "./Screen.jsx";
@@ -25,10 +26,10 @@ export default class ErrorBoundary extends Component {
       <Screen>
         <EmptyState
           icon="warning-outline"
-          title="Something went wrong"
-          message="Your saved schemes are safe, and Studio has kept any unsaved work."
+          title={t("common:crash.title")}
+          message={t("common:crash.message")}
         >
-          <Button kind="primary" label="Go to Studio" onPress={this.restart} />
+          <Button kind="primary" label={t("common:crash.restart")} onPress={this.restart} />
           <Text selectable variant="caption" tone="faint">
             {String(error)}
           </Text>

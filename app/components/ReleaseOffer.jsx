@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import { t } from "../../modules/text/index.js";
 import { useServices } from "../context/ServicesContext.js";
 import Banner from "./Banner.jsx";
 import useStyles from "./messages.styles.js";
@@ -14,8 +15,8 @@ export default function ReleaseOffer() {
   return (
     <Banner
       kind="news"
-      text="A new version of Sundog is ready."
-      action={{ label: "Update", onPress: release.install }}
+      text={t("common:release.ready")}
+      action={{ label: t("common:release.update"), onPress: release.install }}
       onDismiss={() => setRelease(null)}
       style={styles.offer}
     />

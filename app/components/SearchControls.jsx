@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { t } from "../../modules/text/index.js";
 import IconButton from "./IconButton.jsx";
 import useStyles from "./controls.styles.js";
 import Segmented from "./Segmented.jsx";
@@ -9,14 +10,19 @@ import TextField from "./TextField.jsx";
 export default function SearchControls({ label, query, onSearch, orders, order, onSort }) {
   const styles = useStyles();
   const clear = (
-    <IconButton label="Clear search" icon="close" tone="muted" onPress={() => onSearch("")} />
+    <IconButton
+      label={t("common:clearSearch")}
+      icon="close"
+      tone="muted"
+      onPress={() => onSearch("")}
+    />
   );
   return (
     <View style={styles.searchControls}>
       <TextField
         hideLabel
         label={label}
-        placeholder="Search"
+        placeholder={t("common:search")}
         icon="search-outline"
         autoCapitalize="none"
         autoCorrect={false}
@@ -26,7 +32,7 @@ export default function SearchControls({ label, query, onSearch, orders, order, 
         trailing={query ? clear : null}
         style={styles.search}
       />
-      <Segmented label="Sort" choices={orders} value={order} onChange={onSort} />
+      <Segmented label={t("common:sort")} choices={orders} value={order} onChange={onSort} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { ScrollView } from "react-native";
 
+import { t } from "../../modules/text/index.js";
 import { useShownMessages } from "../context/MessagesContext.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
 import Dialog from "./Dialog.jsx";
@@ -36,7 +37,7 @@ function OpenSheet({ title, onClose, children }) {
       style={wide ? styles.centredSheet : styles.dockedSheet}
     >
       <TitleBar title={title} notice={notice} problems={problems}>
-        <IconButton label="Close" icon="close" tone="muted" onPress={onClose} />
+        <IconButton label={t("common:close")} icon="close" tone="muted" onPress={onClose} />
       </TitleBar>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheetContent}>
         {children}

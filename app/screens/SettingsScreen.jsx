@@ -59,6 +59,7 @@ export default function SettingsScreen({ navigation }) {
         <Section title="Display">
           <ChoiceRow setting="textScale" icon="text-outline" title="Text size" />
           <ChoiceRow setting="angleUnit" icon="compass-outline" title="Angle units" />
+          <ChoiceRow setting="lengthUnit" icon="resize-outline" title="Length units" />
           <ChoiceRow
             setting="wavelengthDisplay"
             icon="color-filter-outline"

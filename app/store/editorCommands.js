@@ -16,6 +16,7 @@ import {
   selectScheme,
   selectSelection,
 } from "./editorSlice.js";
+import { selectUnits } from "./settingsSlice.js";
 
 export const allOf = ({ elements, annotations }) => [...elements, ...annotations];
 const idsOf = (items) => allOf(items).map(({ id }) => id);
@@ -99,7 +100,7 @@ export const changeParameter =
     if (!scheme || !ids.every((id) => allOf(scheme).some((item) => item.id === id)))
       return undefined;
     const { problem, ...changed } = parameter.set(subjectOf(scheme, ids), value);
-    if (problem) return say(problem);
+    if (problem) return say(problem, selectUnits(getState()));
     dispatch(itemsChanged({ ...changed, run: isNudge ? parameter.id : null }));
   };
 

@@ -1,10 +1,11 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSelector, createSlice } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
 /** Each setting that is one of a few values, with their labels. The first is the default. */
 export const SETTING_CHOICES = {
   textScale: { auto: "Auto", large: "Large" },
   angleUnit: { deg: "Degrees", rad: "Radians" },
+  lengthUnit: { mm: "Millimetres", cm: "Centimetres" },
   wavelengthDisplay: { colour: "Colour", labelled: "Colour and nm" },
   catalogSort: { category: "Category", title: "A–Z" },
   librarySort: { recent: "Recent", name: "A–Z" },
@@ -37,3 +38,8 @@ export const settingsSlice = createSlice({
 });
 
 export const { settingsChanged } = settingsSlice.actions;
+
+export const selectUnits = createSelector(
+  [(state) => state.settings.angleUnit, (state) => state.settings.lengthUnit],
+  (angleUnit, lengthUnit) => ({ angleUnit, lengthUnit }),
+);

@@ -3,7 +3,14 @@
 export { cosDeg, RADIANS_PER_DEGREE, sinDeg, turnDeg } from "./angles.js";
 export { sameData, withValueAt } from "./data.js";
 export { groupBy, middleItem, nearest, spreadOf, sumOf } from "./lists.js";
-export { clamp, remainder, roundTo, roundToDecimals, roundToDigits } from "./numbers.js";
+export {
+  clamp,
+  remainder,
+  roundTo,
+  roundToDecimals,
+  roundToDigits,
+  withoutNoise,
+} from "./numbers.js";
 export {
   between,
   cornerDeg,

@@ -9,5 +9,8 @@ export const roundToDecimals = (value, decimals) => Number(value.toFixed(decimal
 /** To so many significant digits. */
 export const roundToDigits = (value, digits) => Number(value.toPrecision(digits)) + 0;
 
+/** Drops the noise that binary arithmetic leaves, as in 0.1 + 0.2. */
+export const withoutNoise = (value) => roundToDigits(value, 14);
+
 /** The nearest multiple of `step`, without the noise that multiplying leaves. */
 export const roundTo = (value, step) => roundToDecimals(Math.round(value / step) * step, 8);

@@ -20,6 +20,7 @@ export function createFrame({
   textScale = 1,
   pixelRatio = 1,
   angleUnit = "deg",
+  lengthUnit = "mm",
 }) {
   return {
     zoom: view.zoom,
@@ -32,6 +33,7 @@ export function createFrame({
     textScale,
     pixelRatio,
     angleUnit,
+    lengthUnit,
   };
 }
 

@@ -1,4 +1,5 @@
 import { roundToDigits } from "../basics/index.js";
+import { formatAmount } from "../text/index.js";
 import { fromScreen, toScreen } from "./frame.js";
 import { polylines } from "./shapes.js";
 
@@ -39,13 +40,13 @@ export function gridShapes(frame) {
   ];
 }
 
-function lengthName(mm) {
-  if (mm >= 1000) return `${mm / 1000} m`;
-  return mm < 0.1 ? `${Math.round(mm * 1000)} µm` : `${mm} mm`;
+function lengthName(mm, units) {
+  if (mm >= 1000) return formatAmount(mm / 1000, "m");
+  return mm < 0.1 ? formatAmount(mm * 1000, "µm") : formatAmount(mm, "mm", units);
 }
 
 /** A round length to measure the board by: its `name`, and its `width` in points. */
-export function scaleBarOf(zoom) {
+export function scaleBarOf(zoom, units) {
   const mm = roundStep(LEAST_SCALE_BAR / zoom);
-  return { name: lengthName(mm), width: mm * zoom };
+  return { name: lengthName(mm, units), width: mm * zoom };
 }

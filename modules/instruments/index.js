@@ -6,15 +6,6 @@ export { footOn, pointOn } from "./axes.js";
 export { findBestFocus } from "./bestFocus.js";
 export { lightBudget } from "./budget.js";
 export { findFoci } from "./foci.js";
-export {
-  formatAngle,
-  formatFixed,
-  formatInUnit,
-  formatLength,
-  formatReading,
-  formatShare,
-  withoutTrailingZeros,
-} from "./format.js";
 export { findImages } from "./images.js";
 export { lensReport } from "./lensReport.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";

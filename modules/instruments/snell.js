@@ -1,14 +1,14 @@
 import { RADIANS_PER_DEGREE, sinDeg } from "../basics/index.js";
-import { formatAngle, formatFixed } from "./format.js";
+import { formatAngle, formatFixed } from "../text/index.js";
 
 const AGREES_WITHIN = 5e-5;
 
 /** Snell's law with the numbers of one face in it: the `sum`, and a `note` on what it says. */
-export function snellsLaw({ n1, n2, incidenceDeg, refractionDeg }, angleUnit) {
-  const term = (n, degrees) => `${formatFixed(n, 4)} sin ${formatAngle(degrees, angleUnit)}`;
+export function snellsLaw({ n1, n2, incidenceDeg, refractionDeg }, units) {
+  const term = (n, degrees) => `${formatFixed(n, 4)} sin ${formatAngle(degrees, units)}`;
   const before = n1 * sinDeg(incidenceDeg);
   if (refractionDeg === null) {
-    const critical = formatAngle(Math.asin(Math.min(1, n2 / n1)) / RADIANS_PER_DEGREE, angleUnit);
+    const critical = formatAngle(Math.asin(Math.min(1, n2 / n1)) / RADIANS_PER_DEGREE, units);
     return {
       sum: `${term(n1, incidenceDeg)} = ${formatFixed(before, 4)} > ${formatFixed(n2, 4)}`,
       note: `No θ₂ solves Snell’s law past the critical angle of ${critical}, so all the light is reflected.`,

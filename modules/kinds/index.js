@@ -13,7 +13,6 @@ export {
   withDefaults,
   worldOutlineOf,
 } from "./element.js";
-export { upperLimit } from "./fields/amounts.js";
 export { checkField, fieldProblem } from "./fields/checks.js";
 export { fallbackOf, fillFields } from "./fields/fallbacks.js";
 export { bentToFocalLength, focalLengthOf } from "./focalLength.js";

@@ -16,6 +16,7 @@ import { fromScreen, gridStepMm, isOnScreen, toScreen } from "../drawing/index.j
 import { beamAxes, centreOf, moveItems, wrapDeg } from "../editing/index.js";
 import { diffracts, worldOutlineOf } from "../engine/index.js";
 import { findProblem, KINDS } from "../scheme/index.js";
+import { isLength } from "../text/index.js";
 
 const CLEARANCE = { mm: 6, points: 12 };
 const SHRINKAGES = [0.5, 0.25, 0.1];
@@ -138,7 +139,7 @@ function shrunk(element, factor) {
     const value = props[name];
     if (type === "vertices")
       return [name, value.map((vertex) => vertex.map((mm) => tidied(mm * factor)))];
-    const isSize = unit === "mm" && value !== null && (!keepsOpenings || name === "lengthMm");
+    const isSize = isLength(unit) && value !== null && (!keepsOpenings || name === "lengthMm");
     return [name, isSize ? tidied(value * factor) : value];
   });
   return { ...element, y: element.y * factor, props: Object.fromEntries(scaled) };

@@ -1,8 +1,8 @@
-import { RADIANS_PER_DEGREE } from "../basics/index.js";
+import { shownUnit } from "../text/index.js";
 import { rounded } from "./run.js";
 
 // In ASCII, which a spreadsheet reads rightly whatever encoding it assumes.
-const CSV_UNITS = { share: "fraction", "/mm": "1/mm", "µm²": "um^2" };
+const CSV_UNITS = { share: "fraction", "°": "deg", "/mm": "1/mm", "/cm": "1/cm", "µm²": "um^2" };
 
 /** A title may hold an element's own name, which must stay one cell and never be a formula. */
 function textCell(text) {
@@ -11,16 +11,12 @@ function textCell(text) {
 }
 
 /** Two columns under one header. */
-export function sweepToCsv({ name, number, reading }, points, angleUnit) {
+export function sweepToCsv({ name, number, reading }, points, units) {
   const columns = [{ name, unit: number.field.unit }, reading].map(({ name: title, unit }) => {
-    const inRadians = unit === "deg" && angleUnit === "rad";
-    const symbol = inRadians ? "rad" : (CSV_UNITS[unit] ?? unit);
-    return {
-      title: symbol ? `${title} (${symbol})` : title,
-      scale: inRadians ? RADIANS_PER_DEGREE : 1,
-    };
+    const { symbol, size } = unit === "share" ? { symbol: unit, size: 1 } : shownUnit(unit, units);
+    return { title: symbol ? `${title} (${CSV_UNITS[symbol] ?? symbol})` : title, size };
   });
-  const cell = (value, i) => (value === null ? "" : rounded(value * columns[i].scale));
+  const cell = (value, i) => (value === null ? "" : rounded(value / columns[i].size));
   const rows = [
     columns.map(({ title }) => textCell(title)),
     ...points.map((point) => point.map(cell)),

@@ -2,7 +2,7 @@ import { clamp, roundToDigits } from "../basics/index.js";
 import { readingsOf } from "../instruments/index.js";
 import { elementName, field, isSource } from "../kinds/index.js";
 import { parametersOf } from "../studio/index.js";
-import { say } from "../text/index.js";
+import { isLength, say } from "../text/index.js";
 import { numbersAmong } from "./numbers.js";
 
 export const SWEEP_STEPS = field.count("steps", 200, { min: 2, max: 2000 });
@@ -22,7 +22,7 @@ function suggestedRange({ span, unit, minMagnitude }, value) {
   if (value === null) return [Math.max(span[0], span[1] / 10), span[1]];
   const isPlace = unit !== "" && span[0] < 0 && !minMagnitude;
   if (isPlace) return [Math.round(value) - PLACE_REACH, Math.round(value) + PLACE_REACH];
-  if (unit !== "mm" || value === 0) return span;
+  if (!isLength(unit) || value === 0) return span;
   return [0.5, 1.5].map((part) => roundToDigits(part * value, 2)).sort((a, b) => a - b);
 }
 

@@ -1,4 +1,21 @@
-// Every word that users read. A topic's messages are one file, en/<topic>.json; see docs/text.md.
+// Every word and number that users read. A topic's messages are one file, en/<topic>.json; see
+// docs/text.md.
 
+export {
+  amount,
+  formatAmount,
+  formatAngle,
+  formatFixed,
+  formatInUnit,
+  formatLength,
+  formatNumber,
+  formatReading,
+  formatShare,
+  lowerLimit,
+  upperLimit,
+  withoutTrailingZeros,
+} from "./numbers/format.js";
+export { readAmount } from "./numbers/read.js";
+export { isLength, shownUnit } from "./numbers/units.js";
 export { phrase, PhrasedError, say, sayInEnglish } from "./phrases.js";
 export { t } from "./translator.js";

@@ -22,4 +22,6 @@ translator.init();
 /** The message `"topic:key"` in the user's language, with its placeholders filled in. */
 export const t = (key, values) => translator.t(key, values);
 
+export const currentLanguage = () => translator.language;
+
 export const inEnglish = translator.getFixedT("en");

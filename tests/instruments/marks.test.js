@@ -16,9 +16,6 @@ import {
 } from "../../modules/drawing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
 import {
-  formatAngle,
-  formatLength,
-  formatShare,
   lensReport,
   moveProbe,
   probeNextRay,
@@ -26,6 +23,7 @@ import {
   readProbe,
 } from "../../modules/instruments/index.js";
 import { takesReadings } from "../../modules/scheme/index.js";
+import { formatAngle, formatLength, formatShare } from "../../modules/text/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import { arbitraryScheme } from "../support/arbitrarySchemes.js";
 import { ideal, lit, objectAt } from "./support/bench.js";
@@ -54,7 +52,7 @@ test("readings keep three digits when they are small, and never show a negative 
     "0.0003%",
     "0.0%",
   ]);
-  assert.equal(formatAngle(90, "rad"), "1.5708 rad");
+  assert.equal(formatAngle(90, { angleUnit: "rad" }), "1.5708 rad");
 });
 
 test("rulers and protractors write what they measure, in the reader's unit", () => {

@@ -36,15 +36,18 @@ test("at a face the probe gives Snell's angles and Fresnel's reflectances", () =
   );
   assertNear(face.Rs, (Math.sin(incidence - refraction) / Math.sin(incidence + refraction)) ** 2);
   assertNear(face.Rp, (Math.tan(incidence - refraction) / Math.tan(incidence + refraction)) ** 2);
-  assert.equal(snellsLaw(face, "deg").sum, "1.0000 sin 45.00° = 1.5000 sin 28.13°");
-  assert.equal(snellsLaw(face, "rad").sum, "1.0000 sin 0.7854 rad = 1.5000 sin 0.4909 rad");
+  assert.equal(snellsLaw(face).sum, "1.0000 sin 45.00° = 1.5000 sin 28.13°");
+  assert.equal(
+    snellsLaw(face, { angleUnit: "rad" }).sum,
+    "1.0000 sin 0.7854 rad = 1.5000 sin 0.4909 rad",
+  );
 });
 
 test("Snell's law is not claimed past the critical angle, nor for a ray that walks off", () => {
   const trapped = readAt(arrivingAt(120), [0, 0]).face;
-  assert.match(snellsLaw(trapped, "deg").note, /critical angle of 41\.81°/);
+  assert.match(snellsLaw(trapped).note, /critical angle of 41\.81°/);
   const walking = readAt(lit([laser(linear(0)), crystal("calcite", { x: 10 })]), [0, 0]).face;
-  assert.match(snellsLaw(walking, "deg").sum, /≠ .* sin 6\.2\d°/);
+  assert.match(snellsLaw(walking).sum, /≠ .* sin 6\.2\d°/);
 });
 
 test("on a ray it gives the whole path, the intensity and the polarization", () => {

@@ -123,8 +123,11 @@ test("a curve holds while only the swept number changes", () => {
 test("CSV has a header with units and plain numbers, and none of a scheme's own text", () => {
   const { plan, points } = run(malus(), over("analyzer", "axis", 0, -90, { steps: 2 }));
   assert.equal(
-    sweepToCsv(plan, points, "deg"),
+    sweepToCsv(plan, points),
     "Filter axis (deg),Detector intensity (fraction)\r\n-90,0\r\n-45,0.5\r\n0,1\r\n",
   );
-  assert.match(sweepToCsv(plan, points, "rad"), /^Filter axis \(rad\),.*\r\n-1\.57079632679,0\r\n/);
+  assert.match(
+    sweepToCsv(plan, points, { angleUnit: "rad" }),
+    /^Filter axis \(rad\),.*\r\n-1\.57079632679,0\r\n/,
+  );
 });

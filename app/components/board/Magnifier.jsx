@@ -14,7 +14,7 @@ import {
   shapesUnderLight,
   toScreen,
 } from "../../../modules/drawing/index.js";
-import { formatAmount } from "../../utils/fields/numbers.js";
+import { formatAmount } from "../../../modules/text/index.js";
 import Text from "../Text.jsx";
 import { DrawnEach } from "./Drawn.jsx";
 import Grid from "./Grid.jsx";

@@ -2,12 +2,13 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { scaleBarOf } from "../../../modules/drawing/index.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import useStyles from "./ScaleBar.styles.js";
 
 export default memo(function ScaleBar({ zoom }) {
   const styles = useStyles();
-  const { name, width } = scaleBarOf(zoom);
+  const { name, width } = scaleBarOf(zoom, useUnits());
   return (
     <View testID="scale-bar" style={styles.row}>
       <View style={[styles.bar, { width }]} />

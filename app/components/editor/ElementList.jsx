@@ -2,11 +2,10 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { varietyOf } from "../../../modules/kinds/index.js";
-import { say } from "../../../modules/text/index.js";
+import { formatNumber, say } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { allOf, itemName } from "../../store/editorCommands.js";
 import { selectScheme, selectSelection } from "../../store/editorSlice.js";
-import { formatNumber } from "../../utils/fields/numbers.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";

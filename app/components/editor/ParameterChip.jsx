@@ -1,7 +1,7 @@
 import { memo } from "react";
 
 import { say } from "../../../modules/text/index.js";
-import { useSetting } from "../../hooks/useSetting.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import { describeValue } from "../../utils/fields/describeValue.js";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
@@ -10,9 +10,9 @@ import useStyles from "./ParameterChip.styles.js";
 /** A parameter's name and value in the phone's picker. */
 export default memo(function ParameterChip({ parameter, value, isActive, onPick }) {
   const styles = useStyles();
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const { field } = parameter;
-  const shown = describeValue(field, value, angleUnit);
+  const shown = describeValue(field, value, units);
   return (
     <Touchable
       aria-label={`${say(field.label)}: ${shown}`}

@@ -2,16 +2,16 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { midpoint, withValueAt } from "../../../modules/basics/index.js";
-import { formatNumber } from "../../utils/fields/numbers.js";
+import { useUnits } from "../../hooks/useUnits.js";
+import { describePoint } from "../../utils/fields/describeValue.js";
 import NumberField from "../fields/NumberField.jsx";
 import ItemStrip from "./ItemStrip.jsx";
 import useStyles from "./ItemStrip.styles.js";
 
-const chipOf = (vertex) => ({ label: vertex.map((mm) => formatNumber(mm, 0)).join(", ") });
-
 /** A polygon's corners, along and across its element's axis. A new one splits the next edge. */
 export default function VerticesControl(list) {
   const styles = useStyles();
+  const units = useUnits();
   const [picked, setPicked] = useState(0);
   const { field, value, disabled, onChange, onProblem } = list;
   const index = Math.min(picked, value.length - 1);
@@ -24,7 +24,7 @@ export default function VerticesControl(list) {
       <ItemStrip
         {...list}
         index={index}
-        chipOf={chipOf}
+        chipOf={(point) => ({ label: describePoint(point, units) })}
         newItem={() => midpoint(vertex, value[(index + 1) % value.length])}
         onIndex={setPicked}
       />

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { withValueAt } from "../../../modules/basics/index.js";
 import { lightColor, PALETTES, VISIBLE_NM, wavelengthRgb } from "../../../modules/drawing/index.js";
+import { formatNumber } from "../../../modules/text/index.js";
 import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
-import { formatNumber } from "../../utils/fields/numbers.js";
 import NumberField from "../fields/NumberField.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import ItemStrip from "./ItemStrip.jsx";

@@ -1,13 +1,11 @@
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { fieldProblem } from "../../../modules/scheme/index.js";
-import { say } from "../../../modules/text/index.js";
+import { formatNumber, say, shownUnit, t } from "../../../modules/text/index.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
 import { useTypedText } from "../../hooks/fields/useTypedText.js";
-import { useSetting } from "../../hooks/useSetting.js";
-import { formatNumber, shownUnitSize, unitSymbol } from "../../utils/fields/numbers.js";
-import { readNumber } from "../../utils/fields/readNumber.js";
+import { useUnits } from "../../hooks/useUnits.js";
+import { readNumber, refusalOf } from "../../utils/fields/readNumber.js";
 import { ticked, tickStep } from "../../utils/fields/ruler.js";
 import Text from "../Text.jsx";
 import TextField from "../TextField.jsx";
@@ -52,7 +50,8 @@ export default function NumberField({
   ...rest
 }) {
   const styles = useStyles();
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
+  const unit = shownUnit(field.unit, units);
   const [refusal, setRefusal] = useRefusal(value);
   const [selection, setSelection] = useState();
   const isFocused = useRef(false);
@@ -67,9 +66,9 @@ export default function NumberField({
   const negate = () => offer({ value: value && -value });
 
   const { typed, setTyped, handOver } = useTypedText((text) =>
-    text === MINUS ? negate() : offer(readNumber(text, field, angleUnit)),
+    text === MINUS ? negate() : offer(readNumber(text, field, units)),
   );
-  const text = typed ?? formatNumber(value && value / shownUnitSize(field.unit, angleUnit));
+  const text = typed ?? formatNumber(value && value / unit.size);
 
   function changeSign() {
     if (typed !== null) setTyped(withOtherSign(typed));
@@ -93,9 +92,8 @@ export default function NumberField({
     if (!KEY_TICKS[key] || disabled || typed !== null) return;
     event.preventDefault();
     const ticks = KEY_TICKS[key] * (shiftKey ? 10 : 1);
-    const next = ticked(field, value, ticks, tickStep(field, value, angleUnit));
-    const problem = fieldProblem(field, next, angleUnit);
-    offer({ value: next, problem: problem && say(problem) }, onNudge);
+    const next = ticked(field, value, ticks, tickStep(field, value, units));
+    offer({ value: next, problem: refusalOf(field, next, units) }, onNudge);
   };
 
   const isCrowded = narrow && field.nullLabel && text.length > DIGITS_BESIDE_TWO_KEYS;
@@ -103,13 +101,13 @@ export default function NumberField({
     <>
       {value !== null && field.unit && !isCrowded ? (
         <Text variant="detail" tone="muted" style={styles.unit}>
-          {unitSymbol(field.unit, angleUnit)}
+          {unit.symbol}
         </Text>
       ) : null}
       {field.min < 0 && (
         <Key
           symbol="±"
-          aria-label={`Change sign of ${label}`}
+          aria-label={t("editor:field.changeSign", { label })}
           disabled={disabled}
           onPress={changeSign}
         />
@@ -118,7 +116,7 @@ export default function NumberField({
         <Key
           symbol="∞"
           role="switch"
-          aria-label={`${label}: ${say(field.nullLabel)}`}
+          aria-label={t("common:labelled", { label, value: say(field.nullLabel) })}
           active={value === null}
           disabled={disabled}
           onPress={toggleInfinite}

@@ -3,14 +3,14 @@ import { useRef, useState } from "react";
 import { Platform, View } from "react-native";
 
 import { fieldProblem } from "../../../modules/scheme/index.js";
-import { say } from "../../../modules/text/index.js";
+import { formatAmount, say, shownUnit, t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useAfterTyping } from "../../context/TypingContext.jsx";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { useOnUnmount } from "../../hooks/useOnUnmount.js";
-import { useSetting } from "../../hooks/useSetting.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import { describeValue } from "../../utils/fields/describeValue.js";
-import { formatAmount, shownUnitSize, unitSymbol } from "../../utils/fields/numbers.js";
+import { refusalOf } from "../../utils/fields/readNumber.js";
 import { fineStep, nudged, ticked, tickStep } from "../../utils/fields/ruler.js";
 import NudgeButton from "./NudgeButton.jsx";
 import useStyles from "./RulerSlider.styles.js";
@@ -58,14 +58,14 @@ export default function RulerSlider({
 }) {
   const styles = useStyles();
   const { haptics } = useServices();
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const [scrubStep, setScrubStep] = useState(null);
   const [scrubCount, setScrubCount] = useState(0);
   const scrub = useRef(null);
   const ruler = useRef(null);
   useNoFling(ruler);
-  const step = scrubStep ?? tickStep(field, value, angleUnit);
-  const unitSize = shownUnitSize(field.unit, angleUnit);
+  const step = scrubStep ?? tickStep(field, value, units);
+  const { symbol, size: unitSize } = shownUnit(field.unit, units);
 
   const offer = (next) => {
     if (fieldProblem(field, next) || typeof onChange(next) === "string") return false;
@@ -102,10 +102,9 @@ export default function RulerSlider({
 
   const moveBy = useAfterTyping((ticks) => !disabled && offer(ticked(field, value, ticks, step)));
   const nudge = (sign) => {
-    const amount = sign * fineStep(field, value, angleUnit);
+    const amount = sign * fineStep(field, value, units);
     const next = nudged(field, value, amount);
-    const problem = fieldProblem(field, value + amount, angleUnit);
-    if (next === value) onProblem?.(problem && say(problem));
+    if (next === value) onProblem?.(refusalOf(field, value + amount, units));
     else offer(next);
   };
 
@@ -118,7 +117,7 @@ export default function RulerSlider({
   return (
     <View style={[styles.row, style]}>
       <NudgeButton
-        label={`Decrease ${label}`}
+        label={t("editor:field.decrease", { label })}
         icon="remove"
         disabled={disabled}
         onNudge={() => nudge(-1)}
@@ -128,13 +127,11 @@ export default function RulerSlider({
         accessible
         accessibilityRole="adjustable"
         accessibilityActions={ACTIONS}
-        aria-label={`${label} ruler`}
+        aria-label={t("editor:field.ruler", { label })}
         aria-disabled={disabled}
         aria-valuenow={Math.round(value ?? 0)}
         aria-valuetext={
-          value === null
-            ? describeValue(field, value)
-            : formatAmount(value, field.unit, { angleUnit })
+          value === null ? describeValue(field, value) : formatAmount(value, field.unit, units)
         }
         tabIndex={disabled ? -1 : 0}
         onAccessibilityAction={({ nativeEvent }) => moveBy(ACTION_TICKS[nativeEvent.actionName])}
@@ -147,7 +144,7 @@ export default function RulerSlider({
             step={step / unitSize}
             min={field.min / unitSize}
             max={field.max / unitSize}
-            suffix={unitSymbol(field.unit, angleUnit) === "°" ? "°" : ""}
+            suffix={symbol === "°" ? "°" : ""}
           />
           <Slider
             key={scrubCount}
@@ -169,7 +166,7 @@ export default function RulerSlider({
         </View>
       </View>
       <NudgeButton
-        label={`Increase ${label}`}
+        label={t("editor:field.increase", { label })}
         icon="add"
         disabled={disabled}
         onNudge={() => nudge(1)}

@@ -2,8 +2,9 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path, Text } from "react-native-svg";
 
+import { withoutNoise } from "../../../modules/basics/index.js";
+import { formatNumber } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { formatNumber, tidy } from "../../utils/fields/numbers.js";
 
 export const TICK_PITCH = 5;
 const TICK_HEIGHTS = { minor: 7, middle: 11, major: 15, needle: 23 };
@@ -18,8 +19,12 @@ export default function RulerTicks({ value, step, min, max, suffix }) {
 
   const place = (value ?? 0) / step;
   const reach = width / 2 / TICK_PITCH;
-  const first = Math.ceil(Math.max(place - reach, value === null ? -reach : tidy(min / step)));
-  const last = Math.floor(Math.min(place + reach, value === null ? reach : tidy(max / step)));
+  const first = Math.ceil(
+    Math.max(place - reach, value === null ? -reach : withoutNoise(min / step)),
+  );
+  const last = Math.floor(
+    Math.min(place + reach, value === null ? reach : withoutNoise(max / step)),
+  );
   const ticks = Array.from({ length: last - first + 1 }, (_, i) => first + i);
   const majors = ticks.filter((tick) => tick % 10 === 0);
 
@@ -28,7 +33,7 @@ export default function RulerTicks({ value, step, min, max, suffix }) {
   const labels = majors
     .map((tick) => ({
       tick,
-      text: value === null ? "∞" : formatNumber(tidy(tick * step)) + suffix,
+      text: value === null ? "∞" : formatNumber(tick * step) + suffix,
     }))
     .filter(({ tick, text }) => {
       const textWidth = text.length * fontSize * DIGIT_WIDTH;

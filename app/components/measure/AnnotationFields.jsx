@@ -6,7 +6,7 @@ import { annotationReading } from "../../../modules/instruments/index.js";
 import { ANNOTATION_TEXT, ELEMENT_FIELDS } from "../../../modules/scheme/index.js";
 import { say } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { useSetting } from "../../hooks/useSetting.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import { itemsChanged } from "../../store/editorSlice.js";
 import NumberField from "../fields/NumberField.jsx";
 import TextField from "../TextField.jsx";
@@ -19,7 +19,7 @@ export default function AnnotationFields({ annotation, children }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const { hasMouse } = useServices().device;
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const { measures, pointNames } = ANNOTATION_KINDS[annotation.kind];
   const change = (path, value, run) =>
     dispatch(itemsChanged({ annotations: [withValueAt(annotation, path, value)], run }));
@@ -37,7 +37,7 @@ export default function AnnotationFields({ annotation, children }) {
       onChangeText={(text) => change(["text"], text, `${annotation.id} text`)}
     />
   );
-  const reading = { [measures]: annotationReading(annotation, angleUnit) };
+  const reading = { [measures]: annotationReading(annotation, units) };
   return (
     <>
       <View style={styles.row}>

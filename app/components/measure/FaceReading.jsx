@@ -1,14 +1,14 @@
 import { View } from "react-native";
 
+import { snellsLaw } from "../../../modules/instruments/index.js";
+import { elementName } from "../../../modules/scheme/index.js";
 import {
+  formatAmount,
   formatAngle,
   formatFixed,
   formatShare,
-  snellsLaw,
-} from "../../../modules/instruments/index.js";
-import { elementName } from "../../../modules/scheme/index.js";
-import { useSetting } from "../../hooks/useSetting.js";
-import { formatAmount } from "../../utils/fields/numbers.js";
+} from "../../../modules/text/index.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import useStyles from "./FaceReading.styles.js";
 import Metrics from "./Metrics.jsx";
@@ -23,8 +23,8 @@ const unbroken = (sum) => sum.replace(/ (?![=≠>])/g, "\u00a0");
 export default function FaceReading({ reading, elements }) {
   const { face, wavelengthNm, endIntensity, stokes } = reading;
   const styles = useStyles();
-  const [angleUnit] = useSetting("angleUnit");
-  const incidence = formatAngle(face.incidenceDeg, angleUnit);
+  const units = useUnits();
+  const incidence = formatAngle(face.incidenceDeg, units);
   const coating = face.isInterface && face.element.props.coated ? ", which is coated" : "";
   const title = (
     <Text variant="control" tone="muted">
@@ -44,9 +44,8 @@ export default function FaceReading({ reading, elements }) {
     );
   }
 
-  const { sum, note } = snellsLaw(face, angleUnit);
-  const refraction =
-    face.refractionDeg === null ? "None" : formatAngle(face.refractionDeg, angleUnit);
+  const { sum, note } = snellsLaw(face, units);
+  const refraction = face.refractionDeg === null ? "None" : formatAngle(face.refractionDeg, units);
   return (
     <>
       {title}

@@ -1,8 +1,8 @@
 import { aberrationPlot } from "../../../modules/drawing/index.js";
-import { formatLength, formatReading } from "../../../modules/instruments/index.js";
 import { elementName, KINDS } from "../../../modules/scheme/index.js";
+import { formatAmount, formatLength, formatReading } from "../../../modules/text/index.js";
 import { useTarget } from "../../hooks/measure/useTarget.js";
-import { formatAmount } from "../../utils/fields/numbers.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import NumberField from "../fields/NumberField.jsx";
 import Text from "../Text.jsx";
 import BestFocusButton from "./BestFocusButton.jsx";
@@ -15,13 +15,14 @@ const WAVELENGTH = KINDS.source.fields.wavelengthsNm.item;
 const MOST_NAMED = 2;
 
 function FocalFigures({ report }) {
+  const units = useUnits();
   return (
     <>
       <Metrics
         announced
         readings={{
-          "Focal length": formatLength(report.eflMm),
-          "Back focus": formatLength(report.bflMm),
+          "Focal length": formatLength(report.eflMm, units),
+          "Back focus": formatLength(report.bflMm, units),
           "f-number": `f/${formatReading(report.fNumber, 1)}`,
         }}
       />
@@ -29,12 +30,12 @@ function FocalFigures({ report }) {
       <Metrics
         halves
         readings={{
-          "Spherical shift": formatLength(report.sphericalMm),
-          "Colour shift": formatLength(report.colourMm),
-          "Principal plane H": formatLength(report.frontPrincipalMm),
-          "Principal plane H′": formatLength(report.backPrincipalMm),
-          Aperture: formatLength(report.pupilMm),
-          "Front focus": formatLength(report.fflMm),
+          "Spherical shift": formatLength(report.sphericalMm, units),
+          "Colour shift": formatLength(report.colourMm, units),
+          "Principal plane H": formatLength(report.frontPrincipalMm, units),
+          "Principal plane H′": formatLength(report.backPrincipalMm, units),
+          Aperture: formatLength(report.pupilMm, units),
+          "Front focus": formatLength(report.fflMm, units),
         }}
       />
     </>

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
-import { formatShare, lightBudget } from "../../../modules/instruments/index.js";
+import { lightBudget } from "../../../modules/instruments/index.js";
+import { formatShare } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import Text from "../Text.jsx";
 import Guidance from "./Guidance.jsx";

@@ -1,23 +1,20 @@
 import { View } from "react-native";
 
 import { polarizationPlot } from "../../../modules/drawing/index.js";
-import {
-  describePolarization,
-  formatAngle,
-  formatShare,
-} from "../../../modules/instruments/index.js";
-import { useSetting } from "../../hooks/useSetting.js";
+import { describePolarization } from "../../../modules/instruments/index.js";
+import { formatAngle, formatShare } from "../../../modules/text/index.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import Figure from "./Figure.jsx";
 import useStyles from "./tools.styles.js";
 
 export default function Polarization({ stokes }) {
   const styles = useStyles();
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const { name, degree, angleDeg, ellipticityDeg, hasAxis, turns } = describePolarization(stokes);
   const ellipse = [
-    hasAxis && `Axis ${formatAngle(angleDeg, angleUnit)}`,
-    turns && `Ellipticity ${formatAngle(ellipticityDeg, angleUnit)}`,
+    hasAxis && `Axis ${formatAngle(angleDeg, units)}`,
+    turns && `Ellipticity ${formatAngle(ellipticityDeg, units)}`,
   ].filter(Boolean);
   return (
     <View style={styles.row}>

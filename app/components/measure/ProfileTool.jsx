@@ -3,9 +3,11 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { profilePlot, spectrumPlot } from "../../../modules/drawing/index.js";
-import { formatLength, formatShare, profileOf } from "../../../modules/instruments/index.js";
+import { profileOf } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
+import { formatLength, formatShare } from "../../../modules/text/index.js";
 import { useTarget } from "../../hooks/measure/useTarget.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import { selected } from "../../store/editorSlice.js";
 import Chip from "../Chip.jsx";
 import Segmented from "../Segmented.jsx";
@@ -21,6 +23,7 @@ import useStyles from "./tools.styles.js";
 const EXTENTS = { lit: "Close-up", whole: "Whole length" };
 
 function Profile({ rays, targetId, settled }) {
+  const units = useUnits();
   const [extent, setExtent] = useState("lit");
   const shownRays = useDeferredValue(rays);
   const profile = useMemo(() => {
@@ -42,12 +45,12 @@ function Profile({ rays, targetId, settled }) {
         rough={!settled}
         readings={{
           Intensity: formatShare(profile.share),
-          Centroid: formatLength(profile.centroidMm),
-          "RMS spot": formatLength(profile.spotMm),
+          Centroid: formatLength(profile.centroidMm, units),
+          "RMS spot": formatLength(profile.spotMm, units),
         }}
       />
       <Figure
-        label={`Profile, lit from ${profile.spanMm.map(formatLength).join(" to ")}`}
+        label={`Profile, lit from ${profile.spanMm.map((mm) => formatLength(mm, units)).join(" to ")}`}
         draw={profilePlot}
         data={profile}
       />

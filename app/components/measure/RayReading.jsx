@@ -1,13 +1,12 @@
-import { formatAngle, formatShare } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
-import { useSetting } from "../../hooks/useSetting.js";
-import { formatAmount } from "../../utils/fields/numbers.js";
+import { formatAmount, formatAngle, formatShare } from "../../../modules/text/index.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import Metrics from "./Metrics.jsx";
 import Polarization from "./Polarization.jsx";
 
 export default function RayReading({ reading, elements }) {
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const { source, medium, wavelengthNm, intensity, deviationDeg, stokes } = reading;
   const place = medium ? elementName(medium, elements) : "air";
   return (
@@ -21,7 +20,7 @@ export default function RayReading({ reading, elements }) {
         readings={{
           Wavelength: formatAmount(wavelengthNm, "nm"),
           Intensity: formatShare(intensity),
-          Deviation: formatAngle(deviationDeg, angleUnit),
+          Deviation: formatAngle(deviationDeg, units),
         }}
       />
       <Polarization stokes={stokes} />

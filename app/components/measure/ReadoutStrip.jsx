@@ -1,8 +1,9 @@
 import { memo } from "react";
 import { ScrollView } from "react-native";
 
-import { formatShare, isDetector, readoutOf } from "../../../modules/instruments/index.js";
+import { isDetector, readoutOf } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
+import { formatShare } from "../../../modules/text/index.js";
 import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
 import { useSampled } from "../../hooks/useSampled.js";
 import Metric from "./Metric.jsx";

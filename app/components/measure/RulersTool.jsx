@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { annotationReading } from "../../../modules/instruments/index.js";
 import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
-import { useSetting } from "../../hooks/useSetting.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import { itemsRemoved, selected, selectSelection } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
@@ -41,7 +41,7 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
   const styles = useStyles();
   const dispatch = useDispatch();
   const selection = useSelector(selectSelection);
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const hidesInspector = ["deck", "side"].includes(useEditorLayout().layout);
   if (draft.kind) return <Placing draft={draft} boardRef={boardRef} />;
 
@@ -87,7 +87,7 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
             tone={annotation === chosen ? "accent" : undefined}
             trailing={
               <Text numeric variant="heading">
-                {annotationReading(annotation, angleUnit)}
+                {annotationReading(annotation, units)}
               </Text>
             }
             onPress={() => dispatch(selected([annotation.id]))}

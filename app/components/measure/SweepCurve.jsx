@@ -3,11 +3,11 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { sweepPlot } from "../../../modules/drawing/index.js";
 import { nearestPoint } from "../../../modules/sweep/index.js";
+import { shownUnit } from "../../../modules/text/index.js";
 import { useFigureFrame } from "../../hooks/measure/useFigureFrame.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
-import { useSetting } from "../../hooks/useSetting.js";
-import { shownUnitSize, unitSymbol } from "../../utils/fields/numbers.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import Shapes from "../board/Shapes.jsx";
 import { FigureWindow } from "./Figure.jsx";
 
@@ -15,26 +15,24 @@ import { FigureWindow } from "./Figure.jsx";
 const SCRUB_SLOP = [-5, 5];
 
 /** Degrees and percentages are written on the ticks; any other unit goes in the title. */
-function axisUnit(name, unit, angleUnit) {
-  if (unit === "share") return { name, size: 0.01, suffix: "%" };
-  const symbol = unitSymbol(unit, angleUnit);
-  const size = shownUnitSize(unit, angleUnit);
-  if (symbol === "°") return { name, size, suffix: symbol };
+function axisUnit(name, unit, units) {
+  const { symbol, size } = shownUnit(unit, units);
+  if (symbol === "°" || symbol === "%") return { name, size, suffix: symbol };
   return { name: symbol ? `${name} (${symbol})` : name, size };
 }
 
 export default function SweepCurve({ plan, points, cursor, onScrub }) {
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const { frame, onLayout } = useFigureFrame();
   const surface = useRef(null);
   const [isScrubbing, setScrubbing] = useState(false);
   useNoFling(surface, isScrubbing);
 
   const plot = useMemo(() => {
-    const valueUnit = axisUnit(plan.name, plan.number.field.unit, angleUnit);
-    const readingUnit = axisUnit(plan.reading.name, plan.reading.unit, angleUnit);
+    const valueUnit = axisUnit(plan.name, plan.number.field.unit, units);
+    const readingUnit = axisUnit(plan.reading.name, plan.reading.unit, units);
     return frame && sweepPlot({ points, title: readingUnit.name, valueUnit, readingUnit }, frame);
-  }, [plan, points, angleUnit, frame]);
+  }, [plan, points, units, frame]);
 
   const getScrub = useLatest(({ x }) => onScrub?.(nearestPoint(points, plot.valueAt(x))[0]));
   const gesture = useMemo(() => {

@@ -1,13 +1,12 @@
 import { useMemo } from "react";
 import { useDispatch } from "react-redux";
 
-import { formatInUnit } from "../../../modules/instruments/index.js";
 import { extremesOf, sweepNow, sweepToCsv } from "../../../modules/sweep/index.js";
+import { formatAmount, formatInUnit } from "../../../modules/text/index.js";
 import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
-import { useSetting } from "../../hooks/useSetting.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import { itemsChanged } from "../../store/editorSlice.js";
-import { formatAmount } from "../../utils/fields/numbers.js";
 import Button from "../Button.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import IconButton from "../IconButton.jsx";
@@ -25,7 +24,7 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
   const dispatch = useDispatch();
   const shareFile = useShareFile();
   const scrubGesture = useScrubGesture();
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const { plan, points } = result;
   const { field } = plan.number;
   const extremes = useMemo(() => extremesOf(points), [points]);
@@ -49,7 +48,7 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
     shareFile({
       name: `${scheme.name} sweep.csv`,
       mimeType: "text/csv",
-      text: sweepToCsv(plan, points, angleUnit),
+      text: sweepToCsv(plan, points, units),
     });
 
   const actions = (
@@ -76,8 +75,8 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
           halves
           rough={!settled}
           readings={{
-            [plan.name]: formatAmount(now.value, field.unit, { angleUnit }),
-            [plan.reading.name]: formatInUnit(now.reading, plan.reading.unit, angleUnit),
+            [plan.name]: formatAmount(now.value, field.unit, units),
+            [plan.reading.name]: formatInUnit(now.reading, plan.reading.unit, units),
           }}
         />
       )}

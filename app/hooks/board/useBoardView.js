@@ -5,7 +5,7 @@ import { useSharedValue } from "react-native-reanimated";
 import { createFrame } from "../../../modules/drawing/index.js";
 import { createCamera } from "../../../modules/editing/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { useSetting } from "../useSetting.js";
+import { useUnits } from "../useUnits.js";
 
 /**
  * The board's camera, with its view in two forms. `liveView` changes at once, and slides and scales
@@ -14,7 +14,7 @@ import { useSetting } from "../useSetting.js";
  */
 export function useBoardView(getProps, schemeId) {
   const { textScale } = useTheme();
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const liveView = useSharedValue(null);
   const [shot, setShot] = useState(null);
 
@@ -26,12 +26,12 @@ export function useBoardView(getProps, schemeId) {
     }),
   );
 
-  useLayoutEffect(() => camera.setReader({ textScale, angleUnit }), [camera, textScale, angleUnit]);
+  useLayoutEffect(() => camera.setReader({ textScale, ...units }), [camera, textScale, units]);
   useLayoutEffect(() => camera.fit(), [camera, schemeId]);
 
   const frame = useMemo(
-    () => shot && createFrame({ ...shot, textScale, angleUnit, pixelRatio: PixelRatio.get() }),
-    [shot, textScale, angleUnit],
+    () => shot && createFrame({ ...shot, textScale, ...units, pixelRatio: PixelRatio.get() }),
+    [shot, textScale, units],
   );
   return { camera, frame, liveView };
 }

@@ -1,13 +1,14 @@
 import { useMemo } from "react";
 
 import { useSetting } from "../useSetting.js";
+import { useUnits } from "../useUnits.js";
 
 /** The settings that decide what is written on a picture. */
 export function useNotation() {
-  const [angleUnit] = useSetting("angleUnit");
+  const units = useUnits();
   const [wavelengthDisplay] = useSetting("wavelengthDisplay");
   return useMemo(
-    () => ({ angleUnit, wavelengthLabels: wavelengthDisplay === "labelled" }),
-    [angleUnit, wavelengthDisplay],
+    () => ({ ...units, wavelengthLabels: wavelengthDisplay === "labelled" }),
+    [units, wavelengthDisplay],
   );
 }

@@ -6,7 +6,8 @@ import {
   midpoint,
   RADIANS_PER_DEGREE,
 } from "../../basics/index.js";
-import { annotationReading, withoutTrailingZeros } from "../../instruments/index.js";
+import { annotationReading } from "../../instruments/index.js";
+import { withoutTrailingZeros } from "../../text/index.js";
 import { toScreen } from "../frame.js";
 import { roundStep } from "../grid.js";
 import { arc, circle, polyline, polylines, text } from "../shapes.js";
@@ -19,8 +20,8 @@ const ARC_RADIUS = [16, 72];
 const LINE_LENGTH = 34;
 const LINE_HEIGHT = 16;
 
-export function annotationCaption(annotation, angleUnit) {
-  const reading = withoutTrailingZeros(annotationReading(annotation, angleUnit));
+export function annotationCaption(annotation, units) {
+  const reading = withoutTrailingZeros(annotationReading(annotation, units));
   return annotation.text.trim() ? `${annotation.text.trim()} = ${reading}` : reading;
 }
 
@@ -57,7 +58,7 @@ function rulerShapes(ruler, frame) {
     text(
       frame,
       pen.at(middle, 0, -CAPTION_GAP * frame.textScale),
-      annotationCaption(ruler, frame.angleUnit),
+      annotationCaption(ruler, frame),
       {
         fill: stroke,
         anchor: anchorToward(2 * pen.at([0, 0], 0, -1)[0]),
@@ -106,7 +107,7 @@ function protractorShapes(protractor, frame) {
       fromDeg: headingDeg(points[1], points[0]),
       turnDeg: cornerDeg(points),
       radius: clamp(0.75 * shorterArm, ...ARC_RADIUS.map((size) => size * frame.symbolScale)),
-      name: annotationCaption(protractor, frame.angleUnit),
+      name: annotationCaption(protractor, frame),
       color,
     }),
   ];

@@ -1,4 +1,5 @@
-import { findImages, formatReading, withoutTrailingZeros } from "../../instruments/index.js";
+import { findImages } from "../../instruments/index.js";
+import { formatReading, withoutTrailingZeros } from "../../text/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { boxesOverlap, circle, polygon, polyline, polylines, text, textBox } from "../shapes.js";
 import { facing, hasRoomForCaptions, keptInside, visibleParts } from "./pen.js";

@@ -1,5 +1,5 @@
 import { headingDeg, turnDeg } from "../../basics/index.js";
-import { formatAngle } from "../../instruments/index.js";
+import { formatAngle } from "../../text/index.js";
 import { lightColor, wavelengthRgb } from "../colour.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, polyline, polylines } from "../shapes.js";
@@ -20,7 +20,7 @@ function faceShapes({ face, from, to }, frame) {
       fromDeg,
       turnDeg: side * degrees,
       radius: WEDGE_RADIUS,
-      name: formatAngle(degrees, frame.angleUnit),
+      name: formatAngle(degrees, frame),
       color: measure,
     }).map((shape) => (shape.text && isOnScreen(frame, vertex) ? keptInside(frame, shape) : shape));
   const normal = [-NORMAL_REACH, NORMAL_REACH].map((reach) => [

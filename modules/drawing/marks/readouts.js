@@ -1,6 +1,7 @@
 import { memoized } from "../../basics/index.js";
 import { worldOutlineOf } from "../../engine/index.js";
-import { formatShare, isDetector, readoutOf } from "../../instruments/index.js";
+import { isDetector, readoutOf } from "../../instruments/index.js";
+import { formatShare } from "../../text/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";
 import { annotationShapes } from "./annotations.js";

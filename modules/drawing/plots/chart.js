@@ -1,4 +1,4 @@
-import { formatFixed } from "../../instruments/index.js";
+import { formatFixed } from "../../text/index.js";
 import { roundStep } from "../grid.js";
 import { polyline, polylines, text } from "../shapes.js";
 

@@ -1,9 +1,8 @@
 // Each of Valibot's messages here is the id of a problem in the catalogue.
 import * as v from "valibot";
 
-import { memoized, RADIANS_PER_DEGREE } from "../../basics/index.js";
-import { phrase } from "../../text/index.js";
-import { lowerLimit, upperLimit } from "./amounts.js";
+import { memoized } from "../../basics/index.js";
+import { lowerLimit, phrase, upperLimit } from "../../text/index.js";
 
 const numberSchema = ({ min, max, minMagnitude = 0, integer }) =>
   v.pipe(
@@ -74,25 +73,16 @@ const DETAILS_BY_PROBLEM = {
   notChoice: ({ choices }) => ({ choices: Object.keys(choices).join(", ") }),
 };
 
-const inRadians = (field) => ({
-  ...field,
-  unit: "rad",
-  min: field.min * RADIANS_PER_DEGREE,
-  max: field.max * RADIANS_PER_DEGREE,
-});
-
 /** `{value}` as it is stored, or `{problem, path, input}`, where `path` leads to the wrong part. */
-export function checkField(field, value, angleUnit) {
+export function checkField(field, value) {
   const { success, output, issues } = v.safeParse(schemaOf(field), value, { abortEarly: true });
   if (success) return { value: output };
   const [{ message: id, input, path: steps = [] }] = issues;
   const path = steps.map(({ key }) => key);
   const part = (path.length > 0 && (field.item ?? field.parts[path[0]])) || field;
-  const shown = part.unit === "deg" && angleUnit === "rad" ? inRadians(part) : part;
-  const details = { label: part.label, ...DETAILS_BY_PROBLEM[id]?.(shown) };
+  const details = { label: part.label, ...DETAILS_BY_PROBLEM[id]?.(part) };
   return { problem: phrase(`kinds:problems.${id}`, details), path, input };
 }
 
 /** Why a value does not suit a field, as a phrase, or null when it does. */
-export const fieldProblem = (field, value, angleUnit) =>
-  checkField(field, value, angleUnit).problem ?? null;
+export const fieldProblem = (field, value) => checkField(field, value).problem ?? null;

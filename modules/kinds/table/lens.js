@@ -1,6 +1,5 @@
-import { phrase } from "../../text/index.js";
+import { amount, phrase, upperLimit } from "../../text/index.js";
 import { broken, defineKind, variety } from "../defineKind.js";
-import { amount, upperLimit } from "../fields/amounts.js";
 import * as field from "../fields/types.js";
 import { focalLengthOf } from "../focalLength.js";
 import { arc, curvatureOf, line, sag } from "../geometry/curves.js";

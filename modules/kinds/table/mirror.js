@@ -1,5 +1,5 @@
+import { upperLimit } from "../../text/index.js";
 import { broken, defineKind, variety } from "../defineKind.js";
-import { upperLimit } from "../fields/amounts.js";
 import * as field from "../fields/types.js";
 import { arc, curvatureOf } from "../geometry/curves.js";
 import { sheet } from "../geometry/shapes.js";

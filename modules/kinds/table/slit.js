@@ -1,18 +1,18 @@
+import { amount, lowerLimit, upperLimit } from "../../text/index.js";
 import { broken, defineKind, variety } from "../defineKind.js";
-import { amount, lowerLimit, upperLimit } from "../fields/amounts.js";
 import * as field from "../fields/types.js";
 import { sheet } from "../geometry/shapes.js";
 import { diffracts, FEWEST_GRATING_OPENINGS, slitCurves } from "../geometry/slits.js";
 import { ELEMENT_LIMITS } from "../limits.js";
 import { ROLE } from "../roles.js";
 
-const FINE = { min: 0.00001, span: [0.01, 60], step: 0.01 };
+const FINE = { unit: "fineMm", min: 0.00001, span: [0.01, 60], step: 0.01 };
 
 function rule({ widthMm, count, pitchMm }) {
   if (count < 2 || widthMm <= pitchMm) return null;
   return broken("pitchMm", "slitsOverlap", {
-    width: lowerLimit(widthMm, "mm"),
-    separation: upperLimit(pitchMm, "mm"),
+    width: lowerLimit(widthMm, "fineMm"),
+    separation: upperLimit(pitchMm, "fineMm"),
   });
 }
 
@@ -43,6 +43,7 @@ export const slit = defineKind("slit", {
     count: field.count("slitCount", 1, { min: 0, max: 1_000_000, span: [0, 40] }),
     pitchMm: field.length("slitSeparation", (props) => 2 * props.widthMm, {
       ...FINE,
+      inverseUnit: "lines/mm",
       optional: true,
       max: 2 * ELEMENT_LIMITS.distanceMm,
       usedWhen: (props) => props.count > 1,

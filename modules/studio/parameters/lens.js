@@ -5,10 +5,9 @@ import {
   focalLengthOf,
   KINDS,
   lensWidthMm,
-  upperLimit,
   widestLensMm,
 } from "../../kinds/index.js";
-import { phrase } from "../../text/index.js";
+import { phrase, upperLimit } from "../../text/index.js";
 import { derived } from "./builders.js";
 
 const { idealFocalMm, r1Mm: RADIUS, widthMm: WIDTH } = KINDS.lens.fields;
@@ -42,6 +41,7 @@ export const focalLength = derived(
   field.radius("focalLength", 100, {
     minMagnitude: idealFocalMm.minMagnitude,
     nullLabel: undefined,
+    inverseUnit: "D",
   }),
   focalLengthOf,
   (focalMm, props) =>

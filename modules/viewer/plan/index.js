@@ -17,12 +17,12 @@ function budgetFor(elements) {
 }
 
 /** What there is to show of a scheme. The board is the plane z = 0, and z points up. */
-export function planScene(scheme, { angleUnit = "deg", wavelengthLabels } = {}) {
+export function planScene(scheme, { wavelengthLabels, ...units } = {}) {
   const elements = scheme.elements.filter((element) => element.enabled);
   const trace = traceRays(elements, { budget: budgetFor(elements) });
   const rays = visibleRays(trace, scheme.overlays.brightness);
   const beams = beamsOf(rays);
-  const { lines, captions } = marksOf(scheme, trace, angleUnit);
+  const { lines, captions } = marksOf(scheme, trace, units);
   const marked = [...lines.flatMap(({ points }) => points), ...captions.map(({ point }) => point)];
   const box = extentOf(elements, marked, beams);
   const cones = findCones(elements, rays);

@@ -41,14 +41,14 @@ function imageMarks({ images: showsExtensions, objectArrows }, trace) {
  * What is written over the picture: `captions` at points, and `lines` through points.
  * A caption that `isPinned` stands above its point on a stalk; any other is centred on it.
  */
-export function marksOf({ annotations, overlays }, trace, angleUnit) {
+export function marksOf({ annotations, overlays }, trace, units) {
   const { lines, captions } = imageMarks(overlays, trace);
   for (const annotation of annotations) {
     const { kind, points, text } = annotation;
     if (kind !== "label") {
       const point = onBoard(kind === "ruler" ? midpoint(...points) : points[1]);
       lines.push(lineOf(points, kind));
-      captions.push({ point, text: annotationCaption(annotation, angleUnit), isPinned: true });
+      captions.push({ point, text: annotationCaption(annotation, units), isPinned: true });
     } else if (text.trim()) captions.push({ point: onBoard(points[0]), text, isPinned: false });
   }
   return { lines, captions };

@@ -65,7 +65,10 @@ export async function setField(page, label, text) {
   const field = await numberField(page, label);
   await field.fill(String(text));
   await field.press("Enter");
-  await expect(field).not.toBeFocused();
+  // A number that is taken leaves its field, and one that is refused stays.
+  await expect(
+    field.and(page.locator(":not(:focus)")).or(inspector(page).getByRole("alert")).first(),
+  ).toBeVisible();
 }
 
 export async function readField(page, label) {

@@ -13,7 +13,7 @@ const LONE_NUMBER = /.{0,25}(?<![A-Z\d])\d+(?![A-Z\d]).{0,25}/g;
 
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
 
-const readingOf = (mark) => parseFloat(annotationReading(mark, "deg"));
+const readingOf = (mark) => parseFloat(annotationReading(mark));
 
 function assertRoundsTo(measured, written, where) {
   const decimals = written.split(".")[1]?.length ?? 0;
