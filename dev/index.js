@@ -5,10 +5,13 @@ import { registerRootComponent } from "expo";
 import App from "../app/App.jsx";
 import { puzzles } from "../app/content/index.js";
 import { createServices } from "../app/services/index.js";
-import { createFailingStorage } from "./failingStorage.js";
+import { createFailingStorage, withRoomFor } from "./failingStorage.js";
 import { createMemoryStorage } from "./memoryStorage.js";
 import { withoutGpu } from "./noGpu.jsx";
 import { solvedProgress } from "./solvedProgress.js";
+
+// A few examples fill it.
+const SMALL_STORAGE_CHARACTERS = 10_000;
 
 const failingWhen =
   (fails) =>
@@ -16,8 +19,12 @@ const failingWhen =
 
 /** Each takes the services so far, and gives those that it replaces. */
 const STAND_INS = {
-  "failing-reads": failingWhen((operation) => operation.startsWith("get")),
-  "failing-writes": failingWhen((operation) => !operation.startsWith("get")),
+  "failing-reads": failingWhen((operation) => operation === "read"),
+  "failing-writes": failingWhen((operation) => operation === "write"),
+  "small-storage": ({ storage }) => ({ storage: withRoomFor(storage, SMALL_STORAGE_CHARACTERS) }),
+  "erasable-storage": ({ storage }) => ({
+    storage: { ...storage, isPersistent: async () => false },
+  }),
   "solved-puzzles": () => ({
     storage: createMemoryStorage(new Map(Object.entries(solvedProgress(puzzles)))),
   }),

@@ -18,12 +18,12 @@ const KINDS = {
   news: { role: "note", icon: "sparkles-outline", tone: "accent", dismiss: "common:notNow" },
 };
 
-export default function Banner({ kind, text, action, onDismiss, style }) {
+export default function Banner({ kind, icon, text, action, onDismiss, style }) {
   const styles = useStyles();
-  const { role, icon, tone, dismiss } = KINDS[kind];
+  const { role, tone, dismiss } = KINDS[kind];
   return (
     <View role={role} style={[styles.banner, styles[kind], style]}>
-      <Icon name={icon} tone={tone} small />
+      <Icon name={icon ?? KINDS[kind].icon} tone={tone} small />
       <Text variant="detail" style={styles.bannerText}>
         {text}
       </Text>

@@ -1,7 +1,8 @@
 import { useCallback } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import { settingsChanged } from "../store/settingsSlice.js";
+import { t } from "../../modules/text/index.js";
+import { SETTING_CHOICES, settingsChanged } from "../store/settingsSlice.js";
 
 /** One stored setting, as `[value, setValue]`. */
 export function useSetting(name) {
@@ -13,3 +14,7 @@ export function useSetting(name) {
   );
   return [value, setValue];
 }
+
+/** The label of each value that a setting may have. */
+export const settingChoices = (name) =>
+  Object.fromEntries(SETTING_CHOICES[name].map((id) => [id, t(`settings:choices.${name}.${id}`)]));

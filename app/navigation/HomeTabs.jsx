@@ -4,8 +4,9 @@ import { Platform } from "react-native";
 
 import { useTheme } from "../context/ThemeContext.jsx";
 import { useArrivals } from "../hooks/library/useArrivals.js";
-import { useSetting } from "../hooks/useSetting.js";
+import { useBackToStudio } from "../hooks/library/useOpenInStudio.js";
 import { useStorageProblems } from "../hooks/library/useStorageProblems.js";
+import { useSetting } from "../hooks/useSetting.js";
 import TabBar from "./TabBar.jsx";
 import TabPage from "./TabPage.jsx";
 import { TABS } from "./tabs.js";
@@ -21,6 +22,7 @@ export default function HomeTabs() {
   const [firstTab] = useState(Object.hasOwn(TABS, lastTab) ? lastTab : undefined);
   useArrivals();
   useStorageProblems();
+  useBackToStudio();
   return (
     <Tabs.Navigator
       initialRouteName={firstTab}

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 
 import EditorBar from "../components/editor/EditorBar.jsx";
 import Workspace from "../components/editor/Workspace.jsx";
-import DraftGuard from "../components/library/DraftGuard.jsx";
+import LeaveGuard from "../components/library/LeaveGuard.jsx";
 import Screen from "../components/Screen.jsx";
 import { selectOpenings, selectScheme } from "../store/editorSlice.js";
 
@@ -12,7 +12,7 @@ export default function EditorScreen() {
   const openings = useSelector(selectOpenings);
   return (
     <Screen>
-      <DraftGuard />
+      <LeaveGuard />
       {isOpen && (
         <Fragment key={openings}>
           <EditorBar />

@@ -9,8 +9,7 @@ import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
 import SearchControls from "../components/SearchControls.jsx";
 import { examples } from "../content/index.js";
-import { useSetting } from "../hooks/useSetting.js";
-import { SETTING_CHOICES } from "../store/settingsSlice.js";
+import { settingChoices, useSetting } from "../hooks/useSetting.js";
 import { catalogSections } from "../utils/catalog/catalog.js";
 
 export default function ExamplesScreen() {
@@ -27,7 +26,7 @@ export default function ExamplesScreen() {
         label={t("catalog:search.label")}
         query={typed}
         onSearch={setTyped}
-        orders={SETTING_CHOICES.catalogSort}
+        orders={settingChoices("catalogSort")}
         order={order}
         onSort={setOrder}
       />

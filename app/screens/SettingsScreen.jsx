@@ -1,25 +1,28 @@
 import { useDispatch } from "react-redux";
 
+import { t } from "../../modules/text/index.js";
 import Column from "../components/Column.jsx";
 import Icon from "../components/Icon.jsx";
+import BackupSection from "../components/library/BackupSection.jsx";
 import Row from "../components/Row.jsx";
 import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
 import Section from "../components/Section.jsx";
 import Segmented from "../components/Segmented.jsx";
 import { useMessages } from "../context/MessagesContext.jsx";
-import { useSetting } from "../hooks/useSetting.js";
-import { progressReset } from "../store/progressSlice.js";
-import { SETTING_CHOICES } from "../store/settingsSlice.js";
+import { settingChoices, useSetting } from "../hooks/useSetting.js";
+import { resetProgress } from "../store/persistence/allThings.js";
+import { reasonFor } from "../utils/library/storageFailure.js";
 
-function ChoiceRow({ setting, ...row }) {
+function ChoiceRow({ setting, icon }) {
   const [value, setValue] = useSetting(setting);
+  const title = t(`settings:names.${setting}`);
   return (
-    <Row {...row}>
+    <Row icon={icon} title={title}>
       <Segmented
         even
-        label={row.title}
-        choices={SETTING_CHOICES[setting]}
+        label={title}
+        choices={settingChoices(setting)}
         value={value}
         onChange={setValue}
       />
@@ -29,57 +32,57 @@ function ChoiceRow({ setting, ...row }) {
 
 export default function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
-  const { ask, notify } = useMessages();
+  const { ask, notify, warn } = useMessages();
   const [, setDismissedHints] = useSetting("dismissedHints");
 
   const showHints = () => {
     setDismissedHints([]);
-    notify("Hints will show again");
+    notify(t("settings:hints.done"));
   };
 
-  async function resetProgress() {
+  async function confirmReset() {
     const isSure = await ask({
-      title: "Reset puzzle progress?",
-      message:
-        "Every star, attempt and placed piece will be erased. Your schemes and settings stay.",
+      title: t("settings:reset.question"),
+      message: t("settings:reset.message"),
       choices: [
-        { label: "Keep progress", value: false },
-        { label: "Reset", value: true, kind: "danger" },
+        { label: t("settings:reset.keep"), value: false },
+        { label: t("settings:reset.confirm"), value: true, kind: "danger" },
       ],
     });
     if (!isSure) return;
-    dispatch(progressReset());
-    notify("Progress reset");
+    try {
+      await dispatch(resetProgress());
+      notify(t("settings:reset.done"));
+    } catch (error) {
+      warn(t("settings:reset.failed", { reason: reasonFor(error) }));
+    }
   }
 
   return (
     <Screen tab>
-      <ScreenBar tab title="Settings" />
+      <ScreenBar tab title={t("shell:titles.settings")} />
       <Column>
-        <Section title="Display">
-          <ChoiceRow setting="textScale" icon="text-outline" title="Text size" />
-          <ChoiceRow setting="angleUnit" icon="compass-outline" title="Angle units" />
-          <ChoiceRow setting="lengthUnit" icon="resize-outline" title="Length units" />
-          <ChoiceRow
-            setting="wavelengthDisplay"
-            icon="color-filter-outline"
-            title="Wavelength display"
-          />
+        <Section title={t("settings:sections.display")}>
+          <ChoiceRow setting="textScale" icon="text-outline" />
+          <ChoiceRow setting="angleUnit" icon="compass-outline" />
+          <ChoiceRow setting="lengthUnit" icon="resize-outline" />
+          <ChoiceRow setting="wavelengthDisplay" icon="color-filter-outline" />
         </Section>
-        <Section title="Start afresh">
-          <Row icon="bulb-outline" title="Show hints again" onPress={showHints} />
+        <BackupSection />
+        <Section title={t("settings:sections.afresh")}>
+          <Row icon="bulb-outline" title={t("settings:hints.title")} onPress={showHints} />
           <Row
             icon="refresh-outline"
             tone="danger"
-            title="Reset progress"
-            onPress={resetProgress}
+            title={t("settings:reset.title")}
+            onPress={confirmReset}
           />
         </Section>
-        <Section title="Sundog">
+        <Section title={t("shell:appName")}>
           <Row
             icon="information-circle-outline"
-            title="About"
-            detail="Engine, privacy and credits"
+            title={t("shell:titles.about")}
+            detail={t("settings:about.detail")}
             trailing={<Icon name="chevron-forward" tone="faint" small />}
             onPress={() => navigation.navigate("about")}
           />

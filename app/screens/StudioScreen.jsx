@@ -1,31 +1,34 @@
 import { useDeferredValue, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
+import { t } from "../../modules/text/index.js";
 import CardGrid from "../components/CardGrid.jsx";
 import ExampleRow from "../components/catalog/ExampleRow.jsx";
+import BackupOffer from "../components/library/BackupOffer.jsx";
 import ImportSheet from "../components/library/ImportSheet.jsx";
 import LibraryHeading from "../components/library/LibraryHeading.jsx";
 import NothingListed from "../components/library/NothingListed.jsx";
 import SchemeActions from "../components/library/SchemeActions.jsx";
 import SchemeCard from "../components/library/SchemeCard.jsx";
 import StartButtons from "../components/library/StartButtons.jsx";
-import StrandedDrafts from "../components/library/StrandedDrafts.jsx";
+import UnsavedWork from "../components/library/UnsavedWork.jsx";
 import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
 import SearchControls from "../components/SearchControls.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
 import { useLibraryActions } from "../hooks/library/useLibraryActions.js";
-import { useSetting } from "../hooks/useSetting.js";
-import { selectEntries } from "../store/library/librarySlice.js";
-import { SETTING_CHOICES } from "../store/settingsSlice.js";
-import { librarySections } from "../utils/library/library.js";
+import { useToday } from "../hooks/library/useToday.js";
+import { settingChoices, useSetting } from "../hooks/useSetting.js";
+import { selectLibrary } from "../store/library/savedSchemes.js";
+import { librarySections } from "../utils/library/listing.js";
 
 const SEARCHABLE_FROM = 7;
 
 export default function StudioScreen() {
   const { formFactor, wide } = useTheme();
-  const entries = useSelector(selectEntries);
-  const { create, exportAll } = useLibraryActions();
+  const entries = useSelector(selectLibrary);
+  const today = useToday();
+  const { create } = useLibraryActions();
   const [order, setOrder] = useSetting("librarySort");
   const [typed, setTyped] = useState("");
   const [importing, setImporting] = useState(false);
@@ -33,8 +36,8 @@ export default function StudioScreen() {
   const chosen = entries.find(({ id }) => id === chosenId);
   const query = useDeferredValue(typed);
   const sections = useMemo(
-    () => librarySections(entries, { order, query }),
-    [entries, order, query],
+    () => librarySections(entries, { order, query }, today),
+    [entries, order, query, today],
   );
 
   const startButtons = <StartButtons onCreate={create} onImport={() => setImporting(true)} />;
@@ -43,23 +46,24 @@ export default function StudioScreen() {
   const header = (
     <>
       {!wide && startButtons}
-      <StrandedDrafts />
+      <UnsavedWork today={today} />
+      <BackupOffer entries={entries} today={today} />
       {!examplesLast && <ExampleRow />}
-      {entries.length > 0 && <LibraryHeading onExportAll={exportAll} />}
+      {entries.length > 0 && <LibraryHeading />}
     </>
   );
 
   return (
     <Screen tab>
-      <ScreenBar tab title="Studio">
+      <ScreenBar tab title={t("shell:titles.studio")}>
         {wide && startButtons}
       </ScreenBar>
       {(entries.length >= SEARCHABLE_FROM || typed !== "") && (
         <SearchControls
-          label="Search your schemes"
+          label={t("library:search")}
           query={typed}
           onSearch={setTyped}
-          orders={SETTING_CHOICES.librarySort}
+          orders={settingChoices("librarySort")}
           order={order}
           onSort={setOrder}
         />

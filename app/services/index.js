@@ -5,7 +5,9 @@ import { createPhoneServices } from "./phone/index.js";
 
 /**
  * This platform's real services. Each `on…`, and `guardExit`, returns the function that stops it.
- *   storage    getItem, setItem, removeItem, getAllKeys; onOutsideChange(key or null for all)
+ *   storage    getAllKeys(), getItems(keys) → texts by key, update(keys, texts → changes) as one
+ *              durable transaction, onOutsideChange(keys), askToPersist(), isPersistent();
+ *              local, a browser's localStorage, or null
  *   files      pick() → {name, size, arrayBuffer()} or null; share({name, mimeType, text | base64})
  *   previews   find(path) → uri or null, write(path, base64), remove(path); null in a browser
  *   clipboard  copy(text) → whether it surely worked; paste() → text

@@ -1,11 +1,11 @@
 import { createSlice } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
-import { progressReset } from "./progressSlice.js";
+import { storedRecord } from "./persistence/storedRecord.js";
 
 const POSE = v.object({ id: v.string(), x: v.number(), y: v.number(), angleDeg: v.number() });
 
-export const ANSWER = v.object({
+const ANSWER = v.object({
   poses: v.optional(v.array(POSE)),
   guess: v.optional(v.array(v.strictTuple([v.number(), v.number()]))),
   hintsShown: v.optional(v.number()),
@@ -21,7 +21,12 @@ export const answersSlice = createSlice({
       answers[puzzleId] = { ...answers[puzzleId], ...answer };
     },
   },
-  extraReducers: (builder) => builder.addCase(progressReset, () => ({})),
 });
 
 export const { answerKept } = answersSlice.actions;
+
+export const storedAnswers = storedRecord({
+  slice: answersSlice,
+  schemaOf: () => ANSWER,
+  isProgress: true,
+});

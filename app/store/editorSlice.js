@@ -3,7 +3,6 @@ import { createSelector, createSlice, original } from "@reduxjs/toolkit";
 import { sameData } from "../../modules/basics/index.js";
 import { LIMITS } from "../../modules/scheme/index.js";
 import * as History from "./history.js";
-import { entryRemoved } from "./library/librarySlice.js";
 
 // The open scheme is kept in two parts. Its elements, annotations and overlays are the present of
 // an undo history. Its `details` (id, name, view, dates) stay as they are through any undo.
@@ -11,16 +10,15 @@ const CLOSED = {
   details: null,
   history: History.createHistory(null),
   selection: [],
-  // The name and content as opened or last saved; null for a restored draft.
-  baseline: null,
-  isStored: false,
   openings: 0,
 };
 
-function split({ elements, annotations, overlays, ...details }) {
-  const content = { elements, annotations, overlays };
-  return { details, content, baseline: { name: details.name, content } };
+function split({ elements, annotations, overlays, upright, ...details }) {
+  return { details, content: { elements, annotations, overlays, upright } };
 }
+
+/** What editing changes and undo restores. A scheme's `updatedAt` is the version of this. */
+export const contentIn = (scheme) => split(scheme).content;
 
 /** Why `added`, as `{elements, annotations}`, does not fit in the scheme, or null when it does. */
 export function limitProblem(scheme, added) {
@@ -60,23 +58,18 @@ export const editorSlice = createSlice({
   name: "editor",
   initialState: CLOSED,
   reducers: {
-    schemeOpened(editor, { payload: { scheme, saved = false, changed = false } }) {
-      const { details, content, baseline } = split(scheme);
+    schemeOpened(editor, { payload: { scheme } }) {
+      const { details, content } = split(scheme);
       return {
         ...CLOSED,
         details,
         history: History.createHistory(content),
-        baseline: changed ? null : baseline,
-        isStored: saved,
         openings: editor.openings + 1,
       };
     },
     schemeSaved(editor, { payload: scheme }) {
       if (!editor.details) return;
-      const { details, baseline } = split(scheme);
-      editor.details = { ...details, view: editor.details.view };
-      editor.baseline = baseline;
-      editor.isStored = true;
+      editor.details = { ...split(scheme).details, view: editor.details.view };
       editor.history = History.endRun(original(editor).history);
     },
     editorClosed: (editor) => ({ ...CLOSED, openings: editor.openings }),
@@ -111,11 +104,6 @@ export const editorSlice = createSlice({
     undone: throughHistory(History.undo),
     redone: throughHistory(History.redo),
   },
-  // Once another tab has deleted the open scheme, this is its only copy.
-  extraReducers: (builder) =>
-    builder.addCase(entryRemoved, (editor, { payload: id }) => {
-      if (editor.details?.id === id) Object.assign(editor, { baseline: null, isStored: false });
-    }),
 });
 
 export const {
@@ -153,12 +141,3 @@ export const selectInGesture = (state) => History.inGesture(state.editor.history
 
 /** Goes up with each scheme that is opened. An id would not do, since saving may change it. */
 export const selectOpenings = (state) => state.editor.openings;
-
-/** Whether leaving would lose work. */
-export const selectHasChanges = createSelector(
-  [(state) => state.editor.baseline, selectName, selectContent],
-  (baseline, name, content) => content !== null && !sameData(baseline, { name, content }),
-);
-
-/** Whether the library holds the scheme just as it stands. */
-export const selectIsSaved = (state) => state.editor.isStored && !selectHasChanges(state);

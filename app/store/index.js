@@ -1,64 +1,60 @@
-import { combineSlices, configureStore } from "@reduxjs/toolkit";
-import { persistStore } from "redux-persist";
+import { configureStore } from "@reduxjs/toolkit";
+import { persistReducer, persistStore } from "redux-persist";
 
-import { ANSWER, answersSlice } from "./answersSlice.js";
-import { DRAFT, draftsSlice } from "./drafts/draftsSlice.js";
-import { keepDraft } from "./drafts/keepDraft.js";
-import { editorSlice, schemeOpened } from "./editorSlice.js";
-import { createShelf } from "./library/createShelf.js";
-import { followLibrary, librarySlice } from "./library/librarySlice.js";
+import { createQueue } from "../utils/createQueue.js";
+import { schemeOpened } from "./editorSlice.js";
+import { keepDraft } from "./openScheme/keepDraft.js";
 import { createPersistence } from "./persistence/createPersistence.js";
-import { problemsSlice } from "./persistence/problemsSlice.js";
-import { mergeRecords, PROGRESS_RECORD, progressSlice } from "./progressSlice.js";
-import { settingSchema, settingsSlice } from "./settingsSlice.js";
+import { createRootReducer } from "./rootReducer.js";
+import { COLLECTIONS, RECORDS } from "./storedThings.js";
 
-const SLICES = [editorSlice, librarySlice, problemsSlice];
-
-// Slices that outlast the app. Each is an object of independent entries, checked one at a time by
-// the Valibot schema from `schemaOf(name)`. When one entry was changed both here and in storage,
-// ours wins, unless the slice has a `merge(ours, theirs)`.
-const KEPT_SLICES = [
-  {
-    slice: progressSlice,
-    label: "puzzle progress",
-    schemaOf: () => PROGRESS_RECORD,
-    merge: mergeRecords,
-  },
-  { slice: answersSlice, label: "puzzle boards", schemaOf: () => ANSWER },
-  { slice: settingsSlice, label: "settings", schemaOf: settingSchema },
-  { slice: draftsSlice, label: "unsaved work", schemaOf: () => DRAFT },
-];
+// On its own, redux-persist writes defaults over a record that it failed to read, and one tab's
+// state over another's. So its storage engine is ours, which guards each record under its own key.
+const persistConfig = (records, { readRecords, writeRecords }) => ({
+  key: "root",
+  // It may call from within its reducer, where the store cannot be read.
+  storage: { getItem: readRecords, setItem: () => Promise.resolve().then(writeRecords) },
+  whitelist: records.map(({ name }) => name),
+  serialize: false,
+  deserialize: false,
+  timeout: 0,
+});
 
 /** `watch` starts the store's background work, and returns the function that stops it. */
-export function createAppStore(services) {
-  const persistence = createPersistence({
-    reducer: combineSlices(...SLICES, ...KEPT_SLICES.map(({ slice }) => slice)),
-    kept: KEPT_SLICES,
-    storage: services.storage,
+export function createAppStore(services, things = { records: RECORDS, collections: COLLECTIONS }) {
+  const persistence = createPersistence(things, {
+    services,
     dispatch: (action) => store.dispatch(action),
+    getState: () => store.getState(),
   });
+  const underWay = { saves: createQueue(), question: null };
   const store = configureStore({
-    reducer: persistence.reducer,
+    reducer: persistReducer(persistConfig(things.records, persistence), createRootReducer(things)),
     // The development checks walk every scheme on every action, which would make drags stutter.
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: { ...services, shelf: createShelf(services) } },
+        thunk: { extraArgument: { ...services, things, persistence, underWay } },
         immutableCheck: false,
         serializableCheck: false,
       }),
   });
-  const persistor = persistStore(store, null, () => {
-    const draftBeforeReload = store.getState().drafts[services.lifecycle.windowId];
-    if (draftBeforeReload) store.dispatch(schemeOpened(draftBeforeReload));
+
+  let persistor;
+  const launched = new Promise((resolve) => {
+    persistor = persistStore(store, null, () => {
+      const draftBeforeReload = store.getState().drafts[services.lifecycle.windowId];
+      if (draftBeforeReload) store.dispatch(schemeOpened(draftBeforeReload));
+      resolve();
+    });
   });
 
   function watch() {
-    const stops = [
-      persistence.followOtherTabs(),
-      store.dispatch(followLibrary()),
-      keepDraft(store, persistor, services.lifecycle),
-    ];
-    return () => stops.forEach((stop) => stop());
+    // The draft comes first, so that it is in the store when a closing page writes the records.
+    const started = launched.then(() => [
+      keepDraft(store, services.lifecycle),
+      persistence.watch(),
+    ]);
+    return () => void started.then((stops) => stops.forEach((stop) => stop()));
   }
 
   return { store, persistor, watch };

@@ -2,10 +2,11 @@ import { createSlice } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
 import { MOST_STARS, recordAttempt } from "../../modules/puzzles/index.js";
+import { storedRecord } from "./persistence/storedRecord.js";
 
 const COUNT = v.pipe(v.number(), v.integer(), v.minValue(0));
 
-export const PROGRESS_RECORD = v.object({
+const PROGRESS_RECORD = v.object({
   puzzleId: v.string(),
   state: v.picklist(["locked", "open", "solved"]),
   stars: v.pipe(COUNT, v.maxValue(MOST_STARS)),
@@ -14,7 +15,7 @@ export const PROGRESS_RECORD = v.object({
   solvedAt: v.nullable(v.string()),
 });
 
-/** The better of everything, for a puzzle that was played in two tabs. */
+/** The better of everything, for a puzzle that was played in two tabs or on two devices. */
 export function mergeRecords(ours, theirs) {
   const deviations = [ours.bestDeviationMm, theirs.bestDeviationMm].filter((mm) => mm !== null);
   return {
@@ -32,9 +33,15 @@ export const progressSlice = createSlice({
     attempted(records, { payload }) {
       records[payload.puzzleId] = recordAttempt(records[payload.puzzleId], payload);
     },
-    progressReset: () => ({}),
   },
 });
 
-export const { attempted, progressReset } = progressSlice.actions;
+export const { attempted } = progressSlice.actions;
 export const selectProgress = progressSlice.selectSlice;
+
+export const storedProgress = storedRecord({
+  slice: progressSlice,
+  schemaOf: () => PROGRESS_RECORD,
+  merge: mergeRecords,
+  isProgress: true,
+});

@@ -1,20 +1,22 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
-/** Each setting that is one of a few values, with their labels. The first is the default. */
+import { storedRecord } from "./persistence/storedRecord.js";
+
+/** Each setting that is one of a few values. The first is the default. */
 export const SETTING_CHOICES = {
-  textScale: { auto: "Auto", large: "Large" },
-  angleUnit: { deg: "Degrees", rad: "Radians" },
-  lengthUnit: { mm: "Millimetres", cm: "Centimetres" },
-  wavelengthDisplay: { colour: "Colour", labelled: "Colour and nm" },
-  catalogSort: { category: "Category", title: "A–Z" },
-  librarySort: { recent: "Recent", name: "A–Z" },
+  textScale: ["auto", "large"],
+  angleUnit: ["deg", "rad"],
+  lengthUnit: ["mm", "cm"],
+  wavelengthDisplay: ["colour", "labelled"],
+  catalogSort: ["category", "title"],
+  librarySort: ["recent", "name"],
 };
 
-const choiceSettings = Object.entries(SETTING_CHOICES).map(([name, choices]) => {
-  const values = Object.keys(choices);
-  return [name, v.optional(v.picklist(values), values[0])];
-});
+const choiceSettings = Object.entries(SETTING_CHOICES).map(([name, values]) => [
+  name,
+  v.optional(v.picklist(values), values[0]),
+]);
 
 /** Every setting, with what it may hold and its default. */
 const SETTINGS = {
@@ -23,11 +25,12 @@ const SETTINGS = {
   lastTab: v.optional(v.pipe(v.string(), v.toLowerCase()), "examples"),
   snapping: v.optional(v.boolean(), true),
   dismissedHints: v.optional(v.array(v.string()), []),
+  // When the user last made a backup, or declined one.
+  backupDecidedAt: v.optional(v.number(), 0),
 };
 
 /** A setting that only a newer release knows is kept as it is. */
-export const settingSchema = (name) =>
-  Object.hasOwn(SETTINGS, name) ? SETTINGS[name] : v.unknown();
+const settingSchema = (name) => (Object.hasOwn(SETTINGS, name) ? SETTINGS[name] : v.unknown());
 
 export const settingsSlice = createSlice({
   name: "settings",
@@ -43,3 +46,10 @@ export const selectUnits = createSelector(
   [(state) => state.settings.angleUnit, (state) => state.settings.lengthUnit],
   (angleUnit, lengthUnit) => ({ angleUnit, lengthUnit }),
 );
+
+export const storedSettings = storedRecord({
+  slice: settingsSlice,
+  schemaOf: settingSchema,
+  // These two are about this device, and not choices that the user made.
+  toBackup: ({ lastTab, backupDecidedAt, ...chosen }) => chosen,
+});

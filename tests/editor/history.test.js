@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import * as command from "../../app/store/editorCommands.js";
 import * as editor from "../../app/store/editorSlice.js";
+import { selectHasChanges, selectIsSaved } from "../../app/store/openScheme/selectors.js";
 import { createFrame } from "../../modules/drawing/index.js";
 import { createScheme, findProblem, LIMITS } from "../../modules/scheme/index.js";
 import { parametersOf, PRESETS } from "../../modules/studio/index.js";
@@ -21,10 +22,11 @@ const START = createScheme({
 const FRAME = createFrame({ view: START.view, width: 374, height: 480 });
 
 async function openEditor(t, scheme = START) {
-  const { dispatch, getState, open } = await launchStore(t, createMemoryStorage());
+  const records = new Map([[`sundog:scheme:${scheme.id}`, JSON.stringify(scheme)]]);
+  const { dispatch, getState, open, save } = await launchStore(t, createMemoryStorage(records));
   open(scheme, true);
   dispatch(editor.selected(["lens"]));
-  return { dispatch, read: (selector = editor.selectScheme) => selector(getState()) };
+  return { dispatch, save, read: (selector = editor.selectScheme) => selector(getState()) };
 }
 
 function drag(dispatch, shifts, finish = editor.gestureEnded) {
@@ -84,7 +86,7 @@ for (const seed of [1, 2, 3]) {
       assert.equal(JSON.stringify(read()), state);
     }
     assert.deepEqual(read(), START);
-    assert.deepEqual([read(editor.selectCanUndo), read(editor.selectIsSaved)], [false, true]);
+    assert.deepEqual([read(editor.selectCanUndo), read(selectIsSaved)], [false, true]);
 
     for (let i = 0; i < 200; i++) dispatch(editor.redone());
     assert.equal(JSON.stringify(read()), states.at(-1));
@@ -101,23 +103,25 @@ test("a cancelled gesture, one that ends where it began, and a pan are no edits"
   drag(dispatch, [[3, 3], [-3, -3]]);
   dispatch(editor.viewChanged({ zoom: 9, cx: 1, cy: 2 }));
   assert.equal(read().elements, START.elements);
-  assert.deepEqual(
-    [editor.selectCanUndo, editor.selectCanRedo, editor.selectHasChanges].map(read),
-    [false, true, false],
-  );
+  assert.deepEqual([editor.selectCanUndo, editor.selectCanRedo, selectHasChanges].map(read), [
+    false,
+    true,
+    false,
+  ]);
 });
 
 test("a run of nudges is one step, which a save ends", async (t) => {
-  const { dispatch, read } = await openEditor(t);
+  const { dispatch, read, save } = await openEditor(t);
   const nudgeThrice = () => [1, 2, 3].forEach(() => dispatch(command.nudgeSelection([0.1, 0])));
   nudgeThrice();
-  dispatch(editor.schemeSaved({ ...read(), name: "Untitled 4" }));
+  dispatch(editor.schemeRenamed("Untitled 4"));
+  await save();
   nudgeThrice();
 
   dispatch(editor.undone());
-  assert.deepEqual([read().elements[1].x, read(editor.selectIsSaved)], [0.3, true]);
+  assert.deepEqual([read().elements[1].x, read(selectIsSaved)], [0.3, true]);
   dispatch(editor.undone());
-  assert.deepEqual([read().elements[1].x, read(editor.selectIsSaved)], [0, false]);
+  assert.deepEqual([read().elements[1].x, read(selectIsSaved)], [0, false]);
   assert.equal(read().name, "Untitled 4");
 });
 

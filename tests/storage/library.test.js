@@ -1,22 +1,26 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { selectHasChanges, selectIsSaved, selectScheme } from "../../app/store/editorSlice.js";
+import { selectScheme } from "../../app/store/editorSlice.js";
 import {
   deleteScheme,
   duplicateScheme,
   importScheme,
   renameScheme,
-  restoreBackup,
 } from "../../app/store/library/changes.js";
-import { contentOf } from "../../app/store/library/entries.js";
+import { savedSchemes } from "../../app/store/library/savedSchemes.js";
+import { resumeDraft } from "../../app/store/openScheme/commands.js";
+import { unsavedWork } from "../../app/store/openScheme/draftsSlice.js";
+import { selectHasChanges, selectIsSaved } from "../../app/store/openScheme/selectors.js";
 import { createFailingStorage } from "../../dev/failingStorage.js";
 import { createMemoryStorage } from "../../dev/memoryStorage.js";
-import { readFixture } from "../support/fixtures.js";
+import { SCHEMA_VERSION } from "../../modules/scheme/index.js";
+import { say } from "../../modules/text/index.js";
+import { sampleScheme } from "../support/fixtures.js";
 import { launchStore } from "../support/launchStore.js";
 import { schemeContent } from "../support/schemeContent.js";
 
-const SCHEME = JSON.parse(readFixture("version-1-scheme.json"));
+const SCHEME = sampleScheme();
 const KEY = `sundog:scheme:${SCHEME.id}`;
 const FIRST_X = SCHEME.elements[0].x;
 
@@ -47,7 +51,7 @@ for (const [situation, oldText] of Object.entries(RECORDS_TO_SAVE_OVER)) {
   test(`failing each read and write of a save over ${situation} loses nothing`, async (t) => {
     let refusals = 0;
     for (let failAt = 1, calls = Infinity; failAt <= calls; failAt++) {
-      const disk = createMemoryStorage(new Map(oldText ? [[KEY, oldText]] : []));
+      const disk = storageWithScheme();
       calls = Infinity;
       const app = await editing(
         t,
@@ -55,6 +59,8 @@ for (const [situation, oldText] of Object.entries(RECORDS_TO_SAVE_OVER)) {
         7,
       );
 
+      if (oldText) disk.records.set(KEY, oldText);
+      else disk.records.delete(KEY);
       calls = 0;
       const saved = await app.save().then(
         () => true,
@@ -92,14 +98,42 @@ test("two tabs that save the same scheme keep both versions, and both list them"
   for (const tab of tabs) assert.deepEqual(firstXs(tab.schemes()), [1, 3]);
 });
 
-test("an open scheme counts as unsaved work once another tab deletes it", async (t) => {
+test("edits count as unsaved work once another tab deletes their scheme", async (t) => {
   const disk = storageWithScheme();
-  const [editor, other] = [await launchStore(t, disk), await launchStore(t, disk.inAnotherTab())];
-  editor.open(SCHEME, true);
+  const [editor, other] = [await editing(t, disk, 1), await launchStore(t, disk.inAnotherTab())];
   await other.dispatch(deleteScheme(other.entries()[0]));
   await editor.settle();
+  editor.moveFirstElementTo(FIRST_X);
   assert.equal(selectIsSaved(editor.getState()), false);
   assert.equal(selectHasChanges(editor.getState()), true);
+});
+
+test("a scheme that was opened, left and deleted does not return as unsaved work", async (t) => {
+  const app = await launchStore(t, storageWithScheme());
+  app.open(SCHEME, true);
+  await app.dispatch(deleteScheme(app.entries()[0]));
+  assert.deepEqual([selectHasChanges(app.getState()), app.getState().drafts], [false, {}]);
+});
+
+test("a tab that reloads shows what another saved while it was away", async (t) => {
+  const disk = storageWithScheme();
+  const away = await launchStore(t, disk);
+  away.open(SCHEME, true);
+  await away.hide();
+  away.kill();
+  await (await editing(t, disk, 1)).save();
+  const state = (await launchStore(t, disk, { windowId: away.windowId })).getState();
+  assert.deepEqual([firstXs([selectScheme(state)]), selectIsSaved(state)], [[1], true]);
+});
+
+test("a kept draft of a scheme that was renamed since saves into that scheme", async (t) => {
+  const disk = storageWithScheme();
+  (await editing(t, disk, 1)).kill();
+  const app = await launchStore(t, disk);
+  await app.dispatch(renameScheme(SCHEME.id, "Renamed"));
+  await app.dispatch(resumeDraft(unsavedWork(app.getState().drafts)[0], {}));
+  await app.save();
+  assert.deepEqual([namesOf(app), firstXs(app.schemes())], [["Renamed"], [1]]);
 });
 
 test("saving brings back a scheme that another tab deleted", async (t) => {
@@ -112,11 +146,14 @@ test("saving brings back a scheme that another tab deleted", async (t) => {
 });
 
 test("saving twice at once makes one scheme, and an edit made meanwhile stays unsaved", async (t) => {
-  const app = await editing(t, storageWithScheme(), 1);
+  let onWrite;
+  const watched = createFailingStorage(storageWithScheme(), (operation) => {
+    if (operation === "write") onWrite?.();
+  });
+  const app = await editing(t, watched, 1);
   await Promise.all([app.save(), app.save()]);
-  const saving = app.save();
-  queueMicrotask(() => app.moveFirstElementTo(2));
-  await saving;
+  onWrite = () => app.moveFirstElementTo(2);
+  await app.save();
   assert.deepEqual(firstXs(app.schemes()), [1]);
   assert.equal(selectHasChanges(app.getState()), true);
 });
@@ -141,18 +178,21 @@ test("damaged, unreadable and newer schemes hide no other, and stay as they are"
   const disk = storageWithScheme();
   disk.records.set("sundog:scheme:cut", '{"name": "Pri');
   disk.records.set("sundog:scheme:locked", JSON.stringify(SCHEME));
-  disk.records.set("sundog:scheme:newer", JSON.stringify({ ...SCHEME, schemaVersion: 2 }));
+  disk.records.set(
+    "sundog:scheme:newer",
+    JSON.stringify({ ...SCHEME, schemaVersion: SCHEMA_VERSION + 1 }),
+  );
   const before = new Map(disk.records);
   const app = await launchStore(
     t,
     createFailingStorage(disk, (_, key) => key?.endsWith("locked")),
   );
 
-  const { cut, locked, newer } = app.getState().library.entries;
+  const { cut, locked, newer } = app.getState().schemes.entries;
   assert.deepEqual(app.schemes(), [SCHEME]);
-  assert.match(contentOf(cut).problem, /not valid JSON/);
-  assert.match(contentOf(locked).problem, /could not read/);
-  assert.match(contentOf(newer).problem, /newer version/);
+  assert.match(say(savedSchemes.contentOf(cut).problem), /not valid JSON/);
+  assert.match(say(savedSchemes.contentOf(locked).problem), /could not read/);
+  assert.match(say(savedSchemes.contentOf(newer).problem), /newer version/);
   assert.deepEqual(disk.records, before);
 });
 
@@ -161,8 +201,8 @@ test("rename, duplicate and delete outlast the app, and copies' names fit the li
   const app = await launchStore(t, disk);
   await app.dispatch(renameScheme(SCHEME.id, "🌈".repeat(60)));
   const [original] = app.entries();
-  await app.dispatch(duplicateScheme(contentOf(original).scheme));
-  await app.dispatch(duplicateScheme(contentOf(original).scheme));
+  await app.dispatch(duplicateScheme(savedSchemes.contentOf(original).item));
+  await app.dispatch(duplicateScheme(savedSchemes.contentOf(original).item));
   await app.dispatch(deleteScheme(original));
   assert.deepEqual(namesOf(await launchStore(t, disk)), [
     `${"🌈".repeat(51)} (copy 2)`,
@@ -174,25 +214,4 @@ test("an import never replaces the scheme whose id it bears", async (t) => {
   const app = await launchStore(t, storageWithScheme());
   await app.dispatch(importScheme(SCHEME));
   assert.deepEqual(app.schemes().map(schemeContent), [SCHEME, SCHEME].map(schemeContent));
-});
-
-test("a backup adds only what is missing, with its dates", async (t) => {
-  const app = await launchStore(t, storageWithScheme());
-  const backup = [SCHEME, { ...SCHEME, elements: SCHEME.elements.slice(1) }];
-  assert.equal(await app.dispatch(restoreBackup(backup)), 1);
-  assert.equal(await app.dispatch(restoreBackup(backup)), 0);
-  assert.deepEqual(
-    app.entries().map(({ updatedAt }) => updatedAt),
-    Array(2).fill(SCHEME.updatedAt),
-  );
-});
-
-test("a backup that does not fit changes nothing", async (t) => {
-  const disk = storageWithScheme();
-  const before = new Map(disk.records);
-  const isFull = (operation) => operation === "setItem" && disk.records.size === 3;
-  const app = await launchStore(t, createFailingStorage(disk, isFull));
-  const backup = ["A", "B", "C"].map((name) => ({ ...SCHEME, name }));
-  await assert.rejects(app.dispatch(restoreBackup(backup)));
-  assert.deepEqual([disk.records, app.schemes()], [before, [SCHEME]]);
 });

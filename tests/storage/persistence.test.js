@@ -1,23 +1,23 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { createKeyValueStorage } from "../../app/services/keyValueStorage.js";
 import {
   editorClosed,
   gestureEnded,
   gestureStarted,
-  selectHasChanges,
-  selectIsSaved,
   selectScheme,
 } from "../../app/store/editorSlice.js";
-import { createRecord } from "../../app/store/persistence/createRecord.js";
+import { deleteScheme } from "../../app/store/library/changes.js";
+import { selectHasChanges, selectIsSaved } from "../../app/store/openScheme/selectors.js";
 import { attempted } from "../../app/store/progressSlice.js";
 import { settingsChanged, settingsSlice } from "../../app/store/settingsSlice.js";
-import { createFailingStorage } from "../../dev/failingStorage.js";
+import { createFailingStorage, withRoomFor } from "../../dev/failingStorage.js";
 import { createMemoryStorage } from "../../dev/memoryStorage.js";
-import { readFixture } from "../support/fixtures.js";
+import { sampleScheme } from "../support/fixtures.js";
 import { launchStore } from "../support/launchStore.js";
 
-const SCHEME = JSON.parse(readFixture("version-1-scheme.json"));
+const SCHEME = sampleScheme();
 const DEFAULTS = settingsSlice.getInitialState();
 
 const withSettings = (text) => createMemoryStorage(new Map([["sundog:settings", text]]));
@@ -34,7 +34,7 @@ test("a corrupt record gives defaults, says so, and is set aside only by a later
     const app = await launchStore(t, disk);
     await app.hide();
     assert.deepEqual(app.getState().settings, DEFAULTS);
-    assert.match(app.getState().storageProblems.join(), /could not read your settings/);
+    assert.deepEqual(app.getState().storageProblems.unreadable, ["settings"]);
     assert.deepEqual([...disk.records], [["sundog:settings", text]]);
 
     await change(app, { angleUnit: "rad" });
@@ -61,9 +61,9 @@ test("a damaged setting hides no other, and a newer release's setting is kept", 
 test("after a failed read nothing is written until a read succeeds, and then both are kept", async (t) => {
   const disk = withSettings('{"textScale":"large"}');
   let unreadable = true;
-  const fails = (operation) => unreadable && operation.startsWith("get");
+  const fails = (operation) => unreadable && operation === "read";
   const app = await launchStore(t, createFailingStorage(disk, fails));
-  assert.deepEqual([app.getState().settings, app.getState().library.status], [DEFAULTS, "failed"]);
+  assert.deepEqual([app.getState().settings, app.getState().schemes.status], [DEFAULTS, "failed"]);
   await change(app, { angleUnit: "rad" });
   assert.deepEqual([...disk.records.values()], ['{"textScale":"large"}']);
 
@@ -73,29 +73,53 @@ test("after a failed read nothing is written until a read succeeds, and then bot
   assert.deepEqual([stored(disk, "settings"), app.getState().settings], [expected, expected]);
 });
 
-test("a read that never answers gives defaults", async (t) => {
+test("a slow read gives defaults, and then the work from before a reload", async (t) => {
+  const disk = withSettings('{"textScale":"large"}');
+  const before = await launchStore(t, disk);
+  before.open(SCHEME);
+  before.moveFirstElementTo(1);
+  await before.hide();
+
   t.mock.timers.enable({ apis: ["setTimeout"] });
-  const storage = { getItem: () => new Promise(() => {}) };
-  const loading = createRecord({ storage, key: "sundog:settings", defaults: DEFAULTS }).load();
+  const delay = new Promise((resolve) => setTimeout(resolve, 9000));
+  const slow = { ...disk, getItems: (keys) => delay.then(() => disk.getItems(keys)) };
+  const app = await launchStore(t, slow, { windowId: before.windowId });
   t.mock.timers.tick(5000);
-  assert.deepEqual(await loading, { entries: DEFAULTS, damaged: true });
+  await app.settle();
+  assert.deepEqual(app.getState().settings, DEFAULTS);
+  assert.ok(app.getState().storageProblems.unreadable.includes("settings"));
+  t.mock.timers.tick(4000);
+  await app.settle();
+  assert.equal(app.getState().settings.textScale, "large");
+  assert.equal(selectScheme(app.getState()).elements[0].x, 1);
 });
 
-test("failing writes are reported once, and made up for later", async (t) => {
-  const disk = createMemoryStorage();
-  let full = true;
-  const app = await launchStore(
-    t,
-    createFailingStorage(disk, (operation) => full && operation === "setItem"),
-  );
+test("each failed write is reported, and all are made once there is room", async (t) => {
+  const text = JSON.stringify(SCHEME);
+  const disk = createMemoryStorage(new Map([["sundog:scheme:a", text]]));
+  const app = await launchStore(t, withRoomFor(disk, text.length));
   await change(app, { angleUnit: "rad" });
   await change(app, { textScale: "large" });
-  assert.deepEqual(app.getState().storageProblems, [
-    "Your settings could not be stored on this device.",
-  ]);
-  full = false;
-  await change(app, { snapping: false });
+  assert.deepEqual(app.getState().storageProblems.unstored, { settings: 2 });
+
+  await app.dispatch(deleteScheme(app.entries()[0]));
+  await app.settle();
   assert.deepEqual(stored(disk, "settings"), app.getState().settings);
+  assert.deepEqual(app.getState().storageProblems.unstored, {});
+});
+
+test("on a phone, a write that fails undoes those before it", async () => {
+  const texts = { a: "old" };
+  const storage = createKeyValueStorage({
+    getItem: async (key) => texts[key] ?? null,
+    setItem: async (key, text) => (key === "c" ? assert.fail("full") : (texts[key] = text)),
+    removeItem: async (key) => delete texts[key],
+  });
+  await assert.rejects(
+    storage.update([], () => ({ a: "new", b: "new", c: "new" })),
+    /full/,
+  );
+  assert.deepEqual(texts, { a: "old" });
 });
 
 test("two tabs see and keep each other's settings", async (t) => {

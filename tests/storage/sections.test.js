@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { librarySections } from "../../app/utils/library/library.js";
+import { librarySections } from "../../app/utils/library/listing.js";
 
 const NOW = new Date(2027, 2, 10, 0, 30);
 

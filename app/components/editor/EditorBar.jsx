@@ -11,11 +11,11 @@ import {
   schemeRenamed,
   selectCanRedo,
   selectCanUndo,
-  selectIsSaved,
   selectName,
   selectScheme,
   undone,
 } from "../../store/editorSlice.js";
+import { selectIsSaved } from "../../store/openScheme/selectors.js";
 import IconButton from "../IconButton.jsx";
 import RenameForm from "../library/RenameForm.jsx";
 import ScreenBar from "../ScreenBar.jsx";

@@ -1,22 +1,25 @@
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
+import { useBackUp } from "../../hooks/library/useBackup.js";
 import Button from "../Button.jsx";
 import Text from "../Text.jsx";
-import useStyles from "./LibraryHeading.styles.js";
+import useStyles from "./library.styles.js";
 
-export default function LibraryHeading({ onExportAll }) {
+export default function LibraryHeading() {
   const styles = useStyles();
+  const { backUp, isBusy } = useBackUp();
   return (
-    <View style={styles.line}>
-      <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-        Your schemes
+    <View style={styles.heading}>
+      <Text role="heading" aria-level={2} variant="heading" style={styles.headingTitle}>
+        {t("library:heading")}
       </Text>
       <Button
         compact
         kind="quiet"
-        label="Export all"
+        label={t(isBusy ? "library:exporting" : "library:exportAll")}
         icon="archive-outline"
-        onPress={onExportAll}
+        onPress={backUp}
       />
     </View>
   );

@@ -1,51 +1,39 @@
 import { ActivityIndicator } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
+import { t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { loadLibrary, selectLibraryStatus } from "../../store/library/librarySlice.js";
+import { savedSchemes } from "../../store/library/savedSchemes.js";
 import Button from "../Button.jsx";
 import EmptyState from "../EmptyState.jsx";
+import useStyles from "./library.styles.js";
+
+function Reason({ id, icon, actionIcon, onPress }) {
+  return (
+    <EmptyState icon={icon} title={t(`library:${id}.title`)} message={t(`library:${id}.message`)}>
+      <Button label={t(`library:${id}.action`)} icon={actionIcon} onPress={onPress} />
+    </EmptyState>
+  );
+}
 
 /** Says why Studio home lists no scheme, and what to do about it. */
 export default function NothingListed({ searching, onClearSearch, onCreate }) {
+  const styles = useStyles();
   const dispatch = useDispatch();
-  const { colors, space } = useTheme();
-  const status = useSelector(selectLibraryStatus);
+  const { colors } = useTheme();
+  const status = useSelector(savedSchemes.selectStatus);
+  const load = () => dispatch(savedSchemes.load());
 
   if (status === "loading") {
     return (
       <ActivityIndicator
-        aria-label="Loading your schemes"
+        aria-label={t("library:loading")}
         color={colors.muted}
-        style={{ margin: space.section }}
+        style={styles.loading}
       />
     );
   }
-  if (status === "failed") {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title="Your schemes could not be read"
-        message="Nothing was erased. In a browser, check that this site may store data."
-      >
-        <Button label="Try again" onPress={() => dispatch(loadLibrary())} />
-      </EmptyState>
-    );
-  }
-  if (searching) {
-    return (
-      <EmptyState icon="search-outline" title="No scheme has that name" message="Try fewer words.">
-        <Button label="Show all schemes" onPress={onClearSearch} />
-      </EmptyState>
-    );
-  }
-  return (
-    <EmptyState
-      icon="prism-outline"
-      title="No schemes yet"
-      message="Put a source and a lens on an empty board. What you save stays on this device."
-    >
-      <Button label="New" icon="add" onPress={onCreate} />
-    </EmptyState>
-  );
+  if (status === "failed") return <Reason id="failed" icon="alert-circle-outline" onPress={load} />;
+  if (searching) return <Reason id="noMatch" icon="search-outline" onPress={onClearSearch} />;
+  return <Reason id="empty" icon="prism-outline" actionIcon="add" onPress={onCreate} />;
 }

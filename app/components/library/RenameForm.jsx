@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { fieldProblem, SCHEME_NAME } from "../../../modules/scheme/index.js";
-import { say } from "../../../modules/text/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import { useFocusReturn } from "../../hooks/useFocusReturn.js";
 import Button from "../Button.jsx";
 import TextField from "../TextField.jsx";
@@ -16,7 +16,7 @@ export default function RenameForm({ name, onRename }) {
       <TextField
         autoFocus
         selectTextOnFocus
-        label="Name"
+        label={t("library:nameField")}
         enterKeyHint="done"
         blurOnSubmit={!problem}
         value={typed}
@@ -24,7 +24,12 @@ export default function RenameForm({ name, onRename }) {
         onChangeText={setTyped}
         onSubmitEditing={submit}
       />
-      <Button kind="primary" label="Rename" disabled={Boolean(problem)} onPress={submit} />
+      <Button
+        kind="primary"
+        label={t("library:actions.rename")}
+        disabled={Boolean(problem)}
+        onPress={submit}
+      />
     </>
   );
 }

@@ -1,7 +1,9 @@
 import { useState } from "react";
 
+import { say, t } from "../../../modules/text/index.js";
 import { useLibraryActions } from "../../hooks/library/useLibraryActions.js";
-import { contentOf } from "../../store/library/entries.js";
+import { savedSchemes } from "../../store/library/savedSchemes.js";
+import { entryName } from "../../utils/library/listing.js";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
 import { ShareRows } from "../share/ShareSheet.jsx";
@@ -9,41 +11,59 @@ import Sheet from "../Sheet.jsx";
 import Text from "../Text.jsx";
 import RenameForm from "./RenameForm.jsx";
 
+const PAGE_TITLES = { rename: "library:actions.rename", share: "common:share" };
+
 /** What can be done with a saved scheme. Its pages swap in place: iOS shows one sheet at a time. */
 export default function SchemeActions({ entry, onClose }) {
   const [page, setPage] = useState(null);
   const { rename, duplicate, exportOne, remove } = useLibraryActions();
-  const { scheme, problem } = contentOf(entry);
+  const { item: scheme, problem } = savedSchemes.contentOf(entry);
   const closeAfter = async (change) => (await change) && onClose();
 
   return (
-    <Sheet title={page ?? entry.name} onClose={onClose}>
-      {page === "Rename" && (
+    <Sheet title={page ? t(PAGE_TITLES[page]) : entryName(entry)} onClose={onClose}>
+      {page === "rename" && (
         <RenameForm name={entry.name} onRename={(name) => closeAfter(rename(entry, name))} />
       )}
-      {page === "Share" && <ShareRows scheme={scheme} />}
+      {page === "share" && <ShareRows scheme={scheme} />}
       {!page && (
         <>
-          {problem && <Text tone="muted">This scheme cannot be opened. {problem}</Text>}
+          {problem && (
+            <Text tone="muted">{t("library:actions.cannotOpen", { reason: say(problem) })}</Text>
+          )}
           <Section>
             {scheme && (
-              <Row icon="pencil-outline" title="Rename" onPress={() => setPage("Rename")} />
+              <Row
+                icon="pencil-outline"
+                title={t("library:actions.rename")}
+                onPress={() => setPage("rename")}
+              />
             )}
             {scheme && (
               <Row
                 icon="duplicate-outline"
-                title="Duplicate"
+                title={t("common:duplicate")}
                 onPress={() => closeAfter(duplicate(scheme))}
               />
             )}
-            <Row icon="download-outline" title="Export" onPress={() => exportOne(entry)} />
-            {scheme && <Row icon="share-outline" title="Share" onPress={() => setPage("Share")} />}
+            <Row
+              icon="download-outline"
+              title={t("library:actions.export")}
+              onPress={() => exportOne(entry)}
+            />
+            {scheme && (
+              <Row
+                icon="share-outline"
+                title={t("common:share")}
+                onPress={() => setPage("share")}
+              />
+            )}
           </Section>
           <Section>
             <Row
               icon="trash-outline"
               tone="danger"
-              title="Delete"
+              title={t("common:delete")}
               onPress={() => closeAfter(remove(entry))}
             />
           </Section>

@@ -1,24 +1,26 @@
 import { memo, useRef } from "react";
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useOpenInStudio } from "../../hooks/library/useOpenInStudio.js";
-import { contentOf } from "../../store/library/entries.js";
-import { describeScheme } from "../../utils/library/library.js";
+import { savedSchemes } from "../../store/library/savedSchemes.js";
+import { describeScheme, entryName } from "../../utils/library/listing.js";
 import Card, { pictureSize } from "../Card.jsx";
 import Icon from "../Icon.jsx";
 import IconButton from "../IconButton.jsx";
 import Text from "../Text.jsx";
 import SavedPreview from "./SavedPreview.jsx";
-import useStyles from "./SchemeCard.styles.js";
+import useStyles from "./library.styles.js";
 
-function SchemeCard({ entry, width, onActions }) {
+function SchemeCard({ entry, today, width, onActions }) {
   const styles = useStyles();
   const { haptics } = useServices();
   const open = useOpenInStudio();
   const wasHeld = useRef(false);
-  const { scheme } = contentOf(entry);
-  const detail = scheme ? describeScheme(scheme) : "Cannot be opened";
+  const { item: scheme } = savedSchemes.contentOf(entry);
+  const name = entryName(entry);
+  const detail = scheme ? describeScheme(scheme, today) : t("library:card.cannotOpen");
 
   function showActions(event) {
     event.preventDefault();
@@ -28,10 +30,10 @@ function SchemeCard({ entry, width, onActions }) {
   }
 
   return (
-    <View style={styles.cell}>
+    <View style={styles.cardCell}>
       <Card
         testID="scheme-card"
-        aria-label={`${entry.name}, ${detail}`}
+        aria-label={t("library:card.spoken", { name, detail })}
         width={width}
         onPress={scheme ? () => open(scheme, { saved: true }) : showActions}
         onLongPress={showActions}
@@ -47,9 +49,9 @@ function SchemeCard({ entry, width, onActions }) {
             <Icon name="alert-circle-outline" tone="danger" />
           </View>
         )}
-        <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2} style={styles.name}>
-            {entry.name}
+        <View style={styles.cardWords}>
+          <Text variant="strong" style={styles.cardName}>
+            {name}
           </Text>
           <Text variant="caption" tone={scheme ? "faint" : "danger"}>
             {detail}
@@ -57,11 +59,11 @@ function SchemeCard({ entry, width, onActions }) {
         </View>
       </Card>
       <IconButton
-        label={`Actions for ${entry.name}`}
+        label={t("library:card.actions", { name })}
         icon="ellipsis-horizontal"
         tone="muted"
         onPress={showActions}
-        style={[styles.more, { top: pictureSize(width).height }]}
+        style={[styles.cardActions, { top: pictureSize(width).height }]}
       />
     </View>
   );

@@ -6,20 +6,20 @@ import { decodeFragment, findFragment } from "../../../modules/scheme/index.js";
 import { say } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
-import { draftOffered, strandedDrafts } from "../../store/drafts/draftsSlice.js";
-import { selectHasChanges, selectScheme } from "../../store/editorSlice.js";
+import { selectScheme } from "../../store/editorSlice.js";
+import { selectHasChanges } from "../../store/openScheme/selectors.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
-import { useDraftActions } from "./useDrafts.js";
+import { useDraftOffer } from "./useDrafts.js";
 import { showEditor, useOpenInStudio } from "./useOpenInStudio.js";
 
 /** Opens share links, at launch and later. Any other fresh launch offers back a stranded draft. */
 export function useArrivals() {
   const store = useStore();
   const navigation = useNavigation();
-  const { lifecycle, links } = useServices();
-  const { ask, warn } = useMessages();
+  const { links } = useServices();
+  const { warn } = useMessages();
   const open = useOpenInStudio();
-  const { resume, discard } = useDraftActions();
+  const offerDraft = useDraftOffer();
 
   async function openLink(fragment) {
     try {
@@ -30,23 +30,6 @@ export function useArrivals() {
     } catch (error) {
       warn(reasonFor(error));
     }
-  }
-
-  async function offerDraft() {
-    const inUse = [lifecycle.windowId, ...(await lifecycle.openWindowIds())];
-    const [draft] = strandedDrafts(store.getState().drafts, inUse);
-    if (!draft || draft.offered) return;
-    const choice = await ask({
-      title: "Restore unsaved work?",
-      message: `“${draft.scheme.name}” was left with unsaved changes.`,
-      choices: [
-        { label: "Restore", value: resume, kind: "primary" },
-        { label: "Discard", value: discard, kind: "danger" },
-        { label: "Keep for later", value: null },
-      ],
-    });
-    if (choice) choice(draft);
-    else store.dispatch(draftOffered(draft.windowId));
   }
 
   const arrive = useEffectEvent((url, isLaunch) => {

@@ -4,10 +4,10 @@ import { useDispatch } from "react-redux";
 import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
-import { importScheme, restoreBackup } from "../../store/library/changes.js";
+import { importScheme } from "../../store/library/changes.js";
+import { restoreBackup } from "../../store/persistence/allThings.js";
 import { chooseFile, firstNotes, readFile, readText } from "../../utils/library/readImport.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
-import { counted } from "../../utils/wording.js";
 import { useOpenInStudio } from "./useOpenInStudio.js";
 
 /**
@@ -21,12 +21,18 @@ export function useImport(onAccepted) {
   const open = useOpenInStudio();
   const [isBusy, setBusy] = useState(false);
 
-  async function save({ format, schemes }) {
-    if (format === "backup") {
-      const added = await dispatch(restoreBackup(schemes));
-      const known = schemes.length - added;
-      return `Imported ${counted(added, "scheme")}${known > 0 ? `; ${known} already here` : ""}`;
-    }
+  async function restore({ schemes, records, notes }) {
+    const reports = await dispatch(restoreBackup({ ...records, schemes }));
+    const count = reports.schemes.added;
+    const isWhole = Object.values(reports).every(({ damaged, skipped }) => !damaged && !skipped);
+    return {
+      summary:
+        count > 0 ? t("library:backup.restoredSchemes", { count }) : t("library:backup.restored"),
+      notes: isWhole ? notes : [t("library:backup.partlyDamaged"), ...notes],
+    };
+  }
+
+  async function save(schemes) {
     const saved = [];
     for (const scheme of schemes) saved.push(await dispatch(importScheme(scheme)));
     return saved.length === 1
@@ -38,8 +44,9 @@ export function useImport(onAccepted) {
     setBusy(true);
     const imported = await reading;
     const { format, schemes, notes } = imported;
+    if (format === "backup") return onAccepted(await restore(imported));
     if (format !== "link" || schemes.length > 1) {
-      return onAccepted({ summary: await save(imported), notes });
+      return onAccepted({ summary: await save(schemes), notes });
     }
     onAccepted({ summary: null, notes: [] });
     if ((await open(schemes[0])) && notes.length > 0) warn(firstNotes(notes, 3).join(" "));

@@ -1,16 +1,16 @@
 import { useStore } from "react-redux";
 
 import { createScheme } from "../../../modules/scheme/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { deleteScheme, duplicateScheme, renameScheme } from "../../store/library/changes.js";
-import { contentOf } from "../../store/library/entries.js";
-import { selectEntries } from "../../store/library/librarySlice.js";
 import { untitledName } from "../../store/library/names.js";
-import { backupFile, jsonFile, schemeFile } from "../../utils/library/jsonFiles.js";
+import { savedSchemes, selectLibrary } from "../../store/library/savedSchemes.js";
+import { jsonFile, schemeFile } from "../../utils/library/jsonFiles.js";
+import { entryName } from "../../utils/library/listing.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
-import { counted } from "../../utils/wording.js";
-import { useOpenInStudio } from "./useOpenInStudio.js";
 import { useShareFile } from "../share/useShareFile.js";
+import { useOpenInStudio } from "./useOpenInStudio.js";
 
 /** Studio home's actions. Each tells the user how it went; a change resolves true once stored. */
 export function useLibraryActions() {
@@ -18,48 +18,42 @@ export function useLibraryActions() {
   const { ask, notify, warn } = useMessages();
   const open = useOpenInStudio();
   const shareFile = useShareFile();
-  const entries = () => selectEntries(store.getState());
 
-  async function attempt(change, done, failed) {
+  async function attempt(id, change) {
     try {
       await store.dispatch(change);
-      notify(done);
+      notify(t(`library:changes.${id}.done`));
       return true;
     } catch (error) {
-      warn(`${failed} ${reasonFor(error)}`);
+      warn(t(`library:changes.${id}.failed`, { reason: reasonFor(error) }));
       return false;
     }
   }
 
   return {
-    create: () => open(createScheme({ name: untitledName(entries()) })),
+    create: () => open(createScheme({ name: untitledName(selectLibrary(store.getState())) })),
 
-    rename: ({ id }, name) => attempt(renameScheme(id, name), "Renamed", "Could not rename."),
+    rename: ({ id }, name) => attempt("rename", renameScheme(id, name)),
 
-    duplicate: (scheme) => attempt(duplicateScheme(scheme), "Duplicated", "Could not duplicate."),
+    duplicate: (scheme) => attempt("duplicate", duplicateScheme(scheme)),
 
     async remove(entry) {
       const confirmed = await ask({
-        title: "Delete this scheme?",
-        message: `“${entry.name}” will be gone for good.`,
-        choices: [{ label: "Cancel" }, { label: "Delete", value: true, kind: "danger" }],
+        title: t("library:deleting.title"),
+        message: t("library:deleting.message", { name: entryName(entry) }),
+        choices: [
+          { label: t("common:cancel") },
+          { label: t("common:delete"), value: true, kind: "danger" },
+        ],
       });
-      return confirmed && attempt(deleteScheme(entry), "Deleted", "Could not delete.");
+      return confirmed && attempt("delete", deleteScheme(entry));
     },
 
     exportOne(entry) {
-      const { scheme, problem } = contentOf(entry);
+      const { item: scheme, problem } = savedSchemes.contentOf(entry);
       if (scheme) shareFile(schemeFile(scheme));
-      else if (entry.text) shareFile(jsonFile(entry.name, entry.text));
-      else warn(problem);
-    },
-
-    async exportAll() {
-      const contents = entries().map(contentOf);
-      const schemes = contents.flatMap(({ scheme }) => scheme ?? []);
-      const leftOut = contents.length - schemes.length;
-      if (schemes.length > 0) await shareFile(backupFile(schemes));
-      if (leftOut > 0) warn(`The backup leaves out ${counted(leftOut, "unreadable scheme")}.`);
+      else if (entry.text) shareFile(jsonFile(entryName(entry), entry.text));
+      else warn(say(problem));
     },
   };
 }

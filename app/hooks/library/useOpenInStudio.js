@@ -1,32 +1,50 @@
-import { useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
-import { useDispatch } from "react-redux";
+import { useNavigation, useNavigationState } from "@react-navigation/native";
+import { useCallback, useEffect, useMemo, useRef } from "react";
+import { useDispatch, useStore } from "react-redux";
 
-import { useServices } from "../../context/ServicesContext.js";
-import { schemeOpened } from "../../store/editorSlice.js";
-import { asNewScheme } from "../../store/library/changes.js";
-import { useSettleChanges } from "./useSettleChanges.js";
+import { openScheme } from "../../store/openScheme/commands.js";
+import { selectIsSaved } from "../../store/openScheme/selectors.js";
+import { useAskToSave } from "./useAskToSave.js";
 
 export const showEditor = (navigation) => navigation.navigate("editor", undefined, { pop: true });
 
+/** What a command that opens a scheme needs from the screens. */
+export function useOpeningSteps() {
+  const navigation = useNavigation();
+  const mayLeave = useAskToSave();
+  return useMemo(
+    () => ({ mayLeave, onOpened: () => showEditor(navigation) }),
+    [mayLeave, navigation],
+  );
+}
+
 /**
- * `await open(scheme)` opens a new, unsaved copy in the editor; with `{saved}`, or `{changed}` for
- * a draft, the scheme itself. It is false if the user stayed with their unsaved work.
+ * `await open(scheme)` opens a new, unsaved copy in the editor; with `{saved}`, the scheme itself.
+ * It is false if the user stayed with their unsaved work.
  */
 export function useOpenInStudio() {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const { newId } = useServices();
-  const settle = useSettleChanges();
-
+  const steps = useOpeningSteps();
   return useCallback(
-    async (given, { saved = false, changed = false } = {}) => {
-      if (!(await settle())) return false;
-      const scheme = saved || changed ? given : asNewScheme(given, newId());
-      dispatch(schemeOpened({ scheme, saved, changed }));
-      showEditor(navigation);
-      return true;
-    },
-    [dispatch, navigation, newId, settle],
+    (scheme, { saved } = {}) => dispatch(openScheme(scheme, { saved, ...steps })),
+    [dispatch, steps],
   );
+}
+
+/** Back from a saved scheme leads to Studio, which lists it, though a link opened it on any tab. */
+export function useBackToStudio() {
+  const store = useStore();
+  const navigation = useNavigation();
+  const front = useNavigationState(({ routes }) => routes.at(-1).name);
+  const lastFront = useRef(front);
+
+  useEffect(() => {
+    const hasLeftEditor = lastFront.current === "editor" && front === "home";
+    lastFront.current = front;
+    if (!hasLeftEditor || !selectIsSaved(store.getState())) return;
+    const tabs = navigation.getState().routes[0].state;
+    if (tabs?.routes[tabs.index ?? 0].name !== "studio") {
+      navigation.navigate("home", { screen: "studio" });
+    }
+  }, [front, navigation, store]);
 }

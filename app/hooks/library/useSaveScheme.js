@@ -1,10 +1,11 @@
 import { useCallback } from "react";
 import { useStore } from "react-redux";
 
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { selectScheme } from "../../store/editorSlice.js";
-import { saveOpenScheme } from "../../store/library/changes.js";
+import { saveOpenScheme } from "../../store/openScheme/commands.js";
 import { schemeFile } from "../../utils/library/jsonFiles.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
 import { useShareFile } from "../share/useShareFile.js";
@@ -27,13 +28,13 @@ export function useSaveScheme() {
     const exportIt = () => shareFile(schemeFile(selectScheme(store.getState()) ?? attempted));
     try {
       const { name, isCopy } = await store.dispatch(saveOpenScheme());
-      if (isCopy) warn(`This scheme was also changed elsewhere, so yours was saved as “${name}”.`);
-      notify("Saved");
+      if (isCopy) warn(t("library:saving.asCopy", { name }));
+      notify(t("library:saving.done"));
       haptics.success();
       return true;
     } catch (error) {
-      const problem = `Could not save. ${reasonFor(error)} Export a file to keep your work.`;
-      dismissFailure = warn(problem, { label: "Export", onPress: exportIt });
+      const problem = t("library:saving.failed", { reason: reasonFor(error) });
+      dismissFailure = warn(problem, { label: t("library:actions.export"), onPress: exportIt });
       haptics.failure();
       return false;
     }

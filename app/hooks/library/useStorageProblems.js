@@ -1,17 +1,21 @@
 import { useEffect } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
-import { problemsShown } from "../../store/persistence/problemsSlice.js";
 
 /** Shows the reads and writes that failed in the background. */
 export function useStorageProblems() {
-  const dispatch = useDispatch();
   const { warn } = useMessages();
-  const problems = useSelector((state) => state.storageProblems);
+  const { unreadable, unstored } = useSelector((state) => state.storageProblems);
+
   useEffect(() => {
-    if (problems.length === 0) return;
-    for (const problem of problems) warn(problem);
-    dispatch(problemsShown(problems));
-  }, [dispatch, problems, warn]);
+    if (unreadable.length > 0) warn(t("library:storage.unreadable"));
+  }, [unreadable, warn]);
+
+  // The warning comes back with each change that fails, and goes once all have been stored.
+  useEffect(
+    () => (Object.keys(unstored).length > 0 ? warn(t("library:storage.unstored")) : undefined),
+    [unstored, warn],
+  );
 }

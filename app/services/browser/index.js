@@ -8,7 +8,7 @@ import { keyboard } from "./keyboard.js";
 import { createLifecycle } from "./lifecycle.js";
 import { createLinks } from "./links.js";
 import { watchForRelease } from "./nextRelease.js";
-import { storage } from "./storage.js";
+import { createStorage } from "./storage.js";
 import ViewerHost from "./ViewerHost.jsx";
 
 export function createBrowserServices() {
@@ -17,9 +17,9 @@ export function createBrowserServices() {
       hasMouse: !window.matchMedia("(pointer: coarse)").matches,
       sitePath: window.location.pathname,
     },
-    storage,
+    storage: createStorage(),
     files,
-    // A browser's storage is too small for pictures, so previews are drawn each time.
+    // A browser is quick enough to draw each preview as it comes into view.
     previews: null,
     clipboard,
     links: createLinks(),

@@ -1,5 +1,6 @@
 import { newId } from "../newId.js";
 import { listen } from "./listen.js";
+import { announceWindow } from "./openWindows.js";
 
 const HANDOVER_KEY = "sundog:window";
 
@@ -21,14 +22,9 @@ function claimWindowId() {
 
 export function createLifecycle() {
   const windowId = claimWindowId();
-  // The browser frees a lock when its tab closes or crashes. Plain-HTTP pages have no locks.
-  navigator.locks?.request(windowId, () => new Promise(() => {})).catch(() => {});
   return {
     windowId,
-    async openWindowIds() {
-      const locks = await navigator.locks?.query().catch(() => null);
-      return locks?.held.map(({ name }) => name) ?? [];
-    },
+    openWindowIds: announceWindow(windowId),
     onVisibilityChange(listener) {
       const stops = ["visibilitychange", "pagehide"].map((type) => listen(type, listener));
       return () => stops.forEach((stop) => stop());

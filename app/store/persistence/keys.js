@@ -1,7 +1,12 @@
 export const KEY_PREFIX = "sundog:";
 
-/** Keeps a copy of a damaged record. If this fails, the record must not be replaced. */
-export function setAside(storage, key, text) {
+/**
+ * Stored texts by their keys. Null stands for a key that holds nothing, or is to be removed.
+ * @typedef {Object<string, string | null>} Texts
+ */
+
+/** @returns {Texts} The copy of a damaged text, to be written with whatever replaces it. */
+export function setAside(key, text) {
   const name = key.slice(KEY_PREFIX.length);
-  return storage.setItem(`${KEY_PREFIX}set-aside:${name}:${new Date().toISOString()}`, text);
+  return { [`${KEY_PREFIX}set-aside:${name}:${new Date().toISOString()}`]: text };
 }

@@ -1,13 +1,19 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-/** Storage failures that happened in the background, until a screen has shown them. */
+/**
+ * What went wrong in the background. `unreadable` names the records that could not be read at
+ * launch. `unstored` counts, by name, the changes that are still waiting to be written.
+ */
 export const problemsSlice = createSlice({
   name: "storageProblems",
-  initialState: [],
+  initialState: { unreadable: [], unstored: {} },
   reducers: {
-    problemFound: (problems, { payload }) => [...problems, payload],
-    problemsShown: (problems, { payload }) => problems.filter((text) => !payload.includes(text)),
+    readsFailed: (problems, { payload: names }) => void (problems.unreadable = names),
+    writeFailed({ unstored }, { payload: name }) {
+      unstored[name] = (unstored[name] ?? 0) + 1;
+    },
+    writeSucceeded: ({ unstored }, { payload: name }) => void delete unstored[name],
   },
 });
 
-export const { problemFound, problemsShown } = problemsSlice.actions;
+export const { readsFailed, writeFailed, writeSucceeded } = problemsSlice.actions;

@@ -1,5 +1,5 @@
 import { withReadouts } from "../../../modules/instruments/index.js";
-import { serializeBackup, serializeScheme } from "../../../modules/scheme/index.js";
+import { serializeScheme } from "../../../modules/scheme/index.js";
 
 export const jsonFile = (name, text) => ({
   name: `${name}.json`,
@@ -9,6 +9,3 @@ export const jsonFile = (name, text) => ({
 
 export const schemeFile = (scheme) =>
   jsonFile(scheme.name, serializeScheme({ ...scheme, elements: withReadouts(scheme.elements) }));
-
-export const backupFile = (schemes) =>
-  jsonFile(`Sundog schemes ${new Date().toISOString().slice(0, 10)}`, serializeBackup(schemes));

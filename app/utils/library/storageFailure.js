@@ -1,8 +1,5 @@
-import { SchemeError } from "../../../modules/scheme/index.js";
-import { say } from "../../../modules/text/index.js";
+import { PhrasedError, say, t } from "../../../modules/text/index.js";
 
-/** Why a change to the library failed, as a sentence. */
-export function reasonFor(error) {
-  if (error instanceof SchemeError) return say(error.phrase);
-  return "The storage on this device is full or not available.";
-}
+/** Why a change to what is stored failed, as a sentence. */
+export const reasonFor = (error) =>
+  error instanceof PhrasedError ? say(error.phrase) : t("library:problems.storageFull");

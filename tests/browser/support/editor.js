@@ -2,6 +2,7 @@
 
 import { createScheme, encodeFragment } from "../../../modules/scheme/index.js";
 import { board, boardView } from "./board.js";
+import { storedSchemes } from "./library.js";
 import { button, expect } from "./test.js";
 
 const startingWith = (text) => new RegExp(`^${text}`);
@@ -91,8 +92,5 @@ export const readout = (page, name = "Detector") =>
 export async function savedElements(page) {
   await press(button(page, "Save"));
   await expect(page.getByText("On this device", { exact: true })).toBeAttached();
-  const stored = await page.evaluate(() =>
-    Object.entries(localStorage).find(([key]) => key.includes("scheme:")),
-  );
-  return JSON.parse(stored[1]).elements;
+  return (await storedSchemes(page))[0].elements;
 }

@@ -10,7 +10,18 @@ export const schemeCards = (page) => page.getByTestId("scheme-card");
 
 export const dialog = (page, name) => page.getByRole("dialog", { name });
 
-export const storageDump = (page) => page.evaluate(() => ({ ...localStorage }));
+/** The texts in the browser's IndexedDB by key, without the note of what was moved into it. */
+export const storageDump = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open("sundog"));
+    const table = database.transaction("records").objectStore("records");
+    const [keys, texts] = await Promise.all([table.getAllKeys(), table.getAll()].map(resultOf));
+    database.close();
+    const records = keys.map((key, i) => [key, texts[i]]);
+    return Object.fromEntries(records.filter(([key]) => key !== "sundog:moved"));
+  });
 
 /** The saved schemes, oldest first. */
 export async function storedSchemes(page) {
@@ -23,7 +34,7 @@ export async function storedSchemes(page) {
 export const recordsOf = (schemes) =>
   Object.fromEntries(schemes.map((s) => [`sundog:scheme:${s.id}`, JSON.stringify(s)]));
 
-/** Starts on Studio home with these keys and texts in storage. */
+/** Starts on Studio home with these keys and texts, left where Sundog 1.0.0 kept them. */
 export async function openStudioWith(page, records) {
   await page.goto("manifest.json");
   await page.evaluate((given) => void Object.assign(localStorage, given), records);

@@ -1,47 +1,51 @@
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
-import { useDraftActions, useStrandedDrafts } from "../../hooks/library/useDrafts.js";
-import { describeScheme } from "../../utils/library/library.js";
+import { useDraftActions, useUnsavedWork } from "../../hooks/library/useDrafts.js";
+import { describeScheme } from "../../utils/library/listing.js";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
-import useStyles from "./StrandedDrafts.styles.js";
+import useStyles from "./library.styles.js";
 
-export default function StrandedDrafts() {
+export default function UnsavedWork({ today }) {
   const styles = useStyles();
   const { ask } = useMessages();
-  const drafts = useStrandedDrafts();
+  const drafts = useUnsavedWork();
   const { resume, discard } = useDraftActions();
   if (drafts.length === 0) return null;
 
   async function confirmDiscard(draft) {
     const confirmed = await ask({
-      title: "Discard unsaved work?",
-      message: `The changes to “${draft.scheme.name}” will be gone for good.`,
-      choices: [{ label: "Cancel" }, { label: "Discard", value: true, kind: "danger" }],
+      title: t("library:drafts.discarding.title"),
+      message: t("library:drafts.discarding.message", { name: draft.scheme.name }),
+      choices: [
+        { label: t("common:cancel") },
+        { label: t("library:discard"), value: true, kind: "danger" },
+      ],
     });
     if (confirmed) discard(draft);
   }
 
   return (
-    <Section title="Unsaved work" style={styles.section}>
+    <Section title={t("library:drafts.title")} style={styles.aboveList}>
       {drafts.map((draft) => (
         <Row
           key={draft.windowId}
           title={draft.scheme.name}
-          detail={describeScheme(draft.scheme, draft.keptAt)}
+          detail={describeScheme(draft.scheme, today, draft.keptAt)}
           trailing={
-            <View style={styles.buttons}>
+            <View style={styles.draftButtons}>
               <Button
                 compact
-                label="Restore"
-                aria-label={`Restore ${draft.scheme.name}`}
+                label={t("library:drafts.restore")}
+                aria-label={t("library:drafts.restoreNamed", { name: draft.scheme.name })}
                 onPress={() => resume(draft)}
               />
               <IconButton
-                label={`Discard ${draft.scheme.name}`}
+                label={t("library:drafts.discardNamed", { name: draft.scheme.name })}
                 icon="trash-outline"
                 tone="muted"
                 onPress={() => confirmDiscard(draft)}

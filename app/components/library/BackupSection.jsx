@@ -1,0 +1,40 @@
+import { t } from "../../../modules/text/index.js";
+import { useMessages } from "../../context/MessagesContext.jsx";
+import { useBackUp, useMayBeErased } from "../../hooks/library/useBackup.js";
+import { useImport } from "../../hooks/library/useImport.js";
+import { firstNotes } from "../../utils/library/readImport.js";
+import Row from "../Row.jsx";
+import Section from "../Section.jsx";
+
+export default function BackupSection() {
+  const { notify, warn } = useMessages();
+  const { backUp, isBusy } = useBackUp();
+  const mayBeErased = useMayBeErased();
+  const { importChosenFile, isBusy: isRestoring } = useImport(({ summary, notes }) => {
+    if (summary) notify(summary);
+    if (notes.length > 0) warn(firstNotes(notes, 3).join(" "));
+  });
+
+  async function chooseBackup() {
+    const refusal = await importChosenFile();
+    if (refusal) warn(refusal);
+  }
+
+  return (
+    <Section title={t("settings:sections.work")}>
+      <Row
+        icon="archive-outline"
+        title={t(isBusy ? "settings:backUp.busy" : "settings:backUp.title")}
+        detail={t(mayBeErased ? "settings:backUp.mayBeErased" : "settings:backUp.detail")}
+        onPress={backUp}
+      />
+      <Row
+        icon="folder-open-outline"
+        title={t(isRestoring ? "settings:restore.busy" : "settings:restore.title")}
+        detail={t("settings:restore.detail")}
+        disabled={isRestoring}
+        onPress={chooseBackup}
+      />
+    </Section>
+  );
+}
