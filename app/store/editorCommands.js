@@ -92,8 +92,9 @@ export const flagSelection = (flags) => (dispatch, getState) => {
   dispatch(itemsChanged({ elements: elements.map((element) => ({ ...element, ...flags })) }));
 };
 
+/** The `step` of an edit under way on the board takes the change in place of the store. */
 export const changeParameter =
-  (ids, parameter, value, { isNudge } = {}) =>
+  (ids, parameter, value, { isNudge, step } = {}) =>
   (dispatch, getState) => {
     const scheme = selectScheme(getState());
     // A field hands over its text as it goes, by when its element may have gone too.
@@ -101,7 +102,8 @@ export const changeParameter =
       return undefined;
     const { problem, ...changed } = parameter.set(subjectOf(scheme, ids), value);
     if (problem) return say(problem, selectUnits(getState()));
-    dispatch(itemsChanged({ ...changed, run: isNudge ? parameter.id : null }));
+    if (step) step(changed);
+    else dispatch(itemsChanged({ ...changed, run: isNudge ? parameter.id : null }));
   };
 
 export const selectEverything = () => (dispatch, getState) =>

@@ -1,6 +1,7 @@
 import { createSelector, createSlice, original } from "@reduxjs/toolkit";
 
 import { sameData } from "../../modules/basics/index.js";
+import { replaceById } from "../../modules/editing/index.js";
 import { LIMITS } from "../../modules/scheme/index.js";
 import * as History from "./history.js";
 
@@ -51,8 +52,6 @@ const throughLists = (change) =>
 // These return the very list when it does not change, so that moving a label traces nothing.
 const without = (list, goes) => (list.some(goes) ? list.filter((item) => !goes(item)) : list);
 const extended = (list, added = []) => (added.length > 0 ? [...list, ...added] : list);
-const replaced = (list, changed = []) =>
-  changed.length > 0 ? list.map((item) => changed.find(({ id }) => id === item.id) ?? item) : list;
 
 export const editorSlice = createSlice({
   name: "editor",
@@ -92,7 +91,7 @@ export const editorSlice = createSlice({
       const annotations = extended(present.annotations, added.annotations);
       return History.record(history, { ...present, elements, annotations });
     }),
-    itemsChanged: throughLists((list, changed, name) => replaced(list, changed[name])),
+    itemsChanged: throughLists((list, changed, name) => replaceById(list, changed[name])),
     itemsRemoved: throughLists((list, ids) => without(list, ({ id }) => ids.includes(id))),
     overlaysChanged: throughHistory((history, { run, ...changed }) => {
       const overlays = { ...history.present.overlays, ...changed };

@@ -3,15 +3,24 @@ import { shapesOverLight, shapesUnderLight, stackElements } from "./elements/ind
 import { fitView } from "./fit.js";
 import { createFrame } from "./frame.js";
 import { annotationShapes, overlayShapes } from "./marks/index.js";
-import { PICTURE_BUDGET, rayShapes } from "./rays/index.js";
+import { PICTURE_BUDGET } from "./rays/budgets.js";
+import { rayShapes } from "./rays/index.js";
 import { wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
 
 const notesOf = ({ annotations }, frame) =>
   annotations.flatMap((annotation) => annotationShapes(annotation, frame));
 
-/** A scheme's overlays and, if asked for, wavelength labels wherever no other words are. */
-export function captionedOverlays(scheme, rays, frame, wavelengthLabels) {
-  const shapes = overlayShapes(scheme, rays, frame);
+/**
+ * What is on the board at one moment. Without `rays` it is unlit.
+ * @typedef {{elements: object[], annotations: object[], overlays: object, rays: ?object}} LitScheme
+ */
+
+/**
+ * A scheme's overlays and, if asked for, wavelength labels wherever no other words are. Readings
+ * keep out of the boxes that are `covered`.
+ */
+export function captionedOverlays(scheme, rays, frame, { wavelengthLabels, covered }) {
+  const shapes = overlayShapes(scheme, rays, frame, covered);
   if (!wavelengthLabels) return shapes;
   const others = [...shapes, ...notesOf(scheme, frame)];
   return [...shapes, ...wavelengthLabelShapes(rays.draft ?? rays, frame, others)];
@@ -34,7 +43,7 @@ export function drawScheme(scheme, options) {
     ...stack.flatMap((element) => shapesUnderLight(element, frame)),
     ...rayShapes(scheme, rays, frame),
     ...stack.flatMap((element) => shapesOverLight(element, frame)),
-    ...captionedOverlays(scheme, rays, frame, wavelengthLabels),
+    ...captionedOverlays(scheme, rays, frame, { wavelengthLabels }),
     ...notesOf(scheme, frame),
   ];
   return labels ? shapes : shapes.filter(({ type }) => type !== "text");

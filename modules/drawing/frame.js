@@ -42,6 +42,9 @@ export const toScreen = (frame, point) => [
   frame.height / 2 - (point[1] - frame.cy) * frame.zoom,
 ];
 
+/** `toScreen` as the six numbers of an SVG matrix. */
+export const screenMatrix = (frame) => [frame.zoom, 0, 0, -frame.zoom, ...toScreen(frame, [0, 0])];
+
 export const fromScreen = (frame, point) => [
   frame.cx + (point[0] - frame.width / 2) / frame.zoom,
   frame.cy - (point[1] - frame.height / 2) / frame.zoom,

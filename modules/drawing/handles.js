@@ -2,7 +2,7 @@ import { cosDeg, sinDeg } from "../basics/index.js";
 import { shapeOf } from "../engine/index.js";
 import { createPen } from "./elements/pen.js";
 import { toScreen } from "./frame.js";
-import { visibleParts } from "./marks/pen.js";
+import { facing, visibleParts } from "./marks/pen.js";
 import { circle, polygon, polyline, polylines } from "./shapes.js";
 
 /** In points, at any zoom. */
@@ -57,14 +57,23 @@ export function handleShapes(handle, frame, isDragged) {
   ];
 }
 
-/** The dragged handle as the magnifier shows it: a ring that hides nothing. */
-export const reticleShapes = (point, frame) => [
-  circle(toScreen(frame, point), HANDLE_SIZE / 2, {
-    stroke: frame.colors.dragged,
-    strokeWidth: 1.25,
-  }),
-  circle(toScreen(frame, point), 1, { fill: frame.colors.dragged }),
-];
+const boxAround = ([x, y], reach) => ({
+  left: x - reach,
+  right: x + reach,
+  top: y - reach,
+  bottom: y + reach,
+});
+
+/** What handles cover, for words to keep clear of: each disc, and the last stretch of its stem. */
+export const handleBoxes = (handles, frame) =>
+  handles.flatMap(({ anchor, point }) => {
+    const disc = toScreen(frame, point);
+    const { at, length } = facing(disc, toScreen(frame, anchor));
+    return [
+      boxAround(disc, HANDLE_SIZE / 2),
+      boxAround(at(disc, Math.min(length, HANDLE_SIZE)), RIM),
+    ];
+  });
 
 /** The lines that tie handles to what they act on. */
 export const stemShapes = (handles, frame) => [
@@ -90,7 +99,9 @@ export function selectionShapes(item, frame) {
   return [pen.strokes(curves, { ...halo, strokeWidth: item.kind === "source" ? 30 : 16 })];
 }
 
-export function guideShapes({ guides, isFace }, frame) {
+/** What a drag has snapped to, if anything. */
+export function guideShapes(snap, frame) {
+  const { guides = [], isFace } = snap ?? {};
   const stroke = frame.colors.guide;
   if (!isFace)
     return [polylines(visibleParts(frame, guides), { stroke, dash: [5, 4], cap: "butt" })];

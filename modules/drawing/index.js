@@ -16,17 +16,25 @@ export {
 } from "./elements/index.js";
 export { tintInside, tintOutside } from "./elements/tints.js";
 export { fitView, revealingView } from "./fit.js";
-export { createFrame, fromScreen, isOnScreen, movedView, toScreen } from "./frame.js";
+export { createFrame, fromScreen, isOnScreen, movedView, screenMatrix, toScreen } from "./frame.js";
 export { gridShapes, gridStepMm, scaleBarOf } from "./grid.js";
 export {
   guideShapes,
   HANDLE_SIZE,
+  handleBoxes,
   handleShapes,
   marqueeShapes,
-  reticleShapes,
   selectionShapes,
   stemShapes,
 } from "./handles.js";
+export {
+  captionShapes,
+  captionsSize,
+  magnifiedView,
+  magnifierSide,
+  magnifierSize,
+  reticleShapes,
+} from "./magnifier.js";
 export {
   annotationCaption,
   annotationShapes,
@@ -41,8 +49,18 @@ export { aberrationPlot, sweepPlot } from "./plots/curves.js";
 export { polarizationPlot } from "./plots/polarization.js";
 export { profilePlot, spectrumPlot } from "./plots/profile.js";
 export { FAINTEST_LEVEL, levelsOf } from "./rays/exposure.js";
-export { draftBudget, paintRays, PICTURE_BUDGET, rayShapes, traceAndPaint } from "./rays/index.js";
+export { affordableSegments, draftBudget, PICTURE_BUDGET } from "./rays/budgets.js";
+export { draftRayShapes, paintRays, rayShapes, traceAndPaint } from "./rays/index.js";
 export { truncationShapes } from "./rays/truncation.js";
 export { nameWavelengths, wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
-export { boxesOverlap, circle, polygon, polyline, polylines, text, textBox } from "./shapes.js";
-export { escaped, pathAttributes, shapesToSvg, SHEEN, textLayers } from "./svg.js";
+export {
+  boxesOverlap,
+  circle,
+  isDrawable,
+  polygon,
+  polyline,
+  polylines,
+  text,
+  textBox,
+} from "./shapes.js";
+export { escaped, pathAttributes, shapesToSvg, SHEEN, svgName, textLayers } from "./svg.js";

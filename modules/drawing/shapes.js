@@ -1,9 +1,37 @@
-// A shape is a plain object in screen points, y down:
-//   {type: "path", d, fill, fillOpacity, sheen, stroke, strokeWidth, strokeOpacity, dash, cap}
-//   {type: "text", x, y, text, fill, fontSize, anchor, halo}
-// Nothing is filled or stroked unless it has a colour. `sheen` shades a fill like polished glass.
-// `dash` is a list of lengths. Text is centred on its `y`; `halo` is the colour of its outline.
-// A path may have a transform `matrix`, and a `key` by which it is known from one frame to the next.
+// Shapes are plain objects in screen points, with y down.
+import { sumOf } from "../basics/index.js";
+
+/**
+ * Nothing is filled or stroked unless it has a colour.
+ * @typedef {object} PathShape
+ * @property {"path"} type
+ * @property {string} d
+ * @property {string} [fill]
+ * @property {number} [fillOpacity]
+ * @property {boolean} [sheen] shades the fill like polished glass
+ * @property {string} [stroke]
+ * @property {number} [strokeWidth]
+ * @property {number} [strokeOpacity]
+ * @property {number[]} [dash] the lengths of dashes and gaps
+ * @property {"butt" | "round"} [cap]
+ * @property {number[]} [matrix] a transform
+ */
+
+/**
+ * @typedef {object} TextShape
+ * @property {"text"} type
+ * @property {number} x
+ * @property {number} y the middle of the line
+ * @property {string} text
+ * @property {string} fill
+ * @property {number} fontSize
+ * @property {"start" | "middle" | "end"} anchor
+ * @property {?string} halo the colour of its outline
+ */
+
+/** @typedef {PathShape | TextShape} Shape */
+
+/** @typedef {{left: number, right: number, top: number, bottom: number}} Box */
 
 const TEXT_SIZE = 12;
 const MEAN_GLYPH_WIDTH = 0.58;
@@ -66,6 +94,20 @@ export function plated(label, frame) {
   const ends = [left + 3, right - 3].map((x) => [x, label.y]);
   const plate = { stroke: frame.colors.ground, strokeWidth: bottom - top, strokeOpacity: 0.9 };
   return [polyline(ends, plate), { ...label, halo: null }];
+}
+
+// In a path these can only be parts of NaN, Infinity, and 1e+21 or more.
+const isSoundPath = (d) => !d.includes("N") && !d.includes("n") && !d.includes("+");
+
+/**
+ * Whether all of a shape's numbers are finite. Every way of showing shapes leaves out the others,
+ * because Android's path parser throws on them, where no error boundary can catch it.
+ */
+export function isDrawable(shape) {
+  if (shape.type === "text") return Number.isFinite(shape.x + shape.y + shape.fontSize);
+  const { d, strokeWidth = 0, strokeOpacity = 0, fillOpacity = 0, dash, matrix } = shape;
+  const listed = (dash ? sumOf(dash) : 0) + (matrix ? sumOf(matrix) : 0);
+  return isSoundPath(d) && Number.isFinite(strokeWidth + strokeOpacity + fillOpacity + listed);
 }
 
 export const boxesOverlap = (a, b) =>

@@ -1,4 +1,4 @@
-import { hundredths } from "./shapes.js";
+import { hundredths, isDrawable } from "./shapes.js";
 
 const BASELINE_DROP = 0.35;
 const HALO_WIDTH = 3;
@@ -54,8 +54,11 @@ export const escaped = (value) =>
     .replace(NOT_XML, "")
     .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
-const svgName = (name) =>
-  name === "viewBox" ? name : name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+const svgNames = { viewBox: "viewBox" };
+
+/** An attribute's name in SVG, from its name in React. */
+export const svgName = (name) =>
+  (svgNames[name] ??= name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`));
 
 function tag(name, attributes, content = "") {
   const written = Object.entries(attributes).map(
@@ -85,7 +88,7 @@ export function shapesToSvg(shapes, { width, height, background, title }) {
   const content = [
     title && tag("title", {}, escaped(title)),
     background && tag("rect", { width, height, fill: background }),
-    ...shapes.map(shapeToSvg),
+    ...shapes.filter(isDrawable).map(shapeToSvg),
   ];
   const root = {
     xmlns: "http://www.w3.org/2000/svg",

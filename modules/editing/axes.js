@@ -1,4 +1,5 @@
 import { between, distance, middleItem, originOf, toWorld } from "../basics/index.js";
+import { affordableSegments } from "../drawing/index.js";
 import { BEGAN, ENDED, endsOf, traceRays } from "../engine/index.js";
 import { hasOpticalAxis, LIMITS } from "../scheme/index.js";
 
@@ -19,7 +20,8 @@ function chiefRayOnly(element) {
 
 /** The path of the middle of every beam, as `{from, to}` stretches. */
 export function beamAxes(elements) {
-  const rays = traceRays(elements.map(chiefRayOnly), { budget: CHIEF_RAY_BUDGET });
+  const budget = Math.min(CHIEF_RAY_BUDGET, affordableSegments(elements, "phone"));
+  const rays = traceRays(elements.map(chiefRayOnly), { budget });
   const axes = [];
   for (let i = 0; i < rays.count; i++) {
     const isBeam = rays.intensity[i] >= FAINTEST_BEAM && rays.share[i] >= FAINTEST_BEAM / 3;

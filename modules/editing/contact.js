@@ -21,6 +21,8 @@ import { tidy, wrapDeg } from "./rounding.js";
 // its neighbour, the points of the face where they meet, and whether that is one cemented surface.
 
 const SQUARES_UP_WITHIN_DEG = 6;
+// In a heap of polygons no one face can be meant, and trying them all would hold the finger up.
+const MOST_PAIRS = 20_000;
 
 const isGlassLens = ({ kind, props }) => kind === "lens" && props.idealFocalMm === null;
 
@@ -93,7 +95,7 @@ export const surveyFaces = (elements) => ({
   flats: elements.flatMap(flatFacesOf),
 });
 
-/** A quick sieve, as polygons can make a hundred thousand pairs of faces. */
+/** A quick sieve, as polygons can make thousands of pairs of faces. */
 function facesNear(own, flats, reachMm) {
   const [x, y] = own.middle;
   const swingMm = distance(own.middle, originOf(own.element)) * sinDeg(SQUARES_UP_WITHIN_DEG);
@@ -116,6 +118,7 @@ function flatContacts(element, flats, reachMm) {
   const faces = flatFacesOf(element);
   const extentMm = Math.max(...faces.map(({ middle, half }) => distance(middle, origin) + half));
   const around = flats.filter(({ middle, half }) => distance(middle, origin) < extentMm + half);
+  if (faces.length * around.length > MOST_PAIRS) return [];
   return faces.flatMap((own) =>
     facesNear(own, around, reachMm)
       .filter((facing) => mayMeet(own, facing))

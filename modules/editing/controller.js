@@ -1,8 +1,10 @@
 import { clamp, minus } from "../basics/index.js";
 import { fromScreen, isOnScreen, toScreen } from "../drawing/index.js";
 import { startDrag } from "./drags.js";
+import { paceEdit } from "./edit.js";
 import { handleAt, handlesOf, plainHandle } from "./handles.js";
-import { idsInBox, itemAt } from "./hitTest.js";
+import { idsInBox, isNearerThanHandle, itemAt } from "./hitTest.js";
+import { movableItems } from "./moves.js";
 import { createTouchTracker } from "./touches.js";
 
 const unlocked = ({ elements, annotations }) => ({
@@ -11,8 +13,10 @@ const unlocked = ({ elements, annotations }) => ({
 });
 
 /** Studio lets anything be picked, if only to unlock it; a puzzle, only the player's pieces. */
-const pickable = ({ scheme, handles }) =>
-  handles === "all" ? scheme : { ...unlocked(scheme), annotations: [] };
+function pickable({ scheme, handles, movable }) {
+  if (movable) return movableItems(scheme, movable);
+  return handles === "all" ? scheme : { ...unlocked(scheme), annotations: [] };
+}
 
 const toggled = (ids, id) =>
   ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
@@ -21,9 +25,10 @@ const toggled = (ids, id) =>
  * What touches mean on the board. It is given:
  *   getProps()   the Board's current props: scheme, selection, settings and callbacks
  *   camera       from createCamera
- *   show(state)  what to draw for the gesture under way: `{drag}`, `{marquee}` or null
+ *   show(step)   gets each Step of the gesture under way, and null at its end
  *   tick()       a haptic tick
- * and returns the touch tracker's `down`, `move`, `up`, `cancel` and `isHeld`, with `setShiftHeld`.
+ * and returns the touch tracker's `down`, `move`, `up`, `cancel` and `isHeld`, with `setShiftHeld`
+ * and `startEdit`.
  */
 export function createBoardController({ getProps, camera, show, tick, now }) {
   const { getFrame } = camera;
@@ -81,27 +86,40 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
     return { move, end, cancel: () => show(null), yields: true };
   }
 
-  function dragFrom(start, handle, selection) {
-    const { scheme, rays, snapping, onDragStart } = getProps();
-    const dragBy = startDrag({ scheme, rays, selection, handle, snapping, zoom: getFrame().zoom });
-    let last = {};
-    let isCarriedOff = false;
-    onDragStart?.();
-    function move(screenPoint) {
-      const drag = dragBy(minus(worldPoint(screenPoint), start));
-      const step = { changes: JSON.stringify(drag.changes), snapKey: drag.snap?.key };
-      if (step.snapKey && step.snapKey !== last.snapKey) tick();
-      // While a snap holds the element still, there is nothing new to trace.
-      if (step.changes !== last.changes) getProps().onDrag?.(drag.changes);
-      last = step;
-      isCarriedOff = handle.type === "move" && !isOnScreen(getFrame(), screenPoint);
-      show({ drag: { ...drag, from: toScreen(getFrame(), start), finger: screenPoint } });
+  /** An edit that the Board's parent hears of as a drag, whatever moves it along. */
+  function startEdit(beforeCommit) {
+    function commit(changes) {
+      beforeCommit?.();
+      getProps().onDrag?.(changes);
     }
-    const finish = (callback) => () => {
-      show(null);
-      getProps()[callback]?.({ isCarriedOff });
+    const edit = paceEdit({ show, commit, now });
+    getProps().onDragStart?.();
+    return {
+      step: edit.step,
+      end(isCarriedOff = false) {
+        edit.end();
+        getProps().onDragEnd?.({ isCarriedOff });
+      },
+      cancel() {
+        edit.cancel();
+        getProps().onDragCancel?.();
+      },
     };
-    return { move, end: finish("onDragEnd"), cancel: finish("onDragCancel") };
+  }
+
+  function dragFrom(start, handle, selection) {
+    const { scheme, rays, snapping } = getProps();
+    const dragBy = startDrag({ scheme, rays, selection, handle, snapping, zoom: getFrame().zoom });
+    const edit = startEdit();
+    let last = null;
+    function move(finger) {
+      const drag = dragBy(minus(worldPoint(finger), start));
+      if (drag.snap && drag.snap.key !== last?.snap?.key) tick();
+      last = { ...drag, from: toScreen(getFrame(), start), finger };
+      edit.step(drag.changes, last);
+    }
+    const end = () => edit.end(handle.type === "move" && !isOnScreen(getFrame(), last.finger));
+    return { move, end, cancel: edit.cancel };
   }
 
   /** A drag that starts on an item, away from any handle, selects the item and moves it. */
@@ -124,14 +142,18 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
     if (props.onStroke) return strokeFrom(start);
     if (!props.onDrag) return null;
     const handle = handleUnder(start, props.selection);
-    if (handle) return dragFrom(start, handle, props.selection);
     const item = itemAt(unlocked(pickable(props)), start, getFrame(), { sparesBackdrops: true });
+    const neighbour = item && !props.selection.includes(item.id);
+    if (handle && !(neighbour && isNearerThanHandle(item, handle, start, getFrame()))) {
+      return dragFrom(start, handle, props.selection);
+    }
     if (item) return grab(item, start);
     return isAdding() ? marqueeFrom(start) : null;
   }
 
   return {
     ...createTouchTracker({ onTap, onDragStart, onViewMove: camera.move, now }),
+    startEdit,
     setShiftHeld: (isHeld) => (isShiftHeld = isHeld),
   };
 }

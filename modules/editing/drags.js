@@ -14,6 +14,15 @@ import { anchorsOf, movableItems, moveItems, turnItems, turnPoint } from "./move
 import { reshape } from "./reshape.js";
 import { createSnapper, REACH } from "./snapping.js";
 
+/**
+ * Where a drag has got to.
+ * @typedef {object} Drag
+ * @property {import("./moves.js").Items} changes
+ * @property {import("./handles.js").Handle} handle
+ * @property {?import("./snapping.js").Snap} snap
+ * @property {{value: ?number, unit: string}[]} readings the values being set; null is a flat face
+ */
+
 const lengths = (point) => point.map((value) => ({ value, unit: "mm" }));
 
 const shifted = (handle, shift) => ({
@@ -70,8 +79,8 @@ function gripDrag({ items, handle, snapping, zoom }) {
   return (shift) => {
     const result = reshape(start, handle.grip, toLocal(axes, shift), { zoom, snapping });
     const { point } = shifted(handle, turnPoint(result.shift, start.angleDeg, [0, 0]));
-    let snap = result.isSnapped ? { key: `shape ${result.readings[0].value}`, guides: [] } : null;
-    if (result.isAtLimit) snap = { key: "limit", name: "At its limit", guides: [] };
+    let snap = result.isSnapped ? { key: `shape ${result.readings[0].value}` } : null;
+    if (result.isAtLimit) snap = { key: "limit", target: "limit" };
     return {
       changes: { elements: [result.element], annotations: [] },
       handle: { ...handle, point, anchor: point },
@@ -93,14 +102,7 @@ function pointDrag({ scheme, rays, items, handle, snapping, snapper, zoom }) {
     const found =
       snapping && rays && snapPoint(target, { elements: scheme.elements, rays: light, reachMm });
     if (!found) return snapper.place(target, handle.point);
-    return {
-      point: found.point,
-      snap: {
-        key: found.kind,
-        name: found.kind === "hit" ? "On the ray" : `On the ${found.kind}`,
-        guides: [],
-      },
-    };
+    return { point: found.point, snap: { key: found.kind, target: found.kind } };
   }
 
   return (shift) => {
@@ -120,7 +122,7 @@ const DRAG_BY_TYPE = { move: moveDrag, rotate: turnDrag, point: pointDrag };
 
 /**
  * Takes hold of a handle of the selection. Returns a function from the finger's whole shift so far,
- * in millimetres, to `{changes, handle, snap, readings}`. Every step starts from the scheme as it
+ * in millimetres, to a Drag. Every step starts from the scheme as it
  * was, so rounding never builds up.
  */
 export function startDrag({ scheme, rays, selection, handle, zoom, snapping }) {

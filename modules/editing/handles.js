@@ -14,9 +14,16 @@ import { outlineOf, worldOutlineOf } from "../engine/index.js";
 import { gripsOf } from "./grips.js";
 import { anchorsOf, centreOf, movableItems } from "./moves.js";
 
-// A handle is `{id, type, point, anchor, headingDeg}`: drawn at `point`, tied by a stem to the
-// `anchor` that it acts on, with its arrows along `headingDeg`. Sizes here are in points.
+/**
+ * @typedef {object} Handle
+ * @property {string} id
+ * @property {"move" | "rotate" | "point" | "width" | "vertex" | "curvature"} type
+ * @property {number[]} point where it is drawn
+ * @property {number[]} anchor what it acts on, to which a stem ties it
+ * @property {number} headingDeg of its arrows
+ */
 
+// Sizes here are in points.
 export const TOUCH_SIZE = 44;
 const RESHAPES_FROM = 40;
 const SPACING = HANDLE_SIZE + 8;
@@ -84,6 +91,7 @@ function elementHandles(element, frame, mode) {
     ...(reshapes ? gripsOf(element) : []).map((grip) => gripHandle(element, grip, frame.zoom)),
     plainHandle("move", originOf(element)),
   ];
+  if (mode === "move") return handles;
   const sides = element.kind === "source" ? AHEAD_FIRST : ABOVE_FIRST;
   return [turnHandle(element, outlineOf(element).flat(), sides, handles, frame, mode), ...handles];
 }
@@ -102,12 +110,13 @@ function annotationHandles({ points }, frame) {
 function groupHandles(items, frame, mode) {
   const [x, y] = centreOf(items);
   const move = plainHandle("move", [x, y]);
+  if (mode === "move") return [move];
   const outline = [...anchorsOf(items), ...items.elements.flatMap(worldOutlineOf).flat()];
   const around = outline.map((point) => plus(point, [-x, -y]));
   return [turnHandle({ x, y, angleDeg: 0 }, around, ABOVE_FIRST, [move], frame, mode), move];
 }
 
-/** The handles of a selection. `mode` is "all", or "move-turn" to leave shapes alone. */
+/** The handles of a selection. `mode` is "all", "move-turn" or "move". */
 export function handlesOf(scheme, selection, frame, mode = "all") {
   const items = movableItems(scheme, selection);
   const count = items.elements.length + items.annotations.length;

@@ -1,5 +1,11 @@
-import { distance, encloses, gapToRun, nearest, toLocal } from "../basics/index.js";
-import { annotationShapes, stackElements, textBox, toScreen } from "../drawing/index.js";
+import { distance, encloses, gapToRun, nearest, originOf, toLocal } from "../basics/index.js";
+import {
+  annotationShapes,
+  HANDLE_SIZE,
+  stackElements,
+  textBox,
+  toScreen,
+} from "../drawing/index.js";
 import { outlineOf, shapeOf } from "../engine/index.js";
 import { TOUCH_SIZE } from "./handles.js";
 
@@ -7,6 +13,7 @@ import { TOUCH_SIZE } from "./handles.js";
 const REACH = TOUCH_SIZE / 2;
 const HOUSING_LENGTH = 18;
 const INSIDE_BONUS = 0.5;
+const ON_OUTLINE_WITHIN = 6;
 
 function gapToElement(element, worldPoint, { zoom, width, height }, sparesBackdrops) {
   const point = toLocal(element, worldPoint);
@@ -26,26 +33,44 @@ function gapToElement(element, worldPoint, { zoom, width, height }, sparesBackdr
   return Math.min(gap, REACH) - INSIDE_BONUS;
 }
 
-function gapToAnnotation(annotation, point, frame) {
+function gapToWords(annotation, point, frame) {
   const [x, y] = toScreen(frame, point);
-  const gapsToText = annotationShapes(annotation, frame)
+  const gaps = annotationShapes(annotation, frame)
     .filter(({ type }) => type === "text")
     .map(textBox)
     .map(({ left, right, top, bottom }) => Math.max(0, left - x, x - right, top - y, y - bottom));
-  return Math.min(frame.zoom * gapToRun(point, annotation.points), ...gapsToText);
+  return Math.min(...gaps);
 }
+
+const gapToItem = (item, point, frame, sparesBackdrops) =>
+  item.points
+    ? Math.min(frame.zoom * gapToRun(point, item.points), gapToWords(item, point, frame))
+    : gapToElement(item, point, frame, sparesBackdrops);
+
+/** Whether a touch is where one takes hold of an element: at its centre, or on its outline. */
+const takesHoldOf = (element, point, frame) =>
+  distance(originOf(element), point) * frame.zoom <= HANDLE_SIZE / 2 ||
+  gapToElement(element, point, frame) <= ON_OUTLINE_WITHIN;
 
 /**
  * The element or annotation nearest to a touch, or null. `sparesBackdrops` passes over the inside
  * of a body that fills the view, where a drag should pan.
  */
 export function itemAt({ elements, annotations }, point, frame, { sparesBackdrops } = {}) {
-  const gapTo = (item) =>
-    item.points
-      ? gapToAnnotation(item, point, frame)
-      : gapToElement(item, point, frame, sparesBackdrops);
-  return nearest([...stackElements(elements), ...annotations], gapTo, REACH);
+  const gapTo = (item) => gapToItem(item, point, frame, sparesBackdrops);
+  const element = nearest(stackElements(elements), gapTo, REACH);
+  // Rulers and protractors are laid on the very elements that they measure, and can be held elsewhere.
+  const rivals =
+    element && takesHoldOf(element, point, frame)
+      ? annotations.filter(({ points }) => points.length === 1)
+      : annotations;
+  return nearest([element, ...rivals].filter(Boolean), gapTo, REACH);
 }
+
+/** A handle's touch square reaches past its disc, and there the nearer of it and an item is meant. */
+export const isNearerThanHandle = (item, handle, point, frame) =>
+  Math.max(0, gapToItem(item, point, frame)) <
+  distance(handle.point, point) * frame.zoom - HANDLE_SIZE / 2;
 
 /** The ids of the items that lie in the box between two corners. */
 export function idsInBox({ elements, annotations }, a, b) {

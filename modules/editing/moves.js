@@ -2,7 +2,22 @@ import { minus, originOf, plus, times, toWorld } from "../basics/index.js";
 import { LIMITS } from "../scheme/index.js";
 import { tidy, wrapDeg } from "./rounding.js";
 
-// "Items" are `{elements, annotations}`: some of a scheme's, or changed copies of them.
+/**
+ * Some of a scheme's elements and annotations, or changed copies of them.
+ * @typedef {{elements: object[], annotations: object[]}} Items
+ */
+
+/** A list with `changed` items in the places of those with their ids; itself, if it has them all. */
+export const replaceById = (list, changed = []) =>
+  changed.every((item) => list.includes(item))
+    ? list
+    : list.map((item) => changed.find(({ id }) => id === item.id) ?? item);
+
+export const withChanges = (scheme, { elements, annotations }) => ({
+  ...scheme,
+  elements: replaceById(scheme.elements, elements),
+  annotations: replaceById(scheme.annotations, annotations),
+});
 
 /** The items among `ids` that may move: everything but locked elements. */
 export const movableItems = (scheme, ids) => ({

@@ -14,9 +14,14 @@ import { beamAxes, elementAxes, nearestAxes } from "./axes.js";
 import { findContact, surveyFaces } from "./contact.js";
 import { roundMm, tidy, wrapDeg } from "./rounding.js";
 
-// A snapped value comes with `snap`, which is null when nothing caught it, and otherwise
-// `{key, name, guides}`: a key that changes with each new catch, a word for it if it needs one,
-// and polylines on the board that show it.
+/**
+ * What has caught a dragged value. It is null when nothing has.
+ * @typedef {object} Snap
+ * @property {string} key changes with each new catch
+ * @property {string} [target] names its message in `board:snaps`, if it needs one
+ * @property {number[][][]} [guides] polylines on the board that show it
+ * @property {boolean} [isFace] whether they lie along a face
+ */
 
 /** How near, in points on screen, each kind of snap catches. */
 export const REACH = Object.freeze({ grid: 5, axis: 10, face: 9, turn: 6, light: 12 });
@@ -63,7 +68,7 @@ function snapToAxis(point, start, { beams, axes }, zoom) {
     point: lead === 0 ? [value, other] : [other, value],
     snap: {
       key: `axis ${isCaught && value}`,
-      name: beams.includes(line) ? "On the beam" : "On the axis",
+      target: beams.includes(line) ? "beam" : "axis",
       guides: [[line.from, line.to]],
     },
   };
@@ -81,10 +86,10 @@ function snapMove(element, target, bench, zoom) {
   if (!touching) return { element: at(point), snap };
   // From the snapped place, a flat face also stays on its beam as it slides along its neighbour.
   const contact = findContact(at(point), bench.faces, reachMm) ?? touching;
-  const name = contact.isJoint ? "Cemented" : "Touching";
+  const key = contact.isJoint ? "cemented" : "touching";
   return {
     element: contact.element,
-    snap: { key: name, name, guides: [contact.face], isFace: true },
+    snap: { key, target: key, guides: [contact.face], isFace: true },
   };
 }
 

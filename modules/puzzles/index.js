@@ -38,7 +38,7 @@
 //
 // MARKS, each giving shapes for a frame, for the Board's `marks`
 //   boardMarks(puzzle, shares | null, frame)   the edge, closed areas, and targets with their shares
-//   routeMarks({puzzle, pieces, held, shares})(frame)   the same, with the held piece's aim
+//   routeMarks({puzzle, heldId, shares})(scheme, frame) the same, with the held piece's aim
 //   predictionMarks(prediction, guess, verdict | null, frame)
 //   puzzlePicture(puzzle, size) → the shapes of a thumbnail of the bare board
 //

@@ -1,3 +1,4 @@
+import { memoized } from "../basics/index.js";
 import { createFrame, drawScheme, fitView } from "../drawing/index.js";
 import { traceRays } from "../engine/index.js";
 import { aimLines } from "./aim.js";
@@ -13,13 +14,22 @@ function heldMarks(puzzle, pieces, held) {
   return (frame) => aimMarks(lines, frame);
 }
 
-/** Traces the held piece's aim once, and returns a function that draws the marks in any frame. */
-export function routeMarks({ puzzle, pieces, held, shares }) {
-  const drawHeld = heldMarks(puzzle, pieces, held);
-  return (frame) => {
-    const board = boardMarks(puzzle, shares, frame);
-    return [...board, ...drawHeld(frame), ...pieceLabels(puzzle, pieces, board, frame)];
-  };
+/** The board's `marks` in a route puzzle. The held piece's aim is traced once for each layout. */
+export function routeMarks({ puzzle, heldId, shares }) {
+  const piecesAmong = (elements) => elements.slice(puzzle.board.length);
+  const boardIn = memoized((frame) => boardMarks(puzzle, shares, frame));
+  const heldAmong = memoized((elements) =>
+    heldMarks(
+      puzzle,
+      piecesAmong(elements),
+      elements.find(({ id }) => id === heldId),
+    ),
+  );
+  return ({ elements }, frame) => [
+    ...boardIn(frame),
+    ...heldAmong(elements)(frame),
+    ...pieceLabels(puzzle, piecesAmong(elements), boardIn(frame), frame),
+  ];
 }
 
 /** A thumbnail of the bare board. It is unlit, so that it gives nothing away. */

@@ -45,6 +45,7 @@ async function magnified(page) {
   const corner = await board(page).boundingBox();
   const { x, y, scale } = await magnifier(page)
     .locator("svg")
+    .first()
     .evaluate((svg) => {
       const box = svg.viewBox.baseVal;
       return { x: box.x + box.width / 2, y: box.y + box.height / 2, scale: svg.getScreenCTM().a };
@@ -107,6 +108,31 @@ test("the Cooke triplet's rays follow a lens in the middle of a drag", async ({ 
   const before = await rayPaths(page);
   const during = () => expect.poll(() => rayPaths(page)).not.toEqual(before);
   await dragOnBoard(page, [x, y], [x + 10, y], { during });
+});
+
+test("what a drag has drawn step by step is what its release draws afresh", async ({ page }) => {
+  const { scheme } = examples.find(({ id }) => id === "real-image");
+  const { x, y } = scheme.elements.find(({ kind }) => kind === "lens");
+  const object = scheme.elements.find(({ kind }) => kind === "source");
+  await openScheme(page, scheme);
+  const { toPage } = await boardView(page);
+  const drawn = async () => ({
+    rays: (await rayPaths(page)).filter(({ d }) => d),
+    words: await page
+      .getByTestId("board-stage")
+      .locator("text")
+      .filter({ hasText: /./ })
+      .evaluateAll((all) => all.map((text) => `${text.textContent} at ${text.getAttribute("x")}`)),
+  });
+  const finger = await touchscreen(page);
+  await finger.down(toPage([x, y]));
+  await finger.moveTo(toPage([x + 20, y + 10]));
+  await finger.moveTo(toPage([object.x + 15, y]), 12);
+  await expect(board(page)).toContainText("Virtual image");
+  const held = await drawn();
+  await finger.up();
+  await expect(magnifier(page)).toBeHidden();
+  expect(await drawn()).toEqual(held);
 });
 
 test("handles reshape a lens, and stop at the limit of what is valid", async ({ page }) => {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { lens, medium, mirror } from "../../app/content/examples/parts.js";
+import { detector, lens, medium, mirror } from "../../app/content/examples/parts.js";
 import { toScreen } from "../../modules/drawing/index.js";
 import { createBoardController, createCamera, handlesOf } from "../../modules/editing/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
@@ -13,11 +13,11 @@ const ELEMENTS = [
 ];
 
 /** A board with a parent that applies what it is told. Fingers are placed in millimetres. */
-function openBoard({ elements = ELEMENTS, ...more } = {}) {
+function openBoard({ elements = ELEMENTS, annotations = [], ...more } = {}) {
   const board = { events: [], ticks: 0, time: 0, held: null };
   const note = (name) => () => board.events.push(name);
   const props = {
-    scheme: createScheme({ elements }),
+    scheme: createScheme({ elements, annotations }),
     // prettier-ignore
     fitTo: [[-100, -100], [100, 100]],
     selection: [],
@@ -94,7 +94,10 @@ test("a drag selects and moves in one gesture, and ticks once for each catch", (
   const board = openBoard({ elements: [mirror("mirror", {})] });
   board.down([0, 12]);
   for (const x of [9, 10, 11]) board.move([x, 12]);
-  assert.deepEqual([board.changed[0].x, board.held.drag.handle.id, board.ticks], [10, "move", 1]);
+  assert.deepEqual(
+    [board.held.changes.elements[0].x, board.held.drag.handle.id, board.ticks],
+    [10, "move", 1],
+  );
   board.up([11, 12]);
   assert.deepEqual(
     [board.events, board.props.selection, board.held],
@@ -208,4 +211,69 @@ test("a deck that grows during a drag moves nothing under the finger", () => {
   const before = toScreen(camera.getFrame(), [10, 20]);
   camera.resize({ width: 440, height: 300 }, true);
   assert.deepEqual(toScreen(camera.getFrame(), [10, 20]).map(Math.round), before.map(Math.round));
+});
+
+test("every step is shown, and the parent hears at first, at a low rate, at a pause and last", (t) => {
+  t.mock.timers.enable({ apis: ["setTimeout"] });
+  const heard = [];
+  const board = openBoard({ snapping: false, onDrag: ({ elements }) => heard.push(elements[0].y) });
+  function moveTo(y) {
+    board.move([0, y]);
+    assert.equal(board.held.changes.elements[0].y, y);
+    board.time += 20;
+    t.mock.timers.tick(20);
+  }
+  board.down([0, 0]);
+  for (let y = 10; y <= 55; y++) moveTo(y);
+  assert.deepEqual(heard, [10, 30, 50]);
+  t.mock.timers.tick(100);
+  [56, 57].forEach(moveTo);
+  board.up([0, 57]);
+  assert.deepEqual(heard, [10, 30, 50, 55, 57]);
+});
+
+test("nothing is heard of a cancelled drag afterwards", (t) => {
+  t.mock.timers.enable({ apis: ["setTimeout"] });
+  const board = openBoard();
+  board.down([0, 0]);
+  [20, 40].forEach((y) => board.move([0, y]));
+  board.cancel();
+  t.mock.timers.tick(1000);
+  assert.equal(board.changed[0].y, 20);
+});
+
+test("a drag that starts on an element moves it, even within reach of its neighbour's handle", () => {
+  const elements = [mirror("mirror", {}), detector("detector", { x: 10 })];
+  for (const [x, id] of [
+    [10, "detector"],
+    [9, "detector"],
+    [5, "mirror"],
+    [-10, "mirror"],
+  ]) {
+    const board = openBoard({ elements, selection: ["mirror"] });
+    board.drag([x, 0], [x, 50]);
+    assert.equal(board.changed[0].id, id);
+  }
+});
+
+test("a lens is held by its centre or its edge through a ruler, and the ruler anywhere else", () => {
+  const ruler = { id: "ruler", kind: "ruler", points: [[0, 0], [50, 0]], text: "" }; // prettier-ignore
+  for (const [x, id] of [
+    [0, "lens"],
+    [5, "lens"],
+    [12, "ruler"],
+    [30, "ruler"],
+  ]) {
+    const board = openBoard({ annotations: [ruler] });
+    board.drag([x, 0], [x, 50]);
+    assert.deepEqual(board.props.selection, [id]);
+  }
+});
+
+test("where only some elements are movable, a drag on another pans", () => {
+  const board = openBoard({ movable: ["mirror"], handles: "move", onSelect: undefined });
+  board.drag([60, 0], [60, 40]);
+  assert.deepEqual([board.changed[0].id, board.changed[0].y], ["mirror", 40]);
+  board.drag([0, 0], [25, 0]);
+  assert.deepEqual([board.events, Math.round(board.camera.getView().cx)], [["start", "end"], -25]);
 });

@@ -58,7 +58,7 @@ test("a lens's width stops at twice its radius, and the handle with it", () => {
   const ball = lens("lens", { widthMm: 40, thicknessMm: 60, r1Mm: 30, r2Mm: -30 });
   const [near, far] = [-20, -200].map((dy) => dragHandle([ball], "width", [0, dy]));
   assert.equal(far.element.props.widthMm, 60);
-  assert.equal(far.snap.name, "At its limit");
+  assert.equal(far.snap.target, "limit");
   assert.ok(distance(near.handle.point, far.handle.point) < 0.1);
 });
 

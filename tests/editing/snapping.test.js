@@ -87,7 +87,7 @@ test("matching lenses are cemented exactly, at any angle and either way round", 
       });
       const laser = source("laser", { ...place(-50, 9), angleDeg });
       const { element, snap } = dragHandle([flint, crown], "move", [0.3, 0.2]);
-      assert.equal(snap.name, "Cemented");
+      assert.equal(snap.target, "cemented");
       assert.deepEqual(mediaAlong([laser, crown, element]), [null, "crown", "flint", null]);
     }
   }
@@ -101,7 +101,7 @@ test("lenses that do not match touch without overlapping", () => {
     [-15, 0],
   );
   // Each face is 50 − √(50² − 14²) = 2 deep at its rim.
-  assert.deepEqual([snap.name, element.x], ["Touching", 6]);
+  assert.deepEqual([snap.target, element.x], ["touching", 6]);
 });
 
 test("a prism lies down on a block's face", () => {

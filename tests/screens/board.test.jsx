@@ -1,6 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
+import Svg from "react-native-svg";
 
+import Shapes from "../../app/components/board/Shapes.jsx";
 import { examples } from "../../app/content/index.js";
+import { circle } from "../../modules/drawing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
 import {
   boardPoint,
@@ -27,6 +32,10 @@ const rayPaths = () =>
     .map((path) => path.props.d);
 const shapeHandles = () => screen.queryAllByTestId(/^handle-(width|vertex|curvature)/);
 const magnifier = () => screen.queryByTestId("magnifier", { includeHiddenElements: true });
+const captions = () =>
+  magnifier()
+    .findAllByType("RNSVGTSpan")
+    .map((span) => span.props.content);
 
 async function openTriplet() {
   const { user, services } = await renderApp();
@@ -46,7 +55,7 @@ test("a dragged lens carries its rays along, under a magnifier, as one undo step
     {
       during() {
         expect(rayPaths()).not.toEqual(before);
-        expect(magnifier()).toHaveTextContent(/On the beam/);
+        expect(captions()).toContain("On the beam");
       },
     },
   );
@@ -73,7 +82,7 @@ test("pinched under 40 points, a lens loses its shape handles and still moves an
   expect(handlePoint("move")[1]).toBeCloseTo(centreY, 1);
   await touch("down", [handlePoint("rotate")]);
   await touch("move", [[centreX - 50, centreY - 50]]);
-  expect(magnifier()).toHaveTextContent(/45°/);
+  expect(captions()).toContain("45°");
 });
 
 test("panning and zooming redraw the rays without tracing them again", async () => {
@@ -100,4 +109,85 @@ test("a second finger and a cancelled touch leave the scheme as it was", async (
   await touch("cancel", []);
   expect(dragged).not.toEqual(before);
   expect(rayPaths()).toEqual(before);
+});
+
+const chip = (name) => screen.getByRole("button", { name });
+
+test("the board shows every step of a drag, and the inspector catches up at a pause", async () => {
+  await openTriplet();
+  await touch("down", [boardPoint([x, y])]);
+  await touch("move", [boardPoint([20, y])]);
+  for (const place of [25, 30]) {
+    const before = rayPaths();
+    await touch("move", [boardPoint([place, y])]);
+    expect(rayPaths()).not.toEqual(before);
+    expect(handlePoint("move")[0]).toBeCloseTo(boardPoint([place, y])[0], 1);
+    expect(captions()).toContain(`${place} mm · 0 mm`);
+    expect(chip("X: 20 mm")).toBeOnTheScreen();
+  }
+  const held = rayPaths();
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  expect(chip("X: 30 mm")).toBeOnTheScreen();
+  await touch("up", [boardPoint([30, y])]);
+  expect(rayPaths()).toEqual(held);
+});
+
+test("the board shows every tick of the ruler, and its release keeps the last", async () => {
+  const { user } = await openTriplet();
+  await tapBoard([x, y]);
+  const seen = [rayPaths()];
+  const slider = () => screen.getByTestId("ruler-track", { includeHiddenElements: true });
+  fireEvent(slider(), "slidingStart");
+  fireEvent(slider(), "valueChange", 200);
+  for (const position of [198, 196]) {
+    fireEvent(slider(), "valueChange", position);
+    expect(seen).not.toContainEqual(rayPaths());
+    seen.push(rayPaths());
+  }
+  fireEvent(slider(), "slidingComplete");
+  expect(rayPaths()).toEqual(seen[2]);
+  await user.press(screen.getByRole("button", { name: "Undo" }));
+  expect(rayPaths()).toEqual(seen[0]);
+});
+
+/** The determinant of a view's transform. Android's `scale` acts on all three axes. */
+const determinantOf = ({ transform }) =>
+  transform.reduce(
+    (all, { scale = 1, scaleX = 1, scaleY = 1 }) => all * scale ** 3 * scaleX * scaleY,
+    1,
+  );
+
+test("at any zoom, no layer has a transform that Android takes as singular", async () => {
+  await openTriplet();
+  const apart = (gap) => [-gap, gap].map((dx) => [187 + dx, 240]);
+  const zooms = [];
+  for (const [from, to] of [...Array(5).fill([30, 150]), ...Array(10).fill([150, 30])]) {
+    await touch("down", apart(from));
+    await touch("move", apart(to));
+    await touch("up", apart(to));
+    await act(() => jest.advanceTimersByTimeAsync(50));
+    const stage = screen.getByTestId("board-stage");
+    const layers = stage.findAll(
+      ({ type, props: { style } }) => type === "View" && StyleSheet.flatten(style)?.marginLeft < 0,
+    );
+    const styles = [
+      getAnimatedStyle(stage),
+      ...layers.map((layer) => StyleSheet.flatten(layer.props.style)),
+    ];
+    expect(styles).toHaveLength(4);
+    expect(Math.min(...styles.map(determinantOf))).toBeGreaterThan(1e-5);
+    expect(determinantOf(styles[0]) * determinantOf(styles[1])).toBeCloseTo(1);
+    zooms.push(boardPoint([1, 0])[0] - boardPoint([0, 0])[0]);
+  }
+  expect(Math.max(...zooms) / Math.min(...zooms)).toBeGreaterThan(1e6);
+});
+
+test("a path that Android's parser would throw on never reaches it", () => {
+  const shapes = [circle([NaN, 0], 1), circle([0, 0], 1)];
+  render(
+    <Svg>
+      <Shapes shapes={shapes} />
+    </Svg>,
+  );
+  expect(screen.root.findAllByType("RNSVGPath").map((path) => path.props.d)).toEqual([shapes[1].d]);
 });

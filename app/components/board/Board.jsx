@@ -2,14 +2,16 @@ import { memo, useEffect, useImperativeHandle } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
+import { t } from "../../../modules/text/index.js";
 import { useBoardTouches } from "../../hooks/board/useBoardTouches.js";
 import { useBoardView } from "../../hooks/board/useBoardView.js";
+import { useLitScheme } from "../../hooks/board/useLitScheme.js";
+import { useSteps } from "../../hooks/board/useSteps.js";
+import { useWheelAndKeys } from "../../hooks/board/useWheelAndKeys.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
-import { useWheelAndKeys } from "../../hooks/board/useWheelAndKeys.js";
 import { MOTION } from "../../theme.js";
-import { counted } from "../../utils/wording.js";
-import styles from "./Board.styles.js";
+import useStyles from "./board.styles.js";
 import Picture from "./Picture.jsx";
 
 const NOTHING = [];
@@ -31,18 +33,23 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   selection         ids of elements and annotations; onSelect(ids) asks to change it
  *   multiSelect       taps add and remove, and a drag on the bare board selects a box
  *   onDrag            gets the changed `{elements, annotations}`, between onDragStart and either
- *                     onDragEnd or onDragCancel. Without it there are no handles.
+ *                     onDragEnd or onDragCancel: a few times a second, and on release. Without it
+ *                     there are no handles.
  *   onDragEnd         gets `{isCarriedOff}`: whether a move was let go outside the board
- *   handles           "all", or "move-turn", which also makes locked elements mere scenery
+ *   onShown           gets the LitScheme that is shown, at every step of a drag too
+ *   handles           "all"; or "move-turn" or "move", which also make locked elements mere scenery
+ *   movable           the ids of the only items that can be picked
  *   snapping          true, false, or `{gridMm, angleStepDeg}` to keep to those steps
  *   onTap             gets `([x, y], zoom)`, and returns true to keep the tap from selecting
  *   onStroke          makes one finger draw; gets `{phase, point, zoom}`, where `phase` is
  *                     "start", "move", "end" or "cancel"
- *   marks             `(frame) => shapes` to draw on top
+ *   marks             `(litScheme, frame) => shapes` to draw on top; it runs at every step of a drag
+ *   underlay          `(frame) => layers` of the Stage, to lie between the grid and the elements
  *   fitTo             world points to frame in place of the scheme
  *   onViewChange      gets the view whenever it has come to rest
- *   ref               fit(), reveal(ids), zoomBy(factor), getFrame(), getView(), and pointAt([x, y]), which
- *                     gives the world point at a place in the window, or null off the board
+ *   ref               fit(), reveal(ids), zoomBy(factor), getFrame(), getView();
+ *                     pointAt([x, y]), the world point at a place in the window, or null off the board;
+ *                     startEdit(beforeCommit) → `{step(changes), end(), cancel()}`, a drag made elsewhere
  */
 export default function Board({
   ref,
@@ -51,10 +58,13 @@ export default function Board({
   snapping = true,
   ...props
 }) {
-  const { scheme, rays, marks, onDrag } = props;
+  const styles = useStyles();
+  const { scheme, rays, marks, underlay, onDrag, onShown } = props;
   const getProps = useLatest({ ...props, selection, handles, snapping });
   const { camera, frame, liveView } = useBoardView(getProps, scheme.id);
-  const { controller, gesture, held } = useBoardTouches(getProps, camera);
+  const [steps, show] = useSteps();
+  const { lit, live, moving } = useLitScheme(scheme, rays, steps);
+  const { controller, gesture } = useBoardTouches(getProps, camera, show);
   const surface = useWheelAndKeys(getProps, camera, controller);
   useNoFling(surface);
 
@@ -66,7 +76,7 @@ export default function Board({
       const { left, top } = surface.current.getBoundingClientRect();
       return camera.worldPoint([windowX - left, windowY - top]);
     }
-    return { fit, zoomBy, getFrame, getView, reveal, pointAt };
+    return { fit, zoomBy, getFrame, getView, reveal, pointAt, startEdit: controller.startEdit };
   }, [camera, controller, surface]);
 
   useEffect(() => {
@@ -75,27 +85,27 @@ export default function Board({
     return () => clearTimeout(timer);
   }, [frame, camera, getProps]);
 
+  useEffect(() => {
+    if (!onShown) return undefined;
+    onShown(live?.get() ?? lit);
+    return live?.subscribe(() => onShown(live.get()));
+  }, [lit, live, onShown]);
+
   return (
     <View
       ref={surface}
       testID="board"
       accessible
       role="img"
-      aria-label={`Board with ${counted(scheme.elements.length, "element")}`}
+      aria-label={t("board:name", { count: scheme.elements.length })}
       tabIndex={0}
       style={[styles.board, !frame && styles.unmeasured]}
       onLayout={(event) => camera.resize(event.nativeEvent.layout, controller.isHeld())}
     >
       {frame && (
         <Picture
-          scheme={scheme}
-          rays={rays}
-          selection={selection}
+          {...{ lit, live, moving, steps, selection, marks, underlay, frame, liveView }}
           handles={onDrag ? handles : null}
-          marks={marks}
-          held={held}
-          frame={frame}
-          liveView={liveView}
         />
       )}
       <TouchPane gesture={gesture} />

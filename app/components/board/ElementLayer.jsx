@@ -23,29 +23,30 @@ const StillLayer = memo(
       </Layer>
     );
   },
-  (before, now) => before.frame === now.frame && shallowEqual(before.items, now.items),
+  (before, now) =>
+    shallowEqual(before.items, now.items) && shallowEqual(before, { ...now, items: before.items }),
 );
 
 /**
- * One part of each element, under the `children`. In a crowd, the elements that are not selected
- * lie in a layer of their own, which a drag neither renders nor paints.
+ * One part of each element, under the `children`. In a crowd, the elements that are neither selected
+ * nor moving lie in a layer of their own, which a drag neither renders nor paints.
  */
-export default function ElementLayer({ count, selection, children, ...backdrop }) {
+export default function ElementLayer({ count, selection, moving, children, ...backdrop }) {
   const { draw, items, frame } = backdrop;
-  const isSelected = ({ id }) => selection.includes(id);
+  const mayMove = ({ id }) => selection.includes(id) || moving?.has(id);
   if (count < CROWD) {
     return (
       <Layer frame={frame}>
-        <Backdrop {...backdrop} />
+        <Backdrop {...backdrop} moving={moving} />
         {children}
       </Layer>
     );
   }
   return (
     <>
-      <StillLayer {...backdrop} items={items.filter((item) => !isSelected(item))} />
+      <StillLayer {...backdrop} items={items.filter((item) => !mayMove(item))} />
       <Layer frame={frame}>
-        <DrawnEach draw={draw} items={items.filter(isSelected)} frame={frame} />
+        <DrawnEach draw={draw} items={items.filter(mayMove)} moving={moving} frame={frame} />
         {children}
       </Layer>
     </>

@@ -1,20 +1,47 @@
-import { memo } from "react";
+import { memo, useCallback } from "react";
 import { G } from "react-native-svg";
 
 import { guideShapes, handleShapes, stemShapes } from "../../../modules/drawing/index.js";
-import { handlesOf } from "../../../modules/editing/index.js";
+import { Drawn } from "./Drawn.jsx";
 import Shapes from "./Shapes.jsx";
 
-/** The selection's handles. During a drag only the dragged one stays, with its guides. */
-export default memo(function Handles({ scheme, selection, frame, mode, drag }) {
-  const handles = drag ? [drag.handle] : handlesOf(scheme, selection, frame, mode);
+const drawGuides = ({ drag }, frame) => [
+  ...guideShapes(drag.snap, frame),
+  ...stemShapes([drag.handle], frame),
+];
+const drawHeld = ({ drag }, frame) => handleShapes(drag.handle, frame, true);
+
+/** The handle under the finger, with its guides. */
+export const HeldHandle = memo(function HeldHandle({ steps, frame }) {
   return (
     <>
-      {drag?.snap && <Shapes shapes={guideShapes(drag.snap, frame)} />}
+      <Drawn draw={drawGuides} live={steps} frame={frame} />
+      <G testID={`handle-${steps.get().drag.handle.id}`}>
+        <Drawn draw={drawHeld} live={steps} frame={frame} />
+      </G>
+    </>
+  );
+});
+
+/** All of `handlesIn(scheme)`. They follow a `live` scheme that is edited from outside the board. */
+export const Handles = memo(function Handles({ handlesIn, scheme, live, frame }) {
+  const drawAll = useCallback(
+    (edited) => {
+      const handles = handlesIn(edited);
+      const discs = handles.flatMap((handle) => handleShapes(handle, frame, false));
+      return [...stemShapes(handles, frame), ...discs];
+    },
+    [handlesIn, frame],
+  );
+  if (live) return <Drawn draw={drawAll} live={live} frame={frame} />;
+
+  const handles = handlesIn(scheme);
+  return (
+    <>
       <Shapes shapes={stemShapes(handles, frame)} />
       {handles.map((handle) => (
         <G key={handle.id} testID={`handle-${handle.id}`}>
-          <Shapes shapes={handleShapes(handle, frame, Boolean(drag))} />
+          <Shapes shapes={handleShapes(handle, frame, false)} />
         </G>
       ))}
     </>

@@ -1,97 +1,100 @@
-import { memo } from "react";
+import { useCallback, useMemo } from "react";
 import { View } from "react-native";
 import Svg, { G } from "react-native-svg";
-import { shallowEqual } from "react-redux";
 
-import { clamp } from "../../../modules/basics/index.js";
 import {
   annotationShapes,
+  captionShapes,
+  captionsSize,
+  draftRayShapes,
   elementsInView,
   guideShapes,
-  rayShapes,
+  magnifiedView,
+  magnifierSide,
+  magnifierSize,
   reticleShapes,
   shapesOverLight,
   shapesUnderLight,
-  toScreen,
 } from "../../../modules/drawing/index.js";
-import { formatAmount } from "../../../modules/text/index.js";
-import Text from "../Text.jsx";
-import { DrawnEach } from "./Drawn.jsx";
+import { formatAmount, t } from "../../../modules/text/index.js";
+import { useSignal } from "../../hooks/useSignal.js";
+import { deriveSignal } from "../../utils/signals.js";
+import useStyles from "./board.styles.js";
+import { Drawn, DrawnEach } from "./Drawn.jsx";
 import Grid from "./Grid.jsx";
-import useStyles from "./Magnifier.styles.js";
-import Shapes, { RayShapes } from "./Shapes.jsx";
+import { LiveAttribute, LiveShapes } from "./Live.jsx";
 
-const MAGNIFICATION = 2;
-const FINGER_ROOM = 70;
+const drawGuides = ({ drag }, frame) => guideShapes(drag.snap, frame);
 
-/** The top corner further from where the drag began, until the finger comes near it. */
-function sideFor({ from, finger: [x, y] }, frame, size) {
-  const prefersLeft = from[0] >= frame.width / 2;
-  const reach = Math.min(size + FINGER_ROOM, frame.width / 2);
-  const isCrowded = (prefersLeft ? x : frame.width - x) < reach && y < size + 2 * FINGER_ROOM;
-  return prefersLeft === isCrowded ? "right" : "left";
+function captionsOf({ readings, snap }, frame) {
+  const values = readings.map(({ value, unit }) =>
+    value === null ? t("board:flat") : formatAmount(Number(value.toFixed(3)), unit, frame),
+  );
+  return { value: values.join(" · "), snap: snap?.target && t(`board:snaps.${snap.target}`) };
 }
 
-// While a snap holds the element still, each move of the finger finds that snap anew.
-const isSameCloseUp = (before, now) =>
-  shallowEqual({ ...before, snap: before.snap?.key }, { ...now, snap: now.snap?.key });
-
-const CloseUp = memo(function CloseUp({ cx, cy, size, frame, snap, stack, scheme, rays }) {
-  const span = size / MAGNIFICATION;
-  const [left, top] = toScreen(frame, [cx, cy]).map((middle) => middle - span / 2);
-  // Elements are the board's own drawings, enlarged. Rays are drawn afresh, as few pass this way.
-  const closeUp = {
-    ...frame,
-    cx,
-    cy,
-    zoom: MAGNIFICATION * frame.zoom,
-    width: size,
-    height: size,
-    isCloseUp: true,
+/** The signals of a close-up. None changes while a snap holds the handle still. */
+function followHandle(steps, live, frame) {
+  const point = deriveSignal(steps, ({ drag }) => drag.handle.point);
+  const view = deriveSignal(point, (centre) => magnifiedView(centre, frame));
+  const seen = deriveSignal(steps, () => [live.get(), view.get().enlarged]);
+  return {
+    view,
+    viewBox: deriveSignal(view, ({ viewBox }) => viewBox),
+    transform: deriveSignal(view, ({ transform }) => transform),
+    rays: deriveSignal(seen, ([lit, enlarged]) => draftRayShapes(lit, enlarged)),
   };
-  const near = elementsInView(stack, { ...frame, cx, cy, width: span, height: span });
-  return (
-    <Svg width={size} height={size} viewBox={`${left} ${top} ${span} ${span}`}>
-      <Grid frame={frame} />
-      <DrawnEach draw={shapesUnderLight} items={near} frame={frame} />
-      <G transform={`translate(${left} ${top}) scale(${1 / MAGNIFICATION})`}>
-        {rays && <RayShapes shapes={rayShapes(scheme, rays.draft ?? rays, closeUp)} />}
-      </G>
-      <DrawnEach draw={shapesOverLight} items={near} frame={frame} />
-      <DrawnEach draw={annotationShapes} items={scheme.annotations} frame={frame} />
-      {snap && <Shapes shapes={guideShapes(snap, frame)} />}
-      <Shapes shapes={reticleShapes([cx, cy], frame)} />
-    </Svg>
+}
+
+// Elements are the board's own drawings, enlarged. Rays are drawn afresh, as few pass this way.
+function CloseUp({ steps, live, moving, stack, annotations, frame }) {
+  const size = magnifierSize(frame);
+  const { view, viewBox, transform, rays } = useMemo(
+    () => followHandle(steps, live, frame),
+    [steps, live, frame],
   );
-}, isSameCloseUp);
+  const inView = useMemo(
+    () => deriveSignal(view, ({ part }) => elementsInView(stack, part)),
+    [view, stack],
+  );
+  const near = useSignal(inView);
+  const shown = stack.filter((element) => moving.has(element.id) || near.includes(element));
+  return (
+    <LiveAttribute of={Svg} name="viewBox" value={viewBox} width={size} height={size}>
+      <Grid frame={frame} />
+      <DrawnEach draw={shapesUnderLight} items={shown} moving={moving} frame={frame} />
+      <LiveAttribute of={G} name="transform" value={transform}>
+        <LiveShapes shapes={rays} />
+      </LiveAttribute>
+      <DrawnEach draw={shapesOverLight} items={shown} moving={moving} frame={frame} />
+      <DrawnEach draw={annotationShapes} items={annotations} moving={moving} frame={frame} />
+      <Drawn draw={drawGuides} live={steps} frame={frame} />
+      <LiveAttribute of={G} name="transform" value={transform}>
+        <Drawn draw={reticleShapes} item={size} frame={frame} />
+      </LiveAttribute>
+    </LiveAttribute>
+  );
+}
 
 /** The board under the dragged handle at twice the size, with the value being set. */
-export default function Magnifier({ drag, frame, ...picture }) {
+export default function Magnifier(props) {
+  const { steps, frame } = props;
   const styles = useStyles();
-  const size = Math.round(clamp(0.32 * Math.min(frame.width, frame.height), 96, 168));
-  const [cx, cy] = drag.handle.point;
-  const readings = drag.readings.map(({ value, unit }) =>
-    value === null ? "Flat" : formatAmount(Number(value.toFixed(3)), unit, frame),
+  const side = useSignal(steps, ({ drag }) => magnifierSide(drag, frame));
+  const drawCaptions = useCallback(
+    ({ drag }) => captionShapes(captionsOf(drag, frame), side, frame),
+    [side, frame],
   );
   return (
-    <View
-      testID="magnifier"
-      aria-hidden
-      style={[styles.corner, styles[sideFor(drag, frame, size)]]}
-    >
-      <View style={styles.lens}>
-        <CloseUp cx={cx} cy={cy} size={size} frame={frame} snap={drag.snap} {...picture} />
+    <View testID="magnifier" aria-hidden style={[styles.magnifier, styles[`${side}Corner`]]}>
+      <View style={styles.closeUp}>
+        <CloseUp {...props} />
       </View>
-      {readings.length > 0 && (
-        <Text variant="caption" numeric style={styles.caption}>
-          {readings.join(" · ")}
-        </Text>
-      )}
-      {drag.snap?.name && (
-        <Text variant="caption" style={[styles.caption, styles.snap]}>
-          {drag.snap.name}
-        </Text>
-      )}
+      <View style={[styles.captions, { [side]: 0 }]}>
+        <Svg {...captionsSize(frame)}>
+          <Drawn draw={drawCaptions} live={steps} frame={frame} />
+        </Svg>
+      </View>
     </View>
   );
 }

@@ -1,9 +1,10 @@
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 
 import {
   annotationShapes,
   captionedOverlays,
   elementsInView,
+  handleBoxes,
   lockBadge,
   marqueeShapes,
   selectionShapes,
@@ -12,71 +13,87 @@ import {
   stackElements,
   truncationShapes,
 } from "../../../modules/drawing/index.js";
+import { handlesOf } from "../../../modules/editing/index.js";
 import { useRayPicture } from "../../hooks/board/useRayPicture.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { Drawn, DrawnEach } from "./Drawn.jsx";
 import ElementLayer from "./ElementLayer.jsx";
-import Handles from "./Handles.jsx";
+import Grid from "./Grid.jsx";
+import { Handles, HeldHandle } from "./Handles.jsx";
 import Magnifier from "./Magnifier.jsx";
-import RayLayer from "./RayLayer.jsx";
+import { MovingRays, StillRays } from "./Rays.jsx";
 import ScaleBar from "./ScaleBar.jsx";
-import Shapes from "./Shapes.jsx";
-import { Stage } from "./Stage.jsx";
+import { Layer, Stage } from "./Stage.jsx";
 
-/** Everything that the board shows, from the grid up to the magnifier. */
+const drawMarquee = ({ marquee }, frame) => marqueeShapes(marquee, frame);
+const drawTruncation = ({ rays }, frame) => (rays.isDraft ? [] : truncationShapes(rays, frame));
+
+/** Everything that the board shows, from the grid up to the magnifier. See useLitScheme. */
 export default function Picture({
-  scheme,
-  rays,
+  lit,
+  live,
+  moving,
+  steps,
   selection,
   handles,
   marks,
-  held,
+  underlay,
   frame,
   liveView,
 }) {
-  const isLabelled = useSetting("wavelengthDisplay")[0] === "labelled";
-  const { elements, annotations, overlays } = scheme;
-  const drag = held?.drag;
+  const wavelengthLabels = useSetting("wavelengthDisplay")[0] === "labelled";
+  const { elements, annotations, rays } = lit;
+  const { changes, drag, marquee } = steps?.get() ?? {};
+  const [isHeld, movesLight] = [Boolean(drag), changes?.elements.length > 0];
   const stack = useMemo(() => stackElements(elementsInView(elements, frame)), [elements, frame]);
-  const light = useRayPicture(scheme, rays, frame, Boolean(drag));
-  const overlaid = useMemo(
-    () =>
-      rays ? captionedOverlays({ elements, annotations, overlays }, rays, frame, isLabelled) : [],
-    [elements, annotations, overlays, rays, frame, isLabelled],
+  const light = useRayPicture(lit, movesLight ? null : rays, frame);
+
+  const handlesIn = useCallback(
+    (scheme) => (handles ? handlesOf(scheme, selection, frame, handles) : []),
+    [handles, selection, frame],
   );
-  const extras = useMemo(() => marks?.(frame) ?? [], [marks, frame]);
-  const showsFullTrace = Boolean(rays?.draft ? light.rays : rays && !rays.isDraft);
+  const drawOverlays = useCallback(
+    (scheme) => {
+      const covered = handleBoxes(isHeld ? [steps.get().drag.handle] : handlesIn(scheme), frame);
+      return captionedOverlays(scheme, scheme.rays, frame, { wavelengthLabels, covered });
+    },
+    [frame, handlesIn, isHeld, steps, wavelengthLabels],
+  );
+
+  const showsItsTrace = Boolean(rays?.draft ? light.rays : rays);
   const selected = [...elements, ...annotations].filter(({ id }) => selection.includes(id));
   const locked = handles === "all" ? stack.filter((element) => element.locked) : [];
-  const layer = { items: stack, count: elements.length, selection, frame };
+  const layer = { items: stack, count: elements.length, selection, moving, frame };
+  const whole = { item: lit, live, frame };
 
   return (
     <>
       <Stage frame={frame} liveView={liveView}>
-        <ElementLayer draw={shapesUnderLight} hasGrid {...layer}>
-          <DrawnEach draw={selectionShapes} items={selected} frame={frame} />
+        {underlay && (
+          <Layer frame={frame} isCostly>
+            <Grid frame={frame} originTestID="board-origin" />
+          </Layer>
+        )}
+        {underlay?.(frame)}
+        <ElementLayer draw={shapesUnderLight} hasGrid={!underlay} {...layer}>
+          <DrawnEach draw={selectionShapes} items={selected} moving={moving} frame={frame} />
         </ElementLayer>
-        <RayLayer picture={light} />
+        {movesLight ? <MovingRays live={live} frame={frame} /> : <StillRays picture={light} />}
         <ElementLayer draw={shapesOverLight} {...layer}>
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
-          <Shapes shapes={overlaid} />
-          {showsFullTrace && <Drawn draw={truncationShapes} item={rays} frame={frame} />}
-          <DrawnEach draw={annotationShapes} items={annotations} frame={frame} />
-          <Shapes shapes={extras} />
-          {held?.marquee && <Drawn draw={marqueeShapes} item={held.marquee} frame={frame} />}
-          {handles && (
-            <Handles
-              scheme={scheme}
-              selection={selection}
-              frame={frame}
-              mode={handles}
-              drag={drag}
-            />
+          {rays && <Drawn draw={drawOverlays} {...whole} />}
+          {showsItsTrace && <Drawn draw={drawTruncation} {...whole} />}
+          <DrawnEach draw={annotationShapes} items={annotations} moving={moving} frame={frame} />
+          {marks && <Drawn draw={marks} {...whole} />}
+          {marquee && <Drawn draw={drawMarquee} live={steps} frame={frame} />}
+          {isHeld && <HeldHandle steps={steps} frame={frame} />}
+          {handles && !isHeld && (
+            <Handles handlesIn={handlesIn} scheme={lit} live={live} frame={frame} />
           )}
         </ElementLayer>
       </Stage>
       <ScaleBar zoom={frame.zoom} />
-      {drag && <Magnifier drag={drag} frame={frame} stack={stack} scheme={scheme} rays={rays} />}
+      {isHeld && <Magnifier {...{ steps, live, moving, stack, annotations, frame }} />}
     </>
   );
 }

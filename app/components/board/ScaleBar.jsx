@@ -4,14 +4,14 @@ import { View } from "react-native";
 import { scaleBarOf } from "../../../modules/drawing/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
-import useStyles from "./ScaleBar.styles.js";
+import useStyles from "./board.styles.js";
 
 export default memo(function ScaleBar({ zoom }) {
   const styles = useStyles();
   const { name, width } = scaleBarOf(zoom, useUnits());
   return (
-    <View testID="scale-bar" style={styles.row}>
-      <View style={[styles.bar, { width }]} />
+    <View testID="scale-bar" style={styles.scale}>
+      <View style={[styles.scaleBar, { width }]} />
       <Text variant="caption" tone="muted" numeric>
         {name}
       </Text>

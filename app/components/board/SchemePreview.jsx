@@ -2,7 +2,8 @@ import { memo, useDeferredValue, useEffect, useRef } from "react";
 import { PixelRatio, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import { drawScheme, PALETTES } from "../../../modules/drawing/index.js";
+import { affordableSegments, drawScheme, PALETTES } from "../../../modules/drawing/index.js";
+import { DEVICE } from "../../hooks/board/useTrace.js";
 import Shapes from "./Shapes.jsx";
 
 // A glow needs many more rays than a beam, or it looks like a scribble.
@@ -11,6 +12,11 @@ const LABELLED_FROM_WIDTH = 320;
 const SIZES_KEPT = 3;
 
 const pictures = new WeakMap();
+
+function budgetFor({ elements }) {
+  const wanted = elements.some(({ props }) => props.fluorescent) ? BUDGET.glowing : BUDGET.plain;
+  return Math.min(wanted, affordableSegments(elements, DEVICE));
+}
 
 function pictureOf(scheme, palette, width, height) {
   const key = `${palette} ${width} ${height}`;
@@ -23,9 +29,7 @@ function pictureOf(scheme, palette, width, height) {
       width,
       height,
       labels,
-      budget: scheme.elements.some(({ props }) => props.fluorescent)
-        ? BUDGET.glowing
-        : BUDGET.plain,
+      budget: budgetFor(scheme),
       pixelRatio: PixelRatio.get(),
     };
     picture = { key, shapes: drawScheme(scheme, options) };

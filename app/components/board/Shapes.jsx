@@ -1,14 +1,14 @@
 import { Fragment, memo, useId } from "react";
-import { Defs, G, LinearGradient, Path as SvgPath, Stop, Text as SvgText } from "react-native-svg";
+import { Defs, LinearGradient, Path as SvgPath, Stop, Text as SvgText } from "react-native-svg";
 
-import { pathAttributes, SHEEN, textLayers } from "../../../modules/drawing/index.js";
+import { isDrawable, pathAttributes, SHEEN, textLayers } from "../../../modules/drawing/index.js";
 import { FONTS } from "../../theme.js";
 
 const Path = memo(SvgPath);
 const Text = memo(SvgText);
 
 // On iOS a path that has been dashed stays dashed, so it must not be reused for a solid one.
-const keyOf = (shape, index) => `${shape.key ?? index}${shape.dash ? " dashed" : ""}`;
+const keyOf = (shape, index) => `${index}${shape.dash ? " dashed" : ""}`;
 
 const Sheen = memo(function Sheen({ id, color }) {
   return (
@@ -22,29 +22,10 @@ const Sheen = memo(function Sheen({ id, color }) {
   );
 });
 
-/** The shapes of rays. Dozens change at each step of a drag, so their group holds what they share. */
-export function RayShapes({ shapes }) {
-  if (shapes.length === 0) return null;
-  return (
-    <G transform={shapes[0].matrix} fill="none" strokeLinecap={shapes[0].cap}>
-      {shapes.map((shape) => (
-        <Path
-          key={keyOf(shape)}
-          d={shape.d}
-          stroke={shape.stroke}
-          strokeWidth={shape.strokeWidth}
-          strokeOpacity={shape.strokeOpacity}
-          {...(shape.dash && { strokeDasharray: shape.dash.join(" ") })}
-        />
-      ))}
-    </G>
-  );
-}
-
 /** Draws a list of shapes from modules/drawing inside an `<Svg>`. */
 export default memo(function Shapes({ shapes }) {
   const prefix = `sheen${useId().replace(/\W/g, "")}`;
-  return shapes.map((shape, index) => {
+  return shapes.filter(isDrawable).map((shape, index) => {
     if (shape.type === "text") {
       return textLayers(shape).map((layer, depth) => (
         <Text key={`${index}-${depth}`} {...layer} fontFamily={FONTS.medium}>

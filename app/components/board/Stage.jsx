@@ -3,43 +3,60 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
-import styles from "./Stage.styles.js";
+import useStyles from "./board.styles.js";
 
 // A layer is drawn for one view while the finger may already be at another. Each layer is moved
-// from its own view to a common one, in the same commit as its drawing, and the stage from that
-// view to the live one, by Reanimated. So the two never have to agree on a moment, and nothing jumps.
+// from its own view to the stage's anchor, in the same commit as its drawing, and the stage from
+// there to the live view, by Reanimated. So the two never have to agree on a moment, and nothing jumps.
 
-const CommonView = createContext(null);
+const Anchor = createContext(null);
+
+// Android drops a view whose transform has a determinant under 0.00001, so the anchor is kept near.
+const MOST_ZOOM_FROM_ANCHOR = 8;
 
 function transformBetween(from, to) {
   "worklet";
   return [
     { translateX: (from.cx - to.cx) * to.zoom },
     { translateY: (to.cy - from.cy) * to.zoom },
-    { scale: to.zoom / from.zoom },
+    // `scale` would scale depth too, and so cube the determinant.
+    { scaleX: to.zoom / from.zoom },
+    { scaleY: to.zoom / from.zoom },
   ];
 }
 
-export function Stage({ frame, liveView, children }) {
-  const [common] = useState({ zoom: frame.zoom, cx: frame.cx, cy: frame.cy });
+const viewOf = ({ zoom, cx, cy }) => ({ zoom, cx, cy });
+
+function AnchoredStage({ anchor, frame: { width, height }, liveView, children }) {
+  const styles = useStyles();
   const following = useAnimatedStyle(() => ({
-    transform: transformBetween(common, liveView.get() ?? common),
+    transform: transformBetween(anchor, liveView.get() ?? anchor),
   }));
   return (
-    <Animated.View style={[styles.sheet, { width: frame.width, height: frame.height }, following]}>
-      <CommonView value={common}>{children}</CommonView>
+    <Animated.View testID="board-stage" style={[styles.stage, { width, height }, following]}>
+      <Anchor value={anchor}>{children}</Anchor>
     </Animated.View>
   );
 }
 
+export function Stage(props) {
+  const [anchor, setAnchor] = useState(viewOf(props.frame));
+  const factor = props.frame.zoom / anchor.zoom;
+  if (Math.max(factor, 1 / factor) > MOST_ZOOM_FROM_ANCHOR) setAnchor(viewOf(props.frame));
+  // Only a view that is mounted anew gets its animated style in the same commit as its layers.
+  return <AnchoredStage key={anchor.zoom} anchor={anchor} {...props} />;
+}
+
+/** An `<Svg>` for shapes that were drawn in `frame`, which need not be the board's latest. */
 export function Layer({ frame, isCostly, testID, children }) {
+  const styles = useStyles();
   const { width, height } = frame;
-  const transform = transformBetween(frame, useContext(CommonView));
+  const transform = transformBetween(frame, useContext(Anchor));
   return (
     <View
       style={[
         styles.layer,
-        isCostly && styles.costly,
+        isCostly && styles.costlyLayer,
         { marginLeft: -width / 2, marginTop: -height / 2, width, height, transform },
       ]}
     >

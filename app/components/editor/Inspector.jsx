@@ -4,7 +4,6 @@ import { useSelector } from "react-redux";
 
 import { groupParametersOf, parametersOf } from "../../../modules/studio/index.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
-import { useSampled } from "../../hooks/useSampled.js";
 import { selectChosenItems, subjectOf } from "../../store/editorCommands.js";
 import { selectSelection } from "../../store/editorSlice.js";
 import AnnotationInspector from "./AnnotationInspector.jsx";
@@ -17,8 +16,10 @@ import ParameterList from "./ParameterList.jsx";
 // The inspector opens on the first of these that the selection has.
 const LEADING = ["focalLength", "axis", "tint", "opticAxis", "slitWidth", "colour", "angle", "x"];
 
-const Panel = memo(function Panel({ items, layout, room, multiSelect, commands }) {
+/** The selection's parameters: one at a time in the deck, and all at once in a side panel. */
+export default memo(function Inspector({ layout, room, multiSelect, commands }) {
   const styles = useStyles();
+  const items = useSelector(selectChosenItems);
   const ids = useSelector(selectSelection);
   const [pickedByKind, setPickedByKind] = useState({});
   const [refusal, refuse] = useRefusal(items);
@@ -64,6 +65,7 @@ const Panel = memo(function Panel({ items, layout, room, multiSelect, commands }
             disabled: subject.locked,
             onPick: pick,
             onChange: change,
+            scrubGesture: commands.scrubGesture,
             onProblem: report,
           })}
         />
@@ -71,11 +73,3 @@ const Panel = memo(function Panel({ items, layout, room, multiSelect, commands }
     </View>
   );
 });
-
-/**
- * The selection's parameters: one at a time in the deck, and all at once in a side panel. During a
- * drag on the board they follow a few times a second, which leaves most frames to the rays.
- */
-export default function Inspector({ isDragging, ...panel }) {
-  return <Panel items={useSampled(useSelector(selectChosenItems), isDragging, 0)} {...panel} />;
-}

@@ -4,7 +4,6 @@ import { say } from "../../../modules/text/index.js";
 import AlertText from "../AlertText.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
-import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import ToggleRow from "../ToggleRow.jsx";
 import ChoiceControl from "./ChoiceControl.jsx";
 import useStyles from "./ParameterControl.styles.js";
@@ -71,7 +70,7 @@ export const ParameterControl = memo(function ParameterControl({
   const Control = CONTROLS[parameter.field.type];
   return (
     <>
-      <Control inDeck={inDeck} {...bind(props)} />
+      <Control inDeck={inDeck} scrubGesture={props.scrubGesture} {...bind(props)} />
       {problem && <AlertText variant="detail" text={problem} />}
     </>
   );
@@ -79,5 +78,5 @@ export const ParameterControl = memo(function ParameterControl({
 
 export const ParameterRuler = memo(function ParameterRuler(props) {
   const { onNudge, ...bound } = bind(props);
-  return <RulerSlider {...bound} {...useScrubGesture()} onChange={onNudge} />;
+  return <RulerSlider {...bound} {...props.scrubGesture} onChange={onNudge} />;
 });

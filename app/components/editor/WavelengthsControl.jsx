@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { withValueAt } from "../../../modules/basics/index.js";
 import { lightColor, PALETTES, VISIBLE_NM, wavelengthRgb } from "../../../modules/drawing/index.js";
 import { formatNumber } from "../../../modules/text/index.js";
-import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import NumberField from "../fields/NumberField.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import ItemStrip from "./ItemStrip.jsx";
@@ -21,7 +20,7 @@ function missingColour(list) {
   return Math.round(marks[widest] + gaps[widest] / 2);
 }
 
-export default function WavelengthsControl({ onNudge, ...list }) {
+export default function WavelengthsControl({ onNudge, scrubGesture, ...list }) {
   const styles = useStyles();
   const [picked, setPicked] = useState(0);
   const { field, value, disabled, onChange, onProblem } = list;
@@ -56,7 +55,7 @@ export default function WavelengthsControl({ onNudge, ...list }) {
         />
         <RulerSlider
           {...item}
-          {...useScrubGesture()}
+          {...scrubGesture}
           style={styles.fill}
           onChange={(nm) => onNudge(withItem(nm))}
         />

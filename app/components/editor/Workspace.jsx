@@ -102,12 +102,7 @@ export default function Workspace() {
             <Hint id="editor" text="Drag an element, or tap it to change it." learnt={isEdited} />
           )}
           {room !== "cramped" && (
-            <ReadoutStrip
-              elements={scheme.elements}
-              rays={rays}
-              settled={settled}
-              isDragging={isDragging}
-            />
+            <ReadoutStrip elements={scheme.elements} rays={rays} settled={settled} />
           )}
           {!takesTurns && dock}
         </View>
@@ -117,7 +112,6 @@ export default function Workspace() {
             <Inspector
               layout={layout}
               room={room}
-              isDragging={isDragging}
               multiSelect={mode === "select"}
               commands={commands}
             />

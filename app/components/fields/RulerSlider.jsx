@@ -12,6 +12,7 @@ import { useUnits } from "../../hooks/useUnits.js";
 import { describeValue } from "../../utils/fields/describeValue.js";
 import { refusalOf } from "../../utils/fields/readNumber.js";
 import { fineStep, nudged, ticked, tickStep } from "../../utils/fields/ruler.js";
+import { createSignal } from "../../utils/signals.js";
 import NudgeButton from "./NudgeButton.jsx";
 import useStyles from "./RulerSlider.styles.js";
 import RulerTicks, { TICK_PITCH } from "./RulerTicks.jsx";
@@ -59,23 +60,27 @@ export default function RulerSlider({
   const styles = useStyles();
   const { haptics } = useServices();
   const units = useUnits();
-  const [scrubStep, setScrubStep] = useState(null);
+  // During a scrub: its `step`, and a signal of the value under the `needle`, which `value` trails.
+  const [held, setHeld] = useState(null);
   const [scrubCount, setScrubCount] = useState(0);
   const scrub = useRef(null);
   const ruler = useRef(null);
   useNoFling(ruler);
-  const step = scrubStep ?? tickStep(field, value, units);
+  const step = held?.step ?? tickStep(field, value, units);
   const { symbol, size: unitSize } = shownUnit(field.unit, units);
+  const inShownUnit = (amount) => amount && amount / unitSize;
 
   const offer = (next) => {
     if (fieldProblem(field, next) || typeof onChange(next) === "string") return false;
     if (next !== value) haptics.tick();
+    scrub.current?.needle.set(inShownUnit(next));
     return true;
   };
 
   const startScrub = useAfterTyping(() => {
-    scrub.current = { from: value, anchor: null, ticks: 0 };
-    setScrubStep(step);
+    const needle = createSignal(inShownUnit(value));
+    scrub.current = { from: value, anchor: null, ticks: 0, needle };
+    setHeld({ step, needle });
     onScrubStart?.();
   });
 
@@ -93,7 +98,7 @@ export default function RulerSlider({
   const finishScrub = (tell) => {
     if (!scrub.current) return;
     scrub.current = null;
-    setScrubStep(null);
+    setHeld(null);
     // Only a new slider has its thumb over the ruler again.
     if (THUMB_SIZE) setScrubCount((count) => count + 1);
     tell?.();
@@ -140,7 +145,8 @@ export default function RulerSlider({
       >
         <View aria-hidden style={styles.window}>
           <RulerTicks
-            value={value && value / unitSize}
+            value={inShownUnit(value)}
+            live={held?.needle}
             step={step / unitSize}
             min={field.min / unitSize}
             max={field.max / unitSize}

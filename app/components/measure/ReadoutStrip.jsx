@@ -5,11 +5,11 @@ import { isDetector, readoutOf } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/scheme/index.js";
 import { formatShare } from "../../../modules/text/index.js";
 import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
-import { useSampled } from "../../hooks/useSampled.js";
 import Metric from "./Metric.jsx";
 import useStyles from "./ReadoutStrip.styles.js";
 
-const Readouts = memo(function Readouts({ elements, rays, settled }) {
+/** What each detector receives, as a part of one source's light. Without detectors, nothing. */
+export default memo(function ReadoutStrip({ elements, rays, settled }) {
   const styles = useStyles();
   const readouts = elements.filter(isDetector).map((detector) => {
     const value = detector.enabled ? formatShare(readoutOf(detector, rays)) : "Off";
@@ -41,8 +41,3 @@ const Readouts = memo(function Readouts({ elements, rays, settled }) {
     </ScrollView>
   );
 });
-
-/** What each detector receives, as a part of one source's light. Without detectors, nothing. */
-export default function ReadoutStrip({ isDragging, ...trace }) {
-  return <Readouts {...useSampled(trace, isDragging, 1)} />;
-}

@@ -41,7 +41,7 @@ export default function PredictionPlay({ puzzle }) {
   useVerdictFeedback(verdict, words);
 
   const marks = useCallback(
-    (frame) => [
+    (_, frame) => [
       ...boardMarks(puzzle, null, frame),
       ...predictionMarks(prediction, guess, verdict, frame),
     ],

@@ -28,8 +28,8 @@ export default function RoutePlay({ puzzle }) {
 
   const scheme = useMemo(() => playScheme(puzzle, pieces), [puzzle, pieces]);
   const marks = useMemo(
-    () => routeMarks({ puzzle, pieces, held: selected, shares: shot?.shares }),
-    [puzzle, pieces, selected, shot],
+    () => routeMarks({ puzzle, heldId: selected?.id, shares: shot?.shares }),
+    [puzzle, selected?.id, shot],
   );
 
   const fire = () => {

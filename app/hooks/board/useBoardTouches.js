@@ -5,10 +5,9 @@ import { createBoardController } from "../../../modules/editing/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useAfterTyping } from "../../context/TypingContext.jsx";
 
-/** Feeds raw touches to the board's controller. `held` is what a finger is doing now, or null. */
-export function useBoardTouches(getProps, camera) {
+/** Feeds raw touches to the board's controller. `show` gets each step of its gestures. */
+export function useBoardTouches(getProps, camera, show) {
   const { haptics } = useServices();
-  const [held, show] = useState(null);
   const [controller] = useState(() =>
     createBoardController({ getProps, camera, show, tick: () => haptics.tick() }),
   );
@@ -30,5 +29,5 @@ export function useBoardTouches(getProps, camera) {
   );
 
   useEffect(() => controller.cancel, [controller]);
-  return { controller, gesture, held };
+  return { controller, gesture };
 }

@@ -6,9 +6,10 @@ import { traceRays } from "../../../modules/engine/index.js";
 import { MOTION } from "../../theme.js";
 import { useComputed } from "../compute/useComputed.js";
 
-const DEVICE = Platform.OS === "web" ? "browser" : "phone";
+export const DEVICE = Platform.OS === "web" ? "browser" : "phone";
 
-function traceAtOnce(elements) {
+/** As much of the light as can be traced within a frame. */
+export function traceAtOnce(elements) {
   const rays = traceRays(elements, { budget: draftBudget(elements, DEVICE) });
   return rays.pruned || rays.thinned ? { ...rays, isDraft: true } : rays;
 }

@@ -6,12 +6,14 @@ import { useServices } from "../../context/ServicesContext.js";
 import * as command from "../../store/editorCommands.js";
 import { selected } from "../../store/editorSlice.js";
 import { useOnUnmount } from "../useOnUnmount.js";
+import { useBoardScrub } from "./useBoardScrub.js";
 
 /** The editor's commands with their feedback, for buttons and shortcuts alike. They never change. */
 export function useEditorCommands(sight) {
   const store = useStore();
   const { haptics } = useServices();
   const { announce, notify, warn } = useMessages();
+  const scrub = useBoardScrub(sight);
   const dismissLimit = useRef(null);
   useOnUnmount(() => dismissLimit.current?.());
 
@@ -50,10 +52,12 @@ export function useEditorCommands(sight) {
         haptics.tick();
         dispatch(command.flagSelection(flags));
       },
-      change(...change) {
-        sight.follow();
-        return dispatch(command.changeParameter(...change));
+      change(ids, parameter, value, options) {
+        const step = scrub.getStep();
+        if (!step) sight.follow();
+        return dispatch(command.changeParameter(ids, parameter, value, { ...options, step }));
       },
+      scrubGesture: scrub.gesture,
       select(ids) {
         dispatch(selected(ids));
         if (ids.length > 0) introduce("selected");
@@ -67,5 +71,5 @@ export function useEditorCommands(sight) {
         introduce("selected");
       },
     };
-  }, [announce, haptics, notify, sight, store, warn]);
+  }, [announce, haptics, notify, scrub, sight, store, warn]);
 }

@@ -14,6 +14,7 @@ import { useOnUnmount } from "../useOnUnmount.js";
  * Keeps the selection in sight on the board, but leaves alone someone who has zoomed in on its edge.
  *   onLayout     for the view around the board, which shrinks for the deck and the keyboard
  *   follow()     before a change that may move the selection
+ *   startEdit()  the board's, followed in that way
  *   showWhole()  after making a new selection
  *   getFrame()   the board as it is seen
  */
@@ -26,12 +27,14 @@ export function useSelectionInView(boardRef) {
 
   const sight = useMemo(() => {
     const getFrame = () => boardRef.current.getFrame();
+    function follow() {
+      const centre = centreOf(selectChosenItems(store.getState()));
+      if (boardRef.current && isInView(getFrame(), centre)) setRequest({});
+    }
     return {
       getFrame,
-      follow() {
-        const centre = centreOf(selectChosenItems(store.getState()));
-        if (boardRef.current && isInView(getFrame(), centre)) setRequest({});
-      },
+      follow,
+      startEdit: () => boardRef.current.startEdit(follow),
       showWhole: () => setRequest({ whole: true }),
       onLayout({ nativeEvent: { layout } }) {
         if (!layout.width) return;

@@ -1,10 +1,15 @@
 import { useMemo, useState } from "react";
 
+import { memoized } from "../../../modules/basics/index.js";
 import { draftShapes, lensReportShapes, probeShapes } from "../../../modules/drawing/index.js";
 import { lensReport, probeAt, readProbe } from "../../../modules/instruments/index.js";
 import { useAnnotationDraft } from "./useAnnotationDraft.js";
 
 const PROBE_REACH = 16;
+
+const drawProbe = (reading, frame) => (reading ? probeShapes(reading, frame) : []);
+const drawReport = (report, { overlays }, frame) =>
+  report.axis ? lensReportShapes(report, overlays.axis, frame) : [];
 
 /**
  * The instruments of the open scheme, for `<MeasurePanel>`, with the `marks` and `onTap` for the
@@ -17,24 +22,22 @@ export function useMeasure({ scheme, rays, settled, active }) {
   const [sweepChoices, setSweepChoices] = useState({});
   const [sweepResult, setSweepResult] = useState(null);
   const draft = useAnnotationDraft(scheme, rays);
-  const { elements, overlays } = scheme;
   const inUse = active ? tool : null;
 
   const reading = useMemo(
     () => (inUse === "probe" && probe ? readProbe(rays, probe) : null),
     [inUse, rays, probe],
   );
-  const report = useMemo(
-    () => (inUse === "lens" ? lensReport(elements, reportNm) : null),
-    [inUse, elements, reportNm],
-  );
+  const reportOn = useMemo(() => memoized((lenses) => lensReport(lenses, reportNm)), [reportNm]);
+  const report = inUse === "lens" ? reportOn(scheme.elements) : null;
 
   const placed = inUse === "rulers" && draft.kind ? draft.points : null;
   const marks = useMemo(() => {
-    if (placed) return (frame) => draftShapes(placed, frame);
-    if (reading) return (frame) => probeShapes(reading, frame);
-    return report?.axis && ((frame) => lensReportShapes(report, overlays.axis, frame));
-  }, [placed, reading, report, overlays.axis]);
+    if (placed) return (_, frame) => draftShapes(placed, frame);
+    if (inUse === "probe" && probe)
+      return (lit, frame) => drawProbe(readProbe(lit.rays, probe), frame);
+    return inUse === "lens" && ((lit, frame) => drawReport(reportOn(lit.elements), lit, frame));
+  }, [placed, inUse, probe, reportOn]);
 
   // A tap that misses the light selects as usual, so that one can turn a prism while probing it.
   function onTap(point, zoom) {

@@ -1,8 +1,9 @@
-import { createRef, useSyncExternalStore } from "react";
+import { createRef } from "react";
 import { View } from "react-native";
 
 import { createCompute, createTextBridge } from "../../../modules/compute/index.js";
-import { createSignal } from "../../utils/createSignal.js";
+import { useSignal } from "../../hooks/useSignal.js";
+import { createSignal } from "../../utils/signals.js";
 import { loadComputeScript } from "../loadComputeScript.js";
 import ViewerHost from "./ViewerHost.jsx";
 
@@ -34,7 +35,7 @@ export function createWebViewCompute(options) {
   }
 
   function Host() {
-    const page = useSyncExternalStore(shownPage.subscribe, shownPage.get);
+    const page = useSignal(shownPage);
     if (!page) return null;
     return (
       <View aria-hidden style={UNSEEN}>

@@ -7,7 +7,7 @@ import {
   RADIANS_PER_DEGREE,
 } from "../../basics/index.js";
 import { annotationReading } from "../../instruments/index.js";
-import { withoutTrailingZeros } from "../../text/index.js";
+import { t, withoutTrailingZeros } from "../../text/index.js";
 import { toScreen } from "../frame.js";
 import { roundStep } from "../grid.js";
 import { arc, circle, polyline, polylines, text } from "../shapes.js";
@@ -126,7 +126,7 @@ function wrapped(content) {
 /** Centred on its point. An empty one shows a faint word, so that it can still be found. */
 function labelShapes({ points, text: content }, frame) {
   const [x, y] = toScreen(frame, points[0]);
-  if (!content.trim()) return [text(frame, [x, y], "Label", { fill: frame.colors.muted })];
+  if (!content.trim()) return [text(frame, [x, y], t("board:label"), { fill: frame.colors.muted })];
   const lines = content.trim().split("\n").flatMap(wrapped);
   const lineY = (row) => y + (row - (lines.length - 1) / 2) * LINE_HEIGHT * frame.textScale;
   return lines.map((line, row) => text(frame, [x, lineY(row)], line));

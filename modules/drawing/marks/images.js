@@ -1,5 +1,5 @@
 import { findImages } from "../../instruments/index.js";
-import { formatReading, withoutTrailingZeros } from "../../text/index.js";
+import { formatReading, t, withoutTrailingZeros } from "../../text/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { boxesOverlap, circle, polygon, polyline, polylines, text, textBox } from "../shapes.js";
 import { facing, hasRoomForCaptions, keptInside, visibleParts } from "./pen.js";
@@ -67,12 +67,14 @@ function arrowShapes({ point, foot, isReal = true }, frame) {
 
 function captionShape({ point, foot, isReal, magnification }, withSize, frame) {
   const [x, y] = toScreen(frame, point);
-  const size =
-    withSize && magnification
-      ? `, ${withoutTrailingZeros(formatReading(magnification, 1, 2))}×`
-      : "";
   const side = foot && foot[1] > point[1] + 1 / frame.zoom ? 1 : -1;
-  const name = `${isReal ? "Real" : "Virtual"} image${size}`;
+  const kind = isReal ? "real" : "virtual";
+  const name =
+    withSize && magnification
+      ? t(`board:images.${kind}Magnified`, {
+          magnification: withoutTrailingZeros(formatReading(magnification, 1, 2)),
+        })
+      : t(`board:images.${kind}`);
   const at = [x, y + side * 15 * frame.textScale];
   return keptInside(frame, text(frame, at, name, { fontSize: 11 }));
 }

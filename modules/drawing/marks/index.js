@@ -11,13 +11,13 @@ export { probeShapes } from "./probe.js";
 const showsImages = (overlays) => overlays.images || overlays.objectArrows;
 
 /** Detectors' readings, and the overlays that are on. Brightness is applied to the rays instead. */
-export function overlayShapes({ elements, annotations, overlays }, rays, frame) {
+export function overlayShapes({ elements, annotations, overlays }, rays, frame, covered = []) {
   return [
     ...(overlays.axis ? axisShapes(elements, frame) : []),
     ...(overlays.arrows ? directionShapes(rays, frame) : []),
     ...(showsImages(overlays) ? imageShapes(overlays, rays, frame) : []),
     ...(overlays.polarization ? polarizationShapes(rays, frame) : []),
-    ...readoutShapes(annotations, rays, frame),
+    ...readoutShapes(annotations, rays, frame, covered),
   ];
 }
 

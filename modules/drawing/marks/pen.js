@@ -1,6 +1,6 @@
 import { clamp, distance } from "../../basics/index.js";
 import { toScreen } from "../frame.js";
-import { clip, shown } from "../rays/clip.js";
+import { clip } from "../rays/clip.js";
 import { textBox } from "../shapes.js";
 
 const CAPTIONS_FROM_WIDTH = 280;
@@ -12,10 +12,10 @@ export const hasRoomForCaptions = (frame) => frame.width >= CAPTIONS_FROM_WIDTH;
 /** The screen points of as much of a line on the board as shows: two, or none. */
 export function visiblePart(frame, from, to) {
   const [x, y] = toScreen(frame, from);
-  const dx = (to[0] - from[0]) * frame.zoom;
-  const dy = (from[1] - to[1]) * frame.zoom;
-  if (!clip(frame, 0, x, y, dx, dy)) return [];
-  return [shown.from, shown.to].map((fraction) => [x + fraction * dx, y + fraction * dy]);
+  const [endX, endY] = toScreen(frame, to);
+  const [dx, dy] = [endX - x, endY - y];
+  const shown = clip(frame, 0, x, y, dx, dy);
+  return shown ? [shown.from, shown.to].map((part) => [x + part * dx, y + part * dy]) : [];
 }
 
 export const visibleParts = (frame, lines) =>

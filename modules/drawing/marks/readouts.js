@@ -3,11 +3,13 @@ import { worldOutlineOf } from "../../engine/index.js";
 import { isDetector, readoutOf } from "../../instruments/index.js";
 import { formatShare } from "../../text/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
+import { HANDLE_SIZE } from "../handles.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";
 import { annotationShapes } from "./annotations.js";
 import { keptInside } from "./pen.js";
 
 const GAP = 11;
+const PAST_A_HANDLE = HANDLE_SIZE + 2;
 
 // A detector may stand inside a medium, and its reading with it.
 const isSolid = ({ kind }) => kind !== "medium";
@@ -27,7 +29,7 @@ function screenBox(element, frame) {
   return { left, right, top, bottom };
 }
 
-/** The places for a caption, best first: under a box, over it, to its right and to its left. */
+/** The places for a caption, best first: under a box, over it, beside it, and then past its handles. */
 function captionsAround({ left, right, top, bottom }, content, fill, frame) {
   const [x, y, gap] = [(left + right) / 2, (top + bottom) / 2, GAP * frame.textScale];
   return [
@@ -35,16 +37,20 @@ function captionsAround({ left, right, top, bottom }, content, fill, frame) {
     keptInside(frame, text(frame, [x, top - gap], content, { fill })),
     text(frame, [right + GAP, y], content, { fill, anchor: "start" }),
     text(frame, [left - GAP, y], content, { fill, anchor: "end" }),
+    keptInside(frame, text(frame, [x, bottom + gap + PAST_A_HANDLE], content, { fill })),
+    text(frame, [right + PAST_A_HANDLE, y], content, { fill, anchor: "start" }),
+    text(frame, [left - PAST_A_HANDLE, y], content, { fill, anchor: "end" }),
   ];
 }
 
-/** Each detector's reading beside it, wherever there is room clear of elements and other words. */
-export function readoutShapes(annotations, rays, frame) {
+/** Each detector's reading beside it, clear of elements, other words and what is `covered`. */
+export function readoutShapes(annotations, rays, frame, covered) {
   const shows = ({ enabled, x, y }) => enabled && isOnScreen(frame, toScreen(frame, [x, y]));
   const detectors = rays.elements.filter(isDetector).filter(shows);
   if (detectors.length === 0) return [];
 
   const taken = [
+    ...covered,
     ...rays.elements.filter(isSolid).map((element) => screenBox(element, frame)),
     ...annotations
       .flatMap((annotation) => annotationShapes(annotation, frame))

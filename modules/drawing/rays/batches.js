@@ -75,14 +75,13 @@ export function createBatches(frame) {
       frame.colors.isDark && !frame.isCloseUp ? GLOW.opacity * clamp(1.5 * (1 - glowing), 0, 1) : 0;
 
     const glows = [];
-    const lines = sorted.map(({ key, step, band, hue, d }) => {
+    const lines = sorted.map(({ step, band, hue, d }) => {
       const opacity = opacityOf(step);
       // A weak ray is drawn thinner as well as paler, with the same amount of ink.
       const isFine = isCrowded || opacity * fullWidth < hairline;
       const width = isFine ? hairline : fullWidth * sqrt(opacity);
       const line = {
         type: "path",
-        key,
         d,
         matrix: FROM_UNITS,
         stroke: lightColor(rgbOfHue(hue), frame.colors),
@@ -93,7 +92,7 @@ export function createBatches(frame) {
       };
       if (glow > 0 && step >= GLOW.fromStep && band === BAND.VISIBLE) {
         const strokeWidth = GLOW.width * frame.symbolScale * UNITS;
-        glows.push({ ...line, key: -key, strokeWidth, strokeOpacity: glow * opacity });
+        glows.push({ ...line, strokeWidth, strokeOpacity: glow * opacity });
       }
       return line;
     });

@@ -1,7 +1,7 @@
-/** The part of a line that `clip` last found on screen, as fractions of the line's length. */
-export const shown = { from: 0, to: 1 };
-
-/** Liang–Barsky: whether the line from (x, y) along (dx, dy) enters the frame and its margin. */
+/**
+ * Liang–Barsky: the part of the line from (x, y) along (dx, dy) that lies in the frame and its
+ * margin, as `{from, to}` in fractions of its length, or null.
+ */
 export function clip(frame, margin, x, y, dx, dy) {
   const left = (-margin - x) / dx;
   const right = (frame.width + margin - x) / dx;
@@ -13,7 +13,7 @@ export function clip(frame, margin, x, y, dx, dy) {
   const leavesY = top < bottom ? bottom : top;
   const enters = entersX > entersY ? entersX : entersY;
   const leaves = leavesX < leavesY ? leavesX : leavesY;
-  shown.from = enters < 0 ? 0 : enters;
-  shown.to = leaves > 1 ? 1 : leaves;
-  return shown.from < shown.to;
+  const from = enters < 0 ? 0 : enters;
+  const to = leaves > 1 ? 1 : leaves;
+  return from < to ? { from, to } : null;
 }

@@ -2,24 +2,10 @@ import { runToEnd } from "../../basics/index.js";
 import { traceInSlices } from "../../engine/index.js";
 import { createBatches } from "./batches.js";
 import { createBrush } from "./brush.js";
+import { PICTURE_BUDGET } from "./budgets.js";
 import { createBundles } from "./bundles.js";
 import { levelsOf } from "./exposure.js";
 import { createStrokes } from "./strokes.js";
-
-/** How many segments can be traced and drawn within a frame. A phone has no compiling engine. */
-const DRAFT_SEGMENTS = { phone: 400, browser: 1000 };
-const ALWAYS_WHOLE = 200;
-const HALVED_AT_ELEMENTS = 100;
-
-/** The budget of a draft on a "phone" or in a "browser". Among many elements, a segment costs more. */
-export const draftBudget = (elements, device) =>
-  Math.max(
-    ALWAYS_WHOLE,
-    DRAFT_SEGMENTS[device] / (1 + (elements.length / HALVED_AT_ELEMENTS) ** 2),
-  );
-
-/** A screen cannot tell more lines apart, so a larger trace is drawn from its brightest part. */
-export const PICTURE_BUDGET = 24_000;
 
 const SLICE = 500;
 const TRACED_SLICE = 64;
@@ -68,3 +54,7 @@ export function* traceAndPaint({ elements, count, overlays, frame }) {
 
 /** The rays of a trace as a few paths. */
 export const rayShapes = (scheme, rays, frame) => runToEnd(paintRays(scheme, rays, frame));
+
+/** As much of a LitScheme's light as can be drawn within a frame. */
+export const draftRayShapes = ({ overlays, rays }, frame) =>
+  rays ? rayShapes({ overlays }, rays.draft ?? rays, frame) : [];

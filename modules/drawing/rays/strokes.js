@@ -1,4 +1,4 @@
-import { clip, shown } from "./clip.js";
+import { clip } from "./clip.js";
 import { FAINTEST_LEVEL } from "./exposure.js";
 import { createLight } from "./lights.js";
 
@@ -75,7 +75,8 @@ export function createStrokes(frame, paint) {
     const dy = y2 - y1;
     const isWithin = x1 > 0 && x1 < width && x2 > 0 && x2 < width;
     if (!(isWithin && y1 > 0 && y1 < height && y2 > 0 && y2 < height)) {
-      if (!clip(frame, MARGIN, x1, y1, dx, dy)) return;
+      const shown = clip(frame, MARGIN, x1, y1, dx, dy);
+      if (!shown) return;
       x2 = x1 + shown.to * dx;
       y2 = y1 + shown.to * dy;
       x1 += shown.from * dx;

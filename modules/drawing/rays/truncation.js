@@ -1,4 +1,5 @@
 import { memoized, roundToDigits } from "../../basics/index.js";
+import { t } from "../../text/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, plated, polylines, text } from "../shapes.js";
 
@@ -32,7 +33,7 @@ function markShapes({ x, y, share }, frame) {
     circle([x, y], 6.5, { fill: ground, stroke: warning, strokeWidth: 1.3 }),
     polylines(cross, { stroke: warning, strokeWidth: 1.3 }),
     ...plated(
-      text(frame, [x + side * 10, y - 13], `${percent}% not traced`, {
+      text(frame, [x + side * 10, y - 13], t("board:notTraced", { percent }), {
         fill: warning,
         anchor: side > 0 ? "start" : "end",
       }),

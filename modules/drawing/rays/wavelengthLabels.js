@@ -1,8 +1,8 @@
-import { distance, middleItem } from "../../basics/index.js";
+import { distance, middleItem, minus } from "../../basics/index.js";
 import { BEGAN, ENDED } from "../../engine/index.js";
 import { toScreen } from "../frame.js";
 import { boxesOverlap, plated, text, textBox } from "../shapes.js";
-import { clip, shown } from "./clip.js";
+import { clip } from "./clip.js";
 
 const MOST_SEGMENTS_READ = 3000;
 const EDGE = 30;
@@ -22,9 +22,9 @@ function bestPlaces(rays, frame) {
   const stride = Math.ceil(rays.count / MOST_SEGMENTS_READ);
   for (let i = 0; i < rays.count; i += stride) {
     const [x, y] = toScreen(frame, [rays.x1[i], rays.y1[i]]);
-    const dx = (rays.x2[i] - rays.x1[i]) * frame.zoom;
-    const dy = (rays.y1[i] - rays.y2[i]) * frame.zoom;
-    if (!clip(frame, -EDGE, x, y, dx, dy)) continue;
+    const [dx, dy] = minus(toScreen(frame, [rays.x2[i], rays.y2[i]]), [x, y]);
+    const shown = clip(frame, -EDGE, x, y, dx, dy);
+    if (!shown) continue;
     const nm = Math.round(rays.wavelengthNm[i]);
     const key = rays.source[i] * 10_000 + nm;
     const score = merit(rays, i, Math.hypot(dx, dy) * (shown.to - shown.from));

@@ -2,13 +2,15 @@ import { memo, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
+import { draftRayShapes } from "../../../modules/drawing/index.js";
 import { MOTION } from "../../theme.js";
-import { RayShapes } from "./Shapes.jsx";
+import { Drawn } from "./Drawn.jsx";
+import Shapes from "./Shapes.jsx";
 import { Layer } from "./Stage.jsx";
 
 const Rays = ({ picture, testID }) => (
   <Layer frame={picture.frame} isCostly={Boolean(picture.rays)} testID={testID}>
-    <RayShapes shapes={picture.shapes} />
+    <Shapes shapes={picture.shapes} />
   </Layer>
 );
 
@@ -30,7 +32,14 @@ function RefinedRays({ picture }) {
   );
 }
 
-export default memo(function RayLayer({ picture }) {
+export const MovingRays = ({ live, frame }) => (
+  <Layer frame={frame} testID="board-rays">
+    <Drawn draw={draftRayShapes} live={live} frame={frame} />
+  </Layer>
+);
+
+/** A `picture` from useRayPicture. */
+export const StillRays = memo(function StillRays({ picture }) {
   return picture.rays ? (
     <RefinedRays picture={picture} />
   ) : (

@@ -1,0 +1,43 @@
+import { shallowEqual } from "react-redux";
+
+/**
+ * A value that changes outside React. `subscribe` returns the function that stops listening.
+ * @template T
+ * @typedef {{get: () => T, subscribe: (listener: () => void) => () => void}} Signal
+ */
+
+export function createSignal(initial) {
+  const listeners = new Set();
+  let value = initial;
+  return {
+    get: () => value,
+    set(next) {
+      if (next === value) return;
+      value = next;
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+/**
+ * `derive(source.get())`, worked out when it is asked for. A result whose members are those of the
+ * last one keeps its identity, so that nothing derived from it is worked out again.
+ */
+export function deriveSignal(source, derive) {
+  let last = null;
+  return {
+    subscribe: source.subscribe,
+    get() {
+      const input = source.get();
+      if (!last || input !== last.input) {
+        const value = derive(input);
+        last = { input, value: shallowEqual(value, last?.value) ? last?.value : value };
+      }
+      return last.value;
+    },
+  };
+}

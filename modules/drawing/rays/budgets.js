@@ -1,0 +1,23 @@
+// How many segments to trace. A `device` is "browser", or "phone", which has no compiling engine.
+import { sumOf } from "../../basics/index.js";
+
+const DRAFT_SEGMENTS = { phone: 400, browser: 1000 };
+const LEAST_DRAFT_SEGMENTS = 200;
+const HALVED_AT_ELEMENTS = 100;
+const MOST_FACE_TESTS = { phone: 100_000, browser: 600_000 };
+const USUAL_FACES = 4;
+
+const facesOf = ({ props }) => (props.shape === "polygon" ? props.vertices.length : USUAL_FACES);
+
+/** As many as cannot hold up a touch, even if bodies overlap so that each must try every face. */
+export const affordableSegments = (elements, device) =>
+  Math.ceil(MOST_FACE_TESTS[device] / sumOf(elements, facesOf));
+
+/** As many as can be traced and drawn within a frame. Among many elements, each costs more. */
+export function draftBudget(elements, device) {
+  const usual = DRAFT_SEGMENTS[device] / (1 + (elements.length / HALVED_AT_ELEMENTS) ** 2);
+  return Math.min(Math.max(LEAST_DRAFT_SEGMENTS, usual), affordableSegments(elements, device));
+}
+
+/** A screen cannot tell more lines apart, so a larger trace is drawn from its brightest part. */
+export const PICTURE_BUDGET = 24_000;

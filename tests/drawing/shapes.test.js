@@ -1,0 +1,60 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { detector, source } from "../../app/content/examples/parts.js";
+import { layOver } from "../../app/utils/board/shapeWriter.js";
+import {
+  boxesOverlap,
+  circle,
+  handleBoxes,
+  overlayShapes,
+  polyline,
+  shapesToSvg,
+  text,
+  textBox,
+} from "../../modules/drawing/index.js";
+import { handlesOf } from "../../modules/editing/index.js";
+import { traceRays } from "../../modules/engine/index.js";
+import { createScheme } from "../../modules/scheme/index.js";
+import { frameOf } from "./support/picture.js";
+
+const line = (x, style) => polyline([[0, 0], [x, 1]], { stroke: "red", ...style }); // prettier-ignore
+
+test("a shape with a number that is not finite is left out, and the others are drawn", () => {
+  const frame = frameOf();
+  const sound = [line(5), circle([1, 2], 3), text(frame, [1, 2], "NaN + Infinity")];
+  const broken = [NaN, Infinity, -Infinity].flatMap((number) => [
+    line(number),
+    circle([0, 0], number),
+    text(frame, [0, number], "F"),
+    line(1, { strokeWidth: number }),
+    line(1, { strokeOpacity: number }),
+    line(1, { dash: [1, number] }),
+    line(1, { matrix: [1, 0, 0, 1, number, 0] }),
+  ]);
+  // A phone reads paths as 32-bit numbers, to which 1e39 is infinite.
+  assert.equal(shapesToSvg([...broken, line(1e39), ...sound], frame), shapesToSvg(sound, frame));
+  assert.equal(shapesToSvg(sound, frame).match(/<path|<text/g).length, 4);
+});
+
+test("a selected detector's reading lies clear of its handles, at any size and angle", () => {
+  for (const zoom of [0.2, 1, 2, 6]) {
+    for (let angleDeg = 0; angleDeg < 360; angleDeg += 15) {
+      const elements = [source("laser", { x: -400 }), detector("detector", { angleDeg })];
+      const scheme = createScheme({ elements });
+      const frame = frameOf({ view: { zoom, cx: 0, cy: 0 } });
+      const covered = handleBoxes(handlesOf(scheme, ["detector"], frame), frame);
+      const [reading] = overlayShapes(scheme, traceRays(scheme.elements), frame, covered);
+      assert.match(reading.text, /%$/);
+      assert.ok(!covered.some((box) => boxesOverlap(box, textBox(reading))));
+    }
+  }
+});
+
+test("changing shapes keep their order in the nodes that there are, and add only what is missing", () => {
+  const word = (letters) => text(frameOf(), [0, 0], letters);
+  const contents = (shapes) => shapes.map((shape) => shape.d || shape.text);
+  const places = [line(1), line(2), word("a"), line(3)];
+  assert.deepEqual(contents(layOver(places, [line(4), word("b")])), ["M0 0L4 1", "", "b", ""]);
+  assert.deepEqual(contents(layOver(places, [word("b"), word("c")])), ["", "", "b", "c", ""]);
+});
