@@ -1,5 +1,6 @@
 import { headingDeg, roundToDecimals, sumOf } from "../basics/index.js";
 import { ENDED, traceInSlices } from "../engine/index.js";
+import { isSource } from "../kinds/index.js";
 import { findProblem, sendsBundle, takesReadings } from "../scheme/index.js";
 import { findBundles, waistOf } from "./bundles.js";
 import { firstSource } from "./foci.js";
@@ -14,7 +15,7 @@ const SEGMENTS_PER_SLICE = 64;
 
 function* lastWaist(elements, source) {
   const optics = elements
-    .filter((element) => element.kind !== "source" && !takesReadings(element))
+    .filter((element) => !isSource(element) && !takesReadings(element))
     .map((element) => ({ ...element, props: { ...element.props, coated: true } }));
   const rays = yield* traceInSlices([source, ...optics], SEGMENTS_PER_SLICE);
   const foci = findBundles(rays, () => true).flatMap(({ parent, segments }) => {

@@ -1,4 +1,5 @@
 import { toWorld } from "../basics/index.js";
+import { isLens, isPrism, isSource } from "../kinds/index.js";
 import { LINE_NM } from "../materials/index.js";
 import { hasOpticalAxis, isBlock, isCurvedMirror } from "../scheme/index.js";
 import { createBench, halfThickness, paraxialFocus, reversed } from "./bench.js";
@@ -23,7 +24,7 @@ export function standsOn(axis, element) {
 }
 
 export const firstSource = (elements) =>
-  elements.find(({ kind, enabled }) => kind === "source" && enabled);
+  elements.find((element) => isSource(element) && element.enabled);
 
 /** The wavelength at which foci are quoted: the first source's if it has just one, else the d line. */
 export function workingWavelength(elements) {
@@ -71,7 +72,7 @@ function mirrorFoci(mirror) {
 
 function compoundLenses({ axis, members }) {
   const place = (lens) => along(axis, lens.x, lens.y);
-  const lenses = members.filter(({ kind }) => kind === "lens").sort((a, b) => place(a) - place(b));
+  const lenses = members.filter(isLens).sort((a, b) => place(a) - place(b));
   const compounds = [];
   lenses.forEach((lens, i) => {
     const before = lenses[i - 1];
@@ -86,8 +87,9 @@ function compoundLenses({ axis, members }) {
 }
 
 /** No point of a prism or block lies further than this from its origin. */
-function reachOf({ kind, props }) {
-  if (kind === "prism") return props.sideMm;
+function reachOf(block) {
+  const { props } = block;
+  if (isPrism(block)) return props.sideMm;
   if (props.shape !== "polygon") return Math.hypot(props.widthMm, props.thicknessMm) / 2;
   return Math.max(...props.vertices.map(([u, v]) => Math.hypot(u, v)));
 }

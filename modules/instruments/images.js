@@ -1,5 +1,14 @@
 import { distance, memoized } from "../basics/index.js";
 import { ENDED, endOf, startOf } from "../engine/index.js";
+import {
+  hasOpenings,
+  isFilter,
+  isMirror,
+  isPrism,
+  isSource,
+  limitsBeam,
+  sendsBundle,
+} from "../kinds/index.js";
 import { LINE_NM } from "../materials/index.js";
 import { hasOpticalAxis } from "../scheme/index.js";
 import { findBundles, meanAxis, waistOf } from "./bundles.js";
@@ -14,11 +23,11 @@ const SHARP_BELOW = 0.05;
 /** Shorter stretches of air lie inside a compound lens, where nobody looks for an image. */
 const OPEN_AIR_MM = 15;
 
-const isPoint = ({ kind, enabled, props }) =>
-  kind === "source" && enabled && props.rayCount > 1 && props.spreadDeg > 0 && !props.beamWidthMm;
+const shinesBundle = (element) => isSource(element) && element.enabled && sendsBundle(element);
 
-const isStar = ({ kind, enabled, props }) =>
-  kind === "source" && enabled && props.rayCount > 1 && props.beamWidthMm > 0 && !props.spreadDeg;
+const isPoint = (element) => shinesBundle(element) && !element.props.beamWidthMm;
+
+const isStar = (element) => shinesBundle(element) && !element.props.spreadDeg;
 
 /** The segments of the one wavelength that is nearest to the middle of the spectrum. */
 function ofOneColour({ wavelengthNm }, segments) {
@@ -84,9 +93,9 @@ function mirrored(axis, mirror) {
 /** The axis on which a bundle's image stands, or null once a prism has bent it. */
 function axisAfter(before, element, reflected) {
   if (hasOpticalAxis(element)) return axisOf(element);
-  if (!before || element.kind === "prism") return null;
+  if (!before || isPrism(element)) return null;
   if (!reflected) return before;
-  return element.kind === "mirror" || element.kind === "filter" ? mirrored(before, element) : null;
+  return isMirror(element) || isFilter(element) ? mirrored(before, element) : null;
 }
 
 /** An object stands on the axis of the nearest lens or mirror, or else of the nearest pinhole. */
@@ -94,9 +103,9 @@ function axisNear(source, elements) {
   let nearest = null;
   let least = Infinity;
   for (const element of elements) {
-    const { kind, enabled, x, y } = element;
-    if (!enabled || (kind !== "lens" && kind !== "mirror" && kind !== "slit")) continue;
-    const rank = Math.hypot(x - source.x, y - source.y) + (kind === "slit" ? FURTHEST_MM : 0);
+    const { enabled, x, y } = element;
+    if (!enabled || !limitsBeam(element)) continue;
+    const rank = Math.hypot(x - source.x, y - source.y) + (hasOpenings(element) ? FURTHEST_MM : 0);
     if (rank < least) [nearest, least] = [element, rank];
   }
   return nearest && axisOf(nearest);

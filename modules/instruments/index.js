@@ -12,6 +12,7 @@ export { describePolarization, polarizationFigure } from "./polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe.js";
 export { profileOf } from "./profile.js";
 export { readingsOf } from "./readings.js";
-export { isDetector, readoutOf, withReadouts } from "./readouts.js";
+export { isDetector } from "../kinds/index.js";
+export { readoutOf, withReadouts } from "./readouts.js";
 export { snapPoint } from "./snap.js";
 export { snellsLaw } from "./snell.js";

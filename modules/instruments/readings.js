@@ -1,5 +1,6 @@
 import { middleItem, turnDeg, withValueAt } from "../basics/index.js";
 import { polarizationOf, traceRays } from "../engine/index.js";
+import { isLens, isSource } from "../kinds/index.js";
 import { elementName, takesReadings } from "../scheme/index.js";
 import { focalLengths } from "./lensReport.js";
 import { headingOf, pathFrom } from "./paths.js";
@@ -40,7 +41,7 @@ function beamDeviation(elements, index) {
   const rays = traceRays(
     [
       { ...source, props: { ...props, wavelengthsNm, rayCount: 1 } },
-      ...elements.filter(({ kind }) => kind !== "source").map(withoutGlow),
+      ...elements.filter((element) => !isSource(element)).map(withoutGlow),
     ],
     { budget: ONE_PATH_BUDGET },
   );
@@ -75,13 +76,10 @@ export function readingsOf(elements) {
         ofRays: (rays) => read(rays, index),
       })),
     ),
-    ...ofEach(
-      ({ kind }) => kind === "source",
-      (index) => [
-        { label: "beam deviation", unit: "deg", ofElements: (list) => beamDeviation(list, index) },
-      ],
-    ),
-    ...(elements.some(({ kind }) => kind === "lens")
+    ...ofEach(isSource, (index) => [
+      { label: "beam deviation", unit: "deg", ofElements: (list) => beamDeviation(list, index) },
+    ]),
+    ...(elements.some(isLens)
       ? [ofLenses("eflMm", "Focal length"), ofLenses("bflMm", "Back focus")]
       : []),
   ];

@@ -1,9 +1,8 @@
 import { roundToDigits, withValueAt } from "../basics/index.js";
 import { traceRays } from "../engine/index.js";
+import { isDetector } from "../kinds/index.js";
 
 const DIGITS = 6;
-
-export const isDetector = ({ kind }) => kind === "detector";
 
 /** What lands on a screen or detector, as a part of one source's light. */
 export const readoutOf = ({ id }, { hits }) =>

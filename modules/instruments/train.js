@@ -1,11 +1,9 @@
 import { turnDeg } from "../basics/index.js";
-import { diffracts } from "../engine/index.js";
+import { isIris, isLens } from "../kinds/index.js";
 import { elementName, isBlock } from "../scheme/index.js";
 import { createBench } from "./bench.js";
 import { firstSource, standsOn } from "./foci.js";
 import { across, along, axisOf, pointOn } from "./axes.js";
-
-const isStop = ({ kind, props }) => kind === "slit" && props.count === 1 && !diffracts(props);
 
 /** How far from the source its axis crosses a lens, or Infinity if it passes by. */
 function distanceToLens(beam, lens) {
@@ -21,7 +19,7 @@ function distanceToLens(beam, lens) {
  * first lens's own, since an object usually stands to one side of it.
  */
 function findTrain(elements, source) {
-  const lenses = elements.filter(({ kind, enabled }) => kind === "lens" && enabled);
+  const lenses = elements.filter((element) => isLens(element) && element.enabled);
   const crossedBy = (beam) =>
     lenses
       .map((lens) => ({ lens, reach: distanceToLens(beam, lens) }))
@@ -57,6 +55,6 @@ export function benchOnAxis(elements) {
     };
   }
   const present = elements.filter(({ enabled }) => enabled);
-  const stops = present.filter((element) => isStop(element) && standsOn(axis, element));
+  const stops = present.filter((element) => isIris(element) && standsOn(axis, element));
   return { axis, bench: createBench(origin, { lenses, glass: present.filter(isBlock), stops }) };
 }

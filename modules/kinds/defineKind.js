@@ -9,6 +9,9 @@ import { ROLE } from "./roles.js";
  * @property {(props: object) => import("./geometry/shapes.js").Shape} shape
  * @property {Object<string, boolean>} traits Added to its kind's; traits.js lists them
  * @property {(props: object) => object} [variety] A phrase for what sort it is, such as "Biconvex"
+ * @property {(props: object) => string[]} essentials Ids of the two to four parameters that a
+ *   pupil would change, the likeliest first
+ * @property {(element: object) => ?object} [flip] What flipping it changes; see flips.js
  * @property {object} sample Props that put an element in this mode
  */
 
@@ -39,7 +42,7 @@ export function defineKind(id, { fields, rule, editRule, modes, pickMode, ...sha
     rule,
     editRule,
     modes: Object.fromEntries(wholeModes),
-    pickMode: pickMode ?? (() => "plain"),
+    pickMode: pickMode ?? (() => wholeModes[0][0]),
   };
 }
 

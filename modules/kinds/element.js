@@ -55,6 +55,14 @@ export const editProblem = (element, before) =>
   KINDS[element.kind].editRule?.(element.props, before.props) ??
   brokenRule(element);
 
+/** The element facing the other way, in the same place; itself if it has no other way to face. */
+export function flipped(element) {
+  const changes = modeOf(element).flip?.(element);
+  return changes ? { ...element, ...changes } : element;
+}
+
+export const canFlip = (element) => flipped(element) !== element;
+
 export const roleOf = (element) => modeOf(element).role;
 
 export const shapeOf = (element) => modeOf(element).shape(element.props);

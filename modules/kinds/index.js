@@ -1,12 +1,14 @@
 // The ten kinds of element. Each has one file in table/, with its fields, rules, shape, role, traits
-// and modes. docs/kinds.md shows how to add to them.
+// and modes. docs/adding-a-mode.md shows how to add to them.
 import * as field from "./fields/types.js";
 
 export { field };
 export {
+  canFlip,
   editProblem,
   ELEMENT_FIELDS,
   findProblem,
+  flipped,
   outlineOf,
   roleOf,
   shapeOf,

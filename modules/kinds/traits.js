@@ -1,7 +1,15 @@
-// What other modules ask about a whole element. Each kind and mode states which are true of it.
-import { modeOf } from "./table/index.js";
+// What other modules ask about an element. Each kind and mode states which are true of it.
+import { KIND_NAMES, KINDS, modeOf } from "./table/index.js";
 
-const trait = (name) => (element) => modeOf(element).traits[name] === true;
+/** An element need be whole only where the modes of its kind differ. An annotation has no traits. */
+function trait(name) {
+  const holds = (mode) => mode.traits[name] === true;
+  const modesOf = (kind) => Object.values(KINDS[kind].modes);
+  const always = new Set(KIND_NAMES.filter((kind) => modesOf(kind).every(holds)));
+  const ever = new Set(KIND_NAMES.filter((kind) => modesOf(kind).some(holds)));
+  return (element) =>
+    ever.has(element.kind) && (always.has(element.kind) || holds(modeOf(element)));
+}
 
 export const isSource = trait("isSource");
 
@@ -9,7 +17,9 @@ export const isSource = trait("isSource");
 export const takesReadings = trait("takesReadings");
 
 /** Its reading is written beside it on the board. */
-export const showsReadout = trait("showsReadout");
+export const isDetector = trait("isDetector");
+
+export const isScreen = trait("isScreen");
 
 export const isLens = trait("isLens");
 
@@ -48,6 +58,13 @@ export const isBirefringent = trait("isBirefringent");
 
 /** Other elements are meant to stand inside it. */
 export const isTank = trait("isTank");
+
+/** A lens or a sheet: what stands on its edge across the light. */
+export const standsOnEdge = (element) => !isSource(element) && !isBlock(element);
+
+/** One opening, too wide to diffract. */
+export const isIris = (element) =>
+  hasOpenings(element) && element.props.count === 1 && !isDiffractor(element);
 
 /** Whether a source's rays take more than one path. */
 export const sendsBundle = ({ props }) =>

@@ -1,6 +1,7 @@
 import { spreadOf } from "../basics/index.js";
 import { drawScheme } from "../drawing/index.js";
-import { diffracts, worldOutlineOf } from "../engine/index.js";
+import { worldOutlineOf } from "../engine/index.js";
+import { entryFor, hasPolarizingAxis, isSource } from "../kinds/index.js";
 import { createScheme } from "../scheme/index.js";
 import { NAMED_LIGHTS } from "./named.js";
 
@@ -12,34 +13,40 @@ const LEAST_LIT_MM = 36;
 
 const BUNDLE = { ...NAMED_LIGHTS.green, rayCount: 3, beamWidthMm: 22 };
 
-/** The light that best shows what an element does. */
-function sampleLight({ kind, props }) {
-  if (kind === "lens" || kind === "screen" || props.curvatureMm || props.shape === "disc")
-    return BUNDLE;
-  if (kind === "slit") return diffracts(props) ? NAMED_LIGHTS.red : BUNDLE;
-  if (props.fluorescent) return NAMED_LIGHTS.blue;
-  return kind === "prism" || props.mode === "band" ? NAMED_LIGHTS.white : NAMED_LIGHTS.green;
-}
+/** The light that best shows what an element does, where that is not one green ray. */
+const SAMPLE_LIGHTS = {
+  lens: () => BUNDLE,
+  "mirror.curved": () => BUNDLE,
+  prism: () => NAMED_LIGHTS.white,
+  "filter.band": () => NAMED_LIGHTS.white,
+  slit: () => BUNDLE,
+  "slit.diffracting": () => NAMED_LIGHTS.red,
+  medium({ shape, fluorescent }) {
+    if (shape === "disc") return BUNDLE;
+    return fluorescent ? NAMED_LIGHTS.blue : NAMED_LIGHTS.green;
+  },
+  screen: () => BUNDLE,
+};
 
 /** A small picture of an element, as shapes. */
 export function drawElement(given, { lit, ...picture }) {
   const element = { ...given, x: 0, y: 0, enabled: true };
-  const isSource = element.kind === "source";
+  const shines = isSource(element);
   const points = worldOutlineOf(element).flat();
   const [xs, ys] = [0, 1].map((axis) => [0, ...points.map((point) => point[axis])]);
   const middleOf = (values) => (Math.min(...values) + Math.max(...values)) / 2;
-  const size = Math.max(spreadOf(xs), spreadOf(ys), isSource || lit ? LEAST_LIT_MM : 0);
-  const dial = element.kind === "filter" && element.props.mode !== "band" ? DIAL_POINTS : 0;
+  const size = Math.max(spreadOf(xs), spreadOf(ys), shines || lit ? LEAST_LIT_MM : 0);
+  const dial = hasPolarizingAxis(element) ? DIAL_POINTS : 0;
   const zoom = (Math.min(picture.width, picture.height) - 2 * MARGIN_POINTS - dial) / size;
-  const ahead = isSource && element.props.spreadDeg < 180 ? (0.12 * picture.width) / zoom : 0;
+  const ahead = shines && element.props.spreadDeg < 180 ? (0.12 * picture.width) / zoom : 0;
 
   const light = {
     id: "light",
     kind: "source",
     x: -picture.width / zoom,
-    props: sampleLight(element),
+    props: entryFor(SAMPLE_LIGHTS, element)?.(element.props) ?? NAMED_LIGHTS.green,
   };
-  const scheme = createScheme({ elements: lit && !isSource ? [light, element] : [element] });
+  const scheme = createScheme({ elements: lit && !shines ? [light, element] : [element] });
   const view = { zoom, cx: middleOf(xs) + ahead, cy: middleOf(ys) + dial / 2 / zoom };
   return drawScheme(scheme, { ...picture, view, labels: false, budget: BUDGET });
 }

@@ -8,7 +8,7 @@
 
 export { drawElement } from "./drawElement.js";
 export { groupParametersOf } from "./groupParameters.js";
-export { parametersOf } from "./parameters/index.js";
+export { essentialsOf, parametersOf } from "./parameters/index.js";
 export { isInView, placeCopies, placeElement } from "./placement.js";
 export { PRESETS } from "./presets.js";
 export { isCemented } from "./isCemented.js";

@@ -23,6 +23,14 @@ function polished({ curves, pen, colors }, { fill, edge, bloom = fill, density }
   return [...shapes, pen.strokes(rims, { stroke: colors.housingEdge, strokeWidth: pen.size(2) })];
 }
 
+/** A body as plain glass, and a sheet as a line. */
+export function outlineShapes(parts) {
+  const { isBody, curves, pen, colors } = parts;
+  return isBody
+    ? polished(parts, { fill: colors.glass, edge: colors.glassEdge, density: 0.3 })
+    : [pen.strokes(curves, { stroke: colors.glassEdge, strokeWidth: pen.size(3) })];
+}
+
 export function glassShapes(parts) {
   const { props, curves, pen, colors } = parts;
   const index = cauchyIndex(props.glass, LINE_NM.d);

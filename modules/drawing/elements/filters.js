@@ -33,43 +33,42 @@ function axisDial({ props, curves: [{ to }], pen, colors }, stroke) {
   ];
 }
 
-const SHAPES_BY_MODE = {
-  band: (parts, tint) => [
-    pane(parts, tint, tint === parts.colors.smoke ? parts.colors.glassEdge : tint),
-  ],
-
-  polarizer(parts, tint) {
-    const { curves, pen, frame, colors } = parts;
-    const wires = pointsAlong(curves[0], frame, pen.size(4.5)).map((point) => [
-      pen.at(point, -HALF_THICKNESS, -1.5),
-      pen.at(point, HALF_THICKNESS, 1.5),
-    ]);
-    return [
-      pane(parts, tint, colors.muted),
-      polylines(wires, { stroke: colors.ink, strokeWidth: pen.size(0.8), strokeOpacity: 0.7 }),
-      ...axisDial(parts, colors.muted),
-    ];
-  },
-
-  waveplate(parts, tint) {
-    const { props, curves, pen, frame, colors } = parts;
-    const name =
-      RETARDANCE_NAMES[props.retardanceDeg] ?? `${(props.retardanceDeg / 360).toFixed(2)}λ`;
-    return [
-      pane(parts, tint === colors.smoke ? colors.crystal : tint, colors.crystalEdge),
-      ...axisDial(parts, colors.crystalEdge),
-      text(frame, pen.at(curves[0].from, 0, -13), name, { fill: colors.crystalEdge, fontSize: 11 }),
-    ];
-  },
-};
-
-export function filterShapes(parts) {
+/** `draw` is handed the tint of what passes. A dichroic adds a line in the tint that it reflects. */
+const filterSymbol = (draw) => (parts) => {
   const { props, curves, pen, colors } = parts;
-  const shapes = SHAPES_BY_MODE[props.mode](parts, tintInside(props.passBandNm, colors));
+  const shapes = draw(parts, tintInside(props.passBandNm, colors));
   if (!props.dichroic) return shapes;
   const reflected = tintOutside(props.passBandNm, colors);
   return [
     ...shapes,
     pen.strokes(curves, { stroke: reflected, strokeWidth: pen.size(2.2), cap: "butt" }),
   ];
-}
+};
+
+export const colourFilterShapes = filterSymbol((parts, tint) => [
+  pane(parts, tint, tint === parts.colors.smoke ? parts.colors.glassEdge : tint),
+]);
+
+export const polarizerShapes = filterSymbol((parts, tint) => {
+  const { curves, pen, frame, colors } = parts;
+  const wires = pointsAlong(curves[0], frame, pen.size(4.5)).map((point) => [
+    pen.at(point, -HALF_THICKNESS, -1.5),
+    pen.at(point, HALF_THICKNESS, 1.5),
+  ]);
+  return [
+    pane(parts, tint, colors.muted),
+    polylines(wires, { stroke: colors.ink, strokeWidth: pen.size(0.8), strokeOpacity: 0.7 }),
+    ...axisDial(parts, colors.muted),
+  ];
+});
+
+export const wavePlateShapes = filterSymbol((parts, tint) => {
+  const { props, curves, pen, frame, colors } = parts;
+  const name =
+    RETARDANCE_NAMES[props.retardanceDeg] ?? `${(props.retardanceDeg / 360).toFixed(2)}λ`;
+  return [
+    pane(parts, tint === colors.smoke ? colors.crystal : tint, colors.crystalEdge),
+    ...axisDial(parts, colors.crystalEdge),
+    text(frame, pen.at(curves[0].from, 0, -13), name, { fill: colors.crystalEdge, fontSize: 11 }),
+  ];
+});

@@ -1,8 +1,9 @@
 import { enclosedArea, shapeOf } from "../../engine/index.js";
+import { entryFor } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { offBadge } from "./badges.js";
-import { crystalShapes, glassShapes, mediumShapes } from "./bodies.js";
-import { filterShapes } from "./filters.js";
+import { crystalShapes, glassShapes, mediumShapes, outlineShapes } from "./bodies.js";
+import { colourFilterShapes, polarizerShapes, wavePlateShapes } from "./filters.js";
 import { createPen } from "./pen.js";
 import {
   detectorShapes,
@@ -16,17 +17,21 @@ import { sourceShapes } from "./sources.js";
 const OFF_OPACITY = 0.25;
 const SYMBOL_REACH = 30;
 
-const SHAPES_BY_KIND = {
-  source: sourceShapes,
+/** By kind, or by kind and mode. What is not listed is drawn from its outline. */
+const SYMBOLS = {
+  "source.beam": sourceShapes,
   mirror: mirrorShapes,
-  lens: (parts) => (parts.isBody ? glassShapes(parts) : idealLensShapes(parts)),
+  "lens.glass": glassShapes,
+  "lens.ideal": idealLensShapes,
   prism: glassShapes,
-  filter: filterShapes,
+  "filter.band": colourFilterShapes,
+  "filter.polarizer": polarizerShapes,
+  "filter.waveplate": wavePlateShapes,
   slit: slitShapes,
   crystal: crystalShapes,
   medium: mediumShapes,
   screen: screenShapes,
-  detector: detectorShapes,
+  "detector.meter": detectorShapes,
 };
 
 const faded = (shape) => ({
@@ -40,7 +45,7 @@ function draw(element, frame) {
   const { colors } = frame;
   const pen = createPen(element, frame);
   const parts = { element, props: element.props, isBody, curves, pen, frame, colors };
-  const shapes = SHAPES_BY_KIND[element.kind](parts);
+  const shapes = (entryFor(SYMBOLS, element) ?? outlineShapes)(parts);
   if (element.enabled) return shapes;
   return [
     ...shapes.map(faded),

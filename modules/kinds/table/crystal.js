@@ -1,7 +1,13 @@
 import { defineKind } from "../defineKind.js";
 import * as field from "../fields/types.js";
+import { mirroredBlock } from "../flips.js";
 import { ROLE } from "../roles.js";
 import { BLOCK_FIELDS, blockRule, blockShape } from "./block.js";
+
+function flip(element) {
+  const { props } = mirroredBlock(element) ?? element;
+  return { props: { ...props, axisDeg: 0 - props.axisDeg } };
+}
 
 export const crystal = defineKind("crystal", {
   fields: {
@@ -18,4 +24,6 @@ export const crystal = defineKind("crystal", {
   role: ROLE.BODY,
   shape: blockShape,
   traits: { isBlock: true, isBirefringent: true },
+  essentials: () => ["opticAxis", "crystal", "angle", "thickness"],
+  flip,
 });

@@ -7,5 +7,7 @@ export const detector = defineKind("detector", {
   fields: { lengthMm: field.length("length", 20), readout: field.derived("readout", 0) },
   role: ROLE.DETECTOR,
   shape: plate,
-  traits: { takesReadings: true, showsReadout: true },
+  traits: { takesReadings: true, isDetector: true },
+  essentials: () => ["x", "y", "angle", "length"],
+  modes: { meter: {} },
 });

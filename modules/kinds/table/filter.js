@@ -5,15 +5,20 @@ import { ELEMENT_LIMITS } from "../limits.js";
 import { ROLE } from "../roles.js";
 
 const modes = {
-  band: { variety: ({ dichroic }) => variety(dichroic ? "dichroic" : "colourFilter") },
+  band: {
+    variety: ({ dichroic }) => variety(dichroic ? "dichroic" : "colourFilter"),
+    essentials: ({ dichroic }) => ["tint", dichroic ? "angle" : "transmittance"],
+  },
   polarizer: {
     traits: { hasPolarizingAxis: true },
     variety: () => variety("polarizer"),
+    essentials: () => ["axis", "x"],
     sample: { mode: "polarizer" },
   },
   waveplate: {
     traits: { hasPolarizingAxis: true },
     variety: () => variety("wavePlate"),
+    essentials: () => ["axis", "retardance"],
     sample: { mode: "waveplate" },
   },
 };
@@ -39,6 +44,7 @@ export const filter = defineKind("filter", {
   role: ROLE.FILTER,
   shape: plate,
   traits: { isFilter: true },
+  essentials: () => ["angle", "x"],
   pickMode: ({ mode }) => mode,
   modes,
 });

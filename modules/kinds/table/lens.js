@@ -1,6 +1,7 @@
 import { amount, phrase, upperLimit } from "../../text/index.js";
 import { broken, defineKind, variety } from "../defineKind.js";
 import * as field from "../fields/types.js";
+import { halfTurn } from "../flips.js";
 import { focalLengthOf } from "../focalLength.js";
 import { arc, curvatureOf, line, sag } from "../geometry/curves.js";
 import { body, flatSheet } from "../geometry/shapes.js";
@@ -86,6 +87,7 @@ export const lens = defineKind("lens", {
   rule,
   editRule,
   traits: { isLens: true, hasOpticalAxis: true, limitsBeam: true },
+  essentials: () => ["focalLength", "lensPower", "x", "width"],
   pickMode: (props) => (isGlass(props) ? "glass" : "ideal"),
   modes: {
     glass: {
@@ -93,6 +95,7 @@ export const lens = defineKind("lens", {
       shape: glassShape,
       traits: { isGlassLens: true },
       variety: glassVariety,
+      flip: halfTurn,
     },
     ideal: {
       role: ROLE.IDEAL_LENS,

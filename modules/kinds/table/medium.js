@@ -1,10 +1,17 @@
 import { phrase } from "../../text/index.js";
 import { defineKind, variety } from "../defineKind.js";
 import * as field from "../fields/types.js";
+import { mirroredBlock } from "../flips.js";
 import { ROLE } from "../roles.js";
 import { BLOCK_FIELDS, blockRule, blockShape } from "./block.js";
 
 const isFluorescent = (props) => props.fluorescent;
+
+function essentials({ fluorescent, shape }) {
+  if (fluorescent) return ["dye", "absorption", "emission"];
+  if (shape === "disc") return ["material", "refractiveIndex", "width"];
+  return ["angle", "material", "refractiveIndex", shape === "box" ? "thickness" : "vertices"];
+}
 
 export const medium = defineKind("medium", {
   fields: {
@@ -29,6 +36,8 @@ export const medium = defineKind("medium", {
   role: ROLE.BODY,
   shape: blockShape,
   traits: { isBlock: true, isTank: true },
+  essentials,
+  flip: mirroredBlock,
   variety: ({ fluorescent, shape }) =>
     fluorescent ? variety("dyeCell") : BLOCK_FIELDS.shape.choices[shape],
 });

@@ -1,6 +1,7 @@
 import { upperLimit } from "../../text/index.js";
 import { broken, defineKind, variety } from "../defineKind.js";
 import * as field from "../fields/types.js";
+import { halfTurn } from "../flips.js";
 import { arc, curvatureOf } from "../geometry/curves.js";
 import { sheet } from "../geometry/shapes.js";
 import { ROLE } from "../roles.js";
@@ -53,9 +54,14 @@ export const mirror = defineKind("mirror", {
   shape,
   traits: { isMirror: true, isOpaque: true, limitsBeam: true },
   variety: (props) => variety(varietyId(props)),
+  essentials: () => ["focalLength", "x", "angle", "length"],
+  flip: (element) =>
+    isCurved(element.props) || element.props.opaqueBack ? halfTurn(element) : null,
   pickMode: (props) => (isCurved(props) ? "curved" : "flat"),
   modes: {
-    flat: {},
+    flat: {
+      essentials: ({ reflectance }) => ["angle", reflectance < 1 ? "reflectance" : "x", "length"],
+    },
     curved: {
       traits: { isCurvedMirror: true, hasOpticalAxis: true },
       sample: { curvatureMm: -100 },

@@ -1,6 +1,7 @@
 import { cosDeg, sinDeg } from "../../basics/index.js";
 import { defineKind } from "../defineKind.js";
 import * as field from "../fields/types.js";
+import { halfTurn } from "../flips.js";
 import { polygon } from "../geometry/shapes.js";
 import { ROLE } from "../roles.js";
 
@@ -25,4 +26,6 @@ export const prism = defineKind("prism", {
   role: ROLE.BODY,
   shape,
   traits: { isBlock: true, isPrism: true },
+  essentials: () => ["angle", "apexAngle", "material", "refractiveIndex"],
+  flip: halfTurn,
 });

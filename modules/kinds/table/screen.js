@@ -7,5 +7,6 @@ export const screen = defineKind("screen", {
   fields: { lengthMm: field.length("length", 60) },
   role: ROLE.SCREEN,
   shape: plate,
-  traits: { takesReadings: true },
+  traits: { takesReadings: true, isScreen: true },
+  essentials: () => ["x", "angle", "length"],
 });

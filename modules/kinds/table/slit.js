@@ -54,6 +54,10 @@ export const slit = defineKind("slit", {
   editRule,
   shape: (props) => sheet(slitCurves(props)),
   traits: { hasOpenings: true, isOpaque: true, limitsBeam: true },
+  essentials: ({ count }) =>
+    count >= FEWEST_GRATING_OPENINGS
+      ? ["linesPerMm", "x", "angle"]
+      : ["slitWidth", "slitSeparation", "slitCount", "x"],
   pickMode(props) {
     if (props.count === 0) return "wall";
     return diffracts(props) ? "diffracting" : "aperture";
@@ -69,6 +73,11 @@ export const slit = defineKind("slit", {
       variety: diffractingVariety,
       sample: { widthMm: 0.01 },
     },
-    wall: { role: ROLE.WALL, variety: () => variety("wall"), sample: { count: 0 } },
+    wall: {
+      role: ROLE.WALL,
+      variety: () => variety("wall"),
+      essentials: () => ["length", "x", "y", "angle"],
+      sample: { count: 0 },
+    },
   },
 });

@@ -1,8 +1,15 @@
 import { defineKind, variety } from "../defineKind.js";
 import * as field from "../fields/types.js";
+import { halfTurn } from "../flips.js";
 import { flatSheet } from "../geometry/shapes.js";
 import { ELEMENT_LIMITS } from "../limits.js";
 import { ROLE } from "../roles.js";
+
+function essentials({ spreadDeg, beamWidthMm }) {
+  if (spreadDeg > 0) return ["colour", "angle", "spread", "rays"];
+  if (beamWidthMm > 0) return ["colour", "angle", "beamWidth", "rays"];
+  return ["colour", "wavelengths", "angle", "polarization"];
+}
 
 export const source = defineKind("source", {
   fields: {
@@ -19,6 +26,9 @@ export const source = defineKind("source", {
   role: ROLE.SOURCE,
   shape: ({ beamWidthMm }) => flatSheet(beamWidthMm),
   traits: { isSource: true },
+  essentials,
+  flip: halfTurn,
+  modes: { beam: {} },
   variety({ spreadDeg, beamWidthMm }) {
     if (spreadDeg > 0) return variety("lamp");
     return variety(beamWidthMm > 0 ? "beam" : "singleRay");

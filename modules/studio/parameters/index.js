@@ -1,26 +1,19 @@
-import { KINDS } from "../../kinds/index.js";
+import { KINDS, modeOf } from "../../kinds/index.js";
 import { NAMED_CRYSTALS, NAMED_LIGHTS } from "../named.js";
 import { derived, oneOf, placement, stored } from "./builders.js";
 import { bandParameters, dye } from "./colours.js";
 import { glassParameters } from "./glass.js";
-import { focalLength, idealLens, lensWidth } from "./lens.js";
-
-// The separation is not shown for one slit, so it must not stand in the way of a second.
-const slitCount = (_name, field) =>
-  derived(
-    field,
-    (props) => props.count,
-    (count, { count: before, widthMm, pitchMm }) => ({
-      count,
-      pitchMm: before < 2 && pitchMm <= widthMm ? 2 * widthMm : pitchMm,
-    }),
-  );
+import { focalLength, idealLens, lensPower, lensWidth } from "./lens.js";
+import { mirrorFocalLength } from "./mirror.js";
+import { linesPerMm, slitCount } from "./slit.js";
 
 // A field is one parameter, unless it or its type is listed here.
 const BY_FIELD = {
-  "lens.widthMm": () => [focalLength, lensWidth],
+  "lens.widthMm": () => [focalLength, lensPower, lensWidth],
   "lens.idealFocalMm": () => idealLens,
-  "slit.count": slitCount,
+  "mirror.curvatureMm": (name, field) => [mirrorFocalLength, stored(name, field)],
+  "slit.count": () => slitCount,
+  "slit.pitchMm": (name, field) => [stored(name, field), linesPerMm],
   "crystal.ordinaryN": (name, field) => [oneOf("crystal", NAMED_CRYSTALS), stored(name, field)],
   "medium.fluorescent": (name, field) => [dye, stored(name, field)],
 };
@@ -46,4 +39,12 @@ const listed = {};
 export function parametersOf({ kind, props }) {
   listed[kind] ??= listParameters(kind);
   return listed[kind].filter(({ usedWhen }) => usedWhen?.(props) ?? true);
+}
+
+/** Ids of the two to four of those that a pupil would change, the likeliest first. */
+export function essentialsOf(element) {
+  const ids = parametersOf(element).map(({ id }) => id);
+  return modeOf(element)
+    .essentials(element.props)
+    .filter((id) => ids.includes(id));
 }

@@ -1,3 +1,4 @@
+import { withValueAt } from "../../basics/index.js";
 import {
   bentToFocalLength,
   field,
@@ -12,6 +13,8 @@ import { derived } from "./builders.js";
 
 const { idealFocalMm, r1Mm: RADIUS, widthMm: WIDTH } = KINDS.lens.fields;
 const THICKENING = 1.1;
+const MM_PER_METRE = 1000;
+const STRONGEST_DIOPTRES = MM_PER_METRE / idealFocalMm.minMagnitude;
 
 /** A glass lens of the same shape with another focal length, or `{problem}`. */
 function bent(props, focalMm) {
@@ -36,6 +39,9 @@ function inGlass(props) {
   return lens;
 }
 
+const focused = (focalMm, props) =>
+  props.idealFocalMm === null ? bent(props, focalMm) : { idealFocalMm: focalMm };
+
 // It reads null for a lens with no power, but cannot be set so: flat faces would lose the shape.
 export const focalLength = derived(
   field.radius("focalLength", 100, {
@@ -44,8 +50,20 @@ export const focalLength = derived(
     inverseUnit: "D",
   }),
   focalLengthOf,
-  (focalMm, props) =>
-    props.idealFocalMm === null ? bent(props, focalMm) : { idealFocalMm: focalMm },
+  focused,
+);
+
+export const lensPower = derived(
+  field.number("lensPower", 10, {
+    unit: "D",
+    min: -STRONGEST_DIOPTRES,
+    max: STRONGEST_DIOPTRES,
+    minMagnitude: 0.001,
+    span: [-25, 25],
+    step: 0.25,
+  }),
+  (props) => MM_PER_METRE / (focalLengthOf(props) ?? Infinity),
+  (dioptres, props) => focused(MM_PER_METRE / dioptres, props),
 );
 
 export const idealLens = derived(
@@ -55,4 +73,11 @@ export const idealLens = derived(
     isIdeal ? { idealFocalMm: focalLengthOf(props) ?? focalLength.field.fallback } : inGlass(props),
 );
 
-export const lensWidth = derived(WIDTH, lensWidthMm, (widthMm) => ({ widthMm }));
+const realWidth = derived(WIDTH, lensWidthMm, (widthMm) => ({ widthMm }));
+
+// Faces that meet make a lens narrower than its `widthMm`. An edit starts from the width shown.
+export const lensWidth = {
+  ...realWidth,
+  set: (element, widthMm) =>
+    realWidth.set(withValueAt(element, ["props", "widthMm"], realWidth.get(element)), widthMm),
+};

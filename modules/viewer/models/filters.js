@@ -7,8 +7,9 @@ import { cradle, edgeClamp } from "./holders.js";
 
 const WIRES = [-0.8, -0.6, -0.4, -0.2, 0.2, 0.4, 0.6, 0.8];
 
-/** A polarizer is ruled along the axis that it passes. A wave plate shows its fast axis. */
-function markAxis(kit, { mode, axisDeg }, radius) {
+/** An arrow along the axis, and a line beside it at each of the `offsets`. */
+function markAxis(kit, axisDeg, offsets) {
+  const radius = kit.halfHeight;
   const [cos, sin] = [cosDeg(axisDeg), sinDeg(axisDeg)];
   const chord = (offset, half) =>
     around(half).map((at) => [
@@ -17,17 +18,16 @@ function markAxis(kit, { mode, axisDeg }, radius) {
       radius * (at * sin + offset * cos),
     ]);
   kit.arrow(chord(0, 0.9), [0, -sin, cos]);
-  if (mode !== "polarizer") return;
-  for (const offset of WIRES) {
+  for (const offset of offsets) {
     kit.edge(chord(offset, Math.sqrt(1 - offset ** 2)), edgeOf(TINTS.smoke, 0.75));
   }
 }
 
-export function buildFilter(kit, { props }) {
+export function buildFilter(kit, { props }, clearTint) {
   const half = props.lengthMm / 2;
   const color = tintInside(props.passBandNm, PALETTES.dark);
   const isClear = color === PALETTES.dark.smoke;
-  const tint = isClear && props.mode === "waveplate" ? TINTS.crystal : fromHex(color);
+  const tint = (isClear && clearTint) || fromHex(color);
   const look = { tint, body: isClear ? 0.13 : 0.3, opacity: 0.3 - 0.1 * props.transmittance };
 
   if (kit.isRound) {
@@ -39,5 +39,16 @@ export function buildFilter(kit, { props }) {
     kit.edge(frameAt(0, half, kit.halfHeight), edgeOf(tint));
     edgeClamp(kit, [0, 0], half, kit.halfHeight);
   }
-  if (props.mode !== "band") markAxis(kit, props, kit.halfHeight);
+}
+
+/** It is ruled along the axis that it passes. */
+export function buildPolarizer(kit, element) {
+  buildFilter(kit, element);
+  markAxis(kit, element.props.axisDeg, WIRES);
+}
+
+/** It shows its fast axis. */
+export function buildWavePlate(kit, element) {
+  buildFilter(kit, element, TINTS.crystal);
+  markAxis(kit, element.props.axisDeg, []);
 }

@@ -1,6 +1,7 @@
 import { clamp, cosDeg, meanPoint, sinDeg } from "../../basics/index.js";
 import { PALETTES, tintOutside } from "../../drawing/index.js";
 import { outlineOf, sampleCurve, shapeOf } from "../../engine/index.js";
+import { withDefaults } from "../../kinds/index.js";
 import { abbeOfGlass, cauchyIndex, LINE_NM } from "../../materials/index.js";
 import { colorOf } from "../light/strokes.js";
 import { blend, dimmed, fromHex, TINTS } from "../palette.js";
@@ -34,19 +35,9 @@ export const halfOf = (curve) =>
     .concat(Math.min(curve.from[1], curve.to[1]) <= ON_AXIS_MM ? [[curve.vertexU, 0]] : [])
     .sort((a, b) => a[1] - b[1]);
 
-/** An ideal lens has no shape. It is shown as a slim one that bends light the same way. */
-function shapedLike(element) {
-  const { idealFocalMm, widthMm } = element.props;
-  if (idealFocalMm === null) return element;
-  const r1Mm = Math.sign(idealFocalMm) * SLIM_RADIUS_WIDTHS * widthMm;
-  const bulge = idealFocalMm > 0 ? 1 / (4 * SLIM_RADIUS_WIDTHS) : 0;
-  const thicknessMm = (bulge + 0.01) * widthMm;
-  return { kind: "lens", props: { idealFocalMm: null, widthMm, thicknessMm, r1Mm, r2Mm: -r1Mm } };
-}
-
 export function buildLens(kit, element) {
   const look = lookOf(element.props.glass);
-  const { curves } = shapeOf(shapedLike(element));
+  const { curves } = shapeOf(element);
   const faces = curves.filter(({ role }) => role !== "rim").map(halfOf);
   const [front, back] = faces.map((face) => face.at(-1));
 
@@ -67,6 +58,16 @@ export function buildLens(kit, element) {
   if (!kit.isNested) cradle(kit, [front[0], back[0]], front[1]);
 }
 
+/** An ideal lens has no shape. It is shown as a slim one that bends light the same way. */
+export function buildIdealLens(kit, element) {
+  const { idealFocalMm, widthMm, glass } = element.props;
+  const r1Mm = Math.sign(idealFocalMm) * SLIM_RADIUS_WIDTHS * widthMm;
+  const bulge = idealFocalMm > 0 ? 1 / (4 * SLIM_RADIUS_WIDTHS) : 0;
+  const thicknessMm = (bulge + 0.01) * widthMm;
+  const props = { widthMm, glass, thicknessMm, r1Mm, r2Mm: -r1Mm };
+  buildLens(kit, withDefaults({ ...element, props }));
+}
+
 function cornersOf(outline) {
   const heading = (a, b) => Math.atan2(b[1] - a[1], b[0] - a[0]);
   return outline.filter((point, i) => {
@@ -76,7 +77,7 @@ function cornersOf(outline) {
   });
 }
 
-function buildBlock(kit, element, look) {
+export function buildBlock(kit, element, look) {
   const [outline] = outlineOf(element);
   const levels = around(kit.halfHeight);
   const edge = edgeOf(look.tint, look.edges);

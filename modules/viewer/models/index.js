@@ -1,23 +1,29 @@
 import { toWorld } from "../../basics/index.js";
+import { entryFor } from "../../kinds/index.js";
 import { dyeBrightness } from "../light/dyes.js";
 import { blend, dimmed, TINTS } from "../palette.js";
-import { buildFilter } from "./filters.js";
-import { buildCrystal, buildLens, buildMedium, buildPrism } from "./glass.js";
+import { buildFilter, buildPolarizer, buildWavePlate } from "./filters.js";
+import { buildCrystal, buildIdealLens, buildLens, buildMedium, buildPrism } from "./glass.js";
+import { buildFromOutline } from "./outline.js";
 import { buildDetector, buildMirror, buildScreen, buildSlit } from "./plates.js";
 import { buildPosts } from "./posts.js";
 import { buildSource } from "./sources.js";
 
-const BUILD_BY_KIND = {
+/** By kind, or by kind and mode. What is not listed is built from its outline. */
+const MODELS = {
   source: buildSource,
   mirror: buildMirror,
-  lens: buildLens,
+  "lens.glass": buildLens,
+  "lens.ideal": buildIdealLens,
   prism: buildPrism,
-  filter: buildFilter,
+  "filter.band": buildFilter,
+  "filter.polarizer": buildPolarizer,
+  "filter.waveplate": buildWavePlate,
   slit: buildSlit,
   crystal: buildCrystal,
   medium: buildMedium,
   screen: buildScreen,
-  detector: buildDetector,
+  "detector.meter": buildDetector,
 };
 
 const EDGE_RADIUS_PT = 1;
@@ -69,7 +75,8 @@ export function buildElements({ elements, rays, sizes }, paint) {
   const seats = [];
   for (const element of elements) {
     const kit = { ...createKit(element, sizes, paint, seats), glow: glows.get(element) ?? 0 };
-    BUILD_BY_KIND[element.kind](kit, element);
+    const build = entryFor(MODELS, element) ?? buildFromOutline;
+    build(kit, element);
   }
   return buildPosts(seats, sizes.gauge, paint.solid);
 }

@@ -1,6 +1,7 @@
 import { clamp, sumOf } from "../../basics/index.js";
 import { PICTURE_BUDGET } from "../../drawing/index.js";
 import { traceRays } from "../../engine/index.js";
+import { isSource } from "../../kinds/index.js";
 import { extentOf } from "./extent.js";
 import { marksOf, pinToParts, wavelengthCaptions } from "./marks.js";
 import { beamsOf, visibleRays } from "./rays.js";
@@ -11,7 +12,7 @@ const BUDGET = { least: 6000, perLaunch: 16 };
 
 /** A glow fills any budget, so it is kept small unless the sources' own rays need more. */
 function budgetFor(elements) {
-  const sources = elements.filter(({ kind }) => kind === "source");
+  const sources = elements.filter(isSource);
   const launches = sumOf(sources, ({ props }) => props.rayCount * props.wavelengthsNm.length);
   return clamp(BUDGET.perLaunch * launches, BUDGET.least, PICTURE_BUDGET);
 }

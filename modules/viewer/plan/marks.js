@@ -2,8 +2,8 @@ import { distance, midpoint, nearest, toLocal } from "../../basics/index.js";
 import { annotationCaption, nameWavelengths } from "../../drawing/index.js";
 import { outlineOf } from "../../engine/index.js";
 import { findImages } from "../../instruments/index.js";
+import { standsOnEdge } from "../../kinds/index.js";
 import { boxAround } from "./extent.js";
-import { UPRIGHT_KINDS } from "./sizes.js";
 
 const NAMES_WITHIN_GAUGES = 14;
 const MOST_IMAGES = 8;
@@ -57,7 +57,7 @@ export function marksOf({ annotations, overlays }, trace, units) {
 /** On the board a part is named beside its rim. On the bench, that place is above it. */
 export function pinToParts(captions, elements, sizes) {
   const parts = elements
-    .filter(({ kind }) => UPRIGHT_KINDS.includes(kind))
+    .filter(standsOnEdge)
     .map((element) => ({ element, half: boxAround(outlineOf(element).flat()).size[1] / 2 }));
   const partOf = ({ point, isPinned }) => {
     const gapTo = ({ element, half }) => {

@@ -1,9 +1,8 @@
 import { clamp, directionOf, dot, encloses, toLocal, toWorld } from "../../basics/index.js";
 import { enclosedArea, outlineOf, shapeOf } from "../../engine/index.js";
+import { hasOpenings, hasOpticalAxis, isFilter, takesReadings } from "../../kinds/index.js";
 import { isBlock } from "../../scheme/index.js";
 import { boxAround } from "./extent.js";
-
-export const UPRIGHT_KINDS = ["lens", "mirror", "filter", "slit", "screen", "detector"];
 
 const NESTED_HEIGHT = 0.9;
 const LIT_FROM_SHARE = 0.02;
@@ -50,10 +49,10 @@ export function chooseSizes({ elements, rays, box, cones }) {
   const blockHalfHeight = clamp(0.13 * Math.max(0, ...girths), 2 * gauge, 4.5 * gauge);
 
   function isRound(element) {
-    const { kind, props } = element;
-    if (kind === "lens" || props.curvatureMm || props.holeMm) return true;
-    if (kind === "filter" && props.lengthMm < 0.36 * box.span) return true;
-    const mayBeRound = ["source", "mirror", "filter", "slit"].includes(kind);
+    const { props } = element;
+    if (hasOpticalAxis(element) || props.holeMm) return true;
+    if (isFilter(element) && props.lengthMm < 0.36 * box.span) return true;
+    const mayBeRound = !isBlock(element) && !takesReadings(element);
     return mayBeRound && Boolean(cones.parts.get(element)?.isCentred);
   }
 
@@ -64,7 +63,7 @@ export function chooseSizes({ elements, rays, box, cones }) {
     }
     const halfWidth = localBox(element).size[1] / 2;
     const opening =
-      element.kind === "slit" && isRound(element) ? element.props.count * element.props.widthMm : 0;
+      hasOpenings(element) && isRound(element) ? element.props.count * element.props.widthMm : 0;
     const needed = Math.min(halfWidth, Math.max(coneRadius, opening, 7.5 * gauge));
     // As a disc, a wide plate with a small hole would hide what is behind it.
     const isPinhole = opening > 0 && halfWidth > 1.4 * needed;

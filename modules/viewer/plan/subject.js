@@ -1,8 +1,8 @@
 import { directionOf, distance, headingDeg, plus, times } from "../../basics/index.js";
+import { isOpaque, standsOnEdge } from "../../kinds/index.js";
 import { isBlock, takesReadings } from "../../scheme/index.js";
 import { exitPoints, reachOf } from "./extent.js";
 import { groupsOf } from "./rays.js";
-import { UPRIGHT_KINDS } from "./sizes.js";
 
 const MOST_RUNS = 400;
 const RUNS_APART_DEG = 15;
@@ -13,11 +13,11 @@ const CAPTION_HEIGHT_GAUGES = 4;
 /** The upright parts, each with a normal toward the light if that is on one side. */
 const facesOf = ({ elements, box, sizes }) =>
   elements
-    .filter(({ kind }) => UPRIGHT_KINDS.includes(kind))
+    .filter(standsOnEdge)
     .slice(0, MOST_FACES)
     .map((element) => ({
       element,
-      isOpaque: element.kind === "mirror" || element.kind === "slit",
+      isOpaque: isOpaque(element),
       // Where the light ends up matters most, however small it is.
       weight: Math.sqrt(takesReadings(element) ? box.span / 3 : sizes.halfHeightOf(element)),
       halfHeight: sizes.halfHeightOf(element),

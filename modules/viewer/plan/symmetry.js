@@ -1,5 +1,5 @@
 import { cosDeg, sinDeg, toLocal, toWorld } from "../../basics/index.js";
-import { diffracts } from "../../engine/index.js";
+import { entryFor, hasOpenings } from "../../kinds/index.js";
 import { sendsBundle } from "../../scheme/index.js";
 
 const PARALLEL_WITHIN = 1e-4;
@@ -25,18 +25,17 @@ const centred = ({ isSquare, isCentred }) => isSquare && isCentred;
 /** A flat plate has no axis of its own, so it need only catch the whole circle. */
 const flat = (at, { lengthMm }) => at.isSquare && (at.isCentred || at.spans(lengthMm));
 
+/** What is not listed never does. */
 const ACTS_ALIKE_ALL_ROUND = {
   lens: centred,
   mirror: (at, props) => (props.curvatureMm || props.holeMm ? centred(at) : flat(at, props)),
-  slit: (at, props) =>
-    props.count === 0 ? flat(at, props) : props.count === 1 && !diffracts(props) && centred(at),
+  "slit.wall": flat,
+  "slit.aperture": (at, { count }) => count === 1 && centred(at),
   filter: flat,
   screen: flat,
   detector: flat,
   medium: (at, { shape, widthMm, thicknessMm }) =>
     shape === "box" && (at.isSquare ? at.spans(widthMm) : at.isSideways && at.spans(thicknessMm)),
-  prism: () => false,
-  crystal: () => false,
 };
 
 /** The trace does not record where a ray goes through the opening of a slit. */
@@ -56,7 +55,7 @@ function passages({ from, to }, slits) {
  */
 export function findCones(elements, rays) {
   const counts = (ray) => !ray.isGlow && ray.intensity >= STRAY_BELOW && sendsBundle(ray.source);
-  const slits = elements.filter(({ kind }) => kind === "slit");
+  const slits = elements.filter(hasOpenings);
   const meetings = rays.filter(counts).flatMap((ray) =>
     [ray, ...passages(ray, slits)]
       .filter(({ target }) => target)
@@ -68,7 +67,7 @@ export function findCones(elements, rays) {
 
   const sources = new Set(rays.filter(counts).map((ray) => ray.source));
   for (const { source, target, at } of meetings) {
-    if (!ACTS_ALIKE_ALL_ROUND[target.kind](at, target.props)) sources.delete(source);
+    if (!entryFor(ACTS_ALIKE_ALL_ROUND, target)?.(at, target.props)) sources.delete(source);
   }
 
   const parts = new Map();

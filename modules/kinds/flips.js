@@ -1,0 +1,12 @@
+// Ways to flip an element. Each gives the members that change.
+import { roundToDecimals } from "../basics/index.js";
+
+export const halfTurn = ({ angleDeg }) => ({
+  angleDeg: roundToDecimals(angleDeg + (angleDeg > 0 ? -180 : 180), 9),
+});
+
+/** A block's mirror image, front to back. A box and a disc are their own. */
+export const mirroredBlock = ({ props }) =>
+  props.shape === "polygon"
+    ? { props: { ...props, vertices: props.vertices.map(([u, v]) => [0 - u, v]).reverse() } }
+    : null;
