@@ -9,6 +9,6 @@
 export { drawElement } from "./drawElement.js";
 export { groupParametersOf } from "./groupParameters.js";
 export { essentialsOf, parametersOf } from "./parameters/index.js";
-export { isInView, placeCopies, placeElement } from "./placement.js";
+export { isInView, placeCopies, placeElement } from "./placement/index.js";
 export { PRESETS } from "./presets.js";
 export { isCemented } from "./isCemented.js";

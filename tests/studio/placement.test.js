@@ -3,20 +3,11 @@ import { test } from "node:test";
 
 import { examples } from "../../app/content/index.js";
 import { distance, originOf } from "../../modules/basics/index.js";
-import { createFrame, fitView } from "../../modules/drawing/index.js";
+import { fitView } from "../../modules/drawing/index.js";
 import { trace, traceRays, worldOutlineOf } from "../../modules/engine/index.js";
 import { findProblem, KIND_NAMES } from "../../modules/scheme/index.js";
 import { isInView, placeElement, PRESETS } from "../../modules/studio/index.js";
-
-const ALL = Object.values(PRESETS).flat();
-const phoneAt = (view) => createFrame({ view, width: 374, height: 480 });
-const HOME = phoneAt({ zoom: 2, cx: 0, cy: 0 });
-
-const build = (names, frame = HOME) =>
-  names.reduce((elements, name, i) => {
-    const { element } = ALL.find((preset) => preset.name === name);
-    return [...elements, { ...placeElement(element, elements, frame), id: `${i}` }];
-  }, []);
+import { ALL, build, HOME, phoneAt } from "./support/bench.js";
 
 test("every preset of the ten kinds is valid, and lands in view and in the light", () => {
   assert.deepEqual(Object.keys(PRESETS), KIND_NAMES);

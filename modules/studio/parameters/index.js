@@ -1,6 +1,6 @@
 import { KINDS, modeOf } from "../../kinds/index.js";
 import { NAMED_CRYSTALS, NAMED_LIGHTS } from "../named.js";
-import { derived, oneOf, placement, stored } from "./builders.js";
+import { oneOf, placement, stored } from "./builders.js";
 import { bandParameters, dye } from "./colours.js";
 import { glassParameters } from "./glass.js";
 import { focalLength, idealLens, lensPower, lensWidth } from "./lens.js";
