@@ -130,6 +130,11 @@ test("Open in Sundog opens the scheme in the editor", async ({ page, context }) 
   await expect(board(app)).toHaveAccessibleName(/3 elements/);
 });
 
+test("a full stop after the viewer's address does no harm", async ({ page }) => {
+  await page.goto(`${viewerPath({ ...FOCUS, name: "Homework" })}.`);
+  await expect(page).toHaveTitle("Homework · Sundog");
+});
+
 test("a damaged or missing fragment is explained", async ({ page }) => {
   await page.goto("viewer.html");
   await expect(page.getByRole("alert")).toContainText("no scheme in it");

@@ -1,4 +1,5 @@
-import { View } from "react-native";
+import { useEffect, useRef } from "react";
+import { Platform, View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
 import { firstNotes } from "../../utils/library/readImport.js";
@@ -14,6 +15,9 @@ const MOST_NOTES = 30;
 /** What an import saved, and what it could not keep. */
 export default function ImportNotes({ summary, notes, onDone }) {
   const styles = useStyles();
+  const done = useRef(null);
+  // The button that had the keyboard's focus has just gone.
+  useEffect(() => void (Platform.OS === "web" && done.current.focus({ preventScroll: true })), []);
   return (
     <>
       <View style={styles.summary}>
@@ -27,7 +31,7 @@ export default function ImportNotes({ summary, notes, onDone }) {
           </Text>
         ))}
       </Section>
-      <Button kind="primary" label={t("common:done")} onPress={onDone} />
+      <Button ref={done} kind="primary" label={t("common:done")} onPress={onDone} />
     </>
   );
 }

@@ -34,7 +34,8 @@ export async function publishRelease({ folder }) {
   }
   await appendFile(`${folder}/index.html`, '<meta name="next-release">');
   await writeServiceWorker(folder);
-  return `${folder}/${renamed(paths.find((path) => path.includes("/index-")))}`;
+  const page = await readFile(`${folder}/index.html`, "utf8");
+  return `${folder}/${SCRIPTS}/${renamed(names.find((name) => page.includes(name)))}`;
 }
 
 export const nextRelease = (page) => page.locator("[name=next-release]");

@@ -16,6 +16,9 @@ jest.mock("expo-crypto", () => ({
   getRandomValues: (array) => jest.requireActual("node:crypto").randomFillSync(array),
 }));
 
+// Where there is a Buffer, as there is on no phone, @exodus/bytes expects Node's decoder with it.
+globalThis.TextDecoder = jest.requireActual("node:util").TextDecoder;
+
 jest.mock("react-native-webview", () => jest.requireActual("./webView.jsx"));
 
 // The preset's mock has only the calls that iOS has.
