@@ -1,5 +1,5 @@
 import { clamp } from "../basics/index.js";
-import { BEGAN, ENDED, worldOutlineOf } from "../engine/index.js";
+import { BEGAN, ENDED, startsGlow, worldOutlineOf } from "../engine/index.js";
 import { clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
 import { annotationShapes, overlayPoints } from "./marks/index.js";
 import { textBox } from "./shapes.js";
@@ -54,7 +54,7 @@ function escapeSpots(rays, span) {
   const meetsNothing = rays.ended.every((end) => end === ENDED.ESCAPED);
   const stride = Math.ceil(rays.count / ESCAPE.mostSegments);
   for (let i = 0; i < rays.count; i += stride) {
-    const isSpill = rays.began[i] === BEGAN.FLUORESCED || rays.began[i] === BEGAN.EMITTED;
+    const isSpill = startsGlow(rays, i) || rays.began[i] === BEGAN.EMITTED;
     const leaves = rays.ended[i] === ENDED.ESCAPED && rays.intensity[i] >= ESCAPE.leastIntensity;
     if (!leaves || (isSpill && !meetsNothing)) continue;
     const [dx, dy] = [rays.x2[i] - rays.x1[i], rays.y2[i] - rays.y1[i]];

@@ -14,7 +14,8 @@ export {
   shapesUnderLight,
   stackElements,
 } from "./elements/index.js";
-export { tintInside, tintOutside } from "./elements/tints.js";
+export { indexContours } from "./elements/gradients.js";
+export { filmTint, hazeTint, tintOutside, tintSelected } from "./elements/tints.js";
 export { fitView, revealingView } from "./fit.js";
 export { createFrame, fromScreen, isOnScreen, movedView, screenMatrix, toScreen } from "./frame.js";
 export { gridShapes, gridStepMm, scaleBarOf } from "./grid.js";

@@ -1,6 +1,6 @@
 import { between, distance, middleItem, originOf, toWorld } from "../basics/index.js";
 import { affordableSegments } from "../drawing/index.js";
-import { BEGAN, ENDED, endsOf, traceRays } from "../engine/index.js";
+import { ENDED, endsOf, startsGlow, traceRays } from "../engine/index.js";
 import { hasOpticalAxis, LIMITS } from "../scheme/index.js";
 
 const CHIEF_RAY_BUDGET = 400;
@@ -27,7 +27,7 @@ export function beamAxes(elements) {
     const isBeam = rays.intensity[i] >= FAINTEST_BEAM && rays.share[i] >= FAINTEST_BEAM / 3;
     const [from, end] = endsOf(rays, i);
     const length = distance(from, end);
-    if (!isBeam || length === 0 || rays.began[i] === BEGAN.FLUORESCED) continue;
+    if (!isBeam || length === 0 || startsGlow(rays, i)) continue;
     const stretch = rays.ended[i] === ENDED.ESCAPED ? LIMITS.distanceMm / length : 1;
     axes.push({ from, to: between(from, end, stretch) });
   }

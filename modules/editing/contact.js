@@ -14,7 +14,8 @@ import {
   toLocal,
   toWorld,
 } from "../basics/index.js";
-import { sag, sampleCurve, shapeOf } from "../engine/index.js";
+import { sampleCurve, shapeOf } from "../engine/index.js";
+import { depthAt, isStraight } from "../kinds/index.js";
 import { tidy, wrapDeg } from "./rounding.js";
 
 // Face-to-face snapping. A contact is `{element, face, isJoint}`: the element laid exactly against
@@ -45,8 +46,8 @@ function lensContact(lens, other) {
 
   // Faces that do not match touch at their vertices, or else at the rim of the smaller one.
   const height = Math.min(Math.abs(own.to[1]), Math.abs(facing.to[1]));
-  const rimOverlap =
-    ownSide * sag(own.curvature, 0, height) + otherSide * sag(facing.curvature, 0, height);
+  const sagOf = (face) => depthAt(face, height) - face.vertexU;
+  const rimOverlap = ownSide * sagOf(own) + otherSide * sagOf(facing);
   const reach = (lens.props.thicknessMm + other.props.thicknessMm) / 2 + Math.max(0, rimOverlap);
   return {
     element: placedAt(turnedBy(lens, turn), toWorld(other, [otherSide * reach, 0])),
@@ -59,7 +60,7 @@ function lensContact(lens, other) {
 function flatFacesOf(element) {
   if (element.kind === "source") return [];
   const { isBody, curves } = shapeOf(element);
-  const flat = curves.filter(({ curvature, role }) => curvature === 0 && role !== "rim");
+  const flat = curves.filter((curve) => isStraight(curve) && curve.role !== "rim");
   const faces = isBody || flat.length < 2 ? flat : [{ from: flat[0].from, to: flat.at(-1).to }];
   return faces.map((curve) => {
     const ends = [toWorld(element, curve.from), toWorld(element, curve.to)];

@@ -67,7 +67,12 @@ function faceGrip(props, face, name, side) {
   const height = Math.abs(face.to[1]);
   function pull([shiftU], options) {
     const bulge = side * shiftU * BEND_GEAR;
-    const radius = radiusFor(sag(face.curvature, 0, height) - side * bulge, height, 0, options);
+    const radius = radiusFor(
+      sag(face.curvature, face.conic, height) - side * bulge,
+      height,
+      face.conic,
+      options,
+    );
     const thinnest = Math.min(props.thicknessMm, THINNEST_BENT_LENS_MM);
     const thicknessMm = Math.max(thinnest, roundMm(props.thicknessMm + bulge, 4 * options.zoom));
     return {
@@ -88,16 +93,19 @@ function faceGrip(props, face, name, side) {
   };
 }
 
-function focusGrip({ idealFocalMm }) {
+/** An ideal lens or mirror is held by its focus, which lies the `part` of a prop's value along u. */
+function focusGrip(props, name, part = 1) {
+  const focusU = part * props[name];
   const pull = ([shiftU], { zoom }) => ({
-    props: { idealFocalMm: roundMm(idealFocalMm + shiftU, zoom) },
+    props: { [name]: roundMm(focusU + shiftU, zoom) / part },
   });
-  const outward = [Math.sign(idealFocalMm), 0];
-  return { id: "curvature", type: "curvature", at: [idealFocalMm, 0], outward, axis: U, pull };
+  const outward = [Math.sign(focusU), 0];
+  return { id: "curvature", type: "curvature", at: [focusU, 0], outward, axis: U, pull };
 }
 
 function lensGrips(props, curves) {
-  if (props.idealFocalMm !== null) return [sizeGrip(props, "widthMm"), focusGrip(props)];
+  if (props.idealFocalMm !== null)
+    return [sizeGrip(props, "widthMm"), focusGrip(props, "idealFocalMm")];
   const [front, back] = curves.filter(({ role }) => role === "face");
   const thicken = stretch(props, U, [["thicknessMm", 0]]);
   return [
@@ -109,6 +117,9 @@ function lensGrips(props, curves) {
 }
 
 function mirrorGrips(props, curves) {
+  if (props.ideal && props.curvatureMm !== null) {
+    return [sizeGrip(props, "lengthMm"), focusGrip(props, "curvatureMm", 0.5)];
+  }
   const tip = curves.at(-1).to;
   function pull([shiftU], options) {
     const curvatureMm = radiusFor(tip[0] + shiftU * BEND_GEAR, tip[1], props.conic, options);

@@ -1,6 +1,11 @@
 import { TIE_MM } from "../kinds/index.js";
 
-export const TRACE_LIMITS = Object.freeze({ segments: 200_000, bounces: 20, cutOff: 0.001 });
+export const TRACE_LIMITS = Object.freeze({
+  segments: 200_000,
+  bounces: 20,
+  curveSteps: 5000,
+  cutOff: 0.001,
+});
 
 export const BEGAN = Object.freeze({
   EMITTED: 0,

@@ -6,6 +6,7 @@ const PARALLEL_BELOW = 1e-7;
 const LEAST_COSINE = 0.05;
 
 function isDirect({ began, ended, parent, share, endShare }, i) {
+  if (ended[i] === ENDED.BENT || ended[parent[i]] === ENDED.BENT) return false;
   if (began[i] !== BEGAN.REFLECTED) return began[i] === BEGAN.TRANSMITTED;
   return ended[parent[i]] !== ENDED.FACE || share[i] > 0.999 * endShare[parent[i]];
 }
@@ -13,7 +14,7 @@ function isDirect({ began, ended, parent, share, endShare }, i) {
 /**
  * The rays of each wanted source, sorted into bundles that have met the same faces in the same way:
  * `{source, parent, element, reflected, segments}`, parents first. `element` is what the bundle has
- * just left. Stray reflections off glass, glows and fringes are left out.
+ * just left. Stray reflections off glass, glows, fringes and curves are left out.
  */
 export function findBundles(rays, isWanted, count = rays.count) {
   const { intensity, parent, source, surface, element, began, wave } = rays;

@@ -1,5 +1,5 @@
 import { headingDeg, memoized } from "../basics/index.js";
-import { BEGAN, endOf, startOf } from "../engine/index.js";
+import { endOf, startOf, startsGlow } from "../engine/index.js";
 
 export const headingOf = (rays, i) => headingDeg(startOf(rays, i), endOf(rays, i));
 
@@ -14,7 +14,7 @@ const strongestBranches = memoized(({ count, parent, share, began }) => {
   const next = new Int32Array(count).fill(-1);
   for (let i = 0; i < count; i++) {
     const from = parent[i];
-    if (from < 0 || began[i] === BEGAN.FLUORESCED) continue;
+    if (from < 0 || startsGlow({ began }, i)) continue;
     if (next[from] < 0 || share[i] > share[next[from]]) next[from] = i;
   }
   return next;

@@ -1,5 +1,5 @@
 import { distance, nearestFraction, turnDeg } from "../basics/index.js";
-import { BEGAN, describeFace, ENDED, endOf, endsOf, startOf } from "../engine/index.js";
+import { BEGAN, describeFace, endOf, endsOf, startOf } from "../engine/index.js";
 import { branchesOf, headingOf, pathFrom, pathTo } from "./paths.js";
 
 // A probe names a ray by its history, not by its place or its index, so that it stays on that ray
@@ -25,6 +25,9 @@ export function nearestSegment({ count, x1, y1, x2, y2, intensity }, [x, y], rea
   }
   return nearest;
 }
+
+const leavesFace = ({ began, parent, surface }, i) =>
+  surface[parent[i]] >= 0 && began[i] !== BEGAN.FLUORESCED && began[i] !== BEGAN.SCATTERED;
 
 const mannerOf = ({ began, wave }, i) => began[i] * 4 + wave[i];
 
@@ -54,9 +57,8 @@ function probeOn(rays, segment, atFace) {
 export function probeAt(rays, point, reachMm) {
   const i = nearestSegment(rays, point, reachMm);
   if (i < 0) return null;
-  const startsOnFace = rays.parent[i] >= 0 && rays.began[i] !== BEGAN.FLUORESCED;
-  const toStart = startsOnFace ? distance(point, startOf(rays, i)) : Infinity;
-  const toEnd = rays.ended[i] === ENDED.ESCAPED ? Infinity : distance(point, endOf(rays, i));
+  const toStart = leavesFace(rays, i) ? distance(point, startOf(rays, i)) : Infinity;
+  const toEnd = rays.surface[i] < 0 ? Infinity : distance(point, endOf(rays, i));
   if (Math.min(toStart, toEnd) > reachMm) return probeOn(rays, i, false);
   return probeOn(rays, toStart < toEnd ? rays.parent[i] : i, true);
 }
@@ -71,8 +73,8 @@ function locate(rays, { sourceId, launch, turns, atFace }) {
     if (rays.parent[i] !== segment || mannerOf(rays, i) !== turns[taken].manner) continue;
     if (skipped++ === turns[taken].skip) [segment, skipped, taken] = [i, 0, taken + 1];
   }
-  const escapes = rays.ended[segment] === ENDED.ESCAPED;
-  return { segment, atFace: (atFace || taken < turns.length) && !escapes };
+  const endsOnFace = rays.surface[segment] >= 0;
+  return { segment, atFace: (atFace || taken < turns.length) && endsOnFace };
 }
 
 /**
@@ -102,7 +104,7 @@ export function readProbe(rays, probe) {
     medium: rays.elements[rays.medium[i]] ?? null,
     face: atFace ? { ...describeFace(rays, i), element: rays.elements[rays.element[i]] } : null,
     moves: {
-      back: atFace ? move(i, false) : move(rays.parent[i], rays.began[i] !== BEGAN.FLUORESCED),
+      back: atFace ? move(i, false) : move(rays.parent[i], leavesFace(rays, i)),
       forward: atFace ? move(after[0], false) : move(rays.element[i] >= 0 ? i : -1, true),
       branch: forks ? move(otherBranch, false) : null,
     },

@@ -1,5 +1,5 @@
 import { clamp, groupBy } from "../basics/index.js";
-import { BEGAN, startsFringes } from "../engine/index.js";
+import { BEGAN, startsFringes, startsGlow } from "../engine/index.js";
 import { landingsOn, measureSpot } from "./spot.js";
 
 const BINS = 120;
@@ -16,7 +16,7 @@ function beamKey(rays, segment) {
   for (let i = segment; parent[i] >= 0; i = parent[i], depth++) {
     if (began[i] === BEGAN.DIFFRACTED)
       return startsFringes(rays, i) ? `fan ${parent[i]} ${depth}` : i;
-    if (began[i] === BEGAN.FLUORESCED) return i;
+    if (startsGlow(rays, i)) return i;
   }
   return `${source[segment]} ${wavelengthNm[segment]} ${depth}`;
 }

@@ -18,18 +18,31 @@ export {
 export { checkField, fieldProblem } from "./fields/checks.js";
 export { fallbackOf, fillFields } from "./fields/fallbacks.js";
 export { bentToFocalLength, focalLengthOf } from "./focalLength.js";
-export { curvesBetween, enclosedArea, encloses, sag, sampleCurve } from "./geometry/curves.js";
+export {
+  curvesBetween,
+  depthAt,
+  enclosedArea,
+  encloses,
+  isCircular,
+  isStraight,
+  normalAngleAt,
+  sag,
+  sampleCurve,
+} from "./geometry/curves.js";
+export { widestLensMm } from "./geometry/lenses.js";
 export { flatSheet } from "./geometry/shapes.js";
 export {
   diffractingWindowMm,
   diffracts,
   FEWEST_GRATING_OPENINGS,
   isOpenAt,
+  linePitchMm,
   openingAt,
 } from "./geometry/slits.js";
 export { ELEMENT_LIMITS, TIE_MM } from "./limits.js";
 export { elementLabel, elementName, varietyOf } from "./names.js";
 export { ROLE } from "./roles.js";
 export { entryFor, KIND_NAMES, KINDS, modeOf } from "./table/index.js";
-export { lensWidthMm, widestLensMm } from "./table/lens.js";
+export { hasShapedFaces, lensWidthMm } from "./table/lens.js";
+export { gradedIndex, gradedSlope, gradeRangeOf } from "./table/medium.js";
 export * from "./traits.js";

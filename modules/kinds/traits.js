@@ -13,6 +13,9 @@ function trait(name) {
 
 export const isSource = trait("isSource");
 
+/** Every point of its width shines over its whole spread, incoherently. */
+export const isExtendedSource = trait("isExtendedSource");
+
 /** It stops light and measures it. */
 export const takesReadings = trait("takesReadings");
 
@@ -55,6 +58,9 @@ export const isBlock = trait("isBlock");
 export const isPrism = trait("isPrism");
 
 export const isBirefringent = trait("isBirefringent");
+
+/** Its refractive index changes from place to place, so rays curve in it. */
+export const isGraded = trait("isGraded");
 
 /** Other elements are meant to stand inside it. */
 export const isTank = trait("isTank");

@@ -24,7 +24,7 @@ export const GLASSES = [
 // prettier-ignore
 export const CRYSTALS = [
   { id: "calcite", name: "Calcite", wavelengthNm: 589.3, no: 1.65834, ne: 1.48613, source: "Ghosh 1999" },
-  { id: "quartz", name: "Crystal quartz", wavelengthNm: 589.3, no: 1.54421, ne: 1.55331, source: "Ghosh 1999" },
+  { id: "quartz", name: "Crystal quartz", wavelengthNm: 589.3, no: 1.54421, ne: 1.55331, rotationDegPerMm: 21.7, source: "Ghosh 1999" },
   { id: "mgf2", name: "Magnesium fluoride", wavelengthNm: 589.3, no: 1.37771, ne: 1.38952, source: "Dodge 1984" },
   { id: "rutile", name: "Rutile", wavelengthNm: 589.3, no: 2.61291, ne: 2.90865, source: "Devore 1951" },
   { id: "yvo4", name: "Yttrium orthovanadate", wavelengthNm: 589.3, no: 2.00229, ne: 2.2291, source: "Shi 2001" },

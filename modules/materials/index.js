@@ -1,6 +1,12 @@
-// Named glasses, crystals and dyes, and Cauchy's equation for an index.
+// Named glasses, crystals and dyes, their indices and absorption, and the spectra of lamps.
 export { CRYSTALS, DYES, GLASSES } from "./catalog.js";
 export { abbeOfGlass, cauchyIndex, glassFromAbbe, LINE_NM } from "./cauchy.js";
-
-/** An even sample of the visible spectrum, which the board draws as white where it is unsplit. */
-export const WHITE_LIGHT_NM = [410, 435, 460, 485, 510, 535, 560, 585, 610, 635, 660, 685];
+export {
+  abbeOf,
+  groupIndexAt,
+  indexAt,
+  madeOf,
+  materialAbsorptionAt,
+  materialNamed,
+} from "./materials.js";
+export { LAMP_LINES_NM, SMOOTH_WHITE_NM, WHITE_LIGHT_NM } from "./spectra.js";

@@ -48,7 +48,7 @@ export function readFields(fields, given, { sparse = false } = {}) {
     const field = fields[name];
     const isUsed = field.usedWhen?.(values) ?? true;
     if (given[name] === undefined) {
-      const mayBeMissing = sparse || field.optional || !isUsed;
+      const mayBeMissing = sparse || field.optional || field.optionalWhen?.(values) || !isUsed;
       if (mayBeMissing && values[name] !== undefined) continue;
       throw refusal("fieldMissing", { name });
     }

@@ -1,8 +1,23 @@
 import { withDefaults } from "../kinds/index.js";
+import { glassFromAbbe } from "../materials/index.js";
 import { phrase, sayInEnglish } from "../text/index.js";
-import { NAMED_BANDS, NAMED_CRYSTALS, NAMED_DYES, NAMED_GLASSES, NAMED_LIGHTS } from "./named.js";
+import {
+  NAMED_BANDS,
+  NAMED_CRYSTALS,
+  NAMED_DYES,
+  NAMED_GLASSES,
+  NAMED_LIGHTS,
+  NAMED_SURFACES,
+} from "./named.js";
 
 const CROWN = NAMED_GLASSES["n-bk7"];
+
+const SUN_DEG = 0.53;
+
+// 60% sucrose by mass is 0.77 g/mL, and sucrose turns 66.5° for each dm and g/mL.
+const SYRUP = { glass: glassFromAbbe(1.442, 56), rotationDegPerMm: 0.51 };
+
+const air = (index) => ({ glass: { A: index, B: 0 } });
 
 // Most faces have a radius of 60 mm, so that a convex and a concave lens cement as they come.
 const lens = (r1Mm, r2Mm, thicknessMm) => ({ ...CROWN, coated: true, r1Mm, r2Mm, thicknessMm });
@@ -12,11 +27,26 @@ const crystal = (id) => ({ ...NAMED_CRYSTALS[id], thicknessMm: 40, widthMm: 30 }
 // Each preset is its props, with an `angleDeg` against the beam on which it lands and a `y` across it.
 const TABLE = {
   source: {
-    laser: NAMED_LIGHTS.green,
+    laser: { ...NAMED_LIGHTS.green, coherenceMm: 20 },
     beam: { ...NAMED_LIGHTS.green, rayCount: 7, beamWidthMm: 18 },
     lamp: { ...NAMED_LIGHTS.yellow, rayCount: 9, spreadDeg: 30 },
     "white-light": NAMED_LIGHTS.white,
     "bare-bulb": { ...NAMED_LIGHTS.yellow, rayCount: 36, spreadDeg: 360 },
+    "wide-lamp": {
+      ...NAMED_LIGHTS.yellow,
+      mode: "extended",
+      rayCount: 14,
+      beamWidthMm: 20,
+      spreadDeg: 40,
+    },
+    sun: {
+      ...NAMED_LIGHTS.white,
+      mode: "extended",
+      rayCount: 14,
+      beamWidthMm: 30,
+      spreadDeg: SUN_DEG,
+    },
+    "mercury-lamp": NAMED_LIGHTS.mercury,
   },
   mirror: {
     "plane-mirror": { angleDeg: -45 },
@@ -24,6 +54,10 @@ const TABLE = {
     "parabolic-mirror": { curvatureMm: -60, conic: -1 },
     "beam-splitter": { angleDeg: -45, reflectance: 0.5 },
     "convex-mirror": { curvatureMm: 60 },
+    "ideal-mirror": { curvatureMm: -60, ideal: true },
+    "rough-mirror": { angleDeg: -45, roughness: 0.15 },
+    "red-card": { ...NAMED_SURFACES.red, angleDeg: -45, roughness: 1 },
+    "reflection-grating": { angleDeg: -20, linesPerMm: 600 },
   },
   lens: {
     biconvex: lens(60, -60, 9),
@@ -45,10 +79,14 @@ const TABLE = {
     "red-filter": NAMED_BANDS.red,
     "green-filter": NAMED_BANDS.green,
     "blue-filter": NAMED_BANDS.blue,
+    "cyan-filter": NAMED_BANDS.cyan,
+    "magenta-filter": NAMED_BANDS.magenta,
+    "yellow-filter": NAMED_BANDS.yellow,
     polarizer: { mode: "polarizer" },
     "quarter-wave-plate": { mode: "waveplate", retardanceDeg: 90, axisDeg: 45 },
     "half-wave-plate": { mode: "waveplate", retardanceDeg: 180, axisDeg: 45 },
     dichroic: { ...NAMED_BANDS.red, dichroic: true, angleDeg: -45 },
+    "soap-film": { mode: "film", filmNm: 350, angleDeg: -45 },
   },
   slit: {
     iris: { widthMm: 10 },
@@ -61,12 +99,32 @@ const TABLE = {
     calcite: crystal("calcite"),
     quartz: crystal("quartz"),
     rutile: crystal("rutile"),
+    // Cut across its axis, and as thick as turns yellow light by a right angle.
+    "quartz-rotator": { ...crystal("quartz"), axisDeg: 0, thicknessMm: 4.15 },
   },
   medium: {
     block: CROWN,
     drop: { ...NAMED_GLASSES.water, shape: "disc" },
     polygon: { ...CROWN, shape: "polygon" },
     "dye-cell": { ...NAMED_GLASSES.ethanol, ...NAMED_DYES.fluorescein, absorptionPerMm: 0.08 },
+    haze: { ...air(1), thicknessMm: 60, scatterPerMm: 0.015 },
+    // A road's gradient is a thousand times weaker, and needs tens of metres to turn a ray.
+    mirage: {
+      ...air(1.05),
+      thicknessMm: 80,
+      widthMm: 24,
+      indexSlopePerMm: 0.004,
+      angleDeg: 9,
+      y: 6,
+    },
+    "graded-fibre": {
+      glass: { A: 1.6, B: 0 },
+      thicknessMm: 110,
+      widthMm: 26,
+      indexFallPerMm2: 0.0035,
+      y: -3,
+    },
+    "sugar-solution": { ...SYRUP, thicknessMm: 80 },
   },
   screen: { screen: {}, "wide-screen": { lengthMm: 120 } },
   detector: { detector: {}, "wide-detector": { lengthMm: 50 } },

@@ -17,6 +17,13 @@ export const FINISHES = {
   silicon: finish([0.012, 0.045, 0.055], 0.35, 0.8),
 };
 
+export const matt = (tint, roughness) =>
+  finish(
+    tint.map((value) => 0.3 * value ** 2),
+    1 - roughness,
+    0.3 * (1 - roughness),
+  );
+
 export const lit = (color) => finish(color, 0, 0, 1);
 
 // Glass and light are in screen values from 0 to 1, as they are laid over the finished picture.

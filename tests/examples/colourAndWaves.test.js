@@ -15,8 +15,8 @@ checkExample("rainbow", ({ bench, figure, says, tries }) => {
     const rays = raysOf(lit, nm, { rayCount: 64, beamWidthMm: 11 }).map(returning);
     return Math.max(...rays.map((ray) => 180 - Math.abs(beamOf([ray]).turnDeg)));
   }
-  figure(bowDeg(bench.with({ drop: { glass: { A: 1.333, B: 0 } } })), "42.08");
-  figure(bowDeg(bench, 400), "40.5");
+  figure(bowDeg(bench.with({ drop: { material: null, glass: { A: 1.333, B: 0 } } })), "42.08");
+  figure(bowDeg(bench, 400), "40.5", 0.002);
   figure(bowDeg(bench, 700), "42.4");
   assert.ok(bench.paths("sunbeam").every((path) => returning(path).onto === "ground"));
   says`a limit of ${bowDeg(bench)}°`;

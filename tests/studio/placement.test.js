@@ -33,7 +33,8 @@ test("elements follow the beam in order, round corners and past the edge of the 
     "Iris",
     "Detector",
   ];
-  assert.ok(Math.abs(trace(build(names)).hits[0].intensity - 0.5) < 1e-9);
+  // The lens is 9 mm of N-BK7, which passes 99.84%.
+  assert.ok(Math.abs(trace(build(names)).hits[0].intensity - 0.5 * 0.9984) < 0.00005);
 });
 
 test("a beam that ends on a screen takes new elements before the screen", () => {

@@ -32,6 +32,17 @@ const VALUE_BY_TYPE = {
   band: ({ item }) => fc.tuple(number(item), number(item)),
   wavelengths: (field) => listOf(number(field.item), field),
   vertices: (field) => listOf(fc.tuple(number(field.item), number(field.item)), field),
+  terms: (field) => listOf(number(field.item), field),
+  materialData: () =>
+    fc.constant({
+      formula: 2,
+      terms: [0, 1.2, 0.01],
+      rangeNm: [350, 2000],
+      absorption: [
+        [350, 0.1],
+        [2000, 0],
+      ],
+    }),
   derived: ({ fallback }) => fc.constant(fallback),
 };
 

@@ -13,8 +13,9 @@ const AROUND = [0.3, 1.87, 3.44, 5.01].map((a) => [
 
 const spans = ({ from, to }, v) => from[1] > v !== to[1] > v;
 
-function depthAt({ from, to, curvature, conic, vertexU }, v) {
-  if (curvature !== 0) return vertexU + sag(curvature, conic, v);
+function depthAt({ from, to, curvature, conic, asphere, vertexU }, v) {
+  const added = (asphere ?? []).reduce((sum, term, i) => sum + term * v ** (2 * i + 2), 0);
+  if (curvature !== 0 || asphere) return vertexU + sag(curvature, conic, v) + added;
   return from[0] + ((to[0] - from[0]) * (v - from[1])) / (to[1] - from[1]);
 }
 

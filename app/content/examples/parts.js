@@ -46,6 +46,8 @@ export const YELLOW = [588];
 export const ORANGE = [605];
 export const RED = [640];
 
+export { madeOf } from "../../../modules/materials/index.js";
+
 /** The Cauchy terms of a material in the catalog, such as "n-bk7" or "water". */
 export function glass(id) {
   const { A, B } = GLASSES.find((entry) => entry.id === id);

@@ -1,9 +1,11 @@
 import { clamp, cosDeg, sinDeg } from "../../basics/index.js";
 import { outlineOf } from "../../engine/index.js";
-import { cauchyIndex, LINE_NM } from "../../materials/index.js";
+import { isGraded } from "../../kinds/index.js";
+import { indexAt, LINE_NM } from "../../materials/index.js";
 import { lightColor, wavelengthRgb } from "../colour.js";
 import { polylines } from "../shapes.js";
-import { tintOutside } from "./tints.js";
+import { gradientShapes } from "./gradients.js";
+import { hazeTint, tintOutside } from "./tints.js";
 
 const HATCH_SPACING = 9;
 const MOST_HATCH_LINES = 30;
@@ -33,7 +35,7 @@ export function outlineShapes(parts) {
 
 export function glassShapes(parts) {
   const { props, curves, pen, colors } = parts;
-  const index = cauchyIndex(props.glass, LINE_NM.d);
+  const index = indexAt(props, LINE_NM.d);
   if (index < AIR_BELOW_INDEX) {
     const hollow = { fill: colors.ground, fillOpacity: 0.85, isLit: true };
     return [pen.area(curves, hollow), pen.area(curves, { stroke: colors.glassEdge })];
@@ -46,8 +48,10 @@ export function glassShapes(parts) {
   });
 }
 
-export function mediumShapes(parts) {
+function fillShapes(parts) {
   const { props, colors } = parts;
+  if (props.scatterPerMm > 0 && !props.fluorescent)
+    return polished(parts, { fill: hazeTint(colors), edge: colors.glassEdge, density: 0.12 });
   if (!props.fluorescent && props.absorptionPerMm === 0) return glassShapes(parts);
   let tint = props.absorbBandNm ? tintOutside(props.absorbBandNm, colors) : colors.smoke;
   if (props.fluorescent) tint = lightColor(wavelengthRgb(props.emissionNm), colors);
@@ -80,22 +84,57 @@ function hatch(outline, angleDeg, leastSpacing) {
   return { lines, spacing: range / count };
 }
 
-/** A crystal is ruled along its optic axis, or dotted when the axis stands out of the board. */
-export function crystalShapes(parts) {
-  const { element, props, pen, frame, colors } = parts;
+/** A texture along lines at an angle. `styleOf` is given their spacing on screen. */
+function grain({ element, pen, frame }, angleDeg, styleOf) {
   const { lines, spacing } = hatch(
     outlineOf(element)[0],
-    props.axisOutOfPlane ? 0 : props.axisDeg,
+    angleDeg,
     pen.size(HATCH_SPACING) / frame.zoom,
   );
-  const grain = props.axisOutOfPlane
-    ? { strokeWidth: pen.size(2), strokeOpacity: 0.55, dash: [0.01, spacing * frame.zoom] }
-    : { strokeWidth: 0.7, strokeOpacity: 0.32 };
+  const onScreen = lines.map((ends) => ends.map((end) => pen.at(end)));
+  return polylines(onScreen, { ...styleOf(spacing * frame.zoom), isLit: true });
+}
+
+export function mediumShapes(parts) {
+  const { element, props, pen, colors } = parts;
+  const specks = (gap) => ({
+    stroke: hazeTint(colors),
+    strokeWidth: pen.size(1.5),
+    strokeOpacity: 0.5,
+    dash: [0.01, 0.7 * gap, 0.01, 1.6 * gap, 0.01, 1.1 * gap],
+  });
+  // Like the stripes of a twisted ribbon, which lean the other way for the other hand.
+  const twistDeg = 90 - 25 * Math.sign(props.rotationDegPerMm);
+  const stripes = () => ({
+    stroke: colors.crystalEdge,
+    strokeWidth: pen.size(1),
+    strokeOpacity: 0.25,
+    dash: [pen.size(5), pen.size(4)],
+  });
+  const isClear = !props.fluorescent && props.absorptionPerMm === 0;
   return [
-    ...polished(parts, { fill: colors.crystal, edge: colors.crystalEdge, density: 0.26 }),
-    polylines(
-      lines.map((ends) => ends.map((end) => pen.at(end))),
-      { stroke: colors.crystalEdge, ...grain, isLit: true },
-    ),
+    ...(isGraded(element) && isClear
+      ? polished(parts, { fill: colors.glass, edge: colors.glassEdge, density: 0.06 })
+      : fillShapes(parts)),
+    ...(isGraded(element) ? gradientShapes(parts) : []),
+    ...(props.scatterPerMm > 0 ? [grain(parts, 31, specks)] : []),
+    ...(props.rotationDegPerMm === 0 ? [] : [grain(parts, twistDeg, stripes)]),
+  ];
+}
+
+/** A crystal is ruled along its optic axis, or dotted when the axis stands out of the board. */
+export function crystalShapes(parts) {
+  const { props, pen, colors } = parts;
+  const stroke = colors.crystalEdge;
+  const dots = (gap) => ({
+    stroke,
+    strokeWidth: pen.size(2),
+    strokeOpacity: 0.55,
+    dash: [0.01, gap],
+  });
+  const lines = () => ({ stroke, strokeWidth: 0.7, strokeOpacity: 0.32 });
+  return [
+    ...polished(parts, { fill: colors.crystal, edge: stroke, density: 0.26 }),
+    props.axisOutOfPlane ? grain(parts, 0, dots) : grain(parts, props.axisDeg, lines),
   ];
 }

@@ -1,7 +1,7 @@
 import { cosDeg, sinDeg } from "../../basics/index.js";
 import { circle, polygon, polyline, polylines, text } from "../shapes.js";
 import { pointsAlong } from "./pen.js";
-import { tintInside, tintOutside } from "./tints.js";
+import { filmTint, tintSelected } from "./tints.js";
 
 const HALF_THICKNESS = 3.5;
 const DIAL_RADIUS = 6.5;
@@ -36,9 +36,9 @@ function axisDial({ props, curves: [{ to }], pen, colors }, stroke) {
 /** `draw` is handed the tint of what passes. A dichroic adds a line in the tint that it reflects. */
 const filterSymbol = (draw) => (parts) => {
   const { props, curves, pen, colors } = parts;
-  const shapes = draw(parts, tintInside(props.passBandNm, colors));
+  const shapes = draw(parts, tintSelected(props.passBandNm, props.invertBand, colors));
   if (!props.dichroic) return shapes;
-  const reflected = tintOutside(props.passBandNm, colors);
+  const reflected = tintSelected(props.passBandNm, !props.invertBand, colors);
   return [
     ...shapes,
     pen.strokes(curves, { stroke: reflected, strokeWidth: pen.size(2.2), cap: "butt" }),
@@ -70,5 +70,16 @@ export const wavePlateShapes = filterSymbol((parts, tint) => {
     pane(parts, tint === colors.smoke ? colors.crystal : tint, colors.crystalEdge),
     ...axisDial(parts, colors.crystalEdge),
     text(frame, pen.at(curves[0].from, 0, -13), name, { fill: colors.crystalEdge, fontSize: 11 }),
+  ];
+});
+
+export const filmShapes = filterSymbol(({ props, curves, pen, colors }) => {
+  const line = pen.strokes(curves, { stroke: filmTint(props, colors) });
+  const wire = (end) => circle(pen.at(end), pen.size(2.4), { fill: colors.housingEdge });
+  return [
+    { ...line, strokeWidth: pen.size(6), strokeOpacity: 0.22 },
+    { ...line, strokeWidth: pen.size(1.6) },
+    wire(curves[0].from),
+    wire(curves[0].to),
   ];
 });

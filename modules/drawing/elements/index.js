@@ -3,15 +3,10 @@ import { entryFor } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { offBadge } from "./badges.js";
 import { crystalShapes, glassShapes, mediumShapes, outlineShapes } from "./bodies.js";
-import { colourFilterShapes, polarizerShapes, wavePlateShapes } from "./filters.js";
+import { colourFilterShapes, filmShapes, polarizerShapes, wavePlateShapes } from "./filters.js";
+import { mirrorShapes } from "./mirrors.js";
 import { createPen } from "./pen.js";
-import {
-  detectorShapes,
-  idealLensShapes,
-  mirrorShapes,
-  screenShapes,
-  slitShapes,
-} from "./sheets.js";
+import { detectorShapes, idealLensShapes, screenShapes, slitShapes } from "./sheets.js";
 import { sourceShapes } from "./sources.js";
 
 const OFF_OPACITY = 0.25;
@@ -25,6 +20,7 @@ const SYMBOLS = {
   "lens.ideal": idealLensShapes,
   prism: glassShapes,
   "filter.band": colourFilterShapes,
+  "filter.film": filmShapes,
   "filter.polarizer": polarizerShapes,
   "filter.waveplate": wavePlateShapes,
   slit: slitShapes,

@@ -1,5 +1,6 @@
 import { cosDeg, sinDeg } from "../../basics/index.js";
-import { sag, sampleCurve } from "../../engine/index.js";
+import { sampleCurve } from "../../engine/index.js";
+import { depthAt, isCircular } from "../../kinds/index.js";
 import { toScreen } from "../frame.js";
 import { pair } from "../shapes.js";
 
@@ -19,15 +20,16 @@ export function createPen(element, frame) {
   }
 
   function follow(curve) {
-    const { from, to, curvature, conic, vertexU } = curve;
+    const { from, to, curvature } = curve;
+    if (!isCircular(curve))
+      return sampleCurve(curve).reduce((d, point) => `${d}L${pair(at(point))}`, "");
     const bulge = (Math.abs(curvature) * (to[1] - from[1]) ** 2 * zoom) / 8;
     if (bulge < FLAT_BELOW_PT) return `L${pair(at(to))}`;
-    if (conic !== 0) return sampleCurve(curve).reduce((d, point) => `${d}L${pair(at(point))}`, "");
     // In two halves, as rounding the ends of one half circle would move its centre visibly.
     const v = (from[1] + to[1]) / 2;
     const radius = zoom / Math.abs(curvature);
     const turn = `A${pair([radius, radius])} 0 0 ${curvature * (to[1] - from[1]) > 0 ? 1 : 0} `;
-    return turn + pair(at([vertexU + sag(curvature, 0, v), v])) + turn + pair(at(to));
+    return turn + pair(at([depthAt(curve, v), v])) + turn + pair(at(to));
   }
 
   const start = (curve) => `M${pair(at(curve.from))}`;
@@ -61,11 +63,12 @@ export function createPen(element, frame) {
 const MOST_TICKS = 60;
 
 /** Points along a sheet's curve, about `spacing` points apart on screen. */
-export function pointsAlong({ from, to, curvature, conic, vertexU }, frame, spacing) {
+export function pointsAlong(curve, frame, spacing) {
+  const { from, to } = curve;
   const height = to[1] - from[1];
   const count = Math.min(MOST_TICKS, Math.ceil((height * frame.zoom) / spacing));
   return Array.from({ length: count }, (_, i) => {
     const v = from[1] + (height * (i + 0.5)) / count;
-    return [vertexU + sag(curvature, conic, v), v];
+    return [depthAt(curve, v), v];
   });
 }

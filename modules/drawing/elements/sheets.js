@@ -1,5 +1,4 @@
 import { polygon, polygons, polylines } from "../shapes.js";
-import { pointsAlong } from "./pen.js";
 
 // Sheets have no thickness, so each is drawn as a symbol a few points thick, centred on its line.
 
@@ -15,27 +14,6 @@ export function idealLensShapes({ props, curves, pen, colors }) {
       stroke: colors.glassEdge,
       strokeWidth: pen.size(1.7),
     }),
-  ];
-}
-
-export function mirrorShapes({ props, curves, pen, frame, colors }) {
-  const isSplitter = props.reflectance < 1;
-  const line = pen.strokes(curves, { cap: "butt" });
-  const plate = isSplitter
-    ? { stroke: colors.glass, strokeOpacity: 0.4 }
-    : { stroke: colors.steel };
-  const dash = isSplitter ? [pen.size(4), pen.size(3)] : undefined;
-  const shapes = [
-    { ...line, ...plate, strokeWidth: pen.size(5) },
-    { ...line, stroke: colors.metal, strokeWidth: pen.size(2), dash },
-  ];
-  if (!props.opaqueBack) return shapes;
-  const hatching = curves
-    .flatMap((curve) => pointsAlong(curve, frame, pen.size(6)))
-    .map((point) => [pen.at(point, 2, 2), pen.at(point, 7.5, -2.5)]);
-  return [
-    polylines(hatching, { stroke: colors.housingEdge, strokeWidth: pen.size(1.2) }),
-    ...shapes,
   ];
 }
 

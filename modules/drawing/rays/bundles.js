@@ -1,4 +1,4 @@
-import { BEGAN } from "../../engine/index.js";
+import { BEGAN, startsGlow } from "../../engine/index.js";
 import { bandOf } from "../colour.js";
 import { FAINTEST_LEVEL } from "./exposure.js";
 
@@ -35,7 +35,7 @@ export function createBundles(rays, levels) {
 
   function startsBundle(i) {
     leaderOf[i] = i;
-    if (began[i] === BEGAN.DIFFRACTED || began[i] === BEGAN.FLUORESCED) return true;
+    if (began[i] === BEGAN.DIFFRACTED || startsGlow(rays, i)) return true;
     const isRoot = parent[i] === NONE;
     const origin = isRoot ? NONE : leaderOf[parent[i]];
     if (!isRoot && origin === NONE) return true;

@@ -1,12 +1,18 @@
-import { BEGAN } from "../../engine/index.js";
+import { BEGAN, startsGlow } from "../../engine/index.js";
 
 // How bright a segment is drawn. Its `level` is linear, 1 for a full ray, so that levels add;
 // opacity follows it on a curve like the eye's, so that a 4% reflection can still be seen.
 
 const GAMMA = 0.6;
 const GAMMA_RANGE = 2.4;
-const { EMITTED, TRANSMITTED, REFLECTED, DIFFRACTED, FLUORESCED } = BEGAN;
-const INK_IN_FULL_RAYS = { [EMITTED]: 24, [DIFFRACTED]: 36, [FLUORESCED]: 60 };
+const { EMITTED, TRANSMITTED, REFLECTED, DIFFRACTED, FLUORESCED, SCATTERED, DIFFUSED } = BEGAN;
+const INK_IN_FULL_RAYS = {
+  [EMITTED]: 24,
+  [DIFFRACTED]: 36,
+  [FLUORESCED]: 60,
+  [SCATTERED]: 8,
+  [DIFFUSED]: 16,
+};
 // A few sharp lines look brighter than a haze of the same ink, so a coarse glow gets a little less.
 const COARSE_GLOW_GAIN = 0.72;
 const FAINTEST_FAN_OPACITY = 0.04;
@@ -36,10 +42,11 @@ export function levelsOf(rays, brightness) {
   let saved = 0.5;
 
   function dimmingAtBirth(i) {
-    const part = (share[i] / intensity[i]) * elements[source[i]].props.wavelengthsNm.length;
+    const { wavelengthsNm, power = 1 } = elements[source[i]].props;
+    const part = (share[i] / intensity[i] / power) * wavelengthsNm.length;
     const ink = part * INK_IN_FULL_RAYS[began[i]];
     const least = Math.min(1, FAINTEST_FAN_OPACITY / intensity[i] ** GAMMA);
-    const gain = began[i] === FLUORESCED ? (ink / least) ** COARSE_GLOW_GAIN : ink / least;
+    const gain = startsGlow(rays, i) ? (ink / least) ** COARSE_GLOW_GAIN : ink / least;
     if (gain >= 1) return Math.min(1, gain * least) ** (1 / GAMMA);
     saved += ink / least;
     if (saved < 1) return 0;

@@ -1,4 +1,5 @@
-import { cosDeg, sinDeg } from "../../basics/index.js";
+import { clamp, cosDeg, sinDeg } from "../../basics/index.js";
+import { isExtendedSource } from "../../kinds/index.js";
 import { LIMITS } from "../../scheme/index.js";
 import { BEGAN } from "../constants.js";
 import { startInCrystal } from "../optics/crystals.js";
@@ -22,6 +23,27 @@ export function startOnSource(element, across, turn = across) {
   return start;
 }
 
+const FEWEST_RAYS_PER_FAN = 5;
+const MOST_FANS = 3;
+const NEARLY_PARALLEL_DEG = 5;
+
+/** Place i of `count` from −0.5 to 0.5. Where those are one place, as on a circle, it has no `ends`. */
+const evenPlace = (i, count, ends = 1) => (count === 1 ? 0 : i / (count - ends) - 0.5);
+
+/**
+ * An extended source is drawn as textbooks draw it, with a fan from each end, whose shadows bound
+ * the penumbra. Nearly parallel light, as the Sun's, is a beam along each edge of its spread.
+ */
+function placeOnExtendedSource(ray, lamp, i, count) {
+  const { spreadDeg } = lamp.element.props;
+  const groups = Math.min(count, clamp(Math.floor(count / FEWEST_RAYS_PER_FAN), 2, MOST_FANS));
+  const group = i % groups;
+  const members = Math.ceil((count - group) / groups);
+  const member = evenPlace(Math.floor(i / groups), members, spreadDeg >= 360 ? 0 : 1);
+  if (spreadDeg < NEARLY_PARALLEL_DEG) placeOnSource(ray, lamp, member, evenPlace(group, groups));
+  else placeOnSource(ray, lamp, evenPlace(group, groups), member);
+}
+
 /** A source element as an emitter (see tracing/schedule.js). */
 export class Lamp {
   constructor({ element, index }) {
@@ -29,6 +51,9 @@ export class Lamp {
     this.fullRayCount = Math.min(element.props.rayCount, LIMITS.raysPerSource);
     this.cos = cosDeg(element.angleDeg);
     this.sin = sinDeg(element.angleDeg);
+    // With no width, or no spread, its rays are one family like any other source's.
+    this.isExtended =
+      isExtendedSource(element) && element.props.beamWidthMm * element.props.spreadDeg > 0;
     this.rayCount = 0;
     this.colourCount = 0;
     this.next = Object.assign(new Ray(), stokesOfSource(element.props));
@@ -48,7 +73,7 @@ export class Lamp {
     const count = this.countAt(density);
     this.colourCount = Math.min(count, this.element.props.wavelengthsNm.length);
     this.rayCount = count / this.colourCount;
-    this.next.weight = 1 / count;
+    this.next.weight = this.element.props.power / count;
     return count;
   }
 
@@ -69,7 +94,8 @@ export class Lamp {
     const ends = props.spreadDeg >= 360 ? 0 : 1;
     const gaps = this.fullRayCount - ends;
     const t = rayCount === 1 ? 0 : Math.round((i * gaps) / (rayCount - ends)) / gaps - 0.5;
-    placeOnSource(next, this, t, t);
+    if (this.isExtended) placeOnExtendedSource(next, this, i, rayCount);
+    else placeOnSource(next, this, t, t);
     next.medium = scene.mediumAhead(next);
   }
 }

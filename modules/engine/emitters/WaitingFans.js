@@ -6,7 +6,7 @@ import { Glow } from "./Glow.js";
 const MOST_FRINGES_OF_A_COLOUR = 128;
 const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;
 
-const pairKey = (source, element) => source * 65536 + element;
+const groupKey = (source, { index }, cause) => (source * 65536 + index) * 8 + cause;
 
 const totalShare = (fans) => sumOf(fans, (fan) => fan.share);
 
@@ -64,9 +64,11 @@ export class WaitingFans {
 
   /** Hands over all that wait, as emitters. */
   take(scene) {
-    const groups = groupBy(this.fringes, ({ ray }) => pairKey(ray.source, ray.surface.part.index));
+    const groups = groupBy(this.fringes, ({ ray }) =>
+      groupKey(ray.source, ray.surface.part, ray.began),
+    );
     groups.forEach((fringes, key) => groups.set(key, arrange(fringes)));
-    const glows = groupBy(this.streaks, ({ source, part }) => pairKey(source, part.index));
+    const glows = groupBy(this.streaks, ({ source, part, cause }) => groupKey(source, part, cause));
     glows.forEach((streaks, key) => groups.set(key, [new Glow(streaks)]));
     groups.forEach((fans, key) => {
       const total = totalShare(fans) + (this.shareSoFar.get(key) ?? 0);

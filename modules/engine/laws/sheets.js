@@ -14,3 +14,18 @@ export const isInBand = (bandNm, wavelengthNm) =>
  */
 export const idealLensPathMm = (focalMm, heightMm, sinBefore, cosBefore, cosAfter) =>
   focalMm / cosBefore - focalMm / cosAfter - heightMm * sinBefore;
+
+/** Whether a filter passes, or a mirror reflects, a wavelength. A null band selects them all. */
+export const isSelected = (bandNm, isInverted, wavelengthNm) =>
+  bandNm === null || isInBand(bandNm, wavelengthNm) !== isInverted;
+
+/** An ideal mirror that is concave on one side is convex on the other. */
+export const mirrorFocalMm = (curvatureMm, isFromBehind) =>
+  (isFromBehind ? curvatureMm : -curvatureMm) / 2;
+
+/**
+ * The sine of the angle at which a rough mirror sends on the `part`, 0 to 1, of a ray. At a roughness
+ * of 1 all sines are equally bright, which is Lambert's cosine law.
+ */
+export const roughSine = (sine, roughness, part) =>
+  (1 - roughness) * sine + roughness * (2 * part - 1);

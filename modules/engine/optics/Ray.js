@@ -39,7 +39,7 @@ export class Ray {
     this.source = -1;
     /** In a crystal, ISOTROPIC means that its two waves travel as one ray. */
     this.wave = ISOTROPIC;
-    /** In which order it last left a grating. */
+    /** In which order it last left a grating, counted toward the grating's +v. */
     this.gratingOrder = 0;
     /** What its way has done to its field. Drawn rays, the only ones to be written, have none. */
     this.jones = null;

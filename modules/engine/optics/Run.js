@@ -1,4 +1,5 @@
 import { Hit } from "../scene/Hit.js";
+import { CurveStep } from "./CurveStep.js";
 import { Fresnel } from "./fresnel.js";
 import { IndexSurface } from "./IndexSurface.js";
 import { Ray } from "./Ray.js";
@@ -13,15 +14,17 @@ const CLEARLY_BRIGHTER = 1 + 1e-9;
  *   postpone(ray)            queues a ray as it is now, if it `admits` it
  *   passesPlate(ray, hit)    whether a slit's plate lets the ray through
  *   meetOpenings(ray, hit)   what then becomes of it
- *   spread(origin)           takes light that leaves in all directions, such as a Streak
+ *   spread(origin)           takes light that leaves in many directions: a Streak or a Patch
  */
 export class Run {
-  constructor(scene, skipsOpenings) {
+  constructor(scene, isDrawn) {
     this.scene = scene;
+    /** Whether a crystal's waves stay one ray where they go one way. If so, it has `coherenceOf(ray)`. */
+    this.joinsWaves = isDrawn;
     /** The ray being followed, and room for a second one where it splits. */
     this.ray = new Ray();
     this.twin = new Ray();
-    this.hit = new Hit(skipsOpenings);
+    this.hit = new Hit(isDrawn);
     this.power = { absorbed: 0, escaped: 0, dropped: 0, truncated: 0 };
     this.faintest = NaN;
     this.mostBounces = 0;
@@ -31,6 +34,7 @@ export class Run {
     this.waves = new IndexSurface();
     this.farWaves = new IndexSurface();
     this.fresnel = new Fresnel();
+    this.curveStep = new CurveStep();
   }
 
   setLimits(cutOff, bounces) {

@@ -14,7 +14,8 @@ function setSides(amplitude, isP, waves, ray, hit, tangential) {
 export function solveAnyFace({ fresnel, waves }, ray, hit, tangential) {
   setSides(fresnel.s, false, waves, ray, hit, tangential);
   setSides(fresnel.p, true, waves, ray, hit, tangential);
-  fresnel.solve(hit.isCoated);
+  if (hit.film === null) fresnel.solve(hit.isCoated);
+  else fresnel.solveFilm(hit.film, tangential, ray.wavelengthNm);
   return fresnel;
 }
 

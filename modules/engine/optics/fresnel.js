@@ -1,4 +1,5 @@
 import { reflectedAmplitude } from "../laws/faces.js";
+import { filmAmplitudes } from "../laws/films.js";
 import { Response } from "./polarization.js";
 
 const { sqrt } = Math;
@@ -45,5 +46,20 @@ export class Fresnel {
     p.solve(isCoated);
     reflection.set(p.re, p.im, s.re, s.im);
     transmission.set(sqrt(1 - p.reflectance), 0, sqrt(1 - s.reflectance), 0);
+  }
+
+  /** The same with a thin film between the two sides, for light with this n·sin θ. */
+  solveFilm({ filmNm, filmIndex }, tangential, wavelengthNm) {
+    const { s, p, reflection, transmission } = this;
+    const depth = (2 * Math.PI * filmNm) / wavelengthNm;
+    const square = filmIndex * filmIndex;
+    const layerSquared = square - tangential * tangential;
+    const ofS = filmAmplitudes(s.near, layerSquared, s.farSquared, depth);
+    const ofP = filmAmplitudes(p.near, layerSquared / square ** 2, p.farSquared, depth * square);
+    reflection.set(ofP.rRe, ofP.rIm, ofS.rRe, ofS.rIm);
+    transmission.set(ofP.tRe, ofP.tIm, ofS.tRe, ofS.tIm);
+    // Rays run to the middle of the film, so their paths already count the room that it takes.
+    reflection.advance(depth * s.near);
+    transmission.advance((depth * (s.near + sqrt(Math.max(0, s.farSquared)))) / 2);
   }
 }

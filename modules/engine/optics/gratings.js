@@ -1,3 +1,4 @@
+import { linePitchMm } from "../../kinds/index.js";
 import { BEGAN } from "../constants.js";
 import { orderAmplitude, orderSpacing } from "../laws/waves.js";
 
@@ -29,13 +30,16 @@ function sendOrder(run, order, amplitude) {
  * each by its part of all that the grating passes. What the bars stop, and orders that cannot
  * travel, are absorbed.
  */
-export function splitIntoOrders(run, hit, pitchMm, open, side) {
+export function splitIntoOrders(run, hit, open, side) {
   const { waves, power } = run;
   const incident = run.incident.copy(run.ray);
   incident.began = BEGAN.DIFFRACTED;
   run.ray.intensity = 0;
   const tangential = waves.setFor(incident, hit).tangentialOf(incident);
-  const spacing = orderSpacing(incident.wavelengthNm, pitchMm);
+  const { props, cos, sin } = hit.surface.part;
+  // Lines are evenly spaced along v, so they lie further apart where a curved grating slopes.
+  const facing = hit.nx * cos + hit.ny * sin;
+  const spacing = Math.abs(facing) * orderSpacing(incident.wavelengthNm, linePitchMm(props));
   const grazing = waves.grazingTangential() - GRAZING;
   const first = min(0, ceil((-grazing - tangential) / spacing));
   const last = max(0, floor((grazing - tangential) / spacing));
@@ -58,7 +62,7 @@ export function splitIntoOrders(run, hit, pitchMm, open, side) {
       sent += part;
       run.twin.copy(incident);
       if (order !== 0) waves.aim(run.twin, tangential + order * spacing, side);
-      sendOrder(run, order, amplitude);
+      sendOrder(run, facing < 0 ? 0 - order : order, amplitude);
     }
   }
   const travelling = travellingPart(highest, last) + travellingPart(highest, -first);

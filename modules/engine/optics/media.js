@@ -1,26 +1,36 @@
 // What a medium does to the run's current ray along a segment.
+import { BEGAN, WAVE } from "../constants.js";
 import { Streak } from "../emitters/Streak.js";
 import { glowYield, transmittanceOver } from "../laws/matter.js";
-import { isInBand } from "../laws/sheets.js";
+import { retardWaves } from "./crystals.js";
+import { turnPolarization } from "./polarization.js";
 
-function tintPerMm({ absorptionPerMm, absorbBandNm, fluorescent, emissionNm }, wavelengthNm) {
-  if (fluorescent && wavelengthNm === emissionNm) return 0;
-  return absorbBandNm === null || isInBand(absorbBandNm, wavelengthNm) ? absorptionPerMm : 0;
+function attenuate(run, ray, { lossPerMm, dyePerMm, scatterPerMm }, lengthMm, points) {
+  const { fluorescent, quantumYield, emissionNm } = ray.medium.props;
+  const kept = transmittanceOver(lossPerMm, lengthMm);
+  const lost = ray.intensity * (1 - kept);
+  const dyeYield = fluorescent ? glowYield(quantumYield, ray.wavelengthNm, emissionNm) : 0;
+  const glow = lost * (dyePerMm / lossPerMm) * dyeYield;
+  const scattered = lost * (scatterPerMm / lossPerMm);
+  ray.dim(kept);
+  run.power.absorbed += (lost - glow - scattered) * ray.weight;
+  if (glow + scattered === 0) return;
+  const way = { lost: 1 - kept, lossPerMm, lengthMm, points };
+  if (glow > 0) run.spread(new Streak(BEGAN.FLUORESCED, ray, glow, way));
+  if (scattered > 0) run.spread(new Streak(BEGAN.SCATTERED, ray, scattered, way));
 }
 
-/** The ray must still be at the segment's start. */
-export function crossMedium(run, lengthMm) {
+/** The ray must still be at the segment's start. A curved segment goes on through the `points`. */
+export function crossMedium(run, lengthMm, points = null) {
   const { ray } = run;
-  const { medium, wavelengthNm, intensity } = ray;
-  const { props } = medium;
-  const lossPerMm = tintPerMm(props, wavelengthNm);
-  if (lossPerMm === 0 || lengthMm <= 0) return;
-  const kept = transmittanceOver(lossPerMm, lengthMm);
-  const lost = intensity * (1 - kept);
-  const glow = props.fluorescent
-    ? lost * glowYield(props.quantumYield, wavelengthNm, props.emissionNm)
-    : 0;
-  ray.dim(kept);
-  run.power.absorbed += (lost - glow) * ray.weight;
-  if (glow > 0) run.spread(new Streak(ray, glow, 1 - kept, lossPerMm));
+  const { matter, crystal } = ray.medium;
+  if (lengthMm <= 0) return;
+  if (crystal !== null) {
+    if (ray.wave === WAVE.ISOTROPIC) retardWaves(run, ray, lengthMm);
+    return;
+  }
+  const figures = matter.at(ray.wavelengthNm);
+  if (figures.lossPerMm > 0) attenuate(run, ray, figures, lengthMm, points);
+  const turnDeg = figures.rotationDegPerMm * lengthMm;
+  if (turnDeg !== 0) turnPolarization(ray, 0, 0, 1, 2 * turnDeg);
 }

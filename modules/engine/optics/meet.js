@@ -1,12 +1,14 @@
 import { ROLE } from "../../kinds/index.js";
-import { ENDED } from "../constants.js";
+import { ENDED, WAVE } from "../constants.js";
 import { LAST } from "../scene/Part.js";
 import { crossAnyFace, leaveCrystal } from "./faces.js";
 import { crossGlassFace } from "./glass.js";
-import { meetFilter, meetIdealLens, meetMirror } from "./sheets.js";
+import { meetMirror } from "./mirrors.js";
+import { meetFilter, meetIdealLens } from "./sheets.js";
 
 const { APERTURE, DETECTOR, DIFFRACTOR, FILTER, IDEAL_LENS, MIRROR, SCREEN, WALL } = ROLE;
-const { ABSORBED, DETECTED, ESCAPED, FACE, SHEET } = ENDED;
+const { ABSORBED, BENT, DETECTED, ESCAPED, FACE, SHEET } = ENDED;
+const { ISOTROPIC } = WAVE;
 
 function isOpaque(run, ray, hit) {
   const { role, props } = hit.surface.part;
@@ -18,7 +20,7 @@ function isOpaque(run, ray, hit) {
 /** How the segment that ends at a hit ends, as an ENDED value. */
 export function endingOf(run, ray, hit) {
   const { surface } = hit;
-  if (surface === null) return ESCAPED;
+  if (surface === null) return ray.medium.isGraded ? BENT : ESCAPED;
   if (!surface.isSheet) return surface.isRim ? ABSORBED : FACE;
   if (surface.part.takesReadings) return DETECTED;
   return isOpaque(run, ray, hit) ? ABSORBED : SHEET;
@@ -34,10 +36,14 @@ function meetSheet(run, ray, hit) {
   else throw new Error(`The tracer has no law for the role ${role}.`);
 }
 
+const isActive = ({ crystal }) => crystal !== null && crystal.isActive;
+
 function meetFace(run, ray, hit) {
-  if (ray.s2 !== 0 || ray.s3 !== 0 || ray.jones !== null) crossAnyFace(run, ray, hit);
-  else if (ray.medium.crystal !== null) leaveCrystal(run, ray, hit);
-  else if (hit.beyond.crystal !== null) crossAnyFace(run, ray, hit);
+  const needsPhase = ray.s2 !== 0 || ray.s3 !== 0 || ray.jones !== null || hit.film !== null;
+  if (needsPhase) crossAnyFace(run, ray, hit);
+  else if (ray.wave !== ISOTROPIC && !isActive(ray.medium) && !isActive(hit.beyond))
+    leaveCrystal(run, ray, hit);
+  else if (ray.medium.crystal !== null || hit.beyond.crystal !== null) crossAnyFace(run, ray, hit);
   else crossGlassFace(run, ray, hit);
 }
 

@@ -22,6 +22,19 @@ export class Response {
     this.s = sRe * sRe + sIm * sIm;
   }
 
+  /** Puts both parts ahead by a phase in radians. */
+  advance(phase) {
+    const { pRe, pIm, sRe, sIm } = this;
+    const cos = Math.cos(phase);
+    const sin = Math.sin(phase);
+    this.set(
+      pRe * cos + pIm * sin,
+      pIm * cos - pRe * sin,
+      sRe * cos + sIm * sin,
+      sIm * cos - sRe * sin,
+    );
+  }
+
   applyTo(ray) {
     const { s1, s2, s3 } = ray;
     const p = this.p * (1 + s1);

@@ -1,36 +1,30 @@
-// What mirrors, ideal lenses and filters do to a ray.
-import { idealLensSideways, isInBand } from "../laws/sheets.js";
+// What ideal lenses and filters do to a ray.
+import { idealLensSideways, isSelected } from "../laws/sheets.js";
 import { partIntoWaves } from "./crystals.js";
-import { reflect } from "./faces.js";
+import { crossAnyFace, reflect } from "./faces.js";
 import { ONWARD } from "./IndexSurface.js";
 import { PERFECT_CONDUCTOR, polarize, retard } from "./polarization.js";
 
-// A lossless splitter must put a quarter of a wave between its two outputs, or it would make power.
-const SPLITTER_PHASE = Math.PI / 2;
-
-export function meetMirror(run, ray, hit) {
-  const { reflectance, opaqueBack } = hit.surface.part.props;
-  if (opaqueBack || reflectance === 1) {
-    run.absorb(ray, reflectance);
-    reflect(run, ray, hit, PERFECT_CONDUCTOR);
-  } else {
-    const onward = run.twin.copy(ray);
-    onward.dim(1 - reflectance);
-    onward.delay(SPLITTER_PHASE);
-    ray.dim(reflectance);
-    reflect(run, ray, hit, PERFECT_CONDUCTOR);
-    run.keepBrighter();
-  }
-}
-
-export function meetIdealLens(ray, hit) {
+/** Turns a ray as a flat sheet does that images perfectly. */
+export function focusRay(ray, hit, focalMm) {
   const { ux, uy, part } = hit.surface;
   const onward = hit.cos;
   const before = ray.dy * ux - ray.dx * uy;
-  const sideways = idealLensSideways(before, onward, hit.v, part.props.idealFocalMm);
+  const sideways = idealLensSideways(before, onward, part.heightOf(hit), focalMm);
   const scale = 1 / Math.sqrt(onward * onward + sideways * sideways);
   ray.dx = (onward * hit.nx - sideways * uy) * scale;
   ray.dy = (onward * hit.ny + sideways * ux) * scale;
+}
+
+export const meetIdealLens = (ray, hit) => focusRay(ray, hit, hit.surface.part.props.idealFocalMm);
+
+/** A film that lies on a face is a coating, and acts with that face when its turn comes. */
+function meetFilm(run, ray, hit) {
+  const behind = run.scene.mediumAhead({ x: hit.x, y: hit.y, dx: hit.nx, dy: hit.ny });
+  if (behind !== ray.medium) return;
+  hit.film = hit.surface.part.props;
+  hit.beyond = behind;
+  crossAnyFace(run, ray, hit);
 }
 
 function meetPolarizer(run, ray, axisDeg) {
@@ -41,14 +35,17 @@ function meetPolarizer(run, ray, axisDeg) {
 
 export function meetFilter(run, ray, hit) {
   const { props } = hit.surface.part;
-  if (!isInBand(props.passBandNm, ray.wavelengthNm)) {
+  if (!isSelected(props.passBandNm, props.invertBand, ray.wavelengthNm)) {
     if (props.dichroic) reflect(run, ray, hit, PERFECT_CONDUCTOR);
     else run.absorb(ray, 0);
     return;
   }
   run.absorb(ray, props.transmittance);
-  if (props.mode === "band") return;
+  if (props.mode === "film") meetFilm(run, ray, hit);
+  else if (props.mode !== "band") changePolarization(run, ray, hit, props);
+}
 
+function changePolarization(run, ray, hit, props) {
   const isInCrystal = ray.medium.crystal !== null;
   const tangential = isInCrystal ? run.waves.setFor(ray, hit).tangentialOf(ray) : 0;
   const axisDeg = hit.isFromBehind ? -props.axisDeg : props.axisDeg;

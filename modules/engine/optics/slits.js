@@ -19,5 +19,5 @@ export function isAmongOpenings({ surface, v }, isLoneRay) {
 
 export function meetGrating(run, hit) {
   const { props } = hit.surface.part;
-  splitIntoOrders(run, hit, props.pitchMm, openPartOf(props), ONWARD);
+  splitIntoOrders(run, hit, openPartOf(props), ONWARD);
 }

@@ -31,6 +31,8 @@ export class Hit {
     /** The medium on the far side of a face. */
     this.beyond = AIR;
     this.isCoated = false;
+    /** The props of the thin film that lies on a face, if one does. */
+    this.film = null;
     this.isCorner = false;
     /** Whether the ray has only gone from one layer of a joint to the next. */
     this.isInSameJoint = false;
@@ -75,6 +77,7 @@ export class Hit {
     this.moveTo(surface, ray);
     this.beyond = part === ray.medium ? AIR : part;
     this.isCoated = part.coated;
+    this.film = null;
     this.isCorner = this.v * this.v > surface.cornerVSquared;
     this.isInSameJoint = part.order > ray.passed && this.distance * this.cos < JOINT_MM;
     if (!part.isAlone) joinNeighbours(scene.grid, ray, this);
@@ -88,7 +91,10 @@ export class Hit {
     const v = y * ux - x * uy;
     let nx = ux;
     let ny = uy;
-    if (curvature !== 0) {
+    if (surface.asphere !== null) {
+      surface.asphere.writeNormal(surface, v, this);
+      ({ nx, ny } = this);
+    } else if (curvature !== 0) {
       const normalU = 1 - surface.squash * (x * ux + y * uy);
       const normalV = -curvature * v;
       const squared = normalU * normalU + normalV * normalV;

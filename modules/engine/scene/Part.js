@@ -5,7 +5,10 @@ import {
   encloses,
   flatSheet,
   hasOpenings,
+  gradedIndex,
   isBirefringent,
+  isGraded,
+  modeOf,
   ROLE,
   roleOf,
   shapeOf,
@@ -13,6 +16,7 @@ import {
 import { cauchyIndex } from "../../materials/index.js";
 import { TIE_MM } from "../constants.js";
 import { boxAround } from "./Box.js";
+import { Matter } from "./Matter.js";
 import { Surface } from "./Surface.js";
 
 /** An order after that of every part. */
@@ -22,16 +26,20 @@ const MANY_CURVES = 12;
 const BANDS = 16;
 
 function crystalOf({ angleDeg, props }) {
-  const { ordinaryN, extraordinaryN, axisDeg, axisOutOfPlane } = props;
+  const { ordinaryN, extraordinaryN, axisDeg, axisOutOfPlane, rotationDegPerMm } = props;
   return {
     axisX: cosDeg(angleDeg + axisDeg),
     axisY: sinDeg(angleDeg + axisDeg),
     axisOutOfPlane,
+    isActive: rotationDegPerMm !== 0 && !axisOutOfPlane,
     sIndex: axisOutOfPlane ? extraordinaryN : ordinaryN,
     pIndexAlongAxis: ordinaryN,
     pIndexAcrossAxis: axisOutOfPlane ? ordinaryN : extraordinaryN,
   };
 }
+
+const actsAlongTheWay = ({ material, absorptionPerMm, scatterPerMm, rotationDegPerMm }) =>
+  Boolean(material || absorptionPerMm || scatterPerMm || rotationDegPerMm);
 
 const isConvex = (sides) =>
   sides.every(({ ux, uy }, i) => {
@@ -47,6 +55,7 @@ export class Part {
     this.index = index;
     this.props = props;
     this.role = roleOf(element);
+    this.mode = modeOf(element).id;
     this.isBody = this.role === ROLE.BODY;
     this.isAperture = this.role === ROLE.APERTURE;
     this.takesReadings = this.role === ROLE.DETECTOR || this.role === ROLE.SCREEN;
@@ -60,10 +69,18 @@ export class Part {
     this.area = this.isBody ? enclosedArea(this.curves) : 0;
     this.hasCorners = this.isBody && props.shape !== "disc";
 
-    this.glass = props.glass ? { A: props.glass.A, B: props.glass.B } : null;
+    this.matter = this.isBody ? new Matter(props) : null;
+    this.isGraded = isGraded(element);
+    /** Its Cauchy terms, where they alone give its index. */
+    this.glass =
+      props.glass && !props.material && !this.isGraded
+        ? { A: props.glass.A, B: props.glass.B }
+        : null;
     this.crystal = isBirefringent(element) ? crystalOf(element) : null;
     this.coated = props.coated === true;
-    this.changesLight = props.absorptionPerMm > 0;
+    /** Whether a ray's way through it may be other than one straight line. */
+    this.steersLight = this.isGraded || this.crystal !== null;
+    this.changesLight = this.steersLight || (this.isBody && actsAlongTheWay(props));
 
     // The scene fills these in, and each surface's `id` and `order`.
     this.order = LAST;
@@ -82,13 +99,27 @@ export class Part {
     this.bandMm = (this.box.top - this.box.bottom) / BANDS;
   }
 
-  indexFor({ wavelengthNm }) {
-    return cauchyIndex(this.glass, wavelengthNm);
+  /** Its refractive index for a ray's wavelength, where the ray is. */
+  indexFor(ray) {
+    const { glass } = this;
+    return glass === null
+      ? this.indexAtPoint(ray, ray.wavelengthNm)
+      : cauchyIndex(glass, ray.wavelengthNm);
   }
 
-  /** By how much its group index exceeds its refractive index. */
-  groupExcessFor(ray) {
-    return this.glass === null ? 0 : 2 * (this.indexFor(ray) - this.glass.A);
+  indexAtPoint(point, wavelengthNm) {
+    const { index } = this.matter.at(wavelengthNm);
+    return this.isGraded ? gradedIndex(this.props, index, this.gradeOf(point)) : index;
+  }
+
+  /** A point's v. */
+  heightOf({ x, y }) {
+    return (y - this.y) * this.cos - (x - this.x) * this.sin;
+  }
+
+  /** What a graded index depends on: v, or in a disc the distance from the centre. */
+  gradeOf(point) {
+    return this.hasCorners ? this.heightOf(point) : Math.hypot(point.x - this.x, point.y - this.y);
   }
 
   /** The least and greatest that its points measure along another part's u axis. */

@@ -1,5 +1,6 @@
-import { sag } from "../../kinds/index.js";
+import { isStraight, sag } from "../../kinds/index.js";
 import { GRAZING, JOINT_MM, TIE_MM } from "../constants.js";
+import { Asphere } from "./Asphere.js";
 import { Box } from "./Box.js";
 
 const { abs, sqrt } = Math;
@@ -23,12 +24,13 @@ export class Foot {
 
 /**
  * The one shape that light meets: the conic c·(v² + (1 + k)·u²) = 2u from minV to maxV, which is a
- * straight line when c is 0. Its frame is at its vertex, and on a body (ux, uy) points outward.
+ * straight line when c is 0, or an Asphere. Its frame is at its vertex, and on a body (ux, uy)
+ * points outward.
  */
 export class Surface {
   constructor(part, curve) {
     const { from, to, curvature } = curve;
-    const isFlat = curvature === 0;
+    const isFlat = isStraight(curve);
     const alongU = isFlat ? to[0] - from[0] : 0;
     const alongV = to[1] - from[1];
     const chord = sqrt(alongU * alongU + alongV * alongV);
@@ -47,15 +49,18 @@ export class Surface {
     const maxV = (isFlat ? chord / 2 : to[1] * axisU) + overhang;
     const farthestV = maxV > -minV ? maxV : -minV;
 
+    const asphere = curve.asphere === null ? null : new Asphere(curve, axisU, farthestV);
+
     // The rectangle around it, along its own axes.
-    const middleU = isFlat ? 0 : sag(curvature * axisU, curve.conic, farthestV) / 2;
+    const middleU = asphere?.middleU ?? sag(curvature * axisU, curve.conic, farthestV) / 2;
     const middleV = (minV + maxV) / 2;
     const middleX = x + middleU * ux - middleV * uy;
     const middleY = y + middleU * uy + middleV * ux;
 
     // A ray can cross toward +u only if its cosine with u is at least this, and likewise for −u.
     const flatCos = part.isBody ? ALONG_FACE : GRAZING;
-    const leastCos = isFlat ? flatCos : -steepestSine(curvature * farthestV, curve.conic);
+    const steepest = asphere === null ? steepestSine(curvature * farthestV, curve.conic) : 1;
+    const leastCos = isFlat ? flatCos : -steepest;
 
     // What a search reads of every surface comes first, to lie together in memory.
     this.order = part.order;
@@ -64,13 +69,15 @@ export class Surface {
     this.middleX = middleX;
     this.middleY = middleY;
     this.halfLength = maxV - middleV + MARGIN_MM;
-    this.halfDepth = abs(middleU) + MARGIN_MM;
+    this.halfDepth = (asphere?.halfDepth ?? abs(middleU)) + MARGIN_MM;
     /** The most that its depth adds to the square of its reach, in any direction. */
     this.bulge = this.halfDepth * (2 * this.halfLength + this.halfDepth);
     // A body's face is met from one side only, and a sheet from both.
     this.leastFacing = part.isBody ? leastCos : -Infinity;
     this.leastCos = leastCos;
     this.isSheet = !part.isBody;
+    this.isFlat = isFlat;
+    this.asphere = asphere;
 
     this.curvature = curvature * axisU;
     this.squash = this.curvature * (1 + curve.conic);
@@ -117,6 +124,12 @@ export class Surface {
     const v = y * ux - x * uy;
     if (v < this.minV || v > this.maxV) return false;
     const u = x * ux + y * uy;
+    if (this.asphere !== null) {
+      foot.v = v;
+      foot.distance = this.asphere.distanceTo(u, v);
+      this.asphere.writeNormal(this, v, foot);
+      return foot.distance < JOINT_MM;
+    }
     const normalU = 1 - this.squash * u;
     const normalV = -curvature * v;
     const slopeSquared = normalU * normalU + normalV * normalV;

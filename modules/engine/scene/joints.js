@@ -25,9 +25,10 @@ export function startsOn(ray, sheet, { foot, startFoot }) {
 }
 
 function joinSheet(sheet, ray, hit) {
-  const { order, isAperture, props } = sheet.part;
+  const { order, isAperture, mode, props } = sheet.part;
   const { foot } = hit;
   if (isAperture && hit.skipsOpenings && isOpenAt(props, foot.v)) return;
+  if (mode === "film") hit.film = props;
   if (hit.isInSameJoint && order <= ray.passed) return;
   const acting = hit.surface;
   // Where two sheets are laid end to end, the ray belongs to one of them only.

@@ -53,6 +53,11 @@ function meetConic(surface, ray, way, hit) {
   }
 }
 
+function meetAsphere(surface, ray, way, hit) {
+  const t = surface.asphere.crossing(surface, ray, way, hit);
+  if (t < hit.greatestDistance) hit.propose(surface, t);
+}
+
 function meetSurfaces(surfaces, ray, ownOrder, hit) {
   const { x, y, dx, dy } = ray;
   const count = surfaces.length;
@@ -74,7 +79,7 @@ function meetSurfaces(surfaces, ray, ownOrder, hit) {
     const { halfDepth } = surface;
     if (ahead < -halfDepth || ahead - halfDepth > hit.greatestDistance) continue;
 
-    if (surface.curvature === 0) {
+    if (surface.isFlat) {
       const t = depth / du;
       const edge = du * surface.maxV;
       if (!(t > hit.leastDistance && t < hit.greatestDistance)) continue;
@@ -89,8 +94,10 @@ function meetSurfaces(surfaces, ray, ownOrder, hit) {
     } else if (surface.isSheet) {
       if (du >= surface.leastCos) meetConic(surface, ray, OUTWARD, hit);
       if (-du >= surface.leastCos) meetConic(surface, ray, INWARD, hit);
-    } else {
+    } else if (surface.asphere === null) {
       meetConic(surface, ray, order === ownOrder ? OUTWARD : INWARD, hit);
+    } else {
+      meetAsphere(surface, ray, order === ownOrder ? OUTWARD : INWARD, hit);
     }
   }
 }

@@ -1,5 +1,6 @@
 import { memoized, RADIANS_PER_DEGREE } from "../../basics/index.js";
 import { ENDED } from "../constants.js";
+import { CurveStep } from "../optics/CurveStep.js";
 import { solveAnyFace } from "../optics/faces.js";
 import { Fresnel } from "../optics/fresnel.js";
 import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
@@ -8,6 +9,15 @@ import { Hit } from "../scene/Hit.js";
 import { Scene } from "../scene/Scene.js";
 
 const sceneOf = memoized((rays) => new Scene(rays.elements));
+
+/** A chord has the direction that its curve has halfway along. */
+function turnAlongCurve(ray, lengthMm) {
+  const step = new CurveStep();
+  step.beginAt({ ...ray, x: ray.x - lengthMm * ray.dx, y: ray.y - lengthMm * ray.dy });
+  step.take(lengthMm);
+  ray.dx = step.endDx;
+  ray.dy = step.endDy;
+}
 
 function replay(rays, i) {
   const scene = sceneOf(rays);
@@ -22,6 +32,7 @@ function replay(rays, i) {
     wave: rays.wave[i],
     medium: scene.mediumOf(rays.medium[i]),
   });
+  if (ray.medium.isGraded) turnAlongCurve(ray, distance / 2);
   const surface = scene.surfaces[rays.surface[i]];
   const hit = Object.assign(new Hit(true), { surface, distance, x: rays.x2[i], y: rays.y2[i] });
   hit.survey(scene, ray);
@@ -32,7 +43,7 @@ const degreesFromNormal = ({ dx, dy }, { nx, ny }) =>
   Math.atan2(Math.abs(dy * nx - dx * ny), dx * nx + dy * ny) / RADIANS_PER_DEGREE;
 
 export function describeFace(rays, i) {
-  if (rays.ended[i] === ENDED.ESCAPED) return null;
+  if (rays.surface[i] < 0) return null;
   const { ray, hit } = replay(rays, i);
   const waves = new IndexSurface().setFor(ray, hit);
   const tangential = waves.tangentialOf(ray);

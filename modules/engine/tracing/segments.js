@@ -8,3 +8,6 @@ export const endsOf = (rays, i) => [startOf(rays, i), endOf(rays, i)];
 export const startsFringes = ({ began, share, intensity, parent }, i) =>
   began[i] === BEGAN.DIFFRACTED &&
   share[i] / intensity[i] < (0.99 * share[parent[i]]) / intensity[parent[i]];
+
+export const startsGlow = ({ began }, i) =>
+  began[i] === BEGAN.FLUORESCED || began[i] === BEGAN.SCATTERED || began[i] === BEGAN.DIFFUSED;

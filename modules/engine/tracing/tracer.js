@@ -1,5 +1,5 @@
-import { runToEnd } from "../../basics/index.js";
-import { takesReadings, withDefaults } from "../../kinds/index.js";
+import { runToEnd, sumOf } from "../../basics/index.js";
+import { takesReadings } from "../../kinds/index.js";
 import { TRACE_LIMITS } from "../constants.js";
 import { majorAxisDeg } from "../optics/polarization.js";
 import { Scene } from "../scene/Scene.js";
@@ -21,10 +21,10 @@ const takeEquipment = () =>
 function summarize(elements, { scene, readings, power, pruned, thinned }) {
   const hits = [];
   elements.forEach((element, i) => {
-    const isRead = scene.partsByIndex[i]?.takesReadings ?? takesReadings(withDefaults(element));
-    if (isRead) hits.push({ elementId: element.id, intensity: readings[i] });
+    if (takesReadings(element)) hits.push({ elementId: element.id, intensity: readings[i] });
   });
-  return { hits, power: { emitted: scene.sources.length, ...power }, pruned, thinned, elements };
+  const emitted = sumOf(scene.sources, ({ element }) => element.props.power);
+  return { hits, power: { emitted, ...power }, pruned, thinned, elements };
 }
 
 export function* traceInSlices(elements, segmentsPerSlice, options = {}) {

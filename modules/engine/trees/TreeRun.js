@@ -8,8 +8,9 @@ import { Ray } from "../optics/Ray.js";
 import { Run } from "../optics/Run.js";
 import { isAmongOpenings, isGrating, meetGrating } from "../optics/slits.js";
 import { LAST } from "../scene/Part.js";
+import { followCurve } from "./followCurve.js";
 import { Routes } from "./Routes.js";
-import { noteEnd, resumeAtEnd, segmentOf } from "./segment.js";
+import { focusingPathMm, noteEnd, resumeAtEnd, segmentOf } from "./segment.js";
 
 const UNCHANGED = diagonalJones(1, 0, 1, 0);
 
@@ -106,9 +107,11 @@ export class TreeRun extends Run {
 
   traceToEnd(parent) {
     const { ray, hit, routes, scene } = this;
-    hit.find(scene, ray);
+    const focusMm = parent === null ? 0 : focusingPathMm(ray, parent);
+    const curve = ray.medium.isGraded ? followCurve(this) : null;
+    if (curve === null) hit.find(scene, ray);
     const { surface } = hit;
-    const segment = segmentOf(this, endingOf(this, ray, hit), parent);
+    const segment = segmentOf(this, endingOf(this, ray, hit), parent, focusMm, curve);
     if (surface !== null && hasOpenings(surface.part)) {
       segment.opening = openingAt(surface.part.props, hit.v);
     }
@@ -119,7 +122,7 @@ export class TreeRun extends Run {
     );
     if (ray.medium.changesLight) {
       this.segment = segment;
-      crossMedium(this, segment.lengthMm);
+      crossMedium(this, segment.lengthMm, curve && [...curve.bends, [hit.x, hit.y]]);
       noteEnd(segment, ray);
     }
     return segment;

@@ -18,9 +18,10 @@ export function growTree(run, start, options = {}) {
       power.truncated += segment.endIntensity;
     } else {
       segments.push(segment);
-      segment.isStopped = segment.ended !== ENDED.ESCAPED && stopsAt?.(segment) === true;
+      segment.isStopped = segment.surface >= 0 && stopsAt?.(segment) === true;
       if (segment.isStopped) power.stopped += segment.endIntensity;
       else if (segment.ended === ENDED.ESCAPED) power.escaped += segment.endIntensity;
+      else if (segment.ended === ENDED.BENT) power.truncated += segment.endIntensity;
       else waiting.push(...run.next(segment, cutOff).reverse());
     }
     power.spread += sumOf(segment.spread, (light) => light.power);

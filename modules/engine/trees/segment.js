@@ -1,8 +1,9 @@
-import { ROLE } from "../../kinds/index.js";
+import { linePitchMm, ROLE } from "../../kinds/index.js";
 import { BEGAN, ENDED } from "../constants.js";
-import { idealLensPathMm } from "../laws/sheets.js";
+import { idealLensPathMm, mirrorFocalMm } from "../laws/sheets.js";
 import { orderSpacing } from "../laws/waves.js";
 import { goesAsP, indexAlong, waveVectorAside } from "../optics/crystals.js";
+import { AIR } from "../scene/Scene.js";
 
 const { DIFFRACTED, REFLECTED } = BEGAN;
 const NOTHING = Object.freeze([]);
@@ -14,6 +15,8 @@ const NEARLY_ALL = 1 - 1e-9;
  * @typedef {object} TreeSegment
  * @property {?TreeSegment} parent
  * @property {number} intensity  its power at its start, of 1 launched; `endIntensity` at its end
+ * @property {?number[][]} bends  in a graded medium it is one whole curve through these points, and
+ *   its direction and index are those at its end. It ends as BENT only if it never comes out
  * @property {number} route  equal for segments of one tracer that came the same way to the same
  *   surface: by the same surfaces, reflections, waves, orders and openings
  * @property {number} branch  tells it from its siblings, and is the same for neighbouring rays
@@ -26,6 +29,7 @@ const NEARLY_ALL = 1 - 1e-9;
  *   is the polarization there
  * @property {number} glassReflections  how many of its `bounces` were partial, at a bare face
  * @property {number} order  in which it leaves a grating, or 0
+ * @property {number} focalMm  of the ideal lens or mirror that it leaves, or 0
  * @property {number} opening  in which it lands on a slit's plate, or −1
  * @property {{cause: number, power: number, wavelengthNm: number, start: Function}[]} spread  light
  *   that leaves it in many directions. `start(along, turn)`, each 0 to 1, is a ray of it to launch
@@ -33,30 +37,41 @@ const NEARLY_ALL = 1 - 1e-9;
  */
 
 /** The path that a grating adds, which is a whole number of waves at the middle of each opening. */
-function gratingPathMm({ surface, gratingOrder, wavelengthNm }, { v }) {
-  const { pitchMm, count } = surface.part.props;
-  const fromOpening = count % 2 === 0 ? v - pitchMm / 2 : v;
-  return gratingOrder * orderSpacing(wavelengthNm, pitchMm) * fromOpening;
+function gratingPathMm(ray) {
+  const { part } = ray.surface;
+  const pitchMm = linePitchMm(part.props);
+  const fromOpening = part.heightOf(ray) - (part.props.count % 2 === 0 ? pitchMm / 2 : 0);
+  return ray.gratingOrder * orderSpacing(ray.wavelengthNm, pitchMm) * fromOpening;
 }
 
-function lensPathMm({ surface, dx, dy }, before) {
-  const { ux, uy, part } = surface;
-  if (part.role !== ROLE.IDEAL_LENS) return 0;
+function focalMmOf({ surface: { part }, began }, before) {
+  if (part.role === ROLE.IDEAL_LENS) return part.props.idealFocalMm;
+  const isFocused = part.mode === "ideal" && began === REFLECTED;
+  return isFocused ? mirrorFocalMm(part.props.curvatureMm, before.isFromBehind) : 0;
+}
+
+/** The path that an ideal lens or mirror adds to a ray that is about to leave it. */
+export function focusingPathMm(ray, before) {
+  const focalMm = focalMmOf(ray, before);
+  if (focalMm === 0) return 0;
+  const { ux, uy, part } = ray.surface;
   const sinBefore = before.dy * ux - before.dx * uy;
-  const cosAfter = dx * before.nx + dy * before.ny;
-  const { idealFocalMm } = part.props;
-  return before.index * idealLensPathMm(idealFocalMm, before.v, sinBefore, before.cos, cosAfter);
+  const cosAfter = Math.abs(ray.dx * ux + ray.dy * uy);
+  return (
+    before.index * idealLensPathMm(focalMm, part.heightOf(ray), sinBefore, before.cos, cosAfter)
+  );
 }
 
 /** The segment from the run's ray to its hit, but for what the medium does on the way. */
-export function segmentOf({ ray, hit, scene, isLoneRay }, ended, parent) {
+export function segmentOf({ ray, hit, scene, isLoneRay }, ended, parent, focusMm, curve) {
   const { surface } = hit;
-  const lengthMm = surface === null ? scene.escapeMm : hit.distance;
+  const lengthMm = curve?.lengthMm ?? (surface === null ? scene.escapeMm : hit.distance);
   const { began, medium } = ray;
   const intensity = ray.intensity * ray.weight;
   const { crystal } = medium;
   const isP = crystal !== null && goesAsP(ray);
-  const index = crystal === null ? medium.indexFor(ray) : indexAlong(crystal, isP, ray);
+  const startIndex = crystal === null ? medium.indexFor(ray) : indexAlong(crystal, isP, ray);
+  const index = curve === null ? startIndex : medium.indexAtPoint(hit, ray.wavelengthNm);
   const aside = isP ? waveVectorAside(crystal, ray) : 0;
   const isFirst = parent === null;
   const order = !isFirst && began === DIFFRACTED ? ray.gratingOrder : 0;
@@ -64,8 +79,9 @@ export function segmentOf({ ray, hit, scene, isLoneRay }, ended, parent) {
     began === REFLECTED &&
     parent.ended === ENDED.FACE &&
     intensity < parent.endIntensity * NEARLY_ALL;
-  const ruledMm = order === 0 ? 0 : gratingPathMm(ray, parent);
-  const lensMm = isFirst ? 0 : lensPathMm(ray, parent);
+  const ruledMm = order === 0 ? 0 : gratingPathMm(ray);
+  const pathMm = focusMm + (curve?.pathMm ?? index * lengthMm);
+  const groupExcess = medium === AIR ? 0 : medium.matter.at(ray.wavelengthNm).groupExcess;
   return {
     parent,
     x1: ray.x,
@@ -77,6 +93,7 @@ export function segmentOf({ ray, hit, scene, isLoneRay }, ended, parent) {
     kx: index * ray.dx - aside * ray.dy,
     ky: index * ray.dy + aside * ray.dx,
     lengthMm,
+    bends: curve === null ? null : curve.bends,
     wavelengthNm: ray.wavelengthNm,
     intensity,
     endIntensity: intensity,
@@ -96,13 +113,13 @@ export function segmentOf({ ray, hit, scene, isLoneRay }, ended, parent) {
     ny: surface === null ? NaN : hit.ny,
     cos: surface === null ? NaN : hit.cos,
     index,
-    pathMm: (isFirst ? 0 : parent.pathMm) + ruledMm + lensMm + index * lengthMm,
-    groupMm:
-      (isFirst ? 0 : parent.groupMm) + lensMm + (index + medium.groupExcessFor(ray)) * lengthMm,
+    pathMm: (isFirst ? 0 : parent.pathMm) + ruledMm + pathMm,
+    groupMm: (isFirst ? 0 : parent.groupMm) + pathMm + groupExcess * lengthMm,
     jones: ray.jones,
     bounces: ray.bounces,
     glassReflections: isFirst ? 0 : parent.glassReflections + Number(isPartlyReflected),
     order,
+    focalMm: isFirst ? 0 : focalMmOf(ray, parent),
     opening: -1,
     spread: NOTHING,
     isStopped: false,
@@ -110,6 +127,7 @@ export function segmentOf({ ray, hit, scene, isLoneRay }, ended, parent) {
     // What it takes to go on from its end.
     beyond: hit.beyond.index,
     isCoated: hit.isCoated,
+    film: hit.film,
     weight: ray.weight,
     isLoneRay,
   };
@@ -149,4 +167,5 @@ export function resumeAtEnd(segment, ray, hit, scene) {
   hit.isFromBehind = segment.isFromBehind;
   hit.beyond = scene.mediumOf(segment.beyond);
   hit.isCoated = segment.isCoated;
+  hit.film = segment.film;
 }

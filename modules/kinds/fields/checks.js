@@ -34,7 +34,37 @@ function textSchema({ maxLength, mayBeBlank }) {
   );
 }
 
+function materialDataSchema() {
+  const problem = "notMaterialData";
+  const within = (least, most) =>
+    v.pipe(v.number(problem), v.minValue(least, problem), v.maxValue(most, problem));
+  const list = (item, fewest, most) =>
+    v.pipe(
+      v.custom(
+        (items) => Array.isArray(items) && items.length >= fewest && items.length <= most,
+        problem,
+      ),
+      v.array(item),
+    );
+  const nm = within(0, 1e6);
+  const table = (value) =>
+    v.pipe(
+      list(v.strictTuple([nm, value], problem), 2, 200),
+      v.check((rows) => rows.every((row, i) => i === 0 || row[0] > rows[i - 1][0]), problem),
+    );
+  const entries = {
+    formula: v.picklist([1, 2, 3], problem),
+    terms: list(within(-1e9, 1e9), 1, 21),
+    rangeNm: v.strictTuple([nm, nm], problem),
+    indices: v.optional(table(within(1, 10))),
+    absorption: table(within(0, 10_000)),
+  };
+  return v.object(entries, problem);
+}
+
 const SCHEMA_BY_TYPE = {
+  materialData: materialDataSchema,
+  terms: (field) => listSchema(field, numberSchema(field.item)),
   number: numberSchema,
   text: textSchema,
   toggle: () => v.boolean("notToggle"),
@@ -79,7 +109,7 @@ export function checkField(field, value) {
   if (success) return { value: output };
   const [{ message: id, input, path: steps = [] }] = issues;
   const path = steps.map(({ key }) => key);
-  const part = (path.length > 0 && (field.item ?? field.parts[path[0]])) || field;
+  const part = (path.length > 0 && (field.item ?? field.parts?.[path[0]])) || field;
   const details = { label: part.label, ...DETAILS_BY_PROBLEM[id]?.(part) };
   return { problem: phrase(`kinds:problems.${id}`, details), path, input };
 }

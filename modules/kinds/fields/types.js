@@ -11,6 +11,7 @@ import { ELEMENT_LIMITS } from "../limits.js";
  * @property {*} fallback A value, or a function of the props before it. Links leave fallbacks out,
  *   so one is part of the format and cannot change within a version
  * @property {boolean} [optional] Files may leave it out
+ * @property {(props: object) => boolean} [optionalWhen] They may when this is true
  * @property {object} [nullLabel] Null is allowed, and this phrase is what it means
  * @property {(props: object) => boolean} [usedWhen] When false it has no effect and is not shown
  */
@@ -79,6 +80,24 @@ export const wavelength = (id, fallback, options) =>
 
 export const refractiveIndex = (id, fallback) =>
   number(id, fallback, { min: 1, max: 10, span: [1, 3], step: 0.005 });
+
+export const conic = (id, options) =>
+  number(id, 0, { min: -1e6, max: 1e6, span: [-5, 2], step: 0.05, ...options });
+
+/** The factors of v², v⁴ and so on up to v²⁰, with lengths in millimetres. */
+export const asphere = (id, options) => ({
+  type: "terms",
+  ...named(id),
+  fallback: null,
+  nullLabel: phrase("kinds:nulls.none"),
+  item: number(id, 0, { min: -1e6, max: 1e6, span: [-1e-9, 1e-9] }),
+  minItems: 0,
+  maxItems: 10,
+  ...options,
+});
+
+export const rotation = (options) =>
+  number("opticalActivity", 0, { optional: true, unit: "°/mm", min: -1000, max: 1000, ...options });
 
 export const toggle = (id, fallback, options) => ({
   type: "toggle",

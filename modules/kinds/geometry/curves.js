@@ -1,7 +1,9 @@
 // A curve is a straight line, or a piece of the conic u = vertexU + sag(v), in its element's frame.
+// Its `asphere` is null, or the factors of v², v⁴, v⁶… that are added to u.
 
 const LARGEST_TURN_PER_STEP = Math.PI / 60;
 const FEWEST_STEPS = 8;
+const ASPHERE_STEPS = 64;
 
 export const curvatureOf = (radiusMm) => (radiusMm ? 1 / radiusMm : 0);
 
@@ -11,27 +13,53 @@ export function sag(curvature, conic, v) {
   return (bend * v) / (1 + Math.sqrt(Math.max(0, 1 - (1 + conic) * bend * bend)));
 }
 
-export const line = (role, from, to) => ({ role, from, to, curvature: 0, conic: 0, vertexU: 0 });
-
-export const arc = (role, vertexU, curvature, conic, fromV, toV) => ({
+export const line = (role, from, to) => ({
   role,
-  from: [vertexU + sag(curvature, conic, fromV), fromV],
-  to: [vertexU + sag(curvature, conic, toV), toV],
-  curvature,
-  conic,
-  vertexU,
+  from,
+  to,
+  curvature: 0,
+  conic: 0,
+  asphere: null,
+  vertexU: 0,
 });
 
-/** The angle from u to the conic's normal at height v. */
-function normalAngleAt({ curvature, conic }, v) {
+export const isStraight = ({ curvature, asphere }) => curvature === 0 && asphere === null;
+
+export const isCircular = ({ conic, asphere }) => conic === 0 && asphere === null;
+
+/** The u of an arc at height v. */
+export function depthAt({ vertexU, curvature, conic, asphere }, v) {
+  let added = 0;
+  for (let i = asphere?.length ?? 0; i > 0; i--) added = (added + asphere[i - 1]) * v * v;
+  return vertexU + sag(curvature, conic, v) + added;
+}
+
+export function arc(role, vertexU, curvature, conic, fromV, toV, asphere = null) {
+  const curve = { role, from: null, to: null, curvature, conic, asphere, vertexU };
+  curve.from = [depthAt(curve, fromV), fromV];
+  curve.to = [depthAt(curve, toV), toV];
+  return curve;
+}
+
+/** The angle whose tangent is du/dv at height v of an arc, by which its normal leans from u. */
+export function normalAngleAt({ curvature, conic, asphere }, v) {
   const bend = curvature * v;
-  return Math.atan2(bend, Math.sqrt(Math.max(0, 1 - (1 + conic) * bend * bend)));
+  const root = Math.sqrt(Math.max(0, 1 - (1 + conic) * bend * bend));
+  let added = 0;
+  for (let i = asphere?.length ?? 0; i > 0; i--) added = added * v * v + 2 * i * asphere[i - 1];
+  return Math.atan2(bend + root * added * v, root);
 }
 
 /** Points along a curve, ends included, spaced so that it turns equally between them. */
 export function sampleCurve(curve) {
   const { from, to, curvature, conic, vertexU } = curve;
-  if (curvature === 0) return [from, to];
+  if (isStraight(curve)) return [from, to];
+  if (curve.asphere !== null) {
+    return Array.from({ length: ASPHERE_STEPS + 1 }, (_, step) => {
+      const v = from[1] + ((to[1] - from[1]) * step) / ASPHERE_STEPS;
+      return [depthAt(curve, v), v];
+    });
+  }
   const start = normalAngleAt(curve, from[1]);
   const turn = normalAngleAt(curve, to[1]) - start;
   const steps = 2 * Math.ceil(Math.max(FEWEST_STEPS, Math.abs(turn) / LARGEST_TURN_PER_STEP) / 2);
@@ -45,13 +73,20 @@ export function sampleCurve(curve) {
   return points;
 }
 
-/** The area inside a closed run of lines and circular arcs; negative when it runs clockwise. */
+const sweptArea = (from, to) => (from[0] * to[1] - to[0] * from[1]) / 2;
+
+/** The area inside a closed run of curves; negative when it runs clockwise. */
 export function enclosedArea(curves) {
   let area = 0;
   for (let i = 0; i < curves.length; i++) {
     const { from, to, curvature } = curves[i];
-    area += (from[0] * to[1] - to[0] * from[1]) / 2;
-    if (curvature !== 0) area -= circularSegmentArea(curvature, to[1] - from[1]);
+    if (isCircular(curves[i])) {
+      area += sweptArea(from, to);
+      if (curvature !== 0) area -= circularSegmentArea(curvature, to[1] - from[1]);
+    } else {
+      const points = sampleCurve(curves[i]);
+      for (let j = 1; j < points.length; j++) area += sweptArea(points[j - 1], points[j]);
+    }
   }
   return area;
 }
@@ -79,10 +114,9 @@ export function encloses(curves, u, v) {
     const curve = curves[i];
     const { from, to } = curve;
     if (from[1] > v === to[1] > v) continue;
-    const crossing =
-      curve.curvature === 0
-        ? from[0] + ((to[0] - from[0]) * (v - from[1])) / (to[1] - from[1])
-        : curve.vertexU + sag(curve.curvature, curve.conic, v);
+    const crossing = isStraight(curve)
+      ? from[0] + ((to[0] - from[0]) * (v - from[1])) / (to[1] - from[1])
+      : depthAt(curve, v);
     if (crossing > u) inside = !inside;
   }
   return inside;

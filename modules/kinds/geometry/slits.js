@@ -7,6 +7,9 @@ const MOST_DRAWN_OPENINGS = 200;
 
 export const FEWEST_GRATING_OPENINGS = 20;
 
+/** The distance between the lines of a grating: a plate of slits, or a ruled mirror. */
+export const linePitchMm = ({ pitchMm, linesPerMm }) => pitchMm ?? 1 / linesPerMm;
+
 export const diffracts = ({ count, widthMm }) => count > 0 && widthMm <= WIDEST_DIFFRACTING_MM;
 
 /** The width of the central strip of a plate in which narrow openings diffract every ray. */

@@ -19,6 +19,11 @@ export const crystal = defineKind("crystal", {
     }),
     axisOutOfPlane: field.toggle("axisOutOfPlane", false, { optional: true }),
     ...BLOCK_FIELDS,
+    rotationDegPerMm: field.rotation({
+      span: [-30, 30],
+      step: 0.1,
+      usedWhen: (props) => !props.axisOutOfPlane,
+    }),
   },
   rule: blockRule,
   role: ROLE.BODY,

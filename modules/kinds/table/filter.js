@@ -21,7 +21,14 @@ const modes = {
     essentials: () => ["axis", "retardance"],
     sample: { mode: "waveplate" },
   },
+  film: {
+    variety: () => variety("thinFilm"),
+    essentials: () => ["filmThickness", "refractiveIndex", "angle"],
+    sample: { mode: "film" },
+  },
 };
+
+const FILM = { optional: true, usedWhen: ({ mode }) => mode === "film" };
 
 export const filter = defineKind("filter", {
   fields: {
@@ -36,7 +43,17 @@ export const filter = defineKind("filter", {
       span: [0, 360],
       usedWhen: ({ mode }) => mode === "waveplate",
     }),
+    filmNm: field.number("filmThickness", 100, {
+      ...FILM,
+      unit: "nm",
+      min: 0,
+      max: 20_000,
+      span: [0, 1200],
+      step: 2,
+    }),
+    filmIndex: { ...field.refractiveIndex("refractiveIndex", 1.33), ...FILM },
     passBandNm: field.band("passBand", [...ELEMENT_LIMITS.wavelengthNm]),
+    invertBand: field.toggle("invertBand", false, { optional: true }),
     transmittance: field.fraction("transmittance", 1),
     dichroic: field.toggle("dichroic", false, { optional: true }),
     lengthMm: field.length("length", 40, { optional: true }),

@@ -3,49 +3,34 @@ import { broken, defineKind, variety } from "../defineKind.js";
 import * as field from "../fields/types.js";
 import { halfTurn } from "../flips.js";
 import { focalLengthOf } from "../focalLength.js";
-import { arc, curvatureOf, line, sag } from "../geometry/curves.js";
-import { body, flatSheet } from "../geometry/shapes.js";
+import { sampleCurve } from "../geometry/curves.js";
+import { glassLensShape, lensFacesOf, widestLensMm } from "../geometry/lenses.js";
+import { flatSheet } from "../geometry/shapes.js";
+import { ELEMENT_LIMITS } from "../limits.js";
 import { ROLE } from "../roles.js";
+import { substanceFields, substanceRule } from "./substance.js";
 
 const isGlass = (props) => props.idealFocalMm === null;
 
-/** Twice the radius of the more strongly curved face. */
-export const widestLensMm = ({ r1Mm, r2Mm }) =>
-  2 * Math.min(Math.abs(r1Mm || Infinity), Math.abs(r2Mm || Infinity));
+/** Whether a lens's faces are more than two spheres of its own width. */
+export const hasShapedFaces = ({ conic1, conic2, asphere1, asphere2, width1Mm, width2Mm }) =>
+  conic1 !== 0 || conic2 !== 0 || (asphere1 ?? asphere2 ?? width1Mm ?? width2Mm) !== null;
 
-/** The height at which two circles meet whose vertices are `thickness` apart. */
-function knifeEdgeHeight(front, back, thickness) {
-  const chordSquared =
-    (thickness * (back * thickness + 2)) / (front * back * thickness + front - back);
-  return Math.sqrt(chordSquared - ((front * chordSquared) / 2) ** 2);
-}
-
-/** The front face from +v to −v, a rim, the back face and a rim. A knife edge has no rims. */
-function glassShape(props) {
-  const { widthMm, thicknessMm, r1Mm, r2Mm } = props;
-  const front = curvatureOf(r1Mm);
-  const back = curvatureOf(r2Mm);
-  const rimHeight = Math.min(widthMm, widestLensMm(props)) / 2;
-  const rimThickness = thicknessMm + sag(back, 0, rimHeight) - sag(front, 0, rimHeight);
-  const height = rimThickness >= 0 ? rimHeight : knifeEdgeHeight(front, back, thicknessMm);
-  const frontFace = arc("face", -thicknessMm / 2, front, 0, height, -height);
-  const backFace = arc("face", thicknessMm / 2, back, 0, -height, height);
-  if (rimThickness <= 0) return body([frontFace, backFace]);
-  return body([
-    frontFace,
-    line("rim", frontFace.to, backFace.from),
-    backFace,
-    line("rim", backFace.to, frontFace.from),
-  ]);
-}
+const SHAPING = { optional: true, usedWhen: (props) => isGlass(props) && hasShapedFaces(props) };
+const clearWidth = (id) =>
+  field.length(id, null, { ...SHAPING, nullLabel: phrase("kinds:nulls.wholeFace") });
 
 /** How wide a lens really is, which is less than `widthMm` where its faces meet. */
 export const lensWidthMm = (props) =>
-  isGlass(props) ? 2 * glassShape(props).curves[0].from[1] : props.widthMm;
+  isGlass(props)
+    ? 2 * Math.max(...glassLensShape(props).curves.map(({ to }) => to[1]))
+    : props.widthMm;
 
-function rule(props) {
+function widthRule(props) {
   const widest = widestLensMm(props);
   if (!isGlass(props) || props.widthMm <= widest) return null;
+  const { conic } = lensFacesOf(props).find((face) => face.widestLensMm === widest);
+  if (conic !== 0) return broken("widthMm", "faceTooWide", { limit: upperLimit(widest, "mm") });
   return broken("widthMm", "lensTooWide", {
     width: amount(props.widthMm, "mm"),
     radius: amount(widest / 2, "mm"),
@@ -53,11 +38,23 @@ function rule(props) {
   });
 }
 
+/** High powers of the height soon run off the board. */
+function asphereRule(props) {
+  if (!isGlass(props) || (props.asphere1 ?? props.asphere2) === null) return null;
+  const faces = glassLensShape(props).curves.filter(({ role }) => role === "face");
+  const wild = faces.findIndex((face) =>
+    sampleCurve(face).some(([u]) => !(Math.abs(u) <= ELEMENT_LIMITS.distanceMm)),
+  );
+  return wild < 0 ? null : broken(`asphere${wild + 1}`, "asphereTooDeep");
+}
+
+const rule = (props) => substanceRule(props) ?? widthRule(props) ?? asphereRule(props);
+
 function editRule(props, before) {
   const width = lensWidthMm(props);
   const facesMeet = width < Math.min(props.widthMm, widestLensMm(props));
   if (props.widthMm === before.widthMm || !facesMeet) return null;
-  return broken("widthMm", rule(props) ? "lensFarTooWide" : "facesMeet", {
+  return broken("widthMm", widthRule(props) ? "lensFarTooWide" : "facesMeet", {
     limit: upperLimit(width, "mm"),
   });
 }
@@ -65,6 +62,8 @@ function editRule(props, before) {
 const BY_BULGES = { 2: "biconvex", 1: "planoConvex", "-1": "planoConcave", "-2": "biconcave" };
 
 function glassVariety(props) {
+  if (lensFacesOf(props).some((face) => face.asphere || face.conic * face.curvature !== 0))
+    return variety("aspheric");
   if (props.r1Mm === null && props.r2Mm === null) return variety("flatPlate");
   const meniscus = focalLengthOf(props) > 0 ? "positiveMeniscus" : "negativeMeniscus";
   return variety(BY_BULGES[Math.sign(props.r1Mm) - Math.sign(props.r2Mm)] ?? meniscus);
@@ -76,13 +75,19 @@ export const lens = defineKind("lens", {
     thicknessMm: field.length("thickness", 6, { span: [0.5, 50], usedWhen: isGlass }),
     r1Mm: field.radius("frontRadius", 100, { usedWhen: isGlass }),
     r2Mm: field.radius("backRadius", -100, { usedWhen: isGlass }),
-    glass: { ...field.glass(), usedWhen: isGlass },
+    ...substanceFields({ usedWhen: isGlass }),
     coated: field.toggle("coated", false, { optional: true, usedWhen: isGlass }),
     idealFocalMm: field.radius("idealFocalLength", null, {
       optional: true,
       minMagnitude: 0.1,
       nullLabel: phrase("kinds:nulls.realGlass"),
     }),
+    conic1: field.conic("frontConic", SHAPING),
+    asphere1: field.asphere("frontAsphere", SHAPING),
+    width1Mm: clearWidth("frontWidth"),
+    conic2: field.conic("backConic", SHAPING),
+    asphere2: field.asphere("backAsphere", SHAPING),
+    width2Mm: clearWidth("backWidth"),
   },
   rule,
   editRule,
@@ -92,7 +97,7 @@ export const lens = defineKind("lens", {
   modes: {
     glass: {
       role: ROLE.BODY,
-      shape: glassShape,
+      shape: glassLensShape,
       traits: { isGlassLens: true },
       variety: glassVariety,
       flip: halfTurn,

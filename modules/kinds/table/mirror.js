@@ -1,22 +1,27 @@
-import { upperLimit } from "../../text/index.js";
+import { phrase, upperLimit } from "../../text/index.js";
 import { broken, defineKind, variety } from "../defineKind.js";
 import * as field from "../fields/types.js";
 import { halfTurn } from "../flips.js";
 import { arc, curvatureOf } from "../geometry/curves.js";
+import { widestConicMm } from "../geometry/lenses.js";
 import { sheet } from "../geometry/shapes.js";
 import { ROLE } from "../roles.js";
 
 const isCurved = (props) => props.curvatureMm !== null;
 
-/** A circle or an ellipse turns back on itself at this width. */
-const widestMm = ({ curvatureMm, conic }) =>
-  curvatureMm && conic > -1 ? (2 * Math.abs(curvatureMm)) / Math.sqrt(1 + conic) : Infinity;
+const isIdeal = (props) => props.ideal && isCurved(props);
+
+const isReal = (props) => !isIdeal(props);
+
+const widestMm = (props) =>
+  isIdeal(props) ? Infinity : widestConicMm(props.curvatureMm, props.conic);
 
 /** One curve, or one on each side of a hole. */
 function shape(props) {
   const { lengthMm, curvatureMm, conic, holeMm } = props;
   const edge = Math.min(lengthMm, widestMm(props)) / 2;
-  const piece = (fromV, toV) => arc("sheet", 0, curvatureOf(curvatureMm), conic, fromV, toV);
+  const curvature = isIdeal(props) ? 0 : curvatureOf(curvatureMm);
+  const piece = (fromV, toV) => arc("sheet", 0, curvature, conic, fromV, toV);
   if (holeMm === 0) return sheet([piece(-edge, edge)]);
   return sheet(holeMm / 2 < edge ? [piece(-edge, -holeMm / 2), piece(holeMm / 2, edge)] : []);
 }
@@ -37,17 +42,32 @@ export const mirror = defineKind("mirror", {
   fields: {
     lengthMm: field.length("length", 40),
     curvatureMm: field.radius("radius", null),
-    conic: field.number("conic", 0, {
+    ideal: field.toggle("idealMirror", false, { optional: true, usedWhen: isCurved }),
+    conic: field.conic("conic", {
       optional: true,
-      min: -1000,
-      max: 1000,
-      span: [-5, 2],
-      step: 0.05,
-      usedWhen: isCurved,
+      usedWhen: (props) => isCurved(props) && !props.ideal,
     }),
     holeMm: field.length("hole", 0, { optional: true, min: 0, span: [0, 100] }),
     reflectance: field.fraction("reflectance", 1, { optional: true }),
     opaqueBack: field.toggle("opaqueBack", false, { optional: true }),
+    roughness: field.fraction("roughness", 0, { optional: true, usedWhen: isReal }),
+    reflectBandNm: field.band("reflectedBand", null, {
+      optional: true,
+      nullLabel: phrase("kinds:nulls.all"),
+    }),
+    invertBand: field.toggle("invertBand", false, {
+      optional: true,
+      usedWhen: (props) => props.reflectBandNm !== null,
+    }),
+    linesPerMm: field.number("gratingLines", 0, {
+      optional: true,
+      unit: "/mm",
+      min: 0,
+      max: 100_000,
+      span: [0, 1500],
+      step: 10,
+      usedWhen: (props) => isReal(props) && props.roughness === 0,
+    }),
   },
   rule,
   role: ROLE.MIRROR,
@@ -57,7 +77,12 @@ export const mirror = defineKind("mirror", {
   essentials: () => ["focalLength", "x", "angle", "length"],
   flip: (element) =>
     isCurved(element.props) || element.props.opaqueBack ? halfTurn(element) : null,
-  pickMode: (props) => (isCurved(props) ? "curved" : "flat"),
+  pickMode(props) {
+    if (isIdeal(props)) return "ideal";
+    if (props.roughness > 0) return "rough";
+    if (props.linesPerMm > 0) return "grating";
+    return isCurved(props) ? "curved" : "flat";
+  },
   modes: {
     flat: {
       essentials: ({ reflectance }) => ["angle", reflectance < 1 ? "reflectance" : "x", "length"],
@@ -65,6 +90,21 @@ export const mirror = defineKind("mirror", {
     curved: {
       traits: { isCurvedMirror: true, hasOpticalAxis: true },
       sample: { curvatureMm: -100 },
+    },
+    ideal: {
+      traits: { isCurvedMirror: true, hasOpticalAxis: true },
+      variety: () => variety("ideal"),
+      sample: { curvatureMm: -100, ideal: true },
+    },
+    rough: {
+      variety: ({ roughness }) => variety(roughness === 1 ? "mattCard" : "rough"),
+      essentials: () => ["roughness", "surfaceColour", "angle"],
+      sample: { roughness: 0.3 },
+    },
+    grating: {
+      variety: () => variety("reflectionGrating"),
+      essentials: () => ["gratingLines", "angle"],
+      sample: { linesPerMm: 500 },
     },
   },
 });

@@ -1,6 +1,6 @@
 import { withValueAt } from "../../basics/index.js";
 import { field } from "../../kinds/index.js";
-import { NAMED_BANDS, NAMED_DYES } from "../named.js";
+import { NAMED_BANDS, NAMED_DYES, NAMED_SURFACES } from "../named.js";
 import { derived, oneOf } from "./builders.js";
 
 const DYED_ABSORPTION_PER_MM = 0.08;
@@ -20,6 +20,7 @@ export function bandParameters(name, { id, item, nullLabel }) {
     ),
   );
   if (!nullLabel) return [oneOf("tint", NAMED_BANDS), ...ends];
+  if (name === "reflectBandNm") return [oneOf("surfaceColour", NAMED_SURFACES), ...ends];
   const isLimited = derived(
     field.toggle(id, false),
     (props) => props[name] !== null,

@@ -1,13 +1,28 @@
 import { clamp } from "../../basics/index.js";
 import { field } from "../../kinds/index.js";
-import { abbeOfGlass, glassFromAbbe } from "../../materials/index.js";
+import { abbeOf, glassFromAbbe, materialNamed } from "../../materials/index.js";
 import { phrase } from "../../text/index.js";
 import { NAMED_GLASSES } from "../named.js";
-import { derived, oneOf } from "./builders.js";
+import { derived } from "./builders.js";
 
-const indexOf = ({ glass }) => abbeOfGlass(glass).nd;
+const UNNAMED = { material: null, materialData: null };
 
-const abbeOf = ({ glass }) => (glass.B === 0 ? (glass.abbe ?? null) : abbeOfGlass(glass).vd);
+const indexOf = (props) => abbeOf(props).nd;
+
+function abbeNumberOf(props) {
+  const { vd } = abbeOf(props);
+  return Number.isFinite(vd) ? vd : (props.glass.abbe ?? null);
+}
+
+/** For a named material, the terms that match it in the visible. */
+const cauchyTermsOf = (props) =>
+  props.material === null ? props.glass : glassFromAbbe(indexOf(props), abbeOf(props).vd);
+
+const material = derived(
+  field.choice("material", Object.keys(NAMED_GLASSES)),
+  (props) => (props.material && !props.materialData ? materialNamed(props.material).id : null),
+  (id) => NAMED_GLASSES[id],
+);
 
 /** A glass by name, by its refractive index and Abbe number, or by Cauchy's terms. */
 export function glassParameters(_name, { parts, abbe: abbeField }) {
@@ -17,20 +32,23 @@ export function glassParameters(_name, { parts, abbe: abbeField }) {
     // At an index of 1 every Abbe number gives the same terms, so it is kept beside them.
     const kept = index === 1 &&
       abbe !== null && { abbe: clamp(abbe, abbeField.min, abbeField.max) };
-    return { glass: { A: clamp(A, parts.A.min, parts.A.max), B, ...kept } };
+    return { ...UNNAMED, glass: { A: clamp(A, parts.A.min, parts.A.max), B, ...kept } };
   }
   const termOf = (term) =>
     derived(
       parts[term],
-      ({ glass }) => glass[term],
-      (value, { glass: { A, B } }) => ({ glass: { A, B, [term]: value } }),
+      (props) => cauchyTermsOf(props)[term],
+      (value, props) => {
+        const { A, B } = cauchyTermsOf(props);
+        return { ...UNNAMED, glass: { A, B, [term]: value } };
+      },
     );
   return [
-    oneOf("material", NAMED_GLASSES),
+    material,
     derived(field.refractiveIndex("refractiveIndex", parts.A.fallback), indexOf, (index, props) =>
-      glassOf(index, abbeOf(props)),
+      glassOf(index, abbeNumberOf(props)),
     ),
-    derived(abbeField, abbeOf, (abbe, props) => glassOf(indexOf(props), abbe)),
+    derived(abbeField, abbeNumberOf, (abbe, props) => glassOf(indexOf(props), abbe)),
     termOf("A"),
     termOf("B"),
   ];

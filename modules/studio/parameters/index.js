@@ -3,7 +3,7 @@ import { NAMED_CRYSTALS, NAMED_LIGHTS } from "../named.js";
 import { oneOf, placement, stored } from "./builders.js";
 import { bandParameters, dye } from "./colours.js";
 import { glassParameters } from "./glass.js";
-import { focalLength, idealLens, lensPower, lensWidth } from "./lens.js";
+import { asphereTerms, focalLength, idealLens, lensPower, lensWidth, shapedFaces } from "./lens.js";
 import { mirrorFocalLength } from "./mirror.js";
 import { linesPerMm, slitCount } from "./slit.js";
 
@@ -11,6 +11,7 @@ import { linesPerMm, slitCount } from "./slit.js";
 const BY_FIELD = {
   "lens.widthMm": () => [focalLength, lensPower, lensWidth],
   "lens.idealFocalMm": () => idealLens,
+  "lens.conic1": (name, field) => [shapedFaces, stored(name, field)],
   "mirror.curvatureMm": (name, field) => [mirrorFocalLength, stored(name, field)],
   "slit.count": () => slitCount,
   "slit.pitchMm": (name, field) => [stored(name, field), linesPerMm],
@@ -21,7 +22,11 @@ const BY_TYPE = {
   glass: glassParameters,
   band: bandParameters,
   wavelengths: (name, field) => [oneOf("colour", NAMED_LIGHTS), stored(name, field)],
+  terms: asphereTerms,
   derived: () => [],
+  // A material's name and data are edited with its glass.
+  text: () => [],
+  materialData: () => [],
 };
 
 function listParameters(kind) {

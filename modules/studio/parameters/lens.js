@@ -1,9 +1,10 @@
-import { withValueAt } from "../../basics/index.js";
+import { roundToDigits, withValueAt } from "../../basics/index.js";
 import {
   bentToFocalLength,
   field,
   fieldProblem,
   focalLengthOf,
+  hasShapedFaces,
   KINDS,
   lensWidthMm,
   widestLensMm,
@@ -22,8 +23,8 @@ function bent(props, focalMm) {
   if (!radii || Object.values(radii).some((mm) => fieldProblem(RADIUS, mm))) {
     return { problem: phrase("studio:problems.noSuchLens") };
   }
-  if (props.widthMm <= widestLensMm(radii)) return { ...props, ...radii };
-  const limit = upperLimit(Math.floor(widestLensMm(radii)), "mm");
+  if (props.widthMm <= widestLensMm({ ...props, ...radii })) return { ...props, ...radii };
+  const limit = upperLimit(Math.floor(widestLensMm({ ...props, ...radii })), "mm");
   return { problem: phrase("studio:problems.tooStrong", { limit }) };
 }
 
@@ -81,3 +82,47 @@ export const lensWidth = {
   set: (element, widthMm) =>
     realWidth.set(withValueAt(element, ["props", "widthMm"], realWidth.get(element)), widthMm),
 };
+
+const SPHERES = {
+  conic1: 0,
+  conic2: 0,
+  asphere1: null,
+  asphere2: null,
+  width1Mm: null,
+  width2Mm: null,
+};
+
+/** Shows each face's own parameters, which few lenses need. */
+export const shapedFaces = derived(
+  field.toggle("shapedFaces", false, { usedWhen: RADIUS.usedWhen }),
+  hasShapedFaces,
+  (isShaped) => (isShaped ? { asphere1: [], asphere2: [] } : SPHERES),
+);
+
+const EDITED_TERMS = [
+  { power: 4, scale: 1e6, unit: "×10⁻⁶/mm³" },
+  { power: 6, scale: 1e9, unit: "×10⁻⁹/mm⁵" },
+];
+
+/** The terms of an asphere that are tuned by hand, in units that a lens of the palette's size shows. */
+export const asphereTerms = (name, { id }) =>
+  EDITED_TERMS.map(({ power, scale, unit }) => {
+    const place = power / 2 - 1;
+    return derived(
+      field.number(`${id}${power}`, 0, {
+        unit,
+        min: -1e6 * scale,
+        max: 1e6 * scale,
+        span: [-20, 20],
+        step: 0.05,
+      }),
+      (props) => roundToDigits((props[name]?.[place] ?? 0) * scale, 12),
+      (value, props) => {
+        const terms = props[name] ?? [];
+        const length = Math.max(terms.length, place + 1);
+        return {
+          [name]: Array.from({ length }, (_, i) => (i === place ? value / scale : (terms[i] ?? 0))),
+        };
+      },
+    );
+  });

@@ -4,6 +4,9 @@ import { isLength } from "../../text/index.js";
 
 const SHRINKAGES = [0.5, 0.25, 0.1];
 const USUAL_VIEW_MM = 300;
+const LENGTHS_IN_VIEW = 6;
+// A smaller medium needs more of these to have the same effect.
+const GRADIENT_POWERS = { scatterPerMm: 1, indexSlopePerMm: 1, indexFallPerMm2: 2 };
 
 export const tidied = (mm) => roundTo(mm, 1e-6);
 
@@ -14,6 +17,7 @@ function shrunk(element, factor) {
     const value = props[name];
     if (type === "vertices")
       return [name, value.map((vertex) => vertex.map((mm) => tidied(mm * factor)))];
+    if (name in GRADIENT_POWERS) return [name, tidied(value / factor ** GRADIENT_POWERS[name])];
     const isSize = isLength(unit) && value !== null && (!keepsOpenings || name === "lengthMm");
     return [name, isSize ? tidied(value * factor) : value];
   });
@@ -22,7 +26,8 @@ function shrunk(element, factor) {
 
 /** The element, and smaller ones for a bench like a camera lens, where it would dwarf the rest. */
 export function sizesOf(element, { width, zoom }) {
-  const factors = SHRINKAGES.filter((factor) => width / zoom <= factor * USUAL_VIEW_MM);
+  const suitedViewMm = Math.max(USUAL_VIEW_MM, LENGTHS_IN_VIEW * (element.props.thicknessMm ?? 0));
+  const factors = SHRINKAGES.filter((factor) => width / zoom <= factor * suitedViewMm);
   return [
     element,
     ...factors.map((factor) => shrunk(element, factor)).filter((small) => !findProblem(small)),

@@ -1,5 +1,5 @@
 import { cosDeg, sinDeg } from "../../basics/index.js";
-import { PALETTES, tintInside } from "../../drawing/index.js";
+import { filmTint, PALETTES, tintSelected } from "../../drawing/index.js";
 import { fromHex, TINTS } from "../palette.js";
 import { around, disc, frameAt, hoop, pane } from "./forms.js";
 import { edgeOf } from "./glass.js";
@@ -25,7 +25,10 @@ function markAxis(kit, axisDeg, offsets) {
 
 export function buildFilter(kit, { props }, clearTint) {
   const half = props.lengthMm / 2;
-  const color = tintInside(props.passBandNm, PALETTES.dark);
+  const color =
+    props.mode === "film"
+      ? filmTint(props, PALETTES.dark)
+      : tintSelected(props.passBandNm, props.invertBand, PALETTES.dark);
   const isClear = color === PALETTES.dark.smoke;
   const tint = (isClear && clearTint) || fromHex(color);
   const look = { tint, body: isClear ? 0.13 : 0.3, opacity: 0.3 - 0.1 * props.transmittance };

@@ -1,8 +1,8 @@
 import { clamp, cosDeg, meanPoint, sinDeg } from "../../basics/index.js";
-import { PALETTES, tintOutside } from "../../drawing/index.js";
+import { hazeTint, indexContours, PALETTES, tintOutside } from "../../drawing/index.js";
 import { outlineOf, sampleCurve, shapeOf } from "../../engine/index.js";
-import { withDefaults } from "../../kinds/index.js";
-import { abbeOfGlass, cauchyIndex, LINE_NM } from "../../materials/index.js";
+import { isGraded, withDefaults } from "../../kinds/index.js";
+import { abbeOf } from "../../materials/index.js";
 import { colorOf } from "../light/strokes.js";
 import { blend, dimmed, fromHex, TINTS } from "../palette.js";
 import { boxAround } from "../plan/extent.js";
@@ -14,16 +14,18 @@ const BLOCK_BODY = 1.5;
 const SLIM_RADIUS_WIDTHS = 3.6;
 const FLINT_ABBE = 36;
 const ON_AXIS_MM = 1e-9;
+const HELIX_POINTS = 96;
 const CORNER_FROM = 0.3;
 
 export const edgeOf = (tint, strength = 1) =>
   dimmed(blend(tint, TINTS.white, 0.5), EDGE_BRIGHTNESS * strength);
 
 /** Flint is greener than crown and denser glass is cloudier, so that joined pieces stand apart. */
-function lookOf(glass) {
+function lookOf(props) {
+  const { nd, vd } = abbeOf(props);
   return {
-    tint: blend(TINTS.crown, TINTS.flint, clamp(FLINT_ABBE / abbeOfGlass(glass).vd, 0, 1) ** 4),
-    body: clamp(0.13 * (cauchyIndex(glass, LINE_NM.d) - 1), 0, 0.1),
+    tint: blend(TINTS.crown, TINTS.flint, clamp(FLINT_ABBE / vd, 0, 1) ** 4),
+    body: clamp(0.13 * (nd - 1), 0, 0.1),
     opacity: 0.1,
   };
 }
@@ -36,7 +38,7 @@ export const halfOf = (curve) =>
     .sort((a, b) => a[1] - b[1]);
 
 export function buildLens(kit, element) {
-  const look = lookOf(element.props.glass);
+  const look = lookOf(element.props);
   const { curves } = shapeOf(element);
   const faces = curves.filter(({ role }) => role !== "rim").map(halfOf);
   const [front, back] = faces.map((face) => face.at(-1));
@@ -52,10 +54,9 @@ export function buildLens(kit, element) {
       );
     }
   }
-  if (curves.some(({ role }) => role === "rim")) {
-    kit.glass(turn([front, back]), { ...look, body: 1.6 * look.body });
-  }
-  if (!kit.isNested) cradle(kit, [front[0], back[0]], front[1]);
+  const rims = curves.filter(({ role, to }) => role === "rim" && to[1] > 0);
+  for (const { from, to } of rims) kit.glass(turn([to, from]), { ...look, body: 1.6 * look.body });
+  if (!kit.isNested) cradle(kit, [front[0], back[0]], Math.max(...curves.map(({ to }) => to[1])));
 }
 
 /** An ideal lens has no shape. It is shown as a slim one that bends light the same way. */
@@ -100,19 +101,54 @@ export function buildBlock(kit, element, look) {
   if (!kit.isNested) table(kit, outline, levels[0]);
 }
 
-export const buildPrism = (kit, element) => buildBlock(kit, element, lookOf(element.props.glass));
+export const buildPrism = (kit, element) => buildBlock(kit, element, lookOf(element.props));
+
+/** A helix above an optically active medium, of the hand in which it turns light. */
+function markTwist(kit, element) {
+  const [outline] = outlineOf(element);
+  const [u, v] = meanPoint(outline);
+  const [length, width] = boxAround(outline).size;
+  const radius = 0.08 * Math.min(length, width);
+  const helix = Array.from({ length: HELIX_POINTS + 1 }, (_, i) => {
+    const along = i / HELIX_POINTS - 0.5;
+    const angleDeg = 1440 * along * Math.sign(element.props.rotationDegPerMm);
+    return [
+      u + 0.6 * length * along,
+      v + radius * cosDeg(angleDeg),
+      kit.halfHeight + radius * (sinDeg(angleDeg) - 1),
+    ];
+  });
+  kit.edge(helix, edgeOf(TINTS.crystal));
+}
 
 export function buildMedium(kit, element) {
-  const { glass, fluorescent, emissionNm, absorptionPerMm, absorbBandNm } = element.props;
-  let look = lookOf(glass);
+  const { scatterPerMm, rotationDegPerMm, fluorescent, emissionNm, absorptionPerMm, absorbBandNm } =
+    element.props;
+  let look = lookOf(element.props);
   if (fluorescent) {
     const tint = colorOf(emissionNm);
     look = { tint, body: 0.03 + 0.07 * kit.glow, opacity: 0.12, edges: 0.8 + 0.9 * kit.glow };
   } else if (absorptionPerMm > 0) {
     const tint = absorbBandNm ? fromHex(tintOutside(absorbBandNm, PALETTES.dark)) : TINTS.smoke;
     look = { tint, body: 0.055, opacity: 0.12 };
+  } else if (scatterPerMm > 0) {
+    look = {
+      tint: fromHex(hazeTint(PALETTES.dark)),
+      body: 0.04 + 0.03 * kit.glow,
+      opacity: 0.1,
+      polish: 0,
+    };
   }
   buildBlock(kit, element, look);
+  if (isGraded(element)) {
+    for (const line of indexContours(element)) {
+      kit.edge(
+        line.map((point) => [...point, kit.halfHeight]),
+        edgeOf(look.tint, 0.4),
+      );
+    }
+  }
+  if (rotationDegPerMm !== 0) markTwist(kit, element);
 }
 
 /** A crystal has its optic axis drawn through it, above the light. */

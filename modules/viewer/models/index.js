@@ -16,7 +16,7 @@ const MODELS = {
   "lens.glass": buildLens,
   "lens.ideal": buildIdealLens,
   prism: buildPrism,
-  "filter.band": buildFilter,
+  filter: buildFilter,
   "filter.polarizer": buildPolarizer,
   "filter.waveplate": buildWavePlate,
   slit: buildSlit,

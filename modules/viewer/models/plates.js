@@ -1,6 +1,10 @@
 import { clamp } from "../../basics/index.js";
+import { PALETTES, tintSelected } from "../../drawing/index.js";
 import { shapeOf } from "../../engine/index.js";
-import { FINISHES, TINTS } from "../palette.js";
+import { depthAt, modeOf } from "../../kinds/index.js";
+import { WHITE_LIGHT_NM } from "../../materials/index.js";
+import { colorOf } from "../light/strokes.js";
+import { FINISHES, fromHex, matt, TINTS } from "../palette.js";
 import { around, band, block, frameAt, hoop, pane, piercedPane, turn } from "./forms.js";
 import { edgeOf, halfOf } from "./glass.js";
 import { cradle, edgeClamp } from "./holders.js";
@@ -15,16 +19,34 @@ function depthOf(kit, halfWidth, side = kit.darkSide) {
   return [0, side * clamp(0.16 * halfWidth, 0.4 * kit.gauge, 1.6 * kit.gauge)];
 }
 
+/** A few of a ruled mirror's lines, in the colours in which a disc shimmers. */
+function markRuling(kit, curve, radius) {
+  WHITE_LIGHT_NM.forEach((nm, line, { length }) => {
+    const v = radius * ((2 * line + 1) / length - 1);
+    const half = kit.isRound ? Math.sqrt(radius ** 2 - v ** 2) : kit.halfHeight;
+    const u = depthAt(curve, v) - kit.skin * (kit.darkSide || 1);
+    kit.edge(
+      around(half).map((z) => [u, v, z]),
+      edgeOf(colorOf(nm), 0.8),
+    );
+  });
+}
+
 export function buildMirror(kit, element) {
-  const { reflectance, opaqueBack } = element.props;
+  const { reflectance, opaqueBack, roughness, reflectBandNm, invertBand } = element.props;
+  const mode = modeOf(element).id;
+  const tint = reflectBandNm
+    ? fromHex(tintSelected(reflectBandNm, invertBand, PALETTES.dark))
+    : TINTS.silver;
   const face = halfOf(shapeOf(element).curves.at(-1));
   const [rimU, radius] = face.at(-1);
-  const isSplitter = reflectance < 0.9 && !opaqueBack;
+  const isSplitter = reflectance < 0.9 && !opaqueBack && mode !== "rough" && mode !== "grating";
   const depth = depthOf(kit, radius, isSplitter ? 0 : opaqueBack ? 1 : kit.darkSide);
   function silver(form) {
+    if (mode === "rough") return kit.solid(form, matt(tint, roughness));
     if (!isSplitter) kit.mirror(form.clone());
-    kit.glass(form, {
-      tint: TINTS.silver,
+    return kit.glass(form, {
+      tint,
       body: isSplitter ? 0.08 : 0.17,
       opacity: 0,
       polish: isSplitter ? 1 : 2,
@@ -32,6 +54,8 @@ export function buildMirror(kit, element) {
   }
   const backing = (form) => (isSplitter ? silver(form) : kit.solid(form, FINISHES.groundGlass));
   const edge = edgeOf(TINTS.white, 1.1);
+
+  if (mode === "grating") markRuling(kit, shapeOf(element).curves.at(-1), radius);
 
   if (!kit.isRound) {
     const [width, height] = [around(radius), around(kit.halfHeight)];

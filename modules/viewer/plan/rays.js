@@ -1,6 +1,7 @@
 import { cosDeg, groupBy, sinDeg } from "../../basics/index.js";
 import { FAINTEST_LEVEL, levelsOf } from "../../drawing/index.js";
-import { BEGAN, startsFringes } from "../../engine/index.js";
+import { BEGAN, startsFringes, startsGlow } from "../../engine/index.js";
+import { linePitchMm } from "../../kinds/index.js";
 
 const MM_PER_NM = 1e-6;
 
@@ -14,7 +15,7 @@ function orderOf(elements, trace, i) {
   const { angleDeg, props } = elements[trace.element[trace.parent[i]]];
   const sine = ([x, y]) => y * cosDeg(angleDeg) - x * sinDeg(angleDeg);
   const turn = sine(headingOf(trace, i)) - sine(headingOf(trace, trace.parent[i]));
-  return Math.round((turn * props.pitchMm) / (trace.wavelengthNm[i] * MM_PER_NM));
+  return Math.round((turn * linePitchMm(props)) / (trace.wavelengthNm[i] * MM_PER_NM));
 }
 
 function rayOf(trace, i, level) {
@@ -27,7 +28,7 @@ function rayOf(trace, i, level) {
     nm: trace.wavelengthNm[i],
     level,
     intensity: trace.intensity[i],
-    share: trace.share[i],
+    share: trace.share[i] / (elements[trace.source[i]].props.power ?? 1),
     kept: trace.endShare[i] / trace.share[i] || 0,
     source: elements[trace.source[i]],
     medium: elements[trace.medium[i]],
@@ -53,9 +54,9 @@ export function visibleRays(trace, brightness) {
     const began = trace.began[i];
     const level = levels[i];
     if (parent === null) continue;
-    const isGlow = began === BEGAN.FLUORESCED || Boolean(parent?.isGlow);
+    const isGlow = startsGlow(trace, i) || Boolean(parent?.isGlow);
     const isFringe = startsFringes(trace, i);
-    const startsFan = isFringe || began === BEGAN.FLUORESCED;
+    const startsFan = isFringe || startsGlow(trace, i);
     if (parent && level < FAINTEST_LEVEL && !startsFan && !parent.fanRoot) continue;
 
     const order = began === BEGAN.DIFFRACTED && !isFringe ? orderOf(elements, trace, i) : 0;
@@ -70,6 +71,7 @@ export function visibleRays(trace, brightness) {
     ray.route = routes.get(key);
     ray.fanRoot = startsFan ? ray : parent?.fanRoot;
     ray.isGlow = isGlow;
+    ray.began = began;
   }
   return rays.filter(Boolean).sort((a, b) => b.level - a.level);
 }

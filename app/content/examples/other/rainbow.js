@@ -1,5 +1,5 @@
 import { WHITE_LIGHT_NM } from "../../../../modules/materials/index.js";
-import { aimedAt, along, glass, label, medium, screen, source } from "../parts.js";
+import { aimedAt, along, label, madeOf, medium, screen, source } from "../parts.js";
 
 export default {
   id: "rainbow",
@@ -13,7 +13,7 @@ export default {
       rayCount: 3,
       beamWidthMm: 2.6,
     }),
-    medium("drop", { shape: "disc", widthMm: 80, glass: glass("water") }),
+    medium("drop", { shape: "disc", widthMm: 80, ...madeOf("water") }),
     screen("ground", { x: -188, y: -112, angleDeg: -90, lengthMm: 56 }),
   ],
   annotations: [label("Sunlight", [-104, 44]), label("Raindrop", [14, -56])],
@@ -28,7 +28,7 @@ The further from the middle a ray strikes, the wider the angle at which it retur
 back they scatter over 7°, but on the way home they agree to within 0.3°. Light crowds into that one
 direction, and it is bright.
 
-Water bends each colour a little differently, so each has its own limit: 40.5° for violet and 42.4°
+Water bends each colour a little differently, so each has its own limit: 40.6° for violet and 42.4°
 for red. Light that bounces once more leaves as a fainter spectrum, and makes the second bow.
 
 Now stand with your back to the Sun. Every drop at the red angle from the shadow of your head sends

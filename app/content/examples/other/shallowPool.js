@@ -1,4 +1,4 @@
-import { glass, medium, ruler, source, YELLOW } from "../parts.js";
+import { madeOf, medium, ruler, source, YELLOW } from "../parts.js";
 
 export default {
   id: "shallow-pool",
@@ -7,7 +7,7 @@ export default {
   topics: ["refraction", "apparent depth", "virtual image"],
   elements: [
     source("coin", { y: -100, angleDeg: 90, wavelengthsNm: YELLOW, rayCount: 4, spreadDeg: 24 }),
-    medium("pool", { y: -54, thicknessMm: 170, widthMm: 108, glass: glass("water") }),
+    medium("pool", { y: -54, thicknessMm: 170, widthMm: 108, ...madeOf("water") }),
   ],
   annotations: [ruler([-38, 0], [-38, -100]), ruler([38, -75], [38, 0])],
   overlays: { images: true, brightness: -0.5 },

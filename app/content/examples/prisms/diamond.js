@@ -1,5 +1,5 @@
 import { WHITE_LIGHT_NM } from "../../../../modules/materials/index.js";
-import { glass, label, medium, source } from "../parts.js";
+import { label, madeOf, medium, source } from "../parts.js";
 
 // A round brilliant in section: the crown slopes at 34.5° and the pavilion at 40.75°.
 // prettier-ignore
@@ -21,7 +21,7 @@ export default {
   elements: [
     source("right-lamp", { ...OVERHEAD, x: -8 }),
     source("left-lamp", { ...OVERHEAD, x: -78, wavelengthsNm: [460, 535, 635] }),
-    medium("diamond", { ...BRILLIANT, glass: glass("diamond") }),
+    medium("diamond", { ...BRILLIANT, ...madeOf("diamond") }),
     medium("fake", { ...BRILLIANT, x: -70 }),
   ],
   annotations: [label("Diamond", [0, -34]), label("Glass", [-84, -30])],

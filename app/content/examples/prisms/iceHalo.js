@@ -1,10 +1,10 @@
 import { WHITE_LIGHT_NM } from "../../../../modules/materials/index.js";
-import { along, glass, medium, protractor, source } from "../parts.js";
+import { along, madeOf, medium, protractor, source } from "../parts.js";
 
 const HEXAGON = [0, 60, 120, 180, 240, 300].map((degrees) => along([0, 0], degrees, 14));
 
 const iceCrystal = (id, place) =>
-  medium(id, { ...place, shape: "polygon", vertices: HEXAGON, glass: glass("ice") });
+  medium(id, { ...place, shape: "polygon", vertices: HEXAGON, ...madeOf("ice") });
 
 const BEND = [1.42, 7.5];
 

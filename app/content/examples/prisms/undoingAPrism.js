@@ -1,7 +1,7 @@
 import { WHITE_LIGHT_NM } from "../../../../modules/materials/index.js";
-import { glass, prism, screen, source } from "../parts.js";
+import { madeOf, prism, screen, source } from "../parts.js";
 
-const DENSE_FLINT = { sideMm: 60, glass: glass("sf11"), coated: true };
+const DENSE_FLINT = { sideMm: 60, ...madeOf("sf11"), coated: true };
 
 export default {
   id: "undoing-a-prism",
@@ -18,13 +18,13 @@ export default {
 If one prism takes white light apart, can a second put it back together? Plenty of drawings say yes,
 and show a single white ray leaving the second prism. Here is what happens to one thin ray.
 
-The first prism, of very dense flint, fans the colours out over 8°. Its twin is upside down, so that
+The first prism, of very dense flint, fans the colours out over 9°. Its twin is upside down, so that
 each of its faces is parallel to one of the first prism's. Whatever turn a colour made at one face,
 it makes in reverse at the matching one. Every colour ends up with a total bend of 0°, heading
 exactly the way that the white ray was.
 
 But while they crossed the gap the colours drifted apart, and nothing has brought them back. They
-leave side by side, as a ribbon 11 mm wide. The twin undoes the *angles*, not the *distances*. A
+leave side by side, as a ribbon 12 mm wide. The twin undoes the *angles*, not the *distances*. A
 beam much wider than this ribbon does come out white, because the ribbons of its rays overlap. Only
 its two edges are coloured.
 
@@ -36,6 +36,6 @@ pulse a path of its own.
 
 - Bring Prism 2 up close, to an **X** of 38 mm and a **Y** of −8 mm. The ribbon narrows to 2 mm.
 - Undo that, and change the **Material** of Prism 2 to F2, a lighter flint. It is no longer a true
-  twin, and the colours leave 2.5° apart.
+  twin, and the colours leave 2.8° apart.
 `,
 };
