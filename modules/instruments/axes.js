@@ -2,6 +2,11 @@ import { cosDeg, sinDeg } from "../basics/index.js";
 
 // An axis is {x, y, cos, sin}: a point, and the direction of the line through it.
 
+const TILT_TOLERANCE = Math.sin(Math.PI / 360);
+const DECENTRE_TOLERANCE = 0.01;
+
+export const axisThrough = ([x, y], [cos, sin]) => ({ x, y, cos, sin });
+
 export const axisOf = ({ x, y, angleDeg }) => ({
   x,
   y,
@@ -20,3 +25,11 @@ export const pointOn = (axis, distance, height = 0) => [
 
 /** The point of an axis that is nearest to `point`. */
 export const footOn = (axis, point) => pointOn(axis, along(axis, point[0], point[1]));
+
+/** Whether two directions are the same or opposite, to within half a degree. */
+export const isParallel = (a, b) => Math.abs(a[0] * b[1] - a[1] * b[0]) <= TILT_TOLERANCE;
+
+/** Whether an optic's `own` axis lies along another, to within half a degree and 1% of its width. */
+export const liesAlong = (axis, own, widthMm) =>
+  Math.abs(across(axis, own.x, own.y)) <= DECENTRE_TOLERANCE * widthMm &&
+  isParallel([axis.cos, axis.sin], [own.cos, own.sin]);

@@ -2,12 +2,13 @@
 // engine's traceRays gives. docs/instruments.md defines each figure.
 
 export { annotationReading } from "./annotations.js";
-export { footOn, pointOn } from "./axes.js";
-export { findBestFocus } from "./bestFocus.js";
+export { footOn, liesAlong, pointOn } from "./axes.js";
 export { lightBudget } from "./budget.js";
-export { findFoci } from "./foci.js";
-export { findImages } from "./images.js";
-export { lensReport } from "./lensReport.js";
+export { imagesOf, imagingOf, imagingOfPoint } from "./images/imaging.js";
+export { findImages } from "./images/marks.js";
+export { findBestFocus } from "./lens/bestFocus.js";
+export { findFoci } from "./lens/foci.js";
+export { lensReport } from "./lens/report.js";
 export { describePolarization, polarizationFigure } from "./polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe.js";
 export { profileOf } from "./profile.js";

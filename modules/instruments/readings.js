@@ -2,7 +2,7 @@ import { middleItem, turnDeg, withValueAt } from "../basics/index.js";
 import { polarizationOf, traceRays } from "../engine/index.js";
 import { isLens, isSource } from "../kinds/index.js";
 import { elementName, takesReadings } from "../scheme/index.js";
-import { focalLengths } from "./lensReport.js";
+import { focalLengths } from "./lens/report.js";
 import { headingOf, pathFrom } from "./paths.js";
 import { readoutOf } from "./readouts.js";
 import { landingsOn, measureSpot } from "./spot.js";

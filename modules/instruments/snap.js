@@ -1,7 +1,7 @@
 import { distance, nearestOnSegment, toWorld } from "../basics/index.js";
 import { ENDED, endOf, shapeOf, startOf, worldOutlineOf } from "../engine/index.js";
-import { findFoci } from "./foci.js";
-import { findImages } from "./images.js";
+import { findFoci } from "./lens/foci.js";
+import { findImages } from "./images/marks.js";
 import { nearestSegment } from "./probe.js";
 
 const MOST_SEGMENTS_READ = 10_000;

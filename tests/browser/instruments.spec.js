@@ -68,7 +68,8 @@ test("the lens report measures a camera lens, and brings its screen into focus",
   expect(await readMetric(page, "Focal length")).toBeCloseTo(cookeTriplet.eflMm, 2);
   expect(await readMetric(page, "Back focus")).toBeCloseTo(cookeTriplet.bflMm, 2);
   await expect(onBoard(page, "H′")).toBeVisible();
-  await press(button(page, "Move screen to best focus"));
+  await press(button(page, "Move Screen to best focus"));
+  await expect(page.getByText("Screen is at best focus").first()).toBeVisible();
 
   await openInstrument(page, "Profile");
   expect(await readMetric(page, "RMS spot")).toBeLessThan(0.02);

@@ -14,11 +14,12 @@ import {
   laser,
   lens,
   medium,
+  mirror,
   prism,
   screen,
   slit,
 } from "../support/optics.js";
-import { ideal, objectAt } from "./support/bench.js";
+import { assertAt, exampleElements, ideal, objectAt, preset } from "./support/bench.js";
 
 const singlet = (fields) => lens("singlet", { r1Mm: 100, r2Mm: -100, thicknessMm: 5, ...fields });
 const planoConvex = (fields) =>
@@ -90,8 +91,16 @@ test("a thin singlet's blue focus falls short of its red one by f/V", () => {
 });
 
 test("under water the index ratio takes the place of the index", () => {
-  const tank = medium("tank", { thicknessMm: 60, widthMm: 80, glass: indexOf(1.333) });
-  assertFocus(lensReport([laser(), tank, singlet()]), lensmaker(1.5 / 1.333, 100, -100, 5));
+  const reportIn = (thicknessMm) =>
+    lensReport([
+      laser(),
+      medium("tank", { thicknessMm, widthMm: 80, glass: indexOf(1.333) }),
+      singlet(),
+    ]);
+  const { eflMm, bflMm } = lensmaker(1.5 / 1.333, 100, -100, 5);
+  assertFocus(reportIn(1000), { eflMm, bflMm });
+  // Beyond a wall 27.5 mm behind the lens, the rest of the way is 1/n as long.
+  assertFocus(reportIn(60), { eflMm, bflMm: 27.5 + (bflMm - 27.5) / 1.333 });
 });
 
 test("two ideal lenses combine as 1/f = 1/f₁ + 1/f₂ − d/f₁f₂, in whatever order they are listed", () => {
@@ -136,7 +145,7 @@ test("a telescope is afocal, and magnifies angles by −f₁/f₂", () => {
 test("where there is no report, it says why", () => {
   const reasonFor = (...elements) => lensReport(elements).reason;
   assert.match(reasonFor(singlet()), /Add a source/);
-  assert.match(reasonFor(laser(), singlet({ y: 50 })), /No lens stands on the axis of Source/);
+  assert.match(reasonFor(laser(), singlet({ y: 50 })), /light of Source meets no lens/);
   assert.match(
     reasonFor(laser(), singlet(), ideal("b", 50, { x: 40, y: 5 })),
     /Lens 2 is tilted or off/,
@@ -146,5 +155,73 @@ test("where there is no report, it says why", () => {
     /Lens 2 is tilted/,
   );
   const wedge = prism("wedge", { x: 20, apexDeg: 10 });
-  assert.match(reasonFor(laser(), singlet(), wedge, ideal("b", 50, { x: 40 })), /off their axis/);
+  assert.match(
+    reasonFor(laser(), singlet(), wedge, ideal("b", 50, { x: 40 })),
+    /Prism turns the light off/,
+  );
+});
+
+test("a fold between two lenses changes nothing but where the focus lies", () => {
+  const bench = [
+    preset("beam", -40),
+    preset("ideal-lens", 0),
+    preset("plane-mirror", 40),
+    preset("ideal-lens", 40, { id: "second", y: 40, angleDeg: 90 }),
+  ];
+  for (const frame of FRAMES)
+    assertFocus(lensReport(carried(bench, frame)), { eflMm: 90, bflMm: -30 });
+  assertAt(lensReport(bench).foci[1], [40, 10]);
+  assertAt(lensReport(bench.slice(0, 3)).foci[1], [40, 20]);
+});
+
+test("a block before the focus moves it back by t(1 − 1/n), and one beyond it does not", () => {
+  const reportWith = (block) => lensReport([preset("beam", -100), preset("ideal-lens", 0), block]);
+  assertFocus(reportWith(preset("block", 30)), { eflMm: 60, bflMm: 66.84 }, 0.005);
+  assertFocus(reportWith(preset("block", 90)), { eflMm: 60, bflMm: 60 });
+  assertNear(reportWith(medium("front", { x: -30, glass: indexOf(2) })).fflMm, 70);
+});
+
+test("an iris limits the beam anywhere before the focus, also round a fold", () => {
+  const fNumberOf = (...more) => lensReport([preset("beam", -100), ...more]).fNumber;
+  const lensAt0 = preset("ideal-lens", 0);
+  assertNear(fNumberOf(lensAt0, preset("iris", 31)), 2.9, 1e-4);
+  assertNear(fNumberOf(lensAt0, preset("iris", 120)), 1.5, 1e-4);
+  const folded = [preset("plane-mirror", 0), preset("ideal-lens", 0, { y: 50, angleDeg: 90 })];
+  assertNear(fNumberOf(preset("iris", -50), ...folded), 6, 1e-4);
+});
+
+test("a mirror focuses at R/2, and only a sphere has spherical aberration", () => {
+  const reportOn = (id) => lensReport([preset("beam", -100), preset(id, 0)]);
+  assertFocus(reportOn("spherical-mirror"), { eflMm: 30, bflMm: 30 });
+  assertFocus(reportOn("convex-mirror"), { eflMm: -30, bflMm: -30 });
+  assertNear(reportOn("spherical-mirror").sphericalMm, 30 - 30 / Math.cos(Math.asin(1 / 3)), 1e-3);
+  assertNear(reportOn("parabolic-mirror").sphericalMm, 0, 1e-3);
+});
+
+test("reflecting telescopes have the focal length of their mirrors together", () => {
+  const together = (f1, f2, gap) => ({
+    eflMm: (f1 * f2) / (f1 + f2 - gap),
+    bflMm: (f2 * (f1 - gap)) / (f1 + f2 - gap),
+  });
+  assertFocus(lensReport(exampleElements("newtonian")), { eflMm: 750, bflMm: 750 });
+  assertFocus(lensReport(exampleElements("cassegrain")), together(200, -64, 152));
+  assertFocus(lensReport(exampleElements("gregorian")), together(200, 45, 260));
+});
+
+test("a lens before a plane mirror acts twice, and a ball has f = nR / 2(n − 1)", () => {
+  const twice = lensReport([laser(), ideal("lens", 100), mirror("flat", { x: 10 })]);
+  assertNear(twice.eflMm, 1 / (2 / 100 - 20 / 100 ** 2), 1e-6);
+  const ball = medium("ball", { shape: "disc", glass: indexOf(1.5) });
+  assertFocus(lensReport([laser({ y: 3 }), ball]), { eflMm: 30, bflMm: 10 });
+});
+
+test("with an iris, a prism and a lens in any order, every figure is finite or there is none", () => {
+  const ids = ["iris", "wedge", "equilateral", "right-angle", "biconvex", "plane-mirror"];
+  for (const order of ids.flatMap((a) => ids.flatMap((b) => ids.map((c) => [a, b, c])))) {
+    const parts = order.map((id, i) => preset(id, 45 * i, { id: `part ${i}` }));
+    const report = lensReport([preset("beam", -40), ...parts]);
+    const figures = Object.values(report).filter((value) => typeof value === "number");
+    assert.ok(figures.every(Number.isFinite), order.join());
+    assert.equal(figures.length === 0, report.reason !== null);
+  }
 });

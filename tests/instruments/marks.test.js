@@ -92,7 +92,7 @@ function assertEveryInstrumentDraws({ elements, annotations }) {
   const shapes = overlayShapes({ elements, annotations, overlays: EVERY_OVERLAY }, rays, frame);
 
   const report = lensReport(elements);
-  if (report.axis) shapes.push(...lensReportShapes(report, false, frame));
+  if (report.axis) shapes.push(...lensReportShapes(report, { elements, overlays: {} }, frame));
   if (report.curves) shapes.push(...aberrationPlot(report, frame));
   for (const target of elements.filter(takesReadings)) {
     const profile = profileOf(rays, target, { closeUp: true });

@@ -49,7 +49,7 @@ test("a ruler snaps from a lens to its image, and the lens report puts a screen 
   expectShown("Focal length: 30.00 mm", "Back focus: 30.00 mm");
   expect(layOutPlot("Spherical and colour aberration")).not.toHaveLength(0);
   press("Add a screen at best focus");
-  await screen.findByText("At best focus");
+  await screen.findByText("Screen is at best focus");
   press("Profile");
   expectShown("Intensity: 100.0%", "Centroid: −5.00 mm", "RMS spot: 0.00 mm");
   expect(layOutPlot(/^Profile, lit/)).not.toHaveLength(0);

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 
-import { elementName, withDefaults } from "../../../modules/scheme/index.js";
-import { t } from "../../../modules/text/index.js";
+import { elementName, withDefaults } from "../../../modules/kinds/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useJob } from "../../hooks/compute/useJob.js";
@@ -17,31 +17,29 @@ export default function BestFocusButton({ scheme, target }) {
   const { notify, warn } = useMessages();
   const { newId } = useServices();
   const { start, cancel, isRunning } = useJob("bestFocus");
+  const { elements } = scheme;
   // An edit made meanwhile may have moved the focus.
-  useEffect(() => cancel, [cancel, scheme.elements]);
-
-  function problemWith(moved) {
-    if (!moved)
-      return "The first source’s light comes to no real focus, so no screen can catch one.";
-    if (!target) return limitProblem(scheme, { elements: [moved] });
-    return (
-      target.locked && `${elementName(target, scheme.elements)} is locked. Unlock it to move it.`
-    );
-  }
+  useEffect(() => cancel, [cancel, elements]);
 
   async function focus() {
     const screen = target ?? withDefaults({ id: newId(), kind: "screen" });
-    const moved = await start({ elements: scheme.elements, screen });
-    const problem = problemWith(moved);
-    if (problem) return void warn(problem);
+    const name = elementName(screen, target ? elements : [...elements, screen]);
+    const refusal = target
+      ? target.locked && t("measure:focus.locked", { name })
+      : limitProblem(scheme, { elements: [screen] });
+    if (refusal) return void warn(refusal);
+    const { moved, problem } = await start({ elements, screen });
+    if (problem) return void warn(say(problem));
     dispatch((target ? itemsChanged : itemsAdded)({ elements: [moved] }));
     dispatch(selected([moved.id]));
-    notify("At best focus");
+    notify(t("measure:focus.done", { name }));
   }
 
   if (isRunning) {
-    return <Button compact disabled label={t("measure:findingFocus")} style={styles.grow} />;
+    return <Button compact disabled label={t("measure:focus.finding")} style={styles.grow} />;
   }
-  const label = target ? `Move ${target.kind} to best focus` : "Add a screen at best focus";
+  const label = target
+    ? t("measure:focus.move", { name: elementName(target, elements) })
+    : t("measure:focus.add");
   return <Button compact icon="scan-outline" label={label} style={styles.grow} onPress={focus} />;
 }

@@ -8,8 +8,8 @@ import { useAnnotationDraft } from "./useAnnotationDraft.js";
 const PROBE_REACH = 16;
 
 const drawProbe = (reading, frame) => (reading ? probeShapes(reading, frame) : []);
-const drawReport = (report, { overlays }, frame) =>
-  report.axis ? lensReportShapes(report, overlays.axis, frame) : [];
+const drawReport = (report, scheme, frame) =>
+  report.axis ? lensReportShapes(report, scheme, frame) : [];
 
 /**
  * The instruments of the open scheme, for `<MeasurePanel>`, with the `marks` and `onTap` for the

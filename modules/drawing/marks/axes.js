@@ -1,5 +1,5 @@
 import { distance } from "../../basics/index.js";
-import { findFoci, footOn, pointOn } from "../../instruments/index.js";
+import { findFoci, footOn, liesAlong, pointOn } from "../../instruments/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, polylines, text } from "../shapes.js";
 import { hasRoomForCaptions, visibleParts } from "./pen.js";
@@ -7,6 +7,7 @@ import { hasRoomForCaptions, visibleParts } from "./pen.js";
 const MOST_FOCI = 24;
 const TOGETHER_WITHIN = 10;
 const PLANE_OVERHANG = 16;
+const NAMES = { principalPoints: ["H", "H′"], foci: ["F", "F′"] };
 
 function axisLines(axes, frame) {
   const reach = (frame.width + frame.height) / frame.zoom;
@@ -44,21 +45,28 @@ export function axisShapes(elements, frame) {
   return [axisLines(axes, frame), ...focusShapes(foci, frame)];
 }
 
-/** The principal planes of a lens report, and its axis and foci unless an overlay `showsAxis`. */
-export function lensReportShapes(report, showsAxis, frame) {
-  const { axis, foci = [], principalPoints = [], pupilMm } = report;
+/** The principal planes of a lens report, and whichever of its axes and foci no overlay shows. */
+export function lensReportShapes(report, { elements, overlays }, frame) {
+  const { axis, backAxis, foci = [], principalPoints = [], pupilMm } = report;
   const { measure } = frame.colors;
+  const axes = [axis, backAxis];
   const planes = principalPoints.flatMap(([x, y], i) => {
     // The two often lie close together, so one is named at its top and the other at its foot.
     const at = (points) =>
-      toScreen(frame, pointOn({ ...axis, x, y }, 0, ((i === 0 ? 1 : -1) * points) / frame.zoom));
+      toScreen(frame, pointOn({ ...axes[i], x, y }, ((i === 0 ? 1 : -1) * points) / frame.zoom));
     const reach = (pupilMm / 2) * frame.zoom + PLANE_OVERHANG;
     return [
       polylines([[at(-reach), at(reach)]], { stroke: measure, dash: [4, 3], cap: "butt" }),
-      text(frame, at(reach + 10), i === 0 ? "H" : "H′", { fill: measure, fontSize: 11 }),
+      text(frame, at((axes[i].cos < 0 ? -1 : 1) * (reach + 10)), NAMES.principalPoints[i], {
+        fill: measure,
+        fontSize: 11,
+      }),
     ];
   });
-  if (showsAxis) return planes;
-  const named = foci.map((point, i) => ({ point, name: i === 0 ? "F" : "F′" }));
-  return [axisLines([axis], frame), ...planes, ...focusShapes(named, frame)];
+  const shown = overlays.axis ? findFoci(elements).foci : [];
+  const unshown = foci
+    .map((point, i) => ({ point, name: NAMES.foci[i] }))
+    .filter(({ point }) => shown.every((other) => distance(other.point, point) * frame.zoom > 1));
+  const lines = liesAlong(axis, backAxis, pupilMm ?? 1) ? [axis] : axes;
+  return [axisLines(overlays.axis ? [] : lines, frame), ...planes, ...focusShapes(unshown, frame)];
 }

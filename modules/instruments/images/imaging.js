@@ -1,0 +1,120 @@
+import {
+  directionOf,
+  distance,
+  memoized,
+  nearest,
+  originOf,
+  RADIANS_PER_DEGREE,
+  times,
+  toWorld,
+} from "../../basics/index.js";
+import { hasOpenings, isLens, isMirror, isSource, withDefaults } from "../../kinds/index.js";
+import { axisOf, footOn } from "../axes.js";
+import { createBench } from "../paraxial/bench.js";
+import { distinctRoutes, findRoutes } from "../paraxial/routes.js";
+import { axisAfter, axisOver, hasAxis, reversed, stepsOf } from "../paraxial/steps.js";
+import { stagesAlong } from "./stages.js";
+
+/**
+ * All that becomes of one object.
+ * @typedef {object} Imaging
+ * @property {string} sourceId
+ * @property {{point: ?number[], foot: ?number[]}} object  both null for a parallel beam
+ * @property {import("./stages.js").Stage[][]} chains  one for each way that its light takes, the
+ *   one through most optics first
+ * @property {import("./stages.js").Stage[]} formed  those that make an image, in the light's order
+ */
+
+const SAME_PLACE_MM = 0.01;
+const FEWEST_SEGMENTS = 40;
+
+const isPoint = ({ props }) => props.spreadDeg > 0 && props.beamWidthMm === 0;
+
+const isParallelBeam = ({ props }) => props.beamWidthMm > 0 && props.spreadDeg === 0;
+
+/** Where a source's rays come from, or seem to, as steps take a point. */
+export function originOfLight(source) {
+  const { beamWidthMm, spreadDeg } = source.props;
+  if (spreadDeg === 0) return [...times(directionOf(source.angleDeg), -1), 0];
+  return [...toWorld(source, [-beamWidthMm / (spreadDeg * RADIANS_PER_DEGREE), 0]), 1];
+}
+
+/** The axis of the first optic on a route, as it is seen from the source. */
+function axisAtSource(crossings) {
+  const first = crossings.findIndex(hasAxis);
+  if (first < 0) return null;
+  const [optic, ...flats] = reversed(stepsOf(crossings.slice(0, first + 1)));
+  return flats.reduce((axis, step) => axisOver(axis, step).axis, axisAfter(optic));
+}
+
+/** The axis of the nearest lens or mirror, or else of the nearest pinhole. */
+function axisNear(source, elements) {
+  const nearestOf = (isWanted) =>
+    nearest(elements.filter(isWanted), (it) => distance(originOf(it), originOf(source)), Infinity);
+  const element = nearestOf((it) => isLens(it) || isMirror(it)) ?? nearestOf(hasOpenings);
+  return element && axisOf(element);
+}
+
+function formedStages(chains, objectPoint) {
+  const formed = [];
+  const places = objectPoint ? [objectPoint] : [];
+  for (const stage of chains.flat()) {
+    const isThere = (place) => distance(place, stage.image.point) < SAME_PLACE_MM;
+    if (!stage.isFormed || formed.some(({ leg }) => leg === stage.leg) || places.some(isThere))
+      continue;
+    formed.push(stage);
+    places.push(stage.image.point);
+  }
+  return formed;
+}
+
+const opticsOn = ({ crossings }) => new Set(crossings.filter(hasAxis).map((it) => it.element)).size;
+
+function imagingBy(bench, source, tip, mostSegments) {
+  const routes = distinctRoutes(findRoutes(bench, source, mostSegments))
+    .filter(({ crossings, leg }) => crossings.length > 0 && leg.branches.length === 0)
+    .sort((a, b) => opticsOn(b) - opticsOn(a));
+  const point = tip[2] === 0 ? null : tip.slice(0, 2);
+  const axis =
+    point && (axisAtSource(routes[0]?.crossings ?? []) ?? axisNear(source, bench.elements));
+  const foot = axis ? footOn(axis, point) : null;
+  const chains = routes.map((it) => stagesAlong(it.crossings, { tip, foot: foot && [...foot, 1] }));
+  return {
+    sourceId: source.id,
+    object: { point, foot },
+    chains,
+    formed: formedStages(chains, point),
+  };
+}
+
+/**
+ * The Imaging of any `tip` by the optics that a source's light passes, whether or not light from the
+ * tip could pass them too. The tip is [x, y, 1], or at infinity [dx, dy, 0], pointing toward it.
+ */
+export const imagingOfPoint = (elements, source, tip) =>
+  imagingBy(createBench(elements), source, tip);
+
+/** The Imaging of each point source and parallel beam among whole elements. */
+export const imagingOf = memoized((elements) => {
+  const sources = elements.filter(
+    (it) => it.enabled && isSource(it) && (isPoint(it) || isParallelBeam(it)),
+  );
+  if (sources.length === 0) return [];
+  const bench = createBench(elements);
+  const mostSegments = Math.max(FEWEST_SEGMENTS, bench.mostSegments / sources.length);
+  return sources.map((source) => imagingBy(bench, source, originOfLight(source), mostSegments));
+});
+
+/** The paraxial images of each point source, in the light's order. Those at infinity are left out. */
+export const imagesOf = (elements) =>
+  imagingOf(elements.map(withDefaults))
+    .filter(({ object }) => object.point)
+    .flatMap(({ sourceId, formed }) =>
+      formed.map(({ image: { point, isReal }, totalMagnification }) => ({
+        sourceId,
+        x: point[0],
+        y: point[1],
+        magnification: totalMagnification,
+        isReal,
+      })),
+    );

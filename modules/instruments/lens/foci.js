@@ -1,0 +1,128 @@
+import { distance, originOf, toWorld } from "../../basics/index.js";
+import {
+  hasOpticalAxis,
+  isBlock,
+  isCurvedMirror,
+  isGlassLens,
+  isLens,
+  isPrism,
+} from "../../kinds/index.js";
+import { along, axisOf, liesAlong } from "../axes.js";
+import { createBench, widthOf } from "../paraxial/bench.js";
+import { findRoutes } from "../paraxial/routes.js";
+import { cardinalPointsOf, stepsOf } from "../paraxial/steps.js";
+import { firstSource, testSource, workingWavelength } from "./testLight.js";
+
+/** Lenses whose gap is under this many times their width act as one compound lens. */
+const COMPOUND_GAP = 1.5;
+/** A pair whose focus lies further off than this many times its length is a telescope. */
+const TELESCOPE_RATIO = 30;
+const CLEARANCE_MM = 0.002;
+
+const halfThickness = (lens) => (isGlassLens(lens) ? lens.props.thicknessMm / 2 : 0);
+
+/** The steps of a ray along the axis, from the first lens to the last; none if it is turned aside. */
+function stepsThrough(lenses, angleDeg, glass, wavelengthNm) {
+  const [x, y] = toWorld({ ...lenses[0], angleDeg }, [-halfThickness(lenses[0]) - CLEARANCE_MM, 0]);
+  const source = testSource({ id: "", kind: "source", x, y, angleDeg }, wavelengthNm);
+  const [{ crossings }] = findRoutes(createBench([...lenses, ...glass]), source);
+  const isOfLens = ({ element }) => isLens(element);
+  const steps = stepsOf(
+    crossings.slice(crossings.findIndex(isOfLens), crossings.findLastIndex(isOfLens) + 1),
+  );
+  const keepsStraight = ({ before, after }) => before === after;
+  const meetsAll = lenses.every((lens) => crossings.some(({ element }) => element === lens));
+  return meetsAll && steps.every(keepsStraight) ? steps : [];
+}
+
+function traceFoci(lenses, angleDeg, glass, wavelengthNm) {
+  const steps = stepsThrough(lenses, angleDeg, glass, wavelengthNm);
+  const sides = steps.length > 0 ? cardinalPointsOf(steps) : null;
+  const lengthMm = sides && distance(steps[0].origin, steps.at(-1).origin);
+  const isTelescope =
+    lengthMm > widthOf(lenses[0]) && Math.abs(sides[1].focalMm) > TELESCOPE_RATIO * lengthMm;
+  if (lenses.length > 1 && (!sides || isTelescope)) {
+    return lenses.flatMap((lens) => traceFoci([lens], angleDeg, glass, wavelengthNm));
+  }
+  return (sides ?? []).map(({ focus }) => ({ name: "F", point: focus }));
+}
+
+const knownFoci = new WeakMap();
+
+/** Elements never change, so while one lens is dragged the foci of the others are kept. */
+function lensFoci(lenses, angleDeg, glass, wavelengthNm) {
+  const inputs = [wavelengthNm, angleDeg, ...lenses, ...glass];
+  const known = knownFoci.get(lenses[0]);
+  if (known?.inputs.length === inputs.length && inputs.every((it, i) => it === known.inputs[i])) {
+    return known.foci;
+  }
+  const foci = traceFoci(lenses, angleDeg, glass, wavelengthNm);
+  knownFoci.set(lenses[0], { inputs, foci });
+  return foci;
+}
+
+function mirrorFoci(mirror) {
+  const { curvatureMm, conic, ideal } = mirror.props;
+  const focus = { name: "F", point: toWorld(mirror, [curvatureMm / 2, 0]) };
+  const centre = { name: "C", point: toWorld(mirror, [curvatureMm, 0]) };
+  return conic === 0 || ideal ? [focus, centre] : [focus];
+}
+
+/** The lenses on a line, in runs that act as one: `{lenses, angleDeg}`, in order along that heading. */
+function compoundLenses({ axis, members }) {
+  const place = (lens) => along(axis, lens.x, lens.y);
+  const lenses = members.filter(isLens).sort((a, b) => place(a) - place(b));
+  const compounds = [];
+  lenses.forEach((lens, i) => {
+    const before = lenses[i - 1];
+    const isClose =
+      before &&
+      place(lens) - place(before) - halfThickness(lens) - halfThickness(before) <
+        COMPOUND_GAP * Math.max(widthOf(lens), widthOf(before));
+    const own = axisOf(lens);
+    const angleDeg = lens.angleDeg + (own.cos * axis.cos + own.sin * axis.sin < 0 ? 180 : 0);
+    if (isClose) compounds.at(-1).lenses.push(lens);
+    else compounds.push({ lenses: [lens], angleDeg });
+  });
+  return compounds;
+}
+
+/** No point of a prism or block lies further than this from its origin. */
+function reachOf(body) {
+  const { sideMm, shape, widthMm, thicknessMm, vertices } = body.props;
+  if (isPrism(body)) return sideMm;
+  if (shape !== "polygon") return Math.hypot(widthMm, thicknessMm) / 2;
+  return Math.max(...vertices.map(([u, v]) => Math.hypot(u, v)));
+}
+
+function glassAround(lenses, bodies) {
+  const [first, last] = [lenses[0], lenses.at(-1)];
+  const rangeOf = (element) => distance(originOf(first), originOf(element));
+  const size = rangeOf(last) + widthOf(first) + widthOf(last);
+  return bodies.filter(({ body, reach }) => rangeOf(body) < size + reach).map(({ body }) => body);
+}
+
+/**
+ * `{axes, foci}`: each line on which lenses or curved mirrors stand (without any, the first
+ * source's), and each `{name, point}` on them: "F" for a focus, "C" for a centre of curvature.
+ */
+export function findFoci(elements) {
+  const lines = [];
+  const bodies = [];
+  const foci = [];
+  for (const element of elements) {
+    if (!element.enabled) continue;
+    if (isBlock(element)) bodies.push({ body: element, reach: reachOf(element) });
+    if (isCurvedMirror(element)) foci.push(...mirrorFoci(element));
+    if (!hasOpticalAxis(element)) continue;
+    const line = lines.find(({ axis }) => liesAlong(axis, axisOf(element), widthOf(element)));
+    if (line) line.members.push(element);
+    else lines.push({ axis: axisOf(element), members: [element] });
+  }
+  const wavelengthNm = workingWavelength(elements);
+  for (const { lenses, angleDeg } of lines.flatMap(compoundLenses)) {
+    foci.push(...lensFoci(lenses, angleDeg, glassAround(lenses, bodies), wavelengthNm));
+  }
+  const source = lines.length === 0 && firstSource(elements);
+  return { axes: source ? [axisOf(source)] : lines.map(({ axis }) => axis), foci };
+}
