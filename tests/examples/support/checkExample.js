@@ -21,6 +21,8 @@ function assertRoundsTo(measured, written, where) {
   assert.ok(agrees, `${where} has ${written}, but the trace gives ${measured}.`);
 }
 
+export const checkedIds = new Set();
+
 /**
  * The test of one example. `check` gets its `bench` and these, and must account for every number
  * in the note:
@@ -32,6 +34,7 @@ function assertRoundsTo(measured, written, where) {
  */
 export function checkExample(id, check) {
   const { title, note, scheme } = examples.find((example) => example.id === id);
+  checkedIds.add(id);
 
   test(`${title}: the trace bears out its figure, its note and its experiments`, () => {
     const bench = createBench(scheme.elements);

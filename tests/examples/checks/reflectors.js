@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 
-import { aimedAt } from "../../app/content/examples/parts.js";
-import { assertNear } from "../support/optics.js";
-import { beamOf, tanDeg } from "./support/beam.js";
-import { checkExample } from "./support/checkExample.js";
+import { aimedAt } from "../../../app/content/examples/parts.js";
+import { assertNear } from "../../support/optics.js";
+import { beamOf, tanDeg } from "../support/beam.js";
+import { checkExample } from "../support/checkExample.js";
 
 const imageOf = (bench, star = "star") => bench.beam(star, { from: "secondary", onto: "sensor" });
 const primeFocusOf = (bench, star = "star") => bench.beam(star, { from: "primary" }).focus;

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 
-import { assertNear } from "../support/optics.js";
-import { beamOf, tanDeg } from "./support/beam.js";
-import { checkExample } from "./support/checkExample.js";
+import { assertNear } from "../../support/optics.js";
+import { beamOf, tanDeg } from "../support/beam.js";
+import { checkExample } from "../support/checkExample.js";
 
 /** How much steeper a star's light leaves than it came; it must leave parallel. */
 function powerOf(bench, star = "high-star") {

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 
-import { WAVE } from "../../modules/engine/index.js";
-import { assertNear } from "../support/optics.js";
-import { beamOf, tanDeg } from "./support/beam.js";
-import { checkExample } from "./support/checkExample.js";
-import { threshold } from "./support/threshold.js";
+import { WAVE } from "../../../modules/engine/index.js";
+import { assertNear } from "../../support/optics.js";
+import { beamOf, tanDeg } from "../support/beam.js";
+import { checkExample } from "../support/checkExample.js";
+import { threshold } from "../support/threshold.js";
 
 const QUARTZ_WEDGES = {
   "front-wedge": { Crystal: "Crystal quartz" },

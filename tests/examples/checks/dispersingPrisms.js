@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 
-import { LINE_NM } from "../../modules/materials/index.js";
-import { assertNear } from "../support/optics.js";
-import { checkExample } from "./support/checkExample.js";
+import { LINE_NM } from "../../../modules/materials/index.js";
+import { assertNear } from "../../support/optics.js";
+import { checkExample } from "../support/checkExample.js";
 
 const VIOLET = { wavelengthNm: 410 };
 const DEEP_RED = { wavelengthNm: 685 };

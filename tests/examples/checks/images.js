@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 
-import { assertNear } from "../support/optics.js";
-import { tanDeg } from "./support/beam.js";
-import { checkExample } from "./support/checkExample.js";
+import { assertNear } from "../../support/optics.js";
+import { tanDeg } from "../support/beam.js";
+import { checkExample } from "../support/checkExample.js";
 
 const NEAR_POINT_MM = 250;
 

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 
-import { sinDeg } from "../../modules/basics/index.js";
-import { assertNear, totalShare } from "../support/optics.js";
-import { beamOf } from "./support/beam.js";
-import { checkExample } from "./support/checkExample.js";
+import { sinDeg } from "../../../modules/basics/index.js";
+import { assertNear, totalShare } from "../../support/optics.js";
+import { beamOf } from "../support/beam.js";
+import { checkExample } from "../support/checkExample.js";
 
 checkExample("rainbow", ({ bench, figure, says, tries }) => {
   const staysIn = ({ children }) => children.find(({ inside }) => inside);

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 
-import { aimedAt } from "../../app/content/examples/parts.js";
-import { assertNear } from "../support/optics.js";
-import { beamOf } from "./support/beam.js";
-import { checkExample } from "./support/checkExample.js";
-import { threshold } from "./support/threshold.js";
+import { aimedAt } from "../../../app/content/examples/parts.js";
+import { assertNear } from "../../support/optics.js";
+import { beamOf } from "../support/beam.js";
+import { checkExample } from "../support/checkExample.js";
+import { threshold } from "../support/threshold.js";
 
 checkExample("pinhole-camera", ({ bench, figure, says, tries }) => {
   const spotOf = (lit, lamp) => lit.beam(lamp, { onto: "screen" }).spot;

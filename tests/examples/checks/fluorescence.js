@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 
-import { cosDeg } from "../../modules/basics/index.js";
-import { BEGAN } from "../../modules/engine/index.js";
-import { degrees, totalShare } from "../support/optics.js";
-import { beamOf } from "./support/beam.js";
-import { checkExample } from "./support/checkExample.js";
+import { cosDeg } from "../../../modules/basics/index.js";
+import { BEGAN } from "../../../modules/engine/index.js";
+import { degrees, totalShare } from "../../support/optics.js";
+import { beamOf } from "../support/beam.js";
+import { checkExample } from "../support/checkExample.js";
 
 const ELECTRONVOLT_NM = 1239.84;
 const FAN_ACCURACY = 0.02;

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 
-import { sinDeg } from "../../modules/basics/index.js";
-import { assertNear, degrees } from "../support/optics.js";
-import { beamOf } from "./support/beam.js";
-import { checkExample } from "./support/checkExample.js";
-import { threshold } from "./support/threshold.js";
+import { sinDeg } from "../../../modules/basics/index.js";
+import { assertNear, degrees } from "../../support/optics.js";
+import { beamOf } from "../support/beam.js";
+import { checkExample } from "../support/checkExample.js";
+import { threshold } from "../support/threshold.js";
 
 const bendOf = (bench, ray) => -bench.beam(ray).turnDeg;
 const criticalDeg = (index) => degrees(Math.asin(1 / index));

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 
-import { LINE_NM, WHITE_LIGHT_NM } from "../../modules/materials/index.js";
-import { assertNear } from "../support/optics.js";
-import { checkExample } from "./support/checkExample.js";
+import { LINE_NM, WHITE_LIGHT_NM } from "../../../modules/materials/index.js";
+import { assertNear } from "../../support/optics.js";
+import { checkExample } from "../support/checkExample.js";
 
 const OFF = { enabled: false };
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 
-import { assertNear, degrees } from "../support/optics.js";
-import { checkExample } from "./support/checkExample.js";
+import { assertNear, degrees } from "../../support/optics.js";
+import { checkExample } from "../support/checkExample.js";
 
 const AXES_DEG = [0, 20, 45, 70, 90, 135];
 
