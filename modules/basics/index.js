@@ -35,4 +35,4 @@ export {
   segmentsCross,
   triangleArea,
 } from "./polylines.js";
-export { memoized, runToEnd } from "./work.js";
+export { memoized, runToEnd, runWithPauses } from "./work.js";

@@ -14,3 +14,16 @@ export function runToEnd(steps) {
     if (done) return value;
   }
 }
+
+const WORK_MS = 25;
+
+/** The same, with pauses in which the screen can be drawn and touched. */
+export async function runWithPauses(steps) {
+  let deadline = Date.now() + WORK_MS;
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    if (Date.now() < deadline) continue;
+    await new Promise((resume) => setTimeout(resume));
+    deadline = Date.now() + WORK_MS;
+  }
+}

@@ -1,5 +1,6 @@
 import { getBOMEncoding, legacyHookDecode, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 
+import { runWithPauses } from "../basics/index.js";
 import { checkFileSize, parseImportInSteps, SchemeError } from "../scheme/index.js";
 import { phrase, say } from "../text/index.js";
 import { refuseOtherFile } from "./otherFiles.js";
@@ -14,22 +15,10 @@ import { refuseOtherFile } from "./otherFiles.js";
  */
 
 const START_LENGTH = 1024;
-const SLICE_MS = 40;
-
-async function runWithPauses(steps) {
-  let pauseAt = Date.now() + SLICE_MS;
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-    if (Date.now() < pauseAt) continue;
-    await new Promise((resume) => setTimeout(resume));
-    pauseAt = Date.now() + SLICE_MS;
-  }
-}
 
 async function importSundog(text) {
   const { notes, ...found } = await runWithPauses(parseImportInSteps(text));
-  return { ...found, scheme: found.schemes[0], notes: notes.map(say) };
+  return { ...found, scheme: found.schemes[0], notes: notes.map((note) => say(note)) };
 }
 
 // An older encoding cannot be told from its bytes, and a guess would garble names and labels.

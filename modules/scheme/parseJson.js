@@ -39,7 +39,7 @@ export function parseJson(text) {
   const json = (fenced?.[1] ?? text)
     .replace(/^\uFEFF/, "")
     .replace(/\n[ \u00A0]+/g, "\n")
-    .replace(/(Mm"\s*:\s*)-?Infinity/g, '$1"Infinity"');
+    .replace(/(Mm"\s*:\s*)-?Infinity/g, '$1"∞"');
   try {
     return JSON.parse(json);
   } catch {

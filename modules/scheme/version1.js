@@ -1,4 +1,4 @@
-import { ELEMENT_FIELDS, fieldProblem, KINDS } from "../kinds/index.js";
+import { ELEMENT_FIELDS, fieldProblem, findProblem, KINDS, withDefaults } from "../kinds/index.js";
 import { OVERLAY_FIELDS, SCHEME_FIELDS } from "./fields.js";
 import { isRecord, keyword } from "./readFields.js";
 
@@ -83,7 +83,7 @@ export function fromVersion1(data, { sparse, unknownFields }) {
   // was written by hand, with no version, can mean the field.
   const isMeant = (field, value) => !data.schemaVersion && !fieldProblem(field, value);
 
-  function upgrade(given, defaults, fields) {
+  function upgrade(given, defaults, fields, ruleBreaker) {
     if (!isRecord(given ?? {})) return given;
     const values = { ...given };
     for (const name in fields) {
@@ -91,7 +91,10 @@ export function fromVersion1(data, { sparse, unknownFields }) {
       if (values[name] === undefined) {
         if (usual === undefined || !(sparse || fields[name].optional)) continue;
         values[name] = typeof usual === "function" ? usual(values) : usual;
-      } else if (usual === undefined && !isMeant(fields[name], values[name])) {
+      } else if (
+        usual === undefined &&
+        (name === ruleBreaker || !isMeant(fields[name], values[name]))
+      ) {
         values[name] = undefined;
         unknownFields.add(name);
       }
@@ -102,7 +105,10 @@ export function fromVersion1(data, { sparse, unknownFields }) {
   function upgradeElement(given) {
     const kind = keyword(given?.kind);
     if (typeof kind !== "string" || !Object.hasOwn(PROPS, kind)) return given;
-    const props = upgrade(given.props, PROPS[kind], KINDS[kind].fields);
+    const problem = data.schemaVersion
+      ? null
+      : findProblem(withDefaults({ kind, props: given.props ?? {} }));
+    const props = upgrade(given.props, PROPS[kind], KINDS[kind].fields, problem?.field);
     return { ...upgrade(given, ELEMENT, ELEMENT_FIELDS), props };
   }
 

@@ -10,7 +10,7 @@ import {
   serializeBackup,
   serializeScheme,
 } from "../../modules/scheme/index.js";
-import { say } from "../../modules/text/index.js";
+import { sayInEnglish } from "../../modules/text/index.js";
 import { readFixture, sampleScheme } from "../support/fixtures.js";
 
 const FILE = readFixture("version-1-scheme.json");
@@ -57,7 +57,7 @@ test("unknown keys change nothing, and are named", () => {
   ]) {
     const { scheme, notes } = parseScheme(text);
     assert.deepEqual(scheme, SCHEME);
-    assert.match(notes.map(say).join(), note);
+    assert.match(notes.map(sayInEnglish).join(), note);
   }
 });
 
@@ -122,7 +122,9 @@ test("unknown kinds are skipped and counted", () => {
   const text = changed(({ elements }) => elements.push({ kind: "fibre" }, { kind: "constructor" }));
   const { notes, ...read } = parseScheme(text);
   assert.deepEqual(read, { scheme: SCHEME, skipped: 2 });
-  assert.deepEqual(notes.map(say), ["Skipped 2 elements of unknown kind: fibre, constructor."]);
+  assert.deepEqual(notes.map(sayInEnglish), [
+    "Skipped 2 elements of unknown kind: fibre, constructor.",
+  ]);
 });
 
 test("a newer version is refused before anything else is judged", () => {

@@ -13,7 +13,7 @@ import {
   parseImport,
   serializeDocument,
 } from "../../modules/scheme/index.js";
-import { say } from "../../modules/text/index.js";
+import { sayInEnglish } from "../../modules/text/index.js";
 import { sampleScheme } from "../support/fixtures.js";
 import { schemeContent } from "../support/schemeContent.js";
 
@@ -109,7 +109,10 @@ test("every link in a text is found, with its line and type", () => {
     schemes.map(({ name }) => name),
     [SCHEME.name, "Second"],
   );
-  assert.match(notes.map(say).join(), /line 2\. This link is damaged.*line 3\. This is an answer/);
+  assert.match(
+    notes.map(sayInEnglish).join(),
+    /line 2\. This link is damaged.*line 3\. This is an answer/,
+  );
 });
 
 test("a text with too many links, or too much in them, is refused", () => {

@@ -67,6 +67,8 @@ test("a file with no version is version 1, and may use a later field properly", 
   assert.equal(readScheme({ ...data, upright: true }).scheme.upright, true);
   assert.deepEqual(readScheme({ ...data, upright: "mostly" }).scheme, sampleScheme());
   assert.throws(() => readScheme({ ...data, schemaVersion: 2, upright: "mostly" }), /upright/);
+  data.elements[5].props.material = "the glass of my telescope";
+  assert.deepEqual(readScheme(data).scheme, sampleScheme());
   for (const odd of [0, 1.5, "1"]) {
     assert.throws(() => readScheme({ ...data, schemaVersion: odd }), /whole number from 1 to/);
   }

@@ -26,7 +26,7 @@ export function useArrivals() {
       const { scheme, notes } = decodeFragment(fragment);
       // The work that the user is about to be asked about should be in view.
       if (selectHasChanges(store.getState())) showEditor(navigation);
-      if ((await open(scheme)) && notes.length > 0) warn(notes.map(say).join(" "));
+      if ((await open(scheme)) && notes.length > 0) warn(notes.map((note) => say(note)).join(" "));
     } catch (error) {
       warn(reasonFor(error));
     }

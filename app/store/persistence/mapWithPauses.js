@@ -1,14 +1,13 @@
-const WORK_MS = 25;
+import { runWithPauses } from "../../../modules/basics/index.js";
 
-/** Maps a long list, with pauses in which the screen can be drawn and touched. */
-export async function mapWithPauses(items, convert) {
+function* mapInSteps(items, convert) {
   const results = [];
-  let deadline = Date.now() + WORK_MS;
   for (const [index, item] of items.entries()) {
     results.push(convert(item, index));
-    if (Date.now() < deadline) continue;
-    await new Promise((resolve) => setTimeout(resolve));
-    deadline = Date.now() + WORK_MS;
+    yield;
   }
   return results;
 }
+
+/** Maps a long list without holding up the screen. */
+export const mapWithPauses = (items, convert) => runWithPauses(mapInSteps(items, convert));
