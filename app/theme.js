@@ -44,6 +44,9 @@ export const MOTION = {
 /** How far, in points, the second tap of a double tap may land from the first. */
 export const DOUBLE_TAP_REACH = 28;
 
+/** The corner that the buttons of an iPad's window take, in points. */
+export const WINDOW_CONTROLS = { width: 66, height: 44 };
+
 const RADII = {
   dial: 8,
   input: 10,

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 
 import { t } from "../../modules/text/index.js";
-import useStyles from "./messages.styles.js";
 import Button from "./Button.jsx";
 import Icon from "./Icon.jsx";
 import IconButton from "./IconButton.jsx";
+import useStyles from "./messages.styles.js";
 import Text from "./Text.jsx";
 
 const KINDS = {

@@ -1,8 +1,8 @@
 import { ScrollView, View } from "react-native";
 
 import Button from "./Button.jsx";
-import useStyles from "./overlays.styles.js";
 import Overlay from "./Overlay.jsx";
+import useStyles from "./overlays.styles.js";
 import Text from "./Text.jsx";
 
 /** A question from `ask` of useMessages. The screen or sheet that is in front mounts it. */

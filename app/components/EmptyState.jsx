@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import useStyles from "./messages.styles.js";
 import Icon from "./Icon.jsx";
+import useStyles from "./messages.styles.js";
 import Text from "./Text.jsx";
 
 /** Says why there is nothing here. `children` are the buttons for what to do next. */

@@ -1,5 +1,5 @@
-import Icon from "./Icon.jsx";
 import useStyles from "./controls.styles.js";
+import Icon from "./Icon.jsx";
 import Touchable from "./Touchable.jsx";
 
 /** Pass `active` only for a toggle. `filled` gives it a solid tile, for use over the board. */

@@ -3,6 +3,8 @@ import { useEffect } from "react";
 
 import { t } from "../../modules/text/index.js";
 import { useShownMessages } from "../context/MessagesContext.jsx";
+import { useTheme } from "../context/ThemeContext.jsx";
+import { useHasWindowControls } from "../hooks/useHasWindowControls.js";
 import { useScreenFocus } from "../hooks/useScreenFocus.js";
 import Dialog from "./Dialog.jsx";
 import IconButton from "./IconButton.jsx";
@@ -13,6 +15,9 @@ import TitleBar from "./TitleBar.jsx";
 export default function ScreenBar({ tab, title, pinned, children }) {
   const navigation = useNavigation();
   const { notice, problems, question } = useShownMessages(useIsFocused());
+  const { wide } = useTheme();
+  // Beside the tabs of a wide screen, the bar does not reach the corner.
+  const isUnderControls = useHasWindowControls() && !(tab && wide);
   const bar = useScreenFocus(tab);
   // The browser shows this as the page's title.
   const pageTitle = typeof title === "string" ? title : null;
@@ -29,6 +34,7 @@ export default function ScreenBar({ tab, title, pinned, children }) {
         ref={bar}
         title={title}
         large={tab}
+        indented={isUnderControls}
         leading={back}
         pinned={pinned}
         notice={notice}

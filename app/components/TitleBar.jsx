@@ -16,6 +16,7 @@ export default function TitleBar({
   ref,
   title,
   large,
+  indented,
   leading,
   pinned,
   notice,
@@ -36,9 +37,14 @@ export default function TitleBar({
 
   return (
     <View>
-      <View ref={ref} tabIndex={ref && -1} style={[styles.bar, large && styles.large]}>
+      <View
+        ref={ref}
+        testID="title-bar"
+        tabIndex={ref && -1}
+        style={[styles.bar, large && styles.large, indented && styles.indented]}
+      >
         {leading}
-        <View style={[styles.title, !leading && styles.indented]}>
+        <View style={[styles.title, !leading && styles.first]}>
           <View style={notice && styles.covered}>{heading}</View>
           <View role="status" style={styles.notice}>
             {notice && (

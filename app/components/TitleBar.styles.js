@@ -1,4 +1,5 @@
 import { themedStyles } from "../hooks/themedStyles.js";
+import { WINDOW_CONTROLS } from "../theme.js";
 
 export default themedStyles(({ sizes, space }) => ({
   bar: {
@@ -11,7 +12,8 @@ export default themedStyles(({ sizes, space }) => ({
   },
   large: { minHeight: sizes.row, marginTop: space.xs },
   title: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
-  indented: { marginLeft: space.lg },
+  indented: { marginLeft: WINDOW_CONTROLS.width },
+  first: { marginLeft: space.lg },
   covered: { opacity: 0 },
   notice: { position: "absolute", inset: 0, justifyContent: "center", pointerEvents: "none" },
   problem: { marginHorizontal: space.md, marginBottom: space.sm },

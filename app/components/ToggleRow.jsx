@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import Row from "./Row.jsx";
 import useStyles from "./controls.styles.js";
+import Row from "./Row.jsx";
 
 /** A Row that is one switch from edge to edge. */
 export default function ToggleRow({ value, onChange, ...row }) {

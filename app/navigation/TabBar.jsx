@@ -6,6 +6,8 @@ import Icon from "../components/Icon.jsx";
 import Text from "../components/Text.jsx";
 import Touchable from "../components/Touchable.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
+import { useHasWindowControls } from "../hooks/useHasWindowControls.js";
+import { WINDOW_CONTROLS } from "../theme.js";
 import useStyles from "./TabBar.styles.js";
 import { TABS } from "./tabs.js";
 
@@ -13,8 +15,9 @@ import { TABS } from "./tabs.js";
 export default function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const { wide, formFactor } = useTheme();
+  const top = insets.top + (useHasWindowControls() ? WINDOW_CONTROLS.height : 0);
   const clearance = wide
-    ? { paddingTop: insets.top, paddingLeft: insets.left, paddingBottom: insets.bottom }
+    ? { paddingTop: top, paddingLeft: insets.left, paddingBottom: insets.bottom }
     : { paddingBottom: insets.bottom };
 
   const open = (route) => {

@@ -1,11 +1,13 @@
-// What can be done to the selection, as thunks. One that is refused returns the reason.
+// What can be done to the selection, as thunks. One that is refused, wholly or in part, returns
+// the reason.
 
 import { createSelector } from "@reduxjs/toolkit";
 
 import { movableItems, moveItems, turnItems } from "../../modules/editing/index.js";
+import { flipped } from "../../modules/kinds/index.js";
 import { elementName } from "../../modules/scheme/index.js";
 import { placeCopies, placeElement } from "../../modules/studio/index.js";
-import { say } from "../../modules/text/index.js";
+import { say, t } from "../../modules/text/index.js";
 import {
   itemsAdded,
   itemsChanged,
@@ -21,23 +23,24 @@ import { selectUnits } from "./settingsSlice.js";
 export const allOf = ({ elements, annotations }) => [...elements, ...annotations];
 const idsOf = (items) => allOf(items).map(({ id }) => id);
 
-export const selectChosenItems = createSelector(
-  [selectContent, selectSelection],
-  (content, ids) => ({
-    elements: content?.elements.filter(({ id }) => ids.includes(id)) ?? [],
-    annotations: content?.annotations.filter(({ id }) => ids.includes(id)) ?? [],
-  }),
-);
+export const itemsAmong = (content, ids) => ({
+  elements: content?.elements.filter(({ id }) => ids.includes(id)) ?? [],
+  annotations: content?.annotations.filter(({ id }) => ids.includes(id)) ?? [],
+});
+
+export const selectChosenItems = createSelector([selectContent, selectSelection], itemsAmong);
 
 const selectMovable = (state) => movableItems(selectChosenItems(state), selectSelection(state));
 
 /** "Lens 2" or "Ruler". */
 export const itemName = (item, { elements }) =>
-  item.points ? item.kind[0].toUpperCase() + item.kind.slice(1) : elementName(item, elements);
+  item.points ? t(`editor:annotations.${item.kind}`) : elementName(item, elements);
 
 export function selectSelectionName(state) {
   const items = allOf(selectChosenItems(state));
-  return items.length === 1 ? itemName(items[0], selectScheme(state)) : `${items.length} items`;
+  return items.length === 1
+    ? itemName(items[0], selectScheme(state))
+    : t("editor:itemCount", { count: items.length });
 }
 
 /** What the parameters of some ids act on: one element, or those of a group that may move. */
@@ -54,7 +57,7 @@ const addAndSelect =
     if (problem) return problem;
     const { elements, annotations = [] } = place(scheme.elements);
     const added = {
-      elements: elements.map((element) => ({ ...element, id: newId(), locked: false })),
+      elements: elements.map((element) => ({ ...element, id: newId(), name: "", locked: false })),
       annotations: annotations.map((annotation) => ({ ...annotation, id: newId() })),
     };
     dispatch(itemsAdded(added));
@@ -71,11 +74,22 @@ export const duplicateSelection = (frame) => (dispatch, getState) => {
   return dispatch(addAndSelect(items, (others) => placeCopies(items, others, frame)));
 };
 
+/** What to say when an edit of the selection passes over locked elements. */
+export function selectLockNotice(state) {
+  const items = allOf(selectChosenItems(state));
+  const count = items.filter(({ locked }) => locked).length;
+  if (count === 0) return undefined;
+  return count === items.length
+    ? t("editor:notices.locked")
+    : t("editor:notices.someLocked", { count });
+}
+
 /** Dispatches `act(items)` for what is selected and not locked. */
 const withMovable = (act) => (dispatch, getState) => {
   const items = selectMovable(getState());
-  if (idsOf(items).length === 0) return "Locked. Unlock it first";
-  dispatch(act(items));
+  const notice = selectLockNotice(getState());
+  if (idsOf(items).length > 0) dispatch(act(items));
+  return notice;
 };
 
 export const removeSelection = () => withMovable((items) => itemsRemoved(idsOf(items)));
@@ -86,15 +100,27 @@ export const nudgeSelection = (shift) =>
 export const turnSelection = (degrees) =>
   withMovable((items) => itemsChanged({ ...turnItems(items, degrees), run: "turn" }));
 
-/** Sets `locked` or `enabled` on every selected element. */
-export const flagSelection = (flags) => (dispatch, getState) => {
-  const { elements } = selectChosenItems(getState());
-  dispatch(itemsChanged({ elements: elements.map((element) => ({ ...element, ...flags })) }));
-};
+/** One element flips as its kind says, and a group by half a turn. */
+export const flipSelection = () =>
+  withMovable((items) =>
+    itemsChanged(
+      idsOf(items).length > 1 ? turnItems(items, 180) : { elements: items.elements.map(flipped) },
+    ),
+  );
+
+const eachSetTo = (values, { elements }) =>
+  itemsChanged({ elements: elements.map((element) => ({ ...element, ...values })) });
+
+export const enableSelection = (enabled) => withMovable((items) => eachSetTo({ enabled }, items));
+
+export const renameSelection = (name) => withMovable((items) => eachSetTo({ name }, items));
+
+export const lockSelection = (locked) => (dispatch, getState) =>
+  void dispatch(eachSetTo({ locked }, selectChosenItems(getState())));
 
 /** The `step` of an edit under way on the board takes the change in place of the store. */
 export const changeParameter =
-  (ids, parameter, value, { isNudge, step } = {}) =>
+  (ids, parameter, value, { run = null, step } = {}) =>
   (dispatch, getState) => {
     const scheme = selectScheme(getState());
     // A field hands over its text as it goes, by when its element may have gone too.
@@ -103,7 +129,7 @@ export const changeParameter =
     const { problem, ...changed } = parameter.set(subjectOf(scheme, ids), value);
     if (problem) return say(problem, selectUnits(getState()));
     if (step) step(changed);
-    else dispatch(itemsChanged({ ...changed, run: isNudge ? parameter.id : null }));
+    else dispatch(itemsChanged({ ...changed, run }));
   };
 
 export const selectEverything = () => (dispatch, getState) =>

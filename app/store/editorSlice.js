@@ -2,7 +2,9 @@ import { createSelector, createSlice, original } from "@reduxjs/toolkit";
 
 import { sameData } from "../../modules/basics/index.js";
 import { replaceById } from "../../modules/editing/index.js";
+import { keepingNumbers } from "../../modules/kinds/index.js";
 import { LIMITS } from "../../modules/scheme/index.js";
+import { t } from "../../modules/text/index.js";
 import * as History from "./history.js";
 
 // The open scheme is kept in two parts. Its elements, annotations and overlays are the present of
@@ -26,7 +28,7 @@ export function limitProblem(scheme, added) {
   const full = ["elements", "annotations"].find(
     (list) => scheme[list].length + (added[list]?.length ?? 0) > LIMITS[list],
   );
-  return full ? `A scheme holds at most ${LIMITS[full]} ${full}. Delete some to make room.` : null;
+  return full ? t(`editor:full.${full}`, { limit: LIMITS[full] }) : null;
 }
 
 /** A reducer from a change to the history. Whatever the change removes leaves the selection too. */
@@ -92,7 +94,10 @@ export const editorSlice = createSlice({
       return History.record(history, { ...present, elements, annotations });
     }),
     itemsChanged: throughLists((list, changed, name) => replaceById(list, changed[name])),
-    itemsRemoved: throughLists((list, ids) => without(list, ({ id }) => ids.includes(id))),
+    itemsRemoved: throughLists((list, ids, name) => {
+      const staying = without(list, ({ id }) => ids.includes(id));
+      return name === "elements" && staying !== list ? keepingNumbers(staying, list) : staying;
+    }),
     overlaysChanged: throughHistory((history, { run, ...changed }) => {
       const overlays = { ...history.present.overlays, ...changed };
       return History.record(history, { ...history.present, overlays }, run);

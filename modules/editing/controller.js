@@ -87,11 +87,8 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
   }
 
   /** An edit that the Board's parent hears of as a drag, whatever moves it along. */
-  function startEdit(beforeCommit) {
-    function commit(changes) {
-      beforeCommit?.();
-      getProps().onDrag?.(changes);
-    }
+  function startEdit() {
+    const commit = (changes) => getProps().onDrag?.(changes);
     const edit = paceEdit({ show, commit, now });
     getProps().onDragStart?.();
     return {

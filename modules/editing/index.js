@@ -14,5 +14,13 @@ export { findContact, surveyFaces } from "./contact.js";
 export { createBoardController } from "./controller.js";
 export { startDrag } from "./drags.js";
 export { handlesOf } from "./handles.js";
-export { centreOf, movableItems, moveItems, replaceById, turnItems, withChanges } from "./moves.js";
+export {
+  anchorsOf,
+  centreOf,
+  movableItems,
+  moveItems,
+  replaceById,
+  turnItems,
+  withChanges,
+} from "./moves.js";
 export { roundMm, wrapDeg } from "./rounding.js";

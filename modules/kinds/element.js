@@ -8,8 +8,8 @@ import { KINDS, modeOf } from "./table/index.js";
 
 /**
  * One thing on the bench. It is whole when no field is missing, and is never changed in place.
- * @typedef {{id: string, kind: string, name: string, x: number, y: number, angleDeg: number,
- *   locked: boolean, enabled: boolean, props: object}} Element
+ * @typedef {{id: string, kind: string, name: string, number: number, x: number, y: number,
+ *   angleDeg: number, locked: boolean, enabled: boolean, props: object}} Element
  */
 
 /** What every element has beside its `id`, `kind` and `props`. */
@@ -19,6 +19,7 @@ export const ELEMENT_FIELDS = {
     mayBeBlank: true,
     maxLength: ELEMENT_LIMITS.elementNameLength,
   }),
+  number: field.count("number", 1, { optional: true, max: 1_000_000 }),
   x: field.coordinate("x"),
   y: field.coordinate("y"),
   angleDeg: field.angle("angle", 0),

@@ -40,7 +40,7 @@ export {
   openingAt,
 } from "./geometry/slits.js";
 export { ELEMENT_LIMITS, TIE_MM } from "./limits.js";
-export { elementLabel, elementName, varietyOf } from "./names.js";
+export { elementLabel, elementName, keepingNumbers, varietyOf } from "./names.js";
 export { ROLE } from "./roles.js";
 export { entryFor, KIND_NAMES, KINDS, modeOf } from "./table/index.js";
 export { hasShapedFaces, lensWidthMm } from "./table/lens.js";

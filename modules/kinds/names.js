@@ -1,14 +1,34 @@
 import { phrase, say } from "../text/index.js";
 import { KINDS, modeOf } from "./table/index.js";
 
+/** Each element counts on from the one before it of its kind, or skips ahead to its own `number`. */
+function numbersOf(elements) {
+  const lastByKind = {};
+  return new Map(
+    elements.map(({ id, kind, number = 1 }) => {
+      lastByKind[kind] = Math.max((lastByKind[kind] ?? 0) + 1, number);
+      return [id, lastByKind[kind]];
+    }),
+  );
+}
+
+/** The elements that are `staying` out of those `before`, each still called what it was. */
+export function keepingNumbers(staying, before) {
+  const [was, is] = [numbersOf(before), numbersOf(staying)];
+  return staying.map((element) => {
+    const number = was.get(element.id);
+    return number === is.get(element.id) ? element : { ...element, number };
+  });
+}
+
 /** What people call an element, as a phrase: its own name, or "Lens", or "Lens 2" among several. */
 export function elementLabel(element, elements) {
   const name = element.name?.trim();
   if (name) return phrase("kinds:ownName", { name });
   const sameKind = elements.filter((other) => other.kind === element.kind);
   const { label } = KINDS[element.kind];
-  if (sameKind.length < 2) return label;
-  const number = sameKind.findIndex((other) => other.id === element.id) + 1;
+  const number = numbersOf(sameKind).get(element.id) ?? 1;
+  if (sameKind.length < 2 && number === 1) return label;
   return phrase("kinds:numbered", { kind: label, number });
 }
 

@@ -22,6 +22,7 @@ import {
   toggle,
 } from "./support/editor.js";
 import { SCREENS } from "./support/screens.js";
+import { untilTouchable } from "./support/taps.js";
 import { button, expect, test } from "./support/test.js";
 
 const BENCH = {
@@ -96,6 +97,7 @@ test("a scrub of the ruler is one undo step, and stops at what is valid", async 
   await inspect(page, "Lens");
   await setField(page, "Front radius", "45");
   const { x, y } = await centreOf(page.getByRole("slider", { name: "Front radius" }));
+  await untilTouchable(page, { x: x + 60, y });
   await page.touchscreen.tap(x + 60, y);
   expect(await readField(page, "Front radius")).toBe(45);
 

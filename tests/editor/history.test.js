@@ -61,7 +61,9 @@ function randomEdits(dispatch, read, { between, chance, pick }) {
     () => dispatch(command.turnSelection(between(-180, 180))),
     () => dispatch(command.duplicateSelection(FRAME)),
     () => read().elements.length > 2 && dispatch(command.removeSelection()),
-    () => dispatch(command.flagSelection({ locked: chance(0.3), enabled: chance(0.7) })),
+    () => dispatch(command.lockSelection(chance(0.3))),
+    () => dispatch(command.enableSelection(chance(0.7))),
+    () => dispatch(command.flipSelection()),
     () => dispatch(editor.overlaysChanged({ arrows: chance(0.5) })),
   ];
 }
@@ -138,7 +140,7 @@ test("copies that would pass the limit are all refused", async (t) => {
 
 test("a locked element is neither moved nor deleted with its group", async (t) => {
   const { dispatch, read } = await openEditor(t);
-  dispatch(command.flagSelection({ locked: true }));
+  dispatch(command.lockSelection(true));
   dispatch(command.selectEverything());
   dispatch(command.nudgeSelection([5, 5]));
   dispatch(command.removeSelection());

@@ -1,8 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from "react-native";
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Dimensions,
+  Keyboard,
+  Platform,
+} from "react-native";
 
+import { WINDOW_CONTROLS } from "../../app/theme.js";
 import { dragOnBoard, tapBoard } from "./support/board.js";
-import { build, button, press, setField } from "./support/editor.js";
+import { build, button, pickParameter, press, setField } from "./support/editor.js";
 
 test("crossed polarizers darken the detector, until one is dragged out of the beam", async () => {
   await build(
@@ -68,3 +75,49 @@ test("the ruler ticks at each step of a scrub, and answers a screen reader", asy
   press("Undo");
   expect(ruler).toHaveAccessibilityValue({ text: "0°" });
 });
+
+test("nudges of two wavelengths are two undo steps", async () => {
+  await build(["Source", "Laser"]);
+  pickParameter("Wavelengths");
+  press("Add wavelength");
+  const [first, second] = screen.getAllByRole("radio");
+  const field = () => screen.getByLabelText("Wavelength");
+  for (const [chip, typed] of [
+    [first, "500"],
+    [second, "600"],
+  ]) {
+    fireEvent.press(chip);
+    fireEvent.changeText(field(), typed);
+  }
+  press("Increase Wavelength");
+  fireEvent.press(first);
+  press("Increase Wavelength");
+  press("Undo");
+  expect(first).toHaveTextContent("500");
+  expect(second).toHaveTextContent("600.1");
+});
+
+test("on Android a sheet's field takes the focus only once its window shows", async () => {
+  await build();
+  press(/^Rename/);
+  expect(screen.getByLabelText("Name")).toHaveProp("autoFocus", Platform.OS !== "android");
+  fireEvent(screen.getByLabelText("Name"), "show");
+  expect(screen.getByLabelText("Name")).toHaveProp("autoFocus", true);
+});
+
+if (Platform.OS === "ios") {
+  test("Back stands clear of the buttons of an iPad's window", async () => {
+    const spies = [
+      jest.spyOn(Platform, "isPad", "get").mockReturnValue(true),
+      jest.spyOn(Platform, "Version", "get").mockReturnValue("26.1"),
+    ];
+    await build();
+    const window = Dimensions.get("window");
+    expect(screen.getByTestId("title-bar")).not.toHaveStyle({ marginLeft: WINDOW_CONTROLS.width });
+    act(() =>
+      Dimensions.set({ window: { ...window, height: window.height - 100 }, screen: window }),
+    );
+    expect(screen.getByTestId("title-bar")).toHaveStyle({ marginLeft: WINDOW_CONTROLS.width });
+    spies.forEach((spy) => spy.mockRestore());
+  });
+}

@@ -49,7 +49,7 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   onViewChange      gets the view whenever it has come to rest
  *   ref               fit(), reveal(ids), zoomBy(factor), getFrame(), getView();
  *                     pointAt([x, y]), the world point at a place in the window, or null off the board;
- *                     startEdit(beforeCommit) → `{step(changes), end(), cancel()}`, a drag made elsewhere
+ *                     startEdit() → `{step(changes), end(), cancel()}`, a drag made elsewhere
  */
 export default function Board({
   ref,

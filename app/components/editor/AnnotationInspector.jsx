@@ -1,7 +1,7 @@
 import { ScrollView } from "react-native";
 
 import AnnotationFields from "../measure/AnnotationFields.jsx";
-import useStyles from "./Inspector.styles.js";
+import useStyles from "./inspector.styles.js";
 
 export default function AnnotationInspector({ annotation }) {
   const styles = useStyles();

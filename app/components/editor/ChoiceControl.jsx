@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { say } from "../../../modules/text/index.js";
 import Chip from "../Chip.jsx";
-import useStyles from "./ChoiceControl.styles.js";
+import useStyles from "./inspector.styles.js";
 import Strip from "./Strip.jsx";
 
 export const isFewChoices = ({ choices }) => Object.keys(choices).length <= 3;
@@ -16,7 +16,7 @@ export default function ChoiceControl({ field, value, disabled, inDeck, onChange
       label={say(label)}
       selected={choice === value}
       disabled={disabled}
-      style={styles.chip}
+      style={styles.choice}
       ticks
       onPress={() => onChange(choice)}
     />
@@ -31,7 +31,7 @@ export default function ChoiceControl({ field, value, disabled, inDeck, onChange
   }
   return (
     <Strip bleeds>
-      <View role="radiogroup" aria-label={say(field.label)} style={styles.rows}>
+      <View role="radiogroup" aria-label={say(field.label)} style={styles.column}>
         {[0, 1].map((row) => (
           <View key={row} style={styles.row}>
             {chips.filter((_, i) => i % 2 === row)}

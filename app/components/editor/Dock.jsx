@@ -1,15 +1,27 @@
 import { memo, useState } from "react";
 import { ScrollView } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import Sheet from "../Sheet.jsx";
-import useStyles from "./Dock.styles.js";
 import DockTool from "./DockTool.jsx";
+import useStyles from "./editor.styles.js";
 import ElementList from "./ElementList.jsx";
 import ExampleNote from "./ExampleNote.jsx";
 
-/** The board's tools. `mode` is "build", "select" (several at once) or "measure". */
-export default memo(function Dock({ upright, mode, showsPalette, commands, onAdd, onMode, onFit }) {
+/**
+ * The board's tools. `mode` is "build", "select" (several at once) or "measure". Give
+ * `showsPalette` where the palette shares its place, and the dock has a button that brings it back.
+ */
+export default memo(function Dock({
+  upright,
+  mode,
+  showsPalette,
+  commands,
+  onShowPalette,
+  onMode,
+  onFit,
+}) {
   const styles = useStyles();
   const [snapping, setSnapping] = useSetting("snapping");
   const [isListing, setListing] = useState(false);
@@ -26,41 +38,46 @@ export default memo(function Dock({ upright, mode, showsPalette, commands, onAdd
   return (
     <ScrollView
       role="toolbar"
-      aria-label="Board tools"
+      aria-label={t("editor:dock.title")}
       horizontal={!upright}
       bounces={false}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={[styles.tools, !upright && styles.row]}
+      contentContainerStyle={[styles.tools, !upright && styles.toolRow]}
     >
-      {onAdd && (
+      {showsPalette !== undefined && (
         <DockTool
-          caption="Add"
-          label="Add element"
+          caption={t("editor:dock.add")}
+          label={t("editor:dock.addLabel")}
           icon="add-circle"
           lit={showsPalette}
-          onPress={onAdd}
+          onPress={onShowPalette}
         />
       )}
-      <DockTool caption="List" label="Element list" icon="list" onPress={() => setListing(true)} />
       <DockTool
-        caption="Select"
-        label="Select several"
+        caption={t("editor:dock.list")}
+        label={t("editor:dock.listLabel")}
+        icon="list"
+        onPress={() => setListing(true)}
+      />
+      <DockTool
+        caption={t("editor:dock.select")}
+        label={t("editor:dock.selectLabel")}
         icon="checkmark-done-circle"
         {...switchFor("select")}
       />
       <DockTool
-        caption="Snap"
-        label="Snapping"
+        caption={t("editor:dock.snap")}
+        label={t("editor:dock.snapLabel")}
         icon="magnet"
         on={snapping}
         onPress={() => setSnapping(!snapping)}
       />
-      <DockTool caption="Fit all" icon="scan" onPress={onFit} />
-      <DockTool caption="Measure" icon="speedometer" {...switchFor("measure")} />
+      <DockTool caption={t("editor:dock.fit")} icon="scan" onPress={onFit} />
+      <DockTool caption={t("editor:dock.measure")} icon="speedometer" {...switchFor("measure")} />
       <ExampleNote />
-      <Sheet visible={isListing} title="Elements" onClose={() => setListing(false)}>
+      <Sheet visible={isListing} title={t("editor:list.title")} onClose={() => setListing(false)}>
         <ElementList multiSelect={mode === "select"} onSelect={pick} />
       </Sheet>
     </ScrollView>

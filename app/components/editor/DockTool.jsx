@@ -1,7 +1,7 @@
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
-import useStyles from "./DockTool.styles.js";
+import useStyles from "./editor.styles.js";
 
 /** With `on` it is a switch. `lit` marks a plain button whose panel is showing. */
 export default function DockTool({ caption, label = caption, icon, on, lit = on, onPress }) {

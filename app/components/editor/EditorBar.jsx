@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import { t } from "../../../modules/text/index.js";
 import { canShowIn3D } from "../../../modules/viewer/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useSaveScheme } from "../../hooks/library/useSaveScheme.js";
@@ -23,7 +24,7 @@ import ShareSheet from "../share/ShareSheet.jsx";
 import Sheet from "../Sheet.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
-import useStyles from "./EditorBar.styles.js";
+import useStyles from "./editor.styles.js";
 
 export default function EditorBar() {
   const styles = useStyles();
@@ -49,10 +50,10 @@ export default function EditorBar() {
     close();
   };
 
-  const status = isSaved ? "On this device" : "Unsaved";
+  const status = t(isSaved ? "editor:bar.saved" : "editor:bar.unsaved");
   const title = (
     <Touchable
-      aria-label={`Rename ${name}, ${status}`}
+      aria-label={t("editor:bar.rename", { name, status })}
       style={styles.title}
       onPress={() => setOpen("rename")}
     >
@@ -74,14 +75,14 @@ export default function EditorBar() {
     <>
       <IconButton
         repeats
-        label="Undo"
+        label={t("common:undo")}
         icon="arrow-undo-outline"
         disabled={!canUndo}
         onPress={undo}
       />
       <IconButton
         repeats
-        label="Redo"
+        label={t("common:redo")}
         icon="arrow-redo-outline"
         disabled={!canRedo}
         onPress={redo}
@@ -93,21 +94,25 @@ export default function EditorBar() {
     <>
       <ScreenBar title={title} pinned={history}>
         <IconButton
-          label="3D view"
+          label={t("editor:bar.view3D")}
           icon="cube-outline"
           disabled={!has3D}
           onPress={() => navigation.navigate("viewer")}
         />
-        <IconButton label="Share" icon="share-outline" onPress={() => setOpen("share")} />
         <IconButton
-          label="Save"
+          label={t("common:share")}
+          icon="share-outline"
+          onPress={() => setOpen("share")}
+        />
+        <IconButton
+          label={t("common:save")}
           icon="save-outline"
           tone={isSaved ? "text" : "accent"}
           onPress={() => save()}
         />
       </ScreenBar>
       {shared && <ShareSheet scheme={shared} visible onClose={close} />}
-      <Sheet title="Rename scheme" visible={open === "rename"} onClose={close}>
+      <Sheet title={t("editor:bar.renameTitle")} visible={open === "rename"} onClose={close}>
         <RenameForm name={name} onRename={rename} />
       </Sheet>
     </>

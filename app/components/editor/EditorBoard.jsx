@@ -1,12 +1,13 @@
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
+import { t } from "../../../modules/text/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import * as editor from "../../store/editorSlice.js";
 import Board from "../board/Board.jsx";
 import Text from "../Text.jsx";
 import Viewfinder from "../Viewfinder.jsx";
-import useStyles from "./EditorBoard.styles.js";
+import useStyles from "./editor.styles.js";
 
 /** The board in its viewfinder, editing the open scheme. */
 export default function EditorBoard({ scheme, onLayout, onDragging, ...board }) {
@@ -33,9 +34,9 @@ export default function EditorBoard({ scheme, onLayout, onDragging, ...board }) 
         />
         {scheme.elements.length === 0 && (
           <View style={styles.advice}>
-            <Text variant="heading">Start with a light</Text>
-            <Text variant="detail" tone="muted" style={styles.words}>
-              Pick a source from the palette. Whatever you add next lands on its beam.
+            <Text variant="heading">{t("editor:empty.title")}</Text>
+            <Text variant="detail" tone="muted" style={styles.centred}>
+              {t("editor:empty.message")}
             </Text>
           </View>
         )}

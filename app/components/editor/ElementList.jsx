@@ -2,21 +2,27 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { varietyOf } from "../../../modules/kinds/index.js";
-import { formatNumber, say } from "../../../modules/text/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
+import { useUnits } from "../../hooks/useUnits.js";
 import { allOf, itemName } from "../../store/editorCommands.js";
 import { selectScheme, selectSelection } from "../../store/editorSlice.js";
+import { describePoint } from "../../utils/fields/describeValue.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
-import useStyles from "./ElementList.styles.js";
+import useStyles from "./editor.styles.js";
 import ElementPicture from "./ElementPicture.jsx";
 
-function detailOf(item) {
-  const place = (item.points?.[0] ?? [item.x, item.y]).map((mm) => formatNumber(mm, 0)).join(", ");
-  const states = [item.locked && "Locked", item.enabled === false && "Off"];
+function detailOf(item, units) {
   const variety = !item.points && varietyOf(item);
-  return [...states, item.points ? item.text : variety && say(variety), `at ${place}`]
+  const place = describePoint(item.points?.[0] ?? [item.x, item.y], units);
+  return [
+    item.locked && t("editor:state.locked"),
+    item.enabled === false && t("editor:state.off"),
+    variety ? say(variety) : item.text,
+    t("editor:list.at", { place }),
+  ]
     .filter(Boolean)
     .join(" · ");
 }
@@ -25,12 +31,13 @@ function detailOf(item) {
 export default function ElementList({ multiSelect, onSelect }) {
   const styles = useStyles();
   const { sizes } = useTheme();
+  const units = useUnits();
   const scheme = useSelector(selectScheme);
   const selection = useSelector(selectSelection);
   const items = allOf(scheme);
 
   if (items.length === 0) {
-    return <Text tone="muted">Nothing is on the board yet. Add a source from the palette.</Text>;
+    return <Text tone="muted">{t("editor:list.empty")}</Text>;
   }
   return (
     <View>
@@ -39,14 +46,14 @@ export default function ElementList({ multiSelect, onSelect }) {
         const toggled = isSelected
           ? selection.filter((id) => id !== item.id)
           : [...selection, item.id];
-        const [name, detail] = [itemName(item, scheme), detailOf(item)];
+        const [name, detail] = [itemName(item, scheme), detailOf(item, units)];
         return (
           <Touchable
             key={item.id}
             role={multiSelect ? "checkbox" : "button"}
             aria-label={`${name}, ${detail}`}
             aria-checked={multiSelect ? isSelected : undefined}
-            style={styles.row}
+            style={styles.listRow}
             onPress={() => onSelect(multiSelect ? toggled : [item.id])}
           >
             <View style={[styles.picture, item.enabled === false && styles.off]}>
@@ -59,7 +66,7 @@ export default function ElementList({ multiSelect, onSelect }) {
                 <ElementPicture element={item} width={sizes.touch} height={sizes.touch} />
               )}
             </View>
-            <View style={styles.words}>
+            <View style={styles.fill}>
               <Text variant="strong" tone={isSelected ? "accent" : "text"}>
                 {name}
               </Text>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 
+import { t } from "../../../modules/text/index.js";
 import { examples } from "../../content/index.js";
 import { selectScheme } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
@@ -16,10 +17,10 @@ export default function ExampleNote() {
   if (!example) return null;
   return (
     <>
-      <DockTool caption="Note" icon="book" onPress={() => setOpen(true)} />
+      <DockTool caption={t("editor:dock.note")} icon="book" onPress={() => setOpen(true)} />
       <Sheet visible={isOpen} title={example.title} onClose={() => setOpen(false)}>
         <Note markdown={example.note} />
-        <Button label="Back to the board" onPress={() => setOpen(false)} />
+        <Button label={t("editor:backToBoard")} onPress={() => setOpen(false)} />
       </Sheet>
     </>
   );

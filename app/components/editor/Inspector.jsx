@@ -2,26 +2,28 @@ import { memo, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { groupParametersOf, parametersOf } from "../../../modules/studio/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
 import { selectChosenItems, subjectOf } from "../../store/editorCommands.js";
 import { selectSelection } from "../../store/editorSlice.js";
+import { splitParameters } from "../../utils/editor/splitParameters.js";
 import AnnotationInspector from "./AnnotationInspector.jsx";
-import useStyles from "./Inspector.styles.js";
+import useStyles from "./inspector.styles.js";
 import InspectorHeader from "./InspectorHeader.jsx";
 import Overview from "./Overview.jsx";
 import ParameterDeck from "./ParameterDeck.jsx";
 import ParameterList from "./ParameterList.jsx";
 
-// The inspector opens on the first of these that the selection has.
-const LEADING = ["focalLength", "axis", "tint", "opticAxis", "slitWidth", "colour", "angle", "x"];
-
-/** The selection's parameters: one at a time in the deck, and all at once in a side panel. */
-export default memo(function Inspector({ layout, room, multiSelect, commands }) {
-  const styles = useStyles();
+/**
+ * The selection's essential parameters, and the others under More. In the `form` "deck" or "side"
+ * it has the control of one at a time, and in the form "list" those of all.
+ */
+export default memo(function Inspector({ form, stacksHeader, room, mode, commands }) {
   const items = useSelector(selectChosenItems);
+  const styles = useStyles();
   const ids = useSelector(selectSelection);
   const [pickedByKind, setPickedByKind] = useState({});
+  const [showsMore, setShowsMore] = useState(false);
   const [refusal, refuse] = useRefusal(items);
 
   const subject = useMemo(() => subjectOf(items, ids), [items, ids]);
@@ -36,28 +38,37 @@ export default memo(function Inspector({ layout, room, multiSelect, commands }) 
   );
   const change = useCallback((...edit) => commands.change(ids, ...edit), [commands, ids]);
 
-  const isDeck = layout === "deck" || layout === "side";
-  if (ids.length === 0)
-    return <Overview isDeck={isDeck} multiSelect={multiSelect} commands={commands} />;
+  const isDeck = form !== "list";
+  if (ids.length === 0) {
+    return <Overview isDeck={isDeck} multiSelect={mode === "select"} commands={commands} />;
+  }
 
-  const parameters = subject.kind ? parametersOf(subject) : groupParametersOf(subject);
-  const active = [pickedByKind[kind], ...LEADING]
-    .map((id) => parameters.find((parameter) => parameter.id === id))
-    .find(Boolean);
+  const { essentials, others } = splitParameters(subject);
+  const extras = showsMore ? others : [];
+  const active =
+    [...essentials, ...extras].find(({ id }) => id === pickedByKind[kind]) ?? essentials[0];
+  const moreButton = others.length > 0 && {
+    "aria-expanded": showsMore,
+    onPress: () => setShowsMore(!showsMore),
+  };
   const annotation = ids.length === 1 && items.annotations[0];
   const Parameters = isDeck ? ParameterDeck : ParameterList;
 
   return (
-    <View role="region" aria-label="Inspector" style={isDeck ? styles[layout] : styles.panel}>
-      {room !== "cramped" && <InspectorHeader isDeck={isDeck} commands={commands} />}
+    <View role="region" aria-label={t("editor:inspector.title")} style={styles[form]}>
+      {room !== "cramped" && (
+        <InspectorHeader form={form} isStacked={stacksHeader} commands={commands} />
+      )}
       {annotation && <AnnotationInspector annotation={annotation} />}
       {active && !annotation && (
         <Parameters
           key={ids.join()}
-          parameters={parameters}
+          essentials={essentials}
+          extras={extras}
+          moreButton={moreButton}
           active={active}
           isCramped={room === "cramped"}
-          rows={layout === "deck" && room === "short" ? 1 : 2}
+          rows={form === "deck" && room === "short" ? 1 : 2}
           controlOf={(parameter) => ({
             parameter,
             value: parameter.get(subject),
@@ -65,8 +76,8 @@ export default memo(function Inspector({ layout, room, multiSelect, commands }) 
             disabled: subject.locked,
             onPick: pick,
             onChange: change,
-            scrubGesture: commands.scrubGesture,
             onProblem: report,
+            scrubGesture: commands.scrubGesture,
           })}
         />
       )}

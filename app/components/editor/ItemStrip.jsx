@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
-import { say } from "../../../modules/text/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import Chip from "../Chip.jsx";
 import IconButton from "../IconButton.jsx";
-import useStyles from "./ItemStrip.styles.js";
+import useStyles from "./inspector.styles.js";
 import Strip from "./Strip.jsx";
 
 /**
@@ -22,14 +22,11 @@ export default function ItemStrip({
   onProblem,
 }) {
   const styles = useStyles();
-  const noun = say(field.item.label).toLowerCase();
 
   const resize = (list, nextIndex) => {
-    const fits = list.length >= field.minItems && list.length <= field.maxItems;
-    if (!fits)
-      onProblem(
-        `There must be ${field.minItems} to ${field.maxItems} ${say(field.label).toLowerCase()}.`,
-      );
+    const { minItems, maxItems } = field;
+    const fits = list.length >= minItems && list.length <= maxItems;
+    if (!fits) onProblem(t(`editor:items.${field.type}.count`, { minItems, maxItems }));
     else if (!onChange(list)) onIndex(nextIndex);
   };
   const add = () =>
@@ -41,14 +38,14 @@ export default function ItemStrip({
     );
 
   return (
-    <View style={styles.row}>
+    <View style={styles.centredRow}>
       <Strip>
-        <View role="radiogroup" aria-label={say(field.label)} style={styles.row}>
+        <View role="radiogroup" aria-label={say(field.label)} style={styles.centredRow}>
           {value.map((item, i) => (
             <Chip
               key={i}
               selected={i === index}
-              style={styles.chip}
+              style={styles.item}
               onPress={() => onIndex(i)}
               {...chipOf(item, i)}
             />
@@ -57,14 +54,14 @@ export default function ItemStrip({
       </Strip>
       <IconButton
         filled
-        label={`Remove ${noun}`}
+        label={t(`editor:items.${field.type}.remove`)}
         icon="remove-circle-outline"
         disabled={disabled}
         onPress={remove}
       />
       <IconButton
         filled
-        label={`Add ${noun}`}
+        label={t(`editor:items.${field.type}.add`)}
         icon="add-circle-outline"
         disabled={disabled}
         onPress={add}

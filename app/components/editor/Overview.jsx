@@ -1,21 +1,14 @@
 import { ScrollView, View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import Button from "../Button.jsx";
 import SectionLabel from "../SectionLabel.jsx";
 import Text from "../Text.jsx";
+import useStyles from "./editor.styles.js";
 import ElementList from "./ElementList.jsx";
-import useStyles from "./Overview.styles.js";
 
-const SHORTCUTS = {
-  "Move 1 mm": "Arrows",
-  "Move 10 or 0.1 mm": "Shift or Alt + arrows",
-  "Turn left, right": "R, Shift R",
-  "Next, previous element": "N, Shift N",
-  Duplicate: "Ctrl/⌘ D",
-  "Undo, redo": "Ctrl/⌘ Z, Ctrl/⌘ Y",
-  "Fit all": "F",
-};
+const SHORTCUTS = ["move", "moveBy", "turn", "next", "duplicate", "undo", "fit"];
 
 /** What the inspector shows while nothing is selected. */
 export default function Overview({ isDeck, multiSelect, commands }) {
@@ -25,27 +18,27 @@ export default function Overview({ isDeck, multiSelect, commands }) {
   const prompt = multiSelect && (
     <View style={styles.prompt}>
       <Text variant="detail" tone="muted" style={styles.centred}>
-        Tap elements, or drag a box around them, to move and turn them together.
+        {t("editor:selectPrompt")}
       </Text>
-      <Button compact label="Select all" onPress={commands.selectAll} />
+      <Button compact label={t("editor:selectAll")} onPress={commands.selectAll} />
     </View>
   );
   if (isDeck) return prompt;
 
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.panel}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.overview}>
       {prompt}
-      <SectionLabel>Elements</SectionLabel>
+      <SectionLabel>{t("editor:list.title")}</SectionLabel>
       <ElementList onSelect={commands.select} />
       {hasMouse && (
         <View style={styles.shortcuts}>
-          <SectionLabel>Keys</SectionLabel>
-          {Object.entries(SHORTCUTS).map(([action, keys]) => (
-            <View key={action} style={styles.shortcut}>
+          <SectionLabel>{t("editor:keysTitle")}</SectionLabel>
+          {SHORTCUTS.map((id) => (
+            <View key={id} style={styles.shortcut}>
               <Text variant="caption" tone="muted">
-                {action}
+                {t(`editor:keys.${id}.action`)}
               </Text>
-              <Text variant="caption">{keys}</Text>
+              <Text variant="caption">{t(`editor:keys.${id}.keys`)}</Text>
             </View>
           ))}
         </View>

@@ -4,43 +4,43 @@ import { ScrollView, View } from "react-native";
 import { KIND_NAMES, KINDS } from "../../../modules/scheme/index.js";
 import { PRESETS } from "../../../modules/studio/index.js";
 import { say, t } from "../../../modules/text/index.js";
+import IconButton from "../IconButton.jsx";
 import SectionLabel from "../SectionLabel.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import ElementPicture from "./ElementPicture.jsx";
 import useStyles from "./Palette.styles.js";
+import PresetFinder from "./PresetFinder.jsx";
 import Strip from "./Strip.jsx";
+import StripButton from "./StripButton.jsx";
 
 const PICTURES = {
   small: { kind: { width: 44, height: 30 }, preset: { width: 76, height: 46 } },
   large: { kind: { width: 52, height: 46 }, preset: { width: 76, height: 68 } },
 };
 
-/** The ten kinds, and under them the presets of the chosen one. A tap on a preset adds it. */
-export default memo(function Palette({ layout, roomy, onAdd }) {
+/**
+ * The ten kinds, and under them the presets of the chosen one. A tap on a preset adds it. In a panel
+ * they stand in `columns`, and without those they slide in one row.
+ */
+export default memo(function Palette({ columns, roomy, onAdd }) {
   const styles = useStyles();
   const [chosen, setChosen] = useState(KIND_NAMES[0]);
+  const [isFinding, setFinding] = useState(false);
   const pictures = PICTURES[roomy ? "large" : "small"];
 
   const kinds = (
-    <View role="tablist" aria-label="Palette" style={styles.kinds}>
+    <View role="tablist" aria-label={t("editor:palette.title")} style={styles.kinds}>
       {KIND_NAMES.map((kind) => (
         <Touchable
           key={kind}
           role="tab"
           aria-selected={kind === chosen}
-          style={[
-            styles.kind,
-            layout === "flanked" && styles.paired,
-            kind === chosen && styles.chosen,
-          ]}
+          style={[styles.kind, columns === 2 && styles.paired, kind === chosen && styles.chosen]}
           ticks
           onPress={() => setChosen(kind)}
         >
-          <ElementPicture
-            element={PRESETS[kind][0].element}
-            {...(layout === "flanked" ? PICTURES.small : pictures).kind}
-          />
+          <ElementPicture element={PRESETS[kind][0].element} {...pictures.kind} />
           <Text variant="caption" tone={kind === chosen ? "accent" : "muted"} numberOfLines={1}>
             {say(KINDS[kind].label)}
           </Text>
@@ -52,8 +52,8 @@ export default memo(function Palette({ layout, roomy, onAdd }) {
   const presets = PRESETS[chosen].map(({ id, label, element }) => (
     <Touchable
       key={id}
-      aria-label={`Add ${say(label)}`}
-      style={[styles.preset, styles[`${layout}Preset`]]}
+      aria-label={t("editor:palette.add", { name: say(label) })}
+      style={[styles.preset, columns ? styles[`oneOf${columns}`] : styles.sliding]}
       onPress={() => onAdd(element)}
     >
       <ElementPicture lit element={element} {...pictures.preset} />
@@ -65,21 +65,34 @@ export default memo(function Palette({ layout, roomy, onAdd }) {
     </Touchable>
   ));
 
-  if (layout === "deck") {
+  const find = {
+    "aria-label": t("editor:palette.findTitle"),
+    icon: "search-outline",
+    onPress: () => setFinding(true),
+  };
+  const finder = isFinding && <PresetFinder onAdd={onAdd} onClose={() => setFinding(false)} />;
+
+  if (!columns) {
     return (
       <View style={styles.deck}>
         {kinds}
-        <Strip key={chosen} bleeds>
-          {presets}
-        </Strip>
+        <View style={styles.row}>
+          <Strip key={chosen}>{presets}</Strip>
+          <StripButton caption={t("editor:palette.find")} {...find} />
+        </View>
+        {finder}
       </View>
     );
   }
   return (
-    <ScrollView contentContainerStyle={styles.panel}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panel}>
       {kinds}
-      <SectionLabel>{t(`kinds:add.${chosen}`)}</SectionLabel>
+      <View style={styles.heading}>
+        <SectionLabel style={styles.fill}>{t(`kinds:add.${chosen}`)}</SectionLabel>
+        <IconButton tone="muted" {...find} />
+      </View>
       <View style={styles.presets}>{presets}</View>
+      {finder}
     </ScrollView>
   );
 });

@@ -1,9 +1,14 @@
 import { PALETTES } from "../../../modules/drawing/index.js";
 import { themedStyles } from "../../hooks/themedStyles.js";
 
-export default themedStyles(({ colors, radii, space, type, widths }) => ({
+export default themedStyles(({ colors, radii, sizes, space, type, widths }) => ({
   deck: { flexGrow: 1, justifyContent: "space-between", gap: space.xs },
-  panel: { gap: space.sm, padding: space.sm },
+  panel: { gap: space.hair, padding: space.sm },
+  fill: { flex: 1 },
+  row: { flexDirection: "row", gap: space.xs },
+  heading: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  found: { minHeight: 5 * sizes.touch, gap: space.lg },
+  group: { gap: space.xs },
   kinds: { flexDirection: "row", flexWrap: "wrap" },
   kind: {
     width: "20%",
@@ -26,10 +31,10 @@ export default themedStyles(({ colors, radii, space, type, widths }) => ({
     borderColor: colors.border,
     backgroundColor: PALETTES.dark.ground,
   },
-  deckPreset: { width: widths.tile },
-  sidePreset: { width: "31.8%" },
-  belowPreset: { width: "23.6%" },
-  flankedPreset: { width: "48.4%" },
+  sliding: { width: widths.tile },
+  oneOf3: { width: "31.8%" },
+  oneOf4: { width: "23.6%" },
+  oneOf2: { width: "48.4%" },
   caption: { minHeight: 2 * type.caption.lineHeight, justifyContent: "center" },
   name: { paddingHorizontal: space.hair, textAlign: "center" },
 }));

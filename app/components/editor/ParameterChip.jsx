@@ -1,11 +1,11 @@
 import { memo } from "react";
 
-import { say } from "../../../modules/text/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { describeValue } from "../../utils/fields/describeValue.js";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
-import useStyles from "./ParameterChip.styles.js";
+import useStyles from "./inspector.styles.js";
 
 /** A parameter's name and value in the phone's picker. */
 export default memo(function ParameterChip({ parameter, value, isActive, onPick }) {
@@ -15,9 +15,9 @@ export default memo(function ParameterChip({ parameter, value, isActive, onPick 
   const shown = describeValue(field, value, units);
   return (
     <Touchable
-      aria-label={`${say(field.label)}: ${shown}`}
+      aria-label={t("common:labelled", { label: say(field.label), value: shown })}
       aria-expanded={isActive}
-      style={[styles.chip, isActive && styles.active]}
+      style={[styles.parameterChip, isActive && styles.active]}
       ticks
       onPress={() => onPick(parameter)}
     >

@@ -2,15 +2,18 @@ import { memo } from "react";
 
 import { say } from "../../../modules/text/index.js";
 import AlertText from "../AlertText.jsx";
+import FineRuler from "../fields/FineRuler.jsx";
 import NumberField from "../fields/NumberField.jsx";
-import RulerSlider from "../fields/RulerSlider.jsx";
 import ToggleRow from "../ToggleRow.jsx";
 import ChoiceControl from "./ChoiceControl.jsx";
-import useStyles from "./ParameterControl.styles.js";
+import useStyles from "./inspector.styles.js";
 import VerticesControl from "./VerticesControl.jsx";
 import WavelengthsControl from "./WavelengthsControl.jsx";
 
-/** A parameter's callbacks in the form that fields take. Each returns the reason for a refusal. */
+/**
+ * A parameter's callbacks in the form that fields take. Each returns the reason for a refusal.
+ * Nudges of one number are one undo step; in a list, `path` says which number.
+ */
 function bind({ parameter, value, disabled, onChange, onProblem }) {
   const change = (options) => (next) => {
     const reason = onChange(parameter, next, options);
@@ -22,7 +25,7 @@ function bind({ parameter, value, disabled, onChange, onProblem }) {
     value,
     disabled,
     onChange: change(),
-    onNudge: change({ isNudge: true }),
+    onNudge: (next, path = []) => change({ run: [parameter.id, ...path].join() })(next),
     onProblem: (reason) => onProblem(parameter, reason),
   };
 }
@@ -61,6 +64,7 @@ export const ParameterControl = memo(function ParameterControl({
       <NumberField
         hideLabel={!labelled}
         narrow={!inDeck}
+        hasFractionKey={inDeck}
         error={problem}
         onFocus={() => onPick(parameter)}
         {...bind(props)}
@@ -78,5 +82,5 @@ export const ParameterControl = memo(function ParameterControl({
 
 export const ParameterRuler = memo(function ParameterRuler(props) {
   const { onNudge, ...bound } = bind(props);
-  return <RulerSlider {...bound} {...props.scrubGesture} onChange={onNudge} />;
+  return <FineRuler {...bound} {...props.scrubGesture} onChange={onNudge} />;
 });

@@ -1,20 +1,37 @@
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { t } from "../../../modules/text/index.js";
 import { inGroupsOf } from "../../utils/grid.js";
+import useStyles from "./inspector.styles.js";
 import ParameterChip from "./ParameterChip.jsx";
 import { ParameterControl, ParameterRuler } from "./ParameterControl.jsx";
-import useStyles from "./ParameterDeck.styles.js";
 import Strip from "./Strip.jsx";
+import StripButton from "./StripButton.jsx";
 
-/** The phone's inspector: a picker that shows every value, over the control of the picked one. */
-export default function ParameterDeck({ parameters, active, rows, isCramped, controlOf }) {
+/** The phone's inspector: a picker that shows the values, over the control of the picked one. */
+export default function ParameterDeck({
+  essentials,
+  extras,
+  moreButton,
+  active,
+  rows,
+  isCramped,
+  controlOf,
+}) {
   const styles = useStyles();
   const picker = useRef(null);
   const layouts = useRef({});
   const animated = !useReducedMotion();
-  const activeColumn = Math.floor(parameters.indexOf(active) / rows);
+  const parameters = [...essentials, ...extras];
+
+  // The picker turns to the picked chip, or to the first of the extras as they appear.
+  const [aim, setAim] = useState({ active, extra: extras[0], at: active });
+  if (aim.active !== active || aim.extra !== extras[0]) {
+    setAim({ active, extra: extras[0], at: (!aim.extra && extras[0]) || active });
+  }
+  const shownColumn = Math.floor(parameters.indexOf(aim.at) / rows);
 
   // Centring the picked chip shows that there are more to either side.
   const centre = useCallback((column, options) => {
@@ -25,31 +42,40 @@ export default function ParameterDeck({ parameters, active, rows, isCramped, con
       ...options,
     });
   }, []);
-  useEffect(() => centre(activeColumn, { animated }), [activeColumn, animated, centre]);
+  useEffect(() => centre(shownColumn, { animated }), [shownColumn, animated, centre]);
 
   const measure =
     (part) =>
     ({ nativeEvent: { layout } }) => {
       const hasAppeared = !layouts.current[part]?.width;
       layouts.current[part] = layout;
-      if (hasAppeared) centre(activeColumn, { animated: false });
+      if (hasAppeared) centre(shownColumn, { animated: false });
     };
 
   return (
     <>
-      <Strip ref={picker} bleeds style={isCramped && styles.hidden} onLayout={measure("picker")}>
-        {inGroupsOf(rows, parameters).map((column, i) => (
-          <View key={i} style={styles.column} onLayout={measure(i)}>
-            {column.map((parameter) => (
-              <ParameterChip
-                key={parameter.id}
-                isActive={parameter === active}
-                {...controlOf(parameter)}
-              />
-            ))}
-          </View>
-        ))}
-      </Strip>
+      <View style={[styles.row, isCramped && styles.hidden]}>
+        <Strip ref={picker} onLayout={measure("picker")}>
+          {inGroupsOf(rows, parameters).map((column, i) => (
+            <View key={i} style={styles.column} onLayout={measure(i)}>
+              {column.map((parameter) => (
+                <ParameterChip
+                  key={parameter.id}
+                  isActive={parameter === active}
+                  {...controlOf(parameter)}
+                />
+              ))}
+            </View>
+          ))}
+        </Strip>
+        {moreButton && (
+          <StripButton
+            caption={t(extras.length > 0 ? "editor:inspector.less" : "editor:inspector.more")}
+            icon={extras.length > 0 ? "chevron-back" : "options-outline"}
+            {...moreButton}
+          />
+        )}
+      </View>
       <View key={active.id} style={!isCramped && styles.control}>
         <ParameterControl inDeck labelled={isCramped} {...controlOf(active)} />
         {active.field.type === "number" && !isCramped && <ParameterRuler {...controlOf(active)} />}

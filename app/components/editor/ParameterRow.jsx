@@ -1,14 +1,14 @@
 import { memo, useState } from "react";
 import { View } from "react-native";
 
-import { say } from "../../../modules/text/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import { describeValue } from "../../utils/fields/describeValue.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import { isFewChoices } from "./ChoiceControl.jsx";
+import useStyles from "./inspector.styles.js";
 import { ParameterControl } from "./ParameterControl.jsx";
-import useStyles from "./ParameterRow.styles.js";
 
 /** One parameter in a side panel. A long list of choices stays folded until it is asked for. */
 export default memo(function ParameterRow({ isActive, ...props }) {
@@ -27,7 +27,7 @@ export default memo(function ParameterRow({ isActive, ...props }) {
   if (field.type === "toggle") return control;
   if (field.type === "number") {
     return (
-      <View style={styles.row}>
+      <View style={styles.parameterRow}>
         {/* Lets a finger hand the ruler this number without raising the keyboard. */}
         <Touchable tabIndex={-1} style={styles.label} onPress={() => onPick(parameter)}>
           {label}
@@ -48,15 +48,15 @@ export default memo(function ParameterRow({ isActive, ...props }) {
   const chosen = describeValue(field, value);
   return (
     <>
-      <View style={styles.row}>
+      <View style={styles.parameterRow}>
         <View style={styles.label}>{label}</View>
         <Touchable
-          aria-label={`${say(field.label)}: ${chosen}`}
+          aria-label={t("common:labelled", { label: say(field.label), value: chosen })}
           aria-expanded={isOpen}
           style={[styles.value, styles.fold]}
           onPress={() => setOpen(!isOpen)}
         >
-          <Text numberOfLines={1} style={styles.chosen}>
+          <Text numberOfLines={1} style={styles.fill}>
             {chosen}
           </Text>
           <Icon name={isOpen ? "chevron-up" : "chevron-down"} tone="muted" small />

@@ -1,7 +1,7 @@
 import { ScrollView } from "react-native";
 
 import { useServices } from "../../context/ServicesContext.js";
-import useStyles from "./Strip.styles.js";
+import useStyles from "./editor.styles.js";
 
 /** A row that slides sideways. One that `bleeds` runs to the edges of the deck, past its padding. */
 export default function Strip({ bleeds, style, ...rest }) {
@@ -13,7 +13,7 @@ export default function Strip({ bleeds, style, ...rest }) {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={hasMouse}
       style={[bleeds && styles.bleeding, style]}
-      contentContainerStyle={[styles.content, bleeds && styles.inset]}
+      contentContainerStyle={[styles.stripContent, bleeds && styles.inset]}
       {...rest}
     />
   );

@@ -2,14 +2,15 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { midpoint, withValueAt } from "../../../modules/basics/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { describePoint } from "../../utils/fields/describeValue.js";
 import NumberField from "../fields/NumberField.jsx";
+import useStyles from "./inspector.styles.js";
 import ItemStrip from "./ItemStrip.jsx";
-import useStyles from "./ItemStrip.styles.js";
 
 /** A polygon's corners, along and across its element's axis. A new one splits the next edge. */
-export default function VerticesControl(list) {
+export default function VerticesControl({ onNudge, ...list }) {
   const styles = useStyles();
   const units = useUnits();
   const [picked, setPicked] = useState(0);
@@ -17,7 +18,7 @@ export default function VerticesControl(list) {
   const index = Math.min(picked, value.length - 1);
   const vertex = value[index];
 
-  const change = (axis, mm) => onChange(withValueAt(value, [index, axis], mm));
+  const withPart = (axis, mm) => withValueAt(value, [index, axis], mm);
 
   return (
     <>
@@ -33,12 +34,13 @@ export default function VerticesControl(list) {
           <NumberField
             key={way}
             hideLabel
-            label={`Vertex ${way}`}
+            label={t(`editor:items.vertices.${way}`)}
             field={field.item}
             value={vertex[axis]}
             disabled={disabled}
             style={styles.fill}
-            onChange={(mm) => change(axis, mm)}
+            onChange={(mm) => onChange(withPart(axis, mm))}
+            onNudge={(mm) => onNudge(withPart(axis, mm), [index, axis])}
             onProblem={onProblem}
           />
         ))}

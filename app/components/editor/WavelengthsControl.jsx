@@ -6,8 +6,8 @@ import { lightColor, PALETTES, VISIBLE_NM, wavelengthRgb } from "../../../module
 import { formatNumber } from "../../../modules/text/index.js";
 import NumberField from "../fields/NumberField.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
+import useStyles from "./inspector.styles.js";
 import ItemStrip from "./ItemStrip.jsx";
-import useStyles from "./ItemStrip.styles.js";
 
 /** The middle of the widest stretch of the visible spectrum that the list leaves out. */
 function missingColour(list) {
@@ -26,6 +26,7 @@ export default function WavelengthsControl({ onNudge, scrubGesture, ...list }) {
   const { field, value, disabled, onChange, onProblem } = list;
   const index = Math.min(picked, value.length - 1);
   const withItem = (nm) => withValueAt(value, [index], nm);
+  const nudge = (nm) => onNudge(withItem(nm), [index]);
   const item = { field: field.item, value: value[index], disabled, onProblem };
 
   const chipOf = (nm) => ({
@@ -46,19 +47,15 @@ export default function WavelengthsControl({ onNudge, scrubGesture, ...list }) {
         newItem={() => missingColour(value)}
         onIndex={setPicked}
       />
-      <View key={index} style={styles.row}>
+      <View key={index} style={styles.centredRow}>
         <NumberField
           {...item}
           hideLabel
           style={styles.short}
           onChange={(nm) => onChange(withItem(nm))}
+          onNudge={nudge}
         />
-        <RulerSlider
-          {...item}
-          {...scrubGesture}
-          style={styles.fill}
-          onChange={(nm) => onNudge(withItem(nm))}
-        />
+        <RulerSlider {...item} {...scrubGesture} style={styles.fill} onChange={nudge} />
       </View>
     </>
   );

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { formatNumber, say, shownUnit, t } from "../../../modules/text/index.js";
@@ -10,7 +10,7 @@ import { ticked, tickStep } from "../../utils/fields/ruler.js";
 import Text from "../Text.jsx";
 import TextField from "../TextField.jsx";
 import Touchable from "../Touchable.jsx";
-import useStyles from "./NumberField.styles.js";
+import useStyles from "./fields.styles.js";
 
 const MINUS = "−";
 // In a `narrow` field, the unit gives way to any more than these.
@@ -32,7 +32,7 @@ function Key({ symbol, active, ...press }) {
 }
 
 /**
- * A typed number, for a number `field` as in modules/scheme. It is handed over on Enter, on leaving
+ * A typed number, for a number `field` as in modules/kinds. It is handed over on Enter, on leaving
  * and before any other action. `onChange` may refuse it by returning the reason, which is shown under
  * the field, or handed to `onProblem` by a parent that has a better place for it. The up and down
  * keys step it, through `onNudge`.
@@ -42,6 +42,7 @@ export default function NumberField({
   value,
   label = say(field.label),
   narrow,
+  hasFractionKey,
   disabled,
   onChange,
   onNudge = onChange,
@@ -54,13 +55,16 @@ export default function NumberField({
   const unit = shownUnit(field.unit, units);
   const [refusal, setRefusal] = useRefusal(value);
   const [selection, setSelection] = useState();
-  const isFocused = useRef(false);
+  const [isFocused, setFocused] = useState(false);
+  const kept = formatNumber(value && value / unit.size);
   const report = onProblem ?? setRefusal;
 
   function offer(read, take = onChange) {
     const reason = read.problem ?? take(read.value);
     const isTaken = typeof reason !== "string";
     report(isTaken ? null : reason);
+    // The number that comes back is selected, so that the next try replaces it.
+    if (!isTaken && isFocused) setSelection({ start: 0, end: kept.length });
     return isTaken;
   }
   const negate = () => offer({ value: value && -value });
@@ -68,17 +72,24 @@ export default function NumberField({
   const { typed, setTyped, handOver } = useTypedText((text) =>
     text === MINUS ? negate() : offer(readNumber(text, field, units)),
   );
-  const text = typed ?? formatNumber(value && value / unit.size);
+  const text = typed ?? kept;
 
   function changeSign() {
     if (typed !== null) setTyped(withOtherSign(typed));
-    else if (!isFocused.current) negate();
+    else if (!isFocused) negate();
     else {
       // The digits stay selected, so that typing replaces them and keeps the new sign.
       const signed = withOtherSign(value ? text : "");
       setTyped(signed);
       setSelection({ start: signed.startsWith(MINUS) ? 1 : 0, end: signed.length });
     }
+  }
+
+  // A phone's keypad has no stroke.
+  function startDenominator() {
+    if (text.includes("/")) return;
+    setTyped(`${text}/`);
+    setSelection({ start: text.length + 1, end: text.length + 1 });
   }
 
   function toggleInfinite() {
@@ -104,6 +115,9 @@ export default function NumberField({
           {unit.symbol}
         </Text>
       ) : null}
+      {hasFractionKey && isFocused && !field.integer && !disabled && (
+        <Key symbol="/" aria-label={t("editor:field.fraction")} onPress={startDenominator} />
+      )}
       {field.min < 0 && (
         <Key
           symbol="±"
@@ -149,11 +163,11 @@ export default function NumberField({
       blurOnSubmit={false}
       onSubmitEditing={() => handOver() && Keyboard.dismiss()}
       onFocus={() => {
-        isFocused.current = true;
+        setFocused(true);
         onFocus?.();
       }}
       onBlur={() => {
-        isFocused.current = false;
+        setFocused(false);
         handOver();
       }}
       onKeyPress={onKeyPress}

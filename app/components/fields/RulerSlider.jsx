@@ -13,8 +13,8 @@ import { describeValue } from "../../utils/fields/describeValue.js";
 import { refusalOf } from "../../utils/fields/readNumber.js";
 import { fineStep, nudged, ticked, tickStep } from "../../utils/fields/ruler.js";
 import { createSignal } from "../../utils/signals.js";
+import useStyles from "./fields.styles.js";
 import NudgeButton from "./NudgeButton.jsx";
-import useStyles from "./RulerSlider.styles.js";
 import RulerTicks, { TICK_PITCH } from "./RulerTicks.jsx";
 
 // The slider lies unseen over the ruler and far past its ends. Only its travel counts, so a touch

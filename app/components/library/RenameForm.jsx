@@ -6,10 +6,10 @@ import { useFocusReturn } from "../../hooks/useFocusReturn.js";
 import Button from "../Button.jsx";
 import TextField from "../TextField.jsx";
 
-export default function RenameForm({ name, onRename }) {
+export default function RenameForm({ field = SCHEME_NAME, name, placeholder, onRename }) {
   const [typed, setTyped] = useState(name);
   useFocusReturn();
-  const problem = fieldProblem(SCHEME_NAME, typed.trim());
+  const problem = fieldProblem(field, typed.trim());
   const submit = () => !problem && onRename(typed.trim());
   return (
     <>
@@ -19,6 +19,7 @@ export default function RenameForm({ name, onRename }) {
         label={t("library:nameField")}
         enterKeyHint="done"
         blurOnSubmit={!problem}
+        placeholder={placeholder}
         value={typed}
         error={problem && say(problem)}
         onChangeText={setTyped}

@@ -9,7 +9,7 @@ import Metric from "./Metric.jsx";
 import useStyles from "./ReadoutStrip.styles.js";
 
 /** What each detector receives, as a part of one source's light. Without detectors, nothing. */
-export default memo(function ReadoutStrip({ elements, rays, settled }) {
+export default memo(function ReadoutStrip({ elements, rays, settled, compact }) {
   const styles = useStyles();
   const readouts = elements.filter(isDetector).map((detector) => {
     const value = detector.enabled ? formatShare(readoutOf(detector, rays)) : "Off";
@@ -31,11 +31,11 @@ export default memo(function ReadoutStrip({ elements, rays, settled }) {
     >
       {readouts.map((readout, i) => (
         <Metric
-          key={readout.label}
+          key={i}
           {...readout}
-          large
+          large={!compact}
           rough={!settled}
-          style={[styles.readout, i > 0 && styles.divided]}
+          style={[styles.readout, compact && styles.inLine, i > 0 && styles.divided]}
         />
       ))}
     </ScrollView>

@@ -1,10 +1,12 @@
-import { useMemo, useRef } from "react";
+import { useCallback, useMemo, useRef } from "react";
 import { useStore } from "react-redux";
 
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import * as command from "../../store/editorCommands.js";
-import { selected } from "../../store/editorSlice.js";
+import { selected, selectInGesture } from "../../store/editorSlice.js";
+import { useOnStoreChange } from "../useOnStoreChange.js";
 import { useOnUnmount } from "../useOnUnmount.js";
 import { useBoardScrub } from "./useBoardScrub.js";
 
@@ -17,59 +19,64 @@ export function useEditorCommands(sight) {
   const dismissLimit = useRef(null);
   useOnUnmount(() => dismissLimit.current?.());
 
+  const noteLocked = useCallback(() => {
+    const notice = command.selectLockNotice(store.getState());
+    if (notice) notify(notice);
+  }, [notify, store]);
+  useOnStoreChange(selectInGesture, (hasBegun) => hasBegun && noteLocked());
+
   return useMemo(() => {
     const { dispatch } = store;
     const selectionName = () => command.selectSelectionName(store.getState());
 
-    function introduce(verb) {
+    function introduce(key) {
       sight.showWhole();
-      announce(`${selectionName()} ${verb}`);
+      announce(t(key, { name: selectionName() }));
     }
 
     function grow(thunk) {
       const problem = dispatch(thunk);
       haptics[problem ? "failure" : "thud"]();
       if (problem) dismissLimit.current = warn(problem);
-      else introduce("added");
+      else introduce("editor:notices.added");
     }
 
-    function move(thunk) {
-      sight.follow();
-      const problem = dispatch(thunk);
-      if (problem) notify(problem);
+    function edit(thunk, success) {
+      const notice = dispatch(thunk) ?? success;
+      if (notice) notify(notice);
     }
 
     return {
       add: (element) => grow(command.addElement(element, sight.getFrame())),
       duplicate: () => grow(command.duplicateSelection(sight.getFrame())),
-      nudge: (shift) => move(command.nudgeSelection(shift)),
-      turn: (degrees) => move(command.turnSelection(degrees)),
+      nudge: (shift) => edit(command.nudgeSelection(shift)),
+      turn: (degrees) => edit(command.turnSelection(degrees)),
       remove() {
-        notify(dispatch(command.removeSelection()) ?? "Deleted");
+        edit(command.removeSelection(), t("editor:notices.deleted"));
         dismissLimit.current?.();
       },
-      flag(flags) {
-        haptics.tick();
-        dispatch(command.flagSelection(flags));
-      },
+      flip: () => edit(command.flipSelection(), t("editor:notices.flipped")),
+      rename: (name) => edit(command.renameSelection(name)),
+      setLocked: (locked) => edit(command.lockSelection(locked)),
+      setEnabled: (enabled) => edit(command.enableSelection(enabled)),
       change(ids, parameter, value, options) {
         const step = scrub.getStep();
-        if (!step) sight.follow();
+        if (!step) noteLocked();
         return dispatch(command.changeParameter(ids, parameter, value, { ...options, step }));
       },
       scrubGesture: scrub.gesture,
       select(ids) {
         dispatch(selected(ids));
-        if (ids.length > 0) introduce("selected");
+        if (ids.length > 0) introduce("editor:notices.selected");
       },
       selectNeighbour(step) {
         dispatch(command.selectNeighbour(step));
-        introduce("selected");
+        introduce("editor:notices.selected");
       },
       selectAll() {
         dispatch(command.selectEverything());
-        introduce("selected");
+        introduce("editor:notices.selected");
       },
     };
-  }, [announce, haptics, notify, scrub, sight, store, warn]);
+  }, [announce, haptics, noteLocked, notify, scrub, sight, store, warn]);
 }

@@ -16,13 +16,8 @@ function layoutOf({ wide, widths }, { width, height }) {
 }
 
 /**
- * How the editor uses its room; give `onLayout` to the view that it fills. `layout` says where the
- * palette and the inspector stand:
- *   "deck"     they take turns under the board, on an upright phone
- *   "side"     they take turns beside it, on a phone on its side
- *   "below"    side by side under it, which leaves an upright tablet its whole width for the bench
- *   "flanked"  one on each side of it
- * `room` is "tall", "short", or "cramped" while an on-screen keyboard is open.
+ * How the editor uses its room; give `onLayout` to the view that it fills. `layout` is an id in
+ * components/editor/layouts. `room` is "tall", "short", or "cramped" while a keyboard is on screen.
  */
 export function useEditorLayout() {
   const { keyboard } = useServices();

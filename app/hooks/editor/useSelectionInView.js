@@ -1,20 +1,39 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useStore } from "react-redux";
 
-import { originOf } from "../../../modules/basics/index.js";
+import { originOf, spreadOf } from "../../../modules/basics/index.js";
 import { isOnScreen, toScreen } from "../../../modules/drawing/index.js";
-import { centreOf } from "../../../modules/editing/index.js";
+import { anchorsOf, centreOf } from "../../../modules/editing/index.js";
 import { isInView } from "../../../modules/studio/index.js";
-import { selectChosenItems } from "../../store/editorCommands.js";
-import { selectScheme, selectSelection } from "../../store/editorSlice.js";
+import { itemsAmong, selectChosenItems } from "../../store/editorCommands.js";
+import {
+  selectContent,
+  selectInGesture,
+  selectScheme,
+  selectSelection,
+} from "../../store/editorSlice.js";
 import { MOTION } from "../../theme.js";
+import { useOnStoreChange } from "../useOnStoreChange.js";
 import { useOnUnmount } from "../useOnUnmount.js";
+
+const SMALL_BENCH_MM = 100;
+const SHRINKAGE = 2.5;
+
+const spanOf = (content) =>
+  Math.max(
+    SMALL_BENCH_MM,
+    ...[0, 1].map((axis) => spreadOf(anchorsOf(content).map((point) => point[axis]))),
+  );
+
+/** Whether an edit, such as the undoing of a far move, has left the bench a speck on the board. */
+const isLeftTiny = (now, before, frame) =>
+  now.elements.length > 0 &&
+  SHRINKAGE * spanOf(now) < Math.min(spanOf(before), frame.width / frame.zoom);
 
 /**
  * Keeps the selection in sight on the board, but leaves alone someone who has zoomed in on its edge.
  *   onLayout     for the view around the board, which shrinks for the deck and the keyboard
- *   follow()     before a change that may move the selection
- *   startEdit()  the board's, followed in that way
+ *   startEdit()  the board's
  *   showWhole()  after making a new selection
  *   getFrame()   the board as it is seen
  */
@@ -27,14 +46,9 @@ export function useSelectionInView(boardRef) {
 
   const sight = useMemo(() => {
     const getFrame = () => boardRef.current.getFrame();
-    function follow() {
-      const centre = centreOf(selectChosenItems(store.getState()));
-      if (boardRef.current && isInView(getFrame(), centre)) setRequest({});
-    }
     return {
       getFrame,
-      follow,
-      startEdit: () => boardRef.current.startEdit(follow),
+      startEdit: () => boardRef.current.startEdit(),
       showWhole: () => setRequest({ whole: true }),
       onLayout({ nativeEvent: { layout } }) {
         if (!layout.width) return;
@@ -49,13 +63,24 @@ export function useSelectionInView(boardRef) {
         size.current = { width: layout.width, height: layout.height };
       },
     };
-  }, [boardRef, store]);
+  }, [boardRef]);
+
+  useOnStoreChange(selectContent, (now, before) => {
+    if (!now || !before || !boardRef.current) return;
+    const state = store.getState();
+    const frame = sight.getFrame();
+    const isSeen = (content) =>
+      isInView(frame, centreOf(itemsAmong(content, selectSelection(state))));
+    if (!selectInGesture(state) && isLeftTiny(now, before, frame)) setRequest({ refit: true });
+    else if (isSeen(before) && !isSeen(now)) setRequest({});
+  });
 
   // An effect, because the board has to have the changed scheme and size first.
   useEffect(() => {
     const state = store.getState();
     const ids = selectSelection(state);
-    if (!request || ids.length === 0) return;
+    if (request?.refit) boardRef.current.fit();
+    if (!request || request.refit || ids.length === 0) return;
     const { whole, formerSize } = request;
     const frame = sight.getFrame();
     const centre = centreOf(selectChosenItems(state));

@@ -18,9 +18,9 @@ export const inspector = (page) => page.getByRole("region", { name: "Inspector" 
 /** A switch such as "Measure", "Snapping", "Select several", "Lock" or "Switch off". */
 export const toggle = (page, name) => page.getByRole("switch", { name, exact: true });
 
-export async function openEmptyEditor(page) {
+export async function openEmptyEditor(page, tap = press) {
   await page.goto("?page=studio");
-  await press(button(page, "New scheme").first());
+  await tap(button(page, "New scheme").first());
   await boardView(page);
 }
 
@@ -32,11 +32,11 @@ export async function openScheme(page, parts) {
 }
 
 /** As in `addPreset(page, "Lens", "Biconvex")`. The new element is selected. */
-export async function addPreset(page, kind, preset) {
+export async function addPreset(page, kind, preset, tap = press) {
   const tab = page.getByRole("tablist", { name: "Palette" }).getByRole("tab", { name: kind });
-  if (!(await tab.isVisible())) await press(button(page, "Add element"));
-  await press(tab);
-  await press(button(page, `Add ${preset}`));
+  if (!(await tab.isVisible())) await tap(button(page, "Add element"));
+  await tap(tab);
+  await tap(button(page, `Add ${preset}`));
 }
 
 /** Selects "Lens 2", say, from the element list. */
@@ -47,9 +47,15 @@ export async function selectElement(page, name) {
   await expect(list).toBeHidden();
 }
 
-/** Brings up a parameter's control, where it lies behind a chip or a fold. */
+/** Brings up a parameter's control, where it lies under More, or behind a chip or a fold. */
 export async function pickParameter(page, label) {
   await expect(inspector(page)).toBeVisible();
+  const more = button(inspector(page), "More");
+  const isOffered =
+    (await inspector(page)
+      .getByLabel(new RegExp(`^${label}(:|$)`))
+      .count()) > 0;
+  if (!isOffered && (await more.isVisible())) await press(more);
   const chip = inspector(page).getByRole("button", {
     name: startingWith(`${label}:`),
     expanded: false,

@@ -21,9 +21,15 @@ export async function build(...presets) {
   return { haptics };
 }
 
+export function pickParameter(label) {
+  const name = new RegExp(`^${label}:`);
+  if (!screen.queryByRole("button", { name })) press("More");
+  press(name);
+}
+
 /** Types into a parameter's field, and leaves the text there. */
 export function typeInto(label, text) {
-  press(new RegExp(`^${label}:`));
+  pickParameter(label);
   fireEvent(screen.getByLabelText(label), "focus");
   fireEvent.changeText(screen.getByLabelText(label), text);
 }

@@ -1,0 +1,73 @@
+import { themedStyles } from "../../hooks/themedStyles.js";
+
+export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
+  fill: { flex: 1 },
+  hidden: { display: "none" },
+  row: { flexDirection: "row", gap: space.xs },
+  centredRow: { flexDirection: "row", alignItems: "center", gap: space.xs },
+
+  deck: { flexGrow: 1, justifyContent: "space-between", gap: space.xs },
+  side: { flex: 1, gap: space.md, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  list: { flex: 1 },
+  scroller: { flexBasis: 3 * sizes.touch },
+  fields: { gap: space.sm, padding: space.sm },
+
+  header: { flexDirection: "row", alignItems: "center" },
+  ruled: { padding: space.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
+  heading: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touch,
+    justifyContent: "center",
+    paddingLeft: space.xs,
+    borderRadius: radii.tile,
+  },
+  name: { flexShrink: 1 },
+  actions: { flexDirection: "row", justifyContent: "space-between" },
+
+  column: { flexGrow: 1, gap: space.xs },
+  control: { minHeight: 2 * sizes.touch + space.sm, gap: space.xs },
+  parameterChip: {
+    flexGrow: 1,
+    minWidth: widths.tab,
+    minHeight: sizes.touch,
+    justifyContent: "center",
+    paddingHorizontal: space.sm,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    outlineOffset: -2,
+  },
+  active: { backgroundColor: colors.accentFill, borderColor: colors.accentOutline },
+
+  rows: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  parameterRow: { flexDirection: "row", alignItems: "flex-start" },
+  label: { flex: 1, minHeight: sizes.touch + 2, justifyContent: "center" },
+  value: { width: "65%" },
+  stack: { gap: space.xs, paddingVertical: space.hair },
+  fold: {
+    minHeight: sizes.touch + 2,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: space.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.input,
+  },
+  footer: {
+    gap: space.hair,
+    padding: space.sm,
+    paddingTop: space.hair,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  centred: { textAlign: "center" },
+
+  toggle: { minHeight: sizes.touch, justifyContent: "center", borderRadius: radii.input },
+  card: { paddingHorizontal: space.lg, backgroundColor: colors.pressed },
+  wrapped: { flexWrap: "wrap" },
+  choice: { flexGrow: 1, outlineOffset: -2 },
+  item: { outlineOffset: -2 },
+  short: { width: widths.tile + space.lg },
+  dot: { width: space.sm, height: space.sm, borderRadius: radii.pill },
+}));

@@ -1,0 +1,41 @@
+import { useWindowDimensions, View } from "react-native";
+
+import Dock from "../Dock.jsx";
+import Inspector from "../Inspector.jsx";
+import Palette from "../Palette.jsx";
+import useStyles from "./layouts.styles.js";
+
+// The instruments give way until the board has this part of the window's height, and its frame too.
+const LEAST_BOARD = 0.405;
+
+/** For an upright phone: the palette, the inspector and the instruments take turns under the board. */
+export default function DeckLayout({ room, showing, board, readouts, instruments, controls }) {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const isCramped = room === "cramped";
+  const deckFor = (part) => [styles[`${room}Deck`], showing !== part && styles.hidden];
+  return (
+    <>
+      <View style={styles.column}>
+        <View
+          style={[styles.fill, instruments && !isCramped && { minHeight: LEAST_BOARD * height }]}
+        >
+          {board}
+        </View>
+        {readouts}
+        {instruments && (
+          <View style={[styles.panel, styles[`${room}Instruments`]]}>{instruments}</View>
+        )}
+        <View style={deckFor("palette")}>
+          <Palette roomy={room === "tall"} onAdd={controls.commands.add} />
+        </View>
+        <View style={deckFor("inspector")}>
+          <Inspector form="deck" room={room} {...controls} />
+        </View>
+      </View>
+      <View style={isCramped && styles.hidden}>
+        <Dock showsPalette={showing === "palette"} {...controls} />
+      </View>
+    </>
+  );
+}
