@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Platform } from "react-native";
 
 import { useTheme } from "../context/ThemeContext.jsx";
-import { useArrivals } from "../hooks/library/useArrivals.js";
+import { useIncomingLinks } from "../hooks/library/useIncomingLinks.js";
 import { useBackToStudio } from "../hooks/library/useOpenInStudio.js";
 import { useStorageProblems } from "../hooks/library/useStorageProblems.js";
 import { useSetting } from "../hooks/useSetting.js";
@@ -20,7 +20,7 @@ export default function HomeTabs() {
   const { wide } = useTheme();
   const [lastTab, setLastTab] = useSetting("lastTab");
   const [firstTab] = useState(Object.hasOwn(TABS, lastTab) ? lastTab : undefined);
-  useArrivals();
+  useIncomingLinks();
   useStorageProblems();
   useBackToStudio();
   return (

@@ -71,6 +71,7 @@ test("pasted text is kept when the sheet closes, and unknown kinds are counted",
   await button(page, "Import").click();
   await expect(page.getByRole("alert")).toContainText("Imported");
   await expect(dialog(page, "Import JSON")).toContainText("Skipped 1 element");
+  await expect(button(page, "Done")).toBeFocused();
   await button(page, "Done").click();
   await expect(schemeCards(page)).toContainText("10 elements");
 });

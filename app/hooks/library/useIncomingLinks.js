@@ -13,7 +13,7 @@ import { useDraftOffer } from "./useDrafts.js";
 import { showEditor, useOpenInStudio } from "./useOpenInStudio.js";
 
 /** Opens share links, at launch and later. Any other fresh launch offers back a stranded draft. */
-export function useArrivals() {
+export function useIncomingLinks() {
   const store = useStore();
   const navigation = useNavigation();
   const { links } = useServices();
