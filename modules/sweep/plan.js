@@ -22,7 +22,7 @@ function suggestedRange({ span, unit, minMagnitude }, value) {
   if (value === null) return [Math.max(span[0], span[1] / 10), span[1]];
   const isPlace = unit !== "" && span[0] < 0 && !minMagnitude;
   if (isPlace) return [Math.round(value) - PLACE_REACH, Math.round(value) + PLACE_REACH];
-  if (!isLength(unit) || value === 0) return span;
+  if (!(isLength(unit) || minMagnitude) || value === 0) return span;
   return [0.5, 1.5].map((part) => roundToDigits(part * value, 2)).sort((a, b) => a - b);
 }
 

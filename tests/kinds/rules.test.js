@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { defineKind } from "../../modules/kinds/defineKind.js";
 import { abbeOfGlass, GLASSES, glassFromAbbe } from "../../modules/materials/index.js";
-import { findProblem, KIND_NAMES, withDefaults } from "../../modules/kinds/index.js";
+import { canFlip, elementName, findProblem, flipped, KIND_NAMES, roleOf, withDefaults, worldOutlineOf } from "../../modules/kinds/index.js";
 import { say } from "../../modules/text/index.js";
 
 const problemOf = (kind, props) => findProblem(withDefaults({ id: "a", kind, props }));
@@ -40,4 +41,35 @@ test("index and Abbe number give each catalogued glass's Cauchy terms, and back"
     assert.ok(Math.abs(glass.A - A) < 1e-5 && Math.abs(glass.B - B) < 1e-5, name);
     assert.ok(Math.abs(abbeOfGlass(glass).vd - vd) < 1e-9, name);
   }
+});
+
+test("an unknown role or mode fails at once", () => {
+  assert.throws(() => defineKind("lens", { fields: {}, role: undefined }), /unknown role/);
+  const filter = withDefaults({ id: "a", kind: "filter", props: { mode: "hologram" } });
+  assert.throws(() => roleOf(filter), /no mode filter\.hologram/);
+});
+
+test("an element goes by its own name, unless that is blank", () => {
+  const [named, blank] = [" Objective ", " "].map((name) => withDefaults({ id: "a", kind: "lens", name }));
+  assert.equal(elementName(named, [named]), "Objective");
+  assert.equal(elementName(blank, [blank]), "Lens");
+});
+
+test("a flipped element is its mirror image, front to back, and a prism turns over", () => {
+  const pointsOf = (element, [xSign, ySign]) =>
+    worldOutlineOf(element)
+      .flat()
+      .map(([x, y]) => [xSign * x, ySign * y].map((mm) => Math.round(mm * 1e6)).join())
+      .sort();
+  for (const [kind, props, signs = [-1, 1]] of [
+    ["lens", { r2Mm: null }],
+    ["mirror", { curvatureMm: -60 }],
+    ["medium", { shape: "polygon", vertices: [[0, 0], [20, 0], [0, 10]] }], // prettier-ignore
+    ["prism", {}, [1, -1]],
+  ]) {
+    const element = withDefaults({ id: "a", kind, props });
+    assert.deepEqual(pointsOf(flipped(element), [1, 1]), pointsOf(element, signs), kind);
+  }
+  assert.equal(flipped(withDefaults({ id: "a", kind: "crystal" })).props.axisDeg, -45);
+  assert.equal(canFlip(withDefaults({ id: "a", kind: "screen" })), false);
 });
