@@ -4,6 +4,12 @@ import globals from "globals";
 
 const notInHermes = "Hermes, which runs the phone app, lacks it.";
 
+const KIND = "/^(source|mirror|lens|prism|filter|slit|crystal|medium|screen|detector)$/";
+const kindComparison = {
+  selector: `BinaryExpression[right.value=${KIND}]:matches([left.name="kind"], [left.property.name="kind"])`,
+  message: "Ask a trait of modules/kinds, such as isSource(element), or use entryFor.",
+};
+
 export default defineConfig([
   globalIgnores(["dist/", "build/", "**/.expo/", "test-results/"]),
   expoConfig,
@@ -23,6 +29,7 @@ export default defineConfig([
     files: ["app/**", "modules/**", "index.js"],
     rules: {
       "no-console": "error",
+      "no-restricted-syntax": ["error", kindComparison],
       "import/no-restricted-paths": [
         "error",
         {

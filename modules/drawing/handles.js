@@ -1,5 +1,6 @@
 import { cosDeg, sinDeg } from "../basics/index.js";
 import { shapeOf } from "../engine/index.js";
+import { isSource } from "../kinds/index.js";
 import { createPen } from "./elements/pen.js";
 import { toScreen } from "./frame.js";
 import { facing, visibleParts } from "./marks/pen.js";
@@ -96,7 +97,7 @@ export function selectionShapes(item, frame) {
     const outline = pen.area(curves, { ...halo, strokeWidth: 7 });
     return [outline, { ...outline, strokeWidth: 1.5, strokeOpacity: 1 }];
   }
-  return [pen.strokes(curves, { ...halo, strokeWidth: item.kind === "source" ? 30 : 16 })];
+  return [pen.strokes(curves, { ...halo, strokeWidth: isSource(item) ? 30 : 16 })];
 }
 
 /** What a drag has snapped to, if anything. */

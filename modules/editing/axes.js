@@ -1,6 +1,7 @@
 import { between, distance, middleItem, originOf, toWorld } from "../basics/index.js";
 import { affordableSegments } from "../drawing/index.js";
 import { ENDED, endsOf, startsGlow, traceRays } from "../engine/index.js";
+import { isSource } from "../kinds/index.js";
 import { hasOpticalAxis, LIMITS } from "../scheme/index.js";
 
 const CHIEF_RAY_BUDGET = 400;
@@ -9,7 +10,7 @@ const ATTRACTING_AXES = 4;
 const FAINTEST_BEAM = 0.05;
 
 function chiefRayOnly(element) {
-  if (element.kind !== "source") return element;
+  if (!isSource(element)) return element;
   const { wavelengthsNm } = element.props;
   const sampled = wavelengthsNm.length > 3 ? [middleItem(wavelengthsNm)] : wavelengthsNm;
   return {
@@ -34,12 +35,12 @@ export function beamAxes(elements) {
   return axes;
 }
 
-const hasAxis = (element) => element.kind === "source" || hasOpticalAxis(element);
+const hasAxis = (element) => isSource(element) || hasOpticalAxis(element);
 
 /** The axes of lenses and curved mirrors, and the line ahead of each source, lit or not. */
 export const elementAxes = (elements) =>
   elements.filter(hasAxis).map((element) => ({
-    from: element.kind === "source" ? originOf(element) : toWorld(element, [-LIMITS.distanceMm, 0]),
+    from: isSource(element) ? originOf(element) : toWorld(element, [-LIMITS.distanceMm, 0]),
     to: toWorld(element, [LIMITS.distanceMm, 0]),
     origin: originOf(element),
   }));

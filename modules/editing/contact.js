@@ -15,7 +15,7 @@ import {
   toWorld,
 } from "../basics/index.js";
 import { sampleCurve, shapeOf } from "../engine/index.js";
-import { depthAt, isStraight } from "../kinds/index.js";
+import { depthAt, isGlassLens, isSource, isStraight } from "../kinds/index.js";
 import { tidy, wrapDeg } from "./rounding.js";
 
 // Face-to-face snapping. A contact is `{element, face, isJoint}`: the element laid exactly against
@@ -24,8 +24,6 @@ import { tidy, wrapDeg } from "./rounding.js";
 const SQUARES_UP_WITHIN_DEG = 6;
 // In a heap of polygons no one face can be meant, and trying them all would hold the finger up.
 const MOST_PAIRS = 20_000;
-
-const isGlassLens = ({ kind, props }) => kind === "lens" && props.idealFocalMm === null;
 
 const turnedBy = (element, turn) =>
   tidy(turn) === 0 ? element : { ...element, angleDeg: wrapDeg(element.angleDeg + turn) };
@@ -58,7 +56,7 @@ function lensContact(lens, other) {
 
 /** The flat faces of an element on the board. A sheet is one face, which looks both ways. */
 function flatFacesOf(element) {
-  if (element.kind === "source") return [];
+  if (isSource(element)) return [];
   const { isBody, curves } = shapeOf(element);
   const flat = curves.filter((curve) => isStraight(curve) && curve.role !== "rim");
   const faces = isBody || flat.length < 2 ? flat : [{ from: flat[0].from, to: flat.at(-1).to }];

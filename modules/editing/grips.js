@@ -10,6 +10,7 @@ import {
   withValueAt,
 } from "../basics/index.js";
 import { sag, shapeOf } from "../engine/index.js";
+import { entryFor } from "../kinds/index.js";
 import { roundMm, roundRadius, tidy } from "./rounding.js";
 import { TURN_STEP_DEG } from "./snapping.js";
 
@@ -104,8 +105,6 @@ function focusGrip(props, name, part = 1) {
 }
 
 function lensGrips(props, curves) {
-  if (props.idealFocalMm !== null)
-    return [sizeGrip(props, "widthMm"), focusGrip(props, "idealFocalMm")];
   const [front, back] = curves.filter(({ role }) => role === "face");
   const thicken = stretch(props, U, [["thicknessMm", 0]]);
   return [
@@ -117,9 +116,6 @@ function lensGrips(props, curves) {
 }
 
 function mirrorGrips(props, curves) {
-  if (props.ideal && props.curvatureMm !== null) {
-    return [sizeGrip(props, "lengthMm"), focusGrip(props, "curvatureMm", 0.5)];
-  }
   const tip = curves.at(-1).to;
   function pull([shiftU], options) {
     const curvatureMm = radiusFor(tip[0] + shiftU * BEND_GEAR, tip[1], props.conic, options);
@@ -210,10 +206,12 @@ function slitGrips(props, curves) {
 
 const plateGrips = (props) => [sizeGrip(props, "lengthMm")];
 
-const GRIPS_BY_KIND = {
+const GRIPS = {
   source: (props) => [sizeGrip(props, "beamWidthMm")],
   mirror: mirrorGrips,
-  lens: lensGrips,
+  "mirror.ideal": (props) => [sizeGrip(props, "lengthMm"), focusGrip(props, "curvatureMm", 0.5)],
+  "lens.glass": lensGrips,
+  "lens.ideal": (props) => [sizeGrip(props, "widthMm"), focusGrip(props, "idealFocalMm")],
   prism: prismGrips,
   filter: plateGrips,
   slit: slitGrips,
@@ -224,4 +222,4 @@ const GRIPS_BY_KIND = {
 };
 
 export const gripsOf = (element) =>
-  GRIPS_BY_KIND[element.kind](element.props, shapeOf(element).curves);
+  entryFor(GRIPS, element)?.(element.props, shapeOf(element).curves) ?? [];

@@ -11,6 +11,7 @@ import {
 } from "../basics/index.js";
 import { HANDLE_SIZE, isOnScreen, toScreen } from "../drawing/index.js";
 import { outlineOf, worldOutlineOf } from "../engine/index.js";
+import { isLens, isSource } from "../kinds/index.js";
 import { gripsOf } from "./grips.js";
 import { anchorsOf, centreOf, movableItems } from "./moves.js";
 
@@ -33,7 +34,7 @@ const SHORTEST_ARM = { all: 60, "move-turn": 76 };
 
 /** The size that the 40 pt rule looks at: the aperture, or the longer side of a block or prism. */
 function widthMmOf(element) {
-  if (element.kind === "lens") return element.props.widthMm;
+  if (isLens(element)) return element.props.widthMm;
   const points = outlineOf(element).flat();
   return Math.max(spreadOf(points.map(([u]) => u)), spreadOf(points.map(([, v]) => v)));
 }
@@ -92,7 +93,7 @@ function elementHandles(element, frame, mode) {
     plainHandle("move", originOf(element)),
   ];
   if (mode === "move") return handles;
-  const sides = element.kind === "source" ? AHEAD_FIRST : ABOVE_FIRST;
+  const sides = isSource(element) ? AHEAD_FIRST : ABOVE_FIRST;
   return [turnHandle(element, outlineOf(element).flat(), sides, handles, frame, mode), ...handles];
 }
 

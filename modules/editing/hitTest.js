@@ -7,6 +7,7 @@ import {
   toScreen,
 } from "../drawing/index.js";
 import { outlineOf, shapeOf } from "../engine/index.js";
+import { isSource } from "../kinds/index.js";
 import { TOUCH_SIZE } from "./handles.js";
 
 // Gaps are in points on screen.
@@ -20,7 +21,7 @@ function gapToElement(element, worldPoint, { zoom, width, height }, sparesBackdr
   // One run through all its pieces, so that a slit or a holed mirror can be held by its opening.
   const outline = outlineOf(element).flat();
   if (!shapeOf(element).isBody) {
-    const tail = element.kind === "source" ? -HOUSING_LENGTH / zoom : 0;
+    const tail = isSource(element) ? -HOUSING_LENGTH / zoom : 0;
     // prettier-ignore
     return zoom * Math.min(gapToRun(point, outline), gapToRun(point, [[0, 0], [tail, 0]]));
   }

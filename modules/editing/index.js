@@ -8,7 +8,6 @@
 //   startDrag({scheme, rays, selection, handle, zoom, snapping}) → (shift) → {changes, …},
 //     which is exactly what the board does with a finger
 
-export { beamAxes } from "./axes.js";
 export { createCamera } from "./camera.js";
 export { findContact, surveyFaces } from "./contact.js";
 export { createBoardController } from "./controller.js";

@@ -19,7 +19,7 @@ const filled = (corners) => ({ isFilled: true, runs: [[...corners, corners[0]]] 
 const footprintOf = memoized((element) => {
   const runs = worldOutlineOf(element);
   if (shapeOf(element).isBody) return filled(runs[0]);
-  if (element.kind !== "source") return { runs };
+  if (!isSource(element)) return { runs };
   return { runs: [...runs, [originOf(element), toWorld(element, [-HOUSING_LENGTH_MM, 0])]] };
 });
 

@@ -92,7 +92,8 @@ const TABLE = {
     iris: { widthMm: 10 },
     wall: { count: 0 },
     "double-slit": { count: 2, widthMm: 0.002, pitchMm: 0.008 },
-    grating: { count: 10_000, widthMm: 0.001, pitchMm: 0.002 },
+    // Slits half as wide as their separation would have no second order.
+    grating: { count: 10_000, widthMm: 0.0007, pitchMm: 0.002 },
     "single-slit": { widthMm: 0.004 },
   },
   crystal: {

@@ -12,6 +12,7 @@ import {
   times,
 } from "../../modules/basics/index.js";
 import { endsOf, outlineOf, worldOutlineOf } from "../../modules/engine/index.js";
+import { isMirror } from "../../modules/kinds/index.js";
 import { isInBox, SNAPPING } from "../../modules/puzzles/index.js";
 
 const LONGEST_LEG_MM = 200;
@@ -43,7 +44,7 @@ function landmark({ board, targets }, pieces, random) {
 
 export function putOnLight(puzzle, { pieces, rays }, piece, random) {
   const { point, heading } = pointOnLight(rays, puzzle.bounds, random);
-  const reflects = piece.kind === "mirror" || piece.props.dichroic;
+  const reflects = isMirror(piece) || piece.props.dichroic;
   let angleDeg = random.between(-180, 180);
   if (random.chance(0.6)) {
     const leaving = directionOf(headingDeg(point, landmark(puzzle, pieces, random)));

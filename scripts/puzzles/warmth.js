@@ -8,6 +8,7 @@ import {
   times,
 } from "../../modules/basics/index.js";
 import { worldOutlineOf } from "../../modules/engine/index.js";
+import { hasOpenings } from "../../modules/kinds/index.js";
 import { isInBox, isLit, REQUIRED_SHARE } from "../../modules/puzzles/index.js";
 
 const CELL_MM = 2.5;
@@ -17,7 +18,7 @@ const FAINTEST = 0.02;
 
 /** The opaque lines of a board, a little lengthened so that nothing slips through their joints. */
 function wallsOf({ board }) {
-  const runs = board.filter(({ kind }) => kind === "slit").flatMap(worldOutlineOf);
+  const runs = board.filter(hasOpenings).flatMap(worldOutlineOf);
   return runs.map(([from, to]) => {
     const overhang = times(minus(to, from), 0.1 / distance(from, to));
     return [minus(from, overhang), plus(to, overhang)];

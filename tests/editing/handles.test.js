@@ -50,8 +50,14 @@ test("the rotate handle stays on screen at the edge and in a close-up", () => {
 });
 
 test("a width handle follows the finger on a turned element", () => {
-  const { element } = dragHandle([lens("lens", { angleDeg: 90, widthMm: 40 })], "width", [5.03, 9]);
-  assert.equal(element.props.widthMm, 50.1);
+  const turned = lens("lens", { angleDeg: 90, widthMm: 40, thicknessMm: 10 });
+  assert.equal(dragHandle([turned], "width", [5.03, 9]).element.props.widthMm, 50.1);
+});
+
+test("a lens's width stops where its faces meet", () => {
+  const thin = lens("lens", { widthMm: 40, thicknessMm: 6, r1Mm: 100, r2Mm: -100 });
+  const { widthMm } = dragHandle([thin], "width", [0, -20]).element.props;
+  assert.ok(Math.abs(widthMm - 2 * Math.sqrt(100 ** 2 - 97 ** 2)) < 0.1);
 });
 
 test("a lens's width stops at twice its radius, and the handle with it", () => {

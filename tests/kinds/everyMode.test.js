@@ -6,14 +6,30 @@ import { runToEnd, withValueAt } from "../../modules/basics/index.js";
 import { drawScheme, elementShapes, shapesToSvg } from "../../modules/drawing/index.js";
 import { handlesOf, startDrag } from "../../modules/editing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
-import { findBestFocus, findFoci, findImages, lensReport } from "../../modules/instruments/index.js";
+import {
+  findBestFocus,
+  findFoci,
+  findImages,
+  lensReport,
+} from "../../modules/instruments/index.js";
 import * as kinds from "../../modules/kinds/index.js";
-import { createScheme, decodeFragment, encodeFragment, OVERLAY_FIELDS, parseScheme, serializeScheme } from "../../modules/scheme/index.js";
-import { drawElement, essentialsOf, parametersOf, placeElement } from "../../modules/studio/index.js";
+import {
+  createScheme,
+  decodeFragment,
+  encodeFragment,
+  OVERLAY_FIELDS,
+  parseScheme,
+  serializeScheme,
+} from "../../modules/scheme/index.js";
+import {
+  drawElement,
+  essentialsOf,
+  parametersOf,
+  placeElement,
+} from "../../modules/studio/index.js";
 import { planSweep, sweep } from "../../modules/sweep/index.js";
 import { say } from "../../modules/text/index.js";
 import { build, HOME } from "../studio/support/bench.js";
-import { assertNear } from "../support/optics.js";
 import { schemeContent } from "../support/schemeContent.js";
 import { sceneOf } from "../support/viewerScene.js";
 
@@ -21,11 +37,15 @@ const { elementName, findProblem, flipped, KINDS, modeOf, varietyOf, withDefault
 
 const SIZE = { width: 200, height: 150 };
 const EVERY_OVERLAY = Object.fromEntries(
-  Object.entries(OVERLAY_FIELDS).flatMap(([name, { type }]) => (type === "toggle" ? [[name, true]] : [])),
+  Object.entries(OVERLAY_FIELDS).flatMap(([name, { type }]) =>
+    type === "toggle" ? [[name, true]] : [],
+  ),
 );
 
 const assertNoNaN = (data) =>
-  JSON.stringify(data, (key, value) => (Number.isNaN(value) ? assert.fail(`${key} is NaN`) : value));
+  JSON.stringify(data, (key, value) =>
+    Number.isNaN(value) ? assert.fail(`${key} is NaN`) : value,
+  );
 
 function assertDrawn(shapes) {
   assert.ok(shapes.length > 0);
@@ -44,11 +64,10 @@ function assertModelled(elements) {
 
 /** The element between a lamp and a screen. */
 function benchAround(given) {
-  const elements = build(["Lamp"]);
-  for (const next of [given, withDefaults({ id: "end", kind: "screen" })]) {
-    elements.push(placeElement(next, elements, HOME));
-  }
-  return { element: elements[1], elements, scheme: createScheme({ elements, overlays: EVERY_OVERLAY }) };
+  const [lamp] = build(["Lamp"]);
+  const element = placeElement(given, [lamp], HOME);
+  const elements = [lamp, element, withDefaults({ id: "end", kind: "screen", x: 60 })];
+  return { element, elements, scheme: createScheme({ elements, overlays: EVERY_OVERLAY }) };
 }
 
 const withoutReadouts = (scheme) => ({
@@ -58,8 +77,11 @@ const withoutReadouts = (scheme) => ({
 
 const CONSUMERS = {
   "files and links"({ scheme }) {
-    for (const copy of [parseScheme(serializeScheme(scheme)), decodeFragment(encodeFragment(scheme))]) {
-      assert.deepEqual(...[copy, scheme].map(withoutReadouts).map(schemeContent));
+    for (const copy of [
+      parseScheme(serializeScheme(scheme)),
+      decodeFragment(encodeFragment(scheme)),
+    ]) {
+      assert.deepEqual(...[copy.scheme, scheme].map(withoutReadouts).map(schemeContent));
     }
   },
 
@@ -126,18 +148,20 @@ for (const [kind, { modes }] of Object.entries(KINDS)) {
           assert.equal(kinds[trait]?.(element), holds, trait);
         }
       });
-      for (const [name, check] of Object.entries(CONSUMERS)) test(name, () => check(benchAround(element)));
+      for (const [name, check] of Object.entries(CONSUMERS))
+        test(name, () => check(benchAround(element)));
     });
   }
 }
 
 test("a mode that no registry lists is drawn and modelled from its outline", (t) => {
-  const { modes } = KINDS.filter;
+  const { modes } = KINDS.lens;
+  t.mock.method(KINDS.lens, "pickMode", () => "unlisted");
   t.after(() => delete modes.unlisted);
   for (const like of ["screen", "prism"].map((kind) => withDefaults({ id: "like", kind }))) {
     const [role, shape] = [kinds.roleOf(like), () => kinds.shapeOf(like)];
-    modes.unlisted = { ...modes.band, id: "unlisted", role, shape };
-    const element = withDefaults({ id: "it", kind: "filter", props: { mode: "unlisted" } });
+    modes.unlisted = { ...modes.ideal, id: "unlisted", role, shape };
+    const element = withDefaults({ id: "it", kind: "lens" });
     assertDrawn(elementShapes(element, HOME));
     assertModelled([element]);
   }

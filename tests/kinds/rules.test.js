@@ -3,7 +3,16 @@ import { test } from "node:test";
 
 import { defineKind } from "../../modules/kinds/defineKind.js";
 import { abbeOfGlass, GLASSES, glassFromAbbe } from "../../modules/materials/index.js";
-import { canFlip, elementName, findProblem, flipped, KIND_NAMES, roleOf, withDefaults, worldOutlineOf } from "../../modules/kinds/index.js";
+import {
+  canFlip,
+  elementName,
+  findProblem,
+  flipped,
+  KIND_NAMES,
+  roleOf,
+  withDefaults,
+  worldOutlineOf,
+} from "../../modules/kinds/index.js";
 import { say } from "../../modules/text/index.js";
 
 const problemOf = (kind, props) => findProblem(withDefaults({ id: "a", kind, props }));
@@ -50,7 +59,9 @@ test("an unknown role or mode fails at once", () => {
 });
 
 test("an element goes by its own name, unless that is blank", () => {
-  const [named, blank] = [" Objective ", " "].map((name) => withDefaults({ id: "a", kind: "lens", name }));
+  const [named, blank] = [" Objective ", " "].map((name) =>
+    withDefaults({ id: "a", kind: "lens", name }),
+  );
   assert.equal(elementName(named, [named]), "Objective");
   assert.equal(elementName(blank, [blank]), "Lens");
 });

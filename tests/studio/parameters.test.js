@@ -123,7 +123,9 @@ test("a number of any preset reads as it was set, or is refused with a reason", 
 
 test("a refractive index taken to 1 and back keeps its dispersion", () => {
   const flint = preset("equilateral");
-  const back = set(set(flint, { refractiveIndex: 1 }), { refractiveIndex: get(flint, "refractiveIndex") });
+  const back = set(set(flint, { refractiveIndex: 1 }), {
+    refractiveIndex: get(flint, "refractiveIndex"),
+  });
   assertNear(get(back, "abbeNumber"), 36.37, 0.01);
 });
 

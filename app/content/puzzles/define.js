@@ -1,3 +1,4 @@
+import { isSource } from "../../../modules/kinds/index.js";
 import { toolkitPieces } from "../../../modules/puzzles/index.js";
 import { withDefaults } from "../../../modules/scheme/index.js";
 import { area } from "./parts.js";
@@ -50,7 +51,7 @@ export function routePuzzle({ toolkit, solution, ...rest }) {
 /** `follow` picks one ray and colour of the source, and how many legs of its path are shown. */
 export function predictPuzzle({ follow, ...rest }) {
   const whole = puzzle("predict", rest);
-  const [wavelengthNm] = whole.board.find(({ kind }) => kind === "source").props.wavelengthsNm;
+  const [wavelengthNm] = whole.board.find(isSource).props.wavelengthsNm;
   return { ...whole, follow: { ray: 0, wavelengthNm, shownLegs: 1, ...follow } };
 }
 

@@ -1,6 +1,7 @@
 import { memoized } from "../../basics/index.js";
 import { worldOutlineOf } from "../../engine/index.js";
 import { isDetector, readoutOf } from "../../instruments/index.js";
+import { isTank } from "../../kinds/index.js";
 import { formatShare } from "../../text/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { HANDLE_SIZE } from "../handles.js";
@@ -12,7 +13,7 @@ const GAP = 11;
 const PAST_A_HANDLE = HANDLE_SIZE + 2;
 
 // A detector may stand inside a medium, and its reading with it.
-const isSolid = ({ kind }) => kind !== "medium";
+const isSolid = (element) => !isTank(element);
 
 /** The top left and bottom right of an element's box on the board. */
 const cornersOf = memoized((element) => {

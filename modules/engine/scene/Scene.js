@@ -1,3 +1,4 @@
+import { isSource } from "../../kinds/index.js";
 import { withDefaults } from "../../scheme/index.js";
 import { JOINT_MM } from "../constants.js";
 import { Box, boxAround } from "./Box.js";
@@ -58,7 +59,7 @@ export class Scene {
   admit(given, index) {
     const element = withDefaults(given);
     if (!element.enabled) return null;
-    if (element.kind !== "source") return new Part(element, index);
+    if (!isSource(element)) return new Part(element, index);
     if (givesLight(element.props)) this.sources.push({ id: element.id, index, element });
     return null;
   }

@@ -61,7 +61,7 @@ export const mirror = defineKind("mirror", {
     }),
     linesPerMm: field.number("gratingLines", 0, {
       optional: true,
-      unit: "/mm",
+      unit: "lines/mm",
       min: 0,
       max: 100_000,
       span: [0, 1500],

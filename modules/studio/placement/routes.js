@@ -10,6 +10,7 @@ import {
   originOf,
   sumOf,
   turnDeg,
+  withValueAt,
 } from "../../basics/index.js";
 import { BEGAN, ENDED, endsOf, traceRays } from "../../engine/index.js";
 import {
@@ -53,10 +54,11 @@ function forOneRay(element) {
     });
   }
   if (hasOpenings(element) || isDetector(element)) return clearPlate(element);
-  return { ...element, props: { ...props, absorptionPerMm: 0, scatterPerMm: 0 } };
+  return { ...element, props: { ...props, absorptionPerMm: 0, scatterPerMm: 0, roughness: 0 } };
 }
 
 function withoutFiltering(element) {
+  if (element.props.reflectBandNm) return withValueAt(element, ["props", "reflectBandNm"], null);
   if (!isFilter(element)) return element;
   const { dichroic, lengthMm } = element.props;
   return dichroic
@@ -90,17 +92,18 @@ function meantPathsOf(rays) {
   return paths.filter(isMeant).map(({ segments }) => segments);
 }
 
+const isRead = (stretches) => stretches.some(({ end }) => end && takesReadings(end));
+
 /** @returns {Route} */
 function routeOf(rays, segments, elements) {
   const tip = segments.at(-1);
-  const stretches = segments.map((i) => {
+  const escapes = (i) => rays.ended[i] === ENDED.ESCAPED;
+  // The steps of a curve in a graded medium are no place for anything.
+  const isStraight = (i) => i === tip || rays.ended[i] !== ENDED.BENT;
+  const stretches = segments.filter(isStraight).map((i) => {
     const [from, to] = endsOf(rays, i);
-    const end = elements[rays.element[i]] ?? null;
-    return {
-      from,
-      to: end ? to : between(from, to, ELEMENT_LIMITS.distanceMm / distance(from, to)),
-      end,
-    };
+    const reach = escapes(i) ? ELEMENT_LIMITS.distanceMm / distance(from, to) : 1;
+    return { from, to: between(from, to, reach), end: elements[rays.element[i]] ?? null };
   });
   const last = stretches.at(-1);
   const home = originOf(elements[rays.source[tip]]);
@@ -110,7 +113,7 @@ function routeOf(rays, segments, elements) {
     stretches,
     newest: Math.max(rays.source[tip], ...segments.map((i) => rays.element[i])),
     share: rays.share[tip],
-    isOpen: !last.end && !stretches.some(({ end }) => end && takesReadings(end)),
+    isOpen: escapes(tip) && !isRead(stretches),
     returns,
   };
 }
@@ -128,12 +131,12 @@ function turningDeg({ stretches }) {
 /** Every route, first the one that the next element is most likely meant for. */
 export function routesOf(elements) {
   const standIns = elements.map(forOneRay);
-  const endsInFilter = ({ stretches }) => stretches.at(-1).end && isFilter(stretches.at(-1).end);
-  const lit = routesThrough(standIns, elements).filter((route) => !endsInFilter(route));
-  const dark = elements.some(isFilter)
-    ? routesThrough(standIns.map(withoutFiltering), elements)
-    : [];
-  const routes = [...lit, ...dark.map((route) => ({ ...route, share: 0 }))];
+  const getsThrough = ({ isOpen, stretches }) => isOpen || isRead(stretches);
+  const unfiltered = standIns.map(withoutFiltering);
+  const lit = routesThrough(standIns, elements);
+  const isFiltered = unfiltered.some((element, i) => element !== standIns[i]);
+  const dark = isFiltered ? routesThrough(unfiltered, elements) : lit;
+  const routes = [...lit.filter(getsThrough), ...dark.map((route) => ({ ...route, share: 0 }))];
 
   const newest = Math.max(...routes.map((route) => route.newest));
   const merits = [
@@ -141,8 +144,8 @@ export function routesOf(elements) {
     (route) => route.isOpen && (!route.returns || route.newest === newest),
     (route) => route.newest,
     (route) => route.share > 0,
-    (route) => !route.returns,
     (route) => Math.round(route.share / SHARE_STEP),
+    (route) => !route.returns,
     (route) => -turningDeg(route),
   ];
   return routes.sort((a, b) => merits.reduce((lead, merit) => lead || merit(b) - merit(a), 0));

@@ -23,12 +23,11 @@ function markAxis(kit, axisDeg, offsets) {
   }
 }
 
-export function buildFilter(kit, { props }, clearTint) {
+const passedColor = ({ passBandNm, invertBand }) =>
+  tintSelected(passBandNm, invertBand, PALETTES.dark);
+
+export function buildFilter(kit, { props }, { color = passedColor(props), clearTint } = {}) {
   const half = props.lengthMm / 2;
-  const color =
-    props.mode === "film"
-      ? filmTint(props, PALETTES.dark)
-      : tintSelected(props.passBandNm, props.invertBand, PALETTES.dark);
   const isClear = color === PALETTES.dark.smoke;
   const tint = (isClear && clearTint) || fromHex(color);
   const look = { tint, body: isClear ? 0.13 : 0.3, opacity: 0.3 - 0.1 * props.transmittance };
@@ -44,6 +43,9 @@ export function buildFilter(kit, { props }, clearTint) {
   }
 }
 
+export const buildFilm = (kit, element) =>
+  buildFilter(kit, element, { color: filmTint(element.props, PALETTES.dark) });
+
 /** It is ruled along the axis that it passes. */
 export function buildPolarizer(kit, element) {
   buildFilter(kit, element);
@@ -52,6 +54,6 @@ export function buildPolarizer(kit, element) {
 
 /** It shows its fast axis. */
 export function buildWavePlate(kit, element) {
-  buildFilter(kit, element, TINTS.crystal);
+  buildFilter(kit, element, { clearTint: TINTS.crystal });
   markAxis(kit, element.props.axisDeg, []);
 }

@@ -2,7 +2,7 @@ import { toWorld } from "../../basics/index.js";
 import { entryFor } from "../../kinds/index.js";
 import { dyeBrightness } from "../light/dyes.js";
 import { blend, dimmed, TINTS } from "../palette.js";
-import { buildFilter, buildPolarizer, buildWavePlate } from "./filters.js";
+import { buildFilm, buildFilter, buildPolarizer, buildWavePlate } from "./filters.js";
 import { buildCrystal, buildIdealLens, buildLens, buildMedium, buildPrism } from "./glass.js";
 import { buildFromOutline } from "./outline.js";
 import { buildDetector, buildMirror, buildScreen, buildSlit } from "./plates.js";
@@ -17,6 +17,7 @@ const MODELS = {
   "lens.ideal": buildIdealLens,
   prism: buildPrism,
   filter: buildFilter,
+  "filter.film": buildFilm,
   "filter.polarizer": buildPolarizer,
   "filter.waveplate": buildWavePlate,
   slit: buildSlit,
