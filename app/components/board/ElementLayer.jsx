@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { shallowEqual } from "react-redux";
 
 import { DrawnEach } from "./Drawn.jsx";
@@ -7,6 +7,12 @@ import { Layer } from "./Stage.jsx";
 
 // Fewer elements are quicker to paint again than to keep in a layer of their own.
 const CROWD = 24;
+const NONE = [];
+
+/** The elements; but a crowd only after the first render, in one that touches can interrupt. */
+export function useCrowdLater(elements) {
+  return useDeferredValue(true, elements.length < CROWD) ? elements : NONE;
+}
 
 const Backdrop = ({ hasGrid, ...drawn }) => (
   <>

@@ -21,6 +21,7 @@ import { useSignal } from "../../hooks/useSignal.js";
 import { deriveSignal } from "../../utils/signals.js";
 import useStyles from "./board.styles.js";
 import { Drawn, DrawnEach } from "./Drawn.jsx";
+import { useCrowdLater } from "./ElementLayer.jsx";
 import Grid from "./Grid.jsx";
 import { LiveAttribute, LiveShapes } from "./Live.jsx";
 
@@ -57,7 +58,7 @@ function CloseUp({ steps, live, moving, stack, annotations, frame }) {
     () => deriveSignal(view, ({ part }) => elementsInView(stack, part)),
     [view, stack],
   );
-  const near = useSignal(inView);
+  const near = useCrowdLater(useSignal(inView));
   const shown = stack.filter((element) => moving.has(element.id) || near.includes(element));
   return (
     <LiveAttribute of={Svg} name="viewBox" value={viewBox} width={size} height={size}>

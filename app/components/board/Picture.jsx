@@ -17,7 +17,7 @@ import { handlesOf } from "../../../modules/editing/index.js";
 import { useRayPicture } from "../../hooks/board/useRayPicture.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { Drawn, DrawnEach } from "./Drawn.jsx";
-import ElementLayer from "./ElementLayer.jsx";
+import ElementLayer, { useCrowdLater } from "./ElementLayer.jsx";
 import Grid from "./Grid.jsx";
 import { Handles, HeldHandle } from "./Handles.jsx";
 import Magnifier from "./Magnifier.jsx";
@@ -45,7 +45,8 @@ export default function Picture({
   const { elements, annotations, rays } = lit;
   const { changes, drag, marquee } = steps?.get() ?? {};
   const [isHeld, movesLight] = [Boolean(drag), changes?.elements.length > 0];
-  const stack = useMemo(() => stackElements(elementsInView(elements, frame)), [elements, frame]);
+  const inView = useMemo(() => stackElements(elementsInView(elements, frame)), [elements, frame]);
+  const stack = useCrowdLater(inView);
   const light = useRayPicture(lit, movesLight ? null : rays, frame);
 
   const handlesIn = useCallback(

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -13,6 +14,8 @@ import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./editor.styles.js";
 import ElementPicture from "./ElementPicture.jsx";
+
+const FIRST_ROWS = 20;
 
 function detailOf(item, units) {
   const variety = !item.points && varietyOf(item);
@@ -34,7 +37,8 @@ export default function ElementList({ multiSelect, onSelect }) {
   const units = useUnits();
   const scheme = useSelector(selectScheme);
   const selection = useSelector(selectSelection);
-  const items = allOf(scheme);
+  // The rows out of sight follow in a render that touches can interrupt.
+  const items = allOf(scheme).slice(0, useDeferredValue(Infinity, FIRST_ROWS));
 
   if (items.length === 0) {
     return <Text tone="muted">{t("editor:list.empty")}</Text>;

@@ -4,7 +4,7 @@ import { sumOf } from "../../basics/index.js";
 const DRAFT_SEGMENTS = { phone: 400, browser: 1000 };
 const LEAST_DRAFT_SEGMENTS = 200;
 const HALVED_AT_ELEMENTS = 100;
-const MOST_FACE_TESTS = { phone: 100_000, browser: 600_000 };
+const MOST_FACE_TESTS = { phone: 100_000, browser: 250_000 };
 const USUAL_FACES = 4;
 
 const facesOf = ({ props }) => (props.shape === "polygon" ? props.vertices.length : USUAL_FACES);
