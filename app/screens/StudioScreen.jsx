@@ -73,7 +73,13 @@ export default function StudioScreen() {
         sections={sections}
         rewindOn={`${order} ${query} ${sections[0]?.items[0].id}`}
         renderCard={(entry, width) => (
-          <SchemeCard key={entry.id} entry={entry} width={width} onActions={setChosenId} />
+          <SchemeCard
+            key={entry.id}
+            entry={entry}
+            today={today}
+            width={width}
+            onActions={setChosenId}
+          />
         )}
         header={query ? null : header}
         empty={

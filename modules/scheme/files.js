@@ -1,3 +1,4 @@
+import { runToEnd } from "../basics/index.js";
 import { fillFields } from "../kinds/index.js";
 import { createScheme } from "./defaults.js";
 import { asDocument } from "./documents.js";
@@ -32,8 +33,12 @@ const withoutReadouts = (key, value) => (key === "readout" ? undefined : value);
  * Many schemes as one file, one to a line, with the app's other `records`. The schemes are too many
  * to trace for their readouts.
  */
-export function serializeBackup(schemes, records = {}) {
+export function* serializeBackupInSteps(schemes, records = {}) {
   const opening = JSON.stringify(asDocument("backup", { records })).slice(0, -1);
-  const lines = schemes.map((scheme) => JSON.stringify(exported(scheme), withoutReadouts));
+  const lines = [];
+  for (const scheme of schemes) yield lines.push(JSON.stringify(exported(scheme), withoutReadouts));
   return `${opening},"schemes":[\n${lines.join(",\n")}\n]}\n`;
 }
+
+export const serializeBackup = (schemes, records) =>
+  runToEnd(serializeBackupInSteps(schemes, records));

@@ -25,7 +25,12 @@ export {
 export { LIMITS, SCHEMA_VERSION } from "./limits.js";
 
 // Each reader gives whole, valid schemes, or throws a SchemeError that is fit to show.
-export { serializeBackup, serializeDocument, serializeScheme } from "./files.js";
+export {
+  serializeBackup,
+  serializeBackupInSteps,
+  serializeDocument,
+  serializeScheme,
+} from "./files.js";
 export { decodeFragment, encodeFragment, readSparseScheme, sparseScheme } from "./links.js";
 export {
   checkFileSize,

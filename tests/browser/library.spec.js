@@ -116,6 +116,17 @@ test("Studio home and its sheets are accessible, and work by keyboard", async ({
   }
 });
 
+test("Today becomes Yesterday at midnight, and the time a date", async ({ page }) => {
+  const time = new Date(2027, 2, 9, 23, 50);
+  await page.clock.install({ time });
+  await openStudioWith(page, recordsOf([{ ...SAMPLE, updatedAt: time.toISOString() }]));
+  await expect(page.getByText("Today")).toBeVisible();
+  await expect(schemeCards(page)).toContainText("11:50");
+  await page.clock.fastForward("15:00");
+  await expect(page.getByText("Yesterday")).toBeVisible();
+  await expect(schemeCards(page)).toContainText("Mar 9");
+});
+
 test("white and yellow rays show on a preview's light background", async ({ page }) => {
   const beamOf = ([id, wavelengthsNm]) =>
     createScheme({

@@ -1,10 +1,10 @@
 // Studio home on the phone's real adapters. Only the native halves of the libraries stand in.
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { AppState, Linking, Modal, NativeModules, Platform } from "react-native";
+import { AppState, Linking, NativeModules, Platform } from "react-native";
 
 import { createPhoneServices } from "../../app/services/phone/index.js";
 import { encodeFragment, parseScheme } from "../../modules/scheme/index.js";
@@ -53,6 +53,8 @@ function emit({ addEventListener }, type, event) {
   return act(async () => subscriptions.forEach(([, listener]) => listener(event)));
 }
 
+const nativeModals = () => screen.root.findAllByType("Modal");
+
 const schemeKeys = async () =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.includes(":scheme:"));
 
@@ -81,12 +83,12 @@ test("Delete asks first, on iOS within the sheet's own modal", async () => {
   const { user, press } = await launchStudio();
   await user.longPress(await importSample(press));
   await press("Delete");
-  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === "ios" ? 1 : 2);
+  expect(nativeModals()).toHaveLength(Platform.OS === "ios" ? 1 : 2);
 
   const question = within(screen.getByLabelText("Delete this scheme?"));
   await user.press(question.getByRole("button", { name: "Delete" }));
   await screen.findByText("No schemes yet", {}, PATIENTLY);
-  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(nativeModals()).toHaveLength(0);
 });
 
 test("a preview is kept under a relative path, and drawn again when its file has gone", async () => {
@@ -135,10 +137,9 @@ test("leaving asks first, and work that the system cut off is offered again", as
   await press("Cancel");
 
   // iOS holds back the swipe, and reports that it did.
-  const [editor] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
-  await act(async () =>
-    editor.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }),
-  );
+  fireEvent(await findButton("Back"), "nativeDismissCancelled", {
+    nativeEvent: { dismissCount: 1 },
+  });
   await press("Cancel");
 
   await emit(AppState, "change", "background");

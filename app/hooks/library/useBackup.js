@@ -21,7 +21,7 @@ export function useBackUp() {
     setBusy(true);
     try {
       const { contents, unreadable } = await dispatch(gatherBackup());
-      for (const file of backupFiles(contents, new Date())) await files.share(file);
+      for (const file of await backupFiles(contents, new Date())) await files.share(file);
       dispatch(settingsChanged({ backupDecidedAt: Date.now() }));
       if (unreadable > 0) warn(t("library:backup.leftOut", { count: unreadable }));
     } catch (error) {

@@ -46,6 +46,7 @@ export function createRecordSync(record, { storage, dispatch, getState }) {
     async write() {
       const current = getState()[name];
       if (sameData(current, agreed)) return;
+      if (record.isProgress) storage.askToPersist();
       let entries;
       const written = await storage.update([key], (texts) => {
         const stored = parse(texts[key]);

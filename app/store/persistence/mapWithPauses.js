@@ -2,12 +2,9 @@ import { runWithPauses } from "../../../modules/basics/index.js";
 
 function* mapInSteps(items, convert) {
   const results = [];
-  for (const [index, item] of items.entries()) {
-    results.push(convert(item, index));
-    yield;
-  }
+  for (const item of items) yield results.push(convert(item, results.length));
   return results;
 }
 
-/** Maps a long list without holding up the screen. */
+/** Maps a long list without blocking the screen. */
 export const mapWithPauses = (items, convert) => runWithPauses(mapInSteps(items, convert));
