@@ -7,7 +7,7 @@ import { colourFilterShapes, filmShapes, polarizerShapes, wavePlateShapes } from
 import { mirrorShapes } from "./mirrors.js";
 import { createPen } from "./pen.js";
 import { detectorShapes, idealLensShapes, screenShapes, slitShapes } from "./sheets.js";
-import { sourceShapes } from "./sources.js";
+import { extendedSourceShapes, sourceShapes } from "./sources.js";
 
 const OFF_OPACITY = 0.25;
 const SYMBOL_REACH = 30;
@@ -15,6 +15,7 @@ const SYMBOL_REACH = 30;
 /** By kind, or by kind and mode. What is not listed is drawn from its outline. */
 const SYMBOLS = {
   "source.beam": sourceShapes,
+  "source.extended": extendedSourceShapes,
   mirror: mirrorShapes,
   "lens.glass": glassShapes,
   "lens.ideal": idealLensShapes,

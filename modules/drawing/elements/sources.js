@@ -50,3 +50,24 @@ export function sourceShapes(parts) {
   if (props.beamWidthMm * frame.zoom > pen.size(LASER_BORE)) return lightBox(parts, color);
   return props.spreadDeg > 0 && props.rayCount > 1 ? lamp(parts, color) : laser(parts, color);
 }
+
+/** A frosted tube, every part of which glows. */
+export function extendedSourceShapes(parts) {
+  const { props, curves, pen, colors } = parts;
+  const tube = pen.strokes(curves, { stroke: lightColor(mixedRgb(props.wavelengthsNm), colors) });
+  const [{ from, to }] = curves;
+  const cap = (end, way) =>
+    housed(parts, [
+      pen.at(end, -4, 0),
+      pen.at(end, 4, 0),
+      pen.at(end, 4, 5 * way),
+      pen.at(end, -4, 5 * way),
+    ]);
+  return [
+    { ...tube, strokeWidth: pen.size(20), strokeOpacity: 0.1 },
+    { ...tube, strokeWidth: pen.size(12), strokeOpacity: 0.22 },
+    { ...tube, strokeWidth: pen.size(6) },
+    cap(from, -1),
+    cap(to, 1),
+  ];
+}

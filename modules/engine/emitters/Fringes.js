@@ -1,7 +1,6 @@
 // Directions are measured in lobes of one opening's pattern: x = width · n·(sin θ′ − sin θ) / λ.
 import { interferenceOfOpenings, orderSpacing, sinc } from "../laws/waves.js";
 import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
-import { Ray } from "../optics/Ray.js";
 
 const { abs, ceil, log, max, min, PI, sin, cos } = Math;
 
@@ -25,15 +24,17 @@ function powerBeyond(x) {
 
 /** The far-field pattern that a few narrow openings make of one ray, as an emitter. */
 export class Fringes {
-  constructor(ray, hit) {
-    const { count, widthMm, pitchMm } = hit.surface.part.props;
-    this.ray = new Ray().copy(ray);
-    this.share = ray.intensity * ray.weight;
+  constructor(ray, share) {
+    const { ux, uy, part } = ray.surface;
+    const { count, widthMm, pitchMm } = part.props;
+    const onward = Math.sign(ray.dx * ux + ray.dy * uy);
+    this.ray = ray;
+    this.share = share;
     this.parent = ray.parent;
     this.openings = count;
     this.pitchInWidths = pitchMm / widthMm;
     this.fringesPerLobe = (count - 1) * this.pitchInWidths + 1;
-    this.waves = new IndexSurface().setFor(ray, hit);
+    this.waves = new IndexSurface().setFor(ray, { nx: onward * ux, ny: onward * uy });
     this.tangential = this.waves.tangentialOf(ray);
     this.lobe = orderSpacing(ray.wavelengthNm, widthMm);
     this.lowest = (-this.waves.grazingTangential() - this.tangential) / this.lobe;

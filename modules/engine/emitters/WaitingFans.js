@@ -1,4 +1,6 @@
 import { groupBy, sumOf } from "../../basics/index.js";
+import { Ray } from "../optics/Ray.js";
+import { RayStack } from "../tracing/RayStack.js";
 import { Fringes } from "./Fringes.js";
 import { Glow } from "./Glow.js";
 
@@ -25,11 +27,11 @@ function representatives(fans, count) {
 }
 
 /** The fringes of one source at one plate: few enough to trace each finely, and interleaved. */
-function arrange(fringes) {
-  const colours = groupBy(fringes, ({ ray }) => ray.wavelengthNm);
+function arrange(landings, fringesOf) {
+  const colours = groupBy(landings, ({ wavelengthNm }) => wavelengthNm);
   return Array.from(colours.values()).flatMap((all) => {
     const isCrowded = all.length > MOST_FRINGES_OF_A_COLOUR;
-    const fans = isCrowded ? representatives(all, MOST_FRINGES_OF_A_COLOUR) : all;
+    const fans = (isCrowded ? representatives(all, MOST_FRINGES_OF_A_COLOUR) : all).map(fringesOf);
     fans.forEach((fan, i) => (fan.stagger = i / fans.length));
     return fans;
   });
@@ -47,7 +49,9 @@ export class WaitingFans {
 
   clear() {
     this.streaks = [];
-    this.fringes = [];
+    /** A fan may send a hundred thousand rays to a slit, so they stay packed until a few are chosen. */
+    this.landedRays = null;
+    this.landings = [];
     /** The intensity of the brightest one; 0 when none waits. */
     this.brightest = 0;
   }
@@ -57,17 +61,23 @@ export class WaitingFans {
     if (streak.intensity > this.brightest) this.brightest = streak.intensity;
   }
 
-  addFringes(ray, hit) {
-    this.fringes.push(new Fringes(ray, hit));
+  addFringes(ray) {
+    (this.landedRays ??= new RayStack()).push(ray);
+    this.landings.push({
+      place: this.landings.length,
+      key: groupKey(ray.source, ray.surface.part, ray.began),
+      wavelengthNm: ray.wavelengthNm,
+      share: ray.intensity * ray.weight,
+    });
     if (ray.intensity > this.brightest) this.brightest = ray.intensity;
   }
 
   /** Hands over all that wait, as emitters. */
   take(scene) {
-    const groups = groupBy(this.fringes, ({ ray }) =>
-      groupKey(ray.source, ray.surface.part, ray.began),
-    );
-    groups.forEach((fringes, key) => groups.set(key, arrange(fringes)));
+    const groups = groupBy(this.landings, ({ key }) => key);
+    const fringesOf = ({ place, share }) =>
+      new Fringes(this.landedRays.readInto(new Ray(), place, scene), share);
+    groups.forEach((landings, key) => groups.set(key, arrange(landings, fringesOf)));
     const glows = groupBy(this.streaks, ({ source, part, cause }) => groupKey(source, part, cause));
     glows.forEach((streaks, key) => groups.set(key, [new Glow(streaks)]));
     groups.forEach((fans, key) => {

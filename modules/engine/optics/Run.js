@@ -50,7 +50,8 @@ export class Run {
   }
 
   detect(ray) {
-    this.absorb(ray, 0);
+    this.power.absorbed += ray.intensity * ray.weight;
+    ray.intensity = 0;
   }
 
   /** Whether a ray is within the cut-off and the bounce limit. If not, it is written off. */

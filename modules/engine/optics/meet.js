@@ -41,10 +41,11 @@ const isActive = ({ crystal }) => crystal !== null && crystal.isActive;
 function meetFace(run, ray, hit) {
   const needsPhase = ray.s2 !== 0 || ray.s3 !== 0 || ray.jones !== null || hit.film !== null;
   if (needsPhase) crossAnyFace(run, ray, hit);
-  else if (ray.wave !== ISOTROPIC && !isActive(ray.medium) && !isActive(hit.beyond))
-    leaveCrystal(run, ray, hit);
-  else if (ray.medium.crystal !== null || hit.beyond.crystal !== null) crossAnyFace(run, ray, hit);
-  else crossGlassFace(run, ray, hit);
+  else if (ray.medium.crystal === null && hit.beyond.crystal === null)
+    crossGlassFace(run, ray, hit);
+  else if (ray.wave === ISOTROPIC || isActive(ray.medium) || isActive(hit.beyond))
+    crossAnyFace(run, ray, hit);
+  else leaveCrystal(run, ray, hit);
 }
 
 /** Moves the run's current ray to the surface that it has hit, and lets that act on it. */

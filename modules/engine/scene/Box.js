@@ -7,6 +7,13 @@ export class Box {
     this.top = top;
   }
 
+  reachTo({ x, y }) {
+    this.left = Math.min(this.left, x);
+    this.right = Math.max(this.right, x);
+    this.bottom = Math.min(this.bottom, y);
+    this.top = Math.max(this.top, y);
+  }
+
   holds({ x, y }) {
     return x >= this.left && x <= this.right && y >= this.bottom && y <= this.top;
   }

@@ -4,14 +4,9 @@ import {
   enclosedArea,
   encloses,
   flatSheet,
-  hasOpenings,
   gradedIndex,
-  isBirefringent,
-  isGraded,
   modeOf,
   ROLE,
-  roleOf,
-  shapeOf,
 } from "../../kinds/index.js";
 import { cauchyIndex } from "../../materials/index.js";
 import { TIE_MM } from "../constants.js";
@@ -54,8 +49,9 @@ export class Part {
     this.id = element.id;
     this.index = index;
     this.props = props;
-    this.role = roleOf(element);
-    this.mode = modeOf(element).id;
+    const { id: mode, role, shape, traits } = modeOf(element);
+    this.role = role;
+    this.mode = mode;
     this.isBody = this.role === ROLE.BODY;
     this.isAperture = this.role === ROLE.APERTURE;
     this.takesReadings = this.role === ROLE.DETECTOR || this.role === ROLE.SCREEN;
@@ -65,18 +61,21 @@ export class Part {
     this.cos = cosDeg(element.angleDeg);
     this.sin = sinDeg(element.angleDeg);
     // A slit may have a million openings, so they are found by arithmetic on one whole plate.
-    this.curves = (hasOpenings(element) ? flatSheet(props.lengthMm) : shapeOf(element)).curves;
+    this.curves = (traits.hasOpenings ? flatSheet(props.lengthMm) : shape(props)).curves;
     this.area = this.isBody ? enclosedArea(this.curves) : 0;
     this.hasCorners = this.isBody && props.shape !== "disc";
 
     this.matter = this.isBody ? new Matter(props) : null;
-    this.isGraded = isGraded(element);
+    this.isGraded = traits.isGraded === true;
     /** Its Cauchy terms, where they alone give its index. */
     this.glass =
       props.glass && !props.material && !this.isGraded
         ? { A: props.glass.A, B: props.glass.B }
         : null;
-    this.crystal = isBirefringent(element) ? crystalOf(element) : null;
+    /** The index last noted, and the wavelength for which it holds everywhere. */
+    this.lastIndex = 1;
+    this.lastNm = NaN;
+    this.crystal = traits.isBirefringent ? crystalOf(element) : null;
     this.coated = props.coated === true;
     /** Whether a ray's way through it may be other than one straight line. */
     this.steersLight = this.isGraded || this.crystal !== null;
@@ -105,6 +104,11 @@ export class Part {
     return glass === null
       ? this.indexAtPoint(ray, ray.wavelengthNm)
       : cauchyIndex(glass, ray.wavelengthNm);
+  }
+
+  noteIndexFor(ray) {
+    this.lastIndex = this.indexFor(ray);
+    if (!this.isGraded) this.lastNm = ray.wavelengthNm;
   }
 
   indexAtPoint(point, wavelengthNm) {

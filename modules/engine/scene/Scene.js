@@ -1,7 +1,7 @@
 import { isSource } from "../../kinds/index.js";
 import { withDefaults } from "../../scheme/index.js";
 import { JOINT_MM } from "../constants.js";
-import { Box, boxAround } from "./Box.js";
+import { boxAround } from "./Box.js";
 import { Grid } from "./Grid.js";
 import { Part } from "./Part.js";
 
@@ -95,8 +95,9 @@ export class Scene {
 
   /** A length that takes any ray clear of the scene, in round steps so that it seldom changes. */
   measureEscape() {
-    const lamps = this.sources.map(({ element: { x, y } }) => ({ box: new Box(x, x, y, y) }));
-    const { left, right, bottom, top } = boxAround(this.parts.concat(lamps));
+    const box = boxAround(this.parts);
+    for (let i = 0; i < this.sources.length; i++) box.reachTo(this.sources[i].element);
+    const { left, right, bottom, top } = box;
     return (
       ESCAPE_STEP_MM * Math.ceil((1.5 * Math.hypot(right - left, top - bottom, 1)) / ESCAPE_STEP_MM)
     );

@@ -1,31 +1,45 @@
+import { sumOf } from "../../basics/index.js";
+
 const FIRST_CAPACITY = 1024;
 // Columns that began at the same place in a page of memory would push each other out of the cache.
 const STAGGER_BYTES = 192;
 
 // While it is written a column has its own key: Hermes is slow to read one key from two kinds of object.
-const ofType = (Type, ...names) => names.map((name) => ({ name, key: `${name}Of`, Type }));
+const ofType = (Type, ...names) =>
+  names.map((name) => ({ name, key: `${name}Of`, Type, size: Type.BYTES_PER_ELEMENT }));
 const COLUMNS = [
   ...ofType(Float64Array, "x1", "y1", "x2", "y2", "s1", "s2", "s3"),
-  ...ofType(Float64Array, "wavelengthNm", "intensity", "share", "endShare"),
+  ...ofType(Float64Array, "wavelengthNm", "intensity", "share", "endShare", "truncated"),
   ...ofType(Int32Array, "parent", "surface"),
   ...ofType(Int16Array, "source", "medium", "element"),
   ...ofType(Uint8Array, "began", "ended", "wave"),
 ];
 
-const createColumns = (capacity) =>
-  Object.fromEntries(
-    COLUMNS.map(({ key, Type }, i) => {
-      const offset = i * STAGGER_BYTES;
-      return [key, new Type(new ArrayBuffer(offset + capacity * Type.BYTES_PER_ELEMENT), offset)];
-    }),
-  );
+const BYTES_PER_SEGMENT = sumOf(COLUMNS, ({ size }) => size);
+
+/** Columns that share one buffer: in a small trace, a buffer each would cost more than the rays. */
+function createColumns(capacity) {
+  const bytes = new Uint8Array(capacity * BYTES_PER_SEGMENT + COLUMNS.length * STAGGER_BYTES);
+  const starts = [];
+  let end = 0;
+  const entries = COLUMNS.map(({ key, Type, size }) => {
+    starts.push(end);
+    end += capacity * size + STAGGER_BYTES;
+    return [key, new Type(bytes.buffer, starts.at(-1), capacity)];
+  });
+  return { capacity, bytes, starts, columns: Object.fromEntries(entries) };
+}
+
+// Copying a record that has every key is quicker than adding them one by one.
+const BLANK_RAYS = Object.fromEntries(
+  ["count", ...COLUMNS.map(({ name }) => name)].map((name) => [name, null]),
+);
 
 /** The segments of a trace, one typed array for each column. index.js says what they mean. */
 export class ColumnLog {
   constructor() {
     this.count = 0;
-    this.capacity = FIRST_CAPACITY;
-    this.columns = createColumns(FIRST_CAPACITY);
+    Object.assign(this, createColumns(FIRST_CAPACITY));
     /** Pairs of a segment and a share that could not go on from it. */
     this.truncations = [];
     this.truncationsUsed = 0;
@@ -67,8 +81,7 @@ export class ColumnLog {
 
   grow() {
     const full = this.columns;
-    this.capacity *= 4;
-    this.columns = createColumns(this.capacity);
+    Object.assign(this, createColumns(4 * this.capacity));
     for (const { key } of COLUMNS) this.columns[key].set(full[key]);
   }
 
@@ -87,12 +100,21 @@ export class ColumnLog {
 
   /** Returns a copy that later traces leave alone, and empties the buffers. */
   close() {
-    const { count, columns, truncations, truncationsUsed } = this;
-    const truncated = new Float64Array(count);
-    for (let i = 0; i < truncationsUsed; i += 2) truncated[truncations[i]] += truncations[i + 1];
-    const rays = { count, truncated };
-    for (const { name, key } of COLUMNS) rays[name] = columns[key].slice(0, count);
-    this.restore({ count: 0, truncationsUsed: 0 });
+    const { count, bytes, starts, columns, truncations, truncationsUsed } = this;
+    columns.truncatedOf.fill(0, 0, count);
+    for (let i = 0; i < truncationsUsed; i += 2)
+      columns.truncatedOf[truncations[i]] += truncations[i + 1];
+    this.count = 0;
+    this.truncationsUsed = 0;
+
+    for (let i = 0, at = 0; i < COLUMNS.length; at += count * COLUMNS[i++].size) {
+      bytes.copyWithin(at, starts[i], starts[i] + count * COLUMNS[i].size);
+    }
+    const { buffer } = bytes.slice(0, count * BYTES_PER_SEGMENT);
+    const rays = { ...BLANK_RAYS, count };
+    for (let i = 0, at = 0; i < COLUMNS.length; at += count * COLUMNS[i++].size) {
+      rays[COLUMNS[i].name] = new COLUMNS[i].Type(buffer, at, count);
+    }
     return rays;
   }
 }

@@ -32,7 +32,7 @@ export class DrawnRun extends Run {
   detect(ray, { surface: { part } }) {
     this.readings[part.index] += ray.intensity * ray.weight;
     this.lastDetector = part;
-    this.absorb(ray, 0);
+    super.detect(ray);
   }
 
   passesPlate(ray, hit) {
@@ -47,7 +47,7 @@ export class DrawnRun extends Run {
     }
     ray.began = BEGAN.DIFFRACTED;
     this.absorb(ray, openPartOf(part.props));
-    if (this.admits(ray)) this.fans.addFringes(ray, hit);
+    if (this.admits(ray)) this.fans.addFringes(ray);
     ray.intensity = 0;
   }
 

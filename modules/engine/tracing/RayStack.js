@@ -17,6 +17,11 @@ export class RayStack {
     ray.readFrom(this.numbers, RAY_SIZE * --this.count, scene);
   }
 
+  readInto(ray, place, scene) {
+    ray.readFrom(this.numbers, RAY_SIZE * place, scene);
+    return ray;
+  }
+
   grow() {
     this.capacity *= 4;
     const numbers = new Float64Array(this.capacity * RAY_SIZE);
