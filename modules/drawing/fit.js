@@ -1,7 +1,8 @@
 import { clamp } from "../basics/index.js";
 import { BEGAN, ENDED, startsGlow, worldOutlineOf } from "../engine/index.js";
+import { landmarksOfOverlays } from "../instruments/index.js";
 import { clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
-import { annotationShapes, overlayPoints } from "./marks/index.js";
+import { annotationShapes } from "./marks/index.js";
 import { textBox } from "./shapes.js";
 
 // What must be in view is a list of spots: a world point, and the room in points that its symbol
@@ -12,7 +13,7 @@ const LEAST_SPAN_MM = 10;
 const EMPTY_SPAN_MM = 220;
 const LONE_SOURCE_SPAN_MM = 120;
 const ESCAPE = { part: 0.22, leastIntensity: 0.2, mostSegments: 2000 };
-const IMAGE = { room: 24, mostSpans: 6 };
+const MARK = { room: 24, mostSpans: 6, mostSpansIfAsked: 50 };
 const MOST_ROOM = 0.3;
 const REVEAL_ROOM = 30;
 
@@ -64,11 +65,17 @@ function escapeSpots(rays, span) {
   return spots;
 }
 
-/** The image points that the scheme shows, unless one is so far off that it would dwarf the bench. */
-const imageSpots = (scheme, rays, parts, symbolScale) =>
-  overlayPoints(scheme, rays)
-    .map((point) => spot(point, IMAGE.room * symbolScale))
-    .filter((image) => spanOf([...parts, image]) <= IMAGE.mostSpans * spanOf(parts));
+/** The points that are marked on the board, unless one is so far off that it would dwarf the bench. */
+function markSpots({ scheme, rays, landmarks }, parts, symbolScale) {
+  const shown = landmarksOfOverlays(scheme, rays);
+  const wanted = landmarks
+    ? [...shown, ...landmarks]
+    : shown.filter(({ kind }) => kind === "image");
+  const mostSpans = landmarks ? MARK.mostSpansIfAsked : MARK.mostSpans;
+  return wanted
+    .map(({ point }) => spot(point, MARK.room * symbolScale))
+    .filter((mark) => spanOf([...parts, mark]) <= mostSpans * spanOf(parts));
+}
 
 const labelSpots = (annotations, frame) =>
   annotations
@@ -84,9 +91,9 @@ const labelSpots = (annotations, frame) =>
 /**
  * The view in which a scheme fills a picture. Beside a frame's options it takes `rays`, to leave
  * room for light that leaves; `labels: false`, to leave none for text; or `points`, to frame
- * exactly those.
+ * exactly those. With a list of `landmarks`, it shows them, every marked focus and far images too.
  */
-export function fitView(scheme, { rays, points, labels = true, ...picture }) {
+export function fitView(scheme, { rays, points, landmarks, labels = true, ...picture }) {
   if (points)
     return viewAround(
       points.map((point) => spot(point)),
@@ -106,7 +113,7 @@ export function fitView(scheme, { rays, points, labels = true, ...picture }) {
     ? [
         ...parts,
         ...escapeSpots(rays, spanOf(parts)),
-        ...imageSpots(scheme, rays, parts, symbolScale),
+        ...markSpots({ scheme, rays, landmarks }, parts, symbolScale),
       ]
     : parts;
   const withLabels = (view) =>

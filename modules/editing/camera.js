@@ -17,6 +17,7 @@ export function createCamera(getProps, onChange) {
   let reader = {};
   // The elements that the view was fitted to, until somebody moves it.
   let fitted = null;
+  let fitsMarks = false;
 
   const getFrame = () => createFrame({ ...size, ...reader, view });
 
@@ -26,10 +27,16 @@ export function createCamera(getProps, onChange) {
     onChange({ ...size, view }, { isGesture });
   }
 
-  function fit() {
+  function fit(withMarks = false) {
     if (!size) return;
-    const { scheme, rays, fitTo } = getProps();
-    show(fitView(scheme, { ...size, ...reader, rays: rays?.draft ?? rays, points: fitTo }));
+    const { scheme, rays, fitTo, landmarks = [] } = getProps();
+    const wanted = {
+      rays: rays?.draft ?? rays,
+      points: fitTo,
+      landmarks: withMarks ? landmarks : null,
+    };
+    show(fitView(scheme, { ...size, ...reader, ...wanted }));
+    fitsMarks = withMarks;
     fitted = scheme.elements;
   }
 
@@ -44,7 +51,7 @@ export function createCamera(getProps, onChange) {
     const before = size;
     size = { width, height };
     const isAsFitted = fitted !== null && (Boolean(fitTo) || fitted === scheme.elements);
-    if (!before || (isAsFitted && !isHeld)) return fit();
+    if (!before || (isAsFitted && !isHeld)) return fit(fitsMarks);
     // When only the deck below has changed, what is on the board stays under the finger.
     const grown = width === before.width ? height - before.height : 0;
     show({ ...view, cy: view.cy - grown / 2 / view.zoom });
@@ -67,6 +74,7 @@ export function createCamera(getProps, onChange) {
 
   return {
     fit,
+    fitAll: () => fit(true),
     move,
     resize,
     reveal,

@@ -105,8 +105,16 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
   }
 
   function dragFrom(start, handle, selection) {
-    const { scheme, rays, snapping } = getProps();
-    const dragBy = startDrag({ scheme, rays, selection, handle, snapping, zoom: getFrame().zoom });
+    const { scheme, rays, landmarks, snapping } = getProps();
+    const dragBy = startDrag({
+      scheme,
+      rays,
+      landmarks,
+      selection,
+      handle,
+      snapping,
+      zoom: getFrame().zoom,
+    });
     const edit = startEdit();
     let last = null;
     function move(finger) {

@@ -90,7 +90,7 @@ function gripDrag({ items, handle, snapping, zoom }) {
   };
 }
 
-function pointDrag({ scheme, rays, items, handle, snapping, snapper, zoom }) {
+function pointDrag({ scheme, rays, landmarks, items, handle, snapping, snapper, zoom }) {
   const [annotation] = items.annotations;
   const end = { elements: [], annotations: [{ points: [handle.point] }] };
 
@@ -100,7 +100,7 @@ function pointDrag({ scheme, rays, items, handle, snapping, snapper, zoom }) {
   function settle(target) {
     const reachMm = REACH.light / zoom;
     const found =
-      snapping && rays && snapPoint(target, { elements: scheme.elements, rays: light, reachMm });
+      snapping && rays && snapPoint(target, { scheme, rays: light, landmarks, reachMm });
     if (!found) return snapper.place(target, handle.point);
     return { point: found.point, snap: { key: found.kind, target: found.kind } };
   }
@@ -125,10 +125,10 @@ const DRAG_BY_TYPE = { move: moveDrag, rotate: turnDrag, point: pointDrag };
  * in millimetres, to a Drag. Every step starts from the scheme as it
  * was, so rounding never builds up.
  */
-export function startDrag({ scheme, rays, selection, handle, zoom, snapping }) {
+export function startDrag({ scheme, rays, landmarks, selection, handle, zoom, snapping }) {
   const items = movableItems(scheme, selection);
   const staying = scheme.elements.filter((element) => !items.elements.includes(element));
   const snapper = createSnapper(snapping, staying, zoom);
   const drag = DRAG_BY_TYPE[handle.type] ?? gripDrag;
-  return drag({ scheme, rays, items, handle, snapper, zoom, snapping });
+  return drag({ scheme, rays, landmarks, items, handle, snapper, zoom, snapping });
 }

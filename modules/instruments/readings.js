@@ -1,7 +1,7 @@
 import { middleItem, turnDeg, withValueAt } from "../basics/index.js";
 import { polarizationOf, traceRays } from "../engine/index.js";
-import { isLens, isSource } from "../kinds/index.js";
-import { elementName, takesReadings } from "../scheme/index.js";
+import { elementLabel, hasOpticalAxis, isSource, takesReadings } from "../kinds/index.js";
+import { phrase } from "../text/index.js";
 import { focalLengths } from "./lens/report.js";
 import { headingOf, pathFrom } from "./paths.js";
 import { readoutOf } from "./readouts.js";
@@ -17,15 +17,15 @@ const ofSpot = (figureOf) => (rays, index) => {
 
 const TARGET_READINGS = [
   {
-    label: "intensity",
+    id: "intensity",
     unit: "share",
     keepsSegments: false,
     read: (rays, index) => readoutOf(rays.elements[index], rays),
   },
-  { label: "spot size", unit: "mm", read: ofSpot(({ spotMm }) => spotMm) },
-  { label: "centroid", unit: "mm", read: ofSpot(({ centroidMm }) => centroidMm) },
+  { id: "spot", unit: "mm", read: ofSpot(({ spotMm }) => spotMm) },
+  { id: "centroid", unit: "mm", read: ofSpot(({ centroidMm }) => centroidMm) },
   {
-    label: "degree of polarization",
+    id: "polarization",
     unit: "share",
     read: ofSpot(({ stokes }) => polarizationOf(...stokes).degree),
   },
@@ -50,24 +50,24 @@ function beamDeviation(elements, index) {
 }
 
 /**
- * Everything that can be read from some elements, as `{key, name, unit}` with either `ofRays(rays)`
+ * Everything that can be read from some elements, as `{id, label, unit}` with either `ofRays(rays)`
  * or `ofElements(elements)`. These take the same list with other numbers in it, and give null when
  * there is nothing to read. A unit is "mm", "deg" or "share". `keepsSegments` is the tracer's option.
  */
 export function readingsOf(elements) {
   const ofEach = (isWanted, readingsAt) =>
     elements.flatMap((element, index) =>
-      (element.enabled && isWanted(element) ? readingsAt(index) : []).map(({ label, ...rest }) => ({
-        key: `${label} of ${element.id}`,
-        name: `${elementName(element, elements)} ${label}`,
+      (element.enabled && isWanted(element) ? readingsAt(index) : []).map(({ id, ...rest }) => ({
+        id: `${id}:${element.id}`,
+        label: phrase(`measure:sweep.readings.${id}`, { name: elementLabel(element, elements) }),
         ...rest,
       })),
     );
-  const ofLenses = (key, name) => ({
-    key,
-    name,
+  const ofLenses = (id, figure) => ({
+    id,
+    label: phrase(`measure:figures.${id}`),
     unit: "mm",
-    ofElements: (list) => focalLengths(list)[key],
+    ofElements: (list) => focalLengths(list)[figure],
   });
   return [
     ...ofEach(takesReadings, (index) =>
@@ -77,10 +77,10 @@ export function readingsOf(elements) {
       })),
     ),
     ...ofEach(isSource, (index) => [
-      { label: "beam deviation", unit: "deg", ofElements: (list) => beamDeviation(list, index) },
+      { id: "deviation", unit: "deg", ofElements: (list) => beamDeviation(list, index) },
     ]),
-    ...(elements.some(isLens)
-      ? [ofLenses("eflMm", "Focal length"), ofLenses("bflMm", "Back focus")]
+    ...(elements.some(hasOpticalAxis)
+      ? [ofLenses("focalLength", "eflMm"), ofLenses("backFocalLength", "bflMm")]
       : []),
   ];
 }

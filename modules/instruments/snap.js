@@ -1,24 +1,36 @@
-import { distance, nearestOnSegment, toWorld } from "../basics/index.js";
+import { distance, nearestOnSegment, originOf, toWorld } from "../basics/index.js";
 import { ENDED, endOf, shapeOf, startOf, worldOutlineOf } from "../engine/index.js";
 import { findFoci } from "./lens/foci.js";
-import { findImages } from "./images/marks.js";
-import { nearestSegment } from "./probe.js";
+import { findImages, showsImages } from "./images/marks.js";
+import { nearestSegment } from "./probe/probe.js";
 
 const MOST_SEGMENTS_READ = 10_000;
 
 const named = (kind, points) => points.filter(Boolean).map((point) => ({ kind, point }));
 
-function landmarks({ elements, rays }) {
-  const { objects, images } = findImages(rays);
+/** The foci, images and arrows' feet that a scheme's overlays show, each as `{kind, point}`. */
+export function landmarksOfOverlays({ elements, overlays }, rays) {
+  const { objects = [], images = [] } = showsImages(overlays) ? findImages(rays) : {};
+  const foci = overlays.axis ? findFoci(elements).foci : [];
   return [
-    ...elements.map(({ x, y }) => ({ kind: "centre", point: [x, y] })),
-    ...findFoci(elements).foci.map(({ point }) => ({ kind: "focus", point })),
+    ...foci.map(({ point }) => ({ kind: "focus", point })),
     ...images.flatMap(({ point, foot }) => named("image", [point, foot])),
     ...objects.map(({ foot }) => ({ kind: "object", point: foot })),
   ];
 }
 
-function meetings({ elements, rays, segment }) {
+export const landmarksOfReport = ({ foci = [], principalPoints = [] }) => [
+  ...named("focus", foci),
+  ...named("principalPlane", principalPoints),
+];
+
+const marked = ({ scheme, rays, landmarks }) => [
+  ...named("centre", scheme.elements.map(originOf)),
+  ...landmarksOfOverlays(scheme, rays),
+  ...landmarks,
+];
+
+function meetings({ scheme: { elements }, rays, segment }) {
   const corners = elements.flatMap((element) =>
     shapeOf(element).curves.flatMap(({ from, to, curvature, vertexU }) =>
       [from, to, ...(curvature ? [[vertexU, 0]] : [])].map((point) => toWorld(element, point)),
@@ -31,7 +43,7 @@ function meetings({ elements, rays, segment }) {
   return [...named("hit", hits), ...named("corner", corners)];
 }
 
-function lines({ elements, rays, segment, point }) {
+function lines({ scheme: { elements }, rays, segment, point }) {
   const onFaces = elements
     .flatMap((element) => {
       const runs = worldOutlineOf(element);
@@ -45,12 +57,19 @@ function lines({ elements, rays, segment, point }) {
 
 /**
  * Where a ruler's end belongs when it is let go at `point`, as `{point, kind}`, or null when nothing
- * is within reach. Centres, foci and images come first, then corners and hits, then rays and faces.
+ * is within reach. Centres, what the overlays show and any other `landmarks` come first, then
+ * corners and hits, then rays and faces.
  */
-export function snapPoint(point, { elements, rays, reachMm }) {
+export function snapPoint(point, { scheme, rays, landmarks = [], reachMm }) {
   const brightest = { ...rays, count: Math.min(rays.count, MOST_SEGMENTS_READ) };
-  const scene = { elements, rays, point, segment: nearestSegment(brightest, point, reachMm) };
-  for (const candidatesOf of [landmarks, meetings, lines]) {
+  const scene = {
+    scheme,
+    rays,
+    landmarks,
+    point,
+    segment: nearestSegment(brightest, point, reachMm),
+  };
+  for (const candidatesOf of [marked, meetings, lines]) {
     let nearest = null;
     let least = reachMm;
     for (const candidate of candidatesOf(scene)) {

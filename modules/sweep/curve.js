@@ -5,10 +5,19 @@ const leastBy = (points, scoreOf) =>
     null,
   );
 
+/** A flat top or bottom between two slopes stands for its middle. */
+function middleOfLevel(points, first) {
+  const start = points.indexOf(first);
+  const end = points.findIndex(([, reading], i) => i > start && reading !== first[1]);
+  return start > 0 && end > 0 ? points[(start + end - 1) >> 1] : first;
+}
+
 /** The points of a sweep with the `lowest` and the `highest` reading, or null if it has none. */
 export function extremesOf(points) {
-  const lowest = leastBy(points, ([, reading]) => reading);
-  return lowest && { lowest, highest: leastBy(points, ([, reading]) => -reading) };
+  const [lowest, highest] = [1, -1].map((sign) => leastBy(points, ([, reading]) => sign * reading));
+  return (
+    lowest && { lowest: middleOfLevel(points, lowest), highest: middleOfLevel(points, highest) }
+  );
 }
 
 /** The point with a reading that lies nearest to a value. */

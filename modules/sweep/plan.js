@@ -1,13 +1,14 @@
 import { clamp, roundToDigits } from "../basics/index.js";
 import { readingsOf } from "../instruments/index.js";
-import { elementName, field, isSource } from "../kinds/index.js";
+import { elementLabel, field, isSource } from "../kinds/index.js";
 import { parametersOf } from "../studio/index.js";
-import { isLength, say } from "../text/index.js";
+import { isLength, phrase } from "../text/index.js";
 import { numbersAmong } from "./numbers.js";
 
 export const SWEEP_STEPS = field.count("steps", 200, { min: 2, max: 2000 });
 
 const PLACE_REACH = 20;
+const NARROWEST_RANGE = 1e-8;
 // Sliding one of these along its beam changes nothing, so a sweep starts with another number.
 const FIRST_VARIED = {
   mirror: "angle",
@@ -26,10 +27,11 @@ function suggestedRange({ span, unit, minMagnitude }, value) {
   return [0.5, 1.5].map((part) => roundToDigits(part * value, 2)).sort((a, b) => a - b);
 }
 
-const midSentence = (label) => label.replace(/^(?!Abbe|Cauchy)\w/, (first) => first.toLowerCase());
+/** Whether the steps between two values are far enough apart to be told from one another. */
+const isRange = (from, to) => Math.abs(to - from) > NARROWEST_RANGE * Math.max(1, Math.abs(from));
 
 /**
- * A whole plan from whichever of `{elementId, numberId, readingKey, from, to, steps}` are chosen,
+ * A whole plan from whichever of `{elementId, numberId, readingId, from, to, steps}` are chosen,
  * along with the `numbers` and `readings` to choose from; null if there is nothing to read.
  */
 export function planSweep(elements, choices) {
@@ -44,18 +46,23 @@ export function planSweep(elements, choices) {
   const chosen = element.id === choices.elementId && numberWithId(choices.numberId);
   const number = chosen || numberWithId(FIRST_VARIED[element.kind]) || numbers[0];
   const { min, max, label } = number.field;
-  const [from, to] = suggestedRange(number.field, number.get(element)).map((end) =>
+  const suggested = suggestedRange(number.field, number.get(element)).map((end) =>
     clamp(end, min, max),
   );
+  const [from, to] = ["from", "to"].map((end, i) => (chosen ? choices[end] : null) ?? suggested[i]);
   return {
     element,
     number,
     numbers,
-    name: `${elementName(element, elements)} ${midSentence(say(label))}`,
-    reading: readings.find(({ key }) => key === choices.readingKey) ?? readings[0],
+    label: phrase("measure:sweep.varied", {
+      name: elementLabel(element, elements),
+      quantity: label,
+    }),
+    reading: readings.find(({ id }) => id === choices.readingId) ?? readings[0],
     readings,
-    from: (chosen ? choices.from : null) ?? from,
-    to: (chosen ? choices.to : null) ?? to,
+    from,
+    to,
+    hasRange: isRange(from, to),
     steps: choices.steps ?? SWEEP_STEPS.fallback,
   };
 }

@@ -4,7 +4,7 @@ import { traceInSlices } from "../engine/index.js";
 const SEGMENTS_PER_SLICE = 64;
 const STRIDES = [20, 10, 5, 1];
 
-export const rounded = (value) => roundToDigits(value, 12);
+const rounded = (value) => roundToDigits(value, 12);
 
 function valuesOf({ number, from, to, steps }) {
   const [low, high] = [Math.min(from, to), Math.max(from, to)];

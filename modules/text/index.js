@@ -1,6 +1,7 @@
 // Every word and number that users read. A topic's messages are one file, en/<topic>.json; see
 // docs/text.md.
 
+export { toCsv } from "./csv.js";
 export {
   amount,
   formatAmount,

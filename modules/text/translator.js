@@ -18,6 +18,10 @@ const translator = createInstance({
   },
 });
 translator.init();
+// `{{label, midSentence}}` lowers a label's capital, unless it begins with a person's name.
+translator.services.formatter.add("midSentence", (label) =>
+  label.replace(/^(?!Abbe|Cauchy)./, (first) => first.toLowerCase()),
+);
 
 /** The message `"topic:key"` in the user's language, with its placeholders filled in. */
 export const t = (key, values) => translator.t(key, values);

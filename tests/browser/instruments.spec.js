@@ -66,7 +66,7 @@ test("the lens report measures a camera lens, and brings its screen into focus",
 
   await openInstrument(page, "Lens");
   expect(await readMetric(page, "Focal length")).toBeCloseTo(cookeTriplet.eflMm, 2);
-  expect(await readMetric(page, "Back focus")).toBeCloseTo(cookeTriplet.bflMm, 2);
+  expect(await readMetric(page, "Back focal length")).toBeCloseTo(cookeTriplet.bflMm, 2);
   await expect(onBoard(page, "H′")).toBeVisible();
   await press(button(page, "Move Screen to best focus"));
   await expect(page.getByText("Screen is at best focus").first()).toBeVisible();
@@ -136,7 +136,7 @@ test.describe("on a desktop", () => {
     await open("Probe");
     await key("Start at the source");
     await key("On along the ray");
-    await expectUsable(metric(page, "Index n₂"));
+    await expectUsable(metric(page, "Refractive index n₂"));
     await open("Overlays");
     await page.getByRole("switch", { name: "Image points" }).press("Space");
     await expectUsable(onBoard(page, "Real image"));

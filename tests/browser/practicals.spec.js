@@ -85,23 +85,28 @@ test("Practical 4: Brewster's angle by probe", async ({ page }) => {
   await openInstrument(page, "Probe");
   await press(button(page, "Fit all"));
   await tapBoard(page, [-10 / Math.cos(radians(50)), 0]);
-  const firstRp = await readMetric(page, "Rp");
+  const firstRp = await readMetric(page, "Reflectance, p");
 
   // The reflected and refracted rays are square at Brewster's angle, so their gap says how far to turn.
   const shortfall = async () =>
-    90 - (await readMetric(page, "Incidence θ₁")) - (await readMetric(page, "Refraction θ₂"));
+    90 -
+    (await readMetric(page, "Angle of incidence θ₁")) -
+    (await readMetric(page, "Angle of refraction θ₂"));
   await turnSelection(page, 9);
   expect(await shortfall()).toBeLessThan(0);
   for (let attempt = 0; attempt < 2; attempt++) {
-    const angleDeg = (await readMetric(page, "Incidence θ₁")) + 0.7 * (await shortfall());
+    const angleDeg = (await readMetric(page, "Angle of incidence θ₁")) + 0.7 * (await shortfall());
     await press(toggle(page, "Measure"));
     await selectElement(page, "Medium");
     await setField(page, "Angle", angleDeg.toFixed(1));
     await openInstrument(page, "Probe");
   }
 
-  expect(await readMetric(page, "Rp")).toBeLessThan(firstRp / 1000);
-  expectWithinHalfPercent(await readMetric(page, "Incidence θ₁"), degrees(Math.atan(CROWN_INDEX)));
+  expect(await readMetric(page, "Reflectance, p")).toBeLessThan(firstRp / 1000);
+  expectWithinHalfPercent(
+    await readMetric(page, "Angle of incidence θ₁"),
+    degrees(Math.atan(CROWN_INDEX)),
+  );
   await press(button(page, "Take the other branch"));
   await expect(instrument(page)).toContainText("100.0% polarized");
 });

@@ -3,9 +3,16 @@ import { test } from "node:test";
 
 import { designElements } from "../../app/content/designElements.js";
 import * as designs from "../../app/content/designs/index.js";
-import { findFoci, findImages, snapPoint } from "../../modules/instruments/index.js";
+import { createFrame, fitView, isOnScreen, toScreen } from "../../modules/drawing/index.js";
+import {
+  findFoci,
+  findImages,
+  landmarksOfReport,
+  lensReport,
+  snapPoint,
+} from "../../modules/instruments/index.js";
 import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
+import { createScheme, withDefaults } from "../../modules/scheme/index.js";
 import {
   assertNear,
   filter,
@@ -121,7 +128,8 @@ test("a ruler's end snaps to landmarks first, then to hits, then to rays and fac
     objectAt(-150, 30, { rayCount: 3, spreadDeg: 10 }),
     ideal("lens", 100, { widthMm: 80 }),
   ]);
-  const snap = (point) => snapPoint(point, { elements: rays.elements, rays, reachMm: 3 });
+  const scheme = { elements: rays.elements, overlays: { axis: true, objectArrows: true } };
+  const snap = (point) => snapPoint(point, { scheme, rays, reachMm: 3 });
   const rimRayHeight = 30 - 150 * Math.tan(Math.atan(0.2) - Math.PI / 36);
   // prettier-ignore
   const cases = [
@@ -139,4 +147,32 @@ test("a ruler's end snaps to landmarks first, then to hits, then to rays and fac
     assertAt(snap(point).point, expected);
   }
   assert.equal(snap([50, 80]), null);
+});
+
+test("a ruler's end snaps to no hidden focus or image, and to the principal planes that are shown", () => {
+  const rays = lit([objectAt(-200, 30), lens("lens", { r1Mm: 50, r2Mm: null, thicknessMm: 18 })]);
+  const scheme = { elements: rays.elements, overlays: {} };
+  const snap = (point, landmarks) => snapPoint(point, { scheme, rays, landmarks, reachMm: 1 });
+  const landmarks = landmarksOfReport(lensReport(rays.elements));
+  assert.equal(snap([97, 0]), null);
+  assert.equal(snap(findImages(rays).images[0].foot), null);
+  assertAt(snap([97.5, 0], landmarks).point, [97, 0]);
+  assertAt(snap([-2.5, 0], landmarks).point, [9 - 18 / 1.5, 0]);
+});
+
+test("Fit all shows the marked foci and a far image, which the opening view leaves out", () => {
+  const rays = lit([objectAt(-65, 2), ideal("lens", 60)]);
+  function shows(point, overlays, landmarks) {
+    const size = { width: 390, height: 400 };
+    const view = fitView(createScheme({ elements: rays.elements, overlays }), {
+      ...size,
+      rays,
+      landmarks,
+    });
+    const frame = createFrame({ ...size, view });
+    return isOnScreen(frame, toScreen(frame, point));
+  }
+  assert.ok(!shows([780, -24], { images: true }) && shows([780, -24], { images: true }, []));
+  assert.ok(!shows([60, 0], {}, []) && shows([60, 0], { axis: true }, []));
+  assert.ok(shows([60, 0], {}, landmarksOfReport(lensReport(rays.elements))));
 });

@@ -3,12 +3,14 @@ import { test } from "node:test";
 
 import {
   describePolarization,
+  describeWave,
   moveProbe,
   probeAt,
   probeNextRay,
   readProbe,
   snellsLaw,
 } from "../../modules/instruments/index.js";
+import { say } from "../../modules/text/index.js";
 import {
   assertNear,
   beyond,
@@ -45,7 +47,7 @@ test("at a face the probe gives Snell's angles and Fresnel's reflectances", () =
 
 test("Snell's law is not claimed past the critical angle, nor for a ray that walks off", () => {
   const trapped = readAt(arrivingAt(120), [0, 0]).face;
-  assert.match(snellsLaw(trapped).note, /critical angle of 41\.81°/);
+  assert.match(say(snellsLaw(trapped).note), /critical angle of 41\.81°/);
   const walking = readAt(lit([laser(linear(0)), crystal("calcite", { x: 10 })]), [0, 0]).face;
   assert.match(snellsLaw(walking).sum, /≠ .* sin 6\.2\d°/);
 });
@@ -91,9 +93,55 @@ test("a probe can be walked along a ray, down either branch, and on to the next 
 test("each state of polarization has its name", () => {
   const nameAfter = (retardanceDeg) => {
     const rays = lit([laser(linear(45)), filter("plate", { mode: "waveplate", retardanceDeg })]);
-    return describePolarization(readAt(rays, [15, 0]).stokes).name;
+    return describePolarization(readAt(rays, [15, 0]).stokes).form;
   };
-  assert.deepEqual([0, 45, 90].map(nameAfter), ["Linear", "Elliptical", "Circular"]);
-  assert.equal(describePolarization([0, 0, 0]).name, "Unpolarized");
-  assert.equal(describePolarization([0.4, 0, 0]).name, "Partly linear");
+  assert.deepEqual([0, 45, 90].map(nameAfter), ["linear", "elliptical", "circular"]);
+  assert.equal(describePolarization([0, 0, 0]).form, "none");
+  assert.equal(describePolarization([0.4, 0, 0]).form, "partly.linear");
+});
+
+test("at a polarizer it reads the light on both sides", () => {
+  const readWith = (axisDeg) =>
+    readAt(lit([laser(linear(0)), filter("analyzer", { mode: "polarizer", axisDeg })]), [0, 0]);
+  const { endIntensity, leaving } = readWith(60);
+  assertAt(
+    [endIntensity, leaving.intensity, describePolarization(leaving.stokes).angleDeg],
+    [1, 0.25, 60],
+  );
+  assert.deepEqual(readWith(90).leaving, { intensity: 0, stokes: null });
+});
+
+test("in glass light is slower and shorter by n, keeps its frequency, and adds n × length of path", () => {
+  const rays = lit([laser({ wavelengthsNm: [600] }), block]);
+  const [before, inside, after] = [-20, 50, 150].map((x) =>
+    describeWave(rays, readAt(rays, [x, 0]).segment),
+  );
+  assertAt([before.speedMPerS, inside.speedMPerS], [299_792_458, 299_792_458 / 1.5]);
+  assertAt([before.wavelengthNm, inside.wavelengthNm], [600, 400]);
+  for (const { frequencyHz } of [before, inside]) assertNear(frequencyHz, 4.9965e14, 1e10);
+  assertAt(
+    [before, inside, after].map(({ opticalPathMm }) => opticalPathMm),
+    [50, 200, 200],
+  );
+});
+
+test("the speed follows the polarization in a crystal, and the height in a graded medium", () => {
+  function indexIn(body, fields) {
+    const rays = lit([laser(fields), body]);
+    return (
+      550 /
+      describeWave(rays, readProbe(rays, probeAt(rays, [0, fields.y ?? 0], 0.5)).segment)
+        .wavelengthNm
+    );
+  }
+  const plate = crystal("plate", { ordinaryN: 1.66, extraordinaryN: 1.49, axisDeg: 90 });
+  assertAt(
+    [0, 90].map((angle) => indexIn(plate, linear(angle))),
+    [1.49, 1.66],
+  );
+  assertNear(
+    indexIn(medium("layers", { thicknessMm: 4, indexSlopePerMm: 0.01 }), { y: 10 }),
+    1.6,
+    1e-3,
+  );
 });

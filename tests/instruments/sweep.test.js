@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { runToEnd } from "../../modules/basics/index.js";
-import { sweepPlot } from "../../modules/drawing/index.js";
+import { isDrawable, sweepPlot } from "../../modules/drawing/index.js";
 import { TRACE_LIMITS } from "../../modules/engine/index.js";
 import { withDefaults } from "../../modules/scheme/index.js";
 import { PRESETS } from "../../modules/studio/index.js";
@@ -14,6 +14,7 @@ import {
   sweepNow,
   sweepToCsv,
 } from "../../modules/sweep/index.js";
+import { say } from "../../modules/text/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import {
   assertNear,
@@ -75,12 +76,15 @@ test("spot size, centroid and focal length follow their formulas", () => {
     ideal("lens", 100),
     screen("screen", { x: 100 }),
   ];
-  const spot = run(bench, over("screen", "x", 50, 150, { readingKey: "spot size of screen" }));
+  const spot = run(bench, over("screen", "x", 50, 150, { readingId: "spot:screen" }));
   assertCurve(spot, (x) => Math.abs(x - 100) / 10);
-  assertCurve(run(bench, over("lens", "y", -5, 5, { readingKey: "centroid of screen" })), (y) => y);
+  assertCurve(run(bench, over("lens", "y", -5, 5, { readingId: "centroid:screen" })), (y) => y);
 
   const planoConvex = [laser(), lens("lens", { r1Mm: 50, r2Mm: null })];
-  const focal = run(planoConvex, over("lens", "refractiveIndex", 1.3, 2, { readingKey: "eflMm" }));
+  const focal = run(
+    planoConvex,
+    over("lens", "refractiveIndex", 1.3, 2, { readingId: "focalLength" }),
+  );
   assertCurve(focal, (index) => 50 / (index - 1), 1e-4);
 });
 
@@ -91,7 +95,7 @@ test("steps at which the element is not valid, or nothing is read, are gaps", ()
     points.map(([, reading]) => reading && Math.round(reading)),
     [90, null, null, null, 90],
   );
-  const dark = over("screen", "y", 100, 200, { readingKey: "centroid of screen" });
+  const dark = over("screen", "y", 100, 200, { readingId: "centroid:screen" });
   assert.equal(extremesOf(run([laser(), screen("screen")], dark).points), null);
 });
 
@@ -105,10 +109,10 @@ test("every number of every preset can be swept over its suggested range, and pl
         numberId: id,
         steps: 4,
       });
-      assert.ok(plan.from < plan.to && extremesOf(points), plan.name);
+      assert.ok(plan.from < plan.to && extremesOf(points), say(plan.label));
       const units = { valueUnit: { size: 1 }, readingUnit: { size: 0.01, suffix: "%" } };
-      const { shapes } = sweepPlot({ points, title: plan.name, ...units }, frameOf());
-      assert.doesNotMatch(shapes.flatMap(Object.values).join(" "), /NaN|Infinity/, plan.name);
+      const { shapes } = sweepPlot({ points, title: say(plan.label), ...units }, frameOf());
+      assert.doesNotMatch(shapes.flatMap(Object.values).join(" "), /NaN|Infinity/, say(plan.label));
     }
   }
 });
@@ -129,5 +133,29 @@ test("CSV has a header with units and plain numbers, and none of a scheme's own 
   assert.match(
     sweepToCsv(plan, points, { angleUnit: "rad" }),
     /^Filter axis \(rad\),.*\r\n-1\.57079632679,0\r\n/,
+  );
+});
+
+test("the lowest point of a Malus sweep is at 90°, as is that of any curve with a flat bottom", () => {
+  assert.equal(extremesOf(run(malus(), { elementId: "analyzer" }).points).lowest[0], 90);
+  assert.equal(extremesOf([3, 0, 0, 0, 2].map((reading, i) => [88 + i, reading])).lowest[0], 90);
+});
+
+test("a range too narrow to step through is none, and still cannot break a plot", () => {
+  // prettier-ignore
+  for (const [from, to] of [[0, 1e-200], [1, 1.0000000000001], [5, 5]]) {
+    const { plan, points } = run(malus(), over("analyzer", "x", from, to, { steps: 4 }));
+    assert.equal(plan.hasRange, false);
+    const units = { valueUnit: { size: 1 }, readingUnit: { size: 1 } };
+    assert.ok(sweepPlot({ points, title: "", ...units }, frameOf()).shapes.every(isDrawable));
+  }
+  assert.ok(run(malus(), over("analyzer", "x", 40, 40.0001, { steps: 2 })).plan.hasRange);
+});
+
+test("an element's own name stays one inert cell of the CSV, in any script", () => {
+  const bench = malus().map((element) => ({ ...element, name: '=É,"x"' }));
+  const { plan, points } = run(bench, over("analyzer", "axis", 0, 90, { steps: 2 }));
+  assert.ok(
+    sweepToCsv(plan, points).startsWith(`\ufeff"'=É,""x"" axis (deg)","'=É,""x"" intensity`),
   );
 });

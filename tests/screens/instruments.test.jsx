@@ -46,8 +46,8 @@ test("a ruler snaps from a lens to its image, and the lens report puts a screen 
   press("Profile");
   expect(screen.getByText("No screen or detector")).toBeOnTheScreen();
   press("Lens");
-  expectShown("Focal length: 30.00 mm", "Back focus: 30.00 mm");
-  expect(layOutPlot("Spherical and colour aberration")).not.toHaveLength(0);
+  expectShown("Focal length: 30.00 mm", "Back focal length: 30.00 mm");
+  expect(layOutPlot("Spherical and chromatic aberration")).not.toHaveLength(0);
   press("Add a screen at best focus");
   await screen.findByText("Screen is at best focus");
   press("Profile");
@@ -60,7 +60,12 @@ test("the probe reads a face in radians when Settings asks for them", async () =
   await measure([laser(beyond([0, 0], 45, -40)), block], { angleUnit: "Radians" });
   press("Probe");
   await tapBoard([0, 0]);
-  expectShown("Incidence θ₁: 0.7854 rad", "Refraction θ₂: 0.4909 rad", "Rs: 9.20%", "Rp: 0.847%");
+  expectShown(
+    "Angle of incidence θ₁: 0.7854 rad",
+    "Angle of refraction θ₂: 0.4909 rad",
+    "Reflectance, s: 9.20%",
+    "Reflectance, p: 0.847%",
+  );
   press("Take the other branch");
   expect(screen.getByText("Partly linear")).toBeOnTheScreen();
 });

@@ -44,6 +44,7 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   onStroke          makes one finger draw; gets `{phase, point, zoom}`, where `phase` is
  *                     "start", "move", "end" or "cancel"
  *   marks             `(litScheme, frame) => shapes` to draw on top; it runs at every step of a drag
+ *   landmarks         the `{kind, point}` of those marks that rulers snap to, and that fit() shows
  *   underlay          `(frame) => layers` of the Stage, to lie between the grid and the elements
  *   fitTo             world points to frame in place of the scheme
  *   onViewChange      gets the view whenever it has come to rest
@@ -69,7 +70,7 @@ export default function Board({
   useNoFling(surface);
 
   useImperativeHandle(ref, () => {
-    const { fit, zoomBy, getFrame, getView } = camera;
+    const { fitAll: fit, zoomBy, getFrame, getView } = camera;
     // The board must not move under a finger, and what a finger holds is in view already.
     const reveal = (ids) => void (controller.isHeld() || camera.reveal(ids));
     function pointAt([windowX, windowY]) {

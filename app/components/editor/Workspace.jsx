@@ -55,8 +55,7 @@ export default function Workspace() {
       rays={rays}
       selection={selection}
       multiSelect={mode === "select"}
-      marks={measure.marks}
-      onTap={measure.onTap}
+      {...measure.board}
       onLayout={sight.onLayout}
       onDragging={setDragging}
     />

@@ -8,7 +8,7 @@ import { useServices } from "../../context/ServicesContext.js";
 import { useJob } from "../../hooks/compute/useJob.js";
 import { itemsAdded, itemsChanged, limitProblem, selected } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
-import useStyles from "./tools.styles.js";
+import useStyles from "./measure.styles.js";
 
 /** Moves `target`, a screen or detector, to the smallest spot. Without one, it adds a screen there. */
 export default function BestFocusButton({ scheme, target }) {

@@ -1,74 +1,89 @@
 import { View } from "react-native";
 
 import { snellsLaw } from "../../../modules/instruments/index.js";
-import { elementName } from "../../../modules/scheme/index.js";
+import { elementName } from "../../../modules/kinds/index.js";
 import {
   formatAmount,
   formatAngle,
   formatFixed,
   formatShare,
+  say,
+  t,
 } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
-import useStyles from "./FaceReading.styles.js";
+import useStyles from "./measure.styles.js";
 import Metrics from "./Metrics.jsx";
+import Note from "./Note.jsx";
 import Polarization from "./Polarization.jsx";
-
-// The first is the widest, for an angle in radians.
-const COLUMNS = ["41%", "30%", "28%"];
 
 /** On a narrow panel the line then breaks only between its two sides. */
 const unbroken = (sum) => sum.replace(/ (?![=≠>])/g, "\u00a0");
 
-export default function FaceReading({ reading, elements }) {
-  const { face, wavelengthNm, endIntensity, stokes } = reading;
+function Interface({ face }) {
   const styles = useStyles();
   const units = useUnits();
-  const incidence = formatAngle(face.incidenceDeg, units);
-  const coating = face.isInterface && face.element.props.coated ? ", which is coated" : "";
-  const title = (
-    <Text variant="control" tone="muted">
-      {`${formatAmount(wavelengthNm, "nm")} at ${elementName(face.element, elements)}${coating}`}
-    </Text>
-  );
-  if (!face.isInterface) {
-    return (
-      <>
-        {title}
-        <Metrics
-          announced
-          readings={{ Incidence: incidence, Intensity: formatShare(endIntensity) }}
-        />
-        <Polarization stokes={stokes} />
-      </>
-    );
-  }
-
   const { sum, note } = snellsLaw(face, units);
-  const refraction = face.refractionDeg === null ? "None" : formatAngle(face.refractionDeg, units);
   return (
     <>
-      {title}
       <Metrics
         announced
-        columns={COLUMNS}
+        halves
         readings={{
-          "Incidence θ₁": incidence,
-          "Index n₁": formatFixed(face.n1, 4),
-          Rs: formatShare(face.Rs),
-          "Refraction θ₂": refraction,
-          "Index n₂": formatFixed(face.n2, 4),
-          Rp: formatShare(face.Rp),
+          incidence: formatAngle(face.incidenceDeg, units),
+          refraction:
+            face.refractionDeg === null
+              ? t("measure:probe.none")
+              : formatAngle(face.refractionDeg, units),
+          indexBefore: formatFixed(face.n1, 4),
+          indexAfter: formatFixed(face.n2, 4),
+          reflectanceS: formatShare(face.Rs),
+          reflectanceP: formatShare(face.Rp),
         }}
       />
       <View style={styles.law}>
         <Text numeric variant="strong">
           {unbroken(sum)}
         </Text>
-        <Text variant="detail" tone="muted">
-          {note}
-        </Text>
+        <Note>{say(note)}</Note>
       </View>
+      <Note>{t("measure:probe.reflectance")}</Note>
+    </>
+  );
+}
+
+/** A mirror, filter or screen: the light on each side of it. */
+function Sheet({ face, endIntensity, stokes, leaving }) {
+  const units = useUnits();
+  return (
+    <>
+      <Metrics
+        announced
+        halves
+        readings={{
+          intensityBefore: formatShare(endIntensity),
+          intensityAfter: leaving && formatShare(leaving.intensity),
+          incidence: formatAngle(face.incidenceDeg, units),
+        }}
+      />
+      <Polarization stokes={stokes} side="before" />
+      {leaving?.stokes && <Polarization stokes={leaving.stokes} side="after" />}
+    </>
+  );
+}
+
+export default function FaceReading({ reading, rays }) {
+  const { isInterface, element } = reading.face;
+  const Figures = isInterface ? Interface : Sheet;
+  return (
+    <>
+      <Text variant="control" tone="muted">
+        {t(isInterface && element.props.coated ? "measure:probe.atCoated" : "measure:probe.at", {
+          wavelength: formatAmount(reading.wavelengthNm, "nm"),
+          name: elementName(element, rays.elements),
+        })}
+      </Text>
+      <Figures {...reading} />
     </>
   );
 }

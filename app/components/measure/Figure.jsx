@@ -4,7 +4,7 @@ import Svg from "react-native-svg";
 
 import { useFigureFrame } from "../../hooks/measure/useFigureFrame.js";
 import Shapes from "../board/Shapes.jsx";
-import useStyles from "./Figure.styles.js";
+import useStyles from "./measure.styles.js";
 
 /** The dark window in which a plot is drawn. */
 export function FigureWindow({ frame, label, size = "plot", children, ...view }) {

@@ -1,8 +1,9 @@
 import { View } from "react-native";
 
 import Text from "../Text.jsx";
+import Note from "./Note.jsx";
 import ToolBody from "./ToolBody.jsx";
-import useStyles from "./tools.styles.js";
+import useStyles from "./measure.styles.js";
 
 /** An instrument that has nothing to show yet, and what to do about it. */
 export default function Guidance({ title, message, actions }) {
@@ -11,9 +12,7 @@ export default function Guidance({ title, message, actions }) {
     <ToolBody actions={actions}>
       <View aria-live="polite" style={styles.stack}>
         <Text variant="heading">{title}</Text>
-        <Text variant="detail" tone="muted">
-          {message}
-        </Text>
+        <Note>{message}</Note>
       </View>
     </ToolBody>
   );

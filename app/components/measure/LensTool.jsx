@@ -1,43 +1,65 @@
 import { aberrationPlot } from "../../../modules/drawing/index.js";
-import { elementName, KINDS } from "../../../modules/scheme/index.js";
-import { formatAmount, formatLength, formatReading } from "../../../modules/text/index.js";
+import { elementName, KINDS } from "../../../modules/kinds/index.js";
+import { formatAmount, formatInUnit, formatReading, say, t } from "../../../modules/text/index.js";
 import { useTarget } from "../../hooks/measure/useTarget.js";
 import { useUnits } from "../../hooks/useUnits.js";
+import Button from "../Button.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import Text from "../Text.jsx";
 import BestFocusButton from "./BestFocusButton.jsx";
 import Figure from "./Figure.jsx";
 import Guidance from "./Guidance.jsx";
 import Metrics from "./Metrics.jsx";
+import Note from "./Note.jsx";
 import ToolBody from "./ToolBody.jsx";
 
 const WAVELENGTH = KINDS.source.fields.wavelengthsNm.item;
-const MOST_NAMED = 2;
 
 function FocalFigures({ report }) {
   const units = useUnits();
+  const length = (mm) => formatInUnit(mm, "mm", units);
   return (
     <>
       <Metrics
         announced
         readings={{
-          "Focal length": formatLength(report.eflMm, units),
-          "Back focus": formatLength(report.bflMm, units),
-          "f-number": `f/${formatReading(report.fNumber, 1)}`,
+          focalLength: length(report.eflMm),
+          backFocalLength: length(report.bflMm),
+          fNumber: t("measure:lens.fNumber", { value: formatReading(report.fNumber, 1) }),
         }}
       />
-      <Figure label="Spherical and colour aberration" draw={aberrationPlot} data={report} />
+      <Figure label={t("measure:lens.figure")} draw={aberrationPlot} data={report} />
       <Metrics
         halves
         readings={{
-          "Spherical shift": formatLength(report.sphericalMm, units),
-          "Colour shift": formatLength(report.colourMm, units),
-          "Principal plane H": formatLength(report.frontPrincipalMm, units),
-          "Principal plane H′": formatLength(report.backPrincipalMm, units),
-          Aperture: formatLength(report.pupilMm, units),
-          "Front focus": formatLength(report.fflMm, units),
+          sphericalAberration: length(report.sphericalMm),
+          chromaticAberration: length(report.colourMm),
+          frontPrincipalPlane: length(report.frontPrincipalMm),
+          backPrincipalPlane: length(report.backPrincipalMm),
+          aperture: length(report.pupilMm),
+          frontFocalLength: length(report.fflMm),
         }}
       />
+      {report.bflMm < 0 && <Note>{t("measure:lens.virtualFocus")}</Note>}
+      <Note>{t("measure:lens.planes")}</Note>
+    </>
+  );
+}
+
+function AfocalFigures({ report }) {
+  return (
+    <>
+      <Metrics
+        announced
+        large
+        readings={{
+          focalLength: formatReading(report.eflMm),
+          angularMagnification: t("measure:lens.times", {
+            value: formatReading(report.angularMagnification, 2),
+          }),
+        }}
+      />
+      <Note>{t("measure:lens.afocal")}</Note>
     </>
   );
 }
@@ -45,25 +67,26 @@ function FocalFigures({ report }) {
 function titleOf({ lensIds, wavelengthNm }, elements) {
   const nameOf = (id) =>
     elementName(
-      elements.find((lens) => lens.id === id),
+      elements.find((optic) => optic.id === id),
       elements,
     );
-  const lenses =
-    lensIds.length > MOST_NAMED ? `${lensIds.length} lenses` : lensIds.map(nameOf).join(" and ");
-  return `${lenses} at ${formatAmount(wavelengthNm, "nm")}`;
+  const [first, second, third] = lensIds.slice(0, 3).map(nameOf);
+  const values = { first, second, wavelength: formatAmount(wavelengthNm, "nm") };
+  if (third) return t("measure:lens.titleOfMany", { ...values, count: lensIds.length });
+  return t(second ? "measure:lens.titleOfTwo" : "measure:lens.title", values);
 }
 
-function noteOn({ isAfocal, bflMm }) {
-  if (isAfocal) return "Parallel light leaves parallel, as it does from a telescope.";
-  const planes = "H is measured from the first vertex and H′ from the last, along the light.";
-  return bflMm < 0
-    ? `Parallel light leaves spreading, so the back focus is virtual. ${planes}`
-    : planes;
-}
-
-export default function LensTool({ scheme, lens: { report, setWavelength } }) {
+export default function LensTool({ scheme, lens: { report, followsSource, setWavelength } }) {
   const { target } = useTarget(scheme.elements);
-  if (report.reason) return <Guidance title="No lens report" message={report.reason} />;
+  const follow = !followsSource && (
+    <Button compact label={t("measure:lens.followSource")} onPress={() => setWavelength(null)} />
+  );
+  if (report.problem) {
+    return (
+      <Guidance title={t("measure:lens.none")} message={say(report.problem)} actions={follow} />
+    );
+  }
+  const Figures = report.isAfocal ? AfocalFigures : FocalFigures;
   return (
     <ToolBody
       hasPlot
@@ -72,27 +95,14 @@ export default function LensTool({ scheme, lens: { report, setWavelength } }) {
       <Text variant="control" tone="muted">
         {titleOf(report, scheme.elements)}
       </Text>
-      {report.isAfocal ? (
-        <Metrics
-          announced
-          large
-          readings={{
-            "Focal length": "∞",
-            Magnification: `${formatReading(report.angularMagnification, 2)}×`,
-          }}
-        />
-      ) : (
-        <FocalFigures report={report} />
-      )}
-      <Text variant="detail" tone="muted">
-        {noteOn(report)}
-      </Text>
+      <Figures report={report} />
       <NumberField
         field={WAVELENGTH}
-        label="Measured at"
+        label={t("measure:lens.measuredAt")}
         value={report.wavelengthNm}
         onChange={setWavelength}
       />
+      {follow}
     </ToolBody>
   );
 }

@@ -1,8 +1,9 @@
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import LensTool from "./LensTool.jsx";
 import LightTool from "./LightTool.jsx";
-import useStyles from "./MeasurePanel.styles.js";
+import useStyles from "./measure.styles.js";
 import OverlaysTool from "./OverlaysTool.jsx";
 import ProbeTool from "./ProbeTool.jsx";
 import RulersTool from "./RulersTool.jsx";
@@ -11,23 +12,23 @@ import SweepTool from "./SweepTool.jsx";
 import ToolTabs from "./ToolTabs.jsx";
 
 const TOOLS = {
-  rulers: { label: "Rulers", icon: "resize-outline", Tool: RulersTool },
-  probe: { label: "Probe", icon: "locate-outline", Tool: ProbeTool },
-  overlays: { label: "Overlays", icon: "layers-outline", Tool: OverlaysTool },
-  profile: { label: "Profile", icon: "stats-chart-outline", Tool: ProfileTool },
-  lens: { label: "Lens", icon: "aperture-outline", Tool: LensTool },
-  sweep: { label: "Sweep", icon: "analytics-outline", Tool: SweepTool },
-  light: { label: "Light", icon: "pie-chart-outline", Tool: LightTool },
+  rulers: { icon: "resize-outline", Tool: RulersTool },
+  probe: { icon: "locate-outline", Tool: ProbeTool },
+  overlays: { icon: "layers-outline", Tool: OverlaysTool },
+  profile: { icon: "stats-chart-outline", Tool: ProfileTool },
+  lens: { icon: "aperture-outline", Tool: LensTool },
+  sweep: { icon: "analytics-outline", Tool: SweepTool },
+  light: { icon: "pie-chart-outline", Tool: LightTool },
 };
 
 /** The instruments, one at a time. It fills its parent; `measure` comes from useMeasure. */
 export default function MeasurePanel({ measure, boardRef }) {
   const styles = useStyles();
-  const { label, Tool } = TOOLS[measure.tool];
+  const { Tool } = TOOLS[measure.tool];
   return (
-    <View style={styles.panel}>
+    <View style={styles.fill}>
       <ToolTabs tools={TOOLS} value={measure.tool} onChange={measure.setTool} />
-      <View role="tabpanel" aria-label={label} style={styles.tool}>
+      <View role="tabpanel" aria-label={t(`measure:tools.${measure.tool}`)} style={styles.fill}>
         <Tool {...measure} boardRef={boardRef} />
       </View>
     </View>

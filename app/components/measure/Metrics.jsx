@@ -1,15 +1,17 @@
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
+import useStyles from "./measure.styles.js";
 import Metric from "./Metric.jsx";
-import useStyles from "./Metrics.styles.js";
 
 /**
- * A grid of readings, from a map of each name to its text. Those with no text are left out.
- * `columns` fixes their widths, for readings that must line up.
+ * A grid of readings, from a map of each one's id to its text. Those with no text are left out.
+ * The catalogue names them, unless `labels` does. `columns` fixes their widths, to line them up.
  */
 export default function Metrics({
   readings,
+  labels,
   swatches,
   announced,
   large,
@@ -18,18 +20,19 @@ export default function Metrics({
   rough,
 }) {
   const styles = useStyles();
-  const shown = Object.entries(readings).filter(([, value]) => value);
-  useAnnounceAtRest(announced && !rough ? shown.map((pair) => pair.join(": ")).join(". ") : "");
+  const shown = Object.entries(readings)
+    .filter(([, value]) => value)
+    .map(([id, value]) => ({ id, value, label: labels?.[id] ?? t(`measure:figures.${id}`) }));
+  useAnnounceAtRest(announced && !rough ? shown : []);
+  const cell = halves ? styles.halfMetric : styles.metric;
   return (
-    <View style={styles.grid}>
-      {shown.map(([label, value], i) => (
+    <View style={styles.metrics}>
+      {shown.map(({ id, ...metric }, i) => (
         <Metric
-          key={label}
-          {...{ label, value, large, rough }}
-          swatch={swatches?.[label]}
-          style={
-            columns ? { width: columns[i % columns.length] } : [styles.cell, halves && styles.half]
-          }
+          key={id}
+          {...{ ...metric, large, rough }}
+          swatch={swatches?.[id]}
+          style={columns ? { width: columns[i % columns.length] } : cell}
         />
       ))}
     </View>

@@ -2,13 +2,13 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
-import { say } from "../../../modules/text/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import { overlaysChanged } from "../../store/editorSlice.js";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import Row from "../Row.jsx";
 import ToggleRow from "../ToggleRow.jsx";
-import useStyles from "./OverlaysTool.styles.js";
+import useStyles from "./measure.styles.js";
 import ToolBody from "./ToolBody.jsx";
 
 const { brightness: BRIGHTNESS, ...SWITCHES } = OVERLAY_FIELDS;
@@ -19,20 +19,20 @@ export default function OverlaysTool({ scheme: { overlays } }) {
   const scrubGesture = useScrubGesture();
   return (
     <ToolBody>
-      <View style={styles.rows}>
+      <View style={styles.overlayRows}>
         {Object.entries(SWITCHES).map(([name, { label }]) => (
           <ToggleRow
             key={name}
             title={say(label)}
             value={overlays[name]}
-            style={styles.switch}
+            style={styles.overlaySwitch}
             onChange={(value) => dispatch(overlaysChanged({ [name]: value }))}
           />
         ))}
         <Row
           title={say(BRIGHTNESS.label)}
-          detail="Below 0 hides weak reflections, and above 0 lifts them. No reading changes."
-          style={styles.slider}
+          detail={t("measure:overlays.brightness")}
+          style={styles.overlaySlider}
         >
           <RulerSlider
             {...scrubGesture}

@@ -1,32 +1,33 @@
 import { useState } from "react";
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
 import Sheet from "../Sheet.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
-import useStyles from "./Picker.styles.js";
+import useStyles from "./measure.styles.js";
 
-/** One choice of many, made in a sheet. `choices` is a list of `{key, name}`. */
+/** One choice of many, made in a sheet. `choices` is a list of `{id, name}`. */
 export default function Picker({ label, choices, value, onChange, style }) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
-  const current = choices.find(({ key }) => key === value).name;
-  const choose = (key) => {
+  const current = choices.find(({ id }) => id === value).name;
+  const choose = (id) => {
     setOpen(false);
-    onChange(key);
+    onChange(id);
   };
   return (
     <>
       <Touchable
-        aria-label={`${label}: ${current}`}
+        aria-label={t("common:labelled", { label, value: current })}
         aria-haspopup="dialog"
-        style={[styles.button, style]}
+        style={[styles.picker, style]}
         onPress={() => setOpen(true)}
       >
-        <View style={styles.words}>
+        <View style={styles.fill}>
           <Text variant="caption" tone="muted">
             {label}
           </Text>
@@ -40,14 +41,14 @@ export default function Picker({ label, choices, value, onChange, style }) {
         <Sheet title={label} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={label}>
             <Section>
-              {choices.map(({ key, name }) => (
+              {choices.map(({ id, name }) => (
                 <Row
-                  key={key}
+                  key={id}
                   role="radio"
-                  aria-checked={key === value}
+                  aria-checked={id === value}
                   title={name}
-                  trailing={key === value && <Icon name="checkmark" tone="accent" />}
-                  onPress={() => choose(key)}
+                  trailing={id === value && <Icon name="checkmark" tone="accent" />}
+                  onPress={() => choose(id)}
                 />
               ))}
             </Section>

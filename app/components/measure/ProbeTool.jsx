@@ -1,28 +1,29 @@
 import { moveProbe, probeNextRay } from "../../../modules/instruments/index.js";
+import { t } from "../../../modules/text/index.js";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
 import FaceReading from "./FaceReading.jsx";
 import Guidance from "./Guidance.jsx";
 import RayReading from "./RayReading.jsx";
 import ToolBody from "./ToolBody.jsx";
-import useStyles from "./tools.styles.js";
+import useStyles from "./measure.styles.js";
 
-const MOVES = {
-  back: { label: "Back along the ray", icon: "chevron-back" },
-  forward: { label: "On along the ray", icon: "chevron-forward" },
-  branch: { label: "Take the other branch", icon: "git-branch-outline" },
+const MOVE_ICONS = {
+  back: "chevron-back",
+  forward: "chevron-forward",
+  branch: "git-branch-outline",
 };
 
 export default function ProbeTool({ rays, probing: { probe, setProbe, reading } }) {
   const styles = useStyles();
   if (rays.count === 0) {
-    return <Guidance title="No light to probe" message="Add a source, or switch one on." />;
+    return <Guidance title={t("measure:noLight.title")} message={t("measure:noLight.message")} />;
   }
   const nextRay = (
     <Button
       key="next"
       compact
-      label={reading ? "Next ray" : "Start at the source"}
+      label={t(reading ? "measure:probe.next" : "measure:probe.start")}
       style={styles.grow}
       onPress={() => setProbe(probeNextRay(rays, probe))}
     />
@@ -30,17 +31,19 @@ export default function ProbeTool({ rays, probing: { probe, setProbe, reading } 
   if (!reading) {
     return (
       <Guidance
-        title="Tap a ray"
-        message="Read its wavelength, intensity and polarization. Tap where it meets a face for the angles, the indices and Snell’s law."
+        title={t("measure:probe.empty.title")}
+        message={t("measure:probe.empty.message")}
         actions={nextRay}
       />
     );
   }
-  const moves = Object.entries(MOVES).map(([move, button]) => (
+  const moves = Object.entries(MOVE_ICONS).map(([move, icon]) => (
     <IconButton
       key={move}
       filled
-      {...button}
+      repeats
+      icon={icon}
+      label={t(`measure:probe.moves.${move}`)}
       disabled={!reading.moves[move]}
       onPress={() => setProbe(moveProbe(rays, reading.moves[move]))}
     />
@@ -48,7 +51,7 @@ export default function ProbeTool({ rays, probing: { probe, setProbe, reading } 
   const Reading = reading.face ? FaceReading : RayReading;
   return (
     <ToolBody actions={[...moves, nextRay]}>
-      <Reading reading={reading} elements={rays.elements} />
+      <Reading reading={reading} rays={rays} />
     </ToolBody>
   );
 }

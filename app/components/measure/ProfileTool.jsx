@@ -18,7 +18,7 @@ import Guidance from "./Guidance.jsx";
 import Metrics from "./Metrics.jsx";
 import Polarization from "./Polarization.jsx";
 import ToolBody from "./ToolBody.jsx";
-import useStyles from "./tools.styles.js";
+import useStyles from "./measure.styles.js";
 
 const EXTENTS = { lit: "Close-up", whole: "Whole length" };
 
@@ -44,9 +44,9 @@ function Profile({ rays, targetId, settled }) {
         announced
         rough={!settled}
         readings={{
-          Intensity: formatShare(profile.share),
-          Centroid: formatLength(profile.centroidMm, units),
-          "RMS spot": formatLength(profile.spotMm, units),
+          intensity: formatShare(profile.share),
+          centroid: formatLength(profile.centroidMm, units),
+          spot: formatLength(profile.spotMm, units),
         }}
       />
       <Figure

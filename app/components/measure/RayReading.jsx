@@ -1,29 +1,56 @@
-import { elementName } from "../../../modules/scheme/index.js";
-import { formatAmount, formatAngle, formatShare } from "../../../modules/text/index.js";
+import { describeWave } from "../../../modules/instruments/index.js";
+import { elementName } from "../../../modules/kinds/index.js";
+import {
+  formatAmount,
+  formatAngle,
+  formatFixed,
+  formatLength,
+  formatShare,
+  t,
+} from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import Metrics from "./Metrics.jsx";
+import Note from "./Note.jsx";
 import Polarization from "./Polarization.jsx";
 
-export default function RayReading({ reading, elements }) {
+export default function RayReading({ reading, rays }) {
   const units = useUnits();
-  const { source, medium, wavelengthNm, intensity, deviationDeg, stokes } = reading;
-  const place = medium ? elementName(medium, elements) : "air";
+  const { segment, source, medium, wavelengthNm, intensity, deviationDeg, stokes } = reading;
+  const wave = describeWave(rays, segment);
+  const nameOf = (element) => element && elementName(element, rays.elements);
   return (
     <>
-      <Text
-        variant="control"
-        tone="muted"
-      >{`Ray from ${elementName(source, elements)}, in ${place}`}</Text>
+      <Text variant="control" tone="muted">
+        {t(medium ? "measure:probe.inMedium" : "measure:probe.inAir", {
+          source: nameOf(source),
+          medium: nameOf(medium),
+        })}
+      </Text>
       <Metrics
         announced
         readings={{
-          Wavelength: formatAmount(wavelengthNm, "nm"),
-          Intensity: formatShare(intensity),
-          Deviation: formatAngle(deviationDeg, units),
+          wavelength: formatAmount(wavelengthNm, "nm"),
+          intensity: formatShare(intensity),
+          deviation: formatAngle(deviationDeg, units),
         }}
       />
       <Polarization stokes={stokes} />
+      <Metrics
+        halves
+        readings={{
+          speed: t("measure:probe.speed", { value: formatFixed(wave.speedMPerS / 1e8, 3) }),
+          frequency: t("measure:probe.frequency", {
+            value: formatFixed(wave.frequencyHz / 1e14, 3),
+          }),
+          wavelengthInMedium: formatAmount(wave.wavelengthNm, "nm", units, { digits: 5 }),
+          opticalPath: wave.pathEnd && formatLength(wave.opticalPathMm, units),
+        }}
+      />
+      <Note>{t("measure:probe.waveLaw")}</Note>
+      {wave.pathEnd && (
+        <Note>{t("measure:probe.opticalPath", { name: nameOf(wave.pathEnd) })}</Note>
+      )}
     </>
   );
 }

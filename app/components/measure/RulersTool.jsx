@@ -1,7 +1,9 @@
 import { useDispatch, useSelector } from "react-redux";
 
 import { annotationReading } from "../../../modules/instruments/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
+import { useSetting } from "../../hooks/useSetting.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { itemsRemoved, selected, selectSelection } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
@@ -13,14 +15,17 @@ import AnnotationFields from "./AnnotationFields.jsx";
 import { ANNOTATION_KINDS } from "./annotationKinds.js";
 import Guidance from "./Guidance.jsx";
 import ToolBody from "./ToolBody.jsx";
-import useStyles from "./tools.styles.js";
+import useStyles from "./measure.styles.js";
 
-const SNAPS =
-  "Points snap to centres, foci, images, rays and faces, and can be dragged afterwards.";
+function useSnapAdvice() {
+  const [snapping] = useSetting("snapping");
+  return t(snapping ? "measure:rulers.snaps" : "measure:rulers.snapsNot");
+}
 
 function Placing({ draft, boardRef }) {
   const styles = useStyles();
-  const { prompts, sample } = ANNOTATION_KINDS[draft.kind];
+  const advice = useSnapAdvice();
+  const { pointIds, sample } = ANNOTATION_KINDS[draft.kind];
   function placeInMiddle() {
     const { zoom, cx, cy } = boardRef.current.getView();
     draft.placeAt(
@@ -30,11 +35,17 @@ function Placing({ draft, boardRef }) {
   }
   const actions = (
     <>
-      <Button compact label="Cancel" style={styles.grow} onPress={draft.cancel} />
-      <Button compact label="Place in the middle" style={styles.grow} onPress={placeInMiddle} />
+      <Button compact label={t("common:cancel")} style={styles.grow} onPress={draft.cancel} />
+      <Button
+        compact
+        label={t("measure:rulers.placeInMiddle")}
+        style={styles.grow}
+        onPress={placeInMiddle}
+      />
     </>
   );
-  return <Guidance title={prompts[draft.points.length]} message={SNAPS} actions={actions} />;
+  const prompt = t(`measure:rulers.prompts.${pointIds[draft.points.length]}`);
+  return <Guidance title={prompt} message={advice} actions={actions} />;
 }
 
 export default function RulersTool({ scheme: { annotations }, draft, boardRef }) {
@@ -42,22 +53,23 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
   const dispatch = useDispatch();
   const selection = useSelector(selectSelection);
   const units = useUnits();
+  const advice = useSnapAdvice();
   const hidesInspector = ["deck", "side"].includes(useEditorLayout().layout);
   if (draft.kind) return <Placing draft={draft} boardRef={boardRef} />;
 
-  const actions = Object.entries(ANNOTATION_KINDS).map(([kind, { label }]) => (
+  const actions = Object.keys(ANNOTATION_KINDS).map((kind) => (
     <Button
       key={kind}
       compact
       icon="add"
-      label={label}
-      aria-label={`Add ${label}`}
+      label={t(`measure:rulers.kinds.${kind}`)}
+      aria-label={t(`measure:rulers.add.${kind}`)}
       style={styles.grow}
       onPress={() => draft.start(kind)}
     />
   ));
   if (annotations.length === 0) {
-    return <Guidance title="Measure a length or an angle" message={SNAPS} actions={actions} />;
+    return <Guidance title={t("measure:rulers.empty")} message={advice} actions={actions} />;
   }
 
   const chosen = selection.length === 1 && annotations.find(({ id }) => id === selection[0]);
@@ -66,12 +78,16 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
       <ToolBody actions={actions}>
         <AnnotationFields key={chosen.id} annotation={chosen}>
           <IconButton
-            label={`Delete ${chosen.kind}`}
+            label={t(`measure:rulers.delete.${chosen.kind}`)}
             icon="trash-outline"
             tone="danger"
             onPress={() => dispatch(itemsRemoved(selection))}
           />
-          <IconButton label="Show all" icon="list-outline" onPress={() => dispatch(selected([]))} />
+          <IconButton
+            label={t("measure:rulers.showAll")}
+            icon="list-outline"
+            onPress={() => dispatch(selected([]))}
+          />
         </AnnotationFields>
       </ToolBody>
     );
@@ -83,7 +99,7 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
           <Row
             key={annotation.id}
             icon={ANNOTATION_KINDS[annotation.kind].icon}
-            title={annotation.text.trim() || ANNOTATION_KINDS[annotation.kind].label}
+            title={annotation.text.trim() || t(`measure:rulers.kinds.${annotation.kind}`)}
             tone={annotation === chosen ? "accent" : undefined}
             trailing={
               <Text numeric variant="heading">

@@ -3,7 +3,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { sweepPlot } from "../../../modules/drawing/index.js";
 import { nearestPoint } from "../../../modules/sweep/index.js";
-import { shownUnit } from "../../../modules/text/index.js";
+import { say, shownUnit, t } from "../../../modules/text/index.js";
 import { useFigureFrame } from "../../hooks/measure/useFigureFrame.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
@@ -18,7 +18,7 @@ const SCRUB_SLOP = [-5, 5];
 function axisUnit(name, unit, units) {
   const { symbol, size } = shownUnit(unit, units);
   if (symbol === "°" || symbol === "%") return { name, size, suffix: symbol };
-  return { name: symbol ? `${name} (${symbol})` : name, size };
+  return { name: symbol ? t("measure:plots.inUnit", { name, unit: symbol }) : name, size };
 }
 
 export default function SweepCurve({ plan, points, cursor, onScrub }) {
@@ -29,8 +29,8 @@ export default function SweepCurve({ plan, points, cursor, onScrub }) {
   useNoFling(surface, isScrubbing);
 
   const plot = useMemo(() => {
-    const valueUnit = axisUnit(plan.name, plan.number.field.unit, units);
-    const readingUnit = axisUnit(plan.reading.name, plan.reading.unit, units);
+    const valueUnit = axisUnit(say(plan.label), plan.number.field.unit, units);
+    const readingUnit = axisUnit(say(plan.reading.label), plan.reading.unit, units);
     return frame && sweepPlot({ points, title: readingUnit.name, valueUnit, readingUnit }, frame);
   }, [plan, points, units, frame]);
 
@@ -53,7 +53,10 @@ export default function SweepCurve({ plan, points, cursor, onScrub }) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <FigureWindow
         ref={surface}
-        label={`${plan.reading.name} against ${plan.name}`}
+        label={t("measure:sweep.figure", {
+          reading: say(plan.reading.label),
+          varied: say(plan.label),
+        })}
         frame={frame}
         onLayout={onLayout}
       >

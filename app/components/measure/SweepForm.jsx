@@ -1,15 +1,15 @@
 import { View } from "react-native";
 
-import { elementName } from "../../../modules/scheme/index.js";
+import { elementName } from "../../../modules/kinds/index.js";
 import { SWEEP_STEPS } from "../../../modules/sweep/index.js";
-import { say } from "../../../modules/text/index.js";
+import { say, t } from "../../../modules/text/index.js";
 import Button from "../Button.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import Picker from "./Picker.jsx";
 import ToolBody from "./ToolBody.jsx";
-import useStyles from "./tools.styles.js";
+import useStyles from "./measure.styles.js";
 
-const ENDS = { from: "From", to: "To" };
+const ENDS = ["from", "to"];
 const FRESH_RANGE = { from: null, to: null };
 
 export default function SweepForm({ elements, plan, setChoices, onRun }) {
@@ -36,7 +36,7 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
           compact
           kind="primary"
           icon="play"
-          label="Run sweep"
+          label={t("measure:sweep.run")}
           style={styles.grow}
           onPress={run}
         />
@@ -44,26 +44,26 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
     >
       <View style={styles.wrap}>
         <Picker
-          label="Element"
-          choices={elements.map((other) => ({ key: other.id, name: elementName(other, elements) }))}
+          label={t("measure:sweep.element")}
+          choices={elements.map((other) => ({ id: other.id, name: elementName(other, elements) }))}
           value={element.id}
           style={styles.half}
           onChange={(elementId) => choose({ elementId, numberId: null, ...FRESH_RANGE })}
         />
         <Picker
-          label="Vary"
-          choices={plan.numbers.map(({ id, field }) => ({ key: id, name: say(field.label) }))}
+          label={t("measure:sweep.vary")}
+          choices={plan.numbers.map(({ id, field }) => ({ id, name: say(field.label) }))}
           value={number.id}
           style={styles.half}
           onChange={(numberId) => choose({ numberId, ...FRESH_RANGE })}
         />
       </View>
       <View style={styles.wrap}>
-        {Object.entries(ENDS).map(([end, label]) => (
+        {ENDS.map((end) => (
           <NumberField
             key={end}
             field={endField}
-            label={label}
+            label={t(`measure:sweep.${end}`)}
             value={plan[end]}
             style={styles.half}
             onChange={(value) => choose({ [end]: value })}
@@ -71,10 +71,10 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
         ))}
       </View>
       <Picker
-        label="Reading"
-        choices={plan.readings}
-        value={reading.key}
-        onChange={(readingKey) => choose({ readingKey })}
+        label={t("measure:sweep.reading")}
+        choices={plan.readings.map(({ id, label }) => ({ id, name: say(label) }))}
+        value={reading.id}
+        onChange={(readingId) => choose({ readingId })}
       />
       <NumberField field={SWEEP_STEPS} value={plan.steps} onChange={(steps) => choose({ steps })} />
     </ToolBody>

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useDispatch } from "react-redux";
 
 import { extremesOf, sweepNow, sweepToCsv } from "../../../modules/sweep/index.js";
-import { formatAmount, formatInUnit } from "../../../modules/text/index.js";
+import { formatAmount, formatInUnit, say, t } from "../../../modules/text/index.js";
 import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
 import { useUnits } from "../../hooks/useUnits.js";
@@ -10,14 +10,12 @@ import { itemsChanged } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import IconButton from "../IconButton.jsx";
-import Text from "../Text.jsx";
 import Guidance from "./Guidance.jsx";
 import Metrics from "./Metrics.jsx";
+import Note from "./Note.jsx";
 import SweepCurve from "./SweepCurve.jsx";
 import ToolBody from "./ToolBody.jsx";
-import useStyles from "./tools.styles.js";
-
-const EXTREMES = { lowest: "Lowest", highest: "Highest" };
+import useStyles from "./measure.styles.js";
 
 export default function SweepResult({ scheme, rays, settled, result, onClose }) {
   const styles = useStyles();
@@ -30,12 +28,14 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
   const extremes = useMemo(() => extremesOf(points), [points]);
   const now = useMemo(() => sweepNow(result, rays), [result, rays]);
 
-  if (!extremes || plan.from === plan.to) {
-    const message = extremes
-      ? "From and To are the same. Give the sweep a range."
-      : `${plan.reading.name} has no value anywhere in this range. Check that light gets there.`;
-    const back = <Button compact label="Change the sweep" style={styles.grow} onPress={onClose} />;
-    return <Guidance title="No curve" message={message} actions={back} />;
+  if (!extremes || !plan.hasRange) {
+    const message = plan.hasRange
+      ? t("measure:sweep.noValues", { name: say(plan.reading.label) })
+      : t("measure:sweep.noRange");
+    const back = (
+      <Button compact label={t("measure:sweep.change")} style={styles.grow} onPress={onClose} />
+    );
+    return <Guidance title={t("measure:sweep.noCurve")} message={message} actions={back} />;
   }
 
   const canScrub = now !== null && !now.element.locked;
@@ -46,25 +46,36 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
   }
   const exportCsv = () =>
     shareFile({
-      name: `${scheme.name} sweep.csv`,
+      name: `${t("measure:sweep.fileName", { name: scheme.name })}.csv`,
       mimeType: "text/csv",
       text: sweepToCsv(plan, points, units),
     });
 
   const actions = (
     <>
-      <IconButton filled label="Change the sweep" icon="options-outline" onPress={onClose} />
-      {Object.entries(EXTREMES).map(([end, label]) => (
+      <IconButton
+        filled
+        label={t("measure:sweep.change")}
+        icon="options-outline"
+        onPress={onClose}
+      />
+      {Object.keys(extremes).map((end) => (
         <Button
           key={end}
           compact
-          label={label}
+          label={t(`measure:sweep.${end}`)}
           disabled={!canScrub}
           style={styles.grow}
           onPress={() => scrubTo(extremes[end][0])}
         />
       ))}
-      <Button compact kind="primary" label="Export CSV" style={styles.grow} onPress={exportCsv} />
+      <Button
+        compact
+        kind="primary"
+        label={t("measure:exportCsv")}
+        style={styles.grow}
+        onPress={exportCsv}
+      />
     </>
   );
   return (
@@ -74,19 +85,14 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
           announced
           halves
           rough={!settled}
+          labels={{ varied: say(plan.label), read: say(plan.reading.label) }}
           readings={{
-            [plan.name]: formatAmount(now.value, field.unit, units),
-            [plan.reading.name]: formatInUnit(now.reading, plan.reading.unit, units),
+            varied: formatAmount(now.value, field.unit, units),
+            read: formatInUnit(now.reading, plan.reading.unit, units),
           }}
         />
       )}
-      {!canScrub && (
-        <Text variant="detail" tone="muted">
-          {now
-            ? "This element is locked. Unlock it to scrub along the curve."
-            : "The scheme has changed since this curve was drawn. Undo the change, or sweep again."}
-        </Text>
-      )}
+      {!canScrub && <Note>{t(now ? "measure:sweep.locked" : "measure:sweep.outdated")}</Note>}
       <SweepCurve
         plan={plan}
         points={points}
@@ -97,7 +103,7 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
         <RulerSlider
           {...scrubGesture}
           field={field}
-          label={plan.name}
+          label={say(plan.label)}
           value={now.value}
           onChange={scrubTo}
         />

@@ -1,6 +1,6 @@
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
-import useStyles from "./ToolBody.styles.js";
+import useStyles from "./measure.styles.js";
 
 const TALL_WINDOW = 780;
 
@@ -11,14 +11,16 @@ const TALL_WINDOW = 780;
 export default function ToolBody({ actions, hasPlot, children }) {
   const styles = useStyles();
   const isPinned = useWindowDimensions().height >= TALL_WINDOW || !hasPlot;
-  const bar = actions && <View style={[styles.actions, isPinned && styles.pinned]}>{actions}</View>;
+  const bar = actions && (
+    <View style={[styles.actions, isPinned && styles.pinnedActions]}>{actions}</View>
+  );
   return (
     <>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
+        style={styles.bodyScroller}
+        contentContainerStyle={styles.body}
       >
         {children}
         {!isPinned && bar}

@@ -5,9 +5,11 @@ import { distance } from "../../../modules/basics/index.js";
 import { roundMm } from "../../../modules/editing/index.js";
 import { snapPoint } from "../../../modules/instruments/index.js";
 import { ANNOTATION_POINTS, LIMITS } from "../../../modules/scheme/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { itemsAdded, limitProblem, selected } from "../../store/editorSlice.js";
+import { useSetting } from "../useSetting.js";
 
 const SNAP_REACH = 14;
 const IDLE = { kind: null, points: [] };
@@ -15,17 +17,18 @@ const IDLE = { kind: null, points: [] };
 const rounded = (point, zoom) => point.map((mm) => roundMm(mm, zoom));
 
 /** A ruler, protractor or label while its points are being tapped out on the board. */
-export function useAnnotationDraft(scheme, rays) {
+export function useAnnotationDraft({ scheme, rays, landmarks }) {
   const dispatch = useDispatch();
   const { warn } = useMessages();
   const { haptics, newId } = useServices();
+  const [snapping] = useSetting("snapping");
   const [draft, setDraft] = useState(IDLE);
 
   function finish(points) {
     const annotation = { id: newId(), kind: draft.kind, points, text: "" };
     const isOffBoard = points.flat().some((value) => Math.abs(value) > LIMITS.distanceMm);
     const problem = isOffBoard
-      ? `The board ends ${LIMITS.distanceMm / 1000} m from its centre. Place it nearer.`
+      ? t("measure:rulers.offBoard", { metres: LIMITS.distanceMm / 1000 })
       : limitProblem(scheme, { annotations: [annotation] });
     setDraft(IDLE);
     if (problem) return void warn(problem);
@@ -34,8 +37,9 @@ export function useAnnotationDraft(scheme, rays) {
   }
 
   function addPoint(tapped, zoom) {
-    const snap = snapPoint(tapped, { elements: scheme.elements, rays, reachMm: SNAP_REACH / zoom });
-    const point = snap?.point ?? rounded(tapped, zoom);
+    const snap =
+      snapping && snapPoint(tapped, { scheme, rays, landmarks, reachMm: SNAP_REACH / zoom });
+    const point = snap ? snap.point : rounded(tapped, zoom);
     if (draft.points.some((earlier) => distance(earlier, point) === 0)) return true;
     if (snap) haptics.tick();
     const points = [...draft.points, point];

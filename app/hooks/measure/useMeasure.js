@@ -1,9 +1,10 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
-import { memoized } from "../../../modules/basics/index.js";
 import { draftShapes, lensReportShapes, probeShapes } from "../../../modules/drawing/index.js";
-import { lensReport, probeAt, readProbe } from "../../../modules/instruments/index.js";
+import { landmarksOfReport, probeAt, readProbe } from "../../../modules/instruments/index.js";
 import { useAnnotationDraft } from "./useAnnotationDraft.js";
+import { useLensReport } from "./useLensReport.js";
+import { useSweep } from "./useSweep.js";
 
 const PROBE_REACH = 16;
 
@@ -11,33 +12,41 @@ const drawProbe = (reading, frame) => (reading ? probeShapes(reading, frame) : [
 const drawReport = (report, scheme, frame) =>
   report.axis ? lensReportShapes(report, scheme, frame) : [];
 
+/** The lens report's marks stay on the board for Rulers, which can then measure from H and F. */
+const withTool = (tool) => (before) => ({
+  tool,
+  marksLens: tool === "lens" || (tool === "rulers" && before.marksLens),
+});
+
 /**
- * The instruments of the open scheme, for `<MeasurePanel>`, with the `marks` and `onTap` for the
- * board. Nothing is measured unless it is `active`, but the choices made are kept meanwhile.
+ * The instruments of the open scheme, for `<MeasurePanel>`, with the props that they give the
+ * `board`. Nothing is measured unless it is `active`, but the choices made are kept meanwhile.
  */
 export function useMeasure({ scheme, rays, settled, active }) {
-  const [tool, setTool] = useState("rulers");
-  const [probe, setProbe] = useState(null);
-  const [reportNm, setReportNm] = useState();
-  const [sweepChoices, setSweepChoices] = useState({});
-  const [sweepResult, setSweepResult] = useState(null);
-  const draft = useAnnotationDraft(scheme, rays);
+  const [{ tool, marksLens }, setChoice] = useState({ tool: "rulers", marksLens: false });
+  const setTool = useCallback((next) => setChoice(withTool(next)), []);
   const inUse = active ? tool : null;
 
-  const reading = useMemo(
-    () => (inUse === "probe" && probe ? readProbe(rays, probe) : null),
-    [inUse, rays, probe],
-  );
-  const reportOn = useMemo(() => memoized((lenses) => lensReport(lenses, reportNm)), [reportNm]);
-  const report = inUse === "lens" ? reportOn(scheme.elements) : null;
+  const { reportOn, ...lens } = useLensReport(scheme.elements);
+  const showsReport = active && marksLens;
+  const report = showsReport ? reportOn(scheme.elements) : null;
+  const landmarks = report ? landmarksOfReport(report) : [];
 
+  const draft = useAnnotationDraft({ scheme, rays, landmarks });
   const placed = inUse === "rulers" && draft.kind ? draft.points : null;
+
+  const [probe, setProbe] = useState(null);
+  const shownProbe = inUse === "probe" ? probe : null;
+  const reading = useMemo(() => shownProbe && readProbe(rays, shownProbe), [rays, shownProbe]);
+
   const marks = useMemo(() => {
-    if (placed) return (_, frame) => draftShapes(placed, frame);
-    if (inUse === "probe" && probe)
-      return (lit, frame) => drawProbe(readProbe(lit.rays, probe), frame);
-    return inUse === "lens" && ((lit, frame) => drawReport(reportOn(lit.elements), lit, frame));
-  }, [placed, inUse, probe, reportOn]);
+    if (shownProbe) return (lit, frame) => drawProbe(readProbe(lit.rays, shownProbe), frame);
+    if (!showsReport && !placed) return null;
+    return (lit, frame) => [
+      ...(showsReport ? drawReport(reportOn(lit.elements), lit, frame) : []),
+      ...draftShapes(placed ?? [], frame),
+    ];
+  }, [placed, shownProbe, showsReport, reportOn]);
 
   // A tap that misses the light selects as usual, so that one can turn a prism while probing it.
   function onTap(point, zoom) {
@@ -48,21 +57,15 @@ export function useMeasure({ scheme, rays, settled, active }) {
   }
 
   return {
+    board: { marks, landmarks, onTap },
     scheme,
     rays,
     settled,
-    marks,
-    onTap,
     tool,
     setTool,
     draft,
     probing: { probe, setProbe, reading },
-    lens: { report, setWavelength: setReportNm },
-    sweep: {
-      choices: sweepChoices,
-      setChoices: setSweepChoices,
-      result: sweepResult,
-      setResult: setSweepResult,
-    },
+    lens: { ...lens, report },
+    sweep: useSweep(),
   };
 }

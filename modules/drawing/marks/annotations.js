@@ -19,10 +19,22 @@ const CAPTION_GAP = 13;
 const ARC_RADIUS = [16, 72];
 const LINE_LENGTH = 34;
 const LINE_HEIGHT = 16;
+const LETTER_ROOM = 8;
+const ALWAYS_SHOWN_LETTERS = 16;
 
-export function annotationCaption(annotation, units) {
+/** A long name is cut short, or it would cover the next ruler's reading. */
+export function annotationCaption(annotation, units, room = 0) {
   const reading = withoutTrailingZeros(annotationReading(annotation, units));
-  return annotation.text.trim() ? `${annotation.text.trim()} = ${reading}` : reading;
+  const letters = [...annotation.text.trim()];
+  const most = Math.max(ALWAYS_SHOWN_LETTERS, Math.floor(room) - reading.length);
+  const name =
+    letters.length > most
+      ? `${letters
+          .slice(0, most - 1)
+          .join("")
+          .trimEnd()}…`
+      : letters.join("");
+  return name ? `${name} = ${reading}` : reading;
 }
 
 /** Marks at round distances from the ruler's start, along the part of it that shows. */
@@ -58,7 +70,7 @@ function rulerShapes(ruler, frame) {
     text(
       frame,
       pen.at(middle, 0, -CAPTION_GAP * frame.textScale),
-      annotationCaption(ruler, frame),
+      annotationCaption(ruler, frame, Math.abs(far[0] - near[0]) / LETTER_ROOM / frame.textScale),
       {
         fill: stroke,
         anchor: anchorToward(2 * pen.at([0, 0], 0, -1)[0]),

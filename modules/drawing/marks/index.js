@@ -1,4 +1,4 @@
-import { findImages } from "../../instruments/index.js";
+import { showsImages } from "../../instruments/index.js";
 import { axisShapes } from "./axes.js";
 import { imageShapes } from "./images.js";
 import { directionShapes, polarizationShapes } from "./rayMarks.js";
@@ -7,8 +7,6 @@ import { readoutShapes } from "./readouts.js";
 export { annotationCaption, annotationShapes, draftShapes } from "./annotations.js";
 export { axisShapes, lensReportShapes } from "./axes.js";
 export { probeShapes } from "./probe.js";
-
-const showsImages = (overlays) => overlays.images || overlays.objectArrows;
 
 /** Detectors' readings, and the overlays that are on. Brightness is applied to the rays instead. */
 export function overlayShapes({ elements, annotations, overlays }, rays, frame, covered = []) {
@@ -20,7 +18,3 @@ export function overlayShapes({ elements, annotations, overlays }, rays, frame, 
     ...readoutShapes(annotations, rays, frame, covered),
   ];
 }
-
-/** The image points that a scheme's overlays mark, for framing. Some may lie very far off. */
-export const overlayPoints = ({ overlays }, rays) =>
-  showsImages(overlays) ? findImages(rays).images.map(({ point }) => point) : [];

@@ -1,4 +1,4 @@
-import { formatFixed } from "../../text/index.js";
+import { formatFixed, shownUnit, t } from "../../text/index.js";
 import { roundStep } from "../grid.js";
 import { polyline, polylines, text } from "../shapes.js";
 
@@ -7,6 +7,23 @@ const DIGIT_WIDTH = 7;
 const MARGIN = { top: 24, right: 16, bottom: 22, left: 16 };
 const LEAST_ROW_HEIGHT = 22;
 const LEAST_COLUMN_WIDTH = 38;
+const NARROWEST_RANGE = 1e-9;
+
+/** An axis whose ends are far enough apart for its ticks to have names. */
+function withRoom(axis) {
+  const [low, high] = axis.range;
+  const least = NARROWEST_RANGE * Math.max(1, Math.abs(low));
+  return high - low >= least ? axis : { ...axis, range: [low - least, low + least] };
+}
+
+/** The title `measure:plots.<id>` with the reader's unit of length, and the `size` of that in mm. */
+export function lengthTitle(id, frame) {
+  const { symbol, size } = shownUnit("mm", frame);
+  return {
+    title: t("measure:plots.inUnit", { name: t(`measure:plots.${id}`), unit: symbol }),
+    size,
+  };
+}
 
 function scaleOf([low, high], from, to) {
   const slope = (to - from) / (high - low);
@@ -41,7 +58,8 @@ export function rangeAround(values, leastSpan) {
  * Axes that fill a frame, as their `shapes`, the scales `x` and `y`, and `at(x, y)` for a point.
  * Each axis is `{range, suffix}`, and a `bare` y axis has no figures. The `title` stands above.
  */
-export function createChart(frame, { title, x: xAxis, y: yAxis }) {
+export function createChart(frame, { title, ...axes }) {
+  const [xAxis, yAxis] = [axes.x, axes.y].map(withRoom);
   const { colors, textScale } = frame;
   const nameWidth = (ticks) => Math.max(0, ...ticks.map(({ name }) => name.length)) * DIGIT_WIDTH;
   const top = MARGIN.top * textScale;

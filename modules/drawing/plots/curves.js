@@ -1,6 +1,7 @@
+import { formatAmount } from "../../text/index.js";
 import { lightColor, wavelengthRgb } from "../colour.js";
 import { circle, polygons, polyline, polylines, text } from "../shapes.js";
-import { createChart, rangeAround } from "./chart.js";
+import { createChart, lengthTitle, rangeAround } from "./chart.js";
 
 const LEAST_SHIFT_SPAN_MM = 0.02;
 const DASHES = [[6, 4], undefined, [1, 4]];
@@ -10,14 +11,17 @@ const JUMP = { part: 0.1, ratio: 8 };
 
 /** Where each ray crosses the axis, against the height at which it entered, for three colours. */
 export function aberrationPlot({ curves, pupilMm }, frame) {
-  const shifts = curves.flatMap(({ points }) => points.map(({ shiftMm }) => shiftMm));
+  const { title, size } = lengthTitle("aberration", frame);
+  const all = curves.flatMap(({ points }) => points);
+  const highestMm = Math.max(pupilMm / 2, ...all.map(({ heightMm }) => heightMm));
+  const shifts = all.map(({ shiftMm }) => shiftMm / size);
   const keyHeight = 20 * frame.textScale;
   const chart = createChart(
     { ...frame, height: frame.height - keyHeight },
     {
-      title: "Focus shift by ray height (mm)",
-      x: { range: [0, pupilMm / 2] },
-      y: { range: rangeAround([0, ...shifts], LEAST_SHIFT_SPAN_MM) },
+      title,
+      x: { range: [0, highestMm / size] },
+      y: { range: rangeAround([0, ...shifts], LEAST_SHIFT_SPAN_MM / size) },
     },
   );
   const keyWidth = Math.min(KEY_WIDTH * frame.textScale, (frame.width - 12) / curves.length);
@@ -25,14 +29,14 @@ export function aberrationPlot({ curves, pupilMm }, frame) {
     const stroke = lightColor(wavelengthRgb(wavelengthNm), frame.colors);
     const x = frame.width / 2 + (i - curves.length / 2) * keyWidth + 6;
     const y = frame.height - 0.65 * keyHeight;
-    const curve = points.map(({ heightMm, shiftMm }) => chart.at(heightMm, shiftMm));
+    const curve = points.map(({ heightMm, shiftMm }) => chart.at(heightMm / size, shiftMm / size));
     const sample = [x, x + 16].map((end) => [end, y]);
     return [
       polylines(
         [sample, curve].filter((run) => run.length > 0),
         { stroke, strokeWidth: 2, dash: DASHES[i] },
       ),
-      text(frame, [x + 22, y], `${Math.round(wavelengthNm)} nm`, {
+      text(frame, [x + 22, y], formatAmount(Math.round(wavelengthNm), "nm"), {
         fontSize: 11,
         fill: frame.colors.muted,
         anchor: "start",

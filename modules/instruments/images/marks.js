@@ -8,6 +8,8 @@ const FAINTEST = 0.02;
 /** Aberration turns a ray from its image. Beyond 3°, a line to the image would show a kink. */
 const IN_LINE_ABOVE = Math.cos(Math.PI / 60);
 
+export const showsImages = (overlays) => overlays.images || overlays.objectArrows;
+
 /** Where drawn rays start that seem to come from an image, or are caught on their way to it. */
 function extensionStarts(rays, sourceId, { elementId, image: { point, isReal } }) {
   const { elements, element, parent, ended, intensity, source, x1, y1, x2, y2 } = rays;

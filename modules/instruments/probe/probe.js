@@ -1,6 +1,6 @@
-import { distance, nearestFraction, turnDeg } from "../basics/index.js";
-import { BEGAN, describeFace, endOf, endsOf, startOf } from "../engine/index.js";
-import { branchesOf, headingOf, pathFrom, pathTo } from "./paths.js";
+import { distance, nearestFraction, turnDeg } from "../../basics/index.js";
+import { BEGAN, describeFace, ENDED, endOf, endsOf, startOf } from "../../engine/index.js";
+import { branchesOf, headingOf, pathFrom, pathTo } from "../paths.js";
 
 // A probe names a ray by its history, not by its place or its index, so that it stays on that ray
 // while the scheme is edited: {sourceId, launch, turns, atFace}.
@@ -77,6 +77,14 @@ function locate(rays, { sourceId, launch, turns, atFace }) {
   return { segment, atFace: (atFace || taken < turns.length) && endsOnFace };
 }
 
+const stokesOf = ({ s1, s2, s3 }, i) => [s1[i], s2[i], s3[i]];
+
+/** The brightest light that leaves a mirror or filter. There is no segment where none does. */
+const lightOf = (rays, segment) =>
+  segment === undefined
+    ? { intensity: 0, stokes: null }
+    : { intensity: rays.intensity[segment], stokes: stokesOf(rays, segment) };
+
 /**
  * What a probe reads in a trace, or null when its source is gone. `path` is the whole ray as pairs
  * of points, `face` is null unless the probe is on one, and `moves` are the places for `moveProbe`.
@@ -92,13 +100,15 @@ export function readProbe(rays, probe) {
   const otherBranch = branches[(branches.indexOf(atFace ? after[0] : i) + 1) % branches.length];
   const forks = branches.length > 1 && (atFace || rays.parent[i] >= 0);
   return {
+    segment: i,
     path: [...before, ...after].map((k) => endsOf(rays, k)),
     from: startOf(rays, i),
     to: endOf(rays, i),
     wavelengthNm: rays.wavelengthNm[i],
     intensity: rays.intensity[i],
     endIntensity: (rays.intensity[i] * rays.endShare[i]) / rays.share[i],
-    stokes: [rays.s1[i], rays.s2[i], rays.s3[i]],
+    stokes: stokesOf(rays, i),
+    leaving: rays.ended[i] === ENDED.SHEET ? lightOf(rays, after[0]) : null,
     deviationDeg: Math.abs(turnDeg(headingOf(rays, before[0]), headingOf(rays, i))),
     source: rays.elements[rays.source[i]],
     medium: rays.elements[rays.medium[i]] ?? null,

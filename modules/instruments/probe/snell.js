@@ -1,9 +1,9 @@
-import { RADIANS_PER_DEGREE, sinDeg } from "../basics/index.js";
-import { formatAngle, formatFixed } from "../text/index.js";
+import { RADIANS_PER_DEGREE, sinDeg } from "../../basics/index.js";
+import { formatAngle, formatFixed, phrase } from "../../text/index.js";
 
 const AGREES_WITHIN = 5e-5;
 
-/** Snell's law with the numbers of one face in it: the `sum`, and a `note` on what it says. */
+/** Snell's law with the numbers of one face in it: the `sum`, and a phrase as a `note` on it. */
 export function snellsLaw({ n1, n2, incidenceDeg, refractionDeg }, units) {
   const term = (n, degrees) => `${formatFixed(n, 4)} sin ${formatAngle(degrees, units)}`;
   const before = n1 * sinDeg(incidenceDeg);
@@ -11,14 +11,14 @@ export function snellsLaw({ n1, n2, incidenceDeg, refractionDeg }, units) {
     const critical = formatAngle(Math.asin(Math.min(1, n2 / n1)) / RADIANS_PER_DEGREE, units);
     return {
       sum: `${term(n1, incidenceDeg)} = ${formatFixed(before, 4)} > ${formatFixed(n2, 4)}`,
-      note: `No θ₂ solves Snell’s law past the critical angle of ${critical}, so all the light is reflected.`,
+      note: phrase("measure:probe.totalReflection", { critical }),
     };
   }
   const holds = Math.abs(before - n2 * sinDeg(refractionDeg)) < AGREES_WITHIN;
   return {
     sum: `${term(n1, incidenceDeg)} ${holds ? "=" : "≠"} ${term(n2, refractionDeg)}`,
     note: holds
-      ? `Snell’s law: n₁ sin θ₁ = n₂ sin θ₂ = ${formatFixed(before, 4)}`
-      : "An extraordinary ray walks off from its wave, and only the wave obeys Snell’s law.",
+      ? phrase("measure:probe.snellsLaw", { value: formatFixed(before, 4) })
+      : phrase("measure:probe.walkOff"),
   };
 }

@@ -1,23 +1,23 @@
-import { cosDeg, sinDeg } from "../basics/index.js";
-import { polarizationOf } from "../engine/index.js";
+import { cosDeg, sinDeg } from "../../basics/index.js";
+import { polarizationOf } from "../../engine/index.js";
 
 const UNPOLARIZED_BELOW = 0.005;
 const POLARIZED_ABOVE = 0.95;
 const SAME_WITHIN_DEG = 1;
 const ELLIPSE_STEPS = 24;
 
-/** The state of a Stokes vector, with its everyday `name` and whether it has an `axis` and a `turn`. */
+/** The state of a Stokes vector, with the id of its `form`, and whether it `hasAxis` and `turns`. */
 export function describePolarization(stokes) {
   const state = polarizationOf(...stokes);
   const { degree, ellipticityDeg } = state;
   if (degree < UNPOLARIZED_BELOW) {
-    return { ...state, name: "Unpolarized", hasAxis: false, turns: false };
+    return { ...state, form: "none", hasAxis: false, turns: false };
   }
   const turns = Math.abs(ellipticityDeg) > SAME_WITHIN_DEG;
   const hasAxis = Math.abs(ellipticityDeg) < 45 - SAME_WITHIN_DEG;
-  const form = hasAxis ? (turns ? "Elliptical" : "Linear") : "Circular";
-  const name = degree > POLARIZED_ABOVE ? form : `Partly ${form.toLowerCase()}`;
-  return { ...state, name, hasAxis, turns };
+  const shape = hasAxis ? (turns ? "elliptical" : "linear") : "circular";
+  const form = degree > POLARIZED_ABOVE ? shape : `partly.${shape}`;
+  return { ...state, form, hasAxis, turns };
 }
 
 /**

@@ -1,6 +1,0 @@
-import { themedStyles } from "../../hooks/themedStyles.js";
-
-export default themedStyles(() => ({
-  panel: { flex: 1 },
-  tool: { flex: 1 },
-}));

@@ -1,0 +1,10 @@
+import Text from "../Text.jsx";
+
+/** A few quiet words on what an instrument shows. */
+export default function Note({ children }) {
+  return (
+    <Text variant="detail" tone="muted">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,32 @@
+import { roundToDigits } from "../basics/index.js";
+import { shownUnit } from "./numbers/units.js";
+import { say } from "./phrases.js";
+
+const DIGITS = 12;
+// In ASCII, which a spreadsheet reads rightly whatever encoding it assumes.
+const CSV_UNITS = { share: "fraction", "°": "deg", "/mm": "1/mm", "/cm": "1/cm", "µm²": "um^2" };
+const BYTE_ORDER_MARK = "\ufeff";
+
+/** A title may hold an element's own name, which must stay one cell and never be a formula. */
+function textCell(text) {
+  const inert = text.replace(/^[=+@-]/, "'$&");
+  return /[",;\t\r\n]/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
+}
+
+/**
+ * Rows of numbers under one header, in the reader's `units`. Each column is `{label, unit}`, with a
+ * phrase for its label. A null is an empty cell.
+ */
+export function toCsv(columns, rows, units) {
+  const shown = columns.map(({ unit }) =>
+    unit === "share" ? { symbol: unit, size: 1 } : shownUnit(unit, units),
+  );
+  const header = shown.map(({ symbol }, i) => {
+    const title = say(columns[i].label, units);
+    return textCell(symbol ? `${title} (${CSV_UNITS[symbol] ?? symbol})` : title);
+  });
+  const cell = (value, i) => (value === null ? "" : roundToDigits(value / shown[i].size, DIGITS));
+  const lines = [header, ...rows.map((row) => row.map(cell))].map((row) => `${row.join(",")}\r\n`);
+  // Without the mark, Excel takes UTF-8 for its own code page.
+  return (/[^ -~]/.test(header.join("")) ? BYTE_ORDER_MARK : "") + lines.join("");
+}
