@@ -66,6 +66,13 @@ export * from "./laws/waves.js";
 export { polarizationOf } from "./optics/polarization.js";
 export { isGrating, openPartOf } from "./optics/slits.js";
 export { describeFace } from "./tracing/describeFace.js";
-export { endOf, endsOf, startOf, startsFringes, startsGlow } from "./tracing/segments.js";
+export {
+  endOf,
+  endsOf,
+  lieTogether,
+  startOf,
+  startsFringes,
+  startsGlow,
+} from "./tracing/segments.js";
 export { trace, traceInSlices, traceRays } from "./tracing/tracer.js";
 export { createTracer } from "./trees/createTracer.js";

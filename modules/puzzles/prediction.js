@@ -1,5 +1,5 @@
 import { between, memoized } from "../basics/index.js";
-import { endOf, startOf } from "../engine/index.js";
+import { ENDED, endOf, startOf } from "../engine/index.js";
 import { takesReadings } from "../scheme/index.js";
 import { compareLine } from "./compareLine.js";
 import { barriersOf } from "./completeLine.js";
@@ -8,7 +8,10 @@ import { traceBoard } from "./shot.js";
 
 /** Of all the ways that the followed ray takes, the one that leaves or lands brightest. */
 function brightestEnd(rays, { board, follow }) {
-  const endsJourney = (i) => rays.element[i] === -1 || takesReadings(board[rays.element[i]]);
+  const endsJourney = (i) =>
+    rays.element[i] === -1
+      ? rays.ended[i] === ENDED.ESCAPED
+      : takesReadings(board[rays.element[i]]);
   const segments = [...rays.parent.keys()];
   const launched = segments.filter(
     (i) => rays.parent[i] === -1 && rays.wavelengthNm[i] === follow.wavelengthNm,

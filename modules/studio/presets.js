@@ -86,7 +86,7 @@ const TABLE = {
     "quarter-wave-plate": { mode: "waveplate", retardanceDeg: 90, axisDeg: 45 },
     "half-wave-plate": { mode: "waveplate", retardanceDeg: 180, axisDeg: 45 },
     dichroic: { ...NAMED_BANDS.red, dichroic: true, angleDeg: -45 },
-    "soap-film": { mode: "film", filmNm: 350, angleDeg: -45 },
+    "soap-film": { mode: "film", filmNm: 410, angleDeg: -20 },
   },
   slit: {
     iris: { widthMm: 10 },
@@ -108,7 +108,7 @@ const TABLE = {
     drop: { ...NAMED_GLASSES.water, shape: "disc" },
     polygon: { ...CROWN, shape: "polygon" },
     "dye-cell": { ...NAMED_GLASSES.ethanol, ...NAMED_DYES.fluorescein, absorptionPerMm: 0.08 },
-    haze: { ...air(1), thicknessMm: 60, scatterPerMm: 0.015 },
+    haze: { ...air(1), thicknessMm: 60, scatterPerMm: 0.008 },
     // A road's gradient is a thousand times weaker, and needs tens of metres to turn a ray.
     mirage: {
       ...air(1.05),

@@ -266,3 +266,20 @@ test("between crossed polarizers a crystal passes sin²(π·Δn·d/λ), and noth
     0,
   );
 });
+
+test("white light leaves a haze along shared lines, each colour with what it lost", () => {
+  const wavelengthsNm = [450, 550, 650];
+  const rays = traceRays([laser({ wavelengthsNm }), medium("haze", HAZE)]);
+  const once = Array.from(rays.began.keys()).filter(
+    (i) => rays.began[i] === BEGAN.SCATTERED && rays.began[rays.parent[i]] === BEGAN.TRANSMITTED,
+  );
+  assert.equal(new Set(once.map((i) => rays.x1[i])).size, once.length / 3);
+  for (const nm of wavelengthsNm) {
+    const share = sumOf(
+      once.filter((i) => rays.wavelengthNm[i] === nm),
+      (i) => rays.share[i],
+    );
+    assertNear(3 * share, 1 - exp(-0.4 * (550 / nm) ** 4), 0.002);
+  }
+  assertBalanced(rays);
+});

@@ -1,4 +1,4 @@
-import { BEGAN, startsGlow } from "../../engine/index.js";
+import { BEGAN, lieTogether, startsGlow } from "../../engine/index.js";
 import { bandOf } from "../colour.js";
 import { FAINTEST_LEVEL } from "./exposure.js";
 
@@ -9,7 +9,7 @@ export const NONE = -1;
  * way. A bundle is named by its first segment, and `nextMember` leads on through the others.
  */
 export function createBundles(rays, levels) {
-  const { count, parent, source, x1, y1, x2, y2, surface, began, wave, wavelengthNm } = rays;
+  const { count, parent, source, surface, began, wave, wavelengthNm } = rays;
   const links = () => new Int32Array(count).fill(NONE);
   const leaderOf = links();
   const nextMember = links();
@@ -26,17 +26,13 @@ export function createBundles(rays, levels) {
     wave[a] === wave[b] &&
     bandOf(wavelengthNm[a]) === bandOf(wavelengthNm[b]);
 
-  // A source launches all the wavelengths of one ray before the next ray.
-  function rootOfSameRay(i) {
-    const j = lastRoot;
-    const isSame = source[i] === source[j] && x1[i] === x1[j] && y1[i] === y1[j];
-    return isSame && x2[i] === x2[j] && y2[i] === y2[j] ? j : NONE;
-  }
+  // A source or a glow launches all the wavelengths of one ray before the next ray.
+  const rootOfSameRay = (i) => (lieTogether(rays, i, lastRoot) ? lastRoot : NONE);
 
   function startsBundle(i) {
     leaderOf[i] = i;
-    if (began[i] === BEGAN.DIFFRACTED || startsGlow(rays, i)) return true;
-    const isRoot = parent[i] === NONE;
+    if (began[i] === BEGAN.DIFFRACTED) return true;
+    const isRoot = parent[i] === NONE || startsGlow(rays, i);
     const origin = isRoot ? NONE : leaderOf[parent[i]];
     if (!isRoot && origin === NONE) return true;
     const first = isRoot ? rootOfSameRay(i) : firstChild[origin];

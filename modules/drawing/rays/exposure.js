@@ -1,4 +1,4 @@
-import { BEGAN, startsGlow } from "../../engine/index.js";
+import { BEGAN, lieTogether, startsGlow } from "../../engine/index.js";
 
 // How bright a segment is drawn. Its `level` is linear, 1 for a full ray, so that levels add;
 // opacity follows it on a curve like the eye's, so that a 4% reflection can still be seen.
@@ -10,8 +10,8 @@ const INK_IN_FULL_RAYS = {
   [EMITTED]: 24,
   [DIFFRACTED]: 36,
   [FLUORESCED]: 60,
-  [SCATTERED]: 8,
-  [DIFFUSED]: 16,
+  [SCATTERED]: 70,
+  [DIFFUSED]: 36,
 };
 // A few sharp lines look brighter than a haze of the same ink, so a coarse glow gets a little less.
 const COARSE_GLOW_GAIN = 0.72;
@@ -40,8 +40,13 @@ export function levelsOf(rays, brightness) {
   const dimming = new Float32Array(count);
   const levels = new Float32Array(count);
   let saved = 0.5;
+  let lastGlow = -1;
 
   function dimmingAtBirth(i) {
+    if (startsGlow(rays, i)) {
+      if (lieTogether(rays, i, lastGlow)) return dimming[lastGlow];
+      lastGlow = i;
+    }
     const { wavelengthsNm, power = 1 } = elements[source[i]].props;
     const part = (share[i] / intensity[i] / power) * wavelengthsNm.length;
     const ink = part * INK_IN_FULL_RAYS[began[i]];

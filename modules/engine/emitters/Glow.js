@@ -1,8 +1,7 @@
 import { sumOf } from "../../basics/index.js";
-import { BEGAN } from "../constants.js";
 import { raysBySector, spreadOver } from "./sectors.js";
 
-const EVEN_RAYS = { [BEGAN.FLUORESCED]: 1597, [BEGAN.SCATTERED]: 610, [BEGAN.DIFFUSED]: 233 };
+const EVEN_RAYS = 1597;
 const MOST_ADDED_RAYS = 16_200;
 // A lesser part of a glow, such as that of the pump's own reflection, is too small to spoil a reading.
 const LEAST_SCOUTED_PORTION = 0.25;
@@ -22,9 +21,8 @@ function fibonacciUpTo(limit) {
 }
 
 /**
- * The light that one dye or haze gives back from some streaks of one source, or one rough mirror
- * from some patches, as an emitter.
- * Its rays are a Fibonacci lattice: evenly spaced along the power absorbed in a streak, and in the list of
+ * The light that one dye gives back from some streaks of one source, as an emitter. Its rays are
+ * a Fibonacci lattice: evenly spaced along the power absorbed in a streak, and in the list of
  * directions. Neighbouring directions are dealt to the streaks in proportion to their shares.
  */
 export class Glow {
@@ -43,12 +41,9 @@ export class Glow {
 
   /** `portion` is its part of all that this dye has given back from this source. */
   plan(scene, portion) {
-    const { cause } = this.streaks[0];
-    this.wanted = portion * EVEN_RAYS[cause];
+    this.wanted = portion * EVEN_RAYS;
     this.wantsScouting =
-      cause === BEGAN.FLUORESCED &&
-      portion > LEAST_SCOUTED_PORTION &&
-      scene.parts.some((part) => part.takesReadings);
+      portion > LEAST_SCOUTED_PORTION && scene.parts.some((part) => part.takesReadings);
   }
 
   /** A lattice has empty lanes in which a narrow detector can hide, so scouts start off it. */
@@ -95,6 +90,7 @@ export class Glow {
     return this.streaks[low];
   }
 
+  /** Returns the streak that the ray comes from. */
   launch({ ray }, i) {
     const { directions } = this;
     const slot = this.slotOf(i);
@@ -105,5 +101,6 @@ export class Glow {
       : (i + 0.5) / this.lattice.count;
     streak.emit(ray, part, directions.turns[slot]);
     ray.weight = (this.share * directions.parts[slot]) / ray.intensity;
+    return streak;
   }
 }

@@ -37,9 +37,9 @@ const evenPlace = (i, count, ends = 1) => (count === 1 ? 0 : i / (count - ends) 
 function placeOnExtendedSource(ray, lamp, i, count) {
   const { spreadDeg } = lamp.element.props;
   const groups = Math.min(count, clamp(Math.floor(count / FEWEST_RAYS_PER_FAN), 2, MOST_FANS));
-  const group = i % groups;
-  const members = Math.ceil((count - group) / groups);
-  const member = evenPlace(Math.floor(i / groups), members, spreadDeg >= 360 ? 0 : 1);
+  const group = Math.floor((i * groups) / count);
+  const [first, end] = [group, group + 1].map((k) => Math.ceil((k * count) / groups));
+  const member = evenPlace(i - first, end - first, spreadDeg >= 360 ? 0 : 1);
   if (spreadDeg < NEARLY_PARALLEL_DEG) placeOnSource(ray, lamp, member, evenPlace(group, groups));
   else placeOnSource(ray, lamp, evenPlace(group, groups), member);
 }

@@ -4,21 +4,10 @@ import { roughSine } from "../laws/sheets.js";
 /** The point where a ray lands on a rough mirror, as an origin of light like a Streak. */
 export class Patch {
   constructor(ray, { surface, nx, ny }) {
-    const { x, y, s1, s2, s3, medium, bounces } = ray;
+    const { x, y, dx, dy, s1, s2, s3, medium, bounces } = ray;
     this.cause = BEGAN.DIFFUSED;
-    this.landing = {
-      x,
-      y,
-      nx,
-      ny,
-      sine: ray.dy * nx - ray.dx * ny,
-      s1,
-      s2,
-      s3,
-      medium,
-      surface,
-      bounces,
-    };
+    this.incident = { x, y, dx, dy, s1, s2, s3, medium, bounces };
+    this.landing = { surface, nx, ny };
     this.part = surface.part;
     this.wavelengthNm = ray.wavelengthNm;
     this.source = ray.source;
@@ -27,11 +16,16 @@ export class Patch {
     this.share = ray.intensity * ray.weight;
   }
 
+  powerAt() {
+    return this.share;
+  }
+
   /** Makes `ray` one of its rays. Equal steps of `turn`, 0 to 1, hold equal power. */
   emit(ray, _along, turn) {
-    const { x, y, nx, ny, sine, s1, s2, s3, medium, surface, bounces } = this.landing;
+    const { x, y, dx, dy, s1, s2, s3, medium, bounces } = this.incident;
+    const { surface, nx, ny } = this.landing;
     const { roughness } = this.part.props;
-    const sin = roughSine(sine, roughness, turn);
+    const sin = roughSine(dy * nx - dx * ny, roughness, turn);
     const cos = Math.sqrt(Math.max(0, 1 - sin * sin));
     ray.beginAs(this.cause, this.source, this.parent);
     ray.x = x;

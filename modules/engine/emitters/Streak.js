@@ -1,5 +1,5 @@
 import { BEGAN } from "../constants.js";
-import { depthOfLoss, scatteringAngle } from "../laws/matter.js";
+import { depthOfLoss, scatteringAngle, transmittanceOver } from "../laws/matter.js";
 import { Response } from "../optics/polarization.js";
 
 /**
@@ -33,6 +33,14 @@ export class Streak {
     if (this.cause === BEGAN.FLUORESCED) this.aimEvenly(ray, turn);
     else this.aimAsScattered(ray, turn);
     ray.intensity = this.intensity;
+  }
+
+  /** What it gives off for each millimetre at a point of its segment. */
+  powerAt({ x, y }) {
+    const { lost, lossPerMm } = this.way;
+    const depthMm =
+      (x - this.incident.x) * this.incident.dx + (y - this.incident.y) * this.incident.dy;
+    return (this.share * lossPerMm * transmittanceOver(lossPerMm, Math.max(0, depthMm))) / lost;
   }
 
   /** Gives the ray the place and direction that the incident light had at a depth. */

@@ -1,14 +1,18 @@
 import { groupBy, sumOf } from "../../basics/index.js";
+import { BEGAN } from "../constants.js";
 import { Ray } from "../optics/Ray.js";
 import { RayStack } from "../tracing/RayStack.js";
 import { Fringes } from "./Fringes.js";
 import { Glow } from "./Glow.js";
+import { MixedGlow } from "./MixedGlow.js";
 
 // More than a source has rays, so this limits only the fans that another fan makes.
 const MOST_FRINGES_OF_A_COLOUR = 128;
 const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;
 
 const groupKey = (source, { index }, cause) => (source * 65536 + index) * 8 + cause;
+
+const glowOf = (origins) => new (origins[0].cause === BEGAN.FLUORESCED ? Glow : MixedGlow)(origins);
 
 const totalShare = (fans) => sumOf(fans, (fan) => fan.share);
 
@@ -79,7 +83,7 @@ export class WaitingFans {
       new Fringes(this.landedRays.readInto(new Ray(), place, scene), share);
     groups.forEach((landings, key) => groups.set(key, arrange(landings, fringesOf)));
     const glows = groupBy(this.streaks, ({ source, part, cause }) => groupKey(source, part, cause));
-    glows.forEach((streaks, key) => groups.set(key, [new Glow(streaks)]));
+    glows.forEach((streaks, key) => groups.set(key, [glowOf(streaks)]));
     groups.forEach((fans, key) => {
       const total = totalShare(fans) + (this.shareSoFar.get(key) ?? 0);
       this.shareSoFar.set(key, total);

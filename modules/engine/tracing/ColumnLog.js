@@ -107,13 +107,14 @@ export class ColumnLog {
     this.count = 0;
     this.truncationsUsed = 0;
 
-    for (let i = 0, at = 0; i < COLUMNS.length; at += count * COLUMNS[i++].size) {
-      bytes.copyWithin(at, starts[i], starts[i] + count * COLUMNS[i].size);
-    }
-    const { buffer } = bytes.slice(0, count * BYTES_PER_SEGMENT);
+    const copy = new Uint8Array(count * BYTES_PER_SEGMENT);
+    const { buffer } = copy;
     const rays = { ...BLANK_RAYS, count };
-    for (let i = 0, at = 0; i < COLUMNS.length; at += count * COLUMNS[i++].size) {
-      rays[COLUMNS[i].name] = new COLUMNS[i].Type(buffer, at, count);
+    for (let i = 0, at = 0; i < COLUMNS.length; i++) {
+      const { name, Type, size } = COLUMNS[i];
+      copy.set(bytes.subarray(starts[i], starts[i] + count * size), at);
+      rays[name] = new Type(buffer, at, count);
+      at += count * size;
     }
     return rays;
   }

@@ -11,3 +11,11 @@ export const startsFringes = ({ began, share, intensity, parent }, i) =>
 
 export const startsGlow = ({ began }, i) =>
   began[i] === BEGAN.FLUORESCED || began[i] === BEGAN.SCATTERED || began[i] === BEGAN.DIFFUSED;
+
+/** Whether two segments are colours of one ray that have not parted. */
+export const lieTogether = ({ source, x1, y1, x2, y2 }, i, j) =>
+  x2[i] === x2[j] &&
+  y2[i] === y2[j] &&
+  x1[i] === x1[j] &&
+  y1[i] === y1[j] &&
+  source[i] === source[j];

@@ -115,7 +115,7 @@ export function readProbe(rays, probe) {
     face: atFace ? { ...describeFace(rays, i), element: rays.elements[rays.element[i]] } : null,
     moves: {
       back: atFace ? move(i, false) : move(rays.parent[i], leavesFace(rays, i)),
-      forward: atFace ? move(after[0], false) : move(rays.element[i] >= 0 ? i : -1, true),
+      forward: atFace || rays.element[i] < 0 ? move(after[0], false) : move(i, true),
       branch: forks ? move(otherBranch, false) : null,
     },
   };

@@ -13,14 +13,19 @@ function paintGlows(rays, box, paint) {
   for (const glow of glows) {
     const starts = glow.filter((ray) => ray.fanRoot === ray).sort((a, b) => a.index - b.index);
     const total = shareOf(starts);
+    // The colours of scattered light share their lines.
+    const lines = groupsOf(starts, ({ from, heading }) => `${from} ${heading}`);
     // This stride does not fall into step with the one that spreads the rays round the circle.
-    const chosen = new Set(
-      starts.filter((ray, i) => (i * Math.SQRT2) % 1 < (GLOW.lines * ray.share) / total),
-    );
+    const isChosen = (line, i) =>
+      (i * Math.SQRT2) % 1 < (GLOW.lines * shareOf(line)) / total / Math.sqrt(line.length);
+    const partsOf = (line) =>
+      line.map((ray) => [ray, (Math.min(line.length, 2) * ray.share) / shareOf(line)]);
+    const chosen = new Map(lines.filter(isChosen).flatMap(partsOf));
     const drawn = glow.filter((ray) => chosen.has(ray.fanRoot));
     for (const ray of drawn.slice(0, GLOW.mostStrokes / glows.length)) {
       const level = (GLOW.level * Math.sqrt(total) * ray.share) / ray.fanRoot.share;
-      const strength = apparent(level) * (ray.target ? 1 : GLOW.escapingStrength);
+      const strength =
+        apparent(level) * chosen.get(ray.fanRoot) * (ray.escapes ? GLOW.escapingStrength : 1);
       paint.glow(strokeOf(ray, box, strength), GLOW);
     }
   }

@@ -27,8 +27,8 @@ export function stationOf(ray, box, t) {
 export const evenSteps = (count) => Array.from({ length: count + 1 }, (_, i) => i / count);
 
 /** Where along a ray its brightness must be sampled: closely at first, if it is soon absorbed. */
-export function stepsOf({ target, kept }) {
-  if (target && kept > 0.7) return [0, 1];
+export function stepsOf({ escapes, kept }) {
+  if (!escapes && kept > 0.7) return [0, 1];
   return evenSteps(FADE_STEPS).map((t) => (kept < 0.01 ? t ** 3 : t));
 }
 

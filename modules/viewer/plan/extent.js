@@ -32,7 +32,7 @@ export function boxAround(points) {
 /** Where the outer rays of a beam that leaves the scheme cross, if they do. */
 function focusOf([rays]) {
   const [a, b] = [rays[0], rays.at(-1)];
-  if (a.target || a.intensity < FRAMED_FROM_INTENSITY) return [];
+  if (!a.escapes || a.intensity < FRAMED_FROM_INTENSITY) return [];
   const across = ([x, y]) => x * b.heading[1] - y * b.heading[0];
   const length = across([b.from[0] - a.from[0], b.from[1] - a.from[1]]) / across(a.heading);
   return length > 0 ? [along(a, length)] : [];
@@ -56,7 +56,7 @@ export function extentOf(elements, marked, beams) {
 
 /** How far a ray is drawn, and from where it fades out. */
 export function reachOf(ray, box) {
-  if (ray.target) return { length: distance(ray.from, ray.to), fadesFrom: Infinity };
+  if (!ray.escapes) return { length: distance(ray.from, ray.to), fadesFrom: Infinity };
   if (ray.isGlow) return { length: GLOW_RUN_OUT * box.span, fadesFrom: 0 };
   const fadesFrom = lengthInside(box, ray);
   return { length: fadesFrom + RUN_OUT * box.span, fadesFrom };
@@ -65,5 +65,5 @@ export function reachOf(ray, box) {
 /** Points that keep the light leaving the scheme in the picture. */
 export const exitPoints = (rays, box) =>
   rays
-    .filter((ray) => !ray.target && !ray.fanRoot && ray.intensity >= FRAMED_FROM_INTENSITY)
+    .filter((ray) => ray.escapes && !ray.fanRoot && ray.intensity >= FRAMED_FROM_INTENSITY)
     .map((ray) => [...along(ray, Math.max(lengthInside(box, ray), FRAMED_RUN_OUT * box.span)), 0]);

@@ -1,7 +1,7 @@
 import { cosDeg, groupBy, sinDeg } from "../../basics/index.js";
 import { FAINTEST_LEVEL, levelsOf } from "../../drawing/index.js";
-import { BEGAN, startsFringes, startsGlow } from "../../engine/index.js";
-import { linePitchMm } from "../../kinds/index.js";
+import { BEGAN, ENDED, startsFringes, startsGlow } from "../../engine/index.js";
+import { isGraded, linePitchMm } from "../../kinds/index.js";
 
 const MM_PER_NM = 1e-6;
 
@@ -33,6 +33,7 @@ function rayOf(trace, i, level) {
     source: elements[trace.source[i]],
     medium: elements[trace.medium[i]],
     target: elements[trace.element[i]],
+    escapes: trace.ended[i] === ENDED.ESCAPED,
   };
 }
 
@@ -68,7 +69,7 @@ export function visibleRays(trace, brightness) {
     // A source launches all the wavelengths of one ray before the next ray.
     const colours = ray.source.props.wavelengthsNm.length;
     ray.launch = parent?.launch ?? Math.floor(launched[trace.source[i]]++ / colours);
-    ray.route = routes.get(key);
+    ray.route = trace.ended[i] === ENDED.BENT ? origin : routes.get(key);
     ray.fanRoot = startsFan ? ray : parent?.fanRoot;
     ray.isGlow = isGlow;
     ray.began = began;
@@ -80,7 +81,7 @@ export const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
 
 /** The beams among some rays. A beam is a list of colours, each a list of rays side by side. */
 export function beamsOf(rays) {
-  const direct = rays.filter((ray) => !ray.fanRoot);
+  const direct = rays.filter((ray) => !ray.fanRoot && !(ray.medium && isGraded(ray.medium)));
   return groupsOf(direct, (ray) => ray.route).map((beam) =>
     groupsOf(
       beam.sort((a, b) => a.nm - b.nm || a.launch - b.launch),

@@ -29,12 +29,13 @@ const flat = (at, { lengthMm }) => at.isSquare && (at.isCentred || at.spans(leng
 const ACTS_ALIKE_ALL_ROUND = {
   lens: centred,
   mirror: (at, props) => (props.curvatureMm || props.holeMm ? centred(at) : flat(at, props)),
+  "mirror.grating": () => false,
   "slit.wall": flat,
   "slit.aperture": (at, { count }) => count === 1 && centred(at),
   filter: flat,
   screen: flat,
   detector: flat,
-  medium: (at, { shape, widthMm, thicknessMm }) =>
+  "medium.plain": (at, { shape, widthMm, thicknessMm }) =>
     shape === "box" && (at.isSquare ? at.spans(widthMm) : at.isSideways && at.spans(thicknessMm)),
 };
 
