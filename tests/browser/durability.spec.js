@@ -24,17 +24,8 @@ const benches = (length) =>
     createdAt: new Date(Date.UTC(2026, 0, 1, i)).toISOString(),
   }));
 
-test("a save outlasts a browser that is killed as it says Saved", async ({
-  playwright,
-  launchOptions,
-  baseURL,
-}, testInfo) => {
-  const launch = () =>
-    playwright.chromium.launchPersistentContext(testInfo.outputPath("profile"), {
-      ...launchOptions,
-      baseURL,
-    });
-  const doomed = await launch();
+test("a save outlasts a browser that is killed as it says Saved", async ({ launchOnDisk }) => {
+  const doomed = await launchOnDisk();
   const session = await doomed.browser().newBrowserCDPSession();
   const page = await doomed.newPage();
   await openEmptyEditor(page);
@@ -47,7 +38,7 @@ test("a save outlasts a browser that is killed as it says Saved", async ({
   process.kill(-processInfo.find(({ type }) => type === "browser").id, "SIGKILL");
   await closed;
 
-  const next = await launch();
+  const next = await launchOnDisk();
   const studio = await openSecondTab(next);
   await expect(schemeCards(studio)).toHaveText(/Untitled 1.*1 element/);
   await expect(studio.getByText(/unsaved work/i)).toBeHidden();
@@ -97,10 +88,10 @@ for (const agrees of [true, false]) {
 
 test("5,000 schemes fit, reach another tab, and are drawn a screenful at a time", async ({
   context,
-  page,
+  page: other,
 }) => {
-  await openStudioWith(page, {});
-  const other = await openSecondTab(context);
+  await openStudioWith(other, {});
+  const page = await openSecondTab(context);
   await expect(other.getByText("No schemes yet")).toBeVisible();
   const path = test.info().outputPath("backup.json");
   await writeFile(path, JSON.stringify({ schemaVersion: 1, schemes: benches(5000) }));

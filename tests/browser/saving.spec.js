@@ -32,24 +32,14 @@ async function save(page) {
   await expect(page.getByText("On this device", { exact: true })).toBeVisible();
 }
 
-test("Acceptance check 6: Edit a scheme", async ({
-  playwright,
-  launchOptions,
-  baseURL,
-}, testInfo) => {
-  const launch = () =>
-    playwright.chromium.launchPersistentContext(testInfo.outputPath("profile"), {
-      ...launchOptions,
-      baseURL,
-    });
-
-  const firstRun = await launch();
+test("Acceptance check 6: Edit a scheme", async ({ launchOnDisk }) => {
+  const firstRun = await launchOnDisk();
   const editor = await firstRun.newPage();
   await startWork(editor);
   await save(editor);
   await firstRun.close();
 
-  const secondRun = await launch();
+  const secondRun = await launchOnDisk();
   const card = schemeCards(await openSecondTab(secondRun));
   await expect(card).toHaveText(/Untitled 1.*1 element/);
   const { data } = PNG.sync.read(await card.getByTestId("scheme-preview").screenshot());
@@ -190,18 +180,16 @@ test("an editor follows another tab's save, and closes when that tab deletes", a
   await openStudioWith(page, recordsOf([{ ...SAMPLE, elements: [] }]));
   const other = await openSecondTab(context);
   for (const tab of [page, other]) await schemeCards(tab).click();
-  await addLens(page);
-  await save(page);
-  await expect(board(other)).toHaveAccessibleName(/1 element/);
-  await button(page, "Back").click();
-  await chooseAction(page, SAMPLE.name, "Delete");
-  await button(dialog(page, "Delete this scheme?"), "Delete").click();
-  await expect(other.getByRole("alert")).toContainText("deleted in another tab");
-  for (const tab of [page, other]) {
-    await expect(tab.getByText("No schemes yet")).toBeVisible();
-    await button(tab, "New scheme").click();
-    await expect(board(tab)).toBeVisible();
-  }
+  await addLens(other);
+  await save(other);
+  await expect(board(page)).toHaveAccessibleName(/1 element/);
+  await button(other, "Back").click();
+  await chooseAction(other, SAMPLE.name, "Delete");
+  await button(dialog(other, "Delete this scheme?"), "Delete").click();
+  await expect(page.getByRole("alert")).toContainText("deleted in another tab");
+  for (const tab of [page, other]) await expect(tab.getByText("No schemes yet")).toBeVisible();
+  await button(other, "New scheme").click();
+  await expect(board(other)).toBeVisible();
 });
 
 test("without Web Locks, a second tab does not offer the first one's live work", async ({

@@ -15,6 +15,15 @@ export const test = base.extend({
     },
     { auto: true },
   ],
+
+  /** `await launchOnDisk()` starts a browser of the test's own, on one profile each time. */
+  launchOnDisk: ({ playwright, launchOptions, baseURL }, run, testInfo) =>
+    run(() =>
+      playwright.chromium.launchPersistentContext(testInfo.outputPath("profile"), {
+        ...launchOptions,
+        baseURL,
+      }),
+    ),
 });
 
 export { expect };
