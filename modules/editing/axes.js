@@ -15,7 +15,7 @@ function chiefRayOnly(element) {
   const sampled = wavelengthsNm.length > 3 ? [middleItem(wavelengthsNm)] : wavelengthsNm;
   return {
     ...element,
-    props: { ...element.props, rayCount: 1, spreadDeg: 0, wavelengthsNm: sampled },
+    props: { ...element.props, mode: "beam", rayCount: 1, spreadDeg: 0, wavelengthsNm: sampled },
   };
 }
 

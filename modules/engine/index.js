@@ -44,6 +44,9 @@
 //   createTracer(elements) → {sources, surfaces, first, next, launch}; trees/createTracer.js has each
 //   startOnSource(element, across, turn) → one of a source's rays, which still needs a `wavelengthNm`
 //
+// OBJECTS aim their own rays; docs/ray-diagrams.md says how. A tracer's `sources` hold their light.
+//   lightOf(source, elements), footLightOf(…) → the plain source that shines as its tip or foot does
+//
 // LAWS: everything in laws/ is a function of plain values, for any tracer to use.
 export { BEGAN, ENDED, JOINT_MM, TRACE_LIMITS, WAVE } from "./constants.js";
 export {
@@ -63,6 +66,8 @@ export * from "./laws/jones.js";
 export * from "./laws/matter.js";
 export * from "./laws/sheets.js";
 export * from "./laws/waves.js";
+export { distantHeadingDeg, footLightOf, lightOf, tipOf } from "./objects/light.js";
+export { halfWidthOf, isOptic, opticsFrom, targetOf } from "./objects/targets.js";
 export { polarizationOf } from "./optics/polarization.js";
 export { isGrating, openPartOf } from "./optics/slits.js";
 export { describeFace } from "./tracing/describeFace.js";

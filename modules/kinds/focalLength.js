@@ -24,6 +24,16 @@ export function focalLengthOf(props) {
   return radius(thin + thick);
 }
 
+/** The u of the front and back principal planes of a lens that has a focal length, in air. */
+export function principalPlanesOf(props) {
+  if (props.idealFocalMm !== null) return [0, 0];
+  const { thicknessMm } = props;
+  const n = indexAt(props, LINE_NM.d);
+  const [front, back] = bendsOf(props);
+  const depthPerBend = (focalLengthOf(props) * (n - 1) * thicknessMm) / n;
+  return [-thicknessMm / 2 - depthPerBend * back, thicknessMm / 2 - depthPerBend * front];
+}
+
 /** The radii that give a glass lens this focal length and keep its shape, or null when none can. */
 export function bentToFocalLength(props, focalMm) {
   const isPlate = bendsOf(props).every((bend) => bend === 0);

@@ -17,7 +17,7 @@ export {
 } from "./element.js";
 export { checkField, fieldProblem } from "./fields/checks.js";
 export { fallbackOf, fillFields } from "./fields/fallbacks.js";
-export { bentToFocalLength, focalLengthOf } from "./focalLength.js";
+export { bentToFocalLength, focalLengthOf, principalPlanesOf } from "./focalLength.js";
 export {
   curvesBetween,
   depthAt,

@@ -16,6 +16,9 @@ export const isSource = trait("isSource");
 /** Every point of its width shines over its whole spread, incoherently. */
 export const isExtendedSource = trait("isExtendedSource");
 
+/** The arrow of a ray diagram: a source that aims its own rays. */
+export const isObject = trait("isObject");
+
 /** It stops light and measures it. */
 export const takesReadings = trait("takesReadings");
 
@@ -32,6 +35,9 @@ export const isGlassLens = trait("isGlassLens");
 export const isMirror = trait("isMirror");
 
 export const isCurvedMirror = trait("isCurvedMirror");
+
+/** The textbook's lens or curved mirror: a flat sheet that images perfectly. */
+export const isIdealOptic = trait("isIdealOptic");
 
 export const hasOpticalAxis = trait("hasOpticalAxis");
 

@@ -1,5 +1,5 @@
 import { withDefaults } from "../kinds/index.js";
-import { glassFromAbbe } from "../materials/index.js";
+import { glassFromAbbe, LINE_NM } from "../materials/index.js";
 import { phrase, sayInEnglish } from "../text/index.js";
 import {
   NAMED_BANDS,
@@ -22,12 +22,28 @@ const air = (index) => ({ glass: { A: index, B: 0 } });
 // Most faces have a radius of 60 mm, so that a convex and a concave lens cement as they come.
 const lens = (r1Mm, r2Mm, thicknessMm) => ({ ...CROWN, coated: true, r1Mm, r2Mm, thicknessMm });
 
+// The glass is what the lens is made of when it is switched to Real.
+const textbookLens = (idealFocalMm) => ({
+  ...lens(idealFocalMm, -idealFocalMm, 3),
+  idealFocalMm,
+  widthMm: 70,
+});
+
+const textbookMirror = (focalMm) => ({
+  curvatureMm: -2 * focalMm,
+  ideal: true,
+  lengthMm: 80,
+  opaqueBack: true,
+});
+
 const crystal = (id) => ({ ...NAMED_CRYSTALS[id], thicknessMm: 40, widthMm: 30 });
 
 // Each preset is its props, with an `angleDeg` against the beam on which it lands and a `y` across it.
 const TABLE = {
   source: {
     laser: { ...NAMED_LIGHTS.green, coherenceMm: 20 },
+    // Focal lengths and refractive indices are quoted for this yellow line.
+    object: { wavelengthsNm: [LINE_NM.d], mode: "object", heightMm: 30, rayCount: 15 },
     beam: { ...NAMED_LIGHTS.green, rayCount: 7, beamWidthMm: 18 },
     lamp: { ...NAMED_LIGHTS.yellow, rayCount: 9, spreadDeg: 30 },
     "white-light": NAMED_LIGHTS.white,
@@ -50,16 +66,18 @@ const TABLE = {
   },
   mirror: {
     "plane-mirror": { angleDeg: -45 },
+    "concave-mirror": textbookMirror(60),
+    "convex-mirror": textbookMirror(-60),
     "spherical-mirror": { curvatureMm: -60 },
     "parabolic-mirror": { curvatureMm: -60, conic: -1 },
     "beam-splitter": { angleDeg: -45, reflectance: 0.5 },
-    "convex-mirror": { curvatureMm: 60 },
-    "ideal-mirror": { curvatureMm: -60, ideal: true },
     "rough-mirror": { angleDeg: -45, roughness: 0.15 },
     "red-card": { ...NAMED_SURFACES.red, angleDeg: -45, roughness: 1 },
     "reflection-grating": { angleDeg: -20, linesPerMm: 600 },
   },
   lens: {
+    "converging-lens": textbookLens(60),
+    "diverging-lens": textbookLens(-60),
     biconvex: lens(60, -60, 9),
     "plano-convex": lens(60, null, 6),
     "positive-meniscus": lens(30, 60, 7),

@@ -193,7 +193,7 @@ test("an iris limits the beam anywhere before the focus, also round a fold", () 
 test("a mirror focuses at R/2, and only a sphere has spherical aberration", () => {
   const reportOn = (id) => lensReport([preset("beam", -100), preset(id, 0)]);
   assertFocus(reportOn("spherical-mirror"), { eflMm: 30, bflMm: 30 });
-  assertFocus(reportOn("convex-mirror"), { eflMm: -30, bflMm: -30 });
+  assertFocus(reportOn("convex-mirror"), { eflMm: -60, bflMm: -60 });
   assertNear(reportOn("spherical-mirror").sphericalMm, 30 - 30 / Math.cos(Math.asin(1 / 3)), 1e-3);
   assertNear(reportOn("parabolic-mirror").sphericalMm, 0, 1e-3);
 });

@@ -39,9 +39,9 @@ const oneEditFrom = (element) =>
   );
 
 test("the inspector reaches every field of every kind, each under a label of its own", () => {
-  for (const [kind, { fields }] of Object.entries(KINDS)) {
-    const start = plain(kind);
-    const reached = oneEditFrom(start).flatMap(oneEditFrom);
+  for (const [kind, { fields, modes }] of Object.entries(KINDS)) {
+    const starts = Object.values(modes).map(({ sample }) => plain(kind, sample));
+    const reached = starts.flatMap(oneEditFrom).flatMap(oneEditFrom);
     const isEdited = (key) => !["derived", "materialData"].includes(fields[key].type);
     for (const name of Object.keys(fields).filter(isEdited)) {
       const values = new Set(reached.map(({ props }) => JSON.stringify(props[name])));
@@ -67,8 +67,8 @@ test("a lens set by its focal length has it when traced, and keeps its shape", (
   }
 });
 
-test("the six lens shapes are known by their faces", () => {
-  for (const { name, element } of PRESETS.lens.slice(0, 6))
+test("the two textbook lenses are known by their sign, and the six shapes by their faces", () => {
+  for (const { name, element } of PRESETS.lens.slice(0, 8))
     assert.equal(say(varietyOf(element)), name);
 });
 

@@ -48,6 +48,7 @@ export class Part {
     const { props } = element;
     this.id = element.id;
     this.index = index;
+    this.element = element;
     this.props = props;
     const { id: mode, role, shape, traits } = modeOf(element);
     this.role = role;

@@ -1,6 +1,7 @@
-import { isSource } from "../../kinds/index.js";
+import { isObject, isSource } from "../../kinds/index.js";
 import { withDefaults } from "../../scheme/index.js";
 import { JOINT_MM } from "../constants.js";
+import { lightOf } from "../objects/light.js";
 import { boxAround } from "./Box.js";
 import { Grid } from "./Grid.js";
 import { Part } from "./Part.js";
@@ -49,6 +50,7 @@ export class Scene {
     this.sources.sort(byId);
     this.parts = this.partsByIndex.filter((part) => part?.curves.length > 0).sort(byPrecedence);
     this.parts.forEach((part, order) => this.place(part, order));
+    this.aimObjects();
     this.bodies = this.parts.filter((part) => part.isBody);
     this.findNeighbours();
     this.grid = new Grid(this.surfaces);
@@ -60,8 +62,19 @@ export class Scene {
     const element = withDefaults(given);
     if (!element.enabled) return null;
     if (!isSource(element)) return new Part(element, index);
-    if (givesLight(element.props)) this.sources.push({ id: element.id, index, element });
+    if (givesLight(element.props))
+      this.sources.push({ id: element.id, index, element, object: null });
     return null;
+  }
+
+  /** An Object's light depends on the bench, and is traced as that of a plain source. */
+  aimObjects() {
+    for (const source of this.sources) {
+      if (!isObject(source.element)) continue;
+      const elements = this.parts.map(({ element }) => element);
+      source.object = source.element;
+      source.element = lightOf(source.object, elements);
+    }
   }
 
   place(part, order) {

@@ -14,6 +14,8 @@ export class DrawnRun extends Run {
     this.fans = new WaitingFans();
     this.readings = scene.partsByIndex.map(() => 0);
     this.lastDetector = null;
+    /** What steers the next ray to be followed, if that is one of an Object's principal rays. */
+    this.construction = null;
     this.ranOutOfRoom = false;
     this.pruned = false;
     this.thinned = false;

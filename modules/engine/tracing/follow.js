@@ -29,7 +29,8 @@ function findSteered(run, ray, hit) {
 
 /** Follows the run's current ray to its end, taking the brighter way at every split. */
 export function follow(run) {
-  const { scene, log, hit, budget } = run;
+  const { scene, log, hit, budget, construction } = run;
+  run.construction = null;
   let curveSteps = 0;
   for (let ray = run.ray; run.admits(ray); ray = run.ray) {
     if (log.count >= budget) {
@@ -40,6 +41,7 @@ export function follow(run) {
     const { steersLight, isGraded } = ray.medium;
     if (steersLight) findSteered(run, ray, hit);
     else hit.find(scene, ray);
+    if (construction !== null && !isGraded) construction.steer(ray, hit);
     const { surface } = hit;
     const ending = endingOf(run, ray, hit);
     if (surface === null || !hit.isInSameJoint || makesSliver(ray, hit)) {

@@ -5,7 +5,7 @@
 //   countAt(density)  about how many rays it has at a density from 0 (one ray) to 1 (all it wants)
 //   prepare(density)  gets those rays ready, and returns their exact number
 //   launch(run, i)    makes ray i the run's current ray; called in order
-import { Lamp } from "../emitters/Lamp.js";
+import { emitterOf } from "../objects/emitter.js";
 import { follow } from "./follow.js";
 
 // The part of the room that thinned rays aim to fill. The rest is for their fans and branches.
@@ -129,7 +129,7 @@ function followBranches(run) {
 /** Traces a whole run, yielding whenever its log reaches `run.pauseAt`. */
 export function* traceRun(run) {
   const { scene, log, queue, fans } = run;
-  const lamps = scene.sources.map((source) => new Lamp(source));
+  const lamps = scene.sources.map((source) => emitterOf(source, scene));
   yield* launchWithinBudget(run, lamps, 1);
 
   let fanDensity = 1;

@@ -8,7 +8,15 @@ import {
   times,
   toWorld,
 } from "../../basics/index.js";
-import { hasOpenings, isLens, isMirror, isSource, withDefaults } from "../../kinds/index.js";
+import { distantHeadingDeg, footLightOf, tipOf } from "../../engine/index.js";
+import {
+  hasOpenings,
+  isLens,
+  isMirror,
+  isObject,
+  isSource,
+  withDefaults,
+} from "../../kinds/index.js";
 import { axisOf, footOn } from "../axes.js";
 import { createBench } from "../paraxial/bench.js";
 import { distinctRoutes, findRoutes } from "../paraxial/routes.js";
@@ -19,7 +27,8 @@ import { stagesAlong } from "./stages.js";
  * All that becomes of one object.
  * @typedef {object} Imaging
  * @property {string} sourceId
- * @property {{point: ?number[], foot: ?number[]}} object  both null for a parallel beam
+ * @property {boolean} isObject  whether the source is an Object, which draws its own arrow
+ * @property {{point: ?number[], foot: ?number[]}} object  both null for light from infinity
  * @property {import("./stages.js").Stage[][]} chains  one for each way that its light takes, the
  *   one through most optics first
  * @property {import("./stages.js").Stage[]} formed  those that make an image, in the light's order
@@ -70,18 +79,34 @@ function formedStages(chains, objectPoint) {
 
 const opticsOn = ({ crossings }) => new Set(crossings.filter(hasAxis).map((it) => it.element)).size;
 
-function imagingBy(bench, source, tip, mostSegments) {
-  const routes = distinctRoutes(findRoutes(bench, source, mostSegments))
+/** The `tip` and `foot` of an Object, as steps take points. */
+function endsOfObject(object) {
+  if (!object.props.atInfinity)
+    return { tip: [...tipOf(object), 1], foot: [...originOf(object), 1] };
+  const toward = (degrees) => [...times(directionOf(degrees), -1), 0];
+  return { tip: toward(distantHeadingDeg(object)), foot: toward(object.angleDeg) };
+}
+
+const placeOf = (end) => (end?.[2] ? end.slice(0, 2) : null);
+
+/** A lone point stands on the principal axis. */
+function footUnder(point, source, crossings, elements) {
+  const axis = point && (axisAtSource(crossings) ?? axisNear(source, elements));
+  return axis ? [...footOn(axis, point), 1] : null;
+}
+
+function imagingBy(bench, source, ends, mostSegments) {
+  const { elements } = bench;
+  const routes = distinctRoutes(findRoutes(bench, footLightOf(source, elements), mostSegments))
     .filter(({ crossings, leg }) => crossings.length > 0 && leg.branches.length === 0)
     .sort((a, b) => opticsOn(b) - opticsOn(a));
-  const point = tip[2] === 0 ? null : tip.slice(0, 2);
-  const axis =
-    point && (axisAtSource(routes[0]?.crossings ?? []) ?? axisNear(source, bench.elements));
-  const foot = axis ? footOn(axis, point) : null;
-  const chains = routes.map((it) => stagesAlong(it.crossings, { tip, foot: foot && [...foot, 1] }));
+  const point = placeOf(ends.tip);
+  const foot = ends.foot ?? footUnder(point, source, routes[0]?.crossings ?? [], elements);
+  const chains = routes.map(({ crossings }) => stagesAlong(crossings, { ...ends, foot }));
   return {
     sourceId: source.id,
-    object: { point, foot },
+    isObject: isObject(source),
+    object: { point, foot: placeOf(foot) },
     chains,
     formed: formedStages(chains, point),
   };
@@ -92,29 +117,33 @@ function imagingBy(bench, source, tip, mostSegments) {
  * tip could pass them too. The tip is [x, y, 1], or at infinity [dx, dy, 0], pointing toward it.
  */
 export const imagingOfPoint = (elements, source, tip) =>
-  imagingBy(createBench(elements), source, tip);
+  imagingBy(createBench(elements), source, { tip });
 
-/** The Imaging of each point source and parallel beam among whole elements. */
+/** The Imaging of each Object, point source and parallel beam among whole elements. */
 export const imagingOf = memoized((elements) => {
   const sources = elements.filter(
-    (it) => it.enabled && isSource(it) && (isPoint(it) || isParallelBeam(it)),
+    (it) => it.enabled && isSource(it) && (isObject(it) || isPoint(it) || isParallelBeam(it)),
   );
   if (sources.length === 0) return [];
   const bench = createBench(elements);
   const mostSegments = Math.max(FEWEST_SEGMENTS, bench.mostSegments / sources.length);
-  return sources.map((source) => imagingBy(bench, source, originOfLight(source), mostSegments));
+  const endsOf = (it) => (isObject(it) ? endsOfObject(it) : { tip: originOfLight(it) });
+  return sources.map((source) => imagingBy(bench, source, endsOf(source), mostSegments));
 });
 
-/** The paraxial images of each point source, in the light's order. Those at infinity are left out. */
+/**
+ * The paraxial images of each Object and point source, in the light's order. Those at infinity are
+ * left out, and those of an Object at infinity have a magnification of 0.
+ */
 export const imagesOf = (elements) =>
   imagingOf(elements.map(withDefaults))
-    .filter(({ object }) => object.point)
+    .filter((imaging) => imaging.isObject || imaging.object.point)
     .flatMap(({ sourceId, formed }) =>
       formed.map(({ image: { point, isReal }, totalMagnification }) => ({
         sourceId,
         x: point[0],
         y: point[1],
-        magnification: totalMagnification,
+        magnification: totalMagnification ?? 0,
         isReal,
       })),
     );

@@ -45,7 +45,7 @@ export const findImages = memoized((rays) => {
     formed.map((stage) => ({ sourceId, stage })),
   );
   return {
-    objects: imagings.map(({ object }) => object).filter(({ foot }) => foot),
+    objects: imagings.filter((it) => !it.isObject && it.object.foot).map(({ object }) => object),
     images: stages.map(({ sourceId, stage }, i) => ({
       ...stage.image,
       magnification: stage.totalMagnification && Math.abs(stage.totalMagnification),

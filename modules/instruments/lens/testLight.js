@@ -1,10 +1,15 @@
 // The light with which lenses are measured. It is polarized out of the board, so that a crystal
 // passes it as one ray.
+import { footLightOf } from "../../engine/index.js";
 import { isSource, withDefaults } from "../../kinds/index.js";
 import { LINE_NM } from "../../materials/index.js";
 import { pointOn } from "../axes.js";
 
-export const firstSource = (elements) => elements.find((it) => it.enabled && isSource(it));
+/** An Object gives the light of its foot, as lenses are tested on their axis. */
+export function firstSource(elements) {
+  const source = elements.find((it) => it.enabled && isSource(it));
+  return source && footLightOf(source, elements);
+}
 
 /** The wavelength at which foci are quoted: the first source's if it has just one, else the d line. */
 export function workingWavelength(elements) {

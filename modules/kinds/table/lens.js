@@ -105,7 +105,8 @@ export const lens = defineKind("lens", {
     ideal: {
       role: ROLE.IDEAL_LENS,
       shape: ({ widthMm }) => flatSheet(widthMm),
-      variety: () => variety("ideal"),
+      traits: { isIdealOptic: true },
+      variety: ({ idealFocalMm }) => variety(idealFocalMm > 0 ? "converging" : "diverging"),
       sample: { idealFocalMm: 100 },
     },
   },

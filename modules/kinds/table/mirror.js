@@ -92,8 +92,8 @@ export const mirror = defineKind("mirror", {
       sample: { curvatureMm: -100 },
     },
     ideal: {
-      traits: { isCurvedMirror: true, hasOpticalAxis: true },
-      variety: () => variety("ideal"),
+      traits: { isCurvedMirror: true, hasOpticalAxis: true, isIdealOptic: true },
+      variety: ({ curvatureMm }) => variety(curvatureMm < 0 ? "concave" : "convex"),
       sample: { curvatureMm: -100, ideal: true },
     },
     rough: {

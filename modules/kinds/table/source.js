@@ -1,7 +1,8 @@
 import { defineKind, variety } from "../defineKind.js";
 import * as field from "../fields/types.js";
 import { halfTurn } from "../flips.js";
-import { flatSheet } from "../geometry/shapes.js";
+import { line } from "../geometry/curves.js";
+import { flatSheet, sheet } from "../geometry/shapes.js";
 import { ELEMENT_LIMITS } from "../limits.js";
 import { ROLE } from "../roles.js";
 
@@ -9,6 +10,15 @@ function essentials({ spreadDeg, beamWidthMm }) {
   if (spreadDeg > 0) return ["colour", "angle", "spread", "rays"];
   if (beamWidthMm > 0) return ["colour", "angle", "beamWidth", "rays"];
   return ["colour", "wavelengths", "angle", "polarization"];
+}
+
+const isObject = ({ mode }) => mode === "object";
+const isLamp = (props) => !isObject(props);
+
+/** An Object at infinity has no arrow. It stands where its rays come onto the board. */
+function arrow({ heightMm, atInfinity }) {
+  const tipV = atInfinity ? 0 : heightMm;
+  return sheet([line("sheet", [0, Math.min(0, tipV)], [0, Math.max(0, tipV)])]);
 }
 
 const modes = {
@@ -24,14 +34,53 @@ const modes = {
     essentials: () => ["beamWidth", "colour", "spread", "x"],
     sample: { mode: "extended", beamWidthMm: 10, spreadDeg: 10, rayCount: 10 },
   },
+  object: {
+    shape: arrow,
+    traits: { isObject: true },
+    variety: ({ atInfinity }) => variety(atInfinity ? "distantObject" : "object"),
+    essentials: ({ atInfinity }) => [
+      "x",
+      atInfinity ? "angularSize" : "height",
+      "objectRays",
+      "atInfinity",
+    ],
+    sample: { mode: "object" },
+  },
 };
 
 export const source = defineKind("source", {
   fields: {
     wavelengthsNm: field.wavelengths("wavelengths", [550]),
-    rayCount: field.count("rays", 1, { max: ELEMENT_LIMITS.raysPerSource }),
-    spreadDeg: field.angle("spread", 0, { min: 0, max: 360, span: [0, 360] }),
-    beamWidthMm: field.length("beamWidth", 0, { optional: true, min: 0, span: [0, 150] }),
+    rayCount: field.count("rays", 1, {
+      max: ELEMENT_LIMITS.raysPerSource,
+      usedWhen: (props) => isLamp(props) || props.objectRays === "fan",
+    }),
+    spreadDeg: field.angle("spread", 0, { min: 0, max: 360, span: [0, 360], usedWhen: isLamp }),
+    beamWidthMm: field.length("beamWidth", 0, {
+      optional: true,
+      min: 0,
+      span: [0, 150],
+      usedWhen: isLamp,
+    }),
+    heightMm: field.length("height", 20, {
+      optional: true,
+      min: -ELEMENT_LIMITS.distanceMm,
+      span: [-100, 100],
+      usedWhen: (props) => isObject(props) && !props.atInfinity,
+    }),
+    objectRays: field.choice("objectRays", ["principal", "fan"], {
+      optional: true,
+      usedWhen: isObject,
+    }),
+    atInfinity: field.toggle("atInfinity", false, { optional: true, usedWhen: isObject }),
+    angularSizeDeg: field.angle("angularSize", 10, {
+      optional: true,
+      min: -80,
+      max: 80,
+      span: [-20, 20],
+      step: 0.1,
+      usedWhen: (props) => isObject(props) && props.atInfinity,
+    }),
     polarization: field.choice("polarization", ["none", "linear", "circular"]),
     polAngleDeg: field.angle("polarizationAngle", 0, {
       span: [0, 180],
