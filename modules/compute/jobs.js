@@ -1,6 +1,6 @@
 import { traceAndPaint } from "../drawing/index.js";
 import { traceInSlices } from "../engine/index.js";
-import { findBestFocus } from "../instruments/index.js";
+import { findBestFocus, measureInSlices } from "../instruments/index.js";
 import { planSweep, sweep } from "../sweep/index.js";
 
 const SEGMENTS_PER_SLICE = 64;
@@ -13,5 +13,6 @@ export const JOBS = {
   trace: ({ elements }) => traceInSlices(elements, SEGMENTS_PER_SLICE),
   rayShapes: traceAndPaint,
   sweep: ({ elements, choices }, report) => sweep(elements, planSweep(elements, choices), report),
+  measure: ({ elements, ...options }) => measureInSlices(elements, options),
   bestFocus: ({ elements, screen }) => findBestFocus(elements, screen),
 };

@@ -10,6 +10,7 @@ export { findBestFocus } from "./lens/bestFocus.js";
 export { findFoci } from "./lens/foci.js";
 export { lensReport } from "./lens/report.js";
 export { workingWavelength } from "./lens/testLight.js";
+export { measure, measureInSlices } from "./measure.js";
 export { describePolarization, polarizationFigure } from "./probe/polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe/probe.js";
 export { snellsLaw } from "./probe/snell.js";

@@ -1,0 +1,46 @@
+import { sumOf } from "../basics/index.js";
+
+const WORK_BETWEEN_PAUSES = 2000;
+
+/** A limit on work, which parts of the work share out. */
+export class Budget {
+  constructor(limit) {
+    this.spent = 0;
+    this.limit = limit;
+    this.pauseAt = WORK_BETWEEN_PAUSES;
+  }
+
+  left() {
+    return Math.max(0, this.limit - this.spent);
+  }
+
+  isSpent() {
+    return this.spent >= this.limit;
+  }
+
+  /** True every few milliseconds, when the caller should yield. */
+  takesPause() {
+    if (this.spent < this.pauseAt) return false;
+    this.pauseAt = this.spent + WORK_BETWEEN_PAUSES;
+    return true;
+  }
+
+  /** Runs a generator on a part of what is left. What it does not use is left for others. */
+  *within(part, steps) {
+    const { limit } = this;
+    this.limit = this.spent + this.left() * part;
+    const result = yield* steps;
+    this.limit = limit;
+    return result;
+  }
+
+  /** Runs a generator for each item, on a share in proportion to its need. */
+  *among(items, stepsFor, needOf = () => 1) {
+    let needed = sumOf(items, needOf);
+    for (const item of items) {
+      yield* this.within(needOf(item) / needed, stepsFor(item));
+      needed -= needOf(item);
+      if (this.takesPause()) yield;
+    }
+  }
+}

@@ -1,0 +1,244 @@
+import { clamp, groupBy, sumOf } from "../basics/index.js";
+import { BEGAN, MM_PER_NM } from "../engine/index.js";
+import { diffract, NARROW_MM } from "./diffraction/diffract.js";
+import { fringeStrips } from "./plane.js";
+import { Arrival } from "./screens/Arrival.js";
+import { expose } from "./screens/overlaps.js";
+import { familyOf, fieldOfStart, isWide, slicesOf } from "./sources/lamps.js";
+import { followSlices } from "./sources/slices.js";
+import { lightsOf, originsOn } from "./sources/spread.js";
+import { followFamily } from "./tubes/followFamily.js";
+
+const { ceil, floor, min, round } = Math;
+
+// About what one ray costs for each element on the bench, and how many rays a slice needs.
+const WORK_PER_ELEMENT = 6;
+const RAYS_PER_SLICE = 12;
+const FEWEST_INTERVALS = 2;
+// The parts of what is left that go to tubes before their waves, and to sources before their glows.
+const SHARES = { tubes: 0.6, sources: 0.7, firstSpread: 0.6, laterSpread: 0.3 };
+const MOST_GENERATIONS = 40;
+const FAINTEST_SPREAD = 2e-4;
+// A dye's band is some 40 nm wide.
+const GLOW_COHERENCE_MM = 0.005;
+const WHOLE = [{ part: 1, sheetsByWay: () => null }];
+
+/** Up to `count` of some items, evenly spread. */
+const someOf = (items, count) =>
+  items.length <= count
+    ? items
+    : Array.from({ length: count }, (_, i) => items[floor(((i + 0.5) * items.length) / count)]);
+
+/** Follows all the light of a layout, and gathers what lands and the account of the rest. */
+export class Survey {
+  constructor(layout, keepsStrips) {
+    this.layout = layout;
+    this.keepsStrips = keepsStrips;
+    this.rayWork = WORK_PER_ELEMENT * (layout.elements.length - layout.tracer.sources.length + 1);
+    /** @type {import("./screens/reading.js").Patch[]} */
+    this.patches = [];
+    /** What plane.js takes. */
+    this.families = [];
+    this.power = { emitted: 0, absorbed: 0, escaped: 0, dropped: 0, truncated: 0, cut: 0 };
+    /** Whether the budget cost some light its colours, slices or fans. */
+    this.isCut = false;
+    /** For each source, the origins of the light that is next to spread. */
+    this.origins = new Map();
+  }
+
+  fineness(name) {
+    return { ...this.layout.quality[name], keepsStrips: this.keepsStrips };
+  }
+
+  raysAfforded() {
+    return (SHARES.tubes * this.layout.budget.left()) / this.rayWork;
+  }
+
+  *keepStrips({ source, wavelengthNm, began }, { strips }, weight, lit, colour) {
+    const fanned = new Set(lit.map(({ way }) => way));
+    const light = { weight, wavelengthNm, source: source.index };
+    const direct = strips.filter(
+      ({ way }) => fanned.size === 0 || !way.comesAfter((each) => fanned.has(each)),
+    );
+    const fringes = yield* fringeStrips(this.layout, lit, colour, this.fineness("spread"));
+    this.families.push(
+      { ...light, began, strips: direct },
+      { ...light, began: BEGAN.DIFFRACTED, strips: fringes },
+    );
+  }
+
+  /** Books the one family of a light, or one slice of it. Returns its patches by screen. */
+  *book(light, tubes, sliceWidth = 0, sliceShift = 0) {
+    const { layout } = this;
+    const { source, wavelengthNm, coherenceMm, began, start } = light;
+    const weight = light.power * (sliceWidth || 1);
+    const colour = {
+      wavelengthMm: wavelengthNm * MM_PER_NM,
+      coherenceMm,
+      jones: fieldOfStart(start),
+      sliceWidth,
+      sliceShift,
+    };
+    for (const fate in tubes.power) this.power[fate] += weight * tubes.power[fate];
+    this.origins.get(source).push(...originsOn(layout, tubes.spreading, weight));
+
+    const landed = tubes.landings
+      .map((strip) => new Arrival(layout, strip, colour))
+      .filter(({ power }) => power > 0);
+    // In a wide light the ripples of a wide opening are washed out.
+    const { arrivals, lit, isCut } = yield* diffract(
+      layout,
+      tubes,
+      landed,
+      colour,
+      sliceWidth > 0 ? NARROW_MM : Infinity,
+    );
+    this.isCut ||= isCut;
+    const patches = new Map();
+    const isEmitted = began === BEGAN.EMITTED;
+    const brightness = isEmitted ? 1 : light.power / source.element.props.power;
+    const landedOn = groupBy(landed, ({ way }) => way.surface);
+    for (const [surface, own] of groupBy(arrivals, ({ way }) => way.surface)) {
+      const exposure = yield* expose(layout, own, colour, isEmitted);
+      const patch = {
+        surface,
+        sourceId: source.id,
+        wavelengthNm,
+        weight,
+        brightness,
+        colour,
+        exposure,
+      };
+      patches.set(surface, {
+        ...patch,
+        arrivals: own,
+        landed: landedOn.get(surface) ?? [],
+        sides: WHOLE,
+      });
+    }
+    this.patches.push(...patches.values());
+    if (this.keepsStrips) yield* this.keepStrips(light, tubes, weight, lit, colour);
+    return patches;
+  }
+
+  *bookSlice(light, slice) {
+    const { tubes, below, above } = slice;
+    slice.patches = yield* this.book(light, tubes, below + above, (above - below) / 2);
+  }
+
+  *followWide(given, wanted) {
+    const { budget, quality } = this.layout;
+    const count = clamp(floor(this.raysAfforded() / RAYS_PER_SLICE), 1, wanted);
+    const mostSlices = round((count * quality.mostSlices) / quality.slices);
+    const light = {
+      ...given,
+      count,
+      mostSlices,
+      startsAt: given.startsAt ?? given.slicedInto(count),
+    };
+    const slices = yield* budget.within(SHARES.tubes, followSlices(this.layout, light));
+    if (count < wanted) this.power.cut += light.power / count ** 2;
+    const start = light.startsAt(0.5)(0.5);
+    yield* budget.among(slices, (slice) => this.bookSlice({ ...light, start }, slice));
+    slices.forEach(({ patches, below, above }, i) =>
+      patches.forEach((patch, surface) => {
+        const side = (width, neighbour) =>
+          sideOf(width / (below + above), neighbour?.patches.get(surface));
+        patch.sides = [side(below, slices[i - 1]), side(above, slices[i + 1])];
+      }),
+    );
+  }
+
+  *followColour(source, wavelengthNm, power) {
+    const { layout } = this;
+    const { element } = source;
+    const { coherenceMm } = element.props;
+    const light = { source, wavelengthNm, power, coherenceMm, began: BEGAN.EMITTED };
+    if (isWide(element)) {
+      const rules = { isSmooth: true, tolerance: 5e-4, fineness: this.fineness("slice") };
+      yield* this.followWide(
+        { ...light, ...rules, ...slicesOf(element, wavelengthNm) },
+        layout.quality.slices,
+      );
+      return;
+    }
+    const fineness = this.fineness("source");
+    const intervals = clamp(floor(this.raysAfforded()), FEWEST_INTERVALS, fineness.intervals);
+    const { family, places, start } = familyOf(layout, element, wavelengthNm, intervals);
+    const steps = followFamily(layout, family, places, fineness, coherenceMm);
+    yield* this.book({ ...light, start }, yield* layout.budget.within(SHARES.tubes, steps));
+  }
+
+  *followSource(source) {
+    const { wavelengthsNm, power } = source.element.props;
+    const colours = someOf(
+      wavelengthsNm,
+      Math.max(1, floor(this.raysAfforded() / (FEWEST_INTERVALS + 1))),
+    );
+    this.isCut ||= colours.length < wavelengthsNm.length;
+    this.power.emitted += power;
+    this.origins.set(source, []);
+    yield* this.layout.budget.among(colours, (nm) =>
+      this.followColour(source, nm, power / colours.length),
+    );
+  }
+
+  /** The lights that wait to spread. `firstPowers` is how much of each source's light first did. */
+  takeSpread(firstPowers) {
+    const { slices } = this.layout.quality;
+    return Array.from(this.origins).flatMap(([source, origins]) => {
+      const lights = lightsOf(origins.splice(0));
+      if (!firstPowers.has(source))
+        firstPowers.set(
+          source,
+          sumOf(lights, ({ power }) => power),
+        );
+      return lights.flatMap(({ cause, ...light }) => {
+        const part = light.power / firstPowers.get(source);
+        if (part < FAINTEST_SPREAD) this.power.dropped += light.power;
+        if (part < FAINTEST_SPREAD) return [];
+        const coherenceMm = min(
+          source.element.props.coherenceMm,
+          cause === BEGAN.FLUORESCED ? GLOW_COHERENCE_MM : Infinity,
+        );
+        const rules = {
+          tolerance: 2e-3,
+          fineness: this.fineness("spread"),
+          wanted: ceil(slices * Math.cbrt(part)),
+        };
+        return { ...light, ...rules, source, coherenceMm, began: cause };
+      });
+    });
+  }
+
+  *followAll() {
+    const { budget, tracer } = this.layout;
+    const coloursOf = ({ element }) => element.props.wavelengthsNm.length;
+    const sources = budget.among(tracer.sources, (source) => this.followSource(source), coloursOf);
+    yield* budget.within(SHARES.sources, sources);
+
+    const firstPowers = new Map();
+    let lights = this.takeSpread(firstPowers);
+    for (let generation = 0; generation < MOST_GENERATIONS && lights.length > 0; generation++) {
+      if (budget.isSpent()) break;
+      const steps = budget.among(
+        lights,
+        (light) => this.followWide(light, light.wanted),
+        ({ wanted }) => wanted,
+      );
+      yield* budget.within(generation === 0 ? SHARES.firstSpread : SHARES.laterSpread, steps);
+      lights = this.takeSpread(firstPowers);
+    }
+    const left = sumOf(lights, ({ power }) => power);
+    this.power.truncated += left;
+    this.power.cut += left;
+  }
+}
+
+function sideOf(part, patch) {
+  let byWay;
+  return {
+    part,
+    sheetsByWay: () => patch && (byWay ??= groupBy(patch.exposure.sheets, ({ way }) => way)),
+  };
+}

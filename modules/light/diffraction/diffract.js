@@ -1,0 +1,270 @@
+// Replaces or corrects the arrivals behind each opening that has a lit edge, in the light's order.
+import { groupBy, nearest, sumOf } from "../../basics/index.js";
+import { Arrival } from "../screens/Arrival.js";
+import { diffractedArrival, rippleArrival } from "./patterns.js";
+import { Piece } from "./Piece.js";
+import { Pupil } from "./Pupil.js";
+import { centralWave, fresnelNumber, isAtImage, partPassed, viewOf } from "./views.js";
+
+const { max, min } = Math;
+
+/** From this Fresnel number up, light is its tubes and a ripple from each edge. */
+const SHARP_SHADOW = 16;
+// An edge whose own Fresnel number is under this is at a caustic, where it has no such ripple.
+const SHARP_EDGE = 4;
+// Light that stops short of an edge by this part of the opening still lights it.
+const AT_EDGE = 2.5e-3;
+// An opening that holds this many lobes of an earlier slit's pattern cuts off too little to matter.
+const MOST_LOBES = 16;
+export const NARROW_MM = 1;
+// The dimmest light that is diffracted, as a part of the brightest, in narrow and in wide openings.
+const FAINTEST = { narrow: 1e-4, wide: 0.02 };
+// Up to so many wavelengths wide, two fans are enough, and then three.
+const WAVELENGTHS = { twoFans: 100, threeFans: 1000 };
+const FAN_PLACES = [0, 0.96, -0.96, 0.5, -0.5];
+const NARROWEST_PIECE = 0.004;
+const MOST_CUTS = 6;
+
+/** The heights in an opening between which its rays are parted by something further on. */
+function cutsAcross({ layout, spans }, wave) {
+  const cuts = [];
+  const { rays } = wave;
+  const narrowestMm = NARROWEST_PIECE * (wave.to - wave.from);
+  const addCut = (t) => {
+    const i = rays.findIndex((ray, j) => j > 0 && (rays[j - 1].t - t) * (ray.t - t) <= 0);
+    if (i < 0 || cuts.length === MOST_CUTS) return;
+    const [a, b] = [rays[i - 1], rays[i]];
+    const v = a.place + ((b.place - a.place) * (t - a.t)) / (b.t - a.t);
+    if ([wave.from, wave.to, ...cuts].every((cut) => Math.abs(cut - v) > narrowestMm)) cuts.push(v);
+  };
+  for (let ways = [wave.way]; ways.length > 0;) {
+    ways = ways
+      .flatMap((way) => Array.from(way.onward?.values() ?? []))
+      .filter((way) => spans.has(way) && !way.isGhost && way.surface >= 0);
+    for (const way of ways) {
+      if (!layout.surfaces[way.surface].isScreen) spans.get(way).flat().forEach(addCut);
+    }
+  }
+  return cuts.sort((a, b) => a - b);
+}
+
+/** The light of one way through one opening. */
+class Passage {
+  constructor(diffraction, way, lit) {
+    const { layout, colour } = diffraction;
+    const waves = lit.flatMap((arrival) => arrival.waves().map((wave) => ({ arrival, wave })));
+    this.diffraction = diffraction;
+    this.way = way;
+    this.intensity = max(...lit.map(({ intensity }) => intensity));
+    this.widthMm = sumOf(waves, ({ wave }) => wave.to - wave.from);
+    const wavelengths = this.widthMm / colour.wavelengthMm;
+    this.fewestFans = wavelengths < WAVELENGTHS.twoFans ? 2 : 3;
+    this.mostFans = wavelengths < WAVELENGTHS.threeFans ? this.fewestFans : FAN_PLACES.length;
+    const faintest = this.widthMm <= NARROW_MM ? FAINTEST.narrow : FAINTEST.wide;
+    const fineness = {
+      ...layout.quality.slice,
+      // A fan's beams hold only a part of its angles, so they are fainter than their rays.
+      faintest: faintest / 20,
+      mostStandIns: 0,
+    };
+    this.pieces = waves.flatMap(({ arrival, wave }) => {
+      const isCut = this.fewestFans > 2 && !arrival.isDiffracted;
+      const ends = [wave.from, ...(isCut ? cutsAcross(diffraction, wave) : []), wave.to];
+      const pieceTo = (to, i) =>
+        new Piece({ layout, colour, fineness }, arrival, wave, ends[i], to);
+      return ends.slice(1).map(pieceTo);
+    });
+    /** What it does to the arrivals of each later way, once it is known to be affordable. */
+    this.changes = new Map();
+    this.sharpWays = 0;
+  }
+
+  *traceFans(count) {
+    for (const piece of this.pieces) yield* piece.traceFans(FAN_PLACES.slice(0, count));
+  }
+
+  /** The view of the piece that sends most light a way. */
+  mainView(rest) {
+    const views = this.pieces.flatMap((piece) => {
+      const [anchor, ...others] = piece.fans;
+      const wave = centralWave(piece, anchor, rest);
+      return wave === null ? [] : [viewOf(piece, anchor, wave, others)];
+    });
+    return nearest(views, ({ missedLobes, piece }) => (1 + missedLobes) / piece.halfMm, Infinity);
+  }
+
+  patternBy(rest, hasOthers) {
+    const { layout, references } = this.diffraction;
+    const way = this.way.followedBy(rest);
+    return this.pieces.flatMap((piece) => {
+      const [anchor, ...others] = piece.fans;
+      const waves = anchor.wavesBy(rest);
+      return waves.map((wave) => {
+        // An ideal lens has no true paths, so those of one plate are all reckoned from one place.
+        const isReckoned = rest.hasIdealLens && waves.length === 1;
+        const view = viewOf(piece, anchor, wave, hasOthers ? others : []);
+        const pupil = new Pupil(view, isReckoned ? references.get(rest) : null);
+        if (isReckoned && !references.has(rest)) references.set(rest, pupil);
+        return diffractedArrival(
+          pupil,
+          way,
+          this.intensity,
+          !layout.surfaces[way.surface].isScreen,
+        );
+      });
+    });
+  }
+
+  *settleWay(rest) {
+    const { widthMm, changes } = this;
+    const way = this.way.followedBy(rest);
+    const isBlurred = (view) => view !== null && fresnelNumber(view, widthMm) < SHARP_SHADOW;
+    if (isBlurred(this.mainView(rest))) yield* this.traceFans(this.mostFans);
+    const view = this.mainView(rest);
+    // A fan that lands in one point has no wave to view it by.
+    if (view === null || isAtImage(view, widthMm)) {
+      const passed = max(
+        ...this.pieces
+          .filter(({ fans }) => fans[0].strips.has(rest))
+          .map((piece) => partPassed(piece, rest)),
+      );
+      changes.set(way, (arrivals) => {
+        if (arrivals.length === 0) return widthMm <= NARROW_MM ? this.patternBy(rest, false) : [];
+        for (const arrival of arrivals) arrival.dim?.(passed);
+        return arrivals;
+      });
+    } else if (isBlurred(view)) {
+      const pattern = this.patternBy(rest, true);
+      changes.set(way, () => pattern);
+    } else {
+      this.sharpWays += 1;
+    }
+  }
+
+  *addRipples(opening) {
+    const { layout } = this.diffraction;
+    const ripples = [];
+    for (const side of [-1, 1]) {
+      const piece = this.pieces.find((each) => lightsEdge(each, opening, side));
+      if (piece === undefined) continue;
+      const fan = yield* piece.fanFrom(side);
+      const twin = nearest(piece.fans, ({ x }) => Math.abs(x - side), Infinity);
+      for (const rest of fan.strips.keys()) {
+        const way = this.way.followedBy(rest);
+        if (this.changes.has(way) || !layout.surfaces[way.surface].isScreen) continue;
+        const wave = centralWave(piece, fan, rest);
+        const view = wave && viewOf(piece, fan, wave, [twin]);
+        const isSharp = view?.fans.length === 2 && fresnelNumber(view, this.widthMm) > SHARP_EDGE;
+        if (isSharp && view.isEven) ripples.push({ way, view });
+      }
+    }
+    groupBy(ripples, ({ way }) => way).forEach((ofWay, way) => {
+      this.changes.set(way, (arrivals) => {
+        const beams = arrivals.filter(({ pathsAt }) => pathsAt).flatMap((each) => each.waves());
+        if (isFolded(beams)) return arrivals;
+        return [
+          ...arrivals,
+          ...ofWay.map(({ view }) => rippleArrival(view, way, this.intensity, beams)),
+        ];
+      });
+    });
+  }
+
+  *settle(opening) {
+    yield* this.traceFans(this.fewestFans);
+    const ways = new Set(this.pieces.flatMap(({ fans }) => Array.from(fans[0].strips.keys())));
+    for (const rest of ways) yield* this.settleWay(rest);
+    if (this.sharpWays > 0 || this.fewestFans > 2) yield* this.addRipples(opening);
+  }
+}
+
+const isFolded = (waves) =>
+  waves.some((a) =>
+    waves.some((b) => a.beam === b.beam && a.fold !== b.fold && a.from < b.to && b.from < a.to),
+  );
+
+function lightsEdge({ from, to }, opening, side) {
+  const gapMm = side < 0 ? from - opening.from : opening.to - to;
+  return to > from && gapMm < AT_EDGE * min(opening.to - opening.from, 10 * (to - from));
+}
+
+class Diffraction {
+  constructor(layout, { inOpenings, spans }, landed, colour) {
+    this.layout = layout;
+    this.colour = colour;
+    this.spans = spans;
+    const inSlits = inOpenings.map((strip) => new Arrival(layout, strip, colour));
+    this.arrivals = groupBy([...landed, ...inSlits], ({ way }) => way);
+    this.waiting = new Set(inSlits.map(({ way }) => way));
+    this.references = new Map();
+    this.brightest = new Map();
+    inSlits.forEach((arrival) => this.noteBrightness(arrival));
+    this.lit = [];
+    this.isCut = false;
+  }
+
+  noteBrightness({ way: { surface }, intensity }) {
+    this.brightest.set(surface, max(this.brightest.get(surface) ?? 0, intensity));
+  }
+
+  /** Behind a fine slit, light too faint for fans of its own would stand out as a thin bright line. */
+  dropBehind(opening, isDropped) {
+    this.layout.budget.spent += this.arrivals.size / 8;
+    for (const way of this.arrivals.keys()) {
+      if (way.comesAfter((each) => each === opening) && isDropped(way)) this.arrivals.delete(way);
+    }
+  }
+
+  *pass(way, widestMm) {
+    const { layout, arrivals } = this;
+    const { plate } = layout.surfaces[way.surface];
+    const opening = plate.openings.get(way.opening);
+    if (opening === undefined || opening.to - opening.from > widestMm) return;
+    const all = arrivals.get(way) ?? [];
+    const isNarrow = opening.to - opening.from <= NARROW_MM;
+    const least = this.brightest.get(way.surface) * (isNarrow ? FAINTEST.narrow : FAINTEST.wide);
+    const lit = all.filter(({ intensity, strip }) => intensity >= least && !strip?.isStandIn);
+    const isFine = plate.isFine && !plate.isRuled;
+    if (lit.length === 0 && isFine) this.dropBehind(way, () => true);
+    const diffracts = (arrival) =>
+      !(arrival.lobes > MOST_LOBES) && [-1, 1].some((side) => lightsEdge(arrival, opening, side));
+    if (!lit.some(diffracts)) return;
+
+    const passage = layout.budget.isSpent() ? null : new Passage(this, way, lit);
+    if (passage !== null) yield* passage.settle(opening);
+    this.isCut ||= layout.budget.isSpent();
+    if (this.isCut) return;
+    if (isFine) this.lit.push(...lit);
+    const { changes } = passage;
+    if (isFine && passage.sharpWays === 0) {
+      this.dropBehind(way, (later) => !changes.has(later) && later.faces !== way.faces);
+    }
+    changes.forEach((change, later) => {
+      arrivals.set(later, change(arrivals.get(later) ?? []));
+      if (later.opening < 0) return;
+      this.waiting.add(later);
+      arrivals.get(later).forEach((arrival) => this.noteBrightness(arrival));
+    });
+  }
+}
+
+/**
+ * What becomes of a family's `landed` Arrivals when openings up to `widestMm` diffract: the
+ * `arrivals` on screens, those that are `lit` in fine slits, and whether the budget cut it short.
+ */
+export function* diffract(layout, tubes, landed, colour, widestMm) {
+  if (tubes.inOpenings.length === 0) return { arrivals: landed, lit: [], isCut: false };
+  const diffraction = new Diffraction(layout, tubes, landed, colour);
+  const { waiting } = diffraction;
+  while (waiting.size > 0) {
+    const { depth } = nearest(waiting, (way) => way.depth, Infinity);
+    for (const way of Array.from(waiting).filter((each) => each.depth === depth)) {
+      waiting.delete(way);
+      yield* diffraction.pass(way, widestMm);
+    }
+  }
+  const arrivals = Array.from(diffraction.arrivals.values())
+    .flat()
+    .filter(({ way }) => layout.surfaces[way.surface].isScreen);
+  return { arrivals, lit: diffraction.lit, isCut: diffraction.isCut };
+}

@@ -1,0 +1,92 @@
+import { between, distance } from "../basics/index.js";
+import { createTracer, isGrating, JOINT_MM } from "../engine/index.js";
+import { hasOpticalAxis, ROLE, withDefaults } from "../kinds/index.js";
+import { Budget } from "./Budget.js";
+import { Way } from "./tubes/Way.js";
+
+const MOST_OPENINGS = 400;
+// A pattern can be enlarged, so the ends of a screen are found as closely as those of a slit so wide.
+const SCREEN_DETAIL_MM = 0.25;
+
+/**
+ * The elements as light meets them, and all that one measurement shares.
+ * @typedef {object} Layout
+ * @property {object} tracer  the engine's
+ * @property {{element: number, props: object, isScreen: boolean, plate: ?Plate}[]} surfaces
+ * @property {{x: number, y: number, sizeMm: number}[]} corners  the points at which light changes
+ *   its way, each with the size of what it bounds
+ * @property {Way} root
+ *
+ * @typedef {object} Plate  A slit's. A grating has one opening, which holds all of its lines.
+ * @property {Map<number, {from: number, to: number}>} openings
+ * @property {Way} root  of the ways of the fans that leave it
+ */
+
+function plateOf(surface) {
+  const { count, widthMm, pitchMm, lengthMm } = surface.props;
+  const isRuled = isGrating(surface);
+  const centreOf = (opening) => (opening - (count - 1) / 2) * pitchMm;
+  const around = (centre, width) => ({
+    from: Math.max(-lengthMm / 2, centre - width / 2),
+    to: Math.min(lengthMm / 2, centre + width / 2),
+  });
+  const first = Math.max(0, Math.floor((-(lengthMm + widthMm) / 2 - centreOf(0)) / pitchMm) + 1);
+  const onPlate = count - 2 * first;
+  const openings = new Map();
+  if (isRuled) openings.set(0, around(0, count * pitchMm));
+  for (let i = first; !isRuled && i < first + Math.min(onPlate, MOST_OPENINGS); i++) {
+    openings.set(i, around(centreOf(i), widthMm));
+  }
+  return {
+    openings,
+    isRuled,
+    isFine: surface.role === ROLE.DIFFRACTOR,
+    isCut: !isRuled && onPlate > MOST_OPENINGS,
+    root: new Way(),
+  };
+}
+
+function cornersOf({ role, ends: [from, to] }, { plate, isScreen }) {
+  const lengthMm = distance(from, to);
+  const cornerAt = (v, sizeMm) => {
+    const [x, y] = between(from, to, 0.5 + v / lengthMm);
+    return { x, y, sizeMm };
+  };
+  // A body's faces join end to end, and a sheet reaches a little past its ends.
+  if (role === ROLE.BODY) return [cornerAt(lengthMm / 2, lengthMm)];
+  const sizeMm = isScreen ? Math.min(lengthMm, SCREEN_DETAIL_MM) : lengthMm;
+  const corners = [-1, 1].map((side) => cornerAt(side * (lengthMm / 2 + JOINT_MM), sizeMm));
+  plate?.openings.forEach((opening) => {
+    const widthMm = opening.to - opening.from;
+    corners.push(cornerAt(opening.from, widthMm), cornerAt(opening.to, widthMm));
+  });
+  return corners;
+}
+
+/** @returns {Layout} */
+export function layOut(elements, quality) {
+  const whole = elements.map(withDefaults);
+  const tracer = createTracer(whole);
+  const surfaces = tracer.surfaces.map((surface) => {
+    const { element, role, props } = surface;
+    const hasOpenings = role === ROLE.APERTURE || role === ROLE.DIFFRACTOR;
+    return {
+      element,
+      props,
+      origin: whole[element],
+      isScreen: role === ROLE.SCREEN || role === ROLE.DETECTOR,
+      bendsLight: hasOpticalAxis(whole[element]),
+      hasOrders: isGrating(surface) || props.linesPerMm > 0,
+      plate: hasOpenings ? plateOf(surface) : null,
+    };
+  });
+  return {
+    elements: whole,
+    tracer,
+    surfaces,
+    corners: tracer.surfaces.flatMap((surface, i) => cornersOf(surface, surfaces[i])),
+    root: new Way(),
+    quality,
+    budget: new Budget(quality.work),
+  };
+}

@@ -1,0 +1,53 @@
+/**
+ * How closely one family of rays is followed. Powers are parts of the family's own.
+ * @typedef {object} Fineness
+ * @property {number} intervals  the tubes that it starts with
+ * @property {number} tolerance  a tube with less power is not split
+ * @property {number} faintest  dimmer beams are pooled, and a few of them stand in for the rest
+ * @property {number} mostStandIns  with none, dimmer beams are dropped
+ * @property {number} faintestEcho  the same limit between partial mirrors, where fields add up
+ * @property {number} directReflections  the partial reflections at glass that direct light may have
+ * @property {number} bounces
+ */
+
+const SOURCE = {
+  intervals: 16,
+  tolerance: 1e-5,
+  faintest: 1e-4,
+  mostStandIns: 200,
+  faintestEcho: 1e-10,
+  directReflections: 1,
+  bounces: 2000,
+};
+
+const SLICE = {
+  ...SOURCE,
+  intervals: 8,
+  tolerance: 2e-4,
+  faintest: 1e-3,
+  mostStandIns: 24,
+  directReflections: 0,
+};
+
+const SPREAD = { ...SLICE, intervals: 12, faintestEcho: SLICE.faintest, bounces: 40 };
+
+const COARSE = { tolerance: 2e-3, faintest: 1e-2, mostStandIns: 8 };
+
+/** `work` is counted in traced segments, and other effort in segments of equal cost. */
+export const FINAL = {
+  work: 1_000_000,
+  slices: 32,
+  mostSlices: 160,
+  source: SOURCE,
+  slice: SLICE,
+  spread: SPREAD,
+};
+
+export const DRAFT = {
+  work: 50_000,
+  slices: 8,
+  mostSlices: 8,
+  source: { ...SOURCE, tolerance: 1e-4, faintest: 1e-3, mostStandIns: 24, faintestEcho: 1e-8 },
+  slice: { ...SLICE, ...COARSE, faintestEcho: 1e-8 },
+  spread: { ...SPREAD, ...COARSE, faintestEcho: COARSE.faintest, bounces: 20 },
+};

@@ -1,0 +1,53 @@
+// The continuous light of a source element.
+import { RADIANS_PER_DEGREE } from "../../basics/index.js";
+import { startOnSource } from "../../engine/index.js";
+import { isExtendedSource } from "../../kinds/index.js";
+import { evenPlaces, Family } from "../tubes/Family.js";
+
+const WIDEST_TUBE_DEG = 45;
+// An extended source that is wider than its spread at this distance is sliced by direction.
+const BENCH_MM = 100;
+
+export const isWide = (element) =>
+  isExtendedSource(element) && element.props.beamWidthMm * element.props.spreadDeg > 0;
+
+/** The one `family` of any other source, the `places` of its first rays, and its middle `start`. */
+export function familyOf(layout, element, wavelengthNm, intervals) {
+  const { beamWidthMm, spreadDeg } = element.props;
+  const isLoneRay = beamWidthMm === 0 && spreadDeg === 0;
+  const spread = spreadDeg * RADIANS_PER_DEGREE;
+  const startAt = (t) => ({ ...startOnSource(element, t - 0.5), wavelengthNm, isLoneRay });
+  // Rays that lean outward from a straight line cross its wavefronts, which are curved.
+  const pathAt = (t) =>
+    (family.legsAt(0.5)[0].segment.index * beamWidthMm * (1 - Math.cos((t - 0.5) * spread))) /
+    spread;
+  const family = Family.ofStarts(layout, startAt, beamWidthMm * spread > 0 ? { pathAt } : {});
+  const places = isLoneRay
+    ? [0, 1].map((share) => ({ t: 0.5, share }))
+    : evenPlaces(Math.max(intervals, Math.ceil(spreadDeg / WIDEST_TUBE_DEG)));
+  return { family, places, start: startAt(0.5) };
+}
+
+/** An extended source as a WideLight's `startsAt` and `leadAt`: points of a lamp, or beams of the Sun. */
+export function slicesOf(element, wavelengthNm) {
+  const { beamWidthMm, spreadDeg } = element.props;
+  const spread = spreadDeg * RADIANS_PER_DEGREE;
+  const start = (across, turn) => ({
+    ...startOnSource(element, across - 0.5, turn - 0.5),
+    wavelengthNm,
+  });
+  if (beamWidthMm < spread * BENCH_MM || spreadDeg > WIDEST_TUBE_DEG) {
+    return { startsAt: (a) => (t) => start(a, t) };
+  }
+  return {
+    startsAt: (a) => (t) => start(t, a),
+    leadAt: (a, t) => (t - 0.5) * beamWidthMm * Math.sin((a - 0.5) * spread),
+  };
+}
+
+/** A Jones matrix whose columns, which do not interfere, add up to a Start's polarization. */
+export function fieldOfStart({ s1, s2, s3 }) {
+  const mixed = Math.sqrt(Math.max(0, 1 - s1 * s1 - s2 * s2 - s3 * s3));
+  const scale = 1 / (2 * Math.sqrt(1 + mixed));
+  return [1 + s1 + mixed, 0, s2, -s3, s2, s3, 1 - s1 + mixed, 0].map((part) => part * scale);
+}

@@ -1,0 +1,33 @@
+import { firstLegs } from "./legs.js";
+
+const NONE = () => 0;
+
+/** Rays with one parameter, t, that are parts of one wave. */
+export class Family {
+  /**
+   * `pathAt(t)` is how far the wave has gone where a ray starts. For one slice of a wider light,
+   * `driftAt(t)` is how fast a ray's path changes from slice to slice.
+   */
+  constructor(root, launch, { pathAt = NONE, driftAt = NONE } = {}) {
+    this.root = root;
+    this.launch = launch;
+    this.pathAt = pathAt;
+    this.driftAt = driftAt;
+    this.launched = new Map();
+  }
+
+  /** From a function that gives each of the engine's Starts. */
+  static ofStarts(layout, startAt, { root = layout.root, ...phases } = {}) {
+    return new Family(root, (t) => firstLegs(layout, startAt(t)), phases);
+  }
+
+  legsAt(t) {
+    let legs = this.launched.get(t);
+    if (legs === undefined) this.launched.set(t, (legs = this.launch(t)));
+    return legs;
+  }
+}
+
+/** Even places from 0 to 1, for a family whose power is even in t. */
+export const evenPlaces = (intervals) =>
+  Array.from({ length: intervals + 1 }, (_, i) => ({ t: i / intervals, share: i / intervals }));

@@ -1,0 +1,212 @@
+// Cuts a beam into strips, by tracing more rays wherever its neighbours part.
+import { clamp } from "../../basics/index.js";
+import { aimAt, cornerBetween, cornersNear, tubesFoldingAt } from "./corners.js";
+import {
+  atEnd,
+  atStart,
+  beamLike,
+  bulgesOf,
+  endingOf,
+  isDirect,
+  isOneRay,
+  powerOf,
+  sampleBetween,
+  sampleOf,
+  shareOf,
+  tubePower,
+} from "./samples.js";
+
+const { hypot, max, min } = Math;
+
+const NARROWEST_TUBE = 1e-13;
+const WIDEST_GAP = 1e-3;
+const MOST_ROUNDS = 10;
+// A direct strip is judged as if it had at least this part of its family.
+const LEAST_DIRECT_SHARE = 0.05;
+// How far off centre the middle ray of a tube may land, as a part of the tube's width.
+const FLAT_WITHIN = 0.01;
+// Splitting a tube leaves a fourth of its error, and cubic curves through its ends far less.
+const FLATNESS_PER_TOLERANCE = 4;
+const FIELD_PER_TOLERANCE = 3;
+const MOST_TUBES = 24;
+const FEWEST_DIRECT_TUBES = 4;
+const WIDEST_TUBE_COS = 0.85;
+
+class Divider {
+  constructor(layout, beam, fineness) {
+    this.layout = layout;
+    this.beam = beam;
+    this.fineness = fineness;
+    this.least = (fineness.tolerance * beam.scale) / beam.gain;
+    this.hasEchoes = !beam.isStandIn && fineness.faintestEcho < fineness.faintest;
+    this.corners = cornersNear(layout, beam.samples);
+  }
+
+  matters(a, b) {
+    const power = tubePower(a, b, atStart);
+    if (power > this.least) return true;
+    // Between partial mirrors it is the fields that add up, and a faint field counts for more.
+    const { leg } = a;
+    const isEcho =
+      this.hasEchoes && leg !== null && leg.segment.glassReflections + leg.highestOrder === 0;
+    return isEcho && power > FIELD_PER_TOLERANCE * this.least * Math.sqrt(atStart(leg));
+  }
+
+  /** Adds to `out` the samples that are needed between two. */
+  settle(a, b, out) {
+    const { layout, beam, fineness, corners } = this;
+    if (b.t - a.t < NARROWEST_TUBE || layout.budget.isSpent()) return;
+    const parts = endingOf(a) !== endingOf(b);
+    if (!parts && corners.length === 0) return;
+    const matters = this.matters(a, b);
+    const direct = isDirect(a.leg, fineness);
+    const mayAim = (matters || direct) && a.leg !== null && b.leg !== null;
+    const corner = mayAim ? cornerBetween(layout, corners, a.leg.segment, b.leg.segment) : null;
+    if (corner !== null) {
+      const gap = direct ? min(WIDEST_GAP, fineness.tolerance) : WIDEST_GAP;
+      const [left, right] = aimAt(layout, beam, corner, a, b, gap);
+      this.settleAround(a, left, right, b, out);
+    } else if (parts && matters) {
+      const middle = sampleBetween(layout, beam, a, b);
+      this.settleAround(a, middle, middle, b, out);
+    }
+  }
+
+  settleAround(a, left, right, b, out) {
+    if (left.t > a.t && left.t < b.t) {
+      this.settle(a, left, out);
+      out.push(left);
+    }
+    if (right.t > a.t && right.t < b.t) {
+      if (right.t > left.t) out.push(right);
+      this.settle(right, b, out);
+    }
+  }
+
+  /** The samples, with those tubes halved that may hide a fold. */
+  unfolded(given) {
+    const { layout, beam, corners } = this;
+    let samples = given;
+    for (let round = 0; round < MOST_ROUNDS && samples.length > 2; round++) {
+      const folding = tubesFoldingAt(corners, samples);
+      if (folding.size === 0) break;
+      const more = halved(layout, beam, samples, (a, b, i) => folding.has(i) && this.matters(a, b));
+      if (more.length === samples.length) break;
+      samples = more;
+    }
+    return samples;
+  }
+
+  samples() {
+    const { samples: given } = this.beam;
+    const samples = this.corners.length === 0 ? given : this.unfolded(given);
+    const out = [samples[0]];
+    for (let i = 1; i < samples.length; i++) {
+      this.settle(samples[i - 1], samples[i], out);
+      out.push(samples[i]);
+    }
+    return out;
+  }
+}
+
+/** Halves the chosen tubes. In a strip, a new ray that ends elsewhere is left out. */
+function halved(layout, beam, samples, isChosen) {
+  const out = [samples[0]];
+  for (let i = 1; i < samples.length; i++) {
+    const a = samples[i - 1];
+    const b = samples[i];
+    if (b.t - a.t > NARROWEST_TUBE && !layout.budget.isSpent() && isChosen(a, b, i - 1)) {
+      const middle = sampleBetween(layout, beam, a, b);
+      if (beam.way === null || endingOf(middle) === beam.way.ending) out.push(middle);
+    }
+    out.push(b);
+  }
+  return out;
+}
+
+function stripOf(beam, samples, first, last, fineness) {
+  // Each strip takes half of the light in the gaps beside it.
+  const gapAt = (i, beside) =>
+    Math.abs((samples[beside] ?? samples[i]).share - samples[i].share) / 2;
+  const [below, above] = [
+    gapAt(first, max(0, first - 1)),
+    gapAt(last, min(samples.length - 1, last + 1)),
+  ];
+  const { t, share, leg } = samples[first];
+  const own =
+    first < last
+      ? samples.slice(first, last + 1)
+      : [sampleOf(t, share - below, leg), sampleOf(t, share + above, leg)];
+  const strip = beamLike(beam, beam.before.next(leg), own);
+  if (first < last && below + above > 0) {
+    const inGaps = beam.gain * (below * atStart(leg) + above * atStart(samples[last].leg));
+    strip.gain *= 1 + (inGaps / powerOf(strip, atStart) || 0);
+  }
+  if (first < last && isDirect(own[0].leg, fineness) && !beam.isStandIn) {
+    strip.scale = min(beam.scale, (shareOf(strip) * beam.gain) / LEAST_DIRECT_SHARE);
+  }
+  return strip;
+}
+
+/** @returns {import("./samples.js").Strip[]} */
+export function divide(layout, beam, fineness) {
+  const samples = isOneRay(beam) ? beam.samples : new Divider(layout, beam, fineness).samples();
+  const strips = [];
+  for (let first = 0, last = 0; last < samples.length; last++) {
+    const ending = endingOf(samples[last]);
+    if (last + 1 < samples.length && endingOf(samples[last + 1]) === ending) continue;
+    if (ending >= 0) strips.push(stripOf(beam, samples, first, last, fineness));
+    first = last + 1;
+  }
+  return strips;
+}
+
+/** Adds rays to a strip until its light, and where that lands, is nearly even within each tube. */
+export function smooth(layout, strip, { tolerance }) {
+  const least = (tolerance * strip.scale) / strip.gain;
+  if (isOneRay(strip) || powerOf(strip, atStart) * FLAT_WITHIN < least * strip.gain) return;
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    const { samples } = strip;
+    const bulgesIn = (valueOf) =>
+      bulgesOf(
+        samples,
+        samples.map(({ leg }) => valueOf(leg.segment)),
+      );
+    const inX = bulgesIn(({ x2 }) => x2);
+    const inY = bulgesIn(({ y2 }) => y2);
+    const inLight = bulgesIn(({ endIntensity }) => endIntensity);
+    strip.samples = halved(layout, strip, samples, (a, b, i) => {
+      if (samples.length === 2 || inLight[i] * (b.share - a.share) > least) return true;
+      const [from, to] = [a.leg.segment, b.leg.segment];
+      const offCentre = hypot(inX[i], inY[i]) / (hypot(to.x2 - from.x2, to.y2 - from.y2) + 1e-7);
+      const misplaced = tubePower(a, b, atEnd) * min(1, offCentre);
+      return offCentre > FLAT_WITHIN && misplaced > FLATNESS_PER_TOLERANCE * least;
+    });
+    if (strip.samples.length === samples.length) break;
+  }
+}
+
+const isWide = ({ leg: { segment: a } }, { leg: { segment: b } }) =>
+  a.dx * b.dx + a.dy * b.dy < WIDEST_TUBE_COS || a.nx * b.nx + a.ny * b.ny < WIDEST_TUBE_COS;
+
+/** A strip with as many rays as its light deserves, about evenly spaced, with which to go on. */
+export function respaced(layout, strip, fineness) {
+  if (isOneRay(strip)) return strip;
+  const { samples } = strip;
+  const last = samples[samples.length - 1];
+  const deserved = Math.sqrt(powerOf(strip, atEnd) / strip.scale / fineness.tolerance) / 3;
+  const spacing = (last.t - samples[0].t) / clamp(deserved, 1, MOST_TUBES);
+  let kept = [samples[0]];
+  for (let i = 1; i + 1 < samples.length; i++) {
+    const [before, sample] = [kept[kept.length - 1], samples[i]];
+    const hasRoom = sample.t - before.t > 0.7 * spacing && last.t - sample.t > 0.3 * spacing;
+    if (hasRoom || sample.isPinned || isWide(before, samples[i + 1])) kept.push(sample);
+  }
+  kept.push(last);
+  const widest = 1.1 * max(2 * spacing, (last.t - samples[0].t) / FEWEST_DIRECT_TUBES);
+  for (let count = 0; kept.length > count;) {
+    count = kept.length;
+    kept = halved(layout, strip, kept, (a, b) => b.t - a.t > widest);
+  }
+  return beamLike(strip, strip.way, kept);
+}

@@ -1,0 +1,199 @@
+import { sumOf } from "../../basics/index.js";
+import { ENDED } from "../../engine/index.js";
+import { BeamQueue } from "./BeamQueue.js";
+import { divide, respaced, smooth } from "./divide.js";
+import { legsAfter } from "./legs.js";
+import { widenedAtPlate } from "./loneRay.js";
+import { atEnd, atStart, beamLike, isOneRay, powerOf, sampleOf, shareOf } from "./samples.js";
+import { standInsFor } from "./standIns.js";
+
+/**
+ * Where the light of one family goes, as rays. Its powers are parts of the family's.
+ * @typedef {object} Tubes
+ * @property {Strip[]} landings  on screens and detectors
+ * @property {Strip[]} inOpenings  that end in a slit's opening
+ * @property {Strip[]} spreading  that give off light in many directions
+ * @property {Strip[]} strips  all of them, if the fineness `keepsStrips`
+ * @property {Map<Way, number[][]>} spans  the stretches of t that go each way
+ * @property {object} power  `{absorbed, escaped, dropped, truncated, cut}`. What lands is not in
+ *   it, and `cut` is the part of `truncated` that the budget had no room for
+ */
+
+// Three partial mirrors make more echoes than can be followed, so after this many they are pooled.
+const MOST_ECHOES = 5000;
+// The power at which beams are pooled doubles by the time that this many have been followed.
+const MANY_BEAMS = 500;
+// A beam with less of its family than this is faint for being narrow, and is no echo.
+const NARROWEST_ECHO = 0.01;
+// A stand-in is dropped at this part of the power at which beams are pooled.
+const FAINTEST_STAND_IN = 2e-3;
+
+const spreadBy = ({ segment }) => sumOf(segment.spread, ({ power }) => power);
+const spreads = ({ leg }) => leg.segment.spread.length > 0;
+const lostOnTheWay = (leg) => atStart(leg) - atEnd(leg) - spreadBy(leg);
+const lostInAll = (leg) => atStart(leg) - sumOf(leg.onward, atStart) - spreadBy(leg);
+
+/** The group path between a ray's last two partial reflections. */
+function echoMm(segment) {
+  let [later, earlier] = [segment, segment];
+  while (later.glassReflections === segment.glassReflections) later = later.parent;
+  while (earlier.glassReflections >= later.glassReflections) earlier = earlier.parent;
+  return later.groupMm - earlier.groupMm;
+}
+
+class Follower {
+  constructor(layout, fineness, coherenceMm) {
+    this.layout = layout;
+    this.fineness = fineness;
+    this.coherenceMm = coherenceMm;
+    this.queue = new BeamQueue();
+    this.pooled = [];
+    this.taken = 0;
+    this.echoes = 0;
+    this.power = { absorbed: 0, escaped: 0, dropped: 0, truncated: 0, cut: 0 };
+    this.landings = [];
+    this.inOpenings = [];
+    this.spreading = [];
+    this.strips = [];
+    this.spans = new Map();
+  }
+
+  /** Whether a faint beam adds in field to a brighter one, which makes it count for much more. */
+  isEcho(beam, { segment }) {
+    if (beam.isStandIn || shareOf(beam) * beam.gain < NARROWEST_ECHO * beam.scale) return false;
+    if (segment.glassReflections < 2) return true;
+    return beam.before.interferesWith(beam.before) && echoMm(segment) < this.coherenceMm;
+  }
+
+  offer(beam) {
+    const { fineness, power } = this;
+    const { leg } = beam.samples.find((sample) => sample.leg !== null);
+    const own = powerOf(beam, atStart);
+    const brightness = own / beam.scale;
+    const least = fineness.faintest * (1 + this.taken / MANY_BEAMS);
+    const mayEcho = brightness >= fineness.faintestEcho && this.echoes < MOST_ECHOES;
+    if (leg.segment.bounces > fineness.bounces) {
+      power.truncated += own;
+    } else if (brightness >= least && !beam.isStandIn) {
+      this.taken += 1;
+      this.queue.push(beam, brightness);
+    } else if (mayEcho && this.isEcho(beam, leg)) {
+      this.echoes += 1;
+      this.queue.push(beam, brightness);
+    } else if (fineness.mostStandIns > 0 && own > 0) {
+      this.pooled.push({ beam, power: own, segment: leg.segment });
+    } else {
+      power.dropped += own;
+    }
+  }
+
+  queueStandIns() {
+    const { fineness } = this;
+    for (const { beam, power } of standInsFor(this.pooled.splice(0), fineness)) {
+      if (power < FAINTEST_STAND_IN * fineness.faintest * beam.scale) this.power.dropped += power;
+      else this.queue.push(beam, power / beam.scale);
+    }
+  }
+
+  /** Queues a beam for each branch that some samples' rays take. */
+  offerBranches(model, before, places, legsOf) {
+    const beams = new Map();
+    places.forEach((place, i) => {
+      for (const leg of legsOf(place)) {
+        let beam = beams.get(leg.branch);
+        if (beam === undefined) {
+          const samples = places.map(({ t, share, isPinned }) =>
+            sampleOf(t, share, null, isPinned),
+          );
+          beam = beamLike(model, null, samples);
+          beam.before = before;
+          beam.branch = leg.branch;
+          beam.steps = null;
+          beam.dimmest = atStart(leg) / 4;
+          beams.set(leg.branch, beam);
+        }
+        beam.samples[i].leg = leg;
+      }
+    });
+    beams.forEach((beam) => this.offer(beam));
+  }
+
+  goOn(given) {
+    const { layout } = this;
+    const strip = respaced(layout, given, this.fineness);
+    this.offerBranches(strip, strip.way, strip.samples, ({ leg }) => legsAfter(layout, leg));
+    this.power.absorbed += powerOf(strip, lostInAll);
+    return strip;
+  }
+
+  end(strip, ended) {
+    const { power } = this;
+    power.absorbed += powerOf(strip, lostOnTheWay);
+    if (ended === ENDED.DETECTED) this.landings.push(strip);
+    else if (ended === ENDED.ESCAPED) power.escaped += powerOf(strip, atEnd);
+    else if (ended === ENDED.ABSORBED) power.absorbed += powerOf(strip, atEnd);
+    else power.truncated += powerOf(strip, atEnd);
+    return strip;
+  }
+
+  note({ way, samples }) {
+    const span = [samples[0].t, samples[samples.length - 1].t];
+    if (this.spans.has(way)) this.spans.get(way).push(span);
+    else this.spans.set(way, [span]);
+  }
+
+  take(strip) {
+    const { layout, fineness } = this;
+    const { ended, opening, isLoneRay } = strip.samples[0].leg.segment;
+    const glows = strip.samples.some(spreads);
+    if (ended === ENDED.DETECTED || glows || fineness.keepsStrips) smooth(layout, strip, fineness);
+    if (fineness.keepsStrips) this.strips.push(strip);
+    const widened = isLoneRay ? widenedAtPlate(layout, strip) : null;
+    if (widened !== null) {
+      this.end(strip, ENDED.ABSORBED);
+      this.power.absorbed -= sumOf(widened, (each) => powerOf(each, atStart));
+      if (glows) this.spreading.push(strip);
+      widened.forEach((each) => this.take(each));
+      return;
+    }
+    this.note(strip);
+    if (opening >= 0 && !(isLoneRay && isOneRay(strip))) this.inOpenings.push(strip);
+    const goesOn = ended === ENDED.FACE || ended === ENDED.SHEET;
+    const met = goesOn ? this.goOn(strip) : this.end(strip, ended);
+    // What a rough mirror gives off is known only for the rays that have met it.
+    if (met.samples.some(spreads))
+      this.spreading.push(glows && ended !== ENDED.SHEET ? strip : met);
+  }
+
+  /** Follows beams until a pause is due. */
+  advance() {
+    const { layout, queue, power } = this;
+    while (queue.size > 0 && !layout.budget.takesPause()) {
+      const beam = queue.pop();
+      if (layout.budget.isSpent()) {
+        power.truncated += powerOf(beam, atStart);
+        power.cut += powerOf(beam, atStart);
+      } else {
+        layout.budget.spent += 2;
+        for (const strip of divide(layout, beam, this.fineness)) {
+          if (shareOf(strip) > 0) this.take(strip);
+        }
+      }
+      if (queue.size === 0) this.queueStandIns();
+    }
+  }
+}
+
+/**
+ * Follows a family from its first `places`, each `{t, share, isPinned}`, brightest light first.
+ * @returns {Generator<undefined, Tubes>}
+ */
+export function* followFamily(layout, family, places, fineness, coherenceMm) {
+  const follower = new Follower(layout, fineness, coherenceMm);
+  const whole = { family, gain: 1, scale: 1, isStandIn: false };
+  follower.offerBranches(whole, family.root, places, ({ t }) => family.legsAt(t));
+  for (follower.advance(); follower.queue.size > 0; follower.advance()) yield;
+  family.launched.clear();
+  const { landings, inOpenings, spreading, strips, spans, power } = follower;
+  return { landings, inOpenings, spreading, strips, spans, power };
+}
