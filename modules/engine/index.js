@@ -7,7 +7,7 @@
 //   traceInSlices(elements, segmentsPerSlice, {budget}) → a generator that pauses, then returns rays
 //     With `keepsSegments: false`, either one leaves out the typed arrays, and is quicker.
 //
-//   `rays` holds `count`, and one typed array of that length for each of:
+//   `rays` holds `count`, and one read-only typed array of that length for each of:
 //     x1, y1, x2, y2   the segment; an escaping one ends a finite way beyond the scene
 //     wavelengthNm
 //     intensity        at its start; a ray is launched at 1

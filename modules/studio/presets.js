@@ -72,6 +72,7 @@ const TABLE = {
     "parabolic-mirror": { curvatureMm: -60, conic: -1 },
     "beam-splitter": { angleDeg: -45, reflectance: 0.5 },
     "rough-mirror": { angleDeg: -45, roughness: 0.15 },
+    "white-card": { angleDeg: -45, roughness: 1 },
     "red-card": { ...NAMED_SURFACES.red, angleDeg: -45, roughness: 1 },
     "reflection-grating": { angleDeg: -20, linesPerMm: 600 },
   },

@@ -283,3 +283,11 @@ test("white light leaves a haze along shared lines, each colour with what it los
   }
   assertBalanced(rays);
 });
+
+test("a haze in a graded medium loses little to the cut-off, though its steps are short", () => {
+  const { power } = trace([
+    laser(),
+    medium("haze", { ...HAZE, scatterPerMm: 0.0003, indexSlopePerMm: 1e-6 }),
+  ]);
+  assertNear(power.escaped, 1, 0.0005);
+});

@@ -10,7 +10,7 @@ const INK_IN_FULL_RAYS = {
   [EMITTED]: 24,
   [DIFFRACTED]: 36,
   [FLUORESCED]: 60,
-  [SCATTERED]: 70,
+  [SCATTERED]: 56,
   [DIFFUSED]: 36,
 };
 // A few sharp lines look brighter than a haze of the same ink, so a coarse glow gets a little less.

@@ -1,25 +1,22 @@
 import { sumOf } from "../../basics/index.js";
 import { BEGAN } from "../constants.js";
+import { Ray } from "../optics/Ray.js";
 import { Glow } from "./Glow.js";
+
+const { abs } = Math;
 
 const LINES_OF_ONE_COLOUR = { [BEGAN.SCATTERED]: 610, [BEGAN.DIFFUSED]: 233 };
 // The colours of a ray are traced one after another, so their origins lie close in the list.
 const BUNDLES_SEARCHED = 4;
-const ALIKE_WITHIN = Object.entries({
-  x: 1e-6,
-  y: 1e-6,
-  dx: 1e-8,
-  dy: 1e-8,
-  s1: 0.001,
-  s2: 0.001,
-  s3: 0.001,
-});
+const SAME_RAY = 1e-7;
+const SAME_POLARIZATION = 0.002;
+
+const areOneRay = (a, b) =>
+  abs(a.x - b.x) + abs(a.y - b.y) + abs(a.dx - b.dx) + abs(a.dy - b.dy) < SAME_RAY &&
+  abs(a.s1 - b.s1) + abs(a.s2 - b.s2) + abs(a.s3 - b.s3) < SAME_POLARIZATION;
 
 const areColoursOfOneRay = (a, b) =>
-  a.wavelengthNm !== b.wavelengthNm &&
-  ALIKE_WITHIN.every(
-    ([name, tolerance]) => Math.abs(a.incident[name] - b.incident[name]) < tolerance,
-  );
+  a.wavelengthNm !== b.wavelengthNm && areOneRay(a.incident, b.incident);
 
 /**
  * The glow of a haze or a rough mirror, which keeps the wavelength of the light. Colours that come
@@ -30,6 +27,10 @@ export class MixedGlow extends Glow {
     super(origins);
     this.bundleOf = new Map();
     this.mostColours = 1;
+    /** The line that is being launched, with the origins of its colours and their intensities. */
+    this.line = new Ray();
+    this.colours = [];
+    this.intensities = [];
     const bundles = [];
     for (const origin of origins) {
       const bundle =
@@ -58,21 +59,29 @@ export class MixedGlow extends Glow {
     return this.raysOn(super.prepare(density));
   }
 
+  /** Takes the place and direction of a line, and shares its power among the colours there. */
+  startLine(i) {
+    const { line } = this;
+    const bundle = this.bundleOf.get(super.launch({ ray: line }, i));
+    const powers = bundle.map((origin) => origin.powerAt(line));
+    const most = Math.max(...powers);
+    const { intensity } = bundle[powers.indexOf(most)];
+    line.weight *= (line.intensity * most) / sumOf(powers) / intensity;
+    this.colours = bundle;
+    this.intensities = powers.map((power) => (intensity * power) / most);
+  }
+
   launch(run, i) {
-    const { ray } = run;
-    const bundle = this.bundleOf.get(super.launch(run, Math.floor(i / this.mostColours)));
-    if (this.lattice.count === 1 || this.mostColours === 1) return;
-    const colour = i % this.mostColours;
-    if (colour >= bundle.length) {
-      ray.intensity = 0;
+    if (this.lattice.count === 1 || this.mostColours === 1) {
+      super.launch(run, i);
       return;
     }
-    const powers = bundle.map((origin) => origin.powerAt(ray));
-    const [share, most] = [ray.intensity * ray.weight, Math.max(...powers)];
-    const { intensity } = bundle[powers.indexOf(most)];
-    ray.wavelengthNm = bundle[colour].wavelengthNm;
-    ray.parent = bundle[colour].parent;
-    ray.intensity = (intensity * powers[colour]) / most;
-    ray.weight = (share * most) / sumOf(powers) / intensity;
+    const colour = i % this.mostColours;
+    if (colour === 0) this.startLine(i / this.mostColours);
+    const ray = run.ray.copy(this.line);
+    const { wavelengthNm, parent } = this.colours[colour] ?? ray;
+    ray.wavelengthNm = wavelengthNm;
+    ray.parent = parent;
+    ray.intensity = this.intensities[colour] ?? 0;
   }
 }

@@ -17,7 +17,10 @@ export class Streak {
     this.wavelengthNm = isGlow ? medium.props.emissionNm : ray.wavelengthNm;
     this.source = ray.source;
     this.parent = ray.parent;
-    this.intensity = intensity;
+    // The cut-off must not judge a curve by one short step, so a step counts as the whole body.
+    const isStep = medium.isGraded && way.points === null;
+    const lost = isStep ? 1 - transmittanceOver(way.lossPerMm, Math.sqrt(medium.area)) : way.lost;
+    this.intensity = intensity * (lost / way.lost);
     this.share = intensity * ray.weight;
     this.bounces = isGlow ? 0 : ray.bounces + 1;
   }

@@ -63,10 +63,10 @@ export class Asphere {
     const dv = ray.dy * ux - ray.dx * uy;
     const gap = (t) => way * (u + t * du - depthAt(curve, v + t * dv));
 
-    const within = (start, rate, half) => [-half, half].map((edge) => (edge - start) / rate);
-    const [deep, wide] = [within(u - middleU, du, halfDepth), within(v, dv, edgeV)];
-    let from = max(leastDistance, min(...deep), min(...wide));
-    const end = min(greatestDistance, max(...deep), max(...wide));
+    const [toFront, toBack] = [(middleU - halfDepth - u) / du, (middleU + halfDepth - u) / du];
+    const [toBottom, toTop] = [(-edgeV - v) / dv, (edgeV - v) / dv];
+    let from = max(leastDistance, min(toFront, toBack), min(toBottom, toTop));
+    const end = min(greatestDistance, max(toFront, toBack), max(toBottom, toTop));
     // A ray that sets out from the face must be clear of it before it can come back.
     if (from < 0 && gap(from) >= 0) from = CLEAR_MM;
     if (!(from < end)) return NaN;

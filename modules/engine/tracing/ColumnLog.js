@@ -38,11 +38,17 @@ const BLANK_RAYS = Object.fromEntries(
 /** The segments of a trace, one typed array for each column. index.js says what they mean. */
 export class ColumnLog {
   constructor() {
-    this.count = 0;
     Object.assign(this, createColumns(FIRST_CAPACITY));
     /** Pairs of a segment and a share that could not go on from it. */
     this.truncations = [];
+    this.empty();
+  }
+
+  empty() {
+    this.count = 0;
     this.truncationsUsed = 0;
+    this.hasDimming = false;
+    this.hasPhase = false;
   }
 
   add(ray, hit, ending) {
@@ -63,6 +69,7 @@ export class ColumnLog {
     columns.s1Of[i] = ray.s1;
     columns.s2Of[i] = ray.s2;
     columns.s3Of[i] = ray.s3;
+    if (ray.s2 !== 0 || ray.s3 !== 0) this.hasPhase = true;
     columns.parentOf[i] = ray.parent;
     columns.surfaceOf[i] = surface === null ? -1 : surface.id;
     columns.sourceOf[i] = ray.source;
@@ -76,6 +83,7 @@ export class ColumnLog {
 
   /** For a ray that its medium has dimmed along the segment just added. */
   noteEnd(ray) {
+    this.hasDimming = true;
     this.columns.endShareOf[ray.parent] = ray.intensity * ray.weight;
   }
 
@@ -104,17 +112,32 @@ export class ColumnLog {
     columns.truncatedOf.fill(0, 0, count);
     for (let i = 0; i < truncationsUsed; i += 2)
       columns.truncatedOf[truncations[i]] += truncations[i + 1];
-    this.count = 0;
-    this.truncationsUsed = 0;
+    // Most traces have columns that are equal throughout, and those are one array.
+    const twins = {
+      endShare: this.hasDimming ? null : "share",
+      s3: this.hasPhase ? null : "s2",
+      truncated: this.hasPhase || truncationsUsed > 0 ? null : "s2",
+    };
+    this.empty();
 
-    const copy = new Uint8Array(count * BYTES_PER_SEGMENT);
+    const spared =
+      Number(twins.endShare !== null) +
+      Number(twins.s3 !== null) +
+      Number(twins.truncated !== null);
+    const copy = new Uint8Array(
+      count * (BYTES_PER_SEGMENT - spared * Float64Array.BYTES_PER_ELEMENT),
+    );
     const { buffer } = copy;
     const rays = { ...BLANK_RAYS, count };
     for (let i = 0, at = 0; i < COLUMNS.length; i++) {
       const { name, Type, size } = COLUMNS[i];
-      copy.set(bytes.subarray(starts[i], starts[i] + count * size), at);
-      rays[name] = new Type(buffer, at, count);
-      at += count * size;
+      if (twins[name]) {
+        rays[name] = rays[twins[name]];
+      } else {
+        copy.set(bytes.subarray(starts[i], starts[i] + count * size), at);
+        rays[name] = new Type(buffer, at, count);
+        at += count * size;
+      }
     }
     return rays;
   }
