@@ -1,6 +1,6 @@
 const ANSWER_WITHIN_MS = 3000;
 const FINISH_WITHIN_MS = 60_000;
-const TICK_MS = 100;
+export const DEADLINE_TICK_MS = 100;
 
 /** Why there is no 3D view, in words that are fit to show. */
 export const FAILURES = {
@@ -27,9 +27,9 @@ export function createConnection(timers = globalThis) {
     let left = ms;
     timers.clearInterval(clock);
     clock = timers.setInterval(() => {
-      left -= TICK_MS;
+      left -= DEADLINE_TICK_MS;
       if (left <= 0) fail("silent");
-    }, TICK_MS);
+    }, DEADLINE_TICK_MS);
   }
 
   function sendNext() {

@@ -65,8 +65,7 @@ test("a preset is found by name, named, and set by a fraction from the keypad", 
   await press(button(page, "Rename"));
   await expect(readout(page, "Light meter")).toBeVisible();
 
-  await press(await numberField(page, "Length"));
-  await page.keyboard.type("1");
+  await (await numberField(page, "Length")).fill("1");
   await press(button(page, "Divide by"));
   await page.keyboard.type("8\n");
   await expect(button(page, "Length: 0.125 mm")).toBeVisible();

@@ -8,9 +8,11 @@ import {
   press,
   readField,
 } from "./support/editor.js";
+import { openStudioWith, recordsOf, SAMPLE, schemeCards } from "./support/library.js";
+import { runSweep } from "./support/measure.js";
 import { SCREENS } from "./support/screens.js";
 import { doubleTap } from "./support/taps.js";
-import { button, expect, test } from "./support/test.js";
+import { button, expect, openTab, test } from "./support/test.js";
 
 test("a double tap on a row of the list selects its element, and does no more", async ({
   page,
@@ -28,6 +30,24 @@ test("a double tap on a row of the list selects its element, and does no more", 
   await expect(board(page)).toHaveAccessibleName("Board with 0 elements");
 });
 
+test("a double tap in a sheet opens nothing beneath it, and Back strands no sheet", async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openStudioWith(page, recordsOf([SAMPLE]));
+  await openTab(page, "Settings");
+  await openTab(page, "Studio");
+  await doubleTap(button(page, `Actions for ${SAMPLE.name}`));
+  await doubleTap(button(page, "Duplicate"));
+  await expect(schemeCards(page)).toHaveCount(2);
+
+  await press(button(page, "Import JSON"));
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByText("Text size")).toBeVisible();
+});
+
 test.describe("a number being typed", () => {
   test.beforeEach(async ({ page }) => {
     await openEmptyEditor(page);
@@ -43,6 +63,13 @@ test.describe("a number being typed", () => {
       await expect(inspector(page).getByRole("alert")).toContainText("twice the radius");
       await expect(width).toHaveValue("40");
     }
+  });
+
+  test("holds back a sweep with the reason", async ({ page }) => {
+    await addPreset(page, "Source", "Beam");
+    await runSweep(page, {}, { Steps: 5000 });
+    await expect(page.getByRole("alert")).toContainText("Steps must be at most");
+    await expect(button(page, "Run sweep")).toBeVisible();
   });
 
   test("counts before a drag or a scrub, and not after", async ({ page }) => {

@@ -2,14 +2,7 @@ import { findChromium } from "../../scripts/findChromium.js";
 import { rayPaths } from "./support/board.js";
 import { openScheme } from "./support/editor.js";
 import { button, expect, test } from "./support/test.js";
-import {
-  FOCUS,
-  isGreenLight,
-  sharedPicture,
-  shareOf,
-  viewChoice,
-  viewerPath,
-} from "./support/viewer.js";
+import { FOCUS, isGreenLight, sharedPicture, shareOf, viewerPath } from "./support/viewer.js";
 
 test.use({ launchOptions: { executablePath: findChromium(), args: ["--disable-3d-apis"] } });
 
@@ -17,13 +10,8 @@ const NOTE = "This device has no 3D graphics. Showing the scheme in 2D.";
 
 test("without a GPU an example is shown in 2D with a note", async ({ page }) => {
   await page.goto("?page=examples/tessar");
-  await expect(async () => {
-    await expect.poll(async () => (await rayPaths(page)).length).toBeGreaterThan(0);
-    const isExplained = await page.getByRole("note").getByText(NOTE).isVisible();
-    // An overloaded machine can give the other reason, that the page was late.
-    if (!isExplained) await viewChoice(page, "3D").click();
-    expect(isExplained).toBe(true);
-  }).toPass();
+  await expect(page.getByRole("note").getByText(NOTE)).toBeVisible();
+  await expect.poll(async () => (await rayPaths(page)).length).toBeGreaterThan(0);
 });
 
 test("without a GPU the board still exports, and the 3D image says why it cannot", async ({

@@ -15,6 +15,12 @@ async function buildAndSave() {
   await screen.findByText("On this device");
 }
 
+async function receiveLink() {
+  const url = readFixture("version-1-link.txt").trim();
+  const listeners = Linking.addEventListener.mock.calls.slice(-2);
+  await act(async () => listeners.forEach(([, listener]) => listener({ url })));
+}
+
 describe("a number being typed", () => {
   test("makes Back ask about saving", async () => {
     await buildAndSave();
@@ -33,6 +39,13 @@ describe("a number being typed", () => {
     typeInto("Width", "30");
     await goBack();
     expect(screen.getByText("Save changes?")).toBeOnTheScreen();
+  });
+
+  test("is unsaved work when a link arrives", async () => {
+    await buildAndSave();
+    typeInto("Width", "30");
+    await receiveLink();
+    expect(await screen.findByText(/^Save changes/)).toBeOnTheScreen();
   });
 
   test("is the step that Undo takes back", async () => {
@@ -89,9 +102,7 @@ test("a link that arrives over a sheet closes it", async () => {
   const sheetButton = () => screen.queryByText("Paste", { includeHiddenElements: true });
   expect(sheetButton()).not.toBeNull();
 
-  const url = readFixture("version-1-link.txt").trim();
-  const listeners = Linking.addEventListener.mock.calls.slice(-2);
-  await act(async () => listeners.forEach(([, listener]) => listener({ url })));
+  await receiveLink();
   await screen.findByRole("button", { name: /^Rename .*Unsaved$/ });
   expect(sheetButton()).toBeNull();
 });

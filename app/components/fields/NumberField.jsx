@@ -15,7 +15,6 @@ import useStyles from "./fields.styles.js";
 const MINUS = "−";
 // In a `narrow` field, the unit gives way to any more than these.
 const DIGITS_BESIDE_TWO_KEYS = 5;
-const KEY_TICKS = { ArrowUp: 1, ArrowDown: -1 };
 
 const withOtherSign = (text) =>
   /^\s*[-−]/.test(text) ? text.replace(/[-−]/, "") : MINUS + text.replace(/^\s*\+?/, "");
@@ -97,14 +96,18 @@ export default function NumberField({
     offer({ value: value === null ? (field.fallback ?? field.span[0]) : null });
   }
 
-  const onKeyPress = (event) => {
-    const { key, shiftKey } = event.nativeEvent;
-    if (key === "Escape") setTyped(null);
-    if (!KEY_TICKS[key] || disabled || typed !== null) return;
+  function step(sign, event) {
+    if (disabled || typed !== null) return;
     event.preventDefault();
-    const ticks = KEY_TICKS[key] * (shiftKey ? 10 : 1);
+    const ticks = sign * (event.nativeEvent.shiftKey ? 10 : 1);
     const next = ticked(field, value, ticks, tickStep(field, value, units));
     offer({ value: next, problem: refusalOf(field, next, units) }, onNudge);
+  }
+
+  const keys = {
+    ArrowUp: (event) => step(1, event),
+    ArrowDown: (event) => step(-1, event),
+    Escape: () => setTyped(null),
   };
 
   const isCrowded = narrow && field.nullLabel && text.length > DIGITS_BESIDE_TWO_KEYS;
@@ -170,7 +173,7 @@ export default function NumberField({
         setFocused(false);
         handOver();
       }}
-      onKeyPress={onKeyPress}
+      onKeyPress={(event) => keys[event.nativeEvent.key]?.(event)}
       {...rest}
     />
   );

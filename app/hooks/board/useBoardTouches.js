@@ -11,7 +11,7 @@ export function useBoardTouches(getProps, camera, show) {
   const [controller] = useState(() =>
     createBoardController({ getProps, camera, show, tick: () => haptics.tick() }),
   );
-  const down = useAfterTyping(controller.down);
+  const send = useAfterTyping((phase, touches) => controller[phase](touches));
 
   // As a pan it claims the touch from any scroll view or back swipe around the board.
   const gesture = useMemo(
@@ -21,11 +21,11 @@ export function useBoardTouches(getProps, camera, show) {
         .minDistance(0)
         .activeCursor("grabbing")
         .runOnJS(true)
-        .onTouchesDown((event) => down(event.changedTouches))
-        .onTouchesMove((event) => controller.move(event.changedTouches))
-        .onTouchesUp((event) => controller.up(event.changedTouches))
-        .onTouchesCancelled(() => controller.cancel()),
-    [controller, down],
+        .onTouchesDown((event) => send("down", event.changedTouches))
+        .onTouchesMove((event) => send("move", event.changedTouches))
+        .onTouchesUp((event) => send("up", event.changedTouches))
+        .onTouchesCancelled(() => send("cancel")),
+    [send],
   );
 
   useEffect(() => controller.cancel, [controller]);

@@ -6,6 +6,7 @@ import { decodeFragment, findFragment } from "../../../modules/scheme/index.js";
 import { say } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
+import { useTyping } from "../../context/TypingContext.jsx";
 import { selectScheme } from "../../store/editorSlice.js";
 import { selectHasChanges } from "../../store/openScheme/selectors.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
@@ -18,10 +19,12 @@ export function useIncomingLinks() {
   const navigation = useNavigation();
   const { links } = useServices();
   const { warn } = useMessages();
+  const typing = useTyping();
   const open = useOpenInStudio();
   const offerDraft = useDraftOffer();
 
   async function openLink(fragment) {
+    typing.settle();
     try {
       const { scheme, notes } = decodeFragment(fragment);
       // The work that the user is about to be asked about should be in view.

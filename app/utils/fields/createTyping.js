@@ -27,9 +27,12 @@ export function createTyping({ leaveField }) {
       };
     },
 
-    /** Runs `action` now, or once the screen shows what was typed, or never if that is refused. */
+    /**
+     * Runs `action` now, or once the screen shows what was typed, or never if that is refused.
+     * Actions keep their order.
+     */
     after(action) {
-      if (fields.size === 0) action();
+      if (fields.size === 0 && waiting.length === 0) action();
       else if (settle()) {
         waiting = [...waiting, action];
         changed();
