@@ -29,17 +29,15 @@ function placesAlong({ from, to }, { spacingMm, mayOverrun }, frame) {
   const step = gridStepMm(frame.zoom);
   const spacing = Math.min(Math.max(spacingMm, 2 * step), length / 2);
   const reach = mayOverrun ? OVERRUN_SPACINGS * spacing : 0;
-  const linesAround = (point) =>
-    gridOffsets(frame).map((offset) => roundTo(point[lead] + offset, step));
+  const offsets = gridOffsets(frame);
+  const linesAround = (point) => offsets.map((offset) => Math.round((point[lead] + offset) / step));
+  const pointAt = (along) => plus(from, times(unit, along));
   return [...new Set([from, [frame.cx, frame.cy]].flatMap(linesAround))]
-    .map((gridLine) => {
-      const along = (gridLine - from[lead]) / unit[lead];
-      return { along, point: plus(from, times(unit, along)).map(tidied) };
-    })
-    .filter(({ along }) => along >= spacing / 2 && along < length)
-    .filter(({ along, point }) => along <= reach || isInView(frame, point))
-    .sort((a, b) => Math.abs(a.along - spacing) - Math.abs(b.along - spacing))
-    .map(({ point }) => point);
+    .map((line) => (line * step - from[lead]) / unit[lead])
+    .filter((along) => along >= spacing / 2 && along < length)
+    .filter((along) => along <= reach || isInView(frame, pointAt(along)))
+    .sort((a, b) => Math.abs(a - spacing) - Math.abs(b - spacing))
+    .map((along) => pointAt(along).map(tidied));
 }
 
 /** A screen ends a bench. So does a detector, but not for another reader, which would shade it. */
@@ -83,6 +81,7 @@ export function onRoute(element, elements, isClear, frame) {
       const stretch = earlier.pop();
       const heading = roundTo(headingDeg(stretch.from, stretch.to), 1e-4);
       const places = placesAlong(stretch, { spacingMm, mayOverrun }, frame);
+      if (places.length === 0) continue;
       for (const turned of sizes.map((sized) => turnedTo(heading, sized))) {
         const [hasRoom, shades] = [isClear(alone(turned)), cutsInto(earlier, turned)];
         const place = places.find((point) => hasRoom(point) && !shades(point));
