@@ -36,7 +36,7 @@
 //   startsGlow(rays, i) → whether a dye, a haze or a rough mirror sends it, as one of many directions
 //   describeFace(rays, i) → what segment i meets at its end, or null when that is nothing:
 //     {x, y, normal: [x, y] toward the light, isInterface, incidenceDeg, refractionDeg (null when
-//      nothing refracts), n1, n2, Rs, Rp (null unless it is an interface)}
+//      nothing refracts), n1, n2, Rs, Rp (null unless it is an interface), stokes as it arrives}
 //     Into a crystal it describes the p wave of light that is mostly p, and else the s wave.
 //   polarizationOf(s1, s2, s3) → {angleDeg, ellipticityDeg, degree}
 //

@@ -1,24 +1,24 @@
 // Indices are from the refractiveindex.info database (CC0), dye figures from PhotochemCAD.
 
-/** Cauchy fits to nd and nF − nC. `worstError` is the largest gap to the published formula. */
+/** The built-in materials, by the `name` that files use. A and B are Cauchy fits to nd and nF − nC. */
 // prettier-ignore
 export const GLASSES = [
-  { id: "n-bk7", name: "N-BK7", nd: 1.5168, vd: 64.17, A: 1.5045834, B: 0.00421755, worstError: 0.000127, errorRangeNm: [400, 700], source: "SCHOTT catalogue 2017-01-20b" },
-  { id: "fused-silica", name: "Fused silica", nd: 1.458464, vd: 67.82, A: 1.4482099, B: 0.00353989, worstError: 0.000218, errorRangeNm: [400, 700], source: "Malitson 1965" },
-  { id: "f2", name: "F2", nd: 1.62004, vd: 36.37, A: 1.594178, B: 0.00892835, worstError: 0.002175, errorRangeNm: [400, 700], source: "SCHOTT catalogue 2017-01-20b" },
-  { id: "sf11", name: "SF11", nd: 1.78472, vd: 25.76, A: 1.7385061, B: 0.01595433, worstError: 0.006901, errorRangeNm: [400, 700], source: "SCHOTT catalogue 2017-01-20b" },
-  { id: "n-sk16", name: "N-SK16", nd: 1.62041, vd: 60.32, A: 1.6048096, B: 0.00538571, worstError: 0.000108, errorRangeNm: [400, 700], source: "SCHOTT catalogue 2017-01-20b" },
-  { id: "n-lak9", name: "N-LAK9", nd: 1.691002, vd: 54.71, A: 1.6718432, B: 0.0066142, worstError: 0.000196, errorRangeNm: [400, 700], source: "SCHOTT catalogue 2017-01-20b" },
-  { id: "n-baf10", name: "N-BAF10", nd: 1.67003, vd: 47.11, A: 1.648457, B: 0.00744755, worstError: 0.000978, errorRangeNm: [400, 700], source: "SCHOTT catalogue 2017-01-20b" },
-  { id: "sf2", name: "SF2", nd: 1.647689, vd: 33.85, A: 1.6186638, B: 0.01002036, worstError: 0.002773, errorRangeNm: [400, 700], source: "SCHOTT catalogue 2017-01-20b" },
-  { id: "caf2", name: "Calcium fluoride", nd: 1.433849, vd: 94.99, A: 1.4269217, B: 0.00239159, worstError: 0.00004, errorRangeNm: [400, 700], source: "Malitson 1963" },
-  { id: "water", name: "Water", nd: 1.333403, vd: 55.76, A: 1.3243337, B: 0.00313111, worstError: 0.000346, errorRangeNm: [400, 700], source: "Daimon 2007" },
-  { id: "ice", name: "Ice", nd: 1.309773, vd: 53.24, A: 1.3009468, B: 0.0030471, worstError: 0.000591, errorRangeNm: [400, 700], source: "Warren 2008" },
-  { id: "ethanol", name: "Ethanol", nd: 1.361401, vd: 60.98, A: 1.3524112, B: 0.00310336, worstError: 0.000089, errorRangeNm: [400, 700], source: "Chang 2024" },
-  { id: "pmma", name: "PMMA (acrylic)", nd: 1.492528, vd: 59.37, A: 1.479943, B: 0.0043445, worstError: 0.000381, errorRangeNm: [420, 700], source: "Beadie 2015" },
-  { id: "polycarbonate", name: "Polycarbonate", nd: 1.584763, vd: 27.86, A: 1.5529228, B: 0.01099202, worstError: 0.000815, errorRangeNm: [437, 700], source: "Sultanova 2009" },
-  { id: "sapphire", name: "Sapphire", nd: 1.768172, vd: 72.31, A: 1.7520577, B: 0.00556314, worstError: 0.000306, errorRangeNm: [400, 700], source: "Malitson 1972" },
-  { id: "diamond", name: "Diamond", nd: 2.417486, vd: 55.3, A: 2.3786052, B: 0.01342273, worstError: 0.00163, errorRangeNm: [400, 700], source: "Peter 1923" },
+  { id: "n-bk7", name: "N-BK7", nd: 1.5168, vd: 64.17, A: 1.5045834, B: 0.00421755 },
+  { id: "fused-silica", name: "Fused silica", nd: 1.458464, vd: 67.82, A: 1.4482099, B: 0.00353989 },
+  { id: "f2", name: "F2", nd: 1.62004, vd: 36.37, A: 1.594178, B: 0.00892835 },
+  { id: "sf11", name: "SF11", nd: 1.78472, vd: 25.76, A: 1.7385061, B: 0.01595433 },
+  { id: "n-sk16", name: "N-SK16", nd: 1.62041, vd: 60.32, A: 1.6048096, B: 0.00538571 },
+  { id: "n-lak9", name: "N-LAK9", nd: 1.691002, vd: 54.71, A: 1.6718432, B: 0.0066142 },
+  { id: "n-baf10", name: "N-BAF10", nd: 1.67003, vd: 47.11, A: 1.648457, B: 0.00744755 },
+  { id: "sf2", name: "SF2", nd: 1.647689, vd: 33.85, A: 1.6186638, B: 0.01002036 },
+  { id: "caf2", name: "Calcium fluoride", nd: 1.433849, vd: 94.99, A: 1.4269217, B: 0.00239159 },
+  { id: "water", name: "Water", nd: 1.333403, vd: 55.76, A: 1.3243337, B: 0.00313111 },
+  { id: "ice", name: "Ice", nd: 1.309773, vd: 53.24, A: 1.3009468, B: 0.0030471 },
+  { id: "ethanol", name: "Ethanol", nd: 1.361401, vd: 60.98, A: 1.3524112, B: 0.00310336 },
+  { id: "pmma", name: "PMMA (acrylic)", nd: 1.492528, vd: 59.37, A: 1.479943, B: 0.0043445 },
+  { id: "polycarbonate", name: "Polycarbonate", nd: 1.584763, vd: 27.86, A: 1.5529228, B: 0.01099202 },
+  { id: "sapphire", name: "Sapphire", nd: 1.768172, vd: 72.31, A: 1.7520577, B: 0.00556314 },
+  { id: "diamond", name: "Diamond", nd: 2.417486, vd: 55.3, A: 2.3786052, B: 0.01342273 },
 ];
 
 // prettier-ignore

@@ -8,6 +8,7 @@ import {
   createTracer,
   describeFace,
   ENDED,
+  polarizationOf,
   trace,
   traceRays,
 } from "../../modules/engine/index.js";
@@ -222,6 +223,8 @@ test("sugar turns polarization as 1/λ², and a mirror sends it back unturned", 
   for (const nm of [589, 450]) {
     const light = laser({ wavelengthsNm: [nm], ...linear(0) });
     assertNear(mainPath([light, sugar]).at(-1).polAngleDeg, 33.25 * (589 / nm) ** 2);
+    const { stokes } = describeFace(traceRays([light, sugar]), 1);
+    assertNear(polarizationOf(...stokes).angleDeg, 33.25 * (589 / nm) ** 2);
     assertNear(mainPath([light, sugar, mirror("m", { x: 40 })]).at(-1).polAngleDeg, 0);
   }
 });

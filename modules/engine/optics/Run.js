@@ -19,7 +19,7 @@ const CLEARLY_BRIGHTER = 1 + 1e-9;
 export class Run {
   constructor(scene, isDrawn) {
     this.scene = scene;
-    /** Whether a crystal's waves stay one ray where they go one way. If so, it has `coherenceOf(ray)`. */
+    /** Whether a crystal's waves stay one ray where they go one way. */
     this.joinsWaves = isDrawn;
     /** The ray being followed, and room for a second one where it splits. */
     this.ray = new Ray();

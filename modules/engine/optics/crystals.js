@@ -56,7 +56,7 @@ const mixesWaves = (ray) =>
   Math.abs(circularDelayDeg(ray)) > LEAST_ACTIVITY * Math.abs(linearDelayDeg(ray));
 
 /** What a length of crystal does to two waves in one ray: it is a wave plate, a rotator, or both. */
-export function retardWaves(run, ray, lengthMm) {
+export function retardWaves(ray, lengthMm, coherenceMm) {
   const linear = linearDelayDeg(ray) * lengthMm;
   const circular = circularDelayDeg(ray) * lengthMm;
   const delayDeg = Math.hypot(linear, circular);
@@ -64,11 +64,8 @@ export function retardWaves(run, ray, lengthMm) {
   turnPolarization(ray, linear / delayDeg, 0, circular / delayDeg, delayDeg);
   // The ray's path is the ordinary wave's, and not the mean of the two.
   ray.delay(((goesAsP(ray) ? linear : -linear) * Math.PI) / 360);
-  if (!run.joinsWaves || mixesWaves(ray)) return;
-  const visibility = visibilityAt(
-    (linear / 360) * ray.wavelengthNm * MM_PER_NM,
-    run.coherenceOf(ray),
-  );
+  if (mixesWaves(ray)) return;
+  const visibility = visibilityAt((linear / 360) * ray.wavelengthNm * MM_PER_NM, coherenceMm);
   ray.s2 *= visibility;
   ray.s3 *= visibility;
 }

@@ -20,17 +20,22 @@ function attenuate(run, ray, { lossPerMm, dyePerMm, scatterPerMm }, lengthMm, po
   if (scattered > 0) run.spread(new Streak(BEGAN.SCATTERED, ray, scattered, way));
 }
 
+/** What a length of its medium does to a ray's polarization. */
+export function turnAlong(ray, lengthMm, coherenceMm) {
+  const { matter, crystal } = ray.medium;
+  if (crystal === null) {
+    const turnDeg = matter.at(ray.wavelengthNm).rotationDegPerMm * lengthMm;
+    if (turnDeg !== 0) turnPolarization(ray, 0, 0, 1, 2 * turnDeg);
+  } else if (ray.wave === WAVE.ISOTROPIC) {
+    retardWaves(ray, lengthMm, coherenceMm);
+  }
+}
+
 /** The ray must still be at the segment's start. A curved segment goes on through the `points`. */
 export function crossMedium(run, lengthMm, points = null) {
-  const { ray } = run;
-  const { matter, crystal } = ray.medium;
+  const { ray, scene } = run;
   if (lengthMm <= 0) return;
-  if (crystal !== null) {
-    if (ray.wave === WAVE.ISOTROPIC) retardWaves(run, ray, lengthMm);
-    return;
-  }
-  const figures = matter.at(ray.wavelengthNm);
+  const figures = ray.medium.matter.at(ray.wavelengthNm);
   if (figures.lossPerMm > 0) attenuate(run, ray, figures, lengthMm, points);
-  const turnDeg = figures.rotationDegPerMm * lengthMm;
-  if (turnDeg !== 0) turnPolarization(ray, 0, 0, 1, 2 * turnDeg);
+  turnAlong(ray, lengthMm, scene.coherenceOf(ray));
 }

@@ -48,6 +48,9 @@ export class Scene {
       this.frozenElements.push(isSame || isImmutable(given) ? given : null);
     });
     this.sources.sort(byId);
+    this.coherences = [];
+    for (const { index, element } of this.sources)
+      this.coherences[index] = element.props.coherenceMm;
     this.parts = this.partsByIndex.filter((part) => part?.curves.length > 0).sort(byPrecedence);
     this.parts.forEach((part, order) => this.place(part, order));
     this.aimObjects();
@@ -114,6 +117,11 @@ export class Scene {
     return (
       ESCAPE_STEP_MM * Math.ceil((1.5 * Math.hypot(right - left, top - bottom, 1)) / ESCAPE_STEP_MM)
     );
+  }
+
+  /** A ray that no source sent carries its own phase, and its launcher judges coherence. */
+  coherenceOf({ source }) {
+    return source < 0 ? Infinity : this.coherences[source];
   }
 
   /** The body with an index in the list of elements; −1 is the air. */

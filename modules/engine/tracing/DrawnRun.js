@@ -27,10 +27,6 @@ export class DrawnRun extends Run {
     return this.budget - this.log.count;
   }
 
-  coherenceOf(ray) {
-    return this.scene.sources.find(({ index }) => index === ray.source).element.props.coherenceMm;
-  }
-
   detect(ray, { surface: { part } }) {
     this.readings[part.index] += ray.intensity * ray.weight;
     this.lastDetector = part;

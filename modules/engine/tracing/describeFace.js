@@ -4,6 +4,7 @@ import { CurveStep } from "../optics/CurveStep.js";
 import { solveAnyFace } from "../optics/faces.js";
 import { Fresnel } from "../optics/fresnel.js";
 import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
+import { turnAlong } from "../optics/media.js";
 import { Ray } from "../optics/Ray.js";
 import { Hit } from "../scene/Hit.js";
 import { Scene } from "../scene/Scene.js";
@@ -11,7 +12,7 @@ import { Scene } from "../scene/Scene.js";
 const sceneOf = memoized((rays) => new Scene(rays.elements));
 
 /** A chord has the direction that its curve has halfway along. */
-function turnAlongCurve(ray, lengthMm) {
+function aimAlongCurve(ray, lengthMm) {
   const step = new CurveStep();
   step.beginAt({ ...ray, x: ray.x - lengthMm * ray.dx, y: ray.y - lengthMm * ray.dy });
   step.take(lengthMm);
@@ -29,10 +30,14 @@ function replay(rays, i) {
     dy: (rays.y2[i] - rays.y1[i]) / distance,
     wavelengthNm: rays.wavelengthNm[i],
     s1: rays.s1[i],
+    s2: rays.s2[i],
+    s3: rays.s3[i],
+    source: rays.source[i],
     wave: rays.wave[i],
     medium: scene.mediumOf(rays.medium[i]),
   });
-  if (ray.medium.isGraded) turnAlongCurve(ray, distance / 2);
+  turnAlong(ray, distance, scene.coherenceOf(ray));
+  if (ray.medium.isGraded) aimAlongCurve(ray, distance / 2);
   const surface = scene.surfaces[rays.surface[i]];
   const hit = Object.assign(new Hit(true), { surface, distance, x: rays.x2[i], y: rays.y2[i] });
   hit.survey(scene, ray);
@@ -55,6 +60,7 @@ export function describeFace(rays, i) {
     isInterface: rays.ended[i] === ENDED.FACE,
     incidenceDeg: degreesFromNormal(ray, hit),
     n1,
+    stokes: [ray.s1, ray.s2, ray.s3],
   };
   if (!landing.isInterface) return { ...landing, refractionDeg: null, n2: n1, Rs: null, Rp: null };
 

@@ -98,6 +98,9 @@ export function readProbe(rays, probe) {
   const move = (segment, toFace) => (segment >= 0 ? { segment, atFace: toFace } : null);
   const branches = branchesOf(rays, atFace ? i : rays.parent[i]);
   const otherBranch = branches[(branches.indexOf(atFace ? after[0] : i) + 1) % branches.length];
+  const face = atFace
+    ? { ...describeFace(rays, i), element: rays.elements[rays.element[i]] }
+    : null;
   const forks = branches.length > 1 && (atFace || rays.parent[i] >= 0);
   return {
     segment: i,
@@ -107,12 +110,12 @@ export function readProbe(rays, probe) {
     wavelengthNm: rays.wavelengthNm[i],
     intensity: rays.intensity[i],
     endIntensity: (rays.intensity[i] * rays.endShare[i]) / rays.share[i],
-    stokes: stokesOf(rays, i),
+    stokes: face?.stokes ?? stokesOf(rays, i),
     leaving: rays.ended[i] === ENDED.SHEET ? lightOf(rays, after[0]) : null,
     deviationDeg: Math.abs(turnDeg(headingOf(rays, before[0]), headingOf(rays, i))),
     source: rays.elements[rays.source[i]],
     medium: rays.elements[rays.medium[i]] ?? null,
-    face: atFace ? { ...describeFace(rays, i), element: rays.elements[rays.element[i]] } : null,
+    face,
     moves: {
       back: atFace ? move(i, false) : move(rays.parent[i], leavesFace(rays, i)),
       forward: atFace || rays.element[i] < 0 ? move(after[0], false) : move(i, true),
