@@ -45,4 +45,4 @@ export { SchemeError } from "./SchemeError.js";
 // Documents of any type travel the same way.
 export { asDocument, expectType } from "./documents.js";
 export { findFragment, findLinks } from "./findLinks.js";
-export { packDocument } from "./fragments.js";
+export { packDocument, unpackDocument } from "./fragments.js";

@@ -1,5 +1,6 @@
 import { distance, middleItem, minus } from "../../basics/index.js";
 import { BEGAN, ENDED } from "../../engine/index.js";
+import { t } from "../../text/index.js";
 import { toScreen } from "../frame.js";
 import { boxesOverlap, plated, text, textBox } from "../shapes.js";
 import { clip } from "./clip.js";
@@ -41,7 +42,9 @@ function bestPlaces(rays, frame) {
 
 export function nameWavelengths(wavelengthsNm) {
   const all = [...new Set(wavelengthsNm.map(Math.round))].sort((a, b) => a - b);
-  return `${all.length > 3 ? `${all[0]}–${all.at(-1)}` : all.join(" + ")} nm`;
+  return all.length > 3
+    ? t("board:wavelengths.range", { from: all[0], to: all.at(-1) })
+    : t("board:wavelengths.each", { sum: all.join(" + ") });
 }
 
 /**

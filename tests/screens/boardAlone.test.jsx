@@ -1,0 +1,62 @@
+import { render, screen } from "@testing-library/react-native";
+import { Provider } from "react-redux";
+
+import Board from "../../app/components/board/Board.jsx";
+import { Layer } from "../../app/components/board/Stage.jsx";
+import { lens, mirror, source } from "../../app/content/examples/parts.js";
+import { ServicesContext } from "../../app/context/ServicesContext.js";
+import { ThemeProvider } from "../../app/context/ThemeContext.jsx";
+import { TypingProvider } from "../../app/context/TypingContext.jsx";
+import { createPhoneServices } from "../../app/services/phone/index.js";
+import { createAppStore } from "../../app/store/index.js";
+import { createCompute } from "../../modules/compute/index.js";
+import { text } from "../../modules/drawing/index.js";
+import { traceRays } from "../../modules/engine/index.js";
+import { createScheme } from "../../modules/scheme/index.js";
+import { boardPoint, layOutBoard, touch } from "./support/board.js";
+
+const scheme = createScheme({
+  elements: [source("laser", { x: -60 }), lens("lens", {}), mirror("mirror", { x: 60 })],
+});
+
+async function renderBoard(props) {
+  const services = { ...createPhoneServices(), compute: createCompute() };
+  render(
+    <ServicesContext value={services}>
+      <Provider store={createAppStore(services).store}>
+        <ThemeProvider>
+          <TypingProvider>
+            <Board scheme={scheme} rays={traceRays(scheme.elements)} {...props} />
+          </TypingProvider>
+        </ThemeProvider>
+      </Provider>
+    </ServicesContext>,
+  );
+  await layOutBoard();
+}
+
+test("marks and onShown follow every step of a drag that the parent has yet to hear of", async () => {
+  const [onDrag, onShown] = [jest.fn(), jest.fn()];
+  const marks = ({ elements }, frame) => [text(frame, [50, 50], `at ${elements[1].x}`)];
+  await renderBoard({ movable: ["lens"], handles: "move", marks, onDrag, onShown });
+
+  await touch("down", [boardPoint([0, 0])]);
+  for (const x of [10, 20, 30]) {
+    await touch("move", [boardPoint([x, 0])]);
+    const words = screen.root.findAllByType("RNSVGTSpan").map((span) => span.props.content);
+    expect(words).toContain(`at ${x}`);
+    const [{ elements, rays }] = onShown.mock.lastCall;
+    expect(rays.x2[0]).toBeCloseTo(x - elements[1].props.thicknessMm / 2);
+  }
+  expect(onDrag).toHaveBeenCalledTimes(1);
+});
+
+test("an underlay lies over the grid and under the rays", async () => {
+  await renderBoard({ underlay: (frame) => <Layer frame={frame} testID="board-underlay" /> });
+  const layers = screen.getAllByTestId(/^board-(origin|underlay|rays)$/);
+  expect(layers.map((layer) => layer.props.testID)).toEqual([
+    "board-origin",
+    "board-underlay",
+    "board-rays",
+  ]);
+});
