@@ -141,7 +141,7 @@ test("nudges leave no rounding noise, skip locked elements and stop at the board
   assert.equal(turnItems(items, 190).elements[0].angleDeg, -170);
 });
 
-test("a ruler's end snaps to a focus", () => {
+test("a ruler's end snaps to a focus that is shown", () => {
   const elements = [
     source("beam", { x: -50, rayCount: 5, beamWidthMm: 10 }),
     lens("lens", { idealFocalMm: 73.21 }),
@@ -150,6 +150,7 @@ test("a ruler's end snaps to a focus", () => {
   const annotations = [{ id: "ruler", kind: "ruler", points: [[0, 0], [40, 30]], text: "" }];
   const { changes } = dragHandle(elements, "point-1", [31, -28], {
     annotations,
+    overlays: { axis: true },
     selection: ["ruler"],
   });
   assert.ok(distance(changes.annotations[0].points[1], [73.21, 0]) < 1e-4);
