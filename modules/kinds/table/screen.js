@@ -8,5 +8,5 @@ export const screen = defineKind("screen", {
   role: ROLE.SCREEN,
   shape: plate,
   traits: { takesReadings: true, isScreen: true },
-  essentials: () => ["x", "angle", "length"],
+  essentials: () => ["x", "y", "angle", "length"],
 });

@@ -1,5 +1,6 @@
 import { withValueAt } from "../../basics/index.js";
 import { field } from "../../kinds/index.js";
+import { phrase } from "../../text/index.js";
 import { NAMED_BANDS, NAMED_DYES, NAMED_SURFACES } from "../named.js";
 import { derived, oneOf } from "./builders.js";
 
@@ -12,9 +13,14 @@ const firstBandOf = ({ emissionNm }) =>
   FIRST_BAND_NM;
 
 export function bandParameters(name, { id, item, nullLabel }) {
-  const ends = [`${id}From`, `${id}To`].map((endId, i) =>
+  const ends = [`${id}.from`, `${id}.to`].map((endId, i) =>
     derived(
-      { ...item, ...field.named(endId), usedWhen: (props) => props[name] !== null },
+      {
+        ...item,
+        id: endId,
+        label: phrase(`kinds:bandEnds.${endId}`),
+        usedWhen: (props) => props[name] !== null,
+      },
       (props) => props[name][i],
       (value, props) => ({ [name]: withValueAt(props[name], [i], value) }),
     ),
