@@ -60,6 +60,15 @@ test("rulers and protractors write what they measure, in the reader's unit", () 
   const corner = protractor([-10, 10], [0, 0], [-10, -10]);
   assert.deepEqual(writtenBy(corner), ["90°"]);
   assert.deepEqual(writtenBy(corner, { angleUnit: "rad" }), ["1.5708 rad"]);
+  const measured = {
+    kind: "ruler",
+    text: "",
+    points: [
+      [0, 0],
+      [125, 0],
+    ],
+  };
+  assert.deepEqual(writtenBy(measured, { lengthUnit: "cm" }), ["12.5 cm"]);
 });
 
 test("a long label wraps between words, and loses none", () => {
