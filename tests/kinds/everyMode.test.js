@@ -10,7 +10,9 @@ import {
   findBestFocus,
   findFoci,
   findImages,
+  imagesOf,
   lensReport,
+  measure,
 } from "../../modules/instruments/index.js";
 import * as kinds from "../../modules/kinds/index.js";
 import {
@@ -95,6 +97,12 @@ const CONSUMERS = {
   instruments({ elements }) {
     const focus = runToEnd(findBestFocus(elements, elements.at(-1)));
     assertNoNaN([focus, findFoci(elements), findImages(traceRays(elements)), lensReport(elements)]);
+  },
+
+  "continuous light and images"({ elements }) {
+    const { hits, power } = measure(elements);
+    assert.ok(hits.length > 0 && hits.every(({ intensity }) => intensity >= 0));
+    assertNoNaN([hits, power, imagesOf(elements)]);
   },
 
   sweep({ element, elements }) {

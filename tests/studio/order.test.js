@@ -3,17 +3,26 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { distance, groupBy, originOf, sumOf, toLocal } from "../../modules/basics/index.js";
+import {
+  distance,
+  groupBy,
+  originOf,
+  roundToDecimals,
+  sumOf,
+  toLocal,
+} from "../../modules/basics/index.js";
 import { endOf, traceRays } from "../../modules/engine/index.js";
+import { measure } from "../../modules/instruments/index.js";
 import { hasOpenings, isFilter, isSource, takesReadings } from "../../modules/kinds/index.js";
 import { PRESETS } from "../../modules/studio/index.js";
 import { ALL, build } from "./support/bench.js";
 
 const readingsOf = (elements) => {
-  const { hits } = traceRays(elements);
+  const { hits } = measure(elements);
   return elements
     .filter(takesReadings)
-    .map(({ id }) => hits.find(({ elementId }) => elementId === id).intensity);
+    .map(({ id }) => hits.find(({ elementId }) => elementId === id).intensity)
+    .map((share) => roundToDecimals(share, 9));
 };
 
 /** Each ray that lands on the last element. */
