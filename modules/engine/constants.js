@@ -35,3 +35,6 @@ export const JOINT_MM = 0.0001 + TIE_MM;
 
 /** The cosine of incidence below which a ray runs along a surface instead of crossing it. */
 export const GRAZING = 1e-6;
+
+/** Colours that glass has parted by less than this still scatter together, as one ray. */
+export const ONE_RAY = Object.freeze({ mm: 3, radians: 0.05 });

@@ -130,7 +130,7 @@ const TABLE = {
     haze: { ...air(1), thicknessMm: 60, scatterPerMm: 0.008 },
     // A road's gradient is a thousand times weaker, and needs tens of metres to turn a ray.
     mirage: {
-      ...air(1.05),
+      ...air(1.1),
       thicknessMm: 80,
       widthMm: 24,
       indexSlopePerMm: 0.004,
@@ -141,7 +141,7 @@ const TABLE = {
       glass: { A: 1.6, B: 0 },
       thicknessMm: 110,
       widthMm: 26,
-      indexFallPerMm2: 0.0035,
+      indexFallPerMm2: 0.0025,
       y: -3,
     },
     "sugar-solution": { ...SYRUP, thicknessMm: 80 },

@@ -276,7 +276,7 @@ test("white light leaves a haze along shared lines, each colour with what it los
   const once = Array.from(rays.began.keys()).filter(
     (i) => rays.began[i] === BEGAN.SCATTERED && rays.began[rays.parent[i]] === BEGAN.TRANSMITTED,
   );
-  assert.equal(new Set(once.map((i) => rays.x1[i])).size, once.length / 3);
+  assert.equal(new Set(once.map((i) => rays.x1[i].toFixed(6))).size, once.length / 3);
   for (const nm of wavelengthsNm) {
     const share = sumOf(
       once.filter((i) => rays.wavelengthNm[i] === nm),

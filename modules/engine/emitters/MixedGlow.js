@@ -1,22 +1,20 @@
 import { sumOf } from "../../basics/index.js";
-import { BEGAN } from "../constants.js";
+import { BEGAN, ONE_RAY } from "../constants.js";
 import { Ray } from "../optics/Ray.js";
 import { Glow } from "./Glow.js";
 
-const { abs } = Math;
+const { hypot } = Math;
 
 const LINES_OF_ONE_COLOUR = { [BEGAN.SCATTERED]: 610, [BEGAN.DIFFUSED]: 233 };
 // The colours of a ray are traced one after another, so their origins lie close in the list.
 const BUNDLES_SEARCHED = 4;
-const SAME_RAY = 1e-7;
-const SAME_POLARIZATION = 0.002;
 
-const areOneRay = (a, b) =>
-  abs(a.x - b.x) + abs(a.y - b.y) + abs(a.dx - b.dx) + abs(a.dy - b.dy) < SAME_RAY &&
-  abs(a.s1 - b.s1) + abs(a.s2 - b.s2) + abs(a.s3 - b.s3) < SAME_POLARIZATION;
+const areAlike = (a, b) =>
+  hypot(a.x - b.x, a.y - b.y) < ONE_RAY.mm && hypot(a.dx - b.dx, a.dy - b.dy) < ONE_RAY.radians;
 
-const areColoursOfOneRay = (a, b) =>
-  a.wavelengthNm !== b.wavelengthNm && areOneRay(a.incident, b.incident);
+const isAnotherColourOf = (bundle, { incident, wavelengthNm }) =>
+  areAlike(bundle[0].incident, incident) &&
+  bundle.every((other) => other.wavelengthNm !== wavelengthNm);
 
 /**
  * The glow of a haze or a rough mirror, which keeps the wavelength of the light. Colours that come
@@ -29,12 +27,16 @@ export class MixedGlow extends Glow {
     this.mostColours = 1;
     /** The line that is being launched, with the origins of its colours and their intensities. */
     this.line = new Ray();
+    this.turn = NaN;
     this.colours = [];
     this.intensities = [];
     const bundles = [];
     for (const origin of origins) {
       const bundle =
-        bundles.slice(-BUNDLES_SEARCHED).find(([first]) => areColoursOfOneRay(first, origin)) ?? [];
+        bundles
+          .slice(-BUNDLES_SEARCHED)
+          .reverse()
+          .find((other) => isAnotherColourOf(other, origin)) ?? [];
       if (bundle.push(origin) === 1) bundles.push(bundle);
       this.bundleOf.set(origin, bundle);
       this.mostColours = Math.max(this.mostColours, bundle.length);
@@ -67,6 +69,7 @@ export class MixedGlow extends Glow {
     const most = Math.max(...powers);
     const { intensity } = bundle[powers.indexOf(most)];
     line.weight *= (line.intensity * most) / sumOf(powers) / intensity;
+    this.turn = this.directions.turns[this.slotOf(i)];
     this.colours = bundle;
     this.intensities = powers.map((power) => (intensity * power) / most);
   }
@@ -79,9 +82,8 @@ export class MixedGlow extends Glow {
     const colour = i % this.mostColours;
     if (colour === 0) this.startLine(i / this.mostColours);
     const ray = run.ray.copy(this.line);
-    const { wavelengthNm, parent } = this.colours[colour] ?? ray;
-    ray.wavelengthNm = wavelengthNm;
-    ray.parent = parent;
+    const origin = this.colours[colour];
+    origin?.emit(ray, origin.alongAt(this.line), this.turn);
     ray.intensity = this.intensities[colour] ?? 0;
   }
 }

@@ -16,6 +16,10 @@ export class Patch {
     this.share = ray.intensity * ray.weight;
   }
 
+  alongAt() {
+    return 0;
+  }
+
   powerAt() {
     return this.share;
   }

@@ -2,6 +2,8 @@ import { BEGAN } from "../constants.js";
 import { depthOfLoss, scatteringAngle, transmittanceOver } from "../laws/matter.js";
 import { Response } from "../optics/polarization.js";
 
+const NEAR_END = 1 - 1e-6;
+
 /**
  * The segment that a ray has just traced in a dye or a haze, as an origin of light with this
  * `intensity`. Along its `way` it took the part `lost` of the ray, at `lossPerMm`.
@@ -38,12 +40,21 @@ export class Streak {
     ray.intensity = this.intensity;
   }
 
-  /** What it gives off for each millimetre at a point of its segment. */
-  powerAt({ x, y }) {
+  depthOf(point) {
+    const { x, y, dx, dy } = this.incident;
+    return Math.max(0, (point.x - x) * dx + (point.y - y) * dy);
+  }
+
+  /** What it gives off for each millimetre beside a point. */
+  powerAt(point) {
     const { lost, lossPerMm } = this.way;
-    const depthMm =
-      (x - this.incident.x) * this.incident.dx + (y - this.incident.y) * this.incident.dy;
-    return (this.share * lossPerMm * transmittanceOver(lossPerMm, Math.max(0, depthMm))) / lost;
+    return (this.share * lossPerMm * transmittanceOver(lossPerMm, this.depthOf(point))) / lost;
+  }
+
+  /** The `along` at which it emits beside a point. */
+  alongAt(point) {
+    const { lost, lossPerMm } = this.way;
+    return Math.min(NEAR_END, (1 - transmittanceOver(lossPerMm, this.depthOf(point))) / lost);
   }
 
   /** Gives the ray the place and direction that the incident light had at a depth. */

@@ -1,4 +1,4 @@
-import { BEGAN } from "../constants.js";
+import { BEGAN, ONE_RAY } from "../constants.js";
 
 export const startOf = (rays, i) => [rays.x1[i], rays.y1[i]];
 export const endOf = (rays, i) => [rays.x2[i], rays.y2[i]];
@@ -12,10 +12,14 @@ export const startsFringes = ({ began, share, intensity, parent }, i) =>
 export const startsGlow = ({ began }, i) =>
   began[i] === BEGAN.FLUORESCED || began[i] === BEGAN.SCATTERED || began[i] === BEGAN.DIFFUSED;
 
-/** Whether two segments are colours of one ray that have not parted. */
-export const lieTogether = ({ source, x1, y1, x2, y2 }, i, j) =>
-  x2[i] === x2[j] &&
-  y2[i] === y2[j] &&
-  x1[i] === x1[j] &&
-  y1[i] === y1[j] &&
-  source[i] === source[j];
+/** Whether two first segments, of a source or of a glow, are colours of one ray. */
+export function lieTogether(rays, i, j) {
+  const { source, wavelengthNm, x1, y1, x2, y2 } = rays;
+  if (source[i] !== source[j]) return false;
+  if (!startsGlow(rays, i))
+    return x2[i] === x2[j] && y2[i] === y2[j] && x1[i] === x1[j] && y1[i] === y1[j];
+  if (wavelengthNm[i] === wavelengthNm[j] || Math.hypot(x1[i] - x1[j], y1[i] - y1[j]) > ONE_RAY.mm)
+    return false;
+  const [first, second] = [i, j].map((k) => Math.atan2(y2[k] - y1[k], x2[k] - x1[k]));
+  return Math.cos(first - second) > Math.cos(ONE_RAY.radians);
+}

@@ -13,8 +13,7 @@ function paintGlows(rays, box, paint) {
   for (const glow of glows) {
     const starts = glow.filter((ray) => ray.fanRoot === ray).sort((a, b) => a.index - b.index);
     const total = shareOf(starts);
-    // The colours of scattered light share their lines.
-    const lines = groupsOf(starts, ({ from, heading }) => `${from} ${heading}`);
+    const lines = groupsOf(starts, (ray) => ray.line);
     // This stride does not fall into step with the one that spreads the rays round the circle.
     const isChosen = (line, i) =>
       (i * Math.SQRT2) % 1 < (GLOW.lines * shareOf(line)) / total / Math.sqrt(line.length);

@@ -1,6 +1,6 @@
 import { cosDeg, groupBy, sinDeg } from "../../basics/index.js";
 import { FAINTEST_LEVEL, levelsOf } from "../../drawing/index.js";
-import { BEGAN, ENDED, startsFringes, startsGlow } from "../../engine/index.js";
+import { BEGAN, ENDED, lieTogether, startsFringes, startsGlow } from "../../engine/index.js";
 import { isGraded, linePitchMm } from "../../kinds/index.js";
 
 const MM_PER_NM = 1e-6;
@@ -41,6 +41,7 @@ function rayOf(trace, i, level) {
  * The segments of a trace that can be seen, brightest first. Each also has:
  *   launch   which of its source's rays it began as
  *   route    the same for rays that left one source and met the same faces in the same way
+ *   line     at the start of a glow, the same for colours that leave together
  *   fanRoot  in a glow (`isGlow`) or a fringe pattern, the ray of the fan that it began as
  */
 export function visibleRays(trace, brightness) {
@@ -49,6 +50,7 @@ export function visibleRays(trace, brightness) {
   const routes = new Map();
   const launched = elements.map(() => 0);
   const rays = Array(trace.count).fill(null);
+  let line = -1;
 
   for (let i = 0; i < trace.count; i++) {
     const parent = rays[trace.parent[i]];
@@ -73,6 +75,8 @@ export function visibleRays(trace, brightness) {
     ray.fanRoot = startsFan ? ray : parent?.fanRoot;
     ray.isGlow = isGlow;
     ray.began = began;
+    if (startsGlow(trace, i) && !lieTogether(trace, i, line)) line = i;
+    ray.line = line;
   }
   return rays.filter(Boolean).sort((a, b) => b.level - a.level);
 }
