@@ -218,7 +218,7 @@ const GRIPS = {
   crystal: blockGrips,
   medium: blockGrips,
   screen: plateGrips,
-  detector: plateGrips,
+  "detector.meter": plateGrips,
 };
 
 export const gripsOf = (element) =>

@@ -19,4 +19,6 @@ export { profileOf } from "./profile.js";
 export { readingsOf } from "./readings.js";
 export { isDetector } from "../kinds/index.js";
 export { readoutOf, withReadouts } from "./readouts.js";
+export { createArrivalBench, findArrivals, lightFrom, segmentsOf } from "./sight/arrivals.js";
+export { sightsOf } from "./sight/sights.js";
 export { landmarksOfOverlays, landmarksOfReport, snapPoint } from "./snap.js";

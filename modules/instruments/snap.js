@@ -3,6 +3,7 @@ import { ENDED, endOf, shapeOf, startOf, worldOutlineOf } from "../engine/index.
 import { findFoci } from "./lens/foci.js";
 import { findImages, showsImages } from "./images/marks.js";
 import { nearestSegment } from "./probe/probe.js";
+import { sightsOf } from "./sight/sights.js";
 
 const MOST_SEGMENTS_READ = 10_000;
 
@@ -11,10 +12,17 @@ const named = (kind, points) => points.filter(Boolean).map((point) => ({ kind, p
 /** The foci, images and arrows' feet that a scheme's overlays show, each as `{kind, point}`. */
 export function landmarksOfOverlays({ elements, overlays }, rays) {
   const { objects = [], images = [] } = showsImages(overlays) ? findImages(rays) : {};
+  const seen = sightsOf(elements).flatMap(({ sightlines }) =>
+    sightlines.filter(({ elementIds }) => elementIds.length > 0),
+  );
   const foci = overlays.axis ? findFoci(elements).foci : [];
   return [
     ...foci.map(({ point }) => ({ kind: "focus", point })),
     ...images.flatMap(({ point, foot }) => named("image", [point, foot])),
+    ...named(
+      "image",
+      seen.map(({ point }) => point),
+    ),
     ...objects.map(({ foot }) => ({ kind: "object", point: foot })),
   ];
 }

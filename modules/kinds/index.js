@@ -15,6 +15,7 @@ export {
   withDefaults,
   worldOutlineOf,
 } from "./element.js";
+export { eyeballOf, focusOfEye, RETINA_MM } from "./eye.js";
 export { checkField, fieldProblem } from "./fields/checks.js";
 export { fallbackOf, fillFields } from "./fields/fallbacks.js";
 export { bentToFocalLength, focalLengthOf, principalPlanesOf } from "./focalLength.js";

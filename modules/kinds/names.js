@@ -1,11 +1,16 @@
 import { phrase, say } from "../text/index.js";
-import { KINDS, modeOf } from "./table/index.js";
+import { modeOf } from "./table/index.js";
+import { isEye } from "./traits.js";
+
+/** An eye is a detector, but is called and counted by its own name. */
+const nounOf = (element) => (isEye(element) ? "eye" : element.kind);
 
 /** Each element counts on from the one before it of its kind, or skips ahead to its own `number`. */
 function numbersOf(elements) {
   const lastByKind = {};
   return new Map(
-    elements.map(({ id, kind, number = 1 }) => {
+    elements.map((element) => {
+      const [{ id, number = 1 }, kind] = [element, nounOf(element)];
       lastByKind[kind] = Math.max((lastByKind[kind] ?? 0) + 1, number);
       return [id, lastByKind[kind]];
     }),
@@ -25,8 +30,8 @@ export function keepingNumbers(staying, before) {
 export function elementLabel(element, elements) {
   const name = element.name?.trim();
   if (name) return phrase("kinds:ownName", { name });
-  const sameKind = elements.filter((other) => other.kind === element.kind);
-  const { label } = KINDS[element.kind];
+  const sameKind = elements.filter((other) => nounOf(other) === nounOf(element));
+  const label = phrase(`kinds:names.${nounOf(element)}`);
   const number = numbersOf(sameKind).get(element.id) ?? 1;
   if (sameKind.length < 2 && number === 1) return label;
   return phrase("kinds:numbered", { kind: label, number });

@@ -25,6 +25,9 @@ export const takesReadings = trait("takesReadings");
 /** Its reading is written beside it on the board. */
 export const isDetector = trait("isDetector");
 
+/** A pupil, `lengthMm` wide, and a lens that accommodates. */
+export const isEye = trait("isEye");
+
 export const isScreen = trait("isScreen");
 
 export const isLens = trait("isLens");

@@ -74,7 +74,7 @@ export function layOut(elements, quality) {
       element,
       props,
       origin: whole[element],
-      isScreen: role === ROLE.SCREEN || role === ROLE.DETECTOR,
+      isScreen: (role === ROLE.SCREEN || role === ROLE.DETECTOR) && !surface.isRim,
       bendsLight: hasOpticalAxis(whole[element]),
       hasOrders: isGrating(surface) || props.linesPerMm > 0,
       plate: hasOpenings ? plateOf(surface) : null,

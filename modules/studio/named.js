@@ -71,3 +71,11 @@ export const NAMED_SURFACES = {
   white: { reflectBandNm: null, invertBand: false },
   ...coloursIn("reflectBandNm"),
 };
+
+// Spectacles of −2 D, +2 D and, for reading, +3 D correct the last three.
+export const NAMED_SIGHTS = {
+  normal: { nearPointMm: 250, farPointMm: null },
+  short: { nearPointMm: 150, farPointMm: 500 },
+  long: { nearPointMm: 500, farPointMm: -500 },
+  old: { nearPointMm: 1000, farPointMm: null },
+};

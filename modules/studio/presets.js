@@ -147,7 +147,7 @@ const TABLE = {
     "sugar-solution": { ...SYRUP, thicknessMm: 80 },
   },
   screen: { screen: {}, "wide-screen": { lengthMm: 120 } },
-  detector: { detector: {}, "wide-detector": { lengthMm: 50 } },
+  detector: { detector: {}, "wide-detector": { lengthMm: 50 }, eye: { mode: "eye" } },
 };
 
 function presetOf(kind, id, { y, angleDeg, ...props }) {

@@ -14,6 +14,8 @@ export const FINISHES = {
   brass: finish([0.42, 0.3, 0.12], 0.85, 0.55),
   groundGlass: finish([0.08, 0.11, 0.115], 0.1, 0.3),
   paper: finish([0.085, 0.088, 0.098], 0, 0),
+  sclera: finish([0.5, 0.48, 0.45], 0, 0.75),
+  iris: finish([0.01, 0.2, 0.15], 0, 0.5),
   silicon: finish([0.012, 0.045, 0.055], 0.35, 0.8),
 };
 

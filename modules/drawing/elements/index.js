@@ -3,6 +3,7 @@ import { entryFor } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { offBadge } from "./badges.js";
 import { crystalShapes, glassShapes, mediumShapes, outlineShapes } from "./bodies.js";
+import { eyeShapes } from "./eye.js";
 import { colourFilterShapes, filmShapes, polarizerShapes, wavePlateShapes } from "./filters.js";
 import { mirrorShapes } from "./mirrors.js";
 import { createPen } from "./pen.js";
@@ -29,6 +30,7 @@ const SYMBOLS = {
   medium: mediumShapes,
   screen: screenShapes,
   "detector.meter": detectorShapes,
+  "detector.eye": eyeShapes,
 };
 
 const faded = (shape) => ({

@@ -3,6 +3,7 @@ import { axisShapes } from "./axes.js";
 import { imageShapes } from "./images.js";
 import { directionShapes, polarizationShapes } from "./rayMarks.js";
 import { readoutShapes } from "./readouts.js";
+import { sightShapes } from "./sight.js";
 
 export { annotationCaption, annotationShapes, draftShapes } from "./annotations.js";
 export { axisShapes, lensReportShapes } from "./axes.js";
@@ -12,6 +13,7 @@ export { probeShapes } from "./probe.js";
 export function overlayShapes({ elements, annotations, overlays }, rays, frame, covered = []) {
   return [
     ...(overlays.axis ? axisShapes(elements, frame) : []),
+    ...sightShapes({ elements, overlays }, frame),
     ...(overlays.arrows ? directionShapes(rays, frame) : []),
     ...(showsImages(overlays) ? imageShapes(overlays, rays, frame) : []),
     ...(overlays.polarization ? polarizationShapes(rays, frame) : []),

@@ -1,6 +1,6 @@
 // The light of an Object leaves its tip, and just fills whatever it aims at.
 import { headingDeg, spreadOf, toLocal, toWorld, turnDeg, originOf } from "../../basics/index.js";
-import { hasOpenings, isObject, worldOutlineOf } from "../../kinds/index.js";
+import { hasOpenings, isEye, isObject, worldOutlineOf } from "../../kinds/index.js";
 import { isOptic, targetOf } from "./targets.js";
 
 /** The part of a target's width that rays may use, which keeps them off its rim. */
@@ -15,8 +15,8 @@ export const distantHeadingDeg = ({ angleDeg, props }) => angleDeg - props.angul
 /** Points that the light must span. Of a thick lens, a ray has to pass both faces. */
 function edgesOf(target) {
   const { count, pitchMm, widthMm } = target.props;
-  if (hasOpenings(target)) {
-    const openMm = (count - 1) * pitchMm + widthMm;
+  if (hasOpenings(target) || isEye(target)) {
+    const openMm = isEye(target) ? target.props.lengthMm : (count - 1) * pitchMm + widthMm;
     return [-0.5, 0.5].map((side) => toWorld(target, [0, side * openMm]));
   }
   const points = worldOutlineOf(target).flat();

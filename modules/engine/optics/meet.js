@@ -21,7 +21,8 @@ function isOpaque(run, ray, hit) {
 export function endingOf(run, ray, hit) {
   const { surface } = hit;
   if (surface === null) return ray.medium.isGraded ? BENT : ESCAPED;
-  if (!surface.isSheet) return surface.isRim ? ABSORBED : FACE;
+  if (surface.isRim) return ABSORBED;
+  if (!surface.isSheet) return FACE;
   if (surface.part.takesReadings) return DETECTED;
   return isOpaque(run, ray, hit) ? ABSORBED : SHEET;
 }

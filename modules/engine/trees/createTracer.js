@@ -9,7 +9,7 @@ function describeSurface(surface) {
   const { x, y, cos, sin, index, role, props, curves, surfaces } = surface.part;
   const { from, to } = curves[surfaces.indexOf(surface)];
   const onBoard = ([u, v]) => [x + u * cos - v * sin, y + u * sin + v * cos];
-  return { element: index, role, props, ends: [onBoard(from), onBoard(to)] };
+  return { element: index, role, props, isRim: surface.isRim, ends: [onBoard(from), onBoard(to)] };
 }
 
 /**
@@ -26,7 +26,7 @@ function describeSurface(surface) {
  * Prepares elements once, to launch any number of single rays among them. Its segments are
  * TreeSegments (see segment.js).
  *   sources                 `{id, index, element}` of each one that shines
- *   surfaces                `{element, role, props, ends}`, by a segment's `surface`
+ *   surfaces                `{element, role, props, isRim, ends}`, by a segment's `surface`
  *   first(start, hasPhase)  a Start's first segment, in a list; two in a crystal
  *   next(segment, cutOff)   those that leave its end, the brightest first
  *   launch(start, {cutOff, bounces, mostSegments, hasPhase, stopsAt}) → {segments, power}

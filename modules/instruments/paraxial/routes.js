@@ -135,7 +135,9 @@ function searchAt(search, wavelengthNm) {
   for (let i = 0; i < gaps.length && search.segmentsLeft > 0; i++) {
     const { low, high, halvings } = gaps[i];
     const isEdge = !goSameWay(low, high);
-    const mayHideRoute = isEdge ? halvings < EDGE_HALVINGS : straddle(search, low[0], high[0]);
+    const mayHideRoute =
+      (isEdge ? halvings < EDGE_HALVINGS : straddle(search, low[0], high[0])) ||
+      search.flank?.(low, high);
     if (!mayHideRoute || high[0].place - low[0].place < NARROWEST_GAP) continue;
     const middle = launch((low[0].place + high[0].place) / 2);
     const depth = { halvings: halvings + Number(isEdge) };
@@ -153,12 +155,15 @@ function pilotWavelengths({ elements }, { props }) {
   return Array.from(sets.values(), ([nm]) => nm);
 }
 
-/** @returns {Route[]} in the order in which they were found. Many share a `leg`. */
-export function findRoutes(bench, source, mostSegments = bench.mostSegments) {
+/**
+ * `flank(low, high)` may ask for a pilot between two others, each given as its routes.
+ * @returns {Route[]} in the order in which they were found. Many share a `leg`.
+ */
+export function findRoutes(bench, source, mostSegments = bench.mostSegments, flank) {
   const targets = bench.elements.filter((it) =>
     [isLens, isMirror, isBlock, hasOpenings].some((has) => has(it)),
   );
-  const search = { bench, source, targets, root: newLeg(), segmentsLeft: mostSegments };
+  const search = { bench, source, targets, root: newLeg(), segmentsLeft: mostSegments, flank };
   return pilotWavelengths(bench, source).flatMap((nm) => searchAt(search, nm));
 }
 

@@ -2,6 +2,7 @@ import { KINDS, modeOf } from "../../kinds/index.js";
 import { NAMED_CRYSTALS, NAMED_LIGHTS } from "../named.js";
 import { oneOf, placement, stored } from "./builders.js";
 import { bandParameters, dye } from "./colours.js";
+import { detectorLengths, detectorMode, sight } from "./eye.js";
 import { glassParameters } from "./glass.js";
 import { asphereTerms, focalLength, idealLens, lensPower, lensWidth, shapedFaces } from "./lens.js";
 import { mirrorFocalLength } from "./mirror.js";
@@ -16,6 +17,9 @@ const BY_FIELD = {
   "slit.count": () => slitCount,
   "slit.pitchMm": (name, field) => [stored(name, field), linesPerMm],
   "crystal.ordinaryN": (name, field) => [oneOf("crystal", NAMED_CRYSTALS), stored(name, field)],
+  "detector.mode": () => detectorMode,
+  "detector.lengthMm": () => detectorLengths,
+  "detector.nearPointMm": (name, field) => [sight, stored(name, field)],
   "medium.fluorescent": (name, field) => [dye, stored(name, field)],
 };
 const BY_TYPE = {

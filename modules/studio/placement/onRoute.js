@@ -5,12 +5,21 @@ import {
   plus,
   roundTo,
   segmentsCross,
+  sumOf,
   times,
   toWorld,
 } from "../../basics/index.js";
 import { gridStepMm } from "../../drawing/index.js";
 import { moveItems, wrapDeg } from "../../editing/index.js";
-import { isMirror, isScreen, outlineOf, takesReadings } from "../../kinds/index.js";
+import {
+  hasOpticalAxis,
+  isEye,
+  isMirror,
+  isObject,
+  isScreen,
+  outlineOf,
+  takesReadings,
+} from "../../kinds/index.js";
 import { alone, gridOffsets, isInView } from "./room.js";
 import { routesOf } from "./routes.js";
 import { sizesOf, tidied } from "./sizes.js";
@@ -69,9 +78,17 @@ const leavingWayOut = (element, route) =>
     ? { ...element, angleDeg: ASIDE_DEG }
     : element;
 
+/** An eye stands close behind a lens. Without one it stands back, to see an Object sharply. */
+function spacingFor(element, earlier, elements) {
+  if (isScreen(element)) return SPACING_MM.screen;
+  const isAided = earlier.some(({ end }) => end && hasOpticalAxis(end));
+  if (!isEye(element) || isAided || !elements.some(isObject)) return SPACING_MM.usual;
+  const travelledMm = sumOf(earlier, ({ from, to }) => distance(from, to));
+  return Math.max(0, element.props.nearPointMm - travelledMm) + SPACING_MM.usual;
+}
+
 /** The element on the last stretch of a route that has room for it, or null. */
 export function onRoute(element, elements, isClear, frame) {
-  const spacingMm = isScreen(element) ? SPACING_MM.screen : SPACING_MM.usual;
   for (const route of routesOf(elements).slice(0, MOST_ROUTES)) {
     const sizes = sizesOf(leavingWayOut(element, route), frame);
     const earlier = [...stretchesFor(element, route)];
@@ -80,6 +97,7 @@ export function onRoute(element, elements, isClear, frame) {
     while (earlier.length > 0) {
       const stretch = earlier.pop();
       const heading = roundTo(headingDeg(stretch.from, stretch.to), 1e-4);
+      const spacingMm = spacingFor(element, earlier, elements);
       const places = placesAlong(stretch, { spacingMm, mayOverrun }, frame);
       if (places.length === 0) continue;
       for (const turned of sizes.map((sized) => turnedTo(heading, sized))) {

@@ -1,5 +1,5 @@
 import { roundTo } from "../../basics/index.js";
-import { findProblem, isDiffractor, KINDS } from "../../kinds/index.js";
+import { findProblem, isDiffractor, isEye, KINDS } from "../../kinds/index.js";
 import { isLength } from "../../text/index.js";
 
 const SHRINKAGES = [0.5, 0.25, 0.1];
@@ -26,6 +26,7 @@ function shrunk(element, factor) {
 
 /** The element, and smaller ones for a bench like a camera lens, where it would dwarf the rest. */
 export function sizesOf(element, { width, zoom }) {
+  if (isEye(element)) return [element];
   const suitedViewMm = Math.max(USUAL_VIEW_MM, LENGTHS_IN_VIEW * (element.props.thicknessMm ?? 0));
   const factors = SHRINKAGES.filter((factor) => width / zoom <= factor * suitedViewMm);
   return [

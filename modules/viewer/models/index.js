@@ -2,6 +2,7 @@ import { toWorld } from "../../basics/index.js";
 import { entryFor } from "../../kinds/index.js";
 import { dyeBrightness } from "../light/dyes.js";
 import { blend, dimmed, TINTS } from "../palette.js";
+import { buildEye } from "./eye.js";
 import { buildFilm, buildFilter, buildPolarizer, buildWavePlate } from "./filters.js";
 import { buildCrystal, buildIdealLens, buildLens, buildMedium, buildPrism } from "./glass.js";
 import { buildFromOutline } from "./outline.js";
@@ -25,6 +26,7 @@ const MODELS = {
   medium: buildMedium,
   screen: buildScreen,
   "detector.meter": buildDetector,
+  "detector.eye": buildEye,
 };
 
 const EDGE_RADIUS_PT = 1;

@@ -1,0 +1,122 @@
+import { clamp, memoized, midpoint } from "../../basics/index.js";
+import { startOnSource } from "../../engine/index.js";
+import { focusOfEye, isEye, isExtendedSource, isObject, isSource } from "../../kinds/index.js";
+import { followRoute } from "../paraxial/bench.js";
+import { distinctRoutes } from "../paraxial/routes.js";
+import { createArrivalBench, findArrivals, landsOn, lightFrom, segmentsOf } from "./arrivals.js";
+
+/**
+ * One way in which an eye sees one point.
+ * @typedef {object} Sightline
+ * @property {string} sourceId
+ * @property {boolean} isFoot  whether the point is an Object's foot, and not its tip or a lamp
+ * @property {string[]} elementIds  what turns its light, in order; none when it is seen directly
+ * @property {number[][][]} rays  the two outermost that enter the pupil, as points from the source on
+ * @property {number[]} direction  in which the light arrives
+ * @property {?number[]} point  where it seems to come from; null if it is parallel or converges
+ * @property {number} distanceMm  to there: Infinity if it is parallel, and negative if it converges
+ * @property {number} vergenceD  with `accommodationD`, `blurD` and `focus`, as in `focusOfEye`
+ */
+
+const PUPIL_FILL = 0.96;
+const NUDGE = 1e-8;
+const EDGE_HALVINGS = 6;
+const FEWEST_SEGMENTS = 40;
+const MOST_EYES = 4;
+/** Light from beyond 100 m counts as parallel. */
+const PARALLEL_WITHIN_D = 0.01;
+const NEARLY_PARALLEL_DEG = 5;
+
+/** The middle of a wide lamp, or of the Sun. */
+function middleOf(source) {
+  if (!isExtendedSource(source)) return source;
+  const { props } = source;
+  const narrowed = props.spreadDeg < NEARLY_PARALLEL_DEG ? { spreadDeg: 0 } : { beamWidthMm: 0 };
+  return { ...source, props: { ...props, ...narrowed } };
+}
+
+/** The routes of the outermost rays that come the same way as one that lands. */
+function edgeRays(bench, light, eye, route) {
+  const { place, crossings, last } = route;
+  function rayAt(at) {
+    const start = { ...startOnSource(light, at), wavelengthNm: last.wavelengthNm };
+    const ray = followRoute(bench, start, crossings);
+    return ray && landsOn(bench, eye, ray) ? ray : null;
+  }
+  const slope = (rayAt(place + NUDGE)?.last.v - last.v) / NUDGE;
+  const reach = light.props.spreadDeg === 360 ? 1 : 0.5;
+  return [-1, 1].map((side) => {
+    if (!slope) return route;
+    const edgeV = (side * PUPIL_FILL * eye.props.lengthMm) / 2;
+    let [lit, dark] = [place, clamp(place + (edgeV - last.v) / slope, -reach, reach)];
+    let outermost = rayAt(dark);
+    if (outermost) return outermost;
+    for (let i = 0; i < EDGE_HALVINGS; i++) {
+      const ray = rayAt((lit + dark) / 2);
+      if (ray) [lit, outermost] = [(lit + dark) / 2, ray];
+      else dark = (lit + dark) / 2;
+    }
+    return outermost ?? route;
+  });
+}
+
+/** By how much two rays diverge where they land. */
+function vergenceOf(a, b) {
+  const apartMm = (b.y2 - a.y2) * (a.dx + b.dx) - (b.x2 - a.x2) * (a.dy + b.dy);
+  const vergenceD = (2000 * (a.dx * b.dy - a.dy * b.dx)) / apartMm;
+  return Math.abs(vergenceD) > PARALLEL_WITHIN_D ? vergenceD : 0;
+}
+
+/** Where two rays cross when they are extended. */
+function meetingOf(a, b) {
+  const along = ((b.x2 - a.x2) * b.dy - (b.y2 - a.y2) * b.dx) / (a.dx * b.dy - a.dy * b.dx);
+  return [a.x2 + along * a.dx, a.y2 + along * a.dy];
+}
+
+function pointsOf(route) {
+  const segments = segmentsOf(route);
+  const onward = segments.flatMap(({ bends, x2, y2 }) => [...(bends ?? []), [x2, y2]]);
+  return [[segments[0].x1, segments[0].y1], ...onward];
+}
+
+function sightlineOf(bench, light, eye, route) {
+  const rays = edgeRays(bench, light, eye, route);
+  const [a, b] = rays.map(({ last }) => last);
+  const vergenceD = vergenceOf(a, b);
+  const ids = route.crossings.map(({ element }) => element.id);
+  return {
+    sourceId: light.id,
+    elementIds: ids.filter((id, i) => id !== ids[i - 1]),
+    rays: rays.map(pointsOf),
+    direction: midpoint([a.dx, a.dy], [b.dx, b.dy]),
+    point: vergenceD > 0 ? meetingOf(a, b) : null,
+    distanceMm: 1000 / vergenceD,
+    vergenceD,
+    ...focusOfEye(eye.props, vergenceD),
+  };
+}
+
+/**
+ * For each eye among whole elements, `{eyeId, sightlines}`, those nearest to its axis first.
+ * @type {(elements: object[]) => {eyeId: string, sightlines: Sightline[]}[]}
+ */
+export const sightsOf = memoized((elements) => {
+  const eyes = elements.filter((it) => it.enabled && isEye(it)).slice(0, MOST_EYES);
+  if (eyes.length === 0) return [];
+  const bench = createArrivalBench(elements);
+  const points = bench.elements
+    .filter(isSource)
+    .flatMap((source) => (isObject(source) ? [1, 0] : [1]).map((part) => ({ source, part })));
+  const mostSegments = Math.max(FEWEST_SEGMENTS, bench.mostSegments / points.length / eyes.length);
+  return eyes.map((eye) => {
+    const found = points.flatMap(({ source, part }) => {
+      const light = middleOf(lightFrom(source, part, eye, elements));
+      const routes = distinctRoutes(findArrivals(bench, light, eye, mostSegments));
+      return routes.map((route) => ({ light, route, isFoot: part === 0 }));
+    });
+    const sightlines = found
+      .sort((a, b) => b.route.last.cos - a.route.last.cos)
+      .map(({ light, route, isFoot }) => ({ ...sightlineOf(bench, light, eye, route), isFoot }));
+    return { eyeId: eye.id, sightlines };
+  });
+});
