@@ -83,7 +83,9 @@ function sightlineOf(bench, light, eye, route) {
   const rays = edgeRays(bench, light, eye, route);
   const [a, b] = rays.map(({ last }) => last);
   const vergenceD = vergenceOf(a, b);
-  const ids = route.crossings.map(({ element }) => element.id);
+  const [first] = segmentsOf(route);
+  const curvedIn = first.bends ? [bench.elements[first.medium]] : [];
+  const ids = [...curvedIn, ...route.crossings.map(({ element }) => element)].map(({ id }) => id);
   return {
     sourceId: light.id,
     elementIds: ids.filter((id, i) => id !== ids[i - 1]),
