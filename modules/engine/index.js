@@ -48,7 +48,7 @@
 //   lightOf(source, elements), footLightOf(…) → the plain source that shines as its tip or foot does
 //
 // LAWS: everything in laws/ is a function of plain values, for any tracer to use.
-export { BEGAN, ENDED, JOINT_MM, TRACE_LIMITS, WAVE } from "./constants.js";
+export { BEGAN, ENDED, JOINT_MM, ONE_RAY, TRACE_LIMITS, WAVE } from "./constants.js";
 export {
   diffracts,
   enclosedArea,

@@ -1,4 +1,5 @@
 import { directionOf, memoized, times } from "../../basics/index.js";
+import { ONE_RAY } from "../../engine/index.js";
 import { NONE } from "./bundles.js";
 import { FAINTEST_LEVEL, stepOf } from "./exposure.js";
 import { linesOnScreen, measureBundle } from "./lines.js";
@@ -12,6 +13,8 @@ const VEILS = [
   { width: 1.9, strength: 0.5 },
   { width: 2.6, strength: 0.15 },
 ];
+// A glow's lines stand for a wash of light, so only a prism's worth of dispersion parts them.
+const UNSPLIT_GLOW_RADIANS = 0.025;
 const FADE_PIECE_LENGTH = 4;
 // Light that lands is marked across the thickness of the screen or detector.
 const LANDING = { halfLength: 2.6, gain: 5 };
@@ -20,7 +23,7 @@ const { ceil, log, max, min, sqrt } = Math;
 
 /** Returns a function that turns a run of an exposure's bundles into strokes on the screen. */
 export function createBrush(exposure, frame, addStroke) {
-  const { rays, levels, leaders, nextMember } = exposure;
+  const { rays, levels, leaders, nextMember, isOfGlow } = exposure;
   const { share, endShare } = rays;
   const lineOf = linesOnScreen(rays, frame);
   const { lightOf, mix } = createMixer(exposure);
@@ -66,7 +69,11 @@ export function createBrush(exposure, frame, addStroke) {
 
   function drawTogether(leader) {
     const { middle, atStart, atEnd } = measureBundle(leader, nextMember, lineOf);
-    if (max(atStart, atEnd) <= UNSPLIT_WIDTH) return draw(middle, leader, NONE, 0, 1, 1);
+    const unsplitWidth = isOfGlow[leader]
+      ? ONE_RAY.mm * frame.zoom + UNSPLIT_GLOW_RADIANS * Math.hypot(middle.dx, middle.dy)
+      : 0;
+    if (max(atStart, atEnd) <= max(UNSPLIT_WIDTH, unsplitWidth))
+      return draw(middle, leader, NONE, 0, 1, 1);
     const narrowEnd = atStart <= atEnd ? 0 : 1;
     const reaches = (limit) => min(1, max(0, (limit - atStart) / (atEnd - atStart)));
     const split = reaches(UNSPLIT_WIDTH);

@@ -16,6 +16,7 @@ export function createBundles(rays, levels) {
   const firstChild = links();
   const nextSibling = links();
   const leaders = new Int32Array(count);
+  const isOfGlow = new Uint8Array(count);
   let leaderCount = 0;
   let lastRoot = NONE;
   const isMixed = rays.elements.map(({ props }) => props.wavelengthsNm?.length > 1);
@@ -33,6 +34,7 @@ export function createBundles(rays, levels) {
     leaderOf[i] = i;
     if (began[i] === BEGAN.DIFFRACTED) return true;
     const isRoot = parent[i] === NONE || startsGlow(rays, i);
+    isOfGlow[i] = startsGlow(rays, i) || isOfGlow[parent[i]];
     const origin = isRoot ? NONE : leaderOf[parent[i]];
     if (!isRoot && origin === NONE) return true;
     const first = isRoot ? rootOfSameRay(i) : firstChild[origin];
@@ -57,5 +59,8 @@ export function createBundles(rays, levels) {
     }
   }
 
-  return { add, close: () => ({ leaders: leaders.subarray(0, leaderCount), nextMember }) };
+  return {
+    add,
+    close: () => ({ leaders: leaders.subarray(0, leaderCount), nextMember, isOfGlow }),
+  };
 }

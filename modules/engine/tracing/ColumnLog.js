@@ -47,6 +47,7 @@ export class ColumnLog {
   empty() {
     this.count = 0;
     this.truncationsUsed = 0;
+    /** Until these are true, `endShare`, `s2` and `s3` are not written. */
     this.hasDimming = false;
     this.hasPhase = false;
   }
@@ -65,11 +66,9 @@ export class ColumnLog {
     columns.wavelengthNmOf[i] = ray.wavelengthNm;
     columns.intensityOf[i] = intensity;
     columns.shareOf[i] = share;
-    columns.endShareOf[i] = share;
+    if (this.hasDimming) columns.endShareOf[i] = share;
     columns.s1Of[i] = ray.s1;
-    columns.s2Of[i] = ray.s2;
-    columns.s3Of[i] = ray.s3;
-    if (ray.s2 !== 0 || ray.s3 !== 0) this.hasPhase = true;
+    if (this.hasPhase || ray.s2 !== 0 || ray.s3 !== 0) this.notePhase(ray, i);
     columns.parentOf[i] = ray.parent;
     columns.surfaceOf[i] = surface === null ? -1 : surface.id;
     columns.sourceOf[i] = ray.source;
@@ -81,8 +80,17 @@ export class ColumnLog {
     return i;
   }
 
+  notePhase({ s2, s3 }, i) {
+    const { s2Of, s3Of } = this.columns;
+    if (!this.hasPhase) [s2Of, s3Of].forEach((column) => column.fill(0, 0, i));
+    this.hasPhase = true;
+    s2Of[i] = s2;
+    s3Of[i] = s3;
+  }
+
   /** For a ray that its medium has dimmed along the segment just added. */
   noteEnd(ray) {
+    if (!this.hasDimming) this.columns.endShareOf.set(this.columns.shareOf.subarray(0, this.count));
     this.hasDimming = true;
     this.columns.endShareOf[ray.parent] = ray.intensity * ray.weight;
   }
@@ -109,7 +117,8 @@ export class ColumnLog {
   /** Returns a copy that later traces leave alone, and empties the buffers. */
   close() {
     const { count, bytes, starts, columns, truncations, truncationsUsed } = this;
-    columns.truncatedOf.fill(0, 0, count);
+    if (!this.hasPhase) columns.s2Of.fill(0, 0, count);
+    if (this.hasPhase || truncationsUsed > 0) columns.truncatedOf.fill(0, 0, count);
     for (let i = 0; i < truncationsUsed; i += 2)
       columns.truncatedOf[truncations[i]] += truncations[i + 1];
     // Most traces have columns that are equal throughout, and those are one array.
