@@ -17,14 +17,17 @@ function isOpaque(run, ray, hit) {
   return role === WALL;
 }
 
+function endingOnSheet(run, ray, hit) {
+  if (hit.surface.part.takesReadings) return DETECTED;
+  return isOpaque(run, ray, hit) ? ABSORBED : SHEET;
+}
+
 /** How the segment that ends at a hit ends, as an ENDED value. */
 export function endingOf(run, ray, hit) {
   const { surface } = hit;
   if (surface === null) return ray.medium.isGraded ? BENT : ESCAPED;
   if (surface.isRim) return ABSORBED;
-  if (!surface.isSheet) return FACE;
-  if (surface.part.takesReadings) return DETECTED;
-  return isOpaque(run, ray, hit) ? ABSORBED : SHEET;
+  return surface.isSheet ? endingOnSheet(run, ray, hit) : FACE;
 }
 
 function meetSheet(run, ray, hit) {
