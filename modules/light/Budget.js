@@ -1,13 +1,17 @@
 import { sumOf } from "../basics/index.js";
 
-const WORK_BETWEEN_PAUSES = 2000;
+const WORK_BETWEEN_PAUSES = 1500;
+const SURFACES_THAT_DOUBLE_COST = 1000;
 
 /** A limit on work, which parts of the work share out. */
 export class Budget {
-  constructor(limit) {
+  /** Among many surfaces a segment takes longer, so fewer are allowed. */
+  constructor(work, surfaceCount) {
+    const cost = 1 + surfaceCount / SURFACES_THAT_DOUBLE_COST;
     this.spent = 0;
-    this.limit = limit;
-    this.pauseAt = WORK_BETWEEN_PAUSES;
+    this.limit = work / cost;
+    this.betweenPauses = WORK_BETWEEN_PAUSES / cost;
+    this.pauseAt = this.betweenPauses;
   }
 
   left() {
@@ -21,7 +25,7 @@ export class Budget {
   /** True every few milliseconds, when the caller should yield. */
   takesPause() {
     if (this.spent < this.pauseAt) return false;
-    this.pauseAt = this.spent + WORK_BETWEEN_PAUSES;
+    this.pauseAt = this.spent + this.betweenPauses;
     return true;
   }
 

@@ -1,7 +1,7 @@
 import { clamp, groupBy, sumOf } from "../basics/index.js";
 import { BEGAN, MM_PER_NM } from "../engine/index.js";
 import { diffract, NARROW_MM } from "./diffraction/diffract.js";
-import { fringeStrips } from "./plane.js";
+import { fringeStrips } from "./plane/fringes.js";
 import { Arrival } from "./screens/Arrival.js";
 import { expose } from "./screens/overlaps.js";
 import { familyOf, fieldOfStart, isWide, slicesOf } from "./sources/lamps.js";

@@ -1,9 +1,9 @@
 import { clamp, groupBy, sumOf } from "../basics/index.js";
-import { takesReadings } from "../kinds/index.js";
+import { takesReadings, withDefaults } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
 import { layOut } from "./layout.js";
-import { planeOf } from "./plane.js";
-import { DRAFT, FINAL } from "./quality.js";
+import { planeOf } from "./plane/columns.js";
+import { ACCOUNT, DRAFT, FINAL } from "./quality.js";
 import { patternOf } from "./screens/pattern.js";
 import { readingOf } from "./screens/reading.js";
 import { Survey } from "./Survey.js";
@@ -40,19 +40,21 @@ function accountOf({ power, patches }, detected) {
 }
 
 /** Follows the continuous light of some elements. index.js describes what it returns. */
-export function* followLight(elements, { isDraft = false, hasPlane = false } = {}) {
-  const quality = isDraft ? DRAFT : FINAL;
+export function* followLight(given, { isDraft = false, hasPlane = false } = {}) {
+  const elements = given.map(withDefaults);
+  const screens = elements.filter(takesReadings);
+  const isSeen = hasPlane || screens.some(({ enabled }) => enabled);
+  const quality = isSeen ? (isDraft ? DRAFT : FINAL) : ACCOUNT;
   const layout = layOut(elements, quality);
   const survey = new Survey(layout, hasPlane);
   yield* survey.followAll();
 
   // What is asked for afterwards has a budget of its own.
-  const freshBudget = () => (layout.budget = new Budget(quality.work / 2));
+  const freshBudget = () => (layout.budget = new Budget(quality.work / 2, layout.surfaces.length));
   const patchesOn = groupBy(
     survey.patches,
     ({ surface }) => elements[layout.surfaces[surface].element].id,
   );
-  const screens = layout.elements.filter(takesReadings);
   const { emitted, cut } = survey.power;
   const isRough = survey.isCut || layout.surfaces.some(({ plate }) => plate?.isCut);
   const budget = freshBudget();

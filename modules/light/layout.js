@@ -1,6 +1,6 @@
 import { between, distance } from "../basics/index.js";
 import { createTracer, isGrating, JOINT_MM } from "../engine/index.js";
-import { hasOpticalAxis, ROLE, withDefaults } from "../kinds/index.js";
+import { hasOpticalAxis, ROLE } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
 import { Way } from "./tubes/Way.js";
 
@@ -65,28 +65,27 @@ function cornersOf({ role, ends: [from, to] }, { plate, isScreen }) {
 
 /** @returns {Layout} */
 export function layOut(elements, quality) {
-  const whole = elements.map(withDefaults);
-  const tracer = createTracer(whole);
+  const tracer = createTracer(elements);
   const surfaces = tracer.surfaces.map((surface) => {
     const { element, role, props } = surface;
     const hasOpenings = role === ROLE.APERTURE || role === ROLE.DIFFRACTOR;
     return {
       element,
       props,
-      origin: whole[element],
+      origin: elements[element],
       isScreen: (role === ROLE.SCREEN || role === ROLE.DETECTOR) && !surface.isRim,
-      bendsLight: hasOpticalAxis(whole[element]),
+      bendsLight: hasOpticalAxis(elements[element]),
       hasOrders: isGrating(surface) || props.linesPerMm > 0,
       plate: hasOpenings ? plateOf(surface) : null,
     };
   });
   return {
-    elements: whole,
+    elements,
     tracer,
     surfaces,
     corners: tracer.surfaces.flatMap((surface, i) => cornersOf(surface, surfaces[i])),
     root: new Way(),
     quality,
-    budget: new Budget(quality.work),
+    budget: new Budget(quality.work, surfaces.length),
   };
 }

@@ -35,7 +35,7 @@ const COARSE = { tolerance: 2e-3, faintest: 1e-2, mostStandIns: 8 };
 
 /** `work` is counted in traced segments, and other effort in segments of equal cost. */
 export const FINAL = {
-  work: 1_000_000,
+  work: 500_000,
   slices: 32,
   mostSlices: 160,
   source: SOURCE,
@@ -44,10 +44,30 @@ export const FINAL = {
 };
 
 export const DRAFT = {
-  work: 50_000,
+  work: 30_000,
   slices: 8,
   mostSlices: 8,
   source: { ...SOURCE, tolerance: 1e-4, faintest: 1e-3, mostStandIns: 24, faintestEcho: 1e-8 },
   slice: { ...SLICE, ...COARSE, faintestEcho: 1e-8 },
   spread: { ...SPREAD, ...COARSE, faintestEcho: COARSE.faintest, bounces: 20 },
+};
+
+/** The least that still takes light to where most of it goes. */
+export const hurried = (fineness) => ({
+  ...fineness,
+  tolerance: 0.02,
+  faintest: 0.2,
+  faintestEcho: 0.2,
+  mostStandIns: Math.min(fineness.mostStandIns, COARSE.mostStandIns),
+  directReflections: -1,
+});
+
+const ROUGH = { ...hurried(DRAFT.spread), intervals: 8 };
+
+/** With nothing to read and nothing to paint, only the account of the power is wanted. */
+export const ACCOUNT = {
+  ...DRAFT,
+  source: { ...ROUGH, bounces: 500 },
+  slice: ROUGH,
+  spread: ROUGH,
 };

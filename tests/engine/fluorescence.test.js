@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { BEGAN, trace, traceRays } from "../../modules/engine/index.js";
+import { measure } from "../../modules/instruments/index.js";
 import {
   assertNear,
   detector,
@@ -21,6 +22,8 @@ const GLOW = (ABSORBED * 0.55 * 350) / 450;
 const pump = (fields) => laser({ wavelengthsNm: [350], ...fields });
 const quinine = (fields) =>
   medium("dye", { ...TINT, fluorescent: true, emissionNm: 450, quantumYield: 0.55, ...fields });
+
+const measured = (elements) => measure(elements).hits[0].intensity;
 
 function glowOf(elements) {
   const { began } = traceRays(elements);
@@ -71,7 +74,7 @@ test("a detector of any size reads the angle that it fills, within 2%", () => {
       const angle = Math.atan((lengthMm / 2 - x) / y) + Math.atan((lengthMm / 2 + x) / y);
       expected += (Math.exp((-2 * step) / steps) * (2 / steps) * angle) / (2 * Math.PI);
     }
-    const read = reading([pump(), quinine(), detector("d", { y, angleDeg: 90, lengthMm })]);
+    const read = measured([pump(), quinine(), detector("d", { y, angleDeg: 90, lengthMm })]);
     assertNear(read / ((expected * GLOW) / ABSORBED), 1, 0.02);
   }
 });
@@ -81,9 +84,9 @@ test("a glow's reading does not move with the pump's ray count", () => {
     quinine({ absorptionPerMm: 0.01 }),
     detector("d", { x: 2, y: -51, angleDeg: 272, lengthMm: 6.4 }),
   ];
-  const expected = reading([pump(), ...beside]);
+  const expected = measured([pump(), ...beside]);
   for (const rayCount of [2, 8, 13, 21, 34, 55, 64]) {
-    assertNear(reading([pump({ rayCount }), ...beside]) / expected, 1, 0.02, `${rayCount} rays:`);
+    assertNear(measured([pump({ rayCount }), ...beside]) / expected, 1, 0.02, `${rayCount} rays:`);
   }
 });
 

@@ -1,13 +1,11 @@
 // Directions are measured in lobes of one opening's pattern: x = width · n·(sin θ′ − sin θ) / λ.
-import { interferenceOfOpenings, orderSpacing, sinc } from "../laws/waves.js";
+import { interferenceOfOpenings, orderSpacing, sinc, slitPowerBelow } from "../laws/waves.js";
 import { IndexSurface, ONWARD } from "../optics/IndexSurface.js";
 
-const { abs, ceil, log, max, min, PI, sin, cos } = Math;
+const { abs, ceil, log, max, min, PI } = Math;
 
 const RAYS_PER_FRINGE = 8;
 const RAYS_PER_PATTERN = 3000;
-// The central lobe has nine tenths of the light, and behind a lens its rays alone make a reading.
-const RAYS_ADDED_TO_CENTRE = 2400;
 const FEWEST_RAYS = 8;
 // How far to each side fringes are drawn: at best, in one of many fans, and on a tight budget.
 const LOBES = { most: 16, shared: 6, fewest: 1 };
@@ -15,12 +13,6 @@ const TAIL_RAYS_PER_RAY = 1 / 32;
 const ROUNDING = 1e-6;
 // Gauss's two-point rule samples a cell this far to each side of its middle.
 const GAUSS_OFFSET = 1 / Math.sqrt(12);
-
-/** The integral of sinc² from |x| ≥ 1 to infinity, by its asymptotic series. */
-function powerBeyond(x) {
-  const z = 2 * PI * abs(x);
-  return (1 + sin(z) / z - (2 * cos(z)) / (z * z)) / (PI * z);
-}
 
 /** The far-field pattern that a few narrow openings make of one ray, as an emitter. */
 export class Fringes {
@@ -39,12 +31,9 @@ export class Fringes {
     this.lobe = orderSpacing(ray.wavelengthNm, widthMm);
     this.lowest = (-this.waves.grazingTangential() - this.tangential) / this.lobe;
     this.highest = (this.waves.grazingTangential() - this.tangential) / this.lobe;
-    this.scene = null;
-    this.evenRays = 0;
     this.wanted = 0;
     /** The part of a cell by which its rays are shifted, to fall between those of like fans. */
     this.stagger = 0;
-    this.wantsScouting = false;
     this.directions = [];
     this.powers = [];
     this.totalPower = 0;
@@ -55,12 +44,10 @@ export class Fringes {
   }
 
   /** `portion` is its part of all that this plate has diffracted from this source. */
-  plan(scene, portion) {
+  plan(portion) {
     const perLobe = RAYS_PER_FRINGE * this.fringesPerLobe;
     const alone = max(RAYS_PER_PATTERN, perLobe * this.spanOf(LOBES.most));
-    this.scene = scene;
-    this.evenRays = max(portion * alone, perLobe * this.spanOf(LOBES.shared), 4 * FEWEST_RAYS);
-    this.wanted = this.evenRays + portion * RAYS_ADDED_TO_CENTRE;
+    this.wanted = max(portion * alone, perLobe * this.spanOf(LOBES.shared), 4 * FEWEST_RAYS);
   }
 
   countAt(density) {
@@ -68,23 +55,7 @@ export class Fringes {
     return count < FEWEST_RAYS ? 1 : count;
   }
 
-  /** The directions of the ends of each screen and detector in front of the plate. */
-  readingEdges() {
-    const { ray, waves } = this;
-    const edges = [];
-    for (const part of this.scene.parts) {
-      if (!part.takesReadings) continue;
-      for (const v of [-part.props.lengthMm / 2, part.props.lengthMm / 2]) {
-        const toEnd = { dx: part.x - v * part.sin - ray.x, dy: part.y + v * part.cos - ray.y };
-        if (toEnd.dx * waves.nx + toEnd.dy * waves.ny < ROUNDING) continue;
-        edges.push((waves.tangentialOf(toEnd) - this.tangential) / this.lobe);
-      }
-    }
-    return edges;
-  }
-
-  // Each ray carries the power of a cell of directions. No cell straddles the end of a detector,
-  // so a reading in plain view of the plate does not depend on how many rays there are.
+  // Each ray carries the power of a cell of directions.
   prepare(density) {
     const count = this.countAt(density);
     this.directions = [];
@@ -94,22 +65,20 @@ export class Fringes {
       this.addCell(0, 1);
       return 1;
     }
-    const evenRays = min(count, this.evenRays);
-    const affordable = evenRays / (RAYS_PER_FRINGE * this.fringesPerLobe);
+    const affordable = count / (RAYS_PER_FRINGE * this.fringesPerLobe);
     const coversAll = affordable + ROUNDING >= this.spanOf(LOBES.most);
     const lobes = coversAll ? LOBES.most : max(LOBES.fewest, Math.floor(affordable / 2 + ROUNDING));
-    const breaks = [-lobes, -1, 1, lobes, ...this.readingEdges()]
+    const breaks = [-lobes, lobes]
       .filter((x) => x > this.lowest && x < this.highest)
       .concat(this.lowest, this.highest)
       .sort((a, b) => a - b);
-    const perLobe = evenRays / this.spanOf(lobes);
-    const perCentralLobe = perLobe + (count - evenRays) / this.spanOf(1);
-    const perEFold = (evenRays * TAIL_RAYS_PER_RAY) / log(this.spanOf(Infinity) / lobes);
+    const perLobe = count / this.spanOf(lobes);
+    const perEFold = (count * TAIL_RAYS_PER_RAY) / log(this.spanOf(Infinity) / lobes);
     for (let i = 1; i < breaks.length; i++) {
       const from = breaks[i - 1];
       const to = breaks[i];
       const middle = abs(from + to) / 2;
-      if (middle < lobes) this.addFringes(from, to, middle < 1 ? perCentralLobe : perLobe);
+      if (middle < lobes) this.addFringes(from, to, perLobe);
       else this.addTail(from, to, perEFold);
     }
     return this.directions.length;
@@ -149,7 +118,7 @@ export class Fringes {
     const cells = ceil(abs(log(to / from)) * cellsPerEFold - ROUNDING);
     const growth = (to / from) ** (1 / cells);
     for (let cell = 0, x = from; cell < cells; cell++, x *= growth) {
-      this.addCell(x * Math.sqrt(growth), abs(powerBeyond(x) - powerBeyond(x * growth)));
+      this.addCell(x * Math.sqrt(growth), slitPowerBelow(x * growth) - slitPowerBelow(x));
     }
   }
 

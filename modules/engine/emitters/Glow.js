@@ -1,13 +1,6 @@
-import { sumOf } from "../../basics/index.js";
-import { raysBySector, spreadOver } from "./sectors.js";
-
-const EVEN_RAYS = 1597;
-const MOST_ADDED_RAYS = 16_200;
-// A lesser part of a glow, such as that of the pump's own reflection, is too small to spoil a reading.
-const LEAST_SCOUTED_PORTION = 0.25;
+const RAYS = 1597;
 // Unrelated to the lattice's golden ratio, so that no number of streaks falls in step with it.
 const STREAK_STEP = Math.SQRT2;
-const SCOUT_STEP = Math.sqrt(3);
 
 /** The largest Fibonacci number up to `limit`, and the one before it. */
 function fibonacciUpTo(limit) {
@@ -32,39 +25,21 @@ export class Glow {
     this.share = 0;
     this.runningShares = streaks.map(({ share }) => (this.share += share));
     this.wanted = 0;
-    this.wantsScouting = false;
-    this.isScouting = false;
-    this.sectorRays = [1];
     this.lattice = null;
-    this.directions = null;
   }
 
   /** `portion` is its part of all that this dye has given back from this source. */
-  plan(scene, portion) {
-    this.wanted = portion * EVEN_RAYS;
-    this.wantsScouting =
-      portion > LEAST_SCOUTED_PORTION && scene.parts.some((part) => part.takesReadings);
-  }
-
-  /** A lattice has empty lanes in which a narrow detector can hide, so scouts start off it. */
-  prepareScouts() {
-    this.isScouting = true;
-    return this.prepare(1);
-  }
-
-  /** Learns from a trial at full density which detector, or null, read each of its rays. */
-  favourDetectors(detectors) {
-    this.isScouting = false;
-    const landings = detectors
-      .map((detector, i) => ({ detector, turn: this.directions.turns[this.slotOf(i)] }))
-      .filter(({ detector }) => detector !== null);
-    if (landings.length === 0) return;
-    this.sectorRays = raysBySector(landings, detectors.length, this.wanted, MOST_ADDED_RAYS);
-    this.wanted = sumOf(this.sectorRays);
+  plan(portion) {
+    this.wanted = portion * RAYS;
   }
 
   slotOf(i) {
     return (i * this.lattice.stride) % this.lattice.count;
+  }
+
+  /** The direction of ray i, as a part of the circle. */
+  turnOf(i) {
+    return (this.slotOf(i) + 0.5) / this.lattice.count;
   }
 
   countAt(density) {
@@ -73,8 +48,6 @@ export class Glow {
 
   prepare(density) {
     this.lattice = fibonacciUpTo(this.wanted * density);
-    const fillsEverySector = Math.min(...this.sectorRays) * this.lattice.count > this.wanted;
-    this.directions = spreadOver(fillsEverySector ? this.sectorRays : [1], this.lattice.count);
     return this.lattice.count;
   }
 
@@ -92,15 +65,10 @@ export class Glow {
 
   /** Returns the streak that the ray comes from. */
   launch({ ray }, i) {
-    const { directions } = this;
-    const slot = this.slotOf(i);
-    const place = this.isScouting ? slot * slot : slot;
-    const streak = this.streakAt(((place + 0.5) * STREAK_STEP) % 1);
-    const part = this.isScouting
-      ? ((place + 0.5) * SCOUT_STEP) % 1
-      : (i + 0.5) / this.lattice.count;
-    streak.emit(ray, part, directions.turns[slot]);
-    ray.weight = (this.share * directions.parts[slot]) / ray.intensity;
+    const { count } = this.lattice;
+    const streak = this.streakAt(((this.slotOf(i) + 0.5) * STREAK_STEP) % 1);
+    streak.emit(ray, (i + 0.5) / count, this.turnOf(i));
+    ray.weight = this.share / count / ray.intensity;
     return streak;
   }
 }

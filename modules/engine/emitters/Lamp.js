@@ -1,10 +1,11 @@
-import { clamp, cosDeg, sinDeg } from "../../basics/index.js";
+import { clamp, cosDeg, middleItem, nearest, sinDeg } from "../../basics/index.js";
 import { isExtendedSource } from "../../kinds/index.js";
 import { LIMITS } from "../../scheme/index.js";
 import { BEGAN } from "../constants.js";
 import { startInCrystal } from "../optics/crystals.js";
 import { stokesOfSource } from "../optics/polarization.js";
 import { Ray } from "../optics/Ray.js";
+import { aimsAtSlits } from "./slitAims.js";
 
 function placeOnSource(ray, { element, cos, sin }, across, turn) {
   const { x, y, angleDeg, props } = element;
@@ -34,14 +35,11 @@ const evenPlace = (i, count, ends = 1) => (count === 1 ? 0 : i / (count - ends) 
  * An extended source is drawn as textbooks draw it, with a fan from each end, whose shadows bound
  * the penumbra. Nearly parallel light, as the Sun's, is a beam along each edge of its spread.
  */
-function placeOnExtendedSource(ray, lamp, i, count) {
-  const { spreadDeg } = lamp.element.props;
+function placeOnExtendedSource(i, count, ends) {
   const groups = Math.min(count, clamp(Math.floor(count / FEWEST_RAYS_PER_FAN), 2, MOST_FANS));
   const group = Math.floor((i * groups) / count);
   const [first, end] = [group, group + 1].map((k) => Math.ceil((k * count) / groups));
-  const member = evenPlace(i - first, end - first, spreadDeg >= 360 ? 0 : 1);
-  if (spreadDeg < NEARLY_PARALLEL_DEG) placeOnSource(ray, lamp, member, evenPlace(group, groups));
-  else placeOnSource(ray, lamp, evenPlace(group, groups), member);
+  return { t: evenPlace(i - first, end - first, ends), group: evenPlace(group, groups) };
 }
 
 /** A source element as an emitter (see tracing/schedule.js). */
@@ -56,6 +54,8 @@ export class Lamp {
       isExtendedSource(element) && element.props.beamWidthMm * element.props.spreadDeg > 0;
     this.rayCount = 0;
     this.colourCount = 0;
+    this.aims = null;
+    this.moves = null;
     this.next = Object.assign(new Ray(), stokesOfSource(element.props));
     this.next.beginAs(BEGAN.EMITTED, index, -1);
     this.next.intensity = 1;
@@ -87,15 +87,51 @@ export class Lamp {
     if (next.medium.crystal !== null) startInCrystal(run, run.ray);
   }
 
-  /** Thinned rays are some of the full set, so that a picture only gains lines as it refines. */
-  aim(scene, i) {
-    const { next, rayCount } = this;
-    const { props } = this.element;
-    const ends = props.spreadDeg >= 360 ? 0 : 1;
+  /**
+   * The place `t` of ray i in its fan or beam, and for an extended source that of its `group`.
+   * Thinned rays are some of the full set, so that a picture only gains lines as it refines.
+   */
+  placeOf(i) {
+    const { rayCount } = this;
+    const ends = this.element.props.spreadDeg >= 360 ? 0 : 1;
+    if (this.isExtended) return placeOnExtendedSource(i, rayCount, ends);
     const gaps = this.fullRayCount - ends;
     const t = rayCount === 1 ? 0 : Math.round((i * gaps) / (rayCount - ends)) / gaps - 0.5;
-    if (this.isExtended) placeOnExtendedSource(next, this, i, rayCount);
-    else placeOnSource(next, this, t, t);
+    return { t, group: 0 };
+  }
+
+  placeRay(ray, { t, group }) {
+    if (!this.isExtended) placeOnSource(ray, this, t, t);
+    else if (this.element.props.spreadDeg < NEARLY_PARALLEL_DEG) placeOnSource(ray, this, t, group);
+    else placeOnSource(ray, this, group, t);
+    return ray;
+  }
+
+  /** The places to which rays are moved, by their numbers, so that every lit slit has one. */
+  movesToSlits(scene) {
+    const { beamWidthMm, spreadDeg, wavelengthsNm } = this.element.props;
+    const { s1, s2, s3 } = this.next;
+    const startAt = (t) =>
+      this.placeRay({ wavelengthNm: middleItem(wavelengthsNm), s1, s2, s3 }, { t, group: 0 });
+    this.aims ??= beamWidthMm + spreadDeg > 0 ? aimsAtSlits(scene, startAt) : [];
+    const moves = new Map();
+    for (const { t, isLitBy } of this.aims) {
+      const rays = Array.from({ length: this.rayCount }, (_, i) => ({ i, ...this.placeOf(i) }));
+      const gapOf = (ray) => Math.abs(ray.t - t) + Math.abs(ray.group);
+      const ray = nearest(
+        rays.filter(({ i }) => !moves.has(i)),
+        gapOf,
+        Infinity,
+      );
+      if (ray !== null) moves.set(ray.i, ray.group === 0 && isLitBy(ray.t) ? ray : { t, group: 0 });
+    }
+    return moves;
+  }
+
+  aim(scene, i) {
+    const { next } = this;
+    if (i === 0) this.moves = this.movesToSlits(scene);
+    this.placeRay(next, this.moves.get(i) ?? this.placeOf(i));
     next.medium = scene.mediumAhead(next);
   }
 }

@@ -43,7 +43,7 @@ export class MixedGlow extends Glow {
     }
   }
 
-  plan(_scene, portion) {
+  plan(portion) {
     this.wanted =
       (portion * LINES_OF_ONE_COLOUR[this.streaks[0].cause]) / Math.cbrt(this.mostColours);
   }
@@ -69,7 +69,7 @@ export class MixedGlow extends Glow {
     const most = Math.max(...powers);
     const { intensity } = bundle[powers.indexOf(most)];
     line.weight *= (line.intensity * most) / sumOf(powers) / intensity;
-    this.turn = this.directions.turns[this.slotOf(i)];
+    this.turn = this.turnOf(i);
     this.colours = bundle;
     this.intensities = powers.map((power) => (intensity * power) / most);
   }

@@ -87,7 +87,7 @@ export class WaitingFans {
     groups.forEach((fans, key) => {
       const total = totalShare(fans) + (this.shareSoFar.get(key) ?? 0);
       this.shareSoFar.set(key, total);
-      fans.forEach((fan) => fan.plan(scene, fan.share / total));
+      fans.forEach((fan) => fan.plan(fan.share / total));
     });
     this.clear();
     return Array.from(groups.values())

@@ -13,7 +13,6 @@ export class DrawnRun extends Run {
     this.queue = queue;
     this.fans = new WaitingFans();
     this.readings = scene.partsByIndex.map(() => 0);
-    this.lastDetector = null;
     /** What steers the next ray to be followed, if that is one of an Object's principal rays. */
     this.construction = null;
     this.ranOutOfRoom = false;
@@ -29,7 +28,6 @@ export class DrawnRun extends Run {
 
   detect(ray, { surface: { part } }) {
     this.readings[part.index] += ray.intensity * ray.weight;
-    this.lastDetector = part;
     super.detect(ray);
   }
 

@@ -13,8 +13,6 @@ const FILL = 0.7;
 const TRIAL_RAYS = 16;
 // How far a trial's estimate may exceed the room before the full pass is not even tried.
 const TRIAL_DOUBT = 1.25;
-// With less room than this, a fan could not afford the rays that scouting would ask for.
-const ROOM_PER_SCOUT = 8;
 
 function followBranch(run) {
   run.queue.popInto(run.ray, run.scene);
@@ -97,29 +95,6 @@ function* launchWithinBudget(run, emitters, limit) {
   }
 }
 
-/** Traces a fan once and takes it back, to tell it which of its rays are read. */
-function* scout(run, fan) {
-  const start = run.checkpoint();
-  const count = fan.prepareScouts();
-  const detectors = [];
-  for (let i = 0; i < count; i++) {
-    if (run.log.count >= run.pauseAt) yield;
-    run.lastDetector = null;
-    launchSome(run, fan, i, i + 1);
-    detectors.push(run.lastDetector);
-  }
-  run.restore(start);
-  fan.favourDetectors(detectors);
-}
-
-function* openFans(run, limit) {
-  const fans = run.fans.take(run.scene);
-  const unscouted = fans.filter((fan) => fan.wantsScouting);
-  if (countRays(unscouted, 1) * ROOM_PER_SCOUT > run.room()) run.thinned = true;
-  if (!run.thinned) for (const fan of unscouted) yield* scout(run, fan);
-  return yield* launchWithinBudget(run, fans, limit);
-}
-
 function followBranches(run) {
   const { log, queue, fans } = run;
   const stopAt = Math.min(run.pauseAt, run.budget);
@@ -135,7 +110,7 @@ export function* traceRun(run) {
   let fanDensity = 1;
   while (run.room() > 0 && (fans.brightest > 0 || queue.size > 0)) {
     while (run.room() > 0 && fans.brightest > 0) {
-      fanDensity = yield* openFans(run, fanDensity);
+      fanDensity = yield* launchWithinBudget(run, fans.take(scene), fanDensity);
     }
     while (run.room() > 0 && queue.hasBrighterThan(fans.brightest)) {
       if (log.count >= run.pauseAt) yield;

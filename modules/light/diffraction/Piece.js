@@ -13,7 +13,7 @@ const WIDEST_STEP = 0.15;
 const GRAZING = PI / 2 - 1e-3;
 
 /** The rays that leave a plate at height v, where `segment` ended on it. A ray's t is its angle. */
-export function fanFamily(layout, segment, v, { stokes, pathAt } = {}) {
+export function fanFamily(layout, segment, v, { s1 = 0, s2 = 0, s3 = 0, pathAt } = {}) {
   const { x2, y2, nx, ny, wavelengthNm } = segment;
   const [alongX, alongY] = heightAxisOf(segment);
   const [x, y] = [x2 + (v - segment.v) * alongX, y2 + (v - segment.v) * alongY];
@@ -24,7 +24,9 @@ export function fanFamily(layout, segment, v, { stokes, pathAt } = {}) {
     dy: Math.cos(angle) * ny + sin(angle) * alongY,
     wavelengthNm,
     after: segment,
-    ...stokes,
+    s1,
+    s2,
+    s3,
   });
   const { root } = layout.surfaces[segment.surface].plate;
   return Family.ofStarts(layout, startAt, { root, pathAt });

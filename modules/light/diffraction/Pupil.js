@@ -14,9 +14,7 @@ const OVERHANG = 2e-3;
 /** In how many parts the phase across a piece is a parabola, and the light even. */
 function partsFor({ piece, fans, offsets }) {
   const slope = fans.length > 1 ? offsets[1] / (fans[1].x - fans[0].x) : 0;
-  const crooked = Math.max(
-    ...offsets.map((offset, i) => abs(offset - slope * (fans[i].x - fans[0].x))),
-  );
+  const crooked = Math.max(...fans.map(({ x }, i) => abs(offsets[i] - slope * (x - fans[0].x))));
   const forAberration = clamp(Math.cbrt((400 * crooked) / piece.lobe), 1, MOST_PARTS.forAberration);
   return Math.min(MOST_PARTS.inAll, ceil(forAberration + PARTS_PER_LOBE * piece.lobes));
 }

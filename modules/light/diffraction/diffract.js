@@ -10,6 +10,8 @@ const { max, min } = Math;
 
 /** From this Fresnel number up, light is its tubes and a ripple from each edge. */
 const SHARP_SHADOW = 16;
+// Under this one, the far pattern is wider than the opening or its image.
+const FAR_FIELD = 0.25;
 // An edge whose own Fresnel number is under this is at a caustic, where it has no such ripple.
 const SHARP_EDGE = 4;
 // Light that stops short of an edge by this part of the opening still lights it.
@@ -24,6 +26,11 @@ const WAVELENGTHS = { twoFans: 100, threeFans: 1000 };
 const FAN_PLACES = [0, 0.96, -0.96, 0.5, -0.5];
 const NARROWEST_PIECE = 0.004;
 const MOST_CUTS = 6;
+
+const wholeViewOf = (piece, wave) => viewOf(piece, piece.fans[0], wave, piece.fans.slice(1));
+
+/** From the middle fan alone, which takes the piece to be far away. */
+const farViewOf = (piece, wave) => viewOf(piece, piece.fans[0], wave, []);
 
 /** The heights in an opening between which its rays are parted by something further on. */
 function cutsAcross({ layout, spans }, wave) {
@@ -86,24 +93,22 @@ class Passage {
   /** The view of the piece that sends most light a way. */
   mainView(rest) {
     const views = this.pieces.flatMap((piece) => {
-      const [anchor, ...others] = piece.fans;
-      const wave = centralWave(piece, anchor, rest);
-      return wave === null ? [] : [viewOf(piece, anchor, wave, others)];
+      const wave = centralWave(piece, piece.fans[0], rest);
+      return wave === null ? [] : [wholeViewOf(piece, wave)];
     });
     return nearest(views, ({ missedLobes, piece }) => (1 + missedLobes) / piece.halfMm, Infinity);
   }
 
-  patternBy(rest, hasOthers) {
+  /** `viewFor(piece, wave)` gives the View of each wave of each middle fan. */
+  patternBy(rest, viewFor) {
     const { layout, references } = this.diffraction;
     const way = this.way.followedBy(rest);
     return this.pieces.flatMap((piece) => {
-      const [anchor, ...others] = piece.fans;
-      const waves = anchor.wavesBy(rest);
+      const waves = piece.fans[0].wavesBy(rest);
       return waves.map((wave) => {
         // An ideal lens has no true paths, so those of one plate are all reckoned from one place.
         const isReckoned = rest.hasIdealLens && waves.length === 1;
-        const view = viewOf(piece, anchor, wave, hasOthers ? others : []);
-        const pupil = new Pupil(view, isReckoned ? references.get(rest) : null);
+        const pupil = new Pupil(viewFor(piece, wave), isReckoned ? references.get(rest) : null);
         if (isReckoned && !references.has(rest)) references.set(rest, pupil);
         return diffractedArrival(
           pupil,
@@ -115,29 +120,39 @@ class Passage {
     });
   }
 
+  /** The image of the opening, which has only the light that the optics on the way have caught. */
+  imageBy(rest, arrivals) {
+    if (arrivals.length === 0)
+      return this.widthMm <= NARROW_MM ? this.patternBy(rest, farViewOf) : [];
+    const seen = this.pieces.filter(({ fans }) => fans[0].strips.has(rest));
+    const passed = max(...seen.map((piece) => partPassed(piece, rest)));
+    for (const arrival of arrivals) arrival.dim?.(passed);
+    return arrivals;
+  }
+
   *settleWay(rest) {
-    const { widthMm, changes } = this;
-    const way = this.way.followedBy(rest);
-    const isBlurred = (view) => view !== null && fresnelNumber(view, widthMm) < SHARP_SHADOW;
-    if (isBlurred(this.mainView(rest))) yield* this.traceFans(this.mostFans);
-    const view = this.mainView(rest);
+    const { widthMm } = this;
     // A fan that lands in one point has no wave to view it by.
+    const numberOf = (view) => (view === null ? Infinity : fresnelNumber(view, widthMm));
+    if (numberOf(this.mainView(rest)) < SHARP_SHADOW) yield* this.traceFans(this.mostFans);
+    const view = this.mainView(rest);
+    const change = (how) => this.changes.set(this.way.followedBy(rest), how);
     if (view === null || isAtImage(view, widthMm)) {
-      const passed = max(
-        ...this.pieces
-          .filter(({ fans }) => fans[0].strips.has(rest))
-          .map((piece) => partPassed(piece, rest)),
-      );
-      changes.set(way, (arrivals) => {
-        if (arrivals.length === 0) return widthMm <= NARROW_MM ? this.patternBy(rest, false) : [];
-        for (const arrival of arrivals) arrival.dim?.(passed);
-        return arrivals;
-      });
-    } else if (isBlurred(view)) {
-      const pattern = this.patternBy(rest, true);
-      changes.set(way, () => pattern);
-    } else {
+      if (numberOf(view) < FAR_FIELD) change(() => this.patternBy(rest, farViewOf));
+      else change((arrivals) => this.imageBy(rest, arrivals));
+    } else if (numberOf(view) >= SHARP_SHADOW) {
       this.sharpWays += 1;
+    } else if (isFolded(view.piece.fans[0].wavesBy(rest))) {
+      // Fans cannot be compared where they fold, so the whole pattern is that of its middle.
+      const { tilt, offsets } = view;
+      change(() =>
+        this.patternBy(rest, (piece, wave) => ({
+          ...farViewOf(piece, wave),
+          ...(piece === view.piece && { tilt, offsets }),
+        })),
+      );
+    } else {
+      change(() => this.patternBy(rest, wholeViewOf));
     }
   }
 

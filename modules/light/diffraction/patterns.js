@@ -11,6 +11,8 @@ const CORE_LOBES = 3;
 const STEP_IN_LOBES = 1 / 4;
 // An edge's wave fades with the angle, by this part in one step.
 const FADE_PER_STEP = 0.25;
+// The outermost fans start a little inside the edges, whose light is turned this much more.
+const OFFSET_AT_EDGE = 1.15;
 const HAIR = 1e-9;
 
 /** A Wave of a pupil. `stepAt(sine)` is how far the anchor's sine may go on in one piece. */
@@ -67,11 +69,10 @@ export function diffractedArrival(pupil, way, intensity, isWhole) {
   const { piece, view, anchor } = pupil;
   const { from, to, amounts } = anchor.wave;
   const margin = (CORE_LOBES + piece.lobes) * piece.lobe * (piece.lobes > 0.1 ? 2 : 1);
-  const limits = [-max(...view.offsets) * 1.05 - margin, -min(...view.offsets) * 1.05 + margin];
-  const reach = view.fans.length === 2 ? max(...limits.map(abs)) : 0;
+  const reach = margin + OFFSET_AT_EDGE * max(...view.offsets.map(abs));
   const [low, high] = isWhole
     ? [from, to]
-    : [min(limits[0], -reach), max(limits[1], reach)]
+    : [-reach, reach]
         .map((offset) => amounts.placeOf(piece.sineAt(0) + offset, 2))
         .sort((a, b) => a - b);
   const fieldAt = (v, out) => pupil.wholeFieldAt(v, out);

@@ -80,13 +80,11 @@ function lobesPassed(piece, way) {
 export const partPassed = (piece, way) =>
   sumOf(lobesPassed(piece, way), ([from, to]) => slitPowerBelow(to) - slitPowerBelow(from));
 
-const FAR_FIELD_BELOW = 0.25;
-const LOBES_PER_FRESNEL_NUMBER = 32;
+const LOBES_PER_FRESNEL_NUMBER = 64;
 
 /** Whether the view is from so near the opening's own image that its fans are caustics. */
 export function isAtImage(view, widthMm) {
-  const number = fresnelNumber(view, widthMm);
-  if (!view.isConverged || number < FAR_FIELD_BELOW) return false;
   const lobes = sumOf(lobesPassed(view.piece, view.fans[0].wave.way), ([from, to]) => to - from);
-  return !view.isEven || lobes < LOBES_PER_FRESNEL_NUMBER * number;
+  const isCoarse = lobes < LOBES_PER_FRESNEL_NUMBER * fresnelNumber(view, widthMm);
+  return view.isConverged && (!view.isEven || isCoarse);
 }

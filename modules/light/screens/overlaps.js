@@ -28,10 +28,11 @@ function rangeOf({ samples }, valueOf) {
 }
 
 /** The width of the diffraction spot of an arrival that is at a focus, and otherwise 0. */
-function focusMm({ strip, from, to, colour }) {
+function focusMm({ strip, segment, from, to, colour }) {
   const [least, most] = rangeOf(strip, sineOn);
   const lobeMm = colour.wavelengthMm / (most - least);
-  if (to - from > FOCUS.lobes * lobeMm) return 0;
+  const isNearCrossing = to - from < FOCUS.narrowing * (most - least) * segment.pathMm;
+  if (!isNearCrossing || to - from > FOCUS.lobes * lobeMm) return 0;
   let [a, b] = [strip.samples[0].leg.segment, strip.samples.at(-1).leg.segment];
   for (; a !== null && a !== b; a = a.parent, b = b.parent) {
     if (to - from < FOCUS.narrowing * Math.hypot(b.x1 - a.x1, b.y1 - a.y1)) return lobeMm;

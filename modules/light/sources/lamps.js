@@ -11,12 +11,17 @@ const BENCH_MM = 100;
 export const isWide = (element) =>
   isExtendedSource(element) && element.props.beamWidthMm * element.props.spreadDeg > 0;
 
+function startOf(element, wavelengthNm, across, turn, isLoneRay) {
+  const { x, y, dx, dy, s1, s2, s3 } = startOnSource(element, across - 0.5, turn - 0.5);
+  return { x, y, dx, dy, s1, s2, s3, wavelengthNm, isLoneRay };
+}
+
 /** The one `family` of any other source, the `places` of its first rays, and its middle `start`. */
 export function familyOf(layout, element, wavelengthNm, intervals) {
   const { beamWidthMm, spreadDeg } = element.props;
   const isLoneRay = beamWidthMm === 0 && spreadDeg === 0;
   const spread = spreadDeg * RADIANS_PER_DEGREE;
-  const startAt = (t) => ({ ...startOnSource(element, t - 0.5), wavelengthNm, isLoneRay });
+  const startAt = (t) => startOf(element, wavelengthNm, t, t, isLoneRay);
   // Rays that lean outward from a straight line cross its wavefronts, which are curved.
   const pathAt = (t) =>
     (family.legsAt(0.5)[0].segment.index * beamWidthMm * (1 - Math.cos((t - 0.5) * spread))) /
@@ -32,10 +37,7 @@ export function familyOf(layout, element, wavelengthNm, intervals) {
 export function slicesOf(element, wavelengthNm) {
   const { beamWidthMm, spreadDeg } = element.props;
   const spread = spreadDeg * RADIANS_PER_DEGREE;
-  const start = (across, turn) => ({
-    ...startOnSource(element, across - 0.5, turn - 0.5),
-    wavelengthNm,
-  });
+  const start = (across, turn) => startOf(element, wavelengthNm, across, turn, false);
   if (beamWidthMm < spread * BENCH_MM || spreadDeg > WIDEST_TUBE_DEG) {
     return { startsAt: (a) => (t) => start(a, t) };
   }

@@ -18,6 +18,10 @@ export class BeamQueue {
     this.size += 1;
   }
 
+  beams() {
+    return this.levels.flat();
+  }
+
   pop() {
     while (this.levels[this.first].length === 0) this.first += 1;
     this.size -= 1;

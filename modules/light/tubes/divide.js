@@ -19,6 +19,7 @@ import {
 const { hypot, max, min } = Math;
 
 const NARROWEST_TUBE = 1e-13;
+const ROUNDING_MM = 1e-7;
 const WIDEST_GAP = 1e-3;
 const MOST_ROUNDS = 10;
 // A direct strip is judged as if it had at least this part of its family.
@@ -27,9 +28,13 @@ const LEAST_DIRECT_SHARE = 0.05;
 const FLAT_WITHIN = 0.01;
 // Splitting a tube leaves a fourth of its error, and cubic curves through its ends far less.
 const FLATNESS_PER_TOLERANCE = 4;
+// In a focus, where tubes are narrower than this, diffraction would blur any finer detail.
+const IN_FOCUS = { widthMm: 0.01, leniency: 16 };
 const FIELD_PER_TOLERANCE = 3;
 const MOST_TUBES = 24;
 const FEWEST_DIRECT_TUBES = 4;
+// Such a grating makes hundreds of orders of each ray.
+const COARSE_GRATING_MM = 0.05;
 const WIDEST_TUBE_COS = 0.85;
 
 class Divider {
@@ -178,9 +183,11 @@ export function smooth(layout, strip, { tolerance }) {
     strip.samples = halved(layout, strip, samples, (a, b, i) => {
       if (samples.length === 2 || inLight[i] * (b.share - a.share) > least) return true;
       const [from, to] = [a.leg.segment, b.leg.segment];
-      const offCentre = hypot(inX[i], inY[i]) / (hypot(to.x2 - from.x2, to.y2 - from.y2) + 1e-7);
+      const widthMm = hypot(to.x2 - from.x2, to.y2 - from.y2) + ROUNDING_MM;
+      const offCentre = hypot(inX[i], inY[i]) / widthMm;
       const misplaced = tubePower(a, b, atEnd) * min(1, offCentre);
-      return offCentre > FLAT_WITHIN && misplaced > FLATNESS_PER_TOLERANCE * least;
+      const leniency = widthMm < IN_FOCUS.widthMm ? IN_FOCUS.leniency : 1;
+      return offCentre > FLAT_WITHIN && misplaced > leniency * FLATNESS_PER_TOLERANCE * least;
     });
     if (strip.samples.length === samples.length) break;
   }
@@ -195,7 +202,9 @@ export function respaced(layout, strip, fineness) {
   const { samples } = strip;
   const last = samples[samples.length - 1];
   const deserved = Math.sqrt(powerOf(strip, atEnd) / strip.scale / fineness.tolerance) / 3;
-  const spacing = (last.t - samples[0].t) / clamp(deserved, 1, MOST_TUBES);
+  const { hasOrders, props } = layout.surfaces[strip.way.surface];
+  const most = hasOrders && props.pitchMm > COARSE_GRATING_MM ? FEWEST_DIRECT_TUBES : MOST_TUBES;
+  const spacing = (last.t - samples[0].t) / clamp(deserved, 1, most);
   let kept = [samples[0]];
   for (let i = 1; i + 1 < samples.length; i++) {
     const [before, sample] = [kept[kept.length - 1], samples[i]];

@@ -1,5 +1,6 @@
 import { sumOf } from "../../basics/index.js";
 import { ENDED } from "../../engine/index.js";
+import { hurried } from "../quality.js";
 import { BeamQueue } from "./BeamQueue.js";
 import { divide, respaced, smooth } from "./divide.js";
 import { legsAfter } from "./legs.js";
@@ -16,7 +17,7 @@ import { standInsFor } from "./standIns.js";
  * @property {Strip[]} strips  all of them, if the fineness `keepsStrips`
  * @property {Map<Way, number[][]>} spans  the stretches of t that go each way
  * @property {object} power  `{absorbed, escaped, dropped, truncated, cut}`. What lands is not in
- *   it, and `cut` is the part of `truncated` that the budget had no room for
+ *   it, and `cut` is how much the limit on work may have lost or misplaced
  */
 
 // Three partial mirrors make more echoes than can be followed, so after this many they are pooled.
@@ -28,6 +29,10 @@ const NARROWEST_ECHO = 0.01;
 // A stand-in is dropped at this part of the power at which beams are pooled.
 const FAINTEST_STAND_IN = 2e-3;
 
+// Short of work, it stops splitting tubes so that the light still arrives, at this `risk` to it.
+const HURRY = { after: 0.6, risk: 0.1 };
+
+const isMainBranch = ({ intensity, parent }) => intensity > (parent?.endIntensity ?? 0) / 3;
 const spreadBy = ({ segment }) => sumOf(segment.spread, ({ power }) => power);
 const spreads = ({ leg }) => leg.segment.spread.length > 0;
 const lostOnTheWay = (leg) => atStart(leg) - atEnd(leg) - spreadBy(leg);
@@ -48,6 +53,8 @@ class Follower {
     this.coherenceMm = coherenceMm;
     this.queue = new BeamQueue();
     this.pooled = [];
+    this.hurryAt = layout.budget.spent + HURRY.after * layout.budget.left();
+    this.isHurried = false;
     this.taken = 0;
     this.echoes = 0;
     this.power = { absorbed: 0, escaped: 0, dropped: 0, truncated: 0, cut: 0 };
@@ -74,7 +81,10 @@ class Follower {
     const mayEcho = brightness >= fineness.faintestEcho && this.echoes < MOST_ECHOES;
     if (leg.segment.bounces > fineness.bounces) {
       power.truncated += own;
-    } else if (brightness >= least && !beam.isStandIn) {
+    } else if (
+      !beam.isStandIn &&
+      (brightness >= least || (this.isHurried && isMainBranch(leg.segment)))
+    ) {
       this.taken += 1;
       this.queue.push(beam, brightness);
     } else if (mayEcho && this.isEcho(beam, leg)) {
@@ -165,10 +175,18 @@ class Follower {
       this.spreading.push(glows && ended !== ENDED.SHEET ? strip : met);
   }
 
+  hurry() {
+    const waiting = [...this.queue.beams(), ...this.pooled.map(({ beam }) => beam)];
+    this.power.cut += HURRY.risk * sumOf(waiting, (beam) => powerOf(beam, atStart));
+    this.fineness = hurried(this.fineness);
+    this.isHurried = true;
+  }
+
   /** Follows beams until a pause is due. */
   advance() {
     const { layout, queue, power } = this;
     while (queue.size > 0 && !layout.budget.takesPause()) {
+      if (!this.isHurried && layout.budget.spent > this.hurryAt) this.hurry();
       const beam = queue.pop();
       if (layout.budget.isSpent()) {
         power.truncated += powerOf(beam, atStart);

@@ -1,4 +1,5 @@
 // Single rays, traced only as far as they are asked for.
+import { sumOf } from "../../basics/index.js";
 
 /**
  * One of the engine's segments, as a step of a Way.
@@ -13,7 +14,11 @@
 
 // A coarse grating has thousands of orders, and those under this part of the ray are left out.
 const FAINTEST_ORDER = 2e-6;
+const ROUNDING = 1e-14;
 const ENDINGS = 8;
+const OF_AN_ORDER = "parent x1 y1 dx dy kx ky intensity jones focalMm".split(" ");
+
+const workOf = ({ bends }) => (bends === null ? 1 : 1 + bends.length);
 
 export function legOf({ surfaces }, segment, before, branch, order = 0) {
   const { surface, opening, ended, glassReflections } = segment;
@@ -36,20 +41,15 @@ export function legOf({ surfaces }, segment, before, branch, order = 0) {
 
 /** A leg of no length that lands in a grating as if in one opening, so that its ends can diffract. */
 function orderInGrating(layout, segment, before) {
-  const runMm = segment.index * segment.lengthMm;
-  const { surface, v, nx, ny, isFromBehind } = before.segment;
-  const atStart = {
-    ...segment,
-    ...{ surface, v, nx, ny, isFromBehind, opening: 0, ended: before.segment.ended },
-    x2: segment.x1,
-    y2: segment.y1,
-    lengthMm: 0,
-    bends: null,
-    spread: [],
-    endIntensity: segment.intensity,
-    pathMm: segment.pathMm - runMm,
-    groupMm: before.segment.groupMm,
-  };
+  const { index, lengthMm, pathMm, intensity } = segment;
+  const atStart = { ...before.segment };
+  for (const name of OF_AN_ORDER) atStart[name] = segment[name];
+  atStart.opening = 0;
+  atStart.lengthMm = 0;
+  atStart.bends = null;
+  atStart.spread = [];
+  atStart.endIntensity = intensity;
+  atStart.pathMm = pathMm - index * lengthMm;
   const leg = legOf(layout, atStart, before, segment.branch, segment.order);
   leg.onward = [legOf(layout, segment, leg, segment.wave)];
   return leg;
@@ -60,10 +60,12 @@ export function legsAfter(layout, leg, dimmest = 0) {
   if (leg.onward !== null && leg.cutOff <= dimmest) return leg.onward;
   const { segment } = leg;
   const { hasOrders, plate } = layout.surfaces[leg.surface];
-  const cutOff = hasOrders ? Math.max(dimmest, FAINTEST_ORDER * segment.endIntensity) : undefined;
+  const cutOff = hasOrders
+    ? Math.max(dimmest, FAINTEST_ORDER * segment.endIntensity)
+    : ROUNDING * segment.endIntensity;
   const segments = layout.tracer.next(segment, cutOff);
   const isInGrating = plate !== null && plate.isRuled && !segment.isLoneRay;
-  layout.budget.spent += segments.length;
+  layout.budget.spent += sumOf(segments, workOf);
   leg.cutOff = hasOrders ? dimmest : 0;
   // Behind an opening, branches are numbered as those of a fan that starts there.
   leg.onward = segments.map((next) =>
@@ -76,7 +78,7 @@ export function legsAfter(layout, leg, dimmest = 0) {
 
 export function firstLegs(layout, start) {
   const segments = layout.tracer.first(start);
-  layout.budget.spent += 1 + segments.length;
+  layout.budget.spent += 1 + sumOf(segments, workOf);
   return segments.map((segment) => legOf(layout, segment, null, segment.wave));
 }
 

@@ -24,7 +24,15 @@ function slidTo(segment, v, opening) {
   const [x, y] = [segment.x2 + shift * alongX, segment.y2 + shift * alongY];
   return {
     ...segment,
-    ...{ x1: x, y1: y, x2: x, y2: y, lengthMm: 0, bends: null, spread: [], v, opening },
+    x1: x,
+    y1: y,
+    x2: x,
+    y2: y,
+    lengthMm: 0,
+    bends: null,
+    spread: [],
+    v,
+    opening,
     intensity: segment.endIntensity,
     pathMm: segment.pathMm + shift * sineOn(segment),
     groupMm: segment.groupMm + shift * sineOn(segment),

@@ -39,6 +39,7 @@ export function squaredSize(jones) {
 }
 
 const QUARTER_TURNS = [1, 0, -1, 0];
+const EVEN_WITHIN = 0.005;
 const ROUGH_STEP = 0.75;
 
 /** The wave that some neighbouring rays stand for. */
@@ -66,6 +67,11 @@ export class TubeWave {
       rays.map(({ path }) => path),
       rays.map(({ slope }) => slope),
     );
+    const { slopes } = this.amounts;
+    const isLikeFirst = ({ jones }, i) =>
+      Math.abs(slopes[i] / slopes[0] - 1) < EVEN_WITHIN &&
+      jones.every((part, j) => (part - rays[0].jones[j]) ** 2 <= EVEN_WITHIN ** 2 * this.sizes[0]);
+    this.isEven = rays.every(isLikeFirst);
     this.re = QUARTER_TURNS[caustics % 4];
     this.im = QUARTER_TURNS[(caustics + 1) % 4];
   }
@@ -99,6 +105,7 @@ export class TubeWave {
 
   /** Among many waves, rough knots keep each one's rays from cutting up all the others. */
   knotAfter(v, isRough) {
+    if (this.isEven) return this.to;
     const { xs } = this.paths;
     const i = this.paths.intervalAt(v);
     const beyond = this.partAt(v, i) + ROUGH_STEP - 1;

@@ -103,19 +103,21 @@ export function raysOf(layout, strip, colour) {
 
 /** How often two neighbouring rays have crossed, by their ends or, `isFar`, if they went on for ever. */
 function crossingsOf(first, second, isFar) {
+  let [crossings, side, hand] = [0, 0, 1];
+  const pass = (width) => {
+    if (abs(width) < NO_WIDTH_MM) return;
+    if (side * hand * width < 0) crossings++;
+    side = hand * sign(width);
+  };
   const parting = (a, b) => a.dx * b.dy - a.dy * b.dx;
-  const widths = isFar ? [parting(first, second)] : [];
-  let hand = 1;
+  const widthOf = (a, b, x, y) => (a.dx + b.dx) * y - (a.dy + b.dy) * x;
+  if (isFar) pass(parting(first, second));
   for (let a = first, b = second; a !== null && a !== b; a = a.parent, b = b.parent) {
-    const widthOf = (x, y) => hand * ((a.dx + b.dx) * y - (a.dy + b.dy) * x);
-    widths.push(widthOf(b.x2 - a.x2, b.y2 - a.y2));
-    const startWidth = widthOf(b.x1 - a.x1, b.y1 - a.y1);
-    if (a.parent === null)
-      widths.push(abs(startWidth) > NO_WIDTH_MM ? startWidth : hand * parting(a, b));
+    pass(widthOf(a, b, b.x2 - a.x2, b.y2 - a.y2));
+    if (a.parent === null) pass(widthOf(a, b, b.x1 - a.x1, b.y1 - a.y1) || parting(a, b));
     else if (a.bounces > a.parent.bounces) hand = -hand;
   }
-  const sides = widths.filter((width) => abs(width) > NO_WIDTH_MM).map(sign);
-  return sides.filter((side, i) => i > 0 && side !== sides[i - 1]).length;
+  return crossings;
 }
 
 /** One wave for each fold of some rays. */
