@@ -66,6 +66,7 @@ export default function SettingsScreen({ navigation }) {
           <ChoiceRow setting="textScale" icon="text-outline" />
           <ChoiceRow setting="angleUnit" icon="compass-outline" />
           <ChoiceRow setting="lengthUnit" icon="resize-outline" />
+          <ChoiceRow setting="signConvention" icon="calculator-outline" />
           <ChoiceRow setting="wavelengthDisplay" icon="color-filter-outline" />
         </Section>
         <BackupSection />

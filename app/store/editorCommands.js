@@ -6,7 +6,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { movableItems, moveItems, turnItems } from "../../modules/editing/index.js";
 import { flipped } from "../../modules/kinds/index.js";
 import { elementName } from "../../modules/scheme/index.js";
-import { placeCopies, placeElement } from "../../modules/studio/index.js";
+import { placeCopies, placeElement, shownWith } from "../../modules/studio/index.js";
 import { say, t } from "../../modules/text/index.js";
 import {
   itemsAdded,
@@ -55,18 +55,19 @@ const addAndSelect =
     const scheme = selectScheme(getState());
     const problem = limitProblem(scheme, items);
     if (problem) return problem;
-    const { elements, annotations = [] } = place(scheme.elements);
+    const { elements, annotations = [], ...shown } = place(scheme.elements);
     const added = {
       elements: elements.map((element) => ({ ...element, id: newId(), name: "", locked: false })),
       annotations: annotations.map((annotation) => ({ ...annotation, id: newId() })),
     };
-    dispatch(itemsAdded(added));
+    dispatch(itemsAdded({ ...added, ...shown }));
     dispatch(selected(idsOf(added)));
   };
 
 export const addElement = (element, frame) =>
   addAndSelect({ elements: [element] }, (others) => ({
     elements: [placeElement(element, others, frame)],
+    ...shownWith(element),
   }));
 
 export const duplicateSelection = (frame) => (dispatch, getState) => {

@@ -91,7 +91,11 @@ export const editorSlice = createSlice({
       if (limitProblem(present, added)) return history;
       const elements = extended(present.elements, added.elements);
       const annotations = extended(present.annotations, added.annotations);
-      return History.record(history, { ...present, elements, annotations });
+      const overlays = added.overlays
+        ? { ...present.overlays, ...added.overlays }
+        : present.overlays;
+      const upright = added.upright ?? present.upright;
+      return History.record(history, { ...present, elements, annotations, overlays, upright });
     }),
     itemsChanged: throughLists((list, changed, name) => replaceById(list, changed[name])),
     itemsRemoved: throughLists((list, ids, name) => {
@@ -102,6 +106,9 @@ export const editorSlice = createSlice({
       const overlays = { ...history.present.overlays, ...changed };
       return History.record(history, { ...history.present, overlays }, run);
     }),
+    uprightChanged: throughHistory((history, upright) =>
+      History.record(history, { ...history.present, upright }),
+    ),
     gestureStarted: throughHistory(History.beginGesture),
     gestureEnded: throughHistory(History.endGesture),
     gestureCancelled: throughHistory(History.cancelGesture),
@@ -125,6 +132,7 @@ export const {
   schemeSaved,
   selected,
   undone,
+  uprightChanged,
   viewChanged,
 } = editorSlice.actions;
 

@@ -1,6 +1,7 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
+import { SIGN_CONVENTIONS } from "../../modules/textbook/index.js";
 import { storedRecord } from "./persistence/storedRecord.js";
 
 /** Each setting that is one of a few values. The first is the default. */
@@ -8,6 +9,7 @@ export const SETTING_CHOICES = {
   textScale: ["auto", "large"],
   angleUnit: ["deg", "rad"],
   lengthUnit: ["mm", "cm"],
+  signConvention: SIGN_CONVENTIONS,
   wavelengthDisplay: ["colour", "labelled"],
   catalogSort: ["category", "title"],
   librarySort: ["recent", "name"],

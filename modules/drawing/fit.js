@@ -1,6 +1,7 @@
 import { clamp } from "../basics/index.js";
 import { BEGAN, ENDED, startsGlow, worldOutlineOf } from "../engine/index.js";
 import { landmarksOfOverlays } from "../instruments/index.js";
+import { isObject } from "../kinds/index.js";
 import { clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
 import { annotationShapes } from "./marks/index.js";
 import { textBox } from "./shapes.js";
@@ -14,6 +15,7 @@ const EMPTY_SPAN_MM = 220;
 const LONE_SOURCE_SPAN_MM = 120;
 const ESCAPE = { part: 0.22, leastIntensity: 0.2, mostSegments: 2000 };
 const MARK = { room: 24, mostSpans: 6, mostSpansIfAsked: 50 };
+const DISTANCES_ROOM = 64;
 const MOST_ROOM = 0.3;
 const REVEAL_ROOM = 30;
 
@@ -70,12 +72,21 @@ function markSpots({ scheme, rays, landmarks }, parts, symbolScale) {
   const shown = landmarksOfOverlays(scheme, rays);
   const wanted = landmarks
     ? [...shown, ...landmarks]
-    : shown.filter(({ kind }) => kind === "image");
+    : shown.filter(({ kind }) => kind === "image" || scheme.elements.some(isObject));
   const mostSpans = landmarks ? MARK.mostSpansIfAsked : MARK.mostSpans;
   return wanted
     .map(({ point }) => spot(point, MARK.room * symbolScale))
     .filter((mark) => spanOf([...parts, mark]) <= mostSpans * spanOf(parts));
 }
+
+/** The same spots with room under them for the lines of u and v, if the scheme draws those. */
+const overDistances = ({ elements, overlays }, spots) =>
+  overlays.equation && elements.some(isObject)
+    ? spots.map(({ point, room: [sides, [, above]] }) => ({
+        point,
+        room: [sides, [DISTANCES_ROOM, above]],
+      }))
+    : spots;
 
 const labelSpots = (annotations, frame) =>
   annotations
@@ -111,7 +122,7 @@ export function fitView(scheme, { rays, points, landmarks, labels = true, ...pic
   if (parts.length === 0) return { zoom: Math.max(2, picture.width / EMPTY_SPAN_MM), cx: 0, cy: 0 };
   const spots = rays
     ? [
-        ...parts,
+        ...(labels ? overDistances(scheme, parts) : parts),
         ...escapeSpots(rays, spanOf(parts)),
         ...markSpots({ scheme, rays, landmarks }, parts, symbolScale),
       ]

@@ -1,6 +1,6 @@
 import { cosDeg, sinDeg } from "../basics/index.js";
 import { shapeOf } from "../engine/index.js";
-import { isSource } from "../kinds/index.js";
+import { isObject, isSource } from "../kinds/index.js";
 import { createPen } from "./elements/pen.js";
 import { toScreen } from "./frame.js";
 import { facing, visibleParts } from "./marks/pen.js";
@@ -31,6 +31,7 @@ const GLYPHS = {
   move: [...doubleArrow(7, 2), ...swapped(doubleArrow(7, 2))],
   rotate: [bow(5.5, 0, 35, 330), [[5, 6.8], [5, 2.8], [1, 2.8]]],
   width: doubleArrow(6.5, 3),
+  tip: swapped(doubleArrow(6.5, 3)),
   vertex: [[[-4.5, 0], [0, 4.5], [4.5, 0], [0, -4.5], [-4.5, 0]]],
   curvature: [bow(8, -5.8, -52, 52)],
   point: [[[3, 0], [7, 0]], [[-3, 0], [-7, 0]], [[0, 3], [0, 7]], [[0, -3], [0, -7]]],
@@ -97,7 +98,9 @@ export function selectionShapes(item, frame) {
     const outline = pen.area(curves, { ...halo, strokeWidth: 7 });
     return [outline, { ...outline, strokeWidth: 1.5, strokeOpacity: 1 }];
   }
-  return [pen.strokes(curves, { ...halo, strokeWidth: isSource(item) ? 30 : 16 })];
+  return [
+    pen.strokes(curves, { ...halo, strokeWidth: isSource(item) && !isObject(item) ? 30 : 16 }),
+  ];
 }
 
 /** What a drag has snapped to, if anything. */

@@ -41,6 +41,7 @@ export {
   annotationShapes,
   axisShapes,
   draftShapes,
+  imagePointers,
   lensReportShapes,
   overlayShapes,
   probeShapes,

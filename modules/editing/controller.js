@@ -1,4 +1,4 @@
-import { clamp, minus } from "../basics/index.js";
+import { clamp, distance, minus, originOf } from "../basics/index.js";
 import { fromScreen, isOnScreen, toScreen } from "../drawing/index.js";
 import { startDrag } from "./drags.js";
 import { paceEdit } from "./edit.js";
@@ -134,7 +134,10 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
     const selection = isSelected ? before : [...(isAdding() ? before : []), item.id];
     if (!isSelected) onSelect?.(selection);
     const all = handlesOf(scheme, selection, getFrame(), handles);
+    const isHeldTip = ({ type, anchor }) =>
+      type === "tip" && 2 * distance(start, anchor) < distance(start, originOf(item));
     const handle =
+      all.find(isHeldTip) ??
       all.find(({ type }) => type === "move") ??
       handleAt(all, start, getFrame().zoom) ??
       plainHandle("move", start);

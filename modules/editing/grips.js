@@ -15,7 +15,7 @@ import { roundMm, roundRadius, tidy } from "./rounding.js";
 import { TURN_STEP_DEG } from "./snapping.js";
 
 // The places by which each kind can be reshaped, in the element's own frame. A grip has:
-//   id, type   "width", "vertex" or "curvature"
+//   id, type   "width", "vertex", "curvature" or "tip"
 //   at         the point of the outline that it holds
 //   outward    the way its handle steps aside when the element is small
 //   axis       the line it moves along, if it keeps to one
@@ -33,6 +33,7 @@ const THINNEST_BENT_LENS_MM = 1;
 // A face bulges by only a few points, so it follows the finger through a gear.
 const BEND_GEAR = 0.35;
 const APEX_CATCH_DEG = 2;
+const TIP = { uprightWithinPt: 14, coarseness: 4 };
 
 /** Sets lengths that grow on both sides of the centre. Each of `names` is [prop, 0 for u or 1 for v]. */
 const stretch =
@@ -173,7 +174,7 @@ const cornerGrips = ({ vertices }) =>
 
 function blockGrips(props) {
   if (props.shape === "polygon") return cornerGrips(props);
-  if (props.shape === "disc") return [sizeGrip(props, "widthMm")];
+  if (props.shape !== "box") return [sizeGrip(props, "widthMm")];
   const [thickness, width] = [["thicknessMm", 0], ["widthMm", 1]]; // prettier-ignore
   const corner = [props.thicknessMm / 2, props.widthMm / 2];
   const thicken = stretch(props, U, [thickness]);
@@ -204,10 +205,22 @@ function slitGrips(props, curves) {
   return [length, { id: "width-opening", type: "width", at: jaw, outward: U, axis: V, pull }];
 }
 
+/** An Object's tip goes wherever it is taken. A pull that is nearly upright leaves its foot alone. */
+function objectGrips({ heightMm, atInfinity }) {
+  function pull([shiftU, shiftV], { zoom, snapping }) {
+    const rounded = (mm) => roundMm(mm, snapping ? zoom / TIP.coarseness : zoom);
+    const slide = Math.abs(shiftU) * zoom < TIP.uprightWithinPt ? 0 : rounded(shiftU);
+    return { props: { heightMm: rounded(heightMm + shiftV) }, slide };
+  }
+  const outward = heightMm < 0 ? DOWN : V;
+  return atInfinity ? [] : [{ id: "tip", type: "tip", at: [0, heightMm], outward, pull }];
+}
+
 const plateGrips = (props) => [sizeGrip(props, "lengthMm")];
 
 const GRIPS = {
   source: (props) => [sizeGrip(props, "beamWidthMm")],
+  "source.object": objectGrips,
   mirror: mirrorGrips,
   "mirror.ideal": (props) => [sizeGrip(props, "lengthMm"), focusGrip(props, "curvatureMm", 0.5)],
   "lens.glass": lensGrips,

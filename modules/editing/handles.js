@@ -11,14 +11,14 @@ import {
 } from "../basics/index.js";
 import { HANDLE_SIZE, isOnScreen, toScreen } from "../drawing/index.js";
 import { outlineOf, worldOutlineOf } from "../engine/index.js";
-import { isLens, isSource } from "../kinds/index.js";
+import { isLens, isObject, isSource } from "../kinds/index.js";
 import { gripsOf } from "./grips.js";
 import { anchorsOf, centreOf, movableItems } from "./moves.js";
 
 /**
  * @typedef {object} Handle
  * @property {string} id
- * @property {"move" | "rotate" | "point" | "width" | "vertex" | "curvature"} type
+ * @property {"move" | "rotate" | "point" | "width" | "vertex" | "curvature" | "tip"} type
  * @property {number[]} point where it is drawn
  * @property {number[]} anchor what it acts on, to which a stem ties it
  * @property {number} headingDeg of its arrows
@@ -81,19 +81,27 @@ function turnHandle(body, outline, sides, others, frame, mode) {
 }
 
 // prettier-ignore
-const [ABOVE_FIRST, AHEAD_FIRST] = [
+const [ABOVE_FIRST, BELOW_FIRST, AHEAD_FIRST] = [
   [[0, 1], [0, -1], [1, 0], [-1, 0]],
+  [[0, -1], [-1, 0], [0, 1], [1, 0]],
   [[1, 0], [-1, 0], [0, 1], [0, -1]],
 ];
 
+function turningSidesOf(element) {
+  if (isObject(element)) return element.props.heightMm < 0 ? ABOVE_FIRST : BELOW_FIRST;
+  return isSource(element) ? AHEAD_FIRST : ABOVE_FIRST;
+}
+
 function elementHandles(element, frame, mode) {
-  const reshapes = mode === "all" && widthMmOf(element) * frame.zoom >= RESHAPES_FROM;
+  // An Object is moved by its tip as much as by its foot, so that handle never hides.
+  const reshapes =
+    mode === "all" && (isObject(element) || widthMmOf(element) * frame.zoom >= RESHAPES_FROM);
   const handles = [
     ...(reshapes ? gripsOf(element) : []).map((grip) => gripHandle(element, grip, frame.zoom)),
     plainHandle("move", originOf(element)),
   ];
   if (mode === "move") return handles;
-  const sides = isSource(element) ? AHEAD_FIRST : ABOVE_FIRST;
+  const sides = turningSidesOf(element);
   return [turnHandle(element, outlineOf(element).flat(), sides, handles, frame, mode), ...handles];
 }
 

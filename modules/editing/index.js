@@ -12,7 +12,7 @@ export { createCamera } from "./camera.js";
 export { findContact, surveyFaces } from "./contact.js";
 export { createBoardController } from "./controller.js";
 export { startDrag } from "./drags.js";
-export { handlesOf } from "./handles.js";
+export { handlesOf, TOUCH_SIZE } from "./handles.js";
 export {
   anchorsOf,
   centreOf,

@@ -10,6 +10,8 @@ import {
   roundTo,
 } from "../basics/index.js";
 import { gridStepMm } from "../drawing/index.js";
+import { findFoci } from "../instruments/index.js";
+import { isObject } from "../kinds/index.js";
 import { beamAxes, elementAxes, nearestAxes } from "./axes.js";
 import { findContact, surveyFaces } from "./contact.js";
 import { roundMm, tidy, wrapDeg } from "./rounding.js";
@@ -24,7 +26,7 @@ import { roundMm, tidy, wrapDeg } from "./rounding.js";
  */
 
 /** How near, in points on screen, each kind of snap catches. */
-export const REACH = Object.freeze({ grid: 5, axis: 10, face: 9, turn: 6, light: 12 });
+export const REACH = Object.freeze({ grid: 5, focus: 6, axis: 10, face: 9, turn: 6, light: 12 });
 
 export const TURN_STEP_DEG = 15;
 const WIDEST_TURN_CATCH_DEG = 5;
@@ -77,10 +79,24 @@ function snapToAxis(point, start, { beams, axes }, zoom) {
 const snapPlace = (point, start, bench, zoom) =>
   snapToAxis(point, start, bench, zoom) ?? snapToGrid(point, start, zoom);
 
+const SNAP_BY_FOCUS = { "2F": "twiceFocus", C: "centreOfCurvature" };
+
+/** An Object is caught at F, 2F and C, where its image changes from one kind to another. */
+function snapToFocus(object, target, { others }, zoom) {
+  const { foci } = findFoci([object, ...others]);
+  const focus = nearest(foci, ({ point }) => distance(point, target), REACH.focus / zoom);
+  if (!focus) return null;
+  const [x, y] = focus.point.map(tidy);
+  const snap = { key: `focus ${x} ${y}`, target: SNAP_BY_FOCUS[focus.name] ?? "focus" };
+  return { element: { ...object, x, y }, snap };
+}
+
 /** Against a face if one is near, else on an axis, else on the grid. */
 function snapMove(element, target, bench, zoom) {
   const at = ([x, y]) => ({ ...element, x, y });
   const { point, snap } = snapPlace(target, originOf(element), bench, zoom);
+  const onFocus = isObject(element) && snapToFocus(element, point, bench, zoom);
+  if (onFocus) return onFocus;
   const reachMm = REACH.face / zoom;
   const touching = findContact(at(target), bench.faces, reachMm);
   if (!touching) return { element: at(point), snap };
@@ -147,7 +163,12 @@ export function createSnapper(snapping, others, zoom) {
       (value) => ({ key: `step ${value}`, guides: [] }),
     );
   }
-  const bench = { beams: beamAxes(others), axes: elementAxes(others), faces: surveyFaces(others) };
+  const bench = {
+    others,
+    beams: beamAxes(others),
+    axes: elementAxes(others),
+    faces: surveyFaces(others),
+  };
   return {
     place: (target, start) => snapPlace(target, start, bench, zoom),
     move: (element, target) => snapMove(element, target, bench, zoom),

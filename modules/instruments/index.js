@@ -2,10 +2,12 @@
 // engine's traceRays gives. docs/instruments.md defines each figure.
 
 export { annotationReading } from "./annotations.js";
-export { footOn, liesAlong, pointOn } from "./axes.js";
+export { across, footOn, liesAlong, pointOn } from "./axes.js";
 export { lightBudget } from "./budget.js";
-export { imagesOf, imagingOf, imagingOfPoint } from "./images/imaging.js";
+export { findConstruction } from "./images/construction.js";
+export { imagesOf, imagingOf, imagingOfPoint, stagesToShow } from "./images/imaging.js";
 export { findImages, showsImages } from "./images/marks.js";
+export { findIncidences } from "./incidences.js";
 export { findBestFocus } from "./lens/bestFocus.js";
 export { findFoci } from "./lens/foci.js";
 export { lensReport } from "./lens/report.js";

@@ -6,7 +6,10 @@ export const halfTurn = ({ angleDeg }) => ({
 });
 
 /** A block's mirror image, front to back. A box and a disc are their own. */
-export const mirroredBlock = ({ props }) =>
-  props.shape === "polygon"
+export function mirroredBlock(element) {
+  const { props } = element;
+  if (props.shape === "semicircle") return halfTurn(element);
+  return props.shape === "polygon"
     ? { props: { ...props, vertices: props.vertices.map(([u, v]) => [0 - u, v]).reverse() } }
     : null;
+}

@@ -29,5 +29,7 @@ export const OVERLAY_FIELDS = {
   polarization: field.toggle("polarizationMarks", false, { optional }),
   images: field.toggle("imagePoints", false, { optional }),
   objectArrows: field.toggle("objectArrows", false, { optional }),
+  normals: field.toggle("normals", false, { optional }),
+  equation: field.toggle("equation", false, { optional }),
   brightness: field.number("faintRays", 0, { optional, min: -1, max: 1, step: 0.1 }),
 };

@@ -17,6 +17,7 @@ const BUNDLE = { ...NAMED_LIGHTS.green, rayCount: 3, beamWidthMm: 22 };
 const SAMPLE_LIGHTS = {
   lens: () => BUNDLE,
   "mirror.curved": () => BUNDLE,
+  "mirror.ideal": () => BUNDLE,
   prism: () => NAMED_LIGHTS.white,
   "filter.band": () => NAMED_LIGHTS.white,
   slit: () => BUNDLE,

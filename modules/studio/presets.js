@@ -44,6 +44,7 @@ const TABLE = {
     laser: { ...NAMED_LIGHTS.green, coherenceMm: 20 },
     // Focal lengths and refractive indices are quoted for this yellow line.
     object: { wavelengthsNm: [LINE_NM.d], mode: "object", heightMm: 30, rayCount: 15 },
+    "ray-box": { wavelengthsNm: [LINE_NM.d], mode: "rayBox" },
     beam: { ...NAMED_LIGHTS.green, rayCount: 7, beamWidthMm: 18 },
     lamp: { ...NAMED_LIGHTS.yellow, rayCount: 9, spreadDeg: 30 },
     "white-light": NAMED_LIGHTS.white,
@@ -124,6 +125,8 @@ const TABLE = {
   },
   medium: {
     block: CROWN,
+    // The ray enters along a radius, so the block's angle is the angle of incidence on its flat face.
+    "semicircular-block": { ...CROWN, shape: "semicircle", widthMm: 80, angleDeg: 30 },
     drop: { ...NAMED_GLASSES.water, shape: "disc" },
     polygon: { ...CROWN, shape: "polygon" },
     "dye-cell": { ...NAMED_GLASSES.ethanol, ...NAMED_DYES.fluorescein, absorptionPerMm: 0.08 },

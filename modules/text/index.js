@@ -13,6 +13,7 @@ export {
   formatReading,
   formatShare,
   lowerLimit,
+  subscriptOf,
   upperLimit,
   withoutTrailingZeros,
 } from "./numbers/format.js";

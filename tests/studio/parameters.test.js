@@ -75,9 +75,9 @@ test("the two textbook lenses are known by their sign, and the six shapes by the
 test("a flat plate bends evenly, and a lens keeps its focal length as it turns ideal or real", () => {
   const bent = set(plain("lens", { r1Mm: null, r2Mm: null }), { focalLength: 200 });
   assert.equal(bent.props.r1Mm, -bent.props.r2Mm);
-  const ideal = set(bent, { idealLens: true });
-  assert.deepEqual(set(ideal, { idealLens: false }), bent);
-  const real = set(ideal, { focalLength: 80, idealLens: false });
+  const ideal = set(bent, { model: "textbook" });
+  assert.deepEqual(set(ideal, { model: "real" }), bent);
+  const real = set(ideal, { focalLength: 80, model: "real" });
   assert.ok(Math.abs(get(real, "focalLength") - 80) < 1e-9);
 });
 

@@ -49,6 +49,7 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   fitTo             world points to frame in place of the scheme
  *   onViewChange      gets the view whenever it has come to rest
  *   ref               fit(), reveal(ids), zoomBy(factor), getFrame(), getView();
+ *                     fitBench(), which unlike fit() leaves out far images;
  *                     pointAt([x, y]), the world point at a place in the window, or null off the board;
  *                     startEdit() → `{step(changes), end(), cancel()}`, a drag made elsewhere
  */
@@ -70,14 +71,23 @@ export default function Board({
   useNoFling(surface);
 
   useImperativeHandle(ref, () => {
-    const { fitAll: fit, zoomBy, getFrame, getView } = camera;
+    const { fitAll: fit, fit: fitBench, zoomBy, getFrame, getView } = camera;
     // The board must not move under a finger, and what a finger holds is in view already.
     const reveal = (ids) => void (controller.isHeld() || camera.reveal(ids));
     function pointAt([windowX, windowY]) {
       const { left, top } = surface.current.getBoundingClientRect();
       return camera.worldPoint([windowX - left, windowY - top]);
     }
-    return { fit, zoomBy, getFrame, getView, reveal, pointAt, startEdit: controller.startEdit };
+    return {
+      fit,
+      fitBench,
+      zoomBy,
+      getFrame,
+      getView,
+      reveal,
+      pointAt,
+      startEdit: controller.startEdit,
+    };
   }, [camera, controller, surface]);
 
   useEffect(() => {

@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import { t } from "../../../modules/text/index.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
 import { selectChosenItems, subjectOf } from "../../store/editorCommands.js";
-import { selectSelection } from "../../store/editorSlice.js";
+import { selectContent, selectSelection } from "../../store/editorSlice.js";
 import { splitParameters } from "../../utils/editor/splitParameters.js";
 import AnnotationInspector from "./AnnotationInspector.jsx";
 import useStyles from "./inspector.styles.js";
@@ -13,6 +13,11 @@ import InspectorHeader from "./InspectorHeader.jsx";
 import Overview from "./Overview.jsx";
 import ParameterDeck from "./ParameterDeck.jsx";
 import ParameterList from "./ParameterList.jsx";
+
+function selectDiagram(state) {
+  const content = selectContent(state);
+  return content?.overlays.equation ? content.elements : null;
+}
 
 /**
  * The selection's essential parameters, and the others under More. In the `form` "deck" or "side"
@@ -27,6 +32,11 @@ export default memo(function Inspector({ form, stacksHeader, room, mode, command
   const [refusal, refuse] = useRefusal(items);
 
   const subject = useMemo(() => subjectOf(items, ids), [items, ids]);
+  const diagram = useSelector(selectDiagram);
+  const { essentials, others } = useMemo(
+    () => splitParameters(subject, diagram),
+    [subject, diagram],
+  );
   const kind = subject.kind ?? "group";
   const pick = useCallback(
     ({ id }) => setPickedByKind((picked) => ({ ...picked, [kind]: id })),
@@ -43,7 +53,6 @@ export default memo(function Inspector({ form, stacksHeader, room, mode, command
     return <Overview isDeck={isDeck} multiSelect={mode === "select"} commands={commands} />;
   }
 
-  const { essentials, others } = splitParameters(subject);
   const extras = showsMore ? others : [];
   const active =
     [...essentials, ...extras].find(({ id }) => id === pickedByKind[kind]) ?? essentials[0];

@@ -9,10 +9,12 @@ import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
 import { useEditorShortcuts } from "../../hooks/editor/useEditorShortcuts.js";
 import { useSelectionInView } from "../../hooks/editor/useSelectionInView.js";
 import { useMeasure } from "../../hooks/measure/useMeasure.js";
+import { useDiagram } from "../../hooks/textbook/useDiagram.js";
 import { selectCanUndo, selectScheme, selectSelection } from "../../store/editorSlice.js";
 import Hint from "../Hint.jsx";
 import MeasurePanel from "../measure/MeasurePanel.jsx";
 import ReadoutStrip from "../measure/ReadoutStrip.jsx";
+import EquationStrip from "../textbook/EquationStrip.jsx";
 import EditorBoard from "./EditorBoard.jsx";
 import { LAYOUTS } from "./layouts/index.js";
 import useStyles from "./layouts/layouts.styles.js";
@@ -31,6 +33,7 @@ export default function Workspace() {
   const measure = useMeasure({ scheme, rays, settled, active: isMeasuring });
 
   const boardRef = useRef(null);
+  const diagram = useDiagram({ scheme, rays, selection, boardRef, onTap: measure.board.onTap });
   const sight = useSelectionInView(boardRef);
   const commands = useEditorCommands(sight);
   const fit = useCallback(() => boardRef.current.fit(), []);
@@ -56,12 +59,19 @@ export default function Workspace() {
       selection={selection}
       multiSelect={mode === "select"}
       {...measure.board}
+      {...diagram.board}
       onLayout={sight.onLayout}
       onDragging={setDragging}
     />
   );
+  // A small phone has no room for both the equation and an instrument.
+  const showsEquation =
+    scheme.overlays.equation &&
+    scheme.elements.length > 0 &&
+    !(isMeasuring && room === "short" && layout === "deck");
   const readouts = (
     <>
+      {showsEquation && <EquationStrip {...diagram.strip} />}
       {cameBuilt && !isMeasuring && <Hint id="editor" text={t("editor:hint")} learnt={isEdited} />}
       <ReadoutStrip
         compact={room === "short"}

@@ -4,7 +4,7 @@ import { useDispatch } from "react-redux";
 import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
-import { overlaysChanged } from "../../store/editorSlice.js";
+import { overlaysChanged, uprightChanged } from "../../store/editorSlice.js";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import Row from "../Row.jsx";
 import ToggleRow from "../ToggleRow.jsx";
@@ -13,7 +13,7 @@ import ToolBody from "./ToolBody.jsx";
 
 const { brightness: BRIGHTNESS, ...SWITCHES } = OVERLAY_FIELDS;
 
-export default function OverlaysTool({ scheme: { overlays } }) {
+export default function OverlaysTool({ scheme: { overlays, upright } }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const scrubGesture = useScrubGesture();
@@ -29,6 +29,12 @@ export default function OverlaysTool({ scheme: { overlays } }) {
             onChange={(value) => dispatch(overlaysChanged({ [name]: value }))}
           />
         ))}
+        <ToggleRow
+          title={t("textbook:upright")}
+          value={upright}
+          style={styles.overlaySwitch}
+          onChange={(value) => dispatch(uprightChanged(value))}
+        />
         <Row
           title={say(BRIGHTNESS.label)}
           detail={t("measure:overlays.brightness")}

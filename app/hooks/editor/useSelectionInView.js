@@ -4,6 +4,8 @@ import { useStore } from "react-redux";
 import { originOf, spreadOf } from "../../../modules/basics/index.js";
 import { isOnScreen, toScreen } from "../../../modules/drawing/index.js";
 import { anchorsOf, centreOf } from "../../../modules/editing/index.js";
+import { imagesOf } from "../../../modules/instruments/index.js";
+import { isObject } from "../../../modules/kinds/index.js";
 import { isInView } from "../../../modules/studio/index.js";
 import { itemsAmong, selectChosenItems } from "../../store/editorCommands.js";
 import {
@@ -30,6 +32,24 @@ const isLeftTiny = (now, before, frame) =>
   now.elements.length > 0 &&
   SHRINKAGE * spanOf(now) < Math.min(spanOf(before), frame.width / frame.zoom);
 
+const pointsOfDiagram = ({ elements }) => [...elements, ...imagesOf(elements)].map(originOf);
+
+/**
+ * Whether a ray diagram should be framed anew, because it has gained a part, or a typed number has
+ * made it too large or too small. Someone who has zoomed in on a part of it is left there.
+ */
+function outgrowsView(now, before, frame) {
+  const hasObject = now.elements.some(isObject);
+  if (now.elements === before.elements || !(hasObject || now.overlays.normals)) return false;
+  const isSeen = (point) => isOnScreen(frame, toScreen(frame, point));
+  if (!before.elements.map(originOf).every(isSeen)) return false;
+  if (now.elements.length > before.elements.length) return true;
+  if (!hasObject) return false;
+  const points = pointsOfDiagram(now);
+  const isSmall = SHRINKAGE * spreadOf(points.map(([x]) => x)) * frame.zoom < frame.width;
+  return isSmall || !points.every((point) => isInView(frame, point));
+}
+
 /**
  * Keeps the selection in sight on the board, but leaves alone someone who has zoomed in on its edge.
  *   onLayout     for the view around the board, which shrinks for the deck and the keyboard
@@ -43,13 +63,17 @@ export function useSelectionInView(boardRef) {
   const resizing = useRef(null);
   useOnUnmount(() => clearTimeout(resizing.current?.timer));
   const [request, setRequest] = useState(null);
+  const served = useRef(null);
 
   const sight = useMemo(() => {
     const getFrame = () => boardRef.current.getFrame();
     return {
       getFrame,
       startEdit: () => boardRef.current.startEdit(),
-      showWhole: () => setRequest({ whole: true }),
+      showWhole: () =>
+        setRequest((pending) =>
+          pending?.refit && pending !== served.current ? pending : { whole: true },
+        ),
       onLayout({ nativeEvent: { layout } }) {
         if (!layout.width) return;
         // The board passes through other sizes as the keyboard rises and the deck folds away.
@@ -71,15 +95,17 @@ export function useSelectionInView(boardRef) {
     const frame = sight.getFrame();
     const isSeen = (content) =>
       isInView(frame, centreOf(itemsAmong(content, selectSelection(state))));
-    if (!selectInGesture(state) && isLeftTiny(now, before, frame)) setRequest({ refit: true });
+    const needsFit = () => isLeftTiny(now, before, frame) || outgrowsView(now, before, frame);
+    if (!selectInGesture(state) && needsFit()) setRequest({ refit: true });
     else if (isSeen(before) && !isSeen(now)) setRequest({});
   });
 
   // An effect, because the board has to have the changed scheme and size first.
   useEffect(() => {
+    served.current = request;
     const state = store.getState();
     const ids = selectSelection(state);
-    if (request?.refit) boardRef.current.fit();
+    if (request?.refit) boardRef.current.fitBench();
     if (!request || request.refit || ids.length === 0) return;
     const { whole, formerSize } = request;
     const frame = sight.getFrame();

@@ -6,9 +6,10 @@ import { crystalShapes, glassShapes, mediumShapes, outlineShapes } from "./bodie
 import { eyeShapes } from "./eye.js";
 import { colourFilterShapes, filmShapes, polarizerShapes, wavePlateShapes } from "./filters.js";
 import { mirrorShapes } from "./mirrors.js";
+import { objectShapes } from "./object.js";
 import { createPen } from "./pen.js";
 import { detectorShapes, idealLensShapes, screenShapes, slitShapes } from "./sheets.js";
-import { extendedSourceShapes, sourceShapes } from "./sources.js";
+import { extendedSourceShapes, rayBoxShapes, sourceShapes } from "./sources.js";
 
 const OFF_OPACITY = 0.25;
 const SYMBOL_REACH = 30;
@@ -17,6 +18,8 @@ const SYMBOL_REACH = 30;
 const SYMBOLS = {
   "source.beam": sourceShapes,
   "source.extended": extendedSourceShapes,
+  "source.object": objectShapes,
+  "source.rayBox": rayBoxShapes,
   mirror: mirrorShapes,
   "lens.glass": glassShapes,
   "lens.ideal": idealLensShapes,

@@ -4,12 +4,30 @@ import { polygon, polygons, polylines } from "../shapes.js";
 
 const MOST_SHOWN_OPENINGS = 5;
 
-export function idealLensShapes({ props, curves, pen, colors }) {
+const LENS = { mostBulge: 8, bulgePerHeight: 0.08, waist: 1.5, steps: 12 };
+
+/** The faint glass that books draw around the line of a thin lens. It has no effect on the light. */
+function thinLensOutline({ props, pen, frame }) {
+  const bulge = Math.min(
+    LENS.mostBulge,
+    (LENS.bulgePerHeight * props.widthMm * frame.zoom) / frame.symbolScale,
+  );
+  const side = (way) =>
+    Array.from({ length: LENS.steps + 1 }, (_, i) => {
+      const height = way * ((2 * i) / LENS.steps - 1);
+      const depth = props.idealFocalMm > 0 ? 1 - height ** 2 : height ** 2;
+      return pen.at([0, (height * props.widthMm) / 2], way * (LENS.waist + bulge * depth));
+    });
+  return [...side(1), ...side(-1)];
+}
+
+export function idealLensShapes(parts) {
+  const { props, curves, pen, colors } = parts;
   const [{ from, to }] = curves;
   const inward = props.idealFocalMm > 0 ? 7 : -7;
   const arrowhead = (tip, back) => [pen.at(tip, -5.5, back), pen.at(tip), pen.at(tip, 5.5, back)];
   return [
-    pen.strokes(curves, { stroke: colors.glass, strokeWidth: pen.size(7), strokeOpacity: 0.22 }),
+    polygon(thinLensOutline(parts), { fill: colors.glass, fillOpacity: 0.22 }),
     polylines([[pen.at(from), pen.at(to)], arrowhead(from, inward), arrowhead(to, -inward)], {
       stroke: colors.glassEdge,
       strokeWidth: pen.size(1.7),

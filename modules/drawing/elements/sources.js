@@ -71,3 +71,17 @@ export function extendedSourceShapes(parts) {
     cap(to, 1),
   ];
 }
+
+/** A lamp in a box, behind a plate with a slit. */
+export function rayBoxShapes(parts) {
+  const { props, curves, pen, colors } = parts;
+  const color = lightColor(mixedRgb(props.wavelengthsNm), colors);
+  const bulb = pen.at([0, 0], -19, 0);
+  return [
+    housed(parts, pen.bar(curves[0], -30, -2, 9)),
+    housed(parts, pen.bar(curves[0], -3.5, 0, 11.5)),
+    polygon(pen.bar(curves[0], -19, 0, 0.8), { fill: color }),
+    circle(bulb, pen.size(6.5), { fill: color, fillOpacity: 0.25 }),
+    circle(bulb, pen.size(3.5), { fill: color }),
+  ];
+}

@@ -1,22 +1,16 @@
-import {
-  clamp,
-  cornerDeg,
-  distance,
-  headingDeg,
-  midpoint,
-  RADIANS_PER_DEGREE,
-} from "../../basics/index.js";
+import { clamp, cornerDeg, distance, headingDeg, midpoint } from "../../basics/index.js";
 import { annotationReading } from "../../instruments/index.js";
 import { t, withoutTrailingZeros } from "../../text/index.js";
 import { toScreen } from "../frame.js";
 import { roundStep } from "../grid.js";
-import { arc, circle, polyline, polylines, text } from "../shapes.js";
+import { circle, polygon, polyline, polylines, text } from "../shapes.js";
 import { anchorToward, around, facing, visiblePart } from "./pen.js";
 
 const END_STOP = 6;
 const LEAST_TICK_SPACING = 7;
 const CAPTION_GAP = 13;
 const ARC_RADIUS = [16, 72];
+const ARC_STEP_DEG = 5;
 const LINE_LENGTH = 34;
 const LINE_HEIGHT = 16;
 const LETTER_ROOM = 8;
@@ -79,22 +73,19 @@ function rulerShapes(ruler, frame) {
   ];
 }
 
-/** A shaded wedge at a screen point, from one of the board's headings through a turn, and its name. */
-export function angleShapes(frame, vertex, { fromDeg, turnDeg, radius, name, color }) {
-  const from = fromDeg * RADIANS_PER_DEGREE;
-  const turn = turnDeg * RADIANS_PER_DEGREE;
-  const rim = arc(vertex, radius, from, turn, {
-    stroke: color,
-    strokeWidth: 1.4 * frame.symbolScale,
-  });
-  const middle = from + turn / 2;
+/** A shaded wedge at a point of the board, from a heading through a turn, and its name. */
+export function angleShapes(frame, point, { fromDeg, turnDeg, radius, name, color }) {
+  const vertex = toScreen(frame, point);
+  const steps = Math.ceil(Math.abs(turnDeg) / ARC_STEP_DEG) || 1;
+  const rim = Array.from({ length: steps + 1 }, (_, i) =>
+    around(frame, point, radius, fromDeg + (i * turnDeg) / steps),
+  );
+  const reach = radius + 0.8 * CAPTION_GAP * frame.textScale;
+  const place = around(frame, point, reach, fromDeg + turnDeg / 2);
   return [
-    { type: "path", d: `${rim.d}L${vertex.join(" ")}Z`, fill: color, fillOpacity: 0.14 },
-    rim,
-    text(frame, around(vertex, radius + 0.8 * CAPTION_GAP * frame.textScale, middle), name, {
-      fill: color,
-      anchor: anchorToward(Math.cos(middle)),
-    }),
+    polygon([vertex, ...rim], { fill: color, fillOpacity: 0.14 }),
+    polyline(rim, { stroke: color, strokeWidth: 1.4 * frame.symbolScale }),
+    text(frame, place, name, { fill: color, anchor: anchorToward((place[0] - vertex[0]) / reach) }),
   ];
 }
 
@@ -115,7 +106,7 @@ function protractorShapes(protractor, frame) {
         strokeOpacity: 0.75,
       },
     ),
-    ...angleShapes(frame, vertex, {
+    ...angleShapes(frame, points[1], {
       fromDeg: headingDeg(points[1], points[0]),
       turnDeg: cornerDeg(points),
       radius: clamp(0.75 * shorterArm, ...ARC_RADIUS.map((size) => size * frame.symbolScale)),

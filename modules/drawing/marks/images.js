@@ -1,8 +1,9 @@
-import { findImages } from "../../instruments/index.js";
-import { formatReading, t, withoutTrailingZeros } from "../../text/index.js";
+import { findConstruction, findImages } from "../../instruments/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
-import { boxesOverlap, circle, polygon, polyline, polylines, text, textBox } from "../shapes.js";
-import { facing, hasRoomForCaptions, keptInside, visibleParts } from "./pen.js";
+import { circle, polygon, polyline, polylines } from "../shapes.js";
+import { arrowCaptions } from "./arrowCaptions.js";
+import { facing, hasRoomForCaptions, visibleParts } from "./pen.js";
+import { imagePointers, pointerShapes } from "./pointers.js";
 
 const MOST_IMAGES = 16;
 const MOST_CAPTIONED = 3;
@@ -19,12 +20,12 @@ function sampled(list, most) {
   );
 }
 
-function extensionShape(images, frame) {
+function extensionShape(images, toFoci, frame) {
   const each = images.length > MOST_CAPTIONED ? 2 : MOST_EXTENSIONS;
   const lines = images.flatMap(({ point, extendedFrom }) =>
     sampled(extendedFrom, each).map((from) => [from, point]),
   );
-  return polylines(visibleParts(frame, lines), {
+  return polylines(visibleParts(frame, [...lines, ...toFoci]), {
     stroke: frame.colors.muted,
     strokeWidth: frame.symbolScale,
     strokeOpacity: 0.8,
@@ -65,42 +66,28 @@ function arrowShapes({ point, foot, isReal = true }, frame) {
   ];
 }
 
-function captionShape({ point, foot, isReal, magnification }, withSize, frame) {
-  const [x, y] = toScreen(frame, point);
-  const side = foot && foot[1] > point[1] + 1 / frame.zoom ? 1 : -1;
-  const kind = isReal ? "real" : "virtual";
-  const name =
-    withSize && magnification
-      ? t(`board:images.${kind}Magnified`, {
-          magnification: withoutTrailingZeros(formatReading(magnification, 1, 2)),
-        })
-      : t(`board:images.${kind}`);
-  const at = [x, y + side * 15 * frame.textScale];
-  return keptInside(frame, text(frame, at, name, { fontSize: 11 }));
+/** Where an ideal lens or mirror is extended, as on paper, to meet a principal ray. */
+export function planeShapes(rays, frame) {
+  const parts = visibleParts(frame, findConstruction(rays).planes);
+  const line = { stroke: frame.colors.glassEdge, strokeOpacity: 0.7, dash: [2, 3], cap: "butt" };
+  return parts.length > 0 ? [polylines(parts, line)] : [];
 }
 
-function captionShapes(images, withSize, frame) {
-  if (images.length > MOST_CAPTIONED || !hasRoomForCaptions(frame)) return [];
-  const captions = [];
-  for (const image of images.filter(({ point }) => isOnScreen(frame, toScreen(frame, point)))) {
-    const caption = captionShape(image, withSize, frame);
-    if (!captions.some((other) => boxesOverlap(textBox(other), textBox(caption))))
-      captions.push(caption);
-  }
-  return captions;
-}
-
-export function imageShapes(overlays, rays, frame) {
+export function imageShapes(overlays, rays, frame, covered) {
   const found = findImages(rays);
   const images = found.images.slice(0, MOST_IMAGES);
+  const pointers = imagePointers({ overlays, rays }, frame);
+  const isCaptioned = images.length <= MOST_CAPTIONED && hasRoomForCaptions(frame);
+  const named = { images, pointers, rays, withSize: overlays.objectArrows, covered };
   const arrowOf = (item) => (overlays.objectArrows ? arrowShapes(item, frame) : []);
   return [
-    ...(overlays.images ? [extensionShape(images, frame)] : []),
+    ...(overlays.images ? [extensionShape(images, findConstruction(rays).toFoci, frame)] : []),
     ...found.objects.flatMap(arrowOf),
     ...images.flatMap((image) => {
       const arrow = arrowOf(image);
       return arrow.length > 0 ? arrow : [pointShape(image, frame)];
     }),
-    ...captionShapes(images, overlays.objectArrows, frame),
+    ...pointers.flatMap((pointer) => pointerShapes(pointer, frame)),
+    ...(isCaptioned ? arrowCaptions(named, frame) : []),
   ];
 }

@@ -1,12 +1,15 @@
 import { showsImages } from "../../instruments/index.js";
 import { axisShapes } from "./axes.js";
-import { imageShapes } from "./images.js";
+import { distanceShapes } from "./distances.js";
+import { imageShapes, planeShapes } from "./images.js";
+import { normalShapes } from "./normals.js";
 import { directionShapes, polarizationShapes } from "./rayMarks.js";
 import { readoutShapes } from "./readouts.js";
 import { sightShapes } from "./sight.js";
 
 export { annotationCaption, annotationShapes, draftShapes } from "./annotations.js";
 export { axisShapes, lensReportShapes } from "./axes.js";
+export { imagePointers } from "./pointers.js";
 export { probeShapes } from "./probe.js";
 
 /** Detectors' readings, and the overlays that are on. Brightness is applied to the rays instead. */
@@ -14,8 +17,11 @@ export function overlayShapes({ elements, annotations, overlays }, rays, frame, 
   return [
     ...(overlays.axis ? axisShapes(elements, frame) : []),
     ...sightShapes({ elements, overlays }, frame),
+    ...planeShapes(rays, frame),
+    ...(overlays.equation ? distanceShapes(rays, frame) : []),
+    ...(overlays.normals ? normalShapes(rays, frame) : []),
     ...(overlays.arrows ? directionShapes(rays, frame) : []),
-    ...(showsImages(overlays) ? imageShapes(overlays, rays, frame) : []),
+    ...(showsImages(overlays) ? imageShapes(overlays, rays, frame, covered) : []),
     ...(overlays.polarization ? polarizationShapes(rays, frame) : []),
     ...readoutShapes(annotations, rays, frame, covered),
   ];

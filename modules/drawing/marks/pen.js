@@ -1,4 +1,4 @@
-import { clamp, distance } from "../../basics/index.js";
+import { clamp, directionOf, distance, plus, times } from "../../basics/index.js";
 import { toScreen } from "../frame.js";
 import { clip } from "../rays/clip.js";
 import { textBox } from "../shapes.js";
@@ -33,11 +33,9 @@ export function facing(from, to) {
   return { at, length };
 }
 
-/** The screen point at a distance from another, at one of the board's own angles in radians. */
-export const around = ([x, y], radius, angle) => [
-  x + radius * Math.cos(angle),
-  y - radius * Math.sin(angle),
-];
+/** The screen point that is `reach` points from a point of the board, along one of its headings. */
+export const around = (frame, point, reach, degrees) =>
+  toScreen(frame, plus(point, times(directionOf(degrees), reach / frame.zoom)));
 
 /** The anchor that keeps text clear of a point from which it lies `dx` to the right, of 1 at most. */
 export const anchorToward = (dx) => (dx > 0.4 ? "start" : dx < -0.4 ? "end" : "middle");

@@ -16,7 +16,7 @@ function faceShapes({ face, from, to }, frame) {
   const normalDeg = headingDeg([0, 0], face.normal);
   const side = Math.sign(turnDeg(normalDeg, headingDeg(to, from)));
   const wedge = (fromDeg, degrees) =>
-    angleShapes(frame, vertex, {
+    angleShapes(frame, to, {
       fromDeg,
       turnDeg: side * degrees,
       radius: WEDGE_RADIUS,

@@ -36,6 +36,7 @@ import { stagesAlong } from "./stages.js";
 
 const SAME_PLACE_MM = 0.01;
 const FEWEST_SEGMENTS = 40;
+const MOST_STAGES_SHOWN = 12;
 
 const isPoint = ({ props }) => props.spreadDeg > 0 && props.beamWidthMm === 0;
 
@@ -147,3 +148,7 @@ export const imagesOf = (elements) =>
         isReal,
       })),
     );
+
+/** The stages that a pupil would work through. Flat surfaces make nothing of parallel light. */
+export const stagesToShow = ({ chains: [chain = []] }) =>
+  chain.filter(({ object, image }) => object.point || image.point).slice(0, MOST_STAGES_SHOWN);

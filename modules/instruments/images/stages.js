@@ -40,7 +40,7 @@ const ROUNDING = 1 - 1e-9;
 
 function placeOf(point, axis, furthestMm) {
   const place = onBoard(point);
-  return distance(place, [axis.x, axis.y]) < furthestMm ? place : null;
+  return Math.abs(along(axis, ...place)) < furthestMm ? place : null;
 }
 
 /** `way` is 1 for an image, which is real ahead of the `vertex` axis, and −1 for an object. */
@@ -96,7 +96,7 @@ export function stagesAlong(crossings, start) {
   return groups.map((steps, i) => {
     const [first, last] = [steps[0], steps.at(-1)];
     const [tip, foot] = [before.tip, before.foot].map((end) => end && imageThrough(steps, end));
-    const sides = hasAxis(first.crossing) ? cardinalPointsOf(steps) : null;
+    const sides = steps.some(({ crossing }) => hasAxis(crossing)) ? cardinalPointsOf(steps) : null;
     const furthestMm = sides ? MOST_FOCAL_LENGTHS * Math.abs(sides[1].focalMm) : before.furthestMm;
     const after = { tip, foot, furthestMm };
     const object = arrowOf(before, axisBefore(first), -1);

@@ -1,17 +1,22 @@
-import { distance, originOf, toWorld } from "../../basics/index.js";
+import { between, distance, originOf, toWorld } from "../../basics/index.js";
 import {
   hasOpticalAxis,
   isBlock,
   isCurvedMirror,
   isGlassLens,
+  isIdealOptic,
   isLens,
+  isObject,
   isPrism,
+  isSource,
+  principalPlanesOf,
 } from "../../kinds/index.js";
+import { subscriptOf } from "../../text/index.js";
 import { along, axisOf, liesAlong } from "../axes.js";
 import { createBench, widthOf } from "../paraxial/bench.js";
 import { findRoutes } from "../paraxial/routes.js";
 import { cardinalPointsOf, stepsOf } from "../paraxial/steps.js";
-import { firstSource, testSource, workingWavelength } from "./testLight.js";
+import { testSource, workingWavelength } from "./testLight.js";
 
 /** Lenses whose gap is under this many times their width act as one compound lens. */
 const COMPOUND_GAP = 1.5;
@@ -68,6 +73,22 @@ function mirrorFoci(mirror) {
   return conic === 0 || ideal ? [focus, centre] : [focus];
 }
 
+/** In a ray diagram each ideal lens has foci of its own, however close it is to the next. */
+const numberedFoci = (lenses) =>
+  lenses.flatMap((lens, i) =>
+    [-1, 1].map((side) => ({
+      name: `F${subscriptOf(i + 1)}`,
+      point: toWorld(lens, [side * lens.props.idealFocalMm, 0]),
+    })),
+  );
+
+/** Twice as far from a lens's principal planes as its two `foci`, the front one first. */
+const doubledFoci = (lens, foci) =>
+  foci.map(({ point }, i) => ({
+    name: "2F",
+    point: between(toWorld(lens, [principalPlanesOf(lens.props)[i], 0]), point, 2),
+  }));
+
 /** The lenses on a line, in runs that act as one: `{lenses, angleDeg}`, in order along that heading. */
 function compoundLenses({ axis, members }) {
   const place = (lens) => along(axis, lens.x, lens.y);
@@ -105,6 +126,7 @@ function glassAround(lenses, bodies) {
 /**
  * `{axes, foci}`: each line on which lenses or curved mirrors stand (without any, the first
  * source's), and each `{name, point}` on them: "F" for a focus, "C" for a centre of curvature.
+ * With an Object, one lens adds "2F", and several ideal ones have "F₁", "F₂" and so on.
  */
 export function findFoci(elements) {
   const lines = [];
@@ -120,9 +142,18 @@ export function findFoci(elements) {
     else lines.push({ axis: axisOf(element), members: [element] });
   }
   const wavelengthNm = workingWavelength(elements);
-  for (const { lenses, angleDeg } of lines.flatMap(compoundLenses)) {
-    foci.push(...lensFoci(lenses, angleDeg, glassAround(lenses, bodies), wavelengthNm));
-  }
-  const source = lines.length === 0 && firstSource(elements);
+  const inDiagram = elements.some(isObject)
+    ? elements.filter((it) => it.enabled && isLens(it))
+    : [];
+  const ofLenses =
+    inDiagram.length > 1 && inDiagram.every(isIdealOptic)
+      ? numberedFoci(inDiagram)
+      : lines
+          .flatMap(compoundLenses)
+          .flatMap(({ lenses, angleDeg }) =>
+            lensFoci(lenses, angleDeg, glassAround(lenses, bodies), wavelengthNm),
+          );
+  foci.push(...ofLenses, ...(inDiagram.length === 1 ? doubledFoci(inDiagram[0], ofLenses) : []));
+  const source = lines.length === 0 && elements.find((it) => it.enabled && isSource(it));
   return { axes: source ? [axisOf(source)] : lines.map(({ axis }) => axis), foci };
 }

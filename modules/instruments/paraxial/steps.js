@@ -4,7 +4,7 @@ import { directionOf, dot, minus, originOf, plus, times, toWorld } from "../../b
 import { WAVE } from "../../engine/index.js";
 import { hasOpticalAxis } from "../../kinds/index.js";
 import { along, axisThrough, isParallel, pointOn } from "../axes.js";
-import { isBall } from "./bench.js";
+import { isRound } from "./bench.js";
 
 /**
  * What lies z along `before` from the surface has its image ratio·z / (1 + power·z) along `after`.
@@ -20,7 +20,7 @@ import { isBall } from "./bench.js";
 const AFOCAL_BEYOND_MM = 1e6;
 
 /** Whether it is a lens's, a curved mirror's or a ball's. */
-export const hasAxis = ({ element }) => hasOpticalAxis(element) || isBall(element);
+export const hasAxis = (crossing) => hasOpticalAxis(crossing.element) || isRound(crossing);
 
 const normalOf = ({ segment }) => [segment.nx, segment.ny];
 
@@ -44,9 +44,9 @@ function axesOf(crossings) {
   const axes = crossings.map((it) => (hasOpticalAxis(it.element) ? ownAxis(it) : null));
   for (let i = 1; i < axes.length; i++) axes[i] ??= axisBeyond(crossings[i - 1], axes[i - 1]);
   for (let i = axes.length - 2; i >= 0; i--) axes[i] ??= axisBeyond(crossings[i], axes[i + 1]);
-  crossings.forEach(({ element, segment }, i) => {
+  crossings.forEach(({ segment }, i) => {
     if (i > 0) axes[i] ??= axisBeyond(crossings[i - 1], axes[i - 1]);
-    if (isBall(element)) axes[i] ??= [segment.dx, segment.dy];
+    if (isRound(crossings[i])) axes[i] ??= [segment.dx, segment.dy];
   });
   return axes;
 }
@@ -55,7 +55,7 @@ function axesOf(crossings) {
 function vertexOf(crossing, axis) {
   const { element, face, segment } = crossing;
   const centre = originOf(element);
-  if (isBall(element)) {
+  if (isRound(crossing)) {
     const isAhead = dot(minus(centre, [segment.x2, segment.y2]), normalOf(crossing)) > 0;
     const radiusMm = (isAhead ? 0.5 : -0.5) * element.props.widthMm;
     return { origin: minus(centre, times(axis, radiusMm)), curvature: 1 / radiusMm };

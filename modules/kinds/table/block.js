@@ -1,12 +1,12 @@
-// The box, disc or polygon that a crystal and a medium share.
+// The box, disc, polygon or semicircle that a crystal and a medium share.
 import { segmentsCross, sumOf, triangleArea } from "../../basics/index.js";
 import { broken } from "../defineKind.js";
 import * as field from "../fields/types.js";
-import { arc } from "../geometry/curves.js";
+import { arc, line } from "../geometry/curves.js";
 import { body, polygon } from "../geometry/shapes.js";
 
 export const BLOCK_FIELDS = {
-  shape: field.choice("shape", ["box", "disc", "polygon"], { optional: true }),
+  shape: field.choice("shape", ["box", "disc", "polygon", "semicircle"], { optional: true }),
   thicknessMm: field.length("thickness", 20, {
     optional: true,
     usedWhen: ({ shape }) => shape === "box",
@@ -22,13 +22,16 @@ export const BLOCK_FIELDS = {
   }),
 };
 
-/** A box starts with its −u face, and a disc is two half circles. */
+/** A box starts with its −u face. A disc is two half circles, and a semicircle its −u half. */
 export function blockShape({ shape, thicknessMm, widthMm, vertices }) {
   if (shape === "polygon") return polygon(vertices);
   const u = thicknessMm / 2;
   const v = widthMm / 2;
   if (shape === "disc") {
     return body([arc("face", -v, 1 / v, 0, v, -v), arc("face", v, -1 / v, 0, -v, v)]);
+  }
+  if (shape === "semicircle") {
+    return body([arc("face", -v, 1 / v, 0, v, -v), line("face", [0, -v], [0, v])]);
   }
   // prettier-ignore
   return polygon([[-u, v], [-u, -v], [u, -v], [u, v]]);

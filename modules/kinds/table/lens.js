@@ -92,7 +92,7 @@ export const lens = defineKind("lens", {
   rule,
   editRule,
   traits: { isLens: true, hasOpticalAxis: true, limitsBeam: true },
-  essentials: () => ["focalLength", "lensPower", "x", "width"],
+  essentials: () => ["focalLength", "x", "model", "lensPower"],
   pickMode: (props) => (isGlass(props) ? "glass" : "ideal"),
   modes: {
     glass: {

@@ -12,7 +12,7 @@ const isFluorescent = (props) => props.fluorescent;
 
 function essentials({ fluorescent, scatterPerMm, rotationDegPerMm, shape }) {
   if (fluorescent) return ["dye", "absorption", "emission"];
-  const size = { box: "thickness", disc: "width", polygon: "vertices" }[shape];
+  const size = { box: "thickness", polygon: "vertices" }[shape] ?? "width";
   if (scatterPerMm > 0) return ["scattering", size];
   if (rotationDegPerMm !== 0) return ["opticalActivity", size];
   if (shape === "disc") return ["material", "refractiveIndex", size];

@@ -74,7 +74,7 @@ export const mirror = defineKind("mirror", {
   shape,
   traits: { isMirror: true, isOpaque: true, limitsBeam: true },
   variety: (props) => variety(varietyId(props)),
-  essentials: () => ["focalLength", "x", "angle", "length"],
+  essentials: () => ["focalLength", "x", "model", "angle"],
   flip: (element) =>
     isCurved(element.props) || element.props.opaqueBack ? halfTurn(element) : null,
   pickMode(props) {

@@ -46,6 +46,11 @@ const modes = {
     ],
     sample: { mode: "object" },
   },
+  rayBox: {
+    variety: () => variety("rayBox"),
+    essentials: () => ["angle", "colour", "y"],
+    sample: { mode: "rayBox" },
+  },
 };
 
 export const source = defineKind("source", {

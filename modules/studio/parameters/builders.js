@@ -48,3 +48,11 @@ export function oneOf(id, named, alsoSets = () => ({})) {
     (choice, props) => ({ ...named[choice], ...alsoSets(named[choice], props) }),
   );
 }
+
+/** The switch between the textbook's lens or mirror and a real one of the same focal length. */
+export const model = (isIdeal, write) =>
+  derived(
+    fields.choice("model", ["textbook", "real"]),
+    (props) => (isIdeal(props) ? "textbook" : "real"),
+    (choice, props) => write[choice](props),
+  );

@@ -4,14 +4,15 @@ import { oneOf, placement, stored } from "./builders.js";
 import { bandParameters, dye } from "./colours.js";
 import { detectorLengths, detectorMode, sight } from "./eye.js";
 import { glassParameters } from "./glass.js";
-import { asphereTerms, focalLength, idealLens, lensPower, lensWidth, shapedFaces } from "./lens.js";
-import { mirrorFocalLength } from "./mirror.js";
+import { asphereTerms, focalLength, lensModel, lensPower, lensWidth, shapedFaces } from "./lens.js";
+import { mirrorFocalLength, mirrorModel } from "./mirror.js";
 import { linesPerMm, slitCount } from "./slit.js";
 
 // A field is one parameter, unless it or its type is listed here.
 const BY_FIELD = {
   "lens.widthMm": () => [focalLength, lensPower, lensWidth],
-  "lens.idealFocalMm": () => idealLens,
+  "lens.idealFocalMm": () => lensModel,
+  "mirror.ideal": () => mirrorModel,
   "lens.conic1": (name, field) => [shapedFaces, stored(name, field)],
   "mirror.curvatureMm": (name, field) => [mirrorFocalLength, stored(name, field)],
   "slit.count": () => slitCount,

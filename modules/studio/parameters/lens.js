@@ -10,10 +10,12 @@ import {
   widestLensMm,
 } from "../../kinds/index.js";
 import { phrase, upperLimit } from "../../text/index.js";
-import { derived } from "./builders.js";
+import { derived, model } from "./builders.js";
 
 const { idealFocalMm, r1Mm: RADIUS, widthMm: WIDTH } = KINDS.lens.fields;
 const THICKENING = 1.1;
+const WIDEST_PER_FOCAL_LENGTH = 1.2;
+const DIGITS = 12;
 const MM_PER_METRE = 1000;
 const STRONGEST_DIOPTRES = MM_PER_METRE / idealFocalMm.minMagnitude;
 
@@ -31,7 +33,7 @@ function bent(props, focalMm) {
 /** An ideal lens in glass. It showed no thickness, so it takes as much as its width needs. */
 function inGlass(props) {
   const glass = { ...props, idealFocalMm: null };
-  if (focalLengthOf(glass) === props.idealFocalMm) return glass;
+  if (roundToDigits(focalLengthOf(glass) ?? 0, DIGITS) === props.idealFocalMm) return glass;
   let lens = bent(glass, props.idealFocalMm);
   while (!lens.problem && lensWidthMm(lens) < props.widthMm) {
     const thicknessMm = Math.ceil(lens.thicknessMm * THICKENING);
@@ -67,12 +69,21 @@ export const lensPower = derived(
   (dioptres, props) => focused(MM_PER_METRE / dioptres, props),
 );
 
-export const idealLens = derived(
-  field.toggle("idealLens", false),
-  (props) => props.idealFocalMm !== null,
-  (isIdeal, props) =>
-    isIdeal ? { idealFocalMm: focalLengthOf(props) ?? focalLength.field.fallback } : inGlass(props),
-);
+/** An ideal lens may be wider than any glass of its strength, and then it is narrowed. */
+function asRealLens(props) {
+  const lens = inGlass(props);
+  const widestMm = roundToDigits(WIDEST_PER_FOCAL_LENGTH * Math.abs(props.idealFocalMm), 2);
+  if (!lens.problem && lens.widthMm <= widestLensMm(lens)) return lens;
+  const even = { r1Mm: null, r2Mm: null, thicknessMm: Math.min(props.thicknessMm, widestMm / 2) };
+  return inGlass({ ...props, ...even, widthMm: Math.min(props.widthMm, widestMm) });
+}
+
+export const lensModel = model((props) => props.idealFocalMm !== null, {
+  textbook: (props) => ({
+    idealFocalMm: roundToDigits(focalLengthOf(props) ?? focalLength.field.fallback, DIGITS),
+  }),
+  real: asRealLens,
+});
 
 const realWidth = derived(WIDTH, lensWidthMm, (widthMm) => ({ widthMm }));
 

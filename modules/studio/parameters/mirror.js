@@ -1,5 +1,5 @@
 import { field, KINDS } from "../../kinds/index.js";
-import { derived } from "./builders.js";
+import { derived, model } from "./builders.js";
 
 const { min, max, minMagnitude } = KINDS.mirror.fields.curvatureMm;
 
@@ -9,3 +9,17 @@ export const mirrorFocalLength = derived(
   ({ curvatureMm }) => curvatureMm && -curvatureMm / 2,
   (focalMm) => ({ curvatureMm: focalMm && -2 * focalMm }),
 );
+
+// An ideal mirror may be longer than its sphere is wide.
+const LONGEST_PER_RADIUS = 1.6;
+
+export const mirrorModel = model(({ ideal }) => ideal, {
+  textbook: () => ({ ideal: true }),
+  real: ({ lengthMm, curvatureMm, conic }) => ({
+    ideal: false,
+    lengthMm:
+      conic <= -1 || lengthMm <= 2 * Math.abs(curvatureMm)
+        ? lengthMm
+        : LONGEST_PER_RADIUS * Math.abs(curvatureMm),
+  }),
+});

@@ -3,7 +3,8 @@
 import { midpoint, originOf, plus } from "../../basics/index.js";
 import { fromScreen, gridStepMm } from "../../drawing/index.js";
 import { centreOf } from "../../editing/index.js";
-import { isPrism, isSource, withDefaults, worldOutlineOf } from "../../kinds/index.js";
+import { findProblem, isPrism, isSource, withDefaults, worldOutlineOf } from "../../kinds/index.js";
+import { inDiagram } from "./inDiagram.js";
 import { onRoute } from "./onRoute.js";
 import { alone, boundsOf, clearOf, EDGE_POINTS, isInView, nearestClear } from "./room.js";
 
@@ -32,6 +33,9 @@ export function placeElement(element, elements, frame) {
   const seen = elements.filter((other) => isInView(frame, originOf(other)));
   const level = seen.length > 0 ? levelOf(seen[0]) : frame.cy;
   const isClear = clearOf(elements, frame);
+  const drawn = inDiagram(element, elements, frame);
+  if (drawn && isClear(alone(drawn))([0, 0]) && !findProblem(drawn)) return drawn;
+
   const near = (wanted) => nearestClear(alone(element), wanted, isClear, frame).elements[0];
   // A source starts at the left: level with what it is to shine on, or under the other sources.
   if (isSource(element)) return near([left, underSources(element, seen, frame) ?? level]);

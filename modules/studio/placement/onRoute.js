@@ -93,7 +93,9 @@ export function onRoute(element, elements, isClear, frame) {
     const sizes = sizesOf(leavingWayOut(element, route), frame);
     const earlier = [...stretchesFor(element, route)];
     // A bench that has grown to the edge goes on in order, and the board then widens its view.
-    const mayOverrun = [earlier[0], earlier.at(-1)].some(({ from }) => isInView(frame, from));
+    const mayOverrun =
+      elements.some(isObject) ||
+      [earlier[0], earlier.at(-1)].some(({ from }) => isInView(frame, from));
     while (earlier.length > 0) {
       const stretch = earlier.pop();
       const heading = roundTo(headingDeg(stretch.from, stretch.to), 1e-4);

@@ -12,4 +12,5 @@ export { default as settings } from "./settings.json" with { type: "json" };
 export { default as share } from "./share.json" with { type: "json" };
 export { default as shell } from "./shell.json" with { type: "json" };
 export { default as studio } from "./studio.json" with { type: "json" };
+export { default as textbook } from "./textbook.json" with { type: "json" };
 export { default as viewer } from "./viewer.json" with { type: "json" };

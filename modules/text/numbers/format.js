@@ -65,6 +65,10 @@ export const formatAngle = (degrees, units) => formatInUnit(degrees, "deg", unit
 
 export const formatShare = (share) => formatInUnit(share, "share");
 
+/** A whole number as it is written under a symbol, as in F₂. */
+export const subscriptOf = (number) =>
+  String(number).replace(/\d/g, (digit) => "₀₁₂₃₄₅₆₇₈₉"[digit]);
+
 /** "150.00 mm" as "150 mm", for the board, where room matters more than steady digits. */
 export const withoutTrailingZeros = (text) => text.replace(/([.,]\d*?[1-9])0+\b|[.,]0+\b/g, "$1");
 

@@ -1,0 +1,43 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { equationText, writeEquation } from "../../../modules/textbook/index.js";
+import { useUnits } from "../../hooks/useUnits.js";
+import Text from "../Text.jsx";
+import useStyles from "./textbook.styles.js";
+
+// Only the pieces whose numbers change are rendered again at each step of a drag.
+const Piece = memo(function Piece({ text, top, bottom, tone }) {
+  const styles = useStyles();
+  const term = (words) => (
+    <Text variant={tone === "text" ? "control" : "detail"} tone={tone} numeric style={styles.term}>
+      {words}
+    </Text>
+  );
+  if (text !== undefined) return term(text);
+  return (
+    <View style={styles.fraction}>
+      {term(top)}
+      <View style={styles[`${tone}Bar`]} />
+      {term(bottom)}
+    </View>
+  );
+});
+
+/** One of a Working's equations, set as in a book: in symbols, or if it `isFilled` in numbers. */
+export default function Equation({ equation, isFilled, style }) {
+  const styles = useStyles();
+  const options = { isFilled, units: useUnits() };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={equationText(equation, options)}
+      style={[styles.equation, style]}
+    >
+      {writeEquation(equation, options).map((piece, i) => (
+        <Piece key={i} {...piece} tone={isFilled ? "text" : "muted"} />
+      ))}
+    </View>
+  );
+}

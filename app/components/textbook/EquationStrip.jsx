@@ -1,0 +1,119 @@
+import { memo, useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { say, t } from "../../../modules/text/index.js";
+import { workingsOf } from "../../../modules/textbook/index.js";
+import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
+import { useSetting } from "../../hooks/useSetting.js";
+import { useSignal } from "../../hooks/useSignal.js";
+import { useUnits } from "../../hooks/useUnits.js";
+import Icon from "../Icon.jsx";
+import IconButton from "../IconButton.jsx";
+import Text from "../Text.jsx";
+import Touchable from "../Touchable.jsx";
+import useStyles from "./textbook.styles.js";
+import { useStripHeights } from "./useStripHeights.js";
+import WorkingSheet from "./WorkingSheet.jsx";
+import WorkingSummary, { summaryText } from "./WorkingSummary.jsx";
+
+/** The one that was turned to, else the selected element's, else the whole instrument's. */
+const workingFor = (workings, { turnedId, selectedId }) =>
+  workings.find(({ id }) => id === turnedId) ??
+  workings.find(({ elementId }) => elementId === selectedId) ??
+  workings.find(({ elementId }) => elementId === null) ??
+  workings[0];
+
+function Invitation() {
+  const styles = useStyles();
+  return (
+    <Text variant="detail" tone="muted" numberOfLines={2} style={styles.invitation}>
+      {t("textbook:strip.empty")}
+    </Text>
+  );
+}
+
+/** The only part that renders at each step of a drag. */
+function LiveSummary({ shown, rays, options, choice }) {
+  const latest = useSignal(shown, (lit) => lit?.rays) ?? rays;
+  const working = workingFor(workingsOf(latest, options), choice);
+  return working ? <WorkingSummary working={working} /> : <Invitation />;
+}
+
+function Pager({ workings, working, onTurn }) {
+  const styles = useStyles();
+  const place = { number: workings.indexOf(working) + 1, total: workings.length };
+  const title = say(working.title);
+  return (
+    <Touchable
+      aria-label={t("textbook:strip.next", { title, ...place })}
+      style={styles.pager}
+      repeats
+      ticks
+      onPress={() => onTurn(workings[place.number % place.total].id)}
+    >
+      <Text variant="caption" numberOfLines={1}>
+        {title}
+      </Text>
+      <View style={styles.page}>
+        <Text variant="caption" tone="muted" numeric>
+          {t("textbook:strip.page", place)}
+        </Text>
+        <Icon name="chevron-forward" tone="muted" small />
+      </View>
+    </Touchable>
+  );
+}
+
+/**
+ * The live equation of a trace, which opens its whole working. `shown` is a signal of what a Board
+ * reports to `onShown`, so that the numbers follow a drag.
+ */
+export default memo(function EquationStrip({ rays, shown, showsNormals, selectedId, onHide }) {
+  const styles = useStyles();
+  const heights = useStripHeights();
+  const units = useUnits();
+  const [signConvention] = useSetting("signConvention");
+  const [isOpen, setOpen] = useState(false);
+  const [turned, setTurned] = useState({});
+  const options = useMemo(() => ({ signConvention, showsNormals }), [signConvention, showsNormals]);
+  const workings = useMemo(() => workingsOf(rays, options), [rays, options]);
+  const choice = turned.selectedId === selectedId ? turned : { selectedId };
+  const working = workingFor(workings, choice);
+  const reading = working && {
+    label: t("textbook:strip.open"),
+    value: summaryText(working, units),
+  };
+  useAnnounceAtRest(working ? [{ ...reading, label: say(working.title) }] : []);
+
+  return (
+    <View
+      role="group"
+      aria-label={t("textbook:strip.name")}
+      style={[styles.strip, heights.strip, !working && styles.empty]}
+    >
+      {working ? (
+        <Touchable
+          aria-label={t("common:labelled", reading)}
+          style={styles.summary}
+          onPress={() => setOpen(true)}
+        >
+          <LiveSummary {...{ shown, rays, options, choice }} />
+        </Touchable>
+      ) : (
+        <>
+          <Invitation />
+          <IconButton label={t("textbook:strip.hide")} icon="close" tone="muted" onPress={onHide} />
+        </>
+      )}
+      {workings.length > 1 && (
+        <Pager
+          {...{ workings, working }}
+          onTurn={(turnedId) => setTurned({ turnedId, selectedId })}
+        />
+      )}
+      {isOpen && (
+        <WorkingSheet workings={workings} onHide={onHide} onClose={() => setOpen(false)} />
+      )}
+    </View>
+  );
+});

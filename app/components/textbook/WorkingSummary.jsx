@@ -1,0 +1,54 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { say } from "../../../modules/text/index.js";
+import { equationText, quantityText } from "../../../modules/textbook/index.js";
+import { useUnits } from "../../hooks/useUnits.js";
+import Icon from "../Icon.jsx";
+import Text from "../Text.jsx";
+import Equation from "./Equation.jsx";
+import useStyles from "./textbook.styles.js";
+import { useStripHeights } from "./useStripHeights.js";
+
+const highlightsOf = ({ highlights, quantities }, units) =>
+  highlights.map((id) => quantityText(quantities[id], units));
+
+/** What a WorkingSummary shows, for a screen reader. */
+export const summaryText = (working, units) =>
+  [
+    equationText(working.equations[0]),
+    equationText(working.equations[0], { isFilled: true, units }),
+    say(working.verdict),
+    ...highlightsOf(working, units),
+  ].join(". ");
+
+const Finding = memo(function Finding({ text, tone }) {
+  return (
+    <Text variant="caption" tone={tone} numeric numberOfLines={1}>
+      {text}
+    </Text>
+  );
+});
+
+/** A Working in two lines: its main equation in symbols and in numbers, and what follows from it. */
+export default function WorkingSummary({ working }) {
+  const styles = useStyles();
+  const units = useUnits();
+  const { fraction, findings } = useStripHeights();
+  const [equation] = working.equations;
+  return (
+    <>
+      <View style={[styles.line, styles.equations, fraction]}>
+        <Equation isFilled equation={equation} style={fraction} />
+        <Equation equation={equation} style={fraction} />
+        <Icon name="information-circle-outline" tone="faint" small />
+      </View>
+      <View style={[styles.line, styles.findings, findings]}>
+        <Finding text={say(working.verdict)} tone="accent" />
+        {highlightsOf(working, units).map((text, i) => (
+          <Finding key={i} text={text} tone="text" />
+        ))}
+      </View>
+    </>
+  );
+}

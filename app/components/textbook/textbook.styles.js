@@ -1,0 +1,60 @@
+import { themedStyles } from "../../hooks/themedStyles.js";
+
+export default themedStyles(({ colors, formFactor, radii, sizes, space, type }) => ({
+  strip: {
+    flexDirection: "row",
+    overflow: "hidden",
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  summary: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: formFactor === "phone" ? space.hair : space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: formFactor === "phone" ? 2 * space.hair : space.sm,
+    borderRadius: radii.card,
+    outlineOffset: -2,
+  },
+  pair: { flexDirection: "row", alignItems: "center", columnGap: space.section },
+  wrapped: { flexWrap: "wrap", rowGap: space.sm },
+  // What does not fit on one of these lines wraps out of sight: the symbols, or the last findings.
+  line: { alignSelf: "stretch", flexWrap: "wrap", justifyContent: "center", overflow: "hidden" },
+  equations: { flexDirection: "row-reverse", alignItems: "center", columnGap: space.card },
+  findings: { flexDirection: "row", columnGap: space.md },
+  pager: {
+    minWidth: sizes.touch,
+    maxWidth: 2 * sizes.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+    outlineOffset: -2,
+  },
+  empty: {
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.xs,
+    paddingLeft: space.lg,
+  },
+  page: { flexDirection: "row", alignItems: "center" },
+  invitation: { flexShrink: 1 },
+  fill: { flex: 1 },
+
+  equation: { flexDirection: "row", alignItems: "center", gap: 2 * space.hair },
+  shrinking: { flexShrink: 1, flexWrap: "wrap" },
+  term: {
+    textAlign: "center",
+    fontSize: type[formFactor === "phone" ? "detail" : "body"].fontSize,
+    lineHeight: type[formFactor === "phone" ? "caption" : "strong"].lineHeight,
+  },
+  fraction: { minWidth: space.lg },
+  mutedBar: { height: 1, backgroundColor: colors.muted },
+  textBar: { height: 1, backgroundColor: colors.text },
+
+  block: { gap: space.sm, paddingHorizontal: space.card, paddingVertical: space.lg },
+  quantity: { flexDirection: "row", alignItems: "baseline", gap: space.lg },
+  convention: { gap: space.sm },
+}));

@@ -1,0 +1,82 @@
+// Where an Object, and what is added to one, land so that the first diagram is a good one.
+import {
+  headingDeg,
+  nearest,
+  remainder,
+  roundTo,
+  roundToDigits,
+  toWorld,
+} from "../../basics/index.js";
+import { gridStepMm } from "../../drawing/index.js";
+import { isOptic, targetOf } from "../../engine/index.js";
+import { imagingOf, pointOn } from "../../instruments/index.js";
+import {
+  focalLengthOf,
+  hasOpticalAxis,
+  isLens,
+  isObject,
+  isScreen,
+  isSource,
+  modeOf,
+} from "../../kinds/index.js";
+import { tidied } from "./sizes.js";
+
+// Beyond 2F the image is real, inverted and diminished, and no two distances are equal.
+const FOCAL_LENGTHS = { first: 2.5, later: 2 };
+const USUAL_MM = { object: 150, planeMirror: 80, sheet: 80 };
+
+const focalMmOf = (optic) =>
+  Math.abs(isLens(optic) ? focalLengthOf(optic.props) : optic.props.curvatureMm / 2);
+
+const objectDistanceFor = (optic) =>
+  roundToDigits(FOCAL_LENGTHS.first * focalMmOf(optic), 2) || USUAL_MM.planeMirror;
+
+const at = (element, point, angleDeg) => {
+  const [x, y] = point.map(tidied);
+  return { ...element, x, y, angleDeg };
+};
+
+const lengthened = (sheet) => ({
+  ...sheet,
+  props: { ...sheet.props, lengthMm: Math.max(sheet.props.lengthMm, USUAL_MM.sheet) },
+});
+
+const isPlaneMirror = (it) => isOptic(it) && modeOf(it).id === "flat" && it.props.reflectance === 1;
+
+function placeObject(object, elements, frame) {
+  if (elements.length === 0) {
+    const centre = [frame.cx, frame.cy].map((mm) => roundTo(mm, gridStepMm(frame.zoom)));
+    return at(object, [centre[0] - USUAL_MM.object, centre[1]], 0);
+  }
+  const first = nearest(elements.filter(hasOpticalAxis), ({ x }) => x, Infinity);
+  if (!first) return null;
+  const angleDeg = isLens(first) ? remainder(first.angleDeg, 180) : first.angleDeg;
+  return at(object, toWorld({ ...first, angleDeg }, [-objectDistanceFor(first), 0]), angleDeg);
+}
+
+/** A screen goes where the last lens makes its image, and a further optic beyond that image. */
+function placeAfterImage(element, object, elements) {
+  const last = imagingOf(elements)
+    .find(({ sourceId }) => sourceId === object.id)
+    .chains[0]?.at(-1);
+  const lens = last?.image.isReal && elements.find(({ id }) => id === last.elementId);
+  if (!lens || !isLens(lens) || elements.some(isScreen)) return null;
+  const { backAxis, imageMm } = last;
+  const angleDeg = tidied(headingDeg([0, 0], [backAxis.cos, backAxis.sin]));
+  if (isScreen(element)) return at(lengthened(element), pointOn(backAxis, imageMm), angleDeg);
+  const beyondMm = roundToDigits(imageMm + FOCAL_LENGTHS.later * focalMmOf(element), 3);
+  return hasOpticalAxis(element) ? at(element, pointOn(backAxis, beyondMm), angleDeg) : null;
+}
+
+/** The element in its place in a ray diagram, or null if it has none. */
+export function inDiagram(element, elements, frame) {
+  if (isObject(element)) return placeObject(element, elements, frame);
+  const lit = elements.filter(({ enabled }) => enabled);
+  const object = lit.findLast(isSource);
+  if (!object || !isObject(object)) return null;
+  const target = targetOf(object, lit);
+  if (target && isOptic(target)) return placeAfterImage(element, object, elements);
+  if (target || !(hasOpticalAxis(element) || isPlaneMirror(element))) return null;
+  const optic = isPlaneMirror(element) ? lengthened(element) : element;
+  return at(optic, toWorld(object, [objectDistanceFor(optic), 0]), object.angleDeg);
+}

@@ -1,0 +1,8 @@
+// What a textbook would write beside a scheme: its equations, with the scheme's numbers in them.
+// A Working (see working.js) is plain data in no language, unit or layout; docs/ray-diagrams.md has
+// an example.
+export { diffractionWorkings } from "./diffraction.js";
+export { imageWorkings, natureOf, SIGN_CONVENTIONS } from "./images.js";
+export { surfaceWorking, surfaceWorkings } from "./surfaces.js";
+export { workingsOf } from "./workingsOf.js";
+export { equationText, formatQuantity, quantityText, writeEquation } from "./write.js";

@@ -1,0 +1,53 @@
+import { formatAmount, say } from "../text/index.js";
+import { TIMES } from "./working.js";
+
+/** One more than books give, so that their last digit can be checked. */
+const DIGITS = 4;
+
+export const formatQuantity = ({ value, unit }, units) =>
+  formatAmount(value, unit, units, { digits: DIGITS });
+
+/** "v = 100 mm" */
+export const quantityText = (quantity, units) =>
+  `${say(quantity.symbol)} = ${formatQuantity(quantity, units)}`;
+
+function writeRun(terms, { isFilled, units }) {
+  const words = terms.map((term, i) => {
+    if (typeof term === "string") return term === TIMES && !isFilled ? "" : term;
+    if (!isFilled) return say(term.symbol);
+    const followsSign = i > 0 && terms[i - 1] !== "=";
+    const number = formatQuantity(term, units);
+    return followsSign && term.value < 0 ? `(${number})` : number;
+  });
+  return words
+    .filter(Boolean)
+    .join(" ")
+    .replace(/(\(|= −) | (\))/g, "$1$2");
+}
+
+/**
+ * An equation as `{text}` and `{top, bottom}` pieces to set side by side: in symbols, or if it
+ * `isFilled` in numbers with the reader's `units`.
+ */
+export function writeEquation({ terms }, options = {}) {
+  const runs = [];
+  for (const term of terms) {
+    if (term.top) runs.push(term);
+    else if (Array.isArray(runs.at(-1))) runs.at(-1).push(term);
+    else runs.push([term]);
+  }
+  return runs.map((run) =>
+    run.top
+      ? { top: writeRun(run.top, options), bottom: writeRun(run.bottom, options) }
+      : { text: writeRun(run, options) },
+  );
+}
+
+const grouped = (text) => (/[ −]/.test(text) ? `(${text})` : text);
+
+/** The same on one line: "1/u + 1/v = 1/f". */
+export const equationText = (equation, options) =>
+  writeEquation(equation, options)
+    .map(({ text, top, bottom }) => text ?? `${grouped(top)}/${grouped(bottom)}`)
+    .join(" ")
+    .replace("= − ", "= −");
