@@ -95,6 +95,7 @@ const TEXT_WIDTHS = {
   dial: 76,
   lowPlot: 132,
   plot: 180,
+  tallPlot: 220,
 };
 
 const SCALES = {

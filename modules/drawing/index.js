@@ -50,6 +50,7 @@ export { PALETTES } from "./palette.js";
 export { aberrationPlot, sweepPlot } from "./plots/curves.js";
 export { polarizationPlot } from "./plots/polarization.js";
 export { profilePlot, spectrumPlot } from "./plots/profile.js";
+export { scatterPlot } from "./plots/scatter.js";
 export { FAINTEST_LEVEL, levelsOf } from "./rays/exposure.js";
 export { affordableSegments, draftBudget, PICTURE_BUDGET } from "./rays/budgets.js";
 export { draftRayShapes, paintRays, rayShapes, traceAndPaint } from "./rays/index.js";

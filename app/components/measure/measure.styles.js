@@ -74,9 +74,10 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
     backgroundColor: colors.pressed,
   },
 
-  // Figures, and their three sizes.
+  // Figures, and their sizes.
   window: { overflow: "hidden", borderRadius: radii.tile, backgroundColor: PALETTES.dark.ground },
   plot: { height: formFactor === "phone" ? widths.lowPlot : widths.plot },
+  tall: { height: widths.tallPlot },
   low: { height: widths.lowPlot },
   dial: { width: widths.dial, height: widths.dial },
   lightBar: {

@@ -7,6 +7,7 @@ export { default as kinds } from "./kinds.json" with { type: "json" };
 export { default as library } from "./library.json" with { type: "json" };
 export { default as measure } from "./measure.json" with { type: "json" };
 export { default as puzzles } from "./puzzles.json" with { type: "json" };
+export { default as results } from "./results.json" with { type: "json" };
 export { default as scheme } from "./scheme.json" with { type: "json" };
 export { default as settings } from "./settings.json" with { type: "json" };
 export { default as share } from "./share.json" with { type: "json" };

@@ -1,0 +1,43 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+
+import { scatterPlot } from "../../../modules/drawing/index.js";
+import { graphOf } from "../../../modules/results/index.js";
+import { t } from "../../../modules/text/index.js";
+import { useUnits } from "../../hooks/useUnits.js";
+import Figure from "../measure/Figure.jsx";
+import Metrics from "../measure/Metrics.jsx";
+import Note from "../measure/Note.jsx";
+import useStyles from "./results.styles.js";
+
+/**
+ * `[x, y]` readings in their kept units, against two Axes as in modules/results. If it is to `fit`
+ * a line, the gradient and intercept stand under it.
+ */
+export default function ResultsPlot({ points, x, y, fit = true }) {
+  const styles = useStyles();
+  const units = useUnits();
+  const graph = useMemo(
+    () => ({ ...graphOf({ points, x, y }, units), ...(!fit && { line: null }) }),
+    [points, x, y, fit, units],
+  );
+  const { line, figures, titles } = graph;
+  const count = graph.points.length;
+  const labels = { gradient: t("results:graph.gradient"), intercept: t("results:graph.intercept") };
+  return (
+    <View style={styles.stack}>
+      <Figure
+        draw={scatterPlot}
+        data={graph}
+        size="tall"
+        label={t("results:graph.figure", { ...titles, count })}
+      />
+      {line && <Metrics halves readings={figures} labels={labels} />}
+      {fit && !line && <Note>{t("results:graph.noLine")}</Note>}
+      {line && !line.isStraight && <Note>{t("results:graph.curved")}</Note>}
+      {count < points.length && (
+        <Note>{t("results:graph.leftOut", { count: points.length - count })}</Note>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,116 @@
+import { memo } from "react";
+import { ScrollView, View } from "react-native";
+
+import { withUnit } from "../../../modules/results/index.js";
+import { formatReading, say, shownUnit, t } from "../../../modules/text/index.js";
+import { useUnits } from "../../hooks/useUnits.js";
+import IconButton from "../IconButton.jsx";
+import Text from "../Text.jsx";
+import useStyles from "./results.styles.js";
+
+const DECIMALS_BY_SYMBOL = { "": 3, rad: 4, nm: 1 };
+
+function cellText(value, { symbol, size }) {
+  if (value === null) return "–";
+  const decimals = DECIMALS_BY_SYMBOL[symbol] ?? 2;
+  return formatReading(value / size, decimals, decimals + 3);
+}
+
+function Cells({ values, columns, tone }) {
+  const styles = useStyles();
+  const units = useUnits();
+  return columns.map(({ unit }, i) => (
+    <View key={i} role="cell" style={styles.cell}>
+      <Text numeric variant="strong" tone={tone}>
+        {cellText(values[i] ?? null, shownUnit(unit, units))}
+      </Text>
+    </View>
+  ));
+}
+
+function RowName({ tone = "faint", children }) {
+  const styles = useStyles();
+  return (
+    <View role="rowheader" style={styles.number}>
+      <Text numeric variant="caption" tone={tone} numberOfLines={1}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+function Header({ columns, endStyle }) {
+  const styles = useStyles();
+  const units = useUnits();
+  return (
+    <View role="row" style={[styles.row, styles.header]}>
+      <View role="cell" style={styles.number} />
+      {columns.map(({ label, name, unit }, i) => (
+        <View key={i} role="columnheader" style={styles.cell}>
+          <Text variant="control" numberOfLines={2} style={styles.heading}>
+            {withUnit(say(label), shownUnit(unit, units).symbol)}
+          </Text>
+          {name && (
+            <Text variant="caption" tone="faint" numberOfLines={2} style={styles.heading}>
+              {say(name)}
+            </Text>
+          )}
+        </View>
+      ))}
+      <View role="cell" style={endStyle} />
+    </View>
+  );
+}
+
+const RecordedRow = memo(function RecordedRow({ index, onDelete, ...cells }) {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, styles.recorded]}>
+      <RowName>{index + 1}</RowName>
+      <Cells {...cells} />
+      <View role="cell" style={onDelete ? styles.action : styles.margin}>
+        {onDelete && (
+          <IconButton
+            label={t("results:deleteRow", { number: index + 1 })}
+            icon="close"
+            tone="faint"
+            onPress={() => onDelete(index)}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+/**
+ * Rows of numbers in their kept units, or null. Each column is `{label, unit, name?}`, with phrases
+ * for its heading and for the words under that. With `next`, the row that would be recorded now, the
+ * newest rows come first, as the laps of a stopwatch do. `onDelete` gets a row's index.
+ */
+export default function ResultsTable({ columns, rows, next, onDelete }) {
+  const styles = useStyles();
+  const endStyle = onDelete ? styles.action : styles.margin;
+  const recorded = rows.map((values, index) => (
+    <RecordedRow key={index} {...{ values, index, columns, onDelete }} />
+  ));
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.scroller}
+      contentContainerStyle={styles.track}
+    >
+      <View role="table" aria-label={t("results:name")} style={styles.table}>
+        <Header columns={columns} endStyle={endStyle} />
+        {next && (
+          <View role="row" style={[styles.row, styles.next]}>
+            <RowName tone="accent">{t("results:now")}</RowName>
+            <Cells values={next} columns={columns} tone="accent" />
+            <View role="cell" style={endStyle} />
+          </View>
+        )}
+        {next ? recorded.reverse() : recorded}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,22 @@
+import { themedStyles } from "../../hooks/themedStyles.js";
+
+export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
+  scroller: { flexGrow: 0, flexShrink: 0, outlineOffset: -2 },
+  track: { flexGrow: 1 },
+  table: { flexGrow: 1 },
+  row: { flexDirection: "row", alignItems: "center", minHeight: 0.75 * sizes.touch },
+  header: { alignItems: "flex-start", paddingBottom: space.xs },
+  recorded: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  next: { borderRadius: radii.dial, backgroundColor: colors.accentFill },
+  number: { width: 0.7 * widths.tab, paddingLeft: space.sm },
+  cell: { flexGrow: 1, width: widths.dial, alignItems: "flex-end" },
+  heading: { textAlign: "right" },
+  margin: { width: space.sm },
+  action: { width: sizes.touch },
+
+  stack: { gap: space.lg },
+  choices: { flexDirection: "row", flexWrap: "wrap", gap: space.xs, maxWidth: "100%" },
+  forms: { flexGrow: 1, maxWidth: "100%" },
+  labelled: { gap: 2 * space.hair },
+  varied: { width: "100%", gap: space.hair },
+}));
