@@ -52,6 +52,12 @@ export const DRAFT = {
   spread: { ...SPREAD, ...COARSE, faintestEcho: COARSE.faintest, bounces: 20 },
 };
 
+export const coarser = (fineness) => ({
+  ...fineness,
+  tolerance: 2 * fineness.tolerance,
+  faintest: 2 * fineness.faintest,
+});
+
 /** The least that still takes light to where most of it goes. */
 export const hurried = (fineness) => ({
   ...fineness,

@@ -278,10 +278,12 @@ test("slits in series agree with a direct sum over both", () => {
   const cases = [
     [[0.02], 100, [0.04, 2, 0.4], 500],
     [[0.1], 200, [1.5], 300],
+    [[0.9], 40, [0.85], 200],
+    [[0.6], 100, [0.7], 150],
     [[0.05, 2, 0.3], 150, [0.4], 400],
   ];
   for (const [first, gapMm, second, afterMm] of cases) {
-    const between = behind(wave(1), openings(...first), across(gapMm), 30);
+    const between = behind(wave(1), openings(...first), across(gapMm));
     const field = behind(between, openings(...second), across(afterMm));
     const bench = [
       beam(1),

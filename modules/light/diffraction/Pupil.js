@@ -1,4 +1,4 @@
-import { clamp } from "../../basics/index.js";
+import { clamp, spreadOf } from "../../basics/index.js";
 import { jonesProduct } from "../../engine/index.js";
 import { chirpIntegral, createScratch, edgeIntegral } from "../waves/integrals.js";
 import { createField, fieldOf, squaredSize } from "../waves/TubeWave.js";
@@ -7,6 +7,7 @@ const { abs, ceil, cos, PI, sin } = Math;
 
 const MOST_PARTS = { forAberration: 16, inAll: 128 };
 const PARTS_PER_LOBE = 16;
+const NEAR_FROM_LOBES = 8;
 const BESIDE_EDGE = 0.04;
 // Fans end a hair short of a screen's ends, each at its own place.
 const OVERHANG = 2e-3;
@@ -17,6 +18,18 @@ function partsFor({ piece, fans, offsets }) {
   const crooked = Math.max(...fans.map(({ x }, i) => abs(offsets[i] - slope * (x - fans[0].x))));
   const forAberration = clamp(Math.cbrt((400 * crooked) / piece.lobe), 1, MOST_PARTS.forAberration);
   return Math.min(MOST_PARTS.inAll, ceil(forAberration + PARTS_PER_LOBE * piece.lobes));
+}
+
+/** Turns the first `count` values, at some places, into the coefficients of a polynomial through them. */
+function fitPolynomial(places, values, count) {
+  for (let level = 1; level < count; level++) {
+    for (let i = count - 1; i >= level; i--) {
+      values[i] = (values[i] - values[i - 1]) / (places[i] - places[i - level]);
+    }
+  }
+  for (let level = count - 2; level >= 0; level--) {
+    for (let i = level; i < count - 1; i++) values[i] -= places[level] * values[i + 1];
+  }
 }
 
 /**
@@ -47,6 +60,10 @@ export class Pupil {
     /** The leaving sine as a polynomial in x, lowest power first, with `terms` of them in use. */
     this.sines = [0.5, 0, 0, 0, 0];
     this.terms = 0;
+    this.densities = [0.5, 0, 0, 0, 0];
+    this.strength = 0.5;
+    /** 1 in the near field, and 0 in the far field, to which all of the piece adds alike. */
+    this.nearness = Math.min(1, spreadOf(view.offsets) / piece.lobe / NEAR_FROM_LOBES);
     this.pathAtZero = 0.5;
     this.scratch = createScratch();
   }
@@ -64,27 +81,37 @@ export class Pupil {
     return { path, re: (re * likeRe - im * likeIm) / size, im: (re * likeIm + im * likeRe) / size };
   }
 
-  /** Fits `sines` to the fans that reach v, by Newton's divided differences. */
-  fitSines(v) {
-    const { places, sines, view } = this;
+  /** Fits `sines` and `densities` to the fans that reach v. */
+  fitFans(v) {
+    const { places, sines, densities, view } = this;
     let count = 0;
     for (let i = 0; i < view.fans.length; i++) {
       const { x, wave } = view.fans[i];
       const overhang = OVERHANG * (wave.to - wave.from);
       if (i > 0 && (v < wave.from - overhang || v > wave.to + overhang)) continue;
       places[count] = x;
-      sines[count++] = sineTo(wave, v);
+      sines[count] = sineTo(wave, v);
+      if (view.fans.length > 2)
+        densities[count] = wave.amounts.slopeAt(clamp(v, wave.from, wave.to));
+      count++;
     }
-    for (let level = 1; level < count; level++) {
-      for (let i = count - 1; i >= level; i--) {
-        sines[i] = (sines[i] - sines[i - 1]) / (places[i] - places[i - level]);
-      }
-    }
-    if (count === 1) sines[count++] = view.tilt;
-    for (let level = count - 2; level >= 0; level--) {
-      for (let i = level; i < count - 1; i++) sines[i] -= places[level] * sines[i + 1];
-    }
-    this.terms = count;
+    const atAnchor = densities[0];
+    fitPolynomial(places, sines, count);
+    if (count === 1) [sines[0], sines[1]] = [sines[0] - places[0] * view.tilt, view.tilt];
+    this.terms = Math.max(2, count);
+    this.strength = 1;
+    if (count < 3) return;
+    // Most of the light at v comes from where it need not turn, so the wavelets there set its strength.
+    const [low, high] = this.edges;
+    const x = clamp(
+      (2 * sines[0] - low.sine - high.sine) / (high.sine - low.sine - 2 * sines[1]),
+      -1,
+      1,
+    );
+    fitPolynomial(places, densities, count);
+    let density = 0;
+    for (let i = count - 1; i >= 0; i--) density = density * x * this.nearness + densities[i];
+    this.strength = Math.sqrt(clamp(density / atAnchor, 0.5, 2)) || 1;
   }
 
   /** The path from x to the point that it last looked from. */
@@ -97,7 +124,7 @@ export class Pupil {
   lookFrom(v) {
     const { anchor, reference, wavelet, piece } = this;
     anchor.wave.fieldAt(v, wavelet);
-    this.fitSines(v);
+    this.fitFans(v);
     let pathMm = wavelet.path;
     const other = reference?.anchor.wave;
     const overhang = OVERHANG * (anchor.wave.to - anchor.wave.from);
@@ -113,7 +140,7 @@ export class Pupil {
   write(out, re, im, pathMm) {
     const { wavelet, arriving, piece } = this;
     // A line's wavelets are an eighth of a turn ahead, and 1/√λ as strong.
-    const scale = piece.halfMm / Math.sqrt(2 * piece.colour.wavelengthMm);
+    const scale = (this.strength * piece.halfMm) / Math.sqrt(2 * piece.colour.wavelengthMm);
     const waveletRe = scale * (wavelet.re + wavelet.im);
     const waveletIm = scale * (wavelet.im - wavelet.re);
     out.re = re * waveletRe - im * waveletIm;
@@ -136,7 +163,7 @@ export class Pupil {
     for (let i = 1, before = phaseAt(0); i < parts.length; i += 2) {
       const middle = phaseAt(i);
       const after = phaseAt(i + 1);
-      chirpIntegral((after - before) / 2, (after + before) / 2 - middle, scratch);
+      chirpIntegral((after - before) / 2 + parts[i].turn, (after + before) / 2 - middle, scratch);
       const lightRe = step * (parts[i].re * cos(middle) - parts[i].im * sin(middle));
       const lightIm = step * (parts[i].re * sin(middle) + parts[i].im * cos(middle));
       re += lightRe * scratch.re - lightIm * scratch.im;
@@ -147,8 +174,16 @@ export class Pupil {
     this.write(out, re, im, pathMm);
   }
 
+  /** The light at the ends and middles of some parts. `turn` is half of that of its phase across one. */
   lightAcross(count) {
-    return Array.from({ length: 2 * count + 1 }, (_, i) => this.lightAt(i / count - 1));
+    const lights = Array.from({ length: 2 * count + 1 }, (_, i) => this.lightAt(i / count - 1));
+    return lights.map(({ path, re, im }, i) => {
+      const [a, b] = [lights[i - 1] ?? lights[i], lights[i + 1] ?? lights[i]];
+      const [along, across] = [a.re * b.re + a.im * b.im, a.re * b.im - a.im * b.re];
+      // Across a dark fringe the phase jumps, and does not turn.
+      const isSteady = re * re + im * im > Math.hypot(along, across) / 2 && along > -abs(across);
+      return { path, re, im, turn: isSteady ? Math.atan2(across, along) / 2 : 0 };
+    });
   }
 
   /** The wave that seems to come from the end at x = `side`, which is ±1. */

@@ -48,9 +48,10 @@ function edgeWave(pupil, way, side, from, to) {
 }
 
 function arrivalOf(pupil, way, intensity, waves) {
-  const { wave } = pupil.anchor;
+  const { piece, view, anchor } = pupil;
+  const { wave } = anchor;
   const { segment } = wave.rays[0];
-  const sines = wave.amounts.ys;
+  const ends = [wave.rays[0], wave.rays.at(-1)].map(({ amount }) => amount - piece.sineAt(0));
   return {
     isDiffracted: true,
     way,
@@ -58,7 +59,8 @@ function arrivalOf(pupil, way, intensity, waves) {
     from: wave.from,
     to: wave.to,
     intensity: intensity * segment.endIntensity,
-    lobes: abs(sines.at(-1) - sines[0]) / pupil.piece.lobe,
+    lobes: abs(ends[1] - ends[0]) / piece.lobe,
+    lobesToEnd: (min(...ends.map(abs)) - max(...view.offsets.map(abs))) / piece.lobe,
     waves: () => waves.filter(({ from, to }) => to > from),
     pathsAt: (v) => pupil.pathsAt(v),
   };
@@ -68,7 +70,7 @@ function arrivalOf(pupil, way, intensity, waves) {
 export function diffractedArrival(pupil, way, intensity, isWhole) {
   const { piece, view, anchor } = pupil;
   const { from, to, amounts } = anchor.wave;
-  const margin = (CORE_LOBES + piece.lobes) * piece.lobe * (piece.lobes > 0.1 ? 2 : 1);
+  const margin = (CORE_LOBES + min(4 * piece.lobes, CORE_LOBES + piece.lobes)) * piece.lobe;
   const reach = margin + OFFSET_AT_EDGE * max(...view.offsets.map(abs));
   const [low, high] = isWhole
     ? [from, to]

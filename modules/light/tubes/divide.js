@@ -1,5 +1,6 @@
 // Cuts a beam into strips, by tracing more rays wherever its neighbours part.
 import { clamp } from "../../basics/index.js";
+import { ENDED } from "../../engine/index.js";
 import { aimAt, cornerBetween, cornersNear, tubesFoldingAt } from "./corners.js";
 import {
   atEnd,
@@ -31,6 +32,8 @@ const FLATNESS_PER_TOLERANCE = 4;
 // In a focus, where tubes are narrower than this, diffraction would blur any finer detail.
 const IN_FOCUS = { widthMm: 0.01, leniency: 16 };
 const FIELD_PER_TOLERANCE = 3;
+// A new ray is traced from the source, so after more legs than this it has to be worth more.
+const LONG_WAY = 8;
 const MOST_TUBES = 24;
 const FEWEST_DIRECT_TUBES = 4;
 // Such a grating makes hundreds of orders of each ray.
@@ -49,7 +52,7 @@ class Divider {
 
   matters(a, b) {
     const power = tubePower(a, b, atStart);
-    if (power > this.least) return true;
+    if (power > this.least * max(1, this.beam.before.depth / LONG_WAY)) return true;
     // Between partial mirrors it is the fields that add up, and a faint field counts for more.
     const { leg } = a;
     const isEcho =
@@ -147,7 +150,9 @@ function stripOf(beam, samples, first, last, fineness) {
     const inGaps = beam.gain * (below * atStart(leg) + above * atStart(samples[last].leg));
     strip.gain *= 1 + (inGaps / powerOf(strip, atStart) || 0);
   }
-  if (first < last && isDirect(own[0].leg, fineness) && !beam.isStandIn) {
+  const { glassReflections, opening, ended } = leg.segment;
+  const mayBeAll = glassReflections === 0 || opening >= 0 || ended === ENDED.DETECTED;
+  if (first < last && mayBeAll && isDirect(leg, fineness) && !beam.isStandIn) {
     strip.scale = min(beam.scale, (shareOf(strip) * beam.gain) / LEAST_DIRECT_SHARE);
   }
   return strip;

@@ -1,6 +1,6 @@
 import { sumOf } from "../../basics/index.js";
 import { ENDED } from "../../engine/index.js";
-import { hurried } from "../quality.js";
+import { coarser, hurried } from "../quality.js";
 import { BeamQueue } from "./BeamQueue.js";
 import { divide, respaced, smooth } from "./divide.js";
 import { legsAfter } from "./legs.js";
@@ -22,12 +22,14 @@ import { standInsFor } from "./standIns.js";
 
 // Three partial mirrors make more echoes than can be followed, so after this many they are pooled.
 const MOST_ECHOES = 5000;
-// The power at which beams are pooled doubles by the time that this many have been followed.
-const MANY_BEAMS = 500;
+// Once so many beams have been followed, the rest, which are fainter, are followed half as closely.
+const COARSER_AFTER = [150, 300, 600, 1200];
+const MANY_BEAMS = 2000;
 // A beam with less of its family than this is faint for being narrow, and is no echo.
 const NARROWEST_ECHO = 0.01;
 // A stand-in is dropped at this part of the power at which beams are pooled.
 const FAINTEST_STAND_IN = 2e-3;
+const STAND_IN_BOUNCES = 200;
 
 // Short of work, it stops splitting tubes so that the light still arrives, at this `risk` to it.
 const HURRY = { after: 0.6, risk: 0.1 };
@@ -72,6 +74,11 @@ class Follower {
     return beam.before.interferesWith(beam.before) && echoMm(segment) < this.coherenceMm;
   }
 
+  enqueue(beam, brightness) {
+    this.queue.push(beam, brightness);
+    if (COARSER_AFTER.includes(++this.taken)) this.fineness = coarser(this.fineness);
+  }
+
   offer(beam) {
     const { fineness, power } = this;
     const { leg } = beam.samples.find((sample) => sample.leg !== null);
@@ -79,14 +86,15 @@ class Follower {
     const brightness = own / beam.scale;
     const least = fineness.faintest * (1 + this.taken / MANY_BEAMS);
     const mayEcho = brightness >= fineness.faintestEcho && this.echoes < MOST_ECHOES;
-    if (leg.segment.bounces > fineness.bounces) {
+    if (
+      leg.segment.bounces > Math.min(fineness.bounces, beam.isStandIn ? STAND_IN_BOUNCES : Infinity)
+    ) {
       power.truncated += own;
     } else if (
       !beam.isStandIn &&
       (brightness >= least || (this.isHurried && isMainBranch(leg.segment)))
     ) {
-      this.taken += 1;
-      this.queue.push(beam, brightness);
+      this.enqueue(beam, brightness);
     } else if (mayEcho && this.isEcho(beam, leg)) {
       this.echoes += 1;
       this.queue.push(beam, brightness);
@@ -101,7 +109,7 @@ class Follower {
     const { fineness } = this;
     for (const { beam, power } of standInsFor(this.pooled.splice(0), fineness)) {
       if (power < FAINTEST_STAND_IN * fineness.faintest * beam.scale) this.power.dropped += power;
-      else this.queue.push(beam, power / beam.scale);
+      else this.enqueue(beam, power / beam.scale);
     }
   }
 
