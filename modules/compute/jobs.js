@@ -1,6 +1,11 @@
 import { traceAndPaint } from "../drawing/index.js";
 import { traceInSlices } from "../engine/index.js";
-import { findBestFocus, measureInSlices } from "../instruments/index.js";
+import {
+  findBestFocus,
+  measureInSlices,
+  profileInSlices,
+  readScreensInSlices,
+} from "../instruments/index.js";
 import { planSweep, sweep } from "../sweep/index.js";
 
 const SEGMENTS_PER_SLICE = 64;
@@ -14,5 +19,7 @@ export const JOBS = {
   rayShapes: traceAndPaint,
   sweep: ({ elements, choices }, report) => sweep(elements, planSweep(elements, choices), report),
   measure: ({ elements, ...options }) => measureInSlices(elements, options),
+  readScreens: readScreensInSlices,
+  profile: profileInSlices,
   bestFocus: ({ elements, screen }) => findBestFocus(elements, screen),
 };

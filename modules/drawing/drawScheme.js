@@ -19,8 +19,8 @@ const notesOf = ({ annotations }, frame) =>
  * A scheme's overlays and, if asked for, wavelength labels wherever no other words are. Readings
  * keep out of the boxes that are `covered`.
  */
-export function captionedOverlays(scheme, rays, frame, { wavelengthLabels, covered }) {
-  const shapes = overlayShapes(scheme, rays, frame, covered);
+export function captionedOverlays(scheme, rays, frame, { wavelengthLabels, ...options }) {
+  const shapes = overlayShapes(scheme, rays, frame, options);
   if (!wavelengthLabels) return shapes;
   const others = [...shapes, ...notesOf(scheme, frame)];
   return [...shapes, ...wavelengthLabelShapes(rays.draft ?? rays, frame, others)];
@@ -30,11 +30,12 @@ export function captionedOverlays(scheme, rays, frame, { wavelengthLabels, cover
  * A whole picture of a scheme, on no background. Beside a frame's options it takes:
  *   view               fitted to the scheme unless given
  *   rays, budget       a trace to draw, or else how many segments to trace
+ *   readings           from readScreens, to show on screens and beside detectors
  *   labels             false leaves out all text, as a thumbnail must
  *   wavelengthLabels   true names the colours of the rays
  */
 export function drawScheme(scheme, options) {
-  const { budget = PICTURE_BUDGET, labels = true, wavelengthLabels } = options;
+  const { budget = PICTURE_BUDGET, labels = true, wavelengthLabels, readings } = options;
   const rays = options.rays ?? traceRays(scheme.elements, { budget });
   const view = options.view ?? fitView(scheme, { ...options, rays });
   const frame = createFrame({ ...options, view });
@@ -43,7 +44,7 @@ export function drawScheme(scheme, options) {
     ...stack.flatMap((element) => shapesUnderLight(element, frame)),
     ...rayShapes(scheme, rays, frame),
     ...stack.flatMap((element) => shapesOverLight(element, frame)),
-    ...captionedOverlays(scheme, rays, frame, { wavelengthLabels }),
+    ...captionedOverlays(scheme, rays, frame, { wavelengthLabels, readings }),
     ...notesOf(scheme, frame),
   ];
   return labels ? shapes : shapes.filter(({ type }) => type !== "text");

@@ -9,7 +9,7 @@ import { textBox } from "./shapes.js";
 // What must be in view is a list of spots: a world point, and the room in points that its symbol
 // or label needs on each side, as [left, right] and [below, above].
 
-const SYMBOL_ROOM = { source: 22, filter: 18, detector: 6, screen: 6, mirror: 6 };
+const SYMBOL_ROOM = { source: 22, filter: 18, detector: 6, screen: 14, mirror: 6 };
 const LEAST_SPAN_MM = 10;
 const EMPTY_SPAN_MM = 220;
 const LONE_SOURCE_SPAN_MM = 120;

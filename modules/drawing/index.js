@@ -47,6 +47,7 @@ export {
   probeShapes,
 } from "./marks/index.js";
 export { PALETTES } from "./palette.js";
+export { patternColours } from "./pattern.js";
 export { aberrationPlot, sweepPlot } from "./plots/curves.js";
 export { polarizationPlot } from "./plots/polarization.js";
 export { profilePlot, spectrumPlot } from "./plots/profile.js";

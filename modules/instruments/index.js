@@ -1,9 +1,8 @@
-// Measurements made from traces. Millimetres and degrees; points are [x, y], and `rays` is what the
+// Measurements of elements and their light. Millimetres and degrees; points are [x, y], and `rays` is what the
 // engine's traceRays gives. docs/instruments.md defines each figure.
 
 export { annotationReading } from "./annotations.js";
 export { across, footOn, liesAlong, pointOn } from "./axes.js";
-export { lightBudget } from "./budget.js";
 export { findConstruction } from "./images/construction.js";
 export { imagesOf, imagingOf, imagingOfPoint, stagesToShow } from "./images/imaging.js";
 export { findImages, showsImages } from "./images/marks.js";
@@ -17,10 +16,13 @@ export { describePolarization, polarizationFigure } from "./probe/polarization.j
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe/probe.js";
 export { snellsLaw } from "./probe/snell.js";
 export { describeWave } from "./probe/wave.js";
-export { profileOf } from "./profile.js";
 export { readingsOf } from "./readings.js";
-export { isDetector } from "../kinds/index.js";
-export { readoutOf, withReadouts } from "./readouts.js";
 export { createArrivalBench, findArrivals, lightFrom, segmentsOf } from "./sight/arrivals.js";
 export { sightsOf } from "./sight/sights.js";
+export { resampled } from "./screens/cells.js";
+export { patternToCsv } from "./screens/csv.js";
+export { formatIntensity, hitOn, NO_READINGS, withReadouts } from "./screens/hits.js";
+export { lightBudget } from "./screens/lightBudget.js";
+export { profileInSlices, readPatternAt, zoomedRange } from "./screens/profile.js";
+export { readScreens, readScreensInSlices } from "./screens/readScreens.js";
 export { landmarksOfOverlays, landmarksOfReport, snapPoint } from "./snap.js";

@@ -4,30 +4,18 @@ import { elementLabel, hasOpticalAxis, isSource, takesReadings } from "../kinds/
 import { phrase } from "../text/index.js";
 import { focalLengths } from "./lens/report.js";
 import { headingOf, pathFrom } from "./paths.js";
-import { readoutOf } from "./readouts.js";
-import { landingsOn, measureSpot } from "./spot.js";
 
 /** The brightest path is traced first, so a small budget loses nothing of it. */
 const ONE_PATH_BUDGET = 2000;
 
-const ofSpot = (figureOf) => (rays, index) => {
-  const spot = measureSpot(rays.elements[index], rays, landingsOn(rays, index));
-  return spot && figureOf(spot);
-};
-
-const TARGET_READINGS = [
-  {
-    id: "intensity",
-    unit: "share",
-    keepsSegments: false,
-    read: (rays, index) => readoutOf(rays.elements[index], rays),
-  },
-  { id: "spot", unit: "mm", read: ofSpot(({ spotMm }) => spotMm) },
-  { id: "centroid", unit: "mm", read: ofSpot(({ centroidMm }) => centroidMm) },
+const SCREEN_READINGS = [
+  { id: "intensity", unit: "share", ofHit: ({ intensity }) => intensity },
+  { id: "spot", unit: "mm", ofHit: ({ spotMm }) => spotMm },
+  { id: "centroid", unit: "mm", ofHit: ({ centroidMm }) => centroidMm },
   {
     id: "polarization",
     unit: "share",
-    read: ofSpot(({ stokes }) => polarizationOf(...stokes).degree),
+    ofHit: ({ stokes }) => stokes && polarizationOf(...stokes).degree,
   },
 ];
 
@@ -50,9 +38,9 @@ function beamDeviation(elements, index) {
 }
 
 /**
- * Everything that can be read from some elements, as `{id, label, unit}` with either `ofRays(rays)`
- * or `ofElements(elements)`. These take the same list with other numbers in it, and give null when
- * there is nothing to read. A unit is "mm", "deg" or "share". `keepsSegments` is the tracer's option.
+ * Everything that can be read from some elements, as `{id, label, unit}`; a unit is "mm", "deg" or
+ * "share". Each has `ofElements`, which takes the same list with other numbers in it, or `ofHit`,
+ * which takes what `measure` finds on its `element`. Both give null when there is nothing to read.
  */
 export function readingsOf(elements) {
   const ofEach = (isWanted, readingsAt) =>
@@ -60,6 +48,7 @@ export function readingsOf(elements) {
       (element.enabled && isWanted(element) ? readingsAt(index) : []).map(({ id, ...rest }) => ({
         id: `${id}:${element.id}`,
         label: phrase(`measure:sweep.readings.${id}`, { name: elementLabel(element, elements) }),
+        element,
         ...rest,
       })),
     );
@@ -70,12 +59,7 @@ export function readingsOf(elements) {
     ofElements: (list) => focalLengths(list)[figure],
   });
   return [
-    ...ofEach(takesReadings, (index) =>
-      TARGET_READINGS.map(({ read, ...rest }) => ({
-        ...rest,
-        ofRays: (rays) => read(rays, index),
-      })),
-    ),
+    ...ofEach(takesReadings, () => SCREEN_READINGS),
     ...ofEach(isSource, (index) => [
       { id: "deviation", unit: "deg", ofElements: (list) => beamDeviation(list, index) },
     ]),

@@ -1,3 +1,5 @@
+import { hitOn } from "../instruments/index.js";
+
 const leastBy = (points, scoreOf) =>
   points.reduce(
     (best, point) =>
@@ -34,19 +36,24 @@ const actsAlike = (a, b) =>
   a === b || JSON.stringify(a, effective) === JSON.stringify(b, effective);
 
 /**
- * Where a trace stands on a sweep's curve, as `{element, value, reading}`, or null if anything but
- * the swept number has changed since, so that the curve no longer describes it.
+ * Where the `present` elements and their readings stand on a sweep's curve, as `{element, value,
+ * reading}`; or null if anything but the swept number has changed since the curve was drawn.
  */
-export function sweepNow({ elements, plan: { element: swept, number, reading } }, rays) {
-  const element = rays.elements.find(({ id }) => id === swept.id);
+export function sweepNow(
+  { elements, plan: { element: swept, number, reading } },
+  present,
+  readings,
+) {
+  const element = present.find(({ id }) => id === swept.id);
   if (!element || number.usedWhen?.(element.props) === false) return null;
   const value = number.get(element);
   const [scrubbed] = element === swept ? [swept] : (number.set(swept, value).elements ?? []);
   const expected = elements.map((other) => (other === swept ? scrubbed : other));
   const isOnCurve =
-    expected.length === rays.elements.length &&
-    expected.every((other, i) => actsAlike(other, rays.elements[i]));
+    expected.length === present.length &&
+    expected.every((other, i) => actsAlike(other, present[i]));
   if (!isOnCurve) return null;
-  const now = reading.ofRays ? reading.ofRays(rays) : reading.ofElements(rays.elements);
-  return { element, value, reading: now };
+  if (reading.ofElements) return { element, value, reading: reading.ofElements(present) };
+  const hit = hitOn(reading.element, readings);
+  return { element, value, reading: hit ? reading.ofHit(hit) : null };
 }

@@ -1,8 +1,10 @@
 import { roundToDigits } from "../basics/index.js";
-import { traceInSlices } from "../engine/index.js";
+import { hitOn, measureInSlices } from "../instruments/index.js";
 
-const SEGMENTS_PER_SLICE = 64;
 const STRIDES = [20, 10, 5, 1];
+const OUTLINE_STRIDE = 40;
+/** A step that takes more slices of work than this, as a glow does, is read from a draft. */
+const MOST_SLICES = 6;
 
 const rounded = (value) => roundToDigits(value, 12);
 
@@ -14,40 +16,53 @@ function valuesOf({ number, from, to, steps }) {
   return number.field.integer ? [...new Set(values.map(Math.round))] : values;
 }
 
-function* takeReading({ ofElements, ofRays, keepsSegments }, elements) {
-  if (ofElements) return ofElements(elements);
-  return ofRays(yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { keepsSegments }));
+function* takeReading({ ofElements, ofHit, element }, elements, isDraft) {
+  if (ofElements) return { reading: ofElements(elements) };
+  const hit = hitOn(element, yield* measureInSlices(elements, { isDraft }));
+  return { reading: ofHit(hit), isCut: hit.isCut };
 }
 
-function* pointAt(value, elements, plan) {
+function* stepAt(value, elements, plan, isDraft) {
   const [varied] = plan.number.set(plan.element, value).elements ?? [];
   const trial = elements.map((element) => (element === plan.element ? varied : element));
-  const reading = varied ? yield* takeReading(plan.reading, trial) : null;
-  return [value, Number.isFinite(reading) ? reading : null];
+  const { reading, isCut } = varied ? yield* takeReading(plan.reading, trial, isDraft) : {};
+  yield;
+  return { point: [value, Number.isFinite(reading) ? reading : null], isCut };
+}
+
+function* unlessSlow(slices) {
+  for (let count = 0; count <= MOST_SLICES; count++) {
+    const { done, value } = slices.next();
+    if (done) return value;
+    yield;
+  }
+  return null;
 }
 
 /**
- * Takes a plan's reading from the full trace at each step, and returns the `[value, reading]` pairs
- * from the lowest value up. A reading is null where the element is not valid or there is nothing to
- * read. It yields often, so that it can be run in slices and dropped at any time.
+ * Takes a plan's reading at each step, and returns `{points, isCut}`: the `[value, reading]` pairs
+ * from the lowest value up, and whether the limit on work may have spoilt any. A reading is null
+ * where the element is not valid or there is nothing to read. It yields often.
  *
- * It goes over the range in ever finer passes, so that a slow sweep shows its whole shape early:
- * `onProgress` gets the `part` that is done, and the `outline`: the points as of the last pass.
+ * It goes over the range in drafts and then in ever finer passes, so that a slow sweep shows its
+ * whole shape early: `onProgress` gets the `part` that is done, and the `outline` of points so far.
  */
 export function* sweep(elements, plan, onProgress) {
   const values = valuesOf(plan);
-  const points = values.map(() => null);
-  let outline = [];
+  const every = (stride) =>
+    [...values.keys()].filter((i) => i % stride === 0 || i === values.length - 1);
+  const steps = [];
+  const pointsSoFar = () => steps.filter(Boolean).map(({ point }) => point);
+  for (const i of every(OUTLINE_STRIDE)) steps[i] = yield* stepAt(values[i], elements, plan, true);
+  onProgress?.({ part: 0, outline: pointsSoFar() });
+
   let done = 0;
-  for (const stride of STRIDES) {
-    for (let i = 0; i < values.length; i++) {
-      if (points[i] || (i % stride !== 0 && i < values.length - 1)) continue;
-      points[i] = yield* pointAt(values[i], elements, plan);
-      done++;
-      onProgress?.({ part: done / values.length, outline });
-      yield;
-    }
-    outline = points.filter(Boolean);
+  let isSlow = false;
+  for (const i of new Set(STRIDES.flatMap(every))) {
+    const final = !isSlow && (yield* unlessSlow(stepAt(values[i], elements, plan, false)));
+    isSlow = !final;
+    steps[i] = final || steps[i] || (yield* stepAt(values[i], elements, plan, true));
+    onProgress?.({ part: ++done / values.length, outline: pointsSoFar() });
   }
-  return points;
+  return { points: pointsSoFar(), isCut: isSlow || steps.some(({ isCut }) => isCut) };
 }

@@ -10,6 +10,7 @@ import {
   mirror,
   radians,
   screen,
+  slit,
 } from "../support/optics.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { board, boardView, pinch, tapBoard, touchDrag } from "./support/board.js";
@@ -93,6 +94,21 @@ test("scrubbing a curve turns the element with it, as one undo step", async ({ p
   await expect(page.locator("[aria-live]").filter({ hasText: shown.split(" ")[1] })).toHaveCount(1);
   await press(button(page, "Undo"));
   await expect(readout(page)).toHaveAccessibleName("Detector: 100.0%");
+});
+
+test("Profile shows a double slit's fringes, zooms, and reads the path difference at a tap", async ({
+  page,
+}) => {
+  const pair = slit("pair", { count: 2, widthMm: 0.04, pitchMm: 0.5 });
+  await openScheme(page, { elements: [laser(), pair, screen("screen", { x: 500 })] });
+  await openInstrument(page, "Profile");
+  expect(await readMetric(page, "Fringe spacing")).toBe(0.55);
+  await press(button(page, "Zoom in on the profile"));
+  const plot = instrument(page).getByRole("img", { name: /^Profile from −2\.\d+ mm to 2\.\d+ mm/ });
+  await plot.tap({ position: { x: 260, y: 80 } });
+  const wavelengths = await readMetric(page, "In wavelengths");
+  const cursor = instrument(page).getByRole("textbox", { name: "Cursor position" });
+  expect(wavelengths).toBeCloseTo(Number(await cursor.inputValue()) / 0.55, 1);
 });
 
 test("a long sweep shows progress, leaves the board free, and can be cancelled", async ({

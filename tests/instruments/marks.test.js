@@ -5,6 +5,7 @@ import * as fc from "fast-check";
 
 import { label, protractor, ruler } from "../../app/content/examples/parts.js";
 import { examples } from "../../app/content/index.js";
+import { runToEnd } from "../../modules/basics/index.js";
 import {
   aberrationPlot,
   annotationShapes,
@@ -19,7 +20,7 @@ import {
   lensReport,
   moveProbe,
   probeNextRay,
-  profileOf,
+  profileInSlices,
   readProbe,
 } from "../../modules/instruments/index.js";
 import { takesReadings } from "../../modules/scheme/index.js";
@@ -103,9 +104,17 @@ function assertEveryInstrumentDraws({ elements, annotations }) {
   const report = lensReport(elements);
   if (report.axis) shapes.push(...lensReportShapes(report, { elements, overlays: {} }, frame));
   if (report.curves) shapes.push(...aberrationPlot(report, frame));
-  for (const target of elements.filter(takesReadings)) {
-    const profile = profileOf(rays, target, { closeUp: true });
-    if (profile) shapes.push(...profilePlot(profile, frame), ...spectrumPlot(profile, frame));
+  const elementId = elements.find(takesReadings)?.id;
+  const profile = elementId && runToEnd(profileInSlices({ elements, elementId, isDraft: true }));
+  if (profile) {
+    const readings = { hits: [profile.hit], patterns: [profile.pattern] };
+    shapes.push(
+      ...overlayShapes({ elements, annotations, overlays: {} }, rays, frame, { readings }),
+    );
+    shapes.push(
+      ...profilePlot(profile.pattern, frame).shapes,
+      ...spectrumPlot(profile.hit.spectrum, frame),
+    );
   }
   for (let probe = probeNextRay(rays, null); probe;) {
     const reading = readProbe(rays, probe);

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { runToEnd } from "../../modules/basics/index.js";
 import { isDrawable, sweepPlot } from "../../modules/drawing/index.js";
-import { TRACE_LIMITS } from "../../modules/engine/index.js";
+import { readScreens } from "../../modules/instruments/index.js";
 import { withDefaults } from "../../modules/scheme/index.js";
 import { PRESETS } from "../../modules/studio/index.js";
 import {
@@ -29,12 +29,12 @@ import {
   radians,
   screen,
 } from "../support/optics.js";
-import { ideal, lit } from "./support/bench.js";
+import { exampleElements, ideal } from "./support/bench.js";
 
 function run(parts, choices, onProgress) {
   const elements = parts.map(withDefaults);
   const plan = planSweep(elements, choices);
-  return { elements, plan, points: runToEnd(sweep(elements, plan, onProgress)) };
+  return { elements, plan, ...runToEnd(sweep(elements, plan, onProgress)) };
 }
 
 function assertCurve({ points }, formula, tolerance) {
@@ -52,14 +52,11 @@ const over = (elementId, numberId, from, to, more) => ({
 const analyzer = (fields) => filter("analyzer", { mode: "polarizer", ...fields });
 const malus = (fields) => [laser(linear(0)), analyzer(fields), detector("=1+1", { x: 50 })];
 
-test("a detector behind a turning polarizer follows Malus's law, down to the cut-off", () => {
+test("a detector behind a turning polarizer follows Malus's law", () => {
   const progress = [];
   const result = run(malus(), over("analyzer", "axis"), ({ part }) => progress.push(part));
-  assertCurve(result, (axisDeg) => {
-    const passed = Math.cos(radians(axisDeg)) ** 2;
-    return passed < TRACE_LIMITS.cutOff ? 0 : passed;
-  });
-  assert.deepEqual([progress.length, progress.at(-1)], [201, 1]);
+  assertCurve(result, (axisDeg) => Math.cos(radians(axisDeg)) ** 2);
+  assert.deepEqual([progress.length, progress.at(-1)], [202, 1]);
   assert.equal(nearestPoint(result.points, 89.8)[0], 90);
 });
 
@@ -77,7 +74,7 @@ test("spot size, centroid and focal length follow their formulas", () => {
     screen("screen", { x: 100 }),
   ];
   const spot = run(bench, over("screen", "x", 50, 150, { readingId: "spot:screen" }));
-  assertCurve(spot, (x) => Math.abs(x - 100) / 10);
+  assertCurve(spot, (x) => Math.abs(x - 100) / 5 / Math.sqrt(12), 1e-6);
   assertCurve(run(bench, over("lens", "y", -5, 5, { readingId: "centroid:screen" })), (y) => y);
 
   const planoConvex = [laser(), lens("lens", { r1Mm: 50, r2Mm: null })];
@@ -101,14 +98,13 @@ test("steps at which the element is not valid, or nothing is read, are gaps", ()
 
 test("every number of every preset can be swept over its suggested range, and plotted", () => {
   for (const { element } of Object.values(PRESETS).flat()) {
-    const bench = [laser({ x: -100 }), element, detector("meter", { x: 100 })];
-    const { numbers } = run(bench, { elementId: element.id, steps: 2 }).plan;
-    for (const { id } of numbers) {
-      const { plan, points } = run(bench, {
-        elementId: element.id,
-        numberId: id,
-        steps: 4,
-      });
+    const bench = [laser({ id: "ray", x: -100 }), element, detector("meter", { x: 100 })].map(
+      withDefaults,
+    );
+    for (const { id } of planSweep(bench, { elementId: element.id }).numbers) {
+      const choices = { elementId: element.id, numberId: id, steps: 4 };
+      // One ray tells whether a step is valid, where a glow would take seconds to measure.
+      const { plan, points } = run(bench, { ...choices, readingId: "deviation:ray" });
       assert.ok(plan.from < plan.to && extremesOf(points), say(plan.label));
       const units = { valueUnit: { size: 1 }, readingUnit: { size: 0.01, suffix: "%" } };
       const { shapes } = sweepPlot({ points, title: say(plan.label), ...units }, frameOf());
@@ -119,9 +115,13 @@ test("every number of every preset can be swept over its suggested range, and pl
 
 test("a curve holds while only the swept number changes", () => {
   const result = run(malus(), over("analyzer", "axis"));
-  assertNear(sweepNow(result, lit(malus({ axisDeg: 60 }))).reading, 0.25);
-  assert.equal(sweepNow(result, lit(malus({ transmittance: 0.5 }))), null);
-  assert.equal(sweepNow(result, lit(malus().slice(0, 2))), null);
+  function nowOf(parts) {
+    const elements = parts.map(withDefaults);
+    return sweepNow(result, elements, readScreens(elements));
+  }
+  assertNear(nowOf(malus({ axisDeg: 60 })).reading, 0.25);
+  assert.equal(nowOf(malus({ transmittance: 0.5 })), null);
+  assert.equal(nowOf(malus().slice(0, 2)), null);
 });
 
 test("CSV has a header with units and plain numbers, and none of a scheme's own text", () => {
@@ -158,4 +158,12 @@ test("an element's own name stays one inert cell of the CSV, in any script", () 
   assert.ok(
     sweepToCsv(plan, points).startsWith(`\ufeff"'=É,""x"" axis (deg)","'=É,""x"" intensity`),
   );
+});
+
+test("a glow is swept in drafts, within 2% of the final readings, and says so", () => {
+  const elements = exampleElements("quinine");
+  const { id, x } = elements.find(({ kind }) => kind === "detector");
+  const { points, isCut } = run(elements, over(id, "x", x, x + 1, { steps: 2 }));
+  assertNear(points[0][1] / readScreens(elements).hits[0].intensity, 1, 0.02);
+  assert.deepEqual([isCut, run(malus(), over("analyzer", "axis")).isCut], [true, false]);
 });

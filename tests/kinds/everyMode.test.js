@@ -13,6 +13,7 @@ import {
   imagesOf,
   lensReport,
   measure,
+  profileInSlices,
 } from "../../modules/instruments/index.js";
 import * as kinds from "../../modules/kinds/index.js";
 import {
@@ -97,6 +98,8 @@ const CONSUMERS = {
   instruments({ elements }) {
     const focus = runToEnd(findBestFocus(elements, elements.at(-1)));
     assertNoNaN([focus, findFoci(elements), findImages(traceRays(elements)), lensReport(elements)]);
+    const profile = runToEnd(profileInSlices({ elements, elementId: "end", isDraft: true }));
+    assertNoNaN([profile?.hit, profile?.pattern.layers, profile?.fringes]);
   },
 
   "continuous light and images"({ elements }) {
@@ -106,8 +109,8 @@ const CONSUMERS = {
   },
 
   sweep({ element, elements }) {
-    for (const { key } of planSweep(elements, {}).readings) {
-      const plan = planSweep(elements, { elementId: element.id, readingKey: key, steps: 2 });
+    for (const { id } of planSweep(elements, {}).readings) {
+      const plan = planSweep(elements, { elementId: element.id, readingId: id, steps: 2 });
       assertNoNaN(runToEnd(sweep(elements, plan)));
     }
   },

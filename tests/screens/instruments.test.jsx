@@ -1,10 +1,20 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, Linking } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { createScheme, encodeFragment } from "../../modules/scheme/index.js";
 import { ideal, objectAt } from "../instruments/support/bench.js";
-import { beyond, detector, filter, laser, linear, medium } from "../support/optics.js";
+import {
+  beyond,
+  detector,
+  filter,
+  laser,
+  linear,
+  medium,
+  screen as wall,
+  slit,
+} from "../support/optics.js";
 import { layOutBoard, tapBoard } from "./support/board.js";
 import { renderApp } from "./support/renderApp.jsx";
 
@@ -14,6 +24,8 @@ const press = (name) =>
   fireEvent.press(screen.queryAllByLabelText(name)[0] ?? screen.getByText(name));
 const expectShown = (...names) =>
   names.forEach((name) => expect(screen.getByLabelText(name)).toBeOnTheScreen());
+
+const storedText = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 function layOutPlot(name) {
   const plot = screen.getByLabelText(name);
@@ -28,6 +40,8 @@ async function measure(elements, { angleUnit } = {}) {
   if (angleUnit) {
     press("Settings");
     press(angleUnit);
+    // Or the write would land in the next test.
+    await waitFor(async () => expect(await storedText()).toContain("rad"), PATIENCE);
   }
   const url = `sundog://#${encodeFragment(createScheme({ name: "Bench", elements }))}`;
   await act(async () => Linking.addEventListener.mock.calls.forEach(([, open]) => open({ url })));
@@ -51,8 +65,9 @@ test("a ruler snaps from a lens to its image, and the lens report puts a screen 
   press("Add a screen at best focus");
   await screen.findByText("Screen is at best focus");
   press("Profile");
-  expectShown("Intensity: 100.0%", "Centroid: −5.00 mm", "RMS spot: 0.00 mm");
-  expect(layOutPlot(/^Profile, lit/)).not.toHaveLength(0);
+  await screen.findByLabelText("Intensity: 100.0%");
+  expectShown("Centroid: −5.00 mm", "RMS spot: 0.00 mm");
+  expect(layOutPlot(/^Profile from/)).not.toHaveLength(0);
 });
 
 test("the probe reads a face in radians when Settings asks for them", async () => {
@@ -79,7 +94,7 @@ test("a sweep is scrubbed with the board following, announced, and shared as CSV
   press("Sweep");
   expectShown("Vary: Axis");
   fireEvent.changeText(screen.getByLabelText("To"), "60");
-  press("Run sweep");
+  ["Run sweep", "Probe", "Sweep"].forEach(press);
   fireEvent.press(await screen.findByText("Export CSV", {}, PATIENCE));
   expect(files.share).toHaveBeenCalledWith({
     name: "Bench sweep.csv",
@@ -109,5 +124,37 @@ test("hiding faint rays changes no reading", async () => {
   }
   expect(screen.getByLabelText("Faint rays ruler")).toHaveAccessibilityValue({ text: "−1" });
   press("Light");
-  expectShown("Detector: 92.3%", "Detected: 92.3%", "Escaped: 7.69%");
+  await screen.findByLabelText("Detected: 92.3%");
+  expectShown("Detector: 92.3%", "Escaped: 7.69%");
+});
+
+test("Profile finds the fringe spacing, reads the path difference at its cursor, and exports", async () => {
+  const { files } = await measure([
+    laser({ wavelengthsNm: [500] }),
+    slit("pair", { count: 2, widthMm: 0.02, pitchMm: 0.25 }),
+    wall("screen", { x: 500 }),
+  ]);
+  press("Profile");
+  await screen.findByLabelText("Fringe spacing: 1.00 mm");
+  fireEvent.changeText(screen.getByLabelText("Cursor position"), "2.5");
+  fireEvent(screen.getByLabelText("Cursor position"), "submitEditing");
+  await screen.findByLabelText("In wavelengths: 2.50 λ");
+  expectShown("Path difference: 1250 nm");
+  fireEvent.press(await screen.findByRole("button", { name: /Export CSV/, disabled: false }));
+  expect(files.share).toHaveBeenCalledWith(expect.objectContaining({ name: "Bench profile.csv" }));
+});
+
+test("with Snap off a ruler stays where it is tapped, and Measured at can follow the source again", async () => {
+  await measure([objectAt(-90, 10), ideal("lens", 30)]);
+  ["Snapping", "Add Ruler"].forEach(press);
+  await tapBoard([-88, 10]);
+  await tapBoard([-2, 10]);
+  expectShown("Length: 86.00 mm");
+
+  press("Lens");
+  fireEvent.changeText(screen.getByLabelText("Measured at"), "450");
+  fireEvent(screen.getByLabelText("Measured at"), "submitEditing");
+  expect(screen.getByText("Lens at 450 nm")).toBeOnTheScreen();
+  press("Use the source’s wavelength");
+  expect(screen.getByText("Lens at 550 nm")).toBeOnTheScreen();
 });

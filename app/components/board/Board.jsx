@@ -11,10 +11,12 @@ import { useWheelAndKeys } from "../../hooks/board/useWheelAndKeys.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { MOTION } from "../../theme.js";
+import { createSignal } from "../../utils/signals.js";
 import useStyles from "./board.styles.js";
 import Picture from "./Picture.jsx";
 
 const NOTHING = [];
+const UNMETERED = createSignal();
 
 // It lies over the picture, and not around it, because a detector is set up anew at each render.
 const TouchPane = memo(function TouchPane({ gesture }) {
@@ -30,13 +32,14 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  * and keeps nothing but its view.
  *
  *   scheme, rays      `rays` come from useTrace(scheme.elements); without them it is unlit
+ *   meter             from useMeter; without one, screens and detectors show no readings
  *   selection         ids of elements and annotations; onSelect(ids) asks to change it
  *   multiSelect       taps add and remove, and a drag on the bare board selects a box
  *   onDrag            gets the changed `{elements, annotations}`, between onDragStart and either
  *                     onDragEnd or onDragCancel: a few times a second, and on release. Without it
  *                     there are no handles.
  *   onDragEnd         gets `{isCarriedOff}`: whether a move was let go outside the board
- *   onShown           gets the LitScheme that is shown, at every step of a drag too
+ *   onShown           gets the LitScheme that is shown, and whether it is a step of a drag
  *   handles           "all"; or "move-turn" or "move", which also make locked elements mere scenery
  *   movable           the ids of the only items that can be picked
  *   snapping          true, false, or `{gridMm, angleStepDeg}` to keep to those steps
@@ -61,7 +64,7 @@ export default function Board({
   ...props
 }) {
   const styles = useStyles();
-  const { scheme, rays, marks, underlay, onDrag, onShown } = props;
+  const { scheme, rays, marks, underlay, meter, onDrag, onShown } = props;
   const getProps = useLatest({ ...props, selection, handles, snapping });
   const { camera, frame, liveView } = useBoardView(getProps, scheme.id);
   const [steps, show] = useSteps();
@@ -97,10 +100,11 @@ export default function Board({
   }, [frame, camera, getProps]);
 
   useEffect(() => {
-    if (!onShown) return undefined;
-    onShown(live?.get() ?? lit);
-    return live?.subscribe(() => onShown(live.get()));
-  }, [lit, live, onShown]);
+    const listeners = [meter?.show, onShown].filter(Boolean);
+    const tell = () => listeners.forEach((listen) => listen(live?.get() ?? lit, Boolean(live)));
+    tell();
+    return live?.subscribe(tell);
+  }, [lit, live, meter, onShown]);
 
   return (
     <View
@@ -116,6 +120,7 @@ export default function Board({
       {frame && (
         <Picture
           {...{ lit, live, moving, steps, selection, marks, underlay, frame, liveView }}
+          readings={meter?.readings ?? UNMETERED}
           handles={onDrag ? handles : null}
         />
       )}

@@ -16,6 +16,7 @@ import {
 import { handlesOf } from "../../../modules/editing/index.js";
 import { useRayPicture } from "../../hooks/board/useRayPicture.js";
 import { useSetting } from "../../hooks/useSetting.js";
+import { useSignal } from "../../hooks/useSignal.js";
 import { Drawn, DrawnEach } from "./Drawn.jsx";
 import ElementLayer, { useCrowdLater } from "./ElementLayer.jsx";
 import Grid from "./Grid.jsx";
@@ -28,6 +29,12 @@ import { Layer, Stage } from "./Stage.jsx";
 const drawMarquee = ({ marquee }, frame) => marqueeShapes(marquee, frame);
 const drawTruncation = ({ rays }, frame) => (rays.isDraft ? [] : truncationShapes(rays, frame));
 
+/** Readings arrive in their own time, and then only this renders. */
+function DrawnWithReadings({ draw, readings, ...drawn }) {
+  const read = useSignal(readings);
+  return <Drawn draw={useCallback((scheme) => draw(scheme, read), [draw, read])} {...drawn} />;
+}
+
 /** Everything that the board shows, from the grid up to the magnifier. See useLitScheme. */
 export default function Picture({
   lit,
@@ -37,6 +44,7 @@ export default function Picture({
   selection,
   handles,
   marks,
+  readings,
   underlay,
   frame,
   liveView,
@@ -54,9 +62,13 @@ export default function Picture({
     [handles, selection, frame],
   );
   const drawOverlays = useCallback(
-    (scheme) => {
+    (scheme, read) => {
       const covered = handleBoxes(isHeld ? [steps.get().drag.handle] : handlesIn(scheme), frame);
-      return captionedOverlays(scheme, scheme.rays, frame, { wavelengthLabels, covered });
+      return captionedOverlays(scheme, scheme.rays, frame, {
+        wavelengthLabels,
+        covered,
+        readings: read,
+      });
     },
     [frame, handlesIn, isHeld, steps, wavelengthLabels],
   );
@@ -82,7 +94,7 @@ export default function Picture({
         {movesLight ? <MovingRays live={live} frame={frame} /> : <StillRays picture={light} />}
         <ElementLayer draw={shapesOverLight} {...layer}>
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
-          {rays && <Drawn draw={drawOverlays} {...whole} />}
+          {rays && <DrawnWithReadings draw={drawOverlays} readings={readings} {...whole} />}
           {showsItsTrace && <Drawn draw={drawTruncation} {...whole} />}
           <DrawnEach draw={annotationShapes} items={annotations} moving={moving} frame={frame} />
           {marks && <Drawn draw={marks} {...whole} />}

@@ -28,9 +28,9 @@ export default function Workspace() {
   const [mode, setMode] = useState("build");
   const [isDragging, setDragging] = useState(false);
   const [cameBuilt] = useState(scheme.elements.length > 0);
-  const { rays, settled } = useTrace(scheme.elements, isDragging);
+  const { rays } = useTrace(scheme.elements, isDragging);
   const isMeasuring = mode === "measure";
-  const measure = useMeasure({ scheme, rays, settled, active: isMeasuring });
+  const measure = useMeasure({ scheme, rays, active: isMeasuring });
 
   const boardRef = useRef(null);
   const diagram = useDiagram({ scheme, rays, selection, boardRef, onTap: measure.board.onTap });
@@ -73,12 +73,7 @@ export default function Workspace() {
     <>
       {showsEquation && <EquationStrip {...diagram.strip} />}
       {cameBuilt && !isMeasuring && <Hint id="editor" text={t("editor:hint")} learnt={isEdited} />}
-      <ReadoutStrip
-        compact={room === "short"}
-        elements={scheme.elements}
-        rays={rays}
-        settled={settled}
-      />
+      <ReadoutStrip compact={room === "short"} elements={scheme.elements} meter={measure.meter} />
     </>
   );
   return (

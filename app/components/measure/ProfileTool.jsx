@@ -1,99 +1,124 @@
-import { useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
-import { profilePlot, spectrumPlot } from "../../../modules/drawing/index.js";
-import { profileOf } from "../../../modules/instruments/index.js";
-import { elementName } from "../../../modules/scheme/index.js";
-import { formatLength, formatShare } from "../../../modules/text/index.js";
+import { spectrumPlot } from "../../../modules/drawing/index.js";
+import { patternToCsv } from "../../../modules/instruments/index.js";
+import { elementName } from "../../../modules/kinds/index.js";
+import { formatAmount, formatShare, t } from "../../../modules/text/index.js";
+import { useProfile } from "../../hooks/measure/useProfile.js";
 import { useTarget } from "../../hooks/measure/useTarget.js";
+import { useShareFile } from "../../hooks/share/useShareFile.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { selected } from "../../store/editorSlice.js";
-import Chip from "../Chip.jsx";
-import Segmented from "../Segmented.jsx";
-import Text from "../Text.jsx";
+import Button from "../Button.jsx";
 import BestFocusButton from "./BestFocusButton.jsx";
 import Figure from "./Figure.jsx";
 import Guidance from "./Guidance.jsx";
-import Metrics from "./Metrics.jsx";
-import Polarization from "./Polarization.jsx";
-import ToolBody from "./ToolBody.jsx";
 import useStyles from "./measure.styles.js";
+import Note from "./Note.jsx";
+import Picker from "./Picker.jsx";
+import Polarization from "./Polarization.jsx";
+import ProfileCurve from "./ProfileCurve.jsx";
+import { MainFigures, OtherFigures } from "./ProfileFigures.jsx";
+import ToolBody from "./ToolBody.jsx";
 
-const EXTENTS = { lit: "Close-up", whole: "Whole length" };
+const choiceOf = (elements) => (element) => ({
+  id: element.id,
+  name: elementName(element, elements),
+});
 
-function Profile({ rays, targetId, settled }) {
-  const units = useUnits();
-  const [extent, setExtent] = useState("lit");
-  const shownRays = useDeferredValue(rays);
-  const profile = useMemo(() => {
-    const target = shownRays.elements.find(({ id }) => id === targetId);
-    return target && profileOf(shownRays, target, { closeUp: extent === "lit" });
-  }, [shownRays, targetId, extent]);
-  if (!profile)
-    return (
-      <Text tone="muted">No light lands on it: the beam misses it, or is stopped on the way.</Text>
-    );
-
-  const lines = profile.spectrum.map(
-    ({ wavelengthNm, share }) => `${wavelengthNm} nm ${formatShare(share)}`,
+/** Which screen and which source, wherever there is more than one. */
+function Choices({ elements, targets, target, sources }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  if (targets.length < 2 && sources.ids.length < 2) return null;
+  const lights = elements.filter(({ id }) => sources.ids.includes(id)).map(choiceOf(elements));
+  return (
+    <View style={styles.wrap}>
+      {targets.length > 1 && (
+        <Picker
+          label={t("measure:profile.target")}
+          choices={targets.map(choiceOf(elements))}
+          value={target.id}
+          style={styles.half}
+          onChange={(id) => dispatch(selected([id]))}
+        />
+      )}
+      {lights.length > 1 && (
+        <Picker
+          label={t("measure:profile.source")}
+          choices={[{ id: null, name: t("measure:profile.allSources") }, ...lights]}
+          value={lights.find(({ id }) => id === sources.chosenId)?.id ?? null}
+          style={styles.half}
+          onChange={sources.choose}
+        />
+      )}
+    </View>
   );
+}
+
+function Profile({ name, target, view }) {
+  const shareFile = useShareFile();
+  const units = useUnits();
+  const { profile, elements, isFinal } = view;
+  const { spectrum, stokes } = profile.hit;
+  const lines = spectrum.map(
+    (line) => `${formatAmount(line.wavelengthNm, "nm")} ${formatShare(line.intensity)}`,
+  );
+  const exportCsv = () =>
+    shareFile({
+      name: `${t("measure:profile.fileName", { name })}.csv`,
+      mimeType: "text/csv",
+      text: patternToCsv(profile.pattern, elements, units),
+    });
   return (
     <>
-      <Metrics
-        announced
-        rough={!settled}
-        readings={{
-          intensity: formatShare(profile.share),
-          centroid: formatLength(profile.centroidMm, units),
-          spot: formatLength(profile.spotMm, units),
-        }}
-      />
-      <Figure
-        label={`Profile, lit from ${profile.spanMm.map((mm) => formatLength(mm, units)).join(" to ")}`}
-        draw={profilePlot}
-        data={profile}
-      />
-      <Segmented label="Profile shows" choices={EXTENTS} value={extent} onChange={setExtent} />
+      <MainFigures profile={profile} rough={!isFinal} />
+      <ProfileCurve target={target} {...view} />
+      <OtherFigures profile={profile} elements={elements} rough={!isFinal} />
       <Figure
         size="low"
-        label={`Spectrum: ${lines.join(", ")}`}
+        label={t("measure:profile.spectrum", { lines: lines.join("; ") })}
         draw={spectrumPlot}
-        data={profile}
+        data={spectrum}
       />
-      <Polarization stokes={profile.stokes} />
+      <Polarization stokes={stokes} />
+      <Button
+        compact
+        icon="download-outline"
+        label={t("measure:exportCsv")}
+        disabled={!isFinal}
+        onPress={exportCsv}
+      />
     </>
   );
 }
 
-export default function ProfileTool({ scheme, rays, settled }) {
-  const styles = useStyles();
-  const dispatch = useDispatch();
+function TargetProfile({ scheme, meter, targets, target }) {
+  const view = useProfile(meter, target);
+  const isDark = view.profile === null;
+  return (
+    <ToolBody>
+      <Choices {...{ targets, target }} elements={scheme.elements} sources={view.sources} />
+      {view.profile ? (
+        <Profile name={scheme.name} target={target} view={view} />
+      ) : (
+        <Note>{t(isDark ? "measure:profile.dark" : "measure:measuring")}</Note>
+      )}
+      <BestFocusButton scheme={scheme} target={target} />
+    </ToolBody>
+  );
+}
+
+export default function ProfileTool({ scheme, meter }) {
   const { targets, target } = useTarget(scheme.elements);
   if (!target) {
     return (
       <Guidance
-        title="No screen or detector"
-        message="Put one in the light to see its profile, spot size, spectrum and polarization."
+        title={t("measure:profile.empty.title")}
+        message={t("measure:profile.empty.message")}
       />
     );
   }
-  return (
-    <ToolBody>
-      {targets.length > 1 && (
-        <View role="radiogroup" aria-label="Screen or detector" style={styles.wrap}>
-          {targets.map((other) => (
-            <Chip
-              key={other.id}
-              label={elementName(other, scheme.elements)}
-              selected={other === target}
-              onPress={() => dispatch(selected([other.id]))}
-            />
-          ))}
-        </View>
-      )}
-      <Profile rays={rays} targetId={target.id} settled={settled} />
-      <BestFocusButton scheme={scheme} target={target} />
-    </ToolBody>
-  );
+  return <TargetProfile key={target.id} {...{ scheme, meter, targets, target }} />;
 }

@@ -1,18 +1,14 @@
-import { useMemo, useRef, useState } from "react";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useMemo } from "react";
+import { GestureDetector } from "react-native-gesture-handler";
 
 import { sweepPlot } from "../../../modules/drawing/index.js";
 import { nearestPoint } from "../../../modules/sweep/index.js";
 import { say, shownUnit, t } from "../../../modules/text/index.js";
 import { useFigureFrame } from "../../hooks/measure/useFigureFrame.js";
-import { useLatest } from "../../hooks/useLatest.js";
-import { useNoFling } from "../../hooks/useNoFling.js";
+import { usePlotGesture } from "../../hooks/measure/usePlotGesture.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Shapes from "../board/Shapes.jsx";
 import { FigureWindow } from "./Figure.jsx";
-
-/** A finger must go this far sideways to scrub, so that the panel can still be scrolled. */
-const SCRUB_SLOP = [-5, 5];
 
 /** Degrees and percentages are written on the ticks; any other unit goes in the title. */
 function axisUnit(name, unit, units) {
@@ -24,9 +20,6 @@ function axisUnit(name, unit, units) {
 export default function SweepCurve({ plan, points, cursor, onScrub }) {
   const units = useUnits();
   const { frame, onLayout } = useFigureFrame();
-  const surface = useRef(null);
-  const [isScrubbing, setScrubbing] = useState(false);
-  useNoFling(surface, isScrubbing);
 
   const plot = useMemo(() => {
     const valueUnit = axisUnit(say(plan.label), plan.number.field.unit, units);
@@ -34,20 +27,9 @@ export default function SweepCurve({ plan, points, cursor, onScrub }) {
     return frame && sweepPlot({ points, title: readingUnit.name, valueUnit, readingUnit }, frame);
   }, [plan, points, units, frame]);
 
-  const getScrub = useLatest(({ x }) => onScrub?.(nearestPoint(points, plot.valueAt(x))[0]));
-  const gesture = useMemo(() => {
-    const scrub = (event) => getScrub()(event);
-    return Gesture.Race(
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX(SCRUB_SLOP)
-        .onStart(() => setScrubbing(true))
-        .onUpdate(scrub)
-        .onFinalize(() => setScrubbing(false))
-        .withTestId("sweep-scrub"),
-      Gesture.Tap().runOnJS(true).onEnd(scrub),
-    );
-  }, [getScrub]);
+  const { gesture, surface } = usePlotGesture("sweep-scrub", {
+    onScrub: (x) => onScrub?.(nearestPoint(points, plot.valueAt(x))[0]),
+  });
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

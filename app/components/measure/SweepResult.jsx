@@ -5,6 +5,7 @@ import { extremesOf, sweepNow, sweepToCsv } from "../../../modules/sweep/index.j
 import { formatAmount, formatInUnit, say, t } from "../../../modules/text/index.js";
 import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
+import { useSignal } from "../../hooks/useSignal.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { itemsChanged } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
@@ -17,7 +18,7 @@ import SweepCurve from "./SweepCurve.jsx";
 import ToolBody from "./ToolBody.jsx";
 import useStyles from "./measure.styles.js";
 
-export default function SweepResult({ scheme, rays, settled, result, onClose }) {
+export default function SweepResult({ scheme, meter, result, onClose }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const shareFile = useShareFile();
@@ -26,7 +27,9 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
   const { plan, points } = result;
   const { field } = plan.number;
   const extremes = useMemo(() => extremesOf(points), [points]);
-  const now = useMemo(() => sweepNow(result, rays), [result, rays]);
+  const readings = useSignal(meter.readings);
+  const { elements: present } = scheme;
+  const now = useMemo(() => sweepNow(result, present, readings), [result, present, readings]);
 
   if (!extremes || !plan.hasRange) {
     const message = plan.hasRange
@@ -84,7 +87,7 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
         <Metrics
           announced
           halves
-          rough={!settled}
+          rough={Boolean(plan.reading.ofHit && readings.isRough)}
           labels={{ varied: say(plan.label), read: say(plan.reading.label) }}
           readings={{
             varied: formatAmount(now.value, field.unit, units),
@@ -99,6 +102,7 @@ export default function SweepResult({ scheme, rays, settled, result, onClose }) 
         cursor={now}
         onScrub={canScrub ? scrubTo : undefined}
       />
+      {result.isCut && <Note>{t("measure:cut")}</Note>}
       {canScrub && (
         <RulerSlider
           {...scrubGesture}

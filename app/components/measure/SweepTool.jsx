@@ -9,7 +9,7 @@ import SweepForm from "./SweepForm.jsx";
 import SweepProgress from "./SweepProgress.jsx";
 import SweepResult from "./SweepResult.jsx";
 
-export default function SweepTool({ scheme, rays, settled, sweep }) {
+export default function SweepTool({ scheme, meter, sweep }) {
   const { elements } = scheme;
   const { choices, setChoices, running, result, start, close } = sweep;
   const [elementId] = useSelector(selectSelection);
@@ -18,7 +18,7 @@ export default function SweepTool({ scheme, rays, settled, sweep }) {
     [elements, elementId, choices],
   );
 
-  if (result) return <SweepResult {...{ scheme, rays, settled, result }} onClose={close} />;
+  if (result) return <SweepResult {...{ scheme, meter, result }} onClose={close} />;
   if (running) return <SweepProgress {...running} onCancel={close} />;
   if (!plan) {
     return (

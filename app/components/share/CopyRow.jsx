@@ -19,7 +19,7 @@ export default function CopyRow({ noun, getText, ...row }) {
   const [outcome, setOutcome] = useState(null);
 
   async function copy() {
-    const text = getText();
+    const text = await getText();
     const copied = await clipboard.copy(text).catch(() => false);
     setOutcome({ text, copied });
     if (copied) notify(`${noun} copied`);

@@ -2,8 +2,8 @@ import { useMemo } from "react";
 
 import { encodeFragment, LIMITS } from "../../../modules/scheme/index.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { useSchemeFile } from "../../hooks/library/useSchemeFile.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
-import { schemeFile } from "../../utils/library/jsonFiles.js";
 import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
@@ -19,9 +19,10 @@ function describeLink(link, siteUrl) {
 export default function LinkAndFileRows({ scheme }) {
   const { links } = useServices();
   const shareFile = useShareFile();
+  const fileOf = useSchemeFile();
   const link = useMemo(() => links.linkTo(encodeFragment(scheme)), [links, scheme]);
   const sendsFile = {
-    onPress: () => shareFile(schemeFile(scheme)),
+    onPress: () => fileOf(scheme).then(shareFile),
     trailing: <Icon name="download-outline" tone="faint" small />,
   };
 
@@ -53,7 +54,7 @@ export default function LinkAndFileRows({ scheme }) {
         icon="code-outline"
         title="Copy JSON"
         noun="JSON"
-        getText={() => schemeFile(scheme).text}
+        getText={async () => (await fileOf(scheme)).text}
       />
     </Section>
   );

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from "react-native";
 
 import { boardSvg, canShowIn3D, PICTURE_SIZE } from "../../../modules/viewer/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
+import { useReadScreens } from "../../hooks/measure/useReadScreens.js";
 import { useNotation } from "../../hooks/share/useNotation.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
 import Icon from "../Icon.jsx";
@@ -14,9 +15,11 @@ export default function PictureRows({ scheme }) {
   const { colors } = useTheme();
   const shareFile = useShareFile();
   const notation = useNotation();
+  const readScreens = useReadScreens();
   const [job, setJob] = useState(null);
 
-  const drawing = (palette) => boardSvg(scheme, palette, PICTURE_SIZE, notation);
+  const drawing = async (palette) =>
+    boardSvg(scheme, palette, PICTURE_SIZE, { ...notation, readings: await readScreens(scheme) });
 
   const bench = {
     name: `${scheme.name} 3D`,
@@ -27,10 +30,15 @@ export default function PictureRows({ scheme }) {
   };
   const board = {
     name: scheme.name,
-    develop: (page) => page.request("rasterize", { svg: drawing("dark"), size: PICTURE_SIZE }),
+    develop: async (page) =>
+      page.request("rasterize", { svg: await drawing("dark"), size: PICTURE_SIZE }),
   };
-  const shareSvg = () =>
-    shareFile({ name: `${scheme.name}.svg`, mimeType: "image/svg+xml", text: drawing("light") });
+  const shareSvg = async () =>
+    shareFile({
+      name: `${scheme.name}.svg`,
+      mimeType: "image/svg+xml",
+      text: await drawing("light"),
+    });
 
   const download = <Icon name="download-outline" tone="faint" small />;
   const starts = (wanted) => ({

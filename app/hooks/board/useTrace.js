@@ -15,7 +15,7 @@ export function traceAtOnce(elements) {
 }
 
 /**
- * The light among `elements`, as `{rays, settled}`. A heavy scene gets a draft at once
+ * The light among `elements`, as `{rays}`. A heavy scene gets a draft at once
  * (`rays.isDraft`), and the full trace once it has come to rest. That keeps its `draft`, which the
  * board shows until it has drawn the rest.
  */
@@ -28,10 +28,7 @@ export function useTrace(elements, isHeld = false) {
   const full = isFinal ? value : null;
 
   return useMemo(
-    () =>
-      full
-        ? { rays: { ...full, elements, draft }, settled: true }
-        : { rays: draft, settled: !draft.isDraft },
+    () => ({ rays: full ? { ...full, elements, draft } : draft }),
     [draft, elements, full],
   );
 }

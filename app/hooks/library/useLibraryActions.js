@@ -6,11 +6,12 @@ import { useMessages } from "../../context/MessagesContext.jsx";
 import { deleteScheme, duplicateScheme, renameScheme } from "../../store/library/changes.js";
 import { untitledName } from "../../store/library/names.js";
 import { savedSchemes, selectLibrary } from "../../store/library/savedSchemes.js";
-import { jsonFile, schemeFile } from "../../utils/library/jsonFiles.js";
+import { jsonFile } from "../../utils/library/jsonFiles.js";
 import { entryName } from "../../utils/library/listing.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
 import { useShareFile } from "../share/useShareFile.js";
 import { useOpenInStudio } from "./useOpenInStudio.js";
+import { useSchemeFile } from "./useSchemeFile.js";
 
 /** Studio home's actions. Each tells the user how it went; a change resolves true once stored. */
 export function useLibraryActions() {
@@ -18,6 +19,7 @@ export function useLibraryActions() {
   const { ask, notify, warn } = useMessages();
   const open = useOpenInStudio();
   const shareFile = useShareFile();
+  const fileOf = useSchemeFile();
 
   async function attempt(id, change) {
     try {
@@ -51,7 +53,7 @@ export function useLibraryActions() {
 
     exportOne(entry) {
       const { item: scheme, problem } = savedSchemes.contentOf(entry);
-      if (scheme) shareFile(schemeFile(scheme));
+      if (scheme) fileOf(scheme).then(shareFile);
       else if (entry.text) shareFile(jsonFile(entryName(entry), entry.text));
       else warn(say(problem));
     },

@@ -6,9 +6,9 @@ import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { selectScheme } from "../../store/editorSlice.js";
 import { saveOpenScheme } from "../../store/openScheme/commands.js";
-import { schemeFile } from "../../utils/library/jsonFiles.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
 import { useShareFile } from "../share/useShareFile.js";
+import { useSchemeFile } from "./useSchemeFile.js";
 
 // The toolbar and the leaving prompt both save, and either one's success clears the last failure.
 let dismissFailure;
@@ -21,11 +21,13 @@ export function useSaveScheme() {
   const { haptics } = useServices();
   const { notify, warn } = useMessages();
   const shareFile = useShareFile();
+  const fileOf = useSchemeFile();
 
   return useCallback(async () => {
     forgetSaveFailure();
     const attempted = selectScheme(store.getState());
-    const exportIt = () => shareFile(schemeFile(selectScheme(store.getState()) ?? attempted));
+    const exportIt = async () =>
+      shareFile(await fileOf(selectScheme(store.getState()) ?? attempted));
     try {
       const { name, isCopy } = await store.dispatch(saveOpenScheme());
       if (isCopy) warn(t("library:saving.asCopy", { name }));
@@ -38,5 +40,5 @@ export function useSaveScheme() {
       haptics.failure();
       return false;
     }
-  }, [haptics, notify, shareFile, store, warn]);
+  }, [fileOf, haptics, notify, shareFile, store, warn]);
 }

@@ -4,6 +4,7 @@ import { draftShapes, lensReportShapes, probeShapes } from "../../../modules/dra
 import { landmarksOfReport, probeAt, readProbe } from "../../../modules/instruments/index.js";
 import { useAnnotationDraft } from "./useAnnotationDraft.js";
 import { useLensReport } from "./useLensReport.js";
+import { useMeter } from "./useMeter.js";
 import { useSweep } from "./useSweep.js";
 
 const PROBE_REACH = 16;
@@ -22,9 +23,10 @@ const withTool = (tool) => (before) => ({
  * The instruments of the open scheme, for `<MeasurePanel>`, with the props that they give the
  * `board`. Nothing is measured unless it is `active`, but the choices made are kept meanwhile.
  */
-export function useMeasure({ scheme, rays, settled, active }) {
+export function useMeasure({ scheme, rays, active }) {
   const [{ tool, marksLens }, setChoice] = useState({ tool: "rulers", marksLens: false });
   const setTool = useCallback((next) => setChoice(withTool(next)), []);
+  const meter = useMeter();
   const inUse = active ? tool : null;
 
   const { reportOn, ...lens } = useLensReport(scheme.elements);
@@ -57,10 +59,10 @@ export function useMeasure({ scheme, rays, settled, active }) {
   }
 
   return {
-    board: { marks, landmarks, onTap },
+    board: { meter, marks, landmarks, onTap },
     scheme,
     rays,
-    settled,
+    meter,
     tool,
     setTool,
     draft,

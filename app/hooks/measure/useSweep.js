@@ -5,7 +5,8 @@ import { useJob } from "../compute/useJob.js";
 
 /**
  * A sweep, which goes on while other tools are open. `start(elements)` sweeps them as they are now.
- * It is `running`, as `{plan, part, outline}`, until it has a `result`: `{elements, plan, points}`.
+ * It is `running`, as `{plan, part, outline}`, until it has a `result`: `{elements, plan,
+ * points, isCut}`.
  */
 export function useSweep() {
   const [choices, setChoices] = useState({});
@@ -17,7 +18,7 @@ export function useSweep() {
 
   useEffect(() => {
     if (!plan) return undefined;
-    startJob({ elements, choices }).then((points) => setFinished({ elements, plan, points }));
+    startJob({ elements, choices }).then((curve) => setFinished({ elements, plan, ...curve }));
     return cancel;
   }, [startJob, cancel, elements, choices, plan]);
 

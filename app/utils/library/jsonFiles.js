@@ -7,5 +7,8 @@ export const jsonFile = (name, text) => ({
   text,
 });
 
-export const schemeFile = (scheme) =>
-  jsonFile(scheme.name, serializeScheme({ ...scheme, elements: withReadouts(scheme.elements) }));
+export const schemeFile = (scheme, readings) =>
+  jsonFile(
+    scheme.name,
+    serializeScheme({ ...scheme, elements: withReadouts(scheme.elements, readings) }),
+  );

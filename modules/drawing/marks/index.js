@@ -1,8 +1,9 @@
-import { showsImages } from "../../instruments/index.js";
+import { NO_READINGS, showsImages } from "../../instruments/index.js";
 import { axisShapes } from "./axes.js";
 import { distanceShapes } from "./distances.js";
 import { imageShapes, planeShapes } from "./images.js";
 import { normalShapes } from "./normals.js";
+import { patternShapes } from "./patterns.js";
 import { directionShapes, polarizationShapes } from "./rayMarks.js";
 import { readoutShapes } from "./readouts.js";
 import { sightShapes } from "./sight.js";
@@ -12,9 +13,15 @@ export { axisShapes, lensReportShapes } from "./axes.js";
 export { imagePointers } from "./pointers.js";
 export { probeShapes } from "./probe.js";
 
-/** Detectors' readings, and the overlays that are on. Brightness is applied to the rays instead. */
-export function overlayShapes({ elements, annotations, overlays }, rays, frame, covered = []) {
+/** The `readings`, and the overlays that are on. Brightness is applied to the rays instead. */
+export function overlayShapes(
+  { elements, annotations, overlays },
+  rays,
+  frame,
+  { readings = NO_READINGS, covered = [] } = {},
+) {
   return [
+    ...patternShapes(readings.patterns, rays, frame),
     ...(overlays.axis ? axisShapes(elements, frame) : []),
     ...sightShapes({ elements, overlays }, frame),
     ...planeShapes(rays, frame),
@@ -23,6 +30,6 @@ export function overlayShapes({ elements, annotations, overlays }, rays, frame, 
     ...(overlays.arrows ? directionShapes(rays, frame) : []),
     ...(showsImages(overlays) ? imageShapes(overlays, rays, frame, covered) : []),
     ...(overlays.polarization ? polarizationShapes(rays, frame) : []),
-    ...readoutShapes(annotations, rays, frame, covered),
+    ...readoutShapes({ elements, annotations }, readings, frame, covered),
   ];
 }

@@ -1,8 +1,7 @@
 import { memoized } from "../../basics/index.js";
 import { worldOutlineOf } from "../../engine/index.js";
-import { isDetector, readoutOf } from "../../instruments/index.js";
-import { isTank } from "../../kinds/index.js";
-import { formatShare } from "../../text/index.js";
+import { formatIntensity, hitOn } from "../../instruments/index.js";
+import { isDetector, isTank } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { HANDLE_SIZE } from "../handles.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";
@@ -45,14 +44,14 @@ function captionsAround({ left, right, top, bottom }, content, fill, frame) {
 }
 
 /** Each detector's reading beside it, clear of elements, other words and what is `covered`. */
-export function readoutShapes(annotations, rays, frame, covered) {
+export function readoutShapes({ elements, annotations }, readings, frame, covered) {
   const shows = ({ enabled, x, y }) => enabled && isOnScreen(frame, toScreen(frame, [x, y]));
-  const detectors = rays.elements.filter(isDetector).filter(shows);
+  const detectors = elements.filter((it) => isDetector(it) && shows(it) && hitOn(it, readings));
   if (detectors.length === 0) return [];
 
   const taken = [
     ...covered,
-    ...rays.elements.filter(isSolid).map((element) => screenBox(element, frame)),
+    ...elements.filter(isSolid).map((element) => screenBox(element, frame)),
     ...annotations
       .flatMap((annotation) => annotationShapes(annotation, frame))
       .filter(({ type }) => type === "text")
@@ -62,11 +61,10 @@ export function readoutShapes(annotations, rays, frame, covered) {
     isOnScreen(frame, [box.left, box.top]) &&
     isOnScreen(frame, [box.right, box.bottom]) &&
     !taken.some((other) => boxesOverlap(box, other));
-  const fill = rays.isDraft ? frame.colors.muted : frame.colors.measure;
-  const about = rays.pruned || rays.thinned ? "≈" : "";
+  const fill = readings.isRough ? frame.colors.muted : frame.colors.measure;
 
   return detectors.flatMap((detector) => {
-    const reading = about + formatShare(readoutOf(detector, rays));
+    const reading = formatIntensity(hitOn(detector, readings));
     const captions = captionsAround(screenBox(detector, frame), reading, fill, frame);
     const caption = captions.find((shape) => fits(textBox(shape)));
     if (caption) taken.push(textBox(caption));

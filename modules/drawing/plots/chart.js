@@ -1,6 +1,6 @@
 import { formatFixed, shownUnit, t } from "../../text/index.js";
 import { roundStep } from "../grid.js";
-import { polyline, polylines, text } from "../shapes.js";
+import { circle, polyline, polylines, text } from "../shapes.js";
 
 const FONT_SIZE = 11;
 const DIGIT_WIDTH = 7;
@@ -95,4 +95,17 @@ export function createChart(frame, { title, ...axes }) {
     caption([10, 12 * textScale], title, "start"),
   ];
   return { shapes, x, y, top, bottom, at: (across, up) => [x.place(across), y.place(up)] };
+}
+
+/** An upright line at a value, with a dot at its reading unless that is null or out of range. */
+export function cursorShapes(chart, [value, reading], { colors: { ink, ground } }) {
+  const [x, y] = chart.at(value, reading);
+  const line = polyline(
+    [chart.top, chart.bottom].map((end) => [x, end]),
+    { stroke: ink, strokeOpacity: 0.6 },
+  );
+  const isShown = reading !== null && y >= chart.top && y <= chart.bottom;
+  return isShown
+    ? [line, circle([x, y], 6, { fill: ink, stroke: ground, strokeWidth: 2 })]
+    : [line];
 }

@@ -1,7 +1,7 @@
 import { formatAmount } from "../../text/index.js";
 import { lightColor, wavelengthRgb } from "../colour.js";
-import { circle, polygons, polyline, polylines, text } from "../shapes.js";
-import { createChart, lengthTitle, rangeAround } from "./chart.js";
+import { polygons, polylines, text } from "../shapes.js";
+import { createChart, cursorShapes, lengthTitle, rangeAround } from "./chart.js";
 
 const LEAST_SHIFT_SPAN_MM = 0.02;
 const DASHES = [[6, 4], undefined, [1, 4]];
@@ -66,7 +66,7 @@ function runsOf(points, height) {
  * `valueAt` a place across the frame. Each unit is `{size, suffix}`: what is shown as 1, and how.
  */
 export function sweepPlot({ points, title, valueUnit, readingUnit }, frame) {
-  const { measure, ink, ground } = frame.colors;
+  const { measure } = frame.colors;
   const readings = points.flatMap(([, reading]) =>
     reading === null ? [] : reading / readingUnit.size,
   );
@@ -81,26 +81,20 @@ export function sweepPlot({ points, title, valueUnit, readingUnit }, frame) {
   const runs = runsOf(points, (range[1] - range[0]) * readingUnit.size).map((run) => run.map(at));
   const beneath = (run) => [[run[0][0], chart.bottom], ...run, [run.at(-1)[0], chart.bottom]];
 
-  function cursorShapes(value, reading) {
-    if (value === null || value < first || value > last) return [];
-    const [x, y] = at([value, reading]);
-    const line = polyline(
-      [chart.top, chart.bottom].map((end) => [x, end]),
-      { stroke: ink, strokeOpacity: 0.6 },
-    );
-    const isShown = reading !== null && y >= chart.top && y <= chart.bottom;
-    return isShown
-      ? [line, circle([x, y], 6, { fill: ink, stroke: ground, strokeWidth: 2 })]
-      : [line];
-  }
-
   return {
     shapes: [
       ...chart.shapes,
       polygons(runs.map(beneath), { fill: measure, fillOpacity: 0.1 }),
       polylines(runs, { stroke: measure, strokeWidth: 2.2 }),
     ],
-    cursorShapes,
+    cursorShapes: (value, reading) =>
+      value === null || value < first || value > last
+        ? []
+        : cursorShapes(
+            chart,
+            [value / valueUnit.size, reading && reading / readingUnit.size],
+            frame,
+          ),
     valueAt: (place) => chart.x.valueAt(place) * valueUnit.size,
   };
 }

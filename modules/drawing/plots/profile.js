@@ -1,69 +1,92 @@
-import { sumOf } from "../../basics/index.js";
+import { groupBy, sumOf } from "../../basics/index.js";
+import { formatFixed, formatShare, t } from "../../text/index.js";
 import { lightColor, mixedRgb, VISIBLE_NM, wavelengthRgb } from "../colour.js";
-import { circle, polygons, polyline, polylines } from "../shapes.js";
-import { createChart } from "./chart.js";
+import { bandShapes, patternColours } from "../pattern.js";
+import { circle, polygon, polyline, text } from "../shapes.js";
+import { createChart, cursorShapes, lengthTitle } from "./chart.js";
 
-/** Where the strip of light stands, in heights of the curve's peak. */
-const STRIP = [1.12, 1.45];
-/** The eye sees faint light as brighter than it is. */
-const GAMMA = 0.6;
-const SHADES = 25;
+/** Where the band of light stands, in heights of the curve's peak. */
+const BAND = [1.12, 1.5];
 
-/** The light along a screen: a strip as the eye would see it, over the curve of its brightness. */
-export function profilePlot({ bins, spectrum, rangeMm, centroidMm }, frame) {
-  const { colors, pixelRatio } = frame;
-  const chart = createChart(frame, {
-    title: "Profile (mm)",
-    x: { range: rangeMm },
-    y: { range: [0, STRIP[1]], bare: true },
-  });
-  const wavelengthsNm = spectrum.map(({ wavelengthNm }) => wavelengthNm);
-  const totals = bins.map((shares) => sumOf(shares));
-  const peak = Math.max(...totals) || 1;
-  // On whole pixels, or a hairline would show between one bar and the next.
-  const edge = (bin) => {
-    const place = chart.x.place(rangeMm[0] + (bin * (rangeMm[1] - rangeMm[0])) / bins.length);
-    return Math.round(place * pixelRatio) / pixelRatio;
-  };
-  const levels = totals.map((total) => total / peak);
-  const bar = (bin, low, high) => [
-    ...[bin, bin + 1].map((side) => [edge(side), chart.y.place(high)]),
-    ...[bin + 1, bin].map((side) => [edge(side), chart.y.place(low)]),
-  ];
-  const batches = new Map();
-  function paint(outline, fill, fillOpacity) {
-    const key = fill + fillOpacity;
-    if (!batches.has(key)) batches.set(key, { outlines: [], style: { fill, fillOpacity } });
-    batches.get(key).outlines.push(outline);
-  }
-  bins.forEach((shares, bin) => {
-    if (levels[bin] === 0) return;
-    const fill = lightColor(mixedRgb(wavelengthsNm, shares), colors);
-    paint(bar(bin, 0, levels[bin]), fill, 0.7);
-    paint(bar(bin, ...STRIP), fill, Math.round(SHADES * levels[bin] ** GAMMA) / SHADES);
-  });
-  const bars = Array.from(batches.values(), ({ outlines, style }) => polygons(outlines, style));
-  const centroid = polylines([[0, STRIP[0]].map((level) => chart.at(centroidMm, level))], {
-    stroke: colors.measure,
-    dash: [3, 3],
-    cap: "butt",
-  });
-  return [...chart.shapes, centroid, ...bars];
+function colourOf(layers, colors) {
+  const weights = layers.map(({ powers }) => sumOf(powers));
+  return lightColor(
+    mixedRgb(
+      layers.map(({ wavelengthNm }) => wavelengthNm),
+      weights,
+    ),
+    colors,
+  );
 }
 
-export function spectrumPlot({ spectrum }, frame) {
-  const percents = spectrum.map(({ share }) => 100 * share);
+function cursorCaption(cursor) {
+  if (!cursor) return t("measure:profile.tapToRead");
+  const brightness = formatShare(cursor.brightness);
+  return cursor.wavelengths === null
+    ? brightness
+    : t("measure:profile.cursorCaption", {
+        brightness,
+        wavelengths: formatFixed(cursor.wavelengths, 2),
+      });
+}
+
+/**
+ * A Pattern as `shapes`: a band as the eye would see it, over the curve of its brightness and one for
+ * each of several sources. With them come `cursorShapes(cursor)`, and the `positionAt` a place across.
+ */
+export function profilePlot(pattern, frame) {
+  const { colors, textScale } = frame;
+  const { fromMm, toMm, powers, layers } = pattern;
+  const { title, size } = lengthTitle("profile", frame);
+  const range = [fromMm / size, toMm / size];
+  const chart = createChart(frame, { title, x: { range }, y: { range: [0, BAND[1]], bare: true } });
+  const [left, right] = range.map(chart.x.place);
+  const peak = Math.max(...powers) || 1;
+  const curveOf = (some) =>
+    Array.from(powers, (_, cell) => [
+      left + ((cell + 0.5) * (right - left)) / powers.length,
+      chart.y.place(sumOf(some, (layer) => layer.powers[cell]) / peak),
+    ]);
+  const lineOf = (some) =>
+    polyline(curveOf(some), { stroke: colourOf(some, colors), strokeWidth: 1.4 });
+  const area = [[left, chart.bottom], ...curveOf(layers), [right, chart.bottom]];
+  const colours = patternColours(pattern, (right - left) * Math.max(2, frame.pixelRatio));
+  const [foot, top] = BAND.map(chart.y.place);
+  const matrix = [(right - left) / colours.length, 0, 0, foot - top, left, top];
+
+  return {
+    shapes: [
+      ...chart.shapes,
+      polygon(area, { fill: colourOf(layers, colors), fillOpacity: 0.3 }),
+      ...Array.from(groupBy(layers, ({ sourceId }) => sourceId).values(), lineOf),
+      ...bandShapes(colours).map((shape) => ({ ...shape, matrix })),
+    ],
+    cursorShapes: (cursor) => [
+      ...(cursor ? cursorShapes(chart, [cursor.positionMm / size, cursor.brightness], frame) : []),
+      text(frame, [frame.width - 10, 12 * textScale], cursorCaption(cursor), {
+        fontSize: 11,
+        fill: cursor ? colors.ink : colors.muted,
+        anchor: "end",
+      }),
+    ],
+    positionAt: (place) => chart.x.valueAt(place) * size,
+  };
+}
+
+export function spectrumPlot(spectrum, frame) {
+  const percents = spectrum.map(({ intensity }) => 100 * intensity);
+  const wavelengths = spectrum.map(({ wavelengthNm }) => wavelengthNm);
   const chart = createChart(frame, {
-    title: "Spectrum (nm)",
+    title: t("measure:plots.spectrum"),
     x: {
       range: [
-        Math.min(VISIBLE_NM[0], spectrum[0].wavelengthNm - 20),
-        Math.max(VISIBLE_NM[1], spectrum.at(-1).wavelengthNm + 20),
+        Math.min(VISIBLE_NM[0], Math.min(...wavelengths) - 20),
+        Math.max(VISIBLE_NM[1], Math.max(...wavelengths) + 20),
       ],
     },
     y: { range: [0, 1.15 * Math.max(...percents, 0.001)], suffix: "%" },
   });
-  const lines = spectrum.flatMap(({ wavelengthNm }, i) => {
+  const lines = wavelengths.flatMap((wavelengthNm, i) => {
     const color = lightColor(wavelengthRgb(wavelengthNm), frame.colors);
     const tip = chart.at(wavelengthNm, percents[i]);
     return [

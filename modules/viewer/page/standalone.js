@@ -1,3 +1,4 @@
+import { readScreensInSlices } from "../../instruments/index.js";
 import { decodeFragment, findFragment } from "../../scheme/index.js";
 import { canShowIn3D, fallbackNote } from "../availability.js";
 import { FAILURES } from "../connection.js";
@@ -15,11 +16,19 @@ function say(id, text) {
 
 function present(scheme, holder) {
   let stage = null;
+  let readings;
 
   function drawBoard() {
     const { clientWidth: width, clientHeight: height } = byId("board");
     if (width > 0 && height > 0)
-      byId("board").innerHTML = boardSvg(scheme, "dark", { width, height });
+      byId("board").innerHTML = boardSvg(scheme, "dark", { width, height, readings });
+  }
+
+  function keepReading(slices) {
+    const { done, value } = slices.next();
+    readings = value;
+    if (done) drawBoard();
+    else setTimeout(keepReading, 0, slices);
   }
 
   function choose(view) {
@@ -33,6 +42,7 @@ function present(scheme, holder) {
     choose("2d");
   }
 
+  keepReading(readScreensInSlices(scheme));
   new ResizeObserver(drawBoard).observe(byId("board"));
   for (const id of ["2d", "3d"]) byId(id).onclick = () => choose(id);
   byId("reset").onclick = () => stage.resetView();

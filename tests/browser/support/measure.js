@@ -19,6 +19,7 @@ export const metric = (page, label) =>
 
 /** The number in a reading such as "Length: 150.00 mm". */
 export async function readMetric(page, label) {
+  await expect(metric(page, label)).not.toHaveAttribute("aria-busy", "true");
   const name = await metric(page, label).getAttribute("aria-label");
   return parseFloat(name.split(": ")[1].replace("−", "-"));
 }

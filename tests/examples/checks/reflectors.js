@@ -22,8 +22,8 @@ checkExample("sphere-or-parabola", ({ bench, figure, says, tries }) => {
   figure(spot.sizeMm, "0.000000");
   says`a radius of ${-bench.element("sphere").props.curvatureMm} mm`;
   says`a focal length of ${-focus.y} mm`;
-  says`only ${bench.percent("left-detector")}% of them`;
-  assertNear(bench.reading("right-detector"), 1);
+  says`only ${bench.percent("left-detector")}% of the light`;
+  assertNear(bench.reading("right-detector"), 1, 1e-6);
 
   const small = tries("**Beam width** of Source 1 to 150 mm", {
     "left-star": { "Beam width": 150 },

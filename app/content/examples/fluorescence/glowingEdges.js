@@ -39,8 +39,8 @@ stuff.
 ## Loosen the trap
 
 - Lower the sheet's **Refractive index** to 1.1. Much more of the glow finds a way out through the faces, and
-  each detector falls to 9%.
-- Undo that, and slide the source along to an **X** of 45 mm. The far edge gets about 0.98 times as
+  each detector falls to 10%.
+- Undo that, and slide the source along to an **X** of 45 mm. The far edge gets about 0.96 times as
   much as the near one, for trapped light hardly cares how far it has to go.
 `,
 };

@@ -45,7 +45,7 @@ look at the Sun itself, even through a pinhole or during an eclipse.
 ## Bigger, or brighter?
 
 - Pull the screen back to an **X** of 100 mm. The picture doubles in size and needs no refocusing.
-- Get greedy, and widen the **Slit width** to 30 mm. Three times as many rays come in, and the
-  colours trample on each other. A lens is the way to have both.
+- Get greedy, and widen the **Slit width** to 30 mm. About 7.5 times as much light comes in, and
+  the colours trample on each other. A lens is the way to have both.
 `,
 };

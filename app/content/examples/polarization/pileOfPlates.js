@@ -20,14 +20,13 @@ through.
 At that slant, light vibrating in the board goes through a glass face without any loss. Light
 vibrating out of the board loses 15% at every face, and you can see it streaming off to the side.
 Four plates have eight faces, each skimming a little more, so the beam that is left leans further
-and further towards the first kind. The detector reads 69%: all of the first kind, which was half of
+and further towards the first kind. The detector reads 70%: all of the first kind, which was half of
 the light, and what is left of the second.
 
 How polarized is that beam? Eight skims ought to leave it 57% polarized. But look at the faint lines
 beside the main beam. Light that was thrown out by one face can be thrown back by another, and
-rejoin. Counting every such path, theory gives only 41%. This trace finds 46%, because it stops
-following a ray once it is a thousand times dimmer than it began, and those countless faint rays add
-up.
+rejoin. Counting every such path, theory gives only 41%. At this detector it is 44%, because some
+of those paths run off the ends of the plates.
 
 It is a poor polarizer, then, but it is almost indestructible, and it works for any wavelength at
 which the plates are clear. Infrared lasers are still polarized in this way.

@@ -24,7 +24,7 @@ a radius of 1500 mm, for a focal length of 750 mm. But the sphere keeps curving 
 way out, while the parabola gradually relaxes.
 
 Starlight falls on both. The rim of the sphere is tilted a little too steeply, so it throws its rays
-across the axis too soon, and only 67% of them find the detector. The parabola is the one curve
+across the axis too soon, and only 76% of the light finds the detector. The parabola is the one curve
 whose tilt is right everywhere. Every ray goes through a single point. Satellite dishes have that
 shape, and so do the reflectors of torches, which run the light the other way.
 

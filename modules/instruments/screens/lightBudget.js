@@ -1,4 +1,4 @@
-import { sumOf } from "../basics/index.js";
+import { sumOf } from "../../basics/index.js";
 
 /** Where all the light went, as parts of what was emitted that add up to 1; null without light. */
 export function lightBudget({ power, hits }) {

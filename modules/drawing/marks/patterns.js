@@ -1,0 +1,49 @@
+import { directionOf, toLocal, toWorld } from "../../basics/index.js";
+import { startOf } from "../../engine/index.js";
+import { isOnScreen, toScreen } from "../frame.js";
+import { bandShapes, patternColours } from "../pattern.js";
+
+const BAND = { gap: 5, depth: 10, shortest: 2 };
+const MOST_CELLS_PER_POINT = 2;
+
+const lastBands = new WeakMap();
+
+/** A drag moves a band without changing it, so each pattern keeps the last one made of it. */
+function bandOf(pattern, mostCells) {
+  if (lastBands.get(pattern)?.mostCells !== mostCells) {
+    const colours = patternColours(pattern, mostCells);
+    lastBands.set(pattern, { mostCells, cells: colours.length, shapes: bandShapes(colours) });
+  }
+  return lastBands.get(pattern);
+}
+
+/** 1 if a screen's +u side faces away from the light, and −1 if its other side does. */
+function darkSideOf(screen, rays) {
+  const first = rays.element.indexOf(rays.elements.indexOf(screen));
+  return first >= 0 && toLocal(screen, startOf(rays, first))[0] > 0 ? -1 : 1;
+}
+
+/** Behind each screen, a band that shows what lands on it as an eye would see it. */
+export const patternShapes = (patterns, rays, frame) =>
+  patterns.flatMap((pattern) => {
+    const { elementId, fromMm, toMm } = pattern;
+    const screen = rays.elements.find(({ id, enabled }) => id === elementId && enabled);
+    const length = Math.max(BAND.shortest, (toMm - fromMm) * frame.zoom);
+    const middle = screen && toScreen(frame, toWorld(screen, [0, (fromMm + toMm) / 2]));
+    if (!screen || !isOnScreen(frame, middle, length)) return [];
+
+    const density = Math.min(MOST_CELLS_PER_POINT, frame.pixelRatio);
+    const { cells, shapes } = bandOf(pattern, Math.floor((length - 1) * density));
+    const [cos, sin] = directionOf(screen.angleDeg);
+    const away = darkSideOf(screen, rays) * frame.symbolScale;
+    // On the picture, y runs down: the screen's u is (cos, −sin), and its v is (−sin, −cos).
+    const step = (u, v) => [u * cos - v * sin, -u * sin - v * cos];
+    const [x, y] = step(away * BAND.gap, -length / 2);
+    const matrix = [
+      ...step(0, length / cells),
+      ...step(away * BAND.depth, 0),
+      middle[0] + x,
+      middle[1] + y,
+    ];
+    return shapes.map((shape) => ({ ...shape, matrix }));
+  });
