@@ -7,10 +7,15 @@ import Text from "../Text.jsx";
 import useStyles from "./textbook.styles.js";
 
 // Only the pieces whose numbers change are rendered again at each step of a drag.
-const Piece = memo(function Piece({ text, top, bottom, tone }) {
+const Piece = memo(function Piece({ text, top, bottom, isFilled }) {
   const styles = useStyles();
   const term = (words) => (
-    <Text variant={tone === "text" ? "control" : "detail"} tone={tone} numeric style={styles.term}>
+    <Text
+      variant={isFilled ? "control" : "detail"}
+      tone={isFilled ? "text" : "muted"}
+      numeric
+      style={styles.term}
+    >
       {words}
     </Text>
   );
@@ -18,7 +23,7 @@ const Piece = memo(function Piece({ text, top, bottom, tone }) {
   return (
     <View style={styles.fraction}>
       {term(top)}
-      <View style={styles[`${tone}Bar`]} />
+      <View style={isFilled ? styles.textBar : styles.mutedBar} />
       {term(bottom)}
     </View>
   );
@@ -36,7 +41,7 @@ export default function Equation({ equation, isFilled, style }) {
       style={[styles.equation, style]}
     >
       {writeEquation(equation, options).map((piece, i) => (
-        <Piece key={i} {...piece} tone={isFilled ? "text" : "muted"} />
+        <Piece key={i} {...piece} isFilled={isFilled} />
       ))}
     </View>
   );

@@ -13,9 +13,8 @@ const PAST_HANDLE = 22;
 const MOST_SEGMENTS_READ = 40;
 
 function imageName({ isReal, magnification }, withSize) {
-  const kind = isReal ? "real" : "virtual";
-  if (!withSize || !magnification) return t(`board:images.${kind}`);
-  return t(`board:images.${kind}Magnified`, {
+  if (!withSize || !magnification) return t(isReal ? "board:images.real" : "board:images.virtual");
+  return t(isReal ? "board:images.realMagnified" : "board:images.virtualMagnified", {
     magnification: withoutTrailingZeros(formatReading(magnification, 1, 2)),
   });
 }
