@@ -1,10 +1,11 @@
-import { between, distance } from "../basics/index.js";
+import { between, distance, sumOf } from "../basics/index.js";
 import { createTracer, isGrating, JOINT_MM } from "../engine/index.js";
 import { hasOpticalAxis, ROLE } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
 import { Way } from "./tubes/Way.js";
 
 const MOST_OPENINGS = 400;
+const FEWEST_SLICES = 8;
 // A pattern can be enlarged, so the ends of a screen are found as closely as those of a slit so wide.
 const SCREEN_DETAIL_MM = 0.25;
 
@@ -63,6 +64,18 @@ function cornersOf({ role, ends: [from, to] }, { plate, isScreen }) {
   return corners;
 }
 
+/** Each slice of a wide light needs its own fans at each fine slit, so it starts with fewer slices. */
+function withSlicesFor(surfaces, quality) {
+  const slits = sumOf(surfaces, ({ plate }) =>
+    plate?.isFine && !plate.isRuled ? plate.openings.size : 0,
+  );
+  const slices = Math.max(
+    Math.min(FEWEST_SLICES, quality.slices),
+    Math.round(quality.slices / (1 + slits / 2)),
+  );
+  return { ...quality, slices };
+}
+
 /** @returns {Layout} */
 export function layOut(elements, quality) {
   const tracer = createTracer(elements);
@@ -85,7 +98,7 @@ export function layOut(elements, quality) {
     surfaces,
     corners: tracer.surfaces.flatMap((surface, i) => cornersOf(surface, surfaces[i])),
     root: new Way(),
-    quality,
+    quality: withSlicesFor(surfaces, quality),
     budget: new Budget(quality.work, surfaces.length),
   };
 }

@@ -14,6 +14,7 @@ import {
   mirror,
   prism,
   radians,
+  slit,
 } from "../support/optics.js";
 import {
   assertPattern,
@@ -70,6 +71,16 @@ test("it works as well behind a lens, at the focus and near it", () => {
   });
   for (const each of [ideal, { ...ideal, y: -40.01 }, { ...ideal, y: -45 }, real]) {
     assertReading([...michelson(beam(6), 0.2 * WAVE_MM), each], cos(0.4 * PI) ** 2, 0.005);
+  }
+});
+
+test("light from a slit or an iris interferes as a free beam does", () => {
+  for (const widthMm of [0.1, 0.5, 3]) {
+    const iris = slit("iris", { x: -30, widthMm });
+    for (const waves of [0.1, 0.25]) {
+      const bench = [...michelson(beam(6), waves * WAVE_MM), iris];
+      assertReading(bench, (widthMm / 6) * cos(2 * PI * waves) ** 2, 0.015, 1e-6);
+    }
   }
 });
 
@@ -154,6 +165,22 @@ test("a Fabry–Pérot makes rings in a lens's focal plane", () => {
   const irradianceAt = (v) =>
     (airy(0.8, (8 * PI * cos(atan(v / 400))) / WAVE_MM) * 400) / (400 ** 2 + v * v) / radians(4);
   assertPattern(patternOf(bench, { fromMm: -7, toMm: 7, cells: 100 }), cells(irradianceAt), 0.015);
+});
+
+test("a Fabry–Pérot before a point source adds the fields of all its images", () => {
+  const plates = [0, 0.5].map((x) => mirror(`plate ${x}`, { x, reflectance: 0.7 }));
+  const images = Array.from({ length: 40 }, (_, n) => ({
+    size: 0.3 * 0.7 ** n,
+    distance: 220 + n,
+  }));
+  const partAt = (v, part) =>
+    sumOf(images, ({ size, distance }) => {
+      const path = hypot(distance, v);
+      return ((size * sqrt(distance / radians(6))) / path) * part((2 * PI * path) / WAVE_MM);
+    });
+  const light = bulb({ x: -20, spreadDeg: 6, coherenceMm: 10_000 });
+  const irradianceAt = (v) => partAt(v, cos) ** 2 + partAt(v, sin) ** 2;
+  assertPattern(patternOf([light, ...plates, meter(200)], { cells: 60 }), cells(irradianceAt, 10));
 });
 
 test("a thin pane reflects by Airy's formula, with all of its echoes", () => {

@@ -2,7 +2,7 @@ import { groupBy, nearest, spreadOf, sumOf } from "../../basics/index.js";
 import { diffractedArrival, rippleArrival } from "./patterns.js";
 import { Piece } from "./Piece.js";
 import { Pupil } from "./Pupil.js";
-import { centralWave, fresnelNumber, isAtImage, partPassed, viewOf } from "./views.js";
+import { centralWave, fresnelNumber, isAtImage, isEven, partPassed, viewOf } from "./views.js";
 
 const { max, min } = Math;
 
@@ -167,7 +167,7 @@ export class Passage {
         const wave = centralWave(piece, fan, rest);
         const view = wave && viewOf(piece, fan, wave, [twin]);
         const isSharp = view?.fans.length === 2 && fresnelNumber(view, this.widthMm) > SHARP_EDGE;
-        if (isSharp && view.isEven) ripples.push({ way, view });
+        if (isSharp && isEven(view)) ripples.push({ way, view });
       }
     }
     groupBy(ripples, ({ way }) => way).forEach((ofWay, way) => {

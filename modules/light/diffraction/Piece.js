@@ -71,7 +71,9 @@ class Fan {
     };
     if (!this.waves.has(way)) {
       const strips = (this.strips.get(way) ?? []).filter((strip) => !isOneRay(strip));
-      this.waves.set(way, strips.flatMap(wavesIn));
+      const folds = strips.flatMap(wavesIn);
+      for (const wave of folds) wave.beam = folds;
+      this.waves.set(way, folds);
     }
     return this.waves.get(way);
   }

@@ -1,22 +1,24 @@
-import { clamp, spreadOf } from "../../basics/index.js";
+import { clamp } from "../../basics/index.js";
 import { jonesProduct } from "../../engine/index.js";
 import { chirpIntegral, createScratch, edgeIntegral } from "../waves/integrals.js";
 import { createField, fieldOf, squaredSize } from "../waves/TubeWave.js";
 
 const { abs, ceil, cos, PI, sin } = Math;
 
-const MOST_PARTS = { forAberration: 16, inAll: 128 };
+const MOST_PARTS = { forAberration: 24, inAll: 128 };
+const PART_ERROR = 0.0025;
 const PARTS_PER_LOBE = 16;
-const NEAR_FROM_LOBES = 8;
 const BESIDE_EDGE = 0.04;
 // Fans end a hair short of a screen's ends, each at its own place.
 const OVERHANG = 2e-3;
 
 /** In how many parts the phase across a piece is a parabola, and the light even. */
-function partsFor({ piece, fans, offsets }) {
+function partsFor({ piece, fans, offsets, unevenness }) {
   const slope = fans.length > 1 ? offsets[1] / (fans[1].x - fans[0].x) : 0;
   const crooked = Math.max(...fans.map(({ x }, i) => abs(offsets[i] - slope * (x - fans[0].x))));
-  const forAberration = clamp(Math.cbrt((400 * crooked) / piece.lobe), 1, MOST_PARTS.forAberration);
+  const forPhase = Math.cbrt(crooked / piece.lobe / PART_ERROR);
+  const forLight = fans.length > 2 ? 2 * Math.sqrt(unevenness / PART_ERROR) : 1;
+  const forAberration = clamp(Math.max(forPhase, forLight), 1, MOST_PARTS.forAberration);
   return Math.min(MOST_PARTS.inAll, ceil(forAberration + PARTS_PER_LOBE * piece.lobes));
 }
 
@@ -61,9 +63,6 @@ export class Pupil {
     this.sines = [0.5, 0, 0, 0, 0];
     this.terms = 0;
     this.densities = [0.5, 0, 0, 0, 0];
-    this.strength = 0.5;
-    /** 1 in the near field, and 0 in the far field, to which all of the piece adds alike. */
-    this.nearness = Math.min(1, spreadOf(view.offsets) / piece.lobe / NEAR_FROM_LOBES);
     this.pathAtZero = 0.5;
     this.scratch = createScratch();
   }
@@ -95,23 +94,19 @@ export class Pupil {
         densities[count] = wave.amounts.slopeAt(clamp(v, wave.from, wave.to));
       count++;
     }
-    const atAnchor = densities[0];
     fitPolynomial(places, sines, count);
     if (count === 1) [sines[0], sines[1]] = [sines[0] - places[0] * view.tilt, view.tilt];
     this.terms = Math.max(2, count);
-    this.strength = 1;
-    if (count < 3) return;
-    // Most of the light at v comes from where it need not turn, so the wavelets there set its strength.
-    const [low, high] = this.edges;
-    const x = clamp(
-      (2 * sines[0] - low.sine - high.sine) / (high.sine - low.sine - 2 * sines[1]),
-      -1,
-      1,
-    );
-    fitPolynomial(places, densities, count);
+    if (count > 2) fitPolynomial(places, densities, count);
+  }
+
+  /** How much stronger than the anchor's, which is at x = 0, the wavelet from x arrives. */
+  strengthFrom(x) {
+    const { densities, terms } = this;
+    if (terms < 3) return 1;
     let density = 0;
-    for (let i = count - 1; i >= 0; i--) density = density * x * this.nearness + densities[i];
-    this.strength = Math.sqrt(clamp(density / atAnchor, 0.5, 2)) || 1;
+    for (let i = terms - 1; i >= 0; i--) density = density * x + densities[i];
+    return Math.sqrt(clamp(density / densities[0], 0.5, 2)) || 1;
   }
 
   /** The path from x to the point that it last looked from. */
@@ -140,7 +135,7 @@ export class Pupil {
   write(out, re, im, pathMm) {
     const { wavelet, arriving, piece } = this;
     // A line's wavelets are an eighth of a turn ahead, and 1/√λ as strong.
-    const scale = (this.strength * piece.halfMm) / Math.sqrt(2 * piece.colour.wavelengthMm);
+    const scale = piece.halfMm / Math.sqrt(2 * piece.colour.wavelengthMm);
     const waveletRe = scale * (wavelet.re + wavelet.im);
     const waveletIm = scale * (wavelet.im - wavelet.re);
     out.re = re * waveletRe - im * waveletIm;
@@ -164,8 +159,9 @@ export class Pupil {
       const middle = phaseAt(i);
       const after = phaseAt(i + 1);
       chirpIntegral((after - before) / 2 + parts[i].turn, (after + before) / 2 - middle, scratch);
-      const lightRe = step * (parts[i].re * cos(middle) - parts[i].im * sin(middle));
-      const lightIm = step * (parts[i].re * sin(middle) + parts[i].im * cos(middle));
+      const size = step * this.strengthFrom(i * step - 1);
+      const lightRe = size * (parts[i].re * cos(middle) - parts[i].im * sin(middle));
+      const lightIm = size * (parts[i].re * sin(middle) + parts[i].im * cos(middle));
       re += lightRe * scratch.re - lightIm * scratch.im;
       im += lightRe * scratch.im + lightIm * scratch.re;
       before = after;
@@ -199,7 +195,8 @@ export class Pupil {
     const perSine = this.wavenumber * piece.halfMm;
     edgeIntegral(perSine * (edge.sine - sine), (perSine * (edge.bend - tilt)) / 2, scratch);
     // At a caustic of its own it would be brighter than the whole piece can be.
-    const scale = -side / Math.max(1, Math.hypot(scratch.re, scratch.im) / 2);
+    const scale =
+      (-side * this.strengthFrom(side)) / Math.max(1, Math.hypot(scratch.re, scratch.im) / 2);
     const re = scale * (edge.re * scratch.re - edge.im * scratch.im);
     const im = scale * (edge.re * scratch.im + edge.im * scratch.re);
     this.write(out, re, im, edge.path + this.pathFrom(side));

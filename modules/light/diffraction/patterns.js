@@ -11,8 +11,8 @@ const CORE_LOBES = 3;
 const STEP_IN_LOBES = 1 / 4;
 // An edge's wave fades with the angle, by this part in one step.
 const FADE_PER_STEP = 0.25;
-// The outermost fans start a little inside the edges, whose light is turned this much more.
-const OFFSET_AT_EDGE = 1.15;
+// With aberration, the light between two fans may be turned this much more than that of either.
+const MOST_OFFSET = 1.4;
 const HAIR = 1e-9;
 
 /** A Wave of a pupil. `stepAt(sine)` is how far the anchor's sine may go on in one piece. */
@@ -30,7 +30,7 @@ function waveOf(pupil, way, from, to, fieldAt, stepAt) {
     from,
     to,
     way,
-    beam: pupil.piece,
+    beam: wave.beam,
     fold: wave,
     fieldAt,
     knotAfter,
@@ -71,7 +71,7 @@ export function diffractedArrival(pupil, way, intensity, isWhole) {
   const { piece, view, anchor } = pupil;
   const { from, to, amounts } = anchor.wave;
   const margin = (CORE_LOBES + min(4 * piece.lobes, CORE_LOBES + piece.lobes)) * piece.lobe;
-  const reach = margin + OFFSET_AT_EDGE * max(...view.offsets.map(abs));
+  const reach = margin + MOST_OFFSET * max(...view.offsets.map(abs));
   const [low, high] = isWhole
     ? [from, to]
     : [-reach, reach]

@@ -9,7 +9,7 @@ import { slitPowerBelow } from "../../engine/index.js";
  * @property {number} missedLobes  how far the anchor's light is from the undiffracted direction
  * @property {number[]} offsets  for each fan, how much more than the anchor's its light is turned
  * @property {number} tilt  how fast, with x, the sine that reaches one point changes
- * @property {boolean} isEven  whether the fans are about equally dense there
+ * @property {number} unevenness  by what part the fans differ there in density
  * @property {boolean} isConverged  whether the anchor's rays have come together again
  */
 
@@ -37,7 +37,7 @@ export function viewOf(piece, anchor, wave, others) {
     missedLobes: missOf(wave, piece.sineAt(anchor.x)) / piece.lobe,
     offsets: [0],
     tilt: 0,
-    isEven: true,
+    unevenness: 0,
     isConverged:
       1 < CONVERGED_BELOW * wave.paths.valueAt(centre) * abs(wave.amounts.slopeAt(centre)),
   };
@@ -54,10 +54,15 @@ export function viewOf(piece, anchor, wave, others) {
     view.fans.push({ x: fan.x, wave: match });
     view.offsets.push(turned - piece.sineAt(fan.x) + piece.sineAt(anchor.x));
     view.tilt = turned / (fan.x - anchor.x);
-    view.isEven &&= abs(match.amounts.slopeAt(v) / wave.amounts.slopeAt(v) - 1) < EVEN_WITHIN;
+    view.unevenness = max(
+      view.unevenness,
+      abs(match.amounts.slopeAt(v) / wave.amounts.slopeAt(v) - 1) || 0,
+    );
   }
   return view;
 }
+
+export const isEven = ({ unevenness }) => unevenness < EVEN_WITHIN;
 
 /** The range of turns, in n·sin θ, with which an opening so wide lights one point. */
 function turnsAcross({ piece, fans, offsets }, widthMm) {
@@ -86,5 +91,5 @@ const LOBES_PER_FRESNEL_NUMBER = 64;
 export function isAtImage(view, widthMm) {
   const lobes = sumOf(lobesPassed(view.piece, view.fans[0].wave.way), ([from, to]) => to - from);
   const isCoarse = lobes < LOBES_PER_FRESNEL_NUMBER * fresnelNumber(view, widthMm);
-  return view.isConverged && (!view.isEven || isCoarse);
+  return view.isConverged && (!isEven(view) || isCoarse);
 }

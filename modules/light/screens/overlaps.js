@@ -1,5 +1,5 @@
 // Which of the arrivals on one screen interfere, and what they add up to.
-import { groupBy, sumOf } from "../../basics/index.js";
+import { groupBy, spreadOf, sumOf } from "../../basics/index.js";
 import { sineOn } from "../tubes/legs.js";
 import { atEnd, isOneRay, powerOf } from "../tubes/samples.js";
 import { interfere } from "../waves/interfere.js";
@@ -20,6 +20,7 @@ const { max, min } = Math;
 
 // A beam is at a focus when it has narrowed this much, and has fewer lobes than this across it.
 const FOCUS = { narrowing: 0.2, lobes: 16 };
+const PARALLEL_WITHIN = 1e-7;
 const MOST_PLAIN_CELLS = 2000;
 
 function rangeOf({ samples }, valueOf) {
@@ -166,7 +167,7 @@ class Exposer {
     const brightest = reaches.reduce((a, b) => (b.arrival.power > a.arrival.power ? b : a));
     if (brightest.isAtFocus && !all.some(({ isDiffracted }) => isDiffracted)) {
       const converging = all.filter(
-        ({ strip }) => rangeOf(strip, sineOn).reduce((a, b) => b - a) > POINT_MM,
+        ({ strip }) => spreadOf(rangeOf(strip, sineOn)) > PARALLEL_WITHIN,
       );
       yield* this.addPoints(converging, wavesByDirection);
       return converging;

@@ -75,12 +75,12 @@ function* sliceAt(layout, light, a, part) {
 function* hiddenPlaces(layout, light, slices) {
   const { spans } = slices[slices.length >> 1].tubes;
   const turns = [];
-  const farthestFirst = Array.from(spans.keys())
+  const lensesFirst = Array.from(spans.keys())
     .filter(({ faces, surface }) => faces.length === 0 && surface >= 0)
     .sort(
       (a, b) => Number(isImaging(layout, b)) - Number(isImaging(layout, a)) || a.depth - b.depth,
     );
-  for (const [from, to] of farthestFirst.flatMap((way) => spans.get(way))) {
+  for (const [from, to] of lensesFirst.flatMap((way) => spans.get(way))) {
     if (turns.length < MOST_SCOUTS && !turns.some((t) => t > from && t < to))
       turns.push((from + to) / 2);
   }

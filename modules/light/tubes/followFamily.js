@@ -5,7 +5,7 @@ import { BeamQueue } from "./BeamQueue.js";
 import { divide, respaced, smooth } from "./divide.js";
 import { legsAfter } from "./legs.js";
 import { widenedAtPlate } from "./loneRay.js";
-import { atEnd, atStart, beamLike, isOneRay, powerOf, sampleOf, shareOf } from "./samples.js";
+import { atEnd, atStart, beamLike, powerOf, sampleOf, shareOf } from "./samples.js";
 import { standInsFor } from "./standIns.js";
 
 /**
@@ -86,14 +86,11 @@ class Follower {
     const brightness = own / beam.scale;
     const least = fineness.faintest * (1 + this.taken / MANY_BEAMS);
     const mayEcho = brightness >= fineness.faintestEcho && this.echoes < MOST_ECHOES;
-    if (
-      leg.segment.bounces > Math.min(fineness.bounces, beam.isStandIn ? STAND_IN_BOUNCES : Infinity)
-    ) {
+    const mostBounces = Math.min(fineness.bounces, beam.isStandIn ? STAND_IN_BOUNCES : Infinity);
+    const isBright = brightness >= least || (this.isHurried && isMainBranch(leg.segment));
+    if (leg.segment.bounces > mostBounces) {
       power.truncated += own;
-    } else if (
-      !beam.isStandIn &&
-      (brightness >= least || (this.isHurried && isMainBranch(leg.segment)))
-    ) {
+    } else if (isBright && !beam.isStandIn) {
       this.enqueue(beam, brightness);
     } else if (mayEcho && this.isEcho(beam, leg)) {
       this.echoes += 1;
@@ -175,12 +172,12 @@ class Follower {
       return;
     }
     this.note(strip);
-    if (opening >= 0 && !(isLoneRay && isOneRay(strip))) this.inOpenings.push(strip);
+    if (opening >= 0 && !isLoneRay) this.inOpenings.push(strip);
     const goesOn = ended === ENDED.FACE || ended === ENDED.SHEET;
     const met = goesOn ? this.goOn(strip) : this.end(strip, ended);
     // What a rough mirror gives off is known only for the rays that have met it.
-    if (met.samples.some(spreads))
-      this.spreading.push(glows && ended !== ENDED.SHEET ? strip : met);
+    const origin = glows && ended !== ENDED.SHEET ? strip : met;
+    if (origin.samples.some(spreads)) this.spreading.push(origin);
   }
 
   hurry() {

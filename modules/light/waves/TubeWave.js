@@ -16,7 +16,7 @@ import { Cubic } from "../Cubic.js";
  * @property {number} drift  see Family
  */
 
-/** @returns {Field} */
+/** Room for a Field. It starts with fractions, so that the runtime lays it out for them once. */
 export const createField = () => ({
   re: 0.5,
   im: 0.5,
