@@ -11,7 +11,7 @@ import { POINT_MM } from "./Sheet.js";
  * One family's light on one screen, of 1 emitted.
  * @typedef {object} Exposure
  * @property {{sheet: Sheet, way: Way, gain: number}[]} sheets  light that adds in power
- * @property {Wave[][]} groups  light that adds in field
+ * @property {{waves: Wave[], from: number, to: number, power: number}[]} groups  light that adds in field
  * @property {number[]} stokes  (I, Q, U, V) of it all, as seen from the screen's front
  * @property {boolean} isCut
  */
@@ -81,10 +81,8 @@ function clustersOf(reaches, { coherenceMm }) {
 const kinOf = ({ arrival: { way, segment } }) =>
   `${segment.isFromBehind} ${segment.isLoneRay}${way.orders}`;
 
-/** `interfere`, or if the budget ends, the same waves without their fringes. */
-export function* lightOfWaves(waves, colour, window, budget) {
-  const whole = yield* interfere(waves, colour, window, budget);
-  if (whole !== null) return { ...whole, isCut: false };
+/** The light of waves that add in power. */
+export function* lightWithoutFringes(waves, colour, window, budget) {
   const light = { powers: new Float64Array(window.cells), stokes: [0, 0, 0, 0], isCut: true };
   // A few cells for each wave keep this quick, however many waves there are.
   const merged = Math.ceil((window.cells * waves.length) / MOST_PLAIN_CELLS);
@@ -97,6 +95,13 @@ export function* lightOfWaves(waves, colour, window, budget) {
     stokes.forEach((value, i) => (light.stokes[i] += value));
   }
   return light;
+}
+
+/** `interfere`, or if the budget ends, the same waves without their fringes. */
+export function* lightOfWaves(waves, colour, window, budget) {
+  const whole = yield* interfere(waves, colour, window, budget);
+  if (whole !== null) return { ...whole, isCut: false };
+  return yield* lightWithoutFringes(waves, colour, window, budget);
 }
 
 class Exposer {
@@ -140,8 +145,9 @@ class Exposer {
 
   *addFringes(arrivals) {
     const waves = arrivals.flatMap((arrival) => arrival.waves());
-    this.exposure.groups.push(waves);
-    const stokes = yield* this.lightOf(waves, -this.lengthMm / 2, this.lengthMm / 2);
+    const [from, to] = [-this.lengthMm / 2, this.lengthMm / 2];
+    const stokes = yield* this.lightOf(waves, from, to);
+    this.exposure.groups.push({ waves, from, to, power: stokes[0] });
     this.addStokes(stokes, arrivals[0].segment);
   }
 

@@ -1,6 +1,6 @@
 import { clamp, groupBy, nearest, sumOf } from "../../basics/index.js";
 import { LONE_RAY_MM } from "../tubes/loneRay.js";
-import { lightOfWaves } from "./overlaps.js";
+import { lightOfWaves, lightWithoutFringes } from "./overlaps.js";
 
 const { abs, ceil, floor, max, min } = Math;
 
@@ -53,6 +53,14 @@ function addSheet(powers, { from, to, cells }, patch, laid, allPower) {
   return max(0, last - first) / stride;
 }
 
+/** Waves whose fringes there is no time for still have the power that the reading found. */
+function* lightOfGroup({ waves, from, to, power }, colour, window, budget) {
+  const light = yield* lightOfWaves(waves, colour, window, budget);
+  if (!light.isCut) return light;
+  const { stokes } = yield* lightWithoutFringes(waves, colour, { from, to, cells: 1 }, budget);
+  return { ...light, powers: light.powers.map((each) => (each * power) / stokes[0] || 0) };
+}
+
 /** The difference in path at each cell's middle, for the brightest family on a screen. */
 function pathDifferencesOf(patches, { from, to, cells }) {
   const differences = new Float64Array(cells).fill(NaN);
@@ -85,8 +93,8 @@ export function* patternOf(patches, window, budget) {
   ).values()) {
     const powers = new Float64Array(window.cells);
     for (const patch of layer) {
-      for (const waves of patch.exposure.groups) {
-        const steps = lightOfWaves(waves, patch.colour, window, budget);
+      for (const group of patch.exposure.groups) {
+        const steps = lightOfGroup(group, patch.colour, window, budget);
         const light = yield* budget.within(1 / groupsLeft--, steps);
         light.powers.forEach((power, cell) => (powers[cell] += patch.weight * power));
         pattern.isCut ||= light.isCut;
