@@ -6,6 +6,7 @@ import {
   profileInSlices,
   readScreensInSlices,
 } from "../instruments/index.js";
+import { paintLight } from "../painting/index.js";
 import { planSweep, sweep } from "../sweep/index.js";
 
 const SEGMENTS_PER_SLICE = 64;
@@ -17,6 +18,7 @@ const SEGMENTS_PER_SLICE = 64;
 export const JOBS = {
   trace: ({ elements }) => traceInSlices(elements, SEGMENTS_PER_SLICE),
   rayShapes: traceAndPaint,
+  paintLight,
   sweep: ({ elements, choices }, report) => sweep(elements, planSweep(elements, choices), report),
   measure: ({ elements, ...options }) => measureInSlices(elements, options),
   readScreens: readScreensInSlices,

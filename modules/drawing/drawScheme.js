@@ -3,9 +3,12 @@ import { shapesOverLight, shapesUnderLight, stackElements } from "./elements/ind
 import { fitView } from "./fit.js";
 import { createFrame } from "./frame.js";
 import { annotationShapes, overlayShapes } from "./marks/index.js";
+import { paintedNoteShapes, paintedShapes } from "./painted.js";
 import { PICTURE_BUDGET } from "./rays/budgets.js";
 import { rayShapes } from "./rays/index.js";
 import { wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
+
+const FITTING_BUDGET = 400;
 
 const notesOf = ({ annotations }, frame) =>
   annotations.flatMap((annotation) => annotationShapes(annotation, frame));
@@ -31,21 +34,36 @@ export function captionedOverlays(scheme, rays, frame, { wavelengthLabels, ...op
  *   view               fitted to the scheme unless given
  *   rays, budget       a trace to draw, or else how many segments to trace
  *   readings           from readScreens, to show on screens and beside detectors
+ *   painted            a PaintedLight to draw in place of the rays; see paintRequestFor
  *   labels             false leaves out all text, as a thumbnail must
  *   wavelengthLabels   true names the colours of the rays
  */
 export function drawScheme(scheme, options) {
-  const { budget = PICTURE_BUDGET, labels = true, wavelengthLabels, readings } = options;
+  const { budget = PICTURE_BUDGET, labels = true, wavelengthLabels, readings, painted } = options;
   const rays = options.rays ?? traceRays(scheme.elements, { budget });
-  const view = options.view ?? fitView(scheme, { ...options, rays });
-  const frame = createFrame({ ...options, view });
+  const view = options.view ?? painted?.frame ?? fitView(scheme, { ...options, rays });
+  const frame = createFrame({ ...options, view, light: painted?.frame.light });
   const stack = stackElements(scheme.elements);
   const shapes = [
     ...stack.flatMap((element) => shapesUnderLight(element, frame)),
-    ...rayShapes(scheme, rays, frame),
+    ...(painted ? paintedShapes(painted, frame) : rayShapes(scheme, rays, frame)),
     ...stack.flatMap((element) => shapesOverLight(element, frame)),
     ...captionedOverlays(scheme, rays, frame, { wavelengthLabels, readings }),
     ...notesOf(scheme, frame),
+    ...paintedNoteShapes(painted?.notes ?? [], frame),
   ];
   return labels ? shapes : shapes.filter(({ type }) => type !== "text");
+}
+
+/**
+ * The input of the job that paints a scheme's light for drawScheme with the same options, or null if
+ * it is drawn as rays. A glow needs the dark, so on paper it is.
+ */
+export function paintRequestFor(scheme, options) {
+  const { elements, overlays } = scheme;
+  const { light, brightness } = overlays;
+  if (light === "rays" || (light === "glow" && options.palette === "light")) return null;
+  const fitted = () => fitView(scheme, { ...options, rays: traceRays(elements, { budget: FITTING_BUDGET }) });
+  const frame = createFrame({ ...options, view: options.view ?? fitted(), light });
+  return { elements, brightness, frame, format: "png" };
 }

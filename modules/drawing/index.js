@@ -4,8 +4,8 @@
 //
 //   shapesToSvg(drawScheme(scheme, {width, height, palette}), {width, height})
 
-export { lightColor, mixedRgb, VISIBLE_NM, wavelengthRgb } from "./colour.js";
-export { captionedOverlays, drawScheme } from "./drawScheme.js";
+export { lightColor, linearRgb, mixedRgb, VISIBLE_NM, wavelengthRgb } from "./colour.js";
+export { captionedOverlays, drawScheme, paintRequestFor } from "./drawScheme.js";
 export { lockBadge } from "./elements/badges.js";
 export {
   elementShapes,
@@ -52,6 +52,7 @@ export { aberrationPlot, sweepPlot } from "./plots/curves.js";
 export { polarizationPlot } from "./plots/polarization.js";
 export { profilePlot, spectrumPlot } from "./plots/profile.js";
 export { scatterPlot } from "./plots/scatter.js";
+export { CREST_MATRIX, CREST_UNIT, crestStrokes, drawnPitchMm, enlargementOf, MOST_SHOWN_OPENINGS, steppedPhase, WAVE_PERIOD_MS } from "./painted.js";
 export { FAINTEST_LEVEL, levelsOf } from "./rays/exposure.js";
 export { affordableSegments, draftBudget, PICTURE_BUDGET } from "./rays/budgets.js";
 export { draftRayShapes, paintRays, rayShapes, traceAndPaint } from "./rays/index.js";
@@ -67,4 +68,4 @@ export {
   text,
   textBox,
 } from "./shapes.js";
-export { escaped, pathAttributes, shapesToSvg, SHEEN, svgName, textLayers } from "./svg.js";
+export { escaped, imageAttributes, pathAttributes, shapesToSvg, SHEEN, svgName, textLayers } from "./svg.js";

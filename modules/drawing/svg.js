@@ -32,6 +32,8 @@ export function pathAttributes(shape, sheenId) {
   return attributes;
 }
 
+export const imageAttributes = ({ href, x, y, width, height }) => ({ href, x, y, width, height, preserveAspectRatio: "none" });
+
 /** The attributes of a text shape's halo, if it has one, and then of its letters. */
 export function textLayers({ x, y, fontSize, anchor, fill, halo }) {
   const letters = {
@@ -68,6 +70,7 @@ function tag(name, attributes, content = "") {
 }
 
 function shapeToSvg(shape, index) {
+  if (shape.type === "image") return tag("image", imageAttributes(shape));
   if (shape.type === "text") {
     return textLayers(shape)
       .map((layer) => tag("text", layer, escaped(shape.text)))

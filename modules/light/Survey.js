@@ -1,7 +1,6 @@
 import { clamp, groupBy, sumOf } from "../basics/index.js";
 import { BEGAN, MM_PER_NM } from "../engine/index.js";
 import { diffract, NARROW_MM } from "./diffraction/diffract.js";
-import { fringeStrips } from "./plane/fringes.js";
 import { Arrival } from "./screens/Arrival.js";
 import { expose } from "./screens/overlaps.js";
 import { familyOf, fieldOfStart, isWide, slicesOf } from "./sources/lamps.js";
@@ -31,14 +30,11 @@ const someOf = (items, count) =>
 
 /** Follows all the light of a layout, and gathers what lands and the account of the rest. */
 export class Survey {
-  constructor(layout, keepsStrips) {
+  constructor(layout) {
     this.layout = layout;
-    this.keepsStrips = keepsStrips;
     this.rayWork = WORK_PER_ELEMENT * (layout.elements.length - layout.tracer.sources.length + 1);
     /** @type {import("./screens/reading.js").Patch[]} */
     this.patches = [];
-    /** What plane.js takes. */
-    this.families = [];
     this.power = { emitted: 0, absorbed: 0, escaped: 0, dropped: 0, truncated: 0, cut: 0 };
     /** Whether the budget cost some light its colours, slices or fans. */
     this.isCut = false;
@@ -46,25 +42,8 @@ export class Survey {
     this.origins = new Map();
   }
 
-  fineness(name) {
-    return { ...this.layout.quality[name], keepsStrips: this.keepsStrips };
-  }
-
   raysAfforded() {
     return (SHARES.tubes * this.layout.budget.left()) / this.rayWork;
-  }
-
-  *keepStrips({ source, wavelengthNm, began }, { strips }, weight, lit, colour) {
-    const fanned = new Set(lit.map(({ way }) => way));
-    const light = { weight, wavelengthNm, source: source.index };
-    const direct = strips.filter(
-      ({ way }) => fanned.size === 0 || !way.comesAfter((each) => fanned.has(each)),
-    );
-    const fringes = yield* fringeStrips(this.layout, lit, colour, this.fineness("spread"));
-    this.families.push(
-      { ...light, began, strips: direct },
-      { ...light, began: BEGAN.DIFFRACTED, strips: fringes },
-    );
   }
 
   /** Books the one family of a light, or one slice of it. Returns its patches by screen. */
@@ -86,7 +65,7 @@ export class Survey {
       .map((strip) => new Arrival(layout, strip, colour))
       .filter(({ power }) => power > 0);
     // In a wide light the ripples of a wide opening are washed out.
-    const { arrivals, lit, isCut } = yield* diffract(
+    const { arrivals, isCut } = yield* diffract(
       layout,
       tubes,
       landed,
@@ -117,7 +96,6 @@ export class Survey {
       });
     }
     this.patches.push(...patches.values());
-    if (this.keepsStrips) yield* this.keepStrips(light, tubes, weight, lit, colour);
     return patches;
   }
 
@@ -155,14 +133,14 @@ export class Survey {
     const { coherenceMm } = element.props;
     const light = { source, wavelengthNm, power, coherenceMm, began: BEGAN.EMITTED };
     if (isWide(element)) {
-      const rules = { isSmooth: true, tolerance: 5e-4, fineness: this.fineness("slice") };
+      const rules = { isSmooth: true, tolerance: 5e-4, fineness: this.layout.quality.slice };
       yield* this.followWide(
         { ...light, ...rules, ...slicesOf(element, wavelengthNm) },
         layout.quality.slices,
       );
       return;
     }
-    const fineness = this.fineness("source");
+    const fineness = this.layout.quality.source;
     const intervals = clamp(floor(this.raysAfforded()), FEWEST_INTERVALS, fineness.intervals);
     const { family, places, start } = familyOf(layout, element, wavelengthNm, intervals);
     const steps = followFamily(layout, family, places, fineness, coherenceMm);
@@ -203,7 +181,7 @@ export class Survey {
         );
         const rules = {
           tolerance: 2e-3,
-          fineness: this.fineness("spread"),
+          fineness: this.layout.quality.spread,
           wanted: ceil(slices * Math.cbrt(part)),
         };
         return { ...light, ...rules, source, coherenceMm, began: cause };

@@ -2,7 +2,6 @@ import { clamp, groupBy, sumOf } from "../basics/index.js";
 import { takesReadings, withDefaults } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
 import { layOut } from "./layout.js";
-import { planeOf } from "./plane/columns.js";
 import { ACCOUNT, DRAFT, FINAL } from "./quality.js";
 import { patternOf } from "./screens/pattern.js";
 import { readingOf } from "./screens/reading.js";
@@ -40,13 +39,13 @@ function accountOf({ power, patches }, detected) {
 }
 
 /** Follows the continuous light of some elements. index.js describes what it returns. */
-export function* followLight(given, { isDraft = false, hasPlane = false } = {}) {
+export function* followLight(given, { isDraft = false } = {}) {
   const elements = given.map(withDefaults);
   const screens = elements.filter(takesReadings);
-  const isSeen = hasPlane || screens.some(({ enabled }) => enabled);
+  const isSeen = screens.some(({ enabled }) => enabled);
   const quality = isSeen ? (isDraft ? DRAFT : FINAL) : ACCOUNT;
   const layout = layOut(elements, quality);
-  const survey = new Survey(layout, hasPlane);
+  const survey = new Survey(layout);
   yield* survey.followAll();
 
   // What is asked for afterwards has a budget of its own.
@@ -97,6 +96,5 @@ export function* followLight(given, { isDraft = false, hasPlane = false } = {}) 
     ),
     isCut: hits.some((hit) => hit.isCut),
     pattern,
-    plane: () => planeOf(survey.families, freshBudget()),
   };
 }

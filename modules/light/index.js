@@ -1,12 +1,14 @@
 // Continuous light: what the sources really send, whatever rays are drawn. It asks the engine for
 // the rays that it needs. docs/readings.md has the method and its limits.
 //
-//   followLight(elements, {isDraft, hasPlane}) → a generator that pauses, then returns:
+//   followLight(elements, {isDraft}) → a generator that pauses, then returns:
 //     hits     for each screen and detector, in the list's order:
 //              {elementId, intensity, centroidMm, spotMm, spanMm, stokes, spectrum, sources, isCut}
 //     power    {emitted, absorbed, escaped, dropped, truncated}
 //     isCut    whether the limit on work may have spoilt a reading
 //     pattern({elementId, fromMm, toMm, cells}) → a generator that returns the light along a screen:
 //              {elementId, fromMm, toMm, powers, layers, pathDifferenceMm, isCut}
-//     plane()  with `hasPlane`, a generator that returns the tubes of light on the board
+//
+//   followPlane(elements, quality) → the same for the light on the board itself, as ribbons to paint
 export { followLight } from "./followLight.js";
+export { followPlane } from "./plane/followPlane.js";

@@ -32,4 +32,5 @@ export const OVERLAY_FIELDS = {
   normals: field.toggle("normals", false, { optional }),
   equation: field.toggle("equation", false, { optional }),
   brightness: field.number("faintRays", 0, { optional, min: -1, max: 1, step: 0.1 }),
+  light: field.choice("showLight", ["rays", "glow", "waves"], { optional }),
 };

@@ -32,6 +32,7 @@ import {
 } from "../../modules/studio/index.js";
 import { planSweep, sweep } from "../../modules/sweep/index.js";
 import { say } from "../../modules/text/index.js";
+import { paint } from "../painting/support/painted.js";
 import { build, HOME } from "../studio/support/bench.js";
 import { schemeContent } from "../support/schemeContent.js";
 import { sceneOf } from "../support/viewerScene.js";
@@ -120,6 +121,12 @@ const CONSUMERS = {
     assertDrawn(elementShapes({ ...element, enabled: false }, HOME));
     assertDrawn(drawScheme(scheme, { ...SIZE, budget: 500 }));
     assertDrawn(drawElement(element, { ...SIZE, lit: true }));
+  },
+
+  "glow and waves"({ elements }) {
+    assert.ok(paint("glow", elements, { isDraft: true }).pixels.data.some((value) => value > 0));
+    const paths = paint("waves", elements, { isDraft: true }).crests.flatMap(({ phases }) => phases);
+    assert.match(paths.join(""), /^[Ml\d -]+$/);
   },
 
   handles({ element, elements, scheme }) {

@@ -6,12 +6,14 @@ import { t } from "../../../modules/text/index.js";
 import { useBoardTouches } from "../../hooks/board/useBoardTouches.js";
 import { useBoardView } from "../../hooks/board/useBoardView.js";
 import { useLitScheme } from "../../hooks/board/useLitScheme.js";
+import { usePaintedLight } from "../../hooks/board/usePaintedLight.js";
 import { useSteps } from "../../hooks/board/useSteps.js";
 import { useWheelAndKeys } from "../../hooks/board/useWheelAndKeys.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { MOTION } from "../../theme.js";
 import { createSignal } from "../../utils/signals.js";
+import LightControls from "../light/LightControls.jsx";
 import useStyles from "./board.styles.js";
 import Picture from "./Picture.jsx";
 
@@ -48,8 +50,8 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *                     "start", "move", "end" or "cancel"
  *   marks             `(litScheme, frame) => shapes` to draw on top; it runs at every step of a drag
  *   landmarks         the `{kind, point}` of those marks that rulers snap to, and that fit() shows
- *   underlay          `(frame) => layers` of the Stage, to lie between the grid and the elements
  *   fitTo             world points to frame in place of the scheme
+ *   onLight           adds the switch between Rays, Glow and Waves, and gets the new `overlays.light`
  *   onViewChange      gets the view whenever it has come to rest
  *   ref               fit(), reveal(ids), zoomBy(factor), getFrame(), getView();
  *                     fitBench(), which unlike fit() leaves out far images;
@@ -64,11 +66,13 @@ export default function Board({
   ...props
 }) {
   const styles = useStyles();
-  const { scheme, rays, marks, underlay, meter, onDrag, onShown } = props;
+  const { scheme, rays, marks, meter, onDrag, onShown } = props;
   const getProps = useLatest({ ...props, selection, handles, snapping });
-  const { camera, frame, liveView } = useBoardView(getProps, scheme.id);
+  const light = rays ? scheme.overlays.light : "rays";
+  const { camera, frame, liveView } = useBoardView(getProps, scheme.id, light);
   const [steps, show] = useSteps();
   const { lit, live, moving } = useLitScheme(scheme, rays, steps);
+  const painted = usePaintedLight(lit, live, frame);
   const { controller, gesture } = useBoardTouches(getProps, camera, show);
   const surface = useWheelAndKeys(getProps, camera, controller);
   useNoFling(surface);
@@ -106,7 +110,7 @@ export default function Board({
     return live?.subscribe(tell);
   }, [lit, live, meter, onShown]);
 
-  return (
+  const board = (
     <View
       ref={surface}
       testID="board"
@@ -119,12 +123,19 @@ export default function Board({
     >
       {frame && (
         <Picture
-          {...{ lit, live, moving, steps, selection, marks, underlay, frame, liveView }}
+          {...{ lit, live, moving, steps, selection, marks, painted, frame, liveView }}
           readings={meter?.readings ?? UNMETERED}
           handles={onDrag ? handles : null}
         />
       )}
       <TouchPane gesture={gesture} />
     </View>
+  );
+  // To a screen reader the board is one image, so its buttons stand beside it.
+  return (
+    <>
+      {board}
+      <LightControls light={light} painted={painted} isHeld={Boolean(steps?.get().drag)} onChange={props.onLight} />
+    </>
   );
 }

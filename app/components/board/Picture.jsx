@@ -17,14 +17,14 @@ import { handlesOf } from "../../../modules/editing/index.js";
 import { useRayPicture } from "../../hooks/board/useRayPicture.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useSignal } from "../../hooks/useSignal.js";
+import PaintedLight from "../light/PaintedLight.jsx";
 import { Drawn, DrawnEach } from "./Drawn.jsx";
 import ElementLayer, { useCrowdLater } from "./ElementLayer.jsx";
-import Grid from "./Grid.jsx";
 import { Handles, HeldHandle } from "./Handles.jsx";
 import Magnifier from "./Magnifier.jsx";
 import { MovingRays, StillRays } from "./Rays.jsx";
 import ScaleBar from "./ScaleBar.jsx";
-import { Layer, Stage } from "./Stage.jsx";
+import { Stage } from "./Stage.jsx";
 
 const drawMarquee = ({ marquee }, frame) => marqueeShapes(marquee, frame);
 const drawTruncation = ({ rays }, frame) => (rays.isDraft ? [] : truncationShapes(rays, frame));
@@ -38,6 +38,7 @@ function DrawnWithReadings({ draw, readings, ...drawn }) {
 /** Everything that the board shows, from the grid up to the magnifier. See useLitScheme. */
 export default function Picture({
   lit,
+  painted,
   live,
   moving,
   steps,
@@ -45,7 +46,6 @@ export default function Picture({
   handles,
   marks,
   readings,
-  underlay,
   frame,
   liveView,
 }) {
@@ -55,7 +55,9 @@ export default function Picture({
   const [isHeld, movesLight] = [Boolean(drag), changes?.elements.length > 0];
   const inView = useMemo(() => stackElements(elementsInView(elements, frame)), [elements, frame]);
   const stack = useCrowdLater(inView);
-  const light = useRayPicture(lit, movesLight ? null : rays, frame);
+  // Rays stand in until the first picture of a glow or of waves has arrived.
+  const isPainted = useSignal(painted.pictures, Boolean);
+  const light = useRayPicture(lit, movesLight || isPainted ? null : rays, frame);
 
   const handlesIn = useCallback(
     (scheme) => (handles ? handlesOf(scheme, selection, frame, handles) : []),
@@ -82,16 +84,11 @@ export default function Picture({
   return (
     <>
       <Stage frame={frame} liveView={liveView}>
-        {underlay && (
-          <Layer frame={frame} isCostly>
-            <Grid frame={frame} originTestID="board-origin" />
-          </Layer>
-        )}
-        {underlay?.(frame)}
-        <ElementLayer draw={shapesUnderLight} hasGrid={!underlay} {...layer}>
+        <ElementLayer draw={shapesUnderLight} hasGrid {...layer}>
           <DrawnEach draw={selectionShapes} items={selected} moving={moving} frame={frame} />
         </ElementLayer>
-        {movesLight ? <MovingRays live={live} frame={frame} /> : <StillRays picture={light} />}
+        {movesLight && !isPainted ? <MovingRays live={live} frame={frame} /> : <StillRays picture={light} />}
+        {isPainted && <PaintedLight {...painted} />}
         <ElementLayer draw={shapesOverLight} {...layer}>
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
           {rays && <DrawnWithReadings draw={drawOverlays} readings={readings} {...whole} />}

@@ -2,8 +2,9 @@ import { memo, useDeferredValue, useEffect, useRef } from "react";
 import { PixelRatio, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import { affordableSegments, drawScheme, PALETTES } from "../../../modules/drawing/index.js";
+import { affordableSegments, drawScheme, paintRequestFor, PALETTES } from "../../../modules/drawing/index.js";
 import { DEVICE } from "../../hooks/board/useTrace.js";
+import { useComputed } from "../../hooks/compute/useComputed.js";
 import Shapes from "./Shapes.jsx";
 
 // A glow needs many more rays than a beam, or it looks like a scribble.
@@ -32,15 +33,27 @@ function pictureOf(scheme, palette, width, height) {
       budget: budgetFor(scheme),
       pixelRatio: PixelRatio.get(),
     };
-    picture = { key, shapes: drawScheme(scheme, options) };
+    // A saved scheme's preview is a drawing on paper, and keeps to rays.
+    const request = palette === "dark" ? paintRequestFor(scheme, options) : null;
+    const draw = (painted) => drawScheme(scheme, { ...options, view: request?.frame, painted });
+    picture = { key, request, draw, shapes: draw() };
     pictures.set(scheme, [picture, ...kept].slice(0, SIZES_KEPT));
   }
-  return picture.shapes;
+  return picture;
+}
+
+const paintings = new WeakMap();
+
+/** A picture's shapes. Its rays stand in until a glow or waves have been painted on another thread. */
+function useShapes(picture) {
+  const { value, isFinal } = useComputed("paintLight", paintings.has(picture) ? null : picture.request);
+  if (isFinal && !paintings.has(picture)) paintings.set(picture, picture.draw(value));
+  return paintings.get(picture) ?? picture.shapes;
 }
 
 function Still({ scheme, palette, width, height, onDrawn }) {
   const svg = useRef(null);
-  const shapes = pictureOf(scheme, palette, width, height);
+  const shapes = useShapes(pictureOf(scheme, palette, width, height));
   useEffect(() => void onDrawn?.(svg.current), [onDrawn, shapes]);
   return (
     <Svg ref={svg} width={width} height={height} aria-hidden testID="scheme-preview">

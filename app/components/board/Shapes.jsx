@@ -1,7 +1,7 @@
 import { Fragment, memo, useId } from "react";
-import { Defs, LinearGradient, Path as SvgPath, Stop, Text as SvgText } from "react-native-svg";
+import { Defs, Image, LinearGradient, Path as SvgPath, Stop, Text as SvgText } from "react-native-svg";
 
-import { isDrawable, pathAttributes, SHEEN, textLayers } from "../../../modules/drawing/index.js";
+import { imageAttributes, isDrawable, pathAttributes, SHEEN, textLayers } from "../../../modules/drawing/index.js";
 import { FONTS } from "../../theme.js";
 
 const Path = memo(SvgPath);
@@ -26,6 +26,7 @@ const Sheen = memo(function Sheen({ id, color }) {
 export default memo(function Shapes({ shapes }) {
   const prefix = `sheen${useId().replace(/\W/g, "")}`;
   return shapes.filter(isDrawable).map((shape, index) => {
+    if (shape.type === "image") return <Image key={index} {...imageAttributes(shape)} />;
     if (shape.type === "text") {
       return textLayers(shape).map((layer, depth) => (
         <Text key={`${index}-${depth}`} {...layer} fontFamily={FONTS.medium}>

@@ -47,19 +47,20 @@ export function Stage(props) {
   return <AnchoredStage key={anchor.zoom} anchor={anchor} {...props} />;
 }
 
+/** The style that puts a picture which was made in `frame` in its place on the stage. */
+export function useLayerStyle(frame) {
+  const styles = useStyles();
+  const { width, height } = frame;
+  const transform = transformBetween(frame, useContext(Anchor));
+  return [styles.layer, { marginLeft: -width / 2, marginTop: -height / 2, width, height, transform }];
+}
+
 /** An `<Svg>` for shapes that were drawn in `frame`, which need not be the board's latest. */
 export function Layer({ frame, isCostly, testID, children }) {
   const styles = useStyles();
   const { width, height } = frame;
-  const transform = transformBetween(frame, useContext(Anchor));
   return (
-    <View
-      style={[
-        styles.layer,
-        isCostly && styles.costlyLayer,
-        { marginLeft: -width / 2, marginTop: -height / 2, width, height, transform },
-      ]}
-    >
+    <View style={[useLayerStyle(frame), isCostly && styles.costlyLayer]}>
       <Svg width={width} height={height} testID={testID}>
         {children}
       </Svg>

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
@@ -14,6 +15,7 @@ export default function EditorBoard({ scheme, onLayout, onDragging, ...board }) 
   const styles = useStyles();
   const dispatch = useDispatch();
   const [snapping] = useSetting("snapping");
+  const showLightAs = useCallback((light) => dispatch(editor.overlaysChanged({ light })), [dispatch]);
   const report = (isDragging, action) => () => {
     onDragging(isDragging);
     dispatch(action());
@@ -30,6 +32,7 @@ export default function EditorBoard({ scheme, onLayout, onDragging, ...board }) 
           onDragEnd={report(false, editor.gestureEnded)}
           onDragCancel={report(false, editor.gestureCancelled)}
           onViewChange={(view) => dispatch(editor.viewChanged(view))}
+          onLight={scheme.elements.length > 0 ? showLightAs : undefined}
           {...board}
         />
         {scheme.elements.length === 0 && (

@@ -11,7 +11,8 @@ import ToggleRow from "../ToggleRow.jsx";
 import useStyles from "./measure.styles.js";
 import ToolBody from "./ToolBody.jsx";
 
-const { brightness: BRIGHTNESS, ...SWITCHES } = OVERLAY_FIELDS;
+// How light is shown is chosen on the board itself.
+const { brightness: BRIGHTNESS, light: _light, ...SWITCHES } = OVERLAY_FIELDS;
 
 export default function OverlaysTool({ scheme: { overlays, upright } }) {
   const styles = useStyles();

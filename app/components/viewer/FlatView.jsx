@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { useTrace } from "../../hooks/board/useTrace.js";
@@ -13,9 +13,11 @@ export default function FlatView({ scheme }) {
   const board = useRef(null);
   const { rays } = useTrace(scheme.elements);
   const meter = useMeter();
+  const [light, setLight] = useState(scheme.overlays.light);
+  const shown = useMemo(() => ({ ...scheme, overlays: { ...scheme.overlays, light } }), [scheme, light]);
   return (
     <View style={styles.bench}>
-      <Board ref={board} scheme={scheme} rays={rays} meter={meter} />
+      <Board ref={board} scheme={shown} rays={rays} meter={meter} onLight={setLight} />
       <View style={styles.tools}>
         <IconButton
           filled

@@ -12,7 +12,7 @@ import { useUnits } from "../useUnits.js";
  * the picture that is already drawn. `frame` follows as fast as React can redraw without holding
  * up the next touch; it is null until the board has a size.
  */
-export function useBoardView(getProps, schemeId) {
+export function useBoardView(getProps, schemeId, light) {
   const { textScale } = useTheme();
   const units = useUnits();
   const liveView = useSharedValue(null);
@@ -30,8 +30,8 @@ export function useBoardView(getProps, schemeId) {
   useLayoutEffect(() => camera.fit(), [camera, schemeId]);
 
   const frame = useMemo(
-    () => shot && createFrame({ ...shot, textScale, ...units, pixelRatio: PixelRatio.get() }),
-    [shot, textScale, units],
+    () => shot && createFrame({ ...shot, light, textScale, ...units, pixelRatio: PixelRatio.get() }),
+    [shot, light, textScale, units],
   );
   return { camera, frame, liveView };
 }

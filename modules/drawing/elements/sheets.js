@@ -1,8 +1,8 @@
+import { drawnPitchMm, MOST_SHOWN_OPENINGS } from "../painted.js";
 import { polygon, polygons, polylines } from "../shapes.js";
 
 // Sheets have no thickness, so each is drawn as a symbol a few points thick, centred on its line.
 
-const MOST_SHOWN_OPENINGS = 5;
 
 const LENS = { mostBulge: 8, bulgePerHeight: 0.08, waist: 1.5, steps: 12 };
 
@@ -40,9 +40,9 @@ function fineOpeningShapes({ props, pen, frame, colors }, strip) {
   const pitch = 4;
   const across = (point, offset) => [pen.at(point, -3, offset), pen.at(point, 3, offset)];
   if (props.count <= MOST_SHOWN_OPENINGS) {
-    const gaps = Array.from({ length: props.count }, (_, i) =>
-      across([0, 0], (i - (props.count - 1) / 2) * (pitch + 1)),
-    );
+    const gapAt = (place) =>
+      frame.light === "waves" ? across([0, place * drawnPitchMm(props, frame)], 0) : across([0, 0], place * (pitch + 1));
+    const gaps = Array.from({ length: props.count }, (_, i) => gapAt(i - (props.count - 1) / 2));
     return [polylines(gaps, { stroke: colors.ground, strokeWidth: pen.size(2.4) })];
   }
   const reach = Math.max(strip.to[1], Math.min(props.lengthMm / 2, pen.size(12) / frame.zoom));

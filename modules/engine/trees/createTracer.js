@@ -30,6 +30,7 @@ function describeSurface(surface) {
  *   first(start, hasPhase)  a Start's first segment, in a list; two in a crystal
  *   next(segment, cutOff)   those that leave its end, the brightest first
  *   launch(start, {cutOff, bounces, mostSegments, hasPhase, stopsAt}) → {segments, power}
+ *   indexOn(segment, {x, y}) the refractive index at a point of a curved segment
  */
 export function createTracer(elements) {
   const scene = new Scene(elements);
@@ -40,5 +41,6 @@ export function createTracer(elements) {
     first: (start, hasPhase = true) => run.first(start, hasPhase, DARK),
     next: (segment, cutOff = DARK) => run.next(segment, cutOff),
     launch: (start, options) => growTree(run, start, options),
+    indexOn: ({ medium, wavelengthNm }, point) => scene.mediumOf(medium).indexAtPoint(point, wavelengthNm),
   };
 }

@@ -28,7 +28,6 @@ class Diffraction {
     this.references = new Map();
     this.brightest = new Map();
     inSlits.forEach((arrival) => this.noteBrightness(arrival));
-    this.lit = [];
     this.isCut = false;
   }
 
@@ -64,7 +63,6 @@ class Diffraction {
     if (passage !== null) yield* passage.settle(opening);
     this.isCut ||= layout.budget.isSpent();
     if (this.isCut) return;
-    if (isFine) this.lit.push(...lit);
     const { changes } = passage;
     if (isFine && passage.sharpWays === 0) {
       this.dropBehind(way, (later) => !changes.has(later) && later.faces !== way.faces);
@@ -82,10 +80,10 @@ class Diffraction {
 
 /**
  * What becomes of a family's `landed` Arrivals when openings up to `widestMm` diffract: the
- * `arrivals` on screens, those that are `lit` in fine slits, and whether the budget cut it short.
+ * `arrivals` on screens, and whether the budget cut it short.
  */
 export function* diffract(layout, tubes, landed, colour, widestMm) {
-  if (tubes.inOpenings.length === 0) return { arrivals: landed, lit: [], isCut: false };
+  if (tubes.inOpenings.length === 0) return { arrivals: landed, isCut: false };
   const diffraction = new Diffraction(layout, tubes, landed, colour);
   const { waiting } = diffraction;
   while (waiting.size > 0) {
@@ -98,5 +96,5 @@ export function* diffract(layout, tubes, landed, colour, widestMm) {
   const arrivals = Array.from(diffraction.arrivals.values())
     .flat()
     .filter(({ way }) => layout.surfaces[way.surface].isScreen);
-  return { arrivals, lit: diffraction.lit, isCut: diffraction.isCut };
+  return { arrivals, isCut: diffraction.isCut };
 }

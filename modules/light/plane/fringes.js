@@ -1,16 +1,27 @@
-// The fringes behind fine slits, as strips to paint. They are those of the far field.
+// Behind fine slits, the light on the board is a fan of tubes that carry the far pattern.
 import { clamp, groupBy, sumOf } from "../../basics/index.js";
 import { sinc } from "../../engine/index.js";
 import { angleOfSine, fanFamily } from "../diffraction/Piece.js";
+import { Arrival } from "../screens/Arrival.js";
 import { lightOfWaves } from "../screens/overlaps.js";
-import { followFamily } from "../tubes/followFamily.js";
+import { evenPlaces } from "../tubes/Family.js";
+import { sineOn } from "../tubes/legs.js";
+import { isOneRay } from "../tubes/samples.js";
 import { fieldOf } from "../waves/TubeWave.js";
 
-const { ceil, max, min } = Math;
+const { ceil, floor, max, min } = Math;
 
-const FAN = { lobes: 12, tubesPerFringe: 6, fewestTubes: 48, mostTubes: 360 };
+const LOBES = { fewest: 2, most: 12 };
+const FEWEST_TUBES = 36;
 // Openings further apart than this are seen to be apart, so each has a fan of its own.
 const ONE_FAN_WITHIN_MM = 2;
+const FAINTEST_ARRIVAL = 0.02;
+
+/** Whether a way ends in an opening so narrow that its light leaves as a fan. */
+export function endsInFineSlit({ surfaces }, { surface, opening }) {
+  const plate = opening >= 0 && surfaces[surface].plate;
+  return Boolean(plate) && plate.isFine && !plate.isRuled;
+}
 
 /** The far field of the light in one opening, as a Wave whose place is n·sin θ. */
 function farWaveOf(wave, { wavelengthMm }) {
@@ -20,78 +31,80 @@ function farWaveOf(wave, { wavelengthMm }) {
   const fieldAt = (turned, out) => {
     const size = (widthMm * sinc((turned - sine) / lobe)) / Math.sqrt(wavelengthMm);
     const shift = -turned * middle;
-    Object.assign(out, {
-      re: re * size,
-      im: im * size,
-      path: path + shift,
-      group: group + shift,
-      drift,
-      jones,
-    });
+    Object.assign(out, { re: re * size, im: im * size, path: path + shift, group: group + shift, drift, jones });
   };
   const knotAfter = (turned) => turned + lobe / 4;
   const { way } = wave;
-  return {
-    from: -Infinity,
-    to: Infinity,
-    way,
-    beam: way,
-    fold: way,
-    fieldAt,
-    knotAfter,
-    middle,
-    sine,
-    lobe,
-    path,
-  };
+  const reach = { from: -Infinity, to: Infinity };
+  return { ...reach, way, beam: way, fold: way, fieldAt, knotAfter, middle, sine, lobe, path };
 }
 
-function* followFringes(layout, lit, colour, fineness) {
+/** The sines that a fan spans, and its `cells`. Fine fringes are given fewer lobes. */
+function windowOf(lit, waves, { wavelengthMm }, { tubesPerFringe, mostFanTubes }) {
+  const { index } = lit[0].segment;
+  const litMm = max(...lit.map(({ to }) => to)) - min(...lit.map(({ from }) => from));
+  const cellsPerSine = (tubesPerFringe * litMm) / wavelengthMm;
+  const lobesOf = (lobe) => clamp(floor(mostFanTubes / (2 * lobe * cellsPerSine)), LOBES.fewest, LOBES.most);
+  const reach = (side) => waves.map(({ sine, lobe }) => sine + side * lobesOf(lobe) * lobe);
+  const [from, to] = [max(-index, min(...reach(-1))), min(index, max(...reach(1)))];
+  return { from, to, cells: clamp(ceil((to - from) * cellsPerSine), FEWEST_TUBES, mostFanTubes) };
+}
+
+function* fanOf(layout, lit, colour, fineness) {
   const { segment } = lit[0];
   const waves = lit.flatMap((arrival) => arrival.waves()).map((wave) => farWaveOf(wave, colour));
-  if (waves.length === 0) return [];
-  const reach = (side) => waves.map(({ sine, lobe }) => sine + side * FAN.lobes * lobe);
-  const [from, to] = [max(-segment.index, min(...reach(-1))), min(segment.index, max(...reach(1)))];
-  const litMm =
-    max(...lit.map((arrival) => arrival.to)) - min(...lit.map((arrival) => arrival.from));
-  const fringes = ((to - from) * litMm) / colour.wavelengthMm;
-  const cells = clamp(ceil(FAN.tubesPerFringe * fringes), FAN.fewestTubes, FAN.mostTubes);
+  if (waves.length === 0) return null;
+  const { from, to, cells } = windowOf(lit, waves, colour, fineness);
   const { powers, stokes } = yield* lightOfWaves(waves, colour, { from, to, cells }, layout.budget);
-  if (!(stokes[0] > 0)) return [];
+  const [power, ...polarized] = stokes;
+  if (!(power > 0)) return null;
 
   let share = 0;
-  const places = [0, ...powers].map((power, i) => ({
+  const places = [0, ...powers].map((own, i) => ({
     t: angleOfSine((from + ((to - from) * i) / cells) / segment.index),
-    share: (share += max(0, power) / stokes[0]),
+    share: (share += max(0, own) / power),
     isPinned: true,
   }));
-  const [s1, s2, s3] = stokes.slice(1).map((part) => part / stokes[0]);
+  const [s1, s2, s3] = polarized.map((part) => part / power);
   const middle = sumOf(waves, (wave) => wave.middle) / waves.length;
-  const family = fanFamily(layout, segment, middle, {
-    s1,
-    s2,
-    s3,
-    pathAt: () => waves[0].path,
-  });
-  const { strips } = yield* followFamily(layout, family, places, fineness, 0);
-  const isFine = ({ surface, opening }) => {
-    const plate = layout.surfaces[surface]?.plate;
-    return opening >= 0 && plate.isFine && !plate.isRuled;
-  };
-  return strips
-    .filter(({ way }) => !way.comesAfter(isFine))
-    .map((strip) => ({ ...strip, gain: strip.gain * stokes[0] }));
+  const family = fanFamily(layout, segment, middle, { s1, s2, s3, pathAt: () => waves[0].path });
+  return { family, places, power, props: layout.surfaces[segment.surface].props };
 }
 
-/** The strips of the fringes that leave the fine slits in which some arrivals are `lit`. */
-export function* fringeStrips(layout, lit, colour, fineness) {
-  const fanOf = ({ way: { surface, opening }, segment }) => {
-    const { count, pitchMm } = layout.surfaces[surface].props;
-    return `${surface} ${segment.isFromBehind} ${(count - 1) * pitchMm > ONE_FAN_WITHIN_MM && opening}`;
-  };
-  const fans = [];
-  for (const together of groupBy(lit, fanOf).values()) {
-    fans.push(yield* followFringes(layout, together, colour, fineness));
+/** The half circle that leaves an opening which is drawn `parting` times as far from its plate's middle. */
+function waveletOf(layout, arrival, parting) {
+  const { segment, from, to, intensity } = arrival;
+  const { s1, s2, s3 } = segment;
+  const middle = (from + to) / 2;
+  const pathMm = arrival.pathsAt(middle).pathMm + sineOn(segment) * middle * (parting - 1);
+  const places = evenPlaces(FEWEST_TUBES).map(({ t }) => {
+    const sine = -Math.cos(Math.PI * t);
+    return { t: angleOfSine(sine), share: (1 + sine) / 2, isPinned: true };
+  });
+  const family = fanFamily(layout, segment, middle * parting, { s1, s2, s3, pathAt: () => pathMm });
+  return { family, places, power: intensity, isWavelet: true };
+}
+
+/** The `{family, places, power, props}` of each fan that leaves the fine slits which some Tubes light. */
+export function* fansBehind(layout, { inOpenings }, colour, fineness) {
+  const arrivals = inOpenings
+    .filter((strip) => endsInFineSlit(layout, strip.way) && !isOneRay(strip))
+    .filter(({ way }) => !way.comesAfter((earlier) => endsInFineSlit(layout, earlier)))
+    .map((strip) => new Arrival(layout, strip, colour));
+  const least = FAINTEST_ARRIVAL * arrivals.reduce((most, { intensity }) => max(most, intensity), 0);
+  const propsOf = ({ way }) => layout.surfaces[way.surface].props;
+  const partingOf = (arrival) => layout.quality.partSlits?.(propsOf(arrival));
+  function fanKeyOf(arrival) {
+    const { way, segment } = arrival;
+    const { count, pitchMm } = propsOf(arrival);
+    const areApart = (count - 1) * pitchMm > ONE_FAN_WITHIN_MM || partingOf(arrival) > 0;
+    return `${way.surface} ${segment.isFromBehind} ${areApart && way.opening}`;
   }
-  return fans.flat();
+  const fans = [];
+  for (const lit of groupBy(arrivals.filter(({ intensity }) => intensity > least), fanKeyOf).values()) {
+    if (layout.budget.isSpent()) break;
+    const parting = partingOf(lit[0]);
+    fans.push(parting ? waveletOf(layout, lit[0], parting) : yield* fanOf(layout, lit, colour, fineness));
+  }
+  return fans.filter(Boolean);
 }

@@ -118,7 +118,7 @@ class Divider {
 }
 
 /** Halves the chosen tubes. In a strip, a new ray that ends elsewhere is left out. */
-function halved(layout, beam, samples, isChosen) {
+export function halved(layout, beam, samples, isChosen) {
   const out = [samples[0]];
   for (let i = 1; i < samples.length; i++) {
     const a = samples[i - 1];

@@ -5,6 +5,7 @@ export { default as editor } from "./editor.json" with { type: "json" };
 export { default as importing } from "./importing.json" with { type: "json" };
 export { default as kinds } from "./kinds.json" with { type: "json" };
 export { default as library } from "./library.json" with { type: "json" };
+export { default as light } from "./light.json" with { type: "json" };
 export { default as measure } from "./measure.json" with { type: "json" };
 export { default as puzzles } from "./puzzles.json" with { type: "json" };
 export { default as results } from "./results.json" with { type: "json" };
