@@ -63,7 +63,8 @@ export function paintRequestFor(scheme, options) {
   const { elements, overlays } = scheme;
   const { light, brightness } = overlays;
   if (light === "rays" || (light === "glow" && options.palette === "light")) return null;
-  const fitted = () => fitView(scheme, { ...options, rays: traceRays(elements, { budget: FITTING_BUDGET }) });
+  const fitted = () =>
+    fitView(scheme, { ...options, rays: traceRays(elements, { budget: FITTING_BUDGET }) });
   const frame = createFrame({ ...options, view: options.view ?? fitted(), light });
   return { elements, brightness, frame, format: "png" };
 }

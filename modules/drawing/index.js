@@ -52,7 +52,16 @@ export { aberrationPlot, sweepPlot } from "./plots/curves.js";
 export { polarizationPlot } from "./plots/polarization.js";
 export { profilePlot, spectrumPlot } from "./plots/profile.js";
 export { scatterPlot } from "./plots/scatter.js";
-export { CREST_MATRIX, CREST_UNIT, crestStrokes, drawnPitchMm, enlargementOf, MOST_SHOWN_OPENINGS, steppedPhase, WAVE_PERIOD_MS } from "./painted.js";
+export {
+  CREST_MATRIX,
+  CREST_UNIT,
+  crestStrokes,
+  drawnPitchMm,
+  enlargementOf,
+  MOST_SHOWN_OPENINGS,
+  steppedPhase,
+  WAVE_PERIOD_MS,
+} from "./painted.js";
 export { FAINTEST_LEVEL, levelsOf } from "./rays/exposure.js";
 export { affordableSegments, draftBudget, PICTURE_BUDGET } from "./rays/budgets.js";
 export { draftRayShapes, paintRays, rayShapes, traceAndPaint } from "./rays/index.js";
@@ -68,4 +77,12 @@ export {
   text,
   textBox,
 } from "./shapes.js";
-export { escaped, imageAttributes, pathAttributes, shapesToSvg, SHEEN, svgName, textLayers } from "./svg.js";
+export {
+  escaped,
+  imageAttributes,
+  pathAttributes,
+  shapesToSvg,
+  SHEEN,
+  svgName,
+  textLayers,
+} from "./svg.js";

@@ -55,12 +55,21 @@ export const CREST_MATRIX = [CREST_UNIT, 0, 0, CREST_UNIT, 0, 0];
  * format "png". Waves are at their first phase.
  */
 export function paintedShapes({ frame: own, pixels, crests }, frame) {
-  const [[x, y], [right, bottom]] = [[0, 0], [own.width, own.height]].map((corner) => toScreen(frame, fromScreen(own, corner)));
+  const [[x, y], [right, bottom]] = [
+    [0, 0],
+    [own.width, own.height],
+  ].map((corner) => toScreen(frame, fromScreen(own, corner)));
   const [width, height] = [right - x, bottom - y];
   if (pixels) return [{ type: "image", href: pixels.uri, x, y, width, height }];
   const matrix = [(CREST_UNIT * width) / own.width, 0, 0, (CREST_UNIT * height) / own.height, x, y];
   return crests.flatMap((layer) =>
-    crestStrokes(layer, frame).map((style) => ({ type: "path", d: layer.phases[0], matrix, cap: "butt", ...style })),
+    crestStrokes(layer, frame).map((style) => ({
+      type: "path",
+      d: layer.phases[0],
+      matrix,
+      cap: "butt",
+      ...style,
+    })),
   );
 }
 
@@ -68,7 +77,13 @@ export function paintedShapes({ frame: own, pixels, crests }, frame) {
 export const paintedNoteShapes = (notes, frame) =>
   notes.flatMap((note, i) => {
     const y = frame.height - NOTES.margin - (i + 0.5) * NOTES.lineHeight * frame.textScale;
-    return plated(text(frame, [NOTES.margin, y], say(note, frame), { anchor: "start", fill: frame.colors.muted }), frame);
+    return plated(
+      text(frame, [NOTES.margin, y], say(note, frame), {
+        anchor: "start",
+        fill: frame.colors.muted,
+      }),
+      frame,
+    );
   });
 
 export const WAVE_PERIOD_MS = 800;

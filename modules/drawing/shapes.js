@@ -106,7 +106,8 @@ const isSoundPath = (d) => !d.includes("N") && !d.includes("n") && !d.includes("
  * because Android's path parser throws on them, where no error boundary can catch it.
  */
 export function isDrawable(shape) {
-  if (shape.type === "image") return Number.isFinite(shape.x + shape.y + shape.width + shape.height);
+  if (shape.type === "image")
+    return Number.isFinite(shape.x + shape.y + shape.width + shape.height);
   if (shape.type === "text") return Number.isFinite(shape.x + shape.y + shape.fontSize);
   const { d, strokeWidth = 0, strokeOpacity = 0, fillOpacity = 0, dash, matrix } = shape;
   const listed = (dash ? sumOf(dash) : 0) + (matrix ? sumOf(matrix) : 0);

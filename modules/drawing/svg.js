@@ -32,7 +32,14 @@ export function pathAttributes(shape, sheenId) {
   return attributes;
 }
 
-export const imageAttributes = ({ href, x, y, width, height }) => ({ href, x, y, width, height, preserveAspectRatio: "none" });
+export const imageAttributes = ({ href, x, y, width, height }) => ({
+  href,
+  x,
+  y,
+  width,
+  height,
+  preserveAspectRatio: "none",
+});
 
 /** The attributes of a text shape's halo, if it has one, and then of its letters. */
 export function textLayers({ x, y, fontSize, anchor, fill, halo }) {

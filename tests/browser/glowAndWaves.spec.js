@@ -15,11 +15,14 @@ const choice = (page, name) =>
 const glowAt = async (page, point) =>
   board(page)
     .locator("canvas")
-    .evaluate((canvas, { x, y }) => {
-      const { left, top, width, height } = canvas.getBoundingClientRect();
-      const pixel = [((x - left) * canvas.width) / width, ((y - top) * canvas.height) / height];
-      return canvas.getContext("2d").getImageData(...pixel, 1, 1).data[3];
-    }, await pagePoint(page, point));
+    .evaluate(
+      (canvas, { x, y }) => {
+        const { left, top, width, height } = canvas.getBoundingClientRect();
+        const pixel = [((x - left) * canvas.width) / width, ((y - top) * canvas.height) / height];
+        return canvas.getContext("2d").getImageData(...pixel, 1, 1).data[3];
+      },
+      await pagePoint(page, point),
+    );
 
 const crest = (page) => board(page).getByTestId("board-waves").locator("path").last();
 
@@ -56,7 +59,7 @@ test("Glow takes the rays' place, follows a drag and a zoom, and is saved", asyn
 
 test("waves move, pause, and are back in place after four steps", async ({ page }) => {
   await openScheme(page, WAVES);
-  await expect(page.getByRole("note")).toHaveText(/Wavelengths are drawn \d+× longer/);
+  await expect(page.getByText(/Wavelengths are drawn \d+× longer/)).toBeVisible();
   await expect.poll(() => shapesTaken(crest(page))).toBeGreaterThan(2);
 
   await press(button(page, "Pause the waves"));

@@ -125,7 +125,9 @@ const CONSUMERS = {
 
   "glow and waves"({ elements }) {
     assert.ok(paint("glow", elements, { isDraft: true }).pixels.data.some((value) => value > 0));
-    const paths = paint("waves", elements, { isDraft: true }).crests.flatMap(({ phases }) => phases);
+    const paths = paint("waves", elements, { isDraft: true }).crests.flatMap(
+      ({ phases }) => phases,
+    );
     assert.match(paths.join(""), /^[Ml\d -]+$/);
   },
 

@@ -4,10 +4,21 @@ import { test } from "node:test";
 import { lens, medium, mirror, slit, wall } from "../../app/content/examples/parts.js";
 import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { say } from "../../modules/text/index.js";
-import { assertWithin, beam, bulb, lamp, meter, michelson, ray, read, WAVE_MM } from "../light/support/benches.js";
+import {
+  assertWithin,
+  beam,
+  bulb,
+  lamp,
+  meter,
+  michelson,
+  ray,
+  read,
+  WAVE_MM,
+} from "../light/support/benches.js";
 import { linearGlow, paint, pixelAt } from "./support/painted.js";
 
-const stepsOf = (from, to, step) => Array.from({ length: (to - from) / step + 1 }, (_, i) => from + i * step);
+const stepsOf = (from, to, step) =>
+  Array.from({ length: (to - from) / step + 1 }, (_, i) => from + i * step);
 
 /** The light of a whole source of green. */
 const WHOLE = linearGlow([beam(18)]).across(0, -20, 20);
@@ -48,7 +59,10 @@ test("a penumbra is as wide as similar triangles say, and brightens evenly acros
 });
 
 test("light fades in a tinted liquid by the Beer–Lambert law", () => {
-  const { at } = linearGlow([beam(18), medium("ink", { thicknessMm: 60, absorptionPerMm: 0.05, glass: { A: 1, B: 0 } })]);
+  const { at } = linearGlow([
+    beam(18),
+    medium("ink", { thicknessMm: 60, absorptionPerMm: 0.05, glass: { A: 1, B: 0 } }),
+  ]);
   for (const depthMm of [5.25, 20.25, 50.25]) {
     assertWithin(at([depthMm - 30, 2]) / at([-35, 2]), Math.exp(-0.05 * depthMm), 0.005);
   }
@@ -65,7 +79,9 @@ test("red and green add up to yellow, and with blue to white", () => {
   const green = beam(30, { id: "green", y: -10 });
   const blue = beam(30, { id: "blue", x: 50, y: -45, angleDeg: 90, wavelengthsNm: [460] });
   const { rgbAt } = linearGlow([red, green, blue]);
-  rgbAt([0, 0]).forEach((value, i) => assertWithin(value, rgbAt([0, 15])[i] + rgbAt([0, -15])[i], 1e-4));
+  rgbAt([0, 0]).forEach((value, i) =>
+    assertWithin(value, rgbAt([0, 15])[i] + rgbAt([0, -15])[i], 1e-4),
+  );
 
   const painted = paint("glow", [red, green, blue]);
   const [r, g, b] = pixelAt(painted, [0, 0]);
@@ -77,7 +93,10 @@ test("white light is white, and a grating spreads it with no gaps between its wa
   const grating = slit("grating", { x: -90, count: 10_000, widthMm: 0.0007, pitchMm: 0.002 });
   const elements = [ray({ x: -99, wavelengthsNm: WHITE_LIGHT_NM }), grating];
   const white = pixelAt(paint("glow", [beam(18, { wavelengthsNm: WHITE_LIGHT_NM })]), [0, 0]);
-  assert.ok(white.slice(0, 3).every((value) => value > 240), `${white} is not white`);
+  assert.ok(
+    white.slice(0, 3).every((value) => value > 240),
+    `${white} is not white`,
+  );
 
   const { at, rgbAt } = linearGlow(elements, { view: { zoom: 6, cx: 80, cy: 48 } });
   const pointFor = (nm) => [80, 170 * Math.tan(Math.asin((nm * 1e-6) / 0.002))];
@@ -87,7 +106,10 @@ test("white light is white, and a grating spreads it with no gaps between its wa
 });
 
 test("behind two slits it is bright where d sin θ = mλ, and says that it is brightened", () => {
-  const elements = [beam(18, { x: -99 }), slit("slits", { x: -90, count: 2, widthMm: 0.001, pitchMm: 0.008 })];
+  const elements = [
+    beam(18, { x: -99 }),
+    slit("slits", { x: -90, count: 2, widthMm: 0.001, pitchMm: 0.008 }),
+  ];
   const { at } = linearGlow(elements);
   const order = (m) => at([90, 180 * Math.tan(Math.asin((m * WAVE_MM) / 0.008))]);
   for (const m of [0, 1, 2, -3]) assert.ok(order(m) > 50 * order(m + 0.5), `order ${m}`);
@@ -108,7 +130,9 @@ test("a Michelson's output follows cos² of its mirror's shift, and the rest goe
 
 test("a haze glows blue, and reddens the light that passes", () => {
   const haze = medium("haze", { thicknessMm: 60, scatterPerMm: 0.008, glass: { A: 1, B: 0 } });
-  const { rgbAt } = linearGlow([beam(10, { wavelengthsNm: WHITE_LIGHT_NM }), haze], { isDraft: true });
+  const { rgbAt } = linearGlow([beam(10, { wavelengthsNm: WHITE_LIGHT_NM }), haze], {
+    isDraft: true,
+  });
   const redness = (point) => rgbAt(point)[0] / rgbAt(point)[2];
   assert.ok(redness([0, 40]) < 0.8);
   assert.ok(redness([80, 0]) > 1.5);

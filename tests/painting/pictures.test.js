@@ -40,7 +40,11 @@ test("on paper a glow is drawn as rays", () => {
 test("painted light follows a view that has moved since", () => {
   const view = { zoom: 2, cx: 0, cy: 0 };
   const painted = runToEnd(paintLight(paintRequestFor(shownAs("glow"), { ...SIZE, view })));
-  const shapes = drawScheme(shownAs("glow"), { ...SIZE, painted, view: { zoom: 1, cx: 10, cy: 0 } });
+  const shapes = drawScheme(shownAs("glow"), {
+    ...SIZE,
+    painted,
+    view: { zoom: 1, cx: 10, cy: 0 },
+  });
   const { x, y, width, height } = shapes.find(({ type }) => type === "image");
   assert.deepEqual([x, y, width, height], [70, 50, 160, 100]);
 });

@@ -2,7 +2,13 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { lens, medium, mirror, slit } from "../../app/content/examples/parts.js";
-import { distance, headingDeg, remainder, segmentsCross, sinDeg } from "../../modules/basics/index.js";
+import {
+  distance,
+  headingDeg,
+  remainder,
+  segmentsCross,
+  sinDeg,
+} from "../../modules/basics/index.js";
 import { say } from "../../modules/text/index.js";
 import { assertWithin, beam, bulb, ray, WAVE_MM } from "../light/support/benches.js";
 import { crestsAt, paint } from "./support/painted.js";
@@ -20,7 +26,8 @@ function assertWholeWaves(lengthsMm, waveMm = DRAWN_MM) {
 }
 
 test("it states its enlargement, which follows the zoom", () => {
-  const noteAt = (zoom) => say(paint("waves", [beam(18)], { view: { zoom, cx: 0, cy: 0 } }).notes[0]);
+  const noteAt = (zoom) =>
+    say(paint("waves", [beam(18)], { view: { zoom, cx: 0, cy: 0 } }).notes[0]);
   assert.equal(noteAt(2), "Wavelengths are drawn 10000× longer");
   assert.equal(noteAt(50), "Wavelengths are drawn 500× longer");
 });
@@ -29,7 +36,8 @@ test("crests are λ apart in air and λ/n in glass, where they also move n times
   const painted = paint("waves", [beam(18, { x: -90 }), glass({ x: 40, thicknessMm: 80 })]);
   for (const part of [0, 0.25, 0.5]) {
     const places = crestsAt(painted, part, BRIGHT).map(([[x]]) => x);
-    const pathsIn = (from, to, pathAt) => places.filter((x) => x > from && x < to).map((x) => pathAt(x) - part * DRAWN_MM);
+    const pathsIn = (from, to, pathAt) =>
+      places.filter((x) => x > from && x < to).map((x) => pathAt(x) - part * DRAWN_MM);
     assertWholeWaves(pathsIn(-90, 0, (x) => x + 90));
     const inGlass = pathsIn(0, 80, (x) => 90 + 1.5 * x);
     assertWholeWaves(inGlass);
@@ -42,7 +50,10 @@ test("the fronts of one ray turn at a face by Snell's law, and at a mirror by tw
     crestsAt(paint("waves", elements), 0, BRIGHT)
       .filter((line) => line.every(isBeyond) && distance(line[0], line.at(-1)) > 6)
       .map((line) => remainder(headingDeg(line[0], line.at(-1)) - 90, 180));
-  const refracted = normalsDeg([ray({ x: -95 }), glass({ angleDeg: 40, thicknessMm: 80, widthMm: 300 })], ([x]) => Math.abs(x) < 25);
+  const refracted = normalsDeg(
+    [ray({ x: -95 }), glass({ angleDeg: 40, thicknessMm: 80, widthMm: 300 })],
+    ([x]) => Math.abs(x) < 25,
+  );
   assert.ok(refracted.length >= 3);
   for (const deg of refracted) assertWithin(sinDeg(40) / sinDeg(40 - deg), 1.5, 0.02);
   const reflected = normalsDeg([ray(), mirror("mirror", { angleDeg: -30 })], ([, y]) => y > 17);
@@ -53,7 +64,10 @@ test("the fronts of one ray turn at a face by Snell's law, and at a mirror by tw
 test("a lens turns circles about an object into circles about its image", () => {
   const [u, f] = [90, 40];
   const v = 1 / (1 / f - 1 / u);
-  const painted = paint("waves", [bulb({ x: -u, spreadDeg: 40 }), lens("lens", { idealFocalMm: f, widthMm: 70, r1Mm: null, r2Mm: null })]);
+  const painted = paint("waves", [
+    bulb({ x: -u, spreadDeg: 40 }),
+    lens("lens", { idealFocalMm: f, widthMm: 70, r1Mm: null, r2Mm: null }),
+  ]);
   const points = crestsAt(painted).flat();
   assertWholeWaves(points.filter(([x]) => x < -1).map((point) => distance(point, [-u, 0])));
   const closing = points.filter(([x]) => x > 1 && x < v - 5);
@@ -68,7 +82,8 @@ test("in a graded medium, crests lie at whole waves along the curving rays", () 
   function pathTo([x, y]) {
     const depth = x + 90;
     let n0 = 1.5;
-    for (let round = 0; round < 20; round++) n0 = (1.5 + slope * y) / Math.cosh((slope * depth) / n0);
+    for (let round = 0; round < 20; round++)
+      n0 = (1.5 + slope * y) / Math.cosh((slope * depth) / n0);
     return 5 + (n0 / 2) * (depth + (n0 / (2 * slope)) * Math.sinh((2 * slope * depth) / n0));
   }
   assertWholeWaves(points.filter(([x]) => Math.abs(x) < 80).map(pathTo));
@@ -78,15 +93,22 @@ test("circles spread from each of two slits, and cross", () => {
   const slits = slit("slits", { count: 2, widthMm: 0.0002, pitchMm: 0.0024, lengthMm: 90 });
   const painted = paint("waves", [beam(40), slits]);
   const arcs = crestsAt(painted).filter((line) => line.every(([x]) => x > 0.1));
-  const offsetsFrom = (y, line) => line.map((point) => remainder(40 + distance(point, [0, y]), DRAWN_MM));
-  const [upper, lower] = [12, -12].map((y) => arcs.filter((line) => offsetsFrom(y, line).every((mm) => Math.abs(mm) < WITHIN_MM)));
+  const offsetsFrom = (y, line) =>
+    line.map((point) => remainder(40 + distance(point, [0, y]), DRAWN_MM));
+  const [upper, lower] = [12, -12].map((y) =>
+    arcs.filter((line) => offsetsFrom(y, line).every((mm) => Math.abs(mm) < WITHIN_MM)),
+  );
   assert.ok(arcs.every((line) => upper.includes(line) || lower.includes(line)));
-  const sidesOf = (lines) => lines.flatMap((line) => line.slice(1).map((point, i) => [line[i], point]));
+  const sidesOf = (lines) =>
+    lines.flatMap((line) => line.slice(1).map((point, i) => [line[i], point]));
   assert.ok(sidesOf(upper).some((a) => sidesOf(lower).some((b) => segmentsCross(...a, ...b))));
   assert.equal(painted.notes.length, 1);
 });
 
 test("slits that would not fit on their plate are enlarged less, and it says so", () => {
-  const { notes } = paint("waves", [ray(), slit("slits", { count: 2, widthMm: 0.002, pitchMm: 0.008 })]);
+  const { notes } = paint("waves", [
+    ray(),
+    slit("slits", { count: 2, widthMm: 0.002, pitchMm: 0.008 }),
+  ]);
   assert.equal(say(notes[1]), "Slit separation is drawn only 1750× larger");
 });

@@ -135,7 +135,12 @@ export default function Board({
   return (
     <>
       {board}
-      <LightControls light={light} painted={painted} isHeld={Boolean(steps?.get().drag)} onChange={props.onLight} />
+      <LightControls
+        light={light}
+        painted={painted}
+        isHeld={Boolean(steps?.get().drag)}
+        onChange={props.onLight}
+      />
     </>
   );
 }

@@ -87,7 +87,11 @@ export default function Picture({
         <ElementLayer draw={shapesUnderLight} hasGrid {...layer}>
           <DrawnEach draw={selectionShapes} items={selected} moving={moving} frame={frame} />
         </ElementLayer>
-        {movesLight && !isPainted ? <MovingRays live={live} frame={frame} /> : <StillRays picture={light} />}
+        {movesLight && !isPainted ? (
+          <MovingRays live={live} frame={frame} />
+        ) : (
+          <StillRays picture={light} />
+        )}
         {isPainted && <PaintedLight {...painted} />}
         <ElementLayer draw={shapesOverLight} {...layer}>
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />

@@ -2,7 +2,12 @@ import { memo, useDeferredValue, useEffect, useRef } from "react";
 import { PixelRatio, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import { affordableSegments, drawScheme, paintRequestFor, PALETTES } from "../../../modules/drawing/index.js";
+import {
+  affordableSegments,
+  drawScheme,
+  paintRequestFor,
+  PALETTES,
+} from "../../../modules/drawing/index.js";
 import { DEVICE } from "../../hooks/board/useTrace.js";
 import { useComputed } from "../../hooks/compute/useComputed.js";
 import Shapes from "./Shapes.jsx";
@@ -46,7 +51,10 @@ const paintings = new WeakMap();
 
 /** A picture's shapes. Its rays stand in until a glow or waves have been painted on another thread. */
 function useShapes(picture) {
-  const { value, isFinal } = useComputed("paintLight", paintings.has(picture) ? null : picture.request);
+  const { value, isFinal } = useComputed(
+    "paintLight",
+    paintings.has(picture) ? null : picture.request,
+  );
   if (isFinal && !paintings.has(picture)) paintings.set(picture, picture.draw(value));
   return paintings.get(picture) ?? picture.shapes;
 }

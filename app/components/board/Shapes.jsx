@@ -1,7 +1,20 @@
 import { Fragment, memo, useId } from "react";
-import { Defs, Image, LinearGradient, Path as SvgPath, Stop, Text as SvgText } from "react-native-svg";
+import {
+  Defs,
+  Image,
+  LinearGradient,
+  Path as SvgPath,
+  Stop,
+  Text as SvgText,
+} from "react-native-svg";
 
-import { imageAttributes, isDrawable, pathAttributes, SHEEN, textLayers } from "../../../modules/drawing/index.js";
+import {
+  imageAttributes,
+  isDrawable,
+  pathAttributes,
+  SHEEN,
+  textLayers,
+} from "../../../modules/drawing/index.js";
 import { FONTS } from "../../theme.js";
 
 const Path = memo(SvgPath);

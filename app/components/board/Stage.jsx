@@ -52,7 +52,10 @@ export function useLayerStyle(frame) {
   const styles = useStyles();
   const { width, height } = frame;
   const transform = transformBetween(frame, useContext(Anchor));
-  return [styles.layer, { marginLeft: -width / 2, marginTop: -height / 2, width, height, transform }];
+  return [
+    styles.layer,
+    { marginLeft: -width / 2, marginTop: -height / 2, width, height, transform },
+  ];
 }
 
 /** An `<Svg>` for shapes that were drawn in `frame`, which need not be the board's latest. */

@@ -15,7 +15,10 @@ export default function EditorBoard({ scheme, onLayout, onDragging, ...board }) 
   const styles = useStyles();
   const dispatch = useDispatch();
   const [snapping] = useSetting("snapping");
-  const showLightAs = useCallback((light) => dispatch(editor.overlaysChanged({ light })), [dispatch]);
+  const showLightAs = useCallback(
+    (light) => dispatch(editor.overlaysChanged({ light })),
+    [dispatch],
+  );
   const report = (isDragging, action) => () => {
     onDragging(isDragging);
     dispatch(action());

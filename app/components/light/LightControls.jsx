@@ -36,7 +36,11 @@ function LightSwitch({ value, onChange }) {
           style={styles.choice}
           onPress={() => choice !== value && onChange(choice)}
         >
-          <Text variant="caption" tone={choice === value ? "text" : "muted"} style={[styles.name, choice === value && styles.chosen]}>
+          <Text
+            variant="caption"
+            tone={choice === value ? "text" : "muted"}
+            style={[styles.name, choice === value && styles.chosen]}
+          >
             {say(label)}
           </Text>
         </Touchable>
@@ -50,7 +54,11 @@ function WaveButtons({ phase }) {
   const { isPlaying, toggle, step } = useWaveClock(phase);
   return (
     <Pill>
-      <Touchable aria-label={t(isPlaying ? "light:pause" : "light:play")} style={styles.choice} onPress={toggle}>
+      <Touchable
+        aria-label={t(isPlaying ? "light:pause" : "light:play")}
+        style={styles.choice}
+        onPress={toggle}
+      >
         <Icon name={isPlaying ? "pause" : "play"} small />
       </Touchable>
       <Touchable aria-label={t("light:step")} repeats ticks style={styles.choice} onPress={step}>
@@ -62,7 +70,9 @@ function WaveButtons({ phase }) {
 
 function Notes({ pictures }) {
   const styles = useStyles();
-  const words = useSignal(pictures, (picture) => picture?.notes.map((note) => say(note)).join("\n"));
+  const words = useSignal(pictures, (picture) =>
+    picture?.notes.map((note) => say(note)).join("\n"),
+  );
   if (!words) return null;
   return (
     <View role="note" style={styles.notes}>

@@ -11,7 +11,9 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** The stroke is the group's, because in a browser an animated path loses a colour of its own. */
 function MovingCrests({ phases, shown, ...stroke }) {
-  const animatedProps = useAnimatedProps(() => ({ d: phases[shown.get() % phases.length] || "M0 0" }));
+  const animatedProps = useAnimatedProps(() => ({
+    d: phases[shown.get() % phases.length] || "M0 0",
+  }));
   return (
     <G {...stroke}>
       <AnimatedPath animatedProps={animatedProps} />
@@ -27,7 +29,12 @@ function Waves({ picture: { frame, crests }, phase }) {
       <G transform={CREST_MATRIX} fill="none" strokeLinejoin="bevel">
         {crests.flatMap((layer) =>
           crestStrokes(layer, frame).map((stroke, i) => (
-            <MovingCrests key={`${layer.color} ${layer.opacity} ${i}`} phases={layer.phases} shown={shown} {...stroke} />
+            <MovingCrests
+              key={`${layer.color} ${layer.opacity} ${i}`}
+              phases={layer.phases}
+              shown={shown}
+              {...stroke}
+            />
           )),
         )}
       </G>

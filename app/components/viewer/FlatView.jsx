@@ -14,7 +14,10 @@ export default function FlatView({ scheme }) {
   const { rays } = useTrace(scheme.elements);
   const meter = useMeter();
   const [light, setLight] = useState(scheme.overlays.light);
-  const shown = useMemo(() => ({ ...scheme, overlays: { ...scheme.overlays, light } }), [scheme, light]);
+  const shown = useMemo(
+    () => ({ ...scheme, overlays: { ...scheme.overlays, light } }),
+    [scheme, light],
+  );
   return (
     <View style={styles.bench}>
       <Board ref={board} scheme={shown} rays={rays} meter={meter} onLight={setLight} />

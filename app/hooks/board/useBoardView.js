@@ -30,7 +30,8 @@ export function useBoardView(getProps, schemeId, light) {
   useLayoutEffect(() => camera.fit(), [camera, schemeId]);
 
   const frame = useMemo(
-    () => shot && createFrame({ ...shot, light, textScale, ...units, pixelRatio: PixelRatio.get() }),
+    () =>
+      shot && createFrame({ ...shot, light, textScale, ...units, pixelRatio: PixelRatio.get() }),
     [shot, light, textScale, units],
   );
   return { camera, frame, liveView };

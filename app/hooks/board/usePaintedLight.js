@@ -21,7 +21,8 @@ function createPainter(compute) {
     show({ elements, overlays: { brightness } }, frame, restMs) {
       const request = { elements, brightness, frame, format: PIXEL_FORMAT };
       // A drag hands over the same elements again when the store catches up with it.
-      const isSame = shallowEqual(elements, wanted?.elements) && shallowEqual(request, { ...wanted, elements });
+      const isSame =
+        shallowEqual(elements, wanted?.elements) && shallowEqual(request, { ...wanted, elements });
       if (!isSame) follower.update((wanted = request), restMs);
     },
     stop() {
@@ -44,7 +45,8 @@ export function usePaintedLight(lit, live, frame) {
   useEffect(() => painter.stop, [painter]);
   useEffect(() => {
     if (!frame || frame.light === "rays") return painter.stop();
-    const show = () => painter.show(live?.get() ?? lit, frame, live ? MOTION.sceneRestMs : MOTION.pictureRestMs);
+    const show = () =>
+      painter.show(live?.get() ?? lit, frame, live ? MOTION.sceneRestMs : MOTION.pictureRestMs);
     show();
     return live?.subscribe(show);
   }, [painter, lit, live, frame]);

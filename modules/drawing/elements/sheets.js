@@ -3,7 +3,6 @@ import { polygon, polygons, polylines } from "../shapes.js";
 
 // Sheets have no thickness, so each is drawn as a symbol a few points thick, centred on its line.
 
-
 const LENS = { mostBulge: 8, bulgePerHeight: 0.08, waist: 1.5, steps: 12 };
 
 /** The faint glass that books draw around the line of a thin lens. It has no effect on the light. */
@@ -41,7 +40,9 @@ function fineOpeningShapes({ props, pen, frame, colors }, strip) {
   const across = (point, offset) => [pen.at(point, -3, offset), pen.at(point, 3, offset)];
   if (props.count <= MOST_SHOWN_OPENINGS) {
     const gapAt = (place) =>
-      frame.light === "waves" ? across([0, place * drawnPitchMm(props, frame)], 0) : across([0, 0], place * (pitch + 1));
+      frame.light === "waves"
+        ? across([0, place * drawnPitchMm(props, frame)], 0)
+        : across([0, 0], place * (pitch + 1));
     const gaps = Array.from({ length: props.count }, (_, i) => gapAt(i - (props.count - 1) / 2));
     return [polylines(gaps, { stroke: colors.ground, strokeWidth: pen.size(2.4) })];
   }

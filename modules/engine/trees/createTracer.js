@@ -41,6 +41,7 @@ export function createTracer(elements) {
     first: (start, hasPhase = true) => run.first(start, hasPhase, DARK),
     next: (segment, cutOff = DARK) => run.next(segment, cutOff),
     launch: (start, options) => growTree(run, start, options),
-    indexOn: ({ medium, wavelengthNm }, point) => scene.mediumOf(medium).indexAtPoint(point, wavelengthNm),
+    indexOn: ({ medium, wavelengthNm }, point) =>
+      scene.mediumOf(medium).indexAtPoint(point, wavelengthNm),
   };
 }

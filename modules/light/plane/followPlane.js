@@ -84,8 +84,22 @@ class Plane {
       const wavelengthsNm = light.allNm && isUnparted(layout, segment) ? light.allNm : light.ownNm;
       const beside = light.lastRays?.get(strip.way);
       light.lastRays?.set(strip.way, segment);
-      for (const { rays, powers, lossPerMm } of ribbonsOf(layout, strip, weight, fineness, beside)) {
-        this.ribbons.push({ rays, powers, lossPerMm, wavelengthsNm, part, isDiffuse, coreMm: ownCoreMm });
+      for (const { rays, powers, lossPerMm } of ribbonsOf(
+        layout,
+        strip,
+        weight,
+        fineness,
+        beside,
+      )) {
+        this.ribbons.push({
+          rays,
+          powers,
+          lossPerMm,
+          wavelengthsNm,
+          part,
+          isDiffuse,
+          coreMm: ownCoreMm,
+        });
       }
       if (layout.budget.takesPause()) yield;
     }
@@ -109,7 +123,15 @@ class Plane {
       sliceWidth: 0,
       sliceShift: 0,
     };
-    const light = { ...shared, colour, ownNm: [wavelengthNm], isLoneRay, coreMm, part: 1 / count, isDiffuse: began !== BEGAN.EMITTED };
+    const light = {
+      ...shared,
+      colour,
+      ownNm: [wavelengthNm],
+      isLoneRay,
+      coreMm,
+      part: 1 / count,
+      isDiffuse: began !== BEGAN.EMITTED,
+    };
     yield* this.add(sample, power / count, light);
   }
 
@@ -177,8 +199,14 @@ class Plane {
     const wantedFor = (origins) => ceil(quality.points * Math.sqrt(powerOf(origins) / firstPower));
     for (let generation = 0; generation < quality.generations; generation++) {
       const pools = groupBy(this.origins.splice(0), ({ element, cause }) => `${element} ${cause}`);
-      const bright = [...pools.values()].filter((pool) => powerOf(pool) > FAINTEST_GENERATION * firstPower);
-      const steps = budget.among(bright, (pool) => this.addSpread(pool, wantedFor(pool)), wantedFor);
+      const bright = [...pools.values()].filter(
+        (pool) => powerOf(pool) > FAINTEST_GENERATION * firstPower,
+      );
+      const steps = budget.among(
+        bright,
+        (pool) => this.addSpread(pool, wantedFor(pool)),
+        wantedFor,
+      );
       yield* budget.within(SHARES.generation, steps);
     }
   }

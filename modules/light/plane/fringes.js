@@ -31,7 +31,14 @@ function farWaveOf(wave, { wavelengthMm }) {
   const fieldAt = (turned, out) => {
     const size = (widthMm * sinc((turned - sine) / lobe)) / Math.sqrt(wavelengthMm);
     const shift = -turned * middle;
-    Object.assign(out, { re: re * size, im: im * size, path: path + shift, group: group + shift, drift, jones });
+    Object.assign(out, {
+      re: re * size,
+      im: im * size,
+      path: path + shift,
+      group: group + shift,
+      drift,
+      jones,
+    });
   };
   const knotAfter = (turned) => turned + lobe / 4;
   const { way } = wave;
@@ -44,7 +51,8 @@ function windowOf(lit, waves, { wavelengthMm }, { tubesPerFringe, mostFanTubes }
   const { index } = lit[0].segment;
   const litMm = max(...lit.map(({ to }) => to)) - min(...lit.map(({ from }) => from));
   const cellsPerSine = (tubesPerFringe * litMm) / wavelengthMm;
-  const lobesOf = (lobe) => clamp(floor(mostFanTubes / (2 * lobe * cellsPerSine)), LOBES.fewest, LOBES.most);
+  const lobesOf = (lobe) =>
+    clamp(floor(mostFanTubes / (2 * lobe * cellsPerSine)), LOBES.fewest, LOBES.most);
   const reach = (side) => waves.map(({ sine, lobe }) => sine + side * lobesOf(lobe) * lobe);
   const [from, to] = [max(-index, min(...reach(-1))), min(index, max(...reach(1)))];
   return { from, to, cells: clamp(ceil((to - from) * cellsPerSine), FEWEST_TUBES, mostFanTubes) };
@@ -91,7 +99,8 @@ export function* fansBehind(layout, { inOpenings }, colour, fineness) {
     .filter((strip) => endsInFineSlit(layout, strip.way) && !isOneRay(strip))
     .filter(({ way }) => !way.comesAfter((earlier) => endsInFineSlit(layout, earlier)))
     .map((strip) => new Arrival(layout, strip, colour));
-  const least = FAINTEST_ARRIVAL * arrivals.reduce((most, { intensity }) => max(most, intensity), 0);
+  const least =
+    FAINTEST_ARRIVAL * arrivals.reduce((most, { intensity }) => max(most, intensity), 0);
   const propsOf = ({ way }) => layout.surfaces[way.surface].props;
   const partingOf = (arrival) => layout.quality.partSlits?.(propsOf(arrival));
   function fanKeyOf(arrival) {
@@ -101,10 +110,15 @@ export function* fansBehind(layout, { inOpenings }, colour, fineness) {
     return `${way.surface} ${segment.isFromBehind} ${areApart && way.opening}`;
   }
   const fans = [];
-  for (const lit of groupBy(arrivals.filter(({ intensity }) => intensity > least), fanKeyOf).values()) {
+  for (const lit of groupBy(
+    arrivals.filter(({ intensity }) => intensity > least),
+    fanKeyOf,
+  ).values()) {
     if (layout.budget.isSpent()) break;
     const parting = partingOf(lit[0]);
-    fans.push(parting ? waveletOf(layout, lit[0], parting) : yield* fanOf(layout, lit, colour, fineness));
+    fans.push(
+      parting ? waveletOf(layout, lit[0], parting) : yield* fanOf(layout, lit, colour, fineness),
+    );
   }
   return fans.filter(Boolean);
 }

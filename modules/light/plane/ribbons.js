@@ -60,7 +60,15 @@ function refined(layout, strip, { widestTurn, widestBulge }) {
 
 function straightRay({ x1, y1, dx, dy, lengthMm, index, ended }, endPathMm) {
   const pathMm = endPathMm - index * lengthMm;
-  return { x: x1, y: y1, dx, dy, lengthMm: ended === ENDED.ESCAPED ? Infinity : lengthMm, pathMm, index };
+  return {
+    x: x1,
+    y: y1,
+    dx,
+    dy,
+    lengthMm: ended === ENDED.ESCAPED ? Infinity : lengthMm,
+    pathMm,
+    index,
+  };
 }
 
 /** A curved ray as `count` chords of one length. Those beyond its end have none. */
@@ -87,7 +95,8 @@ function chordsOf({ tracer }, segment, endPathMm, count, stepMm) {
 
 /** The rays of each straight stretch of some segments: one stretch, unless they curve. */
 function stretchesOf(layout, segments, endPaths) {
-  if (segments[0].bends === null) return [segments.map((each, i) => straightRay(each, endPaths[i]))];
+  if (segments[0].bends === null)
+    return [segments.map((each, i) => straightRay(each, endPaths[i]))];
   const count = min(MOST_CURVE_STEPS, ceil(1 + max(...segments.map(({ bends }) => bends.length))));
   const stepMm = (max(...segments.map(({ lengthMm }) => lengthMm)) / count) * (1 + 1e-9);
   const chords = segments.map((each, i) => chordsOf(layout, each, endPaths[i], count, stepMm));
@@ -114,7 +123,10 @@ function loneWidthOf(segment) {
 function gapTo(beside, { x1, y1, dx, dy, bends }) {
   if (!beside || bends !== null) return { gapMm: 0, parting: 0 };
   const sideways = (x, y) => abs(x * dy - y * dx);
-  return { gapMm: sideways(beside.x1 - x1, beside.y1 - y1), parting: sideways(beside.dx, beside.dy) };
+  return {
+    gapMm: sideways(beside.x1 - x1, beside.y1 - y1),
+    parting: sideways(beside.dx, beside.dy),
+  };
 }
 
 /** The sides of a lone ray, which start and end on the faces that it does, and reach the next colour. */
@@ -153,7 +165,9 @@ export function ribbonsOf(layout, given, weight, fineness, beside) {
   const { samples, gain } = strip;
   const segments = samples.map(({ leg }) => leg.segment);
   const endPaths = hasPaths
-    ? raysOf(layout, strip, { wavelengthMm: Infinity, jones: null, sliceShift: 0 }).map(({ path }) => path)
+    ? raysOf(layout, strip, { wavelengthMm: Infinity, jones: null, sliceShift: 0 }).map(
+        ({ path }) => path,
+      )
     : segments.map(({ pathMm }) => pathMm);
   const [first] = segments;
   const powers = first.isLoneRay
@@ -166,10 +180,15 @@ export function ribbonsOf(layout, given, weight, fineness, beside) {
   let kept = 1;
   return stretches.map((rays, i) => {
     const ribbon = { rays, powers: powers.map((power) => power * kept), lossPerMm };
-    if (i + 1 < stretches.length) kept *= exp(-lossPerMm * max(...rays.map(({ lengthMm }) => lengthMm)));
+    if (i + 1 < stretches.length)
+      kept *= exp(-lossPerMm * max(...rays.map(({ lengthMm }) => lengthMm)));
     if (first.isLoneRay) {
       const faces = [i === 0 && first.parent, i + 1 === stretches.length && first];
-      ribbon.rays = widened(rays[0], { ownWidthMm: loneWidthMm * loneWidthOf(first), ...gapTo(beside, first) }, ...faces);
+      ribbon.rays = widened(
+        rays[0],
+        { ownWidthMm: loneWidthMm * loneWidthOf(first), ...gapTo(beside, first) },
+        ...faces,
+      );
     }
     return ribbon;
   });

@@ -48,7 +48,8 @@ export function sampleOfSource(layout, element, i, count, { intervals }) {
   const inBand = (part) => band[0] + part * (band[1] - band[0]);
   const place = (i + 0.5) / count;
   const isThinned = count < wavelengthsNm.length;
-  const line = wavelengthsNm[isThinned ? floor(place * wavelengthsNm.length) : i % wavelengthsNm.length];
+  const line =
+    wavelengthsNm[isThinned ? floor(place * wavelengthsNm.length) : i % wavelengthsNm.length];
   if (!isWide(element)) return familyOf(layout, element, band ? inBand(place) : line, intervals);
   const wavelengthNm = band ? inBand(isThinned ? place : scattered(i, GOLDEN)) : line;
   const startAt = slicesOf(element, wavelengthNm).startsAt(place);

@@ -5,7 +5,9 @@ const ROWS_PER_PAUSE = 128;
 
 /** Where the middle of each of `count` pixels lies among `fewer`. */
 const placesAmong = (count, fewer) =>
-  Float32Array.from({ length: count }, (_, i) => clamp(((i + 0.5) * fewer) / count - 0.5, 0, fewer - 1));
+  Float32Array.from({ length: count }, (_, i) =>
+    clamp(((i + 0.5) * fewer) / count - 0.5, 0, fewer - 1),
+  );
 
 /** Fills `row` with the light between two rows, and says whether there is any. */
 function blendRows({ width, light }, place, row) {

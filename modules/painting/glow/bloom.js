@@ -22,7 +22,8 @@ function excessOf({ width, height, light }, gain, columns, rows) {
     const part = (perX * perY * (sqrt(level) - sqrt(SPILLS_FROM))) / level;
     const row = ((((pixel / width) | 0) + 0.5) * perY) | 0;
     const to = CHANNELS * (row * columns + ((((pixel % width) + 0.5) * perX) | 0));
-    for (let channel = 0; channel < CHANNELS; channel++) excess[to + channel] += part * light[i + channel];
+    for (let channel = 0; channel < CHANNELS; channel++)
+      excess[to + channel] += part * light[i + channel];
   }
   return excess;
 }

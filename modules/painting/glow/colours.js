@@ -3,10 +3,11 @@ import { linearRgb, VISIBLE_NM } from "../../drawing/index.js";
 
 // The rays' colours turn sharply at a few wavelengths, which a spread spectrum would show as bands.
 const BLEND_NM = [-12, -6, 0, 6, 12];
-// A wavelength is as bright as the mean of these for its red, green and blue, which makes white neutral.
-const BALANCE = [0.93, 0.97, 1.17];
+// A wavelength is as bright as the mean of these for its red, green and blue, which keeps white from looking pink.
+const BALANCE = [0.93, 1, 1.14];
 
-const meanOf = (colours) => BALANCE.map((_, channel) => sumOf(colours, (rgb) => rgb[channel]) / colours.length);
+const meanOf = (colours) =>
+  BALANCE.map((_, channel) => sumOf(colours, (rgb) => rgb[channel]) / colours.length);
 
 function blended(nm) {
   const isVisible = nm === clamp(nm, ...VISIBLE_NM);

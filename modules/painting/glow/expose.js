@@ -23,7 +23,14 @@ function edgeBetween(a, b, part) {
   const dx = mixed(a.dx * aLength, b.dx * bLength);
   const dy = mixed(a.dy * aLength, b.dy * bLength);
   const length = sqrt(dx * dx + dy * dy);
-  return { x: mixed(a.x, b.x), y: mixed(a.y, b.y), dx: dx / length, dy: dy / length, length, perMm: a.perMm };
+  return {
+    x: mixed(a.x, b.x),
+    y: mixed(a.y, b.y),
+    dx: dx / length,
+    dy: dy / length,
+    length,
+    perMm: a.perMm,
+  };
 }
 
 /** The brightness at the edge between two tubes, as a part of the `own` one's. */
@@ -58,7 +65,8 @@ function addRibbon(film, edges, { powers, lossPerMm, coreMm, part }, rgb) {
   });
 }
 
-const blendOf = ({ x, y, dx, dy, lengthMm }) => x + Math.SQRT2 * y + Math.E * dx + Math.PI * dy + Math.LN2 / (1 + lengthMm);
+const blendOf = ({ x, y, dx, dy, lengthMm }) =>
+  x + Math.SQRT2 * y + Math.E * dx + Math.PI * dy + Math.LN2 / (1 + lengthMm);
 
 /** Ribbons as `{ribbon, rgb}`. Colours that have not parted are one, which is laid only once. */
 export function inColour(ribbons) {
@@ -67,10 +75,16 @@ export function inColour(ribbons) {
     const { rays, powers, lossPerMm, wavelengthsNm } = ribbon;
     const power = sumOf(powers);
     if (!(power > 0)) continue;
-    const key = blendOf(rays[0]) + Math.LN10 * blendOf(rays.at(-1)) + lossPerMm + Math.fround(powers[0] / power);
+    const key =
+      blendOf(rays[0]) +
+      Math.LN10 * blendOf(rays.at(-1)) +
+      lossPerMm +
+      Math.fround(powers[0] / power);
     if (!mixed.has(key)) mixed.set(key, { ribbon, power, rgb: [0, 0, 0] });
     const first = mixed.get(key);
-    first.rgb = glowRgb(wavelengthsNm).map((value, i) => first.rgb[i] + (value * power) / first.power);
+    first.rgb = glowRgb(wavelengthsNm).map(
+      (value, i) => first.rgb[i] + (value * power) / first.power,
+    );
   }
   return [...mixed.values()];
 }

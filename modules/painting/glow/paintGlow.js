@@ -11,8 +11,25 @@ import { gainFor, toned } from "./tone.js";
 const { max, min, sqrt } = Math;
 
 // `effort` is tubes times the picture's side in pixels, which is what laying them on the film costs.
-const FINAL = { work: 70_000, lines: 32, colours: 64, loneColours: 200, slices: 256, points: 300, generations: 4, isSharp: true };
-const DRAFT = { work: 6000, lines: 6, colours: 12, loneColours: 36, slices: 36, points: 40, generations: 2 };
+const FINAL = {
+  work: 70_000,
+  lines: 32,
+  colours: 64,
+  loneColours: 200,
+  slices: 256,
+  points: 300,
+  generations: 4,
+  isSharp: true,
+};
+const DRAFT = {
+  work: 6000,
+  lines: 6,
+  colours: 12,
+  loneColours: 36,
+  slices: 36,
+  points: 40,
+  generations: 2,
+};
 const SIZES = {
   final: { pixels: 800_000, effort: 22e6 },
   draft: { pixels: 120_000, effort: 1.6e6 },
@@ -34,12 +51,18 @@ function scaleFor(coloured, { width, height, pixelRatio }, { pixels, effort }) {
 /** The linear light in each pixel of a frame, with the `scale` in pixels to a point. */
 export function* glowLight({ elements, frame, isDraft, isForPrint }) {
   const loneWidthMm = (LONE_RAY_POINTS * frame.symbolScale) / frame.zoom;
-  const { ribbons, fanGain } = yield* followPlane(elements, { ...(isDraft ? DRAFT : FINAL), loneWidthMm });
+  const { ribbons, fanGain } = yield* followPlane(elements, {
+    ...(isDraft ? DRAFT : FINAL),
+    loneWidthMm,
+  });
   const still = isForPrint ? SIZES.print : SIZES.final;
-  const [sharp, diffuse] = [false, true].map((kind) => inColour(ribbons.filter(({ isDiffuse }) => isDiffuse === kind)));
+  const [sharp, diffuse] = [false, true].map((kind) =>
+    inColour(ribbons.filter(({ isDiffuse }) => isDiffuse === kind)),
+  );
   const scale = scaleFor(sharp, frame, isDraft ? SIZES.draft : still);
   const picture = yield* expose(sharp, frame, scale);
-  if (diffuse.length > 0) yield* addEnlarged(picture, yield* expose(diffuse, frame, DIFFUSE_SCALE * scale));
+  if (diffuse.length > 0)
+    yield* addEnlarged(picture, yield* expose(diffuse, frame, DIFFUSE_SCALE * scale));
   return { ...picture, scale, fanGain };
 }
 

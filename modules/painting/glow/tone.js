@@ -10,12 +10,12 @@ const GOLDEN = (sqrt(5) - 1) / 2;
 const FULL_FIELD_LEVEL = 0.2;
 const SPARSE_GAIN = 0.68;
 const LEAST_LIT_PART = 0.004;
-// Even light has no highlights to leave room for, so it is at least this bright.
-const EVEN_LEVEL = 1.6;
-const HIGHLIGHT_ROOM = 1.6;
+// Even light has no highlights to leave room for. It is this bright, until it fills this part.
+const EVEN = { level: 1.5, litPart: 0.3, highlightRoom: 1.8 };
 
 // The curve follows the light up to about the shoulder. Far above it, colours fade to white.
 const SHOULDER = 1.25;
+const GAMMA = 0.55;
 const TOE = 0.0006;
 const WHITE = { from: 2, halfAt: 22, most: 0.92 };
 // Dim colours look washed out, and dim yellow looks green, unless they are made this much deeper.
@@ -33,7 +33,9 @@ export function gainFor({ light }) {
     meter.add(light[i] + light[i + 1] + light[i + 2]);
   }
   const litPart = max(LEAST_LIT_PART, meter.litSize() / count);
-  const level = max(FULL_FIELD_LEVEL * litPart ** -SPARSE_GAIN, EVEN_LEVEL * meter.contrast() ** -HIGHLIGHT_ROOM);
+  const ifEven =
+    (EVEN.level * min(1, EVEN.litPart / litPart)) / meter.contrast() ** EVEN.highlightRoom;
+  const level = max(FULL_FIELD_LEVEL * litPart ** -SPARSE_GAIN, ifEven);
   return level / meter.typical() || 0;
 }
 
@@ -43,7 +45,7 @@ function curveFor(brightness) {
   for (let step = 0; step <= CURVE_STEPS + 1; step++) {
     const part = min(1 - 1e-9, (step / CURVE_STEPS) ** 2);
     const level = part / (1 - part);
-    const shown = (level / Math.hypot(level, SHOULDER)) ** (liftOf(brightness) / 2);
+    const shown = (level / Math.hypot(level, SHOULDER)) ** (GAMMA * liftOf(brightness));
     const excess = max(0, level - WHITE.from) ** 2 / (level + WHITE.from);
     curve[2 * step] = 255 * shown * sqrt(level / (level + TOE));
     curve[2 * step + 1] = (WHITE.most * excess) / (excess + WHITE.halfAt);
@@ -51,10 +53,15 @@ function curveFor(brightness) {
   return curve;
 }
 
-const shadeOf = (part, deep, white) => 255.5 * sqrt(white + (1 - white) * part * (1 - deep + deep * part));
+const shadeOf = (part, deep, white) =>
+  255.5 * sqrt(white + (1 - white) * part * (1 - deep + deep * part));
 
 function toneRow({ width, light }, y, gain, curve, rgba) {
-  for (let x = 0, i = CHANNELS * width * y, to = 4 * width * y; x < width; x++, i += CHANNELS, to += 4) {
+  for (
+    let x = 0, i = CHANNELS * width * y, to = 4 * width * y;
+    x < width;
+    x++, i += CHANNELS, to += 4
+  ) {
     const red = light[i] > 0 ? light[i] : 0;
     const green = light[i + 1] > 0 ? light[i + 1] : 0;
     const blue = light[i + 2] > 0 ? light[i + 2] : 0;

@@ -26,7 +26,19 @@ const ROW = CHANNELS * BAND;
 const MOST_UNFADED = 1.5;
 
 function addSteps(steps, wedge, offset, from, to, rows) {
-  const { middle, middleSlope, lit, litSlope, whole, wholeSlope, narrowest, thinnest, flux, fade, rgb } = wedge;
+  const {
+    middle,
+    middleSlope,
+    lit,
+    litSlope,
+    whole,
+    wholeSlope,
+    narrowest,
+    thinnest,
+    flux,
+    fade,
+    rgb,
+  } = wedge;
   const red = flux * rgb[0];
   const green = flux * rgb[1];
   const blue = flux * rgb[2];
@@ -82,8 +94,10 @@ function addBand(steps, wedges, offset, end, rows) {
     const from = max(offset, wedge.from);
     const to = min(end, wedge.to);
     const u = (from + to) / 2;
-    const reach = abs(wedge.lit + wedge.litSlope * u) + BAND * (abs(wedge.middleSlope) + abs(wedge.litSlope));
-    if (abs(2 * (wedge.middle + wedge.middleSlope * u) - rows) < rows + reach + 1) addSteps(steps, wedge, offset, from, to, rows);
+    const reach =
+      abs(wedge.lit + wedge.litSlope * u) + BAND * (abs(wedge.middleSlope) + abs(wedge.litSlope));
+    if (abs(2 * (wedge.middle + wedge.middleSlope * u) - rows) < rows + reach + 1)
+      addSteps(steps, wedge, offset, from, to, rows);
   }
 }
 

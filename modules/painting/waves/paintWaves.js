@@ -1,5 +1,11 @@
 import { roundTo } from "../../basics/index.js";
-import { drawnPitchMm, enlargementOf, lightColor, MOST_SHOWN_OPENINGS, wavelengthRgb } from "../../drawing/index.js";
+import {
+  drawnPitchMm,
+  enlargementOf,
+  lightColor,
+  MOST_SHOWN_OPENINGS,
+  wavelengthRgb,
+} from "../../drawing/index.js";
 import { MM_PER_NM } from "../../engine/index.js";
 import { isDiffractor } from "../../kinds/index.js";
 import { followPlane } from "../../light/index.js";
@@ -12,7 +18,16 @@ import { tubesOf } from "./crests.js";
 const { max, min, round } = Math;
 
 // More sets of crests than this from one light would be a tangle.
-const FEW = { lines: 3, colours: 3, loneColours: 3, slices: 3, points: 2, generations: 1, isSharp: true, hasPaths: true };
+const FEW = {
+  lines: 3,
+  colours: 3,
+  loneColours: 3,
+  slices: 3,
+  points: 2,
+  generations: 1,
+  isSharp: true,
+  hasPaths: true,
+};
 const FINAL = { work: 60_000, phases: 24 };
 const DRAFT = { work: 8000, phases: 8 };
 const MOST_PIECES = 1_500_000;
@@ -66,7 +81,11 @@ function* crestsOf(ribbons, frame, brightness, phases) {
   const byColour = new Map();
   function layersOf(nm) {
     const color = lightColor(wavelengthRgb(nm), frame.colors);
-    const layer = (_, i) => ({ color, opacity: (i + 1) / OPACITY.steps, phases: Array(phases).fill("") });
+    const layer = (_, i) => ({
+      color,
+      opacity: (i + 1) / OPACITY.steps,
+      phases: Array(phases).fill(""),
+    });
     if (!byColour.has(color)) byColour.set(color, leastLevels.map(layer));
     return byColour.get(color);
   }
@@ -93,8 +112,12 @@ function* crestsOf(ribbons, frame, brightness, phases) {
 export function* paintWaves({ elements, frame, brightness, isDraft }) {
   const { work, phases } = isDraft ? DRAFT : FINAL;
   const enlargement = enlargementOf(frame);
-  const plates = elements.filter((each) => each.enabled && isDiffractor(each)).map(({ props }) => props).filter(hasFewSlits);
-  const partSlits = (props) => (hasFewSlits(props) ? drawnPitchMm(props, frame) / props.pitchMm : null);
+  const plates = elements
+    .filter((each) => each.enabled && isDiffractor(each))
+    .map(({ props }) => props)
+    .filter(hasFewSlits);
+  const partSlits = (props) =>
+    hasFewSlits(props) ? drawnPitchMm(props, frame) / props.pitchMm : null;
   const spans = plates.map((props) => (props.count - 1) * drawnPitchMm(props, frame));
   const loneWidthMm = max(LONE_FRONT_MM * enlargement, FRONT_PER_SLITS_SPAN * max(...spans));
   const { ribbons } = yield* followPlane(elements, { ...FEW, work, loneWidthMm, partSlits });

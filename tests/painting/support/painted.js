@@ -5,7 +5,8 @@ import { glowLight, paintLight } from "../../../modules/painting/index.js";
 
 const HOME = { zoom: 2, cx: 0, cy: 0 };
 
-export const frameFor = (light, view = HOME) => createFrame({ view, light, width: 400, height: 200 });
+export const frameFor = (light, view = HOME) =>
+  createFrame({ view, light, width: 400, height: 200 });
 
 const requestFor = (light, elements, { view, ...options } = {}) => ({
   elements: elements.map(withDefaults),
