@@ -12,6 +12,8 @@ import { PersistGate } from "redux-persist/integration/react";
 
 import LiveRegion from "./components/LiveRegion.jsx";
 import SecondTapCover from "./components/SecondTapCover.jsx";
+import ImageExporter from "./components/share/ImageExporter.jsx";
+import { ImageExportsProvider } from "./context/ImageExportsContext.jsx";
 import { MessagesProvider } from "./context/MessagesContext.jsx";
 import { ServicesContext } from "./context/ServicesContext.js";
 import { TapsProvider } from "./context/TapsContext.jsx";
@@ -48,7 +50,10 @@ export default function App({ services }) {
                 <StatusBar style="light" />
                 <TapsProvider>
                   <TypingProvider>
-                    <Navigator />
+                    <ImageExportsProvider>
+                      <Navigator />
+                      <ImageExporter />
+                    </ImageExportsProvider>
                   </TypingProvider>
                   <SecondTapCover />
                 </TapsProvider>

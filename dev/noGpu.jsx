@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef } from "react";
 
 /** The viewer as on a device without a GPU: it still makes PNGs of the board, but shows no 3D. */
-export function withoutGpu({ Host, loadPage }) {
+export function withoutGpu({ Host, ...viewer }) {
   function HostWithoutGpu({ ref, ...props }) {
     const host = useRef(null);
     useImperativeHandle(ref, () => ({
@@ -12,5 +12,5 @@ export function withoutGpu({ Host, loadPage }) {
     }));
     return <Host ref={host} {...props} />;
   }
-  return { Host: HostWithoutGpu, loadPage };
+  return { ...viewer, Host: HostWithoutGpu };
 }

@@ -6,20 +6,27 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { build, transform } from "esbuild";
 
 import { COLORS } from "../app/theme.js";
+import { t } from "../modules/text/index.js";
+import { messagesUsedBy } from "./messagesUsedBy.js";
 
 const SOURCE = "modules/viewer/page";
 
-async function bundle(entryPoint) {
+async function bundleWith(messages, entryPoint) {
   const { outputFiles } = await build({
     entryPoints: [entryPoint],
     bundle: true,
     minify: true,
     format: "iife",
     target: ["chrome90", "safari15"],
+    define: { "globalThis.BUNDLED_MESSAGES": JSON.stringify(JSON.stringify(messages)) },
     write: false,
   });
   return outputFiles[0].text;
 }
+
+/** A first bundle, with no messages, shows which of them its code asks for. */
+const bundle = async (entryPoint) =>
+  bundleWith(await messagesUsedBy(await bundleWith({}, entryPoint)), entryPoint);
 
 const writeAsModule = (name, text) =>
   writeFile(`build/${name}.js`, `export default ${JSON.stringify(text)};\n`);
@@ -32,6 +39,7 @@ const { code: css } = await transform(styles, { loader: "css", minify: true });
 
 const page = (await readFile(`${SOURCE}/page.html`, "utf8"))
   .replace("SCRIPT_HASH", `sha256-${createHash("sha256").update(script).digest("base64")}`)
+  .replace("<noscript>", `<noscript>${t("viewer:page.needsScript")}`)
   .replace("<style></style>", () => `<style>${css}</style>`)
   .replace("<script></script>", () => `<script>${script}</script>`);
 

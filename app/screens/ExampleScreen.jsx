@@ -8,6 +8,7 @@ import DeadEnd from "../components/DeadEnd.jsx";
 import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
 import SectionLabel from "../components/SectionLabel.jsx";
+import ShareButton from "../components/share/ShareButton.jsx";
 import Text from "../components/Text.jsx";
 import SchemeStage from "../components/viewer/SchemeStage.jsx";
 import Viewfinder from "../components/Viewfinder.jsx";
@@ -26,7 +27,9 @@ export default function ExampleScreen({ route }) {
   const beside = width > height;
   return (
     <Screen>
-      <ScreenBar title={example.title} />
+      <ScreenBar title={example.title}>
+        <ShareButton scheme={example.scheme} />
+      </ScreenBar>
       <View style={[styles.body, beside && styles.bodyBeside]}>
         <Viewfinder style={beside ? styles.stageBeside : styles.stageAbove}>
           <SchemeStage scheme={example.scheme} supports3D={example.supports3D} />

@@ -14,7 +14,7 @@ import { createPhoneServices } from "./phone/index.js";
  *   links      siteUrl or null, linkTo(fragment), takeLaunchUrl() (only once), onUrl(url)
  *   lifecycle  windowId (kept through a reload), openWindowIds(), onVisibilityChange, guardExit()
  *   device     hasMouse; sitePath, which is null on a phone
- *   viewer     Host, the component that runs the 3D page; loadPage() → its HTML
+ *   viewer     Host, the component that runs the 3D page; loadPage() → its HTML; its deadlines
  *   compute    run(name, input, {signal, onProgress}); on phones also Host, which the app renders
  *   haptics    tick(), thud(), success(), failure()
  *   keyboard   isTyping(), onKey(combo, {isTyping})

@@ -8,6 +8,7 @@ import {
 } from "../instruments/index.js";
 import { paintLight } from "../painting/index.js";
 import { planSweep, sweep } from "../sweep/index.js";
+import { exportBoard } from "../viewer/index.js";
 
 const SEGMENTS_PER_SLICE = 64;
 
@@ -23,5 +24,6 @@ export const JOBS = {
   measure: ({ elements, ...options }) => measureInSlices(elements, options),
   readScreens: readScreensInSlices,
   profile: profileInSlices,
+  exportBoard,
   bestFocus: ({ elements, screen }) => findBestFocus(elements, screen),
 };

@@ -2,6 +2,7 @@ import { traceRays } from "../engine/index.js";
 import { shapesOverLight, shapesUnderLight, stackElements } from "./elements/index.js";
 import { fitView } from "./fit.js";
 import { createFrame } from "./frame.js";
+import { SCALE_BAR_ROOM, scaleBarShapes } from "./grid.js";
 import { annotationShapes, overlayShapes } from "./marks/index.js";
 import { paintedNoteShapes, paintedShapes } from "./painted.js";
 import { PICTURE_BUDGET } from "./rays/budgets.js";
@@ -35,13 +36,15 @@ export function captionedOverlays(scheme, rays, frame, { wavelengthLabels, ...op
  *   rays, budget       a trace to draw, or else how many segments to trace
  *   readings           from readScreens, to show on screens and beside detectors
  *   painted            a PaintedLight to draw in place of the rays; see paintRequestFor
+ *   hasScaleBar        true adds one, below the scheme
  *   labels             false leaves out all text, as a thumbnail must
  *   wavelengthLabels   true names the colours of the rays
  */
 export function drawScheme(scheme, options) {
   const { budget = PICTURE_BUDGET, labels = true, wavelengthLabels, readings, painted } = options;
   const rays = options.rays ?? traceRays(scheme.elements, { budget });
-  const view = options.view ?? painted?.frame ?? fitView(scheme, { ...options, rays });
+  const height = options.height - (options.hasScaleBar ? SCALE_BAR_ROOM : 0);
+  const view = options.view ?? painted?.frame ?? fitView(scheme, { ...options, height, rays });
   const frame = createFrame({ ...options, view, light: painted?.frame.light });
   const stack = stackElements(scheme.elements);
   const shapes = [
@@ -51,6 +54,7 @@ export function drawScheme(scheme, options) {
     ...captionedOverlays(scheme, rays, frame, { wavelengthLabels, readings }),
     ...notesOf(scheme, frame),
     ...paintedNoteShapes(painted?.notes ?? [], frame),
+    ...(options.hasScaleBar ? scaleBarShapes(frame) : []),
   ];
   return labels ? shapes : shapes.filter(({ type }) => type !== "text");
 }

@@ -11,6 +11,7 @@ const symbolScaleOf = (size) => clamp(size / 320, 0.55, 1) * clamp(size / 700, 1
  * All that drawing needs to know about a picture: its view (`zoom` in points per millimetre and
  * the world point at its centre), its size in points, its colours and the reader's settings.
  * `symbolScale` suits what has no true size, such as a lamp's housing, to the picture's size.
+ * Marks can be seen in perspective: `project(point)` then places them, and the view is only near it.
  */
 export function createFrame({
   view,
@@ -22,6 +23,7 @@ export function createFrame({
   pixelRatio = 1,
   angleUnit = "deg",
   lengthUnit = "mm",
+  project = null,
 }) {
   return {
     zoom: view.zoom,
@@ -36,13 +38,15 @@ export function createFrame({
     pixelRatio,
     angleUnit,
     lengthUnit,
+    project,
   };
 }
 
-export const toScreen = (frame, point) => [
-  frame.width / 2 + (point[0] - frame.cx) * frame.zoom,
-  frame.height / 2 - (point[1] - frame.cy) * frame.zoom,
-];
+export const toScreen = (frame, point) =>
+  frame.project?.(point) ?? [
+    frame.width / 2 + (point[0] - frame.cx) * frame.zoom,
+    frame.height / 2 - (point[1] - frame.cy) * frame.zoom,
+  ];
 
 /** `toScreen` as the six numbers of an SVG matrix. */
 export const screenMatrix = (frame) => [frame.zoom, 0, 0, -frame.zoom, ...toScreen(frame, [0, 0])];

@@ -1,10 +1,14 @@
 import { roundToDigits } from "../basics/index.js";
 import { formatAmount } from "../text/index.js";
 import { fromScreen, toScreen } from "./frame.js";
-import { polylines } from "./shapes.js";
+import { plated, polyline, polylines, text } from "./shapes.js";
 
 const LEAST_CELL = 14;
 const LEAST_SCALE_BAR = 36;
+const SCALE_BAR = { left: 14, height: 5, gap: 8 };
+
+/** The height of the strip along a picture's lower edge that its scale bar stands in. */
+export const SCALE_BAR_ROOM = 22;
 
 /** The smallest of 1, 2, 5, 10, 20… (or their tenths) that is at least `least`. */
 export function roundStep(least) {
@@ -49,4 +53,21 @@ function lengthName(mm, units) {
 export function scaleBarOf(zoom, units) {
   const mm = roundStep(LEAST_SCALE_BAR / zoom);
   return { name: lengthName(mm, units), width: mm * zoom };
+}
+
+/** That length in the corner of a picture. */
+export function scaleBarShapes(frame) {
+  const { name, width } = scaleBarOf(frame.zoom, frame);
+  const { left, height, gap } = SCALE_BAR;
+  const { muted } = frame.colors;
+  const y = frame.height - SCALE_BAR_ROOM / 2;
+  const [top, bottom, right] = [y - height / 2, y + height / 2, left + width];
+  return [
+    // prettier-ignore
+    polyline([[left, top], [left, bottom], [right, bottom], [right, top]], { stroke: muted }),
+    ...plated(
+      text(frame, [right + gap, y], name, { fill: muted, anchor: "start", fontSize: 11 }),
+      frame,
+    ),
+  ];
 }

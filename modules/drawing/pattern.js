@@ -14,8 +14,9 @@ const LAP = 0.3;
 /**
  * A Pattern from its `fromMm` to its `toMm`, in at most `mostCells` equal cells, with no false
  * fringes. Each is `{hue, level}`: [r, g, b] from 0 to 255, and how bright it looks, from 0 to 1.
+ * A part of the light is as bright as it looks within the `whole` Pattern.
  */
-export function patternColours({ powers, layers }, mostCells = Infinity) {
+export function patternColours({ powers, layers }, mostCells = Infinity, whole = null) {
   const count = Math.max(1, Math.floor(mostCells));
   const fitted = (values) => (count < values.length ? resampled(values, count) : values);
   const channels = [0, 1, 2].map(() => new Float64Array(powers.length));
@@ -25,7 +26,7 @@ export function patternColours({ powers, layers }, mostCells = Infinity) {
     });
   }
   const [totals, r, g, b] = [powers, ...channels].map(fitted);
-  const peak = Math.max(...totals) || 1;
+  const peak = Math.max(...(whole ? fitted(whole.powers) : totals)) || 1;
   return Array.from(totals, (total, i) => ({
     hue: hueOfSum(r[i], g[i], b[i]),
     level: (total / peak) ** GAMMA,

@@ -15,6 +15,7 @@ import { sumOf } from "../basics/index.js";
  * @property {number[]} [dash] the lengths of dashes and gaps
  * @property {"butt" | "round"} [cap]
  * @property {number[]} [matrix] a transform
+ * @property {boolean} [isHairline] its strokes are a pixel wide, and should add up where they overlap
  */
 
 /**

@@ -76,7 +76,7 @@ function tag(name, attributes, content = "") {
   return `<${name}${written.join("")}>${content}</${name}>`;
 }
 
-function shapeToSvg(shape, index) {
+function shapeToSvg(shape, index, isForAnySize) {
   if (shape.type === "image") return tag("image", imageAttributes(shape));
   if (shape.type === "text") {
     return textLayers(shape)
@@ -84,21 +84,29 @@ function shapeToSvg(shape, index) {
       .join("");
   }
   const id = `sheen-${index}`;
-  const outline = tag("path", {
+  const { d, ...style } = {
     ...pathAttributes(shape, id),
     ...(shape.matrix && { transform: `matrix(${shape.matrix})` }),
-  });
+  };
+  if (isForAnySize && shape.isHairline) {
+    // The strokes of one path add up only while each is at most a pixel wide.
+    return tag("g", style, d.replace(/M[^M]+/g, '<path d="$&"/>'));
+  }
+  const outline = tag("path", { d, ...style });
   if (!shape.sheen) return outline;
   const stops = SHEEN.stops.map((stop) => tag("stop", { ...stop, stopColor: shape.fill }));
   return tag("linearGradient", { id, ...SHEEN.line }, stops.join("")) + outline;
 }
 
-/** A whole SVG document, transparent unless it has a `background`. Text stays text. */
-export function shapesToSvg(shapes, { width, height, background, title }) {
+/**
+ * A whole SVG document, transparent unless it has a `background`. Text stays text. One that
+ * `isForAnySize` is slower to draw, but looks the same when it is enlarged or printed.
+ */
+export function shapesToSvg(shapes, { width, height, background, title, isForAnySize }) {
   const content = [
     title && tag("title", {}, escaped(title)),
     background && tag("rect", { width, height, fill: background }),
-    ...shapes.filter(isDrawable).map(shapeToSvg),
+    ...shapes.filter(isDrawable).map((shape, i) => shapeToSvg(shape, i, isForAnySize)),
   ];
   const root = {
     xmlns: "http://www.w3.org/2000/svg",

@@ -27,8 +27,8 @@ const toggled = (ids, id) =>
  *   camera       from createCamera
  *   show(step)   gets each Step of the gesture under way, and null at its end
  *   tick()       a haptic tick
- * and returns the touch tracker's `down`, `move`, `up`, `cancel` and `isHeld`, with `setShiftHeld`
- * and `startEdit`.
+ * and returns the touch tracker's `down`, `move`, `up`, `cancel` and `isHeld`, with `setShiftHeld`,
+ * `startEdit`, and `canGrab(screenPoint)`: whether a drag from there would move something.
  */
 export function createBoardController({ getProps, camera, show, tick, now }) {
   const { getFrame } = camera;
@@ -144,13 +144,22 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
     return dragFrom(start, handle, selection);
   }
 
+  const itemToDrag = (point) =>
+    itemAt(unlocked(pickable(getProps())), point, getFrame(), { sparesBackdrops: true });
+
+  function canGrab(screenPoint) {
+    const { onDrag, selection } = getProps();
+    const point = worldPoint(screenPoint);
+    return Boolean(onDrag && (handleUnder(point, selection) || itemToDrag(point)));
+  }
+
   function onDragStart(screenPoint) {
     const props = getProps();
     const start = worldPoint(screenPoint);
     if (props.onStroke) return strokeFrom(start);
     if (!props.onDrag) return null;
     const handle = handleUnder(start, props.selection);
-    const item = itemAt(unlocked(pickable(props)), start, getFrame(), { sparesBackdrops: true });
+    const item = itemToDrag(start);
     const neighbour = item && !props.selection.includes(item.id);
     if (handle && !(neighbour && isNearerThanHandle(item, handle, start, getFrame()))) {
       return dragFrom(start, handle, props.selection);
@@ -162,6 +171,7 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
   return {
     ...createTouchTracker({ onTap, onDragStart, onViewMove: camera.move, now }),
     startEdit,
+    canGrab,
     setShiftHeld: (isHeld) => (isShiftHeld = isHeld),
   };
 }

@@ -23,3 +23,4 @@ export {
   withChanges,
 } from "./moves.js";
 export { roundMm, wrapDeg } from "./rounding.js";
+export { listenToWheelAndKeys } from "./wheelAndKeys.js";

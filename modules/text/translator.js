@@ -4,10 +4,15 @@ import { createInstance } from "i18next";
 
 import * as en from "./en/index.js";
 
+// The viewer and the compute thread are built with only the messages that they use.
+const resources = globalThis.BUNDLED_MESSAGES
+  ? JSON.parse(globalThis.BUNDLED_MESSAGES)
+  : { en: { ...en } };
+
 const translator = createInstance({
   lng: "en",
   fallbackLng: "en",
-  resources: { en: { ...en } },
+  resources,
   defaultNS: false,
   initAsync: false,
   // Whatever writes a message into markup escapes it there.

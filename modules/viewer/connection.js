@@ -1,20 +1,18 @@
-const ANSWER_WITHIN_MS = 3000;
-const FINISH_WITHIN_MS = 60_000;
-export const DEADLINE_TICK_MS = 100;
+import { phrase, PhrasedError } from "../text/index.js";
 
-/** Why there is no 3D view, in words that are fit to show. */
-export const FAILURES = {
-  noGpu: "This device has no 3D graphics.",
-  notLoaded: "The 3D view could not be loaded.",
-  silent: "The 3D view did not answer in time.",
-  stopped: "The 3D view stopped working.",
-};
+/** How long the page may take over its first answers, and over the work of a request. */
+export const DEADLINES = { answerMs: 3000, finishMs: 60_000 };
+
+const TICK_MS = 100;
+
+/** Why there is no 3D view. `reason` is "noGpu", "notLoaded", "silent", "stopped" or "closed". */
+export const failureOf = (reason) => new PhrasedError(phrase(`viewer:failures.${reason}`));
 
 /**
  * The app's end of its talk with the viewer page. Requests are numbered and sent one at a time,
  * once the page is ready. The page acknowledges each on receipt and sends its result when done.
  */
-export function createConnection(timers = globalThis) {
+export function createConnection({ answerMs, finishMs }, timers = globalThis) {
   const queue = [];
   let host = null;
   let isReady = false;
@@ -27,23 +25,28 @@ export function createConnection(timers = globalThis) {
     let left = ms;
     timers.clearInterval(clock);
     clock = timers.setInterval(() => {
-      left -= DEADLINE_TICK_MS;
+      left -= TICK_MS;
       if (left <= 0) fail("silent");
-    }, DEADLINE_TICK_MS);
+    }, TICK_MS);
   }
 
   function sendNext() {
     timers.clearInterval(clock);
     if (queue.length === 0) return;
-    allow(ANSWER_WITHIN_MS);
+    // A page that has worked once may be too busy with a slow frame to answer at once.
+    allow(queue[0].message.id === 1 ? answerMs : finishMs);
     host.post(JSON.stringify(queue[0].message));
+  }
+
+  function refuseAll(error) {
+    timers.clearInterval(clock);
+    for (const { reject } of queue.splice(0)) reject(error);
   }
 
   function fail(reason) {
     if (failure) return;
-    failure = new Error(FAILURES[reason]);
-    timers.clearInterval(clock);
-    for (const { reject } of queue.splice(0)) reject(failure);
+    failure = failureOf(reason);
+    refuseAll(failure);
     host?.onFailure(failure);
   }
 
@@ -51,13 +54,13 @@ export function createConnection(timers = globalThis) {
     fail,
 
     /** Call when the page starts to load. */
-    expectPage: () => allow(ANSWER_WITHIN_MS),
+    expectPage: () => allow(answerMs),
 
     /** Returns a function to call when the page is taken away. */
     open({ post, onFailure }) {
       host = { post, onFailure };
       return () => {
-        timers.clearInterval(clock);
+        refuseAll(failureOf("closed"));
         host = null;
         isReady = false;
       };
@@ -78,7 +81,7 @@ export function createConnection(timers = globalThis) {
       else if (type === "ready") {
         isReady = true;
         sendNext();
-      } else if (type === "received" && isAwaited) allow(FINISH_WITHIN_MS);
+      } else if (type === "received" && isAwaited) allow(finishMs);
       else if (type === "done" && isAwaited) {
         queue.shift().resolve(result);
         sendNext();

@@ -2,8 +2,38 @@ import { escaped } from "../drawing/index.js";
 
 export const VIEWER_FILE = "viewer.html";
 
+/**
+ * What an embed's author chose. The first three are a picture's `notation`.
+ * @typedef {object} EmbedOptions
+ * @property {"deg" | "rad"} [angleUnit]
+ * @property {"mm" | "cm"} [lengthUnit]
+ * @property {boolean} [wavelengthLabels]
+ * @property {boolean} [allowsDragging]
+ */
+
+/** Each word of an address's query, with the option that it sets. */
+const QUERY_WORDS = Object.entries({
+  rad: ["angleUnit", "rad"],
+  cm: ["lengthUnit", "cm"],
+  nm: ["wavelengthLabels", true],
+  drag: ["allowsDragging", true],
+});
+
 /** Without a `siteUrl`, the viewer is looked for beside the page that embeds it. */
-export const viewerAddress = (siteUrl, fragment) => `${siteUrl ?? ""}${VIEWER_FILE}#${fragment}`;
+export function viewerAddress(siteUrl, fragment, options = {}) {
+  const query = QUERY_WORDS.filter(([, [name, value]]) => options[name] === value)
+    .map(([word]) => word)
+    .join("&");
+  return `${siteUrl ?? ""}${VIEWER_FILE}${query && `?${query}`}#${fragment}`;
+}
+
+/** @returns {EmbedOptions} */
+export function readEmbedOptions(query) {
+  const words = new URLSearchParams(query);
+  return Object.fromEntries(
+    QUERY_WORDS.filter(([word]) => words.has(word)).map(([, option]) => option),
+  );
+}
 
 export const embedCode = (name, address) =>
   `<iframe src="${escaped(address)}" title="${escaped(name)}" width="720" height="480" ` +

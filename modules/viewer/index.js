@@ -2,6 +2,6 @@
 // scripts/buildViewer.js; nothing here imports three.js, which would put it in the app's script.
 
 export { canShowIn3D, fallbackNote } from "./availability.js";
-export { createConnection, DEADLINE_TICK_MS, FAILURES } from "./connection.js";
+export { createConnection, DEADLINES, failureOf } from "./connection.js";
 export { embedCode, hostedPage, VIEWER_FILE, viewerAddress, viewerFile } from "./embed.js";
-export { boardSvg, PICTURE_SIZE, pngFile } from "./pictures.js";
+export { exportBoard, PICTURE_SIZE, pngFile } from "./pictures.js";

@@ -28,6 +28,15 @@ export const matt = (tint, roughness) =>
 
 export const lit = (color) => finish(color, 0, 0, 1);
 
+/** It shines in a colour of the screen, and is shaded enough to look solid. */
+export const luminous = (color) =>
+  finish(
+    color.map((value) => value ** 2),
+    0,
+    0.4,
+    0.45,
+  );
+
 // Glass and light are in screen values from 0 to 1, as they are laid over the finished picture.
 export const TINTS = {
   crown: [0.46, 0.74, 1],

@@ -1,12 +1,24 @@
-import { drawScheme, PALETTES, shapesToSvg } from "../drawing/index.js";
+import { drawScheme, PALETTES, PICTURE_BUDGET, shapesToSvg } from "../drawing/index.js";
+import { traceInSlices } from "../engine/index.js";
+import { readScreensInSlices } from "../instruments/index.js";
 
 /** The size, in points, of a picture made from the share sheet. */
 export const PICTURE_SIZE = { width: 640, height: 400 };
 
-/** The whole board as an SVG document: "dark" as on screen, or "light" for paper. `settings` are drawScheme's. */
-export function boardSvg(scheme, palette, size = PICTURE_SIZE, settings = {}) {
-  const shapes = drawScheme(scheme, { ...size, ...settings, palette });
-  return shapesToSvg(shapes, { ...size, background: PALETTES[palette].ground, title: scheme.name });
+/** Its pixels to the point. */
+export const PICTURE_SCALE = 3;
+
+const SEGMENTS_PER_SLICE = 64;
+
+/** The whole board as an SVG document, in the `palette` "dark" as on screen, or "light" for paper. */
+export function* exportBoard({ scheme, palette, notation, size = PICTURE_SIZE }) {
+  const { elements, name } = scheme;
+  const rays = yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: PICTURE_BUDGET });
+  const readings = yield* readScreensInSlices({ elements });
+  const picture = { ...size, ...notation, palette, pixelRatio: PICTURE_SCALE, hasScaleBar: true };
+  const shapes = drawScheme(scheme, { ...picture, rays, readings });
+  const background = PALETTES[palette].ground;
+  return shapesToSvg(shapes, { ...size, background, title: name, isForAnySize: true });
 }
 
 export const pngFile = (name, dataUrl) => ({

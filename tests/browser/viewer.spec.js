@@ -160,19 +160,15 @@ test("it draws only on a change, and frees the bench that it replaces", async ({
   expect(held(await calls())).toEqual(held(atFirst));
 });
 
-test.describe("with the real deadline", () => {
-  test.use({ viewerPatience: 1 });
-
-  test("a page that does not answer gives way to 2D with a note", async ({ page }) => {
-    await page.addInitScript(() => {
-      if (window.parent === window) return;
-      window.addEventListener("message", (event) => event.stopImmediatePropagation());
-    });
-    await page.goto("?page=examples/tessar");
-    await expect(page.getByRole("note").getByText("did not answer in time")).toBeVisible();
-    await expect(board(page)).toBeVisible();
-    await expect(viewChoice(page, "2D")).toBeChecked();
+test("a page that does not answer gives way to 2D with a note", async ({ page }) => {
+  await page.addInitScript(() => {
+    if (window.parent === window) return;
+    window.addEventListener("message", (event) => event.stopImmediatePropagation());
   });
+  await page.goto("?page=examples/tessar");
+  await expect(page.getByRole("note").getByText("did not answer in time")).toBeVisible();
+  await expect(board(page)).toBeVisible();
+  await expect(viewChoice(page, "2D")).toBeChecked();
 });
 
 test("a renderer that dies gives way to 2D with a note, and can be tried again", async ({

@@ -4,9 +4,10 @@ import { test } from "node:test";
 
 import * as fc from "fast-check";
 
+import { runToEnd } from "../../modules/basics/index.js";
 import { importFile, importText } from "../../modules/importers/index.js";
 import { LIMITS, serializeBackup, serializeScheme } from "../../modules/scheme/index.js";
-import { boardSvg } from "../../modules/viewer/pictures.js";
+import { exportBoard } from "../../modules/viewer/index.js";
 import { readFixture, sampleScheme } from "../support/fixtures.js";
 
 const SCHEME = { ...sampleScheme(), name: "é 30° 5 µm" };
@@ -41,7 +42,7 @@ test("a name that was garbled before it was exported still opens", async () => {
 });
 
 test("a file of another kind is named as such, whatever it is called", async () => {
-  const svg = boardSvg(SCHEME, "dark", { width: 400, height: 300 });
+  const svg = runToEnd(exportBoard({ scheme: SCHEME, palette: "dark" }));
   await refuses(readFileSync("assets/mark.png"), "lab.json", /is a picture/);
   await refuses(readFileSync("docs/pictures/desktop.jpg"), "lab.json", /is a picture/);
   await refuses(`<?xml version="1.0"?>\n${svg}`, "lab.json", /is an SVG picture/);

@@ -1,10 +1,10 @@
-import { act, render, screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { act, render, waitFor } from "@testing-library/react-native";
 
 import { createWebViewCompute } from "../../app/services/phone/compute.jsx";
 import { traceRays } from "../../modules/engine/index.js";
 import { withDefaults } from "../../modules/scheme/index.js";
 import { loadComputePage } from "./support/computePage.js";
+import { findWebView, webViews } from "./support/webView.jsx";
 
 const READY_WITHIN_MS = 60_000;
 
@@ -30,11 +30,9 @@ function renderCompute() {
   return compute;
 }
 
-const webView = () => screen.queryByTestId("web-view", { includeHiddenElements: true });
-
 test("the WebView starts with the first job, and its typed arrays arrive whole", async () => {
   const compute = renderCompute();
-  expect(webView()).toBeNull();
+  expect(webViews.size).toBe(0);
   expect(expected.count).toBeGreaterThan(3000);
   const expectTraced = startTracing(compute);
   const page = await loadComputePage();
@@ -47,9 +45,8 @@ test("when the WebView dies, its job is finished in place and the next gets a ne
   const expectFirst = startTracing(compute);
   const { view, work } = await loadComputePage();
   await work(1);
-  const { onRenderProcessGone, onContentProcessDidTerminate } = view.props;
-  act(Platform.select({ android: onRenderProcessGone, ios: onContentProcessDidTerminate }));
-  expect(webView()).toBeNull();
+  act(view.die);
+  expect(webViews.size).toBe(0);
   await expectFirst();
 
   const expectSecond = startTracing(compute);
@@ -59,7 +56,7 @@ test("when the WebView dies, its job is finished in place and the next gets a ne
 
 test("a WebView that never answers leaves the job to be done in place", async () => {
   const expectTraced = startTracing(renderCompute());
-  await waitFor(() => expect(webView()).not.toBeNull());
+  await findWebView();
   jest.advanceTimersByTime(READY_WITHIN_MS);
   await expectTraced();
 });

@@ -10,6 +10,7 @@ import {
 import { WINDOW_CONTROLS } from "../../app/theme.js";
 import { dragOnBoard, tapBoard } from "./support/board.js";
 import { build, button, pickParameter, press, setField } from "./support/editor.js";
+import { swipeOptions } from "./support/nativeStack.jsx";
 
 test("crossed polarizers darken the detector, until one is dragged out of the beam", async () => {
   await build(
@@ -55,8 +56,7 @@ test("a field is left when Android's Back closes the keyboard, but not when an i
 
 test("only a swipe from the edge leaves the editor", async () => {
   await build();
-  const editor = screen.UNSAFE_getAllByType("RNSScreen").at(-1);
-  expect(editor.props.fullScreenSwipeEnabled).toBe("false");
+  expect(swipeOptions().fullScreenSwipeEnabled).toBe(false);
 });
 
 test("the ruler ticks at each step of a scrub, and answers a screen reader", async () => {

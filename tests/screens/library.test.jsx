@@ -1,6 +1,6 @@
 // Studio home on the phone's real adapters. Only the native halves of the libraries stand in.
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -11,6 +11,7 @@ import { encodeFragment, parseScheme } from "../../modules/scheme/index.js";
 import { readFixture, sampleScheme } from "../support/fixtures.js";
 import { schemeContent } from "../support/schemeContent.js";
 import { layOutBoard } from "./support/board.js";
+import { swipeOptions } from "./support/nativeStack.jsx";
 import { offerFile } from "./support/picker.js";
 import { renderApp } from "./support/renderApp.jsx";
 
@@ -135,12 +136,7 @@ test("leaving asks first, and work that the system cut off is offered again", as
   await press("Back");
   expect(screen.getByText("Save changes?")).toBeOnTheScreen();
   await press("Cancel");
-
-  // iOS holds back the swipe, and reports that it did.
-  fireEvent(await findButton("Back"), "nativeDismissCancelled", {
-    nativeEvent: { dismissCount: 1 },
-  });
-  await press("Cancel");
+  expect(swipeOptions().preventNativeDismiss).toBe(true);
 
   await emit(AppState, "change", "background");
   screen.unmount();

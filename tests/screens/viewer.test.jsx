@@ -10,24 +10,33 @@ import {
 } from "../../modules/scheme/index.js";
 import { laser, lens } from "../support/optics.js";
 import { renderApp } from "./support/renderApp.jsx";
+import { findWebView, webViews } from "./support/webView.jsx";
 
 const FRAGMENT = encodeFragment(createScheme({ name: "Focus", elements: [laser(), lens("lens")] }));
 const PNG = "data:image/png;base64,iVBORw0KGgo=";
 const PNG_FILE = { mimeType: "image/png", base64: "iVBORw0KGgo=" };
 const PATIENTLY = { timeout: 20_000 };
 
-const webView = () => screen.findByTestId("web-view", { includeHiddenElements: true }, PATIENTLY);
+// Longer than any wait of a test, which also runs on the fake clock.
+const DEADLINES = { answerMs: 100_000, finishMs: 200_000 };
 
 async function pageSays(message) {
-  const { onMessage } = (await webView()).props;
-  await act(async () => onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
+  const { postToApp } = await findWebView();
+  await act(async () => postToApp(JSON.stringify(message)));
 }
 
-/** Answers the app's latest request, and returns it. */
+/** Answers the app's next request, and returns it. */
 async function pageAnswers(result) {
-  const request = (await webView()).props.inbox.at(-1);
+  const { inbox } = await findWebView();
+  await waitFor(() => expect(inbox).toHaveLength(1), PATIENTLY);
+  const request = inbox.pop();
   await pageSays({ type: "done", id: request.id, result });
   return request;
+}
+
+async function pageDies() {
+  const { die } = await findWebView();
+  await act(async () => die());
 }
 
 async function pressInEditor(name, replacements) {
@@ -39,6 +48,7 @@ async function pressInEditor(name, replacements) {
     },
     files: { share: jest.fn(async () => {}) },
     clipboard: { copy: jest.fn(async () => true) },
+    viewer: { ...real.viewer, deadlines: DEADLINES },
     ...replacements,
   });
   const press = async (label) =>
@@ -47,23 +57,12 @@ async function pressInEditor(name, replacements) {
   return { ...services, press };
 }
 
-// The clock that gives the page its 3 s ticks only when a test says so.
-let clocks;
-beforeEach(() => {
-  clocks = [];
-  const real = setInterval;
-  jest
-    .spyOn(globalThis, "setInterval")
-    .mockImplementation((tick, ms) => (ms === 100 ? -clocks.push(tick) : real(tick, ms)));
-});
-afterEach(() => setInterval.mockRestore());
-
 test("the 3D view is an inline page that goes nowhere else, and exports what it shows", async () => {
   const { files, press } = await pressInEditor("3D view");
-  const { source, onShouldStartLoadWithRequest: mayLoad } = (await webView()).props;
-  expect(source.html.includes("default-src 'none'")).toBe(true);
-  expect(source.html.includes('<body data-view="hosted">')).toBe(true);
-  expect(["about:blank", "sundog://#x"].map((url) => mayLoad({ url }))).toEqual([true, false]);
+  const { html, mayLoad } = await findWebView();
+  expect(html.includes("default-src 'none'")).toBe(true);
+  expect(html.includes('<body data-view="hosted">')).toBe(true);
+  expect(["about:blank", "sundog://#x"].map(mayLoad)).toEqual([true, false]);
 
   await pageSays({ type: "ready" });
   expect(await pageAnswers()).toMatchObject({
@@ -79,21 +78,51 @@ test("the 3D view is an inline page that goes nowhere else, and exports what it 
 
 const FAILURES = {
   "no GPU": [/no 3D graphics/, () => pageSays({ type: "failed", reason: "noGpu" })],
-  "no answer": [/did not answer/, () => act(async () => Array.from({ length: 30 }, clocks.at(-1)))],
-  "a dead Android renderer": [/stopped working/, (view) => fireEvent(view, "renderProcessGone")],
-  "a dead iOS renderer": [
-    /stopped working/,
-    (view) => fireEvent(view, "contentProcessDidTerminate"),
+  "no answer": [
+    /did not answer/,
+    () => act(async () => jest.advanceTimersByTime(DEADLINES.answerMs)),
+  ],
+  "a WebView that dies": [/stopped working/, pageDies],
+};
+
+test.each(Object.entries(FAILURES))(
+  "%s gives 2D with a note, and 3D can be tried again",
+  async (_, [note, fail]) => {
+    await pressInEditor("3D view");
+    await findWebView();
+    await fail();
+    expect(await screen.findByText(note)).toBeOnTheScreen();
+    expect(screen.getByRole("radio", { name: "2D" })).toBeChecked();
+    expect(webViews.size).toBe(0);
+
+    fireEvent.press(screen.getByRole("radio", { name: "3D" }));
+    await pageSays({ type: "ready" });
+    expect((await pageAnswers()).type).toBe("show");
+    expect(screen.getByRole("button", { name: "Export image" })).toBeOnTheScreen();
+    expect(screen.queryByText(note)).toBeNull();
+  },
+);
+
+const INTERRUPTIONS = {
+  "the WebView dies": [/could not be made. The 3D view stopped/, pageDies],
+  "2D is chosen": [
+    /could not be made. The 3D view was closed/,
+    () => act(async () => fireEvent.press(screen.getByRole("radio", { name: "2D" }))),
   ],
 };
 
-test.each(Object.entries(FAILURES))("%s gives 2D with a note", async (_, [note, fail]) => {
-  await pressInEditor("3D view");
-  await fail(await webView());
-  expect(await screen.findByText(note)).toBeOnTheScreen();
-  expect(screen.getByRole("radio", { name: "2D" })).toBeChecked();
-  expect(screen.queryByTestId("web-view")).toBeNull();
-});
+test.each(Object.entries(INTERRUPTIONS))(
+  "Export image says why it gave nothing when %s",
+  async (_, [reason, interrupt]) => {
+    const { files, press } = await pressInEditor("3D view");
+    await pageSays({ type: "ready" });
+    await pageAnswers();
+    await press("Export image");
+    await interrupt();
+    expect(await screen.findByText(reason)).toBeOnTheScreen();
+    expect(files.share).not.toHaveBeenCalled();
+  },
+);
 
 test("the stand-in for developers behaves as a device without a GPU", async () => {
   await pressInEditor("3D view", { viewer: withoutGpu(createPhoneServices().viewer) });
@@ -101,13 +130,29 @@ test("the stand-in for developers behaves as a device without a GPU", async () =
   expect(screen.getByText(/no 3D graphics/)).toBeOnTheScreen();
 });
 
-test("the share sheet has the page turn the board into a PNG, and then closes it", async () => {
+test("images are made in turn and once each, though the share sheet has closed", async () => {
   const { files, press } = await pressInEditor("Share");
-  await press(/Board image/);
+  for (const name of [/3D image/, /Board image/, /3D image/, "Close"]) await press(name);
+  await pageSays({ type: "ready" });
+  await pageAnswers();
+  expect((await pageAnswers(PNG)).type).toBe("photograph");
   await pageSays({ type: "ready" });
   expect((await pageAnswers(PNG)).details.svg).toMatch(/^<svg /);
-  expect(files.share).toHaveBeenCalledWith({ name: "Focus.png", ...PNG_FILE });
-  expect(screen.queryByTestId("web-view", { includeHiddenElements: true })).toBeNull();
+  expect(files.share.mock.calls).toEqual(
+    ["Focus 3D.png", "Focus.png"].map((name) => [{ name, ...PNG_FILE }]),
+  );
+  expect(webViews.size).toBe(0);
+});
+
+test("an image whose WebView dies says so, and the next is still made", async () => {
+  const { files, press } = await pressInEditor("Share");
+  for (const name of [/3D image/, /Board image/]) await press(name);
+  await pageSays({ type: "ready" });
+  await pageDies();
+  expect(await screen.findByText(/could not be made/)).toBeOnTheScreen();
+  await pageSays({ type: "ready" });
+  await pageAnswers(PNG);
+  expect(files.share.mock.calls).toEqual([[{ name: "Focus.png", ...PNG_FILE }]]);
 });
 
 test("with no site address, the embed code comes with the viewer page", async () => {

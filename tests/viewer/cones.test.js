@@ -83,6 +83,17 @@ test("turned rays narrow to the focus in every direction", () => {
   assertNear(Math.max(...ends.map(([, , z]) => z)), 4, 1e-4);
 });
 
+test("a round beam stays round behind a filter that passes 5%", () => {
+  const elements = [beam(), filter("dark", { transmittance: 0.05 }), screen("end", { x: 60 })];
+  const ends = verticesOf(sceneOf({ elements }).light, "thread", "tip").filter(([x]) => x > 59);
+  assertNear(Math.max(...ends.map(([, , z]) => z)), 10, 1e-4);
+});
+
+test("a stray reflection that meets something lopsided does not flatten the beam", () => {
+  const behindSource = mirror("mirror", { x: -80, angleDeg: 45 });
+  assert.deepEqual(turnedSources([beam(), medium("slab"), behindSource]), ["laser"]);
+});
+
 test("a stop that the whole cone clears is still round", () => {
   const { elements, sizes } = sceneOf({ elements: [beam(), slit("stop", { widthMm: 30 })] }).plan;
   assert.ok(sizes.isRound(elements[1]));

@@ -1,11 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { createConnection, FAILURES } from "../../modules/viewer/index.js";
+import { createConnection, DEADLINES } from "../../modules/viewer/index.js";
+
+const FAILURES = {
+  noGpu: "This device has no 3D graphics.",
+  silent: "The 3D view did not answer in time.",
+};
 
 function connect() {
   let interval = null;
-  const connection = createConnection({
+  const connection = createConnection(DEADLINES, {
     setInterval: (tick, ms) => (interval = { tick, ms }),
     clearInterval: () => (interval = null),
   });
@@ -75,6 +80,25 @@ test("work that was acknowledged may take longer, but not for ever", async () =>
   assert.deepEqual(failures, []);
   wait(60_000);
   await assert.rejects(waiting, { message: FAILURES.silent });
+});
+
+test("a page that has drawn once may be busy with a slow frame when the next request comes", async () => {
+  const { request, hear, wait } = connect();
+  hear({ type: "ready" });
+  request("show");
+  hear({ type: "done", id: 1 });
+  const waiting = request("photograph");
+  wait(10_000);
+  hear({ type: "done", id: 2, result: "picture" });
+  assert.equal(await waiting, "picture");
+});
+
+test("a request is refused when its page is taken away, which is no failure", async () => {
+  const { request, close, failures } = connect();
+  const waiting = request("photograph");
+  close();
+  await assert.rejects(waiting, /was closed/);
+  assert.deepEqual(failures, []);
 });
 
 test("a page with nothing to do, or one that was taken away, does not time out", () => {

@@ -1,30 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { PerspectiveCamera, Vector3 } from "three";
+import { Vector3 } from "three";
 
 import { examples } from "../../app/content/index.js";
-import { halfFieldOf } from "../../modules/viewer/plan/fit.js";
-import { openingView } from "../../modules/viewer/plan/framing.js";
-import { degrees } from "../support/optics.js";
-import { sceneOf, verticesOf } from "../support/viewerScene.js";
+import { openingCamera, sceneOf, verticesOf } from "../support/viewerScene.js";
 
 const FRAMES = {
   square: { width: 374, height: 374 },
   tall: { width: 374, height: 720 },
   wide: { width: 1420, height: 780 },
 };
-
-function cameraFor(subject, size) {
-  const { position, target } = openingView(subject, size);
-  const fov = 2 * degrees(Math.atan(halfFieldOf(size)[1]));
-  const camera = new PerspectiveCamera(fov, size.width / size.height);
-  camera.up.set(0, 0, 1);
-  camera.position.set(...position);
-  camera.lookAt(...target);
-  camera.updateMatrixWorld();
-  return camera;
-}
 
 /** How far points reach toward the left, right, bottom and top of the frame, which lie at 1. */
 function reachesOf(points, camera) {
@@ -43,7 +29,7 @@ for (const { title, scheme } of examples) {
       ...subject.points,
     ];
     for (const [name, size] of Object.entries(FRAMES)) {
-      const camera = cameraFor(subject, size);
+      const { camera } = openingCamera(subject, size);
       const [left, right, bottom, top] = reachesOf(points, camera);
       const { x, y, z } = camera.getWorldDirection(new Vector3());
       assert.ok(Math.max(left, right, bottom, top) <= 1, `it is cut off in a ${name} frame`);

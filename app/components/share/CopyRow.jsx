@@ -1,18 +1,19 @@
 import { useState } from "react";
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import TextField from "../TextField.jsx";
-import useStyles from "./CopyRow.styles.js";
+import useStyles from "./share.styles.js";
 
 /**
  * A Row that copies `getText()`, then shows it, since a browser can refuse the clipboard in silence.
- * `noun` names the text: "Link" gives the notice "Link copied".
+ * `id` picks its words from the catalogue.
  */
-export default function CopyRow({ noun, getText, ...row }) {
+export default function CopyRow({ id, getText, onCopy, ...row }) {
   const styles = useStyles();
   const { clipboard } = useServices();
   const { notify } = useMessages();
@@ -22,7 +23,8 @@ export default function CopyRow({ noun, getText, ...row }) {
     const text = await getText();
     const copied = await clipboard.copy(text).catch(() => false);
     setOutcome({ text, copied });
-    if (copied) notify(`${noun} copied`);
+    if (copied) notify(t(`share:${id}.copied`));
+    onCopy?.();
   }
 
   const mark = outcome?.copied ? (
@@ -33,16 +35,16 @@ export default function CopyRow({ noun, getText, ...row }) {
 
   return (
     <View>
-      <Row onPress={copy} trailing={mark} {...row} />
+      <Row title={t(`share:${id}.title`)} onPress={copy} trailing={mark} {...row} />
       {outcome && (
         <TextField
           hideLabel
-          label={noun}
+          label={t(`share:${id}.name`)}
           value={outcome.text}
           selectTextOnFocus
           showSoftInputOnFocus={false}
           spellCheck={false}
-          error={outcome.copied ? null : "It may not have been copied. Select it here and copy it."}
+          error={outcome.copied ? null : t("share:mayNotBeCopied")}
           style={styles.copy}
         />
       )}

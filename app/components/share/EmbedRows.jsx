@@ -1,58 +1,75 @@
-import { useMemo } from "react";
+import { useState } from "react";
 
-import { encodeFragment, LIMITS } from "../../../modules/scheme/index.js";
+import { LIMITS } from "../../../modules/scheme/index.js";
+import { t } from "../../../modules/text/index.js";
 import {
   embedCode,
   VIEWER_FILE,
   viewerAddress,
   viewerFile,
 } from "../../../modules/viewer/index.js";
+import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
+import { useNotation } from "../../hooks/share/useNotation.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
-import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
+import ToggleRow from "../ToggleRow.jsx";
 import CopyRow from "./CopyRow.jsx";
 
-export default function EmbedRows({ scheme }) {
+export default function EmbedRows({ scheme, fragment }) {
   const { links, viewer } = useServices();
+  const { warn } = useMessages();
   const shareFile = useShareFile();
-  const address = useMemo(
-    () => viewerAddress(links.siteUrl, encodeFragment(scheme)),
-    [links, scheme],
-  );
-  const fits = address.length <= LIMITS.linkLength;
+  const notation = useNotation();
+  const [allowsDragging, setAllowsDragging] = useState(false);
+  const addressOn = (siteUrl) => viewerAddress(siteUrl, fragment, { ...notation, allowsDragging });
+
+  if (addressOn(links.siteUrl).length > LIMITS.linkLength) {
+    return (
+      <Section title={t("share:sections.web")}>
+        <Row
+          icon="code-slash-outline"
+          title={t("share:embed.tooLarge")}
+          detail={t("share:embed.limit")}
+        />
+      </Section>
+    );
+  }
+
+  const shareViewerPage = () =>
+    viewer.loadPage().then(
+      (page) => shareFile(viewerFile(page, links.linkTo(""))),
+      () => warn(t("share:viewerPage.notLoaded")),
+    );
 
   return (
-    <Section title="For a web page">
-      {fits ? (
-        <CopyRow
-          icon="code-slash-outline"
-          title="Copy embed code"
-          detail={
-            links.siteUrl
-              ? "A live view in 2D and 3D"
-              : `A live view, once ${VIEWER_FILE} is beside it`
-          }
-          noun="Embed code"
-          getText={() => embedCode(scheme.name, address)}
-        />
-      ) : (
-        <Row
-          icon="code-slash-outline"
-          title="Too large to embed"
-          detail="An embed holds as much as a link. Use an image, or remove some elements."
-        />
-      )}
-      {fits && !links.siteUrl && (
-        <Row
-          icon="globe-outline"
-          title="Viewer page"
-          detail={`Put ${VIEWER_FILE} in the same folder as your page`}
-          trailing={<Icon name="download-outline" tone="faint" small />}
-          onPress={async () => shareFile(viewerFile(await viewer.loadPage(), links.linkTo("")))}
-        />
-      )}
+    <Section title={t("share:sections.web")}>
+      <ToggleRow
+        icon="hand-left-outline"
+        title={t("share:embed.allowDragging")}
+        detail={allowsDragging && t("share:embed.lockedStay")}
+        value={allowsDragging}
+        onChange={setAllowsDragging}
+      />
+      {/* The keys take away a copied code that the switch has outdated. */}
+      <CopyRow
+        key={`embed-${allowsDragging}`}
+        id="embed"
+        icon="code-slash-outline"
+        detail={t(links.siteUrl ? "share:embed.onSite" : "share:embed.besideViewer", {
+          file: VIEWER_FILE,
+        })}
+        getText={() => embedCode(scheme.name, addressOn(links.siteUrl))}
+      />
+      <CopyRow
+        key={`viewerPage-${allowsDragging}`}
+        id="viewerPage"
+        icon="cloud-offline-outline"
+        detail={t("share:viewerPage.detail", { file: VIEWER_FILE })}
+        getText={() => embedCode(scheme.name, addressOn(null))}
+        onCopy={shareViewerPage}
+      />
     </Section>
   );
 }

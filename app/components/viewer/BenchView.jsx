@@ -1,16 +1,17 @@
 import { useEffect, useRef, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 
-import { pngFile } from "../../../modules/viewer/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { useLatest } from "../../hooks/useLatest.js";
 import { useNotation } from "../../hooks/share/useNotation.js";
-import { useShareFile } from "../../hooks/share/useShareFile.js";
+import { useShareImage } from "../../hooks/share/useShareImage.js";
+import { useLatest } from "../../hooks/useLatest.js";
 import IconButton from "../IconButton.jsx";
-import useStyles from "./BenchView.styles.js";
+import useStyles from "./viewer.styles.js";
 import ViewerPage from "./ViewerPage.jsx";
+import ViewWithTools from "./ViewWithTools.jsx";
 
-// A request fails only when the whole page has, and `onUnavailable` hears of that.
+// A request fails only when the page is closed or has failed, which `onUnavailable` hears of.
 const reportedElsewhere = () => {};
 
 /** A scheme on the 3D bench, with its buttons. `onUnavailable` gets an error that says why not. */
@@ -18,7 +19,7 @@ export default function BenchView({ scheme, onUnavailable }) {
   const styles = useStyles();
   const { colors, textScale } = useTheme();
   const notation = useNotation();
-  const shareFile = useShareFile();
+  const shareImage = useShareImage();
   const page = useRef(null);
   const [isDrawn, setDrawn] = useState(false);
   const [isExporting, setExporting] = useState(false);
@@ -38,46 +39,43 @@ export default function BenchView({ scheme, onUnavailable }) {
 
   async function exportImage() {
     setExporting(true);
-    await page.current
-      .request("photograph", {})
-      .then((png) => shareFile(pngFile(`${scheme.name} 3D`, png)), reportedElsewhere);
+    const name = t("share:image.benchName", { name: scheme.name });
+    await shareImage(name, page.current.request("photograph", {}));
     setExporting(false);
   }
 
+  const tools = (
+    <>
+      <IconButton
+        label={t("viewer:tools.hideElements")}
+        icon={hidden ? "eye-off-outline" : "eye-outline"}
+        active={hidden}
+        onPress={toggleElements}
+      />
+      <IconButton
+        label={t("viewer:tools.exportImage")}
+        icon="camera-outline"
+        onPress={() => isExporting || exportImage()}
+      />
+      <IconButton
+        label={t("viewer:tools.resetView")}
+        icon="scan-outline"
+        onPress={() => page.current.request("resetView").catch(reportedElsewhere)}
+      />
+    </>
+  );
+
   return (
-    <View style={styles.bench}>
-      <ViewerPage ref={page} label="3D view" onFailure={onUnavailable} />
+    <ViewWithTools tools={isDrawn && tools}>
+      <ViewerPage ref={page} label={t("viewer:bench.name")} onFailure={onUnavailable} />
       {(!isDrawn || isExporting) && (
         <View style={[styles.cover, !isDrawn && styles.opaque]}>
           <ActivityIndicator
-            aria-label={isDrawn ? "Making the image" : "Setting up the 3D view"}
+            aria-label={t(isDrawn ? "share:image.making" : "viewer:bench.loading")}
             color={colors.muted}
           />
         </View>
       )}
-      {isDrawn && (
-        <View style={styles.tools}>
-          <IconButton
-            filled
-            label="Hide elements"
-            icon={hidden ? "eye-off-outline" : "eye-outline"}
-            active={hidden}
-            onPress={toggleElements}
-          />
-          <IconButton
-            filled
-            label="Reset view"
-            icon="scan-outline"
-            onPress={() => page.current.request("resetView").catch(reportedElsewhere)}
-          />
-          <IconButton
-            filled
-            label="Export image"
-            icon="camera-outline"
-            onPress={() => isExporting || exportImage()}
-          />
-        </View>
-      )}
-    </View>
+    </ViewWithTools>
   );
 }

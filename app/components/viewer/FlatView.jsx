@@ -1,15 +1,14 @@
 import { useMemo, useRef, useState } from "react";
-import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { useTrace } from "../../hooks/board/useTrace.js";
 import { useMeter } from "../../hooks/measure/useMeter.js";
 import Board from "../board/Board.jsx";
 import IconButton from "../IconButton.jsx";
-import useStyles from "./BenchView.styles.js";
+import ViewWithTools from "./ViewWithTools.jsx";
 
 /** A scheme on a board that only pans and zooms. */
 export default function FlatView({ scheme }) {
-  const styles = useStyles();
   const board = useRef(null);
   const { rays } = useTrace(scheme.elements);
   const meter = useMeter();
@@ -18,17 +17,16 @@ export default function FlatView({ scheme }) {
     () => ({ ...scheme, overlays: { ...scheme.overlays, light } }),
     [scheme, light],
   );
+  const tools = (
+    <IconButton
+      label={t("viewer:tools.resetView")}
+      icon="scan-outline"
+      onPress={() => board.current.fit()}
+    />
+  );
   return (
-    <View style={styles.bench}>
+    <ViewWithTools tools={tools}>
       <Board ref={board} scheme={shown} rays={rays} meter={meter} onLight={setLight} />
-      <View style={styles.tools}>
-        <IconButton
-          filled
-          label="Reset view"
-          icon="scan-outline"
-          onPress={() => board.current.fit()}
-        />
-      </View>
-    </View>
+    </ViewWithTools>
   );
 }

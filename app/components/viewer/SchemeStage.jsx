@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import { canShowIn3D, fallbackNote } from "../../../modules/viewer/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import Icon from "../Icon.jsx";
@@ -9,9 +10,7 @@ import Segmented from "../Segmented.jsx";
 import Text from "../Text.jsx";
 import BenchView from "./BenchView.jsx";
 import FlatView from "./FlatView.jsx";
-import useStyles from "./SchemeStage.styles.js";
-
-const VIEWS = { flat: "2D", bench: "3D" };
+import useStyles from "./viewer.styles.js";
 
 /**
  * A scheme to look at, filling its parent. It opens in 3D, and falls back to 2D with a note;
@@ -20,7 +19,7 @@ const VIEWS = { flat: "2D", bench: "3D" };
 export default function SchemeStage({ scheme, supports3D }) {
   const styles = useStyles();
   const { announce } = useMessages();
-  const [view, setView] = useState("bench");
+  const [view, setView] = useState("3d");
   const [note, setNote] = useState(null);
   // A screen under another stays mounted, and need not hold on to the GPU.
   const isInFront = useIsFocused();
@@ -28,31 +27,17 @@ export default function SchemeStage({ scheme, supports3D }) {
 
   function choose(chosen) {
     setView(chosen);
-    if (chosen === "bench") setNote(null);
+    if (chosen === "3d") setNote(null);
   }
 
-  function fallBack({ message }) {
-    setView("flat");
-    setNote(fallbackNote(message));
-    announce(fallbackNote(message));
+  function fallBack(failure) {
+    setView("2d");
+    setNote(fallbackNote(failure));
+    announce(fallbackNote(failure));
   }
 
   return (
     <View style={styles.stage}>
-      {offers3D && (
-        <Segmented
-          label="View"
-          choices={VIEWS}
-          value={view}
-          onChange={choose}
-          style={styles.views}
-        />
-      )}
-      {offers3D && view === "bench" ? (
-        isInFront && <BenchView scheme={scheme} onUnavailable={fallBack} />
-      ) : (
-        <FlatView scheme={scheme} />
-      )}
       {note && (
         <View role="note" style={styles.note}>
           <Icon name="information-circle-outline" tone="muted" small />
@@ -60,6 +45,20 @@ export default function SchemeStage({ scheme, supports3D }) {
             {note}
           </Text>
         </View>
+      )}
+      {offers3D && (
+        <Segmented
+          label={t("viewer:views.label")}
+          choices={{ "2d": t("viewer:views.2d"), "3d": t("viewer:views.3d") }}
+          value={view}
+          onChange={choose}
+          style={styles.views}
+        />
+      )}
+      {offers3D && view === "3d" ? (
+        isInFront && <BenchView scheme={scheme} onUnavailable={fallBack} />
+      ) : (
+        <FlatView scheme={scheme} />
       )}
     </View>
   );

@@ -9,8 +9,8 @@ import { useLatest } from "../../hooks/useLatest.js";
  * once. After `onFailure(error)` every request is refused, and only a new page will do.
  */
 export default function ViewerPage({ ref, label, unseen, onFailure }) {
-  const { Host, loadPage } = useServices().viewer;
-  const [connection] = useState(createConnection);
+  const { Host, loadPage, deadlines } = useServices().viewer;
+  const [connection] = useState(() => createConnection(deadlines));
   const [html, setHtml] = useState(null);
   const host = useRef(null);
   const getOnFailure = useLatest(onFailure);

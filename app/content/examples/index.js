@@ -12,7 +12,7 @@ const BY_CATEGORY = { lenses, telescopes, prisms, polarization, fluorescence, ot
 // A fixed date keeps the bundled schemes the same on every launch.
 const BUNDLED_AT = "2027-01-01T00:00:00.000Z";
 
-function schemeOf({ id, title, elements, annotations = [], overlays }) {
+function schemeOf({ id, title, elements, annotations = [], overlays, upright }) {
   return createScheme({
     id: `example-${id}`,
     name: title,
@@ -21,6 +21,7 @@ function schemeOf({ id, title, elements, annotations = [], overlays }) {
     elements,
     annotations: annotations.map((mark, i) => ({ id: `mark-${i + 1}`, ...mark })),
     overlays,
+    upright,
   });
 }
 

@@ -1,5 +1,6 @@
 import { useCallback } from "react";
 
+import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 
@@ -8,10 +9,7 @@ export function useShareFile() {
   const { files } = useServices();
   const { warn } = useMessages();
   return useCallback(
-    (file) =>
-      files.share(file).catch(() => {
-        warn("The file could not be handed over. Free some space on this device and try again.");
-      }),
+    (file) => files.share(file).catch(() => void warn(t("share:notHandedOver"))),
     [files, warn],
   );
 }

@@ -1,3 +1,4 @@
+import { DEADLINES } from "../../../modules/viewer/index.js";
 import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
@@ -24,7 +25,7 @@ export function createBrowserServices() {
     clipboard,
     links: createLinks(),
     lifecycle: createLifecycle(),
-    viewer: { Host: ViewerHost, loadPage: loadViewerPage },
+    viewer: { Host: ViewerHost, loadPage: loadViewerPage, deadlines: DEADLINES },
     compute: createWorkerCompute(),
     haptics,
     keyboard,

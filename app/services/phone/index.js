@@ -1,3 +1,4 @@
+import { DEADLINES } from "../../../modules/viewer/index.js";
 import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
@@ -20,7 +21,7 @@ export function createPhoneServices() {
     clipboard,
     links: createLinks(),
     lifecycle: createLifecycle(),
-    viewer: { Host: ViewerHost, loadPage: loadViewerPage },
+    viewer: { Host: ViewerHost, loadPage: loadViewerPage, deadlines: DEADLINES },
     compute: createWebViewCompute(),
     haptics,
     keyboard,

@@ -89,6 +89,7 @@ export function createBatches(frame) {
         strokeOpacity: min(1, (opacity * fullWidth) / width),
         dash: DASHES[band]?.map((length) => length * UNITS),
         cap: "butt",
+        isHairline: isFine,
       };
       if (glow > 0 && step >= GLOW.fromStep && band === BAND.VISIBLE) {
         const strokeWidth = GLOW.width * frame.symbolScale * UNITS;

@@ -23,10 +23,11 @@ function* patternOn(screen, light, mostCells) {
 }
 
 /** Yields every few milliseconds, and returns the Readings of whole elements. */
-export function* readScreensInSlices({ elements, isDraft }) {
+export function* readScreensInSlices({ elements, isDraft, hasDetectorPatterns }) {
   if (!elements.some(takesReadings)) return NO_READINGS;
   const light = yield* followLight(elements, { isDraft });
-  const lit = elements.filter((it) => isScreen(it) && hitOn(it, light).intensity > 0);
+  const showsPattern = hasDetectorPatterns ? takesReadings : isScreen;
+  const lit = elements.filter((it) => showsPattern(it) && hitOn(it, light).intensity > 0);
   const patterns = [];
   for (const screen of lit.slice(0, MOST_PATTERNS)) {
     patterns.push(yield* patternOn(screen, light, isDraft ? CELLS.mostInDraft : CELLS.most));

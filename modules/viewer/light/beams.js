@@ -63,7 +63,8 @@ function paintCone({ rays, color }, box, paint) {
         point: turned(source, toWorld(source, [u, radius]), angle),
         color: shade,
         normal: [-axis[1] * Math.cos(angle), axis[0] * Math.cos(angle), Math.sin(angle)],
-        cone: [...axis, hollow],
+        axis: [...axis, 0],
+        hollow,
       };
     });
   });

@@ -1,3 +1,4 @@
+import { headingDeg, turnDeg } from "../../basics/index.js";
 import { dimmed } from "../palette.js";
 import { groupsOf } from "../plan/rays.js";
 import { apparent, colorOf, evenSteps, shareOf, sheetBetween, strokeOf } from "./strokes.js";
@@ -5,7 +6,7 @@ import { apparent, colorOf, evenSteps, shareOf, sheetBetween, strokeOf } from ".
 // A glow or a fringe pattern is traced as thousands of rays, each too faint to be seen alone.
 
 const GLOW = { lines: 130, level: 0.07, radiusPt: 2.6, escapingStrength: 0.6, mostStrokes: 900 };
-const FRINGES = { strength: 0.85, faintest: 0.001, mostSheets: 48, steps: evenSteps(3) };
+const FRINGES = { strength: 0.85, faintest: 0.002, mostSheets: 48, steps: evenSteps(3) };
 
 /** A sample of each glow's rays, drawn from end to end as if they carried all of it. */
 function paintGlows(rays, box, paint) {
@@ -30,11 +31,22 @@ function paintGlows(rays, box, paint) {
   }
 }
 
+/** How far a slit has turned a ray of its fan. */
+const bearing = ({ fanRoot }) =>
+  turnDeg(headingDeg([0, 0], fanRoot.parent.heading), headingDeg([0, 0], fanRoot.heading));
+
+/** The angle whose light each fan's first rays carry. In the faint outskirts it is far wider. */
+function anglesCarried(rays) {
+  const roots = rays.filter((ray) => ray.fanRoot === ray).sort((a, b) => bearing(a) - bearing(b));
+  const angleOf = (root, i, fan) => {
+    const [before, after] = [Math.max(0, i - 1), Math.min(fan.length - 1, i + 1)];
+    return [root, (bearing(fan[after]) - bearing(fan[before])) / (after - before) || Infinity];
+  };
+  return new Map(groupsOf(roots, (root) => root.parent).flatMap((fan) => fan.map(angleOf)));
+}
+
 /** The unbroken runs of one fan's rays, in order across it. */
 function runsOf(fan) {
-  const [x, y] = fan[0].fanRoot.heading;
-  const bearing = ({ fanRoot: { heading } }) =>
-    Math.atan2(x * heading[1] - y * heading[0], x * heading[0] + y * heading[1]);
   fan.sort((a, b) => bearing(a) - bearing(b));
   const gaps = fan.slice(1).map((ray, i) => bearing(ray) - bearing(fan[i]));
   const runs = [[fan[0]]];
@@ -48,17 +60,20 @@ function runsOf(fan) {
 /** Diffracted light as a sheet, with a bright streak for each fringe. */
 function paintFringes(rays, box, paint) {
   for (const light of groupsOf(rays, (ray) => ray.source)) {
-    const [brightest] = light;
+    const angles = anglesCarried(light);
+    const densityOf = (ray) => ray.share / angles.get(ray.fanRoot);
+    const brightest = light.reduce((a, b) => (densityOf(b) > densityOf(a) ? b : a));
+    const levelOf = (ray) => densityOf(ray) / densityOf(brightest);
     const fanOf = ({ fanRoot }) => `${fanRoot.nm} ${fanRoot.launch}`;
     const sheets = groupsOf(
-      light.filter(({ share }) => share > FRINGES.faintest * brightest.share),
+      light.filter((ray) => levelOf(ray) > FRINGES.faintest),
       (ray) => `${ray.route} ${fanOf(ray)}`,
     ).slice(0, FRINGES.mostSheets);
     const crowd = new Set(sheets.map(([ray]) => fanOf(ray))).size ** 0.8;
-    const colorAt = ({ nm, share }) =>
+    const colorAt = (ray) =>
       dimmed(
-        colorOf(nm),
-        (FRINGES.strength / crowd) * Math.sqrt((brightest.intensity * share) / brightest.share),
+        colorOf(ray.nm),
+        (FRINGES.strength / crowd) * Math.sqrt(brightest.intensity * levelOf(ray)),
       );
     for (const run of sheets.flatMap(runsOf))
       paint.haze(sheetBetween(run, box, colorAt, FRINGES.steps));

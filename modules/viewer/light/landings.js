@@ -1,84 +1,83 @@
-import { middleItem, spreadOf, toLocal, toWorld } from "../../basics/index.js";
-import { takesReadings } from "../../scheme/index.js";
-import { dimmed, whitened } from "../palette.js";
+import {
+  clamp,
+  groupBy,
+  middleItem,
+  spreadOf,
+  sumOf,
+  toLocal,
+  toWorld,
+} from "../../basics/index.js";
+import { patternColours } from "../../drawing/index.js";
+import { hitOn } from "../../instruments/index.js";
+import { isScreen, takesReadings } from "../../kinds/index.js";
+import { dimmed, TINTS, whitened } from "../palette.js";
 import { groupsOf } from "../plan/rays.js";
-import { apparent, colorOf, evenSteps } from "./strokes.js";
+import { apparent, colorOf, evenSteps, shareOf } from "./strokes.js";
 
-const SAMPLES = 320;
-const RINGS = 28;
+// The measured pattern gives the light along a screen. The drawn rays only say how it spreads across.
+
+const LIT_FROM_LEVEL = 0.02;
+const MOST_PATCHES = 48;
+const DISC = { rings: evenSteps(8), turns: evenSteps(32) };
+const BAND_STEPS = evenSteps(24);
 const SOFT_EDGE = [0, 0.7, 1, 0.7, 0];
 const SPOT_RADIUS = 0.004;
 const BLOOM = { radiusPt: 24, strength: 1.1, most: 48 };
 
-/** Each ray as a patch that reaches to its neighbours, so that a beam lands without gaps. */
-function patchesOf(rays, placeOf, leastWidth) {
-  return groupsOf(rays, (ray) => `${ray.route} ${ray.nm}`).flatMap((group) => {
-    const places = group.map(placeOf);
-    const gap = group.length > 2 ? spreadOf(places) / (group.length - 1) : 0;
-    const width = Math.max(leastWidth, group[0].isGlow ? spreadOf(places) / 4 : gap);
-    const color = colorOf(group[0].nm).map((value) => value ** 2);
-    return group.map((ray, i) => ({
-      place: places[i],
-      width,
-      light: dimmed(color, (ray.share * ray.kept) / width),
-    }));
-  });
-}
-
-/** The colour at even steps from one place to another, with the brightest at `peak`. */
-function profileOf(patches, from, to, steps, peak) {
-  const sums = evenSteps(steps).map(() => [0, 0, 0]);
-  const step = (to - from) / steps;
-  for (const { place, width, light } of patches) {
-    const last = Math.min(steps, (place + width - from) / step);
-    for (let i = Math.max(0, Math.ceil((place - width - from) / step)); i <= last; i++) {
-      const weight = Math.max(0, 1 - Math.abs(from + i * step - place) / width);
-      light.forEach((value, channel) => (sums[i][channel] += value * weight));
-    }
-  }
-  const greatest = Math.max(...sums.flat()) || 1;
-  return sums.map((sum, i) => ({
-    place: from + i * step,
-    color: sum.map((value) => peak * (value / greatest) ** 0.55),
-  }));
-}
-
-const peakOf = (rays) =>
-  apparent(rays.reduce((most, ray) => Math.max(most, ray.intensity * ray.kept), 0));
-
-/** Light that stays in the plane lands in a band: a thin one, or a tall one for fringes. */
-function bandRows(rays, { target, halfHeight }, spot) {
-  const half = target.props.lengthMm / 2;
-  const least = Math.max((2 * half) / SAMPLES, rays[0].fanRoot ? 0 : spot);
-  const patches = patchesOf(rays, (ray) => toLocal(target, ray.to)[1], least);
-  const peak = peakOf(rays) ** (rays[0].fanRoot ? 0.5 : 1);
-  const isLit = (sample) => sample?.color.some((value) => value > 0);
-  const profile = profileOf(patches, -half, half, SAMPLES, peak).filter(
-    (sample, i, all) => isLit(all[i - 1]) || isLit(sample) || isLit(all[i + 1]),
+/** One source's part of a pattern: a row of `pixels` that runs `from` one v `to` another, if it shows. */
+function stripOf(layers, pattern) {
+  const powers = pattern.powers.map((_, cell) => sumOf(layers, (layer) => layer.powers[cell]));
+  const all = patternColours({ powers, layers }, Infinity, pattern);
+  const lit = all.flatMap(({ level }, cell) => (level > LIT_FROM_LEVEL ? cell : []));
+  if (lit.length === 0) return null;
+  const [first, end] = [Math.max(0, lit[0] - 1), Math.min(all.length, lit.at(-1) + 2)];
+  const data = Uint8Array.from(
+    all.slice(first, end).flatMap(({ hue, level }) => [...dimmed(hue, level), 255]),
   );
-  const reach = rays[0].fanRoot ? 0.9 * halfHeight : Math.min(halfHeight, 1.6 * spot);
+  const placeOf = (cell) => pattern.fromMm + ((pattern.toMm - pattern.fromMm) * cell) / all.length;
+  return {
+    from: placeOf(first),
+    to: placeOf(end),
+    pixels: { width: end - first, height: 1, data },
+  };
+}
+
+/** A band whose half height is `reachAt(part)`, a part of the way along. A speck is enlarged. */
+function bandRows({ from, to }, spot, reachAt) {
+  const width = Math.max(to - from, 2 * spot);
   return SOFT_EDGE.map((strength, row) =>
-    profile.map(({ place, color }) => ({
-      v: place,
-      z: reach * ((2 * row) / (SOFT_EDGE.length - 1) - 1),
-      color: dimmed(color, strength),
+    BAND_STEPS.map((part) => ({
+      v: (from + to) / 2 + (part - 0.5) * width,
+      z: reachAt(part) * ((2 * row) / (SOFT_EDGE.length - 1) - 1),
+      part,
+      strength,
     })),
   );
 }
 
-/** A cone lands in a disc, or a ring, about its axis. */
-function discRows(rays, { target, halfHeight }, spot) {
-  const [{ source }] = rays;
+/** The pattern turned about a cone's axis, as far as the face reaches. */
+function discRows({ from, to }, spot, { target, source }, halfHeight) {
   const [, axisV] = toLocal(target, [source.x, source.y]);
-  const patches = patchesOf(rays, (ray) => toLocal(source, ray.to)[1], spot);
-  const edge = Math.min(halfHeight, spot + Math.max(...patches.map(({ place }) => place)));
-  return profileOf(patches, 0, edge, RINGS, 0.72 * peakOf(rays)).map(({ place, color }, ring) =>
-    evenSteps(RINGS).map((turn) => ({
-      v: axisV + place * Math.cos(2 * Math.PI * turn),
-      z: place * Math.sin(2 * Math.PI * turn),
-      color: dimmed(color, Math.min(1, (RINGS - ring) / 3)),
-    })),
+  const half = target.props.lengthMm / 2;
+  const toEdge = (axisV < (from + to) / 2 ? to : from) - axisV;
+  const radius = Math.max(spot, Math.abs(toEdge));
+  return DISC.rings.map((ring) =>
+    DISC.turns.map((turn) => {
+      const v = clamp(axisV + ring * radius * Math.cos(2 * Math.PI * turn), -half, half);
+      const z = clamp(ring * radius * Math.sin(2 * Math.PI * turn), -halfHeight, halfHeight);
+      const place = axisV + (toEdge * Math.hypot(v - axisV, z)) / radius;
+      return { v, z, part: (place - from) / (to - from), strength: 0.8 };
+    }),
   );
+}
+
+/** A cone lands in a disc, other rays in a thin band, and fringes and glows in a tall one. */
+function rowsOf(strip, rays, halfHeight, { cones, box }) {
+  const spot = SPOT_RADIUS * box.span;
+  const direct = rays.filter((ray) => !ray.fanRoot);
+  if (rays.length > 0 && cones.isTurned(rays[0])) return discRows(strip, spot, rays[0], halfHeight);
+  if (2 * shareOf(direct) <= shareOf(rays)) return bandRows(strip, spot, () => 0.9 * halfHeight);
+  return bandRows(strip, spot, () => Math.min(halfHeight, 1.6 * spot));
 }
 
 /** A beam that lands on one point dazzles. */
@@ -89,7 +88,8 @@ function paintBlooms(rays, spot, paint) {
   );
   for (const group of foci.slice(0, BLOOM.most)) {
     const { to, nm, source } = middleItem(group);
-    const strength = (BLOOM.strength * peakOf(group)) / source.props.wavelengthsNm.length ** 0.75;
+    const peak = apparent(Math.max(...group.map((ray) => ray.intensity * ray.kept)));
+    const strength = (BLOOM.strength * peak) / source.props.wavelengthsNm.length ** 0.75;
     const color = dimmed(colorOf(nm), strength);
     paint.glint([...to, 0], dimmed(color, 0.6), { radiusPt: BLOOM.radiusPt });
     paint.glint([...to, 0], whitened(color), { radiusPt: BLOOM.radiusPt / 3 });
@@ -97,19 +97,31 @@ function paintBlooms(rays, spot, paint) {
 }
 
 /** The light on each screen and detector. It shows on both sides, as on ground glass. */
-export function paintLandings({ rays, cones, box, sizes }, paint) {
-  const spot = SPOT_RADIUS * box.span;
+export function paintLandings(plan, paint) {
+  const { elements, rays, readings, box, sizes } = plan;
   const landed = rays.filter(({ target }) => target && takesReadings(target));
-  for (const onTarget of groupsOf(landed, (ray) => ray.target)) {
-    const [{ target }] = onTarget;
-    const face = { target, halfHeight: sizes.halfHeightOf(target) };
-    for (const group of groupsOf(onTarget, (ray) => `${Boolean(ray.fanRoot)} ${ray.source.id}`)) {
-      const rows = (cones.isTurned(group[0]) ? discRows : bandRows)(group, face, spot);
-      for (const u of [-sizes.skin, sizes.skin]) {
-        const onFace = ({ v, z, color }) => ({ point: [...toWorld(target, [u, v]), z], color });
-        paint.haze(rows.map((row) => row.map(onFace)));
-      }
-    }
+  const raysOn = groupBy(landed, ({ target }) => target);
+  const patches = readings.patterns.flatMap((pattern) => {
+    const target = elements.find(({ id }) => id === pattern.elementId);
+    return groupsOf(pattern.layers, ({ sourceId }) => sourceId)
+      .map((layers) => ({ target, sourceId: layers[0].sourceId, strip: stripOf(layers, pattern) }))
+      .filter(({ strip }) => strip);
+  });
+
+  for (const { target, sourceId, strip } of patches.slice(0, MOST_PATCHES)) {
+    const own = raysOn.get(target)?.filter(({ source }) => source.id === sourceId) ?? [];
+    const rows = rowsOf(strip, own, sizes.halfHeightOf(target), plan);
+    // A screen is exposed for its brightest place, as on the board. A detector shows how much it gets.
+    const exposure = isScreen(target) ? 1 : apparent(hitOn(target, readings).intensity);
+    const onFace =
+      (u) =>
+      ({ v, z, part, strength }) => ({
+        point: [...toWorld(target, [u, v]), z],
+        color: dimmed(TINTS.white, exposure * strength),
+        uv: [part, 0.5],
+      });
+    const faces = [-sizes.skin, sizes.skin].map((u) => rows.map((row) => row.map(onFace(u))));
+    paint.picture(faces, strip.pixels);
   }
-  paintBlooms(landed, spot, paint);
+  paintBlooms(landed, SPOT_RADIUS * box.span, paint);
 }

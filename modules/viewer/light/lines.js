@@ -12,7 +12,7 @@ const HALO = { radiusPt: 11, strength: 0.42 };
 
 /** The angles by which a ray is turned out of the board. Its twin supplies the other half. */
 function turnsOf(ray, cones) {
-  if (!cones.isTurned(ray)) return [];
+  if (!cones.isTurned(ray) || ray.isStray) return [];
   const count = clamp(Math.round(LINES_IN_A_CONE / ray.source.props.rayCount), 2, 4);
   return Array.from({ length: count - 1 }, (_, i) => (Math.PI * (i + 1)) / count);
 }

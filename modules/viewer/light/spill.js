@@ -12,7 +12,7 @@ function blurred(cells, stride) {
 }
 
 /** The light that beams scatter onto a square of the bench, as RGBA bytes. */
-export function spillOf({ rays, box }, { corner, side }) {
+export function spillOf({ rays, box, stance }, { corner, side }) {
   let cells = new Float32Array(4 * SPILL_CELLS ** 2);
   const cellMm = side / SPILL_CELLS;
   for (const ray of rays.slice(0, MOST_RAYS)) {
@@ -21,7 +21,9 @@ export function spillOf({ rays, box }, { corner, side }) {
     const color = colorOf(ray.nm);
     for (let step = 0; step < steps; step++) {
       const { point, left } = stationOf(ray, box, (step + 0.5) / steps);
-      const [column, row] = point.map((value, axis) => Math.floor((value - corner[axis]) / cellMm));
+      const [column, row] = stance
+        .toRoom([...point, 0])
+        .map((value, axis) => Math.floor((value - corner[axis]) / cellMm));
       const light = (ray.share * left ** 2 * length) / steps / cellMm;
       const cell = 4 * (row * SPILL_CELLS + column);
       color.forEach((value, channel) => (cells[cell + channel] += light * value ** 2));

@@ -17,19 +17,20 @@ export function cradle(kit, [front, back], radius, sweep = CRADLE_SWEEP) {
   const wall = wallOf(radius, kit.gauge);
   const middle = (front + back) / 2;
   const half = clamp(Math.abs(back - front) / 2, 0.7 * wall, 2 * wall);
-  kit.solid(band([middle - half, middle + half], radius, radius + wall, sweep), FINISHES.anodized);
+  kit.mount(band([middle - half, middle + half], radius, radius + wall, sweep), FINISHES.anodized);
   kit.seat([middle, 0, -radius - wall / 2], radius);
 }
 
-/** A clamp on the lower edge of an upright plate. */
-export function edgeClamp(kit, [front, back], halfWidth, halfHeight) {
+/** A clamp on the lower edge of a plate, whose half sizes in v and z follow its depth. */
+export function edgeClamp(kit, [front, back], ...halves) {
+  const [halfWidth, halfHeight] = kit.grip === 0 ? halves : halves.reverse();
   const wall = wallOf(halfWidth, kit.gauge);
   const isLong = 2 * halfWidth > ONE_LEG_UP_TO_GAUGES * kit.gauge;
   const grip = Math.min(0.45 * halfWidth, 4 * kit.gauge);
   const depth = [Math.min(front, back) - wall, Math.max(front, back) + wall];
   for (const v of isLong ? around(0.62 * halfWidth) : [0]) {
     const height = [-halfHeight - 1.2 * wall, -halfHeight + Math.min(0.5 * wall, 0.1 * halfHeight)];
-    kit.solid(block(depth, [v - grip, v + grip], height), FINISHES.anodized);
+    kit.mount(block(depth, [v - grip, v + grip], height), FINISHES.anodized);
     kit.seat([(front + back) / 2, v, -halfHeight - wall], halfWidth);
   }
 }
@@ -58,7 +59,7 @@ function legsUnder(outline, gauge) {
 /** A table cut to the shape of the block that stands on it. */
 export function table(kit, outline, top) {
   const { gauge } = kit;
-  kit.solid(extrude(outline, top - gauge, top - kit.skin, 0.25 * gauge), FINISHES.felt);
+  kit.mount(extrude(outline, top - gauge, top - kit.skin, 0.25 * gauge), FINISHES.felt);
   const reach = boxAround(outline).span / 2;
   for (const leg of legsUnder(outline, gauge)) kit.seat([...leg, top - gauge], reach);
 }

@@ -30,7 +30,7 @@ function bulb(kit, color) {
   if (kit.isNested) return;
   // prettier-ignore
   const socket = [[0, -0.5], [0.4, -0.5], [0.4, -1.1], [0.7, -1.3], [0.7, -2.6], [0, -2.6]];
-  kit.solid(pillar(scaled(socket, gauge)), FINISHES.brass);
+  kit.mount(pillar(scaled(socket, gauge)), FINISHES.brass);
   kit.seat([0, 0, -2.2 * gauge], 0);
 }
 
@@ -51,7 +51,7 @@ function barLamp(kit, color, half) {
     block([-0.4 * gauge, 0], around(half + 0.2 * gauge), around(0.75 * gauge)),
     glowing(color),
   );
-  kit.seat([-0.9 * gauge, 0, -0.5 * gauge], 0);
+  kit.seat([-0.9 * gauge, 0, -0.5 * gauge - Math.abs(kit.grip) * half], 0);
 }
 
 export function buildSource(kit, { props }) {

@@ -10,6 +10,7 @@ function post(message) {
 /** The page's end of its talk with the app; ../connection.js is the other. */
 export function serveApp(holder) {
   let stage;
+  holder.hidden = false;
 
   async function answer({ id, type, details }) {
     try {

@@ -1,9 +1,9 @@
 import { serveApp } from "./hosted.js";
 import { showFragment } from "./standalone.js";
 
-const start = document.body.dataset.view === "hosted" ? serveApp : showFragment;
 try {
-  start(document.getElementById("bench"));
+  if (document.body.dataset.view === "hosted") serveApp(document.getElementById("bench"));
+  else showFragment();
 } finally {
   document.querySelector("main").removeAttribute("aria-busy");
 }

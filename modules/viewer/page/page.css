@@ -26,12 +26,28 @@ main {
   flex-direction: column;
 }
 
-header {
+[hidden],
+[data-view="hosted"] header {
+  display: none !important;
+}
+
+header,
+footer {
   display: flex;
   align-items: center;
   min-height: 44px;
   padding-left: 14px;
   background: var(--card);
+}
+
+footer {
+  flex-wrap: wrap;
+  justify-content: space-between;
+  padding: 2px 4px;
+}
+
+footer > div {
+  display: flex;
 }
 
 h1 {
@@ -61,9 +77,24 @@ a {
 button {
   border: 0;
   border-radius: 11px;
-  background: var(--pressed);
+  background: none;
   color: var(--muted);
   cursor: pointer;
+}
+
+button.tool {
+  width: 44px;
+  height: 44px;
+  padding: 11px;
+}
+
+.tool svg {
+  display: block;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.6;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 
 button:hover {
@@ -95,52 +126,56 @@ button:disabled {
 #stage {
   position: relative;
   flex: 1;
+  touch-action: none;
+  -webkit-tap-highlight-color: transparent;
+  -webkit-user-select: none;
+  user-select: none;
 }
 
-#stage > * {
-  position: absolute;
-  display: none;
-}
-
-#bench,
-#bench > *,
-#board,
-#problem {
+#stage > div,
+#bench > * {
   position: absolute;
   inset: 0;
   width: 100%;
   height: 100%;
 }
 
-#bench {
-  -webkit-tap-highlight-color: transparent;
-  -webkit-user-select: none;
-  user-select: none;
+/* A drawing is replaced at every step, and a touch that began on it would end with it. */
+#stage [aria-hidden] {
+  pointer-events: none;
 }
 
 svg {
   font-family: inherit;
 }
 
-#bench > div {
+#views {
+  border-radius: 11px;
+  background: var(--input);
+}
+
+#hint {
+  position: absolute;
+  top: 8px;
+  left: 50%;
+  width: max-content;
+  max-width: 80%;
+  margin: 0;
+  padding: 6px 14px;
+  transform: translateX(-50%);
+  border-radius: 16px;
+  background: var(--input);
+  text-align: center;
   pointer-events: none;
 }
 
-#views {
-  top: 8px;
-  left: 8px;
-  border-radius: 11px;
-  background: var(--pressed);
-}
-
-#tools {
-  right: 8px;
-  bottom: 8px;
-  gap: 6px;
+#hint:empty {
+  padding: 0;
 }
 
 #problem {
   box-sizing: border-box;
+  display: flex;
   flex-direction: column;
   justify-content: center;
   padding: 24px;
@@ -153,16 +188,4 @@ svg {
 
 #reason {
   color: var(--muted);
-}
-
-[data-view="hosted"] header,
-[data-view="problem"] #open {
-  display: none;
-}
-
-[data-view="hosted"] #stage > #bench,
-[data-view="3d"] #stage > :is(#bench, #views, #tools),
-[data-view="2d"] #stage > :is(#board, #views),
-[data-view="problem"] #stage > #problem {
-  display: flex;
 }

@@ -1,90 +1,99 @@
-import { readScreensInSlices } from "../../instruments/index.js";
-import { decodeFragment, findFragment } from "../../scheme/index.js";
+import { decodeFragment, encodeFragment, findFragment } from "../../scheme/index.js";
+import { phrase, say, t } from "../../text/index.js";
 import { canShowIn3D, fallbackNote } from "../availability.js";
-import { FAILURES } from "../connection.js";
-import { boardSvg } from "../pictures.js";
-import { createStage } from "../render/stage.js";
+import { failureOf } from "../connection.js";
+import { readEmbedOptions } from "../embed.js";
+import { createBenchView } from "./benchView.js";
+import { createBoardView } from "./boardView.js";
+import { byId, createButton, write } from "./controls.js";
+import { shareScrolling } from "./shareScrolling.js";
 
-const NO_SCHEME =
-  "This address has no scheme in it. Copy the embed code from Sundog’s Share sheet.";
+/**
+ * One way to look at a scheme.
+ * @typedef {object} View
+ * @property {HTMLElement} node its part of the stage
+ * @property {HTMLElement[]} tools its buttons
+ * @property {(scheme: object) => void} show called each time that it is chosen
+ * @property {(event: PointerEvent) => boolean} [takesHold] whether a touch there begins a drag
+ */
 
-const byId = (id) => document.getElementById(id);
+/** Puts each view's button and tools in the footer, and returns the function that chooses one. */
+function createViewSwitch(views, onChosen) {
+  const footer = Object.assign(document.querySelector("footer"), { hidden: false });
+  byId("views").setAttribute("aria-label", t("viewer:views.label"));
+  const entries = Object.entries(views).map(([id, view]) => {
+    const textContent = t(`viewer:views.${id}`);
+    const button = createButton({ id, textContent, onclick: () => choose(id) });
+    const tools = footer.appendChild(document.createElement("div"));
+    byId("views").append(button);
+    tools.append(...view.tools);
+    return { id, view, button, tools };
+  });
 
-function say(id, text) {
-  Object.assign(byId(id), { textContent: text, hidden: false });
+  function choose(chosen) {
+    for (const { id, view, button, tools } of entries) {
+      button.setAttribute("aria-pressed", id === chosen);
+      view.node.hidden = tools.hidden = id !== chosen;
+    }
+    write("hint", "");
+    onChosen(views[chosen]);
+  }
+  return choose;
 }
 
-function present(scheme, holder) {
-  let stage = null;
-  let readings;
+function present({ scheme: original, notes }, { allowsDragging, ...notation }) {
+  const appAddress = byId("open").getAttribute("href");
+  const told = notes.map((note) => say(note));
+  let scheme = null;
+  let view = null;
 
-  function drawBoard() {
-    const { clientWidth: width, clientHeight: height } = byId("board");
-    if (width > 0 && height > 0)
-      byId("board").innerHTML = boardSvg(scheme, "dark", { width, height, readings });
-  }
-
-  function keepReading(slices) {
-    const { done, value } = slices.next();
-    readings = value;
-    if (done) drawBoard();
-    else setTimeout(keepReading, 0, slices);
-  }
-
-  function choose(view) {
-    document.body.dataset.view = view;
-    for (const id of ["2d", "3d"]) byId(id).setAttribute("aria-pressed", id === view);
+  function hold(edited) {
+    scheme = edited;
+    write("open", t("viewer:page.open")).href = appAddress + encodeFragment(scheme);
   }
 
   function keepTo2D(reason) {
-    if (reason) say("note", fallbackNote(reason));
+    if (reason) write("note", [...told, fallbackNote(failureOf(reason))].join(" "));
     byId("3d").disabled = true;
     choose("2d");
   }
 
-  keepReading(readScreensInSlices(scheme));
-  new ResizeObserver(drawBoard).observe(byId("board"));
-  for (const id of ["2d", "3d"]) byId(id).onclick = () => choose(id);
-  byId("reset").onclick = () => stage.resetView();
-  byId("hide").onclick = () => {
-    const hidden = byId("hide").getAttribute("aria-pressed") === "false";
-    byId("hide").setAttribute("aria-pressed", hidden);
-    stage.hideElements({ hidden });
-  };
+  document.title = t("viewer:page.title", { name: original.name });
+  write("name", original.name);
+  if (told.length > 0) write("note", told.join(" "));
+  hold(original);
+  if (window.parent !== window) shareScrolling(byId("stage"), (event) => view.takesHold?.(event));
 
-  if (!canShowIn3D(scheme)) return keepTo2D();
-  choose("3d");
-  try {
-    stage = createStage(holder, () => keepTo2D(FAILURES.stopped));
-    return stage ? stage.show({ scheme }) : keepTo2D(FAILURES.noGpu);
-  } catch (error) {
-    keepTo2D(FAILURES.stopped);
-    throw error;
-  }
+  const views = {
+    "2d": createBoardView(original, { ...notation, allowsDragging }, hold),
+    "3d": createBenchView(notation, keepTo2D),
+  };
+  const choose = createViewSwitch(views, (chosen) => (view = chosen).show(scheme));
+  if (canShowIn3D(original)) choose(allowsDragging ? "2d" : "3d");
+  else keepTo2D();
 }
 
 function read(fragment) {
   try {
-    return fragment ? decodeFragment(fragment) : { problem: NO_SCHEME };
+    return fragment ? decodeFragment(fragment) : { problem: phrase("viewer:page.noScheme") };
   } catch (error) {
-    return { problem: error.message };
+    if (!error.phrase) throw error;
+    return { problem: error.phrase };
   }
 }
 
-/** The static viewer: shows the scheme in the address's fragment. */
-export function showFragment(holder) {
-  window.addEventListener("hashchange", () => window.location.reload());
-  const { hash } = window.location;
-  const fragment = findFragment(hash) ?? hash.slice(1);
-  const { scheme, skipped, problem } = read(fragment);
-  if (problem) {
-    document.body.dataset.view = "problem";
-    return say("reason", problem);
-  }
+function refuse(problem) {
+  byId("open").hidden = true;
+  byId("problem").hidden = false;
+  write("trouble", t("viewer:page.cannotShow"));
+  write("reason", say(problem));
+}
 
-  document.title = `${scheme.name} · Sundog`;
-  say("name", scheme.name);
-  byId("open").href = byId("open").getAttribute("href") + fragment;
-  if (skipped > 0) say("note", `Left out: ${skipped} of a kind that this viewer does not know.`);
-  return present(scheme, holder);
+/** The static viewer: shows the scheme in the address's fragment, as its query asks. */
+export function showFragment() {
+  window.addEventListener("hashchange", () => window.location.reload());
+  const { hash, search } = window.location;
+  const { problem, ...found } = read(findFragment(hash) ?? hash.slice(1));
+  if (problem) refuse(problem);
+  else present(found, readEmbedOptions(search));
 }

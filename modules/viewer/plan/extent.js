@@ -2,7 +2,8 @@ import { distance } from "../../basics/index.js";
 import { worldOutlineOf } from "../../engine/index.js";
 
 const SPAN_OF_A_POINT_MM = 100;
-const NEAR_WITHIN_SPANS = 4;
+// A far image is worth a smaller picture of the bench, and a far focal point is not.
+const NEAR_WITHIN_SPANS = { focus: 1.5, other: 4 };
 const FRAMED_FROM_INTENSITY = 0.25;
 
 // Light that leaves the scheme runs on for this part of its span, and fades as it goes.
@@ -46,12 +47,14 @@ function lengthInside({ low, high }, { from, heading }) {
   return Math.max(0, Math.min(toWall(0), toWall(1)));
 }
 
-/** The box that holds the elements, with the `marked` points and the foci that lie near them. */
-export function extentOf(elements, marked, beams) {
+/** The box that holds the elements, with the `landmarks` and the beams' foci that lie near them. */
+export function extentOf(elements, landmarks, beams) {
   const points = elements.flatMap((element) => worldOutlineOf(element).flat());
   const { centre, span } = boxAround(points);
-  const isNear = (point) => distance(point, centre) < NEAR_WITHIN_SPANS * span;
-  return boxAround([...points, ...[...marked, ...beams.flatMap(focusOf)].filter(isNear)]);
+  const isNear = ({ kind, point }) =>
+    distance(point, centre) < (NEAR_WITHIN_SPANS[kind] ?? NEAR_WITHIN_SPANS.other) * span;
+  const marked = [...landmarks, ...beams.flatMap(focusOf).map((point) => ({ point }))];
+  return boxAround([...points, ...marked.filter(isNear).map(({ point }) => point)]);
 }
 
 /** How far a ray is drawn, and from where it fades out. */

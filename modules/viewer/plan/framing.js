@@ -5,7 +5,6 @@ import { dot3, extremes, fit, outermost } from "./fit.js";
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
 const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i);
 const PITCH_CHANGES_DEG = [-10, -5, 0, 5, 10];
-const TALL_FRAME_PITCH_DEG = 46;
 const HIGHEST_PITCH_DEG = 52;
 const BEST_BROADSIDE = 0.76;
 
@@ -20,7 +19,7 @@ function hides({ element, halfHeight, isOpaque }, point, position) {
   const [[u1, v1], [u2, v2]] = [toLocal(element, point), toLocal(element, position)];
   const t = u1 / (u1 - u2);
   const isWithin = Math.abs(v1 + t * (v2 - v1)) < 0.55 * element.props.lengthMm;
-  return t > 0 && t < 1 && isWithin && t * position[2] < halfHeight;
+  return t > 0 && t < 1 && isWithin && t * Math.abs(position[2]) < halfHeight;
 }
 
 const isAnyHidden = (faces, position) =>
@@ -44,25 +43,27 @@ function exposure(faces, position) {
 /** From 0 to 1: how far from end-on the light is seen. Bends and foci show only from the side. */
 function broadside(runs, yaw, pitch) {
   const [cos, sin, tilt] = [cosDeg(yaw), sinDeg(yaw), sinDeg(pitch) ** 2];
-  const seen = sumOf(runs, ([x, y]) => Math.hypot(x * cos - y * sin, tilt * (x * sin + y * cos)));
+  const seen = sumOf(runs, ([x, y, z]) =>
+    Math.hypot(x * cos - y * sin, tilt * (x * sin + y * cos), z),
+  );
   return seen / sumOf(runs, (run) => Math.hypot(...run)) || 1;
 }
 
 /** The camera's `position` and `target` at the angle from which a subject best fills a frame. */
-export function openingView({ points, faces, runs, pitchDeg }, size) {
+export function openingView({ points, faces, runs, pitchDeg, tallFramePitchDeg, toBoard }, size) {
   const outline = outermost(points);
   // Posts must be in the picture, but it is the optics that should fill it.
   const top = extremes(outline, [0, 0, 1]).most;
   const optics = outline.map(([x, y, z]) => [x, y, z < -top ? 0 : z]);
   const tallness = clamp(size.height / size.width - 1, 0, 1);
-  const bestPitch = pitchDeg + tallness * (TALL_FRAME_PITCH_DEG - pitchDeg);
+  const bestPitch = pitchDeg + tallness * (tallFramePitchDeg - pitchDeg);
 
   function viewFrom(yaw, change) {
     const pitch = Math.min(HIGHEST_PITCH_DEG, bestPitch + change);
     const { position, target, pictureOf } = fit(outline, yaw, pitch, size);
-    const shown = exposure(faces, position);
+    const shown = exposure(faces, toBoard(position));
     const clarity = (1.15 + shown) * Math.min(BEST_BROADSIDE, broadside(runs, yaw, pitch)) ** 3;
-    const ease = (isAnyHidden(faces, position) ? 0.3 : 1) / (1 + (change / 14) ** 2);
+    const ease = (isAnyHidden(faces, toBoard(position)) ? 0.3 : 1) / (1 + (change / 14) ** 2);
     return { position, target, shown, merit: fullness(pictureOf(optics)) * clarity * ease };
   }
   const bestOf = (yaws) =>

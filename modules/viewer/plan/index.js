@@ -1,11 +1,19 @@
 import { clamp, sumOf } from "../../basics/index.js";
 import { PICTURE_BUDGET } from "../../drawing/index.js";
 import { traceRays } from "../../engine/index.js";
+import { landmarksOfOverlays, readScreensInSlices } from "../../instruments/index.js";
 import { isSource } from "../../kinds/index.js";
 import { extentOf } from "./extent.js";
-import { marksOf, pinToParts, wavelengthCaptions } from "./marks.js";
+import {
+  annotationMarks,
+  pinToParts,
+  polarizationLines,
+  readingCaptions,
+  wavelengthCaptions,
+} from "./marks.js";
 import { beamsOf, visibleRays } from "./rays.js";
 import { chooseSizes } from "./sizes.js";
+import { LYING, uprightStance } from "./stance.js";
 import { findCones } from "./symmetry.js";
 
 const BUDGET = { least: 6000, perLaunch: 16 };
@@ -17,18 +25,30 @@ function budgetFor(elements) {
   return clamp(BUDGET.perLaunch * launches, BUDGET.least, PICTURE_BUDGET);
 }
 
-/** What there is to show of a scheme. The board is the plane z = 0, and z points up. */
-export function planScene(scheme, { wavelengthLabels, ...units } = {}) {
+/** What there is to show of a scheme, in the board's own coordinates. It pauses while it measures. */
+export function* planScene(scheme, { wavelengthLabels, ...units } = {}) {
+  const { annotations, overlays } = scheme;
   const elements = scheme.elements.filter((element) => element.enabled);
+  const readings = yield* readScreensInSlices({ elements, hasDetectorPatterns: true });
   const trace = traceRays(elements, { budget: budgetFor(elements) });
-  const rays = visibleRays(trace, scheme.overlays.brightness);
+  const rays = visibleRays(trace, overlays.brightness);
   const beams = beamsOf(rays);
-  const { lines, captions } = marksOf(scheme, trace, units);
-  const marked = [...lines.flatMap(({ points }) => points), ...captions.map(({ point }) => point)];
-  const box = extentOf(elements, marked, beams);
+  const landmarks = [
+    ...annotations.flatMap(({ points }) => points.map((point) => ({ point }))),
+    ...landmarksOfOverlays({ elements, overlays }, trace),
+  ];
+  const box = extentOf(elements, landmarks, beams);
   const cones = findCones(elements, rays);
-  const sizes = chooseSizes({ elements, rays, box, cones });
-  const marks = { lines, captions: pinToParts(captions, elements, sizes) };
-  if (wavelengthLabels) marks.captions.push(...wavelengthCaptions(rays, sizes));
-  return { elements, rays, beams, box, cones, sizes, marks };
+  const sizes = chooseSizes({ elements, rays, box, cones }, scheme.upright);
+  const stance = scheme.upright ? uprightStance({ elements, rays, box, sizes }) : LYING;
+  const plan = { elements, readings, rays, beams, box, cones, sizes, stance };
+
+  const { lines, captions: notes } = annotationMarks(annotations, units);
+  const captions = [
+    ...readingCaptions(plan),
+    ...pinToParts(notes, plan),
+    ...(wavelengthLabels ? wavelengthCaptions(plan) : []),
+  ];
+  if (overlays.polarization) lines.push(...polarizationLines(plan, trace));
+  return { ...plan, marks: { lines, captions, landmarks, overlays, trace, units } };
 }

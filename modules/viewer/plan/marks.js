@@ -1,61 +1,54 @@
-import { distance, midpoint, nearest, toLocal } from "../../basics/index.js";
+import { distance, middleItem, midpoint, nearest, toLocal } from "../../basics/index.js";
 import { annotationCaption, nameWavelengths } from "../../drawing/index.js";
-import { outlineOf } from "../../engine/index.js";
-import { findImages } from "../../instruments/index.js";
-import { standsOnEdge } from "../../kinds/index.js";
-import { boxAround } from "./extent.js";
-
-const NAMES_WITHIN_GAUGES = 14;
-const MOST_IMAGES = 8;
-const MOST_CAPTIONED_IMAGES = 3;
-
-const onBoard = ([x, y]) => [x, y, 0];
-const lineOf = (points, style) => ({ points: points.map(onBoard), style });
-
-function imageMarks({ images: showsExtensions, objectArrows }, trace) {
-  if (!showsExtensions && !objectArrows) return { lines: [], captions: [] };
-  const { objects, images: allImages } = findImages(trace);
-  const images = allImages.slice(0, MOST_IMAGES);
-  const extensions = images.flatMap(({ point, extendedFrom }) =>
-    extendedFrom.length > 0
-      ? [lineOf([extendedFrom[0], point, extendedFrom.at(-1)], "extension")]
-      : [],
-  );
-  const arrows = [...objects, ...images]
-    .filter(({ foot }) => foot)
-    .map(({ foot, point, isReal = true }) => lineOf([foot, point], isReal ? "real" : "virtual"));
-  return {
-    lines: [
-      ...(showsExtensions ? extensions : []),
-      ...(objectArrows ? arrows : images.map(({ point }) => lineOf([point], "spot"))),
-    ],
-    captions: (images.length > MOST_CAPTIONED_IMAGES ? [] : images).map(({ point, isReal }) => ({
-      point: onBoard(point),
-      text: isReal ? "Real image" : "Virtual image",
-      isPinned: true,
-    })),
-  };
-}
+import { outlineOf, worldOutlineOf } from "../../engine/index.js";
+import { formatIntensity, hitOn, polarizationFigure } from "../../instruments/index.js";
+import { isDetector, standsOnEdge } from "../../kinds/index.js";
+import { along, boxAround, reachOf } from "./extent.js";
 
 /**
- * What is written over the picture: `captions` at points, and `lines` through points.
- * A caption that `isPinned` stands above its point on a stalk; any other is centred on it.
+ * Words over the picture.
+ * @typedef {object} Caption
+ * @property {number[]} point of the board
+ * @property {string} text
+ * @property {boolean} isPinned it stands above its point on a stalk, and is not centred on it
+ * @property {boolean} [isReading]
  */
-export function marksOf({ annotations, overlays }, trace, units) {
-  const { lines, captions } = imageMarks(overlays, trace);
+
+const NAMES_WITHIN_GAUGES = 14;
+const DIAL = { gauges: 3.2, fromIntensity: 0.05, most: 24 };
+const CIRCLE = polarizationFigure([0, 0, 1])[0];
+
+const onBoard = ([x, y]) => [x, y, 0];
+
+/** The annotations, as `captions` and as `lines` through points. */
+export function annotationMarks(annotations, units) {
+  const [lines, captions] = [[], []];
   for (const annotation of annotations) {
     const { kind, points, text } = annotation;
     if (kind !== "label") {
       const point = onBoard(kind === "ruler" ? midpoint(...points) : points[1]);
-      lines.push(lineOf(points, kind));
+      lines.push({ points: points.map(onBoard), style: kind });
       captions.push({ point, text: annotationCaption(annotation, units), isPinned: true });
     } else if (text.trim()) captions.push({ point: onBoard(points[0]), text, isPinned: false });
   }
   return { lines, captions };
 }
 
-/** On the board a part is named beside its rim. On the bench, that place is above it. */
-export function pinToParts(captions, elements, sizes) {
+function topOf(element, { sizes, stance }) {
+  if (stance.isUpright) {
+    const { centre, high } = boxAround(worldOutlineOf(element).flat());
+    return [centre[0], high[1] + sizes.gauge, 0];
+  }
+  const hasHeight = standsOnEdge(element) || sizes.isRound(element);
+  return [element.x, element.y, hasHeight ? sizes.halfHeightOf(element) : sizes.gauge];
+}
+
+const above = (element, text, plan) => ({ point: topOf(element, plan), text, isPinned: true });
+
+/** On the board a part is named beside its rim. When the board lies flat, that place is above it. */
+export function pinToParts(captions, plan) {
+  const { elements, sizes, stance } = plan;
+  if (stance.isUpright) return captions;
   const parts = elements
     .filter(standsOnEdge)
     .map((element) => ({ element, half: boxAround(outlineOf(element).flat()).size[1] / 2 }));
@@ -68,23 +61,49 @@ export function pinToParts(captions, elements, sizes) {
   };
   return captions.map((caption) => {
     const part = partOf(caption);
-    if (!part) return caption;
-    return { ...caption, point: [part.x, part.y, sizes.halfHeightOf(part)], isPinned: true };
+    return part ? above(part, caption.text, plan) : caption;
   });
 }
 
-/** The wavelengths of each source and each glowing dye, written above it. */
-export function wavelengthCaptions(rays, sizes) {
-  const emitters = rays.map((ray) =>
+/** Each detector's reading, as the board gives it. */
+export const readingCaptions = (plan) =>
+  plan.elements.filter(isDetector).map((detector) => ({
+    ...above(detector, formatIntensity(hitOn(detector, plan.readings)), plan),
+    isReading: true,
+  }));
+
+/** The wavelengths of each source and each glowing dye. */
+export function wavelengthCaptions(plan) {
+  const emitters = plan.rays.map((ray) =>
     ray.fanRoot?.medium?.props.fluorescent ? ray.fanRoot.medium : ray.source,
   );
-  return [...new Set(emitters)].map((emitter) => ({
-    point: [
-      emitter.x,
-      emitter.y,
-      sizes.isRound(emitter) ? sizes.halfHeightOf(emitter) : sizes.gauge,
-    ],
-    text: nameWavelengths(emitter.props.wavelengthsNm ?? [emitter.props.emissionNm]),
-    isPinned: true,
-  }));
+  return [...new Set(emitters)].map((emitter) => {
+    const { wavelengthsNm, emissionNm } = emitter.props;
+    return above(emitter, nameWavelengths(wavelengthsNm ?? [emissionNm]), plan);
+  });
+}
+
+/** The board's dial on each beam, but set across the light, so that it shows the field's true direction. */
+export function polarizationLines({ beams, box, sizes }, { s1, s2, s3 }) {
+  const radius = DIAL.gauges * sizes.gauge;
+  const centres = [];
+  return beams.slice(0, DIAL.most).flatMap((beam) => {
+    const ray = middleItem(middleItem(beam));
+    const { length } = reachOf(ray, box);
+    const [x, y] = along(ray, Math.min(length / 2, 5 * radius));
+    const isCrowded =
+      length < 2 * radius || centres.some((it) => distance(it, [x, y]) < 2 * radius);
+    if (isCrowded || ray.intensity < DIAL.fromIntensity) return [];
+    centres.push([x, y]);
+    const [dx, dy] = ray.heading;
+    const lineOf = (run, size, style) => ({
+      points: run.map(([out, left]) => [x - size * left * dy, y + size * left * dx, size * out]),
+      style,
+    });
+    const figure = polarizationFigure([s1, s2, s3].map((values) => values[ray.index]));
+    return [
+      lineOf(CIRCLE, radius, "dial"),
+      ...figure.map((run) => lineOf(run, 0.8 * radius, "field")),
+    ];
+  });
 }

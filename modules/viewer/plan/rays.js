@@ -4,6 +4,7 @@ import { BEGAN, ENDED, lieTogether, startsFringes, startsGlow } from "../../engi
 import { isGraded, linePitchMm } from "../../kinds/index.js";
 
 const MM_PER_NM = 1e-6;
+const STRAY_BELOW = 0.11;
 
 function headingOf({ x1, y1, x2, y2 }, i) {
   const length = Math.hypot(x2[i] - x1[i], y2[i] - y1[i]) || 1;
@@ -37,8 +38,19 @@ function rayOf(trace, i, level) {
   };
 }
 
+/** For each segment, the greatest share that any one of its children carries on. */
+function greatestOnward({ count, parent, share }) {
+  const shares = new Float64Array(count);
+  for (let i = 0; i < count; i++) {
+    if (parent[i] >= 0) shares[parent[i]] = Math.max(shares[parent[i]], share[i]);
+  }
+  return shares;
+}
+
 /**
  * The segments of a trace that can be seen, brightest first. Each also has:
+ *   parent   the ray that it came from
+ *   isStray  it comes of a weak reflection, where most of the light went on
  *   launch   which of its source's rays it began as
  *   route    the same for rays that left one source and met the same faces in the same way
  *   line     at the start of a glow, the same for colours that leave together
@@ -47,6 +59,7 @@ function rayOf(trace, i, level) {
 export function visibleRays(trace, brightness) {
   const { elements } = trace;
   const levels = levelsOf(trace, brightness);
+  const onward = greatestOnward(trace);
   const routes = new Map();
   const launched = elements.map(() => 0);
   const rays = Array(trace.count).fill(null);
@@ -75,6 +88,9 @@ export function visibleRays(trace, brightness) {
     ray.fanRoot = startsFan ? ray : parent?.fanRoot;
     ray.isGlow = isGlow;
     ray.began = began;
+    ray.parent = parent;
+    const isWeak = trace.share[i] < STRAY_BELOW * onward[trace.parent[i]];
+    ray.isStray = Boolean(parent?.isStray) || (began === BEGAN.REFLECTED && isWeak);
     if (startsGlow(trace, i) && !lieTogether(trace, i, line)) line = i;
     ray.line = line;
   }

@@ -5,6 +5,7 @@ import { isBlock } from "../../scheme/index.js";
 import { boxAround } from "./extent.js";
 
 const NESTED_HEIGHT = 0.9;
+const UPRIGHT_BREADTH = 0.7;
 const LIT_FROM_SHARE = 0.02;
 
 const areaOf = (element) => (shapeOf(element).isBody ? enclosedArea(shapeOf(element).curves) : 0);
@@ -40,7 +41,7 @@ function findLighting(rays) {
 }
 
 /** The measures that a flat scheme leaves open. A `gauge` is the unit that hardware is built in. */
-export function chooseSizes({ elements, rays, box, cones }) {
+export function chooseSizes({ elements, rays, box, cones }, isUpright) {
   const gauge = box.span / 100;
   const hosts = findHosts(elements);
   const lighting = findLighting(rays);
@@ -64,7 +65,9 @@ export function chooseSizes({ elements, rays, box, cones }) {
     const halfWidth = localBox(element).size[1] / 2;
     const opening =
       hasOpenings(element) && isRound(element) ? element.props.count * element.props.widthMm : 0;
-    const needed = Math.min(halfWidth, Math.max(coneRadius, opening, 7.5 * gauge));
+    // A long plate would stand up as a mere stick.
+    const breadth = isUpright ? Math.min(UPRIGHT_BREADTH * halfWidth, 20 * gauge) : 0;
+    const needed = Math.min(halfWidth, Math.max(coneRadius, opening, breadth, 7.5 * gauge));
     // As a disc, a wide plate with a small hole would hide what is behind it.
     const isPinhole = opening > 0 && halfWidth > 1.4 * needed;
     return isRound(element) && !isPinhole ? halfWidth : needed;

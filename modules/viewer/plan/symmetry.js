@@ -1,12 +1,8 @@
 import { cosDeg, sinDeg, toLocal, toWorld } from "../../basics/index.js";
-import { entryFor, hasOpenings } from "../../kinds/index.js";
-import { sendsBundle } from "../../scheme/index.js";
+import { entryFor, hasOpenings, isObject, sendsBundle } from "../../kinds/index.js";
 
 const PARALLEL_WITHIN = 1e-4;
 const CENTRED_WITHIN_MM = 0.005;
-
-/** Stray reflections below this intensity stay in the plane, and have no say in the matter. */
-const STRAY_BELOW = 0.1;
 
 /** How a part stands to a source's axis, for light that meets it `radius` from that axis. */
 function standing(source, element, radius) {
@@ -49,36 +45,45 @@ function passages({ from, to }, slits) {
   });
 }
 
+const meetingsOf = (ray, slits) =>
+  [ray, ...passages(ray, slits)]
+    .filter(({ target }) => target)
+    .map(({ target, to }) => {
+      const radius = Math.abs(toLocal(ray.source, to)[1]);
+      return { target, radius, at: standing(ray.source, target, radius) };
+    });
+
+const actsAlike = ({ target, at }) => entryFor(ACTS_ALIKE_ALL_ROUND, target)?.(at, target.props);
+
 /**
- * Decides, source by source, whose light may be turned about its axis into a cone.
+ * Decides, source by source, whose light may be turned about its axis into a cone. Stray light has
+ * no say, and is turned only as far as it keeps the symmetry.
  * `isTurned(ray)` says so of one ray. `parts` maps each element in a cone, its source included,
  * to the cone's greatest `radius` there and to whether it `isCentred` on the axis.
  */
 export function findCones(elements, rays) {
-  const counts = (ray) => !ray.isGlow && ray.intensity >= STRAY_BELOW && sendsBundle(ray.source);
   const slits = elements.filter(hasOpenings);
-  const meetings = rays.filter(counts).flatMap((ray) =>
-    [ray, ...passages(ray, slits)]
-      .filter(({ target }) => target)
-      .map(({ target, to }) => {
-        const radius = Math.abs(toLocal(ray.source, to)[1]);
-        return { source: ray.source, target, radius, at: standing(ray.source, target, radius) };
-      }),
-  );
+  const bundled = rays
+    .filter(({ isGlow, source }) => !isGlow && sendsBundle(source) && !isObject(source))
+    .sort((a, b) => a.index - b.index)
+    .map((ray) => ({ ray, meetings: meetingsOf(ray, slits) }));
 
-  const sources = new Set(rays.filter(counts).map((ray) => ray.source));
-  for (const { source, target, at } of meetings) {
-    if (!entryFor(ACTS_ALIKE_ALL_ROUND, target)?.(at, target.props)) sources.delete(source);
+  const sources = new Set(bundled.map(({ ray }) => ray.source));
+  const symmetric = new Set();
+  for (const { ray, meetings } of bundled) {
+    if (meetings.every(actsAlike) && (!ray.parent || symmetric.has(ray.parent))) symmetric.add(ray);
+    else if (!ray.isStray) sources.delete(ray.source);
   }
 
   const parts = new Map();
   for (const source of sources) {
     parts.set(source, { radius: source.props.beamWidthMm / 2, isCentred: true });
   }
-  for (const { source, target, radius, at } of meetings) {
-    if (sources.has(source) && radius >= (parts.get(target)?.radius ?? 0)) {
+  const main = bundled.filter(({ ray }) => sources.has(ray.source) && !ray.isStray);
+  for (const { target, radius, at } of main.flatMap(({ meetings }) => meetings)) {
+    if (radius >= (parts.get(target)?.radius ?? 0)) {
       parts.set(target, { radius, isCentred: at.isCentred });
     }
   }
-  return { parts, isTurned: (ray) => sources.has(ray.source) && counts(ray) };
+  return { parts, isTurned: (ray) => sources.has(ray.source) && symmetric.has(ray) };
 }

@@ -4,21 +4,23 @@ import { paintFans } from "../light/fans.js";
 import { paintLandings } from "../light/landings.js";
 import { paintLines } from "../light/lines.js";
 import { buildElements } from "../models/index.js";
+import { footprintOf } from "../plan/stance.js";
 import { subjectOf } from "../plan/subject.js";
 import { createPainter } from "./painter.js";
 
 const CELL_GAUGES = 0.8;
 
 /** One vertex from each small cell of space that the solids and the glass reach into. */
-function cornersOf(group, { box, sizes }) {
+function cornersOf(group, plan) {
+  const { centre } = footprintOf(plan);
   const corners = new Map();
-  const cellOf = (offset) => Math.round(offset / (CELL_GAUGES * sizes.gauge)) & 1023;
+  const cellOf = (offset) => Math.round(offset / (CELL_GAUGES * plan.sizes.gauge)) & 1023;
   for (const name of ["solid", "glass"]) {
     const { array } = group.getObjectByName(name).geometry.attributes.position;
     for (let i = 0; i < array.length; i += 3) {
       const cell =
-        (cellOf(array[i] - box.centre[0]) << 20) |
-        (cellOf(array[i + 1] - box.centre[1]) << 10) |
+        (cellOf(array[i] - centre[0]) << 20) |
+        (cellOf(array[i + 1] - centre[1]) << 10) |
         cellOf(array[i + 2]);
       if (!corners.has(cell)) corners.set(cell, [array[i], array[i + 1], array[i + 2]]);
     }
@@ -28,13 +30,13 @@ function cornersOf(group, { box, sizes }) {
 
 /** A planned scene as two groups of meshes. It needs no GPU. */
 export function assemble(plan, materials) {
-  const hardware = createPainter();
+  const hardware = createPainter(plan.stance);
   const benchZ = buildElements(plan, hardware);
   // The light on a screen goes when the screen is hidden.
   paintLandings(plan, hardware);
   const elements = hardware.toGroup(materials);
 
-  const light = createPainter();
+  const light = createPainter(plan.stance);
   for (const paintPart of [paintLines, paintBeams, paintFans, paintDyes]) paintPart(plan, light);
 
   return {

@@ -4,48 +4,37 @@ import { clamp, directionOf, headingDeg, plus, times } from "../../basics/index.
 import {
   annotationShapes,
   boxesOverlap,
-  circle,
   createFrame,
   fromScreen,
   isOnScreen,
+  overlayShapes,
   PALETTES,
   polyline,
   polylines,
-  shapesToSvg,
   textBox,
 } from "../../drawing/index.js";
 
-const { ink, muted, measure } = PALETTES.dark;
+const { ground, ink, muted, measure } = PALETTES.dark;
 
 const EDGE_PT = 8;
 const STALK_PT = 9;
 const STEP_PT = 17;
-const SPOT_RADIUS_PT = 3.5;
-const BARB_PT = 6;
+const END_STOP_PT = 6;
 const STEPS_UP = { pinned: [0, 1, 2, 3, -2], centred: [0, 1, -1, 2, -2] };
 
-// `barbs` are the angles of the short strokes at the first end and at the last.
-const LINE_STYLES = {
-  ruler: { stroke: measure, strokeOpacity: 0.8, barbs: [90, 90] },
-  protractor: { stroke: measure, strokeOpacity: 0.7, dash: [3, 4] },
-  extension: { stroke: muted, strokeOpacity: 0.8, dash: [3, 5] },
-  spot: { stroke: ink, strokeWidth: 1.3 },
-  real: { stroke: ink, strokeWidth: 1.8, barbs: [0, 30] },
-  virtual: { stroke: ink, strokeWidth: 1.8, dash: [3, 5], barbs: [0, 30] },
+function endStop(end, other) {
+  const side = (turn) => plus(end, times(directionOf(headingDeg(end, other) + turn), END_STOP_PT));
+  return [side(-90), side(90)];
+}
+
+const LINE_SHAPES = {
+  ruler: ([a, b]) =>
+    polylines([[a, b], endStop(a, b), endStop(b, a)], { stroke: measure, strokeOpacity: 0.8 }),
+  protractor: (points) => polyline(points, { stroke: measure, strokeOpacity: 0.7, dash: [3, 4] }),
+  dial: (points) =>
+    polyline(points, { fill: ground, fillOpacity: 0.75, stroke: muted, strokeWidth: 0.8 }),
+  field: (points) => polyline(points, { stroke: ink, strokeWidth: 1.6 }),
 };
-
-function barbAt(tip, tail, angleDeg) {
-  const end = (turn) => plus(tip, times(directionOf(headingDeg(tip, tail) + turn), BARB_PT));
-  return [end(-angleDeg), tip, end(angleDeg)];
-}
-
-function lineShapes(points, { barbs, ...style }) {
-  if (points.includes(null)) return [];
-  if (points.length === 1) return [circle(points[0], SPOT_RADIUS_PT, style)];
-  if (!barbs) return [polyline(points, style)];
-  const ends = barbs.map((angleDeg, end) => barbAt(points[end], points[1 - end], angleDeg));
-  return [polyline(points, style), polylines(ends, { ...style, dash: null })];
-}
 
 function lettering(text, at, frame) {
   const shapes = annotationShapes({ kind: "label", points: [fromScreen(frame, at)], text }, frame);
@@ -61,7 +50,7 @@ function lettering(text, at, frame) {
 }
 
 /** A caption slides to stay in the picture and steps aside from those already `taken`. */
-function captionShapes({ text, isPinned }, [x, y], frame, taken) {
+function captionShapes({ text, isPinned, isReading }, [x, y], frame, taken) {
   const { box } = lettering(text, [0, 0], frame);
   const within = (value, half, side) =>
     half + EDGE_PT > side / 2 ? side / 2 : clamp(value, half + EDGE_PT, side - half - EDGE_PT);
@@ -77,31 +66,47 @@ function captionShapes({ text, isPinned }, [x, y], frame, taken) {
   taken.push(free.box);
   // prettier-ignore
   const stalk = polyline([[x, y], [x, clamp(y, free.box.top, free.box.bottom)]], { stroke: muted, strokeOpacity: 0.7 });
-  return { stalks: isPinned ? [stalk] : [], letters: free.shapes };
+  const letters = free.shapes.map((shape) => (isReading ? { ...shape, fill: measure } : shape));
+  return { stalks: isPinned ? [stalk] : [], letters };
 }
 
-/** The corners that the 2D/3D switch and the buttons lie over. */
-const controlsIn = ({ width, height }) => [
-  { left: 0, top: 0, right: 112, bottom: 58 },
-  { left: width - 168, top: height - 58, right: width, bottom: height },
-];
+/** A drawing's frame in which the board is seen through the camera, which looks `focus` ahead. */
+function frameThrough(camera, stance, { focus, ...options }) {
+  const { width, height } = options;
+  function project([boardX, boardY, boardZ = 0]) {
+    const seen = new Vector3(...stance.toRoom([boardX, boardY, boardZ]));
+    seen.applyMatrix4(camera.matrixWorldInverse);
+    // What is behind the camera goes far off to its own side, so a line to it still leaves the frame.
+    const { x, y } = seen
+      .setZ(Math.min(seen.z, -focus / 1000))
+      .applyMatrix4(camera.projectionMatrix);
+    return [((1 + x) * width) / 2, ((1 - y) * height) / 2];
+  }
+  const [cx, cy] = stance.toBoard(camera.localToWorld(new Vector3(0, 0, -focus)).toArray());
+  const zoom = (height * camera.projectionMatrix.elements[5]) / (2 * focus);
+  return createFrame({ ...options, view: { zoom, cx, cy }, project });
+}
 
-/** A scheme's labels, measures and images as an SVG to lay over the picture. */
-export function marksSvg({ lines, captions }, camera, size, textScale) {
-  const frame = createFrame({ view: { zoom: 1, cx: 0, cy: 0 }, ...size, textScale });
-  const project = (point) => {
-    const { x, y, z } = new Vector3(...point).project(camera);
-    return Math.abs(z) > 1 ? null : [((1 + x) * size.width) / 2, ((1 - y) * size.height) / 2];
-  };
-  const taken = controlsIn(size);
+/** The board's own overlays in perspective, then its measures, labels and readings. */
+export function markShapes({ marks, stance }, camera, options) {
+  const { lines, captions, overlays, trace, units } = marks;
+  const frame = frameThrough(camera, stance, { ...options, ...units });
+  const flat = createFrame({ ...options, view: { zoom: 1, cx: 0, cy: 0 } });
+  const inBoard = { ...overlays, polarization: false };
+  const overlaid = overlayShapes(
+    { elements: trace.elements, annotations: [], overlays: inBoard },
+    trace,
+    frame,
+  );
+  const taken = overlaid.filter(({ type }) => type === "text").map(textBox);
   const written = captions.flatMap((caption) => {
-    const at = project(caption.point);
-    return at && isOnScreen(frame, at) ? [captionShapes(caption, at, frame, taken)] : [];
+    const at = frame.project(caption.point);
+    return isOnScreen(frame, at) ? [captionShapes(caption, at, flat, taken)] : [];
   });
-  const shapes = [
-    ...lines.flatMap(({ points, style }) => lineShapes(points.map(project), LINE_STYLES[style])),
+  return [
+    ...overlaid,
+    ...lines.map(({ points, style }) => LINE_SHAPES[style](points.map(frame.project))),
     ...written.flatMap(({ stalks }) => stalks),
     ...written.flatMap(({ letters }) => letters),
   ];
-  return shapesToSvg(shapes, size);
 }

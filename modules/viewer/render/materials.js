@@ -11,7 +11,7 @@ import {
 
 import { BENCH, ROOM } from "../palette.js";
 import { BENCH_TOP, BLUR, SHADOW } from "./shaders/bench.js";
-import { HAZE, RIBBON } from "./shaders/light.js";
+import { HAZE, PICTURE, RIBBON } from "./shaders/light.js";
 import { GLASS, SOLID } from "./shaders/surfaces.js";
 
 /** The lamp stands behind the bench and to the left, so that shadows fall toward the opening view. */
@@ -30,7 +30,7 @@ const FIRST_VALUES = {
   shadows: null,
   shadowStrength: 1,
   lowDown: 1,
-  // Set while its shadows are made.
+  // Set while its shadows are made, and for each picture.
   weights: [1, 1],
   picture: null,
   reach: 0,
@@ -81,6 +81,7 @@ export function createMaterials() {
     spectrum: material(HAZE, BRIGHTEST),
     glass: material(GLASS, veil(OneMinusSrcAlphaFactor)),
     haze: material(HAZE, SCREENED),
+    picture: material(PICTURE, SCREENED),
     glow: material(RIBBON, SCREENED, "isGlow"),
     set(values) {
       for (const name in values) uniforms[name].value = values[name];

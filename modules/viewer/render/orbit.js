@@ -18,6 +18,8 @@ export function createOrbit(canvas, onChange) {
   camera.up.set(0, 0, 1);
   const controls = new OrbitControls(camera, canvas);
   Object.assign(controls, { maxPolarAngle: Math.PI / 2, rotateSpeed: 0.6, zoomToCursor: true });
+  // The page decides which touches scroll it.
+  canvas.style.touchAction = "";
   let framed = null;
   let isUntouched = true;
 
@@ -44,7 +46,7 @@ export function createOrbit(canvas, onChange) {
 
   canvas.addEventListener("keydown", (event) => {
     const { key, shiftKey, ctrlKey, metaKey, altKey } = event;
-    if (ctrlKey || metaKey || altKey) return;
+    if (ctrlKey || metaKey || altKey || !framed) return;
     if (key in ARROWS && shiftKey) controls.pan(...ARROWS[key].map((way) => way * KEY_PAN_PT));
     else if (key in ARROWS) {
       controls.rotateLeft(ARROWS[key][0] * KEY_TURN);
@@ -58,6 +60,7 @@ export function createOrbit(canvas, onChange) {
   return {
     camera,
     reset,
+    zoomBy: (factor) => controls.dollyIn(1 / factor),
 
     /** Frames a new bench. The same one is framed again only if nobody has moved the camera. */
     frame(bench, size) {

@@ -1,12 +1,23 @@
-import { BufferGeometry, Float32BufferAttribute, Group, Mesh, Sphere } from "three";
+import {
+  BufferGeometry,
+  DataTexture,
+  Float32BufferAttribute,
+  Group,
+  LinearFilter,
+  LinearMipmapLinearFilter,
+  Mesh,
+  Sphere,
+} from "three";
 
 import { cosDeg, sinDeg } from "../../basics/index.js";
+import { LYING } from "../plan/stance.js";
 
 const NONE = [0, 0, 0];
 
 const SURFACE = { position: 3, normal: 3, shade: 3, surface: 3 };
 const RIBBON = { position: 3, tip: 3, shade: 3, corner: 4 };
-const HAZE = { position: 3, normal: 3, shade: 3, cone: 3 };
+const HAZE = { position: 3, normal: 3, shade: 3, cone: 4 };
+const PICTURE = { position: 3, shade: 3, uv: 2 };
 
 /** Each material's attributes, in drawing order. */
 const LAYERS = {
@@ -23,21 +34,20 @@ const LAYERS = {
 const emptyLayer = (attributes) =>
   Object.fromEntries([...Object.keys(attributes), "index"].map((name) => [name, []]));
 
-function addForms(layer, forms, shade, surface, { x, y, angleDeg }) {
+const add = (list, triple) => list.push(triple[0], triple[1], triple[2]);
+
+function addForms(layer, forms, shade, surface, { x, y, angleDeg }, { toRoom, turn }) {
   const [cos, sin] = [cosDeg(angleDeg), sinDeg(angleDeg)];
   for (const { attributes, index } of [forms].flat()) {
     const first = layer.position.length / 3;
     const { count, array: at } = attributes.position;
     const { array: n } = attributes.normal;
     for (let i = 0; i < 3 * count; i += 3) {
-      layer.position.push(
-        x + cos * at[i] - sin * at[i + 1],
-        y + sin * at[i] + cos * at[i + 1],
-        at[i + 2],
-      );
-      layer.normal.push(cos * n[i] - sin * n[i + 1], sin * n[i] + cos * n[i + 1], n[i + 2]);
-      layer.shade.push(shade[0], shade[1], shade[2]);
-      layer.surface.push(surface[0], surface[1], surface[2]);
+      const [u, v] = [at[i], at[i + 1]];
+      add(layer.position, toRoom([x + cos * u - sin * v, y + sin * u + cos * v, at[i + 2]]));
+      add(layer.normal, turn([cos * n[i] - sin * n[i + 1], sin * n[i] + cos * n[i + 1], n[i + 2]]));
+      add(layer.shade, shade);
+      add(layer.surface, surface);
     }
     for (let i = 0; i < (index?.count ?? count); i++) {
       layer.index.push(first + (index ? index.array[i] : i));
@@ -45,29 +55,30 @@ function addForms(layer, forms, shade, surface, { x, y, angleDeg }) {
   }
 }
 
-function addRibbon(layer, stations, { radiusPt = 0, radiusMm = 0 }) {
+function addRibbon(layer, stations, { radiusPt = 0, radiusMm = 0 }, { toRoom }) {
   for (let i = 1; i < stations.length; i++) {
     const first = layer.position.length / 3;
     for (let corner = 0; corner < 4; corner++) {
       const end = corner >> 1;
-      layer.position.push(...stations[i - 1].point);
-      layer.tip.push(...stations[i].point);
-      layer.shade.push(...stations[i - 1 + end].color);
+      add(layer.position, toRoom(stations[i - 1].point));
+      add(layer.tip, toRoom(stations[i].point));
+      add(layer.shade, stations[i - 1 + end].color);
       layer.corner.push(end, corner & 1 ? 1 : -1, radiusPt, radiusMm);
     }
     layer.index.push(first, first + 1, first + 2, first + 2, first + 1, first + 3);
   }
 }
 
-function addGrid(layer, rows) {
+function addGrid(layer, rows, { toRoom, turn }) {
   const width = rows[0].length;
   rows.forEach((row, down) =>
-    row.forEach(({ point, color, normal = NONE, cone = NONE }, across) => {
+    row.forEach(({ point, color, normal = NONE, axis = NONE, hollow = 0, uv }, across) => {
       const at = layer.position.length / 3;
-      layer.position.push(...point);
-      layer.normal.push(...normal);
-      layer.shade.push(...color);
-      layer.cone.push(...cone);
+      add(layer.position, toRoom(point));
+      add(layer.shade, color);
+      layer.normal?.push(...turn(normal));
+      layer.cone?.push(...turn(axis), hollow);
+      layer.uv?.push(...uv);
       if (down === 0 || across === 0) return;
       layer.index.push(at, at - 1, at - width, at - width, at - 1, at - width - 1);
     }),
@@ -80,40 +91,73 @@ export function alwaysDrawn(geometry, material, options) {
   return Object.assign(new Mesh(geometry, material), { frustumCulled: false, ...options });
 }
 
-/** Gathers parts and light into one mesh for each material. A station is `{point, color}`. */
-export function createPainter() {
+function meshOf(layer, attributes, material, options) {
+  const geometry = new BufferGeometry().setIndex(layer.index);
+  for (const [name, size] of Object.entries(attributes)) {
+    geometry.setAttribute(name, new Float32BufferAttribute(layer[name], size));
+  }
+  return alwaysDrawn(geometry, material, { visible: layer.index.length > 0, ...options });
+}
+
+/** Mipmaps even out fringes that are finer than the pixels, which would otherwise show false ones. */
+const textureOf = ({ width, height, data }) =>
+  Object.assign(new DataTexture(data, width, height), {
+    magFilter: LinearFilter,
+    minFilter: LinearMipmapLinearFilter,
+    generateMipmaps: true,
+    anisotropy: 4,
+    needsUpdate: true,
+  });
+
+function pictureMesh({ layer, pixels }, materials) {
+  const texture = textureOf(pixels);
+  return meshOf(layer, PICTURE, materials.picture, {
+    name: "picture",
+    renderOrder: Object.keys(LAYERS).length,
+    texture,
+    onBeforeRender() {
+      materials.set({ picture: texture });
+      materials.picture.uniformsNeedUpdate = true;
+    },
+  });
+}
+
+/**
+ * Gathers parts and light into one mesh for each material, and stands them in the room. A station
+ * is `{point, color}`.
+ */
+export function createPainter(stance = LYING) {
   const layers = Object.fromEntries(
     Object.entries(LAYERS).map(([name, attributes]) => [name, emptyLayer(attributes)]),
   );
-
-  function meshOf(name, material, renderOrder) {
-    const geometry = new BufferGeometry().setIndex(layers[name].index);
-    for (const [attribute, size] of Object.entries(LAYERS[name])) {
-      geometry.setAttribute(attribute, new Float32BufferAttribute(layers[name][attribute], size));
-    }
-    return alwaysDrawn(geometry, material, {
-      name,
-      renderOrder,
-      visible: layers[name].index.length > 0,
-    });
-  }
+  const pictures = [];
+  const finished = (layer, standing) => (forms, finish, place) =>
+    addForms(layer, forms, finish.color, finish.surface, place, standing);
 
   return {
-    solid: (forms, finish, place) =>
-      addForms(layers.solid, forms, finish.color, finish.surface, place),
-    facing: (forms, finish, place) =>
-      addForms(layers.facing, forms, finish.color, finish.surface, place),
-    mirror: (forms, place) => addForms(layers.mirror, forms, NONE, NONE, place),
+    solid: finished(layers.solid, stance),
+    solidInRoom: finished(layers.solid, LYING),
+    facing: finished(layers.facing, stance),
+    mirror: (forms, place) => addForms(layers.mirror, forms, NONE, NONE, place, stance),
     glass: (forms, { tint, body, opacity, polish = 1 }, place) =>
-      addForms(layers.glass, forms, tint, [body, opacity, polish], place),
-    thread: (stations, radiusPt) => addRibbon(layers.thread, stations, { radiusPt }),
-    glow: (stations, size) => addRibbon(layers.glow, stations, size),
-    glint: (point, color, size) => addRibbon(layers.glow, Array(2).fill({ point, color }), size),
-    haze: (rows) => addGrid(layers.haze, rows),
-    spectrum: (rows) => addGrid(layers.spectrum, rows),
+      addForms(layers.glass, forms, tint, [body, opacity, polish], place, stance),
+    thread: (stations, radiusPt) => addRibbon(layers.thread, stations, { radiusPt }, stance),
+    glow: (stations, size) => addRibbon(layers.glow, stations, size, stance),
+    glint: (point, color, size) =>
+      addRibbon(layers.glow, Array(2).fill({ point, color }), size, stance),
+    haze: (rows) => addGrid(layers.haze, rows, stance),
+    spectrum: (rows) => addGrid(layers.spectrum, rows, stance),
+    /** Light from RGBA `pixels`, on grids of stations that each add their `uv` among them. */
+    picture(grids, pixels) {
+      const layer = emptyLayer(PICTURE);
+      for (const rows of grids) addGrid(layer, rows, stance);
+      pictures.push({ layer, pixels });
+    },
     toGroup(materials) {
-      const meshes = Object.keys(LAYERS).map((name, i) => meshOf(name, materials[name], i + 1));
-      const group = new Group().add(...meshes);
+      const meshes = Object.entries(LAYERS).map(([name, attributes], i) =>
+        meshOf(layers[name], attributes, materials[name], { name, renderOrder: i + 1 }),
+      );
+      const group = new Group().add(...meshes, ...pictures.map((it) => pictureMesh(it, materials)));
       // Glass bends only the bench, so that is drawn first and everything else goes over it.
       const bending = { name: "refraction", material: materials.refraction, renderOrder: 0 };
       return group.add(Object.assign(group.getObjectByName("glass").clone(), bending));

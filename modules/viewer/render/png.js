@@ -1,4 +1,6 @@
-const PIXELS = 1920 * 1200;
+import { PICTURE_SCALE, PICTURE_SIZE } from "../pictures.js";
+
+const PIXELS = PICTURE_SIZE.width * PICTURE_SIZE.height * PICTURE_SCALE ** 2;
 
 /** Pixels per point in an exported picture. */
 export const pictureScale = ({ width, height }) => Math.sqrt(PIXELS / (width * height));

@@ -1,10 +1,12 @@
 import { Color, LinearSRGBColorSpace, WebGLRenderer } from "three";
 
-import { clamp } from "../../basics/index.js";
+import { clamp, runWithPauses } from "../../basics/index.js";
+import { shapesToSvg } from "../../drawing/index.js";
+import { t } from "../../text/index.js";
 import { ROOM } from "../palette.js";
 import { planScene } from "../plan/index.js";
 import { createBench } from "./bench.js";
-import { marksSvg } from "./marks.js";
+import { markShapes } from "./marks.js";
 import { createMaterials } from "./materials.js";
 import { createOrbit } from "./orbit.js";
 import { pictureScale, toPng } from "./png.js";
@@ -22,6 +24,7 @@ export function createStage(holder, onLost) {
   const overlay = holder.querySelector("div");
   const context = canvas.getContext("webgl2", { alpha: false, antialias: true });
   if (!context) return null;
+  canvas.setAttribute("aria-label", t("viewer:bench.spoken"));
 
   const renderer = new WebGLRenderer({ canvas, context });
   // The shaders write screen values themselves.
@@ -31,19 +34,24 @@ export function createStage(holder, onLost) {
   const materials = createMaterials();
   warmUp(renderer, materials);
   let pendingFrame = 0;
-  const orbit = createOrbit(canvas, () => (pendingFrame ||= requestAnimationFrame(draw)));
+  const orbit = createOrbit(canvas, () => shown && (pendingFrame ||= requestAnimationFrame(draw)));
   let shown = null;
   let size = null;
+  let latestPlan = null;
 
   function draw() {
     cancelAnimationFrame(pendingFrame);
     pendingFrame = 0;
     const { width, height } = size;
     const lineScale = clamp(Math.sqrt(width * height) / LINES_SUIT_PT, 0.9, 1.35);
-    materials.set({ ...orbit.focus(), lineScale, viewSize: [width, height] });
+    const { focus, near } = orbit.focus();
+    materials.set({ focus, near, lineScale, viewSize: [width, height] });
     renderer.clear();
     renderer.render(shown.bench.scene, orbit.camera);
-    const marks = marksSvg(shown.bench.marks, orbit.camera, size, shown.textScale);
+    const marks = shapesToSvg(
+      markShapes(shown.bench, orbit.camera, { ...size, focus, textScale: shown.textScale }),
+      size,
+    );
     overlay.innerHTML = marks;
     return marks;
   }
@@ -67,9 +75,12 @@ export function createStage(holder, onLost) {
 
   return {
     /** Returns once the first frame is on the canvas. */
-    show({ scheme, elementsHidden = false, textScale = 1, notation }) {
+    async show({ scheme, elementsHidden = false, textScale = 1, notation }) {
+      const planning = (latestPlan = runWithPauses(planScene(scheme, notation)));
+      const plan = await planning;
+      if (planning !== latestPlan) return;
       shown?.bench.dispose();
-      shown = { bench: createBench(planScene(scheme, notation), renderer, materials), textScale };
+      shown = { bench: createBench(plan, renderer, materials), textScale };
       shown.bench.showElements(!elementsHidden);
       drawOnScreen();
       context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));
@@ -81,6 +92,8 @@ export function createStage(holder, onLost) {
     },
 
     resetView: () => orbit.reset(),
+
+    zoomBy: orbit.zoomBy,
 
     /** What is on screen, or the same bench in a frame of another `size`, as a PNG data URL. */
     photograph({ size: wanted = size }) {

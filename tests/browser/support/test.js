@@ -1,23 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 
-import { DEADLINE_TICK_MS } from "../../../modules/viewer/index.js";
-
-function slowTicks({ tickMs, factor }) {
-  const repeat = window.setInterval;
-  window.setInterval = (callback, ms) => repeat(callback, ms === tickMs ? factor * ms : ms);
-}
-
 /** Playwright's `test`, which also fails on an uncaught error or a request that leaves the machine. */
 export const test = base.extend({
-  // The 3D page has 3 s to answer, which a loaded machine can miss. Its clock runs so much slower.
-  viewerPatience: [20, { option: true }],
-  viewerClock: [
-    async ({ context, viewerPatience }, run) => {
-      await context.addInitScript(slowTicks, { tickMs: DEADLINE_TICK_MS, factor: viewerPatience });
-      await run();
-    },
-    { auto: true },
-  ],
   watchdog: [
     async ({ context }, run) => {
       const faults = [];

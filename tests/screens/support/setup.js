@@ -20,6 +20,10 @@ jest.mock("expo-crypto", () => ({
 globalThis.TextDecoder = jest.requireActual("node:util").TextDecoder;
 
 jest.mock("react-native-webview", () => jest.requireActual("./webView.jsx"));
+jest.mock("react-native-screens", () => ({
+  ...jest.requireActual("react-native-screens"),
+  ScreenStackItem: jest.requireActual("./nativeStack.jsx").ScreenStackItem,
+}));
 
 // The preset's mock has only the calls that iOS has.
 jest.mock("expo-haptics", () => ({

@@ -18,6 +18,7 @@ export default {
       { id: "falling", wavelengthsNm: BLUE, beamWidthMm: 13, fieldDeg: -20, pupilX: 12 },
     ],
   }),
+  upright: true,
   note: `
 Three distant lamps shine into a camera: a green one straight ahead, and a red and a blue one 20° to
 either side. Each sends a bundle of parallel rays, and each bundle closes to its own point on the

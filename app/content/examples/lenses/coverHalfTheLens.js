@@ -16,6 +16,7 @@ export default {
     screen("screen", { x: 100, lengthMm: 100 }),
   ],
   annotations: [label("Card", [-5, 61])],
+  upright: true,
   note: `
 Here is a question that catches out most people, including some with physics degrees. A lens throws
 a picture onto a screen, and you cover the top half of the lens with a card. Which half of the

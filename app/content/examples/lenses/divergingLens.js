@@ -14,6 +14,7 @@ export default {
     lens("lens", { widthMm: 200, idealFocalMm: -100 }),
   ],
   overlays: { axis: true, images: true, objectArrows: true },
+  upright: true,
   note: `
 Borrow the glasses of a short-sighted friend and hold them at arm's length. Everything you see
 through them is small, sharp and the right way up, however near or far it is. Those lenses are

@@ -17,6 +17,7 @@ export default {
       { id: "falling", wavelengthsNm: YELLOW, beamWidthMm: 24, fieldDeg: -18, pupilX: 46.9 },
     ],
   }),
+  upright: true,
   note: `
 Fold this lens in half at its stop and the two sides nearly match: a converging lens on the outside,
 then a thick cemented pair, hollow towards the middle. The likeness is the design.

@@ -15,6 +15,7 @@ export default {
   ],
   annotations: [label("Eye", [50, -56]), ruler([-250, -72], [0, -72])],
   overlays: { axis: true, images: true, objectArrows: true },
+  upright: true,
   note: `
 To see something small, you bring it closer. That works until about 250 mm, the customary *near
 point*. Any nearer and a typical adult eye struggles to focus. A magnifying glass is a way of

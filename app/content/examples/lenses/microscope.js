@@ -15,6 +15,7 @@ export default {
     lens("eyepiece", { x: 125, y: 76, widthMm: 36, idealFocalMm: 25 }),
   ],
   annotations: [label("Objective", [32, 0]), label("Eyepiece", [125, 48]), label("Eye", [154, 92])],
+  upright: true,
   note: `
 On the slide are two glowing specks, one red and one blue, 2 mm apart. A microscope enlarges them in
 two stages, and its trick is that the second stage works on the result of the first.

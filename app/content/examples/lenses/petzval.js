@@ -24,6 +24,7 @@ export default {
       },
     ],
   }),
+  upright: true,
   note: `
 Some lenses try to be good everywhere. This one would rather be superb in the middle. Its two
 cemented pairs stand far apart, and each bends the light only gently, so a very wide beam comes to a

@@ -15,6 +15,7 @@ export default {
     screen("screen", { x: 300, y: -50, lengthMm: 320 }),
   ],
   overlays: { axis: true, objectArrows: true },
+  upright: true,
   note: `
 The lamp at the tip of the small arrow throws light in many directions. Left alone, those rays would
 never meet again. The lens bends each one by a different amount, more at the rim and not at all in

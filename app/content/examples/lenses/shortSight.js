@@ -32,6 +32,7 @@ export default {
   ],
   annotations: [label("Blurred", [130, 110]), label("Sharp", [130, 0])],
   overlays: { brightness: -0.6 },
+  upright: true,
   note: `
 These are two classroom models of the same eye, about four times life size: a round tank of water
 with a lens in front and a retina behind. Both are looking at something far away.

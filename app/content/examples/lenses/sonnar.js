@@ -17,6 +17,7 @@ export default {
       { id: "rising", wavelengthsNm: CYAN, beamWidthMm: 22, fieldDeg: 18, pupilX: 51.7 },
     ],
   }),
+  upright: true,
   note: `
 Photographers call a lens *fast* when it gathers so much light that the shutter need only blink.
 This one has a focal length of 100.03 mm and swallows a beam half as wide as that, which is what f/2

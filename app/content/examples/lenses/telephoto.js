@@ -32,6 +32,7 @@ export default {
     ruler([106.09, 27], [0, 27]),
     ruler([-20.93, -88], [106.09, -88]),
   ],
+  upright: true,
   note: `
 A distant bird makes a bigger image if the focal length is longer. With a single lens, that means a
 longer camera: the glass has to stand a full focal length from the sensor. Wildlife photographers

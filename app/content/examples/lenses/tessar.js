@@ -20,6 +20,7 @@ export default {
       { ...SLANTED, id: "falling", wavelengthsNm: RED, fieldDeg: -22 },
     ],
   }),
+  upright: true,
   note: `
 Count the pieces of glass. At first this looks like the Cooke triplet: a converging lens, a
 diverging one, a stop, and a converging lens at the back. But zoom in on that last one and you will

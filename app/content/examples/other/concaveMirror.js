@@ -14,6 +14,7 @@ export default {
     mirror("mirror", { lengthMm: 180, curvatureMm: -200, opaqueBack: true }),
   ],
   overlays: { axis: true, objectArrows: true },
+  upright: true,
   note: `
 Look into the bowl of a spoon and you are upside down, and oddly, you seem to float in front of the
 metal. Your image really does. This mirror is a piece of a sphere, like the spoon, and you can see

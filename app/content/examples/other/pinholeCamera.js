@@ -25,6 +25,7 @@ export default {
     slit("pinhole", { widthMm: 3, lengthMm: 54 }),
     screen("screen", { x: 50, lengthMm: 90 }),
   ],
+  upright: true,
   note: `
 Hold a sheet of paper up to a window and no picture appears on it. That is not for lack of light
 from the view. It is because every spot on the paper gets light from *all* of the view, and the

@@ -11,6 +11,7 @@ export default {
   ],
   annotations: [ruler([-38, 0], [-38, -100]), ruler([38, -75], [38, 0])],
   overlays: { images: true, brightness: -0.5 },
+  upright: true,
   note: `
 A coin lies under 100 mm of water. Reach for it, and your fingers will close on nothing, because it
 looks only 75.0 mm down.

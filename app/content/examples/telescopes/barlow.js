@@ -26,6 +26,7 @@ export default {
     ruler([162, 84], [162, 96]),
     ruler([212, 0], [212, 24]),
   ],
+  upright: true,
   note: `
 Two identical telescopes are pointed at the same pair of stars. On one sensor the stars land 12 mm
 apart. On the other they land 24 mm apart, thanks to one extra lens. Oddly, it is a diverging lens,

@@ -21,6 +21,7 @@ export default {
     label("Eyepiece", [150, 44]),
     label("Eye", [212, -52]),
   ],
+  upright: true,
   note: `
 In this telescope the light never comes to a focus. The objective starts it towards one, 200 mm
 away, but a diverging eyepiece steps in 50 mm early and straightens the rays out again. Its focal

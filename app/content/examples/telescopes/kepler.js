@@ -21,6 +21,7 @@ export default {
     label("Eyepiece", [222, 46]),
     label("Eye", [280, -22]),
   ],
+  upright: true,
   note: `
 No telescope brings a star closer. Its light arrives as parallel rays and leaves as parallel rays,
 just as far away as ever. What changes is the *angle* between one star and the next.

@@ -23,6 +23,7 @@ export default {
     screen("sensor", { x: -540, y: 210, angleDeg: 90, lengthMm: 60 }),
   ],
   annotations: [label("Parabola", [-30, 185]), label("Sensor", [-440, 210])],
+  upright: true,
   note: `
 A mirror has one great advantage over a lens: it treats all colours alike. It also has one great
 drawback. It forms its image in front of itself, where your head would block the light.

@@ -17,6 +17,7 @@ export default {
     slit("pupil", { x: 58, widthMm: 7, lengthMm: 22 }),
   ],
   annotations: [label("Your pupil", [58, 14])],
+  upright: true,
   note: `
 The three points on the left are stars, or rather the images of stars that a telescope has just
 made. The eyepiece has two jobs to do with them.

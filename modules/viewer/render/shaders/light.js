@@ -55,14 +55,14 @@ export const RIBBON = {
 export const HAZE = {
   vertexShader: /* glsl */ `
     attribute vec3 shade;
-    attribute vec3 cone; // its axis in the board, and the part of its radius that is hollow
+    attribute vec4 cone; // its axis, and the part of its radius that is hollow
     varying vec3 vShade;
     varying vec2 vDepth;
     void main() {
       vec3 toEye = cameraPosition - position;
-      toEye.xy -= cone.xy * dot(toEye.xy, cone.xy);
+      toEye -= cone.xyz * dot(toEye, cone.xyz);
       vShade = shade;
-      vDepth = vec2(normal == vec3(0.0) ? 1.0 : dot(normal, normalize(toEye)), cone.z);
+      vDepth = vec2(normal == vec3(0.0) ? 1.0 : dot(normal, normalize(toEye)), cone.w);
       gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
     }`,
   fragmentShader: /* glsl */ `
@@ -71,5 +71,25 @@ export const HAZE = {
     void main() {
       float hollow = sqrt(max(0.0, dot(vDepth, vDepth) - 1.0));
       gl_FragColor = vec4(clamp(vShade, 0.0, 1.0) * clamp(abs(vDepth.x) - hollow, 0.0, 1.0), 0.0);
+    }`,
+};
+
+/** Light that lies on a face: a screen's pattern, or a picture. */
+export const PICTURE = {
+  vertexShader: /* glsl */ `
+    attribute vec3 shade;
+    varying vec3 vShade;
+    varying vec2 vAt;
+    void main() {
+      vShade = shade;
+      vAt = uv;
+      gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
+    }`,
+  fragmentShader: /* glsl */ `
+    uniform sampler2D picture;
+    varying vec3 vShade;
+    varying vec2 vAt;
+    void main() {
+      gl_FragColor = vec4(clamp(vShade, 0.0, 1.0) * texture2D(picture, vAt).rgb, 0.0);
     }`,
 };

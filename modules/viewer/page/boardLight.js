@@ -1,0 +1,51 @@
+import { runWithPauses } from "../../basics/index.js";
+import { followJob } from "../../compute/index.js";
+import { draftBudget, PICTURE_BUDGET } from "../../drawing/index.js";
+import { traceInSlices, traceRays } from "../../engine/index.js";
+import { readScreensInSlices } from "../../instruments/index.js";
+
+const REST_MS = 150;
+const SEGMENTS_PER_SLICE = 64;
+
+const JOBS = {
+  rays: ({ elements }) => traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: PICTURE_BUDGET }),
+  readings: readScreensInSlices,
+};
+
+function* untilAborted(signal, steps) {
+  let step = steps.next();
+  for (; !step.done && !signal.aborted; step = steps.next()) yield;
+  return step.value;
+}
+
+// The page's policy allows no worker.
+const inSlices = {
+  run: (name, input, { signal }) => runWithPauses(untilAborted(signal, JOBS[name](input))),
+};
+
+/**
+ * The light of elements that change. After `follow(elements)` it has a `draft` of their rays at
+ * once, and `onChange` hears as the full `rays` and the `readings` come.
+ */
+export function createBoardLight(onChange) {
+  const light = { draft: null, rays: null, readings: undefined, follow };
+
+  function keep(changes) {
+    Object.assign(light, changes);
+    onChange();
+  }
+  const keepReadings = ({ value, isDraft }) =>
+    keep({ readings: value && { ...value, isRough: isDraft } });
+  const readings = followJob(inSlices, "readings", keepReadings, { hasDraft: true });
+  const rays = followJob(inSlices, "rays", ({ value }) => keep({ rays: value ?? light.draft }));
+
+  function follow(elements) {
+    const draft = traceRays(elements, { budget: draftBudget(elements, "browser") });
+    keep({ draft, rays: draft });
+    readings.update({ elements }, REST_MS);
+    if (draft.pruned || draft.thinned) rays.update({ elements }, REST_MS);
+    else rays.stop();
+  }
+
+  return light;
+}
