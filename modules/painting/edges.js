@@ -28,3 +28,6 @@ export function edgesIn(frame, { width, height } = frame) {
     return edges;
   };
 }
+
+/** More than the zoom, where heights are stretched. */
+export const pointsPerMmUp = (frame) => -screenMatrix(frame)[3];

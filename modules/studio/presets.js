@@ -53,8 +53,8 @@ const TABLE = {
       ...NAMED_LIGHTS.yellow,
       mode: "extended",
       rayCount: 14,
-      beamWidthMm: 20,
-      spreadDeg: 40,
+      beamWidthMm: 16,
+      spreadDeg: 70,
     },
     sun: {
       ...NAMED_LIGHTS.white,
@@ -111,6 +111,8 @@ const TABLE = {
   slit: {
     iris: { widthMm: 10 },
     wall: { count: 0 },
+    // As wide as the wide lamp, so that its umbra neither grows nor ends.
+    obstacle: { count: 0, lengthMm: 16 },
     "double-slit": { count: 2, widthMm: 0.002, pitchMm: 0.008 },
     // Slits half as wide as their separation would have no second order.
     grating: { count: 10_000, widthMm: 0.0007, pitchMm: 0.002 },

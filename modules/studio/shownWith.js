@@ -6,11 +6,15 @@ const RAY_DIAGRAM = {
 };
 const ANGLES = { overlays: { arrows: true, normals: true, equation: true } };
 const EQUATION = { overlays: { equation: true } };
+const POLARIZATION = { overlays: { polarization: true } };
+
+const ifActive = ({ rotationDegPerMm }) => rotationDegPerMm !== 0 && POLARIZATION;
 
 const SHOWN = {
   "source.object": () => RAY_DIAGRAM,
   "source.rayBox": () => ANGLES,
-  "medium.plain": ({ shape }) => shape === "semicircle" && ANGLES,
+  "medium.plain": (props) => (props.shape === "semicircle" ? ANGLES : ifActive(props)),
+  crystal: ifActive,
   "slit.diffracting": () => EQUATION,
   "mirror.grating": () => EQUATION,
 };

@@ -76,7 +76,7 @@ test("a lens turns circles about an object into circles about its image", () => 
 
 test("in a graded medium, crests lie at whole waves along the curving rays", () => {
   const slope = 0.004;
-  const tank = glass({ thicknessMm: 180, indexSlopePerMm: slope });
+  const tank = glass({ thicknessMm: 180, indexSlopePerMm: slope, coated: true });
   const points = crestsAt(paint("waves", [beam(16, { x: -95 }), tank]), 0, BRIGHT).flat();
   // A ray that enters level where the index is n₀ has n = n₀ cosh(slope · depth / n₀).
   function pathTo([x, y]) {

@@ -5,6 +5,7 @@ import { layOut } from "../layout.js";
 import { fieldOfStart, isWide } from "../sources/lamps.js";
 import { originsOn } from "../sources/spread.js";
 import { followFamily } from "../tubes/followFamily.js";
+import { isOneRay } from "../tubes/samples.js";
 import { FINENESS } from "./fineness.js";
 import { endsInFineSlit, fansBehind } from "./fringes.js";
 import { mergedInField } from "./inStep.js";
@@ -177,13 +178,16 @@ class Plane {
     yield* this.addEach(count, (i) => this.addSample(sampleOf(i, count), light, count));
   }
 
-  *addSpread(origins, wanted) {
+  *addSpread(origins, most) {
     const { layout } = this;
+    const isDiffused = origins[0].cause === BEGAN.DIFFUSED;
+    const isOnePoint = isDiffused && origins.length === 1 && isOneRay(origins[0].strip);
+    const wanted = isOnePoint ? 1 : most;
     const fineness = wanted > MOST_SHARP_FAMILIES ? FINENESS.hazy : FINENESS.fine;
     const light = { power: sumOf(origins, ({ power }) => power), coherenceMm: 0, fineness };
     const trial = sampleOfPoint(layout, pointsOn(origins, 1)[0], 0, fineness);
     const points = pointsOn(origins, yield* this.countFor(trial, light, wanted));
-    const coreMm = origins[0].cause === BEGAN.DIFFUSED ? 0 : spacingOf(points);
+    const coreMm = isDiffused ? 0 : spacingOf(points);
     yield* this.addEach(points.length, (i) =>
       this.addSample(sampleOfPoint(layout, points[i], i, fineness), light, points.length, coreMm),
     );

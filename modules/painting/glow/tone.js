@@ -11,7 +11,7 @@ const FULL_FIELD_LEVEL = 0.2;
 const SPARSE_GAIN = 0.68;
 const LEAST_LIT_PART = 0.004;
 // Even light has no highlights to leave room for. It is this bright, until it fills this part.
-const EVEN = { level: 1.5, litPart: 0.3, highlightRoom: 1.8 };
+const EVEN = { level: 1.5, litPart: 0.4, highlightRoom: 1.8 };
 
 // The curve follows the light up to about the shoulder. Far above it, colours fade to white.
 const SHOULDER = 1.25;

@@ -10,7 +10,7 @@ import { MM_PER_NM } from "../../engine/index.js";
 import { isDiffractor } from "../../kinds/index.js";
 import { followPlane } from "../../light/index.js";
 import { phrase } from "../../text/index.js";
-import { edgesIn } from "../edges.js";
+import { edgesIn, pointsPerMmUp } from "../edges.js";
 import { LightMeter, liftOf } from "../metering.js";
 import { CrestPen } from "./CrestPen.js";
 import { tubesOf } from "./crests.js";
@@ -119,7 +119,10 @@ export function* paintWaves({ elements, frame, brightness, isDraft }) {
   const partSlits = (props) =>
     hasFewSlits(props) ? drawnPitchMm(props, frame) / props.pitchMm : null;
   const spans = plates.map((props) => (props.count - 1) * drawnPitchMm(props, frame));
-  const loneWidthMm = max(LONE_FRONT_MM * enlargement, FRONT_PER_SLITS_SPAN * max(...spans));
+  const loneWidthMm = max(
+    (LONE_FRONT_MM * enlargement * frame.zoom) / pointsPerMmUp(frame),
+    FRONT_PER_SLITS_SPAN * max(...spans),
+  );
   const { ribbons } = yield* followPlane(elements, { ...FEW, work, loneWidthMm, partSlits });
 
   const notes = [phrase("light:notes.wavelength", { times: enlargement })];
