@@ -32,6 +32,7 @@ export const MOTION = {
   doubleTapMs: 300,
   flightMs: 700,
   noticeMs: 1800,
+  readingEveryMs: 100,
   repeatMs: 70,
   // How long each must hold still before the work that waits for it begins.
   pictureRestMs: 60,

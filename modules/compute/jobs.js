@@ -2,6 +2,7 @@ import { traceAndPaint } from "../drawing/index.js";
 import { traceInSlices } from "../engine/index.js";
 import {
   findBestFocus,
+  lensReport,
   measureInSlices,
   profileInSlices,
   readScreensInSlices,
@@ -25,5 +26,9 @@ export const JOBS = {
   readScreens: readScreensInSlices,
   profile: profileInSlices,
   exportBoard,
+  *lensReport({ elements, wavelengthNm }) {
+    yield;
+    return lensReport(elements, wavelengthNm);
+  },
   bestFocus: ({ elements, screen }) => findBestFocus(elements, screen),
 };

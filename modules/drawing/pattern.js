@@ -7,7 +7,6 @@ import { PALETTES } from "./palette.js";
 /** The eye sees faint light as brighter than it is. */
 const GAMMA = 0.55;
 // Cells of nearly one colour are one shape, and each laps its neighbours so that no hairline shows.
-const SHADES = 20;
 const HUE_STEP = 17;
 const LAP = 0.3;
 
@@ -33,18 +32,19 @@ export function patternColours({ powers, layers }, mostCells = Infinity, whole =
   }));
 }
 
-function fillOf({ hue, level }) {
-  const shade = Math.round(SHADES * level) / SHADES;
+function fillOf({ hue, level }, shades) {
+  const shade = Math.round(shades * level) / shades;
   return lightColor(
     hue.map((value) => shade * HUE_STEP * Math.round(value / HUE_STEP)),
     PALETTES.dark,
   );
 }
 
-/** Those colours as a band one unit high, and one unit long for each. Place it with a `matrix`. */
-export function bandShapes(colours) {
+/** Those colours in so many `shades`, each as a unit square in a row. Place them with a `matrix`. */
+export function bandShapes(colours, shades) {
   const runs = [];
-  colours.map(fillOf).forEach((fill, cell) => {
+  colours.forEach((colour, cell) => {
+    const fill = fillOf(colour, shades);
     if (runs.at(-1)?.fill === fill) runs.at(-1).to++;
     else runs.push({ fill, from: cell, to: cell + 1 });
   });

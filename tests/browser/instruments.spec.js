@@ -13,7 +13,7 @@ import {
   slit,
 } from "../support/optics.js";
 import { expectAccessible } from "./support/accessibility.js";
-import { board, boardView, pinch, tapBoard, touchDrag } from "./support/board.js";
+import { board, boardView, dragOnBoard, pinch, tapBoard, touchDrag } from "./support/board.js";
 import { openScheme, press, readout } from "./support/editor.js";
 import { instrument, metric, openInstrument, readMetric, runSweep } from "./support/measure.js";
 import { SCREENS } from "./support/screens.js";
@@ -109,6 +109,18 @@ test("Profile shows a double slit's fringes, zooms, and reads the path differenc
   const wavelengths = await readMetric(page, "In wavelengths");
   const cursor = instrument(page).getByRole("textbox", { name: "Cursor position" });
   expect(wavelengths).toBeCloseTo(Number(await cursor.inputValue()) / 0.55, 1);
+});
+
+test("a detector's reading follows a drag, and is that of the continuous light", async ({
+  page,
+}) => {
+  const bulb = laser({ x: 0, rayCount: 4, spreadDeg: 360 });
+  const reads = (x) => `Detector: ${((100 * Math.atan(10 / x)) / Math.PI).toFixed(2)}%`;
+  await openScheme(page, { elements: [bulb, detector("meter", { x: 100 })] });
+  await expect(readout(page)).toHaveAccessibleName(reads(100));
+  const during = () => expect(readout(page)).toHaveAccessibleName(reads(60));
+  await dragOnBoard(page, [100, 0], [60, 0], { during });
+  await expect(onBoard(page, "5.26%")).toBeVisible();
 });
 
 test("a long sweep shows progress, leaves the board free, and can be cancelled", async ({

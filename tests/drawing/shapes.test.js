@@ -15,6 +15,7 @@ import {
 } from "../../modules/drawing/index.js";
 import { handlesOf } from "../../modules/editing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
+import { readScreens } from "../../modules/instruments/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
 import { frameOf } from "./support/picture.js";
 
@@ -44,7 +45,8 @@ test("a selected detector's reading lies clear of its handles, at any size and a
       const scheme = createScheme({ elements });
       const frame = frameOf({ view: { zoom, cx: 0, cy: 0 } });
       const covered = handleBoxes(handlesOf(scheme, ["detector"], frame), frame);
-      const [reading] = overlayShapes(scheme, traceRays(scheme.elements), frame, covered);
+      const shown = { covered, readings: readScreens(scheme.elements) };
+      const [reading] = overlayShapes(scheme, traceRays(scheme.elements), frame, shown);
       assert.match(reading.text, /%$/);
       assert.ok(!covered.some((box) => boxesOverlap(box, textBox(reading))));
     }

@@ -14,6 +14,7 @@ import {
   probeShapes,
   profilePlot,
   spectrumPlot,
+  toScreen,
 } from "../../modules/drawing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
 import {
@@ -127,4 +128,13 @@ function assertEveryInstrumentDraws({ elements, annotations }) {
 test("every instrument can be used on every example, and on random schemes", () => {
   for (const { scheme } of examples) assertEveryInstrumentDraws(scheme);
   fc.assert(fc.property(arbitraryScheme, assertEveryInstrumentDraws), { seed: 7, numRuns: 100 });
+});
+
+test("a lens report's principal planes stand across the axis, at the lens", () => {
+  const { elements } = lit([objectAt(-200, 0), ideal("lens", 50, { widthMm: 10 })]);
+  const frame = frameOf();
+  const shapes = lensReportShapes(lensReport(elements), { elements, overlays: {} }, frame);
+  const [x, y] = toScreen(frame, [0, 0]);
+  const [front, back] = ["H", "H′"].map((name) => shapes.find(({ text }) => text === name));
+  assert.deepEqual([front.x, back.x, front.y < y, back.y > y], [x, x, true, true]);
 });

@@ -1,6 +1,6 @@
 // The picker and the share sheet, when they are cancelled or fail. Only their native halves stand in.
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -71,7 +71,7 @@ test("a share sheet that is cancelled says nothing, and one that fails says so",
 
   // Both systems report a cancelled sheet as they do a used one.
   await press("Export");
-  expect(shareAsync).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1), PATIENTLY);
   expect(problem()).toBeNull();
 
   const noRoom = () => {

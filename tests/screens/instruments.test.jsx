@@ -158,3 +158,11 @@ test("with Snap off a ruler stays where it is tapped, and Measured at can follow
   press("Use the source’s wavelength");
   expect(screen.getByText("Lens at 550 nm")).toBeOnTheScreen();
 });
+
+test("a larger scheme's lens report arrives from the compute service", async () => {
+  const thinLenses = Array.from({ length: 8 }, (_, i) => ideal(`lens-${i}`, 800, { x: i / 1000 }));
+  await measure([laser(), ...thinLenses]);
+  press("Lens");
+  await screen.findByLabelText("Focal length: 100.00 mm");
+  expect(screen.getByText("8 optical elements at 550 nm")).toBeOnTheScreen();
+});

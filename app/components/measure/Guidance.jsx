@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { t } from "../../../modules/text/index.js";
 import Text from "../Text.jsx";
 import Note from "./Note.jsx";
 import ToolBody from "./ToolBody.jsx";
@@ -14,6 +15,15 @@ export default function Guidance({ title, message, actions }) {
         <Text variant="heading">{title}</Text>
         <Note>{message}</Note>
       </View>
+    </ToolBody>
+  );
+}
+
+/** An instrument that waits for its first result. */
+export function Measuring() {
+  return (
+    <ToolBody>
+      <Note>{t("measure:measuring")}</Note>
     </ToolBody>
   );
 }

@@ -8,7 +8,7 @@ import NumberField from "../fields/NumberField.jsx";
 import Text from "../Text.jsx";
 import BestFocusButton from "./BestFocusButton.jsx";
 import Figure from "./Figure.jsx";
-import Guidance from "./Guidance.jsx";
+import Guidance, { Measuring } from "./Guidance.jsx";
 import Metrics from "./Metrics.jsx";
 import Note from "./Note.jsx";
 import ToolBody from "./ToolBody.jsx";
@@ -81,6 +81,7 @@ export default function LensTool({ scheme, lens: { report, followsSource, setWav
   const follow = !followsSource && (
     <Button compact label={t("measure:lens.followSource")} onPress={() => setWavelength(null)} />
   );
+  if (!report) return <Measuring />;
   if (report.problem) {
     return (
       <Guidance title={t("measure:lens.none")} message={say(report.problem)} actions={follow} />

@@ -6,7 +6,7 @@ import { formatShare, t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useComputed } from "../../hooks/compute/useComputed.js";
 import { useSignal } from "../../hooks/useSignal.js";
-import Guidance from "./Guidance.jsx";
+import Guidance, { Measuring } from "./Guidance.jsx";
 import useStyles from "./measure.styles.js";
 import Metrics from "./Metrics.jsx";
 import Note from "./Note.jsx";
@@ -23,13 +23,7 @@ export default function LightTool({ meter }) {
   const elements = useSignal(meter.elements);
   const input = useMemo(() => ({ elements }), [elements]);
   const { value: measured, isFinal } = useComputed("measure", input, { hasDraft: true });
-  if (!measured) {
-    return (
-      <ToolBody>
-        <Note>{t("measure:measuring")}</Note>
-      </ToolBody>
-    );
-  }
+  if (!measured) return <Measuring />;
   const parts = lightBudget(measured);
   if (!parts)
     return <Guidance title={t("measure:noLight.title")} message={t("measure:noLight.message")} />;

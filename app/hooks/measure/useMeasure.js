@@ -11,7 +11,7 @@ const PROBE_REACH = 16;
 
 const drawProbe = (reading, frame) => (reading ? probeShapes(reading, frame) : []);
 const drawReport = (report, scheme, frame) =>
-  report.axis ? lensReportShapes(report, scheme, frame) : [];
+  report?.axis ? lensReportShapes(report, scheme, frame) : [];
 
 /** The lens report's marks stay on the board for Rulers, which can then measure from H and F. */
 const withTool = (tool) => (before) => ({
@@ -29,8 +29,8 @@ export function useMeasure({ scheme, rays, active }) {
   const meter = useMeter();
   const inUse = active ? tool : null;
 
-  const { reportOn, ...lens } = useLensReport(scheme.elements);
   const showsReport = active && marksLens;
+  const { reportOn, ...lens } = useLensReport(scheme.elements, showsReport);
   const report = showsReport ? reportOn(scheme.elements) : null;
   const landmarks = report ? landmarksOfReport(report) : [];
 

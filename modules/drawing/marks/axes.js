@@ -53,7 +53,7 @@ export function lensReportShapes(report, { elements, overlays }, frame) {
   const planes = principalPoints.flatMap(([x, y], i) => {
     // The two often lie close together, so one is named at its top and the other at its foot.
     const at = (points) =>
-      toScreen(frame, pointOn({ ...axes[i], x, y }, ((i === 0 ? 1 : -1) * points) / frame.zoom));
+      toScreen(frame, pointOn({ ...axes[i], x, y }, 0, ((i === 0 ? 1 : -1) * points) / frame.zoom));
     const reach = (pupilMm / 2) * frame.zoom + PLANE_OVERHANG;
     return [
       polylines([[at(-reach), at(reach)]], { stroke: measure, dash: [4, 3], cap: "butt" }),

@@ -3,7 +3,7 @@ import { startOf } from "../../engine/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { bandShapes, patternColours } from "../pattern.js";
 
-const BAND = { gap: 5, depth: 10, shortest: 2 };
+const BAND = { gap: 5, depth: 10, shortest: 2, shades: 32 };
 const MOST_CELLS_PER_POINT = 2;
 
 const lastBands = new WeakMap();
@@ -12,7 +12,11 @@ const lastBands = new WeakMap();
 function bandOf(pattern, mostCells) {
   if (lastBands.get(pattern)?.mostCells !== mostCells) {
     const colours = patternColours(pattern, mostCells);
-    lastBands.set(pattern, { mostCells, cells: colours.length, shapes: bandShapes(colours) });
+    lastBands.set(pattern, {
+      mostCells,
+      cells: colours.length,
+      shapes: bandShapes(colours, BAND.shades),
+    });
   }
   return lastBands.get(pattern);
 }

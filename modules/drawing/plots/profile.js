@@ -7,6 +7,8 @@ import { createChart, cursorShapes, lengthTitle } from "./chart.js";
 
 /** Where the band of light stands, in heights of the curve's peak. */
 const BAND = [1.12, 1.5];
+/** With fewer, their steps would look like fringes. */
+const SHADES = 100;
 
 function colourOf(layers, colors) {
   const weights = layers.map(({ powers }) => sumOf(powers));
@@ -59,7 +61,7 @@ export function profilePlot(pattern, frame) {
       ...chart.shapes,
       polygon(area, { fill: colourOf(layers, colors), fillOpacity: 0.3 }),
       ...Array.from(groupBy(layers, ({ sourceId }) => sourceId).values(), lineOf),
-      ...bandShapes(colours).map((shape) => ({ ...shape, matrix })),
+      ...bandShapes(colours, SHADES).map((shape) => ({ ...shape, matrix })),
     ],
     cursorShapes: (cursor) => [
       ...(cursor ? cursorShapes(chart, [cursor.positionMm / size, cursor.brightness], frame) : []),

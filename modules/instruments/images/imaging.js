@@ -96,14 +96,18 @@ function footUnder(point, source, crossings, elements) {
   return axis ? [...footOn(axis, point), 1] : null;
 }
 
-function imagingBy(bench, source, ends, mostSegments) {
+function imagingBy(bench, source, ends, mostSegments = bench.mostSegments) {
   const { elements } = bench;
   const routes = distinctRoutes(findRoutes(bench, footLightOf(source, elements), mostSegments))
     .filter(({ crossings, leg }) => crossings.length > 0 && leg.branches.length === 0)
     .sort((a, b) => opticsOn(b) - opticsOn(a));
   const point = placeOf(ends.tip);
   const foot = ends.foot ?? footUnder(point, source, routes[0]?.crossings ?? [], elements);
-  const chains = routes.map(({ crossings }) => stagesAlong(crossings, { ...ends, foot }));
+  // Routes share their first crossings, so together they can have far more than were traced.
+  let crossingsLeft = mostSegments;
+  const chains = routes
+    .filter(({ crossings }, i) => (crossingsLeft -= crossings.length) > 0 || i === 0)
+    .map(({ crossings }) => stagesAlong(crossings, { ...ends, foot }));
   return {
     sourceId: source.id,
     isObject: isObject(source),
