@@ -31,6 +31,7 @@ export const MOTION = {
   dissolveMs: 280,
   doubleTapMs: 300,
   flightMs: 700,
+  liveNumbersMs: 80,
   noticeMs: 1800,
   readingEveryMs: 100,
   repeatMs: 70,

@@ -41,3 +41,24 @@ export function deriveSignal(source, derive) {
     },
   };
 }
+
+/** The same signal, whose listeners hear of a change at once, and then no more often than `everyMs`. */
+export const pacedSignal = (source, everyMs) => ({
+  get: source.get,
+  subscribe(listener) {
+    let timer = null;
+    function report() {
+      const reported = source.get();
+      timer = setTimeout(() => {
+        timer = null;
+        if (source.get() !== reported) report();
+      }, everyMs);
+      listener();
+    }
+    const stop = source.subscribe(() => timer ?? report());
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  },
+});

@@ -130,7 +130,15 @@ function stageWorking({ rays, source, stages, optics, sizes, convention }, i) {
     quantities: [u, v, f, R, P, hasSize && before, hasSize && after, m, miss].concat(
       angular ? [...angular.others, angular.M] : [],
     ),
-    highlights: [!law && u, !law && v, m, miss, hasSize && after, hasSize && before, angular?.M],
+    highlights: [
+      !(law && f) && u,
+      !law && v,
+      m,
+      miss,
+      hasSize && after,
+      hasSize && before,
+      angular?.M,
+    ],
     verdict: verdictOn([stage]),
     notes: [
       phrase(`textbook:conventions.${convention}`),

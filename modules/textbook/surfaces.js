@@ -21,8 +21,9 @@ function outcomeOf({ n1, n2, incidenceDeg, refractionDeg }) {
 function reflectionParts({ incidenceDeg }) {
   const [i, r] = [angle("incidence", incidenceDeg), angle("reflection", incidenceDeg)];
   return {
-    equations: [equation("reflection", i, "=", r)],
+    equations: [equation("reflection", r, "=", i)],
     quantities: [i, r],
+    highlights: [i],
     verdict: phrase("textbook:outcomes.reflected"),
   };
 }

@@ -25,13 +25,23 @@ function writeRun(terms, { isFilled, units }) {
     .replace(/(\(|= −) | (\))/g, "$1$2");
 }
 
+/** A formula for one quantity keeps that symbol, and ends with its value: "m = 3 × 2 = 6". */
+function solvedFor(terms, options) {
+  const [subject, sign, ...formula] = terms;
+  if (!subject.symbol || sign !== "=") return terms;
+  const isPlain =
+    !formula.some(({ top }) => top) &&
+    writeRun([sign, ...formula], options) === writeRun([sign, subject], options);
+  return [say(subject.symbol), sign, ...(isPlain ? [] : [...formula, sign]), subject];
+}
+
 /**
  * An equation as `{text}` and `{top, bottom}` pieces to set side by side: in symbols, or if it
  * `isFilled` in numbers with the reader's `units`.
  */
 export function writeEquation({ terms }, options = {}) {
   const runs = [];
-  for (const term of terms) {
+  for (const term of options.isFilled ? solvedFor(terms, options) : terms) {
     if (term.top) runs.push(term);
     else if (Array.isArray(runs.at(-1))) runs.at(-1).push(term);
     else runs.push([term]);

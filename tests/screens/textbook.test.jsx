@@ -9,7 +9,7 @@ test("the equation follows a dragged Object, and turns to each lens and to both 
   press(/^Lens 2, 2 of 3/);
   // prettier-ignore
   await dragOnBoard([[-150, 2], [-100, 2], [-120, 2]], {
-    during: () => expect(screen.getByText("Real, upright, same size")).toBeOnTheScreen(),
+    during: async () => expect(await screen.findByText("Real, upright, same size")).toBeOnTheScreen(),
   });
   press(/^Show the working/);
   expect(screen.getAllByLabelText("Image distance: 120 mm")).toHaveLength(2);

@@ -119,3 +119,8 @@ test("near the axis, a glass lens sends the ray through F on parallel", () => {
   const last = indicesOf(rays, (i) => rays.element[i] < 0 && rays.intensity[i] > 0.5).at(-1);
   assertNear((rays.y2[last] - rays.y1[last]) / (rays.x2[last] - rays.x1[last]), 0, 1e-7);
 });
+
+test("an Object whose tip lies on a mirror still has rays with a direction", () => {
+  const { x2, y2 } = traceRays([object(0), preset("plane-mirror", 0, { y: 30 })]);
+  assert.ok([...x2, ...y2].every(Number.isFinite));
+});

@@ -59,7 +59,7 @@ test("a lens and a mirror are worked in either sign convention, in mm or cm", ()
     "1/u + 1/v = 1/f",
     "1/(150 mm) + 1/(100 mm) = 1/(60 mm)",
     "m = −v/u = h′/h",
-    "−0.6667 = −(100 mm)/(150 mm) = (−20 mm)/(30 mm)",
+    "m = −(100 mm)/(150 mm) = (−20 mm)/(30 mm) = −0.6667",
   ]);
   assert.deepEqual(written(worked([object(-150), lens(0, 60)], cartesian)[0], cm).slice(0, 3), [
     "1/v − 1/u = 1/f",
@@ -146,7 +146,7 @@ test("a grating's angles are those of the traced orders, and a double slit gives
   ];
   assert.deepEqual(written(worked(setUp(young))[0]).slice(0, 2), [
     "w = (λ D)/s",
-    "4.256 mm = (532 nm × 2000 mm)/(0.25 mm)",
+    "w = (532 nm × 2000 mm)/(0.25 mm) = 4.256 mm",
   ]);
 });
 

@@ -6,7 +6,7 @@ import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import useStyles from "./textbook.styles.js";
 
-// Only the pieces whose numbers change are rendered again at each step of a drag.
+// Only the pieces whose numbers change are rendered again during a drag.
 const Piece = memo(function Piece({ text, top, bottom, isFilled }) {
   const styles = useStyles();
   const term = (words) => (

@@ -7,12 +7,14 @@ import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useSignal } from "../../hooks/useSignal.js";
 import { useUnits } from "../../hooks/useUnits.js";
+import { MOTION } from "../../theme.js";
+import { pacedSignal } from "../../utils/signals.js";
 import Icon from "../Icon.jsx";
 import IconButton from "../IconButton.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./textbook.styles.js";
-import { useStripHeights } from "./useStripHeights.js";
+import { useStripHeights } from "./stripHeights.js";
 import WorkingSheet from "./WorkingSheet.jsx";
 import WorkingSummary, { summaryText } from "./WorkingSummary.jsx";
 
@@ -32,9 +34,10 @@ function Invitation() {
   );
 }
 
-/** The only part that renders at each step of a drag. */
+/** The only part that follows a drag. */
 function LiveSummary({ shown, rays, options, choice }) {
-  const latest = useSignal(shown, (lit) => lit?.rays) ?? rays;
+  const paced = useMemo(() => pacedSignal(shown, MOTION.liveNumbersMs), [shown]);
+  const latest = useSignal(paced, (lit) => lit?.rays) ?? rays;
   const working = workingFor(workingsOf(latest, options), choice);
   return working ? <WorkingSummary working={working} /> : <Invitation />;
 }

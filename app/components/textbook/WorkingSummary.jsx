@@ -8,7 +8,7 @@ import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Equation from "./Equation.jsx";
 import useStyles from "./textbook.styles.js";
-import { useStripHeights } from "./useStripHeights.js";
+import { useStripHeights } from "./stripHeights.js";
 
 const highlightsOf = ({ highlights, quantities }, units) =>
   highlights.map((id) => quantityText(quantities[id], units));

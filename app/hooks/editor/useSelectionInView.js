@@ -20,6 +20,7 @@ import { useOnUnmount } from "../useOnUnmount.js";
 
 const SMALL_BENCH_MM = 100;
 const SHRINKAGE = 2.5;
+const LEAST_DIAGRAM = 0.6;
 
 const spanOf = (content) =>
   Math.max(
@@ -46,7 +47,7 @@ function outgrowsView(now, before, frame) {
   if (now.elements.length > before.elements.length) return true;
   if (!hasObject) return false;
   const points = pointsOfDiagram(now);
-  const isSmall = SHRINKAGE * spreadOf(points.map(([x]) => x)) * frame.zoom < frame.width;
+  const isSmall = spreadOf(points.map(([x]) => x)) * frame.zoom < LEAST_DIAGRAM * frame.width;
   return isSmall || !points.every((point) => isInView(frame, point));
 }
 

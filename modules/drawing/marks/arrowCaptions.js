@@ -32,7 +32,7 @@ function placesBy({ point, foot }, frame) {
 
 function placesByPointer({ at: [x, y] }, frame) {
   const gap = GAP * frame.textScale + POINTER_RADIUS / 2;
-  return [[x, y > frame.height / 2 ? y - gap : y + gap]];
+  return (y > frame.height / 2 ? [-gap, gap] : [gap]).map((drop) => [x, y + drop]);
 }
 
 function isCrossed({ left, right, top, bottom }, rays, frame) {

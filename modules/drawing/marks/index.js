@@ -1,4 +1,5 @@
 import { NO_READINGS, showsImages } from "../../instruments/index.js";
+import { textBox } from "../shapes.js";
 import { axisShapes } from "./axes.js";
 import { distanceShapes } from "./distances.js";
 import { imageShapes, planeShapes } from "./images.js";
@@ -20,15 +21,19 @@ export function overlayShapes(
   frame,
   { readings = NO_READINGS, covered = [] } = {},
 ) {
+  const lettered = [
+    ...(overlays.axis ? axisShapes(elements, frame) : []),
+    ...(overlays.equation ? distanceShapes(rays, frame) : []),
+  ];
+  const taken = [...covered, ...lettered.filter(({ type }) => type === "text").map(textBox)];
   return [
     ...patternShapes(readings.patterns, rays, frame),
-    ...(overlays.axis ? axisShapes(elements, frame) : []),
+    ...lettered,
     ...sightShapes({ elements, overlays }, frame),
     ...planeShapes(rays, frame),
-    ...(overlays.equation ? distanceShapes(rays, frame) : []),
     ...(overlays.normals ? normalShapes(rays, frame) : []),
     ...(overlays.arrows ? directionShapes(rays, frame) : []),
-    ...(showsImages(overlays) ? imageShapes(overlays, rays, frame, covered) : []),
+    ...(showsImages(overlays) ? imageShapes(overlays, rays, frame, taken) : []),
     ...(overlays.polarization ? polarizationShapes(rays, frame) : []),
     ...readoutShapes({ elements, annotations }, readings, frame, covered),
   ];

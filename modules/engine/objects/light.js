@@ -1,13 +1,11 @@
 // The light of an Object leaves its tip, and just fills whatever it aims at.
 import { headingDeg, spreadOf, toLocal, toWorld, turnDeg, originOf } from "../../basics/index.js";
 import { hasOpenings, isEye, isObject, worldOutlineOf } from "../../kinds/index.js";
-import { isOptic, targetOf } from "./targets.js";
+import { isOptic, targetOf, tipOf } from "./targets.js";
 
 /** The part of a target's width that rays may use, which keeps them off its rim. */
 export const FILL = 0.94;
 const UNAIMED = { spreadDeg: 20, beamWidthMm: 20 };
-
-export const tipOf = (object) => toWorld(object, [0, object.props.heightMm]);
 
 /** The way that the light goes from the top of an Object at infinity. */
 export const distantHeadingDeg = ({ angleDeg, props }) => angleDeg - props.angularSizeDeg;

@@ -12,15 +12,16 @@ import {
   toWorld,
 } from "../../basics/index.js";
 import { focalLengthOf, isIdealOptic, isLens, principalPlanesOf } from "../../kinds/index.js";
-import { distantHeadingDeg, FILL, tipOf } from "./light.js";
-import { halfWidthOf } from "./targets.js";
+import { distantHeadingDeg, FILL } from "./light.js";
+import { halfWidthOf, tipOf } from "./targets.js";
 
 export const PRINCIPAL_RAYS = 3;
 
 // Close to F, the ray through F lands ever further out. Past both of these it is left out.
 const FURTHEST = { heights: 12, halfWidths: 4 };
 const SAME_RAY_MM = 1e-3;
-const SPARE_PLACES = [0.8, -0.8, 0.4];
+// Where other rays may land, and how far from a principal one, in half widths.
+const SPARE = { places: [0.8, -0.8, 0.4], gap: 0.2 };
 
 /** The u of the plane at which rays seem to turn, and of the focus that sends them on parallel. */
 function landmarksOf(optic, side) {
@@ -43,9 +44,13 @@ function landingsOn(optic, [u, v, w]) {
   const radial = isLens(optic) || focusU === null ? [] : [through(2 * focusU)].filter(isNear);
   const chosen = w ? [v, 0, ...focal, ...radial] : [0, ...focal, ...focal.map((it) => -it)];
   const reachMm = isIdealOptic(optic) ? Infinity : FILL * halfMm;
-  const heights = [...chosen, ...SPARE_PLACES.map((part) => part * halfMm)]
-    .map((height) => clamp(height, -reachMm, reachMm))
-    .filter((height, i, all) => all.findIndex((it) => Math.abs(it - height) < SAME_RAY_MM) === i);
+  const reached = chosen.map((height) => clamp(height, -reachMm, reachMm));
+  const spare = SPARE.places
+    .map((part) => part * halfMm)
+    .filter((height) => reached.every((it) => Math.abs(it - height) > SPARE.gap * halfMm));
+  const heights = [...reached, ...spare].filter(
+    (height, i, all) => all.findIndex((it) => Math.abs(it - height) < SAME_RAY_MM) === i,
+  );
   const standsAtFocus = w !== 0 && v !== 0 && focusU !== null && chosen.length < PRINCIPAL_RAYS;
   return heights
     .slice(0, standsAtFocus ? chosen.length : PRINCIPAL_RAYS)

@@ -3,12 +3,14 @@ import {
   directionOf,
   distance,
   dot,
+  memoized,
   minus,
   nearest,
   originOf,
   plus,
   times,
   toLocal,
+  toWorld,
 } from "../../basics/index.js";
 import {
   encloses,
@@ -23,10 +25,14 @@ import {
 } from "../../kinds/index.js";
 import { JOINT_MM, TRACE_LIMITS } from "../constants.js";
 
+export const tipOf = (object) => toWorld(object, [0, object.props.heightMm]);
+
 export const isOptic = (element) => isLens(element) || isMirror(element);
 
+const knownLensWidthMm = memoized(lensWidthMm);
+
 export const halfWidthOf = (optic) =>
-  (isLens(optic) ? lensWidthMm(optic.props) : optic.props.lengthMm) / 2;
+  (isLens(optic) ? knownLensWidthMm(optic.props) : optic.props.lengthMm) / 2;
 
 /** The first of some optics on a line, with the `point` where it is met; or null. */
 function firstOnLine(optics, from, direction) {
@@ -48,7 +54,8 @@ const surrounds = (block, point) => encloses(shapeOf(block).curves, ...toLocal(b
  */
 export function targetOf(object, elements) {
   const foot = originOf(object);
-  const isApart = (element) => Math.abs(toLocal(element, foot)[0]) > JOINT_MM;
+  const isApart = (optic) =>
+    [foot, tipOf(object)].every((end) => Math.abs(toLocal(optic, end)[0]) > JOINT_MM);
   const optics = elements.filter((it) => isOptic(it) && isApart(it));
   const faced = firstOnLine(optics, foot, directionOf(object.angleDeg));
   if (faced) return faced.optic;
