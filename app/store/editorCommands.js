@@ -5,7 +5,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { movableItems, moveItems, turnItems } from "../../modules/editing/index.js";
 import { flipped } from "../../modules/kinds/index.js";
-import { elementName } from "../../modules/scheme/index.js";
+import { elementName, reattached } from "../../modules/scheme/index.js";
 import { placeCopies, placeElement, shownWith } from "../../modules/studio/index.js";
 import { say, t } from "../../modules/text/index.js";
 import {
@@ -56,9 +56,18 @@ const addAndSelect =
     const problem = limitProblem(scheme, items);
     if (problem) return problem;
     const { elements, annotations = [], ...shown } = place(scheme.elements);
+    const newIds = new Map(elements.map(({ id }) => [id, newId()]));
     const added = {
-      elements: elements.map((element) => ({ ...element, id: newId(), name: "", locked: false })),
-      annotations: annotations.map((annotation) => ({ ...annotation, id: newId() })),
+      elements: elements.map((element) => ({
+        ...element,
+        id: newIds.get(element.id),
+        name: "",
+        locked: false,
+      })),
+      annotations: annotations.map((annotation) => ({
+        ...reattached(annotation, newIds),
+        id: newId(),
+      })),
     };
     dispatch(itemsAdded({ ...added, ...shown }));
     dispatch(selected(idsOf(added)));

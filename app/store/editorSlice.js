@@ -2,13 +2,14 @@ import { createSelector, createSlice, original } from "@reduxjs/toolkit";
 
 import { sameData } from "../../modules/basics/index.js";
 import { replaceById } from "../../modules/editing/index.js";
+import { followAttachments } from "../../modules/instruments/index.js";
 import { keepingNumbers } from "../../modules/kinds/index.js";
 import { LIMITS } from "../../modules/scheme/index.js";
 import { t } from "../../modules/text/index.js";
 import * as History from "./history.js";
 
-// The open scheme is kept in two parts. Its elements, annotations and overlays are the present of
-// an undo history. Its `details` (id, name, view, dates) stay as they are through any undo.
+// The open scheme is kept in two parts. Its elements, annotations, overlays and results are the
+// present of an undo history. Its `details` (id, name, view, dates) stay as they are through any undo.
 const CLOSED = {
   details: null,
   history: History.createHistory(null),
@@ -16,8 +17,8 @@ const CLOSED = {
   openings: 0,
 };
 
-function split({ elements, annotations, overlays, upright, ...details }) {
-  return { details, content: { elements, annotations, overlays, upright } };
+function split({ elements, annotations, overlays, upright, results, ...details }) {
+  return { details, content: { elements, annotations, overlays, upright, results } };
 }
 
 /** What editing changes and undo restores. A scheme's `updatedAt` is the version of this. */
@@ -48,7 +49,11 @@ const throughLists = (change) =>
     const { present } = history;
     const elements = change(present.elements, payload, "elements");
     const annotations = change(present.annotations, payload, "annotations");
-    return History.record(history, { ...present, elements, annotations }, payload.run);
+    return History.record(
+      history,
+      followAttachments({ ...present, elements, annotations }),
+      payload.run,
+    );
   });
 
 // These return the very list when it does not change, so that moving a label traces nothing.
@@ -77,8 +82,8 @@ export const editorSlice = createSlice({
     schemeRenamed(editor, { payload: name }) {
       if (editor.details) editor.details.name = name;
     },
-    viewChanged(editor, { payload: view }) {
-      if (editor.details) editor.details.view = view;
+    viewChanged(editor, { payload: { zoom, cx, cy } }) {
+      if (editor.details) editor.details.view = { zoom, cx, cy };
     },
     selected(editor, { payload: ids }) {
       const { selection, history } = original(editor);

@@ -23,6 +23,7 @@ export {
   minus,
   originOf,
   plus,
+  stretched,
   times,
   toLocal,
   toWorld,

@@ -5,6 +5,7 @@ export const plus = (a, b) => [a[0] + b[0], a[1] + b[1]];
 export const minus = (a, b) => [a[0] - b[0], a[1] - b[1]];
 export const times = (a, factor) => [a[0] * factor, a[1] * factor];
 export const dot = (a, b) => a[0] * b[0] + a[1] * b[1];
+export const stretched = (point, factor) => [point[0], point[1] * factor];
 export const midpoint = (a, b) => times(plus(a, b), 0.5);
 
 export const meanPoint = (points) =>

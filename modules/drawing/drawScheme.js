@@ -8,6 +8,7 @@ import { paintedNoteShapes, paintedShapes } from "./painted.js";
 import { PICTURE_BUDGET } from "./rays/budgets.js";
 import { rayShapes } from "./rays/index.js";
 import { wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
+import { stretchShapes } from "./stretch.js";
 
 const FITTING_BUDGET = 400;
 
@@ -55,6 +56,7 @@ export function drawScheme(scheme, options) {
     ...notesOf(scheme, frame),
     ...paintedNoteShapes(painted?.notes ?? [], frame),
     ...(options.hasScaleBar ? scaleBarShapes(frame) : []),
+    ...(labels ? stretchShapes(frame) : []),
   ];
   return labels ? shapes : shapes.filter(({ type }) => type !== "text");
 }

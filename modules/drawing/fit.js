@@ -5,6 +5,7 @@ import { isObject } from "../kinds/index.js";
 import { clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
 import { annotationShapes } from "./marks/index.js";
 import { textBox } from "./shapes.js";
+import { stretchOf } from "./stretch.js";
 
 // What must be in view is a list of spots: a world point, and the room in points that its symbol
 // or label needs on each side, as [left, right] and [below, above].
@@ -18,6 +19,7 @@ const MARK = { room: 24, mostSpans: 6, mostSpansIfAsked: 50 };
 const DISTANCES_ROOM = 64;
 const MOST_ROOM = 0.3;
 const REVEAL_ROOM = 30;
+const FOLLOWING_IMAGES = ["image", "imageFoot", "seen"];
 
 const spot = (point, room = 0) => ({ point, room: [[room, room], [room, room]] }); // prettier-ignore
 
@@ -37,17 +39,18 @@ function extent(spots, axis, zoom, mostRoom) {
 
 const spanOf = (spots) => Math.max(extent(spots, 0, 1, 0).size, extent(spots, 1, 1, 0).size);
 
-function viewAround(spots, { width, height }) {
+function viewAround(spots, { width, height, stretch }) {
   const margin = clamp(0.04 * Math.min(width, height), 6, 40);
   const sizes = [width - 2 * margin, height - 2 * margin].map((size) => Math.max(size, 1));
-  const extents = (zoom) => sizes.map((size, axis) => extent(spots, axis, zoom, MOST_ROOM * size));
+  const extents = (zoom) =>
+    sizes.map((size, axis) => extent(spots, axis, zoom * stretch ** axis, MOST_ROOM * size));
   let zoom = Math.max(...sizes) / Math.max(spanOf(spots), LEAST_SPAN_MM);
   // Symbols keep their size as the zoom falls, so it takes a few rounds to close in.
   for (let round = 0; round < 6; round++) {
     zoom /= Math.max(1, ...extents(zoom).map(({ size }, axis) => size / sizes[axis]));
   }
   const [cx, cy] = extents(zoom).map(({ middle }) => middle);
-  return { zoom: clampZoom(zoom), cx, cy };
+  return { zoom: clampZoom(zoom), stretch, cx, cy };
 }
 
 /** A first stretch of each bright ray that leaves the bench, so that one sees where it goes. */
@@ -88,8 +91,13 @@ const overDistances = ({ elements, overlays }, spots) =>
       }))
     : spots;
 
+/** A point that follows an image can go any distance, so it is framed only as that image is. */
+const ownPoints = ({ points, attachments = [] }) =>
+  points.filter((_, i) => !FOLLOWING_IMAGES.includes(attachments[i]?.to));
+
 const labelSpots = (annotations, frame) =>
   annotations
+    .filter((annotation) => ownPoints(annotation).length === annotation.points.length)
     .flatMap((annotation) => annotationShapes(annotation, frame))
     .filter(({ type }) => type === "text")
     .map((label) => {
@@ -104,7 +112,8 @@ const labelSpots = (annotations, frame) =>
  * room for light that leaves; `labels: false`, to leave none for text; or `points`, to frame
  * exactly those. With a list of `landmarks`, it shows them, every marked focus and far images too.
  */
-export function fitView(scheme, { rays, points, landmarks, labels = true, ...picture }) {
+export function fitView(scheme, { rays, points, landmarks, labels = true, ...size }) {
+  const picture = { ...size, stretch: points ? (scheme.overlays.stretch ?? 1) : stretchOf(scheme) };
   if (points)
     return viewAround(
       points.map((point) => spot(point)),
@@ -117,9 +126,15 @@ export function fitView(scheme, { rays, points, landmarks, labels = true, ...pic
     ),
     ...scheme.annotations
       .filter(({ kind }) => labels || kind !== "label")
-      .flatMap((annotation) => annotation.points.map((point) => spot(point))),
+      .flatMap((annotation) => ownPoints(annotation).map((point) => spot(point))),
   ];
-  if (parts.length === 0) return { zoom: Math.max(2, picture.width / EMPTY_SPAN_MM), cx: 0, cy: 0 };
+  if (parts.length === 0)
+    return {
+      zoom: Math.max(2, picture.width / EMPTY_SPAN_MM),
+      stretch: picture.stretch,
+      cx: 0,
+      cy: 0,
+    };
   const spots = rays
     ? [
         ...(labels ? overDistances(scheme, parts) : parts),
@@ -140,14 +155,15 @@ export function fitView(scheme, { rays, points, landmarks, labels = true, ...pic
 export function revealingView(items, frame) {
   const spots = items.flatMap((item) =>
     item.points
-      ? item.points.map((point) => spot(point, REVEAL_ROOM))
+      ? ownPoints(item).map((point) => spot(point, REVEAL_ROOM))
       : elementSpots(item, REVEAL_ROOM),
   );
   if (spots.every(({ point }) => isOnScreen(frame, toScreen(frame, point)))) return null;
   const zoom = Math.min(frame.zoom, viewAround(spots, frame).zoom);
   const [cx, cy] = [frame.width, frame.height].map((size, axis) => {
-    const { low, high } = extent(spots, axis, zoom, REVEAL_ROOM);
-    return clamp([frame.cx, frame.cy][axis], high - size / 2 / zoom, low + size / 2 / zoom);
+    const scale = zoom * frame.stretch ** axis;
+    const { low, high } = extent(spots, axis, scale, REVEAL_ROOM);
+    return clamp([frame.cx, frame.cy][axis], high - size / 2 / scale, low + size / 2 / scale);
   });
-  return { zoom, cx, cy };
+  return { zoom, stretch: frame.stretch, cx, cy };
 }

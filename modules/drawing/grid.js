@@ -22,22 +22,21 @@ export const gridStepMm = (zoom) => roundStep(LEAST_CELL / zoom);
 
 export function gridShapes(frame) {
   const { width, height, colors, pixelRatio } = frame;
-  const step = gridStepMm(frame.zoom);
-  const perMajor = Math.round(roundStep(4.5 * step) / step);
   const [left, top] = fromScreen(frame, [0, 0]);
   const [right, bottom] = fromScreen(frame, [width, height]);
   const crisp = (value) => (Math.floor(value * pixelRatio) + 0.5) / pixelRatio;
   const minor = [];
   const major = [];
-  const rule = (index, from, to) => (index % perMajor === 0 ? major : minor).push([from, to]);
-  for (let column = Math.ceil(left / step); column * step <= right; column++) {
-    const x = crisp(toScreen(frame, [column * step, 0])[0]);
-    rule(column, [x, 0], [x, height]);
+  function rule(axis, fromMm, toMm, zoom, lineAt) {
+    const step = gridStepMm(zoom);
+    const perMajor = Math.round(roundStep(4.5 * step) / step);
+    for (let line = Math.ceil(fromMm / step); line * step <= toMm; line++) {
+      const place = crisp(toScreen(frame, [line * step, line * step])[axis]);
+      (line % perMajor === 0 ? major : minor).push(lineAt(place));
+    }
   }
-  for (let row = Math.ceil(bottom / step); row * step <= top; row++) {
-    const y = crisp(toScreen(frame, [0, row * step])[1]);
-    rule(row, [0, y], [width, y]);
-  }
+  rule(0, left, right, frame.zoom, (x) => [0, height].map((y) => [x, y]));
+  rule(1, bottom, top, frame.zoom * frame.stretch, (y) => [0, width].map((x) => [x, y]));
   return [
     polylines(minor, { stroke: colors.grid, strokeWidth: 1 / pixelRatio, cap: "butt" }),
     polylines(major, { stroke: colors.gridMajor, strokeWidth: 1 / pixelRatio, cap: "butt" }),

@@ -17,7 +17,18 @@ export {
 export { indexContours } from "./elements/gradients.js";
 export { filmTint, hazeTint, tintOutside, tintSelected } from "./elements/tints.js";
 export { fitView, revealingView } from "./fit.js";
-export { createFrame, fromScreen, isOnScreen, movedView, screenMatrix, toScreen } from "./frame.js";
+export {
+  createFrame,
+  fromScreen,
+  gapOnScreen,
+  isOnScreen,
+  movedView,
+  screenMatrix,
+  shownDeg,
+  toScreen,
+  zoomsOf,
+  zoomToward,
+} from "./frame.js";
 export { gridShapes, gridStepMm, scaleBarOf } from "./grid.js";
 export {
   guideShapes,
@@ -77,6 +88,7 @@ export {
   text,
   textBox,
 } from "./shapes.js";
+export { STRETCHES, stretchName, stretchOf, suitedStretch } from "./stretch.js";
 export {
   escaped,
   imageAttributes,

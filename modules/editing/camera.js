@@ -1,3 +1,4 @@
+import { middleItem, originOf } from "../basics/index.js";
 import {
   createFrame,
   fitView,
@@ -5,6 +6,8 @@ import {
   isOnScreen,
   movedView,
   revealingView,
+  stretchOf,
+  toScreen,
 } from "../drawing/index.js";
 
 /**
@@ -54,14 +57,27 @@ export function createCamera(getProps, onChange) {
     if (!before || (isAsFitted && !isHeld)) return fit(fitsMarks);
     // When only the deck below has changed, what is on the board stays under the finger.
     const grown = width === before.width ? height - before.height : 0;
-    show({ ...view, cy: view.cy - grown / 2 / view.zoom });
+    show({ ...view, cy: view.cy - grown / 2 / view.zoom / view.stretch });
+  }
+
+  /** Takes on the scheme's stretch. The bench keeps its length and its level on the screen. */
+  function restretch() {
+    const { scheme } = getProps();
+    const stretch = stretchOf(scheme);
+    if (!size || stretch === view.stretch) return;
+    const frame = getFrame();
+    const seen = scheme.elements.filter((it) => isOnScreen(frame, toScreen(frame, originOf(it))));
+    const level = middleItem(seen.map(({ y }) => y).sort((a, b) => a - b)) ?? view.cy;
+    show({ ...view, stretch, cy: level + ((view.cy - level) * view.stretch) / stretch });
   }
 
   function reveal(ids) {
     const { elements, annotations } = getProps().scheme;
     const items = [...elements, ...annotations].filter(({ id }) => ids.includes(id));
     const next = size && revealingView(items, getFrame());
-    if (next) show(next);
+    if (!next) return;
+    show(next);
+    restretch();
   }
 
   function zoomBy(factor) {
@@ -77,6 +93,7 @@ export function createCamera(getProps, onChange) {
     fitAll: () => fit(true),
     move,
     resize,
+    restretch,
     reveal,
     zoomBy,
     getFrame,

@@ -1,5 +1,5 @@
-import { clamp, distance, minus, originOf } from "../basics/index.js";
-import { fromScreen, isOnScreen, toScreen } from "../drawing/index.js";
+import { clamp, minus, originOf } from "../basics/index.js";
+import { fromScreen, gapOnScreen, isOnScreen, toScreen } from "../drawing/index.js";
 import { startDrag } from "./drags.js";
 import { paceEdit } from "./edit.js";
 import { handleAt, handlesOf, plainHandle } from "./handles.js";
@@ -44,13 +44,13 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
   function handleUnder(point, selection) {
     const { scheme, handles } = getProps();
     const frame = getFrame();
-    return handleAt(handlesOf(scheme, selection, frame, handles), point, frame.zoom);
+    return handleAt(handlesOf(scheme, selection, frame, handles), point, frame);
   }
 
   function onTap(screenPoint, { isLong }) {
     const props = getProps();
     const point = worldPoint(screenPoint);
-    const isTaken = props.onTap?.(point, getFrame().zoom) === true;
+    const isTaken = props.onTap?.(point, getFrame().zoom, getFrame().stretch) === true;
     if (isTaken || !props.onSelect) return;
     const item = itemAt(pickable(props), point, getFrame());
     if (isAdding() || (isLong && item && props.handles === "all")) {
@@ -114,6 +114,7 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
       handle,
       snapping,
       zoom: getFrame().zoom,
+      stretch: getFrame().stretch,
     });
     const edit = startEdit();
     let last = null;
@@ -134,12 +135,13 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
     const selection = isSelected ? before : [...(isAdding() ? before : []), item.id];
     if (!isSelected) onSelect?.(selection);
     const all = handlesOf(scheme, selection, getFrame(), handles);
+    const gapTo = (point) => gapOnScreen(getFrame(), start, point);
     const isHeldTip = ({ type, anchor }) =>
-      type === "tip" && 2 * distance(start, anchor) < distance(start, originOf(item));
+      type === "tip" && 2 * gapTo(anchor) < gapTo(originOf(item));
     const handle =
       all.find(isHeldTip) ??
       all.find(({ type }) => type === "move") ??
-      handleAt(all, start, getFrame().zoom) ??
+      handleAt(all, start, getFrame()) ??
       plainHandle("move", start);
     return dragFrom(start, handle, selection);
   }

@@ -1,15 +1,7 @@
-import {
-  distance,
-  headingDeg,
-  minus,
-  originOf,
-  plus,
-  times,
-  toLocal,
-  withValueAt,
-} from "../basics/index.js";
-import { PICTURE_BUDGET } from "../drawing/index.js";
+import { directionOf, headingDeg, minus, originOf, plus, times, toLocal } from "../basics/index.js";
+import { gapOnScreen, PICTURE_BUDGET, zoomsOf, zoomToward } from "../drawing/index.js";
 import { snapPoint } from "../instruments/index.js";
+import { withPointAt } from "../scheme/index.js";
 import { anchorsOf, movableItems, moveItems, turnItems, turnPoint } from "./moves.js";
 import { reshape } from "./reshape.js";
 import { createSnapper, REACH } from "./snapping.js";
@@ -54,15 +46,20 @@ function moveDrag({ items, handle, snapper }) {
   };
 }
 
-function turnDrag({ items, handle, snapper, zoom }) {
+function turnDrag({ items, handle, snapper, scale }) {
   const pivot = handle.anchor;
+  const handleDeg = headingDeg(pivot, handle.point);
   const startDeg = items.elements[0]?.angleDeg ?? 0;
   return (shift) => {
     const finger = plus(handle.point, shift);
-    const wanted = startDeg + headingDeg(pivot, finger) - headingDeg(pivot, handle.point);
-    const arm = distance(pivot, finger) * zoom;
-    const { angleDeg, snap } = snapper.turn(wanted, pivot, arm);
-    const point = turnPoint(handle.point, angleDeg - startDeg, pivot);
+    const fingerDeg = headingDeg(pivot, finger);
+    // A stretched board shows small turns from the horizontal as large ones, like a longer arm.
+    const gearing = scale.stretch * (scale.zoom / zoomToward(scale, fingerDeg)) ** 2;
+    const arm = gapOnScreen(scale, pivot, finger) * gearing;
+    const { angleDeg, snap } = snapper.turn(startDeg + fingerDeg - handleDeg, pivot, arm);
+    const reachedDeg = handleDeg + angleDeg - startDeg;
+    const armMm = gapOnScreen(scale, pivot, handle.point) / zoomToward(scale, reachedDeg);
+    const point = plus(pivot, times(directionOf(reachedDeg), armMm));
     const spoke = times(minus(point, pivot), 1.6);
     return {
       changes: turnItems(items, angleDeg - startDeg, pivot),
@@ -73,11 +70,12 @@ function turnDrag({ items, handle, snapper, zoom }) {
   };
 }
 
-function gripDrag({ items, handle, snapping, zoom }) {
+function gripDrag({ items, handle, snapping, scale }) {
   const [start] = items.elements;
+  const zooms = zoomsOf(scale, start);
   const axes = { x: 0, y: 0, angleDeg: start.angleDeg };
   return (shift) => {
-    const result = reshape(start, handle.grip, toLocal(axes, shift), { zoom, snapping });
+    const result = reshape(start, handle.grip, toLocal(axes, shift), { zooms, snapping });
     const { point } = shifted(handle, turnPoint(result.shift, start.angleDeg, [0, 0]));
     let snap = result.isSnapped ? { key: `shape ${result.readings[0].value}` } : null;
     if (result.isAtLimit) snap = { key: "limit", target: "limit" };
@@ -90,7 +88,7 @@ function gripDrag({ items, handle, snapping, zoom }) {
   };
 }
 
-function pointDrag({ scheme, rays, landmarks, items, handle, snapping, snapper, zoom }) {
+function pointDrag({ scheme, rays, landmarks, items, handle, snapping, snapper, scale }) {
   const [annotation] = items.annotations;
   const end = { elements: [], annotations: [{ points: [handle.point] }] };
 
@@ -98,19 +96,21 @@ function pointDrag({ scheme, rays, landmarks, items, handle, snapping, snapper, 
   const light = rays?.count > PICTURE_BUDGET ? (rays.draft ?? rays) : rays;
 
   function settle(target) {
-    const reachMm = REACH.light / zoom;
+    const reach = { reachMm: REACH.light / scale.zoom, stretch: scale.stretch };
     const found =
-      snapping && rays && snapPoint(target, { scheme, rays: light, landmarks, reachMm });
+      snapping && rays && snapPoint(target, { scheme, rays: light, landmarks, ...reach });
     if (!found) return snapper.place(target, handle.point);
-    return { point: found.point, snap: { key: found.kind, target: found.kind } };
+    return { ...found, snap: { key: found.kind, target: found.kind } };
   }
 
   return (shift) => {
-    const { point: wanted, snap } = settle(plus(handle.point, shift));
+    const { point: wanted, snap, attachment } = settle(plus(handle.point, shift));
     const [point] = anchorsOf(moveItems(end, minus(wanted, handle.point)));
-    const points = withValueAt(annotation.points, [handle.index], point);
     return {
-      changes: { elements: [], annotations: [{ ...annotation, points }] },
+      changes: {
+        elements: [],
+        annotations: [withPointAt(annotation, handle.index, point, attachment)],
+      },
       handle: { ...handle, point, anchor: point },
       snap,
       readings: lengths(point),
@@ -125,10 +125,20 @@ const DRAG_BY_TYPE = { move: moveDrag, rotate: turnDrag, point: pointDrag };
  * in millimetres, to a Drag. Every step starts from the scheme as it
  * was, so rounding never builds up.
  */
-export function startDrag({ scheme, rays, landmarks, selection, handle, zoom, snapping }) {
+export function startDrag({
+  scheme,
+  rays,
+  landmarks,
+  selection,
+  handle,
+  zoom,
+  stretch = 1,
+  snapping,
+}) {
+  const scale = { zoom, stretch };
   const items = movableItems(scheme, selection);
   const staying = scheme.elements.filter((element) => !items.elements.includes(element));
-  const snapper = createSnapper(snapping, staying, zoom);
+  const snapper = createSnapper(snapping, staying, scale);
   const drag = DRAG_BY_TYPE[handle.type] ?? gripDrag;
-  return drag({ scheme, rays, landmarks, items, handle, snapper, zoom, snapping });
+  return drag({ scheme, rays, landmarks, items, handle, snapper, scale, snapping });
 }

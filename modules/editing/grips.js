@@ -19,8 +19,9 @@ import { TURN_STEP_DEG } from "./snapping.js";
 //   at         the point of the outline that it holds
 //   outward    the way its handle steps aside when the element is small
 //   axis       the line it moves along, if it keeps to one
-//   pull       (shift, {zoom, snapping}) → {props, shown, slide, isSnapped}, or null past its limit.
+//   pull       (shift, {zooms, snapping}) → {props, shown, slide, isSnapped}, or null past its limit.
 //              `shown` names the props to read out, and `slide` moves the element along u.
+//              `zooms` are the points per millimetre along u and v.
 
 const U = [1, 0];
 const V = [0, 1];
@@ -38,12 +39,13 @@ const TIP = { uprightWithinPt: 14, coarseness: 4 };
 /** Sets lengths that grow on both sides of the centre. Each of `names` is [prop, 0 for u or 1 for v]. */
 const stretch =
   (props, outward, names) =>
-  (shift, { zoom }) => {
+  (shift, { zooms }) => {
     const sizes = names.map(([name, axis]) => [
       name,
-      roundMm(props[name] + 2 * shift[axis] * Math.sign(outward[axis]), zoom),
+      roundMm(props[name] + 2 * shift[axis] * Math.sign(outward[axis]), zooms[axis]),
+      SMALLEST_PT / zooms[axis],
     ]);
-    const isTooSmall = ([name, size]) => size < Math.min(props[name] / 2, SMALLEST_PT / zoom);
+    const isTooSmall = ([name, size, least]) => size < Math.min(props[name] / 2, least);
     return sizes.some(isTooSmall) ? null : { props: Object.fromEntries(sizes) };
   };
 
@@ -57,8 +59,8 @@ const sizeGrip = (props, name, at = [0, -props[name] / 2]) => ({
 });
 
 /** The radius of the conic that stands `depth` from its vertex at `height`; NaN if none does. */
-function radiusFor(depth, height, conic, { zoom, snapping }) {
-  if (Math.abs(depth) * zoom < (snapping ? FLAT_WITHIN_PT : 0.1)) return null;
+function radiusFor(depth, height, conic, { zooms, snapping }) {
+  if (Math.abs(depth) * zooms[0] < (snapping ? FLAT_WITHIN_PT : 0.1)) return null;
   const closing = (1 + conic) * depth * depth;
   if (Math.abs(closing) > height * height) return NaN;
   return roundRadius((height * height + closing) / (2 * depth));
@@ -76,7 +78,10 @@ function faceGrip(props, face, name, side) {
       options,
     );
     const thinnest = Math.min(props.thicknessMm, THINNEST_BENT_LENS_MM);
-    const thicknessMm = Math.max(thinnest, roundMm(props.thicknessMm + bulge, 4 * options.zoom));
+    const thicknessMm = Math.max(
+      thinnest,
+      roundMm(props.thicknessMm + bulge, 4 * options.zooms[0]),
+    );
     return {
       props: { [name]: radius, thicknessMm },
       shown: [name],
@@ -98,8 +103,8 @@ function faceGrip(props, face, name, side) {
 /** An ideal lens or mirror is held by its focus, which lies the `part` of a prop's value along u. */
 function focusGrip(props, name, part = 1) {
   const focusU = part * props[name];
-  const pull = ([shiftU], { zoom }) => ({
-    props: { [name]: roundMm(focusU + shiftU, zoom) / part },
+  const pull = ([shiftU], { zooms }) => ({
+    props: { [name]: roundMm(focusU + shiftU, zooms[0]) / part },
   });
   const outward = [Math.sign(focusU), 0];
   return { id: "curvature", type: "curvature", at: [focusU, 0], outward, axis: U, pull };
@@ -129,7 +134,7 @@ function mirrorGrips(props, curves) {
 }
 
 function prismGrips({ apexDeg, sideMm }, [{ from: apex }, { from: left, to: right }]) {
-  function shaped(moreBase, moreHeight, { zoom, snapping }) {
+  function shaped(moreBase, moreHeight, { zooms, snapping }) {
     const halfBase = sideMm * sinDeg(apexDeg / 2) + moreBase;
     const height = sideMm * cosDeg(apexDeg / 2) + moreHeight;
     const angle = (2 * Math.atan2(halfBase, height)) / RADIANS_PER_DEGREE;
@@ -137,13 +142,13 @@ function prismGrips({ apexDeg, sideMm }, [{ from: apex }, { from: left, to: righ
       snapping && Math.abs(remainder(angle, TURN_STEP_DEG)) < Math.min(APEX_CATCH_DEG, angle / 2);
     const props = {
       apexDeg: roundTo(angle, isSnapped ? TURN_STEP_DEG : 0.5),
-      sideMm: roundMm(Math.hypot(halfBase, height), zoom),
+      sideMm: roundMm(Math.hypot(halfBase, height), zooms[0]),
     };
     return { props, shown: ["apexDeg"], isSnapped };
   }
   const reach = distance(left, [0, 0]);
   const outward = times(left, 1 / reach);
-  function scale([u, v], { zoom }) {
+  function scale([u, v], { zooms: [zoom] }) {
     const side = roundMm(sideMm * (1 + (u * outward[0] + v * outward[1]) / reach), zoom);
     return side * zoom < SMALLEST_PT ? null : { props: { sideMm: side } };
   }
@@ -163,8 +168,8 @@ const cornerGrips = ({ vertices }) =>
     type: "vertex",
     at: vertex,
     outward: distance(vertex, [0, 0]) > 0 ? times(vertex, 1 / distance(vertex, [0, 0])) : DOWN,
-    pull(shift, { zoom }) {
-      const moved = plus(vertex, shift).map((value) => roundMm(value, zoom));
+    pull(shift, { zooms }) {
+      const moved = plus(vertex, shift).map((value, axis) => roundMm(value, zooms[axis]));
       return {
         props: { vertices: withValueAt(vertices, [index], moved) },
         shown: [],
@@ -207,10 +212,10 @@ function slitGrips(props, curves) {
 
 /** An Object's tip goes wherever it is taken. A pull that is nearly upright leaves its foot alone. */
 function objectGrips({ heightMm, atInfinity }) {
-  function pull([shiftU, shiftV], { zoom, snapping }) {
-    const rounded = (mm) => roundMm(mm, snapping ? zoom / TIP.coarseness : zoom);
-    const slide = Math.abs(shiftU) * zoom < TIP.uprightWithinPt ? 0 : rounded(shiftU);
-    return { props: { heightMm: rounded(heightMm + shiftV) }, slide };
+  function pull([shiftU, shiftV], { zooms, snapping }) {
+    const rounded = (mm, zoom) => roundMm(mm, snapping ? zoom / TIP.coarseness : zoom);
+    const slide = Math.abs(shiftU) * zooms[0] < TIP.uprightWithinPt ? 0 : rounded(shiftU, zooms[0]);
+    return { props: { heightMm: rounded(heightMm + shiftV, zooms[1]) }, slide };
   }
   const outward = heightMm < 0 ? DOWN : V;
   return atInfinity ? [] : [{ id: "tip", type: "tip", at: [0, heightMm], outward, pull }];

@@ -1,15 +1,25 @@
 import {
-  distance,
+  directionOf,
   dot,
   headingDeg,
+  minus,
   nearest,
   originOf,
   plus,
   spreadOf,
+  stretched,
   times,
   toWorld,
 } from "../basics/index.js";
-import { HANDLE_SIZE, isOnScreen, toScreen } from "../drawing/index.js";
+import {
+  gapOnScreen,
+  HANDLE_SIZE,
+  isOnScreen,
+  shownDeg,
+  toScreen,
+  zoomsOf,
+  zoomToward,
+} from "../drawing/index.js";
 import { outlineOf, worldOutlineOf } from "../engine/index.js";
 import { isLens, isObject, isSource } from "../kinds/index.js";
 import { gripsOf } from "./grips.js";
@@ -33,24 +43,32 @@ const STAND_OFF = HANDLE_SIZE / 2 + 2;
 const SHORTEST_ARM = { all: 60, "move-turn": 76 };
 
 /** The size that the 40 pt rule looks at: the aperture, or the longer side of a block or prism. */
-function widthMmOf(element) {
-  if (isLens(element)) return element.props.widthMm;
+function widthOnScreen(element, frame) {
+  const zooms = zoomsOf(frame, element);
+  if (isLens(element)) return element.props.widthMm * zooms[1];
   const points = outlineOf(element).flat();
-  return Math.max(spreadOf(points.map(([u]) => u)), spreadOf(points.map(([, v]) => v)));
+  return Math.max(
+    ...zooms.map((zoom, axis) => zoom * spreadOf(points.map((point) => point[axis]))),
+  );
 }
 
+const headingIn = ({ angleDeg }, direction) => angleDeg + headingDeg([0, 0], direction);
+
 /** A grip's handle stands just outside the outline, and further out if it would meet the centre's. */
-function gripHandle(element, grip, zoom) {
-  const at = times(grip.at, zoom);
-  const ahead = dot(at, grip.outward);
+function gripHandle(element, grip, frame) {
+  const anchor = toWorld(element, grip.at);
+  const outwardDeg = headingIn(element, grip.outward);
+  const zoom = zoomToward(frame, outwardDeg);
+  const at = times(stretched(minus(anchor, originOf(element)), frame.stretch), frame.zoom);
+  const ahead = dot(at, directionOf(shownDeg(frame, outwardDeg)));
   const clearOfCentre = Math.sqrt(Math.max(0, SPACING ** 2 - dot(at, at) + ahead ** 2)) - ahead;
   const place = plus(grip.at, times(grip.outward, Math.max(STAND_OFF, clearOfCentre) / zoom));
   return {
     id: grip.id,
     type: grip.type,
     point: toWorld(element, place),
-    anchor: toWorld(element, grip.at),
-    headingDeg: element.angleDeg + headingDeg([0, 0], grip.axis ?? [1, 0]),
+    anchor,
+    headingDeg: shownDeg(frame, headingIn(element, grip.axis ?? [1, 0])),
     grip,
   };
 }
@@ -64,14 +82,17 @@ export const plainHandle = (type, point, anchor = point) => ({
 });
 
 /** The turning handle takes the first side of `body` where it is on screen and clear of `others`. */
-function turnHandle(body, outline, sides, others, frame, mode) {
+function turnHandle(body, outline, usualSides, others, frame, mode) {
+  // On a stretched board, a handle above would turn it by many degrees for each point.
+  const sides = frame.stretch > 1 ? AHEAD_FIRST : usualSides;
   const isClear = (point) =>
-    others.every((other) => distance(other.point, point) * frame.zoom >= SPACING - 1e-6);
+    others.every((other) => gapOnScreen(frame, other.point, point) >= SPACING - 1e-6);
+  const zoomOn = (side) => zoomToward(frame, headingIn(body, side));
   function placeOn(side, reach) {
-    const point = toWorld(body, times(side, reach / frame.zoom));
+    const point = toWorld(body, times(side, reach / zoomOn(side)));
     return isClear(point) ? point : placeOn(side, reach + 4);
   }
-  const edgeOn = (side) => Math.max(0, ...outline.map((point) => dot(point, side))) * frame.zoom;
+  const edgeOn = (side) => Math.max(0, ...outline.map((point) => dot(point, side))) * zoomOn(side);
   const places = [
     ...sides.map((side) => placeOn(side, Math.max(SHORTEST_ARM[mode], edgeOn(side) + SPACING))),
     ...sides.map((side) => placeOn(side, SHORTEST_ARM[mode])),
@@ -95,9 +116,9 @@ function turningSidesOf(element) {
 function elementHandles(element, frame, mode) {
   // An Object is moved by its tip as much as by its foot, so that handle never hides.
   const reshapes =
-    mode === "all" && (isObject(element) || widthMmOf(element) * frame.zoom >= RESHAPES_FROM);
+    mode === "all" && (isObject(element) || widthOnScreen(element, frame) >= RESHAPES_FROM);
   const handles = [
-    ...(reshapes ? gripsOf(element) : []).map((grip) => gripHandle(element, grip, frame.zoom)),
+    ...(reshapes ? gripsOf(element) : []).map((grip) => gripHandle(element, grip, frame)),
     plainHandle("move", originOf(element)),
   ];
   if (mode === "move") return handles;
@@ -107,7 +128,9 @@ function elementHandles(element, frame, mode) {
 
 function annotationHandles({ points }, frame) {
   if (points.length === 1) {
-    return [plainHandle("move", plus(points[0], [0, -SPACING / frame.zoom]), points[0])];
+    return [
+      plainHandle("move", plus(points[0], [0, -SPACING / frame.zoom / frame.stretch]), points[0]),
+    ];
   }
   return points.map((point, index) => ({
     ...plainHandle("point", point),
@@ -138,8 +161,14 @@ export function handlesOf(scheme, selection, frame, mode = "all") {
 }
 
 /** The nearest handle whose touch square holds `point`. */
-export function handleAt(handles, point, zoom) {
+export function handleAt(handles, point, frame) {
   const isTouched = (handle) =>
-    handle.point.every((value, axis) => Math.abs(value - point[axis]) * zoom <= TOUCH_SIZE / 2);
-  return nearest(handles.filter(isTouched), (handle) => distance(handle.point, point), Infinity);
+    stretched(minus(handle.point, point), frame.stretch).every(
+      (mm) => Math.abs(mm) * frame.zoom <= TOUCH_SIZE / 2,
+    );
+  return nearest(
+    handles.filter(isTouched),
+    (handle) => gapOnScreen(frame, handle.point, point),
+    Infinity,
+  );
 }

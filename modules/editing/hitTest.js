@@ -1,12 +1,14 @@
-import { distance, encloses, gapToRun, nearest, originOf, toLocal } from "../basics/index.js";
+import { distance, encloses, gapToRun, nearest, originOf, toWorld } from "../basics/index.js";
 import {
   annotationShapes,
+  gapOnScreen,
   HANDLE_SIZE,
   stackElements,
   textBox,
   toScreen,
+  zoomToward,
 } from "../drawing/index.js";
-import { outlineOf, shapeOf } from "../engine/index.js";
+import { shapeOf, worldOutlineOf } from "../engine/index.js";
 import { isSource } from "../kinds/index.js";
 import { TOUCH_SIZE } from "./handles.js";
 
@@ -16,18 +18,20 @@ const HOUSING_LENGTH = 18;
 const INSIDE_BONUS = 0.5;
 const ON_OUTLINE_WITHIN = 6;
 
-function gapToElement(element, worldPoint, { zoom, width, height }, sparesBackdrops) {
-  const point = toLocal(element, worldPoint);
+const onScreen = (frame, points) => points.map((point) => toScreen(frame, point));
+
+function gapToElement(element, worldPoint, frame, sparesBackdrops) {
+  const [point, centre] = onScreen(frame, [worldPoint, originOf(element)]);
   // One run through all its pieces, so that a slit or a holed mirror can be held by its opening.
-  const outline = outlineOf(element).flat();
+  const outline = onScreen(frame, worldOutlineOf(element).flat());
   if (!shapeOf(element).isBody) {
-    const tail = isSource(element) ? -HOUSING_LENGTH / zoom : 0;
-    // prettier-ignore
-    return zoom * Math.min(gapToRun(point, outline), gapToRun(point, [[0, 0], [tail, 0]]));
+    const tailMm = isSource(element) ? HOUSING_LENGTH / zoomToward(frame, element.angleDeg) : 0;
+    const tail = toScreen(frame, toWorld(element, [-tailMm, 0]));
+    return Math.min(gapToRun(point, outline), gapToRun(point, [centre, tail]));
   }
-  const gap = zoom * gapToRun(point, [...outline, outline[0]]);
+  const gap = gapToRun(point, [...outline, outline[0]]);
   const isBackdrop = outline.some(
-    (corner) => distance(corner, [0, 0]) * zoom > Math.max(width, height) / 2,
+    (corner) => distance(corner, centre) > Math.max(frame.width, frame.height) / 2,
   );
   if (!encloses(outline, point) || (sparesBackdrops && isBackdrop)) return gap;
   // Deep inside a body counts as barely within reach, so that what lies in it can be picked.
@@ -45,12 +49,15 @@ function gapToWords(annotation, point, frame) {
 
 const gapToItem = (item, point, frame, sparesBackdrops) =>
   item.points
-    ? Math.min(frame.zoom * gapToRun(point, item.points), gapToWords(item, point, frame))
+    ? Math.min(
+        gapToRun(toScreen(frame, point), onScreen(frame, item.points)),
+        gapToWords(item, point, frame),
+      )
     : gapToElement(item, point, frame, sparesBackdrops);
 
 /** Whether a touch is where one takes hold of an element: at its centre, or on its outline. */
 const takesHoldOf = (element, point, frame) =>
-  distance(originOf(element), point) * frame.zoom <= HANDLE_SIZE / 2 ||
+  gapOnScreen(frame, originOf(element), point) <= HANDLE_SIZE / 2 ||
   gapToElement(element, point, frame) <= ON_OUTLINE_WITHIN;
 
 /**
@@ -71,7 +78,7 @@ export function itemAt({ elements, annotations }, point, frame, { sparesBackdrop
 /** A handle's touch square reaches past its disc, and there the nearer of it and an item is meant. */
 export const isNearerThanHandle = (item, handle, point, frame) =>
   Math.max(0, gapToItem(item, point, frame)) <
-  distance(handle.point, point) * frame.zoom - HANDLE_SIZE / 2;
+  gapOnScreen(frame, handle.point, point) - HANDLE_SIZE / 2;
 
 /** The ids of the items that lie in the box between two corners. */
 export function idsInBox({ elements, annotations }, a, b) {

@@ -5,7 +5,7 @@
 //   moveItems(items, [dx, dy]), turnItems(items, degrees, pivot?) → changed copies; a nudge is a move
 //
 //   handlesOf(scheme, selection, frame, mode) → [{id, type, point}]
-//   startDrag({scheme, rays, selection, handle, zoom, snapping}) → (shift) → {changes, …},
+//   startDrag({scheme, rays, selection, handle, zoom, stretch, snapping}) → (shift) → {changes, …},
 //     which is exactly what the board does with a finger
 
 export { createCamera } from "./camera.js";

@@ -1,5 +1,6 @@
 import { minus, originOf, plus, times, toWorld } from "../basics/index.js";
-import { LIMITS } from "../scheme/index.js";
+import { followAttachments } from "../instruments/index.js";
+import { LIMITS, withAttachments } from "../scheme/index.js";
 import { tidy, wrapDeg } from "./rounding.js";
 
 /**
@@ -13,11 +14,13 @@ export const replaceById = (list, changed = []) =>
     ? list
     : list.map((item) => changed.find(({ id }) => id === item.id) ?? item);
 
-export const withChanges = (scheme, { elements, annotations }) => ({
-  ...scheme,
-  elements: replaceById(scheme.elements, elements),
-  annotations: replaceById(scheme.annotations, annotations),
-});
+/** A scheme with some changed items, and with whatever is attached brought along. */
+export const withChanges = (scheme, { elements, annotations }) =>
+  followAttachments({
+    ...scheme,
+    elements: replaceById(scheme.elements, elements),
+    annotations: replaceById(scheme.annotations, annotations),
+  });
 
 /** The items among `ids` that may move: everything but locked elements. */
 export const movableItems = (scheme, ids) => ({
@@ -42,13 +45,22 @@ function transformed(items, map, turnDeg) {
   // A coordinate that does not change may have been typed, so it keeps every digit.
   const place = (point) =>
     map(point).map((value, axis) => (value === point[axis] ? value : tidy(value)));
+  const isMoved = (id) => items.elements.some((element) => element.id === id);
+  // An annotation that is moved without any of its elements lets go of them.
+  const carried = (note) =>
+    note.attachments?.some((it) => it?.ids.some(isMoved))
+      ? note
+      : withAttachments(note, () => null);
   const changed = {
     elements: items.elements.map((element) => {
       const [x, y] = place(originOf(element));
       const angleDeg = turnDeg === 0 ? element.angleDeg : wrapDeg(element.angleDeg + turnDeg);
       return { ...element, x, y, angleDeg };
     }),
-    annotations: items.annotations.map((note) => ({ ...note, points: note.points.map(place) })),
+    annotations: items.annotations.map((note) => ({
+      ...carried(note),
+      points: note.points.map(place),
+    })),
   };
   return anchorsOf(changed).every(isOnBoard) ? changed : items;
 }

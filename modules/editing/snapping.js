@@ -1,15 +1,16 @@
 import {
-  distance,
+  between,
   headingDeg,
   minus,
   nearest,
-  nearestOnSegment,
+  nearestFraction,
   originOf,
   RADIANS_PER_DEGREE,
   remainder,
   roundTo,
+  stretched,
 } from "../basics/index.js";
-import { gridStepMm } from "../drawing/index.js";
+import { gapOnScreen, gridStepMm, zoomToward } from "../drawing/index.js";
 import { findFoci } from "../instruments/index.js";
 import { isObject } from "../kinds/index.js";
 import { beamAxes, elementAxes, nearestAxes } from "./axes.js";
@@ -30,41 +31,55 @@ export const REACH = Object.freeze({ grid: 5, focus: 6, axis: 10, face: 9, turn:
 
 export const TURN_STEP_DEG = 15;
 const WIDEST_TURN_CATCH_DEG = 5;
+const TURN_STEPS = [
+  { fromArm: 1000, degrees: 0.01 },
+  { fromArm: 150, degrees: 0.1 },
+  { fromArm: 0, degrees: 0.5 },
+];
 const GRID_GUIDE_LENGTH = 36;
 
+const zoomOn = (axis, { zoom, stretch }) => zoom * stretch ** axis;
+
 /** One coordinate: where it started or the grid line, if either is near, or else rounded. */
-function snapCoordinate(value, start, zoom) {
-  const stops = [roundTo(value, gridStepMm(zoom)), start];
+function snapCoordinate(point, start, axis, scale) {
+  const [value, zoom] = [point[axis], zoomOn(axis, scale)];
+  const stops = [roundTo(value, gridStepMm(zoom)), start[axis]];
   const stop = nearest(stops, (place) => Math.abs(place - value), REACH.grid / zoom);
   return { value: stop ?? roundMm(value, zoom), isCaught: stop !== null };
 }
 
-function snapToGrid(point, start, zoom) {
-  const [x, y] = point.map((value, axis) => snapCoordinate(value, start[axis], zoom));
-  const arm = GRID_GUIDE_LENGTH / zoom;
+function snapToGrid(point, start, scale) {
+  const [x, y] = [0, 1].map((axis) => snapCoordinate(point, start, axis, scale));
+  const arm = GRID_GUIDE_LENGTH / scale.zoom;
   const guide = (dx, dy) => [-1, 1].map((side) => [x.value + side * dx, y.value + side * dy]);
-  const guides = [x.isCaught && guide(0, arm), y.isCaught && guide(arm, 0)].filter(Boolean);
+  const guides = [x.isCaught && guide(0, arm / scale.stretch), y.isCaught && guide(arm, 0)].filter(
+    Boolean,
+  );
   const key = `grid ${x.isCaught && x.value} ${y.isCaught && y.value}`;
   return { point: [x.value, y.value], snap: guides.length > 0 ? { key, guides } : null };
 }
 
-const gapTo = (point) => (line) => distance(point, nearestOnSegment(point, line.from, line.to));
+/** The point of a line that looks nearest to another. */
+function footOn({ from, to }, point, { stretch }) {
+  const seen = [from, to, point].flatMap((place) => stretched(place, stretch));
+  return between(from, to, nearestFraction(...seen));
+}
 
-function snapToAxis(point, start, { beams, axes }, zoom) {
+const gapTo = (point, scale) => (line) => gapOnScreen(scale, point, footOn(line, point, scale));
+
+function snapToAxis(point, start, { beams, axes }, scale) {
   // Where a beam runs along an axis, the beam is the better name for it.
   const bias = (line) => (beams.includes(line) ? 0 : 1e-6);
-  const gap = gapTo(point);
-  const near = [...nearestAxes(axes, point), ...beams].filter(
-    (line) => gap(line) <= REACH.axis / zoom,
-  );
+  const gap = gapTo(point, scale);
+  const near = [...nearestAxes(axes, point), ...beams].filter((line) => gap(line) <= REACH.axis);
   const line = nearest(near, (candidate) => gap(candidate) + bias(candidate), Infinity);
   if (!line) return null;
 
   // The grid still acts along the line, on whichever coordinate changes faster there.
   const run = minus(line.to, line.from);
   const lead = Math.abs(run[0]) >= Math.abs(run[1]) - 1e-6 ? 0 : 1;
-  const foot = nearestOnSegment(point, line.from, line.to);
-  const { value, isCaught } = snapCoordinate(foot[lead], start[lead], zoom);
+  const foot = footOn(line, point, scale);
+  const { value, isCaught } = snapCoordinate(foot, start, lead, scale);
   const other = tidy(line.from[1 - lead] + ((value - line.from[lead]) * run[1 - lead]) / run[lead]);
   return {
     point: lead === 0 ? [value, other] : [other, value],
@@ -76,15 +91,15 @@ function snapToAxis(point, start, { beams, axes }, zoom) {
   };
 }
 
-const snapPlace = (point, start, bench, zoom) =>
-  snapToAxis(point, start, bench, zoom) ?? snapToGrid(point, start, zoom);
+const snapPlace = (point, start, bench, scale) =>
+  snapToAxis(point, start, bench, scale) ?? snapToGrid(point, start, scale);
 
 const SNAP_BY_FOCUS = { "2F": "twiceFocus", C: "centreOfCurvature" };
 
 /** An Object is caught at F, 2F and C, where its image changes from one kind to another. */
-function snapToFocus(object, target, { others }, zoom) {
+function snapToFocus(object, target, { others }, scale) {
   const { foci } = findFoci([object, ...others]);
-  const focus = nearest(foci, ({ point }) => distance(point, target), REACH.focus / zoom);
+  const focus = nearest(foci, ({ point }) => gapOnScreen(scale, point, target), REACH.focus);
   if (!focus) return null;
   const [x, y] = focus.point.map(tidy);
   const snap = { key: `focus ${x} ${y}`, target: SNAP_BY_FOCUS[focus.name] ?? "focus" };
@@ -92,12 +107,12 @@ function snapToFocus(object, target, { others }, zoom) {
 }
 
 /** Against a face if one is near, else on an axis, else on the grid. */
-function snapMove(element, target, bench, zoom) {
+function snapMove(element, target, bench, scale) {
   const at = ([x, y]) => ({ ...element, x, y });
-  const { point, snap } = snapPlace(target, originOf(element), bench, zoom);
-  const onFocus = isObject(element) && snapToFocus(element, point, bench, zoom);
+  const { point, snap } = snapPlace(target, originOf(element), bench, scale);
+  const onFocus = isObject(element) && snapToFocus(element, point, bench, scale);
   if (onFocus) return onFocus;
-  const reachMm = REACH.face / zoom;
+  const reachMm = REACH.face / zoomToward(scale, element.angleDeg);
   const touching = findContact(at(target), bench.faces, reachMm);
   if (!touching) return { element: at(point), snap };
   // From the snapped place, a flat face also stays on its beam as it slides along its neighbour.
@@ -110,11 +125,12 @@ function snapMove(element, target, bench, zoom) {
 }
 
 /** A dragged angle without snapping: the longer the arm in points, the finer. */
-const roundTurn = (angleDeg, arm) => wrapDeg(roundTo(angleDeg, arm > 150 ? 0.1 : 0.5));
+const roundTurn = (angleDeg, arm) =>
+  wrapDeg(roundTo(angleDeg, TURN_STEPS.find(({ fromArm }) => arm >= fromArm).degrees));
 
 /** To a 15° step, or square or at 45° to the beam through the pivot. */
-function snapTurn(angleDeg, pivot, arm, bench, zoom) {
-  const beam = nearest(bench.beams, gapTo(pivot), 1 / zoom);
+function snapTurn(angleDeg, pivot, arm, bench, scale) {
+  const beam = nearest(bench.beams, gapTo(pivot, scale), 1);
   const stops = [roundTo(angleDeg, TURN_STEP_DEG)];
   if (beam) stops.unshift(angleDeg - remainder(angleDeg - headingDeg(beam.from, beam.to), 45));
   const reachDeg = Math.min(WIDEST_TURN_CATCH_DEG, REACH.turn / arm / RADIANS_PER_DEGREE);
@@ -144,15 +160,15 @@ function rounder(roundLength, roundAngle, caught) {
 /**
  * `snapping` is true (faces, axes, grid and 15° steps attract), false (values are only rounded) or
  * {gridMm, angleStepDeg} (always on those steps). `others` are the elements that stay put; they are
- * surveyed once for a whole drag. It returns:
+ * surveyed once for a whole drag. `scale` is the `{zoom, stretch}` of the board. It returns:
  *   move(element, [x, y]) → {element, snap}
  *   place([x, y], start) → {point, snap}
  *   turn(angleDeg, pivot, armInPoints) → {angleDeg, snap}
  */
-export function createSnapper(snapping, others, zoom) {
+export function createSnapper(snapping, others, scale) {
   if (!snapping)
     return rounder(
-      (mm) => roundMm(mm, zoom),
+      (mm, axis) => roundMm(mm, zoomOn(axis, scale)),
       roundTurn,
       () => null,
     );
@@ -170,8 +186,8 @@ export function createSnapper(snapping, others, zoom) {
     faces: surveyFaces(others),
   };
   return {
-    place: (target, start) => snapPlace(target, start, bench, zoom),
-    move: (element, target) => snapMove(element, target, bench, zoom),
-    turn: (angleDeg, pivot, arm) => snapTurn(angleDeg, pivot, arm, bench, zoom),
+    place: (target, start) => snapPlace(target, start, bench, scale),
+    move: (element, target) => snapMove(element, target, bench, scale),
+    turn: (angleDeg, pivot, arm) => snapTurn(angleDeg, pivot, arm, bench, scale),
   };
 }

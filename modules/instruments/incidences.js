@@ -6,6 +6,7 @@ import { branchesOf, headingOf, pathFrom } from "./paths.js";
 
 /**
  * @typedef {object} Incidence
+ * @property {number} segment  the one that arrives
  * @property {number[]} point
  * @property {object} element
  * @property {object} face  as the engine's describeFace gives it
@@ -30,6 +31,7 @@ function incidenceAt(rays, i, next) {
       ? { fromDeg: normalDeg, turnDeg: -turn }
       : { fromDeg: normalDeg + 180, turnDeg: Math.sign(turn) * face.refractionDeg };
   return {
+    segment: i,
     point: endOf(rays, i),
     element,
     face: { ...face, incidenceDeg: isIdealOptic(element) ? Math.abs(turn) : face.incidenceDeg },

@@ -1,7 +1,9 @@
 // Measurements of elements and their light. Millimetres and degrees; points are [x, y], and `rays` is what the
 // engine's traceRays gives. docs/instruments.md defines each figure.
 
-export { annotationReading } from "./annotations.js";
+export { annotationReading, annotationValue, isAdrift } from "./annotations.js";
+export { followAttachments } from "./attachments/follow.js";
+export { landmarksOfOverlays, landmarksOfReport } from "./attachments/landmarks.js";
 export { across, footOn, liesAlong, pointOn } from "./axes.js";
 export { findConstruction } from "./images/construction.js";
 export { imagesOf, imagingOf, imagingOfPoint, stagesToShow } from "./images/imaging.js";
@@ -25,4 +27,4 @@ export { formatIntensity, hitOn, NO_READINGS, withReadouts } from "./screens/hit
 export { lightBudget } from "./screens/lightBudget.js";
 export { profileInSlices, readPatternAt, zoomedRange } from "./screens/profile.js";
 export { readScreens, readScreensInSlices } from "./screens/readScreens.js";
-export { landmarksOfOverlays, landmarksOfReport, snapPoint } from "./snap.js";
+export { snapPoint } from "./snap.js";

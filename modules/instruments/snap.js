@@ -1,90 +1,115 @@
-import { distance, nearestOnSegment, originOf, toWorld } from "../basics/index.js";
-import { ENDED, endOf, shapeOf, startOf, worldOutlineOf } from "../engine/index.js";
-import { findFoci } from "./lens/foci.js";
-import { findImages, showsImages } from "./images/marks.js";
+import {
+  between,
+  directionOf,
+  distance,
+  nearest,
+  nearestFraction,
+  originOf,
+  plus,
+  stretched,
+  times,
+  toWorld,
+} from "../basics/index.js";
+import { endOf, endsOf, startOf } from "../engine/index.js";
+import { sampleCurve, shapeOf } from "../kinds/index.js";
+import { placeOf } from "./attachments/follow.js";
+import { landmarksOfOverlays } from "./attachments/landmarks.js";
+import { cornersOf, onFace } from "./attachments/outlines.js";
+import { toHit, toRay } from "./attachments/rays.js";
+import { findIncidences } from "./incidences.js";
 import { nearestSegment } from "./probe/probe.js";
-import { sightsOf } from "./sight/sights.js";
 
 const MOST_SEGMENTS_READ = 10_000;
+/** A normal is drawn about this many times as long, each way, as a snap reaches. */
+const NORMAL_REACHES = 5;
+const SAME_PLACE_MM = 1e-4;
 
-const named = (kind, points) => points.filter(Boolean).map((point) => ({ kind, point }));
+const centreOf = (element) => ({
+  kind: "centre",
+  point: originOf(element),
+  attachment: { to: "centre", ids: [element.id] },
+});
 
-/** The foci, images and arrows' feet that a scheme's overlays show, each as `{kind, point}`. */
-export function landmarksOfOverlays({ elements, overlays }, rays) {
-  const { objects = [], images = [] } = showsImages(overlays) ? findImages(rays) : {};
-  const seen = sightsOf(elements).flatMap(({ sightlines }) =>
-    sightlines.filter(({ elementIds }) => elementIds.length > 0),
-  );
-  const foci = overlays.axis ? findFoci(elements).foci : [];
-  return [
-    ...foci.map(({ point }) => ({ kind: "focus", point })),
-    ...images.flatMap(({ point, foot }) => named("image", [point, foot])),
-    ...named(
-      "image",
-      seen.map(({ point }) => point),
-    ),
-    ...objects.map(({ foot }) => ({ kind: "object", point: foot })),
-  ];
-}
-
-export const landmarksOfReport = ({ foci = [], principalPoints = [] }) => [
-  ...named("focus", foci),
-  ...named("principalPlane", principalPoints),
-];
-
-const marked = ({ scheme, rays, landmarks }) => [
-  ...named("centre", scheme.elements.map(originOf)),
+const marked = ({ scheme, rays, landmarks = [] }) => [
+  ...scheme.elements.map(centreOf),
   ...landmarksOfOverlays(scheme, rays),
   ...landmarks,
 ];
 
-function meetings({ scheme: { elements }, rays, segment }) {
-  const corners = elements.flatMap((element) =>
-    shapeOf(element).curves.flatMap(({ from, to, curvature, vertexU }) =>
-      [from, to, ...(curvature ? [[vertexU, 0]] : [])].map((point) => toWorld(element, point)),
-    ),
-  );
-  const hits =
-    segment < 0
-      ? []
-      : [startOf(rays, segment), rays.ended[segment] !== ENDED.ESCAPED && endOf(rays, segment)];
-  return [...named("hit", hits), ...named("corner", corners)];
+function meetings({ scheme, rays, segment }) {
+  const corners = scheme.elements.flatMap(cornersOf);
+  if (segment < 0) return corners;
+  const [start, end] = [rays.parent[segment], segment].map((i) => i >= 0 && toHit(rays, i));
+  return [
+    { kind: "hit", point: startOf(rays, segment), attachment: start || toRay(rays, segment, 0) },
+    ...(end ? [{ kind: "hit", point: endOf(rays, segment), attachment: end }] : []),
+    ...corners,
+  ];
 }
 
-function lines({ scheme: { elements }, rays, segment, point }) {
-  const onFaces = elements
-    .flatMap((element) => {
-      const runs = worldOutlineOf(element);
-      return shapeOf(element).isBody ? runs.map((run) => [...run, run[0]]) : runs;
-    })
-    .flatMap((run) => run.slice(1).map((to, i) => nearestOnSegment(point, run[i], to)));
-  const onRay =
-    segment >= 0 && nearestOnSegment(point, startOf(rays, segment), endOf(rays, segment));
-  return [...named("ray", [onRay]), ...named("face", onFaces)];
+function onNormals({ rays, reachMm, stretch, partAlong }) {
+  return findIncidences(rays)
+    .flat()
+    .map(({ point, normalDeg, segment }) => {
+      const direction = directionOf(normalDeg);
+      const at = (mm) => plus(point, times(direction, mm));
+      const halfMm = (NORMAL_REACHES * reachMm) / Math.hypot(...stretched(direction, stretch));
+      const distanceMm = (2 * partAlong(at(-halfMm), at(halfMm)) - 1) * halfMm;
+      const attach = () => ({ ...toHit(rays, segment), to: "normal", distanceMm });
+      return { point: at(distanceMm), landmark: () => ({ kind: "normal", attachment: attach() }) };
+    });
+}
+
+function onRay({ rays, segment, partAlong }) {
+  const ends = endsOf(rays, segment);
+  const part = partAlong(...ends);
+  return { kind: "ray", point: between(...ends, part), attachment: toRay(rays, segment, part) };
+}
+
+const onFaces = ({ scheme, partAlong }) =>
+  scheme.elements.flatMap((element) =>
+    shapeOf(element).curves.flatMap((curve, index) => {
+      const run = sampleCurve(curve).map((point) => toWorld(element, point));
+      return run.slice(1).map((to, i) => {
+        const point = between(run[i], to, partAlong(run[i], to));
+        return { point, landmark: () => onFace(element, index, point) };
+      });
+    }),
+  );
+
+/** There are many of these, so most make their `landmark()` only once they are chosen. */
+const lines = (scene) => [
+  ...(scene.segment >= 0 ? [onRay(scene)] : []),
+  ...(scene.scheme.overlays.normals ? onNormals(scene) : []),
+  ...onFaces(scene),
+];
+
+/** A Landmark keeps its attachment only if that leads back to the same place. */
+function checked({ kind, point, attachment }, elements) {
+  const place = attachment && placeOf(attachment, elements);
+  const holds = place && distance(place, point) < SAME_PLACE_MM;
+  return { kind, point, attachment: holds ? attachment : null };
 }
 
 /**
- * Where a ruler's end belongs when it is let go at `point`, as `{point, kind}`, or null when nothing
- * is within reach. Centres, what the overlays show and any other `landmarks` come first, then
- * corners and hits, then rays and faces.
+ * The Landmark that catches a ruler's end when it is let go at `point`, or null when nothing is
+ * within reach on a board whose heights have that `stretch`. Centres, what the overlays show and any
+ * other `landmarks` come first, then corners and hits, then rays, normals and faces.
  */
-export function snapPoint(point, { scheme, rays, landmarks = [], reachMm }) {
+export function snapPoint(point, { stretch = 1, ...board }) {
+  const { scheme, rays, reachMm } = board;
+  const asSeen = (place) => stretched(place, stretch);
+  const gapTo = (candidate) => distance(asSeen(candidate.point), asSeen(point));
   const brightest = { ...rays, count: Math.min(rays.count, MOST_SEGMENTS_READ) };
   const scene = {
-    scheme,
-    rays,
-    landmarks,
-    point,
-    segment: nearestSegment(brightest, point, reachMm),
+    ...board,
+    stretch,
+    segment: nearestSegment(brightest, point, reachMm, stretch),
+    partAlong: (from, to) => nearestFraction(...asSeen(from), ...asSeen(to), ...asSeen(point)),
   };
   for (const candidatesOf of [marked, meetings, lines]) {
-    let nearest = null;
-    let least = reachMm;
-    for (const candidate of candidatesOf(scene)) {
-      const gap = distance(candidate.point, point);
-      if (gap < least) [nearest, least] = [candidate, gap];
-    }
-    if (nearest) return nearest;
+    const found = nearest(candidatesOf(scene).reverse(), gapTo, reachMm);
+    if (found) return checked({ ...found, ...found.landmark?.() }, scheme.elements);
   }
   return null;
 }

@@ -15,6 +15,7 @@ export function createScheme({ elements = [], overlays, createdAt, updatedAt, ..
     createdAt: created,
     updatedAt: updatedAt ?? created,
     annotations: [],
+    results: null,
     ...parts,
     ...fillFields(SCHEME_FIELDS, parts),
     schemaVersion: SCHEMA_VERSION,

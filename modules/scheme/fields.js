@@ -1,4 +1,5 @@
 import { field } from "../kinds/index.js";
+import { phrase } from "../text/index.js";
 import { LIMITS } from "./limits.js";
 
 const optional = true;
@@ -31,6 +32,12 @@ export const OVERLAY_FIELDS = {
   objectArrows: field.toggle("objectArrows", false, { optional }),
   normals: field.toggle("normals", false, { optional }),
   equation: field.toggle("equation", false, { optional }),
+  stretch: field.number("stretch", null, {
+    optional,
+    min: 1,
+    max: 100,
+    nullLabel: phrase("kinds:nulls.automatic"),
+  }),
   brightness: field.number("faintRays", 0, { optional, min: -1, max: 1, step: 0.1 }),
   light: field.choice("showLight", ["rays", "glow", "waves"], { optional }),
 };

@@ -15,6 +15,7 @@ function exported(scheme) {
     elements,
     annotations,
     overlays,
+    results: whole.results,
     view,
     sourceExampleId,
     createdAt,

@@ -14,6 +14,7 @@ export {
   takesReadings,
   withDefaults,
 } from "../kinds/index.js";
+export { reattached, withAttachments, withPointAt } from "./attachments.js";
 export { createScheme } from "./defaults.js";
 export {
   ANNOTATION_POINTS,

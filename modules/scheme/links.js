@@ -1,9 +1,11 @@
 import { ELEMENT_FIELDS, fallbackOf, KINDS } from "../kinds/index.js";
+import { reattached } from "./attachments.js";
 import { createScheme, DEFAULT_VIEW } from "./defaults.js";
 import { asDocument } from "./documents.js";
 import { OVERLAY_FIELDS, SCHEME_FIELDS } from "./fields.js";
 import { packDocument, unpackDocument } from "./fragments.js";
 import { readScheme } from "./readScheme.js";
+import { renamedResults } from "./results.js";
 
 /** The value, or undefined (which JSON leaves out) when it is the usual one. */
 const unless = (usual, value) =>
@@ -21,8 +23,19 @@ function withoutDefaults(fields, values) {
 // Overlapping bodies of equal area are told apart by id, so a link keeps the order of the ids.
 function idRanks(elements) {
   const sorted = elements.map(({ id }) => id).sort();
-  const ranks = elements.map(({ id }) => sorted.indexOf(id));
-  return unless([...ranks.keys()], ranks);
+  return elements.map(({ id }) => sorted.indexOf(id));
+}
+
+const rankedId = (rank) => `e${String(rank).padStart(2, "0")}`;
+
+/** The id that each item gets when its link is opened, which is how the link refers to it. */
+function idsOnOpening({ elements, annotations }, ranks) {
+  const counts = {};
+  const counted = (kind) => `${kind}-${(counts[kind] = (counts[kind] ?? 0) + 1)}`;
+  return new Map([
+    ...elements.map(({ id }, i) => [id, rankedId(ranks[i])]),
+    ...annotations.map(({ id, kind }) => [id, counted(kind)]),
+  ]);
 }
 
 function withRankedIds(elements, ranks) {
@@ -32,14 +45,16 @@ function withRankedIds(elements, ranks) {
     elements.every((_, rank) => ranks.includes(rank));
   return elements.map((element, index) => ({
     ...element,
-    id: `e${String(isRanked ? ranks[index] : index).padStart(2, "0")}`,
+    id: rankedId(isRanked ? ranks[index] : index),
   }));
 }
 
 /** The scheme as a link holds it: without ids, dates or defaults. No number is rounded. */
 export function sparseScheme(scheme) {
   const whole = createScheme(scheme);
-  const { view, sourceExampleId, elements, annotations, overlays } = whole;
+  const { view, sourceExampleId, elements, annotations, overlays, results } = whole;
+  const ranks = idRanks(elements);
+  const newIds = idsOnOpening(whole, ranks);
   return asDocument("scheme", {
     ...withoutDefaults(SCHEME_FIELDS, whole),
     view: unless(DEFAULT_VIEW, view),
@@ -49,12 +64,16 @@ export function sparseScheme(scheme) {
       ...withoutDefaults(ELEMENT_FIELDS, element),
       props: unless({}, withoutDefaults(KINDS[element.kind].fields, element.props)),
     })),
-    idRanks: idRanks(elements),
+    idRanks: unless([...ranks.keys()], ranks),
     annotations: unless(
       [],
-      annotations.map(({ kind, points, text }) => ({ kind, points, text: unless("", text) })),
+      annotations.map((annotation) => {
+        const { kind, points, text, attachments } = reattached(annotation, newIds);
+        return { kind, points, text: unless("", text), attachments };
+      }),
     ),
     overlays: unless({}, withoutDefaults(OVERLAY_FIELDS, overlays)),
+    results: results ? renamedResults(results, newIds) : undefined,
   });
 }
 

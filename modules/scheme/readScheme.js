@@ -2,12 +2,14 @@ import * as v from "valibot";
 
 import { ELEMENT_FIELDS, field, KINDS } from "../kinds/index.js";
 import { phrase } from "../text/index.js";
+import { attachmentsSchema } from "./attachments.js";
 import { createScheme, DEFAULT_VIEW } from "./defaults.js";
 import { expectType, versionOf } from "./documents.js";
 import { ANNOTATION_POINTS, ANNOTATION_TEXT, OVERLAY_FIELDS, SCHEME_FIELDS } from "./fields.js";
 import { collectUnknownFields, nameList, notesOn } from "./leftOut.js";
 import { LIMITS } from "./limits.js";
 import { isRecord, keyword, readFields } from "./readFields.js";
+import { resultsSchema } from "./results.js";
 import { refusal, shortened, within } from "./SchemeError.js";
 import { fromVersion1 } from "./version1.js";
 
@@ -58,6 +60,17 @@ function readElement(kind, given, reading) {
   return { ...placement, props };
 }
 
+/** A part that the app writes, and people do not, so a refusal need only say where it is wrong. */
+function readPart(key, schema, given) {
+  const { success, output, issues } = v.safeParse(schema, given[key], { abortEarly: true });
+  if (success) return output;
+  const [{ path = [], type, requirement }] = issues;
+  const name = [key, ...path.map((step) => step.key)].join(".");
+  throw type === "max_length"
+    ? refusal("partTooLong", { name, most: requirement })
+    : refusal("partDamaged", { name });
+}
+
 const annotationFields = {};
 
 function readAnnotation(kind, given) {
@@ -65,7 +78,12 @@ function readAnnotation(kind, given) {
     points: field.points(ANNOTATION_POINTS[kind]),
     text: ANNOTATION_TEXT,
   };
-  return readFields(annotationFields[kind], given);
+  const fields = readFields(annotationFields[kind], given);
+  if (!given.attachments) return fields;
+  return {
+    ...fields,
+    attachments: readPart("attachments", attachmentsSchema(fields.points.length), given),
+  };
 }
 
 const ELEMENTS = { key: "elements", kinds: KINDS, read: readElement };
@@ -151,6 +169,7 @@ export function readScheme(given, { sparse = false } = {}) {
     elements,
     annotations,
     overlays: within("overlays", {}, () => readFields(OVERLAY_FIELDS, overlays)),
+    results: data.results ? readPart("results", resultsSchema(), data) : null,
   });
   collectUnknownFields(data, scheme, reading.unknownFields);
   return { scheme, skipped: reading.unknownKinds.length, notes: notesOn(reading) };

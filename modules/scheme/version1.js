@@ -112,8 +112,19 @@ export function fromVersion1(data, { sparse, unknownFields }) {
     return { ...upgrade(given, ELEMENT, ELEMENT_FIELDS), props };
   }
 
+  function without(name, given) {
+    if (!isRecord(given) || given[name] === undefined) return given;
+    const { [name]: ignored, ...rest } = given;
+    if (ignored !== null) unknownFields.add(name);
+    return rest;
+  }
+
+  const { annotations } = data;
   return {
-    ...upgrade(data, SCHEME, SCHEME_FIELDS),
+    ...upgrade(without("results", data), SCHEME, SCHEME_FIELDS),
+    annotations: Array.isArray(annotations)
+      ? annotations.map((given) => without("attachments", given))
+      : annotations,
     elements: data.elements.map(upgradeElement),
     overlays: upgrade(data.overlays, OVERLAYS, OVERLAY_FIELDS),
   };

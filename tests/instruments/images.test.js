@@ -118,8 +118,8 @@ test("a compound lens has one pair of foci, and a telescope a pair for each lens
 
 test("a spherical mirror has its focus halfway to its centre", () => {
   assert.deepEqual(fociOf(mirror("mirror", { angleDeg: 90, curvatureMm: 80 })), [
-    { name: "F", point: [0, 40] },
-    { name: "C", point: [0, 80] },
+    { name: "F", elementId: "mirror", point: [0, 40] },
+    { name: "C", elementId: "mirror", point: [0, 80] },
   ]);
 });
 

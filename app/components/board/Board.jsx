@@ -45,7 +45,7 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   handles           "all"; or "move-turn" or "move", which also make locked elements mere scenery
  *   movable           the ids of the only items that can be picked
  *   snapping          true, false, or `{gridMm, angleStepDeg}` to keep to those steps
- *   onTap             gets `([x, y], zoom)`, and returns true to keep the tap from selecting
+ *   onTap             gets `([x, y], zoom, stretch)`, and returns true to keep the tap from selecting
  *   onStroke          makes one finger draw; gets `{phase, point, zoom}`, where `phase` is
  *                     "start", "move", "end" or "cancel"
  *   marks             `(litScheme, frame) => shapes` to draw on top; it runs at every step of a drag
@@ -69,7 +69,7 @@ export default function Board({
   const { scheme, rays, marks, meter, onDrag, onShown } = props;
   const getProps = useLatest({ ...props, selection, handles, snapping });
   const light = rays ? scheme.overlays.light : "rays";
-  const { camera, frame, liveView } = useBoardView(getProps, scheme.id, light);
+  const { camera, frame, liveView } = useBoardView(getProps, scheme, light);
   const [steps, show] = useSteps();
   const { lit, live, moving } = useLitScheme(scheme, rays, steps);
   const painted = usePaintedLight(lit, live, frame);

@@ -106,7 +106,7 @@ export default function Picture({
           )}
         </ElementLayer>
       </Stage>
-      <ScaleBar zoom={frame.zoom} />
+      <ScaleBar zoom={frame.zoom} stretch={frame.stretch} />
       {isHeld && <Magnifier {...{ steps, live, moving, stack, annotations, frame }} />}
     </>
   );

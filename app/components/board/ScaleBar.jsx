@@ -1,12 +1,12 @@
 import { memo } from "react";
 import { View } from "react-native";
 
-import { scaleBarOf } from "../../../modules/drawing/index.js";
+import { scaleBarOf, stretchName } from "../../../modules/drawing/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import useStyles from "./board.styles.js";
 
-export default memo(function ScaleBar({ zoom }) {
+export default memo(function ScaleBar({ zoom, stretch }) {
   const styles = useStyles();
   const { name, width } = scaleBarOf(zoom, useUnits());
   return (
@@ -15,6 +15,11 @@ export default memo(function ScaleBar({ zoom }) {
       <Text variant="caption" tone="muted" numeric>
         {name}
       </Text>
+      {stretch > 1 && (
+        <Text variant="caption" numeric style={styles.stretch}>
+          {stretchName(stretch)}
+        </Text>
+      )}
     </View>
   );
 });

@@ -18,14 +18,14 @@ function transformBetween(from, to) {
   "worklet";
   return [
     { translateX: (from.cx - to.cx) * to.zoom },
-    { translateY: (to.cy - from.cy) * to.zoom },
+    { translateY: (to.cy - from.cy) * to.zoom * to.stretch },
     // `scale` would scale depth too, and so cube the determinant.
     { scaleX: to.zoom / from.zoom },
-    { scaleY: to.zoom / from.zoom },
+    { scaleY: (to.zoom * to.stretch) / (from.zoom * from.stretch) },
   ];
 }
 
-const viewOf = ({ zoom, cx, cy }) => ({ zoom, cx, cy });
+const viewOf = ({ zoom, stretch, cx, cy }) => ({ zoom, stretch, cx, cy });
 
 function AnchoredStage({ anchor, frame: { width, height }, liveView, children }) {
   const styles = useStyles();
@@ -42,9 +42,10 @@ function AnchoredStage({ anchor, frame: { width, height }, liveView, children })
 export function Stage(props) {
   const [anchor, setAnchor] = useState(viewOf(props.frame));
   const factor = props.frame.zoom / anchor.zoom;
-  if (Math.max(factor, 1 / factor) > MOST_ZOOM_FROM_ANCHOR) setAnchor(viewOf(props.frame));
+  const isFar = Math.max(factor, 1 / factor) > MOST_ZOOM_FROM_ANCHOR;
+  if (isFar || props.frame.stretch !== anchor.stretch) setAnchor(viewOf(props.frame));
   // Only a view that is mounted anew gets its animated style in the same commit as its layers.
-  return <AnchoredStage key={anchor.zoom} anchor={anchor} {...props} />;
+  return <AnchoredStage key={`${anchor.zoom} ${anchor.stretch}`} anchor={anchor} {...props} />;
 }
 
 /** The style that puts a picture which was made in `frame` in its place on the stage. */

@@ -37,5 +37,6 @@ export default themedStyles(({ colors, radii, space }) => ({
     gap: space.xs,
     pointerEvents: "none",
   },
+  stretch: { marginLeft: space.xs },
   scaleBar: { height: space.xs, borderWidth: 1, borderTopWidth: 0, borderColor: colors.faint },
 }));

@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
@@ -9,6 +9,7 @@ import Board from "../board/Board.jsx";
 import Text from "../Text.jsx";
 import Viewfinder from "../Viewfinder.jsx";
 import useStyles from "./editor.styles.js";
+import StretchControl from "./StretchControl.jsx";
 
 /** The board in its viewfinder, editing the open scheme. */
 export default function EditorBoard({ scheme, onLayout, onDragging, ...board }) {
@@ -19,6 +20,12 @@ export default function EditorBoard({ scheme, onLayout, onDragging, ...board }) 
     (light) => dispatch(editor.overlaysChanged({ light })),
     [dispatch],
   );
+  const [shownStretch, setShownStretch] = useState(null);
+  const stretch = scheme.overlays.stretch ?? shownStretch;
+  function onViewChange(view) {
+    setShownStretch(view.stretch);
+    dispatch(editor.viewChanged(view));
+  }
   const report = (isDragging, action) => () => {
     onDragging(isDragging);
     dispatch(action());
@@ -34,10 +41,11 @@ export default function EditorBoard({ scheme, onLayout, onDragging, ...board }) 
           onDrag={(changed) => dispatch(editor.itemsChanged(changed))}
           onDragEnd={report(false, editor.gestureEnded)}
           onDragCancel={report(false, editor.gestureCancelled)}
-          onViewChange={(view) => dispatch(editor.viewChanged(view))}
+          onViewChange={onViewChange}
           onLight={scheme.elements.length > 0 ? showLightAs : undefined}
           {...board}
         />
+        {stretch && <StretchControl elements={scheme.elements} stretch={stretch} />}
         {scheme.elements.length === 0 && (
           <View style={styles.advice}>
             <Text variant="heading">{t("editor:empty.title")}</Text>

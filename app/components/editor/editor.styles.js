@@ -19,6 +19,13 @@ export default themedStyles(({ colors, opacity, radii, sizes, space, wide, width
   },
   name: { flexShrink: 1 },
 
+  boardCorner: {
+    position: "absolute",
+    right: space.sm,
+    bottom: space.sm,
+    flexDirection: "row",
+    gap: space.xs,
+  },
   advice: {
     position: "absolute",
     inset: 0,

@@ -1,17 +1,17 @@
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
-import { withValueAt } from "../../../modules/basics/index.js";
-import { annotationReading } from "../../../modules/instruments/index.js";
-import { ANNOTATION_TEXT, ELEMENT_FIELDS } from "../../../modules/scheme/index.js";
-import { say, t } from "../../../modules/text/index.js";
+import { annotationReading, isAdrift } from "../../../modules/instruments/index.js";
+import { ANNOTATION_TEXT } from "../../../modules/scheme/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { itemsChanged } from "../../store/editorSlice.js";
-import NumberField from "../fields/NumberField.jsx";
 import TextField from "../TextField.jsx";
 import { ANNOTATION_KINDS } from "./annotationKinds.js";
+import AnnotationPoint from "./AnnotationPoint.jsx";
 import Metrics from "./Metrics.jsx";
+import Note from "./Note.jsx";
 import useStyles from "./measure.styles.js";
 
 /** The reading, text and points of a ruler, protractor or label. `children` stand beside the first. */
@@ -21,8 +21,7 @@ export default function AnnotationFields({ annotation, children }) {
   const { hasMouse } = useServices().device;
   const units = useUnits();
   const { figure, pointIds } = ANNOTATION_KINDS[annotation.kind];
-  const change = (path, value, run) =>
-    dispatch(itemsChanged({ annotations: [withValueAt(annotation, path, value)], run }));
+  const change = (changed, run) => dispatch(itemsChanged({ annotations: [changed], run }));
 
   // At a desk, whoever has just placed a label types at once, and the letters would be shortcuts.
   const awaitsText = hasMouse && !figure && annotation.text === "";
@@ -34,7 +33,7 @@ export default function AnnotationFields({ annotation, children }) {
       maxLength={ANNOTATION_TEXT.maxLength}
       autoCapitalize={figure ? "none" : "sentences"}
       enterKeyHint="done"
-      onChangeText={(text) => change(["text"], text, `${annotation.id} text`)}
+      onChangeText={(text) => change({ ...annotation, text }, `${annotation.id} text`)}
     />
   );
   const reading = { [figure]: annotationReading(annotation, units) };
@@ -46,20 +45,10 @@ export default function AnnotationFields({ annotation, children }) {
         </View>
         {children}
       </View>
+      {isAdrift(annotation) && <Note>{t("attachments:adrift")}</Note>}
       {figure && textField}
-      {pointIds.map((id, point) => (
-        <View key={id} style={styles.wrap}>
-          {[ELEMENT_FIELDS.x, ELEMENT_FIELDS.y].map((field, axis) => (
-            <NumberField
-              key={field.id}
-              field={field}
-              label={t(`measure:rulers.points.${id}`, { axis: say(field.label) })}
-              value={annotation.points[point][axis]}
-              style={styles.half}
-              onChange={(value) => change(["points", point, axis], value)}
-            />
-          ))}
-        </View>
+      {pointIds.map((id, index) => (
+        <AnnotationPoint key={id} annotation={annotation} index={index} onChange={change} />
       ))}
     </>
   );

@@ -9,10 +9,11 @@ import RulerSlider from "../fields/RulerSlider.jsx";
 import Row from "../Row.jsx";
 import ToggleRow from "../ToggleRow.jsx";
 import useStyles from "./measure.styles.js";
+import StretchRow from "./StretchRow.jsx";
 import ToolBody from "./ToolBody.jsx";
 
-// How light is shown is chosen on the board itself.
-const { brightness: BRIGHTNESS, light: _light, ...SWITCHES } = OVERLAY_FIELDS;
+const BRIGHTNESS = OVERLAY_FIELDS.brightness;
+const SWITCHES = Object.entries(OVERLAY_FIELDS).filter(([, { type }]) => type === "toggle");
 
 export default function OverlaysTool({ scheme: { overlays, upright } }) {
   const styles = useStyles();
@@ -21,7 +22,7 @@ export default function OverlaysTool({ scheme: { overlays, upright } }) {
   return (
     <ToolBody>
       <View style={styles.overlayRows}>
-        {Object.entries(SWITCHES).map(([name, { label }]) => (
+        {SWITCHES.map(([name, { label }]) => (
           <ToggleRow
             key={name}
             title={say(label)}
@@ -35,6 +36,10 @@ export default function OverlaysTool({ scheme: { overlays, upright } }) {
           value={upright}
           style={styles.overlaySwitch}
           onChange={(value) => dispatch(uprightChanged(value))}
+        />
+        <StretchRow
+          value={overlays.stretch}
+          onChange={(stretch) => dispatch(overlaysChanged({ stretch, run: "stretch" }))}
         />
         <Row
           title={say(BRIGHTNESS.label)}

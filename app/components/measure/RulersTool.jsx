@@ -27,10 +27,10 @@ function Placing({ draft, boardRef }) {
   const advice = useSnapAdvice();
   const { pointIds, sample } = ANNOTATION_KINDS[draft.kind];
   function placeInMiddle() {
-    const { zoom, cx, cy } = boardRef.current.getView();
+    const { zoom, stretch, cx, cy } = boardRef.current.getView();
     draft.placeAt(
-      sample.map(([dx, dy]) => [cx + dx / zoom, cy + dy / zoom]),
-      zoom,
+      sample.map(([dx, dy]) => [cx + dx / zoom, cy + dy / zoom / stretch]),
+      { zoom, stretch },
     );
   }
   const actions = (

@@ -12,7 +12,7 @@ import { useUnits } from "../useUnits.js";
  * the picture that is already drawn. `frame` follows as fast as React can redraw without holding
  * up the next touch; it is null until the board has a size.
  */
-export function useBoardView(getProps, schemeId, light) {
+export function useBoardView(getProps, { id: schemeId, overlays }, light) {
   const { textScale } = useTheme();
   const units = useUnits();
   const liveView = useSharedValue(null);
@@ -27,6 +27,7 @@ export function useBoardView(getProps, schemeId, light) {
   );
 
   useLayoutEffect(() => camera.setReader({ textScale, ...units }), [camera, textScale, units]);
+  useLayoutEffect(() => camera.restretch(), [camera, overlays.stretch]);
   useLayoutEffect(() => camera.fit(), [camera, schemeId]);
 
   const frame = useMemo(

@@ -10,16 +10,19 @@ function relit(lit, changes) {
   return isTraced ? edited : { ...edited, rays: traceAtOnce(edited.elements) };
 }
 
-const signalsById = (changes) =>
-  new Map(
-    ["elements", "annotations"].flatMap((list) =>
-      changes.get()[list].map(({ id }, i) => [id, deriveSignal(changes, (now) => now[list][i])]),
-    ),
-  );
+const isAttached = ({ attachments }) => Boolean(attachments);
+
+/** `[id, signal]` for the items of one `list` in a signal of items. */
+const signalsIn = (items, list, isWanted = () => true) =>
+  items
+    .get()
+    [list].flatMap((item, i) =>
+      isWanted(item) ? [[item.id, deriveSignal(items, (now) => now[list][i])]] : [],
+    );
 
 /**
  * The scheme with its rays, as `lit`. During an edit that lags behind the finger, and signals give
- * the latest: `live` the whole, and `moving` each changed item by its id.
+ * the latest: `live` the whole, and `moving` each changed or attached item by its id.
  */
 export function useLitScheme({ elements, annotations, overlays }, rays, steps) {
   const lit = useMemo(
@@ -30,10 +33,21 @@ export function useLitScheme({ elements, annotations, overlays }, rays, steps) {
     () => steps?.get().changes && deriveSignal(steps, (step) => step.changes),
     [steps],
   );
-  const moving = useMemo(() => changes && signalsById(changes), [changes]);
+  const edited = useMemo(
+    () =>
+      changes && new Map(["elements", "annotations"].flatMap((list) => signalsIn(changes, list))),
+    [changes],
+  );
   const live = useMemo(
     () => changes && deriveSignal(changes, (now) => relit(lit, now)),
     [changes, lit],
+  );
+  const moving = useMemo(
+    () =>
+      live && annotations.some(isAttached)
+        ? new Map([...edited, ...signalsIn(live, "annotations", isAttached)])
+        : edited,
+    [annotations, edited, live],
   );
   return { lit, live, moving };
 }

@@ -51,9 +51,9 @@ export function useMeasure({ scheme, rays, active }) {
   }, [placed, shownProbe, showsReport, reportOn]);
 
   // A tap that misses the light selects as usual, so that one can turn a prism while probing it.
-  function onTap(point, zoom) {
-    if (placed) return draft.addPoint(point, zoom);
-    const found = inUse === "probe" && probeAt(rays, point, PROBE_REACH / zoom);
+  function onTap(point, zoom, stretch) {
+    if (placed) return draft.addPoint(point, { zoom, stretch });
+    const found = inUse === "probe" && probeAt(rays, point, PROBE_REACH / zoom, stretch);
     if (found) setProbe(found);
     return Boolean(found);
   }

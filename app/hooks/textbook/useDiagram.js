@@ -23,10 +23,10 @@ export function useDiagram({ scheme: { overlays }, rays, selection, boardRef, on
     notify(t("textbook:strip.hidden"));
   }, [dispatch, notify]);
 
-  function followPointer(point, zoom) {
+  function followPointer(point, ...scale) {
     const frame = boardRef.current.getFrame();
     const isTapped = ({ at }) => distance(at, toScreen(frame, point)) <= TOUCH_SIZE / 2;
-    if (!imagePointers({ overlays, rays }, frame).some(isTapped)) return onTap(point, zoom);
+    if (!imagePointers({ overlays, rays }, frame).some(isTapped)) return onTap(point, ...scale);
     boardRef.current.fit();
     return true;
   }

@@ -20,10 +20,12 @@ function spectacleOutline(powerD) {
 }
 
 /** The textbook's section: cornea, iris, lens and retina, behind any spectacles. */
-export function eyeShapes({ props, pen, frame, colors }) {
+export function eyeShapes({ props, pen, colors }) {
   const { radius, centreU } = eyeballOf(props);
-  const unit = Math.max(radius, pen.size(LEAST_RADIUS_PT) / frame.zoom);
-  const place = (points) => points.map(([u, v]) => pen.at([u * unit, v * unit]));
+  const [depth, height] = pen.zooms.map((zoom) =>
+    Math.max(radius, pen.size(LEAST_RADIUS_PT) / zoom),
+  );
+  const place = (points) => points.map(([u, v]) => pen.at([u * depth, v * height]));
   const onBall = (angle, reach = 1) => [
     centreU / radius + reach * Math.cos(angle),
     reach * Math.sin(angle),

@@ -50,8 +50,8 @@ export const colourFilterShapes = filterSymbol((parts, tint) => [
 ]);
 
 export const polarizerShapes = filterSymbol((parts, tint) => {
-  const { curves, pen, frame, colors } = parts;
-  const wires = pointsAlong(curves[0], frame, pen.size(4.5)).map((point) => [
+  const { curves, pen, colors } = parts;
+  const wires = pointsAlong(curves[0], pen, pen.size(4.5)).map((point) => [
     pen.at(point, -HALF_THICKNESS, -1.5),
     pen.at(point, HALF_THICKNESS, 1.5),
   ]);

@@ -47,9 +47,10 @@ export function gradientShapes({ element, props, pen, frame, colors }) {
         stroke: colors.glass,
         strokeOpacity: 0.09,
         strokeWidth: (to - from) * frame.zoom,
+        matrix: [1, 0, 0, frame.stretch, ...pen.at([0, 0])],
         isLit: true,
       };
-      return circle(pen.at([0, 0]), ((from + to) / 2) * frame.zoom, ring);
+      return circle([0, 0], ((from + to) / 2) * frame.zoom, ring);
     }
     const corners = layerOf(outline, from, to).map((point) => pen.at(point));
     return polygon(corners, { fill: colors.glass, fillOpacity: 0.09, isLit: true });

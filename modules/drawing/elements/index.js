@@ -95,7 +95,7 @@ export const elementsInView = (elements, frame) =>
     isOnScreen(
       frame,
       toScreen(frame, [element.x, element.y]),
-      sizeOf(element).reach * frame.zoom + SYMBOL_REACH,
+      sizeOf(element).reach * frame.zoom * frame.stretch + SYMBOL_REACH,
     ),
   );
 

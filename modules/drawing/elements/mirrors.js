@@ -30,10 +30,10 @@ function idealFace(parts, metal) {
   ];
 }
 
-function roughFace({ props, curves, pen, frame, colors }, metal) {
+function roughFace({ props, curves, pen, colors }, metal) {
   const line = pen.strokes(curves, { cap: "butt" });
   const toothed = (curve) =>
-    pointsAlong(curve, frame, pen.size(3)).map((point, i) => pen.at(point, i % 2 ? 1.8 : -1.8));
+    pointsAlong(curve, pen, pen.size(3)).map((point, i) => pen.at(point, i % 2 ? 1.8 : -1.8));
   const plate =
     props.roughness === 1 ? { stroke: metal, strokeOpacity: 0.6 } : { stroke: colors.steel };
   return [
@@ -54,14 +54,14 @@ function ruledFace({ curves, pen, colors }, metal) {
 const FACE_BY_MODE = { ideal: idealFace, rough: roughFace, grating: ruledFace };
 
 export function mirrorShapes(parts) {
-  const { element, props, curves, pen, frame, colors } = parts;
+  const { element, props, curves, pen, colors } = parts;
   const metal = props.reflectBandNm
     ? tintSelected(props.reflectBandNm, props.invertBand, colors)
     : colors.metal;
   const shapes = (FACE_BY_MODE[modeOf(element).id] ?? smoothFace)(parts, metal);
   if (!props.opaqueBack) return shapes;
   const hatching = curves
-    .flatMap((curve) => pointsAlong(curve, frame, pen.size(6)))
+    .flatMap((curve) => pointsAlong(curve, pen, pen.size(6)))
     .map((point) => [pen.at(point, 2, 2), pen.at(point, 7.5, -2.5)]);
   return [
     polylines(hatching, { stroke: colors.housingEdge, strokeWidth: pen.size(1.2) }),

@@ -20,7 +20,7 @@ export function objectShapes(parts) {
   const { props, pen, frame, colors } = parts;
   if (props.atInfinity) return distantObjectShapes(parts);
   const tip = [0, props.heightMm];
-  const length = (props.heightMm * frame.zoom) / frame.symbolScale;
+  const length = (props.heightMm * pen.zooms[1]) / frame.symbolScale;
   const head = Math.sign(length) * Math.min(HEAD, 0.6 * Math.abs(length));
   const glow = lightColor(mixedRgb(props.wavelengthsNm), colors);
   return [

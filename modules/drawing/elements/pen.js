@@ -1,7 +1,7 @@
-import { cosDeg, sinDeg } from "../../basics/index.js";
+import { directionOf } from "../../basics/index.js";
 import { sampleCurve } from "../../engine/index.js";
-import { depthAt, isCircular } from "../../kinds/index.js";
-import { toScreen } from "../frame.js";
+import { depthAt, isCircular, isObject, isSource } from "../../kinds/index.js";
+import { shownDeg, toScreen, zoomsOf } from "../frame.js";
 import { pair } from "../shapes.js";
 
 const FLAT_BELOW_PT = 0.02;
@@ -9,26 +9,34 @@ const FLAT_BELOW_PT = 0.02;
 /** Draws in an element's own frame: places in millimetres, and offsets from them in points. */
 export function createPen(element, frame) {
   const [originX, originY] = toScreen(frame, [element.x, element.y]);
-  const cos = cosDeg(element.angleDeg);
-  const sin = sinDeg(element.angleDeg);
-  const { zoom, symbolScale } = frame;
+  const { angleDeg } = element;
+  const [cos, sin] = directionOf(angleDeg);
+  const { zoom, stretch, symbolScale } = frame;
+  // A stretch skews u and v, but symbols stay square: a housing to its beam, and the rest to their sheet.
+  const isHousing = isSource(element) && !isObject(element);
+  const [shownCos, shownSin] = directionOf(
+    isHousing ? shownDeg(frame, angleDeg) : shownDeg(frame, angleDeg + 90) - 90,
+  );
 
   function at(point, offsetU = 0, offsetV = 0) {
-    const u = point[0] * zoom + offsetU * symbolScale;
-    const v = point[1] * zoom + offsetV * symbolScale;
-    return [originX + u * cos - v * sin, originY - u * sin - v * cos];
+    const x = (point[0] * cos - point[1] * sin) * zoom;
+    const y = (point[0] * sin + point[1] * cos) * zoom * stretch;
+    return [
+      originX + x + (offsetU * shownCos - offsetV * shownSin) * symbolScale,
+      originY - y - (offsetU * shownSin + offsetV * shownCos) * symbolScale,
+    ];
   }
 
   function follow(curve) {
     const { from, to, curvature } = curve;
     if (!isCircular(curve))
       return sampleCurve(curve).reduce((d, point) => `${d}L${pair(at(point))}`, "");
-    const bulge = (Math.abs(curvature) * (to[1] - from[1]) ** 2 * zoom) / 8;
+    const bulge = (Math.abs(curvature) * (to[1] - from[1]) ** 2 * zoom * stretch) / 8;
     if (bulge < FLAT_BELOW_PT) return `L${pair(at(to))}`;
     // In two halves, as rounding the ends of one half circle would move its centre visibly.
     const v = (from[1] + to[1]) / 2;
     const radius = zoom / Math.abs(curvature);
-    const turn = `A${pair([radius, radius])} 0 0 ${curvature * (to[1] - from[1]) > 0 ? 1 : 0} `;
+    const turn = `A${pair([radius, radius * stretch])} 0 0 ${curvature * (to[1] - from[1]) > 0 ? 1 : 0} `;
     return turn + pair(at([depthAt(curve, v), v])) + turn + pair(at(to));
   }
 
@@ -36,6 +44,8 @@ export function createPen(element, frame) {
 
   return {
     at,
+    /** Points per millimetre along u and along v. */
+    zooms: zoomsOf(frame, element),
     /** A line width or another length in points, at the frame's symbol size. */
     size: (points) => points * symbolScale,
     /** Each curve by itself. */
@@ -63,10 +73,10 @@ export function createPen(element, frame) {
 const MOST_TICKS = 60;
 
 /** Points along a sheet's curve, about `spacing` points apart on screen. */
-export function pointsAlong(curve, frame, spacing) {
+export function pointsAlong(curve, pen, spacing) {
   const { from, to } = curve;
   const height = to[1] - from[1];
-  const count = Math.min(MOST_TICKS, Math.ceil((height * frame.zoom) / spacing));
+  const count = Math.min(MOST_TICKS, Math.ceil((height * pen.zooms[1]) / spacing));
   return Array.from({ length: count }, (_, i) => {
     const v = from[1] + (height * (i + 0.5)) / count;
     return [depthAt(curve, v), v];

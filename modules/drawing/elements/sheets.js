@@ -9,7 +9,7 @@ const LENS = { mostBulge: 8, bulgePerHeight: 0.08, waist: 1.5, steps: 12 };
 function thinLensOutline({ props, pen, frame }) {
   const bulge = Math.min(
     LENS.mostBulge,
-    (LENS.bulgePerHeight * props.widthMm * frame.zoom) / frame.symbolScale,
+    (LENS.bulgePerHeight * props.widthMm * pen.zooms[1]) / frame.symbolScale,
   );
   const side = (way) =>
     Array.from({ length: LENS.steps + 1 }, (_, i) => {
@@ -46,7 +46,7 @@ function fineOpeningShapes({ props, pen, frame, colors }, strip) {
     const gaps = Array.from({ length: props.count }, (_, i) => gapAt(i - (props.count - 1) / 2));
     return [polylines(gaps, { stroke: colors.ground, strokeWidth: pen.size(2.4) })];
   }
-  const reach = Math.max(strip.to[1], Math.min(props.lengthMm / 2, pen.size(12) / frame.zoom));
+  const reach = Math.max(strip.to[1], Math.min(props.lengthMm / 2, pen.size(12) / pen.zooms[1]));
   const ruled = pen.strokes([{ ...strip, from: [0, -reach], to: [0, reach] }], { cap: "butt" });
   const dash = [pen.size(1.2), pen.size(1.6)];
   return [

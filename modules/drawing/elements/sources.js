@@ -13,7 +13,7 @@ const housed = ({ pen, colors }, corners) =>
 
 function laser(parts, color) {
   const { curves, pen, frame, props } = parts;
-  const girth = (half) => half - (props.beamWidthMm * frame.zoom) / 2 / frame.symbolScale;
+  const girth = (half) => half - (props.beamWidthMm * pen.zooms[1]) / 2 / frame.symbolScale;
   return [
     circle(pen.at([0, 0]), pen.size(6), { fill: color, fillOpacity: 0.22 }),
     housed(parts, pen.bar(curves[0], -5, 0, girth(3.5))),
@@ -45,9 +45,9 @@ function lamp(parts, color) {
 }
 
 export function sourceShapes(parts) {
-  const { props, pen, frame, colors } = parts;
+  const { props, pen, colors } = parts;
   const color = lightColor(mixedRgb(props.wavelengthsNm), colors);
-  if (props.beamWidthMm * frame.zoom > pen.size(LASER_BORE)) return lightBox(parts, color);
+  if (props.beamWidthMm * pen.zooms[1] > pen.size(LASER_BORE)) return lightBox(parts, color);
   return props.spreadDeg > 0 && props.rayCount > 1 ? lamp(parts, color) : laser(parts, color);
 }
 

@@ -1,10 +1,10 @@
-import { clamp, cornerDeg, distance, headingDeg, midpoint } from "../../basics/index.js";
-import { annotationReading } from "../../instruments/index.js";
+import { clamp, cornerDeg, distance, headingDeg, midpoint, remainder } from "../../basics/index.js";
+import { annotationReading, isAdrift } from "../../instruments/index.js";
 import { t, withoutTrailingZeros } from "../../text/index.js";
-import { toScreen } from "../frame.js";
+import { shownDeg, toScreen, zoomToward } from "../frame.js";
 import { roundStep } from "../grid.js";
 import { circle, polygon, polyline, polylines, text } from "../shapes.js";
-import { anchorToward, around, facing, visiblePart } from "./pen.js";
+import { anchorToward, around, facing, visiblePart, visibleParts } from "./pen.js";
 
 const END_STOP = 6;
 const LEAST_TICK_SPACING = 7;
@@ -32,8 +32,10 @@ export function annotationCaption(annotation, units, room = 0) {
 }
 
 /** Marks at round distances from the ruler's start, along the part of it that shows. */
-function rulerTicks(start, pen, [near, far], frame) {
-  const spacing = roundStep(LEAST_TICK_SPACING / frame.zoom) * frame.zoom;
+function rulerTicks({ points }, pen, [near, far], frame) {
+  const start = toScreen(frame, points[0]);
+  const zoom = zoomToward(frame, headingDeg(...points));
+  const spacing = roundStep(LEAST_TICK_SPACING / zoom) * zoom;
   const last = distance(start, far) / spacing;
   const ticks = [];
   for (let tick = Math.floor(distance(start, near) / spacing) + 1; tick < last; tick++) {
@@ -53,7 +55,7 @@ function rulerShapes(ruler, frame) {
   const stop = END_STOP * frame.symbolScale;
   const stops = [start, end].map((point) => [pen.at(point, 0, -stop), pen.at(point, 0, stop)]);
   const stroke = frame.colors.measure;
-  const ticks = shownPart.length > 0 ? rulerTicks(start, pen, shownPart, frame) : [];
+  const ticks = shownPart.length > 0 ? rulerTicks(ruler, pen, shownPart, frame) : [];
   return [
     polylines([[near, far], ...ticks], {
       stroke,
@@ -76,12 +78,18 @@ function rulerShapes(ruler, frame) {
 /** A shaded wedge at a point of the board, from a heading through a turn, and its name. */
 export function angleShapes(frame, point, { fromDeg, turnDeg, radius, name, color }) {
   const vertex = toScreen(frame, point);
-  const steps = Math.ceil(Math.abs(turnDeg) / ARC_STEP_DEG) || 1;
+  // The arc is divided evenly as it is seen, which on a stretched board is not as it is measured.
+  const [first, last] = [fromDeg, fromDeg + turnDeg].map(
+    (degrees) => degrees + remainder(shownDeg(frame, degrees) - degrees, 360),
+  );
+  const headingAt = (part) =>
+    shownDeg({ stretch: 1 / frame.stretch }, first + part * (last - first));
+  const steps = Math.ceil(Math.abs(last - first) / ARC_STEP_DEG) || 1;
   const rim = Array.from({ length: steps + 1 }, (_, i) =>
-    around(frame, point, radius, fromDeg + (i * turnDeg) / steps),
+    around(frame, point, radius, headingAt(i / steps)),
   );
   const reach = radius + 0.8 * CAPTION_GAP * frame.textScale;
-  const place = around(frame, point, reach, fromDeg + turnDeg / 2);
+  const place = around(frame, point, reach, headingAt(0.5));
   return [
     polygon([vertex, ...rim], { fill: color, fillOpacity: 0.14 }),
     polyline(rim, { stroke: color, strokeWidth: 1.4 * frame.symbolScale }),
@@ -96,10 +104,10 @@ function protractorShapes(protractor, frame) {
   const color = frame.colors.measure;
   return [
     polylines(
-      [
-        [vertex, first],
-        [vertex, second],
-      ],
+      visibleParts(
+        frame,
+        [points[0], points[2]].map((end) => [points[1], end]),
+      ),
       {
         stroke: color,
         strokeWidth: frame.symbolScale,
@@ -137,8 +145,14 @@ function labelShapes({ points, text: content }, frame) {
 
 const SHAPES_BY_KIND = { ruler: rulerShapes, protractor: protractorShapes, label: labelShapes };
 
-export const annotationShapes = (annotation, frame) =>
-  SHAPES_BY_KIND[annotation.kind](annotation, frame);
+/** One that is adrift is grey and broken. */
+export function annotationShapes(annotation, frame) {
+  const draw = SHAPES_BY_KIND[annotation.kind];
+  if (!isAdrift(annotation)) return draw(annotation, frame);
+  const { muted } = frame.colors;
+  const grey = { ...frame, colors: { ...frame.colors, measure: muted, ink: muted } };
+  return draw(annotation, grey).map((shape) => (shape.stroke ? { ...shape, dash: [2, 4] } : shape));
+}
 
 /** The points of an annotation that is still being placed. */
 export function draftShapes(points, frame) {

@@ -24,7 +24,7 @@ function placesBy({ point, foot }, frame) {
   const [x, y] = toScreen(frame, point);
   if (!isOnScreen(frame, [x, y])) return [];
   const gap = GAP * frame.textScale;
-  const hangs = foot && foot[1] > point[1] + 1 / frame.zoom;
+  const hangs = foot && foot[1] > point[1] + 1 / frame.zoom / frame.stretch;
   const beyond = (extra) => [x, y + (hangs ? 1 : -1) * (gap + extra)];
   const [footX, footY] = toScreen(frame, foot ?? point);
   return hangs ? [beyond(0), [footX, footY - gap]] : [beyond(0), beyond(PAST_HANDLE)];

@@ -1,6 +1,6 @@
 import { distance } from "../../basics/index.js";
 import { findFoci, footOn, liesAlong, pointOn } from "../../instruments/index.js";
-import { isOnScreen, toScreen } from "../frame.js";
+import { isOnScreen, toScreen, zoomAcross } from "../frame.js";
 import { circle, polylines, text } from "../shapes.js";
 import { hasRoomForCaptions, visibleParts } from "./pen.js";
 
@@ -51,10 +51,11 @@ export function lensReportShapes(report, { elements, overlays }, frame) {
   const { measure } = frame.colors;
   const axes = [axis, backAxis];
   const planes = principalPoints.flatMap(([x, y], i) => {
+    const zoom = zoomAcross(frame, axes[i]);
     // The two often lie close together, so one is named at its top and the other at its foot.
     const at = (points) =>
-      toScreen(frame, pointOn({ ...axes[i], x, y }, 0, ((i === 0 ? 1 : -1) * points) / frame.zoom));
-    const reach = (pupilMm / 2) * frame.zoom + PLANE_OVERHANG;
+      toScreen(frame, pointOn({ ...axes[i], x, y }, 0, ((i === 0 ? 1 : -1) * points) / zoom));
+    const reach = (pupilMm / 2) * zoom + PLANE_OVERHANG;
     return [
       polylines([[at(-reach), at(reach)]], { stroke: measure, dash: [4, 3], cap: "butt" }),
       text(frame, at((axes[i].cos < 0 ? -1 : 1) * (reach + 10)), NAMES.principalPoints[i], {

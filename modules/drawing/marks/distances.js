@@ -3,7 +3,7 @@ import { distance, midpoint } from "../../basics/index.js";
 import { halfWidthOf, isOptic } from "../../engine/index.js";
 import { across, imagingOf, pointOn, stagesToShow } from "../../instruments/index.js";
 import { subscriptOf, t } from "../../text/index.js";
-import { toScreen } from "../frame.js";
+import { toScreen, zoomAcross } from "../frame.js";
 import { plated, polygons, polylines, text } from "../shapes.js";
 import { facing, hasRoomForCaptions, visiblePart } from "./pen.js";
 
@@ -33,6 +33,7 @@ const downOf = (axis) => (axis.cos < 0 ? 1 : -1);
 
 /** How far below the axis the first row lies: under the optics, and under arrows that are near. */
 function depthMmOf(stages, optics, frame) {
+  const zoom = zoomAcross(frame, stages[0].frontAxis);
   const opticMm = Math.max(...optics.map(halfWidthOf));
   const arrowsMm = stages
     .flatMap(({ object, image, frontAxis }) =>
@@ -40,8 +41,8 @@ function depthMmOf(stages, optics, frame) {
         point ? downOf(frontAxis) * across(frontAxis, ...point) : 0,
       ),
     )
-    .map((depthMm) => Math.min(depthMm, 2 * opticMm) + (GAP.arrow * frame.textScale) / frame.zoom);
-  return Math.max(opticMm + GAP.optic / frame.zoom, ...arrowsMm);
+    .map((depthMm) => Math.min(depthMm, 2 * opticMm) + (GAP.arrow * frame.textScale) / zoom);
+  return Math.max(opticMm + GAP.optic / zoom, ...arrowsMm);
 }
 
 /** u and v of the first object, if it has no more than two lenses or mirrors. */
@@ -49,7 +50,12 @@ export function distanceShapes({ elements }, frame) {
   const [imaging] = imagingOf(elements);
   const stages = imaging ? stagesToShow(imaging) : [];
   const optics = stages.map(({ elementId }) => elements.find(({ id }) => id === elementId));
-  if (stages.length > MOST_OPTICS || !optics.every(isOptic) || !hasRoomForCaptions(frame))
+  if (
+    stages.length === 0 ||
+    stages.length > MOST_OPTICS ||
+    !optics.every(isOptic) ||
+    !hasRoomForCaptions(frame)
+  )
     return [];
   const depthMm = depthMmOf(stages, optics, frame);
   const rows = [];
@@ -60,7 +66,8 @@ export function distanceShapes({ elements }, frame) {
       distance(span.middle, other.middle) > span.halfMm + other.halfMm - 1e-6;
     const row = [...rows, []].findIndex((spans) => spans.every(isClear));
     (rows[row] ??= []).push(span);
-    const heightMm = downOf(axis) * (depthMm + (row * GAP.row * frame.textScale) / frame.zoom);
+    const heightMm =
+      downOf(axis) * (depthMm + (row * GAP.row * frame.textScale) / zoomAcross(frame, axis));
     return dimensionShapes(
       [0, lengthMm].map((mm) => pointOn(axis, mm, heightMm)),
       name,

@@ -1,6 +1,6 @@
 import { directionOf, toLocal, toWorld } from "../../basics/index.js";
 import { startOf } from "../../engine/index.js";
-import { isOnScreen, toScreen } from "../frame.js";
+import { isOnScreen, shownDeg, toScreen, zoomToward } from "../frame.js";
 import { bandShapes, patternColours } from "../pattern.js";
 
 const BAND = { gap: 5, depth: 10, shortest: 2, shades: 32 };
@@ -32,13 +32,15 @@ export const patternShapes = (patterns, rays, frame) =>
   patterns.flatMap((pattern) => {
     const { elementId, fromMm, toMm } = pattern;
     const screen = rays.elements.find(({ id, enabled }) => id === elementId && enabled);
-    const length = Math.max(BAND.shortest, (toMm - fromMm) * frame.zoom);
-    const middle = screen && toScreen(frame, toWorld(screen, [0, (fromMm + toMm) / 2]));
-    if (!screen || !isOnScreen(frame, middle, length)) return [];
+    if (!screen) return [];
+    const alongDeg = screen.angleDeg + 90;
+    const length = Math.max(BAND.shortest, (toMm - fromMm) * zoomToward(frame, alongDeg));
+    const middle = toScreen(frame, toWorld(screen, [0, (fromMm + toMm) / 2]));
+    if (!isOnScreen(frame, middle, length)) return [];
 
     const density = Math.min(MOST_CELLS_PER_POINT, frame.pixelRatio);
     const { cells, shapes } = bandOf(pattern, Math.floor((length - 1) * density));
-    const [cos, sin] = directionOf(screen.angleDeg);
+    const [cos, sin] = directionOf(shownDeg(frame, alongDeg) - 90);
     const away = darkSideOf(screen, rays) * frame.symbolScale;
     // On the picture, y runs down: the screen's u is (cos, −sin), and its v is (−sin, −cos).
     const step = (u, v) => [u * cos - v * sin, -u * sin - v * cos];

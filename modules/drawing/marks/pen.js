@@ -1,5 +1,5 @@
 import { clamp, directionOf, distance, plus, times } from "../../basics/index.js";
-import { toScreen } from "../frame.js";
+import { toScreen, zoomToward } from "../frame.js";
 import { clip } from "../rays/clip.js";
 import { textBox } from "../shapes.js";
 
@@ -35,7 +35,7 @@ export function facing(from, to) {
 
 /** The screen point that is `reach` points from a point of the board, along one of its headings. */
 export const around = (frame, point, reach, degrees) =>
-  toScreen(frame, plus(point, times(directionOf(degrees), reach / frame.zoom)));
+  toScreen(frame, plus(point, times(directionOf(degrees), reach / zoomToward(frame, degrees))));
 
 /** The anchor that keeps text clear of a point from which it lies `dx` to the right, of 1 at most. */
 export const anchorToward = (dx) => (dx > 0.4 ? "start" : dx < -0.4 ? "end" : "middle");

@@ -4,7 +4,7 @@ import { lightColor, wavelengthRgb } from "../colour.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, polyline, polylines } from "../shapes.js";
 import { angleShapes } from "./annotations.js";
-import { keptInside, visibleParts } from "./pen.js";
+import { around, keptInside, visibleParts } from "./pen.js";
 
 const NORMAL_REACH = 72;
 const WEDGE_RADIUS = 46;
@@ -12,7 +12,6 @@ const WEDGE_RADIUS = 46;
 function faceShapes({ face, from, to }, frame) {
   const { ink, ground, measure } = frame.colors;
   const vertex = toScreen(frame, to);
-  const [normalX, normalY] = face.normal;
   const normalDeg = headingDeg([0, 0], face.normal);
   const side = Math.sign(turnDeg(normalDeg, headingDeg(to, from)));
   const wedge = (fromDeg, degrees) =>
@@ -23,10 +22,7 @@ function faceShapes({ face, from, to }, frame) {
       name: formatAngle(degrees, frame),
       color: measure,
     }).map((shape) => (shape.text && isOnScreen(frame, vertex) ? keptInside(frame, shape) : shape));
-  const normal = [-NORMAL_REACH, NORMAL_REACH].map((reach) => [
-    vertex[0] + reach * normalX,
-    vertex[1] - reach * normalY,
-  ]);
+  const normal = [-NORMAL_REACH, NORMAL_REACH].map((reach) => around(frame, to, reach, normalDeg));
   return [
     polyline(normal, { stroke: ink, dash: [4, 3], cap: "butt" }),
     ...wedge(normalDeg, face.incidenceDeg),

@@ -2,6 +2,7 @@ import { between, distance, memoized, middleItem } from "../../basics/index.js";
 import { endOf, startOf } from "../../engine/index.js";
 import { polarizationFigure } from "../../instruments/index.js";
 import { lightColor, mixedRgb } from "../colour.js";
+import { gapOnScreen } from "../frame.js";
 import { circle, polygons, polylines } from "../shapes.js";
 import { facing, visiblePart } from "./pen.js";
 
@@ -65,8 +66,7 @@ export function directionShapes(rays, frame) {
       const place = placeOn(rays, i, 0.62, frame);
       if (!place) continue;
       const { point, at } = place;
-      const endsAlike = (k) =>
-        Math.hypot(rays.x2[k] - rays.x2[i], rays.y2[k] - rays.y2[i]) * frame.zoom < size;
+      const endsAlike = (k) => gapOnScreen(frame, endOf(rays, k), endOf(rays, i)) < size;
       const key = colours
         .filter(endsAlike)
         .map((k) => rays.wavelengthNm[k])

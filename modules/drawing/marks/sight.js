@@ -47,7 +47,7 @@ function captionShapes(eye, main, frame) {
   if (!isOnScreen(frame, [x, y])) return [];
   const lines = verdictOf(main, frame);
   const lineHeight = LINE_HEIGHT * frame.textScale;
-  const clear = Math.max(radius * frame.zoom, 10) + lineHeight;
+  const clear = Math.max(radius * frame.zoom * frame.stretch, 10) + lineHeight;
   // The words go on the side that the light does not come from.
   const top = main?.direction[1] > 0.3 ? y - clear - (lines.length - 1) * lineHeight : y + clear;
   const { success, warning, muted } = frame.colors;

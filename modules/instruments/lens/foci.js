@@ -49,7 +49,7 @@ function traceFoci(lenses, angleDeg, glass, wavelengthNm) {
   if (lenses.length > 1 && (!sides || isTelescope)) {
     return lenses.flatMap((lens) => traceFoci([lens], angleDeg, glass, wavelengthNm));
   }
-  return (sides ?? []).map(({ focus }) => ({ name: "F", point: focus }));
+  return (sides ?? []).map(({ focus }) => ({ name: "F", point: focus, elementId: lenses[0].id }));
 }
 
 const knownFoci = new WeakMap();
@@ -68,8 +68,8 @@ function lensFoci(lenses, angleDeg, glass, wavelengthNm) {
 
 function mirrorFoci(mirror) {
   const { curvatureMm, conic, ideal } = mirror.props;
-  const focus = { name: "F", point: toWorld(mirror, [curvatureMm / 2, 0]) };
-  const centre = { name: "C", point: toWorld(mirror, [curvatureMm, 0]) };
+  const focus = { name: "F", point: toWorld(mirror, [curvatureMm / 2, 0]), elementId: mirror.id };
+  const centre = { ...focus, name: "C", point: toWorld(mirror, [curvatureMm, 0]) };
   return conic === 0 || ideal ? [focus, centre] : [focus];
 }
 
@@ -79,6 +79,7 @@ const numberedFoci = (lenses) =>
     [-1, 1].map((side) => ({
       name: `F${subscriptOf(i + 1)}`,
       point: toWorld(lens, [side * lens.props.idealFocalMm, 0]),
+      elementId: lens.id,
     })),
   );
 
@@ -87,6 +88,7 @@ const doubledFoci = (lens, foci) =>
   foci.map(({ point }, i) => ({
     name: "2F",
     point: between(toWorld(lens, [principalPlanesOf(lens.props)[i], 0]), point, 2),
+    elementId: lens.id,
   }));
 
 /** The lenses on a line, in runs that act as one: `{lenses, angleDeg}`, in order along that heading. */
@@ -125,7 +127,7 @@ function glassAround(lenses, bodies) {
 
 /**
  * `{axes, foci}`: each line on which lenses or curved mirrors stand (without any, the first
- * source's), and each `{name, point}` on them: "F" for a focus, "C" for a centre of curvature.
+ * source's), and each `{name, point, elementId}` on them: "F" for a focus, "C" for a centre of curvature.
  * With an Object, one lens adds "2F", and several ideal ones have "F₁", "F₂" and so on.
  */
 export function findFoci(elements) {

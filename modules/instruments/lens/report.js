@@ -1,3 +1,4 @@
+import { memoized } from "../../basics/index.js";
 import { ENDED } from "../../engine/index.js";
 import { hasOpenings, withDefaults } from "../../kinds/index.js";
 import { LINE_NM } from "../../materials/index.js";
@@ -129,6 +130,12 @@ export function focalLengths(elements) {
   const { figures } = measureSystem(elements, workingWavelength(elements));
   return figures ? lengthsOf(figures) : { eflMm: null, bflMm: null };
 }
+
+/** Likewise its `foci` and then its `principalPoints`, in one list. */
+export const cardinalPoints = memoized((elements) => {
+  const { front, back, sides } = measureSystem(elements, workingWavelength(elements)).figures ?? {};
+  return sides ? [front.focus, back.focus, ...sides.map((side) => side.principalPoint)] : [];
+});
 
 /**
  * The lenses and curved mirrors that the first source shines through, as one system;

@@ -1,4 +1,4 @@
-import { distance, nearestFraction, turnDeg } from "../../basics/index.js";
+import { distance, nearestFraction, stretched, turnDeg } from "../../basics/index.js";
 import { BEGAN, describeFace, ENDED, endOf, endsOf, startOf } from "../../engine/index.js";
 import { branchesOf, headingOf, pathFrom, pathTo } from "../paths.js";
 
@@ -8,16 +8,23 @@ import { branchesOf, headingOf, pathFrom, pathTo } from "../paths.js";
 /** How much of the reach a ray loses by being faint, so that a tap prefers the ray that is seen. */
 const FAINTNESS_HANDICAP = 0.6;
 
-/** The segment within `reachMm` of a point that a tap there most likely means, or −1. */
-export function nearestSegment({ count, x1, y1, x2, y2, intensity }, [x, y], reachMm) {
+/** The segment within `reachMm` of a point that a tap there most likely means, or −1. Heights count `stretch` times. */
+export function nearestSegment({ count, x1, y1, x2, y2, intensity }, [x, y], reachMm, stretch) {
   let nearest = -1;
   let least = Infinity;
   for (let i = 0; i < count; i++) {
     const handicap = FAINTNESS_HANDICAP * reachMm * (1 - Math.sqrt(intensity[i]));
     if (handicap >= least) continue;
-    const fraction = nearestFraction(x1[i], y1[i], x2[i], y2[i], x, y);
+    const fraction = nearestFraction(
+      x1[i],
+      y1[i] * stretch,
+      x2[i],
+      y2[i] * stretch,
+      x,
+      y * stretch,
+    );
     const dx = x1[i] + fraction * (x2[i] - x1[i]) - x;
-    const dy = y1[i] + fraction * (y2[i] - y1[i]) - y;
+    const dy = (y1[i] + fraction * (y2[i] - y1[i]) - y) * stretch;
     const gap = Math.sqrt(dx * dx + dy * dy);
     if (gap > reachMm || gap + handicap >= least) continue;
     nearest = i;
@@ -54,11 +61,12 @@ function probeOn(rays, segment, atFace) {
 }
 
 /** A probe on the ray at a point, or on the face if the point is near one; null if there is no ray. */
-export function probeAt(rays, point, reachMm) {
-  const i = nearestSegment(rays, point, reachMm);
+export function probeAt(rays, point, reachMm, stretch = 1) {
+  const i = nearestSegment(rays, point, reachMm, stretch);
   if (i < 0) return null;
-  const toStart = leavesFace(rays, i) ? distance(point, startOf(rays, i)) : Infinity;
-  const toEnd = rays.surface[i] < 0 ? Infinity : distance(point, endOf(rays, i));
+  const gapTo = (end) => distance(stretched(point, stretch), stretched(end, stretch));
+  const toStart = leavesFace(rays, i) ? gapTo(startOf(rays, i)) : Infinity;
+  const toEnd = rays.surface[i] < 0 ? Infinity : gapTo(endOf(rays, i));
   if (Math.min(toStart, toEnd) > reachMm) return probeOn(rays, i, false);
   return probeOn(rays, toStart < toEnd ? rays.parent[i] : i, true);
 }

@@ -175,7 +175,7 @@ class Exposer {
       const converging = all.filter(
         ({ strip }) => spreadOf(rangeOf(strip, sineOn)) > PARALLEL_WITHIN,
       );
-      yield* this.addPoints(converging, wavesByDirection);
+      if (converging.length > 0) yield* this.addPoints(converging, wavesByDirection);
       return converging;
     }
     const wide = all.filter(({ from, to, isDiffracted }) => isDiffracted || to - from > POINT_MM);

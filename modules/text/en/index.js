@@ -1,3 +1,4 @@
+export { default as attachments } from "./attachments.json" with { type: "json" };
 export { default as board } from "./board.json" with { type: "json" };
 export { default as catalog } from "./catalog.json" with { type: "json" };
 export { default as common } from "./common.json" with { type: "json" };

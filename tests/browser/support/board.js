@@ -16,15 +16,21 @@ export async function centreOf(locator) {
 const nextFrame = (page) =>
   page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => resolve())));
 
-/** Where the board is once it has stopped moving: `{zoom, toPage([x, y]), toWorld({x, y})}`. */
+/** Where the board is once it has stopped moving: `{zoom, stretch, toPage([x, y]), toWorld({x, y})}`. */
 export async function boardView(page) {
   // The cross at the origin is drawn in millimetres, so its matrix is the board's.
   const read = () =>
     board(page)
       .getByTestId("board-origin")
       .evaluate((cross) => {
-        const { a, e, f } = cross.getScreenCTM();
-        return { zoom: a, x: e, y: f, isRedrawn: Math.abs(cross.getCTM().a / a - 1) < 1e-3 };
+        const { a, d, e, f } = cross.getScreenCTM();
+        return {
+          zoom: a,
+          stretch: -d / a,
+          x: e,
+          y: f,
+          isRedrawn: Math.abs(cross.getCTM().a / a - 1) < 1e-3,
+        };
       });
   let [before, origin] = [null, await read()];
   while (!origin.isRedrawn || JSON.stringify(origin) !== JSON.stringify(before)) {
@@ -32,11 +38,12 @@ export async function boardView(page) {
     await nextFrame(page);
     [before, origin] = [origin, await read()];
   }
-  const { zoom } = origin;
+  const { zoom, stretch } = origin;
   return {
     zoom,
-    toPage: ([x, y]) => ({ x: origin.x + x * zoom, y: origin.y - y * zoom }),
-    toWorld: ({ x, y }) => [(x - origin.x) / zoom, (origin.y - y) / zoom],
+    stretch,
+    toPage: ([x, y]) => ({ x: origin.x + x * zoom, y: origin.y - y * zoom * stretch }),
+    toWorld: ({ x, y }) => [(x - origin.x) / zoom, (origin.y - y) / zoom / stretch],
   };
 }
 

@@ -1,0 +1,147 @@
+// A place in the light is named by a source's `ray` and `colour`, and by which of its meetings with
+// an element comes just before. That holds when other elements are put in its way.
+import {
+  between,
+  distance,
+  memoized,
+  nearest,
+  plus,
+  times,
+  turnDeg,
+  withValueAt,
+} from "../../basics/index.js";
+import {
+  BEGAN,
+  describeFace,
+  ENDED,
+  endOf,
+  endsOf,
+  startsGlow,
+  traceRays,
+  WAVE,
+} from "../../engine/index.js";
+import { isSource } from "../../kinds/index.js";
+import { branchesOf, headingOf, pathTo } from "../paths.js";
+
+const SEGMENTS = 2000;
+
+const tracesOf = memoized(() => new Map());
+
+/** A trace of its own, as the board's may be a draft that leaves rays out. */
+function traceAlone(source, colour, elements) {
+  const [traces, key] = [tracesOf(elements), `${colour} ${source.id}`];
+  if (!traces.has(key)) {
+    const alone = withValueAt(
+      source,
+      ["props", "wavelengthsNm"],
+      [source.props.wavelengthsNm[colour]],
+    );
+    traces.set(
+      key,
+      traceRays([alone, ...elements.filter((it) => !isSource(it))], { budget: SEGMENTS }),
+    );
+  }
+  return traces.get(key);
+}
+
+/** The segments of one ray that end on an element, those nearest to the source first. */
+function arrivalsOn(rays, first, elementId) {
+  const depths = new Map([[first, 0]]);
+  for (let i = first + 1; i < rays.count; i++) {
+    const before = depths.get(rays.parent[i]);
+    if (before !== undefined && !startsGlow(rays, i)) depths.set(i, before + 1);
+  }
+  return [...depths.keys()]
+    .filter((i) => rays.elements[rays.element[i]]?.id === elementId)
+    .sort((a, b) => depths.get(a) - depths.get(b));
+}
+
+/** How a segment leaves a surface. A grating's orders are counted from the brightest. */
+function branchOf(rays, i) {
+  if (rays.began[i] === BEGAN.REFLECTED) return { branch: "reflected" };
+  if (rays.began[i] !== BEGAN.DIFFRACTED) {
+    return { branch: rays.wave[i] === WAVE.EXTRAORDINARY ? "extraordinary" : "transmitted" };
+  }
+  const all = branchesOf(rays, rays.parent[i]);
+  const brightest = nearest(all, (k) => -rays.share[k], Infinity);
+  const turnOf = (k) => turnDeg(headingOf(rays, brightest), headingOf(rays, k));
+  all.sort((a, b) => turnOf(a) - turnOf(b));
+  return { branch: "diffracted", order: all.indexOf(i) - all.indexOf(brightest) };
+}
+
+function launchOf(rays, first) {
+  const { id, props } = rays.elements[rays.source[first]];
+  const isAlike = (i) =>
+    rays.source[i] === rays.source[first] && rays.wavelengthNm[i] === rays.wavelengthNm[first];
+  const nm = nearest(
+    props.wavelengthsNm,
+    (own) => Math.abs(own - rays.wavelengthNm[first]),
+    Infinity,
+  );
+  return {
+    ids: [id],
+    ray: branchesOf(rays, -1).filter(isAlike).indexOf(first),
+    colour: props.wavelengthsNm.indexOf(nm),
+  };
+}
+
+/** The Attachment to the place where segment `i` ends, or null if it ends on no element. */
+export function toHit(rays, i) {
+  const element = rays.elements[rays.element[i]];
+  if (!element) return null;
+  const [first] = pathTo(rays, i);
+  const launch = launchOf(rays, first);
+  const index = arrivalsOn(rays, first, element.id).indexOf(i);
+  return { to: "hit", ...launch, ids: [...launch.ids, element.id], index };
+}
+
+/** The Attachment to a `part` of the way along segment `i`, or null. */
+export function toRay(rays, i, part) {
+  const parent = rays.parent[i];
+  const start = parent < 0 ? launchOf(rays, i) : toHit(rays, parent);
+  if (!start || startsGlow(rays, i)) return null;
+  return {
+    ...start,
+    to: "ray",
+    ...(parent >= 0 && branchOf(rays, i)),
+    ...(rays.ended[i] !== ENDED.ESCAPED && { part }),
+    distanceMm: part * distance(...endsOf(rays, i)),
+  };
+}
+
+/** `place(rays, segment, attachment)` for the segment that an attachment's light arrives by. */
+const onArrival =
+  (place) =>
+  (attachment, elements, [source, element]) => {
+    const { ray = 0, colour = 0, index = 0 } = attachment;
+    if (!isSource(source) || !source.props.wavelengthsNm[colour]) return null;
+    const rays = traceAlone(source, colour, elements);
+    const first = branchesOf(rays, -1)[ray];
+    const segment = element && first >= 0 ? arrivalsOn(rays, first, element.id)[index] : first;
+    return segment >= 0 ? place(rays, segment, attachment) : null;
+  };
+
+export const placeOfHit = onArrival(endOf);
+
+export const placeOnNormal = onArrival((rays, i, { distanceMm = 0 }) => {
+  const face = describeFace(rays, i);
+  return face && plus(endOf(rays, i), times(face.normal, distanceMm));
+});
+
+/** It keeps its part of a ray that has two ends, and its distance along one that leaves the bench. */
+export const placeOnRay = onArrival(
+  (rays, arrival, { ids, branch, order, part, distanceMm = 0 }) => {
+    function isWanted(k) {
+      const own = branchOf(rays, k);
+      return own.branch === branch && own.order === order && !startsGlow(rays, k);
+    }
+    const i = ids.length > 1 ? branchesOf(rays, arrival).find(isWanted) : arrival;
+    if (i === undefined) return null;
+    const ends = endsOf(rays, i);
+    const reached = distanceMm / distance(...ends);
+    return between(
+      ...ends,
+      rays.ended[i] === ENDED.ESCAPED ? reached : (part ?? Math.min(1, reached)),
+    );
+  },
+);
