@@ -25,7 +25,7 @@ export const JOBS = {
   measure: ({ elements, ...options }) => measureInSlices(elements, options),
   readScreens: readScreensInSlices,
   profile: profileInSlices,
-  exportBoard,
+  exportBoard: (input) => exportBoard(input, paintLight),
   *lensReport({ elements, wavelengthNm }) {
     yield;
     return lensReport(elements, wavelengthNm);

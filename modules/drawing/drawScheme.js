@@ -31,6 +31,11 @@ export function captionedOverlays(scheme, rays, frame, { wavelengthLabels, ...op
   return [...shapes, ...wavelengthLabelShapes(rays.draft ?? rays, frame, others)];
 }
 
+const roomBelow = ({ hasScaleBar }) => (hasScaleBar ? SCALE_BAR_ROOM : 0);
+
+const fittedView = (scheme, options, rays) =>
+  fitView(scheme, { ...options, height: options.height - roomBelow(options), rays });
+
 /**
  * A whole picture of a scheme, on no background. Beside a frame's options it takes:
  *   view               fitted to the scheme unless given
@@ -44,8 +49,7 @@ export function captionedOverlays(scheme, rays, frame, { wavelengthLabels, ...op
 export function drawScheme(scheme, options) {
   const { budget = PICTURE_BUDGET, labels = true, wavelengthLabels, readings, painted } = options;
   const rays = options.rays ?? traceRays(scheme.elements, { budget });
-  const height = options.height - (options.hasScaleBar ? SCALE_BAR_ROOM : 0);
-  const view = options.view ?? painted?.frame ?? fitView(scheme, { ...options, height, rays });
+  const view = options.view ?? painted?.frame ?? fittedView(scheme, options, rays);
   const frame = createFrame({ ...options, view, light: painted?.frame.light });
   const stack = stackElements(scheme.elements);
   const shapes = [
@@ -54,7 +58,7 @@ export function drawScheme(scheme, options) {
     ...stack.flatMap((element) => shapesOverLight(element, frame)),
     ...captionedOverlays(scheme, rays, frame, { wavelengthLabels, readings }),
     ...notesOf(scheme, frame),
-    ...paintedNoteShapes(painted?.notes ?? [], frame),
+    ...paintedNoteShapes(painted?.notes ?? [], frame, roomBelow(options)),
     ...(options.hasScaleBar ? scaleBarShapes(frame) : []),
     ...(labels ? stretchShapes(frame) : []),
   ];
@@ -70,7 +74,7 @@ export function paintRequestFor(scheme, options) {
   const { light, brightness } = overlays;
   if (light === "rays" || (light === "glow" && options.palette === "light")) return null;
   const fitted = () =>
-    fitView(scheme, { ...options, rays: traceRays(elements, { budget: FITTING_BUDGET }) });
+    fittedView(scheme, options, options.rays ?? traceRays(elements, { budget: FITTING_BUDGET }));
   const frame = createFrame({ ...options, view: options.view ?? fitted(), light });
   return { elements, brightness, frame, format: "png" };
 }

@@ -52,7 +52,7 @@ export const CREST_MATRIX = [CREST_UNIT, 0, 0, CREST_UNIT, 0, 0];
 
 /**
  * Painted light as shapes in a frame, whose view may have moved since. A glow's pixels must be in the
- * format "png". Waves are at their first phase.
+ * format "png". Waves are at their first phase, and each path has the index of its `layer`.
  */
 export function paintedShapes({ frame: own, pixels, crests }, frame) {
   const [[x, y], [right, bottom]] = [
@@ -62,10 +62,11 @@ export function paintedShapes({ frame: own, pixels, crests }, frame) {
   const [width, height] = [right - x, bottom - y];
   if (pixels) return [{ type: "image", href: pixels.uri, x, y, width, height }];
   const matrix = [(CREST_UNIT * width) / own.width, 0, 0, (CREST_UNIT * height) / own.height, x, y];
-  return crests.flatMap((layer) =>
+  return crests.flatMap((layer, index) =>
     crestStrokes(layer, frame).map((style) => ({
       type: "path",
       d: layer.phases[0],
+      layer: index,
       matrix,
       cap: "butt",
       ...style,
@@ -74,9 +75,12 @@ export function paintedShapes({ frame: own, pixels, crests }, frame) {
 }
 
 /** Its notes, in the corner of a picture. */
-export const paintedNoteShapes = (notes, frame) =>
+export const paintedNoteShapes = (notes, frame, roomBelow) =>
   notes.flatMap((note, i) => {
-    const y = frame.height - NOTES.margin - (i + 0.5) * NOTES.lineHeight * frame.textScale;
+    const y =
+      frame.height -
+      (roomBelow || NOTES.margin) -
+      (notes.length - i - 0.5) * NOTES.lineHeight * frame.textScale;
     return plated(
       text(frame, [NOTES.margin, y], say(note, frame), {
         anchor: "start",

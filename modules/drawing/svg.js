@@ -86,6 +86,7 @@ function shapeToSvg(shape, index, isForAnySize) {
   const id = `sheen-${index}`;
   const { d, ...style } = {
     ...pathAttributes(shape, id),
+    ...(shape.layer >= 0 && { dataLayer: shape.layer }),
     ...(shape.matrix && { transform: `matrix(${shape.matrix})` }),
   };
   if (isForAnySize && shape.isHairline) {

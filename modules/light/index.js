@@ -8,7 +8,4 @@
 //     isCut    whether the limit on work may have spoilt a reading
 //     pattern({elementId, fromMm, toMm, cells}) → a generator that returns the light along a screen:
 //              {elementId, fromMm, toMm, powers, layers, pathDifferenceMm, isCut}
-//
-//   followPlane(elements, quality) → the same for the light on the board itself, as ribbons to paint
 export { followLight } from "./followLight.js";
-export { followPlane } from "./plane/followPlane.js";

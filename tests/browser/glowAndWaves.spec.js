@@ -3,6 +3,7 @@ import { board, dragOnBoard, pagePoint, pinch, rayPaths, tapBoard } from "./supp
 import { openScheme, press } from "./support/editor.js";
 import { storedSchemes } from "./support/library.js";
 import { button, expect, test } from "./support/test.js";
+import { pictureOf, viewerPath } from "./support/viewer.js";
 
 const BEAM = source("beam", { x: -60, beamWidthMm: 20, rayCount: 5, wavelengthsNm: [532] });
 const SHADOW = [BEAM, wall("card", { y: 30, lengthMm: 30 }), wall("end", { x: 60, lengthMm: 100 })];
@@ -79,4 +80,22 @@ test("under reduced motion waves stand still until they are played", async ({ pa
   await expect.poll(() => shapesTaken(crest(page))).toBe(1);
   await press(button(page, "Play the waves"));
   await expect.poll(() => shapesTaken(crest(page))).toBeGreaterThan(2);
+});
+
+test("an embed opens in its scheme's glow", async ({ page }) => {
+  await page.goto(viewerPath({ elements: SHADOW, overlays: { light: "glow" } }));
+  await expect(page.locator("#board image")).toBeVisible();
+  const { pixels } = pictureOf(await page.locator("#board").screenshot());
+  expect(pixels.filter(([r, g]) => g > 150 && g > 2 * r).length).toBeGreaterThan(
+    0.03 * pixels.length,
+  );
+});
+
+test("an embed's waves move until they are paused", async ({ page }) => {
+  await page.goto(viewerPath(WAVES));
+  const embedded = page.locator("#board [data-layer]").last();
+  await expect.poll(() => shapesTaken(embedded)).toBeGreaterThan(2);
+  await press(button(page, "Pause the waves"));
+  await expect.poll(() => shapesTaken(embedded)).toBe(1);
+  await expect(button(page, "Play the waves")).toBeVisible();
 });

@@ -4,21 +4,18 @@ import { test } from "node:test";
 import { PNG } from "pngjs";
 
 import { runToEnd } from "../../modules/basics/index.js";
-import { drawScheme, paintRequestFor, shapesToSvg } from "../../modules/drawing/index.js";
+import { drawScheme, paintRequestFor } from "../../modules/drawing/index.js";
 import { paintLight } from "../../modules/painting/index.js";
 import { createScheme, decodeFragment, encodeFragment } from "../../modules/scheme/index.js";
+import { exportBoard } from "../../modules/viewer/index.js";
 import { build } from "../studio/support/bench.js";
 
 const SIZE = { width: 320, height: 200 };
 const elements = build(["Beam", "Biconvex"]);
 const shownAs = (light) => createScheme({ elements, overlays: { light } });
 
-function svgOf(light, palette) {
-  const options = { ...SIZE, palette };
-  const request = paintRequestFor(shownAs(light), options);
-  const painted = request && runToEnd(paintLight(request));
-  return shapesToSvg(drawScheme(shownAs(light), { ...options, painted }), SIZE);
-}
+const svgOf = (light, palette) =>
+  runToEnd(exportBoard({ scheme: shownAs(light), palette, size: SIZE }, paintLight));
 
 test("a link keeps how the light is shown, which is as rays unless it says otherwise", () => {
   assert.equal(createScheme({}).overlays.light, "rays");
@@ -28,7 +25,7 @@ test("a link keeps how the light is shown, which is as rays unless it says other
 test("a picture of a glow holds its pixels, and one of waves states their scale", () => {
   const [, base64] = svgOf("glow", "dark").match(/<image href="data:image\/png;base64,(.*?)"/);
   const { width, height, data } = PNG.sync.read(Buffer.from(base64, "base64"));
-  assert.deepEqual({ width, height }, SIZE);
+  assert.deepEqual([width, height], [960, 600]);
   assert.ok(data.some((value, i) => i % 4 === 3 && value > 200));
   assert.match(svgOf("waves", "light"), /Wavelengths are drawn \d+× longer/);
 });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { lens, medium, mirror, slit } from "../../app/content/examples/parts.js";
+import { lens, medium, mirror, slit, wall } from "../../app/content/examples/parts.js";
 import {
   distance,
   headingDeg,
@@ -76,8 +76,12 @@ test("a lens turns circles about an object into circles about its image", () => 
 
 test("in a graded medium, crests lie at whole waves along the curving rays", () => {
   const slope = 0.004;
-  const tank = glass({ thicknessMm: 180, indexSlopePerMm: slope, coated: true });
-  const points = crestsAt(paint("waves", [beam(16, { x: -95 }), tank]), 0, BRIGHT).flat();
+  const tank = glass({ thicknessMm: 180, indexSlopePerMm: slope });
+  const points = crestsAt(
+    paint("waves", [beam(16, { x: -95 }), tank, wall("end", { x: 70, lengthMm: 90 })]),
+    0,
+    BRIGHT,
+  ).flat();
   // A ray that enters level where the index is n₀ has n = n₀ cosh(slope · depth / n₀).
   function pathTo([x, y]) {
     const depth = x + 90;
@@ -86,7 +90,7 @@ test("in a graded medium, crests lie at whole waves along the curving rays", () 
       n0 = (1.5 + slope * y) / Math.cosh((slope * depth) / n0);
     return 5 + (n0 / 2) * (depth + (n0 / (2 * slope)) * Math.sinh((2 * slope * depth) / n0));
   }
-  assertWholeWaves(points.filter(([x]) => Math.abs(x) < 80).map(pathTo));
+  assertWholeWaves(points.filter(([x]) => x > -90).map(pathTo));
 });
 
 test("circles spread from each of two slits, and cross", () => {

@@ -55,13 +55,19 @@ function WaveButtons({ phase }) {
   return (
     <Pill>
       <Touchable
-        aria-label={t(isPlaying ? "light:pause" : "light:play")}
+        aria-label={t(isPlaying ? "light:waves.pause" : "light:waves.play")}
         style={styles.choice}
         onPress={toggle}
       >
         <Icon name={isPlaying ? "pause" : "play"} small />
       </Touchable>
-      <Touchable aria-label={t("light:step")} repeats ticks style={styles.choice} onPress={step}>
+      <Touchable
+        aria-label={t("light:waves.step")}
+        repeats
+        ticks
+        style={styles.choice}
+        onPress={step}
+      >
         <Icon name="play-skip-forward" small />
       </Touchable>
     </Pill>

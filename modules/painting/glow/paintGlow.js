@@ -1,6 +1,6 @@
 import { clamp, sumOf } from "../../basics/index.js";
 import { isSource } from "../../kinds/index.js";
-import { followPlane } from "../../light/index.js";
+import { followPlane } from "../../light/plane/index.js";
 import { inFormat } from "../../pixels/index.js";
 import { phrase } from "../../text/index.js";
 import { pointsPerMmUp } from "../edges.js";

@@ -8,7 +8,7 @@ import {
 } from "../../drawing/index.js";
 import { MM_PER_NM } from "../../engine/index.js";
 import { isDiffractor } from "../../kinds/index.js";
-import { followPlane } from "../../light/index.js";
+import { followPlane } from "../../light/plane/index.js";
 import { phrase } from "../../text/index.js";
 import { edgesIn, pointsPerMmUp } from "../edges.js";
 import { LightMeter, liftOf } from "../metering.js";

@@ -2,6 +2,7 @@ import {
   drawScheme,
   guideShapes,
   handleShapes,
+  paintRequestFor,
   PALETTES,
   shapesToSvg,
   stemShapes,
@@ -16,6 +17,7 @@ import { t } from "../../text/index.js";
 import { listenToBoard, pointOf } from "./boardInput.js";
 import { createBoardLight } from "./boardLight.js";
 import { byId, createTool, createViewTools, write } from "./controls.js";
+import { createWavePlayer } from "./wavePlayer.js";
 
 const HANDLES = "move-turn";
 const VIEW_REST_MS = 200;
@@ -41,6 +43,7 @@ export function createBoardView(original, { allowsDragging, ...notation }, onEdi
     .filter(({ locked }) => allowsDragging && !locked)
     .map(({ id }) => id);
   const state = { scheme: original, selection: [], drag: null, isViewMoving: false };
+  const waves = original.overlays.light === "waves" ? createWavePlayer(node) : null;
   let beforeDrag = original;
   let pendingFrame = 0;
   let viewRest = null;
@@ -53,11 +56,25 @@ export function createBoardView(original, { allowsDragging, ...notation }, onEdi
     const rays = state.isViewMoving ? light.draft : light.rays;
     const picture = { ...reader, width, height, view: camera.getView(), hasScaleBar: true };
     const shapes = [
-      ...drawScheme(state.scheme, { ...picture, rays, readings: light.readings }),
+      ...drawScheme(state.scheme, {
+        ...picture,
+        rays,
+        readings: light.readings,
+        painted: light.painted,
+      }),
       ...selectionShapes(state, frame),
     ];
     const background = PALETTES.dark.ground;
     node.firstElementChild.innerHTML = shapesToSvg(shapes, { width, height, background });
+    waves?.show(light.painted?.crests);
+  }
+
+  function paint() {
+    const { width, height } = camera.getFrame();
+    if (width > 0)
+      light.paint(
+        paintRequestFor(state.scheme, { ...reader, width, height, view: camera.getView() }),
+      );
   }
 
   function change(changes) {
@@ -69,6 +86,7 @@ export function createBoardView(original, { allowsDragging, ...notation }, onEdi
     if (scheme.elements === state.scheme.elements) return;
     change({ scheme });
     light.follow(scheme.elements);
+    paint();
     onEdit(scheme);
   }
 
@@ -93,6 +111,7 @@ export function createBoardView(original, { allowsDragging, ...notation }, onEdi
 
   function onViewChange(_shot, { isGesture }) {
     change({ isViewMoving: isGesture });
+    paint();
     clearTimeout(viewRest);
     if (isGesture) viewRest = setTimeout(change, VIEW_REST_MS, { isViewMoving: false });
   }
@@ -122,6 +141,7 @@ export function createBoardView(original, { allowsDragging, ...notation }, onEdi
   return {
     node,
     tools: [
+      ...(waves?.tools ?? []),
       ...(movable.length > 0 ? [createTool("startAgain", startAgain)] : []),
       ...createViewTools({ zoomBy: camera.zoomBy, resetView: camera.fit }),
     ],

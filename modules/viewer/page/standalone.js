@@ -69,7 +69,8 @@ function present({ scheme: original, notes }, { allowsDragging, ...notation }) {
     "3d": createBenchView(notation, keepTo2D),
   };
   const choose = createViewSwitch(views, (chosen) => (view = chosen).show(scheme));
-  if (canShowIn3D(original)) choose(allowsDragging ? "2d" : "3d");
+  const needsBoard = allowsDragging || original.overlays.light !== "rays";
+  if (canShowIn3D(original)) choose(needsBoard ? "2d" : "3d");
   else keepTo2D();
 }
 

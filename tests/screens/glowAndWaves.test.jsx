@@ -1,0 +1,32 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { layOutBoard } from "./support/board.js";
+import { renderApp } from "./support/renderApp.jsx";
+
+const HIDDEN = { includeHiddenElements: true };
+const PATIENCE = { timeout: 20_000 };
+
+async function openBoard() {
+  const { user } = await renderApp();
+  await user.press(await screen.findByRole("button", { name: /Cooke triplet/ }));
+  await user.press(await screen.findByRole("radio", { name: "2D" }));
+  await layOutBoard();
+  return user;
+}
+
+test("an example's glow is shown as an image, and its waves as paths that can be paused", async () => {
+  const user = await openBoard();
+  await user.press(screen.getByRole("radio", { name: "Glow" }));
+  const glow = await screen.findByTestId("board-glow", HIDDEN, PATIENCE);
+  expect(glow.props.source.uri).toMatch(/^data:image\/png;base64,/);
+
+  await user.press(screen.getByRole("radio", { name: "Waves" }));
+  await screen.findByText(/Wavelengths are drawn \d+× longer/, {}, PATIENCE);
+  expect(screen.queryByTestId("board-glow", HIDDEN)).toBeNull();
+  const paths = screen.getByTestId("board-waves").findAllByType("RNSVGPath");
+  expect(paths.some(({ props }) => /^M-?\d+ -?\d+l/.test(props.d))).toBe(true);
+
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  await user.press(screen.getByRole("button", { name: "Pause the waves" }));
+  expect(screen.getByRole("button", { name: "Play the waves" })).toBeOnTheScreen();
+});
