@@ -36,6 +36,7 @@ export default defineConfig([
           zones: [
             { target: ["./app", "./modules", "./index.js"], from: ["./dev", "./tests"] },
             { target: "./modules", from: "./app" },
+            { target: "./app", from: "./app/content/index.js" },
             { target: "./app/store", from: ["./app/hooks", "./app/components", "./app/screens"] },
             { target: "./app/hooks", from: ["./app/components", "./app/screens"] },
             { target: "./app/components", from: "./app/screens" },

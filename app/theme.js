@@ -17,6 +17,7 @@ export const COLORS = {
   danger: "#ff6868",
   dangerFill: "#2a1212",
   success: "#63d996",
+  successOutline: "rgba(99, 217, 150, 0.48)",
   clear: "transparent",
 };
 

@@ -5,14 +5,15 @@ import useStyles from "./layout.styles.js";
 import Text from "./Text.jsx";
 import Touchable from "./Touchable.jsx";
 
-/** A row of a Section. `trailing` stands at its end, and `children` under its text. */
-export default function Row({ icon, title, detail, tone, trailing, children, ...press }) {
+/** A row of a Section. `leading` and `trailing` stand at its ends, and `children` under its text. */
+export default function Row({ icon, leading, title, detail, tone, trailing, children, ...press }) {
   const styles = useStyles();
   const Container = press.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...press}>
       <View style={styles.rowLine}>
         {icon && <Icon name={icon} tone={tone ?? "muted"} />}
+        {leading}
         <View style={styles.rowWords}>
           <Text variant="strong" tone={tone}>
             {title}

@@ -35,6 +35,8 @@ export default themedStyles(({ colors, radii, sizes, space, type, widths }) => (
   gridHeading: { marginVertical: space.lg },
   gridRow: { flexDirection: "row", gap: space.lg, marginBottom: space.lg },
 
+  sections: { gap: space.section, padding: space.gutter, paddingTop: space.sm },
+  sectionPair: { gap: space.gutter },
   section: { gap: space.md },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
 

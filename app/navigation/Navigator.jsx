@@ -6,12 +6,18 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { t } from "../../modules/text/index.js";
 import ErrorBoundary from "../components/ErrorBoundary.jsx";
+import { lazyScreen } from "../components/lazyScreen.jsx";
 import { useServices } from "../context/ServicesContext.js";
+import { loadCourse } from "../screens/loadCourse.js";
 import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
 import HomeTabs from "./HomeTabs.jsx";
 
 const Stack = createNativeStackNavigator();
+
+const CourseScreen = lazyScreen(loadCourse, "CourseScreen");
+const LessonScreen = lazyScreen(loadCourse, "LessonScreen");
+const PracticeScreen = lazyScreen(loadCourse, "PracticeScreen");
 
 const THEME = {
   ...DarkTheme,
@@ -64,7 +70,10 @@ export default function Navigator() {
               name="puzzle"
               getComponent={() => require("../screens/PuzzleScreen.jsx").default}
             />
+            <Stack.Screen name="lesson" component={LessonScreen} />
+            <Stack.Screen name="practice" component={PracticeScreen} />
           </Stack.Group>
+          <Stack.Screen name="course" component={CourseScreen} />
           <Stack.Screen
             name="about"
             getComponent={() => require("../screens/AboutScreen.jsx").default}

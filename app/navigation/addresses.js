@@ -13,6 +13,9 @@ const PAGES = {
     editor: "editor",
     viewer: "editor/3d",
     puzzle: "puzzles/:id",
+    course: "course",
+    lesson: "course/:id",
+    practice: "practice/:id/:seed?",
     about: "about",
   },
 };

@@ -12,7 +12,7 @@ import ShareButton from "../components/share/ShareButton.jsx";
 import Text from "../components/Text.jsx";
 import SchemeStage from "../components/viewer/SchemeStage.jsx";
 import Viewfinder from "../components/Viewfinder.jsx";
-import { examples } from "../content/index.js";
+import { examples } from "../content/examples/index.js";
 import { useOpenInStudio } from "../hooks/library/useOpenInStudio.js";
 import { categoryOf } from "../utils/catalog/catalog.js";
 import useStyles from "./ExampleScreen.styles.js";

@@ -5,7 +5,7 @@ import { t } from "../../modules/text/index.js";
 import DeadEnd from "../components/DeadEnd.jsx";
 import PredictionPlay from "../components/puzzles/PredictionPlay.jsx";
 import RoutePlay from "../components/puzzles/RoutePlay.jsx";
-import { chapters, puzzles } from "../content/index.js";
+import { chapters, puzzles } from "../content/puzzles/index.js";
 import { selectProgress } from "../store/progressSlice.js";
 
 const PLAYS = { route: RoutePlay, predict: PredictionPlay };

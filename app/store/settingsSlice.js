@@ -13,6 +13,7 @@ export const SETTING_CHOICES = {
   wavelengthDisplay: ["colour", "labelled"],
   catalogSort: ["category", "title"],
   librarySort: ["recent", "name"],
+  syllabus: ["all", "gcse", "cbse10", "cbse12", "ap", "aLevel", "ib"],
 };
 
 const choiceSettings = Object.entries(SETTING_CHOICES).map(([name, values]) => [

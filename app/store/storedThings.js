@@ -1,11 +1,19 @@
 // Everything that outlasts the app. Loading, writing, other tabs, backups and Reset progress all
 // follow from these two lists; see docs/saving-and-sharing.md.
 import { storedAnswers } from "./answersSlice.js";
+import { storedLessons, storedPractice } from "./courseSlices.js";
 import { savedSchemes } from "./library/savedSchemes.js";
 import { storedDrafts } from "./openScheme/draftsSlice.js";
 import { storedProgress } from "./progressSlice.js";
 import { storedSettings } from "./settingsSlice.js";
 
-export const RECORDS = [storedProgress, storedAnswers, storedSettings, storedDrafts];
+export const RECORDS = [
+  storedProgress,
+  storedAnswers,
+  storedLessons,
+  storedPractice,
+  storedSettings,
+  storedDrafts,
+];
 
 export const COLLECTIONS = [savedSchemes];

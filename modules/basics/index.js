@@ -36,4 +36,5 @@ export {
   segmentsCross,
   triangleArea,
 } from "./polylines.js";
+export { seededRandom } from "./seededRandom.js";
 export { memoized, runToEnd, runWithPauses } from "./work.js";

@@ -8,6 +8,7 @@ import {
   readScreensInSlices,
 } from "../instruments/index.js";
 import { paintLight } from "../painting/index.js";
+import { readQuantitiesInSlices } from "../quantities/index.js";
 import { planSweep, sweep } from "../sweep/index.js";
 import { exportBoard } from "../viewer/index.js";
 
@@ -30,5 +31,6 @@ export const JOBS = {
     yield;
     return lensReport(elements, wavelengthNm);
   },
+  quantities: readQuantitiesInSlices,
   bestFocus: ({ elements, screen }) => findBestFocus(elements, screen),
 };

@@ -14,6 +14,8 @@ export { findFoci } from "./lens/foci.js";
 export { lensReport } from "./lens/report.js";
 export { workingWavelength } from "./lens/testLight.js";
 export { measure, measureInSlices } from "./measure.js";
+export { deviationOf, traceOneRay } from "./oneRay.js";
+export { branchesOf, headingOf, pathFrom, pathTo } from "./paths.js";
 export { describePolarization, polarizationFigure } from "./probe/polarization.js";
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe/probe.js";
 export { snellsLaw } from "./probe/snell.js";

@@ -60,7 +60,8 @@ function crossingAlong(leg, edge) {
   return before > 0 !== after > 0 && first > 0 !== second > 0 ? [before / (before - after)] : [];
 }
 
-const crossingsOf = (line, barriers) =>
+/** Where a line crosses barriers, in its own order, as `{barrier, legIndex, point}`. */
+export const crossingsOf = (line, barriers) =>
   legsOf(line).flatMap((leg, legIndex) =>
     barriers
       .flatMap((barrier) =>

@@ -51,14 +51,14 @@ export { aimLines } from "./aim.js";
 export { flightOf } from "./flight.js";
 export { nearestFreePlace, roomyPlace, stepPiece } from "./freePlaces.js";
 export { compareLine } from "./compareLine.js";
-export { barriersOf, completeLine } from "./completeLine.js";
-export { cornersOf, evenSamples, isInBox, lengthOf } from "./geometry.js";
+export { barriersOf, completeLine, crossingsOf } from "./completeLine.js";
+export { cornersOf, evenSamples, isInBox, legsOf, lengthOf, untilOutside } from "./geometry.js";
 export { addCorner, moveCorner, startStroke } from "./guess.js";
 export { boardMarks, percentOf } from "./marks.js";
 export { puzzlePicture, routeMarks } from "./picture.js";
 export { FINE_TURN_DEG, piecesFrom, placementProblem, posesOf, SNAPPING } from "./placement.js";
 export { judgeGuess, predictionOf } from "./prediction.js";
-export { predictionMarks } from "./predictionMarks.js";
+export { lightMarks, predictionMarks } from "./predictionMarks.js";
 export {
   chapterProgress,
   MOST_STARS,

@@ -11,7 +11,7 @@ import { onScreen } from "./marks.js";
 
 const DEPARTURE_RING_PT = 13;
 
-function lightMarks(points, wavelengthNm, frame) {
+export function lightMarks(points, wavelengthNm, frame) {
   const stroke = lightColor(wavelengthRgb(wavelengthNm), frame.colors);
   const light = onScreen(frame, points);
   return [

@@ -10,6 +10,7 @@ export { drawElement } from "./drawElement.js";
 export { groupParametersOf } from "./groupParameters.js";
 export { distanceParameterOf } from "./parameters/distance.js";
 export { essentialsOf, parametersOf } from "./parameters/index.js";
+export { numbersOf } from "./parameters/numbers.js";
 export { isInView, placeCopies, placeElement } from "./placement/index.js";
 export { PRESETS } from "./presets.js";
 export { isCemented } from "./isCemented.js";

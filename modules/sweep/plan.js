@@ -1,9 +1,8 @@
 import { clamp, roundToDigits } from "../basics/index.js";
 import { readingsOf } from "../instruments/index.js";
 import { elementLabel, field, isSource } from "../kinds/index.js";
-import { parametersOf } from "../studio/index.js";
+import { numbersOf } from "../studio/index.js";
 import { isLength, phrase } from "../text/index.js";
-import { numbersAmong } from "./numbers.js";
 
 export const SWEEP_STEPS = field.count("steps", 200, { min: 2, max: 2000 });
 
@@ -41,7 +40,7 @@ export function planSweep(elements, choices) {
     elements.find(({ id }) => id === choices.elementId) ??
     elements.find((other) => !isSource(other)) ??
     elements[0];
-  const numbers = numbersAmong(parametersOf(element), element);
+  const numbers = numbersOf(element);
   const numberWithId = (id) => numbers.find((number) => number.id === id);
   const chosen = element.id === choices.elementId && numberWithId(choices.numberId);
   const number = chosen || numberWithId(FIRST_VARIED[element.kind]) || numbers[0];

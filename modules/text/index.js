@@ -18,6 +18,6 @@ export {
   withoutTrailingZeros,
 } from "./numbers/format.js";
 export { readAmount } from "./numbers/read.js";
-export { isLength, shownUnit } from "./numbers/units.js";
+export { isLength, shownUnit, unitsOffered } from "./numbers/units.js";
 export { phrase, PhrasedError, say, sayInEnglish } from "./phrases.js";
-export { t } from "./translator.js";
+export { addTopics, messageAt, t } from "./translator.js";

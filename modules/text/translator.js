@@ -31,6 +31,16 @@ translator.services.formatter.add("midSentence", (label) =>
 /** The message `"topic:key"` in the user's language, with its placeholders filled in. */
 export const t = (key, values) => translator.t(key, values);
 
+/** Adds English topics, by name, that are left out of the first download. */
+export function addTopics(topics) {
+  for (const [topic, messages] of Object.entries(topics)) {
+    translator.addResourceBundle("en", topic, messages);
+  }
+}
+
+/** The English message at a key, or the group of them, or undefined. */
+export const messageAt = (key) => translator.getResource("en", ...key.split(":"));
+
 export const currentLanguage = () => translator.language;
 
 export const inEnglish = translator.getFixedT("en");

@@ -2,7 +2,7 @@ import { useMemo, useRef } from "react";
 import { FlatList, View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
-import { examples } from "../../content/index.js";
+import { examples } from "../../content/examples/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useSetting } from "../../hooks/useSetting.js";

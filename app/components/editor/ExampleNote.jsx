@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
-import { examples } from "../../content/index.js";
+import { examples } from "../../content/examples/index.js";
 import { selectScheme } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
 import Note from "../catalog/Note.jsx";

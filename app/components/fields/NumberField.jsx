@@ -16,10 +16,10 @@ const MINUS = "−";
 // In a `narrow` field, the unit gives way to any more than these.
 const DIGITS_BESIDE_TWO_KEYS = 5;
 
-const withOtherSign = (text) =>
+export const withOtherSign = (text) =>
   /^\s*[-−]/.test(text) ? text.replace(/[-−]/, "") : MINUS + text.replace(/^\s*\+?/, "");
 
-function Key({ symbol, active, ...press }) {
+export function Key({ symbol, active, ...press }) {
   const styles = useStyles();
   return (
     <Touchable aria-checked={active} partOfField style={styles.key} {...press}>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
-import { chapters } from "../../content/index.js";
+import { chapters } from "../../content/puzzles/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useShortcuts } from "../../hooks/useShortcuts.js";
 import AlertText from "../AlertText.jsx";

@@ -12,7 +12,7 @@ import {
   puzzleToResume,
 } from "../../../modules/puzzles/index.js";
 import { t } from "../../../modules/text/index.js";
-import { chapters, puzzles } from "../../content/index.js";
+import { chapters, puzzles } from "../../content/puzzles/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import Shapes from "../board/Shapes.jsx";
 import Button from "../Button.jsx";

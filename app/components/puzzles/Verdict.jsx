@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 
 import { nextPuzzle, studioScheme } from "../../../modules/puzzles/index.js";
 import { t } from "../../../modules/text/index.js";
-import { chapters } from "../../content/index.js";
+import { chapters } from "../../content/puzzles/index.js";
 import { useOpenInStudio } from "../../hooks/library/useOpenInStudio.js";
 import { selectProgress } from "../../store/progressSlice.js";
 import Button from "../Button.jsx";

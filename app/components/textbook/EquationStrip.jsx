@@ -105,7 +105,14 @@ export default memo(function EquationStrip({ rays, shown, showsNormals, selected
       ) : (
         <>
           <Invitation />
-          <IconButton label={t("textbook:strip.hide")} icon="close" tone="muted" onPress={onHide} />
+          {onHide && (
+            <IconButton
+              label={t("textbook:strip.hide")}
+              icon="close"
+              tone="muted"
+              onPress={onHide}
+            />
+          )}
         </>
       )}
       {workings.length > 1 && (

@@ -31,7 +31,7 @@ export default function WorkingSheet({ workings, onHide, onClose }) {
       ))}
       {hasSigns && <SettingChoice setting="signConvention" />}
       {hasSigns && <SettingChoice setting="lengthUnit" />}
-      <Button kind="quiet" label={t("textbook:strip.hide")} onPress={onHide} />
+      {onHide && <Button kind="quiet" label={t("textbook:strip.hide")} onPress={onHide} />}
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ export { default as library } from "./library.json" with { type: "json" };
 export { default as light } from "./light.json" with { type: "json" };
 export { default as measure } from "./measure.json" with { type: "json" };
 export { default as puzzles } from "./puzzles.json" with { type: "json" };
+export { default as quantities } from "./quantities.json" with { type: "json" };
 export { default as results } from "./results.json" with { type: "json" };
 export { default as scheme } from "./scheme.json" with { type: "json" };
 export { default as settings } from "./settings.json" with { type: "json" };

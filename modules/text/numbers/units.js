@@ -42,3 +42,9 @@ export function shownUnit(unit, units = {}) {
   const symbol = KEPT_UNITS[unit]?.shown?.(units) ?? unit;
   return { symbol, size: KEPT_UNITS[unit]?.sizes[symbol] ?? 1 };
 }
+
+const OFFERED_SYMBOLS = { mm: ["mm", "cm", "m"], fineMm: ["mm", "cm", "m"], deg: ["°", "rad"] };
+
+/** The units that an answer may be given in at a tap, as shownUnit gives them. */
+export const unitsOffered = (unit) =>
+  (OFFERED_SYMBOLS[unit] ?? []).map((symbol) => ({ symbol, size: KEPT_UNITS[unit].sizes[symbol] }));

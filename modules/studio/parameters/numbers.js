@@ -1,5 +1,6 @@
-import { withValueAt } from "../basics/index.js";
-import { phrase } from "../text/index.js";
+import { withValueAt } from "../../basics/index.js";
+import { phrase } from "../../text/index.js";
+import { parametersOf } from "./index.js";
 
 const numbered = (item, number, form) => ({
   ...item,
@@ -24,7 +25,7 @@ const NUMBERS_BY_TYPE = {
 };
 
 /** An element's parameters that are numbers, with one more for each number in a list. */
-export const numbersAmong = (parameters, element) =>
-  parameters.flatMap(
+export const numbersOf = (element) =>
+  parametersOf(element).flatMap(
     (parameter) => NUMBERS_BY_TYPE[parameter.field.type]?.(parameter, parameter.get(element)) ?? [],
   );

@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWindowDimensions, View } from "react-native";
+
+import { t } from "../../../modules/text/index.js";
+import { units } from "../../content/course/index.js";
+import { useTheme } from "../../context/ThemeContext.jsx";
+import { useCourse } from "../../hooks/steps/useCourse.js";
+import { useStepWords } from "../../hooks/steps/useStepWords.js";
+import { countDone } from "../../utils/course/progress.js";
+import SchemePreview from "../board/SchemePreview.jsx";
+import Section from "../Section.jsx";
+import SectionLabel from "../SectionLabel.jsx";
+import Prose from "../steps/Prose.jsx";
+import useStyles from "./course.styles.js";
+import Ending from "./Ending.jsx";
+
+const PICTURE_FROM_HEIGHT = 700;
+
+/** The lesson's idea in exam words. After a unit's last lesson, its practice comes first. */
+export default function LessonEnd({ lesson }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { sizes, textScale } = useTheme();
+  const hasRoomForPicture = useWindowDimensions().height > PICTURE_FROM_HEIGHT * textScale;
+  const { lessons, records } = useCourse();
+  const words = useStepWords(lesson.steps.at(-1));
+  const endsUnit = (unit) => unit.lessons.findLast((other) => lessons.includes(other)) === lesson;
+  const unit = units.find((it) => endsUnit(it) && it.problems.length > 0);
+  return (
+    <Ending
+      title={t("course:end.title")}
+      detail={t("course:list.done", { done: countDone(lessons, records), count: lessons.length })}
+      offer={
+        unit && {
+          label: t("course:end.practise"),
+          onPress: () => navigation.replace("practice", { id: unit.id }),
+        }
+      }
+    >
+      <Section>
+        {hasRoomForPicture && (
+          <View style={styles.endPicture}>
+            <SchemePreview
+              scheme={lesson.cover}
+              palette="dark"
+              width={6 * sizes.touch}
+              height={2 * sizes.row}
+            />
+          </View>
+        )}
+        <View style={styles.idea}>
+          <SectionLabel>{t("course:end.idea")}</SectionLabel>
+          <Prose text={lesson.idea} say={words.before} tone="prose" />
+        </View>
+      </Section>
+    </Ending>
+  );
+}

@@ -1,0 +1,72 @@
+import { useRef, useState } from "react";
+
+import { useControlEdits } from "../../hooks/steps/useControlEdits.js";
+import { useDrawing } from "../../hooks/steps/useDrawing.js";
+import { usePromptFocus } from "../../hooks/steps/usePromptFocus.js";
+import { useStep } from "../../hooks/steps/useStep.js";
+import { useStepWords } from "../../hooks/steps/useStepWords.js";
+import { useTable } from "../../hooks/steps/useTable.js";
+import Controls from "./Controls.jsx";
+import DrawingParts from "./DrawingParts.jsx";
+import NumberAnswer from "./NumberAnswer.jsx";
+import Options from "./Options.jsx";
+import Outcome from "./Outcome.jsx";
+import Prompt from "./Prompt.jsx";
+import StepActions from "./StepActions.jsx";
+import StepBoard from "./StepBoard.jsx";
+import StepLayout from "./StepLayout.jsx";
+import TableAnswer from "./TableAnswer.jsx";
+
+/**
+ * Plays one step in all the room that its parent has left. It keeps no progress and has no bar.
+ *   step          from readStep; another one starts afresh on the same board
+ *   firstAnswer   an answer to begin with
+ *   onAttempt     gets `{answer, verdict, number, isDone, wasShown}` after each check
+ *   onNext        called by the main button once the step is done
+ *   onHandIn      gets the answer in place of any check, so that nothing is marked or revealed
+ */
+export default function StepPlayer({ step, firstAnswer, onAttempt, onNext, onHandIn }) {
+  const boardRef = useRef(null);
+  const play = useStep(step, { firstAnswer, onAttempt });
+  const words = useStepWords(step, play.attempts.at(-1)?.answer);
+  const edits = useControlEdits(play, boardRef);
+  const drawing = useDrawing(play, () => boardRef.current.getFrame().zoom);
+  const table = useTable(play);
+  const promptRef = usePromptFocus(step, words);
+  const [hinted, setHinted] = useState(null);
+
+  const isOpen = play.status === "open" || play.status === "judging";
+  const hasControls = isOpen
+    ? !table || table.toRecord > 0
+    : play.status === "done" && step.reveal.controls;
+  const submit = onHandIn ? () => play.answer && onHandIn(play.answer) : play.check;
+  const hint = {
+    isShown: isOpen && hinted === step,
+    toggle: () => setHinted(hinted === step ? null : step),
+  };
+
+  return (
+    <StepLayout
+      deckKey={`${step.id} ${isOpen}`}
+      isTall={Boolean(play.setup.instrument || step.plot)}
+      prompt={<Prompt ref={promptRef} step={step} words={words} showsHint={hint.isShown} />}
+      board={<StepBoard ref={boardRef} {...{ play, words, edits, drawing, table }} />}
+      actions={
+        <StepActions
+          {...{ play, table, drawing, hint, onNext }}
+          handsIn={Boolean(onHandIn)}
+          onSubmit={submit}
+        />
+      }
+    >
+      {!isOpen && <Outcome play={play} words={words} />}
+      {hasControls && <Controls {...{ play, words, edits }} />}
+      {table && <TableAnswer {...{ play, words, table, isOpen }} />}
+      {isOpen && step.kind === "choose" && <Options play={play} words={words} />}
+      {isOpen && step.kind === "number" && (
+        <NumberAnswer play={play} words={words} onSubmit={submit} />
+      )}
+      {isOpen && drawing && <DrawingParts {...{ play, words, drawing }} />}
+    </StepLayout>
+  );
+}

@@ -1,0 +1,1 @@
+export default { id: "eyes", lessons: [], problems: {} };

@@ -1,0 +1,134 @@
+import { parameter } from "../parts.js";
+import { F, lensBench, U, V, WITH_IMAGE } from "./bench.js";
+
+const LAYOUT = { objectMm: 120, focalMm: 48 };
+const IN_FOCUS = { ...LAYOUT, screenMm: 80, objectRays: "fan" };
+
+const SCREEN = parameter("screen", "x");
+const MAGNIFICATION = ["magnification", "lens"];
+const IS_SHARP = ["<", ["litWidth", "screen"], 1];
+
+const principalRay = (aim, mistakes) => ({ id: aim, kind: "ray", of: "object", aim, mistakes });
+const slidingScreen = {
+  of: "screen",
+  set: "x",
+  range: [30, 120],
+  step: 2,
+  label: "screenDistance",
+};
+
+export default {
+  id: "real-images",
+  syllabi: ["gcse", "cbse10", "cbse12", "ap", "aLevel"],
+  cover: lensBench({ ...LAYOUT, overlays: WITH_IMAGE }),
+  // prettier-ignore
+  everyStep: { bounds: [[-135, -85], [125, 75]] },
+  steps: [
+    {
+      id: "focus",
+      kind: "reach",
+      phase: "explore",
+      scheme: lensBench({ ...IN_FOCUS, screenMm: 34 }),
+      controls: [slidingScreen],
+      until: ["near", SCREEN, V, 3],
+      solution: [80],
+      mistakes: [
+        { id: "atFocus", when: ["near", SCREEN, F, 4] },
+        { id: "near", when: ["<", SCREEN, V] },
+        { id: "far", when: [">", SCREEN, V] },
+      ],
+    },
+    {
+      id: "ray-diagram",
+      kind: "draw",
+      phase: "explore",
+      scheme: lensBench(LAYOUT),
+      light: "off",
+      reveal: { scheme: lensBench({ ...LAYOUT, overlays: WITH_IMAGE }) },
+      // prettier-ignore
+      parts: [
+        principalRay("parallel", [{ id: "straightOn", points: [[0, 30], [100, 30]] }]),
+        principalRay("centre", [{ id: "centreThroughF", points: [[0, 0], [48, 0]] }]),
+        principalRay("focal", [{ id: "throughBothF", points: [[-48, 0], [48, 0]] }]),
+        { id: "image", kind: "image", of: "lens", mistakes: [{ id: "atF", points: [[48, 0]] }] },
+      ],
+    },
+    {
+      id: "any-ray",
+      kind: "draw",
+      phase: "predict",
+      scheme: lensBench({ ...LAYOUT, overlays: WITH_IMAGE }),
+      light: "on",
+      marks: [{ kind: "dot", points: [[0, 48]] }],
+      reveal: { scheme: lensBench({ ...LAYOUT, objectRays: "fan", overlays: WITH_IMAGE }) },
+      parts: [
+        {
+          id: "fourth",
+          kind: "ray",
+          of: "object",
+          through: [0, 48],
+          given: 1,
+          // prettier-ignore
+          mistakes: [{ id: "throughF", points: [[48, 0]] }, { id: "parallel", points: [[100, 48]] }],
+          within: 4,
+        },
+      ],
+    },
+    {
+      id: "move-the-screen",
+      kind: "choose",
+      phase: "predict",
+      scheme: lensBench(IN_FOCUS),
+      light: "on",
+      reveal: { scheme: lensBench({ ...IN_FOCUS, screenMm: 116 }), controls: [slidingScreen] },
+      right: "blurred",
+      options: [
+        { id: "larger", holds: IS_SHARP },
+        { id: "same", holds: IS_SHARP },
+        { id: "blurred", holds: ["not", IS_SHARP] },
+      ],
+    },
+    {
+      id: "remove-the-lens",
+      kind: "choose",
+      phase: "predict",
+      scheme: lensBench(IN_FOCUS),
+      light: "on",
+      reveal: { scheme: lensBench({ ...IN_FOCUS, hasLens: false }) },
+      right: "none",
+      options: [
+        { id: "upright", holds: IS_SHARP },
+        { id: "none", holds: [">", ["litWidth", "screen"], 100] },
+        { id: "dimmer", holds: IS_SHARP },
+      ],
+    },
+    {
+      id: "why",
+      kind: "choose",
+      phase: "explain",
+      scheme: lensBench(IN_FOCUS),
+      right: "gathers",
+      options: [
+        { id: "gathers", holds: IS_SHARP },
+        { id: "turnsOver" },
+        { id: "toF", holds: ["near", V, F, 1] },
+      ],
+    },
+    {
+      id: "same-size",
+      kind: "reach",
+      scheme: lensBench({ objectMm: 130, focalMm: 40, heightMm: 24, overlays: WITH_IMAGE }),
+      controls: [
+        { of: "object", set: "distance", range: [60, 130], step: 2, label: "objectDistance" },
+      ],
+      readouts: [{ value: U }, { value: V }],
+      figures: { f: F },
+      until: ["near", MAGNIFICATION, -1, 0.06],
+      solution: [80],
+      mistakes: [
+        { id: "small", when: [">", MAGNIFICATION, -1] },
+        { id: "large", when: ["<", MAGNIFICATION, -1] },
+      ],
+    },
+  ],
+};

@@ -1,0 +1,26 @@
+// What lessons are written with, beside the builders of examples.
+import { roundTo } from "../../../modules/basics/index.js";
+import { PRESETS } from "../../../modules/studio/index.js";
+
+export * from "../examples/parts.js";
+
+export const ALL_SYLLABI = ["gcse", "cbse10", "cbse12", "ap", "aLevel", "ib"];
+
+/** One of Studio's presets, such as "converging-lens", with its place and props side by side. */
+export function preset(
+  presetId,
+  id,
+  { x = 0, y = 0, angleDeg = 0, enabled = true, ...props } = {},
+) {
+  const { element } = Object.values(PRESETS)
+    .flat()
+    .find((it) => it.id === presetId);
+  return { ...element, id, x, y, angleDeg, enabled, props: { ...element.props, ...props } };
+}
+
+/** The formula of one of an element's numbers in the inspector. */
+export const parameter = (elementId, id) => ["parameter", elementId, id];
+
+/** A practice problem's number: a multiple of `step` from `least` to `most`. */
+export const amountBetween = (random, least, most, step) =>
+  roundTo(random.between(least, most), step);

@@ -1,0 +1,1 @@
+export default { id: "waves", lessons: [], problems: {} };

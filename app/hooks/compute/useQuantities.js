@@ -1,0 +1,45 @@
+import { useCallback, useMemo } from "react";
+
+import { needsLight, readQuantities } from "../../../modules/quantities/index.js";
+import { useServices } from "../../context/ServicesContext.js";
+import { useSetting } from "../useSetting.js";
+import { useComputed } from "./useComputed.js";
+
+/**
+ * A row of the formulas' values for each list of elements in `layouts`. Those that need the
+ * continuous light come from another thread, and are undefined until then. The arguments must keep
+ * their identity until they change.
+ */
+export function useQuantities(formulas, layouts, before) {
+  const [signConvention] = useSetting("signConvention");
+  const slow = useMemo(() => formulas.filter(needsLight), [formulas]);
+  const wanted = useMemo(
+    () => (slow.length > 0 ? { formulas: slow, layouts, before, signConvention } : null),
+    [slow, layouts, before, signConvention],
+  );
+  const { value, input } = useComputed("quantities", wanted, { hasDraft: true });
+  const computed = input?.formulas === slow ? value : undefined;
+  return useMemo(
+    () =>
+      layouts.map((elements, row) =>
+        formulas.map((formula) =>
+          slow.includes(formula)
+            ? computed?.[row]?.[slow.indexOf(formula)]
+            : readQuantities([formula], elements, { before, signConvention })[0],
+        ),
+      ),
+    [formulas, layouts, before, signConvention, slow, computed],
+  );
+}
+
+/** readQuantities, with slow work sent to another thread. It gives a promise. */
+export function useQuantityReader() {
+  const { compute } = useServices();
+  return useCallback(
+    async (formulas, elements, options) =>
+      formulas.some(needsLight)
+        ? (await compute.run("quantities", { formulas, layouts: [elements], ...options }))[0]
+        : readQuantities(formulas, elements, options),
+    [compute],
+  );
+}

@@ -1,0 +1,77 @@
+import { useEffect, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { t } from "../../../modules/text/index.js";
+import LessonEnd from "../../components/course/LessonEnd.jsx";
+import StepMeter from "../../components/course/StepMeter.jsx";
+import StepsSheet from "../../components/course/StepsSheet.jsx";
+import DeadEnd from "../../components/DeadEnd.jsx";
+import IconButton from "../../components/IconButton.jsx";
+import Screen from "../../components/Screen.jsx";
+import ScreenBar from "../../components/ScreenBar.jsx";
+import StepPlayer from "../../components/steps/StepPlayer.jsx";
+import { findLesson } from "../../content/course/index.js";
+import { useCourse } from "../../hooks/steps/useCourse.js";
+import { selectLessons, stepDone } from "../../store/courseSlices.js";
+import { firstUndone } from "../../utils/course/progress.js";
+
+function Lesson({ lesson }) {
+  const dispatch = useDispatch();
+  const record = useSelector(selectLessons)[lesson.id];
+  const [index, setIndex] = useState(() => Math.max(0, firstUndone(lesson, record)));
+  const [showsSteps, setShowsSteps] = useState(false);
+  const { steps } = lesson;
+  const step = steps[index];
+  const stepIds = steps.map(({ id }) => id);
+  const done = stepIds.map((id) => record?.doneSteps.includes(id));
+
+  function onAttempt({ isDone }) {
+    if (isDone)
+      dispatch(
+        stepDone({ lessonId: lesson.id, stepId: step.id, stepIds, at: new Date().toISOString() }),
+      );
+  }
+  // A step that was passed over comes round again before the end.
+  const goOn = () =>
+    setIndex(index + 1 < steps.length || record?.isDone ? index + 1 : firstUndone(lesson, record));
+
+  return (
+    <Screen>
+      <ScreenBar title={lesson.title}>
+        <IconButton
+          label={t("course:lesson.steps")}
+          icon="list-outline"
+          onPress={() => setShowsSteps(true)}
+        />
+      </ScreenBar>
+      <StepMeter index={index} done={done} />
+      {step ? (
+        <StepPlayer step={step} onAttempt={onAttempt} onNext={goOn} />
+      ) : (
+        <LessonEnd lesson={lesson} />
+      )}
+      {showsSteps && (
+        <StepsSheet
+          {...{ lesson, index, done }}
+          onPick={setIndex}
+          onClose={() => setShowsSteps(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** The id "next" stands for the lesson that Continue leads to. */
+export default function LessonScreen({ route, navigation }) {
+  const { lessons, next } = useCourse();
+  const { id } = route.params;
+  const lesson = id === "next" ? (next ?? lessons[0]) : findLesson(id);
+  useEffect(() => {
+    if (lesson && lesson.id !== id) navigation.setParams({ id: lesson.id });
+  }, [id, lesson, navigation]);
+  return lesson ? (
+    <Lesson key={lesson.id} lesson={lesson} />
+  ) : (
+    <DeadEnd title={t("course:lesson.missing")} />
+  );
+}

@@ -1,0 +1,4 @@
+export { default as ContinueCard } from "../../components/course/ContinueCard.jsx";
+export { default as CourseScreen } from "./CourseScreen.jsx";
+export { default as LessonScreen } from "./LessonScreen.jsx";
+export { default as PracticeScreen } from "./PracticeScreen.jsx";

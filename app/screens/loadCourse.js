@@ -1,0 +1,2 @@
+// One import for all that plays steps: Expo puts whatever two lazy scripts share into the first download.
+export const loadCourse = () => import("./course/index.js");

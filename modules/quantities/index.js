@@ -1,0 +1,10 @@
+// Named quantities of a scheme, and arithmetic on them, as plain data. docs/quantities.md lists them.
+//
+//   readQuantities([["sin", ["incidence", "laser"]]], elements) → [0.5]
+export { formulaProblem } from "./check.js";
+export { labelOf, needsLight, quantitiesIn, quantitiesOf, unitOf } from "./describe.js";
+export { readQuantities, readQuantitiesInSlices } from "./evaluate.js";
+export { stageAt } from "./images.js";
+export { TRUTH, UNITS } from "./operators.js";
+export { PLACE, RAY_OPTIONS } from "./options.js";
+export { asOnPaper, rayOf } from "./rays.js";

@@ -1,0 +1,71 @@
+// Readers of the continuous light on a screen or detector. All are generators.
+import { sumOf } from "../basics/index.js";
+import { hitOn, profileInSlices, readPatternAt } from "../instruments/index.js";
+import { hasOpenings } from "../kinds/index.js";
+import { followLight } from "../light/index.js";
+
+const CELLS = 2001;
+/** Parts of the unshaded light under which a place lies in the shadow, and in the umbra. */
+export const SHADE = { shadow: 0.99, umbra: 0.01 };
+
+function* lightOn(bench) {
+  bench.light ??= yield* followLight(bench.elements, { isDraft: bench.isDraft });
+  return bench.light;
+}
+
+function* patternOn(screen, bench) {
+  return yield* (yield* lightOn(bench)).pattern({ elementId: screen.id, cells: CELLS });
+}
+
+const placeOf = ({ fromMm, toMm }, cell) => fromMm + ((toMm - fromMm) * cell) / CELLS;
+
+export const ofHit = (read) =>
+  function* (screen, options, bench) {
+    const hit = hitOn(screen, yield* lightOn(bench));
+    if (!hit) return null;
+    const ofSource = hit.sources.find(({ sourceId }) => sourceId === options.source);
+    return read(options.source ? (ofSource ?? { intensity: 0 }) : hit, options);
+  };
+
+export function intensityOf({ intensity, spectrum = [] }, { wavelengthNm }) {
+  const lines = spectrum.filter((line) => line.wavelengthNm === wavelengthNm);
+  return wavelengthNm ? sumOf(lines, (line) => line.intensity) : intensity;
+}
+
+export const atPlace = (figure) =>
+  function* (screen, { atMm = 0 }, bench) {
+    const pattern = yield* patternOn(screen, bench);
+    return pattern.layers.length > 0 ? readPatternAt(pattern, atMm)[figure] : null;
+  };
+
+export function* fringeSpacing(screen, { source }, { elements, isDraft }) {
+  const wanted = { elements, elementId: screen.id, sourceId: source, isDraft };
+  return (yield* profileInSlices(wanted))?.fringes?.spacingMm;
+}
+
+/** Between the first minima on the two sides of the brightest place. */
+export function* centralWidth(screen, _options, bench) {
+  const pattern = yield* patternOn(screen, bench);
+  const { powers } = pattern;
+  const peak = Math.max(...powers);
+  const [from, to] = [-1, 1].map((way) => {
+    let cell = powers.indexOf(peak);
+    while (powers[cell] > peak / 2 || powers[cell + way] < powers[cell]) cell += way;
+    return cell;
+  });
+  return from > 0 && to < CELLS - 1 ? placeOf(pattern, to) - placeOf(pattern, from) : null;
+}
+
+const isWall = (element) => hasOpenings(element) && element.props.count === 0;
+
+/** `read([from, to] | null)` gets the stretch that an `element`, or else the walls, darken so much. */
+export const ofShade = (shade, read) =>
+  function* (screen, { element }, bench) {
+    const casts = element ? ({ id }) => id === element : isWall;
+    const elements = bench.elements.filter((other) => other === screen || !casts(other));
+    const shaded = yield* patternOn(screen, bench);
+    const open = yield* patternOn(screen, { elements, isDraft: bench.isDraft });
+    const isDark = Array.from(shaded.powers, (power, cell) => power < shade * open.powers[cell]);
+    const edges = [isDark.indexOf(true), isDark.lastIndexOf(true) + 1];
+    return read(edges[0] < 0 ? null : edges.map((cell) => placeOf(shaded, cell)));
+  };

@@ -1,0 +1,61 @@
+import {
+  annotationShapes,
+  axisShapes,
+  circle,
+  polyline,
+  text,
+  toScreen,
+} from "../drawing/index.js";
+import { endsOf, traceRays } from "../engine/index.js";
+import { branchesOf } from "../instruments/index.js";
+import { lightMarks } from "../puzzles/index.js";
+import { readQuantities } from "../quantities/index.js";
+
+const INCIDENT = { budget: 600, most: 24 };
+const CAPTION_GAP = 14;
+
+const captionAbove = ([x, y], words, frame) =>
+  words
+    ? [text(frame, [x, y - CAPTION_GAP * frame.textScale], words, { fill: frame.colors.muted })]
+    : [];
+
+function markShapes({ kind, points, text: words }, frame) {
+  const { ink, muted, guide } = frame.colors;
+  const shown = points.map((point) => toScreen(frame, point));
+  if (kind === "label") return [text(frame, shown[0], words, { fill: muted })];
+  if (kind === "ruler" || kind === "protractor")
+    return annotationShapes({ kind, points, text: words }, frame);
+  return [
+    kind === "dot"
+      ? circle(shown[0], 5, { stroke: guide, strokeWidth: 2 })
+      : polyline(shown, { stroke: ink, strokeOpacity: 0.8, dash: [4, 3], cap: "butt" }),
+    ...captionAbove(shown.at(-1), words, frame),
+  ];
+}
+
+function incidentShapes(elements, frame) {
+  const rays = traceRays(elements, { budget: INCIDENT.budget });
+  return branchesOf(rays, -1)
+    .slice(0, INCIDENT.most)
+    .flatMap((i) => lightMarks(endsOf(rays, i), rays.wavelengthNm[i], frame));
+}
+
+/** The places of points whose coordinates may be formulas, or null if any has no value. */
+export function placesOf(points, elements) {
+  const places = points.map((point) => readQuantities(point, elements));
+  return places.flat().includes(null) ? null : places;
+}
+
+/** What a Setup adds to the board. `say` turns its texts into words. */
+export function setupShapes({ light, marks, scheme }, { elements, rays }, frame, say) {
+  return [
+    ...(scheme.overlays.axis && !rays ? axisShapes(elements, frame) : []),
+    ...(light === "incident" ? incidentShapes(elements, frame) : []),
+    ...marks.flatMap(({ kind, points, label }) => {
+      const places = placesOf(points, elements);
+      return places
+        ? markShapes({ kind, points: places, text: label ? say(label) : "" }, frame)
+        : [];
+    }),
+  ];
+}
