@@ -82,12 +82,12 @@ function markSpots({ scheme, rays, landmarks }, parts, symbolScale) {
     .filter((mark) => spanOf([...parts, mark]) <= mostSpans * spanOf(parts));
 }
 
-/** The same spots with room under them for the lines of u and v, if the scheme draws those. */
+/** The same spots with room for the lines of u and v, and as much above, which centres the axis. */
 const overDistances = ({ elements, overlays }, spots) =>
   overlays.equation && elements.some(isObject)
-    ? spots.map(({ point, room: [sides, [, above]] }) => ({
+    ? spots.map(({ point, room: [sides] }) => ({
         point,
-        room: [sides, [DISTANCES_ROOM, above]],
+        room: [sides, [DISTANCES_ROOM, DISTANCES_ROOM]],
       }))
     : spots;
 
