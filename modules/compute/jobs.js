@@ -10,6 +10,7 @@ import {
 import { paintLight } from "../painting/index.js";
 import { readQuantitiesInSlices } from "../quantities/index.js";
 import { planSweep, sweep } from "../sweep/index.js";
+import { picture, subjectThumbnails } from "./pictureJobs.js";
 import { exportBoard } from "../viewer/index.js";
 
 const SEGMENTS_PER_SLICE = 64;
@@ -32,5 +33,7 @@ export const JOBS = {
     return lensReport(elements, wavelengthNm);
   },
   quantities: readQuantitiesInSlices,
+  picture,
+  subjectThumbnails,
   bestFocus: ({ elements, screen }) => findBestFocus(elements, screen),
 };

@@ -2,9 +2,11 @@
 import {
   headingDeg,
   nearest,
+  originOf,
   remainder,
   roundTo,
   roundToDigits,
+  toLocal,
   toWorld,
 } from "../../basics/index.js";
 import { gridStepMm } from "../../drawing/index.js";
@@ -13,6 +15,7 @@ import { imagingOf, pointOn } from "../../instruments/index.js";
 import {
   focalLengthOf,
   hasOpticalAxis,
+  isEye,
   isLens,
   isObject,
   isScreen,
@@ -24,6 +27,7 @@ import { tidied } from "./sizes.js";
 // Beyond 2F the image is real, inverted and diminished, and no two distances are equal.
 const FOCAL_LENGTHS = { first: 2.5, later: 2 };
 const USUAL_MM = { object: 150, planeMirror: 80, sheet: 80 };
+const EYE_ASIDE_MM = 50;
 
 const focalMmOf = (optic) =>
   Math.abs(isLens(optic) ? focalLengthOf(optic.props) : optic.props.curvatureMm / 2);
@@ -68,6 +72,14 @@ function placeAfterImage(element, object, elements) {
   return hasOpticalAxis(element) ? at(element, pointOn(backAxis, beyondMm), angleDeg) : null;
 }
 
+/** Before a mirror an eye stands under the Object, which would hide its own image, and faces that image. */
+function placeBeforeMirror(eye, object, mirror) {
+  const [rangeMm] = toLocal(object, originOf(mirror));
+  const backMm = Math.max(0, eye.props.nearPointMm - 2 * rangeMm);
+  const point = toWorld(object, [-backMm, -Math.sign(object.props.heightMm) * EYE_ASIDE_MM]);
+  return at(eye, point, remainder(object.angleDeg + 180, 360));
+}
+
 /** The element in its place in a ray diagram, or null if it has none. */
 export function inDiagram(element, elements, frame) {
   if (isObject(element)) return placeObject(element, elements, frame);
@@ -75,6 +87,9 @@ export function inDiagram(element, elements, frame) {
   const object = lit.findLast(isSource);
   if (!object || !isObject(object)) return null;
   const target = targetOf(object, lit);
+  const isMirrorAlone = lit.length === 2 && target && isPlaneMirror(target);
+  if (isEye(element) && isMirrorAlone && target.angleDeg === object.angleDeg)
+    return placeBeforeMirror(element, object, target);
   if (target && isOptic(target)) return placeAfterImage(element, object, elements);
   if (target || !(hasOpticalAxis(element) || isPlaneMirror(element))) return null;
   const optic = isPlaneMirror(element) ? lengthened(element) : element;
