@@ -91,13 +91,11 @@ function jointLeg(before, after, crossings, elements) {
 function openLeg(run, ends, { elements, passed, isFolded }) {
   const [{ x1, y1, dx, dy, medium, wave }, { x2, y2 }] = [run[0], run.at(-1)];
   const pilot = { x: x1, y: y1, dx, dy, lengthMm: distance([x1, y1], [x2, y2]) };
-  const sheets = run
-    .slice(0, -1)
-    .map(({ element, cos }) =>
-      createSurface(passedShape(elements[element], cos, elements), {
-        elementId: elements[element].id,
-      }),
-    );
+  const sheets = run.slice(0, -1).map(({ element, cos }) =>
+    createSurface(passedShape(elements[element], cos, elements), {
+      elementId: elements[element].id,
+    }),
+  );
   const own = new Set([...ends, ...sheets].map((surface) => surface?.elementId));
   const others = elements.filter((it) => !own.has(it.id) && (isFolded || !passed.includes(it)));
   const slackMm = ends.map((end) => end?.outerMm ?? 0);
