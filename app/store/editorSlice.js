@@ -114,6 +114,9 @@ export const editorSlice = createSlice({
     uprightChanged: throughHistory((history, upright) =>
       History.record(history, { ...history.present, upright }),
     ),
+    resultsChanged: throughHistory((history, results) =>
+      History.record(history, { ...history.present, results }),
+    ),
     gestureStarted: throughHistory(History.beginGesture),
     gestureEnded: throughHistory(History.endGesture),
     gestureCancelled: throughHistory(History.cancelGesture),
@@ -132,6 +135,7 @@ export const {
   itemsRemoved,
   overlaysChanged,
   redone,
+  resultsChanged,
   schemeOpened,
   schemeRenamed,
   schemeSaved,

@@ -73,9 +73,11 @@ function escapeSpots(rays, span) {
 /** The points that are marked on the board, unless one is so far off that it would dwarf the bench. */
 function markSpots({ scheme, rays, landmarks }, parts, symbolScale) {
   const shown = landmarksOfOverlays(scheme, rays);
+  // A focus outside a bench that is too long already would only make it smaller.
+  const showsFoci = scheme.elements.some(isObject) && stretchOf(scheme) === 1;
   const wanted = landmarks
     ? [...shown, ...landmarks]
-    : shown.filter(({ kind }) => kind === "image" || scheme.elements.some(isObject));
+    : shown.filter(({ kind }) => kind === "image" || showsFoci);
   const mostSpans = landmarks ? MARK.mostSpansIfAsked : MARK.mostSpans;
   return wanted
     .map(({ point }) => spot(point, MARK.room * symbolScale))

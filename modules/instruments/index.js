@@ -11,7 +11,7 @@ export { findImages, showsImages } from "./images/marks.js";
 export { findIncidences } from "./incidences.js";
 export { findBestFocus } from "./lens/bestFocus.js";
 export { findFoci } from "./lens/foci.js";
-export { lensReport } from "./lens/report.js";
+export { focalLengths, lensReport } from "./lens/report.js";
 export { workingWavelength } from "./lens/testLight.js";
 export { measure, measureInSlices } from "./measure.js";
 export { deviationOf, traceOneRay } from "./oneRay.js";
@@ -22,7 +22,6 @@ export { describePolarization, polarizationFigure } from "./probe/polarization.j
 export { moveProbe, probeAt, probeNextRay, readProbe } from "./probe/probe.js";
 export { snellsLaw } from "./probe/snell.js";
 export { describeWave } from "./probe/wave.js";
-export { readingsOf } from "./readings.js";
 export { createArrivalBench, findArrivals, lightFrom, segmentsOf } from "./sight/arrivals.js";
 export { offersPicture } from "./sight/offersPicture.js";
 export { sightsOf } from "./sight/sights.js";

@@ -1,6 +1,7 @@
 import { elementLabel } from "../kinds/index.js";
 import { numbersOf } from "../studio/index.js";
 import { phrase } from "../text/index.js";
+import { isMeasure, measureLabel } from "./measures.js";
 import { OPERATORS } from "./operators.js";
 import { QUANTITIES } from "./table.js";
 
@@ -18,7 +19,7 @@ export const subjectOf = ([, elementId], elements) => elements.find(({ id }) => 
 
 export function parameterOf(quantity, elements) {
   const element = subjectOf(quantity, elements);
-  return element && numbersOf(element).find(({ id }) => id === quantity[2]);
+  return element?.props && numbersOf(element).find(({ id }) => id === quantity[2]);
 }
 
 /** The quantities and parameters that a formula is made of. */
@@ -29,6 +30,12 @@ export function quantitiesIn(formula) {
 
 export const needsLight = (formula) =>
   quantitiesIn(formula).some(([name]) => QUANTITIES[name]?.needsLight);
+
+/** A quantity's name, or a parameter's id. */
+export const nameOf = (quantity) => quantity[quantity[0] === PARAMETER ? 2 : 0];
+
+/** For a quantity that a screen's hit is enough to give, the function that gives it. */
+export const hitReaderOf = ([name]) => QUANTITIES[name]?.read?.fromHit;
 
 export function unitOf(formula, elements) {
   if (typeof formula === "number") return "";
@@ -42,6 +49,7 @@ export function unitOf(formula, elements) {
 export function labelOf(formula, elements, { namesElement = false } = {}) {
   const element = Array.isArray(formula) && subjectOf(formula, elements);
   if (!element) return phrase("quantities:value");
+  if (isMeasure(formula)) return measureLabel(formula, elements);
   const label =
     formula[0] === PARAMETER
       ? (parameterOf(formula, elements)?.field.label ?? phrase("quantities:value"))

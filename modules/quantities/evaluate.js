@@ -1,5 +1,6 @@
 import { memoized, runToEnd } from "../basics/index.js";
 import { isOperation, PARAMETER, parameterOf, subjectOf } from "./describe.js";
+import { isMeasure, readMeasure } from "./measures.js";
 import { OPERATORS } from "./operators.js";
 import { QUANTITIES } from "./table.js";
 
@@ -18,6 +19,7 @@ function* measured(quantity, bench) {
 
 function* valueOf(formula, bench) {
   if (typeof formula === "number") return formula;
+  if (isMeasure(formula)) return orNull(readMeasure(formula, bench));
   if (!isOperation(formula)) {
     const known = knownValuesOf(bench.elements);
     const key = JSON.stringify([formula, bench.signConvention, bench.isDraft]);
@@ -32,9 +34,19 @@ function* valueOf(formula, bench) {
   return takesNull || !values.includes(null) ? orNull(apply(...values)) : null;
 }
 
+/** Yields as it works, and returns one `value`, which `isCut` if the limit on work may have spoilt it. */
+export function* readQuantityInSlices(quantity, elements, options) {
+  const bench = { ...options, elements };
+  const value = isMeasure(quantity)
+    ? readMeasure(quantity, bench)
+    : yield* measured(quantity, bench);
+  const hit = bench.light?.hits.find(({ elementId }) => elementId === quantity[1]);
+  return { value: orNull(value), isCut: Boolean(hit?.isCut) };
+}
+
 /** Yields as it works, and returns a row of values for each list of whole elements in `layouts`. */
-export function* readQuantitiesInSlices({ formulas, layouts, before, signConvention, isDraft }) {
-  const benchOf = (elements) => ({ elements, signConvention, isDraft });
+export function* readQuantitiesInSlices({ formulas, layouts, before, ...options }) {
+  const benchOf = (elements) => ({ ...options, elements });
   const earlier = before && benchOf(before);
   const rows = [];
   for (const elements of layouts) {
@@ -49,7 +61,8 @@ export function* readQuantitiesInSlices({ formulas, layouts, before, signConvent
 
 /**
  * The value of each formula: a number in its kept unit, true or false, or null where there is none.
- * The options are the `signConvention`, and the elements `before` a change.
+ * The options are the `signConvention`, the `annotations` that rulers are among,
+ * and the elements `before` a change.
  */
 export const readQuantities = (formulas, elements, options) =>
   runToEnd(readQuantitiesInSlices({ formulas, layouts: [elements], ...options }))[0];

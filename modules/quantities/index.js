@@ -2,9 +2,19 @@
 //
 //   readQuantities([["sin", ["incidence", "laser"]]], elements) → [0.5]
 export { formulaProblem } from "./check.js";
-export { labelOf, needsLight, quantitiesIn, quantitiesOf, unitOf } from "./describe.js";
-export { readQuantities, readQuantitiesInSlices } from "./evaluate.js";
+export { numbersReadOn } from "./choices.js";
+export {
+  hitReaderOf,
+  labelOf,
+  nameOf,
+  needsLight,
+  quantitiesIn,
+  quantitiesOf,
+  unitOf,
+} from "./describe.js";
+export { readQuantities, readQuantitiesInSlices, readQuantityInSlices } from "./evaluate.js";
 export { stageAt } from "./images.js";
+export { itemsOf, measuresOf } from "./measures.js";
 export { TRUTH, UNITS } from "./operators.js";
-export { PLACE, RAY_OPTIONS } from "./options.js";
+export { AT_TURNING_SURFACE, PLACE, RAY_OPTIONS } from "./options.js";
 export { asOnPaper, rayOf } from "./rays.js";

@@ -17,10 +17,13 @@ export const RAY_OPTIONS = {
   reflectsAt: v.optional(ORDINAL),
 };
 
+/** Picks the first surface that turns the ray, such as the flat face of a semicircular block. */
+export const AT_TURNING_SURFACE = { surface: "turning" };
+
 /** What may follow the element in a quantity. */
 export const OPTIONS = v.strictObject({
   ...RAY_OPTIONS,
-  surface: v.optional(ORDINAL),
+  surface: v.optional(v.union([ORDINAL, v.literal(AT_TURNING_SURFACE.surface)])),
   order: v.optional(ORDINAL),
   atMm: v.optional(COORDINATE),
   source: v.optional(v.string()),

@@ -14,7 +14,7 @@ import {
   turnDeg,
   withValueAt,
 } from "../basics/index.js";
-import { BEGAN, describeFace, endOf, endsOf, lightOf, startOf } from "../engine/index.js";
+import { BEGAN, describeFace, ENDED, endOf, endsOf, lightOf, startOf } from "../engine/index.js";
 import {
   branchesOf,
   describeWave,
@@ -24,7 +24,7 @@ import {
   pathTo,
   traceOneRay,
 } from "../instruments/index.js";
-import { isIdealOptic, isLens } from "../kinds/index.js";
+import { isIdealOptic, isLens, isMirror } from "../kinds/index.js";
 
 /**
  * @typedef {object} FollowedRay
@@ -35,6 +35,7 @@ import { isIdealOptic, isLens } from "../kinds/index.js";
 
 const PAPER_WIDTH_MM = 10_000;
 const ABREAST_MM = 1e-6;
+const ALONG_NORMAL_DEG = 1e-3;
 
 /** On paper, an ideal lens or mirror reaches as far as a principal ray needs. */
 export const asOnPaper = (element) =>
@@ -95,13 +96,24 @@ export const ofRay = (read) => (source, options, bench) => {
   return ray && read(ray, options);
 };
 
+/** The first face or mirror that is met obliquely; or if none is, the first that is met at all. */
+function turningLanding({ rays, landings }) {
+  const surfaces = landings.filter(
+    (i) => rays.ended[i] === ENDED.FACE || isMirror(rays.elements[rays.element[i]]),
+  );
+  return surfaces.find((i) => describeFace(rays, i).incidenceDeg > ALONG_NORMAL_DEG) ?? surfaces[0];
+}
+
 /** An ideal lens or mirror is drawn flat, so it has no true normal to measure from. */
-export const atSurface = (read) =>
-  ofRay(({ rays, landings }, { surface = 1 }) => {
-    const i = landings[surface - 1];
+export function atSurface(read) {
+  const reader = ofRay(({ rays, landings }, { surface = 1 }) => {
+    const i =
+      typeof surface === "number" ? landings[surface - 1] : turningLanding({ rays, landings });
     if (i === undefined || isIdealOptic(rays.elements[rays.element[i]])) return null;
     return read(describeFace(rays, i), rays, i);
   });
+  return Object.assign(reader, { isAtSurface: true });
+}
 
 export function reflectionDeg({ normal }, rays, i) {
   const reflected = reflectionOf(rays, i);

@@ -19,13 +19,15 @@ function* patternOn(screen, bench) {
 
 const placeOf = ({ fromMm, toMm }, cell) => fromMm + ((toMm - fromMm) * cell) / CELLS;
 
-export const ofHit = (read) =>
-  function* (screen, options, bench) {
+export function ofHit(read) {
+  function* reader(screen, options, bench) {
     const hit = hitOn(screen, yield* lightOn(bench));
     if (!hit) return null;
     const ofSource = hit.sources.find(({ sourceId }) => sourceId === options.source);
     return read(options.source ? (ofSource ?? { intensity: 0 }) : hit, options);
-  };
+  }
+  return Object.assign(reader, { fromHit: (hit) => read(hit, {}) });
+}
 
 export function intensityOf({ intensity, spectrum = [] }, { wavelengthNm }) {
   const lines = spectrum.filter((line) => line.wavelengthNm === wavelengthNm);

@@ -2,7 +2,7 @@
 // docs/quantities.md.
 import { RADIANS_PER_DEGREE, spreadOf } from "../basics/index.js";
 import { polarizationOf } from "../engine/index.js";
-import { deviationOf } from "../instruments/index.js";
+import { deviationOf, focalLengths } from "../instruments/index.js";
 import {
   isBlock,
   isDiffractor,
@@ -13,6 +13,7 @@ import {
   takesReadings,
 } from "../kinds/index.js";
 import { ofImage, ofInstrument, ofOptic, ofSight, orderAngle, sightlinesOf } from "./images.js";
+import { MEASURES } from "./measures.js";
 import { TRUTH } from "./operators.js";
 import * as ray from "./rays.js";
 import * as screen from "./screens.js";
@@ -30,8 +31,12 @@ const rows = (suits, table, more) =>
   Object.entries(table).map(([name, [unit, read]]) => [name, { suits, unit, read, ...more }]);
 
 const formsImages = (element) => isLens(element) || isMirror(element) || isBlock(element);
-const hasOrders = (element) => isDiffractor(element) || element.props.linesPerMm > 0;
+const hasOrders = (element) => isDiffractor(element) || element.props?.linesPerMm > 0;
 const widthOf = (ends) => (ends ? spreadOf(ends) : 0);
+const ofReport =
+  (figure) =>
+  (source, _options, { elements }) =>
+    focalLengths(elements.filter((it) => it === source || !isSource(it)))[figure];
 const { shadow, umbra } = screen.SHADE;
 
 /** @type {Object<string, Quantity>} */
@@ -57,6 +62,8 @@ export const QUANTITIES = Object.fromEntries([
     wavelength: ["nm", ray.ofWave((wave) => wave.wavelengthNm)],
     totalMagnification: ["", ofInstrument("totalMagnification")],
     angularMagnification: ["", ofInstrument("angularMagnification")],
+    systemFocalLength: ["mm", ofReport("eflMm")],
+    backFocalLength: ["mm", ofReport("bflMm")],
   }),
   ...rows(formsImages, {
     objectDistance: ["mm", ofOptic("objectDistance")],
@@ -78,6 +85,7 @@ export const QUANTITIES = Object.fromEntries([
     accommodation: ["D", ofSight((line) => line?.accommodationD)],
     focusError: ["D", ofSight((line) => line?.blurD)],
   }),
+  ...MEASURES,
   ...rows(hasOrders, { orderAngle: ["deg", orderAngle] }),
   ...rows(
     takesReadings,

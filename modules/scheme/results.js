@@ -9,8 +9,8 @@ import { LIMITS } from "./limits.js";
  *   modules/quantities, with the title that stands in once its element has gone
  * @property {(?number)[][]} rows
  * @property {string} signConvention  the one in which all the rows are
- * @property {{id: string, values: Object<string, number>}[]} steady  for each element and annotation
- *   at the last row, its parameters that have been the same in every row
+ * @property {{id: string, values: Object<string, number>, fromRow?: number}[]} steady  for each element
+ *   and annotation at the last row, its parameters that have been the same since it joined
  * @property {?{x: PlottedColumn, y: PlottedColumn}} plot  null until one is chosen
  *
  * @typedef {{column: number, form: string}} PlottedColumn
@@ -21,7 +21,15 @@ const MOST_PARAMETERS = 200;
 export function resultsSchema() {
   const text = (most) => v.pipe(v.string(), v.maxLength(most));
   const list = (item, most) => v.pipe(v.array(item), v.maxLength(most));
-  const [name, number] = [text(LIMITS.idLength), v.pipe(v.number(), v.finite())];
+  const [name, number] = [
+    text(LIMITS.idLength),
+    v.pipe(v.number(), v.minValue(-LIMITS.reading), v.maxValue(LIMITS.reading)),
+  ];
+  // Units are looked up by name in plain objects.
+  const unit = v.pipe(
+    name,
+    v.check((symbol) => !(symbol in Object.prototype)),
+  );
   const plotted = v.object({
     column: v.pipe(v.number(), v.integer(), v.minValue(0)),
     form: v.picklist(["plain", "sine", "cosineSquared", "reciprocal"]),
@@ -31,17 +39,19 @@ export function resultsSchema() {
     v.strictTuple([name, name, v.union([name, v.strictObject({ surface: name })])]),
   ]);
   const values = v.pipe(v.record(name, number), v.maxEntries(MOST_PARAMETERS));
-  const cell = v.pipe(v.number(), v.minValue(-LIMITS.reading), v.maxValue(LIMITS.reading));
   return v.pipe(
     v.object({
       columns: list(
-        v.object({ quantity, title: text(LIMITS.labelLength), unit: name }),
+        v.object({ quantity, title: text(LIMITS.labelLength), unit }),
         LIMITS.resultColumns,
       ),
-      rows: list(v.array(v.nullable(cell)), LIMITS.resultRows),
+      rows: list(v.array(v.nullable(number)), LIMITS.resultRows),
       signConvention: v.optional(v.picklist(["realIsPositive", "cartesian"]), "realIsPositive"),
       steady: v.optional(
-        list(v.object({ id: name, values }), LIMITS.elements + LIMITS.annotations),
+        list(
+          v.object({ id: name, values, fromRow: v.optional(number) }),
+          LIMITS.elements + LIMITS.annotations,
+        ),
         [],
       ),
       plot: v.nullish(v.object({ x: plotted, y: plotted }), null),

@@ -1,4 +1,5 @@
 import { hitOn } from "../instruments/index.js";
+import { needsLight, readQuantities } from "../quantities/index.js";
 
 const leastBy = (points, scoreOf) =>
   points.reduce(
@@ -35,15 +36,22 @@ function effective(key, value) {
 const actsAlike = (a, b) =>
   a === b || JSON.stringify(a, effective) === JSON.stringify(b, effective);
 
+/** What would be slow to read again is known only at the steps of the sweep. */
+function readingAt(value, { plan: { reading, options }, points }, present, readings) {
+  const { quantity, ofHit } = reading;
+  if (!needsLight(quantity)) return readQuantities([quantity], present, options)[0];
+  if (!ofHit) return points.find(([step]) => step === value)?.[1] ?? null;
+  const hit = hitOn({ id: quantity[1] }, readings);
+  return hit ? ofHit(hit) : null;
+}
+
 /**
  * Where the `present` elements and their readings stand on a sweep's curve, as `{element, value,
  * reading}`; or null if anything but the swept number has changed since the curve was drawn.
  */
-export function sweepNow(
-  { elements, plan: { element: swept, number, reading } },
-  present,
-  readings,
-) {
+export function sweepNow(result, present, readings) {
+  const { elements, plan } = result;
+  const { element: swept, number } = plan;
   const element = present.find(({ id }) => id === swept.id);
   if (!element || number.usedWhen?.(element.props) === false) return null;
   const value = number.get(element);
@@ -52,8 +60,7 @@ export function sweepNow(
   const isOnCurve =
     expected.length === present.length &&
     expected.every((other, i) => actsAlike(other, present[i]));
-  if (!isOnCurve) return null;
-  if (reading.ofElements) return { element, value, reading: reading.ofElements(present) };
-  const hit = hitOn(reading.element, readings);
-  return { element, value, reading: hit ? reading.ofHit(hit) : null };
+  return isOnCurve
+    ? { element, value, reading: readingAt(value, result, present, readings) }
+    : null;
 }

@@ -2,5 +2,5 @@
 // rules. Plan it with planSweep, run it with sweep, and read its `[value, reading]` points.
 export { sweepToCsv } from "./csv.js";
 export { extremesOf, nearestPoint, sweepNow } from "./curve.js";
-export { planSweep, SWEEP_STEPS } from "./plan.js";
+export { likeliestNumber, planSweep, SWEEP_STEPS } from "./plan.js";
 export { sweep } from "./run.js";

@@ -1,8 +1,8 @@
 import { clamp, roundToDigits } from "../basics/index.js";
-import { readingsOf } from "../instruments/index.js";
-import { elementLabel, field, isSource } from "../kinds/index.js";
+import { field, isSource } from "../kinds/index.js";
 import { numbersOf } from "../studio/index.js";
-import { isLength, phrase } from "../text/index.js";
+import { isLength } from "../text/index.js";
+import { ofElement, readingsOf } from "./readings.js";
 
 export const SWEEP_STEPS = field.count("steps", 200, { min: 2, max: 2000 });
 
@@ -18,6 +18,10 @@ const FIRST_VARIED = {
   slit: "slitWidth",
 };
 
+/** The number of an element that is most worth varying, if that is not its place. */
+export const likeliestNumber = (element) =>
+  numbersOf(element).find(({ id }) => id === FIRST_VARIED[element.kind]);
+
 function suggestedRange({ span, unit, minMagnitude }, value) {
   if (value === null) return [Math.max(span[0], span[1] / 10), span[1]];
   const isPlace = unit !== "" && span[0] < 0 && !minMagnitude;
@@ -31,19 +35,21 @@ const isRange = (from, to) => Math.abs(to - from) > NARROWEST_RANGE * Math.max(1
 
 /**
  * A whole plan from whichever of `{elementId, numberId, readingId, from, to, steps}` are chosen,
- * along with the `numbers` and `readings` to choose from; null if there is nothing to read.
+ * along with the `numbers` and `readings` to choose from; null if there is nothing to read. The
+ * choices may also give the `signConvention`, and the `annotations` whose rulers can be read.
  */
 export function planSweep(elements, choices) {
-  const readings = readingsOf(elements);
+  const { annotations = [], signConvention } = choices;
+  const readings = readingsOf(elements, annotations);
   if (readings.length === 0) return null;
   const element =
     elements.find(({ id }) => id === choices.elementId) ??
     elements.find((other) => !isSource(other)) ??
     elements[0];
   const numbers = numbersOf(element);
-  const numberWithId = (id) => numbers.find((number) => number.id === id);
-  const chosen = element.id === choices.elementId && numberWithId(choices.numberId);
-  const number = chosen || numberWithId(FIRST_VARIED[element.kind]) || numbers[0];
+  const chosen =
+    element.id === choices.elementId && numbers.find(({ id }) => id === choices.numberId);
+  const number = chosen || likeliestNumber(element) || numbers[0];
   const { min, max, label } = number.field;
   const suggested = suggestedRange(number.field, number.get(element)).map((end) =>
     clamp(end, min, max),
@@ -53,12 +59,10 @@ export function planSweep(elements, choices) {
     element,
     number,
     numbers,
-    label: phrase("measure:sweep.varied", {
-      name: elementLabel(element, elements),
-      quantity: label,
-    }),
+    label: ofElement(label, element, elements),
     reading: readings.find(({ id }) => id === choices.readingId) ?? readings[0],
     readings,
+    options: { annotations, signConvention },
     from,
     to,
     hasRange: isRange(from, to),

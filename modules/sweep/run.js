@@ -1,5 +1,5 @@
 import { roundToDigits } from "../basics/index.js";
-import { hitOn, measureInSlices } from "../instruments/index.js";
+import { readQuantityInSlices } from "../quantities/index.js";
 
 const STRIDES = [20, 10, 5, 1];
 const OUTLINE_STRIDE = 40;
@@ -16,18 +16,14 @@ function valuesOf({ number, from, to, steps }) {
   return number.field.integer ? [...new Set(values.map(Math.round))] : values;
 }
 
-function* takeReading({ ofElements, ofHit, element }, elements, isDraft) {
-  if (ofElements) return { reading: ofElements(elements) };
-  const hit = hitOn(element, yield* measureInSlices(elements, { isDraft }));
-  return { reading: ofHit(hit), isCut: hit.isCut };
-}
-
 function* stepAt(value, elements, plan, isDraft) {
   const [varied] = plan.number.set(plan.element, value).elements ?? [];
   const trial = elements.map((element) => (element === plan.element ? varied : element));
-  const { reading, isCut } = varied ? yield* takeReading(plan.reading, trial, isDraft) : {};
+  const read =
+    varied &&
+    (yield* readQuantityInSlices(plan.reading.quantity, trial, { ...plan.options, isDraft }));
   yield;
-  return { point: [value, Number.isFinite(reading) ? reading : null], isCut };
+  return { point: [value, read?.value ?? null], isCut: read?.isCut };
 }
 
 function* unlessSlow(slices) {

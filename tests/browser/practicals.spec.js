@@ -69,11 +69,11 @@ test("Practical 3: minimum deviation by sweep", async ({ page }) => {
   await add(page, "Prism", "Equilateral", { X: 0, Y: 0, Material: "N-BK7" });
   await runSweep(
     page,
-    { Element: "Prism", Vary: "Angle", Reading: "Source beam deviation" },
+    { Element: "Prism", Vary: "Angle", Reading: "Source angle of deviation" },
     { From: -40, To: -5 },
   );
   await press(button(page, "Lowest"));
-  const deviationDeg = await readMetric(page, "Source beam deviation");
+  const deviationDeg = await readMetric(page, "Source angle of deviation");
   expectWithinHalfPercent(deviationDeg, 2 * degrees(Math.asin(CROWN_INDEX / 2)) - 60);
   expectWithinHalfPercent(await readMetric(page, "Prism angle"), -deviationDeg / 2);
 });

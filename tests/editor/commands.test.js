@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
 import { configureStore } from "@reduxjs/toolkit";
@@ -13,6 +14,7 @@ import {
 } from "../../app/store/editorSlice.js";
 import { settingsSlice } from "../../app/store/settingsSlice.js";
 import { fineScalesOf, onFineScale } from "../../app/utils/fields/fineScales.js";
+import { annotationValue } from "../../modules/instruments/index.js";
 import { ELEMENT_FIELDS, elementName } from "../../modules/kinds/index.js";
 import {
   createScheme,
@@ -21,12 +23,15 @@ import {
   parseScheme,
   serializeScheme,
 } from "../../modules/scheme/index.js";
+import { lensBench, measured } from "../instruments/support/practicals.js";
+import { HOME } from "../studio/support/bench.js";
 
-function open(elements) {
+function open(elements, annotations = []) {
   const store = configureStore({
     reducer: { editor: editorSlice.reducer, settings: settingsSlice.reducer },
+    middleware: (usual) => usual({ thunk: { extraArgument: { newId: randomUUID } } }),
   });
-  store.dispatch(schemeOpened({ scheme: createScheme({ elements }) }));
+  store.dispatch(schemeOpened({ scheme: createScheme({ elements, annotations }) }));
   return {
     scheme: () => selectScheme(store.getState()),
     run(ids, action) {
@@ -84,4 +89,19 @@ test("a move of one nanometre is kept in files and links, ten metres out", () =>
     assert.equal(elements[0].x, 9999.500001);
     assert.equal(scale.offsetOf(elements[0].x), 1);
   }
+});
+
+test("an attached ruler follows edits and undo, and a copy of it follows the copies of its elements", () => {
+  const { elements, annotations } = measured(lensBench(), [-90, 0], [0, 0]);
+  const { scheme, run } = open(elements, annotations);
+  const lengths = () => scheme().annotations.map(annotationValue);
+  run(["lens"], command.nudgeSelection([10, 0]));
+  assert.deepEqual(lengths(), [100]);
+  run(["lens"], command.removeSelection());
+  run([], undone());
+  run(["object", "lens", annotations[0].id], command.duplicateSelection(HOME));
+  run([annotations[0].id], command.duplicateSelection(HOME));
+  run(["lens"], command.nudgeSelection([1, 0]));
+  run([scheme().elements[3].id], command.nudgeSelection([2, 0]));
+  assert.deepEqual(lengths(), [101, 102, 100]);
 });

@@ -80,7 +80,7 @@ test("spot size, centroid and focal length follow their formulas", () => {
   const planoConvex = [laser(), lens("lens", { r1Mm: 50, r2Mm: null })];
   const focal = run(
     planoConvex,
-    over("lens", "refractiveIndex", 1.3, 2, { readingId: "focalLength" }),
+    over("lens", "refractiveIndex", 1.3, 2, { readingId: `systemFocalLength:${laser().id}` }),
   );
   assertCurve(focal, (index) => 50 / (index - 1), 1e-4);
 });

@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { createScheme, encodeFragment } from "../../modules/scheme/index.js";
 import { ideal, objectAt } from "../instruments/support/bench.js";
+import { lensBench } from "../instruments/support/practicals.js";
 import {
   beyond,
   detector,
@@ -165,4 +166,21 @@ test("a larger scheme's lens report arrives from the compute service", async () 
   press("Lens");
   await screen.findByLabelText("Focal length: 100.00 mm");
   expect(screen.getByText("8 optical elements at 550 nm")).toBeOnTheScreen();
+});
+
+test("the table records u and v, and its graph gives the focal length", async () => {
+  const { files } = await measure(lensBench().elements);
+  press("Table");
+  fireEvent.press(await screen.findByText("Record", {}, PATIENCE));
+  await screen.findByLabelText("Delete row 1");
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  });
+  press("Record");
+  await screen.findByLabelText("Delete row 2");
+  press("Graph");
+  expect(layOutPlot("1/v (mm⁻¹) against 1/u (mm⁻¹), 2 points")).toHaveLength(4);
+  expect(screen.getByText(/the focal length is 60 mm/)).toBeOnTheScreen();
+  press("Export CSV");
+  await waitFor(() => expect(files.share.mock.calls[0][0].text).toContain("\r\n90,180,-2\r\n"));
 });

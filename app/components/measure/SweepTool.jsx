@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 
 import { planSweep } from "../../../modules/sweep/index.js";
 import { t } from "../../../modules/text/index.js";
+import { useSetting } from "../../hooks/useSetting.js";
 import { selectSelection } from "../../store/editorSlice.js";
 import Guidance from "./Guidance.jsx";
 import SweepForm from "./SweepForm.jsx";
@@ -10,12 +11,13 @@ import SweepProgress from "./SweepProgress.jsx";
 import SweepResult from "./SweepResult.jsx";
 
 export default function SweepTool({ scheme, meter, sweep }) {
-  const { elements } = scheme;
+  const { elements, annotations } = scheme;
+  const [signConvention] = useSetting("signConvention");
   const { choices, setChoices, running, result, start, close } = sweep;
   const [elementId] = useSelector(selectSelection);
   const plan = useMemo(
-    () => planSweep(elements, { elementId, ...choices }),
-    [elements, elementId, choices],
+    () => planSweep(elements, { elementId, ...choices, annotations }),
+    [elements, annotations, elementId, choices],
   );
 
   if (result) return <SweepResult {...{ scheme, meter, result }} onClose={close} />;
@@ -25,5 +27,9 @@ export default function SweepTool({ scheme, meter, sweep }) {
       <Guidance title={t("measure:sweep.empty.title")} message={t("measure:sweep.empty.message")} />
     );
   }
-  return <SweepForm {...{ elements, plan, setChoices }} onRun={() => start(elements)} />;
+  function run() {
+    setChoices((chosen) => ({ ...chosen, annotations, signConvention }));
+    start(elements);
+  }
+  return <SweepForm {...{ elements, plan, setChoices }} onRun={run} />;
 }

@@ -16,6 +16,10 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
 
   stack: { gap: space.lg },
   choices: { flexDirection: "row", flexWrap: "wrap", gap: space.xs, maxWidth: "100%" },
+  axis: { flexDirection: "row", flexWrap: "wrap", rowGap: space.xs, columnGap: space.card },
+  choice: { maxWidth: "100%" },
+  conclusion: { padding: space.md, borderRadius: radii.tile, backgroundColor: colors.pressed },
+  column: { paddingLeft: space.card, paddingVertical: space.hair },
   forms: { flexGrow: 1, maxWidth: "100%" },
   labelled: { gap: 2 * space.hair },
   varied: { width: "100%", gap: space.hair },

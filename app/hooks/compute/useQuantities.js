@@ -10,8 +10,9 @@ import { useComputed } from "./useComputed.js";
  * continuous light come from another thread, and are undefined until then. The arguments must keep
  * their identity until they change.
  */
-export function useQuantities(formulas, layouts, before) {
-  const [signConvention] = useSetting("signConvention");
+export function useQuantities(formulas, layouts, before, options = {}) {
+  const [usualConvention] = useSetting("signConvention");
+  const { annotations, signConvention = usualConvention } = options;
   const slow = useMemo(() => formulas.filter(needsLight), [formulas]);
   const wanted = useMemo(
     () => (slow.length > 0 ? { formulas: slow, layouts, before, signConvention } : null),
@@ -25,10 +26,10 @@ export function useQuantities(formulas, layouts, before) {
         formulas.map((formula) =>
           slow.includes(formula)
             ? computed?.[row]?.[slow.indexOf(formula)]
-            : readQuantities([formula], elements, { before, signConvention })[0],
+            : readQuantities([formula], elements, { annotations, before, signConvention })[0],
         ),
       ),
-    [formulas, layouts, before, signConvention, slow, computed],
+    [formulas, layouts, annotations, before, signConvention, slow, computed],
   );
 }
 

@@ -8,6 +8,8 @@ const DASHES = [[6, 4], undefined, [1, 4]];
 const KEY_WIDTH = 80;
 /** A step that is this part of the whole height, and far steeper than its neighbours, is a jump. */
 const JUMP = { part: 0.1, ratio: 8 };
+/** A pole reaches, each way, this many `spans` of the readings that lie between the two `tail`s. */
+const POLE = { tail: 0.1, spans: 2 };
 
 /** Where each ray crosses the axis, against the height at which it entered, for three colours. */
 export function aberrationPlot({ curves, pupilMm }, frame) {
@@ -46,6 +48,20 @@ export function aberrationPlot({ curves, pupilMm }, frame) {
   return [...chart.shapes, ...lines];
 }
 
+/** A curve that runs off to infinity both ways, as v does at u = f, is cut there so that the rest shows. */
+function withoutPoles(points) {
+  const sorted = points.flatMap(([, reading]) => reading ?? []).sort((a, b) => a - b);
+  const [low, high] = [POLE.tail, 1 - POLE.tail].map(
+    (part) => sorted[Math.floor(part * sorted.length)],
+  );
+  const span = high - low;
+  const hasPole = span > 0 && Math.min(low - sorted[0], sorted.at(-1) - high) > POLE.spans * span;
+  const shows = (reading) => reading >= low - span / 2 && reading <= high + span / 2;
+  return hasPole
+    ? points.map(([value, reading]) => [value, shows(reading) ? reading : null])
+    : points;
+}
+
 /** The points in unbroken runs: a curve stops where there is no reading, and at a jump. */
 function runsOf(points, height) {
   const rise = (i) => Math.abs((points[i]?.[1] ?? NaN) - (points[i - 1]?.[1] ?? NaN)) || 0;
@@ -65,7 +81,8 @@ function runsOf(points, height) {
  * A sweep's `[value, reading]` points as `shapes`, with `cursorShapes(value, reading)` and the
  * `valueAt` a place across the frame. Each unit is `{size, suffix}`: what is shown as 1, and how.
  */
-export function sweepPlot({ points, title, valueUnit, readingUnit }, frame) {
+export function sweepPlot({ points: all, title, valueUnit, readingUnit }, frame) {
+  const points = withoutPoles(all);
   const { measure } = frame.colors;
   const readings = points.flatMap(([, reading]) =>
     reading === null ? [] : reading / readingUnit.size,

@@ -5,7 +5,7 @@ import { press, toggle } from "./editor.js";
 import { button, expect } from "./test.js";
 
 export const instrument = (page) =>
-  page.getByRole("tabpanel", { name: /^(Rulers|Probe|Overlays|Profile|Lens|Sweep|Light)$/ });
+  page.getByRole("tabpanel", { name: /^(Rulers|Probe|Table|Overlays|Profile|Lens|Sweep|Light)$/ });
 
 export async function openInstrument(page, name) {
   const measure = toggle(page, "Measure");

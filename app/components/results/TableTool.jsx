@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { t } from "../../../modules/text/index.js";
+import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
+import { useRecord, useResults } from "../../hooks/measure/useResults.js";
+import Button from "../Button.jsx";
+import IconButton from "../IconButton.jsx";
+import useStyles from "../measure/measure.styles.js";
+import Note from "../measure/Note.jsx";
+import Sheet from "../Sheet.jsx";
+import ExportButton from "./ExportButton.jsx";
+import Graph from "./Graph.jsx";
+import ResultsTable from "./ResultsTable.jsx";
+import SettingRuler from "./SettingRuler.jsx";
+import TableOptions from "./TableOptions.jsx";
+
+/** The table of readings in Measure. Record keeps its place however long the table grows. */
+export default function TableTool({ scheme }) {
+  const styles = useStyles();
+  const { table, headings, next, change, deleteRow } = useResults(scheme);
+  const { record, isRecording } = useRecord();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const { layout } = useEditorLayout();
+  const [hasColumns, hasRows] = [headings.length > 0, table.rows.length > 0];
+  const graph = hasColumns && hasRows && <Graph {...{ table, headings }} onChange={change} />;
+
+  return (
+    <>
+      <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.body}>
+        {hasColumns && (
+          <ResultsTable columns={headings} rows={table.rows} next={next} onDelete={deleteRow} />
+        )}
+        {!graph && <Note>{t(hasColumns ? "results:empty" : "results:nothingToRead")}</Note>}
+        {layout === "flanked" && graph}
+      </ScrollView>
+      <View style={[styles.actions, styles.pinnedActions]}>
+        {(layout === "deck" || layout === "side") && <SettingRuler elements={scheme.elements} />}
+        <IconButton
+          filled
+          icon="options-outline"
+          label={t("results:options.title")}
+          onPress={() => setSheet("options")}
+        />
+        {layout === "flanked" ? (
+          <ExportButton compact scheme={scheme} />
+        ) : (
+          <Button
+            compact
+            label={t("results:graph.title")}
+            disabled={!graph}
+            style={styles.grow}
+            onPress={() => setSheet("graph")}
+          />
+        )}
+        <Button
+          compact
+          kind="primary"
+          icon="add"
+          label={t("results:record")}
+          disabled={!hasColumns}
+          aria-busy={isRecording}
+          style={styles.grow}
+          onPress={() => isRecording || record()}
+        />
+      </View>
+      <Sheet
+        visible={sheet === "graph" && Boolean(graph)}
+        title={t("results:graph.title")}
+        onClose={close}
+      >
+        {graph}
+        <ResultsTable columns={headings} rows={table.rows} />
+        <ExportButton scheme={scheme} />
+      </Sheet>
+      <Sheet visible={sheet === "options"} title={t("results:options.title")} onClose={close}>
+        <TableOptions {...{ scheme, table, headings }} onChange={change} onClose={close} />
+      </Sheet>
+    </>
+  );
+}
