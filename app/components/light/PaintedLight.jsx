@@ -10,15 +10,16 @@ import PixelView from "../PixelView.jsx";
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** The stroke is the group's, because in a browser an animated path loses a colour of its own. */
-function MovingCrests({ phases, shown, ...stroke }) {
+function MovingCrests({ layer, frame, shown }) {
+  const { phases } = layer;
   const animatedProps = useAnimatedProps(() => ({
     d: phases[shown.get() % phases.length] || "M0 0",
   }));
-  return (
-    <G {...stroke}>
+  return crestStrokes(layer, frame).map((stroke, i) => (
+    <G key={i} {...stroke}>
       <AnimatedPath animatedProps={animatedProps} />
     </G>
-  );
+  ));
 }
 
 function Waves({ picture: { frame, crests }, phase }) {
@@ -27,16 +28,14 @@ function Waves({ picture: { frame, crests }, phase }) {
   return (
     <Layer frame={frame} isCostly testID="board-waves">
       <G transform={CREST_MATRIX} fill="none" strokeLinejoin="bevel">
-        {crests.flatMap((layer) =>
-          crestStrokes(layer, frame).map((stroke, i) => (
-            <MovingCrests
-              key={`${layer.color} ${layer.opacity} ${i}`}
-              phases={layer.phases}
-              shown={shown}
-              {...stroke}
-            />
-          )),
-        )}
+        {crests.map((layer) => (
+          <MovingCrests
+            key={`${layer.color} ${layer.opacity}`}
+            layer={layer}
+            frame={frame}
+            shown={shown}
+          />
+        ))}
       </G>
     </Layer>
   );

@@ -40,6 +40,7 @@ const { ceil, floor, max, min } = Math;
 const MOST_SHARP_FAMILIES = 5;
 const SHARES = { sources: 0.4, generation: 0.6, trial: 0.4, tubes: 0.6 };
 const FAINTEST_GENERATION = 0.02;
+const MOST_CUT = 0.05;
 const MOST_SLITS_IN_SERIES = 3;
 // Too little light passes a fine slit to be seen. It is made as bright, this far on, as what fell on it.
 const FAN_MATCHED_AT_MM = 50;
@@ -68,6 +69,8 @@ class Plane {
     this.origins = [];
     /** The most by which light behind slits has been brightened. */
     this.fanGain = 1;
+    /** The power that the budget had no room for. */
+    this.cut = 0;
   }
 
   /** Adds one family with the power `weight`, and then the fans that it lights. */
@@ -76,6 +79,7 @@ class Plane {
     const { fineness, colour, part, coreMm, isLoneRay, isDiffuse } = light;
     const steps = followFamily(layout, family, places, fineness, colour.coherenceMm);
     const tubes = yield* layout.budget.within(SHARES.tubes, steps);
+    if (slitsPassed === 0) this.cut += weight * tubes.power.cut;
     const isFine = (way) => endsInFineSlit(layout, way);
     const isShown = ({ way }) => tubes.inOpenings.length === 0 || !way.comesAfter(isFine);
     const shown = tubes.strips.filter(isShown);
@@ -216,9 +220,10 @@ class Plane {
   }
 }
 
-/** Follows all the light of some elements for a picture. Returns `{ribbons, fanGain}`. */
+/** Follows all the light of some elements for a picture. Returns `{ribbons, fanGain, isCut}`. */
 export function* followPlane(elements, quality) {
   const plane = new Plane(layOut(elements, quality));
   yield* plane.addAll();
-  return { ribbons: plane.ribbons, fanGain: plane.fanGain };
+  const emitted = sumOf(plane.layout.tracer.sources, ({ element }) => element.props.power);
+  return { ribbons: plane.ribbons, fanGain: plane.fanGain, isCut: plane.cut > MOST_CUT * emitted };
 }

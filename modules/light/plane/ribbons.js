@@ -73,7 +73,7 @@ function straightRay({ x1, y1, dx, dy, lengthMm, index, ended }, endPathMm) {
 
 /** A curved ray as `count` chords of one length. Those beyond its end have none. */
 function chordsOf({ tracer }, segment, endPathMm, count, stepMm) {
-  const points = [[segment.x1, segment.y1], ...segment.bends, [segment.x2, segment.y2]];
+  const points = [[segment.x1, segment.y1], ...(segment.bends ?? []), [segment.x2, segment.y2]];
   let [from, next, pathMm] = [points[0], 1, 0];
   let { dx, dy } = segment;
   const chords = Array.from({ length: count }, () => {
@@ -95,9 +95,12 @@ function chordsOf({ tracer }, segment, endPathMm, count, stepMm) {
 
 /** The rays of each straight stretch of some segments: one stretch, unless they curve. */
 function stretchesOf(layout, segments, endPaths) {
-  if (segments[0].bends === null)
+  if (segments.every(({ bends }) => bends === null))
     return [segments.map((each, i) => straightRay(each, endPaths[i]))];
-  const count = min(MOST_CURVE_STEPS, ceil(1 + max(...segments.map(({ bends }) => bends.length))));
+  const count = min(
+    MOST_CURVE_STEPS,
+    ceil(1 + max(...segments.map(({ bends }) => bends?.length ?? 0))),
+  );
   const stepMm = (max(...segments.map(({ lengthMm }) => lengthMm)) / count) * (1 + 1e-9);
   const chords = segments.map((each, i) => chordsOf(layout, each, endPaths[i], count, stepMm));
   return Array.from({ length: count }, (_, step) => chords.map((ofRay) => ofRay[step]));

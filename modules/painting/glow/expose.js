@@ -9,7 +9,8 @@ const { abs, ceil, max, min, sqrt } = Math;
 const LINE_PIXELS = 2.5;
 const TUBES_PER_PAUSE = 300;
 // A tube is cut lengthwise until the steps between its parts are this small, or this narrow.
-const PARTS = { step: 0.015, narrowestPixels: 1.5, most: 32 };
+// Stretched heights can also open it to a wider angle than the film takes.
+const PARTS = { step: 0.015, narrowestPixels: 1.5, most: 32, widestCos: 0.8, ifWide: 8 };
 
 /** How wide a tube starts, and how much it has widened or narrowed a `distance` on. */
 const breadthOf = (a, b, distance) =>
@@ -52,7 +53,8 @@ function addRibbon(film, edges, { powers, lossPerMm, coreMm, part }, rgb) {
     const last = atEdge(levels[i], levels[i + 1]);
     const seen = ((abs(first - 1) + abs(last - 1)) * sqrt(part)) / PARTS.step;
     const room = breadthOf(a, b, max(a.length, b.length)) / PARTS.narrowestPixels;
-    const count = clamp(ceil(min(seen, room)), 1, PARTS.most);
+    const fewest = a.dx * b.dx + a.dy * b.dy < PARTS.widestCos ? PARTS.ifWide : 1;
+    const count = clamp(ceil(min(seen, room)), fewest, PARTS.most);
     let [from, before] = [a, 0];
     for (let k = 1; k <= count; k++) {
       const u = k / count;

@@ -41,7 +41,7 @@ export function* glowLight({ elements, frame, isDraft, isForPrint }) {
   const still = isForPrint ? QUALITIES.print : QUALITIES.final;
   const { pixels, effort, ...quality } = isDraft ? QUALITIES.draft : still;
   const loneWidthMm = (LONE_RAY_POINTS * frame.symbolScale) / pointsPerMmUp(frame);
-  const { ribbons, fanGain } = yield* followPlane(elements, { ...quality, loneWidthMm });
+  const { ribbons, fanGain, isCut } = yield* followPlane(elements, { ...quality, loneWidthMm });
 
   const sharp = inColour(ribbons.filter(({ isDiffuse }) => !isDiffuse));
   const scale = scaleFor(sharp, frame, pixels, effort);
@@ -51,17 +51,17 @@ export function* glowLight({ elements, frame, isDraft, isForPrint }) {
     const coarser = min(scale, scaleFor(diffuse, frame, pixels, DIFFUSE_EFFORT * effort));
     yield* addEnlarged(picture, yield* expose(diffuse, frame, coarser));
   }
-  return { ...picture, scale, fanGain };
+  return { ...picture, scale, fanGain, isCut };
 }
 
 /** The same as `pixels`, exposed as a camera would, with `notes` on what is brightened. */
 export function* paintGlow(request) {
   const { elements, frame, brightness, format } = request;
-  const { scale, fanGain, ...picture } = yield* glowLight(request);
+  const { scale, fanGain, isCut, ...picture } = yield* glowLight(request);
   const sources = elements.filter((element) => isSource(element) && element.enabled);
   const power = clamp(max(...sources.map(({ props }) => props.power)), ...SHOWN_POWERS);
   const gain = power * gainFor(picture);
   yield* addBloom(picture, gain, scale * frame.symbolScale);
   const pixels = inFormat(yield* toned(picture, gain, brightness), format);
-  return { pixels, notes: fanGain > 1 ? [phrase("light:notes.brightened")] : [] };
+  return { pixels, isCut, notes: fanGain > 1 ? [phrase("light:notes.brightened")] : [] };
 }

@@ -28,13 +28,13 @@ const FEW = {
   isSharp: true,
   hasPaths: true,
 };
-const FINAL = { work: 60_000, phases: 24 };
-const DRAFT = { work: 8000, phases: 8 };
-const MOST_PIECES = 1_500_000;
+const FINAL = { work: 60_000, phases: 24, shades: 8 };
+const DRAFT = { work: 8000, phases: 8, shades: 4 };
+const MOST_PIECES = 500_000;
 
 const LONE_FRONT_MM = 3 * 550 * MM_PER_NM;
 const FRONT_PER_SLITS_SPAN = 1.7;
-const OPACITY = { steps: 8, gamma: 0.48, typical: 0.8 };
+const OPACITY = { gamma: 0.48, typical: 0.8 };
 const COLOUR_STEP_NM = 10;
 
 const hasFewSlits = ({ count }) => count > 1 && count <= MOST_SHOWN_OPENINGS;
@@ -70,20 +70,20 @@ function* surveyed(ribbons, frame, phases, meter) {
 }
 
 /** @returns {Generator<undefined, import("../../drawing/painted.js").CrestLayer[]>} */
-function* crestsOf(ribbons, frame, brightness, phases) {
+function* crestsOf(ribbons, frame, brightness, { phases, shades }) {
   const meter = new LightMeter();
   const trains = yield* surveyed(ribbons, frame, phases, meter);
   const [typical, gamma] = [meter.typical(), OPACITY.gamma * liftOf(brightness)];
   const leastLevels = Array.from(
-    { length: OPACITY.steps },
-    (_, i) => typical * ((i + 0.75) / OPACITY.steps / OPACITY.typical) ** (1 / gamma),
+    { length: shades },
+    (_, i) => typical * ((i + 0.75) / shades / OPACITY.typical) ** (1 / gamma),
   );
   const byColour = new Map();
   function layersOf(nm) {
     const color = lightColor(wavelengthRgb(nm), frame.colors);
     const layer = (_, i) => ({
       color,
-      opacity: (i + 1) / OPACITY.steps,
+      opacity: (i + 1) / shades,
       phases: Array(phases).fill(""),
     });
     if (!byColour.has(color)) byColour.set(color, leastLevels.map(layer));
@@ -96,7 +96,7 @@ function* crestsOf(ribbons, frame, brightness, phases) {
     if (brightest < leastLevels[0] || pieces > MOST_PIECES) break;
     const layers = layersOf(roundTo(wavelengthNm, COLOUR_STEP_NM));
     const draw = (tube, step) => {
-      let shade = OPACITY.steps - 1;
+      let shade = shades - 1;
       while (tube.level < leastLevels[shade] && shade > 0) shade--;
       const phase = round(step - phases * Math.floor(step / phases));
       if (tube.level >= leastLevels[0]) pen.draw(layers[shade].phases, phase, tube);
@@ -110,7 +110,7 @@ function* crestsOf(ribbons, frame, brightness, phases) {
 
 /** The `crests` of some elements' light, and the `notes` that state their scale. */
 export function* paintWaves({ elements, frame, brightness, isDraft }) {
-  const { work, phases } = isDraft ? DRAFT : FINAL;
+  const { work, ...detail } = isDraft ? DRAFT : FINAL;
   const enlargement = enlargementOf(frame);
   const plates = elements
     .filter((each) => each.enabled && isDiffractor(each))
@@ -123,10 +123,10 @@ export function* paintWaves({ elements, frame, brightness, isDraft }) {
     (LONE_FRONT_MM * enlargement * frame.zoom) / pointsPerMmUp(frame),
     FRONT_PER_SLITS_SPAN * max(...spans),
   );
-  const { ribbons } = yield* followPlane(elements, { ...FEW, work, loneWidthMm, partSlits });
+  const { ribbons, isCut } = yield* followPlane(elements, { ...FEW, work, loneWidthMm, partSlits });
 
   const notes = [phrase("light:notes.wavelength", { times: enlargement })];
   const parting = round(min(...plates.map(partSlits)));
   if (parting < enlargement) notes.push(phrase("light:notes.slits", { times: parting }));
-  return { crests: yield* crestsOf(ribbons, frame, brightness, phases), notes };
+  return { crests: yield* crestsOf(ribbons, frame, brightness, detail), notes, isCut };
 }
