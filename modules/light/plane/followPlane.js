@@ -30,7 +30,7 @@ import { bandOf, pointsOn, sampleOfPoint, sampleOfSource, spacingOf } from "./sa
  * What the plane adds to a Ribbon.
  * @typedef {object} PlaneRibbon
  * @property {number[]} wavelengthsNm  one, or all of a source's where nothing can have parted them
- * @property {number} part  of its light that its family stands for
+ * @property {number} part  of its light whose tubes have their edges where its own are
  * @property {boolean} isDiffuse  whether a dye, a haze or a rough mirror gave it off
  * @property {number} coreMm  if it leaves a point that stands for a small area, that area's radius
  */
@@ -134,7 +134,7 @@ class Plane {
       ownNm: [wavelengthNm],
       isLoneRay,
       coreMm,
-      part: 1 / count,
+      part: shared.isStaggered ? 1 / count : 1,
       isDiffuse: began !== BEGAN.EMITTED,
     };
     yield* this.add(sample, power / count, light);
@@ -172,7 +172,7 @@ class Plane {
     const isSharp = quality.isSharp && wanted <= MOST_SHARP_FAMILIES;
     const narrow = isSharp ? FINENESS.sharp : FINENESS.fine;
     const fineness = wanted > colours ? FINENESS.soft : narrow;
-    const light = { power, coherenceMm, fineness };
+    const light = { power, coherenceMm, fineness, isStaggered: isWide(element) };
     const sampleOf = (i, count) => sampleOfSource(layout, element, i, count, fineness);
     const afforded = yield* this.countFor(sampleOf(0, 1), light, wanted);
     const count = afforded - (afforded > lines ? afforded % lines || 0 : 0);
@@ -188,7 +188,12 @@ class Plane {
     const isOnePoint = isDiffused && origins.length === 1 && isOneRay(origins[0].strip);
     const wanted = isOnePoint ? 1 : most;
     const fineness = wanted > MOST_SHARP_FAMILIES ? FINENESS.hazy : FINENESS.fine;
-    const light = { power: sumOf(origins, ({ power }) => power), coherenceMm: 0, fineness };
+    const light = {
+      power: sumOf(origins, ({ power }) => power),
+      coherenceMm: 0,
+      fineness,
+      isStaggered: true,
+    };
     const trial = sampleOfPoint(layout, pointsOn(origins, 1)[0], 0, fineness);
     const points = pointsOn(origins, yield* this.countFor(trial, light, wanted));
     const coreMm = isDiffused ? 0 : spacingOf(points);
