@@ -82,6 +82,7 @@ export {
   boxesOverlap,
   circle,
   isDrawable,
+  plated,
   polygon,
   polyline,
   polylines,

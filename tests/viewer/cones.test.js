@@ -7,6 +7,7 @@ import {
   assertNear,
   carried,
   crystal,
+  degrees,
   detector,
   filter,
   FRAMES,
@@ -57,7 +58,7 @@ for (const [parts, expected] of [
   [LOPSIDED, []],
 ]) {
   for (const [name, part] of Object.entries(parts)) {
-    test(`light that meets ${name} ${parts === ROUND ? "is a cone" : "stays flat"}`, () => {
+    test(`light that meets ${name} ${parts === ROUND ? "is turned" : "is not turned"}`, () => {
       for (const frame of FRAMES.slice(0, 3)) {
         assert.deepEqual(turnedSources(carried([beam(), part].map(withDefaults), frame)), expected);
       }
@@ -92,6 +93,24 @@ test("a round beam stays round behind a filter that passes 5%", () => {
 test("a stray reflection that meets something lopsided does not flatten the beam", () => {
   const behindSource = mirror("mirror", { x: -80, angleDeg: 45 });
   assert.deepEqual(turnedSources([beam(), medium("slab"), behindSource]), ["laser"]);
+});
+
+test("a slanting beam is a round cone that closes on its own image point", () => {
+  const elements = [
+    beam({ x: -50, y: -5, angleDeg: degrees(Math.atan(0.1)) }),
+    lens("lens", { idealFocalMm: 100 }),
+    screen("end", { x: 100 }),
+  ];
+  const { plan, light } = sceneOf({ elements });
+  const [before, after] = plan.cones.slanting.map(({ sections }) => sections);
+  for (const [x, y, z] of before[0].rim) assertNear(Math.hypot(x + 50, y + 5, z), 10, 0.05);
+  for (const [x, y, z] of after.at(-1).rim) assertNear(Math.hypot(x - 100, y - 10, z), 0, 1e-3);
+  assertNear(Math.max(...verticesOf(light, "haze").map(([, , z]) => z)), 10, 0.05);
+});
+
+test("a beam that meets only a prism stays a sheet", () => {
+  const { light } = sceneOf({ elements: [beam(), prism("prism")] });
+  assert.ok(verticesOf(light, "thread", "tip").every(([, , z]) => z === 0));
 });
 
 test("a stop that the whole cone clears is still round", () => {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { examples } from "../../app/content/index.js";
+import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { assertNear, laser, lens, medium, screen, slit } from "../support/optics.js";
 import { brightVertices, lightAt, partsOf, sceneOf, verticesOf } from "../support/viewerScene.js";
 
@@ -65,4 +66,15 @@ test("a green dye glows under violet light, and not under red", () => {
       "shade",
     ).some(isGreen);
   assert.deepEqual([glows(405), glows(650)], [true, false]);
+});
+
+test("white light glows blue where it enters a haze, and redder where it leaves", () => {
+  const haze = medium("haze", { thicknessMm: 60, scatterPerMm: 0.04 });
+  const { light } = sceneOf({ elements: [laser({ wavelengthsNm: WHITE_LIGHT_NM }), haze] });
+  const sizes = light.getObjectByName("glow").geometry.attributes.corner;
+  const halo = verticesOf(light, "glow", "shade").filter((_, i) => sizes.getW(i) > 0);
+  assert.deepEqual(
+    [halo[0], halo.at(-1)].map(([red, , blue]) => blue > red),
+    [true, false],
+  );
 });

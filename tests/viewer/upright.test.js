@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { source } from "../../app/content/examples/parts.js";
+import { sumOf } from "../../modules/basics/index.js";
 import { assertNear, lens, screen } from "../support/optics.js";
-import { sceneOf, verticesOf } from "../support/viewerScene.js";
+import { lightAt, sceneOf, verticesOf } from "../support/viewerScene.js";
 
 const arrow = (id, y) => source(id, { x: -120, y, mode: "object", heightMm: 15 });
 
@@ -24,6 +25,15 @@ test("an image lies to one side of a flat scheme, and below the axis of an uprig
     assert.ok(ends.length > 0);
     for (const [, y, z] of ends) assertNear(Math.hypot(y - expected[0], z - expected[1]), 0, 1e-3);
   }
+});
+
+test("the picture on the object is on the screen too, upside down and left to right", () => {
+  const { elements, plan } = sceneOf({ elements: benchAt(0), upright: true });
+  const redAt = (point) => lightAt(elements, plan.stance.toRoom(point))[0];
+  const places = [1, 4, 7, 10, 13].flatMap((y) => [-3, -0.1, 3].map((z) => [y, z]));
+  const differenceWith = (side) =>
+    sumOf(places, ([y, z]) => Math.abs(redAt([-119.5, y, z]) - redAt([120, side * y, side * z])));
+  assert.ok(differenceWith(-1) < 0.25 * differenceWith(1), `${differenceWith(-1)}`);
 });
 
 test("an upright lens stands on a post, wherever it is on the board", () => {

@@ -15,6 +15,7 @@ import {
 const MOST_BEAMS = 90;
 const HAZE_FROM_INTENSITY = 0.03;
 const CONE = { strength: 0.15, turns: evenSteps(24), leastCosine: 0.4 };
+const RIM_LINE = { first: 2, stride: 4, strength: 0.55 };
 const STEPS_ALONG_A_SPAN = 24;
 const SHEET_STRENGTH = 0.13;
 const SPECTRUM = { strength: 0.8, widestGapNm: 40, mostRays: 9 };
@@ -35,7 +36,44 @@ function bandsOf(beam) {
   return bands.map(({ rays, color }) => ({ rays, color: dimmed(color, bands.length ** -0.55) }));
 }
 
-/** The surface that wraps a turned beam. It is brighter where the same light is narrower. */
+const roundAxis = ([x, y], angle) => ({
+  axis: [x, y, 0],
+  normal: [-y * Math.cos(angle), x * Math.cos(angle), Math.sin(angle)],
+});
+
+/** A cone is brighter where the same light is narrower. */
+const hazeOf = (intensity, radius, box) =>
+  CONE.strength * apparent(intensity) * clamp(((0.07 * box.span) / radius) ** 0.7, 0.3, 3);
+
+/** The surface through a Stretch's rim rays, and a few of those that leave the board. */
+function paintSlanting({ axis, sections }, box, paint) {
+  const lit = sections.map(({ beam, left, ...section }) => ({
+    ...section,
+    ...beam[0][0],
+    color: dimmed(fromBytes(mixedRgb(beam.map(([ray]) => ray.nm))), left),
+  }));
+  const rows = lit.map(({ rim, centre, depth, color, intensity }) =>
+    [...rim, rim[0]].map((point) => {
+      const across = (point[1] - centre[1]) * axis[0] - (point[0] - centre[0]) * axis[1];
+      const angle = Math.atan2(point[2], across);
+      return {
+        point,
+        color: dimmed(color, hazeOf(intensity, depth, box)),
+        ...roundAxis(axis, angle),
+      };
+    }),
+  );
+  paint.haze(rows);
+  for (let ray = RIM_LINE.first; ray < sections[0].rim.length; ray += RIM_LINE.stride) {
+    const stations = lit.map(({ rim, color, level }) => ({
+      point: rim[ray],
+      color: dimmed(color, RIM_LINE.strength * apparent(level)),
+    }));
+    paint.thread(stations, 1);
+  }
+}
+
+/** The surface that wraps a turned beam. */
 function paintCone({ rays, color }, box, paint) {
   const [{ source, intensity }] = rays;
   const axis = directionOf(source.angleDeg);
@@ -55,15 +93,13 @@ function paintCone({ rays, color }, box, paint) {
     return { ...crossings[0], hollow };
   });
   const rows = sections.map(({ u, radius, left, hollow }) => {
-    const density = clamp(((0.07 * box.span) / radius) ** 0.7, 0.3, 3);
-    const shade = dimmed(color, CONE.strength * apparent(intensity) * left * density);
+    const shade = dimmed(color, left * hazeOf(intensity, radius, box));
     return CONE.turns.map((turn) => {
       const angle = 2 * Math.PI * turn;
       return {
         point: turned(source, toWorld(source, [u, radius]), angle),
         color: shade,
-        normal: [-axis[1] * Math.cos(angle), axis[0] * Math.cos(angle), Math.sin(angle)],
-        axis: [...axis, 0],
+        ...roundAxis(axis, angle),
         hollow,
       };
     });
@@ -100,9 +136,11 @@ function paintSpectrum(beam, box, paint) {
 
 /** The body of each beam, as if there were a little smoke in the room. */
 export function paintBeams({ beams, cones, box }, paint) {
+  for (const stretch of cones.slanting) paintSlanting(stretch, box, paint);
   const bright = beams.filter(([[ray]]) => ray.intensity >= HAZE_FROM_INTENSITY);
   for (const beam of bright.slice(0, MOST_BEAMS)) {
     paintSpectrum(beam, box, paint);
+    if (cones.slanting.some(({ source }) => source === beam[0][0].source)) continue;
     for (const band of bandsOf(beam)) {
       (cones.isTurned(band.rays[0]) ? paintCone : paintSheet)(band, box, paint);
     }

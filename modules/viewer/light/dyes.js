@@ -1,11 +1,19 @@
-import { sumOf } from "../../basics/index.js";
+import { middleItem, sumOf } from "../../basics/index.js";
 import { mixedRgb } from "../../drawing/index.js";
-import { BEGAN } from "../../engine/index.js";
+import { BEGAN, scatteringAt } from "../../engine/index.js";
 import { dimmed, fromBytes } from "../palette.js";
 import { groupsOf } from "../plan/rays.js";
-import { apparent, shareOf } from "./strokes.js";
+import { apparent, evenSteps, shareOf, stationOf } from "./strokes.js";
 
 const MOST_CLOUDS = 40;
+const HAZE = {
+  strength: 1.1,
+  saturation: 4,
+  radiusGauges: 10,
+  mostBeams: 12,
+  leastKept: 1e-9,
+  steps: evenSteps(8),
+};
 
 const glowsOf = (rays) =>
   groupsOf(
@@ -17,10 +25,41 @@ const glowsOf = (rays) =>
 export const dyeBrightness = (rays) =>
   new Map(glowsOf(rays).map((glow) => [glow[0].medium, apparent(2 * shareOf(glow))]));
 
-/** A cloud of light wherever a dye gives back what it has absorbed, or a haze scatters. */
+/** A beam in a haze wears a halo of the colours that it loses: blue at first, and redder later. */
+export function paintHazes({ beams, box, sizes }, paint) {
+  const hazy = beams.filter(([[ray]]) => ray.medium?.props.scatterPerMm > 0 && !ray.isStray);
+  for (const beam of hazy.slice(0, HAZE.mostBeams)) {
+    const colours = beam.map(middleItem);
+    const lostAt = (t) =>
+      colours.map(
+        ({ nm, share, kept, medium }) =>
+          share * Math.max(kept, HAZE.leastKept) ** t * scatteringAt(medium.props, nm),
+      );
+    const strengthAt = (t) => sumOf(lostAt(t)) / sumOf(lostAt(0));
+    const lost = sumOf(colours, ({ intensity, kept }) => intensity * (1 - kept)) / colours.length;
+    const stations = HAZE.steps.map((t) => {
+      const hue = fromBytes(
+        mixedRgb(
+          colours.map(({ nm }) => nm),
+          lostAt(t),
+        ),
+      );
+      return {
+        point: [...stationOf(colours[0], box, t).point, 0],
+        color: dimmed(
+          hue.map((value) => value ** HAZE.saturation),
+          HAZE.strength * apparent(lost * strengthAt(t)),
+        ),
+      };
+    });
+    paint.glow(stations, { radiusMm: HAZE.radiusGauges * sizes.gauge });
+  }
+}
+
+/** A cloud of light wherever a dye gives back what it has absorbed. */
 export function paintDyes({ rays, sizes }, paint) {
   const brightness = dyeBrightness(rays);
-  for (const glow of glowsOf(rays)) {
+  for (const glow of glowsOf(rays).filter(([{ medium }]) => medium.props.fluorescent)) {
     const [{ medium }] = glow;
     const radiusMm = Math.min(9 * sizes.gauge, 2 * sizes.halfHeightOf(medium));
     const cellOf = ({ from }) => from.map((value) => Math.round((4 * value) / radiusMm)).join();

@@ -12,13 +12,14 @@ import { hitOn } from "../../instruments/index.js";
 import { isScreen, takesReadings } from "../../kinds/index.js";
 import { dimmed, TINTS, whitened } from "../palette.js";
 import { groupsOf } from "../plan/rays.js";
+import { depthNear } from "../plan/slanting.js";
 import { apparent, colorOf, evenSteps, shareOf } from "./strokes.js";
 
 // The measured pattern gives the light along a screen. The drawn rays only say how it spreads across.
 
 const LIT_FROM_LEVEL = 0.02;
 const MOST_PATCHES = 48;
-const DISC = { rings: evenSteps(8), turns: evenSteps(32) };
+const DISC = { rings: evenSteps(16), turns: evenSteps(32) };
 const BAND_STEPS = evenSteps(24);
 const SOFT_EDGE = [0, 0.7, 1, 0.7, 0];
 const SPOT_RADIUS = 0.004;
@@ -61,23 +62,27 @@ function discRows({ from, to }, spot, { target, source }, halfHeight) {
   const half = target.props.lengthMm / 2;
   const toEdge = (axisV < (from + to) / 2 ? to : from) - axisV;
   const radius = Math.max(spot, Math.abs(toEdge));
+  // Light that overfills the face reaches into its corners.
+  const reach = to - from > 1.99 * half ? 2 * radius : radius;
   return DISC.rings.map((ring) =>
     DISC.turns.map((turn) => {
-      const v = clamp(axisV + ring * radius * Math.cos(2 * Math.PI * turn), -half, half);
-      const z = clamp(ring * radius * Math.sin(2 * Math.PI * turn), -halfHeight, halfHeight);
+      const v = clamp(axisV + ring * reach * Math.cos(2 * Math.PI * turn), -half, half);
+      const z = clamp(ring * reach * Math.sin(2 * Math.PI * turn), -halfHeight, halfHeight);
       const place = axisV + (toEdge * Math.hypot(v - axisV, z)) / radius;
       return { v, z, part: (place - from) / (to - from), strength: 0.8 };
     }),
   );
 }
 
-/** A cone lands in a disc, other rays in a thin band, and fringes and glows in a tall one. */
+/** A cone lands in a disc or an oval, other rays in a thin band, and fringes and glows in a tall one. */
 function rowsOf(strip, rays, halfHeight, { cones, box }) {
   const spot = SPOT_RADIUS * box.span;
   const direct = rays.filter((ray) => !ray.fanRoot);
   if (rays.length > 0 && cones.isTurned(rays[0])) return discRows(strip, spot, rays[0], halfHeight);
   if (2 * shareOf(direct) <= shareOf(rays)) return bandRows(strip, spot, () => 0.9 * halfHeight);
-  return bandRows(strip, spot, () => Math.min(halfHeight, 1.6 * spot));
+  const depth = depthNear(cones.slanting, direct[0].source, middleItem(direct).to);
+  const ovalAt = (part) => 2 * depth * Math.sqrt(part * (1 - part));
+  return bandRows(strip, spot, (part) => Math.min(halfHeight, ovalAt(part) + 1.6 * spot));
 }
 
 /** A beam that lands on one point dazzles. */
@@ -98,10 +103,11 @@ function paintBlooms(rays, spot, paint) {
 
 /** The light on each screen and detector. It shows on both sides, as on ground glass. */
 export function paintLandings(plan, paint) {
-  const { elements, rays, readings, box, sizes } = plan;
+  const { elements, rays, readings, pictures, box, sizes } = plan;
   const landed = rays.filter(({ target }) => target && takesReadings(target));
   const raysOn = groupBy(landed, ({ target }) => target);
   const patches = readings.patterns.flatMap((pattern) => {
+    if (pictures.some(({ targetId }) => targetId === pattern.elementId)) return [];
     const target = elements.find(({ id }) => id === pattern.elementId);
     return groupsOf(pattern.layers, ({ sourceId }) => sourceId)
       .map((layers) => ({ target, sourceId: layers[0].sourceId, strip: stripOf(layers, pattern) }))

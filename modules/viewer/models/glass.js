@@ -1,3 +1,5 @@
+import { SphereGeometry } from "three";
+
 import { clamp, cosDeg, meanPoint, sinDeg } from "../../basics/index.js";
 import { hazeTint, indexContours, PALETTES, tintOutside } from "../../drawing/index.js";
 import { outlineOf, sampleCurve, shapeOf } from "../../engine/index.js";
@@ -101,6 +103,11 @@ export function buildBlock(kit, element, look) {
   if (!kit.isNested) table(kit, outline, levels[0]);
 }
 
+function buildBall(kit, look) {
+  kit.glass(new SphereGeometry(kit.halfHeight, 40, 24), look);
+  if (!kit.isNested) cradle(kit, [0, 0], kit.halfHeight);
+}
+
 export const buildPrism = (kit, element) => buildBlock(kit, element, lookOf(element.props));
 
 /** A helix above an optically active medium, of the hand in which it turns light. */
@@ -139,7 +146,8 @@ export function buildMedium(kit, element) {
       polish: 0,
     };
   }
-  buildBlock(kit, element, look);
+  if (kit.isRound) buildBall(kit, look);
+  else buildBlock(kit, element, look);
   if (isGraded(element)) {
     for (const line of indexContours(element)) {
       kit.edge(

@@ -10,6 +10,7 @@ import { buildFromOutline } from "./outline.js";
 import { buildDetector, buildMirror, buildScreen, buildSlit } from "./plates.js";
 import { buildPosts } from "./posts.js";
 import { buildSource } from "./sources.js";
+import { buildSubjectFrames } from "./subjects.js";
 
 /** By kind, or by kind and mode. What is not listed is built from its outline. */
 const MODELS = {
@@ -92,12 +93,13 @@ function createKit(element, sizes, paint) {
 export function buildElements(plan, paint) {
   const { elements, rays, sizes } = plan;
   const glows = dyeBrightness(rays);
-  const seats = [];
+  const seats = buildSubjectFrames(plan, paint);
   for (const element of elements) {
     const kit = {
       ...createKit(element, sizes, paint),
       ...createMountKit(element, plan, paint, seats),
       glow: glows.get(element) ?? 0,
+      hasPicture: plan.pictures.some(({ sourceIds }) => sourceIds?.includes(element.id)),
     };
     const build = entryFor(MODELS, element) ?? buildFromOutline;
     build(kit, element);

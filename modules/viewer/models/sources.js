@@ -27,7 +27,7 @@ function bulb(kit, color) {
   const { gauge } = kit;
   kit.solid(new SphereGeometry(0.6 * gauge, 16, 10), glowing(blend(color, TINTS.white, 0.6)));
   kit.glint([0, 0, 0], color, { radiusMm: 4.5 * gauge });
-  if (kit.isNested) return;
+  if (kit.isNested || kit.hasPicture) return;
   // prettier-ignore
   const socket = [[0, -0.5], [0.4, -0.5], [0.4, -1.1], [0.7, -1.3], [0.7, -2.6], [0, -2.6]];
   kit.mount(pillar(scaled(socket, gauge)), FINISHES.brass);

@@ -4,6 +4,8 @@ import { dot3, extremes, fit, outermost } from "./fit.js";
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.
 const YAWS_DEG = Array.from({ length: 12 }, (_, i) => 18 + 5 * i);
+// Seen more from the side than this, a picture is too narrow to make out.
+const PICTURES_FROM_YAW_DEG = 40;
 const PITCH_CHANGES_DEG = [-10, -5, 0, 5, 10];
 const HIGHEST_PITCH_DEG = 52;
 const BEST_BROADSIDE = 0.76;
@@ -22,18 +24,24 @@ function hides({ element, halfHeight, isOpaque }, point, position) {
   return t > 0 && t < 1 && isWithin && t * Math.abs(position[2]) < halfHeight;
 }
 
+/** From −1 to 1: how well a face is turned to the camera. */
+function facingOf({ point, normal }, position) {
+  const toCamera = position.map((value, i) => value - point[i]);
+  return clamp((2.2 * dot3(normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
+}
+
 const isAnyHidden = (faces, position) =>
-  faces.some(
-    (face) =>
-      takesReadings(face.element) && faces.some((other) => hides(other, face.point, position)),
+  faces.some((face) =>
+    takesReadings(face.element)
+      ? faces.some((other) => hides(other, face.point, position))
+      : face.mustShow && facingOf(face, position) < 0.8,
   );
 
-/** From −1 to 1: how well the faces that the light falls on are turned to the camera. */
+/** From −1 to 1: how well the lit faces show, taken together. */
 function exposure(faces, position) {
   let [seen, all] = [0, 0];
   for (const face of faces) {
-    const toCamera = position.map((value, i) => value - face.point[i]);
-    const facing = clamp((2.2 * dot3(face.normal, toCamera)) / Math.hypot(...toCamera), -1, 1);
+    const facing = facingOf(face, position);
     seen += face.weight * (face.isOpaque ? facing : Math.max(facing, -facing / 2));
     all += face.weight;
   }
@@ -50,7 +58,8 @@ function broadside(runs, yaw, pitch) {
 }
 
 /** The camera's `position` and `target` at the angle from which a subject best fills a frame. */
-export function openingView({ points, faces, runs, pitchDeg, tallFramePitchDeg, toBoard }, size) {
+export function openingView(subject, size) {
+  const { points, faces, runs, pitchDeg, tallFramePitchDeg, hasPictures, toBoard } = subject;
   const outline = outermost(points);
   // Posts must be in the picture, but it is the optics that should fill it.
   const top = extremes(outline, [0, 0, 1]).most;
@@ -66,14 +75,18 @@ export function openingView({ points, faces, runs, pitchDeg, tallFramePitchDeg, 
     const ease = (isAnyHidden(faces, toBoard(position)) ? 0.3 : 1) / (1 + (change / 14) ** 2);
     return { position, target, shown, merit: fullness(pictureOf(optics)) * clarity * ease };
   }
-  const bestOf = (yaws) =>
-    yaws
+  const bestOf = (candidates) =>
+    candidates
       .flatMap((yaw) => PITCH_CHANGES_DEG.map((change) => viewFrom(yaw, change)))
       .reduce((best, view) => (view.merit > best.merit ? view : best));
 
   // From the near left, the bench reads like the board. Any other side must be much better.
-  const near = bestOf(YAWS_DEG);
-  const far = near.shown < 0.2 ? bestOf(YAWS_DEG.flatMap((yaw) => [-yaw, 180 - yaw])) : near;
+  const yaws = YAWS_DEG.filter((yaw) => !hasPictures || yaw > PICTURES_FROM_YAW_DEG);
+  const near = bestOf(yaws);
+  const far =
+    near.shown < 0.2 || faces.some(({ mustShow }) => mustShow)
+      ? bestOf(yaws.flatMap((yaw) => [-yaw, 180 - yaw]))
+      : near;
   const { position, target } = far.merit > 1.8 * near.merit ? far : near;
   return { position, target };
 }

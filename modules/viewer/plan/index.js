@@ -12,6 +12,7 @@ import {
   wavelengthCaptions,
 } from "./marks.js";
 import { beamsOf, visibleRays } from "./rays.js";
+import { picturesOn } from "./images.js";
 import { chooseSizes } from "./sizes.js";
 import { LYING, uprightStance } from "./stance.js";
 import { findCones } from "./symmetry.js";
@@ -30,18 +31,20 @@ export function* planScene(scheme, { wavelengthLabels, ...units } = {}) {
   const { annotations, overlays } = scheme;
   const elements = scheme.elements.filter((element) => element.enabled);
   const readings = yield* readScreensInSlices({ elements, hasDetectorPatterns: true });
+  const pictures = yield* picturesOn(elements, scheme.upright);
   const trace = traceRays(elements, { budget: budgetFor(elements) });
   const rays = visibleRays(trace, overlays.brightness);
   const beams = beamsOf(rays);
   const landmarks = [
     ...annotations.flatMap(({ points }) => points.map((point) => ({ point }))),
+    ...pictures.flatMap(({ corners }) => corners.map(([x, y]) => ({ point: [x, y] }))),
     ...landmarksOfOverlays({ elements, overlays }, trace),
   ];
   const box = extentOf(elements, landmarks, beams);
-  const cones = findCones(elements, rays);
+  const cones = findCones({ elements, rays, beams, box });
   const sizes = chooseSizes({ elements, rays, box, cones }, scheme.upright);
   const stance = scheme.upright ? uprightStance({ elements, rays, box, sizes }) : LYING;
-  const plan = { elements, readings, rays, beams, box, cones, sizes, stance };
+  const plan = { elements, readings, pictures, rays, beams, box, cones, sizes, stance };
 
   const { lines, captions: notes } = annotationMarks(annotations, units);
   const captions = [
@@ -50,5 +53,8 @@ export function* planScene(scheme, { wavelengthLabels, ...units } = {}) {
     ...(wavelengthLabels ? wavelengthCaptions(plan) : []),
   ];
   if (overlays.polarization) lines.push(...polarizationLines(plan, trace));
-  return { ...plan, marks: { lines, captions, landmarks, overlays, trace, units } };
+  return {
+    ...plan,
+    marks: { lines, captions, landmarks, overlays, trace, units, hasPictures: pictures.length > 0 },
+  };
 }

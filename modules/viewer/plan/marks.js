@@ -15,7 +15,7 @@ import { along, boxAround, reachOf } from "./extent.js";
  */
 
 const NAMES_WITHIN_GAUGES = 14;
-const DIAL = { gauges: 3.2, fromIntensity: 0.05, most: 24 };
+const DIAL = { gauges: 5, fromIntensity: 0.05, most: 24 };
 const CIRCLE = polarizationFigure([0, 0, 1])[0];
 
 const onBoard = ([x, y]) => [x, y, 0];

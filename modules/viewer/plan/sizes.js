@@ -53,13 +53,13 @@ export function chooseSizes({ elements, rays, box, cones }, isUpright) {
     const { props } = element;
     if (hasOpticalAxis(element) || props.holeMm) return true;
     if (isFilter(element) && props.lengthMm < 0.36 * box.span) return true;
-    const mayBeRound = !isBlock(element) && !takesReadings(element);
+    const mayBeRound = isBlock(element) ? props.shape === "disc" : !takesReadings(element);
     return mayBeRound && Boolean(cones.parts.get(element)?.isCentred);
   }
 
   function ownHalfHeight(element) {
     const coneRadius = 1.2 * (cones.parts.get(element)?.radius ?? 0);
-    if (isBlock(element)) {
+    if (isBlock(element) && !isRound(element)) {
       return Math.max(coneRadius, blockHalfHeight * NESTED_HEIGHT ** hosts.get(element).length);
     }
     const halfWidth = localBox(element).size[1] / 2;
@@ -70,7 +70,11 @@ export function chooseSizes({ elements, rays, box, cones }, isUpright) {
     const needed = Math.min(halfWidth, Math.max(coneRadius, opening, breadth, 7.5 * gauge));
     // As a disc, a wide plate with a small hole would hide what is behind it.
     const isPinhole = opening > 0 && halfWidth > 1.4 * needed;
-    return isRound(element) && !isPinhole ? halfWidth : needed;
+    if (isRound(element)) return isPinhole ? needed : halfWidth;
+    // A card or a slit cuts a cone across its whole depth.
+    return hasOpenings(element) || element.props.count === 0
+      ? Math.max(needed, coneRadius)
+      : needed;
   }
 
   const halfHeights = new Map(elements.map((element) => [element, ownHalfHeight(element)]));

@@ -1,5 +1,5 @@
 import { directionOf, distance, headingDeg, plus, times } from "../../basics/index.js";
-import { isOpaque, standsOnEdge } from "../../kinds/index.js";
+import { entryFor, isOpaque, standsOnEdge } from "../../kinds/index.js";
 import { isBlock, takesReadings } from "../../scheme/index.js";
 import { exitPoints, reachOf } from "./extent.js";
 import { groupsOf } from "./rays.js";
@@ -9,6 +9,8 @@ const RUNS_APART_DEG = 15;
 const MOST_FACES = 12;
 const PITCH_DEG = { cones: 28, round: 32, low: 40, upright: 17 };
 const TALL_FRAME_PITCH_DEG = { lying: 46, upright: 26 };
+// From behind, these look like any mirror.
+const SHOWN_FROM_THE_FRONT = { "mirror.rough": true, "mirror.grating": true };
 const CAPTION_HEIGHT_GAUGES = 4;
 
 /** The lenses and sheets, each with a normal toward the light if that is on one side. */
@@ -19,6 +21,7 @@ const facesOf = ({ elements, box, sizes }) =>
     .map((element) => ({
       element,
       isOpaque: isOpaque(element),
+      mustShow: entryFor(SHOWN_FROM_THE_FRONT, element),
       // Where the light ends up matters most, however small it is.
       weight: Math.sqrt(takesReadings(element) ? box.span / 3 : sizes.halfHeightOf(element)),
       halfHeight: sizes.halfHeightOf(element),
@@ -70,6 +73,7 @@ export function subjectOf(plan, corners) {
     ],
     pitchDeg: pitchFor(plan),
     tallFramePitchDeg: TALL_FRAME_PITCH_DEG[stance.isUpright ? "upright" : "lying"],
+    hasPictures: plan.marks.hasPictures,
     faces: facesOf(plan),
     runs: runsOf(plan),
     toBoard: stance.toBoard,

@@ -1,8 +1,19 @@
 import { cosDeg, sinDeg, toLocal, toWorld } from "../../basics/index.js";
-import { entryFor, hasOpenings, isObject, sendsBundle } from "../../kinds/index.js";
+import {
+  entryFor,
+  hasOpenings,
+  hasOpticalAxis,
+  isExtendedSource,
+  isIris,
+  isObject,
+  sendsBundle,
+} from "../../kinds/index.js";
+import { depthNear, slantingCones } from "./slanting.js";
 
 const PARALLEL_WITHIN = 1e-4;
 const CENTRED_WITHIN_MM = 0.005;
+const MOST_SLANTING_SOURCES = 8;
+const WIDEST_CONE_DEG = 120;
 
 /** How a part stands to a source's axis, for light that meets it `radius` from that axis. */
 function standing(source, element, radius) {
@@ -55,35 +66,61 @@ const meetingsOf = (ray, slits) =>
 
 const actsAlike = ({ target, at }) => entryFor(ACTS_ALIKE_ALL_ROUND, target)?.(at, target.props);
 
-/**
- * Decides, source by source, whose light may be turned about its axis into a cone. Stray light has
- * no say, and is turned only as far as it keeps the symmetry.
- * `isTurned(ray)` says so of one ray. `parts` maps each element in a cone, its source included,
- * to the cone's greatest `radius` there and to whether it `isCentred` on the axis.
- */
-export function findCones(elements, rays) {
-  const slits = elements.filter(hasOpenings);
-  const bundled = rays
-    .filter(({ isGlow, source }) => !isGlow && sendsBundle(source) && !isObject(source))
-    .sort((a, b) => a.index - b.index)
-    .map((ray) => ({ ray, meetings: meetingsOf(ray, slits) }));
+const isBundle = (source) =>
+  isObject(source) ? source.props.objectRays === "fan" : sendsBundle(source);
 
-  const sources = new Set(bundled.map(({ ray }) => ray.source));
+/** Stray light has no say, and is turned only as far as it keeps the symmetry. */
+function findSymmetry(bundled) {
+  const sources = new Set(bundled.map(({ ray }) => ray.source).filter((it) => !isObject(it)));
   const symmetric = new Set();
   for (const { ray, meetings } of bundled) {
     if (meetings.every(actsAlike) && (!ray.parent || symmetric.has(ray.parent))) symmetric.add(ray);
     else if (!ray.isStray) sources.delete(ray.source);
   }
+  return { sources, isTurned: (ray) => sources.has(ray.source) && symmetric.has(ray) };
+}
+
+/** Light that meets only flat things, as a ray box's does, reads best as a sheet. */
+function sourcesThroughRoundParts(bundled) {
+  const isRound = ({ target }) => hasOpticalAxis(target) || isIris(target);
+  const through = bundled.filter(({ ray, meetings }) => !ray.fanRoot && meetings.some(isRound));
+  return [...new Set(through.map(({ ray }) => ray.source))].filter(
+    (source) => !isExtendedSource(source) && source.props.spreadDeg < WIDEST_CONE_DEG,
+  );
+}
+
+/**
+ * Decides, source by source, whose light is drawn as cones.
+ *   isTurned(ray)   whether it can be turned about its source's axis
+ *   slanting        the Stretches of the cones that cannot
+ *   parts           each element in a cone, its source included, with the cone's greatest `radius`
+ *                   there and whether it `isCentred` on it
+ */
+export function findCones(scene) {
+  const slits = scene.elements.filter(hasOpenings);
+  const bundled = scene.rays
+    .filter(({ isGlow, source }) => !isGlow && isBundle(source))
+    .sort((a, b) => a.index - b.index)
+    .map((ray) => ({ ray, meetings: meetingsOf(ray, slits) }));
+  const { sources, isTurned } = findSymmetry(bundled);
+  const main = bundled.filter(({ ray }) => !ray.isStray);
+  const lopsided = sourcesThroughRoundParts(main).filter((source) => !sources.has(source));
+  const slanting = slantingCones(lopsided.slice(0, MOST_SLANTING_SOURCES), scene);
+  const slants = new Set(slanting.map(({ source }) => source));
 
   const parts = new Map();
-  for (const source of sources) {
-    parts.set(source, { radius: source.props.beamWidthMm / 2, isCentred: true });
+  function widen(element, radius, isCentred) {
+    if (radius >= (parts.get(element)?.radius ?? 0)) parts.set(element, { radius, isCentred });
   }
-  const main = bundled.filter(({ ray }) => sources.has(ray.source) && !ray.isStray);
-  for (const { target, radius, at } of main.flatMap(({ meetings }) => meetings)) {
-    if (radius >= (parts.get(target)?.radius ?? 0)) {
-      parts.set(target, { radius, isCentred: at.isCentred });
+  for (const source of [...sources, ...slants]) widen(source, source.props.beamWidthMm / 2, true);
+  for (const { ray, meetings } of main) {
+    for (const { target, radius, at } of meetings) {
+      // Skew rays take an iris for a round hole, and a disc for a ball.
+      const isRevolved = isIris(target) || target.props.shape === "disc";
+      if (sources.has(ray.source)) widen(target, radius, at.isCentred);
+      else if (slants.has(ray.source))
+        widen(target, depthNear(slanting, ray.source, ray.to), isRevolved);
     }
   }
-  return { parts, isTurned: (ray) => sources.has(ray.source) && symmetric.has(ray) };
+  return { parts, isTurned, slanting };
 }

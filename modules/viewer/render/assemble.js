@@ -1,8 +1,9 @@
 import { paintBeams } from "../light/beams.js";
-import { paintDyes } from "../light/dyes.js";
+import { paintDyes, paintHazes } from "../light/dyes.js";
 import { paintFans } from "../light/fans.js";
 import { paintLandings } from "../light/landings.js";
 import { paintLines } from "../light/lines.js";
+import { paintPictures } from "../light/pictures.js";
 import { buildElements } from "../models/index.js";
 import { footprintOf } from "../plan/stance.js";
 import { subjectOf } from "../plan/subject.js";
@@ -34,10 +35,12 @@ export function assemble(plan, materials) {
   const benchZ = buildElements(plan, hardware);
   // The light on a screen goes when the screen is hidden.
   paintLandings(plan, hardware);
+  paintPictures(plan, hardware);
   const elements = hardware.toGroup(materials);
 
   const light = createPainter(plan.stance);
-  for (const paintPart of [paintLines, paintBeams, paintFans, paintDyes]) paintPart(plan, light);
+  for (const paintPart of [paintLines, paintBeams, paintFans, paintDyes, paintHazes])
+    paintPart(plan, light);
 
   return {
     elements,

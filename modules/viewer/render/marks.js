@@ -9,6 +9,7 @@ import {
   isOnScreen,
   overlayShapes,
   PALETTES,
+  plated,
   polyline,
   polylines,
   textBox,
@@ -66,7 +67,9 @@ function captionShapes({ text, isPinned, isReading }, [x, y], frame, taken) {
   taken.push(free.box);
   // prettier-ignore
   const stalk = polyline([[x, y], [x, clamp(y, free.box.top, free.box.bottom)]], { stroke: muted, strokeOpacity: 0.7 });
-  const letters = free.shapes.map((shape) => (isReading ? { ...shape, fill: measure } : shape));
+  const letters = free.shapes.flatMap((shape) =>
+    isReading ? plated({ ...shape, fill: measure }, frame) : shape,
+  );
   return { stalks: isPinned ? [stalk] : [], letters };
 }
 
@@ -87,18 +90,30 @@ function frameThrough(camera, stance, { focus, ...options }) {
   return createFrame({ ...options, view: { zoom, cx, cy }, project });
 }
 
+const isText = ({ type }) => type === "text";
+
+/** Polarization has marks of its own. An arrow would hide the picture that it stands for. */
+function overlaysIn(frame, { overlays, trace, hasPictures }) {
+  const shapesWith = (changes) => {
+    const shown = { ...overlays, polarization: false, ...changes };
+    return overlayShapes(
+      { elements: trace.elements, annotations: [], overlays: shown },
+      trace,
+      frame,
+    );
+  };
+  if (!hasPictures) return shapesWith();
+  const paths = shapesWith({ objectArrows: false }).filter((shape) => !isText(shape));
+  return [...paths, ...shapesWith().filter(isText)];
+}
+
 /** The board's own overlays in perspective, then its measures, labels and readings. */
 export function markShapes({ marks, stance }, camera, options) {
-  const { lines, captions, overlays, trace, units } = marks;
+  const { lines, captions, units } = marks;
   const frame = frameThrough(camera, stance, { ...options, ...units });
   const flat = createFrame({ ...options, view: { zoom: 1, cx: 0, cy: 0 } });
-  const inBoard = { ...overlays, polarization: false };
-  const overlaid = overlayShapes(
-    { elements: trace.elements, annotations: [], overlays: inBoard },
-    trace,
-    frame,
-  );
-  const taken = overlaid.filter(({ type }) => type === "text").map(textBox);
+  const overlaid = overlaysIn(frame, marks);
+  const taken = overlaid.filter(isText).map(textBox);
   const written = captions.flatMap((caption) => {
     const at = frame.project(caption.point);
     return isOnScreen(frame, at) ? [captionShapes(caption, at, flat, taken)] : [];
