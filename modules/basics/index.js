@@ -37,4 +37,4 @@ export {
   triangleArea,
 } from "./polylines.js";
 export { seededRandom } from "./seededRandom.js";
-export { memoized, runToEnd, runWithPauses } from "./work.js";
+export { createPacer, memoized, runToEnd, runWithPauses } from "./work.js";

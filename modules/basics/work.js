@@ -17,13 +17,21 @@ export function runToEnd(steps) {
 
 const WORK_MS = 25;
 
-/** The same, with pauses in which the screen can be drawn and touched. */
-export async function runWithPauses(steps) {
+/** A function to await between pieces of work. Now and then it lets the screen be drawn and touched. */
+export function createPacer() {
   let deadline = Date.now() + WORK_MS;
-  for (let step = steps.next(); ; step = steps.next()) {
-    if (step.done) return step.value;
-    if (Date.now() < deadline) continue;
+  return async () => {
+    if (Date.now() < deadline) return;
     await new Promise((resume) => setTimeout(resume));
     deadline = Date.now() + WORK_MS;
+  };
+}
+
+/** What a generator returns, with such pauses. */
+export async function runWithPauses(steps) {
+  const pauseIfDue = createPacer();
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    await pauseIfDue();
   }
 }

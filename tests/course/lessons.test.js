@@ -83,7 +83,7 @@ test("each lesson has an address of its own, and each syllabus can be chosen", (
 test("the course opens on light that can be dragged", () => {
   const [{ light, controls, scheme }] = lessons[0].steps;
   assert.equal(light, "on");
-  assert.ok(gripsOf(controls, scheme, 1).length > 0);
+  assert.ok(gripsOf(controls, scheme, { zoom: 1, stretch: 1 }).length > 0);
 });
 
 test("the right option does not keep to one place", { skip: Boolean(process.env.UNITS) }, () => {

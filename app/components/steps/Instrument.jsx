@@ -7,6 +7,7 @@ import { useComputed } from "../../hooks/compute/useComputed.js";
 import { useSignal } from "../../hooks/useSignal.js";
 import Figure from "../measure/Figure.jsx";
 import Text from "../Text.jsx";
+import StepPicture from "./StepPicture.jsx";
 import useStyles from "./steps.styles.js";
 
 const PLOTS = {
@@ -48,9 +49,10 @@ function Plot({ kind, of: elementId, elements }) {
 export default function Instrument({ scheme, shown, isLit, ...instrument }) {
   const styles = useStyles();
   const elements = useSignal(shown, (lit) => lit?.elements) ?? scheme.elements;
+  const Shown = instrument.kind === "picture" ? StepPicture : Plot;
   return (
     <View style={styles.instrument}>
-      {isLit ? <Plot {...instrument} elements={elements} /> : <Caption id="off" />}
+      {isLit ? <Shown {...instrument} elements={elements} /> : <Caption id="off" />}
     </View>
   );
 }

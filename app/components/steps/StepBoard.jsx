@@ -42,7 +42,7 @@ export default function StepBoard({ ref, play, words, edits, drawing, table }) {
       ...(view?.pencil
         ? handleShapes({ type: "point", point: view.pencil, headingDeg: 0 }, frame)
         : []),
-      ...gripShapes(gripsOf(setup.controls, lit, frame.zoom), heldId, frame),
+      ...gripShapes(gripsOf(setup.controls, lit, frame), heldId, frame),
     ],
     [setup, words, view, heldId],
   );
@@ -72,7 +72,7 @@ export default function StepBoard({ ref, play, words, edits, drawing, table }) {
           )}
         </View>
         {setup.instrument && (
-          <Instrument key={step.id} {...setup.instrument} {...{ scheme, shown, isLit }} />
+          <Instrument key={step.id} {...setup.instrument} {...{ step, scheme, shown, isLit }} />
         )}
         {step.plot && <TableGraph step={step} cells={table.cells} words={words} />}
       </Viewfinder>

@@ -1,36 +1,33 @@
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
+import { useTheme } from "../../context/ThemeContext.jsx";
+import Scroller from "./Scroller.jsx";
 import useStyles from "./StepLayout.styles.js";
 
-/** The board keeps its share of the room however long the words are: only they scroll. */
-export default function StepLayout({ prompt, board, actions, isTall, deckKey, children }) {
+const SHORT_UNDER = 700;
+
+/**
+ * The board keeps its share of the room however long the words are: only they scroll. One that
+ * `isTall` has an instrument too, so on a short phone the prompt goes once the step `isDone`.
+ */
+export default function StepLayout({ prompt, board, actions, isTall, isDone, deckKey, children }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const isShort = height < SHORT_UNDER * useTheme().textScale;
   const beside = width > height;
-  const scrolling = { tabIndex: 0, persistentScrollbar: true, alwaysBounceVertical: false };
   return (
     <View style={[styles.player, beside && styles.playerBeside]}>
-      {!beside && (
-        <ScrollView
-          style={[styles.column, styles.above]}
-          contentContainerStyle={styles.prompt}
-          {...scrolling}
-        >
+      {!beside && !(isShort && isTall && isDone) && (
+        <Scroller style={[styles.column, styles.above]} contentStyle={styles.prompt}>
           {prompt}
-        </ScrollView>
+        </Scroller>
       )}
       <View style={[styles.board, isTall && styles.tallBoard]}>{board}</View>
-      <View style={beside ? styles.side : [styles.column, styles.below]}>
-        <ScrollView
-          key={deckKey}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.deck}
-          {...scrolling}
-        >
+      <View style={beside ? styles.side : [styles.column, styles.shrinking]}>
+        <Scroller key={deckKey} contentStyle={styles.deck}>
           {beside && <View style={styles.promptBeside}>{prompt}</View>}
           {children}
-        </ScrollView>
+        </Scroller>
         {actions}
       </View>
     </View>

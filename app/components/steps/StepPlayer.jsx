@@ -48,6 +48,7 @@ export default function StepPlayer({ step, firstAnswer, onAttempt, onNext, onHan
   return (
     <StepLayout
       deckKey={`${step.id} ${isOpen}`}
+      isDone={play.status === "done"}
       isTall={Boolean(play.setup.instrument || step.plot)}
       prompt={<Prompt ref={promptRef} step={step} words={words} showsHint={hint.isShown} />}
       board={<StepBoard ref={boardRef} {...{ play, words, edits, drawing, table }} />}

@@ -36,16 +36,17 @@ export function useControlEdits({ setup, scheme, values, setValues, reopen }, bo
     reopen();
   }
 
-  function takeHold(start, zoom) {
-    const grip = gripAt(gripsOf(setup.controls, scheme, zoom), start, zoom);
+  function takeHold(start) {
+    const frame = boardRef.current.getFrame();
+    const grip = gripAt(gripsOf(setup.controls, scheme, frame), start, frame);
     if (!grip) return;
     begin({ grip, start });
     setHeldId(grip.id);
     choose(setup.controls[grip.indices[0]]);
   }
 
-  function onStroke({ phase, point, zoom }) {
-    if (phase === "start") return takeHold(point, zoom);
+  function onStroke({ phase, point }) {
+    if (phase === "start") return takeHold(point);
     if (phase !== "move") return finish(phase);
     const { first, grip, start } = gesture.current ?? {};
     if (grip) moveTo(pulledValues(setup.controls, first, grip, minus(point, start)));

@@ -75,12 +75,12 @@ export function useStep(step, { firstAnswer, onAttempt }) {
   async function attemptWith(given) {
     const needsTruth = !given || isPrediction(step);
     const truth = needsTruth ? await rightAnswer(step, { signConvention, read }) : null;
-    const judged = given ?? truth;
+    const judged = given ?? truth ?? attempts.at(-1).answer;
     const attempt = {
       answer: judged,
       verdict: await judge(step, judged, read),
       truth,
-      wasShown: !given,
+      wasShown: judged === truth,
     };
     const after = afterAttempt(state, attempt);
     update(() => after);

@@ -22,8 +22,10 @@ export function useStepLight({ step, status, setup, scheme: played }) {
   const { rays } = useTrace(played.elements);
 
   const scheme = useMemo(() => {
-    const { axis, brightness } = played.overlays;
-    const { overlays } = isFlying ? createScheme({ overlays: { axis, brightness } }) : played;
+    const { axis, brightness, stretch } = played.overlays;
+    const { overlays } = isFlying
+      ? createScheme({ overlays: { axis, brightness, stretch } })
+      : played;
     // A Board fits itself anew for each id.
     return { ...played, overlays, id: `${step.id} ${isDone}` };
   }, [played, isFlying, step, isDone]);

@@ -1,3 +1,4 @@
+import { createPacer } from "../../basics/index.js";
 import { onStep, stepOf } from "./controls.js";
 
 const MOST_TRIES = 4096;
@@ -19,11 +20,13 @@ function valueAt(control, fraction) {
 export async function findValues(controls, accepts, count = 1) {
   const tried = new Set();
   const found = [];
+  const pauseIfDue = createPacer();
   for (let index = 1; index <= MOST_TRIES && found.length < count; index++) {
     const values = controls.map((control, i) => valueAt(control, evenFraction(index, BASES[i])));
     if (tried.has(String(values))) continue;
     tried.add(String(values));
     if (await accepts(values)) found.push(values);
+    await pauseIfDue();
   }
   return found;
 }

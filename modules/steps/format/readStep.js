@@ -94,11 +94,12 @@ export function readStep(data) {
   );
   const step = { ...SETUP_DEFAULTS, light: isPrediction(read) ? "off" : "on", ...read };
 
-  const hasSoundControls = (setup) =>
-    setup.controls.every((control) => isSoundControl(control, setup.scheme));
-  const problem = [step, revealedSetup(step)].every(hasSoundControls)
-    ? kind.problemOf?.(step)
-    : "badControl";
+  for (const { controls, scheme: shown } of [step, revealedSetup(step)]) {
+    const index = controls.findIndex((control) => !isSoundControl(control, shown));
+    if (index >= 0)
+      throw refusal(`${step.id}.controls.${index}`, phrase("steps:refusals.badControl"));
+  }
+  const problem = kind.problemOf?.(step);
   if (problem) throw refusal(step.id, phrase(`steps:refusals.${problem}`));
   return step;
 }

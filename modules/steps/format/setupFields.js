@@ -47,6 +47,17 @@ const markSchema = ({ point }) =>
     ),
   );
 
+const instrumentSchema = ({ elementId }) =>
+  v.strictObject({
+    kind: v.picklist(["profile", "spectrum", "picture"]),
+    of: elementId(takesReadings),
+    // Those of modules/imaging, which only the compute thread loads.
+    subject: v.optional(
+      v.picklist(["letter", "candle", "eyeChart", "testChart", "stars", "moon", "landscape"]),
+    ),
+    isHeld: v.optional(v.boolean()),
+  });
+
 export const SETUP_DEFAULTS = {
   controls: [],
   readouts: [],
@@ -68,12 +79,7 @@ export const setupFields = (terms) =>
         STEP_LIMITS.readouts,
       ),
       marks: list(markSchema(terms), 0, STEP_LIMITS.marks),
-      instrument: v.nullable(
-        v.strictObject({
-          kind: v.picklist(["profile", "spectrum"]),
-          of: terms.elementId(takesReadings),
-        }),
-      ),
+      instrument: v.nullable(instrumentSchema(terms)),
       showsReadings: v.boolean(),
     }),
   ).entries;

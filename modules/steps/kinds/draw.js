@@ -43,6 +43,7 @@ export const draw = {
   fields: (terms) => ({ parts: listWithIds(partSchema(terms), 1, STEP_LIMITS.parts) }),
   problemOf(step) {
     if (step.controls.length > 0) return "controlsInDrawing";
+    if (step.scheme.overlays.stretch > 1) return "stretchedDrawing";
     return sketchOf(step).targets.includes(null) ? "nothingToDraw" : null;
   },
   answerFields: ({ parts }) => ({

@@ -70,16 +70,21 @@ const SHAPES = { legs: legShapes, point: pointShapes, stroke: strokeShapes };
 /**
  * A drawing, with the light that it is given. The `active` part is the one in hand, `marks` has a
  * Verdict for each that has been marked, and a drawing `isOverLight` once the true rays show.
+ * A part that is still wrong then has the right one beside it.
  */
 export function sketchShapes({ targets }, parts, { active, marks = [], isOverLight }, frame) {
   const { ink, selection, success, warning } = frame.colors;
   const given = targets.filter((target) => !isOverLight && target.given?.length > 1);
+  const corrected = targets.filter((_, i) => isOverLight && marks[i]?.isRight === false);
   function colourOf(i) {
     if (marks[i]) return marks[i].isRight ? success : warning;
     return i === active ? selection : ink;
   }
   return [
     ...given.flatMap((target) => lightMarks(target.given, target.wavelengthNm, frame)),
+    ...corrected.flatMap((target) =>
+      SHAPES[target.form](target, target.right, { stroke: success }, frame),
+    ),
     ...targets.flatMap((target, i) =>
       SHAPES[target.form](
         target,

@@ -39,10 +39,10 @@ async function setControls(page, step, from, to) {
       ).tap();
       continue;
     }
-    const { zoom } = await boardView(page);
+    const view = await boardView(page);
     const ends = [i, i + 1].map((count) => {
       const scheme = withValues(step, [...to.slice(0, count), ...from.slice(count)]);
-      return gripsOf(controls, scheme, zoom).find(({ indices }) => indices.includes(i))?.point;
+      return gripsOf(controls, scheme, view).find(({ indices }) => indices.includes(i))?.point;
     });
     if (ends[0]) await dragOnBoard(page, ...ends);
     const isRanged = ({ range }) => range;

@@ -19,6 +19,14 @@ export async function tour(page, visit) {
 
   await openTab(page, "Examples");
   await stop("catalog", button(page, "Cooke triplet, Lenses"));
+  await go("All lessons");
+  await stop("course", page.getByRole("radiogroup", { name: "Syllabus" }));
+  await press(button(page, "Start here").last());
+  await stop("lesson", page.getByTestId("step-action"));
+  await press(page.getByTestId("step-action"));
+  await stop("feedback", page.getByTestId("outcome"));
+  await go("Back");
+  await go("Back");
   await go("Cooke triplet, Lenses");
   await stop("example", button(page, "Reset view").or(page.getByRole("note")));
   await go("Open in Studio");

@@ -8,6 +8,8 @@ const SCREEN = parameter("screen", "x");
 const MAGNIFICATION = ["magnification", "lens"];
 const IS_SHARP = ["<", ["litWidth", "screen"], 1];
 
+const PICTURE = { kind: "picture", of: "screen", subject: "candle" };
+
 const principalRay = (aim, mistakes) => ({ id: aim, kind: "ray", of: "object", aim, mistakes });
 const slidingScreen = {
   of: "screen",
@@ -28,9 +30,10 @@ export default {
       id: "focus",
       kind: "reach",
       phase: "explore",
-      scheme: lensBench({ ...IN_FOCUS, screenMm: 34 }),
+      scheme: lensBench({ ...IN_FOCUS, screenMm: 62 }),
+      instrument: PICTURE,
       controls: [slidingScreen],
-      until: ["near", SCREEN, V, 3],
+      until: ["near", SCREEN, V, 1],
       solution: [80],
       mistakes: [
         { id: "atFocus", when: ["near", SCREEN, F, 4] },
@@ -80,7 +83,8 @@ export default {
       phase: "predict",
       scheme: lensBench(IN_FOCUS),
       light: "on",
-      reveal: { scheme: lensBench({ ...IN_FOCUS, screenMm: 116 }), controls: [slidingScreen] },
+      instrument: PICTURE,
+      reveal: { scheme: lensBench({ ...IN_FOCUS, screenMm: 100 }), controls: [slidingScreen] },
       right: "blurred",
       options: [
         { id: "larger", holds: IS_SHARP },
@@ -94,6 +98,7 @@ export default {
       phase: "predict",
       scheme: lensBench(IN_FOCUS),
       light: "on",
+      instrument: PICTURE,
       reveal: { scheme: lensBench({ ...IN_FOCUS, hasLens: false }) },
       right: "none",
       options: [
