@@ -8,6 +8,7 @@ const UNCOMPILED = [
   "@reduxjs",
   "@exodus",
   "devalue",
+  "image-dimensions",
   "immer",
   "react-redux",
 ];

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../modules/text/index.js";
 import { useShownMessages } from "../context/MessagesContext.jsx";
@@ -23,30 +24,39 @@ function useCloseWithScreen(onClose) {
   }, [navigation]);
 }
 
-function OpenSheet({ title, onClose, children }) {
+function OpenSheet({ title, fills, onClose, children }) {
   const styles = useStyles();
   const { wide } = useTheme();
   const { notice, problems, question } = useShownMessages(true);
+  const { left, right } = useSafeAreaInsets();
+  const usual = wide ? styles.centredSheet : styles.dockedSheet;
   useCloseWithScreen(onClose);
   return (
     <Overlay
       label={title}
-      docked={!wide}
+      docked={fills || !wide}
       above={question && <Dialog {...question} />}
       onClose={onClose}
-      style={wide ? styles.centredSheet : styles.dockedSheet}
+      style={fills ? [styles.fillingSheet, { paddingLeft: left, paddingRight: right }] : usual}
     >
       <TitleBar title={title} notice={notice} problems={problems}>
         <IconButton label={t("common:close")} icon="close" tone="muted" onPress={onClose} />
       </TitleBar>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheetContent}>
-        {children}
-      </ScrollView>
+      {fills ? (
+        children
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheetContent}>
+          {children}
+        </ScrollView>
+      )}
     </Overlay>
   );
 }
 
-/** A scrolling panel: docked to the bottom of a phone, centred on a wide screen. */
+/**
+ * A scrolling panel: docked to the bottom of a phone, centred on a wide screen. One that `fills` the
+ * window leaves scrolling to its children.
+ */
 export default function Sheet({ visible = true, ...sheet }) {
   return visible ? <OpenSheet {...sheet} /> : null;
 }

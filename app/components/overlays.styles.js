@@ -30,5 +30,12 @@ export default themedStyles(({ colors, radii, space, widths }) => ({
     borderBottomRightRadius: 0,
     borderBottomWidth: 0,
   },
+  fillingSheet: {
+    flex: 1,
+    marginTop: -space.gutter,
+    borderRadius: 0,
+    borderWidth: 0,
+    backgroundColor: colors.page,
+  },
   sheetContent: { gap: space.card, padding: space.gutter, paddingTop: space.xs },
 }));

@@ -2,10 +2,10 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
 
 /** The file that the user chose, or null if they cancelled. */
-export async function pickDocument() {
+export async function pickDocument(type = "*/*") {
   const { assets } = await getDocumentAsync({
-    // Android and mail programs mislabel JSON, so every type is offered and the content decides.
-    type: "*/*",
+    // Android and mail programs mislabel JSON, so by default every type is offered and the content decides.
+    type,
     base64: false,
     // In Expo Go, Android's copy lands where the app may not read. The original is readable.
     copyToCacheDirectory: Platform.OS !== "android",

@@ -4,6 +4,7 @@ import { storedAnswers } from "./answersSlice.js";
 import { storedLessons, storedPractice } from "./courseSlices.js";
 import { savedSchemes } from "./library/savedSchemes.js";
 import { storedDrafts } from "./openScheme/draftsSlice.js";
+import { storedOwnPicture } from "./ownPictureSlice.js";
 import { storedProgress } from "./progressSlice.js";
 import { storedSettings } from "./settingsSlice.js";
 
@@ -14,6 +15,7 @@ export const RECORDS = [
   storedPractice,
   storedSettings,
   storedDrafts,
+  storedOwnPicture,
 ];
 
 export const COLLECTIONS = [savedSchemes];

@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { STRETCHES, suitedStretch } from "../../../modules/drawing/index.js";
@@ -6,11 +5,9 @@ import { t } from "../../../modules/text/index.js";
 import { overlaysChanged } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
-import useStyles from "./editor.styles.js";
 
 /** In the board's corner: an offer to stretch a thin bench, or the steps from its `stretch`. */
 export default function StretchControl({ elements, stretch }) {
-  const styles = useStyles();
   const dispatch = useDispatch();
   const stretchTo = (factor) => ({
     disabled: !factor,
@@ -24,14 +21,13 @@ export default function StretchControl({ elements, stretch }) {
           compact
           icon="chevron-expand-outline"
           label={t("board:stretch.offer")}
-          style={styles.boardCorner}
           {...stretchTo(suited)}
         />
       )
     );
   }
   return (
-    <View style={styles.boardCorner}>
+    <>
       <IconButton
         filled
         icon="chevron-collapse-outline"
@@ -44,6 +40,6 @@ export default function StretchControl({ elements, stretch }) {
         label={t("board:stretch.more")}
         {...stretchTo(STRETCHES.find((factor) => factor > stretch))}
       />
-    </View>
+    </>
   );
 }

@@ -62,6 +62,7 @@ export default function Workspace() {
       {...diagram.board}
       onLayout={sight.onLayout}
       onDragging={setDragging}
+      commands={commands}
     />
   );
   // A small phone has no room for both the equation and an instrument.

@@ -21,11 +21,18 @@ export default themedStyles(({ colors, opacity, radii, sizes, space, wide, width
 
   boardCorner: {
     position: "absolute",
-    right: space.sm,
-    bottom: space.sm,
+    inset: space.sm,
     flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
     gap: space.xs,
+    pointerEvents: "box-none",
   },
+  focusRuler: { gap: space.hair, paddingHorizontal: space.gutter },
+  focusReading: { flexDirection: "row", justifyContent: "space-between" },
+  rightInset: { pointerEvents: "box-none" },
+  // Above the scale bar.
+  leftInset: { position: "absolute", left: 0, bottom: space.section, pointerEvents: "box-none" },
   advice: {
     position: "absolute",
     inset: 0,

@@ -2,10 +2,12 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { offersPicture } from "../../../modules/instruments/index.js";
 import { t } from "../../../modules/text/index.js";
 import { canShowIn3D, fallbackNote } from "../../../modules/viewer/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import Icon from "../Icon.jsx";
+import LazyPicture from "../picture/LazyPicture.jsx";
 import Segmented from "../Segmented.jsx";
 import Text from "../Text.jsx";
 import BenchView from "./BenchView.jsx";
@@ -24,6 +26,10 @@ export default function SchemeStage({ scheme, supports3D }) {
   // A screen under another stays mounted, and need not hold on to the GPU.
   const isInFront = useIsFocused();
   const offers3D = supports3D || canShowIn3D(scheme);
+  const views = ["2d", offers3D && "3d", offersPicture(scheme.elements) && "picture"].filter(
+    Boolean,
+  );
+  const shown = views.includes(view) ? view : "2d";
 
   function choose(chosen) {
     setView(chosen);
@@ -46,19 +52,19 @@ export default function SchemeStage({ scheme, supports3D }) {
           </Text>
         </View>
       )}
-      {offers3D && (
+      {views.length > 1 && (
         <Segmented
           label={t("viewer:views.label")}
-          choices={{ "2d": t("viewer:views.2d"), "3d": t("viewer:views.3d") }}
-          value={view}
+          choices={Object.fromEntries(views.map((id) => [id, t(`viewer:views.${id}`)]))}
+          value={shown}
           onChange={choose}
           style={styles.views}
         />
       )}
-      {offers3D && view === "3d" ? (
-        isInFront && <BenchView scheme={scheme} onUnavailable={fallBack} />
-      ) : (
-        <FlatView scheme={scheme} />
+      {shown === "2d" && <FlatView scheme={scheme} />}
+      {shown === "3d" && isInFront && <BenchView scheme={scheme} onUnavailable={fallBack} />}
+      {shown === "picture" && (
+        <LazyPicture as="Stage" elements={scheme.elements} name={scheme.name} />
       )}
     </View>
   );

@@ -12,12 +12,35 @@ export function writeToCache(path, { text, base64 }) {
 }
 
 export const files = {
-  async pick() {
-    const document = await pickDocument();
+  async pick(type) {
+    const document = await pickDocument(type);
     if (!document) return null;
     // An Android document's address does not end in its name.
     const file = new File(document.uri);
-    return { name: document.name, size: file.size, arrayBuffer: () => file.arrayBuffer() };
+    return {
+      name: document.name,
+      size: file.size,
+      uri: document.uri,
+      arrayBuffer: () => file.arrayBuffer(),
+    };
+  },
+
+  async scalePicture({ uri }, sizesFor) {
+    const { ImageManipulator, SaveFormat } = await import("expo-image-manipulator");
+    const whole = await ImageManipulator.manipulate(uri).renderAsync();
+    const jpegs = [];
+    for (const size of sizesFor(whole)) {
+      const scaled = await ImageManipulator.manipulate(whole).resize(size).renderAsync();
+      const saved = await scaled.saveAsync({
+        format: SaveFormat.JPEG,
+        compress: 0.85,
+        base64: true,
+      });
+      new File(saved.uri).delete();
+      jpegs.push(saved.base64);
+    }
+    whole.release();
+    return jpegs;
   },
 
   async share({ name, mimeType, ...content }) {

@@ -1,5 +1,5 @@
 // What each eye sees: the light that enters it, and where that light seems to come from.
-import { between, minus, times, toWorld } from "../../basics/index.js";
+import { clamp, minus, originOf, plus, times, toWorld } from "../../basics/index.js";
 import { showsImages, sightsOf } from "../../instruments/index.js";
 import { ELEMENT_LIMITS, eyeballOf, RETINA_MM } from "../../kinds/index.js";
 import { formatAmount, t } from "../../text/index.js";
@@ -29,8 +29,13 @@ function coneOf(eye, { rays, direction: [dx, dy], blurD }) {
   const depthMm = toMiddle + Math.sqrt(toMiddle ** 2 + radius ** 2 - centreU ** 2);
   const onRetina = [eye.x + depthMm * dx, eye.y + depthMm * dy];
   const starts = rays.map((ray) => ray.at(-1));
-  const unfocused = Math.max(-1, Math.min(1, (blurD * RETINA_MM) / 1000));
-  return [...starts, ...starts.map((start) => between(onRetina, start, unfocused)).reverse()];
+  const unfocused = clamp((blurD * RETINA_MM) / 1000, -1, 1);
+  return [
+    ...starts,
+    ...starts
+      .map((start) => plus(onRetina, times(minus(start, originOf(eye)), unfocused)))
+      .reverse(),
+  ];
 }
 
 function verdictOf(main, frame) {
@@ -103,7 +108,9 @@ export function sightShapes({ elements, overlays }, frame) {
     );
   const hasWords = hasRoomForCaptions(frame);
   return sightsOf(elements).flatMap(({ eyeId, sightlines }) => {
-    const [eye, lines] = [named(eyeId), sightlines.slice(0, MOST_SIGHTLINES)];
+    // An eye that looks at an image also sees the object itself, out of its corner.
+    const heeded = sightlines.filter((line) => isTurned(line) || !isTurned(sightlines[0]));
+    const [eye, lines] = [named(eyeId), heeded.slice(0, MOST_SIGHTLINES)];
     return [
       ...apparentShapes(lines.filter(isTurned), hasWords && !showsImages(overlays), frame),
       ...lines.map(rayShape),

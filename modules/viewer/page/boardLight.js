@@ -1,9 +1,9 @@
-import { runWithPauses } from "../../basics/index.js";
 import { followJob } from "../../compute/index.js";
 import { draftBudget, PICTURE_BUDGET } from "../../drawing/index.js";
 import { traceInSlices, traceRays } from "../../engine/index.js";
 import { readScreensInSlices } from "../../instruments/index.js";
 import { paintLight } from "../../painting/index.js";
+import { runInSlices } from "./runInSlices.js";
 
 const REST_MS = 150;
 const SEGMENTS_PER_SLICE = 64;
@@ -14,16 +14,7 @@ const JOBS = {
   painted: paintLight,
 };
 
-function* untilAborted(signal, steps) {
-  let step = steps.next();
-  for (; !step.done && !signal.aborted; step = steps.next()) yield;
-  return step.value;
-}
-
-// The page's policy allows no worker.
-const inSlices = {
-  run: (name, input, { signal }) => runWithPauses(untilAborted(signal, JOBS[name](input))),
-};
+const inSlices = runInSlices(JOBS);
 
 /**
  * The light of elements that change. After `follow(elements)` it has a `draft` of their rays at

@@ -173,6 +173,38 @@ svg {
   padding: 0;
 }
 
+#picture-view {
+  display: flex;
+  flex-direction: column;
+  justify-content: center;
+}
+
+#picture-view canvas {
+  flex: 1;
+  width: 100%;
+  min-height: 0;
+  object-fit: contain;
+}
+
+#picture-view p {
+  margin: 6px 14px;
+  color: var(--muted);
+  font-size: 13px;
+  text-align: center;
+}
+
+select {
+  max-width: 40vw;
+  height: 44px;
+  margin-left: 4px;
+  padding: 0 8px;
+  border: 0;
+  border-radius: 11px;
+  background: var(--input);
+  color: var(--text);
+  font: inherit;
+}
+
 #problem {
   box-sizing: border-box;
   display: flex;

@@ -24,6 +24,7 @@
           <div aria-hidden="true"></div>
         </div>
         <div id="board" role="img" tabindex="0" hidden><div aria-hidden="true"></div></div>
+        <div id="picture-view" hidden></div>
         <div id="problem" role="alert" hidden>
           <h2 id="trouble">Sundog</h2>
           <p id="reason"></p>

@@ -1,3 +1,4 @@
+import { offersPicture } from "../../instruments/index.js";
 import { decodeFragment, encodeFragment, findFragment } from "../../scheme/index.js";
 import { phrase, say, t } from "../../text/index.js";
 import { canShowIn3D, fallbackNote } from "../availability.js";
@@ -6,6 +7,7 @@ import { readEmbedOptions } from "../embed.js";
 import { createBenchView } from "./benchView.js";
 import { createBoardView } from "./boardView.js";
 import { byId, createButton, write } from "./controls.js";
+import { createPictureView } from "./pictureView.js";
 import { shareScrolling } from "./shareScrolling.js";
 
 /**
@@ -67,6 +69,7 @@ function present({ scheme: original, notes }, { allowsDragging, ...notation }) {
   const views = {
     "2d": createBoardView(original, { ...notation, allowsDragging }, hold),
     "3d": createBenchView(notation, keepTo2D),
+    ...(offersPicture(original.elements) && { picture: createPictureView(notation) }),
   };
   const choose = createViewSwitch(views, (chosen) => (view = chosen).show(scheme));
   const needsBoard = allowsDragging || original.overlays.light !== "rays";

@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { ActivityIndicator, View } from "react-native";
+
+import { say, t } from "../../../modules/text/index.js";
+import { useTheme } from "../../context/ThemeContext.jsx";
+import { usePicture, usePictureTaker } from "../../hooks/picture/usePictureTaker.js";
+import { useUnits } from "../../hooks/useUnits.js";
+import Icon from "../Icon.jsx";
+import PixelView from "../PixelView.jsx";
+import Text from "../Text.jsx";
+import Touchable from "../Touchable.jsx";
+import FullPicture from "./FullPicture.jsx";
+import useStyles from "./picture.styles.js";
+
+// It alone renders at each step of a drag.
+function Glimpse({ taker }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const units = useUnits();
+  const picture = usePicture(taker.picture);
+  if (!picture) return <ActivityIndicator aria-label={t("picture:making")} color={colors.muted} />;
+  const { pixels, note, isFinal } = picture;
+  return (
+    <View
+      role="img"
+      aria-label={say(note, units)}
+      aria-busy={!isFinal}
+      testID="picture-inset"
+      style={styles.cover}
+    >
+      {pixels ? (
+        <PixelView pixels={pixels} style={styles.cover} />
+      ) : (
+        <>
+          <Icon name="help-circle-outline" tone="muted" />
+          <Text variant="caption" tone="muted" style={styles.centred}>
+            {t("picture:none")}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+/** A small live picture. LazyPicture has its props. */
+export default function PictureInset({ size, name, isLeft, controlOf, onAdd, onHide, ...shown }) {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  const taker = usePictureTaker({ ...shown, isLarge: isOpen });
+  return (
+    <View style={onHide && [styles.withCross, isLeft ? styles.roomRight : styles.roomLeft]}>
+      <Touchable
+        aria-label={t("picture:open")}
+        style={[styles.inset, { width: size, height: size }]}
+        onPress={() => setOpen(true)}
+      >
+        <Glimpse taker={taker} />
+        <Icon small name="expand-outline" style={styles.expand} />
+      </Touchable>
+      {onHide && (
+        <Touchable
+          aria-label={t("picture:hide")}
+          style={[styles.cross, isLeft ? styles.atRight : styles.atLeft]}
+          onPress={() => onHide()}
+        >
+          <View style={styles.crossDisc}>
+            <Icon small name="close" tone="muted" />
+          </View>
+        </Touchable>
+      )}
+      {isOpen && (
+        <FullPicture
+          {...{ taker, name, controlOf, onAdd }}
+          elements={shown.elements}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

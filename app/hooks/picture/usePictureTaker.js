@@ -1,0 +1,27 @@
+import { useEffect, useState } from "react";
+
+import { useServices } from "../../context/ServicesContext.js";
+import { createPictureTaker } from "../../utils/picture/createPictureTaker.js";
+import { useSignal } from "../useSignal.js";
+
+/** A taker that follows `elements`, or during a drag the signal `moving` of them. */
+export function usePictureTaker({ elements, moving, targetId, subject, isLarge }) {
+  const { compute } = useServices();
+  const [taker] = useState(() => createPictureTaker(compute, { targetId, subject, isLarge }));
+  useEffect(() => taker.stop, [taker]);
+  useEffect(() => taker.change({ targetId, subject }), [taker, targetId, subject]);
+  useEffect(() => taker.change({ isLarge }), [taker, isLarge]);
+  useEffect(() => {
+    const show = () => taker.show(moving?.get() ?? elements, Boolean(moving?.get()));
+    show();
+    return moving?.subscribe(show);
+  }, [taker, elements, moving]);
+  return taker;
+}
+
+/** The Picture in one of a taker's signals, or null. */
+export function usePicture(signal) {
+  const picture = useSignal(signal);
+  if (picture?.error) throw picture.error;
+  return picture;
+}
