@@ -73,10 +73,23 @@ class Plane {
     this.cut = 0;
   }
 
+  addStrip(strip, weight, light, leavesOrigin) {
+    const { layout } = this;
+    const { fineness, allNm, ownNm, lastRays, part, isDiffuse } = light;
+    const { segment } = strip.samples[0].leg;
+    const wavelengthsNm = allNm && isUnparted(layout, segment) ? allNm : ownNm;
+    const coreMm = leavesOrigin ? light.coreMm : 0;
+    const ribbons = ribbonsOf(layout, strip, weight, fineness, lastRays?.get(strip.way));
+    lastRays?.set(strip.way, segment);
+    for (const { rays, powers, lossPerMm } of ribbons) {
+      this.ribbons.push({ rays, powers, lossPerMm, wavelengthsNm, part, isDiffuse, coreMm });
+    }
+  }
+
   /** Adds one family with the power `weight`, and then the fans that it lights. */
   *add({ family, places }, weight, light, slitsPassed = 0) {
     const { layout } = this;
-    const { fineness, colour, part, coreMm, isLoneRay, isDiffuse } = light;
+    const { fineness, colour, isLoneRay } = light;
     const steps = followFamily(layout, family, places, fineness, colour.coherenceMm);
     const tubes = yield* layout.budget.within(SHARES.tubes, steps);
     if (slitsPassed === 0) this.cut += weight * tubes.power.cut;
@@ -84,28 +97,7 @@ class Plane {
     const isShown = ({ way }) => tubes.inOpenings.length === 0 || !way.comesAfter(isFine);
     const shown = tubes.strips.filter(isShown);
     for (const strip of colour.coherenceMm > 0 ? mergedInField(shown, colour) : shown) {
-      const ownCoreMm = strip.way.depth === 1 && slitsPassed === 0 ? coreMm : 0;
-      const { segment } = strip.samples[0].leg;
-      const wavelengthsNm = light.allNm && isUnparted(layout, segment) ? light.allNm : light.ownNm;
-      const beside = light.lastRays?.get(strip.way);
-      light.lastRays?.set(strip.way, segment);
-      for (const { rays, powers, lossPerMm } of ribbonsOf(
-        layout,
-        strip,
-        weight,
-        fineness,
-        beside,
-      )) {
-        this.ribbons.push({
-          rays,
-          powers,
-          lossPerMm,
-          wavelengthsNm,
-          part,
-          isDiffuse,
-          coreMm: ownCoreMm,
-        });
-      }
+      this.addStrip(strip, weight, light, strip.way.depth === 1 && slitsPassed === 0);
       if (layout.budget.takesPause()) yield;
     }
     this.origins.push(...originsOn(layout, tubes.spreading.filter(isShown), weight));
