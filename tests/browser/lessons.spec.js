@@ -17,7 +17,12 @@ test.use({ ...SCREENS[SCREEN], hasTouch: true });
 
 function playOf(id) {
   const lesson = findLesson(id);
-  if (lesson) return { address: `course/${id}`, steps: lesson.steps, ending: "Lesson complete" };
+  if (lesson)
+    return {
+      address: `course/${id}`,
+      steps: lesson.steps,
+      ending: /^(Lesson|Practical) complete$/,
+    };
   const steps = practiceRound(
     units.find((unit) => unit.id === id),
     SEED,

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useWindowDimensions, View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
-import { units } from "../../content/course/index.js";
+import { practicals, units } from "../../content/course/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useCourse } from "../../hooks/steps/useCourse.js";
 import { useStepWords } from "../../hooks/steps/useStepWords.js";
@@ -24,12 +24,17 @@ export default function LessonEnd({ lesson }) {
   const hasRoomForPicture = useWindowDimensions().height > PICTURE_FROM_HEIGHT * textScale;
   const { lessons, records } = useCourse();
   const words = useStepWords(lesson.steps.at(-1));
+  const isPractical = practicals.lessons.includes(lesson);
   const endsUnit = (unit) => unit.lessons.findLast((other) => lessons.includes(other)) === lesson;
   const unit = units.find((it) => endsUnit(it) && it.problems.length > 0);
   return (
     <Ending
-      title={t("course:end.title")}
-      detail={t("course:list.done", { done: countDone(lessons, records), count: lessons.length })}
+      title={t(isPractical ? "course:end.practical" : "course:end.title")}
+      detail={
+        isPractical
+          ? lesson.question
+          : t("course:list.done", { done: countDone(lessons, records), count: lessons.length })
+      }
       offer={
         unit && {
           label: t("course:end.practise"),

@@ -34,6 +34,8 @@ export default function StepBoard({ ref, play, words, edits, drawing, table }) {
   const { heldId } = edits;
   const view = drawing?.view;
   const bounds = boundsOf(step);
+  // A board keeps its Glow or Waves until the next are painted, which must not outlast their step.
+  const isPainted = step.scheme.overlays.light !== "rays";
 
   const marks = useCallback(
     (lit, frame) => [
@@ -54,6 +56,7 @@ export default function StepBoard({ ref, play, words, edits, drawing, table }) {
       <Viewfinder>
         <View style={styles.board}>
           <Board
+            key={isPainted ? step.id : null}
             {...{ ref, scheme, rays, marks, onViewChange }}
             {...(drawing && play.status !== "done" ? drawing.board : edits.board)}
             meter={isLit && setup.showsReadings ? meter : undefined}

@@ -8,7 +8,7 @@ export default themedStyles(({ colors, radii, space, widths }) => ({
   prompt: { paddingHorizontal: space.card, paddingBottom: space.sm },
   promptBeside: { paddingHorizontal: 2 * space.hair, paddingBottom: space.sm },
   board: { flex: 1, minHeight: "36%", gap: space.xs, marginHorizontal: space.sm },
-  tallBoard: { minHeight: "48%" },
+  tallBoard: { minHeight: "46%" },
   shrinking: { flexShrink: 1 },
   side: { width: widths.dialog, maxWidth: "50%", justifyContent: "center", paddingRight: space.sm },
   scroller: { flexGrow: 0, outlineOffset: -2 },

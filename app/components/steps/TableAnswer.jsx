@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { withUnit } from "../../../modules/results/index.js";
@@ -10,6 +10,8 @@ import Text from "../Text.jsx";
 import AmountField from "./AmountField.jsx";
 import useStyles from "./steps.styles.js";
 
+const ROOMY_READINGS = 4;
+
 /** It lies on its side, a reading to a column, so that it keeps its height as it fills. */
 export default function TableAnswer({ play: { step, attempts }, words, table, isOpen }) {
   const styles = useStyles();
@@ -17,9 +19,16 @@ export default function TableAnswer({ play: { step, attempts }, words, table, is
   const [problem, setProblem] = useState(null);
   const last = attempts.at(-1);
   const rows = [...Array(table.cells.length + table.toRecord).keys()];
+  const isCrowded = rows.length > ROOMY_READINGS;
+  const scroller = useRef(null);
+  const recorded = table.isRecorded ? table.cells.length : 0;
+  useEffect(() => {
+    if (recorded > ROOMY_READINGS) scroller.current.scrollToEnd();
+  }, [recorded]);
   const columns = step.columns.map((column, index) => {
     const unit = words.unitOf(column);
-    const height = column.isAsked && isOpen ? styles.typedLine : styles.line;
+    const height =
+      column.isAsked && isOpen ? styles.typedLine : [styles.line, isCrowded && styles.doubleLine];
     return {
       ...column,
       index,
@@ -64,16 +73,17 @@ export default function TableAnswer({ play: { step, attempts }, words, table, is
   return (
     <>
       <View role="group" aria-label={t("steps:table.name")} style={styles.table}>
-        <View style={styles.headings}>
+        <View style={isCrowded ? styles.narrowHeadings : styles.headings}>
           {columns.map(({ index, name: label, shown: { symbol }, height }) => (
             <View key={index} style={height}>
-              <Text variant="caption" tone="muted" numberOfLines={1}>
+              <Text variant="caption" tone="muted" numberOfLines={isCrowded ? 2 : 1}>
                 {withUnit(label, symbol)}
               </Text>
             </View>
           ))}
         </View>
         <ScrollView
+          ref={scroller}
           horizontal
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

@@ -99,7 +99,7 @@ export default {
       scheme: lensBench(IN_FOCUS),
       light: "on",
       instrument: PICTURE,
-      reveal: { scheme: lensBench({ ...IN_FOCUS, hasLens: false }) },
+      reveal: { scheme: lensBench({ ...IN_FOCUS, hasLens: false }), instrument: null },
       right: "none",
       options: [
         { id: "upright", holds: IS_SHARP },
