@@ -16,11 +16,11 @@ async function openBoard() {
 
 test("an example's glow is shown as an image, and its waves as paths that can be paused", async () => {
   const user = await openBoard();
-  await user.press(screen.getByRole("radio", { name: "Glow" }));
+  await user.press(screen.getByRole("button", { name: /: Rays$/ }));
   const glow = await screen.findByTestId("board-glow", HIDDEN, PATIENCE);
   expect(glow.props.source.uri).toMatch(/^data:image\/png;base64,/);
 
-  await user.press(screen.getByRole("radio", { name: "Waves" }));
+  await user.press(screen.getByRole("button", { name: /: Glow$/ }));
   await screen.findByText(/Wavelengths are drawn \d+× longer/, {}, PATIENCE);
   expect(screen.queryByTestId("board-glow", HIDDEN)).toBeNull();
   const paths = screen.getByTestId("board-waves").findAllByType("RNSVGPath");

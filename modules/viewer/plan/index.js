@@ -1,6 +1,6 @@
 import { clamp, sumOf } from "../../basics/index.js";
 import { PICTURE_BUDGET } from "../../drawing/index.js";
-import { traceRays } from "../../engine/index.js";
+import { traceInSlices } from "../../engine/index.js";
 import { landmarksOfOverlays, readScreensInSlices } from "../../instruments/index.js";
 import { isSource } from "../../kinds/index.js";
 import { extentOf } from "./extent.js";
@@ -18,6 +18,7 @@ import { LYING, uprightStance } from "./stance.js";
 import { findCones } from "./symmetry.js";
 
 const BUDGET = { least: 6000, perLaunch: 16 };
+const SEGMENTS_PER_SLICE = 64;
 
 /** A glow fills any budget, so it is kept small unless the sources' own rays need more. */
 function budgetFor(elements) {
@@ -32,7 +33,7 @@ export function* planScene(scheme, { wavelengthLabels, ...units } = {}) {
   const elements = scheme.elements.filter((element) => element.enabled);
   const readings = yield* readScreensInSlices({ elements, hasDetectorPatterns: true });
   const pictures = yield* picturesOn(elements, scheme.upright);
-  const trace = traceRays(elements, { budget: budgetFor(elements) });
+  const trace = yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: budgetFor(elements) });
   const rays = visibleRays(trace, overlays.brightness);
   const beams = beamsOf(rays);
   const landmarks = [
