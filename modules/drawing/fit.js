@@ -37,20 +37,21 @@ function extent(spots, axis, zoom, mostRoom) {
   return { size: high - low, middle: (low + high) / 2 / zoom, low: low / zoom, high: high / zoom };
 }
 
-const spanOf = (spots) => Math.max(extent(spots, 0, 1, 0).size, extent(spots, 1, 1, 0).size);
+const spanOf = (spots, stretch = 1) =>
+  Math.max(extent(spots, 0, 1, 0).size, extent(spots, 1, stretch, 0).size);
 
 function viewAround(spots, { width, height, stretch }) {
   const margin = clamp(0.04 * Math.min(width, height), 6, 40);
   const sizes = [width - 2 * margin, height - 2 * margin].map((size) => Math.max(size, 1));
   const extents = (zoom) =>
     sizes.map((size, axis) => extent(spots, axis, zoom * stretch ** axis, MOST_ROOM * size));
-  let zoom = Math.max(...sizes) / Math.max(spanOf(spots), LEAST_SPAN_MM);
+  let zoom = Math.max(...sizes) / Math.max(spanOf(spots, stretch), LEAST_SPAN_MM);
   // Symbols keep their size as the zoom falls, so it takes a few rounds to close in.
   for (let round = 0; round < 6; round++) {
     zoom /= Math.max(1, ...extents(zoom).map(({ size }, axis) => size / sizes[axis]));
   }
   const [cx, cy] = extents(zoom).map(({ middle }) => middle);
-  return { zoom: clampZoom(zoom), stretch, cx, cy };
+  return { zoom: clampZoom(zoom, stretch), stretch, cx, cy };
 }
 
 /** A first stretch of each bright ray that leaves the bench, so that one sees where it goes. */

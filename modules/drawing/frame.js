@@ -3,7 +3,7 @@ import { PALETTES } from "./palette.js";
 
 const ZOOM_RANGE = [0.001, 5000];
 
-export const clampZoom = (zoom) => clamp(zoom, ...ZOOM_RANGE);
+export const clampZoom = (zoom, stretch) => clamp(zoom, ZOOM_RANGE[0] / stretch, ZOOM_RANGE[1]);
 
 const symbolScaleOf = (size) => clamp(size / 320, 0.55, 1) * clamp(size / 700, 1, 1.25);
 
@@ -91,7 +91,7 @@ export const isOnScreen = (frame, [x, y], margin = 0) =>
 /** The view, `factor` times closer, in which what was at screen point `from` lies at `to`. */
 export function movedView(frame, from, to, factor = 1) {
   const [x, y] = fromScreen(frame, from);
-  const zoom = clampZoom(frame.zoom * factor);
+  const zoom = clampZoom(frame.zoom * factor, frame.stretch);
   return {
     zoom,
     stretch: frame.stretch,

@@ -1,16 +1,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { directionOf, plus, times } from "../../modules/basics/index.js";
+import { between, directionOf, times } from "../../modules/basics/index.js";
 import { annotationShapes, fitView } from "../../modules/drawing/index.js";
 import { moveItems, withChanges } from "../../modules/editing/index.js";
-import { traceRays } from "../../modules/engine/index.js";
+import { endsOf, traceRays } from "../../modules/engine/index.js";
 import {
   annotationReading,
   annotationValue,
   followAttachments,
   landmarksOfReport,
   lensReport,
+  snapPoint,
 } from "../../modules/instruments/index.js";
 import {
   createScheme,
@@ -21,8 +22,10 @@ import {
   serializeScheme,
   withDefaults,
 } from "../../modules/scheme/index.js";
+import { PRESETS } from "../../modules/studio/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import { dragHandle } from "../editing/support/bench.js";
+import { build } from "../studio/support/bench.js";
 import { sampleScheme } from "../support/fixtures.js";
 import { assertNear, degrees, radians } from "../support/optics.js";
 import { edited, lensBench, measured, tankBench } from "./support/practicals.js";
@@ -115,6 +118,18 @@ test("it keeps to one order of a grating as other orders come and go", () => {
   }
 });
 
+test("a ruler holds on to the rays of every kind of source, before and behind a lens", () => {
+  for (const { name } of PRESETS.source) {
+    const scheme = createScheme({ elements: build([name, "Biconvex"]) });
+    const rays = traceRays(scheme.elements);
+    const leaving = rays.parent.findLastIndex((parent, i) => parent >= 0 && rays.medium[i] < 0);
+    for (const i of [0, leaving]) {
+      const snap = snapPoint(between(...endsOf(rays, i), 0.4), { scheme, rays, reachMm: 0.01 });
+      assert.equal(snap.attachment?.to, "ray", name);
+    }
+  }
+});
+
 test("moving a ruler or one end frees it, but moving it with its lens does not", () => {
   const scheme = lensToImage();
   const { elements, annotations, overlays } = scheme;
@@ -132,7 +147,7 @@ test("moving a ruler or one end frees it, but moving it with its lens does not",
       selection: [annotations[0].id],
     }).changes.annotations[0].attachments.map((attachment) => attachment?.to);
   assert.deepEqual(dragEnd([0, 90]), ["centre", undefined]);
-  assert.deepEqual(dragEnd(plus([-120, 0], [1, 1])), ["centre", "focus"]);
+  assert.deepEqual(dragEnd([-119, 1]), ["centre", "focus"]);
 });
 
 test("a deleted element leaves its points where they were, and free", () => {

@@ -4,7 +4,7 @@ import { useShareFile } from "../../hooks/share/useShareFile.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Button from "../Button.jsx";
 
-export default function ExportButton({ scheme, ...button }) {
+export default function ExportButton({ scheme }) {
   const shareFile = useShareFile();
   const units = useUnits();
   const exportCsv = () =>
@@ -18,7 +18,6 @@ export default function ExportButton({ scheme, ...button }) {
       label={t("measure:exportCsv")}
       disabled={!scheme.results?.rows.length}
       onPress={exportCsv}
-      {...button}
     />
   );
 }

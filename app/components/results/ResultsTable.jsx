@@ -1,6 +1,7 @@
 import { memo } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
+import { clamp } from "../../../modules/basics/index.js";
 import { withUnit } from "../../../modules/results/index.js";
 import { formatReading, say, shownUnit, t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
@@ -8,11 +9,15 @@ import IconButton from "../IconButton.jsx";
 import Text from "../Text.jsx";
 import useStyles from "./results.styles.js";
 
+const DIGITS_IN_CELL = 5;
 const DECIMALS_BY_SYMBOL = { "": 3, rad: 4, nm: 1 };
+/** When there is room for words under the letters. */
+const NAMES = { mostColumns: 2, fromWindowHeight: 720 };
 
 function cellText(value, { symbol, size }) {
   if (value === null) return "–";
-  const decimals = DECIMALS_BY_SYMBOL[symbol] ?? 2;
+  const wholeDigits = String(Math.round(Math.abs(value / size))).length;
+  const decimals = clamp(DIGITS_IN_CELL - wholeDigits, 0, DECIMALS_BY_SYMBOL[symbol] ?? 2);
   return formatReading(value / size, decimals, decimals + 3);
 }
 
@@ -42,6 +47,8 @@ function RowName({ tone = "faint", children }) {
 function Header({ columns, endStyle }) {
   const styles = useStyles();
   const units = useUnits();
+  const { height } = useWindowDimensions();
+  const isNamed = columns.length <= NAMES.mostColumns && height >= NAMES.fromWindowHeight;
   return (
     <View role="row" style={[styles.row, styles.header]}>
       <View role="cell" style={styles.number} />
@@ -50,7 +57,7 @@ function Header({ columns, endStyle }) {
           <Text variant="control" numberOfLines={2} style={styles.heading}>
             {withUnit(say(label), shownUnit(unit, units).symbol)}
           </Text>
-          {name && (
+          {name && isNamed && (
             <Text variant="caption" tone="faint" numberOfLines={2} style={styles.heading}>
               {say(name)}
             </Text>

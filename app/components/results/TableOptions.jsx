@@ -13,6 +13,7 @@ import IconButton from "../IconButton.jsx";
 import Note from "../measure/Note.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
+import ExportButton from "./ExportButton.jsx";
 import useStyles from "./results.styles.js";
 
 function Additions({ scheme, table, onChange }) {
@@ -89,6 +90,7 @@ export default function TableOptions({ scheme, table, headings, onChange, onClos
         </Section>
       )}
       {!isFull && itemsOf(scheme).length > 0 && <Additions {...{ scheme, table, onChange }} />}
+      <ExportButton scheme={scheme} />
       <Button
         kind="danger"
         label={t("results:options.clear")}

@@ -43,17 +43,14 @@ export default function TableTool({ scheme }) {
           label={t("results:options.title")}
           onPress={() => setSheet("options")}
         />
-        {layout === "flanked" ? (
-          <ExportButton compact scheme={scheme} />
-        ) : (
-          <Button
-            compact
-            label={t("results:graph.title")}
-            disabled={!graph}
-            style={styles.grow}
-            onPress={() => setSheet("graph")}
-          />
-        )}
+
+        <Button
+          compact
+          label={t("results:graph.title")}
+          disabled={!graph}
+          style={styles.grow}
+          onPress={() => setSheet("graph")}
+        />
         <Button
           compact
           kind="primary"
@@ -71,7 +68,7 @@ export default function TableTool({ scheme }) {
         onClose={close}
       >
         {graph}
-        <ResultsTable columns={headings} rows={table.rows} />
+        <ResultsTable columns={headings} rows={table.rows} onDelete={deleteRow} />
         <ExportButton scheme={scheme} />
       </Sheet>
       <Sheet visible={sheet === "options"} title={t("results:options.title")} onClose={close}>

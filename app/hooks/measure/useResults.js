@@ -9,6 +9,7 @@ import {
   withoutRow,
   withRow,
 } from "../../../modules/results/index.js";
+import { LIMITS } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
@@ -67,7 +68,7 @@ export function useRecord() {
     )
       return;
     const problem = rowProblem(table, row);
-    if (problem) return void (problem.values ? warn : notify)(say(problem));
+    if (problem) return void (table.rows.length < LIMITS.resultRows ? notify : warn)(say(problem));
     store.dispatch(resultsChanged(withRow(table, row, scheme)));
     haptics.tick();
     notify(t("results:recorded", { number: table.rows.length + 1 }));

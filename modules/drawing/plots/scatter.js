@@ -11,7 +11,12 @@ function rangeOf(values) {
   const withZero = [0, ...values];
   const isLevel = spreadOf(values) < 1e-6 * spreadOf(withZero);
   const reachesZero = isLevel || spreadOf(withZero) <= MOST_GROWTH * spreadOf(values);
-  return rangeAround(reachesZero ? withZero : values, spreadOf(withZero) === 0 ? 2 : 0);
+  if (spreadOf(withZero) === 0) return [-1, 1];
+  const [low, high] = rangeAround(reachesZero ? withZero : values, 0);
+  return [
+    values.some((value) => value < 0) ? low : Math.max(0, low),
+    values.some((value) => value > 0) ? high : Math.min(0, high),
+  ];
 }
 
 /** The two ends of as much of a line as lies within the axes. */
@@ -26,8 +31,8 @@ function endsOf({ gradient, intercept }, across, up) {
 export function scatterPlot({ points, line, titles }, frame) {
   const { colors, textScale } = frame;
   const across = rangeOf(points.map(([x]) => x));
-  const showsIntercept = line && across[0] <= 0 && across[1] >= 0;
-  const up = rangeOf([...points.map(([, y]) => y), ...(showsIntercept ? [line.intercept] : [])]);
+  const showsZero = across[0] <= 0 && across[1] >= 0;
+  const up = rangeOf([...points.map(([, y]) => y), ...(line && showsZero ? [line.intercept] : [])]);
   const titleHeight = TITLE_HEIGHT * textScale;
   const chart = createChart(
     { ...frame, height: frame.height - titleHeight },
@@ -42,6 +47,14 @@ export function scatterPlot({ points, line, titles }, frame) {
   const fitted = { stroke: colors.measure, strokeWidth: 1.8 };
   return [
     ...chart.shapes,
+    ...(showsZero
+      ? [
+          polyline(
+            up.map((y) => chart.at(0, y)),
+            { stroke: colors.steel },
+          ),
+        ]
+      : []),
     ...(line ? [polyline(endsOf(line, across, up).map(place), fitted)] : []),
     polylines(crosses, { stroke: colors.ink, strokeWidth: 1.8 }),
     text(frame, [chart.x.place(across[1]), frame.height - 0.7 * titleHeight], titles.x, {

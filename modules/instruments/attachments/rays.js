@@ -3,7 +3,6 @@
 import {
   between,
   distance,
-  memoized,
   nearest,
   plus,
   times,
@@ -16,32 +15,39 @@ import {
   ENDED,
   endOf,
   endsOf,
+  lightOf,
+  startOf,
   startsGlow,
   traceRays,
   WAVE,
 } from "../../engine/index.js";
-import { isSource } from "../../kinds/index.js";
+import { isObject, isSource } from "../../kinds/index.js";
+import { traceOneRay } from "../oneRay.js";
 import { branchesOf, headingOf, pathTo } from "../paths.js";
 
-const SEGMENTS = 2000;
+const PRINCIPAL_RAYS_BUDGET = 600;
 
-const tracesOf = memoized(() => new Map());
+const hasPrincipalRays = (source) => isObject(source) && source.props.objectRays === "principal";
 
-/** A trace of its own, as the board's may be a draft that leaves rays out. */
-function traceAlone(source, colour, elements) {
-  const [traces, key] = [tracesOf(elements), `${colour} ${source.id}`];
-  if (!traces.has(key)) {
-    const alone = withValueAt(
-      source,
-      ["props", "wavelengthsNm"],
-      [source.props.wavelengthsNm[colour]],
-    );
-    traces.set(
-      key,
-      traceRays([alone, ...elements.filter((it) => !isSource(it))], { budget: SEGMENTS }),
-    );
+/**
+ * A trace that has one `ray` of a source in it, as the segment `first`. The board's own would not do,
+ * as it may be a draft that leaves rays out.
+ */
+function traceOf(source, { ray = 0, colour = 0 }, elements) {
+  const nm = source.enabled && isSource(source) && source.props.wavelengthsNm[colour];
+  if (!nm) return {};
+  const alone = withValueAt(source, ["props", "wavelengthsNm"], [nm]);
+  if (hasPrincipalRays(source)) {
+    const others = elements.filter((it) => !isSource(it));
+    const rays = traceRays([alone, ...others], { budget: PRINCIPAL_RAYS_BUDGET });
+    return { rays, first: branchesOf(rays, -1)[ray] };
   }
-  return traces.get(key);
+  const launched = traceRays([lightOf(alone, elements)]);
+  if (!(ray >= 0 && ray < launched.count)) return {};
+  const [x, y] = startOf(launched, ray);
+  const props = { ...alone.props, mode: "beam", spreadDeg: 0, beamWidthMm: 0 };
+  const rays = traceOneRay({ ...alone, x, y, angleDeg: headingOf(launched, ray), props }, elements);
+  return { rays, first: branchesOf(rays, -1)[0] };
 }
 
 /** The segments of one ray that end on an element, those nearest to the source first. */
@@ -113,10 +119,8 @@ export function toRay(rays, i, part) {
 const onArrival =
   (place) =>
   (attachment, elements, [source, element]) => {
-    const { ray = 0, colour = 0, index = 0 } = attachment;
-    if (!isSource(source) || !source.props.wavelengthsNm[colour]) return null;
-    const rays = traceAlone(source, colour, elements);
-    const first = branchesOf(rays, -1)[ray];
+    const { index = 0 } = attachment;
+    const { rays, first } = traceOf(source, attachment, elements);
     const segment = element && first >= 0 ? arrivalsOn(rays, first, element.id)[index] : first;
     return segment >= 0 ? place(rays, segment, attachment) : null;
   };
