@@ -1,22 +1,13 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { roundToDigits } from "../../../modules/basics/index.js";
-import { formatNumber, readAmount, say, t } from "../../../modules/text/index.js";
+import { formatNumber, t } from "../../../modules/text/index.js";
 import { MOTION } from "../../theme.js";
+import { readTyped } from "../../utils/course/readTyped.js";
 import { Key, withOtherSign } from "../fields/NumberField.jsx";
 import TextField from "../TextField.jsx";
 
-const LARGEST = 1e15;
 const DIGITS = 6;
-
-/** A bare number is in the `shown` unit, and one that is typed with a unit is in that. */
-function read(text, { label, unit, shown }) {
-  if (/^[\s−-]*$/.test(text)) return { value: null };
-  const hasUnit = /[^\d.,\s]\s*$|π|pi/i.test(text);
-  const { value, problem } = readAmount(text, { label, unit, max: LARGEST }, {});
-  if (problem) return { value: null, problem: say(problem) };
-  return { value: Math.abs(value) < LARGEST ? value * (hasUnit ? 1 : shown.size) : null };
-}
 
 /**
  * A number that is an answer, so it starts empty. `onChange` gets its value, or null, at each key.
@@ -35,7 +26,7 @@ export default function AmountField({
   const [text, setText] = useState(() =>
     Number.isFinite(value) ? formatNumber(roundToDigits(value / shown.size, DIGITS)) : "",
   );
-  const typed = read(text, { label, unit, shown });
+  const typed = readTyped(text, { label, unit, shown });
   const tell = useEffectEvent(onChange);
   const complain = useEffectEvent(onProblem);
   useEffect(() => void tell(typed.value), [typed.value]);
