@@ -15,8 +15,8 @@ export async function layOutBoard() {
 
 /** A world point as [x, y] on the board, by the matrix of the cross at the origin. */
 export function boardPoint([x, y]) {
-  const [zoom, , , , originX, originY] = screen.getByTestId("board-origin").props.matrix;
-  return [originX + x * zoom, originY - y * zoom];
+  const [scaleX, , , scaleY, originX, originY] = screen.getByTestId("board-origin").props.matrix;
+  return [originX + x * scaleX, originY + y * scaleY];
 }
 
 /** `type` is "down", "move", "up" or "cancel"; `fingers` maps each finger's id to its [x, y]. */
