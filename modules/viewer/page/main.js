@@ -1,9 +1,9 @@
 import { serveApp } from "./hosted.js";
 import { showFragment } from "./standalone.js";
 
-try {
+async function start() {
   if (document.body.dataset.view === "hosted") serveApp(document.getElementById("bench"));
-  else showFragment();
-} finally {
-  document.querySelector("main").removeAttribute("aria-busy");
+  else await showFragment();
 }
+
+start().finally(() => document.querySelector("main").removeAttribute("aria-busy"));

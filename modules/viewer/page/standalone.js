@@ -15,7 +15,7 @@ import { shareScrolling } from "./shareScrolling.js";
  * @typedef {object} View
  * @property {HTMLElement} node its part of the stage
  * @property {HTMLElement[]} tools its buttons
- * @property {(scheme: object) => void} show called each time that it is chosen
+ * @property {(scheme: object) => ?Promise} show called each time that it is chosen
  * @property {(event: PointerEvent) => boolean} [takesHold] whether a touch there begins a drag
  */
 
@@ -38,7 +38,7 @@ function createViewSwitch(views, onChosen) {
       view.node.hidden = tools.hidden = id !== chosen;
     }
     write("hint", "");
-    onChosen(views[chosen]);
+    return onChosen(views[chosen]);
   }
   return choose;
 }
@@ -73,8 +73,7 @@ function present({ scheme: original, notes }, { allowsDragging, ...notation }) {
   };
   const choose = createViewSwitch(views, (chosen) => (view = chosen).show(scheme));
   const needsBoard = allowsDragging || original.overlays.light !== "rays";
-  if (canShowIn3D(original)) choose(needsBoard ? "2d" : "3d");
-  else keepTo2D();
+  return canShowIn3D(original) ? choose(needsBoard ? "2d" : "3d") : keepTo2D();
 }
 
 function read(fragment) {
@@ -94,10 +93,10 @@ function refuse(problem) {
 }
 
 /** The static viewer: shows the scheme in the address's fragment, as its query asks. */
-export function showFragment() {
+export async function showFragment() {
   window.addEventListener("hashchange", () => window.location.reload());
   const { hash, search } = window.location;
   const { problem, ...found } = read(findFragment(hash) ?? hash.slice(1));
   if (problem) refuse(problem);
-  else present(found, readEmbedOptions(search));
+  else await present(found, readEmbedOptions(search));
 }

@@ -1,8 +1,8 @@
 import { clamp, sumOf } from "../../basics/index.js";
 import { PICTURE_BUDGET } from "../../drawing/index.js";
 import { traceInSlices } from "../../engine/index.js";
-import { landmarksOfOverlays, readScreensInSlices } from "../../instruments/index.js";
-import { isSource } from "../../kinds/index.js";
+import { landmarksOfOverlays, NO_READINGS, readScreensInSlices } from "../../instruments/index.js";
+import { isSource, takesReadings } from "../../kinds/index.js";
 import { extentOf } from "./extent.js";
 import {
   annotationMarks,
@@ -31,8 +31,12 @@ function budgetFor(elements) {
 export function* planScene(scheme, { wavelengthLabels, ...units } = {}) {
   const { annotations, overlays } = scheme;
   const elements = scheme.elements.filter((element) => element.enabled);
-  const readings = yield* readScreensInSlices({ elements, hasDetectorPatterns: true });
   const pictures = yield* picturesOn(elements, scheme.upright);
+  const needsReading = (it) =>
+    takesReadings(it) && !pictures.some(({ targetId }) => targetId === it.id);
+  const readings = elements.some(needsReading)
+    ? yield* readScreensInSlices({ elements, hasDetectorPatterns: true })
+    : NO_READINGS;
   const trace = yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: budgetFor(elements) });
   const rays = visibleRays(trace, overlays.brightness);
   const beams = beamsOf(rays);
