@@ -56,6 +56,7 @@ export {
   lensReportShapes,
   overlayShapes,
   probeShapes,
+  sightShapes,
 } from "./marks/index.js";
 export { PALETTES } from "./palette.js";
 export { patternColours } from "./pattern.js";

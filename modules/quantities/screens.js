@@ -13,8 +13,8 @@ function* lightOn(bench) {
   return bench.light;
 }
 
-function* patternOn(screen, bench) {
-  return yield* (yield* lightOn(bench)).pattern({ elementId: screen.id, cells: CELLS });
+function* patternOn(screen, bench, window) {
+  return yield* (yield* lightOn(bench)).pattern({ elementId: screen.id, cells: CELLS, ...window });
 }
 
 const placeOf = ({ fromMm, toMm }, cell) => fromMm + ((toMm - fromMm) * cell) / CELLS;
@@ -65,9 +65,18 @@ export const ofShade = (shade, read) =>
   function* (screen, { element }, bench) {
     const casts = element ? ({ id }) => id === element : isWall;
     const elements = bench.elements.filter((other) => other === screen || !casts(other));
-    const shaded = yield* patternOn(screen, bench);
-    const open = yield* patternOn(screen, { elements, isDraft: bench.isDraft });
-    const isDark = Array.from(shaded.powers, (power, cell) => power < shade * open.powers[cell]);
-    const edges = [isDark.indexOf(true), isDark.lastIndexOf(true) + 1];
-    return read(edges[0] < 0 ? null : edges.map((cell) => placeOf(shaded, cell)));
+    const openBench = { elements, isDraft: bench.isDraft };
+    function* darkStretch(window) {
+      const shaded = yield* patternOn(screen, bench, window);
+      const open = yield* patternOn(screen, openBench, window);
+      const isDark = Array.from(shaded.powers, (power, cell) => power < shade * open.powers[cell]);
+      const edges = [isDark.indexOf(true), isDark.lastIndexOf(true) + 1];
+      return edges[0] < 0 ? null : edges.map((cell) => placeOf(shaded, cell));
+    }
+    const ends = yield* darkStretch();
+    // A second, closer look at each end, so that a sharp shadow has the size that is calculated.
+    const cellMm = screen.props.lengthMm / CELLS;
+    for (const [side, mm] of ends?.entries() ?? [])
+      ends[side] = (yield* darkStretch({ fromMm: mm - cellMm, toMm: mm + cellMm }))?.[side] ?? mm;
+    return read(ends);
   };

@@ -3,6 +3,7 @@ import {
   axisShapes,
   circle,
   polyline,
+  sightShapes,
   text,
   toScreen,
 } from "../drawing/index.js";
@@ -51,6 +52,7 @@ export function setupShapes({ light, marks, scheme }, { elements, rays }, frame,
   return [
     ...(scheme.overlays.axis && !rays ? axisShapes(elements, frame) : []),
     ...(light === "incident" ? incidentShapes(elements, frame) : []),
+    ...(light === "sight" ? sightShapes({ elements, overlays: scheme.overlays }, frame) : []),
     ...marks.flatMap(({ kind, points, label }) => {
       const places = placesOf(points, elements);
       return places

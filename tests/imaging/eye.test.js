@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { drawScheme } from "../../modules/drawing/index.js";
 import { trace } from "../../modules/engine/index.js";
-import { measure, sightsOf } from "../../modules/instruments/index.js";
+import { measure, readScreens, sightsOf } from "../../modules/instruments/index.js";
 import { elementName, findProblem } from "../../modules/kinds/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
 import { parametersOf } from "../../modules/studio/index.js";
@@ -95,6 +95,29 @@ test("the eye accommodates to a magnifier's virtual image", () => {
   const [line] = turnedOf([object({ x: -50, heightMm: 5 }), idealLens(), eye({ x: 20 })]);
   assertNear(line.point[0], -300, 1e-6);
   assertNear(line.accommodationD, 1000 / 320, 1e-3);
+});
+
+test("a mirror of exactly half a person's height shows head and feet, and a shorter one neither", () => {
+  const seenIn = (lengthMm, x) =>
+    turnedOf([
+      object({ x, heightMm: 1600 }),
+      eye({ x, y: 1480, angleDeg: 180 }),
+      mirror({ y: 1140, lengthMm }),
+    ]).length;
+  for (const x of [-500, -700, -2000]) assert.deepEqual([seenIn(800, x), seenIn(790, x)], [2, 0]);
+});
+
+test("the board says whether an eye gets light from a matt card", () => {
+  const wordsWith = (...others) => {
+    const card = mirror({ roughness: 1 });
+    const scheme = createScheme({
+      elements: [beam({ x: -50 }), card, eye({ x: -60, y: 60, angleDeg: 135 }), ...others],
+    });
+    const readings = readScreens(scheme.elements);
+    return drawScheme(scheme, { width: 600, height: 600, readings }).map(({ text }) => text);
+  };
+  assert.ok(wordsWith().includes("Sees light"));
+  assert.ok(wordsWith(wall({ x: -40, lengthMm: 24 })).includes("Sees nothing"));
 });
 
 test("a near point beyond the far point is refused", () => {

@@ -100,8 +100,8 @@ test("shadows have the sizes of similar triangles", () => {
       screen("screen", { x: 100, lengthMm: 120 }),
     );
   expectValues(lit({}), [
-    [["shadowWidth", "screen"], 40, 0.005],
-    [["shadowTop", "screen"], 20, 0.005],
+    [["shadowWidth", "screen"], 40, 1e-4],
+    [["shadowTop", "screen"], 20, 1e-4],
     [["landingY", "lamp", { through: [0, 10.01] }], 20.02],
   ]);
   expectValues(lit({ mode: "extended", beamWidthMm: 16 }), [

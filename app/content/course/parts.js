@@ -1,5 +1,5 @@
 // What lessons are written with, beside the builders of examples.
-import { roundTo } from "../../../modules/basics/index.js";
+import { headingDeg, roundTo } from "../../../modules/basics/index.js";
 import { PRESETS } from "../../../modules/studio/index.js";
 
 export * from "../examples/parts.js";
@@ -17,6 +17,10 @@ export function preset(
     .find((it) => it.id === presetId);
   return { ...element, id, x, y, angleDeg, enabled, props: { ...element.props, ...props } };
 }
+
+/** An eye with its pupil at one point, which looks toward another. */
+export const eyeLookingAt = (id, [x, y], toward, props) =>
+  preset("eye", id, { x, y, angleDeg: headingDeg(toward, [x, y]), ...props });
 
 /** The formula of one of an element's numbers in the inspector. */
 export const parameter = (elementId, id) => ["parameter", elementId, id];

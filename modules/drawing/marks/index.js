@@ -2,6 +2,7 @@ import { NO_READINGS, showsImages } from "../../instruments/index.js";
 import { textBox } from "../shapes.js";
 import { axisShapes } from "./axes.js";
 import { distanceShapes } from "./distances.js";
+import { eyeVerdictShapes } from "./eyeVerdicts.js";
 import { imageShapes, planeShapes } from "./images.js";
 import { normalShapes } from "./normals.js";
 import { patternShapes } from "./patterns.js";
@@ -13,6 +14,7 @@ export { annotationCaption, annotationShapes, draftShapes } from "./annotations.
 export { axisShapes, lensReportShapes } from "./axes.js";
 export { imagePointers } from "./pointers.js";
 export { probeShapes } from "./probe.js";
+export { sightShapes };
 
 /** The `readings`, and the overlays that are on. Brightness is applied to the rays instead. */
 export function overlayShapes(
@@ -30,6 +32,7 @@ export function overlayShapes(
     ...patternShapes(readings.patterns, rays, frame),
     ...lettered,
     ...sightShapes({ elements, overlays }, frame),
+    ...eyeVerdictShapes(elements, readings, frame),
     ...planeShapes(rays, frame),
     ...(overlays.normals ? normalShapes(rays, frame) : []),
     ...(overlays.arrows ? directionShapes(rays, frame) : []),

@@ -2,14 +2,13 @@
 import { clamp, minus, originOf, plus, times, toWorld } from "../../basics/index.js";
 import { showsImages, sightsOf } from "../../instruments/index.js";
 import { ELEMENT_LIMITS, eyeballOf, RETINA_MM } from "../../kinds/index.js";
-import { formatAmount, t } from "../../text/index.js";
+import { t } from "../../text/index.js";
 import { lightColor, mixedRgb } from "../colour.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, polygon, polylines, text } from "../shapes.js";
 import { hasRoomForCaptions, keptInside, visibleParts } from "./pen.js";
 
 const MOST_SIGHTLINES = 12;
-const LINE_HEIGHT = 14;
 
 const sidesOf = (points) => points.slice(1).map((point, i) => [points[i], point]);
 
@@ -36,33 +35,6 @@ function coneOf(eye, { rays, direction: [dx, dy], blurD }) {
       .map((start) => plus(onRetina, times(minus(start, originOf(eye)), unfocused)))
       .reverse(),
   ];
-}
-
-function verdictOf(main, frame) {
-  if (!main) return [t("board:sight.nothing")];
-  const { focus, vergenceD, distanceMm } = main;
-  const distance = vergenceD > 0 && formatAmount(distanceMm, "mm", frame, { digits: 3 });
-  const place = distance ? "away" : vergenceD < 0 ? "converging" : "atInfinity";
-  return [t(`board:sight.${focus}`), t(`board:sight.${place}`, { distance })];
-}
-
-function captionShapes(eye, main, frame) {
-  const { radius, centreU } = eyeballOf(eye.props);
-  const [x, y] = toScreen(frame, toWorld(eye, [centreU, 0]));
-  if (!isOnScreen(frame, [x, y])) return [];
-  const lines = verdictOf(main, frame);
-  const lineHeight = LINE_HEIGHT * frame.textScale;
-  const clear = Math.max(radius * frame.zoom * frame.stretch, 10) + lineHeight;
-  // The words go on the side that the light does not come from.
-  const top = main?.direction[1] > 0.3 ? y - clear - (lines.length - 1) * lineHeight : y + clear;
-  const { success, warning, muted } = frame.colors;
-  const fills = [main ? (main.focus === "sharp" ? success : warning) : muted, muted];
-  return lines.map((line, i) =>
-    keptInside(
-      frame,
-      text(frame, [x, top + i * lineHeight], line, { fontSize: 11, fill: fills[i] }),
-    ),
-  );
 }
 
 function apparentShapes(sightlines, isNamed, frame) {
@@ -115,7 +87,6 @@ export function sightShapes({ elements, overlays }, frame) {
       ...apparentShapes(lines.filter(isTurned), hasWords && !showsImages(overlays), frame),
       ...lines.map(rayShape),
       ...lines.slice(0, 2).map((line) => coneShape(eye, line)),
-      ...(hasWords ? captionShapes(eye, lines[0], frame) : []),
     ];
   });
 }

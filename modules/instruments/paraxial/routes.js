@@ -35,6 +35,7 @@ import { branchesAfter, crossAlike, crossingsAt, isBall, widthOf } from "./bench
 
 const MOST_AIMED_AT = 8;
 const NEAR_RIM = 0.475;
+const AT_RIM = 0.4999;
 const WIDEST_GAP_DEG = 45;
 const EDGE_HALVINGS = 5;
 const NARROWEST_GAP = 1e-7;
@@ -80,7 +81,7 @@ function placeAimedAt(source, point) {
 }
 
 /** A route is described by the first pilot to take it, so the most nearly paraxial go first. */
-function firstPlaces(source, targets) {
+function firstPlaces({ source, targets, flank }) {
   const { beamWidthMm, spreadDeg } = source.props;
   if (beamWidthMm === 0 && spreadDeg === 0) return [0];
   const rangeOf = (target) => distance(originOf(source), originOf(target));
@@ -90,12 +91,15 @@ function firstPlaces(source, targets) {
   const alongNormals = ({ angleDeg }) =>
     [0, 90, 180, 270].map((turn) => turnDeg(source.angleDeg, angleDeg + turn) / spreadDeg);
   const gaps = Math.max(1, Math.ceil(spreadDeg / WIDEST_GAP_DEG));
+  // An eye may be reached only by way of a mirror's very edge, which no other two pilots flank.
+  const rimmed = flank ? near.filter(isMirror) : [];
   const places = [
     ...near.filter((it) => hasOpticalAxis(it) || isBall(it)).map((optic) => aimedAt(optic, 0)),
     ...near.filter((it) => isBlock(it) && !isPrism(it)).flatMap(alongNormals),
     0,
     ...near.flatMap((target) => [0, NEAR_RIM, -NEAR_RIM].map((part) => aimedAt(target, part))),
     ...Array.from({ length: gaps + 1 }, (_, i) => i / gaps - 0.5),
+    ...rimmed.flatMap((mirror) => [AT_RIM, -AT_RIM].map((part) => aimedAt(mirror, part))),
   ];
   return [...new Set(places.filter((place) => Math.abs(place) <= 0.5))];
 }
@@ -127,7 +131,7 @@ function straddle({ bench, targets }, route, other) {
 function searchAt(search, wavelengthNm) {
   const pilots = [];
   const launch = (place) => pilots[pilots.push(launchPilot(search, place, wavelengthNm)) - 1];
-  for (const place of firstPlaces(search.source, search.targets)) {
+  for (const place of firstPlaces(search)) {
     if (search.segmentsLeft > 0) launch(place);
   }
   const ordered = [...pilots].sort(([a], [b]) => a.place - b.place);

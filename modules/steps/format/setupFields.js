@@ -8,7 +8,8 @@ import { list, NUMBER, POSITIVE, STEP_LIMITS, TEXT } from "./terms.js";
  * What is on show during a step, or once it has been answered.
  * @typedef {object} Setup
  * @property {object} scheme
- * @property {"on" | "off" | "incident"} light  "incident" shows each ray until it meets something
+ * @property {"on" | "off" | "incident" | "sight"} light  "incident" shows each ray until it meets
+ *   something, and "sight" only the rays that enter an eye
  * @property {import("../controls/controls.js").Control[]} controls
  * @property {{value: Array, label?: object}[]} readouts
  * @property {{kind: string, points: Array[], label?: object}[]} marks
@@ -71,7 +72,7 @@ export const setupFields = (terms) =>
   v.partial(
     v.strictObject({
       scheme: v.any(),
-      light: v.picklist(["on", "off", "incident"]),
+      light: v.picklist(["on", "off", "incident", "sight"]),
       controls: list(controlSchema(terms), 0, STEP_LIMITS.controls),
       readouts: list(
         v.strictObject({ value: terms.formula, label: v.optional(TEXT) }),
