@@ -29,7 +29,7 @@ function Decoded({ pixels: { uri }, style, testID }) {
       <Image
         key={layer.key}
         aria-hidden
-        testID={layer.uri === uri ? testID : undefined}
+        testID={shown && layer === coming ? "decoding" : testID}
         source={{ uri: layer.uri }}
         style={[layer.uri === uri ? style : layer.style, shown && layer === coming && UNSEEN]}
         resizeMode="stretch"

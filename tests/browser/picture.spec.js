@@ -57,6 +57,15 @@ test("the inset follows a drag, and the picture from before it can be compared",
   await expectAccessible(page, "Picture");
 });
 
+test("the focusing ruler moves the screen, as an edit that can be undone", async ({ page }) => {
+  await openPicture(page, CAMERA);
+  await page.getByRole("slider", { name: "Screen position, X" }).press("PageUp");
+  await expect(page.getByTestId("picture")).toHaveAccessibleName(/in front of the screen/);
+  await press(button(page, "Close"));
+  await press(button(page, "Undo"));
+  await expect(page.getByTestId("picture-inset")).toHaveAttribute("aria-label", /is in focus/);
+});
+
 test("the loupe magnifies, and the shutter exports a PNG", async ({ page }) => {
   await openPicture(page, CAMERA);
   await press(subject(page, "Letter F"));

@@ -214,6 +214,18 @@ test("where there is no picture, the finding says why", () => {
   );
 });
 
+test("it names a filter that stops the source's colour, and light that is only scattered", () => {
+  assert.equal(
+    shoot([...LIFE_SIZE, filter({ x: 10, passBandNm: [600, 780] })]).finding.id,
+    "filtered",
+  );
+  const card = mirror({ angleDeg: -45, roughness: 1 });
+  assert.equal(
+    shoot([beam({ x: -50 }), card, eye({ y: 60, angleDeg: 90 })]).finding.id,
+    "scattered",
+  );
+});
+
 test("no subject is the same when turned over or mirrored", () => {
   for (const id of SUBJECTS) {
     const pixels = Array.from(new Uint32Array(runToEnd(subjectPixels(id, 32)).data.buffer));

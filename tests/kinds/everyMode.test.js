@@ -6,6 +6,7 @@ import { runToEnd, withValueAt } from "../../modules/basics/index.js";
 import { drawScheme, elementShapes, shapesToSvg } from "../../modules/drawing/index.js";
 import { handlesOf, startDrag } from "../../modules/editing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
+import { conesOf, pictureOf, spotsOf } from "../../modules/imaging/index.js";
 import {
   findBestFocus,
   findFoci,
@@ -114,6 +115,17 @@ const CONSUMERS = {
       const plan = planSweep(elements, { elementId: element.id, readingId: id, steps: 2 });
       assertNoNaN(runToEnd(sweep(elements, plan)));
     }
+  },
+
+  imaging({ elements }) {
+    const eye = withDefaults({ id: "eye", kind: "detector", x: 30, props: { mode: "eye" } });
+    const shoot = (all) =>
+      runToEnd(pictureOf({ elements: all, isDraft: true, size: 32, subject: "letter" }));
+    for (const { pixels, note, ...figures } of [elements, [...elements, eye]].map(shoot)) {
+      assert.ok(say(note));
+      assertNoNaN(figures);
+    }
+    assertNoNaN([spotsOf(elements), conesOf(elements)]);
   },
 
   "board and palette"({ element, scheme }) {

@@ -8,7 +8,7 @@ import { PNG } from "pngjs";
 import { build, press } from "./support/editor.js";
 import { offerFile } from "./support/picker.js";
 
-jest.mock("expo-document-picker");
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: "jpeg" },
@@ -18,7 +18,9 @@ const PATIENCE = { timeout: 30_000 };
 
 /** Lets each Image decode, and gives the middle pixel of the PNG that is then shown. */
 function middlePixel() {
-  screen.UNSAFE_getAllByType("Image").forEach((image) => fireEvent(image, "loadEnd"));
+  screen
+    .getAllByTestId(/^(decoding|picture-pixels)$/, { includeHiddenElements: true })
+    .forEach((image) => fireEvent(image, "loadEnd"));
   const { uri } = screen.getByTestId("picture-pixels", { includeHiddenElements: true }).props
     .source;
   const { width, data } = PNG.sync.read(Buffer.from(uri.split(",")[1], "base64"));

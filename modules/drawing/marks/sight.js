@@ -65,8 +65,7 @@ function apparentShapes(sightlines, isNamed, frame) {
 
 export function sightShapes({ elements, overlays }, frame) {
   const named = (id) => elements.find((it) => it.id === id);
-  const colourOf = ({ sourceId }) =>
-    lightColor(mixedRgb(named(sourceId).props.wavelengthsNm), frame.colors);
+  const colourOf = ({ wavelengthsNm }) => lightColor(mixedRgb(wavelengthsNm), frame.colors);
   const rayShape = (line) =>
     polylines(visibleParts(frame, line.rays.flatMap(sidesOf)), {
       stroke: colourOf(line),

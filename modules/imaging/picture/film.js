@@ -1,3 +1,5 @@
+import { clamp } from "../../basics/index.js";
+
 const { min, sqrt } = Math;
 
 /**
@@ -28,6 +30,37 @@ export function cornersOf(frame, { x, y, cos, sin }) {
 
 /** Red, green and blue for each pixel, in linear light, where they add. */
 export const createFilm = (size) => ({ size, light: new Float32Array(3 * size * size) });
+
+/** One channel, some way `right` and `down` from the pixel `at` an index. */
+export function lightBetween(light, at, below, right, down) {
+  const upper = light[at] + right * (light[at + 3] - light[at]);
+  const lower = light[at + below] + right * (light[at + below + 3] - light[at + below]);
+  return upper + down * (lower - upper);
+}
+
+/** A film stretched to a larger size. */
+export function enlarged(small, size) {
+  if (small.size === size) return small;
+  const film = createFilm(size);
+  const places = Float32Array.from({ length: size }, (_, i) =>
+    clamp(((i + 0.5) * small.size) / size - 0.5, 0, small.size - 1.001),
+  );
+  for (let row = 0, to = 0; row < size; row++) {
+    for (let column = 0; column < size; column++) {
+      const from = 3 * ((places[row] | 0) * small.size + (places[column] | 0));
+      for (let channel = 0; channel < 3; channel++) {
+        film.light[to++] = lightBetween(
+          small.light,
+          from + channel,
+          3 * small.size,
+          places[column] - (places[column] | 0),
+          places[row] - (places[row] | 0),
+        );
+      }
+    }
+  }
+  return film;
+}
 
 /** White is kept short of the top, so that a little more light still shows. */
 const WHITE = 0.86;

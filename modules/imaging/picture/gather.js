@@ -1,5 +1,6 @@
 // Adds a subject's light to the film, a cell of the grid and a sample at a time.
 import { clamp } from "../../basics/index.js";
+import { lightBetween } from "./film.js";
 import { PER_RAY } from "./grid.js";
 
 const { floor, hypot, log2, max, min, PI, round, sqrt } = Math;
@@ -47,18 +48,21 @@ function measureCell(spots, node, count) {
   return { spans: spans / sides || 0, blur: blur / corners };
 }
 
-/** The greatest blur, in cells, of those that see the subject. */
-export function greatestBlur(traced) {
+/** Of the cells that see the subject: the least and the most blur, in cells, and the least span. */
+export function detailOf(traced) {
   const { count } = traced;
   const spots = spotsOfNodes(traced);
-  let greatest = 0;
+  const detail = { leastBlur: Infinity, mostBlur: 0, leastSpan: Infinity };
   for (let node = 0; node < count * (count - 1); node++) {
     if (node % count === count - 1) continue;
     const { spans, blur } = measureCell(spots, node, count);
     const isNear = hypot(spots[3 * node], spots[3 * node + 1]) < 0.7 + spans + 2 * blur;
-    if (isNear && spans > 0) greatest = max(greatest, blur / spans);
+    if (!isNear || !(spans > 0)) continue;
+    detail.leastBlur = min(detail.leastBlur, blur / spans);
+    detail.mostBlur = max(detail.mostBlur, blur / spans);
+    detail.leastSpan = min(detail.leastSpan, spans);
   }
-  return greatest;
+  return detail;
 }
 
 const [X, Y, WEIGHT, MARGIN] = [0, 4, 8, 12];
@@ -104,12 +108,6 @@ function settle(pooled) {
 
 const downSide = (corners, at, part) => corners[at] + part * (corners[at + 2] - corners[at]);
 
-function texelAt(texels, at, below, right, down) {
-  const upper = texels[at] + right * (texels[at + 3] - texels[at]);
-  const lower = texels[at + below] + right * (texels[at + below + 3] - texels[at + below]);
-  return upper + down * (lower - upper);
-}
-
 function addSample({ size, light }, { left, top, width, height }, corners, level, channel, tint) {
   const { texels, scale, side } = level;
   const last = side - 1;
@@ -146,11 +144,11 @@ function addSample({ size, light }, { left, top, width, height }, corners, level
       const share = cover < 1 ? cover * weight : weight;
       if (channel >= 0) {
         light[pixel + channel] +=
-          share * tint[channel] * texelAt(texels, at + channel, below, right, down);
+          share * tint[channel] * lightBetween(texels, at + channel, below, right, down);
       } else {
-        light[pixel] += share * tint[0] * texelAt(texels, at, below, right, down);
-        light[pixel + 1] += share * tint[1] * texelAt(texels, at + 1, below, right, down);
-        light[pixel + 2] += share * tint[2] * texelAt(texels, at + 2, below, right, down);
+        light[pixel] += share * tint[0] * lightBetween(texels, at, below, right, down);
+        light[pixel + 1] += share * tint[1] * lightBetween(texels, at + 1, below, right, down);
+        light[pixel + 2] += share * tint[2] * lightBetween(texels, at + 2, below, right, down);
       }
     }
   }

@@ -2,31 +2,19 @@ import { RADIANS_PER_DEGREE, spreadOf } from "../../basics/index.js";
 import { isEye, RETINA_MM } from "../../kinds/index.js";
 import { Field } from "../Field.js";
 import { scenesOf } from "../scenes.js";
-import { textureOf } from "../subjects/index.js";
-import { EVEN_TEXTURE } from "../subjects/texture.js";
 import { colourSpreadMm } from "./bands.js";
-import { cornersOf, createFilm, develop, underLoupe } from "./film.js";
-import { gather, greatestBlur } from "./gather.js";
-import { aimGrid, traceGrid } from "./grid.js";
-import { addStars } from "./stars.js";
+import { expose } from "./expose.js";
+import { cornersOf, develop, underLoupe } from "./film.js";
+import { aimGrid } from "./grid.js";
 import { inEye, isUpright, onScreen } from "./viewpoints.js";
 import { layoutOf, viewOf } from "./views.js";
 
-const NODES = { draft: 17, final: 33 };
-const FEWEST_SAMPLES = 16;
+// An eye sees the edges of things, which need a finer grid than a screen's smooth image.
+const NODES = { screenDraft: 9, eyeDraft: 17, final: 33 };
 /** A subject of no stated size looks this wide to an eye, in radians. */
 const USUAL_ANGLE = 0.09;
-/** The faint light of the room, by which an eye sees the outline of a mirror or a lens. */
-const ROOM_LIGHT = 0.007;
 const TELESCOPIC_BELOW = { stated: 0.25, assumed: 0.06 };
 const UNSEEN_FRINGE_PIXELS = 0.6;
-
-/** A sharp picture gains nothing from more samples. */
-function samplesFor(blurPixels, bands) {
-  if (blurPixels < 0.6) return FEWEST_SAMPLES;
-  if (blurPixels < 2) return 32;
-  return bands.length > 1 ? 64 : 128;
-}
 
 function usualSubject({ scene, course }, layout, target) {
   const isAided = course.turns.length > 0;
@@ -67,8 +55,9 @@ function* viewsOf(ways, stage, target, held) {
   return views.filter(({ places }) => places.every(Number.isFinite));
 }
 
-function* gridsOf(views, frame, { size, isDraft }) {
-  const count = isDraft ? NODES.draft : NODES.final;
+function* gridsOf(views, frame, target, { size, isDraft }) {
+  const draftCount = isEye(target) ? NODES.eyeDraft : NODES.screenDraft;
+  const count = isDraft ? draftCount : NODES.final;
   const aimed = [];
   for (const view of views) {
     const { field, middle, ends } = view;
@@ -92,14 +81,14 @@ function standsOf(views) {
 
 /** The picture of a subject that some Ways make on a screen or in an eye, or null if they make none. */
 export function* imagePicture(ways, stage, target, options) {
-  const { size, isDraft, loupe, held, isWhole } = options;
+  const { loupe, held, isWhole } = options;
   const found = yield* viewsOf(ways, stage, target, held);
   if (found.length === 0) return null;
   const [main] = found;
   const viewpoint = isEye(target) ? inEye(target, found, held) : onScreen(found, held, isWhole);
   if (!held && isMereBeam(main, viewpoint.finding)) return null;
   const frame = underLoupe(viewpoint.frame, loupe);
-  const aimed = yield* gridsOf(viewpoint.views, frame, options);
+  const aimed = yield* gridsOf(viewpoint.views, frame, target, options);
   if (aimed.length === 0) return null;
 
   const [{ grid: mainGrid, view: mainView }] = aimed;
@@ -112,26 +101,7 @@ export function* imagePicture(ways, stage, target, options) {
     layouts: Object.fromEntries(found.map(({ field, layout }) => [keyOf(field.scene), layout])),
   };
   const subject = options.subject ?? usualSubject(main.field, main.layout, target);
-  const levels = yield* textureOf(subject, isDraft ? size : (2 * size) / (loupe?.width ?? 1));
-  const film = createFilm(size);
-  for (const { view, grid } of aimed) {
-    const rough = yield* traceGrid(grid, view.layout, FEWEST_SAMPLES);
-    const samples = isDraft
-      ? 0
-      : samplesFor((greatestBlur(rough) * size) / (grid.count - 1), grid.bands);
-    const traced = samples > FEWEST_SAMPLES ? yield* traceGrid(grid, view.layout, samples) : rough;
-    yield* gather(film, traced, levels, 1 / hold.white);
-    if (isEye(target) && view.field.course.turns.length > 1) {
-      yield* gather(film, rough, EVEN_TEXTURE, ROOM_LIGHT / hold.white);
-    }
-    if (subject === "stars") {
-      yield* addStars(film, frame, view, {
-        area: hold.starArea,
-        zoom: 1 / (loupe?.width ?? 1),
-        isDraft,
-      });
-    }
-  }
+  const film = yield* expose(aimed, frame, hold, { ...options, subject, seesRoom: isEye(target) });
 
   const widthDeg = (2 * Math.atan(frame.widthMm / 2 / RETINA_MM)) / RADIANS_PER_DEGREE;
   return {

@@ -1,6 +1,6 @@
 import { groupBy, sumOf } from "../../basics/index.js";
-import { MM_PER_NM } from "../../engine/index.js";
-import { isBall, segmentsOf } from "../../instruments/index.js";
+import { isSelected, MM_PER_NM } from "../../engine/index.js";
+import { isBall, measureInSlices, segmentsOf } from "../../instruments/index.js";
 import {
   FEWEST_GRATING_OPENINGS,
   hasOpenings,
@@ -8,6 +8,7 @@ import {
   isBlock,
   isDiffractor,
   isEye,
+  isFilter,
   isObject,
   isScreen,
   isSource,
@@ -113,16 +114,26 @@ function* held(sort, target, options, make) {
   return picture && { ...picture, hold: { ...picture.hold, key } };
 }
 
+const noPicture = (id) => ({ kind: "none", finding: { id } });
+
+function whyDark({ elements }, otherwise) {
+  const sent = elements.filter(isSource).flatMap(({ props }) => props.wavelengthsNm);
+  const stopsAll = ({ props }) =>
+    !sent.some((nm) => isSelected(props.passBandNm, props.invertBand, nm));
+  return elements.some((it) => isFilter(it) && !it.props.dichroic && stopsAll(it))
+    ? "filtered"
+    : otherwise;
+}
+
 function* seenBy(eye, ways, stage, options) {
   const straight = ways.filter((way) => !isCurved(way) && !diffracts(way, stage));
   const image = yield* held("sight", eye, options, (it) => imagePicture(straight, stage, eye, it));
   if (image) return { kind: "image", ...image };
-  const reason = ways.some(isCurved)
-    ? "curved"
-    : ways.length > straight.length
-      ? "diffracted"
-      : "unseen";
-  return { kind: "none", finding: { id: reason } };
+  if (ways.length > straight.length)
+    return noPicture(ways.some(isCurved) ? "curved" : "diffracted");
+  const { hits } = yield* measureInSlices(stage.elements, { isDraft: true });
+  const isLit = hits.some(({ elementId, intensity }) => elementId === eye.id && intensity > 0);
+  return noPicture(isLit ? "scattered" : whyDark(stage, "unseen"));
 }
 
 function* caughtBy(screen, ways, stage, options) {
@@ -144,7 +155,7 @@ function* caughtBy(screen, ways, stage, options) {
   const pattern = yield* held("pattern", screen, options, (it) =>
     patternPicture(stage, screen, it),
   );
-  return pattern ? { kind: "pattern", ...pattern } : { kind: "none", finding: { id: "dark" } };
+  return pattern ? { kind: "pattern", ...pattern } : noPicture(whyDark(stage, "dark"));
 }
 
 /** The one asked for; or the first lit one among eyes, screens and detectors; or an implied eye. */
@@ -169,6 +180,7 @@ function* chooseTarget(stage, targetId) {
  * What lands on a screen or detector, or what an eye sees. It yields as it works.
  *   targetId   of that element; without it the likeliest is taken
  *   subject    the id of a drawing, or any Pixels; without it one is chosen to suit the bench
+ *   size       in pixels, a multiple of 32; without it 512, or 128 if it `isDraft`
  *   hold       of an earlier Picture, whose exposure and scale are then kept
  *   loupe      `{x, y, width}`, in parts of that picture's width, shows only so much of it
  *   isWhole    shows the whole screen even where the image is small
@@ -178,8 +190,7 @@ export function* pictureOf({ elements, targetId, ...given }) {
   const options = { ...given, size: given.size ?? (given.isDraft ? SIZE.draft : SIZE.final) };
   const bare = stageOf(elements);
   const none = (id) => ({
-    kind: "none",
-    finding: { id },
+    ...noPicture(id),
     ...noteOf({ id }),
     targetId: null,
     isEye: false,

@@ -3,6 +3,8 @@ import { faceReflectance, idealLensSideways, refractedCosSquared } from "../../e
 
 const { abs, sqrt } = Math;
 
+const UPRIGHT = [0, 0, 1];
+
 function focus(ray, { focalMm, reflects }, v) {
   const { du, dv, dz } = ray;
   ray.setHeading(
@@ -29,44 +31,49 @@ function refractOrReflect(ray, { reflects, isBare, way }, ratio) {
   return reflects || cos2 > 0;
 }
 
-const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-
-const mixed = (p, a, q, b) => [p * a[0] + q * b[0], p * a[1] + q * b[1], p * a[2] + q * b[2]];
-
-/** Stretches a vector by one factor along a medium's optic axis, and by another across it. */
-const stretched = (vector, axis, along, across) =>
-  mixed(across, vector, (along - across) * dot(axis, vector), axis);
-
-/** Wave vectors lie on k·Mk = 1, with M as in docs/physics.md, and rays run along Mk. */
+/** A medium's optic axis in a surface's frame, and its indices squared along and across that axis. */
 function indexSurfaceOf({ crystal }, index, { cos, sin }) {
-  if (crystal === null) return { axis: [0, 0, 1], along: index * index, across: index * index };
-  const [x, y, z] = crystal.axis;
+  const axis = crystal?.axis ?? UPRIGHT;
   return {
-    axis: [x * cos + y * sin, y * cos - x * sin, z],
-    along: crystal.ordinaryN ** 2,
-    across: crystal.extraordinaryN ** 2,
+    u: axis[0] * cos + axis[1] * sin,
+    v: axis[1] * cos - axis[0] * sin,
+    z: axis[2],
+    along: index ** 2,
+    across: (crystal?.extraordinaryN ?? index) ** 2,
   };
 }
 
-/** For an extraordinary wave or a grating: the wave vector keeps its part along the surface. */
-function matchWaves(ray, leg, tuning, i) {
-  const { surface } = leg;
-  const near = indexSurfaceOf(leg.medium, tuning.indices[i], surface);
-  const far = indexSurfaceOf(leg.nextMedium, tuning.indices[i + 1], surface);
-  const flowOf = (vector) => stretched(vector, far.axis, 1 / far.along, 1 / far.across);
-  const [heading, normal] = [
-    [ray.du, ray.dv, ray.dz],
-    [ray.nu, ray.nv, ray.nz],
-  ];
-  const unscaled = stretched(heading, near.axis, near.along, near.across);
-  const kick = surface.kickPerNm * tuning.wavelengthNm;
-  const wave = mixed(1 / sqrt(dot(unscaled, heading)), unscaled, kick, [0, 1, 0]);
+/**
+ * For an extraordinary wave or a grating. Wave vectors lie on k·Mk = 1, with M as in docs/physics.md,
+ * and keep their part along the surface. Rays run along Mk.
+ */
+function matchWaves(ray, { surface, medium, nextMedium }, tuning, i) {
+  const { du, dv, dz, nu, nv, nz } = ray;
+  const near = indexSurfaceOf(medium, tuning.indices[i], surface);
+  const onAxis = du * near.u + dv * near.v + dz * near.z;
+  const leaning = (near.along - near.across) * onAxis;
+  const scale = 1 / sqrt(near.across + leaning * onAxis);
+  const ku = scale * (near.across * du + leaning * near.u);
+  const kv =
+    scale * (near.across * dv + leaning * near.v) + surface.kickPerNm * tuning.wavelengthNm;
+  const kz = scale * (near.across * dz + leaning * near.z);
 
-  const [flow, flowOfNormal] = [flowOf(wave), flowOf(normal)];
-  const [a, b, c] = [dot(normal, flowOfNormal), dot(normal, flow), dot(wave, flow) - 1];
+  // M is here multiplied by `across`, which leaves 1 and an `excess` along the optic axis.
+  const far = indexSurfaceOf(nextMedium, tuning.indices[i + 1], surface);
+  const excess = far.across / far.along - 1;
+  const waveOnAxis = ku * far.u + kv * far.v + kz * far.z;
+  const normalOnAxis = nu * far.u + nv * far.v + nz * far.z;
+  const a = 1 + excess * normalOnAxis * normalOnAxis;
+  const b = ku * nu + kv * nv + kz * nz + excess * normalOnAxis * waveOnAxis;
+  const c = ku * ku + kv * kv + kz * kz + excess * waveOnAxis * waveOnAxis - far.across;
   const side = surface.reflects ? -surface.way : surface.way;
   const added = (side * sqrt(b * b - a * c) - b) / a;
-  ray.setHeading(...mixed(1, flow, added, flowOfNormal));
+  const walk = excess * (waveOnAxis + added * normalOnAxis);
+  ray.setHeading(
+    ku + added * nu + walk * far.u,
+    kv + added * nv + walk * far.v,
+    kz + added * nz + walk * far.z,
+  );
   return !Number.isNaN(added);
 }
 

@@ -14,7 +14,7 @@ import { indexAt, materialAbsorptionAt } from "../../materials/index.js";
 /**
  * @typedef {object} Medium
  * @property {(nm: number) => number} indexAt  with `lossAt`, for each millimetre
- * @property {?object} crystal  its indices and optic `axis`, for an extraordinary wave only
+ * @property {?object} crystal  its `extraordinaryN` and optic `axis`, for an extraordinary wave only
  */
 
 /** @type {Medium} */
@@ -32,7 +32,8 @@ export function mediumOf(body, wave) {
   const axis = props.axisOutOfPlane
     ? [0, 0, 1]
     : [...directionOf(body.angleDeg + props.axisDeg), 0];
-  const crystal = wave === WAVE.EXTRAORDINARY ? { ...props, axis } : null;
+  const crystal =
+    wave === WAVE.EXTRAORDINARY ? { extraordinaryN: props.extraordinaryN, axis } : null;
   return { ...AIR, indexAt: () => props.ordinaryN, crystal };
 }
 

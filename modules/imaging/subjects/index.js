@@ -13,6 +13,7 @@ export const SUBJECTS = Object.keys(DRAWINGS);
 export const subjectPixels = (id, size) => paint(DRAWINGS[id](size), size);
 
 const SIZES = [256, 512, 1024];
+const MOST_ENLARGEMENT = 1.2;
 const MOST_KEPT = 4;
 
 const kept = new Map();
@@ -29,7 +30,7 @@ function* prepare(subject, size) {
  * also half done, so that a job that is cancelled leaves its work to the next.
  */
 export function* textureOf(subject, texels) {
-  const size = SIZES.find((it) => it >= texels) ?? SIZES.at(-1);
+  const size = SIZES.find((it) => it * MOST_ENLARGEMENT >= texels) ?? SIZES.at(-1);
   const key = typeof subject === "string" ? `${subject} ${size}` : subject;
   const work = kept.get(key) ?? { steps: prepare(subject, size), levels: null };
   kept.delete(key);

@@ -1,7 +1,7 @@
 // The ways by which light reaches one screen, detector or eye, however small that is.
 import { distance, minus, nearest, originOf, times } from "../../basics/index.js";
 import { ENDED, halfWidthOf, lightOf, tipOf } from "../../engine/index.js";
-import { eyeballOf, isEye, isObject } from "../../kinds/index.js";
+import { eyeballOf, isEye, isGraded, isObject } from "../../kinds/index.js";
 import { createBench } from "../paraxial/bench.js";
 import { findRoutes } from "../paraxial/routes.js";
 
@@ -9,7 +9,14 @@ import { findRoutes } from "../paraxial/routes.js";
 const IN_SIGHT_ABOVE = Math.cos((70 * Math.PI) / 180);
 
 /** A bench on which light may also be diffracted by a grating, or curve in a graded medium. */
-export const createArrivalBench = (elements) => createBench(elements, { takesEveryWay: true });
+export function createArrivalBench(elements) {
+  const bench = createBench(elements, { takesEveryWay: true });
+  // One curved segment is hundreds of steps.
+  return {
+    ...bench,
+    mostSegments: bench.mostSegments / (1 + bench.elements.filter(isGraded).length),
+  };
+}
 
 /**
  * The plain source that shines as one point of an Object does, from its foot (`part` 0) to its tip

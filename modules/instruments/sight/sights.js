@@ -1,14 +1,22 @@
-import { clamp, memoized, midpoint } from "../../basics/index.js";
-import { startOnSource } from "../../engine/index.js";
-import { focusOfEye, isEye, isExtendedSource, isObject, isSource } from "../../kinds/index.js";
+import { clamp, groupBy, headingDeg, memoized, midpoint, nearest } from "../../basics/index.js";
+import { ENDED, isSelected, lightOf, startOnSource } from "../../engine/index.js";
+import {
+  focusOfEye,
+  isEye,
+  isExtendedSource,
+  isObject,
+  isSource,
+  withDefaults,
+} from "../../kinds/index.js";
 import { followRoute } from "../paraxial/bench.js";
-import { distinctRoutes } from "../paraxial/routes.js";
+import { distinctRoutes, findRoutes } from "../paraxial/routes.js";
 import { createArrivalBench, findArrivals, landsOn, lightFrom, segmentsOf } from "./arrivals.js";
 
 /**
  * One way in which an eye sees one point.
  * @typedef {object} Sightline
- * @property {string} sourceId
+ * @property {string} sourceId  with the `wavelengthsNm` that set out
+ * @property {?string} cardId  of the matt card on which the point lies, if it is not on the source
  * @property {boolean} isFoot  whether the point is an Object's foot, and not its tip or a lamp
  * @property {string[]} elementIds  what turns its light, in order; none when it is seen directly
  * @property {number[][][]} rays  the two outermost that enter the pupil, as points from the source on
@@ -21,8 +29,9 @@ import { createArrivalBench, findArrivals, landsOn, lightFrom, segmentsOf } from
 const PUPIL_FILL = 0.96;
 const NUDGE = 1e-8;
 const EDGE_HALVINGS = 6;
-const FEWEST_SEGMENTS = 40;
+const FEWEST_SEGMENTS = 12;
 const MOST_EYES = 4;
+const SIGHTLINES = { most: 24, segmentsEach: 50 };
 /** Light from beyond 100 m counts as parallel. */
 const PARALLEL_WITHIN_D = 0.01;
 const NEARLY_PARALLEL_DEG = 5;
@@ -88,6 +97,7 @@ function sightlineOf(bench, light, eye, route) {
   const ids = [...curvedIn, ...route.crossings.map(({ element }) => element)].map(({ id }) => id);
   return {
     sourceId: light.id,
+    wavelengthsNm: light.props.wavelengthsNm,
     elementIds: ids.filter((id, i) => id !== ids[i - 1]),
     rays: rays.map(pointsOf),
     direction: midpoint([a.dx, a.dy], [b.dx, b.dy]),
@@ -98,6 +108,45 @@ function sightlineOf(bench, light, eye, route) {
   };
 }
 
+/** A matt card is seen by the light that it scatters, here from the middle of its lit part. */
+function litCardsOf(bench, source, mostSegments) {
+  const isCard = (element) => element?.props.roughness === 1;
+  if (!bench.elements.some(isCard)) return [];
+  const routes = findRoutes(bench, middleOf(lightOf(source, bench.elements)), mostSegments).filter(
+    ({ last }) => last.ended === ENDED.SHEET && isCard(bench.elements[last.element]),
+  );
+  return [...groupBy(routes, ({ last }) => bench.elements[last.element])].flatMap(
+    ([card, onCard]) => {
+      const route = nearest(onCard, ({ last }) => Math.abs(last.v), Infinity);
+      const { x2: x, y2: y, nx, ny } = route.last;
+      const { reflectBandNm, invertBand } = card.props;
+      const wavelengthsNm = source.props.wavelengthsNm.filter((nm) =>
+        isSelected(reflectBandNm, invertBand, nm),
+      );
+      const props = { wavelengthsNm, spreadDeg: 178 };
+      const light = withDefaults({
+        id: source.id,
+        kind: "source",
+        x,
+        y,
+        angleDeg: headingDeg([nx, ny], [0, 0]),
+        props,
+      });
+      return wavelengthsNm.length > 0 ? [{ light, isFoot: false, cardId: card.id }] : [];
+    },
+  );
+}
+
+/** The points that an eye may see by a source's light, each as a plain source. */
+function pointsLitBy(source, eye, bench, mostSegments) {
+  const own = (isObject(source) ? [1, 0] : [1]).map((part) => ({
+    light: middleOf(lightFrom(source, part, eye, bench.elements)),
+    isFoot: part === 0,
+    cardId: null,
+  }));
+  return [...own, ...litCardsOf(bench, source, mostSegments)];
+}
+
 /**
  * For each eye among whole elements, `{eyeId, sightlines}`, those nearest to its axis first.
  * @type {(elements: object[]) => {eyeId: string, sightlines: Sightline[]}[]}
@@ -106,19 +155,25 @@ export const sightsOf = memoized((elements) => {
   const eyes = elements.filter((it) => it.enabled && isEye(it)).slice(0, MOST_EYES);
   if (eyes.length === 0) return [];
   const bench = createArrivalBench(elements);
-  const points = bench.elements
-    .filter(isSource)
-    .flatMap((source) => (isObject(source) ? [1, 0] : [1]).map((part) => ({ source, part })));
-  const mostSegments = Math.max(FEWEST_SEGMENTS, bench.mostSegments / points.length / eyes.length);
+  const sources = bench.elements.filter(isSource);
+  const segmentsForEach = ({ length }) =>
+    Math.max(FEWEST_SEGMENTS, bench.mostSegments / eyes.length / length);
   return eyes.map((eye) => {
-    const found = points.flatMap(({ source, part }) => {
-      const light = middleOf(lightFrom(source, part, eye, elements));
-      const routes = distinctRoutes(findArrivals(bench, light, eye, mostSegments));
-      return routes.map((route) => ({ light, route, isFoot: part === 0 }));
-    });
+    const points = sources.flatMap((source) =>
+      pointsLitBy(source, eye, bench, segmentsForEach(sources)),
+    );
+    const found = points.flatMap((point) =>
+      distinctRoutes(findArrivals(bench, point.light, eye, segmentsForEach(points))).map(
+        (route) => ({ ...point, route }),
+      ),
+    );
     const sightlines = found
       .sort((a, b) => b.route.last.cos - a.route.last.cos)
-      .map(({ light, route, isFoot }) => ({ ...sightlineOf(bench, light, eye, route), isFoot }));
+      .slice(0, clamp(bench.mostSegments / SIGHTLINES.segmentsEach, 1, SIGHTLINES.most))
+      .map(({ light, route, ...point }) => ({
+        ...sightlineOf(bench, light, eye, route),
+        ...point,
+      }));
     return { eyeId: eye.id, sightlines };
   });
 });

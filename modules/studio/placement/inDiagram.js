@@ -26,7 +26,7 @@ import { tidied } from "./sizes.js";
 
 // Beyond 2F the image is real, inverted and diminished, and no two distances are equal.
 const FOCAL_LENGTHS = { first: 2.5, later: 2 };
-const USUAL_MM = { object: 150, planeMirror: 80, sheet: 80 };
+const USUAL_MM = { object: 150, planeMirror: 80, sheet: 80, eyeBeyond: 20 };
 const EYE_ASIDE_MM = 50;
 
 const focalMmOf = (optic) =>
@@ -58,7 +58,7 @@ function placeObject(object, elements, frame) {
   return at(object, toWorld({ ...first, angleDeg }, [-objectDistanceFor(first), 0]), angleDeg);
 }
 
-/** A screen goes where the last lens makes its image, and a further optic beyond that image. */
+/** A screen goes where the last lens makes its image, and an eye or a further optic beyond that image. */
 function placeAfterImage(element, object, elements) {
   const last = imagingOf(elements)
     .find(({ sourceId }) => sourceId === object.id)
@@ -68,6 +68,10 @@ function placeAfterImage(element, object, elements) {
   const { backAxis, imageMm } = last;
   const angleDeg = tidied(headingDeg([0, 0], [backAxis.cos, backAxis.sin]));
   if (isScreen(element)) return at(lengthened(element), pointOn(backAxis, imageMm), angleDeg);
+  if (isEye(element)) {
+    const readingMm = roundTo(imageMm + element.props.nearPointMm + USUAL_MM.eyeBeyond, 10);
+    return at(element, pointOn(backAxis, readingMm), angleDeg);
+  }
   const beyondMm = roundToDigits(imageMm + FOCAL_LENGTHS.later * focalMmOf(element), 3);
   return hasOpticalAxis(element) ? at(element, pointOn(backAxis, beyondMm), angleDeg) : null;
 }
