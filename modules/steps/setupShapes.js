@@ -11,6 +11,7 @@ import { endsOf, traceRays } from "../engine/index.js";
 import { branchesOf } from "../instruments/index.js";
 import { lightMarks } from "../puzzles/index.js";
 import { readQuantities } from "../quantities/index.js";
+import { arcThrough } from "./sketch/arcs.js";
 
 const INCIDENT = { budget: 600, most: 24 };
 const CAPTION_GAP = 14;
@@ -22,14 +23,15 @@ const captionAbove = ([x, y], words, frame) =>
 
 function markShapes({ kind, points, text: words }, frame) {
   const { ink, muted, guide } = frame.colors;
-  const shown = points.map((point) => toScreen(frame, point));
+  const shown = (kind === "arc" ? arcThrough(points) : points).map((it) => toScreen(frame, it));
+  const dash = kind === "line" ? [4, 3] : undefined;
   if (kind === "label") return [text(frame, shown[0], words, { fill: muted })];
   if (kind === "ruler" || kind === "protractor")
     return annotationShapes({ kind, points, text: words }, frame);
   return [
     kind === "dot"
       ? circle(shown[0], 5, { stroke: guide, strokeWidth: 2 })
-      : polyline(shown, { stroke: ink, strokeOpacity: 0.8, dash: [4, 3], cap: "butt" }),
+      : polyline(shown, { stroke: ink, strokeOpacity: 0.8, dash, cap: "butt" }),
     ...captionAbove(shown.at(-1), words, frame),
   ];
 }

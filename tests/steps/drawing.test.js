@@ -103,3 +103,10 @@ test("a shaky finger draws a whole diagram, in one stroke a ray or one a leg", a
     assert.equal(await said(step, { parts }), "right", `seed ${seed}`);
   }
 });
+
+test("a wavelet is marked by its radius, wherever its rim is touched", async () => {
+  const parts = [{ id: "wavelet", kind: "wavelet", from: [0, 0], to: [40, 0], within: 3 }];
+  const step = stepOf({ kind: "draw", scheme: blockAt(0), parts });
+  assert.equal(await said(step, { parts: [[[24, 32]]] }), "right");
+  assert.match(await said(step, { parts: [[[50, 0]]] }), /radius of a wavelet/);
+});

@@ -50,7 +50,7 @@ function placeOn(element, side, frame) {
 
 /** One grip slides each element, in one way or two, and another turns it. */
 export function gripsOf(controls, scheme, frame) {
-  const dragged = [...controls.keys()].filter((i) => placingOf(controls[i]));
+  const dragged = [...controls.keys()].filter((i) => placingOf(controls[i])?.pull);
   const groups = groupBy(dragged, (i) => `${controls[i].set === "angle"} ${controls[i].of[0]}`);
   return Array.from(groups, ([id, indices]) => {
     const control = controls[indices[0]];

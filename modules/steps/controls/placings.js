@@ -1,4 +1,4 @@
-// The controls that move elements, and so can be dragged on the board.
+// The controls that move elements. Those with a `pull` can be dragged on the board.
 import {
   directionOf,
   distance,
@@ -6,10 +6,14 @@ import {
   headingDeg,
   minus,
   originOf,
+  roundToDecimals,
   times,
+  toLocal,
+  toWorld,
   turnDeg,
 } from "../../basics/index.js";
 import { moveItems, turnItems } from "../../editing/index.js";
+import { MM_PER_NM } from "../../engine/index.js";
 
 const anchorOf = ({ about = [0, 0] }) => about;
 
@@ -52,6 +56,18 @@ const PLACINGS = {
       (_, control) => anchorOf(control),
     ),
     wayOf: (element, control) => directionOf(bearingOf(element, control) + 90),
+  },
+  // As a micrometer moves an interferometer's mirror: along its own u, by too little to drag.
+  shift: {
+    unit: "nm",
+    get: (element, control) =>
+      roundToDecimals(-toLocal(element, anchorOf(control))[0] / MM_PER_NM, 3),
+    move: ({ elements }, by) => ({
+      elements: elements.map((element) => {
+        const [x, y] = toWorld(element, [by * MM_PER_NM, 0]);
+        return { ...element, x, y };
+      }),
+    }),
   },
 };
 

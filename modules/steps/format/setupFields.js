@@ -17,7 +17,7 @@ import { list, NUMBER, POSITIVE, STEP_LIMITS, TEXT } from "./terms.js";
  * @property {boolean} showsReadings  whether screens and detectors show theirs on the board
  */
 
-const MARK_POINTS = { label: 1, dot: 1, line: 2, ruler: 2, protractor: 3 };
+const MARK_POINTS = { label: 1, dot: 1, line: 2, ruler: 2, protractor: 3, arc: 3 };
 const MOST_MOVED_TOGETHER = 8;
 
 const controlSchema = ({ elementId }) =>

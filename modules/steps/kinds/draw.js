@@ -34,6 +34,7 @@ function partSchema({ point, elementId }) {
     part("point", { at: point }),
     part("arrow", { from: point, to: point }),
     part("line", { from: point, to: point }),
+    part("wavelet", { from: point, to: point }),
   ]);
 }
 

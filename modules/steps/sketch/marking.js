@@ -30,6 +30,10 @@ function matches(target, points, model) {
     const drawn = headingsOf(target, points);
     return headingsOf(target, model).every((heading, leg) => agree(target, drawn[leg], heading));
   }
+  if (target.centre) {
+    const [drawnMm, modelMm] = [points[0], model[0]].map((it) => distance(target.centre, it));
+    return Math.abs(drawnMm - modelMm) <= target.within;
+  }
   if (target.part.kind !== "line")
     return model.every((point, i) => points[i] && distance(point, points[i]) <= target.within);
   const [middle, run] = [midpoint(...points), [model[0], model.at(-1)]];

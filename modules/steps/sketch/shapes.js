@@ -10,6 +10,7 @@ import {
 } from "../../basics/index.js";
 import { circle, polygon, polyline, toScreen } from "../../drawing/index.js";
 import { legsOf, lightMarks } from "../../puzzles/index.js";
+import { halfCircle } from "./arcs.js";
 import { lineOf } from "./lines.js";
 
 // In points.
@@ -45,8 +46,12 @@ function legShapes(target, aims, { stroke, isActive, isOverLight }, frame) {
   ];
 }
 
-function pointShapes({ right: [truth], foot }, [point], { stroke }, frame) {
+function pointShapes({ right: [truth], foot, centre }, [point], { stroke }, frame) {
   if (!point) return [];
+  if (centre) {
+    const rim = halfCircle(centre, truth, distance(centre, point)).map((it) => toScreen(frame, it));
+    return [polyline(rim, { stroke, strokeWidth: 2 })];
+  }
   const tip = toScreen(frame, point);
   const heightMm = foot ? distance(truth, foot) : 0;
   if (heightMm === 0)

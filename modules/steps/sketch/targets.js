@@ -28,6 +28,7 @@ import { surfacesOf } from "./lines.js";
  * @property {number} within  in degrees for legs and lines, and otherwise in millimetres
  * @property {number[]} [headings]  of the legs, each with its `advice`
  * @property {?number} [arrivalDeg]  the heading of the light that arrives at `start`
+ * @property {number[]} [centre]  of a wavelet, whose one point may be anywhere on its rim
  * @property {number[][]} [given]  the light that is shown meanwhile
  */
 
@@ -134,6 +135,11 @@ function placedTarget(form, points, within, { elements }) {
   return right && { form, right, within };
 }
 
+function waveletTarget({ from, to }, { elements, spanMm }) {
+  const [centre, rim] = placesOf([from, to], elements) ?? [];
+  return rim && { form: "point", right: [rim], centre, within: NEAR.point * spanMm };
+}
+
 const TARGETS = {
   ray: rayTarget,
   normal: normalTarget,
@@ -143,6 +149,7 @@ const TARGETS = {
   arrow: ({ from, to }, board) =>
     placedTarget("stroke", [from, to], NEAR.arrow * board.spanMm, board),
   line: ({ from, to }, board) => placedTarget("stroke", [from, to], FREEHAND_DEG, board),
+  wavelet: waveletTarget,
 };
 
 /** The points through which a pupil would lay a ruler, and the directions in which. */

@@ -1,1 +1,11 @@
-export default { id: "diffraction", lessons: [], problems: {} };
+import grating from "./grating.js";
+import problems from "./problems.js";
+import resolution from "./resolution.js";
+import singleSlit from "./singleSlit.js";
+import widthAndSeparation from "./widthAndSeparation.js";
+
+export default {
+  id: "diffraction",
+  lessons: [singleSlit, widthAndSeparation, grating, resolution],
+  problems,
+};

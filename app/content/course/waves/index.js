@@ -1,1 +1,11 @@
-export default { id: "waves", lessons: [], problems: {} };
+import doubleSlit from "./doubleSlit.js";
+import polarization from "./polarization.js";
+import problems from "./problems.js";
+import thinFilms from "./thinFilms.js";
+import wavefronts from "./wavefronts.js";
+
+export default {
+  id: "waves",
+  lessons: [wavefronts, polarization, doubleSlit, thinFilms],
+  problems,
+};
