@@ -61,8 +61,4 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ["tests/screens/**"], languageOptions: { globals: globals.jest } },
-  {
-    files: ["tests/examples/**"],
-    rules: { "no-unused-expressions": ["error", { allowTaggedTemplates: true }] },
-  },
 ]);

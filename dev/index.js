@@ -3,7 +3,7 @@
 import { registerRootComponent } from "expo";
 
 import App from "../app/App.jsx";
-import { puzzles } from "../app/content/index.js";
+import { puzzles } from "../app/content/puzzles/index.js";
 import { createServices } from "../app/services/index.js";
 import { createFailingStorage, withRoomFor } from "./failingStorage.js";
 import { createMemoryStorage } from "./memoryStorage.js";

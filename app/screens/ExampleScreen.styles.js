@@ -3,11 +3,10 @@ import { themedStyles } from "../hooks/themedStyles.js";
 export default themedStyles(({ space, widths }) => ({
   body: { flex: 1 },
   bodyBeside: { flexDirection: "row" },
-  stageAbove: { marginHorizontal: space.sm, marginBottom: space.sm },
+  stageAbove: { marginHorizontal: space.sm, marginBottom: space.hair },
   stageBeside: { marginLeft: space.lg, marginRight: space.xs, marginBottom: space.lg },
-  readingBelow: { flex: 1.1, width: "100%", maxWidth: widths.column, alignSelf: "center" },
+  readingBelow: { flex: 0.8, width: "100%", maxWidth: widths.column, alignSelf: "center" },
   readingBeside: { width: "42%", maxWidth: widths.dialog + 2 * space.gutter },
-  idea: { marginTop: space.xs, marginBottom: space.lg },
-  topics: { marginTop: space.sm },
-  open: { marginHorizontal: space.gutter, marginTop: space.sm, marginBottom: space.lg },
+  actions: { flexDirection: "row", gap: space.sm, padding: space.lg, paddingTop: space.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
 }));

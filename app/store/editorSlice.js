@@ -103,6 +103,7 @@ export const editorSlice = createSlice({
       return History.record(history, { ...present, elements, annotations, overlays, upright });
     }),
     itemsChanged: throughLists((list, changed, name) => replaceById(list, changed[name])),
+    itemsReplaced: throughLists((_list, items, name) => items[name]),
     itemsRemoved: throughLists((list, ids, name) => {
       const staying = without(list, ({ id }) => ids.includes(id));
       return name === "elements" && staying !== list ? keepingNumbers(staying, list) : staying;
@@ -133,6 +134,7 @@ export const {
   itemsAdded,
   itemsChanged,
   itemsRemoved,
+  itemsReplaced,
   overlaysChanged,
   redone,
   resultsChanged,

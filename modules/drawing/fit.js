@@ -85,12 +85,18 @@ function markSpots({ scheme, rays, landmarks }, parts, symbolScale) {
     .filter((mark) => spanOf([...parts, mark]) <= mostSpans * spanOf(parts));
 }
 
-/** The same spots with room for the lines of u and v, and as much above, which centres the axis. */
-const overDistances = ({ elements, overlays }, spots) =>
+/** The same spots with room for the lines of u and v. A tall picture has as much above, to centre the axis. */
+const overDistances = ({ elements, overlays }, spots, { height }) =>
   overlays.equation && elements.some(isObject)
-    ? spots.map(({ point, room: [sides] }) => ({
+    ? spots.map(({ point, room: [sides, [, above]] }) => ({
         point,
-        room: [sides, [DISTANCES_ROOM, DISTANCES_ROOM]],
+        room: [
+          sides,
+          [
+            DISTANCES_ROOM,
+            height > 4 * DISTANCES_ROOM ? DISTANCES_ROOM : Math.max(above, MARK.room),
+          ],
+        ],
       }))
     : spots;
 
@@ -140,7 +146,7 @@ export function fitView(scheme, { rays, points, landmarks, labels = true, ...siz
     };
   const spots = rays
     ? [
-        ...(labels ? overDistances(scheme, parts) : parts),
+        ...(labels ? overDistances(scheme, parts, picture) : parts),
         ...escapeSpots(rays, spanOf(parts)),
         ...markSpots({ scheme, rays, landmarks }, parts, symbolScale),
       ]

@@ -18,4 +18,4 @@ export { isDrawn } from "./sketch/lines.js";
 export { sketchShapes } from "./sketch/shapes.js";
 export { drawnAfter } from "./sketch/strokes.js";
 export { sketchOf } from "./sketch/targets.js";
-export { formatFigure, sayText } from "./texts.js";
+export { sayText } from "./texts.js";

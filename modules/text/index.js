@@ -6,6 +6,7 @@ export {
   amount,
   formatAmount,
   formatAngle,
+  formatFigure,
   formatFixed,
   formatInUnit,
   formatLength,
@@ -20,4 +21,4 @@ export {
 export { readAmount } from "./numbers/read.js";
 export { isLength, shownUnit, unitsOffered } from "./numbers/units.js";
 export { phrase, PhrasedError, say, sayInEnglish } from "./phrases.js";
-export { addTopics, messageAt, t } from "./translator.js";
+export { addTopics, currentLanguage, messageAt, t } from "./translator.js";

@@ -28,7 +28,7 @@ for (const sort of ["Category", "A–Z"]) {
     const inCatalog = await cardsIn(page.getByTestId("example-grid"));
     await openTab(page, "Studio");
     expect(await cardsIn(page.getByTestId("example-row"))).toEqual(inCatalog);
-    expect(inCatalog[0]).toMatch(sort === "A–Z" ? /^A / : /^Cooke triplet/);
+    expect(inCatalog[0]).toMatch(sort === "A–Z" ? /^A / : /^Principal focus/);
   });
 }
 
@@ -80,7 +80,7 @@ test("search ignores accents, and says when it finds nothing", async ({ page }) 
   await search.fill("xylophone");
   await expect(page.getByText("No examples found")).toBeVisible();
   await button(page, "Show all examples").tap();
-  await expect(page.getByTestId("example-card").first()).toContainText("Cooke triplet");
+  await expect(page.getByTestId("example-card").first()).toContainText("Principal focus");
 });
 
 test("editing an opened example never changes the bundled one", async ({ page }) => {

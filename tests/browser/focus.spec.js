@@ -23,8 +23,8 @@ test("the Tab key passes over hidden tabs and the row of examples", async ({ pag
   await page.getByRole("tab", { name: "Settings" }).press("Tab");
   await expect(button(page, "New scheme")).toBeFocused();
 
-  await button(page, "Cooke triplet, Lenses").press("ArrowRight");
-  await expect(button(page, "Tessar, Lenses")).toBeFocused();
+  await button(page, "Principal focus, Lenses").press("ArrowRight");
+  await expect(button(page, "A real image, Lenses")).toBeFocused();
   await page.keyboard.press("Tab");
   await expect(button(page, "Export all")).toBeFocused();
 });

@@ -94,6 +94,15 @@ test("a name is found by what it holds, in any script, and by nothing else", () 
   assert.equal(matcherFor("  "), null);
 });
 
+test("a topic chip narrows the catalog and the search", () => {
+  const idsFor = (query) =>
+    catalogSections(examples, { order: "title", query, tag: "shadows" }).flatMap(({ items }) =>
+      items.map(({ id }) => id),
+    );
+  assert.deepEqual(idsFor(""), ["pinhole-camera", "shadow", "eclipse"]);
+  assert.deepEqual(idsFor("inverted"), ["pinhole-camera"]);
+});
+
 test("a query is text, never a pattern", () => {
   assert.deepEqual(found("[a-z]+("), []);
 });

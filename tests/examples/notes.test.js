@@ -1,15 +1,17 @@
 import "./checks/cameraLenses.js";
-import "./checks/colourAndWaves.js";
+import "./checks/colour.js";
 import "./checks/crystals.js";
 import "./checks/dispersingPrisms.js";
-import "./checks/firstLaws.js";
 import "./checks/fluorescence.js";
 import "./checks/images.js";
 import "./checks/lensFaults.js";
 import "./checks/polarizers.js";
 import "./checks/reflectors.js";
+import "./checks/refraction.js";
 import "./checks/refractors.js";
+import "./checks/shadowsAndMirrors.js";
 import "./checks/steeringPrisms.js";
+import "./checks/waves.js";
 
 import assert from "node:assert/strict";
 import { test } from "node:test";

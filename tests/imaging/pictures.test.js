@@ -238,11 +238,13 @@ test("every example that offers Picture has one, and every lens and telescope of
   for (const { id, categoryId, scheme } of examples) {
     const isOffered = offersPicture(scheme.elements);
     assert.ok(isOffered || !["lenses", "telescopes"].includes(categoryId), id);
-    if (isOffered)
+    if (!isOffered) continue;
+    const { pixels, finding } = shoot(scheme.elements, { subject: "letter", size: 32 });
+    // Skew rays do not curve, and Picture says so.
+    if (id === "mirage") assert.equal(finding.id, "curved");
+    else
       assert.ok(
-        shoot(scheme.elements, { subject: "letter", size: 32 }).pixels.data.some(
-          (it, i) => i % 4 < 3 && it > 24,
-        ),
+        pixels?.data.some((it, i) => i % 4 < 3 && it > 24),
         id,
       );
   }

@@ -8,7 +8,7 @@ const PATIENCE = { timeout: 20_000 };
 
 async function openBoard() {
   const { user } = await renderApp();
-  await user.press(await screen.findByRole("button", { name: /Cooke triplet/ }));
+  await user.press(await screen.findByRole("button", { name: /Principal focus/ }));
   await user.press(await screen.findByRole("radio", { name: "2D" }));
   await layOutBoard();
   return user;

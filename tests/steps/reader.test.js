@@ -9,13 +9,12 @@ import { SUBJECTS } from "../../modules/imaging/index.js";
 import {
   auditStep,
   boundsOf,
-  formatFigure,
   readAnswer,
   readStep,
   sayText,
   sparseStep,
 } from "../../modules/steps/index.js";
-import { addTopics, PhrasedError } from "../../modules/text/index.js";
+import { addTopics, formatFigure, PhrasedError } from "../../modules/text/index.js";
 import { blockAt, stepOf, SWING } from "./support/steps.js";
 
 const NUMBER = { kind: "number", scheme: blockAt(30), value: ["refraction", "ray"] };

@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { examples } from "../../app/content/index.js";
 import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { assertNear, laser, lens, medium, screen, slit } from "../support/optics.js";
 import { brightVertices, lightAt, partsOf, sceneOf, verticesOf } from "../support/viewerScene.js";
@@ -40,8 +39,15 @@ test("a round beam lands in a disc", () => {
 });
 
 test("one laser's spill on the other's screen is as faint as it really is", () => {
-  const { scheme } = examples.find(({ id }) => id === "double-slit");
-  const { elements } = sceneOf(scheme);
+  const row = (y, pitchMm, lengthMm) => [
+    laser({ id: `laser ${y}`, x: -30, y, wavelengthsNm: [633] }),
+    slit(`slits ${y}`, { y, count: 2, pitchMm, widthMm: pitchMm / 4 }),
+    screen(`screen ${y}`, { x: 200, y, lengthMm }),
+  ];
+  const { elements } = sceneOf({
+    elements: [...row(50, 0.05, 40), ...row(-30, 0.01, 100)],
+    overlays: { brightness: 1 },
+  });
   // The first dark fringe of the closer pair, half of λD/s from its middle.
   const dark = -30 + (0.5 * 633e-6 * 200) / 0.01;
   assertNear(lightAt(elements, [200, -30, 0])[0], 1, 0.1);

@@ -32,7 +32,7 @@ export default function ExampleRow({ style }) {
       offset: offset.current + direction * CARDS_PER_STEP * (width + space.lg),
     });
 
-  // The row is one stop for the Tab key, or sixty would lie before the saved schemes.
+  // The row is one stop for the Tab key, or all its cards would lie before the saved schemes.
   const cards = useRef([]);
   function moveByKey(event, index) {
     if (!KEY_STEPS[event.key] || event.altKey || event.metaKey) return;

@@ -28,6 +28,10 @@ export default themedStyles(({ colors, radii, space, wide }) => ({
   courseButtons: { flexGrow: wide ? 0 : 1, maxWidth: "100%", flexDirection: "row", gap: space.sm },
   courseButton: { flex: 1 },
 
+  header: { gap: space.lg },
+  chips: { flexDirection: "row", gap: space.xs, paddingHorizontal: space.gutter },
+  wrapped: { flexWrap: "wrap" },
+
   rowHeader: {
     flexDirection: "row",
     alignItems: "center",

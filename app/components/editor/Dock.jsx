@@ -1,16 +1,18 @@
 import { memo, useState } from "react";
 import { ScrollView } from "react-native";
+import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
+import { findExample } from "../../content/examples/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
+import { selectScheme } from "../../store/editorSlice.js";
 import Sheet from "../Sheet.jsx";
 import DockTool from "./DockTool.jsx";
 import useStyles from "./editor.styles.js";
 import ElementList from "./ElementList.jsx";
-import ExampleNote from "./ExampleNote.jsx";
 
 /**
- * The board's tools. `mode` is "build", "select" (several at once) or "measure". Give
+ * The board's tools. `mode` is "build", "select" (several at once), "measure" or "note". Give
  * `showsPalette` where the palette shares its place, and the dock has a button that brings it back.
  */
 export default memo(function Dock({
@@ -25,6 +27,9 @@ export default memo(function Dock({
   const styles = useStyles();
   const [snapping, setSnapping] = useSetting("snapping");
   const [isListing, setListing] = useState(false);
+  const hasNote = useSelector((state) =>
+    Boolean(findExample(selectScheme(state)?.sourceExampleId)),
+  );
   const switchFor = (own) => ({
     on: mode === own,
     onPress: () => onMode(mode === own ? "build" : own),
@@ -76,7 +81,7 @@ export default memo(function Dock({
       />
       <DockTool caption={t("editor:dock.fit")} icon="scan" onPress={onFit} />
       <DockTool caption={t("editor:dock.measure")} icon="speedometer" {...switchFor("measure")} />
-      <ExampleNote />
+      {hasNote && <DockTool caption={t("editor:dock.note")} icon="book" {...switchFor("note")} />}
       <Sheet visible={isListing} title={t("editor:list.title")} onClose={() => setListing(false)}>
         <ElementList multiSelect={mode === "select"} onSelect={pick} />
       </Sheet>

@@ -14,6 +14,7 @@ import { selectCanUndo, selectScheme, selectSelection } from "../../store/editor
 import Hint from "../Hint.jsx";
 import MeasurePanel from "../measure/MeasurePanel.jsx";
 import ReadoutStrip from "../measure/ReadoutStrip.jsx";
+import LazyNote from "../notes/LazyNote.jsx";
 import EquationStrip from "../textbook/EquationStrip.jsx";
 import EditorBoard from "./EditorBoard.jsx";
 import { LAYOUTS } from "./layouts/index.js";
@@ -65,15 +66,21 @@ export default function Workspace() {
       commands={commands}
     />
   );
+  const instruments =
+    mode === "note" ? (
+      <LazyNote as="StudioNote" scheme={scheme} />
+    ) : (
+      isMeasuring && <MeasurePanel measure={measure} boardRef={boardRef} />
+    );
   // A small phone has no room for both the equation and an instrument.
   const showsEquation =
     scheme.overlays.equation &&
     scheme.elements.length > 0 &&
-    !(isMeasuring && room === "short" && layout === "deck");
+    !(instruments && room === "short" && layout === "deck");
   const readouts = (
     <>
       {showsEquation && <EquationStrip {...diagram.strip} />}
-      {cameBuilt && !isMeasuring && <Hint id="editor" text={t("editor:hint")} learnt={isEdited} />}
+      {cameBuilt && !instruments && <Hint id="editor" text={t("editor:hint")} learnt={isEdited} />}
       <ReadoutStrip compact={room === "short"} elements={scheme.elements} meter={measure.meter} />
     </>
   );
@@ -81,10 +88,10 @@ export default function Workspace() {
     <View style={styles.workspace} onLayout={onLayout}>
       <Layout
         room={room}
-        showing={isMeasuring ? "instruments" : panel}
+        showing={instruments ? "instruments" : panel}
         board={board}
         readouts={room !== "cramped" && readouts}
-        instruments={isMeasuring && <MeasurePanel measure={measure} boardRef={boardRef} />}
+        instruments={instruments}
         controls={{ mode, commands, onMode: setMode, onFit: fit, onShowPalette: showPalette }}
       />
     </View>

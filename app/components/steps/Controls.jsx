@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { clamp, roundTo } from "../../../modules/basics/index.js";
-import { controlField, formatFigure } from "../../../modules/steps/index.js";
-import { say, t } from "../../../modules/text/index.js";
+import { controlField } from "../../../modules/steps/index.js";
+import { formatFigure, say, t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { ticked } from "../../utils/fields/ruler.js";
 import RulerSlider from "../fields/RulerSlider.jsx";

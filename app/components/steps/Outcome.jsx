@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 
-import { formatFigure, isPrediction } from "../../../modules/steps/index.js";
-import { t } from "../../../modules/text/index.js";
+import { isPrediction } from "../../../modules/steps/index.js";
+import { formatFigure, t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useUnits } from "../../hooks/useUnits.js";

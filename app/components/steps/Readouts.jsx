@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 
-import { formatFigure } from "../../../modules/steps/index.js";
+import { formatFigure } from "../../../modules/text/index.js";
 import { useQuantities } from "../../hooks/compute/useQuantities.js";
 import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
 import { useSignal } from "../../hooks/useSignal.js";

@@ -2,8 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { withUnit } from "../../../modules/results/index.js";
-import { formatFigure } from "../../../modules/steps/index.js";
-import { shownUnit, t } from "../../../modules/text/index.js";
+import { formatFigure, shownUnit, t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import AlertText from "../AlertText.jsx";
 import Text from "../Text.jsx";

@@ -1,12 +1,17 @@
 import { useMemo, useRef, useState } from "react";
+import { View } from "react-native";
 
 import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { useTrace } from "../../hooks/board/useTrace.js";
+import { useHandling } from "../../hooks/board/useHandling.js";
 import { useMeter } from "../../hooks/measure/useMeter.js";
+import { useDiagram } from "../../hooks/textbook/useDiagram.js";
 import Board from "../board/Board.jsx";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
+import EquationStrip from "../textbook/EquationStrip.jsx";
+import useStyles from "./viewer.styles.js";
 import ViewWithTools from "./ViewWithTools.jsx";
 
 /** One button for Rays, Glow and Waves in turn. The board's own switch would cover a small picture. */
@@ -26,10 +31,13 @@ function LightButton({ light, onChange }) {
   );
 }
 
-/** A scheme on a board that only pans and zooms. */
-export default function FlatView({ scheme }) {
+/** A scheme on a board, with its live equation. Given `onElements`, its elements can be moved and turned. */
+export default function FlatView({ scheme, onElements }) {
+  const styles = useStyles();
   const board = useRef(null);
-  const { rays } = useTrace(scheme.elements);
+  const { isDragging, selection, ...handling } = useHandling(scheme.elements, board, onElements);
+  const { rays } = useTrace(scheme.elements, isDragging);
+  const diagram = useDiagram({ scheme, rays, selection, boardRef: board, onTap: () => false });
   const meter = useMeter();
   const [light, setLight] = useState(scheme.overlays.light);
   const shown = useMemo(
@@ -48,7 +56,21 @@ export default function FlatView({ scheme }) {
   );
   return (
     <ViewWithTools tools={tools}>
-      <Board ref={board} scheme={shown} rays={rays} meter={meter} />
+      <View style={styles.stage}>
+        <Board
+          ref={board}
+          scheme={shown}
+          rays={rays}
+          meter={meter}
+          {...diagram.board}
+          {...handling.board}
+        />
+      </View>
+      {scheme.overlays.equation && (
+        <View style={styles.equation}>
+          <EquationStrip {...diagram.strip} onHide={undefined} />
+        </View>
+      )}
     </ViewWithTools>
   );
 }

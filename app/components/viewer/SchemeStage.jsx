@@ -6,6 +6,7 @@ import { offersPicture } from "../../../modules/instruments/index.js";
 import { t } from "../../../modules/text/index.js";
 import { canShowIn3D, fallbackNote } from "../../../modules/viewer/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
+import Button from "../Button.jsx";
 import Icon from "../Icon.jsx";
 import LazyPicture from "../picture/LazyPicture.jsx";
 import Segmented from "../Segmented.jsx";
@@ -16,9 +17,9 @@ import useStyles from "./viewer.styles.js";
 
 /**
  * A scheme to look at, filling its parent. It opens in 3D, and falls back to 2D with a note;
- * choosing 3D then tries again.
+ * choosing 3D then tries again. With `onElements` it can be handled in 2D, and `onReset` adds Reset.
  */
-export default function SchemeStage({ scheme, supports3D }) {
+export default function SchemeStage({ scheme, supports3D, onElements, onReset }) {
   const styles = useStyles();
   const { announce } = useMessages();
   const [view, setView] = useState("3d");
@@ -61,10 +62,19 @@ export default function SchemeStage({ scheme, supports3D }) {
           style={styles.views}
         />
       )}
-      {shown === "2d" && <FlatView scheme={scheme} />}
+      {shown === "2d" && <FlatView scheme={scheme} onElements={onElements} />}
       {shown === "3d" && isInFront && <BenchView scheme={scheme} onUnavailable={fallBack} />}
       {shown === "picture" && (
         <LazyPicture as="Stage" elements={scheme.elements} name={scheme.name} />
+      )}
+      {onReset && (
+        <Button
+          compact
+          icon="refresh"
+          label={t("viewer:tools.reset")}
+          style={styles.reset}
+          onPress={onReset}
+        />
       )}
     </View>
   );

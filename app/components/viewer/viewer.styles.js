@@ -16,6 +16,8 @@ export default themedStyles(({ colors, sizes, space }) => ({
     paddingHorizontal: space.sm,
     backgroundColor: colors.card,
   },
+  equation: { backgroundColor: colors.card },
+  reset: { position: "absolute", top: space.xs, right: space.xs },
 
   cover: { ...StyleSheet.absoluteFill, alignItems: "center", justifyContent: "center" },
   opaque: { backgroundColor: colors.page },

@@ -1,5 +1,5 @@
 import { createScheme } from "../../../modules/scheme/index.js";
-import { phrase, sayInEnglish } from "../../../modules/text/index.js";
+import { currentLanguage, phrase, sayInEnglish, t } from "../../../modules/text/index.js";
 import fluorescence from "./fluorescence/index.js";
 import lenses from "./lenses/index.js";
 import other from "./other/index.js";
@@ -9,17 +9,28 @@ import telescopes from "./telescopes/index.js";
 
 const BY_CATEGORY = { lenses, telescopes, prisms, polarization, fluorescence, other };
 
+/** What the catalog's chips filter by, in their order. */
+// prettier-ignore
+export const TAGS = [
+  "basics", "shadows", "reflection", "refraction", "totalReflection", "images", "eye", "colour",
+  "waves", "nature", "instruments", "aberrations",
+];
+
 // A fixed date keeps the bundled schemes the same on every launch.
 const BUNDLED_AT = "2027-01-01T00:00:00.000Z";
 
-function schemeOf({ id, title, elements, annotations = [], overlays, upright }) {
+function schemeOf({ id, elements, annotations = [], overlays, upright }) {
   return createScheme({
     id: `example-${id}`,
-    name: title,
+    name: t(`examples:cards.${id}.title`),
     sourceExampleId: id,
     createdAt: BUNDLED_AT,
     elements,
-    annotations: annotations.map((mark, i) => ({ id: `mark-${i + 1}`, ...mark })),
+    annotations: annotations.map((mark, i) => ({
+      id: `mark-${i + 1}`,
+      ...mark,
+      text: mark.text && t(`examples:labels.${mark.text}`),
+    })),
     overlays,
     upright,
   });
@@ -29,19 +40,37 @@ const englishName = (categoryId) => sayInEnglish(phrase(`catalog:categories.${ca
 
 export const CATEGORIES = Object.keys(BY_CATEGORY).map(englishName);
 
-/** Every bundled example, in the catalog's order. `idea` is the one line on its card. */
-export const examples = Object.entries(BY_CATEGORY)
-  .flatMap(([categoryId, entries]) => entries.map((entry) => ({ ...entry, categoryId })))
-  .map((entry, sortIndex) => ({
-    id: entry.id,
-    title: entry.title,
-    categoryId: entry.categoryId,
-    category: englishName(entry.categoryId),
-    idea: entry.idea,
-    topics: entry.topics,
-    // Notes are wrapped in their files; a paragraph or a list item is one line here.
-    note: entry.note.trim().replace(/([^\n])\n *(?!\n|- |\d\. )/g, "$1 "),
-    scheme: schemeOf(entry),
+/** Its words are read whenever they are used, and its scheme once for each language. */
+function defineExample(entry, sortIndex) {
+  const { id, categoryId, tags, figures = {}, experiments } = entry;
+  const schemes = {};
+  return {
+    id,
+    categoryId,
+    category: englishName(categoryId),
+    tags,
+    figures,
+    experiments,
     supports3D: true,
     sortIndex,
-  }));
+    get title() {
+      return t(`examples:cards.${id}.title`);
+    },
+    get idea() {
+      return t(`examples:cards.${id}.idea`);
+    },
+    get topics() {
+      return t(`examples:cards.${id}.topics`).split(/\s*·\s*/);
+    },
+    get scheme() {
+      return (schemes[currentLanguage()] ??= schemeOf(entry));
+    },
+  };
+}
+
+/** Every bundled example, in the catalog's order. notes.js, which loads later, has their notes. */
+export const examples = Object.entries(BY_CATEGORY)
+  .flatMap(([categoryId, entries]) => entries.map((entry) => ({ ...entry, categoryId })))
+  .map(defineExample);
+
+export const findExample = (id) => examples.find((example) => example.id === id);

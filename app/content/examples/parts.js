@@ -26,6 +26,9 @@ export const medium = builderOf("medium");
 export const screen = builderOf("screen");
 export const detector = builderOf("detector");
 
+export const object = (id, fields) => source(id, { mode: "object", rayCount: 9, ...fields });
+export const rayBox = (id, fields) => source(id, { mode: "rayBox", ...fields });
+export const eye = (id, fields) => detector(id, { mode: "eye", ...fields });
 export const wall = (id, fields) => slit(id, { count: 0, ...fields });
 export const polarizer = (id, fields) => filter(id, { mode: "polarizer", ...fields });
 export const wavePlate = (id, fields) => filter(id, { mode: "waveplate", ...fields });
@@ -45,6 +48,20 @@ export const GREEN = [530];
 export const YELLOW = [588];
 export const ORANGE = [605];
 export const RED = [640];
+
+/** The overlays of a textbook's figure of an image. */
+export const RAY_DIAGRAM = {
+  axis: true,
+  arrows: true,
+  images: true,
+  objectArrows: true,
+  equation: true,
+};
+
+/** The props of a substance with one refractive index for all colours. */
+export const ofIndex = (index) => ({ material: null, glass: { A: index, B: 0 } });
+
+export const QUARTZ = { ordinaryN: 1.54421, extraordinaryN: 1.55331 };
 
 export { madeOf } from "../../../modules/materials/index.js";
 

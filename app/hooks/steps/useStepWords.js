@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 
 import { labelOf, unitOf } from "../../../modules/quantities/index.js";
-import { formatFigure, revealedSetup, sayText, withValues } from "../../../modules/steps/index.js";
-import { say } from "../../../modules/text/index.js";
+import { revealedSetup, sayText, withValues } from "../../../modules/steps/index.js";
+import { formatFigure, say } from "../../../modules/text/index.js";
 import { useQuantities } from "../compute/useQuantities.js";
 import { useSetting } from "../useSetting.js";
 import { useUnits } from "../useUnits.js";

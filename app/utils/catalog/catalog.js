@@ -1,12 +1,13 @@
 import { groupBy } from "../../../modules/basics/index.js";
-import { t } from "../../../modules/text/index.js";
-import { fold, matcherFor } from "../search.js";
+import { currentLanguage, t } from "../../../modules/text/index.js";
+import { matcherFor } from "../search.js";
 
 export const categoryOf = (example) => t(`catalog:categories.${example.categoryId}`);
 
 /** The order of the catalog and of Studio's row alike. `order` is "category" or "title". */
 export function sortExamples(examples, order) {
-  const byTitle = (a, b) => (fold(a.title) < fold(b.title) ? -1 : 1);
+  const alphabet = new Intl.Collator(currentLanguage());
+  const byTitle = (a, b) => alphabet.compare(a.title, b.title);
   const byCategory = (a, b) => a.sortIndex - b.sortIndex;
   return [...examples].sort(order === "title" ? byTitle : byCategory);
 }
@@ -14,10 +15,10 @@ export function sortExamples(examples, order) {
 const cardText = (example) =>
   [example.title, categoryOf(example), example.idea, ...example.topics].join(" ");
 
-function searchSections(examples, matches) {
+function searchSections(examples, matches, noteOf) {
   const best = examples.filter((example) => matches(cardText(example)));
   const mentioned = examples.filter(
-    (example) => !best.includes(example) && matches(`${cardText(example)} ${example.note}`),
+    (example) => !best.includes(example) && matches(`${cardText(example)} ${noteOf(example)}`),
   );
   return [
     { title: t("catalog:sections.best"), items: best },
@@ -25,11 +26,14 @@ function searchSections(examples, matches) {
   ].filter((section) => section.items.length > 0);
 }
 
-/** What the catalog shows, as `[{title, items}]`. A search must find every word of `query`. */
-export function catalogSections(examples, { order, query }) {
-  const sorted = sortExamples(examples, order);
+/**
+ * What the catalog shows of the examples with a `tag`, or of all, as `[{title, items}]`. A search must
+ * find every word of `query` on the card or in `noteOf(example)`.
+ */
+export function catalogSections(examples, { order, query, tag, noteOf = ({ note }) => note }) {
+  const sorted = sortExamples(examples, order).filter(({ tags }) => !tag || tags.includes(tag));
   const matches = matcherFor(query);
-  if (matches) return searchSections(sorted, matches);
+  if (matches) return searchSections(sorted, matches, noteOf);
   if (order === "title") return [{ title: t("catalog:sections.all"), items: sorted }];
   return Array.from(groupBy(sorted, categoryOf), ([title, items]) => ({ title, items }));
 }

@@ -3,6 +3,7 @@ export { default as board } from "./board.json" with { type: "json" };
 export { default as catalog } from "./catalog.json" with { type: "json" };
 export { default as common } from "./common.json" with { type: "json" };
 export { default as editor } from "./editor.json" with { type: "json" };
+export { default as examples } from "./examples.json" with { type: "json" };
 export { default as importing } from "./importing.json" with { type: "json" };
 export { default as kinds } from "./kinds.json" with { type: "json" };
 export { default as library } from "./library.json" with { type: "json" };

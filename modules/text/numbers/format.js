@@ -1,5 +1,5 @@
 // Numbers as people read them. Thousands are not grouped, so no mark can be taken for another.
-import { clamp, roundToDigits, withoutNoise } from "../../basics/index.js";
+import { clamp, roundToDecimals, roundToDigits, withoutNoise } from "../../basics/index.js";
 import { marksOf } from "./marks.js";
 import { shownUnit } from "./units.js";
 
@@ -49,6 +49,14 @@ export function formatAmount(value, unit, units, { digits } = {}) {
   const { symbol, size } = shownUnit(unit, units);
   const shown = digits ? roundToDigits(value / size, digits) : value / size;
   return withSymbol(formatNumber(shown, units), symbol, units);
+}
+
+/** A value as a sentence gives it: a round one whole, and any other to three digits. */
+export function formatFigure(value, unit, units) {
+  if (value === null) return "–";
+  const tidy = roundToDigits(roundToDecimals(value, 9), 9);
+  const digits = roundToDigits(tidy, 4) === tidy ? 4 : 3;
+  return formatAmount(tidy, unit, units, { digits }).replaceAll(" ", "\u00a0");
 }
 
 /** A measured value, with its unit and steady decimals: "150.00 mm". Null is a dash. */

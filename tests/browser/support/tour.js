@@ -18,7 +18,7 @@ export async function tour(page, visit) {
   await go("Close");
 
   await openTab(page, "Examples");
-  await stop("catalog", button(page, "Cooke triplet, Lenses"));
+  await stop("catalog", button(page, "Principal focus, Lenses"));
   await go("All lessons");
   await stop("course", page.getByRole("radiogroup", { name: "Syllabus" }));
   await press(button(page, "Start here").last());

@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
 
-import { LINE_NM } from "../../../modules/materials/index.js";
+import { ofIndex } from "../../../app/content/examples/parts.js";
+import { distance, originOf } from "../../../modules/basics/index.js";
+import { LAMP_LINES_NM, LINE_NM } from "../../../modules/materials/index.js";
 import { assertNear } from "../../support/optics.js";
-import { checkExample } from "../support/checkExample.js";
+import { beamOf } from "../support/beam.js";
+import { checkExample, isNear } from "../support/checkExample.js";
 
 const VIOLET = { wavelengthNm: 410 };
 const DEEP_RED = { wavelengthNm: 685 };
@@ -11,97 +14,112 @@ const DEEP_RED = { wavelengthNm: 685 };
 const leaving = (bench, id, ...wavelengthsNm) => bench.with({ [id]: { wavelengthsNm } }).beam(id);
 
 /** Real glass absorbs a little, so no screen reads all the light. */
-const assertAllLands = (bench) =>
-  assert.ok(bench.paths("lamp").every((path) => path.at(-1).onto === "screen"));
+const allLands = (bench) => bench.paths("lamp").every((path) => path.at(-1).onto === "screen");
 
-checkExample("white-light", ({ bench, figure, says, tries }) => {
-  const { spreadDeg } = leaving(bench, "lamp", LINE_NM.F, LINE_NM.C);
-  figure(spreadDeg, "1.68");
-  assertAllLands(bench);
+checkExample("white-light", ({ bench, figure, says, tries, compares }) => {
+  const fanDeg = (lit) => lit.beam("lamp").spreadDeg;
+  figure(leaving(bench, "lamp", LINE_NM.F, LINE_NM.C).spreadDeg, "1.68");
+  assert.ok(allLands(bench));
   assert.ok(bench.beam("lamp", VIOLET).headingDeg < bench.beam("lamp", DEEP_RED).headingDeg);
-  says`${bench.index("prism", 685)} for the deepest red here and ${bench.index("prism", 410)}`;
-  says`turns through ${-leaving(bench, "lamp", LINE_NM.d).turnDeg}°`;
-  says`${LINE_NM.F} and ${LINE_NM.C} nm, leave just ${spreadDeg}° apart`;
-
-  const wide = tries("**Rays** to 9 and its **Beam width** to 10 mm", {
-    lamp: { Rays: 9, "Beam width": 10 },
+  const deviation = -leaving(bench, "lamp", LINE_NM.d).turnDeg;
+  says({
+    red: bench.index("prism", 685),
+    violet: bench.index("prism", 410),
+    deviation,
+    fan: fanDeg(bench),
   });
-  const [violet, red] = [VIOLET, DEEP_RED].map((colour) => wide.beam("lamp", colour).spot);
-  assert.ok(red.x - violet.x < violet.sizeMm);
-  assertAllLands(wide);
-
-  const water = tries("**Material** to Water", { prism: { Material: "Water" } });
-  says`from ${bench.beam("lamp").spreadDeg}° to ${water.beam("lamp").spreadDeg}°`;
-
-  const even = tries("**Cauchy B** to 0", { prism: { "Cauchy B": 0 } });
-  assertNear(even.beam("lamp").spreadDeg, 0);
+  tries("green", (lit) => ({ spot: allLands(lit) && lit.landingOn("screen").spot.sizeMm === 0 }));
+  compares("water", fanDeg);
 });
 
-checkExample("undoing-a-prism", ({ bench, figure, says, tries }) => {
-  const ribbon = bench.beam("lamp", { from: "twin", onto: "screen" });
-  assertAllLands(bench);
-  figure(ribbon.turnDeg, "0.000000");
-  figure(ribbon.spreadDeg, "0.000000");
-  says`out over ${bench.beam("lamp", { from: "first" }).spreadDeg}°`;
-  says`a total bend of ${ribbon.turnDeg}°`;
-  says`a ribbon ${ribbon.widthMm} mm wide`;
-
-  const close = tries("Prism 2 up close, to an **X** of 38 mm and a **Y** of −8 mm", {
-    twin: { X: 38, Y: -8 },
+checkExample("undoing-a-prism", ({ bench, figure, says, tries, compares }) => {
+  const band = bench.beam("lamp", { from: "twin", onto: "screen" });
+  assert.ok(allLands(bench));
+  figure(band.turnDeg, "0.000000");
+  figure(band.spreadDeg, "0.000000");
+  says({ fan: bench.beam("lamp", { from: "first" }).spreadDeg, band: band.widthMm });
+  compares("close", (lit) => lit.beam("lamp").widthMm);
+  tries("unlike", (lit) => {
+    const spread = lit.beam("lamp").spreadDeg;
+    return { spread, no: spread > 1 };
   });
-  assertNear(close.beam("lamp").spreadDeg, 0);
-  says`narrows to ${close.beam("lamp").widthMm} mm`;
+});
 
-  const unlike = tries("**Material** of Prism 2 to F2", { twin: { Material: "F2" } });
-  says`leave ${unlike.beam("lamp").spreadDeg}° apart`;
+checkExample("spectrometer", ({ bench, figure, says, tries }) => {
+  const lineOf = (lit, wavelengthNm) => lit.beam("lamp", { wavelengthNm });
+  const [violet, blue, green, yellow, otherYellow] = LAMP_LINES_NM.mercury;
+  const apartMm = (lit, ...lines) => distance(...lines.map((nm) => originOf(lineOf(lit, nm).spot)));
+  assert.ok(allLands(bench));
+  figure(lineOf(bench, green).spot.sizeMm, "0.00");
+  assert.ok(apartMm(bench, yellow, otherYellow) > 10 * lineOf(bench, yellow).spot.sizeMm);
+  says({ violet, blue, green, yellow, otherYellow });
+  tries("hydrogen", (lit) => {
+    const turns = LAMP_LINES_NM.hydrogen.map(
+      (wavelengthNm) => lit.beam("lamp", { from: "prism", wavelengthNm }).turnDeg,
+    );
+    return { red: allLands(lit) && turns.at(-1) === Math.max(...turns) };
+  });
+  tries("unfocused", (lit) => ({
+    bands: lineOf(lit, green).spot.sizeMm > apartMm(lit, green, yellow),
+  }));
 });
 
 checkExample("direct-vision", ({ bench, figure, says, tries }) => {
   const yellowTurn = (lit, lamp) => leaving(lit, lamp, LINE_NM.d).turnDeg;
-  const apexOf = (id) => bench.element(id).props.apexDeg;
   figure(yellowTurn(bench, "upper-lamp"), "0.0");
-  const crownTurn = bench.beam("upper-lamp", { from: "crown" }).turnDeg;
-  says`a ${apexOf("crown")}° wedge of crown bends the ray by ${-crownTurn}°`;
-  says`An ${apexOf("flint")}° wedge`;
-  says`within ${Math.abs(yellowTurn(bench, "upper-lamp"))}°`;
-  says`A fan of ${bench.beam("upper-lamp").spreadDeg}°`;
   assertNear(yellowTurn(bench, "lower-lamp"), 0, 0.1);
   assert.ok(bench.paths("lower-lamp").every((path) => path.length === 5));
-  says`now ${bench.beam("lower-lamp").spreadDeg}° wide`;
-
-  const thinned = tries("Prism 2, to an **Apex angle** of 4.6°", { flint: { "Apex angle": 4.6 } });
-  // Two real glasses always leave a secondary spectrum.
-  assertNear(thinned.beam("upper-lamp").spreadDeg, 0, 0.006);
-  says`${-yellowTurn(thinned, "upper-lamp")}° of bend survives`;
-
-  const lighter = tries("**Material** of Prism 4, the dense flint, to SF2", {
-    "fat-flint": { Material: "SF2" },
+  says({
+    turn: -bench.beam("upper-lamp", { from: "crown" }).turnDeg,
+    thinFan: bench.beam("upper-lamp").spreadDeg,
+    fan: bench.beam("lower-lamp").spreadDeg,
   });
-  says`swings aside by ${-yellowTurn(lighter, "lower-lamp")}°`;
+  tries("thinner", (lit) => {
+    const deviation = -yellowTurn(lit, "upper-lamp");
+    // Two real glasses always leave a secondary spectrum.
+    return { deviation, turned: deviation > 1 && lit.beam("upper-lamp").spreadDeg < 0.006 };
+  });
+  tries("lighter", (lit) => {
+    const deviation = -yellowTurn(lit, "lower-lamp");
+    return { deviation, crown: deviation > 1 };
+  });
 });
 
-checkExample("ice-halo", ({ bench, figure, says, tries, marks }) => {
+checkExample("ice-halo", ({ bench, figure, says, marks, compares }) => {
   const YELLOW = { wavelengthNm: 585 };
-  const bendOf = (sky, colour = YELLOW) => -sky.beam("sun", { from: "ice-3", ...colour }).turnDeg;
-  const least = bendOf(bench);
+  const deviationOf = (sky, colour = YELLOW) =>
+    -sky.beam("sun", { from: "ice-3", ...colour }).turnDeg;
+  const least = deviationOf(bench);
   figure(least, "21.8");
   marks(least);
-  says`a 60° prism`;
-  says`a range of ${bench.element("ice-1").angleDeg - bench.element("ice-5").angleDeg}°`;
-  says`only ${bench.beam("sun", YELLOW).spreadDeg}° between them`;
-  says`less than ${least}°, the minimum for an index of ${bench.index("ice-3")}`;
-  says`${bendOf(bench, DEEP_RED)}° against ${bendOf(bench, VIOLET)}° for violet`;
-
-  const spun = tries("Medium 3, either way. At an **Angle** of −20°", {
-    "ice-3": { Angle: -20 },
+  const [inside] = bench.beam("sun", { inside: "ice-3", ...YELLOW }).segments;
+  says({
+    least,
+    apex: bench.face(inside.parent).refractionDeg + bench.face(inside).incidenceDeg,
+    range: bench.element("ice-1").angleDeg - bench.element("ice-5").angleDeg,
+    spread: bench.beam("sun", YELLOW).spreadDeg,
+    red: deviationOf(bench, DEEP_RED),
+    violet: deviationOf(bench, VIOLET),
   });
-  says`is bent by ${bendOf(spun)}°`;
-  for (const angleDeg of [-25, -15, -12, -10, -5, 0]) {
-    assert.ok(bendOf(bench.with({ "ice-3": { angleDeg } })) > least);
-  }
+  assert.ok(deviationOf(bench.with({ "ice-3": { angleDeg: -10 } })) > least);
+  compares("spin", deviationOf);
+  compares("glass", deviationOf);
+});
 
-  const silica = tries("**Material** of Medium 3 to Fused silica", {
-    "ice-3": { Material: "Fused silica" },
-  });
-  says`stand ${bendOf(silica)}° from the Sun`;
+checkExample("rainbow", ({ bench, figure, says, tries, compares }) => {
+  const staysIn = ({ children }) => children.find(({ inside }) => inside);
+  const getsOut = ({ children }) => children.find(({ inside }) => !inside);
+  const returning = ([ray]) => getsOut(staysIn(staysIn(ray)));
+  const widestDeg = (lit) =>
+    Math.max(
+      ...lit.paths("sunbeam").map((path) => 180 - Math.abs(beamOf([returning(path)]).turnDeg)),
+    );
+  const bowDeg = (lit, nm = 588) =>
+    widestDeg(lit.with({ sunbeam: { wavelengthsNm: [nm], rayCount: 64, beamWidthMm: 11 } }));
+  figure(bowDeg(bench.with({ drop: ofIndex(1.333) })), "42.08");
+  figure(bowDeg(bench, 700), "42.4");
+  assert.ok(bench.paths("sunbeam").every((path) => returning(path).onto === "ground"));
+  says({ limit: bowDeg(bench), violet: bowDeg(bench, 400), red: bowDeg(bench, 700) });
+  tries("red", (lit) => ({ red: isNear(widestDeg(lit), widestDeg(bench)) }));
+  compares("glass", bowDeg);
 });

@@ -9,105 +9,88 @@ import { checkExample } from "../support/checkExample.js";
 const ELECTRONVOLT_NM = 1239.84;
 const FAN_ACCURACY = 0.02;
 
-const glowOf = (bench) => bench.segments.filter(({ began }) => began === BEGAN.FLUORESCED);
-const glowFrom = (bench, id) => totalShare(glowOf(bench).filter(({ source }) => source === id));
+const glowOf = (bench, id) =>
+  bench.segments.filter(({ began, source }) => began === BEGAN.FLUORESCED && source === id);
+const glowFrom = (bench, id) => totalShare(glowOf(bench, id));
 const wavelengthOf = (bench, id) => bench.element(id).props.wavelengthsNm[0];
 
-/** The power of the glow over the power that the dye took from a source. */
+/** The power of the glow, as a percentage of what the dye took from a source. */
 function returnOn(bench, id) {
   const nm = wavelengthOf(bench, id);
   const own = bench.segments.filter(({ wavelengthNm }) => wavelengthNm === nm);
-  return glowFrom(bench, id) / (totalShare(own) - beamOf(own).share);
+  return (100 * glowFrom(bench, id)) / (totalShare(own) - beamOf(own).share);
 }
 
-checkExample("quinine", ({ bench, figure, says, tries }) => {
-  figure(returnOn(bench, "ultraviolet"), "0.43");
-  says`a wavelength of ${wavelengthOf(bench, "ultraviolet")} nm`;
-  says`coming out, at ${glowOf(bench)[0].wavelengthNm} nm`;
-  says`*quantum yield*, is ${bench.element("tonic").props.quantumYield}`;
-  says`carries ${returnOn(bench, "ultraviolet")} of the power`;
-
-  const strong = tries("an **Absorption** of 0.3 per mm", { tonic: { Absorption: 0.3 } });
-  const nearTheSide = glowOf(strong).filter(({ x1 }) => x1 < -18);
-  assert.ok(totalShare(nearTheSide) > 0.9 * glowFrom(strong, "ultraviolet"));
-
-  const shorter = tries("**Wavelengths** to 300 nm", { ultraviolet: { Wavelengths: [300] } });
-  assert.equal(glowOf(shorter)[0].wavelengthNm, 450);
-  says`falls to ${returnOn(shorter, "ultraviolet")}`;
+checkExample("quinine", ({ bench, figure, says, tries, compares }) => {
+  figure(returnOn(bench, "ultraviolet"), "43");
+  says({ returned: returnOn(bench, "ultraviolet") });
+  compares("shorter", (lit) => glowOf(lit, "ultraviolet")[0].wavelengthNm);
+  tries("strong", (lit) => {
+    const nearTheSide = glowOf(lit, "ultraviolet").filter(({ x1 }) => x1 < -18);
+    return { entry: totalShare(nearTheSide) > 0.9 * glowFrom(lit, "ultraviolet") };
+  });
 });
 
 checkExample("red-cannot-make-green", ({ bench, figure, says, tries }) => {
   figure(glowFrom(bench, "red-laser"), "0.000000");
   assert.ok(glowFrom(bench, "blue-laser") > 0.7);
-  const [blue, red] = ["blue-laser", "red-laser"].map((id) => wavelengthOf(bench, id));
-  const green = glowOf(bench)[0].wavelengthNm;
-  says`At ${blue} nm, a blue one holds ${ELECTRONVOLT_NM / blue}`;
-  says`at ${green} nm, costs ${ELECTRONVOLT_NM / green}`;
-  says`at ${red} nm, brings just ${ELECTRONVOLT_NM / red}`;
-  says`the red beam is ${glowFrom(bench, "red-laser")}`;
-
-  const forced = tries("**Absorption to** on Medium 2 to 700 nm", {
-    "red-tank": { "Absorption to": 700 },
+  says({
+    blueEnergy: ELECTRONVOLT_NM / wavelengthOf(bench, "blue-laser"),
+    greenEnergy: ELECTRONVOLT_NM / glowOf(bench, "blue-laser")[0].wavelengthNm,
+    redEnergy: ELECTRONVOLT_NM / wavelengthOf(bench, "red-laser"),
   });
-  assert.ok(forced.beam("red-laser").share < 0.05);
-  assert.equal(glowFrom(forced, "red-laser"), 0);
-
-  const recoloured = tries("**Colour** of Source 2 to Blue", { "red-laser": { Colour: "Blue" } });
-  assert.ok(glowFrom(recoloured, "red-laser") > 0.7);
+  const absorbsInVain = (lit) => ({
+    no: lit.beam("red-laser").segments[0].intensity < 0.05 && glowFrom(lit, "red-laser") === 0,
+  });
+  tries("absorb", absorbsInVain);
+  tries("bright", absorbsInVain);
 });
 
-checkExample("fluorescence-microscope", ({ bench, figure, says, tries }) => {
-  const caughtPercent = (lit) => lit.percent("camera") / glowFrom(lit, "lamp");
-  figure(caughtPercent(bench), "16.7", FAN_ACCURACY);
+checkExample("fluorescence-microscope", ({ bench, figure, says, tries, compares }) => {
+  figure(bench.percent("camera") / glowFrom(bench, "lamp"), "16.7", FAN_ACCURACY);
   assert.ok(bench.landingOn("camera").segments.every(({ wavelengthNm }) => wavelengthNm === 520));
   const { x, props } = bench.element("objective");
-  const halfAngleDeg = degrees(Math.atan(props.widthMm / 2 / x));
-  says`within ${halfAngleDeg}° of its axis`;
-  says`that is one in ${100 / caughtPercent(bench)}`;
-  says`carries ${100 * glowFrom(bench, "lamp")}% of the lamp`;
-  says`the camera reads ${bench.percent("camera")}%`;
-  says`catch only ${50 * (1 - cosDeg(halfAngleDeg))}%`;
-
-  const narrow = tries("a **Width** of 24 mm for Lens 1", { objective: { Width: 24 } });
-  says`falls to about ${narrow.percent("camera")}%`;
-
-  const plain = tries("Turn off **Dichroic**", { dichroic: { Dichroic: false } });
-  assert.equal(glowOf(plain).length, 0);
+  const angle = degrees(Math.atan(props.widthMm / 2 / x));
+  says({
+    angle,
+    glow: 100 * glowFrom(bench, "lamp"),
+    reading: bench.shown("camera"),
+    solid: 50 * (1 - cosDeg(angle)),
+  });
+  compares("narrow", (lit) => lit.percent("camera"));
+  tries("filter", (lit) => ({ nothing: lit.reading("camera") === 0 }));
 });
 
-checkExample("glowing-edges", ({ bench, figure, says, tries }) => {
+checkExample("glowing-edges", ({ bench, figure, says, tries, compares }) => {
   const reachesEdgeWhole = ({ onto, children, share }) =>
     onto?.endsWith("edge") ||
     children.some((next) => next.share > 0.9999 * share && reachesEdgeWhole(next));
-  const heldPercent = (lit) =>
-    (100 * totalShare(glowOf(lit).filter(reachesEdgeWhole))) / glowFrom(lit, "daylight");
-  figure(heldPercent(bench), "53.5", FAN_ACCURACY);
-  const criticalDeg = degrees(Math.asin(1 / bench.index("sheet")));
-  says`more than ${criticalDeg}° from square`;
-  says`${100 * (1 - criticalDeg / 90)}% of the glow is caught`;
-  says`and ${100 * cosDeg(criticalDeg)}% of the glow is trapped`;
-  says`carries ${100 * glowFrom(bench, "daylight")}% of the beam`;
-
-  const loose = tries("**Refractive index** to 1.1", { sheet: { "Refractive index": 1.1 } });
-  for (const edge of ["left-edge", "right-edge"]) {
-    says`each detector reads ${bench.percent(edge)}%`;
-    says`each detector falls to ${loose.percent(edge)}%`;
-  }
-
-  const moved = tries("an **X** of 45 mm", { daylight: { X: 45 } });
-  says`gets about ${moved.reading("left-edge") / moved.reading("right-edge")} times as much`;
+  const glow = glowFrom(bench, "daylight");
+  figure(
+    (100 * totalShare(glowOf(bench, "daylight").filter(reachesEdgeWhole))) / glow,
+    "53.5",
+    FAN_ACCURACY,
+  );
+  const critical = degrees(Math.asin(1 / bench.index("sheet")));
+  assert.equal(bench.shown("left-edge"), bench.shown("right-edge"));
+  says({
+    critical,
+    flat: 100 * (1 - critical / 90),
+    solid: 100 * cosDeg(critical),
+    glow: 100 * glow,
+    reading: bench.shown("left-edge"),
+  });
+  compares("lower", (lit) => lit.percent("left-edge"));
+  tries("aside", (lit) => {
+    const ratio = lit.percent("left-edge") / lit.reading("right-edge");
+    return { ratio, same: ratio > 90 };
+  });
 });
 
-checkExample("leaf", ({ bench, figure, says, tries }) => {
-  figure(returnOn(bench, "violet-blue"), "0.21");
+checkExample("leaf", ({ bench, figure, says, tries, compares }) => {
+  figure(returnOn(bench, "violet-blue"), "21");
   assert.equal(glowFrom(bench, "green"), 0);
-  says`Light at ${wavelengthOf(bench, "violet-blue")} nm`;
-  says`as light, at ${glowOf(bench)[0].wavelengthNm} nm`;
-  says`comes to ${returnOn(bench, "violet-blue")} of the absorbed`;
-
-  const blue = tries("**Colour** of Source 2 to Blue", { green: { Colour: "Blue" } });
-  assert.ok(glowFrom(blue, "green") > 0.15);
-
-  const living = tries("a **Quantum yield** of 0.02", { extract: { "Quantum yield": 0.02 } });
-  says`sinks to ${100 * returnOn(living, "violet-blue")}%`;
+  says({ returned: returnOn(bench, "violet-blue") });
+  tries("blue", (lit) => ({ red: glowOf(lit, "green")[0].wavelengthNm === 666 }));
+  compares("living", (lit) => returnOn(lit, "violet-blue"));
 });

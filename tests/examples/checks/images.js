@@ -2,105 +2,111 @@ import assert from "node:assert/strict";
 
 import { assertNear } from "../../support/optics.js";
 import { tanDeg } from "../support/beam.js";
-import { checkExample } from "../support/checkExample.js";
+import { checkExample, isNear, trend } from "../support/checkExample.js";
 
 const NEAR_POINT_MM = 250;
 
-const imageOf = (bench, id = "tip") => bench.beam(id, { from: "lens" }).focus;
-const magnificationOf = (bench) => imageOf(bench).y / bench.element("tip").y;
+const sizeOf = (bench) => Math.abs(bench.image().magnification);
+
+checkExample("principal-focus", ({ bench, figure, says, tries, compares }) => {
+  const focalMm = (lit) => lit.beam("beam").focus.x;
+  figure(focalMm(bench), "80.000");
+  says({ power: 1000 / focalMm(bench) });
+  compares("stronger", focalMm);
+  tries("tilt", (lit) => {
+    const { x, y } = lit.beam("beam").focus;
+    return { offset: -y, beside: isNear(x, 80) && y < -1 };
+  });
+});
 
 checkExample("real-image", ({ bench, figure, says, tries }) => {
-  const [u, v, f] = [-bench.element("tip").x, imageOf(bench).x, bench.paraxial().focalMm];
-  figure(v, "300.00");
-  assertNear(bench.beam("tip").spot.sizeMm, 0);
-  assertNear(magnificationOf(bench), -2);
-  says`1/u + 1/v = 1/f`;
-  says`u is ${u} mm and the focal length f is ${f} mm, which leaves ${v} mm`;
-  says`m = v/u, so this image is ${-magnificationOf(bench)} times as tall`;
-  assertNear(bench.paths("tip").at(-1)[0].headingDeg, 0, 0.001);
-
-  const further = tries("the source's **X** to −200 mm", { tip: { X: -200 } });
-  says`comes in to ${imageOf(further).x} mm`;
-  assertNear(magnificationOf(further), -1);
-
-  const atFocus = tries("its **X** to −100 mm", { tip: { X: -100 } });
-  assertNear(atFocus.beam("tip").spreadDeg, 0);
+  figure(bench.beam("object").focus.x, "300.00");
+  assertNear(bench.beam("object").spot.sizeMm, 0);
+  says({ v: bench.image().x, m: -bench.image().magnification });
+  tries("further", (lit) => ({ v: lit.image().x, less: isNear(sizeOf(lit), 1) }));
+  tries("at-focus", (lit) => ({ parallel: isNear(lit.beam("object").spreadDeg, 0) }));
 });
 
-checkExample("magnifying-glass", ({ bench, figure, says, tries, marks }) => {
-  figure(magnificationOf(bench), "6.00");
-  says`about ${NEAR_POINT_MM} mm, the customary`;
-  says`stands ${-bench.element("tip").x} mm from a lens`;
-  says`focal length is ${bench.paraxial().focalMm} mm`;
-  says`arrow ${-imageOf(bench).x} mm from the lens`;
-  says`${magnificationOf(bench)} times the size`;
-  marks(-imageOf(bench).x);
-
-  const nearer = tries("an **X** of −25 mm", { tip: { X: -25 } });
-  says`drops to ${magnificationOf(nearer)}`;
-
-  const outside = tries("an **X** of −75 mm", { tip: { X: -75 } });
-  assert.ok(imageOf(outside).x > 0 && magnificationOf(outside) < 0);
+checkExample("magnifying-glass", ({ bench, figure, says, tries }) => {
+  figure(bench.image().magnification, "4.00");
+  assert.equal(bench.sight().focus, "sharp");
+  says({ v: -bench.image().x, m: sizeOf(bench) });
+  tries("nearer", (lit) => ({
+    after: sizeOf(lit),
+    less: sizeOf(lit) < 4 && lit.sight().focus === "behind",
+  }));
+  tries("outside", (lit) => ({
+    realInverted: lit.image().isReal && lit.image().magnification < 0,
+  }));
 });
 
-checkExample("diverging-lens", ({ bench, figure, says, tries }) => {
-  figure(imageOf(bench).x, "−66.7");
-  assertNear(magnificationOf(bench), 1 / 3);
-  says`focal length of ${bench.paraxial().focalMm} mm and an object ${-bench.element("tip").x} mm`;
-  says`image ${-imageOf(bench).x} mm from the lens`;
-
-  const nearer = tries("its **X** is −150 mm", { lens: { X: -150 } });
-  says`only to ${magnificationOf(nearer)} of life size`;
-
-  const stronger = tries("a **Focal length** of −25 mm", { lens: { "Focal length": -25 } });
-  says`shrinks to ${magnificationOf(stronger)}`;
+checkExample("diverging-lens", ({ bench, figure, says, tries, compares }) => {
+  figure(bench.image().x, "-60.00");
+  says({ v: -bench.image().x, m: bench.image().magnification });
+  tries("close", (lit) => ({ m: sizeOf(lit), diminished: sizeOf(lit) < 1 }));
+  compares("stronger", sizeOf);
 });
 
 checkExample("cover-half-the-lens", ({ bench, figure, says, tries }) => {
   const open = bench.with({ card: { enabled: false } });
   const ratio = bench.reading("screen") / open.reading("screen");
   figure(ratio, "0.50");
-  says`receives ${ratio} of the light`;
+  says({ passed: 100 * ratio });
+  const spotsOf = (lit) => lit.hit("screen").sources.filter(({ intensity }) => intensity > 0.1);
+  const lampsSeen = (lit) =>
+    spotsOf(lit)
+      .map(({ sourceId }) => sourceId)
+      .sort()
+      .join();
+  assert.equal(lampsSeen(bench), "bottom,middle,top");
+  tries("middle", (lit) => ({ all: lampsSeen(lit) === "bottom,middle,top" }));
+  tries("late", (lit) => ({ blue: lampsSeen(lit) === "middle,top" }));
+});
 
-  const ring = tries("the card's **Y** to 0 mm", { card: { Y: 0 } });
-  const landing = (covered, lamp) => covered.beam(lamp, { onto: "screen" });
-  for (const lamp of ["top", "middle", "bottom"]) {
-    assertNear(landing(bench, lamp).share, 0.5);
-    assertNear(landing(bench, lamp).spot.y, landing(open, lamp).spot.y);
-    assert.equal(landing(ring, lamp).segments.length, 2);
-  }
-
-  const late = tries("an **X** of 95 mm", { card: { X: 95 } });
-  assertNear(late.beam("bottom", { onto: "card" }).share, 1);
-  assertNear(landing(late, "top").share, 1);
+checkExample("long-sight", ({ bench, figure, says, tries }) => {
+  figure(bench.image().x, "-500.0");
+  assert.equal(bench.sight().focus, "sharp");
+  says({ v: -bench.image().x, power: 1000 / bench.element("glasses").props.idealFocalMm });
+  tries("without", (lit) => ({ [lit.sight().focus]: true }));
+  tries("far", (lit) => ({ [lit.sight().focus]: true }));
 });
 
 checkExample("microscope", ({ bench, figure, says, tries }) => {
   const speckMm = bench.element("right-speck").x;
-  const fold = bench.element("fold");
   const innerImage = (scope) => scope.beam("right-speck", { from: "fold" }).focus;
-  const power = (scope) =>
+  const totalOf = (scope) =>
     (NEAR_POINT_MM * Math.abs(tanDeg(scope.beam("right-speck").headingDeg))) / speckMm;
-
-  figure(power(bench), "100.0");
+  figure(totalOf(bench), "100.0");
   const { x, y } = innerImage(bench);
-  const objectiveMm = bench.element("objective").props.idealFocalMm;
-  const viewingMm = bench.element("eyepiece").x - x;
-  says`${speckMm - bench.element("left-speck").x} mm apart`;
-  says`focal length of only ${objectiveMm} mm`;
-  says`${fold.y + x - objectiveMm} mm beyond`;
-  says`there are ${Math.abs(y - fold.y) / speckMm} times further apart`;
-  says`from ${viewingMm} mm away instead of the usual ${NEAR_POINT_MM} mm`;
-  says`another factor of ${NEAR_POINT_MM / viewingMm}`;
-  says`were ${power(bench)} times further apart`;
+  says({
+    first: Math.abs(y - bench.element("fold").y) / speckMm,
+    second: NEAR_POINT_MM / (bench.element("eyepiece").x - x),
+    total: totalOf(bench),
+    nearPoint: NEAR_POINT_MM,
+  });
+  tries("stronger", (lit) => ({ after: totalOf(lit), double: isNear(totalOf(lit), 200, 0.01) }));
+  tries("raise", (lit) => {
+    const shift = x - innerImage(lit).x;
+    return { shift, ...trend(lit.element("objective").y, shift) };
+  });
+});
 
-  const stronger = tries(
-    "Lens 2 a **Focal length** of 12.5 mm, then refocus by setting its **X** to 112.5 mm",
-    { eyepiece: { "Focal length": 12.5, X: 112.5 } },
-  );
-  assertNear(stronger.beam("right-speck").spreadDeg, 0);
-  says`now have ${power(stronger)} times`;
+checkExample("concave-mirror", ({ bench, figure, says, tries }) => {
+  figure(-bench.beam("object").focus.x, "150.00");
+  says({ f: -bench.paraxial().focusX, v: -bench.image().x, m: -bench.image().magnification });
+  tries("centre", (lit) => ({
+    same: isNear(lit.image().magnification, -1) && isNear(lit.image().x, -200),
+  }));
+  tries("inside", (lit) => {
+    const { magnification, isReal } = lit.image();
+    return { larger: magnification, magnified: !isReal && magnification > 1 };
+  });
+});
 
-  const raised = tries("Lens 1 by a hair, to a **Y** of 0.2 mm", { objective: { Y: 0.2 } });
-  says`leaps ${x - innerImage(raised).x} mm`;
+checkExample("convex-mirror", ({ bench, figure, says, tries, compares }) => {
+  figure(bench.beam("object").focus.x, "60.00");
+  const f = bench.paraxial().focusX;
+  says({ f, v: bench.image().x, m: bench.image().magnification });
+  tries("far", (lit) => ({ newV: lit.image().x, inside: lit.image().x > 0 && lit.image().x < f }));
+  compares("curved", sizeOf);
 });

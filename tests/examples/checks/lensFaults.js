@@ -2,106 +2,90 @@ import assert from "node:assert/strict";
 
 import { LINE_NM, WHITE_LIGHT_NM } from "../../../modules/materials/index.js";
 import { assertNear } from "../../support/optics.js";
-import { checkExample } from "../support/checkExample.js";
+import { checkExample, isNear, trend } from "../support/checkExample.js";
 
 const OFF = { enabled: false };
 
 checkExample("lens-under-water", ({ bench, figure, says, tries }) => {
-  const dryMm = bench.paraxial({ y: bench.element("dry-lens").y }).focalMm;
-  const wetMm = bench.paraxial().focalMm;
-  figure(dryMm, "100.8");
-  figure(wetMm, "400.2");
-  says`a focal length of ${dryMm} mm`;
-  says`only ${wetMm} mm`;
-  says`Glass of index ${bench.index("wet-lens")}`;
-  says`water, at ${bench.index("tank")}`;
-
-  const matched = tries("**Refractive index** to 1.5", {
-    tank: { "Refractive index": 1.5 },
-  });
-  assertNear(matched.beam("wet-beam").spreadDeg, 0);
-
-  const bubble = tries("Lens 1 a **Refractive index** of 1", {
-    "wet-lens": { "Refractive index": 1 },
-  });
-  assert.ok(bubble.paraxial().focalMm < 0);
+  const dry = bench.paraxial({ y: bench.element("dry-lens").y }).focalMm;
+  const wet = bench.paraxial().focalMm;
+  figure(dry, "100.8");
+  figure(wet, "400.2");
+  says({ dry, wet });
+  tries("matched", (lit) => ({ straight: isNear(lit.beam("wet-beam").spreadDeg, 0) }));
+  tries("bubble", (lit) => ({ diverge: lit.paraxial().focalMm < 0 }));
 });
 
-checkExample("which-way-round", ({ bench, figure, says, tries }) => {
-  const heightMm = 10;
+checkExample("which-way-round", ({ bench, figure, says, tries, compares }) => {
+  const height = 10;
   function shortfallMm(id) {
     const { y } = bench.element(id);
     const { focalMm, focusX } = bench.paraxial({ y });
-    says`focal length is ${focalMm} mm both times`;
-    const pair = bench.litBy({ x: -20, y, rayCount: 2, beamWidthMm: 2 * heightMm });
+    figure(focalMm, "100.0");
+    const pair = bench.litBy({ x: -20, y, rayCount: 2, beamWidthMm: 2 * height });
     return focusX - pair.beam("probe").focus.x;
   }
-  const [shared, unshared] = ["curve-first", "flat-first"].map(shortfallMm);
-  figure(shared, "1.17");
-  figure(unshared, "4.58");
-  says`A ray ${heightMm} mm from the axis falls ${unshared} mm short`;
-  says`just ${shared} mm short`;
+  const [curveFirst, flatFirst] = ["curve-first", "flat-first"].map(shortfallMm);
+  figure(curveFirst, "1.17");
+  figure(flatFirst, "4.58");
+  says({ f: bench.paraxial().focalMm, height, curveFirst, flatFirst });
 
   const blurMm = (lit) => lit.beam("lower-beam").spot.sizeMm;
-  const spun = tries("Lens 2 round to an **Angle** of 180°", { "flat-first": { Angle: 180 } });
-  says`from ${blurMm(bench)} mm to ${blurMm(spun)} mm`;
-
-  const narrow = tries("**Beam width** of Source 2 to 18 mm", {
-    "lower-beam": { "Beam width": 18 },
-  });
-  says`the blur to ${blurMm(narrow)} mm`;
+  compares("turn", blurMm);
+  tries("narrow", (lit) => ({
+    before: blurMm(bench),
+    after: blurMm(lit),
+    tiny: blurMm(lit) < blurMm(bench) / 4,
+  }));
 });
 
-checkExample("colour-fringes", ({ bench, figure, says, tries }) => {
+checkExample("aspheric-lens", ({ bench, figure, says, tries, compares }) => {
+  figure(bench.beam("asphere-beam").spot.sizeMm, "0.000000");
+  says({ sphere: bench.shown("sphere-detector"), asphere: bench.shown("asphere-detector") });
+  tries("turn", (lit) => {
+    const focusOf = (beamWidthMm) =>
+      lit.litBy({ x: -30, rayCount: 2, beamWidthMm }).beam("probe").focus.x;
+    return { no: Math.abs(focusOf(34) - focusOf(2)) > 1 };
+  });
+  compares("narrow", (lit) => lit.shown("sphere-detector"));
+});
+
+checkExample("colour-fringes", ({ bench, figure, says, tries, compares }) => {
   const { y } = bench.element("singlet");
   const unmagnified = (lit) => lit.with({ "lower-magnifier": OFF, "upper-magnifier": OFF });
-  function colourShiftMm(lit, axisY) {
+  function colourShiftMm(lit, axisY = 0) {
     const focalMm = (wavelengthNm) => unmagnified(lit).paraxial({ y: axisY, wavelengthNm }).focalMm;
     return focalMm(LINE_NM.C) - focalMm(LINE_NM.F);
   }
   figure(colourShiftMm(bench, y), "1.55");
-  figure(colourShiftMm(bench, 0), "0.1");
-  for (const axisY of [0, y]) {
-    says`a focal length of ${unmagnified(bench).paraxial({ y: axisY }).focalMm} mm`;
-  }
-  says`${colourShiftMm(bench, y)} mm less for blue`;
-  says`closes to ${colourShiftMm(bench, 0)} mm`;
-  assertNear(bench.reading("screen"), 2);
-
-  const crown = tries("**Material** of Lens 2, the flint, to N-BK7", {
-    "lens-2": { Material: "N-BK7" },
+  figure(colourShiftMm(bench), "0.1");
+  says({
+    f: unmagnified(bench).paraxial({ y }).focalMm,
+    single: colourShiftMm(bench, y),
+    doublet: colourShiftMm(bench),
   });
-  assert.ok(unmagnified(crown).paraxial().focalMm < 90);
-  says`are ${colourShiftMm(crown, 0)} mm apart again`;
-
-  const bare = tries("**Switch off** Lens 5", { "upper-magnifier": { "Switch off": true } });
-  const foci = WHITE_LIGHT_NM.map(
-    (wavelengthNm) => bare.beam("upper-rays", { wavelengthNm }).focus,
-  );
-  assert.ok(foci.slice(1).every(({ x }, i) => x > foci[i].x));
+  compares("crown", colourShiftMm);
+  tries("bare", (lit) => {
+    const foci = WHITE_LIGHT_NM.map(
+      (wavelengthNm) => lit.beam("upper-rays", { wavelengthNm }).focus,
+    );
+    return { violet: foci.slice(1).every(({ x }, i) => x > foci[i].x) };
+  });
 });
 
-checkExample("short-sight", ({ bench, figure, says, tries }) => {
-  const farPointMm = 500;
+checkExample("short-sight", ({ bench, figure, says, tries, compares }) => {
+  const farPoint = 500;
   const { y, x: retinaX } = bench.element("bare-retina");
-  const blurMm = (lit, id) => lit.beam(id).spot.sizeMm;
-  const nearby = bench.litBy({ x: -farPointMm, y, rayCount: 7, spreadDeg: 3.5 });
+  const blurMm = (lit, id = "bare-light") => lit.beam(id).spot.sizeMm;
+  const nearby = bench.litBy({ x: -farPoint, y, rayCount: 7, spreadDeg: 3.5 });
   assertNear(nearby.beam("probe").focus.x, retinaX, 0.2);
   assertNear(bench.beam("aided-light").focus.x, retinaX, 0.2);
   assert.ok(bench.beam("bare-light").focus.x < retinaX - 5);
-  says`at ${farPointMm} mm they come out sharp`;
 
   const { focalMm, focusX } = bench.with({ "aided-eye": OFF, "aided-lens": OFF }).paraxial();
-  figure(1000 / focalMm, "−2.05");
+  figure(1000 / focalMm, "-2.05");
   figure(-focusX, "500.0");
-  says`sits ${focalMm - focusX} mm in front, so it needs a focal length of ${focalMm} mm`;
-  says`${1000 / focalMm} *dioptres*`;
-
-  const wrong = tries("the **Back radius** of Lens 1 to 120 mm", {
-    glasses: { "Back radius": 120 },
-  });
-  assert.ok(wrong.beam("aided-light").focus.x > retinaX + 5);
-
-  const squint = tries("**Beam width** of Source 2 to 8 mm", { "bare-light": { "Beam width": 8 } });
-  says`from ${blurMm(bench, "bare-light")} mm to ${blurMm(squint, "bare-light")} mm`;
+  says({ farPoint, gap: focalMm - focusX, f: focalMm, power: 1000 / focalMm });
+  tries("converging", (lit) => trend(blurMm(lit), blurMm(lit, "aided-light")));
+  compares("narrow", blurMm);
 });

@@ -1,82 +1,112 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { examples } from "../../../app/content/index.js";
+import { findExample } from "../../../app/content/examples/index.js";
+import { withoutNoise } from "../../../modules/basics/index.js";
 import { annotationReading } from "../../../modules/instruments/index.js";
+import { shownUnit } from "../../../modules/text/index.js";
 import { assertNear } from "../../support/optics.js";
 import { createBench } from "./bench.js";
-import { ELEMENT_NAME, follow, NUMBER, valueOf } from "./experiment.js";
 
-const CITATION_OR_LIST_MARK = /^> .*|^\d\. /gm;
-// Digits that touch a letter, as in SF11 and 3D, are part of a name.
-const LONE_NUMBER = /.{0,25}(?<![A-Z\d])\d+(?![A-Z\d]).{0,25}/g;
-
-const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
+const SAME_WITHIN = 0.005;
 
 const readingOf = (mark) => parseFloat(annotationReading(mark));
 
-function assertRoundsTo(measured, written, where) {
-  const decimals = written.split(".")[1]?.length ?? 0;
-  const agrees = Math.abs(measured - valueOf(written)) <= 0.5001 * 10 ** -decimals;
-  assert.ok(agrees, `${where} has ${written}, but the trace gives ${measured}.`);
+const roundsTo = (measured, written) =>
+  Math.abs(measured - Number(written)) <= 0.5001 * 10 ** -(written.split(".")[1]?.length ?? 0);
+
+export const isNear = (value, wanted, within = 1e-6) => Math.abs(value - wanted) <= within;
+
+/** Which of the options `less`, `same` and `more` a change of a positive number bears out. */
+export function trend(before, after) {
+  const same = isNear(after, before, SAME_WITHIN * before);
+  return { less: !same && after < before, same, more: !same && after > before };
+}
+
+/** What is wrong with some written figures. A reading that is text must have the board's very digits. */
+function figureProblems(figures, measured) {
+  const written = Object.keys(figures).filter((name) => "amount" in figures[name]);
+  const spare = Object.keys(measured).filter((name) => !(name in figures));
+  const wrong = written.flatMap((name) => {
+    const { amount, unit } = figures[name];
+    const shown = withoutNoise(amount / shownUnit(unit).size);
+    const value = measured[name];
+    const agrees =
+      typeof value === "string" ? Number(value) === shown : roundsTo(value, `${shown}`);
+    return agrees ? [] : `${name} is ${shown}, but the engine gives ${value}`;
+  });
+  return [...wrong, ...spare.map((name) => `${name} is not a figure`)];
+}
+
+function experimentProblems({ id, answer, figures = {} }, found) {
+  const entries = Object.entries(found);
+  const borneOut = entries.filter(([, value]) => value === true).map(([option]) => option);
+  const measured = Object.fromEntries(entries.filter(([, value]) => typeof value !== "boolean"));
+  const problems = figureProblems(figures, measured);
+  if (borneOut.join() !== answer) problems.push(`the answer is not ${answer}, but [${borneOut}]`);
+  return problems.map((problem) => `${id}: ${problem}`);
 }
 
 export const checkedIds = new Set();
 
 /**
- * The test of one example. `check` gets its `bench` and these, and must account for every number
- * in the note:
- *   figure(measured, "52.04", accuracy)  the trace gives the textbook figure: to its last digit,
+ * The test of one example. `check` gets its `bench` and these. It must account for every written
+ * figure and every experiment:
+ *   figure(measured, "52.04", accuracy)  the engine gives the textbook's figure: to its last digit,
  *                                        unless a relative accuracy is given
- *   says`a focus ${mm} mm away`          the note has these words, and each value, rounded
+ *   says({name: measured})               the note's figures are these, rounded
  *   marks(…measured)                     its rulers and protractors, in order, read these values
- *   tries(words, settings, start)        the note suggests this; returns the bench after it
+ *   tries(id, (after) => found)          of the bench after an experiment: its figures, and whether
+ *                                        options hold, as `{name: measured, option: true}`
+ *   compares(id, (bench) => number)      the same, for the options `less`, `same` and `more`, and
+ *                                        the figures `before` and `after`
  */
 export function checkExample(id, check) {
-  const { title, note, scheme } = examples.find((example) => example.id === id);
+  const { title, scheme, figures, experiments } = findExample(id);
   checkedIds.add(id);
 
-  test(`${title}: the trace bears out its figure, its note and its experiments`, () => {
+  test(`${title}: the engine bears out its note and its experiments`, () => {
     const bench = createBench(scheme.elements);
-    const experiments = new Set();
-    let figures = 0;
-    let unchecked = note;
+    const experimentOf = (wanted) => experiments.find((it) => it.id === wanted);
+    const [said, found] = [{}, {}];
+    let hasTextbookFigure = false;
 
-    function quote(pieces) {
-      const found = new RegExp(pieces.map(escaped).join(`(${NUMBER})`)).exec(note);
-      assert.ok(found, `The note does not say "${pieces.join("…")}".`);
-      const [start, end] = [found.index, found.index + found[0].length];
-      unchecked = unchecked.slice(0, start).padEnd(end) + unchecked.slice(end);
-      return found;
+    function tries(experimentId, find) {
+      found[experimentId] = find(bench.with(experimentOf(experimentId).changes));
     }
 
     check({
       bench,
+      tries,
+      says: (measured) => Object.assign(said, measured),
       figure(measured, written, accuracy) {
-        if (accuracy) assertNear(measured / valueOf(written), 1, accuracy);
-        else assertRoundsTo(measured, written, "The figure");
-        figures++;
-      },
-      says(pieces, ...measured) {
-        const [words, ...written] = quote(pieces);
-        written.forEach((number, i) => assertRoundsTo(measured[i], number, `"${words}"`));
+        if (accuracy) assertNear(measured / Number(written), 1, accuracy);
+        else assert.ok(roundsTo(measured, written), `${measured} is not ${written}`);
+        hasTextbookFigure = true;
       },
       marks(...measured) {
         const readings = scheme.annotations.filter(({ kind }) => kind !== "label").map(readingOf);
         assert.equal(readings.length, measured.length);
         readings.forEach((reading, i) => assertNear(reading, measured[i], 0.011));
       },
-      tries(words, settings, start = bench) {
-        quote([words]);
-        experiments.add(words);
-        return createBench(follow(words, settings, start.elements));
-      },
+      compares: (experimentId, measure) =>
+        tries(experimentId, (changed) => {
+          const values = { before: measure(bench), after: measure(changed) };
+          const quoted = Object.entries(values).filter(
+            ([name]) => experimentOf(experimentId).figures?.[name],
+          );
+          return {
+            ...trend(Number(values.before), Number(values.after)),
+            ...Object.fromEntries(quoted),
+          };
+        }),
     });
 
-    assert.ok(figures > 0, "No figure was checked.");
-    assert.ok(experiments.size >= 2, "Fewer than two experiments were tried.");
-    const rest = unchecked.replace(CITATION_OR_LIST_MARK, "").replace(ELEMENT_NAME, "");
-    assert.deepEqual(rest.match(LONE_NUMBER), null, `Not checked: ${rest.match(LONE_NUMBER)}`);
-    assert.doesNotMatch(rest, /\*\*/, `Not tried: ${rest.match(/\*\*.+?\*\*/g)}`);
+    assert.ok(hasTextbookFigure, "No figure from a formula or a publication was checked.");
+    const problems = [
+      ...figureProblems(figures, said),
+      ...experiments.flatMap((it) => experimentProblems(it, found[it.id] ?? {})),
+    ];
+    assert.ok(problems.length === 0, `${id}: ${problems.join("; ")}`);
   });
 }

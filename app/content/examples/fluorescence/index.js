@@ -4,4 +4,4 @@ import leaf from "./leaf.js";
 import quinine from "./quinine.js";
 import redCannotMakeGreen from "./redCannotMakeGreen.js";
 
-export default [quinine, redCannotMakeGreen, fluorescenceMicroscope, glowingEdges, leaf];
+export default [quinine, redCannotMakeGreen, leaf, glowingEdges, fluorescenceMicroscope];

@@ -1,9 +1,10 @@
+import { deg, percent } from "../figures.js";
 import {
   aimedAt,
   along,
   detector,
   GREEN,
-  label,
+  madeOf,
   medium,
   past,
   protractor,
@@ -21,41 +22,22 @@ const rayAt = (name, point, light) => [
 
 export default {
   id: "brewster",
-  title: "Brewster's angle",
-  idea: "One polarization does not reflect at all",
-  topics: ["polarization by reflection", "Fresnel equations"],
+  tags: ["reflection", "waves"],
   elements: [
     ...rayAt("in-plane", [-24, 0], { wavelengthsNm: RED }),
     ...rayAt("out-of-plane", [24, 0], { wavelengthsNm: GREEN, polAngleDeg: 90 }),
     medium("smoked-glass", { y: -20, thicknessMm: 130, absorptionPerMm: 0.08 }),
   ],
-  annotations: [
-    label("Dark", [27, 48]),
-    protractor([-24, 26], [-24, 0], along([-24, 0], 90 + INCIDENCE_DEG, 26)),
-  ],
+  annotations: [protractor([-24, 26], [-24, 0], along([-24, 0], 90 + INCIDENCE_DEG, 26))],
   overlays: { brightness: 0.4 },
-  note: `
-Two rays strike the same slab of smoked glass at the same angle. The green one does what you would
-expect: 14.8% of it glances off. The red one does not reflect at all, and the detector waiting for
-it stays dark.
-
-Colour has nothing to do with it. The green light vibrates parallel to the surface, out of the
-board, while the red vibrates in the plane of the board.
-
-A reflection is made by electrons in the glass, which the entering light sets shaking like tiny
-aerials. An aerial sends nothing along its own length. At one special angle the reflected ray would
-have to leave at a right angle to the ray inside the glass, and for the red light that is exactly
-the direction in which the electrons are shaking. This is *Brewster's angle*. Its tangent equals the
-index, which here makes it 56.31°.
-
-Glare from a lake or a wet road comes off at about this slant, so it is mostly of the green ray's
-kind, vibrating horizontally. Polarizing sunglasses block that one direction, and an angler can see
-the fish.
-
-## Bring the red back
-
-- Set the **Polarization angle** of Source 1 to 90°. Now it reflects just as strongly as the green.
-- Undo that, and change the slab's **Material** to Diamond. Its special angle is 67°, so at this one
-  3% of the red returns.
-`,
+  figures: { reflected: percent(14.8), angle: deg(56.31) },
+  experiments: [
+    { id: "turn", changes: { "in-plane": { polAngleDeg: 90 } }, answer: "same" },
+    {
+      id: "diamond",
+      changes: { "smoked-glass": madeOf("diamond") },
+      answer: "yes",
+      figures: { newAngle: deg(67.5), after: percent(3.07) },
+    },
+  ],
 };

@@ -7,6 +7,7 @@ import glareTrap from "./glareTrap.js";
 import halfWavePlate from "./halfWavePlate.js";
 import pileOfPlates from "./pileOfPlates.js";
 import quarterWavePlate from "./quarterWavePlate.js";
+import sugar from "./sugar.js";
 import thirdPolarizer from "./thirdPolarizer.js";
 import wollaston from "./wollaston.js";
 
@@ -14,12 +15,13 @@ export default [
   crossedPolarizers,
   thirdPolarizer,
   brewster,
+  sugar,
   calcite,
-  glanPrism,
-  quarterWavePlate,
   halfWavePlate,
-  fresnelRhomb,
-  wollaston,
-  pileOfPlates,
+  quarterWavePlate,
   glareTrap,
+  pileOfPlates,
+  glanPrism,
+  wollaston,
+  fresnelRhomb,
 ];

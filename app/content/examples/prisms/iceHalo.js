@@ -1,4 +1,5 @@
 import { WHITE_LIGHT_NM } from "../../../../modules/materials/index.js";
+import { deg, indexOf } from "../figures.js";
 import { along, madeOf, medium, protractor, source } from "../parts.js";
 
 const HEXAGON = [0, 60, 120, 180, 240, 300].map((degrees) => along([0, 0], degrees, 14));
@@ -10,9 +11,7 @@ const BEND = [1.42, 7.5];
 
 export default {
   id: "ice-halo",
-  title: "Ice halo",
-  idea: "Light piles up at minimum deviation",
-  topics: ["sundogs", "refraction", "atmospheric optics"],
+  tags: ["nature", "refraction", "colour"],
   elements: [
     source("sun", { x: -60, y: 7.5, wavelengthsNm: WHITE_LIGHT_NM, rayCount: 5, beamWidthMm: 100 }),
     iceCrystal("ice-1", { x: 36, y: 50, angleDeg: 3 }),
@@ -23,26 +22,27 @@ export default {
   ],
   annotations: [protractor(along(BEND, 0, 70), BEND, along(BEND, -21.83, 70))],
   overlays: { brightness: -0.5 },
-  note: `
-Thin, high cloud is made of ice, often in tiny six-sided prisms. A sunbeam that enters one side,
-skips the next and leaves by the third has passed through a 60° prism with its tip missing.
-
-The crystals tumble, so you might expect them to scatter light everywhere. These five are turned
-through a range of 30°. Yet the rays that leave them are almost parallel, with only 2° between them.
-None can be bent by less than 21.8°, the minimum for an index of 1.31, and near a minimum, turning
-the crystal makes very little difference. The light piles up at that angle.
-
-So the sky glows in a ring that far from the Sun, about a spread hand at arm's length, and looks
-darker inside it. Red is bent least, 21.6° against 22.5° for violet, and colours the inner edge.
-When flat crystals settle level, like falling leaves, the ring gathers into a bright patch on either
-side of the Sun. Those are *sundogs*. Never look straight at the Sun: hide it behind a wall before
-you look for them.
-
-## Change the weather
-
-- Spin the middle crystal, Medium 3, either way. At an **Angle** of −20° its yellow ray is bent by
-  22.5°, and you will not get it under the protractor's mark.
-- Undo the spin and imagine a cloud of glass, by setting the **Material** of Medium 3 to Fused
-  silica. That halo would stand 34° from the Sun.
-`,
+  figures: {
+    apex: deg(60),
+    range: deg(30),
+    spread: deg(2),
+    index: indexOf("ice-3"),
+    least: deg(21.83),
+    red: deg(21.6),
+    violet: deg(22.5),
+  },
+  experiments: [
+    {
+      id: "spin",
+      changes: { "ice-3": { angleDeg: -20 } },
+      answer: "more",
+      figures: { after: deg(22.5) },
+    },
+    {
+      id: "glass",
+      changes: { "ice-3": madeOf("fused-silica") },
+      answer: "more",
+      figures: { after: deg(34) },
+    },
+  ],
 };

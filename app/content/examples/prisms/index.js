@@ -4,18 +4,20 @@ import directVision from "./directVision.js";
 import iceHalo from "./iceHalo.js";
 import minimumDeviation from "./minimumDeviation.js";
 import pentaprism from "./pentaprism.js";
+import spectrometer from "./spectrometer.js";
 import thinWedge from "./thinWedge.js";
 import undoingAPrism from "./undoingAPrism.js";
 import whiteLight from "./whiteLight.js";
 
 export default [
   whiteLight,
-  minimumDeviation,
   undoingAPrism,
   thinWedge,
+  minimumDeviation,
   binocularPrism,
-  pentaprism,
-  directVision,
-  iceHalo,
   diamond,
+  pentaprism,
+  spectrometer,
+  iceHalo,
+  directVision,
 ];

@@ -1,3 +1,4 @@
+import { deg, setting } from "../figures.js";
 import { GREEN, medium, mirror, past, RED, screen, source } from "../parts.js";
 
 // prettier-ignore
@@ -20,9 +21,7 @@ function pentaprism(name, [x, y], tiltDeg) {
 
 export default {
   id: "pentaprism",
-  title: "Pentaprism",
-  idea: "Two reflections ignore a tilt",
-  topics: ["law of reflection", "constant deviation"],
+  tags: ["reflection", "instruments"],
   elements: [
     source("level-ray", { x: -48, wavelengthsNm: GREEN }),
     source("tilted-ray", { x: 62, wavelengthsNm: RED }),
@@ -31,26 +30,14 @@ export default {
     screen("floor", { x: 55, y: -60, angleDeg: -90, lengthMm: 160 }),
   ],
   overlays: { brightness: -0.6, arrows: true },
-  note: `
-Suppose you need to turn a beam through a perfect right angle. A single mirror will do it, until
-somebody bumps the table. Tilt a mirror by one degree and the beam swings by two.
-
-Now look at these five-sided prisms. The one with the red ray has been knocked 12° out of true, and
-the path inside it is quite different. Yet both rays come out turned by 90.00°.
-
-The secret is to reflect twice. Whatever error the tilt adds at the first mirror, it takes away at
-the second. All that survives is the angle between the two, 45°, doubled. That angle is ground into
-a solid block, where no bump can alter it. Even the bends on entering and leaving the glass cancel
-each other.
-
-Builders' laser levels use a pentaprism to throw a square corner across a room. A cousin with a
-roof-shaped top fills the hump on an SLR camera.
-
-## Do your worst
-
-1. Aim Source 1 askew, at an **Angle** of 5°. The ray comes out askew by just as much, so the turn
-   is the same.
-2. Aim it straight again, then **Switch off** Mirror 1. The light meets that face at only 22.5°, far
-   too square for total reflection, and it escapes. These faces have to be silvered.
-`,
+  figures: { tilt: setting("tilted", "angleDeg"), turn: deg(90), between: deg(45) },
+  experiments: [
+    { id: "aim", changes: { "level-ray": { angleDeg: 5 } }, answer: "same" },
+    {
+      id: "bare",
+      changes: { "level-far-face": { enabled: false } },
+      answer: "leaves",
+      figures: { incidence: deg(22.5) },
+    },
+  ],
 };

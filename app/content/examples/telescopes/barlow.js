@@ -1,3 +1,4 @@
+import { mm, plain, setting } from "../figures.js";
 import { aimedAt, BLUE, label, lens, RED, ruler, screen, source } from "../parts.js";
 
 const STARLIGHT = { rayCount: 4, beamWidthMm: 50 };
@@ -11,9 +12,7 @@ const telescope = (name, y) => [
 
 export default {
   id: "barlow",
-  title: "Barlow lens",
-  idea: "A diverging lens stretches the focus",
-  topics: ["concave lens", "focal length"],
+  tags: ["instruments", "images"],
   elements: [
     ...telescope("long", 0),
     lens("barlow", { x: 100, widthMm: 46, idealFocalMm: -100 }),
@@ -22,33 +21,30 @@ export default {
     screen("plain-sensor", { x: 150, y: 92, lengthMm: 60 }),
   ],
   annotations: [
-    label("Barlow", [100, -38]),
+    label("barlowLens", [100, -38]),
     ruler([162, 84], [162, 96]),
     ruler([212, 0], [212, 24]),
   ],
   upright: true,
-  note: `
-Two identical telescopes are pointed at the same pair of stars. On one sensor the stars land 12 mm
-apart. On the other they land 24 mm apart, thanks to one extra lens. Oddly, it is a diverging lens,
-the kind that usually makes things look smaller.
-
-What matters is where it stands. Light is already converging when it gets there, 50 mm short of its
-focus. The Barlow, with a focal length of −100 mm, is too weak to stop that, so it only delays it,
-and the rays now take 100 mm to meet. All that while the red bundle is drifting away from the blue
-one. Twice the distance gives twice the drift.
-
-Stargazers like it because it slips in ahead of any eyepiece and doubles the magnification, so three
-eyepieces do the work of six. Photographers call the same thing a teleconverter. Neither gets
-something for nothing: no extra light has come in, and in 3D a picture twice as wide is spread over
-four times the area.
-
-## One lens, many magnifications
-
-The figure printed on a Barlow's barrel is true at only one spacing.
-
-- Slide Lens 2 forward to an **X** of 90 mm. The focus runs out to 150 mm behind it, and the gain
-  rises to 2.5.
-- Slide it back to an **X** of 130 mm. So near the focus it has little left to work on, and the gain
-  is 1.25.
-`,
+  figures: {
+    plain: mm(12),
+    long: mm(24),
+    f: setting("barlow", "idealFocalMm"),
+    early: mm(50),
+    late: mm(100),
+  },
+  experiments: [
+    {
+      id: "forward",
+      changes: { barlow: { x: 90 }, "long-sensor": { x: 240 } },
+      answer: "more",
+      figures: { after: plain(2.5) },
+    },
+    {
+      id: "converging",
+      changes: { barlow: { idealFocalMm: 100 }, "long-sensor": { x: 133.33 } },
+      answer: "less",
+      figures: { after: mm(8) },
+    },
+  ],
 };

@@ -1,10 +1,9 @@
+import { apart, mm, plain } from "../figures.js";
 import { CYAN, label, mirror, screen, source } from "../parts.js";
 
 export default {
   id: "cassegrain",
-  title: "Cassegrain",
-  idea: "A long focus in a short tube",
-  topics: ["reflector", "convex mirror", "hyperbolic mirror"],
+  tags: ["instruments", "reflection"],
   elements: [
     source("star", { x: -185, wavelengthsNm: CYAN, rayCount: 14, beamWidthMm: 143 }),
     mirror("primary", {
@@ -23,27 +22,26 @@ export default {
     }),
     screen("sensor", { x: 40, lengthMm: 24 }),
   ],
-  annotations: [label("Primary", [-8, 88]), label("Sensor", [36, 22])],
-  note: `
-Planets are tiny, and to make them big you want a long focal length. Nobody wants a long telescope:
-it is heavy, it shakes in the wind and it needs a huge dome. This design has a focal length of 800
-mm, yet from the small mirror to the sensor it measures 192 mm.
-
-Follow one ray. It passes the small mirror, strikes the big parabolic *primary*, and heads for a
-focus 200 mm in front of it. It never arrives. With 48 mm to go, it meets the bulging *secondary*,
-which sends it back through a hole in the primary to a new focus.
-
-Folding the path is the lesser half of the trick. The bulge also makes the cone of light 4 times
-slimmer, and a slim cone is just what a long telescope would deliver. The secondary's curve is a
-*hyperbola*, the shape that takes rays aimed at one point and sends every one of them to another.
-
-The Hubble Space Telescope and most large observatories use versions of this layout.
-
-## A touchy little mirror
-
-- Nudge Mirror 2 by one millimetre, to an **X** of −151 mm. The focus leaps back 17 mm. Many
-  telescopes are focused this way, with a very fine screw.
-- Undo the nudge and make Mirror 2 a plain sphere, with a **Conic constant** of 0. The star swells
-  from a point to a blob 2.5 mm across.
-`,
+  annotations: [label("primaryMirror", [-8, 88]), label("sensor", [36, 22])],
+  figures: {
+    f: mm(800),
+    length: apart("secondary", "sensor"),
+    primary: mm(200),
+    early: mm(48),
+    m: plain(4),
+  },
+  experiments: [
+    {
+      id: "nudge",
+      changes: { secondary: { x: -151 } },
+      answer: "more",
+      figures: { step: mm(1), shift: mm(17) },
+    },
+    {
+      id: "sphere",
+      changes: { secondary: { conic: 0 } },
+      answer: "patch",
+      figures: { blur: mm(2.5) },
+    },
+  ],
 };

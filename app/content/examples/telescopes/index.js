@@ -7,15 +7,17 @@ import kepler from "./kepler.js";
 import newtonian from "./newtonian.js";
 import plossl from "./plossl.js";
 import sphereOrParabola from "./sphereOrParabola.js";
+import twoStars from "./twoStars.js";
 
 export default [
   kepler,
   galileo,
+  beamExpander,
   sphereOrParabola,
   newtonian,
   cassegrain,
+  gregorian,
   barlow,
   plossl,
-  gregorian,
-  beamExpander,
+  twoStars,
 ];

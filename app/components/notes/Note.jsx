@@ -1,24 +1,27 @@
 import { Inter_500Medium_Italic } from "@expo-google-fonts/inter/500Medium_Italic";
 import { useFonts } from "expo-font";
+import { View } from "react-native";
 import Markdown, { MarkdownIt } from "react-native-markdown-display";
 
 import { FONTS } from "../../theme.js";
-import SectionLabel from "../SectionLabel.jsx";
+import Text from "../Text.jsx";
 import useStyles from "./Note.styles.js";
 
 // The typographer would turn "(c)" and "(r)" into symbols.
 const PARSER = MarkdownIt({ typographer: false });
 
-// A line must not break between the two.
-const NUMBER_BEFORE_UNIT = /(\d) (?=(mm|nm|µm|cm|m)\b)/g;
+// A paragraph that is all bold is an equation. As a heading, it gets a rule of its own.
+const EQUATION = /^\*\*([^*\n]+)\*\*$/gm;
 
 const plainText = (node) => node.content || node.children.map(plainText).join("");
 
 const RULES = {
   heading2: (node, children, parents, styles) => (
-    <SectionLabel key={node.key} style={styles.label}>
-      {plainText(node)}
-    </SectionLabel>
+    <View key={node.key} style={styles.equation}>
+      <Text variant="strong" style={styles.equationText}>
+        {plainText(node)}
+      </Text>
+    </View>
   ),
 };
 
@@ -29,7 +32,7 @@ export default function Note({ markdown }) {
   const em = hasItalics ? { ...styles.em, fontFamily: FONTS.italic } : styles.em;
   return (
     <Markdown markdownit={PARSER} rules={RULES} style={{ ...styles, em }}>
-      {markdown.replace(NUMBER_BEFORE_UNIT, "$1\u00a0")}
+      {markdown.replace(EQUATION, "## $1")}
     </Markdown>
   );
 }
