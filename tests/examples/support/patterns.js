@@ -1,5 +1,7 @@
 // Measurements of the cells that `bench.pattern` gives.
 
+const NOISE = 1e-9;
+
 const cellMmOf = ([first, second]) => second.atMm - first.atMm;
 
 export const peakOf = (cells) => Math.max(...cells.map(({ power }) => power));
@@ -14,6 +16,6 @@ export const widthBelow = (cells, part) =>
 export function minimaOf(cells) {
   const dim = 0.3 * peakOf(cells);
   const isMinimum = ({ power }, i) =>
-    power < dim && power < cells[i - 1]?.power && power <= cells[i + 1]?.power;
+    power < dim && power < (1 - NOISE) * cells[i - 1]?.power && power <= cells[i + 1]?.power;
   return cells.filter(isMinimum).map(({ atMm }) => atMm);
 }
