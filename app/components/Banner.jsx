@@ -15,6 +15,12 @@ const KINDS = {
     dismiss: "common:dismiss",
   },
   hint: { role: "note", icon: "bulb-outline", tone: "muted", dismiss: "common:dismissHint" },
+  note: {
+    role: "note",
+    icon: "information-circle-outline",
+    tone: "muted",
+    dismiss: "common:dismiss",
+  },
   news: { role: "note", icon: "sparkles-outline", tone: "accent", dismiss: "common:notNow" },
 };
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 import { Platform } from "react-native";
 
+import FileDrop from "../components/library/FileDrop.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
 import { useIncomingLinks } from "../hooks/library/useIncomingLinks.js";
 import { useBackToStudio } from "../hooks/library/useOpenInStudio.js";
@@ -24,17 +25,20 @@ export default function HomeTabs() {
   useStorageProblems();
   useBackToStudio();
   return (
-    <Tabs.Navigator
-      initialRouteName={firstTab}
-      backBehavior={BACK_BEHAVIOR}
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
-      screenListeners={({ route }) => ({ tabPress: () => setLastTab(route.name) })}
-    >
-      {Object.entries(TABS).map(([name, { getScreen }]) => (
-        <Tabs.Screen key={name} name={name} getComponent={getScreen} />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        initialRouteName={firstTab}
+        backBehavior={BACK_BEHAVIOR}
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
+        screenListeners={({ route }) => ({ tabPress: () => setLastTab(route.name) })}
+      >
+        {Object.entries(TABS).map(([name, { getScreen }]) => (
+          <Tabs.Screen key={name} name={name} getComponent={getScreen} />
+        ))}
+      </Tabs.Navigator>
+      <FileDrop />
+    </>
   );
 }

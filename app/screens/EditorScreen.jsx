@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 
 import EditorBar from "../components/editor/EditorBar.jsx";
 import Workspace from "../components/editor/Workspace.jsx";
+import ImportNotice from "../components/library/ImportNotice.jsx";
 import LeaveGuard from "../components/library/LeaveGuard.jsx";
 import Screen from "../components/Screen.jsx";
 import { selectOpenings, selectScheme } from "../store/editorSlice.js";
@@ -16,6 +17,7 @@ export default function EditorScreen() {
       {isOpen && (
         <Fragment key={openings}>
           <EditorBar />
+          <ImportNotice />
           <Workspace />
         </Fragment>
       )}

@@ -9,7 +9,8 @@ import { createPhoneServices } from "./phone/index.js";
  *              durable transaction, onOutsideChange(keys), askToPersist(), isPersistent();
  *              local, a browser's localStorage, or null
  *   files      pick(type) → {name, size, arrayBuffer()} or null; share({name, mimeType, text | base64});
- *              scalePicture(file, size → sizes) → a JPEG in base64 at each of the sizes
+ *              scalePicture(file, size → sizes) → a JPEG in base64 at each of the sizes;
+ *              onDrop({onHover(isOver), onFiles(files)}), for files that are dragged onto the window
  *   previews   find(path) → uri or null, write(path, base64), remove(path); null in a browser
  *   clipboard  copy(text) → whether it surely worked; paste() → text
  *   links      siteUrl or null, linkTo(fragment), takeLaunchUrl() (only once), onUrl(url)

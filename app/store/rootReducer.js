@@ -1,6 +1,7 @@
 import { combineSlices } from "@reduxjs/toolkit";
 
 import { editorSlice } from "./editorSlice.js";
+import { importNotesSlice } from "./library/importNotesSlice.js";
 import { baselineSlice } from "./openScheme/baselineSlice.js";
 import { followingLibrary } from "./openScheme/followLibrary.js";
 import { progressReset } from "./persistence/allThings.js";
@@ -8,7 +9,7 @@ import { entriesAdopted } from "./persistence/createRecordSync.js";
 import { problemsSlice } from "./persistence/problemsSlice.js";
 import { withChanges } from "./persistence/storedRecord.js";
 
-const UNSTORED_SLICES = [editorSlice, baselineSlice, problemsSlice];
+const UNSTORED_SLICES = [editorSlice, baselineSlice, importNotesSlice, problemsSlice];
 
 export function createRootReducer({ records, collections }) {
   const storedSlices = [...records, ...collections].map(({ slice }) => slice);

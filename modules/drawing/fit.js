@@ -104,8 +104,25 @@ const overDistances = ({ elements, overlays }, spots, { height }) =>
 const ownPoints = ({ points, attachments = [] }) =>
   points.filter((_, i) => !FOLLOWING_IMAGES.includes(attachments[i]?.to));
 
+/** Lettering has a size on the board, so its corners are points like any others. */
+function pointsOf(annotation) {
+  if (!annotation.heightMm) return ownPoints(annotation);
+  const frame = createFrame({
+    width: 1,
+    height: 1,
+    view: { zoom: 1 / annotation.heightMm, cx: 0, cy: 0 },
+  });
+  return annotationShapes(annotation, frame)
+    .map(textBox)
+    .flatMap(({ left, right, top, bottom }) => [
+      fromScreen(frame, [left, top]),
+      fromScreen(frame, [right, bottom]),
+    ]);
+}
+
 const labelSpots = (annotations, frame) =>
   annotations
+    .filter(({ heightMm }) => !heightMm)
     .filter((annotation) => ownPoints(annotation).length === annotation.points.length)
     .flatMap((annotation) => annotationShapes(annotation, frame))
     .filter(({ type }) => type === "text")
@@ -135,7 +152,7 @@ export function fitView(scheme, { rays, points, landmarks, labels = true, ...siz
     ),
     ...scheme.annotations
       .filter(({ kind }) => labels || kind !== "label")
-      .flatMap((annotation) => ownPoints(annotation).map((point) => spot(point))),
+      .flatMap((annotation) => pointsOf(annotation).map((point) => spot(point))),
   ];
   if (parts.length === 0)
     return {

@@ -162,8 +162,8 @@ function prismGrips({ apexDeg, sideMm }, [{ from: apex }, { from: left, to: righ
   ];
 }
 
-const cornerGrips = ({ vertices }) =>
-  vertices.map((vertex, index) => ({
+const cornerGrips = (props, name) =>
+  props[name].map((vertex, index) => ({
     id: `vertex-${index}`,
     type: "vertex",
     at: vertex,
@@ -171,14 +171,14 @@ const cornerGrips = ({ vertices }) =>
     pull(shift, { zooms }) {
       const moved = plus(vertex, shift).map((value, axis) => roundMm(value, zooms[axis]));
       return {
-        props: { vertices: withValueAt(vertices, [index], moved) },
+        props: { [name]: withValueAt(props[name], [index], moved) },
         shown: [],
       };
     },
   }));
 
 function blockGrips(props) {
-  if (props.shape === "polygon") return cornerGrips(props);
+  if (props.shape === "polygon") return cornerGrips(props, "vertices");
   if (props.shape !== "box") return [sizeGrip(props, "widthMm")];
   const [thickness, width] = [["thicknessMm", 0], ["widthMm", 1]]; // prettier-ignore
   const corner = [props.thicknessMm / 2, props.widthMm / 2];
@@ -223,16 +223,20 @@ function objectGrips({ heightMm, atInfinity }) {
 
 const plateGrips = (props) => [sizeGrip(props, "lengthMm")];
 
+const pathGrips = (props) => cornerGrips(props, "path");
+
 const GRIPS = {
   source: (props) => [sizeGrip(props, "beamWidthMm")],
   "source.object": objectGrips,
   mirror: mirrorGrips,
   "mirror.ideal": (props) => [sizeGrip(props, "lengthMm"), focusGrip(props, "curvatureMm", 0.5)],
+  "mirror.path": pathGrips,
   "lens.glass": lensGrips,
   "lens.ideal": (props) => [sizeGrip(props, "widthMm"), focusGrip(props, "idealFocalMm")],
   prism: prismGrips,
   filter: plateGrips,
   slit: slitGrips,
+  "slit.path": pathGrips,
   crystal: blockGrips,
   medium: blockGrips,
   screen: plateGrips,

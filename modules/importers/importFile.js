@@ -3,14 +3,15 @@ import { getBOMEncoding, legacyHookDecode, TextDecoder } from "@exodus/bytes/enc
 import { runWithPauses } from "../basics/index.js";
 import { checkFileSize, parseImportInSteps, SchemeError } from "../scheme/index.js";
 import { phrase, say } from "../text/index.js";
+import { loadLenses, otherFormatOf } from "./formats.js";
 import { refuseOtherFile } from "./otherFiles.js";
 
 /**
  * @typedef {object} Imported
- * @property {"scheme" | "link" | "backup"} format
+ * @property {"scheme" | "link" | "backup" | "zemax" | "opticalBench" | "rayOptics"} format
  * @property {object[]} schemes A backup or a message with several links has more than one
  * @property {object} [scheme] The first of them
- * @property {string[]} notes What was left out, in the user's language
+ * @property {string[]} notes What was left out or approximated, in the user's language
  * @property {object} [records] What else a backup holds
  */
 
@@ -30,19 +31,37 @@ function exactText(bytes) {
   }
 }
 
+async function importOther({ id, read, content }, fileName, answers) {
+  const { scheme, notes } = await read(content, fileName, answers);
+  return {
+    format: id,
+    scheme,
+    schemes: [scheme],
+    notes: [...new Set(notes.map((note) => say(note)))],
+  };
+}
+
 /**
  * @param {Uint8Array | ArrayBuffer} content
+ * @param {import("./problems.js").Answers} [answers]
  * @returns {Promise<Imported>} It rejects with a SchemeError, which is fit to show.
  */
-export async function importFile(content, fileName = "") {
+export async function importFile(content, fileName = "", answers = {}) {
   checkFileSize(content.byteLength);
   const bytes = new Uint8Array(content);
   refuseOtherFile(legacyHookDecode(bytes.subarray(0, START_LENGTH)), fileName);
-  return importSundog(exactText(bytes));
+  const other = otherFormatOf(legacyHookDecode(bytes), fileName);
+  if (!other) return importSundog(exactText(bytes));
+  if (other.needsExactText) exactText(bytes);
+  return importOther(other, fileName, answers);
 }
 
 /** The same for pasted text. */
-export async function importText(text) {
+export async function importText(text, answers = {}) {
   refuseOtherFile(text.slice(0, START_LENGTH), "");
-  return importSundog(text);
+  const other = otherFormatOf(text, "");
+  return other ? importOther(other, "", answers) : importSundog(text);
 }
+
+/** A scheme's train of lenses as the text of a Zemax file, or null if it has none. */
+export const exportZemax = async (scheme) => (await loadLenses()).writeZemax(scheme);

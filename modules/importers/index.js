@@ -1,2 +1,3 @@
-// Turns a picked file or a pasted text into schemes. The app loads this only when it is asked to.
-export { importFile, importText } from "./importFile.js";
+// Turns a picked file or a pasted text into schemes, and a scheme into a lens file; see
+// docs/importing.md. The app loads this only when it is asked to.
+export { exportZemax, importFile, importText } from "./importFile.js";

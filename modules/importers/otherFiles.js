@@ -11,7 +11,11 @@ const OTHER_FILES = [
   { id: "pdf", start: /^%PDF/ },
   { id: "archive", start: /^PK[^]{2,8}\0/ },
   { id: "richText", start: /^\{\\rtf/ },
-  { id: "lensDesign", name: /\.(?:zmx|zar|zos|seq|len)$/i },
+  { id: "codeV", name: /\.seq$/i },
+  { id: "oslo", name: /\.len$/i },
+  { id: "rayOpticsModel", name: /\.roa$/i },
+  { id: "zemaxArchive", name: /\.(?:zar|zos)$/i },
+  { id: "zemaxCompanion", name: /\.(?:zda|ses)$/i, start: /^System\/Prescription Data/ },
   { id: "notText", start: /\0/ },
 ];
 

@@ -1,5 +1,6 @@
 // Ways to flip an element. Each gives the members that change.
 import { roundToDecimals } from "../basics/index.js";
+import { arcsBackward } from "./geometry/edges.js";
 
 export const halfTurn = ({ angleDeg }) => ({
   angleDeg: roundToDecimals(angleDeg + (angleDeg > 0 ? -180 : 180), 9),
@@ -9,7 +10,7 @@ export const halfTurn = ({ angleDeg }) => ({
 export function mirroredBlock(element) {
   const { props } = element;
   if (props.shape === "semicircle") return halfTurn(element);
-  return props.shape === "polygon"
-    ? { props: { ...props, vertices: props.vertices.map(([u, v]) => [0 - u, v]).reverse() } }
-    : null;
+  if (props.shape !== "polygon") return null;
+  const vertices = props.vertices.map(([u, v]) => [0 - u, v]).reverse();
+  return { props: { ...props, vertices, ...(props.arcsDeg && { arcsDeg: arcsBackward(props) }) } };
 }

@@ -30,7 +30,8 @@ export {
   sag,
   sampleCurve,
 } from "./geometry/curves.js";
-export { widestLensMm } from "./geometry/lenses.js";
+export { circleOf, curvesOfEdge, edgesThrough, reversedEdges } from "./geometry/edges.js";
+export { widestConicMm, widestLensMm } from "./geometry/lenses.js";
 export { flatSheet } from "./geometry/shapes.js";
 export {
   diffractingWindowMm,

@@ -44,6 +44,9 @@ export const isIdealOptic = trait("isIdealOptic");
 
 export const hasOpticalAxis = trait("hasOpticalAxis");
 
+/** A mirror or a wall along any run of lines and arcs. */
+export const followsPath = trait("followsPath");
+
 /** Its edge may be what decides which rays form an image. */
 export const limitsBeam = trait("limitsBeam");
 

@@ -1,3 +1,4 @@
+import { remainder, roundToDecimals } from "../basics/index.js";
 import { fillFields, withDefaults } from "../kinds/index.js";
 import { OVERLAY_FIELDS, SCHEME_FIELDS } from "./fields.js";
 import { SCHEMA_VERSION } from "./limits.js";
@@ -22,4 +23,12 @@ export function createScheme({ elements = [], overlays, createdAt, updatedAt, ..
     elements: elements.map(withDefaults),
     overlays: fillFields(OVERLAY_FIELDS, overlays),
   };
+}
+
+/** A whole element with no id yet, at a place that was computed and so is rid of rounding noise. */
+export function elementAt(frame, kind, props) {
+  const [x, y, angleDeg] = [frame.x, frame.y, remainder(frame.angleDeg, 360)].map((value) =>
+    roundToDecimals(value, 9),
+  );
+  return withDefaults({ id: "", kind, x, y, angleDeg, props });
 }

@@ -5,13 +5,19 @@ import { LIMITS } from "./limits.js";
 const optional = true;
 
 /** How many [x, y] points each annotation has. A protractor's vertex is its middle point. */
-export const ANNOTATION_POINTS = { label: 1, ruler: 2, protractor: 3 };
+export const ANNOTATION_POINTS = { label: 1, ruler: 2, protractor: 3, line: 2, arrow: 2 };
 
 export const ANNOTATION_TEXT = field.text("text", "", {
   optional,
   mayBeBlank: true,
   maxLength: LIMITS.labelLength,
 });
+
+/** A label that has a height is lettered on the board, and grows with it. */
+export const LETTERING_FIELDS = {
+  heightMm: field.length("height", 10),
+  anchor: field.choice("anchor", ["middle", "start", "end"], { optional }),
+};
 
 export const SCHEME_NAME = field.text("name", "Untitled", {
   optional,

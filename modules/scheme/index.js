@@ -15,10 +15,11 @@ export {
   withDefaults,
 } from "../kinds/index.js";
 export { reattached, withAttachments, withPointAt } from "./attachments.js";
-export { createScheme } from "./defaults.js";
+export { createScheme, elementAt } from "./defaults.js";
 export {
   ANNOTATION_POINTS,
   ANNOTATION_TEXT,
+  LETTERING_FIELDS,
   OVERLAY_FIELDS,
   SCHEME_FIELDS,
   SCHEME_NAME,
@@ -40,8 +41,10 @@ export {
   parseImportInSteps,
   parseScheme,
 } from "./parseImport.js";
+export { parseJson } from "./parseJson.js";
+export { isRecord } from "./readFields.js";
 export { readScheme } from "./readScheme.js";
-export { SchemeError } from "./SchemeError.js";
+export { SchemeError, shortened } from "./SchemeError.js";
 
 // Documents of any type travel the same way.
 export { asDocument, expectType } from "./documents.js";

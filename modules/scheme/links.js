@@ -68,8 +68,11 @@ export function sparseScheme(scheme) {
     annotations: unless(
       [],
       annotations.map((annotation) => {
-        const { kind, points, text, attachments } = reattached(annotation, newIds);
-        return { kind, points, text: unless("", text), attachments };
+        const { kind, points, text, attachments, heightMm, anchor } = reattached(
+          annotation,
+          newIds,
+        );
+        return { kind, points, text: unless("", text), attachments, heightMm, anchor };
       }),
     ),
     overlays: unless({}, withoutDefaults(OVERLAY_FIELDS, overlays)),

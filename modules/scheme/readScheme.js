@@ -5,7 +5,13 @@ import { phrase } from "../text/index.js";
 import { attachmentsSchema } from "./attachments.js";
 import { createScheme, DEFAULT_VIEW } from "./defaults.js";
 import { expectType, versionOf } from "./documents.js";
-import { ANNOTATION_POINTS, ANNOTATION_TEXT, OVERLAY_FIELDS, SCHEME_FIELDS } from "./fields.js";
+import {
+  ANNOTATION_POINTS,
+  ANNOTATION_TEXT,
+  LETTERING_FIELDS,
+  OVERLAY_FIELDS,
+  SCHEME_FIELDS,
+} from "./fields.js";
 import { collectUnknownFields, nameList, notesOn } from "./leftOut.js";
 import { LIMITS } from "./limits.js";
 import { isRecord, keyword, readFields } from "./readFields.js";
@@ -79,6 +85,8 @@ function readAnnotation(kind, given) {
     text: ANNOTATION_TEXT,
   };
   const fields = readFields(annotationFields[kind], given);
+  if (kind === "label" && given.heightMm)
+    Object.assign(fields, readFields(LETTERING_FIELDS, given));
   if (!given.attachments) return fields;
   return {
     ...fields,

@@ -123,7 +123,7 @@ export function fromVersion1(data, { sparse, unknownFields }) {
   return {
     ...upgrade(without("results", data), SCHEME, SCHEME_FIELDS),
     annotations: Array.isArray(annotations)
-      ? annotations.map((given) => without("attachments", given))
+      ? annotations.map((given) => without("heightMm", without("attachments", given)))
       : annotations,
     elements: data.elements.map(upgradeElement),
     overlays: upgrade(data.overlays, OVERLAYS, OVERLAY_FIELDS),

@@ -50,7 +50,8 @@ test("a file of another kind is named as such, whatever it is called", async () 
   await refuses("%PDF-1.7\n", "lab.json", /is a PDF/);
   await refuses("PK\x03\x04\x14\0\0\0", "lab.docx", /ZIP archive/);
   await refuses(`{\\rtf1\\ansi ${FILE}}`, "lab.json", /rich text/);
-  await refuses("RDM; LEN", "TESSAR.SEQ", /lens file from another program/);
+  await refuses("RDM; LEN", "TESSAR.SEQ", /CODE V lens file/);
+  await refuses("LEN NEW", "tessar.len", /OSLO lens file/);
   await refuses("x,power\r\n0,1\r\n", "sweep.csv", /not JSON/);
   await refuses(Buffer.alloc(LIMITS.schemeBytes + 1, "a"), "log.txt", /too large/);
 });

@@ -59,8 +59,8 @@ test("a picker that is cancelled or fails changes nothing, and can be tried agai
 
   offerFile(JSON.stringify({ name: "5 µm", elements: [SAMPLE.elements[0], { kind: "fibre" }] }));
   await press(/Choose a file/);
+  await findText("Skipped 1 element of unknown kind: fibre.");
   await findText("Imported “5 µm”");
-  expect(screen.getByText("Skipped 1 element of unknown kind: fibre.")).toBeOnTheScreen();
   expect(await storedSchemes()).toHaveLength(2);
 });
 

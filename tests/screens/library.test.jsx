@@ -45,6 +45,8 @@ async function importSample(press) {
   offerFile(`\uFEFF${FILE}`);
   await press("Import JSON");
   await press(/Choose a file/);
+  await layOutBoard();
+  await press("Back");
   return screen.findByTestId("scheme-card", {}, PATIENTLY);
 }
 

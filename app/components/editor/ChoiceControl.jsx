@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { say } from "../../../modules/text/index.js";
 import Chip from "../Chip.jsx";
+import GlassChip from "../glasses/GlassChip.jsx";
 import useStyles from "./inspector.styles.js";
 import Strip from "./Strip.jsx";
 
@@ -21,6 +22,18 @@ export default function ChoiceControl({ field, value, disabled, inDeck, onChange
       onPress={() => onChange(choice)}
     />
   ));
+  if (field.hasCatalogues) {
+    const name = Object.hasOwn(field.choices, value) ? null : value;
+    chips.unshift(
+      <GlassChip
+        key="catalogues"
+        name={name}
+        disabled={disabled}
+        style={styles.choice}
+        onChoose={onChange}
+      />,
+    );
+  }
 
   if (!inDeck || isFewChoices(field)) {
     return (

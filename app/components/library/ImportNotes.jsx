@@ -12,6 +12,19 @@ import useStyles from "./importing.styles.js";
 
 const MOST_NOTES = 30;
 
+export function NoteList({ title, notes }) {
+  const styles = useStyles();
+  return (
+    <Section title={title}>
+      {firstNotes(notes, MOST_NOTES).map((note) => (
+        <Text key={note} selectable tone="muted" style={styles.note}>
+          {note}
+        </Text>
+      ))}
+    </Section>
+  );
+}
+
 /** What an import saved, and what it could not keep. */
 export default function ImportNotes({ summary, notes, onDone }) {
   const styles = useStyles();
@@ -24,13 +37,7 @@ export default function ImportNotes({ summary, notes, onDone }) {
         <Icon name="checkmark-circle" tone="accent" />
         <AlertText text={summary} variant="strong" tone="text" style={styles.fill} />
       </View>
-      <Section title={t("importing:notes")}>
-        {firstNotes(notes, MOST_NOTES).map((note) => (
-          <Text key={note} selectable tone="muted" style={styles.note}>
-            {note}
-          </Text>
-        ))}
-      </Section>
+      <NoteList title={t("importing:notes")} notes={notes} />
       <Button ref={done} kind="primary" label={t("common:done")} onPress={onDone} />
     </>
   );

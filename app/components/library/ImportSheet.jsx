@@ -7,6 +7,7 @@ import { useServices } from "../../context/ServicesContext.js";
 import { useImport } from "../../hooks/library/useImport.js";
 import Banner from "../Banner.jsx";
 import Button from "../Button.jsx";
+import GlassFinder from "../glasses/GlassFinder.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
 import Sheet from "../Sheet.jsx";
@@ -33,12 +34,14 @@ export default function ImportSheet({ visible, onClose }) {
     onClose();
   }
 
-  const { isBusy, importChosenFile, importText } = useImport(({ summary, notes }) => {
-    setTyped("");
-    if (notes.length > 0) return setOutcome({ summary, notes });
-    if (summary) notify(summary);
-    close();
-  });
+  const { isBusy, glassQuestion, importChosenFile, importText } = useImport(
+    ({ summary, notes }) => {
+      setTyped("");
+      if (notes.length > 0) return setOutcome({ summary, notes });
+      if (summary) notify(summary);
+      close();
+    },
+  );
 
   async function paste() {
     const text = await clipboard.paste().catch(() => "");
@@ -47,6 +50,13 @@ export default function ImportSheet({ visible, onClose }) {
   }
 
   const sheet = { title: t("importing:title"), visible, onClose: close };
+  if (glassQuestion) {
+    return (
+      <Sheet {...sheet} title={glassQuestion.title} onClose={() => glassQuestion.answer(null)}>
+        <GlassFinder reason={glassQuestion.message} onChoose={glassQuestion.answer} />
+      </Sheet>
+    );
+  }
   if (outcome) {
     return (
       <Sheet {...sheet}>

@@ -2,11 +2,12 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { annotationReading, isAdrift } from "../../../modules/instruments/index.js";
-import { ANNOTATION_TEXT } from "../../../modules/scheme/index.js";
+import { ANNOTATION_TEXT, LETTERING_FIELDS } from "../../../modules/scheme/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { itemsChanged } from "../../store/editorSlice.js";
+import NumberField from "../fields/NumberField.jsx";
 import TextField from "../TextField.jsx";
 import { ANNOTATION_KINDS } from "./annotationKinds.js";
 import AnnotationPoint from "./AnnotationPoint.jsx";
@@ -24,7 +25,7 @@ export default function AnnotationFields({ annotation, children }) {
   const change = (changed, run) => dispatch(itemsChanged({ annotations: [changed], run }));
 
   // At a desk, whoever has just placed a label types at once, and the letters would be shortcuts.
-  const awaitsText = hasMouse && !figure && annotation.text === "";
+  const awaitsText = hasMouse && pointIds.length === 1 && annotation.text === "";
   const textField = (
     <TextField
       autoFocus={awaitsText}
@@ -47,6 +48,13 @@ export default function AnnotationFields({ annotation, children }) {
       </View>
       {isAdrift(annotation) && <Note>{t("attachments:adrift")}</Note>}
       {figure && textField}
+      {annotation.heightMm && (
+        <NumberField
+          field={LETTERING_FIELDS.heightMm}
+          value={annotation.heightMm}
+          onChange={(mm) => change(["heightMm"], mm)}
+        />
+      )}
       {pointIds.map((id, index) => (
         <AnnotationPoint key={id} annotation={annotation} index={index} onChange={change} />
       ))}

@@ -57,7 +57,8 @@ export default function RulersTool({ scheme: { annotations }, draft, boardRef })
   const hidesInspector = ["deck", "side"].includes(useEditorLayout().layout);
   if (draft.kind) return <Placing draft={draft} boardRef={boardRef} />;
 
-  const actions = Object.keys(ANNOTATION_KINDS).map((kind) => (
+  const offered = Object.keys(ANNOTATION_KINDS).filter((kind) => ANNOTATION_KINDS[kind].sample);
+  const actions = offered.map((kind) => (
     <Button
       key={kind}
       compact

@@ -14,4 +14,7 @@ export const ANNOTATION_KINDS = {
     sample: [[50, -30], [-50, -30], [10, 50]],
   },
   label: { icon: "text-outline", pointIds: ["centre"], sample: [[0, 0]] },
+  // These have no sample, and come only with an imported scene.
+  line: { icon: "remove-outline", pointIds: ["start", "end"] },
+  arrow: { icon: "arrow-forward-outline", pointIds: ["start", "end"] },
 };

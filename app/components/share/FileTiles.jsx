@@ -1,10 +1,14 @@
+import { lensRouteOf } from "../../../modules/instruments/index.js";
 import { t } from "../../../modules/text/index.js";
 import { canShowIn3D, PICTURE_SIZE } from "../../../modules/viewer/index.js";
 import { useImageExports } from "../../context/ImageExportsContext.jsx";
+import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useSchemeFile } from "../../hooks/library/useSchemeFile.js";
 import { useNotation } from "../../hooks/share/useNotation.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
+import { loadImporters } from "../../utils/library/readImport.js";
+import { reasonFor } from "../../utils/library/storageFailure.js";
 import { Tile, Tiles } from "./Tiles.jsx";
 
 const FileTile = ({ id, ...tile }) => (
@@ -19,6 +23,7 @@ function ImageTile({ icon, ...image }) {
 
 export default function FileTiles({ scheme }) {
   const { compute } = useServices();
+  const { warn } = useMessages();
   const shareFile = useShareFile();
   const fileOf = useSchemeFile();
   const notation = useNotation();
@@ -39,6 +44,15 @@ export default function FileTiles({ scheme }) {
       mimeType: "image/svg+xml",
       text: await svgOn("light"),
     });
+
+  const shareLens = () =>
+    loadImporters()
+      .then(({ exportZemax }) => exportZemax(scheme))
+      .then(
+        (text) =>
+          shareFile({ name: `${scheme.name}.zmx`, mimeType: "application/octet-stream", text }),
+        (error) => warn(reasonFor(error)),
+      );
 
   return (
     <Tiles title={t("share:sections.files")}>
@@ -64,6 +78,9 @@ export default function FileTiles({ scheme }) {
         icon="document-text-outline"
         onPress={() => fileOf(scheme).then(shareFile)}
       />
+      {lensRouteOf(scheme.elements) && (
+        <FileTile id="zemax" icon="aperture-outline" onPress={shareLens} />
+      )}
     </Tiles>
   );
 }

@@ -5,20 +5,24 @@ import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { importScheme } from "../../store/library/changes.js";
+import { importNoted } from "../../store/library/importNotesSlice.js";
 import { restoreBackup } from "../../store/persistence/allThings.js";
-import { chooseFile, firstNotes, readFile, readText } from "../../utils/library/readImport.js";
+import { chooseFile, readFile, readText } from "../../utils/library/readImport.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
+import { useImportQuestions } from "./useImportQuestions.js";
 import { useOpenInStudio } from "./useOpenInStudio.js";
 
 /**
- * `importChosenFile()` and `importText(text)` save what they are given, or open a lone link, and
- * call `onAccepted({summary, notes})`. Each resolves with why it was refused, or with null.
+ * `importChosenFile()`, `importFiles(list)` and `importText(text)` take in what they are given, and
+ * call `onAccepted({summary, notes})`. A single scheme opens in the editor, which shows its notes.
+ * Each resolves with why it was refused, or with null. The caller shows the `glassQuestion`.
  */
 export function useImport(onAccepted) {
   const dispatch = useDispatch();
   const { files } = useServices();
-  const { warn } = useMessages();
+  const { notify } = useMessages();
   const open = useOpenInStudio();
+  const { glassQuestion, withAnswers } = useImportQuestions();
   const [isBusy, setBusy] = useState(false);
 
   async function restore({ schemes, records, notes }) {
@@ -32,31 +36,60 @@ export function useImport(onAccepted) {
     };
   }
 
-  async function save(schemes) {
+  async function saveAll(schemes) {
     const saved = [];
     for (const scheme of schemes) saved.push(await dispatch(importScheme(scheme)));
-    return saved.length === 1
-      ? t("importing:imported", { name: saved[0].name })
-      : t("importing:importedSchemes", { count: saved.length });
+    return saved;
   }
 
-  async function accept(reading) {
-    setBusy(true);
-    const imported = await reading;
+  // A link is only looked at, but a file is kept.
+  async function openOne({ format, scheme, notes }) {
+    const [saved] = format === "link" ? [] : await saveAll([scheme]);
+    onAccepted({ summary: null, notes: [] });
+    if (await open(saved ?? scheme, { saved: Boolean(saved) })) dispatch(importNoted(notes));
+    if (saved) notify(t("importing:imported", { name: saved.name }));
+  }
+
+  async function accept(imported) {
+    if (!imported) return;
     const { format, schemes, notes } = imported;
     if (format === "backup") return onAccepted(await restore(imported));
-    if (format !== "link" || schemes.length > 1) {
-      return onAccepted({ summary: await save(schemes), notes });
-    }
-    onAccepted({ summary: null, notes: [] });
-    if ((await open(schemes[0])) && notes.length > 0) warn(firstNotes(notes, 3).join(" "));
+    if (schemes.length === 1) return openOne(imported);
+    const { length: count } = await saveAll(schemes);
+    onAccepted({ summary: t("importing:importedSchemes", { count }), notes });
   }
 
-  const refusalOf = (work) => work.then(() => null, reasonFor).finally(() => setBusy(false));
+  /** Several files as one import. One that is refused is only noted. */
+  async function readAll(list) {
+    const [schemes, notes] = [[], []];
+    for (const file of list) {
+      const add = (message) => notes.push(t("importing:ofFile", { name: file.name, message }));
+      const imported = await withAnswers(readFile, file).catch(
+        (error) => void add(reasonFor(error)),
+      );
+      if (imported?.format === "backup") add((await restore(imported)).summary);
+      else schemes.push(...(imported?.schemes ?? []));
+      imported?.notes.forEach(add);
+    }
+    return { format: "scheme", scheme: schemes[0], schemes, notes };
+  }
+
+  function refusalOf(reading) {
+    setBusy(true);
+    return reading
+      .then(accept)
+      .then(() => null, reasonFor)
+      .finally(() => setBusy(false));
+  }
+
+  const importFiles = (list) =>
+    refusalOf(list.length === 1 ? withAnswers(readFile, list[0]) : readAll(list));
   return {
     isBusy,
+    glassQuestion,
+    importFiles,
     importChosenFile: () =>
-      refusalOf(chooseFile(files).then((file) => file && accept(readFile(file)))),
-    importText: (text) => refusalOf(accept(readText(text))),
+      chooseFile(files).then((file) => file && importFiles([file]), reasonFor),
+    importText: (text) => refusalOf(withAnswers(readText, text)),
   };
 }

@@ -1,10 +1,32 @@
 import { pickDocument } from "../pickDocument.js";
 import { safeFileName } from "../safeFileName.js";
+import { listen } from "./listen.js";
 
 // Safari reads the address only after its user has agreed to the download.
 const DOWNLOAD_LIFETIME_MS = 60_000;
 
+const carriesFiles = (event) => event.dataTransfer?.types.includes("Files");
+
 export const files = {
+  onDrop({ onHover, onFiles }) {
+    // Each element that the pointer crosses sends its own pair of events.
+    let depth = 0;
+    const hover = (change) => (event) =>
+      carriesFiles(event) && onHover((depth = Math.max(0, depth + change)) > 0);
+    const stops = [
+      listen("dragenter", hover(1)),
+      listen("dragleave", hover(-1)),
+      listen("dragover", (event) => carriesFiles(event) && event.preventDefault()),
+      listen("drop", (event) => {
+        if (!carriesFiles(event)) return;
+        event.preventDefault();
+        hover(-depth)(event);
+        onFiles([...event.dataTransfer.files]);
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  },
+
   pick: async (type) => (await pickDocument(type))?.file ?? null,
 
   async scalePicture(file, sizesFor) {

@@ -12,6 +12,8 @@ export function writeToCache(path, { text, base64 }) {
 }
 
 export const files = {
+  onDrop: () => () => {},
+
   async pick(type) {
     const document = await pickDocument(type);
     if (!document) return null;

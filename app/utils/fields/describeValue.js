@@ -10,7 +10,8 @@ function briefAmount({ unit, nullLabel, integer }, value, units) {
 const BY_TYPE = {
   number: briefAmount,
   toggle: (field, isOn) => t(isOn ? "common:on" : "common:off"),
-  choice: ({ choices }, value) => (value === null ? t("editor:field.custom") : say(choices[value])),
+  choice: ({ choices }, value) =>
+    choices[value]?.key ? say(choices[value]) : (value ?? t("editor:field.custom")),
   wavelengths: ({ item }, list) =>
     list.length === 1
       ? briefAmount(item, list[0])

@@ -5,19 +5,19 @@ const failAs = (id) => (cause) => {
   throw new SchemeError(phrase(`importing:failures.${id}`), { cause });
 };
 
-const loadImporters = () =>
+export const loadImporters = () =>
   import("../../../modules/importers/index.js").catch(failAs("notLoaded"));
 
 /** The file that the user chose, or null if they cancelled. */
 export const chooseFile = (files) => files.pick().catch(failAs("unreadable"));
 
-export async function readFile(file) {
+export async function readFile(file, answers) {
   checkFileSize(file.size);
   const { importFile } = await loadImporters();
-  return importFile(await file.arrayBuffer().catch(failAs("unreadable")), file.name);
+  return importFile(await file.arrayBuffer().catch(failAs("unreadable")), file.name, answers);
 }
 
-export const readText = async (text) => (await loadImporters()).importText(text);
+export const readText = async (text, answers) => (await loadImporters()).importText(text, answers);
 
 /** Up to `most` different notes, and then a count of the rest. */
 export function firstNotes(notes, most) {

@@ -8,7 +8,13 @@ import { colourFilterShapes, filmShapes, polarizerShapes, wavePlateShapes } from
 import { mirrorShapes } from "./mirrors.js";
 import { objectShapes } from "./object.js";
 import { createPen } from "./pen.js";
-import { detectorShapes, idealLensShapes, screenShapes, slitShapes } from "./sheets.js";
+import {
+  detectorShapes,
+  freeWallShapes,
+  idealLensShapes,
+  screenShapes,
+  slitShapes,
+} from "./sheets.js";
 import { extendedSourceShapes, rayBoxShapes, sourceShapes } from "./sources.js";
 
 const OFF_OPACITY = 0.25;
@@ -29,6 +35,7 @@ const SYMBOLS = {
   "filter.polarizer": polarizerShapes,
   "filter.waveplate": wavePlateShapes,
   slit: slitShapes,
+  "slit.path": freeWallShapes,
   crystal: crystalShapes,
   medium: mediumShapes,
   screen: screenShapes,

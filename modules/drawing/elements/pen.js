@@ -1,4 +1,4 @@
-import { directionOf } from "../../basics/index.js";
+import { distance, directionOf } from "../../basics/index.js";
 import { sampleCurve } from "../../engine/index.js";
 import { depthAt, isCircular, isObject, isSource } from "../../kinds/index.js";
 import { shownDeg, toScreen, zoomsOf } from "../frame.js";
@@ -31,7 +31,7 @@ export function createPen(element, frame) {
     const { from, to, curvature } = curve;
     if (!isCircular(curve))
       return sampleCurve(curve).reduce((d, point) => `${d}L${pair(at(point))}`, "");
-    const bulge = (Math.abs(curvature) * (to[1] - from[1]) ** 2 * zoom * stretch) / 8;
+    const bulge = (Math.abs(curvature) * distance(from, to) ** 2 * zoom * stretch) / 8;
     if (bulge < FLAT_BELOW_PT) return `L${pair(at(to))}`;
     // In two halves, as rounding the ends of one half circle would move its centre visibly.
     const v = (from[1] + to[1]) / 2;

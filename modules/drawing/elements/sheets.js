@@ -65,6 +65,14 @@ export function slitShapes(parts) {
   return strip ? [plate, ...fineOpeningShapes(parts, strip)] : [plate];
 }
 
+export function freeWallShapes({ curves, pen, colors }) {
+  const line = pen.strokes(curves);
+  return [
+    { ...line, stroke: colors.housingEdge, strokeWidth: pen.size(4) },
+    { ...line, stroke: colors.housing, strokeWidth: pen.size(2) },
+  ];
+}
+
 export function screenShapes({ curves: [sheet], pen, colors }) {
   const foot = (end) => [pen.at(end, -6, 0), pen.at(end, 6, 0)];
   return [

@@ -15,6 +15,8 @@ const LINE_LENGTH = 34;
 const LINE_HEIGHT = 16;
 const LETTER_ROOM = 8;
 const ALWAYS_SHOWN_LETTERS = 16;
+const LETTERING = { lineSpacing: 1.4, largestPt: 400 };
+const ARROWHEAD = { length: 7, halfWidth: 3 };
 
 /** A long name is cut short, or it would cover the next ruler's reading. */
 export function annotationCaption(annotation, units, room = 0) {
@@ -134,16 +136,53 @@ function wrapped(content) {
   return lines;
 }
 
+function letteringShapes({ text: content, heightMm, anchor }, [x, y], frame) {
+  const size = heightMm * frame.zoom;
+  const lines = size > LETTERING.largestPt ? [] : content.split("\n");
+  const lineY = (row) => y + (row - (lines.length - 1) / 2) * LETTERING.lineSpacing * size;
+  const style = { fontSize: size / frame.textScale, anchor, halo: null };
+  return lines.map((line, row) => text(frame, [x, lineY(row)], line, style));
+}
+
 /** Centred on its point. An empty one shows a faint word, so that it can still be found. */
-function labelShapes({ points, text: content }, frame) {
+function labelShapes(label, frame) {
+  const { points, text: content } = label;
   const [x, y] = toScreen(frame, points[0]);
   if (!content.trim()) return [text(frame, [x, y], t("board:label"), { fill: frame.colors.muted })];
+  if (label.heightMm) return letteringShapes(label, [x, y], frame);
   const lines = content.trim().split("\n").flatMap(wrapped);
   const lineY = (row) => y + (row - (lines.length - 1) / 2) * LINE_HEIGHT * frame.textScale;
   return lines.map((line, row) => text(frame, [x, lineY(row)], line));
 }
 
-const SHAPES_BY_KIND = { ruler: rulerShapes, protractor: protractorShapes, label: labelShapes };
+/** A plain line or an arrow, with its text beside its middle. */
+function lineShapes({ kind, points, text: content }, frame) {
+  const [start, end] = points.map((point) => toScreen(frame, point));
+  const pen = facing(start, end);
+  const size = Math.min(frame.symbolScale, pen.length / (2 * ARROWHEAD.length));
+  const barb = (side) => pen.at(end, -ARROWHEAD.length * size, side * ARROWHEAD.halfWidth * size);
+  const runs = [
+    ...visibleParts(frame, [points]),
+    ...(kind === "arrow" ? [[barb(1), end, barb(-1)]] : []),
+  ];
+  const beside = pen.at(midpoint(start, end), 0, CAPTION_GAP * frame.textScale);
+  return [
+    polylines(runs, {
+      stroke: frame.colors.ink,
+      strokeWidth: frame.symbolScale,
+      strokeOpacity: 0.8,
+    }),
+    ...(content.trim() ? [text(frame, beside, content)] : []),
+  ];
+}
+
+const SHAPES_BY_KIND = {
+  ruler: rulerShapes,
+  protractor: protractorShapes,
+  label: labelShapes,
+  line: lineShapes,
+  arrow: lineShapes,
+};
 
 /** One that is adrift is grey and broken. */
 export function annotationShapes(annotation, frame) {

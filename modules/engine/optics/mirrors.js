@@ -31,7 +31,7 @@ export function meetMirror(run, ray, hit) {
   const { mode, props } = hit.surface.part;
   const { reflectance } = props;
   if (!isSelected(props.reflectBandNm, props.invertBand, ray.wavelengthNm)) {
-    run.absorb(ray, 0);
+    if (!props.dichroic) run.absorb(ray, 0);
   } else if (props.opaqueBack || reflectance === 1 || mode === "rough" || mode === "grating") {
     run.absorb(ray, reflectance);
     sendBack(run, ray, hit);

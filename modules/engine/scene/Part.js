@@ -93,7 +93,9 @@ export class Part {
     for (const curve of this.curves) this.surfaces.push(new Surface(this, curve));
     /** Whether its own faces may touch each other, or are too many to search without the grid. */
     this.isIntricate =
-      props.shape === "polygon" && (this.curves.length > MANY_CURVES || !isConvex(this.surfaces));
+      traits.followsPath === true ||
+      (props.shape === "polygon" &&
+        (this.curves.length > MANY_CURVES || Boolean(props.arcsDeg) || !isConvex(this.surfaces)));
     this.box = boxAround(this.surfaces);
     this.bands = this.curves.length > MANY_CURVES ? new Map() : null;
     this.bandMm = (this.box.top - this.box.bottom) / BANDS;

@@ -37,7 +37,7 @@ export class Surface {
     const axisU = alongV / chord;
     const axisV = -alongU / chord;
     const originU = isFlat ? (from[0] + to[0]) / 2 : curve.vertexU;
-    const originV = isFlat ? (from[1] + to[1]) / 2 : 0;
+    const originV = isFlat ? (from[1] + to[1]) / 2 : curve.vertexV;
     const { cos, sin } = part;
     // Every surface overhangs its ends, so that no ray slips between two that meet.
     const overhang = part.isBody ? TIE_MM : JOINT_MM;
@@ -45,14 +45,16 @@ export class Surface {
     const y = part.y + originU * sin + originV * cos;
     const ux = axisU * cos - axisV * sin;
     const uy = axisU * sin + axisV * cos;
-    const minV = (isFlat ? -chord / 2 : from[1] * axisU) - overhang;
-    const maxV = (isFlat ? chord / 2 : to[1] * axisU) + overhang;
+    const minV = (isFlat ? -chord / 2 : (from[1] - originV) * axisU) - overhang;
+    const maxV = (isFlat ? chord / 2 : (to[1] - originV) * axisU) + overhang;
     const farthestV = maxV > -minV ? maxV : -minV;
 
     const asphere = curve.asphere === null ? null : new Asphere(curve, axisU, farthestV);
 
     // The rectangle around it, along its own axes.
-    const middleU = asphere?.middleU ?? sag(curvature * axisU, curve.conic, farthestV) / 2;
+    const nearestU = sag(curvature * axisU, curve.conic, Math.max(0, minV, -maxV));
+    const middleU =
+      asphere?.middleU ?? (nearestU + sag(curvature * axisU, curve.conic, farthestV)) / 2;
     const middleV = (minV + maxV) / 2;
     const middleX = x + middleU * ux - middleV * uy;
     const middleY = y + middleU * uy + middleV * ux;
@@ -69,7 +71,7 @@ export class Surface {
     this.middleX = middleX;
     this.middleY = middleY;
     this.halfLength = maxV - middleV + MARGIN_MM;
-    this.halfDepth = (asphere?.halfDepth ?? abs(middleU)) + MARGIN_MM;
+    this.halfDepth = (asphere?.halfDepth ?? abs(middleU - nearestU)) + MARGIN_MM;
     /** The most that its depth adds to the square of its reach, in any direction. */
     this.bulge = this.halfDepth * (2 * this.halfLength + this.halfDepth);
     // A body's face is met from one side only, and a sheet from both.
@@ -85,8 +87,8 @@ export class Surface {
     this.vertexY = y;
     this.minV = minV;
     this.maxV = maxV;
-    /** A body's face is even about v = 0, and past this its ends count as corners. */
-    this.cornerVSquared = part.hasCorners ? Math.max(0, maxV - 2 * TIE_MM) ** 2 : Infinity;
+    /** Past this, the ends of a body's face count as corners. Most faces are even about v = 0. */
+    this.cornerVSquared = part.hasCorners ? Math.max(0, farthestV - 2 * TIE_MM) ** 2 : Infinity;
     this.id = -1;
     /** The grid's cell in which it was last met, from which to look for the next ray's. */
     this.column = 0;

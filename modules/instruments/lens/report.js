@@ -137,6 +137,11 @@ export const cardinalPoints = memoized((elements) => {
   return sides ? [front.focus, back.focus, ...sides.map((side) => side.principalPoint)] : [];
 });
 
+/** The System that a lens report would describe, among whole elements, or null. */
+export const lensRouteOf = memoized(
+  (elements) => findSystems(elements, workingWavelength(elements)).systems?.[0] ?? null,
+);
+
 /**
  * The lenses and curved mirrors that the first source shines through, as one system;
  * docs/instruments.md names every figure. Without a report the lengths are null, and the `problem`

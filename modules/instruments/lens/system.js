@@ -30,6 +30,7 @@ import { firstSource, testSource } from "./testLight.js";
  * @typedef {object} System
  * @property {object} bench  these and nothing else
  * @property {import("../paraxial/bench.js").Crossing[]} route
+ * @property {object[]} media  by the `medium` of that route's segments
  * @property {object} start  the principal axis, from where test rays set out
  * @property {number} widthMm  of the first optic
  */
@@ -125,6 +126,7 @@ function systemOf({ before, optics, after }, elements, source) {
   return {
     bench: createBench(elements.filter((it) => used.has(it) || isIris(it))),
     route,
+    media: elements,
     start: axisThrough(pointOn(back, isInside ? backMm / 2 : backMm), [-back.cos, -back.sin]),
     widthMm: widthOf(optics[0].crossing.element),
   };

@@ -169,6 +169,19 @@ export const vertices = (id, fallback, options) => ({
   ...options,
 });
 
+/** The angle through which each edge of an outline turns. One that is not listed is straight. */
+export const arcs = (options) => ({
+  type: "terms",
+  ...named("arcs"),
+  fallback: null,
+  optional: true,
+  nullLabel: phrase("kinds:nulls.none"),
+  item: angle("arcs", 0, { min: -350, max: 350, span: [-90, 90] }),
+  minItems: 0,
+  maxItems: ELEMENT_LIMITS.vertices,
+  ...options,
+});
+
 export const points = (count) =>
   vertices("points", undefined, { item: coordinate("point"), minItems: count, maxItems: count });
 

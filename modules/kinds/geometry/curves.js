@@ -1,5 +1,6 @@
-// A curve is a straight line, or a piece of the conic u = vertexU + sag(v), in its element's frame.
-// Its `asphere` is null, or the factors of v², v⁴, v⁶… that are added to u.
+// A curve is a straight line, or a piece of the conic u = vertexU + sag(v − vertexV), in its
+// element's frame. Its `asphere` is null, or the factors of v², v⁴, v⁶… that are added to u.
+import { distance } from "../../basics/index.js";
 
 const LARGEST_TURN_PER_STEP = Math.PI / 60;
 const FEWEST_STEPS = 8;
@@ -21,6 +22,7 @@ export const line = (role, from, to) => ({
   conic: 0,
   asphere: null,
   vertexU: 0,
+  vertexV: 0,
 });
 
 export const isStraight = ({ curvature, asphere }) => curvature === 0 && asphere === null;
@@ -28,22 +30,22 @@ export const isStraight = ({ curvature, asphere }) => curvature === 0 && asphere
 export const isCircular = ({ conic, asphere }) => conic === 0 && asphere === null;
 
 /** The u of an arc at height v. */
-export function depthAt({ vertexU, curvature, conic, asphere }, v) {
+export function depthAt({ vertexU, vertexV = 0, curvature, conic, asphere }, v) {
   let added = 0;
   for (let i = asphere?.length ?? 0; i > 0; i--) added = (added + asphere[i - 1]) * v * v;
-  return vertexU + sag(curvature, conic, v) + added;
+  return vertexU + sag(curvature, conic, v - vertexV) + added;
 }
 
 export function arc(role, vertexU, curvature, conic, fromV, toV, asphere = null) {
-  const curve = { role, from: null, to: null, curvature, conic, asphere, vertexU };
+  const curve = { role, from: null, to: null, curvature, conic, asphere, vertexU, vertexV: 0 };
   curve.from = [depthAt(curve, fromV), fromV];
   curve.to = [depthAt(curve, toV), toV];
   return curve;
 }
 
 /** The angle whose tangent is du/dv at height v of an arc, by which its normal leans from u. */
-export function normalAngleAt({ curvature, conic, asphere }, v) {
-  const bend = curvature * v;
+export function normalAngleAt({ vertexV = 0, curvature, conic, asphere }, v) {
+  const bend = curvature * (v - vertexV);
   const root = Math.sqrt(Math.max(0, 1 - (1 + conic) * bend * bend));
   let added = 0;
   for (let i = asphere?.length ?? 0; i > 0; i--) added = added * v * v + 2 * i * asphere[i - 1];
@@ -52,7 +54,7 @@ export function normalAngleAt({ curvature, conic, asphere }, v) {
 
 /** Points along a curve, ends included, spaced so that it turns equally between them. */
 export function sampleCurve(curve) {
-  const { from, to, curvature, conic, vertexU } = curve;
+  const { from, to, curvature, conic, vertexU, vertexV = 0 } = curve;
   if (isStraight(curve)) return [from, to];
   if (curve.asphere !== null) {
     return Array.from({ length: ASPHERE_STEPS + 1 }, (_, step) => {
@@ -67,7 +69,7 @@ export function sampleCurve(curve) {
   for (let step = 1; step < steps; step++) {
     const sine = Math.sin(start + (turn * step) / steps);
     const v = sine / (curvature * Math.sqrt(1 + conic * sine * sine));
-    points.push([vertexU + sag(curvature, conic, v), v]);
+    points.push([vertexU + sag(curvature, conic, v), vertexV + v]);
   }
   points.push(to);
   return points;
@@ -82,7 +84,8 @@ export function enclosedArea(curves) {
     const { from, to, curvature } = curves[i];
     if (isCircular(curves[i])) {
       area += sweptArea(from, to);
-      if (curvature !== 0) area -= circularSegmentArea(curvature, to[1] - from[1]);
+      if (curvature === 0) continue;
+      area -= circularSegmentArea(curvature, Math.sign(to[1] - from[1]) * distance(from, to));
     } else {
       const points = sampleCurve(curves[i]);
       for (let j = 1; j < points.length; j++) area += sweptArea(points[j - 1], points[j]);

@@ -1,10 +1,11 @@
 import { enclosedArea, line } from "./curves.js";
+import { arcsBackward, curvesOfEdge, edgesThrough } from "./edges.js";
 
 /**
  * An element's geometry in its own frame, where points are [u, v].
  *
- * A curve is `{role, from, to, curvature, conic, vertexU}`: straight when `curvature` is 0, else
- * u = vertexU + sag(curvature, conic, v), a circle of radius 1/curvature when `conic` is 0.
+ * A curve is `{role, from, to, curvature, conic, vertexU, vertexV}`: straight when `curvature` is 0, else
+ * u = vertexU + sag(curvature, conic, v − vertexV), a circle of radius 1/curvature when `conic` is 0.
  *
  * A body's curves join end to end, counter-clockwise, with the roles "face" and "rim". A sheet's
  * are its solid parts, from −v to +v, with the role "sheet", or "grating" for fine openings.
@@ -20,11 +21,11 @@ export const flatSheet = (lengthMm) =>
 
 export const plate = ({ lengthMm }) => flatSheet(lengthMm);
 
-export function polygon(corners) {
-  const edgesOf = (points) =>
-    points
-      .map((point, i) => line("face", point, points[(i + 1) % points.length]))
-      .filter(({ from, to }) => from[0] !== to[0] || from[1] !== to[1]);
-  const edges = edgesOf(corners);
-  return body(enclosedArea(edges) >= 0 ? edges : edgesOf([...corners].reverse()));
+export function polygon(vertices, arcsDeg = null) {
+  const curvesOf = (corners, arcs) =>
+    edgesThrough([...corners, corners[0]], arcs).flatMap((edge) => curvesOfEdge("face", edge));
+  const curves = curvesOf(vertices, arcsDeg);
+  if (enclosedArea(curves) >= 0) return body(curves);
+  const backward = arcsBackward({ vertices, arcsDeg })?.map((turnDeg) => -turnDeg);
+  return body(curvesOf([...vertices].reverse(), backward));
 }

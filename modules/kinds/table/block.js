@@ -2,7 +2,7 @@
 import { segmentsCross, sumOf, triangleArea } from "../../basics/index.js";
 import { broken } from "../defineKind.js";
 import * as field from "../fields/types.js";
-import { arc, line } from "../geometry/curves.js";
+import { arc, line, sampleCurve } from "../geometry/curves.js";
 import { body, polygon } from "../geometry/shapes.js";
 
 export const BLOCK_FIELDS = {
@@ -23,8 +23,8 @@ export const BLOCK_FIELDS = {
 };
 
 /** A box starts with its −u face. A disc is two half circles, and a semicircle its −u half. */
-export function blockShape({ shape, thicknessMm, widthMm, vertices }) {
-  if (shape === "polygon") return polygon(vertices);
+export function blockShape({ shape, thicknessMm, widthMm, vertices, arcsDeg }) {
+  if (shape === "polygon") return polygon(vertices, arcsDeg);
   const u = thicknessMm / 2;
   const v = widthMm / 2;
   if (shape === "disc") {
@@ -37,8 +37,11 @@ export function blockShape({ shape, thicknessMm, widthMm, vertices }) {
   return polygon([[-u, v], [-u, -v], [u, -v], [u, v]]);
 }
 
-export function blockRule({ shape, vertices }) {
-  if (shape !== "polygon") return null;
+export function blockRule(props) {
+  if (props.shape !== "polygon") return null;
+  const vertices = props.arcsDeg
+    ? blockShape(props).curves.flatMap((curve) => sampleCurve(curve).slice(1))
+    : props.vertices;
   const edges = vertices.map((vertex, i) => [vertex, vertices[(i + 1) % vertices.length]]);
   const crossed = edges.some(([a, b], i) =>
     edges.some(([c, d], j) => j > i && segmentsCross(a, b, c, d)),

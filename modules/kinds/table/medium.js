@@ -65,7 +65,9 @@ const GRADIENT = { optional: true, min: -1000, max: 1000, span: [-0.01, 0.01], s
 export const medium = defineKind("medium", {
   fields: {
     ...BLOCK_FIELDS,
+    arcsDeg: field.arcs({ usedWhen: BLOCK_FIELDS.vertices.usedWhen }),
     ...substanceFields(),
+    coated: field.toggle("coated", false, { optional: true }),
     absorptionPerMm: field.number("absorption", 0, {
       unit: "/mm",
       min: 0,

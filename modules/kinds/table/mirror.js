@@ -6,12 +6,13 @@ import { arc, curvatureOf } from "../geometry/curves.js";
 import { widestConicMm } from "../geometry/lenses.js";
 import { sheet } from "../geometry/shapes.js";
 import { ROLE } from "../roles.js";
+import { hasNoPath, PATH_FIELDS, PATH_MODE, pathRule } from "./path.js";
 
-const isCurved = (props) => props.curvatureMm !== null;
+const isCurved = (props) => props.curvatureMm !== null && hasNoPath(props);
 
 const isIdeal = (props) => props.ideal && isCurved(props);
 
-const isReal = (props) => !isIdeal(props);
+const isReal = (props) => !isIdeal(props) && hasNoPath(props);
 
 const widestMm = (props) =>
   isIdeal(props) ? Infinity : widestConicMm(props.curvatureMm, props.conic);
@@ -27,6 +28,7 @@ function shape(props) {
 }
 
 function rule(props) {
+  if (props.path) return pathRule(props);
   if (props.holeMm >= props.lengthMm) return broken("holeMm", "holeTooLarge");
   if (props.lengthMm <= widestMm(props)) return null;
   return broken("lengthMm", "mirrorTooLong", { limit: upperLimit(widestMm(props), "mm") });
@@ -40,14 +42,19 @@ function varietyId({ reflectance, curvatureMm, conic }) {
 
 export const mirror = defineKind("mirror", {
   fields: {
-    lengthMm: field.length("length", 40),
-    curvatureMm: field.radius("radius", null),
+    lengthMm: field.length("length", 40, { usedWhen: hasNoPath }),
+    curvatureMm: field.radius("radius", null, { usedWhen: hasNoPath }),
     ideal: field.toggle("idealMirror", false, { optional: true, usedWhen: isCurved }),
     conic: field.conic("conic", {
       optional: true,
       usedWhen: (props) => isCurved(props) && !props.ideal,
     }),
-    holeMm: field.length("hole", 0, { optional: true, min: 0, span: [0, 100] }),
+    holeMm: field.length("hole", 0, {
+      optional: true,
+      min: 0,
+      span: [0, 100],
+      usedWhen: hasNoPath,
+    }),
     reflectance: field.fraction("reflectance", 1, { optional: true }),
     opaqueBack: field.toggle("opaqueBack", false, { optional: true }),
     roughness: field.fraction("roughness", 0, { optional: true, usedWhen: isReal }),
@@ -56,6 +63,10 @@ export const mirror = defineKind("mirror", {
       nullLabel: phrase("kinds:nulls.all"),
     }),
     invertBand: field.toggle("invertBand", false, {
+      optional: true,
+      usedWhen: (props) => props.reflectBandNm !== null,
+    }),
+    dichroic: field.toggle("dichroic", false, {
       optional: true,
       usedWhen: (props) => props.reflectBandNm !== null,
     }),
@@ -68,6 +79,7 @@ export const mirror = defineKind("mirror", {
       step: 10,
       usedWhen: (props) => isReal(props) && props.roughness === 0,
     }),
+    ...PATH_FIELDS,
   },
   rule,
   role: ROLE.MIRROR,
@@ -78,6 +90,7 @@ export const mirror = defineKind("mirror", {
   flip: (element) =>
     isCurved(element.props) || element.props.opaqueBack ? halfTurn(element) : null,
   pickMode(props) {
+    if (props.path) return "path";
     if (isIdeal(props)) return "ideal";
     if (props.roughness > 0) return "rough";
     if (props.linesPerMm > 0) return "grating";
@@ -106,5 +119,6 @@ export const mirror = defineKind("mirror", {
       essentials: () => ["gratingLines", "angle"],
       sample: { linesPerMm: 500 },
     },
+    path: PATH_MODE,
   },
 });

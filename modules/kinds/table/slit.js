@@ -5,10 +5,12 @@ import { sheet } from "../geometry/shapes.js";
 import { diffracts, FEWEST_GRATING_OPENINGS, slitCurves } from "../geometry/slits.js";
 import { ELEMENT_LIMITS } from "../limits.js";
 import { ROLE } from "../roles.js";
+import { hasNoPath, PATH_FIELDS, PATH_MODE, pathRule } from "./path.js";
 
 const FINE = { unit: "fineMm", min: 0.00001, span: [0.01, 60], step: 0.01 };
 
-function rule({ widthMm, count, pitchMm }) {
+function rule({ widthMm, count, pitchMm, path }) {
+  if (path) return pathRule({ path });
   if (count < 2 || widthMm <= pitchMm) return null;
   return broken("pitchMm", "slitsOverlap", {
     width: lowerLimit(widthMm, "fineMm"),
@@ -39,16 +41,22 @@ function diffractingVariety({ count }) {
 
 export const slit = defineKind("slit", {
   fields: {
-    widthMm: field.length("slitWidth", 5, FINE),
-    count: field.count("slitCount", 1, { min: 0, max: 1_000_000, span: [0, 40] }),
+    widthMm: field.length("slitWidth", 5, { ...FINE, usedWhen: hasNoPath }),
+    count: field.count("slitCount", 1, {
+      min: 0,
+      max: 1_000_000,
+      span: [0, 40],
+      usedWhen: hasNoPath,
+    }),
     pitchMm: field.length("slitSeparation", (props) => 2 * props.widthMm, {
       ...FINE,
       inverseUnit: "lines/mm",
       optional: true,
       max: 2 * ELEMENT_LIMITS.distanceMm,
-      usedWhen: (props) => props.count > 1,
+      usedWhen: (props) => props.count > 1 && hasNoPath(props),
     }),
-    lengthMm: field.length("length", 40, { optional: true }),
+    lengthMm: field.length("length", 40, { optional: true, usedWhen: hasNoPath }),
+    ...PATH_FIELDS,
   },
   rule,
   editRule,
@@ -59,6 +67,7 @@ export const slit = defineKind("slit", {
       ? ["linesPerMm", "x", "angle"]
       : ["slitWidth", "slitSeparation", "slitCount", "x"],
   pickMode(props) {
+    if (props.path) return "path";
     if (props.count === 0) return "wall";
     return diffracts(props) ? "diffracting" : "aperture";
   },
@@ -79,5 +88,6 @@ export const slit = defineKind("slit", {
       essentials: () => ["length", "x", "y", "angle"],
       sample: { count: 0 },
     },
+    path: { ...PATH_MODE, role: ROLE.WALL },
   },
 });

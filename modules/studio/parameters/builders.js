@@ -1,7 +1,7 @@
 import { sameData } from "../../basics/index.js";
 import { editProblem, ELEMENT_FIELDS, field as fields, fieldProblem } from "../../kinds/index.js";
 
-function edited(element, changes) {
+export function edited(element, changes) {
   const changed = { ...element, ...changes };
   const problem = editProblem(changed, element);
   return problem ? { problem: problem.phrase } : { elements: [changed] };

@@ -3,7 +3,7 @@ import { field } from "../../kinds/index.js";
 import { abbeOf, glassFromAbbe, materialNamed } from "../../materials/index.js";
 import { phrase } from "../../text/index.js";
 import { NAMED_GLASSES } from "../named.js";
-import { derived } from "./builders.js";
+import { derived, edited } from "./builders.js";
 
 const UNNAMED = { material: null, materialData: null };
 
@@ -18,11 +18,21 @@ function abbeNumberOf(props) {
 const cauchyTermsOf = (props) =>
   props.material === null ? props.glass : glassFromAbbe(indexOf(props), abbeOf(props).vd);
 
-const material = derived(
-  field.choice("material", Object.keys(NAMED_GLASSES)),
-  (props) => (props.material && !props.materialData ? materialNamed(props.material).id : null),
+const builtIn = derived(
+  field.choice("material", Object.keys(NAMED_GLASSES), { hasCatalogues: true }),
+  ({ material, materialData }) =>
+    material && !materialData ? materialNamed(material).id : material,
   (id) => NAMED_GLASSES[id],
 );
+
+/** A glass from the catalogues reads as its name, and is set as the props that carry it. */
+const material = {
+  ...builtIn,
+  set: (element, value) =>
+    value?.glass
+      ? edited(element, { props: { ...element.props, ...value } })
+      : builtIn.set(element, value),
+};
 
 /** A glass by name, by its refractive index and Abbe number, or by Cauchy's terms. */
 export function glassParameters(_name, { parts, abbe: abbeField }) {

@@ -2,6 +2,7 @@ import { KINDS, modeOf } from "../../kinds/index.js";
 import { NAMED_CRYSTALS, NAMED_LIGHTS } from "../named.js";
 import { oneOf, placement, stored } from "./builders.js";
 import { bandParameters, dye } from "./colours.js";
+import { arcs, corners } from "./corners.js";
 import { detectorLengths, detectorMode, sight } from "./eye.js";
 import { glassParameters } from "./glass.js";
 import { asphereTerms, focalLength, lensModel, lensPower, lensWidth, shapedFaces } from "./lens.js";
@@ -14,6 +15,8 @@ const BY_FIELD = {
   "lens.idealFocalMm": () => lensModel,
   "mirror.ideal": () => mirrorModel,
   "lens.conic1": (name, field) => [shapedFaces, stored(name, field)],
+  "lens.asphere1": asphereTerms,
+  "lens.asphere2": asphereTerms,
   "mirror.curvatureMm": (name, field) => [mirrorFocalLength, stored(name, field)],
   "slit.count": () => slitCount,
   "slit.pitchMm": (name, field) => [stored(name, field), linesPerMm],
@@ -27,7 +30,8 @@ const BY_TYPE = {
   glass: glassParameters,
   band: bandParameters,
   wavelengths: (name, field) => [oneOf("colour", NAMED_LIGHTS), stored(name, field)],
-  terms: asphereTerms,
+  vertices: corners,
+  terms: arcs,
   derived: () => [],
   // A material's name and data are edited with its glass.
   text: () => [],

@@ -110,18 +110,22 @@ export const shapedFaces = derived(
   (isShaped) => (isShaped ? { asphere1: [], asphere2: [] } : SPHERES),
 );
 
-const EDITED_TERMS = [
-  { power: 4, scale: 1e6, unit: "×10⁻⁶/mm³" },
-  { power: 6, scale: 1e9, unit: "×10⁻⁹/mm⁵" },
-];
+const raised = (number) => [...String(number)].map((digit) => "⁰¹²³⁴⁵⁶⁷⁸⁹"[digit]).join("");
 
-/** The terms of an asphere that are tuned by hand, in units that a lens of the palette's size shows. */
-export const asphereTerms = (name, { id }) =>
-  EDITED_TERMS.map(({ power, scale, unit }) => {
-    const place = power / 2 - 1;
+/** A4 and A6 are always offered. So are those that a file gave, and the next after the last in use. */
+const isOffered = (terms, place) =>
+  place === 0 ? Boolean(terms[0]) : place <= 2 || place < terms.length || Boolean(terms[place - 1]);
+
+/** The terms of an asphere, in units that a lens of the palette's size shows. */
+export const asphereTerms = (name, { id, maxItems, usedWhen }) =>
+  Array.from({ length: maxItems }, (_, place) => {
+    const [power, decades] = [2 * (place + 1), 3 * (place + 1)];
+    const scale = Number(`1e${decades}`);
     return derived(
       field.number(`${id}${power}`, 0, {
-        unit,
+        label: phrase(`kinds:fields.${id}Term`, { power }),
+        usedWhen: (props) => usedWhen(props) && isOffered(props[name] ?? [], place),
+        unit: `×10⁻${raised(decades)}/mm${power > 2 ? raised(power - 1) : ""}`,
         min: -1e6 * scale,
         max: 1e6 * scale,
         span: [-20, 20],

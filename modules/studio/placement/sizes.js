@@ -16,7 +16,7 @@ function shrunk(element, factor) {
   const scaled = Object.entries(KINDS[kind].fields).map(([name, { type, unit }]) => {
     const value = props[name];
     if (type === "vertices")
-      return [name, value.map((vertex) => vertex.map((mm) => tidied(mm * factor)))];
+      return [name, value && value.map((vertex) => vertex.map((mm) => tidied(mm * factor)))];
     if (name in GRADIENT_POWERS) return [name, tidied(value / factor ** GRADIENT_POWERS[name])];
     const isSize = isLength(unit) && value !== null && (!keepsOpenings || name === "lengthMm");
     return [name, isSize ? tidied(value * factor) : value];

@@ -10,6 +10,7 @@ export { default as library } from "./library.json" with { type: "json" };
 export { default as light } from "./light.json" with { type: "json" };
 export { default as measure } from "./measure.json" with { type: "json" };
 export { default as picture } from "./picture.json" with { type: "json" };
+export { default as prescriptions } from "./prescriptions.json" with { type: "json" };
 export { default as puzzles } from "./puzzles.json" with { type: "json" };
 export { default as quantities } from "./quantities.json" with { type: "json" };
 export { default as results } from "./results.json" with { type: "json" };

@@ -25,7 +25,9 @@ export function annotationMarks(annotations, units) {
   const [lines, captions] = [[], []];
   for (const annotation of annotations) {
     const { kind, points, text } = annotation;
-    if (kind !== "label") {
+    if (kind === "line" || kind === "arrow") {
+      lines.push({ points: points.map(onBoard), style: "field" });
+    } else if (kind !== "label") {
       const point = onBoard(kind === "ruler" ? midpoint(...points) : points[1]);
       lines.push({ points: points.map(onBoard), style: kind });
       captions.push({ point, text: annotationCaption(annotation, units), isPinned: true });

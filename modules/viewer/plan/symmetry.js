@@ -37,6 +37,7 @@ const ACTS_ALIKE_ALL_ROUND = {
   lens: centred,
   mirror: (at, props) => (props.curvatureMm || props.holeMm ? centred(at) : flat(at, props)),
   "mirror.grating": () => false,
+  "mirror.path": () => false,
   "slit.wall": flat,
   "slit.aperture": (at, { count }) => count === 1 && centred(at),
   filter: flat,
