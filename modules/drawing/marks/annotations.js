@@ -15,7 +15,7 @@ const LINE_LENGTH = 34;
 const LINE_HEIGHT = 16;
 const LETTER_ROOM = 8;
 const ALWAYS_SHOWN_LETTERS = 16;
-const LETTERING = { lineSpacing: 1.4, largestPt: 400 };
+const LETTERING = { lineSpacing: 1.4, haloFromPt: 6, largestPt: 400 };
 const ARROWHEAD = { length: 7, halfWidth: 3 };
 
 /** A long name is cut short, or it would cover the next ruler's reading. */
@@ -140,7 +140,11 @@ function letteringShapes({ text: content, heightMm, anchor }, [x, y], frame) {
   const size = heightMm * frame.zoom;
   const lines = size > LETTERING.largestPt ? [] : content.split("\n");
   const lineY = (row) => y + (row - (lines.length - 1) / 2) * LETTERING.lineSpacing * size;
-  const style = { fontSize: size / frame.textScale, anchor, halo: null };
+  const style = {
+    fontSize: size / frame.textScale,
+    anchor,
+    ...(size < LETTERING.haloFromPt && { halo: null }),
+  };
   return lines.map((line, row) => text(frame, [x, lineY(row)], line, style));
 }
 

@@ -10,7 +10,7 @@ import { createExpander } from "./modules.js";
 import { withPresentNames } from "./oldNames.js";
 import { withOverlaps } from "./overlaps.js";
 import { createReading } from "./reading.js";
-import { withClearRims, withMirrorsFacingLight, withRunsJoined } from "./settle.js";
+import { noteCutLight, withClearRims, withMirrorsFacingLight, withRunsJoined } from "./settle.js";
 import { SHEETS } from "./sheets.js";
 import { SOURCES, withColoursJoined } from "./sources.js";
 import { unusable } from "./values.js";
@@ -105,6 +105,7 @@ function* readInSteps(scene, fileName, answers) {
 
   const outlines = new Map(bodies.map(({ element, edges }) => [element, edges]));
   elements = withClearRims(withMirrorsFacingLight(elements, reading), outlines, reading);
+  noteCutLight(elements, reading);
   yield;
   // Plain lines are the first to go where there is no room for all.
   const marks = parts.flatMap(({ annotation }) => annotation ?? []);

@@ -7,6 +7,7 @@ import { unusable } from "./values.js";
  * @typedef {object} Reading
  * @property {boolean} hasColours  Without them, all light is of one colour and glass does not disperse
  * @property {number[]} wavelengthsNm  Those of its sources
+ * @property {boolean} hidesRays  It shows only where images form
  * @property {number} density  Of its rays, with the `lengthScale` that a beam's is divided by
  * @property {number[][]} landmarks  Points that show how far the scene reaches
  * @property {object} overlays  The scheme's, which a reader may change
@@ -51,6 +52,7 @@ export function createReading(scene, objects) {
   const reading = {
     hasColours,
     wavelengthsNm: colours.length > 0 ? [...new Set(colours)] : [USUAL_NM],
+    hidesRays: scene.mode === "images",
     density: positive(scene.rayModeDensity, 0.1),
     lengthScale: positive(scene.lengthScale, 1),
     landmarks: objects.flatMap(landmarksOf),

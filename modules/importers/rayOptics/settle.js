@@ -1,6 +1,6 @@
 // Choices that depend on where the light goes, or on how many elements there are.
 import { distance, groupBy, toLocal, toWorld } from "../../basics/index.js";
-import { ENDED, endOf, startOf, traceRays } from "../../engine/index.js";
+import { ENDED, endOf, startOf, TRACE_LIMITS, traceRays } from "../../engine/index.js";
 import {
   flipped,
   isGlassLens,
@@ -15,6 +15,7 @@ import { alongEdges } from "./sheets.js";
 
 const BUDGET = 4000;
 const MOST_TURNS = 8;
+const NOTED_PART = 0.01;
 // Of the light that meets a lens.
 const ON_RIM = { noted: 0.002, matters: 0.05 };
 
@@ -67,6 +68,13 @@ export function withClearRims(elements, outlines, reading) {
     if (part > ON_RIM.noted) reading.note("blackRim");
     return element;
   });
+}
+
+/** Notes a scene, such as a maze or a cavity, whose light goes on for more reflections than ours can. */
+export function noteCutLight(elements, reading) {
+  const { power, pruned } = traceRays(elements, { budget: BUDGET, keepsSegments: false });
+  if (pruned || !(power.truncated > NOTED_PART * power.emitted)) return;
+  reading.note("reflections", { most: TRACE_LIMITS.bounces });
 }
 
 /** Takes from `edges` a run of them that join end to end. */

@@ -13,16 +13,18 @@ import { boardPoint, frameAlong, numberAt, pointsAt } from "./values.js";
 
 export const USUAL_NM = 540;
 const RAYS_IN_CIRCLE_PER_DENSITY = 500;
-// So many rays run together into a glow.
-const GLOWS_FROM_RAYS = 160;
+// So many rays run together into a glow, in which stray light is fainter than Glow usually shows it.
+const GLOW = { fromRays: 100, overlays: { light: "glow", brightness: -0.6 } };
+const RAYS_BESIDE_IMAGES = 8;
 
 const wavelengthOf = (object, { hasColours }) =>
   hasColours ? numberAt(object, "wavelength", USUAL_NM) : USUAL_NM;
 
-function sourceAt(frame, object, reading, { rays, power, ...props }) {
+function sourceAt(frame, object, reading, { rays: given, power, ...props }) {
+  const rays = reading.hidesRays ? Math.min(given, RAYS_BESIDE_IMAGES) : given;
   if (rays > ELEMENT_LIMITS.raysPerSource)
     reading.note("fewerRays", { most: ELEMENT_LIMITS.raysPerSource });
-  if (rays >= GLOWS_FROM_RAYS) reading.overlays.light = "glow";
+  if (rays >= GLOW.fromRays) Object.assign(reading.overlays, GLOW.overlays);
   const element = elementAt(frame, "source", {
     ...props,
     rayCount: clamp(Math.round(rays), 1, ELEMENT_LIMITS.raysPerSource),
