@@ -13,6 +13,7 @@ import {
   SAMPLE,
   storedSchemes,
 } from "./support/library.js";
+import { scanScreen } from "./support/qrCode.js";
 import { button, expect, test } from "./support/test.js";
 
 const FRAGMENT = encodeFragment(SAMPLE);
@@ -99,4 +100,11 @@ test("past 8 KB the file is offered in place of the link", async ({ page }) => {
   const { text } = await downloadFrom(page.getByRole("button", { name: "Too large for a link" }));
   expect(JSON.parse(text).elements).toMatchObject(elements);
   await expect(page.getByRole("button", { name: "Copy link" })).toBeHidden();
+});
+
+test("a camera reads a scheme’s link from its QR code", async ({ baseURL, page }) => {
+  await openStudioWith(page, recordsOf([SAMPLE]));
+  await chooseAction(page, SAMPLE.name, "Share");
+  await page.getByRole("button", { name: "QR code" }).click();
+  await expect.poll(() => scanScreen(page)).toBe(`${baseURL}#${FRAGMENT}`);
 });

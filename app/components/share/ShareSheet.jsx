@@ -1,18 +1,21 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 
 import { encodeFragment } from "../../../modules/scheme/index.js";
 import { t } from "../../../modules/text/index.js";
 import Sheet from "../Sheet.jsx";
+import ClassTiles from "./ClassTiles.jsx";
 import EmbedRows from "./EmbedRows.jsx";
 import FileTiles from "./FileTiles.jsx";
 import LinkRows from "./LinkRows.jsx";
+import QrCode from "./QrCode.jsx";
 
-/** The sheet's sections, which a saved scheme's own sheet shows too. */
-export function ShareRows({ scheme }) {
+/** The sheet's sections, which a saved scheme's own sheet shows too. `onQrCode` gets the link. */
+export function ShareRows({ scheme, onQrCode }) {
   const fragment = useMemo(() => encodeFragment(scheme), [scheme]);
   return (
     <>
       <LinkRows scheme={scheme} fragment={fragment} />
+      <ClassTiles scheme={scheme} fragment={fragment} onQrCode={onQrCode} />
       <FileTiles scheme={scheme} />
       <EmbedRows scheme={scheme} fragment={fragment} />
     </>
@@ -20,9 +23,19 @@ export function ShareRows({ scheme }) {
 }
 
 export default function ShareSheet({ scheme, visible, onClose }) {
+  const [link, setLink] = useState(null);
+  function close() {
+    setLink(null);
+    onClose();
+  }
   return (
-    <Sheet title={t("common:share")} visible={visible} onClose={onClose}>
-      <ShareRows scheme={scheme} />
+    <Sheet
+      title={link ? scheme.name : t("common:share")}
+      fills={Boolean(link)}
+      visible={visible}
+      onClose={close}
+    >
+      {link ? <QrCode link={link} /> : <ShareRows scheme={scheme} onQrCode={setLink} />}
     </Sheet>
   );
 }

@@ -21,6 +21,11 @@ export default themedStyles(({ colors, radii, sizes, space }) => ({
   tileIcon: { width: sizes.icon, alignItems: "center" },
   tileWords: { flex: 1 },
 
+  qrPage: { flex: 1, gap: space.md, padding: space.sm, paddingTop: 0 },
+  qrRoom: { flex: 1, alignItems: "center", justifyContent: "center" },
+  qrCode: { position: "absolute" },
+  qrCaption: { textAlign: "center" },
+
   // A WebView with no size at all may never start.
   unseen: { position: "absolute", width: 1, height: 1, opacity: 0, pointerEvents: "none" },
 }));
