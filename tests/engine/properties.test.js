@@ -15,8 +15,9 @@ import {
 } from "../support/optics.js";
 import { frames, gridBenches, looseBenches, reversibleBenches } from "../support/randomBenches.js";
 
+// Shrinking a whole bench takes minutes.
 const check = (numRuns, ...property) =>
-  fc.assert(fc.property(...property), { seed: 1704, numRuns });
+  fc.assert(fc.property(...property), { seed: 1704, numRuns, endOnFailure: true });
 
 test("the power account balances, and every number is finite and in range", () => {
   check(

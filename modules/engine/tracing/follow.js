@@ -39,8 +39,13 @@ export function follow(run) {
       return;
     }
     const { steersLight, isGraded } = ray.medium;
-    if (steersLight) findSteered(run, ray, hit);
-    else hit.find(scene, ray);
+    if (steersLight) {
+      findSteered(run, ray, hit);
+      // Parted from its other wave, the ray may now be too faint.
+      if (!run.admits(ray)) return;
+    } else {
+      hit.find(scene, ray);
+    }
     if (construction !== null && !isGraded) construction.steer(ray, hit);
     const { surface } = hit;
     const ending = endingOf(run, ray, hit);
