@@ -118,7 +118,7 @@ test("a tap on the pointer to a far image shows it, and Undo takes the whole dia
   const box = await board(page).boundingBox();
   const imageX = async () => (await pagePoint(page, [1260, -600])).x;
   expect(await imageX()).toBeGreaterThan(box.x + box.width);
-  await board(page).tap({ position: { x: box.width - 22, y: box.height - 46 } });
+  await board(page).tap({ position: { x: box.width - 22, y: box.height - 74 } });
   await expect.poll(imageX).toBeLessThan(box.x + box.width);
 
   for (let edit = 0; edit < 3; edit++) await press(button(page, "Undo"));

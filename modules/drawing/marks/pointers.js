@@ -7,8 +7,8 @@ import { facing, hasRoomForCaptions } from "./pen.js";
 export const POINTER_RADIUS = 12;
 
 const MOST_POINTERS = 3;
-// The board has a switch along its top edge, and the scale bar along its bottom one.
-const INSET = { side: 22, top: 72, bottom: 46 };
+// The board has a switch along its top edge, and the scale bar and buttons along its bottom one.
+const INSET = { side: 22, top: 72, bottom: 74 };
 
 /** For each image that is off the screen, the screen point `at` which to point `toward` it. */
 export function imagePointers({ overlays, rays }, frame) {

@@ -1,22 +1,14 @@
-import { clamp, groupBy, headingDeg, memoized, midpoint, nearest } from "../../basics/index.js";
-import { ENDED, isSelected, lightOf, startOnSource } from "../../engine/index.js";
-import {
-  focusOfEye,
-  isEye,
-  isExtendedSource,
-  isObject,
-  isSource,
-  withDefaults,
-} from "../../kinds/index.js";
+import { clamp, memoized, midpoint } from "../../basics/index.js";
+import { startOnSource } from "../../engine/index.js";
+import { focusOfEye, isEye, isExtendedSource, isObject, isSource } from "../../kinds/index.js";
 import { followRoute } from "../paraxial/bench.js";
-import { distinctRoutes, findRoutes } from "../paraxial/routes.js";
+import { distinctRoutes } from "../paraxial/routes.js";
 import { createArrivalBench, findArrivals, landsOn, lightFrom, segmentsOf } from "./arrivals.js";
 
 /**
  * One way in which an eye sees one point.
  * @typedef {object} Sightline
  * @property {string} sourceId  with the `wavelengthsNm` that set out
- * @property {?string} cardId  of the matt card on which the point lies, if it is not on the source
  * @property {boolean} isFoot  whether the point is an Object's foot, and not its tip or a lamp
  * @property {string[]} elementIds  what turns its light, in order; none when it is seen directly
  * @property {number[][][]} rays  the two outermost that enter the pupil, as points from the source on
@@ -108,44 +100,12 @@ function sightlineOf(bench, light, eye, route) {
   };
 }
 
-/** A matt card is seen by the light that it scatters, here from the middle of its lit part. */
-function litCardsOf(bench, source, mostSegments) {
-  const isCard = (element) => element?.props.roughness === 1;
-  if (!bench.elements.some(isCard)) return [];
-  const routes = findRoutes(bench, middleOf(lightOf(source, bench.elements)), mostSegments).filter(
-    ({ last }) => last.ended === ENDED.SHEET && isCard(bench.elements[last.element]),
-  );
-  return [...groupBy(routes, ({ last }) => bench.elements[last.element])].flatMap(
-    ([card, onCard]) => {
-      const route = nearest(onCard, ({ last }) => Math.abs(last.v), Infinity);
-      const { x2: x, y2: y, nx, ny } = route.last;
-      const { reflectBandNm, invertBand } = card.props;
-      const wavelengthsNm = source.props.wavelengthsNm.filter((nm) =>
-        isSelected(reflectBandNm, invertBand, nm),
-      );
-      const props = { wavelengthsNm, spreadDeg: 178 };
-      const light = withDefaults({
-        id: source.id,
-        kind: "source",
-        x,
-        y,
-        angleDeg: headingDeg([nx, ny], [0, 0]),
-        props,
-      });
-      return wavelengthsNm.length > 0 ? [{ light, isFoot: false, cardId: card.id }] : [];
-    },
-  );
-}
-
-/** The points that an eye may see by a source's light, each as a plain source. */
-function pointsLitBy(source, eye, bench, mostSegments) {
-  const own = (isObject(source) ? [1, 0] : [1]).map((part) => ({
-    light: middleOf(lightFrom(source, part, eye, bench.elements)),
+/** The points of a source that an eye may see, each as a plain source. */
+const pointsOn = (source, eye, elements) =>
+  (isObject(source) ? [1, 0] : [1]).map((part) => ({
+    light: middleOf(lightFrom(source, part, eye, elements)),
     isFoot: part === 0,
-    cardId: null,
   }));
-  return [...own, ...litCardsOf(bench, source, mostSegments)];
-}
 
 /**
  * For each eye among whole elements, `{eyeId, sightlines}`, those nearest to its axis first.
@@ -159,9 +119,7 @@ export const sightsOf = memoized((elements) => {
   const segmentsForEach = ({ length }) =>
     Math.max(FEWEST_SEGMENTS, bench.mostSegments / eyes.length / length);
   return eyes.map((eye) => {
-    const points = sources.flatMap((source) =>
-      pointsLitBy(source, eye, bench, segmentsForEach(sources)),
-    );
+    const points = sources.flatMap((source) => pointsOn(source, eye, elements));
     const found = points.flatMap((point) =>
       distinctRoutes(findArrivals(bench, point.light, eye, segmentsForEach(points))).map(
         (route) => ({ ...point, route }),
