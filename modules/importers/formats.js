@@ -1,14 +1,10 @@
-// The files of other programs, told by what they hold. Each reader is loaded when it is first needed.
-import { checkFileSize, parseJson, SchemeError } from "../scheme/index.js";
-import { phrase } from "../text/index.js";
+// The files of other programs, told by what they hold.
+import { checkFileSize, parseJson } from "../scheme/index.js";
+import { readOpticalBench } from "./lenses/readOpticalBench.js";
+import { readZemax } from "./lenses/readZemax.js";
 import { refusal } from "./problems.js";
-
-const notLoaded = (cause) => {
-  throw new SchemeError(phrase("importing:failures.notLoaded"), { cause });
-};
-
-export const loadLenses = () => import("./lenses/index.js").catch(notLoaded);
-const loadScenes = () => import("./rayOptics/index.js").catch(notLoaded);
+import { readLink } from "./rayOptics/link.js";
+import { readScene } from "./rayOptics/readScene.js";
 
 // Every LZMA stream that a link holds starts with the same bytes.
 const SCENE_LINK = /(?:#|%23)(XQAA[\w\s>\\-]*)/;
@@ -16,8 +12,13 @@ const GALLERY_LINK = /^\s*\S*ray-optics\/(?:[\w-]+\/)?(?:gallery|simulator)\S*\s
 
 const isJson = (text) => /^\s*\{/.test(text);
 
+function isZemax(text, fileName) {
+  if (/\.zmx$/i.test(fileName)) return !isJson(text) && text.trim() !== "";
+  return /^\s*[A-Z]{4}\s/.test(text) && /^[ \t]*SURF[ \t]+0\b/m.test(text);
+}
+
 function sceneIn(text) {
-  if (!isJson(text) || !/"objs"\s*:\s*\[/.test(text)) return null;
+  if (!/"objs"\s*:\s*\[/.test(text)) return null;
   checkFileSize(text.length, { mayBeBackup: false });
   const data = parseJson(text);
   return Array.isArray(data.objs) && !data.elements ? data : null;
@@ -27,28 +28,25 @@ function sceneIn(text) {
 const FORMATS = [
   {
     id: "zemax",
-    find: (text, fileName) =>
-      !isJson(text) &&
-      (/^[ \t]*SURF[ \t]+0\b/im.test(text) || (/\.zmx$/i.test(fileName) && text.trim())) &&
-      text,
-    read: async (...input) => (await loadLenses()).readZemax(...input),
+    find: (text, fileName) => isZemax(text, fileName) && text,
+    read: readZemax,
   },
   {
     id: "opticalBench",
     find: (text) =>
       !isJson(text) && /^[ \t"]*\[(?:lens data|variable distances)\]/im.test(text) && text,
-    read: async (...input) => (await loadLenses()).readOpticalBench(...input),
+    read: readOpticalBench,
   },
   {
     id: "rayOptics",
     needsExactText: true,
     find: sceneIn,
-    read: async (...input) => (await loadScenes()).readScene(...input),
+    read: readScene,
   },
   {
     id: "rayOptics",
     find: (text) => !isJson(text) && SCENE_LINK.exec(text)?.[1].replace(/[^\w-]/g, ""),
-    read: async (...input) => (await loadScenes()).readLink(...input),
+    read: readLink,
   },
 ];
 

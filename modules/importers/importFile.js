@@ -3,7 +3,7 @@ import { getBOMEncoding, legacyHookDecode, TextDecoder } from "@exodus/bytes/enc
 import { runWithPauses } from "../basics/index.js";
 import { checkFileSize, parseImportInSteps, SchemeError } from "../scheme/index.js";
 import { phrase, say } from "../text/index.js";
-import { loadLenses, otherFormatOf } from "./formats.js";
+import { otherFormatOf } from "./formats.js";
 import { refuseOtherFile } from "./otherFiles.js";
 
 /**
@@ -62,6 +62,3 @@ export async function importText(text, answers = {}) {
   const other = otherFormatOf(text, "");
   return other ? importOther(other, "", answers) : importSundog(text);
 }
-
-/** A scheme's train of lenses as the text of a Zemax file, or null if it has none. */
-export const exportZemax = async (scheme) => (await loadLenses()).writeZemax(scheme);

@@ -60,7 +60,7 @@ test("an unknown glass is asked for, and nothing is saved without an answer", as
 
   await page.getByRole("textbox").fill(LINK);
   await button(page, "Import").click();
-  await expect(button(page, "Rename Linked, Unsaved")).toBeVisible();
+  await expect(button(page, "Rename Linked, On this device")).toBeVisible();
 });
 
 test.describe("on a desktop", () => {

@@ -192,3 +192,13 @@ test("a link opens from a message, unless it is cut or swells too far", async ()
     /does not hold the scene/,
   );
 });
+
+test("a detector in the middle of the light's way is switched off, so that the rest is lit", async () => {
+  const detectors = [0, 10, 20].map((x) => upright("Detector", x, 5));
+  const { scheme, notes } = await openScene([rayAt(1), ...detectors]);
+  assert.deepEqual(
+    trace(scheme.elements).hits.map(({ intensity }) => intensity),
+    [0, 0, 1],
+  );
+  assert.match(notes.at(-1), /switched off/);
+});

@@ -6,6 +6,8 @@ import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
+import { singlet, zemax } from "../importers/support/lenses.js";
+import { LINK } from "../importers/support/scenes.js";
 import { sampleScheme } from "../support/fixtures.js";
 import { offerFile } from "./support/picker.js";
 import { renderApp } from "./support/renderApp.jsx";
@@ -93,4 +95,19 @@ test("a share sheet that is cancelled says nothing, and one that fails says so",
   expect(JSON.parse(await new File(shareAsync.mock.lastCall[0]).text()).name).toBe(SAMPLE.name);
   expect(problem()).toBeNull();
   expect(await storedSchemes()).toEqual(before);
+});
+
+test("another program's files open in the editor, and an unknown glass is asked for", async () => {
+  const press = await openStudioWithSample();
+  await press("Import JSON");
+  offerFile(LINK);
+  await press(/Choose a file/);
+  await findText("Imported “Linked”");
+  await press("Back");
+
+  await press("Import JSON");
+  offerFile(zemax(singlet("GLAS MOONROCK")));
+  await press(/Choose a file/);
+  await press(/^B270/);
+  await findText("The glass MOONROCK was replaced by B270, as you chose.");
 });

@@ -42,7 +42,7 @@ export function useImport(onAccepted) {
     return saved;
   }
 
-  // A link is only looked at, but a file is kept.
+  // A share link is only looked at, but anything else is kept.
   async function openOne({ format, scheme, notes }) {
     const [saved] = format === "link" ? [] : await saveAll([scheme]);
     onAccepted({ summary: null, notes: [] });

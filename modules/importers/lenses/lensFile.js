@@ -3,8 +3,8 @@ import { roundToDecimals } from "../../basics/index.js";
 import { ELEMENT_LIMITS, KINDS } from "../../kinds/index.js";
 import { glassFromAbbe } from "../../materials/index.js";
 import { benchOf, SURFACE } from "../../prescriptions/index.js";
-import { shortened } from "../../scheme/index.js";
-import { amount } from "../../text/index.js";
+import { SchemeError, shortened } from "../../scheme/index.js";
+import { amount, phrase } from "../../text/index.js";
 import { importedScheme } from "../importedScheme.js";
 import { note, question, refusal } from "../problems.js";
 
@@ -15,6 +15,12 @@ const FAR_MM = 1e9;
 const RADIUS = KINDS.lens.fields.r1Mm;
 
 const NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
+
+// The inspector loads the catalogues too, and what two lazy scripts both import goes into the first download.
+export const loadGlasses = () =>
+  import("../../glasses/index.js").catch((cause) => {
+    throw new SchemeError(phrase("importing:failures.notLoaded"), { cause });
+  });
 
 export const linesOf = (text) => text.split(/\r\n?|\n/);
 

@@ -2,7 +2,7 @@ import { roundToDigits, sinDeg } from "../../basics/index.js";
 import { LINE_NM } from "../../materials/index.js";
 import { shortened } from "../../scheme/index.js";
 import { note, refusal } from "../problems.js";
-import { lensScheme, numberIn, scaled } from "./lensFile.js";
+import { lensScheme, loadGlasses, numberIn, scaled } from "./lensFile.js";
 import { takeFirstConfiguration } from "./zemaxConfigurations.js";
 import { finiteAt, recordsOf } from "./zemaxRecords.js";
 import { planeOf, rowsOf, substanceAfter } from "./zemaxSurfaces.js";
@@ -60,7 +60,7 @@ function notesOnExtras(file) {
   ];
 }
 
-export function readZemax(text, fileName, answers) {
+export async function readZemax(text, fileName, answers) {
   const records = recordsOf(text);
   const { file, surfaces } = records;
   if (file.words("MODE")[0]?.toUpperCase() === "NSC") throw refusal("zemax.nonSequential");
@@ -72,6 +72,7 @@ export function readZemax(text, fileName, answers) {
   takeFirstConfiguration(records, notes);
   const plane = planeOf(surfaces);
   const reading = {
+    catalogue: await loadGlasses(),
     plane,
     notes,
     answers,

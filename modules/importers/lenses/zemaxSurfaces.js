@@ -1,5 +1,4 @@
 import { roundToDigits } from "../../basics/index.js";
-import { findGlass, substanceOf } from "../../glasses/index.js";
 import { createSurface, SURFACE } from "../../prescriptions/index.js";
 import { shortened } from "../../scheme/index.js";
 import { note, question, refusal } from "../problems.js";
@@ -10,24 +9,25 @@ import { finiteAt } from "./zemaxRecords.js";
 const PLACEHOLDER = { nd: 1.5, vd: 40 };
 const GLASS_SOLVE = { model: 1, offset: 4 };
 const NO_TILT = 1e-9;
+const OWN_APERTURES = ["USAP", "USOB", "UDAD"];
 
 const typeOf = (records) => (records.words("TYPE")[0] ?? "STANDARD").toUpperCase();
 
-export const isMirror = (records) => records.words("GLAS")[0]?.toUpperCase() === "MIRROR";
+const isMirror = (records) => records.words("GLAS")[0]?.toUpperCase() === "MIRROR";
 
 /** What follows a surface. A glass's name wins over the figures beside it, which are often stale. */
-export function substanceAfter(records, { makers, answers, notes }) {
+export function substanceAfter(records, { catalogue, makers, answers, notes }) {
   const [name] = records.words("GLAS");
   if (!name || isMirror(records)) return null;
   const [solve, nd, vd] = [1, 3, 4].map((place) => records.number("GLAS", place));
-  const found = findGlass(name, makers);
+  const found = catalogue.findGlass(name, makers);
   if (name.toUpperCase() === "___BLANK" || (!found && solve === GLASS_SOLVE.model && nd > 1))
     return modelGlass(nd, vd);
   const shown = shortened(name);
   if (solve === GLASS_SOLVE.offset) throw refusal("zemax.offsetGlass", { name: shown });
   if (found?.isSuccessor)
     notes.push(note("lens.successor", { name: shown, successor: found.glass.material }));
-  if (found) return substanceOf(found.glass);
+  if (found) return catalogue.substanceOf(found.glass);
 
   const chosen = answers.glasses?.get(shown);
   if (chosen) {
@@ -95,7 +95,11 @@ function apertureOf(records, plane) {
     widthMm: halfWidth > 0 ? 2 * halfWidth : null,
     clips: halfWidth > 0 && (halfWidth === stated || Boolean(records.last("FLAP"))),
     holeMm:
-      2 * (records.number("CLAP") || records.number("OBSC", 1) || records.number("SQOB", along)),
+      2 *
+      (records.number("CLAP") ||
+        records.number("OBSC", 1) ||
+        records.number("SQOB", along) ||
+        records.number("ELOB", along)),
     offsetMm: records.number("OBDC", along),
   };
 }
@@ -153,6 +157,9 @@ export function rowsOf(records, number, reading) {
   // What such a tilt does to the surfaces after it is not known from any public file.
   if (ownTiltsOf(records).length > 0 && !isImage)
     throw refusal("zemax.ownTilt", { surface: label });
+  if (OWN_APERTURES.some((keyword) => records.last(keyword)))
+    throw refusal("zemax.ownAperture", { surface: label });
+  if (records.last("SPID")) notes.push(note("zemax.spider", { surface: label }));
   const parameter = (index) => records.indexed("PARM", index);
   const surface = createSurface({
     label,

@@ -10,7 +10,13 @@ import { createExpander } from "./modules.js";
 import { withPresentNames } from "./oldNames.js";
 import { withOverlaps } from "./overlaps.js";
 import { createReading } from "./reading.js";
-import { noteCutLight, withClearRims, withMirrorsFacingLight, withRunsJoined } from "./settle.js";
+import {
+  noteCutLight,
+  withClearRims,
+  withLightUnblocked,
+  withMirrorsFacingLight,
+  withRunsJoined,
+} from "./settle.js";
 import { SHEETS } from "./sheets.js";
 import { SOURCES, withColoursJoined } from "./sources.js";
 import { unusable } from "./values.js";
@@ -104,6 +110,7 @@ function* readInSteps(scene, fileName, answers) {
   yield;
 
   const outlines = new Map(bodies.map(({ element, edges }) => [element, edges]));
+  elements = withLightUnblocked(elements, reading);
   elements = withClearRims(withMirrorsFacingLight(elements, reading), outlines, reading);
   noteCutLight(elements, reading);
   yield;

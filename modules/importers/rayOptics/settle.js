@@ -1,8 +1,23 @@
 // Choices that depend on where the light goes, or on how many elements there are.
-import { distance, groupBy, toLocal, toWorld } from "../../basics/index.js";
-import { ENDED, endOf, startOf, TRACE_LIMITS, traceRays } from "../../engine/index.js";
+import {
+  directionOf,
+  distance,
+  groupBy,
+  headingDeg,
+  toLocal,
+  toWorld,
+} from "../../basics/index.js";
+import {
+  createTracer,
+  ENDED,
+  endOf,
+  startOf,
+  TRACE_LIMITS,
+  traceRays,
+} from "../../engine/index.js";
 import {
   flipped,
+  isDetector,
   isGlassLens,
   isIdealOptic,
   isMirror,
@@ -16,6 +31,7 @@ import { alongEdges } from "./sheets.js";
 const BUDGET = 4000;
 const MOST_TURNS = 8;
 const NOTED_PART = 0.01;
+const BLOCKS_FROM_PART = 0.1;
 // Of the light that meets a lens.
 const ON_RIM = { noted: 0.002, matters: 0.05 };
 
@@ -68,6 +84,27 @@ export function withClearRims(elements, outlines, reading) {
     if (part > ON_RIM.noted) reading.note("blackRim");
     return element;
   });
+}
+
+/** A detector lets light through there, so one that would keep it from other objects is switched off. */
+export function withLightUnblocked(elements, reading) {
+  if (!elements.some(isDetector)) return elements;
+  const [rays, tracer] = [traceRays(elements, { budget: BUDGET }), createTracer(elements)];
+  function goesOn(i) {
+    const [x, y] = endOf(rays, i);
+    const [dx, dy] = directionOf(headingDeg(startOf(rays, i), [x, y]));
+    const [{ ended }] = tracer.first({ x, y, dx, dy, wavelengthNm: rays.wavelengthNm[i] }, false);
+    return ended !== ENDED.ESCAPED && ended !== ENDED.ABSORBED;
+  }
+  const read = tally(rays, (_, element) => isDetector(element));
+  const kept = tally(rays, (i, element) => isDetector(element) && goesOn(i));
+  const blocks = (_, i) => kept[i] > BLOCKS_FROM_PART * read[i];
+  if (!elements.some(blocks)) return elements;
+  reading.note("detectorOff");
+  const cleared = elements.map((element, i) =>
+    blocks(element, i) ? { ...element, enabled: false } : element,
+  );
+  return withLightUnblocked(cleared, reading);
 }
 
 /** Notes a scene, such as a maze or a cavity, whose light goes on for more reflections than ours can. */

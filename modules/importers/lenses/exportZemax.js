@@ -1,7 +1,7 @@
 import { withoutNoise } from "../../basics/index.js";
-import { findGlass } from "../../glasses/index.js";
 import { abbeOf } from "../../materials/index.js";
 import { createSurface, firstOrderOf, prescriptionOf, SURFACE } from "../../prescriptions/index.js";
+import { loadGlasses } from "./lensFile.js";
 
 const MOST = { fields: 12, wavelengths: 24, plainTerms: 8 };
 const AFOCAL_RUN_MM = 50;
@@ -21,7 +21,7 @@ const line = (...words) =>
   words.map((word) => (typeof word === "number" ? withoutNoise(word) : word)).join(" ");
 
 /** `[name, catalogue]`, or nothing for a glass that another program could take for a different one. */
-function catalogueNameOf({ material }) {
+function catalogueNameOf({ material }, { findGlass }) {
   const glass = material && findGlass(material)?.glass;
   if (glass?.material.toLowerCase() !== material?.toLowerCase() || !glass) return [];
   return (
@@ -30,8 +30,7 @@ function catalogueNameOf({ material }) {
   );
 }
 
-function glassLine(substance) {
-  const [name] = catalogueNameOf(substance);
+function glassLine(substance, [name]) {
   const { nd, vd } = abbeOf(substance);
   return line(
     "GLAS",
@@ -59,7 +58,7 @@ function typeLines({ role, asphere, focalMm, shiftMm, turnDeg }) {
   return ["TYPE XASPHERE", ...listed("XDAT", [asphere.length, 1, ...asphere])];
 }
 
-function surfaceLines(surface, number) {
+function surfaceLines(surface, number, glassName) {
   const { role, radiusMm, thicknessMm, substance, conic, widthMm, holeMm, offsetMm } = surface;
   const isRing = holeMm > 0 || offsetMm !== 0;
   const clips = surface.clips && role !== SURFACE.IMAGE;
@@ -70,7 +69,7 @@ function surfaceLines(surface, number) {
     line("DISZ", thicknessMm === Infinity ? "INFINITY" : thicknessMm),
     role === SURFACE.MIRROR
       ? "GLAS MIRROR 0 0 1.5 40 0 0 0 0 0 0"
-      : substance && glassLine(substance),
+      : substance && glassLine(substance, glassName),
     conic !== 0 && line("CONI", conic),
     line("DIAM", (widthMm ?? 0) / 2, widthMm ? 1 : 0, 0, 0, 1, '""'),
     clips && line(isRing ? "CLAP" : "FLAP", holeMm / 2, widthMm / 2, 0),
@@ -95,7 +94,7 @@ function withImage(lens) {
 }
 
 /** A scheme's train of lenses as the text of a .zmx file, or null if it has none. */
-export function writeZemax({ name, elements }) {
+export async function exportZemax({ name, elements }) {
   const lens = prescriptionOf(elements);
   if (!lens) return null;
   const { aperture, objectMm, objectSubstance } = lens;
@@ -105,9 +104,11 @@ export function writeZemax({ name, elements }) {
   ];
   const fields = lens.fields.values.slice(0, MOST.fields);
   const wavelengthsNm = lens.wavelengthsNm.slice(0, MOST.wavelengths);
-  const catalogues = surfaces.flatMap(
-    ({ substance }) => (substance && catalogueNameOf(substance)[1]) || [],
+  const glasses = await loadGlasses();
+  const glassNames = surfaces.map(({ substance }) =>
+    substance ? catalogueNameOf(substance, glasses) : [],
   );
+  const catalogues = glassNames.flatMap(([, catalogue]) => catalogue ?? []);
   const lines = [
     "VERS 140730 195 0",
     "MODE SEQ",
@@ -134,7 +135,7 @@ export function writeZemax({ name, elements }) {
     line("FWGN", ...fields.map(() => 1)),
     ...wavelengthsNm.map((nm, i) => line("WAVM", i + 1, nm / 1000, 1)),
     "PWAV 1",
-    ...surfaces.flatMap(surfaceLines),
+    ...surfaces.flatMap((surface, i) => surfaceLines(surface, i, glassNames[i])),
   ];
   return `${lines.join("\r\n")}\r\n`;
 }
