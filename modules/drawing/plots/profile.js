@@ -51,6 +51,8 @@ export function profilePlot(pattern, frame) {
     ]);
   const lineOf = (some) =>
     polyline(curveOf(some), { stroke: colourOf(some, colors), strokeWidth: 1.4 });
+  const bySource = [...groupBy(layers, ({ sourceId }) => sourceId).values()];
+  const total = polyline(curveOf(layers), { stroke: colors.ink, strokeWidth: 1.4 });
   const area = [[left, chart.bottom], ...curveOf(layers), [right, chart.bottom]];
   const colours = patternColours(pattern, (right - left) * Math.max(2, frame.pixelRatio));
   const [foot, top] = BAND.map(chart.y.place);
@@ -60,7 +62,8 @@ export function profilePlot(pattern, frame) {
     shapes: [
       ...chart.shapes,
       polygon(area, { fill: colourOf(layers, colors), fillOpacity: 0.3 }),
-      ...Array.from(groupBy(layers, ({ sourceId }) => sourceId).values(), lineOf),
+      ...(bySource.length > 1 ? [total] : []),
+      ...bySource.map(lineOf),
       ...bandShapes(colours, SHADES).map((shape) => ({ ...shape, matrix })),
     ],
     cursorShapes: (cursor) => [

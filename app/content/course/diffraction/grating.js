@@ -1,5 +1,6 @@
 import { angleAt, nameAt } from "../marks.js";
 import { along, detector, parameter, past } from "../parts.js";
+import { READING } from "../waves/bench.js";
 import { brightnessAt, growthOf, PROFILE, slitBench, WAVELENGTH } from "../waves/slitBench.js";
 import { angleOfOrder, CENTRAL_WIDTH, gratingBench } from "./bench.js";
 import { GRATING_FIGURES, highestOrder } from "./questions.js";
@@ -17,8 +18,8 @@ const [VIOLET, RED] = [410, 660].map((wavelengthNm) => angleOfOrder(1, { wavelen
 
 const detectorAt = (angleDeg) =>
   detector("detector", { ...past(MIDDLE, angleDeg, 115), lengthMm: 3 });
-const angleMark = (angleDeg) => angleAt(MIDDLE, [[100, 0], along(MIDDLE, angleDeg, 100)]);
-const IS_LIT = [">", ["intensity", "detector"], 0.005];
+const angleMark = (angleDeg) => angleAt(MIDDLE, [[62, 0], along(MIDDLE, angleDeg, 62)]);
+const IS_LIT = [">", READING, 0.005];
 
 export default {
   id: "diffraction-grating",
@@ -67,6 +68,8 @@ export default {
       phase: "measure",
       ...gratingBench({ ...UNKNOWN, others: [detectorAt(8)] }),
       controls: [{ of: "detector", set: "swing", range: [0, 45], label: "detectorAngle" }],
+      showsReadings: false,
+      readouts: [{ value: READING }],
       figures: { ...GRATING_FIGURES, angle: FIRST },
       until: ["near", parameter("detector", "angle"), FIRST, 0.6],
       solution: [19],

@@ -19,7 +19,7 @@ const someSlit = (random) => ({
 
 // Wavelengths and lines per millimetre at which d/λ is well clear of a whole number.
 // prettier-ignore
-const GRATINGS = [[450, 600], [450, 500], [600, 600], [650, 400], [520, 400], [630, 1000], [560, 300], [480, 800]];
+const GRATINGS = [[450, 600], [450, 500], [600, 600], [650, 400], [520, 400], [630, 1000], [590, 300], [480, 800]];
 
 export default {
   "central-width": (random) => centralWidth(someSlit(random)),

@@ -51,7 +51,7 @@ export default {
       ...starBench(TOO_CLOSE),
       bounds: MAGNIFIED.bounds,
       light: "on",
-      reveal: { scheme: MAGNIFIED.scheme },
+      reveal: { scheme: MAGNIFIED.scheme, marks: MAGNIFIED.marks },
       right: "one",
       options: [
         { id: "two", holds: IS_RESOLVED },

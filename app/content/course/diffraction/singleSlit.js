@@ -63,7 +63,7 @@ export default {
       columns: [
         { value: SLIT_WIDTH, label: "a" },
         {
-          value: ["mm", ["/", CENTRAL_WIDTH, 2]],
+          value: ["mm", FIRST_MINIMUM],
           label: "y",
           isAsked: true,
           within: 0.5,
@@ -117,7 +117,7 @@ export default {
         wavelengthNm: 640,
       }),
       instrument: PROFILE,
-      controls: [widthControl({ range: [0.2, 2.4], step: 0.2 })],
+      controls: [widthControl({ range: [0.4, 2.4], step: 0.2 })],
       readouts: [{ value: SPREAD, label: "spread" }],
       figures: { a: SLIT_WIDTH },
       until: ["near", SPREAD, SLIT_WIDTH, 0.05],

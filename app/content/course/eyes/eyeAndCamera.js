@@ -84,6 +84,7 @@ export default {
       // prettier-ignore
       bounds: [[-250, -44], [20, 46]],
       scheme: modelEye(45, candle(-240)),
+      light: "on",
       marks: [...MODEL_EYE_MARKS, ringAt([-120, 0])],
       reveal: { scheme: modelEye(30, candle(-120)) },
       right: "shape",

@@ -1,4 +1,5 @@
 import { WITH_IMAGE } from "../lenses/bench.js";
+import { ringAt } from "../marks.js";
 import { parameter, preset } from "../parts.js";
 import {
   ANGULAR_SCALE,
@@ -24,6 +25,8 @@ const TOTAL = ["totalMagnification", "object"];
 const IS_SHARP = ["seesSharply", "eye"];
 const angleOf = (height, distance) => ["atan", ["abs", ["/", height, distance]]];
 const UNAIDED_ANGLE = angleOf(HEIGHT, NEAR_POINT);
+
+const FIRST_IMAGE = ["imageX", "imageY"].map((name) => [name, "objective"]);
 
 const LETTER = { kind: "picture", of: "eye", subject: "letter", isHeld: false };
 // prettier-ignore
@@ -65,7 +68,7 @@ export default {
       phase: "explore",
       scheme: objectiveAlone(),
       // prettier-ignore
-      bounds: [[-32, -30], [86, 24]],
+      bounds: [[-40, -30], [86, 24]],
       light: "off",
       reveal: { scheme: objectiveAlone(WITH_IMAGE) },
       figures: { first: OBJECTIVE_SCALE },
@@ -81,7 +84,8 @@ export default {
       kind: "choose",
       phase: "predict",
       scheme: microscope(LAYOUT),
-      reveal: { instrument: LETTER },
+      // The images have no captions yet, since those would answer the next step.
+      reveal: { instrument: LETTER, marks: [...WHOLE.marks, ringAt(FIRST_IMAGE)] },
       figures: { f: EYEPIECE_F, away: ["-", parameter("eyepiece", "x"), parameter("object", "x")] },
       right: "inverted",
       options: [
@@ -95,7 +99,7 @@ export default {
       id: "total",
       kind: "number",
       phase: "predict",
-      scheme: microscope(LAYOUT),
+      scheme: microscope(LAYOUT, WITH_IMAGE),
       figures: { first: OBJECTIVE_SCALE, second: EYEPIECE_SCALE, total: ["abs", TOTAL] },
       value: ["abs", TOTAL],
       mistakes: [
@@ -108,7 +112,7 @@ export default {
       id: "why",
       kind: "choose",
       phase: "explain",
-      scheme: microscope(LAYOUT),
+      scheme: microscope(LAYOUT, WITH_IMAGE),
       figures: {
         height: HEIGHT,
         middle: ["abs", ["imageHeight", "objective"]],

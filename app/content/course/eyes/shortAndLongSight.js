@@ -17,6 +17,7 @@ import {
 
 const SHORT_SIGHT = { nearPointMm: 150, farPointMm: 400 };
 
+const OWN_NEAR_POINT = parameter("eye", "nearPoint");
 const FAR_POINT = parameter("eye", "farPoint");
 const IS_SHARP = ["seesSharply", "eye"];
 const EFFORT = ["accommodation", "eye"];
@@ -142,7 +143,12 @@ export default {
       bounds: [[-275, -62], [90, 44]],
       instrument: CHART,
       controls: [{ of: "eye", set: "spectacles", range: [-5, 5], step: 0.5, label: "power" }],
-      figures: { near: parameter("eye", "nearPoint"), book: NEAR_POINT, power: SPECTACLES },
+      figures: {
+        near: OWN_NEAR_POINT,
+        metres: inMetres(OWN_NEAR_POINT),
+        book: NEAR_POINT,
+        power: SPECTACLES,
+      },
       until: ["and", IS_SHARP, [">", EFFORT, 3.9]],
       solution: [2],
       mistakes: [BLURRED, { id: "strong", when: IS_SHARP }],

@@ -18,6 +18,9 @@ const ANGLE_OUT = ["atan", ["abs", ["/", ["imageHeight", "objective"], EYEPIECE_
 const FOCAL_LENGTHS = { objective: OBJECTIVE_F, eyepiece: EYEPIECE_F };
 const GAIN = ["/", ANGULAR_SCALE, ["before", ANGULAR_SCALE]];
 
+// prettier-ignore
+const UNDER_HANDLE = { bounds: [[-62, -66], [335, 92]], marks: lensNames(82) };
+
 /** The mirror's focus lies 40 mm above the flat. */
 const NEWTONIAN = sideView([
   preset("beam", "star", { wavelengthsNm: YELLOW, beamWidthMm: 64, rayCount: 6 }),
@@ -35,6 +38,7 @@ export default {
   everyStep: { bounds: [[-62, -66], [335, 54]], marks: lensNames(46), showsReadings: false },
   steps: [
     {
+      ...UNDER_HANDLE,
       id: "space-the-lenses",
       kind: "reach",
       phase: "explore",
@@ -89,6 +93,7 @@ export default {
       ],
     },
     {
+      ...UNDER_HANDLE,
       id: "five-times",
       kind: "reach",
       scheme: telescope({ widthMm: 68, angleDeg: 2 }),

@@ -1,6 +1,6 @@
 import { nameAt } from "../marks.js";
 import { aimedAt, detector, medium, mirror, parameter } from "../parts.js";
-import { FILM_INDEX, filmBench, THICKNESS } from "./bench.js";
+import { FILM_INDEX, filmBench, INDEX, THICKNESS } from "./bench.js";
 import { growthOf, laser, WAVELENGTH } from "./slitBench.js";
 
 const REFLECTED = ["intensity", "reflected"];
@@ -127,7 +127,13 @@ export default {
       ...filmBench({ wavelengthNm: 552, filmNm: 0, filmIndex: 1.38, isOnGlass: true }),
       light: "incident",
       controls: [thicknessControl([0, 250], 25)],
-      figures: { ...FILM_FIGURES, bare: ["before", REFLECTED], coated: REFLECTED },
+      figures: {
+        ...FILM_FIGURES,
+        n: FILM_INDEX,
+        glass: INDEX,
+        bare: ["before", REFLECTED],
+        coated: REFLECTED,
+      },
       until: ["<", REFLECTED, 0.015],
       solution: [100],
       mistakes: [

@@ -88,6 +88,7 @@ export default {
       kind: "number",
       phase: "predict",
       marks: RINGS,
+      figures: { n: INDEX },
       value: ["*", 6, ratioOf("frequency")],
       mistakes: [
         { id: "fewer", value: ["/", 6, INDEX] },
@@ -123,7 +124,7 @@ export default {
         rulerAlong([A[0], -60], A),
       ],
       reveal: { marks: [dashedLine(A, B)] },
-      figures: { air: ["mm", 60], radius: ["mm", RADIUS] },
+      figures: { n: INDEX, air: ["mm", 60], radius: ["mm", RADIUS] },
       parts: [
         {
           id: "first",
