@@ -25,7 +25,8 @@ function markShapes({ kind, points, text: words }, frame) {
   const { ink, muted, guide } = frame.colors;
   const shown = (kind === "arc" ? arcThrough(points) : points).map((it) => toScreen(frame, it));
   const dash = kind === "line" ? [4, 3] : undefined;
-  if (kind === "label") return [text(frame, shown[0], words, { fill: muted })];
+  if (kind === "label")
+    return [text(frame, shown[0], words, { fill: frame.light === "glow" ? ink : muted })];
   if (kind === "ruler" || kind === "protractor")
     return annotationShapes({ kind, points, text: words }, frame);
   return [

@@ -1,9 +1,9 @@
 import { nameAt, ringAt, rulerAlong } from "../marks.js";
-import { eyeLookingAt, fanningFrom, parameter, preset, screen } from "../parts.js";
+import { along, eyeLookingAt, fanningFrom, parameter, preset, screen } from "../parts.js";
 import { AS_SEEN, bulbAt, IMAGE_BOUNDS, imageOf, uprightMirror } from "./imageBench.js";
 
 const LAMP = [-50, 25];
-const [FIRST_EYE, SECOND_EYE] = [[-75, -15], [-45, -58]]; // prettier-ignore
+const [FIRST_EYE, SECOND_EYE] = [[-75, -15], along([-LAMP[0], LAMP[1]], 220, 125)];
 const IMAGE = imageOf("lamp");
 const LAMP_X = parameter("lamp", "x");
 

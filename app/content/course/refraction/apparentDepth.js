@@ -2,7 +2,6 @@ import { nameAt } from "../marks.js";
 import { ALL_SYLLABI, along, eyeLookingAt, fanningFrom, wall } from "../parts.js";
 import {
   APPARENT_DEPTH,
-  COIN_IMAGE,
   coinAt,
   depthRulers,
   INDEX,
@@ -18,7 +17,7 @@ const cup = (isFull) => ({
   upright: true,
   elements: [
     coinAt([-10, -66]),
-    { ...layer("pool", INDEX.water, { widthMm: 100, depthMm: 70 }), enabled: isFull },
+    ...(isFull ? [layer("pool", INDEX.water, { widthMm: 100, depthMm: 70 })] : []),
     wall("near", { x: 50, y: -33, lengthMm: 74 }),
     wall("far", { x: -50, y: -33, lengthMm: 74 }),
     wall("base", { y: -70, angleDeg: 90, lengthMm: 100 }),
@@ -37,24 +36,18 @@ const NAMES = [nameAt([-92, 9], "air"), nameAt([-92, -11], "water")];
 const COIN = [-10, -60];
 /** Where each ray meets the surface, and its heading in the water. */
 const LEAVING = { left: [[-47.5, 0], 122], right: [[44, 0], 48] }; // prettier-ignore
-const twoRays = (normals) =>
-  withRays(
-    [
-      coinAt(COIN, { ...fanningFrom(COIN, LEAVING.left[0], LEAVING.right[0]), rayCount: 2 }),
-      WIDE_POOL,
-    ],
-    normals,
-  );
+const coinShiningAt = (place, ends, normals) =>
+  withRays([coinAt(place, { ...fanningFrom(place, ...ends), rayCount: 2 }), WIDE_POOL], normals);
+const twoRays = (normals) => coinShiningAt(COIN, [LEAVING.left[0], LEAVING.right[0]], normals);
 
 const SIDES = Object.entries({ left: -1, right: 1 });
-const BOTH_EYES = {
-  upright: true,
-  elements: [
-    coinAt([0, -80]),
-    WIDE_POOL,
-    ...SIDES.map(([id, side]) => eyeLookingAt(id, [side * 32, 35], [side * 20, 0])),
-  ],
-};
+const ASIDE_MM = 32;
+const CROSSING = [0, ["/", -ASIDE_MM, ["tan", ["refraction", "coin", { through: [ASIDE_MM, 0] }]]]];
+const TO_BOTH_EYES = coinShiningAt(
+  [0, -80],
+  SIDES.map(([, side]) => [side * ASIDE_MM, 0]),
+  false,
+);
 
 export default {
   id: "apparent-depth",
@@ -104,22 +97,23 @@ export default {
       kind: "draw",
       phase: "observe",
       bounds: [[-105, -95], [105, 62]], // prettier-ignore
-      scheme: BOTH_EYES,
-      light: "off",
-      marks: [...NAMES, nameAt([22, -82], "coin")],
+      scheme: TO_BOTH_EYES,
+      light: "on",
+      marks: [...NAMES, nameAt([32, -82], "coin"), nameAt([0, 42], "toEyes")],
+      reveal: {},
       parts: [
         ...SIDES.map(([id, side]) => ({
           id,
           kind: "extension",
           of: "coin",
-          through: [side * 20, 0],
+          through: [side * ASIDE_MM, 0],
           given: 2,
           mistakes: [{ id: "toCoin", points: [[0, -80]] }],
         })),
         {
           id: "image",
           kind: "point",
-          at: COIN_IMAGE,
+          at: CROSSING,
           mistakes: [{ id: "atCoin", points: [[0, -80]] }],
         },
       ],

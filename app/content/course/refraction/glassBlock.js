@@ -1,7 +1,6 @@
 import { dashedLine, nameAt, rulerAlong } from "../marks.js";
 import { ALL_SYLLABI, along } from "../parts.js";
 import {
-  BOUNDS,
   ENTRY,
   EXIT,
   I,
@@ -18,7 +17,7 @@ import {
   withRays,
 } from "./bench.js";
 
-const block = (incidenceDeg, normals, size = { x: 10, widthMm: 190, depthMm: 50 }) =>
+const block = (incidenceDeg, normals, size = { x: 10, widthMm: 190, depthMm: 70 }) =>
   withRays([rayBox(incidenceDeg), layer("block", INDEX.glass, size)], normals);
 
 /** Its far side is out of sight, so that the first prediction does not answer the second. */
@@ -26,13 +25,15 @@ const DEEP = { widthMm: 2000, depthMm: 600 };
 
 const NAMES = [nameAt([-62, 9], "air"), nameAt([-62, -12], "glass")];
 const DISPLACEMENT = ofRay("displacement");
+const HEADING = ["-", I, 90];
+const PAST_EXIT = onward(EXIT, HEADING, 24);
 
 const airGap = (normals) =>
   withRays(
     [
       rayBox(42, { at: [-40, 0] }),
-      { ...layer("water", INDEX.water, { widthMm: 3000, depthMm: 3000 }), y: 0 },
-      layer("gap", INDEX.air, { widthMm: 1000, depthMm: 32 }),
+      layer("above", INDEX.water, { ...DEEP, top: DEEP.depthMm }),
+      layer("below", INDEX.water, { ...DEEP, top: -40 }),
     ],
     normals,
   );
@@ -41,7 +42,10 @@ export default {
   id: "glass-block",
   syllabi: ALL_SYLLABI,
   cover: block(55, true),
-  everyStep: { bounds: BOUNDS, figures: { i: I, r: R } },
+  everyStep: {
+    bounds: [[-110, -110], [140, 85]], // prettier-ignore
+    figures: { i: I, r: R },
+  },
   steps: [
     {
       id: "into-glass",
@@ -124,10 +128,10 @@ export default {
       phase: "measure",
       scheme: block(50, false),
       marks: [
-        dashedLine(ENTRY, onward(ENTRY, ["-", I, 90], 120)),
-        rulerAlong(EXIT, onward(EXIT, I, DISPLACEMENT)),
+        dashedLine(ENTRY, onward(ENTRY, HEADING, 180)),
+        rulerAlong(PAST_EXIT, onward(PAST_EXIT, I, DISPLACEMENT)),
       ],
-      controls: [swingingRay([20, 70], 10)],
+      controls: [swingingRay([20, 60], 10)],
       rows: 3,
       columns: [
         { value: I, label: "i" },
@@ -141,8 +145,8 @@ export default {
       light: "off",
       marks: [
         nameAt([75, 16], "water"),
-        nameAt([75, -16], "air"),
-        nameAt([-75, -48], "water"),
+        nameAt([-85, -20], "air"),
+        nameAt([-85, -54], "water"),
         normalAt([-40, 0]),
       ],
       reveal: { scheme: airGap(true) },
@@ -153,7 +157,7 @@ export default {
           of: "ray",
           legs: 2,
           within: 11,
-          mistakes: [{ id: "towards", points: [[-24, -32], along([-24, -32], -48, 40)] }],
+          mistakes: [{ id: "towards", points: [[-20, -40], along([-20, -40], -48, 40)] }],
         },
       ],
     },

@@ -18,6 +18,7 @@ import {
 
 const N = indexOf("prism");
 const EMERGENCE = ofRay("refraction", 2);
+const CLOSE_UP = [[-96, -42], [62, 58]]; // prettier-ignore
 const BASE = nameAt([0, -36], "base");
 
 const turningPrism = (range, step) => ({
@@ -38,6 +39,7 @@ export default {
       id: "both-faces",
       kind: "draw",
       phase: "predict",
+      bounds: CLOSE_UP,
       scheme: prismBench(),
       marks: [BASE, dashedLine(along(PRISM_ENTRY, -30, 28), along(PRISM_ENTRY, 150, 36), "normal")],
       reveal: { scheme: prismBench({ normals: true }), marks: [BASE] },
@@ -55,6 +57,7 @@ export default {
       id: "why",
       kind: "choose",
       phase: "explain",
+      bounds: CLOSE_UP,
       scheme: prismBench({ normals: true }),
       right: "tilted",
       options: [

@@ -63,7 +63,7 @@ export default {
       id: "measure",
       kind: "table",
       phase: "measure",
-      bounds: [[-115, -50], [105, 90]], // prettier-ignore
+      bounds: [[-115, -65], [105, 95]], // prettier-ignore
       scheme: semicircleBench({ incidenceDeg: 30 }),
       controls: [swingingRay([10, 80], 5)],
       rows: 5,

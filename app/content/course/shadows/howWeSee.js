@@ -8,8 +8,18 @@ const [TORCH, BOOK, EYE] = [[-95, -45], [70, 0], [-80, 48]]; // prettier-ignore
 
 const inTheDark = (...elements) => ({ elements, overlays: { ...GLOW, brightness: 0.6 } });
 
+/** Three colours look white, and are quicker to follow through a drag than a whole spectrum. */
+const NM = { blue: 460, green: 535, red: 635 };
+
 const torch = (angleDeg, spreadDeg = 9) =>
-  preset("white-light", "torch", { x: TORCH[0], y: TORCH[1], angleDeg, spreadDeg, rayCount: 3 });
+  preset("lamp", "torch", {
+    x: TORCH[0],
+    y: TORCH[1],
+    angleDeg,
+    spreadDeg,
+    wavelengthsNm: Object.values(NM),
+    rayCount: 3,
+  });
 const book = (colour, place) =>
   preset("white-card", colour, {
     ...NAMED_SURFACES[colour],
@@ -51,7 +61,7 @@ const enters = (wavelengthNm) => [
   ["intensity", "eye", wavelengthNm ? { wavelengthNm } : {}],
   0,
 ];
-const [SEES_LIGHT, SEES_RED, SEES_GREEN] = [enters(), enters(635), enters(535)];
+const [SEES_LIGHT, SEES_RED, SEES_GREEN] = [enters(), enters(NM.red), enters(NM.green)];
 const SEES_NOTHING = ["not", SEES_LIGHT];
 
 export default {

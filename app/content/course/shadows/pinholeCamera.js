@@ -5,6 +5,7 @@ import {
   CAMERA_BOUNDS,
   cameraBench,
   cameraQuestion,
+  HOLE_RING,
   landingOf,
   objectBefore,
   raysThroughHole,
@@ -17,11 +18,13 @@ const lampAt = (id, y, wavelengthsNm) =>
     x: LAMPS_X,
     y,
     angleDeg: headingDeg([LAMPS_X, y], [0, 0]),
-    spreadDeg: 24,
+    spreadDeg: 14,
     wavelengthsNm,
   });
 const LAMPS = [lampAt("red", 30, RED), lampAt("green", 0, GREEN), lampAt("blue", -30, BLUE)];
 const THREE_LAMPS = cameraBench({ sources: LAMPS });
+
+const HOLE_MARKS = [HOLE_RING, nameAt([20, 0], "hole")];
 
 const spotOf = (id) => landingOf({ through: [0, 0] }, id);
 const SPOTS_APART = ["-", spotOf("blue")[1], spotOf("red")[1]];
@@ -58,7 +61,8 @@ export default {
       kind: "draw",
       phase: "predict",
       scheme: THREE_LAMPS,
-      marks: [nameAt([19, 10], "hole"), nameAt([100, 66], "screen")],
+      marks: [...HOLE_MARKS, nameAt([100, 66], "screen")],
+      reveal: { marks: [] },
       parts: [spot("green"), spot("red", 30), spot("blue", -30)],
     },
     {
@@ -66,7 +70,7 @@ export default {
       kind: "choose",
       phase: "predict",
       scheme: candleThrough(2),
-      marks: [CANDLE_NAME],
+      marks: [CANDLE_NAME, ...HOLE_MARKS],
       showsReadings: false,
       reveal: { instrument: PICTURE, marks: CANDLE_RAYS },
       right: "inverted",
