@@ -1,18 +1,11 @@
-import {
-  circle,
-  lightColor,
-  polygon,
-  polyline,
-  toScreen,
-  wavelengthRgb,
-} from "../drawing/index.js";
+import { circle, lightColor, polygon, polyline, toScreen, mixedRgb } from "../drawing/index.js";
 import { completeLine } from "./completeLine.js";
 import { onScreen } from "./marks.js";
 
 const DEPARTURE_RING_PT = 13;
 
-export function lightMarks(points, wavelengthNm, frame) {
-  const stroke = lightColor(wavelengthRgb(wavelengthNm), frame.colors);
+export function lightMarks(points, wavelengthsNm, frame) {
+  const stroke = lightColor(mixedRgb(wavelengthsNm), frame.colors);
   const light = onScreen(frame, points);
   return [
     polyline(light, { stroke, strokeWidth: 7, strokeOpacity: 0.18 }),
@@ -29,7 +22,7 @@ function draftMarks(prediction, guess, frame) {
   const drawn = [prediction.hidden[0], ...guess];
   const corners = onScreen(frame, drawn);
   return [
-    ...lightMarks(prediction.shown, prediction.wavelengthNm, frame),
+    ...lightMarks(prediction.shown, [prediction.wavelengthNm], frame),
     polyline(onScreen(frame, completeLine(prediction, guess)), {
       stroke: ink,
       strokeOpacity: 0.35,
@@ -47,7 +40,7 @@ function verdictMarks({ shown, hidden, wavelengthNm }, { guess, departure }, fra
     circle(toScreen(frame, point), DEPARTURE_RING_PT, { stroke: warning, strokeWidth: 2.2 });
   return [
     polygon(gap, { fill: warning, fillOpacity: 0.16 }),
-    ...lightMarks([...shown, ...hidden], wavelengthNm, frame),
+    ...lightMarks([...shown, ...hidden], [wavelengthNm], frame),
     guessMark(guess, frame),
     ...(departure ? [ring(departure)] : []),
   ];

@@ -39,9 +39,12 @@ function markShapes({ kind, points, text: words }, frame) {
 
 function incidentShapes(elements, frame) {
   const rays = traceRays(elements, { budget: INCIDENT.budget });
+  // A source's colours lie on one line until they meet something, so it is drawn once, in their mix.
+  const coloursOf = (i) => rays.elements[rays.source[i]].props.wavelengthsNm;
   return branchesOf(rays, -1)
+    .filter((i) => rays.wavelengthNm[i] === coloursOf(i)[0])
     .slice(0, INCIDENT.most)
-    .flatMap((i) => lightMarks(endsOf(rays, i), rays.wavelengthNm[i], frame));
+    .flatMap((i) => lightMarks(endsOf(rays, i), coloursOf(i), frame));
 }
 
 /** The places of points whose coordinates may be formulas, or null if any has no value. */

@@ -1,4 +1,4 @@
-// The five practicals of docs/practicals.md, step for step, each from an empty board.
+// The five practicals with Studio's instruments, as docs/practicals.md sets them up.
 
 import { readFile } from "node:fs/promises";
 

@@ -86,7 +86,7 @@ export function sketchShapes({ targets }, parts, { active, marks = [], isOverLig
     return i === active ? selection : ink;
   }
   return [
-    ...given.flatMap((target) => lightMarks(target.given, target.wavelengthNm, frame)),
+    ...given.flatMap((target) => lightMarks(target.given, target.wavelengthsNm, frame)),
     ...corrected.flatMap((target) =>
       SHAPES[target.form](target, target.right, { stroke: success }, frame),
     ),

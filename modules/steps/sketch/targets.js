@@ -56,12 +56,13 @@ function pathOf(part, elements) {
     );
   const corners = [startOf(rays, 0), ...arrivals.map(({ segment }) => endOf(rays, segment))];
   const isCurved = path.some((segment) => rays.ended[segment] === ENDED.BENT);
-  return arrivals.length > 0 ? { rays, arrivals, corners, isCurved } : null;
+  const wavelengthsNm = part.wavelengthNm ? [part.wavelengthNm] : source.props.wavelengthsNm;
+  return arrivals.length > 0 ? { rays, arrivals, corners, isCurved, wavelengthsNm } : null;
 }
 
-const lightOn = ({ rays, corners }, legs) => ({
+const lightOn = ({ corners, wavelengthsNm }, legs) => ({
   given: corners.slice(0, legs + 1),
-  wavelengthNm: rays.wavelengthNm[0],
+  wavelengthsNm,
 });
 
 const endWithin = (box, from, to) =>

@@ -1,30 +1,32 @@
-import { parameter } from "../parts.js";
-import { F, lensBench, U, V, WITH_IMAGE } from "./bench.js";
+import {
+  F,
+  imageIn,
+  IS_SHARP,
+  LENS_BOUNDS,
+  LENS_SYLLABI,
+  lensBench,
+  MAGNIFICATION,
+  outOfFocus,
+  PICTURE,
+  principalRay,
+  SCREEN,
+  slidingObject,
+  slidingScreen,
+  U,
+  V,
+  WITH_IMAGE,
+} from "./bench.js";
 
 const LAYOUT = { objectMm: 120, focalMm: 48 };
 const IN_FOCUS = { ...LAYOUT, screenMm: 80, objectRays: "fan" };
 
-const SCREEN = parameter("screen", "x");
-const MAGNIFICATION = ["magnification", "lens"];
-const IS_SHARP = ["<", ["litWidth", "screen"], 1];
-
-const PICTURE = { kind: "picture", of: "screen", subject: "candle" };
-
-const principalRay = (aim, mistakes) => ({ id: aim, kind: "ray", of: "object", aim, mistakes });
-const slidingScreen = {
-  of: "screen",
-  set: "x",
-  range: [30, 120],
-  step: 2,
-  label: "screenDistance",
-};
+const SLIDING_SCREEN = slidingScreen([30, 120], 2);
 
 export default {
   id: "real-images",
-  syllabi: ["gcse", "cbse10", "cbse12", "ap", "aLevel"],
+  syllabi: LENS_SYLLABI,
   cover: lensBench({ ...LAYOUT, overlays: WITH_IMAGE }),
-  // prettier-ignore
-  everyStep: { bounds: [[-135, -85], [125, 75]] },
+  everyStep: { bounds: LENS_BOUNDS },
   steps: [
     {
       id: "focus",
@@ -32,14 +34,10 @@ export default {
       phase: "explore",
       scheme: lensBench({ ...IN_FOCUS, screenMm: 62 }),
       instrument: PICTURE,
-      controls: [slidingScreen],
+      controls: [SLIDING_SCREEN],
       until: ["near", SCREEN, V, 1],
       solution: [80],
-      mistakes: [
-        { id: "atFocus", when: ["near", SCREEN, F, 4] },
-        { id: "near", when: ["<", SCREEN, V] },
-        { id: "far", when: [">", SCREEN, V] },
-      ],
+      mistakes: [{ id: "atFocus", when: ["near", SCREEN, F, 4] }, ...outOfFocus(V)],
     },
     {
       id: "ray-diagram",
@@ -53,7 +51,7 @@ export default {
         principalRay("parallel", [{ id: "straightOn", points: [[0, 30], [100, 30]] }]),
         principalRay("centre", [{ id: "centreThroughF", points: [[0, 0], [48, 0]] }]),
         principalRay("focal", [{ id: "throughBothF", points: [[-48, 0], [48, 0]] }]),
-        { id: "image", kind: "image", of: "lens", mistakes: [{ id: "atF", points: [[48, 0]] }] },
+        imageIn("lens", [{ id: "atF", points: [[48, 0]] }]),
       ],
     },
     {
@@ -84,7 +82,7 @@ export default {
       scheme: lensBench(IN_FOCUS),
       light: "on",
       instrument: PICTURE,
-      reveal: { scheme: lensBench({ ...IN_FOCUS, screenMm: 100 }), controls: [slidingScreen] },
+      reveal: { scheme: lensBench({ ...IN_FOCUS, screenMm: 100 }), controls: [SLIDING_SCREEN] },
       right: "blurred",
       options: [
         { id: "larger", holds: IS_SHARP },
@@ -123,9 +121,7 @@ export default {
       id: "same-size",
       kind: "reach",
       scheme: lensBench({ objectMm: 130, focalMm: 40, heightMm: 24, overlays: WITH_IMAGE }),
-      controls: [
-        { of: "object", set: "distance", range: [60, 130], step: 2, label: "objectDistance" },
-      ],
+      controls: [slidingObject([60, 130], 2)],
       readouts: [{ value: U }, { value: V }],
       figures: { f: F },
       until: ["near", MAGNIFICATION, -1, 0.06],
