@@ -5,8 +5,15 @@ import { test } from "node:test";
 import { findLesson, units } from "../../app/content/course/index.js";
 import { RADIANS_PER_DEGREE, seededRandom, sinDeg } from "../../modules/basics/index.js";
 import { createFrame } from "../../modules/drawing/index.js";
+import { sightsOf } from "../../modules/instruments/index.js";
 import { readQuantities } from "../../modules/quantities/index.js";
-import { revealedSetup, rightAnswer, sayText, setupShapes } from "../../modules/steps/index.js";
+import {
+  revealedSetup,
+  rightAnswer,
+  sayText,
+  setupShapes,
+  withValues,
+} from "../../modules/steps/index.js";
 import { assertNear } from "../support/optics.js";
 
 const asinDeg = (sine) => Math.asin(sine) / RADIANS_PER_DEGREE;
@@ -69,4 +76,11 @@ test("where an eye sees an image is marked only once it has been predicted", () 
     setupShapes(setup, setup.scheme, frame, sayText).flatMap(({ text }) => text ?? []);
   assert.deepEqual(wordsOf(step), ["Lamp"]);
   assert.deepEqual(wordsOf(revealedSetup(step)), ["Seen here", "Lamp"]);
+});
+
+test("wherever a newcomer points the torch, the board does not speak of the eye's focus", () => {
+  const [step] = findLesson("how-we-see").steps;
+  const [least, most] = step.controls[0].range;
+  for (let angleDeg = least; angleDeg <= most; angleDeg++)
+    assert.deepEqual(sightsOf(withValues(step, [angleDeg]).elements)[0].sightlines, []);
 });

@@ -9,7 +9,7 @@ const [TORCH, BOOK, EYE] = [[-95, -45], [70, 0], [-80, 48]]; // prettier-ignore
 const inTheDark = (...elements) => ({ elements, overlays: { ...GLOW, brightness: 0.6 } });
 
 /** Three colours look white, and are quicker to follow through a drag than a whole spectrum. */
-const NM = { blue: 460, green: 535, red: 635 };
+const NM = { blue: 450, green: 535, red: 635 };
 
 const torch = (angleDeg, spreadDeg = 9) =>
   preset("lamp", "torch", {
