@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { t } from "../../modules/text/index.js";
@@ -19,7 +19,9 @@ function Example({ example }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const openInStudio = useOpenInStudio();
+  const stage = useRef(null);
   const original = example.scheme;
+  const { light } = original.overlays;
   const [scheme, setScheme] = useState(original);
   const [experimentId, setExperimentId] = useState(null);
 
@@ -27,6 +29,8 @@ function Example({ example }) {
   function startExperiment(id) {
     setExperimentId(id);
     setScheme(original);
+    // 3D draws only rays, in which the answer might not show.
+    if (id && light !== "rays") stage.current.showFlat();
   }
 
   const beside = width > height;
@@ -38,6 +42,7 @@ function Example({ example }) {
       <View style={[styles.body, beside && styles.bodyBeside]}>
         <Viewfinder style={beside ? styles.stageBeside : styles.stageAbove}>
           <SchemeStage
+            ref={stage}
             scheme={scheme}
             supports3D={example.supports3D}
             onElements={(elements) => setScheme(withElements(original, elements))}
@@ -47,7 +52,7 @@ function Example({ example }) {
         <View style={beside ? styles.readingBeside : styles.readingBelow}>
           <LazyNote
             as="NotePanel"
-            hint={t("catalog:example.hint")}
+            hint={t(`catalog:example.hints.${light}`)}
             {...{ example, scheme, experimentId }}
             onTry={startExperiment}
             onShow={setScheme}

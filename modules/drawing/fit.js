@@ -1,7 +1,7 @@
 import { clamp } from "../basics/index.js";
 import { BEGAN, ENDED, startsGlow, worldOutlineOf } from "../engine/index.js";
 import { landmarksOfOverlays } from "../instruments/index.js";
-import { isObject } from "../kinds/index.js";
+import { isEye, isObject } from "../kinds/index.js";
 import { clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
 import { annotationShapes } from "./marks/index.js";
 import { textBox } from "./shapes.js";
@@ -17,6 +17,7 @@ const LONE_SOURCE_SPAN_MM = 120;
 const ESCAPE = { part: 0.22, leastIntensity: 0.2, mostSegments: 2000 };
 const MARK = { room: 24, mostSpans: 6, mostSpansIfAsked: 50 };
 const DISTANCES_ROOM = 64;
+const EYE_CAPTION_ROOM = 30;
 const MOST_ROOM = 0.3;
 const REVEAL_ROOM = 30;
 const FOLLOWING_IMAGES = ["image", "imageFoot", "seen"];
@@ -148,7 +149,11 @@ export function fitView(scheme, { rays, points, landmarks, labels = true, ...siz
   const { symbolScale } = createFrame({ ...picture, view: scheme.view });
   const parts = [
     ...scheme.elements.flatMap((element) =>
-      elementSpots(element, symbolScale * (SYMBOL_ROOM[element.kind] ?? 0)),
+      elementSpots(
+        element,
+        symbolScale *
+          (labels && isEye(element) ? EYE_CAPTION_ROOM : (SYMBOL_ROOM[element.kind] ?? 0)),
+      ),
     ),
     ...scheme.annotations
       .filter(({ kind }) => labels || kind !== "label")

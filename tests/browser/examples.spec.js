@@ -49,8 +49,8 @@ test("in Studio the note lies beside the board, and replaces no work without ask
 }) => {
   await openInStudio(page, "third-polarizer");
   await press(toggle(page, "Note"));
-  await expect(page.getByTestId("note")).toContainText("Malus's law");
-  await dragOnBoard(page, [0, 0], [60, 0]);
+  await expect(page.getByTestId("note").last()).toContainText("Malus's law");
+  await dragOnBoard(page, [0, 0], [68, 0]);
   await expect(readout(page)).toHaveAccessibleName("Detector: 0.0%");
 
   await press(button(page, "Turn the middle polarizer"));
@@ -65,7 +65,7 @@ test("in Studio the note lies beside the board, and replaces no work without ask
 test("search reaches into the notes, and a topic chip narrows it", async ({ page }) => {
   await page.goto("./");
   await page.getByRole("textbox", { name: "Search examples" }).fill("Bertele");
-  await expect(page.getByTestId("example-card")).toHaveText(/^Sonnar/);
+  await expect(page.getByTestId("example-card")).toHaveText([/^Sonnar/]);
   await press(radio(page, "Basics"));
   await press(button(page, "Show all examples"));
   await expect(radio(page, "All")).toBeChecked();

@@ -73,7 +73,7 @@ test("no two notes share a sentence, unless it only names a term", () => {
 test("figures follow the reader's units", () => {
   const notation = { angleUnit: "rad", lengthUnit: "cm" };
   assert.match(noteOf(findExample("glass-block")), /45°.*28\.1°.*20\smm.*6\.58\smm/s);
-  assert.match(noteOf(findExample("glass-block"), notation), /0\.7854\srad.*2\scm.*0\.658\scm/s);
+  assert.match(noteOf(findExample("glass-block"), notation), /0\.785\srad.*2\scm.*0\.658\scm/s);
   assert.match(noteOf(findExample("double-slit"), notation), /633\snm.*0\.01\smm.*20\scm/);
   for (const example of examples) assert.doesNotMatch(allWords(example, notation).join(), /°/);
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useImperativeHandle, useState } from "react";
 import { View } from "react-native";
 
 import { offersPicture } from "../../../modules/instruments/index.js";
@@ -18,8 +18,9 @@ import useStyles from "./viewer.styles.js";
 /**
  * A scheme to look at, filling its parent. It opens in 3D, and falls back to 2D with a note;
  * choosing 3D then tries again. With `onElements` it can be handled in 2D, and `onReset` adds Reset.
+ * Its `ref` has showFlat().
  */
-export default function SchemeStage({ scheme, supports3D, onElements, onReset }) {
+export default function SchemeStage({ ref, scheme, supports3D, onElements, onReset }) {
   const styles = useStyles();
   const { announce } = useMessages();
   const [view, setView] = useState("3d");
@@ -31,6 +32,7 @@ export default function SchemeStage({ scheme, supports3D, onElements, onReset })
     Boolean,
   );
   const shown = views.includes(view) ? view : "2d";
+  useImperativeHandle(ref, () => ({ showFlat: () => setView("2d") }), []);
 
   function choose(chosen) {
     setView(chosen);

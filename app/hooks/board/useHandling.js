@@ -2,13 +2,17 @@ import { useEffect, useRef, useState } from "react";
 
 import { replaceById } from "../../../modules/editing/index.js";
 
+const NONE = [];
+
 /**
  * Lets a Board's elements be moved and turned, with no editor around it, if there is an `onElements`
  * to hear of it. Gives `{isDragging, selection, board}`, the last being the Board's props.
  */
 export function useHandling(elements, boardRef, onElements) {
-  const [selection, setSelection] = useState([]);
+  // Handles go when anything but a finger changes the elements.
+  const [picked, setPicked] = useState({ ids: NONE, elements });
   const [isDragging, setDragging] = useState(false);
+  const selection = isDragging || picked.elements === elements ? picked.ids : NONE;
   const beforeDrag = useRef(elements);
   const dragged = useRef(elements);
 
@@ -20,6 +24,7 @@ export function useHandling(elements, boardRef, onElements) {
 
   function drag(next) {
     dragged.current = next;
+    setPicked(({ ids }) => ({ ids, elements: next }));
     onElements(next);
   }
 
@@ -27,7 +32,7 @@ export function useHandling(elements, boardRef, onElements) {
     selection,
     handles: "move-turn",
     movable: elements.map(({ id }) => id),
-    onSelect: setSelection,
+    onSelect: (ids) => setPicked({ ids, elements }),
     onDragStart() {
       beforeDrag.current = elements;
       setDragging(true);

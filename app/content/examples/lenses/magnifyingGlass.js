@@ -20,6 +20,10 @@ export default {
   },
   experiments: [
     { id: "nearer", changes: { object: { x: -30 } }, answer: "less", figures: { after: plain(2) } },
-    { id: "outside", changes: { object: { x: -120 } }, answer: "realInverted" },
+    {
+      id: "outside",
+      changes: { object: { x: -120 }, eye: { enabled: false } },
+      answer: "realInverted",
+    },
   ],
 };

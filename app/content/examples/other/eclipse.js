@@ -8,7 +8,7 @@ export default {
     source("sun", {
       mode: "extended",
       wavelengthsNm: ORANGE,
-      rayCount: 33,
+      rayCount: 63,
       beamWidthMm: 80,
       spreadDeg: 60,
     }),
@@ -17,6 +17,7 @@ export default {
   ],
   annotations: [label("sun", [0, 52]), label("moon", [120, 30]), label("earth", [190, 80])],
   overlays: { light: "glow" },
+  upright: true,
   figures: {
     sun: setting("sun", "beamWidthMm"),
     moon: setting("moon", "widthMm"),

@@ -24,7 +24,7 @@ export default {
     // The scene is a small model, so its eye must focus on what is very near.
     eye("eye", { x: 105, y: 40, angleDeg: 23, lengthMm: 8, nearPointMm: 50 }),
   ],
-  annotations: [label("coolAir", [-50, 84]), label("hotAir", [-108, 8])],
+  annotations: [label("skyLight", [-80, 76]), label("road", [-100, -12])],
   overlays: { brightness: -0.4 },
   upright: true,
   experiments: [

@@ -26,7 +26,11 @@ export default {
     },
     {
       id: "tilt",
-      changes: { "upper-mirror": { angleDeg: 47 }, "lower-mirror": { angleDeg: -133 } },
+      changes: {
+        "upper-mirror": { angleDeg: 47 },
+        "lower-mirror": { angleDeg: -133 },
+        eye: { y: -47 },
+      },
       answer: "level",
     },
   ],

@@ -7,7 +7,7 @@ export default {
   elements: [
     source("coin", { y: -200, angleDeg: 90, wavelengthsNm: YELLOW, rayCount: 4, spreadDeg: 24 }),
     medium("pool", { y: -108, thicknessMm: 420, widthMm: 216, ...madeOf("water") }),
-    eye("eye", { y: 110, angleDeg: 90, lengthMm: 24 }),
+    eye("eye", { y: 130, angleDeg: 90, lengthMm: 24 }),
   ],
   annotations: [ruler([-90, 0], [-90, -200]), ruler([90, -150], [90, 0])],
   overlays: { images: true, brightness: -0.5 },

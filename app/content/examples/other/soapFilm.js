@@ -21,7 +21,7 @@ export default {
       x: -24,
       y: -29.583,
       wavelengthsNm: WHITE_LIGHT_NM,
-      rayCount: 8,
+      rayCount: 16,
       beamWidthMm: 66,
     }),
     ...STRIPS,
@@ -38,7 +38,7 @@ export default {
     {
       id: "thin",
       changes: forEach(
-        STRIPS.map(({ id }) => id),
+        STRIPS.slice(0, 4).map(({ id }) => id),
         { filmNm: 10 },
       ),
       answer: "black",

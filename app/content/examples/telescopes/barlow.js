@@ -21,7 +21,7 @@ export default {
     screen("plain-sensor", { x: 150, y: 92, lengthMm: 60 }),
   ],
   annotations: [
-    label("barlowLens", [100, -38]),
+    label("extraLens", [100, -38]),
     ruler([162, 84], [162, 96]),
     ruler([212, 0], [212, 24]),
   ],
