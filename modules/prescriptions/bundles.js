@@ -16,6 +16,7 @@ import { indexOf } from "./surfaces.js";
 
 // A wide field bends rays too much to aim at in one go, so each aim starts from the last.
 const STEPS = 8;
+const LEAST_STEP = 1 / 64;
 const MOST_TRIES = 12;
 const WIDEST_SINE = 0.999;
 
@@ -36,11 +37,12 @@ function solve(miss, guess, size) {
 
 /** Follows the zero of `miss(unknown, part)` as `part` goes from 0 to 1, as far as there is one. */
 function approach(miss, from, firstStride, size) {
-  let [found, stride] = [from, firstStride];
-  for (let step = 1; step <= STEPS; step++) {
-    const next = solve((unknown) => miss(unknown, step / STEPS), found + stride, size);
-    if (Number.isNaN(next)) break;
-    [found, stride] = [next, next - found];
+  let [found, part, step, rate] = [from, 0, 1 / STEPS, firstStride * STEPS];
+  while (part < 1 && step >= LEAST_STEP) {
+    const reached = Math.min(1, part + step);
+    const next = solve((unknown) => miss(unknown, reached), found + rate * (reached - part), size);
+    if (Number.isNaN(next)) step /= 2;
+    else [found, part, rate] = [next, reached, (next - found) / (reached - part)];
   }
   return found;
 }

@@ -43,6 +43,7 @@ const exact = (value) => (Math.abs(value) < STRAIGHT_WITHIN ? 0 : tidy(value));
 /** Where an axis meets a flat surface, which has no vertex of its own. */
 function meetingPoint(frame, station) {
   const [from, to] = [0, 1].map((u) => toLocal(station, toWorld(frame, [u, 0])));
+  if (exact(from[0] - to[0]) === 0) return originOf(station);
   return toWorld(station, between(from, to, from[0] / (from[0] - to[0])));
 }
 
@@ -183,7 +184,7 @@ export function withSurfaces(elements, train, surfaces) {
   function changesTo(element) {
     const own = after.get(element.id);
     const faces = [1, 2].map((number) => own.find(({ face }) => face === number));
-    if (!isGlassLens(element) || faces.includes(undefined)) {
+    if (!isGlassLens(element) || faces.includes(undefined) || !own[0].substance) {
       return carried(element, before.get(element.id)[0], own[0]);
     }
     const { frame, props } = lensBetween(...faces, own[0].substance);

@@ -145,3 +145,8 @@ test("an exported lens comes back the same", async () => {
   }
   assert.equal(await exportZemax({ name: "Empty", elements: [] }), null);
 });
+
+test("an image on a cover glass keeps the focal length in air", async () => {
+  const covered = [[50, 3, INDEX_1_5], [0, 96], [0, 3, INDEX_1_5], [0, 0]]; // prettier-ignore
+  assertNear(lensReport(await elementsIn(zemax(covered))).eflMm, 100, 1e-6);
+});

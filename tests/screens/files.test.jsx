@@ -109,5 +109,6 @@ test("another program's files open in the editor, and an unknown glass is asked 
   offerFile(zemax(singlet("GLAS MOONROCK")));
   await press(/Choose a file/);
   await press(/^B270/);
+  await press("Show");
   await findText("The glass MOONROCK was replaced by B270, as you chose.");
 });

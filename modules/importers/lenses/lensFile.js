@@ -1,5 +1,5 @@
 // What the readers of lens files share, and the steps from a prescription to a scheme.
-import { roundToDecimals } from "../../basics/index.js";
+import { roundToDecimals, withValueAt } from "../../basics/index.js";
 import { ELEMENT_LIMITS, KINDS } from "../../kinds/index.js";
 import { glassFromAbbe } from "../../materials/index.js";
 import { benchOf, SURFACE } from "../../prescriptions/index.js";
@@ -10,8 +10,9 @@ import { note, question, refusal } from "../problems.js";
 
 export const MOST_SURFACES = 300;
 const MOST_FIELDS = 5;
-// Lens programs write infinity as 1e10, and some users as a kilometre.
+// Lens programs write infinity as 1e10.
 const FAR_MM = 1e9;
+const HAIR_MM = 0.001;
 const RADIUS = KINDS.lens.fields.r1Mm;
 
 const NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
@@ -147,12 +148,29 @@ function withOneStop(surfaces) {
   return surfaces.map((surface) => ({ ...surface, isStop: surface === stop }));
 }
 
+/** A screen that touched the last face would lie in its glass, where the focal length is another. */
+function withScreenInAir(surfaces) {
+  const [glass, last] = surfaces.slice(-3);
+  const touches =
+    surfaces.length > 2 &&
+    glass.substance &&
+    last.role === SURFACE.FACE &&
+    !last.substance &&
+    last.thicknessMm === 0;
+  if (!touches) return surfaces;
+  return withValueAt(
+    surfaces,
+    [surfaces.length - 2, "thicknessMm"],
+    Math.sign(glass.thicknessMm) * HAIR_MM,
+  );
+}
+
 /** `{scheme, notes}` from a Prescription with its `name` and the `notes` of its reader. */
 export function lensScheme({ name, notes, ...given }, fileName, answers) {
   const lens = withReachableObject(withUsableRadii(given, answers, notes), notes);
   const bench = benchOf({
     ...lens,
-    surfaces: withOneStop(lens.surfaces),
+    surfaces: withScreenInAir(withOneStop(lens.surfaces)),
     wavelengthsNm: usableWavelengths(lens, notes),
     fields: usableFields(lens.fields, notes),
   });
