@@ -21,6 +21,29 @@ export const COLORS = {
   clear: "transparent",
 };
 
+/** For a presentation in a bright room. */
+export const COLORS_ON_WHITE = {
+  ...COLORS,
+  page: "#ffffff",
+  card: "#f3f4f6",
+  pressed: "#eceef1",
+  input: "#e6e8ec",
+  border: "#dcdfe4",
+  outline: "#bfc4cc",
+  accent: "#8a4b00",
+  onAccent: "#ffffff",
+  accentFill: "rgba(255, 170, 0, 0.16)",
+  accentOutline: "rgba(138, 75, 0, 0.48)",
+  text: "#14171c",
+  prose: "#2b3038",
+  muted: "#484f5a",
+  faint: "#5a616d",
+  danger: "#b3261e",
+  dangerFill: "#fdeceb",
+  success: "#116b3e",
+  successOutline: "rgba(17, 107, 62, 0.48)",
+};
+
 export const FONTS = {
   medium: "Inter-Medium",
   italic: "Inter-MediumItalic",
@@ -85,6 +108,7 @@ const CONTROL_SIZES = {
 };
 const TEXT_WIDTHS = {
   dialog: 360,
+  lessonPanel: 360,
   sheet: 460,
   column: 620,
   panel: 280,
@@ -119,23 +143,29 @@ export const isWide = ({ width, height }) => width >= 740 || (width >= 560 && wi
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
 
+/** A theme whose text, and whatever is as wide as text, has another size. `board` is part of a Board's frame. */
+export const withTextScale = (theme, textScale) => ({
+  ...theme,
+  textScale,
+  board: { palette: "dark", textScale, weight: 1 },
+  widths: mapValues(TEXT_WIDTHS, (width) => Math.round(width * textScale)),
+  type: mapValues(TYPE, ([size, lineHeight, fontFamily]) => ({
+    fontFamily,
+    fontSize: Math.round(size * textScale),
+    lineHeight: Math.round(lineHeight * textScale),
+  })),
+});
+
 export function createTheme({ formFactor, wide, largeText }) {
   const scale = SCALES[formFactor];
-  const textScale = scale.text * (largeText ? LARGE_TEXT : 1);
-  return {
+  const theme = {
     formFactor,
     wide,
-    textScale,
     colors: COLORS,
     radii: RADII,
     space: SPACE,
     opacity: OPACITY,
     sizes: mapValues(CONTROL_SIZES, (size) => Math.round(size * scale.control)),
-    widths: mapValues(TEXT_WIDTHS, (width) => Math.round(width * textScale)),
-    type: mapValues(TYPE, ([size, lineHeight, fontFamily]) => ({
-      fontFamily,
-      fontSize: Math.round(size * textScale),
-      lineHeight: Math.round(lineHeight * textScale),
-    })),
   };
+  return withTextScale(theme, scale.text * (largeText ? LARGE_TEXT : 1));
 }

@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import { createTheme, formFactorOf, isWide } from "../theme.js";
 import { useServices } from "./ServicesContext.js";
 
-const ThemeContext = createContext(null);
+export const ThemeContext = createContext(null);
 
 export function ThemeProvider({ children }) {
   const { width, height } = useWindowDimensions();

@@ -6,7 +6,7 @@ import { useAfterTyping } from "../context/TypingContext.jsx";
 import { useLatest } from "./useLatest.js";
 
 // A browser's own undo would change the text of a field and leave its value.
-const WHILE_TYPING = ["mod+s", "mod+z", "mod+shift+z", "mod+y"];
+const WHILE_TYPING = ["mod+p", "mod+s", "mod+z", "mod+shift+z", "mod+y"];
 const ARROWS = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, 1], ArrowDown: [0, -1] };
 
 /** Shortcuts that call `move([dx, dy])`, from steps by modifier, as in `{"": 1, "shift+": 10}`. */

@@ -18,6 +18,9 @@ const Stack = createNativeStackNavigator();
 const CourseScreen = lazyScreen(loadCourse, "CourseScreen");
 const LessonScreen = lazyScreen(loadCourse, "LessonScreen");
 const PracticeScreen = lazyScreen(loadCourse, "PracticeScreen");
+const PresentScreen = lazyScreen(loadCourse, "PresentScreen");
+const PresentLessonScreen = lazyScreen(loadCourse, "PresentLessonScreen");
+const WorksheetScreen = lazyScreen(loadCourse, "WorksheetScreen");
 
 const THEME = {
   ...DarkTheme,
@@ -26,6 +29,8 @@ const THEME = {
 
 // From iOS 26 a swipe anywhere goes back, which would take drags from the ruler and the 3D view.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+// A pen stroke from the left edge must not go back.
+const PRESENTING = { gestureEnabled: false, autoHideHomeIndicator: true };
 const titled = ({ route }) => ({ title: t(`shell:titles.${route.name}`) });
 const PAGE_TITLE = {
   formatter: (options) =>
@@ -70,6 +75,13 @@ export default function Navigator() {
               name="puzzle"
               getComponent={() => require("../screens/PuzzleScreen.jsx").default}
             />
+            <Stack.Screen name="present" component={PresentScreen} options={PRESENTING} />
+            <Stack.Screen
+              name="presentLesson"
+              component={PresentLessonScreen}
+              options={PRESENTING}
+            />
+            <Stack.Screen name="worksheet" component={WorksheetScreen} />
             <Stack.Screen name="lesson" component={LessonScreen} />
             <Stack.Screen name="practice" component={PracticeScreen} />
           </Stack.Group>

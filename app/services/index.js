@@ -11,6 +11,9 @@ import { createPhoneServices } from "./phone/index.js";
  *   files      pick(type) → {name, size, arrayBuffer()} or null; share({name, mimeType, text | base64});
  *              scalePicture(file, size → sizes) → a JPEG in base64 at each of the sizes;
  *              onDrop({onHover(isOver), onFiles(files)}), for files that are dragged onto the window
+ *   printer    print({title, html, widthMm, heightMm}); sharePdf(the same), or null in a browser
+ *   display    takeOver() fills the screen and keeps it lit, and returns what stops it;
+ *              toggleFullScreen(), or null
  *   previews   find(path) → uri or null, write(path, base64), remove(path); null in a browser
  *   clipboard  copy(text) → whether it surely worked; paste() → text
  *   links      siteUrl or null, linkTo(fragment), takeLaunchUrl() (only once), onUrl(url)

@@ -13,6 +13,8 @@ export const SETTING_CHOICES = {
   wavelengthDisplay: ["colour", "labelled"],
   catalogSort: ["category", "title"],
   librarySort: ["recent", "name"],
+  paper: ["a4", "letter"],
+  ground: ["black", "white"],
   syllabus: ["all", "gcse", "cbse10", "cbse12", "ap", "aLevel", "ib"],
 };
 

@@ -7,6 +7,7 @@ import { storedDrafts } from "./openScheme/draftsSlice.js";
 import { storedOwnPicture } from "./ownPictureSlice.js";
 import { storedProgress } from "./progressSlice.js";
 import { storedSettings } from "./settingsSlice.js";
+import { storedWorksheets } from "./worksheetsSlice.js";
 
 export const RECORDS = [
   storedProgress,
@@ -14,6 +15,7 @@ export const RECORDS = [
   storedLessons,
   storedPractice,
   storedSettings,
+  storedWorksheets,
   storedDrafts,
   storedOwnPicture,
 ];

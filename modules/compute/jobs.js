@@ -12,6 +12,7 @@ import { readQuantitiesInSlices } from "../quantities/index.js";
 import { planSweep, sweep } from "../sweep/index.js";
 import { picture, subjectThumbnails } from "./pictureJobs.js";
 import { exportBoard } from "../viewer/index.js";
+import { makeWorksheet, printableOf } from "../worksheet/index.js";
 
 const SEGMENTS_PER_SLICE = 64;
 
@@ -28,6 +29,10 @@ export const JOBS = {
   readScreens: readScreensInSlices,
   profile: profileInSlices,
   exportBoard: (input) => exportBoard(input, paintLight),
+  worksheet: (request) => makeWorksheet(request, paintLight),
+  *printableWorksheet({ pageIds, ...request }) {
+    return printableOf(yield* makeWorksheet(request, paintLight), pageIds);
+  },
   *lensReport({ elements, wavelengthNm }) {
     yield;
     return lensReport(elements, wavelengthNm);

@@ -4,7 +4,7 @@ import { fitView } from "./fit.js";
 import { createFrame } from "./frame.js";
 import { SCALE_BAR_ROOM, scaleBarShapes } from "./grid.js";
 import { annotationShapes, overlayShapes } from "./marks/index.js";
-import { paintedNoteShapes, paintedShapes } from "./painted.js";
+import { lightOn, paintedNoteShapes, paintedShapes } from "./painted.js";
 import { PICTURE_BUDGET } from "./rays/budgets.js";
 import { rayShapes } from "./rays/index.js";
 import { wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
@@ -67,12 +67,13 @@ export function drawScheme(scheme, options) {
 
 /**
  * The input of the job that paints a scheme's light for drawScheme with the same options, or null if
- * it is drawn as rays. A glow needs the dark, so on paper it is.
+ * it is drawn as rays.
  */
 export function paintRequestFor(scheme, options) {
   const { elements, overlays } = scheme;
-  const { light, brightness } = overlays;
-  if (light === "rays" || (light === "glow" && options.palette === "light")) return null;
+  const { brightness } = overlays;
+  const light = lightOn(options.palette, overlays);
+  if (light === "rays") return null;
   const fitted = () =>
     fittedView(scheme, options, options.rays ?? traceRays(elements, { budget: FITTING_BUDGET }));
   const frame = createFrame({ ...options, view: options.view ?? fitted(), light });

@@ -87,19 +87,14 @@ function markSpots({ scheme, rays, landmarks }, parts, symbolScale) {
 }
 
 /** The same spots with room for the lines of u and v. A tall picture has as much above, to centre the axis. */
-const overDistances = ({ elements, overlays }, spots, { height }) =>
-  overlays.equation && elements.some(isObject)
-    ? spots.map(({ point, room: [sides, [, above]] }) => ({
-        point,
-        room: [
-          sides,
-          [
-            DISTANCES_ROOM,
-            height > 4 * DISTANCES_ROOM ? DISTANCES_ROOM : Math.max(above, MARK.room),
-          ],
-        ],
-      }))
-    : spots;
+function overDistances({ elements, overlays }, spots, { height, weight = 1 }) {
+  if (!overlays.equation || !elements.some(isObject)) return spots;
+  const below = DISTANCES_ROOM * weight;
+  return spots.map(({ point, room: [sides, [, above]] }) => ({
+    point,
+    room: [sides, [below, height > 4 * below ? below : Math.max(above, MARK.room)]],
+  }));
+}
 
 /** A point that follows an image can go any distance, so it is framed only as that image is. */
 const ownPoints = ({ points, attachments = [] }) =>

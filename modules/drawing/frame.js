@@ -11,6 +11,7 @@ const symbolScaleOf = (size) => clamp(size / 320, 0.55, 1) * clamp(size / 700, 1
  * All that drawing needs to know about a picture: its view (`zoom` in points per millimetre, the
  * `stretch` by which heights are drawn larger than that, and the world point at its centre), its size in points, its colours and the reader's settings.
  * `symbolScale` suits what has no true size, such as a lamp's housing, to the picture's size.
+ * For a room, `weight` enlarges those symbols and all lines, and `rayWeight` thickens rays again.
  * Marks can be seen in perspective: `project(point)` then places them, and the view is only near it.
  */
 export function createFrame({
@@ -20,6 +21,8 @@ export function createFrame({
   palette = "dark",
   light = "rays",
   textScale = 1,
+  weight = 1,
+  rayWeight = 1,
   pixelRatio = 1,
   angleUnit = "deg",
   lengthUnit = "mm",
@@ -34,7 +37,9 @@ export function createFrame({
     height,
     colors: PALETTES[palette],
     light,
-    symbolScale: symbolScaleOf(Math.max(width, height)),
+    symbolScale: weight * symbolScaleOf(Math.max(width, height)),
+    weight,
+    rayWeight,
     textScale,
     pixelRatio,
     angleUnit,

@@ -51,6 +51,7 @@ export {
   annotationCaption,
   annotationShapes,
   axisShapes,
+  captionsBeside,
   draftShapes,
   imagePointers,
   lensReportShapes,
@@ -58,6 +59,7 @@ export {
   probeShapes,
   sightShapes,
 } from "./marks/index.js";
+export { visiblePart } from "./marks/pen.js";
 export { PALETTES } from "./palette.js";
 export { patternColours } from "./pattern.js";
 export { aberrationPlot, sweepPlot } from "./plots/curves.js";
@@ -70,6 +72,7 @@ export {
   crestStrokes,
   drawnPitchMm,
   enlargementOf,
+  lightOn,
   MOST_SHOWN_OPENINGS,
   steppedPhase,
   WAVE_PERIOD_MS,

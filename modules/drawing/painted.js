@@ -28,6 +28,10 @@ const CREST_SPACING = 14;
 const SLITS_PART_OF_PLATE = 0.35;
 const NOTES = { margin: 12, lineHeight: 18 };
 
+/** How light is shown in a palette. A glow needs the dark, so on white it is rays. */
+export const lightOn = (palette, { light }) =>
+  light === "glow" && palette === "light" ? "rays" : light;
+
 /** How many times longer than they are the wavelengths in a frame are drawn. */
 export const enlargementOf = ({ zoom, symbolScale }) =>
   roundToDigits((CREST_SPACING * symbolScale) / (GREEN_MM * zoom), 1);

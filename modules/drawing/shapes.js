@@ -15,6 +15,8 @@ import { sumOf } from "../basics/index.js";
  * @property {number[]} [dash] the lengths of dashes and gaps
  * @property {"butt" | "round"} [cap]
  * @property {number[]} [matrix] a transform
+ * @property {number[]} [rgb] the colour of the light that it stands for, on any ground
+ * @property {boolean} [isPattern] it is part of what lands on a screen
  * @property {boolean} [isHairline] its strokes are a pixel wide, and should add up where they overlap
  */
 

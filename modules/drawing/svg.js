@@ -1,7 +1,7 @@
 import { hundredths, isDrawable } from "./shapes.js";
 
 const BASELINE_DROP = 0.35;
-const HALO_WIDTH = 3;
+const HALO = { least: 3, partOfSize: 0.18 };
 
 /** The gradient behind `sheen`, across a shape's box. Its stops take the shape's fill colour. */
 export const SHEEN = {
@@ -51,7 +51,8 @@ export function textLayers({ x, y, fontSize, anchor, fill, halo }) {
     fill,
   };
   if (!halo) return [letters];
-  const outline = { fill: halo, stroke: halo, strokeWidth: HALO_WIDTH, strokeLinejoin: "round" };
+  const strokeWidth = Math.max(HALO.least, HALO.partOfSize * fontSize);
+  const outline = { fill: halo, stroke: halo, strokeWidth, strokeLinejoin: "round" };
   return [{ ...letters, ...outline }, letters];
 }
 

@@ -24,8 +24,8 @@ export function listenToWheelAndKeys(node, { getProps, camera, controller }) {
   function onKeyDown(event) {
     const { key, ctrlKey, metaKey, altKey } = event;
     if (ctrlKey || metaKey || altKey) return;
-    const { selection, onStroke } = getProps();
-    const arrowsAreFree = selection.length === 0 && !onStroke;
+    const { selection, onStroke, leavesArrowKeys } = getProps();
+    const arrowsAreFree = selection.length === 0 && !onStroke && !leavesArrowKeys;
     if (key in KEY_ZOOM) camera.zoomBy(KEY_ZOOM[key]);
     else if (key === "0") camera.fit();
     else if (key in KEY_PAN && arrowsAreFree) camera.move([0, 0], KEY_PAN[key]);

@@ -17,6 +17,9 @@ import { branchesOf, headingOf, pathFrom } from "./paths.js";
 
 const MOST = { sources: 4, surfaces: 12 };
 
+/** Whether the light goes on, but is not yet shown to. */
+const isHeldBack = (rays, next) => rays.isPartial && next === undefined;
+
 function incidenceAt(rays, i, next) {
   const element = rays.elements[rays.element[i]];
   const face = describeFace(rays, i);
@@ -36,14 +39,19 @@ function incidenceAt(rays, i, next) {
     element,
     face: { ...face, incidenceDeg: isIdealOptic(element) ? Math.abs(turn) : face.incidenceDeg },
     normalDeg,
-    angles: [{ fromDeg: normalDeg, turnDeg: turn }, onward],
+    angles: [{ fromDeg: normalDeg, turnDeg: turn }, ...(isHeldBack(rays, next) ? [] : [onward])],
   };
 }
 
 function incidencesFrom(rays, first) {
   const path = pathFrom(rays, first);
-  const isReflected = (i, next) =>
-    rays.began[next] === BEGAN.REFLECTED && isMirror(rays.elements[rays.element[i]]);
+  function isReflected(i, next) {
+    const element = rays.elements[rays.element[i]];
+    const goesOn = isHeldBack(rays, next)
+      ? rays.ended[i] === ENDED.SHEET && !isIdealOptic(element)
+      : rays.began[next] === BEGAN.REFLECTED;
+    return goesOn && isMirror(element);
+  }
   return path
     .map((i, k) => [i, path[k + 1]])
     .filter(([i, next]) => rays.ended[i] === ENDED.FACE || isReflected(i, next))

@@ -5,4 +5,11 @@ export { diffractionWorkings } from "./diffraction.js";
 export { imageWorkings, natureOf, SIGN_CONVENTIONS } from "./images.js";
 export { surfaceWorking, surfaceWorkings } from "./surfaces.js";
 export { workingsOf } from "./workingsOf.js";
-export { equationText, formatQuantity, quantityText, writeEquation } from "./write.js";
+export {
+  equationText,
+  formatQuantity,
+  highlightsOf,
+  quantityText,
+  summaryText,
+  writeEquation,
+} from "./write.js";

@@ -61,3 +61,15 @@ export const equationText = (equation, options) =>
     .map(({ text, top, bottom }) => text ?? `${grouped(top)}/${grouped(bottom)}`)
     .join(" ")
     .replace("= − ", "= −");
+
+export const highlightsOf = ({ highlights, quantities }, units) =>
+  highlights.map((id) => quantityText(quantities[id], units));
+
+/** A Working's main equation in symbols and in numbers, and what follows from it, on one line. */
+export const summaryText = (working, units) =>
+  [
+    equationText(working.equations[0]),
+    equationText(working.equations[0], { isFilled: true, units }),
+    say(working.verdict),
+    ...highlightsOf(working, units),
+  ].join(". ");

@@ -17,18 +17,18 @@ export const PICTURE_SCALE = 3;
 const SEGMENTS_PER_SLICE = 64;
 
 /**
- * The whole board as an SVG document, in the `palette` "dark" as on screen, or "light" for paper.
+ * The whole board as an SVG document.
  * `paintLight`, which a glow or waves need, is handed in to keep it out of the app's first script.
  */
-export function* exportBoard({ scheme, palette, notation, size = PICTURE_SIZE }, paintLight) {
+export function* exportBoard({ scheme, notation, size = PICTURE_SIZE }, paintLight) {
   const { elements, name } = scheme;
   const rays = yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: PICTURE_BUDGET });
   const readings = yield* readScreensInSlices({ elements });
-  const picture = { ...size, ...notation, palette, pixelRatio: PICTURE_SCALE, hasScaleBar: true };
+  const picture = { ...size, ...notation, pixelRatio: PICTURE_SCALE, hasScaleBar: true };
   const request = paintLight && paintRequestFor(scheme, { ...picture, rays });
   const painted = request && (yield* paintLight({ ...request, isForPrint: true }));
   const shapes = drawScheme(scheme, { ...picture, rays, readings, painted });
-  const background = PALETTES[palette].ground;
+  const background = PALETTES.dark.ground;
   return shapesToSvg(shapes, { ...size, background, title: name, isForAnySize: true });
 }
 

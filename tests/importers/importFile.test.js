@@ -42,7 +42,7 @@ test("a name that was garbled before it was exported still opens", async () => {
 });
 
 test("a file of another kind is named as such, whatever it is called", async () => {
-  const svg = runToEnd(exportBoard({ scheme: SCHEME, palette: "dark" }));
+  const svg = runToEnd(exportBoard({ scheme: SCHEME }));
   await refuses(readFileSync("assets/mark.png"), "lab.json", /is a picture/);
   await refuses(readFileSync("docs/pictures/desktop.jpg"), "lab.json", /is a picture/);
   await refuses(`<?xml version="1.0"?>\n${svg}`, "lab.json", /is an SVG picture/);

@@ -17,7 +17,7 @@ const IRIS = createScheme({
   ],
 });
 
-const svgOf = (scheme, notation) => runToEnd(exportBoard({ scheme, palette: "light", notation }));
+const svgOf = (scheme, notation) => runToEnd(exportBoard({ scheme, notation }));
 
 test("an exported board has the measured reading, and a scale bar in the reader's unit", () => {
   const svg = svgOf(IRIS, { lengthUnit: "cm" });

@@ -2,7 +2,9 @@ import { memo, useEffect, useImperativeHandle } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
+import { lightOn } from "../../../modules/drawing/index.js";
 import { t } from "../../../modules/text/index.js";
+import { useTheme } from "../../context/ThemeContext.jsx";
 import { useBoardTouches } from "../../hooks/board/useBoardTouches.js";
 import { useBoardView } from "../../hooks/board/useBoardView.js";
 import { useLitScheme } from "../../hooks/board/useLitScheme.js";
@@ -50,6 +52,8 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *                     "start", "move", "end" or "cancel"
  *   marks             `(litScheme, frame) => shapes` to draw on top; it runs at every step of a drag
  *   landmarks         the `{kind, point}` of those marks that rulers snap to, and that fit() shows
+ *   conceal           `(litScheme) => litScheme`: as much as is to be seen, at every step of a drag
+ *   leavesArrowKeys   they do not pan it
  *   fitTo             world points to frame in place of the scheme
  *   onLight           adds the switch between Rays, Glow and Waves, and gets the new `overlays.light`
  *   onViewChange      gets the view whenever it has come to rest
@@ -67,13 +71,21 @@ export default function Board({
 }) {
   const styles = useStyles();
   const { scheme, rays, marks, meter, onDrag, onShown } = props;
-  const getProps = useLatest({ ...props, selection, handles, snapping });
-  const light = rays ? scheme.overlays.light : "rays";
-  const { camera, frame, liveView } = useBoardView(getProps, scheme, light);
+  const allProps = { ...props, selection, handles, snapping };
+  const getProps = useLatest(allProps);
   const [steps, show] = useSteps();
-  const { lit, live, moving } = useLitScheme(scheme, rays, steps);
+  const { lit, live, moving } = useLitScheme(scheme, rays, steps, props.conceal);
+  const { palette } = useTheme().board;
+  const light = rays ? lightOn(palette, lit.overlays) : "rays";
+  const { camera, frame, liveView } = useBoardView(getProps, scheme, light);
+  // The view has room for what is concealed, but a drag must not snap to it.
+  const getSeenProps = useLatest({
+    ...allProps,
+    scheme: { ...scheme, overlays: lit.overlays },
+    rays: lit.rays,
+  });
   const painted = usePaintedLight(lit, live, frame);
-  const { controller, gesture } = useBoardTouches(getProps, camera, show);
+  const { controller, gesture } = useBoardTouches(getSeenProps, camera, show);
   const surface = useWheelAndKeys(getProps, camera, controller);
   useNoFling(surface);
 

@@ -3,11 +3,14 @@ import { Platform } from "react-native";
 import { PALETTES } from "../../../modules/drawing/index.js";
 import { themedStyles } from "../../hooks/themedStyles.js";
 
-const { dragged, ground } = PALETTES.dark;
-
-export default themedStyles(({ colors, radii, space }) => ({
+export default themedStyles(({ board: { palette }, colors, radii, space }) => ({
   // The focus ring lies inside, where the frame around the board cannot clip it.
-  board: { flex: 1, overflow: "hidden", outlineOffset: -3, backgroundColor: ground },
+  board: {
+    flex: 1,
+    overflow: "hidden",
+    outlineOffset: -3,
+    backgroundColor: PALETTES[palette].ground,
+  },
   // Until it has a size it has no view, and a touch could not be placed on it.
   unmeasured: { pointerEvents: "none" },
 
@@ -23,8 +26,8 @@ export default themedStyles(({ colors, radii, space }) => ({
     overflow: "hidden",
     borderRadius: radii.card,
     borderWidth: 2,
-    borderColor: dragged,
-    backgroundColor: ground,
+    borderColor: PALETTES[palette].dragged,
+    backgroundColor: PALETTES[palette].ground,
   },
   captions: { position: "absolute", top: "100%", marginTop: 2 * space.hair },
 

@@ -1,7 +1,7 @@
 import { PALETTES } from "../../../modules/drawing/index.js";
 import { themedStyles } from "../../hooks/themedStyles.js";
 
-export default themedStyles(({ colors, radii, sizes, space, type }) => ({
+export default themedStyles(({ board, colors, radii, sizes, space, type }) => ({
   corner: {
     position: "absolute",
     top: space.hair,
@@ -50,6 +50,6 @@ export default themedStyles(({ colors, radii, sizes, space, type }) => ({
     paddingHorizontal: space.xs,
     paddingVertical: space.hair,
     borderRadius: radii.dial,
-    backgroundColor: PALETTES.dark.ground,
+    backgroundColor: PALETTES[board.palette].ground,
   },
 }));

@@ -28,22 +28,15 @@ export default function FileTiles({ scheme }) {
   const fileOf = useSchemeFile();
   const notation = useNotation();
 
-  const svgOn = (palette) => compute.run("exportBoard", { scheme, palette, notation });
-
   async function drawBench(page) {
     await page.request("show", { scheme, notation });
     return page.request("photograph", { size: PICTURE_SIZE });
   }
 
-  const drawBoard = async (page) =>
-    page.request("rasterize", { svg: await svgOn("dark"), size: PICTURE_SIZE });
-
-  const shareDrawing = async () =>
-    shareFile({
-      name: `${scheme.name}.svg`,
-      mimeType: "image/svg+xml",
-      text: await svgOn("light"),
-    });
+  async function drawBoard(page) {
+    const svg = await compute.run("exportBoard", { scheme, notation });
+    return page.request("rasterize", { svg, size: PICTURE_SIZE });
+  }
 
   const shareLens = () =>
     loadImporters()
@@ -72,7 +65,6 @@ export default function FileTiles({ scheme }) {
         name={scheme.name}
         draw={drawBoard}
       />
-      <FileTile id="drawing" icon="print-outline" onPress={shareDrawing} />
       <FileTile
         id="json"
         icon="document-text-outline"

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { isDrawn } from "../../../modules/steps/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { useIsPresented } from "../../hooks/present/usePen.js";
 import Chip from "../Chip.jsx";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
@@ -26,6 +27,7 @@ export function MarkIcon({ isRight, ...icon }) {
 export default function DrawingParts({ play: { step, attempts }, words, drawing }) {
   const styles = useStyles();
   const { hasMouse } = useServices().device;
+  const isPresented = useIsPresented();
   const { sketch, parts, active, marks } = drawing.view;
   const isWhole = (i) => isDrawn(sketch.targets[i], parts[i]);
   const part = step.parts[active];
@@ -62,7 +64,7 @@ export default function DrawingParts({ play: { step, attempts }, words, drawing 
           ))}
         </View>
       )}
-      {hasMouse && (
+      {hasMouse && !isPresented && (
         <Text variant="caption" tone="faint" style={styles.inset}>
           {t("steps:drawing.keys")}
         </Text>

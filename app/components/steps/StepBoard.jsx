@@ -14,8 +14,8 @@ import { t } from "../../../modules/text/index.js";
 import { useMeter } from "../../hooks/measure/useMeter.js";
 import { useStepLight } from "../../hooks/steps/useStepLight.js";
 import { createSignal } from "../../utils/signals.js";
-import Board from "../board/Board.jsx";
 import IconButton from "../IconButton.jsx";
+import PresentedBoard from "../present/PresentedBoard.jsx";
 import EquationStrip from "../textbook/EquationStrip.jsx";
 import Viewfinder from "../Viewfinder.jsx";
 import Instrument from "./Instrument.jsx";
@@ -55,7 +55,7 @@ export default function StepBoard({ ref, play, words, edits, drawing, table }) {
     <>
       <Viewfinder>
         <View style={styles.board}>
-          <Board
+          <PresentedBoard
             key={isPainted ? step.id : null}
             {...{ ref, scheme, rays, marks, onViewChange }}
             {...(drawing && play.status !== "done" ? drawing.board : edits.board)}

@@ -10,7 +10,12 @@ export default themedStyles(({ colors, radii, space, widths }) => ({
   board: { flex: 1, minHeight: "36%", gap: space.xs, marginHorizontal: space.sm },
   tallBoard: { minHeight: "46%" },
   shrinking: { flexShrink: 1 },
-  side: { width: widths.dialog, maxWidth: "50%", justifyContent: "center", paddingRight: space.sm },
+  side: {
+    width: widths.lessonPanel,
+    maxWidth: "50%",
+    justifyContent: "center",
+    paddingRight: space.sm,
+  },
   scroller: { flexGrow: 0, outlineOffset: -2 },
   more: {
     position: "absolute",

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
 
 import { useControlEdits } from "../../hooks/steps/useControlEdits.js";
 import { useDrawing } from "../../hooks/steps/useDrawing.js";
@@ -24,8 +24,9 @@ import TableAnswer from "./TableAnswer.jsx";
  *   onAttempt     gets `{answer, verdict, number, isDone, wasShown}` after each check
  *   onNext        called by the main button once the step is done
  *   onHandIn      gets the answer in place of any check, so that nothing is marked or revealed
+ *   ref           advance(), which marks the answer that is there or shows the right one, and then goes on
  */
-export default function StepPlayer({ step, firstAnswer, onAttempt, onNext, onHandIn }) {
+export default function StepPlayer({ ref, step, firstAnswer, onAttempt, onNext, onHandIn }) {
   const boardRef = useRef(null);
   const play = useStep(step, { firstAnswer, onAttempt });
   const words = useStepWords(step, play.attempts.at(-1)?.answer);
@@ -40,6 +41,12 @@ export default function StepPlayer({ step, firstAnswer, onAttempt, onNext, onHan
     ? !table || table.toRecord > 0
     : play.status === "done" && step.reveal.controls;
   const submit = onHandIn ? () => play.answer && onHandIn(play.answer) : play.check;
+  const advance = {
+    open: play.answer && play.step.kind !== "reach" ? play.check : play.showAnswer,
+    missed: play.showAnswer,
+    done: onNext,
+  };
+  useImperativeHandle(ref, () => ({ advance: () => advance[play.status]?.() }));
   const hint = {
     isShown: isOpen && hinted === step,
     toggle: () => setHinted(hinted === step ? null : step),

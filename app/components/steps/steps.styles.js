@@ -1,7 +1,7 @@
 import { PALETTES } from "../../../modules/drawing/index.js";
 import { themedStyles } from "../../hooks/themedStyles.js";
 
-export default themedStyles(({ colors, radii, sizes, space, textScale, type }) => ({
+export default themedStyles(({ board, colors, radii, sizes, space, textScale, type }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: space.xs },
   remark: { flexDirection: "row", gap: space.sm },
   fill: { flex: 1 },
@@ -22,7 +22,7 @@ export default themedStyles(({ colors, radii, sizes, space, textScale, type }) =
     justifyContent: "center",
     borderTopWidth: 1,
     borderTopColor: colors.border,
-    backgroundColor: PALETTES.dark.ground,
+    backgroundColor: PALETTES[board.palette].ground,
   },
   pictureRow: {
     flex: 1,

@@ -2,7 +2,7 @@ import { memo, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { say, t } from "../../../modules/text/index.js";
-import { workingsOf } from "../../../modules/textbook/index.js";
+import { summaryText, workingsOf } from "../../../modules/textbook/index.js";
 import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useSignal } from "../../hooks/useSignal.js";
@@ -16,7 +16,7 @@ import Touchable from "../Touchable.jsx";
 import useStyles from "./textbook.styles.js";
 import { useStripHeights } from "./stripHeights.js";
 import WorkingSheet from "./WorkingSheet.jsx";
-import WorkingSummary, { summaryText } from "./WorkingSummary.jsx";
+import WorkingSummary from "./WorkingSummary.jsx";
 
 /** The one that was turned to, else the selected element's, else the whole instrument's. */
 const workingFor = (workings, { turnedId, selectedId }) =>

@@ -2,25 +2,13 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { say } from "../../../modules/text/index.js";
-import { equationText, quantityText } from "../../../modules/textbook/index.js";
+import { highlightsOf } from "../../../modules/textbook/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
 import Equation from "./Equation.jsx";
 import useStyles from "./textbook.styles.js";
 import { useStripHeights } from "./stripHeights.js";
-
-const highlightsOf = ({ highlights, quantities }, units) =>
-  highlights.map((id) => quantityText(quantities[id], units));
-
-/** What a WorkingSummary shows, for a screen reader. */
-export const summaryText = (working, units) =>
-  [
-    equationText(working.equations[0]),
-    equationText(working.equations[0], { isFilled: true, units }),
-    say(working.verdict),
-    ...highlightsOf(working, units),
-  ].join(". ");
 
 const Finding = memo(function Finding({ text, tone }) {
   return (

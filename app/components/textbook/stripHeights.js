@@ -9,9 +9,9 @@ import useStyles from "./textbook.styles.js";
  * would move under a finger.
  */
 export function useStripHeights() {
-  const { summary, term } = useStyles();
+  const { summary, term, textBar } = useStyles();
   const scale = Math.min(useWindowDimensions().fontScale, MAX_SYSTEM_SCALE);
-  const fraction = 2 * term.lineHeight * scale + 1;
+  const fraction = 2 * term.lineHeight * scale + textBar.height;
   const findings = useTheme().type.caption.lineHeight * scale;
   return {
     fraction: { height: fraction },

@@ -13,7 +13,7 @@ import { useUnits } from "../useUnits.js";
  * up the next touch; it is null until the board has a size.
  */
 export function useBoardView(getProps, { id: schemeId, overlays }, light) {
-  const { textScale } = useTheme();
+  const { board: look } = useTheme();
   const units = useUnits();
   const liveView = useSharedValue(null);
   const [shot, setShot] = useState(null);
@@ -26,14 +26,13 @@ export function useBoardView(getProps, { id: schemeId, overlays }, light) {
     }),
   );
 
-  useLayoutEffect(() => camera.setReader({ textScale, ...units }), [camera, textScale, units]);
+  useLayoutEffect(() => camera.setReader({ ...look, ...units }), [camera, look, units]);
   useLayoutEffect(() => camera.restretch(), [camera, overlays.stretch]);
   useLayoutEffect(() => camera.fit(), [camera, schemeId]);
 
   const frame = useMemo(
-    () =>
-      shot && createFrame({ ...shot, light, textScale, ...units, pixelRatio: PixelRatio.get() }),
-    [shot, light, textScale, units],
+    () => shot && createFrame({ ...shot, light, ...look, ...units, pixelRatio: PixelRatio.get() }),
+    [shot, light, look, units],
   );
   return { camera, frame, liveView };
 }

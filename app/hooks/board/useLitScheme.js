@@ -10,6 +10,8 @@ function relit(lit, changes) {
   return isTraced ? edited : { ...edited, rays: traceAtOnce(edited.elements) };
 }
 
+const asItIs = (lit) => lit;
+
 const isAttached = ({ attachments }) => Boolean(attachments);
 
 /** `[id, signal]` for the items of one `list` in a signal of items. */
@@ -24,11 +26,12 @@ const signalsIn = (items, list, isWanted = () => true) =>
  * The scheme with its rays, as `lit`. During an edit that lags behind the finger, and signals give
  * the latest: `live` the whole, and `moving` each changed or attached item by its id.
  */
-export function useLitScheme({ elements, annotations, overlays }, rays, steps) {
-  const lit = useMemo(
+export function useLitScheme({ elements, annotations, overlays }, rays, steps, conceal = asItIs) {
+  const whole = useMemo(
     () => ({ elements, annotations, overlays, rays }),
     [elements, annotations, overlays, rays],
   );
+  const lit = useMemo(() => conceal(whole), [conceal, whole]);
   const changes = useMemo(
     () => steps?.get().changes && deriveSignal(steps, (step) => step.changes),
     [steps],
@@ -39,8 +42,8 @@ export function useLitScheme({ elements, annotations, overlays }, rays, steps) {
     [changes],
   );
   const live = useMemo(
-    () => changes && deriveSignal(changes, (now) => relit(lit, now)),
-    [changes, lit],
+    () => changes && deriveSignal(changes, (now) => conceal(relit(whole, now))),
+    [changes, conceal, whole],
   );
   const moving = useMemo(
     () =>

@@ -7,14 +7,17 @@ const UNSCALED = { zoom: 1, cx: 0, cy: 0 };
 
 /** The drawing frame of a view that is given `onLayout`; null until it has a size. */
 export function useFigureFrame() {
-  const { textScale } = useTheme();
+  const {
+    textScale,
+    board: { palette },
+  } = useTheme();
   const [size, setSize] = useState(null);
   const frame = useMemo(
     () =>
       size?.width > 0
-        ? createFrame({ ...size, view: UNSCALED, textScale, pixelRatio: PixelRatio.get() })
+        ? createFrame({ ...size, view: UNSCALED, palette, textScale, pixelRatio: PixelRatio.get() })
         : null,
-    [size, textScale],
+    [size, palette, textScale],
   );
   return { frame, onLayout: (event) => setSize(event.nativeEvent.layout) };
 }

@@ -2,10 +2,13 @@ import { useMemo, useRef } from "react";
 
 import { midpoint, plus, times, withValueAt } from "../../../modules/basics/index.js";
 import { boundsOf, drawnAfter, isDrawn, sketchOf } from "../../../modules/steps/index.js";
+import { useIsPresented } from "../present/usePen.js";
 import { arrowShortcuts, useShortcuts } from "../useShortcuts.js";
 
 // In points.
 const PENCIL_STEPS = { "": 8, "shift+": 40, "alt+": 1 };
+// In a presentation the plain arrows are a clicker's.
+const PRESENTED_STEPS = { "shift+": 8, "alt+": 1 };
 
 /**
  * The drawing of a play, by finger or by keys; null for any other kind of step. The part in hand is
@@ -75,7 +78,7 @@ export function useDrawing({ step, status, draft, attempts, changeDraft, reopen 
     changeDraft({ pencil: plus(from, times(shift, 1 / getZoom())) });
   }
   const keys = {
-    ...arrowShortcuts(PENCIL_STEPS, movePencil),
+    ...arrowShortcuts(useIsPresented() ? PRESENTED_STEPS : PENCIL_STEPS, movePencil),
     n: () => pencil && onTap(pencil, getZoom()),
     Backspace: undo,
     "mod+z": undo,

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -17,6 +18,7 @@ import { firstUndone } from "../../utils/course/progress.js";
 
 function Lesson({ lesson }) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const record = useSelector(selectLessons)[lesson.id];
   const [index, setIndex] = useState(() => Math.max(0, firstUndone(lesson, record)));
   const [showsSteps, setShowsSteps] = useState(false);
@@ -38,6 +40,11 @@ function Lesson({ lesson }) {
   return (
     <Screen>
       <ScreenBar title={lesson.title}>
+        <IconButton
+          label={t("shell:titles.presentLesson")}
+          icon="easel-outline"
+          onPress={() => navigation.navigate("presentLesson", { id: lesson.id, firstIndex: index })}
+        />
         <IconButton
           label={t("course:lesson.steps")}
           icon="list-outline"

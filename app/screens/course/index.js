@@ -2,3 +2,4 @@ export { default as ContinueCard } from "../../components/course/ContinueCard.js
 export { default as CourseScreen } from "./CourseScreen.jsx";
 export { default as LessonScreen } from "./LessonScreen.jsx";
 export { default as PracticeScreen } from "./PracticeScreen.jsx";
+export { PresentLessonScreen, PresentScreen, WorksheetScreen } from "../teaching/index.js";

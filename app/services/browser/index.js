@@ -3,12 +3,14 @@ import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
 import { createWorkerCompute } from "./compute.js";
+import { createDisplay } from "./display.js";
 import { files } from "./files.js";
 import { haptics } from "./haptics.js";
 import { keyboard } from "./keyboard.js";
 import { createLifecycle } from "./lifecycle.js";
 import { createLinks } from "./links.js";
 import { watchForRelease } from "./nextRelease.js";
+import { printer } from "./printer.js";
 import { createStorage } from "./storage.js";
 import ViewerHost from "./ViewerHost.jsx";
 
@@ -20,6 +22,8 @@ export function createBrowserServices() {
     },
     storage: createStorage(),
     files,
+    printer,
+    display: createDisplay(),
     // A browser is quick enough to draw each preview as it comes into view.
     previews: null,
     clipboard,

@@ -3,12 +3,14 @@ import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
 import { createWebViewCompute } from "./compute.jsx";
+import { display } from "./display.js";
 import { files } from "./files.js";
 import { haptics } from "./haptics.js";
 import { keyboard } from "./keyboard.js";
 import { createLifecycle } from "./lifecycle.js";
 import { createLinks } from "./links.js";
 import { previews } from "./previews.js";
+import { printer } from "./printer.js";
 import { storage } from "./storage.js";
 import ViewerHost from "./ViewerHost.jsx";
 
@@ -17,6 +19,8 @@ export function createPhoneServices() {
     device: { hasMouse: false, sitePath: null },
     storage,
     files,
+    printer,
+    display,
     previews,
     clipboard,
     links: createLinks(),

@@ -40,9 +40,9 @@ function focusShapes(foci, frame) {
     });
 }
 
-export function axisShapes(elements, frame) {
+export function axisShapes(elements, frame, { hidesFoci = false } = {}) {
   const { axes, foci } = findFoci(elements);
-  return [axisLines(axes, frame), ...focusShapes(foci, frame)];
+  return [axisLines(axes, frame), ...focusShapes(hidesFoci ? [] : foci, frame)];
 }
 
 /** The principal planes of a lens report, and whichever of its axes and foci no overlay shows. */

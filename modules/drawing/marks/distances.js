@@ -18,12 +18,14 @@ function dimensionShapes(ends, name, frame) {
   if (shown.length === 0 || distance(...shown) < SHORTEST) return [];
   const [start, end] = ends.map((point) => toScreen(frame, point));
   const { at } = facing(start, end);
-  const head = (tip, back) => [tip, at(tip, back, 0.35 * HEAD), at(tip, back, -0.35 * HEAD)];
-  const stops = [start, end].map((point) => [at(point, 0, -STOP), at(point, 0, STOP)]);
+  const { weight } = frame;
+  const [size, stop] = [HEAD * weight, STOP * weight];
+  const head = (tip, back) => [tip, at(tip, back, 0.35 * size), at(tip, back, -0.35 * size)];
+  const stops = [start, end].map((point) => [at(point, 0, -stop), at(point, 0, stop)]);
   const color = frame.colors.measure;
   return [
-    polylines([shown, ...stops], { stroke: color, strokeOpacity: 0.7 }),
-    polygons([head(start, HEAD), head(end, -HEAD)], { fill: color }),
+    polylines([shown, ...stops], { stroke: color, strokeOpacity: 0.7, strokeWidth: weight }),
+    polygons([head(start, size), head(end, -size)], { fill: color }),
     ...plated(text(frame, midpoint(...shown), name, { fill: color, fontSize: 13 }), frame),
   ];
 }

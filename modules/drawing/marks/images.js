@@ -2,7 +2,7 @@ import { findConstruction, findImages } from "../../instruments/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, polygon, polyline, polylines } from "../shapes.js";
 import { arrowCaptions } from "./arrowCaptions.js";
-import { facing, hasRoomForCaptions, visibleParts } from "./pen.js";
+import { dashed, facing, hasRoomForCaptions, visibleParts } from "./pen.js";
 import { imagePointers, pointerShapes } from "./pointers.js";
 
 const MOST_IMAGES = 16;
@@ -69,7 +69,7 @@ function arrowShapes({ point, foot, isReal = true }, frame) {
 /** Where an ideal lens or mirror is extended, as on paper, to meet a principal ray. */
 export function planeShapes(rays, frame) {
   const parts = visibleParts(frame, findConstruction(rays).planes);
-  const line = { stroke: frame.colors.glassEdge, strokeOpacity: 0.7, dash: [2, 3], cap: "butt" };
+  const line = { stroke: frame.colors.glassEdge, strokeOpacity: 0.7, ...dashed(frame, [2, 3]) };
   return parts.length > 0 ? [polylines(parts, line)] : [];
 }
 

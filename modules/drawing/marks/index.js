@@ -14,6 +14,7 @@ export { annotationCaption, annotationShapes, draftShapes } from "./annotations.
 export { axisShapes, lensReportShapes } from "./axes.js";
 export { imagePointers } from "./pointers.js";
 export { probeShapes } from "./probe.js";
+export { captionsBeside } from "./readouts.js";
 export { sightShapes };
 
 /** The `readings`, and the overlays that are on. Brightness is applied to the rays instead. */
@@ -31,8 +32,9 @@ export function overlayShapes(
   return [
     ...patternShapes(readings.patterns, rays, frame),
     ...lettered,
-    ...sightShapes({ elements, overlays }, frame),
-    ...eyeVerdictShapes(elements, readings, frame),
+    // What an eye sees is worked out afresh, so it would run ahead of light that is only partly shown.
+    ...(rays.isPartial ? [] : sightShapes({ elements, overlays }, frame)),
+    ...(rays.isPartial ? [] : eyeVerdictShapes(elements, readings, frame)),
     ...planeShapes(rays, frame),
     ...(overlays.normals ? normalShapes(rays, frame) : []),
     ...(overlays.arrows ? directionShapes(rays, frame) : []),

@@ -3,7 +3,7 @@ import { formatAmount } from "../../text/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { boxesOverlap, polylines, textBox } from "../shapes.js";
 import { angleShapes } from "./annotations.js";
-import { around, hasRoomForCaptions, keptInside } from "./pen.js";
+import { around, dashed, hasRoomForCaptions, keptInside } from "./pen.js";
 
 const NORMAL_REACH = 62;
 const BEHIND_MIRROR = 0.15;
@@ -46,7 +46,7 @@ export function normalShapes(rays, frame) {
   }
 
   return [
-    polylines(normals, { stroke: ink, strokeOpacity: 0.8, dash: [4, 3], cap: "butt" }),
+    polylines(normals, { stroke: ink, strokeOpacity: 0.8, ...dashed(frame, [4, 3]) }),
     ...shown.flatMap((it) =>
       namedAngles(it, frame).flatMap((angle) => wedgeShapes(it.point, angle)),
     ),

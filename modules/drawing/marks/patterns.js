@@ -51,5 +51,5 @@ export const patternShapes = (patterns, rays, frame) =>
       middle[0] + x,
       middle[1] + y,
     ];
-    return shapes.map((shape) => ({ ...shape, matrix }));
+    return shapes.map((shape) => ({ ...shape, matrix, isPattern: true }));
   });

@@ -9,6 +9,13 @@ const TEXT_MARGIN = 4;
 /** A card has no room for the words that go with a mark. */
 export const hasRoomForCaptions = (frame) => frame.width >= CAPTIONS_FROM_WIDTH;
 
+/** The style of a fine broken line. */
+export const dashed = ({ weight }, dash) => ({
+  strokeWidth: weight,
+  dash: dash.map((length) => length * weight),
+  cap: "butt",
+});
+
 /** The screen points of as much of a line on the board as shows: two, or none. */
 export function visiblePart(frame, from, to) {
   const [x, y] = toScreen(frame, from);

@@ -1,5 +1,5 @@
 import { between, distance, memoized, middleItem } from "../../basics/index.js";
-import { endOf, startOf } from "../../engine/index.js";
+import { endOf, startOf, startsFringes } from "../../engine/index.js";
 import { polarizationFigure } from "../../instruments/index.js";
 import { lightColor, mixedRgb } from "../colour.js";
 import { gapOnScreen } from "../frame.js";
@@ -56,9 +56,11 @@ function raysOf({ wavelengthNm }, beam) {
 
 export function directionShapes(rays, frame) {
   const heads = new Map();
-  const size = 4 * frame.symbolScale;
+  const size = 4 * frame.symbolScale * Math.sqrt(frame.rayWeight);
   for (const beam of beamsOf(rays)) {
     if (rays.intensity[middleItem(beam)] < FAINTEST_WITH_ARROW) continue;
+    // The outer rays of fringes are too faint to be drawn, so their arrows would stand alone.
+    if (startsFringes(rays, beam[0])) continue;
     const all = raysOf(rays, beam);
     const chosen = all.length > ARROWS_PER_BEAM ? [all[0], middleItem(all), all.at(-1)] : all;
     for (const colours of chosen) {
@@ -76,9 +78,10 @@ export function directionShapes(rays, frame) {
       heads.get(key).push([at(point, size), at(point, -size, 0.8 * size), at(point, -0.5 * size), at(point, -size, -0.8 * size)]);
     }
   }
-  return Array.from(heads, ([key, outlines]) =>
-    polygons(outlines, { fill: lightColor(mixedRgb(key.split(",").map(Number)), frame.colors) }),
-  );
+  return Array.from(heads, ([key, outlines]) => {
+    const rgb = mixedRgb(key.split(",").map(Number));
+    return polygons(outlines, { rgb, fill: lightColor(rgb, frame.colors) });
+  });
 }
 
 /** One dial on each beam, like the one on a polarizer: the light's state, seen end on. */

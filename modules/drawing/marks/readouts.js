@@ -43,12 +43,10 @@ function captionsAround({ left, right, top, bottom }, content, fill, frame) {
   ];
 }
 
-/** Each detector's reading beside it, clear of elements, other words and what is `covered`. */
-export function readoutShapes({ elements, annotations }, readings, frame, covered) {
-  const shows = ({ enabled, x, y }) => enabled && isOnScreen(frame, toScreen(frame, [x, y]));
-  const detectors = elements.filter((it) => isDetector(it) && shows(it) && hitOn(it, readings));
-  if (detectors.length === 0) return [];
-
+/** The words of each `[element, words]` beside it, clear of elements, annotations and what is `covered`. */
+export function captionsBeside(captioned, { elements, annotations }, frame, options) {
+  const { covered, fill, prefersAbove } = options;
+  if (captioned.length === 0) return [];
   const taken = [
     ...covered,
     ...elements.filter(isSolid).map((element) => screenBox(element, frame)),
@@ -61,13 +59,22 @@ export function readoutShapes({ elements, annotations }, readings, frame, covere
     isOnScreen(frame, [box.left, box.top]) &&
     isOnScreen(frame, [box.right, box.bottom]) &&
     !taken.some((other) => boxesOverlap(box, other));
-  const fill = readings.isRough ? frame.colors.muted : frame.colors.measure;
 
-  return detectors.flatMap((detector) => {
-    const reading = formatIntensity(hitOn(detector, readings));
-    const captions = captionsAround(screenBox(detector, frame), reading, fill, frame);
+  return captioned.flatMap(([element, words]) => {
+    const [below, above, ...beside] = captionsAround(screenBox(element, frame), words, fill, frame);
+    const captions = [...(prefersAbove ? [above, below] : [below, above]), ...beside];
     const caption = captions.find((shape) => fits(textBox(shape)));
     if (caption) taken.push(textBox(caption));
     return caption ?? [];
   });
+}
+
+/** Each detector's reading. */
+export function readoutShapes(scheme, readings, frame, covered) {
+  const shows = ({ enabled, x, y }) => enabled && isOnScreen(frame, toScreen(frame, [x, y]));
+  const captioned = scheme.elements
+    .filter((it) => isDetector(it) && shows(it) && hitOn(it, readings))
+    .map((detector) => [detector, formatIntensity(hitOn(detector, readings))]);
+  const fill = readings.isRough ? frame.colors.muted : frame.colors.measure;
+  return captionsBeside(captioned, scheme, frame, { covered, fill });
 }

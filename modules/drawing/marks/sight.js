@@ -68,8 +68,9 @@ export function sightShapes({ elements, overlays }, frame) {
   const colourOf = ({ wavelengthsNm }) => lightColor(mixedRgb(wavelengthsNm), frame.colors);
   const rayShape = (line) =>
     polylines(visibleParts(frame, line.rays.flatMap(sidesOf)), {
+      rgb: mixedRgb(line.wavelengthsNm),
       stroke: colourOf(line),
-      strokeWidth: 1.2 * frame.symbolScale,
+      strokeWidth: 1.2 * frame.symbolScale * frame.rayWeight,
       strokeOpacity: line.isFoot ? 0.55 : 0.95,
     });
   const coneShape = (eye, line) =>

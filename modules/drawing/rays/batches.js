@@ -67,7 +67,9 @@ export function createBatches(frame) {
     const bright = roundTo(strokesFrom(opacityOf(GLOW.fromStep)), COUNTING_STEP);
     const { alone, least, halfwayAt } = RAY_WIDTH;
     const fullWidth =
-      (least + (alone - least) / (1 + (bright / halfwayAt) ** 2)) * max(0.7, frame.symbolScale);
+      (least + (alone - least) / (1 + (bright / halfwayAt) ** 2)) *
+      max(0.7, frame.symbolScale) *
+      frame.rayWeight;
     const hairline = min(fullWidth, 1 / frame.pixelRatio);
     const isCrowded = strokesFrom(hairline / fullWidth) > MOST_WIDE_STROKES;
     const glowing = bright / GLOW.mostStrokes;
@@ -80,11 +82,13 @@ export function createBatches(frame) {
       // A weak ray is drawn thinner as well as paler, with the same amount of ink.
       const isFine = isCrowded || opacity * fullWidth < hairline;
       const width = isFine ? hairline : fullWidth * sqrt(opacity);
+      const rgb = rgbOfHue(hue);
       const line = {
         type: "path",
         d,
         matrix: FROM_UNITS,
-        stroke: lightColor(rgbOfHue(hue), frame.colors),
+        rgb,
+        stroke: lightColor(rgb, frame.colors),
         strokeWidth: width * UNITS,
         strokeOpacity: min(1, (opacity * fullWidth) / width),
         dash: DASHES[band]?.map((length) => length * UNITS),

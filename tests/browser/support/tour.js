@@ -38,7 +38,13 @@ export async function tour(page, visit) {
   await stop("measure", page.getByRole("tablist", { name: "Instruments" }));
   await go("Share");
   await stop("share", page.getByRole("dialog"));
-  await go("Close");
+  await press(page.getByRole("button", { name: /^Worksheet/ }));
+  await stop("worksheet", page.getByRole("img", { name: "Question page" }));
+  await go("Back");
+  await go("Share");
+  await press(page.getByRole("button", { name: /^Present/ }));
+  await stop("present", button(page, "Stop presenting"));
+  await go("Stop presenting");
   await go("3D view");
   await stop("viewer", button(page, "Reset view").or(page.getByRole("note")));
   await go("Back");

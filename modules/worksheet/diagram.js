@@ -1,0 +1,74 @@
+// What lies on the grid.
+import {
+  axisShapes,
+  captionsBeside,
+  createFrame,
+  drawScheme,
+  paintRequestFor,
+  polylines,
+  textBox,
+  toScreen,
+} from "../drawing/index.js";
+import { isSource } from "../kinds/index.js";
+import { inked } from "./ink.js";
+import { MM, SQUARE_MM } from "./scale.js";
+import { spectrumNameShapes } from "./spectra.js";
+
+const GRID_LINES = [
+  { everyMm: SQUARE_MM / 5, stroke: "#e3e3e3", strokeWidth: 0.4 },
+  { everyMm: SQUARE_MM, stroke: "#adadad", strokeWidth: 0.6 },
+];
+
+// At fewer pixels to the point, glows and fringes would wash out.
+const ON_PAPER = { palette: "light", pixelRatio: 3, rayWeight: 0.85 };
+
+const HOUSING_REACH = 16;
+
+function housingBox(source, frame) {
+  const [x, y] = toScreen(frame, [source.x, source.y]);
+  const reach = HOUSING_REACH;
+  return { left: x - reach, right: x + reach, top: y - reach, bottom: y + reach };
+}
+
+const placesAlong = (length, step) =>
+  Array.from({ length: Math.round(length / step) - 1 }, (_, i) => (i + 1) * step);
+
+const graphPaper = ({ width, height }) =>
+  GRID_LINES.map(({ everyMm, ...style }) => {
+    const upright = placesAlong(width, everyMm * MM).map((x) => [0, height].map((y) => [x, y]));
+    const level = placesAlong(height, everyMm * MM).map((y) => [0, width].map((x) => [x, y]));
+    return polylines([...upright, ...level], { ...style, cap: "butt" });
+  });
+
+/** A Content on graph paper, as `{shapes, key}`. `picture` holds its size, view and notation. */
+export function* drawDiagram(content, picture, { inks, paintLight }) {
+  const { elements, overlays, rays, readings, values, hidesFoci } = content;
+  const options = { ...picture, ...ON_PAPER, rays, readings };
+  const frame = createFrame(options);
+  const request = paintLight && paintRequestFor(content, options);
+  const painted = request && (yield* paintLight({ ...request, isForPrint: true }));
+
+  const hasBareAxis = overlays.axis && hidesFoci;
+  const scheme = hasBareAxis ? { ...content, overlays: { ...overlays, axis: false } } : content;
+  const drawn = [
+    ...drawScheme(scheme, { ...options, painted }),
+    ...spectrumNameShapes(rays, frame),
+  ];
+  const covered = [
+    ...drawn.filter(({ type }) => type === "text").map(textBox),
+    ...elements.filter(isSource).map((source) => housingBox(source, frame)),
+  ];
+  return inked(
+    [
+      ...graphPaper(frame),
+      ...(hasBareAxis ? axisShapes(elements, frame, { hidesFoci }) : []),
+      ...drawn,
+      ...captionsBeside(values, content, frame, {
+        covered,
+        fill: frame.colors.ink,
+        prefersAbove: true,
+      }),
+    ],
+    inks,
+  );
+}
