@@ -25,7 +25,7 @@ export function Caption({ id }) {
 }
 
 /** It spans the whole screen, so that a pattern that widens is seen to. */
-function Plot({ kind, of: elementId, elements }) {
+function Plot({ kind, of: elementId, elements, meanwhile }) {
   const styles = useStyles();
   const input = useMemo(() => {
     const screen = elements.find(({ id }) => id === elementId);
@@ -34,7 +34,7 @@ function Plot({ kind, of: elementId, elements }) {
       : null;
   }, [elements, elementId]);
   const { value: profile } = useComputed("profile", input, { hasDraft: true });
-  if (!profile) return profile === null && <Caption id="dark" />;
+  if (!profile) return profile === null ? <Caption id="dark" /> : meanwhile;
   return (
     <Figure
       label={t(`steps:instruments.${kind}`)}
@@ -52,7 +52,11 @@ export default function Instrument({ scheme, shown, isLit, ...instrument }) {
   const Shown = instrument.kind === "picture" ? StepPicture : Plot;
   return (
     <View style={styles.instrument}>
-      {isLit ? <Shown {...instrument} elements={elements} /> : <Caption id="off" />}
+      {isLit ? (
+        <Shown {...instrument} elements={elements} meanwhile={<Caption id="busy" />} />
+      ) : (
+        <Caption id="off" />
+      )}
     </View>
   );
 }

@@ -12,7 +12,14 @@ import useStyles from "./steps.styles.js";
 const SIZE = 256;
 
 /** It keeps the exposure and scale of the step's start, so that dimmer or larger looks so. */
-export default function StepPicture({ step, of: targetId, subject, isHeld = true, elements }) {
+export default function StepPicture({
+  step,
+  of: targetId,
+  subject,
+  isHeld = true,
+  elements,
+  meanwhile,
+}) {
   const styles = useStyles();
   const units = useUnits();
   const wanted = useMemo(
@@ -29,7 +36,7 @@ export default function StepPicture({ step, of: targetId, subject, isHeld = true
     [first, isHeld, wanted, elements],
   );
   const picture = useComputed("picture", input, { hasDraft: true }).value;
-  if (!picture) return null;
+  if (!picture) return meanwhile;
 
   const caption = t(picture.isEye ? "steps:instruments.inEye" : "steps:instruments.onScreen");
   return (

@@ -30,7 +30,7 @@ export default {
       kind: "number",
       ...gratingBench({
         wavelengthsNm: [someWavelength(random)],
-        linesPerMm: random.pick([550, 600, 625]),
+        linesPerMm: random.pick([500, 625]),
       }),
       light: "incident",
       figures: { ...GRATING_FIGURES, sine: ["sin", second], angle: second },
