@@ -4,15 +4,15 @@ import Loading from "./Loading.jsx";
 import Screen from "./Screen.jsx";
 import ScreenBar from "./ScreenBar.jsx";
 
-/** The screen that `load()` exports by that name, fetched when it is first opened. */
-export function lazyScreen(load, name) {
+/** The screen that `load()` exports by that name, fetched when it is first opened. It may be a `tab`. */
+export function lazyScreen(load, name, { tab } = {}) {
   return function LazyScreen(props) {
     const { loaded, retry } = useLoaded(load);
     const Loaded = loaded?.[name];
     if (Loaded) return <Loaded {...props} />;
     return (
-      <Screen>
-        <ScreenBar title={t(`shell:titles.${props.route.name}`)} />
+      <Screen tab={tab}>
+        <ScreenBar tab={tab} title={t(`shell:titles.${props.route.name}`)} />
         <Loading retry={retry} />
       </Screen>
     );

@@ -15,6 +15,7 @@ import HomeTabs from "./HomeTabs.jsx";
 
 const Stack = createNativeStackNavigator();
 
+const PuzzleScreen = lazyScreen(loadCourse, "PuzzleScreen");
 const CourseScreen = lazyScreen(loadCourse, "CourseScreen");
 const LessonScreen = lazyScreen(loadCourse, "LessonScreen");
 const PracticeScreen = lazyScreen(loadCourse, "PracticeScreen");
@@ -71,10 +72,7 @@ export default function Navigator() {
               name="viewer"
               getComponent={() => require("../screens/ViewerScreen.jsx").default}
             />
-            <Stack.Screen
-              name="puzzle"
-              getComponent={() => require("../screens/PuzzleScreen.jsx").default}
-            />
+            <Stack.Screen name="puzzle" component={PuzzleScreen} />
             <Stack.Screen name="present" component={PresentScreen} options={PRESENTING} />
             <Stack.Screen
               name="presentLesson"

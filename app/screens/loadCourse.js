@@ -1,2 +1,3 @@
-// One import for all that plays steps: Expo puts whatever two lazy scripts share into the first download.
+// One import for all that plays steps or puzzles: Expo puts whatever two lazy scripts share
+// into the first download.
 export const loadCourse = () => import("./course/index.js");

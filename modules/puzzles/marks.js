@@ -9,7 +9,7 @@ import {
   toScreen,
 } from "../drawing/index.js";
 import { shapeOf, worldOutlineOf } from "../engine/index.js";
-import { t } from "../text/index.js";
+import { formatAmount } from "../text/index.js";
 import { cornersOfBox } from "./geometry.js";
 import { readingSpots } from "./readingSpots.js";
 import { isLit } from "./shot.js";
@@ -39,8 +39,7 @@ function closedArea(box, frame) {
 }
 
 // Rounded down, so that a target which falls just short never reads as 5%.
-export const percentOf = (share) =>
-  t("puzzles:percent", { value: Math.floor(share * 1000 + 1e-6) / 10 });
+export const percentOf = (share) => formatAmount(Math.floor(share * 1000 + 1e-6) / 1000, "share");
 
 function targetMarks(target, share, spot, frame) {
   const centre = toScreen(frame, originOf(target));

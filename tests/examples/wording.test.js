@@ -5,22 +5,15 @@ import { examples, findExample } from "../../app/content/examples/index.js";
 import { experimentsOf, keyOfNote, noteOf } from "../../app/content/examples/notes.js";
 import { groupBy } from "../../modules/basics/index.js";
 import { messageAt } from "../../modules/text/index.js";
+import { hasOwnNumber, PLACEHOLDER, sentencesIn, textsIn, VAGUE_WORD } from "../support/wording.js";
 
-const PLACEHOLDER = /(?<={{)\w+(?=}})/g;
 const SHARED_EQUATION = /^(lens|mirror)Equation$/;
 const EQUATION = /^\*\*[^*]*[=∝][^*]*\*\*$/m;
-const VAGUE_WORD =
-  /\b(bends?|bent|bending|steep\w*|bounces?|square to|total reflection|(?<!refractive |{{|step-|graded-)index)\b/i;
-
-const textsIn = (group) =>
-  typeof group === "string" ? [group] : Object.values(group).flatMap(textsIn);
 
 function messagesOf(example) {
   const { note, experiments } = messageAt(keyOfNote(example));
   return textsIn([note, experiments]);
 }
-
-const sentencesIn = (texts) => texts.flatMap((text) => text.split(/(?<=[.?!])\s+/));
 
 const allWords = (example, notation) => [
   noteOf(example, notation),
@@ -47,8 +40,7 @@ test("every placeholder has a figure, and every figure and experiment its words"
 });
 
 test("no message has a number of its own, outside its equations", () => {
-  const hasNumber = (sentence) => !/[=∝]/.test(sentence) && /\d(?![DF]\b)/.test(sentence);
-  assert.deepEqual(sentencesIn(examples.flatMap(messagesOf)).filter(hasNumber), []);
+  assert.deepEqual(sentencesIn(examples.flatMap(messagesOf)).filter(hasOwnNumber), []);
 });
 
 test("every note has an equation, and all keep to the standard terms", () => {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { chapterProgress, MOST_STARS } from "../../../modules/puzzles/index.js";
 import { t } from "../../../modules/text/index.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import { recordWords } from "../../utils/puzzles/puzzleWording.js";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
@@ -13,6 +14,7 @@ const STATE_ICONS = { locked: "lock-closed-outline", solved: "checkmark-circle" 
 
 export default function ChapterCard({ chapter, progress, style }) {
   const navigation = useNavigation();
+  const units = useUnits();
   const { records, solved } = chapterProgress(chapter, progress);
   return (
     <Section
@@ -40,7 +42,7 @@ export default function ChapterCard({ chapter, progress, style }) {
             })}
             icon={STATE_ICONS[state] ?? TYPE_ICONS[puzzle.type]}
             title={puzzle.title}
-            detail={recordWords(puzzle, records[i])}
+            detail={recordWords(puzzle, records[i], units)}
             trailing={<Stars small count={stars} />}
             disabled={state === "locked"}
             onPress={() => navigation.navigate("puzzle", { id: puzzle.id })}

@@ -36,7 +36,7 @@ export default function PlayLayout({
   const chapter = chapters.find(({ number }) => number === puzzle.chapter);
   const place = t("puzzles:play.place", {
     chapter: chapter.title,
-    place: chapter.puzzles.indexOf(puzzle) + 1,
+    place: chapter.puzzles.findIndex(({ id }) => id === puzzle.id) + 1,
     total: chapter.puzzles.length,
   });
   const goal = (

@@ -14,7 +14,9 @@ import {
 import { t } from "../../../modules/text/index.js";
 import { useAnswer } from "../../hooks/puzzles/useAnswer.js";
 import { useVerdictFeedback } from "../../hooks/puzzles/useVerdictFeedback.js";
+import { useWordedPuzzle } from "../../hooks/puzzles/useWordedPuzzle.js";
 import { arrowShortcuts, useShortcuts } from "../../hooks/useShortcuts.js";
+import { useUnits } from "../../hooks/useUnits.js";
 import { guessAdvice, guessWords } from "../../utils/puzzles/puzzleWording.js";
 import Board from "../board/Board.jsx";
 import IconButton from "../IconButton.jsx";
@@ -30,10 +32,12 @@ const RULES = {
 };
 const STEPS_MM = { "": 5, "shift+": 25, "alt+": 1 };
 
-export default function PredictionPlay({ puzzle }) {
+export default function PredictionPlay(props) {
+  const puzzle = useWordedPuzzle(props.puzzle);
+  const units = useUnits();
   const answer = useAnswer(puzzle, RULES);
   const { value: guess, verdict } = answer;
-  const words = verdict && guessWords(puzzle, verdict);
+  const words = verdict && guessWords(puzzle, verdict, units);
   const prediction = predictionOf(puzzle);
   const scheme = useMemo(() => playScheme(puzzle, []), [puzzle]);
   const board = useRef(null);

@@ -6,6 +6,7 @@ import { useFlight } from "../../hooks/puzzles/useFlight.js";
 import { useRoutePlay } from "../../hooks/puzzles/useRoutePlay.js";
 import { useRouteShortcuts } from "../../hooks/puzzles/useRouteShortcuts.js";
 import { useVerdictFeedback } from "../../hooks/puzzles/useVerdictFeedback.js";
+import { useWordedPuzzle } from "../../hooks/puzzles/useWordedPuzzle.js";
 import { routeAdvice, shotWords } from "../../utils/puzzles/puzzleWording.js";
 import Board from "../board/Board.jsx";
 import IconButton from "../IconButton.jsx";
@@ -16,7 +17,8 @@ import SubmitButton from "./SubmitButton.jsx";
 import Toolkit from "./Toolkit.jsx";
 import Verdict from "./Verdict.jsx";
 
-export default function RoutePlay({ puzzle }) {
+export default function RoutePlay(props) {
+  const puzzle = useWordedPuzzle(props.puzzle);
   const play = useRoutePlay(puzzle);
   const { answer, pieces, selected } = play;
   const { rays, landed } = useFlight(answer.verdict);

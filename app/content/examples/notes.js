@@ -1,17 +1,11 @@
 // The words of notes and experiments. They are left out of the first download.
-import { distance, originOf, roundToDigits } from "../../../modules/basics/index.js";
+import { distance, originOf } from "../../../modules/basics/index.js";
 import { ELEMENT_FIELDS, KINDS } from "../../../modules/kinds/index.js";
 import { indexAt, LINE_NM } from "../../../modules/materials/index.js";
 import * as topics from "../../../modules/text/en/notes/index.js";
-import {
-  addTopics,
-  amount,
-  formatFigure,
-  messageAt,
-  shownUnit,
-  t,
-} from "../../../modules/text/index.js";
+import { addTopics, amount, messageAt, t } from "../../../modules/text/index.js";
 import { changedElements, withElements } from "./changes.js";
+import { sayFigure } from "./figures.js";
 
 addTopics(topics);
 
@@ -32,17 +26,11 @@ function amountOf(figure, elements) {
   return amount(figure.isSize ? Math.abs(value) : value, unit);
 }
 
-/** An angle that was rounded in degrees is good for only three digits in radians. */
-function withHonestDigits({ amount: value, unit }, notation) {
-  const { symbol, size } = shownUnit(unit, notation);
-  return symbol === "rad" ? roundToDigits(value / size, 3) * size : value;
-}
-
 function sayFigures(figures, elements, notation) {
-  const said = Object.entries(figures).map(([name, figure]) => {
-    const value = amountOf(figure, elements);
-    return [name, formatFigure(withHonestDigits(value, notation), value.unit, notation)];
-  });
+  const said = Object.entries(figures).map(([name, figure]) => [
+    name,
+    sayFigure(amountOf(figure, elements), notation),
+  ]);
   return Object.fromEntries(said);
 }
 

@@ -1,7 +1,9 @@
 import { isSource } from "../../../modules/kinds/index.js";
 import { toolkitPieces } from "../../../modules/puzzles/index.js";
 import { withDefaults } from "../../../modules/scheme/index.js";
+import { t } from "../../../modules/text/index.js";
 import { area } from "./parts.js";
+import { withWords } from "./words.js";
 
 /** Two points to the millimetre on a 360-point phone. */
 const BOUNDS = area([0, 0], [160, 180]);
@@ -13,6 +15,7 @@ const numbered = (items) =>
 const puzzle = (type, { board, annotations = [], ...rest }) => ({
   type,
   bounds: BOUNDS,
+  figures: {},
   closed: [],
   showsFoci: false,
   toolkit: [],
@@ -55,8 +58,16 @@ export function predictPuzzle({ follow, ...rest }) {
   return { ...whole, follow: { ray: 0, wavelengthNm, shownLegs: 1, ...follow } };
 }
 
-export const chapter = ({ number, puzzles, ...rest }) => ({
+export const chapter = ({ number, id, puzzles }) => ({
   number,
-  ...rest,
-  puzzles: puzzles.map((each) => ({ ...each, chapter: number })),
+  id,
+  get title() {
+    return t(`${id}Puzzles:title`);
+  },
+  get idea() {
+    return t(`${id}Puzzles:idea`);
+  },
+  puzzles: puzzles.map((each) =>
+    withWords({ ...each, chapter: number }, `${id}Puzzles:puzzles.${each.id}`),
+  ),
 });

@@ -1,5 +1,6 @@
 // What puzzles are written with. docs/puzzles.md shows them in use.
-// A part is `{kind, label, props}`: an element that has no place yet.
+// A part is `{kind, label, props}`: an element that has no place yet. In a toolkit, its label names
+// one of the `pieces` in puzzleBoards.json.
 import {
   distance,
   headingDeg,
@@ -10,6 +11,7 @@ import {
   toWorld,
 } from "../../../modules/basics/index.js";
 import { WHITE_LIGHT_NM } from "../../../modules/materials/index.js";
+import { deg, mm, percent, plain } from "../examples/figures.js";
 import { along } from "../examples/parts.js";
 
 export const RED = 640;
@@ -29,6 +31,9 @@ export const withIndex = (index) => ({ A: index, B: 0 });
 export const AIR = withIndex(1);
 export const WATER = withIndex(1.333);
 
+/** A label whose message has placeholders. Any other label is only its id. */
+export const named = (id, figures) => ({ id, figures });
+
 export const part = (kind, label, props) => ({ kind, label, props });
 
 /** A part that pieces may be pushed into, or a piece that may be laid over other things. */
@@ -36,7 +41,7 @@ export const liquid = (solid) => ({ ...solid, isLiquid: true });
 
 const SHEET_MM = 24;
 
-export const mirror = (lengthMm = SHEET_MM) => part("mirror", "Mirror", { lengthMm });
+export const mirror = (lengthMm = SHEET_MM) => part("mirror", "mirror", { lengthMm });
 
 /** Coated, so that no reflection off a face can stand in for a mirror. */
 export const prism = (label, apexDeg, sideMm, props) =>
@@ -52,7 +57,7 @@ const THINNEST_GLASS_MM = 2;
 export function lens(focalMm, widthMm) {
   const radius = 2 * (LENS_INDEX - 1) * focalMm;
   const bulges = focalMm > 0 ? Math.ceil(widthMm ** 2 / (4 * radius)) : 0;
-  return part("lens", `Lens, f ${focalMm} mm`.replace("-", "−"), {
+  return part("lens", named("lens", { f: mm(focalMm) }), {
     widthMm,
     thicknessMm: THINNEST_GLASS_MM + bulges,
     r1Mm: radius,
@@ -62,24 +67,25 @@ export function lens(focalMm, widthMm) {
   });
 }
 
-export const idealLens = (idealFocalMm, widthMm) => part("lens", "Lens", { idealFocalMm, widthMm });
+export const idealLens = (idealFocalMm, widthMm) =>
+  part("lens", named("lens", { f: mm(idealFocalMm) }), { idealFocalMm, widthMm });
 
 /** Behind it, a target needs 5% ÷ `transmittance` of the light. */
-export const darkGlass = (transmittance) => part("filter", "Dark glass", { transmittance });
+export const darkGlass = (transmittance) => part("filter", "darkGlass", { transmittance });
 
 const colourFilter = (label, passBandNm, props) =>
   part("filter", label, { passBandNm, lengthMm: SHEET_MM, ...props });
 
-export const RED_FILTER = colourFilter("Red filter", [600, 720]);
-export const GREEN_FILTER = colourFilter("Green filter", [505, 560]);
-export const BLUE_FILTER = colourFilter("Blue filter", [400, 495]);
+export const RED_FILTER = colourFilter("redFilter", [600, 720]);
+export const GREEN_FILTER = colourFilter("greenFilter", [505, 560]);
+export const BLUE_FILTER = colourFilter("blueFilter", [400, 495]);
 
 /** It passes one band and reflects the rest. */
 export const dichroic = (label, passBandNm, lengthMm = SHEET_MM) =>
   colourFilter(label, passBandNm, { dichroic: true, lengthMm });
 
 export const grating = (linesPerMm) =>
-  part("slit", `${linesPerMm} lines/mm`, {
+  part("slit", named("grating", { lines: plain(linesPerMm) }), {
     count: linesPerMm * SHEET_MM,
     pitchMm: 1 / linesPerMm,
     widthMm: 0.5 / linesPerMm,
@@ -87,10 +93,13 @@ export const grating = (linesPerMm) =>
   });
 
 export const splitter = (reflectance, lengthMm = SHEET_MM) =>
-  part("mirror", `${Math.round(100 * reflectance)}% mirror`, { lengthMm, reflectance });
+  part("mirror", named("splitter", { reflectance: percent(100 * reflectance) }), {
+    lengthMm,
+    reflectance,
+  });
 
 export const polarizer = (axisDeg, props) =>
-  part("filter", `Polarizer ${axisDeg}°`, {
+  part("filter", named("polarizer", { axis: deg(axisDeg) }), {
     mode: "polarizer",
     axisDeg,
     lengthMm: SHEET_MM,
@@ -100,11 +109,11 @@ export const polarizer = (axisDeg, props) =>
 const wavePlate = (label, retardanceDeg) =>
   part("filter", label, { mode: "waveplate", axisDeg: 45, retardanceDeg, lengthMm: SHEET_MM });
 
-export const QUARTER_WAVE = wavePlate("Quarter-wave plate", 90);
-export const HALF_WAVE = wavePlate("Half-wave plate", 180);
+export const QUARTER_WAVE = wavePlate("quarterWavePlate", 90);
+export const HALF_WAVE = wavePlate("halfWavePlate", 180);
 
 /** Long enough to part its two rays by almost 9 mm. */
-export const CALCITE = part("crystal", "Calcite", { thicknessMm: 80, widthMm: 28 });
+export const CALCITE = part("crystal", "calcite", { thicknessMm: 80, widthMm: 28 });
 
 /** The props of a medium that takes in blue and ultraviolet light and glows at `emissionNm`. */
 export const dyed = (emissionNm, absorptionPerMm) => ({
@@ -115,8 +124,8 @@ export const dyed = (emissionNm, absorptionPerMm) => ({
   quantumYield: 0.97,
 });
 
-const WALL = part("slit", "Wall", { count: 0 });
-export const SCREEN = part("screen", "Screen");
+const WALL = part("slit", "wall", { count: 0 });
+export const SCREEN = part("screen", "screen");
 
 const tidy = (value) => roundTo(value, 1e-6);
 
@@ -142,7 +151,7 @@ export const wall = (...points) => points.slice(1).map((to, i) => between(WALL, 
 /** Half of a circular mirror about `centre`, hollow toward `facingDeg`. */
 export const halfRing = (centre, radiusMm, facingDeg, props) =>
   at(
-    part("mirror", "Mirror", { lengthMm: 2 * radiusMm, curvatureMm: radiusMm, ...props }),
+    part("mirror", "mirror", { lengthMm: 2 * radiusMm, curvatureMm: radiusMm, ...props }),
     along(centre, facingDeg, -radiusMm),
     facingDeg,
   );
@@ -151,12 +160,12 @@ export const halfRing = (centre, radiusMm, facingDeg, props) =>
 export function body(corners, props) {
   const origin = meanPoint(corners).map(Math.round);
   const vertices = corners.map((corner) => minus(corner, origin).map(tidy));
-  return at(part("medium", "Medium", { shape: "polygon", vertices, ...props }), origin);
+  return at(part("medium", "medium", { shape: "polygon", vertices, ...props }), origin);
 }
 
 /** An upright box of a medium, from its lower left corner to its upper right. */
 export const slab = (from, to, props) =>
-  at(block("Medium", ...minus(to, from), props), midpoint(from, to));
+  at(block("medium", ...minus(to, from), props), midpoint(from, to));
 
 /** Water over the whole board. */
 export const flood = () => liquid(slab([0, 0], [160, 180], { glass: WATER }));
@@ -175,7 +184,7 @@ export function hood([x, y], facingDeg, { widthMm = 16, depthMm = 10, window } =
 
 /** One ray, green unless `props` say otherwise. */
 export const laser = (point, angleDeg, props) =>
-  at(part("source", "Source", { wavelengthsNm: [GREEN], ...props }), point, angleDeg);
+  at(part("source", "source", { wavelengthsNm: [GREEN], ...props }), point, angleDeg);
 
 // Each ray carries under 2.5%, so that no two stray rays can light a target.
 const BUNDLE_RAYS = 41;
@@ -193,4 +202,12 @@ export const area = ([left, bottom], [right, top]) => ({ left, right, bottom, to
 
 export const tool = (what, count = 1) => ({ ...what, count });
 
-export { along, glass, label, protractor } from "../examples/parts.js";
+/** Text on the board: one of the `labels` in puzzleBoards.json, or a figure by itself. */
+export const label = (text, point, figures) => ({
+  kind: "label",
+  points: [point],
+  text: figures ? named(text, figures) : text,
+});
+
+export { deg, mm, nm, percent, plain } from "../examples/figures.js";
+export { along, glass, protractor } from "../examples/parts.js";

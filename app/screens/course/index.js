@@ -1,4 +1,6 @@
 export { default as ContinueCard } from "../../components/course/ContinueCard.jsx";
+export { default as PuzzleScreen } from "../PuzzleScreen.jsx";
+export { default as PuzzlesScreen } from "../PuzzlesScreen.jsx";
 export { default as CourseScreen } from "./CourseScreen.jsx";
 export { default as LessonScreen } from "./LessonScreen.jsx";
 export { default as PracticeScreen } from "./PracticeScreen.jsx";

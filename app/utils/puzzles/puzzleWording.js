@@ -1,5 +1,5 @@
 import { MOST_STARS, percentOf, REQUIRED_SHARE } from "../../../modules/puzzles/index.js";
-import { t } from "../../../modules/text/index.js";
+import { formatAmount, t } from "../../../modules/text/index.js";
 
 /**
  * What is said about an answer.
@@ -7,14 +7,15 @@ import { t } from "../../../modules/text/index.js";
  */
 
 // So that a guess just outside the tolerance never reads as equal to it.
-const roundedUp = (mm) => Math.ceil(mm * 10) / 10;
+const formatDeviation = (mm, units) => formatAmount(Math.ceil(mm * 10) / 10, "mm", units);
 
-export function recordWords({ type }, { state, attempts, bestDeviationMm }) {
+export function recordWords({ type }, { state, attempts, bestDeviationMm }, units) {
   return [
     t(`puzzles:list.types.${type}`),
     t(`puzzles:list.states.${state}`),
     attempts > 0 && t("puzzles:list.attempts", { count: attempts }),
-    bestDeviationMm !== null && t("puzzles:list.best", { mm: roundedUp(bestDeviationMm) }),
+    bestDeviationMm !== null &&
+      t("puzzles:list.best", { deviation: formatDeviation(bestDeviationMm, units) }),
   ]
     .filter(Boolean)
     .join(" · ");
@@ -34,7 +35,8 @@ export function shotWords({ minPieces }, pieces, { solved, stars, shares, isCutS
     title: t("puzzles:route.missed"),
     detail: t("puzzles:route.shares", {
       count: shares.length,
-      shares: shares.map(percentOf).join(", "),
+      // A comma could be taken for a decimal mark.
+      shares: shares.map(percentOf).join("; "),
       needed: percentOf(REQUIRED_SHARE),
     }),
     remark: isCutShort ? t("puzzles:route.cutShort") : undefined,
@@ -52,11 +54,11 @@ function guessRemark({ departure, wasRevealed }) {
 }
 
 /** @returns {VerdictWords} */
-export const guessWords = ({ predictTolerance }, verdict) => ({
+export const guessWords = ({ predictTolerance }, verdict, units) => ({
   title: t(verdict.solved ? "puzzles:prediction.pass" : "puzzles:prediction.fail"),
   detail: t("puzzles:prediction.deviation", {
-    mm: roundedUp(verdict.deviationMm),
-    tolerance: predictTolerance,
+    deviation: formatDeviation(verdict.deviationMm, units),
+    tolerance: formatAmount(predictTolerance, "mm", units),
   }),
   remark: guessRemark(verdict),
 });

@@ -11,8 +11,6 @@ import vanishingAct from "./vanishingAct.js";
 export default chapter({
   number: 2,
   id: "bend",
-  title: "Bend",
-  idea: "Refraction in glass and water",
   puzzles: [
     towardTheBase,
     tiltedSlab,

@@ -11,8 +11,6 @@ import whisperingGallery from "./whisperingGallery.js";
 export default chapter({
   number: 1,
   id: "bounce",
-  title: "Bounce",
-  idea: "Mirrors and equal angles",
   puzzles: [
     firstLight,
     periscope,

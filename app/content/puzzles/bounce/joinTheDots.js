@@ -5,15 +5,6 @@ const MIRROR = mirror();
 
 export default routePuzzle({
   id: "join-the-dots",
-  title: "Join the dots",
-  goal: "Light all four, using few mirrors.",
-  hints: [
-    "Light passes through a target and carries on.",
-    "Any two targets lie on a straight line. Follow such lines back to the beam.",
-    "Begin far to the right. The second mirror goes where your two lines cross.",
-  ],
-  lesson:
-    "Between mirrors light travels in straight lines, so the only places that need a mirror are where those lines meet.",
   board: [laser([20, 25], 0, RED_LIGHT)],
   targets: [target([113, 63]), target([88, 106]), target([50, 121]), target([35, 65])],
   toolkit: [tool(MIRROR, 5)],

@@ -5,15 +5,6 @@ const MIRROR = mirror();
 
 export default routePuzzle({
   id: "looking-glass",
-  title: "Looking glass",
-  goal: "Reach the target behind the partition.",
-  hints: [
-    "No straight line reaches the target, but it can be seen in the long mirror.",
-    "Its image lies as far behind that mirror as the target lies in front.",
-    "Line up the image with the doorway, and put your mirror where that line meets the beam.",
-  ],
-  lesson:
-    "A flat mirror makes an image as far behind it as the object is in front. Light aimed at the image lands on the object.",
   board: [
     laser([140, 20], 180, RED_LIGHT),
     wall([0, 55], [48, 55]),

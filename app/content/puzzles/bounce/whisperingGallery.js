@@ -4,6 +4,7 @@ import {
   along,
   area,
   at,
+  deg,
   halfRing,
   laser,
   mirror,
@@ -16,7 +17,7 @@ import {
 const MIRROR = mirror();
 const CENTRE = [80, 112];
 const RADIUS = 60;
-const PILLAR = part("medium", "Pillar", {
+const PILLAR = part("medium", "pillar", {
   shape: "disc",
   widthMm: 70,
   glass: AIR,
@@ -25,15 +26,7 @@ const PILLAR = part("medium", "Pillar", {
 
 export default routePuzzle({
   id: "whispering-gallery",
-  title: "Whispering gallery",
-  goal: "Light the three targets around the pillar.",
-  hints: [
-    "In a circle, every bounce is a copy of the one before.",
-    "Each stretch of the beam misses the centre by the same distance.",
-    "Go through the door at 45°. If the beam misses the pillar once, it always will.",
-  ],
-  lesson:
-    "Inside a circle a ray meets the wall at the same angle every time, so it never comes any nearer to the centre. Whispers run round a dome in the same way.",
+  figures: { incidence: deg(45) },
   board: [
     laser([20, 20], 0, RED_LIGHT),
     halfRing(CENTRE, RADIUS, 90, { holeMm: 12 }),

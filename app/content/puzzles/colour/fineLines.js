@@ -5,15 +5,6 @@ const FINE = grating(1000);
 
 export default routePuzzle({
   id: "fine-lines",
-  title: "Fine lines",
-  goal: "Fan the beam out to all three targets.",
-  hints: [
-    "A grating lets some light straight through, and diffracts some to each side.",
-    "The closer its lines, the larger the angle of diffraction.",
-    "Follow the two slanted tubes back to where they meet the beam.",
-  ],
-  lesson:
-    "A grating diffracts light to the angles θ where waves from all its lines are in phase: d sin θ = nλ, for a whole number n. Closer lines have a smaller spacing d, and give larger angles.",
   board: [
     laser([80, 20], 90),
     ...[58, 122].map((angleDeg) =>

@@ -11,8 +11,6 @@ import whereIsViolet from "./whereIsViolet.js";
 export default chapter({
   number: 5,
   id: "colour",
-  title: "Colour",
-  idea: "Dispersion and filters",
   puzzles: [
     insideWhite,
     whereIsViolet,

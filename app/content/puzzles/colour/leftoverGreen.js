@@ -13,20 +13,11 @@ import {
   tool,
 } from "../parts.js";
 
-const BLUE_MIRROR = dichroic("Reflects blue", [500, 720]);
-const CYAN_MIRROR = dichroic("Passes only red", [590, 720]);
+const BLUE_MIRROR = dichroic("reflectsBlue", [500, 720]);
+const CYAN_MIRROR = dichroic("transmitsRed", [590, 720]);
 
 export default routePuzzle({
   id: "leftover-green",
-  title: "Leftover green",
-  goal: "Part three colours with two filters.",
-  hints: [
-    "These filters reflect whatever they do not pass, but neither picks out green.",
-    "One reflects blue and green together. If the blue has already gone, that leaves green.",
-    "Take the blue out first, even though the beams then have to cross.",
-  ],
-  lesson:
-    "A filter can only take colours away, so what it gives depends on what came before it. Some cameras feed three sensors through two such coatings.",
   board: [
     laser([16, 45], 0, THREE_COLOURS),
     hood([55, 132], -60, { widthMm: 20, window: GREEN_FILTER }),

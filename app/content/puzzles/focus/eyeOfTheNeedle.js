@@ -17,22 +17,13 @@ const STRONG = lens(22, 30);
 
 export default routePuzzle({
   id: "eye-of-the-needle",
-  title: "Eye of the needle",
-  goal: "Through the gap, then onto the far target.",
-  hints: [
-    "A wide beam fits through a small gap only at its focus.",
-    "Past the gap the light spreads again, as if the gap were a lamp.",
-    "Focus on the gap with a weak lens, and image the gap onto the target with the strong one.",
-  ],
-  lesson:
-    "Rays do not stop at a focus: they cross and spread again. A second lens treats that point as a new source and relays it onward.",
   board: [
     beam([80, 10], 90, 32, CYAN_LIGHT),
     wall([0, 68], [78, 68]),
     wall([82, 68], [160, 68]),
     hood([80, 162], -90, { window: darkGlass(0.09) }),
   ],
-  annotations: [label("Dark glass", [113, 152])],
+  annotations: [label("darkGlass", [113, 152])],
   targets: [target([80, 162], 4.5)],
   toolkit: [tool(WEAK, 3), tool(STRONG)],
   solution: [at(WEAK, [80, 25], 90), at(STRONG, [80, 95], 90)],

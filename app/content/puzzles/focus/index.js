@@ -11,8 +11,6 @@ import shortSight from "./shortSight.js";
 export default chapter({
   number: 4,
   id: "focus",
-  title: "Focus",
-  idea: "Lenses act on whole bundles",
   puzzles: [
     burningGlass,
     lighthouse,

@@ -1,14 +1,14 @@
 import { predictPuzzle } from "../define.js";
-import { at, between, CYAN_LIGHT, laser, part, SCREEN } from "../parts.js";
+import { at, between, CYAN_LIGHT, laser, mm, part, SCREEN } from "../parts.js";
 
-const PRIMARY = part("mirror", "Primary", {
+const PRIMARY = part("mirror", "primary", {
   lengthMm: 130,
   curvatureMm: -220,
   conic: -1,
   holeMm: 20,
   opaqueBack: true,
 });
-const SECONDARY = part("mirror", "Secondary", {
+const SECONDARY = part("mirror", "secondary", {
   lengthMm: 38,
   curvatureMm: 84,
   conic: -3.24,
@@ -17,14 +17,7 @@ const SECONDARY = part("mirror", "Secondary", {
 
 export default predictPuzzle({
   id: "cassegrain",
-  title: "Folded telescope",
-  goal: "Follow this ray of starlight to its end.",
-  hints: [
-    "The big mirror aims the ray at a point some way behind the small one.",
-    "A convex mirror makes converging light meet further away. It need not make it diverge.",
-  ],
-  lesson:
-    "The convex mirror makes the rays converge at a smaller angle, and sends them back through the hole. This Cassegrain telescope fits a focal length of 385 mm into a tube of about 100 mm.",
+  figures: { focal: mm(385), length: mm(105) },
   board: [
     laser([25, 165], -90, CYAN_LIGHT),
     at(PRIMARY, [80, 35], -90),

@@ -3,6 +3,7 @@ import {
   at,
   CALCITE,
   darkGlass,
+  deg,
   HALF_WAVE,
   hood,
   label,
@@ -19,15 +20,7 @@ import {
 
 export default routePuzzle({
   id: "disc-reader",
-  title: "Disc reader",
-  goal: "Bring the disc’s echo to the target.",
-  hints: [
-    "The echo retraces its path into the laser, unless something about it has changed.",
-    "Calcite lets 90° light go straight, and shifts 0° light sideways.",
-    "Go through the calcite, then out and back through a quarter-wave plate.",
-  ],
-  lesson:
-    "Two passes through a quarter-wave plate twist the echo by 90°, so a crystal can tell it from the outgoing beam. Disc players part the two by polarization like this.",
+  figures: { across: deg(90), inPlane: deg(0) },
   board: [
     laser([14, 50], 0, { ...RED_LIGHT, ...polarizedAt(90) }),
     wall([137, 25], [137, 48.5]),
@@ -38,9 +31,9 @@ export default routePuzzle({
     hood([30, 150], -90, { widthMm: 14, depthMm: 35, window: darkGlass(0.1) }),
   ],
   annotations: [
-    label("Polarized at 90°", [32, 28]),
-    label("Disc", [149, 83]),
-    label("Dark glass", [60, 116]),
+    label("polarized", [32, 28], { angle: deg(90) }),
+    label("disc", [149, 83]),
+    label("darkGlass", [60, 116]),
   ],
   targets: [target([30, 150], 4.5)],
   toolkit: [tool(CALCITE), tool(HALF_WAVE), tool(QUARTER_WAVE)],

@@ -13,21 +13,12 @@ import {
   tool,
 } from "../parts.js";
 
-const DYED_SHEET = block("Dyed sheet", 100, 12, dyed(GREEN, 0.3));
+const DYED_SHEET = block("dyedSheet", 100, 12, dyed(GREEN, 0.3));
 
 const ends = [30, 210].map((angleDeg) => ({ point: along([80, 70], angleDeg, 65), angleDeg }));
 
 export default routePuzzle({
   id: "glowing-edges",
-  title: "Glowing edges",
-  goal: "Light both green windows with one sheet.",
-  hints: [
-    "Light that enters a clear sheet by its face always leaves by the other.",
-    "Light that is born inside a sheet can start out beyond the critical angle.",
-    "Lay the dyed sheet across the beam, with an end at each window.",
-  ],
-  lesson:
-    "Much of the glow inside a dyed sheet is trapped by total reflection and runs to its edges. A solar concentrator gathers light from its whole face like this.",
   board: [
     beam([80, 165], -90, 48, { ...BLUE_LIGHT, rayCount: 5 }),
     ...ends.map(({ point, angleDeg }) =>
@@ -39,6 +30,6 @@ export default routePuzzle({
     ),
   ],
   targets: ends.map(({ point }) => target(point, 10)),
-  toolkit: [tool(block("Clear sheet", 100, 12)), tool(DYED_SHEET)],
+  toolkit: [tool(block("clearSheet", 100, 12)), tool(DYED_SHEET)],
   solution: [at(DYED_SHEET, [80, 70], 30)],
 });

@@ -11,8 +11,6 @@ import telescopeRepair from "./telescopeRepair.js";
 export default chapter({
   number: 8,
   id: "instruments",
-  title: "Instruments",
-  idea: "All of it together, and fluorescence",
   puzzles: [
     blackLight,
     pentaprism,

@@ -18,15 +18,6 @@ const EYEPIECE = lens(25, 24);
 
 export default routePuzzle({
   id: "telescope-repair",
-  title: "Telescope repair",
-  goal: "Send all the starlight up the thin tube.",
-  hints: [
-    "The light has to turn the corner, and leave as a narrow, parallel beam.",
-    "A mirror moves the focus without changing it. Find where it ends up.",
-    "Put the short lens one focal length past that focus.",
-  ],
-  lesson:
-    "A telescope’s two lenses share a focal point, so parallel light leaves parallel again. The beam narrows by the ratio of their focal lengths, which is also the magnification.",
   board: [
     beam([10, 45], 0, 44, CYAN_LIGHT),
     at(lens(115, 54), [30, 45]),
@@ -34,7 +25,7 @@ export default routePuzzle({
     wall([30, 18], [135, 18], [135, 124]),
     hood([110, 168], -90, { widthMm: 15, depthMm: 34, window: darkGlass(0.07) }),
   ],
-  annotations: [label("Dark glass", [79, 136])],
+  annotations: [label("darkGlass", [79, 136])],
   targets: [target([110, 168])],
   toolkit: [tool(MIRROR), tool(lens(115, 32)), tool(EYEPIECE)],
   solution: [at(MIRROR, [110, 45], -45), at(EYEPIECE, [110, 105], 90)],

@@ -6,14 +6,6 @@ const HALF = splitter(0.5);
 
 export default routePuzzle({
   id: "half-and-half",
-  title: "Half and half",
-  goal: "Send one beam down two tubes.",
-  hints: [
-    "A thinly silvered mirror reflects some of the light and passes the rest.",
-    "A full mirror leaves nothing for whatever stands behind it.",
-  ],
-  lesson:
-    "A half-silvered mirror makes two beams, each half as bright. Their shares always add up to what came in.",
   board: [
     laser([18, 90], 0, RED_LIGHT),
     hood([65, 155], -90, { depthMm: 30 }),

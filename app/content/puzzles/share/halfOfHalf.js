@@ -7,6 +7,7 @@ import {
   label,
   laser,
   mirror,
+  percent,
   RED_LIGHT,
   splitter,
 } from "../parts.js";
@@ -18,14 +19,6 @@ const DIMMERS = [
 
 export default predictPuzzle({
   id: "half-of-half",
-  title: "Half of half",
-  goal: "Draw the arm that ends up brighter.",
-  hints: [
-    "Both arms start with the same light. Each label says how much that filter takes away.",
-    "A filter takes its part of what reaches it, not of what set out.",
-  ],
-  lesson:
-    "Losses multiply, they do not add. Three filters that each take half still leave an eighth, which is more than the tenth that the dark one leaves.",
   board: [
     laser([18, 40], 0, RED_LIGHT),
     at(splitter(0.5), [45, 40], -45),
@@ -35,8 +28,8 @@ export default predictPuzzle({
     ),
   ],
   annotations: [
-    label("50% mirror", [45, 22]),
-    ...DIMMERS.map(({ passes, point }) => label(`−${100 - 100 * passes}%`, along(point, 0, 25))),
+    label("splitter", [45, 22], { reflectance: percent(50) }),
+    ...DIMMERS.map(({ passes, point }) => label(percent(100 * passes - 100), along(point, 0, 25))),
   ],
   // Two halves are thought to take everything.
   misconception: [[45, 180]],

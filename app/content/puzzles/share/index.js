@@ -11,8 +11,6 @@ import secondHelping from "./secondHelping.js";
 export default chapter({
   number: 6,
   id: "share",
-  title: "Share",
-  idea: "Light is divided, never made",
   puzzles: [
     halfAndHalf,
     knifeEdge,

@@ -5,15 +5,6 @@ const MIRROR = mirror(44);
 
 export default routePuzzle({
   id: "knife-edge",
-  title: "Knife edge",
-  goal: "Feed three targets with plain mirrors.",
-  hints: [
-    "These mirrors pass nothing, but the beam is wide.",
-    "A mirror reflects only the light that lands on it.",
-    "Dip one tip into each side of the beam, and leave the middle free.",
-  ],
-  lesson:
-    "A beam can be divided by area as well as by brightness. Each part is as bright as before, but narrower, so it carries less of the power.",
   board: [
     beam([80, 168], -90, 24, { ...RED_LIGHT, rayCount: 12 }),
     hood([15, 120], 0, { widthMm: 18, depthMm: 20 }),

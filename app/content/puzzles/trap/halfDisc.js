@@ -1,8 +1,8 @@
 import { predictPuzzle } from "../define.js";
-import { along, at, laser, part, protractor, RED_LIGHT } from "../parts.js";
+import { along, at, deg, laser, part, protractor, RED_LIGHT } from "../parts.js";
 
 const CENTRE = [80, 110];
-const HALF_DISC = part("lens", "Half-disc", {
+const HALF_DISC = part("lens", "halfDisc", {
   widthMm: 100,
   thicknessMm: 50,
   r1Mm: 50,
@@ -11,14 +11,7 @@ const HALF_DISC = part("lens", "Half-disc", {
 
 export default predictPuzzle({
   id: "half-disc",
-  title: "Does it get out?",
-  goal: "Draw the beam’s path from the flat face.",
-  hints: [
-    "The critical angle of this glass is 42°.",
-    "A ray from the centre meets the curved face square on, and crosses it without bending.",
-  ],
-  lesson:
-    "Past the critical angle there is no refracted ray at all, not even a faint one. The flat face reflects everything, and the beam leaves by the curve.",
+  figures: { critical: deg(41.8), incidence: deg(50) },
   board: [laser(along(CENTRE, 40, -78), 40, RED_LIGHT), at(HALF_DISC, [80, 85], 90)],
   annotations: [protractor(along(CENTRE, 40, -35), CENTRE, [80, 75])],
   follow: { shownLegs: 2 },

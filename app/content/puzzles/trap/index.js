@@ -11,8 +11,6 @@ import tapTheLine from "./tapTheLine.js";
 export default chapter({
   number: 3,
   id: "trap",
-  title: "Trap",
-  idea: "Total internal reflection",
   puzzles: [
     noSilver,
     halfDisc,

@@ -11,8 +11,6 @@ import twiceThrough from "./twiceThrough.js";
 export default chapter({
   number: 7,
   id: "twist",
-  title: "Twist",
-  idea: "Polarization",
   puzzles: [
     theThirdFilter,
     smallSteps,
