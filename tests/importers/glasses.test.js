@@ -71,4 +71,7 @@ test("the inspector offers each asphere term that a lens has, and the next", () 
     [4, 6, 8, 10].map((power) => `frontAsphere${power}`),
   );
   assert.equal(parameter(lens, "frontAsphere8").get(lens), 2);
+  const tiny = lensOf({ widthMm: 2, asphere1: [0, 0, 0, 0.09] });
+  const { field, get } = parameter(tiny, "frontAsphere8");
+  assert.deepEqual([get(tiny), field.unit], [90, "×10⁻³/mm⁷"]);
 });

@@ -116,28 +116,40 @@ const raised = (number) => [...String(number)].map((digit) => "⁰¹²³⁴⁵�
 const isOffered = (terms, place) =>
   place === 0 ? Boolean(terms[0]) : place <= 2 || place < terms.length || Boolean(terms[place - 1]);
 
-/** The terms of an asphere, in units that a lens of the palette's size shows. */
-export const asphereTerms = (name, { id, maxItems, usedWhen }) =>
-  Array.from({ length: maxItems }, (_, place) => {
-    const [power, decades] = [2 * (place + 1), 3 * (place + 1)];
-    const scale = Number(`1e${decades}`);
-    return derived(
-      field.number(`${id}${power}`, 0, {
-        label: phrase(`kinds:fields.${id}Term`, { power }),
-        usedWhen: (props) => usedWhen(props) && isOffered(props[name] ?? [], place),
-        unit: `×10⁻${raised(decades)}/mm${power > 2 ? raised(power - 1) : ""}`,
-        min: -1e6 * scale,
-        max: 1e6 * scale,
-        span: [-20, 20],
-        step: 0.05,
-      }),
-      (props) => roundToDigits((props[name]?.[place] ?? 0) * scale, 12),
-      (value, props) => {
-        const terms = props[name] ?? [];
-        const length = Math.max(terms.length, place + 1);
-        return {
-          [name]: Array.from({ length }, (_, i) => (i === place ? value / scale : (terms[i] ?? 0))),
-        };
-      },
-    );
-  });
+// A term's usual size falls faster with its power on a wider lens, so its unit goes by the width.
+const TERM_UNITS = [
+  { belowMm: 8, decadesAt: () => 3 },
+  { belowMm: 25, decadesAt: (power) => power + 1 },
+  { belowMm: Infinity, decadesAt: (power) => 1.5 * power },
+];
+
+function asphereTerm(name, { id, usedWhen }, place, unit) {
+  const power = 2 * (place + 1);
+  const decades = unit.decadesAt(power);
+  const scale = Number(`1e${decades}`);
+  const suits = ({ widthMm }) => unit === TERM_UNITS.find(({ belowMm }) => widthMm < belowMm);
+  return derived(
+    field.number(`${id}${power}`, 0, {
+      label: phrase(`kinds:fields.${id}Term`, { power }),
+      usedWhen: (props) => usedWhen(props) && suits(props) && isOffered(props[name] ?? [], place),
+      unit: `×10⁻${raised(decades)}/mm${power > 2 ? raised(power - 1) : ""}`,
+      min: -1e6 * scale,
+      max: 1e6 * scale,
+      span: [-20, 20],
+      step: 0.05,
+    }),
+    (props) => roundToDigits((props[name]?.[place] ?? 0) * scale, 12),
+    (value, props) => {
+      const terms = props[name] ?? [];
+      const length = Math.max(terms.length, place + 1);
+      return {
+        [name]: Array.from({ length }, (_, i) => (i === place ? value / scale : (terms[i] ?? 0))),
+      };
+    },
+  );
+}
+
+export const asphereTerms = (name, terms) =>
+  TERM_UNITS.flatMap((unit) =>
+    Array.from({ length: terms.maxItems }, (_, place) => asphereTerm(name, terms, place, unit)),
+  );
