@@ -6,7 +6,12 @@ import useStyles from "./layout.styles.js";
 export default function Column({ children }) {
   const styles = useStyles();
   return (
-    <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.column}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.column}
+    >
       {children}
     </ScrollView>
   );

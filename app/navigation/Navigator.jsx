@@ -22,6 +22,15 @@ const PracticeScreen = lazyScreen(loadCourse, "PracticeScreen");
 const PresentScreen = lazyScreen(loadCourse, "PresentScreen");
 const PresentLessonScreen = lazyScreen(loadCourse, "PresentLessonScreen");
 const WorksheetScreen = lazyScreen(loadCourse, "WorksheetScreen");
+const TASK_SCREENS = Object.entries({
+  tasks: "TasksScreen",
+  newTask: "NewTaskScreen",
+  bundledTask: "BundledTaskScreen",
+  tryTask: "TryTaskScreen",
+  task: "TaskScreen",
+  answers: "AnswersScreen",
+  arrival: "ArrivalScreen",
+}).map(([name, screen]) => ({ name, component: lazyScreen(loadCourse, screen) }));
 
 const THEME = {
   ...DarkTheme,
@@ -82,6 +91,9 @@ export default function Navigator() {
             <Stack.Screen name="worksheet" component={WorksheetScreen} />
             <Stack.Screen name="lesson" component={LessonScreen} />
             <Stack.Screen name="practice" component={PracticeScreen} />
+            {TASK_SCREENS.map((screen) => (
+              <Stack.Screen key={screen.name} {...screen} />
+            ))}
           </Stack.Group>
           <Stack.Screen name="course" component={CourseScreen} />
           <Stack.Screen

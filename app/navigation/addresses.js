@@ -19,6 +19,13 @@ const PAGES = {
     course: "course",
     lesson: "course/:id",
     practice: "practice/:id/:seed?",
+    tasks: "tasks",
+    task: "tasks/:id",
+    answers: "tasks/:id/answers",
+    newTask: "new-task/:id",
+    bundledTask: "new-task/:kind/:id",
+    tryTask: "try-task",
+    arrival: "opening",
     about: "about",
   },
 };

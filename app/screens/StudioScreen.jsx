@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
 import { t } from "../../modules/text/index.js";
+import Button from "../components/Button.jsx";
 import CardGrid from "../components/CardGrid.jsx";
 import ExampleRow from "../components/catalog/ExampleRow.jsx";
 import BackupOffer from "../components/library/BackupOffer.jsx";
@@ -24,7 +25,7 @@ import { librarySections } from "../utils/library/listing.js";
 
 const SEARCHABLE_FROM = 7;
 
-export default function StudioScreen() {
+export default function StudioScreen({ navigation }) {
   const { formFactor, wide } = useTheme();
   const entries = useSelector(selectLibrary);
   const today = useToday();
@@ -56,6 +57,13 @@ export default function StudioScreen() {
   return (
     <Screen tab>
       <ScreenBar tab title={t("shell:titles.studio")}>
+        <Button
+          compact
+          kind="quiet"
+          icon="school-outline"
+          label={t("shell:titles.tasks")}
+          onPress={() => navigation.navigate("tasks")}
+        />
         {wide && startButtons}
       </ScreenBar>
       {(entries.length >= SEARCHABLE_FROM || typed !== "") && (

@@ -8,7 +8,8 @@ import { createPhoneServices } from "./phone/index.js";
  *   storage    getAllKeys(), getItems(keys) → texts by key, update(keys, texts → changes) as one
  *              durable transaction, onOutsideChange(keys), askToPersist(), isPersistent();
  *              local, a browser's localStorage, or null
- *   files      pick(type) → {name, size, arrayBuffer()} or null; share({name, mimeType, text | base64});
+ *   files      pick(type) → {name, size, arrayBuffer()} or null; pickSeveral() → a list of them;
+ *              share({name, mimeType, text | base64});
  *              scalePicture(file, size → sizes) → a JPEG in base64 at each of the sizes;
  *              onDrop({onHover(isOver), onFiles(files)}), for files that are dragged onto the window
  *   printer    print({title, html, widthMm, heightMm}); sharePdf(the same), or null in a browser

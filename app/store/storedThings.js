@@ -7,6 +7,7 @@ import { storedDrafts } from "./openScheme/draftsSlice.js";
 import { storedOwnPicture } from "./ownPictureSlice.js";
 import { storedProgress } from "./progressSlice.js";
 import { storedSettings } from "./settingsSlice.js";
+import { savedClasses, savedTasks, storedWork } from "./taskStores.js";
 import { storedWorksheets } from "./worksheetsSlice.js";
 
 export const RECORDS = [
@@ -14,10 +15,11 @@ export const RECORDS = [
   storedAnswers,
   storedLessons,
   storedPractice,
+  storedWork,
   storedSettings,
   storedWorksheets,
   storedDrafts,
   storedOwnPicture,
 ];
 
-export const COLLECTIONS = [savedSchemes];
+export const COLLECTIONS = [savedSchemes, savedTasks, savedClasses];

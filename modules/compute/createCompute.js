@@ -4,7 +4,15 @@ import { createRunner } from "./createRunner.js";
 const READY_WITHIN_MS = 3000;
 const MOST_STARTS = 3;
 
-const loadAllJobs = async () => (await import("./jobs.js")).JOBS;
+const jobsInPlace = {};
+
+/**
+ * Lets jobs run in place whose code comes with a lazy screen. If jobs.js imported it too, Expo would
+ * move it into the first download.
+ */
+export const addJobs = (jobs) => Object.assign(jobsInPlace, jobs);
+
+const loadAllJobs = async () => addJobs((await import("./jobs.js")).JOBS);
 
 /**
  * Runs jobs by name on another thread, which is started when it is first needed. They run in

@@ -11,7 +11,15 @@ export function createRunner({ jobs, send, defer, now = Date.now }) {
 
   function* stepsOf({ name, input }, report) {
     if (!Object.hasOwn(jobs, name)) throw new Error(`There is no job named ${name}`);
-    return yield* jobs[name](input, report);
+    const work = jobs[name](input, report);
+    return work.then ? work : yield* work;
+  }
+
+  const fail = (id, { message, phrase }) => send({ type: "failed", id, message, phrase });
+
+  function finish(id, result) {
+    if (!result?.then) return send({ type: "done", id, result });
+    result.then((value) => finish(id, value)).catch((error) => fail(id, error));
   }
 
   function start(message) {
@@ -29,7 +37,7 @@ export function createRunner({ jobs, send, defer, now = Date.now }) {
 
     if (step.done) {
       tasks.delete(task.id);
-      send({ type: "done", id: task.id, result: step.value });
+      finish(task.id, step.value);
     } else if (task.report && now() >= task.reportedAt + REPORT_EVERY_MS) {
       send({ ...task.report, id: task.id });
       Object.assign(task, { reportedAt: now(), report: null });
@@ -44,9 +52,9 @@ export function createRunner({ jobs, send, defer, now = Date.now }) {
     const [task] = [...tasks.values()].sort((a, b) => a.spentMs - b.spentMs);
     try {
       if (task) advance(task);
-    } catch ({ message, phrase }) {
+    } catch (error) {
       tasks.delete(task.id);
-      send({ type: "failed", id: task.id, message, phrase });
+      fail(task.id, error);
     }
   }
 

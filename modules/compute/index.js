@@ -4,6 +4,6 @@
 //   createCompute({connect}).run(name, input, {signal, onProgress}) → a promise of the result
 //   followJob(compute, name, onChange) → {update(input), stop()}, for input that keeps changing
 
-export { createCompute } from "./createCompute.js";
+export { addJobs, createCompute } from "./createCompute.js";
 export { followJob } from "./followJob.js";
 export { createTextBridge } from "./textBridge.js";

@@ -8,17 +8,19 @@ import { refuseOtherFile } from "./otherFiles.js";
 
 /**
  * @typedef {object} Imported
- * @property {"scheme" | "link" | "backup" | "zemax" | "opticalBench" | "rayOptics"} format
+ * @property {"scheme" | "link" | "backup" | "classwork" | "zemax" | "opticalBench" | "rayOptics"} format
  * @property {object[]} schemes A backup or a message with several links has more than one
  * @property {object} [scheme] The first of them
  * @property {string[]} notes What was left out or approximated, in the user's language
  * @property {object} [records] What else a backup holds
+ * @property {{name?: string, text: string}[]} [texts] Those of "classwork", for modules/tasks
  */
 
 const START_LENGTH = 1024;
 
-async function importSundog(text) {
+async function importSundog(text, name) {
   const { notes, ...found } = await runWithPauses(parseImportInSteps(text));
+  if (found.format === "classwork") return { ...found, notes, texts: [{ name, text }] };
   return { ...found, scheme: found.schemes[0], notes: notes.map((note) => say(note)) };
 }
 
@@ -41,17 +43,24 @@ async function importOther({ id, read, content }, fileName, answers) {
   };
 }
 
+function bytesOfText(content, fileName) {
+  checkFileSize(content.byteLength);
+  const bytes = new Uint8Array(content);
+  refuseOtherFile(legacyHookDecode(bytes.subarray(0, START_LENGTH)), fileName);
+  return bytes;
+}
+
+export const textOfFile = (content, fileName = "") => exactText(bytesOfText(content, fileName));
+
 /**
  * @param {Uint8Array | ArrayBuffer} content
  * @param {import("./problems.js").Answers} [answers]
  * @returns {Promise<Imported>} It rejects with a SchemeError, which is fit to show.
  */
 export async function importFile(content, fileName = "", answers = {}) {
-  checkFileSize(content.byteLength);
-  const bytes = new Uint8Array(content);
-  refuseOtherFile(legacyHookDecode(bytes.subarray(0, START_LENGTH)), fileName);
+  const bytes = bytesOfText(content, fileName);
   const other = otherFormatOf(legacyHookDecode(bytes), fileName);
-  if (!other) return importSundog(exactText(bytes));
+  if (!other) return importSundog(exactText(bytes), fileName);
   if (other.needsExactText) exactText(bytes);
   return importOther(other, fileName, answers);
 }

@@ -50,3 +50,12 @@ export { SchemeError, shortened } from "./SchemeError.js";
 export { asDocument, expectType } from "./documents.js";
 export { findFragment, findLinks } from "./findLinks.js";
 export { packDocument, unpackDocument } from "./fragments.js";
+export {
+  fitsOneClass,
+  isClasswork,
+  readAnswerOutline,
+  readClassAnswers,
+  readTaskOutline,
+  tidyName,
+  VARIANT,
+} from "./classwork.js";

@@ -1,5 +1,6 @@
 import { runToEnd, sumOf } from "../basics/index.js";
 import { phrase } from "../text/index.js";
+import { isClasswork } from "./classwork.js";
 import { typeOf } from "./documents.js";
 import { findLinks } from "./findLinks.js";
 import { LIMITS } from "./limits.js";
@@ -71,6 +72,8 @@ function* readBackup(data) {
 
 function* readDocuments(documents) {
   const [{ fragment, type, data }] = documents;
+  if (documents.some(isClasswork) && !documents.some((it) => it.type === "scheme"))
+    return { format: "classwork", results: [] };
   if (fragment) return yield* readLinks(documents);
   if (type === "backup") return yield* readBackup(data);
   return { format: "scheme", results: [readScheme(data)] };
@@ -92,7 +95,8 @@ export function* parseImportInSteps(text) {
 
 /**
  * `{format, schemes, skipped, notes}` from whatever was picked or pasted. The format is "scheme",
- * "link" or "backup", and a backup adds its `records`.
+ * "link" or "backup", and a backup adds its `records`. Tasks and answers, which are left for
+ * modules/tasks to read, are "classwork".
  */
 export const parseImport = (text) => runToEnd(parseImportInSteps(text));
 

@@ -6,10 +6,17 @@
 import "./words.js";
 
 export { auditStep } from "./audit.js";
-export { controlField, controlledElements, valuesOf, withValues } from "./controls/controls.js";
+export {
+  areAllowed,
+  controlField,
+  controlledElements,
+  isSoundControl,
+  valuesOf,
+  withValues,
+} from "./controls/controls.js";
 export { gripAt, gripShapes, gripsOf, pulledValues } from "./controls/grips.js";
 export { readAnswer, readStep, sparseStep } from "./format/readStep.js";
-export { STEP_LIMITS } from "./format/terms.js";
+export { ID, list, NUMBER, OWN_TEXT, POSITIVE, STEP_LIMITS } from "./format/terms.js";
 export { answerFrom, blankDraft, judge, rightAnswer, wrongAnswers } from "./judge.js";
 export { areSameValues } from "./kinds/table.js";
 export { boundsOf, isPrediction, revealedSetup } from "./setup.js";

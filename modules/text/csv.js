@@ -7,14 +7,14 @@ const DIGITS = 12;
 const CSV_UNITS = { share: "fraction", "°": "deg", "/mm": "1/mm", "/cm": "1/cm", "µm²": "um^2" };
 const BYTE_ORDER_MARK = "\ufeff";
 
-/** A title may hold an element's own name, which must stay one cell and never be a formula. */
+/** Users' own text must stay one cell, and never become a formula, a number or a date. */
 function textCell(text) {
-  const inert = text.replace(/^[=+@-]/, "'$&");
+  const inert = text.replace(/^(?:\s*[=+@＝＋＠－-]|\d[\d\s.,:/%e-]*$)/i, "'$&");
   return /[",;\t\r\n]/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
 }
 
 /**
- * Rows of numbers under one header, in the reader's `units`. Each column is `{label, unit}`, with a
+ * Rows of numbers or texts under one header, in the reader's `units`. Each column is `{label, unit}`, with a
  * phrase for its label. A null is an empty cell.
  */
 export function toCsv(columns, rows, units) {
@@ -25,8 +25,12 @@ export function toCsv(columns, rows, units) {
     const title = say(columns[i].label, units);
     return textCell(symbol ? `${title} (${CSV_UNITS[symbol] ?? symbol})` : title);
   });
-  const cell = (value, i) => (value === null ? "" : roundToDigits(value / shown[i].size, DIGITS));
+  function cell(value, i) {
+    if (typeof value === "string") return textCell(value);
+    return value === null ? "" : roundToDigits(value / shown[i].size, DIGITS);
+  }
   const lines = [header, ...rows.map((row) => row.map(cell))].map((row) => `${row.join(",")}\r\n`);
+  const text = lines.join("");
   // Without the mark, Excel takes UTF-8 for its own code page.
-  return (/[^ -~]/.test(header.join("")) ? BYTE_ORDER_MARK : "") + lines.join("");
+  return (/[^\r\n -~]/.test(text) ? BYTE_ORDER_MARK : "") + text;
 }

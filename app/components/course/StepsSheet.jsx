@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { revealedSetup } from "../../../modules/steps/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useOpenInStudio } from "../../hooks/library/useOpenInStudio.js";
@@ -6,7 +8,14 @@ import Section from "../Section.jsx";
 import Sheet from "../Sheet.jsx";
 
 /** Any step of a lesson, in any order, and what else can be done with the one in hand. */
-export default function StepsSheet({ lesson: { title, steps }, index, done, onPick, onClose }) {
+export default function StepsSheet({
+  lesson: { id: lessonId, title, steps },
+  index,
+  done,
+  onPick,
+  onClose,
+}) {
+  const navigation = useNavigation();
   const openInStudio = useOpenInStudio();
   const { scheme } = revealedSetup(steps[index] ?? steps.at(-1));
   const thenClose = (action) => () => {
@@ -38,6 +47,11 @@ export default function StepsSheet({ lesson: { title, steps }, index, done, onPi
           icon="construct-outline"
           title={t("course:lesson.openInStudio")}
           onPress={thenClose(() => openInStudio({ ...scheme, name: title }))}
+        />
+        <Row
+          icon="school-outline"
+          title={t("shell:titles.newTask")}
+          onPress={() => navigation.navigate("bundledTask", { kind: "lesson", id: lessonId })}
         />
       </Section>
     </Sheet>

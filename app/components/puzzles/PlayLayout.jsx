@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
 import { chapters } from "../../content/puzzles/index.js";
+import { usePuzzleTask } from "../../context/PuzzleTaskContext.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useShortcuts } from "../../hooks/useShortcuts.js";
 import AlertText from "../AlertText.jsx";
@@ -14,6 +15,15 @@ import Text from "../Text.jsx";
 import Viewfinder from "../Viewfinder.jsx";
 import HintSheet from "./HintSheet.jsx";
 import useStyles from "./PlayLayout.styles.js";
+
+function placeInChapter(puzzle) {
+  const chapter = chapters.find(({ number }) => number === puzzle.chapter);
+  return t("puzzles:play.place", {
+    chapter: chapter.title,
+    place: chapter.puzzles.findIndex(({ id }) => id === puzzle.id) + 1,
+    total: chapter.puzzles.length,
+  });
+}
 
 /** The bar, the goal, the `board`, and a deck of `children` that gives way to a `verdict`. */
 export default function PlayLayout({
@@ -29,16 +39,12 @@ export default function PlayLayout({
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const { hasMouse } = useServices().device;
+  const task = usePuzzleTask();
   const [showsHints, setShowsHints] = useState(false);
   useShortcuts({ "mod+z": answer.undo, "mod+shift+z": answer.redo, f: onFit });
 
   const beside = width > height;
-  const chapter = chapters.find(({ number }) => number === puzzle.chapter);
-  const place = t("puzzles:play.place", {
-    chapter: chapter.title,
-    place: chapter.puzzles.findIndex(({ id }) => id === puzzle.id) + 1,
-    total: chapter.puzzles.length,
-  });
+  const place = task?.place ?? placeInChapter(puzzle);
   const goal = (
     <Text variant={beside ? "heading" : "body"} tone="prose" style={styles.goal}>
       {puzzle.goal}
@@ -54,11 +60,14 @@ export default function PlayLayout({
           onPress={answer.undo}
         />
         <IconButton label={t("puzzles:play.fit")} icon="scan-outline" onPress={onFit} />
-        <IconButton
-          label={t("puzzles:play.hint")}
-          icon="bulb-outline"
-          onPress={() => setShowsHints(true)}
-        />
+        {puzzle.hints.length > 0 && (
+          <IconButton
+            label={t("puzzles:play.hint")}
+            icon="bulb-outline"
+            onPress={() => setShowsHints(true)}
+          />
+        )}
+        {task?.tools}
       </ScreenBar>
       {!beside && goal}
       <View style={[styles.body, beside && styles.bodyBeside]}>

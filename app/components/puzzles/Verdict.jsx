@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 import { nextPuzzle, studioScheme } from "../../../modules/puzzles/index.js";
 import { t } from "../../../modules/text/index.js";
 import { chapters } from "../../content/puzzles/index.js";
+import { usePuzzleTask } from "../../context/PuzzleTaskContext.js";
 import { useOpenInStudio } from "../../hooks/library/useOpenInStudio.js";
 import { selectProgress } from "../../store/progressSlice.js";
 import Button from "../Button.jsx";
@@ -17,6 +18,7 @@ export default function Verdict({ puzzle, pieces = [], verdict, words, onRetry }
   const styles = useStyles();
   const navigation = useNavigation();
   const openInStudio = useOpenInStudio();
+  const task = usePuzzleTask();
   const next = nextPuzzle(chapters, useSelector(selectProgress), puzzle.id);
 
   const retry = { label: t("puzzles:verdict.retry"), onPress: onRetry };
@@ -49,21 +51,25 @@ export default function Verdict({ puzzle, pieces = [], verdict, words, onRetry }
           {words.detail}
         </Text>
         {words.remark && <Text variant="detail">{words.remark}</Text>}
-        <Text variant="detail" tone="prose">
-          {puzzle.lesson}
-        </Text>
+        {puzzle.lesson && (
+          <Text variant="detail" tone="prose">
+            {puzzle.lesson}
+          </Text>
+        )}
       </ScrollView>
       <View style={styles.actions}>
-        <Button
-          compact
-          label={t("puzzles:verdict.openInStudio")}
-          onPress={() => openInStudio(studioScheme(puzzle, pieces))}
-          style={styles.action}
-        />
+        {!task && (
+          <Button
+            compact
+            label={t("puzzles:verdict.openInStudio")}
+            onPress={() => openInStudio(studioScheme(puzzle, pieces))}
+            style={styles.action}
+          />
+        )}
         <Button
           compact
           kind="primary"
-          {...(verdict.solved ? onward : retry)}
+          {...(task?.onward ?? (verdict.solved ? onward : retry))}
           style={styles.action}
         />
       </View>

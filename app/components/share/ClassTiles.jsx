@@ -22,6 +22,7 @@ export default function ClassTiles({ scheme, fragment, onQrCode }) {
     <Tiles title={t("share:sections.class")}>
       <ScreenTile name="present" icon="easel-outline" scheme={scheme} />
       <ScreenTile name="worksheet" icon="print-outline" scheme={scheme} />
+      <ScreenTile name="newTask" icon="school-outline" scheme={scheme} />
       <Tile
         icon="qr-code-outline"
         title={t("share:qrCode.title")}

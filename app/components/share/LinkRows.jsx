@@ -10,35 +10,42 @@ import CopyRow from "./CopyRow.jsx";
 
 const MESSENGER_LIMIT = 2000;
 
-function describeLink(link, siteUrl) {
-  if (link.length > MESSENGER_LIMIT) return t("share:link.isLong");
-  return t(siteUrl ? "share:link.opensInBrowser" : "share:link.opensInApp");
+/** Copies a link, or if it is too large for one, leads to `onTooLarge`. */
+export function LinkRow({ link, detail, onTooLarge, ...row }) {
+  if (link.length > LIMITS.linkLength) {
+    return (
+      <Row
+        icon="unlink-outline"
+        title={t("share:link.tooLarge")}
+        detail={t("share:link.limit", { kilobytes: LIMITS.linkLength / 1024 })}
+        trailing={<Icon name="download-outline" tone="faint" small />}
+        onPress={onTooLarge}
+        {...row}
+      />
+    );
+  }
+  return (
+    <CopyRow
+      id="link"
+      icon="link-outline"
+      detail={link.length > MESSENGER_LIMIT ? t("share:link.isLong") : detail}
+      getText={() => link}
+      {...row}
+    />
+  );
 }
 
 export default function LinkRows({ scheme, fragment }) {
   const { links } = useServices();
   const shareFile = useShareFile();
   const fileOf = useSchemeFile();
-  const link = links.linkTo(fragment);
-
   return (
     <Section title={t("share:sections.copy")}>
-      {link.length <= LIMITS.linkLength ? (
-        <CopyRow
-          id="link"
-          icon="link-outline"
-          detail={describeLink(link, links.siteUrl)}
-          getText={() => link}
-        />
-      ) : (
-        <Row
-          icon="unlink-outline"
-          title={t("share:link.tooLarge")}
-          detail={t("share:link.limit", { kilobytes: LIMITS.linkLength / 1024 })}
-          trailing={<Icon name="download-outline" tone="faint" small />}
-          onPress={() => fileOf(scheme).then(shareFile)}
-        />
-      )}
+      <LinkRow
+        link={links.linkTo(fragment)}
+        detail={t(links.siteUrl ? "share:link.opensInBrowser" : "share:link.opensInApp")}
+        onTooLarge={() => fileOf(scheme).then(shareFile)}
+      />
       <CopyRow id="json" icon="code-outline" getText={async () => (await fileOf(scheme)).text} />
     </Section>
   );

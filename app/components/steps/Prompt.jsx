@@ -6,11 +6,11 @@ import SectionLabel from "../SectionLabel.jsx";
 import Prose from "./Prose.jsx";
 import useStyles from "./steps.styles.js";
 
-export default function Prompt({ ref, step, words, showsHint }) {
+export default function Prompt({ ref, step, words, heading, showsHint }) {
   const styles = useStyles();
   return (
     <View ref={ref} testID={`step-${step.id}`} tabIndex={-1} style={styles.prompt}>
-      <SectionLabel style={styles.phase}>{t(`steps:phases.${step.phase}`)}</SectionLabel>
+      <SectionLabel style={styles.phase}>{heading ?? t(`steps:phases.${step.phase}`)}</SectionLabel>
       <Prose text={step.prompt} say={words.before} />
       {showsHint && (
         <View role="note" style={[styles.remark, styles.hint]}>

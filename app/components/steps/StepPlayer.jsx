@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from "react";
 
 import { useControlEdits } from "../../hooks/steps/useControlEdits.js";
+import { useDraftReport } from "../../hooks/steps/useDraftReport.js";
 import { useDrawing } from "../../hooks/steps/useDrawing.js";
 import { usePromptFocus } from "../../hooks/steps/usePromptFocus.js";
 import { useStep } from "../../hooks/steps/useStep.js";
@@ -20,13 +21,24 @@ import TableAnswer from "./TableAnswer.jsx";
 /**
  * Plays one step in all the room that its parent has left. It keeps no progress and has no bar.
  *   step          from readStep; another one starts afresh on the same board
+ *   heading       stands over the prompt in place of the step's phase
  *   firstAnswer   an answer to begin with
+ *   onChange      gets the `draft` and the controls' `values` whenever they have come to rest
  *   onAttempt     gets `{answer, verdict, number, isDone, wasShown}` after each check
  *   onNext        called by the main button once the step is done
  *   onHandIn      gets the answer in place of any check, so that nothing is marked or revealed
  *   ref           advance(), which marks the answer that is there or shows the right one, and then goes on
  */
-export default function StepPlayer({ ref, step, firstAnswer, onAttempt, onNext, onHandIn }) {
+export default function StepPlayer({
+  ref,
+  step,
+  heading,
+  firstAnswer,
+  onChange,
+  onAttempt,
+  onNext,
+  onHandIn,
+}) {
   const boardRef = useRef(null);
   const play = useStep(step, { firstAnswer, onAttempt });
   const words = useStepWords(step, play.attempts.at(-1)?.answer);
@@ -35,6 +47,7 @@ export default function StepPlayer({ ref, step, firstAnswer, onAttempt, onNext, 
   const table = useTable(play);
   const promptRef = usePromptFocus(step, words);
   const [hinted, setHinted] = useState(null);
+  useDraftReport(play, onChange);
 
   const isOpen = play.status === "open" || play.status === "judging";
   const hasControls = isOpen
@@ -57,7 +70,7 @@ export default function StepPlayer({ ref, step, firstAnswer, onAttempt, onNext, 
       deckKey={`${step.id} ${isOpen}`}
       isDone={play.status === "done"}
       isTall={Boolean(play.setup.instrument || step.plot)}
-      prompt={<Prompt ref={promptRef} step={step} words={words} showsHint={hint.isShown} />}
+      prompt={<Prompt ref={promptRef} {...{ step, words, heading }} showsHint={hint.isShown} />}
       board={<StepBoard ref={boardRef} {...{ play, words, edits, drawing, table }} />}
       actions={
         <StepActions

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 
@@ -7,10 +8,12 @@ import { useServices } from "../../context/ServicesContext.js";
 import { importScheme } from "../../store/library/changes.js";
 import { importNoted } from "../../store/library/importNotesSlice.js";
 import { restoreBackup } from "../../store/persistence/allThings.js";
-import { chooseFile, readFile, readText } from "../../utils/library/readImport.js";
+import { chooseFile, firstNotes, readFile, readText } from "../../utils/library/readImport.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
 import { useImportQuestions } from "./useImportQuestions.js";
 import { useOpenInStudio } from "./useOpenInStudio.js";
+
+const NOTES_IN_A_WARNING = 3;
 
 /**
  * `importChosenFile()`, `importFiles(list)` and `importText(text)` take in what they are given, and
@@ -19,8 +22,9 @@ import { useOpenInStudio } from "./useOpenInStudio.js";
  */
 export function useImport(onAccepted) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { files } = useServices();
-  const { notify } = useMessages();
+  const { notify, warn } = useMessages();
   const open = useOpenInStudio();
   const { glassQuestion, withAnswers } = useImportQuestions();
   const [isBusy, setBusy] = useState(false);
@@ -50,10 +54,17 @@ export function useImport(onAccepted) {
     if (saved) notify(t("importing:imported", { name: saved.name }));
   }
 
+  function openClasswork({ texts, notes }) {
+    onAccepted({ summary: null, notes: [] });
+    navigation.navigate("arrival", { texts });
+    if (notes.length > 0) warn(firstNotes(notes, NOTES_IN_A_WARNING).join(" "));
+  }
+
   async function accept(imported) {
     if (!imported) return;
     const { format, schemes, notes } = imported;
     if (format === "backup") return onAccepted(await restore(imported));
+    if (imported.texts?.length > 0) return saveAll(schemes).then(() => openClasswork(imported));
     if (schemes.length === 1) return openOne(imported);
     const { length: count } = await saveAll(schemes);
     onAccepted({ summary: t("importing:importedSchemes", { count }), notes });
@@ -61,7 +72,7 @@ export function useImport(onAccepted) {
 
   /** Several files as one import. One that is refused is only noted. */
   async function readAll(list) {
-    const [schemes, notes] = [[], []];
+    const [schemes, texts, notes] = [[], [], []];
     for (const file of list) {
       const add = (message) => notes.push(t("importing:ofFile", { name: file.name, message }));
       const imported = await withAnswers(readFile, file).catch(
@@ -69,9 +80,10 @@ export function useImport(onAccepted) {
       );
       if (imported?.format === "backup") add((await restore(imported)).summary);
       else schemes.push(...(imported?.schemes ?? []));
+      texts.push(...(imported?.texts ?? []));
       imported?.notes.forEach(add);
     }
-    return { format: "scheme", scheme: schemes[0], schemes, notes };
+    return { format: "scheme", scheme: schemes[0], schemes, texts, notes };
   }
 
   function refusalOf(reading) {

@@ -2,7 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useStore } from "react-redux";
 
-import { decodeFragment, findFragment } from "../../../modules/scheme/index.js";
+import {
+  decodeFragment,
+  findFragment,
+  findLinks,
+  isClasswork,
+} from "../../../modules/scheme/index.js";
 import { say } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
@@ -26,6 +31,8 @@ export function useIncomingLinks() {
   async function openLink(fragment) {
     typing.settle();
     try {
+      if (findLinks(fragment).some(isClasswork))
+        return navigation.navigate("arrival", { texts: [{ text: fragment }] });
       const { scheme, notes } = decodeFragment(fragment);
       // The work that the user is about to be asked about should be in view.
       if (selectHasChanges(store.getState())) showEditor(navigation);

@@ -1,10 +1,37 @@
 import { useEffect, useMemo, useRef, useState } from "react";
-import { useDispatch, useSelector, useStore } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 
+import { usePuzzleTask } from "../../context/PuzzleTaskContext.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { answerKept } from "../../store/answersSlice.js";
 import * as history from "../../store/history.js";
 import { attempted, selectProgress } from "../../store/progressSlice.js";
+
+/**
+ * Where a puzzle's answer and its attempts are kept.
+ * @typedef {object} Keeper
+ * @property {() => object} stored
+ * @property {(answer: object) => void} keep  after each change
+ * @property {(verdict: object, answer: object) => void} record  after each attempt
+ * @property {boolean} wasTried
+ */
+
+/** @returns {Keeper} */
+function useOwnProgress({ id: puzzleId }) {
+  const store = useStore();
+  return {
+    stored: () => store.getState().answers[puzzleId] ?? {},
+    keep: (answer) =>
+      store.dispatch(
+        answerKept({ puzzleId, answer: { ...answer, playedAt: new Date().toISOString() } }),
+      ),
+    record: ({ solved, stars, deviationMm }) =>
+      store.dispatch(
+        attempted({ puzzleId, solved, stars, deviationMm, at: new Date().toISOString() }),
+      ),
+    wasTried: useSelector((state) => selectProgress(state)[puzzleId]?.attempts > 0),
+  };
+}
 
 /**
  * The player's answer to a puzzle: undoable, kept between visits, and judged on `submit`.
@@ -12,14 +39,11 @@ import { attempted, selectProgress } from "../../store/progressSlice.js";
  * stands only until the answer changes.
  */
 export function useAnswer(puzzle, rules) {
-  const dispatch = useDispatch();
-  const store = useStore();
+  const ownProgress = useOwnProgress(puzzle);
+  const { stored, keep, record, wasTried } = usePuzzleTask() ?? ownProgress;
   const { haptics } = useServices();
-  const [steps, setSteps] = useState(() =>
-    history.createHistory(rules.load(puzzle, store.getState().answers[puzzle.id] ?? {})),
-  );
+  const [steps, setSteps] = useState(() => history.createHistory(rules.load(puzzle, stored())));
   const [judged, setJudged] = useState(null);
-  const wasTried = useSelector((state) => selectProgress(state)[puzzle.id]?.attempts > 0);
   const value = steps.present;
   const isHeld = history.inGesture(steps);
 
@@ -27,9 +51,8 @@ export function useAnswer(puzzle, rules) {
   useEffect(() => {
     if (isHeld || kept.current === value) return;
     kept.current = value;
-    const answer = { ...rules.keep(value), playedAt: new Date().toISOString() };
-    dispatch(answerKept({ puzzleId: puzzle.id, answer }));
-  }, [dispatch, isHeld, puzzle, rules, value]);
+    keep(rules.keep(value));
+  }, [keep, isHeld, rules, value]);
 
   const edits = useMemo(
     () => ({
@@ -45,10 +68,8 @@ export function useAnswer(puzzle, rules) {
 
   function submit() {
     const verdict = rules.judge(puzzle, value, wasTried);
-    const { solved, stars, deviationMm } = verdict;
-    const at = new Date().toISOString();
     haptics.thud();
-    dispatch(attempted({ puzzleId: puzzle.id, solved, stars, deviationMm, at }));
+    record(verdict, rules.keep(value));
     setJudged({ value, verdict });
   }
 

@@ -4,4 +4,5 @@ export { default as PuzzlesScreen } from "../PuzzlesScreen.jsx";
 export { default as CourseScreen } from "./CourseScreen.jsx";
 export { default as LessonScreen } from "./LessonScreen.jsx";
 export { default as PracticeScreen } from "./PracticeScreen.jsx";
+export * from "../tasks/index.js";
 export { PresentLessonScreen, PresentScreen, WorksheetScreen } from "../teaching/index.js";

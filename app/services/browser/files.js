@@ -1,4 +1,4 @@
-import { pickDocument } from "../pickDocument.js";
+import { pickDocuments } from "../pickDocuments.js";
 import { safeFileName } from "../safeFileName.js";
 import { listen } from "./listen.js";
 
@@ -27,7 +27,8 @@ export const files = {
     return () => stops.forEach((stop) => stop());
   },
 
-  pick: async (type) => (await pickDocument(type))?.file ?? null,
+  pick: async (type) => (await pickDocuments({ type }))[0]?.file ?? null,
+  pickSeveral: async () => (await pickDocuments({ multiple: true })).map(({ file }) => file),
 
   async scalePicture(file, sizesFor) {
     const whole = await createImageBitmap(file);

@@ -1,7 +1,7 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { pickDocument } from "../pickDocument.js";
+import { pickDocuments } from "../pickDocuments.js";
 import { safeFileName } from "../safeFileName.js";
 
 export function writeToCache(path, { text, base64 }) {
@@ -11,21 +11,17 @@ export function writeToCache(path, { text, base64 }) {
   return file;
 }
 
+// An Android document's address does not end in its name.
+function fileOf({ name, uri }) {
+  const file = new File(uri);
+  return { name, size: file.size, uri, arrayBuffer: () => file.arrayBuffer() };
+}
+
 export const files = {
   onDrop: () => () => {},
 
-  async pick(type) {
-    const document = await pickDocument(type);
-    if (!document) return null;
-    // An Android document's address does not end in its name.
-    const file = new File(document.uri);
-    return {
-      name: document.name,
-      size: file.size,
-      uri: document.uri,
-      arrayBuffer: () => file.arrayBuffer(),
-    };
-  },
+  pick: async (type) => (await pickDocuments({ type })).map(fileOf)[0] ?? null,
+  pickSeveral: async () => (await pickDocuments({ multiple: true })).map(fileOf),
 
   async scalePicture({ uri }, sizesFor) {
     const { ImageManipulator, SaveFormat } = await import("expo-image-manipulator");

@@ -1,5 +1,6 @@
 import { checkFileSize, SchemeError } from "../../../modules/scheme/index.js";
 import { phrase, t } from "../../../modules/text/index.js";
+import { reasonFor } from "./storageFailure.js";
 
 const failAs = (id) => (cause) => {
   throw new SchemeError(phrase(`importing:failures.${id}`), { cause });
@@ -15,6 +16,27 @@ export async function readFile(file, answers) {
   checkFileSize(file.size);
   const { importFile } = await loadImporters();
   return importFile(await file.arrayBuffer().catch(failAs("unreadable")), file.name, answers);
+}
+
+/** The `texts` of the files that the user chose, and `notes` on those without; or null if they cancelled. */
+export async function chooseTexts(files) {
+  const chosen = await files.pickSeveral().catch(failAs("unreadable"));
+  if (chosen.length === 0) return null;
+  const { textOfFile } = await loadImporters();
+  const [texts, notes] = [[], []];
+  for (const file of chosen) {
+    const { name, size } = file;
+    try {
+      checkFileSize(size, { mayBeBackup: false });
+      texts.push({
+        name,
+        text: textOfFile(await file.arrayBuffer().catch(failAs("unreadable")), name),
+      });
+    } catch (error) {
+      notes.push(t("importing:ofFile", { name, message: reasonFor(error) }));
+    }
+  }
+  return { texts, notes };
 }
 
 export const readText = async (text, answers) => (await loadImporters()).importText(text, answers);

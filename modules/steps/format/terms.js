@@ -43,7 +43,10 @@ export const NUMBER = v.pipe(v.number(), v.finite());
 
 export const POSITIVE = v.pipe(NUMBER, v.gtValue(0));
 
-const OWN_TEXT = v.pipe(v.string(), v.maxLength(STEP_LIMITS.textLength, "steps:refusals.tooLong"));
+export const OWN_TEXT = v.pipe(
+  v.string(),
+  v.maxLength(STEP_LIMITS.textLength, "steps:refusals.tooLong"),
+);
 
 const isMessage = (key) => /^\w+:[\w.-]{1,200}$/.test(key) && typeof messageAt(key) === "string";
 

@@ -1,0 +1,37 @@
+import { t } from "../../../modules/text/index.js";
+import Icon from "../Icon.jsx";
+import Row from "../Row.jsx";
+import Section from "../Section.jsx";
+import Text from "../Text.jsx";
+import QuestionWords from "./QuestionWords.jsx";
+
+// No tick, which would be taken for a mark.
+const ICONS = { done: "ellipse", begun: "contrast", none: "ellipse-outline" };
+
+/** Which questions are `done`, or only have something `given`. Each leads back to its question. */
+export default function QuestionList({ questions, given, done, onPick }) {
+  const states = done.map((isDone, i) => (isDone && "done") || (given[i] ? "begun" : "none"));
+  return (
+    <Section
+      title={t("tasks:playing.answered", { done: done.filter(Boolean).length, total: done.length })}
+    >
+      {questions.map((question, i) => (
+        <QuestionWords key={question.id} question={question}>
+          {({ prompt }) => (
+            <Row
+              leading={<Icon small name={ICONS[states[i]]} tone={done[i] ? "accent" : "faint"} />}
+              title={t("tasks:playing.question", { number: i + 1 })}
+              detail={prompt}
+              trailing={
+                <Text variant="caption" tone={done[i] ? "faint" : "accent"}>
+                  {t(`tasks:playing.states.${states[i]}`)}
+                </Text>
+              }
+              onPress={() => onPick(i)}
+            />
+          )}
+        </QuestionWords>
+      ))}
+    </Section>
+  );
+}
