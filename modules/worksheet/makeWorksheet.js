@@ -1,5 +1,5 @@
 import { PICTURE_BUDGET, stretchOf, suitedStretch } from "../drawing/index.js";
-import { traceInSlices } from "../engine/index.js";
+import { startsGlow, traceInSlices } from "../engine/index.js";
 import { readScreensInSlices } from "../instruments/index.js";
 import { say, t } from "../text/index.js";
 import { summaryText, workingsOf } from "../textbook/index.js";
@@ -36,11 +36,14 @@ const SEGMENTS_PER_SLICE = 64;
  */
 
 function* contentOf(scheme, stretch, notation) {
-  const { elements } = scheme;
+  const { elements, overlays } = scheme;
+  const rays = yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: PICTURE_BUDGET });
+  // Examiners want an arrow on each ray, but on the faint lines of a glow they are only specks.
+  const arrows = overlays.arrows || !rays.began.some((_, i) => startsGlow(rays, i));
   return {
     ...scheme,
-    overlays: { ...scheme.overlays, arrows: true, stretch },
-    rays: yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: PICTURE_BUDGET }),
+    overlays: { ...overlays, arrows, stretch },
+    rays,
     readings: yield* readScreensInSlices({ elements }),
     values: valuesOf(elements, notation),
   };

@@ -15,7 +15,7 @@ export default function LessonIdea({ lesson }) {
     <ScrollView tabIndex={0} contentContainerStyle={styles.idea}>
       <SectionLabel>{t("course:end.idea")}</SectionLabel>
       <Text variant="title">{lesson.title}</Text>
-      <Prose text={lesson.idea} say={words.before} tone="prose" style={styles.ideaText} />
+      <Prose text={lesson.idea} say={words.before} tone="prose" />
     </ScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import { themedStyles } from "../../hooks/themedStyles.js";
 
-export default themedStyles(({ space, type, widths }) => ({
+export default themedStyles(({ space, widths }) => ({
   fill: { flex: 1 },
   row: { flexDirection: "row" },
 
@@ -36,5 +36,4 @@ export default themedStyles(({ space, type, widths }) => ({
     gap: space.card,
     padding: space.section,
   },
-  ideaText: { fontSize: type.heading.fontSize, lineHeight: 1.5 * type.heading.fontSize },
 }));
