@@ -34,6 +34,7 @@ for (const sort of ["Category", "A–Z"]) {
 
 test("Acceptance check 3: Open an example", async ({ page }) => {
   await page.goto("./");
+  await page.getByRole("textbox", { name: "Search examples" }).fill("Cooke");
   await button(page, "Cooke triplet, Lenses").tap();
   await button(page, "Open in Studio").tap();
   await expect(page.getByText("Unsaved", { exact: true })).toBeVisible();

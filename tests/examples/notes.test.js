@@ -12,6 +12,7 @@ import "./checks/refractors.js";
 import "./checks/shadowsAndMirrors.js";
 import "./checks/steeringPrisms.js";
 import "./checks/waves.js";
+import "./checks/wording.js";
 
 import assert from "node:assert/strict";
 import { test } from "node:test";

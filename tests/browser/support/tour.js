@@ -27,6 +27,7 @@ export async function tour(page, visit) {
   await stop("feedback", page.getByTestId("outcome"));
   await go("Back");
   await go("Back");
+  await page.getByRole("textbox", { name: "Search examples" }).fill("Cooke");
   await go("Cooke triplet, Lenses");
   await stop("example", button(page, "Reset view").or(page.getByRole("note")));
   await go("Open in Studio");

@@ -22,7 +22,8 @@ function assertInFocus(bench, blurMm) {
 /** Focal length over the width of the parallel beam that gets through. */
 function fNumber(bench) {
   const beamWidthMm = 51;
-  return focalMmOf(bench) / (beamWidthMm * bench.litBy({ x: -10, beamWidthMm }).reading("sensor"));
+  const lit = bench.litBy({ x: -10, rayCount: 64, beamWidthMm });
+  return focalMmOf(bench) / (beamWidthMm * lit.landingOn("sensor").share);
 }
 
 checkExample("cooke-triplet", ({ bench, figure, says, tries, compares }) => {

@@ -1,11 +1,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { examples, findExample } from "../../app/content/examples/index.js";
-import { experimentsOf, keyOfNote, noteOf } from "../../app/content/examples/notes.js";
-import { groupBy } from "../../modules/basics/index.js";
-import { messageAt } from "../../modules/text/index.js";
-import { hasOwnNumber, PLACEHOLDER, sentencesIn, textsIn, VAGUE_WORD } from "../support/wording.js";
+import { examples, findExample } from "../../../app/content/examples/index.js";
+import { experimentsOf, keyOfNote, noteOf } from "../../../app/content/examples/notes.js";
+import { groupBy } from "../../../modules/basics/index.js";
+import { messageAt } from "../../../modules/text/index.js";
+import {
+  hasOwnNumber,
+  PLACEHOLDER,
+  sentencesIn,
+  textsIn,
+  VAGUE_WORD,
+} from "../../support/wording.js";
 
 const SHARED_EQUATION = /^(lens|mirror)Equation$/;
 const EQUATION = /^\*\*[^*]*[=∝][^*]*\*\*$/m;
