@@ -127,7 +127,7 @@ export default {
       scheme: OVERLAP,
       bounds: [[-135, -48], [95, 48]], // prettier-ignore
       marks: [nameAt([-115, 30], "red"), nameAt([-115, -30], "green")],
-      instrument: spectrumOn("screen"),
+      reveal: { instrument: spectrumOn("screen") },
       right: "looksYellow",
       options: [
         {
@@ -161,7 +161,7 @@ export default {
       scheme: throughAir(40, eyeLookingAt("eye", [0, -36], [0, 0], { lengthMm: 8 })),
       bounds: [[-125, -72], [100, 40]], // prettier-ignore
       marks: SKY_NAMES,
-      instrument: spectrumOn("eye"),
+      reveal: { instrument: spectrumOn("eye") },
       right: "blue",
       options: [
         { id: "red", holds: [">", RED_IN_EYE, BLUE_IN_EYE] },

@@ -166,7 +166,7 @@ export default {
     {
       id: "top-of-the-bow",
       kind: "reach",
-      bounds: [[-130, -110], [120, 118]], // prettier-ignore
+      bounds: [[-130, -140], [120, 118]], // prettier-ignore
       scheme: {
         elements: [
           ...sunOnDrop({ x: 70, y: 58, radiusMm: 16, water: RAIN }),

@@ -37,7 +37,7 @@ const withEye = (screenMm) =>
     overlays: { axis: false },
   });
 const IN_EYE = { ...PICTURE, of: "eye", isHeld: false };
-const WITH_EYE = [[-135, -95], [435, 85]]; // prettier-ignore
+const WITH_EYE = [[-135, -95], [435, 105]]; // prettier-ignore
 
 const PROJECTOR = { objectMm: 70, focalMm: 42, heightMm: 20, screenMm: 105, objectRays: "fan" };
 
@@ -136,7 +136,7 @@ export default {
           label: "eyeDistance",
         },
       ],
-      reveal: { marks: [rulerAlong([EYE_MM, 45], [IMAGE_TIP[0], 45])] },
+      reveal: { marks: [rulerAlong([EYE_MM, 62], [IMAGE_TIP[0], 62])] },
       figures: { near: NEAR_POINT },
       until: ["and", SEES_SHARPLY, ["near", SEEN_AT, NEAR_POINT, 15]],
       solution: [330],

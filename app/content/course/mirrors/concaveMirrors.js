@@ -6,7 +6,7 @@ import {
   unlitUntilAnswered,
   WITH_IMAGE,
 } from "../lenses/bench.js";
-import { ringAt, rulerAlong } from "../marks.js";
+import { dashedLine, ringAt, rulerAlong } from "../marks.js";
 import { mirror } from "../parts.js";
 import { CALCULATING_SYLLABI, MIRROR, mirrorBench, parallelBeam } from "./bench.js";
 
@@ -30,6 +30,8 @@ const withImage = (layout) => mirrorBench({ ...BEYOND_C, overlays: WITH_IMAGE, .
 const UNKNOWN = { focalMm: 42, heightMm: 42 };
 
 const atRayHeight = { of: "beam", through: [-100, RAY_HEIGHT_MM], given: 1 };
+const radiusTo = (y) =>
+  dashedLine(CENTRE, [["landingX", "beam", { through: [-100, y], surface: 1 }], y]);
 
 export default {
   id: "concave-mirrors",
@@ -44,6 +46,7 @@ export default {
       scheme: sphereBench(parallelBeam(-150, 2 * RAY_HEIGHT_MM, 2)),
       light: "off",
       marks: AXIS_AND_CENTRE,
+      reveal: { marks: [...AXIS_AND_CENTRE, ...[RAY_HEIGHT_MM, -RAY_HEIGHT_MM].map(radiusTo)] },
       parts: [
         {
           ...atRayHeight,

@@ -13,7 +13,7 @@ import { byReciprocals, CALCULATING_SYLLABI, MIRROR, mirrorBench, signedAs } fro
 
 const { u: U, v: V, f: F, m: M } = MIRROR;
 const BEHIND = ["imageX", "mirror"];
-const IMAGE_RULER = rulerAlong([0, -32], [BEHIND, -32]);
+const IMAGE_RULER = rulerAlong([0, -68], [BEHIND, -68]);
 
 const CYCLIST_X = -70;
 const ASIDE = parameter("cyclist", "y");
@@ -42,7 +42,7 @@ export default {
   id: "convex-mirrors",
   syllabi: CALCULATING_SYLLABI,
   cover: withImage(CONVEX),
-  everyStep: { bounds: [[-135, -68], [130, 75]] }, // prettier-ignore
+  everyStep: { bounds: [[-135, -92], [130, 75]] }, // prettier-ignore
   steps: [
     {
       ...ON_THE_ROAD,

@@ -23,7 +23,8 @@ const objectAt = (objectMm, overlays, lens = LENS) =>
 const otherLens = (overlays) => objectAt(90, overlays, { ...LENS, focalMm: 36 });
 
 const [U_COLUMN, V_COLUMN] = [{ value: U, label: "u" }, { value: V, label: "v" }]; // prettier-ignore
-const BESIDE_IMAGE = ["+", IMAGE_TIP[0], 10];
+const RULER_X = 130;
+const HEIGHT_RULER = rulerAlong([RULER_X, IMAGE_TIP[1]], [RULER_X, 0]);
 
 const grows = (length) => [">", length, ["+", ["before", length], 1]];
 
@@ -85,9 +86,9 @@ export default {
       id: "heights",
       kind: "table",
       phase: "measure",
-      bounds: [[-130, -60], [175, 50]], // prettier-ignore
-      scheme: objectAt(60, { objectArrows: false }),
-      marks: [rulerAlong([BESIDE_IMAGE, IMAGE_TIP[1]], [BESIDE_IMAGE, 0])],
+      bounds: [[-130, -85], [190, 80]], // prettier-ignore
+      scheme: objectAt(60, { objectArrows: false }, { ...LENS, heightMm: 36, lensMm: 150 }),
+      marks: [HEIGHT_RULER],
       controls: [slidingObject([60, 120], 10)],
       figures: { h: HEIGHT },
       rows: [[60], [80], [120]],

@@ -86,7 +86,7 @@ export default {
         thin: THIN_F,
         f: F,
       },
-      value: F,
+      value: THIN_F,
       label: "focalLength",
       mistakes: [
         { id: "oneSurface", value: ["*", 2, THIN_F] },

@@ -20,7 +20,7 @@ function layoutAt(random, multiples, sign = 1) {
   return {
     focalMm: sign * sizeMm,
     objectMm: sizeMm * random.pick(multiples),
-    heightMm: sizeMm / 2 - 6,
+    heightMm: 24,
   };
 }
 

@@ -18,6 +18,9 @@ const N = indexOf("block");
 const [RS, RP] = ["reflectanceS", "reflectanceP"].map((name) => ofRay(name));
 const BETWEEN_RAYS = ["-", 180, ["+", I, R]];
 
+/** To a thousandth of a percent, as a meter would show it. */
+const asMetered = (share) => ["/", ["floor", ["*", share, 1e5]], 1e5];
+
 const surface = (incidenceDeg, index = CROWN_INDEX) => ({
   elements: [rayBox(incidenceDeg), layer("block", index, { widthMm: 4000, depthMm: 900 })],
   overlays: { normals: true, polarization: true, brightness: 0.5 },
@@ -53,7 +56,7 @@ export default {
       scheme: surface(45),
       controls: [swingingRay([40, 70], 0.5)],
       readouts: [
-        { value: RP, label: "reflectedP" },
+        { value: asMetered(RP), label: "reflectedP" },
         { value: RS, label: "reflectedS" },
       ],
       until: ["near", BETWEEN_RAYS, 90, 1],
