@@ -1,9 +1,11 @@
 import plugins from "expo/config-plugins.js";
 
+import { translationCodes } from "./scripts/text/catalogues.js";
+
 const BLACK = "#000000";
 
-// Under a right-to-left language Android would mirror the app, which is in English: the ruler would
-// run backwards, and the magnifier would move under the finger.
+// Under a right-to-left language Android would mirror the app, which has no such language: the ruler
+// would run backwards, and the magnifier would move under the finger.
 const withoutMirroring = (config) =>
   plugins.withAndroidManifest(config, (mod) => {
     const application = plugins.AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
@@ -42,6 +44,8 @@ export default ({ config }) => ({
     withoutMirroring,
     // Without the scene life cycle, an app built by Xcode 27 stops at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    // Lets the system offer a language for this app alone, and word its own sheets in it.
+    ["expo-localization", { supportedLocales: ["en", ...translationCodes()], supportsRTL: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 180, backgroundColor: BLACK }],
   ],
   experiments: { baseUrl: process.env.SUNDOG_BASE_URL },

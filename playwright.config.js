@@ -15,6 +15,7 @@ export default defineConfig({
   use: {
     ...SCREENS.phone,
     baseURL,
+    locale: "en-US",
     actionTimeout: 20_000,
     // Tests of offline use allow it; for the rest, filling its cache is wasted work.
     serviceWorkers: "block",

@@ -14,6 +14,7 @@ import LiveRegion from "./components/LiveRegion.jsx";
 import SecondTapCover from "./components/SecondTapCover.jsx";
 import ImageExporter from "./components/share/ImageExporter.jsx";
 import { ImageExportsProvider } from "./context/ImageExportsContext.jsx";
+import { LanguageProvider } from "./context/LanguageContext.jsx";
 import { MessagesProvider } from "./context/MessagesContext.jsx";
 import { ServicesContext } from "./context/ServicesContext.js";
 import { TapsProvider } from "./context/TapsContext.jsx";
@@ -44,24 +45,26 @@ export default function App({ services }) {
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <PersistGate persistor={persistor}>
-          <SafeAreaProvider>
-            <ThemeProvider>
-              <MessagesProvider>
-                <StatusBar style="light" />
-                <TapsProvider>
-                  <TypingProvider>
-                    <ImageExportsProvider>
-                      <Navigator />
-                      <ImageExporter />
-                    </ImageExportsProvider>
-                  </TypingProvider>
-                  <SecondTapCover />
-                </TapsProvider>
-                <LiveRegion />
-                {ComputeHost && <ComputeHost />}
-              </MessagesProvider>
-            </ThemeProvider>
-          </SafeAreaProvider>
+          <LanguageProvider>
+            <SafeAreaProvider>
+              <ThemeProvider>
+                <MessagesProvider>
+                  <StatusBar style="light" />
+                  <TapsProvider>
+                    <TypingProvider>
+                      <ImageExportsProvider>
+                        <Navigator />
+                        <ImageExporter />
+                      </ImageExportsProvider>
+                    </TypingProvider>
+                    <SecondTapCover />
+                  </TapsProvider>
+                  <LiveRegion />
+                  {ComputeHost && <ComputeHost />}
+                </MessagesProvider>
+              </ThemeProvider>
+            </SafeAreaProvider>
+          </LanguageProvider>
         </PersistGate>
       </StoreProvider>
     </ServicesContext>

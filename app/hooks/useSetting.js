@@ -2,12 +2,15 @@ import { useCallback } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { t } from "../../modules/text/index.js";
+import { useLanguage } from "../context/LanguageContext.jsx";
 import { SETTING_CHOICES, settingsChanged } from "../store/settingsSlice.js";
 
 /** One stored setting, as `[value, setValue]`. */
 export function useSetting(name) {
   const dispatch = useDispatch();
-  const value = useSelector((state) => state.settings[name]);
+  const stored = useSelector((state) => state.settings[name]);
+  const { signConvention } = useLanguage().shown;
+  const value = name === "signConvention" ? (stored ?? signConvention) : stored;
   const setValue = useCallback(
     (next) => dispatch(settingsChanged({ [name]: next })),
     [dispatch, name],

@@ -3,10 +3,12 @@ import { useState } from "react";
 import { Platform } from "react-native";
 
 import FileDrop from "../components/library/FileDrop.jsx";
+import { useLanguage } from "../context/LanguageContext.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
 import { useIncomingLinks } from "../hooks/library/useIncomingLinks.js";
 import { useBackToStudio } from "../hooks/library/useOpenInStudio.js";
 import { useStorageProblems } from "../hooks/library/useStorageProblems.js";
+import { useLanguageChanges } from "../hooks/useLanguageChanges.js";
 import { useSetting } from "../hooks/useSetting.js";
 import TabBar from "./TabBar.jsx";
 import TabPage from "./TabPage.jsx";
@@ -21,6 +23,12 @@ export default function HomeTabs() {
   const { wide } = useTheme();
   const [lastTab, setLastTab] = useSetting("lastTab");
   const [firstTab] = useState(Object.hasOwn(TABS, lastTab) ? lastTab : undefined);
+  const { locale } = useLanguage().shown;
+  // The other tabs keep words that they have worked out, so they start afresh in a new language.
+  const layOut = ({ route, children }) => (
+    <TabPage key={route.name === "settings" ? route.name : locale}>{children}</TabPage>
+  );
+  useLanguageChanges();
   useIncomingLinks();
   useStorageProblems();
   useBackToStudio();
@@ -30,7 +38,7 @@ export default function HomeTabs() {
         initialRouteName={firstTab}
         backBehavior={BACK_BEHAVIOR}
         tabBar={(props) => <TabBar {...props} />}
-        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+        screenLayout={layOut}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
         screenListeners={({ route }) => ({ tabPress: () => setLastTab(route.name) })}
       >

@@ -17,7 +17,7 @@ import useStyles from "./AboutScreen.styles.js";
 const SECTIONS = {
   privacy: ["onDevice"],
   engine: ["tracer", "physics", "limits"],
-  credits: ["materials", "designs", "libraries"],
+  credits: ["translations", "materials", "designs", "libraries"],
 };
 
 // What the rows' placeholders stand for.
@@ -27,6 +27,7 @@ const FACTS = {
   bounces: TRACE_LIMITS.bounces,
   segments: TRACE_LIMITS.segments,
   cutOff: TRACE_LIMITS.cutOff,
+  folder: "modules/text",
   designs: Object.values(designs)
     .map(({ title, source }) => `${title}: ${source}.`)
     .join("\n"),

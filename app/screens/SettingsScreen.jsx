@@ -3,12 +3,14 @@ import { useDispatch } from "react-redux";
 import { t } from "../../modules/text/index.js";
 import Column from "../components/Column.jsx";
 import Icon from "../components/Icon.jsx";
+import LanguageRow from "../components/LanguageRow.jsx";
 import BackupSection from "../components/library/BackupSection.jsx";
 import Row from "../components/Row.jsx";
 import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
 import Section from "../components/Section.jsx";
 import Segmented from "../components/Segmented.jsx";
+import { useLanguage } from "../context/LanguageContext.jsx";
 import { useMessages } from "../context/MessagesContext.jsx";
 import { settingChoices, useSetting } from "../hooks/useSetting.js";
 import { resetProgress } from "../store/persistence/allThings.js";
@@ -34,6 +36,8 @@ export default function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const { ask, notify, warn } = useMessages();
   const [, setDismissedHints] = useSetting("dismissedHints");
+  // This screen is reworded in place, so that the focus stays on its row.
+  useLanguage();
 
   const showHints = () => {
     setDismissedHints([]);
@@ -63,6 +67,7 @@ export default function SettingsScreen({ navigation }) {
       <ScreenBar tab title={t("shell:titles.settings")} />
       <Column>
         <Section title={t("settings:sections.display")}>
+          <LanguageRow />
           <ChoiceRow setting="textScale" icon="text-outline" />
           <ChoiceRow setting="angleUnit" icon="compass-outline" />
           <ChoiceRow setting="lengthUnit" icon="resize-outline" />

@@ -20,11 +20,12 @@ import { createPhoneServices } from "./phone/index.js";
  *   links      siteUrl or null, linkTo(fragment), takeLaunchUrl() (only once), onUrl(url)
  *   lifecycle  windowId (kept through a reload), openWindowIds(), onVisibilityChange, guardExit()
  *   device     hasMouse; sitePath, which is null on a phone
+ *   locales    preferred() → the device's, best first; declare(locale) of the words on the page
  *   viewer     Host, the component that runs the 3D page; loadPage() → its HTML; its deadlines
  *   compute    run(name, input, {signal, onProgress}); on phones also Host, which the app renders
  *   haptics    tick(), thud(), success(), failure()
  *   keyboard   isTyping(), onKey(combo, {isTyping})
- * Beside them are newId(), and nextRelease: a promise of `{install}`, or of null.
+ * Beside them are the list of languages, newId(), and nextRelease: a promise of `{install}`, or of null.
  */
 export const createServices = () =>
   Platform.OS === "web" ? createBrowserServices() : createPhoneServices();

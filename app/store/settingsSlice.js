@@ -4,7 +4,7 @@ import * as v from "valibot";
 import { SIGN_CONVENTIONS } from "../../modules/textbook/index.js";
 import { storedRecord } from "./persistence/storedRecord.js";
 
-/** Each setting that is one of a few values. The first is the default. */
+/** Each setting that is one of a few values. The first is the default, unless SETTINGS says otherwise. */
 export const SETTING_CHOICES = {
   textScale: ["auto", "large"],
   angleUnit: ["deg", "rad"],
@@ -26,6 +26,9 @@ const choiceSettings = Object.entries(SETTING_CHOICES).map(([name, values]) => [
 /** Every setting, with what it may hold and its default. */
 const SETTINGS = {
   ...Object.fromEntries(choiceSettings),
+  // Until the user chooses, the language is the device's, and the sign convention is the language's.
+  language: v.nullish(v.string(), null),
+  signConvention: v.nullish(v.picklist(SIGN_CONVENTIONS), null),
   // A route name. Sundog 1.0.0 wrote it with a capital.
   lastTab: v.optional(v.pipe(v.string(), v.toLowerCase()), "examples"),
   snapping: v.optional(v.boolean(), true),

@@ -1,4 +1,4 @@
-import { PhrasedError } from "../text/index.js";
+import { currentLanguage, ENGLISH, packLanguage, PhrasedError } from "../text/index.js";
 import { createRunner } from "./createRunner.js";
 
 const READY_WITHIN_MS = 3000;
@@ -29,6 +29,7 @@ export function createCompute({
   let lastId = 0;
   let startsLeft = connect ? MOST_STARTS : 0;
   let thread = null;
+  let threadLanguage = ENGLISH;
   let runner = null;
 
   const inPlace = {
@@ -58,6 +59,11 @@ export function createCompute({
   }
 
   function dispatch(request) {
+    // Results hold phrases, but a picture or a page is laid out with its words.
+    if (thread && place === thread && threadLanguage !== currentLanguage()) {
+      threadLanguage = currentLanguage();
+      thread.send({ type: "language", language: packLanguage() });
+    }
     request.place = place;
     place?.send(request.message);
   }
@@ -78,7 +84,8 @@ export function createCompute({
         if (thread !== started) return;
         if (message.type !== "ready") return receive(message);
         clearTimeout(deadline);
-        // A page that has been loaded again has forgotten its jobs.
+        // A page that has been loaded again has forgotten its jobs and its language.
+        threadLanguage = ENGLISH;
         moveTo(started, started);
       },
       onGone() {

@@ -10,7 +10,7 @@ export { imagesOf, imagingOf, imagingOfPoint, stagesToShow } from "./images/imag
 export { findImages, showsImages } from "./images/marks.js";
 export { findIncidences } from "./incidences.js";
 export { findBestFocus } from "./lens/bestFocus.js";
-export { findFoci } from "./lens/foci.js";
+export { findFoci, focusLabel } from "./lens/foci.js";
 export { focalLengths, lensReport, lensRouteOf } from "./lens/report.js";
 export { workingWavelength } from "./lens/testLight.js";
 export { measure, measureInSlices } from "./measure.js";

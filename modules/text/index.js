@@ -3,6 +3,16 @@
 
 export { toCsv } from "./csv.js";
 export {
+  adoptLanguage,
+  currentLanguage,
+  ENGLISH,
+  languageFor,
+  loadLanguage,
+  packLanguage,
+  switchLanguage,
+  withLongTexts,
+} from "./languages.js";
+export {
   amount,
   formatAmount,
   formatAngle,
@@ -21,4 +31,4 @@ export {
 export { readAmount } from "./numbers/read.js";
 export { isLength, shownUnit, unitsOffered } from "./numbers/units.js";
 export { phrase, PhrasedError, say, sayInEnglish } from "./phrases.js";
-export { addTopics, currentLanguage, messageAt, t } from "./translator.js";
+export { addTopics, messageAt, t } from "./translator.js";

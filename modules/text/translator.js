@@ -5,14 +5,12 @@ import { createInstance } from "i18next";
 import * as en from "./en/index.js";
 
 // The viewer and the compute thread are built with only the messages that they use.
-const resources = globalThis.BUNDLED_MESSAGES
-  ? JSON.parse(globalThis.BUNDLED_MESSAGES)
-  : { en: { ...en } };
+const english = globalThis.BUNDLED_MESSAGES ? JSON.parse(globalThis.BUNDLED_MESSAGES) : { ...en };
 
 const translator = createInstance({
   lng: "en",
   fallbackLng: "en",
-  resources,
+  resources: { en: english },
   defaultNS: false,
   initAsync: false,
   // Whatever writes a message into markup escapes it there.
@@ -31,16 +29,16 @@ translator.services.formatter.add("midSentence", (label) =>
 /** The message `"topic:key"` in the user's language, with its placeholders filled in. */
 export const t = (key, values) => translator.t(key, values);
 
-/** Adds English topics, by name, that are left out of the first download. */
-export function addTopics(topics) {
+/** Adds topics, by name, that are left out of the first download. */
+export function addTopics(topics, locale = "en") {
   for (const [topic, messages] of Object.entries(topics)) {
-    translator.addResourceBundle("en", topic, messages);
+    translator.addResourceBundle(locale, topic, messages);
   }
 }
 
 /** The English message at a key, or the group of them, or undefined. */
 export const messageAt = (key) => translator.getResource("en", ...key.split(":"));
 
-export const currentLanguage = () => translator.language;
+export const translateInto = (locale) => void translator.changeLanguage(locale);
 
 export const inEnglish = translator.getFixedT("en");

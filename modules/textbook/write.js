@@ -1,8 +1,9 @@
-import { formatAmount, say } from "../text/index.js";
+import { formatAmount, say, t } from "../text/index.js";
 import { TIMES } from "./working.js";
 
 /** One more than books give, so that their last digit can be checked. */
 const DIGITS = 4;
+const FUNCTIONS = ["sin", "tan"];
 
 export const formatQuantity = ({ value, unit }, units) =>
   formatAmount(value, unit, units, { digits: DIGITS });
@@ -13,6 +14,7 @@ export const quantityText = (quantity, units) =>
 
 function writeRun(terms, { isFilled, units }) {
   const words = terms.map((term, i) => {
+    if (FUNCTIONS.includes(term)) return t(`textbook:functions.${term}`);
     if (typeof term === "string") return term === TIMES && !isFilled ? "" : term;
     if (!isFilled) return say(term.symbol);
     const followsSign = i > 0 && terms[i - 1] !== "=";

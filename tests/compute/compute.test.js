@@ -16,7 +16,7 @@ const jobs = {
     for (let steps = 0; ; steps++) yield report(steps);
   },
   refuse() {
-    throw new PhrasedError(phrase("common:elements", { count: 3 }));
+    throw new PhrasedError(phrase("editor:itemCount", { count: 3 }));
   },
 };
 const loadJobs = async () => jobs;
@@ -57,8 +57,8 @@ for (const [place, create] of Object.entries(PLACES)) {
   test(`${place}, a job's error keeps its phrase, and an unknown job is refused`, async () => {
     const compute = create();
     await assert.rejects(compute.run("refuse", {}), {
-      message: "3 elements",
-      phrase: phrase("common:elements", { count: 3 }),
+      message: "3 items",
+      phrase: phrase("editor:itemCount", { count: 3 }),
     });
     await assert.rejects(compute.run("toString", {}), /no job named toString/);
   });

@@ -6,7 +6,8 @@ import { runToEnd } from "../../modules/basics/index.js";
 import { createScheme, encodeFragment, findFragment } from "../../modules/scheme/index.js";
 import { readEmbedOptions } from "../../modules/viewer/embed.js";
 import { embedCode, exportBoard, viewerAddress } from "../../modules/viewer/index.js";
-import { messagesUsedBy } from "../../scripts/messagesUsedBy.js";
+import { readCatalogue } from "../../scripts/text/catalogues.js";
+import { messagesUsedBy } from "../../scripts/text/messagesUsedBy.js";
 import { detector, laser, slit } from "../support/optics.js";
 
 const IRIS = createScheme({
@@ -47,11 +48,10 @@ test("an embed's address carries its author's choices, and with none is that of 
   assert.equal(findFragment(embedCode("Iris", address)), fragment);
 });
 
-test("a bundle takes only the groups of messages that its code names", async () => {
-  const { en } = await messagesUsedBy(
-    't("common:elements");t(`viewer:failures.${a}`);"data:image"',
-  );
-  assert.deepEqual(Object.keys(en), ["common", "viewer"]);
-  assert.deepEqual(Object.keys(en.common), ["elements_one", "elements_other"]);
+test("a bundle takes only the groups of messages that its code names", () => {
+  const script = 't("editor:itemCount");t(`viewer:failures.${a}`);"data:image"';
+  const en = JSON.parse(messagesUsedBy(script, readCatalogue("en")));
+  assert.deepEqual(Object.keys(en), ["editor", "viewer"]);
+  assert.deepEqual(Object.keys(en.editor), ["itemCount_one", "itemCount_other"]);
   assert.deepEqual(Object.keys(en.viewer), ["failures"]);
 });

@@ -2,10 +2,8 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
+import ChoiceSheet from "../ChoiceSheet.jsx";
 import Icon from "../Icon.jsx";
-import Row from "../Row.jsx";
-import Section from "../Section.jsx";
-import Sheet from "../Sheet.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./measure.styles.js";
@@ -15,10 +13,6 @@ export default function Picker({ label, choices, value, onChange, style }) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   const current = choices.find(({ id }) => id === value).name;
-  const choose = (id) => {
-    setOpen(false);
-    onChange(id);
-  };
   return (
     <>
       <Touchable
@@ -38,22 +32,13 @@ export default function Picker({ label, choices, value, onChange, style }) {
         <Icon name="chevron-down" tone="muted" small />
       </Touchable>
       {isOpen && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
-            <Section>
-              {choices.map(({ id, name }) => (
-                <Row
-                  key={id}
-                  role="radio"
-                  aria-checked={id === value}
-                  title={name}
-                  trailing={id === value && <Icon name="checkmark" tone="accent" />}
-                  onPress={() => choose(id)}
-                />
-              ))}
-            </Section>
-          </View>
-        </Sheet>
+        <ChoiceSheet
+          label={label}
+          choices={choices}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { LIMITS } from "../../../modules/scheme/index.js";
-import { t } from "../../../modules/text/index.js";
+import { currentLanguage, ENGLISH, t } from "../../../modules/text/index.js";
 import {
   embedCode,
   VIEWER_FILE,
@@ -23,7 +23,9 @@ export default function EmbedRows({ scheme, fragment }) {
   const shareFile = useShareFile();
   const notation = useNotation();
   const [allowsDragging, setAllowsDragging] = useState(false);
-  const addressOn = (siteUrl) => viewerAddress(siteUrl, fragment, { ...notation, allowsDragging });
+  const { code, locale } = currentLanguage();
+  const options = { ...notation, allowsDragging, lang: code === ENGLISH.code ? undefined : locale };
+  const addressOn = (siteUrl) => viewerAddress(siteUrl, fragment, options);
 
   if (addressOn(links.siteUrl).length > LIMITS.linkLength) {
     return (

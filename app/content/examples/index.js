@@ -63,7 +63,7 @@ function defineExample(entry, sortIndex) {
       return t(`examples:cards.${id}.topics`).split(/\s*·\s*/);
     },
     get scheme() {
-      return (schemes[currentLanguage()] ??= schemeOf(entry));
+      return (schemes[currentLanguage().locale] ??= schemeOf(entry));
     },
   };
 }

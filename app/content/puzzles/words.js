@@ -42,7 +42,7 @@ export function withWords(written, at) {
   const kept = {};
   function wordedIn(notation) {
     const { angleUnit, lengthUnit, signConvention } = notation;
-    const key = [currentLanguage(), angleUnit, lengthUnit, signConvention].join();
+    const key = [currentLanguage().locale, angleUnit, lengthUnit, signConvention].join();
     return (kept[key] ??= worded(written, at, notation));
   }
   const puzzle = { ...written };

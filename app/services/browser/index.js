@@ -1,4 +1,5 @@
 import { DEADLINES } from "../../../modules/viewer/index.js";
+import { languages } from "../languages.js";
 import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
@@ -19,6 +20,11 @@ export function createBrowserServices() {
     device: {
       hasMouse: !window.matchMedia("(pointer: coarse)").matches,
       sitePath: window.location.pathname,
+    },
+    languages,
+    locales: {
+      preferred: () => navigator.languages,
+      declare: (locale) => document.documentElement.setAttribute("lang", locale),
     },
     storage: createStorage(),
     files,

@@ -1,4 +1,7 @@
+import { getLocales } from "expo-localization";
+
 import { DEADLINES } from "../../../modules/viewer/index.js";
+import { languages } from "../languages.js";
 import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
@@ -17,6 +20,8 @@ import ViewerHost from "./ViewerHost.jsx";
 export function createPhoneServices() {
   return {
     device: { hasMouse: false, sitePath: null },
+    languages,
+    locales: { preferred: () => getLocales().map(({ languageTag }) => languageTag), declare() {} },
     storage,
     files,
     printer,

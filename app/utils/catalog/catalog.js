@@ -6,7 +6,7 @@ export const categoryOf = (example) => t(`catalog:categories.${example.categoryI
 
 /** The order of the catalog and of Studio's row alike. `order` is "category" or "title". */
 export function sortExamples(examples, order) {
-  const alphabet = new Intl.Collator(currentLanguage());
+  const alphabet = new Intl.Collator(currentLanguage().locale);
   const byTitle = (a, b) => alphabet.compare(a.title, b.title);
   const byCategory = (a, b) => a.sortIndex - b.sortIndex;
   return [...examples].sort(order === "title" ? byTitle : byCategory);

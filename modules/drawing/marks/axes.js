@@ -1,5 +1,5 @@
 import { distance } from "../../basics/index.js";
-import { findFoci, footOn, liesAlong, pointOn } from "../../instruments/index.js";
+import { findFoci, focusLabel, footOn, liesAlong, pointOn } from "../../instruments/index.js";
 import { isOnScreen, toScreen, zoomAcross } from "../frame.js";
 import { circle, polylines, text } from "../shapes.js";
 import { hasRoomForCaptions, visibleParts } from "./pen.js";
@@ -24,25 +24,26 @@ function axisLines(axes, frame) {
   });
 }
 
-function focusShapes(foci, frame) {
+function focusShapes(foci, frame, labelOf = ({ name }) => name) {
   const { ink, ground } = frame.colors;
   const named = [];
   return foci
-    .map(({ name, point }) => ({ name, at: toScreen(frame, point) }))
+    .map((focus) => ({ focus, at: toScreen(frame, focus.point) }))
     .filter(({ at }) => isOnScreen(frame, at))
     .slice(0, MOST_FOCI)
-    .flatMap(({ name, at: [x, y] }) => {
+    .flatMap(({ focus, at: [x, y] }) => {
       const dot = circle([x, y], 3 * frame.symbolScale, { fill: ink, stroke: ground });
       const isNamed = named.some((other) => distance(other, [x, y]) < TOGETHER_WITHIN);
       if (isNamed || !hasRoomForCaptions(frame)) return [dot];
       named.push([x, y]);
-      return [dot, text(frame, [x, y + 13 * frame.textScale], name, { fontSize: 11 })];
+      return [dot, text(frame, [x, y + 13 * frame.textScale], labelOf(focus), { fontSize: 11 })];
     });
 }
 
 export function axisShapes(elements, frame, { hidesFoci = false } = {}) {
   const { axes, foci } = findFoci(elements);
-  return [axisLines(axes, frame), ...focusShapes(hidesFoci ? [] : foci, frame)];
+  const labelOf = (focus) => focusLabel(focus, elements);
+  return [axisLines(axes, frame), ...focusShapes(hidesFoci ? [] : foci, frame, labelOf)];
 }
 
 /** The principal planes of a lens report, and whichever of its axes and foci no overlay shows. */

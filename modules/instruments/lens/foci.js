@@ -11,7 +11,7 @@ import {
   isSource,
   principalPlanesOf,
 } from "../../kinds/index.js";
-import { subscriptOf } from "../../text/index.js";
+import { subscriptOf, t } from "../../text/index.js";
 import { along, axisOf, liesAlong } from "../axes.js";
 import { createBench, widthOf } from "../paraxial/bench.js";
 import { findRoutes } from "../paraxial/routes.js";
@@ -49,7 +49,12 @@ function traceFoci(lenses, angleDeg, glass, wavelengthNm) {
   if (lenses.length > 1 && (!sides || isTelescope)) {
     return lenses.flatMap((lens) => traceFoci([lens], angleDeg, glass, wavelengthNm));
   }
-  return (sides ?? []).map(({ focus }) => ({ name: "F", point: focus, elementId: lenses[0].id }));
+  return (sides ?? []).map(({ focus }, i) => ({
+    name: "F",
+    point: focus,
+    elementId: lenses[0].id,
+    lightDeg: angleDeg + (i === 0 ? 180 : 0),
+  }));
 }
 
 const knownFoci = new WeakMap();
@@ -80,13 +85,15 @@ const numberedFoci = (lenses) =>
       name: `F${subscriptOf(i + 1)}`,
       point: toWorld(lens, [side * lens.props.idealFocalMm, 0]),
       elementId: lens.id,
+      lightDeg: lens.angleDeg + (side < 0 ? 180 : 0),
     })),
   );
 
 /** Twice as far from a lens's principal planes as its two `foci`, the front one first. */
 const doubledFoci = (lens, foci) =>
-  foci.map(({ point }, i) => ({
+  foci.map(({ point, lightDeg }, i) => ({
     name: "2F",
+    lightDeg,
     point: between(toWorld(lens, [principalPlanesOf(lens.props)[i], 0]), point, 2),
     elementId: lens.id,
   }));
@@ -128,7 +135,8 @@ function glassAround(lenses, bodies) {
 /**
  * `{axes, foci}`: each line on which lenses or curved mirrors stand (without any, the first
  * source's), and each `{name, point, elementId}` on them: "F" for a focus, "C" for a centre of curvature.
- * With an Object, one lens adds "2F", and several ideal ones have "F₁", "F₂" and so on.
+ * With an Object, one lens adds "2F", and several ideal ones have "F₁", "F₂" and so on. Those of a lens
+ * have `lightDeg`, the heading of the light for which they belong to the image.
  */
 export function findFoci(elements) {
   const lines = [];
@@ -158,4 +166,20 @@ export function findFoci(elements) {
   foci.push(...ofLenses, ...(inDiagram.length === 1 ? doubledFoci(inDiagram[0], ofLenses) : []));
   const source = lines.length === 0 && elements.find((it) => it.enabled && isSource(it));
   return { axes: source ? [axisOf(source)] : lines.map(({ axis }) => axis), foci };
+}
+
+const POINT_IDS = {
+  F: ["focus", "imageFocus"],
+  "2F": ["twiceFocus", "twiceImageFocus"],
+  C: ["centreOfCurvature"],
+};
+
+/** A focus as the language's textbooks letter it. Some tell the image's focus, F′, from the object's. */
+export function focusLabel({ name, elementId, lightDeg }, elements) {
+  const [, letters, mark] = /(2?[FC])(.*)/.exec(name);
+  const optic = elements.find(({ id }) => id === elementId);
+  const { x = optic.x - 1, y = optic.y } = elements.find((it) => it.enabled && isSource(it)) ?? {};
+  const isOfImage =
+    lightDeg !== undefined && along(axisOf({ ...optic, angleDeg: lightDeg }), x, y) < 0;
+  return t(`textbook:points.${POINT_IDS[letters][Number(isOfImage)]}`, { mark });
 }

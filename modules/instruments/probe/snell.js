@@ -1,11 +1,12 @@
 import { RADIANS_PER_DEGREE, sinDeg } from "../../basics/index.js";
-import { formatAngle, formatFixed, phrase } from "../../text/index.js";
+import { formatAngle, formatFixed, phrase, t } from "../../text/index.js";
 
 const AGREES_WITHIN = 5e-5;
 
 /** Snell's law with the numbers of one face in it: the `sum`, and a phrase as a `note` on it. */
 export function snellsLaw({ n1, n2, incidenceDeg, refractionDeg }, units) {
-  const term = (n, degrees) => `${formatFixed(n, 4)} sin ${formatAngle(degrees, units)}`;
+  const term = (n, degrees) =>
+    `${formatFixed(n, 4)} ${t("textbook:functions.sin")} ${formatAngle(degrees, units)}`;
   const before = n1 * sinDeg(incidenceDeg);
   if (refractionDeg === null) {
     const critical = formatAngle(Math.asin(Math.min(1, n2 / n1)) / RADIANS_PER_DEGREE, units);

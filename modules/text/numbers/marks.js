@@ -1,4 +1,4 @@
-import { currentLanguage } from "../translator.js";
+import { currentLanguage } from "../languages.js";
 
 const marksByLocale = {};
 
@@ -13,7 +13,7 @@ function readMarks(locale) {
 
 /** A locale's `{decimalMark, percentSign}`. */
 export function marksOf(units) {
-  const locale = units?.locale ?? currentLanguage();
+  const locale = units?.locale ?? currentLanguage().locale;
   marksByLocale[locale] ??= readMarks(locale);
   return marksByLocale[locale];
 }

@@ -2,6 +2,7 @@
 import { withoutNoise } from "../../basics/index.js";
 import { phrase } from "../phrases.js";
 import { marksOf } from "./marks.js";
+import { inSymbols } from "./typedWords.js";
 import { RADIAN, shownUnit, typedSizesOf } from "./units.js";
 
 // A length may be typed in its field's `inverseUnit`, which counts per so many millimetres.
@@ -10,7 +11,7 @@ const MM_PER_INVERSE_UNIT = { D: 1000, "lines/mm": 1 };
 const DIGITS = String.raw`[.,]?\d(?:[\d.,' ]*[\d.,])?`;
 const TERM = String.raw`(${DIGITS})(e[+-]?\d+)?`;
 const AMOUNT = new RegExp(String.raw`^([+-]?) ?${TERM}(?: ?/ ?${TERM})? ?([^\d.,].*)?$`);
-const INFINITE = /^[+-]?(∞|inf|infinity|flat)$/;
+const INFINITE = /^[+-]?(∞|inf)$/;
 const MULTIPLE_OF_PI = /^([+-]?)(\d*) ?(?:π|pi)(?: ?\/ ?([1-9]\d*))?(?: ?rad)?$/;
 const PLAIN = /^\d*[.,]?\d*$/;
 const GROUPED = /^([1-9]\d{0,2}([ ',.])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
@@ -26,6 +27,8 @@ const plainText = (text) =>
     .replace(/[º˚]/g, "°")
     .replace(/’/g, "'")
     .replace(/[٫．。]/g, ".")
+    .replace(/，/g, ",")
+    .replace(/％/g, "%")
     .replace(/[⁄÷／]| per /g, "/")
     // Arabic, Persian and full-width digits each start at a multiple of 16.
     .replace(/[٠-٩۰-۹０-９]/g, (digit) => digit.charCodeAt(0) % 16)
@@ -60,12 +63,13 @@ function inKeptUnit(number, typedUnit, field, units) {
   if (!typedUnit) return { value: scaled(number, size) };
 
   const sizes = typedSizesOf(!field.unit && field.max === 1 ? "share" : field.unit);
-  if (Object.hasOwn(sizes, typedUnit)) return { value: scaled(number, sizes[typedUnit]) };
+  const unit = inSymbols(typedUnit);
+  if (Object.hasOwn(sizes, unit)) return { value: scaled(number, sizes[unit]) };
 
   const inverses = field.inverseUnit ? typedSizesOf(field.inverseUnit) : {};
-  if (Object.hasOwn(inverses, typedUnit)) {
+  if (Object.hasOwn(inverses, unit)) {
     if (number === 0) return refused("zeroInverse", { label: field.label });
-    return { value: MM_PER_INVERSE_UNIT[field.inverseUnit] / scaled(number, inverses[typedUnit]) };
+    return { value: MM_PER_INVERSE_UNIT[field.inverseUnit] / scaled(number, inverses[unit]) };
   }
   const id = { "": "plainNumber", deg: "notAngle" }[field.unit] ?? "otherUnit";
   return refused(id, { label: field.label, symbol, typed: typedUnit });
@@ -79,7 +83,7 @@ function inKeptUnit(number, typedUnit, field, units) {
  */
 export function readAmount(typed, field, units) {
   const text = plainText(typed);
-  if (field.nullLabel && INFINITE.test(text)) return { value: null };
+  if (field.nullLabel && INFINITE.test(inSymbols(text))) return { value: null };
 
   const turns = field.unit === "deg" && MULTIPLE_OF_PI.exec(text);
   if (turns) return { value: (Number(turns[1] + (turns[2] || 1)) * 180) / (turns[3] ?? 1) };

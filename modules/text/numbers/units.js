@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from "../../basics/index.js";
+import { t } from "../translator.js";
 
 /**
  * How a reader wants numbers. Any part may be left out, and a drawing's frame is one of these.
@@ -12,10 +13,11 @@ export const RADIAN = 1 / RADIANS_PER_DEGREE;
 
 const LENGTHS = { mm: 1, cm: 10, m: 1000, um: 0.001, nm: 1e-6, in: 25.4 };
 const PER_LENGTH = { "/mm": 1, "/cm": 0.1, "/m": 0.001 };
-const ANGLES = { "°": 1, deg: 1, degrees: 1, rad: RADIAN, radians: RADIAN, mrad: RADIAN / 1000 };
+const ANGLES = { "°": 1, deg: 1, rad: RADIAN, mrad: RADIAN / 1000 };
 
 // The units that values are kept in. `sizes` has the units that may be typed, in lower case, and
-// `shown` picks one of them. A unit with no row is shown and typed as it is named.
+// `shown` picks one of them. A symbol that differs by language is a `message`. A unit with no row is
+// shown and typed as it is named.
 const KEPT_UNITS = {
   mm: { sizes: LENGTHS, shown: ({ lengthUnit = "mm" }) => lengthUnit },
   // Books give a slit's width in millimetres even where its screen is in centimetres.
@@ -26,8 +28,11 @@ const KEPT_UNITS = {
     sizes: PER_LENGTH,
     shown: ({ lengthUnit = "mm" }) => `/${lengthUnit}`,
   },
-  D: { sizes: { d: 1, dpt: 1, dioptres: 1, diopters: 1, "/m": 1 } },
-  "lines/mm": { sizes: { ...PER_LENGTH, "lines/mm": 1, "lines/cm": 0.1, "lines/m": 0.001 } },
+  D: { sizes: { d: 1, dpt: 1, "/m": 1 }, message: "common:units.dioptres" },
+  "lines/mm": {
+    sizes: { ...PER_LENGTH, "lines/mm": 1, "lines/cm": 0.1, "lines/m": 0.001 },
+    message: "common:units.linesPerMm",
+  },
   "µm²": { sizes: { "um²": 1, um2: 1 } },
   share: { sizes: { "%": 0.01 }, shown: () => "%" },
 };
@@ -39,6 +44,8 @@ export const isLength = (unit) => KEPT_UNITS[unit]?.sizes === LENGTHS;
 
 /** The unit that a kept `unit` is shown in: its `symbol`, and its `size` in the kept one. */
 export function shownUnit(unit, units = {}) {
+  const message = KEPT_UNITS[unit]?.message;
+  if (message) return { symbol: t(message, { lng: units.locale }), size: 1 };
   const symbol = KEPT_UNITS[unit]?.shown?.(units) ?? unit;
   return { symbol, size: KEPT_UNITS[unit]?.sizes[symbol] ?? 1 };
 }
