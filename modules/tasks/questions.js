@@ -62,8 +62,10 @@ export const variantCount = (task) => variationOf(task)?.values.length ?? 1;
 /** A question as a task holds it. A route puzzle is the same for everyone, so it is never `varied`. */
 export function readQuestion(data, scheme, varied = scheme) {
   if (data.kind === "route") return readRoute(data, scheme);
-  const { overlays, start, ...fields } = data;
-  const step = readStep({ ...fields, scheme: { ...varied, overlays } });
+  const { overlays, start, without = [], ...fields } = data;
+  if (!Array.isArray(without)) throw damagedAt("without");
+  const elements = varied.elements.filter(({ id }) => !without.includes(id));
+  const step = readStep({ ...fields, scheme: { ...varied, elements, overlays } });
   if (start === undefined) return step;
   if (!areAllowed(step.controls, start)) throw damagedAt("start");
   return readStep({ ...step, scheme: withValues(step, start) });

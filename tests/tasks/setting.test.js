@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { preset } from "../../app/content/course/parts.js";
+import { isScreen } from "../../modules/kinds/index.js";
 import { quantitiesIn, readQuantities } from "../../modules/quantities/index.js";
 import { judge, sketchOf, valuesOf } from "../../modules/steps/index.js";
 import {
@@ -201,4 +202,14 @@ test("any scheme can have a question of the teacher’s own", async () => {
   );
   const { problem } = composeTask(plan, { id: "a", title: "T", own: { ...own, right: "" } });
   assert.match(say(problem), /needs a right answer/);
+});
+
+test("the screen does not give an image away", async () => {
+  const task = await taskOn(LENS, {
+    ids: ["draw-rayDiagram", "number-imageDistance", "reach-focus"],
+  });
+  assert.deepEqual(
+    questionsOf(task).map(({ scheme }) => scheme.elements.some(isScreen)),
+    [false, false, true],
+  );
 });

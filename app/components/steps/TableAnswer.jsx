@@ -73,9 +73,13 @@ export default function TableAnswer({ play: { step, attempts }, words, table, is
     <>
       <View role="group" aria-label={t("steps:table.name")} style={styles.table}>
         <View style={isCrowded ? styles.narrowHeadings : styles.headings}>
-          {columns.map(({ index, name: label, shown: { symbol }, height }) => (
+          {columns.map(({ index, name: label, shown: { symbol }, height, isAsked }) => (
             <View key={index} style={height}>
-              <Text variant="caption" tone="muted" numberOfLines={isCrowded ? 2 : 1}>
+              <Text
+                variant="caption"
+                tone="muted"
+                numberOfLines={isCrowded || (isAsked && isOpen) ? 2 : 1}
+              >
                 {withUnit(label, symbol)}
               </Text>
             </View>

@@ -26,18 +26,15 @@ const remarksOn = ({ answer, truth, isRight, feedback }, { sayAnswer, sayFeedbac
 export default function PupilMarks({ title, questions, marks, onPick }) {
   const rowOf = (mark, i, words) => {
     const remarks = mark && remarksOn(mark, words);
-    const look = LOOKS[stateOf(mark)];
     return (
       <Row
-        leading={<Icon {...look} />}
-        title={t("tasks:playing.question", { number: i + 1 })}
+        leading={<Icon {...LOOKS[stateOf(mark)]} />}
+        title={t("tasks:playing.questionState", {
+          number: i + 1,
+          state: t(`tasks:marks.${stateOf(mark)}`),
+        })}
         detail={words.prompt}
         onPress={onPick && (() => onPick(i))}
-        trailing={
-          <Text variant="caption" tone={look.tone}>
-            {t(`tasks:marks.${stateOf(mark)}`)}
-          </Text>
-        }
       >
         {remarks ? (
           <Text variant="detail" tone="prose">

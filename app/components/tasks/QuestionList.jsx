@@ -2,7 +2,6 @@ import { t } from "../../../modules/text/index.js";
 import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
-import Text from "../Text.jsx";
 import QuestionWords from "./QuestionWords.jsx";
 
 // No tick, which would be taken for a mark.
@@ -20,13 +19,11 @@ export default function QuestionList({ questions, given, done, onPick }) {
           {({ prompt }) => (
             <Row
               leading={<Icon small name={ICONS[states[i]]} tone={done[i] ? "accent" : "faint"} />}
-              title={t("tasks:playing.question", { number: i + 1 })}
+              title={t("tasks:playing.questionState", {
+                number: i + 1,
+                state: t(`tasks:playing.states.${states[i]}`),
+              })}
               detail={prompt}
-              trailing={
-                <Text variant="caption" tone={done[i] ? "faint" : "accent"}>
-                  {t(`tasks:playing.states.${states[i]}`)}
-                </Text>
-              }
               onPress={() => onPick(i)}
             />
           )}

@@ -1,6 +1,6 @@
 // The image that the first lens or mirror forms of an object, or its focus if the light is parallel.
 import { directionOf, originOf, plus, times } from "../../basics/index.js";
-import { isLens, isMirror, isObject } from "../../kinds/index.js";
+import { isLens, isMirror, isObject, takesReadings } from "../../kinds/index.js";
 import { phrase } from "../../text/index.js";
 import { choiceAmong, parameter, readOne, setting, stagesOf, tidyPoint } from "./topics.js";
 
@@ -75,6 +75,11 @@ export function imageTopic({ source, elements }) {
     : [];
   return {
     about: optic,
+    // A screen would tell where the image is, and later optics would stop a drawn ray short of it.
+    without: [
+      ...elements.filter(takesReadings).map(({ id }) => id),
+      ...chain.map(({ elementId }) => elementId),
+    ].filter((id) => id !== optic.id),
     mover: slideOf(source, objectMm, focalMm),
     overlays: { axis: true, arrows: true, images: true, objectArrows: true },
     facts: {

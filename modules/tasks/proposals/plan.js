@@ -71,7 +71,7 @@ function nameMark(element, label) {
 /** One of a topic's questions as a task holds it, and what else must hold for it to be fair. */
 function proposalOf(topic, written, { scheme: { elements }, controls, hidden }) {
   const { name, needs = [], about = topic.about, when, isFair, isMystery, ...fields } = written;
-  const { kind, prompt = phrase(`tasks:ask.${name}`) } = fields;
+  const { kind, light = LIGHT[kind] ?? "on", prompt = phrase(`tasks:ask.${name}`) } = fields;
   const label =
     elements.some((it) => it !== about && it.kind === about?.kind) && elementLabel(about, elements);
   const marks = [
@@ -83,7 +83,7 @@ function proposalOf(topic, written, { scheme: { elements }, controls, hidden }) 
     isFair: when ? ({ scheme }) => readOne(when, scheme.elements) : isFair,
     question: {
       id: `${kind}-${name}`,
-      light: LIGHT[kind],
+      ...(light !== "on" && { light, without: topic.without }),
       readouts: needs.map((it) => readoutOf(topic.facts[it])),
       ...(kind === "reach" && { controls }),
       ...fields,

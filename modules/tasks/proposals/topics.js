@@ -22,6 +22,7 @@ import { phrase } from "../../text/index.js";
  * @property {Object<string, Array>} [readings]  formulas with no law, of which one may get a target
  * @property {object} [mover]  the control that suits it best
  * @property {object} [about]  its element, which is named if the scheme has another like it
+ * @property {string[]} [without]  the ids of elements that are left out while the light is hidden
  * @property {object[]} [marks]
  * @property {object} [overlays]
  */
