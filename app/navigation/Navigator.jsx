@@ -13,6 +13,9 @@ import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
 import HomeTabs from "./HomeTabs.jsx";
 
+const loadDesign = () => import("../screens/design/index.js");
+const LensDesignScreen = lazyScreen(loadDesign, "LensDesignScreen");
+
 const Stack = createNativeStackNavigator();
 
 const PuzzleScreen = lazyScreen(loadCourse, "PuzzleScreen");
@@ -77,6 +80,7 @@ export default function Navigator() {
               name="editor"
               getComponent={() => require("../screens/EditorScreen.jsx").default}
             />
+            <Stack.Screen name="design" component={LensDesignScreen} />
             <Stack.Screen
               name="viewer"
               getComponent={() => require("../screens/ViewerScreen.jsx").default}

@@ -11,6 +11,7 @@ const PAGES = {
     },
     example: "examples/:id",
     editor: "editor",
+    design: "editor/lens",
     viewer: "editor/3d",
     present: "present/:id",
     presentLesson: "course/:id/present",
@@ -30,8 +31,10 @@ const PAGES = {
   },
 };
 
-// The 3D view lies on the editor, which guards the unsaved work that both show.
-const withEditor = (route) => (route.name === "viewer" ? [{ name: "editor" }, route] : route);
+// These lie on the editor, which guards the unsaved work that they show.
+const ON_EDITOR = ["viewer", "design"];
+const withEditor = (route) =>
+  ON_EDITOR.includes(route.name) ? [{ name: "editor" }, route] : route;
 
 /**
  * Keeps the browser's address in step with the screen. The screen goes in the query, as in

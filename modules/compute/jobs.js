@@ -1,3 +1,4 @@
+import { improveLens, judgeLens } from "../design/index.js";
 import { traceAndPaint } from "../drawing/index.js";
 import { traceInSlices } from "../engine/index.js";
 import {
@@ -37,6 +38,8 @@ export const JOBS = {
     yield;
     return lensReport(elements, wavelengthNm);
   },
+  judgeLens,
+  improveLens,
   quantities: readQuantitiesInSlices,
   picture,
   subjectThumbnails,

@@ -29,7 +29,7 @@ export {
   zoomsOf,
   zoomToward,
 } from "./frame.js";
-export { gridShapes, gridStepMm, scaleBarOf } from "./grid.js";
+export { gridShapes, gridStepMm, roundStep, scaleBarOf } from "./grid.js";
 export {
   guideShapes,
   HANDLE_SIZE,
@@ -62,6 +62,7 @@ export {
 export { visiblePart } from "./marks/pen.js";
 export { PALETTES } from "./palette.js";
 export { patternColours } from "./pattern.js";
+export { createChart, rangeAround } from "./plots/chart.js";
 export { aberrationPlot, sweepPlot } from "./plots/curves.js";
 export { polarizationPlot } from "./plots/polarization.js";
 export { profilePlot, spectrumPlot } from "./plots/profile.js";

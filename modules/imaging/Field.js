@@ -1,5 +1,5 @@
 import { findPupil, walkPupil } from "./rays/Pupil.js";
-import { forwardPath, reshaped } from "./routes/course.js";
+import { alteredCourse, forwardPath } from "./routes/course.js";
 import { pilotHeight, startAt } from "./scenes.js";
 
 /** Aims light from any point of a Scene along one of its courses. */
@@ -32,9 +32,9 @@ export class Field {
     );
   }
 
-  /** The same route among whole elements whose radii, thicknesses or places have changed. */
-  among(elements) {
-    const course = reshaped(this.course, elements);
+  /** The same route and the same glasses, with `change(surface)` in place of each surface. */
+  altered(change) {
+    const course = alteredCourse(this.course, change);
     const path = Object.assign(forwardPath(course), { tunings: this.path.tunings });
     return new Field(
       this.scene,

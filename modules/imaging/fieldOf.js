@@ -2,7 +2,7 @@ import { runToEnd } from "../basics/index.js";
 import { takesReadings } from "../kinds/index.js";
 import { Field } from "./Field.js";
 import { isCurved, stageOf, waysTo } from "./routes/ways.js";
-import { scenesOf } from "./scenes.js";
+import { aboutAxis, scenesOf } from "./scenes.js";
 
 /** The Field of the longest route to a screen, or to any screen or detector. Null if there is none. */
 export function fieldOf(elements, targetId) {
@@ -15,5 +15,5 @@ export function fieldOf(elements, targetId) {
     return scenesOf(ways, stage, ({ pilot }) => pilot.crossings.length + pilot.last.cos / 2);
   });
   const [scene] = scenes.sort((a, b) => b.courses[0].turns.length - a.courses[0].turns.length);
-  return scene ? Field.along(scene, scene.courses[0]) : null;
+  return scene ? Field.along(aboutAxis(scene, stage), scene.courses[0]) : null;
 }

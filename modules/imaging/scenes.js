@@ -56,6 +56,8 @@ function groupsOf(ways) {
   return groups;
 }
 
+const namedAmong = (elements) => (surface) => elements.find(({ id }) => id === surface.elementId);
+
 const irisesOn = (legs, named) =>
   legs.flatMap(({ sheets }) => sheets).filter((it) => !it.blocks && isPinhole(named(it)));
 
@@ -89,6 +91,11 @@ function ownStop(source, plane, { turns: [turn] }) {
   return outerMm > 0 ? createSurface({ x, y, cos, sin, outerMm, zScale: 1 }) : null;
 }
 
+function planeThrough(point, axis) {
+  const depthMm = alongOf(axis, point);
+  return { ...axis, x: axis.x + depthMm * axis.cos, y: axis.y + depthMm * axis.sin };
+}
+
 function sceneOfObject(object, courses) {
   const { atInfinity, angularSizeDeg, heightMm } = object.props;
   const tip = atInfinity ? Math.tan(angularSizeDeg * RADIANS_PER_DEGREE) : heightMm;
@@ -111,8 +118,7 @@ function sceneOfLamps(lamps, courses, named) {
     return far ? -slopeOf(axis, apex.cos, apex.sin) : acrossOf(axis, apex);
   };
   const sources = [...lamps].sort((a, b) => Math.abs(heightOf(a)) - Math.abs(heightOf(b)));
-  const depthMm = alongOf(axis, apexOf(sources[0]));
-  const plane = { ...axis, x: axis.x + depthMm * axis.cos, y: axis.y + depthMm * axis.sin };
+  const plane = planeThrough(apexOf(sources[0]), axis);
   const stopped = (course) => {
     const isOpen = course.end.isSquare && irisesOn(course.legs, named).length === 0;
     const stop = isOpen && ownStop(sources[0], plane, course);
@@ -130,7 +136,7 @@ function sceneOfLamps(lamps, courses, named) {
 
 /** @returns {Scene[]} of some Ways to one target. `meritOf(way)` says which is the main one */
 export function scenesOf(ways, stage, meritOf) {
-  const named = ({ elementId }) => stage.elements.find(({ id }) => id === elementId);
+  const named = namedAmong(stage.elements);
   const byMerit = (a, b) => meritOf(b) - meritOf(a);
   let room = MOST_COURSES;
   return groupsOf(ways)
@@ -148,6 +154,15 @@ export function scenesOf(ways, stage, meritOf) {
         ? sceneOfObject(sources[0], courses)
         : sceneOfLamps(sources, courses, named);
     });
+}
+
+/** An Object's Scene with its heights measured from the axis of its optics, wherever its foot stands. */
+export function aboutAxis(scene, { elements }) {
+  const axis = isObject(scene.sources[0]) && axisOf(scene.courses[0], namedAmong(elements));
+  if (!axis) return scene;
+  const { plane, isFar: far, heights } = scene;
+  const foot = far ? -slopeOf(axis, plane.cos, plane.sin) : acrossOf(axis, plane);
+  return { ...scene, plane: planeThrough(plane, axis), heights: heights.map((it) => it + foot) };
 }
 
 /** The height on a scene from which a course's pilot comes. */

@@ -11,7 +11,7 @@ export { findImages, showsImages } from "./images/marks.js";
 export { findIncidences } from "./incidences.js";
 export { findBestFocus } from "./lens/bestFocus.js";
 export { findFoci, focusLabel } from "./lens/foci.js";
-export { focalLengths, lensReport, lensRouteOf } from "./lens/report.js";
+export { focalLengths, lensMarks, lensReport, lensRouteOf } from "./lens/report.js";
 export { workingWavelength } from "./lens/testLight.js";
 export { measure, measureInSlices } from "./measure.js";
 export { deviationOf, traceOneRay } from "./oneRay.js";

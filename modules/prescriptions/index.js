@@ -2,6 +2,8 @@
 // docs/importing.md describes the list.
 export { benchOf } from "./bench.js";
 export { firstOrderOf } from "./firstOrder.js";
-export { createSurface, placeSurfaces, SURFACE } from "./surfaces.js";
+export { focusingRowOf, freedomsOf, isFocusing, USUALLY_HELD, USUALLY_VARIED } from "./freedoms.js";
+export { haveOverlap, roomAfter, rowsOf, withRowValue } from "./rows.js";
+export { createSurface, indexOf, placeSurfaces, SURFACE } from "./surfaces.js";
 export { elementsOf } from "./toElements.js";
 export { prescriptionOf, trainOf, withSurfaces } from "./train.js";

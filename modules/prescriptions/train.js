@@ -3,16 +3,28 @@ import {
   between,
   groupBy,
   headingDeg,
+  minus,
   originOf,
   RADIANS_PER_DEGREE,
   remainder,
+  sameData,
   sinDeg,
   toLocal,
   toWorld,
 } from "../basics/index.js";
 import { footLightOf, lightOf } from "../engine/index.js";
 import { lensRouteOf, workingWavelength } from "../instruments/index.js";
-import { findProblem, isGlassLens, isIris, isMirror, isSource } from "../kinds/index.js";
+import {
+  findProblem,
+  followsPath,
+  isFilter,
+  isGlassLens,
+  isIdealOptic,
+  isIris,
+  isMirror,
+  isSource,
+  takesReadings,
+} from "../kinds/index.js";
 import { elementAt } from "../scheme/index.js";
 import { firstOrderOf } from "./firstOrder.js";
 import { stationsOn } from "./stations.js";
@@ -159,12 +171,30 @@ export function prescriptionOf(elements) {
 function carried(element, from, to) {
   const frame = movedFrame(to, toLocal(from, originOf(element)), element.angleDeg - from.angleDeg);
   const { radiusMm, conic } = shapeAlong(to, sideOf(to, frame));
-  if (isMirror(element))
-    return { frame, props: { curvatureMm: radiusMm, conic, lengthMm: to.widthMm } };
+  if (followsPath(element)) return { frame, props: {} };
+  if (isMirror(element)) {
+    const shape = { curvatureMm: radiusMm, ...(!isIdealOptic(element) && { conic }) };
+    return { frame, props: { ...shape, lengthMm: to.widthMm } };
+  }
+  if (takesReadings(element)) return { frame, props: { lengthMm: to.widthMm } };
   if (to.focalMm) return { frame, props: { idealFocalMm: to.focalMm, widthMm: to.widthMm } };
   if (!isIris(element)) return { frame, props: {} };
   const lengthMm = element.props.lengthMm + Math.max(0, to.widthMm - from.widthMm);
   return { frame, props: { widthMm: to.widthMm, lengthMm } };
+}
+
+/** A filter is no surface of a Train. One that stands in a gap keeps its share of that gap. */
+function keptInGap(filter, before, after) {
+  for (let i = 1; i < before.length; i++) {
+    const [from, to] = [i - 1, i].map((at) => toLocal(filter, originOf(before[at])));
+    const part = from[0] / (from[0] - to[0]);
+    if (part > 0 && part < 1 && Math.abs(between(from, to, part)[1]) <= filter.props.lengthMm) {
+      const placeIn = (list) => between(originOf(list[i - 1]), originOf(list[i]), part);
+      const [dx, dy] = minus(placeIn(after), placeIn(before)).map(tidy);
+      return { ...filter, x: filter.x + dx, y: filter.y + dy };
+    }
+  }
+  return filter;
 }
 
 /**
@@ -172,13 +202,13 @@ function carried(element, from, to) {
  * `{problem}` as a phrase. The list keeps its rows. Joints stay cemented, and later parts move along.
  */
 export function withSurfaces(elements, train, surfaces) {
-  const placed = placeSurfaces(train);
+  const [placed, moved] = [train, { ...train, surfaces }].map(placeSurfaces);
   // The lenses of a joint keep their own widths until the joint's is edited.
   const asOwned = (surface, i) =>
     surface.owners.map((owner) =>
       surface.widthMm === placed[i].widthMm ? { ...surface, ...owner } : { ...owner, ...surface },
     );
-  const [before, after] = [placed, placeSurfaces({ ...train, surfaces })].map((list) =>
+  const [before, after] = [placed, moved].map((list) =>
     groupBy(list.flatMap(asOwned), ({ elementId }) => elementId),
   );
   function changesTo(element) {
@@ -192,7 +222,9 @@ export function withSurfaces(elements, train, surfaces) {
     return { frame, props: own[0].way * ahead > 0 ? props : { ...props, thicknessMm: 0 } };
   }
   const changed = elements.map((element) => {
-    if (!after.has(element.id)) return element;
+    if (!after.has(element.id))
+      return isFilter(element) && !element.locked ? keptInGap(element, placed, moved) : element;
+    if (sameData(before.get(element.id), after.get(element.id))) return element;
     const { frame, props } = changesTo(element);
     const { x, y, angleDeg } = elementAt(frame, element.kind, element.props);
     const isTurned = exact(remainder(angleDeg - element.angleDeg, 360)) !== 0;

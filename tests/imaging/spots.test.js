@@ -176,7 +176,10 @@ test("a Field aims at the real stop, and follows a change of the lenses without 
     ...TRIPLET.slice(1),
   ];
   const landingOf = (field) => field.pupilAt(0.1).trace(0.5, 0.5, field.tuning).v;
-  assertNear(landingOf(fieldOf([AXIAL, ...TRIPLET]).among(spoiled)), landingOf(fieldOf(spoiled)));
+  const altered = fieldOf([AXIAL, ...TRIPLET]).altered((it) =>
+    it.elementId === "front" && it.faceNumber === 0 ? { ...it, curvature: 1 / 23 } : it,
+  );
+  assertNear(landingOf(altered), landingOf(fieldOf(spoiled)));
 });
 
 test("a slanting cone passes round the rim of an iris and meets at the image", () => {

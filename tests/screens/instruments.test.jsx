@@ -61,7 +61,8 @@ test("a ruler snaps from a lens to its image, and the lens report puts a screen 
   press("Profile");
   expect(screen.getByText("No screen or detector")).toBeOnTheScreen();
   press("Lens");
-  expectShown("Focal length: 30.00 mm", "Back focal length: 30.00 mm");
+  await screen.findByLabelText("Focal length: 30.00 mm");
+  expectShown("Back focal length: 30.00 mm");
   expect(layOutPlot("Spherical and chromatic aberration")).not.toHaveLength(0);
   press("Add a screen at best focus");
   await screen.findByText("Screen is at best focus");
@@ -153,11 +154,11 @@ test("with Snap off a ruler stays where it is tapped, and Measured at can follow
   expectShown("Length: 86.00 mm");
 
   press("Lens");
-  fireEvent.changeText(screen.getByLabelText("Measured at"), "450");
+  fireEvent.changeText(await screen.findByLabelText("Measured at"), "450");
   fireEvent(screen.getByLabelText("Measured at"), "submitEditing");
-  expect(screen.getByText("Lens at 450 nm")).toBeOnTheScreen();
+  expect(await screen.findByText("Lens at 450 nm")).toBeOnTheScreen();
   press("Use the source’s wavelength");
-  expect(screen.getByText("Lens at 550 nm")).toBeOnTheScreen();
+  expect(await screen.findByText("Lens at 550 nm")).toBeOnTheScreen();
 });
 
 test("a larger scheme's lens report arrives from the compute service", async () => {

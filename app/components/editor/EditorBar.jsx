@@ -7,15 +7,7 @@ import { canShowIn3D } from "../../../modules/viewer/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useSaveScheme } from "../../hooks/library/useSaveScheme.js";
 import { useShortcuts } from "../../hooks/useShortcuts.js";
-import {
-  redone,
-  schemeRenamed,
-  selectCanRedo,
-  selectCanUndo,
-  selectName,
-  selectScheme,
-  undone,
-} from "../../store/editorSlice.js";
+import { schemeRenamed, selectName, selectScheme } from "../../store/editorSlice.js";
 import { selectIsSaved } from "../../store/openScheme/selectors.js";
 import IconButton from "../IconButton.jsx";
 import RenameForm from "../library/RenameForm.jsx";
@@ -25,6 +17,7 @@ import Sheet from "../Sheet.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./editor.styles.js";
+import HistoryButtons from "./HistoryButtons.jsx";
 
 export default function EditorBar() {
   const styles = useStyles();
@@ -34,16 +27,12 @@ export default function EditorBar() {
   const [open, setOpen] = useState(null);
   const name = useSelector(selectName);
   const isSaved = useSelector(selectIsSaved);
-  const canUndo = useSelector(selectCanUndo);
-  const canRedo = useSelector(selectCanRedo);
   const has3D = useSelector((state) => canShowIn3D(selectScheme(state)));
   const shared = useSelector((state) => open === "share" && selectScheme(state));
 
   const save = useSaveScheme();
-  const undo = () => dispatch(undone());
-  const redo = () => dispatch(redone());
   const close = () => setOpen(null);
-  useShortcuts({ "mod+z": undo, "mod+shift+z": redo, "mod+y": redo, "mod+s": save });
+  useShortcuts({ "mod+s": save });
 
   const rename = (typed) => {
     dispatch(schemeRenamed(typed));
@@ -71,28 +60,10 @@ export default function EditorBar() {
       </Text>
     </Touchable>
   );
-  const history = (
-    <>
-      <IconButton
-        repeats
-        label={t("common:undo")}
-        icon="arrow-undo-outline"
-        disabled={!canUndo}
-        onPress={undo}
-      />
-      <IconButton
-        repeats
-        label={t("common:redo")}
-        icon="arrow-redo-outline"
-        disabled={!canRedo}
-        onPress={redo}
-      />
-    </>
-  );
 
   return (
     <>
-      <ScreenBar title={title} pinned={history}>
+      <ScreenBar title={title} pinned={<HistoryButtons />}>
         <IconButton
           label={t("editor:bar.view3D")}
           icon="cube-outline"

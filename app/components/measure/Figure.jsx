@@ -20,7 +20,7 @@ export function FigureWindow({ frame, label, size = "plot", children, ...view })
   );
 }
 
-/** `draw(data, frame)` from modules/drawing, at one of the sizes "plot", "tall", "low" and "dial". */
+/** `draw(data, frame)` from modules/drawing, at one of the sizes "plot", "full", "tall", "low" and "dial". */
 export default function Figure({ draw, data, ...window }) {
   const { frame, onLayout } = useFigureFrame();
   const shapes = useMemo(() => frame && draw(data, frame), [draw, data, frame]);

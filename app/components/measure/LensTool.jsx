@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { aberrationPlot } from "../../../modules/drawing/index.js";
 import { elementName, KINDS } from "../../../modules/kinds/index.js";
 import { formatAmount, formatInUnit, formatReading, say, t } from "../../../modules/text/index.js";
@@ -9,18 +11,20 @@ import Text from "../Text.jsx";
 import BestFocusButton from "./BestFocusButton.jsx";
 import Figure from "./Figure.jsx";
 import Guidance, { Measuring } from "./Guidance.jsx";
+import useStyles from "./measure.styles.js";
 import Metrics from "./Metrics.jsx";
 import Note from "./Note.jsx";
 import ToolBody from "./ToolBody.jsx";
 
 const WAVELENGTH = KINDS.source.fields.wavelengthsNm.item;
 
-function FocalFigures({ report }) {
+function FocalFigures({ report, rough }) {
   const units = useUnits();
   const length = (mm) => formatInUnit(mm, "mm", units);
   return (
     <>
       <Metrics
+        rough={rough}
         announced
         readings={{
           focalLength: length(report.eflMm),
@@ -30,6 +34,7 @@ function FocalFigures({ report }) {
       />
       <Figure label={t("measure:lens.figure")} draw={aberrationPlot} data={report} />
       <Metrics
+        rough={rough}
         halves
         readings={{
           sphericalAberration: length(report.sphericalMm),
@@ -46,10 +51,11 @@ function FocalFigures({ report }) {
   );
 }
 
-function AfocalFigures({ report }) {
+function AfocalFigures({ report, rough }) {
   return (
     <>
       <Metrics
+        rough={rough}
         announced
         large
         readings={{
@@ -76,7 +82,12 @@ function titleOf({ lensIds, wavelengthNm }, elements) {
   return t(second ? "measure:lens.titleOfTwo" : "measure:lens.title", values);
 }
 
-export default function LensTool({ scheme, lens: { report, followsSource, setWavelength } }) {
+export default function LensTool({
+  scheme,
+  lens: { report, isFinal, followsSource, setWavelength },
+}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
   const { target } = useTarget(scheme.elements);
   const follow = !followsSource && (
     <Button compact label={t("measure:lens.followSource")} onPress={() => setWavelength(null)} />
@@ -88,15 +99,23 @@ export default function LensTool({ scheme, lens: { report, followsSource, setWav
     );
   }
   const Figures = report.isAfocal ? AfocalFigures : FocalFigures;
+  const actions = (
+    <>
+      {!report.isAfocal && <BestFocusButton scheme={scheme} target={target} />}
+      <Button
+        compact
+        label={t("shell:titles.design")}
+        style={styles.grow}
+        onPress={() => navigation.navigate("design")}
+      />
+    </>
+  );
   return (
-    <ToolBody
-      hasPlot
-      actions={!report.isAfocal && <BestFocusButton scheme={scheme} target={target} />}
-    >
+    <ToolBody hasPlot actions={actions}>
       <Text variant="control" tone="muted">
         {titleOf(report, scheme.elements)}
       </Text>
-      <Figures report={report} />
+      <Figures report={report} rough={!isFinal} />
       <NumberField
         field={WAVELENGTH}
         label={t("measure:lens.measuredAt")}

@@ -77,6 +77,7 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
   // Figures, and their sizes.
   window: { overflow: "hidden", borderRadius: radii.tile, backgroundColor: PALETTES.dark.ground },
   plot: { height: formFactor === "phone" ? widths.lowPlot : widths.plot },
+  full: { height: widths.plot },
   tall: { height: widths.tallPlot },
   low: { height: widths.lowPlot },
   dial: { width: widths.dial, height: widths.dial },

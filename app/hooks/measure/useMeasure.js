@@ -30,9 +30,8 @@ export function useMeasure({ scheme, rays, active }) {
   const inUse = active ? tool : null;
 
   const showsReport = active && marksLens;
-  const { reportOn, ...lens } = useLensReport(scheme.elements, showsReport);
-  const report = showsReport ? reportOn(scheme.elements) : null;
-  const landmarks = report ? landmarksOfReport(report) : [];
+  const { marksOn, ...lens } = useLensReport(scheme.elements, showsReport);
+  const landmarks = lens.report ? landmarksOfReport(lens.report) : [];
 
   const draft = useAnnotationDraft({ scheme, rays, landmarks });
   const placed = inUse === "rulers" && draft.kind ? draft.points : null;
@@ -45,10 +44,10 @@ export function useMeasure({ scheme, rays, active }) {
     if (shownProbe) return (lit, frame) => drawProbe(readProbe(lit.rays, shownProbe), frame);
     if (!showsReport && !placed) return null;
     return (lit, frame) => [
-      ...(showsReport ? drawReport(reportOn(lit.elements), lit, frame) : []),
+      ...(showsReport ? drawReport(marksOn(lit.elements), lit, frame) : []),
       ...draftShapes(placed ?? [], frame),
     ];
-  }, [placed, shownProbe, showsReport, reportOn]);
+  }, [placed, shownProbe, showsReport, marksOn]);
 
   // A tap that misses the light selects as usual, so that one can turn a prism while probing it.
   function onTap(point, zoom, stretch) {
@@ -67,7 +66,7 @@ export function useMeasure({ scheme, rays, active }) {
     setTool,
     draft,
     probing: { probe, setProbe, reading },
-    lens: { ...lens, report },
+    lens,
     sweep: useSweep(),
   };
 }

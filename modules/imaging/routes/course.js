@@ -152,25 +152,13 @@ export const withSheet = (course, legNumber, sheet) => ({
   ),
 });
 
-/** The same course among elements whose shapes and places have changed a little. */
-export function reshaped(course, elements) {
-  const byId = new Map(elements.map((element) => [element.id, element]));
-  const remade = (shapeOf) => (surface) => {
-    const element = byId.get(surface.elementId);
-    const isKept = !element || surface.blocks;
-    return isKept ? surface : createSurface(surface, shapeOf(element, surface, 1 / surface.zScale));
-  };
-  const turn = remade((element, { faceNumber, cos: dx, sin: dy }, cos) =>
-    turningShape(element, faceNumber, { heading: [dx, dy], cos }, elements),
-  );
-  const sheet = remade((element, _, cos) => passedShape(element, cos, elements));
-  return {
-    ...course,
-    turns: course.turns.map(turn),
-    legs: course.legs.map((leg) => ({ ...leg, sheets: leg.sheets.map(sheet) })),
-    end: turn(course.end),
-  };
-}
+/** The same course with `change(surface)` in place of each of its surfaces. */
+export const alteredCourse = (course, change) => ({
+  ...course,
+  turns: course.turns.map(change),
+  legs: course.legs.map(({ medium, sheets }) => ({ medium, sheets: sheets.map(change) })),
+  end: change(course.end),
+});
 
 /** From the source to the end. */
 export const forwardPath = ({ turns, legs, end, gainAt }) =>

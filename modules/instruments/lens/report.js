@@ -131,10 +131,25 @@ export function focalLengths(elements) {
   return figures ? lengthsOf(figures) : { eflMm: null, bflMm: null };
 }
 
-/** Likewise its `foci` and then its `principalPoints`, in one list. */
+const marksOf = ({ optics, sides, front, back }) => ({
+  axis: axisBefore(optics[0]),
+  backAxis: axisAfter(optics.at(-1)),
+  ...(sides && {
+    foci: [front.focus, back.focus],
+    principalPoints: sides.map(({ principalPoint }) => principalPoint),
+  }),
+});
+
+/** Likewise what the board shows of it: its axes, its `foci` and its `principalPoints`. */
+export function lensMarks(elements, wavelengthNm = workingWavelength(elements)) {
+  const { figures } = measureSystem(elements, wavelengthNm);
+  return figures ? marksOf(figures) : {};
+}
+
+/** Those points in one list. */
 export const cardinalPoints = memoized((elements) => {
-  const { front, back, sides } = measureSystem(elements, workingWavelength(elements)).figures ?? {};
-  return sides ? [front.focus, back.focus, ...sides.map((side) => side.principalPoint)] : [];
+  const { foci = [], principalPoints = [] } = lensMarks(elements);
+  return [...foci, ...principalPoints];
 });
 
 /** The System that a lens report would describe, among whole elements, or null. */
@@ -154,15 +169,14 @@ export function lensReport(givenElements, givenWavelengthNm) {
   const { system, figures, problem } = measureSystem(elements, wavelengthNm);
   if (problem) return noReport(problem);
 
-  const { optics, sides, front, back } = figures;
+  const { optics, sides, front } = figures;
   const crossings = optics.map(({ crossing }) => crossing);
   const common = {
     problem: null,
     reason: null,
     lensIds: [...new Set(crossings.filter(hasAxis).map(({ element }) => element.id))],
     wavelengthNm,
-    axis: axisBefore(optics[0]),
-    backAxis: axisAfter(optics.at(-1)),
+    ...marksOf(figures),
     ...lengthsOf(figures),
   };
   if (!sides)
@@ -178,8 +192,6 @@ export function lensReport(givenElements, givenWavelengthNm) {
     fNumber: Math.abs(common.eflMm) / (highMm - lowMm),
     frontPrincipalMm: sides[0].focalMm - sides[0].focusMm,
     backPrincipalMm: sides[1].focusMm - sides[1].focalMm,
-    foci: [front.focus, back.focus],
-    principalPoints: sides.map(({ principalPoint }) => principalPoint),
     ...aberrations(system, figures, -lowMm > highMm ? lowMm : highMm),
   };
 }
