@@ -224,7 +224,8 @@ export function withSurfaces(elements, train, surfaces) {
   const changed = elements.map((element) => {
     if (!after.has(element.id))
       return isFilter(element) && !element.locked ? keptInGap(element, placed, moved) : element;
-    if (sameData(before.get(element.id), after.get(element.id))) return element;
+    const facesIn = (faces) => faces.get(element.id).map((face) => ({ ...face, thicknessMm: 0 }));
+    if (sameData(facesIn(before), facesIn(after))) return element;
     const { frame, props } = changesTo(element);
     const { x, y, angleDeg } = elementAt(frame, element.kind, element.props);
     const isTurned = exact(remainder(angleDeg - element.angleDeg, 360)) !== 0;

@@ -118,13 +118,22 @@ export function findPupil(path, tuning, start, a, mayStop = () => true) {
   return probe.stop < 0 ? null : probe.fit(tuning);
 }
 
-const WALKING_STEPS = 4;
+const WALK = { longestStride: 1 / 4, mostFalls: 8 };
 
-/** Carries a pupil in a few steps through `startAt(part)`, from 0 to 1. Null if it is lost. */
+/**
+ * Carries a pupil through `startAt(part)`, from 0 to 1. Each stride is aimed along the last, and is
+ * halved where it loses the pupil, as it may in a wide-angle lens. Null if it stays lost.
+ */
 export function walkPupil(pupil, tuning, startAt) {
-  let here = pupil;
-  for (let step = 1; step < WALKING_STEPS; step++) {
-    here = here.aimedFrom(startAt(step / WALKING_STEPS), tuning) ?? here;
+  let [here, done, stride, falls, slopeA, slopeB] = [pupil, 0, WALK.longestStride, 0, 0, 0];
+  while (done < 1) {
+    stride = Math.min(stride, WALK.longestStride, 1 - done);
+    const next = here.aimedFrom(startAt(done + stride), tuning, slopeA * stride, slopeB * stride);
+    if (next) {
+      [slopeA, slopeB] = [(next.a - here.a) / stride, (next.b - here.b) / stride];
+      [here, done, stride] = [next, done + stride, 2 * stride];
+    } else if (++falls > WALK.mostFalls) return null;
+    else stride /= 2;
   }
-  return here.aimedFrom(startAt(1), tuning);
+  return here;
 }
