@@ -65,7 +65,7 @@ export function* improveLens({ elements, conditions, goal = {} }, report) {
   if (haveOverlap(rows, prescription.surfaces)) return { problem: "overlap" };
   const varied = { ...USUALLY_VARIED, ...goal.varied };
   const held = { ...USUALLY_HELD, ...goal.held };
-  const freedoms = freedomsOf(rows, varied.screen).filter(
+  const freedoms = freedomsOf(rows, varied.focus).filter(
     ({ kind, row }) => varied[kind] && !goal.except?.[kind]?.includes(row.number),
   );
   if (freedoms.length === 0) return { problem: "nothingVaries" };
@@ -78,7 +78,7 @@ export function* improveLens({ elements, conditions, goal = {} }, report) {
   // A lens of another focal length is what was asked for, even if it is less sharp.
   const isRefigured = focalMm && Math.abs(focalMm / lens.focalMm - 1) > SAME_FOCAL_LENGTH;
   const iris = irisOf(lens);
-  const movesScreen = freedoms.some(({ kind }) => kind === "screen");
+  const movesScreen = freedoms.some(({ kind }) => kind === "focus");
   const slacksOf = createLimits(lens, { held, movesScreen, isRefigured, iris }, first);
   const [vary, fieldWith] = [createVariation(lens, freedoms, focalMm), createRefitter(lens)];
 

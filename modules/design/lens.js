@@ -32,6 +32,7 @@ import { landingsOf, openPartOf } from "./bundles.js";
 const FIELD_PARTS = [0, 0.7, 1];
 const FARTHEST_MM = 1e6;
 const STEEPEST_DEG = 80;
+const FILLS = 0.8;
 const LIT = { rays: 64, fewest: 6 };
 const NARROWING = { factor: 0.9, tries: 40 };
 
@@ -48,6 +49,17 @@ function hasRealFocus(rows, defocusMm) {
   const aheadMm =
     sumOf(behind, (row) => Math.abs(row.thicknessMm)) + rows.at(-1).onward * defocusMm;
   return aheadMm > 0 && aheadMm < FARTHEST_MM / 10;
+}
+
+/** A beam that fills a lens with a field of view is no stop: slanting light enters it elsewhere. */
+function fieldOnto(screen, elements, { fields }) {
+  const source = elements.find((it) => it.enabled && isSource(it));
+  const field = fieldOf(
+    elements.filter((it) => it === source || !isSource(it)),
+    screen.id,
+  );
+  const opened = fields.values.length > 1 && field?.opened();
+  return opened && field.known.area > FILLS * opened.known.area ? opened : field;
 }
 
 const heightOf = ({ scene }, edge) => (scene.isFar ? Math.tan(edge * RADIANS_PER_DEGREE) : edge);
@@ -93,11 +105,7 @@ export function lensUnderTest(given, conditions = {}) {
   const { role, parts: [screen] } = rows.at(-1); // prettier-ignore
   if (role !== SURFACE.IMAGE || isEye(screen)) return { problem: "noScreen", focalMm };
 
-  const source = elements.find((it) => it.enabled && isSource(it));
-  const field = fieldOf(
-    elements.filter((it) => it === source || !isSource(it)),
-    screen.id,
-  );
+  const field = fieldOnto(screen, elements, prescription);
   const edge = field ? edgeOf(field, prescription, conditions.edge) : undefined;
   if (edge === undefined) return { problem: "dark", focalMm };
   return {

@@ -19,7 +19,7 @@ const CHANGES = {
   gaps: lengthen,
   thicknesses: lengthen,
   // It is set last, from the focus.
-  screen() {},
+  focus() {},
 };
 
 /** `corrected(point)`: the nearby point at which the lens has that focal length, or null. */
@@ -53,7 +53,7 @@ function createCorrector(freedoms, focalAt, focalMm) {
 export function createVariation({ prescription, rows, paraxialOf }, freedoms, focalMm) {
   const sizeMm = Math.max(...rows.slice(0, -1).map(({ widthMm }) => widthMm));
   const focusing = focusingRowOf(rows);
-  const screenAt = freedoms.findIndex(({ kind }) => kind === "screen");
+  const screenAt = freedoms.findIndex(({ kind }) => kind === "focus");
   const lengthOf = (surfaces) => surfaces.reduce((sum, { thicknessMm }) => sum + thicknessMm, 0);
 
   function surfacesAt(point) {

@@ -32,6 +32,12 @@ export class Field {
     );
   }
 
+  /** The same with only real edges to stop the light, and not its source's own width; or null. */
+  opened() {
+    const open = (surface) => (surface.elementId ? surface : { ...surface, outerMm: Infinity });
+    return Field.along(this.scene, alteredCourse(this.course, open));
+  }
+
   /** The same route and the same glasses, with `change(surface)` in place of each surface. */
   altered(change) {
     const course = alteredCourse(this.course, change);

@@ -1,13 +1,13 @@
 // What an optimiser may change in a lens without moving a locked part or changing what a part is.
 import { isFlat, SURFACE } from "./surfaces.js";
 
-/** @typedef {{kind: "curvatures" | "gaps" | "thicknesses" | "conics" | "screen", row: import("./rows.js").Row}} Freedom */
+/** @typedef {{kind: "curvatures" | "gaps" | "thicknesses" | "conics" | "focus", row: import("./rows.js").Row}} Freedom */
 
 /** The kinds of Freedom, each with whether it is taken unless one says otherwise. */
 export const USUALLY_VARIED = Object.freeze({
   curvatures: true,
   gaps: true,
-  screen: true,
+  focus: true,
   thicknesses: false,
   conics: false,
 });
@@ -52,7 +52,7 @@ export function freedomsOf(rows, mayMove) {
   const rules = {
     curvatures: canBend,
     gaps: (row) => canShift(row) && !row.lens,
-    screen: (row) => isScreenFree && row === focusing,
+    focus: (row) => isScreenFree && row === focusing,
     thicknesses: (row) => canShift(row) && row.lens && isOfCurvedPart({ parts: [row.lens] }),
     conics: (row) => canBend(row) && row.radiusMm !== null,
   };

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 

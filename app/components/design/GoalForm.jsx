@@ -67,7 +67,7 @@ export default function GoalForm({ rows, focalMm, goal, disabled, onChange }) {
   const [isBySurface, setBySurface] = useState(Object.values(goal.except).flat().length > 0);
   const setterOf = (group, id) => (value) =>
     onChange({ ...goal, [group]: { ...goal[group], [id]: value } });
-  const kinds = [...groupBy(freedomsOf(rows, goal.varied.screen), ({ kind }) => kind)];
+  const kinds = [...groupBy(freedomsOf(rows, goal.varied.focus), ({ kind }) => kind)];
   const hasChoice = ([kind, freedoms]) => goal.varied[kind] && freedoms.length > 1;
   const heldTick = (id) => ({
     title: t(`design:improve.held.${id}.title`),
