@@ -19,7 +19,7 @@ const PAGES = {
     puzzle: "puzzles/:id",
     course: "course",
     lesson: "course/:id",
-    practice: "practice/:id/:seed?",
+    practice: "practice/:id/:seed?/:syllabus?",
     tasks: "tasks",
     task: "tasks/:id",
     answers: "tasks/:id/answers",

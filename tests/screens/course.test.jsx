@@ -42,3 +42,21 @@ test("under Radians, a question and its answer are both in radians", async () =>
   await press("Test my prediction");
   expect(await screen.findByText("As you predicted")).toBeOnTheScreen();
 });
+
+test("a learner who cannot draw is told each answer, and completes the lesson", async () => {
+  const press = await continueAfter([
+    "aim",
+    "measure",
+    "from-the-mirror",
+    "why",
+    "turn-the-mirror",
+  ]);
+  for (const answer of [/^The normal is not light/, /lies between the incident ray/]) {
+    await press("Show the answer without drawing");
+    expect(await screen.findByTestId("outcome")).toHaveTextContent(/Here is the answer/);
+    expect(screen.getByText(answer)).toBeOnTheScreen();
+    await press("Continue");
+  }
+  await press("Steps");
+  expect(await screen.findAllByLabelText(/, done$/)).toHaveLength(7);
+});

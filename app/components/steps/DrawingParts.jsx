@@ -4,6 +4,7 @@ import { isDrawn } from "../../../modules/steps/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useIsPresented } from "../../hooks/present/usePen.js";
+import Button from "../Button.jsx";
 import Chip from "../Chip.jsx";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
@@ -23,8 +24,8 @@ export function MarkIcon({ isRight, ...icon }) {
   );
 }
 
-/** Which part of a drawing is in hand, and how to draw it. */
-export default function DrawingParts({ play: { step, attempts }, words, drawing }) {
+/** Which part of a drawing is in hand, and how to draw it. `onSkip` serves whoever cannot draw. */
+export default function DrawingParts({ play: { step, attempts }, words, drawing, onSkip }) {
   const styles = useStyles();
   const { hasMouse } = useServices().device;
   const isPresented = useIsPresented();
@@ -68,6 +69,9 @@ export default function DrawingParts({ play: { step, attempts }, words, drawing 
         <Text variant="caption" tone="faint" style={styles.inset}>
           {t("steps:drawing.keys")}
         </Text>
+      )}
+      {onSkip && !isPresented && (
+        <Button compact kind="quiet" label={t("steps:drawing.skip")} onPress={onSkip} />
       )}
     </>
   );

@@ -87,7 +87,9 @@ export default function StepPlayer({
       {isOpen && step.kind === "number" && (
         <NumberAnswer play={play} words={words} onSubmit={submit} />
       )}
-      {isOpen && drawing && <DrawingParts {...{ play, words, drawing }} />}
+      {isOpen && drawing && (
+        <DrawingParts {...{ play, words, drawing }} onSkip={onHandIn ? null : play.showAnswer} />
+      )}
     </StepLayout>
   );
 }

@@ -69,8 +69,15 @@ function defineLesson(topic, written) {
   };
 }
 
-/** A unit's id is also the topic of its words. `problems` maps ids to `(random) => step`. */
-export const defineUnit = ({ id, lessons, problems = {} }, number = null) => ({
+/** Those of the lesson that teaches a problem. Where all of a unit's lessons agree, none need be named. */
+const syllabiOfProblem = (name, lessons, taughtIn) =>
+  (taughtIn ? lessons.find(({ id }) => taughtIn[id]?.includes(name)) : lessons[0]).syllabi;
+
+/**
+ * A unit's id is also the topic of its words. `problems` maps ids to `(random) => step`, and
+ * `taughtIn` maps the ids of lessons to those of their problems.
+ */
+export const defineUnit = ({ id, lessons, problems = {}, taughtIn }, number = null) => ({
   id,
   number,
   get title() {
@@ -79,6 +86,7 @@ export const defineUnit = ({ id, lessons, problems = {} }, number = null) => ({
   lessons: lessons.map((lesson) => defineLesson(id, lesson)),
   problems: Object.entries(problems).map(([name, write]) => ({
     id: name,
+    syllabi: syllabiOfProblem(name, lessons, taughtIn),
     make: (random, place) =>
       withWords({ ...write(random), id: `${name}-${place}` }, id, `${id}:problems.${name}`),
   })),

@@ -1,7 +1,7 @@
 // `records` are those of store/courseSlices.js.
 
-export const inSyllabus = (lessons, syllabus) =>
-  lessons.filter(({ syllabi }) => syllabus === "all" || syllabi.includes(syllabus));
+export const inSyllabus = (lessonsOrProblems, syllabus) =>
+  lessonsOrProblems.filter(({ syllabi }) => syllabus === "all" || syllabi.includes(syllabus));
 
 export const countDone = (lessons, records) =>
   lessons.filter(({ id }) => records[id]?.isDone).length;

@@ -1,38 +1,19 @@
-import { NAMED_LIGHTS, NAMED_SURFACES } from "../../../../modules/studio/index.js";
 import { nameAt } from "../marks.js";
 import { aimedAt, eyeLookingAt, preset, screen } from "../parts.js";
-import { GLOW } from "../shadows/bench.js";
-import { FILTER_BOUNDS, filterBench, filterNames, glowing, NM, receives } from "./bench.js";
+import {
+  cardBench,
+  cardStep,
+  FILTER_BOUNDS,
+  filterBench,
+  filterNames,
+  glowing,
+  LOOKS_BLACK,
+  NM,
+  receives,
+  sees,
+} from "./bench.js";
 
-const CARD = [65, 0];
-
-const cardBench = (surface, light) => ({
-  elements: [
-    preset("lamp", "lamp", {
-      ...aimedAt(CARD, 15, 155),
-      ...NAMED_LIGHTS[light],
-      spreadDeg: 12,
-      rayCount: 3,
-    }),
-    preset("white-card", "card", {
-      x: CARD[0],
-      lengthMm: 50,
-      opaqueBack: true,
-      ...NAMED_SURFACES[surface],
-    }),
-    eyeLookingAt("eye", [-65, 40], CARD, { lengthMm: 8 }),
-  ],
-  overlays: { ...GLOW, brightness: 0.6 },
-});
-const cardStep = (surface) => ({
-  scheme: cardBench(surface, "white"),
-  bounds: [[-115, -60], [100, 62]], // prettier-ignore
-  marks: [nameAt([CARD[0], 36], `${surface}Card`)],
-});
-const LOOKS_BLACK = ["not", receives("eye")];
-const [SEES_RED, SEES_BLUE] = ["red", "blue"].map((light) =>
-  receives("eye", NAMED_LIGHTS[light].wavelengthsNm[0]),
-);
+const [SEES_RED, SEES_BLUE] = ["red", "blue"].map(sees);
 
 const spotlight = (colour, angleDeg) =>
   preset("beam", colour, {

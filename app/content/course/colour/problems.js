@@ -1,25 +1,35 @@
 import { sinDeg } from "../../../../modules/basics/index.js";
-import { amountBetween } from "../parts.js";
+import { nameAt } from "../marks.js";
+import { aimedAt, amountBetween, preset, prism } from "../parts.js";
 import { ENTRY, indexOf, normalAt } from "../refraction/bench.js";
 import {
   BLOCK_BOUNDS,
   blockBench,
+  cardBench,
+  cardStep,
   CRITICAL,
+  DISPERSIVE_PRISM,
   FIBRE_BOUNDS,
   FIBRE_NAMES,
   fibreBench,
   FILTER_BOUNDS,
   filterBench,
   filterNames,
+  glowing,
   INSIDE_I,
+  LOOKS_BLACK,
   NM,
   receives,
+  sees,
 } from "./bench.js";
 
 const N = indexOf("block");
 const FIGURES = { c: CRITICAL, sinC: ["sin", CRITICAL] };
 const IN_BLOCK = { bounds: BLOCK_BOUNDS, figures: { ...FIGURES, n: N, i: INSIDE_I } };
 const FROM_SURFACE = { id: "fromSurface", value: ["-", 90, CRITICAL] };
+
+const PRIMARIES = ["red", "green", "blue"];
+const ORDERS_OF_THREE = [[0, 2, 1], [2, 0, 1], [1, 2, 0]]; // prettier-ignore
 
 // prettier-ignore
 const FILTER_PAIRS = [
@@ -60,7 +70,7 @@ export default {
       light: "off",
       marks: filterNames(...tints),
       options: [
-        ...["red", "green", "blue"].map((id) => ({ id, holds: receives("screen", NM[id]) })),
+        ...PRIMARIES.map((id) => ({ id, holds: receives("screen", NM[id]) })),
         { id: "none", holds: ["not", receives("screen")] },
       ],
     };
@@ -100,4 +110,52 @@ export default {
       mistakes: [{ id: "inAir", value: ["asin", ["/", 1, core]] }, FROM_SURFACE],
     };
   },
+
+  "card-in-light": (random) => {
+    const surface = random.pick(["yellow", "cyan", "magenta"]);
+    const light = random.pick(PRIMARIES);
+    const { bounds, marks } = cardStep(surface);
+    return {
+      kind: "choose",
+      scheme: cardBench(surface, light),
+      bounds,
+      light: "off",
+      marks: [...marks, nameAt([-85, -20], light)],
+      options: [
+        ...PRIMARIES.map((id) => ({ id, holds: sees(id) })),
+        { id: "black", holds: LOOKS_BLACK },
+      ],
+    };
+  },
+
+  "order-of-colours": (random) => {
+    const shortestNm = amountBetween(random, 410, 470, 10);
+    const wavelengthsNm = random.pick(ORDERS_OF_THREE).map((rank) => shortestNm + 100 * rank);
+    const deviations = wavelengthsNm.map((wavelengthNm) => ["deviation", "ray", { wavelengthNm }]);
+    const ids = ["first", "second", "third"];
+    return {
+      kind: "choose",
+      scheme: glowing(
+        preset("white-light", "ray", { ...aimedAt([-15, 0], 21, 45), wavelengthsNm }),
+        prism("prism", DISPERSIVE_PRISM),
+      ),
+      bounds: [[-90, -70], [130, 40]], // prettier-ignore
+      light: "off",
+      figures: {
+        ...Object.fromEntries(ids.map((id, i) => [id, ["nm", wavelengthsNm[i]]])),
+        shortest: ["nm", shortestNm],
+      },
+      options: ids.map((id, i) => ({
+        id,
+        holds: ["near", deviations[i], ["max", ...deviations], 0.001],
+      })),
+    };
+  },
+};
+
+export const taughtIn = {
+  "critical-angle": ["critical-angle", "in-or-out", "index-from-critical"],
+  "fibres-and-mirages": ["fibre-cladding"],
+  "spectrum-and-rainbow": ["order-of-colours"],
+  "filters-and-sky": ["two-filters", "card-in-light"],
 };

@@ -13,15 +13,23 @@ import {
   slit,
 } from "../parts.js";
 import { withRays } from "../refraction/bench.js";
-import { CRITICAL, glowing, INSIDE_I, IS_TRAPPED, NM, receives, reflectedAt } from "./bench.js";
+import {
+  CRITICAL,
+  DISPERSIVE_PRISM,
+  glowing,
+  INSIDE_I,
+  IS_TRAPPED,
+  NM,
+  receives,
+  reflectedAt,
+} from "./bench.js";
 
-// Both disperse several times more than real glass and water, so that a phone can show each colour.
-const GLASS = { sideMm: 45, glass: { A: 1.42, B: 0.04 }, coated: true };
+// Like the prism, it disperses several times more than real water.
 const RAIN = { glass: { A: 1.305, B: 0.012 } };
 
 /** Green light passes each prism symmetrically, through its centre, and turns by twice this. */
 const TURN_DEG = 21.25;
-const HALF_PATH_MM = GLASS.sideMm / 3;
+const HALF_PATH_MM = DISPERSIVE_PRISM.sideMm / 3;
 
 const FIRST = along([-65, 0], TURN_DEG, -HALF_PATH_MM);
 const SECOND = along([45, 0], -TURN_DEG, HALF_PATH_MM);
@@ -29,14 +37,14 @@ const SECOND = along([45, 0], -TURN_DEG, HALF_PATH_MM);
 const afterPrism = (...others) =>
   glowing(
     preset("white-light", "ray", aimedAt(along(FIRST, TURN_DEG, -HALF_PATH_MM), 2 * TURN_DEG, 28)),
-    prism("prism", { ...past(FIRST, TURN_DEG, 0), ...GLASS }),
+    prism("prism", { ...past(FIRST, TURN_DEG, 0), ...DISPERSIVE_PRISM }),
     ...others,
   );
 const card = (y) => slit("card", { x: 25, y, widthMm: 3, lengthMm: 64 });
 
 const TWO_PRISMS = afterPrism(
   card(0),
-  prism("second", { ...past(SECOND, -TURN_DEG, 0), ...GLASS }),
+  prism("second", { ...past(SECOND, -TURN_DEG, 0), ...DISPERSIVE_PRISM }),
   screen("screen", {
     ...past(along(SECOND, -TURN_DEG, HALF_PATH_MM), -2 * TURN_DEG, 42),
     lengthMm: 44,

@@ -1,5 +1,5 @@
 import grating from "./grating.js";
-import problems from "./problems.js";
+import problems, { taughtIn } from "./problems.js";
 import resolution from "./resolution.js";
 import singleSlit from "./singleSlit.js";
 import widthAndSeparation from "./widthAndSeparation.js";
@@ -8,4 +8,5 @@ export default {
   id: "diffraction",
   lessons: [singleSlit, widthAndSeparation, grating, resolution],
   problems,
+  taughtIn,
 };

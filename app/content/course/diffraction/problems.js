@@ -61,4 +61,27 @@ export default {
 
   "least-aperture": (random) =>
     leastAperture(someWavelength(random), random.pick([0.008, 0.01, 0.02])),
+
+  "minimum-angle": (random) => {
+    const angle = angleOfOrder(1);
+    const widthMm = random.pick([0.002, 0.0025, 0.004]);
+    return {
+      kind: "number",
+      ...slitBench({ wavelengthNm: someWavelength(random), widthMm, screenMm: 200, spanMm: 160 }),
+      light: "off",
+      figures: { ...SLIT_FIGURES, sine: ["sin", angle], angle },
+      value: angle,
+      mistakes: [
+        { id: "whole", value: ["*", 2, angle] },
+        { id: "half", value: ["asin", ["/", ["sin", angle], 2]] },
+      ],
+    };
+  },
+};
+
+export const taughtIn = {
+  "single-slit": ["central-width", "slit-width", "minimum-angle"],
+  "width-and-separation": ["missing-order"],
+  "diffraction-grating": ["grating-angle", "highest-order"],
+  resolution: ["least-aperture"],
 };

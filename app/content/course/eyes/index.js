@@ -1,6 +1,6 @@
 import eyeAndCamera from "./eyeAndCamera.js";
 import microscope from "./microscope.js";
-import problems from "./problems.js";
+import problems, { taughtIn } from "./problems.js";
 import shortAndLongSight from "./shortAndLongSight.js";
 import telescopes from "./telescopes.js";
 
@@ -8,4 +8,5 @@ export default {
   id: "eyes",
   lessons: [eyeAndCamera, shortAndLongSight, microscope, telescopes],
   problems,
+  taughtIn,
 };

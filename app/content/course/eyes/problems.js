@@ -1,12 +1,16 @@
 import { amountBetween, parameter } from "../parts.js";
 import {
   ANGULAR_SCALE,
+  distant,
   eyeBench,
   EYEPIECE_F,
   inMetres,
   lensNames,
   microscope,
+  MODEL_EYE_MARKS,
+  modelEye,
   NEAR_POINT,
+  objectAt,
   OBJECTIVE_F,
   OBJECTIVE_SCALE,
   SPECTACLES,
@@ -50,6 +54,26 @@ export default {
       mistakes: [
         { id: "converging", value: ["-", SPECTACLES] },
         { id: "focalLength", value: ["-", inMetres(far)] },
+      ],
+    };
+  },
+
+  "which-spectacles": (random) => {
+    const object = random.pick([objectAt(-145, distant(3)), objectAt(-150, { heightMm: 12 })]);
+    const imageX = ["imageX", "lens"];
+    const isShort = object.props.atInfinity;
+    return {
+      kind: "choose",
+      scheme: modelEye(amountBetween(random, 42, 50, 2), object),
+      bounds: [[-160, -44], [20, 46]], // prettier-ignore
+      marks: MODEL_EYE_MARKS,
+      showsReadings: false,
+      right: isShort ? "shortDiverging" : "longConverging",
+      options: [
+        { id: "shortConverging" },
+        { id: "shortDiverging", holds: ["<", imageX, 0] },
+        { id: "longConverging", holds: [">", imageX, 0] },
+        { id: "longDiverging" },
       ],
     };
   },
@@ -110,4 +134,10 @@ export default {
       { id: "subtracted", value: ["-", OBJECTIVE_F, EYEPIECE_F] },
     ],
   }),
+};
+
+export const taughtIn = {
+  "short-and-long-sight": ["short-sight", "which-spectacles", "long-sight"],
+  microscope: ["microscope-magnification"],
+  telescopes: ["telescope-magnification", "telescope-length"],
 };

@@ -83,3 +83,10 @@ export default {
     };
   },
 };
+
+export const taughtIn = {
+  "concave-mirrors": ["mirror-diagram"],
+  "convex-mirrors": ["concave-mirror", "convex-mirror"],
+  "lens-equation": ["focal-length", "magnifier"],
+  "making-a-lens": ["lenses-in-contact"],
+};

@@ -28,7 +28,7 @@ const surface = (incidenceDeg, index = CROWN_INDEX) => ({
 
 export default {
   id: "practical-brewsters-angle",
-  syllabi: ["cbse12", "ap", "aLevel", "ib"],
+  syllabi: ["ap", "aLevel"],
   cover: {
     elements: [rayBox(BREWSTER_DEG), layer("block", CROWN_INDEX, { widthMm: 140, depthMm: 30 })],
     overlays: { polarization: true, brightness: 0.5 },
@@ -71,7 +71,7 @@ export default {
       kind: "number",
       scheme: surface(BREWSTER_DEG),
       figures: { measured: ["tan", I] },
-      value: N,
+      value: ["tan", I],
       label: "index",
       mistakes: [
         { id: "sine", value: ["sin", I] },

@@ -18,7 +18,7 @@ const turning = (of, step, label) => ({ of, set: "axis", range: [0, 90], step, l
 
 export default {
   id: "practical-malus-law",
-  syllabi: ["cbse12", "ap", "aLevel", "ib"],
+  syllabi: ["ap", "aLevel"],
   cover: bench(45),
   everyStep: {
     bounds: [[-92, -28], [92, 44]], // prettier-ignore

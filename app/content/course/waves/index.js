@@ -1,6 +1,6 @@
 import doubleSlit from "./doubleSlit.js";
 import polarization from "./polarization.js";
-import problems from "./problems.js";
+import problems, { taughtIn } from "./problems.js";
 import thinFilms from "./thinFilms.js";
 import wavefronts from "./wavefronts.js";
 
@@ -8,4 +8,5 @@ export default {
   id: "waves",
   lessons: [wavefronts, polarization, doubleSlit, thinFilms],
   problems,
+  taughtIn,
 };

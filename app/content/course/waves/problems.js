@@ -1,5 +1,16 @@
 import { amountBetween, parameter } from "../parts.js";
-import { FILM_INDEX, filmBench, polarizerBench, READING, THICKNESS } from "./bench.js";
+import {
+  FILM_INDEX,
+  filmBench,
+  inAir,
+  inBlock,
+  INDEX,
+  polarizerBench,
+  READING,
+  THICKNESS,
+  WAVE_BOUNDS,
+  waveBench,
+} from "./bench.js";
 import {
   brewsterAngle,
   fringeSpacing,
@@ -14,12 +25,19 @@ const someSlits = (random) => ({
   screenMm: random.pick([1000, 1200]),
 });
 
+const someBlock = (random) => ({
+  wavelengthNm: someWavelength(random),
+  index: amountBetween(random, 1.3, 1.9, 0.1),
+});
+
+const intoBlock = (random) => ({
+  kind: "number",
+  scheme: waveBench(someBlock(random)),
+  bounds: WAVE_BOUNDS,
+});
+
 export default {
-  "wavelength-inside": (random) =>
-    wavelengthInside({
-      wavelengthNm: someWavelength(random),
-      index: amountBetween(random, 1.3, 1.9, 0.1),
-    }),
+  "wavelength-inside": (random) => wavelengthInside(someBlock(random)),
 
   malus: (random) => {
     const angle = parameter("analyser", "axis");
@@ -37,6 +55,17 @@ export default {
   },
 
   "fringe-spacing": (random) => fringeSpacing(someSlits(random)),
+
+  frequency: (random) => ({
+    ...intoBlock(random),
+    figures: {
+      c: inAir("speed"),
+      wavelength: WAVELENGTH,
+      nanometres: ["plain", WAVELENGTH],
+      answer: inAir("frequency"),
+    },
+    value: inAir("frequency"),
+  }),
 
   "bright-film": (random) => {
     const film = {
@@ -66,5 +95,19 @@ export default {
 
   "wavelength-from-fringes": (random) => wavelengthFromFringes(someSlits(random)),
 
+  "index-from-wavelengths": (random) => ({
+    ...intoBlock(random),
+    figures: { outside: WAVELENGTH, inside: inBlock("wavelength"), n: INDEX },
+    value: INDEX,
+    mistakes: [{ id: "inverted", value: ["/", 1, INDEX] }],
+  }),
+
   brewster: (random) => brewsterAngle(amountBetween(random, 1.4, 2.4, 0.05)),
+};
+
+export const taughtIn = {
+  wavefronts: ["wavelength-inside", "frequency", "index-from-wavelengths"],
+  polarization: ["malus", "brewster"],
+  "double-slit": ["fringe-spacing", "wavelength-from-fringes"],
+  "thin-films": ["bright-film"],
 };
