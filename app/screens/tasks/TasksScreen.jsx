@@ -22,7 +22,7 @@ function TaskRow({ entry: { id, title, isOwn, savedAt }, navigation }) {
   const remove = useDeleting();
   const count = useSelector((state) => savedClasses.selectEntries(state)[id]?.count ?? 0);
   const name = title || t("library:card.cannotOpen");
-  const date = new Date(savedAt).toLocaleDateString(currentLanguage(), {
+  const date = new Date(savedAt).toLocaleDateString(currentLanguage().locale, {
     day: "numeric",
     month: "short",
   });

@@ -3,6 +3,7 @@ import { cosDeg, sinDeg } from "../../basics/index.js";
 import {
   FEWEST_GRATING_OPENINGS,
   hasPolarizingAxis,
+  isBlock,
   isDiffractor,
   takesReadings,
 } from "../../kinds/index.js";
@@ -69,11 +70,13 @@ export function diffractionTopic({ source, elements }) {
 }
 
 /** @returns {?import("./topics.js").Topic} */
-export function polarizerTopic({ elements }) {
+export function polarizerTopic({ source, elements }) {
   const [first, last, ...others] = elements.filter(hasPolarizingAxis);
   const meter = elements.find(takesReadings);
   if (!last || others.length > 0 || !meter || !isQuickToRead(elements)) return null;
   const intensity = ["intensity", meter.id];
+  // A material between them may turn each colour by another angle.
+  const canBeDark = source.props.wavelengthsNm.length === 1 || !elements.some(isBlock);
   return {
     mover: turnOfAxis(last),
     facts: {
@@ -85,6 +88,6 @@ export function polarizerTopic({ elements }) {
       },
       transmitted: { value: intensity, from: ["axes"], law: (degrees) => cosDeg(degrees) ** 2 / 2 },
     },
-    questions: { dark: { kind: "reach", until: ["<", intensity, 0.002] } },
+    questions: { dark: canBeDark && { kind: "reach", until: ["<", intensity, 0.002] } },
   };
 }
