@@ -3,7 +3,7 @@
 //
 // A PUZZLE (app/content/puzzles)
 //   {id, chapter, type, title, goal, hints, lesson, bounds, closed, board, annotations, toolkit,
-//    targets, showsFoci, predictTolerance}; a toolkit entry is {kind, count, props, label}
+//    targets, showsFoci, overlays, predictTolerance}; a toolkit entry is {kind, count, props, label}
 //   type "route" adds {minPieces, solution, liquidIds}; "predict" adds {follow, misconception}
 //
 // THE BOARD

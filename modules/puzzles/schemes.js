@@ -6,12 +6,12 @@ import { cornersOfBox } from "./geometry.js";
 export const boardCorners = ({ bounds }) => cornersOfBox(bounds);
 
 // The elements keep their identity, so that the board redraws only the piece that moves.
-export const playScheme = ({ id, title, board, annotations }, pieces) => ({
-  ...createScheme({ id, name: title, annotations }),
+export const playScheme = ({ id, title, board, annotations, overlays }, pieces) => ({
+  ...createScheme({ id, name: title, annotations, overlays }),
   elements: [...board, ...pieces],
 });
 
-export function studioScheme({ title, board, annotations, showsFoci, targets }, pieces) {
+export function studioScheme({ title, board, annotations, overlays, showsFoci, targets }, pieces) {
   const labels = targets.map((target, i) => ({
     id: `target-${i + 1}`,
     kind: "label",
@@ -20,7 +20,7 @@ export function studioScheme({ title, board, annotations, showsFoci, targets }, 
   }));
   return createScheme({
     name: title,
-    overlays: { axis: showsFoci },
+    overlays: { ...overlays, axis: showsFoci },
     elements: [...board, ...pieces].map((element) => ({ ...element, locked: false })),
     annotations: [...annotations, ...labels],
   });

@@ -5,8 +5,11 @@ import { chapters, puzzles } from "../../app/content/puzzles/index.js";
 import { distance, originOf, toWorld } from "../../modules/basics/index.js";
 import { worldOutlineOf } from "../../modules/engine/index.js";
 import {
+  chapterProgress,
   fireBeam,
   isInBox,
+  nextPuzzle,
+  recordAttempt,
   roomyPlace,
   studioScheme,
   toolkitPieces,
@@ -21,12 +24,29 @@ const pointsOf = ({ board, targets }) => [
   ...targets.map(originOf),
 ];
 
-test("each of the eight chapters has six routes and two predictions", () => {
-  assert.equal(chapters.map(({ number }) => number).join(""), "12345678");
+test("each of the ten chapters has six routes and two predictions", () => {
+  assert.equal(chapters.map(({ number }) => number).join(" "), "1 2 3 4 5 6 7 8 9 10");
   for (const chapter of chapters) {
     const count = (wanted) => chapter.puzzles.filter(({ type }) => type === wanted).length;
     assert.deepEqual([count("route"), count("predict")], [6, 2], chapter.id);
   }
+});
+
+test("someone who finished the first eight chapters keeps every star, and can begin both others", () => {
+  const win = ({ id }) => recordAttempt(undefined, { puzzleId: id, solved: true, stars: 3 });
+  const stored = Object.fromEntries(puzzles.slice(0, 64).map((it) => [it.id, win(it)]));
+  const progress = chapters.map((chapter) => chapterProgress(chapter, stored));
+  assert.deepEqual(
+    progress.map(({ stars }) => stars),
+    [...Array(8).fill(24), 0, 0],
+  );
+  for (const { records } of progress.slice(8)) {
+    assert.deepEqual(
+      records.map(({ state }) => state),
+      ["open", ...Array(7).fill("locked")],
+    );
+  }
+  assert.equal(nextPuzzle(chapters, stored), chapters[8].puzzles[0]);
 });
 
 test("no id or title is used twice", () => {

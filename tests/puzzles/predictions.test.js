@@ -31,6 +31,7 @@ const RIGHT = {
   pentaprism: { "ending 20 mm past the glass": [[126, 117], [87, 156], [87, 70]] },
   "tilted-slab": { "ending 53 mm past the glass": [[88, 135]] },
   "one-of-two": { "a shift that is half as large again": [[89, 110], [89, 151], [130, 151]] },
+  "curved-light": { "the curve as one corner": [[85, 86], [145, 55]] },
 };
 
 // prettier-ignore
@@ -45,6 +46,9 @@ const WRONG = {
   "half-disc": { "along the flat face": [[160, 110]] },
   "glancing-blow": { "through the mirror": [[160, 40]] },
   cornered: { "back the way it came": [[145, 53], [100, 25], [20, 75]] },
+  "diverging-ray": { "straight on": [[160, 105]] },
+  "toward-the-focus": { "back the way it came": [[0, 180]], "through the mirror": [[130, 75]] },
+  "curved-light": { "toward the lower index": [[85, 94], [145, 125]] },
 };
 
 /** Every order of up to `most` of the items, with none twice running. */

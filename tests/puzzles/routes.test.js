@@ -2,17 +2,21 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 
 import { puzzles } from "../../app/content/puzzles/index.js";
-import { fireBeam, placementProblem } from "../../modules/puzzles/index.js";
+import { fireBeam, placementProblem, posesOf } from "../../modules/puzzles/index.js";
 import { seededRandom } from "../support/seededRandom.js";
 import { randomLayout, solutionByFinger, solutionSlightlyOff } from "./support/layouts.js";
 
 function winRate(puzzle, layOut, tries) {
   const random = seededRandom(1);
+  // Snapping brings most tries to the same few layouts, and each is fired only once.
+  const outcomes = {};
   let wins = 0;
   for (let i = 0; i < tries; i++) {
     const pieces = layOut(puzzle, random);
     const isLegal = (piece) => !placementProblem(puzzle, pieces, piece);
-    if (fireBeam(puzzle, pieces).solved && pieces.every(isLegal)) wins++;
+    const layout = JSON.stringify(posesOf(pieces));
+    outcomes[layout] ??= fireBeam(puzzle, pieces).solved && pieces.every(isLegal);
+    if (outcomes[layout]) wins++;
   }
   return wins / tries;
 }

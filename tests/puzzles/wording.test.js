@@ -82,9 +82,10 @@ test("a deviation is rounded up, in the reader's unit", () => {
 });
 
 test("the lens equation follows the reader's sign convention", () => {
-  const puzzle = find("eye-of-the-needle");
-  assert.ok(puzzle.lesson.includes("1/u + 1/v = 1/f"));
-  assert.ok(inNotation(puzzle, { signConvention: "cartesian" }).lesson.includes("1/v − 1/u = 1/f"));
+  const lessonIn = (signConvention) =>
+    inNotation(find("same-size"), { signConvention }).lesson.replaceAll("\u00a0", " ");
+  assert.ok(lessonIn("realIsPositive").includes("1/u + 1/v = 1/f"));
+  assert.ok(lessonIn("cartesian").includes("1/v − 1/u = 1/f"));
 });
 
 test("a worded puzzle keeps its identity, so that its board is traced only once", () => {

@@ -22,6 +22,7 @@ export const RED_LIGHT = { wavelengthsNm: [RED] };
 export const BLUE_LIGHT = { wavelengthsNm: [BLUE] };
 export const THREE_COLOURS = { wavelengthsNm: [450, GREEN, RED] };
 export const WHITE_LIGHT = { wavelengthsNm: WHITE_LIGHT_NM };
+export const YELLOW_LIGHT = { wavelengthsNm: [588] };
 export const CYAN_LIGHT = { wavelengthsNm: [495] };
 
 export const polarizedAt = (polAngleDeg) => ({ polarization: "linear", polAngleDeg });
@@ -42,6 +43,15 @@ export const liquid = (solid) => ({ ...solid, isLiquid: true });
 const SHEET_MM = 24;
 
 export const mirror = (lengthMm = SHEET_MM) => part("mirror", "mirror", { lengthMm });
+
+/** Concave for a positive focal length. It faces light that travels along its angle. */
+export const curvedMirror = (focalMm, lengthMm, props) =>
+  part("mirror", named(focalMm > 0 ? "concaveMirror" : "convexMirror", { f: mm(focalMm) }), {
+    lengthMm,
+    curvatureMm: -2 * focalMm,
+    opaqueBack: true,
+    ...props,
+  });
 
 /** Coated, so that no reflection off a face can stand in for a mirror. */
 export const prism = (label, apexDeg, sideMm, props) =>
@@ -195,7 +205,27 @@ export const beam = (point, angleDeg, beamWidthMm, props) =>
 export const lamp = (point, angleDeg, spreadDeg, props) =>
   laser(point, angleDeg, { rayCount: BUNDLE_RAYS, spreadDeg, ...props });
 
+/** An arrow that stands on `point`, and sends the principal rays to the first lens or mirror. */
+export const object = (point, heightMm) =>
+  laser(point, 0, { ...YELLOW_LIGHT, mode: "object", heightMm });
+
+/** The `overlays` that mark each image, once there is light. */
+export const WITH_IMAGES = { images: true, objectArrows: true };
+
+/** Few rays, which are quick to trace. Behind IMAGE_WINDOW a target needs all but one of them. */
+export const IMAGE_LIGHT = { ...YELLOW_LIGHT, rayCount: 11 };
+export const IMAGE_WINDOW = { window: darkGlass(0.056) };
+
 export const target = ([x, y], radiusMm = 6) => ({ x, y, radiusMm });
+
+/** Targets `reachMm` from a point, each in a hood that points at it, as `{walls, targets}`. */
+export function tubesAround(centre, anglesDeg, reachMm, { radiusMm, ...size }) {
+  const ends = anglesDeg.map((angleDeg) => along(centre, angleDeg, reachMm));
+  return {
+    walls: ends.flatMap((end, i) => hood(end, anglesDeg[i] + 180, size)),
+    targets: ends.map((end) => target(end, radiusMm)),
+  };
+}
 
 /** A box on the board, from its lower left corner to its upper right. */
 export const area = ([left, bottom], [right, top]) => ({ left, right, bottom, top });
@@ -209,5 +239,5 @@ export const label = (text, point, figures) => ({
   text: figures ? named(text, figures) : text,
 });
 
-export { deg, mm, nm, percent, plain } from "../examples/figures.js";
-export { along, glass, protractor } from "../examples/parts.js";
+export { deg, mm, percent, plain } from "../examples/figures.js";
+export { along, glass, protractor, ruler } from "../examples/parts.js";

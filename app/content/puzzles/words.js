@@ -16,6 +16,9 @@ function sayLabel(group, label, notation) {
   return t(`puzzleBoards:${group}.${id}`, { replace: sayFigures(figures, notation) });
 }
 
+/** So that a line does not break in the middle of an equation. */
+const withWholeEquations = (text) => text.replace(/ ([=∝+−×]) /g, "\u00a0$1\u00a0");
+
 function worded(puzzle, at, notation) {
   const replace = {
     ...sayFigures(puzzle.figures, notation),
@@ -25,8 +28,8 @@ function worded(puzzle, at, notation) {
     ...puzzle,
     title: t(`${at}.title`),
     goal: t(`${at}.goal`, { replace }),
-    hints: t(`${at}.hints`, { replace, returnObjects: true }),
-    lesson: t(`${at}.lesson`, { replace }),
+    hints: t(`${at}.hints`, { replace, returnObjects: true }).map(withWholeEquations),
+    lesson: withWholeEquations(t(`${at}.lesson`, { replace })),
     annotations: puzzle.annotations.map((mark) => ({
       ...mark,
       text: mark.text && sayLabel("labels", mark.text, notation),

@@ -1,6 +1,7 @@
 // Ways of laying pieces on a board: by an unsteady finger, slightly off, and at random.
 import {
   directionOf,
+  memoized,
   minus,
   originOf,
   plus,
@@ -20,13 +21,15 @@ import {
 } from "../../../modules/puzzles/index.js";
 
 /** The board's frame on a 360-point phone. */
-export function phoneFrame(puzzle) {
+export const phoneFrame = memoized((puzzle) => {
   const size = { width: 340, height: 380 };
   const view = fitView(playScheme(puzzle, []), { ...size, points: boardCorners(puzzle) });
   return createFrame({ view, ...size });
-}
+});
 
 const TOUCH_ERROR_PT = 3;
+// By then the board has no room left for a large piece.
+const MOST_PLACES_TRIED = 2000;
 const SLACK = { mm: 0.5, deg: 0.25 };
 
 const withinDisc = (radius, random) =>
@@ -69,7 +72,9 @@ export function randomLayout(puzzle, random) {
     const spare = random.pick(sparePieces(puzzle, pieces).flat());
     if (!spare || (pieces.length >= puzzle.minPieces && random.chance(0.5))) return pieces;
     let piece;
+    let tried = 0;
     do {
+      if (tried++ === MOST_PLACES_TRIED) return pieces;
       piece = {
         ...spare,
         x: roundTo(random.between(left, right), SNAPPING.gridMm),

@@ -26,7 +26,7 @@ const PILLAR = part("medium", "pillar", {
 
 export default routePuzzle({
   id: "whispering-gallery",
-  figures: { incidence: deg(45) },
+  figures: { tilt: deg(45) },
   board: [
     laser([20, 20], 0, RED_LIGHT),
     halfRing(CENTRE, RADIUS, 90, { holeMm: 12 }),

@@ -2,24 +2,18 @@ import { routePuzzle } from "../define.js";
 import {
   at,
   beam,
+  curvedMirror,
   CYAN_LIGHT,
   darkGlass,
   hood,
   label,
-  mm,
-  named,
   part,
   target,
   tool,
   wall,
 } from "../parts.js";
 
-const DISH = part("mirror", named("concaveMirror", { f: mm(140) }), {
-  lengthMm: 68,
-  curvatureMm: -280,
-  conic: -1,
-  opaqueBack: true,
-});
+const DISH = curvedMirror(140, 68, { conic: -1 });
 const SMALL = part("mirror", "smallMirror", { lengthMm: 28 });
 const LARGE = part("mirror", "largeMirror", { lengthMm: 60 });
 

@@ -22,7 +22,7 @@ export default routePuzzle({
     hood([140, 48], 180, { widthMm: 20, window: polarizer(0, { transmittance: 0.104 }) }),
     hood([110, 137], -110, { widthMm: 22, window: polarizer(90) }),
   ],
-  annotations: [label("darkPolarizer", [134, 75], { axis: deg(0) }), label(deg(90), [131, 124])],
+  annotations: [label("darkPolarizer", [134, 75], { axis: deg(0) }), label(deg(90), [136, 122])],
   targets: [target([140, 48]), target([110, 137], 7)],
   toolkit: [tool(PANE)],
   solution: [at(PANE, [60, 50], -60)],

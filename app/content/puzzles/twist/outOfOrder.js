@@ -22,7 +22,7 @@ export default predictPuzzle({
   annotations: [
     // In two rows, since radians take more room than degrees.
     ACROSS.map(({ axisDeg, point }, i) => label(deg(axisDeg), along(point, -90, i % 2 ? 29 : 20))),
-    UPWARD.map(({ axisDeg, point }) => label(deg(axisDeg), along(point, 0, 28))),
+    UPWARD.map(({ axisDeg, point }) => label(deg(axisDeg), along(point, 0, 30))),
   ],
   // Four close angles are thought to make small steps, in whatever order they stand.
   misconception: [[160, 45]],

@@ -11,7 +11,7 @@ export default routePuzzle({
     at(polarizer(0, { lengthMm: 50 }), [68, 115]),
     at(polarizer(90, { lengthMm: 50 }), [92, 115]),
   ],
-  annotations: [label(deg(0), [68, 82]), label(deg(90), [92, 82])],
+  annotations: [label(deg(0), [65, 82]), label(deg(90), [96, 82])],
   targets: [target([135, 115], 8)],
   toolkit: [tool(polarizer(0)), tool(DIAGONAL), tool(polarizer(90))],
   solution: [at(DIAGONAL, [80, 115])],
