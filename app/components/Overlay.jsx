@@ -1,8 +1,8 @@
 import { createContext, useContext, useState } from "react";
 import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useServices } from "../context/ServicesContext.js";
 import { useTaps } from "../context/TapsContext.jsx";
 import useStyles from "./overlays.styles.js";
 import SecondTapCover from "./SecondTapCover.jsx";
@@ -20,7 +20,8 @@ export const KeyboardReady = createContext(true);
 export default function Overlay({ label, docked, above, onClose, style, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isInstant = useReducedMotion();
+  // Asking Reanimated would bring all of it into the first download.
+  const isInstant = useServices().display.reducesMotion();
   const taps = useTaps();
   const [hasWindow, setHasWindow] = useState(Platform.OS !== "android");
   const sharesModal = useContext(SharesModal);

@@ -1,5 +1,6 @@
 import { t } from "../../modules/text/index.js";
 import { useLoaded } from "../hooks/useLoaded.js";
+import { loadGestures } from "../screens/loadPart.js";
 import Loading from "./Loading.jsx";
 import Screen from "./Screen.jsx";
 import ScreenBar from "./ScreenBar.jsx";
@@ -9,7 +10,14 @@ export function lazyScreen(load, name, { tab } = {}) {
   return function LazyScreen(props) {
     const { loaded, retry } = useLoaded(load);
     const Loaded = loaded?.[name];
-    if (Loaded) return <Loaded {...props} />;
+    // It is in the same script as the screen, so it cannot fail once that has come.
+    const Root = useLoaded(loadGestures, Boolean(loaded)).loaded?.GestureHandlerRootView;
+    if (Loaded && Root)
+      return (
+        <Root>
+          <Loaded {...props} />
+        </Root>
+      );
     return (
       <Screen tab={tab}>
         <ScreenBar tab={tab} title={t(`shell:titles.${props.route.name}`)} />

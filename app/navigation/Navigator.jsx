@@ -2,22 +2,24 @@ import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useMemo, useState } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { t } from "../../modules/text/index.js";
 import ErrorBoundary from "../components/ErrorBoundary.jsx";
 import { lazyScreen } from "../components/lazyScreen.jsx";
 import { useServices } from "../context/ServicesContext.js";
+import { usePreloading } from "../hooks/usePreloading.js";
 import { loadCourse } from "../screens/loadCourse.js";
+import { loadDesign, loadStudio } from "../screens/loadPart.js";
 import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
 import HomeTabs from "./HomeTabs.jsx";
 
-const loadDesign = () => import("../screens/design/index.js");
-const LensDesignScreen = lazyScreen(loadDesign, "LensDesignScreen");
-
 const Stack = createNativeStackNavigator();
 
+const ExampleScreen = lazyScreen(loadStudio, "ExampleScreen");
+const EditorScreen = lazyScreen(loadStudio, "EditorScreen");
+const ViewerScreen = lazyScreen(loadStudio, "ViewerScreen");
+const LensDesignScreen = lazyScreen(loadDesign, "LensDesignScreen");
 const PuzzleScreen = lazyScreen(loadCourse, "PuzzleScreen");
 const CourseScreen = lazyScreen(loadCourse, "CourseScreen");
 const LessonScreen = lazyScreen(loadCourse, "LessonScreen");
@@ -53,14 +55,12 @@ const PAGE_TITLE = {
 // After a failure, the address still names the screen that failed.
 const STUDIO_HOME = { routes: [{ name: "home", state: { routes: [{ name: "studio" }] } }] };
 
-// Only screens with a board have gestures, so the tabs start without loading their libraries.
-const withGestures = ({ children }) => <GestureHandlerRootView>{children}</GestureHandlerRootView>;
-
 export default function Navigator() {
   const { sitePath } = useServices().device;
   const addresses = useMemo(() => createAddresses(sitePath), [sitePath]);
   const [restarted, setRestarted] = useState(false);
   useEffect(() => SplashScreen.hide(), []);
+  usePreloading();
   return (
     <ErrorBoundary onRestart={() => setRestarted(true)}>
       <NavigationContainer
@@ -71,20 +71,11 @@ export default function Navigator() {
       >
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="home" component={HomeTabs} />
-          <Stack.Group screenLayout={withGestures} screenOptions={titled}>
-            <Stack.Screen
-              name="example"
-              getComponent={() => require("../screens/ExampleScreen.jsx").default}
-            />
-            <Stack.Screen
-              name="editor"
-              getComponent={() => require("../screens/EditorScreen.jsx").default}
-            />
-            <Stack.Screen name="design" component={LensDesignScreen} />
-            <Stack.Screen
-              name="viewer"
-              getComponent={() => require("../screens/ViewerScreen.jsx").default}
-            />
+          <Stack.Group screenOptions={titled}>
+            <Stack.Screen name="example" component={ExampleScreen} />
+            <Stack.Screen name="editor" component={EditorScreen} />
+            <Stack.Screen name="viewer" component={ViewerScreen} />
+<Stack.Screen name="design" component={LensDesignScreen} />
             <Stack.Screen name="puzzle" component={PuzzleScreen} />
             <Stack.Screen name="present" component={PresentScreen} options={PRESENTING} />
             <Stack.Screen

@@ -1,5 +1,4 @@
 import { withLongTexts } from "../../modules/text/index.js";
+import { loadPart } from "./loadPart.js";
 
-// One import for all that plays steps or puzzles: Expo puts whatever two lazy scripts share
-// into the first download.
-export const loadCourse = () => withLongTexts(["course", "puzzles"], import("./course/index.js"));
+export const loadCourse = () => withLongTexts(["course", "puzzles"], loadPart("course"));

@@ -14,7 +14,7 @@ import { createPhoneServices } from "./phone/index.js";
  *              onDrop({onHover(isOver), onFiles(files)}), for files that are dragged onto the window
  *   printer    print({title, html, widthMm, heightMm}); sharePdf(the same), or null in a browser
  *   display    takeOver() fills the screen and keeps it lit, and returns what stops it;
- *              toggleFullScreen(), or null
+ *              toggleFullScreen(), or null; reducesMotion()
  *   previews   find(path) → uri or null, write(path, base64), remove(path); null in a browser
  *   clipboard  copy(text) → whether it surely worked; paste() → text
  *   links      siteUrl or null, linkTo(fragment), takeLaunchUrl() (only once), onUrl(url)

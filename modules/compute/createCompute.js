@@ -4,27 +4,14 @@ import { createRunner } from "./createRunner.js";
 const READY_WITHIN_MS = 3000;
 const MOST_STARTS = 3;
 
-const jobsInPlace = {};
-
-/**
- * Lets jobs run in place whose code comes with a lazy screen. If jobs.js imported it too, Expo would
- * move it into the first download.
- */
-export const addJobs = (jobs) => Object.assign(jobsInPlace, jobs);
-
-const loadAllJobs = async () => addJobs((await import("./jobs.js")).JOBS);
-
 /**
  * Runs jobs by name on another thread, which is started when it is first needed. They run in
  * place, in slices, where there is none, while it is late, and once it has died.
  *
  * `connect({onMessage, onGone})` starts the thread, and returns `{send(message)}`.
+ * `loadJobs()` resolves to the jobs, by name, for running in place.
  */
-export function createCompute({
-  connect,
-  loadJobs = loadAllJobs,
-  readyWithinMs = READY_WITHIN_MS,
-} = {}) {
+export function createCompute({ connect, loadJobs, readyWithinMs = READY_WITHIN_MS }) {
   const requests = new Map();
   let lastId = 0;
   let startsLeft = connect ? MOST_STARTS : 0;

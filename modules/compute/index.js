@@ -1,9 +1,9 @@
 // Heavy work, away from the thread that draws. jobs.js names the jobs, and docs/compute.md has the
 // rules.
 //
-//   createCompute({connect}).run(name, input, {signal, onProgress}) → a promise of the result
+//   createCompute({connect, loadJobs}).run(name, input, {signal, onProgress}) → a promise of the result
 //   followJob(compute, name, onChange) → {update(input), stop()}, for input that keeps changing
 
-export { addJobs, createCompute } from "./createCompute.js";
+export { createCompute } from "./createCompute.js";
 export { followJob } from "./followJob.js";
 export { createTextBridge } from "./textBridge.js";

@@ -11,6 +11,7 @@ import {
 import { paintLight } from "../painting/index.js";
 import { readQuantitiesInSlices } from "../quantities/index.js";
 import { planSweep, sweep } from "../sweep/index.js";
+import { TASK_JOBS } from "../tasks/index.js";
 import { picture, subjectThumbnails } from "./pictureJobs.js";
 import { exportBoard } from "../viewer/index.js";
 import { makeWorksheet, printableOf } from "../worksheet/index.js";
@@ -44,4 +45,5 @@ export const JOBS = {
   picture,
   subjectThumbnails,
   bestFocus: ({ elements, screen }) => findBestFocus(elements, screen),
+  ...TASK_JOBS,
 };

@@ -1,5 +1,4 @@
 // The other thread's program, bundled by scripts/buildViewer.js. A Worker or a WebView runs it.
-import { TASK_JOBS } from "../tasks/index.js";
 import { adoptLanguage } from "../text/index.js";
 import { createRunner } from "./createRunner.js";
 import { JOBS } from "./jobs.js";
@@ -31,5 +30,5 @@ const join = self.document ? joinAsPage : joinAsWorker;
 const send = join((message) =>
   message.type === "language" ? adoptLanguage(message.language) : runner.receive(message),
 );
-const runner = createRunner({ jobs: { ...JOBS, ...TASK_JOBS }, send, defer });
+const runner = createRunner({ jobs: JOBS, send, defer });
 send({ type: "ready" });

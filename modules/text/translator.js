@@ -1,5 +1,3 @@
-// Hermes has no plural rules of its own.
-import "intl-pluralrules";
 import { createInstance } from "i18next";
 
 import * as en from "./en/index.js";

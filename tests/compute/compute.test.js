@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { createRunner } from "../../modules/compute/createRunner.js";
 import { createCompute, createTextBridge, followJob } from "../../modules/compute/index.js";
+import { JOBS } from "../../modules/compute/jobs.js";
 import { traceRays } from "../../modules/engine/index.js";
 import { withDefaults } from "../../modules/scheme/index.js";
 import { phrase, PhrasedError } from "../../modules/text/index.js";
@@ -100,7 +101,10 @@ test("the trace job gives what traceRays gives", async () => {
     withDefaults({ id: "source", kind: "source", x: -50 }),
     withDefaults({ id: "lens", kind: "lens" }),
   ];
-  assert.deepEqual(await createCompute().run("trace", { elements }), traceRays(elements));
+  assert.deepEqual(
+    await createCompute({ loadJobs: async () => JOBS }).run("trace", { elements }),
+    traceRays(elements),
+  );
 });
 
 test("changing input gets the draft under way, then the latest draft, then the final", async (t) => {

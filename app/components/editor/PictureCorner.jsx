@@ -12,7 +12,7 @@ import {
 import { PRESETS } from "../../../modules/studio/index.js";
 import { t } from "../../../modules/text/index.js";
 import IconButton from "../IconButton.jsx";
-import LazyPicture from "../picture/LazyPicture.jsx";
+import PictureInset from "../picture/PictureInset.jsx";
 import useStyles from "./editor.styles.js";
 import FocusRuler from "./FocusRuler.jsx";
 
@@ -45,8 +45,7 @@ export default function PictureCorner({ scheme: { elements, name }, moving, boar
   const isLeft = elements.find(takesReadings)?.x > elements.find(isSource)?.x;
   return (
     <View style={isLeft ? styles.leftInset : styles.rightInset}>
-      <LazyPicture
-        as="Inset"
+      <PictureInset
         {...{ elements, moving, name, isLeft }}
         size={Math.round(clamp(INSET.ofBoard * boardSide, INSET.least, INSET.most))}
         onAdd={(id) => commands.add(presetOf(id).element)}

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
-import { lazyTool } from "./lazyTool.jsx";
+import TableTool from "../results/TableTool.jsx";
 import LensTool from "./LensTool.jsx";
 import LightTool from "./LightTool.jsx";
 import useStyles from "./measure.styles.js";
@@ -15,7 +15,7 @@ import ToolTabs from "./ToolTabs.jsx";
 const TOOLS = {
   rulers: { icon: "resize-outline", Tool: RulersTool },
   probe: { icon: "locate-outline", Tool: ProbeTool },
-  table: { icon: "grid-outline", Tool: lazyTool(() => import("../results/TableTool.jsx")) },
+  table: { icon: "grid-outline", Tool: TableTool },
   overlays: { icon: "layers-outline", Tool: OverlaysTool },
   profile: { icon: "stats-chart-outline", Tool: ProfileTool },
   lens: { icon: "aperture-outline", Tool: LensTool },

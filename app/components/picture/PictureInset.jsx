@@ -42,7 +42,15 @@ function Glimpse({ taker }) {
   );
 }
 
-/** A small live picture. LazyPicture has its props. */
+/**
+ * A small live picture beside a board, which opens to full size.
+ *   elements, moving     whole elements, and the signal of useMovingElements if they can be dragged
+ *   name                 for the exported file
+ *   targetId, subject    what it starts with; without them, whatever suits the bench
+ *   onAdd                gets the id of a preset that would help
+ *   controlOf            gives a control for the screen or eye, to show at full size
+ *   size, onHide         its cross is on its right if it `isLeft`
+ */
 export default function PictureInset({ size, name, isLeft, controlOf, onAdd, onHide, ...shown }) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);

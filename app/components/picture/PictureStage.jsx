@@ -11,7 +11,7 @@ import FullPicture from "./FullPicture.jsx";
 import useStyles from "./picture.styles.js";
 import PictureFrame from "./PictureFrame.jsx";
 
-/** Picture as one view of a SchemeStage. LazyPicture has its props. */
+/** Picture as one view of a SchemeStage. PictureInset explains its props. */
 export default function PictureStage({ name, ...shown }) {
   const styles = useStyles();
   const units = useUnits();

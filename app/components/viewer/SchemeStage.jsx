@@ -8,7 +8,7 @@ import { canShowIn3D, fallbackNote } from "../../../modules/viewer/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import Button from "../Button.jsx";
 import Icon from "../Icon.jsx";
-import LazyPicture from "../picture/LazyPicture.jsx";
+import PictureStage from "../picture/PictureStage.jsx";
 import Segmented from "../Segmented.jsx";
 import Text from "../Text.jsx";
 import BenchView from "./BenchView.jsx";
@@ -66,9 +66,7 @@ export default function SchemeStage({ ref, scheme, supports3D, onElements, onRes
       )}
       {shown === "2d" && <FlatView scheme={scheme} onElements={onElements} />}
       {shown === "3d" && isInFront && <BenchView scheme={scheme} onUnavailable={fallBack} />}
-      {shown === "picture" && (
-        <LazyPicture as="Stage" elements={scheme.elements} name={scheme.name} />
-      )}
+      {shown === "picture" && <PictureStage elements={scheme.elements} name={scheme.name} />}
       {onReset && (
         <Button
           compact

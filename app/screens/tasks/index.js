@@ -1,6 +1,3 @@
-import { addJobs } from "../../../modules/compute/index.js";
-import { TASK_JOBS } from "../../../modules/tasks/index.js";
-
 export { default as AnswersScreen } from "./AnswersScreen.jsx";
 export { default as ArrivalScreen } from "./ArrivalScreen.jsx";
 export { default as BundledTaskScreen } from "./BundledTaskScreen.jsx";
@@ -8,5 +5,3 @@ export { default as NewTaskScreen } from "./NewTaskScreen.jsx";
 export { default as TaskScreen } from "./TaskScreen.jsx";
 export { default as TasksScreen } from "./TasksScreen.jsx";
 export { default as TryTaskScreen } from "./TryTaskScreen.jsx";
-
-addJobs(TASK_JOBS);

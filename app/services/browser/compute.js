@@ -1,4 +1,5 @@
 import { createCompute } from "../../../modules/compute/index.js";
+import { loadJobs } from "../../screens/loadPart.js";
 import { loadComputeScript } from "../loadComputeScript.js";
 
 function connect({ onMessage, onGone }) {
@@ -18,4 +19,4 @@ function connect({ onMessage, onGone }) {
   return { send: (message) => worker.postMessage(message) };
 }
 
-export const createWorkerCompute = () => createCompute({ connect });
+export const createWorkerCompute = () => createCompute({ connect, loadJobs });

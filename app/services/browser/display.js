@@ -17,4 +17,5 @@ export const createDisplay = () => ({
   toggleFullScreen: document.fullscreenEnabled
     ? () => (document.fullscreenElement ? leaveScreen() : fillScreen())
     : null,
+  reducesMotion: () => window.matchMedia("(prefers-reduced-motion: reduce)").matches,
 });

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { createCompute, createTextBridge } from "../../../modules/compute/index.js";
 import { useSignal } from "../../hooks/useSignal.js";
+import { loadJobs } from "../../screens/loadPart.js";
 import { createSignal } from "../../utils/signals.js";
 import { loadComputeScript } from "../loadComputeScript.js";
 import ViewerHost from "./ViewerHost.jsx";
@@ -44,5 +45,5 @@ export function createWebViewCompute(options) {
     );
   }
 
-  return { ...createCompute({ ...options, connect }), Host };
+  return { ...createCompute({ ...options, connect, loadJobs }), Host };
 }

@@ -1,3 +1,5 @@
+// Hermes has no plural rules of its own.
+import "intl-pluralrules";
 import { getLocales } from "expo-localization";
 
 import { DEADLINES } from "../../../modules/viewer/index.js";
@@ -6,7 +8,7 @@ import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
 import { clipboard } from "./clipboard.js";
 import { createWebViewCompute } from "./compute.jsx";
-import { display } from "./display.js";
+import { createDisplay } from "./display.js";
 import { files } from "./files.js";
 import { haptics } from "./haptics.js";
 import { keyboard } from "./keyboard.js";
@@ -25,7 +27,7 @@ export function createPhoneServices() {
     storage,
     files,
     printer,
-    display,
+    display: createDisplay(),
     previews,
     clipboard,
     links: createLinks(),

@@ -1,0 +1,37 @@
+import { useEffect } from "react";
+import { Platform } from "react-native";
+
+import { loadNotes } from "../components/notes/LazyNote.jsx";
+import { loadCourse } from "../screens/loadCourse.js";
+import { loadGestures, loadStudio } from "../screens/loadPart.js";
+import { preload } from "./useLoaded.js";
+
+// In a browser, the first screen's pictures go first. A phone has nothing to fetch.
+const PLAN =
+  Platform.OS === "web"
+    ? { firstPauseMs: 800, loads: [loadGestures, loadStudio, loadNotes, loadCourse] }
+    : { firstPauseMs: 0, loads: [loadGestures, loadStudio] };
+const PAUSE_MS = 100;
+
+/** Loads the other screens while the user looks at the first, a part at a time. */
+export function usePreloading() {
+  useEffect(() => {
+    let isStopped = false;
+    let timer;
+    function loadAfter(pauseMs, [load, ...rest]) {
+      if (isStopped || !load) return;
+      // A screen that is opened after a failure tries again, and says so if it fails.
+      const start = () =>
+        preload(load).then(
+          () => loadAfter(PAUSE_MS, rest),
+          () => {},
+        );
+      timer = setTimeout(start, pauseMs);
+    }
+    loadAfter(PLAN.firstPauseMs, PLAN.loads);
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+    };
+  }, []);
+}
