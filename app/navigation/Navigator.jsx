@@ -75,7 +75,7 @@ export default function Navigator() {
             <Stack.Screen name="example" component={ExampleScreen} />
             <Stack.Screen name="editor" component={EditorScreen} />
             <Stack.Screen name="viewer" component={ViewerScreen} />
-<Stack.Screen name="design" component={LensDesignScreen} />
+            <Stack.Screen name="design" component={LensDesignScreen} />
             <Stack.Screen name="puzzle" component={PuzzleScreen} />
             <Stack.Screen name="present" component={PresentScreen} options={PRESENTING} />
             <Stack.Screen

@@ -8,7 +8,7 @@ import { useUnits } from "../../hooks/useUnits.js";
 import { formatSpot } from "../../utils/design/wording.js";
 import Board from "../board/Board.jsx";
 import Metrics from "../measure/Metrics.jsx";
-import LazyPicture from "../picture/LazyPicture.jsx";
+import PictureInset from "../picture/PictureInset.jsx";
 import Viewfinder from "../Viewfinder.jsx";
 import useStyles from "./design.styles.js";
 
@@ -53,8 +53,7 @@ export default function LensView({ scheme, elements, found, isFinal, isAside, is
     ? widths.tallPlot
     : Math.round(Math.min(PICTURE.ofHeight * height, PICTURE.ofWidth * width));
   const picture = found && !found.problem && (
-    <LazyPicture
-      as="Inset"
+    <PictureInset
       elements={elements}
       name={scheme.name}
       size={isAside ? Math.max(side, widths.readout) : side}
