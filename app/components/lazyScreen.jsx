@@ -1,6 +1,6 @@
 import { t } from "../../modules/text/index.js";
 import { useLoaded } from "../hooks/useLoaded.js";
-import { loadGestures } from "../screens/loadPart.js";
+import { loadGestures } from "../loadPart.js";
 import Loading from "./Loading.jsx";
 import Screen from "./Screen.jsx";
 import ScreenBar from "./ScreenBar.jsx";

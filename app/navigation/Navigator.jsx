@@ -7,12 +7,11 @@ import { t } from "../../modules/text/index.js";
 import ErrorBoundary from "../components/ErrorBoundary.jsx";
 import { lazyScreen } from "../components/lazyScreen.jsx";
 import { useServices } from "../context/ServicesContext.js";
-import { usePreloading } from "../hooks/usePreloading.js";
-import { loadCourse } from "../screens/loadCourse.js";
-import { loadDesign, loadStudio } from "../screens/loadPart.js";
+import { loadCourse, loadDesign, loadStudio } from "../loadPart.js";
 import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
 import HomeTabs from "./HomeTabs.jsx";
+import { usePreloading } from "./usePreloading.js";
 
 const Stack = createNativeStackNavigator();
 

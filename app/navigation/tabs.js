@@ -1,5 +1,5 @@
 import { lazyScreen } from "../components/lazyScreen.jsx";
-import { loadCourse } from "../screens/loadCourse.js";
+import { loadCourse } from "../loadPart.js";
 
 const PuzzlesScreen = lazyScreen(loadCourse, "PuzzlesScreen", { tab: true });
 

@@ -20,9 +20,9 @@ import { examples } from "../content/examples/index.js";
 import { useLoaded } from "../hooks/useLoaded.js";
 import { settingChoices, useSetting } from "../hooks/useSetting.js";
 import { useUnits } from "../hooks/useUnits.js";
+import { loadCourse } from "../loadPart.js";
 import { selectLessons } from "../store/courseSlices.js";
 import { catalogSections } from "../utils/catalog/catalog.js";
-import { loadCourse } from "./loadCourse.js";
 
 export default function ExamplesScreen() {
   const styles = useStyles();

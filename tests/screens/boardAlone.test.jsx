@@ -6,7 +6,7 @@ import { lens, mirror, source } from "../../app/content/examples/parts.js";
 import { ServicesContext } from "../../app/context/ServicesContext.js";
 import { ThemeProvider } from "../../app/context/ThemeContext.jsx";
 import { TypingProvider } from "../../app/context/TypingContext.jsx";
-import { loadJobs } from "../../app/screens/loadPart.js";
+import { loadJobs } from "../../app/loadPart.js";
 import { createPhoneServices } from "../../app/services/phone/index.js";
 import { createAppStore } from "../../app/store/index.js";
 import { createCompute } from "../../modules/compute/index.js";

@@ -1,5 +1,5 @@
 import { createCompute } from "../../../modules/compute/index.js";
-import { loadJobs } from "../../screens/loadPart.js";
+import { loadJobs } from "../../loadPart.js";
 import { loadComputeScript } from "../loadComputeScript.js";
 
 function connect({ onMessage, onGone }) {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { createCompute, createTextBridge } from "../../../modules/compute/index.js";
 import { useSignal } from "../../hooks/useSignal.js";
-import { loadJobs } from "../../screens/loadPart.js";
+import { loadJobs } from "../../loadPart.js";
 import { createSignal } from "../../utils/signals.js";
 import { loadComputeScript } from "../loadComputeScript.js";
 import ViewerHost from "./ViewerHost.jsx";

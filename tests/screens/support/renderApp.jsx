@@ -2,7 +2,7 @@ import { render, screen, userEvent } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import App from "../../../app/App.jsx";
-import { loadJobs } from "../../../app/screens/loadPart.js";
+import { loadJobs } from "../../../app/loadPart.js";
 import { createPhoneServices } from "../../../app/services/phone/index.js";
 import { createCompute } from "../../../modules/compute/index.js";
 

@@ -2,9 +2,8 @@ import { useEffect } from "react";
 import { Platform } from "react-native";
 
 import { loadNotes } from "../components/notes/LazyNote.jsx";
-import { loadCourse } from "../screens/loadCourse.js";
-import { loadGestures, loadStudio } from "../screens/loadPart.js";
-import { preload } from "./useLoaded.js";
+import { preload } from "../hooks/useLoaded.js";
+import { loadCourse, loadGestures, loadStudio } from "../loadPart.js";
 
 // In a browser, the first screen's pictures go first. A phone has nothing to fetch.
 const PLAN =

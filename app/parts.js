@@ -2,7 +2,7 @@
 // It is one script, since Expo moves what two lazy scripts share into the first download. Each part
 // runs when it is first asked for.
 export const gestures = () => require("react-native-gesture-handler");
-export const studio = () => require("./studioScreens.js");
-export const course = () => require("./course/index.js");
-export const design = () => require("./design/index.js");
-export const jobs = () => require("../../modules/compute/jobs.js").JOBS;
+export const studio = () => require("./screens/studioScreens.js");
+export const course = () => require("./screens/course/index.js");
+export const design = () => require("./screens/design/index.js");
+export const jobs = () => require("../modules/compute/jobs.js").JOBS;
