@@ -23,7 +23,7 @@ import { centroidOf, inAllColours, landingsBy, overallRadiusOf, rmsRadiusOf } fr
 
 const DOTS = 200;
 const CURVE_STEPS = 20;
-const MTF = { steps: 50, cyclesPerRadius: 0.7 };
+const MTF = { rays: 1024, steps: 50, cyclesPerRadius: 0.7 };
 const CLOSE = 1e-4;
 
 /** The part of the field at which the image's scale is taken to be the paraxial one. */
@@ -128,6 +128,6 @@ export function* judgeLens({ elements, conditions }) {
     wavelengthsNm,
     spots: spotsOf(lens, landings),
     ...curvesOf(lens, tuning),
-    mtf: mtfOf(landings, rmsMm, 1 / finestMm),
+    mtf: mtfOf(landingsBy(lens, MTF.rays), rmsMm, 1 / finestMm),
   };
 }

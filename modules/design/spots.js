@@ -1,7 +1,7 @@
 import { sumOf } from "../basics/index.js";
 import { landingsOf } from "./bundles.js";
 
-const RAYS = 1024;
+const RAYS = 384;
 
 /** A spot is symmetrical about the board, so its centroid has only a v. */
 export const centroidOf = (points) => sumOf(points, (point) => point[0]) / points.length;

@@ -36,7 +36,7 @@ function layOutPlot(name) {
 
 async function measure(elements, { angleUnit } = {}) {
   Linking.addEventListener.mockClear();
-  const files = { share: jest.fn(async () => {}) };
+  const files = { share: jest.fn(async () => {}), onDrop: () => () => {} };
   await renderApp({ files });
   if (angleUnit) {
     press("Settings");

@@ -10,6 +10,8 @@ import useStyles from "./design.styles.js";
 import GoalForm from "./GoalForm.jsx";
 import Panel from "./Panel.jsx";
 
+const unbroken = (mm) => formatSpot(mm).replace(" ", "\u00a0");
+
 function Outcome({ outcome: { problem, beforeMm, afterMm, isDone }, airyMm }) {
   if (problem) return <AlertText variant="detail" text={t(`design:problems.${problem}`)} />;
   const isPerfect = (afterMm ?? beforeMm) < airyMm;
@@ -18,7 +20,7 @@ function Outcome({ outcome: { problem, beforeMm, afterMm, isDone }, airyMm }) {
   const text =
     afterMm === undefined
       ? t(unchanged)
-      : t("design:improve.improved", { before: formatSpot(beforeMm), after: formatSpot(afterMm) });
+      : t("design:improve.improved", { before: unbroken(beforeMm), after: unbroken(afterMm) });
   return (
     <>
       <AlertText variant="control" tone={afterMm < beforeMm ? "success" : "text"} text={text} />
