@@ -10,6 +10,33 @@ const kindComparison = {
   message: "Ask a trait of modules/kinds, such as isSource(element), or use entryFor.",
 };
 
+// A word with a capital, or two words. After a template's `${…}`, a capital may go on with a name.
+const prose = (start) => String.raw`/${start}[A-Z][a-z]+($|[^\w-])|[a-z]{2} [a-z]{2}/`;
+const [PROSE, LATER_PROSE] = [String.raw`(^|[^\w#.-])`, String.raw`[^\w#.-]`].map(prose);
+const WORDED_PROP = "/^(alt|aria-label|caption|detail|label|message|placeholder|title)$/";
+const FOR_CODE = [
+  "ImportDeclaration *",
+  "ImportExpression *",
+  "ExportNamedDeclaration > Literal",
+  "NewExpression[callee.name=/^(Range|Type)?Error$/] *",
+  'BinaryExpression[left.name="key"] > Literal',
+  'JSXAttribute[name.name="as"] > Literal',
+  "Property[key.name=/^(fontFamily|sandbox)$/] > Literal",
+  String.raw`TemplateLiteral[quasis.0.value.raw=/^\s*[<@]/] > TemplateElement`,
+  "Literal[value=/^</]",
+  "Literal[regex]",
+].join(", ");
+const wordsInCode = [
+  "JSXText[value=/[A-Za-z]{2}/]",
+  `JSXAttribute[name.name=${WORDED_PROP}] > Literal[value=/^[A-Za-z]{2,}$/]`,
+  `Literal[value=${PROSE}]`,
+  `TemplateElement:first-child[value.raw=${PROSE}]`,
+  `TemplateElement:not(:first-child)[value.raw=${LATER_PROSE}]`,
+].map((selector) => ({
+  selector: `${selector}:not(${FOR_CODE})`,
+  message: "Words that users read come from modules/text. See docs/text.md.",
+}));
+
 export default defineConfig([
   globalIgnores(["dist/", "build/", "**/.expo/", "test-results/"]),
   expoConfig,
@@ -29,7 +56,7 @@ export default defineConfig([
     files: ["app/**", "modules/**", "index.js"],
     rules: {
       "no-console": "error",
-      "no-restricted-syntax": ["error", kindComparison],
+      "no-restricted-syntax": ["error", kindComparison, ...wordsInCode],
       "import/no-restricted-paths": [
         "error",
         {
@@ -44,6 +71,18 @@ export default defineConfig([
         },
       ],
     },
+  },
+  {
+    // These hold the keywords of file formats, published data with its citations, and GLSL.
+    files: [
+      "app/content/designs/*.js",
+      "modules/importers/lenses/{exportZemax,readOpticalBench}.js",
+      "modules/importers/rayOptics/{oldNames,reading}.js",
+      "modules/materials/catalog.js",
+      "modules/scheme/{fields,version1}.js",
+      "modules/viewer/render/shaders/*.js",
+    ],
+    rules: { "no-restricted-syntax": ["error", kindComparison] },
   },
   {
     files: ["modules/**", "app/content/**"],

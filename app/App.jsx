@@ -39,31 +39,32 @@ export default function App({ services }) {
   useEffect(() => watch(), [watch]);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ComputeHost = services.compute.Host;
-  if (!fontsLoaded && !fontError) return null;
 
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <PersistGate persistor={persistor}>
           <LanguageProvider>
-            <SafeAreaProvider>
-              <ThemeProvider>
-                <MessagesProvider>
-                  <StatusBar style="light" />
-                  <TapsProvider>
-                    <TypingProvider>
-                      <ImageExportsProvider>
-                        <Navigator />
-                        <ImageExporter />
-                      </ImageExportsProvider>
-                    </TypingProvider>
-                    <SecondTapCover />
-                  </TapsProvider>
-                  <LiveRegion />
-                  {ComputeHost && <ComputeHost />}
-                </MessagesProvider>
-              </ThemeProvider>
-            </SafeAreaProvider>
+            {(fontsLoaded || fontError) && (
+              <SafeAreaProvider>
+                <ThemeProvider>
+                  <MessagesProvider>
+                    <StatusBar style="light" />
+                    <TapsProvider>
+                      <TypingProvider>
+                        <ImageExportsProvider>
+                          <Navigator />
+                          <ImageExporter />
+                        </ImageExportsProvider>
+                      </TypingProvider>
+                      <SecondTapCover />
+                    </TapsProvider>
+                    <LiveRegion />
+                    {ComputeHost && <ComputeHost />}
+                  </MessagesProvider>
+                </ThemeProvider>
+              </SafeAreaProvider>
+            )}
           </LanguageProvider>
         </PersistGate>
       </StoreProvider>

@@ -1,11 +1,12 @@
 import { View } from "react-native";
 
+import { widthInEms } from "../../modules/drawing/index.js";
 import { useTheme } from "../context/ThemeContext.jsx";
 import Banner from "./Banner.jsx";
 import Text from "./Text.jsx";
 import useStyles from "./TitleBar.styles.js";
 
-const SHORT_NOTICE = 10;
+const SHORT_NOTICE_EMS = 6.1;
 
 /**
  * The bar atop a screen or sheet, which also shows the app's `notice` and `problems`.
@@ -25,7 +26,7 @@ export default function TitleBar({
 }) {
   const styles = useStyles();
   const { wide } = useTheme();
-  const needsRoom = pinned && !wide && notice?.text.length > SHORT_NOTICE;
+  const needsRoom = pinned && !wide && widthInEms(notice?.text ?? "") > SHORT_NOTICE_EMS;
   const heading =
     typeof title === "string" ? (
       <Text role="heading" aria-level={1} variant={large ? "title" : "heading"} numberOfLines={1}>

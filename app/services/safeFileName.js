@@ -1,3 +1,5 @@
+import { t } from "../../modules/text/index.js";
+
 const FORBIDDEN = /[\u0000-\u001f\u007f"#%*/:<>?[\\\]^`{|}\u202a-\u202e]+/g;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 
@@ -10,5 +12,5 @@ export function safeFileName(name) {
     .replace(/\s+/g, " ")
     .replace(/^[. ]+|[. ]+$/g, "");
   const isUsable = stem !== "" && !WINDOWS_DEVICE.test(stem);
-  return `${isUsable ? stem : `Sundog ${stem}`.trim()}${name.slice(dot)}`;
+  return `${isUsable ? stem : `${t("shell:appName")} ${stem}`.trim()}${name.slice(dot)}`;
 }

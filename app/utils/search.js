@@ -1,7 +1,10 @@
 import { t } from "../../modules/text/index.js";
 
-// Accents, and the marks that may stand inside a word: apostrophes and Markdown's emphasis.
-const IGNORED = /[\u0300-\u036f'’*]/g;
+const ACCENTS_AND_EMPHASIS = /[\u0300-\u036f*]/g;
+// Letters that Unicode does not take apart.
+const LIGATURES = { æ: "ae", œ: "oe", ß: "ss" };
+// A little word that leans on the next, as in "l’eau", is no part of it.
+const ELISION = /\b(?:[cdjlmnst]|qu)['’](?=[aeiouhy])/g;
 const PUNCTUATION = /[\s!-/:-@[-`{-\u00bf\u2000-\u206f\u2212\u3000-\u303f]+/g;
 // Chinese and Japanese have no spaces, so each of their characters counts as a word.
 const CHARACTER_OR_NUMBER = /[\u3040-\u30ff\u3400-\u9fff]|\d+/g;
@@ -15,7 +18,10 @@ export const fold = (text) =>
   text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(IGNORED, "")
+    .replace(ACCENTS_AND_EMPHASIS, "")
+    .replace(/[æœß]/g, (letter) => LIGATURES[letter])
+    .replace(ELISION, "")
+    .replace(/['’]/g, "")
     .replace(CHARACTER_OR_NUMBER, " $& ")
     .replace(PUNCTUATION, " ")
     .trim();
@@ -42,7 +48,10 @@ function formsOf(word, endings) {
   ];
 }
 
-const listed = (key) => t(key).split(",").filter(Boolean);
+const listed = (key) =>
+  t(key)
+    .split(/[,，、]/)
+    .filter(fold);
 
 /**
  * `matches(text)`: whether a text has every word of `query`, whole or begun, in any order and with

@@ -104,3 +104,4 @@ export {
   svgName,
   textLayers,
 } from "./svg.js";
+export { fillLines, unbrokenPieces, widthInEms } from "./lettering.js";

@@ -1,5 +1,6 @@
 // Shapes are plain objects in screen points, with y down.
 import { sumOf } from "../basics/index.js";
+import { widthInEms } from "./lettering.js";
 
 /**
  * Nothing is filled or stroked unless it has a colour.
@@ -39,7 +40,6 @@ import { sumOf } from "../basics/index.js";
 /** @typedef {{left: number, right: number, top: number, bottom: number}} Box */
 
 const TEXT_SIZE = 12;
-const MEAN_GLYPH_WIDTH = 0.58;
 
 export const hundredths = (value) => Math.round(value * 100) / 100;
 
@@ -86,9 +86,9 @@ export function text(frame, [x, y], content, { fontSize = TEXT_SIZE, ...style } 
   };
 }
 
-/** About where a text shape lies. No font can be measured here, so the width is an estimate. */
+/** About where a text shape lies. */
 export function textBox({ x, y, text: content, fontSize, anchor }) {
-  const width = content.length * fontSize * MEAN_GLYPH_WIDTH;
+  const width = widthInEms(content) * fontSize;
   const left = x - width * { start: 0, middle: 0.5, end: 1 }[anchor];
   return { left, right: left + width, top: y - 0.65 * fontSize, bottom: y + 0.65 * fontSize };
 }

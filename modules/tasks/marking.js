@@ -1,7 +1,7 @@
 import { createPacer, groupBy } from "../basics/index.js";
 import { readQuantities } from "../quantities/index.js";
 import { judge, rightAnswer } from "../steps/index.js";
-import { phrase } from "../text/index.js";
+import { alphabetically, phrase } from "../text/index.js";
 import { answerTo } from "./answers.js";
 import { PUZZLE_RULES } from "./puzzles.js";
 import { questionsOf, variantCount } from "./questions.js";
@@ -76,6 +76,5 @@ export async function markAnswers({ task, bundled, answers }) {
     });
     await pauseIfDue();
   }
-  const { compare } = new Intl.Collator(undefined, { numeric: true, sensitivity: "accent" });
-  return rows.sort((a, b) => compare(a.name, b.name) || a.index - b.index);
+  return rows.sort((a, b) => alphabetically(a.name, b.name) || a.index - b.index);
 }

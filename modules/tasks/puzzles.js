@@ -48,7 +48,9 @@ export const PUZZLE_RULES = {
 export const puzzleQuestion = (puzzle) => ({
   id: puzzle.id,
   kind: puzzle.type,
-  prompt: puzzle.goal,
+  get prompt() {
+    return puzzle.goal;
+  },
   puzzle,
 });
 

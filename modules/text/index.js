@@ -12,6 +12,7 @@ export {
   switchLanguage,
   withLongTexts,
 } from "./languages.js";
+export { alphabetically, inTurn } from "./lists.js";
 export {
   amount,
   formatAmount,

@@ -1,4 +1,4 @@
-import { formatAmount, say, t } from "../text/index.js";
+import { formatAmount, inTurn, say, t } from "../text/index.js";
 import { TIMES } from "./working.js";
 
 /** One more than books give, so that their last digit can be checked. */
@@ -69,9 +69,9 @@ export const highlightsOf = ({ highlights, quantities }, units) =>
 
 /** A Working's main equation in symbols and in numbers, and what follows from it, on one line. */
 export const summaryText = (working, units) =>
-  [
+  inTurn([
     equationText(working.equations[0]),
     equationText(working.equations[0], { isFilled: true, units }),
     say(working.verdict),
     ...highlightsOf(working, units),
-  ].join(". ");
+  ]);

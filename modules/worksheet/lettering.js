@@ -1,5 +1,6 @@
 // Lines are broken here, so that the preview and every printer break them alike. No font can be
 // measured, so the widths are a little more than those of Inter, Helvetica and Arial.
+import { fillLines, unbrokenPieces } from "../drawing/index.js";
 
 const WIDTHS_IN_EMS = [
   [/[\u2e80-\u{10ffff}]/u, 1.05],
@@ -10,9 +11,6 @@ const WIDTHS_IN_EMS = [
   [/\d/, 0.64],
   [/[^]/, 0.75],
 ];
-
-// A word with the spaces after it, or one Chinese character with its punctuation.
-const UNBROKEN = /[\u2e80-\ud7ff][，。、？！：；）]* *|[^ \u2e80-\ud7ff]+ *| +/gu;
 
 export const widthOf = (words, fontSize) =>
   Array.from(words).reduce(
@@ -28,11 +26,8 @@ export function linesOf(words, fontSize, width) {
     .trim()
     .split(/\r\n?|\n/)
     .flatMap((paragraph) => {
-      const pieces = paragraph.replace(/\t/g, " ").match(UNBROKEN) ?? [];
-      const lines = [""];
-      for (const piece of pieces.flatMap((word) => (fits(word) ? word : Array.from(word)))) {
-        lines.push(fits(lines.at(-1) + piece) ? lines.pop() + piece : piece);
-      }
-      return lines.map((line) => line.trimEnd());
+      const words = unbrokenPieces(paragraph.replace(/\t/g, " "));
+      const pieces = words.flatMap((word) => (fits(word) ? word : Array.from(word)));
+      return fillLines(pieces, fits);
     });
 }

@@ -1,5 +1,6 @@
 import { roundToDecimals } from "../basics/index.js";
 import { escaped, shapesToSvg } from "../drawing/index.js";
+import { currentLanguage } from "../text/index.js";
 import { MM } from "./scale.js";
 
 // A page that filled its paper to the last hair could spill onto a blank one.
@@ -28,6 +29,7 @@ svg + svg { position: absolute; left: ${inPercent(grid.x, width)}; top: ${inPerc
     return `<section>${shapesToSvg(pages[id].shapes, used)}${diagram}</section>`;
   });
   const html = `<!doctype html>
+<html lang="${currentLanguage().locale}">
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${escaped(title)}</title>

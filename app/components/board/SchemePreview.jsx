@@ -8,6 +8,7 @@ import {
   paintRequestFor,
   PALETTES,
 } from "../../../modules/drawing/index.js";
+import { currentLanguage } from "../../../modules/text/index.js";
 import { DEVICE } from "../../hooks/board/useTrace.js";
 import { useComputed } from "../../hooks/compute/useComputed.js";
 import Shapes from "./Shapes.jsx";
@@ -25,7 +26,7 @@ function budgetFor({ elements }) {
 }
 
 function pictureOf(scheme, palette, width, height) {
-  const key = `${palette} ${width} ${height}`;
+  const key = `${palette} ${width} ${height} ${currentLanguage().locale}`;
   const kept = pictures.get(scheme) ?? [];
   let picture = kept.find((other) => other.key === key);
   if (!picture) {

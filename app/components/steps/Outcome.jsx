@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 
 import { isPrediction } from "../../../modules/steps/index.js";
-import { formatFigure, t } from "../../../modules/text/index.js";
+import { formatFigure, inTurn, t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useUnits } from "../../hooks/useUnits.js";
@@ -90,7 +90,11 @@ export default function Outcome({ play: { step, status, attempts }, words }) {
 
   const tell = useEffectEvent(() => {
     if (isRight) haptics.success();
-    announce([`${headline}.`, ...remarks.map(words.after)].join(" ").replaceAll("**", ""));
+    announce(
+      inTurn([headline, remarks.map(words.after).join(" ")])
+        .replaceAll("**", "")
+        .trim(),
+    );
   });
   useEffect(() => tell(), [attempt]);
 

@@ -1,14 +1,12 @@
 import { useEffect } from "react";
 
-import { t } from "../../../modules/text/index.js";
+import { inTurn, t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { MOTION } from "../../theme.js";
 
 /** Tells screen readers some `{label, value}` readings once they hold still, so a drag does not chatter. */
 export function useAnnounceAtRest(readings) {
-  const text = readings
-    .map(({ label, value }) => t("common:labelled", { label, value }))
-    .join(". ");
+  const text = inTurn(readings.map(({ label, value }) => t("common:labelled", { label, value })));
   const { announce } = useMessages();
   useEffect(() => {
     if (!text) return undefined;

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { currentLanguage, t } from "../../../modules/text/index.js";
+import { t } from "../../../modules/text/index.js";
 import Button from "../../components/Button.jsx";
 import Column from "../../components/Column.jsx";
 import EmptyState from "../../components/EmptyState.jsx";
@@ -22,10 +22,7 @@ function TaskRow({ entry: { id, title, isOwn, savedAt }, navigation }) {
   const remove = useDeleting();
   const count = useSelector((state) => savedClasses.selectEntries(state)[id]?.count ?? 0);
   const name = title || t("library:card.cannotOpen");
-  const date = new Date(savedAt).toLocaleDateString(currentLanguage().locale, {
-    day: "numeric",
-    month: "short",
-  });
+  const date = t("library:dates.day", { date: new Date(savedAt) });
   return (
     <View style={styles.proposal}>
       <View style={styles.fill}>

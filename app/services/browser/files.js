@@ -5,6 +5,7 @@ import { listen } from "./listen.js";
 // Safari reads the address only after its user has agreed to the download.
 const DOWNLOAD_LIFETIME_MS = 60_000;
 
+// eslint-disable-next-line no-restricted-syntax -- the browser's own name for the type
 const carriesFiles = (event) => event.dataTransfer?.types.includes("Files");
 
 export const files = {

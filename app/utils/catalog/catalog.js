@@ -1,13 +1,12 @@
 import { groupBy } from "../../../modules/basics/index.js";
-import { currentLanguage, t } from "../../../modules/text/index.js";
+import { alphabetically, t } from "../../../modules/text/index.js";
 import { matcherFor } from "../search.js";
 
 export const categoryOf = (example) => t(`catalog:categories.${example.categoryId}`);
 
 /** The order of the catalog and of Studio's row alike. `order` is "category" or "title". */
 export function sortExamples(examples, order) {
-  const alphabet = new Intl.Collator(currentLanguage().locale);
-  const byTitle = (a, b) => alphabet.compare(a.title, b.title);
+  const byTitle = (a, b) => alphabetically(a.title, b.title);
   const byCategory = (a, b) => a.sortIndex - b.sortIndex;
   return [...examples].sort(order === "title" ? byTitle : byCategory);
 }

@@ -1,15 +1,10 @@
 // How Studio home names, dates and groups the saved schemes.
-import { t } from "../../../modules/text/index.js";
+import { alphabetically, t } from "../../../modules/text/index.js";
 import { matcherFor } from "../search.js";
 
 const DAYS_BACK = { today: 0, yesterday: 1, pastWeek: 7 };
 
-// Making a collator takes milliseconds, so it is made once, and only when it is needed.
-let alphabet;
-function byName(a, b) {
-  alphabet ??= new Intl.Collator(undefined, { numeric: true });
-  return alphabet.compare(a.name, b.name);
-}
+const byName = (a, b) => alphabetically(a.name, b.name);
 
 export const midnight = (now, daysAgo = 0) =>
   new Date(now.getFullYear(), now.getMonth(), now.getDate() - daysAgo);

@@ -1,4 +1,5 @@
 import { cosDeg, sinDeg } from "../../basics/index.js";
+import { formatFixed } from "../../text/index.js";
 import { circle, polygon, polyline, polylines, text } from "../shapes.js";
 import { pointsAlong } from "./pen.js";
 import { filmTint, tintSelected } from "./tints.js";
@@ -65,7 +66,7 @@ export const polarizerShapes = filterSymbol((parts, tint) => {
 export const wavePlateShapes = filterSymbol((parts, tint) => {
   const { props, curves, pen, frame, colors } = parts;
   const name =
-    RETARDANCE_NAMES[props.retardanceDeg] ?? `${(props.retardanceDeg / 360).toFixed(2)}λ`;
+    RETARDANCE_NAMES[props.retardanceDeg] ?? `${formatFixed(props.retardanceDeg / 360, 2)}λ`;
   return [
     pane(parts, tint === colors.smoke ? colors.crystal : tint, colors.crystalEdge),
     ...axisDial(parts, colors.crystalEdge),

@@ -3,6 +3,7 @@ import { annotationReading, isAdrift } from "../../instruments/index.js";
 import { t, withoutTrailingZeros } from "../../text/index.js";
 import { shownDeg, toScreen, zoomToward } from "../frame.js";
 import { roundStep } from "../grid.js";
+import { cutToWidth, fillLines, unbrokenPieces, widthInEms } from "../lettering.js";
 import { circle, polygon, polyline, polylines, text } from "../shapes.js";
 import { anchorToward, around, facing, visiblePart, visibleParts } from "./pen.js";
 
@@ -11,25 +12,18 @@ const LEAST_TICK_SPACING = 7;
 const CAPTION_GAP = 13;
 const ARC_RADIUS = [16, 72];
 const ARC_STEP_DEG = 5;
-const LINE_LENGTH = 34;
+const LINE_EMS = 20;
 const LINE_HEIGHT = 16;
-const LETTER_ROOM = 8;
-const ALWAYS_SHOWN_LETTERS = 16;
+const EM_ROOM = 13;
+const ALWAYS_SHOWN_EMS = 9.5;
 const LETTERING = { lineSpacing: 1.4, haloFromPt: 6, largestPt: 400 };
 const ARROWHEAD = { length: 7, halfWidth: 3 };
 
-/** A long name is cut short, or it would cover the next ruler's reading. */
+/** A name is cut to its `room`, in ems, or it would cover the next ruler's reading. */
 export function annotationCaption(annotation, units, room = 0) {
   const reading = withoutTrailingZeros(annotationReading(annotation, units));
-  const letters = [...annotation.text.trim()];
-  const most = Math.max(ALWAYS_SHOWN_LETTERS, Math.floor(room) - reading.length);
-  const name =
-    letters.length > most
-      ? `${letters
-          .slice(0, most - 1)
-          .join("")
-          .trimEnd()}…`
-      : letters.join("");
+  const ems = Math.max(ALWAYS_SHOWN_EMS, room - widthInEms(` = ${reading}`));
+  const name = cutToWidth(annotation.text.trim(), ems);
   return name ? `${name} = ${reading}` : reading;
 }
 
@@ -68,7 +62,7 @@ function rulerShapes(ruler, frame) {
     text(
       frame,
       pen.at(middle, 0, -CAPTION_GAP * frame.textScale),
-      annotationCaption(ruler, frame, Math.abs(far[0] - near[0]) / LETTER_ROOM / frame.textScale),
+      annotationCaption(ruler, frame, Math.abs(far[0] - near[0]) / EM_ROOM / frame.textScale),
       {
         fill: stroke,
         anchor: anchorToward(2 * pen.at([0, 0], 0, -1)[0]),
@@ -126,15 +120,8 @@ function protractorShapes(protractor, frame) {
   ];
 }
 
-function wrapped(content) {
-  const lines = [];
-  for (const word of content.split(" ")) {
-    if (lines.length > 0 && lines.at(-1).length + word.length < LINE_LENGTH) {
-      lines.push(`${lines.pop()} ${word}`);
-    } else lines.push(word);
-  }
-  return lines;
-}
+const wrapped = (paragraph) =>
+  fillLines(unbrokenPieces(paragraph), (line) => widthInEms(line) <= LINE_EMS);
 
 function letteringShapes({ text: content, heightMm, anchor }, [x, y], frame) {
   const size = heightMm * frame.zoom;

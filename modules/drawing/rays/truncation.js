@@ -1,7 +1,7 @@
 import { memoized, roundToDigits } from "../../basics/index.js";
 import { t } from "../../text/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
-import { circle, plated, polylines, text } from "../shapes.js";
+import { circle, plated, polylines, text, textBox } from "../shapes.js";
 
 const MOST_ENDS = 200;
 const MOST_MARKS = 5;
@@ -25,20 +25,16 @@ const truncatedEnds = memoized((rays) => {
 
 function markShapes({ x, y, share }, frame) {
   const { ground, warning } = frame.colors;
-  const side = x > frame.width - LABEL.width * frame.textScale ? -1 : 1;
-  const percent = roundToDigits(100 * share, 2);
+  const words = t("board:notTraced", { percent: roundToDigits(100 * share, 2) });
+  const toRight = text(frame, [x + 10, y - 13], words, { fill: warning, anchor: "start" });
+  const label =
+    textBox(toRight).right < frame.width ? toRight : { ...toRight, x: x - 10, anchor: "end" };
   // prettier-ignore
   const cross = [[[x - ARM, y - ARM], [x + ARM, y + ARM]], [[x - ARM, y + ARM], [x + ARM, y - ARM]]];
   return [
     circle([x, y], 6.5, { fill: ground, stroke: warning, strokeWidth: 1.3 }),
     polylines(cross, { stroke: warning, strokeWidth: 1.3 }),
-    ...plated(
-      text(frame, [x + side * 10, y - 13], t("board:notTraced", { percent }), {
-        fill: warning,
-        anchor: side > 0 ? "start" : "end",
-      }),
-      frame,
-    ),
+    ...plated(label, frame),
   ];
 }
 

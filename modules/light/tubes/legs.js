@@ -16,7 +16,7 @@ import { sumOf } from "../../basics/index.js";
 const FAINTEST_ORDER = 2e-6;
 const ROUNDING = 1e-14;
 const ENDINGS = 8;
-const OF_AN_ORDER = "parent x1 y1 dx dy kx ky intensity jones focalMm".split(" ");
+const OF_AN_ORDER = ["parent", "x1", "y1", "dx", "dy", "kx", "ky", "intensity", "jones", "focalMm"];
 
 const workOf = ({ bends }) => (bends === null ? 1 : 1 + bends.length);
 

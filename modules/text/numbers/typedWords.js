@@ -30,7 +30,7 @@ export function inSymbols(typed) {
   const symbols = new Map(
     Object.entries(SYMBOLS).flatMap(([id, symbol]) =>
       t(`common:typedWords.${id}`)
-        .split(",")
+        .split(/[,，、]/)
         .map((word) => [plain(word), symbol]),
     ),
   );
