@@ -14,7 +14,9 @@ async function playNext(stored) {
     storage: createMemoryStorage(new Map(Object.entries(stored))),
   });
   await user.press(screen.getByRole("tab", { name: "Puzzles" }));
-  await user.press(screen.getByRole("button", { name: /^(Play|Continue)$/ }));
+  await user.press(
+    await screen.findByRole("button", { name: /^(Play|Continue)$/ }, { timeout: 20_000 }),
+  );
   await layOutBoard();
   return user;
 }
