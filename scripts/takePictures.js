@@ -15,7 +15,6 @@ const SETTLE_MS = 1500;
 
 async function inspect(page, example, element) {
   await openInStudio(page, example);
-  await press(button(page, "Dismiss hint"));
   await selectElement(page, element);
 }
 

@@ -1,12 +1,35 @@
-import { View } from "react-native";
+import { useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 
 import { widthInEms } from "../../modules/drawing/index.js";
 import { useTheme } from "../context/ThemeContext.jsx";
 import Banner from "./Banner.jsx";
-import Text from "./Text.jsx";
+import Text, { MAX_SYSTEM_SCALE } from "./Text.jsx";
 import useStyles from "./TitleBar.styles.js";
 
 const SHORT_NOTICE_EMS = 6.1;
+
+/** A title that is too long for one line takes two, in smaller type. */
+function Title({ large, children }) {
+  const { type } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const [wrappedAt, setWrappedAt] = useState(null);
+  const [usual, smaller] = large ? ["title", "heading"] : ["heading", "strong"];
+  const line = type[usual].lineHeight * Math.min(fontScale, MAX_SYSTEM_SCALE);
+  const setting = `${width} ${line} ${children}`;
+  return (
+    <Text
+      key={setting}
+      role="heading"
+      aria-level={1}
+      variant={wrappedAt === setting ? smaller : usual}
+      numberOfLines={2}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 1.5 * line && setWrappedAt(setting)}
+    >
+      {children}
+    </Text>
+  );
+}
 
 /**
  * The bar atop a screen or sheet, which also shows the app's `notice` and `problems`.
@@ -29,9 +52,7 @@ export default function TitleBar({
   const needsRoom = pinned && !wide && widthInEms(notice?.text ?? "") > SHORT_NOTICE_EMS;
   const heading =
     typeof title === "string" ? (
-      <Text role="heading" aria-level={1} variant={large ? "title" : "heading"} numberOfLines={1}>
-        {title}
-      </Text>
+      <Title large={large}>{title}</Title>
     ) : (
       title
     );

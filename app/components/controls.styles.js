@@ -69,6 +69,8 @@ export default themedStyles(({ colors, opacity, radii, sizes, space, widths }) =
   },
   selected: { backgroundColor: colors.accentFill, borderColor: colors.accentOutline },
 
+  filters: { flexDirection: "row", gap: space.xs, paddingHorizontal: space.gutter },
+  wrapped: { flexWrap: "wrap" },
   segments: { flexDirection: "row", borderRadius: radii.tile, backgroundColor: colors.input },
   segment: { flexGrow: 1, flexShrink: 1, backgroundColor: colors.input },
   even: { flexBasis: 0 },

@@ -33,8 +33,27 @@ const PAGES = {
 
 // These lie on the editor, which guards the unsaved work that they show.
 const ON_EDITOR = ["viewer", "design"];
-const withEditor = (route) =>
-  ON_EDITOR.includes(route.name) ? [{ name: "editor" }, route] : route;
+
+/** The tab that Back leads to from a page that was opened by its address, by the address's first part. */
+const TAB_UNDER = {
+  examples: "examples",
+  course: "examples",
+  practice: "examples",
+  editor: "studio",
+  tasks: "studio",
+  puzzles: "puzzles",
+  about: "settings",
+};
+
+function withScreensUnder([home, screen], page) {
+  if (!screen) return [home];
+  const tab = TAB_UNDER[page.split("/")[0]];
+  return [
+    tab ? { ...home, state: { routes: [{ name: tab }] } } : home,
+    ...(ON_EDITOR.includes(screen.name) ? [{ name: "editor" }] : []),
+    screen,
+  ];
+}
 
 /**
  * Keeps the browser's address in step with the screen. The screen goes in the query, as in
@@ -52,7 +71,7 @@ export function createAddresses(sitePath) {
     getStateFromPath(path, config) {
       const page = new URLSearchParams(path.split("?")[1]).get("page");
       const state = page ? getStateFromPath(page, config) : undefined;
-      return state && { routes: state.routes.flatMap(withEditor) };
+      return state && { routes: withScreensUnder(state.routes, page) };
     },
   };
 }

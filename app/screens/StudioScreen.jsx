@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 
 import { t } from "../../modules/text/index.js";
@@ -24,9 +25,11 @@ import { selectLibrary } from "../store/library/savedSchemes.js";
 import { librarySections } from "../utils/library/listing.js";
 
 const SEARCHABLE_FROM = 7;
+const SHORT_UNDER = 660;
 
 export default function StudioScreen({ navigation }) {
-  const { formFactor, wide } = useTheme();
+  const { textScale, wide } = useTheme();
+  const { height } = useWindowDimensions();
   const entries = useSelector(selectLibrary);
   const today = useToday();
   const { create } = useLibraryActions();
@@ -42,8 +45,8 @@ export default function StudioScreen({ navigation }) {
   );
 
   const startButtons = <StartButtons onCreate={create} onImport={() => setImporting(true)} />;
-  // A phone on its side has room for the examples or for the empty state, but not for both.
-  const examplesLast = wide && formFactor === "phone" && entries.length === 0;
+  // A short window has room for the examples or for the empty state, but not for both.
+  const examplesLast = height < SHORT_UNDER * textScale && entries.length === 0;
   const header = (
     <>
       {!wide && startButtons}

@@ -22,7 +22,10 @@ const SPECTRUM = [
   [510, 0, 255, 150],
   [535, 60, 255, 60],
   [560, 170, 255, 30],
-  [585, 255, 220, 20],
+  [578, 250, 240, 30],
+  // The d line and sodium, in which most diagrams are drawn, must not pass for the accent's amber.
+  [590, 255, 238, 40],
+  [600, 255, 155, 25],
   [610, 255, 125, 25],
   [635, 255, 55, 40],
   [660, 245, 35, 40],

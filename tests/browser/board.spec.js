@@ -115,8 +115,6 @@ test("what a drag has drawn step by step is what its release draws afresh", asyn
   const { x, y } = scheme.elements.find(({ kind }) => kind === "lens");
   const object = scheme.elements.find(({ kind }) => kind === "source");
   await openScheme(page, scheme);
-  // The hint would go on release, and leave the board larger.
-  await press(button(page, "Dismiss hint"));
   const { toPage } = await boardView(page);
   const drawn = async () => ({
     rays: (await rayPaths(page)).filter(({ d }) => d),

@@ -1,3 +1,4 @@
+import { LENS } from "../tasks/support/tasks.js";
 import { board, boardView, centreOf, touchDrag } from "./support/board.js";
 import {
   inspector,
@@ -71,6 +72,8 @@ test("a preset is found by name, named, and set by a fraction from the keypad", 
   await expect(button(page, "Length: 0.125 mm")).toBeVisible();
 });
 
+const LENS_DIAGRAM = { elements: LENS.elements, overlays: { equation: true } };
+
 test.describe("on a small phone", () => {
   test.use(SCREENS.smallPhone);
 
@@ -83,6 +86,19 @@ test.describe("on a small phone", () => {
     await expect(page.getByRole("tablist", { name: "Instruments" })).toBeVisible();
     await expect(readout(page)).toBeInViewport({ ratio: 1 });
     expect(await share()).toBeGreaterThanOrEqual(0.4);
+  });
+
+  test("with large text it keeps 40% over the equation, and the first hint takes none", async ({ page }) => {
+    await page.goto("?page=settings");
+    await page.getByRole("radio", { name: "Large" }).check();
+    await openScheme(page, LENS_DIAGRAM);
+    const hint = page.getByText("Drag an element, or tap it to change it.");
+    await expect(hint).toBeVisible();
+    const { height } = await board(page).boundingBox();
+    expect(height / 640).toBeGreaterThanOrEqual(0.4);
+    await selectElement(page, "Lens");
+    await expect(hint).toBeHidden();
+    expect((await board(page).boundingBox()).height).toBe(height);
   });
 });
 

@@ -63,6 +63,7 @@ test("an example's embed works offline, in a local file beside the viewer page",
 }) => {
   await page.goto("?page=examples/third-polarizer");
   await button(page, "Share").click();
+  await button(page, "More options").click();
   await page.getByRole("switch", { name: /Let readers drag/ }).click();
   const { path } = await downloadFrom(page.getByRole("button", { name: "Viewer page" }));
   const code = await page.getByRole("textbox", { name: "Code for the viewer page" }).inputValue();

@@ -1,9 +1,11 @@
+// With TOUR_PICTURES=folder, these also photograph every stop. docs/adding-a-language.md has the command.
 import { expectAccessible } from "./support/accessibility.js";
+import { storageDump } from "./support/library.js";
 import { SCREENS } from "./support/screens.js";
 import { expect, test } from "./support/test.js";
-import { tour } from "./support/tour.js";
+import { guideFor, LANGUAGE, LEGS } from "./support/tour.js";
 
-test.describe.configure({ timeout: 600_000 });
+test.describe.configure({ timeout: 300_000 });
 
 /** Controls that are too small for a thumb, or that no scrolling brings onto the screen. */
 function findAwkwardControls() {
@@ -27,22 +29,33 @@ function findAwkwardControls() {
     );
 }
 
-for (const [name, screen] of Object.entries(SCREENS)) {
-  test.describe(name, () => {
-    test.use(screen);
+/** Works a control that Tab stops at. */
+async function byKeyboard(control) {
+  await expect(control).toBeVisible();
+  await expect(control).toHaveJSProperty("tabIndex", 0);
+  await control.press("Space");
+}
 
-    test("with large text, every control of every screen can be reached and hit", async ({
-      page,
-    }) => {
-      await page.goto("?page=settings");
-      await page.getByRole("radio", { name: "Large" }).check();
-      await tour(page, async (stop) =>
-        expect.soft(await page.evaluate(findAwkwardControls), stop).toEqual([]),
-      );
-    });
+const CHECKED_BY_AXE = ["phone", "desktop"];
 
-    if (!["phone", "desktop"].includes(name)) return;
-    test("axe-core finds nothing serious on any screen", ({ page }) =>
-      tour(page, (stop) => expectAccessible(page, stop)));
+for (const [size, screen] of Object.entries(SCREENS)) {
+  test.describe(`${size}, with large text, by ${screen.hasTouch ? "touch" : "keyboard"}`, () => {
+    test.use({ ...screen, locale: LANGUAGE });
+
+    for (const [leg, walk] of Object.entries(LEGS)) {
+      test(`${leg}: every control can be reached and hit`, async ({ page }) => {
+        async function visit(stop) {
+          expect.soft(await page.evaluate(findAwkwardControls), stop).toEqual([]);
+          if (CHECKED_BY_AXE.includes(size)) await expectAccessible(page, stop);
+          const folder = process.env.TOUR_PICTURES;
+          if (folder) await page.screenshot({ path: `${folder}/${size}-${leg}-${stop}.png`, animations: "disabled" });
+        }
+        const guide = guideFor(page, visit, screen.hasTouch ? {} : { use: byKeyboard });
+        await guide.open("settings");
+        await guide.pick("radio", "settings:choices.textScale.large");
+        await expect.poll(async () => (await storageDump(page))["sundog:settings"]).toContain("large");
+        await walk(guide);
+      });
+    }
   });
 }

@@ -24,6 +24,13 @@ test("back, forward and reload keep their place", async ({ page }) => {
   await expectPage(page, "Puzzles");
 });
 
+test("Back from a page that was opened by its address leads to its own tab", async ({ page }) => {
+  await page.goto("?page=puzzles/first-light");
+  await expectPage(page, "First light");
+  await button(page, "Back").tap();
+  await expectPage(page, "Puzzles");
+});
+
 test("the last tab is restored", async ({ page }) => {
   await page.goto("./");
   await openTab(page, "Puzzles");

@@ -1,5 +1,6 @@
 import { test } from "./support/site.js";
 import { button, expect } from "./support/test.js";
+import { guideFor, LEGS } from "./support/tour.js";
 import { benchDrawn } from "./support/viewer.js";
 
 test("after one visit, everything works offline and nothing has left the site", async ({
@@ -20,6 +21,13 @@ test("after one visit, everything works offline and nothing has left the site", 
   expect(
     site.requests.filter((url) => url.startsWith("http") && !url.startsWith(site.url)),
   ).toEqual([]);
+});
+
+test("screens that were never opened work offline too", async ({ page, site }) => {
+  test.slow();
+  site.switchOff();
+  const guide = guideFor(page, () => {}, { site: site.url });
+  for (const leg of ["building", "designing", "learning", "teaching"]) await LEGS[leg](guide);
 });
 
 test("the site can be installed from its folder", async ({ page, site }) => {

@@ -105,6 +105,16 @@ test("a large picture of one's own is scaled down and kept, and a broken one is 
   await expect.poll(storedLength).toBeLessThan(100);
 });
 
+test("Picture stays open, with its subject, when the phone is turned", async ({ page }) => {
+  await openPicture(page, CAMERA);
+  await press(subject(page, "Moon"));
+  await expect(subject(page, "Moon")).toBeChecked();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await press(button(page, "Close"));
+  await press(button(page, "Open the picture"));
+  await expect(subject(page, "Moon")).toBeChecked();
+});
+
 test("where no image forms it says why, and adds what is missing", async ({ page }) => {
   await openScheme(page, { elements: [lamp({ x: -150, spreadDeg: 20 }), screen({ x: 100 })] });
   await press(button(page, "Show the picture"));

@@ -162,6 +162,7 @@ test("with no site address, the embed code comes with the viewer page", async ()
   expect(code).toMatch(/^<iframe src="viewer\.html#/);
   expect(decodeFragment(findFragment(code)).scheme.elements).toHaveLength(2);
 
+  await press("More options");
   await press(/Viewer page/);
   await waitFor(() => expect(files.share).toHaveBeenCalled(), PATIENTLY);
   const [[{ name, text }]] = files.share.mock.calls;

@@ -20,6 +20,7 @@ import useStyles from "./board.styles.js";
 import Picture from "./Picture.jsx";
 
 const NOTHING = [];
+const UNCOVERED = {};
 const UNMETERED = createSignal();
 
 // It lies over the picture, and not around it, because a detector is set up anew at each render.
@@ -55,7 +56,9 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   conceal           `(litScheme) => litScheme`: as much as is to be seen, at every step of a drag
  *   leavesArrowKeys   they do not pan it
  *   fitTo             world points to frame in place of the scheme
- *   onLight           adds the switch between Rays, Glow and Waves, and gets the new `overlays.light`
+ *   covered           points that the parent's controls take along the `top`, and at the foot's `left`
+ *                     and `right`
+ *   hint              a line over the scale bar
  *   onViewChange      gets the view whenever it has come to rest
  *   ref               fit(), reveal(ids), zoomBy(factor), getFrame(), getView();
  *                     fitBench(), which unlike fit() leaves out far images;
@@ -67,11 +70,12 @@ export default function Board({
   selection = NOTHING,
   handles = "all",
   snapping = true,
+  covered = UNCOVERED,
   ...props
 }) {
   const styles = useStyles();
   const { scheme, rays, marks, meter, onDrag, onShown } = props;
-  const allProps = { ...props, selection, handles, snapping };
+  const allProps = { ...props, selection, handles, snapping, covered };
   const getProps = useLatest(allProps);
   const [steps, show] = useSteps();
   const { lit, live, moving } = useLitScheme(scheme, rays, steps, props.conceal);
@@ -135,7 +139,7 @@ export default function Board({
     >
       {frame && (
         <Picture
-          {...{ lit, live, moving, steps, selection, marks, painted, frame, liveView }}
+          {...{ lit, live, moving, steps, selection, marks, painted, frame, liveView, covered }}
           readings={meter?.readings ?? UNMETERED}
           handles={onDrag ? handles : null}
         />
@@ -151,7 +155,8 @@ export default function Board({
         light={light}
         painted={painted}
         isHeld={Boolean(steps?.get().drag)}
-        onChange={props.onLight}
+        covered={covered}
+        hint={props.hint}
       />
     </>
   );

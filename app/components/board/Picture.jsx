@@ -48,6 +48,7 @@ export default function Picture({
   readings,
   frame,
   liveView,
+  covered: { left: indent },
 }) {
   const wavelengthLabels = useSetting("wavelengthDisplay")[0] === "labelled";
   const { elements, annotations, rays } = lit;
@@ -106,7 +107,7 @@ export default function Picture({
           )}
         </ElementLayer>
       </Stage>
-      <ScaleBar zoom={frame.zoom} stretch={frame.stretch} />
+      <ScaleBar zoom={frame.zoom} stretch={frame.stretch} indent={indent} />
       {isHeld && <Magnifier {...{ steps, live, moving, stack, annotations, frame }} />}
     </>
   );

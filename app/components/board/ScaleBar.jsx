@@ -6,11 +6,11 @@ import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import useStyles from "./board.styles.js";
 
-export default memo(function ScaleBar({ zoom, stretch }) {
+export default memo(function ScaleBar({ zoom, stretch, indent }) {
   const styles = useStyles();
   const { name, width } = scaleBarOf(zoom, useUnits());
   return (
-    <View testID="scale-bar" style={styles.scale}>
+    <View testID="scale-bar" style={[styles.scale, { marginLeft: indent }]}>
       <View style={[styles.scaleBar, { width }]} />
       <Text variant="caption" tone="muted" numeric>
         {name}

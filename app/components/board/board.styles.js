@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { PALETTES } from "../../../modules/drawing/index.js";
 import { themedStyles } from "../../hooks/themedStyles.js";
 
-export default themedStyles(({ board: { palette }, colors, radii, space }) => ({
+export default themedStyles(({ board: { palette }, colors, radii, sizes, space, type }) => ({
   // The focus ring lies inside, where the frame around the board cannot clip it.
   board: {
     flex: 1,
@@ -30,6 +30,34 @@ export default themedStyles(({ board: { palette }, colors, radii, space }) => ({
     backgroundColor: PALETTES[palette].ground,
   },
   captions: { position: "absolute", top: "100%", marginTop: 2 * space.hair },
+
+  pill: { flexDirection: "row", alignItems: "center" },
+  plate: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    height: type.caption.lineHeight + 7 * space.hair,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  pillButton: {
+    minWidth: sizes.touch,
+    minHeight: sizes.touch,
+    justifyContent: "center",
+    paddingHorizontal: 1.5 * space.hair,
+    borderRadius: radii.pill,
+  },
+  pillFace: {
+    minHeight: type.caption.lineHeight + space.sm,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.sm,
+    borderRadius: radii.pill,
+  },
+  // Amber is kept off the board, where it would pass for light.
+  chosen: { backgroundColor: colors.outline },
 
   scale: {
     position: "absolute",

@@ -29,8 +29,6 @@ export default themedStyles(({ colors, radii, space, wide }) => ({
   courseButton: { flex: 1 },
 
   header: { gap: space.lg },
-  chips: { flexDirection: "row", gap: space.xs, paddingHorizontal: space.gutter },
-  wrapped: { flexWrap: "wrap" },
 
   rowHeader: {
     flexDirection: "row",

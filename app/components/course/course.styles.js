@@ -6,7 +6,7 @@ const { ground } = PALETTES.dark;
 export default themedStyles(({ colors, radii, sizes, space, wide, widths }) => ({
   header: { gap: space.md },
   lead: { marginBottom: space.card },
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  edgeToEdge: { marginHorizontal: -space.gutter },
   cover: {
     overflow: "hidden",
     alignItems: "center",

@@ -1,34 +1,38 @@
-import { useCallback, useState } from "react";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
+import { clamp } from "../../../modules/basics/index.js";
+import { isSource, takesReadings } from "../../../modules/kinds/index.js";
 import { t } from "../../../modules/text/index.js";
-import { useMovingElements } from "../../hooks/picture/useMovingElements.js";
+import { useTheme } from "../../context/ThemeContext.jsx";
 import { useSetting } from "../../hooks/useSetting.js";
 import * as editor from "../../store/editorSlice.js";
 import Board from "../board/Board.jsx";
+import { Thumbnail } from "../picture/PictureInset.jsx";
 import Text from "../Text.jsx";
 import Viewfinder from "../Viewfinder.jsx";
 import useStyles from "./editor.styles.js";
-import PictureCorner from "./PictureCorner.jsx";
-import StretchControl from "./StretchControl.jsx";
+import ViewControls from "./ViewControls.jsx";
 
-/** The board in its viewfinder, editing the open scheme. */
-export default function EditorBoard({ scheme, onLayout, onDragging, commands, ...board }) {
+const INSET = { ofBoard: 0.26, least: 68, most: 220 };
+
+/** The inset keeps to the end of the bench where the light starts, as the other is the one to watch. */
+const insetSideOf = (elements) =>
+  elements.find(takesReadings)?.x > elements.find(isSource)?.x ? "left" : "right";
+
+/** The board in its viewfinder, editing the open scheme. `picture` comes from useBoardPicture. */
+export default function EditorBoard({ scheme, picture, isDragging, onLayout, onDragging, ...board }) {
   const styles = useStyles();
+  const { space, type } = useTheme();
   const dispatch = useDispatch();
   const [snapping] = useSetting("snapping");
-  const showLightAs = useCallback(
-    (light) => dispatch(editor.overlaysChanged({ light })),
-    [dispatch],
-  );
   const [shownStretch, setShownStretch] = useState(null);
   const stretch = scheme.overlays.stretch ?? shownStretch;
   function onViewChange(view) {
     setShownStretch(view.stretch);
     dispatch(editor.viewChanged(view));
   }
-  const { moving, onShown } = useMovingElements(board.onShown);
   const [boardSide, setBoardSide] = useState(0);
   function measure(event) {
     setBoardSide(Math.min(event.nativeEvent.layout.width, event.nativeEvent.layout.height));
@@ -38,6 +42,14 @@ export default function EditorBoard({ scheme, onLayout, onDragging, commands, ..
     onDragging(isDragging);
     dispatch(action());
   };
+
+  const isEmpty = scheme.elements.length === 0;
+  const side = picture.isShown && insetSideOf(scheme.elements);
+  const size = Math.round(clamp(INSET.ofBoard * boardSide, INSET.least, INSET.most));
+  const covered = useMemo(
+    () => ({ top: type.caption.lineHeight + space.lg, ...(side && { [side]: size + space.xs }) }),
+    [side, size, space, type],
+  );
   return (
     <Viewfinder>
       <View style={styles.fill} onLayout={measure}>
@@ -50,15 +62,17 @@ export default function EditorBoard({ scheme, onLayout, onDragging, commands, ..
           onDragEnd={report(false, editor.gestureEnded)}
           onDragCancel={report(false, editor.gestureCancelled)}
           onViewChange={onViewChange}
-          onLight={scheme.elements.length > 0 ? showLightAs : undefined}
+          covered={isEmpty ? undefined : covered}
           {...board}
-          onShown={onShown}
+          onShown={picture.onShown}
         />
-        <View style={styles.boardCorner}>
-          {stretch && <StretchControl elements={scheme.elements} stretch={stretch} />}
-          <PictureCorner {...{ scheme, moving, boardSide, commands }} />
-        </View>
-        {scheme.elements.length === 0 && (
+        {!isEmpty && <ViewControls {...{ scheme, stretch, picture }} isAway={isDragging} />}
+        {side && (
+          <View style={[styles.pictureInset, { [side]: space.sm }]}>
+            <Thumbnail taker={picture.taker} size={size} onPress={() => picture.setOpen(true)} />
+          </View>
+        )}
+        {isEmpty && (
           <View style={styles.advice}>
             <Text variant="heading">{t("editor:empty.title")}</Text>
             <Text variant="detail" tone="muted" style={styles.centred}>

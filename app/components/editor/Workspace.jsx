@@ -9,14 +9,16 @@ import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
 import { useEditorShortcuts } from "../../hooks/editor/useEditorShortcuts.js";
 import { useSelectionInView } from "../../hooks/editor/useSelectionInView.js";
 import { useMeasure } from "../../hooks/measure/useMeasure.js";
+import { useBoardPicture } from "../../hooks/picture/useBoardPicture.js";
 import { useDiagram } from "../../hooks/textbook/useDiagram.js";
+import { useHint } from "../../hooks/useHint.js";
 import { selectCanUndo, selectScheme, selectSelection } from "../../store/editorSlice.js";
-import Hint from "../Hint.jsx";
 import MeasurePanel from "../measure/MeasurePanel.jsx";
 import ReadoutStrip from "../measure/ReadoutStrip.jsx";
 import LazyNote from "../notes/LazyNote.jsx";
 import EquationStrip from "../textbook/EquationStrip.jsx";
 import EditorBoard from "./EditorBoard.jsx";
+import EditorPicture from "./EditorPicture.jsx";
 import { LAYOUTS } from "./layouts/index.js";
 import useStyles from "./layouts/layouts.styles.js";
 
@@ -35,6 +37,8 @@ export default function Workspace() {
 
   const boardRef = useRef(null);
   const diagram = useDiagram({ scheme, rays, selection, boardRef, onTap: measure.board.onTap });
+  const picture = useBoardPicture(scheme.elements, diagram.board.onShown);
+  const hint = useHint("editor", cameBuilt && (isEdited || selection.length > 0));
   const sight = useSelectionInView(boardRef);
   const commands = useEditorCommands(sight);
   const fit = useCallback(() => boardRef.current.fit(), []);
@@ -63,7 +67,8 @@ export default function Workspace() {
       {...diagram.board}
       onLayout={sight.onLayout}
       onDragging={setDragging}
-      commands={commands}
+      {...{ picture, isDragging }}
+      hint={hint.isShown && cameBuilt && mode === "build" && t("editor:hint")}
     />
   );
   const instruments =
@@ -80,7 +85,6 @@ export default function Workspace() {
   const readouts = (
     <>
       {showsEquation && <EquationStrip {...diagram.strip} />}
-      {cameBuilt && !instruments && <Hint id="editor" text={t("editor:hint")} learnt={isEdited} />}
       <ReadoutStrip compact={room === "short"} elements={scheme.elements} meter={measure.meter} />
     </>
   );
@@ -94,6 +98,7 @@ export default function Workspace() {
         instruments={instruments}
         controls={{ mode, commands, onMode: setMode, onFit: fit, onShowPalette: showPalette }}
       />
+      {picture.isOpen && <EditorPicture {...{ scheme, picture, commands }} />}
     </View>
   );
 }

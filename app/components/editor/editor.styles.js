@@ -19,20 +19,19 @@ export default themedStyles(({ colors, opacity, radii, sizes, space, wide, width
   },
   name: { flexShrink: 1 },
 
-  boardCorner: {
+  viewControls: {
     position: "absolute",
-    inset: space.sm,
+    top: space.hair,
+    left: space.sm,
+    right: space.sm,
     flexDirection: "row",
-    alignItems: "flex-end",
-    justifyContent: "flex-end",
-    gap: space.xs,
+    justifyContent: "space-between",
     pointerEvents: "box-none",
   },
+  away: { opacity: 0 },
+  pictureInset: { position: "absolute", bottom: space.sm },
   focusRuler: { gap: space.hair, paddingHorizontal: space.gutter },
   focusReading: { flexDirection: "row", justifyContent: "space-between" },
-  rightInset: { pointerEvents: "box-none" },
-  // Above the scale bar.
-  leftInset: { position: "absolute", left: 0, bottom: space.section, pointerEvents: "box-none" },
   advice: {
     position: "absolute",
     inset: 0,
@@ -44,7 +43,7 @@ export default themedStyles(({ colors, opacity, radii, sizes, space, wide, width
   },
 
   tools: { flexGrow: 1, justifyContent: "center" },
-  toolRow: { paddingTop: wide ? 0 : space.sm, paddingBottom: 2 * space.hair },
+  toolRow: { paddingBottom: space.hair },
   tool: {
     flexGrow: 1,
     minWidth: sizes.touch,

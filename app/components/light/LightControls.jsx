@@ -1,87 +1,35 @@
 import { memo } from "react";
 import { View } from "react-native";
 
-import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { useWaveClock } from "../../hooks/board/useWaveClock.js";
 import { useSignal } from "../../hooks/useSignal.js";
-import Icon from "../Icon.jsx";
+import { Pill, PillButton } from "../board/Pill.jsx";
 import Text from "../Text.jsx";
-import Touchable from "../Touchable.jsx";
 import useStyles from "./light.styles.js";
 
-const FIELD = OVERLAY_FIELDS.light;
-
-/** Buttons of full size on a slim pill, which hides little of the board. */
-function Pill({ children, ...group }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.pill} {...group}>
-      <View style={styles.plate} />
-      {children}
-    </View>
-  );
-}
-
-function LightSwitch({ value, onChange }) {
-  const styles = useStyles();
-  return (
-    <Pill role="radiogroup" aria-label={say(FIELD.label)}>
-      {Object.entries(FIELD.choices).map(([choice, label]) => (
-        <Touchable
-          key={choice}
-          role="radio"
-          aria-checked={choice === value}
-          ticks
-          style={styles.choice}
-          onPress={() => choice !== value && onChange(choice)}
-        >
-          <Text
-            variant="caption"
-            tone={choice === value ? "text" : "muted"}
-            style={[styles.name, choice === value && styles.chosen]}
-          >
-            {say(label)}
-          </Text>
-        </Touchable>
-      ))}
-    </Pill>
-  );
-}
-
-function WaveButtons({ phase }) {
-  const styles = useStyles();
+function WaveButtons({ phase, style }) {
   const { isPlaying, toggle, step } = useWaveClock(phase);
   return (
-    <Pill>
-      <Touchable
-        aria-label={t(isPlaying ? "light:waves.pause" : "light:waves.play")}
-        style={styles.choice}
+    <Pill style={style}>
+      <PillButton
+        label={t(isPlaying ? "light:waves.pause" : "light:waves.play")}
+        icon={isPlaying ? "pause" : "play"}
         onPress={toggle}
-      >
-        <Icon name={isPlaying ? "pause" : "play"} small />
-      </Touchable>
-      <Touchable
-        aria-label={t("light:waves.step")}
-        repeats
-        ticks
-        style={styles.choice}
-        onPress={step}
-      >
-        <Icon name="play-skip-forward" small />
-      </Touchable>
+      />
+      <PillButton label={t("light:waves.step")} icon="play-skip-forward" repeats onPress={step} />
     </Pill>
   );
 }
 
-function Notes({ pictures }) {
+function Notes({ pictures, hint, style }) {
   const styles = useStyles();
   const words = useSignal(pictures, (picture) =>
     picture?.notes.map((note) => say(note)).join("\n"),
-  );
+  ) || hint;
   if (!words) return null;
   return (
-    <View role="note" style={styles.notes}>
+    <View role="note" style={[styles.notes, style]}>
       <Text variant="caption" tone="muted" style={styles.note}>
         {words}
       </Text>
@@ -90,15 +38,16 @@ function Notes({ pictures }) {
 }
 
 /** What lies over a board for its `light`. The buttons make way for the magnifier while it `isHeld`. */
-export default memo(function LightControls({ light, painted, isHeld, onChange }) {
+export default memo(function LightControls({ light, painted, isHeld, covered, hint }) {
   const styles = useStyles();
+  const clear = { marginLeft: covered.left, marginRight: covered.right };
+  const corner = covered.top ? styles.atFoot : styles.atTop;
   return (
     <>
-      <View style={[styles.corner, isHeld && styles.away]}>
-        {onChange && <LightSwitch value={light} onChange={onChange} />}
-        {light === "waves" && <WaveButtons phase={painted.phase} />}
-      </View>
-      <Notes pictures={painted.pictures} />
+      {light === "waves" && (
+        <WaveButtons phase={painted.phase} style={[styles.waveButtons, corner, clear, isHeld && styles.away]} />
+      )}
+      <Notes pictures={painted.pictures} hint={hint} style={clear} />
     </>
   );
 });

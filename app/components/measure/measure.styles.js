@@ -15,7 +15,8 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
   tabTrack: { flexGrow: 1, flexDirection: "column" },
   tabs: {
     flexDirection: "row",
-    padding: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: formFactor === "phone" ? space.hair : space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
@@ -27,7 +28,8 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
     alignItems: "center",
     justifyContent: "center",
     gap: space.hair,
-    padding: space.hair,
+    paddingVertical: space.hair,
+    paddingHorizontal: 2 * space.hair,
     borderRadius: radii.tile,
     outlineOffset: -2,
   },
@@ -40,7 +42,7 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
 
   // Readings.
   metrics: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm },
-  metric: { flexGrow: 1, minWidth: "30%", maxWidth: "100%", paddingRight: space.xs },
+  metric: { flexGrow: 1, minWidth: "30%", maxWidth: "100%", paddingRight: space.lg },
   halfMetric: { width: "50%", paddingRight: space.sm },
   metricName: {
     flexShrink: 1,

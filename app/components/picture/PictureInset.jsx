@@ -42,47 +42,31 @@ function Glimpse({ taker }) {
   );
 }
 
+export function Thumbnail({ taker, size, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={t("picture:open")} style={[styles.inset, { width: size, height: size }]} onPress={onPress}>
+      <Glimpse taker={taker} />
+      <Icon small name="expand-outline" style={styles.expand} />
+    </Touchable>
+  );
+}
+
 /**
  * A small live picture beside a board, which opens to full size.
- *   elements, moving     whole elements, and the signal of useMovingElements if they can be dragged
+ *   elements             whole elements
  *   name                 for the exported file
  *   targetId, subject    what it starts with; without them, whatever suits the bench
- *   onAdd                gets the id of a preset that would help
- *   controlOf            gives a control for the screen or eye, to show at full size
- *   size, onHide         its cross is on its right if it `isLeft`
  */
-export default function PictureInset({ size, name, isLeft, controlOf, onAdd, onHide, ...shown }) {
-  const styles = useStyles();
+export default function PictureInset({ size, name, ...shown }) {
   const [isOpen, setOpen] = useState(false);
   const taker = usePictureTaker({ ...shown, isLarge: isOpen });
   return (
-    <View style={onHide && [styles.withCross, isLeft ? styles.roomRight : styles.roomLeft]}>
-      <Touchable
-        aria-label={t("picture:open")}
-        style={[styles.inset, { width: size, height: size }]}
-        onPress={() => setOpen(true)}
-      >
-        <Glimpse taker={taker} />
-        <Icon small name="expand-outline" style={styles.expand} />
-      </Touchable>
-      {onHide && (
-        <Touchable
-          aria-label={t("picture:hide")}
-          style={[styles.cross, isLeft ? styles.atRight : styles.atLeft]}
-          onPress={() => onHide()}
-        >
-          <View style={styles.crossDisc}>
-            <Icon small name="close" tone="muted" />
-          </View>
-        </Touchable>
-      )}
+    <>
+      <Thumbnail taker={taker} size={size} onPress={() => setOpen(true)} />
       {isOpen && (
-        <FullPicture
-          {...{ taker, name, controlOf, onAdd }}
-          elements={shown.elements}
-          onClose={() => setOpen(false)}
-        />
+        <FullPicture {...{ taker, name }} elements={shown.elements} onClose={() => setOpen(false)} />
       )}
-    </View>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { ActivityIndicator, ScrollView, View } from "react-native";
 
+import { SUBJECTS } from "../../../modules/imaging/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useComputed } from "../../hooks/compute/useComputed.js";
@@ -12,6 +13,7 @@ import Touchable from "../Touchable.jsx";
 import useStyles from "./picture.styles.js";
 
 const THUMBNAILS = { size: 112, format: PIXEL_FORMAT };
+const UNDRAWN = SUBJECTS.map((id) => ({ id }));
 
 /** With `isChosen` it is one of the choices; without, a plain button. */
 function Tile({ caption, pixels, isChosen, children, ...press }) {
@@ -38,7 +40,7 @@ function Tile({ caption, pixels, isChosen, children, ...press }) {
 export default function Subjects({ chosenId, wraps, onChoose }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { value: drawings = [] } = useComputed("subjectThumbnails", THUMBNAILS, { restMs: 0 });
+  const { value: drawings = UNDRAWN } = useComputed("subjectThumbnails", THUMBNAILS, { restMs: 0 });
   const own = useOwnPicture(onChoose);
   const yours = own.jpegs && {
     id: "own",

@@ -17,19 +17,6 @@ export default themedStyles(({ colors, radii, sizes, space, type, widths }) => (
     backgroundColor: colors.page,
   },
   expand: { position: "absolute", right: space.xs, bottom: space.xs, opacity: 0.7 },
-  withCross: { paddingTop: space.gutter, pointerEvents: "box-none" },
-  roomLeft: { paddingLeft: space.gutter },
-  roomRight: { paddingRight: space.gutter },
-  atLeft: { left: 0 },
-  atRight: { right: 0 },
-  cross: { ...CENTRED, position: "absolute", top: 0, width: sizes.touch, height: sizes.touch },
-  crossDisc: {
-    ...CENTRED,
-    width: DISC,
-    height: DISC,
-    borderRadius: radii.pill,
-    backgroundColor: colors.input,
-  },
 
   stageNote: { textAlign: "center", paddingHorizontal: space.card, paddingBottom: space.xs },
 

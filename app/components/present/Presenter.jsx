@@ -85,7 +85,7 @@ export default function Presenter({ title, back, forward, getLink, hasProse, sli
       {display.toggleFullScreen && (
         <RailButton
           label={t("present:tools.fullScreen")}
-          icon="resize-outline"
+          icon="expand-outline"
           onPress={display.toggleFullScreen}
         />
       )}

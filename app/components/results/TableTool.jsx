@@ -11,6 +11,7 @@ import Note from "../measure/Note.jsx";
 import Sheet from "../Sheet.jsx";
 import ExportButton from "./ExportButton.jsx";
 import Graph from "./Graph.jsx";
+import useOwnStyles from "./results.styles.js";
 import ResultsTable from "./ResultsTable.jsx";
 import SettingRuler from "./SettingRuler.jsx";
 import TableOptions from "./TableOptions.jsx";
@@ -18,50 +19,66 @@ import TableOptions from "./TableOptions.jsx";
 /** The table of readings in Measure. Record keeps its place however long the table grows. */
 export default function TableTool({ scheme }) {
   const styles = useStyles();
+  const own = useOwnStyles();
   const { table, headings, next, change, deleteRow } = useResults(scheme);
   const { record, isRecording } = useRecord();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
-  const { layout } = useEditorLayout();
+  const { layout, room } = useEditorLayout();
+  // A short phone has no height for a row of buttons as well as rows of readings.
+  const isLow = layout === "deck" && room !== "tall";
   const [hasColumns, hasRows] = [headings.length > 0, table.rows.length > 0];
   const graph = hasColumns && hasRows && <Graph {...{ table, headings }} onChange={change} />;
 
+  const rows = (
+    <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={isLow ? own.lowBody : styles.body}>
+      {hasColumns && (
+        <ResultsTable columns={headings} rows={table.rows} next={next} onDelete={deleteRow} />
+      )}
+      {!graph && <Note>{t(hasColumns ? "results:empty" : "results:nothingToRead")}</Note>}
+      {layout === "flanked" && graph}
+    </ScrollView>
+  );
+  const optionsButton = (
+    <IconButton filled icon="options-outline" label={t("results:options.title")} onPress={() => setSheet("options")} />
+  );
+  const toGraph = { label: t("results:graph.title"), disabled: !graph, onPress: () => setSheet("graph") };
+  const toRecord = {
+    label: t("results:record"),
+    disabled: !hasColumns,
+    "aria-busy": isRecording,
+    onPress: () => isRecording || record(),
+  };
+
   return (
     <>
-      <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.body}>
-        {hasColumns && (
-          <ResultsTable columns={headings} rows={table.rows} next={next} onDelete={deleteRow} />
-        )}
-        {!graph && <Note>{t(hasColumns ? "results:empty" : "results:nothingToRead")}</Note>}
-        {layout === "flanked" && graph}
-      </ScrollView>
-      <View style={[styles.actions, styles.pinnedActions]}>
-        {(layout === "deck" || layout === "side") && <SettingRuler elements={scheme.elements} />}
-        <IconButton
-          filled
-          icon="options-outline"
-          label={t("results:options.title")}
-          onPress={() => setSheet("options")}
-        />
-
-        <Button
-          compact
-          label={t("results:graph.title")}
-          disabled={!graph}
-          style={styles.grow}
-          onPress={() => setSheet("graph")}
-        />
-        <Button
-          compact
-          kind="primary"
-          icon="add"
-          label={t("results:record")}
-          disabled={!hasColumns}
-          aria-busy={isRecording}
-          style={styles.grow}
-          onPress={() => isRecording || record()}
-        />
-      </View>
+      {isLow ? (
+        <>
+          <View style={own.besideTools}>
+            {rows}
+            <View style={own.tools}>
+              <IconButton filled icon="trending-up-outline" {...toGraph} />
+              {optionsButton}
+            </View>
+          </View>
+          <View style={own.lowActions}>
+            <View style={styles.fill}>
+              <SettingRuler elements={scheme.elements} />
+            </View>
+            <Button compact kind="primary" {...toRecord} />
+          </View>
+        </>
+      ) : (
+        <>
+          {rows}
+          <View style={[styles.actions, styles.pinnedActions]}>
+            {(layout === "deck" || layout === "side") && <SettingRuler elements={scheme.elements} />}
+            {optionsButton}
+            <Button compact style={styles.grow} {...toGraph} />
+            <Button compact kind="primary" icon="add" style={styles.grow} {...toRecord} />
+          </View>
+        </>
+      )}
       <Sheet
         visible={sheet === "graph" && Boolean(graph)}
         title={t("results:graph.title")}

@@ -5,7 +5,7 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   track: { flexGrow: 1 },
   table: { flexGrow: 1 },
   row: { flexDirection: "row", alignItems: "center", minHeight: 0.75 * sizes.touch },
-  header: { alignItems: "flex-start", paddingBottom: space.xs },
+  header: { alignItems: "flex-start", minHeight: 0, paddingBottom: 2 * space.hair },
   recorded: { borderBottomWidth: 1, borderBottomColor: colors.border },
   next: { borderRadius: radii.dial, backgroundColor: colors.accentFill },
   number: { width: 0.62 * widths.tab, paddingLeft: space.sm },
@@ -13,6 +13,11 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   heading: { textAlign: "right" },
   margin: { width: space.sm },
   action: { width: sizes.touch },
+
+  besideTools: { flex: 1, flexDirection: "row", paddingHorizontal: space.xs },
+  lowBody: { gap: space.xs, paddingTop: 2 * space.hair },
+  tools: { gap: space.xs, paddingTop: space.xs, paddingLeft: space.hair },
+  lowActions: { flexDirection: "row", alignItems: "flex-end", gap: space.xs, padding: space.sm, paddingTop: 0 },
 
   stack: { gap: space.lg },
   choices: { flexDirection: "row", flexWrap: "wrap", gap: space.xs, maxWidth: "100%" },

@@ -17,7 +17,8 @@ import Section from "../Section.jsx";
 import ToggleRow from "../ToggleRow.jsx";
 import CopyRow from "./CopyRow.jsx";
 
-export default function EmbedRows({ scheme, fragment }) {
+/** The embed code and, if it `showsAll`, its option and the page for offline use. */
+export default function EmbedRows({ scheme, fragment, showsAll }) {
   const { links, viewer } = useServices();
   const { warn } = useMessages();
   const shareFile = useShareFile();
@@ -47,13 +48,6 @@ export default function EmbedRows({ scheme, fragment }) {
 
   return (
     <Section title={t("share:sections.web")}>
-      <ToggleRow
-        icon="hand-left-outline"
-        title={t("share:embed.allowDragging")}
-        detail={allowsDragging && t("share:embed.lockedStay")}
-        value={allowsDragging}
-        onChange={setAllowsDragging}
-      />
       {/* The keys take away a copied code that the switch has outdated. */}
       <CopyRow
         key={`embed-${allowsDragging}`}
@@ -64,14 +58,21 @@ export default function EmbedRows({ scheme, fragment }) {
         })}
         getText={() => embedCode(scheme.name, addressOn(links.siteUrl))}
       />
-      <CopyRow
+      {showsAll && <ToggleRow
+        icon="hand-left-outline"
+        title={t("share:embed.allowDragging")}
+        detail={allowsDragging && t("share:embed.lockedStay")}
+        value={allowsDragging}
+        onChange={setAllowsDragging}
+      />}
+      {showsAll && <CopyRow
         key={`viewerPage-${allowsDragging}`}
         id="viewerPage"
         icon="cloud-offline-outline"
         detail={t("share:viewerPage.detail", { file: VIEWER_FILE })}
         getText={() => embedCode(scheme.name, addressOn(null))}
         onCopy={shareViewerPage}
-      />
+      />}
     </Section>
   );
 }

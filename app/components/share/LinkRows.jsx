@@ -46,7 +46,6 @@ export default function LinkRows({ scheme, fragment }) {
         detail={t(links.siteUrl ? "share:link.opensInBrowser" : "share:link.opensInApp")}
         onTooLarge={() => fileOf(scheme).then(shareFile)}
       />
-      <CopyRow id="json" icon="code-outline" getText={async () => (await fileOf(scheme)).text} />
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 // The names of objects and images, each set where it hides the least.
-import { nearest, originOf, segmentsCross } from "../../basics/index.js";
+import { originOf, segmentsCross } from "../../basics/index.js";
 import { endsOf, tipOf } from "../../engine/index.js";
-import { isObject } from "../../kinds/index.js";
+import { isObject, worldOutlineOf } from "../../kinds/index.js";
 import { formatReading, t, withoutTrailingZeros } from "../../text/index.js";
 import { fromScreen, isOnScreen, toScreen } from "../frame.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";
@@ -10,7 +10,10 @@ import { POINTER_RADIUS } from "./pointers.js";
 
 const GAP = 15;
 const PAST_HANDLE = 22;
+const ASIDE = 15;
 const MOST_SEGMENTS_READ = 40;
+const MOST_PARTS_AVOIDED = 8;
+const COSTS = { aside: 1, onPart: 2, onRay: 3, shortened: 6, covered: 8 };
 
 function imageName({ isReal, magnification }, withSize) {
   if (!withSize || !magnification) return t(isReal ? "board:images.real" : "board:images.virtual");
@@ -47,28 +50,63 @@ function isCrossed({ left, right, top, bottom }, rays, frame) {
   });
 }
 
+/** The boxes on screen of the thin parts, which a caption can step aside from. */
+function boxesOfParts(elements, frame) {
+  if (elements.length > MOST_PARTS_AVOIDED) return [];
+  return elements
+    .filter((element) => !isObject(element))
+    .map((element) => {
+      const points = worldOutlineOf(element).flatMap((run) => run.map((point) => toScreen(frame, point)));
+      const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));
+      return { left: Math.min(...xs), right: Math.max(...xs), top: Math.min(...ys), bottom: Math.max(...ys) };
+    })
+    .filter(({ left, right }) => right - left < frame.width / 4);
+}
+
+/** Each way to set a caption, with what it costs to shorten it or to move it off centre. */
+function settingsOf(names, places, frame) {
+  const anchors = { middle: 0, end: -ASIDE, start: ASIDE };
+  return names.flatMap((name, shortening) =>
+    Object.entries(anchors).flatMap(([anchor, shift]) =>
+      places.map(([x, y]) => ({
+        shape: keptInside(frame, text(frame, [x + shift, y], name, { fontSize: 11, anchor })),
+        cost: shortening * COSTS.shortened + (shift ? COSTS.aside : 0),
+      })),
+    ),
+  );
+}
+
 /** Text shapes for the `images`, for the `pointers` to them and for each Object, clear of `covered` boxes. */
 export function arrowCaptions({ images, pointers, rays, withSize, covered }, frame) {
+  const namesOf = (image) => [...new Set([imageName(image, withSize), imageName(image, false)])];
   const captions = [
-    ...images.map((image) => [imageName(image, withSize), placesBy(image, frame)]),
-    ...pointers.map((it) => [imageName(it.image, withSize), placesByPointer(it, frame)]),
+    ...images.map((image) => [namesOf(image), placesBy(image, frame)]),
+    ...pointers.map((it) => [namesOf(it.image), placesByPointer(it, frame)]),
     ...rays.elements
       .filter((it) => it.enabled && isObject(it) && !it.props.atInfinity)
       .map((it) => [
-        it.name.trim() || t("textbook:object"),
+        [it.name.trim() || t("textbook:object")],
         placesBy({ point: tipOf(it), foot: originOf(it) }, frame),
       ]),
   ];
+  const parts = boxesOfParts(rays.elements, frame);
   const shapes = [];
-  const overlapsAny = (boxes, shape) => boxes.some((box) => boxesOverlap(box, textBox(shape)));
-  const costOf = (shape) =>
-    2 * overlapsAny(covered, shape) + isCrossed(textBox(shape), rays, frame);
-  for (const [name, places] of captions) {
-    const choices = places
-      .map((place) => keptInside(frame, text(frame, place, name, { fontSize: 11 })))
-      .filter((shape) => !overlapsAny(shapes.map(textBox), shape));
-    const best = nearest(choices.reverse(), costOf, Infinity);
-    if (best) shapes.push(best);
+  for (const [names, places] of captions) {
+    const taken = shapes.map(textBox);
+    let best = { cost: Infinity };
+    for (const { shape, cost: least } of settingsOf(names, places, frame)) {
+      if (least >= best.cost) continue;
+      const box = textBox(shape);
+      const overlaps = (boxes) => boxes.some((other) => boxesOverlap(other, box));
+      if (overlaps(taken)) continue;
+      const cost =
+        least +
+        COSTS.covered * overlaps(covered) +
+        COSTS.onPart * overlaps(parts) +
+        COSTS.onRay * isCrossed(box, rays, frame);
+      if (cost < best.cost) best = { shape, cost };
+    }
+    if (best.shape) shapes.push(best.shape);
   }
   return shapes;
 }

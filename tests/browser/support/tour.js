@@ -1,82 +1,185 @@
+// Walks through every screen, sheet and dialog, in the language that TOUR_LANGUAGE names.
+import { addTopics, t as translate } from "../../../modules/text/index.js";
+import { readCatalogue } from "../../../scripts/text/catalogues.js";
+import { TRIPLET } from "../../importers/support/lenses.js";
 import { boardView } from "./board.js";
-import { press, selectElement, toggle } from "./editor.js";
-import { openPuzzle, puzzleById, tool } from "./puzzles.js";
-import { button, expect, openTab } from "./test.js";
+import { press } from "./editor.js";
+import { openPuzzle, puzzleById } from "./puzzles.js";
+import { expect } from "./test.js";
 
-/** Walks through every screen, sheet and dialog, and awaits `visit(name)` at each. */
-export async function tour(page, visit) {
-  const go = (name) => press(button(page, name).first());
-  async function stop(name, landmark) {
-    await expect(landmark.first()).toBeVisible({ timeout: 60_000 });
-    await visit(name);
-  }
+export const LANGUAGE = process.env.TOUR_LANGUAGE ?? "en";
 
-  await page.goto("?page=studio");
-  await stop("empty-studio", page.getByText("No schemes yet"));
-  await go("Import JSON");
-  await stop("import", page.getByRole("dialog"));
-  await go("Close");
+for (const { topic, messages } of readCatalogue(LANGUAGE).files) addTopics({ [topic]: messages }, LANGUAGE);
+const t = (key, values) => translate(key, { ...values, lng: LANGUAGE });
 
-  await openTab(page, "Examples");
-  await stop("catalog", button(page, "Principal focus, Lenses"));
-  await go("All lessons");
-  await stop("course", page.getByRole("radiogroup", { name: "Syllabus" }));
-  await press(button(page, "Start here").last());
-  await stop("lesson", page.getByTestId("step-action"));
-  await press(page.getByTestId("step-action"));
-  await stop("feedback", page.getByTestId("outcome"));
-  await go("Back");
-  await go("Back");
-  await page.getByRole("textbox", { name: "Search examples" }).fill("Cooke");
-  await go("Cooke triplet, Lenses");
-  await stop("example", button(page, "Reset view").or(page.getByRole("note")));
-  await go("Open in Studio");
-  await boardView(page);
-  await stop("editor", button(page, "Save"));
-  await selectElement(page, "Lens 1");
-  await stop("inspector", page.getByRole("region", { name: "Inspector" }));
-  await press(toggle(page, "Measure"));
-  await stop("measure", page.getByRole("tablist", { name: "Instruments" }));
-  await go("Share");
-  await stop("share", page.getByRole("dialog"));
-  await press(page.getByRole("button", { name: /^Worksheet/ }));
-  await stop("worksheet", page.getByRole("img", { name: "Question page" }));
-  await go("Back");
-  await go("Share");
-  await press(page.getByRole("button", { name: /^Present/ }));
-  await stop("present", button(page, "Stop presenting"));
-  await go("Stop presenting");
-  await go("3D view");
-  await stop("viewer", button(page, "Reset view").or(page.getByRole("note")));
-  await go("Back");
-  await go("Save");
-  await expect(page.getByText("On this device")).toBeVisible();
-  await go("Back");
-  await go("Back");
-
-  await openTab(page, "Studio");
-  await stop("studio", button(page, "New scheme"));
-  await openTab(page, "Settings");
-  await stop("settings", page.getByText("Text size"));
-  await go("Reset progress");
-  await stop("dialog", page.getByRole("dialog"));
-  await go("Keep progress");
-  await press(page.getByRole("button", { name: /^About/ }));
-  await stop("about", page.getByText("Nothing leaves this device"));
-  await go("Back");
-
-  await openTab(page, "Puzzles");
-  await stop("puzzles", button(page, "Play"));
-  await go("Play");
-  await press(tool(page, 0));
-  await stop("route", button(page, "Take back"));
-  await go("Hint");
-  await stop("hints", page.getByRole("dialog"));
-
-  const prediction = puzzleById("glancing-blow");
-  await openPuzzle(page, prediction);
-  await page.keyboard.press("Shift+ArrowUp");
-  await stop("prediction", button(page, "Reveal"));
-  await go("Reveal");
-  await stop("verdict", page.getByText(prediction.lesson));
+/** What a leg of the tour works with. `visit(name)` is awaited at each stop, and `use` works a control. */
+export function guideFor(page, visit, { site = "./", use = press } = {}) {
+  const find = (role, key, values) =>
+    page.getByRole(role, { name: t(key, values), exact: true }).last();
+  // A row or a tile is named by its title and its detail together.
+  const row = (key) =>
+    page
+      .getByRole("button")
+      .filter({ has: page.getByText(t(key), { exact: true }) })
+      .last();
+  return {
+    page,
+    find,
+    use,
+    dialog: page.getByRole("dialog"),
+    text: (key) => page.getByText(t(key), { exact: true }).filter({ visible: true }),
+    open: (address) => page.goto(`${site}?page=${address}`),
+    go: (key, values) => use(find("button", key, values)),
+    pick: (role, key) => use(find(role, key)),
+    enter: (key) => use(row(key)),
+    async stop(name, landmark) {
+      await expect(landmark.first(), name).toBeVisible({ timeout: 60_000 });
+      await visit(name);
+    },
+  };
 }
+
+const drawnIn3D = ({ page, find }) =>
+  find("button", "viewer:tools.resetView").or(page.getByRole("radio", { name: t("viewer:views.2d"), checked: true }));
+
+async function buildDiagram({ page, find, go, pick }) {
+  await boardView(page);
+  const presets = { source: "object", lens: "converging-lens", screen: "screen" };
+  for (const [kind, preset] of Object.entries(presets)) {
+    if (await find("button", "editor:dock.addLabel").isVisible()) await go("editor:dock.addLabel");
+    await pick("tab", `kinds:names.${kind}`);
+    await go("editor:palette.add", { name: t(`studio:presets.${preset}`) });
+  }
+}
+
+async function learning(guide) {
+  const { page, find, use, open, go, stop } = guide;
+  const title = t("examples:cards.cooke-triplet.title");
+  await open("examples");
+  await stop("catalog", find("button", "catalog:course.all"));
+  await go("catalog:course.all");
+  await stop("course", find("radiogroup", "course:list.syllabus"));
+  await go("catalog:course.start");
+  await stop("lesson", page.getByTestId("step-action"));
+  await use(page.getByTestId("step-action"));
+  await stop("feedback", page.getByTestId("outcome"));
+  await go("common:back");
+  await guide.enter("shell:titles.practice");
+  await stop("practice", page.getByTestId("step-action"));
+  await go("common:back");
+  await expect(find("radiogroup", "course:list.syllabus")).toBeVisible();
+  await go("common:back");
+  await find("textbox", "catalog:search.label").fill(title);
+  await go("catalog:card", { title, category: t("catalog:categories.lenses") });
+  await stop("example", drawnIn3D(guide));
+}
+
+async function building(guide) {
+  const { page, find, text, dialog, open, go, pick, stop } = guide;
+  await open("studio");
+  await stop("empty-studio", text("library:empty.title"));
+  await go("library:newScheme");
+  await stop("empty-editor", text("editor:empty.title"));
+  await buildDiagram(guide);
+  await stop("diagram", page.getByTestId("picture-inset"));
+  await go("picture:open");
+  await stop("picture", find("radio", "picture:subjects.moon").locator("canvas"));
+  await go("common:close");
+  await pick("switch", "editor:dock.measure");
+  await stop("measure", find("tablist", "measure:instruments"));
+  await pick("tab", "measure:tools.table");
+  await go("results:record");
+  await stop("results", find("button", "results:deleteRow", { number: 1 }));
+  await go("results:graph.title");
+  await stop("graph", dialog);
+  await go("common:close");
+  await pick("switch", "editor:dock.measure");
+  await pick("radio", "kinds:choices.showLight.glow");
+  await stop("glow", page.getByTestId("board-glow"));
+  await pick("radio", "kinds:choices.showLight.waves");
+  await go("light:waves.pause");
+  await stop("waves", page.getByTestId("board-waves"));
+  await go("editor:bar.view3D");
+  await stop("viewer", drawnIn3D(guide));
+  await go("common:back");
+  await go("common:save");
+  await expect(text("editor:bar.saved")).toBeVisible();
+  await go("common:back");
+  await stop("studio", text("library:heading"));
+}
+
+async function teaching(guide) {
+  const { page, find, text, dialog, open, go, enter, stop } = guide;
+  await open("studio");
+  await go("library:newScheme");
+  await buildDiagram(guide);
+  await go("common:share");
+  await stop("share", dialog);
+  await enter("shell:titles.worksheet");
+  await stop("worksheet", find("img", "present:worksheet.pages.question"));
+  await go("common:back");
+  await go("common:share");
+  await enter("shell:titles.present");
+  await stop("present", find("button", "present:tools.stop"));
+  await go("present:tools.stop");
+  await go("common:share");
+  await enter("shell:titles.newTask");
+  await stop("new-task", page.getByRole("checkbox"));
+  await go("tasks:setting.try");
+  await stop("task", page.getByTestId("step-action"));
+  await go("tasks:playing.overview");
+  await stop("task-overview", find("button", "tasks:trying.done"));
+  await go("tasks:trying.done");
+  await go("tasks:setting.confirm");
+  await stop("answers", text("tasks:sending.title"));
+  await open("tasks");
+  await stop("tasks", text("tasks:list.own"));
+}
+
+async function designing({ page, find, text, dialog, open, go, pick, stop }) {
+  await open("studio");
+  await go("library:importJson");
+  await stop("import", dialog);
+  await find("textbox", "importing:pasteHere").fill(TRIPLET);
+  await go("importing:import");
+  await boardView(page);
+  await stop("import-notes", page.getByRole("note"));
+  await pick("switch", "editor:dock.measure");
+  await pick("tab", "measure:tools.lens");
+  await stop("lens-report", find("tabpanel", "measure:tools.lens"));
+  await go("shell:titles.design");
+  await stop("lens-design", text("design:report.spots.title"));
+  await pick("radio", "design:tabs.prescription");
+  await stop("prescription", text("design:table.headings.radiusMm"));
+  await pick("radio", "design:tabs.improve");
+  await stop("improve", find("button", "design:improve.start"));
+}
+
+async function settings({ text, dialog, open, go, enter, stop }) {
+  await open("settings");
+  await stop("settings", text("settings:names.textScale"));
+  await enter("settings:reset.title");
+  await stop("dialog", dialog);
+  await go("settings:reset.keep");
+  await enter("shell:titles.about");
+  await stop("about", text("shell:about.rows.onDevice.title"));
+}
+
+async function puzzling({ page, find, use, dialog, open, go, stop }) {
+  await open("puzzles");
+  await stop("puzzles", find("button", "puzzles:list.play"));
+  await go("puzzles:list.play");
+  await use(find("group", "puzzles:route.toolkit").getByRole("button").first());
+  await stop("route", find("button", "puzzles:route.takeBack"));
+  await go("puzzles:play.hint");
+  await stop("hints", dialog);
+
+  await openPuzzle(page, puzzleById("glancing-blow"));
+  await page.keyboard.press("Shift+ArrowUp");
+  await stop("prediction", find("button", "puzzles:prediction.reveal"));
+  await go("puzzles:prediction.reveal");
+  await stop("verdict", find("button", "puzzles:verdict.retry"));
+}
+
+/** Each starts from a fresh install, and takes a guide. */
+export const LEGS = { learning, building, teaching, designing, settings, puzzling };

@@ -40,7 +40,7 @@ export default function DeckLayout({ room, showing, board, readouts, instruments
           <Inspector form="deck" room={room} {...controls} />
         </View>
       </View>
-      <View style={isCramped && styles.hidden}>
+      <View style={[room === "tall" && styles.spacedDock, isCramped && styles.hidden]}>
         <Dock showsPalette={showing === "palette"} {...controls} />
       </View>
     </>

@@ -8,7 +8,7 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => {
     fill: { flex: 1 },
     yielding: { flexShrink: 1 },
     hidden: { display: "none" },
-    column: { flex: 1, gap: space.xs },
+    column: { flex: 1, gap: 2 * space.hair },
     row: { flex: 1, flexDirection: "row", gap: space.sm, paddingBottom: space.sm },
     panel: {
       overflow: "hidden",
@@ -20,6 +20,7 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => {
     wide: { width: widths.inspector },
     narrow: { width: widths.palette },
     tray: { height: "38%", flexDirection: "row", gap: space.sm, paddingBottom: space.sm },
+    spacedDock: { paddingTop: space.sm, paddingBottom: space.hair },
     dockRow: { flexDirection: "row", alignItems: "center" },
 
     short: deckOf(4),

@@ -1,0 +1,26 @@
+import { useEffect, useState } from "react";
+
+import { isEye, isObject, isScreen } from "../../../modules/kinds/index.js";
+import { useMovingElements } from "./useMovingElements.js";
+import { usePictureTaker } from "./usePictureTaker.js";
+
+const isAboutImages = (elements) =>
+  elements.some(isEye) || (elements.some(isObject) && elements.some(isScreen));
+
+/**
+ * The editor's Picture, which comes by itself with an eye, or an Object and a screen. It is kept
+ * outside the board, which is mounted anew when the device turns. `onShown` is for the Board.
+ */
+export function useBoardPicture(elements, onAlsoShown) {
+  const [isWanted, setWanted] = useState(null);
+  const [isOpen, setOpen] = useState(false);
+  const isShown = isOpen || (elements.length > 0 && (isWanted ?? isAboutImages(elements)));
+  const { moving, onShown } = useMovingElements(onAlsoShown);
+  const taker = usePictureTaker({ ...(isShown && { elements, moving }), isLarge: isOpen });
+  useEffect(() => {
+    if (isShown) return;
+    taker.startAfresh();
+    taker.picture.set(null);
+  }, [isShown, taker]);
+  return { taker, isShown, isOpen, setOpen, onShown, toggle: () => setWanted(!isShown) };
+}
