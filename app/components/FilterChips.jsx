@@ -17,7 +17,11 @@ export default function FilterChips({ label, choices, value, onChange }) {
   );
   if (hasMouse) return chips;
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+    >
       {chips}
     </ScrollView>
   );

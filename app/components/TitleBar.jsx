@@ -24,7 +24,9 @@ function Title({ large, children }) {
       aria-level={1}
       variant={wrappedAt === setting ? smaller : usual}
       numberOfLines={2}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 1.5 * line && setWrappedAt(setting)}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.height > 1.5 * line && setWrappedAt(setting)
+      }
     >
       {children}
     </Text>
@@ -50,12 +52,7 @@ export default function TitleBar({
   const styles = useStyles();
   const { wide } = useTheme();
   const needsRoom = pinned && !wide && widthInEms(notice?.text ?? "") > SHORT_NOTICE_EMS;
-  const heading =
-    typeof title === "string" ? (
-      <Title large={large}>{title}</Title>
-    ) : (
-      title
-    );
+  const heading = typeof title === "string" ? <Title large={large}>{title}</Title> : title;
 
   return (
     <View>

@@ -41,9 +41,11 @@ function extent(spots, axis, zoom, mostRoom) {
 const spanOf = (spots, stretch = 1) =>
   Math.max(extent(spots, 0, 1, 0).size, extent(spots, 1, stretch, 0).size);
 
-function viewAround(spots, { width, height, stretch }) {
+function viewAround(spots, { width, height, stretch, headroom = 0 }) {
   const margin = clamp(0.04 * Math.min(width, height), 6, 40);
-  const sizes = [width - 2 * margin, height - 2 * margin].map((size) => Math.max(size, 1));
+  const sizes = [width - 2 * margin, height - headroom - 2 * margin].map((size) =>
+    Math.max(size, 1),
+  );
   const extents = (zoom) =>
     sizes.map((size, axis) => extent(spots, axis, zoom * stretch ** axis, MOST_ROOM * size));
   let zoom = Math.max(...sizes) / Math.max(spanOf(spots, stretch), LEAST_SPAN_MM);
@@ -52,7 +54,7 @@ function viewAround(spots, { width, height, stretch }) {
     zoom /= Math.max(1, ...extents(zoom).map(({ size }, axis) => size / sizes[axis]));
   }
   const [cx, cy] = extents(zoom).map(({ middle }) => middle);
-  return { zoom: clampZoom(zoom, stretch), stretch, cx, cy };
+  return { zoom: clampZoom(zoom, stretch), stretch, cx, cy: cy + headroom / 2 / zoom / stretch };
 }
 
 /** A first stretch of each bright ray that leaves the bench, so that one sees where it goes. */

@@ -13,6 +13,7 @@ const symbolScaleOf = (size) => clamp(size / 320, 0.55, 1) * clamp(size / 700, 1
  * `symbolScale` suits what has no true size, such as a lamp's housing, to the picture's size.
  * For a room, `weight` enlarges those symbols and all lines, and `rayWeight` thickens rays again.
  * Marks can be seen in perspective: `project(point)` then places them, and the view is only near it.
+ * Controls cover the `headroom` at its top.
  */
 export function createFrame({
   view,
@@ -27,6 +28,7 @@ export function createFrame({
   angleUnit = "deg",
   lengthUnit = "mm",
   project = null,
+  headroom = 0,
 }) {
   return {
     zoom: view.zoom,
@@ -45,6 +47,7 @@ export function createFrame({
     angleUnit,
     lengthUnit,
     project,
+    headroom,
   };
 }
 

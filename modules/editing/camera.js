@@ -32,15 +32,13 @@ export function createCamera(getProps, onChange) {
 
   function fit(withMarks = false) {
     if (!size) return;
-    const { scheme, rays, fitTo, landmarks = [], covered } = getProps();
+    const { scheme, rays, fitTo, landmarks = [] } = getProps();
     const wanted = {
       rays: rays?.draft ?? rays,
       points: fitTo,
       landmarks: withMarks ? landmarks : null,
     };
-    const top = covered?.top ?? 0;
-    const below = fitView(scheme, { ...size, height: size.height - top, ...reader, ...wanted });
-    show({ ...below, cy: below.cy + top / 2 / below.zoom / below.stretch });
+    show(fitView(scheme, { ...size, ...reader, ...wanted }));
     fitsMarks = withMarks;
     fitted = scheme.elements;
   }

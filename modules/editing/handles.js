@@ -97,7 +97,9 @@ function turnHandle(body, outline, usualSides, others, frame, mode) {
     ...sides.map((side) => placeOn(side, Math.max(SHORTEST_ARM[mode], edgeOn(side) + SPACING))),
     ...sides.map((side) => placeOn(side, SHORTEST_ARM[mode])),
   ];
-  const shown = places.find((point) => isOnScreen(frame, toScreen(frame, point), -STAND_OFF));
+  const isInReach = (at) =>
+    isOnScreen(frame, at, -STAND_OFF) && at[1] >= frame.headroom + STAND_OFF;
+  const shown = places.find((point) => isInReach(toScreen(frame, point)));
   return plainHandle("rotate", shown ?? places[0], originOf(body));
 }
 

@@ -88,7 +88,9 @@ test.describe("on a small phone", () => {
     expect(await share()).toBeGreaterThanOrEqual(0.4);
   });
 
-  test("with large text it keeps 40% over the equation, and the first hint takes none", async ({ page }) => {
+  test("with large text it keeps 40% over the equation, and the first hint takes none", async ({
+    page,
+  }) => {
     await page.goto("?page=settings");
     await page.getByRole("radio", { name: "Large" }).check();
     await openScheme(page, LENS_DIAGRAM);

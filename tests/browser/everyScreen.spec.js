@@ -48,12 +48,18 @@ for (const [size, screen] of Object.entries(SCREENS)) {
           expect.soft(await page.evaluate(findAwkwardControls), stop).toEqual([]);
           if (CHECKED_BY_AXE.includes(size)) await expectAccessible(page, stop);
           const folder = process.env.TOUR_PICTURES;
-          if (folder) await page.screenshot({ path: `${folder}/${size}-${leg}-${stop}.png`, animations: "disabled" });
+          if (folder)
+            await page.screenshot({
+              path: `${folder}/${size}-${leg}-${stop}.png`,
+              animations: "disabled",
+            });
         }
-        const guide = guideFor(page, visit, screen.hasTouch ? {} : { use: byKeyboard });
+        const guide = guideFor(page, visit, screen.hasTouch ? {} : { operate: byKeyboard });
         await guide.open("settings");
         await guide.pick("radio", "settings:choices.textScale.large");
-        await expect.poll(async () => (await storageDump(page))["sundog:settings"]).toContain("large");
+        await expect
+          .poll(async () => (await storageDump(page))["sundog:settings"])
+          .toContain("large");
         await walk(guide);
       });
     }

@@ -21,6 +21,14 @@ test("under 40 points of width a lens keeps only its move and rotate handles", (
   assert.deepEqual(typesAt(element, 0.99), ["move", "rotate"]);
 });
 
+test("the turning handle keeps out from under the controls at the top of the board", () => {
+  const scheme = createScheme({ elements: [lens("lens", { widthMm: 40 })] });
+  const frame = frameAt(1);
+  const heightUnder = (headroom) => handlesOf(scheme, ["lens"], { ...frame, headroom })[0].point[1];
+  assert.ok(heightUnder(0) > 0);
+  assert.ok(heightUnder(frame.height / 2 - 50) < 0);
+});
+
 test("a puzzle piece only moves and turns, and a locked element has no handles", () => {
   assert.deepEqual(typesAt(prism("prism", {}), 4, "move-turn"), ["move", "rotate"]);
   assert.deepEqual(typesAt({ ...prism("prism", {}), locked: true }, 4), []);

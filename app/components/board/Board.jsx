@@ -75,13 +75,13 @@ export default function Board({
 }) {
   const styles = useStyles();
   const { scheme, rays, marks, meter, onDrag, onShown } = props;
-  const allProps = { ...props, selection, handles, snapping, covered };
+  const allProps = { ...props, selection, handles, snapping };
   const getProps = useLatest(allProps);
   const [steps, show] = useSteps();
   const { lit, live, moving } = useLitScheme(scheme, rays, steps, props.conceal);
   const { palette } = useTheme().board;
   const light = rays ? lightOn(palette, lit.overlays) : "rays";
-  const { camera, frame, liveView } = useBoardView(getProps, scheme, light);
+  const { camera, frame, liveView } = useBoardView(getProps, scheme, light, covered.top);
   // The view has room for what is concealed, but a drag must not snap to it.
   const getSeenProps = useLatest({
     ...allProps,

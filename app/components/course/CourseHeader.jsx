@@ -15,7 +15,12 @@ export default function CourseHeader() {
       <ContinueCard hasListButton={false} style={styles.lead} />
       <SectionLabel>{t("course:list.syllabus")}</SectionLabel>
       <View style={styles.edgeToEdge}>
-        <FilterChips label={t("course:list.syllabus")} choices={settingChoices("syllabus")} value={syllabus} onChange={setSyllabus} />
+        <FilterChips
+          label={t("course:list.syllabus")}
+          choices={settingChoices("syllabus")}
+          value={syllabus}
+          onChange={setSyllabus}
+        />
       </View>
     </View>
   );

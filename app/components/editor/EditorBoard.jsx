@@ -22,9 +22,16 @@ const insetSideOf = (elements) =>
   elements.find(takesReadings)?.x > elements.find(isSource)?.x ? "left" : "right";
 
 /** The board in its viewfinder, editing the open scheme. `picture` comes from useBoardPicture. */
-export default function EditorBoard({ scheme, picture, isDragging, onLayout, onDragging, ...board }) {
+export default function EditorBoard({
+  scheme,
+  picture,
+  isDragging,
+  onLayout,
+  onDragging,
+  ...board
+}) {
   const styles = useStyles();
-  const { space, type } = useTheme();
+  const { sizes, space } = useTheme();
   const dispatch = useDispatch();
   const [snapping] = useSetting("snapping");
   const [shownStretch, setShownStretch] = useState(null);
@@ -47,8 +54,8 @@ export default function EditorBoard({ scheme, picture, isDragging, onLayout, onD
   const side = picture.isShown && insetSideOf(scheme.elements);
   const size = Math.round(clamp(INSET.ofBoard * boardSide, INSET.least, INSET.most));
   const covered = useMemo(
-    () => ({ top: type.caption.lineHeight + space.lg, ...(side && { [side]: size + space.xs }) }),
-    [side, size, space, type],
+    () => ({ top: sizes.touch - space.xs, ...(side && { [side]: size + space.xs }) }),
+    [side, size, sizes, space],
   );
   return (
     <Viewfinder>

@@ -24,9 +24,8 @@ function WaveButtons({ phase, style }) {
 
 function Notes({ pictures, hint, style }) {
   const styles = useStyles();
-  const words = useSignal(pictures, (picture) =>
-    picture?.notes.map((note) => say(note)).join("\n"),
-  ) || hint;
+  const words =
+    useSignal(pictures, (picture) => picture?.notes.map((note) => say(note)).join("\n")) || hint;
   if (!words) return null;
   return (
     <View role="note" style={[styles.notes, style]}>
@@ -45,7 +44,10 @@ export default memo(function LightControls({ light, painted, isHeld, covered, hi
   return (
     <>
       {light === "waves" && (
-        <WaveButtons phase={painted.phase} style={[styles.waveButtons, corner, clear, isHeld && styles.away]} />
+        <WaveButtons
+          phase={painted.phase}
+          style={[styles.waveButtons, corner, clear, isHeld && styles.away]}
+        />
       )}
       <Notes pictures={painted.pictures} hint={hint} style={clear} />
     </>

@@ -42,7 +42,7 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
 
   // Readings.
   metrics: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm },
-  metric: { flexGrow: 1, minWidth: "30%", maxWidth: "100%", paddingRight: space.lg },
+  metric: { flexGrow: 1, minWidth: "30%", maxWidth: "100%", paddingRight: space.md },
   halfMetric: { width: "50%", paddingRight: space.sm },
   metricName: {
     flexShrink: 1,

@@ -45,7 +45,11 @@ function Glimpse({ taker }) {
 export function Thumbnail({ taker, size, onPress }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={t("picture:open")} style={[styles.inset, { width: size, height: size }]} onPress={onPress}>
+    <Touchable
+      aria-label={t("picture:open")}
+      style={[styles.inset, { width: size, height: size }]}
+      onPress={onPress}
+    >
       <Glimpse taker={taker} />
       <Icon small name="expand-outline" style={styles.expand} />
     </Touchable>
@@ -65,7 +69,11 @@ export default function PictureInset({ size, name, ...shown }) {
     <>
       <Thumbnail taker={taker} size={size} onPress={() => setOpen(true)} />
       {isOpen && (
-        <FullPicture {...{ taker, name }} elements={shown.elements} onClose={() => setOpen(false)} />
+        <FullPicture
+          {...{ taker, name }}
+          elements={shown.elements}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -31,7 +31,11 @@ export default function TableTool({ scheme }) {
   const graph = hasColumns && hasRows && <Graph {...{ table, headings }} onChange={change} />;
 
   const rows = (
-    <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={isLow ? own.lowBody : styles.body}>
+    <ScrollView
+      tabIndex={0}
+      style={styles.fill}
+      contentContainerStyle={isLow ? own.lowBody : styles.body}
+    >
       {hasColumns && (
         <ResultsTable columns={headings} rows={table.rows} next={next} onDelete={deleteRow} />
       )}
@@ -40,9 +44,18 @@ export default function TableTool({ scheme }) {
     </ScrollView>
   );
   const optionsButton = (
-    <IconButton filled icon="options-outline" label={t("results:options.title")} onPress={() => setSheet("options")} />
+    <IconButton
+      filled
+      icon="options-outline"
+      label={t("results:options.title")}
+      onPress={() => setSheet("options")}
+    />
   );
-  const toGraph = { label: t("results:graph.title"), disabled: !graph, onPress: () => setSheet("graph") };
+  const toGraph = {
+    label: t("results:graph.title"),
+    disabled: !graph,
+    onPress: () => setSheet("graph"),
+  };
   const toRecord = {
     label: t("results:record"),
     disabled: !hasColumns,
@@ -72,7 +85,9 @@ export default function TableTool({ scheme }) {
         <>
           {rows}
           <View style={[styles.actions, styles.pinnedActions]}>
-            {(layout === "deck" || layout === "side") && <SettingRuler elements={scheme.elements} />}
+            {(layout === "deck" || layout === "side") && (
+              <SettingRuler elements={scheme.elements} />
+            )}
             {optionsButton}
             <Button compact style={styles.grow} {...toGraph} />
             <Button compact kind="primary" icon="add" style={styles.grow} {...toRecord} />

@@ -17,7 +17,13 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   besideTools: { flex: 1, flexDirection: "row", paddingHorizontal: space.xs },
   lowBody: { gap: space.xs, paddingTop: 2 * space.hair },
   tools: { gap: space.xs, paddingTop: space.xs, paddingLeft: space.hair },
-  lowActions: { flexDirection: "row", alignItems: "flex-end", gap: space.xs, padding: space.sm, paddingTop: 0 },
+  lowActions: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: space.xs,
+    padding: space.sm,
+    paddingTop: 0,
+  },
 
   stack: { gap: space.lg },
   choices: { flexDirection: "row", flexWrap: "wrap", gap: space.xs, maxWidth: "100%" },

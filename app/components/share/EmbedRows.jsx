@@ -58,21 +58,25 @@ export default function EmbedRows({ scheme, fragment, showsAll }) {
         })}
         getText={() => embedCode(scheme.name, addressOn(links.siteUrl))}
       />
-      {showsAll && <ToggleRow
-        icon="hand-left-outline"
-        title={t("share:embed.allowDragging")}
-        detail={allowsDragging && t("share:embed.lockedStay")}
-        value={allowsDragging}
-        onChange={setAllowsDragging}
-      />}
-      {showsAll && <CopyRow
-        key={`viewerPage-${allowsDragging}`}
-        id="viewerPage"
-        icon="cloud-offline-outline"
-        detail={t("share:viewerPage.detail", { file: VIEWER_FILE })}
-        getText={() => embedCode(scheme.name, addressOn(null))}
-        onCopy={shareViewerPage}
-      />}
+      {showsAll && (
+        <ToggleRow
+          icon="hand-left-outline"
+          title={t("share:embed.allowDragging")}
+          detail={allowsDragging && t("share:embed.lockedStay")}
+          value={allowsDragging}
+          onChange={setAllowsDragging}
+        />
+      )}
+      {showsAll && (
+        <CopyRow
+          key={`viewerPage-${allowsDragging}`}
+          id="viewerPage"
+          icon="cloud-offline-outline"
+          detail={t("share:viewerPage.detail", { file: VIEWER_FILE })}
+          getText={() => embedCode(scheme.name, addressOn(null))}
+          onCopy={shareViewerPage}
+        />
+      )}
     </Section>
   );
 }

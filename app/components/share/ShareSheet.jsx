@@ -26,7 +26,11 @@ export function ShareRows({ scheme, onQrCode }) {
       <EmbedRows scheme={scheme} fragment={fragment} showsAll={showsAll} />
       {showsAll && (
         <Section>
-          <CopyRow id="json" icon="code-outline" getText={async () => (await fileOf(scheme)).text} />
+          <CopyRow
+            id="json"
+            icon="code-outline"
+            getText={async () => (await fileOf(scheme)).text}
+          />
         </Section>
       )}
       <Button

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 
 import { say } from "../../../modules/text/index.js";
@@ -18,16 +18,26 @@ const Finding = memo(function Finding({ text, tone }) {
   );
 });
 
+const widthOf = ({ nativeEvent }) => nativeEvent.layout.width;
+
 /** A Working in two lines: its main equation in symbols and in numbers, and what follows from it. */
 export default function WorkingSummary({ working }) {
   const styles = useStyles();
   const units = useUnits();
   const { fraction, findings } = useStripHeights();
   const [equation] = working.equations;
+  const [room, setRoom] = useState(0);
+  const [needed, setNeeded] = useState(0);
+  const shrunk = room > 0 && needed > room && { transform: [{ scale: room / needed }] };
   return (
     <>
-      <View style={[styles.line, styles.equations, fraction]}>
-        <Equation isFilled equation={equation} style={fraction} />
+      <View
+        style={[styles.line, styles.equations, fraction]}
+        onLayout={(event) => setRoom(widthOf(event))}
+      >
+        <View style={shrunk} onLayout={(event) => setNeeded(widthOf(event))}>
+          <Equation isFilled equation={equation} style={fraction} />
+        </View>
         <Equation equation={equation} style={fraction} />
         <Icon name="information-circle-outline" tone="faint" small />
       </View>

@@ -12,7 +12,7 @@ import { useUnits } from "../useUnits.js";
  * the picture that is already drawn. `frame` follows as fast as React can redraw without holding
  * up the next touch; it is null until the board has a size.
  */
-export function useBoardView(getProps, { id: schemeId, overlays }, light) {
+export function useBoardView(getProps, { id: schemeId, overlays }, light, headroom) {
   const { board: look } = useTheme();
   const units = useUnits();
   const liveView = useSharedValue(null);
@@ -26,13 +26,18 @@ export function useBoardView(getProps, { id: schemeId, overlays }, light) {
     }),
   );
 
-  useLayoutEffect(() => camera.setReader({ ...look, ...units }), [camera, look, units]);
+  useLayoutEffect(
+    () => camera.setReader({ ...look, ...units, headroom }),
+    [camera, look, units, headroom],
+  );
   useLayoutEffect(() => camera.restretch(), [camera, overlays.stretch]);
   useLayoutEffect(() => camera.fit(), [camera, schemeId]);
 
   const frame = useMemo(
-    () => shot && createFrame({ ...shot, light, ...look, ...units, pixelRatio: PixelRatio.get() }),
-    [shot, light, look, units],
+    () =>
+      shot &&
+      createFrame({ ...shot, light, headroom, ...look, ...units, pixelRatio: PixelRatio.get() }),
+    [shot, light, headroom, look, units],
   );
   return { camera, frame, liveView };
 }

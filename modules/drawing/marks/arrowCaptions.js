@@ -13,7 +13,7 @@ const PAST_HANDLE = 22;
 const ASIDE = 15;
 const MOST_SEGMENTS_READ = 40;
 const MOST_PARTS_AVOIDED = 8;
-const COSTS = { aside: 1, onPart: 2, onRay: 3, shortened: 6, covered: 8 };
+const COSTS = { aside: 1, onPart: 2, onRay: 3, shortened: 3.5, covered: 8 };
 
 function imageName({ isReal, magnification }, withSize) {
   if (!withSize || !magnification) return t(isReal ? "board:images.real" : "board:images.virtual");
@@ -30,7 +30,8 @@ function placesBy({ point, foot }, frame) {
   const hangs = foot && foot[1] > point[1] + 1 / frame.zoom / frame.stretch;
   const beyond = (extra) => [x, y + (hangs ? 1 : -1) * (gap + extra)];
   const [footX, footY] = toScreen(frame, foot ?? point);
-  return hangs ? [beyond(0), [footX, footY - gap]] : [beyond(0), beyond(PAST_HANDLE)];
+  const overFoot = (extra) => [footX, footY - gap - extra];
+  return hangs ? [beyond(0), overFoot(0), overFoot(PAST_HANDLE)] : [beyond(0), beyond(PAST_HANDLE)];
 }
 
 function placesByPointer({ at: [x, y] }, frame) {
@@ -56,9 +57,16 @@ function boxesOfParts(elements, frame) {
   return elements
     .filter((element) => !isObject(element))
     .map((element) => {
-      const points = worldOutlineOf(element).flatMap((run) => run.map((point) => toScreen(frame, point)));
+      const points = worldOutlineOf(element).flatMap((run) =>
+        run.map((point) => toScreen(frame, point)),
+      );
       const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));
-      return { left: Math.min(...xs), right: Math.max(...xs), top: Math.min(...ys), bottom: Math.max(...ys) };
+      return {
+        left: Math.min(...xs),
+        right: Math.max(...xs),
+        top: Math.min(...ys),
+        bottom: Math.max(...ys),
+      };
     })
     .filter(({ left, right }) => right - left < frame.width / 4);
 }

@@ -11,12 +11,13 @@ import {
 } from "../../basics/index.js";
 import { gridStepMm } from "../../drawing/index.js";
 import { isOptic, targetOf } from "../../engine/index.js";
-import { imagingOf, pointOn } from "../../instruments/index.js";
+import { across, imagingOf, pointOn } from "../../instruments/index.js";
 import {
   focalLengthOf,
   hasOpticalAxis,
   isEye,
   isLens,
+  isMirror,
   isObject,
   isScreen,
   isSource,
@@ -28,6 +29,7 @@ import { tidied } from "./sizes.js";
 const FOCAL_LENGTHS = { first: 2.5, later: 2 };
 const USUAL_MM = { object: 150, planeMirror: 80, sheet: 80, eyeBeyond: 20 };
 const EYE_ASIDE_MM = 50;
+const [LEAST_HALF_SCREEN_MM, MOST_HALF_SCREEN_MM] = [10, 400];
 
 const focalMmOf = (optic) =>
   Math.abs(isLens(optic) ? focalLengthOf(optic.props) : optic.props.curvatureMm / 2);
@@ -39,6 +41,8 @@ const at = (element, point, angleDeg) => {
   const [x, y] = point.map(tidied);
   return { ...element, x, y, angleDeg };
 };
+
+const headingOf = ({ cos, sin }) => tidied(headingDeg([0, 0], [cos, sin]));
 
 const lengthened = (sheet) => ({
   ...sheet,
@@ -58,15 +62,26 @@ function placeObject(object, elements, frame) {
   return at(object, toWorld({ ...first, angleDeg }, [-objectDistanceFor(first), 0]), angleDeg);
 }
 
-/** A screen goes where the last lens makes its image, and an eye or a further optic beyond that image. */
+/** Before a mirror a screen keeps to the image's side of the axis, so that the light gets past it. */
+function halfScreenAt(screen, { image, backAxis }) {
+  const lengthMm = tidied(2 * Math.abs(across(backAxis, ...image.point)));
+  if (lengthMm < LEAST_HALF_SCREEN_MM || lengthMm > MOST_HALF_SCREEN_MM) return null;
+  return at({ ...screen, props: { ...screen.props, lengthMm } }, image.point, headingOf(backAxis));
+}
+
+/** A screen goes where the last optic makes its image, and an eye or a further optic beyond that image. */
 function placeAfterImage(element, object, elements) {
   const last = imagingOf(elements)
     .find(({ sourceId }) => sourceId === object.id)
     .chains[0]?.at(-1);
-  const lens = last?.image.isReal && elements.find(({ id }) => id === last.elementId);
-  if (!lens || !isLens(lens) || elements.some(isScreen)) return null;
+  const optic = last?.image.isReal && elements.find(({ id }) => id === last.elementId);
+  if (!optic || elements.some(isScreen)) return null;
+  if (!isLens(optic))
+    return isScreen(element) && isMirror(optic) && last.image.point
+      ? halfScreenAt(element, last)
+      : null;
   const { backAxis, imageMm } = last;
-  const angleDeg = tidied(headingDeg([0, 0], [backAxis.cos, backAxis.sin]));
+  const angleDeg = headingOf(backAxis);
   if (isScreen(element)) return at(lengthened(element), pointOn(backAxis, imageMm), angleDeg);
   if (isEye(element)) {
     const readingMm = roundTo(imageMm + element.props.nearPointMm + USUAL_MM.eyeBeyond, 10);

@@ -9,11 +9,12 @@ import { expect } from "./test.js";
 
 export const LANGUAGE = process.env.TOUR_LANGUAGE ?? "en";
 
-for (const { topic, messages } of readCatalogue(LANGUAGE).files) addTopics({ [topic]: messages }, LANGUAGE);
+for (const { topic, messages } of readCatalogue(LANGUAGE).files)
+  addTopics({ [topic]: messages }, LANGUAGE);
 const t = (key, values) => translate(key, { ...values, lng: LANGUAGE });
 
-/** What a leg of the tour works with. `visit(name)` is awaited at each stop, and `use` works a control. */
-export function guideFor(page, visit, { site = "./", use = press } = {}) {
+/** What a leg of the tour works with. `visit(name)` is awaited at each stop, and `operate` works a control. */
+export function guideFor(page, visit, { site = "./", operate = press } = {}) {
   const find = (role, key, values) =>
     page.getByRole(role, { name: t(key, values), exact: true }).last();
   // A row or a tile is named by its title and its detail together.
@@ -25,13 +26,13 @@ export function guideFor(page, visit, { site = "./", use = press } = {}) {
   return {
     page,
     find,
-    use,
+    operate,
     dialog: page.getByRole("dialog"),
     text: (key) => page.getByText(t(key), { exact: true }).filter({ visible: true }),
     open: (address) => page.goto(`${site}?page=${address}`),
-    go: (key, values) => use(find("button", key, values)),
-    pick: (role, key) => use(find(role, key)),
-    enter: (key) => use(row(key)),
+    go: (key, values) => operate(find("button", key, values)),
+    pick: (role, key) => operate(find(role, key)),
+    enter: (key) => operate(row(key)),
     async stop(name, landmark) {
       await expect(landmark.first(), name).toBeVisible({ timeout: 60_000 });
       await visit(name);
@@ -40,7 +41,9 @@ export function guideFor(page, visit, { site = "./", use = press } = {}) {
 }
 
 const drawnIn3D = ({ page, find }) =>
-  find("button", "viewer:tools.resetView").or(page.getByRole("radio", { name: t("viewer:views.2d"), checked: true }));
+  find("button", "viewer:tools.resetView").or(
+    page.getByRole("radio", { name: t("viewer:views.2d"), checked: true }),
+  );
 
 async function buildDiagram({ page, find, go, pick }) {
   await boardView(page);
@@ -53,7 +56,7 @@ async function buildDiagram({ page, find, go, pick }) {
 }
 
 async function learning(guide) {
-  const { page, find, use, open, go, stop } = guide;
+  const { page, find, operate, open, go, stop } = guide;
   const title = t("examples:cards.cooke-triplet.title");
   await open("examples");
   await stop("catalog", find("button", "catalog:course.all"));
@@ -61,7 +64,7 @@ async function learning(guide) {
   await stop("course", find("radiogroup", "course:list.syllabus"));
   await go("catalog:course.start");
   await stop("lesson", page.getByTestId("step-action"));
-  await use(page.getByTestId("step-action"));
+  await operate(page.getByTestId("step-action"));
   await stop("feedback", page.getByTestId("outcome"));
   await go("common:back");
   await guide.enter("shell:titles.practice");
@@ -165,11 +168,11 @@ async function settings({ text, dialog, open, go, enter, stop }) {
   await stop("about", text("shell:about.rows.onDevice.title"));
 }
 
-async function puzzling({ page, find, use, dialog, open, go, stop }) {
+async function puzzling({ page, find, operate, dialog, open, go, stop }) {
   await open("puzzles");
   await stop("puzzles", find("button", "puzzles:list.play"));
   await go("puzzles:list.play");
-  await use(find("group", "puzzles:route.toolkit").getByRole("button").first());
+  await operate(find("group", "puzzles:route.toolkit").getByRole("button").first());
   await stop("route", find("button", "puzzles:route.takeBack"));
   await go("puzzles:play.hint");
   await stop("hints", dialog);
