@@ -54,6 +54,22 @@ function irisOf({ rows, field }) {
 }
 
 /**
+ * Steps are measured along the old lens's route and stop, which a large change can move. So the
+ * last one is judged afresh, as the report will judge it, and dropped unless it is the sharpest.
+ */
+function* confirmed(steps, conditions, worstMm) {
+  for (let count = steps.length; count > 0; count--) {
+    yield;
+    const { elements } = steps[count - 1];
+    const built = lensUnderTest(elements, conditions);
+    const rmsMm = built.problem ? NaN : overallRadiusOf(landingsBy(built));
+    const earlier = steps.slice(0, count - 1);
+    if (rmsMm < (earlier.at(-1)?.rmsMm ?? worstMm)) return [...earlier, { elements, rmsMm }];
+  }
+  return [];
+}
+
+/**
  * Makes the spots as small as it can. `report` gets the Improvement whenever that gains a step.
  * @returns {Generator<undefined, Improvement | {problem: string}>}
  */
@@ -91,6 +107,7 @@ export function* improveLens({ elements, conditions, goal = {} }, report) {
   }
 
   const found = { beforeMm: overallRadiusOf(landingsBy(lens)), steps: [] };
+  const worstMm = isRefigured ? Infinity : found.beforeMm;
   let [best, shown, rounds] = [null, null, 0];
 
   /** Takes the best trial as a step, if all the light that really gets through bears it out. */
@@ -101,7 +118,7 @@ export function* improveLens({ elements, conditions, goal = {} }, report) {
       return rounded({ ...surface, ...opened }, prescription.surfaces[at]);
     });
     const rmsMm = overallRadiusOf(landingsBy({ ...lens, field: fieldWith(surfaces) }));
-    const lastMm = found.steps.at(-1)?.rmsMm ?? (isRefigured ? Infinity : found.beforeMm);
+    const lastMm = found.steps.at(-1)?.rmsMm ?? worstMm;
     if (!(rmsMm < (1 - LEAST_GAIN.part) * lastMm - LEAST_GAIN.mm)) return;
     const built = withSurfaces(lens.elements, prescription, surfaces);
     if (built.problem) return;
@@ -123,5 +140,5 @@ export function* improveLens({ elements, conditions, goal = {} }, report) {
   }
   if (!best) return { problem: isRefigured ? "outOfReach" : "cannotBuild" };
   if (best !== shown) show();
-  return found;
+  return { ...found, steps: yield* confirmed(found.steps, conditions, worstMm) };
 }
