@@ -1,7 +1,7 @@
 import { withLongTexts } from "../modules/text/index.js";
 
 /** One of parts.js, by its name. */
-const loadPart = async (name) => (await import("./parts.js"))[name]();
+export const loadPart = async (name) => (await import("./parts.js"))[name]();
 
 export const loadGestures = () => loadPart("gestures");
 export const loadStudio = () => loadPart("studio");

@@ -1,19 +1,26 @@
 import { useLayoutEffect, useRef, useState } from "react";
-import { Image, View } from "react-native";
+import { Image, Platform, View } from "react-native";
+
+import { useSignal } from "../hooks/useSignal.js";
 
 const FILLING = { position: "absolute", width: "100%", height: "100%" };
 const UNSEEN = { position: "absolute", opacity: 0 };
 
+function paint(canvas, { width, height, data }) {
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+  canvas.getContext("2d").putImageData(new ImageData(data, width, height), 0, 0);
+}
+
+const Canvas = ({ ref, ...props }) => (
+  <View {...props}>
+    <canvas ref={ref} style={FILLING} />
+  </View>
+);
+
 function Painted({ pixels: { width, height, data }, ...props }) {
   const canvas = useRef(null);
-  useLayoutEffect(() => {
-    canvas.current.getContext("2d").putImageData(new ImageData(data, width, height), 0, 0);
-  }, [width, height, data]);
-  return (
-    <View {...props}>
-      <canvas ref={canvas} width={width} height={height} style={FILLING} />
-    </View>
-  );
+  useLayoutEffect(() => paint(canvas.current, { width, height, data }), [width, height, data]);
+  return <Canvas ref={canvas} {...props} />;
 }
 
 /** An Image is blank while it decodes, so the last picture stays, in its own style, until then. */
@@ -43,3 +50,21 @@ function Decoded({ pixels: { uri }, style, testID }) {
 export default function PixelView(props) {
   return props.pixels.uri ? <Decoded {...props} /> : <Painted {...props} />;
 }
+
+function WrittenPixels({ of: signal, style }) {
+  const canvas = useRef(null);
+  useLayoutEffect(() => {
+    const repaint = () => signal.get()?.pixels && paint(canvas.current, signal.get().pixels);
+    repaint();
+    return signal.subscribe(repaint);
+  }, [signal]);
+  return <Canvas ref={canvas} style={style} />;
+}
+
+function RenderedPixels({ of: signal, style }) {
+  const pixels = useSignal(signal, (value) => value?.pixels);
+  return pixels && <PixelView pixels={pixels} style={style} />;
+}
+
+/** The same for the `pixels` `of` a signal's value. In a browser, React does nothing when they change. */
+export const LivePixels = Platform.OS === "web" ? WrittenPixels : RenderedPixels;

@@ -3,14 +3,16 @@ import { Platform } from "react-native";
 
 import { loadNotes } from "../components/notes/LazyNote.jsx";
 import { preload } from "../hooks/useLoaded.js";
-import { loadCourse, loadGestures, loadStudio } from "../loadPart.js";
+import { loadCourse, loadGestures, loadPart, loadStudio } from "../loadPart.js";
 
+const FOR_A_BOARD = [loadGestures, () => loadPart("board"), loadStudio];
+const FOR_READING = [loadNotes, () => loadPart("lessons"), loadCourse];
 // In a browser, the first screen's pictures go first. A phone has nothing to fetch.
 const PLAN =
   Platform.OS === "web"
-    ? { firstPauseMs: 800, loads: [loadGestures, loadStudio, loadNotes, loadCourse] }
-    : { firstPauseMs: 0, loads: [loadGestures, loadStudio] };
-const PAUSE_MS = 100;
+    ? { firstPauseMs: 800, loads: [...FOR_A_BOARD, ...FOR_READING] }
+    : { firstPauseMs: 0, loads: FOR_A_BOARD };
+const PAUSE_MS = 50;
 
 /** Loads the other screens while the user looks at the first, a part at a time. */
 export function usePreloading() {

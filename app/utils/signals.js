@@ -42,6 +42,22 @@ export function deriveSignal(source, derive) {
   };
 }
 
+/** A signal of the values of several, as a list. */
+export function joinSignals(...signals) {
+  let last = null;
+  return {
+    subscribe(listener) {
+      const stops = signals.map((signal) => signal.subscribe(listener));
+      return () => stops.forEach((stop) => stop());
+    },
+    get() {
+      const values = signals.map((signal) => signal.get());
+      if (!shallowEqual(values, last)) last = values;
+      return last;
+    },
+  };
+}
+
 /** The same signal, whose listeners hear of a change at once, and then no more often than `everyMs`. */
 export const pacedSignal = (source, everyMs) => ({
   get: source.get,

@@ -1,4 +1,4 @@
-const COMMIT_EVERY_MS = 400;
+const COMMIT_EVERY_MS = 800;
 const PAUSE_MS = 120;
 
 /**

@@ -24,11 +24,23 @@ translator.services.formatter.add("midSentence", (label) =>
   label.replace(/^(?!Abbe|Cauchy)./, (first) => first.toLowerCase()),
 );
 
+// i18next takes 0.07 ms for a message without a JIT, and a drag asks for the same ones at every step.
+const said = new Map();
+const MOST_KEPT = 2000;
+
 /** The message `"topic:key"` in the user's language, with its placeholders filled in. */
-export const t = (key, values) => translator.t(key, values);
+export function t(key, values) {
+  const isPlain = Object.values(values ?? {}).every((value) => typeof value !== "object");
+  if (!isPlain) return translator.t(key, values);
+  const request = JSON.stringify([key, values]);
+  if (said.size > MOST_KEPT) said.clear();
+  if (!said.has(request)) said.set(request, translator.t(key, values));
+  return said.get(request);
+}
 
 /** Adds topics, by name, that are left out of the first download. */
 export function addTopics(topics, locale = "en") {
+  said.clear();
   for (const [topic, messages] of Object.entries(topics)) {
     translator.addResourceBundle(locale, topic, messages);
   }
@@ -37,6 +49,9 @@ export function addTopics(topics, locale = "en") {
 /** The English message at a key, or the group of them, or undefined. */
 export const messageAt = (key) => translator.getResource("en", ...key.split(":"));
 
-export const translateInto = (locale) => void translator.changeLanguage(locale);
+export function translateInto(locale) {
+  said.clear();
+  translator.changeLanguage(locale);
+}
 
 export const inEnglish = translator.getFixedT("en");

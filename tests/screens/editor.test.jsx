@@ -80,7 +80,7 @@ test("nudges of two wavelengths are two undo steps", async () => {
   await build(["Source", "Laser"]);
   pickParameter("Wavelengths");
   press("Add wavelength");
-  const [first, second] = screen.getAllByRole("radio");
+  const [first, second] = screen.getAllByRole("radio", { name: /\d/ });
   const field = () => screen.getByLabelText("Wavelength");
   for (const [chip, typed] of [
     [first, "500"],

@@ -41,7 +41,7 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   selection         ids of elements and annotations; onSelect(ids) asks to change it
  *   multiSelect       taps add and remove, and a drag on the bare board selects a box
  *   onDrag            gets the changed `{elements, annotations}`, between onDragStart and either
- *                     onDragEnd or onDragCancel: a few times a second, and on release. Without it
+ *                     onDragEnd or onDragCancel: now and then, at a pause and on release. Without it
  *                     there are no handles.
  *   onDragEnd         gets `{isCarriedOff}`: whether a move was let go outside the board
  *   onShown           gets the LitScheme that is shown, and whether it is a step of a drag

@@ -22,18 +22,13 @@ import { Drawn, DrawnEach } from "./Drawn.jsx";
 import ElementLayer, { useCrowdLater } from "./ElementLayer.jsx";
 import { Handles, HeldHandle } from "./Handles.jsx";
 import Magnifier from "./Magnifier.jsx";
+import Overlays from "./Overlays.jsx";
 import { MovingRays, StillRays } from "./Rays.jsx";
 import ScaleBar from "./ScaleBar.jsx";
 import { Stage } from "./Stage.jsx";
 
 const drawMarquee = ({ marquee }, frame) => marqueeShapes(marquee, frame);
 const drawTruncation = ({ rays }, frame) => (rays.isDraft ? [] : truncationShapes(rays, frame));
-
-/** Readings arrive in their own time, and then only this renders. */
-function DrawnWithReadings({ draw, readings, ...drawn }) {
-  const read = useSignal(readings);
-  return <Drawn draw={useCallback((scheme) => draw(scheme, read), [draw, read])} {...drawn} />;
-}
 
 /** Everything that the board shows, from the grid up to the magnifier. See useLitScheme. */
 export default function Picture({
@@ -96,7 +91,7 @@ export default function Picture({
         {isPainted && <PaintedLight {...painted} />}
         <ElementLayer draw={shapesOverLight} {...layer}>
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
-          {rays && <DrawnWithReadings draw={drawOverlays} readings={readings} {...whole} />}
+          {rays && <Overlays draw={drawOverlays} readings={readings} {...whole} />}
           {showsItsTrace && <Drawn draw={drawTruncation} {...whole} />}
           <DrawnEach draw={annotationShapes} items={annotations} moving={moving} frame={frame} />
           {marks && <Drawn draw={marks} {...whole} />}

@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { memo, useDeferredValue } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -15,7 +15,7 @@ import Touchable from "../Touchable.jsx";
 import useStyles from "./editor.styles.js";
 import ElementPicture from "./ElementPicture.jsx";
 
-const FIRST_ROWS = 20;
+const FIRST_ROWS = 14;
 
 function detailOf(item, units) {
   const variety = !item.points && varietyOf(item);
@@ -30,30 +30,17 @@ function detailOf(item, units) {
     .join(" · ");
 }
 
-/** Every element and annotation, wherever it lies. With `multiSelect`, a tap adds or removes one. */
-export default function ElementList({ multiSelect, onSelect }) {
+// A component of its own, so that React can pause between rows.
+const ItemRow = memo(function ItemRow({ item, scheme, selection, multiSelect, onSelect }) {
   const styles = useStyles();
   const { sizes } = useTheme();
   const units = useUnits();
-  const scheme = useSelector(selectScheme);
-  const selection = useSelector(selectSelection);
-  // The rows out of sight follow in a render that touches can interrupt.
-  const items = allOf(scheme).slice(0, useDeferredValue(Infinity, FIRST_ROWS));
-
-  if (items.length === 0) {
-    return <Text tone="muted">{t("editor:list.empty")}</Text>;
-  }
+  const isSelected = selection.includes(item.id);
+  const toggled = isSelected ? selection.filter((id) => id !== item.id) : [...selection, item.id];
+  const [name, detail] = [itemName(item, scheme), detailOf(item, units)];
   return (
-    <View>
-      {items.map((item) => {
-        const isSelected = selection.includes(item.id);
-        const toggled = isSelected
-          ? selection.filter((id) => id !== item.id)
-          : [...selection, item.id];
-        const [name, detail] = [itemName(item, scheme), detailOf(item, units)];
-        return (
-          <Touchable
-            key={item.id}
+<Touchable
+            
             role={multiSelect ? "checkbox" : "button"}
             aria-label={`${name}, ${detail}`}
             aria-checked={multiSelect ? isSelected : undefined}
@@ -81,8 +68,22 @@ export default function ElementList({ multiSelect, onSelect }) {
             {isSelected && <Icon name="checkmark-circle" tone="accent" />}
             {multiSelect && !isSelected && <Icon name="ellipse-outline" tone="faint" />}
           </Touchable>
-        );
-      })}
+  );
+});
+
+/** Every element and annotation, wherever it lies. With `multiSelect`, a tap adds or removes one. */
+export default function ElementList({ multiSelect, onSelect }) {
+  const scheme = useSelector(selectScheme);
+  const selection = useSelector(selectSelection);
+  // The rows out of sight follow in a render that touches can interrupt.
+  const items = allOf(scheme).slice(0, useDeferredValue(Infinity, FIRST_ROWS));
+
+  if (items.length === 0) return <Text tone="muted">{t("editor:list.empty")}</Text>;
+  return (
+    <View>
+      {items.map((item) => (
+        <ItemRow key={item.id} {...{ item, scheme, selection, multiSelect, onSelect }} />
+      ))}
     </View>
   );
 }

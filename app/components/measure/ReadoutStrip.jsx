@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { ScrollView } from "react-native";
 
 import { formatIntensity, hitOn } from "../../../modules/instruments/index.js";
@@ -6,20 +6,25 @@ import { elementName, isDetector } from "../../../modules/kinds/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
 import { useSignal } from "../../hooks/useSignal.js";
+import { deriveSignal } from "../../utils/signals.js";
 import Metric from "./Metric.jsx";
 import useStyles from "./measure.styles.js";
+
+const valueOn = (detector, readings) =>
+  detector.enabled ? formatIntensity(hitOn(detector, readings)) : t("measure:readouts.off");
 
 /** What each detector receives, as a part of one source's light. Without detectors, nothing. */
 export default memo(function ReadoutStrip({ elements, meter, compact }) {
   const styles = useStyles();
-  const readings = useSignal(meter.readings);
-  const readouts = elements.filter(isDetector).map((detector) => {
-    const value = detector.enabled
-      ? formatIntensity(hitOn(detector, readings))
-      : t("measure:readouts.off");
-    return { label: elementName(detector, elements), value };
-  });
-  useAnnounceAtRest(readings.isRough ? [] : readouts);
+  const detectors = useMemo(() => elements.filter(isDetector), [elements]);
+  // A new reading renders nothing unless a digit has changed.
+  const shown = useMemo(
+    () => deriveSignal(meter.readings, (read) => [read.isRough, ...detectors.map((it) => valueOn(it, read))]),
+    [detectors, meter],
+  );
+  const [isRough, ...values] = useSignal(shown);
+  const readouts = values.map((value, i) => ({ label: elementName(detectors[i], elements), value }));
+  useAnnounceAtRest(isRough ? [] : readouts);
   if (readouts.length === 0) return null;
 
   return (
@@ -38,7 +43,7 @@ export default memo(function ReadoutStrip({ elements, meter, compact }) {
           {...readout}
           inStrip
           large={!compact}
-          rough={readings.isRough}
+          rough={isRough}
           style={[styles.readout, compact && styles.readoutInLine, i > 0 && styles.laterReadout]}
         />
       ))}

@@ -6,18 +6,21 @@ import { useTheme } from "../../context/ThemeContext.jsx";
 import { usePicture, usePictureTaker } from "../../hooks/picture/usePictureTaker.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Icon from "../Icon.jsx";
-import PixelView from "../PixelView.jsx";
+import { LivePixels } from "../PixelView.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import FullPicture from "./FullPicture.jsx";
 import useStyles from "./picture.styles.js";
 
-// It alone renders at each step of a drag.
+/** One draft after another renders nothing, until they show something else. */
+const stateOf = (picture) =>
+  picture?.isFinal === false ? `${picture.note.key} ${Boolean(picture.pixels)}` : picture;
+
 function Glimpse({ taker }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const units = useUnits();
-  const picture = usePicture(taker.picture);
+  const picture = usePicture(taker.picture, stateOf);
   if (!picture) return <ActivityIndicator aria-label={t("picture:making")} color={colors.muted} />;
   const { pixels, note, isFinal } = picture;
   return (
@@ -29,7 +32,7 @@ function Glimpse({ taker }) {
       style={styles.cover}
     >
       {pixels ? (
-        <PixelView pixels={pixels} style={styles.cover} />
+        <LivePixels of={taker.picture} style={styles.cover} />
       ) : (
         <>
           <Icon name="help-circle-outline" tone="muted" />

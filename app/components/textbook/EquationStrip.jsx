@@ -3,7 +3,9 @@ import { View } from "react-native";
 
 import { say, t } from "../../../modules/text/index.js";
 import { summaryText, workingsOf } from "../../../modules/textbook/index.js";
+import { isCostly } from "../../hooks/board/useTrace.js";
 import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
+import { useLaterIf } from "../../hooks/useLaterIf.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useSignal } from "../../hooks/useSignal.js";
 import { useUnits } from "../../hooks/useUnits.js";
@@ -37,7 +39,7 @@ function Invitation() {
 /** The only part that follows a drag. */
 function LiveSummary({ shown, rays, options, choice }) {
   const paced = useMemo(() => pacedSignal(shown, MOTION.liveNumbersMs), [shown]);
-  const latest = useSignal(paced, (lit) => lit?.rays) ?? rays;
+  const latest = useSignal(paced, (lit) => (isCostly(rays.elements) ? null : lit?.rays)) ?? rays;
   const working = workingFor(workingsOf(latest, options), choice);
   return working ? <WorkingSummary working={working} /> : <Invitation />;
 }
@@ -71,15 +73,16 @@ function Pager({ workings, working, onTurn }) {
  * The live equation of a trace, which opens its whole working. `shown` is a signal of what a Board
  * reports to `onShown`, so that the numbers follow a drag.
  */
-export default memo(function EquationStrip({ rays, shown, showsNormals, selectedId, onHide }) {
+export default memo(function EquationStrip({ rays: traced, shown, showsNormals, selectedId, onHide }) {
   const styles = useStyles();
+  const rays = useLaterIf(isCostly(traced.elements), traced);
   const heights = useStripHeights();
   const units = useUnits();
   const [signConvention] = useSetting("signConvention");
   const [isOpen, setOpen] = useState(false);
   const [turned, setTurned] = useState({});
   const options = useMemo(() => ({ signConvention, showsNormals }), [signConvention, showsNormals]);
-  const workings = useMemo(() => workingsOf(rays, options), [rays, options]);
+  const workings = useMemo(() => (rays ? workingsOf(rays, options) : []), [rays, options]);
   const choice = turned.selectedId === selectedId ? turned : { selectedId };
   const working = workingFor(workings, choice);
   const reading = working && {

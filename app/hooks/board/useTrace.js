@@ -1,12 +1,17 @@
 import { useMemo } from "react";
 import { Platform } from "react-native";
 
-import { draftBudget } from "../../../modules/drawing/index.js";
+import { affordableSegments, draftBudget } from "../../../modules/drawing/index.js";
 import { traceRays } from "../../../modules/engine/index.js";
 import { MOTION } from "../../theme.js";
 import { useComputed } from "../compute/useComputed.js";
 
 export const DEVICE = Platform.OS === "web" ? "browser" : "phone";
+
+const COSTLY_UNDER_SEGMENTS = 800;
+
+/** Whether elements have so many faces that a search for their images takes several frames. */
+export const isCostly = (elements) => affordableSegments(elements, DEVICE) < COSTLY_UNDER_SEGMENTS;
 
 /** As much of the light as can be traced within a frame. */
 export function traceAtOnce(elements) {

@@ -2,8 +2,10 @@ import { useNavigation, useNavigationState } from "@react-navigation/native";
 import { useCallback, useEffect, useMemo, useRef } from "react";
 import { useDispatch, useStore } from "react-redux";
 
+import { imagingOf, showsImages, sightsOf } from "../../../modules/instruments/index.js";
 import { openScheme } from "../../store/openScheme/commands.js";
 import { selectIsSaved } from "../../store/openScheme/selectors.js";
+import { isCostly } from "../board/useTrace.js";
 import { useAskToSave } from "./useAskToSave.js";
 
 export const showEditor = (navigation) => navigation.navigate("editor", undefined, { pop: true });
@@ -18,6 +20,16 @@ export function useOpeningSteps() {
   );
 }
 
+/** Fitting the view needs both of these, and they keep their results. Here each is a task of its own. */
+async function searchAhead({ elements, overlays }) {
+  const pause = () => new Promise((resume) => setTimeout(resume));
+  await pause();
+  if (showsImages(overlays)) imagingOf(elements);
+  await pause();
+  sightsOf(elements);
+  await pause();
+}
+
 /**
  * `await open(scheme)` opens a new, unsaved copy in the editor; with `{saved}`, the scheme itself.
  * It is false if the user stayed with their unsaved work.
@@ -26,7 +38,10 @@ export function useOpenInStudio() {
   const dispatch = useDispatch();
   const steps = useOpeningSteps();
   return useCallback(
-    (scheme, { saved } = {}) => dispatch(openScheme(scheme, { saved, ...steps })),
+    async (scheme, { saved } = {}) => {
+      if (isCostly(scheme.elements)) await searchAhead(scheme);
+      return dispatch(openScheme(scheme, { saved, ...steps }));
+    },
     [dispatch, steps],
   );
 }

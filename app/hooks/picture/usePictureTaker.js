@@ -19,9 +19,10 @@ export function usePictureTaker({ elements, moving, targetId, subject, isLarge }
   return taker;
 }
 
-/** The Picture in one of a taker's signals, or null. */
-export function usePicture(signal) {
-  const picture = useSignal(signal);
+/** The Picture in one of a taker's signals, or null. It renders when `select(picture)` changes. */
+export function usePicture(signal, select) {
+  useSignal(signal, select);
+  const picture = signal.get();
   if (picture?.error) throw picture.error;
   return picture;
 }

@@ -1,3 +1,5 @@
+import { shallowEqual } from "react-redux";
+
 import { pathAttributes, svgName, textLayers } from "../../../modules/drawing/index.js";
 
 /** Whether one shape's nodes can show another, by a change of their attributes and text alone. */
@@ -54,7 +56,7 @@ export function createShapeWriter(group, mounted) {
     const laid = layOver(shown, shapes);
     if (laid.length > shown.length) return laid;
     laid.forEach((shape, i) => {
-      if (shape === shown[i]) return;
+      if (shape.d === shown[i].d && shallowEqual(shape, shown[i])) return;
       const attributes = nodesFor(shape);
       nodes[i].forEach((node, layer) => {
         writeAttributes(node, written[i][layer], attributes[layer]);

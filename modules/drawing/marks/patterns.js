@@ -1,4 +1,4 @@
-import { directionOf, toLocal, toWorld } from "../../basics/index.js";
+import { directionOf, sameData, toLocal, toWorld } from "../../basics/index.js";
 import { startOf } from "../../engine/index.js";
 import { isOnScreen, shownDeg, toScreen, zoomToward } from "../frame.js";
 import { bandShapes, patternColours } from "../pattern.js";
@@ -21,6 +21,13 @@ function bandOf(pattern, mostCells) {
   return lastBands.get(pattern);
 }
 
+/** A band that has not moved keeps its shapes, so that they are not written again. */
+function placed(band, matrix) {
+  if (!sameData(band.shapes[0]?.matrix, matrix))
+    band.shapes = band.shapes.map((shape) => ({ ...shape, matrix, isPattern: true }));
+  return band.shapes;
+}
+
 /** 1 if a screen's +u side faces away from the light, and −1 if its other side does. */
 function darkSideOf(screen, rays) {
   const first = rays.element.indexOf(rays.elements.indexOf(screen));
@@ -39,17 +46,17 @@ export const patternShapes = (patterns, rays, frame) =>
     if (!isOnScreen(frame, middle, length)) return [];
 
     const density = Math.min(MOST_CELLS_PER_POINT, frame.pixelRatio);
-    const { cells, shapes } = bandOf(pattern, Math.floor((length - 1) * density));
+    const band = bandOf(pattern, Math.floor((length - 1) * density));
     const [cos, sin] = directionOf(shownDeg(frame, alongDeg) - 90);
     const away = darkSideOf(screen, rays) * frame.symbolScale;
     // On the picture, y runs down: the screen's u is (cos, −sin), and its v is (−sin, −cos).
     const step = (u, v) => [u * cos - v * sin, -u * sin - v * cos];
     const [x, y] = step(away * BAND.gap, -length / 2);
     const matrix = [
-      ...step(0, length / cells),
+      ...step(0, length / band.cells),
       ...step(away * BAND.depth, 0),
       middle[0] + x,
       middle[1] + y,
     ];
-    return shapes.map((shape) => ({ ...shape, matrix, isPattern: true }));
+    return placed(band, matrix);
   });

@@ -12,6 +12,7 @@ import {
   turnDeg,
   withValueAt,
 } from "../../basics/index.js";
+import { affordableSegments } from "../../drawing/index.js";
 import { BEGAN, ENDED, endsOf, traceRays } from "../../engine/index.js";
 import {
   ELEMENT_LIMITS,
@@ -54,6 +55,8 @@ function forOneRay(element) {
     });
   }
   if (hasOpenings(element) || isDetector(element)) return clearPlate(element);
+  // The tracer has the faces of an unchanged element ready.
+  if (!props.absorptionPerMm && !props.scatterPerMm && !props.roughness) return element;
   return { ...element, props: { ...props, absorptionPerMm: 0, scatterPerMm: 0, roughness: 0 } };
 }
 
@@ -119,7 +122,8 @@ function routeOf(rays, segments, elements) {
 }
 
 function routesThrough(standIns, elements) {
-  const rays = traceRays(standIns, { budget: BUDGET });
+  const budget = Math.min(BUDGET, affordableSegments(standIns, "browser"));
+  const rays = traceRays(standIns, { budget });
   return meantPathsOf(rays).map((segments) => routeOf(rays, segments, elements));
 }
 
