@@ -42,7 +42,7 @@ test("a lens keeps its width when given one that its faces cannot span", async (
 test("a number left in a field counts, though a tap elsewhere does not blur it", async () => {
   await build(["Lens", "Biconvex"]);
   fireEvent.changeText(screen.getByLabelText("Focal length"), "80,5");
-  press(/^Width:/);
+  press(/^X:/);
   expect(button("Focal length: 80.5 mm")).toBeOnTheScreen();
 });
 

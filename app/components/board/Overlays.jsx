@@ -15,7 +15,9 @@ function StillOverlays({ draw, item, readings, frame }) {
 
 function MovingOverlays({ draw, live, readings, frame }) {
   const both = useMemo(() => joinSignals(live, readings), [live, readings]);
-  return <Drawn draw={useCallback((values) => draw(...values), [draw])} live={both} frame={frame} />;
+  return (
+    <Drawn draw={useCallback((values) => draw(...values), [draw])} live={both} frame={frame} />
+  );
 }
 
 /** As Drawn, for `draw(scheme, readings)`. Readings arrive in their own time, in a signal. */

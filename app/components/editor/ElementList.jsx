@@ -39,35 +39,31 @@ const ItemRow = memo(function ItemRow({ item, scheme, selection, multiSelect, on
   const toggled = isSelected ? selection.filter((id) => id !== item.id) : [...selection, item.id];
   const [name, detail] = [itemName(item, scheme), detailOf(item, units)];
   return (
-<Touchable
-            
-            role={multiSelect ? "checkbox" : "button"}
-            aria-label={`${name}, ${detail}`}
-            aria-checked={multiSelect ? isSelected : undefined}
-            style={styles.listRow}
-            onPress={() => onSelect(multiSelect ? toggled : [item.id])}
-          >
-            <View style={[styles.picture, item.enabled === false && styles.off]}>
-              {item.points ? (
-                <Icon
-                  name={item.kind === "label" ? "text-outline" : "analytics-outline"}
-                  tone="muted"
-                />
-              ) : (
-                <ElementPicture element={item} width={sizes.touch} height={sizes.touch} />
-              )}
-            </View>
-            <View style={styles.fill}>
-              <Text variant="strong" tone={isSelected ? "accent" : "text"}>
-                {name}
-              </Text>
-              <Text variant="caption" tone="muted" numberOfLines={1}>
-                {detail}
-              </Text>
-            </View>
-            {isSelected && <Icon name="checkmark-circle" tone="accent" />}
-            {multiSelect && !isSelected && <Icon name="ellipse-outline" tone="faint" />}
-          </Touchable>
+    <Touchable
+      role={multiSelect ? "checkbox" : "button"}
+      aria-label={`${name}, ${detail}`}
+      aria-checked={multiSelect ? isSelected : undefined}
+      style={styles.listRow}
+      onPress={() => onSelect(multiSelect ? toggled : [item.id])}
+    >
+      <View style={[styles.picture, item.enabled === false && styles.off]}>
+        {item.points ? (
+          <Icon name={item.kind === "label" ? "text-outline" : "analytics-outline"} tone="muted" />
+        ) : (
+          <ElementPicture element={item} width={sizes.touch} height={sizes.touch} />
+        )}
+      </View>
+      <View style={styles.fill}>
+        <Text variant="strong" tone={isSelected ? "accent" : "text"}>
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {detail}
+        </Text>
+      </View>
+      {isSelected && <Icon name="checkmark-circle" tone="accent" />}
+      {multiSelect && !isSelected && <Icon name="ellipse-outline" tone="faint" />}
+    </Touchable>
   );
 });
 

@@ -19,11 +19,18 @@ export default memo(function ReadoutStrip({ elements, meter, compact }) {
   const detectors = useMemo(() => elements.filter(isDetector), [elements]);
   // A new reading renders nothing unless a digit has changed.
   const shown = useMemo(
-    () => deriveSignal(meter.readings, (read) => [read.isRough, ...detectors.map((it) => valueOn(it, read))]),
+    () =>
+      deriveSignal(meter.readings, (read) => [
+        read.isRough,
+        ...detectors.map((it) => valueOn(it, read)),
+      ]),
     [detectors, meter],
   );
   const [isRough, ...values] = useSignal(shown);
-  const readouts = values.map((value, i) => ({ label: elementName(detectors[i], elements), value }));
+  const readouts = values.map((value, i) => ({
+    label: elementName(detectors[i], elements),
+    value,
+  }));
   useAnnounceAtRest(isRough ? [] : readouts);
   if (readouts.length === 0) return null;
 

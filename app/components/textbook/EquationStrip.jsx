@@ -73,7 +73,13 @@ function Pager({ workings, working, onTurn }) {
  * The live equation of a trace, which opens its whole working. `shown` is a signal of what a Board
  * reports to `onShown`, so that the numbers follow a drag.
  */
-export default memo(function EquationStrip({ rays: traced, shown, showsNormals, selectedId, onHide }) {
+export default memo(function EquationStrip({
+  rays: traced,
+  shown,
+  showsNormals,
+  selectedId,
+  onHide,
+}) {
   const styles = useStyles();
   const rays = useLaterIf(isCostly(traced.elements), traced);
   const heights = useStripHeights();
