@@ -23,5 +23,12 @@ for (const name of await readdir(SCRIPTS)) {
   );
 }
 
+// The first screen waits for its fonts, so they are fetched beside its scripts and not after them.
+const page = await readFile("dist/index.html", "utf8");
+const firstScripts = page.match(/_expo[^"]+\.js/g).map((path) => readFile(`dist/${path}`, "utf8"));
+const fonts = (await Promise.all(firstScripts)).join("").match(/assets\/packages\/[^"]+\.ttf/g);
+const links = fonts.map((font) => `<link rel="preload" as="font" crossorigin href="${font}" />`);
+await writeFile("dist/index.html", page.replace("</head>", `${links.join("")}</head>`));
+
 const { count, size } = await writeServiceWorker("dist");
 console.log(`Kept for offline use: ${count} files, ${(size / 1e6).toFixed(1)} MB`);

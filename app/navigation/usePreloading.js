@@ -5,7 +5,7 @@ import { loadNotes } from "../components/notes/LazyNote.jsx";
 import { preload } from "../hooks/useLoaded.js";
 import { loadCourse, loadGestures, loadPart, loadStudio } from "../loadPart.js";
 
-const FOR_A_BOARD = [loadGestures, () => loadPart("board"), loadStudio];
+const FOR_A_BOARD = [loadGestures, () => loadPart("animation"), loadStudio];
 const FOR_READING = [loadNotes, () => loadPart("lessons"), loadCourse];
 // In a browser, the first screen's pictures go first. A phone has nothing to fetch.
 const PLAN =

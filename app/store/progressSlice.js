@@ -9,7 +9,11 @@ const COUNT = v.pipe(v.number(), v.integer(), v.minValue(0));
 const PROGRESS_RECORD = v.object({
   puzzleId: v.string(),
   state: v.picklist(["locked", "open", "solved"]),
-  stars: v.pipe(COUNT, v.maxValue(MOST_STARS)),
+  // Named only in a function, so that a newcomer's launch does not run the puzzles' code.
+  stars: v.pipe(
+    COUNT,
+    v.check((stars) => stars <= MOST_STARS),
+  ),
   attempts: COUNT,
   bestDeviationMm: v.nullable(v.number()),
   solvedAt: v.nullable(v.string()),

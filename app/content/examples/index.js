@@ -36,9 +36,11 @@ function schemeOf({ id, elements, annotations = [], overlays, upright }) {
   });
 }
 
-const englishName = (categoryId) => sayInEnglish(phrase(`catalog:categories.${categoryId}`));
+const ENGLISH_NAMES = Object.fromEntries(
+  Object.keys(BY_CATEGORY).map((id) => [id, sayInEnglish(phrase(`catalog:categories.${id}`))]),
+);
 
-export const CATEGORIES = Object.keys(BY_CATEGORY).map(englishName);
+export const CATEGORIES = Object.values(ENGLISH_NAMES);
 
 /** Its words are read whenever they are used, and its scheme once for each language. */
 function defineExample(entry, sortIndex) {
@@ -47,7 +49,7 @@ function defineExample(entry, sortIndex) {
   return {
     id,
     categoryId,
-    category: englishName(categoryId),
+    category: ENGLISH_NAMES[categoryId],
     tags,
     figures,
     experiments,

@@ -1,11 +1,12 @@
 import { useNavigation, useNavigationState } from "@react-navigation/native";
+import { freeze } from "@reduxjs/toolkit";
 import { useCallback, useEffect, useMemo, useRef } from "react";
 import { useDispatch, useStore } from "react-redux";
 
 import { imagingOf, showsImages, sightsOf } from "../../../modules/instruments/index.js";
 import { openScheme } from "../../store/openScheme/commands.js";
 import { selectIsSaved } from "../../store/openScheme/selectors.js";
-import { isCostly } from "../board/useTrace.js";
+import { isCostly, traceAtOnce } from "../board/useTrace.js";
 import { useAskToSave } from "./useAskToSave.js";
 
 export const showEditor = (navigation) => navigation.navigate("editor", undefined, { pop: true });
@@ -20,9 +21,11 @@ export function useOpeningSteps() {
   );
 }
 
-/** Fitting the view needs both of these, and they keep their results. Here each is a task of its own. */
-async function searchAhead({ elements, overlays }) {
+/** The editor needs all of these at once, and each keeps its work. Here each is a task of its own. */
+async function workAhead({ elements, overlays }) {
   const pause = () => new Promise((resume) => setTimeout(resume));
+  await pause();
+  traceAtOnce(freeze(elements, true));
   await pause();
   if (showsImages(overlays)) imagingOf(elements);
   await pause();
@@ -39,7 +42,7 @@ export function useOpenInStudio() {
   const steps = useOpeningSteps();
   return useCallback(
     async (scheme, { saved } = {}) => {
-      if (isCostly(scheme.elements)) await searchAhead(scheme);
+      if (isCostly(scheme.elements)) await workAhead(scheme);
       return dispatch(openScheme(scheme, { saved, ...steps }));
     },
     [dispatch, steps],
