@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { writeFile } from "node:fs/promises";
 
 import { readFixture } from "../support/fixtures.js";
@@ -31,11 +32,15 @@ test("a save outlasts a browser that is killed as it says Saved", async ({ launc
   await openEmptyEditor(page);
   await addPreset(page, "Lens", "Biconvex");
   const { processInfo } = await session.send("SystemInfo.getProcessInfo");
+  const { id } = processInfo.find(({ type }) => type === "browser");
+  // Playwright starts each browser in a process group of its own.
+  const group = Number(execFileSync("ps", ["-o", "pgid=", "-p", String(id)]));
+  expect(group).toBeGreaterThan(1);
   const closed = doomed.waitForEvent("close");
   await button(page, "Save").click();
   await expect(page.getByText("Saved", { exact: true })).toBeVisible();
-  // The browser leads its own process group. If spared, its storage process would finish writing.
-  process.kill(-processInfo.find(({ type }) => type === "browser").id, "SIGKILL");
+  // The whole group, since its storage process would finish writing if it were spared.
+  process.kill(-group, "SIGKILL");
   await closed;
 
   const next = await launchOnDisk();

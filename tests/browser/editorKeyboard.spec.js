@@ -32,7 +32,8 @@ test("shortcuts move, turn, duplicate, delete, undo, redo, save and deselect", a
     ],
   });
   await keys(page, "n", "n", "ArrowRight", "Shift+ArrowRight", "Alt+ArrowUp", "r");
-  const place = () => Promise.all(["X", "Y", "Angle"].map((label) => readField(page, label)));
+  const read = (label) => readField(page, label);
+  const place = async () => [await read("X"), await read("Y"), await read("Angle")];
   await expect.poll(place).toEqual([11, 0.1, 15]);
   await keys(page, "Control+z", "Control+z");
   await expect.poll(place).toEqual([0, 0, 0]);

@@ -39,7 +39,8 @@ const captions = () =>
 
 async function openTriplet() {
   const { user, services } = await renderApp();
-  await user.press(await screen.findByRole("button", { name: new RegExp(title) }));
+  fireEvent.changeText(screen.getByLabelText("Search examples"), title);
+  await user.press(await screen.findByRole("button", { name: new RegExp(`^${title}`) }));
   await user.press(await screen.findByRole("button", { name: "Open in Studio" }));
   await screen.findByRole("button", { name: "Undo" });
   await layOutBoard();

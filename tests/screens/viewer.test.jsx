@@ -46,7 +46,7 @@ async function pressInEditor(name, replacements) {
       ...real.links,
       takeLaunchUrl: jest.fn(async () => null).mockResolvedValueOnce(`sundog://#${FRAGMENT}`),
     },
-    files: { share: jest.fn(async () => {}) },
+    files: { ...real.files, share: jest.fn(async () => {}) },
     clipboard: { copy: jest.fn(async () => true) },
     viewer: { ...real.viewer, deadlines: DEADLINES },
     ...replacements,
