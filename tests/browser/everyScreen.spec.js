@@ -29,6 +29,9 @@ function findAwkwardControls() {
     );
 }
 
+/** A release shows a message's key where its topic has not been loaded. */
+const findBareKeys = () => document.body.innerText.match(/^[a-z]\w+(\.[a-z][\w-]+)+$/gim);
+
 /** Works a control that Tab stops at. */
 async function byKeyboard(control) {
   await expect(control).toBeVisible();
@@ -46,6 +49,7 @@ for (const [size, screen] of Object.entries(SCREENS)) {
       test(`${leg}: every control can be reached and hit`, async ({ page }) => {
         async function visit(stop) {
           expect.soft(await page.evaluate(findAwkwardControls), stop).toEqual([]);
+          expect.soft(await page.evaluate(findBareKeys), stop).toBeNull();
           if (CHECKED_BY_AXE.includes(size)) await expectAccessible(page, stop);
           const folder = process.env.TOUR_PICTURES;
           if (folder)

@@ -15,7 +15,7 @@ import Strip from "./Strip.jsx";
 import StripButton from "./StripButton.jsx";
 
 const PICTURES = {
-  small: { kind: { width: 44, height: 30 }, preset: { width: 76, height: 46 } },
+  small: { kind: { width: 44, height: 30 }, preset: { width: 76, height: 40 } },
   large: { kind: { width: 52, height: 46 }, preset: { width: 76, height: 68 } },
 };
 

@@ -4,5 +4,13 @@ export { default as PuzzlesScreen } from "../PuzzlesScreen.jsx";
 export { default as CourseScreen } from "./CourseScreen.jsx";
 export { default as LessonScreen } from "./LessonScreen.jsx";
 export { default as PracticeScreen } from "./PracticeScreen.jsx";
-export * from "../tasks/index.js";
+export {
+  AnswersScreen,
+  ArrivalScreen,
+  BundledTaskScreen,
+  NewTaskScreen,
+  TaskScreen,
+  TasksScreen,
+  TryTaskScreen,
+} from "../tasks/index.js";
 export { PresentLessonScreen, PresentScreen, WorksheetScreen } from "../teaching/index.js";
