@@ -224,12 +224,12 @@ test("every step is shown, and the parent hears at first, at a low rate, at a pa
     t.mock.timers.tick(20);
   }
   board.down([0, 0]);
-  for (let y = 10; y <= 55; y++) moveTo(y);
-  assert.deepEqual(heard, [10, 30, 50]);
+  for (let y = 10; y <= 95; y++) moveTo(y);
+  assert.deepEqual(heard, [10, 50, 90]);
   t.mock.timers.tick(100);
-  [56, 57].forEach(moveTo);
-  board.up([0, 57]);
-  assert.deepEqual(heard, [10, 30, 50, 55, 57]);
+  [96, 97].forEach(moveTo);
+  board.up([0, 97]);
+  assert.deepEqual(heard, [10, 50, 90, 95, 97]);
 });
 
 test("nothing is heard of a cancelled drag afterwards", (t) => {

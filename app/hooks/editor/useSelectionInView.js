@@ -15,6 +15,7 @@ import {
   selectSelection,
 } from "../../store/editorSlice.js";
 import { MOTION } from "../../theme.js";
+import { isCostly } from "../board/useTrace.js";
 import { useOnStoreChange } from "../useOnStoreChange.js";
 import { useOnUnmount } from "../useOnUnmount.js";
 
@@ -37,11 +38,13 @@ const pointsOfDiagram = ({ elements }) => [...elements, ...imagesOf(elements)].m
 
 /**
  * Whether a ray diagram should be framed anew, because it has gained a part, or a typed number has
- * made it too large or too small. Someone who has zoomed in on a part of it is left there.
+ * made it too large or too small. Someone who has zoomed in on a part of it is left there. A crowd is
+ * no diagram, and framing its images would hold up the edit.
  */
 function outgrowsView(now, before, frame) {
   const hasObject = now.elements.some(isObject);
   if (now.elements === before.elements || !(hasObject || now.overlays.normals)) return false;
+  if (isCostly(now.elements)) return false;
   const isSeen = (point) => isOnScreen(frame, toScreen(frame, point));
   if (!before.elements.map(originOf).every(isSeen)) return false;
   if (now.elements.length > before.elements.length) return true;
