@@ -1,6 +1,6 @@
 import { roundToDecimals } from "../../modules/basics/index.js";
+import { withDefaults } from "../../modules/kinds/index.js";
 import { glassFromAbbe } from "../../modules/materials/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
 
 /**
  * The lenses of a published design along +x, with its first surface at x = 0.

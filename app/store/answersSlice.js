@@ -13,7 +13,7 @@ const ANSWER = v.object({
 });
 
 /** What the player left on each puzzle's board, finished or not, by the puzzle's id. */
-export const answersSlice = createSlice({
+const answersSlice = createSlice({
   name: "answers",
   initialState: {},
   reducers: {

@@ -4,8 +4,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { movableItems, moveItems, turnItems } from "../../modules/editing/index.js";
-import { flipped } from "../../modules/kinds/index.js";
-import { elementName, reattached } from "../../modules/scheme/index.js";
+import { elementName, flipped } from "../../modules/kinds/index.js";
+import { reattached } from "../../modules/scheme/index.js";
 import { placeCopies, placeElement, shownWith } from "../../modules/studio/index.js";
 import { say, t } from "../../modules/text/index.js";
 import {

@@ -30,7 +30,7 @@ export function mergeRecords(ours, theirs) {
 }
 
 /** A record for each puzzle that has been tried, by its id. */
-export const progressSlice = createSlice({
+const progressSlice = createSlice({
   name: "progress",
   initialState: {},
   reducers: {

@@ -1,10 +1,9 @@
 import { createSlice } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
-import { sameData } from "../../modules/basics/index.js";
+import { isRecord, sameData } from "../../modules/basics/index.js";
 import {
   fitsOneClass,
-  isRecord,
   readClassAnswers,
   readTaskOutline,
   VARIANT,

@@ -16,7 +16,7 @@ const WORDS = v.object({
 });
 
 /** What a teacher wrote on the latest worksheets, by the id of each one's scheme. */
-export const worksheetsSlice = createSlice({
+const worksheetsSlice = createSlice({
   name: "worksheets",
   initialState: {},
   reducers: {

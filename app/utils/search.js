@@ -14,7 +14,7 @@ const FOUND_INSIDE_WORDS = 4;
 const STEM_OF_LONGER_WORDS = 5;
 
 /** A text's words, one space apart, without case, accents or punctuation. */
-export const fold = (text) =>
+const fold = (text) =>
   text
     .normalize("NFKD")
     .toLowerCase()

@@ -17,5 +17,7 @@ export function sinDeg(degrees) {
   return turned % 90 === 0 ? cosDeg(turned - 90) : Math.sin(turned * RADIANS_PER_DEGREE);
 }
 
+export const atanDeg = (slope) => Math.atan(slope) / RADIANS_PER_DEGREE;
+
 /** The shorter turn from one heading to another, from −180° to 180°. */
 export const turnDeg = (from, to) => remainder(to - from, 360);

@@ -1,3 +1,6 @@
+/** An object with keys: not null, and not a list. */
+export const isRecord = (data) => typeof data === "object" && data !== null && !Array.isArray(data);
+
 /** A copy of nested objects and lists, with another value at the end of a path of keys. */
 export function withValueAt(data, [key, ...rest], value) {
   if (key === undefined) return value;

@@ -1,10 +1,11 @@
 // Numbers, lists and plane geometry, for every other module. Points are [x, y], and angles are
 // degrees, counter-clockwise from +x.
-export { cosDeg, RADIANS_PER_DEGREE, sinDeg, turnDeg } from "./angles.js";
-export { sameData, withValueAt } from "./data.js";
+export { atanDeg, cosDeg, RADIANS_PER_DEGREE, sinDeg, turnDeg } from "./angles.js";
+export { isRecord, sameData, withValueAt } from "./data.js";
 export { groupBy, middleItem, nearest, spreadOf, sumOf } from "./lists.js";
 export {
   clamp,
+  midRange,
   remainder,
   roundTo,
   roundToDecimals,
@@ -31,6 +32,7 @@ export {
 export {
   encloses,
   gapToRun,
+  legsOf,
   nearestFraction,
   nearestOnSegment,
   segmentsCross,

@@ -1,5 +1,8 @@
 export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
+/** Halfway between the least of some numbers and the greatest. */
+export const midRange = (values) => (Math.min(...values) + Math.max(...values)) / 2;
+
 /** What is left of `value` after the nearest multiple of `period`. */
 export const remainder = (value, period) => value - period * Math.round(value / period);
 

@@ -1,5 +1,8 @@
 import { between, distance } from "./points.js";
 
+/** Each `[from, to]` of a polyline. */
+export const legsOf = (points) => points.slice(1).map((to, i) => [points[i], to]);
+
 /** How far along a segment, from 0 to 1, it comes nearest to (x, y). */
 export function nearestFraction(x1, y1, x2, y2, x, y) {
   const dx = x2 - x1;

@@ -1,6 +1,6 @@
 import { improveLens, judgeLens } from "../design/index.js";
 import { traceAndPaint } from "../drawing/index.js";
-import { traceInSlices } from "../engine/index.js";
+import { SEGMENTS_PER_SLICE, traceInSlices } from "../engine/index.js";
 import {
   findBestFocus,
   lensReport,
@@ -15,8 +15,6 @@ import { TASK_JOBS } from "../tasks/index.js";
 import { picture, subjectThumbnails } from "./pictureJobs.js";
 import { exportBoard } from "../viewer/index.js";
 import { makeWorksheet, printableOf } from "../worksheet/index.js";
-
-const SEGMENTS_PER_SLICE = 64;
 
 /**
  * Each job is `(input, report) => generator`. The generator yields every few milliseconds and

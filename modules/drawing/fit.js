@@ -1,7 +1,7 @@
 import { clamp } from "../basics/index.js";
-import { BEGAN, ENDED, startsGlow, worldOutlineOf } from "../engine/index.js";
+import { BEGAN, ENDED, startsGlow } from "../engine/index.js";
 import { landmarksOfOverlays } from "../instruments/index.js";
-import { isEye, isObject } from "../kinds/index.js";
+import { isEye, isObject, worldOutlineOf } from "../kinds/index.js";
 import { clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
 import { annotationShapes } from "./marks/index.js";
 import { textBox } from "./shapes.js";

@@ -1,6 +1,5 @@
 import { cosDeg, sinDeg } from "../basics/index.js";
-import { shapeOf } from "../engine/index.js";
-import { isObject, isSource } from "../kinds/index.js";
+import { isObject, isSource, shapeOf } from "../kinds/index.js";
 import { createPen } from "./elements/pen.js";
 import { toScreen } from "./frame.js";
 import { facing, visibleParts } from "./marks/pen.js";

@@ -1,8 +1,8 @@
 import { between, distance, middleItem, originOf, toWorld } from "../basics/index.js";
 import { affordableSegments } from "../drawing/index.js";
 import { ENDED, endsOf, startsGlow, traceRays } from "../engine/index.js";
-import { isSource } from "../kinds/index.js";
-import { hasOpticalAxis, LIMITS } from "../scheme/index.js";
+import { hasOpticalAxis, isSource } from "../kinds/index.js";
+import { LIMITS } from "../scheme/index.js";
 
 const CHIEF_RAY_BUDGET = 400;
 const ATTRACTING_AXES = 4;

@@ -14,8 +14,14 @@ import {
   toLocal,
   toWorld,
 } from "../basics/index.js";
-import { sampleCurve, shapeOf } from "../engine/index.js";
-import { depthAt, isGlassLens, isSource, isStraight } from "../kinds/index.js";
+import {
+  depthAt,
+  isGlassLens,
+  isSource,
+  isStraight,
+  sampleCurve,
+  shapeOf,
+} from "../kinds/index.js";
 import { tidy, wrapDeg } from "./rounding.js";
 
 // Face-to-face snapping. A contact is `{element, face, isJoint}`: the element laid exactly against

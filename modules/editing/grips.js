@@ -9,8 +9,7 @@ import {
   times,
   withValueAt,
 } from "../basics/index.js";
-import { sag, shapeOf } from "../engine/index.js";
-import { entryFor } from "../kinds/index.js";
+import { entryFor, sag, shapeOf } from "../kinds/index.js";
 import { roundMm, roundRadius, tidy } from "./rounding.js";
 import { TURN_STEP_DEG } from "./snapping.js";
 

@@ -20,8 +20,7 @@ import {
   zoomsOf,
   zoomToward,
 } from "../drawing/index.js";
-import { outlineOf, worldOutlineOf } from "../engine/index.js";
-import { isLens, isObject, isSource } from "../kinds/index.js";
+import { isLens, isObject, isSource, outlineOf, worldOutlineOf } from "../kinds/index.js";
 import { gripsOf } from "./grips.js";
 import { anchorsOf, centreOf, movableItems } from "./moves.js";
 

@@ -8,8 +8,7 @@ import {
   toScreen,
   zoomToward,
 } from "../drawing/index.js";
-import { shapeOf, worldOutlineOf } from "../engine/index.js";
-import { isSource } from "../kinds/index.js";
+import { isSource, shapeOf, worldOutlineOf } from "../kinds/index.js";
 import { TOUCH_SIZE } from "./handles.js";
 
 // Gaps are in points on screen.

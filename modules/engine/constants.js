@@ -38,3 +38,6 @@ export const GRAZING = 1e-6;
 
 /** Colours that glass has parted by less than this still scatter together, as one ray. */
 export const ONE_RAY = Object.freeze({ mm: 3, radians: 0.05 });
+
+/** What to ask of `traceInSlices`, for it to pause often enough in the most crowded scene. */
+export const SEGMENTS_PER_SLICE = 64;

@@ -47,8 +47,19 @@
 // OBJECTS aim their own rays; docs/ray-diagrams.md says how. A tracer's `sources` hold their light.
 //   lightOf(source, elements), footLightOf(…) → the plain source that shines as its tip or foot does
 //
+// GEOMETRY of whole elements, for scripts that draw a trace: shapeOf, outlineOf, worldOutlineOf and
+// the others that come from modules/kinds, which describes them.
+//
 // LAWS: everything in laws/ is a function of plain values, for any tracer to use.
-export { BEGAN, ENDED, JOINT_MM, ONE_RAY, TRACE_LIMITS, WAVE } from "./constants.js";
+export {
+  BEGAN,
+  ENDED,
+  JOINT_MM,
+  ONE_RAY,
+  SEGMENTS_PER_SLICE,
+  TRACE_LIMITS,
+  WAVE,
+} from "./constants.js";
 export {
   diffracts,
   enclosedArea,

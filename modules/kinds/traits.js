@@ -61,6 +61,9 @@ export const hasOpenings = trait("hasOpenings");
 
 export const isDiffractor = trait("isDiffractor");
 
+/** Fine slits or a ruled mirror: it sends light into orders. */
+export const hasOrders = trait("hasOrders");
+
 /** It hides what stands behind it. */
 export const isOpaque = trait("isOpaque");
 
@@ -83,6 +86,12 @@ export const standsOnEdge = (element) => !isSource(element) && !isBlock(element)
 /** One opening, too wide to diffract. */
 export const isIris = (element) =>
   hasOpenings(element) && element.props.count === 1 && !isDiffractor(element);
+
+/** A plate with no opening. */
+export const isWall = (element) => hasOpenings(element) && element.props.count === 0;
+
+export const hasPrincipalRays = (element) =>
+  isObject(element) && element.props.objectRays === "principal";
 
 /** Whether a source's rays take more than one path. */
 export const sendsBundle = ({ props }) =>

@@ -6,4 +6,4 @@
  * @typedef {{width: number, height: number, data: Uint8ClampedArray}} Pixels
  */
 
-export { inFormat, pngUri } from "./png.js";
+export { inFormat } from "./png.js";

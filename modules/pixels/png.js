@@ -36,7 +36,7 @@ function filteredRows({ width, height, data }) {
 }
 
 /** Pixels as the data address of a PNG. Call it in a job: a large one takes tens of milliseconds. */
-export function pngUri(pixels) {
+function pngUri(pixels) {
   const file = joined([
     SIGNATURE,
     ...chunk("IHDR", [...bigEndian(pixels.width), ...bigEndian(pixels.height), ...EIGHT_BIT_RGBA]),

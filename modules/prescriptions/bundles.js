@@ -1,5 +1,5 @@
 // The light that a prescription asks for: one bundle from each field point through the stop.
-import { RADIANS_PER_DEGREE, toWorld } from "../basics/index.js";
+import { atanDeg, RADIANS_PER_DEGREE, toWorld } from "../basics/index.js";
 import { firstOrderOf } from "./firstOrder.js";
 import { createSequence } from "./sequence.js";
 import { indexOf } from "./surfaces.js";
@@ -19,8 +19,6 @@ const STEPS = 8;
 const LEAST_STEP = 1 / 64;
 const MOST_TRIES = 12;
 const WIDEST_SINE = 0.999;
-
-const atanDeg = (slope) => Math.atan(slope) / RADIANS_PER_DEGREE;
 
 /** Where `miss` is zero, by the secant method, or NaN. `size` is a usual size of the unknown. */
 function solve(miss, guess, size) {

@@ -5,5 +5,4 @@ export { firstOrderOf } from "./firstOrder.js";
 export { focusingRowOf, freedomsOf, isFocusing, USUALLY_HELD, USUALLY_VARIED } from "./freedoms.js";
 export { haveOverlap, roomAfter, rowsOf, withRowValue } from "./rows.js";
 export { createSurface, indexOf, placeSurfaces, SURFACE } from "./surfaces.js";
-export { elementsOf } from "./toElements.js";
 export { prescriptionOf, trainOf, withSurfaces } from "./train.js";

@@ -43,7 +43,7 @@ export const SURFACE = Object.freeze({
   IMAGE: "image",
 });
 
-export const ORIGIN = Object.freeze({ x: 0, y: 0, angleDeg: 0 });
+const ORIGIN = Object.freeze({ x: 0, y: 0, angleDeg: 0 });
 
 /** @returns {Surface} */
 export const createSurface = (parts) => ({

@@ -4,14 +4,14 @@ import {
   distance,
   gapToRun,
   headingDeg,
+  legsOf,
   meanPoint,
   plus,
   times,
   triangleArea,
 } from "../basics/index.js";
-import { worldOutlineOf } from "../engine/index.js";
-import { hasOpenings, isMirror, takesReadings } from "../kinds/index.js";
-import { cornersOf, evenSamples, legsOf, untilOutside } from "./geometry.js";
+import { isMirror, isWall, takesReadings, worldOutlineOf } from "../kinds/index.js";
+import { cornersOf, evenSamples, untilOutside } from "./geometry.js";
 
 /**
  * A ray for the player to draw.
@@ -30,7 +30,6 @@ const FIT_SAMPLES = 20;
 const TOUCHING_MM = 0.5;
 
 const isFullMirror = (element) => isMirror(element) && element.props.reflectance === 1;
-const isWall = (element) => hasOpenings(element) && element.props.count === 0;
 
 export const barriersOf = (elements) =>
   elements

@@ -1,6 +1,6 @@
 import { distance, gapToRun, originOf, roundTo } from "../basics/index.js";
 import { moveItems } from "../editing/index.js";
-import { worldOutlineOf } from "../engine/index.js";
+import { worldOutlineOf } from "../kinds/index.js";
 import { centreOfBox, isInBox } from "./geometry.js";
 import { placementProblem, SNAPPING } from "./placement.js";
 

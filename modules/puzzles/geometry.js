@@ -1,4 +1,4 @@
-import { between, distance, gapToRun, sumOf } from "../basics/index.js";
+import { between, distance, gapToRun, legsOf, sumOf } from "../basics/index.js";
 
 export const isInBox = ({ left, right, bottom, top }, [x, y]) =>
   x >= left && x <= right && y >= bottom && y <= top;
@@ -27,8 +27,6 @@ export function untilOutside(box, points) {
   const exit = Math.min(exitOn(0, box.left, box.right), exitOn(1, box.bottom, box.top));
   return [...points.slice(0, outside), between(from, to, exit)];
 }
-
-export const legsOf = (points) => points.slice(1).map((to, i) => [points[i], to]);
 
 export const lengthOf = (points) => sumOf(legsOf(points), (leg) => distance(...leg));
 

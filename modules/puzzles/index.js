@@ -32,8 +32,7 @@
 //   predictionOf(puzzle) → a RayTask (see completeLine.js), with its `rays` and `wavelengthNm`.
 //     A guess is a list of points that carries on from hidden[0]; the player need not repeat it.
 //   addCorner, moveCorner, startStroke   what a tap, a key and a drag do to a guess
-//   completeLine(task, guess) → its line, carried on;  barriersOf(elements) → a task's `barriers`
-//   compareLine(task, guess) → {line, deviationMm, departure: {point, cause}}
+//   completeLine(task, guess) → its line, carried on
 //   judgeGuess(puzzle, guess, {wasRevealed}?) → {guess (its line), deviationMm, solved, stars, departure}
 //
 // MARKS, each giving shapes for a frame, for the Board's `marks`
@@ -50,9 +49,8 @@
 export { aimLines } from "./aim.js";
 export { flightOf } from "./flight.js";
 export { nearestFreePlace, roomyPlace, stepPiece } from "./freePlaces.js";
-export { compareLine } from "./compareLine.js";
-export { barriersOf, completeLine, crossingsOf } from "./completeLine.js";
-export { cornersOf, evenSamples, isInBox, legsOf, lengthOf, untilOutside } from "./geometry.js";
+export { completeLine, crossingsOf } from "./completeLine.js";
+export { cornersOf, evenSamples, isInBox, lengthOf, untilOutside } from "./geometry.js";
 export { addCorner, moveCorner, startStroke } from "./guess.js";
 export { boardMarks, percentOf } from "./marks.js";
 export { puzzlePicture, routeMarks } from "./picture.js";

@@ -8,7 +8,7 @@ import {
   text,
   toScreen,
 } from "../drawing/index.js";
-import { shapeOf, worldOutlineOf } from "../engine/index.js";
+import { shapeOf, worldOutlineOf } from "../kinds/index.js";
 import { formatAmount } from "../text/index.js";
 import { cornersOfBox } from "./geometry.js";
 import { readingSpots } from "./readingSpots.js";

@@ -1,5 +1,6 @@
+import { midRange } from "../basics/index.js";
 import { boxesOverlap, text, textBox } from "../drawing/index.js";
-import { worldOutlineOf } from "../engine/index.js";
+import { worldOutlineOf } from "../kinds/index.js";
 import { onScreen } from "./marks.js";
 import { pieceName } from "./toolkit.js";
 
@@ -15,7 +16,7 @@ export function pieceLabels(puzzle, pieces, drawn, frame) {
   return pieces.map((piece) => {
     const outline = onScreen(frame, worldOutlineOf(piece).flat());
     const [xs, ys] = [0, 1].map((axis) => outline.map((point) => point[axis]));
-    const x = (Math.min(...xs) + Math.max(...xs)) / 2;
+    const x = midRange(xs);
     const labels = ROWS.map((row) => {
       const edge = row > 0 ? Math.max(...ys) : Math.min(...ys);
       const y = edge + (row - Math.sign(row) / 3) * ROW_PT * frame.textScale;

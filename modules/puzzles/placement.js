@@ -1,6 +1,5 @@
 import { encloses, gapToRun, memoized, originOf, segmentsCross, toWorld } from "../basics/index.js";
-import { shapeOf, worldOutlineOf } from "../engine/index.js";
-import { isSource } from "../kinds/index.js";
+import { isSource, shapeOf, worldOutlineOf } from "../kinds/index.js";
 import { cornersOfBox, isInBox } from "./geometry.js";
 import { toolkitPieces } from "./toolkit.js";
 

@@ -1,6 +1,6 @@
 import { between, memoized } from "../basics/index.js";
 import { ENDED, endOf, startOf } from "../engine/index.js";
-import { takesReadings } from "../scheme/index.js";
+import { takesReadings } from "../kinds/index.js";
 import { compareLine } from "./compareLine.js";
 import { barriersOf } from "./completeLine.js";
 import { untilOutside } from "./geometry.js";

@@ -1,6 +1,5 @@
 import { directionOf, distance, gapToRun, originOf, plus, times } from "../basics/index.js";
-import { shapeOf, worldOutlineOf } from "../engine/index.js";
-import { isFilter } from "../kinds/index.js";
+import { isFilter, shapeOf, worldOutlineOf } from "../kinds/index.js";
 import { isInBox } from "./geometry.js";
 
 const SIDES_DEG = [-90, 90, 0, 180];

@@ -1,4 +1,4 @@
-import { withDefaults } from "../scheme/index.js";
+import { withDefaults } from "../kinds/index.js";
 
 export const toolkitPieces = ({ toolkit }) =>
   toolkit.map(({ kind, count, props }, tool) =>

@@ -14,7 +14,6 @@ export {
 } from "./describe.js";
 export { readQuantities, readQuantitiesInSlices, readQuantityInSlices } from "./evaluate.js";
 export { stageAt } from "./images.js";
-export { itemsOf, measuresOf } from "./measures.js";
-export { TRUTH, UNITS } from "./operators.js";
+export { measuresOf } from "./measures.js";
 export { AT_TURNING_SURFACE, PLACE, RAY_OPTIONS } from "./options.js";
 export { asOnPaper, rayOf } from "./rays.js";

@@ -6,9 +6,6 @@ const UNIT_BY_KIND = { ruler: "mm", protractor: "deg" };
 
 export const isMeasure = ([name]) => Object.hasOwn(UNIT_BY_KIND, name);
 
-/** Whatever takes a list of elements here also takes this, to name rulers and protractors. */
-export const itemsOf = ({ elements, annotations }) => [...elements, ...annotations];
-
 export const measuresOf = (annotations) =>
   annotations.map(({ kind, id }) => [kind, id]).filter(isMeasure);
 

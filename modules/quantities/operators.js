@@ -4,7 +4,7 @@ import { cosDeg, RADIANS_PER_DEGREE, sinDeg, sumOf } from "../basics/index.js";
 export const TRUTH = "truth";
 
 // prettier-ignore
-export const UNITS = [
+const UNITS = [
   "", "mm", "fineMm", "nm", "deg", "share", "D", "/mm", "lines/mm", "× 10⁸ m/s", "THz", "ns", "mrad",
 ];
 

@@ -4,8 +4,8 @@ import { RADIANS_PER_DEGREE, spreadOf } from "../basics/index.js";
 import { polarizationOf } from "../engine/index.js";
 import { deviationOf, focalLengths } from "../instruments/index.js";
 import {
+  hasOrders,
   isBlock,
-  isDiffractor,
   isEye,
   isLens,
   isMirror,
@@ -31,7 +31,6 @@ const rows = (suits, table, more) =>
   Object.entries(table).map(([name, [unit, read]]) => [name, { suits, unit, read, ...more }]);
 
 const formsImages = (element) => isLens(element) || isMirror(element) || isBlock(element);
-const hasOrders = (element) => isDiffractor(element) || element.props?.linesPerMm > 0;
 const widthOf = (ends) => (ends ? spreadOf(ends) : 0);
 const ofReport =
   (figure) =>

@@ -1,4 +1,5 @@
-import { formulaProblem, itemsOf, labelOf, nameOf, unitOf } from "../quantities/index.js";
+import { formulaProblem, labelOf, nameOf, unitOf } from "../quantities/index.js";
+import { itemsOf } from "../scheme/index.js";
 import { phrase, subscriptOf } from "../text/index.js";
 
 /**

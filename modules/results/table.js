@@ -1,7 +1,7 @@
 // Changes to Results, as modules/scheme describes them. Null is no table.
 import { roundToDigits, sameData } from "../basics/index.js";
-import { itemsOf, readQuantities, unitOf } from "../quantities/index.js";
-import { LIMITS } from "../scheme/index.js";
+import { readQuantities, unitOf } from "../quantities/index.js";
+import { itemsOf, LIMITS } from "../scheme/index.js";
 import { phrase, say, toCsv } from "../text/index.js";
 import { headingsOf, isReadable } from "./headings.js";
 import { suggestedReadings } from "./readings.js";

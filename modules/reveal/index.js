@@ -1,3 +1,3 @@
 // Light shown only as far as some surface, for a class that is to say where it goes next.
-export { isGiven, revealedTo, stageCountOf } from "./stages.js";
+export { revealedTo, stageCountOf } from "./stages.js";
 export { legCountOf, withFirstLegs } from "./legs.js";

@@ -7,7 +7,7 @@ const PLACES_ON_THE_BENCH = ["centre", "outline", "focus", "cardinalPoint", "obj
 const NO_FINDINGS = { images: false, objectArrows: false, equation: false, light: "rays" };
 
 /** Whether an annotation tells nothing of where the light goes. A free ruler may well do. */
-export function isGiven({ kind, points, attachments = [] }) {
+function isGiven({ kind, points, attachments = [] }) {
   return points.every((_, i) =>
     attachments[i] ? PLACES_ON_THE_BENCH.includes(attachments[i].to) : kind === "label",
   );

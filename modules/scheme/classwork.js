@@ -2,10 +2,10 @@
 // reads each question and each answer to one.
 import * as v from "valibot";
 
+import { isRecord } from "../basics/index.js";
 import { asDocument, expectType } from "./documents.js";
 import { LIMITS } from "./limits.js";
 import { readSparseScheme } from "./links.js";
-import { isRecord } from "./readFields.js";
 import { refusal, shortened } from "./SchemeError.js";
 
 const UNSEEN = /[\s\u0000-\u001f\u007f-\u009f\u200b\u202a-\u202e\u2066-\u2069]+/g;

@@ -1,7 +1,8 @@
 // What a file or link holds is a document: a JSON object with a `type` and a `schemaVersion`.
+import { isRecord } from "../basics/index.js";
 import { phrase } from "../text/index.js";
 import { SCHEMA_VERSION } from "./limits.js";
-import { isRecord, keyword } from "./readFields.js";
+import { keyword } from "./readFields.js";
 import { refusal, shortened } from "./SchemeError.js";
 
 const TYPES = ["scheme", "backup", "task", "answer"];

@@ -1,21 +1,7 @@
 // What a scheme holds beside its elements, and the files and links that carry it.
 // docs/scheme-format.md describes the format.
-export {
-  ELEMENT_FIELDS,
-  elementName,
-  fieldProblem,
-  findProblem,
-  hasOpticalAxis,
-  isBlock,
-  isCurvedMirror,
-  KIND_NAMES,
-  KINDS,
-  sendsBundle,
-  takesReadings,
-  withDefaults,
-} from "../kinds/index.js";
 export { reattached, withAttachments, withPointAt } from "./attachments.js";
-export { createScheme, elementAt } from "./defaults.js";
+export { createScheme, elementAt, itemsOf } from "./defaults.js";
 export {
   ANNOTATION_POINTS,
   ANNOTATION_TEXT,
@@ -42,12 +28,11 @@ export {
   parseScheme,
 } from "./parseImport.js";
 export { parseJson } from "./parseJson.js";
-export { isRecord } from "./readFields.js";
 export { readScheme } from "./readScheme.js";
 export { SchemeError, shortened } from "./SchemeError.js";
 
 // Documents of any type travel the same way.
-export { asDocument, expectType } from "./documents.js";
+export { asDocument } from "./documents.js";
 export { findFragment, findLinks } from "./findLinks.js";
 export { packDocument, unpackDocument } from "./fragments.js";
 export {

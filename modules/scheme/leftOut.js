@@ -1,5 +1,5 @@
+import { isRecord } from "../basics/index.js";
 import { phrase } from "../text/index.js";
-import { isRecord } from "./readFields.js";
 import { shortened } from "./SchemeError.js";
 
 const MOST_NAMES = 6;

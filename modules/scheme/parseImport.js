@@ -1,4 +1,4 @@
-import { runToEnd, sumOf } from "../basics/index.js";
+import { isRecord, runToEnd, sumOf } from "../basics/index.js";
 import { phrase } from "../text/index.js";
 import { isClasswork } from "./classwork.js";
 import { typeOf } from "./documents.js";
@@ -6,7 +6,6 @@ import { findLinks } from "./findLinks.js";
 import { LIMITS } from "./limits.js";
 import { readSparseScheme } from "./links.js";
 import { parseJson } from "./parseJson.js";
-import { isRecord } from "./readFields.js";
 import { readScheme } from "./readScheme.js";
 import { refusal, SchemeError, within } from "./SchemeError.js";
 

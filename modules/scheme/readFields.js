@@ -1,9 +1,6 @@
 import { checkField, fallbackOf, fillFields } from "../kinds/index.js";
 import { refusal, shortened } from "./SchemeError.js";
 
-export const isRecord = (value) =>
-  typeof value === "object" && value !== null && !Array.isArray(value);
-
 const isInfinite = (value) =>
   typeof value === "string"
     ? /^[+-]?(inf|infinity|∞)$/i.test(value)

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { isRecord } from "../basics/index.js";
 import { ELEMENT_FIELDS, field, KINDS } from "../kinds/index.js";
 import { phrase } from "../text/index.js";
 import { attachmentsSchema } from "./attachments.js";
@@ -14,7 +15,7 @@ import {
 } from "./fields.js";
 import { collectUnknownFields, nameList, notesOn } from "./leftOut.js";
 import { LIMITS } from "./limits.js";
-import { isRecord, keyword, readFields } from "./readFields.js";
+import { keyword, readFields } from "./readFields.js";
 import { resultsSchema } from "./results.js";
 import { refusal, shortened, within } from "./SchemeError.js";
 import { fromVersion1 } from "./version1.js";

@@ -1,6 +1,7 @@
+import { isRecord } from "../basics/index.js";
 import { ELEMENT_FIELDS, fieldProblem, findProblem, KINDS, withDefaults } from "../kinds/index.js";
 import { OVERLAY_FIELDS, SCHEME_FIELDS } from "./fields.js";
-import { isRecord, keyword } from "./readFields.js";
+import { keyword } from "./readFields.js";
 
 // Every field of version 1, with the value that its links leave out. These never change.
 

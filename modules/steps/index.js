@@ -17,7 +17,7 @@ export {
 export { gripAt, gripShapes, gripsOf, pulledValues } from "./controls/grips.js";
 export { readAnswer, readStep, sparseStep } from "./format/readStep.js";
 export { ID, list, NUMBER, OWN_TEXT, POSITIVE, STEP_LIMITS } from "./format/terms.js";
-export { answerFrom, blankDraft, judge, rightAnswer, wrongAnswers } from "./judge.js";
+export { answerFrom, blankDraft, judge, rightAnswer } from "./judge.js";
 export { areSameValues } from "./kinds/table.js";
 export { boundsOf, isPrediction, revealedSetup } from "./setup.js";
 export { setupShapes } from "./setupShapes.js";

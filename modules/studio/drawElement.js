@@ -1,7 +1,6 @@
-import { spreadOf } from "../basics/index.js";
+import { midRange, spreadOf } from "../basics/index.js";
 import { drawScheme } from "../drawing/index.js";
-import { worldOutlineOf } from "../engine/index.js";
-import { entryFor, hasPolarizingAxis, isSource } from "../kinds/index.js";
+import { entryFor, hasPolarizingAxis, isSource, worldOutlineOf } from "../kinds/index.js";
 import { createScheme } from "../scheme/index.js";
 import { NAMED_LIGHTS } from "./named.js";
 
@@ -35,7 +34,6 @@ export function drawElement(given, { lit, ...picture }) {
   const shines = isSource(element);
   const points = worldOutlineOf(element).flat();
   const [xs, ys] = [0, 1].map((axis) => [0, ...points.map((point) => point[axis])]);
-  const middleOf = (values) => (Math.min(...values) + Math.max(...values)) / 2;
   const size = Math.max(spreadOf(xs), spreadOf(ys), shines || lit ? LEAST_LIT_MM : 0);
   const dial = hasPolarizingAxis(element) ? DIAL_POINTS : 0;
   const zoom = (Math.min(picture.width, picture.height) - 2 * MARGIN_POINTS - dial) / size;
@@ -48,6 +46,6 @@ export function drawElement(given, { lit, ...picture }) {
     props: entryFor(SAMPLE_LIGHTS, element)?.(element.props) ?? NAMED_LIGHTS.green,
   };
   const scheme = createScheme({ elements: lit && !shines ? [light, element] : [element] });
-  const view = { zoom, cx: middleOf(xs) + ahead, cy: middleOf(ys) + dial / 2 / zoom };
+  const view = { zoom, cx: midRange(xs) + ahead, cy: midRange(ys) + dial / 2 / zoom };
   return drawScheme(scheme, { ...picture, view, labels: false, budget: BUDGET });
 }

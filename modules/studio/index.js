@@ -13,6 +13,6 @@ export { essentialsOf, parametersOf } from "./parameters/index.js";
 export { numbersOf } from "./parameters/numbers.js";
 export { isInView, placeCopies, placeElement } from "./placement/index.js";
 export { NAMED_BANDS, NAMED_CRYSTALS, NAMED_LIGHTS, NAMED_SURFACES } from "./named.js";
-export { PRESETS } from "./presets.js";
+export { findPreset, PRESETS } from "./presets.js";
 export { isCemented } from "./isCemented.js";
 export { shownWith } from "./shownWith.js";

@@ -177,3 +177,8 @@ export const PRESETS = Object.fromEntries(
     Object.entries(presets).map(([id, settings]) => presetOf(kind, id, settings)),
   ]),
 );
+
+export const findPreset = (id) =>
+  Object.values(PRESETS)
+    .flat()
+    .find((preset) => preset.id === id);

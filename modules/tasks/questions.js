@@ -39,7 +39,7 @@ export const withValue = (scheme, control, value) =>
   withValues({ controls: [control], scheme }, [value]);
 
 /** A ray may come from either side of the normal, but its angle is stated without a sign. */
-export const statedValues = ({ control, values }) =>
+const statedValues = ({ control, values }) =>
   control.set === "swing" ? values.map(Math.abs) : values;
 
 /** What differs from pupil to pupil, as `{label, unit, values}`, or null. */

@@ -1,24 +1,20 @@
 import { distance, headingDeg, originOf, RADIANS_PER_DEGREE, sinDeg } from "../basics/index.js";
-import { describeFace, endOf, endsOf, traceRays } from "../engine/index.js";
+import { describeFace, endOf, endsOf, MM_PER_NM, traceRays } from "../engine/index.js";
 import {
   elementLabel,
   FEWEST_GRATING_OPENINGS,
-  isDiffractor,
+  hasOrders,
   isFilter,
   isMirror,
   isSource,
   linePitchMm,
-  modeOf,
   takesReadings,
 } from "../kinds/index.js";
 import { phrase, subscriptOf } from "../text/index.js";
 import { equation, over, quantity, TIMES, working } from "./working.js";
 
-const MM_PER_NM = 1e-6;
 const MOST = { orders: 4, wavelengths: 4, plates: 2 };
 const PERPENDICULAR_WITHIN_DEG = 0.005;
-
-const diffracts = (it) => isDiffractor(it) || (isMirror(it) && modeOf(it).id === "grating");
 
 function patternOf({ props: { count = FEWEST_GRATING_OPENINGS } }) {
   if (count >= FEWEST_GRATING_OPENINGS) return { id: "grating", spacingId: "lineSpacing" };
@@ -111,7 +107,7 @@ function segmentOnto(rays, element) {
 export function diffractionWorkings(rays) {
   const { elements } = rays;
   return elements
-    .filter(diffracts)
+    .filter(hasOrders)
     .slice(0, MOST.plates)
     .flatMap((plate) => {
       const segment = segmentOnto(rays, plate);

@@ -1,9 +1,9 @@
-import { distance, triangleArea } from "../basics/index.js";
+import { atanDeg, distance, triangleArea } from "../basics/index.js";
 import { endsOf } from "../engine/index.js";
 import { imagingOf, stagesToShow } from "../instruments/index.js";
 import { elementLabel, hasOpticalAxis, isIdealOptic, isLens, isMirror } from "../kinds/index.js";
 import { phrase, subscriptOf } from "../text/index.js";
-import { degreesOf, scalesAlong, sizesAlong } from "./sizes.js";
+import { scalesAlong, sizesAlong } from "./sizes.js";
 import { equation, over, quantity, TIMES, working } from "./working.js";
 
 export const SIGN_CONVENTIONS = ["realIsPositive", "cartesian"];
@@ -16,7 +16,7 @@ const MOST_SOURCES = 3;
 const RAYS_READ = { most: 2000, faintest: 0.3 };
 
 /** "Real, inverted, diminished". Without a magnification, only the sign of the height is known. */
-export function natureOf({ isReal, magnification, isUpright = magnification > 0 }) {
+function natureOf({ isReal, magnification, isUpright = magnification > 0 }) {
   const kind = isReal ? "real" : "virtual";
   const way = isUpright ? "upright" : "inverted";
   const excess = Math.abs(magnification) - 1;
@@ -71,9 +71,7 @@ function missOf(rays, source, optic, { image: { point } }) {
 }
 
 const sizeQuantity = ({ heightMm, slope }, heightId, angleId) =>
-  heightMm === null
-    ? quantity(angleId, degreesOf(slope), "deg")
-    : quantity(heightId, heightMm, "mm");
+  heightMm === null ? quantity(angleId, atanDeg(slope), "deg") : quantity(heightId, heightMm, "mm");
 
 /** What an eye just behind the last lens gains, if it has an image to look at: `{M, law, others}`. */
 function angularWorking(stages, lastOptic) {

@@ -2,8 +2,7 @@
 // A Working (see working.js) is plain data in no language, unit or layout; docs/ray-diagrams.md has
 // an example.
 export { diffractionWorkings } from "./diffraction.js";
-export { imageWorkings, natureOf, SIGN_CONVENTIONS } from "./images.js";
-export { surfaceWorking, surfaceWorkings } from "./surfaces.js";
+export { imageWorkings, SIGN_CONVENTIONS } from "./images.js";
 export { workingsOf } from "./workingsOf.js";
 export {
   equationText,

@@ -7,8 +7,6 @@ import { isObject } from "../kinds/index.js";
  * @typedef {{heightMm: ?number, slope: ?number}} Size
  */
 
-export const degreesOf = (slope) => Math.atan(slope) / RADIANS_PER_DEGREE;
-
 const near = (heightMm) => ({ heightMm, slope: null });
 const distant = (slope) => ({ heightMm: null, slope });
 

@@ -1,4 +1,4 @@
-import { KIND_NAMES } from "../scheme/index.js";
+import { KIND_NAMES } from "../kinds/index.js";
 import { phrase, say } from "../text/index.js";
 
 /** Whether there is something to show, and every element of it has a body in 3D. */

@@ -5,7 +5,7 @@ import {
   PICTURE_BUDGET,
   shapesToSvg,
 } from "../drawing/index.js";
-import { traceInSlices } from "../engine/index.js";
+import { SEGMENTS_PER_SLICE, traceInSlices } from "../engine/index.js";
 import { readScreensInSlices } from "../instruments/index.js";
 
 /** The size, in points, of a picture made from the share sheet. */
@@ -13,8 +13,6 @@ export const PICTURE_SIZE = { width: 640, height: 400 };
 
 /** Its pixels to the point. */
 export const PICTURE_SCALE = 3;
-
-const SEGMENTS_PER_SLICE = 64;
 
 /**
  * The whole board as an SVG document.

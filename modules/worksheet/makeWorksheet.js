@@ -1,5 +1,5 @@
 import { PICTURE_BUDGET, stretchOf, suitedStretch } from "../drawing/index.js";
-import { startsGlow, traceInSlices } from "../engine/index.js";
+import { SEGMENTS_PER_SLICE, startsGlow, traceInSlices } from "../engine/index.js";
 import { readScreensInSlices } from "../instruments/index.js";
 import { say, t } from "../text/index.js";
 import { summaryText, workingsOf } from "../textbook/index.js";
@@ -10,8 +10,6 @@ import { pageShapes } from "./page.js";
 import { questionOf, shownOf, wordsFor } from "./question.js";
 import { fitToGrid, ratioOf, scaleStatement, viewAt } from "./scale.js";
 import { valuesOf } from "./values.js";
-
-const SEGMENTS_PER_SLICE = 64;
 
 /**
  * @typedef {object} Request  All but the scheme may be left out.

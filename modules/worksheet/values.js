@@ -3,10 +3,10 @@ import { VISIBLE_NM } from "../drawing/index.js";
 import {
   FEWEST_GRATING_OPENINGS,
   focalLengthOf,
+  hasOrders,
   isBirefringent,
   isBlock,
   isCurvedMirror,
-  isDiffractor,
   isFilter,
   isGlassLens,
   isGraded,
@@ -14,7 +14,6 @@ import {
   isSource,
   isTank,
   linePitchMm,
-  modeOf,
   takesReadings,
 } from "../kinds/index.js";
 import { indexAt } from "../materials/index.js";
@@ -23,8 +22,6 @@ import { formatAmount, formatFixed, t } from "../text/index.js";
 // More would hide the diagram, and nobody works through so many by hand.
 const MOST_VALUES = 6;
 const INDEX_DECIMALS = 3;
-
-const diffracts = (element) => isDiffractor(element) || modeOf(element).id === "grating";
 
 function indexText({ props }, wavelengthsNm) {
   const indices = wavelengthsNm.map((nm) => indexAt(props, nm));
@@ -52,7 +49,7 @@ function valueText(element, { wavelengthsNm, needsColours, hasTank, units }) {
   const { props } = element;
   const stated = (id, value, unit) =>
     `${t(`textbook:symbols.${id}`)} = ${formatAmount(value, unit, units, { digits: 4 })}`;
-  if (diffracts(element)) {
+  if (hasOrders(element)) {
     if (props.count === 1) return stated("slitWidth", props.widthMm, "fineMm");
     const id = props.count < FEWEST_GRATING_OPENINGS ? "slitSeparation" : "lineSpacing";
     return stated(id, linePitchMm(props), "fineMm");
@@ -77,7 +74,7 @@ export function valuesOf(elements, units) {
     new Set(wavelengthsNm).size > 1 && enabled.every((it) => isSource(it) || takesReadings(it));
   const bench = {
     wavelengthsNm,
-    needsColours: onlyMixes || enabled.some(diffracts),
+    needsColours: onlyMixes || enabled.some(hasOrders),
     hasTank: enabled.some(isTank),
     units,
   };

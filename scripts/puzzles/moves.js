@@ -11,8 +11,8 @@ import {
   sumOf,
   times,
 } from "../../modules/basics/index.js";
-import { endsOf, outlineOf, worldOutlineOf } from "../../modules/engine/index.js";
-import { isMirror } from "../../modules/kinds/index.js";
+import { endsOf } from "../../modules/engine/index.js";
+import { isMirror, outlineOf, worldOutlineOf } from "../../modules/kinds/index.js";
 import { isInBox, SNAPPING } from "../../modules/puzzles/index.js";
 
 const LONGEST_LEG_MM = 200;

@@ -2,7 +2,7 @@
 // Checks each route puzzle's `minPieces`: the search must find a win with that many pieces, and
 // none with fewer though it tries several times as long.
 import { chapters } from "../../app/content/puzzles/index.js";
-import { seededRandom } from "../../tests/support/seededRandom.js";
+import { seededRandom } from "../../modules/basics/index.js";
 import { findWin } from "./findWin.js";
 
 const SEED = 1;

@@ -7,8 +7,7 @@ import {
   segmentsCross,
   times,
 } from "../../modules/basics/index.js";
-import { worldOutlineOf } from "../../modules/engine/index.js";
-import { hasOpenings } from "../../modules/kinds/index.js";
+import { hasOpenings, worldOutlineOf } from "../../modules/kinds/index.js";
 import { isInBox, isLit, REQUIRED_SHARE } from "../../modules/puzzles/index.js";
 
 const CELL_MM = 2.5;

@@ -2,7 +2,7 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { basename, dirname, sep } from "node:path";
 
-export const TEXT_FOLDER = "modules/text";
+const TEXT_FOLDER = "modules/text";
 
 const SETTINGS_FILE = "language.json";
 const PLURAL_FORM = /_(?:zero|one|two|few|many|other)$/;

@@ -5,7 +5,7 @@ import { createRunner } from "../../modules/compute/createRunner.js";
 import { createCompute, createTextBridge, followJob } from "../../modules/compute/index.js";
 import { JOBS } from "../../modules/compute/jobs.js";
 import { traceRays } from "../../modules/engine/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
+import { withDefaults } from "../../modules/kinds/index.js";
 import { phrase, PhrasedError } from "../../modules/text/index.js";
 
 const jobs = {

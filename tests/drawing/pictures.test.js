@@ -19,8 +19,8 @@ import {
   textBox,
   toScreen,
 } from "../../modules/drawing/index.js";
-import { worldOutlineOf } from "../../modules/engine/index.js";
-import { createScheme, KIND_NAMES, withDefaults } from "../../modules/scheme/index.js";
+import { KIND_NAMES, withDefaults, worldOutlineOf } from "../../modules/kinds/index.js";
+import { createScheme } from "../../modules/scheme/index.js";
 import { arbitraryScheme } from "../support/arbitrarySchemes.js";
 import { frameOf, rgbOf } from "./support/picture.js";
 

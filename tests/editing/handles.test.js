@@ -7,7 +7,8 @@ import { lens, medium, mirror, prism } from "../../app/content/examples/parts.js
 import { distance } from "../../modules/basics/index.js";
 import { HANDLE_SIZE, isOnScreen, toScreen } from "../../modules/drawing/index.js";
 import { handlesOf } from "../../modules/editing/index.js";
-import { createScheme, findProblem, KIND_NAMES } from "../../modules/scheme/index.js";
+import { findProblem, KIND_NAMES } from "../../modules/kinds/index.js";
+import { createScheme } from "../../modules/scheme/index.js";
 import { arbitraryScheme } from "../support/arbitrarySchemes.js";
 import { dragHandle, frameAt } from "./support/bench.js";
 

@@ -4,12 +4,13 @@ import { test } from "node:test";
 import * as command from "../../app/store/editorCommands.js";
 import * as editor from "../../app/store/editorSlice.js";
 import { selectHasChanges, selectIsSaved } from "../../app/store/openScheme/selectors.js";
+import { seededRandom } from "../../modules/basics/index.js";
 import { createFrame } from "../../modules/drawing/index.js";
-import { createScheme, findProblem, LIMITS } from "../../modules/scheme/index.js";
+import { findProblem } from "../../modules/kinds/index.js";
+import { createScheme, LIMITS } from "../../modules/scheme/index.js";
 import { parametersOf, PRESETS } from "../../modules/studio/index.js";
 import { createMemoryStorage } from "../../dev/memoryStorage.js";
 import { launchStore } from "../support/launchStore.js";
-import { seededRandom } from "../support/seededRandom.js";
 
 const START = createScheme({
   id: "bench",

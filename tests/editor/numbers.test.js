@@ -5,7 +5,7 @@ import fc from "fast-check";
 
 import { readNumber } from "../../app/utils/fields/readNumber.js";
 import { fineStep, nudged, ticked, tickStep } from "../../app/utils/fields/ruler.js";
-import { ELEMENT_FIELDS, KINDS, withDefaults } from "../../modules/scheme/index.js";
+import { ELEMENT_FIELDS, KINDS, withDefaults } from "../../modules/kinds/index.js";
 import { parametersOf } from "../../modules/studio/index.js";
 import {
   formatAmount,

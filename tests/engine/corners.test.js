@@ -2,8 +2,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { trace, traceRays, worldOutlineOf } from "../../modules/engine/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
+import { trace, traceRays } from "../../modules/engine/index.js";
+import { withDefaults, worldOutlineOf } from "../../modules/kinds/index.js";
 import { findLeak } from "../support/leaks.js";
 import {
   assertNear,

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { toLocal, toWorld } from "../../modules/basics/index.js";
-import { outlineOf, shapeOf, trace } from "../../modules/engine/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
+import { trace } from "../../modules/engine/index.js";
+import { outlineOf, shapeOf, withDefaults } from "../../modules/kinds/index.js";
 import {
   assertNear,
   headingOf,

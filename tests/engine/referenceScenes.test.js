@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { KIND_NAMES } from "../../modules/scheme/index.js";
+import { KIND_NAMES } from "../../modules/kinds/index.js";
 import { assertNear } from "../support/optics.js";
 import { referenceScenes, summaryOf } from "../support/referenceScenes.js";
 

@@ -13,6 +13,7 @@ import {
   lensReport,
   snapPoint,
 } from "../../modules/instruments/index.js";
+import { withDefaults } from "../../modules/kinds/index.js";
 import {
   createScheme,
   decodeFragment,
@@ -20,7 +21,6 @@ import {
   parseScheme,
   readScheme,
   serializeScheme,
-  withDefaults,
 } from "../../modules/scheme/index.js";
 import { PRESETS } from "../../modules/studio/index.js";
 import { frameOf } from "../drawing/support/picture.js";

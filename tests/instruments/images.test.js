@@ -11,8 +11,9 @@ import {
   lensReport,
   snapPoint,
 } from "../../modules/instruments/index.js";
+import { withDefaults } from "../../modules/kinds/index.js";
 import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
-import { createScheme, withDefaults } from "../../modules/scheme/index.js";
+import { createScheme } from "../../modules/scheme/index.js";
 import {
   assertNear,
   filter,

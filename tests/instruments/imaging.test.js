@@ -3,13 +3,8 @@ import { test } from "node:test";
 
 import * as fc from "fast-check";
 
-import { toWorld } from "../../modules/basics/index.js";
-import {
-  imagesOf,
-  imagingOf,
-  imagingOfPoint,
-  lensReport,
-} from "../../modules/instruments/index.js";
+import { atanDeg, toWorld } from "../../modules/basics/index.js";
+import { imagesOf, imagingOf, lensReport } from "../../modules/instruments/index.js";
 import { withDefaults } from "../../modules/kinds/index.js";
 import {
   assertNear,
@@ -147,16 +142,19 @@ test("an image at infinity is left out, and the next lens still makes one of it"
   assertAt(figuresOf(onlyImageOf(...bench)), [120, -2, -0.5]);
 });
 
-test("any point can be imaged by a source's optics: one taller than the lenses, or a star", () => {
-  const bench = [objectAt(-300, 0), ideal("first", 200), ideal("second", 25, { x: 225 })].map(
-    withDefaults,
-  );
-  const tall = imagingOfPoint(bench, bench[0], [-300, 500, 1]);
+test("an Object is imaged though it is taller than the lenses, or a star", () => {
+  const telescope = [ideal("first", 200), ideal("second", 25, { x: 225 })];
+  function imagingOfObject(props) {
+    const arrow = { id: "arrow", kind: "source", x: -300, props: { mode: "object", ...props } };
+    return imagingOf([arrow, ...telescope].map(withDefaults))[0];
+  }
+  const tall = imagingOfObject({ heightMm: 500 });
   assertAt(tall.object.foot, [-300, 0]);
   assertAt(tall.chains[0][0].image.point, [600, -1000]);
   assertNear(tall.chains[0][1].totalMagnification, -25 / 200);
 
-  const [inner, seen] = imagingOfPoint(bench, bench[0], [-1, 0.01, 0]).chains[0];
+  const star = imagingOfObject({ atInfinity: true, angularSizeDeg: atanDeg(0.01) });
+  const [inner, seen] = star.chains[0];
   assertAt(inner.image.point, [200, -2]);
   assertNear(seen.image.direction[1] / seen.image.direction[0], 0.08);
 });

@@ -24,7 +24,7 @@ import {
   profileInSlices,
   readProbe,
 } from "../../modules/instruments/index.js";
-import { takesReadings } from "../../modules/scheme/index.js";
+import { takesReadings } from "../../modules/kinds/index.js";
 import { formatAngle, formatLength, formatShare } from "../../modules/text/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import { arbitraryScheme } from "../support/arbitrarySchemes.js";

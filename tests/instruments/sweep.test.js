@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { runToEnd } from "../../modules/basics/index.js";
 import { isDrawable, sweepPlot } from "../../modules/drawing/index.js";
 import { readScreens } from "../../modules/instruments/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
+import { withDefaults } from "../../modules/kinds/index.js";
 import { PRESETS } from "../../modules/studio/index.js";
 import {
   extremesOf,

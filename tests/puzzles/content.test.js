@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { chapters, puzzles } from "../../app/content/puzzles/index.js";
 import { distance, originOf, toWorld } from "../../modules/basics/index.js";
-import { worldOutlineOf } from "../../modules/engine/index.js";
+import { worldOutlineOf } from "../../modules/kinds/index.js";
 import {
   chapterProgress,
   fireBeam,

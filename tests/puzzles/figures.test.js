@@ -7,6 +7,7 @@ import {
   cosDeg,
   distance,
   headingDeg,
+  legsOf,
   originOf,
   RADIANS_PER_DEGREE,
   sinDeg,
@@ -15,7 +16,7 @@ import {
 import { endsOf, trace } from "../../modules/engine/index.js";
 import { isFilter } from "../../modules/kinds/index.js";
 import { indexAt } from "../../modules/materials/index.js";
-import { fireBeam, legsOf, predictionOf, REQUIRED_SHARE } from "../../modules/puzzles/index.js";
+import { fireBeam, predictionOf, REQUIRED_SHARE } from "../../modules/puzzles/index.js";
 
 const asinDeg = (sine) => Math.asin(sine) / RADIANS_PER_DEGREE;
 const criticalDeg = (inside, outside = 1) => asinDeg(outside / inside);

@@ -8,9 +8,11 @@ import {
   distance,
   gapToRun,
   plus,
+  seededRandom,
   times,
 } from "../../modules/basics/index.js";
-import { endOf, startOf, worldOutlineOf } from "../../modules/engine/index.js";
+import { endOf, startOf } from "../../modules/engine/index.js";
+import { worldOutlineOf } from "../../modules/kinds/index.js";
 import {
   cornersOf,
   evenSamples,
@@ -18,7 +20,6 @@ import {
   lengthOf,
   predictionOf,
 } from "../../modules/puzzles/index.js";
-import { seededRandom } from "../support/seededRandom.js";
 
 // 3 pt on a 360-point phone.
 const SHAKE_MM = 1.5;

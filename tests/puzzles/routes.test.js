@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 
 import { puzzles } from "../../app/content/puzzles/index.js";
+import { seededRandom } from "../../modules/basics/index.js";
 import { fireBeam, placementProblem, posesOf } from "../../modules/puzzles/index.js";
-import { seededRandom } from "../support/seededRandom.js";
 import { randomLayout, solutionByFinger, solutionSlightlyOff } from "./support/layouts.js";
 
 function winRate(puzzle, layOut, tries) {

@@ -6,10 +6,10 @@ import * as fc from "fast-check";
 
 import { examples } from "../../app/content/index.js";
 import { traceRays } from "../../modules/engine/index.js";
+import { findProblem } from "../../modules/kinds/index.js";
 import {
   decodeFragment,
   encodeFragment,
-  findProblem,
   parseScheme,
   SchemeError,
   serializeScheme,

@@ -3,7 +3,8 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
 import { trace } from "../../modules/engine/index.js";
-import { ELEMENT_FIELDS, KINDS, OVERLAY_FIELDS, parseScheme } from "../../modules/scheme/index.js";
+import { ELEMENT_FIELDS, KINDS } from "../../modules/kinds/index.js";
+import { OVERLAY_FIELDS, parseScheme } from "../../modules/scheme/index.js";
 
 const PAGE = readFileSync("docs/scheme-format.md", "utf8");
 

@@ -1,9 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { ELEMENT_FIELDS, KINDS } from "../../modules/kinds/index.js";
 import {
-  ELEMENT_FIELDS,
-  KINDS,
   parseImport,
   parseScheme,
   readScheme,

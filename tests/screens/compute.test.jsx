@@ -2,7 +2,7 @@ import { act, render, waitFor } from "@testing-library/react-native";
 
 import { createWebViewCompute } from "../../app/services/phone/compute.jsx";
 import { traceRays } from "../../modules/engine/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
+import { withDefaults } from "../../modules/kinds/index.js";
 import { loadComputePage } from "./support/computePage.js";
 import { findWebView, webViews } from "./support/webView.jsx";
 

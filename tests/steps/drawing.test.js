@@ -2,8 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { along } from "../../app/content/course/parts.js";
-import { between, plus, seededRandom } from "../../modules/basics/index.js";
-import { legsOf } from "../../modules/puzzles/index.js";
+import { between, legsOf, plus, seededRandom } from "../../modules/basics/index.js";
 import { drawnAfter, judge, sayText, sketchOf } from "../../modules/steps/index.js";
 import { blockAt, diagram, said, stepOf } from "./support/steps.js";
 

@@ -9,9 +9,9 @@ import * as commands from "../../app/store/openScheme/commands.js";
 import { unsavedWork } from "../../app/store/openScheme/draftsSlice.js";
 import { selectHasChanges, selectIsSaved } from "../../app/store/openScheme/selectors.js";
 import { createMemoryStorage } from "../../dev/memoryStorage.js";
+import { seededRandom } from "../../modules/basics/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
 import { launchStore } from "../support/launchStore.js";
-import { seededRandom } from "../support/seededRandom.js";
 
 const SEEDS = 30;
 const STEPS = 100;

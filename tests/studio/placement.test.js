@@ -4,8 +4,8 @@ import { test } from "node:test";
 import { examples } from "../../app/content/index.js";
 import { distance, originOf } from "../../modules/basics/index.js";
 import { fitView } from "../../modules/drawing/index.js";
-import { trace, traceRays, worldOutlineOf } from "../../modules/engine/index.js";
-import { findProblem, KIND_NAMES } from "../../modules/scheme/index.js";
+import { trace, traceRays } from "../../modules/engine/index.js";
+import { findProblem, KIND_NAMES, worldOutlineOf } from "../../modules/kinds/index.js";
 import { isInView, placeElement, PRESETS } from "../../modules/studio/index.js";
 import { ALL, build, HOME, phoneAt } from "./support/bench.js";
 

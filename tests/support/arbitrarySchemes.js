@@ -1,13 +1,10 @@
 import * as fc from "fast-check";
 
+import { ELEMENT_FIELDS, fieldProblem, findProblem, KINDS } from "../../modules/kinds/index.js";
 import {
   ANNOTATION_POINTS,
   ANNOTATION_TEXT,
   createScheme,
-  ELEMENT_FIELDS,
-  fieldProblem,
-  findProblem,
-  KINDS,
   OVERLAY_FIELDS,
   SCHEME_FIELDS,
 } from "../../modules/scheme/index.js";

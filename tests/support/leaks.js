@@ -1,7 +1,7 @@
 // Checks a trace against the elements' outlines alone, with none of the tracer's own reasoning.
 import { toLocal } from "../../modules/basics/index.js";
-import { ENDED, sag, shapeOf } from "../../modules/engine/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
+import { ENDED } from "../../modules/engine/index.js";
+import { sag, shapeOf, withDefaults } from "../../modules/kinds/index.js";
 
 const MARGIN_MM = 0.002;
 const SHORTEST_MM = 0.5;

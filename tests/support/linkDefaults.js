@@ -1,4 +1,5 @@
-import { KIND_NAMES, readSparseScheme } from "../../modules/scheme/index.js";
+import { KIND_NAMES } from "../../modules/kinds/index.js";
+import { readSparseScheme } from "../../modules/scheme/index.js";
 import { schemeContent } from "./schemeContent.js";
 
 /** What a link of this version opens as, when it names each kind and states nothing else. */

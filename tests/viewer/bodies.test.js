@@ -5,7 +5,7 @@ import * as fc from "fast-check";
 import { Raycaster, Vector3 } from "three";
 
 import { filter, lens, medium, mirror, prism, slit } from "../../app/content/examples/parts.js";
-import { KIND_NAMES } from "../../modules/scheme/index.js";
+import { KIND_NAMES } from "../../modules/kinds/index.js";
 import { canShowIn3D } from "../../modules/viewer/index.js";
 import { openingView } from "../../modules/viewer/plan/framing.js";
 import { arbitraryScheme } from "../support/arbitrarySchemes.js";

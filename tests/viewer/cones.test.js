@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { withDefaults } from "../../modules/kinds/index.js";
 import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
-import { withDefaults } from "../../modules/scheme/index.js";
 import {
   assertNear,
   carried,

@@ -2,6 +2,7 @@ import { useCallback, useMemo } from "react";
 import { View } from "react-native";
 import Svg, { G } from "react-native-svg";
 
+import { roundToDecimals } from "../../../modules/basics/index.js";
 import {
   annotationShapes,
   captionShapes,
@@ -29,7 +30,7 @@ const drawGuides = ({ drag }, frame) => guideShapes(drag.snap, frame);
 
 function captionsOf({ readings, snap }, frame) {
   const values = readings.map(({ value, unit }) =>
-    value === null ? t("board:flat") : formatAmount(Number(value.toFixed(3)), unit, frame),
+    value === null ? t("board:flat") : formatAmount(roundToDecimals(value, 3), unit, frame),
   );
   return { value: values.join(" · "), snap: snap?.target && t(`board:snaps.${snap.target}`) };
 }

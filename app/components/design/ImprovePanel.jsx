@@ -5,7 +5,7 @@ import { t } from "../../../modules/text/index.js";
 import { formatSpot } from "../../utils/design/wording.js";
 import AlertText from "../AlertText.jsx";
 import Button from "../Button.jsx";
-import Note from "../measure/Note.jsx";
+import Remark from "../measure/Remark.jsx";
 import useStyles from "./design.styles.js";
 import GoalForm from "./GoalForm.jsx";
 import Panel from "./Panel.jsx";
@@ -15,7 +15,7 @@ const unbroken = (mm) => formatSpot(mm).replace(" ", "\u00a0");
 function Outcome({ outcome: { problem, beforeMm, afterMm, isDone }, airyMm }) {
   if (problem) return <AlertText variant="detail" text={t(`design:problems.${problem}`)} />;
   const isPerfect = (afterMm ?? beforeMm) < airyMm;
-  const limit = isPerfect && <Note>{t("design:improve.diffractionLimited")}</Note>;
+  const limit = isPerfect && <Remark>{t("design:improve.diffractionLimited")}</Remark>;
   const unchanged = isDone ? "design:improve.noGain" : "design:improve.stopped";
   const text =
     afterMm === undefined
@@ -64,7 +64,7 @@ export default function ImprovePanel({
         {outcome ? (
           <Outcome outcome={outcome} airyMm={judgement.airyMm} />
         ) : (
-          <Note>{t(isRunning ? "design:improve.working" : "design:improve.invitation")}</Note>
+          <Remark>{t(isRunning ? "design:improve.working" : "design:improve.invitation")}</Remark>
         )}
       </View>
       <GoalForm

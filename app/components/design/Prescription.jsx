@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { say, shownUnit, t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { cellOf, COLUMNS, labelOf, valueNameOf } from "../../utils/design/cells.js";
-import Note from "../measure/Note.jsx";
+import Remark from "../measure/Remark.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import CellEditor from "./CellEditor.jsx";
@@ -108,14 +108,14 @@ export default function Prescription({ elements, train, rows }) {
         ))}
       </View>
       <View style={styles.stack}>
-        <Note>{t("design:table.howToRead", { unit: shownUnit("mm", units).symbol })}</Note>
-        <Note>
+        <Remark>{t("design:table.howToRead", { unit: shownUnit("mm", units).symbol })}</Remark>
+        <Remark>
           {t(
             rows.some(({ onward }) => onward < 0)
               ? "design:table.mirrorSigns"
               : "design:table.signs",
           )}
-        </Note>
+        </Remark>
       </View>
     </Panel>
   );

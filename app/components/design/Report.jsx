@@ -9,7 +9,7 @@ import { formatSpot, placeName } from "../../utils/design/wording.js";
 import Chip from "../Chip.jsx";
 import BestFocusButton from "../measure/BestFocusButton.jsx";
 import Figure from "../measure/Figure.jsx";
-import Note from "../measure/Note.jsx";
+import Remark from "../measure/Remark.jsx";
 import SectionLabel from "../SectionLabel.jsx";
 import Segmented from "../Segmented.jsx";
 import Text from "../Text.jsx";
@@ -29,7 +29,7 @@ function Topic({ id, figure, children }) {
           {t("common:labelled", figure)}
         </Text>
       )}
-      <Note>{t(`design:report.${id}.howToRead`)}</Note>
+      <Remark>{t(`design:report.${id}.howToRead`)}</Remark>
     </View>
   );
 }

@@ -1,11 +1,6 @@
-import { PRESETS } from "../../../modules/studio/index.js";
+import { findPreset } from "../../../modules/studio/index.js";
 import FullPicture from "../picture/FullPicture.jsx";
 import FocusRuler from "./FocusRuler.jsx";
-
-const presetOf = (id) =>
-  Object.values(PRESETS)
-    .flat()
-    .find((preset) => preset.id === id);
 
 /** The `picture` of useBoardPicture at full size, from where the scheme can be focused and added to. */
 export default function EditorPicture({ scheme: { elements, name }, picture, commands }) {
@@ -14,7 +9,7 @@ export default function EditorPicture({ scheme: { elements, name }, picture, com
       {...{ elements, name }}
       taker={picture.taker}
       controlOf={(target) => <FocusRuler target={target} commands={commands} />}
-      onAdd={(id) => commands.add(presetOf(id).element)}
+      onAdd={(id) => commands.add(findPreset(id).element)}
       onClose={() => picture.setOpen(false)}
     />
   );

@@ -1,7 +1,7 @@
 import { memo, useState } from "react";
 import { ScrollView, View } from "react-native";
 
-import { KIND_NAMES, KINDS } from "../../../modules/scheme/index.js";
+import { KIND_NAMES, KINDS } from "../../../modules/kinds/index.js";
 import { PRESETS } from "../../../modules/studio/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import IconButton from "../IconButton.jsx";

@@ -2,7 +2,7 @@ import Slider from "@react-native-community/slider";
 import { useRef, useState } from "react";
 import { Platform, View } from "react-native";
 
-import { fieldProblem } from "../../../modules/scheme/index.js";
+import { fieldProblem } from "../../../modules/kinds/index.js";
 import { formatAmount, say, shownUnit, t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useAfterTyping } from "../../context/TypingContext.jsx";

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
-import { fieldProblem, SCHEME_NAME } from "../../../modules/scheme/index.js";
+import { fieldProblem } from "../../../modules/kinds/index.js";
+import { SCHEME_NAME } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { useFocusReturn } from "../../hooks/useFocusReturn.js";
 import Button from "../Button.jsx";

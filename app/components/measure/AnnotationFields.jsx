@@ -12,7 +12,7 @@ import TextField from "../TextField.jsx";
 import { ANNOTATION_KINDS } from "./annotationKinds.js";
 import AnnotationPoint from "./AnnotationPoint.jsx";
 import Metrics from "./Metrics.jsx";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 import useStyles from "./measure.styles.js";
 
 /** The reading, text and points of a ruler, protractor or label. `children` stand beside the first. */
@@ -46,7 +46,7 @@ export default function AnnotationFields({ annotation, children }) {
         </View>
         {children}
       </View>
-      {isAdrift(annotation) && <Note>{t("attachments:adrift")}</Note>}
+      {isAdrift(annotation) && <Remark>{t("attachments:adrift")}</Remark>}
       {figure && textField}
       {annotation.heightMm && (
         <NumberField

@@ -2,8 +2,8 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { withValueAt } from "../../../modules/basics/index.js";
-import { elementName } from "../../../modules/kinds/index.js";
-import { ELEMENT_FIELDS, withPointAt } from "../../../modules/scheme/index.js";
+import { ELEMENT_FIELDS, elementName } from "../../../modules/kinds/index.js";
+import { withPointAt } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { selectContent } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
@@ -11,7 +11,7 @@ import NumberField from "../fields/NumberField.jsx";
 import Icon from "../Icon.jsx";
 import { ANNOTATION_KINDS } from "./annotationKinds.js";
 import useStyles from "./measure.styles.js";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 
 function Attached({ attachment: { to, ids, isLost }, pointId, onDetach }) {
   const styles = useStyles();
@@ -24,7 +24,7 @@ function Attached({ attachment: { to, ids, isLost }, pointId, onDetach }) {
     <View style={styles.row}>
       <Icon name={isLost ? "unlink-outline" : "link-outline"} tone="muted" small />
       <View style={styles.fill}>
-        <Note>{t(`attachments:to.${to}`, { name })}</Note>
+        <Remark>{t(`attachments:to.${to}`, { name })}</Remark>
       </View>
       <Button
         compact

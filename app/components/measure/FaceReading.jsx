@@ -14,7 +14,7 @@ import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import useStyles from "./measure.styles.js";
 import Metrics from "./Metrics.jsx";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 import Polarization from "./Polarization.jsx";
 
 /** On a narrow panel the line then breaks only between its two sides. */
@@ -45,15 +45,15 @@ function Interface({ face }) {
         <Text numeric variant="strong">
           {unbroken(sum)}
         </Text>
-        <Note>{say(note)}</Note>
+        <Remark>{say(note)}</Remark>
       </View>
-      <Note>{t("measure:probe.reflectance")}</Note>
+      <Remark>{t("measure:probe.reflectance")}</Remark>
     </>
   );
 }
 
 /** A mirror, filter or screen: the light on each side of it. */
-function Sheet({ face, endIntensity, stokes, leaving }) {
+function SheetReading({ face, endIntensity, stokes, leaving }) {
   const units = useUnits();
   return (
     <>
@@ -74,7 +74,7 @@ function Sheet({ face, endIntensity, stokes, leaving }) {
 
 export default function FaceReading({ reading, rays }) {
   const { isInterface, element } = reading.face;
-  const Figures = isInterface ? Interface : Sheet;
+  const Figures = isInterface ? Interface : SheetReading;
   return (
     <>
       <Text variant="control" tone="muted">

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
 import Text from "../Text.jsx";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 import ToolBody from "./ToolBody.jsx";
 import useStyles from "./measure.styles.js";
 
@@ -13,7 +13,7 @@ export default function Guidance({ title, message, actions }) {
     <ToolBody actions={actions}>
       <View aria-live="polite" style={styles.stack}>
         <Text variant="heading">{title}</Text>
-        <Note>{message}</Note>
+        <Remark>{message}</Remark>
       </View>
     </ToolBody>
   );
@@ -23,7 +23,7 @@ export default function Guidance({ title, message, actions }) {
 export function Measuring() {
   return (
     <ToolBody>
-      <Note>{t("measure:measuring")}</Note>
+      <Remark>{t("measure:measuring")}</Remark>
     </ToolBody>
   );
 }

@@ -13,7 +13,7 @@ import Figure from "./Figure.jsx";
 import Guidance, { Measuring } from "./Guidance.jsx";
 import useStyles from "./measure.styles.js";
 import Metrics from "./Metrics.jsx";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 import ToolBody from "./ToolBody.jsx";
 
 const WAVELENGTH = KINDS.source.fields.wavelengthsNm.item;
@@ -45,8 +45,8 @@ function FocalFigures({ report, rough }) {
           frontFocalLength: length(report.fflMm),
         }}
       />
-      {report.bflMm < 0 && <Note>{t("measure:lens.virtualFocus")}</Note>}
-      <Note>{t("measure:lens.planes")}</Note>
+      {report.bflMm < 0 && <Remark>{t("measure:lens.virtualFocus")}</Remark>}
+      <Remark>{t("measure:lens.planes")}</Remark>
     </>
   );
 }
@@ -65,7 +65,7 @@ function AfocalFigures({ report, rough }) {
           }),
         }}
       />
-      <Note>{t("measure:lens.afocal")}</Note>
+      <Remark>{t("measure:lens.afocal")}</Remark>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useSignal } from "../../hooks/useSignal.js";
 import Guidance, { Measuring } from "./Guidance.jsx";
 import useStyles from "./measure.styles.js";
 import Metrics from "./Metrics.jsx";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 import ToolBody from "./ToolBody.jsx";
 
 const TONES = { detected: "success", absorbed: "accent", escaped: "faint", untraced: "danger" };
@@ -46,8 +46,8 @@ export default function LightTool({ meter }) {
         readings={byFate((fate) => formatShare(parts[fate]))}
         swatches={swatches}
       />
-      <Note>{t("measure:light.note")}</Note>
-      {measured.isCut && <Note>{t("measure:cut")}</Note>}
+      <Remark>{t("measure:light.note")}</Remark>
+      {measured.isCut && <Remark>{t("measure:cut")}</Remark>}
     </ToolBody>
   );
 }

@@ -3,7 +3,7 @@ import { elementName } from "../../../modules/kinds/index.js";
 import { formatAmount, formatInUnit, t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Metrics from "./Metrics.jsx";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 
 const MOST_SOURCES_LISTED = 8;
 /** More fringes than this across a plot are evened out. */
@@ -56,13 +56,13 @@ export function OtherFigures({ profile: { hit, pattern, fringes }, elements, rou
   const areTooFine = pattern.toMm - pattern.fromMm > MOST_FRINGES_SHOWN * fringes?.spacingMm;
   return (
     <>
-      {areTooFine && <Note>{t("measure:profile.tooFine")}</Note>}
+      {areTooFine && <Remark>{t("measure:profile.tooFine")}</Remark>}
       {fringes && (
-        <Note>
+        <Remark>
           {t("measure:profile.fringes", { wavelength: formatAmount(fringes.wavelengthNm, "nm") })}
-        </Note>
+        </Remark>
       )}
-      {pattern.isCut && <Note>{t("measure:cut")}</Note>}
+      {pattern.isCut && <Remark>{t("measure:cut")}</Remark>}
       {elements.map((element) => {
         const source = sources.find(({ sourceId }) => sourceId === element.id);
         return (

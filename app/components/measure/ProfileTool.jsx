@@ -15,7 +15,7 @@ import BestFocusButton from "./BestFocusButton.jsx";
 import Figure from "./Figure.jsx";
 import Guidance from "./Guidance.jsx";
 import useStyles from "./measure.styles.js";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 import Picker from "./Picker.jsx";
 import Polarization from "./Polarization.jsx";
 import ProfileCurve from "./ProfileCurve.jsx";
@@ -103,7 +103,7 @@ function TargetProfile({ scheme, meter, targets, target }) {
       {view.profile ? (
         <Profile name={scheme.name} target={target} view={view} />
       ) : (
-        <Note>{t(isDark ? "measure:profile.dark" : "measure:measuring")}</Note>
+        <Remark>{t(isDark ? "measure:profile.dark" : "measure:measuring")}</Remark>
       )}
       <BestFocusButton scheme={scheme} target={target} />
     </ToolBody>

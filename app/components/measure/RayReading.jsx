@@ -11,7 +11,7 @@ import {
 import { useUnits } from "../../hooks/useUnits.js";
 import Text from "../Text.jsx";
 import Metrics from "./Metrics.jsx";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 import Polarization from "./Polarization.jsx";
 
 export default function RayReading({ reading, rays }) {
@@ -47,9 +47,9 @@ export default function RayReading({ reading, rays }) {
           opticalPath: wave.pathEnd && formatLength(wave.opticalPathMm, units),
         }}
       />
-      <Note>{t("measure:probe.waveLaw")}</Note>
+      <Remark>{t("measure:probe.waveLaw")}</Remark>
       {wave.pathEnd && (
-        <Note>{t("measure:probe.opticalPath", { name: nameOf(wave.pathEnd) })}</Note>
+        <Remark>{t("measure:probe.opticalPath", { name: nameOf(wave.pathEnd) })}</Remark>
       )}
     </>
   );

@@ -13,7 +13,7 @@ import RulerSlider from "../fields/RulerSlider.jsx";
 import IconButton from "../IconButton.jsx";
 import Guidance from "./Guidance.jsx";
 import Metrics from "./Metrics.jsx";
-import Note from "./Note.jsx";
+import Remark from "./Remark.jsx";
 import SweepCurve from "./SweepCurve.jsx";
 import ToolBody from "./ToolBody.jsx";
 import useStyles from "./measure.styles.js";
@@ -95,14 +95,14 @@ export default function SweepResult({ scheme, meter, result, onClose }) {
           }}
         />
       )}
-      {!canScrub && <Note>{t(now ? "measure:sweep.locked" : "measure:sweep.outdated")}</Note>}
+      {!canScrub && <Remark>{t(now ? "measure:sweep.locked" : "measure:sweep.outdated")}</Remark>}
       <SweepCurve
         plan={plan}
         points={points}
         cursor={now}
         onScrub={canScrub ? scrubTo : undefined}
       />
-      {result.isCut && <Note>{t("measure:cut")}</Note>}
+      {result.isCut && <Remark>{t("measure:cut")}</Remark>}
       {canScrub && (
         <RulerSlider
           {...scrubGesture}

@@ -9,7 +9,7 @@ import { useMessages } from "../../context/MessagesContext.jsx";
 import { itemsReplaced } from "../../store/editorSlice.js";
 import NotePanel from "./NotePanel.jsx";
 
-const itemsOf = ({ elements, annotations }) => ({ elements, annotations });
+const contentOf = ({ elements, annotations }) => ({ elements, annotations });
 
 /** The note of the example that the open `scheme` began as. Each change that it makes is one undo step. */
 export default function StudioNote({ scheme }) {
@@ -20,7 +20,7 @@ export default function StudioNote({ scheme }) {
 
   const isOwnWork = () =>
     ![example, ...experimentsOf(example)].some((it) =>
-      sameData(itemsOf(it.scheme), itemsOf(scheme)),
+      sameData(contentOf(it.scheme), contentOf(scheme)),
     );
 
   const mayReplace = () =>
@@ -35,7 +35,7 @@ export default function StudioNote({ scheme }) {
 
   async function show(next) {
     if (isOwnWork() && !(await mayReplace())) return false;
-    dispatch(itemsReplaced(itemsOf(next)));
+    dispatch(itemsReplaced(contentOf(next)));
     return true;
   }
 

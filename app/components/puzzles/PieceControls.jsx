@@ -1,5 +1,5 @@
+import { ELEMENT_FIELDS } from "../../../modules/kinds/index.js";
 import { FINE_TURN_DEG } from "../../../modules/puzzles/index.js";
-import { ELEMENT_FIELDS } from "../../../modules/scheme/index.js";
 import { t } from "../../../modules/text/index.js";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import IconButton from "../IconButton.jsx";

@@ -7,7 +7,7 @@ import { t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Figure from "../measure/Figure.jsx";
 import Metrics from "../measure/Metrics.jsx";
-import Note from "../measure/Note.jsx";
+import Remark from "../measure/Remark.jsx";
 import useStyles from "./results.styles.js";
 
 /**
@@ -33,10 +33,10 @@ export default function ResultsPlot({ points, x, y, fit = true }) {
         label={t("results:graph.figure", { ...titles, count })}
       />
       {line && <Metrics halves readings={figures} labels={labels} />}
-      {fit && !line && <Note>{t("results:graph.noLine")}</Note>}
-      {line && !line.isStraight && <Note>{t("results:graph.curved")}</Note>}
+      {fit && !line && <Remark>{t("results:graph.noLine")}</Remark>}
+      {line && !line.isStraight && <Remark>{t("results:graph.curved")}</Remark>}
       {count < points.length && (
-        <Note>{t("results:graph.leftOut", { count: points.length - count })}</Note>
+        <Remark>{t("results:graph.leftOut", { count: points.length - count })}</Remark>
       )}
     </View>
   );

@@ -1,16 +1,16 @@
 import { useState } from "react";
 
 import { elementName } from "../../../modules/kinds/index.js";
-import { itemsOf, labelOf, measuresOf, numbersReadOn } from "../../../modules/quantities/index.js";
+import { labelOf, measuresOf, numbersReadOn } from "../../../modules/quantities/index.js";
 import { columnOf, withColumn, withoutColumn } from "../../../modules/results/index.js";
-import { LIMITS } from "../../../modules/scheme/index.js";
+import { itemsOf, LIMITS } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useSetting } from "../../hooks/useSetting.js";
 import Button from "../Button.jsx";
 import Icon from "../Icon.jsx";
 import IconButton from "../IconButton.jsx";
-import Note from "../measure/Note.jsx";
+import Remark from "../measure/Remark.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
 import ExportButton from "./ExportButton.jsx";
@@ -64,12 +64,14 @@ export default function TableOptions({ scheme, table, headings, onChange, onClos
   }
   return (
     <>
-      <Note>
+      <Remark>
         {t(isFull ? "results:options.full" : "results:options.automatic", {
           most: LIMITS.resultColumns,
         })}
-      </Note>
-      {table.signConvention !== signConvention && <Note>{t("results:options.otherSigns")}</Note>}
+      </Remark>
+      {table.signConvention !== signConvention && (
+        <Remark>{t("results:options.otherSigns")}</Remark>
+      )}
       {headings.length > 0 && (
         <Section title={t("results:options.columns")}>
           {headings.map(({ label, name }, index) => (

@@ -7,7 +7,7 @@ import { useRecord, useResults } from "../../hooks/measure/useResults.js";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
 import useStyles from "../measure/measure.styles.js";
-import Note from "../measure/Note.jsx";
+import Remark from "../measure/Remark.jsx";
 import Sheet from "../Sheet.jsx";
 import ExportButton from "./ExportButton.jsx";
 import Graph from "./Graph.jsx";
@@ -39,7 +39,7 @@ export default function TableTool({ scheme }) {
       {hasColumns && (
         <ResultsTable columns={headings} rows={table.rows} next={next} onDelete={deleteRow} />
       )}
-      {!graph && <Note>{t(hasColumns ? "results:empty" : "results:nothingToRead")}</Note>}
+      {!graph && <Remark>{t(hasColumns ? "results:empty" : "results:nothingToRead")}</Remark>}
       {layout === "flanked" && graph}
     </ScrollView>
   );

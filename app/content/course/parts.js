@@ -1,6 +1,6 @@
 // What lessons are written with, beside the builders of examples.
 import { headingDeg, roundTo } from "../../../modules/basics/index.js";
-import { PRESETS } from "../../../modules/studio/index.js";
+import { findPreset } from "../../../modules/studio/index.js";
 
 export * from "../examples/parts.js";
 
@@ -12,9 +12,7 @@ export function preset(
   id,
   { x = 0, y = 0, angleDeg = 0, enabled = true, ...props } = {},
 ) {
-  const { element } = Object.values(PRESETS)
-    .flat()
-    .find((it) => it.id === presetId);
+  const { element } = findPreset(presetId);
   return { ...element, id, x, y, angleDeg, enabled, props: { ...element.props, ...props } };
 }
 

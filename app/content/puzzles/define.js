@@ -1,6 +1,5 @@
-import { isSource } from "../../../modules/kinds/index.js";
+import { isSource, withDefaults } from "../../../modules/kinds/index.js";
 import { toolkitPieces } from "../../../modules/puzzles/index.js";
-import { withDefaults } from "../../../modules/scheme/index.js";
 import { t } from "../../../modules/text/index.js";
 import { area } from "./parts.js";
 import { withWords } from "./words.js";

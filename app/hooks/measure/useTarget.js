@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 
-import { takesReadings } from "../../../modules/scheme/index.js";
+import { takesReadings } from "../../../modules/kinds/index.js";
 import { selectSelection } from "../../store/editorSlice.js";
 
 /** The screens and detectors that are on, and the `target` among them: the one selected last. */

@@ -11,7 +11,7 @@ import {
 } from "../../../modules/puzzles/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useAnswer } from "./useAnswer.js";
-import { useRefusal } from "./useRefusal.js";
+import { useBriefRefusal } from "./useBriefRefusal.js";
 
 const RULES = {
   load: (puzzle, { poses = [] }) => piecesFrom(puzzle, poses),
@@ -27,7 +27,7 @@ const withPiece = (pieces, piece) =>
 export function useRoutePlay(puzzle) {
   const answer = useAnswer(puzzle, RULES);
   const { haptics } = useServices();
-  const [refusal, setRefusal] = useRefusal();
+  const [refusal, setRefusal] = useBriefRefusal();
   const [selectedId, select] = useState(null);
   const carried = useRef(null);
   const pieces = answer.value;

@@ -5,7 +5,7 @@ import { followAttachments } from "../../../modules/instruments/index.js";
 import { encodeFragment } from "../../../modules/scheme/index.js";
 import { t } from "../../../modules/text/index.js";
 import Hint from "../../components/Hint.jsx";
-import Findings from "../../components/present/Findings.jsx";
+import PresentedReadings from "../../components/present/PresentedReadings.jsx";
 import useStyles from "../../components/present/present.styles.js";
 import PresentedBoard from "../../components/present/PresentedBoard.jsx";
 import Presenter from "../../components/present/Presenter.jsx";
@@ -84,7 +84,7 @@ function Presentation({ scheme: handed }) {
           </Text>
         )}
       </View>
-      <Findings {...{ scheme, meter }} strip={diagram.strip} isHidden={!reveal.isWhole} />
+      <PresentedReadings {...{ scheme, meter }} strip={diagram.strip} isHidden={!reveal.isWhole} />
     </Presenter>
   );
 }

@@ -1,10 +1,10 @@
-export const isObject = (data) => typeof data === "object" && data !== null && !Array.isArray(data);
+import { isRecord } from "../../../modules/basics/index.js";
 
 /** The JSON object in a stored text, or null if the text is damaged. */
 export function parseObject(text) {
   try {
     const data = JSON.parse(text);
-    return isObject(data) ? data : null;
+    return isRecord(data) ? data : null;
   } catch {
     return null;
   }

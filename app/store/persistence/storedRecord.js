@@ -1,8 +1,8 @@
 import * as v from "valibot";
 
-import { sameData } from "../../../modules/basics/index.js";
+import { isRecord, sameData } from "../../../modules/basics/index.js";
 import { KEY_PREFIX, setAside } from "./keys.js";
-import { isObject, parseObject } from "./parseObject.js";
+import { parseObject } from "./parseObject.js";
 
 const first = (value) => value;
 
@@ -33,7 +33,7 @@ export function storedRecord(declaration) {
 
   // Each entry is checked alone, so that a damaged one hides no other.
   function check(data) {
-    const record = { entries: { ...defaults }, damaged: !isObject(data) };
+    const record = { entries: { ...defaults }, damaged: !isRecord(data) };
     for (const [name, value] of Object.entries(record.damaged ? {} : data)) {
       const { success, output } = v.safeParse(schemaOf(name), value);
       if (success && !(name in Object.prototype)) record.entries[name] = output;

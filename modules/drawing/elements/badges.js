@@ -1,4 +1,4 @@
-import { worldOutlineOf } from "../../engine/index.js";
+import { worldOutlineOf } from "../../kinds/index.js";
 import { toScreen } from "../frame.js";
 import { arc, circle, polygon, polyline } from "../shapes.js";
 

@@ -1,6 +1,5 @@
 import { clamp, cosDeg, sinDeg } from "../../basics/index.js";
-import { outlineOf } from "../../engine/index.js";
-import { isGraded } from "../../kinds/index.js";
+import { isGraded, outlineOf } from "../../kinds/index.js";
 import { indexAt, LINE_NM } from "../../materials/index.js";
 import { lightColor, wavelengthRgb } from "../colour.js";
 import { polylines } from "../shapes.js";

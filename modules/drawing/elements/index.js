@@ -1,5 +1,4 @@
-import { enclosedArea, shapeOf } from "../../engine/index.js";
-import { entryFor } from "../../kinds/index.js";
+import { enclosedArea, entryFor, shapeOf } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { offBadge } from "./badges.js";
 import { crystalShapes, glassShapes, mediumShapes, outlineShapes } from "./bodies.js";

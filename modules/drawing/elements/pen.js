@@ -1,6 +1,5 @@
 import { distance, directionOf } from "../../basics/index.js";
-import { sampleCurve } from "../../engine/index.js";
-import { depthAt, isCircular, isObject, isSource } from "../../kinds/index.js";
+import { depthAt, isCircular, isObject, isSource, sampleCurve } from "../../kinds/index.js";
 import { shownDeg, toScreen, zoomsOf } from "../frame.js";
 import { pair } from "../shapes.js";
 

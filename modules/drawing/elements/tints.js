@@ -10,7 +10,7 @@ function tintOf(wavelengthsNm, colors) {
 }
 
 /** The colour of the part of white light that lies in a band. */
-export function tintInside(band, colors) {
+function tintInside(band, colors) {
   const inside = WHITE_LIGHT_NM.filter((nm) => isInBand(band, nm));
   if (inside.length > 0) return tintOf(inside, colors);
   return lightColor(wavelengthRgb((band[0] + band[1]) / 2), colors);

@@ -1,7 +1,6 @@
 import { memoized } from "../../basics/index.js";
-import { worldOutlineOf } from "../../engine/index.js";
 import { formatIntensity, hitOn } from "../../instruments/index.js";
-import { isDetector, isTank } from "../../kinds/index.js";
+import { isDetector, isTank, worldOutlineOf } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { HANDLE_SIZE } from "../handles.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";

@@ -1,5 +1,5 @@
 // What each eye sees: the light that enters it, and where that light seems to come from.
-import { clamp, minus, originOf, plus, times, toWorld } from "../../basics/index.js";
+import { clamp, legsOf, minus, originOf, plus, times, toWorld } from "../../basics/index.js";
 import { showsImages, sightsOf } from "../../instruments/index.js";
 import { ELEMENT_LIMITS, eyeballOf, RETINA_MM } from "../../kinds/index.js";
 import { t } from "../../text/index.js";
@@ -9,8 +9,6 @@ import { circle, polygon, polylines, text } from "../shapes.js";
 import { hasRoomForCaptions, keptInside, visibleParts } from "./pen.js";
 
 const MOST_SIGHTLINES = 12;
-
-const sidesOf = (points) => points.slice(1).map((point, i) => [points[i], point]);
 
 const isTurned = ({ elementIds }) => elementIds.length > 0;
 
@@ -67,7 +65,7 @@ export function sightShapes({ elements, overlays }, frame) {
   const named = (id) => elements.find((it) => it.id === id);
   const colourOf = ({ wavelengthsNm }) => lightColor(mixedRgb(wavelengthsNm), frame.colors);
   const rayShape = (line) =>
-    polylines(visibleParts(frame, line.rays.flatMap(sidesOf)), {
+    polylines(visibleParts(frame, line.rays.flatMap(legsOf)), {
       rgb: mixedRgb(line.wavelengthsNm),
       stroke: colourOf(line),
       strokeWidth: 1.2 * frame.symbolScale * frame.rayWeight,

@@ -1,5 +1,5 @@
 import { runToEnd } from "../../basics/index.js";
-import { traceInSlices } from "../../engine/index.js";
+import { SEGMENTS_PER_SLICE, traceInSlices } from "../../engine/index.js";
 import { createBatches } from "./batches.js";
 import { createBrush } from "./brush.js";
 import { PICTURE_BUDGET } from "./budgets.js";
@@ -8,7 +8,6 @@ import { levelsOf } from "./exposure.js";
 import { createStrokes } from "./strokes.js";
 
 const SLICE = 500;
-const TRACED_SLICE = 64;
 
 function* inSlices(count, work) {
   for (let from = 0; from < count; from += SLICE) {
@@ -25,7 +24,7 @@ function* expose(trace, brightness) {
   if (known?.brightness === brightness) return known;
   let rays = known?.rays ?? trace;
   if (rays.count > PICTURE_BUDGET) {
-    rays = yield* traceInSlices(rays.elements, TRACED_SLICE, { budget: PICTURE_BUDGET });
+    rays = yield* traceInSlices(rays.elements, SEGMENTS_PER_SLICE, { budget: PICTURE_BUDGET });
   }
   const levels = levelsOf(rays, brightness);
   const bundles = createBundles(rays, levels);
@@ -48,7 +47,7 @@ export function* paintRays({ overlays }, trace, frame) {
 /** The same from the elements alone, whose full trace is known to have `count` segments. */
 export function* traceAndPaint({ elements, count, overlays, frame }) {
   const budget = count > PICTURE_BUDGET ? PICTURE_BUDGET : Infinity;
-  const rays = yield* traceInSlices(elements, TRACED_SLICE, { budget });
+  const rays = yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget });
   return yield* paintRays({ overlays }, rays, frame);
 }
 

@@ -1,5 +1,13 @@
 // The light of an Object leaves its tip, and just fills whatever it aims at.
-import { headingDeg, spreadOf, toLocal, toWorld, turnDeg, originOf } from "../../basics/index.js";
+import {
+  headingDeg,
+  midRange,
+  originOf,
+  spreadOf,
+  toLocal,
+  toWorld,
+  turnDeg,
+} from "../../basics/index.js";
 import { hasOpenings, isEye, isObject, worldOutlineOf } from "../../kinds/index.js";
 import { isOptic, targetOf, tipOf } from "./targets.js";
 
@@ -23,8 +31,6 @@ function edgesOf(target) {
   return [points[0], points.at(-1)];
 }
 
-const middleOf = (values) => (Math.min(...values) + Math.max(...values)) / 2;
-
 const plainSource = (object, [x, y], angleDeg, size) => ({
   ...object,
   x,
@@ -38,14 +44,14 @@ function fanOnto(target, object) {
   if (!target) return plainSource(object, tip, object.angleDeg, { spreadDeg: UNAIMED.spreadDeg });
   const aimDeg = headingDeg(tip, originOf(target));
   const turns = edgesOf(target).map((edge) => turnDeg(aimDeg, headingDeg(tip, edge)));
-  return plainSource(object, tip, aimDeg + middleOf(turns), { spreadDeg: FILL * spreadOf(turns) });
+  return plainSource(object, tip, aimDeg + midRange(turns), { spreadDeg: FILL * spreadOf(turns) });
 }
 
 function beamOnto(target, object) {
   const front = { ...object, angleDeg: distantHeadingDeg(object) };
   const heights = target ? edgesOf(target).map((edge) => toLocal(front, edge)[1]) : [0];
   const beamWidthMm = target ? FILL * spreadOf(heights) : UNAIMED.beamWidthMm;
-  return plainSource(object, toWorld(front, [0, middleOf(heights)]), front.angleDeg, {
+  return plainSource(object, toWorld(front, [0, midRange(heights)]), front.angleDeg, {
     beamWidthMm,
   });
 }

@@ -20,7 +20,7 @@ export function solveAnyFace({ fresnel, waves }, ray, hit, tangential) {
 }
 
 /** Aims a ray that leaves a surface ONWARD or BACK, in whatever medium it is now. */
-export function leaveSurface(run, ray, hit, tangential, side) {
+function leaveSurface(run, ray, hit, tangential, side) {
   if (ray.medium.crystal !== null) {
     partIntoWaves(run, ray, hit, tangential, side);
   } else {

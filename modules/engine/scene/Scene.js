@@ -1,5 +1,4 @@
-import { isObject, isSource } from "../../kinds/index.js";
-import { withDefaults } from "../../scheme/index.js";
+import { isObject, isSource, withDefaults } from "../../kinds/index.js";
 import { JOINT_MM } from "../constants.js";
 import { lightOf } from "../objects/light.js";
 import { boxAround } from "./Box.js";

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, spreadOf } from "../../basics/index.js";
+import { atanDeg, spreadOf } from "../../basics/index.js";
 import { isEye, RETINA_MM } from "../../kinds/index.js";
 import { Field } from "../Field.js";
 import { scenesOf } from "../scenes.js";
@@ -103,7 +103,7 @@ export function* imagePicture(ways, stage, target, options) {
   const subject = options.subject ?? usualSubject(main.field, main.layout, target);
   const film = yield* expose(aimed, frame, hold, { ...options, subject, seesRoom: isEye(target) });
 
-  const widthDeg = (2 * Math.atan(frame.widthMm / 2 / RETINA_MM)) / RADIANS_PER_DEGREE;
+  const widthDeg = 2 * atanDeg(frame.widthMm / 2 / RETINA_MM);
   return {
     pixels: develop(film),
     hold,

@@ -1,6 +1,13 @@
 // A screen is seen from behind, as a camera's ground glass is. An eye turns to what it sees, and its
 // picture is the way up that the brain makes it.
-import { clamp, distance, originOf, RADIANS_PER_DEGREE, spreadOf } from "../../basics/index.js";
+import {
+  clamp,
+  distance,
+  midRange,
+  originOf,
+  RADIANS_PER_DEGREE,
+  spreadOf,
+} from "../../basics/index.js";
 import { focusOfEye, RETINA_MM } from "../../kinds/index.js";
 import { Field } from "../Field.js";
 import { createSurface, placeOf } from "../rays/surface.js";
@@ -24,8 +31,6 @@ const FURTHEST_FOCUS_MM = 1e5;
 /** Other images this many radians from the main one are taken in at the same glance. */
 const GLANCE = 0.45;
 const SIGHT_TANGENTS = { least: 0.0005, most: 0.6 };
-
-const middleOf = (values) => (min(...values) + max(...values)) / 2;
 
 /** Where a target lies level, the scene's up is carried to it through the mirrors. */
 function upOf({ field: { scene, course } }) {
@@ -72,7 +77,7 @@ export function onScreen(views, held, isWhole) {
   const wantedMm = held?.widthMm ?? (isSmall ? ROOM[range] * spreadOf(places) : Infinity);
   const widthMm = isWhole || held?.isWhole ? whole.widthMm : min(whole.widthMm, wantedMm);
   const slackMm = (whole.widthMm - widthMm) / 2;
-  const frame = { ...whole, widthMm, v: clamp(middleOf(places), -slackMm, slackMm) };
+  const frame = { ...whole, widthMm, v: clamp(midRange(places), -slackMm, slackMm) };
   return { frame, views, isWhole: slackMm === 0, finding: focusOnScreen(views[0], frame) };
 }
 
@@ -99,9 +104,9 @@ function sortOf({ field: { course } }) {
 export function inEye(eye, views, held) {
   const [main] = views;
   const isAtHand = (view) =>
-    sortOf(view) === sortOf(main) && abs(middleOf(view.places) - middleOf(main.places)) < GLANCE;
+    sortOf(view) === sortOf(main) && abs(midRange(view.places) - midRange(main.places)) < GLANCE;
   const places = views.filter(isAtHand).flatMap((view) => view.places);
-  const gaze = placeOf({ ...eye, angleDeg: eye.angleDeg + middleOf(places) / RADIANS_PER_DEGREE });
+  const gaze = placeOf({ ...eye, angleDeg: eye.angleDeg + midRange(places) / RADIANS_PER_DEGREE });
   const halfTangent = clamp(
     ROOM.eye * tan(spreadOf(places) / 2),
     SIGHT_TANGENTS.least,

@@ -1,4 +1,4 @@
-import { distance } from "../../basics/index.js";
+import { distance, midRange } from "../../basics/index.js";
 import { JOINT_MM, openPartOf } from "../../engine/index.js";
 import { segmentsOf } from "../../instruments/index.js";
 import { hasOpenings, isDiffractor, sag } from "../../kinds/index.js";
@@ -30,7 +30,7 @@ function wayOf({ x, y, cos, sin, curvature = 0, conic = 0 }, { x2, y2, nx, ny })
 /** The cosine of incidence of the middle of a bundle, which no pilot need be near. */
 function middleCos(segments) {
   const angles = segments.map(({ dx, dy, nx, ny }) => Math.asin(dx * ny - dy * nx));
-  return Math.cos((Math.min(...angles) + Math.max(...angles)) / 2);
+  return Math.cos(midRange(angles));
 }
 
 /** From the pilot's own turn, so that the grating equation stays the engine's. */

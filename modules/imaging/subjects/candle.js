@@ -1,3 +1,4 @@
+import { clamp } from "../../basics/index.js";
 import { box, disc, fill, lengthOf, line, mix, outline, oval, ramp, rgb, smooth } from "./paint.js";
 
 const FLAME = { tip: 0.1, foot: 0.375, halfWidth: 0.062, lean: 0.045 };
@@ -29,7 +30,7 @@ const brass = ramp(
 
 /** A drop that leans to the right. `rise` runs from 0 at its foot to 1 at its tip. */
 function flameAt(x, y) {
-  const rise = Math.min(1, Math.max(0, (FLAME.foot - y) / (FLAME.foot - FLAME.tip)));
+  const rise = clamp((FLAME.foot - y) / (FLAME.foot - FLAME.tip), 0, 1);
   const halfWidth = 2.6 * FLAME.halfWidth * Math.sqrt(rise) * (1 - rise);
   return { rise, halfWidth, aside: Math.abs(x - 0.5 - FLAME.lean * rise ** 2.4) };
 }

@@ -1,5 +1,5 @@
 // What the readers of lens files share, and the steps from a prescription to a scheme.
-import { roundToDecimals, withValueAt } from "../../basics/index.js";
+import { atanDeg, roundToDecimals, withValueAt } from "../../basics/index.js";
 import { ELEMENT_LIMITS, KINDS } from "../../kinds/index.js";
 import { glassFromAbbe } from "../../materials/index.js";
 import { benchOf, SURFACE } from "../../prescriptions/index.js";
@@ -132,7 +132,7 @@ function withReachableObject(lens, notes) {
     return lens;
   }
   if (Math.abs(objectMm) < FAR_MM) notes.push(note("lens.farObject", { metres: objectMm / 1000 }));
-  const asAngle = (mm) => (-Math.atan(mm / objectMm) * 180) / Math.PI + 0;
+  const asAngle = (mm) => -atanDeg(mm / objectMm) + 0;
   const angles = fields.kind === "objectHeight" && {
     kind: "angle",
     values: fields.values.map(asAngle),

@@ -1,4 +1,4 @@
-import { roundToDigits } from "../../basics/index.js";
+import { atanDeg, roundToDigits } from "../../basics/index.js";
 import { createSurface, SURFACE } from "../../prescriptions/index.js";
 import { shortened } from "../../scheme/index.js";
 import { note, question, refusal } from "../problems.js";
@@ -66,9 +66,7 @@ function movesOf(records) {
     return [moveOf([1, 2, 3, 4, 5].map(parameter), parameter(6), false)];
   if (typeOf(records) !== "TILTSURF")
     return ownTiltsOf(records).map(({ values, isAfter }) => moveOf(values, 0, isAfter));
-  const [aboutY, aboutX] = [-parameter(1), parameter(2)].map(
-    (slope) => (Math.atan(slope) * 180) / Math.PI,
-  );
+  const [aboutY, aboutX] = [-parameter(1), parameter(2)].map(atanDeg);
   return [1, -1].map((way) => moveOf([0, 0, way * aboutX, way * aboutY, 0], 0, way < 0));
 }
 

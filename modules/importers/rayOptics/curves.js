@@ -1,5 +1,5 @@
 // The curves that a scene gives by formulas or control points, as runs of edges.
-import { between, clamp, distance, toWorld } from "../../basics/index.js";
+import { between, clamp, distance, roundToDecimals, toWorld } from "../../basics/index.js";
 import { sag } from "../../kinds/index.js";
 import { fitEdges, MOST_EDGES } from "./edges.js";
 import { functionOf } from "./formulas.js";
@@ -45,7 +45,7 @@ export function conicOf({ halfMm, heightAt }) {
   // The places are uneven, so that no ripple can hide between them.
   const places = Array.from({ length: 60 }, (_, i) => Math.sin(i * i));
   if (![-1, 1, ...places].every(fits)) return null;
-  const tidy = (value) => Number(value.toFixed(7)) + 0;
+  const tidy = (value) => roundToDecimals(value, 7);
   return {
     depthMm: heightAt(0) * halfMm,
     radiusMm: curvature ? tidy(halfMm / curvature) : null,

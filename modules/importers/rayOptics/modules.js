@@ -1,6 +1,6 @@
 // A module is a template of objects. Its values may be `formulas`, and its lists may repeat an item
 // with "for", or drop it with "if".
-import { isRecord } from "../../scheme/index.js";
+import { isRecord } from "../../basics/index.js";
 import { ModuleFormula, plainFunction } from "./formulas.js";
 import { listAt, numberAt, unusable } from "./values.js";
 

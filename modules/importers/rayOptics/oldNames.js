@@ -1,5 +1,5 @@
 // Scenes of version 2 and before have other names for the same things.
-import { isRecord } from "../../scheme/index.js";
+import { isRecord } from "../../basics/index.js";
 
 // Each type's present name, and that of its one value that was called "p".
 // prettier-ignore

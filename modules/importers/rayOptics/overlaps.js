@@ -1,6 +1,7 @@
 // Where glasses overlap, the other program multiplies their indices. Here the smallest body owns an
 // overlap, so each overlap becomes a body, and each body takes the product of the glasses around it.
 import {
+  clamp,
   distance,
   dot,
   memoized,
@@ -59,7 +60,7 @@ function meetingPoints(a, b) {
 }
 
 function isOn(edge, point) {
-  const part = Math.max(0, Math.min(1, partNearest(edge, point)));
+  const part = clamp(partNearest(edge, point), 0, 1);
   return distance(pointAlong(edge, part), point) < BESIDE_MM;
 }
 

@@ -1,6 +1,6 @@
-import { groupBy, runWithPauses } from "../../basics/index.js";
+import { groupBy, isRecord, runWithPauses } from "../../basics/index.js";
 import { findProblem, isSource } from "../../kinds/index.js";
-import { isRecord, LIMITS, SchemeError, shortened } from "../../scheme/index.js";
+import { LIMITS, SchemeError, shortened } from "../../scheme/index.js";
 import { importedScheme } from "../importedScheme.js";
 import { note, question, refusal } from "../problems.js";
 import { BODIES } from "./bodies.js";

@@ -21,13 +21,11 @@ import {
   traceRays,
   WAVE,
 } from "../../engine/index.js";
-import { isObject, isSource } from "../../kinds/index.js";
+import { hasPrincipalRays, isSource } from "../../kinds/index.js";
 import { traceOneRay } from "../oneRay.js";
 import { branchesOf, headingOf, pathTo } from "../paths.js";
 
 const PRINCIPAL_RAYS_BUDGET = 600;
-
-const hasPrincipalRays = (source) => isObject(source) && source.props.objectRays === "principal";
 
 /**
  * A trace that has one `ray` of a source in it, as the segment `first`. The board's own would not do,

@@ -9,12 +9,10 @@ import {
   triangleArea,
 } from "../../basics/index.js";
 import { endOf, endsOf, halfWidthOf } from "../../engine/index.js";
-import { isIdealOptic, isLens, isObject } from "../../kinds/index.js";
+import { hasPrincipalRays, isIdealOptic, isLens } from "../../kinds/index.js";
 
 const MOST_SEGMENTS_READ = 5000;
 const IN_LINE_MM = 1e-6;
-
-const drawsPrincipalRays = (it) => isObject(it) && it.props.objectRays === "principal";
 
 function landmarksOf(optic) {
   const { idealFocalMm, curvatureMm } = optic.props;
@@ -48,11 +46,11 @@ export const findConstruction = memoized((rays) => {
   const { elements, element, parent, source } = rays;
   const landings = new Map();
   const toFoci = [];
-  const count = elements.some(drawsPrincipalRays) ? Math.min(rays.count, MOST_SEGMENTS_READ) : 0;
+  const count = elements.some(hasPrincipalRays) ? Math.min(rays.count, MOST_SEGMENTS_READ) : 0;
   const idealAt = (i) =>
     element[i] >= 0 && isIdealOptic(elements[element[i]]) && elements[element[i]];
   for (let i = 0; i < count; i++) {
-    if (!drawsPrincipalRays(elements[source[i]])) continue;
+    if (!hasPrincipalRays(elements[source[i]])) continue;
     const optic = idealAt(i);
     if (optic)
       landings.set(optic, [...(landings.get(optic) ?? []), toLocal(optic, endOf(rays, i))[1]]);

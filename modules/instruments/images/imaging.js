@@ -117,13 +117,6 @@ function imagingBy(bench, source, ends, mostSegments = bench.mostSegments) {
   };
 }
 
-/**
- * The Imaging of any `tip` by the optics that a source's light passes, whether or not light from the
- * tip could pass them too. The tip is [x, y, 1], or at infinity [dx, dy, 0], pointing toward it.
- */
-export const imagingOfPoint = (elements, source, tip) =>
-  imagingBy(createBench(elements), source, { tip });
-
 /** The Imaging of each Object, point source and parallel beam among whole elements. */
 export const imagingOf = memoized((elements) => {
   const sources = elements.filter(

@@ -1,12 +1,6 @@
 // Picks out the optics that a lens report describes.
 import { originOf } from "../../basics/index.js";
-import {
-  elementLabel,
-  hasOpenings,
-  isDiffractor,
-  isFilter,
-  takesReadings,
-} from "../../kinds/index.js";
+import { elementLabel, isFilter, isIris, takesReadings } from "../../kinds/index.js";
 import { phrase } from "../../text/index.js";
 import { along, axisThrough, isParallel, liesAlong, pointOn } from "../axes.js";
 import { createBench, widthOf } from "../paraxial/bench.js";
@@ -34,9 +28,6 @@ import { firstSource, testSource } from "./testLight.js";
  * @property {object} start  the principal axis, from where test rays set out
  * @property {number} widthMm  of the first optic
  */
-
-const isIris = (element) =>
-  hasOpenings(element) && !isDiffractor(element) && element.props.count === 1;
 
 const isOptic = ({ crossing }) => hasAxis(crossing);
 

@@ -1,12 +1,12 @@
 // The ways by which light reaches one screen, detector or eye, however small that is.
-import { distance, minus, nearest, originOf, times } from "../../basics/index.js";
+import { cosDeg, distance, minus, nearest, originOf, times } from "../../basics/index.js";
 import { ENDED, halfWidthOf, lightOf, tipOf } from "../../engine/index.js";
 import { eyeballOf, isEye, isGraded, isObject } from "../../kinds/index.js";
 import { createBench } from "../paraxial/bench.js";
 import { findRoutes } from "../paraxial/routes.js";
 
 /** An eye sees nothing further than 70° from its axis. */
-const IN_SIGHT_ABOVE = Math.cos((70 * Math.PI) / 180);
+const IN_SIGHT_ABOVE = cosDeg(70);
 
 /** A bench on which light may also be diffracted by a grating, or curve in a graded medium. */
 export function createArrivalBench(elements) {

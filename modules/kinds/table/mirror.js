@@ -115,6 +115,7 @@ export const mirror = defineKind("mirror", {
       sample: { roughness: 0.3 },
     },
     grating: {
+      traits: { hasOrders: true },
       variety: () => variety("reflectionGrating"),
       essentials: () => ["gratingLines", "angle"],
       sample: { linesPerMm: 500 },

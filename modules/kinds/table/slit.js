@@ -78,7 +78,7 @@ export const slit = defineKind("slit", {
     },
     diffracting: {
       role: ROLE.DIFFRACTOR,
-      traits: { isDiffractor: true },
+      traits: { isDiffractor: true, hasOrders: true },
       variety: diffractingVariety,
       sample: { widthMm: 0.01 },
     },

@@ -12,7 +12,7 @@ const GAUSS = [-1, 0, 1].map((i) => ({
 }));
 
 /** Light that lies along a screen without folding, as the power below each place. */
-export class Sheet {
+class Sheet {
   constructor(places, powers) {
     this.curve = new Cubic(places, powers);
     this.from = places[0];

@@ -20,7 +20,7 @@ function stepsInView({ x, y, dx, dy, length, path, stride }, { width, height }) 
 }
 
 /** One tube of a ribbon. `crossAt(step)` finds the piece of a crest in it. */
-export class Tube {
+class Tube {
   constructor(a, b, power, lossPerMm, frame) {
     const [ofA, ofB] = [stepsInView(a, frame), stepsInView(b, frame)];
     this.a = a;

@@ -3,12 +3,12 @@ import {
   dot,
   gapToRun,
   headingDeg,
+  legsOf,
   midpoint,
   minus,
   remainder,
   turnDeg,
 } from "../../basics/index.js";
-import { legsOf } from "../../puzzles/index.js";
 import { placesOf } from "../setupShapes.js";
 import { advised, RIGHT, wrongBecause } from "../verdicts.js";
 import { isDrawn, lineOf } from "./lines.js";

@@ -4,12 +4,13 @@ import {
   distance,
   dot,
   headingDeg,
+  legsOf,
   minus,
   plus,
   times,
 } from "../../basics/index.js";
 import { circle, polygon, polyline, toScreen } from "../../drawing/index.js";
-import { legsOf, lightMarks } from "../../puzzles/index.js";
+import { lightMarks } from "../../puzzles/index.js";
 import { halfCircle } from "./arcs.js";
 import { lineOf } from "./lines.js";
 

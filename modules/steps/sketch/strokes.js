@@ -5,13 +5,14 @@ import {
   distance,
   gapToRun,
   headingDeg,
+  legsOf,
   nearest,
   plus,
   roundToDecimals,
   times,
   turnDeg,
 } from "../../basics/index.js";
-import { cornersOf, crossingsOf, legsOf } from "../../puzzles/index.js";
+import { cornersOf, crossingsOf } from "../../puzzles/index.js";
 import { legToward, lineOf } from "./lines.js";
 import { RULED_DEG } from "./targets.js";
 

@@ -2,10 +2,10 @@
 import { directionOf, originOf, plus, times, toWorld, turnDeg } from "../../basics/index.js";
 import { headingOf } from "../../instruments/index.js";
 import {
-  hasOpenings,
   isDetector,
   isObject,
   isScreen,
+  isWall,
   sendsBundle,
   takesReadings,
 } from "../../kinds/index.js";
@@ -29,8 +29,6 @@ const LEAST_TURN_DEG = 5;
 const OFF_CENTRE = 0.4;
 const AHEAD_MM = 10;
 const SHARP_WITHIN_MM = 2;
-
-const isWall = (element) => hasOpenings(element) && element.props.count === 0;
 
 function pickOf(source) {
   if (isObject(source) || !sendsBundle(source)) return {};

@@ -10,6 +10,8 @@ import {
 } from "three";
 import { toCreasedNormals } from "three/addons/utils/BufferGeometryUtils.js";
 
+import { legsOf } from "../../basics/index.js";
+
 // Geometry in an element's own frame: x is u, y is v, and z is up.
 
 const FULL_TURN = 2 * Math.PI;
@@ -43,10 +45,8 @@ export function turn(run, sweep = FULL_TURN) {
   return withAxisAlong(0, form);
 }
 
-const sidesOf = (corners) => corners.slice(1).map((corner, i) => [corners[i], corner]);
-
 /** The same with a sharp edge at each of the `corners`. */
-export const turnSharp = (corners, sweep) => sidesOf(corners).map((side) => turn(side, sweep));
+export const turnSharp = (corners, sweep) => legsOf(corners).map((side) => turn(side, sweep));
 
 /** A band about u with chamfered edges, which catch the light. */
 export function band([front, back], inner, outer, sweep) {
@@ -60,9 +60,7 @@ export function band([front, back], inner, outer, sweep) {
 
 /** A small round part, from its [radius, z] corners; with `axis` 1 they are [radius, y]. */
 export const pillar = (corners, axis = 2) =>
-  sidesOf(corners).map((side) =>
-    withAxisAlong(axis, new LatheGeometry(vectors(side), POST_FACETS)),
-  );
+  legsOf(corners).map((side) => withAxisAlong(axis, new LatheGeometry(vectors(side), POST_FACETS)));
 
 /** A box between two values each of u, v and z. */
 export function block(...spans) {

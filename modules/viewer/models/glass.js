@@ -2,8 +2,7 @@ import { SphereGeometry } from "three";
 
 import { clamp, cosDeg, meanPoint, sinDeg } from "../../basics/index.js";
 import { hazeTint, indexContours, PALETTES, tintOutside } from "../../drawing/index.js";
-import { outlineOf, sampleCurve, shapeOf } from "../../engine/index.js";
-import { isGraded, withDefaults } from "../../kinds/index.js";
+import { isGraded, outlineOf, sampleCurve, shapeOf, withDefaults } from "../../kinds/index.js";
 import { abbeOf } from "../../materials/index.js";
 import { colorOf } from "../light/strokes.js";
 import { blend, dimmed, fromHex, TINTS } from "../palette.js";

@@ -1,7 +1,6 @@
 import { clamp } from "../../basics/index.js";
 import { PALETTES, tintSelected } from "../../drawing/index.js";
-import { shapeOf } from "../../engine/index.js";
-import { depthAt, modeOf } from "../../kinds/index.js";
+import { depthAt, modeOf, shapeOf } from "../../kinds/index.js";
 import { WHITE_LIGHT_NM } from "../../materials/index.js";
 import { colorOf } from "../light/strokes.js";
 import { FINISHES, fromHex, matt, TINTS } from "../palette.js";

@@ -1,12 +1,11 @@
 import { followJob } from "../../compute/index.js";
 import { draftBudget, PICTURE_BUDGET } from "../../drawing/index.js";
-import { traceInSlices, traceRays } from "../../engine/index.js";
+import { SEGMENTS_PER_SLICE, traceInSlices, traceRays } from "../../engine/index.js";
 import { readScreensInSlices } from "../../instruments/index.js";
 import { paintLight } from "../../painting/index.js";
 import { runInSlices } from "./runInSlices.js";
 
 const REST_MS = 150;
-const SEGMENTS_PER_SLICE = 64;
 
 const JOBS = {
   rays: ({ elements }) => traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: PICTURE_BUDGET }),

@@ -1,5 +1,5 @@
 import { distance } from "../../basics/index.js";
-import { worldOutlineOf } from "../../engine/index.js";
+import { worldOutlineOf } from "../../kinds/index.js";
 
 const SPAN_OF_A_POINT_MM = 100;
 // A far image is worth a smaller picture of the bench, and a far focal point is not.

@@ -1,5 +1,5 @@
 import { clamp, cosDeg, sinDeg, sumOf, toLocal } from "../../basics/index.js";
-import { takesReadings } from "../../scheme/index.js";
+import { takesReadings } from "../../kinds/index.js";
 import { dot3, extremes, fit, outermost } from "./fit.js";
 
 // A yaw of 0 looks along +y, as the board is read; a positive one moves round toward −x.

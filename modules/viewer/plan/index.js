@@ -1,6 +1,6 @@
 import { clamp, sumOf } from "../../basics/index.js";
 import { PICTURE_BUDGET } from "../../drawing/index.js";
-import { traceInSlices } from "../../engine/index.js";
+import { SEGMENTS_PER_SLICE, traceInSlices } from "../../engine/index.js";
 import { landmarksOfOverlays, NO_READINGS, readScreensInSlices } from "../../instruments/index.js";
 import { isSource, takesReadings } from "../../kinds/index.js";
 import { extentOf } from "./extent.js";
@@ -18,7 +18,6 @@ import { LYING, uprightStance } from "./stance.js";
 import { findCones } from "./symmetry.js";
 
 const BUDGET = { least: 6000, perLaunch: 16 };
-const SEGMENTS_PER_SLICE = 64;
 
 /** A glow fills any budget, so it is kept small unless the sources' own rays need more. */
 function budgetFor(elements) {

@@ -1,8 +1,7 @@
 import { distance, middleItem, midpoint, nearest, toLocal } from "../../basics/index.js";
 import { annotationCaption, nameWavelengths } from "../../drawing/index.js";
-import { outlineOf, worldOutlineOf } from "../../engine/index.js";
 import { formatIntensity, hitOn, polarizationFigure } from "../../instruments/index.js";
-import { isDetector, standsOnEdge } from "../../kinds/index.js";
+import { isDetector, outlineOf, standsOnEdge, worldOutlineOf } from "../../kinds/index.js";
 import { along, boxAround, reachOf } from "./extent.js";
 
 /**

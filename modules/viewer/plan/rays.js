@@ -1,9 +1,15 @@
 import { cosDeg, groupBy, sinDeg } from "../../basics/index.js";
 import { FAINTEST_LEVEL, levelsOf } from "../../drawing/index.js";
-import { BEGAN, ENDED, lieTogether, startsFringes, startsGlow } from "../../engine/index.js";
+import {
+  BEGAN,
+  ENDED,
+  lieTogether,
+  MM_PER_NM,
+  startsFringes,
+  startsGlow,
+} from "../../engine/index.js";
 import { isGraded, linePitchMm } from "../../kinds/index.js";
 
-const MM_PER_NM = 1e-6;
 const STRAY_BELOW = 0.11;
 
 function headingOf({ x1, y1, x2, y2 }, i) {

@@ -1,7 +1,14 @@
 import { clamp, directionOf, dot, encloses, toLocal, toWorld } from "../../basics/index.js";
-import { enclosedArea, outlineOf, shapeOf } from "../../engine/index.js";
-import { hasOpenings, hasOpticalAxis, isFilter, takesReadings } from "../../kinds/index.js";
-import { isBlock } from "../../scheme/index.js";
+import {
+  enclosedArea,
+  hasOpenings,
+  hasOpticalAxis,
+  isBlock,
+  isFilter,
+  outlineOf,
+  shapeOf,
+  takesReadings,
+} from "../../kinds/index.js";
 import { boxAround } from "./extent.js";
 
 const NESTED_HEIGHT = 0.9;

@@ -1,6 +1,5 @@
 import { cosDeg } from "../../basics/index.js";
-import { worldOutlineOf } from "../../engine/index.js";
-import { isBlock, isObject } from "../../kinds/index.js";
+import { isBlock, isObject, worldOutlineOf } from "../../kinds/index.js";
 import { boxAround } from "./extent.js";
 
 /**

@@ -1,6 +1,5 @@
 import { directionOf, distance, headingDeg, plus, times } from "../../basics/index.js";
-import { entryFor, isOpaque, standsOnEdge } from "../../kinds/index.js";
-import { isBlock, takesReadings } from "../../scheme/index.js";
+import { entryFor, isBlock, isOpaque, standsOnEdge, takesReadings } from "../../kinds/index.js";
 import { exitPoints, reachOf } from "./extent.js";
 import { groupsOf } from "./rays.js";
 

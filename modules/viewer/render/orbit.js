@@ -1,7 +1,7 @@
 import { PerspectiveCamera } from "three";
 import { OrbitControls } from "three/addons/controls/OrbitControls.js";
 
-import { RADIANS_PER_DEGREE } from "../../basics/index.js";
+import { atanDeg } from "../../basics/index.js";
 import { halfFieldOf } from "../plan/fit.js";
 import { openingView } from "../plan/framing.js";
 import { BENCH_SPANS } from "./bench.js";
@@ -67,7 +67,7 @@ export function createOrbit(canvas, onChange) {
       const isNew = bench !== framed?.bench;
       framed = { bench, size };
       camera.aspect = size.width / size.height;
-      camera.fov = (2 * Math.atan(halfFieldOf(size)[1])) / RADIANS_PER_DEGREE;
+      camera.fov = 2 * atanDeg(halfFieldOf(size)[1]);
       if (isNew || isUntouched) reset();
     },
 

@@ -5,7 +5,7 @@ import { shapesToSvg } from "../../drawing/index.js";
 import { t } from "../../text/index.js";
 import { ROOM } from "../palette.js";
 import { planScene } from "../plan/index.js";
-import { createBench } from "./bench.js";
+import { createBenchScene } from "./bench.js";
 import { markShapes } from "./marks.js";
 import { createMaterials } from "./materials.js";
 import { createOrbit } from "./orbit.js";
@@ -80,7 +80,7 @@ export function createStage(holder, onLost) {
       const plan = await planning;
       if (planning !== latestPlan) return;
       shown?.bench.dispose();
-      shown = { bench: createBench(plan, renderer, materials), textScale };
+      shown = { bench: createBenchScene(plan, renderer, materials), textScale };
       shown.bench.showElements(!elementsHidden);
       drawOnScreen();
       context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));

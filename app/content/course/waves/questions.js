@@ -1,5 +1,5 @@
 // Calculations that a lesson ends with, and that practice sets again with other numbers.
-import { RADIANS_PER_DEGREE } from "../../../../modules/basics/index.js";
+import { atanDeg } from "../../../../modules/basics/index.js";
 import { glareBench, inBlock, INDEX, WAVE_BOUNDS, waveBench } from "./bench.js";
 import {
   FRINGE_SPACING,
@@ -28,7 +28,7 @@ export const brewsterAngle = (index) => ({
   kind: "number",
   ...glareBench(index, 30),
   light: "off",
-  reveal: { scheme: glareBench(index, Math.atan(index) / RADIANS_PER_DEGREE).scheme },
+  reveal: { scheme: glareBench(index, atanDeg(index)).scheme },
   figures: { n: INDEX, answer: ["incidence", "lamp"] },
   value: ["incidence", "lamp"],
   mistakes: [{ id: "inverse", value: ["refraction", "lamp"] }],

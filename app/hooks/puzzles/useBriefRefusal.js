@@ -5,7 +5,7 @@ import { MOTION } from "../../theme.js";
 const READING_MS = 2 * MOTION.noticeMs;
 
 /** Why a piece was not put where it was wanted. The board is legal again, so it passes by itself. */
-export function useRefusal() {
+export function useBriefRefusal() {
   const [refusal, setRefusal] = useState(null);
   useEffect(() => {
     if (!refusal) return undefined;

@@ -7,7 +7,12 @@ import EquationStrip from "../textbook/EquationStrip.jsx";
 import useStyles from "./present.styles.js";
 
 /** The readings and the equation. Hidden, they keep their room, so that the board holds still. */
-export default function Findings({ scheme: { elements, overlays }, meter, strip, isHidden }) {
+export default function PresentedReadings({
+  scheme: { elements, overlays },
+  meter,
+  strip,
+  isHidden,
+}) {
   const styles = useStyles();
   const isCompact = useTheme().formFactor === "phone";
   const [height, setHeight] = useState(0);
