@@ -5,7 +5,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { movableItems, moveItems, turnItems } from "../../modules/editing/index.js";
 import { elementName, flipped } from "../../modules/kinds/index.js";
-import { reattached } from "../../modules/scheme/index.js";
+import { itemsOf, reattached } from "../../modules/scheme/index.js";
 import { placeCopies, placeElement, shownWith } from "../../modules/studio/index.js";
 import { say, t } from "../../modules/text/index.js";
 import {
@@ -20,8 +20,7 @@ import {
 } from "./editorSlice.js";
 import { selectUnits } from "./settingsSlice.js";
 
-export const allOf = ({ elements, annotations }) => [...elements, ...annotations];
-const idsOf = (items) => allOf(items).map(({ id }) => id);
+const idsOf = (items) => itemsOf(items).map(({ id }) => id);
 
 export const itemsAmong = (content, ids) => ({
   elements: content?.elements.filter(({ id }) => ids.includes(id)) ?? [],
@@ -37,7 +36,7 @@ export const itemName = (item, { elements }) =>
   item.points ? t(`editor:annotations.${item.kind}`) : elementName(item, elements);
 
 export function selectSelectionName(state) {
-  const items = allOf(selectChosenItems(state));
+  const items = itemsOf(selectChosenItems(state));
   return items.length === 1
     ? itemName(items[0], selectScheme(state))
     : t("editor:itemCount", { count: items.length });
@@ -86,7 +85,7 @@ export const duplicateSelection = (frame) => (dispatch, getState) => {
 
 /** What to say when an edit of the selection passes over locked elements. */
 export function selectLockNotice(state) {
-  const items = allOf(selectChosenItems(state));
+  const items = itemsOf(selectChosenItems(state));
   const count = items.filter(({ locked }) => locked).length;
   if (count === 0) return undefined;
   return count === items.length
@@ -134,7 +133,7 @@ export const changeParameter =
   (dispatch, getState) => {
     const scheme = selectScheme(getState());
     // A field hands over its text as it goes, by when its element may have gone too.
-    if (!scheme || !ids.every((id) => allOf(scheme).some((item) => item.id === id)))
+    if (!scheme || !ids.every((id) => itemsOf(scheme).some((item) => item.id === id)))
       return undefined;
     const { problem, ...changed } = parameter.set(subjectOf(scheme, ids), value);
     if (problem) return say(problem, selectUnits(getState()));

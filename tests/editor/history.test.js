@@ -7,7 +7,7 @@ import { selectHasChanges, selectIsSaved } from "../../app/store/openScheme/sele
 import { seededRandom } from "../../modules/basics/index.js";
 import { createFrame } from "../../modules/drawing/index.js";
 import { findProblem } from "../../modules/kinds/index.js";
-import { createScheme, LIMITS } from "../../modules/scheme/index.js";
+import { createScheme, itemsOf, LIMITS } from "../../modules/scheme/index.js";
 import { parametersOf, PRESETS } from "../../modules/studio/index.js";
 import { createMemoryStorage } from "../../dev/memoryStorage.js";
 import { launchStore } from "../support/launchStore.js";
@@ -76,7 +76,7 @@ for (const seed of [1, 2, 3]) {
     const edits = randomEdits(dispatch, read, random);
     const states = [JSON.stringify(read())];
     while (states.length <= 200) {
-      const ids = [0, 1].map(() => random.pick(command.allOf(read())).id);
+      const ids = [0, 1].map(() => random.pick(itemsOf(read())).id);
       dispatch(editor.selected([]));
       dispatch(editor.selected([...new Set(ids)]));
       random.pick(edits)();
@@ -145,6 +145,6 @@ test("a locked element is neither moved nor deleted with its group", async (t) =
   dispatch(command.selectEverything());
   dispatch(command.nudgeSelection([5, 5]));
   dispatch(command.removeSelection());
-  assert.deepEqual(command.allOf(read()), [{ ...START.elements[1], locked: true }]);
+  assert.deepEqual(itemsOf(read()), [{ ...START.elements[1], locked: true }]);
   assert.match(dispatch(command.removeSelection()), /Locked/);
 });

@@ -9,7 +9,7 @@ import { useBoardTouches } from "../../hooks/board/useBoardTouches.js";
 import { useBoardView } from "../../hooks/board/useBoardView.js";
 import { useLitScheme } from "../../hooks/board/useLitScheme.js";
 import { usePaintedLight } from "../../hooks/board/usePaintedLight.js";
-import { useSteps } from "../../hooks/board/useSteps.js";
+import { useGestureSteps } from "../../hooks/board/useGestureSteps.js";
 import { useWheelAndKeys } from "../../hooks/board/useWheelAndKeys.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
@@ -17,7 +17,7 @@ import { MOTION } from "../../theme.js";
 import { createSignal } from "../../utils/signals.js";
 import LightControls from "../light/LightControls.jsx";
 import useStyles from "./board.styles.js";
-import Picture from "./Picture.jsx";
+import BoardLayers from "./BoardLayers.jsx";
 
 const NOTHING = [];
 const UNCOVERED = {};
@@ -77,7 +77,7 @@ export default function Board({
   const { scheme, rays, marks, meter, onDrag, onShown } = props;
   const allProps = { ...props, selection, handles, snapping };
   const getProps = useLatest(allProps);
-  const [steps, show] = useSteps();
+  const [steps, show] = useGestureSteps();
   const { lit, live, moving } = useLitScheme(scheme, rays, steps, props.conceal);
   const { palette } = useTheme().board;
   const light = rays ? lightOn(palette, lit.overlays) : "rays";
@@ -138,7 +138,7 @@ export default function Board({
       onLayout={(event) => camera.resize(event.nativeEvent.layout, controller.isHeld())}
     >
       {frame && (
-        <Picture
+        <BoardLayers
           {...{ lit, live, moving, steps, selection, marks, painted, frame, liveView, covered }}
           readings={meter?.readings ?? UNMETERED}
           handles={onDrag ? handles : null}

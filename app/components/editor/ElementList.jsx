@@ -3,10 +3,11 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { varietyOf } from "../../../modules/kinds/index.js";
+import { itemsOf } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useUnits } from "../../hooks/useUnits.js";
-import { allOf, itemName } from "../../store/editorCommands.js";
+import { itemName } from "../../store/editorCommands.js";
 import { selectScheme, selectSelection } from "../../store/editorSlice.js";
 import { describePoint } from "../../utils/fields/describeValue.js";
 import Icon from "../Icon.jsx";
@@ -72,7 +73,7 @@ export default function ElementList({ multiSelect, onSelect }) {
   const scheme = useSelector(selectScheme);
   const selection = useSelector(selectSelection);
   // The rows out of sight follow in a render that touches can interrupt.
-  const items = allOf(scheme).slice(0, useDeferredValue(Infinity, FIRST_ROWS));
+  const items = itemsOf(scheme).slice(0, useDeferredValue(Infinity, FIRST_ROWS));
 
   if (items.length === 0) return <Text tone="muted">{t("editor:list.empty")}</Text>;
   return (

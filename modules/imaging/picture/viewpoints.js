@@ -14,7 +14,7 @@ import { createSurface, placeOf } from "../rays/surface.js";
 import { withSheet } from "../routes/course.js";
 import { bundleOf, ownUpOf } from "./views.js";
 
-const { abs, max, min, tan } = Math;
+const { abs, min, tan } = Math;
 
 /**
  * @typedef {object} Viewpoint

@@ -31,7 +31,7 @@ const drawMarquee = ({ marquee }, frame) => marqueeShapes(marquee, frame);
 const drawTruncation = ({ rays }, frame) => (rays.isDraft ? [] : truncationShapes(rays, frame));
 
 /** Everything that the board shows, from the grid up to the magnifier. See useLitScheme. */
-export default function Picture({
+export default function BoardLayers({
   lit,
   painted,
   live,

@@ -10,7 +10,7 @@ const subjectOf = ({ changes, drag }) =>
  * The gesture under way, as `[steps, show]`. `steps` is a signal of its latest Step, or null at rest.
  * `show(step)` renders only for a gesture's first step, and for the null that ends it.
  */
-export function useSteps() {
+export function useGestureSteps() {
   const [steps, setSteps] = useState(null);
   const gesture = useRef(null);
   const show = useCallback((step) => {
