@@ -21,6 +21,8 @@ test("the Tab key passes over hidden tabs and the row of examples", async ({ pag
   await expect(page.getByLabel("Search examples")).toBeVisible();
   await page.getByRole("tab", { name: "Studio" }).press("Enter");
   await page.getByRole("tab", { name: "Settings" }).press("Tab");
+  await expect(button(page, "Tasks")).toBeFocused();
+  await page.keyboard.press("Tab");
   await expect(button(page, "New scheme")).toBeFocused();
 
   await button(page, "Principal focus, Lenses").press("ArrowRight");

@@ -3,6 +3,7 @@ import { Provider } from "react-redux";
 
 import Board from "../../app/components/board/Board.jsx";
 import { lens, mirror, source } from "../../app/content/examples/parts.js";
+import { LanguageProvider } from "../../app/context/LanguageContext.jsx";
 import { ServicesContext } from "../../app/context/ServicesContext.js";
 import { ThemeProvider } from "../../app/context/ThemeContext.jsx";
 import { TypingProvider } from "../../app/context/TypingContext.jsx";
@@ -24,11 +25,13 @@ async function renderBoard(props) {
   render(
     <ServicesContext value={services}>
       <Provider store={createAppStore(services).store}>
-        <ThemeProvider>
-          <TypingProvider>
-            <Board scheme={scheme} rays={traceRays(scheme.elements)} {...props} />
-          </TypingProvider>
-        </ThemeProvider>
+        <LanguageProvider>
+          <ThemeProvider>
+            <TypingProvider>
+              <Board scheme={scheme} rays={traceRays(scheme.elements)} {...props} />
+            </TypingProvider>
+          </ThemeProvider>
+        </LanguageProvider>
       </Provider>
     </ServicesContext>,
   );
