@@ -16,7 +16,9 @@ export function nearest(items, measure, reach) {
   let least = reach;
   for (const item of items) {
     const gap = measure(item);
-    if (gap <= least) [best, least] = [item, gap];
+    if (!(gap <= least)) continue;
+    best = item;
+    least = gap;
   }
   return best;
 }

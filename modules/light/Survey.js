@@ -1,6 +1,7 @@
 import { clamp, groupBy, sumOf } from "../basics/index.js";
 import { BEGAN, MM_PER_NM } from "../engine/index.js";
 import { diffract, NARROW_MM } from "./diffraction/diffract.js";
+import { keepsTotals } from "./diffraction/keepsTotals.js";
 import { Arrival } from "./screens/Arrival.js";
 import { expose } from "./screens/overlaps.js";
 import { familyOf, fieldOfStart, isWide, slicesOf } from "./sources/lamps.js";
@@ -18,6 +19,8 @@ const FEWEST_INTERVALS = 2;
 const SHARES = { tubes: 0.6, sources: 0.7, firstSpread: 0.6, laterSpread: 0.3 };
 const MOST_GENERATIONS = 40;
 const FAINTEST_SPREAD = 2e-4;
+// Light that is scattered again is followed roughly, once it is under this part of the first.
+const ROUGH_HAZE = 0.25;
 // A dye's band is some 40 nm wide.
 const GLOW_COHERENCE_MM = 0.005;
 const WHOLE = [{ part: 1, sheetsByWay: () => null }];
@@ -40,6 +43,8 @@ export class Survey {
     this.isCut = false;
     /** For each source, the origins of the light that is next to spread. */
     this.origins = new Map();
+    /** The families whose diffraction no reading needs. */
+    this.unrippled = [];
   }
 
   raysAfforded() {
@@ -49,7 +54,7 @@ export class Survey {
   /** Books the one family of a light, or one slice of it. Returns its patches by screen. */
   *book(light, tubes, sliceWidth = 0, sliceShift = 0) {
     const { layout } = this;
-    const { source, wavelengthNm, coherenceMm, began, start } = light;
+    const { source, wavelengthNm, coherenceMm, start, sharedFans = null } = light;
     const weight = light.power * (sliceWidth || 1);
     const colour = {
       wavelengthMm: wavelengthNm * MM_PER_NM,
@@ -57,29 +62,48 @@ export class Survey {
       jones: fieldOfStart(start),
       sliceWidth,
       sliceShift,
+      sharedFans,
     };
     for (const fate in tubes.power) this.power[fate] += weight * tubes.power[fate];
-    this.origins.get(source).push(...originsOn(layout, tubes.spreading, weight));
+    for (const strip of tubes.spreading)
+      this.origins.get(source).push(...originsOn(layout, strip, weight));
 
+    const family = { light, tubes, colour, weight };
+    const canWait = sliceWidth === 0 && (yield* keepsTotals(layout, tubes, colour));
+    // In a wide light the ripples of a wide opening are washed out.
+    const widestMm = sliceWidth > 0 ? NARROW_MM : Infinity;
+    const patches = yield* this.patchesOf(family, canWait ? 0 : widestMm);
+    if (canWait) this.unrippled.push({ family, patches });
+    this.patches.push(...patches.values());
+    return patches;
+  }
+
+  /** Gives the patches the diffraction that only their patterns show. */
+  *addRipples() {
+    const survey = this;
+    yield* this.layout.budget.among(this.unrippled.splice(0), function* ({ family, patches }) {
+      const rippled = yield* survey.patchesOf(family, Infinity);
+      patches.forEach((patch, surface) => Object.assign(patch, rippled.get(surface)));
+    });
+  }
+
+  /** A family's patches by screen, when openings up to `widestMm` diffract. */
+  *patchesOf({ light, tubes, colour, weight }, widestMm) {
+    const { layout } = this;
+    const { source, wavelengthNm, began } = light;
     const landed = tubes.landings
       .map((strip) => new Arrival(layout, strip, colour))
       .filter(({ power }) => power > 0);
-    // In a wide light the ripples of a wide opening are washed out.
-    const { arrivals, isCut } = yield* diffract(
-      layout,
-      tubes,
-      landed,
-      colour,
-      sliceWidth > 0 ? NARROW_MM : Infinity,
-    );
+    const { arrivals, isCut } = yield* diffract(layout, tubes, landed, colour, widestMm);
     this.isCut ||= isCut;
     const patches = new Map();
     const isEmitted = began === BEGAN.EMITTED;
     const brightness = isEmitted ? 1 : light.power / source.element.props.power;
     const landedOn = groupBy(landed, ({ way }) => way.surface);
     for (const [surface, own] of groupBy(arrivals, ({ way }) => way.surface)) {
+      if (!layout.surfaces[surface].isRead) continue;
       const exposure = yield* expose(layout, own, colour, isEmitted);
-      const patch = {
+      patches.set(surface, {
         surface,
         sourceId: source.id,
         wavelengthNm,
@@ -87,15 +111,11 @@ export class Survey {
         brightness,
         colour,
         exposure,
-      };
-      patches.set(surface, {
-        ...patch,
         arrivals: own,
         landed: landedOn.get(surface) ?? [],
         sides: WHOLE,
       });
     }
-    this.patches.push(...patches.values());
     return patches;
   }
 
@@ -116,8 +136,8 @@ export class Survey {
     };
     const slices = yield* budget.within(SHARES.tubes, followSlices(this.layout, light));
     if (count < wanted) this.power.cut += light.power / count ** 2;
-    const start = light.startsAt(0.5)(0.5);
-    yield* budget.among(slices, (slice) => this.bookSlice({ ...light, start }, slice));
+    const sliced = { ...light, start: light.startsAt(0.5)(0.5), sharedFans: [] };
+    yield* budget.among(slices, (slice) => this.bookSlice(sliced, slice));
     slices.forEach(({ patches, below, above }, i) =>
       patches.forEach((patch, surface) => {
         const side = (width, neighbour) =>
@@ -131,7 +151,7 @@ export class Survey {
     const { layout } = this;
     const { element } = source;
     const { coherenceMm } = element.props;
-    const light = { source, wavelengthNm, power, coherenceMm, began: BEGAN.EMITTED };
+    const light = { source, wavelengthNm, power, coherenceMm, began: BEGAN.EMITTED, start: null };
     if (isWide(element)) {
       const rules = { isSmooth: true, tolerance: 5e-4, fineness: this.layout.quality.slice };
       yield* this.followWide(
@@ -142,9 +162,10 @@ export class Survey {
     }
     const fineness = this.layout.quality.source;
     const intervals = clamp(floor(this.raysAfforded()), FEWEST_INTERVALS, fineness.intervals);
-    const { family, places, start } = familyOf(layout, element, wavelengthNm, intervals);
+    const { family, places, start } = familyOf(layout, element, wavelengthNm, intervals, true);
     const steps = followFamily(layout, family, places, fineness, coherenceMm);
-    yield* this.book({ ...light, start }, yield* layout.budget.within(SHARES.tubes, steps));
+    light.start = start;
+    yield* this.book(light, yield* layout.budget.within(SHARES.tubes, steps));
   }
 
   *followSource(source) {
@@ -163,14 +184,16 @@ export class Survey {
 
   /** The lights that wait to spread. `firstPowers` is how much of each source's light first did. */
   takeSpread(firstPowers) {
-    const { slices } = this.layout.quality;
+    const { slices, spread, lateSpread = spread } = this.layout.quality;
     return Array.from(this.origins).flatMap(([source, origins]) => {
+      if (origins.length === 0) return [];
       const lights = lightsOf(origins.splice(0));
       if (!firstPowers.has(source))
         firstPowers.set(
           source,
           sumOf(lights, ({ power }) => power),
         );
+      const isLate = sumOf(lights, ({ power }) => power) < ROUGH_HAZE * firstPowers.get(source);
       return lights.flatMap(({ cause, ...light }) => {
         const part = light.power / firstPowers.get(source);
         if (part < FAINTEST_SPREAD) this.power.dropped += light.power;
@@ -181,7 +204,8 @@ export class Survey {
         );
         const rules = {
           tolerance: 2e-3,
-          fineness: this.layout.quality.spread,
+          hasPhase: this.layout.surfaces.some(({ plate }) => plate !== null),
+          fineness: isLate && cause === BEGAN.SCATTERED ? lateSpread : spread,
           wanted: ceil(slices * Math.cbrt(part)),
         };
         return { ...light, ...rules, source, coherenceMm, began: cause };

@@ -2,7 +2,7 @@ import { clamp, groupBy, sumOf } from "../basics/index.js";
 import { takesReadings, withDefaults } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
 import { layOut } from "./layout.js";
-import { ACCOUNT, DRAFT, FINAL } from "./quality.js";
+import { ACCOUNT, DRAFT, FINAL, POWER } from "./quality.js";
 import { patternOf } from "./screens/pattern.js";
 import { readingOf } from "./screens/reading.js";
 import { Survey } from "./Survey.js";
@@ -39,12 +39,13 @@ function accountOf({ power, patches }, detected) {
 }
 
 /** Follows the continuous light of some elements. index.js describes what it returns. */
-export function* followLight(given, { isDraft = false } = {}) {
+export function* followLight(given, { isDraft = false, powerOn = null } = {}) {
   const elements = given.map(withDefaults);
-  const screens = elements.filter(takesReadings);
+  const screens = elements.filter((it) => takesReadings(it) && (powerOn ?? it.id) === it.id);
   const isSeen = screens.some(({ enabled }) => enabled);
-  const quality = isSeen ? (isDraft ? DRAFT : FINAL) : ACCOUNT;
-  const layout = layOut(elements, quality);
+  const final = powerOn === null ? FINAL : POWER;
+  const quality = isSeen ? (isDraft ? DRAFT : final) : ACCOUNT;
+  const layout = layOut(elements, quality, powerOn);
   const survey = new Survey(layout);
   yield* survey.followAll();
 
@@ -60,7 +61,7 @@ export function* followLight(given, { isDraft = false } = {}) {
   const hits = [];
   for (const { id, enabled, props } of screens) {
     const patches = patchesOn.get(id) ?? [];
-    const reading = yield* readingOf(patches, props.lengthMm, budget);
+    const reading = yield* readingOf(patches, props.lengthMm, budget, powerOn === null);
     const lostTooMuch =
       cut > max(GOOD_WITHIN.ofEmitted * emitted, GOOD_WITHIN.ofReading * reading.intensity);
     const isCut =
@@ -78,13 +79,15 @@ export function* followLight(given, { isDraft = false } = {}) {
       cells: clamp(Math.round(cells), 1, CELLS.most),
     };
     const patches = window.to > window.from ? (patchesOn.get(elementId) ?? []) : [];
+    freshBudget();
+    yield* survey.addRipples();
     const light = yield* patternOf(patches, window, freshBudget());
     return {
       elementId,
       fromMm: window.from,
       toMm: window.to,
       ...light,
-      isCut: light.isCut || hits[i].isCut,
+      isCut: light.isCut || hits[i].isCut || (screens[i].enabled && survey.isCut),
     };
   }
 

@@ -8,4 +8,6 @@
 //     isCut    whether the limit on work may have spoilt a reading
 //     pattern({elementId, fromMm, toMm, cells}) → a generator that returns the light along a screen:
 //              {elementId, fromMm, toMm, powers, layers, pathDifferenceMm, isCut}
+//
+//   With `powerOn`, the id of a screen, it reads only that one, and gives it no spot and no pattern.
 export { followLight } from "./followLight.js";

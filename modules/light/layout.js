@@ -13,10 +13,12 @@ const SCREEN_DETAIL_MM = 0.25;
  * The elements as light meets them, and all that one measurement shares.
  * @typedef {object} Layout
  * @property {object} tracer  the engine's
- * @property {{element: number, props: object, isScreen: boolean, plate: ?Plate}[]} surfaces
+ * @property {{element: number, props: object, isScreen: boolean, isRead: boolean, plate: ?Plate}[]} surfaces
  * @property {{x: number, y: number, sizeMm: number}[]} corners  the points at which light changes
  *   its way, each with the size of what it bounds
  * @property {Way} root
+ * @property {boolean} isFlat  whether nothing in it can bring rays together
+ * @property {?string} powerOn  the id of a screen, if nothing is wanted but the power on it
  *
  * @typedef {object} Plate  A slit's. A grating has one opening, which holds all of its lines.
  * @property {Map<number, {from: number, to: number}>} openings
@@ -73,12 +75,12 @@ function withSlicesFor(surfaces, quality) {
     Math.min(FEWEST_SLICES, quality.slices),
     Math.round(quality.slices / (1 + slits / 2)),
   );
-  return { ...quality, slices };
+  return slices === quality.slices ? quality : { ...quality, slices };
 }
 
 /** @returns {Layout} */
-export function layOut(elements, quality) {
-  const tracer = createTracer(elements);
+export function layOut(elements, quality, powerOn = null) {
+  const tracer = createTracer(elements, { hasRoutes: false });
   const surfaces = tracer.surfaces.map((surface) => {
     const { element, role, props } = surface;
     const hasOpenings = role === ROLE.APERTURE || role === ROLE.DIFFRACTOR;
@@ -87,6 +89,7 @@ export function layOut(elements, quality) {
       props,
       origin: elements[element],
       isScreen: (role === ROLE.SCREEN || role === ROLE.DETECTOR) && !surface.isRim,
+      isRead: powerOn === null || elements[element].id === powerOn,
       bendsLight: hasOpticalAxis(elements[element]),
       hasOrders: isGrating(surface) || props.linesPerMm > 0,
       plate: hasOpenings ? plateOf(surface) : null,
@@ -98,6 +101,8 @@ export function layOut(elements, quality) {
     surfaces,
     corners: tracer.surfaces.flatMap((surface, i) => cornersOf(surface, surfaces[i])),
     root: new Way(),
+    isFlat: tracer.surfaces.every(({ isFlat }, i) => isFlat && !surfaces[i].bendsLight),
+    powerOn,
     quality: withSlicesFor(surfaces, quality),
     budget: new Budget(quality.work, surfaces.length),
   };

@@ -8,6 +8,7 @@
  * @property {number} faintestEcho  the same limit between partial mirrors, where fields add up
  * @property {number} directReflections  the partial reflections at glass that direct light may have
  * @property {number} bounces
+ * @property {boolean} [findsWaysOnly]  whether it does not matter how much light goes each way
  */
 
 const SOURCE = {
@@ -33,6 +34,8 @@ const SPREAD = { ...SLICE, intervals: 12, faintestEcho: SLICE.faintest, bounces:
 
 const COARSE = { tolerance: 2e-3, faintest: 1e-2, mostStandIns: 8 };
 
+const COARSE_SPREAD = { ...SPREAD, ...COARSE, faintestEcho: COARSE.faintest, bounces: 20 };
+
 /** `work` is counted in traced segments, and other effort in segments of equal cost. */
 export const FINAL = {
   work: 500_000,
@@ -41,6 +44,14 @@ export const FINAL = {
   source: SOURCE,
   slice: SLICE,
   spread: SPREAD,
+  lateSpread: COARSE_SPREAD,
+};
+
+/** A screen's power alone, with no spot or pattern, needs fewer rays. */
+export const POWER = {
+  ...FINAL,
+  slices: 16,
+  source: { ...SOURCE, intervals: 8 },
 };
 
 export const DRAFT = {
@@ -49,7 +60,7 @@ export const DRAFT = {
   mostSlices: 8,
   source: { ...SOURCE, tolerance: 1e-4, faintest: 1e-3, mostStandIns: 24, faintestEcho: 1e-8 },
   slice: { ...SLICE, ...COARSE, faintestEcho: 1e-8 },
-  spread: { ...SPREAD, ...COARSE, faintestEcho: COARSE.faintest, bounces: 20 },
+  spread: COARSE_SPREAD,
 };
 
 export const coarser = (fineness) => ({

@@ -36,7 +36,7 @@ function* valueOf(formula, bench) {
 
 /** Yields as it works, and returns one `value`, which `isCut` if the limit on work may have spoilt it. */
 export function* readQuantityInSlices(quantity, elements, options) {
-  const bench = { ...options, elements };
+  const bench = { ...options, elements, powerOn: quantity[0] === "intensity" ? quantity[1] : null };
   const value = isMeasure(quantity)
     ? readMeasure(quantity, bench)
     : yield* measured(quantity, bench);

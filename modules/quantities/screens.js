@@ -9,7 +9,8 @@ const CELLS = 2001;
 export const SHADE = { shadow: 0.99, umbra: 0.01 };
 
 function* lightOn(bench) {
-  bench.light ??= yield* followLight(bench.elements, { isDraft: bench.isDraft });
+  const { elements, isDraft, powerOn } = bench;
+  bench.light ??= yield* followLight(elements, { isDraft, powerOn });
   return bench.light;
 }
 

@@ -15,7 +15,20 @@ export const jonesProduct = (a, b) => [
   a[4] * b[3] + a[5] * b[2] + a[6] * b[7] + a[7] * b[6],
 ];
 
-export const scaledJones = (jones, re, im) => jonesProduct(diagonalJones(re, im, re, im), jones);
+/** The matrix of `b` followed by a diagonal one, which is what most surfaces are. */
+export const respondedJones = (b, { pRe, pIm, sRe, sIm }) => [
+  pRe * b[0] - pIm * b[1],
+  pRe * b[1] + pIm * b[0],
+  pRe * b[2] - pIm * b[3],
+  pRe * b[3] + pIm * b[2],
+  sRe * b[4] - sIm * b[5],
+  sRe * b[5] + sIm * b[4],
+  sRe * b[6] - sIm * b[7],
+  sRe * b[7] + sIm * b[6],
+];
+
+export const scaledJones = (jones, re, im) =>
+  respondedJones(jones, { pRe: re, pIm: im, sRe: re, sIm: im });
 
 /** A polarizer that passes the linear state whose Stokes parameters are (s1, s2). */
 // prettier-ignore

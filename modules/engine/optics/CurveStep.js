@@ -1,6 +1,6 @@
 import { gradedIndex, gradedSlope } from "../../kinds/index.js";
 
-const { abs, hypot, max, min, sqrt } = Math;
+const { abs, max, min, sqrt } = Math;
 
 // Radians. A step that turns no more than this looks smooth, and is right to a part in 10⁸.
 const MOST_TURN = 0.025;
@@ -31,7 +31,11 @@ export class CurveStep {
   beginAt({ x, y, dx, dy, medium, wavelengthNm }) {
     this.body = medium;
     this.baseIndex = medium.matter.at(wavelengthNm).index;
-    this.start = { x, y, dx, dy };
+    const { start } = this;
+    start.x = x;
+    start.y = y;
+    start.dx = dx;
+    start.dy = dy;
   }
 
   sample(shiftX, shiftY) {
@@ -56,7 +60,7 @@ export class CurveStep {
     const hasApex = !body.hasCorners && props.indexSlopePerMm !== 0;
     return min(
       acrossMm,
-      (min(turn, MOST_TURN) * index * index) / hypot(pullX, pullY),
+      (min(turn, MOST_TURN) * index * index) / sqrt(pullX * pullX + pullY * pullY),
       sqrt(index / abs(2 * props.indexFallPerMm2)) / STEPS_PER_RADIAN_OF_SWING,
       hasApex ? max(body.gradeOf(this.start) / 4, acrossMm * FINEST_NEAR_CENTRE) : Infinity,
     );

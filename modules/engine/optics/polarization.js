@@ -2,7 +2,7 @@
 // With fields that go as exp(−iωt): s1 = |Ep|² − |Es|², and s2 + i·s3 = 2·conj(Ep)·Es.
 // So s2 = 1 is linear at 45° from p toward s, and s3 = 1 turns from p toward s.
 import { cosDeg, RADIANS_PER_DEGREE, sinDeg } from "../../basics/index.js";
-import { diagonalJones, jonesProduct, polarizerJones, retarderJones } from "../laws/jones.js";
+import { jonesProduct, polarizerJones, respondedJones, retarderJones } from "../laws/jones.js";
 
 const ROUNDING = 1e-9;
 
@@ -53,7 +53,7 @@ export class Response {
     const im = pRe * sIm - pIm * sRe;
     ray.s2 = (s2 * re - s3 * im) / kept;
     ray.s3 = (s2 * im + s3 * re) / kept;
-    if (jones !== null) ray.jones = jonesProduct(diagonalJones(pRe, pIm, sRe, sIm), jones);
+    if (jones !== null && (pRe !== 1 || sRe !== 1)) ray.jones = respondedJones(jones, this);
   }
 }
 

@@ -103,15 +103,16 @@ export class Part {
 
   /** Its refractive index for a ray's wavelength, where the ray is. */
   indexFor(ray) {
-    const { glass } = this;
-    return glass === null
-      ? this.indexAtPoint(ray, ray.wavelengthNm)
-      : cauchyIndex(glass, ray.wavelengthNm);
+    if (this.lastNm !== ray.wavelengthNm) this.noteIndexFor(ray);
+    return this.lastIndex;
   }
 
   noteIndexFor(ray) {
-    this.lastIndex = this.indexFor(ray);
-    if (!this.isGraded) this.lastNm = ray.wavelengthNm;
+    const { glass } = this;
+    const { wavelengthNm } = ray;
+    this.lastIndex =
+      glass === null ? this.indexAtPoint(ray, wavelengthNm) : cauchyIndex(glass, wavelengthNm);
+    if (!this.isGraded) this.lastNm = wavelengthNm;
   }
 
   indexAtPoint(point, wavelengthNm) {

@@ -10,7 +10,8 @@ import { isAmongOpenings, isGrating, meetGrating } from "../optics/slits.js";
 import { LAST } from "../scene/Part.js";
 import { followCurve } from "./followCurve.js";
 import { Routes } from "./Routes.js";
-import { focusingPathMm, noteEnd, resumeAtEnd, segmentOf } from "./segment.js";
+import { branchOf, focusingPathMm, noteEnd, resumeAtEnd, Segment } from "./segment.js";
+import { SpreadLight } from "./SpreadLight.js";
 
 const UNCHANGED = diagonalJones(1, 0, 1, 0);
 
@@ -19,9 +20,9 @@ const hasOpenings = (part) =>
 
 /** Grows the tree of one ray's segments, a surface at a time. It makes no fans. */
 export class TreeRun extends Run {
-  constructor(scene) {
+  constructor(scene, hasRoutes = true) {
     super(scene, false);
-    this.routes = new Routes();
+    this.routes = hasRoutes ? new Routes() : null;
     /** The rays that leave the present surface beside the current one. */
     this.siblings = [];
     this.siblingCount = 0;
@@ -47,15 +48,11 @@ export class TreeRun extends Run {
 
   spread(origin) {
     const { segment } = this;
-    const { cause, share, wavelengthNm } = origin;
-    const start = (along, turn) => {
-      origin.emit(this.incident, along, turn);
-      const { x, y, dx, dy, s1, s2, s3, medium, surface } = this.incident;
-      const after = surface === null ? null : segment;
-      return { x, y, dx, dy, wavelengthNm, s1, s2, s3, medium: medium.index, after, began: cause };
-    };
-    const others = segment.spread.filter((light) => light.cause !== cause);
-    segment.spread = [...others, { cause, power: share, wavelengthNm, start }];
+    const light = new SpreadLight(origin, segment, this.incident);
+    // A medium may both glow and scatter.
+    const [other] = segment.spread;
+    segment.spread =
+      other && other.cause !== light.cause ? Array.of(other, light) : Array.of(light);
   }
 
   first(start, hasPhase, cutOff) {
@@ -85,14 +82,31 @@ export class TreeRun extends Run {
     return this.traceSiblings(null);
   }
 
-  next(segment, cutOff) {
-    if (segment.surface < 0) return [];
+  meetEndOf(segment, cutOff) {
     this.setLimits(cutOff, LAST);
     this.segment = segment;
     this.isLoneRay = segment.isLoneRay;
     resumeAtEnd(segment, this.ray, this.hit, this.scene);
     meet(this, this.ray, this.hit, segment.ended);
+  }
+
+  next(segment, cutOff) {
+    if (segment.surface < 0) return [];
+    this.meetEndOf(segment, cutOff);
     return this.traceSiblings(segment);
+  }
+
+  nextBy(segment, branch, cutOff) {
+    this.meetEndOf(segment, cutOff);
+    const { ray, siblings, siblingCount } = this;
+    this.siblingCount = 0;
+    if (this.admits(ray) && branchOf(ray) === branch) return this.traceToEnd(segment);
+    for (let i = 0; i < siblingCount; i++) {
+      if (branchOf(siblings[i]) !== branch) continue;
+      ray.copy(siblings[i]);
+      return this.traceToEnd(segment);
+    }
+    return null;
   }
 
   traceSiblings(parent) {
@@ -111,15 +125,14 @@ export class TreeRun extends Run {
     const curve = ray.medium.isGraded ? followCurve(this) : null;
     if (curve === null) hit.find(scene, ray);
     const { surface } = hit;
-    const segment = segmentOf(this, endingOf(this, ray, hit), parent, focusMm, curve);
+    const segment = new Segment(this, endingOf(this, ray, hit), parent, focusMm, curve);
     if (surface !== null && hasOpenings(surface.part)) {
       segment.opening = openingAt(surface.part.props, hit.v);
     }
-    const end = (segment.opening + 1) * scene.surfaces.length + segment.surface;
-    segment.route = routes.after(
-      routes.after(parent === null ? 0 : parent.route, segment.branch),
-      end,
-    );
+    if (routes !== null) {
+      const end = (segment.opening + 1) * scene.surfaces.length + segment.surface;
+      segment.route = routes.after(routes.after(parent?.route ?? 0, segment.branch), end);
+    }
     if (ray.medium.changesLight) {
       this.segment = segment;
       crossMedium(this, segment.lengthMm, curve && [...curve.bends, [hit.x, hit.y]]);

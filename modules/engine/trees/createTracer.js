@@ -6,10 +6,17 @@ import { TreeRun } from "./TreeRun.js";
 const DARK = 1e-14;
 
 function describeSurface(surface) {
-  const { x, y, cos, sin, index, role, props, curves, surfaces } = surface.part;
+  const { x, y, cos, sin, index, role, props, curves, surfaces, isGraded } = surface.part;
   const { from, to } = curves[surfaces.indexOf(surface)];
   const onBoard = ([u, v]) => [x + u * cos - v * sin, y + u * sin + v * cos];
-  return { element: index, role, props, isRim: surface.isRim, ends: [onBoard(from), onBoard(to)] };
+  return {
+    element: index,
+    role,
+    props,
+    isRim: surface.isRim,
+    isFlat: surface.isFlat && !isGraded,
+    ends: [onBoard(from), onBoard(to)],
+  };
 }
 
 /**
@@ -24,22 +31,24 @@ function describeSurface(surface) {
 
 /**
  * Prepares elements once, to launch any number of single rays among them. Its segments are
- * TreeSegments (see segment.js).
+ * TreeSegments (see segment.js), which have no `route` unless it `hasRoutes`.
  *   sources                 `{id, index, element}` of each one that shines
- *   surfaces                `{element, role, props, isRim, ends}`, by a segment's `surface`
+ *   surfaces                `{element, role, props, isRim, isFlat, ends}`, by a segment's `surface`
  *   first(start, hasPhase)  a Start's first segment, in a list; two in a crystal
  *   next(segment, cutOff)   those that leave its end, the brightest first
+ *   nextBy(segment, branch, cutOff)  only the one that leaves a face by a branch, or null
  *   launch(start, {cutOff, bounces, mostSegments, hasPhase, stopsAt}) → {segments, power}
  *   indexOn(segment, {x, y}) the refractive index at a point of a curved segment
  */
-export function createTracer(elements) {
+export function createTracer(elements, { hasRoutes = true } = {}) {
   const scene = new Scene(elements);
-  const run = new TreeRun(scene);
+  const run = new TreeRun(scene, hasRoutes);
   return {
     sources: scene.sources,
     surfaces: scene.surfaces.map(describeSurface),
     first: (start, hasPhase = true) => run.first(start, hasPhase, DARK),
     next: (segment, cutOff = DARK) => run.next(segment, cutOff),
+    nextBy: (segment, branch, cutOff = DARK) => run.nextBy(segment, branch, cutOff),
     launch: (start, options) => growTree(run, start, options),
     indexOn: ({ medium, wavelengthNm }, point) =>
       scene.mediumOf(medium).indexAtPoint(point, wavelengthNm),

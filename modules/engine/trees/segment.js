@@ -6,7 +6,7 @@ import { goesAsP, indexAlong, waveVectorAside } from "../optics/crystals.js";
 import { AIR } from "../scene/Scene.js";
 
 const { DIFFRACTED, REFLECTED } = BEGAN;
-const NOTHING = Object.freeze([]);
+const NOTHING = [];
 const NEARLY_ALL = 1 - 1e-9;
 
 /**
@@ -62,75 +62,81 @@ export function focusingPathMm(ray, before) {
   );
 }
 
-/** The segment from the run's ray to its hit, but for what the medium does on the way. */
-export function segmentOf({ ray, hit, scene, isLoneRay }, ended, parent, focusMm, curve) {
-  const { surface } = hit;
-  const lengthMm = curve?.lengthMm ?? (surface === null ? scene.escapeMm : hit.distance);
-  const { began, medium } = ray;
-  const intensity = ray.intensity * ray.weight;
-  const { crystal } = medium;
-  const isP = crystal !== null && goesAsP(ray);
-  const startIndex = crystal === null ? medium.indexFor(ray) : indexAlong(crystal, isP, ray);
-  const index = curve === null ? startIndex : medium.indexAtPoint(hit, ray.wavelengthNm);
-  const aside = isP ? waveVectorAside(crystal, ray) : 0;
-  const isFirst = parent === null;
-  const order = !isFirst && began === DIFFRACTED ? ray.gratingOrder : 0;
-  const isPartlyReflected =
-    began === REFLECTED &&
-    parent.ended === ENDED.FACE &&
-    intensity < parent.endIntensity * NEARLY_ALL;
-  const ruledMm = order === 0 ? 0 : gratingPathMm(ray);
-  const pathMm = focusMm + (curve?.pathMm ?? index * lengthMm);
-  const groupExcess = medium === AIR ? 0 : medium.matter.at(ray.wavelengthNm).groupExcess;
-  return {
-    parent,
-    x1: ray.x,
-    y1: ray.y,
-    x2: hit.x,
-    y2: hit.y,
-    dx: ray.dx,
-    dy: ray.dy,
-    kx: index * ray.dx - aside * ray.dy,
-    ky: index * ray.dy + aside * ray.dx,
-    lengthMm,
-    bends: curve === null ? null : curve.bends,
-    wavelengthNm: ray.wavelengthNm,
-    intensity,
-    endIntensity: intensity,
-    s1: ray.s1,
-    s2: ray.s2,
-    s3: ray.s3,
-    began,
-    ended,
-    wave: ray.wave,
-    medium: medium.index,
-    element: surface === null ? -1 : surface.part.index,
-    surface: surface === null ? -1 : surface.id,
-    branch: (order * 4 + ray.wave) * 8 + began,
-    route: 0,
-    v: surface === null ? NaN : hit.v,
-    nx: surface === null ? NaN : hit.nx,
-    ny: surface === null ? NaN : hit.ny,
-    cos: surface === null ? NaN : hit.cos,
-    index,
-    pathMm: (isFirst ? 0 : parent.pathMm) + ruledMm + pathMm,
-    groupMm: (isFirst ? 0 : parent.groupMm) + pathMm + groupExcess * lengthMm,
-    jones: ray.jones,
-    bounces: ray.bounces,
-    glassReflections: isFirst ? 0 : parent.glassReflections + Number(isPartlyReflected),
-    order,
-    focalMm: isFirst ? 0 : focalMmOf(ray, parent),
-    opening: -1,
-    spread: NOTHING,
-    isStopped: false,
-    isFromBehind: hit.isFromBehind,
+export const branchOf = ({ wave, began }, order = 0) => (order * 4 + wave) * 8 + began;
+
+/**
+ * The segment from the run's ray to its hit, but for what the medium does on the way. It is a class
+ * for speed: once one heavy measurement has kept many objects of a literal, V8 makes all later ones
+ * in its old heap, which slows every light measurement threefold.
+ */
+export class Segment {
+  constructor({ ray, hit, scene, isLoneRay }, ended, parent, focusMm, curve) {
+    const { surface } = hit;
+    const lengthMm = curve?.lengthMm ?? (surface === null ? scene.escapeMm : hit.distance);
+    const { began, medium } = ray;
+    const intensity = ray.intensity * ray.weight;
+    const { crystal } = medium;
+    const isP = crystal !== null && goesAsP(ray);
+    const startIndex = crystal === null ? medium.indexFor(ray) : indexAlong(crystal, isP, ray);
+    const index = curve === null ? startIndex : medium.indexAtPoint(hit, ray.wavelengthNm);
+    const aside = isP ? waveVectorAside(crystal, ray) : 0;
+    const isFirst = parent === null;
+    const order = !isFirst && began === DIFFRACTED ? ray.gratingOrder : 0;
+    const isPartlyReflected =
+      began === REFLECTED &&
+      parent.ended === ENDED.FACE &&
+      intensity < parent.endIntensity * NEARLY_ALL;
+    const ruledMm = order === 0 ? 0 : gratingPathMm(ray);
+    const pathMm = focusMm + (curve?.pathMm ?? index * lengthMm);
+    const groupExcess = medium === AIR ? 0 : medium.matter.at(ray.wavelengthNm).groupExcess;
+    this.parent = parent;
+    this.x1 = ray.x;
+    this.y1 = ray.y;
+    this.x2 = hit.x;
+    this.y2 = hit.y;
+    this.dx = ray.dx;
+    this.dy = ray.dy;
+    this.kx = index * ray.dx - aside * ray.dy;
+    this.ky = index * ray.dy + aside * ray.dx;
+    this.lengthMm = lengthMm;
+    this.bends = curve === null ? null : curve.bends;
+    this.wavelengthNm = ray.wavelengthNm;
+    this.intensity = intensity;
+    this.endIntensity = intensity;
+    this.s1 = ray.s1;
+    this.s2 = ray.s2;
+    this.s3 = ray.s3;
+    this.began = began;
+    this.ended = ended;
+    this.wave = ray.wave;
+    this.medium = medium.index;
+    this.element = surface === null ? -1 : surface.part.index;
+    this.surface = surface === null ? -1 : surface.id;
+    this.branch = branchOf(ray, order);
+    this.route = 0;
+    this.v = surface === null ? NaN : hit.v;
+    this.nx = surface === null ? NaN : hit.nx;
+    this.ny = surface === null ? NaN : hit.ny;
+    this.cos = surface === null ? NaN : hit.cos;
+    this.index = index;
+    this.pathMm = (isFirst ? 0 : parent.pathMm) + ruledMm + pathMm;
+    this.groupMm = (isFirst ? 0 : parent.groupMm) + pathMm + groupExcess * lengthMm;
+    this.jones = ray.jones;
+    this.bounces = ray.bounces;
+    this.glassReflections = isFirst ? 0 : parent.glassReflections + Number(isPartlyReflected);
+    this.order = order;
+    this.focalMm = isFirst ? 0 : focalMmOf(ray, parent);
+    this.opening = -1;
+    this.spread = NOTHING;
+    this.isStopped = false;
+    this.isFromBehind = hit.isFromBehind;
     // What it takes to go on from its end.
-    beyond: hit.beyond.index,
-    isCoated: hit.isCoated,
-    film: hit.film,
-    weight: ray.weight,
-    isLoneRay,
-  };
+    this.beyond = hit.beyond.index;
+    this.isCoated = hit.isCoated;
+    this.film = hit.film;
+    this.weight = ray.weight;
+    this.isLoneRay = isLoneRay;
+  }
 }
 
 /** Takes down what a medium has made of the ray by the segment's end. */

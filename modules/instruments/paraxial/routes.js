@@ -40,6 +40,8 @@ const WIDEST_GAP_DEG = 45;
 const EDGE_HALVINGS = 5;
 const NARROWEST_GAP = 1e-7;
 const FAINTEST_PART = 0.005;
+// A ray that is trapped in a graded medium makes thousands.
+const BENDS_PER_SEGMENT = 50;
 
 const newLeg = () => ({ reachMm: 0, branches: [] });
 
@@ -58,6 +60,7 @@ function launchPilot(search, place, wavelengthNm) {
     const reachMm = runMm + segment.lengthMm;
     const runsFree = segment.ended === ENDED.ESCAPED || segment.ended === ENDED.DETECTED;
     leg.reachMm = runsFree ? Infinity : Math.max(leg.reachMm, reachMm);
+    search.segmentsLeft -= Math.floor((segment.bends?.length ?? 0) / BENDS_PER_SEGMENT);
     const branches = (search.segmentsLeft-- > 0 ? branchesAfter(bench, segment) : []).filter(
       ({ part }) => share * part >= FAINTEST_PART,
     );

@@ -23,6 +23,13 @@ const FAN_PLACES = [0, 0.96, -0.96, 0.5, -0.5];
 const NARROWEST_PIECE = 0.004;
 const MOST_CUTS = 6;
 
+export const fanFineness = (slice, faintest) => ({
+  ...slice,
+  // A fan's beams hold only a part of its angles, so they are fainter than their rays.
+  faintest: faintest / 20,
+  mostStandIns: 0,
+});
+
 const wholeViewOf = (piece, wave) => viewOf(piece, piece.fans[0], wave, piece.fans.slice(1));
 
 /** From the middle fan alone, which takes the piece to be far away. */
@@ -64,12 +71,7 @@ export class Passage {
     this.fewestFans = wavelengths < WAVELENGTHS.twoFans ? 2 : 3;
     this.mostFans = wavelengths < WAVELENGTHS.threeFans ? this.fewestFans : FAN_PLACES.length;
     const faintest = this.widthMm <= NARROW_MM ? FAINTEST.narrow : FAINTEST.wide;
-    const fineness = {
-      ...layout.quality.slice,
-      // A fan's beams hold only a part of its angles, so they are fainter than their rays.
-      faintest: faintest / 20,
-      mostStandIns: 0,
-    };
+    const fineness = fanFineness(layout.quality.slice, faintest);
     this.pieces = waves.flatMap(({ arrival, wave }) => {
       const isCut = this.fewestFans > 2 && !arrival.isDiffracted;
       const ends = [wave.from, ...(isCut ? cutsAcross(diffraction, wave) : []), wave.to];

@@ -5,12 +5,17 @@ import { heightAxisOf } from "../tubes/legs.js";
 import { isOneRay } from "../tubes/samples.js";
 import { raysOf, wavesOf } from "../waves/phase.js";
 
-const { asin, max, min, PI, sin } = Math;
+const { abs, asin, max, min, PI, sin } = Math;
 
 // A fan reaches this many lobes to each side, which hold all but 0.03% of the light, or this angle.
 const REACH = { lobes: 400, angle: 0.1 };
 const WIDEST_STEP = 0.15;
 const GRAZING = PI / 2 - 1e-3;
+// Slices share a fan that starts within this part of a piece, and is centred within so many lobes.
+const SHARED_WITHIN = { place: 0.004, lobes: 2 };
+
+/** How far to each side a fan reaches, in sin θ. */
+export const reachOf = (lobe) => max(REACH.lobes * lobe, REACH.angle);
 
 /** The rays that leave a plate at height v, where `segment` ended on it. A ray's t is its angle. */
 export function fanFamily(layout, segment, v, { s1 = 0, s2 = 0, s3 = 0, pathAt } = {}) {
@@ -37,7 +42,7 @@ export const angleOfSine = (sine) => clamp(asin(clamp(sine, -1, 1)), -GRAZING, G
 /** Angles around that of the undiffracted ray, in steps that grow away from it. */
 function anglesAround(sine, lobe) {
   const middle = angleOfSine(sine);
-  const reach = max(REACH.lobes * lobe, REACH.angle);
+  const reach = reachOf(lobe);
   const outward = (side) => {
     const farthest = side * (angleOfSine(sine + side * reach) - middle);
     const offsets = [];
@@ -58,8 +63,14 @@ class Fan {
     this.index = segment.index;
     this.x = x;
     this.spans = tubes.spans;
+    this.isCut = tubes.power.cut > 0;
     this.strips = groupBy([...tubes.landings, ...tubes.inOpenings], ({ way }) => way);
     this.waves = new Map();
+  }
+
+  /** The same light, as the fan of another piece. */
+  seenAt(x) {
+    return Object.assign(Object.create(Fan.prototype), this, { x });
   }
 
   /** Its waves at the end of a way. A ray's amount is the n·sin θ at which it left the plate. */
@@ -112,8 +123,27 @@ export class Piece {
     );
   }
 
+  /** A wavelet does not depend on the light that makes it, so the slices of a wide light share it. */
+  *sharedFanFrom(x) {
+    const { surface, isFromBehind, medium } = this.segment;
+    const plate = `${surface} ${isFromBehind} ${medium}`;
+    const [v, sine] = [this.heightAt(x), this.sineAt(x)];
+    const { sharedFans } = this.colour;
+    const known = sharedFans.find(
+      (each) =>
+        abs(each.v - v) + abs(each.halfMm - this.halfMm) < SHARED_WITHIN.place * this.halfMm &&
+        abs(each.sine - sine) < SHARED_WITHIN.lobes * this.lobe &&
+        each.plate === plate,
+    );
+    if (known) return known.fan.seenAt(x + (known.v - v) / this.halfMm);
+    const fan = yield* this.fanFrom(x);
+    if (!fan.isCut) sharedFans.push({ plate, v, sine, halfMm: this.halfMm, fan });
+    return fan;
+  }
+
   /** Makes sure that `fans` begins with those from the given places. */
   *traceFans(places) {
-    for (const x of places.slice(this.fans.length)) this.fans.push(yield* this.fanFrom(x));
+    for (const x of places.slice(this.fans.length))
+      this.fans.push(yield* this.colour.sharedFans ? this.sharedFanFrom(x) : this.fanFrom(x));
   }
 }

@@ -153,15 +153,19 @@ export class Pupil {
     const step = 2 / (parts.length - 1);
     this.lookFrom(v);
     const pathMm = parts[parts.length >> 1].path + this.pathFrom(0);
-    const phaseAt = (i) => wavenumber * (parts[i].path + this.pathFrom(i * step - 1) - pathMm);
-    let [re, im] = [0, 0];
-    for (let i = 1, before = phaseAt(0); i < parts.length; i += 2) {
-      const middle = phaseAt(i);
-      const after = phaseAt(i + 1);
+    let re = 0;
+    let im = 0;
+    let before = wavenumber * (parts[0].path + this.pathFrom(-1) - pathMm);
+    for (let i = 1; i < parts.length; i += 2) {
+      const x = i * step - 1;
+      const middle = wavenumber * (parts[i].path + this.pathFrom(x) - pathMm);
+      const after = wavenumber * (parts[i + 1].path + this.pathFrom(x + step) - pathMm);
       chirpIntegral((after - before) / 2 + parts[i].turn, (after + before) / 2 - middle, scratch);
-      const size = step * this.strengthFrom(i * step - 1);
-      const lightRe = size * (parts[i].re * cos(middle) - parts[i].im * sin(middle));
-      const lightIm = size * (parts[i].re * sin(middle) + parts[i].im * cos(middle));
+      const size = step * this.strengthFrom(x);
+      const turnRe = size * cos(middle);
+      const turnIm = size * sin(middle);
+      const lightRe = parts[i].re * turnRe - parts[i].im * turnIm;
+      const lightIm = parts[i].re * turnIm + parts[i].im * turnRe;
       re += lightRe * scratch.re - lightIm * scratch.im;
       im += lightRe * scratch.im + lightIm * scratch.re;
       before = after;

@@ -100,7 +100,8 @@ class Plane {
       this.addStrip(strip, weight, light, strip.way.depth === 1 && slitsPassed === 0);
       if (layout.budget.takesPause()) yield;
     }
-    this.origins.push(...originsOn(layout, tubes.spreading.filter(isShown), weight));
+    for (const strip of tubes.spreading.filter(isShown))
+      this.origins.push(...originsOn(layout, strip, weight));
     if (tubes.inOpenings.length === 0 || slitsPassed === MOST_SLITS_IN_SERIES) return;
 
     yield* layout.budget.among(yield* fansBehind(layout, tubes, colour, fineness), (fan) => {

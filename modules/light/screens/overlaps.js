@@ -24,8 +24,14 @@ const PARALLEL_WITHIN = 1e-7;
 const MOST_PLAIN_CELLS = 2000;
 
 function rangeOf({ samples }, valueOf) {
-  const values = samples.map(({ leg }) => valueOf(leg.segment));
-  return [values.reduce((a, b) => min(a, b)), values.reduce((a, b) => max(a, b))];
+  let least = Infinity;
+  let most = -Infinity;
+  for (let i = 0; i < samples.length; i++) {
+    const value = valueOf(samples[i].leg.segment);
+    least = min(least, value);
+    most = max(most, value);
+  }
+  return [least, most];
 }
 
 /** The width of the diffraction spot of an arrival that is at a focus, and otherwise 0. */
@@ -107,6 +113,7 @@ export function* lightOfWaves(waves, colour, window, budget) {
 class Exposer {
   constructor(layout, colour, lengthMm) {
     this.budget = layout.budget;
+    this.isPlaced = layout.powerOn === null;
     this.colour = colour;
     this.lengthMm = lengthMm;
     this.exposure = { sheets: [], groups: [], stokes: [0, 0, 0, 0], isCut: false };
@@ -132,9 +139,11 @@ class Exposer {
 
   addPlain(arrival) {
     const { strip, power, segment } = arrival;
-    const part = (name) => powerOf(strip, (leg) => atEnd(leg) * leg.segment[name]);
-    const landed = this.addSheets(arrival, 1);
-    this.addStokes([power, part("s1"), part("s2"), part("s3")], segment, landed / power);
+    const s1 = powerOf(strip, (leg) => atEnd(leg) * leg.segment.s1);
+    const s2 = powerOf(strip, (leg) => atEnd(leg) * leg.segment.s2);
+    const s3 = powerOf(strip, (leg) => atEnd(leg) * leg.segment.s3);
+    const landed = this.isPlaced ? this.addSheets(arrival, 1) / power : arrival.kept;
+    this.addStokes([power, s1, s2, s3], segment, landed);
   }
 
   *lightOf(waves, from, to) {

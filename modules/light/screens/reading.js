@@ -55,16 +55,20 @@ function spotOf(parts) {
 }
 
 function spotOfRays(patches) {
-  const all = patches.flatMap(({ landed, weight, brightness }) =>
-    landed.map((arrival) => ({ arrival, weight, intensity: brightness * arrival.intensity })),
-  );
-  const least = STRAY_BELOW * all.reduce((most, { intensity }) => max(most, intensity), 0);
-  const partsOf = ({ arrival, weight }) =>
-    arrival.sheets().map((sheet) => {
-      const { power, from, to } = sheet;
-      return { power: weight * power, from, to, ...sheet.moments() };
-    });
-  return spotOf(all.filter(({ intensity }) => intensity >= least).flatMap(partsOf));
+  let brightest = 0;
+  for (const { landed, brightness } of patches)
+    for (const { intensity } of landed) brightest = max(brightest, brightness * intensity);
+  const parts = [];
+  for (const { landed, weight, brightness } of patches) {
+    for (const arrival of landed) {
+      if (brightness * arrival.intensity < STRAY_BELOW * brightest) continue;
+      for (const sheet of arrival.sheets()) {
+        const { mean, variance } = sheet.moments();
+        parts.push({ power: weight * sheet.power, from: sheet.from, to: sheet.to, mean, variance });
+      }
+    }
+  }
+  return spotOf(parts);
 }
 
 /** The spot is that of the rays. Where only diffracted light lands, it is that of the pattern. */
@@ -81,13 +85,14 @@ function* spotOn(patches, lengthMm, budget) {
   return spotOf(Array.from(powers, partOf).filter(({ power }) => power > 0));
 }
 
-/** All the figures of a screen or detector, from the patches on it. */
-export function* readingOf(patches, lengthMm, budget) {
+/** All the figures of a screen or detector, from the patches on it; its spot only if it `isPlaced`. */
+export function* readingOf(patches, lengthMm, budget, isPlaced) {
   const intensity = intensityOf(patches);
-  const spot = yield* spotOn(patches, lengthMm, budget);
+  const spot = isPlaced ? yield* spotOn(patches, lengthMm, budget) : NO_SPOT;
   const sources = [];
   for (const [sourceId, own] of groupBy(patches, (patch) => patch.sourceId)) {
-    const ownSpot = own.length === patches.length ? spot : yield* spotOn(own, lengthMm, budget);
+    const ownSpot =
+      own.length === patches.length || !isPlaced ? spot : yield* spotOn(own, lengthMm, budget);
     sources.push({ sourceId, intensity: intensityOf(own), ...ownSpot });
   }
   const spectrum = Array.from(

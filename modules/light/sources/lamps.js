@@ -16,8 +16,11 @@ function startOf(element, wavelengthNm, across, turn, isLoneRay) {
   return { x, y, dx, dy, s1, s2, s3, wavelengthNm, isLoneRay };
 }
 
-/** The one `family` of any other source, the `places` of its first rays, and its middle `start`. */
-export function familyOf(layout, element, wavelengthNm, intervals) {
+/**
+ * The one `family` of any other source, the `places` of its first rays, and its middle `start`. If
+ * it `mayUseEdges`, a beam that must stay parallel starts as only two rays.
+ */
+export function familyOf(layout, element, wavelengthNm, intervals, mayUseEdges = false) {
   const { beamWidthMm, spreadDeg } = element.props;
   const isLoneRay = beamWidthMm === 0 && spreadDeg === 0;
   const spread = spreadDeg * RADIANS_PER_DEGREE;
@@ -26,10 +29,15 @@ export function familyOf(layout, element, wavelengthNm, intervals) {
   const pathAt = (t) =>
     (family.legsAt(0.5)[0].segment.index * beamWidthMm * (1 - Math.cos((t - 0.5) * spread))) /
     spread;
-  const family = Family.ofStarts(layout, startAt, beamWidthMm * spread > 0 ? { pathAt } : {});
+  const isParallel = mayUseEdges && spreadDeg === 0 && layout.isFlat;
+  const family = Family.ofStarts(
+    layout,
+    startAt,
+    beamWidthMm * spread > 0 ? { pathAt } : { isParallel },
+  );
   const places = isLoneRay
     ? [0, 1].map((share) => ({ t: 0.5, share }))
-    : evenPlaces(Math.max(intervals, Math.ceil(spreadDeg / WIDEST_TUBE_DEG)));
+    : evenPlaces(isParallel ? 1 : Math.max(intervals, Math.ceil(spreadDeg / WIDEST_TUBE_DEG)));
   return { family, places, start: startAt(0.5) };
 }
 

@@ -14,6 +14,7 @@ import { atEnd, powerOf } from "../tubes/samples.js";
  * @property {number} tolerance  the error that one gap may have, as a part of a reading
  * @property {import("../quality.js").Fineness} fineness
  * @property {number} coherenceMm
+ * @property {boolean} [hasPhase]  false if it cannot interfere
  */
 
 const { abs, max, min } = Math;
@@ -26,7 +27,7 @@ const MOST_SCOUTS = 6;
 const MOST_SEEDS = 12;
 const LEAST_READING = 1e-3;
 
-function familyAt(layout, { startsAt, leadAt = () => 0, count }, a) {
+function familyAt(layout, { startsAt, leadAt = () => 0, count, hasPhase }, a) {
   const inside = (place) => clamp(place, INSET, 1 - INSET);
   const startAt = startsAt(inside(a));
   const beside = [inside(a - 1 / count), inside(a + 1 / count)];
@@ -45,6 +46,7 @@ function familyAt(layout, { startsAt, leadAt = () => 0, count }, a) {
   const family = Family.ofStarts(layout, startAt, {
     pathAt: (t) => inMedium(leadAt(inside(a), t)),
     driftAt,
+    hasPhase,
   });
   return family;
 }

@@ -72,15 +72,17 @@ class Origin {
   }
 }
 
-/** The origins on some strips of a family whose power is `weight`. */
-export const originsOn = (layout, strips, weight) =>
-  strips
-    .flatMap((strip) => {
-      const lights = strip.samples.flatMap(({ leg }) => leg.segment.spread);
-      const ofEachCause = Array.from(groupBy(lights, ({ cause }) => cause).values());
-      return ofEachCause.map(([light]) => new Origin(layout, strip, light, weight));
-    })
-    .filter(({ power }) => power > 0);
+/** The origins on a strip of a family whose power is `weight`, one for each cause. */
+export function originsOn(layout, strip, weight) {
+  const origins = [];
+  for (const { leg } of strip.samples) {
+    for (const light of leg.segment.spread) {
+      if (!origins.some(({ cause }) => cause === light.cause))
+        origins.push(new Origin(layout, strip, light, weight));
+    }
+  }
+  return origins.filter(({ power }) => power > 0);
+}
 
 /** Points of equal power on many origins, each with its `place` in a frame. */
 function cloudOf(origins, count, frame) {

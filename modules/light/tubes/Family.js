@@ -6,19 +6,22 @@ const NONE = () => 0;
 export class Family {
   /**
    * `pathAt(t)` is how far the wave has gone where a ray starts. For one slice of a wider light,
-   * `driftAt(t)` is how fast a ray's path changes from slice to slice.
+   * `driftAt(t)` is how fast a ray's path changes from slice to slice. One that `isParallel`
+   * stays so, whatever it meets.
    */
-  constructor(root, launch, { pathAt = NONE, driftAt = NONE } = {}) {
+  constructor(root, launch, { pathAt = NONE, driftAt = NONE, isParallel = false } = {}) {
     this.root = root;
     this.launch = launch;
     this.pathAt = pathAt;
     this.driftAt = driftAt;
+    this.isParallel = isParallel;
     this.launched = new Map();
   }
 
   /** From a function that gives each of the engine's Starts. */
-  static ofStarts(layout, startAt, { root = layout.root, ...phases } = {}) {
-    return new Family(root, (t) => firstLegs(layout, startAt(t)), phases);
+  static ofStarts(layout, startAt, options = {}) {
+    const { root = layout.root, hasPhase = true } = options;
+    return new Family(root, (t) => firstLegs(layout, startAt(t), hasPhase), options);
   }
 
   legsAt(t) {

@@ -16,7 +16,10 @@ const asideOf = ({ x2, y2, dx, dy }, { x, y }) => dx * (y - y2) - dy * (x - x2);
 const beyondOf = ({ x2, y2, dx, dy }, { x, y }) => dx * (x - x2) + dy * (y - y2);
 
 function boxAround(samples) {
-  let [left, right, bottom, top] = [Infinity, -Infinity, Infinity, -Infinity];
+  let left = Infinity;
+  let right = -Infinity;
+  let bottom = Infinity;
+  let top = -Infinity;
   for (let i = 0; i < samples.length; i++) {
     if (samples[i].leg === null) continue;
     const { x1, y1, x2, y2 } = samples[i].leg.segment;

@@ -17,7 +17,7 @@ import {
   tubePower,
 } from "./samples.js";
 
-const { hypot, max, min } = Math;
+const { abs, max, min, sqrt } = Math;
 
 const NARROWEST_TUBE = 1e-13;
 const ROUNDING_MM = 1e-7;
@@ -39,6 +39,7 @@ const FEWEST_DIRECT_TUBES = 4;
 // Such a grating makes hundreds of orders of each ray.
 const COARSE_GRATING_MM = 0.05;
 const WIDEST_TUBE_COS = 0.85;
+const EVEN_WITHIN = 1e-3;
 
 class Divider {
   constructor(layout, beam, fineness) {
@@ -72,7 +73,8 @@ class Divider {
     const corner = mayAim ? cornerBetween(layout, corners, a.leg.segment, b.leg.segment) : null;
     if (corner !== null) {
       const gap = direct ? min(WIDEST_GAP, fineness.tolerance) : WIDEST_GAP;
-      const [left, right] = aimAt(layout, beam, corner, a, b, gap);
+      const tubes = beam.family.isParallel ? fineness.intervals : 1;
+      const [left, right] = aimAt(layout, beam, corner, a, b, gap / tubes);
       this.settleAround(a, left, right, b, out);
     } else if (parts && matters) {
       const middle = sampleBetween(layout, beam, a, b);
@@ -107,7 +109,7 @@ class Divider {
 
   samples() {
     const { samples: given } = this.beam;
-    const samples = this.corners.length === 0 ? given : this.unfolded(given);
+    const samples = this.corners.length === 0 || this.layout.isFlat ? given : this.unfolded(given);
     const out = [samples[0]];
     for (let i = 1; i < samples.length; i++) {
       this.settle(samples[i - 1], samples[i], out);
@@ -134,12 +136,8 @@ export function halved(layout, beam, samples, isChosen) {
 
 function stripOf(beam, samples, first, last, fineness) {
   // Each strip takes half of the light in the gaps beside it.
-  const gapAt = (i, beside) =>
-    Math.abs((samples[beside] ?? samples[i]).share - samples[i].share) / 2;
-  const [below, above] = [
-    gapAt(first, max(0, first - 1)),
-    gapAt(last, min(samples.length - 1, last + 1)),
-  ];
+  const below = abs(samples[first].share - samples[max(0, first - 1)].share) / 2;
+  const above = abs(samples[min(samples.length - 1, last + 1)].share - samples[last].share) / 2;
   const { t, share, leg } = samples[first];
   const own =
     first < last
@@ -171,25 +169,61 @@ export function divide(layout, beam, fineness) {
   return strips;
 }
 
-/** Adds rays to a strip until its light, and where that lands, is nearly even within each tube. */
-export function smooth(layout, strip, { tolerance }) {
+/** Whether a strip of parallel rays is alike all across, and so is known from its two edges. */
+export function isEvenBeam({ family, samples }) {
+  if (!family.isParallel) return false;
+  const a = samples[0].leg.segment;
+  const b = samples[samples.length - 1].leg.segment;
+  const turned = abs(a.s1 - b.s1) + abs(a.s2 - b.s2) + abs(a.s3 - b.s3);
+  return turned + abs(a.endIntensity / b.endIntensity - 1) < EVEN_WITHIN;
+}
+
+/** Some of a strip's samples, with as many more as leave no tube wider than `widest`. */
+export function filledIn(layout, strip, samples, widest) {
+  const isTooWide = (a, b) => b.t - a.t > widest;
+  let filled = samples;
+  for (let count = 0; filled.length > count;) {
+    count = filled.length;
+    if (filled.some((b, i) => i > 0 && isTooWide(filled[i - 1], b)))
+      filled = halved(layout, strip, filled, isTooWide);
+  }
+  return filled;
+}
+
+/** For each tube, how far off centre its middle ray is likely to land. */
+function bulgesInPlace(samples) {
+  const inX = bulgesOf(
+    samples,
+    samples.map(({ leg }) => leg.segment.x2),
+  );
+  const inY = bulgesOf(
+    samples,
+    samples.map(({ leg }) => leg.segment.y2),
+  );
+  return inX.map((x, i) => sqrt(x * x + inY[i] * inY[i]));
+}
+
+/**
+ * Adds rays to a strip until its light is nearly even within each tube; and if it `isPlaced`, until
+ * that lands nearly evenly too.
+ */
+export function smooth(layout, strip, { tolerance }, isPlaced) {
   const least = (tolerance * strip.scale) / strip.gain;
   if (isOneRay(strip) || powerOf(strip, atStart) * FLAT_WITHIN < least * strip.gain) return;
   for (let round = 0; round < MOST_ROUNDS; round++) {
     const { samples } = strip;
-    const bulgesIn = (valueOf) =>
-      bulgesOf(
-        samples,
-        samples.map(({ leg }) => valueOf(leg.segment)),
-      );
-    const inX = bulgesIn(({ x2 }) => x2);
-    const inY = bulgesIn(({ y2 }) => y2);
-    const inLight = bulgesIn(({ endIntensity }) => endIntensity);
+    const inPlace = isPlaced ? bulgesInPlace(samples) : null;
+    const inLight = bulgesOf(
+      samples,
+      samples.map(({ leg }) => atEnd(leg)),
+    );
     strip.samples = halved(layout, strip, samples, (a, b, i) => {
       if (samples.length === 2 || inLight[i] * (b.share - a.share) > least) return true;
-      const [from, to] = [a.leg.segment, b.leg.segment];
-      const widthMm = hypot(to.x2 - from.x2, to.y2 - from.y2) + ROUNDING_MM;
-      const offCentre = hypot(inX[i], inY[i]) / widthMm;
+      if (!isPlaced) return false;
+      const from = a.leg.segment;
+      const to = b.leg.segment;
+      const widthMm = sqrt((to.x2 - from.x2) ** 2 + (to.y2 - from.y2) ** 2) + ROUNDING_MM;
+      const offCentre = inPlace[i] / widthMm;
       const misplaced = tubePower(a, b, atEnd) * min(1, offCentre);
       const leniency = widthMm < IN_FOCUS.widthMm ? IN_FOCUS.leniency : 1;
       return offCentre > FLAT_WITHIN && misplaced > leniency * FLATNESS_PER_TOLERANCE * least;
@@ -206,21 +240,19 @@ export function respaced(layout, strip, fineness) {
   if (isOneRay(strip)) return strip;
   const { samples } = strip;
   const last = samples[samples.length - 1];
-  const deserved = Math.sqrt(powerOf(strip, atEnd) / strip.scale / fineness.tolerance) / 3;
+  if (isEvenBeam(strip)) return beamLike(strip, strip.way, [samples[0], last]);
+  const deserved = sqrt(powerOf(strip, atEnd) / strip.scale / fineness.tolerance) / 3;
   const { hasOrders, props } = layout.surfaces[strip.way.surface];
   const most = hasOrders && props.pitchMm > COARSE_GRATING_MM ? FEWEST_DIRECT_TUBES : MOST_TUBES;
   const spacing = (last.t - samples[0].t) / clamp(deserved, 1, most);
-  let kept = [samples[0]];
+  const kept = [samples[0]];
   for (let i = 1; i + 1 < samples.length; i++) {
-    const [before, sample] = [kept[kept.length - 1], samples[i]];
+    const before = kept[kept.length - 1];
+    const sample = samples[i];
     const hasRoom = sample.t - before.t > 0.7 * spacing && last.t - sample.t > 0.3 * spacing;
     if (hasRoom || sample.isPinned || isWide(before, samples[i + 1])) kept.push(sample);
   }
   kept.push(last);
   const widest = 1.1 * max(2 * spacing, (last.t - samples[0].t) / FEWEST_DIRECT_TUBES);
-  for (let count = 0; kept.length > count;) {
-    count = kept.length;
-    kept = halved(layout, strip, kept, (a, b) => b.t - a.t > widest);
-  }
-  return beamLike(strip, strip.way, kept);
+  return beamLike(strip, strip.way, filledIn(layout, strip, kept, widest));
 }

@@ -2,7 +2,7 @@ import { sumOf } from "../../basics/index.js";
 import { ENDED } from "../../engine/index.js";
 import { coarser, hurried } from "../quality.js";
 import { BeamQueue } from "./BeamQueue.js";
-import { divide, respaced, smooth } from "./divide.js";
+import { divide, filledIn, isEvenBeam, respaced, smooth } from "./divide.js";
 import { legsAfter } from "./legs.js";
 import { widenedAtPlate } from "./loneRay.js";
 import { atEnd, atStart, beamLike, powerOf, sampleOf, shareOf } from "./samples.js";
@@ -29,16 +29,19 @@ const MANY_BEAMS = 2000;
 const NARROWEST_ECHO = 0.01;
 // A stand-in is dropped at this part of the power at which beams are pooled.
 const FAINTEST_STAND_IN = 2e-3;
+// So are all that are left, once together they have this part of it.
+const FAINTEST_POOL = 0.05;
 const STAND_IN_BOUNCES = 200;
 
 // Short of work, it stops splitting tubes so that the light still arrives, at this `risk` to it.
 const HURRY = { after: 0.6, risk: 0.1 };
 
 const isMainBranch = ({ intensity, parent }) => intensity > (parent?.endIntensity ?? 0) / 3;
-const spreadBy = ({ segment }) => sumOf(segment.spread, ({ power }) => power);
+const spreadBy = ({ segment: { spread } }) =>
+  spread.length === 0 ? 0 : sumOf(spread, ({ power }) => power);
 const spreads = ({ leg }) => leg.segment.spread.length > 0;
 const lostOnTheWay = (leg) => atStart(leg) - atEnd(leg) - spreadBy(leg);
-const lostInAll = (leg) => atStart(leg) - sumOf(leg.onward, atStart) - spreadBy(leg);
+const unspread = (leg) => atStart(leg) - spreadBy(leg);
 
 /** The group path between a ray's last two partial reflections. */
 function echoMm(segment) {
@@ -46,6 +49,19 @@ function echoMm(segment) {
   while (later.glassReflections === segment.glassReflections) later = later.parent;
   while (earlier.glassReflections >= later.glassReflections) earlier = earlier.parent;
   return later.groupMm - earlier.groupMm;
+}
+
+const beamOn = (beams, { branch }) => beams.find((beam) => beam.branch === branch);
+
+/** A beam for the branch of a `leg`, which has no rays yet. */
+function emptyBeam(model, before, places, leg) {
+  const samples = places.map(({ t, share, isPinned }) => sampleOf(t, share, null, isPinned));
+  const beam = beamLike(model, null, samples);
+  beam.before = before;
+  beam.branch = leg.branch;
+  beam.steps = null;
+  beam.dimmest = atStart(leg) / 4;
+  return beam;
 }
 
 class Follower {
@@ -79,6 +95,7 @@ class Follower {
     if (COARSER_AFTER.includes(++this.taken)) this.fineness = coarser(this.fineness);
   }
 
+  /** Returns the beam's power. */
   offer(beam) {
     const { fineness, power } = this;
     const { leg } = beam.samples.find((sample) => sample.leg !== null);
@@ -100,44 +117,51 @@ class Follower {
     } else {
       power.dropped += own;
     }
+    return own;
   }
 
   queueStandIns() {
     const { fineness } = this;
-    for (const { beam, power } of standInsFor(this.pooled.splice(0), fineness)) {
+    const pooled = this.pooled.splice(0);
+    if (
+      sumOf(pooled, ({ beam, power }) => power / beam.scale) <
+      FAINTEST_POOL * fineness.faintest
+    ) {
+      this.power.dropped += sumOf(pooled, ({ power }) => power);
+      return;
+    }
+    for (const { beam, power } of standInsFor(pooled, fineness)) {
       if (power < FAINTEST_STAND_IN * fineness.faintest * beam.scale) this.power.dropped += power;
       else this.enqueue(beam, power / beam.scale);
     }
   }
 
-  /** Queues a beam for each branch that some samples' rays take. */
+  /** Queues a beam for each branch that some samples' rays take, and returns their power. */
   offerBranches(model, before, places, legsOf) {
-    const beams = new Map();
-    places.forEach((place, i) => {
-      for (const leg of legsOf(place)) {
-        let beam = beams.get(leg.branch);
-        if (beam === undefined) {
-          const samples = places.map(({ t, share, isPinned }) =>
-            sampleOf(t, share, null, isPinned),
-          );
-          beam = beamLike(model, null, samples);
-          beam.before = before;
-          beam.branch = leg.branch;
-          beam.steps = null;
-          beam.dimmest = atStart(leg) / 4;
-          beams.set(leg.branch, beam);
-        }
+    const beams = [];
+    for (let i = 0; i < places.length; i++) {
+      const legs = legsOf(places[i]);
+      for (let j = 0; j < legs.length; j++) {
+        const leg = legs[j];
+        // Neighbours nearly always list their branches in the same order.
+        let beam =
+          j < beams.length && beams[j].branch === leg.branch ? beams[j] : beamOn(beams, leg);
+        if (beam === undefined) beams.push((beam = emptyBeam(model, before, places, leg)));
         beam.samples[i].leg = leg;
       }
-    });
-    beams.forEach((beam) => this.offer(beam));
+    }
+    let offered = 0;
+    for (let i = 0; i < beams.length; i++) offered += this.offer(beams[i]);
+    return offered;
   }
 
   goOn(given) {
     const { layout } = this;
     const strip = respaced(layout, given, this.fineness);
-    this.offerBranches(strip, strip.way, strip.samples, ({ leg }) => legsAfter(layout, leg));
-    this.power.absorbed += powerOf(strip, lostInAll);
+    const onward = this.offerBranches(strip, strip.way, strip.samples, ({ leg }) =>
+      legsAfter(layout, leg),
+    );
+    this.power.absorbed += powerOf(strip, unspread) - onward;
     return strip;
   }
 
@@ -157,11 +181,22 @@ class Follower {
     else this.spans.set(way, [span]);
   }
 
+  /** Gives a strip the rays that it needs for whatever will be read from it. */
+  refine(strip, lands, glows) {
+    const { layout, fineness } = this;
+    if (fineness.findsWaysOnly || isEvenBeam(strip)) return;
+    if (strip.family.isParallel && !strip.isStandIn)
+      strip.samples = filledIn(layout, strip, strip.samples, 1.5 / fineness.intervals);
+    const isRead = lands && layout.surfaces[strip.way.surface].isRead;
+    const isPlaced = fineness.keepsStrips || (isRead && layout.powerOn === null);
+    if (isRead || glows || isPlaced) smooth(layout, strip, fineness, isPlaced);
+  }
+
   take(strip) {
     const { layout, fineness } = this;
     const { ended, opening, isLoneRay } = strip.samples[0].leg.segment;
     const glows = strip.samples.some(spreads);
-    if (ended === ENDED.DETECTED || glows || fineness.keepsStrips) smooth(layout, strip, fineness);
+    this.refine(strip, ended === ENDED.DETECTED, glows);
     if (fineness.keepsStrips) this.strips.push(strip);
     const widened = isLoneRay ? widenedAtPlate(layout, strip) : null;
     if (widened !== null) {
@@ -202,7 +237,7 @@ class Follower {
           if (shareOf(strip) > 0) this.take(strip);
         }
       }
-      if (queue.size === 0) this.queueStandIns();
+      if (queue.size === 0 && this.pooled.length > 0) this.queueStandIns();
     }
   }
 }

@@ -1,16 +1,5 @@
 // Single rays, traced only as far as they are asked for.
-import { sumOf } from "../../basics/index.js";
-
-/**
- * One of the engine's segments, as a step of a Way.
- * @typedef {object} Leg
- * @property {object} segment
- * @property {number} branch  tells it from the other legs that leave the same point
- * @property {number} ending  equal for neighbours that start alike and end in the same way
- * @property {boolean} isGhost  whether it starts as a partial reflection at glass
- * @property {boolean} isFocused  whether it leaves an ideal lens or mirror
- * @property {number} highestOrder  of the gratings' orders that it has come by
- */
+import { ENDED } from "../../engine/index.js";
 
 // A coarse grating has thousands of orders, and those under this part of the ray are left out.
 const FAINTEST_ORDER = 2e-6;
@@ -20,23 +9,33 @@ const OF_AN_ORDER = ["parent", "x1", "y1", "dx", "dy", "kx", "ky", "intensity", 
 
 const workOf = ({ bends }) => (bends === null ? 1 : 1 + bends.length);
 
-export function legOf({ surfaces }, segment, before, branch, order = 0) {
-  const { surface, opening, ended, glassReflections } = segment;
-  const isGhost = glassReflections > (segment.parent?.glassReflections ?? 0);
-  const place = (opening + 1) * (surfaces.length + 1) + surface + 1;
-  return {
-    segment,
-    branch,
-    ending: (place * ENDINGS + ended) * 2 + Number(isGhost),
-    surface,
-    opening,
-    order,
-    isGhost,
-    isFocused: segment.focalMm !== 0,
-    highestOrder: Math.max(before === null ? 0 : before.highestOrder, Math.abs(order)),
-    onward: null,
-    cutOff: 0,
-  };
+/** One of the engine's segments, as a step of a Way. It is a class for the same reason as that is. */
+export class Leg {
+  constructor({ surfaces }, segment, before, branch, order = 0) {
+    const { surface, opening, ended, glassReflections } = segment;
+    const isGhost = glassReflections > (segment.parent?.glassReflections ?? 0);
+    const place = (opening + 1) * (surfaces.length + 1) + surface + 1;
+    this.segment = segment;
+    /** Tells it from the other legs that leave the same point. */
+    this.branch = branch;
+    /** Equal for neighbours that start alike and end in the same way. */
+    this.ending = (place * ENDINGS + ended) * 2 + Number(isGhost);
+    this.surface = surface;
+    this.opening = opening;
+    this.order = order;
+    /** Whether it starts as a partial reflection at glass. */
+    this.isGhost = isGhost;
+    /** Whether it leaves an ideal lens or mirror. */
+    this.isFocused = segment.focalMm !== 0;
+    /** The highest of the gratings' orders that it has come by. */
+    this.highestOrder = Math.max(before === null ? 0 : before.highestOrder, Math.abs(order));
+    /** All the legs after it, down to a `cutOff`, once they are traced. */
+    this.onward = null;
+    this.cutOff = 0;
+    /** The last leg after it to be traced alone, whose `sibling` is the one before that. */
+    this.probed = null;
+    this.sibling = null;
+  }
 }
 
 /** A leg of no length that lands in a grating as if in one opening, so that its ends can diffract. */
@@ -50,8 +49,8 @@ function orderInGrating(layout, segment, before) {
   atStart.spread = [];
   atStart.endIntensity = intensity;
   atStart.pathMm = pathMm - index * lengthMm;
-  const leg = legOf(layout, atStart, before, segment.branch, segment.order);
-  leg.onward = [legOf(layout, segment, leg, segment.wave)];
+  const leg = new Leg(layout, atStart, before, segment.branch, segment.order);
+  leg.onward = [new Leg(layout, segment, leg, segment.wave)];
   return leg;
 }
 
@@ -65,21 +64,23 @@ export function legsAfter(layout, leg, dimmest = 0) {
     : ROUNDING * segment.endIntensity;
   const segments = layout.tracer.next(segment, cutOff);
   const isInGrating = plate !== null && plate.isRuled && !segment.isLoneRay;
-  layout.budget.spent += sumOf(segments, workOf);
   leg.cutOff = hasOrders ? dimmest : 0;
-  // Behind an opening, branches are numbered as those of a fan that starts there.
-  leg.onward = segments.map((next) =>
-    isInGrating
+  leg.onward = segments.map((next) => {
+    layout.budget.spent += workOf(next);
+    // Behind an opening, branches are numbered as those of a fan that starts there.
+    return isInGrating
       ? orderInGrating(layout, next, leg)
-      : legOf(layout, next, leg, leg.opening < 0 ? next.branch : next.wave, next.order),
-  );
+      : new Leg(layout, next, leg, leg.opening < 0 ? next.branch : next.wave, next.order);
+  });
   return leg.onward;
 }
 
-export function firstLegs(layout, start) {
-  const segments = layout.tracer.first(start);
-  layout.budget.spent += 1 + sumOf(segments, workOf);
-  return segments.map((segment) => legOf(layout, segment, null, segment.wave));
+export function firstLegs(layout, start, hasPhase) {
+  layout.budget.spent += 1;
+  return layout.tracer.first(start, hasPhase).map((segment) => {
+    layout.budget.spent += workOf(segment);
+    return new Leg(layout, segment, null, segment.wave);
+  });
 }
 
 function legOn(legs, branch) {
@@ -87,18 +88,34 @@ function legOn(legs, branch) {
   return null;
 }
 
+/** One of the legs after another, or null. At a face the others are left untraced. */
+function legAfter(layout, leg, branch, dimmest) {
+  const { segment } = leg;
+  if (leg.onward !== null || segment.ended !== ENDED.FACE)
+    return legOn(legsAfter(layout, leg, dimmest), branch);
+  for (let known = leg.probed; known !== null; known = known.sibling)
+    if (known.branch === branch) return known;
+  const next = layout.tracer.nextBy(segment, branch, ROUNDING * segment.endIntensity);
+  if (next === null) return null;
+  layout.budget.spent += workOf(next);
+  const found = new Leg(layout, next, leg, branch);
+  found.sibling = leg.probed;
+  leg.probed = found;
+  return found;
+}
+
 /** The ray of a beam or strip at the place `t` in its family, or null if that goes another way. */
 export function legAt(layout, beam, t) {
-  const { family, before, branch, dimmest } = beam;
+  const { family, before, dimmest } = beam;
   const steps = (beam.steps ??= before.stepsAfter(family.root));
-  let legs = family.legsAt(t);
+  const branchAt = (i) => (i < steps.length ? steps[i].branch : beam.branch);
+  let leg = legOn(family.legsAt(t), branchAt(0));
   for (let i = 0; i < steps.length; i++) {
-    const leg = legOn(legs, steps[i].branch);
     if (leg === null || leg.ending !== steps[i].ending) return null;
-    legs = legsAfter(layout, leg, dimmest);
+    leg = legAfter(layout, leg, branchAt(i + 1), dimmest);
   }
   layout.budget.spent += 1 + (steps.length >> 4);
-  return legOn(legs, branch);
+  return leg;
 }
 
 /** The part of a segment's wave vector along the v of the flat sheet on which it ends. */

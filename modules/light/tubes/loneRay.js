@@ -3,7 +3,7 @@
 import { ENDED, openPartOf } from "../../engine/index.js";
 import { diffractingWindowMm } from "../../kinds/index.js";
 import { Family } from "./Family.js";
-import { heightAxisOf, legOf, sineOn } from "./legs.js";
+import { heightAxisOf, Leg, sineOn } from "./legs.js";
 import { beamLike, sampleOf, shareOf } from "./samples.js";
 
 export const LONE_RAY_MM = 1;
@@ -53,7 +53,7 @@ export function widenedAtPlate(layout, strip) {
   return Array.from(openings, ([opening, { from, to }]) => {
     const family = new Family(strip.before, (t) => {
       const segment = slidTo(leg.segment, from + t * (to - from), isRuled ? -1 : opening);
-      return [legOf(layout, segment, leg, leg.branch, leg.order)];
+      return [new Leg(layout, segment, leg, leg.branch, leg.order)];
     });
     const samples = [0, 1].map((t) => sampleOf(t, t, family.legsAt(t)[0]));
     // A grating takes its bars' part itself.

@@ -24,24 +24,42 @@ import { legAt } from "./legs.js";
 const MOST_DIRECT_BOUNCES = 6;
 const HIGHEST_DIRECT_ORDER = 8;
 
-export const sampleOf = (t, share, leg, isPinned = false) => ({ t, share, leg, isPinned });
+// Both are classes for the same reason as the engine's Segment.
+class Sample {
+  constructor(t, share, leg, isPinned) {
+    this.t = t;
+    this.share = share;
+    this.leg = leg;
+    this.isPinned = isPinned;
+  }
+}
+
+class Beam {
+  constructor(model, way, samples) {
+    this.family = model.family;
+    this.before = model.before;
+    this.branch = model.branch;
+    this.steps = model.steps;
+    this.dimmest = model.dimmest;
+    this.gain = model.gain;
+    this.scale = model.scale;
+    this.isStandIn = model.isStandIn;
+    this.way = way;
+    this.samples = samples;
+  }
+}
+
+export const sampleOf = (t, share, leg, isPinned = false) => new Sample(t, share, leg, isPinned);
 
 /** A beam or strip like `model`, in which some fields differ. */
-export const beamLike = (model, way, samples) => ({
-  family: model.family,
-  before: model.before,
-  branch: model.branch,
-  steps: model.steps,
-  dimmest: model.dimmest,
-  gain: model.gain,
-  scale: model.scale,
-  isStandIn: model.isStandIn,
-  way,
-  samples,
-});
+export const beamLike = (model, way, samples) => new Beam(model, way, samples);
 
-/** The greatest power of two that is no more than a number. */
-export const roundStep = (most) => 2 ** Math.floor(Math.log2(most));
+/** The greatest power of two, up to 1, that is no more than a positive number. */
+export function roundStep(most) {
+  let step = 1;
+  while (step > most) step /= 2;
+  return step;
+}
 
 /** A round place near the middle of a tube, whose ray other beams are likely to have traced part of. */
 function roundMiddle(a, b) {
@@ -66,8 +84,11 @@ export const tubePower = (a, b, intensityOf) =>
 
 export function powerOf({ samples, gain }, intensityOf) {
   let power = 0;
-  for (let i = 1; i < samples.length; i++) {
-    power += tubePower(samples[i - 1], samples[i], intensityOf);
+  for (let i = 0, before = 0; i < samples.length; i++) {
+    const { leg, share } = samples[i];
+    const intensity = leg === null ? 0 : intensityOf(leg);
+    if (i > 0) power += ((before + intensity) / 2) * (share - samples[i - 1].share);
+    before = intensity;
   }
   return power * gain;
 }
@@ -93,14 +114,14 @@ export const isDirect = (leg, { directReflections }) =>
 
 /** For each tube, how far from the mean of its ends a value at its middle is likely to be. */
 export function bulgesOf(samples, values) {
-  const bulges = new Array(samples.length - 1).fill(0);
+  const bulges = [0];
   for (let i = 1; i + 1 < samples.length; i++) {
     const before = samples[i].t - samples[i - 1].t;
     const after = samples[i + 1].t - samples[i].t;
     const kink = (values[i + 1] - values[i]) / after - (values[i] - values[i - 1]) / before;
     const bend = Math.abs(kink) / (before + after) / 4 || 0;
     bulges[i - 1] = Math.max(bulges[i - 1], bend * before * before);
-    bulges[i] = bend * after * after;
+    bulges.push(bend * after * after);
   }
   return bulges;
 }

@@ -15,6 +15,7 @@ import { TubeWave } from "./TubeWave.js";
  * @property {?number[]} jones  the source's field, as a matrix whose columns do not interfere
  * @property {number} sliceWidth  how much of a wider light the family stands for; 0 if it is whole
  * @property {number} sliceShift  from the family to the middle of that slice
+ * @property {?object[]} sharedFans  those that other slices of that light have traced from openings
  */
 
 const { abs, sign } = Math;

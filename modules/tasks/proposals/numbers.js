@@ -96,7 +96,8 @@ export function targetOf(name, { value: signed, label }, { scheme, controls }) {
     .flatMap((control) =>
       settingsOf(control, scheme)
         .reverse()
-        .filter((_, i) => i % 2 === 1),
+        .filter((_, i) => i % 2 === 1)
+        .map((it) => ({ ...it, control })),
     )
     .find(({ elements }) => isWorthIt(readOne(value, elements)));
   if (!setting) return null;
@@ -104,6 +105,7 @@ export function targetOf(name, { value: signed, label }, { scheme, controls }) {
   return {
     name,
     kind: "reach",
+    solvedBy: [controls.indexOf(setting.control), { values: [setting.value] }],
     prompt: phrase("tasks:ask.target", { label }),
     readouts: [
       { value, label },

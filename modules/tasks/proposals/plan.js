@@ -70,7 +70,16 @@ function nameMark(element, label) {
 
 /** One of a topic's questions as a task holds it, and what else must hold for it to be fair. */
 function proposalOf(topic, written, { scheme: { elements }, controls, hidden }) {
-  const { name, needs = [], about = topic.about, when, isFair, isMystery, ...fields } = written;
+  const {
+    name,
+    needs = [],
+    about = topic.about,
+    when,
+    isFair,
+    isMystery,
+    solvedBy,
+    ...fields
+  } = written;
   const { kind, light = LIGHT[kind] ?? "on", prompt = phrase(`tasks:ask.${name}`) } = fields;
   const label =
     elements.some((it) => it !== about && it.kind === about?.kind) && elementLabel(about, elements);
@@ -80,6 +89,7 @@ function proposalOf(topic, written, { scheme: { elements }, controls, hidden }) 
   ];
   return {
     isMystery,
+    solvedBy,
     isFair: when ? ({ scheme }) => readOne(when, scheme.elements) : isFair,
     question: {
       id: `${kind}-${name}`,

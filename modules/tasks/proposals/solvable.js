@@ -37,9 +37,10 @@ async function canBeReached(step, solutions) {
   return false;
 }
 
-export async function isSolvable({ question, isFair = () => true }, scheme, varied) {
+export async function isSolvable({ question, isFair = () => true, solvedBy }, scheme, varied) {
   const read = readOrNull(question, scheme, varied);
   if (!read || !(await isFair(read))) return false;
+  if (solvedBy && solutionsOf(question).size === 0) solutionsOf(question).set(...solvedBy);
   if (read.kind === "reach") return canBeReached(read, solutionsOf(question));
   return Boolean(read.puzzle) || (await auditStep(read)).length === 0;
 }

@@ -1,6 +1,6 @@
 // What the topics are written with.
-import { directionOf, RADIANS_PER_DEGREE, roundToDecimals } from "../../basics/index.js";
-import { imagingOf } from "../../instruments/index.js";
+import { directionOf, memoized, RADIANS_PER_DEGREE, roundToDecimals } from "../../basics/index.js";
+import { imagingOf, measureInSlices } from "../../instruments/index.js";
 import { isBirefringent, isDiffractor, isGraded } from "../../kinds/index.js";
 import { readQuantities } from "../../quantities/index.js";
 import { phrase } from "../../text/index.js";
@@ -28,6 +28,7 @@ import { phrase } from "../../text/index.js";
  */
 
 const LEAST_REFLECTANCE = 0.7;
+const MOST_SLICES = 8;
 
 export const asinDeg = (sine) => Math.asin(sine) / RADIANS_PER_DEGREE;
 
@@ -67,9 +68,11 @@ export function isPredictable(element) {
   return !spreads && ![isDiffractor, isBirefringent, isGraded].some((is) => is(element));
 }
 
-/** A dye or a haze makes each reading too slow to take the many that a search needs. */
-export const isQuickToRead = (elements) =>
-  !elements.some(({ props }) => props.fluorescent || props.scatterPerMm > 0);
+/** Whether a reading takes so little work that a search can take many. With a dye it does not. */
+export const isQuickToRead = memoized((elements) => {
+  const steps = measureInSlices(elements);
+  return Array.from({ length: MOST_SLICES }).some(() => steps.next().done);
+});
 
 export const elementsMetBy = ({ rays, landings }) =>
   landings.map((i) => rays.elements[rays.element[i]]);
