@@ -249,3 +249,10 @@ test("every example that offers Picture has one, and every lens and telescope of
       );
   }
 });
+
+test("with no lens, an Object lights the whole screen, as cos³ θ", () => {
+  const { pixels } = shoot([object({ x: -200, y: -20 }), screen()], { isDraft: false });
+  const lightAt = (pixel) => decoded(pixels.data[4 * pixel * (SIZE + 1) + 1] / 255);
+  const cornerMm = Math.SQRT2 * 30 * (1 - 12 / SIZE);
+  assertNear(lightAt(6) / lightAt(SIZE / 2), (200 / Math.hypot(200, cornerMm)) ** 3, 0.05);
+});

@@ -125,6 +125,30 @@ test("in glass light is slower and shorter by n, keeps its frequency, and adds n
   );
 });
 
+test("a textbook lens or mirror brings every ray to its image by the same optical path", () => {
+  const arrow = { id: "arrow", kind: "source", x: -90, props: { mode: "object", heightMm: 10 } };
+  const beam = laser({ x: -90, beamWidthMm: 40, rayCount: 3 });
+  const lens = { id: "lens", kind: "lens", props: { idealFocalMm: 60, widthMm: 60 } };
+  const mirror = { id: "mirror", kind: "mirror", props: { curvatureMm: -120, ideal: true } };
+  const throughCentre = Math.hypot(90, 10) + Math.hypot(180, 20);
+  for (const [source, optic, [x, y], pathMm] of [
+    [arrow, lens, [180, -20], throughCentre],
+    [arrow, mirror, [-180, -20], throughCentre],
+    [beam, lens, [60, 0], 150],
+  ]) {
+    const rays = lit([
+      source,
+      optic,
+      { id: "screen", kind: "screen", x, y, props: { lengthMm: 4 } },
+    ]);
+    const landed = [...rays.element.keys()].filter((i) => rays.element[i] === 2);
+    assertAt(
+      landed.map((i) => describeWave(rays, i).opticalPathMm),
+      [pathMm, pathMm, pathMm],
+    );
+  }
+});
+
 test("the speed follows the polarization in a crystal, and the height in a graded medium", () => {
   function indexIn(body, fields) {
     const rays = lit([laser(fields), body]);

@@ -52,6 +52,16 @@ const over = (elementId, numberId, from, to, more) => ({
 const analyzer = (fields) => filter("analyzer", { mode: "polarizer", ...fields });
 const malus = (fields) => [laser(linear(0)), analyzer(fields), detector("=1+1", { x: 50 })];
 
+test("an interferometer's mirror is swept finely enough to show its true fringes", () => {
+  const michelson = exampleElements("michelson");
+  const result = run(michelson, over("moving-mirror", "x"));
+  assertCurve(result, (x) => Math.cos((2 * Math.PI * (x - 56)) / 532e-6) ** 2, 1e-3);
+  assert.deepEqual([result.plan.from, result.plan.to], [55.999, 56.001]);
+
+  const oneArm = michelson.filter(({ id }) => id !== "fixed-mirror");
+  assert.equal(planSweep(oneArm, over("moving-mirror", "x")).to, 76);
+});
+
 test("a detector behind a turning polarizer follows Malus's law", () => {
   const progress = [];
   const result = run(malus(), over("analyzer", "axis"), ({ part }) => progress.push(part));

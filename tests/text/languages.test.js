@@ -4,6 +4,7 @@ import { afterEach, test } from "node:test";
 import { preset } from "../../app/content/course/parts.js";
 import { matcherFor } from "../../app/utils/search.js";
 import { createCompute } from "../../modules/compute/index.js";
+import { traceRays } from "../../modules/engine/index.js";
 import { findFoci, focusLabel } from "../../modules/instruments/index.js";
 import {
   adoptLanguage,
@@ -171,4 +172,16 @@ test("the image's focus is behind a converging lens and before a diverging one, 
       [x],
     );
   }
+});
+
+test("behind a folding mirror, the image's focus is where the light goes", () => {
+  speak("fr-CA", { textbook: { points: { imageFocus: "F{{mark}}′" } } });
+  const elements = [
+    preset("laser", "laser", { x: -100, y: 200, angleDeg: -45 }),
+    preset("plane-mirror", "fold", { x: 100, angleDeg: -22.5 }),
+    preset("converging-lens", "lens"),
+  ];
+  const rays = traceRays(elements);
+  const primed = findFoci(elements).foci.find((it) => focusLabel(it, elements, rays) === "F′");
+  assert.equal(Math.round(primed.point[0]), -60);
 });

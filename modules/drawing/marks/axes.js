@@ -40,9 +40,9 @@ function focusShapes(foci, frame, labelOf = ({ name }) => name) {
     });
 }
 
-export function axisShapes(elements, frame, { hidesFoci = false } = {}) {
+export function axisShapes(elements, frame, { rays, hidesFoci = false } = {}) {
   const { axes, foci } = findFoci(elements);
-  const labelOf = (focus) => focusLabel(focus, elements);
+  const labelOf = (focus) => focusLabel(focus, elements, rays);
   return [axisLines(axes, frame), ...focusShapes(hidesFoci ? [] : foci, frame, labelOf)];
 }
 

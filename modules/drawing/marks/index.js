@@ -25,7 +25,7 @@ export function overlayShapes(
   { readings = NO_READINGS, covered = [] } = {},
 ) {
   const lettered = [
-    ...(overlays.axis ? axisShapes(elements, frame) : []),
+    ...(overlays.axis ? axisShapes(elements, frame, { rays }) : []),
     ...(overlays.equation ? distanceShapes(rays, frame) : []),
   ];
   const taken = [...covered, ...lettered.filter(({ type }) => type === "text").map(textBox)];

@@ -1,7 +1,8 @@
 // Where no image forms, the light is a patch: a beam's round spot, a lamp's glow, a card's shadow.
 import { sumOf } from "../../basics/index.js";
 import { linearRgb } from "../../drawing/index.js";
-import { lightOf } from "../../engine/index.js";
+import { lightOf, targetOf } from "../../engine/index.js";
+import { isObject, takesReadings } from "../../kinds/index.js";
 import { beamsOf, isSent, widened } from "../beams.js";
 import { createSurface } from "../rays/surface.js";
 import { courseOf, forwardPath } from "../routes/course.js";
@@ -15,6 +16,7 @@ const EFFORT = { draft: { rays: 2048, slices: 8 }, final: { rays: 32_768, slices
 const FEWEST_RAYS = 128;
 /** Light is caught beyond the screen's edge too, so that its dots do not thin out there. */
 const OVERHANG = 1.15;
+const PAST_THE_CORNERS = 1.8;
 
 /** One set of rays carries all of a source's colours, unless they land over `pixelMm` apart. */
 function bandsOfLight({ props: { wavelengthsNm } }, pupil, pilotNm, pixelMm) {
@@ -26,13 +28,23 @@ function bandsOfLight({ props: { wavelengthsNm } }, pupil, pilotNm, pixelMm) {
   });
 }
 
+/** An Object that aims at the screen itself must light it to its corners, and not in a round spot. */
+function lightFrom(source, { elements }) {
+  const light = widened(lightOf(source, elements));
+  const target = isObject(source) && targetOf(source, elements);
+  if (!target || !takesReadings(target)) return light;
+  const spreadDeg = Math.min(360, PAST_THE_CORNERS * light.props.spreadDeg);
+  const beamWidthMm = PAST_THE_CORNERS * light.props.beamWidthMm;
+  return { ...light, props: { ...light.props, spreadDeg, beamWidthMm } };
+}
+
 export function* patchPicture(ways, stage, { size, isDraft, loupe, held }) {
   const { rays, slices } = isDraft ? EFFORT.draft : EFFORT.final;
   const { end } = courseOf(ways[0], stage);
   const frame = underLoupe(wholeFrame(end, ownUpOf(end) ?? end.way), loupe);
   const film = createFilm(size);
   for (const way of ways) {
-    const light = widened(lightOf(way.source, stage.elements));
+    const light = lightFrom(way.source, stage);
     const course = courseOf(way, stage);
     const path = forwardPath({
       ...course,

@@ -1,4 +1,5 @@
 import { between, distance, originOf, toWorld } from "../../basics/index.js";
+import { startOf } from "../../engine/index.js";
 import {
   hasOpticalAxis,
   isBlock,
@@ -174,11 +175,19 @@ const POINT_IDS = {
   C: ["centreOfCurvature"],
 };
 
+/** Where the first ray to meet an optic comes from; with none, the first source, or else the left. */
+function litFrom(optic, elements, rays) {
+  const arriving = rays?.element.findIndex((index) => rays.elements[index]?.id === optic.id);
+  if (arriving >= 0) return startOf(rays, arriving);
+  const source = elements.find((it) => it.enabled && isSource(it));
+  return source ? originOf(source) : [optic.x - 1, optic.y];
+}
+
 /** A focus as the language's textbooks letter it. Some tell the image's focus, F′, from the object's. */
-export function focusLabel({ name, elementId, lightDeg }, elements) {
+export function focusLabel({ name, elementId, lightDeg }, elements, rays) {
   const [, letters, mark] = /(2?[FC])(.*)/.exec(name);
   const optic = elements.find(({ id }) => id === elementId);
-  const { x = optic.x - 1, y = optic.y } = elements.find((it) => it.enabled && isSource(it)) ?? {};
+  const [x, y] = litFrom(optic, elements, rays);
   const isOfImage =
     lightDeg !== undefined && along(axisOf({ ...optic, angleDeg: lightDeg }), x, y) < 0;
   return t(`textbook:points.${POINT_IDS[letters][Number(isOfImage)]}`, { mark });

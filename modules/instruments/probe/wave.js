@@ -3,6 +3,7 @@ import { createTracer, endsOf } from "../../engine/index.js";
 import { gradedIndex, isBirefringent, isGraded } from "../../kinds/index.js";
 import { indexAt } from "../../materials/index.js";
 import { pathFrom, pathTo } from "../paths.js";
+import { focusingPathMm } from "./focusing.js";
 
 const LIGHT_SPEED_M_PER_S = 299_792_458;
 
@@ -48,7 +49,7 @@ export function describeWave(rays, i) {
     wavelengthNm: rays.wavelengthNm[i] / index,
     opticalPathMm: sumOf(
       pathTo(rays, last),
-      (k) => indexAlong(rays, k) * distance(...endsOf(rays, k)),
+      (k) => indexAlong(rays, k) * (focusingPathMm(rays, k) + distance(...endsOf(rays, k))),
     ),
     pathEnd: rays.elements[rays.element[last]] ?? null,
   };
