@@ -34,7 +34,7 @@ const wordsInCode = [
   `TemplateElement:not(:first-child)[value.raw=${LATER_PROSE}]`,
 ].map((selector) => ({
   selector: `${selector}:not(${FOR_CODE})`,
-  message: "Words that users read come from modules/text. See docs/text.md.",
+  message: "Words that users read come from modules/text. See docs/contributing/text.md.",
 }));
 
 export default defineConfig([

@@ -1,5 +1,5 @@
 // Everything that outlasts the app. Loading, writing, other tabs, backups and Reset progress all
-// follow from these two lists; see docs/saving-and-sharing.md.
+// follow from these two lists; see docs/contributing/storage.md.
 import { storedAnswers } from "./answersSlice.js";
 import { storedLessons, storedPractice } from "./courseSlices.js";
 import { savedSchemes } from "./library/savedSchemes.js";

@@ -1,5 +1,5 @@
-// Heavy work, away from the thread that draws. jobs.js names the jobs, and docs/compute.md has the
-// rules.
+// Heavy work, away from the thread that draws. jobs.js names the jobs, and
+// docs/contributing/screens.md has the rules.
 //
 //   createCompute({connect, loadJobs}).run(name, input, {signal, onProgress}) → a promise of the result
 //   followJob(compute, name, onChange) → {update(input), stop()}, for input that keeps changing

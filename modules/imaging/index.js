@@ -1,5 +1,5 @@
 // Skew rays along the routes that the flat tracer finds, and the pictures that they make. The board
-// is the plane z = 0. docs/picture.md has the method and its limits.
+// is the plane z = 0. docs/contributing/methods.md has the method.
 //
 //   spotsOf(elements)          each source's spot on each screen, and its share of the light by area
 //   pictureOf({elements, …})   a generator that returns what lands on a screen, or what an eye sees

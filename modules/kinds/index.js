@@ -1,5 +1,5 @@
 // The ten kinds of element. Each has one file in table/, with its fields, rules, shape, role, traits
-// and modes. docs/adding-a-mode.md shows how to add to them.
+// and modes. docs/contributing/adding-a-mode.md shows how to add to them.
 import * as field from "./fields/types.js";
 
 export { field };

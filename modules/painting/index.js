@@ -1,5 +1,5 @@
 // The continuous light as Glow or as Waves. It is heavy, so the app reaches it only as a job.
-// docs/glow-and-waves.md has the method and its limits.
+// docs/contributing/methods.md has the method.
 //
 //   paintLight({elements, frame, brightness, format, isDraft, isForPrint}) → a generator that pauses,
 //     then returns a PaintedLight. The frame's `light` says which of the two it is.

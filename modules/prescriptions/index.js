@@ -1,5 +1,5 @@
 // A lens as its designer lists it, surface by surface, and the same lens as elements.
-// docs/importing.md describes the list.
+// docs/scripts.md describes the list.
 export { benchOf } from "./bench.js";
 export { firstOrderOf } from "./firstOrder.js";
 export { focusingRowOf, freedomsOf, isFocusing, USUALLY_HELD, USUALLY_VARIED } from "./freedoms.js";

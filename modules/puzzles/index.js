@@ -1,4 +1,4 @@
-// The rules of the puzzles, free of React. docs/puzzles.md has the rules in words.
+// The rules of the puzzles, free of React. docs/learning.md has the rules in words.
 // Points are [x, y] in millimetres. `pieces` are the whole elements that the player has placed.
 //
 // A PUZZLE (app/content/puzzles)

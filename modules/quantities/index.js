@@ -1,4 +1,5 @@
-// Named quantities of a scheme, and arithmetic on them, as plain data. docs/quantities.md lists them.
+// Named quantities of a scheme, and arithmetic on them, as plain data.
+// docs/contributing/quantities.md lists them.
 //
 //   readQuantities([["sin", ["incidence", "laser"]]], elements) → [0.5]
 export { formulaProblem } from "./check.js";

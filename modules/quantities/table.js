@@ -1,5 +1,5 @@
 // Every named quantity. A new one is a row here, a name in quantities.json and a line in
-// docs/quantities.md.
+// docs/contributing/quantities.md.
 import { RADIANS_PER_DEGREE, spreadOf } from "../basics/index.js";
 import { polarizationOf } from "../engine/index.js";
 import { deviationOf, focalLengths } from "../instruments/index.js";

@@ -1,5 +1,5 @@
 // Steps: one thing to do on a board, as plain data that the engine marks. Lessons, practice and tasks
-// are made of them. docs/adding-a-lesson.md has the format.
+// are made of them. docs/contributing/adding-a-lesson.md has the format.
 //
 //   const step = readStep(data);                 or a PhrasedError that is fit to show
 //   const verdict = await judge(step, readAnswer(step, given));

@@ -1,5 +1,5 @@
 // Every word and number that users read. A topic's messages are one file, en/<topic>.json; see
-// docs/text.md.
+// docs/contributing/text.md.
 
 export { toCsv } from "./csv.js";
 export {

@@ -1,4 +1,4 @@
-// Lists what a translation needs, and stamps what is done. See docs/adding-a-language.md.
+// Lists what a translation needs, and stamps what is done. See docs/contributing/adding-a-language.md.
 //
 //   npm run translations -- [language] [file, folder or key…] [--stamp | --still-right]
 import { parseArgs } from "node:util";

@@ -1,4 +1,4 @@
-// With TOUR_PICTURES=folder, these also photograph every stop. docs/adding-a-language.md has the command.
+// With TOUR_PICTURES=folder, these also photograph every stop. docs/contributing/adding-a-language.md has the command.
 import { expectAccessible } from "./support/accessibility.js";
 import { storageDump } from "./support/library.js";
 import { SCREENS } from "./support/screens.js";

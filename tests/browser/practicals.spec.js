@@ -1,4 +1,4 @@
-// The five practicals with Studio's instruments, as docs/practicals.md sets them up.
+// The five practicals with Studio's instruments, as docs/teaching.md sets them up.
 
 import { readFile } from "node:fs/promises";
 

@@ -1,4 +1,4 @@
-// The three practicals of docs/results.md, by touch on a phone, with the presets as they come.
+// The three practicals of docs/teaching.md, by touch on a phone, with the presets as they come.
 
 import { expectAccessible } from "./support/accessibility.js";
 import { board, centreOf, dragOnBoard, tapBoard, touchDrag } from "./support/board.js";

@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
+import jpeg from "jpeg-js";
+
 import * as fc from "fast-check";
 
 import { runToEnd } from "../../modules/basics/index.js";
@@ -44,7 +46,11 @@ test("a name that was garbled before it was exported still opens", async () => {
 test("a file of another kind is named as such, whatever it is called", async () => {
   const svg = runToEnd(exportBoard({ scheme: SCHEME }));
   await refuses(readFileSync("assets/mark.png"), "lab.json", /is a picture/);
-  await refuses(readFileSync("docs/pictures/desktop.jpg"), "lab.json", /is a picture/);
+  await refuses(
+    jpeg.encode({ width: 1, height: 1, data: new Uint8Array(4) }).data,
+    "lab.json",
+    /is a picture/,
+  );
   await refuses(`<?xml version="1.0"?>\n${svg}`, "lab.json", /is an SVG picture/);
   await assert.rejects(importText(svg), /is an SVG picture/);
   await refuses("%PDF-1.7\n", "lab.json", /is a PDF/);

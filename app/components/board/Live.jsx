@@ -1,6 +1,6 @@
 // What follows a finger, without a render of anything around it. A browser's nodes are written
 // directly. On a phone, only these leaves render, all in one commit: `setNativeProps` would clone and
-// mount the whole tree once for every path. docs/board.md has the sources.
+// mount the whole tree once for every path. docs/contributing/screens.md has the sources.
 import { memo, useLayoutEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 import { G } from "react-native-svg";

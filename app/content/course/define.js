@@ -1,5 +1,5 @@
 // Turns what authors write into units, lessons and steps, each with the keys of its words.
-// docs/adding-a-lesson.md shows them in use.
+// docs/contributing/adding-a-lesson.md shows them in use.
 import { memoized } from "../../../modules/basics/index.js";
 import { createScheme } from "../../../modules/scheme/index.js";
 import { readStep } from "../../../modules/steps/index.js";

@@ -1,4 +1,4 @@
-// What examples are written with. docs/adding-an-example.md shows them in use.
+// What examples are written with. docs/contributing/adding-an-example.md shows them in use.
 import { headingDeg, toWorld, turnDeg } from "../../../modules/basics/index.js";
 import { GLASSES } from "../../../modules/materials/index.js";
 

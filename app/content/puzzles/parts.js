@@ -1,4 +1,4 @@
-// What puzzles are written with. docs/puzzles.md shows them in use.
+// What puzzles are written with. docs/contributing/adding-a-puzzle.md shows them in use.
 // A part is `{kind, label, props}`: an element that has no place yet. In a toolkit, its label names
 // one of the `pieces` in puzzleBoards.json.
 import {
