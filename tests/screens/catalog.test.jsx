@@ -15,7 +15,7 @@ test("a topic chip leads to an example, whose experiment asks first and answers 
   const { user } = await renderApp();
   await user.press(screen.getByRole("radio", { name: "Shadows" }));
   await user.press(await screen.findByLabelText("Shadow, Other"));
-  await user.press(await screen.findByRole("button", { name: "Move the card to the lamp" }));
+  await user.press(await screen.findByRole("button", { name: "Move the card towards the lamp" }));
   expect(screen.queryByText(/twice as high/)).toBeNull();
   await user.press(screen.getByRole("button", { name: "It gets larger" }));
   expect(screen.getByText("As you predicted")).toBeOnTheScreen();
