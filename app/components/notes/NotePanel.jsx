@@ -15,7 +15,7 @@ import Experiment from "./Experiment.jsx";
 import Note from "./Note.jsx";
 import useStyles from "./notes.styles.js";
 
-// A drag renders the panel a few times a second, and must not parse the note again.
+// A drag renders the panel again and again, and must not parse the note again.
 const Prose = memo(function Prose({ example, notation }) {
   return <Note markdown={noteOf(example, notation)} />;
 });
