@@ -64,8 +64,6 @@ export function flipped(element) {
 
 export const canFlip = (element) => flipped(element) !== element;
 
-export const roleOf = (element) => modeOf(element).role;
-
 export const shapeOf = (element) => modeOf(element).shape(element.props);
 
 /** Runs of [u, v] points: one closed run for a body, and an open run for each curve of a sheet. */

@@ -10,7 +10,6 @@ export {
   findProblem,
   flipped,
   outlineOf,
-  roleOf,
   shapeOf,
   withDefaults,
   worldOutlineOf,

@@ -1,7 +1,7 @@
 // Readers of the continuous light on a screen or detector. All are generators.
 import { sumOf } from "../basics/index.js";
 import { hitOn, profileInSlices, readPatternAt } from "../instruments/index.js";
-import { hasOpenings } from "../kinds/index.js";
+import { isWall } from "../kinds/index.js";
 import { followLight } from "../light/index.js";
 
 const CELLS = 2001;
@@ -58,8 +58,6 @@ export function* centralWidth(screen, _options, bench) {
   });
   return from > 0 && to < CELLS - 1 ? placeOf(pattern, to) - placeOf(pattern, from) : null;
 }
-
-const isWall = (element) => hasOpenings(element) && element.props.count === 0;
 
 /** `read([from, to] | null)` gets the stretch that an `element`, or else the walls, darken so much. */
 export const ofShade = (shade, read) =>

@@ -6,7 +6,7 @@ import { ENDED } from "../engine/index.js";
 const FAINTEST_COUNTED = 0.05;
 
 /** For each segment, the leg that it lies on, from 1. A curve is one leg of many segments. */
-const legsOf = memoized(({ count, parent, ended }) => {
+const legNumbersOf = memoized(({ count, parent, ended }) => {
   const legs = new Uint32Array(count);
   for (let i = 0; i < count; i++) {
     const from = parent[i];
@@ -17,7 +17,7 @@ const legsOf = memoized(({ count, parent, ended }) => {
 
 /** The most legs that any bright ray has. */
 export const legCountOf = (rays) =>
-  legsOf(rays).reduce(
+  legNumbersOf(rays).reduce(
     (most, leg, i) => (rays.intensity[i] >= FAINTEST_COUNTED ? Math.max(most, leg) : most),
     0,
   );
@@ -26,7 +26,7 @@ export const legCountOf = (rays) =>
 export function withFirstLegs(rays, count) {
   const places = new Int32Array(rays.count);
   const kept = [];
-  legsOf(rays).forEach((leg, i) => {
+  legNumbersOf(rays).forEach((leg, i) => {
     places[i] = kept.length;
     if (leg <= count) kept.push(i);
   });

@@ -48,7 +48,7 @@ function refractionParts(face) {
 }
 
 /** Snell's law or the law of reflection, for a `face` as the engine's describeFace gives it. */
-export function surfaceWorking(face, { id = "surface", elementId = null, title = null } = {}) {
+function surfaceWorking(face, { id = "surface", elementId = null, title = null } = {}) {
   const { notes = [], ...parts } = (face.isInterface ? refractionParts : reflectionParts)(face);
   return working({
     id,

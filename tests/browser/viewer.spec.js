@@ -149,7 +149,9 @@ test("it draws only on a change, and frees the bench that it replaces", async ({
     count.createTexture - count.deleteTexture,
   ];
   const atFirst = await calls();
-  await page.waitForTimeout(500);
+  await benchCanvas(page).evaluate(async () => {
+    for (let frame = 0; frame < 30; frame++) await new Promise(requestAnimationFrame);
+  });
   expect(await calls()).toEqual(atFirst);
 
   // The same request again, delivered as Android's WebView delivers it.

@@ -191,7 +191,7 @@ test("a mode that no registry lists is drawn and modelled from its outline", (t)
   t.mock.method(KINDS.lens, "pickMode", () => "unlisted");
   t.after(() => delete modes.unlisted);
   for (const like of ["screen", "prism"].map((kind) => withDefaults({ id: "like", kind }))) {
-    const [role, shape] = [kinds.roleOf(like), () => kinds.shapeOf(like)];
+    const [role, shape] = [kinds.modeOf(like).role, () => kinds.shapeOf(like)];
     modes.unlisted = { ...modes.ideal, id: "unlisted", role, shape };
     const element = withDefaults({ id: "it", kind: "lens" });
     assertDrawn(elementShapes(element, HOME));

@@ -9,7 +9,7 @@ import {
   findProblem,
   flipped,
   KIND_NAMES,
-  roleOf,
+  modeOf,
   withDefaults,
   worldOutlineOf,
 } from "../../modules/kinds/index.js";
@@ -55,7 +55,7 @@ test("index and Abbe number give each catalogued glass's Cauchy terms, and back"
 test("an unknown role or mode fails at once", () => {
   assert.throws(() => defineKind("lens", { fields: {}, role: undefined }), /unknown role/);
   const filter = withDefaults({ id: "a", kind: "filter", props: { mode: "hologram" } });
-  assert.throws(() => roleOf(filter), /no mode filter\.hologram/);
+  assert.throws(() => modeOf(filter), /no mode filter\.hologram/);
 });
 
 test("an element goes by its own name, unless that is blank", () => {

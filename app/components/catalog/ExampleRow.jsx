@@ -17,7 +17,7 @@ const CARDS_PER_STEP = 3;
 const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** The whole catalog, in its order, as one row that runs from edge to edge. */
-export default function ExampleRow({ style }) {
+export default function ExampleRow() {
   const styles = useStyles();
   const { space, widths } = useTheme();
   const { hasMouse } = useServices().device;
@@ -41,7 +41,7 @@ export default function ExampleRow({ style }) {
   }
 
   return (
-    <View style={style}>
+    <View>
       <View style={styles.rowHeader}>
         <SectionLabel style={styles.rowTitle}>{t("catalog:row.title")}</SectionLabel>
         {hasMouse && (

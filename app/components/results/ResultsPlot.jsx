@@ -11,16 +11,13 @@ import Remark from "../measure/Remark.jsx";
 import useStyles from "./results.styles.js";
 
 /**
- * `[x, y]` readings in their kept units, against two Axes as in modules/results. If it is to `fit`
- * a line, the gradient and intercept stand under it.
+ * `[x, y]` readings in their kept units, against two Axes as in modules/results. The gradient and
+ * intercept of their line stand under it.
  */
-export default function ResultsPlot({ points, x, y, fit = true }) {
+export default function ResultsPlot({ points, x, y }) {
   const styles = useStyles();
   const units = useUnits();
-  const graph = useMemo(
-    () => ({ ...graphOf({ points, x, y }, units), ...(!fit && { line: null }) }),
-    [points, x, y, fit, units],
-  );
+  const graph = useMemo(() => graphOf({ points, x, y }, units), [points, x, y, units]);
   const { line, figures, titles } = graph;
   const count = graph.points.length;
   const labels = { gradient: t("results:graph.gradient"), intercept: t("results:graph.intercept") };
@@ -33,7 +30,7 @@ export default function ResultsPlot({ points, x, y, fit = true }) {
         label={t("results:graph.figure", { ...titles, count })}
       />
       {line && <Metrics halves readings={figures} labels={labels} />}
-      {fit && !line && <Remark>{t("results:graph.noLine")}</Remark>}
+      {!line && <Remark>{t("results:graph.noLine")}</Remark>}
       {line && !line.isStraight && <Remark>{t("results:graph.curved")}</Remark>}
       {count < points.length && (
         <Remark>{t("results:graph.leftOut", { count: points.length - count })}</Remark>
