@@ -3,8 +3,8 @@ import { t } from "../../modules/text/index.js";
 const ACCENTS_AND_EMPHASIS = /[\u0300-\u036f*]/g;
 // Letters that Unicode does not take apart.
 const LIGATURES = { æ: "ae", œ: "oe", ß: "ss" };
-// A little word that leans on the next, as in "l’eau", is no part of it.
-const ELISION = /\b(?:[cdjlmnst]|qu)['’](?=[aeiouhy])/g;
+// A little word that leans on the next, as in "l’eau": a word of its own, which a query may get wrong.
+const ELISION = /\b([cdjlmnst]|qu)['’](?=[aeiouhy])/g;
 const PUNCTUATION = /[\s!-/:-@[-`{-\u00bf\u2000-\u206f\u2212\u3000-\u303f]+/g;
 // Chinese and Japanese have no spaces, so each of their characters counts as a word.
 const CHARACTER_OR_NUMBER = /[\u3040-\u30ff\u3400-\u9fff]|\d+/g;
@@ -13,14 +13,17 @@ const CHARACTER_OR_NUMBER = /[\u3040-\u30ff\u3400-\u9fff]|\d+/g;
 const FOUND_INSIDE_WORDS = 4;
 const STEM_OF_LONGER_WORDS = 5;
 
-/** A text's words, one space apart, without case, accents or punctuation. */
-const fold = (text) =>
+const plainLetters = (text) =>
   text
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENTS_AND_EMPHASIS, "")
-    .replace(/[æœß]/g, (letter) => LIGATURES[letter])
-    .replace(ELISION, "")
+    .replace(/[æœß]/g, (letter) => LIGATURES[letter]);
+
+/** A text's words, one space apart, without case, accents or punctuation. */
+const fold = (text) =>
+  plainLetters(text)
+    .replace(ELISION, "$1 ")
     .replace(/['’]/g, "")
     .replace(CHARACTER_OR_NUMBER, " $& ")
     .replace(PUNCTUATION, " ")
@@ -60,8 +63,9 @@ const listed = (key) =>
 export function matcherFor(query) {
   const typed = query.trim();
   if (typed === "") return null;
-  const words = typed
-    .split(/[\s,;，、]+/)
+  const words = plainLetters(typed)
+    .replace(ELISION, "")
+    .split(/[\s,;、]+/)
     .map(fold)
     .filter(Boolean);
   if (words.length === 0) return (text) => text.includes(typed);

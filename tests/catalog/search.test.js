@@ -64,6 +64,9 @@ test("a match is never lost while its words are being typed", () => {
     ["fiber lab", "Fibre lab"],
     ["colour centre", "Center of color"],
     ["polarisation", "Polarization"],
+    ["L'éclat", "L’éclat du diamant"],
+    ["prisme d'air", "Un prisme d’air"],
+    ["air", "Dans l’air"],
   ];
   for (const [query, text] of pairs) {
     for (let end = 1; end <= query.length; end += 1) {
