@@ -22,9 +22,13 @@ export class Budget {
     return this.spent >= this.limit;
   }
 
+  isPauseDue() {
+    return this.spent >= this.pauseAt;
+  }
+
   /** True every few milliseconds, when the caller should yield. */
   takesPause() {
-    if (this.spent < this.pauseAt) return false;
+    if (!this.isPauseDue()) return false;
     this.pauseAt = this.spent + this.betweenPauses;
     return true;
   }

@@ -41,14 +41,20 @@ const COARSE_GRATING_MM = 0.05;
 const WIDEST_TUBE_COS = 0.85;
 const EVEN_WITHIN = 1e-3;
 
-class Divider {
+/** One beam may hold thousands of corners, so its division can pause. */
+export class Divider {
   constructor(layout, beam, fineness) {
     this.layout = layout;
     this.beam = beam;
     this.fineness = fineness;
     this.least = (fineness.tolerance * beam.scale) / beam.gain;
     this.hasEchoes = !beam.isStandIn && fineness.faintestEcho < fineness.faintest;
-    this.corners = cornersNear(layout, beam.samples);
+    this.corners = isOneRay(beam) ? [] : cornersNear(layout, beam.samples);
+    const mayFold = this.corners.length > 0 && !layout.isFlat;
+    /** The samples still to come, the nearest last, and those of them that lie just past a corner. */
+    this.ahead = (mayFold ? this.unfolded(beam.samples) : beam.samples).slice().reverse();
+    this.pastCorners = [];
+    this.settled = [this.ahead.pop()];
   }
 
   matters(a, b) {
@@ -61,12 +67,12 @@ class Divider {
     return isEcho && power > FIELD_PER_TOLERANCE * this.least * Math.sqrt(atStart(leg));
   }
 
-  /** Adds to `out` the samples that are needed between two. */
-  settle(a, b, out) {
+  /** Adds samples between two, and returns whether any may be needed there. */
+  split(a, b) {
     const { layout, beam, fineness, corners } = this;
-    if (b.t - a.t < NARROWEST_TUBE || layout.budget.isSpent()) return;
+    if (b.t - a.t < NARROWEST_TUBE || layout.budget.isSpent()) return false;
     const parts = endingOf(a) !== endingOf(b);
-    if (!parts && corners.length === 0) return;
+    if (!parts && corners.length === 0) return false;
     const matters = this.matters(a, b);
     const direct = isDirect(a.leg, fineness);
     const mayAim = (matters || direct) && a.leg !== null && b.leg !== null;
@@ -75,22 +81,20 @@ class Divider {
       const gap = direct ? min(WIDEST_GAP, fineness.tolerance) : WIDEST_GAP;
       const tubes = beam.family.isParallel ? fineness.intervals : 1;
       const [left, right] = aimAt(layout, beam, corner, a, b, gap / tubes);
-      this.settleAround(a, left, right, b, out);
-    } else if (parts && matters) {
-      const middle = sampleBetween(layout, beam, a, b);
-      this.settleAround(a, middle, middle, b, out);
+      this.insert(a, left, right, b);
+      return true;
     }
+    if (!parts || !matters) return false;
+    const middle = sampleBetween(layout, beam, a, b);
+    this.insert(a, middle, middle, b);
+    return true;
   }
 
-  settleAround(a, left, right, b, out) {
-    if (left.t > a.t && left.t < b.t) {
-      this.settle(a, left, out);
-      out.push(left);
-    }
-    if (right.t > a.t && right.t < b.t) {
-      if (right.t > left.t) out.push(right);
-      this.settle(right, b, out);
-    }
+  insert(a, left, right, b) {
+    const hasLeft = left.t > a.t && left.t < b.t;
+    if (right.t > left.t && right.t < b.t) this.ahead.push(right);
+    if (right.t > left.t || !hasLeft) this.pastCorners.push(this.ahead[this.ahead.length - 1]);
+    if (hasLeft) this.ahead.push(left);
   }
 
   /** The samples, with those tubes halved that may hide a fold. */
@@ -107,15 +111,17 @@ class Divider {
     return samples;
   }
 
-  samples() {
-    const { samples: given } = this.beam;
-    const samples = this.corners.length === 0 || this.layout.isFlat ? given : this.unfolded(given);
-    const out = [samples[0]];
-    for (let i = 1; i < samples.length; i++) {
-      this.settle(samples[i - 1], samples[i], out);
-      out.push(samples[i]);
+  /** Returns the beam's strips, or null if it has to pause first. */
+  advance() {
+    const { ahead, pastCorners, settled } = this;
+    while (ahead.length > 0) {
+      const next = ahead[ahead.length - 1];
+      const isPastCorner = pastCorners.length > 0 && pastCorners[pastCorners.length - 1] === next;
+      if (isPastCorner) pastCorners.pop();
+      if (isPastCorner || !this.split(settled[settled.length - 1], next)) settled.push(ahead.pop());
+      else if (this.layout.budget.isPauseDue()) return null;
     }
-    return out;
+    return stripsOf(this.beam, settled, this.fineness);
   }
 }
 
@@ -157,8 +163,7 @@ function stripOf(beam, samples, first, last, fineness) {
 }
 
 /** @returns {import("./samples.js").Strip[]} */
-export function divide(layout, beam, fineness) {
-  const samples = isOneRay(beam) ? beam.samples : new Divider(layout, beam, fineness).samples();
+function stripsOf(beam, samples, fineness) {
   const strips = [];
   for (let first = 0, last = 0; last < samples.length; last++) {
     const ending = endingOf(samples[last]);

@@ -2,7 +2,7 @@ import { sumOf } from "../../basics/index.js";
 import { ENDED } from "../../engine/index.js";
 import { coarser, hurried } from "../quality.js";
 import { BeamQueue } from "./BeamQueue.js";
-import { divide, filledIn, isEvenBeam, respaced, smooth } from "./divide.js";
+import { Divider, filledIn, isEvenBeam, respaced, smooth } from "./divide.js";
 import { legsAfter } from "./legs.js";
 import { widenedAtPlate } from "./loneRay.js";
 import { atEnd, atStart, beamLike, powerOf, sampleOf, shareOf } from "./samples.js";
@@ -71,6 +71,9 @@ class Follower {
     this.coherenceMm = coherenceMm;
     this.queue = new BeamQueue();
     this.pooled = [];
+    /** The beam that is being divided, and then its strips that wait, the first last. */
+    this.divider = null;
+    this.divided = [];
     this.hurryAt = layout.budget.spent + HURRY.after * layout.budget.left();
     this.isHurried = false;
     this.taken = 0;
@@ -222,23 +225,38 @@ class Follower {
     this.isHurried = true;
   }
 
-  /** Follows beams until a pause is due. */
-  advance() {
-    const { layout, queue, power } = this;
-    while (queue.size > 0 && !layout.budget.takesPause()) {
-      if (!this.isHurried && layout.budget.spent > this.hurryAt) this.hurry();
-      const beam = queue.pop();
-      if (layout.budget.isSpent()) {
-        power.truncated += powerOf(beam, atStart);
-        power.cut += powerOf(beam, atStart);
-      } else {
-        layout.budget.spent += 2;
-        for (const strip of divide(layout, beam, this.fineness)) {
-          if (shareOf(strip) > 0) this.take(strip);
-        }
-      }
-      if (queue.size === 0 && this.pooled.length > 0) this.queueStandIns();
+  startOnBeam() {
+    const { layout, power } = this;
+    if (!this.isHurried && layout.budget.spent > this.hurryAt) this.hurry();
+    const beam = this.queue.pop();
+    if (layout.budget.isSpent()) {
+      power.truncated += powerOf(beam, atStart);
+      power.cut += powerOf(beam, atStart);
+    } else {
+      layout.budget.spent += 2;
+      this.divider = new Divider(layout, beam, this.fineness);
     }
+  }
+
+  divideOn() {
+    const strips = this.divider.advance();
+    if (strips === null) return;
+    this.divided = strips.reverse();
+    this.divider = null;
+  }
+
+  /** Follows beams until a pause is due, and returns whether it has followed them all. */
+  advance() {
+    while (!this.layout.budget.takesPause()) {
+      if (this.divided.length > 0) {
+        const strip = this.divided.pop();
+        if (shareOf(strip) > 0) this.take(strip);
+      } else if (this.divider !== null) this.divideOn();
+      else if (this.queue.size > 0) this.startOnBeam();
+      else if (this.pooled.length > 0) this.queueStandIns();
+      else return true;
+    }
+    return false;
   }
 }
 
@@ -250,7 +268,7 @@ export function* followFamily(layout, family, places, fineness, coherenceMm) {
   const follower = new Follower(layout, fineness, coherenceMm);
   const whole = { family, gain: 1, scale: 1, isStandIn: false };
   follower.offerBranches(whole, family.root, places, ({ t }) => family.legsAt(t));
-  for (follower.advance(); follower.queue.size > 0; follower.advance()) yield;
+  while (!follower.advance()) yield;
   family.launched.clear();
   const { landings, inOpenings, spreading, strips, spans, power } = follower;
   return { landings, inOpenings, spreading, strips, spans, power };
