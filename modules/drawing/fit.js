@@ -1,7 +1,7 @@
 import { clamp } from "../basics/index.js";
 import { BEGAN, ENDED, startsGlow } from "../engine/index.js";
 import { landmarksOfOverlays } from "../instruments/index.js";
-import { isEye, isObject, worldOutlineOf } from "../kinds/index.js";
+import { isEye, isObject, outlinePointsOf } from "../kinds/index.js";
 import { clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
 import { annotationShapes } from "./marks/index.js";
 import { textBox } from "./shapes.js";
@@ -24,10 +24,7 @@ const FOLLOWING_IMAGES = ["image", "imageFoot", "seen"];
 
 const spot = (point, room = 0) => ({ point, room: [[room, room], [room, room]] }); // prettier-ignore
 
-const elementSpots = (element, room) =>
-  worldOutlineOf(element)
-    .flat()
-    .map((point) => spot(point, room));
+const elementSpots = (element, room) => outlinePointsOf(element).map((point) => spot(point, room));
 
 function extent(spots, axis, zoom, mostRoom) {
   let [low, high] = [Infinity, -Infinity];

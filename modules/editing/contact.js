@@ -3,6 +3,7 @@ import {
   distance,
   dot,
   headingDeg,
+  memoized,
   midpoint,
   minus,
   nearest,
@@ -94,10 +95,12 @@ function flatContact(own, facing, reachMm) {
   };
 }
 
+const keptFacesOf = memoized(flatFacesOf);
+
 /** The faces that stay where they are during a drag. */
 export const surveyFaces = (elements) => ({
   lenses: elements.filter(isGlassLens),
-  flats: elements.flatMap(flatFacesOf),
+  flats: elements.flatMap(keptFacesOf),
 });
 
 /** A quick sieve, as polygons can make thousands of pairs of faces. */

@@ -8,7 +8,7 @@ import {
   toScreen,
   zoomToward,
 } from "../drawing/index.js";
-import { isSource, shapeOf, worldOutlineOf } from "../kinds/index.js";
+import { isSource, outlinePointsOf, shapeOf } from "../kinds/index.js";
 import { TOUCH_SIZE } from "./handles.js";
 
 // Gaps are in points on screen.
@@ -22,7 +22,7 @@ const onScreen = (frame, points) => points.map((point) => toScreen(frame, point)
 function gapToElement(element, worldPoint, frame, sparesBackdrops) {
   const [point, centre] = onScreen(frame, [worldPoint, originOf(element)]);
   // One run through all its pieces, so that a slit or a holed mirror can be held by its opening.
-  const outline = onScreen(frame, worldOutlineOf(element).flat());
+  const outline = onScreen(frame, outlinePointsOf(element));
   if (!shapeOf(element).isBody) {
     const tailMm = isSource(element) ? HOUSING_LENGTH / zoomToward(frame, element.angleDeg) : 0;
     const tail = toScreen(frame, toWorld(element, [-tailMm, 0]));

@@ -1,4 +1,4 @@
-import { toWorld } from "../basics/index.js";
+import { memoized, toWorld } from "../basics/index.js";
 import { fieldProblem } from "./fields/checks.js";
 import { fillFields } from "./fields/fallbacks.js";
 import * as field from "./fields/types.js";
@@ -75,3 +75,6 @@ export function outlineOf(element) {
 
 export const worldOutlineOf = (element) =>
   outlineOf(element).map((points) => points.map((point) => toWorld(element, point)));
+
+/** The same points in one list. Every edit measures the whole bench, so each element keeps its own. */
+export const outlinePointsOf = memoized((element) => worldOutlineOf(element).flat());

@@ -10,6 +10,7 @@ export {
   findProblem,
   flipped,
   outlineOf,
+  outlinePointsOf,
   shapeOf,
   withDefaults,
   worldOutlineOf,

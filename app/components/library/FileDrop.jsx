@@ -6,6 +6,7 @@ import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useTyping } from "../../context/TypingContext.jsx";
 import { useImport } from "../../hooks/library/useImport.js";
+import { preloadImporters } from "../../utils/library/readImport.js";
 import GlassQuestion from "../glasses/GlassQuestion.jsx";
 import Icon from "../Icon.jsx";
 import Sheet from "../Sheet.jsx";
@@ -33,6 +34,9 @@ export default function FileDrop() {
     if (reason) warn(reason);
   });
   useEffect(() => files.onDrop({ onHover: setOver, onFiles: (list) => take(list) }), [files]);
+  useEffect(() => {
+    if (isOver) preloadImporters();
+  }, [isOver]);
 
   const close = () => setOutcome(null);
   return (

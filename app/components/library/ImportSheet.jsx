@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useImport } from "../../hooks/library/useImport.js";
+import { preloadImporters } from "../../utils/library/readImport.js";
 import Banner from "../Banner.jsx";
 import Button from "../Button.jsx";
 import GlassFinder from "../glasses/GlassFinder.jsx";
@@ -22,6 +23,9 @@ export default function ImportSheet({ visible, onClose }) {
   const [typed, setTyped] = useState("");
   const [problems, setProblems] = useState({});
   const [outcome, setOutcome] = useState(null);
+  useEffect(() => {
+    if (visible) preloadImporters();
+  }, [visible]);
 
   function type(text) {
     setTyped(text);

@@ -3,6 +3,7 @@ import { freeze } from "@reduxjs/toolkit";
 import { useCallback, useEffect, useMemo, useRef } from "react";
 import { useDispatch, useStore } from "react-redux";
 
+import { suitedStretch } from "../../../modules/drawing/index.js";
 import { imagingOf, showsImages, sightsOf } from "../../../modules/instruments/index.js";
 import { openScheme } from "../../store/openScheme/commands.js";
 import { selectIsSaved } from "../../store/openScheme/selectors.js";
@@ -30,6 +31,8 @@ async function workAhead({ elements, overlays }) {
   if (showsImages(overlays)) imagingOf(elements);
   await pause();
   sightsOf(elements);
+  await pause();
+  suitedStretch(elements);
   await pause();
 }
 

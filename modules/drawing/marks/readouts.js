@@ -1,6 +1,6 @@
 import { memoized } from "../../basics/index.js";
 import { formatIntensity, hitOn } from "../../instruments/index.js";
-import { isDetector, isTank, worldOutlineOf } from "../../kinds/index.js";
+import { isDetector, isTank, outlinePointsOf } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { HANDLE_SIZE } from "../handles.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";
@@ -15,7 +15,7 @@ const isSolid = (element) => !isTank(element);
 
 /** The top left and bottom right of an element's box on the board. */
 const cornersOf = memoized((element) => {
-  const points = worldOutlineOf(element).flat();
+  const points = outlinePointsOf(element);
   const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));
   return [
     [Math.min(...xs), Math.max(...ys)],

@@ -1,12 +1,10 @@
 // What stands beside a leg of a route leaves no mark on its pilot ray, so it is found by geometry.
-import { cosDeg, memoized, nearest, sinDeg } from "../../basics/index.js";
+import { cosDeg, nearest, sinDeg } from "../../basics/index.js";
 import { JOINT_MM } from "../../engine/index.js";
 import { isBall } from "../../instruments/index.js";
-import { isEye, isLens, isSource, shapeOf, worldOutlineOf } from "../../kinds/index.js";
+import { isEye, isLens, isSource, outlinePointsOf, shapeOf } from "../../kinds/index.js";
 import { clearanceAt, createSurface } from "../rays/surface.js";
 import { flattenedShape, stripBetween } from "./shapes.js";
-
-const pointsOf = memoized((element) => worldOutlineOf(element).flat());
 
 const aheadOf = ({ x, y, dx, dy }, point) => (point[0] - x) * dx + (point[1] - y) * dy;
 const leftOf = ({ x, y, dx, dy }, point) => (point[1] - y) * dx - (point[0] - x) * dy;
@@ -14,7 +12,7 @@ const leftOf = ({ x, y, dx, dy }, point) => (point[1] - y) * dx - (point[0] - x)
 /** A body as the card that casts its shadow. One that lies around the pilot, or in line, has none. */
 function silhouetteOf(body, pilot) {
   const [right, left] = [1, -1].map((side) =>
-    nearest(pointsOf(body), (point) => side * leftOf(pilot, point), Infinity),
+    nearest(outlinePointsOf(body), (point) => side * leftOf(pilot, point), Infinity),
   );
   if (leftOf(pilot, right) * leftOf(pilot, left) <= 0) return null;
   return {
@@ -39,8 +37,8 @@ function stops(surface, { x, y, dx, dy, lengthMm }) {
  */
 export function obstructionsOf(candidates, pilot, slackMm, elements) {
   const isAlongside = (element) =>
-    pointsOf(element).some((point) => aheadOf(pilot, point) > -slackMm[0]) &&
-    pointsOf(element).some((point) => aheadOf(pilot, point) < pilot.lengthMm + slackMm[1]);
+    outlinePointsOf(element).some((point) => aheadOf(pilot, point) > -slackMm[0]) &&
+    outlinePointsOf(element).some((point) => aheadOf(pilot, point) < pilot.lengthMm + slackMm[1]);
   return candidates
     .filter((element) => !isSource(element) && isAlongside(element))
     .flatMap((element) => {
