@@ -51,6 +51,27 @@ export const FONTS = {
   bold: "Inter-Bold",
 };
 
+const INTER_FACES = {
+  medium: { fontFamily: FONTS.medium },
+  italic: { fontFamily: FONTS.italic },
+  semibold: { fontFamily: FONTS.semibold },
+  bold: { fontFamily: FONTS.bold },
+};
+
+// Chinese has no italics, and marks its terms in bold.
+const SYSTEM_FACES = {
+  medium: { fontFamily: "System", fontWeight: "400" },
+  italic: { fontFamily: "System", fontWeight: "700" },
+  semibold: { fontFamily: "System", fontWeight: "600" },
+  bold: { fontFamily: "System", fontWeight: "700" },
+};
+
+// Inter lacks these, and the font that stood in for it would have one weight only.
+const CHINESE_CHARACTER = /[\u4e00-\u9fff]/;
+
+/** The styles of type that a Language is set in. */
+export const facesFor = ({ name }) => (CHINESE_CHARACTER.test(name) ? SYSTEM_FACES : INTER_FACES);
+
 export const MOTION = {
   dissolveMs: 280,
   doubleTapMs: 300,
@@ -88,13 +109,13 @@ const OPACITY = { pressed: 0.82, hovered: 0.9, disabled: 0.4 };
 
 // [size, line height, face]
 const TYPE = {
-  caption: [12, 16, FONTS.medium],
-  detail: [13, 18, FONTS.medium],
-  control: [13, 18, FONTS.semibold],
-  body: [15, 22, FONTS.medium],
-  strong: [15, 20, FONTS.semibold],
-  heading: [18, 24, FONTS.semibold],
-  title: [26, 32, FONTS.bold],
+  caption: [12, 16, "medium"],
+  detail: [13, 18, "medium"],
+  control: [13, 18, "semibold"],
+  body: [15, 22, "medium"],
+  strong: [15, 20, "semibold"],
+  heading: [18, 24, "semibold"],
+  title: [26, 32, "bold"],
 };
 
 const CONTROL_SIZES = {
@@ -149,19 +170,20 @@ export const withTextScale = (theme, textScale) => ({
   textScale,
   board: { palette: "dark", textScale, weight: 1 },
   widths: mapValues(TEXT_WIDTHS, (width) => Math.round(width * textScale)),
-  type: mapValues(TYPE, ([size, lineHeight, fontFamily]) => ({
-    fontFamily,
+  type: mapValues(TYPE, ([size, lineHeight, face]) => ({
+    ...theme.faces[face],
     fontSize: Math.round(size * textScale),
     lineHeight: Math.round(lineHeight * textScale),
   })),
 });
 
-export function createTheme({ formFactor, wide, largeText }) {
+export function createTheme({ formFactor, wide, largeText, faces }) {
   const scale = SCALES[formFactor];
   const theme = {
     formFactor,
     wide,
     colors: COLORS,
+    faces,
     radii: RADII,
     space: SPACE,
     opacity: OPACITY,

@@ -1,6 +1,6 @@
 import { themedStyles } from "../hooks/themedStyles.js";
 
-export default themedStyles(({ colors, radii, sizes, space, type, widths }) => ({
+export default themedStyles(({ colors, faces, radii, sizes, space, widths }) => ({
   page: { flex: 1, backgroundColor: colors.page },
 
   scroller: { flex: 1, outlineOffset: -2 },
@@ -41,7 +41,7 @@ export default themedStyles(({ colors, radii, sizes, space, type, widths }) => (
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
 
   sectionLabel: {
-    fontFamily: type.title.fontFamily,
+    ...faces.bold,
     letterSpacing: 0.8,
     textTransform: "uppercase",
   },

@@ -15,7 +15,8 @@ import {
   SHEEN,
   textLayers,
 } from "../../../modules/drawing/index.js";
-import { FONTS } from "../../theme.js";
+import { currentLanguage } from "../../../modules/text/index.js";
+import { facesFor } from "../../theme.js";
 
 const Path = memo(SvgPath);
 const Text = memo(SvgText);
@@ -42,7 +43,7 @@ export default memo(function Shapes({ shapes }) {
     if (shape.type === "image") return <Image key={index} {...imageAttributes(shape)} />;
     if (shape.type === "text") {
       return textLayers(shape).map((layer, depth) => (
-        <Text key={`${index}-${depth}`} {...layer} fontFamily={FONTS.medium}>
+        <Text key={`${index}-${depth}`} {...layer} {...facesFor(currentLanguage()).medium}>
           {shape.text}
         </Text>
       ));

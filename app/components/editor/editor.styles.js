@@ -39,6 +39,7 @@ export default themedStyles(({ colors, opacity, radii, sizes, space, wide, width
     alignItems: "center",
     justifyContent: "flex-end",
     gap: space.xs,
+    paddingHorizontal: space.md,
     pointerEvents: "none",
   },
 

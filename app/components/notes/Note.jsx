@@ -3,6 +3,7 @@ import { useFonts } from "expo-font";
 import { View } from "react-native";
 import Markdown, { MarkdownIt } from "react-native-markdown-display";
 
+import { useTheme } from "../../context/ThemeContext.jsx";
 import { FONTS } from "../../theme.js";
 import Text from "../Text.jsx";
 import useStyles from "./Note.styles.js";
@@ -27,9 +28,10 @@ const RULES = {
 
 export default function Note({ markdown }) {
   const styles = useStyles();
+  const { faces } = useTheme();
   // Phones cannot slant a loaded font, so italics are a family of their own. Only notes need it.
   const [hasItalics] = useFonts({ [FONTS.italic]: Inter_500Medium_Italic });
-  const em = hasItalics ? { ...styles.em, fontFamily: FONTS.italic } : styles.em;
+  const em = hasItalics ? { ...styles.em, ...faces.italic } : styles.em;
   return (
     <Markdown markdownit={PARSER} rules={RULES} style={{ ...styles, em }}>
       {markdown.replace(EQUATION, "## $1")}

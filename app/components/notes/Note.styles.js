@@ -1,7 +1,7 @@
 import { themedStyles } from "../../hooks/themedStyles.js";
 
 // The keys are those of react-native-markdown-display.
-export default themedStyles(({ colors, radii, space, type }) => ({
+export default themedStyles(({ colors, faces, radii, space, type }) => ({
   body: { ...type.body, color: colors.prose },
   paragraph: { marginTop: 0, marginBottom: space.lg },
   equation: {
@@ -11,7 +11,7 @@ export default themedStyles(({ colors, radii, space, type }) => ({
     backgroundColor: colors.pressed,
   },
   equationText: { textAlign: "center" },
-  strong: { fontFamily: type.strong.fontFamily, fontWeight: "normal", color: colors.text },
+  strong: { fontWeight: "normal", ...faces.semibold, color: colors.text },
   em: { color: colors.text, fontStyle: "normal" },
   blockquote: {
     ...type.caption,

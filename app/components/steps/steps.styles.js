@@ -1,7 +1,7 @@
 import { PALETTES } from "../../../modules/drawing/index.js";
 import { themedStyles } from "../../hooks/themedStyles.js";
 
-export default themedStyles(({ board, colors, radii, sizes, space, textScale, type }) => ({
+export default themedStyles(({ board, colors, faces, radii, sizes, space, textScale, type }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: space.xs },
   remark: { flexDirection: "row", gap: space.sm },
   fill: { flex: 1 },
@@ -11,7 +11,7 @@ export default themedStyles(({ board, colors, radii, sizes, space, textScale, ty
 
   prompt: { gap: space.hair, outlineWidth: 0, outlineStyle: "solid" },
   phase: { color: colors.accent },
-  term: { fontFamily: type.title.fontFamily },
+  term: faces.bold,
   hint: { marginTop: space.xs },
 
   board: { flex: 1 },
