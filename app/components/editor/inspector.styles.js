@@ -42,9 +42,9 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   active: { backgroundColor: colors.accentFill, borderColor: colors.accentOutline },
 
   rows: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  parameterRow: { flexDirection: "row", alignItems: "flex-start" },
+  parameterRow: { flexDirection: "row", alignItems: "flex-start", gap: space.xs },
   label: { flex: 1, minHeight: sizes.touch + 2, justifyContent: "center" },
-  value: { width: "65%" },
+  value: { width: "63%" },
   stack: { gap: space.xs, paddingVertical: space.hair },
   fold: {
     minHeight: sizes.touch + 2,
