@@ -52,7 +52,8 @@ function turned({ surface, curve, n1, n2, kick }, v, direction) {
 
 /**
  * `follow({point, angleDeg}, count)` gives the `point` on the board and the height `v` at which a ray
- * meets each of the first `count` surfaces. The list ends early where it misses one or cannot leave it.
+ * meets each of the first `count` surfaces, and its `heading` as it comes.
+ * The list ends early where it misses one or cannot leave it.
  */
 export function createSequence(placed, nm) {
   const stages = placed.map((surface) => ({
@@ -75,8 +76,9 @@ export function createSequence(placed, nm) {
       const at = plus(from, times(along, distanceTo(stage.curve, from, along, surface.way)));
       const [du, dv] = turned(stage, at[1], along);
       if (!Number.isFinite(at[1] + du)) break;
+      const heading = [dx, dy];
       [point, dx, dy] = [toWorld(surface, at), du * cos - dv * sin, du * sin + dv * cos];
-      hits.push({ point, v: at[1] });
+      hits.push({ point, v: at[1], heading });
     }
     return hits;
   };

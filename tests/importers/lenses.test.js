@@ -150,3 +150,18 @@ test("an image on a cover glass keeps the focal length in air", async () => {
   const covered = [[50, 3, INDEX_1_5], [0, 96], [0, 3, INDEX_1_5], [0, 0]]; // prettier-ignore
   assertNear(lensReport(await elementsIn(zemax(covered))).eflMm, 100, 1e-6);
 });
+
+test("light that meets the back of the screen on its way does not count as arriving", async () => {
+  // The mirror's centre is at the focus of the lens, so it would send the light back there.
+  const lens = [0, 200, "STOP", "TYPE PARAXIAL", "PARM 1 100"];
+  await refuses(zemax([lens, [-100, -100, "GLAS MIRROR"]]), /No light gets through/);
+});
+
+test("a model glass is named as approximate outside visible light", async () => {
+  const notesAt = async (microns, glass) =>
+    (await open(zemax(singlet(glass), { header: [`WAVM 1 ${microns} 1`] }))).notes.join();
+  assert.match(await notesAt(1.55, "GLAS ___BLANK 1 0 1.5 60"), /approximate at 1,550 nm/);
+  assert.equal(await notesAt(0.55, "GLAS ___BLANK 1 0 1.5 60"), "");
+  assert.equal(await notesAt(1.55, "GLAS N-BK7"), "");
+  assert.equal(await notesAt(1.55, INDEX_1_5), "");
+});

@@ -202,3 +202,31 @@ test("a detector in the middle of the light's way is switched off, so that the r
   );
   assert.match(notes.at(-1), /switched off/);
 });
+
+test("a polygonal curve keeps its flat sides, or is named as smoothed", async () => {
+  const circle = { eqnX: "50\\cos(t)", eqnY: "50\\sin(t)", tMin: 0, tMax: 2 * Math.PI };
+  const polygon = (type, sides) => ({
+    type,
+    curveType: "polygonal",
+    pieces: [{ ...circle, tStep: (2 * Math.PI) / sides }],
+    ...CLEAR,
+  });
+  // A square that stands on a corner meets a level ray at 45°.
+  assertNear(sineOf(await lastSegment([rayAt(10), polygon("ParamMirror", 4)])), 1, 1e-9);
+  const { scheme, notes } = await openScene([rayAt(10), polygon("ParamGlass", 4)]);
+  assertNear(
+    sineOf(trace(scheme.elements).segments[1]),
+    Math.sin(Math.PI / 4 - Math.asin(Math.SQRT1_2 / 1.5)),
+    1e-9,
+  );
+  assert.deepEqual(notes, []);
+  // The corners are at ±25 and ±50, so the middle side is upright.
+  const coarse = { curveType: "polygonal", curveStepSize: 50, ...CLEAR };
+  for (const type of ["CustomMirror", "CustomGlass"])
+    assertNear(sineOf(await lastSegment([rayAt(20), upright(type, 0, 50, coarse)])), 0, 1e-9);
+  for (const fine of [
+    polygon("ParamMirror", 500),
+    upright("CustomMirror", 0, 50, { curveType: "polygonal" }),
+  ])
+    assert.match((await openScene([fine])).notes[0], /polygonal \w+ with too many sides/);
+});

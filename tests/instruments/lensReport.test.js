@@ -225,3 +225,8 @@ test("with an iris, a prism and a lens in any order, every figure is finite or t
     assert.equal(figures.length === 0, report.reason !== null);
   }
 });
+
+test("a concave grating focuses its order 0 at R/2, as a mirror does", () => {
+  const grating = mirror("grating", { curvatureMm: -80, linesPerMm: 300 });
+  assertFocus(lensReport([laser(), grating]), { eflMm: 40, bflMm: 40 });
+});

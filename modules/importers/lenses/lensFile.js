@@ -13,6 +13,8 @@ const MOST_FIELDS = 5;
 // Lens programs write infinity as 1e10.
 const FAR_MM = 1e9;
 const HAIR_MM = 0.001;
+// An index and an Abbe number describe a glass only in visible light.
+const MODEL_HOLDS_NM = [380, 780];
 const RADIUS = KINDS.lens.fields.r1Mm;
 
 const NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
@@ -112,6 +114,9 @@ function usableWavelengths({ wavelengthsNm, surfaces }, notes) {
       notes.push(note("lens.beyondRange", { name: material, from, to: end }));
     }
   }
+  const unseenNm = usable.find((nm) => nm < MODEL_HOLDS_NM[0] || nm > MODEL_HOLDS_NM[1]);
+  if (unseenNm && surfaces.some(({ substance }) => !substance?.material && substance?.glass.B))
+    notes.push(note("lens.modelGlass", { nm: unseenNm }));
   return usable;
 }
 

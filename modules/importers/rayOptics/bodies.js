@@ -7,6 +7,7 @@ import {
   conicOf,
   graphOf,
   graphPoints,
+  graphSides,
   HALF_ELLIPSE,
   parametricRuns,
 } from "./curves.js";
@@ -170,7 +171,7 @@ function stripsBetween(graphs, range, reading, halvings = 0) {
 }
 
 function fitted(edges, object, reading) {
-  reading.note("fittedCurve", { type: reading.type });
+  if (edges.some(circleOf)) reading.note("fittedCurve", { type: reading.type });
   return freeBody(closed(edges), glassOf(object, reading));
 }
 
@@ -189,6 +190,8 @@ export const BODIES = {
     const graphs = [object.eqn1 ?? "0", object.eqn2 ?? HALF_ELLIPSE].map((formula) =>
       graphOf(object, formula),
     );
+    const sides = [1, -1].map((way, i) => graphSides(object, graphs[i], reading, way));
+    if (sides.every(Boolean)) return outlined(sides.flat(), object, reading);
     const strips = stripsBetween(graphs, [-1, 1], reading);
     const { frame } = graphs[0];
     const axis = frameAcross(...pointsAt(object, "p1", "p2"));

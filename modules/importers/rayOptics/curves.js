@@ -1,12 +1,13 @@
 // The curves that a scene gives by formulas or control points, as runs of edges.
 import { between, clamp, distance, roundToDecimals, toWorld } from "../../basics/index.js";
 import { sag } from "../../kinds/index.js";
-import { fitEdges, MOST_EDGES } from "./edges.js";
+import { fitEdges, MOST_EDGES, straightEdge } from "./edges.js";
 import { functionOf } from "./formulas.js";
 import { boardPoint, frameAlong, listAt, numberAt, pointsAt, unusable } from "./values.js";
 
 const SAMPLES = { perMm: 10, least: 400, most: 3000, ofBezier: 120 };
 const CONIC_WITHIN = 1e-7;
+const USUAL_STEP = { ofGraph: 0.1, ofParameter: 0.01 };
 
 const FULL_CIRCLE = { eqnX: "50\\cos(t)", eqnY: "50\\sin(t)", tMin: 0, tMax: 2 * Math.PI };
 
@@ -21,16 +22,45 @@ function sampled(count, pointAt, reading) {
   return finite;
 }
 
+/**
+ * The straight sides of a "polygonal" curve, whose corners are a `step` of its parameter apart after
+ * the `firstStep`. Null if it is smooth, or has to be, as it has more sides than `most`.
+ */
+function sidesOf(object, pointAt, { from, to, step, firstStep = step, most }, reading) {
+  if (object.curveType !== "polygonal") return null;
+  const count = 1 + Math.ceil((to - from - firstStep) / step);
+  if (!(count >= 1 && count <= most)) {
+    reading.note("smoothed", { type: reading.type });
+    return null;
+  }
+  const cornerAt = (i) => pointAt(clamp(from + firstStep + (i - 1) * step, from, to));
+  const corners = sampled(count, (part) => cornerAt(part * count), reading);
+  return corners
+    .filter((corner, i) => i === 0 || distance(corner, corners[i - 1]) > 1e-6)
+    .flatMap((corner, i, kept) => (i === 0 ? [] : straightEdge(kept[i - 1], corner)));
+}
+
 /** The graph of a formula over the line from p1 to p2, along which x runs from −1 to 1. */
 export function graphOf(object, formula) {
   const frame = frameAlong(...pointsAt(object, "p1", "p2"));
   return { frame, halfMm: frame.lengthMm / 2, heightAt: functionOf(formula, ["x"]) };
 }
 
-export function graphPoints({ frame, halfMm, heightAt }, reading, [from, to] = [-1, 1]) {
-  const count = clamp(Math.ceil(SAMPLES.perMm * halfMm * (to - from)), SAMPLES.least, SAMPLES.most);
-  const pointAt = (x) => toWorld(frame, [x * halfMm, heightAt(x) * halfMm]);
-  return sampled(count + (count % 2), (part) => pointAt(from + part * (to - from)), reading);
+const onGraph = ({ frame, halfMm, heightAt }, x) =>
+  toWorld(frame, [x * halfMm, heightAt(x) * halfMm]);
+
+export function graphPoints(graph, reading, [from, to] = [-1, 1]) {
+  const wanted = Math.ceil(SAMPLES.perMm * graph.halfMm * (to - from));
+  const count = clamp(wanted, SAMPLES.least, SAMPLES.most);
+  return sampled(count + (count % 2), (part) => onGraph(graph, from + part * (to - from)), reading);
+}
+
+/** The sides of a polygonal graph, from p1 if `way` is 1 and from p2 if it is −1, or null. */
+export function graphSides(object, graph, reading, way = 1) {
+  const stepMm = numberAt(object, "curveStepSize", USUAL_STEP.ofGraph) * reading.lengthScale;
+  const step = stepMm / graph.halfMm;
+  const steps = { from: -1, to: 1, step, firstStep: step / 2, most: (MOST_EDGES >> 1) - 1 };
+  return sidesOf(object, (x) => onGraph(graph, way * x), steps, reading);
 }
 
 /** `{depthMm, radiusMm, conic}` if a graph is a conic about its middle, along the line's left normal. */
@@ -57,12 +87,16 @@ export function conicOf({ halfMm, heightAt }) {
 export function parametricRuns(object, reading) {
   const [x, y] = object.origin ? boardPoint(object.origin) : [0, 0];
   const pieces = object.pieces ? listAt(object, "pieces") : [FULL_CIRCLE];
+  const most = Math.floor(MOST_EDGES / pieces.length) - 1;
   return pieces.map((piece) => {
     const [from, to] = ["tMin", "tMax"].map((name) => numberAt(piece, name));
     const [across, down] = [piece.eqnX, piece.eqnY].map((formula) => functionOf(formula, ["t"]));
     const pointAt = (t) => [x + across(t), y - down(t)];
+    const step = numberAt(piece, "tStep", USUAL_STEP.ofParameter);
+    const sides = sidesOf(object, pointAt, { from, to, step, most }, reading);
+    if (sides) return sides;
     const points = sampled(SAMPLES.least, (part) => pointAt(from + part * (to - from)), reading);
-    return fitEdges(points, Math.floor(MOST_EDGES / pieces.length) - 1);
+    return fitEdges(points, most);
   });
 }
 

@@ -21,6 +21,7 @@ import {
   conicOf,
   graphOf,
   graphPoints,
+  graphSides,
   HALF_ELLIPSE,
   parametricRuns,
 } from "./curves.js";
@@ -113,7 +114,7 @@ function arcMirror(edge, props) {
 
 /** An object along a curve that arcs only come close to. */
 function fitted(kind, runs, props, reading) {
-  reading.note("fittedCurve", { type: reading.type });
+  if (runs.flat().some(circleOf)) reading.note("fittedCurve", { type: reading.type });
   return runs.flatMap((edges) => alongEdges(kind, edges, props));
 }
 
@@ -166,6 +167,8 @@ export const SHEETS = {
   CustomMirror(object, reading) {
     const graph = graphOf(object, object.eqn ?? HALF_ELLIPSE);
     const [conic, props] = [conicOf(graph), coatingOf(object, reading)];
+    const sides = graphSides(object, graph, reading);
+    if (sides) return alongEdges("mirror", sides, props);
     if (conic && Math.abs(conic.radiusMm ?? Infinity) >= LEAST_RADIUS_MM)
       return conicMirror(graph.frame, conic, props);
     return fitted("mirror", [fitEdges(graphPoints(graph, reading))], props, reading);

@@ -2,7 +2,7 @@
 // [x·w, y·w, w], so one at infinity is a direction with w = 0, and needs no case of its own.
 import { directionOf, dot, minus, originOf, plus, times, toWorld } from "../../basics/index.js";
 import { WAVE } from "../../engine/index.js";
-import { hasOpticalAxis } from "../../kinds/index.js";
+import { hasOpticalAxis, hasOrders } from "../../kinds/index.js";
 import { along, axisThrough, isParallel, pointOn } from "../axes.js";
 import { isRound } from "./bench.js";
 
@@ -19,8 +19,13 @@ import { isRound } from "./bench.js";
 
 const AFOCAL_BEYOND_MM = 1e6;
 
+// In its order 0, a curved grating is a curved mirror.
+const hasOwnAxis = ({ element, next }) =>
+  hasOpticalAxis(element) ||
+  (hasOrders(element) && Boolean(element.props.curvatureMm) && next.order === 0);
+
 /** Whether it is a lens's, a curved mirror's or a ball's. */
-export const hasAxis = (crossing) => hasOpticalAxis(crossing.element) || isRound(crossing);
+export const hasAxis = (crossing) => hasOwnAxis(crossing) || isRound(crossing);
 
 const normalOf = ({ segment }) => [segment.nx, segment.ny];
 
@@ -41,7 +46,7 @@ function axisBeyond(crossing, axis) {
 
 /** The direction in which the nearest optic's principal axis comes to each crossing, or null. */
 function axesOf(crossings) {
-  const axes = crossings.map((it) => (hasOpticalAxis(it.element) ? ownAxis(it) : null));
+  const axes = crossings.map((it) => (hasOwnAxis(it) ? ownAxis(it) : null));
   for (let i = 1; i < axes.length; i++) axes[i] ??= axisBeyond(crossings[i - 1], axes[i - 1]);
   for (let i = axes.length - 2; i >= 0; i--) axes[i] ??= axisBeyond(crossings[i], axes[i + 1]);
   crossings.forEach(({ segment }, i) => {
