@@ -25,7 +25,7 @@ export default function Picker({ label, choices, value, onChange, style }) {
           <Text variant="caption" tone="muted">
             {label}
           </Text>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {current}
           </Text>
         </View>

@@ -32,7 +32,10 @@ function Glimpse({ taker }) {
       style={styles.cover}
     >
       {pixels ? (
-        <LivePixels of={taker.picture} style={styles.cover} />
+        <>
+          <LivePixels of={taker.picture} style={styles.cover} />
+          <Icon small name="expand-outline" style={styles.expand} />
+        </>
       ) : (
         <>
           <Icon name="help-circle-outline" tone="muted" />
@@ -54,7 +57,6 @@ export function Thumbnail({ taker, size, onPress }) {
       onPress={onPress}
     >
       <Glimpse taker={taker} />
-      <Icon small name="expand-outline" style={styles.expand} />
     </Touchable>
   );
 }

@@ -29,9 +29,14 @@ export default function SettingRuler({ elements }) {
   });
   return (
     <View style={styles.varied}>
-      <Text numeric variant="caption" tone="muted" numberOfLines={1}>
-        {t("common:labelled", { label, value: formatAmount(value, field.unit, units) })}
-      </Text>
+      <View style={styles.variedCaption}>
+        <Text variant="caption" tone="muted" numberOfLines={1} style={styles.variedName}>
+          {label}
+        </Text>
+        <Text numeric variant="caption">
+          {formatAmount(value, field.unit, units)}
+        </Text>
+      </View>
       <RulerSlider
         {...scrubGesture}
         {...{ field, label, value }}

@@ -34,4 +34,6 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   forms: { flexGrow: 1, maxWidth: "100%" },
   labelled: { gap: 2 * space.hair },
   varied: { width: "100%", gap: space.hair },
+  variedCaption: { flexDirection: "row", gap: space.xs },
+  variedName: { flex: 1 },
 }));
