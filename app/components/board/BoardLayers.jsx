@@ -61,14 +61,15 @@ export default function BoardLayers({
   );
   const drawOverlays = useCallback(
     (scheme, read) => {
-      const covered = handleBoxes(isHeld ? [steps.get().drag.handle] : handlesIn(scheme), frame);
+      // Handles that a drag hides count too, so that no caption jumps on its release.
+      const covered = handleBoxes(handlesIn(scheme), frame);
       return captionedOverlays(scheme, scheme.rays, frame, {
         wavelengthLabels,
         covered,
         readings: read,
       });
     },
-    [frame, handlesIn, isHeld, steps, wavelengthLabels],
+    [frame, handlesIn, wavelengthLabels],
   );
 
   const showsItsTrace = Boolean(rays?.draft ? light.rays : rays);
