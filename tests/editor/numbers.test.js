@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { readNumber } from "../../app/utils/fields/readNumber.js";
 import { fineStep, nudged, ticked, tickStep } from "../../app/utils/fields/ruler.js";

@@ -177,7 +177,7 @@ for (const [kind, { modes }] of Object.entries(KINDS)) {
         assert.equal(findProblem(element), null);
         assert.equal(modeOf(element), mode);
         for (const [trait, holds] of Object.entries(mode.traits)) {
-          assert.equal(kinds[trait]?.(element), holds, trait);
+          assert.equal(Reflect.get(kinds, trait)?.(element), holds, trait);
         }
       });
       for (const [name, check] of Object.entries(CONSUMERS))
