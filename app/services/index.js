@@ -21,7 +21,7 @@ import { createPhoneServices } from "./phone/index.js";
  *   lifecycle  windowId (kept through a reload), openWindowIds(), onVisibilityChange, guardExit()
  *   device     hasMouse; sitePath, which is null on a phone
  *   locales    preferred() → the device's, best first; declare(locale) of the words on the page
- *   viewer     Host, the component that runs the 3D page; loadPage() → its HTML; its deadlines
+ *   viewer     Host, the component that runs the 3D page; loadPage() → its HTML; other deadlines, if any
  *   compute    run(name, input, {signal, onProgress}); on phones also Host, which the app renders
  *   haptics    tick(), thud(), success(), failure()
  *   keyboard   isTyping(), onKey(combo, {isTyping})

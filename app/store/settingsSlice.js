@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
-import { SIGN_CONVENTIONS } from "../../modules/textbook/index.js";
+import { SIGN_CONVENTIONS } from "../../modules/text/index.js";
 import { storedRecord } from "./persistence/storedRecord.js";
 
 /** Each setting that is one of a few values. The first is the default, unless SETTINGS says otherwise. */

@@ -9,6 +9,7 @@ export {
   languageFor,
   loadLanguage,
   packLanguage,
+  SIGN_CONVENTIONS,
   switchLanguage,
   withLongTexts,
 } from "./languages.js";

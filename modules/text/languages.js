@@ -12,6 +12,8 @@ import { addTopics, translateInto } from "./translator.js";
  *   `main` for the files at the top of its folder, and one for each subfolder
  */
 
+export const SIGN_CONVENTIONS = ["realIsPositive", "cartesian"];
+
 /** @type {Language} */
 export const ENGLISH = { code: "en", locale: "en", ...english };
 

@@ -2,11 +2,9 @@ import { atanDeg, distance, triangleArea } from "../basics/index.js";
 import { endsOf } from "../engine/index.js";
 import { imagingOf, stagesToShow } from "../instruments/index.js";
 import { elementLabel, hasOpticalAxis, isIdealOptic, isLens, isMirror } from "../kinds/index.js";
-import { phrase, subscriptOf } from "../text/index.js";
+import { phrase, SIGN_CONVENTIONS, subscriptOf } from "../text/index.js";
 import { scalesAlong, sizesAlong } from "./sizes.js";
 import { equation, over, quantity, TIMES, working } from "./working.js";
-
-export const SIGN_CONVENTIONS = ["realIsPositive", "cartesian"];
 
 const NEAR_POINT_MM = 250;
 const MM_PER_METRE = 1000;

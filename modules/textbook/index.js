@@ -2,7 +2,7 @@
 // A Working (see working.js) is plain data in no language, unit or layout; docs/scripts.md has
 // an example.
 export { diffractionWorkings } from "./diffraction.js";
-export { imageWorkings, SIGN_CONVENTIONS } from "./images.js";
+export { imageWorkings } from "./images.js";
 export { workingsOf } from "./workingsOf.js";
 export {
   equationText,

@@ -12,7 +12,7 @@ export const failureOf = (reason) => new PhrasedError(phrase(`viewer:failures.${
  * The app's end of its talk with the viewer page. Requests are numbered and sent one at a time,
  * once the page is ready. The page acknowledges each on receipt and sends its result when done.
  */
-export function createConnection({ answerMs, finishMs }, timers = globalThis) {
+export function createConnection({ answerMs, finishMs } = DEADLINES, timers = globalThis) {
   const queue = [];
   let host = null;
   let isReady = false;

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
 import { test } from "node:test";
 
-import { SIGN_CONVENTIONS } from "../../modules/textbook/images.js";
+import { SIGN_CONVENTIONS } from "../../modules/text/index.js";
 import { readCatalogue, translationCodes } from "../../scripts/text/catalogues.js";
 import { findFaults } from "../../scripts/text/findFaults.js";
 import { compareWithCode, readCode } from "../../scripts/text/keysInCode.js";

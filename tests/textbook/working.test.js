@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { BEGAN, traceRays } from "../../modules/engine/index.js";
-import { say } from "../../modules/text/index.js";
-import { equationText, quantityText, SIGN_CONVENTIONS } from "../../modules/textbook/index.js";
+import { say, SIGN_CONVENTIONS } from "../../modules/text/index.js";
+import { equationText, quantityText } from "../../modules/textbook/index.js";
 import { examples } from "../../app/content/index.js";
 import { preset } from "../instruments/support/bench.js";
 import { assertNear, degrees, radians } from "../support/optics.js";

@@ -2,12 +2,9 @@ import { memo, useDeferredValue, useEffect, useRef } from "react";
 import { PixelRatio, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import {
-  affordableSegments,
-  drawScheme,
-  paintRequestFor,
-  PALETTES,
-} from "../../../modules/drawing/index.js";
+import { affordableSegments, drawScheme, paintRequestFor } from "../../../modules/drawing/index.js";
+// Apart from the rest, so that the first cards show before the tracer's code has run.
+import { PALETTES } from "../../../modules/drawing/palette.js";
 import { currentLanguage } from "../../../modules/text/index.js";
 import { DEVICE } from "../../hooks/board/useTrace.js";
 import { useComputed } from "../../hooks/compute/useComputed.js";

@@ -1,4 +1,3 @@
-import { DEADLINES } from "../../../modules/viewer/index.js";
 import { languages } from "../languages.js";
 import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
@@ -35,7 +34,7 @@ export function createBrowserServices() {
     clipboard,
     links: createLinks(),
     lifecycle: createLifecycle(),
-    viewer: { Host: ViewerHost, loadPage: loadViewerPage, deadlines: DEADLINES },
+    viewer: { Host: ViewerHost, loadPage: loadViewerPage },
     compute: createWorkerCompute(),
     haptics,
     keyboard,

@@ -2,7 +2,6 @@
 import "intl-pluralrules";
 import { getLocales } from "expo-localization";
 
-import { DEADLINES } from "../../../modules/viewer/index.js";
 import { languages } from "../languages.js";
 import { loadViewerPage } from "../loadViewerPage.js";
 import { newId } from "../newId.js";
@@ -32,7 +31,7 @@ export function createPhoneServices() {
     clipboard,
     links: createLinks(),
     lifecycle: createLifecycle(),
-    viewer: { Host: ViewerHost, loadPage: loadViewerPage, deadlines: DEADLINES },
+    viewer: { Host: ViewerHost, loadPage: loadViewerPage },
     compute: createWebViewCompute(),
     haptics,
     keyboard,

@@ -3,7 +3,7 @@ import * as v from "valibot";
 
 import { RADIANS_PER_DEGREE } from "../../basics/index.js";
 import { unitOf } from "../../quantities/index.js";
-import { SIGN_CONVENTIONS } from "../../textbook/index.js";
+import { SIGN_CONVENTIONS } from "../../text/index.js";
 import { mistakesOf, POSITIVE, TEXT } from "../format/terms.js";
 import { advised, RIGHT, wrongBecause } from "../verdicts.js";
 

@@ -13,8 +13,7 @@ import {
   sparseStep,
   withValues,
 } from "../../../modules/steps/index.js";
-import { messageAt, sayInEnglish } from "../../../modules/text/index.js";
-import { SIGN_CONVENTIONS } from "../../../modules/textbook/index.js";
+import { messageAt, sayInEnglish, SIGN_CONVENTIONS } from "../../../modules/text/index.js";
 
 const LONGEST = { prompt: 150, text: 72, other: 190 };
 
