@@ -8,7 +8,7 @@ import { ofElement, readingsOf } from "./readings.js";
 export const SWEEP_STEPS = field.count("steps", 200, { min: 2, max: 2000 });
 
 const PLACE_REACH = 20;
-// A mirror passes a fringe in half a wavelength, so longer steps would plot fringes that are not there.
+// A mirror passes a fringe in half a wavelength, so this shows a few of them.
 const FRINGE_REACH_MM = 0.001;
 const NARROWEST_RANGE = 1e-8;
 // Sliding one of these along its beam changes nothing, so a sweep starts with another number.
@@ -37,7 +37,8 @@ const fringeRange = (mm) =>
   [-1, 1].map((side) => roundTo(mm + side * FRINGE_REACH_MM, FRINGE_REACH_MM));
 
 /** Whether the steps between two values are far enough apart to be told from one another. */
-const isRange = (from, to) => Math.abs(to - from) > NARROWEST_RANGE * Math.max(1, Math.abs(from));
+export const isRange = (from, to) =>
+  Math.abs(to - from) > NARROWEST_RANGE * Math.max(1, Math.abs(from));
 
 /**
  * A whole plan from whichever of `{elementId, numberId, readingId, from, to, steps}` are chosen,

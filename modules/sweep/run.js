@@ -1,5 +1,6 @@
 import { roundToDigits } from "../basics/index.js";
 import { readQuantityInSlices } from "../quantities/index.js";
+import { rangeForFringes } from "./fringes.js";
 
 const STRIDES = [20, 10, 5, 1];
 const OUTLINE_STRIDE = 40;
@@ -36,14 +37,10 @@ function* unlessSlow(slices) {
 }
 
 /**
- * Takes a plan's reading at each step, and returns `{points, isCut}`: the `[value, reading]` pairs
- * from the lowest value up, and whether the limit on work may have spoilt any. A reading is null
- * where the element is not valid or there is nothing to read. It yields often.
- *
- * It goes over the range in drafts and then in ever finer passes, so that a slow sweep shows its
+ * Goes over the range in drafts and then in ever finer passes, so that a slow sweep shows its
  * whole shape early: `onProgress` gets the `part` that is done, and the `outline` of points so far.
  */
-export function* sweep(elements, plan, onProgress) {
+function* curveOf(elements, plan, onProgress) {
   const values = valuesOf(plan);
   const every = (stride) =>
     [...values.keys()].filter((i) => i % stride === 0 || i === values.length - 1);
@@ -61,4 +58,20 @@ export function* sweep(elements, plan, onProgress) {
     onProgress?.({ part: ++done / values.length, outline: pointsSoFar() });
   }
   return { points: pointsSoFar(), isCut: isSlow || steps.some(({ isCut }) => isCut) };
+}
+
+/**
+ * Takes a plan's reading at each step, and returns `{points, isCut, isNarrowed}`: the `[value,
+ * reading]` pairs from the lowest value up, whether the limit on work may have spoilt any, and
+ * whether they cover only a part of the range, because the reading varies faster than its steps. A
+ * reading is null where the element is not valid or there is nothing to read. It yields often.
+ */
+export function* sweep(elements, plan, onProgress) {
+  const curve = yield* curveOf(elements, plan, onProgress);
+  const range = yield* rangeForFringes(plan, curve, function* (value) {
+    return (yield* stepAt(value, elements, plan, curve.isCut)).point[1];
+  });
+  if (!range) return { ...curve, isNarrowed: false };
+  const [from, to] = range;
+  return { ...(yield* sweep(elements, { ...plan, from, to }, onProgress)), isNarrowed: true };
 }

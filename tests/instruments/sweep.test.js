@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { medium } from "../../app/content/examples/parts.js";
 import { runToEnd } from "../../modules/basics/index.js";
 import { isDrawable, sweepPlot } from "../../modules/drawing/index.js";
 import { readScreens } from "../../modules/instruments/index.js";
@@ -16,6 +17,7 @@ import {
 } from "../../modules/sweep/index.js";
 import { say } from "../../modules/text/index.js";
 import { frameOf } from "../drawing/support/picture.js";
+import { michelson, ray, WAVE_MM } from "../light/support/benches.js";
 import {
   assertNear,
   degrees,
@@ -53,13 +55,52 @@ const analyzer = (fields) => filter("analyzer", { mode: "polarizer", ...fields }
 const malus = (fields) => [laser(linear(0)), analyzer(fields), detector("=1+1", { x: 50 })];
 
 test("an interferometer's mirror is swept finely enough to show its true fringes", () => {
-  const michelson = exampleElements("michelson");
-  const result = run(michelson, over("moving-mirror", "x"));
+  const example = exampleElements("michelson");
+  const result = run(example, over("moving-mirror", "x"));
   assertCurve(result, (x) => Math.cos((2 * Math.PI * (x - 56)) / 532e-6) ** 2, 1e-3);
   assert.deepEqual([result.plan.from, result.plan.to], [55.999, 56.001]);
+  assert.equal(result.isNarrowed, false);
 
-  const oneArm = michelson.filter(({ id }) => id !== "fixed-mirror");
+  const oneArm = example.filter(({ id }) => id !== "fixed-mirror");
   assert.equal(planSweep(oneArm, over("moving-mirror", "x")).to, 76);
+});
+
+/** Asserts that a sweep shows several fringes, each in eight steps or more. */
+function assertTrueFringes({ points, isNarrowed }, orderAt) {
+  const fringes = Math.abs(orderAt(points.at(-1)[0]) - orderAt(points[0][0]));
+  assert.ok(isNarrowed && fringes > 2 && fringes < points.length / 8, `${fringes} fringes`);
+}
+
+test("a wavelength that passes fringes faster than the steps is swept over less of its range", () => {
+  for (const shiftMm of [0.05, 0.3, 1]) {
+    const result = run(michelson(ray(), shiftMm), over(ray().id, "wavelengths.0"));
+    const orderAt = (nm) => (2e6 * shiftMm) / nm;
+    const contrast = Math.exp((-Math.PI / 2) * ((2 * shiftMm) / 20) ** 2);
+    assertCurve(result, (nm) => (1 + contrast * Math.cos(2 * Math.PI * orderAt(nm))) / 2, 1e-3);
+    assertTrueFringes(result, orderAt);
+  }
+});
+
+test("so is a plate's thickness, by Airy's formula, and a mirror behind a splitter of glass", () => {
+  const plate = (fields) => medium("plate", { thicknessMm: 1, glass: { A: 1.5, B: 0 }, ...fields });
+  const light = ray({ coherenceMm: 1000 });
+  const etalon = run([light, plate(), detector("meter", { x: 50 })], over("plate", "thickness"));
+  const orderAt = (mm) => (2 * 1.5 * mm) / WAVE_MM;
+  const finesse = (4 * 0.04) / 0.96 ** 2;
+  assertCurve(etalon, (mm) => 1 / (1 + finesse * Math.sin(Math.PI * orderAt(mm)) ** 2), 5e-3);
+  assertTrueFringes(etalon, orderAt);
+
+  const bench = michelson(light, 0).map((part) =>
+    part.id === "splitter" ? plate({ angleDeg: -45 }) : part,
+  );
+  assertTrueFringes(run(bench, over("moving", "x")), (x) => (2 * x) / WAVE_MM);
+});
+
+test("steps of whole fringes do not pass for a level line, and an edge is not taken for fringes", () => {
+  const inStep = run(michelson(ray(), 0), over("moving", "x", 50, 50 + 200 * WAVE_MM));
+  assertTrueFringes(inStep, (x) => (2 * x) / WAVE_MM);
+  const edges = run([ray(), detector("meter", { lengthMm: 0.5 })], over("meter", "y"));
+  assert.deepEqual([edges.isNarrowed, edges.points[0][0]], [false, -20]);
 });
 
 test("a detector behind a turning polarizer follows Malus's law", () => {

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { lens, medium, mirror, slit, wall } from "../../app/content/examples/parts.js";
-import { WHITE_LIGHT_NM } from "../../modules/materials/index.js";
+import { filter, lens, medium, mirror, slit, wall } from "../../app/content/examples/parts.js";
+import { SMOOTH_WHITE_NM, WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { say } from "../../modules/text/index.js";
 import {
   assertWithin,
@@ -103,6 +103,20 @@ test("white light is white, and a grating spreads it with no gaps between its wa
   for (const nm of stepsOf(420, 670, 2)) assertWithin(at(pointFor(nm + 2)), at(pointFor(nm)), 0.1);
   const strongest = (nm) => rgbAt(pointFor(nm)).indexOf(Math.max(...rgbAt(pointFor(nm))));
   assert.deepEqual([650, 535, 450].map(strongest), [0, 1, 2]);
+});
+
+test("a filter passes its share of white light's wavelengths, as a detector reads, however narrow", () => {
+  for (const wavelengthsNm of [WHITE_LIGHT_NM, SMOOTH_WHITE_NM]) {
+    // prettier-ignore
+    for (const [from, to] of [[536, 542], [532, 536], [535, 559], [500, 570]]) {
+      const passed = wavelengthsNm.filter((nm) => nm >= from && nm <= to);
+      const share = passed.length / wavelengthsNm.length;
+      const elements = [beam(18, { wavelengthsNm }), filter("filter", { passBandNm: [from, to] })];
+      assertWithin(read([...elements, meter(60)]), share, 1e-6);
+      const alone = share && linearGlow([beam(18, { wavelengthsNm: passed.slice(0, 6) })]).across(60, -10, 10);
+      assertWithin(linearGlow(elements).across(60, -10, 10), share * alone, 0.05, 1e-6, `${from}`);
+    }
+  }
 });
 
 test("behind two slits it is bright where d sin θ = mλ, and says that it is brightened", () => {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { lens, medium, mirror, slit, wall } from "../../app/content/examples/parts.js";
+import { filter, lens, medium, mirror, slit, wall } from "../../app/content/examples/parts.js";
 import {
   distance,
   headingDeg,
@@ -59,6 +59,57 @@ test("the fronts of one ray turn at a face by Snell's law, and at a mirror by tw
   const reflected = normalsDeg([ray(), mirror("mirror", { angleDeg: -30 })], ([, y]) => y > 17);
   assert.ok(reflected.length >= 2);
   for (const deg of reflected) assertWithin(deg, -60, 0, 0.6);
+});
+
+test("crests shift by half a wave at a mirror or a higher index, and not at a lower one", () => {
+  // Each face is at 45° through the origin, and sends the light up the board.
+  const face = (A, side) => {
+    const mm = (side * 60) / Math.SQRT2;
+    return glass({
+      x: mm,
+      y: -mm,
+      angleDeg: -45,
+      thicknessMm: 120,
+      widthMm: 300,
+      glass: { A, B: 0 },
+    });
+  };
+  const flat = mirror("mirror", { angleDeg: -45 });
+  const end = wall("end", { y: 50, angleDeg: 90 });
+  const inBoard = filter("polarizer", { x: -30, mode: "polarizer", axisDeg: 0 });
+  const total = -Math.atan(Math.sqrt(0.5 - 1 / 2 ** 2) / Math.SQRT1_2) / Math.PI;
+  const cases = [
+    { parts: [flat], shift: 0.5 },
+    { parts: [inBoard, flat], shift: 0.5 },
+    { parts: [face(2, 1)], shift: 0.5 },
+    { parts: [face(1.35, -1)], index: 1.35, shift: 0 },
+    { parts: [face(2, -1)], index: 2, shift: total },
+  ];
+  for (const { parts, index = 1, shift } of cases) {
+    for (const light of [ray(), beam(10)]) {
+      const heights = crestsAt(paint("waves", [light, ...parts, end]))
+        .flat()
+        .flatMap(([x, y]) => (Math.abs(x) < 12 && y > 15 && y < 45 ? y : []));
+      assertWholeWaves(
+        heights.map((y) => 40 + y + (shift * DRAWN_MM) / index),
+        DRAWN_MM / index,
+      );
+    }
+  }
+});
+
+test("crests keep a mirror's shift through a slit", () => {
+  const painted = paint("waves", [
+    ray({ x: -30, y: -40, angleDeg: 90 }),
+    mirror("mirror", { x: -30, angleDeg: -45 }),
+    slit("slits", { count: 2, widthMm: 0.0002, pitchMm: 0.0012, lengthMm: 90 }),
+  ]);
+  const points = crestsAt(painted)
+    .flat()
+    .filter(([x]) => x > 1);
+  const offsetOf = (point, y) =>
+    Math.abs(remainder(70 + DRAWN_MM / 2 + distance(point, [0, y]), DRAWN_MM));
+  assertWholeWaves(points.map((point) => Math.min(offsetOf(point, 6), offsetOf(point, -6))));
 });
 
 test("a lens turns circles about an object into circles about its image", () => {

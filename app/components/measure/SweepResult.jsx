@@ -102,6 +102,7 @@ export default function SweepResult({ scheme, meter, result, onClose }) {
         cursor={now}
         onScrub={canScrub ? scrubTo : undefined}
       />
+      {result.isNarrowed && <Remark>{t("measure:sweep.narrowed")}</Remark>}
       {result.isCut && <Remark>{t("measure:cut")}</Remark>}
       {canScrub && (
         <RulerSlider

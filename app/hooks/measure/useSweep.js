@@ -6,7 +6,7 @@ import { useJob } from "../compute/useJob.js";
 /**
  * A sweep, which goes on while other tools are open. `start(elements)` sweeps them as they are now.
  * It is `running`, as `{plan, part, outline}`, until it has a `result`: `{elements, plan,
- * points, isCut}`.
+ * points, isCut, isNarrowed}`.
  */
 export function useSweep() {
   const [choices, setChoices] = useState({});

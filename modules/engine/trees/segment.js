@@ -26,7 +26,7 @@ const NEARLY_ALL = 1 - 1e-9;
  *   units of the vacuum's
  * @property {number} pathMm  the optical path from the launch to its end; `groupMm` the group path
  * @property {?number[]} jones  from the launch to its end, less the phase of `pathMm`; (s1, s2, s3)
- *   is the polarization there
+ *   is the polarization there. `startJones` is the same to its start
  * @property {number} glassReflections  how many of its `bounces` were partial, at a bare face
  * @property {number} order  in which it leaves a grating, or 0
  * @property {number} focalMm  of the ideal lens or mirror that it leaves, or 0
@@ -121,6 +121,7 @@ export class Segment {
     this.index = index;
     this.pathMm = (isFirst ? 0 : parent.pathMm) + ruledMm + pathMm;
     this.groupMm = (isFirst ? 0 : parent.groupMm) + pathMm + groupExcess * lengthMm;
+    this.startJones = ray.jones;
     this.jones = ray.jones;
     this.bounces = ray.bounces;
     this.glassReflections = isFirst ? 0 : parent.glassReflections + Number(isPartlyReflected);

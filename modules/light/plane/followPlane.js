@@ -10,7 +10,15 @@ import { FINENESS } from "./fineness.js";
 import { endsInFineSlit, fansBehind } from "./fringes.js";
 import { mergedInField } from "./inStep.js";
 import { ribbonsOf } from "./ribbons.js";
-import { bandOf, pointsOn, sampleOfPoint, sampleOfSource, spacingOf } from "./sampling.js";
+import {
+  bandOf,
+  isDivided,
+  pointsOn,
+  sampleOfPoint,
+  sampleOfSource,
+  spacingOf,
+} from "./sampling.js";
+import { shiftOf } from "./shifts.js";
 
 /**
  * What a picture asks of the plane. Each count is a most, which a heavy scheme does not reach.
@@ -33,6 +41,7 @@ import { bandOf, pointsOn, sampleOfPoint, sampleOfSource, spacingOf } from "./sa
  * @property {number} part  of its light whose tubes have their edges where its own are
  * @property {boolean} isDiffuse  whether a dye, a haze or a rough mirror gave it off
  * @property {number} coreMm  if it leaves a point that stands for a small area, that area's radius
+ * @property {number} earlierShift  the waves to add to each ray's `shift`, for its way to any slits
  */
 
 const { ceil, floor, max, min } = Math;
@@ -75,14 +84,23 @@ class Plane {
 
   addStrip(strip, weight, light, leavesOrigin) {
     const { layout } = this;
-    const { fineness, allNm, ownNm, lastRays, part, isDiffuse } = light;
+    const { fineness, allNm, ownNm, lastRays, part, isDiffuse, earlierShift } = light;
     const { segment } = strip.samples[0].leg;
     const wavelengthsNm = allNm && isUnparted(layout, segment) ? allNm : ownNm;
     const coreMm = leavesOrigin ? light.coreMm : 0;
     const ribbons = ribbonsOf(layout, strip, weight, fineness, lastRays?.get(strip.way));
     lastRays?.set(strip.way, segment);
     for (const { rays, powers, lossPerMm } of ribbons) {
-      this.ribbons.push({ rays, powers, lossPerMm, wavelengthsNm, part, isDiffuse, coreMm });
+      this.ribbons.push({
+        rays,
+        powers,
+        lossPerMm,
+        wavelengthsNm,
+        part,
+        isDiffuse,
+        coreMm,
+        earlierShift,
+      });
     }
   }
 
@@ -108,7 +126,8 @@ class Plane {
       // A lone ray goes into the openings whole.
       const gain = fan.isWavelet || (isLoneRay && slitsPassed === 0) ? 1 : fanGainOf(fan.props);
       this.fanGain = max(this.fanGain, gain);
-      return this.add(fan, weight * fan.power * gain, light, slitsPassed + 1);
+      const earlierShift = light.earlierShift + shiftOf(layout, fan.segment);
+      return this.add(fan, weight * fan.power * gain, { ...light, earlierShift }, slitsPassed + 1);
     });
   }
 
@@ -127,6 +146,7 @@ class Plane {
       ownNm: [wavelengthNm],
       isLoneRay,
       coreMm,
+      earlierShift: 0,
       part: shared.isStaggered ? 1 / count : 1,
       isDiffuse: began !== BEGAN.EMITTED,
     };
@@ -158,7 +178,8 @@ class Plane {
     const { layout } = this;
     const { quality } = layout;
     const { wavelengthsNm, power, coherenceMm, beamWidthMm, spreadDeg } = element.props;
-    const lines = bandOf(wavelengthsNm) ? 0 : wavelengthsNm.length;
+    const band = bandOf(wavelengthsNm);
+    const lines = band ? 0 : wavelengthsNm.length;
     const bandColours = beamWidthMm + spreadDeg > 0 ? quality.colours : quality.loneColours;
     const colours = min(lines, quality.lines) || bandColours;
     const wanted = isWide(element) ? max(colours, quality.slices) : colours;
@@ -168,7 +189,9 @@ class Plane {
     const light = { power, coherenceMm, fineness, isStaggered: isWide(element) };
     const sampleOf = (i, count) => sampleOfSource(layout, element, i, count, fineness);
     const afforded = yield* this.countFor(sampleOf(0, 1), light, wanted);
-    const count = afforded - (afforded > lines ? afforded % lines || 0 : 0);
+    // Wavelengths that can be told apart have equal power, and so equally many families.
+    const lot = band && !isDivided(layout, band) ? 1 : wavelengthsNm.length;
+    const count = afforded - (afforded > lot ? afforded % lot : 0);
     // Many families blend into one light: slices share their colours, and one ray's colours touch.
     if (count > MOST_SHARP_FAMILIES && isWide(element)) light.allNm = wavelengthsNm;
     if (count > MOST_SHARP_FAMILIES && lines === 0) light.lastRays = new Map();

@@ -76,7 +76,7 @@ function* fanOf(layout, lit, colour, fineness) {
   const [s1, s2, s3] = polarized.map((part) => part / power);
   const middle = sumOf(waves, (wave) => wave.middle) / waves.length;
   const family = fanFamily(layout, segment, middle, { s1, s2, s3, pathAt: () => waves[0].path });
-  return { family, places, power, props: layout.surfaces[segment.surface].props };
+  return { family, places, power, segment, props: layout.surfaces[segment.surface].props };
 }
 
 /** The half circle that leaves an opening which is drawn `parting` times as far from its plate's middle. */
@@ -90,10 +90,10 @@ function waveletOf(layout, arrival, parting) {
     return { t: angleOfSine(sine), share: (1 + sine) / 2, isPinned: true };
   });
   const family = fanFamily(layout, segment, middle * parting, { s1, s2, s3, pathAt: () => pathMm });
-  return { family, places, power: intensity, isWavelet: true };
+  return { family, places, power: intensity, segment, isWavelet: true };
 }
 
-/** The `{family, places, power, props}` of each fan that leaves the fine slits which some Tubes light. */
+/** The `{family, places, power, segment, props}` of each fan that leaves the fine slits which some Tubes light. */
 export function* fansBehind(layout, { inOpenings }, colour, fineness) {
   const arrivals = inOpenings
     .filter((strip) => endsInFineSlit(layout, strip.way) && !isOneRay(strip))

@@ -4,11 +4,13 @@ import { ENDED } from "../../engine/index.js";
 import { halved } from "../tubes/divide.js";
 import { atStart, bulgesOf, isOneRay, powerOf, tubePower } from "../tubes/samples.js";
 import { raysOf } from "../waves/phase.js";
+import { shiftsOf } from "./shifts.js";
 
 /**
  * @typedef {object} RibbonRay  A straight ray from (x, y) in the direction (dx, dy).
  * @property {number} lengthMm  Infinity if it escapes
  * @property {number} pathMm  the optical path at its start, which grows by `index` each millimetre
+ * @property {number} [shift]  the waves by which reflections have delayed it, in a picture that `hasPaths`
  *
  * @typedef {object} Ribbon  Light that runs side by side from one surface to the next.
  * @property {RibbonRay[]} rays
@@ -147,6 +149,7 @@ function widened(ray, { ownWidthMm, gapMm, parting }, startFace, endFace) {
       lengthMm: max(0, ray.lengthMm * (1 + sin * endSlant) + asideMm * endSlant - aheadMm),
       pathMm: ray.pathMm + aheadMm * ray.index,
       index: ray.index,
+      shift: ray.shift,
     };
   });
 }
@@ -178,6 +181,10 @@ export function ribbonsOf(layout, given, weight, fineness, beside) {
     : samples.slice(1).map((b, i) => weight * gain * tubePower(samples[i], b, atStart));
   const lossPerMm = lossOf(segments);
   const stretches = stretchesOf(layout, segments, endPaths);
+  if (hasPaths) {
+    const shifts = shiftsOf(layout, segments);
+    for (const rays of stretches) rays.forEach((ray, i) => (ray.shift = shifts[i]));
+  }
   layout.budget.spent += powers.length * (1 + stretches.length / 8);
 
   let kept = 1;

@@ -16,6 +16,7 @@ const PLASTIC = [0.7548776662466927, 0.5698402909980532];
 const scattered = (i, step) => (0.5 + i * step) % 1;
 
 const BAND = { fewestLines: 7, widestGapNm: 50, unevenness: 2 };
+const CLEAR_OF_EDGE_NM = 1e-6;
 const WIDEST_TUBE_DEG = 30;
 
 /** The `[from, to]` of which some wavelengths are an even sample, or null if they are separate lines. */
@@ -26,6 +27,32 @@ export function bandOf(wavelengthsNm) {
   const isEven = max(...gaps) <= min(BAND.widestGapNm, BAND.unevenness * min(...gaps));
   const edgeNm = min(...gaps) / 2;
   return isEven ? [lines[0] - edgeNm, lines.at(-1) + edgeNm] : null;
+}
+
+/** The bands that a layout's filters pass and its mirrors reflect. */
+const selectedBandsOf = ({ surfaces }) =>
+  surfaces.map(({ props }) => props.passBandNm ?? props.reflectBandNm).filter(Boolean);
+
+/** Whether a filter or a mirror selects only some of a band. */
+export const isDivided = (layout, [from, to]) =>
+  selectedBandsOf(layout).some((ends) => ends.some((nm) => nm > from && nm < to));
+
+/**
+ * The wavelength at a part, 0 to 1, of a band's power. Each line is spread toward its neighbours, but
+ * never across the edge of a filter, so that a filter passes just what it does of the lines.
+ */
+function wavelengthIn(layout, band, wavelengthsNm, part) {
+  const lines = [...wavelengthsNm].sort((a, b) => a - b);
+  const k = floor(part * lines.length);
+  const line = lines[k];
+  let from = k > 0 ? (lines[k - 1] + line) / 2 : band[0];
+  let to = k + 1 < lines.length ? (line + lines[k + 1]) / 2 : band[1];
+  for (const [low, high] of selectedBandsOf(layout)) {
+    if (line < low) to = min(to, low - CLEAR_OF_EDGE_NM);
+    else if (line > high) from = max(from, high + CLEAR_OF_EDGE_NM);
+    else [from, to] = [max(from, low), min(to, high)];
+  }
+  return from + (part * lines.length - k) * (to - from);
 }
 
 /** A family whose rays are not at the same places as those of the next, so that no edge builds up. */
@@ -45,7 +72,7 @@ function shiftedFamily(layout, startAt, intervals, i) {
 export function sampleOfSource(layout, element, i, count, { intervals }) {
   const { wavelengthsNm, spreadDeg } = element.props;
   const band = bandOf(wavelengthsNm);
-  const inBand = (part) => band[0] + part * (band[1] - band[0]);
+  const inBand = (part) => wavelengthIn(layout, band, wavelengthsNm, part);
   const place = (i + 0.5) / count;
   const isThinned = count < wavelengthsNm.length;
   const line =

@@ -1,4 +1,4 @@
-// Where the crests of a ribbon lie at each phase. A crest joins the points of equal optical path.
+// Where the crests of a ribbon lie at each phase. A crest joins the points of equal phase.
 import { clamp } from "../../basics/index.js";
 
 const { abs, ceil, floor, max, min, sqrt } = Math;
@@ -6,9 +6,9 @@ const { abs, ceil, floor, max, min, sqrt } = Math;
 const MARGIN = 8;
 
 /** An Edge with its `path` at its start, and the length of a step of path along it. */
-const withPaths = (edge, { pathMm, index }, stepMm) => ({
+const withPaths = (edge, { pathMm, index }, shiftSteps, stepMm) => ({
   ...edge,
-  path: pathMm / stepMm,
+  path: pathMm / stepMm + shiftSteps,
   stride: (stepMm * edge.perMm) / index,
 });
 
@@ -67,9 +67,16 @@ class Tube {
   }
 }
 
-/** A ribbon's tubes, in which crests are numbered by steps of `stepMm` of optical path. */
-export function tubesOf({ rays, powers, lossPerMm }, edges, stepMm, frame) {
-  const sides = edges.map((edge, i) => withPaths(edge, rays[i], stepMm));
+/** A ribbon's tubes, in which crests are numbered by steps of `stepMm` of optical path, `phases` to a wave. */
+export function tubesOf(
+  { rays, powers, lossPerMm, earlierShift },
+  edges,
+  { stepMm, phases },
+  frame,
+) {
+  const sides = edges.map((edge, i) =>
+    withPaths(edge, rays[i], (earlierShift + rays[i].shift) * phases, stepMm),
+  );
   return powers
     .map((power, i) => new Tube(sides[i], sides[i + 1], power, lossPerMm, frame))
     .filter(({ firstStep, lastStep }) => lastStep >= firstStep);

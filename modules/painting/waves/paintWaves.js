@@ -56,7 +56,7 @@ function* surveyed(ribbons, frame, phases, meter) {
   for (const ribbon of ribbons) {
     const [wavelengthNm] = ribbon.wavelengthsNm;
     const stepMm = (wavelengthNm * MM_PER_NM * enlargementOf(frame)) / phases;
-    const tubes = tubesOf(ribbon, edgesOf(ribbon.rays), stepMm, frame);
+    const tubes = tubesOf(ribbon, edgesOf(ribbon.rays), { stepMm, phases }, frame);
     const train = { tubes, wavelengthNm, brightest: 0, pieces: 0 };
     forEachPiece(tubes, phases, ({ x1, y1, x2, y2, level }) => {
       meter.add(level, Math.abs(x2 - x1) + Math.abs(y2 - y1));
