@@ -1,2 +1,2 @@
-/** The program of the thread that does heavy work, as text. It is fetched with the first job. */
+/** The program of the thread that does heavy work, as text. It is fetched when that starts. */
 export const loadComputeScript = async () => (await import("../../build/computeScript.js")).default;

@@ -85,6 +85,11 @@ export function createCompute({ connect, loadJobs, readyWithinMs = READY_WITHIN_
     thread = started;
   }
 
+  /** Starts the thread ahead of a job that is likely to come, which then need not wait for it. */
+  function prepare() {
+    if (!thread && startsLeft > 0) startThread();
+  }
+
   function cancel(id) {
     requests.get(id)?.place?.send({ type: "cancel", id });
     requests.delete(id);
@@ -94,7 +99,7 @@ export function createCompute({ connect, loadJobs, readyWithinMs = READY_WITHIN_
   const run = (name, input, { signal, onProgress } = {}) =>
     new Promise((resolve, reject) => {
       if (signal?.aborted) return;
-      if (!thread && startsLeft > 0) startThread();
+      prepare();
       const id = ++lastId;
       const request = { message: { type: "start", id, name, input }, resolve, reject, onProgress };
       requests.set(id, request);
@@ -102,5 +107,5 @@ export function createCompute({ connect, loadJobs, readyWithinMs = READY_WITHIN_
       dispatch(request);
     });
 
-  return { run };
+  return { run, prepare };
 }

@@ -93,6 +93,18 @@ test("the 65th ray and the 101st element are refused with the reason", async ({ 
   await expect(board(page)).toHaveAccessibleName("Board with 100 elements");
 });
 
+test("an element added to a crowd is selected, and can be set and undone", async ({ page }) => {
+  const walls = Array.from({ length: 98 }, (_, i) => ({ id: `${i}`, kind: "screen", x: 20 + i }));
+  await openScheme(page, { elements: [BENCH.elements[0], ...walls] });
+  await addPreset(page, "Lens", "Biconvex");
+  await expect(board(page)).toHaveAccessibleName("Board with 100 elements");
+  await setField(page, "Front radius", "45");
+  await press(button(page, "Undo"));
+  await expect(board(page)).toHaveAccessibleName("Board with 100 elements");
+  await press(button(page, "Undo"));
+  await expect(board(page)).toHaveAccessibleName("Board with 99 elements");
+});
+
 test("a scrub of the ruler is one undo step, and stops at what is valid", async ({ page }) => {
   await inspect(page, "Lens");
   await setField(page, "Front radius", "45");

@@ -96,6 +96,21 @@ test("a thread that keeps dying loses no job, and is given up", async () => {
   assert.equal(starts, 3);
 });
 
+test("a prepared thread starts before any job, and only once", async () => {
+  let starts = 0;
+  function connect({ onMessage }) {
+    starts++;
+    setImmediate(() => onMessage({ type: "ready" }));
+    return { send: createRunner({ jobs, send: onMessage, defer: setImmediate }).receive };
+  }
+  const compute = createCompute({ connect });
+  compute.prepare();
+  assert.equal(starts, 1);
+  compute.prepare();
+  assert.equal(await compute.run("echo", 7), 7);
+  assert.equal(starts, 1);
+});
+
 test("the trace job gives what traceRays gives", async () => {
   const elements = [
     withDefaults({ id: "source", kind: "source", x: -50 }),

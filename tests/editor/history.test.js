@@ -39,7 +39,9 @@ function drag(dispatch, shifts, finish = editor.gestureEnded) {
 function randomEdits(dispatch, read, { between, chance, pick }) {
   const shift = () => [between(-9, 9), between(-9, 9)];
   const add = () =>
-    dispatch(command.addElement(pick(Object.values(PRESETS).flat()).element, FRAME));
+    dispatch(
+      command.addElement(pick(Object.values(PRESETS).flat()).element, read().elements, FRAME),
+    );
   function setParameter() {
     const element = pick(read().elements);
     const parameter = pick(parametersOf(element));

@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from "react";
 
+import { memoized } from "../../../modules/basics/index.js";
 import {
   annotationShapes,
   captionedOverlays,
@@ -55,8 +56,8 @@ export default function BoardLayers({
   const isPainted = useSignal(painted.pictures, Boolean);
   const light = useRayPicture(lit, movesLight || isPainted ? null : rays, frame);
 
-  const handlesIn = useCallback(
-    (scheme) => (handles ? handlesOf(scheme, selection, frame, handles) : []),
+  const handlesIn = useMemo(
+    () => memoized((scheme) => (handles ? handlesOf(scheme, selection, frame, handles) : [])),
     [handles, selection, frame],
   );
   const drawOverlays = useCallback(

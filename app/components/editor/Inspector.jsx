@@ -3,10 +3,12 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
+import { isCostly } from "../../hooks/board/useTrace.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
 import { selectChosenItems, subjectOf } from "../../store/editorCommands.js";
 import { selectContent, selectSelection } from "../../store/editorSlice.js";
 import { splitParameters } from "../../utils/editor/splitParameters.js";
+import LaterIf from "../LaterIf.jsx";
 import AnnotationInspector from "./AnnotationInspector.jsx";
 import useStyles from "./inspector.styles.js";
 import InspectorHeader from "./InspectorHeader.jsx";
@@ -19,6 +21,8 @@ function selectDiagram(state) {
   return content?.overlays.equation ? content.elements : null;
 }
 
+const selectIsCostly = (state) => isCostly(selectContent(state)?.elements ?? []);
+
 /**
  * The selection's essential parameters, and the others under More. In the `form` "deck" or "side"
  * it has the control of one at a time, and in the form "list" those of all.
@@ -27,6 +31,8 @@ export default memo(function Inspector({ form, stacksHeader, room, mode, command
   const items = useSelector(selectChosenItems);
   const styles = useStyles();
   const ids = useSelector(selectSelection);
+  // Placing and tracing a new element in a crowd leave no time to mount its controls as well.
+  const isCrowded = useSelector(selectIsCostly);
   const [pickedByKind, setPickedByKind] = useState({});
   const [showsMore, setShowsMore] = useState(false);
   const [refusal, refuse] = useRefusal(items);
@@ -66,29 +72,32 @@ export default memo(function Inspector({ form, stacksHeader, room, mode, command
   return (
     <View role="region" aria-label={t("editor:inspector.title")} style={styles[form]}>
       {room !== "cramped" && (
-        <InspectorHeader form={form} isStacked={stacksHeader} commands={commands} />
+        <LaterIf isSlow={isCrowded}>
+          <InspectorHeader form={form} isStacked={stacksHeader} commands={commands} />
+        </LaterIf>
       )}
       {annotation && <AnnotationInspector annotation={annotation} />}
       {active && !annotation && (
-        <Parameters
-          key={ids.join()}
-          essentials={essentials}
-          extras={extras}
-          moreButton={moreButton}
-          active={active}
-          isCramped={room === "cramped"}
-          rows={form === "deck" && room === "short" ? 1 : 2}
-          controlOf={(parameter) => ({
-            parameter,
-            value: parameter.get(subject),
-            problem: refusal?.parameter === parameter ? refusal.reason : undefined,
-            disabled: subject.locked,
-            onPick: pick,
-            onChange: change,
-            onProblem: report,
-            scrubGesture: commands.scrubGesture,
-          })}
-        />
+        <LaterIf key={ids.join()} isSlow={isCrowded}>
+          <Parameters
+            essentials={essentials}
+            extras={extras}
+            moreButton={moreButton}
+            active={active}
+            isCramped={room === "cramped"}
+            rows={form === "deck" && room === "short" ? 1 : 2}
+            controlOf={(parameter) => ({
+              parameter,
+              value: parameter.get(subject),
+              problem: refusal?.parameter === parameter ? refusal.reason : undefined,
+              disabled: subject.locked,
+              onPick: pick,
+              onChange: change,
+              onProblem: report,
+              scrubGesture: commands.scrubGesture,
+            })}
+          />
+        </LaterIf>
       )}
     </View>
   );

@@ -1,8 +1,9 @@
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useSelector } from "react-redux";
 
 import { planSweep } from "../../../modules/sweep/index.js";
 import { t } from "../../../modules/text/index.js";
+import { useServices } from "../../context/ServicesContext.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { selectSelection } from "../../store/editorSlice.js";
 import Guidance from "./Guidance.jsx";
@@ -19,6 +20,8 @@ export default function SweepTool({ scheme, meter, sweep }) {
     () => planSweep(elements, { elementId, ...choices, annotations }),
     [elements, annotations, elementId, choices],
   );
+  const { compute } = useServices();
+  useEffect(() => compute.prepare(), [compute]);
 
   if (result) return <SweepResult {...{ scheme, meter, result }} onClose={close} />;
   if (running) return <SweepProgress {...running} onCancel={close} />;

@@ -50,6 +50,7 @@ export async function selectElement(page, name) {
 /** Brings up a parameter's control, where it lies under More, or behind a chip or a fold. */
 export async function pickParameter(page, label) {
   await expect(inspector(page)).toBeVisible();
+  await expect(inspector(page).locator("[aria-busy=true]")).toHaveCount(0);
   const more = button(inspector(page), "More");
   const isOffered =
     (await inspector(page)
