@@ -5,6 +5,7 @@ import { board, boardView, dragOnBoard, rayPaths } from "./support/board.js";
 import { openScheme, press } from "./support/editor.js";
 import { storageDump } from "./support/library.js";
 import { scanScreen } from "./support/qrCode.js";
+import { doubleTap } from "./support/taps.js";
 import { button, expect, test } from "./support/test.js";
 
 test.use({ viewport: { width: 1024, height: 768 }, isMobile: false });
@@ -85,4 +86,16 @@ test("a clicker takes a presented lesson through each answer to its idea, and re
     "angle of incidence",
   );
   expect((await storageDump(page))["sundog:lessons"]).toBeUndefined();
+});
+
+test("a double tap in a presented lesson does not give away the next answer", async ({ page }) => {
+  await page.clock.install();
+  await page.goto("?page=course/law-of-reflection/present");
+  const forward = button(page, "Show the answer, or go to the next step");
+  await forward.tap();
+  await expect(button(page, "Continue")).toBeVisible();
+  await doubleTap(forward);
+  await forward.tap({ trial: true });
+  await expect(page.getByRole("progressbar")).toHaveAttribute("aria-valuenow", "1");
+  await expect(button(page, "Check")).toHaveAttribute("aria-busy", "false");
 });

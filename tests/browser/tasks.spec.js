@@ -87,3 +87,23 @@ test("a task goes from a scheme to a pupil, and the answers come back marked", a
   await button(page, "Delete").tap();
   await expect(page.getByText("No answers yet")).toBeVisible();
 });
+
+test("an answer that a lesson showed is not handed in as the pupil's", async ({ page }) => {
+  await page.goto("?page=new-task/lesson/law-of-reflection");
+  for (const name of ["Try it", "Check", "Try again", "Check", "Show me", "Continue"])
+    await button(page, name).tap();
+  await button(page, "Show the answer without drawing").tap();
+  await button(page, "Continue").tap();
+  await button(page, "Questions and hand in").tap();
+  await expect(page.getByText("Not answered")).toHaveCount(6);
+});
+
+test("Back asks before the answers to a teacher's own question are lost", async ({ page }) => {
+  await page.goto("?page=new-task/example-leaf");
+  await tap(page, "checkbox", "Write your own question");
+  const right = page.getByRole("textbox", { name: "Right answer" });
+  await right.fill("Green");
+  await button(page, "Back").tap();
+  await button(page, "Cancel").tap();
+  await expect(right).toHaveValue("Green");
+});

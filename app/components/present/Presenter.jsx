@@ -28,7 +28,7 @@ const bound = (keys, action) => Object.fromEntries(keys.map((key) => [key, actio
 
 /**
  * Fills the screen with its children, enlarged for a room, beside a slim rail of controls.
- *   back, forward          `{label, onPress}` for a clicker's two buttons
+ *   back, forward          `{label, onPress, repeats}` for a clicker's two buttons
  *   getLink(links)         what the QR code holds; without it there is none
  *   mainTools, viewTools   more RailButtons
  *   hasProse               its children have paragraphs, which are enlarged less
@@ -64,8 +64,8 @@ export default function Presenter({ title, back, forward, getLink, hasProse, sli
   const mainTools = (
     <>
       {parts.mainTools}
-      <RailButton repeats icon="chevron-back" {...back} />
-      <RailButton repeats icon="chevron-forward" {...forward} />
+      <RailButton icon="chevron-back" {...back} />
+      <RailButton icon="chevron-forward" {...forward} />
       <PenButtons pen={pen} />
     </>
   );

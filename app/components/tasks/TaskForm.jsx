@@ -55,8 +55,9 @@ export default function TaskForm({ name, cover, source, edits, children }) {
     () => (source ? composeTask(source, { id, title, ...edits }) : {}),
     [source, id, title, edits],
   );
+  const { own = {}, prompts = {} } = edits ?? {};
   useAskBeforeLeaving(
-    typed !== null || Boolean(edits?.own?.prompt) || Object.keys(edits?.prompts ?? {}).length > 0,
+    [typed, own.prompt, own.right, own.wrong, ...Object.values(prompts)].some(Boolean),
   );
 
   async function set() {

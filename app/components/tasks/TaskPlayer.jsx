@@ -32,14 +32,17 @@ function PuzzleQuestion({ question: { kind, puzzle }, answer, place, tools, onAn
   );
 }
 
-/** A lesson teaches by its feedback, so it plays as usual and the first try counts. */
+/**
+ * A lesson teaches by its feedback, so it plays as usual and the first try counts. An answer that
+ * was shown is not the pupil's.
+ */
 function StepQuestion({ question: step, isLesson, answer, place, onAnswer, onNext }) {
   const [signConvention] = useSetting("signConvention");
   if (isLesson)
     return (
       <StepPlayer
         step={step}
-        onAttempt={(attempt) => answer || onAnswer(attempt.answer)}
+        onAttempt={(attempt) => answer || attempt.wasShown || onAnswer(attempt.answer)}
         onNext={onNext}
       />
     );

@@ -46,8 +46,8 @@ function Presentation({ scheme: handed }) {
     <Presenter
       getLink={(links) => links.linkTo(encodeFragment(scheme))}
       title={scheme.name}
-      back={{ label: t("present:light.back"), onPress: reveal.back }}
-      forward={{ label: t("present:light.forward"), onPress: reveal.forward }}
+      back={{ label: t("present:light.back"), onPress: reveal.back, repeats: true }}
+      forward={{ label: t("present:light.forward"), onPress: reveal.forward, repeats: true }}
       mainTools={
         <RailButton
           label={t("present:light.name")}
