@@ -1,7 +1,7 @@
 import { spreadOf } from "../../modules/basics/index.js";
 import { RAY_DIAGRAM } from "../teaching/support/schemes.js";
 import { expectAccessible } from "./support/accessibility.js";
-import { openScheme, toggle } from "./support/editor.js";
+import { openScheme, savedElements, toggle } from "./support/editor.js";
 import { pagesOf } from "./support/pdf.js";
 import { SCREENS } from "./support/screens.js";
 import { button, expect, test } from "./support/test.js";
@@ -103,5 +103,28 @@ test("the preview follows the teacher's choices, and their text is kept and prin
 
   await page.goBack();
   await openWorksheet(page);
+  await expect(field).toHaveValue(QUESTION);
+});
+
+test("after a reload, a saved scheme's worksheet waits for a slow library", async ({ page }) => {
+  await openScheme(page, RAY_DIAGRAM);
+  await savedElements(page);
+  await openWorksheet(page);
+  const field = page.getByLabel("Your question or instructions");
+  await field.fill(QUESTION);
+
+  await page.addInitScript(() => {
+    const released = new Promise((resolve) => (window.releaseLibrary = resolve));
+    const { getAllKeys } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAllKeys = function () {
+      const request = getAllKeys.call(this);
+      return Object.defineProperty(request, "onsuccess", {
+        set: (answer) => request.addEventListener("success", () => released.then(answer)),
+      });
+    };
+  });
+  await page.reload({ waitUntil: "networkidle" });
+  await expect(page.getByRole("progressbar", { name: "Loading" }).last()).toBeVisible();
+  await page.evaluate(() => window.releaseLibrary());
   await expect(field).toHaveValue(QUESTION);
 });
