@@ -65,7 +65,9 @@ function* lightOfGroup({ waves, from, to, power }, colour, window, budget) {
 function pathDifferencesOf(patches, { from, to, cells }) {
   const differences = new Float64Array(cells).fill(NaN);
   const patch = nearest(patches, ({ weight, exposure }) => -weight * exposure.stokes[0], Infinity);
-  const arrivals = (patch?.arrivals ?? []).filter(({ pathsAt }) => pathsAt);
+  // A glow may be traced without phase, and then has no path difference.
+  const hasPhase = ({ pathsAt, segment }) => pathsAt && segment.jones !== null;
+  const arrivals = (patch?.arrivals ?? []).filter(hasPhase);
   const least = LEAST_PART_FOR_PATH * arrivals.reduce((most, each) => max(most, each.intensity), 0);
   const bright = arrivals.filter(({ intensity }) => intensity >= least);
   const hasPaths = bright.length > 1 || bright[0]?.isDiffracted;
