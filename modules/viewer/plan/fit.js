@@ -65,7 +65,7 @@ export function fit(points, yaw, pitch, size) {
   };
 }
 
-/** Of many points, those that stand furthest out. Only they can touch the frame. */
+/** Of many points, those that stand furthest out. */
 export function outermost(points) {
   const kept = new Set();
   for (let pitch = -75; pitch <= 75; pitch += 25) {

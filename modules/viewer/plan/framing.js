@@ -69,11 +69,11 @@ export function openingView(subject, size) {
 
   function viewFrom(yaw, change) {
     const pitch = Math.min(HIGHEST_PITCH_DEG, bestPitch + change);
-    const { position, target, pictureOf } = fit(outline, yaw, pitch, size);
+    const { position, pictureOf } = fit(outline, yaw, pitch, size);
     const shown = exposure(faces, toBoard(position));
     const clarity = (1.15 + shown) * Math.min(BEST_BROADSIDE, broadside(runs, yaw, pitch)) ** 3;
     const ease = (isAnyHidden(faces, toBoard(position)) ? 0.3 : 1) / (1 + (change / 14) ** 2);
-    return { position, target, shown, merit: fullness(pictureOf(optics)) * clarity * ease };
+    return { yaw, pitch, shown, merit: fullness(pictureOf(optics)) * clarity * ease };
   }
   const bestOf = (candidates) =>
     candidates
@@ -87,6 +87,8 @@ export function openingView(subject, size) {
     near.shown < 0.2 || faces.some(({ mustShow }) => mustShow)
       ? bestOf(yaws.flatMap((yaw) => [-yaw, 180 - yaw]))
       : near;
-  const { position, target } = far.merit > 1.8 * near.merit ? far : near;
+  const { yaw, pitch } = far.merit > 1.8 * near.merit ? far : near;
+  // The outline is enough to choose an angle, but can miss a point that touches the frame.
+  const { position, target } = fit(points, yaw, pitch, size);
   return { position, target };
 }
