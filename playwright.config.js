@@ -9,6 +9,7 @@ const baseURL = `http://127.0.0.1:${port}/`;
 export default defineConfig({
   testDir: "tests/browser",
   fullyParallel: true,
+  workers: "100%",
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },
