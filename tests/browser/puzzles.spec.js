@@ -173,7 +173,7 @@ test("a piece dropped on a target is moved aside, with the reason", async ({ pag
   await expect(
     page.getByText("A piece can’t cover a target.", { exact: true }).first(),
   ).toBeVisible();
-  await expect(page.getByText(first.goal)).toBeVisible();
+  await expect(page.getByRole("main").getByText(first.goal)).toBeVisible();
   const landed = (await boardView(page)).toWorld(await centreOf(handle(page, "move")));
   expect(Math.hypot(landed[0] - x, landed[1] - y)).toBeGreaterThan(radiusMm);
 });
