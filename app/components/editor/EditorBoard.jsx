@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { clamp } from "../../../modules/basics/index.js";
+import { stretchOf } from "../../../modules/drawing/index.js";
 import { isSource, takesReadings } from "../../../modules/kinds/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
@@ -34,7 +35,7 @@ export default function EditorBoard({
   const { sizes, space } = useTheme();
   const dispatch = useDispatch();
   const [snapping] = useSetting("snapping");
-  const [shownStretch, setShownStretch] = useState(null);
+  const [shownStretch, setShownStretch] = useState(() => stretchOf(scheme));
   const stretch = scheme.overlays.stretch ?? shownStretch;
   function onViewChange(view) {
     setShownStretch(view.stretch);
