@@ -1,5 +1,5 @@
 // The ray tracer.
-// Millimetres and degrees; docs/physics.md has the model.
+// Millimetres and degrees; docs/reference/physics.md has the model.
 //
 // TRACING
 //   trace(elements) → {segments, hits, power, pruned, thinned}, with one object per segment
@@ -44,7 +44,7 @@
 //   createTracer(elements) → {sources, surfaces, first, next, launch}; trees/createTracer.js has each
 //   startOnSource(element, across, turn) → one of a source's rays, which still needs a `wavelengthNm`
 //
-// OBJECTS aim their own rays; docs/ray-diagrams.md says how. A tracer's `sources` hold their light.
+// OBJECTS aim their own rays; docs/reference/definitions.md says how. A tracer's `sources` hold their light.
 //   lightOf(source, elements), footLightOf(…) → the plain source that shines as its tip or foot does
 //
 // GEOMETRY of whole elements, for scripts that draw a trace: shapeOf, outlineOf, worldOutlineOf and

@@ -1,4 +1,4 @@
 // Turns a picked file or a pasted text into schemes, and a scheme into a lens file; see
-// docs/importing.md. The app loads this only when it is asked to.
+// docs/reference/importing.md. The app loads this only when it is asked to.
 export { importFile, importText, textOfFile } from "./importFile.js";
 export { exportZemax } from "./lenses/exportZemax.js";

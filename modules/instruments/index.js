@@ -1,5 +1,5 @@
 // Measurements of elements and their light. Millimetres and degrees; points are [x, y], and `rays` is what the
-// engine's traceRays gives. docs/instruments.md defines each figure.
+// engine's traceRays gives. docs/reference/definitions.md defines each figure.
 
 export { annotationReading, annotationValue, isAdrift } from "./annotations.js";
 export { followAttachments } from "./attachments/follow.js";

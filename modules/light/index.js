@@ -1,5 +1,5 @@
 // Continuous light: what the sources really send, whatever rays are drawn. It asks the engine for
-// the rays that it needs. docs/readings.md has the method and its limits.
+// the rays that it needs. docs/reference/readings.md has the method and its limits.
 //
 //   followLight(elements, {isDraft}) → a generator that pauses, then returns:
 //     hits     for each screen and detector, in the list's order:

@@ -1,4 +1,4 @@
-// From the refractiveindex.info database (CC0), by Mikhail Polyanskiy. docs/materials.md credits
+// From the refractiveindex.info database (CC0), by Mikhail Polyanskiy. docs/reference/materials.md credits
 // each measurement, and says how the tables were thinned and where they end.
 
 /** @type {Object<string, import("./materials.js").MaterialData>} */

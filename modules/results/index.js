@@ -1,4 +1,4 @@
-// A table of readings, and the graph of one column against another. docs/instruments.md has the rules.
+// A table of readings, and the graph of one column against another. docs/reference/definitions.md has the rules.
 export { fitLine } from "./fit.js";
 export { axisName, formsOf, graphOf, withUnit } from "./graph.js";
 export { headingsOf } from "./headings.js";

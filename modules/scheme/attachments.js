@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { LIMITS } from "./limits.js";
 
 /**
- * What one point of an annotation follows. docs/scheme-format.md says which keys each kind has.
+ * What one point of an annotation follows. docs/reference/scheme-format.md says which keys each kind has.
  * @typedef {object} Attachment
  * @property {string} to
  * @property {string[]} ids  of the elements that it depends on

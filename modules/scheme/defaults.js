@@ -4,7 +4,7 @@ import { OVERLAY_FIELDS, SCHEME_FIELDS } from "./fields.js";
 import { SCHEMA_VERSION } from "./limits.js";
 
 /**
- * A bench with all that is saved with it. docs/scheme-format.md describes each key.
+ * A bench with all that is saved with it. docs/reference/scheme-format.md describes each key.
  * @typedef {{id: string, name: string, elements: Element[], annotations: Annotation[],
  *   overlays: object, results: ?Results, upright: boolean, view: object,
  *   sourceExampleId: ?string, createdAt: string, updatedAt: string, previewPng: string}} Scheme

@@ -1,5 +1,5 @@
 // What a scheme holds beside its elements, and the files and links that carry it.
-// docs/scheme-format.md describes the format.
+// docs/reference/scheme-format.md describes the format.
 export { reattached, withAttachments, withPointAt } from "./attachments.js";
 export { createScheme, elementAt, itemsOf } from "./defaults.js";
 export {

@@ -1,4 +1,4 @@
-// One number of one element, varied step by step against one reading. docs/instruments.md has the
+// One number of one element, varied step by step against one reading. docs/reference/definitions.md has the
 // rules. Plan it with planSweep, run it with sweep, and read its `[value, reading]` points.
 export { sweepToCsv } from "./csv.js";
 export { extremesOf, nearestPoint, sweepNow } from "./curve.js";

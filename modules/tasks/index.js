@@ -1,5 +1,5 @@
 // Tasks: questions on a scheme, which travel as a link and whose answers come back the same way.
-// docs/scheme-format.md has the format.
+// docs/reference/scheme-format.md has the format.
 //
 //   const { task } = composeTask(await planTask({ scheme }), { id, title });
 //   const { added } = sortAnswers(findClasswork([{ text }]), task.id);

@@ -44,7 +44,7 @@ function indexSurfaceOf({ crystal }, index, { cos, sin }) {
 }
 
 /**
- * For an extraordinary wave or a grating. Wave vectors lie on k·Mk = 1, with M as in docs/physics.md,
+ * For an extraordinary wave or a grating. Wave vectors lie on k·Mk = 1, with M as in docs/reference/physics.md,
  * and keep their part along the surface. Rays run along Mk.
  */
 function matchWaves(ray, { surface, medium, nextMedium }, tuning, i) {

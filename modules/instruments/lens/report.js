@@ -159,7 +159,7 @@ export const lensRouteOf = memoized(
 
 /**
  * The lenses and curved mirrors that the first source shines through, as one system;
- * docs/instruments.md names every figure. Without a report the lengths are null, and the `problem`
+ * docs/reference/definitions.md names every figure. Without a report the lengths are null, and the `problem`
  * is a phrase, with its English as `reason`. A telescope `isAfocal`: its lengths are infinite, and
  * it has an `angularMagnification` in place of the other figures.
  */

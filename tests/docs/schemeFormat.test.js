@@ -6,7 +6,7 @@ import { trace } from "../../modules/engine/index.js";
 import { ELEMENT_FIELDS, KINDS } from "../../modules/kinds/index.js";
 import { OVERLAY_FIELDS, parseScheme } from "../../modules/scheme/index.js";
 
-const PAGE = readFileSync("docs/scheme-format.md", "utf8");
+const PAGE = readFileSync("docs/reference/scheme-format.md", "utf8");
 
 test("the format's page names every field", () => {
   const tables = [ELEMENT_FIELDS, OVERLAY_FIELDS, ...Object.values(KINDS).map((k) => k.fields)];
