@@ -6,7 +6,7 @@ export { followAttachments } from "./attachments/follow.js";
 export { landmarksOfOverlays, landmarksOfReport } from "./attachments/landmarks.js";
 export { across, footOn, liesAlong, pointOn } from "./axes.js";
 export { findConstruction } from "./images/construction.js";
-export { imagesOf, imagingOf, stagesToShow } from "./images/imaging.js";
+export { imagesOf, imagingOf, mainStagesOf, stagesToShow } from "./images/imaging.js";
 export { findImages, showsImages } from "./images/marks.js";
 export { findIncidences } from "./incidences.js";
 export { findBestFocus } from "./lens/bestFocus.js";

@@ -1,6 +1,6 @@
 import { atanDeg, distance, triangleArea } from "../basics/index.js";
 import { endsOf } from "../engine/index.js";
-import { imagingOf, stagesToShow } from "../instruments/index.js";
+import { imagingOf, mainStagesOf, stagesToShow } from "../instruments/index.js";
 import { elementLabel, hasOpticalAxis, isIdealOptic, isLens, isMirror } from "../kinds/index.js";
 import { phrase, SIGN_CONVENTIONS, subscriptOf } from "../text/index.js";
 import { scalesAlong, sizesAlong } from "./sizes.js";
@@ -11,6 +11,7 @@ const MM_PER_METRE = 1000;
 const SAME_SIZE_WITHIN = 5e-4;
 const HOLDS_WITHIN = 5e-3;
 const MOST_SOURCES = 3;
+const MOST_FACTORS = 12;
 const RAYS_READ = { most: 2000, faintest: 0.3 };
 
 /** "Real, inverted, diminished". Without a magnification, only the sign of the height is known. */
@@ -150,7 +151,8 @@ function instrumentWorking({ source, stages, optics, sizes }) {
   const each = stages.map(({ magnification }, i) =>
     quantity("stageMagnification", magnification, "", { number: i + 1, mark: subscriptOf(i + 1) }),
   );
-  const factors = each.some(({ value }) => value === null) ? [] : each;
+  const hasProduct = each.length <= MOST_FACTORS && each.every(({ value }) => value !== null);
+  const factors = hasProduct ? each : [];
   const product = factors.flatMap((factor, i) => [i === 0 ? "=" : TIMES, factor]);
   const angular = angularWorking(stages, optics.at(-1));
   const first = sizeQuantity(sizes[0], "objectHeight", "objectAngle");
@@ -175,12 +177,12 @@ export function imageWorkings(rays, convention = SIGN_CONVENTIONS[0]) {
   return imagingOf(rays.elements)
     .slice(0, MOST_SOURCES)
     .flatMap((imaging) => {
-      const stages = stagesToShow(imaging);
+      const stages = mainStagesOf(imaging);
       const source = withId(imaging.sourceId);
       const optics = stages.map(({ elementId }) => withId(elementId));
       const sizes = sizesAlong(source, imaging, stages);
       const chain = { rays, source, stages, optics, sizes, convention };
-      const each = stages.map((_, i) => stageWorking(chain, i));
+      const each = stagesToShow(imaging).map((it) => stageWorking(chain, stages.indexOf(it)));
       return stages.length > 1 ? [...each, instrumentWorking(chain)] : each;
     })
     .filter(({ equations }) => equations.length > 0);

@@ -21,8 +21,10 @@ function sizeAfter({ heightMm, slope }, { image, objectMm, imageMm, magnificatio
   return image.point ? near(magnification * heightMm) : distant(heightMm / objectMm);
 }
 
-const sizesFrom = (first, stages) =>
-  stages.reduce((sizes, stage) => [...sizes, sizeAfter(sizes.at(-1), stage)], [first]);
+function sizesFrom(first, stages) {
+  let size = first;
+  return [first, ...stages.map((stage) => (size = sizeAfter(size, stage)))];
+}
 
 /** The Size of a source, and then of its image by each of the `stages`. */
 export const sizesAlong = (source, imaging, stages) =>

@@ -158,3 +158,16 @@ test("an Object is imaged though it is taller than the lenses, or a star", () =>
   assertAt(inner.image.point, [200, -2]);
   assertNear(seen.image.direction[1] / seen.image.direction[0], 0.08);
 });
+
+test("a search that runs out of work gives no image, and never one by only some of the lenses", () => {
+  const row = (count, make) => Array.from({ length: count }, (_, i) => withDefaults(make(i)));
+  const weak = { r1Mm: 5000, r2Mm: null };
+  const lenses = row(50, (i) => ({ id: `lens ${i}`, kind: "lens", x: 10 * i, props: weak }));
+  const lamp = (i) => ({ id: `lamp ${i}`, kind: "source", x: -20 - i, props: { spreadDeg: 1 } });
+  const stageCounts = (lamps) =>
+    imagingOf([...row(lamps, lamp), ...lenses]).flatMap(({ chains }) =>
+      chains.map((it) => it.length),
+    );
+  assert.deepEqual(stageCounts(1), [50]);
+  assert.ok(stageCounts(50).every((count) => count === 50));
+});

@@ -119,6 +119,15 @@ test("a filter passes its share of white light's wavelengths, as a detector read
   }
 });
 
+test("a narrow filter passes the same share of a wide white lamp", () => {
+  const glowOf = (wavelengthsNm, ...others) =>
+    linearGlow([lamp(10, 10, { x: -40, wavelengthsNm }), ...others]).across(30, -30, 30);
+  for (const nm of WHITE_LIGHT_NM.slice(2, 8)) {
+    const narrow = filter("filter", { passBandNm: [nm - 0.1, nm + 0.1] });
+    assertWithin(glowOf(WHITE_LIGHT_NM, narrow), glowOf([nm]) / WHITE_LIGHT_NM.length, 0.015);
+  }
+});
+
 test("behind two slits it is bright where d sin θ = mλ, and says that it is brightened", () => {
   const elements = [
     beam(18, { x: -99 }),

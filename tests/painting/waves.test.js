@@ -9,6 +9,7 @@ import {
   segmentsCross,
   sinDeg,
 } from "../../modules/basics/index.js";
+import { LAMP_LINES_NM, WHITE_LIGHT_NM } from "../../modules/materials/index.js";
 import { say } from "../../modules/text/index.js";
 import { assertWithin, beam, bulb, ray, WAVE_MM } from "../light/support/benches.js";
 import { crestsAt, paint } from "./support/painted.js";
@@ -123,6 +124,28 @@ test("a lens turns circles about an object into circles about its image", () => 
   assertWholeWaves(points.filter(([x]) => x < -1).map((point) => distance(point, [-u, 0])));
   const closing = points.filter(([x]) => x > 1 && x < v - 5);
   assertWholeWaves(closing.map((point) => u + v - distance(point, [v, 0])));
+});
+
+test("beyond a focus, crests are a quarter of a wave ahead, and stay so through the next lens", () => {
+  const ideal = (x) => lens(`lens ${x}`, { x, idealFocalMm: 40, widthMm: 70 });
+  const points = crestsAt(paint("waves", [beam(30, { x: -90 }), ideal(-60), ideal(20)])).flat();
+  const toFocus = 70 - DRAWN_MM / 4;
+  const opening = points.filter(([x]) => x > -15 && x < 19);
+  assertWholeWaves(opening.map((point) => toFocus + distance(point, [-20, 0])));
+  assertWholeWaves(points.filter(([x]) => x > 21).map(([x]) => toFocus + 20 + x));
+});
+
+test("whichever one wavelength a filter passes, it has crests", () => {
+  for (const wavelengthsNm of [WHITE_LIGHT_NM, LAMP_LINES_NM.mercury]) {
+    for (const nm of wavelengthsNm) {
+      const narrow = filter("filter", { passBandNm: [nm - 1, nm + 1] });
+      const points = crestsAt(paint("waves", [beam(18, { wavelengthsNm }), narrow])).flat();
+      assertWholeWaves(
+        points.filter(([x]) => x > 1).map(([x]) => 40 + x),
+        nm / 100,
+      );
+    }
+  }
 });
 
 test("in a graded medium, crests lie at whole waves along the curving rays", () => {

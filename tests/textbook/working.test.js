@@ -201,3 +201,11 @@ test("every equation that is written is true as arithmetic, and has its words", 
   }
   assert.ok(count > 1000);
 });
+
+test("all the optics together are all of them, however many there are", () => {
+  // Each of the first fourteen turns the image over at the same size, and the last has u = 1.5f.
+  const relays = Array.from({ length: 14 }, (_, i) => lens(100 * i, 25));
+  const workings = worked([object(-50), ...relays, lens(1380, 20)]);
+  assertNear(workings.at(-1).quantities.totalMagnification.value, -2, 1e-9);
+  assertNear(workings.at(-2).quantities.imageDistance.value, 60, 1e-9);
+});

@@ -146,6 +146,10 @@ export const imagesOf = (elements) =>
       })),
     );
 
-/** The stages that a pupil would work through. Flat surfaces make nothing of parallel light. */
-export const stagesToShow = ({ chains: [chain = []] }) =>
-  chain.filter(({ object, image }) => object.point || image.point).slice(0, MOST_STAGES_SHOWN);
+/** The stages of the main way. Flat surfaces make nothing of parallel light. */
+export const mainStagesOf = ({ chains: [chain = []] }) =>
+  chain.filter(({ object, image }) => object.point || image.point);
+
+/** Those that a pupil would work through: the first few, and the one that makes the final image. */
+export const stagesToShow = (imaging) =>
+  mainStagesOf(imaging).filter((_, i, all) => i < MOST_STAGES_SHOWN - 1 || i === all.length - 1);

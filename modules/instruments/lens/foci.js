@@ -31,7 +31,7 @@ const halfThickness = (lens) => (isGlassLens(lens) ? lens.props.thicknessMm / 2 
 function stepsThrough(lenses, angleDeg, glass, wavelengthNm) {
   const [x, y] = toWorld({ ...lenses[0], angleDeg }, [-halfThickness(lenses[0]) - CLEARANCE_MM, 0]);
   const source = testSource({ id: "", kind: "source", x, y, angleDeg }, wavelengthNm);
-  const [{ crossings }] = findRoutes(createBench([...lenses, ...glass]), source);
+  const crossings = findRoutes(createBench([...lenses, ...glass]), source)[0]?.crossings ?? [];
   const isOfLens = ({ element }) => isLens(element);
   const steps = stepsOf(
     crossings.slice(crossings.findIndex(isOfLens), crossings.findLastIndex(isOfLens) + 1),

@@ -28,6 +28,7 @@ import { branchesAfter, crossAlike, crossingsAt, isBall, widthOf } from "./bench
  * @property {import("./bench.js").Crossing[]} crossings  each with the `leg` that follows it
  * @property {Leg} leg  its last
  * @property {object} last  the tracer's last segment
+ * @property {boolean} isCut  whether the search ran out of segments before the light came to its end
  *
  * The stretch after a crossing, shared by all the light that came the same way.
  * @typedef {{reachMm: number, branches: {crossing: object, leg: Leg}[]}} Leg
@@ -61,10 +62,11 @@ function launchPilot(search, place, wavelengthNm) {
     const runsFree = segment.ended === ENDED.ESCAPED || segment.ended === ENDED.DETECTED;
     leg.reachMm = runsFree ? Infinity : Math.max(leg.reachMm, reachMm);
     search.segmentsLeft -= Math.floor((segment.bends?.length ?? 0) / BENDS_PER_SEGMENT);
-    const branches = (search.segmentsLeft-- > 0 ? branchesAfter(bench, segment) : []).filter(
+    const isCut = search.segmentsLeft-- <= 0 && !runsFree;
+    const branches = (isCut ? [] : branchesAfter(bench, segment)).filter(
       ({ part }) => share * part >= FAINTEST_PART,
     );
-    if (branches.length === 0) routes.push({ place, crossings, leg, last: segment });
+    if (branches.length === 0) routes.push({ place, crossings, leg, last: segment, isCut });
     for (const { next, part } of branches) {
       const added = crossingsAt(bench, segment, next);
       if (added.length === 0) follow(next, leg, crossings, reachMm, share * part);
@@ -164,14 +166,17 @@ function pilotWavelengths({ elements }, { props }) {
 
 /**
  * `flank(low, high)` may ask for a pilot between two others, each given as its routes.
- * @returns {Route[]} in the order in which they were found. Many share a `leg`.
+ * @returns {Route[]} in the order in which they were found. Many share a `leg`. None is cut short,
+ *   since its last optic would be taken for the last one that the light meets.
  */
 export function findRoutes(bench, source, mostSegments = bench.mostSegments, flank) {
   const targets = bench.elements.filter((it) =>
     [isLens, isMirror, isBlock, hasOpenings].some((has) => has(it)),
   );
   const search = { bench, source, targets, root: newLeg(), segmentsLeft: mostSegments, flank };
-  return pilotWavelengths(bench, source).flatMap((nm) => searchAt(search, nm));
+  return pilotWavelengths(bench, source)
+    .flatMap((nm) => searchAt(search, nm))
+    .filter(({ isCut }) => !isCut);
 }
 
 /** The first of the routes that end on each leg. */

@@ -16,6 +16,7 @@ import {
   pointsOn,
   sampleOfPoint,
   sampleOfSource,
+  setsOf,
   spacingOf,
 } from "./sampling.js";
 import { shiftOf } from "./shifts.js";
@@ -90,11 +91,12 @@ class Plane {
     const coreMm = leavesOrigin ? light.coreMm : 0;
     const ribbons = ribbonsOf(layout, strip, weight, fineness, lastRays?.get(strip.way));
     lastRays?.set(strip.way, segment);
-    for (const { rays, powers, lossPerMm } of ribbons) {
+    for (const { rays, powers, lossPerMm, foci } of ribbons) {
       this.ribbons.push({
         rays,
         powers,
         lossPerMm,
+        foci,
         wavelengthsNm,
         part,
         isDiffuse,
@@ -150,7 +152,7 @@ class Plane {
       part: shared.isStaggered ? 1 / count : 1,
       isDiffuse: began !== BEGAN.EMITTED,
     };
-    yield* this.add(sample, power / count, light);
+    yield* this.add(sample, power * (sample.share ?? 1 / count), light);
   }
 
   /** How many families the budget has room for, judged by following one. */
@@ -181,7 +183,8 @@ class Plane {
     const band = bandOf(wavelengthsNm);
     const lines = band ? 0 : wavelengthsNm.length;
     const bandColours = beamWidthMm + spreadDeg > 0 ? quality.colours : quality.loneColours;
-    const colours = min(lines, quality.lines) || bandColours;
+    const fewestColours = setsOf(layout, wavelengthsNm).length;
+    const colours = max(fewestColours, min(lines, quality.lines) || bandColours);
     const wanted = isWide(element) ? max(colours, quality.slices) : colours;
     const isSharp = quality.isSharp && wanted <= MOST_SHARP_FAMILIES;
     const narrow = isSharp ? FINENESS.sharp : FINENESS.fine;

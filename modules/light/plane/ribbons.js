@@ -4,7 +4,7 @@ import { ENDED } from "../../engine/index.js";
 import { halved } from "../tubes/divide.js";
 import { atStart, bulgesOf, isOneRay, powerOf, tubePower } from "../tubes/samples.js";
 import { raysOf } from "../waves/phase.js";
-import { shiftsOf } from "./shifts.js";
+import { fociOf, shiftsOf } from "./shifts.js";
 
 /**
  * @typedef {object} RibbonRay  A straight ray from (x, y) in the direction (dx, dy).
@@ -16,6 +16,7 @@ import { shiftsOf } from "./shifts.js";
  * @property {RibbonRay[]} rays
  * @property {number[]} powers  of the tube after each ray but the last, at its start
  * @property {number} lossPerMm
+ * @property {{passed: number, nextMm: number}[]} [foci]  of each tube of a beam, if it `hasPaths`
  */
 
 const { abs, atan2, ceil, exp, log, max, min, PI } = Math;
@@ -187,9 +188,10 @@ export function ribbonsOf(layout, given, weight, fineness, beside) {
   }
   layout.budget.spent += powers.length * (1 + stretches.length / 8);
 
+  const foci = hasPaths && !first.isLoneRay ? fociOf(segments) : undefined;
   let kept = 1;
   return stretches.map((rays, i) => {
-    const ribbon = { rays, powers: powers.map((power) => power * kept), lossPerMm };
+    const ribbon = { rays, powers: powers.map((power) => power * kept), lossPerMm, foci };
     if (i + 1 < stretches.length)
       kept *= exp(-lossPerMm * max(...rays.map(({ lengthMm }) => lengthMm)));
     if (first.isLoneRay) {

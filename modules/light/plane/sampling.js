@@ -1,11 +1,13 @@
 // A light with many colours or many origins, as families that are spread evenly over both.
-import { sumOf } from "../../basics/index.js";
+import { groupBy, middleItem, sumOf } from "../../basics/index.js";
+import { isInBand } from "../../engine/index.js";
 import { familyOf, isWide, slicesOf } from "../sources/lamps.js";
 import { Family } from "../tubes/Family.js";
 
 /**
- * One family of a light, with the `places` of its first rays and its middle `start`.
- * @typedef {{family: Family, places: object[], start: object}} Sample
+ * One family of a light, with the `places` of its first rays and its middle `start`. It has an equal
+ * `share` of the power, unless it says otherwise.
+ * @typedef {{family: Family, places: object[], start: object, share?: number}} Sample
  */
 
 const { ceil, floor, max, min, sqrt } = Math;
@@ -36,6 +38,34 @@ const selectedBandsOf = ({ surfaces }) =>
 /** Whether a filter or a mirror selects only some of a band. */
 export const isDivided = (layout, [from, to]) =>
   selectedBandsOf(layout).some((ends) => ends.some((nm) => nm > from && nm < to));
+
+/** Some wavelengths, in the sets that a layout's filters and mirrors treat alike. */
+export function setsOf(layout, wavelengthsNm) {
+  const bands = selectedBandsOf(layout);
+  const sidesOf = (nm) => bands.map((band) => isInBand(band, nm) || Math.sign(nm - band[0])).join();
+  return [
+    ...groupBy(
+      [...wavelengthsNm].sort((a, b) => a - b),
+      sidesOf,
+    ).values(),
+  ];
+}
+
+/** The same in `count` sets, by halving the largest. */
+function halvedTo(count, sets) {
+  if (sets.length >= count) return sets;
+  const [largest, ...others] = [...sets].sort((a, b) => b.length - a.length);
+  const half = largest.length >> 1;
+  return halvedTo(count, [largest.slice(0, half), largest.slice(half), ...others]);
+}
+
+/** The middles of `count` equal parts of 0 to 1, in an order that keeps neighbours far apart. */
+function shuffled(i, count) {
+  const sharesFactor = (a, b) => (b === 0 ? a > 1 : sharesFactor(b, a % b));
+  let stride = Math.round(count * GOLDEN);
+  while (sharesFactor(count, stride)) stride++;
+  return (((i * stride) % count) + 0.5) / count;
+}
 
 /**
  * The wavelength at a part, 0 to 1, of a band's power. Each line is spread toward its neighbours, but
@@ -68,19 +98,29 @@ function shiftedFamily(layout, startAt, intervals, i) {
   };
 }
 
-/** @returns {Sample} Family i of the `count` that stand for a source, each with equal power. */
-export function sampleOfSource(layout, element, i, count, { intervals }) {
-  const { wavelengthsNm, spreadDeg } = element.props;
-  const band = bandOf(wavelengthsNm);
-  const inBand = (part) => wavelengthIn(layout, band, wavelengthsNm, part);
-  const place = (i + 0.5) / count;
+/** `{wavelengthNm, share}` of family i. Where there are too few for all, each filter still gets its own. */
+function colourOf(layout, element, i, count) {
+  const { wavelengthsNm } = element.props;
   const isThinned = count < wavelengthsNm.length;
-  const line =
-    wavelengthsNm[isThinned ? floor(place * wavelengthsNm.length) : i % wavelengthsNm.length];
-  if (!isWide(element)) return familyOf(layout, element, band ? inBand(place) : line, intervals);
-  const wavelengthNm = band ? inBand(isThinned ? place : scattered(i, GOLDEN)) : line;
-  const startAt = slicesOf(element, wavelengthNm).startsAt(place);
-  return shiftedFamily(layout, startAt, max(intervals, ceil(spreadDeg / WIDEST_TUBE_DEG)), i);
+  const sets = isThinned ? setsOf(layout, wavelengthsNm) : [];
+  if (sets.length > 1 && sets.length <= count) {
+    const own = halvedTo(count, sets)[i];
+    return { wavelengthNm: middleItem(own), share: own.length / wavelengthsNm.length };
+  }
+  const band = bandOf(wavelengthsNm);
+  const part = isWide(element) && !isThinned ? shuffled(i, count) : (i + 0.5) / count;
+  if (band) return { wavelengthNm: wavelengthIn(layout, band, wavelengthsNm, part) };
+  const line = isThinned ? floor(part * wavelengthsNm.length) : i % wavelengthsNm.length;
+  return { wavelengthNm: wavelengthsNm[line] };
+}
+
+/** @returns {Sample} Family i of the `count` that stand for a source. */
+export function sampleOfSource(layout, element, i, count, { intervals }) {
+  const { wavelengthNm, share } = colourOf(layout, element, i, count);
+  if (!isWide(element)) return { ...familyOf(layout, element, wavelengthNm, intervals), share };
+  const startAt = slicesOf(element, wavelengthNm).startsAt((i + 0.5) / count);
+  const tubes = max(intervals, ceil(element.props.spreadDeg / WIDEST_TUBE_DEG));
+  return { ...shiftedFamily(layout, startAt, tubes, i), share };
 }
 
 /** `count` points of equal power on some Origins, each `{origin, across, along}`. */

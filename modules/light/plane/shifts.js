@@ -1,8 +1,9 @@
-// What reflections do to the phase of a wave, beside its optical path.
+// What reflections and foci do to the phase of a wave, beside its optical path.
 import { remainder } from "../../basics/index.js";
 import { isMirror } from "../../kinds/index.js";
 
 const ROW = { p: 0, s: 4, length: 4 };
+const ON_SURFACE_MM = 1e-4;
 
 /** The turns by which one row of a Jones matrix is behind the same row of another; null if it is dark. */
 function delayOf(after, before, row) {
@@ -36,3 +37,20 @@ export function shiftsOf(layout, segments) {
   let waves = 0;
   return segments.map((segment) => (waves += remainder(shiftOf(layout, segment) - waves, 1)));
 }
+
+/** How far along a straight segment its neighbour would cross it; Infinity if they do not converge. */
+function crossingMm(a, b) {
+  if (a.bends !== null) return Infinity;
+  const mm = ((b.x1 - a.x1) * b.dy - (b.y1 - a.y1) * b.dx) / (a.dx * b.dy - a.dy * b.dx);
+  return mm > ON_SURFACE_MM ? mm : Infinity;
+}
+
+/** For each tube between segments, how many foci it has `passed`, and how far on it has its next. */
+export const fociOf = (segments) =>
+  segments.slice(1).map((second, i) => {
+    let passed = 0;
+    for (let a = segments[i].parent, b = second.parent; a && b; a = a.parent, b = b.parent) {
+      if (crossingMm(a, b) <= a.lengthMm + ON_SURFACE_MM) passed++;
+    }
+    return { passed, nextMm: crossingMm(segments[i], second) };
+  });

@@ -4,6 +4,9 @@ import { clamp } from "../../basics/index.js";
 const { abs, ceil, floor, max, min, sqrt } = Math;
 
 const MARGIN = 8;
+/** In a plane, passing a focus puts a wave a quarter of a wavelength ahead. */
+const WAVES_PER_FOCUS = 0.25;
+const NO_FOCUS = { passed: 0, nextMm: Infinity };
 
 /** An Edge with its `path` at its start, and the length of a step of path along it. */
 const withPaths = (edge, { pathMm, index }, shiftSteps, stepMm) => ({
@@ -19,16 +22,21 @@ function stepsInView({ x, y, dx, dy, length, path, stride }, { width, height }) 
   return [middle - reach, middle + reach].map((along) => path + clamp(along, 0, length) / stride);
 }
 
-/** One tube of a ribbon. `crossAt(step)` finds the piece of a crest in it. */
+/**
+ * One tube of a ribbon. `crossAt(step)` finds the piece of a crest in it. Beyond its focus, which is
+ * `nextMm` from its start, each crest is `gain` steps further on.
+ */
 class Tube {
-  constructor(a, b, power, lossPerMm, frame) {
+  constructor(a, b, power, lossPerMm, frame, nextMm, gain) {
     const [ofA, ofB] = [stepsInView(a, frame), stepsInView(b, frame)];
     this.a = a;
     this.b = b;
     this.power = power;
     this.loss = lossPerMm / a.perMm;
     this.frame = frame;
-    this.firstStep = ceil(min(ofA[0], ofB[0]));
+    this.focusStep = a.path + (nextMm * a.perMm) / a.stride;
+    this.gain = gain;
+    this.firstStep = ceil(min(ofA[0], ofB[0]) - gain);
     this.lastStep = floor(max(ofA[1], ofB[1]));
     /** The piece runs from (x1, y1) to (x2, y2), and carries the power `level` for each point. */
     this.x1 = this.y1 = this.x2 = this.y2 = this.level = 0.5;
@@ -38,8 +46,9 @@ class Tube {
   crossAt(step) {
     if (step < this.firstStep || step > this.lastStep) return false;
     const { a, b, frame } = this;
-    const onA = (step - a.path) * a.stride;
-    const onB = (step - b.path) * b.stride;
+    const path = step > this.focusStep ? step + this.gain : step;
+    const onA = (path - a.path) * a.stride;
+    const onB = (path - b.path) * b.stride;
     const leftOfA = a.length - onA;
     const leftOfB = b.length - onB;
     if ((onA < 0 && onB < 0) || (leftOfA <= 0 && leftOfB <= 0)) return false;
@@ -69,15 +78,25 @@ class Tube {
 
 /** A ribbon's tubes, in which crests are numbered by steps of `stepMm` of optical path, `phases` to a wave. */
 export function tubesOf(
-  { rays, powers, lossPerMm, earlierShift },
+  { rays, powers, lossPerMm, earlierShift, foci },
   edges,
   { stepMm, phases },
   frame,
 ) {
-  const sides = edges.map((edge, i) =>
-    withPaths(edge, rays[i], (earlierShift + rays[i].shift) * phases, stepMm),
-  );
   return powers
-    .map((power, i) => new Tube(sides[i], sides[i + 1], power, lossPerMm, frame))
+    .map((power, i) => {
+      const { passed, nextMm } = foci?.[i] ?? NO_FOCUS;
+      const shift = earlierShift - passed * WAVES_PER_FOCUS;
+      const side = (k) => withPaths(edges[k], rays[k], (shift + rays[k].shift) * phases, stepMm);
+      return new Tube(
+        side(i),
+        side(i + 1),
+        power,
+        lossPerMm,
+        frame,
+        nextMm,
+        WAVES_PER_FOCUS * phases,
+      );
+    })
     .filter(({ firstStep, lastStep }) => lastStep >= firstStep);
 }
