@@ -62,7 +62,7 @@ test("the lens report measures a camera lens, and brings its screen into focus",
   page,
 }) => {
   await openScheme(page, { elements: CAMERA });
-  await openInstrument(page, "Profile");
+  await openInstrument(page, "Screen");
   expect(await readMetric(page, "RMS spot")).toBeGreaterThan(1);
 
   await openInstrument(page, "Lens");
@@ -72,7 +72,7 @@ test("the lens report measures a camera lens, and brings its screen into focus",
   await press(button(page, "Move Screen to best focus"));
   await expect(page.getByText("Screen is at best focus").first()).toBeVisible();
 
-  await openInstrument(page, "Profile");
+  await openInstrument(page, "Screen");
   expect(await readMetric(page, "RMS spot")).toBeLessThan(0.02);
 });
 
@@ -101,7 +101,7 @@ test("Profile shows a double slit's fringes, zooms, and reads the path differenc
 }) => {
   const pair = slit("pair", { count: 2, widthMm: 0.04, pitchMm: 0.5 });
   await openScheme(page, { elements: [laser(), pair, screen("screen", { x: 500 })] });
-  await openInstrument(page, "Profile");
+  await openInstrument(page, "Screen");
   expect(await readMetric(page, "Fringe spacing")).toBe(0.55);
   await press(button(page, "Zoom in on the profile"));
   const plot = instrument(page).getByRole("img", { name: /^Profile from −2\.\d+ mm to 2\.\d+ mm/ });
@@ -165,19 +165,23 @@ test.describe("on a desktop", () => {
     await key("Start at the source");
     await key("On along the ray");
     await expectUsable(metric(page, "Refractive index n₂"));
-    await open("Overlays");
-    await page.getByRole("switch", { name: "Image points" }).press("Space");
-    await expectUsable(onBoard(page, "Real image"));
-    await open("Profile");
+    await open("Screen");
     await expectUsable(instrument(page).getByRole("img", { name: /^Spectrum: 410 nm/ }));
-    await open("Lens");
-    await expectUsable(metric(page, "f-number"));
-    await open("Light");
+    await key("Where the light went");
     await expect(metric(page, "Detected")).toHaveAccessibleName("Detected: 100.0%");
     await expectUsable(metric(page, "Untraced"));
-    await open("Sweep");
+    await open("Lens");
+    await expectUsable(metric(page, "f-number"));
+    await open("Results");
+    await key("Sweep");
     await expectUsable(button(page, "Run sweep"));
     await key("Run sweep");
     await expectUsable(button(page, "Export CSV"));
+    await key("Change the sweep");
+    await key("Table");
+    await expect(button(page, "Record")).toBeVisible();
+    await key("Overlays");
+    await page.getByRole("switch", { name: "Image points" }).press("Space");
+    await expectUsable(onBoard(page, "Real image"));
   });
 });

@@ -13,7 +13,13 @@ import {
   setField,
   toggle,
 } from "./support/editor.js";
-import { instrument, openInstrument, readMetric, runSweep } from "./support/measure.js";
+import {
+  instrument,
+  openInstrument,
+  openOverlays,
+  readMetric,
+  runSweep,
+} from "./support/measure.js";
 import { button, expect, test } from "./support/test.js";
 
 const CROWN_INDEX = 1.5168;
@@ -31,7 +37,7 @@ async function add(page, kind, preset, fields) {
 async function imageAnArrow(page, { focalMm, objectMm }) {
   await add(page, "Lens", "Ideal lens", { X: 0, Y: 0, "Focal length": focalMm });
   await add(page, "Source", "Lamp", { X: -objectMm, Y: 10, Angle: 0 });
-  await openInstrument(page, "Overlays");
+  await openOverlays(page);
   await press(toggle(page, "Image points"));
   await press(toggle(page, "Object and image arrows"));
   await press(button(page, "Fit all"));

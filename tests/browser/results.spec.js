@@ -10,7 +10,7 @@ import { button, expect, test } from "./support/test.js";
 async function setUp(page, ...presets) {
   await openEmptyEditor(page);
   for (const [kind, preset] of presets) await addPreset(page, kind, preset);
-  await openInstrument(page, "Table");
+  await openInstrument(page, "Results");
 }
 
 async function record(page, number) {
@@ -53,7 +53,7 @@ test("the lens equation gives f, and a ruler follows the image", async ({ page }
   await tapBoard(page, at(1));
   await tapBoard(page, at((60 * u) / (u - 60)));
 
-  await openInstrument(page, "Table");
+  await openInstrument(page, "Results");
   await record(page, 1);
   await dragOnBoard(page, at(-u), at(-120), {
     during: () => expect(board(page)).toContainText("120 mm"),

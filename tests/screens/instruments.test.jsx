@@ -23,6 +23,7 @@ const PATIENCE = { timeout: 20_000 };
 
 const press = (name) =>
   fireEvent.press(screen.queryAllByLabelText(name)[0] ?? screen.getByText(name));
+const openTool = (name) => fireEvent.press(screen.getByRole("tab", { name }));
 const expectShown = (...names) =>
   names.forEach((name) => expect(screen.getByLabelText(name)).toBeOnTheScreen());
 
@@ -53,12 +54,12 @@ async function measure(elements, { angleUnit } = {}) {
 
 test("a ruler snaps from a lens to its image, and the lens report puts a screen there", async () => {
   await measure([objectAt(-90, 10), ideal("lens", 30)]);
-  ["Overlays", "Image points", "Fit all", "Rulers", "Add Ruler"].forEach(press);
+  ["Overlays", "Image points", "Fit all", "Measure", "Rulers", "Add Ruler"].forEach(press);
   await tapBoard([1, 0]);
   await tapBoard([46, 0]);
   expectShown("Length: 45.00 mm");
 
-  press("Profile");
+  openTool("Screen");
   expect(screen.getByText("No screen or detector")).toBeOnTheScreen();
   press("Lens");
   await screen.findByLabelText("Focal length: 30.00 mm");
@@ -66,7 +67,7 @@ test("a ruler snaps from a lens to its image, and the lens report puts a screen 
   expect(layOutPlot("Spherical and chromatic aberration")).not.toHaveLength(0);
   press("Add a screen at best focus");
   await screen.findByText("Screen is at best focus");
-  press("Profile");
+  openTool("Screen");
   await screen.findByLabelText("Intensity: 100.0%");
   expectShown("Centroid: −5.00 mm", "RMS spot: 0.00 mm");
   expect(layOutPlot(/^Profile from/)).not.toHaveLength(0);
@@ -93,10 +94,10 @@ test("a sweep is scrubbed with the board following, announced, and shared as CSV
     filter("analyzer", { mode: "polarizer", axisDeg: 30 }),
     detector("meter", { x: 50 }),
   ]);
-  press("Sweep");
+  ["Results", "Sweep"].forEach(press);
   expectShown("Vary: Axis");
   fireEvent.changeText(screen.getByLabelText("To"), "60");
-  ["Run sweep", "Probe", "Sweep"].forEach(press);
+  ["Run sweep", "Probe", "Results"].forEach(press);
   fireEvent.press(await screen.findByText("Export CSV", {}, PATIENCE));
   expect(files.share).toHaveBeenCalledWith({
     name: "Bench sweep.csv",
@@ -125,18 +126,20 @@ test("hiding faint rays changes no reading", async () => {
     });
   }
   expect(screen.getByLabelText("Faint rays ruler")).toHaveAccessibilityValue({ text: "−1" });
-  press("Light");
+  press("Measure");
+  openTool("Screen");
+  press("Where the light went");
   await screen.findByLabelText("Detected: 92.3%");
   expectShown("Detector: 92.3%", "Escaped: 7.69%");
 });
 
-test("Profile finds the fringe spacing, reads the path difference at its cursor, and exports", async () => {
+test("Screen finds the fringe spacing, reads the path difference at its cursor, and exports", async () => {
   const { files } = await measure([
     laser({ wavelengthsNm: [500] }),
     slit("pair", { count: 2, widthMm: 0.02, pitchMm: 0.25 }),
     wall("screen", { x: 500 }),
   ]);
-  press("Profile");
+  openTool("Screen");
   await screen.findByLabelText("Fringe spacing: 1.00 mm");
   fireEvent.changeText(screen.getByLabelText("Cursor position"), "2.5");
   fireEvent(screen.getByLabelText("Cursor position"), "submitEditing");
@@ -171,7 +174,7 @@ test("a larger scheme's lens report arrives from the compute service", async () 
 
 test("the table records u and v, and its graph gives the focal length", async () => {
   const { files } = await measure(lensBench().elements);
-  press("Table");
+  press("Results");
   fireEvent.press(await screen.findByText("Record", {}, PATIENCE));
   await screen.findByLabelText("Delete row 1");
   fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {

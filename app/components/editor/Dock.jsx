@@ -12,8 +12,8 @@ import useStyles from "./editor.styles.js";
 import ElementList from "./ElementList.jsx";
 
 /**
- * The board's tools. `mode` is "build", "select" (several at once), "measure" or "note". Give
- * `showsPalette` where the palette shares its place, and the dock has a button that brings it back.
+ * The board's tools. `mode` is "build", "select" (several at once), "measure", "overlays" or "note".
+ * Give `showsPalette` where the palette shares its place, and the dock has a button that brings it back.
  */
 export default memo(function Dock({
   upright,

@@ -26,6 +26,7 @@ const insetSideOf = (elements) =>
 export default function EditorBoard({
   scheme,
   picture,
+  overlaysPanel,
   isDragging,
   onLayout,
   onDragging,
@@ -74,7 +75,9 @@ export default function EditorBoard({
           {...board}
           onShown={picture.onShown}
         />
-        {!isEmpty && <ViewControls {...{ scheme, stretch, picture }} isAway={isDragging} />}
+        {!isEmpty && (
+          <ViewControls {...{ scheme, stretch, picture, overlaysPanel }} isAway={isDragging} />
+        )}
         {side && (
           <View style={[styles.pictureInset, { [side]: space.sm }]}>
             <Thumbnail taker={picture.taker} size={size} onPress={() => picture.setOpen(true)} />

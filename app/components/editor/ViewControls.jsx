@@ -11,7 +11,7 @@ import useStyles from "./editor.styles.js";
 const LIGHT = OVERLAY_FIELDS.light;
 
 /** The ways to see the scheme, in one row along the top of the board. */
-export default function ViewControls({ scheme, stretch, picture, isAway }) {
+export default function ViewControls({ scheme, stretch, picture, overlaysPanel, isAway }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const isStretched = stretch > 1;
@@ -19,6 +19,13 @@ export default function ViewControls({ scheme, stretch, picture, isAway }) {
   return (
     <View style={[styles.viewControls, isAway && styles.away]}>
       <Pill>
+        <PillButton
+          label={t("measure:overlays.title")}
+          icon="layers-outline"
+          aria-expanded={overlaysPanel.isOpen}
+          isOn={overlaysPanel.isOpen}
+          onPress={overlaysPanel.toggle}
+        />
         <PillButton
           label={t(picture.isShown ? "picture:hide" : "picture:show")}
           icon="image-outline"

@@ -14,6 +14,7 @@ import { useDiagram } from "../../hooks/textbook/useDiagram.js";
 import { useHint } from "../../hooks/useHint.js";
 import { selectCanUndo, selectScheme, selectSelection } from "../../store/editorSlice.js";
 import MeasurePanel from "../measure/MeasurePanel.jsx";
+import OverlaysPanel from "../measure/OverlaysPanel.jsx";
 import ReadoutStrip from "../measure/ReadoutStrip.jsx";
 import LazyNote from "../notes/LazyNote.jsx";
 import EquationStrip from "../textbook/EquationStrip.jsx";
@@ -56,6 +57,11 @@ export default function Workspace() {
   const Layout = LAYOUTS[layout];
   const panel = mode === "select" || selection.length > 0 ? "inspector" : "palette";
 
+  const overlaysPanel = {
+    isOpen: mode === "overlays",
+    toggle: () => setMode(mode === "overlays" ? "build" : "overlays"),
+  };
+
   const board = (
     <EditorBoard
       ref={boardRef}
@@ -67,16 +73,15 @@ export default function Workspace() {
       {...diagram.board}
       onLayout={sight.onLayout}
       onDragging={setDragging}
-      {...{ picture, isDragging }}
+      {...{ picture, overlaysPanel, isDragging }}
       hint={hint.isShown && cameBuilt && mode === "build" && t("editor:hint")}
     />
   );
-  const instruments =
-    mode === "note" ? (
-      <LazyNote as="StudioNote" scheme={scheme} />
-    ) : (
-      isMeasuring && <MeasurePanel measure={measure} boardRef={boardRef} />
-    );
+  const instruments = {
+    measure: <MeasurePanel measure={measure} boardRef={boardRef} />,
+    overlays: <OverlaysPanel scheme={scheme} onClose={overlaysPanel.toggle} />,
+    note: <LazyNote as="StudioNote" scheme={scheme} />,
+  }[mode];
   // A small phone has no room for both the equation and an instrument.
   const showsEquation =
     scheme.overlays.equation &&

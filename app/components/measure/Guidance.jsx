@@ -7,7 +7,7 @@ import ToolBody from "./ToolBody.jsx";
 import useStyles from "./measure.styles.js";
 
 /** An instrument that has nothing to show yet, and what to do about it. */
-export default function Guidance({ title, message, actions }) {
+export default function Guidance({ title, message, actions, children }) {
   const styles = useStyles();
   return (
     <ToolBody actions={actions}>
@@ -15,6 +15,7 @@ export default function Guidance({ title, message, actions }) {
         <Text variant="heading">{title}</Text>
         <Remark>{message}</Remark>
       </View>
+      {children}
     </ToolBody>
   );
 }

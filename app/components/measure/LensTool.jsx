@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
 
 import { aberrationPlot } from "../../../modules/drawing/index.js";
 import { elementName, KINDS } from "../../../modules/kinds/index.js";
@@ -18,7 +19,7 @@ import ToolBody from "./ToolBody.jsx";
 
 const WAVELENGTH = KINDS.source.fields.wavelengthsNm.item;
 
-function FocalFigures({ report, rough }) {
+function FocalFigures({ report, rough, actions }) {
   const units = useUnits();
   const length = (mm) => formatInUnit(mm, "mm", units);
   return (
@@ -32,6 +33,7 @@ function FocalFigures({ report, rough }) {
           fNumber: t("measure:lens.fNumber", { value: formatReading(report.fNumber, 1) }),
         }}
       />
+      {actions}
       <Figure label={t("measure:lens.figure")} draw={aberrationPlot} data={report} />
       <Metrics
         rough={rough}
@@ -51,7 +53,7 @@ function FocalFigures({ report, rough }) {
   );
 }
 
-function AfocalFigures({ report, rough }) {
+function AfocalFigures({ report, rough, actions }) {
   return (
     <>
       <Metrics
@@ -66,6 +68,7 @@ function AfocalFigures({ report, rough }) {
         }}
       />
       <Remark>{t("measure:lens.afocal")}</Remark>
+      {actions}
     </>
   );
 }
@@ -100,22 +103,23 @@ export default function LensTool({
   }
   const Figures = report.isAfocal ? AfocalFigures : FocalFigures;
   const actions = (
-    <>
-      {!report.isAfocal && <BestFocusButton scheme={scheme} target={target} />}
+    <View style={styles.actions}>
       <Button
         compact
+        icon="construct-outline"
         label={t("shell:titles.design")}
         style={styles.grow}
         onPress={() => navigation.navigate("design")}
       />
-    </>
+      {!report.isAfocal && <BestFocusButton scheme={scheme} target={target} />}
+    </View>
   );
   return (
-    <ToolBody hasPlot actions={actions}>
+    <ToolBody>
       <Text variant="control" tone="muted">
         {titleOf(report, scheme.elements)}
       </Text>
-      <Figures report={report} rough={!isFinal} />
+      <Figures report={report} rough={!isFinal} actions={actions} />
       <NumberField
         field={WAVELENGTH}
         label={t("measure:lens.measuredAt")}

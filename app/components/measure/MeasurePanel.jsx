@@ -3,24 +3,28 @@ import { View } from "react-native";
 import { t } from "../../../modules/text/index.js";
 import TableTool from "../results/TableTool.jsx";
 import LensTool from "./LensTool.jsx";
-import LightTool from "./LightTool.jsx";
 import useStyles from "./measure.styles.js";
-import OverlaysTool from "./OverlaysTool.jsx";
 import ProbeTool from "./ProbeTool.jsx";
 import RulersTool from "./RulersTool.jsx";
-import ProfileTool from "./ProfileTool.jsx";
+import ScreenTool from "./ScreenTool.jsx";
 import SweepTool from "./SweepTool.jsx";
 import ToolTabs from "./ToolTabs.jsx";
+
+/** How one number depends on another: recorded row by row, or swept. */
+function ResultsTool({ scheme, meter, sweep }) {
+  return sweep.isShown ? (
+    <SweepTool {...{ scheme, meter, sweep }} />
+  ) : (
+    <TableTool scheme={scheme} onSweep={() => sweep.setShown(true)} />
+  );
+}
 
 const TOOLS = {
   rulers: { icon: "resize-outline", Tool: RulersTool },
   probe: { icon: "locate-outline", Tool: ProbeTool },
-  table: { icon: "grid-outline", Tool: TableTool },
-  overlays: { icon: "layers-outline", Tool: OverlaysTool },
-  profile: { icon: "stats-chart-outline", Tool: ProfileTool },
+  screen: { icon: "stats-chart-outline", Tool: ScreenTool },
   lens: { icon: "aperture-outline", Tool: LensTool },
-  sweep: { icon: "analytics-outline", Tool: SweepTool },
-  light: { icon: "pie-chart-outline", Tool: LightTool },
+  results: { icon: "grid-outline", Tool: ResultsTool },
 };
 
 /** The instruments, one at a time. It fills its parent; `measure` comes from useMeasure. */

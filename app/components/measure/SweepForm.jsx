@@ -12,7 +12,7 @@ import useStyles from "./measure.styles.js";
 const ENDS = ["from", "to"];
 const FRESH_RANGE = { from: null, to: null };
 
-export default function SweepForm({ elements, plan, setChoices, onRun }) {
+export default function SweepForm({ elements, plan, setChoices, back, onRun }) {
   const styles = useStyles();
   const { element, number, reading } = plan;
   const choose = (change) =>
@@ -32,14 +32,17 @@ export default function SweepForm({ elements, plan, setChoices, onRun }) {
   return (
     <ToolBody
       actions={
-        <Button
-          compact
-          kind="primary"
-          icon="play"
-          label={t("measure:sweep.run")}
-          style={styles.grow}
-          onPress={run}
-        />
+        <>
+          {back}
+          <Button
+            compact
+            kind="primary"
+            icon="play"
+            label={t("measure:sweep.run")}
+            style={styles.grow}
+            onPress={run}
+          />
+        </>
       }
     >
       <View style={styles.wrap}>

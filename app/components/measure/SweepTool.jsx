@@ -6,6 +6,7 @@ import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { selectSelection } from "../../store/editorSlice.js";
+import Button from "../Button.jsx";
 import Guidance from "./Guidance.jsx";
 import SweepForm from "./SweepForm.jsx";
 import SweepProgress from "./SweepProgress.jsx";
@@ -25,14 +26,26 @@ export default function SweepTool({ scheme, meter, sweep }) {
 
   if (result) return <SweepResult {...{ scheme, meter, result }} onClose={close} />;
   if (running) return <SweepProgress {...running} onCancel={close} />;
+  const toTable = (
+    <Button
+      compact
+      icon="chevron-back"
+      label={t("measure:tools.table")}
+      onPress={() => sweep.setShown(false)}
+    />
+  );
   if (!plan) {
     return (
-      <Guidance title={t("measure:sweep.empty.title")} message={t("measure:sweep.empty.message")} />
+      <Guidance
+        title={t("measure:sweep.empty.title")}
+        message={t("measure:sweep.empty.message")}
+        actions={toTable}
+      />
     );
   }
   function run() {
     setChoices((chosen) => ({ ...chosen, annotations, signConvention }));
     start(elements);
   }
-  return <SweepForm {...{ elements, plan, setChoices }} onRun={run} />;
+  return <SweepForm {...{ elements, plan, setChoices }} back={toTable} onRun={run} />;
 }

@@ -10,19 +10,19 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
   grow: { flexGrow: 1 },
   half: { flexGrow: 1, flexBasis: widths.readout, minWidth: 0 },
 
-  // The tabs, and the body of a tool.
-  tabScroller: { flexGrow: 0, flexShrink: 0 },
-  tabTrack: { flexGrow: 1, flexDirection: "column" },
-  tabs: {
+  // The head of a panel, and the body of a tool.
+  head: {
     flexDirection: "row",
+    alignItems: "center",
     paddingHorizontal: space.xs,
     paddingVertical: formFactor === "phone" ? space.hair : space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  wrappedTabs: { flexWrap: "wrap" },
+  title: { flex: 1, paddingLeft: space.xs },
   tab: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: sizes.touch,
     minHeight: sizes.touch,
     alignItems: "center",
@@ -33,7 +33,6 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
     borderRadius: radii.tile,
     outlineOffset: -2,
   },
-  evenTab: { flexBasis: widths.tab, minHeight: sizes.button },
   selectedTab: { backgroundColor: colors.accentFill },
   bodyScroller: { flexGrow: wide ? 0 : 1, outlineOffset: -2 },
   body: { gap: space.lg, padding: space.lg },

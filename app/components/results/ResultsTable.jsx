@@ -5,8 +5,9 @@ import { clamp } from "../../../modules/basics/index.js";
 import { withUnit } from "../../../modules/results/index.js";
 import { formatReading, say, shownUnit, t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
-import IconButton from "../IconButton.jsx";
+import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";
+import Touchable from "../Touchable.jsx";
 import useStyles from "./results.styles.js";
 
 const DIGITS_IN_CELL = 5;
@@ -26,7 +27,7 @@ function Cells({ values, columns, tone }) {
   const units = useUnits();
   return columns.map(({ unit }, i) => (
     <View key={i} role="cell" style={styles.cell}>
-      <Text numeric variant="strong" tone={tone}>
+      <Text numeric variant="control" tone={tone}>
         {cellText(values[i] ?? null, shownUnit(unit, units))}
       </Text>
     </View>
@@ -34,17 +35,14 @@ function Cells({ values, columns, tone }) {
 }
 
 function RowName({ tone = "faint", children }) {
-  const styles = useStyles();
   return (
-    <View role="rowheader" style={styles.number}>
-      <Text numeric variant="caption" tone={tone} numberOfLines={1}>
-        {children}
-      </Text>
-    </View>
+    <Text numeric variant="caption" tone={tone} numberOfLines={1}>
+      {children}
+    </Text>
   );
 }
 
-function Header({ columns, endStyle }) {
+function Header({ columns }) {
   const styles = useStyles();
   const units = useUnits();
   const { height } = useWindowDimensions();
@@ -64,27 +62,31 @@ function Header({ columns, endStyle }) {
           )}
         </View>
       ))}
-      <View role="cell" style={endStyle} />
     </View>
   );
 }
 
+/** Its number is its button to delete it, which stays in sight however many columns there are. */
 const RecordedRow = memo(function RecordedRow({ index, onDelete, ...cells }) {
   const styles = useStyles();
+  const name = <RowName>{index + 1}</RowName>;
   return (
     <View role="row" style={[styles.row, styles.recorded]}>
-      <RowName>{index + 1}</RowName>
-      <Cells {...cells} />
-      <View role="cell" style={onDelete ? styles.action : styles.margin}>
-        {onDelete && (
-          <IconButton
-            label={t("results:deleteRow", { number: index + 1 })}
-            icon="close"
-            tone="faint"
+      <View role="rowheader">
+        {onDelete ? (
+          <Touchable
+            aria-label={t("results:deleteRow", { number: index + 1 })}
+            style={[styles.number, styles.action]}
             onPress={() => onDelete(index)}
-          />
+          >
+            {name}
+            <Icon name="close" tone="faint" small />
+          </Touchable>
+        ) : (
+          <View style={styles.number}>{name}</View>
         )}
       </View>
+      <Cells {...cells} />
     </View>
   );
 });
@@ -96,7 +98,6 @@ const RecordedRow = memo(function RecordedRow({ index, onDelete, ...cells }) {
  */
 export default function ResultsTable({ columns, rows, next, onDelete }) {
   const styles = useStyles();
-  const endStyle = onDelete ? styles.action : styles.margin;
   const recorded = rows.map((values, index) => (
     <RecordedRow key={index} {...{ values, index, columns, onDelete }} />
   ));
@@ -108,12 +109,13 @@ export default function ResultsTable({ columns, rows, next, onDelete }) {
       contentContainerStyle={styles.track}
     >
       <View role="table" aria-label={t("results:name")} style={styles.table}>
-        <Header columns={columns} endStyle={endStyle} />
+        <Header columns={columns} />
         {next && (
           <View role="row" style={[styles.row, styles.next]}>
-            <RowName tone="accent">{t("results:now")}</RowName>
+            <View role="rowheader" style={styles.number}>
+              <RowName tone="accent">{t("results:now")}</RowName>
+            </View>
             <Cells values={next} columns={columns} tone="accent" />
-            <View role="cell" style={endStyle} />
           </View>
         )}
         {next ? recorded.reverse() : recorded}

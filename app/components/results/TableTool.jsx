@@ -17,7 +17,7 @@ import SettingRuler from "./SettingRuler.jsx";
 import TableOptions from "./TableOptions.jsx";
 
 /** The table of readings in Measure. Record keeps its place however long the table grows. */
-export default function TableTool({ scheme }) {
+export default function TableTool({ scheme, onSweep }) {
   const styles = useStyles();
   const own = useOwnStyles();
   const { table, headings, next, change, deleteRow } = useResults(scheme);
@@ -27,8 +27,15 @@ export default function TableTool({ scheme }) {
   const { layout, room } = useEditorLayout();
   // A short phone has no height for a row of buttons as well as rows of readings.
   const isLow = layout === "deck" && room !== "tall";
+  const hasRoomForGraph = layout === "flanked";
   const [hasColumns, hasRows] = [headings.length > 0, table.rows.length > 0];
   const graph = hasColumns && hasRows && <Graph {...{ table, headings }} onChange={change} />;
+
+  const toOptions = {
+    icon: "options-outline",
+    label: t("results:options.title"),
+    onPress: () => setSheet("options"),
+  };
 
   const rows = (
     <ScrollView
@@ -40,17 +47,16 @@ export default function TableTool({ scheme }) {
         <ResultsTable columns={headings} rows={table.rows} next={next} onDelete={deleteRow} />
       )}
       {!graph && <Remark>{t(hasColumns ? "results:empty" : "results:nothingToRead")}</Remark>}
-      {layout === "flanked" && graph}
+      {hasRoomForGraph && graph && (
+        <>
+          {graph}
+          <ExportButton scheme={scheme} />
+        </>
+      )}
+      {isLow && <Button compact {...toOptions} />}
     </ScrollView>
   );
-  const optionsButton = (
-    <IconButton
-      filled
-      icon="options-outline"
-      label={t("results:options.title")}
-      onPress={() => setSheet("options")}
-    />
-  );
+  const toSweep = { label: t("measure:tools.sweep"), onPress: onSweep };
   const toGraph = {
     label: t("results:graph.title"),
     disabled: !graph,
@@ -71,7 +77,7 @@ export default function TableTool({ scheme }) {
             {rows}
             <View style={own.tools}>
               <IconButton filled icon="trending-up-outline" {...toGraph} />
-              {optionsButton}
+              <IconButton filled icon="play-outline" {...toSweep} />
             </View>
           </View>
           <View style={own.lowActions}>
@@ -88,8 +94,9 @@ export default function TableTool({ scheme }) {
             {(layout === "deck" || layout === "side") && (
               <SettingRuler elements={scheme.elements} />
             )}
-            {optionsButton}
-            <Button compact style={styles.grow} {...toGraph} />
+            <IconButton filled {...toOptions} />
+            <Button compact style={styles.grow} {...toSweep} />
+            {!hasRoomForGraph && <Button compact style={styles.grow} {...toGraph} />}
             <Button compact kind="primary" icon="add" style={styles.grow} {...toRecord} />
           </View>
         </>

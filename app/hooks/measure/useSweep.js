@@ -9,6 +9,7 @@ import { useJob } from "../compute/useJob.js";
  * points, isCut, isNarrowed}`.
  */
 export function useSweep() {
+  const [isShown, setShown] = useState(false);
   const [choices, setChoices] = useState({});
   const [elements, start] = useState(null);
   const [finished, setFinished] = useState(null);
@@ -24,6 +25,8 @@ export function useSweep() {
 
   const result = plan && finished?.plan === plan ? finished : null;
   return {
+    isShown,
+    setShown,
     choices,
     setChoices,
     running: plan && !result ? { plan, ...job.progress } : null,

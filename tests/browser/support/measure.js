@@ -5,12 +5,22 @@ import { press, toggle } from "./editor.js";
 import { button, expect } from "./test.js";
 
 export const instrument = (page) =>
-  page.getByRole("tabpanel", { name: /^(Rulers|Probe|Table|Overlays|Profile|Lens|Sweep|Light)$/ });
+  page.getByRole("tabpanel", { name: /^(Rulers|Probe|Screen|Lens|Results)$/ });
 
 export async function openInstrument(page, name) {
   const measure = toggle(page, "Measure");
   if (!(await measure.isChecked())) await press(measure);
   await press(page.getByRole("tablist", { name: "Instruments" }).getByRole("tab", { name }));
+  await boardView(page);
+}
+
+export async function openSweep(page) {
+  await openInstrument(page, "Results");
+  await press(button(instrument(page), "Sweep"));
+}
+
+export async function openOverlays(page) {
+  await press(button(page, "Overlays"));
   await boardView(page);
 }
 
@@ -26,7 +36,7 @@ export async function readMetric(page, label) {
 
 /** `picks` maps "Element", "Vary" and "Reading" to a choice; `numbers`, "From", "To" and "Steps". */
 export async function runSweep(page, picks, numbers = {}) {
-  await openInstrument(page, "Sweep");
+  await openSweep(page);
   for (const [label, choice] of Object.entries(picks)) {
     await press(instrument(page).getByRole("button", { name: `${label}:` }));
     await press(page.getByRole("dialog").getByRole("radio", { name: choice, exact: true }));

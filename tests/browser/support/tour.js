@@ -90,7 +90,7 @@ async function building(guide) {
   await go("common:close");
   await pick("switch", "editor:dock.measure");
   await stop("measure", find("tablist", "measure:instruments"));
-  await pick("tab", "measure:tools.table");
+  await pick("tab", "measure:tools.results");
   await go("results:record");
   await stop("results", find("button", "results:deleteRow", { number: 1 }));
   await go("results:graph.title");

@@ -6,7 +6,9 @@ import { say, t } from "../../../modules/text/index.js";
 import { useScrubGesture } from "../../hooks/editor/useScrubGesture.js";
 import { overlaysChanged, uprightChanged } from "../../store/editorSlice.js";
 import RulerSlider from "../fields/RulerSlider.jsx";
+import IconButton from "../IconButton.jsx";
 import Row from "../Row.jsx";
+import Text from "../Text.jsx";
 import ToggleRow from "../ToggleRow.jsx";
 import useStyles from "./measure.styles.js";
 import StretchRow from "./StretchRow.jsx";
@@ -15,7 +17,7 @@ import ToolBody from "./ToolBody.jsx";
 const BRIGHTNESS = OVERLAY_FIELDS.brightness;
 const SWITCHES = Object.entries(OVERLAY_FIELDS).filter(([, { type }]) => type === "toggle");
 
-export default function OverlaysTool({ scheme: { overlays, upright } }) {
+function Overlays({ overlays, upright }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const scrubGesture = useScrubGesture();
@@ -55,5 +57,22 @@ export default function OverlaysTool({ scheme: { overlays, upright } }) {
         </Row>
       </View>
     </ToolBody>
+  );
+}
+
+/** What is drawn over the open scheme. It fills its parent. */
+export default function OverlaysPanel({ scheme, onClose }) {
+  const styles = useStyles();
+  const title = t("measure:overlays.title");
+  return (
+    <View role="region" aria-label={title} style={styles.fill}>
+      <View style={styles.head}>
+        <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton label={t("common:close")} icon="close" tone="muted" onPress={onClose} />
+      </View>
+      <Overlays overlays={scheme.overlays} upright={scheme.upright} />
+    </View>
   );
 }

@@ -14,6 +14,7 @@ import Button from "../Button.jsx";
 import BestFocusButton from "./BestFocusButton.jsx";
 import Figure from "./Figure.jsx";
 import Guidance from "./Guidance.jsx";
+import LightBudget from "./LightBudget.jsx";
 import useStyles from "./measure.styles.js";
 import Remark from "./Remark.jsx";
 import Picker from "./Picker.jsx";
@@ -57,7 +58,7 @@ function Choices({ elements, targets, target, sources }) {
   );
 }
 
-function Profile({ name, target, view }) {
+function Details({ name, view }) {
   const shareFile = useShareFile();
   const units = useUnits();
   const { profile, elements, isFinal } = view;
@@ -73,9 +74,6 @@ function Profile({ name, target, view }) {
     });
   return (
     <>
-      <MainFigures profile={profile} rough={!isFinal} />
-      <ProfileCurve target={target} {...view} />
-      <OtherFigures profile={profile} elements={elements} rough={!isFinal} />
       <Figure
         size="low"
         label={t("measure:profile.spectrum", { lines: lines.join("; ") })}
@@ -94,6 +92,17 @@ function Profile({ name, target, view }) {
   );
 }
 
+function Profile({ target, view }) {
+  const { profile, elements, isFinal } = view;
+  return (
+    <>
+      <MainFigures profile={profile} rough={!isFinal} />
+      <ProfileCurve target={target} {...view} />
+      <OtherFigures profile={profile} elements={elements} rough={!isFinal} />
+    </>
+  );
+}
+
 function TargetProfile({ scheme, meter, targets, target }) {
   const view = useProfile(meter, target);
   const isDark = view.profile === null;
@@ -101,23 +110,28 @@ function TargetProfile({ scheme, meter, targets, target }) {
     <ToolBody>
       <Choices {...{ targets, target }} elements={scheme.elements} sources={view.sources} />
       {view.profile ? (
-        <Profile name={scheme.name} target={target} view={view} />
+        <Profile target={target} view={view} />
       ) : (
         <Remark>{t(isDark ? "measure:profile.dark" : "measure:measuring")}</Remark>
       )}
       <BestFocusButton scheme={scheme} target={target} />
+      <LightBudget meter={meter} />
+      {view.profile && <Details name={scheme.name} view={view} />}
     </ToolBody>
   );
 }
 
-export default function ProfileTool({ scheme, meter }) {
+/** The light that lands on a screen or detector, and where the rest of it went. */
+export default function ScreenTool({ scheme, meter }) {
   const { targets, target } = useTarget(scheme.elements);
   if (!target) {
     return (
       <Guidance
         title={t("measure:profile.empty.title")}
         message={t("measure:profile.empty.message")}
-      />
+      >
+        <LightBudget meter={meter} />
+      </Guidance>
     );
   }
   return <TargetProfile key={target.id} {...{ scheme, meter, targets, target }} />;
