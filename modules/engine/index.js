@@ -5,7 +5,6 @@
 //   trace(elements) → {segments, hits, power, pruned, thinned}, with one object per segment
 //   traceRays(elements, {budget}) → rays, the same light in flat buffers, in at most `budget` segments
 //   traceInSlices(elements, segmentsPerSlice, {budget}) → a generator that pauses, then returns rays
-//     With `keepsSegments: false`, either one leaves out the typed arrays, and is quicker.
 //
 //   `rays` holds `count`, and one read-only typed array of that length for each of:
 //     x1, y1, x2, y2   the segment; an escaping one ends a finite way beyond the scene

@@ -1,6 +1,6 @@
 import { memoized, toWorld } from "../basics/index.js";
 import { fieldProblem } from "./fields/checks.js";
-import { fillFields } from "./fields/fallbacks.js";
+import { fillFields, hasFields } from "./fields/fallbacks.js";
 import * as field from "./fields/types.js";
 import { sampleCurve } from "./geometry/curves.js";
 import { ELEMENT_LIMITS } from "./limits.js";
@@ -33,6 +33,12 @@ export function withDefaults(element) {
   whole.props = fillFields(KINDS[element.kind].fields, element.props);
   return whole;
 }
+
+/** The same, but a whole element is returned as it is. */
+export const wholeOf = (element) =>
+  hasFields(ELEMENT_FIELDS, element) && hasFields(KINDS[element.kind].fields, element.props)
+    ? element
+    : withDefaults(element);
 
 function firstProblem(fields, values) {
   for (const name in fields) {

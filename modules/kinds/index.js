@@ -12,6 +12,7 @@ export {
   outlineOf,
   outlinePointsOf,
   shapeOf,
+  wholeOf,
   withDefaults,
   worldOutlineOf,
 } from "./element.js";

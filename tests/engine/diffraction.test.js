@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { roundToDecimals } from "../../modules/basics/index.js";
 import { trace } from "../../modules/engine/index.js";
 import {
   assertNear,
@@ -143,7 +144,7 @@ test("a fan is drawn whenever light reaches a narrow slit, by moving one ray at 
   const heights = (rayCount, ...rest) =>
     trace([laser({ beamWidthMm: 18, rayCount }), ...rest])
       .segments.filter(({ x1 }) => x1 === -50)
-      .map(({ y1 }) => y1);
+      .map(({ y1 }) => roundToDecimals(y1, 10));
   assert.deepEqual(heights(7, YOUNG), heights(7));
   assert.equal(heights(8, YOUNG).filter((y, i) => y !== heights(8)[i]).length, 1);
   assert.deepEqual(heights(8, YOUNG, slit("card", { x: -10, count: 0, lengthMm: 2 })), heights(8));

@@ -73,10 +73,8 @@ export const readings = (elements) => trace(elements).hits.map((hit) => hit.inte
 export const reading = (elements) => readings(elements)[0];
 
 export function assertNear(actual, expected, tolerance = 1e-9, what = "") {
-  assert.ok(
-    Math.abs(actual - expected) <= tolerance,
-    `${what} ${actual} is not within ${tolerance} of ${expected}`.trim(),
-  );
+  if (Math.abs(actual - expected) <= tolerance) return;
+  assert.fail(`${what} ${actual} is not within ${tolerance} of ${expected}`.trim());
 }
 
 export function assertBalanced({ power }) {

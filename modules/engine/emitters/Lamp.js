@@ -5,6 +5,7 @@ import { BEGAN } from "../constants.js";
 import { startInCrystal } from "../optics/crystals.js";
 import { stokesOfSource } from "../optics/polarization.js";
 import { Ray } from "../optics/Ray.js";
+import { Box } from "../scene/Box.js";
 import { aimsAtSlits } from "./slitAims.js";
 
 function placeOnSource(ray, { element, cos, sin }, across, turn) {
@@ -56,7 +57,11 @@ export class Lamp {
     this.colourCount = 0;
     this.aims = null;
     this.moves = null;
-    this.next = Object.assign(new Ray(), stokesOfSource(element.props));
+    const { s1, s2, s3 } = stokesOfSource(element.props);
+    this.next = new Ray();
+    this.next.s1 = s1;
+    this.next.s2 = s2;
+    this.next.s3 = s3;
     this.next.beginAs(BEGAN.EMITTED, index, -1);
     this.next.intensity = 1;
   }
@@ -75,6 +80,22 @@ export class Lamp {
     this.rayCount = count / this.colourCount;
     this.next.weight = this.element.props.power / count;
     return count;
+  }
+
+  /** Whether its rays are parallel, and all set out from the open air. */
+  isBeamClearOf(parts) {
+    const { x, y, props } = this.element;
+    if (props.spreadDeg !== 0 || props.beamWidthMm === 0 || this.fullRayCount < 3) return false;
+    const halfX = (props.beamWidthMm * Math.abs(this.sin)) / 2;
+    const halfY = (props.beamWidthMm * Math.abs(this.cos)) / 2;
+    const own = new Box(x - halfX, x + halfX, y - halfY, y + halfY);
+    return !parts.some(({ box }) => box.overlaps(own));
+  }
+
+  /** From the start of one ray of a full beam to that of the next. */
+  stepBetweenRays() {
+    const gapMm = this.element.props.beamWidthMm / (this.fullRayCount - 1);
+    return [-gapMm * this.sin, gapMm * this.cos];
   }
 
   launch(run, i) {

@@ -14,6 +14,10 @@ class PrincipalRays extends Lamp {
     this.parts = parts;
   }
 
+  isBeamClearOf() {
+    return false;
+  }
+
   launch(run, i) {
     super.launch(run, i);
     run.construction = new Construction(this.parts);

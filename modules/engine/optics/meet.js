@@ -6,7 +6,7 @@ import { crossGlassFace } from "./glass.js";
 import { meetMirror } from "./mirrors.js";
 import { meetFilter, meetIdealLens } from "./sheets.js";
 
-const { APERTURE, DETECTOR, DIFFRACTOR, FILTER, IDEAL_LENS, MIRROR, SCREEN, WALL } = ROLE;
+const { APERTURE, BODY, DETECTOR, DIFFRACTOR, FILTER, IDEAL_LENS, MIRROR, SCREEN, WALL } = ROLE;
 const { ABSORBED, BENT, DETECTED, ESCAPED, FACE, SHEET } = ENDED;
 const { ISOTROPIC } = WAVE;
 
@@ -38,6 +38,14 @@ function meetSheet(run, ray, hit) {
   else if (role === DIFFRACTOR || role === APERTURE) run.meetOpenings(ray, hit);
   else if (role === DETECTOR || role === SCREEN) run.detect(ray, hit);
   else throw new Error(`The tracer has no law for the role ${role}.`);
+}
+
+/** Whether what a part does to a ray owes nothing to where on a surface the ray lands. */
+export function actsAlikeEverywhere({ role, mode, isAlone, changesLight, surfaces }) {
+  if (!isAlone) return false;
+  if (role === BODY) return !changesLight && surfaces.every(({ isFlat }) => isFlat);
+  if (role === MIRROR) return mode === "flat";
+  return (role === FILTER || role === SCREEN || role === DETECTOR) && surfaces.length === 1;
 }
 
 const isActive = ({ crystal }) => crystal !== null && crystal.isActive;

@@ -14,6 +14,10 @@ export class Box {
     this.top = Math.max(this.top, y);
   }
 
+  overlaps({ left, right, bottom, top }) {
+    return left <= this.right && right >= this.left && bottom <= this.top && top >= this.bottom;
+  }
+
   holds({ x, y }) {
     return x >= this.left && x <= this.right && y >= this.bottom && y <= this.top;
   }

@@ -1,6 +1,5 @@
 const { abs, max, min } = Math;
 
-const FEW_SURFACES = 8;
 const MOST_SAMPLES = 256;
 const CROWD = 10;
 const LONG_TRACE = 3000;
@@ -27,7 +26,6 @@ function sampleBoxes(surfaces) {
  */
 function chooseCuts(boxes, low, high, cellsPerBox) {
   const count = boxes.length;
-  if (count === 0) return [-Infinity, Infinity];
   const middles = new Float64Array(count);
   const sizes = new Float64Array(count);
   for (let i = 0; i < count; i++) {
@@ -69,7 +67,6 @@ export class Grid {
     this.column = 0;
     this.row = 0;
     const entries = this.build(COARSE);
-    this.onlyCell = this.cells.length === 1 ? surfaces : null;
     // Finer cells help only where surfaces crowd, and repay their cost only in a long trace.
     const isCrowded = entries > CROWD * this.cells.length;
     this.walksUntilFine = isCrowded ? LONG_TRACE + (entries >> 1) : NEVER;
@@ -82,7 +79,7 @@ export class Grid {
   /** Returns how many entries the cells hold in all. */
   build(cellsPerBox) {
     const { surfaces } = this;
-    const boxes = surfaces.length > FEW_SURFACES ? sampleBoxes(surfaces) : [];
+    const boxes = sampleBoxes(surfaces);
     this.cutsX = chooseCuts(boxes, "left", "right", cellsPerBox);
     this.cutsY = chooseCuts(boxes, "bottom", "top", cellsPerBox);
     this.columns = this.cutsX.length - 1;

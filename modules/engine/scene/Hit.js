@@ -80,7 +80,7 @@ export class Hit {
     this.film = null;
     this.isCorner = this.v * this.v > surface.cornerVSquared;
     this.isInSameJoint = part.order > ray.passed && this.distance * this.cos < JOINT_MM;
-    if (!part.isAlone) joinNeighbours(scene.grid, ray, this);
+    if (!part.isAlone) joinNeighbours(scene, ray, this);
   }
 
   /** Makes `surface`, which passes through the hit's point, the one that acts. */

@@ -1,4 +1,4 @@
-import { isObject, isSource, withDefaults } from "../../kinds/index.js";
+import { isObject, isSource, wholeOf, withDefaults } from "../../kinds/index.js";
 import { JOINT_MM } from "../constants.js";
 import { lightOf } from "../objects/light.js";
 import { boxAround } from "./Box.js";
@@ -8,6 +8,11 @@ import { Part } from "./Part.js";
 const SAME_AREA = 1e-12;
 const ESCAPE_STEP_MM = 1000;
 const BESIDE_MM = 1e-10;
+// So few are searched sooner without a grid.
+const FEW_SURFACES = 8;
+
+// Room for `mediumAhead` to work in.
+const besideRay = { left: { x: NaN, y: NaN }, right: { x: NaN, y: NaN } };
 
 /** The medium outside every body. */
 export const AIR = new Part(
@@ -38,34 +43,35 @@ export class Scene {
   constructor(elements, spare = null) {
     this.frozenElements = [];
     this.partsByIndex = [];
+    this.parts = [];
+    this.bodies = [];
     this.sources = [];
-    this.surfaces = [];
-    this.besideRay = { left: { x: NaN, y: NaN }, right: { x: NaN, y: NaN } };
-    elements.forEach((given, index) => {
-      const isSame = spare?.frozenElements[index] === given;
-      this.partsByIndex.push((isSame && spare.partsByIndex[index]) || this.admit(given, index));
-      this.frozenElements.push(isSame || isImmutable(given) ? given : null);
-    });
-    this.sources.sort(byId);
     this.coherences = [];
-    for (const { index, element } of this.sources)
-      this.coherences[index] = element.props.coherenceMm;
-    this.parts = this.partsByIndex.filter((part) => part?.curves.length > 0).sort(byPrecedence);
-    this.parts.forEach((part, order) => this.place(part, order));
+    this.surfaces = [];
+    for (let index = 0; index < elements.length; index++) {
+      const given = elements[index];
+      const isSame = spare !== null && spare.frozenElements[index] === given;
+      const part = (isSame && spare.partsByIndex[index]) || this.admit(given, index);
+      this.partsByIndex.push(part);
+      if (part !== null && part.curves.length > 0) this.parts.push(part);
+      if (spare !== null) this.frozenElements.push(isSame || isImmutable(given) ? given : null);
+    }
+    this.sources.sort(byId);
+    this.parts.sort(byPrecedence).forEach((part, order) => this.place(part, order));
     this.aimObjects();
-    this.bodies = this.parts.filter((part) => part.isBody);
     this.findNeighbours();
-    this.grid = new Grid(this.surfaces);
+    this.grid = this.surfaces.length > FEW_SURFACES ? new Grid(this.surfaces) : null;
     this.escapeMm = this.measureEscape();
   }
 
   /** Returns an element's part, or null for a source or one that is switched off. */
   admit(given, index) {
-    const element = withDefaults(given);
+    const element = wholeOf(given);
     if (!element.enabled) return null;
     if (!isSource(element)) return new Part(element, index);
-    if (givesLight(element.props))
-      this.sources.push({ id: element.id, index, element, object: null });
+    if (!givesLight(element.props)) return null;
+    this.sources.push({ id: element.id, index, element, object: null });
+    this.coherences[index] = element.props.coherenceMm;
     return null;
   }
 
@@ -83,6 +89,7 @@ export class Scene {
     part.order = order;
     part.isAlone = !part.isIntricate;
     part.largerNeighbours = [];
+    if (part.isBody) this.bodies.push(part);
     for (let i = 0; i < part.surfaces.length; i++) {
       const surface = part.surfaces[i];
       surface.order = order;
@@ -112,10 +119,13 @@ export class Scene {
   measureEscape() {
     const box = boxAround(this.parts);
     for (let i = 0; i < this.sources.length; i++) box.reachTo(this.sources[i].element);
-    const { left, right, bottom, top } = box;
-    return (
-      ESCAPE_STEP_MM * Math.ceil((1.5 * Math.hypot(right - left, top - bottom, 1)) / ESCAPE_STEP_MM)
-    );
+    const diagonal = Math.sqrt((box.right - box.left) ** 2 + (box.top - box.bottom) ** 2 + 1);
+    return ESCAPE_STEP_MM * Math.ceil((1.5 * diagonal) / ESCAPE_STEP_MM);
+  }
+
+  /** The surfaces that may pass through a hit's point. */
+  surfacesAt(hit) {
+    return this.grid === null ? this.surfaces : (this.grid.surfacesAt(hit) ?? []);
   }
 
   /** A ray that no source sent carries its own phase, and its launcher judges coherence. */
@@ -130,7 +140,7 @@ export class Scene {
 
   /** The medium that a ray sets out in. On a face that is the one ahead; along a face, the body. */
   mediumAhead({ x, y, dx, dy }, except = null) {
-    const { left, right } = this.besideRay;
+    const { left, right } = besideRay;
     left.x = x + JOINT_MM * dx - BESIDE_MM * dy;
     left.y = y + JOINT_MM * dy + BESIDE_MM * dx;
     right.x = x + JOINT_MM * dx + BESIDE_MM * dy;

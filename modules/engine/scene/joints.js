@@ -64,9 +64,9 @@ function enterSurroundings({ largerNeighbours }, hit) {
 }
 
 /** Lets the surfaces around a hit decide which of them acts first, and which medium lies beyond. */
-export function joinNeighbours(grid, ray, hit) {
+export function joinNeighbours(scene, ray, hit) {
   const struck = hit.surface;
-  const surfaces = grid.surfacesAt(hit) ?? [];
+  const surfaces = scene.surfacesAt(hit);
   const { x, y, foot, bodiesLeft } = hit;
   if (bodiesLeft.length > 0) bodiesLeft.length = 0;
   const ownOrder = ray.medium.order;

@@ -142,13 +142,13 @@ function walkGrid(grid, ray, ownOrder, hit) {
 }
 
 /** Sets `hit.surface` and `hit.distance`; the surface is null when the ray meets nothing. */
-export function findNearest({ grid }, ray, hit) {
+export function findNearest(scene, ray, hit) {
   hit.surface = null;
   hit.distance = Infinity;
   hit.greatestDistance = Infinity;
   hit.leastDistance = ray.began === EMITTED ? JOINT_MM : JUST_BEHIND_MM;
   const { order, isAlone, surfaces } = ray.medium;
   if (isAlone) meetSurfaces(surfaces, ray, order, hit);
-  else if (grid.onlyCell === null) walkGrid(grid, ray, order, hit);
-  else meetSurfaces(grid.onlyCell, ray, order, hit);
+  else if (scene.grid === null) meetSurfaces(scene.surfaces, ray, order, hit);
+  else walkGrid(scene.grid, ray, order, hit);
 }

@@ -1,44 +1,12 @@
-import { sumOf } from "../../basics/index.js";
+import { allocateColumns, BYTES_PER_SEGMENT, ColumnBuffer, repeatSegments } from "./columns.js";
 
 const FIRST_CAPACITY = 1024;
-// Columns that began at the same place in a page of memory would push each other out of the cache.
-const STAGGER_BYTES = 192;
-
-// While it is written a column has its own key: Hermes is slow to read one key from two kinds of object.
-const ofType = (Type, ...names) =>
-  names.map((name) => ({ name, key: `${name}Of`, Type, size: Type.BYTES_PER_ELEMENT }));
-const COLUMNS = [
-  ...ofType(Float64Array, "x1", "y1", "x2", "y2", "s1", "s2", "s3"),
-  ...ofType(Float64Array, "wavelengthNm", "intensity", "share", "endShare", "truncated"),
-  ...ofType(Int32Array, "parent", "surface"),
-  ...ofType(Int16Array, "source", "medium", "element"),
-  ...ofType(Uint8Array, "began", "ended", "wave"),
-];
-
-const BYTES_PER_SEGMENT = sumOf(COLUMNS, ({ size }) => size);
-
-/** Columns that share one buffer: in a small trace, a buffer each would cost more than the rays. */
-function createColumns(capacity) {
-  const bytes = new Uint8Array(capacity * BYTES_PER_SEGMENT + COLUMNS.length * STAGGER_BYTES);
-  const starts = [];
-  let end = 0;
-  const entries = COLUMNS.map(({ key, Type, size }) => {
-    starts.push(end);
-    end += capacity * size + STAGGER_BYTES;
-    return [key, new Type(bytes.buffer, starts.at(-1), capacity)];
-  });
-  return { capacity, bytes, starts, columns: Object.fromEntries(entries) };
-}
-
-// Copying a record that has every key is quicker than adding them one by one.
-const BLANK_RAYS = Object.fromEntries(
-  ["count", ...COLUMNS.map(({ name }) => name)].map((name) => [name, null]),
-);
 
 /** The segments of a trace, one typed array for each column. index.js says what they mean. */
 export class ColumnLog {
   constructor() {
-    Object.assign(this, createColumns(FIRST_CAPACITY));
+    this.capacity = FIRST_CAPACITY;
+    this.columns = allocateColumns(this.capacity);
     /** Pairs of a segment and a share that could not go on from it. */
     this.truncations = [];
     this.empty();
@@ -97,8 +65,9 @@ export class ColumnLog {
 
   grow() {
     const full = this.columns;
-    Object.assign(this, createColumns(4 * this.capacity));
-    for (const { key } of COLUMNS) this.columns[key].set(full[key]);
+    this.capacity *= 4;
+    this.columns = allocateColumns(this.capacity);
+    for (const key in full) this.columns[key].set(full[key]);
   }
 
   noteTruncation(segment, share) {
@@ -114,40 +83,60 @@ export class ColumnLog {
     Object.assign(this, checkpoint);
   }
 
-  /** Returns a copy that later traces leave alone, and empties the buffers. */
-  close() {
-    const { count, bytes, starts, columns, truncations, truncationsUsed } = this;
-    if (!this.hasPhase) columns.s2Of.fill(0, 0, count);
-    if (this.hasPhase || truncationsUsed > 0) columns.truncatedOf.fill(0, 0, count);
-    for (let i = 0; i < truncationsUsed; i += 2)
-      columns.truncatedOf[truncations[i]] += truncations[i + 1];
-    // Most traces have columns that are equal throughout, and those are one array.
-    const twins = {
-      endShare: this.hasDimming ? null : "share",
-      s3: this.hasPhase ? null : "s2",
-      truncated: this.hasPhase || truncationsUsed > 0 ? null : "s2",
-    };
-    this.empty();
+  /** Adds copies of the segments since a checkpoint, each moved once more by its `shifts`. */
+  repeatSince({ count: first, truncationsUsed }, times, shifts) {
+    const period = this.count - first;
+    this.count += times * period;
+    while (this.count > this.capacity) this.grow();
+    repeatSegments(this.columns, first, shifts, this.count, this.hasPhase);
+    const last = truncationsUsed + times * (this.truncationsUsed - truncationsUsed);
+    for (let i = truncationsUsed; i < last; i += 2)
+      this.noteTruncation(this.truncations[i] + period, this.truncations[i + 1]);
+  }
 
-    const spared =
-      Number(twins.endShare !== null) +
-      Number(twins.s3 !== null) +
-      Number(twins.truncated !== null);
-    const copy = new Uint8Array(
-      count * (BYTES_PER_SEGMENT - spared * Float64Array.BYTES_PER_ELEMENT),
+  /** Returns its columns with a trace's summary, as a copy that later traces leave alone. */
+  close({ hits, power, pruned, thinned, elements }) {
+    const { count, columns, hasDimming, hasPhase, truncations, truncationsUsed } = this;
+    this.empty();
+    // Most traces have columns that are equal throughout, and those are one array.
+    const isBlank = !hasPhase && truncationsUsed === 0;
+    const spared = Number(!hasDimming) + Number(!hasPhase) + Number(isBlank);
+    // It has room for `truncated` too.
+    const buffer = new ColumnBuffer(
+      count,
+      BYTES_PER_SEGMENT + (1 - spared) * Float64Array.BYTES_PER_ELEMENT,
     );
-    const { buffer } = copy;
-    const rays = { ...BLANK_RAYS, count };
-    for (let i = 0, at = 0; i < COLUMNS.length; i++) {
-      const { name, Type, size } = COLUMNS[i];
-      if (twins[name]) {
-        rays[name] = rays[twins[name]];
-      } else {
-        copy.set(bytes.subarray(starts[i], starts[i] + count * size), at);
-        rays[name] = new Type(buffer, at, count);
-        at += count * size;
-      }
-    }
-    return rays;
+    const share = buffer.copyOf(columns.shareOf);
+    const truncated = buffer.zeros(Float64Array);
+    for (let i = 0; i < truncationsUsed; i += 2) truncated[truncations[i]] += truncations[i + 1];
+    const zeros = hasPhase || isBlank ? truncated : buffer.zeros(Float64Array);
+    return {
+      count,
+      x1: buffer.copyOf(columns.x1Of),
+      y1: buffer.copyOf(columns.y1Of),
+      x2: buffer.copyOf(columns.x2Of),
+      y2: buffer.copyOf(columns.y2Of),
+      s1: buffer.copyOf(columns.s1Of),
+      s2: hasPhase ? buffer.copyOf(columns.s2Of) : zeros,
+      s3: hasPhase ? buffer.copyOf(columns.s3Of) : zeros,
+      wavelengthNm: buffer.copyOf(columns.wavelengthNmOf),
+      intensity: buffer.copyOf(columns.intensityOf),
+      share,
+      endShare: hasDimming ? buffer.copyOf(columns.endShareOf) : share,
+      truncated,
+      parent: buffer.copyOf(columns.parentOf),
+      surface: buffer.copyOf(columns.surfaceOf),
+      source: buffer.copyOf(columns.sourceOf),
+      medium: buffer.copyOf(columns.mediumOf),
+      element: buffer.copyOf(columns.elementOf),
+      began: buffer.copyOf(columns.beganOf),
+      ended: buffer.copyOf(columns.endedOf),
+      wave: buffer.copyOf(columns.waveOf),
+      hits,
+      power,
+      pruned,
+      thinned,
+      elements,
+    };
   }
 }

@@ -86,6 +86,15 @@ export class DrawnRun extends Run {
     };
   }
 
+  /** Does again what it has done since a checkpoint, some `times`; see repeats.js. */
+  repeatSince(checkpoint, times, shifts) {
+    const { log, power, readings } = this;
+    log.repeatSince(checkpoint.log, times, shifts);
+    for (const name in power) power[name] += times * (power[name] - checkpoint.power[name]);
+    for (let i = 0; i < readings.length; i++)
+      readings[i] += times * (readings[i] - checkpoint.readings[i]);
+  }
+
   restore({ log, queue, power, readings, pruned }) {
     const untilPause = this.pauseAt - this.log.count;
     this.log.restore(log);

@@ -70,3 +70,9 @@ export function follow(run) {
     }
   }
 }
+
+/** Follows the brightest ray that waits. */
+export function followBranch(run) {
+  run.queue.popInto(run.ray, run.scene);
+  follow(run);
+}

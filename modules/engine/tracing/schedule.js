@@ -6,18 +6,14 @@
 //   prepare(density)  gets those rays ready, and returns their exact number
 //   launch(run, i)    makes ray i the run's current ray; called in order
 import { emitterOf } from "../objects/emitter.js";
-import { follow } from "./follow.js";
+import { follow, followBranch } from "./follow.js";
+import { traceByRepeats } from "./repeats.js";
 
 // The part of the room that thinned rays aim to fill. The rest is for their fans and branches.
 const FILL = 0.7;
 const TRIAL_RAYS = 16;
 // How far a trial's estimate may exceed the room before the full pass is not even tried.
 const TRIAL_DOUBT = 1.25;
-
-function followBranch(run) {
-  run.queue.popInto(run.ray, run.scene);
-  follow(run);
-}
 
 /** Traces an emitter's direct rays from `first` until a pause is due, and returns the next one. */
 function launchSome(run, emitter, first, count) {
@@ -105,6 +101,7 @@ function followBranches(run) {
 export function* traceRun(run) {
   const { scene, log, queue, fans } = run;
   const lamps = scene.sources.map((source) => emitterOf(source, scene));
+  if (yield* traceByRepeats(run, lamps)) return;
   yield* launchWithinBudget(run, lamps, 1);
 
   let fanDensity = 1;

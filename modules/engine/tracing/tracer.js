@@ -7,7 +7,6 @@ import { BranchQueue } from "./BranchQueue.js";
 import { ColumnLog } from "./ColumnLog.js";
 import { DrawnRun } from "./DrawnRun.js";
 import { traceRun } from "./schedule.js";
-import { Tally } from "./Tally.js";
 
 // More than any run logs, passes that it takes back included.
 const NO_PAUSE = 1 << 29;
@@ -24,16 +23,22 @@ function summarize(elements, { scene, readings, power, pruned, thinned }) {
     if (takesReadings(element)) hits.push({ elementId: element.id, intensity: readings[i] });
   });
   const emitted = sumOf(scene.sources, ({ element }) => element.props.power);
-  return { hits, power: { emitted, ...power }, pruned, thinned, elements };
+  const { absorbed, escaped, dropped, truncated } = power;
+  return {
+    hits,
+    power: { emitted, absorbed, escaped, dropped, truncated },
+    pruned,
+    thinned,
+    elements,
+  };
 }
 
-export function* traceInSlices(elements, segmentsPerSlice, options = {}) {
-  const { budget = Infinity, keepsSegments = true } = options;
+export function* traceInSlices(elements, segmentsPerSlice, { budget = Infinity } = {}) {
   const { scene, queue, log } = takeEquipment();
   const run = new DrawnRun(
     new Scene(elements, scene),
     Math.floor(Math.min(budget, TRACE_LIMITS.segments)),
-    keepsSegments ? log : new Tally(),
+    log,
     queue,
   );
   const steps = traceRun(run);
@@ -42,7 +47,7 @@ export function* traceInSlices(elements, segmentsPerSlice, options = {}) {
     if (steps.next().done) break;
     yield;
   }
-  const rays = Object.assign(run.log.close(), summarize(elements, run));
+  const rays = log.close(summarize(elements, run));
   idleEquipment[0] = { scene: run.scene, queue, log };
   return rays;
 }

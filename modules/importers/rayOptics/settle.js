@@ -109,7 +109,7 @@ export function withLightUnblocked(elements, reading) {
 
 /** Notes a scene, such as a maze or a cavity, whose light goes on for more reflections than ours can. */
 export function noteCutLight(elements, reading) {
-  const { power, pruned } = traceRays(elements, { budget: BUDGET, keepsSegments: false });
+  const { power, pruned } = traceRays(elements, { budget: BUDGET });
   if (pruned || !(power.truncated > NOTED_PART * power.emitted)) return;
   reading.note("reflections", { most: TRACE_LIMITS.bounces });
 }

@@ -10,3 +10,8 @@ export function fillFields(fields, given = {}, values = {}) {
   }
   return values;
 }
+
+export function hasFields(fields, given = {}) {
+  for (const name in fields) if (given[name] === undefined) return false;
+  return true;
+}

@@ -21,9 +21,14 @@ export const flatSheet = (lengthMm) =>
 
 export const plate = ({ lengthMm }) => flatSheet(lengthMm);
 
+function curvesOf(corners, arcsDeg) {
+  const curves = [];
+  for (const edge of edgesThrough([...corners, corners[0]], arcsDeg))
+    curves.push(...curvesOfEdge("face", edge));
+  return curves;
+}
+
 export function polygon(vertices, arcsDeg = null) {
-  const curvesOf = (corners, arcs) =>
-    edgesThrough([...corners, corners[0]], arcs).flatMap((edge) => curvesOfEdge("face", edge));
   const curves = curvesOf(vertices, arcsDeg);
   if (enclosedArea(curves) >= 0) return body(curves);
   const backward = arcsBackward({ vertices, arcsDeg })?.map((turnDeg) => -turnDeg);
