@@ -3,14 +3,14 @@ import { BEGAN, ONE_RAY } from "../constants.js";
 import { Ray } from "../optics/Ray.js";
 import { Glow } from "./Glow.js";
 
-const { hypot } = Math;
-
 const LINES_OF_ONE_COLOUR = { [BEGAN.SCATTERED]: 610, [BEGAN.DIFFUSED]: 233 };
 // The colours of a ray are traced one after another, so their origins lie close in the list.
 const BUNDLES_SEARCHED = 4;
 
+const isWithin = (x, y, radius) => x * x + y * y < radius * radius;
+
 const areAlike = (a, b) =>
-  hypot(a.x - b.x, a.y - b.y) < ONE_RAY.mm && hypot(a.dx - b.dx, a.dy - b.dy) < ONE_RAY.radians;
+  isWithin(a.x - b.x, a.y - b.y, ONE_RAY.mm) && isWithin(a.dx - b.dx, a.dy - b.dy, ONE_RAY.radians);
 
 const isAnotherColourOf = (bundle, { incident, wavelengthNm }) =>
   areAlike(bundle[0].incident, incident) &&
@@ -33,10 +33,8 @@ export class MixedGlow extends Glow {
     const bundles = [];
     for (const origin of origins) {
       const bundle =
-        bundles
-          .slice(-BUNDLES_SEARCHED)
-          .reverse()
-          .find((other) => isAnotherColourOf(other, origin)) ?? [];
+        bundles.slice(-BUNDLES_SEARCHED).findLast((other) => isAnotherColourOf(other, origin)) ??
+        [];
       if (bundle.push(origin) === 1) bundles.push(bundle);
       this.bundleOf.set(origin, bundle);
       this.mostColours = Math.max(this.mostColours, bundle.length);

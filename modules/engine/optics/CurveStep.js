@@ -8,6 +8,9 @@ const FEWEST_STEPS_ACROSS = 10;
 const STEPS_PER_RADIAN_OF_SWING = 12;
 const FINEST_NEAR_CENTRE = 1 / 200;
 
+/** A point, with its index and n∇n. */
+const blankSample = () => ({ x: NaN, y: NaN, index: NaN, pullX: NaN, pullY: NaN });
+
 /**
  * One step along a ray's curve in a graded medium. With ds = n·dt the ray equation is r″ = n∇n,
  * which it solves by the Runge–Kutta–Nyström method.
@@ -16,9 +19,10 @@ export class CurveStep {
   constructor() {
     this.body = null;
     this.baseIndex = NaN;
-    this.start = { x: NaN, y: NaN, dx: NaN, dy: NaN };
-    /** The point last sampled, with its index and n∇n. */
-    this.point = { x: NaN, y: NaN, index: NaN, pullX: NaN, pullY: NaN };
+    this.start = blankSample();
+    this.startDx = NaN;
+    this.startDy = NaN;
+    this.ahead = blankSample();
     /** The straight line to the step's end, the direction there, and the optical path on the way. */
     this.chordX = NaN;
     this.chordY = NaN;
@@ -31,22 +35,22 @@ export class CurveStep {
   beginAt({ x, y, dx, dy, medium, wavelengthNm }) {
     this.body = medium;
     this.baseIndex = medium.matter.at(wavelengthNm).index;
-    const { start } = this;
-    start.x = x;
-    start.y = y;
-    start.dx = dx;
-    start.dy = dy;
+    this.startDx = dx;
+    this.startDy = dy;
+    this.sample(this.start, x, y);
   }
 
-  sample(shiftX, shiftY) {
-    const { body, point, start } = this;
-    point.x = start.x + shiftX;
-    point.y = start.y + shiftY;
+  sample(point, x, y) {
+    const { body } = this;
+    const { props, hasCorners } = body;
+    point.x = x;
+    point.y = y;
     const grade = body.gradeOf(point);
-    point.index = gradedIndex(body.props, this.baseIndex, grade);
-    const pull = point.index * gradedSlope(body.props, this.baseIndex, grade);
-    point.pullX = pull * (body.hasCorners ? -body.sin : (point.x - body.x) / (grade || 1));
-    point.pullY = pull * (body.hasCorners ? body.cos : (point.y - body.y) / (grade || 1));
+    const index = gradedIndex(props, this.baseIndex, grade);
+    const pull = index * gradedSlope(props, index, grade);
+    point.index = index;
+    point.pullX = pull * (hasCorners ? -body.sin : (x - body.x) / (grade || 1));
+    point.pullY = pull * (hasCorners ? body.cos : (y - body.y) / (grade || 1));
     return point;
   }
 
@@ -54,7 +58,7 @@ export class CurveStep {
   longestMm(turn) {
     const { body } = this;
     const { props } = body;
-    const { index, pullX, pullY } = this.sample(0, 0);
+    const { index, pullX, pullY } = this.start;
     const acrossMm = sqrt(body.area) / FEWEST_STEPS_ACROSS;
     // A slope in a disc makes a cone, whose gradient turns about at the centre.
     const hasApex = !body.hasCorners && props.indexSlopePerMm !== 0;
@@ -67,19 +71,15 @@ export class CurveStep {
   }
 
   take(lengthMm) {
-    const { index: first, pullX: ax, pullY: ay } = this.sample(0, 0);
+    const { x, y, index: first, pullX: ax, pullY: ay } = this.start;
+    const { ahead } = this;
     const t = lengthMm / first;
-    const rateX = first * this.start.dx;
-    const rateY = first * this.start.dy;
-    const {
-      index: middle,
-      pullX: bx,
-      pullY: by,
-    } = this.sample(t * (rateX / 2 + (t * ax) / 8), t * (rateY / 2 + (t * ay) / 8));
-    const { pullX: cx, pullY: cy } = this.sample(
-      t * (rateX + (t * bx) / 2),
-      t * (rateY + (t * by) / 2),
-    );
+    const rateX = first * this.startDx;
+    const rateY = first * this.startDy;
+    this.sample(ahead, x + t * (rateX / 2 + (t * ax) / 8), y + t * (rateY / 2 + (t * ay) / 8));
+    const { index: middle, pullX: bx, pullY: by } = ahead;
+    this.sample(ahead, x + t * (rateX + (t * bx) / 2), y + t * (rateY + (t * by) / 2));
+    const { pullX: cx, pullY: cy } = ahead;
 
     const meanX = rateX + (t * (ax + 2 * bx)) / 6;
     const meanY = rateY + (t * (ay + 2 * by)) / 6;

@@ -1,6 +1,7 @@
 // In a graded medium a ray goes by short chords of its curve. It points along the chord from
 // `findNextStep` until `finishStep`, and along the curve at all other times.
 import { GRAZING, TIE_MM } from "../constants.js";
+import { isClearFor } from "../scene/nearest.js";
 import { LAST } from "../scene/Part.js";
 import { AIR } from "../scene/Scene.js";
 
@@ -15,6 +16,13 @@ const clearanceOf = (ray, foot) =>
     ? Math.max(GRAZING, Math.abs(ray.dx * foot.nx + ray.dy * foot.ny))
     : 1;
 
+function endOnNothing({ chordMm }, ray, hit) {
+  hit.surface = null;
+  hit.distance = chordMm;
+  hit.x = ray.x + chordMm * ray.dx;
+  hit.y = ray.y + chordMm * ray.dy;
+}
+
 /** Ends the hit on the next surface, if the curve meets one within a step, or else on nothing. */
 export function findNextStep({ scene, curveStep: step }, ray, hit) {
   step.beginAt(ray);
@@ -23,16 +31,13 @@ export function findNextStep({ scene, curveStep: step }, ray, hit) {
     step.take(lengthMm);
     ray.dx = step.chordX;
     ray.dy = step.chordY;
+    // From a surface it looks all the way, to be sure that it is in the body.
+    if (ray.surface === null && isClearFor(scene, ray, hit, MOST_STRETCH * step.chordMm))
+      return endOnNothing(step, ray, hit);
     hit.find(scene, ray);
     if (hit.surface === null) ray.medium = AIR;
     if (ray.medium !== step.body || Math.abs(hit.distance - step.chordMm) < TIE_MM) return;
-    if (hit.distance > MOST_STRETCH * step.chordMm) {
-      hit.surface = null;
-      hit.distance = step.chordMm;
-      hit.x = ray.x + step.chordMm * ray.dx;
-      hit.y = ray.y + step.chordMm * ray.dy;
-      return;
-    }
+    if (hit.distance > MOST_STRETCH * step.chordMm) return endOnNothing(step, ray, hit);
     // Newton's method: the end of the step moves along the curve, and not along the chord.
     const approach = Math.max(hit.cos / 2, step.endDx * hit.nx + step.endDy * hit.ny);
     const shortMm = ((hit.distance - step.chordMm) * hit.cos) / approach;

@@ -37,5 +37,6 @@ export function crossMedium(run, lengthMm, points = null) {
   if (lengthMm <= 0) return;
   const figures = ray.medium.matter.at(ray.wavelengthNm);
   if (figures.lossPerMm > 0) attenuate(run, ray, figures, lengthMm, points);
-  turnAlong(ray, lengthMm, scene.coherenceOf(ray));
+  if (figures.rotationDegPerMm !== 0 || ray.medium.crystal !== null)
+    turnAlong(ray, lengthMm, scene.coherenceOf(ray));
 }

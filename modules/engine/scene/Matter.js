@@ -9,10 +9,16 @@ export class Matter {
   constructor(props) {
     this.props = props;
     this.byWavelength = null;
+    this.lastNm = NaN;
+    this.last = null;
   }
 
   at(wavelengthNm) {
-    return this.byWavelength?.get(wavelengthNm) ?? this.workOut(wavelengthNm);
+    if (wavelengthNm !== this.lastNm) {
+      this.last = this.byWavelength?.get(wavelengthNm) ?? this.workOut(wavelengthNm);
+      this.lastNm = wavelengthNm;
+    }
+    return this.last;
   }
 
   workOut(wavelengthNm) {

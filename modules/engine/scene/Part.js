@@ -127,7 +127,10 @@ export class Part {
 
   /** What a graded index depends on: v, or in a disc the distance from the centre. */
   gradeOf(point) {
-    return this.hasCorners ? this.heightOf(point) : Math.hypot(point.x - this.x, point.y - this.y);
+    if (this.hasCorners) return this.heightOf(point);
+    const x = point.x - this.x;
+    const y = point.y - this.y;
+    return Math.sqrt(x * x + y * y);
   }
 
   /** The least and greatest that its points measure along another part's u axis. */

@@ -118,7 +118,7 @@ function walkGrid(grid, ray, ownOrder, hit) {
   const perY = 1 / (dy + 0);
   let toSide = (cutsX[column + farX] - x) * perX;
   let toEnd = (cutsY[row + farY] - y) * perY;
-  let distance = Infinity;
+  let { distance } = hit;
   for (;;) {
     const surfaces = cells[row * columns + column];
     if (surfaces !== null) {
@@ -141,14 +141,26 @@ function walkGrid(grid, ray, ownOrder, hit) {
   struck.row = row;
 }
 
-/** Sets `hit.surface` and `hit.distance`; the surface is null when the ray meets nothing. */
-export function findNearest(scene, ray, hit) {
+function search(scene, ray, hit) {
   hit.surface = null;
-  hit.distance = Infinity;
-  hit.greatestDistance = Infinity;
   hit.leastDistance = ray.began === EMITTED ? JOINT_MM : JUST_BEHIND_MM;
   const { order, isAlone, surfaces } = ray.medium;
   if (isAlone) meetSurfaces(surfaces, ray, order, hit);
   else if (scene.grid === null) meetSurfaces(scene.surfaces, ray, order, hit);
   else walkGrid(scene.grid, ray, order, hit);
+}
+
+/** Sets `hit.surface` and `hit.distance`; the surface is null when the ray meets nothing. */
+export function findNearest(scene, ray, hit) {
+  hit.distance = Infinity;
+  hit.greatestDistance = Infinity;
+  search(scene, ray, hit);
+}
+
+/** Whether a ray meets nothing within a length. That is sooner told than what it meets beyond. */
+export function isClearFor(scene, ray, hit, lengthMm) {
+  hit.distance = lengthMm + JOINT_MM;
+  hit.greatestDistance = lengthMm;
+  search(scene, ray, hit);
+  return hit.surface === null;
 }

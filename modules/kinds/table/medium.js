@@ -26,11 +26,9 @@ const LEAST_INDEX = 0.5;
 export const gradedIndex = ({ indexSlopePerMm, indexFallPerMm2 }, baseIndex, grade) =>
   Math.max(LEAST_INDEX, baseIndex + (indexSlopePerMm - indexFallPerMm2 * grade) * grade);
 
-/** dn/dg. */
-export const gradedSlope = (props, baseIndex, grade) =>
-  gradedIndex(props, baseIndex, grade) > LEAST_INDEX
-    ? props.indexSlopePerMm - 2 * props.indexFallPerMm2 * grade
-    : 0;
+/** dn/dg, where `gradedIndex` gives this `index`. */
+export const gradedSlope = (props, index, grade) =>
+  index > LEAST_INDEX ? props.indexSlopePerMm - 2 * props.indexFallPerMm2 * grade : 0;
 
 /** The least and the greatest grade within a medium. */
 export function gradeRangeOf({ shape, widthMm, vertices }) {
