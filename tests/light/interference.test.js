@@ -255,17 +255,18 @@ test("a biprism's fringes are λ/(2·sin δ) apart", () => {
   );
 });
 
-test("Lloyd's mirror is dark along the mirror in s light", () => {
-  const bench = [
-    bulb({ y: 0.2, spreadDeg: 4, ...linear(90) }),
-    mirror("mirror", { x: 250, angleDeg: 90, lengthMm: 500 }),
-    meter(500),
-  ];
-  const pattern = patternOf(bench, { fromMm: 0.01, toMm: 3, cells: 50 });
-  assertPattern(
-    pattern,
-    cells((v) => (4 * sin((PI * 0.4 * v) / 500 / WAVE_MM) ** 2) / 500 / radians(4)),
-  );
+test("Lloyd's mirror is dark along the mirror, in light of any polarization", () => {
+  for (const polarization of [linear(90), linear(0), {}]) {
+    const bench = [
+      bulb({ y: 0.2, spreadDeg: 4, ...polarization }),
+      mirror("mirror", { x: 250, angleDeg: 90, lengthMm: 500 }),
+      meter(500),
+    ];
+    assertPattern(
+      patternOf(bench, { fromMm: 0.01, toMm: 3, cells: 50 }),
+      cells((v) => (4 * sin((PI * 0.4 * v) / 500 / WAVE_MM) ** 2) / 500 / radians(4)),
+    );
+  }
 });
 
 test("calcite along its optic axis passes nothing between crossed polarizers", () => {

@@ -15,6 +15,7 @@ import {
   tapBoard,
   touch,
 } from "./support/board.js";
+import { pathsIn, wordsIn } from "./support/drawing.js";
 import { renderApp } from "./support/renderApp.jsx";
 
 jest.mock("../../modules/engine/index.js", () => {
@@ -25,17 +26,10 @@ jest.mock("../../modules/engine/index.js", () => {
 const { title, scheme } = examples.find(({ id }) => id === "cooke-triplet");
 const { x, y, props } = scheme.elements.findLast(({ kind }) => kind === "lens");
 
-const rayPaths = () =>
-  screen
-    .getByTestId("board-rays")
-    .findAllByType("RNSVGPath")
-    .map((path) => path.props.d);
+const rayPaths = () => pathsIn(screen.getByTestId("board-rays"));
 const shapeHandles = () => screen.queryAllByTestId(/^handle-(width|vertex|curvature)/);
 const magnifier = () => screen.queryByTestId("magnifier", { includeHiddenElements: true });
-const captions = () =>
-  magnifier()
-    .findAllByType("RNSVGTSpan")
-    .map((span) => span.props.content);
+const captions = () => wordsIn(magnifier());
 
 async function openTriplet() {
   const { user, services } = await renderApp();
@@ -190,5 +184,5 @@ test("a path that Android's parser would throw on never reaches it", () => {
       <Shapes shapes={shapes} />
     </Svg>,
   );
-  expect(screen.root.findAllByType("RNSVGPath").map((path) => path.props.d)).toEqual([shapes[1].d]);
+  expect(pathsIn(screen.root)).toEqual([shapes[1].d]);
 });

@@ -15,6 +15,7 @@ import { text } from "../../modules/drawing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
 import { boardPoint, layOutBoard, touch } from "./support/board.js";
+import { wordsIn } from "./support/drawing.js";
 
 const scheme = createScheme({
   elements: [source("laser", { x: -60 }), lens("lens", {}), mirror("mirror", { x: 60 })],
@@ -46,8 +47,7 @@ test("marks and onShown follow every step of a drag that the parent has yet to h
   await touch("down", [boardPoint([0, 0])]);
   for (const x of [10, 20, 30]) {
     await touch("move", [boardPoint([x, 0])]);
-    const words = screen.root.findAllByType("RNSVGTSpan").map((span) => span.props.content);
-    expect(words).toContain(`at ${x}`);
+    expect(wordsIn(screen.root)).toContain(`at ${x}`);
     const [{ elements, rays }] = onShown.mock.lastCall;
     expect(rays.x2[0]).toBeCloseTo(x - elements[1].props.thicknessMm / 2);
   }

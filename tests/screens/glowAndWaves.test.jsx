@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { layOutBoard } from "./support/board.js";
+import { pathsIn } from "./support/drawing.js";
 import { renderApp } from "./support/renderApp.jsx";
 
 const HIDDEN = { includeHiddenElements: true };
@@ -23,8 +24,8 @@ test("an example's glow is shown as an image, and its waves as paths that can be
   await user.press(screen.getByRole("button", { name: /: Glow$/ }));
   await screen.findByText(/Wavelengths are drawn \d+× longer/, {}, PATIENCE);
   expect(screen.queryByTestId("board-glow", HIDDEN)).toBeNull();
-  const paths = screen.getByTestId("board-waves").findAllByType("RNSVGPath");
-  expect(paths.some(({ props }) => /^M-?\d+ -?\d+l/.test(props.d))).toBe(true);
+  const paths = pathsIn(screen.getByTestId("board-waves"));
+  expect(paths.some((d) => /^M-?\d+ -?\d+l/.test(d))).toBe(true);
 
   await act(() => jest.advanceTimersByTimeAsync(200));
   await user.press(screen.getByRole("button", { name: "Pause the waves" }));

@@ -17,6 +17,7 @@ import {
   slit,
 } from "../support/optics.js";
 import { layOutBoard, tapBoard } from "./support/board.js";
+import { pathsIn } from "./support/drawing.js";
 import { renderApp } from "./support/renderApp.jsx";
 
 const PATIENCE = { timeout: 20_000 };
@@ -32,10 +33,10 @@ const storedText = async () => String(await AsyncStorage.multiGet(await AsyncSto
 function layOutPlot(name) {
   const plot = screen.getByLabelText(name);
   fireEvent(plot, "layout", { nativeEvent: { layout: { x: 0, y: 0, width: 350, height: 140 } } });
-  return plot.findAllByType("RNSVGPath");
+  return pathsIn(plot);
 }
 
-async function measure(elements, { angleUnit } = {}) {
+async function measure(elements, { angleUnit, annotations = [] } = {}) {
   Linking.addEventListener.mockClear();
   const files = { share: jest.fn(async () => {}), onDrop: () => () => {} };
   await renderApp({ files });
@@ -45,7 +46,7 @@ async function measure(elements, { angleUnit } = {}) {
     // Or the write would land in the next test.
     await waitFor(async () => expect(await storedText()).toContain("rad"), PATIENCE);
   }
-  const url = `sundog://#${encodeFragment(createScheme({ name: "Bench", elements }))}`;
+  const url = `sundog://#${encodeFragment(createScheme({ name: "Bench", elements, annotations }))}`;
   await act(async () => Linking.addEventListener.mock.calls.forEach(([, open]) => open({ url })));
   await layOutBoard();
   press("Measure");
@@ -71,6 +72,15 @@ test("a ruler snaps from a lens to its image, and the lens report puts a screen 
   await screen.findByLabelText("Intensity: 100.0%");
   expectShown("Centroid: −5.00 mm", "RMS spot: 0.00 mm");
   expect(layOutPlot(/^Profile from/)).not.toHaveLength(0);
+});
+
+test("an imported label's lettering takes a new height", async () => {
+  const label = { id: "title", kind: "label", points: [[0, 0]], text: "Prism", heightMm: 10 };
+  await measure([laser()], { annotations: [label] });
+  press("Prism");
+  fireEvent.changeText(screen.getByLabelText("Height"), "24");
+  fireEvent(screen.getByLabelText("Height"), "submitEditing");
+  expect(screen.getByLabelText("Height")).toHaveDisplayValue("24");
 });
 
 test("the probe reads a face in radians when Settings asks for them", async () => {

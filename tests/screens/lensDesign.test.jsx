@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { pathsIn } from "./support/drawing.js";
 import { build, press } from "./support/editor.js";
 
 const PATIENCE = { timeout: 20_000 };
@@ -16,7 +17,7 @@ test("a singlet gets a screen and a new radius, and Improve is stopped as one un
   press("Add a screen at best focus");
   const spots = await screen.findByLabelText(/^Spot diagrams/, {}, PATIENCE);
   fireEvent(spots, "layout", { nativeEvent: { layout: { width: 350, height: 180 } } });
-  expect(spots.findAllByType("RNSVGPath")).not.toHaveLength(0);
+  expect(pathsIn(spots)).not.toHaveLength(0);
 
   await pressText("Prescription");
   fireEvent.press(firstRadius());

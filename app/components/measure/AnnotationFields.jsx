@@ -52,7 +52,7 @@ export default function AnnotationFields({ annotation, children }) {
         <NumberField
           field={LETTERING_FIELDS.heightMm}
           value={annotation.heightMm}
-          onChange={(mm) => change(["heightMm"], mm)}
+          onChange={(heightMm) => change({ ...annotation, heightMm })}
         />
       )}
       {pointIds.map((id, index) => (

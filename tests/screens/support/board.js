@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { pathsIn, transformOf } from "./drawing.js";
 
 const BOARD_SIZE = { width: 374, height: 480 };
 
@@ -15,7 +16,7 @@ export async function layOutBoard() {
 
 /** A world point as [x, y] on the board, by the matrix of the cross at the origin. */
 export function boardPoint([x, y]) {
-  const [scaleX, , , scaleY, originX, originY] = screen.getByTestId("board-origin").props.matrix;
+  const [scaleX, , , scaleY, originX, originY] = transformOf(screen.getByTestId("board-origin"));
   return [originX + x * scaleX, originY + y * scaleY];
 }
 
@@ -44,7 +45,7 @@ export async function dragOnBoard(points, { during } = {}) {
 
 /** The centre of a handle, whose disc is drawn from its leftmost point. */
 export function handlePoint(id) {
-  const [disc] = screen.getByTestId(`handle-${id}`).findAllByType("RNSVGPath");
-  const [left, y, radius] = disc.props.d.match(/-?[\d.]+/g).map(Number);
+  const [disc] = pathsIn(screen.getByTestId(`handle-${id}`));
+  const [left, y, radius] = disc.match(/-?[\d.]+/g).map(Number);
   return [left + radius, y];
 }
