@@ -14,7 +14,7 @@ const PAGES = {
     design: "editor/lens",
     viewer: "editor/3d",
     present: "present/:id",
-    presentLesson: "course/:id/present",
+    presentLesson: "course/:id/present/:step?",
     worksheet: "worksheet/:id",
     puzzle: "puzzles/:id",
     course: "course",
@@ -25,14 +25,13 @@ const PAGES = {
     answers: "tasks/:id/answers",
     newTask: "new-task/:id",
     bundledTask: "new-task/:kind/:id",
-    tryTask: "try-task",
     arrival: "opening",
     about: "about",
   },
 };
 
-// These lie on the editor, which guards the unsaved work that they show.
-const ON_EDITOR = ["viewer", "design"];
+// The editor guards the unsaved work that the 3D view and Lens design show.
+const SCREEN_UNDER = { viewer: "editor", design: "editor", presentLesson: "course" };
 
 /** The tab that Back leads to from a page that was opened by its address, by the address's first part. */
 const TAB_UNDER = {
@@ -50,9 +49,15 @@ function withScreensUnder([home, screen], page) {
   const tab = TAB_UNDER[page.split("/")[0]];
   return [
     tab ? { ...home, state: { routes: [{ name: tab }] } } : home,
-    ...(ON_EDITOR.includes(screen.name) ? [{ name: "editor" }] : []),
+    ...(SCREEN_UNDER[screen.name] ? [{ name: SCREEN_UNDER[screen.name] }] : []),
     screen,
   ];
+}
+
+/** A task that is being tried is not stored, so it takes the address of the screen that it came from. */
+function withoutTrial(state) {
+  const routes = state.routes.filter(({ name }) => name !== "tryTask");
+  return { ...state, routes, index: routes.length - 1 };
 }
 
 /**
@@ -65,7 +70,7 @@ export function createAddresses(sitePath) {
     prefixes: [],
     config: PAGES,
     getPathFromState(state, config) {
-      const [page] = getPathFromState(state, config).slice(1).split("?");
+      const [page] = getPathFromState(withoutTrial(state), config).slice(1).split("?");
       return page ? `${sitePath}?page=${page}` : sitePath;
     },
     getStateFromPath(path, config) {

@@ -9,6 +9,7 @@ import CardGrid from "../components/CardGrid.jsx";
 import useStyles from "../components/catalog/catalog.styles.js";
 import CourseOffer from "../components/catalog/CourseOffer.jsx";
 import ExampleCard from "../components/catalog/ExampleCard.jsx";
+import LatestTask from "../components/catalog/LatestTask.jsx";
 import TopicChips from "../components/catalog/TopicChips.jsx";
 import EmptyState from "../components/EmptyState.jsx";
 import Loading from "../components/Loading.jsx";
@@ -45,7 +46,7 @@ export default function ExamplesScreen() {
     setTag(null);
   }
   const hasBegun = useSelector((state) => Object.keys(selectLessons(state)).length > 0);
-  const course = useLoaded(loadCourse, hasBegun).loaded;
+  const course = useLoaded(loadCourse, hasBegun || typed !== "").loaded;
 
   return (
     <Screen tab>
@@ -62,10 +63,12 @@ export default function ExamplesScreen() {
         testID="example-grid"
         header={
           <View style={styles.header}>
+            {query === "" && <LatestTask />}
             {query === "" && (
               <CourseOffer hasBegun={hasBegun} ContinueCard={course?.ContinueCard} />
             )}
             <TopicChips tag={tag} onChange={setTag} />
+            {course && <course.LessonMatches query={query} />}
           </View>
         }
         sections={sections}

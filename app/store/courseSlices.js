@@ -9,6 +9,15 @@ const LESSON = v.object({
   playedAt: v.string(),
 });
 
+const COUNT = v.pipe(v.number(), v.integer(), v.minValue(0));
+
+const ROUND = v.object({
+  seed: v.number(),
+  syllabus: v.string(),
+  firstTries: v.array(v.boolean()),
+  index: COUNT,
+});
+
 const mergeLessons = (ours, theirs) => ({
   doneSteps: [...new Set([...ours.doneSteps, ...theirs.doneSteps])],
   isDone: ours.isDone || theirs.isDone,
@@ -40,10 +49,25 @@ const practiceSlice = createSlice({
   },
 });
 
+/** Each unit's unfinished round: which first tries were right, and the `index` of the problem to do. */
+const roundsSlice = createSlice({
+  name: "rounds",
+  initialState: {},
+  reducers: {
+    roundKept: (rounds, { payload: { unitId, ...round } }) => void (rounds[unitId] = round),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(practiceSlice.actions.roundDone, (rounds, { payload }) => {
+      delete rounds[payload.unitId];
+    }),
+});
+
 export const { stepDone } = lessonsSlice.actions;
 export const { roundDone } = practiceSlice.actions;
+export const { roundKept } = roundsSlice.actions;
 export const selectLessons = lessonsSlice.selectSlice;
 export const selectPractice = practiceSlice.selectSlice;
+export const selectRounds = roundsSlice.selectSlice;
 
 export const storedLessons = storedRecord({
   slice: lessonsSlice,
@@ -54,7 +78,13 @@ export const storedLessons = storedRecord({
 
 export const storedPractice = storedRecord({
   slice: practiceSlice,
-  schemaOf: () => v.pipe(v.number(), v.integer(), v.minValue(0)),
+  schemaOf: () => COUNT,
   merge: Math.max,
+  isProgress: true,
+});
+
+export const storedRounds = storedRecord({
+  slice: roundsSlice,
+  schemaOf: () => ROUND,
   isProgress: true,
 });

@@ -6,10 +6,14 @@ import { answerFrom, blankDraft, readAnswer, valuesOf } from "../steps/index.js"
 import { PhrasedError } from "../text/index.js";
 import { PUZZLE_RULES } from "./puzzles.js";
 
+/** Stands for the answer of a pupil who asked a lesson to show the right one. */
+export const SHOWN = { wasShown: true };
+
 /** Stored or handed-in data as an answer to a question, or null if it is not one. */
 export function answerTo(question, data) {
   if (!data) return null;
   if (question.puzzle) return v.is(PUZZLE_RULES[question.kind].schema, data) ? data : null;
+  if (sameData(data, SHOWN)) return SHOWN;
   try {
     return readAnswer(question, data);
   } catch (error) {
@@ -34,5 +38,7 @@ export function answerSoFar(step, draft, { values, signConvention }) {
 export function isFinished(question, answer) {
   if (!answer) return false;
   if (question.kind === "route") return PUZZLE_RULES.route.isSolved(question.puzzle, answer);
-  return question.kind === "predict" || answerFrom(question, answer, answer) !== null;
+  return (
+    answer === SHOWN || question.kind === "predict" || answerFrom(question, answer, answer) !== null
+  );
 }

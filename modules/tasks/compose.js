@@ -9,14 +9,14 @@ export const isTicked = ({ question, isSuggested }, ticks = {}) =>
 const refusal = (id, values) => new PhrasedError(phrase(`tasks:problems.${id}`, values));
 
 /** Its options stand in the order of the alphabet, which does not tell the right one. */
-function writtenQuestion({ prompt, right, wrong, isLit }, overlays) {
+function writtenQuestion({ prompt, right, wrong, isLit }, number, overlays) {
   const texts = [...new Set([right, ...wrong.split("\n")].map((text) => text.trim()))]
     .filter(Boolean)
     .sort();
   if (!right.trim() || texts.length < 2 || texts.length > STEP_LIMITS.options)
     throw refusal("options", { most: STEP_LIMITS.options - 1 });
   return {
-    id: "choose-own",
+    id: `choose-own-${number}`,
     kind: "choose",
     prompt: prompt.trim(),
     light: isLit ? "on" : "incident",
@@ -26,14 +26,14 @@ function writtenQuestion({ prompt, right, wrong, isLit }, overlays) {
   };
 }
 
-function contentOf({ scheme, overlays, proposals, vary }, { ticks, prompts = {}, own }) {
+function contentOf({ scheme, overlays, proposals, vary }, { ticks, prompts = {}, own = [] }) {
   const ticked = proposals.filter((proposal) => isTicked(proposal, ticks));
   const questions = [
     ...ticked.map(({ question }) => ({
       ...question,
       prompt: prompts[question.id]?.trim() ?? question.prompt,
     })),
-    ...(own?.isOn ? [writtenQuestion(own, overlays)] : []),
+    ...own.filter(({ isOn }) => isOn).map((it, i) => writtenQuestion(it, i + 1, overlays)),
   ];
   if (questions.length === 0) throw refusal("noQuestions");
   if (questions.length > LIMITS.taskQuestions)
@@ -48,7 +48,7 @@ function contentOf({ scheme, overlays, proposals, vary }, { ticks, prompts = {},
 
 /**
  * A `task` that has a solution for every pupil, or else the phrase for its `problem`. It is made from
- * a Plan, with the teacher's `ticks`, `prompts` and `own` question, or from `{lesson}` or `{puzzle}`.
+ * a Plan, with the teacher's `ticks`, `prompts` and `own` questions, or from `{lesson}` or `{puzzle}`.
  */
 export function composeTask(source, { id, title, ...edits }) {
   try {

@@ -6,7 +6,7 @@
 //   const rows = await markAnswers({ task, answers: added });
 import "./words.js";
 
-export { answerSoFar, answerTo, isFinished } from "./answers.js";
+export { answerSoFar, answerTo, isFinished, SHOWN } from "./answers.js";
 export { composeTask, isTicked } from "./compose.js";
 export { classToCsv, letterOf, pupilName } from "./csv.js";
 export { findClasswork, sortAnswers } from "./handedIn.js";

@@ -2,7 +2,7 @@ import { createPacer, groupBy } from "../basics/index.js";
 import { readQuantities } from "../quantities/index.js";
 import { judge, rightAnswer } from "../steps/index.js";
 import { alphabetically, phrase } from "../text/index.js";
-import { answerTo } from "./answers.js";
+import { answerTo, SHOWN } from "./answers.js";
 import { PUZZLE_RULES } from "./puzzles.js";
 import { questionsOf, variantCount } from "./questions.js";
 
@@ -34,6 +34,7 @@ async function markOne(question, data, read) {
   const answer = answerTo(question, data);
   const { kind, puzzle } = question;
   if (!answer) return { isRight: false, feedback: phrase("tasks:marks.unreadable") };
+  if (answer === SHOWN) return { isRight: false, feedback: phrase("tasks:marks.shown") };
   if (puzzle) {
     const isRight = PUZZLE_RULES[kind].isSolved(puzzle, answer);
     return { answer, isRight, feedback: isRight ? null : phrase(`tasks:marks.${kind}`) };

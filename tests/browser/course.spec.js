@@ -1,7 +1,10 @@
-import { findLesson } from "../../app/content/course/index.js";
+import { findLesson, units } from "../../app/content/course/index.js";
+import { practiceRound } from "../../app/utils/course/practice.js";
+import { wrongAnswers } from "../../modules/steps/judge.js";
 import { board, centreOf, rayPaths, touchDrag } from "./support/board.js";
+import { storageDump } from "./support/library.js";
 import { SCREENS } from "./support/screens.js";
-import { enterAnswer, mainButton, outcome } from "./support/steps.js";
+import { enterAnswer, mainButton, outcome, takeSteps } from "./support/steps.js";
 import { button, expect, openTab, test } from "./support/test.js";
 
 const { steps } = findLesson("law-of-reflection");
@@ -50,6 +53,32 @@ test("a prediction is made in the dark, and then stands beside what happens", as
   await expect(outcome(page)).toContainText("Your prediction25°What happens65°");
   await expect.poll(() => rayPaths(page)).not.toEqual([]);
   await expect(mainButton(page)).toHaveText("Continue");
+});
+
+test("a search of the examples leads to the lesson too", async ({ page }) => {
+  await page.goto("./");
+  await page.getByRole("textbox").fill("snell");
+  await page.getByRole("button", { name: /^Snell’s law\. / }).tap();
+  await expect(page).toHaveURL(/page=course\/snells-law$/);
+});
+
+test("practice goes on after a reload, which gives no second first try", async ({ page }) => {
+  const problems = practiceRound(
+    units.find(({ id }) => id === "diffraction"),
+    7,
+  );
+  const stored = async () => (await storageDump(page))["sundog:rounds"];
+  await page.goto("?page=practice/diffraction/7");
+  await takeSteps(page, problems.slice(0, 3));
+  const [{ answer }] = await wrongAnswers(problems[3]);
+  await enterAnswer(page, problems[3], answer);
+  await mainButton(page).tap();
+  await expect.poll(stored).toContain("false");
+
+  await page.reload();
+  await takeSteps(page, problems.slice(3));
+  await expect(page.getByText("4 of 5 right at the first try")).toBeVisible();
+  await expect.poll(stored).toBe("{}");
 });
 
 test("the syllabus filter leaves out the other lessons", async ({ page }) => {

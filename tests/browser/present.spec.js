@@ -70,7 +70,8 @@ test("a clicker takes a presented lesson through each answer to its idea, and re
   page,
 }) => {
   await page.goto("?page=course/law-of-reflection");
-  await press(button(page, "Present this lesson"));
+  await press(button(page, "Share"));
+  await press(page.getByRole("button", { name: "Present" }));
   await expect(button(page, "Stop presenting")).toBeVisible();
   await page.keyboard.press("w");
   const meter = page.getByRole("progressbar");
@@ -80,6 +81,8 @@ test("a clicker takes a presented lesson through each answer to its idea, and re
     await expect(button(page, "Continue")).toBeVisible();
     if (index === 0) await expectAccessible(page, "a lesson on white");
     await page.keyboard.press("ArrowRight");
+    await expect(page).toHaveURL(new RegExp(`present/${index + 2}$`));
+    if (index === 1) await page.reload();
     await expect(meter).toHaveAttribute("aria-valuenow", String(index + 1));
   }
   await expect(page.getByRole("region", { name: "Law of reflection" })).toContainText(

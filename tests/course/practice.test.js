@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { units } from "../../app/content/course/index.js";
 import { ALL_SYLLABI } from "../../app/content/course/parts.js";
-import { practiceRound } from "../../app/utils/course/practice.js";
+import { practiceRound, roundToPlay } from "../../app/utils/course/practice.js";
 import { inSyllabus } from "../../app/utils/course/progress.js";
 
 function problemsIn(unitId, syllabus) {
@@ -35,4 +35,18 @@ test("each syllabus has at least three different problems in each of its units",
     for (const syllabus of ALL_SYLLABI.filter((it) => inSyllabus(lessons, it).length > 0))
       assert.ok(inSyllabus(problems, syllabus).length >= 3, `${id} for ${syllabus}`);
   }
+});
+
+test("an unfinished round is resumed, unless the address or the syllabus asks for another", () => {
+  const kept = { seed: 7, syllabus: "gcse", firstTries: [true], index: 1 };
+  assert.equal(roundToPlay({}, "gcse", kept), kept);
+  assert.equal(roundToPlay({ seed: "7", syllabus: "gcse" }, "ib", kept), kept);
+  assert.equal(roundToPlay({}, "ib", kept).index, 0);
+  assert.deepEqual(roundToPlay({ seed: "8" }, "gcse", kept), {
+    seed: 8,
+    syllabus: "all",
+    firstTries: [],
+    index: 0,
+  });
+  assert.ok(Number.isInteger(roundToPlay({ seed: "1e999" }, "all").seed));
 });

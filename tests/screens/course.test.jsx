@@ -14,7 +14,8 @@ async function continueAfter(doneSteps, settings = {}) {
     JSON.stringify(value),
   ]);
   const { user } = await renderApp({ storage: createMemoryStorage(new Map(stored)) });
-  const press = async (name) => user.press(await screen.findByRole("button", { name }, PATIENCE));
+  const press = async (name, role = "button") =>
+    user.press(await screen.findByRole(role, { name }, PATIENCE));
   await screen.findByText("Law of reflection", {}, PATIENCE);
   await press("Continue");
   await layOutBoard();
@@ -52,6 +53,7 @@ test("a learner who cannot draw is told each answer, and completes the lesson", 
     "turn-the-mirror",
   ]);
   for (const answer of [/^The normal is not light/, /lies between the incident ray/]) {
+    await press(/^(Hint|Help)$/, "switch");
     await press("Show the answer without drawing");
     expect(await screen.findByTestId("outcome")).toHaveTextContent(/Here is the answer/);
     expect(screen.getByText(answer)).toBeOnTheScreen();

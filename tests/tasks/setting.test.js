@@ -188,20 +188,35 @@ test("what cannot be answered cannot be set", async () => {
   assert.match(problemWith({ ...plan, proposals }), /no solution/);
 });
 
-test("any scheme can have a question of the teacher’s own", async () => {
+test("any scheme can have questions of the teacher’s own", async () => {
   const plan = await planTask({ scheme: { elements: [preset("white-light", "lamp")] } });
   const own = { isOn: true, prompt: "Which colour?", right: "White ", wrong: "Yellow\n\nBlack\n" };
-  const { task } = composeTask(plan, { id: "a", title: "T", own });
+  const { task } = composeTask(plan, {
+    id: "a",
+    title: "T",
+    own: [own, { ...own, isOn: false }, { ...own, prompt: "And now?" }],
+  });
+  assert.deepEqual(
+    task.questions.map(({ prompt }) => prompt),
+    ["Which colour?", "And now?"],
+  );
   const [{ options }] = questionsOf(task);
   const answers = options.map(({ id, text }) =>
-    handIn(task, text, { "choose-own": { choice: id } }),
+    handIn(task, text, { "choose-own-1": { choice: id } }),
   );
   assert.deepEqual(
     (await markAnswers({ task, answers })).map(({ name, score }) => `${name} ${score}`),
     ["Black 0", "White 1", "Yellow 0"],
   );
-  const { problem } = composeTask(plan, { id: "a", title: "T", own: { ...own, right: "" } });
+  const { problem } = composeTask(plan, { id: "a", title: "T", own: [{ ...own, right: "" }] });
   assert.match(say(problem), /needs a right answer/);
+});
+
+test("a hidden number that the scheme no longer has holds no question back", async () => {
+  assert.deepEqual(
+    await planTask({ scheme: LENS, hidden: ["index"] }),
+    await planTask({ scheme: LENS }),
+  );
 });
 
 test("the screen does not give an image away", async () => {

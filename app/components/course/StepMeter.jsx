@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { t } from "../../../modules/text/index.js";
 import useStyles from "./course.styles.js";
 
-/** A bar for each step: which are `done`, and the `index` of the one in hand. */
-export default function StepMeter({ index, done }) {
+/** A bar for each step: which are `done`, which of those are `right`, and the `index` of the one in hand. */
+export default function StepMeter({ index, done, right = done }) {
   const styles = useStyles();
   const place = { number: Math.min(index + 1, done.length), total: done.length };
   return (
@@ -20,7 +20,11 @@ export default function StepMeter({ index, done }) {
       {done.map((isDone, i) => (
         <View
           key={i}
-          style={[styles.bar, isDone && styles.doneBar, i === index && styles.currentBar]}
+          style={[
+            styles.bar,
+            isDone && (right[i] ? styles.rightBar : styles.doneBar),
+            i === index && styles.currentBar,
+          ]}
         />
       ))}
     </View>

@@ -7,6 +7,7 @@ export default themedStyles(({ colors, radii, sizes, space, wide, widths }) => (
   header: { gap: space.md },
   lead: { marginBottom: space.card },
   edgeToEdge: { marginHorizontal: -space.gutter },
+  matches: { marginHorizontal: space.gutter },
   cover: {
     overflow: "hidden",
     alignItems: "center",
@@ -28,7 +29,8 @@ export default themedStyles(({ colors, radii, sizes, space, wide, widths }) => (
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
-  doneBar: { backgroundColor: colors.success },
+  doneBar: { backgroundColor: colors.muted },
+  rightBar: { backgroundColor: colors.success },
   currentBar: { backgroundColor: colors.accent },
 
   ending: {

@@ -4,31 +4,37 @@ import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { Tile, Tiles } from "./Tiles.jsx";
 
-function ScreenTile({ name, icon, scheme }) {
+const ICONS = { present: "easel-outline", worksheet: "print-outline", newTask: "school-outline" };
+
+export function ScreenTile({ name, screen = name, params }) {
   const navigation = useNavigation();
   return (
     <Tile
-      icon={icon}
+      icon={ICONS[name]}
       title={t(`shell:titles.${name}`)}
       detail={t(`share:${name}.detail`)}
-      onPress={() => navigation.navigate(name, { id: scheme.id, scheme })}
+      onPress={() => navigation.navigate(screen, params)}
     />
   );
 }
+
+export const QrCodeTile = ({ onPress }) => (
+  <Tile
+    icon="qr-code-outline"
+    title={t("share:qrCode.title")}
+    detail={t("share:qrCode.detail")}
+    onPress={onPress}
+  />
+);
 
 export default function ClassTiles({ scheme, fragment, onQrCode }) {
   const { links } = useServices();
   return (
     <Tiles title={t("share:sections.class")}>
-      <ScreenTile name="present" icon="easel-outline" scheme={scheme} />
-      <ScreenTile name="worksheet" icon="print-outline" scheme={scheme} />
-      <ScreenTile name="newTask" icon="school-outline" scheme={scheme} />
-      <Tile
-        icon="qr-code-outline"
-        title={t("share:qrCode.title")}
-        detail={t("share:qrCode.detail")}
-        onPress={() => onQrCode(links.linkTo(fragment))}
-      />
+      {Object.keys(ICONS).map((name) => (
+        <ScreenTile key={name} name={name} params={{ id: scheme.id, scheme }} />
+      ))}
+      <QrCodeTile onPress={() => onQrCode(links.linkTo(fragment))} />
     </Tiles>
   );
 }

@@ -45,7 +45,8 @@ export function ShareRows({ scheme, onQrCode }) {
   );
 }
 
-export default function ShareSheet({ scheme, visible, onClose }) {
+/** What is not a `scheme` has a `name`, and its own rows as `children(onQrCode)`. */
+export default function ShareSheet({ scheme, name, visible, onClose, children }) {
   const [link, setLink] = useState(null);
   function close() {
     setLink(null);
@@ -53,12 +54,16 @@ export default function ShareSheet({ scheme, visible, onClose }) {
   }
   return (
     <Sheet
-      title={link ? scheme.name : t("common:share")}
+      title={link ? (name ?? scheme.name) : t("common:share")}
       fills={Boolean(link)}
       visible={visible}
       onClose={close}
     >
-      {link ? <QrCode link={link} /> : <ShareRows scheme={scheme} onQrCode={setLink} />}
+      {link ? (
+        <QrCode link={link} />
+      ) : (
+        (children?.(setLink) ?? <ShareRows scheme={scheme} onQrCode={setLink} />)
+      )}
     </Sheet>
   );
 }

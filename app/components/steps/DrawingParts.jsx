@@ -70,9 +70,7 @@ export default function DrawingParts({ play: { step, attempts }, words, drawing,
           {t("steps:drawing.keys")}
         </Text>
       )}
-      {onSkip && !isPresented && (
-        <Button compact kind="quiet" label={t("steps:drawing.skip")} onPress={onSkip} />
-      )}
+      {onSkip && <Button compact kind="quiet" label={t("steps:drawing.skip")} onPress={onSkip} />}
     </>
   );
 }

@@ -12,7 +12,7 @@ export default function Prompt({ ref, step, words, heading, showsHint }) {
     <View ref={ref} testID={`step-${step.id}`} tabIndex={-1} style={styles.prompt}>
       <SectionLabel style={styles.phase}>{heading ?? t(`steps:phases.${step.phase}`)}</SectionLabel>
       <Prose text={step.prompt} say={words.before} />
-      {showsHint && (
+      {showsHint && step.hint && (
         <View role="note" style={[styles.remark, styles.hint]}>
           <Icon name="bulb-outline" tone="accent" small />
           <Prose

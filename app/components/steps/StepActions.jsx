@@ -16,6 +16,8 @@ function mainAction({ play: { step, status, answer, reopen }, table, handsIn, on
     const label = table.isRepeat ? t("steps:table.change") : t("steps:actions.record", reading);
     return { label, disabled: table.isRepeat, onPress: table.record };
   }
+  if (handsIn && !answer)
+    return { label: t("steps:actions.skip"), kind: "secondary", onPress: onNext };
   const id = isPrediction(step) ? "test" : "check";
   return {
     label: t(`steps:actions.${handsIn ? "handIn" : id}`),
@@ -32,11 +34,11 @@ export default function StepActions({ drawing, hint, ...props }) {
   const isOpen = status === "open" || status === "judging";
   return (
     <View style={styles.actions}>
-      {isOpen && step.hint && (
+      {isOpen && (step.hint || hint.canShowDrawing) && (
         <IconButton
           filled
-          label={t("steps:actions.hint")}
-          icon="bulb-outline"
+          label={t(step.hint ? "steps:actions.hint" : "steps:actions.help")}
+          icon={step.hint ? "bulb-outline" : "help-outline"}
           active={hint.isShown}
           style={styles.help}
           onPress={hint.toggle}

@@ -8,9 +8,19 @@ const SHORT_UNDER = 700;
 
 /**
  * The board keeps its share of the room however long the words are: only they scroll. One that
- * `isTall` has an instrument too, so on a short phone the prompt goes once the step `isDone`.
+ * `isTall` has an instrument too, so on a short phone the prompt goes once the step `isDone`. One that
+ * `hasReadings` under it gets the same larger share.
  */
-export default function StepLayout({ prompt, board, actions, isTall, isDone, deckKey, children }) {
+export default function StepLayout({
+  prompt,
+  board,
+  actions,
+  isTall,
+  hasReadings,
+  isDone,
+  deckKey,
+  children,
+}) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const isShort = height < SHORT_UNDER * useTheme().textScale;
@@ -22,7 +32,7 @@ export default function StepLayout({ prompt, board, actions, isTall, isDone, dec
           {prompt}
         </Scroller>
       )}
-      <View style={[styles.board, isTall && styles.tallBoard]}>{board}</View>
+      <View style={[styles.board, (isTall || hasReadings) && styles.tallBoard]}>{board}</View>
       <View style={beside ? styles.side : [styles.column, styles.shrinking]}>
         <Scroller key={deckKey} contentStyle={styles.deck}>
           {beside && <View style={styles.promptBeside}>{prompt}</View>}

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState } from "react";
 
+import { useIsPresented } from "../../hooks/present/usePen.js";
 import { useControlEdits } from "../../hooks/steps/useControlEdits.js";
 import { useDraftReport } from "../../hooks/steps/useDraftReport.js";
 import { useDrawing } from "../../hooks/steps/useDrawing.js";
@@ -25,7 +26,7 @@ import TableAnswer from "./TableAnswer.jsx";
  *   firstAnswer   an answer to begin with
  *   onChange      gets the `draft` and the controls' `values` whenever they have come to rest
  *   onAttempt     gets `{answer, verdict, number, isDone, wasShown}` after each check
- *   onNext        called by the main button once the step is done
+ *   onNext        called by the main button once the step is done, or to skip one that is handed in
  *   onHandIn      gets the answer in place of any check, so that nothing is marked or revealed
  *   ref           advance(), which marks the answer that is there or shows the right one, and then goes on
  */
@@ -46,6 +47,7 @@ export default function StepPlayer({
   const drawing = useDrawing(play, () => boardRef.current.getFrame().zoom);
   const table = useTable(play);
   const promptRef = usePromptFocus(step, words);
+  const isPresented = useIsPresented();
   const [hinted, setHinted] = useState(null);
   useDraftReport(play, onChange);
 
@@ -62,6 +64,7 @@ export default function StepPlayer({
   useImperativeHandle(ref, () => ({ advance: () => advance[play.status]?.() }));
   const hint = {
     isShown: isOpen && hinted === step,
+    canShowDrawing: Boolean(drawing) && !onHandIn && !isPresented,
     toggle: () => setHinted(hinted === step ? null : step),
   };
 
@@ -70,6 +73,7 @@ export default function StepPlayer({
       deckKey={`${step.id} ${isOpen}`}
       isDone={play.status === "done"}
       isTall={Boolean(play.setup.instrument || step.plot)}
+      hasReadings={play.setup.readouts.length > 0 || play.scheme.overlays.equation}
       prompt={<Prompt ref={promptRef} {...{ step, words, heading }} showsHint={hint.isShown} />}
       board={<StepBoard ref={boardRef} {...{ play, words, edits, drawing, table }} />}
       actions={
@@ -88,7 +92,10 @@ export default function StepPlayer({
         <NumberAnswer play={play} words={words} onSubmit={submit} />
       )}
       {isOpen && drawing && (
-        <DrawingParts {...{ play, words, drawing }} onSkip={onHandIn ? null : play.showAnswer} />
+        <DrawingParts
+          {...{ play, words, drawing }}
+          onSkip={hint.isShown && hint.canShowDrawing ? play.showAnswer : null}
+        />
       )}
     </StepLayout>
   );

@@ -7,16 +7,14 @@ import ToggleRow from "../ToggleRow.jsx";
 import useStyles from "./tasks.styles.js";
 import TickRow from "./TickRow.jsx";
 
-const BLANK = { isOn: false, prompt: "", right: "", wrong: "", isLit: false };
-
 /** A choice whose options the teacher writes, for whatever Sundog does not propose. */
-export default function OwnQuestion({ own = BLANK, onChange }) {
+export default function OwnQuestion({ own, onChange }) {
   const styles = useStyles();
-  const changer = (name) => (value) => onChange({ ...own, [name]: value });
+  const changer = (name) => (value) => onChange({ [name]: value });
   return (
     <>
       <TickRow
-        title={t("tasks:own.title")}
+        title={(!own.isOn && own.prompt) || t("tasks:own.title")}
         detail={t("tasks:kinds.choose")}
         value={own.isOn}
         onChange={changer("isOn")}

@@ -20,11 +20,11 @@ function Proposal({ proposal, edits, onChange }) {
   const [isEditing, setEditing] = useState(false);
   const { question, answer } = proposal;
   const isOn = isTicked(proposal, edits.ticks);
-  const prompt = edits.prompts[question.id] ?? say(question.prompt);
+  const prompt = edits.prompts?.[question.id] ?? say(question.prompt);
   const kind = t(`tasks:kinds.${question.kind}`);
   const said =
     answer && (answer.text ? say(answer.text) : formatFigure(answer.value, answer.unit, units));
-  const change = (list, value) => onChange((old) => withValueAt(old, [list, question.id], value));
+  const change = (list, value) => onChange({ [list]: { ...edits[list], [question.id]: value } });
   return (
     <>
       <View style={styles.proposal}>
@@ -64,11 +64,19 @@ function Proposal({ proposal, edits, onChange }) {
   );
 }
 
-/** The suggested questions, and behind one row the rest. */
+const BLANK = { isOn: false, prompt: "", right: "", wrong: "", isLit: false };
+
+const isUsed = ({ isOn, prompt, right, wrong }) => isOn || prompt || right || wrong;
+
+/** The suggested questions, behind one row the rest, and then the teacher's own. */
 export default function Proposals({ proposals, edits, onChange }) {
   const [showsAll, setShowsAll] = useState(false);
+  const { ticks = {}, own = [] } = edits;
+  const written = [...own, BLANK];
+  const write = (i, changes) =>
+    onChange({ own: withValueAt(written, [i], { ...written[i], ...changes }).filter(isUsed) });
   const shown = proposals.filter(
-    ({ question, isSuggested }) => showsAll || isSuggested || question.id in edits.ticks,
+    ({ question, isSuggested }) => showsAll || isSuggested || question.id in ticks,
   );
   const count = proposals.length - shown.length;
   return (
@@ -83,9 +91,6 @@ export default function Proposals({ proposals, edits, onChange }) {
       {shown.map((proposal) => (
         <Proposal key={proposal.question.id} {...{ proposal, edits, onChange }} />
       ))}
-      {(count === 0 || edits.own) && (
-        <OwnQuestion own={edits.own} onChange={(own) => onChange({ ...edits, own })} />
-      )}
       {count > 0 && (
         <Row
           icon="chevron-down"
@@ -94,6 +99,9 @@ export default function Proposals({ proposals, edits, onChange }) {
           onPress={() => setShowsAll(true)}
         />
       )}
+      {written.map((question, i) => (
+        <OwnQuestion key={i} own={question} onChange={(changes) => write(i, changes)} />
+      ))}
     </Section>
   );
 }

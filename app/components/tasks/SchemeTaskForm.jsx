@@ -1,6 +1,7 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { useComputed } from "../../hooks/compute/useComputed.js";
+import { useTaskForm } from "../../hooks/tasks/useTaskForm.js";
 import Loading from "../Loading.jsx";
 import Proposals from "./Proposals.jsx";
 import TaskForm from "./TaskForm.jsx";
@@ -8,17 +9,21 @@ import TaskOptions from "./TaskOptions.jsx";
 
 /** The questions that a scheme can ask, and the choices that change them. */
 export default function SchemeTaskForm({ scheme }) {
-  const [choices, setChoices] = useState({ hidden: [] });
-  const [edits, setEdits] = useState({ ticks: {}, prompts: {} });
-  const wanted = useMemo(() => ({ scheme, ...choices }), [scheme, choices]);
+  const form = useTaskForm(scheme.id);
+  const { edits, change } = form;
+  const { movable, hidden, varied } = edits;
+  const wanted = useMemo(
+    () => ({ scheme, movable, hidden, varied }),
+    [scheme, movable, hidden, varied],
+  );
   const { value: plan, isFinal } = useComputed("planTask", wanted);
   return (
-    <TaskForm name={scheme.name} cover={scheme} source={isFinal ? plan : null} edits={edits}>
+    <TaskForm name={scheme.name} cover={scheme} source={isFinal ? plan : null} form={form}>
       {(task) =>
         plan ? (
           <>
-            <Proposals proposals={plan.proposals} edits={edits} onChange={setEdits} />
-            <TaskOptions {...{ plan, task, choices }} onChange={setChoices} />
+            <Proposals proposals={plan.proposals} edits={edits} onChange={change} />
+            <TaskOptions {...{ plan, task, edits }} onChange={change} />
           </>
         ) : (
           <Loading />

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
@@ -13,35 +13,18 @@ import { keepTask } from "../../store/taskStores.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
 import SchemePreview from "../board/SchemePreview.jsx";
 import Column from "../Column.jsx";
+import IconButton from "../IconButton.jsx";
 import Screen from "../Screen.jsx";
 import ScreenBar from "../ScreenBar.jsx";
 import TextField from "../TextField.jsx";
 import Footer from "./Footer.jsx";
 import useStyles from "./tasks.styles.js";
 
-function useAskBeforeLeaving(hasWords) {
-  const navigation = useNavigation();
-  const { ask } = useMessages();
-  const askToDiscard = () =>
-    ask({
-      title: t("tasks:setting.leaving.title"),
-      message: t("tasks:setting.leaving.message"),
-      choices: [
-        { label: t("common:cancel") },
-        { label: t("library:discard"), value: true, kind: "danger" },
-      ],
-    });
-  usePreventRemove(hasWords, async ({ data: { action } }) => {
-    // Only a task that has been set replaces its form.
-    if (action.type === "REPLACE" || (await askToDiscard())) navigation.dispatch(action);
-  });
-}
-
 /**
- * The screen on which any task is named, tried and set. `source` and `edits` are as for composeTask;
- * there is no `source` while it is being worked out. `children(task)` go under the title.
+ * The screen on which any task is named, tried and set. `source` is as for composeTask, and null while
+ * it is being worked out. `form` is from useTaskForm. `children(task)` go under the title.
  */
-export default function TaskForm({ name, cover, source, edits, children }) {
+export default function TaskForm({ name, cover, source, form, children }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -49,15 +32,11 @@ export default function TaskForm({ name, cover, source, edits, children }) {
   const { warn } = useMessages();
   const { sizes, widths } = useTheme();
   const [id] = useState(() => newId());
-  const [typed, setTyped] = useState(null);
-  const title = typed ?? name.slice(0, LIMITS.nameLength);
+  const { edits, change, clear } = form;
+  const title = edits.title ?? name.slice(0, LIMITS.nameLength);
   const { task, problem } = useMemo(
-    () => (source ? composeTask(source, { id, title, ...edits }) : {}),
+    () => (source ? composeTask(source, { ...edits, id, title }) : {}),
     [source, id, title, edits],
-  );
-  const { own = {}, prompts = {} } = edits ?? {};
-  useAskBeforeLeaving(
-    [typed, own.prompt, own.right, own.wrong, ...Object.values(prompts)].some(Boolean),
   );
 
   async function set() {
@@ -72,7 +51,11 @@ export default function TaskForm({ name, cover, source, edits, children }) {
 
   return (
     <Screen>
-      <ScreenBar title={t("shell:titles.newTask")} />
+      <ScreenBar title={t("shell:titles.newTask")}>
+        {clear && (
+          <IconButton label={t("tasks:setting.clear")} icon="refresh-outline" onPress={clear} />
+        )}
+      </ScreenBar>
       <Column>
         <View style={styles.titleLine}>
           <View style={styles.cover}>
@@ -89,7 +72,7 @@ export default function TaskForm({ name, cover, source, edits, children }) {
             maxLength={LIMITS.nameLength}
             selectTextOnFocus
             style={styles.fill}
-            onChangeText={setTyped}
+            onChangeText={(typed) => change({ title: typed })}
           />
         </View>
         {children(task)}

@@ -20,19 +20,19 @@ function describeValues({ values, unit }, units) {
 }
 
 /** What may move, what is hidden and what varies. */
-export default function TaskOptions({ plan, task, choices, onChange }) {
+export default function TaskOptions({ plan, task, edits, onChange }) {
   const styles = useStyles();
   const units = useUnits();
   const names = Object.keys(MOST).filter((name) => plan.offers[name]?.length > 0);
   const variation = task && variationOf(task);
-  const chosenOf = (name) => [{ movable: plan.movable, ...choices }[name] ?? []].flat();
+  const chosenOf = (name) => [{ movable: plan.movable, ...edits }[name] ?? []].flat();
 
   function toggle(name, id) {
     const chosen = chosenOf(name);
     const next = chosen.includes(id)
       ? chosen.filter((it) => it !== id)
       : [...chosen, id].slice(-MOST[name]);
-    onChange({ ...choices, [name]: name === "varied" ? next[0] : next });
+    onChange({ [name]: name === "varied" ? (next[0] ?? null) : next });
   }
 
   if (names.length === 0) return null;

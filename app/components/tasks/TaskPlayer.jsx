@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { sameData } from "../../../modules/basics/index.js";
-import { answerSoFar, answerTo, isFinished } from "../../../modules/tasks/index.js";
+import { answerSoFar, answerTo, isFinished, SHOWN } from "../../../modules/tasks/index.js";
 import { t } from "../../../modules/text/index.js";
 import { PuzzleTaskContext } from "../../context/PuzzleTaskContext.js";
 import { useSetting } from "../../hooks/useSetting.js";
@@ -33,8 +33,8 @@ function PuzzleQuestion({ question: { kind, puzzle }, answer, place, tools, onAn
 }
 
 /**
- * A lesson teaches by its feedback, so it plays as usual and the first try counts. An answer that
- * was shown is not the pupil's.
+ * A lesson teaches by its feedback, so it plays as usual and the first try counts. Asking to see the
+ * answer is a first try too, or it could be copied afterwards.
  */
 function StepQuestion({ question: step, isLesson, answer, place, onAnswer, onNext }) {
   const [signConvention] = useSetting("signConvention");
@@ -42,7 +42,7 @@ function StepQuestion({ question: step, isLesson, answer, place, onAnswer, onNex
     return (
       <StepPlayer
         step={step}
-        onAttempt={(attempt) => answer || attempt.wasShown || onAnswer(attempt.answer)}
+        onAttempt={(attempt) => answer || onAnswer(attempt.wasShown ? SHOWN : attempt.answer)}
         onNext={onNext}
       />
     );
@@ -50,7 +50,8 @@ function StepQuestion({ question: step, isLesson, answer, place, onAnswer, onNex
     <StepPlayer
       step={step}
       heading={place}
-      firstAnswer={answer}
+      firstAnswer={answer === SHOWN ? null : answer}
+      onNext={onNext}
       onChange={(draft, values) => onAnswer(answerSoFar(step, draft, { values, signConvention }))}
       onHandIn={(whole) => {
         onAnswer(whole);
@@ -103,7 +104,7 @@ export default function TaskPlayer({ task, questions, answers, onAnswer, childre
   return (
     <Screen>
       <ScreenBar title={task.title}>{tools}</ScreenBar>
-      <StepMeter index={index} done={done} />
+      <StepMeter index={index} done={done} right={[]} />
       <StepQuestion key={index} isLesson={Boolean(task.lesson)} {...playing} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { LIMITS } from "../../../modules/scheme/index.js";
 import { t } from "../../../modules/text/index.js";
 import { PAGE_IDS } from "../../hooks/present/useWorksheet.js";
 import { settingChoices, useSetting } from "../../hooks/useSetting.js";
-import { LONGEST_TEXT } from "../../store/worksheetsSlice.js";
+import { LONGEST_TEXT } from "../../store/teachingSlices.js";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
 import Segmented from "../Segmented.jsx";

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
-import { worksheetWritten } from "../../store/worksheetsSlice.js";
+import { worksheetWritten } from "../../store/teachingSlices.js";
 import { useComputed } from "../compute/useComputed.js";
 import { useJob } from "../compute/useJob.js";
 import { useNotation } from "../share/useNotation.js";
@@ -45,7 +45,7 @@ export function useWorksheet(scheme) {
     choices: { ...sheet?.choices, ...words, ...chosen, printed },
     choose: (changes) => setChosen({ ...chosen, ...changes }),
     write: (changes) =>
-      dispatch(worksheetWritten({ schemeId: scheme.id, ...changes, writtenAt: Date.now() })),
+      dispatch(worksheetWritten({ id: scheme.id, ...changes, writtenAt: Date.now() })),
     setPrinted,
     isSending: job.isRunning,
     print: sendTo(printer.print, t("present:worksheet.notPrinted")),

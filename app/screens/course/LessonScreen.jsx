@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
+import { LessonShare } from "../../components/course/CourseShare.jsx";
 import LessonEnd from "../../components/course/LessonEnd.jsx";
 import StepMeter from "../../components/course/StepMeter.jsx";
 import StepsSheet from "../../components/course/StepsSheet.jsx";
@@ -18,7 +18,6 @@ import { firstUndone } from "../../utils/course/progress.js";
 
 function Lesson({ lesson }) {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const record = useSelector(selectLessons)[lesson.id];
   const [index, setIndex] = useState(() => Math.max(0, firstUndone(lesson, record)));
   const [showsSteps, setShowsSteps] = useState(false);
@@ -40,11 +39,7 @@ function Lesson({ lesson }) {
   return (
     <Screen>
       <ScreenBar title={lesson.title}>
-        <IconButton
-          label={t("shell:titles.presentLesson")}
-          icon="easel-outline"
-          onPress={() => navigation.navigate("presentLesson", { id: lesson.id, firstIndex: index })}
-        />
+        <LessonShare lesson={lesson} index={step ? index : 0} />
         <IconButton
           label={t("course:lesson.steps")}
           icon="list-outline"

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
+import { PracticeShare } from "../../components/course/CourseShare.jsx";
 import PracticeEnd from "../../components/course/PracticeEnd.jsx";
 import StepMeter from "../../components/course/StepMeter.jsx";
 import DeadEnd from "../../components/DeadEnd.jsx";
@@ -10,49 +12,61 @@ import ScreenBar from "../../components/ScreenBar.jsx";
 import StepPlayer from "../../components/steps/StepPlayer.jsx";
 import { units } from "../../content/course/index.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import { roundDone } from "../../store/courseSlices.js";
-import { practiceRound } from "../../utils/course/practice.js";
+import { roundDone, roundKept, selectRounds } from "../../store/courseSlices.js";
+import { practiceRound, roundToPlay } from "../../utils/course/practice.js";
 
-const freshSeed = () => 1 + Math.floor(1e6 * Math.random());
+const scoreOf = (firstTries) => firstTries.filter(Boolean).length;
 
-function Round({ unit, seed, syllabus, onAgain }) {
+function Practice({ unit, address }) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [ownSyllabus] = useSetting("syllabus");
+  const kept = useSelector(selectRounds)[unit.id];
+  const [round, setRound] = useState(() => roundToPlay(address, ownSyllabus, kept));
+  const { seed, syllabus, index } = round;
   const steps = useMemo(() => practiceRound(unit, seed, syllabus), [unit, seed, syllabus]);
-  const [index, setIndex] = useState(0);
-  const [score, setScore] = useState(0);
 
-  function onAttempt({ number, verdict, isDone, wasShown }) {
-    const reached = score + (number === 1 && verdict.isRight && !wasShown ? 1 : 0);
-    setScore(reached);
-    if (isDone && index === steps.length - 1)
-      dispatch(roundDone({ unitId: unit.id, score: reached }));
+  function onAttempt({ verdict, isDone, wasShown }) {
+    const firstTries = [...round.firstTries];
+    firstTries[index] ??= verdict.isRight && !wasShown;
+    setRound({ ...round, firstTries });
+    const next = isDone ? index + 1 : index;
+    dispatch(
+      next < steps.length
+        ? roundKept({ unitId: unit.id, ...round, firstTries, index: next })
+        : roundDone({ unitId: unit.id, score: scoreOf(firstTries) }),
+    );
+  }
+
+  function playAgain() {
+    const fresh = roundToPlay({ syllabus: address.syllabus }, ownSyllabus);
+    // The old seed would bring the old round back at a reload.
+    if (address.seed) navigation.setParams({ seed: fresh.seed, syllabus: fresh.syllabus });
+    setRound(fresh);
   }
 
   return (
     <Screen>
-      <ScreenBar title={t("shell:titles.practice")} />
-      <StepMeter index={index} done={steps.map((_, i) => i < index)} />
+      <ScreenBar title={t("shell:titles.practice")}>
+        <PracticeShare {...{ unit, seed, syllabus }} />
+      </ScreenBar>
+      <StepMeter index={index} done={steps.map((_, i) => i < index)} right={round.firstTries} />
       {index < steps.length ? (
-        <StepPlayer step={steps[index]} onAttempt={onAttempt} onNext={() => setIndex(index + 1)} />
+        <StepPlayer
+          step={steps[index]}
+          heading={t("course:practice.place", { number: index + 1, total: steps.length })}
+          onAttempt={onAttempt}
+          onNext={() => setRound({ ...round, index: index + 1 })}
+        />
       ) : (
-        <PracticeEnd {...{ unit, score, onAgain }} />
+        <PracticeEnd unit={unit} score={scoreOf(round.firstTries)} onAgain={playAgain} />
       )}
     </Screen>
   );
 }
 
-/** An address with a seed gives everyone the same round, so its own syllabus counts, not the reader's. */
 export default function PracticeScreen({ route: { params } }) {
-  const [seed, setSeed] = useState(() => Number(params.seed) || freshSeed());
-  const [ownSyllabus] = useSetting("syllabus");
-  const syllabus = params.syllabus ?? (seed === Number(params.seed) ? "all" : ownSyllabus);
   const unit = units.find(({ id, problems }) => id === params.id && problems.length > 0);
   if (!unit) return <DeadEnd title={t("course:practice.missing")} />;
-  return (
-    <Round
-      key={`${unit.id} ${seed} ${syllabus}`}
-      {...{ unit, seed, syllabus }}
-      onAgain={() => setSeed(freshSeed())}
-    />
-  );
+  return <Practice key={unit.id} unit={unit} address={params} />;
 }

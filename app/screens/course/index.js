@@ -1,4 +1,5 @@
 export { default as ContinueCard } from "../../components/course/ContinueCard.jsx";
+export { default as LessonMatches } from "../../components/course/LessonMatches.jsx";
 export { default as PuzzleScreen } from "../PuzzleScreen.jsx";
 export { default as PuzzlesScreen } from "../PuzzlesScreen.jsx";
 export { default as CourseScreen } from "./CourseScreen.jsx";

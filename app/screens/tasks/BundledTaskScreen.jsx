@@ -7,6 +7,7 @@ import Row from "../../components/Row.jsx";
 import Section from "../../components/Section.jsx";
 import TaskForm from "../../components/tasks/TaskForm.jsx";
 import { findLesson } from "../../content/course/index.js";
+import { useTaskForm } from "../../hooks/tasks/useTaskForm.js";
 import { findPuzzle } from "../../utils/tasks/openQuestions.js";
 
 function bundledOf(kind, id) {
@@ -30,10 +31,11 @@ function bundledOf(kind, id) {
 export default function BundledTaskScreen({ route }) {
   const { kind, id } = route.params;
   const bundled = useMemo(() => bundledOf(kind, id), [kind, id]);
+  const form = useTaskForm(`${kind}-${id}`);
   if (!bundled) return <DeadEnd title={t("tasks:setting.missing")} />;
-  const { goal, type, ...form } = bundled;
+  const { goal, type, ...subject } = bundled;
   return (
-    <TaskForm {...form}>
+    <TaskForm {...subject} form={form}>
       {() => (
         <Section>
           <Row title={goal} detail={t(`tasks:setting.howMarked.${type}`)} />

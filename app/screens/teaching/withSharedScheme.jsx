@@ -7,11 +7,15 @@ import Loading from "../../components/Loading.jsx";
 import Screen from "../../components/Screen.jsx";
 import ScreenBar from "../../components/ScreenBar.jsx";
 import { findExample } from "../../content/examples/index.js";
+import { selectScheme } from "../../store/editorSlice.js";
 import { savedSchemes, selectSavedScheme } from "../../store/library/savedSchemes.js";
 
+const selectLatest = (state, id) =>
+  selectScheme(state)?.id === id ? selectScheme(state) : selectSavedScheme(state, id);
+
 /**
- * A screen for the scheme that Share hands it. A reload leaves only the id, by which an example or a
- * saved scheme is found again, once the library has been read.
+ * A screen for the scheme that Share hands it. A reload leaves only the id, by which an example, the
+ * editor's unsaved work or a saved scheme is found again.
  */
 export function withSharedScheme(Content) {
   return function SharedSchemeScreen({ route }) {
@@ -19,9 +23,9 @@ export function withSharedScheme(Content) {
     const [scheme, setScheme] = useState(
       () => handed ?? findExample(id.replace(/^example-/, ""))?.scheme,
     );
-    const saved = useSelector((state) => !scheme && selectSavedScheme(state, id));
+    const stored = useSelector((state) => !scheme && selectLatest(state, id));
     const isLoading = useSelector(savedSchemes.selectStatus) === "loading";
-    if (saved) setScheme(saved);
+    if (stored) setScheme(stored);
 
     if (scheme) return <Content scheme={scheme} />;
     if (!isLoading)

@@ -16,3 +16,14 @@ export function practiceRound(unit, seed, syllabus = "all") {
     problems[(first + i) % problems.length].make(random, i + 1),
   );
 }
+
+/**
+ * The round that an address asks for: the `kept` one if that fits, or else a new one. An address with
+ * a seed gives everyone the same round, so its own syllabus counts, not the reader's.
+ */
+export function roundToPlay(address, ownSyllabus, kept) {
+  const asked = Number.isFinite(Number(address.seed)) && Number(address.seed);
+  const syllabus = address.syllabus ?? (asked ? "all" : ownSyllabus);
+  if (kept?.syllabus === syllabus && (!asked || kept.seed === asked)) return kept;
+  return { seed: asked || 1 + Math.floor(1e6 * Math.random()), syllabus, firstTries: [], index: 0 };
+}

@@ -247,6 +247,10 @@ export async function planTask({ scheme: built, movable: chosen, hidden = [], va
   const settings = topics
     .flatMap(({ facts }) => Object.entries(facts).map(([id, fact]) => ({ id, ...fact })))
     .filter(({ control, value }) => control && readOne(value, elements) !== null);
+  // A teacher's choices are kept, and may be those of the scheme before a change.
+  const canHide = (id) => settings.some((it) => it.id === id && it.law);
+  if (!hidden.every(canHide))
+    return planTask({ scheme: built, movable: chosen, hidden: hidden.filter(canHide), varied });
   const variedFact = settings.find(({ id }) => id === varied);
   const vary = variedFact && variationAbout(variedFact, scheme);
 
