@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../modules/text/index.js";
-import { useShownMessages } from "../context/MessagesContext.jsx";
+import { useMessages, useShownMessages } from "../context/MessagesContext.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
 import Dialog from "./Dialog.jsx";
 import IconButton from "./IconButton.jsx";
@@ -31,6 +31,9 @@ function OpenSheet({ title, fills, onClose, children }) {
   const { left, right } = useSafeAreaInsets();
   const usual = wide ? styles.centredSheet : styles.dockedSheet;
   useCloseWithScreen(onClose);
+  // News from before would stand in place of its title.
+  const { endNotice } = useMessages();
+  useLayoutEffect(endNotice, [endNotice]);
   return (
     <Overlay
       label={title}

@@ -27,6 +27,7 @@ export function MessagesProvider({ children }) {
         setNotice({ text });
         AccessibilityInfo.announceForAccessibility(text);
       },
+      endNotice: () => setNotice(null),
       warn(text, action) {
         const others = (all) => all.filter((problem) => problem.text !== text);
         const dismiss = () => setProblems(others);
@@ -66,6 +67,7 @@ export function MessagesProvider({ children }) {
 /**
  * Ways to tell the user something. The functions never change.
  *   notify(text)                   a few words, shown briefly in place of the bar's title
+ *   endNotice()                    takes those away early
  *   warn(text, {label, onPress}?)  stays until dismissed; returns a function that dismisses it
  *   ask({title, message, choices: [{label, value, kind}]})  the chosen value, or null if closed
  *   announce(text)                 for screen readers alone

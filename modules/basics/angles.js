@@ -17,6 +17,10 @@ export function sinDeg(degrees) {
   return turned % 90 === 0 ? cosDeg(turned - 90) : Math.sin(turned * RADIANS_PER_DEGREE);
 }
 
+export const tanDeg = (degrees) => Math.tan(degrees * RADIANS_PER_DEGREE);
+
+export const asinDeg = (sine) => Math.asin(sine) / RADIANS_PER_DEGREE;
+
 export const atanDeg = (slope) => Math.atan(slope) / RADIANS_PER_DEGREE;
 
 /** The shorter turn from one heading to another, from −180° to 180°. */

@@ -1,6 +1,6 @@
 // Numbers, lists and plane geometry, for every other module. Points are [x, y], and angles are
 // degrees, counter-clockwise from +x.
-export { atanDeg, cosDeg, RADIANS_PER_DEGREE, sinDeg, turnDeg } from "./angles.js";
+export { asinDeg, atanDeg, cosDeg, RADIANS_PER_DEGREE, sinDeg, tanDeg, turnDeg } from "./angles.js";
 export { isRecord, sameData, withValueAt } from "./data.js";
 export { groupBy, middleItem, nearest, spreadOf, sumOf } from "./lists.js";
 export {

@@ -1,4 +1,4 @@
-import { distance, headingDeg, originOf, RADIANS_PER_DEGREE, sinDeg } from "../basics/index.js";
+import { asinDeg, distance, headingDeg, originOf, sinDeg, tanDeg } from "../basics/index.js";
 import { describeFace, endOf, endsOf, MM_PER_NM, traceRays } from "../engine/index.js";
 import {
   elementLabel,
@@ -23,13 +23,15 @@ function patternOf({ props: { count = FEWEST_GRATING_OPENINGS } }) {
     : { id: "singleSlit", spacingId: "slitWidth" };
 }
 
-/** How far straight ahead a screen stands, or null if the light meets anything but a filter first. */
-function screenDistanceMm(plate, angleDeg, elements) {
+/** The screen straight ahead, as `{id, mm}`, or null if the light meets anything but a filter first. */
+function screenAhead(plate, angleDeg, elements) {
   const others = elements.filter((it) => it !== plate && !isSource(it) && !isFilter(it));
   const onward = { id: "", kind: "source", x: plate.x, y: plate.y, angleDeg };
   const rays = traceRays([...others, onward], { budget: 1 });
   const end = others[rays.element[0]];
-  return end && takesReadings(end) ? distance(originOf(plate), endOf(rays, 0)) : null;
+  return end && takesReadings(end)
+    ? { id: end.id, mm: distance(originOf(plate), endOf(rays, 0)) }
+    : null;
 }
 
 /** The small-angle formula for what a screen shows, as `{size, law}`. */
@@ -43,7 +45,7 @@ function onScreen(pattern, wavelength, D, spacing) {
   return { size, law: equation(size.id, size, "=", over(top, spacing)) };
 }
 
-function colourWorking({ plate, title, face, screenMm }, wavelengthNm, index) {
+function colourWorking({ plate, title, face, source, screen }, wavelengthNm, index) {
   const pattern = patternOf(plate);
   const isSingle = pattern.id === "singleSlit";
   const spacingMm = isSingle ? plate.props.widthMm : linePitchMm(plate.props);
@@ -57,7 +59,7 @@ function colourWorking({ plate, title, face, screenMm }, wavelengthNm, index) {
   const lean = i ? sinDeg(i.value) : 0;
   const highest = Math.floor((1 + lean) / step);
   const angles = Array.from({ length: Math.min(highest, MOST.orders) }, (_, k) => {
-    const degrees = Math.asin((k + 1) * step - lean) / RADIANS_PER_DEGREE;
+    const degrees = asinDeg((k + 1) * step - lean);
     const order = { number: k + 1, mark: subscriptOf(k + 1) };
     return quantity(isSingle ? "minimum" : "maximum", degrees, "deg", order);
   });
@@ -67,12 +69,9 @@ function colourWorking({ plate, title, face, screenMm }, wavelengthNm, index) {
       ? equation(pattern.id, spacing, TIMES, ...sines, "=", quantity("order", 1), TIMES, wavelength)
       : equation(pattern.id, spacing, "<", wavelength);
 
-  const D = screenMm !== null && !i && highest > 0 && quantity("screenDistance", screenMm, "mm");
+  const D = screen !== null && !i && highest > 0 && quantity("screenDistance", screen.mm, "mm");
   const fringes = D && pattern.id !== "grating" && onScreen(pattern, wavelength, D, spacing);
-  const y =
-    D &&
-    !fringes &&
-    quantity("orderPlace", screenMm * Math.tan(angles[0].value * RADIANS_PER_DEGREE), "mm");
+  const y = D && !fringes && quantity("orderPlace", screen.mm * tanDeg(angles[0].value), "mm");
   return working({
     id: `${plate.id} colour ${index}`,
     elementId: plate.id,
@@ -85,6 +84,7 @@ function colourWorking({ plate, title, face, screenMm }, wavelengthNm, index) {
     quantities: [wavelength, spacing, i, D, fringes.size, ...angles, y],
     highlights: [fringes && angles[0], y, ...angles.slice(1)],
     verdict: phrase(`textbook:outcomes.${isSingle ? "minima" : "orders"}`, { count: highest }),
+    basis: { law: "diffraction", sourceId: source.id, screenId: screen?.id },
     notes: [
       fringes && phrase("textbook:notes.smallAngles"),
       face.n1 !== 1 && phrase("textbook:notes.wavelengthInMedium"),
@@ -117,9 +117,10 @@ export function diffractionWorkings(rays) {
         plate,
         title: elementLabel(plate, elements),
         face: describeFace(rays, segment),
-        screenMm: isMirror(plate) ? null : screenDistanceMm(plate, heading, elements),
+        source: elements[rays.source[segment]],
+        screen: isMirror(plate) ? null : screenAhead(plate, heading, elements),
       };
-      const all = elements[rays.source[segment]].props.wavelengthsNm;
+      const all = lit.source.props.wavelengthsNm;
       const shown = all.length > MOST.wavelengths ? [Math.min(...all), Math.max(...all)] : all;
       return shown.map((nm, i) => colourWorking(lit, nm, i));
     });

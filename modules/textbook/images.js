@@ -34,8 +34,9 @@ function verdictOn(stages) {
 }
 
 /** In the Cartesian convention, distances are positive in the direction of the incident light. */
-function distancesOf(stage, reflects, isCartesian) {
-  const [before, after] = isCartesian ? [-1, reflects ? -1 : 1] : [1, 1];
+const signsOf = (reflects, isCartesian) => (isCartesian ? [-1, reflects ? -1 : 1] : [1, 1]);
+
+function distancesOf(stage, [before, after]) {
   return {
     u: quantity("objectDistance", before * stage.objectMm, "mm"),
     v: quantity("imageDistance", after * stage.imageMm, "mm"),
@@ -98,7 +99,8 @@ function angularWorking(stages, lastOptic) {
 function stageWorking({ rays, source, stages, optics, sizes, convention }, i) {
   const [stage, optic] = [stages[i], optics[i]];
   const [reflects, isCartesian] = [isMirror(optic), convention === "cartesian"];
-  const { u, v, f } = distancesOf(stage, reflects, isCartesian);
+  const signs = signsOf(reflects, isCartesian);
+  const { u, v, f } = distancesOf(stage, signs);
   const law = distanceEquation({ u, v, f }, stage, reflects, isCartesian);
   const before = sizeQuantity(sizes[i], "objectHeight", "objectAngle");
   const after = sizeQuantity(sizes[i + 1], "imageHeight", "imageAngle");
@@ -137,6 +139,7 @@ function stageWorking({ rays, source, stages, optics, sizes, convention }, i) {
       angular?.M,
     ],
     verdict: verdictOn([stage]),
+    ...(law && f && { basis: { law: "imaging", signs, sourceId: i === 0 ? source.id : null } }),
     notes: [
       phrase(`textbook:conventions.${convention}`),
       i > 0 && phrase(`textbook:notes.${stage.object.isReal ? "relayed" : "virtualObject"}`),

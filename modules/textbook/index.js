@@ -9,6 +9,7 @@ export {
   formatQuantity,
   highlightsOf,
   quantityText,
+  SHOWN_DIGITS,
   summaryText,
   writeEquation,
 } from "./write.js";

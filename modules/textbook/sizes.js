@@ -1,4 +1,4 @@
-import { distance, RADIANS_PER_DEGREE } from "../basics/index.js";
+import { distance, tanDeg } from "../basics/index.js";
 import { isObject } from "../kinds/index.js";
 
 /**
@@ -13,7 +13,7 @@ const distant = (slope) => ({ heightMm: null, slope });
 function sizeOfSource(source, { point, foot }) {
   if (!isObject(source)) return point ? near(foot ? distance(point, foot) : 0) : distant(0);
   const { atInfinity, angularSizeDeg, heightMm } = source.props;
-  return atInfinity ? distant(Math.tan(angularSizeDeg * RADIANS_PER_DEGREE)) : near(heightMm);
+  return atInfinity ? distant(tanDeg(angularSizeDeg)) : near(heightMm);
 }
 
 function sizeAfter({ heightMm, slope }, { image, objectMm, imageMm, magnification }) {

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, sinDeg } from "../basics/index.js";
+import { asinDeg, sinDeg } from "../basics/index.js";
 import { findIncidences } from "../instruments/index.js";
 import { elementLabel } from "../kinds/index.js";
 import { phrase } from "../text/index.js";
@@ -32,8 +32,7 @@ function refractionParts(face) {
   const [n1, n2] = [quantity("firstIndex", face.n1), quantity("secondIndex", face.n2)];
   const i = angle("incidence", face.incidenceDeg);
   const r = face.refractionDeg !== null && angle("refraction", face.refractionDeg);
-  const c =
-    face.n1 > face.n2 && angle("criticalAngle", Math.asin(face.n2 / face.n1) / RADIANS_PER_DEGREE);
+  const c = face.n1 > face.n2 && angle("criticalAngle", asinDeg(face.n2 / face.n1));
   const beyond = r ? ["=", n2, TIMES, "sin", r] : [">", n2];
   return {
     equations: [
@@ -47,13 +46,17 @@ function refractionParts(face) {
   };
 }
 
-/** Snell's law or the law of reflection, for a `face` as the engine's describeFace gives it. */
-function surfaceWorking(face, { id = "surface", elementId = null, title = null } = {}) {
+/** Snell's law or the law of reflection, for the Incidence at an `index` along a ray. */
+function surfaceWorking(rays, { face, element, segment, point, angles }, index) {
+  const isLeaving = rays.elements[rays.medium[segment]] === element;
+  const basis = { law: "surface", point, side: Math.sign(angles[0].turnDeg) || 1, isLeaving };
   const { notes = [], ...parts } = (face.isInterface ? refractionParts : reflectionParts)(face);
   return working({
-    id,
-    elementId,
-    title: title ?? parts.equations[0].title,
+    id: `surface ${index}`,
+    elementId: element.id,
+    title: elementLabel(element, rays.elements),
+    // The angles at later surfaces follow from the first.
+    ...(index === 0 && { basis }),
     ...parts,
     notes: [...notes, phrase("textbook:notes.fromNormal")],
   });
@@ -70,11 +73,7 @@ const isOblique = ({ face }) => face.incidenceDeg >= ALONG_NORMAL_DEG;
 export function surfaceWorkings(rays) {
   const ways = findIncidences(rays).map((way) => way.filter(({ face }) => obeysSnell(face)));
   const turned = ways.find((way) => way.some(isOblique))?.filter(isOblique);
-  return (turned ?? ways.flat().slice(-1)).slice(0, MOST_SURFACES).map(({ face, element }, i) =>
-    surfaceWorking(face, {
-      id: `surface ${i}`,
-      elementId: element.id,
-      title: elementLabel(element, rays.elements),
-    }),
-  );
+  return (turned ?? ways.flat().slice(-1))
+    .slice(0, MOST_SURFACES)
+    .map((incidence, i) => surfaceWorking(rays, incidence, i));
 }

@@ -19,6 +19,8 @@ import { phrase } from "../text/index.js";
  * @property {string[]} highlights  ids of those that the main equation leaves out, the chief first
  * @property {object} verdict  such as "Real, inverted, diminished"
  * @property {object[]} notes
+ * @property {object} [basis]  where it can be solved for an unknown: its `law`, which is "imaging",
+ *   "surface" or "diffraction", and the parts of the bench that its numbers come from
  */
 
 /** It is written between numbers, and left out between symbols. */

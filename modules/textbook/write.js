@@ -2,11 +2,11 @@ import { formatAmount, inTurn, say, t } from "../text/index.js";
 import { TIMES } from "./working.js";
 
 /** One more than books give, so that their last digit can be checked. */
-const DIGITS = 4;
+export const SHOWN_DIGITS = 4;
 const FUNCTIONS = ["sin", "tan"];
 
 export const formatQuantity = ({ value, unit }, units) =>
-  formatAmount(value, unit, units, { digits: DIGITS });
+  formatAmount(value, unit, units, { digits: SHOWN_DIGITS });
 
 /** "v = 100 mm" */
 export const quantityText = (quantity, units) =>

@@ -78,6 +78,7 @@ export default memo(function EquationStrip({
   shown,
   showsNormals,
   selectedId,
+  solver,
   onHide,
 }) {
   const styles = useStyles();
@@ -130,9 +131,7 @@ export default memo(function EquationStrip({
           onTurn={(turnedId) => setTurned({ turnedId, selectedId })}
         />
       )}
-      {isOpen && (
-        <WorkingSheet workings={workings} onHide={onHide} onClose={() => setOpen(false)} />
-      )}
+      {isOpen && <WorkingSheet {...{ workings, solver, onHide }} onClose={() => setOpen(false)} />}
     </View>
   );
 });

@@ -1,38 +1,31 @@
 import { View } from "react-native";
 
-import { say, t } from "../../../modules/text/index.js";
-import { formatQuantity, quantityText } from "../../../modules/textbook/index.js";
-import { useUnits } from "../../hooks/useUnits.js";
+import { say } from "../../../modules/text/index.js";
 import Section from "../Section.jsx";
 import Text from "../Text.jsx";
 import Equation from "./Equation.jsx";
+import Quantities from "./Quantities.jsx";
 import useStyles from "./textbook.styles.js";
 
-function QuantityRow({ quantity }) {
+function Law({ equation }) {
   const styles = useStyles();
-  const units = useUnits();
-  const label = say(quantity.name);
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={t("common:labelled", { label, value: formatQuantity(quantity, units) })}
-      style={styles.quantity}
-    >
-      <Text variant="detail" tone="muted" style={styles.fill}>
-        {label}
+    <View style={styles.block}>
+      <Text variant="caption" tone="faint">
+        {say(equation.title)}
       </Text>
-      <Text variant="control" numeric>
-        {quantityText(quantity, units)}
-      </Text>
+      <View style={[styles.pair, styles.wrapped]}>
+        <Equation style={styles.shrinking} equation={equation} />
+        <Equation style={styles.shrinking} isFilled equation={equation} />
+      </View>
     </View>
   );
 }
 
 /** A whole Working: its verdict, each equation in symbols and in numbers, and what each symbol means. */
-export default function WorkingCard({ working }) {
+export default function WorkingCard({ working, solver }) {
   const styles = useStyles();
-  const { title, verdict, equations, quantities, notes } = working;
+  const { title, verdict, equations, notes } = working;
   return (
     <Section title={say(title)}>
       <View style={styles.block}>
@@ -40,22 +33,11 @@ export default function WorkingCard({ working }) {
           {say(verdict)}
         </Text>
       </View>
-      {equations.map((equation) => (
-        <View key={equation.id} style={styles.block}>
-          <Text variant="caption" tone="faint">
-            {say(equation.title)}
-          </Text>
-          <View style={[styles.pair, styles.wrapped]}>
-            <Equation style={styles.shrinking} equation={equation} />
-            <Equation style={styles.shrinking} isFilled equation={equation} />
-          </View>
-        </View>
+      <Law equation={equations[0]} />
+      <Quantities working={working} solver={solver} />
+      {equations.slice(1).map((equation) => (
+        <Law key={equation.id} equation={equation} />
       ))}
-      <View style={styles.block}>
-        {Object.values(quantities).map((quantity) => (
-          <QuantityRow key={quantity.id} quantity={quantity} />
-        ))}
-      </View>
       {notes.length > 0 && (
         <View style={styles.block}>
           {notes.map((note) => (

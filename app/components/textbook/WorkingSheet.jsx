@@ -14,7 +14,7 @@ function SettingChoice({ setting }) {
   const [value, onChange] = useSetting(setting);
   const label = t(`settings:names.${setting}`);
   return (
-    <View style={styles.convention}>
+    <View style={styles.stack}>
       <SectionLabel>{label}</SectionLabel>
       <Segmented even choices={settingChoices(setting)} {...{ label, value, onChange }} />
     </View>
@@ -22,12 +22,12 @@ function SettingChoice({ setting }) {
 }
 
 /** Every Working in full, with the two settings that make them match the reader's own book. */
-export default function WorkingSheet({ workings, onHide, onClose }) {
+export default function WorkingSheet({ workings, solver, onHide, onClose }) {
   const hasSigns = workings.some(({ quantities }) => quantities.objectDistance);
   return (
     <Sheet title={t("textbook:strip.title")} onClose={onClose}>
       {workings.map((working) => (
-        <WorkingCard key={working.id} working={working} />
+        <WorkingCard key={working.id} working={working} solver={solver} />
       ))}
       {hasSigns && <SettingChoice setting="signConvention" />}
       {hasSigns && <SettingChoice setting="lengthUnit" />}

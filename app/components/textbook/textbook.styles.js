@@ -61,6 +61,8 @@ export default themedStyles(
 
     block: { gap: space.sm, paddingHorizontal: space.card, paddingVertical: space.lg },
     quantity: { flexDirection: "row", alignItems: "baseline", gap: space.lg },
-    convention: { gap: space.sm },
+    typed: { flexDirection: "row", alignItems: "center", gap: space.sm },
+    entry: { width: "56%" },
+    stack: { gap: space.sm },
   }),
 );

@@ -8,6 +8,7 @@ import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { overlaysChanged } from "../../store/editorSlice.js";
 import { createSignal } from "../../utils/signals.js";
+import { useSolver } from "./useSolver.js";
 
 /**
  * Ties the open scheme's board to its `<EquationStrip>`, and gives the props of each. A tap on the
@@ -17,6 +18,7 @@ export function useDiagram({ scheme: { overlays }, rays, selection, boardRef, on
   const dispatch = useDispatch();
   const { notify } = useMessages();
   const [shown] = useState(() => createSignal(null));
+  const solver = useSolver();
 
   const onHide = useCallback(() => {
     dispatch(overlaysChanged({ equation: false }));
@@ -33,6 +35,13 @@ export function useDiagram({ scheme: { overlays }, rays, selection, boardRef, on
 
   return {
     board: { onShown: overlays.equation ? shown.set : undefined, onTap: followPointer },
-    strip: { rays, shown, showsNormals: overlays.normals, selectedId: selection[0], onHide },
+    strip: {
+      rays,
+      shown,
+      showsNormals: overlays.normals,
+      selectedId: selection[0],
+      solver,
+      onHide,
+    },
   };
 }

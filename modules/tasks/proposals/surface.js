@@ -1,5 +1,6 @@
 // Reflection and refraction, at the first surface that a ray meets obliquely.
 import {
+  asinDeg,
   clamp,
   cosDeg,
   headingDeg,
@@ -12,7 +13,6 @@ import { describeFace } from "../../engine/index.js";
 import { isBlock, isIdealOptic, isMirror, isObject, isPrism, isScreen } from "../../kinds/index.js";
 import { phrase } from "../../text/index.js";
 import {
-  asinDeg,
   choiceAmong,
   elementsMetBy,
   isPredictable,

@@ -1,5 +1,5 @@
 // What the topics are written with.
-import { directionOf, memoized, RADIANS_PER_DEGREE, roundToDecimals } from "../../basics/index.js";
+import { directionOf, memoized, roundToDecimals } from "../../basics/index.js";
 import { imagingOf, measureInSlices } from "../../instruments/index.js";
 import { isBirefringent, isDiffractor, isGraded } from "../../kinds/index.js";
 import { readQuantities } from "../../quantities/index.js";
@@ -29,8 +29,6 @@ import { phrase } from "../../text/index.js";
 
 const LEAST_REFLECTANCE = 0.7;
 const MOST_SLICES = 8;
-
-export const asinDeg = (sine) => Math.asin(sine) / RADIANS_PER_DEGREE;
 
 export const readOne = (formula, elements) => readQuantities([formula], elements)[0];
 

@@ -1,5 +1,5 @@
 // Slits, gratings and polarizers.
-import { cosDeg, sinDeg } from "../../basics/index.js";
+import { asinDeg, cosDeg, sinDeg } from "../../basics/index.js";
 import {
   FEWEST_GRATING_OPENINGS,
   hasPolarizingAxis,
@@ -9,7 +9,7 @@ import {
 } from "../../kinds/index.js";
 import { phrase } from "../../text/index.js";
 import { turnOfAxis } from "./movers.js";
-import { asinDeg, gapTo, isQuickToRead, parameter, placeOf, setting } from "./topics.js";
+import { gapTo, isQuickToRead, parameter, placeOf, setting } from "./topics.js";
 
 const NM_PER_MM = 1e6;
 

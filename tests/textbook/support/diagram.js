@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 
 import { replaceById } from "../../../modules/editing/index.js";
 import { traceRays } from "../../../modules/engine/index.js";
+import { knownAmong, solve, typableFields } from "../../../modules/solving/index.js";
 import { distanceParameterOf, parametersOf, placeElement } from "../../../modules/studio/index.js";
 import { readAmount, say } from "../../../modules/text/index.js";
 import { workingsOf } from "../../../modules/textbook/index.js";
@@ -43,3 +44,20 @@ export const setUp = (steps) =>
 
 export const worked = (elements, options) =>
   workingsOf(traceRays(elements, { budget: 2000 }), options);
+
+/** Types numbers, by the names of their quantities, into the Working at a `place`: `{elements}` or `{problem}`. */
+export function withKnown(start, known, { place = 0, ...options } = {}) {
+  const workingsFor = (bench) => worked(bench, options);
+  let [elements, knowns] = [start, []];
+  for (const [name, typed] of Object.entries(known)) {
+    const working = workingsFor(elements)[place];
+    const field = Object.values(typableFields(working, elements)).find(
+      ({ label }) => say(label) === name,
+    );
+    knowns = [[field.id, valueOf(typed, field)], ...knownAmong(working, knowns)];
+    const result = solve({ working, elements, workingsFor }, knowns);
+    if (result.problem) return { problem: say(result.problem) };
+    ({ elements } = result);
+  }
+  return { elements };
+}

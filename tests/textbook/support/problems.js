@@ -1,6 +1,7 @@
 // The numbers of twelve end-of-chapter problems in OpenStax's College Physics 2e, with the answers
 // that the book prints. `source` is the section, and the problem's place among that section's own.
 // A step adds a preset, as [kind, name], or sets parameters of the last one, by their labels.
+// What is `known` beside is typed into the working, by the names of its quantities.
 import assert from "node:assert/strict";
 
 const OBJECT = ["Source", "Object"];
@@ -13,13 +14,12 @@ export const PROBLEMS = [
   {
     source: "25.4, no. 5",
     name: "corner reflector",
-    // The book asks for the index, so its answer goes in and its angle must come out.
     steps: [
       ["Source", "Ray box"],
       ["Medium", "Semicircular block"],
-      { "Refractive index": "1.414" },
     ],
-    answers: { "Critical angle": ["45.0°"] },
+    known: { "Critical angle": "45.0" },
+    answers: { "Refractive index before the surface": ["1.414"] },
   },
   {
     source: "25.6, no. 6",
@@ -69,17 +69,13 @@ export const PROBLEMS = [
   {
     source: "25.7, no. 7",
     name: "cornea as a mirror",
-    // The radius is the book's last answer, and the image height is one of its data.
-    steps: [
-      OBJECT,
-      { Height: "1.50 cm" },
-      CONVEX_MIRROR,
-      { "Object distance": "3.00 cm", Radius: "0.752 cm" },
-    ],
+    steps: [OBJECT, CONVEX_MIRROR],
+    known: { "Object height": "1.50 cm", "Object distance": "3.00 cm", "Image height": "0.167 cm" },
+    // The book gives the radius without a sign.
     answers: {
       Magnification: ["0.111"],
       "Image distance": ["−0.334 cm"],
-      "Image height": ["0.167 cm"],
+      "Radius of curvature": ["−0.752 cm"],
     },
   },
   {
