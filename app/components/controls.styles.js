@@ -54,6 +54,7 @@ export default themedStyles(({ colors, opacity, radii, sizes, space, widths }) =
   },
   filled: { backgroundColor: colors.pressed },
 
+  swatch: { width: space.sm, height: space.sm, borderRadius: radii.pill },
   chip: {
     minWidth: sizes.touch,
     minHeight: sizes.touch,

@@ -40,7 +40,7 @@ const fittedView = (scheme, options, rays) =>
  * A whole picture of a scheme, on no background. Beside a frame's options it takes:
  *   view               fitted to the scheme unless given
  *   rays, budget       a trace to draw, or else how many segments to trace
- *   readings           from readScreens, to show on screens and beside detectors
+ *   readings           from the job readScreens, to show on screens and beside detectors
  *   painted            a PaintedLight to draw in place of the rays; see paintRequestFor
  *   hasScaleBar        true adds one, below the scheme
  *   labels             false leaves out all text, as a thumbnail must

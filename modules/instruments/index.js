@@ -30,5 +30,5 @@ export { patternToCsv } from "./screens/csv.js";
 export { formatIntensity, hitOn, NO_READINGS, withReadouts } from "./screens/hits.js";
 export { lightBudget } from "./screens/lightBudget.js";
 export { profileInSlices, readPatternAt, zoomedRange } from "./screens/profile.js";
-export { readScreens, readScreensInSlices } from "./screens/readScreens.js";
+export { readScreensInSlices } from "./screens/readScreens.js";
 export { snapPoint } from "./snap.js";

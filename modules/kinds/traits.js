@@ -47,9 +47,6 @@ export const hasOpticalAxis = trait("hasOpticalAxis");
 /** A mirror or a wall along any run of lines and arcs. */
 export const followsPath = trait("followsPath");
 
-/** Its edge may be what decides which rays form an image. */
-export const limitsBeam = trait("limitsBeam");
-
 /** A sheet that light goes straight through. */
 export const isFilter = trait("isFilter");
 
@@ -79,6 +76,9 @@ export const isGraded = trait("isGraded");
 
 /** Other elements are meant to stand inside it. */
 export const isTank = trait("isTank");
+
+/** A screen or detector that is switched on. */
+export const catchesLight = (element) => element.enabled && takesReadings(element);
 
 /** A lens or a sheet: what stands on its edge across the light. */
 export const standsOnEdge = (element) => !isSource(element) && !isBlock(element);

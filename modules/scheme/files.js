@@ -1,4 +1,3 @@
-import { runToEnd } from "../basics/index.js";
 import { fillFields } from "../kinds/index.js";
 import { createScheme } from "./defaults.js";
 import { asDocument } from "./documents.js";
@@ -40,6 +39,3 @@ export function* serializeBackupInSteps(schemes, records = {}) {
   for (const scheme of schemes) yield lines.push(JSON.stringify(exported(scheme), withoutReadouts));
   return `${opening},"schemes":[\n${lines.join(",\n")}\n]}\n`;
 }
-
-export const serializeBackup = (schemes, records) =>
-  runToEnd(serializeBackupInSteps(schemes, records));

@@ -13,20 +13,9 @@ export {
 export { LIMITS, SCHEMA_VERSION } from "./limits.js";
 
 // Each reader gives whole, valid schemes, or throws a SchemeError that is fit to show.
-export {
-  serializeBackup,
-  serializeBackupInSteps,
-  serializeDocument,
-  serializeScheme,
-} from "./files.js";
+export { serializeBackupInSteps, serializeDocument, serializeScheme } from "./files.js";
 export { decodeFragment, encodeFragment, readSparseScheme, sparseScheme } from "./links.js";
-export {
-  checkFileSize,
-  findDocuments,
-  parseImport,
-  parseImportInSteps,
-  parseScheme,
-} from "./parseImport.js";
+export { checkFileSize, findDocuments, parseImportInSteps, parseScheme } from "./parseImport.js";
 export { parseJson } from "./parseJson.js";
 export { readScheme } from "./readScheme.js";
 export { SchemeError, shortened } from "./SchemeError.js";

@@ -81,7 +81,11 @@ function* readDocuments(documents) {
 const namedNotes = ({ scheme, notes }) =>
   notes.map((note) => phrase("scheme:notes.inScheme", { name: scheme.name, note }));
 
-/** `parseImport`, as a generator that yields after each scheme. */
+/**
+ * `{format, schemes, skipped, notes}` from whatever was picked or pasted. The format is "scheme",
+ * "link" or "backup", and a backup adds its `records`. Tasks and answers, which are left for
+ * modules/tasks to read, are "classwork". It yields after each scheme.
+ */
 export function* parseImportInSteps(text) {
   const { results, notes = [], ...found } = yield* readDocuments(findDocuments(text));
   return {
@@ -91,13 +95,6 @@ export function* parseImportInSteps(text) {
     notes: notes.concat(results.length === 1 ? results[0].notes : results.flatMap(namedNotes)),
   };
 }
-
-/**
- * `{format, schemes, skipped, notes}` from whatever was picked or pasted. The format is "scheme",
- * "link" or "backup", and a backup adds its `records`. Tasks and answers, which are left for
- * modules/tasks to read, are "classwork".
- */
-export const parseImport = (text) => runToEnd(parseImportInSteps(text));
 
 /**
  * One scheme from its JSON, or from the first whole link in a text.

@@ -15,7 +15,7 @@ export {
   withValues,
 } from "./controls/controls.js";
 export { gripAt, gripShapes, gripsOf, pulledValues } from "./controls/grips.js";
-export { readAnswer, readStep, sparseStep } from "./format/readStep.js";
+export { readAnswer, readStep } from "./format/readStep.js";
 export { ID, list, NUMBER, OWN_TEXT, POSITIVE, STEP_LIMITS } from "./format/terms.js";
 export { answerFrom, blankDraft, judge, rightAnswer } from "./judge.js";
 export { areSameValues } from "./kinds/table.js";

@@ -26,8 +26,8 @@ function readJson(path) {
 }
 
 /** @returns {Catalogue} */
-export function readCatalogue(code, root = TEXT_FOLDER) {
-  const folder = `${root}/${code}`;
+export function readCatalogue(code) {
+  const folder = `${TEXT_FOLDER}/${code}`;
   const files = readdirSync(folder, { recursive: true })
     .map((path) => path.replaceAll(sep, "/"))
     .filter((path) => path.endsWith(".json") && path !== SETTINGS_FILE)

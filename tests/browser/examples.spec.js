@@ -1,11 +1,9 @@
 import { board, dragOnBoard } from "./support/board.js";
 import { openExample, openInStudio } from "./support/catalog.js";
 import { press, readout, toggle } from "./support/editor.js";
-import { button, expect, test } from "./support/test.js";
+import { button, expect, radio, test } from "./support/test.js";
 
 test.use({ viewport: { width: 360, height: 640 } });
-
-const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 
 async function openFlat(page, id) {
   await openExample(page, id);

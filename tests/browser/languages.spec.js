@@ -1,10 +1,8 @@
 import { readCatalogue, translationCodes } from "../../scripts/text/catalogues.js";
 import { test as installed } from "./support/site.js";
-import { button, expect, openTab, test } from "./support/test.js";
+import { button, expect, heading, openTab, test } from "./support/test.js";
 import { FOCUS, viewerPath } from "./support/viewer.js";
 import { wordsIn } from "./support/words.js";
-
-const heading = (page, name) => page.getByRole("heading", { name, exact: true });
 
 async function chooseLanguage(page, name) {
   await page.getByRole("button", { name: /^Language/ }).click();

@@ -5,12 +5,10 @@ import { expectAccessible } from "./support/accessibility.js";
 import { dragOnBoard } from "./support/board.js";
 import { openScheme, press, selectElement, toggle } from "./support/editor.js";
 import { dialog, storageDump } from "./support/library.js";
-import { button, expect, test } from "./support/test.js";
+import { button, expect, radio, test } from "./support/test.js";
 import { exportedPicture, shareOf, viewChoice, viewerPath } from "./support/viewer.js";
 
 const CAMERA = { name: "Camera", elements: [object({ x: -120 }), idealLens(), screen({ x: 120 })] };
-
-const subject = (page, name) => page.getByRole("radio", { name, exact: true });
 
 /** The [r, g, b] that a picture shows at a place, in parts of its width. */
 const colourAt = (holder, place) =>
@@ -68,7 +66,7 @@ test("the focusing ruler moves the screen, as an edit that can be undone", async
 
 test("the loupe magnifies, and the shutter exports a PNG", async ({ page }) => {
   await openPicture(page, CAMERA);
-  await press(subject(page, "Letter F"));
+  await press(radio(page, "Letter F"));
   await press(toggle(page, "Loupe"));
   // The F's middle arm is blue, and a tenth of the picture high.
   await expect
@@ -94,25 +92,25 @@ test("a large picture of one's own is scaled down and kept, and a broken one is 
   await chooseFile(page, file.subarray(0, 40));
   await expect(dialog(page, "Picture")).toContainText("It is damaged");
   await chooseFile(page, file);
-  await expect(subject(page, "Yours")).toBeChecked();
+  await expect(radio(page, "Yours")).toBeChecked();
   await expect(dialog(page, "Picture")).not.toContainText("It is damaged");
   expect(strongestOf(await colourAt(page.getByTestId("picture"), [0.5, 0.4]))).toBe("green");
 
   const storedLength = async () => (await storageDump(page))["sundog:ownPicture"]?.length;
   await expect.poll(storedLength).toBeGreaterThan(1000);
   await press(button(page, "Remove your picture"));
-  await expect(subject(page, "Candle")).toBeChecked();
+  await expect(radio(page, "Candle")).toBeChecked();
   await expect.poll(storedLength).toBeLessThan(100);
 });
 
 test("Picture stays open, with its subject, when the phone is turned", async ({ page }) => {
   await openPicture(page, CAMERA);
-  await press(subject(page, "Moon"));
-  await expect(subject(page, "Moon")).toBeChecked();
+  await press(radio(page, "Moon"));
+  await expect(radio(page, "Moon")).toBeChecked();
   await page.setViewportSize({ width: 844, height: 390 });
   await press(button(page, "Close"));
   await press(button(page, "Open the picture"));
-  await expect(subject(page, "Moon")).toBeChecked();
+  await expect(radio(page, "Moon")).toBeChecked();
 });
 
 test("where no image forms it says why, and adds what is missing", async ({ page }) => {

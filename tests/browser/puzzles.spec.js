@@ -14,12 +14,11 @@ import {
 import { openPuzzle, placePiece, puzzleById, tool } from "./support/puzzles.js";
 import { SCREENS } from "./support/screens.js";
 import { doubleTap } from "./support/taps.js";
-import { button, expect, openTab, test } from "./support/test.js";
+import { button, expect, heading, openTab, test } from "./support/test.js";
 
 const [first, second] = chapters[0].puzzles;
 const glancingBlow = puzzleById("glancing-blow");
 
-const heading = (page, name) => page.getByRole("heading", { name, exact: true });
 const listed = (page, { title }, state, stars) =>
   button(page, `${title}, ${state}, ${stars} of 3 stars`);
 

@@ -4,13 +4,12 @@ import { expectAccessible } from "./support/accessibility.js";
 import { openScheme, savedElements, toggle } from "./support/editor.js";
 import { pagesOf } from "./support/pdf.js";
 import { SCREENS } from "./support/screens.js";
-import { button, expect, test } from "./support/test.js";
+import { button, expect, radio, test } from "./support/test.js";
 
 test.use(SCREENS.desktop);
 
 const QUESTION = `<b>Où</b> est l'image ? u < 2f & v > f`;
 
-const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 const spanOf = (points, axis) => spreadOf(points.map((point) => point[axis]));
 
 async function openWorksheet(page) {

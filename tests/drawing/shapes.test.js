@@ -15,8 +15,8 @@ import {
 } from "../../modules/drawing/index.js";
 import { handlesOf } from "../../modules/editing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
-import { readScreens } from "../../modules/instruments/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
+import { readScreens } from "../support/atOnce.js";
 import { frameOf } from "./support/picture.js";
 
 const line = (x, style) => polyline([[0, 0], [x, 1]], { stroke: "red", ...style }); // prettier-ignore

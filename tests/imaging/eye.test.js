@@ -3,11 +3,12 @@ import { test } from "node:test";
 
 import { drawScheme } from "../../modules/drawing/index.js";
 import { trace } from "../../modules/engine/index.js";
-import { measure, readScreens, sightsOf } from "../../modules/instruments/index.js";
+import { measure, sightsOf } from "../../modules/instruments/index.js";
 import { elementName, findProblem } from "../../modules/kinds/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
 import { parametersOf } from "../../modules/studio/index.js";
 import { build } from "../studio/support/bench.js";
+import { readScreens } from "../support/atOnce.js";
 import { assertNear, indexOf, inEveryFrame } from "../support/optics.js";
 import { beam, eye, idealLens, lamp, medium, mirror, object, wall } from "./support/bench.js";
 

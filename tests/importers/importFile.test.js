@@ -8,8 +8,9 @@ import * as fc from "fast-check";
 
 import { runToEnd } from "../../modules/basics/index.js";
 import { importFile, importText } from "../../modules/importers/index.js";
-import { LIMITS, serializeBackup, serializeScheme } from "../../modules/scheme/index.js";
+import { LIMITS, serializeScheme } from "../../modules/scheme/index.js";
 import { exportBoard } from "../../modules/viewer/index.js";
+import { serializeBackup } from "../support/atOnce.js";
 import { readFixture, sampleScheme } from "../support/fixtures.js";
 
 const SCHEME = { ...sampleScheme(), name: "é 30° 5 µm" };

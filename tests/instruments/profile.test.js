@@ -10,10 +10,10 @@ import {
   patternToCsv,
   profileInSlices,
   readPatternAt,
-  readScreens,
   zoomedRange,
 } from "../../modules/instruments/index.js";
 import { withDefaults } from "../../modules/kinds/index.js";
+import { readScreens } from "../support/atOnce.js";
 import {
   assertNear,
   detector,

@@ -2,11 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { examples } from "../../app/content/index.js";
-import { schemeFile } from "../../app/utils/library/jsonFiles.js";
+import { schemeFile } from "../../app/utils/files.js";
 import { drawScheme } from "../../modules/drawing/index.js";
-import { readScreens } from "../../modules/instruments/index.js";
 import { withDefaults } from "../../modules/kinds/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
+import { readScreens } from "../support/atOnce.js";
 import { preset } from "./support/bench.js";
 
 const schemeOf = (wanted) => examples.find(({ id }) => id === wanted).scheme;

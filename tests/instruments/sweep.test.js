@@ -4,7 +4,6 @@ import { test } from "node:test";
 import { medium } from "../../app/content/examples/parts.js";
 import { runToEnd } from "../../modules/basics/index.js";
 import { isDrawable, sweepPlot } from "../../modules/drawing/index.js";
-import { readScreens } from "../../modules/instruments/index.js";
 import { withDefaults } from "../../modules/kinds/index.js";
 import { PRESETS } from "../../modules/studio/index.js";
 import {
@@ -18,6 +17,7 @@ import {
 import { say } from "../../modules/text/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import { michelson, ray, WAVE_MM } from "../light/support/benches.js";
+import { readScreens } from "../support/atOnce.js";
 import {
   assertNear,
   degrees,

@@ -15,14 +15,11 @@ import {
   mirror,
   slit,
 } from "../support/optics.js";
-import { frames, gridBenches, looseBenches } from "../support/randomBenches.js";
+import { frames, gridBenches, looseBenches, within } from "../support/randomBenches.js";
 import { assertWithin, beam, bulb, meter, michelson, ray, read } from "./support/benches.js";
 
 const holds = (numRuns, ...property) =>
   fc.assert(fc.property(...property), { seed: 18, numRuns, endOnFailure: true });
-
-const within = (least, most) =>
-  fc.noBias(fc.integer({ min: 0, max: 1e9 })).map((i) => least + ((most - least) * i) / 1e9);
 
 const withProp = (name, value) => (element) => withValueAt(element, ["props", name], value);
 

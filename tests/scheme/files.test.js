@@ -4,13 +4,12 @@ import { test } from "node:test";
 import {
   encodeFragment,
   LIMITS,
-  parseImport,
   parseScheme,
   SCHEMA_VERSION,
-  serializeBackup,
   serializeScheme,
 } from "../../modules/scheme/index.js";
 import { sayInEnglish } from "../../modules/text/index.js";
+import { parseImport, serializeBackup } from "../support/atOnce.js";
 import { readFixture, sampleScheme } from "../support/fixtures.js";
 
 const FILE = readFixture("version-1-scheme.json");

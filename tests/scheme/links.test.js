@@ -10,10 +10,10 @@ import {
   findLinks,
   LIMITS,
   packDocument,
-  parseImport,
   serializeDocument,
 } from "../../modules/scheme/index.js";
 import { sayInEnglish } from "../../modules/text/index.js";
+import { parseImport } from "../support/atOnce.js";
 import { sampleScheme } from "../support/fixtures.js";
 import { schemeContent } from "../support/schemeContent.js";
 

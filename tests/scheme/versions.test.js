@@ -3,7 +3,6 @@ import { test } from "node:test";
 
 import { ELEMENT_FIELDS, KINDS } from "../../modules/kinds/index.js";
 import {
-  parseImport,
   parseScheme,
   readScheme,
   SCHEMA_VERSION,
@@ -11,6 +10,7 @@ import {
 } from "../../modules/scheme/index.js";
 import { say } from "../../modules/text/index.js";
 import { assertKeeps } from "../support/assertKeeps.js";
+import { parseImport } from "../support/atOnce.js";
 import { readFixture, sampleScheme } from "../support/fixtures.js";
 import { linkDefaults } from "../support/linkDefaults.js";
 import { schemeContent } from "../support/schemeContent.js";

@@ -6,15 +6,9 @@ import * as fc from "fast-check";
 import { findLesson } from "../../app/content/course/index.js";
 import { withValueAt } from "../../modules/basics/index.js";
 import { SUBJECTS } from "../../modules/imaging/index.js";
-import {
-  auditStep,
-  boundsOf,
-  readAnswer,
-  readStep,
-  sayText,
-  sparseStep,
-} from "../../modules/steps/index.js";
+import { auditStep, boundsOf, readAnswer, readStep, sayText } from "../../modules/steps/index.js";
 import { addTopics, formatFigure, PhrasedError } from "../../modules/text/index.js";
+import { sparseStep } from "./support/sparseStep.js";
 import { blockAt, stepOf, SWING } from "./support/steps.js";
 
 const NUMBER = { kind: "number", scheme: blockAt(30), value: ["refraction", "ray"] };

@@ -8,9 +8,9 @@ import { formatNumber, phrase, t } from "../../../modules/text/index.js";
 import Button from "../Button.jsx";
 import Chip from "../Chip.jsx";
 import NumberField from "../fields/NumberField.jsx";
-import Icon from "../Icon.jsx";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
+import TickRow from "../TickRow.jsx";
 import useStyles from "./design.styles.js";
 
 const FOCAL_LENGTH = {
@@ -19,22 +19,7 @@ const FOCAL_LENGTH = {
   label: phrase("design:improve.focalLength"),
 };
 
-function Tick({ value, onChange, ...row }) {
-  const styles = useStyles();
-  return (
-    <Row
-      role="checkbox"
-      aria-checked={value}
-      ticks
-      leading={
-        <Icon name={value ? "checkbox" : "square-outline"} tone={value ? "accent" : "muted"} />
-      }
-      style={styles.tick}
-      onPress={() => onChange(!value)}
-      {...row}
-    />
-  );
-}
+const Tick = (row) => <TickRow style={useStyles().tick} {...row} />;
 
 /** One kind of Freedom, surface by surface. `except` has the numbers of those that stay. */
 function Surfaces({ title, freedoms, except = [], disabled, onChange }) {

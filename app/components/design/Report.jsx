@@ -1,7 +1,6 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { lightColor, PALETTES, wavelengthRgb } from "../../../modules/drawing/index.js";
 import { formatAmount, formatShare, t } from "../../../modules/text/index.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { curvaturePlot, distortionPlot, mtfPlot } from "../../utils/design/plots.js";
@@ -12,6 +11,7 @@ import Figure from "../measure/Figure.jsx";
 import Remark from "../measure/Remark.jsx";
 import SectionLabel from "../SectionLabel.jsx";
 import Segmented from "../Segmented.jsx";
+import Swatch from "../Swatch.jsx";
 import Text from "../Text.jsx";
 import useStyles from "./design.styles.js";
 import Panel from "./Panel.jsx";
@@ -39,11 +39,6 @@ function SpotsByColour({ judgement }) {
   const [pickedNm, setPickedNm] = useState();
   const colours = [...judgement.wavelengthsNm].sort((a, b) => a - b);
   const shownNm = colours.find((nm) => nm === pickedNm);
-  const swatchOf = (nm) => (
-    <View
-      style={[styles.swatch, { backgroundColor: lightColor(wavelengthRgb(nm), PALETTES.dark) }]}
-    />
-  );
   return (
     <>
       <Spots judgement={judgement} wavelengthNm={shownNm} size="full" />
@@ -54,7 +49,7 @@ function SpotsByColour({ judgement }) {
               key={nm ?? 0}
               ticks
               label={nm ? formatAmount(Math.round(nm), "nm") : t("design:report.spots.allColours")}
-              leading={nm && swatchOf(nm)}
+              leading={nm && <Swatch nm={nm} />}
               selected={nm === shownNm}
               style={styles.chip}
               onPress={() => setPickedNm(nm)}

@@ -1,4 +1,4 @@
-import { isEye, takesReadings } from "../../../modules/kinds/index.js";
+import { catchesLight, isEye } from "../../../modules/kinds/index.js";
 import { t } from "../../../modules/text/index.js";
 import BestFocusButton from "../measure/BestFocusButton.jsx";
 import Guidance, { Measuring } from "../measure/Guidance.jsx";
@@ -6,7 +6,7 @@ import Guidance, { Measuring } from "../measure/Guidance.jsx";
 /** Why there are no spots yet, and what would bring them. */
 export default function Unjudged({ scheme, problem }) {
   if (!problem) return <Measuring />;
-  const target = scheme.elements.find((it) => it.enabled && takesReadings(it) && !isEye(it));
+  const target = scheme.elements.find((it) => catchesLight(it) && !isEye(it));
   return (
     <Guidance
       title={t("design:noImage")}

@@ -42,7 +42,6 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   right: { textAlign: "right" },
   editor: { flexDirection: "row", alignItems: "flex-end", gap: space.xs },
 
-  swatch: { width: space.sm, height: space.sm, borderRadius: radii.pill },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   chip: { flexGrow: 1, paddingHorizontal: space.sm },
   tick: {

@@ -8,7 +8,7 @@ export default function EditorPicture({ scheme: { elements, name }, picture, com
     <FullPicture
       {...{ elements, name }}
       taker={picture.taker}
-      controlOf={(target) => <FocusRuler target={target} commands={commands} />}
+      controlOf={(target) => <FocusRuler target={target} />}
       onAdd={(id) => commands.add(findPreset(id).element)}
       onClose={() => picture.setOpen(false)}
     />

@@ -2,10 +2,11 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { withValueAt } from "../../../modules/basics/index.js";
-import { lightColor, PALETTES, VISIBLE_NM, wavelengthRgb } from "../../../modules/drawing/index.js";
+import { VISIBLE_NM } from "../../../modules/drawing/index.js";
 import { formatNumber } from "../../../modules/text/index.js";
 import NumberField from "../fields/NumberField.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
+import Swatch from "../Swatch.jsx";
 import useStyles from "./inspector.styles.js";
 import ItemStrip from "./ItemStrip.jsx";
 
@@ -29,14 +30,7 @@ export default function WavelengthsControl({ onNudge, scrubGesture, ...list }) {
   const nudge = (nm) => onNudge(withItem(nm), [index]);
   const item = { field: field.item, value: value[index], disabled, onProblem };
 
-  const chipOf = (nm) => ({
-    label: formatNumber(nm),
-    leading: (
-      <View
-        style={[styles.dot, { backgroundColor: lightColor(wavelengthRgb(nm), PALETTES.dark) }]}
-      />
-    ),
-  });
+  const chipOf = (nm) => ({ label: formatNumber(nm), leading: <Swatch nm={nm} /> });
 
   return (
     <>

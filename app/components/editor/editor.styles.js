@@ -30,8 +30,9 @@ export default themedStyles(({ colors, opacity, radii, sizes, space, wide, width
   },
   away: { opacity: 0 },
   pictureInset: { position: "absolute", bottom: space.sm },
-  focusRuler: { gap: space.hair, paddingHorizontal: space.gutter },
-  focusReading: { flexDirection: "row", justifyContent: "space-between" },
+  elementRuler: { width: "100%", gap: space.hair },
+  rulerCaption: { flexDirection: "row", gap: space.xs },
+  focusRuler: { paddingHorizontal: space.gutter },
   advice: {
     position: "absolute",
     inset: 0,

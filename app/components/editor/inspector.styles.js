@@ -69,5 +69,4 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   choice: { flexGrow: 1, outlineOffset: -2 },
   item: { outlineOffset: -2 },
   short: { width: widths.tile + space.lg },
-  dot: { width: space.sm, height: space.sm, borderRadius: radii.pill },
 }));

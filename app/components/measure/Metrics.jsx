@@ -7,7 +7,7 @@ import Metric from "./Metric.jsx";
 
 /**
  * A grid of readings, from a map of each one's id to its text. Those with no text are left out.
- * The catalogue names them, unless `labels` does. `columns` fixes their widths, to line them up.
+ * The catalogue names them, unless `labels` does.
  */
 export default function Metrics({
   readings,
@@ -16,7 +16,6 @@ export default function Metrics({
   announced,
   large,
   halves = large,
-  columns,
   rough,
 }) {
   const styles = useStyles();
@@ -27,13 +26,8 @@ export default function Metrics({
   const cell = halves ? styles.halfMetric : styles.metric;
   return (
     <View style={styles.metrics}>
-      {shown.map(({ id, ...metric }, i) => (
-        <Metric
-          key={id}
-          {...{ ...metric, large, rough }}
-          swatch={swatches?.[id]}
-          style={columns ? { width: columns[i % columns.length] } : cell}
-        />
+      {shown.map(({ id, ...metric }) => (
+        <Metric key={id} {...{ ...metric, large, rough }} swatch={swatches?.[id]} style={cell} />
       ))}
     </View>
   );

@@ -10,6 +10,7 @@ import { useTarget } from "../../hooks/measure/useTarget.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { selected } from "../../store/editorSlice.js";
+import { csvFile } from "../../utils/files.js";
 import Button from "../Button.jsx";
 import BestFocusButton from "./BestFocusButton.jsx";
 import Figure from "./Figure.jsx";
@@ -67,11 +68,12 @@ function Details({ name, view }) {
     (line) => `${formatAmount(line.wavelengthNm, "nm")} ${formatShare(line.intensity)}`,
   );
   const exportCsv = () =>
-    shareFile({
-      name: `${t("measure:profile.fileName", { name })}.csv`,
-      mimeType: "text/csv",
-      text: patternToCsv(profile.pattern, elements, units),
-    });
+    shareFile(
+      csvFile(
+        t("measure:profile.fileName", { name }),
+        patternToCsv(profile.pattern, elements, units),
+      ),
+    );
   return (
     <>
       <Figure

@@ -8,6 +8,7 @@ import { useShareFile } from "../../hooks/share/useShareFile.js";
 import { useSignal } from "../../hooks/useSignal.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { itemsChanged } from "../../store/editorSlice.js";
+import { csvFile } from "../../utils/files.js";
 import Button from "../Button.jsx";
 import RulerSlider from "../fields/RulerSlider.jsx";
 import IconButton from "../IconButton.jsx";
@@ -48,11 +49,9 @@ export default function SweepResult({ scheme, meter, result, onClose }) {
     return problem;
   }
   const exportCsv = () =>
-    shareFile({
-      name: `${t("measure:sweep.fileName", { name: scheme.name })}.csv`,
-      mimeType: "text/csv",
-      text: sweepToCsv(plan, points, units),
-    });
+    shareFile(
+      csvFile(t("measure:sweep.fileName", { name: scheme.name }), sweepToCsv(plan, points, units)),
+    );
 
   const actions = (
     <>

@@ -1,6 +1,6 @@
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
-import { elementName, takesReadings } from "../../../modules/kinds/index.js";
+import { catchesLight, elementName } from "../../../modules/kinds/index.js";
 import { t } from "../../../modules/text/index.js";
 import { usePicture } from "../../hooks/picture/usePictureTaker.js";
 import { useSignal } from "../../hooks/useSignal.js";
@@ -16,7 +16,7 @@ import Subjects from "./Subjects.jsx";
 
 function Targets({ elements, chosenId, onChoose }) {
   const styles = useStyles();
-  const targets = elements.filter((it) => it.enabled && takesReadings(it));
+  const targets = elements.filter(catchesLight);
   if (targets.length < 2) return null;
   return (
     <ScrollView

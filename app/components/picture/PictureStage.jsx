@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { elementName, takesReadings } from "../../../modules/kinds/index.js";
+import { catchesLight, elementName } from "../../../modules/kinds/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { usePicture, usePictureTaker } from "../../hooks/picture/usePictureTaker.js";
 import { useUnits } from "../../hooks/useUnits.js";
@@ -19,7 +19,7 @@ export default function PictureStage({ name, ...shown }) {
   const taker = usePictureTaker({ ...shown, isLarge: true });
   const picture = usePicture(taker.picture);
   const { elements } = shown;
-  const targets = elements.filter((it) => it.enabled && takesReadings(it));
+  const targets = elements.filter(catchesLight);
   const index = targets.findIndex(({ id }) => id === picture?.targetId);
 
   const tools = (

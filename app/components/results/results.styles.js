@@ -42,7 +42,4 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   column: { paddingLeft: space.card, paddingVertical: space.hair },
   forms: { flexGrow: 1, maxWidth: "100%" },
   labelled: { gap: 2 * space.hair },
-  varied: { width: "100%", gap: space.hair },
-  variedCaption: { flexDirection: "row", gap: space.xs },
-  variedName: { flex: 1 },
 }));

@@ -6,6 +6,7 @@ import { classToCsv } from "../../../modules/tasks/index.js";
 import { formatAmount, formatNumber, t } from "../../../modules/text/index.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
 import { useUnits } from "../../hooks/useUnits.js";
+import { csvFile } from "../../utils/files.js";
 import Button from "../Button.jsx";
 import Metric from "../measure/Metric.jsx";
 import { PupilLine, PupilSheet } from "./Pupil.jsx";
@@ -20,11 +21,12 @@ export default function ClassResults({ task, questions, rows, byPupil, header, f
   const [opened, setOpened] = useState(null);
   const mean = sumOf(rows, ({ score }) => score) / rows.length / questions.length;
   const exportCsv = () =>
-    shareFile({
-      name: `${t("tasks:class.fileName", { title: task.title })}.csv`,
-      mimeType: "text/csv",
-      text: classToCsv({ task, questions, rows }, units),
-    });
+    shareFile(
+      csvFile(
+        t("tasks:class.fileName", { title: task.title }),
+        classToCsv({ task, questions, rows }, units),
+      ),
+    );
 
   const top = (
     <View style={styles.listEnd}>

@@ -5,7 +5,7 @@ import { t } from "../../../modules/text/index.js";
 import TextField from "../TextField.jsx";
 import ToggleRow from "../ToggleRow.jsx";
 import useStyles from "./tasks.styles.js";
-import TickRow from "./TickRow.jsx";
+import TickRow from "../TickRow.jsx";
 
 /** A choice whose options the teacher writes, for whatever Sundog does not propose. */
 export default function OwnQuestion({ own, onChange }) {

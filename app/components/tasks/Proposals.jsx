@@ -12,7 +12,7 @@ import Section from "../Section.jsx";
 import TextField from "../TextField.jsx";
 import OwnQuestion from "./OwnQuestion.jsx";
 import useStyles from "./tasks.styles.js";
-import TickRow from "./TickRow.jsx";
+import TickRow from "../TickRow.jsx";
 
 function Proposal({ proposal, edits, onChange }) {
   const styles = useStyles();

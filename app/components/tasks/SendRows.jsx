@@ -4,7 +4,7 @@ import { LIMITS, packDocument, serializeDocument } from "../../../modules/scheme
 import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
-import { jsonFile } from "../../utils/library/jsonFiles.js";
+import { jsonFile } from "../../utils/files.js";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";
 import { LinkRow } from "../share/LinkRows.jsx";

@@ -8,4 +8,4 @@ export const dashedLine = (from, to, label) => mark("line", [from, to], label);
 /** Its reading stands on its right, as one walks from its first point. */
 export const rulerAlong = (from, to, label) => mark("ruler", [from, to], label);
 
-export const angleAt = (vertex, [from, to], label) => mark("protractor", [from, vertex, to], label);
+export const angleAt = (vertex, [from, to]) => mark("protractor", [from, vertex, to]);

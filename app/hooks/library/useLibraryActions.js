@@ -6,7 +6,7 @@ import { useMessages } from "../../context/MessagesContext.jsx";
 import { deleteScheme, duplicateScheme, renameScheme } from "../../store/library/changes.js";
 import { untitledName } from "../../store/library/names.js";
 import { savedSchemes, selectLibrary } from "../../store/library/savedSchemes.js";
-import { jsonFile } from "../../utils/library/jsonFiles.js";
+import { jsonFile } from "../../utils/files.js";
 import { entryName } from "../../utils/library/listing.js";
 import { reasonFor } from "../../utils/library/storageFailure.js";
 import { useShareFile } from "../share/useShareFile.js";

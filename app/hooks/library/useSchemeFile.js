@@ -2,7 +2,7 @@ import { useCallback } from "react";
 
 import { NO_READINGS } from "../../../modules/instruments/index.js";
 import { isDetector } from "../../../modules/kinds/index.js";
-import { schemeFile } from "../../utils/library/jsonFiles.js";
+import { schemeFile } from "../../utils/files.js";
 import { useReadScreens } from "../measure/useReadScreens.js";
 
 /** `await fileOf(scheme)` is its JSON file, which carries what its detectors read. */

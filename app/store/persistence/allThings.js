@@ -43,11 +43,7 @@ export const restoreBackup = (contents) => async (_, getState, services) => {
 
 export const resetProgress =
   () =>
-  async (dispatch, getState, { things, persistence }) => {
+  async (dispatch, _, { persistence }) => {
     dispatch(progressReset());
     await persistence.writeRecords();
-    for (const collection of things.collections.filter(({ isProgress }) => isProgress)) {
-      await persistence.load(collection);
-      await dispatch(collection.remove(Object.keys(collection.selectEntries(getState()))));
-    }
   };

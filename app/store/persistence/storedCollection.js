@@ -22,7 +22,6 @@ import { parseObject } from "./parseObject.js";
  * @param [declaration.prepare] `(item, services)` gives the item as this device stores it.
  * @param [declaration.identity] What an item and its entry have in common with their other versions.
  * @param [declaration.merge] `(ours, theirs)` makes one of two versions, or is null to keep both.
- * @param [declaration.isProgress] Whether Reset progress clears it.
  */
 export function storedCollection({
   name,
@@ -32,7 +31,6 @@ export function storedCollection({
   prepare = (item) => item,
   identity = ({ id }) => id,
   merge = (ours, theirs) => (sameData(ours, theirs) ? ours : null),
-  isProgress = false,
 }) {
   const prefix = `${KEY_PREFIX}${key}:`;
   const slice = createCollectionSlice(name);
@@ -70,7 +68,6 @@ export function storedCollection({
   const collection = {
     name,
     slice,
-    isProgress,
     owns,
     entriesIn,
     selectEntries: (state) => state[name].entries,

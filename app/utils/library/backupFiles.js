@@ -1,7 +1,7 @@
 import { runWithPauses } from "../../../modules/basics/index.js";
 import { LIMITS, serializeBackupInSteps } from "../../../modules/scheme/index.js";
 import { t } from "../../../modules/text/index.js";
-import { jsonFile } from "./jsonFiles.js";
+import { jsonFile } from "../files.js";
 
 // A character takes at most three bytes, so only a very long text needs counting.
 const fits = (text) =>

@@ -66,7 +66,7 @@ export function discBody([x, y], radius, props) {
 }
 
 /** The lens between two faces `{depthMm, radiusMm, conic}` along a frame's u, if that is a valid one. */
-function lensOf(frame, faces, widthMm, props) {
+function lensOf(frame, faces, widthMm) {
   const [front, back] = [...faces].sort((a, b) => a.depthMm - b.depthMm);
   const [x, y] = toWorld(frame, [(front.depthMm + back.depthMm) / 2, 0]);
   const lens = elementAt({ ...frame, x, y }, "lens", {
@@ -76,13 +76,12 @@ function lensOf(frame, faces, widthMm, props) {
     r2Mm: back.radiusMm,
     conic1: front.conic,
     conic2: back.conic,
-    ...props,
   });
   return (front.radiusMm || back.radiusMm) && !findProblem(lens) ? lens : null;
 }
 
 /** The lens that an outline is, if it has two faces of one width on one axis, and at most a rim between. */
-function lensIn(edges, props) {
+function lensIn(edges) {
   const [first] = edges.filter(circleOf);
   if (!first || ![2, 4].includes(edges.length)) return null;
   const second = edges[(edges.indexOf(first) + edges.length / 2) % edges.length];
@@ -100,7 +99,7 @@ function lensIn(edges, props) {
       radiusMm: circle && Number((toLocal(frame, circle.centre)[0] - depthMm).toPrecision(11)),
     };
   });
-  return lensOf(frame, faces, frame.lengthMm, props);
+  return lensOf(frame, faces, frame.lengthMm);
 }
 
 /** The outline through a list of corners, among which a point marked `arc` bends the edge past it. */

@@ -10,6 +10,8 @@ import { sumOf } from "../../basics/index.js";
  * @property {Float64Array} pathDifferenceMm  at the middle of each cell; NaN where there is none
  */
 
+const BLUR_IN_CELLS = 0.85;
+
 export const cellWidthOf = ({ fromMm, toMm, powers }) => (toMm - fromMm) / powers.length;
 
 export const middleOfCell = (pattern, cell) => pattern.fromMm + (cell + 0.5) * cellWidthOf(pattern);
@@ -33,11 +35,11 @@ export function valueAt(pattern, values, positionMm) {
 
 /**
  * The same light in fewer cells. Plain sums would beat with fringes about as fine as the cells, and
- * show wide ones that are not there. A Gaussian `blur`, in new cells, evens those out.
+ * show wide ones that are not there. A Gaussian blur evens those out.
  */
-export function resampled(powers, count, blur = 0.85) {
+export function resampled(powers, count) {
   const ratio = powers.length / count;
-  const sigma = blur * ratio;
+  const sigma = BLUR_IN_CELLS * ratio;
   const cells = new Float64Array(count);
   for (let cell = 0; cell < count; cell++) {
     const middle = (cell + 0.5) * ratio - 0.5;

@@ -1,4 +1,4 @@
-import { clamp, runToEnd } from "../../basics/index.js";
+import { clamp } from "../../basics/index.js";
 import { isScreen, takesReadings } from "../../kinds/index.js";
 import { followLight } from "../../light/index.js";
 import { hitOn, NO_READINGS } from "./hits.js";
@@ -34,5 +34,3 @@ export function* readScreensInSlices({ elements, isDraft, hasDetectorPatterns })
   }
   return { hits: light.hits, patterns };
 }
-
-export const readScreens = (elements) => runToEnd(readScreensInSlices({ elements }));

@@ -91,7 +91,7 @@ export const lens = defineKind("lens", {
   },
   rule,
   editRule,
-  traits: { isLens: true, hasOpticalAxis: true, limitsBeam: true },
+  traits: { isLens: true, hasOpticalAxis: true },
   essentials: () => ["focalLength", "x", "model", "lensPower"],
   pickMode: (props) => (isGlass(props) ? "glass" : "ideal"),
   modes: {

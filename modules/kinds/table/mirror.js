@@ -84,7 +84,7 @@ export const mirror = defineKind("mirror", {
   rule,
   role: ROLE.MIRROR,
   shape,
-  traits: { isMirror: true, isOpaque: true, limitsBeam: true },
+  traits: { isMirror: true, isOpaque: true },
   variety: (props) => variety(varietyId(props)),
   essentials: () => ["focalLength", "x", "model", "angle"],
   flip: (element) =>

@@ -23,7 +23,7 @@ export const pathRule = ({ path }) =>
 export const PATH_MODE = {
   shape: ({ path, arcsDeg }) =>
     sheet(edgesThrough(path, arcsDeg).flatMap((edge) => curvesOfEdge("sheet", edge))),
-  traits: { followsPath: true, hasOpenings: false, limitsBeam: false },
+  traits: { followsPath: true, hasOpenings: false },
   variety: () => variety("freeForm"),
   essentials: () => ["angle", "x", "y"],
   flip: () => null,

@@ -61,7 +61,7 @@ export const slit = defineKind("slit", {
   rule,
   editRule,
   shape: (props) => sheet(slitCurves(props)),
-  traits: { hasOpenings: true, isOpaque: true, limitsBeam: true },
+  traits: { hasOpenings: true, isOpaque: true },
   essentials: ({ count }) =>
     count >= FEWEST_GRATING_OPENINGS
       ? ["linesPerMm", "x", "angle"]

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { PLACE } from "../../quantities/index.js";
-import { readScheme, SCHEMA_VERSION, sparseScheme } from "../../scheme/index.js";
+import { readScheme, SCHEMA_VERSION } from "../../scheme/index.js";
 import { phrase, PhrasedError } from "../../text/index.js";
 import { isSoundControl } from "../controls/controls.js";
 import { KINDS } from "../kinds/index.js";
@@ -107,18 +107,3 @@ export function readStep(data) {
 /** An answer from another device, checked against its step. */
 export const readAnswer = (step, data) =>
   parse(v.strictObject(KINDS[step.kind].answerFields(step)), data, "answer");
-
-/** Formulas name elements, so their ids stay. */
-function sparseWithIds(scheme) {
-  const { idRanks, elements, ...sparse } = sparseScheme(scheme);
-  return {
-    ...sparse,
-    elements: elements.map((element, i) => ({ id: scheme.elements[i].id, ...element })),
-  };
-}
-
-/** A step as a link holds it, for readStep to read back. */
-export function sparseStep({ scheme, reveal, ...step }) {
-  const later = reveal.scheme && { scheme: sparseWithIds(reveal.scheme) };
-  return { ...step, scheme: sparseWithIds(scheme), reveal: { ...reveal, ...later } };
-}

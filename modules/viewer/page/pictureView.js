@@ -1,6 +1,6 @@
 import { followJob } from "../../compute/index.js";
 import { pictureOf, SUBJECTS } from "../../imaging/index.js";
-import { elementName, takesReadings } from "../../kinds/index.js";
+import { catchesLight, elementName } from "../../kinds/index.js";
 import { say, t } from "../../text/index.js";
 import { byId } from "./controls.js";
 import { runInSlices } from "./runInSlices.js";
@@ -43,7 +43,7 @@ export function createPictureView(units) {
   const take = (changes) => follower.update({ ...Object.assign(chosen, changes) }, 60);
 
   function show({ elements }) {
-    const all = elements.filter((it) => it.enabled && takesReadings(it));
+    const all = elements.filter(catchesLight);
     targets.replaceChildren(...all.map((it) => new Option(elementName(it, elements), it.id)));
     targets.hidden = all.length < 2;
     node.append(canvas, caption);

@@ -30,4 +30,8 @@ export { expect };
 
 export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
 
+export const heading = (scope, name) => scope.getByRole("heading", { name, exact: true });
+
+export const radio = (scope, name) => scope.getByRole("radio", { name, exact: true });
+
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();

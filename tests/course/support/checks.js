@@ -10,10 +10,10 @@ import {
   readStep,
   revealedSetup,
   rightAnswer,
-  sparseStep,
   withValues,
 } from "../../../modules/steps/index.js";
 import { messageAt, sayInEnglish, SIGN_CONVENTIONS } from "../../../modules/text/index.js";
+import { sparseStep } from "../../steps/support/sparseStep.js";
 
 const LONGEST = { prompt: 150, text: 72, other: 190 };
 

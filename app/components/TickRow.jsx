@@ -1,5 +1,5 @@
-import Icon from "../Icon.jsx";
-import Row from "../Row.jsx";
+import Icon from "./Icon.jsx";
+import Row from "./Row.jsx";
 
 export default function TickRow({ value, onChange, ...row }) {
   const box = (
