@@ -85,6 +85,7 @@ export const MOTION = {
   sceneRestMs: 120,
   resizeRestMs: 190,
   viewRestMs: 200,
+  fingerRestMs: 400,
   readingRestMs: 700,
 };
 

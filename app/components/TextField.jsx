@@ -10,6 +10,7 @@ import useStyles from "./TextField.styles.js";
 
 /** A text input with its label above (unless `hideLabel`) and its error below. */
 export default function TextField({
+  inputRef,
   label,
   hideLabel,
   error,
@@ -26,10 +27,11 @@ export default function TextField({
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const takesFocus = useContext(KeyboardReady) && autoFocus;
-  const field = useRef(null);
+  const ownRef = useRef(null);
+  const field = inputRef ?? ownRef;
   useEffect(() => {
     if (takesFocus) field.current.focus();
-  }, [takesFocus]);
+  }, [field, takesFocus]);
 
   // Android's Back closes the keyboard but leaves the focus, so what was typed would not count.
   useEffect(() => {

@@ -72,11 +72,11 @@ const addAndSelect =
     dispatch(selected(idsOf(added)));
   };
 
-/** The element is placed among the `others` at once, so the thunk may wait for a task of its own. */
-export function addElement(element, others, frame) {
-  const elements = [placeElement(element, others, frame)];
-  return addAndSelect({ elements: [element] }, () => ({ elements, ...shownWith(element) }));
-}
+export const addElement = (element, frame) =>
+  addAndSelect({ elements: [element] }, (others) => ({
+    elements: [placeElement(element, others, frame)],
+    ...shownWith(element),
+  }));
 
 export const duplicateSelection = (frame) => (dispatch, getState) => {
   const items = selectChosenItems(getState());

@@ -23,6 +23,9 @@ export function createSignal(initial) {
   };
 }
 
+/** It has no value, and never will. */
+export const NO_SIGNAL = { get: () => undefined, subscribe: () => () => {} };
+
 /**
  * `derive(source.get())`, worked out when it is asked for. A result whose members are those of the
  * last one keeps its identity, so that nothing derived from it is worked out again.
@@ -58,20 +61,44 @@ export function joinSignals(...signals) {
   };
 }
 
-/** The same signal, whose listeners hear of a change at once, and then no more often than `everyMs`. */
-export const pacedSignal = (source, everyMs) => ({
+/** The same signal, whose listeners hear of a change at once, and then together every `everyMs`. */
+export function pacedSignal(source, everyMs) {
+  const listeners = new Set();
+  let stop = null;
+  let timer = null;
+  function report() {
+    const reported = source.get();
+    timer = setTimeout(() => {
+      timer = null;
+      if (source.get() !== reported) report();
+    }, everyMs);
+    listeners.forEach((listener) => listener());
+  }
+  return {
+    get: source.get,
+    subscribe(listener) {
+      listeners.add(listener);
+      stop ??= source.subscribe(() => timer ?? report());
+      return () => {
+        listeners.delete(listener);
+        if (listeners.size > 0) return;
+        stop();
+        clearTimeout(timer);
+        stop = timer = null;
+      };
+    },
+  };
+}
+
+/** The same signal, whose listeners hear of a change only once it has held still for `restMs`. */
+export const restedSignal = (source, restMs) => ({
   get: source.get,
   subscribe(listener) {
     let timer = null;
-    function report() {
-      const reported = source.get();
-      timer = setTimeout(() => {
-        timer = null;
-        if (source.get() !== reported) report();
-      }, everyMs);
-      listener();
-    }
-    const stop = source.subscribe(() => timer ?? report());
+    const stop = source.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(listener, restMs);
+    });
     return () => {
       stop();
       clearTimeout(timer);

@@ -89,7 +89,7 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
   /** An edit that the Board's parent hears of as a drag, whatever moves it along. */
   function startEdit() {
     const commit = (changes) => getProps().onDrag?.(changes);
-    const edit = paceEdit({ show, commit, now });
+    const edit = paceEdit({ show, commit, reports: getProps().reports, now });
     getProps().onDragStart?.();
     return {
       step: edit.step,

@@ -1,5 +1,7 @@
-const COMMIT_EVERY_MS = 800;
-const PAUSE_MS = 120;
+const PACES = {
+  often: { everyMs: 800, pauseMs: 120 },
+  atRest: { everyMs: Infinity, pauseMs: 400 },
+};
 
 /**
  * One moment of a gesture, as the board draws it.
@@ -12,19 +14,26 @@ const PAUSE_MS = 120;
 
 /**
  * An edit made over many steps. `show` gets every Step, and null at the end. `commit` gets the
- * changes only at the first step, at a low rate after it, at a pause and at the end.
+ * changes at a pause and at the end, and if it `reports` "often", at the first step and a low rate too.
  */
-export function paceEdit({ show, commit, now = Date.now }) {
+export function paceEdit({ show, commit, reports = "often", now = Date.now }) {
+  const { everyMs, pauseMs } = PACES[reports];
   let latest = {};
   let uncommitted = null;
-  let committedAt = -Infinity;
+  let dueAt = Number.isFinite(everyMs) ? now() : Infinity;
   let pause = null;
 
   function commitNow() {
     clearTimeout(pause);
     if (uncommitted) commit(uncommitted);
     uncommitted = null;
-    committedAt = now();
+    dueAt = now() + everyMs;
+  }
+
+  // In two halves, so that one slow frame is not taken for a pause, and made slower still.
+  function commitAtPause() {
+    clearTimeout(pause);
+    pause = setTimeout(() => (pause = setTimeout(commitNow, pauseMs / 2)), pauseMs / 2);
   }
 
   return {
@@ -35,9 +44,8 @@ export function paceEdit({ show, commit, now = Date.now }) {
       uncommitted = { elements, annotations };
       latest = { text, changes: uncommitted };
       show({ changes: uncommitted, drag });
-      clearTimeout(pause);
-      if (now() - committedAt >= COMMIT_EVERY_MS) commitNow();
-      else pause = setTimeout(commitNow, PAUSE_MS);
+      if (now() >= dueAt) commitNow();
+      else commitAtPause();
     },
     end() {
       commitNow();

@@ -8,6 +8,7 @@ export {
   equationText,
   formatQuantity,
   highlightsOf,
+  piecesText,
   quantityText,
   SHOWN_DIGITS,
   summaryText,

@@ -57,12 +57,14 @@ export function writeEquation({ terms }, options = {}) {
 
 const grouped = (text) => (/[ −]/.test(text) ? `(${text})` : text);
 
-/** The same on one line: "1/u + 1/v = 1/f". */
-export const equationText = (equation, options) =>
-  writeEquation(equation, options)
+/** Those pieces on one line: "1/u + 1/v = 1/f". */
+export const piecesText = (pieces) =>
+  pieces
     .map(({ text, top, bottom }) => text ?? `${grouped(top)}/${grouped(bottom)}`)
     .join(" ")
     .replace("= − ", "= −");
+
+export const equationText = (equation, options) => piecesText(writeEquation(equation, options));
 
 export const highlightsOf = ({ highlights, quantities }, units) =>
   highlights.map((id) => quantityText(quantities[id], units));

@@ -226,10 +226,28 @@ test("every step is shown, and the parent hears at first, at a low rate, at a pa
   board.down([0, 0]);
   for (let y = 10; y <= 95; y++) moveTo(y);
   assert.deepEqual(heard, [10, 50, 90]);
-  t.mock.timers.tick(100);
+  [40, 60].forEach((ms) => t.mock.timers.tick(ms));
   [96, 97].forEach(moveTo);
   board.up([0, 97]);
   assert.deepEqual(heard, [10, 50, 90, 95, 97]);
+});
+
+test("a parent that follows the steps by itself hears only at a rest and last", (t) => {
+  t.mock.timers.enable({ apis: ["setTimeout"] });
+  const heard = [];
+  const onDrag = ({ elements }) => heard.push(elements[0].y);
+  const board = openBoard({ snapping: false, reports: "atRest", onDrag });
+  board.down([0, 0]);
+  for (let y = 10; y <= 30; y++) {
+    board.move([0, y]);
+    board.time += 200;
+    t.mock.timers.tick(200);
+  }
+  assert.deepEqual(heard, []);
+  t.mock.timers.tick(200);
+  board.move([0, 31]);
+  board.up([0, 31]);
+  assert.deepEqual(heard, [30, 31]);
 });
 
 test("nothing is heard of a cancelled drag afterwards", (t) => {

@@ -39,9 +39,7 @@ function drag(dispatch, shifts, finish = editor.gestureEnded) {
 function randomEdits(dispatch, read, { between, chance, pick }) {
   const shift = () => [between(-9, 9), between(-9, 9)];
   const add = () =>
-    dispatch(
-      command.addElement(pick(Object.values(PRESETS).flat()).element, read().elements, FRAME),
-    );
+    dispatch(command.addElement(pick(Object.values(PRESETS).flat()).element, FRAME));
   function setParameter() {
     const element = pick(read().elements);
     const parameter = pick(parametersOf(element));

@@ -5,6 +5,7 @@ import Svg from "react-native-svg";
 
 import Shapes from "../../app/components/board/Shapes.jsx";
 import { examples } from "../../app/content/index.js";
+import { MOTION } from "../../app/theme.js";
 import { circle } from "../../modules/drawing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
 import {
@@ -108,7 +109,7 @@ test("a second finger and a cancelled touch leave the scheme as it was", async (
 
 const chip = (name) => screen.getByRole("button", { name });
 
-test("the board shows every step of a drag, and the inspector catches up at a pause", async () => {
+test("the board and the inspector follow a drag, and go back when it is cancelled", async () => {
   await openTriplet();
   await touch("down", [boardPoint([x, y])]);
   await touch("move", [boardPoint([20, y])]);
@@ -118,13 +119,18 @@ test("the board shows every step of a drag, and the inspector catches up at a pa
     expect(rayPaths()).not.toEqual(before);
     expect(handlePoint("move")[0]).toBeCloseTo(boardPoint([place, y])[0], 1);
     expect(captions()).toContain(`${place} mm · 0 mm`);
-    expect(chip("X: 20 mm")).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(MOTION.liveNumbersMs));
+    expect(chip(`X: ${place} mm`)).toHaveTextContent(`X${place} mm`);
   }
   const held = rayPaths();
-  await act(() => jest.advanceTimersByTimeAsync(200));
-  expect(chip("X: 30 mm")).toBeOnTheScreen();
   await touch("up", [boardPoint([30, y])]);
   expect(rayPaths()).toEqual(held);
+
+  await touch("down", [boardPoint([30, y])]);
+  await touch("move", [boardPoint([40, y])]);
+  await touch("cancel", []);
+  await act(() => jest.advanceTimersByTimeAsync(MOTION.liveNumbersMs));
+  expect(chip("X: 30 mm")).toBeOnTheScreen();
 });
 
 test("the board shows every tick of the ruler, and its release keeps the last", async () => {

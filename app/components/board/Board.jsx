@@ -2,26 +2,26 @@ import { memo, useEffect, useImperativeHandle } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import { lightOn } from "../../../modules/drawing/index.js";
+import { lightOn, stretchOf } from "../../../modules/drawing/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useBoardTouches } from "../../hooks/board/useBoardTouches.js";
 import { useBoardView } from "../../hooks/board/useBoardView.js";
 import { useLitScheme } from "../../hooks/board/useLitScheme.js";
+import { useOwnMoves } from "../../hooks/board/useOwnMoves.js";
 import { usePaintedLight } from "../../hooks/board/usePaintedLight.js";
 import { useGestureSteps } from "../../hooks/board/useGestureSteps.js";
 import { useWheelAndKeys } from "../../hooks/board/useWheelAndKeys.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { useNoFling } from "../../hooks/useNoFling.js";
 import { MOTION } from "../../theme.js";
-import { createSignal } from "../../utils/signals.js";
+import { NO_SIGNAL } from "../../utils/signals.js";
 import LightControls from "../light/LightControls.jsx";
 import useStyles from "./board.styles.js";
 import BoardLayers from "./BoardLayers.jsx";
 
 const NOTHING = [];
 const UNCOVERED = {};
-const UNMETERED = createSignal();
 
 // It lies over the picture, and not around it, because a detector is set up anew at each render.
 const TouchPane = memo(function TouchPane({ gesture }) {
@@ -41,8 +41,8 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   selection         ids of elements and annotations; onSelect(ids) asks to change it
  *   multiSelect       taps add and remove, and a drag on the bare board selects a box
  *   onDrag            gets the changed `{elements, annotations}`, between onDragStart and either
- *                     onDragEnd or onDragCancel: now and then, at a pause and on release. Without it
- *                     there are no handles.
+ *                     onDragEnd or onDragCancel. Without it there are no handles.
+ *   reports           when onDrag does: "often", or only "atRest" for a parent that follows onShown
  *   onDragEnd         gets `{isCarriedOff}`: whether a move was let go outside the board
  *   onShown           gets the LitScheme that is shown, and whether it is a step of a drag
  *   handles           "all"; or "move-turn" or "move", which also make locked elements mere scenery
@@ -58,6 +58,7 @@ const TouchPane = memo(function TouchPane({ gesture }) {
  *   fitTo             world points to frame in place of the scheme
  *   covered           points that the parent's controls take along the `top`, and at the foot's `left`
  *                     and `right`
+ *   controls          `(stretch) => views` to lay over it, given the stretch of its view
  *   hint              a line over the scale bar
  *   onViewChange      gets the view whenever it has come to rest
  *   ref               fit(), reveal(ids), zoomBy(factor), getFrame(), getView();
@@ -92,6 +93,7 @@ export default function Board({
   const { controller, gesture } = useBoardTouches(getSeenProps, camera, show);
   const surface = useWheelAndKeys(getProps, camera, controller);
   useNoFling(surface);
+  useOwnMoves(surface);
 
   useImperativeHandle(ref, () => {
     const { fitAll: fit, fit: fitBench, zoomBy, getFrame, getView } = camera;
@@ -140,7 +142,7 @@ export default function Board({
       {frame && (
         <BoardLayers
           {...{ lit, live, moving, steps, selection, marks, painted, frame, liveView, covered }}
-          readings={meter?.readings ?? UNMETERED}
+          readings={meter?.readings ?? NO_SIGNAL}
           handles={onDrag ? handles : null}
         />
       )}
@@ -158,6 +160,7 @@ export default function Board({
         covered={covered}
         hint={props.hint}
       />
+      {props.controls?.(frame?.stretch ?? stretchOf(scheme))}
     </>
   );
 }

@@ -9,9 +9,11 @@ import { Layer } from "./Stage.jsx";
 const CROWD = 24;
 const NONE = [];
 
+export const isCrowd = (elements) => elements.length >= CROWD;
+
 /** The elements; but a crowd only after the first render, in one that touches can interrupt. */
 export function useCrowdLater(elements) {
-  return useDeferredValue(true, elements.length < CROWD) ? elements : NONE;
+  return useDeferredValue(true, !isCrowd(elements)) ? elements : NONE;
 }
 
 const Backdrop = ({ hasGrid, ...drawn }) => (

@@ -22,7 +22,7 @@ import { useSignal } from "../../hooks/useSignal.js";
 import { deriveSignal } from "../../utils/signals.js";
 import useStyles from "./board.styles.js";
 import { Drawn, DrawnEach } from "./Drawn.jsx";
-import { useCrowdLater } from "./ElementLayer.jsx";
+import { isCrowd, useCrowdLater } from "./ElementLayer.jsx";
 import Grid from "./Grid.jsx";
 import { LiveAttribute, LiveShapes } from "./Live.jsx";
 
@@ -55,8 +55,9 @@ function CloseUp({ steps, live, moving, stack, annotations, frame }) {
     () => followHandle(steps, live, frame),
     [steps, live, frame],
   );
+  // A few elements are all drawn from the start, so that none has to be mounted in mid-drag.
   const inView = useMemo(
-    () => deriveSignal(view, ({ part }) => elementsInView(stack, part)),
+    () => deriveSignal(view, ({ part }) => (isCrowd(stack) ? elementsInView(stack, part) : stack)),
     [view, stack],
   );
   const near = useCrowdLater(useSignal(inView));

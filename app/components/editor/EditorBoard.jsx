@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { clamp } from "../../../modules/basics/index.js";
-import { stretchOf } from "../../../modules/drawing/index.js";
 import { isSource, takesReadings } from "../../../modules/kinds/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
@@ -36,12 +35,6 @@ export default function EditorBoard({
   const { sizes, space } = useTheme();
   const dispatch = useDispatch();
   const [snapping] = useSetting("snapping");
-  const [shownStretch, setShownStretch] = useState(() => stretchOf(scheme));
-  const stretch = scheme.overlays.stretch ?? shownStretch;
-  function onViewChange(view) {
-    setShownStretch(view.stretch);
-    dispatch(editor.viewChanged(view));
-  }
   const [boardSide, setBoardSide] = useState(0);
   function measure(event) {
     setBoardSide(Math.min(event.nativeEvent.layout.width, event.nativeEvent.layout.height));
@@ -59,6 +52,9 @@ export default function EditorBoard({
     () => ({ top: sizes.touch - space.xs, ...(side && { [side]: size + space.xs }) }),
     [side, size, sizes, space],
   );
+  const controls = (stretch) => (
+    <ViewControls {...{ scheme, stretch, picture, overlaysPanel }} isAway={isDragging} />
+  );
   return (
     <Viewfinder>
       <View style={styles.fill} onLayout={measure}>
@@ -70,14 +66,11 @@ export default function EditorBoard({
           onDrag={(changed) => dispatch(editor.itemsChanged(changed))}
           onDragEnd={report(false, editor.gestureEnded)}
           onDragCancel={report(false, editor.gestureCancelled)}
-          onViewChange={onViewChange}
+          onViewChange={(view) => dispatch(editor.viewChanged(view))}
+          controls={isEmpty ? undefined : controls}
           covered={isEmpty ? undefined : covered}
           {...board}
-          onShown={picture.onShown}
         />
-        {!isEmpty && (
-          <ViewControls {...{ scheme, stretch, picture, overlaysPanel }} isAway={isDragging} />
-        )}
         {side && (
           <View style={[styles.pictureInset, { [side]: space.sm }]}>
             <Thumbnail taker={picture.taker} size={size} onPress={() => picture.setOpen(true)} />

@@ -1,13 +1,13 @@
-import { memo, useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
 import { isCostly } from "../../hooks/board/useTrace.js";
+import { useInspected } from "../../hooks/editor/useInspected.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
-import { selectChosenItems, subjectOf } from "../../store/editorCommands.js";
+import { selectChosenItems } from "../../store/editorCommands.js";
 import { selectContent, selectSelection } from "../../store/editorSlice.js";
-import { splitParameters } from "../../utils/editor/splitParameters.js";
 import LaterIf from "../LaterIf.jsx";
 import AnnotationInspector from "./AnnotationInspector.jsx";
 import useStyles from "./inspector.styles.js";
@@ -16,33 +16,23 @@ import Overview from "./Overview.jsx";
 import ParameterDeck from "./ParameterDeck.jsx";
 import ParameterList from "./ParameterList.jsx";
 
-function selectDiagram(state) {
-  const content = selectContent(state);
-  return content?.overlays.equation ? content.elements : null;
-}
-
 const selectIsCostly = (state) => isCostly(selectContent(state)?.elements ?? []);
 
 /**
  * The selection's essential parameters, and the others under More. In the `form` "deck" or "side"
- * it has the control of one at a time, and in the form "list" those of all.
+ * it has the control of one at a time, and in the form "list" those of all. They follow the
+ * signal `dragged`, from useDraggedScheme.
  */
-export default memo(function Inspector({ form, stacksHeader, room, mode, commands }) {
-  const items = useSelector(selectChosenItems);
+export default memo(function Inspector({ form, stacksHeader, room, mode, commands, dragged }) {
   const styles = useStyles();
   const ids = useSelector(selectSelection);
+  const { items, subject, essentials, others, values, liveOf } = useInspected(ids, dragged);
   // Placing and tracing a new element in a crowd leave no time to mount its controls as well.
   const isCrowded = useSelector(selectIsCostly);
   const [pickedByKind, setPickedByKind] = useState({});
   const [showsMore, setShowsMore] = useState(false);
-  const [refusal, refuse] = useRefusal(items);
+  const [refusal, refuse] = useRefusal(useSelector(selectChosenItems));
 
-  const subject = useMemo(() => subjectOf(items, ids), [items, ids]);
-  const diagram = useSelector(selectDiagram);
-  const { essentials, others } = useMemo(
-    () => splitParameters(subject, diagram),
-    [subject, diagram],
-  );
   const kind = subject.kind ?? "group";
   const pick = useCallback(
     ({ id }) => setPickedByKind((picked) => ({ ...picked, [kind]: id })),
@@ -88,7 +78,8 @@ export default memo(function Inspector({ form, stacksHeader, room, mode, command
             rows={form === "deck" && room === "short" ? 1 : 2}
             controlOf={(parameter) => ({
               parameter,
-              value: parameter.get(subject),
+              value: values.get(parameter.id),
+              liveOf,
               problem: refusal?.parameter === parameter ? refusal.reason : undefined,
               disabled: subject.locked,
               onPick: pick,

@@ -66,6 +66,7 @@ export const ParameterControl = memo(function ParameterControl({
         narrow={!inDeck}
         hasFractionKey={inDeck}
         error={problem}
+        live={props.liveOf(parameter.id)}
         onFocus={() => onPick(parameter)}
         {...bind(props)}
       />
@@ -82,5 +83,6 @@ export const ParameterControl = memo(function ParameterControl({
 
 export const ParameterRuler = memo(function ParameterRuler(props) {
   const { onNudge, ...bound } = bind(props);
-  return <FineRuler {...bound} {...props.scrubGesture} onChange={onNudge} />;
+  const live = props.liveOf(props.parameter.id);
+  return <FineRuler {...bound} {...props.scrubGesture} live={live} onChange={onNudge} />;
 });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
@@ -11,7 +12,7 @@ import useStyles from "./editor.styles.js";
 const LIGHT = OVERLAY_FIELDS.light;
 
 /** The ways to see the scheme, in one row along the top of the board. */
-export default function ViewControls({ scheme, stretch, picture, overlaysPanel, isAway }) {
+export default memo(function ViewControls({ scheme, stretch, picture, overlaysPanel, isAway }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const isStretched = stretch > 1;
@@ -60,4 +61,4 @@ export default function ViewControls({ scheme, stretch, picture, overlaysPanel, 
       </Pill>
     </View>
   );
-}
+});

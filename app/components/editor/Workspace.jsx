@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
-import { useTrace } from "../../hooks/board/useTrace.js";
+import { isCostly, useTrace } from "../../hooks/board/useTrace.js";
+import { useDraggedScheme } from "../../hooks/editor/useDraggedScheme.js";
 import { useEditorCommands } from "../../hooks/editor/useEditorCommands.js";
 import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
 import { useEditorShortcuts } from "../../hooks/editor/useEditorShortcuts.js";
@@ -38,7 +39,8 @@ export default function Workspace() {
 
   const boardRef = useRef(null);
   const diagram = useDiagram({ scheme, rays, selection, boardRef, onTap: measure.board.onTap });
-  const picture = useBoardPicture(scheme.elements, diagram.board.onShown);
+  const { dragged, onShown } = useDraggedScheme(diagram.board.onShown);
+  const picture = useBoardPicture(scheme.elements, dragged);
   const hint = useHint("editor", cameBuilt && (isEdited || selection.length > 0));
   const sight = useSelectionInView(boardRef);
   const commands = useEditorCommands(sight);
@@ -71,6 +73,9 @@ export default function Workspace() {
       multiSelect={mode === "select"}
       {...measure.board}
       {...diagram.board}
+      onShown={onShown}
+      // The instruments and the full Picture read the store. All else follows `dragged`.
+      reports={isMeasuring || picture.isOpen || isCostly(scheme.elements) ? "often" : "atRest"}
       onLayout={sight.onLayout}
       onDragging={setDragging}
       {...{ picture, overlaysPanel, isDragging }}
@@ -101,7 +106,14 @@ export default function Workspace() {
         board={board}
         readouts={room !== "cramped" && readouts}
         instruments={instruments}
-        controls={{ mode, commands, onMode: setMode, onFit: fit, onShowPalette: showPalette }}
+        controls={{
+          mode,
+          commands,
+          dragged,
+          onMode: setMode,
+          onFit: fit,
+          onShowPalette: showPalette,
+        }}
       />
       {picture.isOpen && <EditorPicture {...{ scheme, picture, commands }} />}
     </View>

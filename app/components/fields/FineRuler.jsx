@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { say, t } from "../../../modules/text/index.js";
 import { fineScalesOf, isJump, onFineScale } from "../../utils/fields/fineScales.js";
+import { deriveSignal } from "../../utils/signals.js";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./fields.styles.js";
@@ -12,7 +13,7 @@ import RulerSlider from "./RulerSlider.jsx";
  * A RulerSlider with a button that steps through the field's fine scales, if it has any. Like a
  * micrometer that has been zeroed, a fine scale counts from where the value stood.
  */
-export default function FineRuler({ field, value, onChange, ...ruler }) {
+export default function FineRuler({ field, value, live, onChange, ...ruler }) {
   const styles = useStyles();
   const scales = fineScalesOf(field);
   const [{ scale, origin, last }, setFine] = useState({});
@@ -20,14 +21,19 @@ export default function FineRuler({ field, value, onChange, ...ruler }) {
     setFine({ scale, origin: isJump(scale, value - last) ? value : origin, last: value });
   }
   const fine = useMemo(() => scale && onFineScale(field, scale, origin), [field, scale, origin]);
+  const liveOffset = useMemo(
+    () => live && fine && deriveSignal(live, (latest = value) => fine.offsetOf(latest)),
+    [live, fine, value],
+  );
 
   const shown = fine
     ? {
         field: fine.field,
         value: fine.offsetOf(value),
+        live: liveOffset,
         onChange: (offset) => onChange(fine.valueAt(offset)),
       }
-    : { field, value, onChange };
+    : { field, value, live, onChange };
   const label = say(field.label);
   return (
     <View style={styles.row}>

@@ -4,9 +4,12 @@ import { Keyboard } from "react-native";
 import { formatNumber, say, shownUnit, t } from "../../../modules/text/index.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
 import { useTypedText } from "../../hooks/fields/useTypedText.js";
+import { useLiveText } from "../../hooks/useLiveText.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { readNumber, refusalOf } from "../../utils/fields/readNumber.js";
 import { ticked, tickStep } from "../../utils/fields/ruler.js";
+import { NO_SIGNAL } from "../../utils/signals.js";
+import { writeValue } from "../../utils/writeText.js";
 import Text from "../Text.jsx";
 import TextField from "../TextField.jsx";
 import Touchable from "../Touchable.jsx";
@@ -34,11 +37,12 @@ export function Key({ symbol, active, ...press }) {
  * A typed number, for a number `field` as in modules/kinds. It is handed over on Enter, on leaving
  * and before any other action. `onChange` may refuse it by returning the reason, which is shown under
  * the field, or handed to `onProblem` by a parent that has a better place for it. The up and down
- * keys step it, through `onNudge`.
+ * keys step it, through `onNudge`. During a drag, a signal `live` may hold a later value to show.
  */
 export default function NumberField({
   field,
   value,
+  live = NO_SIGNAL,
   label = say(field.label),
   narrow,
   hasFractionKey,
@@ -55,7 +59,8 @@ export default function NumberField({
   const [refusal, setRefusal] = useRefusal(value);
   const [selection, setSelection] = useState();
   const [isFocused, setFocused] = useState(false);
-  const kept = formatNumber(value && value / unit.size);
+  const textOf = (number) => formatNumber(number && number / unit.size);
+  const kept = textOf(value);
   const report = onProblem ?? setRefusal;
 
   function offer(read, take = onChange) {
@@ -71,7 +76,7 @@ export default function NumberField({
   const { typed, setTyped, handOver } = useTypedText((text) =>
     text === MINUS ? negate() : offer(readNumber(text, field, units)),
   );
-  const text = typed ?? kept;
+  const [text, input] = useLiveText(live, (latest = value) => typed ?? textOf(latest), writeValue);
 
   function changeSign() {
     if (typed !== null) setTyped(withOtherSign(typed));
@@ -144,6 +149,7 @@ export default function NumberField({
 
   return (
     <TextField
+      inputRef={input}
       label={label}
       value={text}
       error={refusal}

@@ -1,6 +1,5 @@
-import Slider from "@react-native-community/slider";
-import { useRef, useState } from "react";
-import { Platform, View } from "react-native";
+import { useMemo, useRef, useState } from "react";
+import { View } from "react-native";
 
 import { fieldProblem } from "../../../modules/kinds/index.js";
 import { formatAmount, say, shownUnit, t } from "../../../modules/text/index.js";
@@ -12,21 +11,11 @@ import { useUnits } from "../../hooks/useUnits.js";
 import { describeValue } from "../../utils/fields/describeValue.js";
 import { refusalOf } from "../../utils/fields/readNumber.js";
 import { fineStep, nudged, ticked, tickStep } from "../../utils/fields/ruler.js";
-import { createSignal } from "../../utils/signals.js";
+import { createSignal, deriveSignal } from "../../utils/signals.js";
 import useStyles from "./fields.styles.js";
 import NudgeButton from "./NudgeButton.jsx";
-import RulerTicks, { TICK_PITCH } from "./RulerTicks.jsx";
-
-// The slider lies unseen over the ruler and far past its ends. Only its travel counts, so a touch
-// never makes the value jump, and a scrub may run on beyond the ruler.
-const TRAVEL_TICKS = 400;
-// iOS follows only a touch that lands on the thumb, so there the thumb covers the whole ruler.
-const THUMB_SIZE = Platform.select({ ios: 480 });
-const TRACK = {
-  width: TRAVEL_TICKS * TICK_PITCH + (THUMB_SIZE ?? 0),
-  // Android's slider is only as tall as its thumb whatever its style says, and ripples when held.
-  ...Platform.select({ android: { transform: [{ scaleY: 3 }], opacity: 0 } }),
-};
+import RulerTicks from "./RulerTicks.jsx";
+import RulerTrack from "./RulerTrack.jsx";
 
 const KEY_TICKS = {
   ArrowRight: 1,
@@ -43,11 +32,12 @@ const ACTIONS = Object.keys(ACTION_TICKS).map((name) => ({ name }));
  * A ticked ruler that slides under a needle, between two fine-nudge buttons, for a number `field`
  * as in modules/scheme. `onChange(value)` may refuse a value by returning the reason, and the ruler
  * then stops at the last one that is taken. Changes outside a scrub are nudges; `onProblem` hears
- * why one at the end of the scale did nothing.
+ * why one at the end of the scale did nothing. During a drag elsewhere, a signal `live` may hold a later value.
  */
 export default function RulerSlider({
   field,
   value,
+  live,
   label = say(field.label),
   disabled,
   style,
@@ -62,13 +52,16 @@ export default function RulerSlider({
   const units = useUnits();
   // During a scrub: its `step`, and a signal of the value under the `needle`, which `value` trails.
   const [held, setHeld] = useState(null);
-  const [scrubCount, setScrubCount] = useState(0);
   const scrub = useRef(null);
   const ruler = useRef(null);
   useNoFling(ruler);
   const step = held?.step ?? tickStep(field, value, units);
   const { symbol, size: unitSize } = shownUnit(field.unit, units);
   const inShownUnit = (amount) => amount && amount / unitSize;
+  const followed = useMemo(
+    () => live && deriveSignal(live, (latest = value) => latest && latest / unitSize),
+    [live, value, unitSize],
+  );
 
   const offer = (next) => {
     if (fieldProblem(field, next) || typeof onChange(next) === "string") return false;
@@ -99,8 +92,6 @@ export default function RulerSlider({
     if (!scrub.current) return;
     scrub.current = null;
     setHeld(null);
-    // Only a new slider has its thumb over the ruler again.
-    if (THUMB_SIZE) setScrubCount((count) => count + 1);
     tell?.();
   };
   useOnUnmount(() => finishScrub(onScrubEnd));
@@ -146,28 +137,18 @@ export default function RulerSlider({
         <View aria-hidden style={styles.window}>
           <RulerTicks
             value={inShownUnit(value)}
-            live={held?.needle}
+            live={held?.needle ?? followed}
             step={step / unitSize}
             min={field.min / unitSize}
             max={field.max / unitSize}
             suffix={symbol === "°" ? "°" : ""}
           />
-          <Slider
-            key={scrubCount}
-            testID="ruler-track"
+          <RulerTrack
             disabled={disabled}
-            maximumValue={TRAVEL_TICKS}
-            value={TRAVEL_TICKS / 2}
-            step={1}
-            minimumTrackTintColor="transparent"
-            maximumTrackTintColor="transparent"
-            thumbTintColor="transparent"
-            thumbSize={THUMB_SIZE}
-            onSlidingStart={startScrub}
-            onValueChange={slide}
-            onSlidingComplete={() => finishScrub(onScrubEnd)}
-            onResponderTerminate={() => finishScrub(onScrubCancel)}
-            style={[styles.track, TRACK]}
+            onStart={startScrub}
+            onSlide={slide}
+            onEnd={() => finishScrub(onScrubEnd)}
+            onCancel={() => finishScrub(onScrubCancel)}
           />
         </View>
       </View>

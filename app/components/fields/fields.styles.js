@@ -23,7 +23,13 @@ export default themedStyles(({ colors, opacity, radii, sizes, space }) => ({
     cursor: "pointer",
     userSelect: "none",
   },
-  window: { flex: 1, alignItems: "center", overflow: "hidden", touchAction: "none" },
+  window: {
+    flex: 1,
+    alignItems: "center",
+    overflow: "hidden",
+    touchAction: "none",
+    userSelect: "none",
+  },
   track: { height: sizes.touch },
   disabled: { opacity: opacity.disabled },
   scale: {

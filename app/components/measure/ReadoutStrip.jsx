@@ -6,7 +6,8 @@ import { elementName, isDetector } from "../../../modules/kinds/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
 import { useSignal } from "../../hooks/useSignal.js";
-import { deriveSignal } from "../../utils/signals.js";
+import { MOTION } from "../../theme.js";
+import { deriveSignal, restedSignal } from "../../utils/signals.js";
 import Metric from "./Metric.jsx";
 import useStyles from "./measure.styles.js";
 
@@ -16,22 +17,20 @@ const valueOn = (detector, readings) =>
 /** What each detector receives, as a part of one source's light. Without detectors, nothing. */
 export default memo(function ReadoutStrip({ elements, meter, compact }) {
   const styles = useStyles();
-  const detectors = useMemo(() => elements.filter(isDetector), [elements]);
-  // A new reading renders nothing unless a digit has changed.
-  const shown = useMemo(
+  const readouts = useMemo(
     () =>
-      deriveSignal(meter.readings, (read) => [
-        read.isRough,
-        ...detectors.map((it) => valueOn(it, read)),
-      ]),
-    [detectors, meter],
+      elements.filter(isDetector).map((detector) => ({
+        label: elementName(detector, elements),
+        live: deriveSignal(meter.readings, (read) => valueOn(detector, read)),
+      })),
+    [elements, meter],
   );
-  const [isRough, ...values] = useSignal(shown);
-  const readouts = values.map((value, i) => ({
-    label: elementName(detectors[i], elements),
-    value,
-  }));
-  useAnnounceAtRest(isRough ? [] : readouts);
+  const isRough = useSignal(meter.readings, (read) => read.isRough);
+  // The digits follow by themselves. Only what is to be spoken needs a render.
+  useSignal(useMemo(() => restedSignal(meter.readings, MOTION.fingerRestMs), [meter]));
+  useAnnounceAtRest(
+    isRough ? [] : readouts.map(({ label, live }) => ({ label, value: live.get() })),
+  );
   if (readouts.length === 0) return null;
 
   return (

@@ -1,48 +1,52 @@
-import { memo } from "react";
+import { useMemo } from "react";
 import { View } from "react-native";
 
-import { equationText, writeEquation } from "../../../modules/textbook/index.js";
+import { piecesText, writeEquation } from "../../../modules/textbook/index.js";
+import { useLiveText } from "../../hooks/useLiveText.js";
+import { useSignal } from "../../hooks/useSignal.js";
 import { useUnits } from "../../hooks/useUnits.js";
-import Text from "../Text.jsx";
+import { deriveSignal, NO_SIGNAL } from "../../utils/signals.js";
+import { writeLabel } from "../../utils/writeText.js";
+import LiveText from "../LiveText.jsx";
 import useStyles from "./textbook.styles.js";
 
-// Only the pieces whose numbers change are rendered again during a drag.
-const Piece = memo(function Piece({ text, top, bottom, isFilled }) {
+const isFraction = ({ text }) => text === undefined;
+
+/**
+ * One of a Working's equations, set as in a book: in symbols, or if it `isFilled` in numbers. While
+ * the signal `live` holds another, that takes its place.
+ */
+export default function Equation({ equation, live = NO_SIGNAL, isFilled, style }) {
   const styles = useStyles();
-  const term = (words) => (
-    <Text
+  const units = useUnits();
+  const pieces = useMemo(
+    () => deriveSignal(live, (latest = equation) => writeEquation(latest, { isFilled, units })),
+    [live, equation, isFilled, units],
+  );
+  useSignal(pieces, (latest) => latest.map(isFraction).join());
+  const [spoken, ref] = useLiveText(pieces, piecesText, writeLabel);
+
+  const term = (index, part) => (
+    <LiveText
+      key={`${index} ${part}`}
+      of={pieces}
+      textOf={(latest) => latest[index]?.[part] ?? ""}
       variant={isFilled ? "control" : "detail"}
       tone={isFilled ? "text" : "muted"}
       numeric
       style={styles.term}
-    >
-      {words}
-    </Text>
+    />
   );
-  if (text !== undefined) return term(text);
-  return (
-    <View style={styles.fraction}>
-      {term(top)}
+  const fraction = (index) => (
+    <View key={index} style={styles.fraction}>
+      {term(index, "top")}
       <View style={isFilled ? styles.textBar : styles.mutedBar} />
-      {term(bottom)}
+      {term(index, "bottom")}
     </View>
   );
-});
-
-/** One of a Working's equations, set as in a book: in symbols, or if it `isFilled` in numbers. */
-export default function Equation({ equation, isFilled, style }) {
-  const styles = useStyles();
-  const options = { isFilled, units: useUnits() };
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={equationText(equation, options)}
-      style={[styles.equation, style]}
-    >
-      {writeEquation(equation, options).map((piece, i) => (
-        <Piece key={i} {...piece} isFilled={isFilled} />
-      ))}
+    <View ref={ref} accessible role="img" aria-label={spoken} style={[styles.equation, style]}>
+      {pieces.get().map((piece, i) => (isFraction(piece) ? fraction(i) : term(i, "text")))}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { memoized } from "../../../modules/basics/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { summaryText, workingsOf } from "../../../modules/textbook/index.js";
 import { isCostly } from "../../hooks/board/useTrace.js";
@@ -10,7 +11,7 @@ import { useSetting } from "../../hooks/useSetting.js";
 import { useSignal } from "../../hooks/useSignal.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import { MOTION } from "../../theme.js";
-import { pacedSignal } from "../../utils/signals.js";
+import { deriveSignal, NO_SIGNAL, pacedSignal } from "../../utils/signals.js";
 import Icon from "../Icon.jsx";
 import IconButton from "../IconButton.jsx";
 import Text from "../Text.jsx";
@@ -36,12 +37,23 @@ function Invitation() {
   );
 }
 
-/** The only part that follows a drag. */
-function LiveSummary({ shown, rays, options, choice }) {
-  const paced = useMemo(() => pacedSignal(shown, MOTION.liveNumbersMs), [shown]);
-  const latest = useSignal(paced, (lit) => (isCostly(rays.elements) ? null : lit?.rays)) ?? rays;
-  const working = workingFor(workingsOf(latest, options), choice);
-  return working ? <WorkingSummary working={working} /> : <Invitation />;
+const idsOf = (workings) => workings.map(({ id }) => id).join();
+
+/**
+ * The `workings` of a trace, and a signal of the `latest`, which follows what is `shown` where that is
+ * quick to work out. A drag renders only when a Working comes or goes.
+ */
+function useWorkings(rays, shown, showsNormals) {
+  const [signConvention] = useSetting("signConvention");
+  const [traced, latest] = useMemo(() => {
+    const workingsIn = memoized((light) => workingsOf(light, { signConvention, showsNormals }));
+    const own = rays ? workingsIn(rays) : [];
+    const isFollowed = rays && !isCostly(rays.elements);
+    const followed = isFollowed ? pacedSignal(shown, MOTION.liveNumbersMs) : NO_SIGNAL;
+    return [own, deriveSignal(followed, (lit) => (lit?.rays ? workingsIn(lit.rays) : own))];
+  }, [rays, shown, signConvention, showsNormals]);
+  const hasSame = useSignal(latest, idsOf) === idsOf(traced);
+  return { workings: hasSame ? traced : latest.get(), latest };
 }
 
 function Pager({ workings, working, onTurn }) {
@@ -85,13 +97,15 @@ export default memo(function EquationStrip({
   const rays = useLaterIf(isCostly(traced.elements), traced);
   const heights = useStripHeights();
   const units = useUnits();
-  const [signConvention] = useSetting("signConvention");
   const [isOpen, setOpen] = useState(false);
   const [turned, setTurned] = useState({});
-  const options = useMemo(() => ({ signConvention, showsNormals }), [signConvention, showsNormals]);
-  const workings = useMemo(() => (rays ? workingsOf(rays, options) : []), [rays, options]);
-  const choice = turned.selectedId === selectedId ? turned : { selectedId };
-  const working = workingFor(workings, choice);
+  const { workings, latest } = useWorkings(rays, shown, showsNormals);
+  const turnedId = turned.selectedId === selectedId ? turned.turnedId : undefined;
+  const live = useMemo(
+    () => deriveSignal(latest, (all) => workingFor(all, { turnedId, selectedId })),
+    [latest, turnedId, selectedId],
+  );
+  const working = workingFor(workings, { turnedId, selectedId });
   const reading = working && {
     label: t("textbook:strip.open"),
     value: summaryText(working, units),
@@ -110,7 +124,7 @@ export default memo(function EquationStrip({
           style={styles.summary}
           onPress={() => setOpen(true)}
         >
-          <LiveSummary {...{ shown, rays, options, choice }} />
+          <WorkingSummary working={working} live={live} />
         </Touchable>
       ) : (
         <>
@@ -128,7 +142,7 @@ export default memo(function EquationStrip({
       {workings.length > 1 && (
         <Pager
           {...{ workings, working }}
-          onTurn={(turnedId) => setTurned({ turnedId, selectedId })}
+          onTurn={(id) => setTurned({ turnedId: id, selectedId })}
         />
       )}
       {isOpen && <WorkingSheet {...{ workings, solver, onHide }} onClose={() => setOpen(false)} />}

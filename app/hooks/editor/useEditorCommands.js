@@ -5,8 +5,7 @@ import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import * as command from "../../store/editorCommands.js";
-import { selected, selectInGesture, selectScheme } from "../../store/editorSlice.js";
-import { isCostly } from "../board/useTrace.js";
+import { selected, selectInGesture } from "../../store/editorSlice.js";
 import { useOnStoreChange } from "../useOnStoreChange.js";
 import { useOnUnmount } from "../useOnUnmount.js";
 import { useBoardScrub } from "./useBoardScrub.js";
@@ -19,8 +18,6 @@ export function useEditorCommands(sight) {
   const scrub = useBoardScrub(sight);
   const dismissLimit = useRef(null);
   useOnUnmount(() => dismissLimit.current?.());
-  const adding = useRef(null);
-  useOnUnmount(() => clearTimeout(adding.current));
 
   const noteLocked = useCallback(() => {
     const notice = command.selectLockNotice(store.getState());
@@ -44,22 +41,13 @@ export function useEditorCommands(sight) {
       else introduce("editor:notices.added");
     }
 
-    function add(element) {
-      const { elements } = selectScheme(store.getState());
-      const thunk = command.addElement(element, elements, sight.getFrame());
-      clearTimeout(adding.current);
-      // In a crowd, placing and drawing in one task would hold up the next touch.
-      if (isCostly(elements)) adding.current = setTimeout(() => grow(thunk));
-      else grow(thunk);
-    }
-
     function edit(thunk, success) {
       const notice = dispatch(thunk) ?? success;
       if (notice) notify(notice);
     }
 
     return {
-      add,
+      add: (element) => grow(command.addElement(element, sight.getFrame())),
       duplicate: () => grow(command.duplicateSelection(sight.getFrame())),
       nudge: (shift) => edit(command.nudgeSelection(shift)),
       turn: (degrees) => edit(command.turnSelection(degrees)),

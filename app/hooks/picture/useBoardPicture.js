@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 
 import { isEye, isObject, isScreen } from "../../../modules/kinds/index.js";
-import { useMovingElements } from "./useMovingElements.js";
 import { usePictureTaker } from "./usePictureTaker.js";
 
 const isAboutImages = (elements) =>
@@ -9,18 +8,17 @@ const isAboutImages = (elements) =>
 
 /**
  * The editor's Picture, which comes by itself with an eye, or an Object and a screen. It is kept
- * outside the board, which is mounted anew when the device turns. `onShown` is for the Board.
+ * outside the board, which is mounted anew when the device turns. `dragged` is from useDraggedScheme.
  */
-export function useBoardPicture(elements, onAlsoShown) {
+export function useBoardPicture(elements, dragged) {
   const [isWanted, setWanted] = useState(null);
   const [isOpen, setOpen] = useState(false);
   const isShown = isOpen || (elements.length > 0 && (isWanted ?? isAboutImages(elements)));
-  const { moving, onShown } = useMovingElements(onAlsoShown);
-  const taker = usePictureTaker({ ...(isShown && { elements, moving }), isLarge: isOpen });
+  const taker = usePictureTaker({ ...(isShown && { elements, dragged }), isLarge: isOpen });
   useEffect(() => {
     if (isShown) return;
     taker.startAfresh();
     taker.picture.set(null);
   }, [isShown, taker]);
-  return { taker, isShown, isOpen, setOpen, onShown, toggle: () => setWanted(!isShown) };
+  return { taker, isShown, isOpen, setOpen, toggle: () => setWanted(!isShown) };
 }

@@ -4,18 +4,18 @@ import { useServices } from "../../context/ServicesContext.js";
 import { createPictureTaker } from "../../utils/picture/createPictureTaker.js";
 import { useSignal } from "../useSignal.js";
 
-/** A taker that follows `elements`, or during a drag the signal `moving` of them. */
-export function usePictureTaker({ elements, moving, targetId, subject, isLarge }) {
+/** A taker that follows `elements`, or during a drag those of the scheme in the signal `dragged`. */
+export function usePictureTaker({ elements, dragged, targetId, subject, isLarge }) {
   const { compute } = useServices();
   const [taker] = useState(() => createPictureTaker(compute, { targetId, subject, isLarge }));
   useEffect(() => taker.stop, [taker]);
   useEffect(() => taker.change({ targetId, subject }), [taker, targetId, subject]);
   useEffect(() => taker.change({ isLarge }), [taker, isLarge]);
   useEffect(() => {
-    const show = () => taker.show(moving?.get() ?? elements, Boolean(moving?.get()));
+    const show = () => taker.show(dragged?.get()?.elements ?? elements, Boolean(dragged?.get()));
     show();
-    return moving?.subscribe(show);
-  }, [taker, elements, moving]);
+    return dragged?.subscribe(show);
+  }, [taker, elements, dragged]);
   return taker;
 }
 

@@ -8,7 +8,7 @@ import SideLayout from "./SideLayout.jsx";
  *   room                          "tall", "short" or "cramped"
  *   showing                       "palette", "inspector" or "instruments", where they take turns
  *   board, readouts, instruments  views to place; the last two may be false
- *   controls                      `{mode, commands, onMode, onFit, onShowPalette}`
+ *   controls                      `{mode, commands, dragged, onMode, onFit, onShowPalette}`
  */
 export const LAYOUTS = {
   deck: DeckLayout,
