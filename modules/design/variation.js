@@ -1,6 +1,6 @@
 // From a point of the optimiser to a lens. Its focal length and its focus are solved for at every
 // point, so the optimiser moves only among lenses that have both right.
-import { cosDeg, sinDeg } from "../basics/index.js";
+import { cosDeg, sinDeg, sumOf } from "../basics/index.js";
 import { focusingRowOf, placeSurfaces } from "../prescriptions/index.js";
 
 const LARGE_CONIC = 10;
@@ -54,7 +54,7 @@ export function createVariation({ prescription, rows, paraxialOf }, freedoms, fo
   const sizeMm = Math.max(...rows.slice(0, -1).map(({ widthMm }) => widthMm));
   const focusing = focusingRowOf(rows);
   const screenAt = freedoms.findIndex(({ kind }) => kind === "focus");
-  const lengthOf = (surfaces) => surfaces.reduce((sum, { thicknessMm }) => sum + thicknessMm, 0);
+  const lengthOf = (surfaces) => sumOf(surfaces, ({ thicknessMm }) => thicknessMm);
 
   function surfacesAt(point) {
     const surfaces = prescription.surfaces.map((surface) => ({ ...surface }));

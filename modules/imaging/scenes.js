@@ -134,6 +134,9 @@ function sceneOfLamps(lamps, courses, named) {
   };
 }
 
+/** Whether scenesOf would keep all of some Ways. */
+export const fitInScenes = (ways) => new Set(ways.map(({ key }) => key)).size <= MOST_COURSES;
+
 /** @returns {Scene[]} of some Ways to one target. `meritOf(way)` says which is the main one */
 export function scenesOf(ways, stage, meritOf) {
   const named = namedAmong(stage.elements);

@@ -1,6 +1,7 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import crc32 from "crc-32";
 import { deflate } from "pako";
+import { sumOf } from "../basics/index.js";
 
 const SIGNATURE = [137, 80, 78, 71, 13, 10, 26, 10];
 const EIGHT_BIT_RGBA = [8, 6, 0, 0, 0];
@@ -9,7 +10,7 @@ const DIFFERENCE_FROM_ABOVE = 2;
 const bigEndian = (value) => [24, 16, 8, 0].map((shift) => (value >>> shift) & 255);
 
 function joined(parts) {
-  const bytes = new Uint8Array(parts.reduce((total, { length }) => total + length, 0));
+  const bytes = new Uint8Array(sumOf(parts, ({ length }) => length));
   let at = 0;
   for (const part of parts) {
     bytes.set(part, at);

@@ -256,3 +256,16 @@ test("with no lens, an Object lights the whole screen, as cos³ θ", () => {
   const cornerMm = Math.SQRT2 * 30 * (1 - 12 / SIZE);
   assertNear(lightAt(6) / lightAt(SIZE / 2), (200 / Math.hypot(200, cornerMm)) ** 3, 0.05);
 });
+
+test("a screen shows every one of its images, or else all of their light", () => {
+  const pictureOfRow = (count) => {
+    const pairs = Array.from({ length: count }, (_, i) => 12 * i - 90).flatMap((y) => [
+      { id: `object ${y}`, kind: "source", x: -40, y, props: { mode: "object", heightMm: 3 } },
+      { id: `lens ${y}`, kind: "lens", y, props: { idealFocalMm: 20, widthMm: 10 } },
+    ]);
+    const wide = { id: "screen", kind: "screen", x: 40, props: { lengthMm: 220 } };
+    return runToEnd(pictureOf({ elements: [...pairs, wide], isDraft: true }));
+  };
+  assert.equal(pictureOfRow(12).subjects.length, 12);
+  assert.equal(pictureOfRow(16).kind, "pattern");
+});

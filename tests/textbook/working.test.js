@@ -209,3 +209,8 @@ test("all the optics together are all of them, however many there are", () => {
   assertNear(workings.at(-1).quantities.totalMagnification.value, -2, 1e-9);
   assertNear(workings.at(-2).quantities.imageDistance.value, 60, 1e-9);
 });
+
+test("a cinema's picture is 30 m away, and not at infinity", () => {
+  const [{ quantities }] = worked([object(-1 / (1 / 50 - 1 / 30_000)), lens(0, 50)]);
+  assertNear(quantities.imageDistance.value, 30_000, 1e-3);
+});

@@ -17,6 +17,7 @@ import {
 import { isLoneRay } from "../beams.js";
 import { isPinhole } from "../routes/shapes.js";
 import { isCurved, stageOf, waysTo } from "../routes/ways.js";
+import { fitInScenes } from "../scenes.js";
 import { spotsAlong } from "../spots.js";
 import { imagePicture } from "./image.js";
 import { impliedEye } from "./impliedEye.js";
@@ -139,6 +140,8 @@ function* seenBy(eye, ways, stage, options) {
 function* caughtBy(screen, ways, stage, options) {
   if (ways.length > 0 && !needsPattern(ways, stage)) {
     const { by, ways: imaging } = imagingWays(ways, stage);
+    // A screen with some of its images missing would be false, so too many are shown as their light.
+    if (!fitInScenes(imaging)) return yield* caughtBy(screen, [], stage, options);
     const image = yield* held(by, screen, options, (it) =>
       imagePicture(imaging, stage, screen, it),
     );

@@ -1,4 +1,4 @@
-import { clamp } from "../../basics/index.js";
+import { clamp, RADIANS_PER_DEGREE } from "../../basics/index.js";
 import {
   box,
   disc,
@@ -25,7 +25,7 @@ export const letter = () => [
 
 const arc = (cx, cy, radius, fromDeg, toDeg) =>
   Array.from({ length: 21 }, (_, i) => {
-    const angle = ((fromDeg + ((toDeg - fromDeg) * i) / 20) * Math.PI) / 180;
+    const angle = (fromDeg + ((toDeg - fromDeg) * i) / 20) * RADIANS_PER_DEGREE;
     return [cx + radius * Math.cos(angle), cy + radius * Math.sin(angle)];
   });
 

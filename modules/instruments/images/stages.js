@@ -34,8 +34,8 @@ import {
 
 /** Shorter stretches of air lie inside a compound lens, where nobody looks for an image. */
 const OPEN_AIR_MM = 15;
-/** An object within 0.2% of a focus is at that focus, and its image at infinity. */
-const MOST_FOCAL_LENGTHS = 500;
+/** An object within 0.02% of a focus is at it, and its image at infinity. A cinema's is at 600 f. */
+const MOST_FOCAL_LENGTHS = 5000;
 const ROUNDING = 1 - 1e-9;
 
 function placeOf(point, axis, furthestMm) {

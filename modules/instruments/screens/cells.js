@@ -1,4 +1,4 @@
-import { sumOf } from "../../basics/index.js";
+import { clamp, sumOf } from "../../basics/index.js";
 
 /**
  * The light on a stretch of a screen, in equal cells.
@@ -29,7 +29,7 @@ export const medianCell = ({ powers }) => cellReaching(powers, sumOf(powers) / 2
 /** One of a pattern's columns at any place, between the middles of its cells. */
 export function valueAt(pattern, values, positionMm) {
   const place = (positionMm - pattern.fromMm) / cellWidthOf(pattern) - 0.5;
-  const cell = Math.max(0, Math.min(values.length - 2, Math.floor(place)));
+  const cell = clamp(Math.floor(place), 0, values.length - 2);
   return values[cell] + (place - cell) * (values[cell + 1] - values[cell]);
 }
 
