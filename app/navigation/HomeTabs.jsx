@@ -8,7 +8,7 @@ import { useTheme } from "../context/ThemeContext.jsx";
 import { useIncomingLinks } from "../hooks/library/useIncomingLinks.js";
 import { useBackToStudio } from "../hooks/library/useOpenInStudio.js";
 import { useStorageProblems } from "../hooks/library/useStorageProblems.js";
-import { useLanguageChanges } from "../hooks/useLanguageChanges.js";
+import { useLanguageChanges } from "./useLanguageChanges.js";
 import { useSetting } from "../hooks/useSetting.js";
 import TabBar from "./TabBar.jsx";
 import TabPage from "./TabPage.jsx";

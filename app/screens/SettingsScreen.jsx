@@ -1,6 +1,7 @@
 import { useDispatch } from "react-redux";
 
 import { t } from "../../modules/text/index.js";
+import ChoiceRow from "../components/ChoiceRow.jsx";
 import Column from "../components/Column.jsx";
 import Icon from "../components/Icon.jsx";
 import LanguageRow from "../components/LanguageRow.jsx";
@@ -9,32 +10,23 @@ import Row from "../components/Row.jsx";
 import Screen from "../components/Screen.jsx";
 import ScreenBar from "../components/ScreenBar.jsx";
 import Section from "../components/Section.jsx";
-import Segmented from "../components/Segmented.jsx";
 import { useLanguage } from "../context/LanguageContext.jsx";
 import { useMessages } from "../context/MessagesContext.jsx";
+import { useConfirm } from "../hooks/useConfirm.js";
 import { settingChoices, useSetting } from "../hooks/useSetting.js";
 import { resetProgress } from "../store/persistence/allThings.js";
-import { reasonFor } from "../utils/library/storageFailure.js";
+import { reasonFor } from "../utils/reasonFor.js";
 
-function ChoiceRow({ setting, icon }) {
-  const [value, setValue] = useSetting(setting);
+function SettingRow({ setting, icon }) {
+  const [value, onChange] = useSetting(setting);
   const title = t(`settings:names.${setting}`);
-  return (
-    <Row icon={icon} title={title}>
-      <Segmented
-        even
-        label={title}
-        choices={settingChoices(setting)}
-        value={value}
-        onChange={setValue}
-      />
-    </Row>
-  );
+  return <ChoiceRow even choices={settingChoices(setting)} {...{ icon, title, value, onChange }} />;
 }
 
 export default function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
-  const { ask, notify, warn } = useMessages();
+  const { notify, warn } = useMessages();
+  const confirm = useConfirm();
   const [, setDismissedHints] = useSetting("dismissedHints");
   // This screen is reworded in place, so that the focus stays on its row.
   useLanguage();
@@ -45,13 +37,11 @@ export default function SettingsScreen({ navigation }) {
   };
 
   async function confirmReset() {
-    const isSure = await ask({
+    const isSure = await confirm({
       title: t("settings:reset.question"),
       message: t("settings:reset.message"),
-      choices: [
-        { label: t("settings:reset.keep"), value: false },
-        { label: t("settings:reset.confirm"), value: true, kind: "danger" },
-      ],
+      action: t("settings:reset.confirm"),
+      cancel: t("settings:reset.keep"),
     });
     if (!isSure) return;
     try {
@@ -68,11 +58,11 @@ export default function SettingsScreen({ navigation }) {
       <Column>
         <Section title={t("settings:sections.display")}>
           <LanguageRow />
-          <ChoiceRow setting="textScale" icon="text-outline" />
-          <ChoiceRow setting="angleUnit" icon="compass-outline" />
-          <ChoiceRow setting="lengthUnit" icon="resize-outline" />
-          <ChoiceRow setting="signConvention" icon="calculator-outline" />
-          <ChoiceRow setting="wavelengthDisplay" icon="color-filter-outline" />
+          <SettingRow setting="textScale" icon="text-outline" />
+          <SettingRow setting="angleUnit" icon="compass-outline" />
+          <SettingRow setting="lengthUnit" icon="resize-outline" />
+          <SettingRow setting="signConvention" icon="calculator-outline" />
+          <SettingRow setting="wavelengthDisplay" icon="color-filter-outline" />
         </Section>
         <BackupSection />
         <Section title={t("settings:sections.afresh")}>

@@ -1,5 +1,5 @@
 import { t } from "../../../modules/text/index.js";
-import { useCourse } from "../../hooks/steps/useCourse.js";
+import { useCourse } from "../../hooks/course/useCourse.js";
 import { countDone } from "../../utils/course/progress.js";
 import CourseCard from "../catalog/CourseCard.jsx";
 

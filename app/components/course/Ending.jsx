@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ScrollView, View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
-import { useCourse } from "../../hooks/steps/useCourse.js";
+import { useCourse } from "../../hooks/course/useCourse.js";
 import Button from "../Button.jsx";
 import Icon from "../Icon.jsx";
 import Text from "../Text.jsx";

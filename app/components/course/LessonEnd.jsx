@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { t } from "../../../modules/text/index.js";
 import { practicals, units } from "../../content/course/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { useCourse } from "../../hooks/steps/useCourse.js";
+import { useCourse } from "../../hooks/course/useCourse.js";
 import { useStepWords } from "../../hooks/steps/useStepWords.js";
 import { countDone } from "../../utils/course/progress.js";
 import SchemePreview from "../board/SchemePreview.jsx";

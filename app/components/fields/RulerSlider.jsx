@@ -30,7 +30,7 @@ const ACTIONS = Object.keys(ACTION_TICKS).map((name) => ({ name }));
 
 /**
  * A ticked ruler that slides under a needle, between two fine-nudge buttons, for a number `field`
- * as in modules/scheme. `onChange(value)` may refuse a value by returning the reason, and the ruler
+ * as in modules/kinds. `onChange(value)` may refuse a value by returning the reason, and the ruler
  * then stops at the last one that is taken. Changes outside a scrub are nudges; `onProblem` hears
  * why one at the end of the scale did nothing. During a drag elsewhere, a signal `live` may hold a later value.
  */

@@ -1,5 +1,6 @@
 import { t } from "../../../modules/text/index.js";
-import { useBackUp, useMayBeErased } from "../../hooks/library/useBackup.js";
+import { useBackup } from "../../hooks/library/useBackup.js";
+import { useMayBeErased } from "../../hooks/library/useMayBeErased.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import Banner from "../Banner.jsx";
 import useStyles from "./library.styles.js";
@@ -9,7 +10,7 @@ const QUIET_MS = 7 * 24 * 60 * 60 * 1000;
 
 function Offer({ onDismiss }) {
   const styles = useStyles();
-  const { backUp } = useBackUp();
+  const { backUp } = useBackup();
   if (!useMayBeErased()) return null;
   return (
     <Banner

@@ -1,7 +1,8 @@
 import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
-import { useBackUp, useMayBeErased } from "../../hooks/library/useBackup.js";
+import { useBackup } from "../../hooks/library/useBackup.js";
 import { useImport } from "../../hooks/library/useImport.js";
+import { useMayBeErased } from "../../hooks/library/useMayBeErased.js";
 import { firstNotes } from "../../utils/library/readImport.js";
 import GlassQuestion from "../glasses/GlassQuestion.jsx";
 import Row from "../Row.jsx";
@@ -9,7 +10,7 @@ import Section from "../Section.jsx";
 
 export default function BackupSection() {
   const { notify, warn } = useMessages();
-  const { backUp, isBusy } = useBackUp();
+  const { backUp, isBusy } = useBackup();
   const mayBeErased = useMayBeErased();
   const {
     importChosenFile,

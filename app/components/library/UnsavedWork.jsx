@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
-import { useMessages } from "../../context/MessagesContext.jsx";
 import { useDraftActions, useUnsavedWork } from "../../hooks/library/useDrafts.js";
+import { useConfirm } from "../../hooks/useConfirm.js";
 import { describeScheme } from "../../utils/library/listing.js";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
@@ -12,19 +12,16 @@ import useStyles from "./library.styles.js";
 
 export default function UnsavedWork({ today }) {
   const styles = useStyles();
-  const { ask } = useMessages();
+  const confirm = useConfirm();
   const drafts = useUnsavedWork();
   const { resume, discard } = useDraftActions();
   if (drafts.length === 0) return null;
 
   async function confirmDiscard(draft) {
-    const confirmed = await ask({
+    const confirmed = await confirm({
       title: t("library:drafts.discarding.title"),
       message: t("library:drafts.discarding.message", { name: draft.scheme.name }),
-      choices: [
-        { label: t("common:cancel") },
-        { label: t("library:discard"), value: true, kind: "danger" },
-      ],
+      action: t("library:discard"),
     });
     if (confirmed) discard(draft);
   }

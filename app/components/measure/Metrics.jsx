@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
-import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
+import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
 import useStyles from "./measure.styles.js";
 import Metric from "./Metric.jsx";
 

@@ -4,7 +4,7 @@ import { ScrollView } from "react-native";
 import { formatIntensity, hitOn } from "../../../modules/instruments/index.js";
 import { elementName, isDetector } from "../../../modules/kinds/index.js";
 import { t } from "../../../modules/text/index.js";
-import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
+import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
 import { useSignal } from "../../hooks/useSignal.js";
 import { MOTION } from "../../theme.js";
 import { deriveSignal, restedSignal } from "../../utils/signals.js";

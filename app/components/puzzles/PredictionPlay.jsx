@@ -12,7 +12,7 @@ import {
   startStroke,
 } from "../../../modules/puzzles/index.js";
 import { t } from "../../../modules/text/index.js";
-import { useAnswer } from "../../hooks/puzzles/useAnswer.js";
+import { usePuzzleAnswer } from "../../hooks/puzzles/usePuzzleAnswer.js";
 import { useVerdictFeedback } from "../../hooks/puzzles/useVerdictFeedback.js";
 import { useWordedPuzzle } from "../../hooks/puzzles/useWordedPuzzle.js";
 import { arrowShortcuts, useShortcuts } from "../../hooks/useShortcuts.js";
@@ -35,7 +35,7 @@ const STEPS_MM = { "": 5, "shift+": 25, "alt+": 1 };
 export default function PredictionPlay(props) {
   const puzzle = useWordedPuzzle(props.puzzle);
   const units = useUnits();
-  const answer = useAnswer(puzzle, RULES);
+  const answer = usePuzzleAnswer(puzzle, RULES);
   const { value: guess, verdict } = answer;
   const words = verdict && guessWords(puzzle, verdict, units);
   const prediction = predictionOf(puzzle);

@@ -2,7 +2,7 @@ import { useMemo, useRef } from "react";
 
 import { boardCorners, playScheme, routeMarks, SNAPPING } from "../../../modules/puzzles/index.js";
 import { t } from "../../../modules/text/index.js";
-import { useFlight } from "../../hooks/puzzles/useFlight.js";
+import { useLightFlight } from "../../hooks/board/useLightFlight.js";
 import { useRoutePlay } from "../../hooks/puzzles/useRoutePlay.js";
 import { useRouteShortcuts } from "../../hooks/puzzles/useRouteShortcuts.js";
 import { useVerdictFeedback } from "../../hooks/puzzles/useVerdictFeedback.js";
@@ -21,7 +21,7 @@ export default function RoutePlay(props) {
   const puzzle = useWordedPuzzle(props.puzzle);
   const play = useRoutePlay(puzzle);
   const { answer, pieces, selected } = play;
-  const { rays, landed } = useFlight(answer.verdict);
+  const { rays, landed } = useLightFlight(answer.verdict);
   const shot = landed ? answer.verdict : null;
   const words = shot && shotWords(puzzle, pieces, shot);
   const board = useRef(null);

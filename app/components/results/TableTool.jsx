@@ -3,7 +3,8 @@ import { ScrollView, View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
 import { useEditorLayout } from "../../hooks/editor/useEditorLayout.js";
-import { useRecord, useResults } from "../../hooks/measure/useResults.js";
+import { useRecord } from "../../hooks/results/useRecord.js";
+import { useResults } from "../../hooks/results/useResults.js";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
 import useStyles from "../measure/measure.styles.js";

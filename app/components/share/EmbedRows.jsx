@@ -10,7 +10,7 @@ import {
 } from "../../../modules/viewer/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
-import { useNotation } from "../../hooks/share/useNotation.js";
+import { useNotation } from "../../hooks/useNotation.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
 import Row from "../Row.jsx";
 import Section from "../Section.jsx";

@@ -5,10 +5,10 @@ import { useImageExports } from "../../context/ImageExportsContext.jsx";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useSchemeFile } from "../../hooks/library/useSchemeFile.js";
-import { useNotation } from "../../hooks/share/useNotation.js";
+import { useNotation } from "../../hooks/useNotation.js";
 import { useShareFile } from "../../hooks/share/useShareFile.js";
 import { loadImporters } from "../../utils/library/readImport.js";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
 import { Tile, Tiles } from "./Tiles.jsx";
 
 const FileTile = ({ id, ...tile }) => (

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { formatFigure } from "../../../modules/text/index.js";
 import { useQuantities } from "../../hooks/compute/useQuantities.js";
-import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
+import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
 import { useSignal } from "../../hooks/useSignal.js";
 import { useUnits } from "../../hooks/useUnits.js";
 import Metric from "../measure/Metric.jsx";

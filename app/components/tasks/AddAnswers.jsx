@@ -6,7 +6,7 @@ import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useHandedIn } from "../../hooks/tasks/useHandedIn.js";
 import { chooseTexts } from "../../utils/library/readImport.js";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
 import Button from "../Button.jsx";
 import Sheet from "../Sheet.jsx";
 import TextField from "../TextField.jsx";

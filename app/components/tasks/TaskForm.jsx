@@ -10,7 +10,7 @@ import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { keepTask } from "../../store/taskStores.js";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
 import SchemePreview from "../board/SchemePreview.jsx";
 import Column from "../Column.jsx";
 import IconButton from "../IconButton.jsx";

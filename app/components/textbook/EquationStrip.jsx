@@ -5,7 +5,7 @@ import { memoized } from "../../../modules/basics/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { summaryText, workingsOf } from "../../../modules/textbook/index.js";
 import { isCostly } from "../../hooks/board/useTrace.js";
-import { useAnnounceAtRest } from "../../hooks/measure/useAnnounceAtRest.js";
+import { useAnnounceAtRest } from "../../hooks/useAnnounceAtRest.js";
 import { useLaterIf } from "../../hooks/useLaterIf.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useSignal } from "../../hooks/useSignal.js";
@@ -17,7 +17,7 @@ import IconButton from "../IconButton.jsx";
 import Text from "../Text.jsx";
 import Touchable from "../Touchable.jsx";
 import useStyles from "./textbook.styles.js";
-import { useStripHeights } from "./stripHeights.js";
+import { useStripHeights } from "./useStripHeights.js";
 import WorkingSheet from "./WorkingSheet.jsx";
 import WorkingSummary from "./WorkingSummary.jsx";
 

@@ -10,7 +10,7 @@ import Icon from "../Icon.jsx";
 import LiveText from "../LiveText.jsx";
 import Equation from "./Equation.jsx";
 import useStyles from "./textbook.styles.js";
-import { useStripHeights } from "./stripHeights.js";
+import { useStripHeights } from "./useStripHeights.js";
 
 /** The `scale` at which one view fits in another, and `measure(part)` for each one's `onLayout`. */
 function useShrinkToFit() {

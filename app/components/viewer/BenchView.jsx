@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { useNotation } from "../../hooks/share/useNotation.js";
+import { useNotation } from "../../hooks/useNotation.js";
 import { useShareImage } from "../../hooks/share/useShareImage.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import IconButton from "../IconButton.jsx";

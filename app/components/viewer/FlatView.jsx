@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { useTrace } from "../../hooks/board/useTrace.js";
-import { useHandling } from "../../hooks/board/useHandling.js";
+import { useMovableElements } from "../../hooks/board/useMovableElements.js";
 import { useMeter } from "../../hooks/measure/useMeter.js";
 import { useDiagram } from "../../hooks/textbook/useDiagram.js";
 import Board from "../board/Board.jsx";
@@ -35,7 +35,11 @@ function LightButton({ light, onChange }) {
 export default function FlatView({ scheme, onElements }) {
   const styles = useStyles();
   const board = useRef(null);
-  const { isDragging, selection, ...handling } = useHandling(scheme.elements, board, onElements);
+  const { isDragging, selection, ...handling } = useMovableElements(
+    scheme.elements,
+    board,
+    onElements,
+  );
   const { rays } = useTrace(scheme.elements, isDragging);
   const diagram = useDiagram({ scheme, rays, selection, boardRef: board, onTap: () => false });
   const meter = useMeter();

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg from "react-native-svg";
 
 import { t } from "../../../modules/text/index.js";
-import { PAGE_IDS } from "../../hooks/present/useWorksheet.js";
+import { PAGE_IDS } from "../../hooks/worksheet/useWorksheet.js";
 import Shapes from "../board/Shapes.jsx";
 import Segmented from "../Segmented.jsx";
 import useStyles from "./worksheet.styles.js";

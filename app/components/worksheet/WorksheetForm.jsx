@@ -1,22 +1,15 @@
 import { LIMITS } from "../../../modules/scheme/index.js";
 import { t } from "../../../modules/text/index.js";
-import { PAGE_IDS } from "../../hooks/present/useWorksheet.js";
+import { PAGE_IDS } from "../../hooks/worksheet/useWorksheet.js";
 import { settingChoices, useSetting } from "../../hooks/useSetting.js";
 import { LONGEST_TEXT } from "../../store/teachingSlices.js";
-import Row from "../Row.jsx";
+import ChoiceRow from "../ChoiceRow.jsx";
 import Section from "../Section.jsx";
-import Segmented from "../Segmented.jsx";
 import TextField from "../TextField.jsx";
 import ToggleRow from "../ToggleRow.jsx";
 import useStyles from "./worksheet.styles.js";
 
 const named = (ids, nameOf) => Object.fromEntries(ids.map((id) => [id, nameOf(id)]));
-
-const ChoiceRow = ({ title, detail, ...segmented }) => (
-  <Row title={title} detail={detail}>
-    <Segmented label={title} {...segmented} />
-  </Row>
-);
 
 function ShownSection({ shown, onChange }) {
   const { rays, ...parts } = shown;

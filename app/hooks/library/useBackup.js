@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useDispatch } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
@@ -7,10 +7,10 @@ import { useServices } from "../../context/ServicesContext.js";
 import { gatherBackup } from "../../store/persistence/allThings.js";
 import { settingsChanged } from "../../store/settingsSlice.js";
 import { backupFiles } from "../../utils/library/backupFiles.js";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
 
 /** `backUp()` hands over a file of everything that is stored. */
-export function useBackUp() {
+export function useBackup() {
   const dispatch = useDispatch();
   const { files } = useServices();
   const { warn } = useMessages();
@@ -31,14 +31,4 @@ export function useBackUp() {
   }
 
   return { backUp, isBusy };
-}
-
-/** Whether this is a browser that has not agreed to keep what is stored. */
-export function useMayBeErased() {
-  const { storage } = useServices();
-  const [mayBeErased, setMayBeErased] = useState(false);
-  useEffect(() => {
-    storage.isPersistent().then((isPersistent) => isPersistent || setMayBeErased(true));
-  }, [storage]);
-  return mayBeErased;
 }

@@ -9,7 +9,7 @@ import { importScheme } from "../../store/library/changes.js";
 import { importNoted } from "../../store/library/importNotesSlice.js";
 import { restoreBackup } from "../../store/persistence/allThings.js";
 import { chooseFile, firstNotes, readFile, readText } from "../../utils/library/readImport.js";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
 import { useImportQuestions } from "./useImportQuestions.js";
 import { useOpenInStudio } from "./useOpenInStudio.js";
 

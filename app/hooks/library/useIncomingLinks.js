@@ -14,7 +14,7 @@ import { useServices } from "../../context/ServicesContext.js";
 import { useTyping } from "../../context/TypingContext.jsx";
 import { selectScheme } from "../../store/editorSlice.js";
 import { selectHasChanges } from "../../store/openScheme/selectors.js";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
 import { useDraftOffer } from "./useDrafts.js";
 import { showEditor, useOpenInStudio } from "./useOpenInStudio.js";
 

@@ -8,15 +8,17 @@ import { untitledName } from "../../store/library/names.js";
 import { savedSchemes, selectLibrary } from "../../store/library/savedSchemes.js";
 import { jsonFile } from "../../utils/files.js";
 import { entryName } from "../../utils/library/listing.js";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
 import { useShareFile } from "../share/useShareFile.js";
+import { useConfirm } from "../useConfirm.js";
 import { useOpenInStudio } from "./useOpenInStudio.js";
 import { useSchemeFile } from "./useSchemeFile.js";
 
 /** Studio home's actions. Each tells the user how it went; a change resolves true once stored. */
 export function useLibraryActions() {
   const store = useStore();
-  const { ask, notify, warn } = useMessages();
+  const { notify, warn } = useMessages();
+  const confirm = useConfirm();
   const open = useOpenInStudio();
   const shareFile = useShareFile();
   const fileOf = useSchemeFile();
@@ -40,13 +42,9 @@ export function useLibraryActions() {
     duplicate: (scheme) => attempt("duplicate", duplicateScheme(scheme)),
 
     async remove(entry) {
-      const confirmed = await ask({
+      const confirmed = await confirm({
         title: t("library:deleting.title"),
         message: t("library:deleting.message", { name: entryName(entry) }),
-        choices: [
-          { label: t("common:cancel") },
-          { label: t("common:delete"), value: true, kind: "danger" },
-        ],
       });
       return confirmed && attempt("delete", deleteScheme(entry));
     },

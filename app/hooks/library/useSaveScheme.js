@@ -6,7 +6,7 @@ import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
 import { selectScheme } from "../../store/editorSlice.js";
 import { saveOpenScheme } from "../../store/openScheme/commands.js";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
 import { useShareFile } from "../share/useShareFile.js";
 import { useSchemeFile } from "./useSchemeFile.js";
 

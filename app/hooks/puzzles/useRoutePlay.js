@@ -10,7 +10,7 @@ import {
   roomyPlace,
 } from "../../../modules/puzzles/index.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { useAnswer } from "./useAnswer.js";
+import { usePuzzleAnswer } from "./usePuzzleAnswer.js";
 import { useBriefRefusal } from "./useBriefRefusal.js";
 
 const RULES = {
@@ -25,7 +25,7 @@ const withPiece = (pieces, piece) =>
 
 /** Placing, moving, turning and taking back the pieces of a route puzzle. */
 export function useRoutePlay(puzzle) {
-  const answer = useAnswer(puzzle, RULES);
+  const answer = usePuzzleAnswer(puzzle, RULES);
   const { haptics } = useServices();
   const [refusal, setRefusal] = useBriefRefusal();
   const [selectedId, select] = useState(null);

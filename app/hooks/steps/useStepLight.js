@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { createScheme } from "../../../modules/scheme/index.js";
 import { traceAtOnce, useTrace } from "../board/useTrace.js";
-import { useFlight } from "../puzzles/useFlight.js";
+import { useLightFlight } from "../board/useLightFlight.js";
 
 /**
  * The `scheme` and `rays` for a play's Board, and whether it `isLit` in full. When an answer switches
@@ -17,7 +17,7 @@ export function useStepLight({ step, status, setup, scheme: played }) {
     () => (flies ? { rays: traceAtOnce(setup.scheme.elements) } : null),
     [flies, setup],
   );
-  const flight = useFlight(shot);
+  const flight = useLightFlight(shot);
   const isFlying = flies && !flight.landed;
   const { rays } = useTrace(played.elements);
 

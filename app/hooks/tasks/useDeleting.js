@@ -2,20 +2,18 @@ import { useDispatch } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
+import { useConfirm } from "../useConfirm.js";
 
 /** `await remove(what, action, name)` asks first, and is true once the action has been done. */
 export function useDeleting() {
   const dispatch = useDispatch();
-  const { ask, warn } = useMessages();
+  const { warn } = useMessages();
+  const confirm = useConfirm();
   return async (what, action, name) => {
-    const isConfirmed = await ask({
+    const isConfirmed = await confirm({
       title: t(`tasks:deleting.${what}.title`),
       message: t(`tasks:deleting.${what}.message`, { name }),
-      choices: [
-        { label: t("common:cancel") },
-        { label: t("common:delete"), value: true, kind: "danger" },
-      ],
     });
     try {
       if (isConfirmed) await dispatch(action);

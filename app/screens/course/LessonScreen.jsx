@@ -12,7 +12,7 @@ import Screen from "../../components/Screen.jsx";
 import ScreenBar from "../../components/ScreenBar.jsx";
 import StepPlayer from "../../components/steps/StepPlayer.jsx";
 import { findLesson } from "../../content/course/index.js";
-import { useCourse } from "../../hooks/steps/useCourse.js";
+import { useCourse } from "../../hooks/course/useCourse.js";
 import { selectLessons, stepDone } from "../../store/courseSlices.js";
 import { firstUndone } from "../../utils/course/progress.js";
 

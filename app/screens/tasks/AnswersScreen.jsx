@@ -20,7 +20,7 @@ import StoredTask, { NoTask } from "../../components/tasks/StoredTask.jsx";
 import useStyles from "../../components/tasks/tasks.styles.js";
 import Text from "../../components/Text.jsx";
 import { useDeleting } from "../../hooks/tasks/useDeleting.js";
-import { useMarks } from "../../hooks/tasks/useMarks.js";
+import { useMarkedAnswers } from "../../hooks/tasks/useMarkedAnswers.js";
 import { savedClasses } from "../../store/taskStores.js";
 import { openQuestions } from "../../utils/tasks/openQuestions.js";
 
@@ -32,7 +32,7 @@ function Pages({ task, questions, params, navigation }) {
   const remove = useDeleting();
   const entry = useSelector((state) => savedClasses.selectEntries(state)[task.id]);
   const { item: { answers } = NO_CLASS, problem } = entry ? savedClasses.contentOf(entry) : {};
-  const rows = useMarks(task, answers);
+  const rows = useMarkedAnswers(task, answers);
   const { report, page = answers.length > 0 || report ? "byPupil" : "send" } = params;
 
   const header = report?.notes && (

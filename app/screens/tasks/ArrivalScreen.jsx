@@ -9,7 +9,7 @@ import { NoTask, Opening } from "../../components/tasks/StoredTask.jsx";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useHandedIn } from "../../hooks/tasks/useHandedIn.js";
 import { keepTask, savedTasks } from "../../store/taskStores.js";
-import { reasonFor } from "../../utils/library/storageFailure.js";
+import { reasonFor } from "../../utils/reasonFor.js";
 import { openQuestions } from "../../utils/tasks/openQuestions.js";
 
 /** Pupils open their own link to check it, and must not take it for broken. */

@@ -6,11 +6,11 @@ import Loading from "../../components/Loading.jsx";
 import PupilMarks from "../../components/tasks/PupilMarks.jsx";
 import { NoTask } from "../../components/tasks/StoredTask.jsx";
 import TaskPlayer from "../../components/tasks/TaskPlayer.jsx";
-import { useMarks } from "../../hooks/tasks/useMarks.js";
+import { useMarkedAnswers } from "../../hooks/tasks/useMarkedAnswers.js";
 import { anyVariant, openQuestions } from "../../utils/tasks/openQuestions.js";
 
 function TrialMarks({ task, questions, variant, answers, onPick }) {
-  const rows = useMarks(
+  const rows = useMarkedAnswers(
     task,
     useMemo(() => [{ name: "", variant, answers }], [variant, answers]),
   );

@@ -11,10 +11,10 @@ import PresentedBoard from "../../components/present/PresentedBoard.jsx";
 import Presenter from "../../components/present/Presenter.jsx";
 import { RailButton } from "../../components/present/Rail.jsx";
 import Text from "../../components/Text.jsx";
-import { useHandling } from "../../hooks/board/useHandling.js";
+import { useMovableElements } from "../../hooks/board/useMovableElements.js";
 import { useTrace } from "../../hooks/board/useTrace.js";
 import { useMeter } from "../../hooks/measure/useMeter.js";
-import { useHandlingKeys } from "../../hooks/present/useHandlingKeys.js";
+import { useElementKeys } from "../../hooks/present/useElementKeys.js";
 import { useReveal } from "../../hooks/present/useReveal.js";
 import { useDiagram } from "../../hooks/textbook/useDiagram.js";
 import { useShortcuts } from "../../hooks/useShortcuts.js";
@@ -26,7 +26,7 @@ function Presentation({ scheme: handed }) {
   const boardRef = useRef(null);
   const [scheme, setScheme] = useState(handed);
   const { elements, overlays } = scheme;
-  const handling = useHandling(elements, boardRef, (moved) =>
+  const handling = useMovableElements(elements, boardRef, (moved) =>
     setScheme((old) => followAttachments({ ...old, elements: moved })),
   );
   const { rays } = useTrace(elements, handling.isDragging);
@@ -38,7 +38,7 @@ function Presentation({ scheme: handed }) {
   const fit = () => boardRef.current.fit();
   const toggleEquation = () =>
     setScheme({ ...scheme, overlays: { ...overlays, equation: !overlays.equation } });
-  useHandlingKeys(scheme, handling.board, () => boardRef.current);
+  useElementKeys(scheme, handling.board, () => boardRef.current);
   // A clicker's button for a blank screen sends B or a full stop.
   useShortcuts({ b: reveal.toggle, ".": reveal.toggle, 0: fit });
 

@@ -9,7 +9,7 @@ import PagePreview from "../../components/worksheet/PagePreview.jsx";
 import useStyles from "../../components/worksheet/worksheet.styles.js";
 import WorksheetForm from "../../components/worksheet/WorksheetForm.jsx";
 import { useTheme } from "../../context/ThemeContext.jsx";
-import { useWorksheet } from "../../hooks/present/useWorksheet.js";
+import { useWorksheet } from "../../hooks/worksheet/useWorksheet.js";
 import { useShortcuts } from "../../hooks/useShortcuts.js";
 import { withSharedScheme } from "./withSharedScheme.jsx";
 

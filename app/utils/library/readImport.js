@@ -1,6 +1,6 @@
 import { checkFileSize, SchemeError } from "../../../modules/scheme/index.js";
 import { phrase, t } from "../../../modules/text/index.js";
-import { reasonFor } from "./storageFailure.js";
+import { reasonFor } from "../reasonFor.js";
 
 const failAs = (id) => (cause) => {
   throw new SchemeError(phrase(`importing:failures.${id}`), { cause });

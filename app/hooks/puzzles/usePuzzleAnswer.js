@@ -38,7 +38,7 @@ function useOwnProgress({ id: puzzleId }) {
  * `rules` are `{load(puzzle, stored), keep(value), judge(puzzle, value, wasTried)}`. The `verdict`
  * stands only until the answer changes.
  */
-export function useAnswer(puzzle, rules) {
+export function usePuzzleAnswer(puzzle, rules) {
   const ownProgress = useOwnProgress(puzzle);
   const { stored, keep, record, wasTried } = usePuzzleTask() ?? ownProgress;
   const { haptics } = useServices();

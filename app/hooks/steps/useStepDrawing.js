@@ -14,7 +14,7 @@ const PRESENTED_STEPS = { "shift+": 8, "alt+": 1 };
  * The drawing of a play, by finger or by keys; null for any other kind of step. The part in hand is
  * the one that was picked, or else the first that is undrawn or marked wrong.
  */
-export function useDrawing({ step, status, draft, attempts, changeDraft, reopen }, getZoom) {
+export function useStepDrawing({ step, status, draft, attempts, changeDraft, reopen }, getZoom) {
   const sketch = step.parts && sketchOf(step);
   const { parts, picked, pencil, past = [] } = draft;
   const last = attempts.at(-1);

@@ -8,7 +8,7 @@ const NONE = [];
  * Lets a Board's elements be moved and turned, with no editor around it, if there is an `onElements`
  * to hear of it. Gives `{isDragging, selection, board}`, the last being the Board's props.
  */
-export function useHandling(elements, boardRef, onElements) {
+export function useMovableElements(elements, boardRef, onElements) {
   // Handles go when anything but a finger changes the elements.
   const [picked, setPicked] = useState({ ids: NONE, elements });
   const [isDragging, setDragging] = useState(false);

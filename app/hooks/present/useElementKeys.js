@@ -7,7 +7,7 @@ import { arrowShortcuts, useShortcuts } from "../useShortcuts.js";
 const TURN_DEG = 5;
 
 /** Keys that pick, move and turn what a finger can. The plain arrows are the clicker's. */
-export function useHandlingKeys(scheme, { selection, movable, onSelect }, getBoard) {
+export function useElementKeys(scheme, { selection, movable, onSelect }, getBoard) {
   const { announce } = useMessages();
 
   function selectNext() {

@@ -4,7 +4,7 @@ import { bundledQuestions } from "../../utils/tasks/openQuestions.js";
 import { useComputed } from "../compute/useComputed.js";
 
 /** A PupilRow for each of the `answers`, with what was `handedIn`; undefined until first marked. */
-export function useMarks(task, answers) {
+export function useMarkedAnswers(task, answers) {
   const wanted = useMemo(
     () => ({ task, bundled: bundledQuestions(task), answers }),
     [task, answers],

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
-import { useSetting } from "../useSetting.js";
-import { useUnits } from "../useUnits.js";
+import { useSetting } from "./useSetting.js";
+import { useUnits } from "./useUnits.js";
 
 /** The settings that decide what is written on a picture. */
 export function useNotation() {

@@ -5,7 +5,7 @@ import { flightOf } from "../../../modules/puzzles/index.js";
 import { MOTION } from "../../theme.js";
 
 /** Sends a shot's light along its path: `{rays, landed}`, with no rays while there is no shot. */
-export function useFlight(shot) {
+export function useLightFlight(shot) {
   const isInstant = useReducedMotion();
   const [moment, setMoment] = useState(null);
 

@@ -1,4 +1,4 @@
-import { PhrasedError, say, t } from "../../../modules/text/index.js";
+import { PhrasedError, say, t } from "../../modules/text/index.js";
 
 /** Why a change to what is stored failed, as a sentence. */
 export const reasonFor = (error) =>

@@ -7,7 +7,7 @@ import { useServices } from "../../context/ServicesContext.js";
 import { worksheetWritten } from "../../store/teachingSlices.js";
 import { useComputed } from "../compute/useComputed.js";
 import { useJob } from "../compute/useJob.js";
-import { useNotation } from "../share/useNotation.js";
+import { useNotation } from "../useNotation.js";
 import { useSetting } from "../useSetting.js";
 
 export const PAGE_IDS = ["question", "answer"];

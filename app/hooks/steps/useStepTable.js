@@ -6,7 +6,7 @@ import { useQuantities } from "../compute/useQuantities.js";
 const NONE = [];
 
 /** The table of a play, with what each of its `cells` shows; null for any other kind of step. */
-export function useTable({ step, draft, values, setValues, changeDraft, setInDraft }) {
+export function useStepTable({ step, draft, values, setValues, changeDraft, setInDraft }) {
   const { columns = NONE } = step;
   const { rows = NONE } = draft;
   // Typing changes the rows, but not what has to be measured for them.

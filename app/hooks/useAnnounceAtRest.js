@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 
-import { inTurn, t } from "../../../modules/text/index.js";
-import { useMessages } from "../../context/MessagesContext.jsx";
-import { MOTION } from "../../theme.js";
+import { inTurn, t } from "../../modules/text/index.js";
+import { useMessages } from "../context/MessagesContext.jsx";
+import { MOTION } from "../theme.js";
 
 /** Tells screen readers some `{label, value}` readings once they hold still, so a drag does not chatter. */
 export function useAnnounceAtRest(readings) {
