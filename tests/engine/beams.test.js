@@ -16,7 +16,21 @@ import {
 } from "../support/optics.js";
 
 const BENCHES = Number(process.env.BENCHES ?? 150);
-const MEASURES = ["x1", "y1", "intensity", "share", "endShare", "truncated", "s1", "s2", "s3"];
+const MEASURES = [
+  "x1",
+  "y1",
+  "intensity",
+  "share",
+  "endShare",
+  "truncated",
+  "s1",
+  "s2",
+  "s3",
+  "source",
+  "medium",
+  "element",
+  "wave",
+];
 
 const FLAT_PIECES = [
   (id, place) => mirror(id, { ...place, lengthMm: 30 }),

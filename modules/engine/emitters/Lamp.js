@@ -99,10 +99,15 @@ export class Lamp {
   }
 
   launch(run, i) {
+    const colour = i % this.colourCount;
+    if (colour === 0) this.aim(run.scene, i / this.colourCount);
+    this.launchColour(run, colour);
+  }
+
+  /** Launches one colour of the ray last aimed. */
+  launchColour(run, colour) {
     const { next, colourCount } = this;
     const { wavelengthsNm } = this.element.props;
-    const colour = i % colourCount;
-    if (colour === 0) this.aim(run.scene, i / colourCount);
     next.wavelengthNm = wavelengthsNm[(((colour + 0.5) * wavelengthsNm.length) / colourCount) | 0];
     run.ray.copy(next);
     if (next.medium.crystal !== null) startInCrystal(run, run.ray);

@@ -8,6 +8,14 @@ import { Ray } from "./Ray.js";
 const JUST_UNDER = 1 - 1e-12;
 const CLEARLY_BRIGHTER = 1 + 1e-9;
 
+// Room that holds nothing from one surface or step to the next, so all runs share it.
+const incident = new Ray();
+const otherWave = new Ray();
+const waves = new IndexSurface();
+const farWaves = new IndexSurface();
+const fresnel = new Fresnel();
+const curveStep = new CurveStep();
+
 /**
  * What surfaces and media act through: the current ray, all the room that they work in, and the
  * account of where the light goes. A kind of run adds:
@@ -29,12 +37,12 @@ export class Run {
     this.faintest = NaN;
     this.mostBounces = 0;
 
-    this.incident = new Ray();
-    this.otherWave = new Ray();
-    this.waves = new IndexSurface();
-    this.farWaves = new IndexSurface();
-    this.fresnel = new Fresnel();
-    this.curveStep = new CurveStep();
+    this.incident = incident;
+    this.otherWave = otherWave;
+    this.waves = waves;
+    this.farWaves = farWaves;
+    this.fresnel = fresnel;
+    this.curveStep = curveStep;
   }
 
   setLimits(cutOff, bounces) {

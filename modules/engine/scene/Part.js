@@ -89,8 +89,7 @@ export class Part {
     /** The bodies that may surround some of this one, smallest first. */
     this.largerNeighbours = [];
 
-    this.surfaces = [];
-    for (const curve of this.curves) this.surfaces.push(new Surface(this, curve));
+    this.surfaces = this.curves.map((curve) => new Surface(this, curve));
     /** Whether its own faces may touch each other, or are too many to search without the grid. */
     this.isIntricate =
       traits.followsPath === true ||

@@ -1,4 +1,4 @@
-import { allocateColumns, BYTES_PER_SEGMENT, ColumnBuffer, repeatSegments } from "./columns.js";
+import { allocateColumns, BYTES_PER_SEGMENT, ColumnBuffer } from "./columns.js";
 
 const FIRST_CAPACITY = 1024;
 
@@ -83,15 +83,39 @@ export class ColumnLog {
     Object.assign(this, checkpoint);
   }
 
-  /** Adds copies of the segments since a checkpoint, each moved once more by its `shifts`. */
-  repeatSince({ count: first, truncationsUsed }, times, shifts) {
-    const period = this.count - first;
-    this.count += times * period;
-    while (this.count > this.capacity) this.grow();
-    repeatSegments(this.columns, first, shifts, this.count, this.hasPhase);
-    const last = truncationsUsed + times * (this.truncationsUsed - truncationsUsed);
-    for (let i = truncationsUsed; i < last; i += 2)
-      this.noteTruncation(this.truncations[i] + period, this.truncations[i + 1]);
+  /** Adds a Model's segments again, so many `steps` aside (see repeats.js). */
+  addCopy({ first, strands }, steps) {
+    const offset = this.count - first;
+    this.count += strands.length;
+    if (this.count > this.capacity) this.grow();
+    const { x1Of, y1Of, x2Of, y2Of, wavelengthNmOf, intensityOf, shareOf, s1Of } = this.columns;
+    const { parentOf, surfaceOf, sourceOf, mediumOf, elementOf } = this.columns;
+    const { beganOf, endedOf, waveOf, s2Of, s3Of } = this.columns;
+    for (let k = 0; k < strands.length; k++) {
+      const strand = strands[k];
+      const from = first + k;
+      const i = from + offset;
+      x1Of[i] = x1Of[from] + steps * strand.startShiftX;
+      y1Of[i] = y1Of[from] + steps * strand.startShiftY;
+      x2Of[i] = x2Of[from] + steps * strand.endShiftX;
+      y2Of[i] = y2Of[from] + steps * strand.endShiftY;
+      wavelengthNmOf[i] = wavelengthNmOf[from];
+      intensityOf[i] = intensityOf[from];
+      shareOf[i] = shareOf[from];
+      s1Of[i] = s1Of[from];
+      if (this.hasPhase) {
+        s2Of[i] = s2Of[from];
+        s3Of[i] = s3Of[from];
+      }
+      parentOf[i] = parentOf[from] < 0 ? -1 : parentOf[from] + offset;
+      surfaceOf[i] = surfaceOf[from];
+      sourceOf[i] = sourceOf[from];
+      mediumOf[i] = mediumOf[from];
+      elementOf[i] = elementOf[from];
+      beganOf[i] = beganOf[from];
+      endedOf[i] = endedOf[from];
+      waveOf[i] = waveOf[from];
+    }
   }
 
   /** Returns its columns with a trace's summary, as a copy that later traces leave alone. */

@@ -75,27 +75,29 @@ export class DrawnRun extends Run {
     }
   }
 
+  accounts() {
+    return { power: { ...this.power }, readings: this.readings.slice() };
+  }
+
+  /** Counts the light that it has followed since some `accounts` so many more times. */
+  countAgainSince(before, times) {
+    const { power, readings } = this;
+    for (const name in power) power[name] += times * (power[name] - before.power[name]);
+    for (let i = 0; i < readings.length; i++)
+      readings[i] += times * (readings[i] - before.readings[i]);
+  }
+
   /** Taken while no fan waits. */
   checkpoint() {
     return {
       log: this.log.checkpoint(),
       queue: this.queue.checkpoint(),
-      power: { ...this.power },
-      readings: this.readings.slice(),
+      accounts: this.accounts(),
       pruned: this.pruned,
     };
   }
 
-  /** Does again what it has done since a checkpoint, some `times`; see repeats.js. */
-  repeatSince(checkpoint, times, shifts) {
-    const { log, power, readings } = this;
-    log.repeatSince(checkpoint.log, times, shifts);
-    for (const name in power) power[name] += times * (power[name] - checkpoint.power[name]);
-    for (let i = 0; i < readings.length; i++)
-      readings[i] += times * (readings[i] - checkpoint.readings[i]);
-  }
-
-  restore({ log, queue, power, readings, pruned }) {
+  restore({ log, queue, accounts: { power, readings }, pruned }) {
     const untilPause = this.pauseAt - this.log.count;
     this.log.restore(log);
     this.pauseAt = this.log.count + untilPause;
