@@ -5,7 +5,8 @@ import { actsAlikeEverywhere } from "../optics/meet.js";
 import { follow, followBranch } from "./follow.js";
 import { Strand } from "./Strand.js";
 
-// Each segment is checked against every corner, and a longer way is seldom repeated.
+// Each segment is checked against every corner. Past these, that costs more than it saves.
+const MOST_SURFACES = 32;
 const MOST_SEGMENTS_OF_A_RAY = 100;
 
 /**
@@ -78,6 +79,7 @@ class Repeater {
 /** Traces a whole run in this way and returns true, or leaves it as it was if that does not suit. */
 export function* traceByRepeats(run, lamps) {
   const { scene, log } = run;
+  if (scene.surfaces.length > MOST_SURFACES) return false;
   if (!scene.parts.every(actsAlikeEverywhere)) return false;
   if (!lamps.every((lamp) => lamp.isBeamClearOf(scene.parts))) return false;
   const launches = sumOf(lamps, (lamp) => lamp.prepare(1));
