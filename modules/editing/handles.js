@@ -1,4 +1,5 @@
 import {
+  clamp,
   directionOf,
   dot,
   headingDeg,
@@ -10,8 +11,10 @@ import {
   stretched,
   times,
   toWorld,
+  withValueAt,
 } from "../basics/index.js";
 import {
+  fromScreen,
   gapOnScreen,
   HANDLE_SIZE,
   isOnScreen,
@@ -52,6 +55,25 @@ function widthOnScreen(element, frame) {
 }
 
 const headingIn = ({ angleDeg }, direction) => angleDeg + headingDeg([0, 0], direction);
+
+/** The nearest place to a `point` that is clear of the board's edges and of the controls along its top. */
+function withinReach(point, frame) {
+  const at = toScreen(frame, point);
+  const x = clamp(at[0], STAND_OFF, frame.width - STAND_OFF);
+  const y = clamp(at[1], frame.headroom + TOUCH_SIZE / 2, frame.height - STAND_OFF);
+  return x === at[0] && y === at[1] ? point : fromScreen(frame, [x, y]);
+}
+
+/** Brings in each handle whose anchor is in sight, where it does not then meet another. */
+const broughtIn = (handles, frame) =>
+  handles.reduce((placed, handle, i) => {
+    if (!handle.grip || !isOnScreen(frame, toScreen(frame, handle.anchor))) return placed;
+    const point = withinReach(handle.point, frame);
+    const isClear = placed.every(
+      (other, k) => k === i || gapOnScreen(frame, other.point, point) >= HANDLE_SIZE,
+    );
+    return isClear ? withValueAt(placed, [i, "point"], point) : placed;
+  }, handles);
 
 /** A grip's handle stands just outside the outline, and further out if it would meet the centre's. */
 function gripHandle(element, grip, frame) {
@@ -118,10 +140,13 @@ function elementHandles(element, frame, mode) {
   // An Object is moved by its tip as much as by its foot, so that handle never hides.
   const reshapes =
     mode === "all" && (isObject(element) || widthOnScreen(element, frame) >= RESHAPES_FROM);
-  const handles = [
-    ...(reshapes ? gripsOf(element) : []).map((grip) => gripHandle(element, grip, frame)),
-    plainHandle("move", originOf(element)),
-  ];
+  const handles = broughtIn(
+    [
+      ...(reshapes ? gripsOf(element) : []).map((grip) => gripHandle(element, grip, frame)),
+      plainHandle("move", originOf(element)),
+    ],
+    frame,
+  );
   if (mode === "move") return handles;
   const sides = turningSidesOf(element);
   return [turnHandle(element, outlineOf(element).flat(), sides, handles, frame, mode), ...handles];

@@ -1,5 +1,5 @@
 import { LENS } from "../tasks/support/tasks.js";
-import { board, boardView, centreOf, touchDrag } from "./support/board.js";
+import { board, boardView, centreOf, pinch, touchDrag } from "./support/board.js";
 import {
   inspector,
   numberField,
@@ -12,6 +12,7 @@ import {
   setField,
   toggle,
 } from "./support/editor.js";
+import { openInstrument } from "./support/measure.js";
 import { SCREENS } from "./support/screens.js";
 import { button, expect, test } from "./support/test.js";
 
@@ -72,7 +73,22 @@ test("a preset is found by name, named, and set by a fraction from the keypad", 
   await expect(button(page, "Length: 0.125 mm")).toBeVisible();
 });
 
-const LENS_DIAGRAM = { elements: LENS.elements, overlays: { equation: true } };
+test("turning the phone keeps the zoom, and a tool's sheet", async ({ page }) => {
+  await openScheme(page, BENCH);
+  await openInstrument(page, "Results");
+  await pinch(page, 2);
+  const { zoom } = await boardView(page);
+  await press(button(page, "Table options"));
+  await page.setViewportSize(SCREENS.sidewaysPhone.viewport);
+  await expect.poll(async () => (await board(page).boundingBox()).x).toBeGreaterThan(44);
+  await press(button(page.getByRole("dialog"), "Close"));
+  expect((await boardView(page)).zoom).toBeCloseTo(zoom, 3);
+});
+
+const LENS_DIAGRAM = {
+  elements: [...LENS.elements, BENCH.elements[2]],
+  overlays: { equation: true },
+};
 
 test.describe("on a small phone", () => {
   test.use(SCREENS.smallPhone);
@@ -88,7 +104,7 @@ test.describe("on a small phone", () => {
     expect(await share()).toBeGreaterThanOrEqual(0.4);
   });
 
-  test("with large text it keeps 40% over the equation, and the first hint takes none", async ({
+  test("with large text it keeps 40% over the equation and a readout, and the first hint takes none", async ({
     page,
   }) => {
     await page.goto("?page=settings");

@@ -30,6 +30,19 @@ test("the turning handle keeps out from under the controls at the top of the boa
   assert.ok(heightUnder(frame.height / 2 - 50) < 0);
 });
 
+test("so does the handle of a corner that lies under them", () => {
+  const scheme = createScheme({ elements: [prism("prism", {})] });
+  const highest = (frame) =>
+    handlesOf(scheme, ["prism"], frame)
+      .filter(({ grip }) => grip)
+      .sort((a, b) => b.anchor[1] - a.anchor[1])[0];
+  const open = frameAt(4);
+  const { anchor } = highest(open);
+  const covered = { ...open, headroom: toScreen(open, anchor)[1] + 10 };
+  assert.ok(toScreen(covered, highest(covered).point)[1] >= covered.headroom + HANDLE_SIZE / 2);
+  assert.deepEqual(highest(covered).anchor, anchor);
+});
+
 test("a puzzle piece only moves and turns, and a locked element has no handles", () => {
   assert.deepEqual(typesAt(prism("prism", {}), 4, "move-turn"), ["move", "rotate"]);
   assert.deepEqual(typesAt({ ...prism("prism", {}), locked: true }, 4), []);

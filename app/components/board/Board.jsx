@@ -158,6 +158,7 @@ export default function Board({
         painted={painted}
         isHeld={Boolean(steps?.get().drag)}
         covered={covered}
+        hasDistances={scheme.overlays.equation}
         hint={props.hint}
       />
       {props.controls?.(frame?.stretch ?? stretchOf(scheme))}

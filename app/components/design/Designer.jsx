@@ -26,6 +26,7 @@ import Spots from "./Spots.jsx";
 import Unjudged from "./Unjudged.jsx";
 
 const TABS = ["prescription", "report", "improve"];
+const SPOTS_SIZES = { report: "full", improve: "plot" };
 const USUAL_GOAL = { varied: USUALLY_VARIED, held: USUALLY_HELD, except: {} };
 
 /** The open scheme's lens, over or beside its prescription, its report and Improve. */
@@ -35,6 +36,7 @@ export default function Designer({ scheme }) {
   const [tab, setTab] = useState("report");
   const [conditions, setConditions] = useState({});
   const [goal, setGoal] = useState(USUAL_GOAL);
+  const [pickedNm, setPickedNm] = useState();
   const [heldReachMm, setHeldReachMm] = useState();
   const { layout, room, onLayout } = useEditorLayout();
   const isAside = layout === "side" || layout === "flanked";
@@ -47,13 +49,15 @@ export default function Designer({ scheme }) {
   const input = useMemo(() => ({ elements: shown, conditions }), [shown, conditions]);
   const { value: found, isFinal } = useComputed("judgeLens", input, { restMs: 0 });
   const judgement = found?.problem ? undefined : found;
+  const shownNm = judgement?.wavelengthsNm.find((nm) => tab === "report" && nm === pickedNm);
 
   // While Improve runs the scale stays, so that the spots are seen to shrink.
   const spots = judgement && (
     <Spots
       judgement={judgement}
+      wavelengthNm={shownNm}
       reachMm={isRunning ? heldReachMm : undefined}
-      size={isRoomy ? "tall" : "plot"}
+      size={isRoomy ? "tall" : SPOTS_SIZES[tab]}
     />
   );
   function improve() {
@@ -84,7 +88,10 @@ export default function Designer({ scheme }) {
         onChange={setConditions}
       />
     );
-    if (tab === "report") return <Report {...{ scheme, judgement, settings }} />;
+    if (tab === "report") {
+      const colour = { shownNm, onPick: setPickedNm };
+      return <Report {...{ scheme, judgement, colour, settings }} spots={!isRoomy && spots} />;
+    }
     return (
       <ImprovePanel
         {...{ rows, judgement, goal, improvement, settings }}

@@ -15,7 +15,6 @@ import Swatch from "../Swatch.jsx";
 import Text from "../Text.jsx";
 import useStyles from "./design.styles.js";
 import Panel from "./Panel.jsx";
-import Spots from "./Spots.jsx";
 
 /** One plot, under its title and over the words on how to read it. `figure` is a `{label, value}`. */
 function Topic({ id, figure, children }) {
@@ -34,30 +33,23 @@ function Topic({ id, figure, children }) {
   );
 }
 
-function SpotsByColour({ judgement }) {
+function SpotColours({ judgement: { wavelengthsNm }, shownNm, onPick }) {
   const styles = useStyles();
-  const [pickedNm, setPickedNm] = useState();
-  const colours = [...judgement.wavelengthsNm].sort((a, b) => a - b);
-  const shownNm = colours.find((nm) => nm === pickedNm);
+  if (wavelengthsNm.length < 2) return null;
   return (
-    <>
-      <Spots judgement={judgement} wavelengthNm={shownNm} size="full" />
-      {colours.length > 1 && (
-        <View role="radiogroup" aria-label={t("design:report.spots.colour")} style={styles.chips}>
-          {[undefined, ...colours].map((nm) => (
-            <Chip
-              key={nm ?? 0}
-              ticks
-              label={nm ? formatAmount(Math.round(nm), "nm") : t("design:report.spots.allColours")}
-              leading={nm && <Swatch nm={nm} />}
-              selected={nm === shownNm}
-              style={styles.chip}
-              onPress={() => setPickedNm(nm)}
-            />
-          ))}
-        </View>
-      )}
-    </>
+    <View role="radiogroup" aria-label={t("design:report.spots.colour")} style={styles.chips}>
+      {[undefined, ...[...wavelengthsNm].sort((a, b) => a - b)].map((nm) => (
+        <Chip
+          key={nm ?? 0}
+          ticks
+          label={nm ? formatAmount(Math.round(nm), "nm") : t("design:report.spots.allColours")}
+          leading={nm && <Swatch nm={nm} />}
+          selected={nm === shownNm}
+          style={styles.chip}
+          onPress={() => onPick(nm)}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -84,7 +76,7 @@ function Contrast({ judgement }) {
 }
 
 /** How good the image is. `settings` are the controls for the conditions. */
-export default function Report({ scheme, judgement, settings }) {
+export default function Report({ scheme, judgement, spots, colour, settings }) {
   const units = useUnits();
   const data = useMemo(() => ({ judgement, units }), [judgement, units]);
   const { curves, airyMm, screenId } = judgement;
@@ -95,7 +87,8 @@ export default function Report({ scheme, judgement, settings }) {
         id="spots"
         figure={{ label: t("design:figures.airyRadius"), value: formatSpot(airyMm) }}
       >
-        <SpotsByColour judgement={judgement} />
+        {spots}
+        <SpotColours judgement={judgement} {...colour} />
       </Topic>
       {screen && <BestFocusButton scheme={scheme} target={screen} />}
       {curves.length > 1 && (

@@ -28,7 +28,13 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   line: { flexDirection: "row", alignItems: "center" },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   number: { width: 0.38 * widths.tab, alignItems: "center" },
-  heading: { paddingVertical: space.sm, paddingRight: space.xs, textAlign: "right" },
+  // A long word may take the padding of the column before it.
+  heading: {
+    marginLeft: -space.xs,
+    paddingVertical: space.sm,
+    paddingRight: space.xs,
+    textAlign: "right",
+  },
   cell: {
     minHeight: sizes.touch,
     justifyContent: "center",
@@ -39,7 +45,7 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
     outlineOffset: -2,
   },
   chosen: { backgroundColor: colors.accentFill, borderColor: colors.accentOutline },
-  right: { textAlign: "right" },
+  right: { marginLeft: -space.xs, textAlign: "right" },
   editor: { flexDirection: "row", alignItems: "flex-end", gap: space.xs },
 
   chips: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },

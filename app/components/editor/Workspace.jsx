@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -12,6 +12,7 @@ import { useSelectionInView } from "../../hooks/editor/useSelectionInView.js";
 import { useMeasure } from "../../hooks/measure/useMeasure.js";
 import { useBoardPicture } from "../../hooks/picture/useBoardPicture.js";
 import { useDiagram } from "../../hooks/textbook/useDiagram.js";
+import { useSolver } from "../../hooks/textbook/useSolver.js";
 import { useHint } from "../../hooks/useHint.js";
 import { selectCanUndo, selectScheme, selectSelection } from "../../store/editorSlice.js";
 import MeasurePanel from "../measure/MeasurePanel.jsx";
@@ -20,9 +21,9 @@ import ReadoutStrip from "../measure/ReadoutStrip.jsx";
 import LazyNote from "../notes/LazyNote.jsx";
 import EquationStrip from "../textbook/EquationStrip.jsx";
 import EditorBoard from "./EditorBoard.jsx";
+import EditorLayout from "./EditorLayout.jsx";
 import EditorPicture from "./EditorPicture.jsx";
-import { LAYOUTS } from "./layouts/index.js";
-import useStyles from "./layouts/layouts.styles.js";
+import useStyles from "./layout.styles.js";
 
 /** Everything under the editor's bar: the board, its readouts and tools, and the panels. */
 export default function Workspace() {
@@ -39,6 +40,7 @@ export default function Workspace() {
 
   const boardRef = useRef(null);
   const diagram = useDiagram({ scheme, rays, selection, boardRef, onTap: measure.board.onTap });
+  const solver = useSolver();
   const { dragged, onShown } = useDraggedScheme(diagram.board.onShown);
   const picture = useBoardPicture(scheme.elements, dragged);
   const hint = useHint("editor", cameBuilt && (isEdited || selection.length > 0));
@@ -56,13 +58,12 @@ export default function Workspace() {
   });
 
   const { layout, room, onLayout } = useEditorLayout();
-  const Layout = LAYOUTS[layout];
   const panel = mode === "select" || selection.length > 0 ? "inspector" : "palette";
 
-  const overlaysPanel = {
-    isOpen: mode === "overlays",
-    toggle: () => setMode(mode === "overlays" ? "build" : "overlays"),
-  };
+  const overlaysPanel = useMemo(() => {
+    const isOpen = mode === "overlays";
+    return { isOpen, toggle: () => setMode(isOpen ? "build" : "overlays") };
+  }, [mode]);
 
   const board = (
     <EditorBoard
@@ -83,7 +84,7 @@ export default function Workspace() {
     />
   );
   const instruments = {
-    measure: <MeasurePanel measure={measure} boardRef={boardRef} />,
+    measure: <MeasurePanel measure={measure} boardRef={boardRef} onAdd={commands.add} />,
     overlays: <OverlaysPanel scheme={scheme} onClose={overlaysPanel.toggle} />,
     note: <LazyNote as="StudioNote" scheme={scheme} />,
   }[mode];
@@ -92,16 +93,22 @@ export default function Workspace() {
     scheme.overlays.equation &&
     scheme.elements.length > 0 &&
     !(instruments && room === "short" && layout === "deck");
+  const shortForm = showsEquation ? "beside" : "line";
+  const form = room === "short" ? shortForm : "large";
   const readouts = (
-    <>
-      {showsEquation && <EquationStrip {...diagram.strip} />}
-      <ReadoutStrip compact={room === "short"} elements={scheme.elements} meter={measure.meter} />
-    </>
+    <View style={form === "beside" && styles.centredRow}>
+      {showsEquation && (
+        <View style={[styles.underBoard, form === "beside" && styles.fill]}>
+          <EquationStrip {...diagram.strip} solver={solver} />
+        </View>
+      )}
+      <ReadoutStrip form={form} elements={scheme.elements} meter={measure.meter} />
+    </View>
   );
   return (
     <View style={styles.workspace} onLayout={onLayout}>
-      <Layout
-        room={room}
+      <EditorLayout
+        {...{ layout, room }}
         showing={instruments ? "instruments" : panel}
         board={board}
         readouts={room !== "cramped" && readouts}

@@ -37,10 +37,20 @@ function Notes({ pictures, hint, style }) {
 }
 
 /** What lies over a board for its `light`. The buttons make way for the magnifier while it `isHeld`. */
-export default memo(function LightControls({ light, painted, isHeld, covered, hint }) {
+export default memo(function LightControls({
+  light,
+  painted,
+  isHeld,
+  covered,
+  hasDistances,
+  hint,
+}) {
   const styles = useStyles();
   const clear = { marginLeft: covered.left, marginRight: covered.right };
   const corner = covered.top ? styles.atFoot : styles.atTop;
+  // Waves always have a note, so it keeps off the foot, where a diagram has its distances.
+  const isNoteAtTop = light === "waves" && hasDistances;
+  const top = covered.top ? { top: covered.top } : styles.besideButtons;
   return (
     <>
       {light === "waves" && (
@@ -49,7 +59,11 @@ export default memo(function LightControls({ light, painted, isHeld, covered, hi
           style={[styles.waveButtons, corner, clear, isHeld && styles.away]}
         />
       )}
-      <Notes pictures={painted.pictures} hint={hint} style={clear} />
+      <Notes
+        pictures={painted.pictures}
+        hint={hint}
+        style={isNoteAtTop ? top : [styles.overScale, clear]}
+      />
     </>
   );
 });

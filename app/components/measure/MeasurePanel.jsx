@@ -28,14 +28,14 @@ const TOOLS = {
 };
 
 /** The instruments, one at a time. It fills its parent; `measure` comes from useMeasure. */
-export default function MeasurePanel({ measure, boardRef }) {
+export default function MeasurePanel({ measure, boardRef, onAdd }) {
   const styles = useStyles();
   const { Tool } = TOOLS[measure.tool];
   return (
     <View style={styles.fill}>
       <ToolTabs tools={TOOLS} value={measure.tool} onChange={measure.setTool} />
       <View role="tabpanel" aria-label={t(`measure:tools.${measure.tool}`)} style={styles.fill}>
-        <Tool {...measure} boardRef={boardRef} />
+        <Tool {...measure} {...{ boardRef, onAdd }} />
       </View>
     </View>
   );

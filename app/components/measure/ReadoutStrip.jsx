@@ -14,8 +14,11 @@ import useStyles from "./measure.styles.js";
 const valueOn = (detector, readings) =>
   detector.enabled ? formatIntensity(hitOn(detector, readings)) : t("measure:readouts.off");
 
-/** What each detector receives, as a part of one source's light. Without detectors, nothing. */
-export default memo(function ReadoutStrip({ elements, meter, compact }) {
+/**
+ * What each detector receives, as a part of one source's light. Without detectors, nothing. Its `form`
+ * is "large", one low "line", or narrow to stand "beside" something.
+ */
+export default memo(function ReadoutStrip({ elements, meter, form = "large" }) {
   const styles = useStyles();
   const readouts = useMemo(
     () =>
@@ -40,7 +43,7 @@ export default memo(function ReadoutStrip({ elements, meter, compact }) {
       aria-label={t("measure:readouts.name")}
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
+      style={[styles.strip, form === "beside" && styles.stripBeside]}
       contentContainerStyle={styles.readouts}
     >
       {readouts.map((readout, i) => (
@@ -48,9 +51,14 @@ export default memo(function ReadoutStrip({ elements, meter, compact }) {
           key={i}
           {...readout}
           inStrip
-          large={!compact}
+          large={form === "large"}
           rough={isRough}
-          style={[styles.readout, compact && styles.readoutInLine, i > 0 && styles.laterReadout]}
+          style={[
+            styles.readout,
+            form === "line" && styles.readoutInLine,
+            form === "beside" && styles.readoutBeside,
+            i > 0 && styles.laterReadout,
+          ]}
         />
       ))}
     </ScrollView>

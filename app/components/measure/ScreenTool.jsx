@@ -4,6 +4,7 @@ import { useDispatch } from "react-redux";
 import { spectrumPlot } from "../../../modules/drawing/index.js";
 import { patternToCsv } from "../../../modules/instruments/index.js";
 import { elementName } from "../../../modules/kinds/index.js";
+import { findPreset } from "../../../modules/studio/index.js";
 import { formatAmount, formatShare, t } from "../../../modules/text/index.js";
 import { useProfile } from "../../hooks/measure/useProfile.js";
 import { useTarget } from "../../hooks/measure/useTarget.js";
@@ -124,7 +125,7 @@ function TargetProfile({ scheme, meter, targets, target }) {
 }
 
 /** The light that lands on a screen or detector, and where the rest of it went. */
-export default function ScreenTool({ scheme, meter }) {
+export default function ScreenTool({ scheme, meter, onAdd }) {
   const { targets, target } = useTarget(scheme.elements);
   if (!target) {
     return (
@@ -132,6 +133,12 @@ export default function ScreenTool({ scheme, meter }) {
         title={t("measure:profile.empty.title")}
         message={t("measure:profile.empty.message")}
       >
+        <Button
+          compact
+          icon="add"
+          label={t("picture:remedies.screen")}
+          onPress={() => onAdd(findPreset("screen").element)}
+        />
         <LightBudget meter={meter} />
       </Guidance>
     );

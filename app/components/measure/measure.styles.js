@@ -53,6 +53,7 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
   metricLabel: { flexShrink: 1 },
   swatch: { width: space.sm, height: space.sm, borderRadius: radii.pill },
   strip: { flexGrow: 0, flexShrink: 0, outlineOffset: -2 },
+  stripBeside: { maxWidth: "32%" },
   readouts: { flexGrow: 1, paddingVertical: space.hair },
   readout: {
     flexGrow: 1,
@@ -66,6 +67,7 @@ export default themedStyles(({ colors, formFactor, radii, sizes, space, wide, wi
     gap: space.sm,
     paddingHorizontal: space.md,
   },
+  readoutBeside: { minWidth: widths.tab, paddingHorizontal: space.xs },
   readoutLabel: { maxWidth: widths.readout },
   laterReadout: { borderLeftWidth: 1, borderLeftColor: colors.border },
   law: {

@@ -14,14 +14,14 @@ export default function PresentedReadings({
   isHidden,
 }) {
   const styles = useStyles();
-  const isCompact = useTheme().formFactor === "phone";
+  const form = useTheme().formFactor === "phone" ? "line" : "large";
   const [height, setHeight] = useState(0);
   return (
     <View
       style={isHidden && { height }}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      {!isHidden && <ReadoutStrip elements={elements} meter={meter} compact={isCompact} />}
+      {!isHidden && <ReadoutStrip elements={elements} meter={meter} form={form} />}
       {!isHidden && overlays.equation && (
         <View style={styles.equation}>
           <EquationStrip {...strip} onHide={undefined} />

@@ -14,12 +14,12 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => ({
   recorded: { borderBottomWidth: 1, borderBottomColor: colors.border },
   next: { borderRadius: radii.dial, backgroundColor: colors.accentFill },
   number: {
-    width: Math.max(0.62 * widths.tab, sizes.touch),
+    width: Math.max(0.72 * widths.tab, sizes.touch),
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: space.xs,
   },
-  cell: { flexGrow: 1, width: widths.tab + space.hair, alignItems: "flex-end" },
+  cell: { flexGrow: 1, width: widths.tab - space.hair, alignItems: "flex-end" },
   heading: { textAlign: "right" },
   action: { minHeight: sizes.touch, justifyContent: "space-between", outlineOffset: -2 },
 

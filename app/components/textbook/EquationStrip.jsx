@@ -124,7 +124,11 @@ export default memo(function EquationStrip({
           style={styles.summary}
           onPress={() => setOpen(true)}
         >
-          <WorkingSummary working={working} live={live} />
+          <WorkingSummary
+            working={working}
+            live={live}
+            isTypable={Boolean(solver && working.basis)}
+          />
         </Touchable>
       ) : (
         <>

@@ -52,7 +52,7 @@ function Findings({ working, live }) {
  * A Working in two lines: its main equation in symbols and in numbers, and what follows from it. The
  * signal `live` holds its latest form.
  */
-export default function WorkingSummary({ working, live }) {
+export default function WorkingSummary({ working, live, isTypable }) {
   const styles = useStyles();
   const { fraction, findings } = useStripHeights();
   const { scale, measure } = useShrinkToFit();
@@ -68,7 +68,11 @@ export default function WorkingSummary({ working, live }) {
           <Equation isFilled {...main} />
         </View>
         <Equation {...main} />
-        <Icon name="information-circle-outline" tone="faint" small />
+        <Icon
+          name={isTypable ? "create-outline" : "information-circle-outline"}
+          tone="faint"
+          small
+        />
       </View>
       <View style={[styles.line, styles.findings, findings]}>
         <Findings working={working} live={live} />

@@ -1,35 +1,18 @@
 import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
-import { OVERLAY_FIELDS } from "../../../modules/scheme/index.js";
-import { say, t } from "../../../modules/text/index.js";
+import { t } from "../../../modules/text/index.js";
 import { useTrace } from "../../hooks/board/useTrace.js";
 import { useMovableElements } from "../../hooks/board/useMovableElements.js";
 import { useMeter } from "../../hooks/measure/useMeter.js";
 import { useDiagram } from "../../hooks/textbook/useDiagram.js";
+import { nextLightButton } from "../../utils/board/nextLightButton.js";
 import Board from "../board/Board.jsx";
 import Button from "../Button.jsx";
 import IconButton from "../IconButton.jsx";
 import EquationStrip from "../textbook/EquationStrip.jsx";
 import useStyles from "./viewer.styles.js";
 import ViewWithTools from "./ViewWithTools.jsx";
-
-/** One button for Rays, Glow and Waves in turn. The board's own switch would cover a small picture. */
-function LightButton({ light, onChange }) {
-  const { label, choices } = OVERLAY_FIELDS.light;
-  const ids = Object.keys(choices);
-  const value = say(choices[light]);
-  return (
-    <Button
-      compact
-      ticks
-      icon="sunny-outline"
-      label={value}
-      aria-label={t("common:labelled", { label: say(label), value })}
-      onPress={() => onChange(ids[(ids.indexOf(light) + 1) % ids.length])}
-    />
-  );
-}
 
 /** A scheme on a board, with its live equation. Given `onElements`, its elements can be moved and turned. */
 export default function FlatView({ scheme, onElements }) {
@@ -50,7 +33,7 @@ export default function FlatView({ scheme, onElements }) {
   );
   const tools = (
     <>
-      <LightButton light={light} onChange={setLight} />
+      <Button compact ticks icon="sunny-outline" {...nextLightButton(light, setLight)} />
       <IconButton
         label={t("viewer:tools.resetView")}
         icon="scan-outline"

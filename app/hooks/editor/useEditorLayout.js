@@ -17,7 +17,7 @@ function layoutOf({ wide, widths }, { width, height }) {
 
 /**
  * How the editor uses its room; give `onLayout` to the view that it fills. `layout` is an id in
- * components/editor/layouts. `room` is "tall", "short", or "cramped" while a keyboard is on screen.
+ * EditorLayout. `room` is "tall", "short", or "cramped" while a keyboard is on screen.
  */
 export function useEditorLayout() {
   const { keyboard } = useServices();

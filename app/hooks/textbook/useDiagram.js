@@ -8,7 +8,6 @@ import { t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { overlaysChanged } from "../../store/editorSlice.js";
 import { createSignal } from "../../utils/signals.js";
-import { useSolver } from "./useSolver.js";
 
 /**
  * Ties the open scheme's board to its `<EquationStrip>`, and gives the props of each. A tap on the
@@ -18,7 +17,6 @@ export function useDiagram({ scheme: { overlays }, rays, selection, boardRef, on
   const dispatch = useDispatch();
   const { notify } = useMessages();
   const [shown] = useState(() => createSignal(null));
-  const solver = useSolver();
 
   const onHide = useCallback(() => {
     dispatch(overlaysChanged({ equation: false }));
@@ -40,7 +38,6 @@ export function useDiagram({ scheme: { overlays }, rays, selection, boardRef, on
       shown,
       showsNormals: overlays.normals,
       selectedId: selection[0],
-      solver,
       onHide,
     },
   };

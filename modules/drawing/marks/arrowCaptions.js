@@ -11,9 +11,10 @@ import { POINTER_RADIUS } from "./pointers.js";
 const GAP = 15;
 const PAST_HANDLE = 22;
 const ASIDE = 15;
+const MOST_RAISE = 6 * GAP;
 const MOST_SEGMENTS_READ = 40;
 const MOST_PARTS_AVOIDED = 8;
-const COSTS = { aside: 1, onPart: 2, onRay: 3, shortened: 3.5, covered: 8 };
+const COSTS = { aside: 1, raised: 2, onRay: 3, shortened: 3.5, onPart: 5, covered: 8 };
 
 function imageName({ isReal, magnification }, withSize) {
   if (!withSize || !magnification) return t(isReal ? "board:images.real" : "board:images.virtual");
@@ -32,6 +33,15 @@ function placesBy({ point, foot }, frame) {
   const [footX, footY] = toScreen(frame, foot ?? point);
   const overFoot = (extra) => [footX, footY - gap - extra];
   return hangs ? [beyond(0), overFoot(0), overFoot(PAST_HANDLE)] : [beyond(0), beyond(PAST_HANDLE)];
+}
+
+/** Over the tops of the `parts`, for a caption that is too long to stand between them. */
+function placesOver(parts, { point, foot }, frame) {
+  const [x, y] = toScreen(frame, foot ?? point);
+  const gap = (GAP * frame.textScale) / 1.5;
+  return parts
+    .map(({ top }) => [x, top - gap, COSTS.raised])
+    .filter((at) => at[1] < y && y - at[1] < MOST_RAISE && at[1] > frame.headroom + gap);
 }
 
 function placesByPointer({ at: [x, y] }, frame) {
@@ -76,9 +86,9 @@ function settingsOf(names, places, frame) {
   const anchors = { middle: 0, end: -ASIDE, start: ASIDE };
   return names.flatMap((name, shortening) =>
     Object.entries(anchors).flatMap(([anchor, shift]) =>
-      places.map(([x, y]) => ({
+      places.map(([x, y, cost = 0]) => ({
         shape: keptInside(frame, text(frame, [x + shift, y], name, { fontSize: 11, anchor })),
-        cost: shortening * COSTS.shortened + (shift ? COSTS.aside : 0),
+        cost: cost + shortening * COSTS.shortened + (shift ? COSTS.aside : 0),
       })),
     ),
   );
@@ -87,8 +97,13 @@ function settingsOf(names, places, frame) {
 /** Text shapes for the `images`, for the `pointers` to them and for each Object, clear of `covered` boxes. */
 export function arrowCaptions({ images, pointers, rays, withSize, covered }, frame) {
   const namesOf = (image) => [...new Set([imageName(image, withSize), imageName(image, false)])];
+  const parts = boxesOfParts(rays.elements, frame);
+  function placesOf(image) {
+    const near = placesBy(image, frame);
+    return near.length > 0 ? [...near, ...placesOver(parts, image, frame)] : [];
+  }
   const captions = [
-    ...images.map((image) => [namesOf(image), placesBy(image, frame)]),
+    ...images.map((image) => [namesOf(image), placesOf(image)]),
     ...pointers.map((it) => [namesOf(it.image), placesByPointer(it, frame)]),
     ...rays.elements
       .filter((it) => it.enabled && isObject(it) && !it.props.atInfinity)
@@ -97,7 +112,6 @@ export function arrowCaptions({ images, pointers, rays, withSize, covered }, fra
         placesBy({ point: tipOf(it), foot: originOf(it) }, frame),
       ]),
   ];
-  const parts = boxesOfParts(rays.elements, frame);
   const shapes = [];
   for (const [names, places] of captions) {
     const taken = shapes.map(textBox);

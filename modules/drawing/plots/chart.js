@@ -1,5 +1,6 @@
 import { formatFixed, shownUnit, t } from "../../text/index.js";
 import { roundStep } from "../grid.js";
+import { keptInside } from "../marks/pen.js";
 import { circle, polyline, polylines, text } from "../shapes.js";
 
 const FONT_SIZE = 11;
@@ -90,7 +91,7 @@ export function createChart(frame, { title, ...axes }) {
     ),
     ...rows.map(({ value, name }) => caption([left - 6, y.place(value)], name, "end")),
     ...columns.map(({ value, name }) =>
-      caption([x.place(value), bottom + 11 * textScale], name, "middle"),
+      keptInside(frame, caption([x.place(value), bottom + 11 * textScale], name, "middle")),
     ),
     caption([10, 12 * textScale], title, "start"),
   ];

@@ -1,4 +1,4 @@
-import { themedStyles } from "../../../hooks/themedStyles.js";
+import { themedStyles } from "../../hooks/themedStyles.js";
 
 export default themedStyles(({ colors, radii, sizes, space, widths }) => {
   // The palette and the inspector get one height, so that the board holds still as they swap.
@@ -17,11 +17,15 @@ export default themedStyles(({ colors, radii, sizes, space, widths }) => {
       borderColor: colors.border,
       backgroundColor: colors.card,
     },
-    wide: { width: widths.inspector },
+    wide: { width: widths.inspector, maxWidth: "50%" },
     narrow: { width: widths.palette },
-    tray: { height: "38%", flexDirection: "row", gap: space.sm, paddingBottom: space.sm },
-    spacedDock: { paddingTop: space.sm, paddingBottom: space.hair },
-    dockRow: { flexDirection: "row", alignItems: "center" },
+    wrapped: { flexWrap: "wrap", rowGap: 0 },
+    overTray: { width: "100%", height: "62%" },
+    inTray: { flexGrow: 1, width: "40%", height: "38%" },
+    underBoard: { marginTop: 2 * space.hair },
+    spacedDock: { paddingTop: 2 * space.hair, paddingBottom: space.hair },
+    closeDock: { marginTop: -2 * space.hair },
+    centredRow: { flexDirection: "row", alignItems: "center" },
 
     short: deckOf(4),
     tall: deckOf(5),
