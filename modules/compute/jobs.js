@@ -1,5 +1,5 @@
 import { improveLens, judgeLens } from "../design/index.js";
-import { traceAndPaint } from "../drawing/index.js";
+import { drawSchemeInSlices, traceAndPaint } from "../drawing/index.js";
 import { SEGMENTS_PER_SLICE, traceInSlices } from "../engine/index.js";
 import {
   findBestFocus,
@@ -23,6 +23,7 @@ import { makeWorksheet, printableOf } from "../worksheet/index.js";
 export const JOBS = {
   trace: ({ elements }) => traceInSlices(elements, SEGMENTS_PER_SLICE),
   rayShapes: traceAndPaint,
+  drawScheme: ({ scheme, ...options }) => drawSchemeInSlices(scheme, options),
   paintLight,
   sweep: ({ elements, choices }, report) => sweep(elements, planSweep(elements, choices), report),
   measure: ({ elements, ...options }) => measureInSlices(elements, options),

@@ -1,4 +1,6 @@
-import { traceRays } from "../engine/index.js";
+import { runToEnd } from "../basics/index.js";
+import { SEGMENTS_PER_SLICE, traceInSlices, traceRays } from "../engine/index.js";
+import { searchAhead } from "../instruments/index.js";
 import { shapesOverLight, shapesUnderLight, stackElements } from "./elements/index.js";
 import { fitView } from "./fit.js";
 import { createFrame } from "./frame.js";
@@ -6,7 +8,7 @@ import { SCALE_BAR_ROOM, scaleBarShapes } from "./grid.js";
 import { annotationShapes, overlayShapes } from "./marks/index.js";
 import { lightOn, paintedNoteShapes, paintedShapes } from "./painted.js";
 import { PICTURE_BUDGET } from "./rays/budgets.js";
-import { rayShapes } from "./rays/index.js";
+import { paintRays } from "./rays/index.js";
 import { wavelengthLabelShapes } from "./rays/wavelengthLabels.js";
 import { stretchShapes } from "./stretch.js";
 
@@ -46,16 +48,27 @@ const fittedView = (scheme, options, rays) =>
  *   labels             false leaves out all text, as a thumbnail must
  *   wavelengthLabels   true names the colours of the rays
  */
-export function drawScheme(scheme, options) {
+export const drawScheme = (scheme, options) => runToEnd(drawSchemeInSlices(scheme, options));
+
+/** The same as a generator, which pauses between the layers. */
+export function* drawSchemeInSlices(scheme, options) {
   const { budget = PICTURE_BUDGET, labels = true, wavelengthLabels, readings, painted } = options;
-  const rays = options.rays ?? traceRays(scheme.elements, { budget });
+  const rays =
+    options.rays ?? (yield* traceInSlices(scheme.elements, SEGMENTS_PER_SLICE, { budget }));
+  if (!rays.isPartial) yield* searchAhead(scheme);
   const view = options.view ?? painted?.frame ?? fittedView(scheme, options, rays);
   const frame = createFrame({ ...options, view, light: painted?.frame.light });
-  const stack = stackElements(scheme.elements);
+  const light = painted ? paintedShapes(painted, frame) : yield* paintRays(scheme, rays, frame);
+  const [under, over] = [[], []];
+  for (const element of stackElements(scheme.elements)) {
+    under.push(...shapesUnderLight(element, frame));
+    over.push(...shapesOverLight(element, frame));
+    yield;
+  }
   const shapes = [
-    ...stack.flatMap((element) => shapesUnderLight(element, frame)),
-    ...(painted ? paintedShapes(painted, frame) : rayShapes(scheme, rays, frame)),
-    ...stack.flatMap((element) => shapesOverLight(element, frame)),
+    ...under,
+    ...light,
+    ...over,
     ...captionedOverlays(scheme, rays, frame, { wavelengthLabels, readings }),
     ...notesOf(scheme, frame),
     ...paintedNoteShapes(painted?.notes ?? [], frame, roomBelow(options)),

@@ -1,7 +1,7 @@
 import { clamp } from "../basics/index.js";
 import { BEGAN, ENDED, startsGlow } from "../engine/index.js";
 import { landmarksOfOverlays } from "../instruments/index.js";
-import { isEye, isObject, outlinePointsOf } from "../kinds/index.js";
+import { boxCornersOf, isEye, isObject } from "../kinds/index.js";
 import { clampZoom, createFrame, fromScreen, isOnScreen, toScreen } from "./frame.js";
 import { annotationShapes } from "./marks/index.js";
 import { textBox } from "./shapes.js";
@@ -24,7 +24,7 @@ const FOLLOWING_IMAGES = ["image", "imageFoot", "seen"];
 
 const spot = (point, room = 0) => ({ point, room: [[room, room], [room, room]] }); // prettier-ignore
 
-const elementSpots = (element, room) => outlinePointsOf(element).map((point) => spot(point, room));
+const elementSpots = (element, room) => boxCornersOf(element).map((point) => spot(point, room));
 
 function extent(spots, axis, zoom, mostRoom) {
   let [low, high] = [Infinity, -Infinity];
@@ -79,10 +79,12 @@ function markSpots({ scheme, rays, landmarks }, parts, symbolScale) {
   const wanted = landmarks
     ? [...shown, ...landmarks]
     : shown.filter(({ kind }) => kind === "image" || showsFoci);
-  const mostSpans = landmarks ? MARK.mostSpansIfAsked : MARK.mostSpans;
+  const mostMm = spanOf(parts) * (landmarks ? MARK.mostSpansIfAsked : MARK.mostSpans);
+  const [across, up] = [0, 1].map((axis) => extent(parts, axis, 1, 0));
+  const corners = ["low", "high"].map((end) => spot([across[end], up[end]]));
   return wanted
     .map(({ point }) => spot(point, MARK.room * symbolScale))
-    .filter((mark) => spanOf([...parts, mark]) <= mostSpans * spanOf(parts));
+    .filter((mark) => spanOf([...corners, mark]) <= mostMm);
 }
 
 /** The same spots with room for the lines of u and v. A tall picture has as much above, to centre the axis. */

@@ -5,7 +5,12 @@
 //   shapesToSvg(drawScheme(scheme, {width, height, palette}), {width, height})
 
 export { lightColor, linearRgb, mixedRgb, VISIBLE_NM, wavelengthRgb } from "./colour.js";
-export { captionedOverlays, drawScheme, paintRequestFor } from "./drawScheme.js";
+export {
+  captionedOverlays,
+  drawScheme,
+  drawSchemeInSlices,
+  paintRequestFor,
+} from "./drawScheme.js";
 export { lockBadge } from "./elements/badges.js";
 export {
   elementShapes,

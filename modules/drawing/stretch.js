@@ -1,6 +1,6 @@
 // Heights can be drawn at a larger scale than lengths, as books draw a telescope.
 import { memoized, sinDeg, spreadOf } from "../basics/index.js";
-import { hasOpticalAxis, isBlock, isDiffractor, outlinePointsOf } from "../kinds/index.js";
+import { boxCornersOf, hasOpticalAxis, isBlock, isDiffractor } from "../kinds/index.js";
 import { formatNumber, t } from "../text/index.js";
 import { plated, text } from "./shapes.js";
 
@@ -13,7 +13,7 @@ const SHORTEST_UNREADABLE_MM = 500;
 const MOST_TILT = sinDeg(10);
 
 const sizeOf = memoized((elements) => {
-  const points = elements.flatMap(outlinePointsOf);
+  const points = elements.flatMap(boxCornersOf);
   const [lengthMm, heightMm] = [0, 1].map((axis) => spreadOf(points.map((point) => point[axis])));
   return { lengthMm, thinness: heightMm > 0 ? lengthMm / heightMm : 0 };
 });

@@ -23,7 +23,7 @@ import {
   zoomsOf,
   zoomToward,
 } from "../drawing/index.js";
-import { isLens, isObject, isSource, outlineOf, worldOutlineOf } from "../kinds/index.js";
+import { boxCornersOf, isLens, isObject, isSource, outlineOf } from "../kinds/index.js";
 import { gripsOf } from "./grips.js";
 import { anchorsOf, centreOf, movableItems } from "./moves.js";
 
@@ -169,7 +169,7 @@ function groupHandles(items, frame, mode) {
   const [x, y] = centreOf(items);
   const move = plainHandle("move", [x, y]);
   if (mode === "move") return [move];
-  const outline = [...anchorsOf(items), ...items.elements.flatMap(worldOutlineOf).flat()];
+  const outline = [...anchorsOf(items), ...items.elements.flatMap(boxCornersOf)];
   const around = outline.map((point) => plus(point, [-x, -y]));
   return [turnHandle({ x, y, angleDeg: 0 }, around, ABOVE_FIRST, [move], frame, mode), move];
 }

@@ -3,7 +3,7 @@
 
 export { annotationReading, annotationValue, isAdrift } from "./annotations.js";
 export { followAttachments } from "./attachments/follow.js";
-export { landmarksOfOverlays, landmarksOfReport } from "./attachments/landmarks.js";
+export { landmarksOfOverlays, landmarksOfReport, searchAhead } from "./attachments/landmarks.js";
 export { across, footOn, liesAlong, pointOn } from "./axes.js";
 export { findConstruction } from "./images/construction.js";
 export { imagesOf, imagingOf, mainStagesOf, stagesToShow } from "./images/imaging.js";

@@ -1,30 +1,38 @@
-import { memoized, middleItem, turnDeg, withValueAt } from "../basics/index.js";
+import { clamp, memoized, middleItem, turnDeg, withValueAt } from "../basics/index.js";
 import { traceRays } from "../engine/index.js";
-import { isSource } from "../kinds/index.js";
+import { faceCountOf, isSource } from "../kinds/index.js";
 import { headingOf, pathFrom } from "./paths.js";
 
 /** The brightest path is traced first, so a small budget loses nothing of it. */
-const ONE_PATH_BUDGET = 2000;
+const BUDGET = { timesFaces: 400_000, least: 100, most: 2000 };
 
 const withoutGlow = (element) =>
   element.props.fluorescent ? withValueAt(element, ["props", "quantumYield"], 0) : element;
 
 // Several readings are usually taken from one ray.
-const tracesOf = memoized(() => new Map());
+const benchOf = memoized((elements) => ({
+  others: elements.filter((element) => !isSource(element)).map(withoutGlow),
+  traces: new Map(),
+}));
 
-/** The middle ray of a source, in one wavelength, with every other source off. */
+/** The few rays of one source, with every other source off. */
+export function traceAlone(source, elements, mostSegments = BUDGET.most) {
+  const [{ others, traces }, key] = [benchOf(elements), JSON.stringify(source)];
+  if (!traces.has(key)) {
+    const budget = clamp(BUDGET.timesFaces / faceCountOf(others), BUDGET.least, mostSegments);
+    traces.set(key, traceRays([source, ...others], { budget }));
+  }
+  return traces.get(key);
+}
+
+/** The same for the middle ray of a source, in one wavelength. */
 export function traceOneRay(
   source,
   elements,
   wavelengthNm = middleItem(source.props.wavelengthsNm),
 ) {
   const props = { ...source.props, wavelengthsNm: [wavelengthNm], rayCount: 1 };
-  const [traces, key] = [tracesOf(elements), JSON.stringify({ ...source, props })];
-  if (!traces.has(key)) {
-    const others = elements.filter((element) => !isSource(element)).map(withoutGlow);
-    traces.set(key, traceRays([{ ...source, props }, ...others], { budget: ONE_PATH_BUDGET }));
-  }
-  return traces.get(key);
+  return traceAlone({ ...source, props }, elements);
 }
 
 /** How far such a ray is turned, on its brightest path unless another is given. */

@@ -2,6 +2,7 @@ import {
   between,
   directionOf,
   distance,
+  legsOf,
   nearest,
   nearestFraction,
   originOf,
@@ -11,10 +12,10 @@ import {
   toWorld,
 } from "../basics/index.js";
 import { endOf, endsOf, startOf } from "../engine/index.js";
-import { sampleCurve, shapeOf } from "../kinds/index.js";
+import { sampleCurve } from "../kinds/index.js";
 import { placeOf } from "./attachments/follow.js";
 import { landmarksOfOverlays } from "./attachments/landmarks.js";
-import { cornersOf, onFace } from "./attachments/outlines.js";
+import { cornersOf, facesNear, onFace } from "./attachments/outlines.js";
 import { toHit, toRay } from "./attachments/rays.js";
 import { findIncidences } from "./incidences.js";
 import { nearestSegment } from "./probe/probe.js";
@@ -36,8 +37,8 @@ const marked = ({ scheme, rays, landmarks = [] }) => [
   ...landmarks,
 ];
 
-function meetings({ scheme, rays, segment }) {
-  const corners = scheme.elements.flatMap(cornersOf);
+function meetings({ faces, rays, segment }) {
+  const corners = faces.flatMap(cornersOf);
   if (segment < 0) return corners;
   const [start, end] = [rays.parent[segment], segment].map((i) => i >= 0 && toHit(rays, i));
   return [
@@ -66,14 +67,11 @@ function onRay({ rays, segment, partAlong }) {
   return { kind: "ray", point: between(...ends, part), attachment: toRay(rays, segment, part) };
 }
 
-const onFaces = ({ scheme, partAlong }) =>
-  scheme.elements.flatMap((element) =>
-    shapeOf(element).curves.flatMap((curve, index) => {
-      const run = sampleCurve(curve).map((point) => toWorld(element, point));
-      return run.slice(1).map((to, i) => {
-        const point = between(run[i], to, partAlong(run[i], to));
-        return { point, landmark: () => onFace(element, index, point) };
-      });
+const onFaces = ({ faces, partAlong }) =>
+  faces.flatMap((face) =>
+    legsOf(sampleCurve(face.curve).map((point) => toWorld(face.element, point))).map((leg) => {
+      const point = between(...leg, partAlong(...leg));
+      return { point, landmark: () => onFace(face, point) };
     }),
   );
 
@@ -104,6 +102,7 @@ export function snapPoint(point, { stretch = 1, ...board }) {
   const scene = {
     ...board,
     stretch,
+    faces: facesNear(scheme.elements, point, reachMm),
     segment: nearestSegment(brightest, point, reachMm, stretch),
     partAlong: (from, to) => nearestFraction(...asSeen(from), ...asSeen(to), ...asSeen(point)),
   };

@@ -2,7 +2,7 @@ import { memoized, toWorld } from "../basics/index.js";
 import { fieldProblem } from "./fields/checks.js";
 import { fillFields, hasFields } from "./fields/fallbacks.js";
 import * as field from "./fields/types.js";
-import { sampleCurve } from "./geometry/curves.js";
+import { sampleCurves } from "./geometry/curves.js";
 import { ELEMENT_LIMITS } from "./limits.js";
 import { KINDS, modeOf } from "./table/index.js";
 
@@ -75,7 +75,7 @@ export const shapeOf = (element) => modeOf(element).shape(element.props);
 /** Runs of [u, v] points: one closed run for a body, and an open run for each curve of a sheet. */
 export function outlineOf(element) {
   const { isBody, curves } = shapeOf(element);
-  const runs = curves.map(sampleCurve);
+  const runs = sampleCurves(curves);
   return isBody ? [runs.flatMap((points) => points.slice(0, -1))] : runs;
 }
 

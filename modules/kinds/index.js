@@ -45,6 +45,7 @@ export {
 export { ELEMENT_LIMITS, TIE_MM } from "./limits.js";
 export { elementLabel, elementName, keepingNumbers, varietyOf } from "./names.js";
 export { ROLE } from "./roles.js";
+export { boxCornersOf, faceCountOf } from "./sizes.js";
 export { entryFor, KIND_NAMES, KINDS, modeOf } from "./table/index.js";
 export { hasShapedFaces, lensWidthMm } from "./table/lens.js";
 export { gradedIndex, gradedSlope, gradeRangeOf } from "./table/medium.js";

@@ -19,11 +19,17 @@ function* measured(quantity, bench) {
 
 function* valueOf(formula, bench) {
   if (typeof formula === "number") return formula;
-  if (isMeasure(formula)) return orNull(readMeasure(formula, bench));
+  if (isMeasure(formula)) {
+    yield;
+    return orNull(readMeasure(formula, bench));
+  }
   if (!isOperation(formula)) {
     const known = knownValuesOf(bench.elements);
     const key = JSON.stringify([formula, bench.signConvention, bench.isDraft]);
-    if (!known.has(key)) known.set(key, orNull(yield* measured(formula, bench)));
+    if (!known.has(key)) {
+      known.set(key, orNull(yield* measured(formula, bench)));
+      if (formula[0] !== PARAMETER) yield;
+    }
     return known.get(key);
   }
   const [name, ...parts] = formula;

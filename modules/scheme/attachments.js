@@ -11,7 +11,7 @@ import { LIMITS } from "./limits.js";
  */
 
 /** For each kind, how many elements it may name. */
-const ID_COUNTS = {
+export const ATTACHMENT_ID_COUNTS = {
   centre: [1],
   outline: [1],
   focus: [1],
@@ -31,7 +31,7 @@ export function attachmentsSchema(count) {
     v.optional(v.pipe(v.number(), v.minValue(least), v.maxValue(most)));
   const attachment = v.pipe(
     v.object({
-      to: v.picklist(Object.keys(ID_COUNTS)),
+      to: v.picklist(Object.keys(ATTACHMENT_ID_COUNTS)),
       ids: v.array(v.pipe(v.string(), v.maxLength(LIMITS.idLength))),
       index: whole,
       ray: whole,
@@ -42,7 +42,7 @@ export function attachmentsSchema(count) {
       distanceMm: v.optional(v.pipe(v.number(), v.finite())),
       isLost: v.optional(v.boolean()),
     }),
-    v.check(({ to, ids }) => ID_COUNTS[to].includes(ids.length)),
+    v.check(({ to, ids }) => ATTACHMENT_ID_COUNTS[to].includes(ids.length)),
   );
   return v.pipe(v.array(v.nullable(attachment)), v.length(count));
 }

@@ -1,6 +1,6 @@
 // What a scheme holds beside its elements, and the files and links that carry it.
 // docs/reference/scheme-format.md describes the format.
-export { reattached, withAttachments, withPointAt } from "./attachments.js";
+export { ATTACHMENT_ID_COUNTS, reattached, withAttachments, withPointAt } from "./attachments.js";
 export { createScheme, elementAt, itemsOf } from "./defaults.js";
 export {
   ANNOTATION_POINTS,

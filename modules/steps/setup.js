@@ -1,6 +1,6 @@
-import { memoized, spreadOf } from "../basics/index.js";
+import { memoized, originOf, spreadOf } from "../basics/index.js";
 import { imagesOf } from "../instruments/index.js";
-import { worldOutlineOf } from "../kinds/index.js";
+import { boxCornersOf } from "../kinds/index.js";
 import { withValues } from "./controls/controls.js";
 
 const MARGIN = 0.15;
@@ -29,14 +29,7 @@ export const boundsOf = memoized((step) => {
   const parts = [step, revealedSetup(step)]
     .flatMap(extremesOf)
     .flatMap(({ elements }) => elements)
-    .flatMap((element) =>
-      cornersAround(
-        worldOutlineOf(element)
-          .flat()
-          .concat([[element.x, element.y]]),
-        0,
-      ),
-    );
+    .flatMap((element) => [originOf(element), ...boxCornersOf(element)]);
   const images = imagesOf(revealedSetup(step).scheme.elements)
     .map(({ x, y }) => [x, y])
     .filter((image) => spanOf([...parts, image]) < FURTHEST_IMAGE_SPANS * spanOf(parts));

@@ -42,13 +42,13 @@ export const isRange = (from, to) =>
 
 /**
  * A whole plan from whichever of `{elementId, numberId, readingId, from, to, steps}` are chosen,
- * along with the `numbers` and `readings` to choose from; null if there is nothing to read. The
+ * along with the `numbers` and `readings` to choose from; null if there is nothing to read or vary. The
  * choices may also give the `signConvention`, and the `annotations` whose rulers can be read.
  */
 export function planSweep(elements, choices) {
   const { annotations = [], signConvention } = choices;
   const readings = readingsOf(elements, annotations);
-  if (readings.length === 0) return null;
+  if (readings.length === 0 || elements.length === 0) return null;
   const element =
     elements.find(({ id }) => id === choices.elementId) ??
     elements.find((other) => !isSource(other)) ??

@@ -1,10 +1,10 @@
 import { createPacer, groupBy } from "../basics/index.js";
-import { readQuantities } from "../quantities/index.js";
 import { judge, rightAnswer } from "../steps/index.js";
 import { alphabetically, phrase } from "../text/index.js";
 import { answerTo, SHOWN } from "./answers.js";
 import { PUZZLE_RULES } from "./puzzles.js";
 import { questionsOf, variantCount } from "./questions.js";
+import { createReader } from "./readers.js";
 
 /**
  * A Verdict of modules/steps, with the `answer` and, for a number or a choice, the `truth`.
@@ -53,18 +53,21 @@ async function markOne(question, data, read) {
 export async function markAnswers({ task, bundled, answers }) {
   // Readings are kept with their list of elements, so pupils who reach one layout share them.
   const shared = onceEach((elements) => elements);
-  const read = (formulas, elements, options) => readQuantities(formulas, shared(elements), options);
+  const pauseIfDue = createPacer();
+  const reader = createReader(pauseIfDue);
+  const read = (formulas, elements, options) => reader(formulas, shared(elements), options);
   const questionsFor = onceEach((variant) => bundled ?? questionsOf(task, variant));
   const mark = onceEach((variant, i, data) => markOne(questionsFor(variant)[i], data, read));
   const namesakes = groupBy(answers, ({ name }) => name.toLowerCase());
-  const pauseIfDue = createPacer();
   const rows = [];
   for (const [index, handedIn] of answers.entries()) {
     const { name, answers: given } = handedIn;
     const variant = handedIn.variant % variantCount(task);
-    const marks = await Promise.all(
-      questionsFor(variant).map(({ id }, i) => mark(variant, i, given[id])),
-    );
+    const marks = [];
+    for (const [i, { id }] of questionsFor(variant).entries()) {
+      await pauseIfDue();
+      marks.push(await mark(variant, i, given[id]));
+    }
     const alike = namesakes.get(name.toLowerCase());
     const number = alike.length > 1 ? alike.indexOf(handedIn) + 1 : null;
     rows.push({
@@ -75,7 +78,6 @@ export async function markAnswers({ task, bundled, answers }) {
       marks,
       score: marks.filter((it) => it?.isRight).length,
     });
-    await pauseIfDue();
   }
   return rows.sort((a, b) => alphabetically(a.name, b.name) || a.index - b.index);
 }

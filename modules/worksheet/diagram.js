@@ -3,7 +3,7 @@ import {
   axisShapes,
   captionsBeside,
   createFrame,
-  drawScheme,
+  drawSchemeInSlices,
   paintRequestFor,
   polylines,
   textBox,
@@ -51,9 +51,10 @@ export function* drawDiagram(content, picture, { inks, paintLight }) {
   const hasBareAxis = overlays.axis && hidesFoci;
   const scheme = hasBareAxis ? { ...content, overlays: { ...overlays, axis: false } } : content;
   const drawn = [
-    ...drawScheme(scheme, { ...options, painted }),
+    ...(yield* drawSchemeInSlices(scheme, { ...options, painted })),
     ...spectrumNameShapes(rays, frame),
   ];
+  yield;
   const covered = [
     ...drawn.filter(({ type }) => type === "text").map(textBox),
     ...elements.filter(isSource).map((source) => housingBox(source, frame)),

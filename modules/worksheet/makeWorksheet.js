@@ -1,6 +1,6 @@
 import { PICTURE_BUDGET, stretchOf, suitedStretch } from "../drawing/index.js";
 import { SEGMENTS_PER_SLICE, startsGlow, traceInSlices } from "../engine/index.js";
-import { readScreensInSlices } from "../instruments/index.js";
+import { readScreensInSlices, searchAhead } from "../instruments/index.js";
 import { say, t } from "../text/index.js";
 import { summaryText, workingsOf } from "../textbook/index.js";
 import { drawDiagram } from "./diagram.js";
@@ -36,6 +36,7 @@ import { valuesOf } from "./values.js";
 function* contentOf(scheme, stretch, notation) {
   const { elements, overlays } = scheme;
   const rays = yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: PICTURE_BUDGET });
+  yield* searchAhead(scheme);
   // Examiners want an arrow on each ray, but on the faint lines of a glow they are only specks.
   const arrows = overlays.arrows || !rays.began.some((_, i) => startsGlow(rays, i));
   return {
@@ -54,11 +55,12 @@ const workingTexts = ({ rays, overlays }, notation) =>
     .map((it) => t("common:labelled", { label: say(it.title), value: summaryText(it, notation) }));
 
 /** The page lies on its side only if that allows a larger scale. */
-function bestLayout(content, page, notation) {
-  const [upright, sideways] = [false, true].map((isLandscape) => {
+function* bestLayout(content, page, notation) {
+  function* fitted(isLandscape) {
     const layout = layOut({ ...page, isLandscape });
-    return { layout, ...fitToGrid(content, layout.grid, notation) };
-  });
+    return { layout, ...(yield* fitToGrid(content, layout.grid, notation)) };
+  }
+  const [upright, sideways] = [yield* fitted(false), yield* fitted(true)];
   return sideways.scales[0] > upright.scales[0] ? sideways : upright;
 }
 
@@ -77,7 +79,7 @@ export function* makeWorksheet({ scheme, paper = "a4", notation = {}, ...chosen 
   const inks = inksOf(content.rays);
 
   const page = { paper, text, isStretched, keyLength: inks.length > 1 ? inks.length : 0 };
-  const { layout, scales, view: fitted } = bestLayout(content, page, notation);
+  const { layout, scales, view: fitted } = yield* bestLayout(content, page, notation);
   const { width, height, grid } = layout;
   const view = viewAt(scales[scaleStep] ?? scales.at(-1), fitted, scheme, grid);
   const picture = { ...notation, width: grid.width, height: grid.height, view };

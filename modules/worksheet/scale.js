@@ -25,11 +25,13 @@ const LEAST_PART_FOR_BENCH = 1 / 3;
 const scalesUpTo = (most) => SCALES.filter((scale) => scale <= most * (1 + 1e-9));
 
 /** The view of a whole LitScheme in a grid of some `size`, and the round `scales` that it fits at. */
-export function fitToGrid(lit, { width, height }, notation) {
+export function* fitToGrid(lit, { width, height }, notation) {
   // Putting an element on a grid line moves the view by up to half a square.
   const room = { ...notation, width: width - SQUARE_MM * MM, height: height - SQUARE_MM * MM };
   const bench = fitView(lit, { ...room, rays: lit.rays });
+  yield;
   const all = fitView(lit, { ...room, rays: lit.rays, landmarks: [] });
+  yield;
   const view = bench.stretch === 1 && all.zoom >= LEAST_PART_FOR_BENCH * bench.zoom ? all : bench;
   return { view, scales: scalesUpTo(view.zoom / MM).slice(0, OFFERED) };
 }

@@ -4,16 +4,13 @@ import { clamp, runToEnd } from "../../modules/basics/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
 import { halfFieldOf } from "../../modules/viewer/plan/fit.js";
 import { openingView } from "../../modules/viewer/plan/framing.js";
-import { planScene } from "../../modules/viewer/plan/index.js";
 import { assemble } from "../../modules/viewer/render/assemble.js";
 import { createMaterials } from "../../modules/viewer/render/materials.js";
 import { degrees } from "./optics.js";
 
 /** Everything that the 3D page works out before it needs a GPU. */
-export function sceneOf(parts, notation) {
-  const plan = runToEnd(planScene(createScheme(parts), notation));
-  return { plan, ...assemble(plan, createMaterials()) };
-}
+export const sceneOf = (parts, notation) =>
+  runToEnd(assemble(createScheme(parts), notation, createMaterials()));
 
 /** The [x, y, z] of every vertex in one layer of a group, or another of their attributes. */
 export function verticesOf(group, layer, attribute = "position") {

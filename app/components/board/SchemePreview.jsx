@@ -6,7 +6,7 @@ import { affordableSegments, drawScheme, paintRequestFor } from "../../../module
 // Apart from the rest, so that the first cards show before the tracer's code has run.
 import { PALETTES } from "../../../modules/drawing/palette.js";
 import { currentLanguage } from "../../../modules/text/index.js";
-import { DEVICE } from "../../hooks/board/useTrace.js";
+import { DEVICE, isCostly } from "../../hooks/board/useTrace.js";
 import { useComputed } from "../../hooks/compute/useComputed.js";
 import Shapes from "./Shapes.jsx";
 
@@ -22,6 +22,20 @@ function budgetFor({ elements }) {
   return Math.min(wanted, affordableSegments(elements, DEVICE));
 }
 
+/** The `shapes`, with the `job` and its `input` for any that `draw(result)` gives later. */
+function atOnce(scheme, options) {
+  // A saved scheme's preview is a drawing on paper, and keeps to rays.
+  const input = options.palette === "dark" ? paintRequestFor(scheme, options) : null;
+  const draw = (painted) => drawScheme(scheme, { ...options, view: input?.frame, painted });
+  return { shapes: draw(), job: "paintLight", input, draw };
+}
+
+const asJob = (scheme, options) => ({
+  job: "drawScheme",
+  input: { scheme, ...options },
+  draw: (shapes) => shapes,
+});
+
 function pictureOf(scheme, palette, width, height) {
   const key = `${palette} ${width} ${height} ${currentLanguage().locale}`;
   const kept = pictures.get(scheme) ?? [];
@@ -36,10 +50,7 @@ function pictureOf(scheme, palette, width, height) {
       budget: budgetFor(scheme),
       pixelRatio: PixelRatio.get(),
     };
-    // A saved scheme's preview is a drawing on paper, and keeps to rays.
-    const request = palette === "dark" ? paintRequestFor(scheme, options) : null;
-    const draw = (painted) => drawScheme(scheme, { ...options, view: request?.frame, painted });
-    picture = { key, request, draw, shapes: draw() };
+    picture = { key, ...(isCostly(scheme.elements) ? asJob : atOnce)(scheme, options) };
     pictures.set(scheme, [picture, ...kept].slice(0, SIZES_KEPT));
   }
   return picture;
@@ -50,8 +61,8 @@ const paintings = new WeakMap();
 /** A picture's shapes. Its rays stand in until a glow or waves have been painted on another thread. */
 function useShapes(picture) {
   const { value, isFinal } = useComputed(
-    "paintLight",
-    paintings.has(picture) ? null : picture.request,
+    picture.job,
+    paintings.has(picture) ? null : picture.input,
   );
   if (isFinal && !paintings.has(picture)) paintings.set(picture, picture.draw(value));
   return paintings.get(picture) ?? picture.shapes;
@@ -60,11 +71,11 @@ function useShapes(picture) {
 function Still({ scheme, palette, width, height, onDrawn }) {
   const svg = useRef(null);
   const shapes = useShapes(pictureOf(scheme, palette, width, height));
-  useEffect(() => void onDrawn?.(svg.current), [onDrawn, shapes]);
+  useEffect(() => void (shapes && onDrawn?.(svg.current)), [onDrawn, shapes]);
   return (
     <Svg ref={svg} width={width} height={height} aria-hidden testID="scheme-preview">
       <Rect width={width} height={height} fill={PALETTES[palette].ground} />
-      <Shapes shapes={shapes} />
+      {shapes && <Shapes shapes={shapes} />}
     </Svg>
   );
 }

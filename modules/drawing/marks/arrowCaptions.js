@@ -1,12 +1,13 @@
 // The names of objects and images, each set where it hides the least.
 import { originOf, segmentsCross } from "../../basics/index.js";
 import { endsOf, tipOf } from "../../engine/index.js";
-import { isObject, worldOutlineOf } from "../../kinds/index.js";
+import { isObject } from "../../kinds/index.js";
 import { formatReading, t, withoutTrailingZeros } from "../../text/index.js";
 import { fromScreen, isOnScreen, toScreen } from "../frame.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";
 import { keptInside } from "./pen.js";
 import { POINTER_RADIUS } from "./pointers.js";
+import { screenBox } from "./readouts.js";
 
 const GAP = 15;
 const PAST_HANDLE = 22;
@@ -66,18 +67,7 @@ function boxesOfParts(elements, frame) {
   if (elements.length > MOST_PARTS_AVOIDED) return [];
   return elements
     .filter((element) => !isObject(element))
-    .map((element) => {
-      const points = worldOutlineOf(element).flatMap((run) =>
-        run.map((point) => toScreen(frame, point)),
-      );
-      const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));
-      return {
-        left: Math.min(...xs),
-        right: Math.max(...xs),
-        top: Math.min(...ys),
-        bottom: Math.max(...ys),
-      };
-    })
+    .map((element) => screenBox(element, frame))
     .filter(({ left, right }) => right - left < frame.width / 4);
 }
 

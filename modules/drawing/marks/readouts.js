@@ -1,6 +1,6 @@
-import { memoized } from "../../basics/index.js";
+import { originOf } from "../../basics/index.js";
 import { formatIntensity, hitOn } from "../../instruments/index.js";
-import { isDetector, isTank, outlinePointsOf } from "../../kinds/index.js";
+import { boxCornersOf, isDetector, isTank } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { HANDLE_SIZE } from "../handles.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";
@@ -13,18 +13,9 @@ const PAST_A_HANDLE = HANDLE_SIZE + 2;
 // A detector may stand inside a medium, and its reading with it.
 const isSolid = (element) => !isTank(element);
 
-/** The top left and bottom right of an element's box on the board. */
-const cornersOf = memoized((element) => {
-  const points = outlinePointsOf(element);
-  const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));
-  return [
-    [Math.min(...xs), Math.max(...ys)],
-    [Math.max(...xs), Math.min(...ys)],
-  ];
-});
-
-function screenBox(element, frame) {
-  const [[left, top], [right, bottom]] = cornersOf(element).map((point) => toScreen(frame, point));
+export function screenBox(element, frame) {
+  const [low = originOf(element), high = low] = boxCornersOf(element);
+  const [[left, bottom], [right, top]] = [low, high].map((point) => toScreen(frame, point));
   return { left, right, top, bottom };
 }
 

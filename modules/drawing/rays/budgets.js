@@ -1,17 +1,14 @@
 // How many segments to trace. A `device` is "browser", or "phone", which has no compiling engine.
-import { sumOf } from "../../basics/index.js";
+import { faceCountOf } from "../../kinds/index.js";
 
 const DRAFT_SEGMENTS = { phone: 400, browser: 1000 };
 const LEAST_DRAFT_SEGMENTS = 200;
 const HALVED_AT_ELEMENTS = 100;
 const MOST_FACE_TESTS = { phone: 100_000, browser: 250_000 };
-const USUAL_FACES = 4;
-
-const facesOf = ({ props }) => (props.shape === "polygon" ? props.vertices.length : USUAL_FACES);
 
 /** As many as cannot hold up a touch, even if bodies overlap so that each must try every face. */
 export const affordableSegments = (elements, device) =>
-  Math.ceil(MOST_FACE_TESTS[device] / sumOf(elements, facesOf));
+  Math.ceil(MOST_FACE_TESTS[device] / faceCountOf(elements));
 
 /** As many as can be traced and drawn within a frame. Among many elements, each costs more. */
 export function draftBudget(elements, device) {

@@ -58,6 +58,15 @@ export const landmarksOfOverlays = ({ overlays }, { elements }) =>
     "seen",
   ].flatMap((to) => FAMILIES[to](elements));
 
+/** Makes the searches that a scheme's overlays need, with pauses. Each keeps its result for them. */
+export function* searchAhead({ elements, overlays }) {
+  yield;
+  if (showsImages(overlays) || overlays.equation) imagingOf(elements);
+  yield;
+  sightsOf(elements);
+  yield;
+}
+
 export const landmarksOfReport = ({ foci = [], principalPoints = [], lensIds }) =>
   [...foci, ...principalPoints].map((point, index) => ({
     kind: index < foci.length ? "focus" : "principalPlane",

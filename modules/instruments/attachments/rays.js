@@ -22,7 +22,7 @@ import {
   WAVE,
 } from "../../engine/index.js";
 import { hasPrincipalRays, isSource } from "../../kinds/index.js";
-import { traceOneRay } from "../oneRay.js";
+import { traceAlone, traceOneRay } from "../oneRay.js";
 import { branchesOf, headingOf, pathTo } from "../paths.js";
 
 const PRINCIPAL_RAYS_BUDGET = 600;
@@ -36,8 +36,7 @@ function traceOf(source, { ray = 0, colour = 0 }, elements) {
   if (!nm) return {};
   const alone = withValueAt(source, ["props", "wavelengthsNm"], [nm]);
   if (hasPrincipalRays(source)) {
-    const others = elements.filter((it) => !isSource(it));
-    const rays = traceRays([alone, ...others], { budget: PRINCIPAL_RAYS_BUDGET });
+    const rays = traceAlone(alone, elements, PRINCIPAL_RAYS_BUDGET);
     return { rays, first: branchesOf(rays, -1)[ray] };
   }
   const launched = traceRays([lightOf(alone, elements)]);
@@ -60,17 +59,22 @@ function arrivalsOn(rays, first, elementId) {
     .sort((a, b) => depths.get(a) - depths.get(b));
 }
 
-/** How a segment leaves a surface. A grating's orders are counted from the brightest. */
-function branchOf(rays, i) {
-  if (rays.began[i] === BEGAN.REFLECTED) return { branch: "reflected" };
-  if (rays.began[i] !== BEGAN.DIFFRACTED) {
+/** How each segment leaves the end of one, by its index. Orders are counted from the brightest. */
+function branchesAt(rays, arrival) {
+  const all = branchesOf(rays, arrival);
+  const brightest = nearest(all, (i) => -rays.share[i], Infinity);
+  const turns = all.map((i) => ({
+    i,
+    turn: turnDeg(headingOf(rays, brightest), headingOf(rays, i)),
+  }));
+  const ranks = new Map(turns.sort((a, b) => a.turn - b.turn).map(({ i }, rank) => [i, rank]));
+  function branchOf(i) {
+    if (rays.began[i] === BEGAN.REFLECTED) return { branch: "reflected" };
+    if (rays.began[i] === BEGAN.DIFFRACTED)
+      return { branch: "diffracted", order: ranks.get(i) - ranks.get(brightest) };
     return { branch: rays.wave[i] === WAVE.EXTRAORDINARY ? "extraordinary" : "transmitted" };
   }
-  const all = branchesOf(rays, rays.parent[i]);
-  const brightest = nearest(all, (k) => -rays.share[k], Infinity);
-  const turnOf = (k) => turnDeg(headingOf(rays, brightest), headingOf(rays, k));
-  all.sort((a, b) => turnOf(a) - turnOf(b));
-  return { branch: "diffracted", order: all.indexOf(i) - all.indexOf(brightest) };
+  return new Map(all.map((i) => [i, branchOf(i)]));
 }
 
 function launchOf(rays, first) {
@@ -107,7 +111,7 @@ export function toRay(rays, i, part) {
   return {
     ...start,
     to: "ray",
-    ...(parent >= 0 && branchOf(rays, i)),
+    ...(parent >= 0 && branchesAt(rays, parent).get(i)),
     ...(rays.ended[i] !== ENDED.ESCAPED && { part }),
     distanceMm: part * distance(...endsOf(rays, i)),
   };
@@ -133,11 +137,9 @@ export const placeOnNormal = onArrival((rays, i, { distanceMm = 0 }) => {
 /** It keeps its part of a ray that has two ends, and its distance along one that leaves the bench. */
 export const placeOnRay = onArrival(
   (rays, arrival, { ids, branch, order, part, distanceMm = 0 }) => {
-    function isWanted(k) {
-      const own = branchOf(rays, k);
-      return own.branch === branch && own.order === order && !startsGlow(rays, k);
-    }
-    const i = ids.length > 1 ? branchesOf(rays, arrival).find(isWanted) : arrival;
+    const isWanted = ([k, own]) =>
+      own.branch === branch && own.order === order && !startsGlow(rays, k);
+    const i = ids.length > 1 ? [...branchesAt(rays, arrival)].find(isWanted)?.[0] : arrival;
     if (i === undefined) return null;
     const ends = endsOf(rays, i);
     const reached = distanceMm / distance(...ends);

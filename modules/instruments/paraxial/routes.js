@@ -43,6 +43,8 @@ const NARROWEST_GAP = 1e-7;
 const FAINTEST_PART = 0.005;
 // A ray that is trapped in a graded medium makes thousands.
 const BENDS_PER_SEGMENT = 50;
+// A coarse grating has hundreds, and each is traced whether or not it is followed.
+const ORDERS_PER_SEGMENT = 5;
 
 const newLeg = () => ({ reachMm: 0, branches: [] });
 
@@ -57,13 +59,14 @@ function legAfter({ branches }, crossing) {
 function launchPilot(search, place, wavelengthNm) {
   const { bench, source, root } = search;
   const routes = [];
+  const payForOrders = (count) => (search.segmentsLeft -= Math.floor(count / ORDERS_PER_SEGMENT));
   function follow(segment, leg, crossings, runMm, share) {
     const reachMm = runMm + segment.lengthMm;
     const runsFree = segment.ended === ENDED.ESCAPED || segment.ended === ENDED.DETECTED;
     leg.reachMm = runsFree ? Infinity : Math.max(leg.reachMm, reachMm);
     search.segmentsLeft -= Math.floor((segment.bends?.length ?? 0) / BENDS_PER_SEGMENT);
     const isCut = search.segmentsLeft-- <= 0 && !runsFree;
-    const branches = (isCut ? [] : branchesAfter(bench, segment)).filter(
+    const branches = (isCut ? [] : branchesAfter(bench, segment, payForOrders)).filter(
       ({ part }) => share * part >= FAINTEST_PART,
     );
     if (branches.length === 0) routes.push({ place, crossings, leg, last: segment, isCut });

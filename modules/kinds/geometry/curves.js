@@ -5,6 +5,7 @@ import { distance } from "../../basics/index.js";
 const LARGEST_TURN_PER_STEP = Math.PI / 60;
 const FEWEST_STEPS = 8;
 const ASPHERE_STEPS = 64;
+const MOST_STEPS_OF_OUTLINE = 512;
 
 export const curvatureOf = (radiusMm) => (radiusMm ? 1 / radiusMm : 0);
 
@@ -52,8 +53,7 @@ export function normalAngleAt({ vertexV = 0, curvature, conic, asphere }, v) {
   return Math.atan2(bend + root * added * v, root);
 }
 
-/** Points along a curve, ends included, spaced so that it turns equally between them. */
-export function sampleCurve(curve) {
+function pointsAlong(curve, mostSteps) {
   const { from, to, curvature, conic, vertexU, vertexV = 0 } = curve;
   if (isStraight(curve)) return [from, to];
   if (curve.asphere !== null) {
@@ -64,7 +64,8 @@ export function sampleCurve(curve) {
   }
   const start = normalAngleAt(curve, from[1]);
   const turn = normalAngleAt(curve, to[1]) - start;
-  const steps = 2 * Math.ceil(Math.max(FEWEST_STEPS, Math.abs(turn) / LARGEST_TURN_PER_STEP) / 2);
+  const wanted = Math.max(FEWEST_STEPS, Math.abs(turn) / LARGEST_TURN_PER_STEP);
+  const steps = 2 * Math.ceil(Math.min(wanted, mostSteps) / 2);
   const points = [from];
   for (let step = 1; step < steps; step++) {
     const sine = Math.sin(start + (turn * step) / steps);
@@ -73,6 +74,15 @@ export function sampleCurve(curve) {
   }
   points.push(to);
   return points;
+}
+
+/** Points along a curve, ends included, spaced so that it turns equally between them. */
+export const sampleCurve = (curve) => pointsAlong(curve, Infinity);
+
+/** The same for each curve of one outline. Where it has very many arcs, each gets fewer points. */
+export function sampleCurves(curves) {
+  const arcs = curves.filter((curve) => !isStraight(curve));
+  return curves.map((curve) => pointsAlong(curve, MOST_STEPS_OF_OUTLINE / arcs.length));
 }
 
 const sweptArea = (from, to) => (from[0] * to[1] - to[0] * from[1]) / 2;

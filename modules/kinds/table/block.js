@@ -2,7 +2,7 @@
 import { segmentsCross, sumOf, triangleArea } from "../../basics/index.js";
 import { broken } from "../defineKind.js";
 import * as field from "../fields/types.js";
-import { arc, line, sampleCurve } from "../geometry/curves.js";
+import { arc, line, sampleCurves } from "../geometry/curves.js";
 import { body, polygon } from "../geometry/shapes.js";
 
 export const BLOCK_FIELDS = {
@@ -37,16 +37,26 @@ export function blockShape({ shape, thicknessMm, widthMm, vertices, arcsDeg }) {
   return polygon([[-u, v], [-u, -v], [u, -v], [u, v]]);
 }
 
+/** From left to right, each edge is tried only against those that begin before it ends. */
+function anyCross(edges) {
+  const spans = edges
+    .map(([a, b]) => ({ a, b, left: Math.min(a[0], b[0]), right: Math.max(a[0], b[0]) }))
+    .sort((one, other) => one.left - other.left);
+  return spans.some(({ a, b, right }, i) => {
+    for (let j = i + 1; spans[j]?.left <= right; j++) {
+      if (segmentsCross(a, b, spans[j].a, spans[j].b)) return true;
+    }
+    return false;
+  });
+}
+
 export function blockRule(props) {
   if (props.shape !== "polygon") return null;
   const vertices = props.arcsDeg
-    ? blockShape(props).curves.flatMap((curve) => sampleCurve(curve).slice(1))
+    ? sampleCurves(blockShape(props).curves).flatMap((points) => points.slice(1))
     : props.vertices;
   const edges = vertices.map((vertex, i) => [vertex, vertices[(i + 1) % vertices.length]]);
-  const crossed = edges.some(([a, b], i) =>
-    edges.some(([c, d], j) => j > i && segmentsCross(a, b, c, d)),
-  );
-  if (crossed) return broken("vertices", "outlineCrosses");
+  if (anyCross(edges)) return broken("vertices", "outlineCrosses");
   const area = sumOf(edges, ([a, b]) => triangleArea(vertices[0], a, b));
   return Math.abs(area) < 1e-6 ? broken("vertices", "outlineEmpty") : null;
 }

@@ -3,7 +3,7 @@
 import { distance, minus, nearest, originOf, plus, roundTo } from "../../basics/index.js";
 import { gridStepMm, isOnScreen, toScreen } from "../../drawing/index.js";
 import { centreOf, moveItems } from "../../editing/index.js";
-import { isTank, outlinePointsOf } from "../../kinds/index.js";
+import { boxCornersOf, isTank } from "../../kinds/index.js";
 
 const CLEARANCE = { mm: 6, points: 12 };
 
@@ -12,7 +12,7 @@ export const EDGE_POINTS = 36;
 export const alone = (element) => ({ elements: [element], annotations: [] });
 
 const pointsOf = ({ elements, annotations }) => [
-  ...elements.flatMap((element) => [originOf(element), ...outlinePointsOf(element)]),
+  ...elements.flatMap((element) => [originOf(element), ...boxCornersOf(element)]),
   ...annotations.flatMap(({ points }) => points),
 ];
 

@@ -21,14 +21,18 @@ export function roundStep(size) {
 export const readoutOf = ({ value, label }) => ({ value, label });
 
 /** Whether a pupil who puts the numbers that are `given`, as rounded, into the law is marked right. */
-async function followsLaw({ facts, name, given }, scheme, within) {
+async function followsLaw({ facts, name, given }, scheme, read, within) {
+  const readings = await read(
+    given.map((it) => facts[it].value),
+    scheme.elements,
+  );
   const worked = (it) =>
     given.includes(it)
-      ? roundToDigits(readOne(facts[it].value, scheme.elements) ?? NaN, SHOWN_DIGITS)
+      ? roundToDigits(readings[given.indexOf(it)] ?? NaN, SHOWN_DIGITS)
       : facts[it].law(...facts[it].from.map(worked));
   const step = { kind: "number", value: facts[name].value, within, mistakes: [], scheme };
   const value = worked(name);
-  return Number.isFinite(value) && (await judge(step, { value })).isRight;
+  return Number.isFinite(value) && (await judge(step, { value }, read)).isRight;
 }
 
 /** Round values within a control's range, each with the `elements` at that `value`. */
@@ -43,11 +47,12 @@ function settingsOf(control, scheme) {
 }
 
 /** A control that changes some of the given facts, and round `settings` of it at which the law holds. */
-async function seriesOf(asked, { scheme, controls }) {
+async function seriesOf(asked, { scheme, controls, newReader }) {
+  const read = newReader();
   for (const control of controls) {
     const fair = [];
     for (const setting of settingsOf(control, scheme)) {
-      if (await followsLaw(asked, setting)) fair.push(setting);
+      if (await followsLaw(asked, setting, read)) fair.push(setting);
     }
     if (fair.length < ROWS) continue;
     fair.sort((a, b) => Math.abs(a.value) - Math.abs(b.value));
@@ -79,33 +84,39 @@ function tableOf(asked, { control, settings, changing }) {
       ...changing.map((it) => readoutOf(facts[it])),
       { ...readoutOf(facts[name]), isAsked: true, isSigned: facts[name].isSigned },
     ],
-    isFair: async (step) =>
-      (await Promise.all(step.rows.map((row) => followsLaw(asked, withValues(step, row))))).every(
-        Boolean,
-      ),
+    isFair: async (step, read) =>
+      (
+        await Promise.all(step.rows.map((row) => followsLaw(asked, withValues(step, row), read)))
+      ).every(Boolean),
   };
 }
 
+/** The first of some round settings that changes a formula's value by enough, with that `reading`. */
+async function settingThatChanges(value, { scheme, controls, newReader }) {
+  const read = newReader();
+  const [now] = await read([value], scheme.elements);
+  for (const control of controls) {
+    const settings = settingsOf(control, scheme).reverse();
+    for (const setting of settings.filter((_, i) => i % 2 === 1)) {
+      const [reading] = await read([value], setting.elements);
+      if (reading > LEAST_TARGET && Math.abs(reading - now) > 0.2 * now)
+        return { ...setting, control, reading };
+    }
+  }
+  return null;
+}
+
 /** A goal for a fact, if some control changes it by enough. */
-export function targetOf(name, { value: signed, label }, { scheme, controls }) {
+export async function targetOf(name, { value: signed, label }, setup) {
   // A target has no sign, so that it means the same in either convention.
   const value = ["abs", signed];
-  const [now, unit] = [readOne(value, scheme.elements), unitOf(value, scheme.elements)];
-  const isWorthIt = (reading) => reading > LEAST_TARGET && Math.abs(reading - now) > 0.2 * now;
-  const setting = controls
-    .flatMap((control) =>
-      settingsOf(control, scheme)
-        .reverse()
-        .filter((_, i) => i % 2 === 1)
-        .map((it) => ({ ...it, control })),
-    )
-    .find(({ elements }) => isWorthIt(readOne(value, elements)));
+  const setting = await settingThatChanges(value, setup);
   if (!setting) return null;
-  const target = roundToDigits(readOne(value, setting.elements), 2);
+  const [target, unit] = [roundToDigits(setting.reading, 2), unitOf(value, setup.scheme.elements)];
   return {
     name,
     kind: "reach",
-    solvedBy: [controls.indexOf(setting.control), { values: [setting.value] }],
+    solvedBy: [setup.controls.indexOf(setting.control), { values: [setting.value] }],
     prompt: phrase("tasks:ask.target", { label }),
     readouts: [
       { value, label },
@@ -137,7 +148,7 @@ export async function numberQuestions({ facts }, { hidden, ...setup }) {
   const questions = [];
   let hasTable = false;
   for (const asked of askedOf(facts, hidden)) {
-    if (!(await followsLaw(asked, setup.scheme))) continue;
+    if (!(await followsLaw(asked, setup.scheme, setup.newReader()))) continue;
     const { name, given, isMystery } = asked;
     const within = toleranceOf(facts[name], setup.scheme);
     questions.push({
@@ -147,12 +158,15 @@ export async function numberQuestions({ facts }, { hidden, ...setup }) {
       needs: given,
       // A mystery is the same wherever things are moved, so pupils may take more readings of it.
       ...(isMystery && { light: "on", controls: setup.controls }),
-      isFair: ({ scheme }) => followsLaw(asked, scheme, within),
+      isFair: ({ scheme }, read) => followsLaw(asked, scheme, read, within),
     });
     const series = !hasTable && (await seriesOf(asked, setup));
     if (!series) continue;
     hasTable = true;
-    questions.push(tableOf(asked, series), !isMystery && targetOf(name, facts[name], setup));
+    questions.push(
+      tableOf(asked, series),
+      !isMystery && (await targetOf(name, facts[name], setup)),
+    );
   }
   return questions.filter(Boolean);
 }

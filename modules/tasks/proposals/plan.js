@@ -1,10 +1,11 @@
 import { createPacer, roundTo } from "../../basics/index.js";
-import { elementLabel, isSource, worldOutlineOf } from "../../kinds/index.js";
+import { boxCornersOf, elementLabel, faceCountOf, isSource } from "../../kinds/index.js";
 import { labelOf, rayOf, unitOf } from "../../quantities/index.js";
 import { LIMITS, readSparseScheme, sparseScheme } from "../../scheme/index.js";
 import { rightAnswer, valuesOf } from "../../steps/index.js";
 import { phrase } from "../../text/index.js";
 import { readQuestion, withValue } from "../questions.js";
+import { createReader } from "../readers.js";
 import { worded } from "../words.js";
 import { imageTopic } from "./images.js";
 import { moversOf } from "./movers.js";
@@ -34,6 +35,8 @@ const ORDER = ["choose", "draw", "number", "table", "reach", "route"];
 const SUGGESTED = 3;
 const LIGHT = { choose: "incident", number: "incident", draw: "off" };
 const LABEL_GAP_MM = 8;
+/** A question is dropped if its solution takes more to find. Among more faces, each slice costs more. */
+const MOST_WORK = { slices: 2000, upToFaces: 24 };
 
 /** Without the readings, overlays and attached rulers that would give answers away. */
 const forPupils = ({ elements, annotations = [] }) =>
@@ -56,11 +59,7 @@ function withLabels({ facts = {}, ...topic }, elements) {
 
 function nameMark(element, label) {
   const [x, y] = placeOf(element);
-  const top = Math.max(
-    ...worldOutlineOf(element)
-      .flat()
-      .map((point) => point[1]),
-  );
+  const top = boxCornersOf(element)[1]?.[1] ?? element.y;
   return {
     kind: "label",
     label,
@@ -90,7 +89,7 @@ function proposalOf(topic, written, { scheme: { elements }, controls, hidden }) 
   return {
     isMystery,
     solvedBy,
-    isFair: when ? ({ scheme }) => readOne(when, scheme.elements) : isFair,
+    isFair: when ? async ({ scheme }, read) => (await read([when], scheme.elements))[0] : isFair,
     question: {
       id: `${kind}-${name}`,
       ...(light !== "on" && { light, without: topic.without }),
@@ -121,9 +120,13 @@ async function proposalsOf(topic, setup) {
 }
 
 /** For a scheme that no law gives a table: a target for the first reading that a control changes. */
-function readingProposal(topic, setup) {
+async function readingProposal(topic, setup) {
   for (const [name, value] of Object.entries(topic.readings || {})) {
-    const target = targetOf(name, { value, label: labelOf(value, setup.scheme.elements) }, setup);
+    const target = await targetOf(
+      name,
+      { value, label: labelOf(value, setup.scheme.elements) },
+      setup,
+    );
     if (target) return proposalOf(topic, target, setup);
   }
   return null;
@@ -138,9 +141,8 @@ async function candidatesOf(bench, topics, setup) {
   ];
   for (const topic of topics) candidates.push(...(await proposalsOf(topic, setup)));
   const hasTable = candidates.some((it) => it?.question.kind === "table");
-  return [...candidates, ...topics.map((it) => !hasTable && readingProposal(it, setup))].filter(
-    Boolean,
-  );
+  for (const topic of hasTable ? [] : topics) candidates.push(await readingProposal(topic, setup));
+  return candidates.filter(Boolean);
 }
 
 /** Round values on either side of a setting, as far as its element takes them. */
@@ -161,32 +163,32 @@ function variationAbout({ label, control, step: given }, scheme) {
   };
 }
 
-async function answerOf({ question }, scheme) {
-  if (question.kind === "number")
-    return {
-      value: readOne(question.value, scheme.elements),
-      unit: unitOf(question.value, scheme.elements),
-    };
+async function answerOf({ question }, { scheme, pauseIfDue }) {
+  const read = createReader(pauseIfDue);
+  if (question.kind === "number") {
+    const [value] = await read([question.value], scheme.elements);
+    return { value, unit: unitOf(question.value, scheme.elements) };
+  }
   if (question.kind !== "choose") return null;
-  const { choice } = await rightAnswer(readQuestion(worded(question), scheme));
+  const { choice } = await rightAnswer(readQuestion(worded(question), scheme), { read });
   return { text: question.options.find(({ id }) => id === choice).text };
 }
 
-async function solvableAmong(candidates, scheme, vary) {
+async function solvableAmong(candidates, setup, vary) {
   const variants =
-    vary?.values.map((value) => [value, withValue(scheme, vary.control, value)]) ?? [];
-  const pauseIfDue = createPacer();
+    vary?.values.map((value) => [value, withValue(setup.scheme, vary.control, value)]) ?? [];
   const solvable = [];
   for (const candidate of candidates) {
-    await pauseIfDue();
-    const proposal = await withWorkToDo(candidate, scheme);
-    if (!(await isSolvable(proposal, scheme))) continue;
+    await setup.pauseIfDue();
+    const proposal = await withWorkToDo(candidate, setup);
+    if (!(await isSolvable(proposal, setup))) continue;
     const worksFor = [];
     for (const [value, varied] of variants) {
-      if (await isSolvable(proposal, scheme, varied)) worksFor.push(value);
+      await setup.pauseIfDue();
+      if (await isSolvable(proposal, setup, varied)) worksFor.push(value);
     }
     const { question, isMystery } = proposal;
-    solvable.push({ question, isMystery, worksFor, answer: await answerOf(proposal, scheme) });
+    solvable.push({ question, isMystery, worksFor, answer: await answerOf(proposal, setup) });
   }
   return solvable;
 }
@@ -210,6 +212,7 @@ function inOrder(proposals) {
  * @returns {Promise<Plan>}
  */
 export async function planTask({ scheme: built, movable: chosen, hidden = [], varied }) {
+  const pauseIfDue = createPacer();
   const sparse = forPupils(built);
   const { scheme } = readSparseScheme(sparse);
   const { elements } = scheme;
@@ -223,9 +226,13 @@ export async function planTask({ scheme: built, movable: chosen, hidden = [], va
     overlays: built.overlays ?? {},
     hasHidden: hidden.length > 0,
   };
-  const topics = TOPICS.flatMap((topicOf) => topicOf(bench) ?? []).map((it) =>
-    withLabels(it, elements),
-  );
+  const topics = [];
+  for (const topicOf of TOPICS) {
+    await pauseIfDue();
+    const topic = topicOf(bench);
+    if (topic) topics.push(withLabels(topic, elements));
+  }
+
   const movers = moversOf(bench, topics).map((control) => {
     const element = elements.find(({ id }) => id === control.of[0]);
     return {
@@ -254,7 +261,10 @@ export async function planTask({ scheme: built, movable: chosen, hidden = [], va
   const variedFact = settings.find(({ id }) => id === varied);
   const vary = variedFact && variationAbout(variedFact, scheme);
 
-  const candidates = await candidatesOf(bench, topics, { scheme, controls, hidden });
+  const mostSlices = MOST_WORK.slices * Math.min(1, MOST_WORK.upToFaces / faceCountOf(elements));
+  const newReader = () => createReader(pauseIfDue, mostSlices);
+  const setup = { scheme, controls, hidden, pauseIfDue, newReader };
+  const candidates = await candidatesOf(bench, topics, setup);
   const offered = (items) => items.map(({ id, label }) => ({ id, label }));
   return {
     scheme: sparse,
@@ -266,6 +276,6 @@ export async function planTask({ scheme: built, movable: chosen, hidden = [], va
     },
     movable,
     vary,
-    proposals: inOrder(await solvableAmong(candidates, scheme, vary)),
+    proposals: inOrder(await solvableAmong(candidates, setup, vary)),
   };
 }

@@ -1,7 +1,7 @@
 // A scheme as a route puzzle: some of its parts go into the toolkit, and a target marks where its ray went.
 import { between, distance, originOf, roundTo, spreadOf } from "../../basics/index.js";
 import { endsOf } from "../../engine/index.js";
-import { isBlock, isLens, isMirror, worldOutlineOf } from "../../kinds/index.js";
+import { boxCornersOf, faceCountOf, isBlock, isLens, isMirror } from "../../kinds/index.js";
 import { FINE_TURN_DEG, fireBeam, posesOf, SNAPPING } from "../../puzzles/index.js";
 import { rayOf } from "../../quantities/index.js";
 import { phrase } from "../../text/index.js";
@@ -12,6 +12,8 @@ const FREE_FLIGHT_MM = 60;
 const MARGIN_MM = 25;
 const LEAST_RADIUS_MM = 6;
 const RADII_TO_A_SPAN = 30;
+// A puzzle is traced whole at each shot, on the thread that draws.
+const MOST_FACES = 200;
 
 /** As near to its place as a finger can put it. */
 const snapped = ({ x, y, angleDeg, ...piece }) => ({
@@ -35,7 +37,8 @@ export function routeProposal({ source, elements, ray }, movable) {
   const pieces = [movable, met]
     .map((ids) => optics.filter(({ id }) => ids.includes(id)))
     .find(({ length }) => length > 0);
-  if (!pieces || pieces.length > ROUTE_LIMITS.pieces) return null;
+  if (!pieces || pieces.length > ROUTE_LIMITS.pieces || faceCountOf(elements) > MOST_FACES)
+    return null;
   const solved = rayOf(
     source,
     elements.map((it) => (pieces.includes(it) ? snapped(it) : it)),
@@ -44,10 +47,7 @@ export function routeProposal({ source, elements, ray }, movable) {
   if (!solved) return null;
 
   const [x, y] = endOfRay(solved).map((mm) => roundTo(mm, 0.1));
-  const points = [
-    [x, y],
-    ...elements.flatMap((it) => [originOf(it), ...worldOutlineOf(it).flat()]),
-  ];
+  const points = [[x, y], ...elements.flatMap((it) => [originOf(it), ...boxCornersOf(it)])];
   const [[left, right], [bottom, top]] = [0, 1].map((axis) => {
     const values = points.map((point) => point[axis]);
     return [Math.min(...values) - MARGIN_MM, Math.max(...values) + MARGIN_MM].map((mm) =>

@@ -16,20 +16,20 @@ function readOrNull(question, scheme, varied) {
   }
 }
 
-const holdsAt = async (step, values) => (await judge(step, { values })).isRight;
+const holdsAt = async (step, values, read) => (await judge(step, { values }, read)).isRight;
 
 // What solved a goal for one pupil's numbers usually solves it for the next.
 const solutionsOf = memoized(() => new Map());
 
 /** One control must be enough, which keeps the search short for the pupil and for us. */
-async function canBeReached(step, solutions) {
-  if (await holdsAt(step, valuesOf(step))) return false;
+async function canBeReached(step, solutions, read) {
+  if (await holdsAt(step, valuesOf(step), read)) return false;
   const alone = step.controls.map((control) => ({ ...step, controls: [control] }));
   for (const [i, { values }] of solutions) {
-    if (await holdsAt(alone[i], values)) return true;
+    if (await holdsAt(alone[i], values, read)) return true;
   }
   for (const [i, one] of alone.entries()) {
-    const solution = await rightAnswer(one);
+    const solution = await rightAnswer(one, { read });
     if (!solution) continue;
     solutions.set(i, solution);
     return true;
@@ -37,27 +37,26 @@ async function canBeReached(step, solutions) {
   return false;
 }
 
-export async function isSolvable({ question, isFair = () => true, solvedBy }, scheme, varied) {
-  const read = readOrNull(question, scheme, varied);
-  if (!read || !(await isFair(read))) return false;
+/** With a `varied` scheme, it is for the pupil who gets that one. */
+export async function isSolvable(proposal, { scheme, newReader }, varied) {
+  const { question, isFair = () => true, solvedBy } = proposal;
+  const [step, read] = [readOrNull(question, scheme, varied), newReader()];
+  if (!step || !(await isFair(step, read))) return false;
   if (solvedBy && solutionsOf(question).size === 0) solutionsOf(question).set(...solvedBy);
-  if (read.kind === "reach") return canBeReached(read, solutionsOf(question));
-  return Boolean(read.puzzle) || (await auditStep(read)).length === 0;
+  if (step.kind === "reach") return canBeReached(step, solutionsOf(question), read);
+  return Boolean(step.puzzle) || (await auditStep(step, { read })).length === 0;
 }
 
 /** Teachers build the bench that works, so a goal that already holds gets another `start`. */
-export async function withWorkToDo(proposal, scheme) {
+export async function withWorkToDo(proposal, { scheme, newReader }) {
   const step = proposal.question.kind === "reach" && readOrNull(proposal.question, scheme);
-  if (!step || !(await holdsAt(step, valuesOf(step)))) return proposal;
-  for (const [
-    i,
-    {
-      range: [low, high],
-    },
-  ] of step.controls.entries()) {
+  const read = newReader();
+  if (!step || !(await holdsAt(step, valuesOf(step), read))) return proposal;
+  for (const [i, { range }] of step.controls.entries()) {
+    const [low, high] = range;
     for (const part of OTHER_STARTS) {
       const start = withValueAt(valuesOf(step), [i], roundTo(low + part * (high - low), 1));
-      if (!(await holdsAt(step, start)))
+      if (!(await holdsAt(step, start, read)))
         return { ...proposal, question: { ...proposal.question, start } };
     }
   }

@@ -92,7 +92,7 @@ function createKit(element, sizes, paint) {
 }
 
 /** Adds every element on its mount, and returns the level of the bench. */
-export function buildElements(plan, paint) {
+export function* buildElements(plan, paint) {
   const { elements, rays, sizes } = plan;
   const glows = dyeBrightness(rays);
   const seats = buildSubjectFrames(plan, paint);
@@ -105,6 +105,7 @@ export function buildElements(plan, paint) {
     };
     const build = entryFor(MODELS, element) ?? buildFromOutline;
     build(kit, element);
+    yield;
   }
   const lowestZ = Math.min(0, plan.stance.toRoom([...plan.box.low, 0])[2]);
   return buildPosts(seats, lowestZ, sizes.gauge, paint.solidInRoom);

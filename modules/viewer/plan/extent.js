@@ -1,5 +1,5 @@
 import { distance } from "../../basics/index.js";
-import { worldOutlineOf } from "../../kinds/index.js";
+import { boxCornersOf } from "../../kinds/index.js";
 
 const SPAN_OF_A_POINT_MM = 100;
 // A far image is worth a smaller picture of the bench, and a far focal point is not.
@@ -49,7 +49,7 @@ function lengthInside({ low, high }, { from, heading }) {
 
 /** The box that holds the elements, with the `landmarks` and the beams' foci that lie near them. */
 export function extentOf(elements, landmarks, beams) {
-  const points = elements.flatMap((element) => worldOutlineOf(element).flat());
+  const points = elements.flatMap(boxCornersOf);
   const { centre, span } = boxAround(points);
   const isNear = ({ kind, point }) =>
     distance(point, centre) < (NEAR_WITHIN_SPANS[kind] ?? NEAR_WITHIN_SPANS.other) * span;

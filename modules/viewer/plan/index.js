@@ -1,7 +1,12 @@
 import { clamp, sumOf } from "../../basics/index.js";
 import { PICTURE_BUDGET } from "../../drawing/index.js";
 import { SEGMENTS_PER_SLICE, traceInSlices } from "../../engine/index.js";
-import { landmarksOfOverlays, NO_READINGS, readScreensInSlices } from "../../instruments/index.js";
+import {
+  landmarksOfOverlays,
+  NO_READINGS,
+  readScreensInSlices,
+  searchAhead,
+} from "../../instruments/index.js";
 import { isSource, takesReadings } from "../../kinds/index.js";
 import { extentOf } from "./extent.js";
 import {
@@ -38,18 +43,23 @@ export function* planScene(scheme, { wavelengthLabels, ...units } = {}) {
     : NO_READINGS;
   const trace = yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: budgetFor(elements) });
   const rays = visibleRays(trace, overlays.brightness);
+  yield;
   const beams = beamsOf(rays);
+  yield* searchAhead({ elements, overlays });
   const landmarks = [
     ...annotations.flatMap(({ points }) => points.map((point) => ({ point }))),
     ...pictures.flatMap(({ corners }) => corners.map(([x, y]) => ({ point: [x, y] }))),
     ...landmarksOfOverlays({ elements, overlays }, trace),
   ];
   const box = extentOf(elements, landmarks, beams);
+  yield;
   const cones = findCones({ elements, rays, beams, box });
+  yield;
   const sizes = chooseSizes({ elements, rays, box, cones }, scheme.upright);
   const stance = scheme.upright ? uprightStance({ elements, rays, box, sizes }) : LYING;
   const plan = { elements, readings, pictures, rays, beams, box, cones, sizes, stance };
 
+  yield;
   const { lines, captions: notes } = annotationMarks(annotations, units);
   const captions = [
     ...readingCaptions(plan),

@@ -1,7 +1,7 @@
 import { distance, middleItem, midpoint, nearest, toLocal } from "../../basics/index.js";
 import { annotationCaption, nameWavelengths } from "../../drawing/index.js";
 import { formatIntensity, hitOn, polarizationFigure } from "../../instruments/index.js";
-import { isDetector, outlineOf, standsOnEdge, worldOutlineOf } from "../../kinds/index.js";
+import { boxCornersOf, isDetector, outlineOf, standsOnEdge } from "../../kinds/index.js";
 import { along, boxAround, reachOf } from "./extent.js";
 
 /**
@@ -37,7 +37,7 @@ export function annotationMarks(annotations, units) {
 
 function topOf(element, { sizes, stance }) {
   if (stance.isUpright) {
-    const { centre, high } = boxAround(worldOutlineOf(element).flat());
+    const { centre, high } = boxAround(boxCornersOf(element));
     return [centre[0], high[1] + sizes.gauge, 0];
   }
   const hasHeight = standsOnEdge(element) || sizes.isRound(element);

@@ -1,5 +1,5 @@
 import { cosDeg } from "../../basics/index.js";
-import { isBlock, isObject, worldOutlineOf } from "../../kinds/index.js";
+import { boxCornersOf, isBlock, isObject } from "../../kinds/index.js";
 import { boxAround } from "./extent.js";
 
 /**
@@ -27,7 +27,7 @@ export const LYING = { isUpright: false, toRoom: same, toBoard: same, turn: same
 export function uprightStance({ elements, rays, box, sizes }) {
   const middle = box.centre[1];
   const reach = POST_REACH_GAUGES * sizes.gauge;
-  const boxes = new Map(elements.map((it) => [it, boxAround(worldOutlineOf(it).flat())]));
+  const boxes = new Map(elements.map((it) => [it, boxAround(boxCornersOf(it))]));
   // An Object's principal rays may pass under the lens, and are only a construction there.
   const beams = rays.filter(
     (ray) => ray.intensity > IN_THE_WAY_FROM && ray.target && !ray.isGlow && !isObject(ray.source),

@@ -5,6 +5,7 @@ import { paintLandings } from "../light/landings.js";
 import { paintLines } from "../light/lines.js";
 import { paintPictures } from "../light/pictures.js";
 import { buildElements } from "../models/index.js";
+import { planScene } from "../plan/index.js";
 import { footprintOf } from "../plan/stance.js";
 import { subjectOf } from "../plan/subject.js";
 import { createPainter } from "./painter.js";
@@ -29,22 +30,26 @@ function cornersOf(group, plan) {
   return [...corners.values()];
 }
 
-/** A planned scene as two groups of meshes. It needs no GPU. */
-export function assemble(plan, materials) {
+/** A scheme as its `plan` and two groups of meshes. It needs no GPU, and pauses as it works. */
+export function* assemble(scheme, notation, materials) {
+  const plan = yield* planScene(scheme, notation);
   const hardware = createPainter(plan.stance);
-  const benchZ = buildElements(plan, hardware);
+  const benchZ = yield* buildElements(plan, hardware);
   // The light on a screen goes when the screen is hidden.
   paintLandings(plan, hardware);
   paintPictures(plan, hardware);
-  const elements = hardware.toGroup(materials);
+  const elements = yield* hardware.toGroup(materials);
 
   const light = createPainter(plan.stance);
-  for (const paintPart of [paintLines, paintBeams, paintFans, paintDyes, paintHazes])
+  for (const paintPart of [paintLines, paintBeams, paintFans, paintDyes, paintHazes]) {
     paintPart(plan, light);
+    yield;
+  }
 
   return {
+    plan,
     elements,
-    light: light.toGroup(materials),
+    light: yield* light.toGroup(materials),
     benchZ,
     subject: subjectOf(plan, cornersOf(elements, plan)),
   };

@@ -153,10 +153,13 @@ export function createPainter(stance = LYING) {
       for (const rows of grids) addGrid(layer, rows, stance);
       pictures.push({ layer, pixels });
     },
-    toGroup(materials) {
-      const meshes = Object.entries(LAYERS).map(([name, attributes], i) =>
-        meshOf(layers[name], attributes, materials[name], { name, renderOrder: i + 1 }),
-      );
+    *toGroup(materials) {
+      const meshes = [];
+      for (const [name, attributes] of Object.entries(LAYERS)) {
+        const options = { name, renderOrder: meshes.length + 1 };
+        meshes.push(meshOf(layers[name], attributes, materials[name], options));
+        yield;
+      }
       const group = new Group().add(...meshes, ...pictures.map((it) => pictureMesh(it, materials)));
       // Glass bends only the bench, so that is drawn first and everything else goes over it.
       const bending = { name: "refraction", material: materials.refraction, renderOrder: 0 };

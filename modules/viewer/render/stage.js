@@ -4,7 +4,7 @@ import { clamp, runWithPauses } from "../../basics/index.js";
 import { shapesToSvg } from "../../drawing/index.js";
 import { t } from "../../text/index.js";
 import { ROOM } from "../palette.js";
-import { planScene } from "../plan/index.js";
+import { assemble } from "./assemble.js";
 import { createBenchScene } from "./bench.js";
 import { markShapes } from "./marks.js";
 import { createMaterials } from "./materials.js";
@@ -37,7 +37,7 @@ export function createStage(holder, onLost) {
   const orbit = createOrbit(canvas, () => shown && (pendingFrame ||= requestAnimationFrame(draw)));
   let shown = null;
   let size = null;
-  let latestPlan = null;
+  let latest = null;
 
   function draw() {
     cancelAnimationFrame(pendingFrame);
@@ -76,11 +76,11 @@ export function createStage(holder, onLost) {
   return {
     /** Returns once the first frame is on the canvas. */
     async show({ scheme, elementsHidden = false, textScale = 1, notation }) {
-      const planning = (latestPlan = runWithPauses(planScene(scheme, notation)));
-      const plan = await planning;
-      if (planning !== latestPlan) return;
+      const assembling = (latest = runWithPauses(assemble(scheme, notation, materials)));
+      const assembled = await assembling;
+      if (assembling !== latest) return;
       shown?.bench.dispose();
-      shown = { bench: createBenchScene(plan, renderer, materials), textScale };
+      shown = { bench: createBenchScene(assembled, renderer, materials), textScale };
       shown.bench.showElements(!elementsHidden);
       drawOnScreen();
       context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));
