@@ -1,52 +1,32 @@
-// Schemes at every limit, through everything that takes one. To try more, and others:
-// SCHEMES=200 SEED=1000 node --test tests/extremes/extremes.test.js
+// Schemes at every limit, through everything that takes one. Each gets only some of the consumers.
+// To take other schemes through all of them, which takes minutes:
+// SEED=1000 node --test tests/extremes/extremes.test.js
 import assert from "node:assert/strict";
+import { spawnSync } from "node:child_process";
 import { test } from "node:test";
+import { fileURLToPath } from "node:url";
 
-import { CONSUMERS, findNonFinite } from "./support/consumers.js";
-import { extremeScheme, fullScheme } from "./support/schemes.js";
+import { FAMILIES } from "./support/schemes.js";
 
-const SCHEMES = Number(process.env.SCHEMES ?? 7);
-const SEED = Number(process.env.SEED ?? 14);
-const MOST_SLICES = 5000;
-// These are so quick that they can take many more schemes.
-const QUICK = [
-  "files and links",
-  "rays",
-  "images",
-  "lens report",
-  "workings",
-  "eye",
-  "drawing",
-  "lens file",
-];
+const TRIAL = fileURLToPath(new URL("support/trial.js", import.meta.url));
+const MOST_HEAP_MB = 300;
+const WIDE = process.env.SEED && { seed: process.env.SEED, every: 1 };
 
-function run(steps) {
-  for (let slices = 0; slices < MOST_SLICES; slices++) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-  return assert.fail("The work does not end.");
+const QUICK = {
+  ends: { what: "each end of each field", seed: 0, every: 120 },
+  small: { what: "small schemes with many ends", seed: 0, every: 3 },
+  full: { what: "schemes of 100 elements", seed: 18, every: 6 },
+};
+
+for (const [family, quick] of Object.entries(QUICK)) {
+  test(`${quick.what} give only finite numbers, with bounded work and memory`, () => {
+    const { seed, every } = WIDE || quick;
+    const limits = [`--max-old-space-size=${MOST_HEAP_MB}`, "--expose-gc"];
+    const { status, stdout, stderr } = spawnSync(
+      process.execPath,
+      [...limits, TRIAL, family, seed, FAMILIES[family].count, every],
+      { encoding: "utf8", maxBuffer: Infinity },
+    );
+    assert.equal(status, 0, `${stdout.trim().split("\n").at(-1)}\n${stderr}`);
+  });
 }
-
-function tryOn(what, schemeOf, count, names) {
-  const schemes = Array.from({ length: count }, (_, i) => schemeOf(SEED + i));
-  for (const name of names) {
-    test(`${name}: ${what}`, async () => {
-      for (const scheme of schemes) {
-        try {
-          assert.equal(findNonFinite(await CONSUMERS[name](scheme, run)), null);
-        } catch (cause) {
-          throw new Error(scheme.name, { cause });
-        }
-      }
-    });
-  }
-}
-
-const ALL = Object.keys(CONSUMERS);
-const SLOW = ALL.filter((name) => !QUICK.includes(name));
-
-tryOn("fields at their ends", extremeScheme, 10 * SCHEMES, QUICK);
-tryOn("fields at their ends", extremeScheme, SCHEMES, SLOW);
-tryOn("100 elements", (seed) => fullScheme(seed + 1), Math.ceil(SCHEMES / 10), ALL);

@@ -1,81 +1,24 @@
-// Legal schemes at the limits of the format. They are built from the table of kinds, so a new field
-// or mode is covered at once.
+// Legal schemes at the limits of the format. Each family is a function `(seed) => scheme`.
 import { examples } from "../../../app/content/index.js";
 import { clamp, directionOf, seededRandom, times } from "../../../modules/basics/index.js";
-import { ELEMENT_FIELDS, findProblem, KINDS, withDefaults } from "../../../modules/kinds/index.js";
+import { isSource, KINDS } from "../../../modules/kinds/index.js";
 import {
-  ANNOTATION_POINTS,
   createScheme,
   LIMITS,
   OVERLAY_FIELDS,
+  SCHEME_FIELDS,
 } from "../../../modules/scheme/index.js";
+import { anyOf, elementWith, endsAmong, FIELD_ENDS, listOf, pushed } from "./ends.js";
+import { annotationsOf, resultsOf, viewOf } from "./extras.js";
 
-const PLACEMENT = ["x", "y", "angleDeg"];
-const TRIES = 8;
+const PIECES = LIMITS.elements - 2;
+const FULL_TABLE = [LIMITS.resultRows, LIMITS.resultColumns];
 
-const MODES = Object.entries(KINDS).flatMap(([kind, { modes }]) =>
-  Object.values(modes).map(({ sample }) => ({ kind, props: sample })),
-);
-
-const listOf = (length, make) => Array.from({ length }, (_, i) => make(i));
-
-/** Its hard limits, its slider's ends, and the least size that it may have on either side of 0. */
-function endsOf({ min, max, span, integer, minMagnitude = 0 }) {
-  const least = minMagnitude || (integer ? 1 : 1e-9);
-  return [min, max, ...span, 0, least, -least].filter(
-    (value) => value >= min && value <= max && Math.abs(value) >= minMagnitude,
-  );
-}
-
-const anEnd = (field, random) => random.pick(endsOf(field));
-const endLength = ({ minItems, maxItems }, random) => random.pick([minItems, maxItems]);
-
-const END_BY_TYPE = {
-  number: anEnd,
-  toggle: (_, random) => random.chance(0.5),
-  choice: ({ choices }, random) => random.pick(Object.keys(choices)),
-  text: (_, random) => random.pick(["Diamond", "Water", "SF11"]),
-  glass: ({ parts }, random) => ({ A: anEnd(parts.A, random), B: anEnd(parts.B, random) }),
-  band: ({ item }, random) => listOf(2, () => anEnd(item, random)).sort((a, b) => a - b),
-  terms: (field, random) =>
-    listOf(random.pick([0, 1, 2, field.maxItems]), () => anEnd(field.item, random)),
-  wavelengths(field, random) {
-    const [from, to] = listOf(2, () => anEnd(field.item, random));
-    return listOf(endLength(field, random), (i) => from + ((to - from) * i) / field.maxItems);
-  },
-  vertices(field, random) {
-    const count = endLength(field, random);
-    const radii = listOf(2, () => random.pick([0.001, 20, field.item.max]));
-    return listOf(count, (i) => times(directionOf(90 + (360 * i) / count), radii[i % 2]));
-  },
-  materialData: (_, random) => ({
-    formula: random.pick([1, 2, 3]),
-    terms: listOf(random.pick([1, 3, 21]), () => random.pick([0, 1, 0.55, 1e9, -1e9])),
-    rangeNm: listOf(2, () => random.pick([0, 550, 1e6])),
-    absorption: listOf(2, (i) => [1e6 * i, random.pick([0, 10_000])]),
-  }),
-  derived: ({ fallback }) => fallback,
-};
-
-const extremeOf = (field, random) =>
-  field.nullLabel && random.chance(0.1) ? null : END_BY_TYPE[field.type](field, random);
-
-/** The element with one more of its fields at an end, if a few tries find one that is legal. */
-function pushed(element, random) {
-  const { fields } = KINDS[element.kind];
-  for (let tries = 0; tries < TRIES; tries++) {
-    const isPlacement = random.chance(0.1);
-    const name = random.pick(isPlacement ? PLACEMENT : Object.keys(fields));
-    const change = { [name]: extremeOf((isPlacement ? ELEMENT_FIELDS : fields)[name], random) };
-    if (change.materialData) change.material = "Odd glass";
-    const changed = {
-      ...element,
-      ...(isPlacement ? change : { props: { ...element.props, ...change } }),
-    };
-    if (!findProblem(changed)) return changed;
-  }
-  return element;
-}
+const withProps = (element, props) => ({ ...element, props: { ...element.props, ...props } });
+const anyPiece = (random, x = 0) => ({ ...anyOf(Object.keys(KINDS), random), x });
+const anExample = (random) => random.pick(examples).scheme.elements;
+const inRows = (pieces) =>
+  pieces.map((piece, i) => ({ ...piece, x: 12 * (i % 10), y: 25 * Math.floor(i / 10) - 100 }));
 
 function withEnds(given, count, random) {
   const elements = [...given];
@@ -86,45 +29,49 @@ function withEnds(given, count, random) {
   return elements;
 }
 
-const anyOf = (kinds, x, random) =>
-  withDefaults({ ...random.pick(MODES.filter(({ kind }) => kinds.includes(kind))), x });
-
-const anyPiece = (x, random) => anyOf(Object.keys(KINDS), x, random);
-
-function lit(pieces, random) {
-  const source = anyOf(["source"], -60, random);
+function aLamp(random) {
   const shine = random.pick([{}, { beamWidthMm: 12 }, { spreadDeg: 20 }]);
-  return [
-    { ...source, props: { ...source.props, rayCount: 5, ...shine } },
-    ...pieces,
-    anyOf(["screen", "detector"], 120, random),
-  ];
+  return withProps({ ...anyOf(["source"], random), x: -60 }, { rayCount: 5, ...shine });
 }
 
-const anExample = (random) => random.pick(examples).scheme.elements;
+/** An eye must face the light to see it. */
+const aTarget = (random) => ({
+  ...anyOf(["screen", "detector"], random),
+  x: 120,
+  angleDeg: random.pick([0, 180]),
+});
+
+const lit = (pieces, random) => [aLamp(random), ...pieces, aTarget(random)];
+
+/** A body or a sheet with as many faces as one element can have. */
+function aStar(random) {
+  const innerMm = random.pick([4, 39]);
+  const points = listOf(LIMITS.vertices, (i) =>
+    times(directionOf((360 * i) / LIMITS.vertices), i % 2 ? 40 : innerMm),
+  );
+  const arcsDeg = points.map(() => (innerMm > 4 ? 170 : 1));
+  return random.pick([
+    { kind: "medium", props: { shape: "polygon", vertices: points, arcsDeg } },
+    { kind: "crystal", props: { shape: "polygon", vertices: points } },
+    { kind: "mirror", props: { path: points, arcsDeg: points.map(() => 350), reflectance: 0.5 } },
+    { kind: "slit", props: { path: points, arcsDeg } },
+  ]);
+}
 
 const LAYOUTS = {
-  "one piece at its ends": (random) => lit(withEnds([anyPiece(0, random)], 4, random), random),
+  "one piece at its ends": (random) => lit(withEnds([anyPiece(random)], 4, random), random),
   "an example with a field at an end": (random) => withEnds(anExample(random), 1, random),
-  "a row at its ends": (random) =>
-    withEnds(
-      lit(
-        listOf(3, (i) => anyPiece(30 * i, random)),
-        random,
-      ),
-      8,
-      random,
-    ),
+  "a row at its ends"(random) {
+    const row = listOf(3, (i) => anyPiece(random, 30 * i));
+    return withEnds(lit(row, random), 8, random);
+  },
   "an example at many ends": (random) => withEnds(anExample(random), 6, random),
-  "everything in one place": (random) =>
-    withEnds(
-      lit(
-        listOf(4, () => anyPiece(0, random)),
-        random,
-      ),
-      2,
-      random,
-    ).map((element) => (random.chance(0.7) ? { ...element, x: 0 } : element)),
+  "everything in one place"(random) {
+    const pile = listOf(4, () => anyPiece(random));
+    return withEnds(lit(pile, random), 2, random).map((element) =>
+      random.chance(0.7) ? { ...element, x: 0 } : element,
+    );
+  },
   "an example twice over": (random) => Array(2).fill(anExample(random)).flat(),
   "an example in the board's corner": (random) =>
     anExample(random).map((element) => ({
@@ -132,54 +79,86 @@ const LAYOUTS = {
       x: clamp(element.x + LIMITS.distanceMm - 500, 0, LIMITS.distanceMm),
       y: clamp(element.y + 500 - LIMITS.distanceMm, -LIMITS.distanceMm, 0),
     })),
+  "next to nothing": (random) =>
+    listOf(random.pick([1, 2]), () => pushed(anyPiece(random), random)),
+  nothing: () => [],
 };
 
 const FULL_LAYOUTS = {
-  "a full stack of one piece": (random) =>
-    lit(Array(LIMITS.elements - 2).fill(pushed(anyPiece(0, random), random)), random),
-  "a full row of one piece"(random) {
-    const piece = pushed(anyPiece(0, random), random);
-    return lit(
-      listOf(LIMITS.elements - 2, (x) => ({ ...piece, x })),
-      random,
-    );
+  "a stack of one piece": (random) =>
+    lit(Array(PIECES).fill(pushed(anyPiece(random), random)), random),
+  "a row of one piece"(random) {
+    const piece = pushed(anyPiece(random), random);
+    const row = listOf(PIECES, (x) => ({ ...piece, x }));
+    return lit(row, random);
   },
-  "a full crowd at its ends"(random) {
-    const crowd = listOf(LIMITS.elements - 2, (i) => ({
-      ...anyPiece(12 * (i % 10), random),
-      y: 25 * Math.floor(i / 10) - 100,
-    }));
+  "a crowd at its ends"(random) {
+    const crowd = inRows(listOf(PIECES, () => anyPiece(random)));
     return withEnds(lit(crowd, random), LIMITS.elements, random);
+  },
+  "stars of many faces"(random) {
+    const star = aStar(random);
+    const stars = listOf(PIECES, (i) => ({ ...star, angleDeg: 0.37 * i }));
+    return lit(random.chance(0.5) ? stars : inRows(stars), random);
+  },
+  "full sources and many targets"(random) {
+    const wavelengthsNm = listOf(LIMITS.wavelengths, (i) => 400 + 9 * i);
+    const lamp = withProps(aLamp(random), { wavelengthsNm, rayCount: LIMITS.raysPerSource });
+    const fan = (element) =>
+      listOf(PIECES / 2, (i) => ({ ...element, x: element.x - i / 2, y: i - 24 }));
+    return [...fan(lamp), anyOf(["lens"], random), anyPiece(random, 40), ...fan(aTarget(random))];
+  },
+  "an example many times over"(random) {
+    const [elements, stepMm] = [anExample(random), random.pick([0, 1, 500])];
+    return listOf(LIMITS.elements, (i) => {
+      const element = elements[i % elements.length];
+      return { ...element, y: element.y + stepMm * Math.floor(i / elements.length) };
+    });
   },
 };
 
-function annotationsOf(count, random) {
-  const point = () => listOf(2, () => anEnd(ELEMENT_FIELDS.x, random));
-  return listOf(count, (i) => {
-    const [kind, points] = random.pick(Object.entries(ANNOTATION_POINTS));
-    const text = random.pick(["", "<&>", "W".repeat(LIMITS.labelLength)]);
-    return { id: `note-${i}`, kind, points: listOf(points, point), text };
+function schemeOf(id, given, { annotationCount = 0, tableSize }, random) {
+  const { elements } = createScheme({
+    elements: given.map((element, i) => ({ ...element, id: `element-${i}` })),
+  });
+  const annotations = annotationsOf(annotationCount, elements, random);
+  return createScheme({
+    ...endsAmong(SCHEME_FIELDS, random),
+    id,
+    elements,
+    annotations,
+    overlays: endsAmong(OVERLAY_FIELDS, random),
+    results: tableSize ? resultsOf(tableSize, { elements, annotations }, random) : null,
+    view: viewOf(random),
   });
 }
 
-const schemesOf = (layouts, annotationCounts) => (seed) => {
+const familyOf = (layouts, annotationCounts, tableSizes) => (seed) => {
   const random = seededRandom(seed);
   const [name, layOut] = Object.entries(layouts)[seed % Object.keys(layouts).length];
-  const overlays = Object.entries(OVERLAY_FIELDS).map(([key, field]) => [
-    key,
-    extremeOf(field, random),
-  ]);
-  return createScheme({
-    name: `${name}, seed ${seed}`,
-    upright: random.chance(0.5),
-    overlays: Object.fromEntries(overlays),
-    elements: layOut(random).map((element, i) => ({ ...element, id: `element-${i}` })),
-    annotations: annotationsOf(random.pick(annotationCounts), random),
-  });
+  const [annotationCount, tableSize] = [annotationCounts, tableSizes].map(random.pick);
+  return schemeOf(`${name}, seed ${seed}`, layOut(random), { annotationCount, tableSize }, random);
 };
 
-/** `(seed) => scheme`, of a few elements. */
-export const extremeScheme = schemesOf(LAYOUTS, [0, 0, 0, 3]);
-
-/** The same with as many elements as a scheme may hold. */
-export const fullScheme = schemesOf(FULL_LAYOUTS, [0, LIMITS.annotations]);
+/** Each has the `count` of seeds in a row that take it through all that it varies. */
+export const FAMILIES = {
+  ends: {
+    count: FIELD_ENDS.length,
+    schemeOf(seed) {
+      const [random, end] = [seededRandom(seed), FIELD_ENDS[seed % FIELD_ENDS.length]];
+      const element = elementWith(end, random);
+      const elements = isSource(element)
+        ? [element, anyPiece(random, 60), aTarget(random)]
+        : lit([element], random);
+      return schemeOf(`an end of ${element.kind}.${end.name}, seed ${seed}`, elements, {}, random);
+    },
+  },
+  small: {
+    count: Object.keys(LAYOUTS).length,
+    schemeOf: familyOf(LAYOUTS, [0, 1, 6], [null, [0, 0], [1, 0], [1, 1], [3, 2], FULL_TABLE]),
+  },
+  full: {
+    count: Object.keys(FULL_LAYOUTS).length,
+    schemeOf: familyOf(FULL_LAYOUTS, [0, LIMITS.annotations], [null, FULL_TABLE]),
+  },
+};
