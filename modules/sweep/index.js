@@ -3,4 +3,5 @@
 export { sweepToCsv } from "./csv.js";
 export { extremesOf, nearestPoint, sweepNow } from "./curve.js";
 export { likeliestNumber, planSweep, SWEEP_STEPS } from "./plan.js";
+export { readingIdOf } from "./readings.js";
 export { sweep } from "./run.js";

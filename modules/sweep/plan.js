@@ -1,6 +1,6 @@
 import { clamp, roundTo, roundToDigits } from "../basics/index.js";
 import { field, isSource } from "../kinds/index.js";
-import { numbersOf } from "../studio/index.js";
+import { distanceParameterOf, numbersOf } from "../studio/index.js";
 import { isLength } from "../text/index.js";
 import { isInInterferometer } from "./arms.js";
 import { ofElement, readingsOf } from "./readings.js";
@@ -24,6 +24,12 @@ const FIRST_VARIED = {
 /** The number of an element that is most worth varying, if that is not its place. */
 export const likeliestNumber = (element) =>
   numbersOf(element).find(({ id }) => id === FIRST_VARIED[element.kind]);
+
+/** An element's own numbers, and the distance that a book would give if setting it moves the element. */
+function numbersToSweep(element, elements) {
+  const distance = distanceParameterOf(element, elements);
+  return [...numbersOf(element), ...(distance?.movedId === element.id ? [distance] : [])];
+}
 
 function suggestedRange({ span, unit, minMagnitude }, value) {
   if (value === null) return [Math.max(span[0], span[1] / 10), span[1]];
@@ -53,7 +59,7 @@ export function planSweep(elements, choices) {
     elements.find(({ id }) => id === choices.elementId) ??
     elements.find((other) => !isSource(other)) ??
     elements[0];
-  const numbers = numbersOf(element);
+  const numbers = numbersToSweep(element, elements);
   const chosen =
     element.id === choices.elementId && numbers.find(({ id }) => id === choices.numberId);
   const number = chosen || likeliestNumber(element) || numbers[0];

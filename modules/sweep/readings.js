@@ -59,6 +59,8 @@ function labelFor(quantity, items) {
   return item.points || OF_SYSTEM.includes(quantity[0]) ? label : ofElement(label, item, items);
 }
 
+export const readingIdOf = ([name, itemId]) => `${name}:${itemId}`;
+
 /**
  * What a sweep can plot, as `{id, quantity, label, unit}`. A figure of a screen also has `ofHit`, to
  * take it from readings that are already known.
@@ -66,7 +68,7 @@ function labelFor(quantity, items) {
 export function readingsOf(elements, annotations) {
   const items = [...elements, ...annotations];
   return quantitiesToSweep(elements, annotations).map((quantity) => ({
-    id: `${quantity[0]}:${quantity[1]}`,
+    id: readingIdOf(quantity),
     quantity,
     label: labelFor(quantity, items),
     unit: unitOf(quantity, items),

@@ -21,6 +21,13 @@ test("search finds a whole category by its name", () => {
   assert.deepEqual(sectionsFor("telescopes")[0].items, telescopes);
 });
 
+test("search puts the examples that it names first", () => {
+  const titles = found("mirror").map(({ title }) => title);
+  const named = titles.filter((title) => /mirror/i.test(title));
+  assert.ok(named.length > 2 && titles.includes("Newtonian"));
+  assert.deepEqual(titles.slice(0, named.length), named);
+});
+
 test("search knows the syllabus's terms, in British or American spelling", () => {
   const expected = {
     "Snell’s law": "glass-block",

@@ -13,7 +13,7 @@ import {
   parseScheme,
   serializeScheme,
 } from "../../modules/scheme/index.js";
-import { planSweep, sweep } from "../../modules/sweep/index.js";
+import { planSweep, sweep, sweepNow } from "../../modules/sweep/index.js";
 import { say } from "../../modules/text/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import { edited, lensBench, measured } from "../instruments/support/practicals.js";
@@ -172,6 +172,26 @@ test("every column that is offered for any preset can be named, saved and opened
       assert.deepEqual(reopened({ ...scheme, results }).results, results);
     }
   }
+});
+
+test("a sweep starts from the number that the table would vary, and the reading that follows", () => {
+  const planOn = (scheme, selection = []) =>
+    planSweep(scheme.elements, { ...Results.likeliestSweep(scheme, selection), steps: 4 });
+  const lens = lensBench();
+  for (const selection of [[], ["lens"]]) {
+    const plan = planOn(lens, selection);
+    const { points } = runToEnd(sweep(lens.elements, plan));
+    for (const [u, v] of points) assertNear(1 / u + 1 / v, 1 / 60, 1e-9);
+
+    const [u, v] = points[1];
+    const [moved] = plan.number.set(plan.element, u).elements;
+    const present = lens.elements.map((it) => (it.id === moved.id ? moved : it));
+    const now = sweepNow({ elements: lens.elements, plan, points }, present);
+    assertNear(now.value, u, 1e-9);
+    assertNear(now.reading, v, 1e-9);
+  }
+  const { number, reading } = planOn(bench("Ray box", "Semicircular block"));
+  assert.deepEqual([number.id, reading.quantity[0]], ["angle", "refraction"]);
 });
 
 test("a sweep reads image distance, magnification, an attached ruler and the angle of refraction", () => {

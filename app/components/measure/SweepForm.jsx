@@ -20,6 +20,7 @@ export default function SweepForm({ elements, plan, setChoices, back, onRun }) {
       ...choices,
       elementId: element.id,
       numberId: number.id,
+      readingId: reading.id,
       ...change,
     }));
   const run = () => {

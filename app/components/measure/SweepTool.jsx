@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from "react";
 import { useSelector } from "react-redux";
 
+import { likeliestSweep } from "../../../modules/results/index.js";
 import { planSweep } from "../../../modules/sweep/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
@@ -16,11 +17,11 @@ export default function SweepTool({ scheme, meter, sweep }) {
   const { elements, annotations } = scheme;
   const [signConvention] = useSetting("signConvention");
   const { choices, setChoices, running, result, start, close } = sweep;
-  const [elementId] = useSelector(selectSelection);
-  const plan = useMemo(
-    () => planSweep(elements, { elementId, ...choices, annotations }),
-    [elements, annotations, elementId, choices],
-  );
+  const selection = useSelector(selectSelection);
+  const plan = useMemo(() => {
+    const likeliest = likeliestSweep({ elements, annotations }, selection);
+    return planSweep(elements, { ...likeliest, ...choices, annotations });
+  }, [elements, annotations, selection, choices]);
   const { compute } = useServices();
   useEffect(() => compute.prepare(), [compute]);
 

@@ -14,8 +14,10 @@ export function sortExamples(examples, order) {
 const cardText = (example) =>
   [example.title, categoryOf(example), example.idea, ...example.topics].join(" ");
 
-function searchSections(examples, matches, noteOf) {
-  const best = examples.filter((example) => matches(cardText(example)));
+/** Unless the order is by title, those that a query names come before those that are about it. */
+function searchSections(examples, matches, { order, noteOf }) {
+  const named = order === "title" ? [] : examples.filter(({ title }) => matches(title));
+  const best = [...new Set([...named, ...examples.filter((it) => matches(cardText(it)))])];
   const mentioned = examples.filter(
     (example) => !best.includes(example) && matches(`${cardText(example)} ${noteOf(example)}`),
   );
@@ -32,7 +34,7 @@ function searchSections(examples, matches, noteOf) {
 export function catalogSections(examples, { order, query, tag, noteOf = ({ note }) => note }) {
   const sorted = sortExamples(examples, order).filter(({ tags }) => !tag || tags.includes(tag));
   const matches = matcherFor(query);
-  if (matches) return searchSections(sorted, matches, noteOf);
+  if (matches) return searchSections(sorted, matches, { order, noteOf });
   if (order === "title") return [{ title: t("catalog:sections.all"), items: sorted }];
   return Array.from(groupBy(sorted, categoryOf), ([title, items]) => ({ title, items }));
 }

@@ -29,7 +29,7 @@ function sideToward(element, other) {
 
 /** The gap along the axis of an `anchor`, which stays, to a `mover`, which setting it moves. */
 function gapParameter(gapField, anchor, mover) {
-  const [u, v] = toLocal(anchor, originOf(mover));
+  const [, v] = toLocal(anchor, originOf(mover));
   const [own, other] = [sideToward(anchor, mover), sideToward(mover, anchor)];
   const insetMm = own.side * own.planeU + other.side * other.planeU;
   function set(_subject, gapMm) {
@@ -40,8 +40,11 @@ function gapParameter(gapField, anchor, mover) {
     const problem = fieldProblem(gapField, gapMm) ?? findProblem(moved)?.phrase;
     return problem ? { problem } : { elements: [moved] };
   }
-  const get = () => roundToDecimals(Math.abs(u) - insetMm, 11);
-  return mover.locked ? null : { id: gapField.id, field: gapField, get, set };
+  function get(subject) {
+    const [u] = toLocal(anchor, originOf(subject?.id === mover.id ? subject : mover));
+    return roundToDecimals(Math.abs(u) - insetMm, 11);
+  }
+  return mover.locked ? null : { id: gapField.id, field: gapField, movedId: mover.id, get, set };
 }
 
 function chainOf(object, elements) {
