@@ -57,6 +57,7 @@ export {
   annotationShapes,
   axisShapes,
   captionsBeside,
+  cornerBoxes,
   draftShapes,
   imagePointers,
   lensReportShapes,
@@ -91,6 +92,7 @@ export { nameWavelengths, wavelengthLabelShapes } from "./rays/wavelengthLabels.
 export {
   boxesOverlap,
   circle,
+  isClearOf,
   isDrawable,
   plated,
   polygon,
@@ -98,6 +100,7 @@ export {
   polylines,
   text,
   textBox,
+  textBoxesIn,
 } from "./shapes.js";
 export { STRETCHES, stretchName, stretchOf, suitedStretch } from "./stretch.js";
 export {

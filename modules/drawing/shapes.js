@@ -93,6 +93,15 @@ export function textBox({ x, y, text: content, fontSize, anchor }) {
   return { left, right: left + width, top: y - 0.65 * fontSize, bottom: y + 0.65 * fontSize };
 }
 
+/** The boxes of the text among some shapes. */
+export const textBoxesIn = (shapes) => shapes.filter(({ type }) => type === "text").map(textBox);
+
+/** Whether a text shape meets none of the `boxes`. */
+export function isClearOf(boxes, label) {
+  const box = textBox(label);
+  return !boxes.some((other) => boxesOverlap(box, other));
+}
+
 /** A text shape on a plate of the ground's colour, for words that must lie on bright light. */
 export function plated(label, frame) {
   const { left, right, top, bottom } = textBox(label);

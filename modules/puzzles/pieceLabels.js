@@ -1,5 +1,5 @@
 import { midRange } from "../basics/index.js";
-import { boxesOverlap, text, textBox } from "../drawing/index.js";
+import { isClearOf, text, textBox, textBoxesIn } from "../drawing/index.js";
 import { worldOutlineOf } from "../kinds/index.js";
 import { onScreen } from "./marks.js";
 import { pieceName } from "./toolkit.js";
@@ -11,8 +11,8 @@ const ROW_PT = 16;
 /** Each piece's name, where pieces differ. It keeps clear of the text among the marks `drawn`. */
 export function pieceLabels(puzzle, pieces, drawn, frame) {
   if (puzzle.toolkit.length < 2) return [];
-  const taken = drawn.filter(({ type }) => type === "text").map(textBox);
-  const isClear = (label) => !taken.some((box) => boxesOverlap(box, textBox(label)));
+  const taken = textBoxesIn(drawn);
+  const isClear = (label) => isClearOf(taken, label);
   return pieces.map((piece) => {
     const outline = onScreen(frame, worldOutlineOf(piece).flat());
     const [xs, ys] = [0, 1].map((axis) => outline.map((point) => point[axis]));

@@ -6,7 +6,7 @@ import {
   drawSchemeInSlices,
   paintRequestFor,
   polylines,
-  textBox,
+  textBoxesIn,
   toScreen,
 } from "../drawing/index.js";
 import { isSource } from "../kinds/index.js";
@@ -56,7 +56,7 @@ export function* drawDiagram(content, picture, { inks, paintLight }) {
   ];
   yield;
   const covered = [
-    ...drawn.filter(({ type }) => type === "text").map(textBox),
+    ...textBoxesIn(drawn),
     ...elements.filter(isSource).map((source) => housingBox(source, frame)),
   ];
   return inked(
@@ -64,7 +64,7 @@ export function* drawDiagram(content, picture, { inks, paintLight }) {
       ...graphPaper(frame),
       ...(hasBareAxis ? axisShapes(elements, frame, { hidesFoci }) : []),
       ...drawn,
-      ...captionsBeside(values, content, frame, {
+      ...captionsBeside(values, elements, frame, {
         covered,
         fill: frame.colors.ink,
         prefersAbove: true,

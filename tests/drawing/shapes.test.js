@@ -1,17 +1,19 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { detector, source } from "../../app/content/examples/parts.js";
+import { detector, lens, object, RAY_DIAGRAM, source } from "../../app/content/examples/parts.js";
 import { layOver } from "../../app/utils/board/shapeWriter.js";
 import {
   boxesOverlap,
   circle,
+  cornerBoxes,
   handleBoxes,
   overlayShapes,
   polyline,
   shapesToSvg,
   text,
   textBox,
+  textBoxesIn,
 } from "../../modules/drawing/index.js";
 import { handlesOf } from "../../modules/editing/index.js";
 import { traceRays } from "../../modules/engine/index.js";
@@ -50,6 +52,26 @@ test("a selected detector's reading lies clear of its handles, at any size and a
       assert.match(reading.text, /%$/);
       assert.ok(!covered.some((box) => boxesOverlap(box, textBox(reading))));
     }
+  }
+});
+
+test("the words of a small diagram keep clear of one another and of the inset, wherever a detector is", () => {
+  const frame = frameOf({ width: 340, height: 260, view: { zoom: 1.1, cx: 0, cy: 0 } });
+  const covered = cornerBoxes({ left: 100 }, frame);
+  for (let x = 20; x <= 90; x += 10) {
+    const elements = [
+      object("object", { x: -150, heightMm: 30 }),
+      lens("lens", { widthMm: 70, idealFocalMm: 60 }),
+      detector("detector", { x }),
+    ];
+    const scheme = createScheme({ elements, overlays: RAY_DIAGRAM });
+    const shown = { covered, readings: readScreens(scheme.elements) };
+    const shapes = overlayShapes(scheme, traceRays(scheme.elements), frame, shown);
+    const words = shapes.flatMap((shape) => shape.text ?? []);
+    assert.ok(words.includes("u") && words.some((word) => word.endsWith("%")), words.join());
+    const boxes = [...covered, ...textBoxesIn(shapes)];
+    const meets = (box, i) => boxes.slice(0, i).some((other) => boxesOverlap(box, other));
+    assert.equal(boxes.findIndex(meets), -1, `${words} with the detector at ${x}`);
   }
 });
 

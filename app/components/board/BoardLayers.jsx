@@ -5,6 +5,7 @@ import {
   annotationShapes,
   captionedOverlays,
   elementsInView,
+  cornerBoxes,
   handleBoxes,
   lockBadge,
   marqueeShapes,
@@ -44,7 +45,7 @@ export default function BoardLayers({
   readings,
   frame,
   liveView,
-  covered: { left: indent },
+  covered: { left, right },
 }) {
   const wavelengthLabels = useSetting("wavelengthDisplay")[0] === "labelled";
   const { elements, annotations, rays } = lit;
@@ -63,14 +64,17 @@ export default function BoardLayers({
   const drawOverlays = useCallback(
     (scheme, read) => {
       // Handles that a drag hides count too, so that no caption jumps on its release.
-      const covered = handleBoxes(handlesIn(scheme), frame);
+      const covered = [
+        ...handleBoxes(handlesIn(scheme), frame),
+        ...cornerBoxes({ left, right }, frame),
+      ];
       return captionedOverlays(scheme, scheme.rays, frame, {
         wavelengthLabels,
         covered,
         readings: read,
       });
     },
-    [frame, handlesIn, wavelengthLabels],
+    [frame, handlesIn, left, right, wavelengthLabels],
   );
 
   const showsItsTrace = Boolean(rays?.draft ? light.rays : rays);
@@ -104,7 +108,7 @@ export default function BoardLayers({
           )}
         </ElementLayer>
       </Stage>
-      <ScaleBar zoom={frame.zoom} stretch={frame.stretch} indent={indent} />
+      <ScaleBar zoom={frame.zoom} stretch={frame.stretch} indent={left} />
       {isHeld && <Magnifier {...{ steps, live, moving, stack, annotations, frame }} />}
     </>
   );

@@ -49,7 +49,7 @@ export default function EditorBoard({
   const side = picture.isShown && insetSideOf(scheme.elements);
   const size = Math.round(clamp(INSET.ofBoard * boardSide, INSET.least, INSET.most));
   const covered = useMemo(
-    () => ({ top: sizes.touch - space.xs, ...(side && { [side]: size + space.xs }) }),
+    () => ({ top: sizes.touch - space.xs, ...(side && { [side]: size + space.sm }) }),
     [side, size, sizes, space],
   );
   const controls = (stretch) => (

@@ -1,10 +1,10 @@
 // The dimension lines that tie the letters of the lens equation to the diagram.
-import { distance, midpoint } from "../../basics/index.js";
+import { distance } from "../../basics/index.js";
 import { halfWidthOf, isOptic } from "../../engine/index.js";
 import { across, imagingOf, pointOn, stagesToShow } from "../../instruments/index.js";
 import { subscriptOf, t } from "../../text/index.js";
 import { toScreen, zoomAcross } from "../frame.js";
-import { plated, polygons, polylines, text } from "../shapes.js";
+import { isClearOf, plated, polygons, polylines, text } from "../shapes.js";
 import { facing, hasRoomForCaptions, visiblePart } from "./pen.js";
 
 const MOST_OPTICS = 2;
@@ -12,8 +12,9 @@ const GAP = { optic: 20, arrow: 36, row: 17 };
 const SHORTEST = 26;
 const HEAD = 6;
 const STOP = 5;
+const LETTER_PLACES = [0.5, 0.7, 0.3, 0.85, 0.15];
 
-function dimensionShapes(ends, name, frame) {
+function dimensionShapes(ends, name, frame, covered) {
   const shown = visiblePart(frame, ...ends);
   if (shown.length === 0 || distance(...shown) < SHORTEST) return [];
   const [start, end] = ends.map((point) => toScreen(frame, point));
@@ -23,10 +24,13 @@ function dimensionShapes(ends, name, frame) {
   const head = (tip, back) => [tip, at(tip, back, 0.35 * size), at(tip, back, -0.35 * size)];
   const stops = [start, end].map((point) => [at(point, 0, -stop), at(point, 0, stop)]);
   const color = frame.colors.measure;
+  const letters = LETTER_PLACES.map((part) =>
+    text(frame, at(shown[0], part * distance(...shown)), name, { fill: color, fontSize: 13 }),
+  );
   return [
     polylines([shown, ...stops], { stroke: color, strokeOpacity: 0.7, strokeWidth: weight }),
     polygons([head(start, size), head(end, -size)], { fill: color }),
-    ...plated(text(frame, midpoint(...shown), name, { fill: color, fontSize: 13 }), frame),
+    ...plated(letters.find((letter) => isClearOf(covered, letter)) ?? letters[0], frame),
   ];
 }
 
@@ -48,7 +52,7 @@ function depthMmOf(stages, optics, frame) {
 }
 
 /** u and v of the first object, if it has no more than two lenses or mirrors. */
-export function distanceShapes({ elements }, frame) {
+export function distanceShapes({ elements }, frame, covered) {
   const [imaging] = imagingOf(elements);
   const stages = imaging ? stagesToShow(imaging) : [];
   const optics = stages.map(({ elementId }) => elements.find(({ id }) => id === elementId));
@@ -74,6 +78,7 @@ export function distanceShapes({ elements }, frame) {
       [0, lengthMm].map((mm) => pointOn(axis, mm, heightMm)),
       name,
       frame,
+      covered,
     );
   }
   return stages.flatMap(({ frontAxis, backAxis, objectMm, imageMm }, i) => {

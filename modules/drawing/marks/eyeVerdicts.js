@@ -5,7 +5,7 @@ import { eyeballOf } from "../../kinds/index.js";
 import { formatAmount, t } from "../../text/index.js";
 import { lightColor, mixedRgb } from "../colour.js";
 import { isOnScreen, toScreen } from "../frame.js";
-import { circle, text } from "../shapes.js";
+import { circle, isClearOf, text } from "../shapes.js";
 import { hasRoomForCaptions, keptInside } from "./pen.js";
 
 const LINE_HEIGHT = 14;
@@ -28,15 +28,18 @@ function verdictOf(main, hit, frame) {
   ];
 }
 
-function captionShapes({ centre: [x, y], radius }, main, hit, frame) {
+function captionShapes({ centre: [x, y], radius }, main, hit, frame, covered) {
   const lines = verdictOf(main, hit, frame);
   const lineHeight = LINE_HEIGHT * frame.textScale;
   const clear = Math.max(radius * frame.stretch, LEAST_RADIUS) + lineHeight;
-  // The words go on the side that the light does not come from.
-  const top = main?.direction[1] > 0.3 ? y - clear - (lines.length - 1) * lineHeight : y + clear;
-  return lines.map(([words, fill], i) =>
-    keptInside(frame, text(frame, [x, top + i * lineHeight], words, { fontSize: 11, fill })),
+  const [above, below] = [y - clear - (lines.length - 1) * lineHeight, y + clear];
+  // The words prefer the side that the light does not come from.
+  const sides = (main?.direction[1] > 0.3 ? [above, below] : [below, above]).map((top) =>
+    lines.map(([words, fill], i) =>
+      keptInside(frame, text(frame, [x, top + i * lineHeight], words, { fontSize: 11, fill })),
+    ),
   );
+  return sides.find((side) => side.every((line) => isClearOf(covered, line))) ?? sides[0];
 }
 
 /** With no rays to draw inside it, the eye is filled with the colour that enters. */
@@ -49,7 +52,7 @@ function fillShapes({ centre, radius }, { spectrum }, frame) {
   return [0.9, 0.65, 0.4].map((part) => circle(centre, part * radius, { fill, fillOpacity: 0.35 }));
 }
 
-export const eyeVerdictShapes = (elements, readings, frame) =>
+export const eyeVerdictShapes = (elements, readings, frame, covered) =>
   sightsOf(elements).flatMap(({ eyeId, sightlines: [main] }) => {
     const eye = elements.find(({ id }) => id === eyeId);
     const { radius, centreU } = eyeballOf(eye.props);
@@ -61,6 +64,6 @@ export const eyeVerdictShapes = (elements, readings, frame) =>
     const hit = hitOn(eye, readings);
     return [
       ...(!main && hit?.intensity > 0 ? fillShapes(ball, hit, frame) : []),
-      ...(hasRoomForCaptions(frame) ? captionShapes(ball, main, hit, frame) : []),
+      ...(hasRoomForCaptions(frame) ? captionShapes(ball, main, hit, frame, covered) : []),
     ];
   });

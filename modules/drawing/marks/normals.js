@@ -1,7 +1,7 @@
 import { findIncidences } from "../../instruments/index.js";
 import { formatAmount } from "../../text/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
-import { boxesOverlap, polylines, textBox } from "../shapes.js";
+import { isClearOf, polylines, textBox } from "../shapes.js";
 import { angleShapes } from "./annotations.js";
 import { around, dashed, hasRoomForCaptions, keptInside } from "./pen.js";
 
@@ -21,7 +21,7 @@ const namedAngles = ({ angles }, units) =>
     }));
 
 /** A dashed normal wherever a ray meets a surface, and those of its angles that have room. */
-export function normalShapes(rays, frame) {
+export function normalShapes(rays, frame, covered) {
   const { ink, measure } = frame.colors;
   const shown = findIncidences(rays)
     .flat()
@@ -33,14 +33,15 @@ export function normalShapes(rays, frame) {
   );
 
   const taken = [];
-  const isFree = (shapes) => !taken.some((box) => boxesOverlap(box, textBox(shapes.at(-1))));
+  const clearOf = (boxes) => (shapes) => isClearOf(boxes, shapes.at(-1));
   function wedgeShapes(point, angle) {
     if (taken.length === MOST_NAMED || !hasRoomForCaptions(frame)) return [];
-    const shapes = WEDGE_RADII.map((size) =>
+    const free = WEDGE_RADII.map((size) =>
       angleShapes(frame, point, { ...angle, radius: size * frame.symbolScale, color: measure }).map(
         (shape) => (shape.text ? keptInside(frame, shape) : shape),
       ),
-    ).find(isFree);
+    ).filter(clearOf(taken));
+    const shapes = free.find(clearOf(covered)) ?? free[0];
     if (shapes) taken.push(textBox(shapes.at(-1)));
     return shapes ?? [];
   }

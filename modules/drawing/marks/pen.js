@@ -9,6 +9,12 @@ const TEXT_MARGIN = 4;
 /** A card has no room for the words that go with a mark. */
 export const hasRoomForCaptions = (frame) => frame.width >= CAPTIONS_FROM_WIDTH;
 
+/** The squares that something covers at the foot of a picture, given their side at the `left` or `right`. */
+export const cornerBoxes = ({ left, right }, { width, height }) => [
+  ...(left ? [{ left: 0, right: left, top: height - left, bottom: height }] : []),
+  ...(right ? [{ left: width - right, right: width, top: height - right, bottom: height }] : []),
+];
+
 /** The style of a fine broken line. */
 export const dashed = ({ weight }, dash) => ({
   strokeWidth: weight,

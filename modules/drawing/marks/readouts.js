@@ -4,7 +4,6 @@ import { boxCornersOf, isDetector, isTank } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { HANDLE_SIZE } from "../handles.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";
-import { annotationShapes } from "./annotations.js";
 import { keptInside } from "./pen.js";
 
 const GAP = 11;
@@ -28,22 +27,19 @@ function captionsAround({ left, right, top, bottom }, content, fill, frame) {
     text(frame, [right + GAP, y], content, { fill, anchor: "start" }),
     text(frame, [left - GAP, y], content, { fill, anchor: "end" }),
     keptInside(frame, text(frame, [x, bottom + gap + PAST_A_HANDLE], content, { fill })),
+    keptInside(frame, text(frame, [x, top - gap - PAST_A_HANDLE], content, { fill })),
     text(frame, [right + PAST_A_HANDLE, y], content, { fill, anchor: "start" }),
     text(frame, [left - PAST_A_HANDLE, y], content, { fill, anchor: "end" }),
   ];
 }
 
-/** The words of each `[element, words]` beside it, clear of elements, annotations and what is `covered`. */
-export function captionsBeside(captioned, { elements, annotations }, frame, options) {
+/** The words of each `[element, words]` beside it, clear of the `elements` and of what is `covered`. */
+export function captionsBeside(captioned, elements, frame, options) {
   const { covered, fill, prefersAbove } = options;
   if (captioned.length === 0) return [];
   const taken = [
     ...covered,
     ...elements.filter(isSolid).map((element) => screenBox(element, frame)),
-    ...annotations
-      .flatMap((annotation) => annotationShapes(annotation, frame))
-      .filter(({ type }) => type === "text")
-      .map(textBox),
   ];
   const fits = (box) =>
     isOnScreen(frame, [box.left, box.top]) &&
@@ -60,11 +56,11 @@ export function captionsBeside(captioned, { elements, annotations }, frame, opti
 }
 
 /** Each detector's reading. */
-export function readoutShapes(scheme, readings, frame, covered) {
+export function readoutShapes(elements, readings, frame, covered) {
   const shows = ({ enabled, x, y }) => enabled && isOnScreen(frame, toScreen(frame, [x, y]));
-  const captioned = scheme.elements
+  const captioned = elements
     .filter((it) => isDetector(it) && shows(it) && hitOn(it, readings))
     .map((detector) => [detector, formatIntensity(hitOn(detector, readings))]);
   const fill = readings.isRough ? frame.colors.muted : frame.colors.measure;
-  return captionsBeside(captioned, scheme, frame, { covered, fill });
+  return captionsBeside(captioned, elements, frame, { covered, fill });
 }

@@ -2,7 +2,7 @@ import { distance, middleItem, minus } from "../../basics/index.js";
 import { BEGAN, ENDED } from "../../engine/index.js";
 import { t } from "../../text/index.js";
 import { toScreen } from "../frame.js";
-import { boxesOverlap, plated, text, textBox } from "../shapes.js";
+import { isClearOf, plated, text, textBox, textBoxesIn } from "../shapes.js";
 import { clip } from "./clip.js";
 
 const MOST_SEGMENTS_READ = 3000;
@@ -59,12 +59,12 @@ export function wavelengthLabelShapes(rays, frame, others = []) {
     if (group) group.push(place);
     else groups.push([place]);
   }
-  const taken = others.filter(({ type }) => type === "text").map(textBox);
+  const taken = textBoxesIn(others);
   return groups.flatMap((group) => {
     const name = nameWavelengths(group.map(({ nm }) => nm));
     const label = STOPS.map(middleItem(group).pointAt)
       .map((point) => text(frame, point, name, { fontSize: 11 }))
-      .find((shape) => !taken.some((box) => boxesOverlap(box, textBox(shape))));
+      .find((shape) => isClearOf(taken, shape));
     if (!label) return [];
     taken.push(textBox(label));
     return plated(label, frame);
