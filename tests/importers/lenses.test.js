@@ -130,6 +130,17 @@ test("an Optical Bench file opens with its stop, aspheres and face widths", asyn
   assert.deepEqual([scheme.name, notes.length], ["Pair", 1]);
 });
 
+test("an Optical Bench file's object distance and aperture are read or refused, never skipped", async () => {
+  const changed = (from, to) => open(OPTICAL_BENCH.replace(from, to));
+  await assert.rejects(changed("d0\tInfinity", "d0\t1 100"), /Line 7 .* “1 100”/);
+  await assert.rejects(changed("F-Number\t10", "F-Number\tf/10"), /Line 6 .* “f\/10”/);
+  await assert.rejects(changed(/\t/g, ";"), /Line 10 .* needs a tab/);
+  const { notes } = await changed("Angle of View\t10", "Angle of View\tundefined");
+  assert.match(notes.join(), /only the axis is lit/);
+  const fenced = await elementsIn(["```", OPTICAL_BENCH, "```"].join("\n"));
+  assert.deepEqual(fenced, await elementsIn(OPTICAL_BENCH));
+});
+
 test("an exported lens comes back the same", async () => {
   const outline = (elements) =>
     elements.map(({ kind, x, y, angleDeg, props }) =>

@@ -33,6 +33,13 @@ function restore(app, text) {
   return app.dispatch(all.restoreBackup({ ...records, schemes }));
 }
 
+test("unsaved work that would lose an element in a restore is reported", async (t) => {
+  const text = await backUp(await launchStore(t, usedStorage()));
+  const fresh = await launchStore(t, createMemoryStorage());
+  const { drafts } = await restore(fresh, text.replace('"kind":"lens"', '"kind":"lense"'));
+  assert.deepEqual([drafts, unsavedSchemes(fresh)], [{ damaged: true }, []]);
+});
+
 test("a backup carries everything to a new device, and restoring it again adds nothing", async (t) => {
   const [old, disk] = [await launchStore(t, usedStorage()), createMemoryStorage()];
   const [text, fresh] = [await backUp(old), await launchStore(t, disk)];

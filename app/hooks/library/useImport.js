@@ -78,10 +78,14 @@ export function useImport(onAccepted) {
       const imported = await withAnswers(readFile, file).catch(
         (error) => void add(reasonFor(error)),
       );
-      if (imported?.format === "backup") add((await restore(imported)).summary);
-      else schemes.push(...(imported?.schemes ?? []));
-      texts.push(...(imported?.texts ?? []));
-      imported?.notes.forEach(add);
+      if (imported?.format === "backup") {
+        const restored = await restore(imported);
+        [restored.summary, ...restored.notes].forEach(add);
+      } else if (imported) {
+        schemes.push(...imported.schemes);
+        texts.push(...(imported.texts ?? []));
+        imported.notes.forEach(add);
+      }
     }
     return { format: "scheme", scheme: schemes[0], schemes, texts, notes };
   }

@@ -18,9 +18,12 @@ import { storedRecord } from "../persistence/storedRecord.js";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const validScheme = v.rawTransform(({ dataset, addIssue, NEVER }) => {
+// A draft that would lose an element counts as damaged, so that the user hears of it.
+const wholeScheme = v.rawTransform(({ dataset, addIssue, NEVER }) => {
   try {
-    return readScheme(dataset.value).scheme;
+    const { scheme, skipped } = readScheme(dataset.value);
+    if (skipped > 0) addIssue();
+    return scheme;
   } catch ({ message }) {
     addIssue({ message });
     return NEVER;
@@ -28,7 +31,7 @@ const validScheme = v.rawTransform(({ dataset, addIssue, NEVER }) => {
 });
 
 const DRAFT = v.object({
-  scheme: v.pipe(v.unknown(), validScheme),
+  scheme: v.pipe(v.unknown(), wholeScheme),
   saved: v.boolean(),
   savedName: v.nullish(v.string()),
   changed: v.boolean(),
