@@ -1,9 +1,6 @@
-import { t } from "../../modules/text/index.js";
 import { useLoaded } from "../hooks/useLoaded.js";
 import { loadGestures } from "../loadPart.js";
-import Loading from "./Loading.jsx";
-import Screen from "./Screen.jsx";
-import ScreenBar from "./ScreenBar.jsx";
+import LoadingScreen from "./LoadingScreen.jsx";
 
 /** The screen that `load()` exports by that name, fetched when it is first opened. It may be a `tab`. */
 export function lazyScreen(load, name, { tab } = {}) {
@@ -18,11 +15,6 @@ export function lazyScreen(load, name, { tab } = {}) {
           <Loaded {...props} />
         </Root>
       );
-    return (
-      <Screen tab={tab}>
-        <ScreenBar tab={tab} title={t(`shell:titles.${props.route.name}`)} />
-        <Loading retry={retry} />
-      </Screen>
-    );
+    return <LoadingScreen name={props.route.name} tab={tab} retry={retry} />;
   };
 }

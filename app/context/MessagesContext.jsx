@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useId, useMemo, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
+import { useOnceSteady } from "../hooks/useOnceSteady.js";
 import { MOTION } from "../theme.js";
 
 const SendContext = createContext(null);
@@ -15,11 +16,7 @@ export function MessagesProvider({ children }) {
   const [announcement, setAnnouncement] = useState("");
   const [hosts, setHosts] = useState([]);
 
-  useEffect(() => {
-    if (!notice) return undefined;
-    const timer = setTimeout(() => setNotice(null), MOTION.noticeMs);
-    return () => clearTimeout(timer);
-  }, [notice]);
+  useOnceSteady(notice, MOTION.noticeMs, () => setNotice(null));
 
   const send = useMemo(
     () => ({

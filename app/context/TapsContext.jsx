@@ -1,5 +1,6 @@
-import { createContext, useContext, useEffect, useMemo, useRef, useState } from "react";
+import { createContext, useContext, useMemo, useRef, useState } from "react";
 
+import { useOnceSteady } from "../hooks/useOnceSteady.js";
 import { DOUBLE_TAP_REACH, MOTION } from "../theme.js";
 
 const TapsContext = createContext(null);
@@ -19,14 +20,10 @@ export function TapsProvider({ children }) {
   const latest = useRef(null);
 
   // The time counts from when the tap's result is drawn, however long that takes.
-  useEffect(() => {
-    if (!lastTap) return undefined;
-    const timer = setTimeout(() => {
-      latest.current = null;
-      setLastTap(null);
-    }, MOTION.doubleTapMs);
-    return () => clearTimeout(timer);
-  }, [lastTap]);
+  useOnceSteady(lastTap, MOTION.doubleTapMs, () => {
+    latest.current = null;
+    setLastTap(null);
+  });
 
   const taps = useMemo(
     () => ({

@@ -1,7 +1,9 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
+
+import { useLatest } from "./useLatest.js";
 
 /** Calls the latest `callback` when the component goes. */
 export function useOnUnmount(callback) {
-  const latest = useEffectEvent(callback);
-  useEffect(() => () => void latest(), []);
+  const getCallback = useLatest(callback);
+  useEffect(() => () => void getCallback()(), [getCallback]);
 }

@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import { keyedBy } from "../../modules/basics/index.js";
 import { t } from "../../modules/text/index.js";
 import { useLanguage } from "../context/LanguageContext.jsx";
 import { SETTING_CHOICES, settingsChanged } from "../store/settingsSlice.js";
@@ -20,4 +21,4 @@ export function useSetting(name) {
 
 /** The label of each value that a setting may have. */
 export const settingChoices = (name) =>
-  Object.fromEntries(SETTING_CHOICES[name].map((id) => [id, t(`settings:choices.${name}.${id}`)]));
+  keyedBy(SETTING_CHOICES[name], (id) => t(`settings:choices.${name}.${id}`));

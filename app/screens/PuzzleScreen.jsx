@@ -5,14 +5,14 @@ import { t } from "../../modules/text/index.js";
 import DeadEnd from "../components/DeadEnd.jsx";
 import PredictionPlay from "../components/puzzles/PredictionPlay.jsx";
 import RoutePlay from "../components/puzzles/RoutePlay.jsx";
-import { chapters, puzzles } from "../content/puzzles/index.js";
+import { chapters, findPuzzle } from "../content/puzzles/index.js";
 import { selectProgress } from "../store/progressSlice.js";
 
 const PLAYS = { route: RoutePlay, predict: PredictionPlay };
 
 export default function PuzzleScreen({ route }) {
   const progress = useSelector(selectProgress);
-  const puzzle = puzzles.find(({ id }) => id === route.params.id);
+  const puzzle = findPuzzle(route.params.id);
   if (!puzzle) return <DeadEnd title={t("puzzles:missing")} />;
 
   const chapter = chapters.find(({ number }) => number === puzzle.chapter);

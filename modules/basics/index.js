@@ -2,10 +2,11 @@
 // degrees, counter-clockwise from +x.
 export { asinDeg, atanDeg, cosDeg, RADIANS_PER_DEGREE, sinDeg, tanDeg, turnDeg } from "./angles.js";
 export { isRecord, sameData, withValueAt } from "./data.js";
-export { groupBy, middleItem, nearest, spreadOf, sumOf } from "./lists.js";
+export { evenlyPicked, groupBy, keyedBy, middleItem, nearest, spreadOf, sumOf } from "./lists.js";
 export {
   clamp,
   midRange,
+  powerOfTenUpTo,
   remainder,
   roundTo,
   roundToDecimals,
@@ -13,6 +14,7 @@ export {
   withoutNoise,
 } from "./numbers.js";
 export {
+  axisOf,
   between,
   cornerDeg,
   directionOf,

@@ -10,6 +10,19 @@ export function groupBy(items, keyOf) {
   return groups;
 }
 
+/** An object with `valueOf(key)` under each of the keys. */
+export const keyedBy = (keys, valueOf) =>
+  Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
+
+/** At most so many of a list, evenly spread, with its first and last. */
+export function evenlyPicked(list, most) {
+  if (list.length <= most) return list;
+  return Array.from(
+    { length: most },
+    (_, i) => list[Math.round((i * (list.length - 1)) / (most - 1))],
+  );
+}
+
 /** The item with the least `measure`, if that is within `reach`. The last of equals wins. */
 export function nearest(items, measure, reach) {
   let best = null;

@@ -6,6 +6,9 @@ export const midRange = (values) => (Math.min(...values) + Math.max(...values)) 
 /** What is left of `value` after the nearest multiple of `period`. */
 export const remainder = (value, period) => value - period * Math.round(value / period);
 
+/** Read from text, since `10 ** -5` is not exact in every engine. */
+export const powerOfTenUpTo = (value) => Number(`1e${Math.floor(Math.log10(value))}`);
+
 // Adding zero turns −0 into 0.
 export const roundToDecimals = (value, decimals) => Number(value.toFixed(decimals)) + 0;
 

@@ -33,6 +33,14 @@ export const cornerDeg = ([first, vertex, second]) =>
 
 export const originOf = (element) => [element.x, element.y];
 
+/** An element's origin, and the direction of its u. */
+export const axisOf = ({ x, y, angleDeg }) => ({
+  x,
+  y,
+  cos: cosDeg(angleDeg),
+  sin: sinDeg(angleDeg),
+});
+
 /** The board's [x, y] of a point [u, v] in an element's own frame. */
 export function toWorld({ x, y, angleDeg }, [u, v]) {
   const cos = cosDeg(angleDeg);

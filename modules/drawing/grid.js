@@ -1,4 +1,4 @@
-import { roundToDigits } from "../basics/index.js";
+import { powerOfTenUpTo, roundToDigits } from "../basics/index.js";
 import { formatAmount } from "../text/index.js";
 import { fromScreen, toScreen } from "./frame.js";
 import { plated, polyline, polylines, text } from "./shapes.js";
@@ -12,7 +12,7 @@ export const SCALE_BAR_ROOM = 22;
 
 /** The smallest of 1, 2, 5, 10, 20… (or their tenths) that is at least `least`. */
 export function roundStep(least) {
-  const decade = 10 ** Math.floor(Math.log10(least));
+  const decade = powerOfTenUpTo(least);
   const multiple = [1, 2, 5, 10].find((factor) => factor * decade >= least) ?? 10;
   return roundToDigits(multiple * decade, 1);
 }

@@ -1,4 +1,4 @@
-import { minus, originOf, plus, times, toWorld } from "../basics/index.js";
+import { meanPoint, minus, originOf, plus, toWorld } from "../basics/index.js";
 import { followAttachments } from "../instruments/index.js";
 import { LIMITS, withAttachments } from "../scheme/index.js";
 import { tidy, wrapDeg } from "./rounding.js";
@@ -33,10 +33,7 @@ export const anchorsOf = ({ elements, annotations }) => [
   ...annotations.flatMap(({ points }) => points),
 ];
 
-export function centreOf(items) {
-  const anchors = anchorsOf(items);
-  return times(anchors.reduce(plus, [0, 0]), 1 / anchors.length);
-}
+export const centreOf = (items) => meanPoint(anchorsOf(items));
 
 const isOnBoard = (point) => point.every((value) => Math.abs(value) <= LIMITS.distanceMm);
 

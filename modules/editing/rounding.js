@@ -1,10 +1,16 @@
-import { remainder, roundTo, roundToDecimals, roundToDigits } from "../basics/index.js";
+import {
+  powerOfTenUpTo,
+  remainder,
+  roundTo,
+  roundToDecimals,
+  roundToDigits,
+} from "../basics/index.js";
 
 /** Drops floating-point noise, far below the 0.0001 mm within which faces count as cemented. */
 export const tidy = (value) => roundToDecimals(value, 8);
 
 /** A dragged length keeps only the digits that a finger can choose at this zoom. */
-export const roundMm = (value, zoom) => roundTo(value, 10 ** Math.floor(Math.log10(1.5 / zoom)));
+export const roundMm = (value, zoom) => roundTo(value, powerOfTenUpTo(1.5 / zoom));
 
 export const roundRadius = (value) => roundToDigits(value, 3);
 

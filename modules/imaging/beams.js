@@ -1,9 +1,8 @@
 // A source as a round beam: its width and its spread are turned about its heading.
-import { RADIANS_PER_DEGREE } from "../basics/index.js";
+import { axisOf, RADIANS_PER_DEGREE } from "../basics/index.js";
 import { isExtendedSource } from "../kinds/index.js";
 import { findPupil, Pupil } from "./rays/Pupil.js";
 import { sunflower } from "./rays/starts.js";
-import { placeOf } from "./rays/surface.js";
 
 const { asin, hypot, min, sin, cos } = Math;
 
@@ -24,7 +23,7 @@ const angleAt = (radius, spread) => 2 * asin(min(1, radius * sin(spread / 4)));
 
 /** `(ray, v, z, a, b)` sets a ray going from a point of the width's disc, toward one of the spread's. */
 function emitterOf(light) {
-  const place = placeOf(light);
+  const place = axisOf(light);
   const [halfMm, spread] = [
     light.props.beamWidthMm / 2,
     light.props.spreadDeg * RADIANS_PER_DEGREE,

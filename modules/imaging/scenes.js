@@ -1,9 +1,9 @@
 // What stands where the light comes from. An Object is a scene of its own. Other sources that share
 // a route are points of one scene: at infinity if they are parallel beams, and else on a plane.
-import { groupBy, RADIANS_PER_DEGREE } from "../basics/index.js";
-import { hasOpticalAxis, isExtendedSource, isObject } from "../kinds/index.js";
+import { axisOf, groupBy, RADIANS_PER_DEGREE } from "../basics/index.js";
+import { hasOpticalAxis, isExtendedSource, isNearlyParallel, isObject } from "../kinds/index.js";
 import { alongDirection, fromPoint } from "./rays/starts.js";
-import { createSurface, placeOf } from "./rays/surface.js";
+import { createSurface } from "./rays/surface.js";
 import { courseOf, withSheet } from "./routes/course.js";
 import { isPinhole } from "./routes/shapes.js";
 
@@ -18,7 +18,6 @@ import { isPinhole } from "./routes/shapes.js";
  * @property {number[]} heights  of its sources; of an Object, its foot and its tip
  */
 
-const NEARLY_PARALLEL_DEG = 5;
 const ALONG_AXIS_ABOVE = 0.5;
 const STEEPEST_EDGE = 80 * RADIANS_PER_DEGREE;
 const MOST_COURSES = 12;
@@ -27,14 +26,13 @@ function isFar(source) {
   const { atInfinity, spreadDeg, beamWidthMm } = source.props;
   if (isObject(source)) return atInfinity;
   return (
-    spreadDeg === 0 ||
-    (isExtendedSource(source) && beamWidthMm > 0 && spreadDeg < NEARLY_PARALLEL_DEG)
+    spreadDeg === 0 || (isExtendedSource(source) && beamWidthMm > 0 && isNearlyParallel(source))
   );
 }
 
 /** The rays of a beam that has both width and spread seem to come from a point behind it. */
 function apexOf(source) {
-  const { x, y, cos, sin } = placeOf(source);
+  const { x, y, cos, sin } = axisOf(source);
   const { beamWidthMm, spreadDeg } = source.props;
   const isCone = spreadDeg > 0 && !isExtendedSource(source);
   const behindMm = isCone ? beamWidthMm / (spreadDeg * RADIANS_PER_DEGREE) : 0;
@@ -62,10 +60,10 @@ const irisesOn = (legs, named) =>
   legs.flatMap(({ sheets }) => sheets).filter((it) => !it.blocks && isPinhole(named(it)));
 
 /** The axis of the first thing that the light meets, if that has one and the light runs along it. */
-function axisOf({ turns: [turn], legs, first }, named) {
+function axisAlong({ turns: [turn], legs, first }, named) {
   const element = turn ? named(turn) : irisesOn(legs, named).map(named)[0];
   if (!element || (turn && !hasOpticalAxis(element))) return null;
-  const { x, y, cos, sin } = placeOf(element);
+  const { x, y, cos, sin } = axisOf(element);
   const onward = first.dx * cos + first.dy * sin;
   const way = Math.sign(onward);
   return Math.abs(onward) > ALONG_AXIS_ABOVE ? { x, y, cos: way * cos, sin: way * sin } : null;
@@ -102,7 +100,7 @@ function sceneOfObject(object, courses) {
   return {
     sources: [object],
     courses,
-    plane: placeOf(object),
+    plane: axisOf(object),
     isFar: atInfinity,
     hasAxis: true,
     heights: [0, tip],
@@ -111,7 +109,7 @@ function sceneOfObject(object, courses) {
 
 function sceneOfLamps(lamps, courses, named) {
   const far = isFar(lamps[0]);
-  const opticAxis = axisOf(courses[0], named);
+  const opticAxis = axisAlong(courses[0], named);
   const axis = opticAxis ?? headingOf(lamps[0], courses[0]);
   const heightOf = (lamp) => {
     const apex = apexOf(lamp);
@@ -161,7 +159,7 @@ export function scenesOf(ways, stage, meritOf) {
 
 /** An Object's Scene with its heights measured from the axis of its optics, wherever its foot stands. */
 export function aboutAxis(scene, { elements }) {
-  const axis = isObject(scene.sources[0]) && axisOf(scene.courses[0], namedAmong(elements));
+  const axis = isObject(scene.sources[0]) && axisAlong(scene.courses[0], namedAmong(elements));
   if (!axis) return scene;
   const { plane, isFar: far, heights } = scene;
   const foot = far ? -slopeOf(axis, plane.cos, plane.sin) : acrossOf(axis, plane);

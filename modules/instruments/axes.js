@@ -1,18 +1,9 @@
-import { cosDeg, sinDeg } from "../basics/index.js";
-
 // An axis is {x, y, cos, sin}: a point, and the direction of the line through it.
 
 const TILT_TOLERANCE = Math.sin(Math.PI / 360);
 const DECENTRE_TOLERANCE = 0.01;
 
 export const axisThrough = ([x, y], [cos, sin]) => ({ x, y, cos, sin });
-
-export const axisOf = ({ x, y, angleDeg }) => ({
-  x,
-  y,
-  cos: cosDeg(angleDeg),
-  sin: sinDeg(angleDeg),
-});
 
 export const along = (axis, x, y) => (x - axis.x) * axis.cos + (y - axis.y) * axis.sin;
 

@@ -96,3 +96,8 @@ export const hasPrincipalRays = (element) =>
 /** Whether a source's rays take more than one path. */
 export const sendsBundle = ({ props }) =>
   props.rayCount > 1 && (props.spreadDeg > 0 || props.beamWidthMm > 0);
+
+const NEARLY_PARALLEL_DEG = 5;
+
+/** Of an extended source: whether it is a distant disc, like the Sun, and not a wide lamp. */
+export const isNearlyParallel = ({ props }) => props.spreadDeg < NEARLY_PARALLEL_DEG;

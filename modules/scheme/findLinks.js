@@ -32,8 +32,7 @@ function* candidatesIn(text) {
     if (!ZLIB_HEADER.test(fragment)) continue;
     line += plain.slice(counted, index).split("\n").length - 1;
     counted = index;
-    // With the words after it, a fragment may have the one length that base64 cannot.
-    yield { line, fragment: fragment.length % 4 === 1 ? fragment.slice(0, -1) : fragment };
+    yield { line, fragment };
   }
 }
 

@@ -10,6 +10,13 @@ export function packDocument(document) {
   return base64.replace(/\+/g, "-").replace(/\//g, "_").replace(/=/g, "");
 }
 
+export function bytesOfFragment(fragment) {
+  // With the words after it, a fragment may have the one length that base64 cannot.
+  const whole = fragment.length % 4 === 1 ? fragment.slice(0, -1) : fragment;
+  const binary = atob(whole.replace(/-/g, "+").replace(/_/g, "/"));
+  return Uint8Array.from(binary, (character) => character.charCodeAt(0));
+}
+
 function checkSize(bytes) {
   if (bytes <= LIMITS.inflatedLinkBytes) return;
   throw refusal("linkTooLarge", { megabytes: LIMITS.inflatedLinkBytes / 1e6 });
@@ -17,7 +24,6 @@ function checkSize(bytes) {
 
 function inflateFragment(fragment, onBytes) {
   checkSize(fragment.length);
-  const binary = atob(fragment.replace(/^#/, "").replace(/-/g, "+").replace(/_/g, "/"));
   const inflator = new Inflate();
   const decoder = new TextDecoder();
   let size = 0;
@@ -27,9 +33,9 @@ function inflateFragment(fragment, onBytes) {
     checkSize((size += chunk.length));
     text += decoder.decode(chunk, { stream: true });
   };
-  const bytes = Uint8Array.from(binary, (character) => character.charCodeAt(0));
   // The stream ends in a checksum, so a link that was cut or changed fails here.
-  if (!inflator.push(bytes, true)) throw refusal("linkDamaged");
+  if (!inflator.push(bytesOfFragment(fragment.replace(/^#/, "")), true))
+    throw refusal("linkDamaged");
   return text;
 }
 

@@ -23,7 +23,7 @@ export { SchemeError, shortened } from "./SchemeError.js";
 // Documents of any type travel the same way.
 export { asDocument } from "./documents.js";
 export { findFragment, findLinks } from "./findLinks.js";
-export { packDocument, unpackDocument } from "./fragments.js";
+export { bytesOfFragment, packDocument, unpackDocument } from "./fragments.js";
 export {
   fitsOneClass,
   isClasswork,

@@ -25,4 +25,4 @@ export { isDrawn } from "./sketch/lines.js";
 export { sketchShapes } from "./sketch/shapes.js";
 export { drawnAfter } from "./sketch/strokes.js";
 export { sketchOf } from "./sketch/targets.js";
-export { sayText } from "./texts.js";
+export { sayPlainly, sayText } from "./texts.js";

@@ -13,3 +13,6 @@ export function sayText(text, figures = {}, signConvention = undefined) {
     Object.hasOwn(figures, name) ? figures[name] : typed,
   );
 }
+
+/** What `say` gives for a text, without the `**` that mark terms in the catalogue. A teacher's own stay. */
+export const sayPlainly = (text, say) => (text.key ? say(text).replaceAll("**", "") : say(text));

@@ -81,11 +81,18 @@ test.describe("on a desktop", () => {
     await expect(dialog(page, "Differences from the original")).toContainText("one Wormhole");
     await button(page, "Done").click();
 
-    await drop(page, { "Moon.zmx": UNKNOWN_GLASS, "Other.seq": "RDM" });
+    const backup = JSON.stringify({
+      type: "backup",
+      schemaVersion: 2,
+      schemes: [],
+      records: { practice: 7 },
+    });
+    await drop(page, { "Moon.zmx": UNKNOWN_GLASS, "Other.seq": "RDM", "Old.json": backup });
     await chooseGlass(page, "bk7", "N-BK7");
     await expect(page.getByRole("button", { name: /^Rename Moon/ })).toBeVisible();
     await button(page, "Show").click();
     await expect(page.getByText("Other.seq: This is a CODE V lens file")).toBeVisible();
+    await expect(page.getByText("Old.json: Part of this backup cannot be read")).toBeVisible();
     expect(await storedSchemes(page)).toHaveLength(2);
   });
 });

@@ -6,7 +6,14 @@ import * as fc from "fast-check";
 import { findLesson } from "../../app/content/course/index.js";
 import { withValueAt } from "../../modules/basics/index.js";
 import { SUBJECTS } from "../../modules/imaging/index.js";
-import { auditStep, boundsOf, readAnswer, readStep, sayText } from "../../modules/steps/index.js";
+import {
+  auditStep,
+  boundsOf,
+  readAnswer,
+  readStep,
+  sayPlainly,
+  sayText,
+} from "../../modules/steps/index.js";
 import { addTopics, formatFigure, PhrasedError } from "../../modules/text/index.js";
 import { sparseStep } from "./support/sparseStep.js";
 import { blockAt, stepOf, SWING } from "./support/steps.js";
@@ -101,6 +108,7 @@ test("a picture may show any of the subjects", () => {
 test("a teacher’s words stay as typed, but for their figures", () => {
   const typed = "<b>$t(common:back)</b> **x** {{constructor}} at {{u}}";
   assert.equal(sayText(typed, { u: "5 cm" }), typed.replace("{{u}}", "5 cm"));
+  assert.equal(sayPlainly("Is it 2**3?", sayText), "Is it 2**3?");
 });
 
 test("figures follow the unit settings, and words the sign convention", () => {

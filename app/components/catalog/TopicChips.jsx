@@ -1,3 +1,4 @@
+import { keyedBy } from "../../../modules/basics/index.js";
 import { t } from "../../../modules/text/index.js";
 import { TAGS } from "../../content/examples/index.js";
 import FilterChips from "../FilterChips.jsx";
@@ -7,7 +8,7 @@ export default function TopicChips({ tag, onChange }) {
   return (
     <FilterChips
       label={t("catalog:topic")}
-      choices={Object.fromEntries(["all", ...TAGS].map((id) => [id, t(`catalog:tags.${id}`)]))}
+      choices={keyedBy(["all", ...TAGS], (id) => t(`catalog:tags.${id}`))}
       value={tag ?? "all"}
       onChange={(id) => onChange(id === tag || id === "all" ? null : id)}
     />

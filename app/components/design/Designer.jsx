@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { keyedBy } from "../../../modules/basics/index.js";
 import {
   rowsOf,
   trainOf,
@@ -118,7 +119,7 @@ export default function Designer({ scheme }) {
         <View style={isAside ? styles.panelAside : styles.fill}>
           <Segmented
             label={t("design:tabs.name")}
-            choices={Object.fromEntries(TABS.map((id) => [id, t(`design:tabs.${id}`)]))}
+            choices={keyedBy(TABS, (id) => t(`design:tabs.${id}`))}
             value={tab}
             onChange={openTab}
             style={styles.tabs}

@@ -1,14 +1,13 @@
 import { useDeferredValue, useState } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import { formatFixed, t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { useTheme } from "../../context/ThemeContext.jsx";
 import { themedStyles } from "../../hooks/themedStyles.js";
 import { useFocusReturn } from "../../hooks/useFocusReturn.js";
 import { useLoaded } from "../../hooks/useLoaded.js";
 import AlertText from "../AlertText.jsx";
-import Button from "../Button.jsx";
+import Loading from "../Loading.jsx";
 import Row from "../Row.jsx";
 import SearchField from "../SearchField.jsx";
 import Section from "../Section.jsx";
@@ -57,7 +56,6 @@ function Found({ glasses: { searchGlasses, substanceOf }, query, onChoose }) {
 /** Searches the makers' catalogues. `onChoose` gets the props that make a body of the glass. */
 export default function GlassFinder({ reason, onChoose }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { hasMouse } = useServices().device;
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
@@ -74,12 +72,11 @@ export default function GlassFinder({ reason, onChoose }) {
         onSearch={setTyped}
       />
       <View style={styles.found}>
-        {loaded && <Found glasses={loaded} query={query} onChoose={onChoose} />}
-        {!loaded && !retry && (
-          <ActivityIndicator aria-label={t("editor:glasses.loading")} color={colors.muted} />
+        {loaded ? (
+          <Found glasses={loaded} query={query} onChoose={onChoose} />
+        ) : (
+          <Loading retry={retry} />
         )}
-        {retry && <AlertText text={t("importing:failures.notLoaded")} />}
-        {retry && <Button label={t("editor:glasses.retry")} onPress={retry} />}
       </View>
     </>
   );

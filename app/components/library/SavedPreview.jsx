@@ -1,7 +1,8 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { Image } from "react-native";
 
 import { useServices } from "../../context/ServicesContext.js";
+import { useOnceSteady } from "../../hooks/useOnceSteady.js";
 import SchemePreview from "../board/SchemePreview.jsx";
 
 // iOS has no pixels to give until it has painted the view.
@@ -12,13 +13,9 @@ function CachedPreview({ path, scheme, ...size }) {
   const [uri, setUri] = useState(() => previews.find(path));
   const [svg, setSvg] = useState(null);
 
-  useEffect(() => {
-    if (!svg) return undefined;
-    // A picture that could not be kept is simply drawn again next time.
-    const keep = (base64) => base64 && previews.write(path, base64).catch(() => {});
-    const timer = setTimeout(() => svg.toDataURL(keep), PAINT_MS);
-    return () => clearTimeout(timer);
-  }, [path, previews, svg]);
+  // A picture that could not be kept is simply drawn again next time.
+  const keep = (base64) => base64 && previews.write(path, base64).catch(() => {});
+  useOnceSteady(svg, PAINT_MS, () => svg.toDataURL(keep));
 
   if (!uri) return <SchemePreview scheme={scheme} palette="light" onDrawn={setSvg} {...size} />;
   return (

@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { keyedBy } from "../../../modules/basics/index.js";
 import { lightBudget } from "../../../modules/instruments/index.js";
 import { formatShare, t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
@@ -14,7 +15,7 @@ import Remark from "./Remark.jsx";
 const TONES = { detected: "success", absorbed: "accent", escaped: "faint", untraced: "danger" };
 const FATES = Object.keys(TONES);
 
-const byFate = (valueOf) => Object.fromEntries(FATES.map((fate) => [fate, valueOf(fate)]));
+const byFate = (valueOf) => keyedBy(FATES, valueOf);
 
 function Fates({ meter }) {
   const styles = useStyles();

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import { clamp, roundTo } from "../../../modules/basics/index.js";
+import { clamp, keyedBy, powerOfTenUpTo, roundTo } from "../../../modules/basics/index.js";
 import { profilePlot } from "../../../modules/drawing/index.js";
 import { ELEMENT_FIELDS } from "../../../modules/kinds/index.js";
 import {
@@ -34,7 +34,7 @@ const cursorField = ({ props: { lengthMm } }, { fromMm, toMm }) => ({
   label: phrase("measure:profile.cursor"),
   min: -lengthMm / 2,
   max: lengthMm / 2,
-  step: 10 ** Math.floor(Math.log10((toMm - fromMm) / LEAST_CURSOR_STEPS)),
+  step: powerOfTenUpTo((toMm - fromMm) / LEAST_CURSOR_STEPS),
 });
 
 function CursorFigures({ cursor: { brightness, pathDifferenceNm, wavelengths }, rough }) {
@@ -92,7 +92,7 @@ export default function ProfileCurve({
       <View style={styles.actions}>
         <Segmented
           label={t("measure:profile.shows")}
-          choices={Object.fromEntries(EXTENTS.map((id) => [id, t(`measure:profile.${id}`)]))}
+          choices={keyedBy(EXTENTS, (id) => t(`measure:profile.${id}`))}
           value={extent}
           style={styles.grow}
           onChange={setExtent}

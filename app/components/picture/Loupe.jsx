@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { clamp } from "../../../modules/basics/index.js";
+import { clamp, keyedBy } from "../../../modules/basics/index.js";
 import { t } from "../../../modules/text/index.js";
 import { usePicture } from "../../hooks/picture/usePictureTaker.js";
 import { LOUPE_WIDTH } from "../../utils/picture/createPictureTaker.js";
@@ -34,9 +34,7 @@ export default function Loupe({ taker, loupe, side }) {
       <PointPane label={t("picture:loupe.move")} side={side} point={loupe} onMove={change} />
       <Segmented
         label={t("picture:loupe.power")}
-        choices={Object.fromEntries(
-          POWERS.map((power) => [power, t("picture:loupe.times", { power })]),
-        )}
+        choices={keyedBy(POWERS, (power) => t("picture:loupe.times", { power }))}
         value={String(loupe.power)}
         onChange={(power) => change({ power: Number(power) })}
         style={styles.powers}

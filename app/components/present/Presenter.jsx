@@ -2,6 +2,7 @@ import { useFocusEffect, useIsFocused, useNavigation } from "@react-navigation/n
 import { useCallback, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { keyedBy } from "../../../modules/basics/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useShownMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
@@ -24,7 +25,7 @@ const KEYS = {
   fullScreen: ["f", "F5", "shift+F5"],
 };
 
-const bound = (keys, action) => Object.fromEntries(keys.map((key) => [key, action]));
+const bound = (keys, action) => keyedBy(keys, () => action);
 
 /**
  * Fills the screen with its children, enlarged for a room, beside a slim rail of controls.

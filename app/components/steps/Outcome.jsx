@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 
-import { isPrediction } from "../../../modules/steps/index.js";
+import { isPrediction, sayPlainly } from "../../../modules/steps/index.js";
 import { formatFigure, inTurn, t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 import { useServices } from "../../context/ServicesContext.js";
@@ -90,11 +90,8 @@ export default function Outcome({ play: { step, status, attempts }, words }) {
 
   const tell = useEffectEvent(() => {
     if (isRight) haptics.success();
-    announce(
-      inTurn([headline, remarks.map(words.after).join(" ")])
-        .replaceAll("**", "")
-        .trim(),
-    );
+    const spoken = remarks.map((text) => sayPlainly(text, words.after));
+    announce(inTurn([headline, spoken.join(" ")]).trim());
   });
   useEffect(() => tell(), [attempt]);
 

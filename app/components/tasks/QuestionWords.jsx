@@ -1,19 +1,17 @@
-import { sayText } from "../../../modules/steps/index.js";
+import { sayPlainly, sayText } from "../../../modules/steps/index.js";
 import { letterOf } from "../../../modules/tasks/index.js";
 import { formatFigure, t } from "../../../modules/text/index.js";
 import { useStepWords } from "../../hooks/steps/useStepWords.js";
 import { useUnits } from "../../hooks/useUnits.js";
 
-const plain = (words) => words.replaceAll("**", "");
-
 function StepWords({ question: step, answer, children }) {
   const units = useUnits();
   const words = useStepWords(step, answer);
   const optionOf = (choice) =>
-    plain(words.before(step.options.find(({ id }) => id === choice).text));
+    sayPlainly(step.options.find(({ id }) => id === choice).text, words.before);
   return children({
-    prompt: plain(words.before(step.prompt)),
-    sayFeedback: (text) => plain(words.after(text)),
+    prompt: sayPlainly(step.prompt, words.before),
+    sayFeedback: (text) => sayPlainly(text, words.after),
     sayAnswer: ({ choice, value }) =>
       choice
         ? t("tasks:class.option", { letter: letterOf(step, choice), text: optionOf(choice) })

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 
+import { keyedBy } from "../../../modules/basics/index.js";
 import { t } from "../../../modules/text/index.js";
 import { practicals, units } from "../../content/course/index.js";
 import { examples } from "../../content/examples/index.js";
@@ -44,9 +45,7 @@ export default function SourceSheet({ onClose }) {
       <Segmented
         even
         label={t("tasks:picking.kind")}
-        choices={Object.fromEntries(
-          Object.keys(groups).map((kind) => [kind, t(`tasks:picking.${kind}`)]),
-        )}
+        choices={keyedBy(Object.keys(groups), (kind) => t(`tasks:picking.${kind}`))}
         value={shown}
         onChange={setShown}
       />

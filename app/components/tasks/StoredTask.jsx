@@ -3,16 +3,9 @@ import { useSelector } from "react-redux";
 import { say, t } from "../../../modules/text/index.js";
 import { savedTasks } from "../../store/taskStores.js";
 import DeadEnd from "../DeadEnd.jsx";
-import Loading from "../Loading.jsx";
-import Screen from "../Screen.jsx";
-import ScreenBar from "../ScreenBar.jsx";
+import LoadingScreen from "../LoadingScreen.jsx";
 
-export const Opening = () => (
-  <Screen>
-    <ScreenBar title={t("shell:titles.task")} />
-    <Loading />
-  </Screen>
-);
+export const Opening = () => <LoadingScreen name="task" />;
 
 /** Stands in for a task that has a `problem`, or that is not there. */
 export const NoTask = ({ problem }) =>

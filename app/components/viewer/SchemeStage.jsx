@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useImperativeHandle, useState } from "react";
 import { View } from "react-native";
 
+import { keyedBy } from "../../../modules/basics/index.js";
 import { offersPicture } from "../../../modules/instruments/index.js";
 import { t } from "../../../modules/text/index.js";
 import { canShowIn3D, fallbackNote } from "../../../modules/viewer/index.js";
@@ -58,7 +59,7 @@ export default function SchemeStage({ ref, scheme, supports3D, onElements, onRes
       {views.length > 1 && (
         <Segmented
           label={t("viewer:views.label")}
-          choices={Object.fromEntries(views.map((id) => [id, t(`viewer:views.${id}`)]))}
+          choices={keyedBy(views, (id) => t(`viewer:views.${id}`))}
           value={shown}
           onChange={choose}
           style={styles.views}

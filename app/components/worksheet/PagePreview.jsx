@@ -2,6 +2,7 @@ import { memo, useState } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
+import { keyedBy } from "../../../modules/basics/index.js";
 import { t } from "../../../modules/text/index.js";
 import { PAGE_IDS } from "../../hooks/worksheet/useWorksheet.js";
 import Shapes from "../board/Shapes.jsx";
@@ -44,7 +45,7 @@ export default memo(function PagePreview({ sheet, isBusy }) {
       </View>
       <Segmented
         label={t("present:worksheet.preview")}
-        choices={Object.fromEntries(PAGE_IDS.map((page) => [page, nameOf(page)]))}
+        choices={keyedBy(PAGE_IDS, nameOf)}
         value={id}
         onChange={setId}
         style={styles.pages}

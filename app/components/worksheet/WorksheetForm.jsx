@@ -1,3 +1,4 @@
+import { keyedBy } from "../../../modules/basics/index.js";
 import { LIMITS } from "../../../modules/scheme/index.js";
 import { t } from "../../../modules/text/index.js";
 import { PAGE_IDS } from "../../hooks/worksheet/useWorksheet.js";
@@ -9,15 +10,13 @@ import TextField from "../TextField.jsx";
 import ToggleRow from "../ToggleRow.jsx";
 import useStyles from "./worksheet.styles.js";
 
-const named = (ids, nameOf) => Object.fromEntries(ids.map((id) => [id, nameOf(id)]));
-
 function ShownSection({ shown, onChange }) {
   const { rays, ...parts } = shown;
   return (
     <Section title={t("present:worksheet.sections.shown")}>
       <ChoiceRow
         title={t("present:worksheet.rays.name")}
-        choices={named(["none", "first", "all"], (id) => t(`present:worksheet.rays.${id}`))}
+        choices={keyedBy(["none", "first", "all"], (id) => t(`present:worksheet.rays.${id}`))}
         value={rays}
         onChange={(value) => onChange({ ...shown, rays: value })}
       />
@@ -83,7 +82,7 @@ export default function WorksheetForm({
         <ChoiceRow
           even
           title={t("present:worksheet.printed.name")}
-          choices={named(["both", ...PAGE_IDS], (id) => t(`present:worksheet.printed.${id}`))}
+          choices={keyedBy(["both", ...PAGE_IDS], (id) => t(`present:worksheet.printed.${id}`))}
           value={choices.printed}
           onChange={setPrinted}
         />

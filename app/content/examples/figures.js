@@ -1,5 +1,5 @@
 // What the figures and experiments of a note are written with.
-import { roundToDigits } from "../../../modules/basics/index.js";
+import { keyedBy, roundToDigits } from "../../../modules/basics/index.js";
 import { amount, formatFigure, shownUnit } from "../../../modules/text/index.js";
 
 /**
@@ -29,4 +29,4 @@ export const apart = (...ids) => ({ apart: ids });
 export const indexOf = (id) => ({ indexOf: id });
 
 /** An experiment's `changes`, where several elements get the same. */
-export const forEach = (ids, fields) => Object.fromEntries(ids.map((id) => [id, fields]));
+export const forEach = (ids, fields) => keyedBy(ids, () => fields);

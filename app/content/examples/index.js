@@ -1,3 +1,4 @@
+import { keyedBy } from "../../../modules/basics/index.js";
 import { createScheme } from "../../../modules/scheme/index.js";
 import { currentLanguage, phrase, sayInEnglish, t } from "../../../modules/text/index.js";
 import fluorescence from "./fluorescence/index.js";
@@ -36,8 +37,8 @@ function schemeOf({ id, elements, annotations = [], overlays, upright }) {
   });
 }
 
-const ENGLISH_NAMES = Object.fromEntries(
-  Object.keys(BY_CATEGORY).map((id) => [id, sayInEnglish(phrase(`catalog:categories.${id}`))]),
+const ENGLISH_NAMES = keyedBy(Object.keys(BY_CATEGORY), (id) =>
+  sayInEnglish(phrase(`catalog:categories.${id}`)),
 );
 
 export const CATEGORIES = Object.values(ENGLISH_NAMES);

@@ -23,3 +23,5 @@ export const chapters = [
 ];
 
 export const puzzles = chapters.flatMap((chapter) => chapter.puzzles);
+
+export const findPuzzle = (id) => puzzles.find((puzzle) => puzzle.id === id);

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { Platform } from "react-native";
 
+import { sayPlainly } from "../../../modules/steps/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
 
 /** Takes the keyboard and a screen reader to each new step's prompt. Gives the ref for it. */
@@ -9,7 +10,7 @@ export function usePromptFocus(step, words) {
   const prompt = useRef(null);
   const turnToPrompt = useEffectEvent(() => {
     if (Platform.OS === "web") prompt.current.focus({ preventScroll: true });
-    else announce(words.before(step.prompt).replaceAll("**", ""));
+    else announce(sayPlainly(step.prompt, words.before));
   });
   useEffect(() => turnToPrompt(), [step]);
   return prompt;

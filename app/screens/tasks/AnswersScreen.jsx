@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
+import { keyedBy } from "../../../modules/basics/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import AlertText from "../../components/AlertText.jsx";
 import Button from "../../components/Button.jsx";
@@ -100,7 +101,7 @@ function Pages({ task, questions, params, navigation }) {
       <View style={styles.top}>
         <Segmented
           label={t("tasks:class.show")}
-          choices={Object.fromEntries(PAGES.map((id) => [id, t(`tasks:class.${id}`)]))}
+          choices={keyedBy(PAGES, (id) => t(`tasks:class.${id}`))}
           value={page}
           onChange={(id) => navigation.setParams({ page: id })}
         />

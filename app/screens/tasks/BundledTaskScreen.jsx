@@ -7,8 +7,8 @@ import Row from "../../components/Row.jsx";
 import Section from "../../components/Section.jsx";
 import TaskForm from "../../components/tasks/TaskForm.jsx";
 import { findLesson } from "../../content/course/index.js";
+import { findPuzzle } from "../../content/puzzles/index.js";
 import { useTaskForm } from "../../hooks/tasks/useTaskForm.js";
-import { findPuzzle } from "../../utils/tasks/openQuestions.js";
 
 function bundledOf(kind, id) {
   const source = { [kind]: id };

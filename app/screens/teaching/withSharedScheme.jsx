@@ -3,9 +3,7 @@ import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
 import DeadEnd from "../../components/DeadEnd.jsx";
-import Loading from "../../components/Loading.jsx";
-import Screen from "../../components/Screen.jsx";
-import ScreenBar from "../../components/ScreenBar.jsx";
+import LoadingScreen from "../../components/LoadingScreen.jsx";
 import { findExample } from "../../content/examples/index.js";
 import { selectScheme } from "../../store/editorSlice.js";
 import { savedSchemes, selectSavedScheme } from "../../store/library/savedSchemes.js";
@@ -30,11 +28,6 @@ export function withSharedScheme(Content) {
     if (scheme) return <Content scheme={scheme} />;
     if (!isLoading)
       return <DeadEnd title={t("present:missing.title")} message={t("present:missing.message")} />;
-    return (
-      <Screen>
-        <ScreenBar title={t(`shell:titles.${route.name}`)} />
-        <Loading />
-      </Screen>
-    );
+    return <LoadingScreen name={route.name} />;
   };
 }

@@ -1,6 +1,6 @@
 import { createAction } from "@reduxjs/toolkit";
 
-import { sameData } from "../../../modules/basics/index.js";
+import { keyedBy, sameData } from "../../../modules/basics/index.js";
 import { differingNames, withChanges } from "./storedRecord.js";
 
 export const entriesAdopted = createAction("persistence/entriesAdopted");
@@ -25,7 +25,7 @@ export function createRecordSync(record, { storage, dispatch, getState }) {
       sameData(current[entry], agreed[entry]),
     );
     if (damaged || changed.length === 0) return;
-    const changes = Object.fromEntries(changed.map((entry) => [entry, entries[entry]]));
+    const changes = keyedBy(changed, (entry) => entries[entry]);
     agreed = withChanges(agreed, changes);
     dispatch(entriesAdopted({ name, changes }));
   }
@@ -62,8 +62,7 @@ export function createRecordSync(record, { storage, dispatch, getState }) {
     unwritten() {
       const current = getState()[name];
       const names = differingNames(current, agreed);
-      const textOf = (entries) =>
-        JSON.stringify(Object.fromEntries(names.map((entry) => [entry, entries[entry]])));
+      const textOf = (entries) => JSON.stringify(keyedBy(names, (entry) => entries[entry]));
       return names.length > 0 ? { [key]: { before: textOf(agreed), after: textOf(current) } } : {};
     },
   };

@@ -1,4 +1,4 @@
-import { memoized, sameData } from "../../../modules/basics/index.js";
+import { keyedBy, memoized, sameData } from "../../../modules/basics/index.js";
 import { phrase, PhrasedError } from "../../../modules/text/index.js";
 import { backUpCollection, planCollectionRestore } from "./collectionBackup.js";
 import { createCollectionSlice } from "./collectionSlice.js";
@@ -41,7 +41,7 @@ export function storedCollection({
   function entriesIn(texts) {
     const keys = Object.keys(texts).filter(owns);
     const ids = keys.map((own) => own.slice(prefix.length));
-    return Object.fromEntries(ids.map((id) => [id, entryOf(id, texts[prefix + id])]));
+    return keyedBy(ids, (id) => entryOf(id, texts[prefix + id]));
   }
 
   const contentOf = memoized(({ id, text }) => {

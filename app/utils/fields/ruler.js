@@ -1,9 +1,12 @@
 // The arithmetic of a ticked ruler. Values and steps are in the unit that the field is kept in.
 
-import { clamp, roundToDecimals, withoutNoise } from "../../../modules/basics/index.js";
+import {
+  clamp,
+  powerOfTenUpTo,
+  roundToDecimals,
+  withoutNoise,
+} from "../../../modules/basics/index.js";
 import { isLength, shownUnit } from "../../../modules/text/index.js";
-
-const powerOfTenUpTo = (value) => Number(`1e${Math.floor(Math.log10(value))}`);
 
 /** What one tick is worth. A size far from the usual, like a grating's pitch, gets its own step. */
 export function tickStep(field, value, units) {

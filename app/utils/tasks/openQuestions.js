@@ -2,9 +2,7 @@ import { memoized } from "../../../modules/basics/index.js";
 import { puzzleQuestion, questionsOf } from "../../../modules/tasks/index.js";
 import { phrase, PhrasedError } from "../../../modules/text/index.js";
 import { findLesson } from "../../content/course/index.js";
-import { puzzles } from "../../content/puzzles/index.js";
-
-export const findPuzzle = (id) => puzzles.find((puzzle) => puzzle.id === id);
+import { findPuzzle } from "../../content/puzzles/index.js";
 
 /** The questions of the lesson or puzzle that a task names, if this version has it. */
 export const bundledQuestions = memoized((task) => {

@@ -1,3 +1,4 @@
+import { evenlyPicked } from "../../basics/index.js";
 import { findConstruction, findImages } from "../../instruments/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { circle, polygon, polyline, polylines } from "../shapes.js";
@@ -11,19 +12,10 @@ const MOST_EXTENSIONS = 5;
 const SHORTEST_ARROW = 5;
 const HEAD = 9;
 
-/** A few of a list, evenly chosen, with its first and last. */
-function sampled(list, most) {
-  if (list.length <= most) return list;
-  return Array.from(
-    { length: most },
-    (_, i) => list[Math.round((i * (list.length - 1)) / (most - 1))],
-  );
-}
-
 function extensionShape(images, toFoci, frame) {
   const each = images.length > MOST_CAPTIONED ? 2 : MOST_EXTENSIONS;
   const lines = images.flatMap(({ point, extendedFrom }) =>
-    sampled(extendedFrom, each).map((from) => [from, point]),
+    evenlyPicked(extendedFrom, each).map((from) => [from, point]),
   );
   return polylines(visibleParts(frame, [...lines, ...toFoci]), {
     stroke: frame.colors.muted,

@@ -1,5 +1,5 @@
 import { clamp, cosDeg, middleItem, nearest, sinDeg } from "../../basics/index.js";
-import { isExtendedSource } from "../../kinds/index.js";
+import { isExtendedSource, isNearlyParallel } from "../../kinds/index.js";
 import { LIMITS } from "../../scheme/index.js";
 import { BEGAN } from "../constants.js";
 import { startInCrystal } from "../optics/crystals.js";
@@ -27,7 +27,6 @@ export function startOnSource(element, across, turn = across) {
 
 const FEWEST_RAYS_PER_FAN = 5;
 const MOST_FANS = 3;
-const NEARLY_PARALLEL_DEG = 5;
 
 /** Place i of `count` from −0.5 to 0.5. Where those are one place, as on a circle, it has no `ends`. */
 const evenPlace = (i, count, ends = 1) => (count === 1 ? 0 : i / (count - ends) - 0.5);
@@ -128,7 +127,7 @@ export class Lamp {
 
   placeRay(ray, { t, group }) {
     if (!this.isExtended) placeOnSource(ray, this, t, t);
-    else if (this.element.props.spreadDeg < NEARLY_PARALLEL_DEG) placeOnSource(ray, this, t, group);
+    else if (isNearlyParallel(this.element)) placeOnSource(ray, this, t, group);
     else placeOnSource(ray, this, group, t);
     return ray;
   }

@@ -1,5 +1,6 @@
 // A telescope or a magnifier needs no screen. Its picture is what an eye would see.
 import {
+  axisOf,
   dot,
   groupBy,
   headingDeg,
@@ -14,7 +15,6 @@ import { ENDED, footLightOf } from "../../engine/index.js";
 import { findRoutes } from "../../instruments/index.js";
 import { hasOpticalAxis, isSource, withDefaults } from "../../kinds/index.js";
 import { isLoneRay } from "../beams.js";
-import { placeOf } from "../rays/surface.js";
 
 const RELIEF_MM = { least: 4, usual: 20 };
 const READING_DISTANCE_MM = 270;
@@ -52,7 +52,7 @@ function lineOfSight(bundles) {
   const [start, mean] = [startOf, headingOf].map((of) => meanPoint(rays.map(of)));
   const [{ optic }] = bundles;
   if (!hasOpticalAxis(optic)) return { start, heading: times(mean, 1 / Math.hypot(...mean)) };
-  const { cos, sin } = placeOf(optic);
+  const { cos, sin } = axisOf(optic);
   const heading = times([cos, sin], Math.sign(dot(mean, [cos, sin])));
   const depthOf = (ray) => dot(minus(startOf(ray), originOf(optic)), heading);
   const depthMm = Math.max((optic.props.thicknessMm ?? 0) / 2, ...rays.map(depthOf));

@@ -1,6 +1,7 @@
 // A screen is seen from behind, as a camera's ground glass is. An eye turns to what it sees, and its
 // picture is the way up that the brain makes it.
 import {
+  axisOf,
   clamp,
   distance,
   midRange,
@@ -10,7 +11,7 @@ import {
 } from "../../basics/index.js";
 import { focusOfEye, RETINA_MM } from "../../kinds/index.js";
 import { Field } from "../Field.js";
-import { createSurface, placeOf } from "../rays/surface.js";
+import { createSurface } from "../rays/surface.js";
 import { withSheet } from "../routes/course.js";
 import { bundleOf, ownUpOf } from "./views.js";
 
@@ -106,7 +107,7 @@ export function inEye(eye, views, held) {
   const isAtHand = (view) =>
     sortOf(view) === sortOf(main) && abs(midRange(view.places) - midRange(main.places)) < GLANCE;
   const places = views.filter(isAtHand).flatMap((view) => view.places);
-  const gaze = placeOf({ ...eye, angleDeg: eye.angleDeg + midRange(places) / RADIANS_PER_DEGREE });
+  const gaze = axisOf({ ...eye, angleDeg: eye.angleDeg + midRange(places) / RADIANS_PER_DEGREE });
   const halfTangent = clamp(
     ROOM.eye * tan(spreadOf(places) / 2),
     SIGHT_TANGENTS.least,

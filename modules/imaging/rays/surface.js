@@ -1,4 +1,3 @@
-import { cosDeg, sinDeg } from "../../basics/index.js";
 import { depthAt, normalAngleAt } from "../../kinds/index.js";
 
 const { abs, max, min, round, sqrt, tan } = Math;
@@ -46,13 +45,6 @@ const PLANE = {
 
 /** @returns {Surface} */
 export const createSurface = (...parts) => Object.assign({ ...PLANE }, ...parts);
-
-export const placeOf = ({ x, y, angleDeg }) => ({
-  x,
-  y,
-  cos: cosDeg(angleDeg),
-  sin: sinDeg(angleDeg),
-});
 
 /** Whether its edge closes round the light, so that it may be the stop. */
 export const isBounded = ({ blocks, outerMm, zScale }) =>

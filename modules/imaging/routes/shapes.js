@@ -1,7 +1,7 @@
 // Flat elements as solids. Lenses, curved mirrors, discs and single openings are turned about their
 // axes, and prisms and cards stand endlessly high. A flat mirror looks round to the light, and a
 // screen is square.
-import { distance, midpoint, toWorld } from "../../basics/index.js";
+import { axisOf, distance, midpoint, toWorld } from "../../basics/index.js";
 import { halfWidthOf } from "../../engine/index.js";
 import { isBall } from "../../instruments/index.js";
 import {
@@ -16,7 +16,6 @@ import {
   takesReadings,
   worldOutlineOf,
 } from "../../kinds/index.js";
-import { placeOf } from "../rays/surface.js";
 
 /** More openings than these are finer than the rays, and only dim them. */
 export const MOST_BARS = 8;
@@ -29,7 +28,7 @@ export const facesOf = (element) => shapeOf(element).curves.filter(({ role }) =>
 
 function movedAlongAxis(element, u) {
   const [x, y] = toWorld(element, [u, 0]);
-  return { ...placeOf(element), x, y };
+  return { ...axisOf(element), x, y };
 }
 
 /** The flat strip between two points of the board. */
@@ -74,7 +73,7 @@ export function sheetShape(element, cos, elements) {
   const innerMm = (element.props.holeMm ?? 0) / 2;
   if (hasOpticalAxis(element))
     return { ...turned(element, shapeOf(element).curves.at(-1)), innerMm };
-  const flat = { ...placeOf(element), outerMm: halfWidthOf(element), innerMm };
+  const flat = { ...axisOf(element), outerMm: halfWidthOf(element), innerMm };
   if (takesReadings(element)) return { ...flat, zScale: 1, isSquare: !isEye(element) };
   const isOval = isMirror(element) && element.props.roughness === 0 && !isHinged(element, elements);
   return { ...flat, zScale: isOval ? 1 / Math.max(LEAST_COS, cos) : Number(isPinhole(element)) };
@@ -92,7 +91,7 @@ export function flattenedShape(element, cos, elements) {
 export function openingShape(element) {
   const { count, widthMm, pitchMm, lengthMm } = element.props;
   return {
-    ...placeOf(element),
+    ...axisOf(element),
     outerMm: Math.min(lengthMm, (count - 1) * pitchMm + widthMm) / 2,
     zScale: Number(count === 1),
     bars: count > 1 && count <= MOST_BARS ? element.props : null,

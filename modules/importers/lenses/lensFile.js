@@ -1,5 +1,11 @@
 // What the readers of lens files share, and the steps from a prescription to a scheme.
-import { atanDeg, roundToDecimals, withValueAt } from "../../basics/index.js";
+import {
+  atanDeg,
+  evenlyPicked,
+  keyedBy,
+  roundToDecimals,
+  withValueAt,
+} from "../../basics/index.js";
 import { ELEMENT_LIMITS, KINDS } from "../../kinds/index.js";
 import { glassFromAbbe } from "../../materials/index.js";
 import { benchOf, SURFACE } from "../../prescriptions/index.js";
@@ -69,7 +75,7 @@ export function scaled(lens, factor) {
   ];
   const surfaces = lens.surfaces.map((surface) => ({
     ...surface,
-    ...Object.fromEntries(lengths.map((name) => [name, surface[name] && surface[name] * factor])),
+    ...keyedBy(lengths, (name) => surface[name] && surface[name] * factor),
     asphere: surface.asphere && surface.asphere.map((term, i) => term / factor ** (2 * i + 1)),
   }));
   const { aperture, fields } = lens;
@@ -123,10 +129,9 @@ function usableWavelengths({ wavelengthsNm, surfaces }, notes) {
 /** A few fields from the axis outward, so that the first source is the one to measure the lens by. */
 function usableFields({ kind, values }, notes) {
   const all = [...new Set(values)].sort((a, b) => Math.abs(a) - Math.abs(b));
-  if (all.length <= MOST_FIELDS) return { kind, values: all };
-  notes.push(note("lens.someFields", { shown: MOST_FIELDS, found: all.length }));
-  const pick = (_, i) => all[Math.round((i * (all.length - 1)) / (MOST_FIELDS - 1))];
-  return { kind, values: Array.from({ length: MOST_FIELDS }, pick) };
+  if (all.length > MOST_FIELDS)
+    notes.push(note("lens.someFields", { shown: MOST_FIELDS, found: all.length }));
+  return { kind, values: evenlyPicked(all, MOST_FIELDS) };
 }
 
 /** An object that is off the board is moved to infinity, where its fields are angles. */

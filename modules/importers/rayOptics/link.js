@@ -2,7 +2,7 @@
 import { decode } from "@msgpack/msgpack";
 import LZMA from "js-lzma";
 
-import { LIMITS, SchemeError } from "../../scheme/index.js";
+import { bytesOfFragment, LIMITS, SchemeError } from "../../scheme/index.js";
 import { refusal } from "../problems.js";
 import { readScene } from "./readScene.js";
 
@@ -12,10 +12,7 @@ const tooLarge = () => refusal("scene.linkTooLarge", { megabytes: MOST_BYTES / 1
 
 function unpack(fragment) {
   if (fragment.length > MOST_BYTES) throw tooLarge();
-  // With the words after it, a fragment may have the one length that base64 cannot.
-  const whole = fragment.length % 4 === 1 ? fragment.slice(0, -1) : fragment;
-  const binary = atob(whole.replace(/-/g, "+").replace(/_/g, "/"));
-  const packed = Uint8Array.from(binary, (character) => character.charCodeAt(0));
+  const packed = bytesOfFragment(fragment);
   // The decoder hands nothing over until its dictionary is full, so that is made no larger than the limit.
   new DataView(packed.buffer).setUint32(1, MOST_BYTES + 1, true);
   const bytes = [];

@@ -1,4 +1,5 @@
 import {
+  axisOf,
   directionOf,
   distance,
   memoized,
@@ -17,7 +18,7 @@ import {
   isSource,
   withDefaults,
 } from "../../kinds/index.js";
-import { axisOf, footOn } from "../axes.js";
+import { footOn } from "../axes.js";
 import { createBench } from "../paraxial/bench.js";
 import { distinctRoutes, findRoutes } from "../paraxial/routes.js";
 import { axisAfter, axisOver, hasAxis, reversed, stepsOf } from "../paraxial/steps.js";

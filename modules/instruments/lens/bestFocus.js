@@ -1,10 +1,11 @@
-import { headingDeg, roundToDecimals, sumOf, withValueAt } from "../../basics/index.js";
+import { axisOf, headingDeg, roundToDecimals, sumOf } from "../../basics/index.js";
 import { ENDED, startOnSource } from "../../engine/index.js";
-import { elementLabel, findProblem, isExtendedSource } from "../../kinds/index.js";
+import { elementLabel, findProblem } from "../../kinds/index.js";
 import { phrase } from "../../text/index.js";
-import { across, along, axisOf, axisThrough, pointOn } from "../axes.js";
+import { across, along, axisThrough, pointOn } from "../axes.js";
 import { originOfLight } from "../images/imaging.js";
 import { stagesAlong } from "../images/stages.js";
+import { onePointOf } from "../onePoint.js";
 import { createBench, crossAlike, followRoute } from "../paraxial/bench.js";
 import { distinctRoutes, findRoutes, firstPass } from "../paraxial/routes.js";
 import { hasAxis } from "../paraxial/steps.js";
@@ -14,14 +15,6 @@ const RAYS = 400;
 const PARALLEL_BELOW = 1e-14;
 const FACING_ABOVE = Math.SQRT1_2;
 const DECIMALS = 4;
-const NEARLY_PARALLEL_DEG = 5;
-
-/** The light of one point of an extended source: its middle, or the middle of a distant one's disc. */
-function onePointOf(source) {
-  if (!isExtendedSource(source)) return source;
-  const isDistant = source.props.spreadDeg < NEARLY_PARALLEL_DEG;
-  return withValueAt(source, ["props", isDistant ? "spreadDeg" : "beamWidthMm"], 0);
-}
 
 const beginsWith = (crossings, start) =>
   crossings.length >= start.length && start.every((it, i) => crossAlike(it, crossings[i]));

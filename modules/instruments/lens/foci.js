@@ -1,4 +1,4 @@
-import { between, distance, originOf, toWorld } from "../../basics/index.js";
+import { axisOf, between, distance, originOf, toWorld } from "../../basics/index.js";
 import { startOf } from "../../engine/index.js";
 import {
   hasOpticalAxis,
@@ -13,7 +13,7 @@ import {
   principalPlanesOf,
 } from "../../kinds/index.js";
 import { subscriptOf, t } from "../../text/index.js";
-import { along, axisOf, liesAlong } from "../axes.js";
+import { along, liesAlong } from "../axes.js";
 import { createBench, widthOf } from "../paraxial/bench.js";
 import { findRoutes } from "../paraxial/routes.js";
 import { cardinalPointsOf, stepsOf } from "../paraxial/steps.js";

@@ -1,6 +1,7 @@
 import { clamp, memoized, midpoint } from "../../basics/index.js";
 import { startOnSource } from "../../engine/index.js";
-import { focusOfEye, isEye, isExtendedSource, isObject, isSource } from "../../kinds/index.js";
+import { focusOfEye, isEye, isObject, isSource } from "../../kinds/index.js";
+import { onePointOf } from "../onePoint.js";
 import { followRoute } from "../paraxial/bench.js";
 import { distinctRoutes } from "../paraxial/routes.js";
 import { createArrivalBench, findArrivals, landsOn, lightFrom, segmentsOf } from "./arrivals.js";
@@ -26,15 +27,6 @@ const MOST_EYES = 4;
 const SIGHTLINES = { most: 24, segmentsEach: 50 };
 /** Light from beyond 100 m counts as parallel. */
 const PARALLEL_WITHIN_D = 0.01;
-const NEARLY_PARALLEL_DEG = 5;
-
-/** The middle of a wide lamp, or of the Sun. */
-function middleOf(source) {
-  if (!isExtendedSource(source)) return source;
-  const { props } = source;
-  const narrowed = props.spreadDeg < NEARLY_PARALLEL_DEG ? { spreadDeg: 0 } : { beamWidthMm: 0 };
-  return { ...source, props: { ...props, ...narrowed } };
-}
 
 /** The routes of the outermost rays that come the same way as one that lands. */
 function edgeRays(bench, light, eye, route) {
@@ -103,7 +95,7 @@ function sightlineOf(bench, light, eye, route) {
 /** The points of a source that an eye may see, each as a plain source. */
 const pointsOn = (source, eye, elements) =>
   (isObject(source) ? [1, 0] : [1]).map((part) => ({
-    light: middleOf(lightFrom(source, part, eye, elements)),
+    light: onePointOf(lightFrom(source, part, eye, elements)),
     isFoot: part === 0,
   }));
 

@@ -1,3 +1,4 @@
+import { keyedBy } from "../../basics/index.js";
 import { phrase } from "../../text/index.js";
 import { ELEMENT_LIMITS } from "../limits.js";
 
@@ -117,9 +118,7 @@ export const text = (id, fallback, options) => ({
 export const choice = (id, values, options) => ({
   type: "choice",
   ...named(id),
-  choices: Object.fromEntries(
-    values.map((value) => [value, phrase(`kinds:choices.${id}.${value}`)]),
-  ),
+  choices: keyedBy(values, (value) => phrase(`kinds:choices.${id}.${value}`)),
   fallback: values[0],
   ...options,
 });

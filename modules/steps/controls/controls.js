@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { clamp, roundTo, roundToDecimals } from "../../basics/index.js";
+import { clamp, powerOfTenUpTo, roundTo, roundToDecimals } from "../../basics/index.js";
 import { replaceById } from "../../editing/index.js";
 import { ELEMENT_FIELDS, elementLabel, fieldProblem } from "../../kinds/index.js";
 import { numbersOf, parametersOf } from "../../studio/index.js";
@@ -36,7 +36,7 @@ export const elementsOf = (control, { elements }) =>
   control.of.map((id) => elements.find((it) => it.id === id));
 
 export const stepOf = ({ step, range: [low, high] }) =>
-  step ?? Number(`1e${Math.floor(Math.log10((high - low) / LEAST_STEPS))}`);
+  step ?? powerOfTenUpTo((high - low) / LEAST_STEPS);
 
 export const onStep = (control, value) => clamp(roundTo(value, stepOf(control)), ...control.range);
 
