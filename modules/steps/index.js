@@ -21,6 +21,7 @@ export { answerFrom, blankDraft, judge, rightAnswer } from "./judge.js";
 export { areSameValues } from "./kinds/table.js";
 export { boundsOf, isPrediction, revealedSetup } from "./setup.js";
 export { setupShapes } from "./setupShapes.js";
+export { dependsOnConvention } from "./signs.js";
 export { isDrawn } from "./sketch/lines.js";
 export { sketchShapes } from "./sketch/shapes.js";
 export { drawnAfter } from "./sketch/strokes.js";

@@ -2,9 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { preset } from "../../app/content/course/parts.js";
+import { findExample } from "../../app/content/examples/index.js";
 import { isScreen } from "../../modules/kinds/index.js";
 import { quantitiesIn, readQuantities } from "../../modules/quantities/index.js";
-import { judge, sketchOf, valuesOf } from "../../modules/steps/index.js";
+import { dependsOnConvention, judge, sketchOf, valuesOf } from "../../modules/steps/index.js";
+import { NAMED_BANDS } from "../../modules/studio/index.js";
 import {
   composeTask,
   markAnswers,
@@ -38,7 +40,23 @@ const SHADOW = {
   ],
 };
 
+const filtered = (...tints) => ({
+  name: `Filters, ${tints.join(" and ")}`,
+  elements: [
+    preset("white-light", "lamp"),
+    ...tints.map((tint, i) =>
+      preset("red-filter", tint, { x: 40 + 40 * i, ...NAMED_BANDS[tint] }),
+    ),
+    preset("screen", "screen", { x: 150 }),
+  ],
+});
+
 const BENCHES = [
+  [filtered("yellow", "magenta"), { "choose-filtered": "Red" }],
+  [filtered("red", "green"), { "choose-filtered": "None" }],
+  [filtered("cyan"), { "choose-filtered": "Cyan" }],
+  [findExample("leaf").scheme, { "choose-glow": "Longer than that of the absorbed light" }],
+  [findExample("colour-fringes").scheme, { "choose-nearerFocus": "Violet" }],
   [
     BLOCK,
     {
@@ -90,6 +108,25 @@ test("every kind of question is proposed, and each pupil can get full marks", as
     }
   }
   assert.deepEqual([...kinds].sort(), ["choose", "draw", "number", "reach", "route", "table"]);
+});
+
+test("a mirror’s image distance follows the sign convention, and its question says so", async () => {
+  const elements = [
+    preset("object", "object", { x: -150 }),
+    preset("concave-mirror", "mirror"),
+  ];
+  const scheme = { name: "Mirror", elements };
+  for (const [signConvention, mm] of Object.entries({ realIsPositive: 100, cartesian: -100 })) {
+    const { proposals } = await planTask({ scheme, signConvention });
+    const { answer } = proposals.find(({ question }) => question.id === "number-imageDistance");
+    assert.ok(Math.abs(answer.value - mm) < 1e-6, `${signConvention} gives ${answer.value}`);
+  }
+  const dependent = async (bench) =>
+    questionsOf(await taskOn(bench))
+      .filter((question) => !question.puzzle && dependsOnConvention(question))
+      .map(({ id }) => id);
+  assert.deepEqual(await dependent(scheme), ["number-imageDistance", "table-imageDistance"]);
+  assert.deepEqual(await dependent(LENS), []);
 });
 
 test("a hidden index is asked for, follows from the readings, and is never shown", async () => {

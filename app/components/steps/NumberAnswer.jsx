@@ -18,12 +18,17 @@ export default function NumberAnswer({ play: { step, draft, changeDraft }, words
   const shown = offered.find(({ symbol }) => symbol === draft.symbol) ?? usual;
   const label = step.label ? words.before(step.label) : t("steps:number.label");
   return (
-    <>
+    <View style={styles.labelled}>
+      {step.label && (
+        <Text aria-hidden variant="detail" tone="muted" style={styles.inset}>
+          {label}
+        </Text>
+      )}
       <View style={styles.row}>
         <AmountField
           {...{ label, unit, shown }}
           isSigned
-          placeholder={label}
+          placeholder={t("steps:number.label")}
           value={draft.value}
           style={styles.fill}
           onChange={(value) => changeDraft({ value })}
@@ -46,6 +51,6 @@ export default function NumberAnswer({ play: { step, draft, changeDraft }, words
         )}
       </View>
       {problem && <AlertText variant="detail" text={problem} style={styles.inset} />}
-    </>
+    </View>
   );
 }

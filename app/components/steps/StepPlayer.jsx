@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState } from "react";
 
+import { dependsOnConvention } from "../../../modules/steps/index.js";
 import { useIsPresented } from "../../hooks/present/usePen.js";
 import { useControlEdits } from "../../hooks/steps/useControlEdits.js";
 import { useDraftReport } from "../../hooks/steps/useDraftReport.js";
@@ -14,6 +15,7 @@ import NumberAnswer from "./NumberAnswer.jsx";
 import Options from "./Options.jsx";
 import Outcome from "./Outcome.jsx";
 import Prompt from "./Prompt.jsx";
+import SignConvention from "./SignConvention.jsx";
 import StepActions from "./StepActions.jsx";
 import StepBoard from "./StepBoard.jsx";
 import StepLayout from "./StepLayout.jsx";
@@ -86,6 +88,7 @@ export default function StepPlayer({
     >
       {!isOpen && <Outcome play={play} words={words} />}
       {hasControls && <Controls {...{ play, words, edits }} />}
+      {isOpen && dependsOnConvention(step) && <SignConvention />}
       {table && <TableAnswer {...{ play, words, table, isOpen }} />}
       {isOpen && step.kind === "choose" && <Options play={play} words={words} />}
       {isOpen && step.kind === "number" && (

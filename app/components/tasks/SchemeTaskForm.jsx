@@ -2,6 +2,7 @@ import { useMemo } from "react";
 
 import { useComputed } from "../../hooks/compute/useComputed.js";
 import { useTaskForm } from "../../hooks/tasks/useTaskForm.js";
+import { useSetting } from "../../hooks/useSetting.js";
 import Loading from "../Loading.jsx";
 import Proposals from "./Proposals.jsx";
 import TaskForm from "./TaskForm.jsx";
@@ -12,9 +13,10 @@ export default function SchemeTaskForm({ scheme }) {
   const form = useTaskForm(scheme.id);
   const { edits, change } = form;
   const { movable, hidden, varied } = edits;
+  const [signConvention] = useSetting("signConvention");
   const wanted = useMemo(
-    () => ({ scheme, movable, hidden, varied }),
-    [scheme, movable, hidden, varied],
+    () => ({ scheme, movable, hidden, varied, signConvention }),
+    [scheme, movable, hidden, varied, signConvention],
   );
   const { value: plan, isFinal } = useComputed("planTask", wanted);
   return (

@@ -47,7 +47,7 @@ function Practice({ unit, address }) {
 
   return (
     <Screen>
-      <ScreenBar title={t("shell:titles.practice")}>
+      <ScreenBar title={unit.title}>
         <PracticeShare {...{ unit, seed, syllabus }} />
       </ScreenBar>
       <StepMeter index={index} done={steps.map((_, i) => i < index)} right={round.firstTries} />

@@ -16,7 +16,9 @@ function slideOf(source, objectMm, focalMm) {
   };
 }
 
-function natureOf(of, size, isCurved) {
+/** Four options, which a small phone shows together. */
+function natureOf(of, size, focalMm) {
+  const [isCurved, converges] = [Boolean(focalMm), focalMm > 0];
   const [larger, smaller, same] = [
     [">", size, 1 + SAME_SIZE],
     ["<", size, 1 - SAME_SIZE],
@@ -24,11 +26,11 @@ function natureOf(of, size, isCurved) {
   ];
   return choiceAmong({
     realLarger: isCurved && ["and", of("isReal"), larger],
-    realSame: ["and", of("isReal"), same],
+    realSame: (converges || !isCurved) && ["and", of("isReal"), same],
     realSmaller: isCurved && ["and", of("isReal"), smaller],
     virtualLarger: ["and", of("isVirtual"), larger],
     virtualSame: !isCurved && ["and", of("isVirtual"), same],
-    virtualSmaller: ["and", of("isVirtual"), smaller],
+    virtualSmaller: !converges && ["and", of("isVirtual"), smaller],
   });
 }
 
@@ -105,7 +107,7 @@ export function imageTopic({ source, elements }) {
       ...power,
     },
     questions: {
-      nature: { needs, ...natureOf(of, magnification.value, Boolean(focalMm)) },
+      nature: { needs, ...natureOf(of, magnification.value, focalMm) },
       rayDiagram: focalMm &&
         isObject(source) && {
           kind: "draw",

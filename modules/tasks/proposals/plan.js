@@ -1,5 +1,5 @@
 import { createPacer, roundTo } from "../../basics/index.js";
-import { boxCornersOf, elementLabel, faceCountOf, isSource } from "../../kinds/index.js";
+import { elementLabel, faceCountOf, isSource } from "../../kinds/index.js";
 import { labelOf, rayOf, unitOf } from "../../quantities/index.js";
 import { LIMITS, readSparseScheme, sparseScheme } from "../../scheme/index.js";
 import { rightAnswer, valuesOf } from "../../steps/index.js";
@@ -7,6 +7,7 @@ import { phrase } from "../../text/index.js";
 import { readQuestion, withValue } from "../questions.js";
 import { createReader } from "../readers.js";
 import { worded } from "../words.js";
+import { chromaticTopic, dyeTopic, filterTopic } from "./colours.js";
 import { imageTopic } from "./images.js";
 import { moversOf } from "./movers.js";
 import { numberQuestions, readoutOf, roundStep, targetOf } from "./numbers.js";
@@ -14,7 +15,7 @@ import { pathTopic, shadowTopic } from "./paths.js";
 import { routeProposal } from "./route.js";
 import { isSolvable, withWorkToDo } from "./solvable.js";
 import { surfaceTopic } from "./surface.js";
-import { placeOf, readOne } from "./topics.js";
+import { nameMark, readOne } from "./topics.js";
 import { diffractionTopic, polarizerTopic } from "./waves.js";
 
 /**
@@ -29,12 +30,11 @@ import { diffractionTopic, polarizerTopic } from "./waves.js";
  *   each with the varied values at which it has a solution, and its `{value, unit}` or `{text}`
  */
 
-const TOPICS = [imageTopic, diffractionTopic, polarizerTopic, surfaceTopic, shadowTopic, pathTopic];
+const TOPICS = [imageTopic, diffractionTopic, polarizerTopic, filterTopic, dyeTopic, surfaceTopic, chromaticTopic, shadowTopic, pathTopic];
 // Predictions come before whatever shows the light.
 const ORDER = ["choose", "draw", "number", "table", "reach", "route"];
 const SUGGESTED = 3;
 const LIGHT = { choose: "incident", number: "incident", draw: "off" };
-const LABEL_GAP_MM = 8;
 /** A question is dropped if its solution takes more to find. Among more faces, each slice costs more. */
 const MOST_WORK = { slices: 2000, upToFaces: 24 };
 
@@ -55,16 +55,6 @@ function withLabels({ facts = {}, ...topic }, elements) {
     { label: labelOf(fact.value, elements), ...fact },
   ]);
   return { ...topic, facts: Object.fromEntries(labelled) };
-}
-
-function nameMark(element, label) {
-  const [x, y] = placeOf(element);
-  const top = boxCornersOf(element)[1]?.[1] ?? element.y;
-  return {
-    kind: "label",
-    label,
-    points: [[x, ["+", y, Math.round(top - element.y) + LABEL_GAP_MM]]],
-  };
 }
 
 /** One of a topic's questions as a task holds it, and what else must hold for it to be fair. */
@@ -163,10 +153,10 @@ function variationAbout({ label, control, step: given }, scheme) {
   };
 }
 
-async function answerOf({ question }, { scheme, pauseIfDue }) {
+async function answerOf({ question }, { scheme, signConvention, pauseIfDue }) {
   const read = createReader(pauseIfDue);
   if (question.kind === "number") {
-    const [value] = await read([question.value], scheme.elements);
+    const [value] = await read([question.value], scheme.elements, { signConvention });
     return { value, unit: unitOf(question.value, scheme.elements) };
   }
   if (question.kind !== "choose") return null;
@@ -209,9 +199,11 @@ function inOrder(proposals) {
 
 /**
  * `movable` has the ids of elements, and `hidden` and `varied` those of facts, as a Plan `offers` them.
+ * The answers are given in the teacher's `signConvention`.
  * @returns {Promise<Plan>}
  */
-export async function planTask({ scheme: built, movable: chosen, hidden = [], varied }) {
+export async function planTask(wanted) {
+  const { scheme: built, movable: chosen, hidden = [], varied, signConvention } = wanted;
   const pauseIfDue = createPacer();
   const sparse = forPupils(built);
   const { scheme } = readSparseScheme(sparse);
@@ -257,13 +249,13 @@ export async function planTask({ scheme: built, movable: chosen, hidden = [], va
   // A teacher's choices are kept, and may be those of the scheme before a change.
   const canHide = (id) => settings.some((it) => it.id === id && it.law);
   if (!hidden.every(canHide))
-    return planTask({ scheme: built, movable: chosen, hidden: hidden.filter(canHide), varied });
+    return planTask({ ...wanted, hidden: hidden.filter(canHide) });
   const variedFact = settings.find(({ id }) => id === varied);
   const vary = variedFact && variationAbout(variedFact, scheme);
 
   const mostSlices = MOST_WORK.slices * Math.min(1, MOST_WORK.upToFaces / faceCountOf(elements));
   const newReader = () => createReader(pauseIfDue, mostSlices);
-  const setup = { scheme, controls, hidden, pauseIfDue, newReader };
+  const setup = { scheme, controls, hidden, signConvention, pauseIfDue, newReader };
   const candidates = await candidatesOf(bench, topics, setup);
   const offered = (items) => items.map(({ id, label }) => ({ id, label }));
   return {

@@ -1,7 +1,7 @@
 // What the topics are written with.
 import { directionOf, memoized, roundToDecimals } from "../../basics/index.js";
 import { imagingOf, measureInSlices } from "../../instruments/index.js";
-import { isBirefringent, isDiffractor, isGraded } from "../../kinds/index.js";
+import { boxCornersOf, isBirefringent, isDiffractor, isGraded } from "../../kinds/index.js";
 import { readQuantities } from "../../quantities/index.js";
 import { phrase } from "../../text/index.js";
 
@@ -28,6 +28,7 @@ import { phrase } from "../../text/index.js";
  */
 
 const LEAST_REFLECTANCE = 0.7;
+const LABEL_GAP_MM = 8;
 const MOST_SLICES = 8;
 
 export const readOne = (formula, elements) => readQuantities([formula], elements)[0];
@@ -37,6 +38,16 @@ export const tidyPoint = (point) => point.map((value) => roundToDecimals(value, 
 export const parameter = ({ id }, name) => ["parameter", id, name];
 
 export const placeOf = (element) => ["x", "y"].map((axis) => parameter(element, axis));
+
+export function nameMark(element, label) {
+  const [x, y] = placeOf(element);
+  const top = boxCornersOf(element)[1]?.[1] ?? element.y;
+  return {
+    kind: "label",
+    label,
+    points: [[x, ["+", y, Math.round(top - element.y) + LABEL_GAP_MM]]],
+  };
+}
 
 export const setting = (element, name) => ({
   value: parameter(element, name),

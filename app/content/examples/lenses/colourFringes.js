@@ -11,8 +11,8 @@ export default {
   id: "colour-fringes",
   tags: ["aberrations", "colour"],
   elements: [
-    source("lower-rays", TWO_WHITE_RAYS),
     source("upper-rays", { ...TWO_WHITE_RAYS, y: 56 }),
+    source("lower-rays", TWO_WHITE_RAYS),
     ...designElements(achromat, { widthsMm: [25, 25] }).lenses,
     lens("singlet", {
       x: 4,
