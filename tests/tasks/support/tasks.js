@@ -1,8 +1,8 @@
 import { aimedAt, preset } from "../../../app/content/course/parts.js";
-import { seededRandom } from "../../../modules/basics/index.js";
+import { clamp, roundTo, seededRandom } from "../../../modules/basics/index.js";
 import { posesOf } from "../../../modules/puzzles/index.js";
 import { asDocument, createScheme, packDocument } from "../../../modules/scheme/index.js";
-import { rightAnswer } from "../../../modules/steps/index.js";
+import { controlField, rightAnswer } from "../../../modules/steps/index.js";
 import { composeTask, planTask, questionsOf, variantCount } from "../../../modules/tasks/index.js";
 
 const bench = (name, ...elements) => createScheme({ name, elements });
@@ -74,13 +74,20 @@ export const handIn = (task, name, answers, variant = 0) =>
 
 export const linkTo = (document) => `https://school.example/sundog/#${packDocument(document)}`;
 
-/** A class in which no two pupils give the same numbers or draw the same lines. */
+/** A class in which no two pupils give the same numbers or draw the same lines, and goals are left anywhere. */
 export async function classOf(task, size, { seed = 1, bundled } = {}) {
   const random = seededRandom(seed);
   const variants = [...Array(variantCount(task)).keys()];
-  const rights = await Promise.all(
-    variants.map((it) => rightAnswers(bundled ?? questionsOf(task, it))),
-  );
+  const questions = variants.map((it) => bundled ?? questionsOf(task, it));
+  const rights = await Promise.all(questions.map(rightAnswers));
+  const anySetting = ({ controls, scheme }) => ({
+    values: controls.map((control) => {
+      const { range, among = [false, true] } = control;
+      if (!range) return random.pick(among);
+      const { step } = controlField(control, scheme);
+      return clamp(roundTo(random.between(...range), step), ...range);
+    }),
+  });
   return Array.from({ length: size }, (_, i) => {
     const variant = random.pick(variants);
     const slip = random.chance(0.6) ? 0.005 : 0.4;
@@ -91,7 +98,9 @@ export async function classOf(task, size, { seed = 1, bundled } = {}) {
     const answers = JSON.stringify(rights[variant], (key, data) =>
       ["value", "cells", "parts"].includes(key) ? shaken(data) : data,
     );
-    return handIn(task, `Pupil ${i + 1}`, JSON.parse(answers), variant);
+    const goals = questions[variant].filter(({ kind }) => kind === "reach");
+    const left = Object.fromEntries(goals.map((goal) => [goal.id, anySetting(goal)]));
+    return handIn(task, `Pupil ${i + 1}`, { ...JSON.parse(answers), ...left }, variant);
   });
 }
 
