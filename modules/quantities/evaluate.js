@@ -1,5 +1,13 @@
 import { memoized, runToEnd } from "../basics/index.js";
-import { isOperation, needsLight, PARAMETER, parameterOf, quantitiesIn, subjectOf, unitOf } from "./describe.js";
+import {
+  isOperation,
+  needsLight,
+  PARAMETER,
+  parameterOf,
+  quantitiesIn,
+  subjectOf,
+  unitOf,
+} from "./describe.js";
 import { isMeasure, readMeasure } from "./measures.js";
 import { OPERATORS, TRUTH } from "./operators.js";
 import { QUANTITIES } from "./table.js";

@@ -44,9 +44,7 @@ const filtered = (...tints) => ({
   name: `Filters, ${tints.join(" and ")}`,
   elements: [
     preset("white-light", "lamp"),
-    ...tints.map((tint, i) =>
-      preset("red-filter", tint, { x: 40 + 40 * i, ...NAMED_BANDS[tint] }),
-    ),
+    ...tints.map((tint, i) => preset("red-filter", tint, { x: 40 + 40 * i, ...NAMED_BANDS[tint] })),
     preset("screen", "screen", { x: 150 }),
   ],
 });
@@ -111,10 +109,7 @@ test("every kind of question is proposed, and each pupil can get full marks", as
 });
 
 test("a mirror’s image distance follows the sign convention, and its question says so", async () => {
-  const elements = [
-    preset("object", "object", { x: -150 }),
-    preset("concave-mirror", "mirror"),
-  ];
+  const elements = [preset("object", "object", { x: -150 }), preset("concave-mirror", "mirror")];
   const scheme = { name: "Mirror", elements };
   for (const [signConvention, mm] of Object.entries({ realIsPositive: 100, cartesian: -100 })) {
     const { proposals } = await planTask({ scheme, signConvention });

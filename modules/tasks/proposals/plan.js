@@ -30,7 +30,17 @@ import { diffractionTopic, polarizerTopic } from "./waves.js";
  *   each with the varied values at which it has a solution, and its `{value, unit}` or `{text}`
  */
 
-const TOPICS = [imageTopic, diffractionTopic, polarizerTopic, filterTopic, dyeTopic, surfaceTopic, chromaticTopic, shadowTopic, pathTopic];
+const TOPICS = [
+  imageTopic,
+  diffractionTopic,
+  polarizerTopic,
+  filterTopic,
+  dyeTopic,
+  surfaceTopic,
+  chromaticTopic,
+  shadowTopic,
+  pathTopic,
+];
 // Predictions come before whatever shows the light.
 const ORDER = ["choose", "draw", "number", "table", "reach", "route"];
 const SUGGESTED = 3;
@@ -248,8 +258,7 @@ export async function planTask(wanted) {
     .filter(({ control, value }) => control && readOne(value, elements) !== null);
   // A teacher's choices are kept, and may be those of the scheme before a change.
   const canHide = (id) => settings.some((it) => it.id === id && it.law);
-  if (!hidden.every(canHide))
-    return planTask({ ...wanted, hidden: hidden.filter(canHide) });
+  if (!hidden.every(canHide)) return planTask({ ...wanted, hidden: hidden.filter(canHide) });
   const variedFact = settings.find(({ id }) => id === varied);
   const vary = variedFact && variationAbout(variedFact, scheme);
 
