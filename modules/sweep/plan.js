@@ -73,7 +73,7 @@ export function planSweep(elements, choices) {
     element,
     number,
     numbers,
-    label: ofElement(label, element, elements),
+    label: number.movedId ? label : ofElement(label, element, elements),
     reading: readings.find(({ id }) => id === choices.readingId) ?? readings[0],
     readings,
     options: { annotations, signConvention },

@@ -190,6 +190,8 @@ test("a sweep starts from the number that the table would vary, and the reading 
     assertNear(now.value, u, 1e-9);
     assertNear(now.reading, v, 1e-9);
   }
+  const onScreen = bench("Object", "Converging lens", "Screen");
+  assert.deepEqual(planOn(onScreen, ["2"]).reading.quantity, ["spot", "2"]);
   const { number, reading } = planOn(bench("Ray box", "Semicircular block"));
   assert.deepEqual([number.id, reading.quantity[0]], ["angle", "refraction"]);
 });
