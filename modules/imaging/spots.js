@@ -1,6 +1,6 @@
-import { groupBy, runToEnd } from "../basics/index.js";
+import { clamp, groupBy, runToEnd } from "../basics/index.js";
 import { lightOf } from "../engine/index.js";
-import { takesReadings } from "../kinds/index.js";
+import { isSource, takesReadings } from "../kinds/index.js";
 import { beamsOf, isLoneRay, isSent } from "./beams.js";
 import { sunflower } from "./rays/starts.js";
 import { courseOf, forwardPath } from "./routes/course.js";
@@ -9,6 +9,8 @@ import { isCurved, stageOf, waysTo } from "./routes/ways.js";
 const RAYS = 8192;
 const FEWEST_RAYS = 32;
 const RAYS_PER_SLICE = 256;
+// Shared among all pairs of a source and a target.
+const MOST_RAYS = 32 * RAYS;
 
 function addBeam(sums, { pupil, share }, tuning, count, power) {
   const points = sunflower(count);
@@ -68,7 +70,9 @@ export function* spotsAlong(ways, stage, rays = RAYS) {
  */
 export function spotsOf(elements) {
   const stage = stageOf(elements);
-  return stage.elements
-    .filter(takesReadings)
-    .flatMap((target) => runToEnd(spotsAlong(runToEnd(waysTo(target, stage, [1])), stage)));
+  const [sources, targets] = [isSource, takesReadings].map((is) => stage.elements.filter(is));
+  const rays = clamp(MOST_RAYS / sources.length / targets.length, RAYS_PER_SLICE, RAYS);
+  return targets.flatMap((target) =>
+    runToEnd(spotsAlong(runToEnd(waysTo(target, stage, [1])), stage, rays)),
+  );
 }

@@ -18,6 +18,8 @@ export function fitLine(points) {
   const [meanX, meanY] = meanPoint(points);
   const slope =
     sumOf(points, ([x, y]) => (x - meanX) * (y - meanY)) / sumOf(xs, (x) => (x - meanX) ** 2);
+  // Values may differ by so little that their squares are lost.
+  if (!Number.isFinite(slope)) return null;
   const gradient = Math.abs(slope) * spreadOf(xs) > noise ? slope : 0;
   const intercept = meanY - gradient * meanX;
   const worstMiss = largestOf(points.map(([x, y]) => y - intercept - gradient * x));

@@ -10,6 +10,7 @@ import {
   flipped,
   KIND_NAMES,
   modeOf,
+  shapeOf,
   withDefaults,
   worldOutlineOf,
 } from "../../modules/kinds/index.js";
@@ -83,4 +84,13 @@ test("a flipped element is its mirror image, front to back, and a prism turns ov
   }
   assert.equal(flipped(withDefaults({ id: "a", kind: "crystal" })).props.axisDeg, -45);
   assert.equal(canFlip(withDefaults({ id: "a", kind: "screen" })), false);
+});
+
+test("a free outline that a script changes in place gets a new shape", () => {
+  const wall = withDefaults({ id: "wall", kind: "slit", props: { path: [[0, 0], [0, 10]] } }); // prettier-ignore
+  assert.equal(shapeOf(wall), shapeOf(wall));
+  wall.props.arcsDeg = [90];
+  assert.ok(Math.abs(Math.abs(shapeOf(wall).curves[0].curvature) - Math.SQRT2 / 10) < 1e-12);
+  wall.props.path[1][1] = 20;
+  assert.ok(Math.abs(Math.abs(shapeOf(wall).curves[0].curvature) - Math.SQRT2 / 20) < 1e-12);
 });

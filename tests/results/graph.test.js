@@ -70,3 +70,7 @@ test("empty cells, 1/0, one point and level or upright points can all be drawn",
     assert.ok(scatterPlot(graph, frameOf()).every(isDrawable));
   }
 });
+
+test("values too close together to square give no line", () => {
+  assert.equal(fitLine(pairs([0, Number.MIN_VALUE], (_, i) => 90 * i)), null);
+});

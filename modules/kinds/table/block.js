@@ -3,6 +3,7 @@ import { segmentsCross, sumOf, triangleArea } from "../../basics/index.js";
 import { broken } from "../defineKind.js";
 import * as field from "../fields/types.js";
 import { arc, line, sampleCurves } from "../geometry/curves.js";
+import { keptWithPoints } from "../geometry/keptShapes.js";
 import { body, polygon } from "../geometry/shapes.js";
 
 export const BLOCK_FIELDS = {
@@ -23,8 +24,10 @@ export const BLOCK_FIELDS = {
 };
 
 /** A box starts with its −u face. A disc is two half circles, and a semicircle its −u half. */
+const freePolygon = keptWithPoints(polygon);
+
 export function blockShape({ shape, thicknessMm, widthMm, vertices, arcsDeg }) {
-  if (shape === "polygon") return polygon(vertices, arcsDeg);
+  if (shape === "polygon") return freePolygon(vertices, arcsDeg);
   const u = thicknessMm / 2;
   const v = widthMm / 2;
   if (shape === "disc") {

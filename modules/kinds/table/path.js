@@ -3,6 +3,7 @@ import { phrase } from "../../text/index.js";
 import { broken, variety } from "../defineKind.js";
 import * as field from "../fields/types.js";
 import { curvesOfEdge, edgesThrough } from "../geometry/edges.js";
+import { keptWithPoints } from "../geometry/keptShapes.js";
 import { sheet } from "../geometry/shapes.js";
 
 export const hasNoPath = (props) => !props.path;
@@ -20,9 +21,12 @@ export const PATH_FIELDS = {
 export const pathRule = ({ path }) =>
   edgesThrough(path).length === 0 ? broken("path", "pathEmpty") : null;
 
+const sheetAlong = keptWithPoints((path, arcsDeg) =>
+  sheet(edgesThrough(path, arcsDeg).flatMap((edge) => curvesOfEdge("sheet", edge))),
+);
+
 export const PATH_MODE = {
-  shape: ({ path, arcsDeg }) =>
-    sheet(edgesThrough(path, arcsDeg).flatMap((edge) => curvesOfEdge("sheet", edge))),
+  shape: ({ path, arcsDeg }) => sheetAlong(path, arcsDeg),
   traits: { followsPath: true, hasOpenings: false },
   variety: () => variety("freeForm"),
   essentials: () => ["angle", "x", "y"],

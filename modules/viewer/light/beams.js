@@ -135,10 +135,11 @@ function paintSpectrum(beam, box, paint) {
 }
 
 /** The body of each beam, as if there were a little smoke in the room. */
-export function paintBeams({ beams, cones, box }, paint) {
+export function* paintBeams({ beams, cones, box }, paint) {
   for (const stretch of cones.slanting) paintSlanting(stretch, box, paint);
   const bright = beams.filter(([[ray]]) => ray.intensity >= HAZE_FROM_INTENSITY);
   for (const beam of bright.slice(0, MOST_BEAMS)) {
+    yield;
     paintSpectrum(beam, box, paint);
     if (cones.slanting.some(({ source }) => source === beam[0][0].source)) continue;
     for (const band of bandsOf(beam)) {

@@ -102,20 +102,24 @@ function paintBlooms(rays, spot, paint) {
 }
 
 /** The light on each screen and detector. It shows on both sides, as on ground glass. */
-export function paintLandings(plan, paint) {
+export function* paintLandings(plan, paint) {
   const { elements, rays, readings, pictures, box, sizes } = plan;
   const landed = rays.filter(({ target }) => target && takesReadings(target));
   const raysOn = groupBy(landed, ({ target }) => target);
-  const patches = readings.patterns.flatMap((pattern) => {
-    if (pictures.some(({ targetId }) => targetId === pattern.elementId)) return [];
-    const target = elements.find(({ id }) => id === pattern.elementId);
-    return groupsOf(pattern.layers, ({ sourceId }) => sourceId)
-      .map((layers) => ({ target, sourceId: layers[0].sourceId, strip: stripOf(layers, pattern) }))
-      .filter(({ strip }) => strip);
-  });
+  const patches = readings.patterns
+    .filter(({ elementId }) => !pictures.some(({ targetId }) => targetId === elementId))
+    .flatMap((pattern) =>
+      groupsOf(pattern.layers, ({ sourceId }) => sourceId).map((layers) => ({ pattern, layers })),
+    );
 
-  for (const { target, sourceId, strip } of patches.slice(0, MOST_PATCHES)) {
-    const own = raysOn.get(target)?.filter(({ source }) => source.id === sourceId) ?? [];
+  let patchesLeft = MOST_PATCHES;
+  for (const { pattern, layers } of patches) {
+    yield;
+    const strip = stripOf(layers, pattern);
+    if (!strip) continue;
+    if (patchesLeft-- === 0) break;
+    const target = elements.find(({ id }) => id === pattern.elementId);
+    const own = raysOn.get(target)?.filter(({ source }) => source.id === layers[0].sourceId) ?? [];
     const rows = rowsOf(strip, own, sizes.halfHeightOf(target), plan);
     // A screen is exposed for its brightest place, as on the board. A detector shows how much it gets.
     const exposure = isScreen(target) ? 1 : apparent(hitOn(target, readings).intensity);

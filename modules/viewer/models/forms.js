@@ -94,6 +94,15 @@ export function extrude(outline, bottom, top, chamfer = 0) {
   return toCreasedNormals(solid, CREASE_FROM).translate(0, 0, bottom + chamfer);
 }
 
+/** A smooth run of [u, v] points, stood up with no thickness. */
+export function wall(run, bottom, top) {
+  const form = new PlaneGeometry(1, 1, run.length - 1, 1);
+  const corners = [top, bottom].flatMap((z) => run.flatMap((point) => [...point, z]));
+  form.attributes.position.set(corners);
+  form.computeVertexNormals();
+  return form;
+}
+
 /** Points on a circle about u. */
 export const hoop = (u, radius) =>
   Array.from({ length: FACETS + 1 }, (_, i) => {

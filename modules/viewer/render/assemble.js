@@ -36,12 +36,15 @@ export function* assemble(scheme, notation, materials) {
   const hardware = createPainter(plan.stance);
   const benchZ = yield* buildElements(plan, hardware);
   // The light on a screen goes when the screen is hidden.
-  paintLandings(plan, hardware);
+  yield* paintLandings(plan, hardware);
   paintPictures(plan, hardware);
-  const elements = yield* hardware.toGroup(materials);
+  const elements = hardware.toGroup(materials);
 
   const light = createPainter(plan.stance);
-  for (const paintPart of [paintLines, paintBeams, paintFans, paintDyes, paintHazes]) {
+  yield;
+  paintLines(plan, light);
+  yield* paintBeams(plan, light);
+  for (const paintPart of [paintFans, paintDyes, paintHazes]) {
     paintPart(plan, light);
     yield;
   }
@@ -49,7 +52,7 @@ export function* assemble(scheme, notation, materials) {
   return {
     plan,
     elements,
-    light: yield* light.toGroup(materials),
+    light: light.toGroup(materials),
     benchZ,
     subject: subjectOf(plan, cornersOf(elements, plan)),
   };

@@ -1,7 +1,7 @@
 import {
+  BufferAttribute,
   BufferGeometry,
   DataTexture,
-  Float32BufferAttribute,
   Group,
   LinearFilter,
   LinearMipmapLinearFilter,
@@ -11,6 +11,7 @@ import {
 
 import { cosDeg, sinDeg } from "../../basics/index.js";
 import { LYING } from "../plan/stance.js";
+import { NumberList } from "./NumberList.js";
 
 const NONE = [0, 0, 0];
 
@@ -31,10 +32,12 @@ const LAYERS = {
   glow: RIBBON,
 };
 
-const emptyLayer = (attributes) =>
-  Object.fromEntries([...Object.keys(attributes), "index"].map((name) => [name, []]));
-
-const add = (list, triple) => list.push(triple[0], triple[1], triple[2]);
+const emptyLayer = (attributes) => ({
+  ...Object.fromEntries(
+    Object.entries(attributes).map(([name, size]) => [name, new NumberList(Float32Array, size)]),
+  ),
+  triangles: new NumberList(Uint32Array, 3),
+});
 
 function addForms(layer, forms, shade, surface, { x, y, angleDeg }, { toRoom, turn }) {
   const [cos, sin] = [cosDeg(angleDeg), sinDeg(angleDeg)];
@@ -44,13 +47,14 @@ function addForms(layer, forms, shade, surface, { x, y, angleDeg }, { toRoom, tu
     const { array: n } = attributes.normal;
     for (let i = 0; i < 3 * count; i += 3) {
       const [u, v] = [at[i], at[i + 1]];
-      add(layer.position, toRoom([x + cos * u - sin * v, y + sin * u + cos * v, at[i + 2]]));
-      add(layer.normal, turn([cos * n[i] - sin * n[i + 1], sin * n[i] + cos * n[i + 1], n[i + 2]]));
-      add(layer.shade, shade);
-      add(layer.surface, surface);
+      layer.position.add(toRoom([x + cos * u - sin * v, y + sin * u + cos * v, at[i + 2]]));
+      layer.normal.add(turn([cos * n[i] - sin * n[i + 1], sin * n[i] + cos * n[i + 1], n[i + 2]]));
+      layer.shade.add(shade);
+      layer.surface.add(surface);
     }
-    for (let i = 0; i < (index?.count ?? count); i++) {
-      layer.index.push(first + (index ? index.array[i] : i));
+    const vertexAt = (i) => first + (index ? index.array[i] : i);
+    for (let i = 0; i < (index?.count ?? count); i += 3) {
+      layer.triangles.add([vertexAt(i), vertexAt(i + 1), vertexAt(i + 2)]);
     }
   }
 }
@@ -60,12 +64,13 @@ function addRibbon(layer, stations, { radiusPt = 0, radiusMm = 0 }, { toRoom }) 
     const first = layer.position.length / 3;
     for (let corner = 0; corner < 4; corner++) {
       const end = corner >> 1;
-      add(layer.position, toRoom(stations[i - 1].point));
-      add(layer.tip, toRoom(stations[i].point));
-      add(layer.shade, stations[i - 1 + end].color);
-      layer.corner.push(end, corner & 1 ? 1 : -1, radiusPt, radiusMm);
+      layer.position.add(toRoom(stations[i - 1].point));
+      layer.tip.add(toRoom(stations[i].point));
+      layer.shade.add(stations[i - 1 + end].color);
+      layer.corner.add([end, corner & 1 ? 1 : -1, radiusPt, radiusMm]);
     }
-    layer.index.push(first, first + 1, first + 2, first + 2, first + 1, first + 3);
+    layer.triangles.add([first, first + 1, first + 2]);
+    layer.triangles.add([first + 2, first + 1, first + 3]);
   }
 }
 
@@ -74,13 +79,14 @@ function addGrid(layer, rows, { toRoom, turn }) {
   rows.forEach((row, down) =>
     row.forEach(({ point, color, normal = NONE, axis = NONE, hollow = 0, uv }, across) => {
       const at = layer.position.length / 3;
-      add(layer.position, toRoom(point));
-      add(layer.shade, color);
-      layer.normal?.push(...turn(normal));
-      layer.cone?.push(...turn(axis), hollow);
-      layer.uv?.push(...uv);
+      layer.position.add(toRoom(point));
+      layer.shade.add(color);
+      layer.normal?.add(turn(normal));
+      layer.cone?.add([...turn(axis), hollow]);
+      layer.uv?.add(uv);
       if (down === 0 || across === 0) return;
-      layer.index.push(at, at - 1, at - width, at - width, at - 1, at - width - 1);
+      layer.triangles.add([at, at - 1, at - width]);
+      layer.triangles.add([at - width, at - 1, at - width - 1]);
     }),
   );
 }
@@ -92,11 +98,11 @@ export function alwaysDrawn(geometry, material, options) {
 }
 
 function meshOf(layer, attributes, material, options) {
-  const geometry = new BufferGeometry().setIndex(layer.index);
+  const geometry = new BufferGeometry().setIndex(new BufferAttribute(layer.triangles.filled(), 1));
   for (const [name, size] of Object.entries(attributes)) {
-    geometry.setAttribute(name, new Float32BufferAttribute(layer[name], size));
+    geometry.setAttribute(name, new BufferAttribute(layer[name].filled(), size));
   }
-  return alwaysDrawn(geometry, material, { visible: layer.index.length > 0, ...options });
+  return alwaysDrawn(geometry, material, { visible: layer.triangles.length > 0, ...options });
 }
 
 /** Mipmaps even out fringes that are finer than the pixels, which would otherwise show false ones. */
@@ -153,13 +159,10 @@ export function createPainter(stance = LYING) {
       for (const rows of grids) addGrid(layer, rows, stance);
       pictures.push({ layer, pixels });
     },
-    *toGroup(materials) {
-      const meshes = [];
-      for (const [name, attributes] of Object.entries(LAYERS)) {
-        const options = { name, renderOrder: meshes.length + 1 };
-        meshes.push(meshOf(layers[name], attributes, materials[name], options));
-        yield;
-      }
+    toGroup(materials) {
+      const meshes = Object.entries(LAYERS).map(([name, attributes], i) =>
+        meshOf(layers[name], attributes, materials[name], { name, renderOrder: i + 1 }),
+      );
       const group = new Group().add(...meshes, ...pictures.map((it) => pictureMesh(it, materials)));
       // Glass bends only the bench, so that is drawn first and everything else goes over it.
       const bending = { name: "refraction", material: materials.refraction, renderOrder: 0 };

@@ -1,6 +1,5 @@
 import { Camera, PlaneGeometry } from "three";
 
-import { runToEnd } from "../../basics/index.js";
 import { FINISHES, TINTS } from "../palette.js";
 import { alwaysDrawn, createPainter } from "./painter.js";
 
@@ -19,7 +18,7 @@ export function warmUp(renderer, materials) {
   paint.glow(row, {});
   paint.haze([row, row]);
 
-  const group = runToEnd(paint.toGroup(materials)).add(alwaysDrawn(speck, materials.bench));
+  const group = paint.toGroup(materials).add(alwaysDrawn(speck, materials.bench));
   renderer.render(group, new Camera());
   renderer.getContext().flush();
   for (const { geometry } of group.children) geometry.dispose();
