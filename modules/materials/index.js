@@ -9,4 +9,4 @@ export {
   materialAbsorptionAt,
   materialNamed,
 } from "./materials.js";
-export { LAMP_LINES_NM, SMOOTH_WHITE_NM, WHITE_LIGHT_NM } from "./spectra.js";
+export { continuousBandOf, LAMP_LINES_NM, SMOOTH_WHITE_NM, WHITE_LIGHT_NM } from "./spectra.js";

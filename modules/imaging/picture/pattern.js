@@ -1,24 +1,24 @@
 // Fringes, spectra and glows are not made by single rays. They come from the board's own readings,
 // and are drawn as a band, with the screen's v running to the right.
-import { clamp, spreadOf } from "../../basics/index.js";
+import { clamp } from "../../basics/index.js";
 import { patternColours } from "../../drawing/index.js";
 import { profileInSlices } from "../../instruments/index.js";
 import { isDiffractor } from "../../kinds/index.js";
+import { continuousBandOf } from "../../materials/index.js";
 import { widened } from "../beams.js";
 
 const BAND = { halfHeight: 0.3, fade: 0.14 };
 /** A held close-up moves with the light once that is this far from its middle. */
 const DRIFT = 0.25;
 const GAMMA = 0.5;
-const WHITE = { fewest: 8, narrowestNm: 200, draft: 16, final: 72 };
+const WHITE = { draft: 16, final: 72 };
 /** A grating's white order would leave its spectra dim, so this part of a spectrum may be too bright. */
 const BURNT_OUT = 0.04;
 
 /** The board's white is a few wavelengths, and would show as lines. */
 function withTrueWhite(element, count, hasSlits) {
   const { wavelengthsNm } = element.props;
-  if (!(wavelengthsNm?.length >= WHITE.fewest && spreadOf(wavelengthsNm) > WHITE.narrowestNm))
-    return element;
+  if (!wavelengthsNm || !continuousBandOf(wavelengthsNm)) return element;
   const [from, to] = [Math.min(...wavelengthsNm), Math.max(...wavelengthsNm)];
   const fine = Array.from({ length: count }, (_, i) => from + ((to - from) * i) / (count - 1));
   const white = { ...element, props: { ...element.props, wavelengthsNm: fine } };

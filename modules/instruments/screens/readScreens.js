@@ -9,6 +9,7 @@ import {
   patternIn,
   smoothPattern,
 } from "./patterns.js";
+import { withWholeSpectra } from "./spectra.js";
 
 const MOST_PATTERNS = 12;
 const SKIRT = 0.002;
@@ -30,7 +31,8 @@ export function* readScreensInSlices({ elements, isDraft, hasDetectorPatterns })
   const lit = elements.filter((it) => showsPattern(it) && hitOn(it, light).intensity > 0);
   const patterns = [];
   for (const screen of lit.slice(0, MOST_PATTERNS)) {
-    patterns.push(yield* patternOn(screen, light, isDraft ? CELLS.mostInDraft : CELLS.most));
+    const pattern = yield* patternOn(screen, light, isDraft ? CELLS.mostInDraft : CELLS.most);
+    patterns.push(yield* withWholeSpectra(pattern, elements));
   }
   return { hits: light.hits, patterns };
 }

@@ -1,6 +1,7 @@
 // The light on the board itself, as ribbons to paint.
 import { clamp, groupBy, sumOf } from "../../basics/index.js";
 import { BEGAN, MM_PER_NM } from "../../engine/index.js";
+import { continuousBandOf } from "../../materials/index.js";
 import { layOut } from "../layout.js";
 import { fieldOfStart, isWide } from "../sources/lamps.js";
 import { originsOn } from "../sources/spread.js";
@@ -11,7 +12,6 @@ import { endsInFineSlit, fansBehind } from "./fringes.js";
 import { mergedInField } from "./inStep.js";
 import { ribbonsOf } from "./ribbons.js";
 import {
-  bandOf,
   isDivided,
   pointsOn,
   sampleOfPoint,
@@ -180,7 +180,7 @@ class Plane {
     const { layout } = this;
     const { quality } = layout;
     const { wavelengthsNm, power, coherenceMm, beamWidthMm, spreadDeg } = element.props;
-    const band = bandOf(wavelengthsNm);
+    const band = continuousBandOf(wavelengthsNm);
     const lines = band ? 0 : wavelengthsNm.length;
     const bandColours = beamWidthMm + spreadDeg > 0 ? quality.colours : quality.loneColours;
     const fewestColours = setsOf(layout, wavelengthsNm).length;

@@ -1,6 +1,7 @@
 // A light with many colours or many origins, as families that are spread evenly over both.
 import { groupBy, middleItem, sumOf } from "../../basics/index.js";
 import { isInBand } from "../../engine/index.js";
+import { continuousBandOf } from "../../materials/index.js";
 import { familyOf, isWide, slicesOf } from "../sources/lamps.js";
 import { Family } from "../tubes/Family.js";
 
@@ -17,19 +18,8 @@ const GOLDEN = (sqrt(5) - 1) / 2;
 const PLASTIC = [0.7548776662466927, 0.5698402909980532];
 const scattered = (i, step) => (0.5 + i * step) % 1;
 
-const BAND = { fewestLines: 7, widestGapNm: 50, unevenness: 2 };
 const CLEAR_OF_EDGE_NM = 1e-6;
 const WIDEST_TUBE_DEG = 30;
-
-/** The `[from, to]` of which some wavelengths are an even sample, or null if they are separate lines. */
-export function bandOf(wavelengthsNm) {
-  if (wavelengthsNm.length < BAND.fewestLines) return null;
-  const lines = [...wavelengthsNm].sort((a, b) => a - b);
-  const gaps = lines.slice(1).map((nm, i) => nm - lines[i]);
-  const isEven = max(...gaps) <= min(BAND.widestGapNm, BAND.unevenness * min(...gaps));
-  const edgeNm = min(...gaps) / 2;
-  return isEven ? [lines[0] - edgeNm, lines.at(-1) + edgeNm] : null;
-}
 
 /** The bands that a layout's filters pass and its mirrors reflect. */
 const selectedBandsOf = ({ surfaces }) =>
@@ -107,7 +97,7 @@ function colourOf(layout, element, i, count) {
     const own = halvedTo(count, sets)[i];
     return { wavelengthNm: middleItem(own), share: own.length / wavelengthsNm.length };
   }
-  const band = bandOf(wavelengthsNm);
+  const band = continuousBandOf(wavelengthsNm);
   const part = isWide(element) && !isThinned ? shuffled(i, count) : (i + 0.5) / count;
   if (band) return { wavelengthNm: wavelengthIn(layout, band, wavelengthsNm, part) };
   const line = isThinned ? floor(part * wavelengthsNm.length) : i % wavelengthsNm.length;
