@@ -13,7 +13,7 @@ import { likeliestNumber } from "../sweep/index.js";
 
 const PLACEMENT = ["x", "y", "angle"];
 /** These say how the bench was moved, better than any coordinate would. */
-export const PLACING_READINGS = ["objectDistance", "incidence"];
+const PLACING_READINGS = ["objectDistance", "incidence"];
 const SAME_WITHIN = 1e-9;
 
 const isCorner = ({ id }) => id.startsWith("vertices.");

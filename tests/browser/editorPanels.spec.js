@@ -85,6 +85,16 @@ test("turning the phone keeps the zoom, and a tool's sheet", async ({ page }) =>
   expect((await boardView(page)).zoom).toBeCloseTo(zoom, 3);
 });
 
+test("turning the phone keeps a half-typed search", async ({ page }) => {
+  await openScheme(page, BENCH);
+  await press(button(page, "Find an element"));
+  const search = page.getByRole("textbox", { name: "Search the palette" });
+  await search.fill("pri");
+  await page.setViewportSize(SCREENS.sidewaysPhone.viewport);
+  await expect.poll(async () => (await board(page).boundingBox()).x).toBeGreaterThan(44);
+  await expect(search).toHaveValue("pri");
+});
+
 const LENS_DIAGRAM = {
   elements: [...LENS.elements, BENCH.elements[2]],
   overlays: { equation: true },

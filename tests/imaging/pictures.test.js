@@ -269,3 +269,10 @@ test("a screen shows every one of its images, or else all of their light", () =>
   assert.equal(pictureOfRow(12).subjects.length, 12);
   assert.equal(pictureOfRow(16).kind, "pattern");
 });
+
+test("the short-sighted model eye is in focus with its glasses, and not without", () => {
+  const { elements } = examples.find(({ id }) => id === "short-sight").scheme;
+  const findingOf = (bench) => shoot(bench, { subject: "letter", size: 16 }).finding.id;
+  assert.equal(findingOf(elements), "inFocus");
+  assert.equal(findingOf(elements.filter(({ id }) => id !== "glasses")), "focusInFront");
+});

@@ -70,29 +70,28 @@ export default memo(function Palette({ columns, roomy, onAdd }) {
     icon: "search-outline",
     onPress: () => setFinding(true),
   };
-  const finder = isFinding && <PresetFinder onAdd={onAdd} onClose={() => setFinding(false)} />;
 
-  if (!columns) {
-    return (
-      <View style={styles.deck}>
-        {kinds}
-        <View style={styles.row}>
-          <Strip key={chosen}>{presets}</Strip>
-          <StripButton caption={t("editor:palette.find")} {...find} />
-        </View>
-        {finder}
-      </View>
-    );
-  }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panel}>
-      {kinds}
-      <View style={styles.heading}>
-        <SectionLabel style={styles.fill}>{t(`kinds:add.${chosen}`)}</SectionLabel>
-        <IconButton tone="muted" {...find} />
-      </View>
-      <View style={styles.presets}>{presets}</View>
-      {finder}
-    </ScrollView>
+    <>
+      {columns ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panel}>
+          {kinds}
+          <View style={styles.heading}>
+            <SectionLabel style={styles.fill}>{t(`kinds:add.${chosen}`)}</SectionLabel>
+            <IconButton tone="muted" {...find} />
+          </View>
+          <View style={styles.presets}>{presets}</View>
+        </ScrollView>
+      ) : (
+        <View style={styles.deck}>
+          {kinds}
+          <View style={styles.row}>
+            <Strip key={chosen}>{presets}</Strip>
+            <StripButton caption={t("editor:palette.find")} {...find} />
+          </View>
+        </View>
+      )}
+      {isFinding && <PresetFinder onAdd={onAdd} onClose={() => setFinding(false)} />}
+    </>
   );
 });

@@ -42,7 +42,7 @@ export default function AnnotationFields({ annotation, children }) {
     <>
       <View style={styles.row}>
         <View style={styles.fill}>
-          {figure ? <Metrics announced large readings={reading} /> : textField}
+          {figure ? <Metrics announced large halves={false} readings={reading} /> : textField}
         </View>
         {children}
       </View>

@@ -7,8 +7,8 @@ const isAboutImages = (elements) =>
   elements.some(isEye) || (elements.some(isObject) && elements.some(isScreen));
 
 /**
- * The editor's Picture, which comes by itself with an eye, or an Object and a screen. It is kept
- * outside the board, which is mounted anew when the device turns. `dragged` is from useDraggedScheme.
+ * The editor's Picture, which comes by itself with an eye, or an Object and a screen.
+ * `dragged` is from useDraggedScheme.
  */
 export function useBoardPicture(elements, dragged) {
   const [isWanted, setWanted] = useState(null);

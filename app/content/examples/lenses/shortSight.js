@@ -10,7 +10,9 @@ const modelEye = (name, y) => [
     widthMm: 44,
     thicknessMm: 10,
     r1Mm: 50,
-    r2Mm: -111,
+    r2Mm: -91,
+    // Without spherical aberration, the corrected eye's picture is sharp.
+    conic2: -25,
     glass: { A: 1.7, B: 0 },
     coated: true,
   }),
