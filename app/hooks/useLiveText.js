@@ -1,20 +1,13 @@
 import { useLayoutEffect, useRef } from "react";
 import { Platform } from "react-native";
 
+import { followEachFrame } from "../utils/followEachFrame.js";
 import { useSignal } from "./useSignal.js";
 
 function useWrittenText(signal, textOf, write) {
   const node = useRef(null);
-  const rewrite = useRef(null);
   // After every render, since React skips a text that is the same as the last one that it set.
-  useLayoutEffect(() => {
-    let written = signal.get();
-    write(node.current, textOf(written));
-    rewrite.current = () => {
-      if (signal.get() !== written) write(node.current, textOf((written = signal.get())));
-    };
-  });
-  useLayoutEffect(() => signal.subscribe(() => rewrite.current()), [signal]);
+  useLayoutEffect(() => followEachFrame(signal, (value) => write(node.current, textOf(value))));
   return [textOf(signal.get()), node];
 }
 

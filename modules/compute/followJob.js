@@ -11,7 +11,8 @@
  * Keeps a job's result up to date with changing input, and hands each new {@link Computed} to
  * `onChange`. The final run starts once the input has rested, and is dropped when it changes. With
  * `hasDraft`, runs on `{...input, isDraft: true}` follow one another until then. Each of those is
- * left to finish, or input that changes faster than they run would never show a result.
+ * left to finish, or input that changes faster than they run would never show a result. After a rest of
+ * Infinity there are only drafts.
  */
 export function followJob(compute, name, onChange, { hasDraft = false } = {}) {
   let computed = {};
@@ -68,7 +69,7 @@ export function followJob(compute, name, onChange, { hasDraft = false } = {}) {
       wanted = input;
       if (computed.input === input && !computed.isDraft) return dropDraft();
       if (hasDraft && isNew && !draft) startDraft();
-      rest = setTimeout(startFinal, restMs);
+      if (restMs < Infinity) rest = setTimeout(startFinal, restMs);
     },
     stop() {
       wanted = null;

@@ -1,5 +1,6 @@
 import { improveLens, judgeLens } from "../design/index.js";
 import { drawSchemeInSlices, traceAndPaint } from "../drawing/index.js";
+import { traceStepLight } from "../editing/index.js";
 import { SEGMENTS_PER_SLICE, traceInSlices } from "../engine/index.js";
 import {
   findBestFocus,
@@ -23,6 +24,7 @@ import { makeWorksheet, printableOf } from "../worksheet/index.js";
 export const JOBS = {
   trace: ({ elements }) => traceInSlices(elements, SEGMENTS_PER_SLICE),
   rayShapes: traceAndPaint,
+  stepLight: traceStepLight,
   drawScheme: ({ scheme, ...options }) => drawSchemeInSlices(scheme, options),
   paintLight,
   sweep: ({ elements, choices }, report) => sweep(elements, planSweep(elements, choices), report),

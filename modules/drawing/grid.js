@@ -1,9 +1,10 @@
 import { powerOfTenUpTo, roundToDigits } from "../basics/index.js";
 import { formatAmount } from "../text/index.js";
-import { fromScreen, toScreen } from "./frame.js";
+import { fromScreen, screenMatrix, toScreen } from "./frame.js";
 import { plated, polyline, polylines, text } from "./shapes.js";
 
 const LEAST_CELL = 14;
+const ORIGIN_ARM = 6;
 const LEAST_SCALE_BAR = 36;
 const SCALE_BAR = { left: 14, height: 5, gap: 8 };
 
@@ -41,6 +42,17 @@ export function gridShapes(frame) {
     polylines(minor, { stroke: colors.grid, strokeWidth: 1 / pixelRatio, cap: "butt" }),
     polylines(major, { stroke: colors.gridMajor, strokeWidth: 1 / pixelRatio, cap: "butt" }),
   ];
+}
+
+/** A cross at the origin, which is drawn in the board's own millimetres. */
+export function originShape(frame) {
+  const { zoom, stretch, colors } = frame;
+  function bar(halfWidth, halfHeight) {
+    const [x, y] = [halfWidth / zoom, halfHeight / zoom / stretch];
+    return `M${-x} ${-y}H${x}V${y}H${-x}Z`;
+  }
+  const d = bar(ORIGIN_ARM, 0.5) + bar(0.5, ORIGIN_ARM);
+  return { type: "path", d, matrix: screenMatrix(frame), fill: colors.housing };
 }
 
 function lengthName(mm, units) {

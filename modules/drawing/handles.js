@@ -1,9 +1,9 @@
-import { cosDeg, sinDeg } from "../basics/index.js";
+import { cosDeg, directionOf, memoized, sinDeg } from "../basics/index.js";
 import { isObject, isSource, shapeOf } from "../kinds/index.js";
 import { createPen } from "./elements/pen.js";
 import { toScreen } from "./frame.js";
 import { facing, visibleParts } from "./marks/pen.js";
-import { circle, polygon, polyline, polylines } from "./shapes.js";
+import { circle, hundredths, polygon, polyline, polylines } from "./shapes.js";
 
 /** In points, at any zoom. */
 export const HANDLE_SIZE = 24;
@@ -36,25 +36,24 @@ const GLYPHS = {
   point: [[[3, 0], [7, 0]], [[-3, 0], [-7, 0]], [[0, 3], [0, 7]], [[0, -3], [0, -7]]],
 };
 
+const DISC = circle([0, 0], HANDLE_SIZE / 2);
+const RING = circle([0, 0], RADIUS, { strokeWidth: RIM });
+const glyphOf = memoized((runs) => polylines(runs, { strokeWidth: 1.4 }));
+
 /** A handle's disc and glyph. One that marks an exact point is see-through. */
-export function handleShapes(handle, frame, isDragged) {
+export function handleShapes({ type, point, headingDeg }, frame, isDragged) {
   const { colors } = frame;
-  const [x, y] = toScreen(frame, handle.point);
-  const cos = cosDeg(handle.headingDeg);
-  const sin = sinDeg(handle.headingDeg);
-  const glyph = GLYPHS[handle.type].map((run) =>
-    run.map(([u, v]) => [x + u * cos - v * sin, y - u * sin - v * cos]),
-  );
+  const [cos, sin] = directionOf(headingDeg);
+  const matrix = [cos, -sin, -sin, -cos, ...toScreen(frame, point).map(hundredths)];
   return [
-    circle([x, y], HANDLE_SIZE / 2, {
+    {
+      ...DISC,
+      matrix,
       fill: isDragged ? colors.dragged : colors.handle,
-      fillOpacity: isDragged ? 1 : handle.type === "point" ? 0.35 : 0.86,
-    }),
-    circle([x, y], RADIUS, {
-      stroke: isDragged ? colors.onHandle : colors.selection,
-      strokeWidth: RIM,
-    }),
-    polylines(glyph, { stroke: colors.onHandle, strokeWidth: 1.4 }),
+      fillOpacity: isDragged ? 1 : type === "point" ? 0.35 : 0.86,
+    },
+    { ...RING, matrix, stroke: isDragged ? colors.onHandle : colors.selection },
+    { ...glyphOf(GLYPHS[type]), matrix, stroke: colors.onHandle },
   ];
 }
 

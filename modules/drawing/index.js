@@ -34,7 +34,7 @@ export {
   zoomsOf,
   zoomToward,
 } from "./frame.js";
-export { gridShapes, gridStepMm, roundStep, scaleBarOf } from "./grid.js";
+export { gridShapes, gridStepMm, originShape, roundStep, scaleBarOf } from "./grid.js";
 export {
   guideShapes,
   HANDLE_SIZE,
@@ -47,7 +47,9 @@ export {
 export {
   captionShapes,
   captionsSize,
-  magnifiedView,
+  magnifiedPart,
+  magnifiedRayShapes,
+  magnifierMatrix,
   magnifierSide,
   magnifierSize,
   reticleShapes,
@@ -65,6 +67,7 @@ export {
   probeShapes,
   sightShapes,
 } from "./marks/index.js";
+export { darkSidesOf, patternShapes } from "./marks/patterns.js";
 export { visiblePart } from "./marks/pen.js";
 export { PALETTES } from "./palette.js";
 export { patternColours } from "./pattern.js";
@@ -85,7 +88,7 @@ export {
   WAVE_PERIOD_MS,
 } from "./painted.js";
 export { FAINTEST_LEVEL, levelsOf } from "./rays/exposure.js";
-export { affordableSegments, draftBudget, PICTURE_BUDGET } from "./rays/budgets.js";
+export { affordableSegments, draftBudget, PICTURE_BUDGET, traceDraft } from "./rays/budgets.js";
 export { draftRayShapes, paintRays, rayShapes, traceAndPaint } from "./rays/index.js";
 export { truncationShapes } from "./rays/truncation.js";
 export { nameWavelengths, wavelengthLabelShapes } from "./rays/wavelengthLabels.js";

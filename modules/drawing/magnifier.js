@@ -1,7 +1,8 @@
 import { clamp } from "../basics/index.js";
 import { toScreen } from "./frame.js";
 import { HANDLE_SIZE } from "./handles.js";
-import { circle, polyline, text, textBox } from "./shapes.js";
+import { draftRayShapes } from "./rays/index.js";
+import { circle, hundredths, polyline, text, textBox } from "./shapes.js";
 
 const MAGNIFICATION = 2;
 const FINGER_ROOM = 70;
@@ -11,30 +12,41 @@ const CAPTION = { height: 20, pitch: 22, width: 280, rows: 2 };
 export const magnifierSize = (frame) =>
   Math.round(clamp(0.32 * Math.min(frame.width, frame.height), 96, 168));
 
-/** The top corner further from where the drag began, until the finger comes near it. */
-export function magnifierSide({ from, finger: [x, y] }, frame) {
+/** Its top corner: at first the one further from the finger, then the `last` until the finger comes near. */
+export function magnifierSide([x, y], last, frame) {
+  if (!last) return x < frame.width / 2 ? "right" : "left";
   const size = magnifierSize(frame);
-  const prefersLeft = from[0] >= frame.width / 2;
-  const reach = Math.min(size + FINGER_ROOM, frame.width / 2);
-  const isCrowded = (prefersLeft ? x : frame.width - x) < reach && y < size + 2 * FINGER_ROOM;
-  return prefersLeft === isCrowded ? "right" : "left";
+  // Short of the middle, or a finger that trembles there would send it from side to side.
+  const reach = Math.min(size + FINGER_ROOM, 0.4 * frame.width);
+  const isCrowded = (last === "left" ? x : frame.width - x) < reach && y < size + 2 * FINGER_ROOM;
+  return isCrowded === (last === "left") ? "right" : "left";
 }
 
-/**
- * What the magnifier shows around a world point: the `part` of the board's frame, which lies in
- * `viewBox`, and the same `enlarged`, whose shapes `transform` lays over that box.
- */
-export function magnifiedView([cx, cy], frame) {
+/** The part of the board's frame that the magnifier shows around a world point. */
+export function magnifiedPart([cx, cy], frame) {
+  const span = magnifierSize(frame) / MAGNIFICATION;
+  return { ...frame, cx, cy, width: span, height: span };
+}
+
+const cornerOf = (centre, frame) =>
+  toScreen(frame, centre).map((middle) => middle - magnifierSize(frame) / MAGNIFICATION / 2);
+
+/** The transform that brings that part of the board's shapes into the magnifier. */
+export function magnifierMatrix(centre, frame) {
+  const [x, y] = cornerOf(centre, frame).map((edge) => hundredths(-MAGNIFICATION * edge));
+  return `matrix(${MAGNIFICATION} 0 0 ${MAGNIFICATION} ${x} ${y})`;
+}
+
+/** The rays in that part, drawn afresh for the magnifier, and placed among the board's shapes. */
+export function magnifiedRayShapes(lit, centre, frame) {
   const size = magnifierSize(frame);
-  const span = size / MAGNIFICATION;
-  const [left, top] = toScreen(frame, [cx, cy]).map((middle) => middle - span / 2);
+  const [cx, cy] = centre;
   const zoom = MAGNIFICATION * frame.zoom;
-  return {
-    part: { ...frame, cx, cy, width: span, height: span },
-    enlarged: { ...frame, cx, cy, zoom, width: size, height: size, isCloseUp: true },
-    viewBox: `${left} ${top} ${span} ${span}`,
-    transform: `matrix(${1 / MAGNIFICATION} 0 0 ${1 / MAGNIFICATION} ${left} ${top})`,
-  };
+  const enlarged = { ...frame, cx, cy, zoom, width: size, height: size, isCloseUp: true };
+  const shapes = draftRayShapes(lit, enlarged);
+  const scale = shapes[0]?.matrix[0] / MAGNIFICATION;
+  const matrix = [scale, 0, 0, scale, ...cornerOf(centre, frame).map(hundredths)];
+  return shapes.map((shape) => ({ ...shape, matrix }));
 }
 
 /** The dragged handle in the middle of the enlarged view: a ring that hides nothing. */

@@ -13,14 +13,13 @@ export const SHEEN = {
   ],
 };
 
-/** The SVG attributes of a path shape, named as React names them. */
+/** The SVG attributes of a path shape but for its matrix, named as React names them. */
 export function pathAttributes(shape, sheenId) {
   const attributes = {
     d: shape.d,
     fill: shape.sheen ? `url(#${sheenId})` : (shape.fill ?? "none"),
   };
   if (shape.fillOpacity !== undefined) attributes.fillOpacity = shape.fillOpacity;
-  if (shape.matrix) attributes.transform = shape.matrix;
   if (shape.stroke) {
     attributes.stroke = shape.stroke;
     attributes.strokeWidth = shape.strokeWidth ?? 1;

@@ -1,5 +1,5 @@
 import { clamp, minus, originOf } from "../basics/index.js";
-import { fromScreen, gapOnScreen, isOnScreen, toScreen } from "../drawing/index.js";
+import { fromScreen, gapOnScreen, isOnScreen } from "../drawing/index.js";
 import { startDrag } from "./drags.js";
 import { paceEdit } from "./edit.js";
 import { handleAt, handlesOf, plainHandle } from "./handles.js";
@@ -121,7 +121,7 @@ export function createBoardController({ getProps, camera, show, tick, now }) {
     function move(finger) {
       const drag = dragBy(minus(worldPoint(finger), start));
       if (drag.snap && drag.snap.key !== last?.snap?.key) tick();
-      last = { ...drag, from: toScreen(getFrame(), start), finger };
+      last = { ...drag, finger };
       edit.step(drag.changes, last);
     }
     const end = () => edit.end(handle.type === "move" && !isOnScreen(getFrame(), last.finger));

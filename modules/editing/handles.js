@@ -114,14 +114,19 @@ function turnHandle(body, outline, usualSides, others, frame, mode) {
     return isClear(point) ? point : placeOn(side, reach + 4);
   }
   const edgeOn = (side) => Math.max(0, ...outline.map((point) => dot(point, side))) * zoomOn(side);
-  const places = [
-    ...sides.map((side) => placeOn(side, Math.max(SHORTEST_ARM[mode], edgeOn(side) + SPACING))),
-    ...sides.map((side) => placeOn(side, SHORTEST_ARM[mode])),
-  ];
   const isInReach = (at) =>
     isOnScreen(frame, at, -STAND_OFF) && at[1] >= frame.headroom + STAND_OFF;
-  const shown = places.find((point) => isInReach(toScreen(frame, point)));
-  return plainHandle("rotate", shown ?? places[0], originOf(body));
+  const shortest = () => SHORTEST_ARM[mode];
+  const pastEdge = (side) => Math.max(shortest(), edgeOn(side) + SPACING);
+  const handleOn = (side, armOn) =>
+    plainHandle("rotate", placeOn(side, armOn(side)), originOf(body));
+  for (const armOn of [pastEdge, shortest]) {
+    for (const side of sides) {
+      const handle = handleOn(side, armOn);
+      if (isInReach(toScreen(frame, handle.point))) return handle;
+    }
+  }
+  return handleOn(sides[0], pastEdge);
 }
 
 // prettier-ignore

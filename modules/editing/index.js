@@ -23,4 +23,5 @@ export {
   withChanges,
 } from "./moves.js";
 export { roundMm, wrapDeg } from "./rounding.js";
+export { boardOverlays, drawStepLight, traceStepLight } from "./stepLight.js";
 export { listenToWheelAndKeys } from "./wheelAndKeys.js";

@@ -143,6 +143,7 @@ export default function Board({
         <BoardLayers
           {...{ lit, live, moving, steps, selection, marks, painted, frame, liveView, covered }}
           readings={meter?.readings ?? NO_SIGNAL}
+          isConcealed={Boolean(props.conceal)}
           handles={onDrag ? handles : null}
         />
       )}

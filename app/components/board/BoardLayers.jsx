@@ -1,12 +1,8 @@
-import { useCallback, useMemo } from "react";
+import { useMemo } from "react";
 
-import { memoized } from "../../../modules/basics/index.js";
 import {
   annotationShapes,
-  captionedOverlays,
   elementsInView,
-  cornerBoxes,
-  handleBoxes,
   lockBadge,
   marqueeShapes,
   selectionShapes,
@@ -15,8 +11,9 @@ import {
   stackElements,
   truncationShapes,
 } from "../../../modules/drawing/index.js";
-import { handlesOf } from "../../../modules/editing/index.js";
+import { useMovingLight } from "../../hooks/board/useMovingLight.js";
 import { useRayPicture } from "../../hooks/board/useRayPicture.js";
+import { isCostly } from "../../hooks/board/useTrace.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useSignal } from "../../hooks/useSignal.js";
 import PaintedLight from "../light/PaintedLight.jsx";
@@ -24,13 +21,12 @@ import { Drawn, DrawnEach } from "./Drawn.jsx";
 import ElementLayer, { useCrowdLater } from "./ElementLayer.jsx";
 import { Handles, HeldHandle } from "./Handles.jsx";
 import Magnifier from "./Magnifier.jsx";
-import Overlays from "./Overlays.jsx";
+import { MovingOverlays, StillOverlays } from "./Overlays.jsx";
 import { MovingRays, StillRays } from "./Rays.jsx";
 import ScaleBar from "./ScaleBar.jsx";
 import { Stage } from "./Stage.jsx";
 
 const drawMarquee = ({ marquee }, frame) => marqueeShapes(marquee, frame);
-const drawTruncation = ({ rays }, frame) => (rays.isDraft ? [] : truncationShapes(rays, frame));
 
 /** Everything that the board shows, from the grid up to the magnifier. See useLitScheme. */
 export default function BoardLayers({
@@ -43,6 +39,7 @@ export default function BoardLayers({
   handles,
   marks,
   readings,
+  isConcealed,
   frame,
   liveView,
   covered: { left, right },
@@ -55,33 +52,24 @@ export default function BoardLayers({
   const stack = useCrowdLater(inView);
   // Rays stand in until the first picture of a glow or of waves has arrived.
   const isPainted = useSignal(painted.pictures, Boolean);
-  const light = useRayPicture(lit, movesLight || isPainted ? null : rays, frame);
+  const picture = useRayPicture(lit, movesLight || isPainted ? null : rays, frame);
 
-  const handlesIn = useMemo(
-    () => memoized((scheme) => (handles ? handlesOf(scheme, selection, frame, handles) : [])),
-    [handles, selection, frame],
+  const wording = useMemo(
+    () => ({ selection, handles, corners: { left, right }, wavelengthLabels }),
+    [selection, handles, left, right, wavelengthLabels],
   );
-  const drawOverlays = useCallback(
-    (scheme, read) => {
-      // Handles that a drag hides count too, so that no caption jumps on its release.
-      const covered = [
-        ...handleBoxes(handlesIn(scheme), frame),
-        ...cornerBoxes({ left, right }, frame),
-      ];
-      return captionedOverlays(scheme, scheme.rays, frame, {
-        wavelengthLabels,
-        covered,
-        readings: read,
-      });
-    },
-    [frame, handlesIn, left, right, wavelengthLabels],
-  );
+  const followsOverlays = !isCostly(elements);
+  const light = useMovingLight({
+    ...{ lit, live, steps, readings, frame },
+    isShareable: movesLight && !isConcealed,
+    hasRays: movesLight && !isPainted,
+    wording: followsOverlays ? wording : null,
+  });
 
-  const showsItsTrace = Boolean(rays?.draft ? light.rays : rays);
+  const showsItsTrace = !movesLight && Boolean(rays?.draft ? picture.rays : rays);
   const selected = [...elements, ...annotations].filter(({ id }) => selection.includes(id));
   const locked = handles === "all" ? stack.filter((element) => element.locked) : [];
   const layer = { items: stack, count: elements.length, selection, moving, frame };
-  const whole = { item: lit, live, frame };
 
   return (
     <>
@@ -89,27 +77,33 @@ export default function BoardLayers({
         <ElementLayer draw={shapesUnderLight} hasGrid {...layer}>
           <DrawnEach draw={selectionShapes} items={selected} moving={moving} frame={frame} />
         </ElementLayer>
-        {movesLight && !isPainted ? (
-          <MovingRays live={live} frame={frame} />
+        {light && movesLight && !isPainted ? (
+          <MovingRays light={light} frame={frame} />
         ) : (
-          <StillRays picture={light} />
+          <StillRays picture={picture} />
         )}
         {isPainted && <PaintedLight {...painted} />}
         <ElementLayer draw={shapesOverLight} {...layer}>
           <DrawnEach draw={lockBadge} items={locked} frame={frame} />
-          {rays && <Overlays draw={drawOverlays} readings={readings} {...whole} />}
-          {showsItsTrace && <Drawn draw={drawTruncation} {...whole} />}
+          {light && followsOverlays ? (
+            <MovingOverlays {...{ live, light, readings, frame }} />
+          ) : (
+            <>
+              {rays && <StillOverlays {...{ lit, readings, wording, frame }} />}
+              {showsItsTrace && <Drawn draw={truncationShapes} item={rays} frame={frame} />}
+            </>
+          )}
           <DrawnEach draw={annotationShapes} items={annotations} moving={moving} frame={frame} />
-          {marks && <Drawn draw={marks} {...whole} />}
+          {marks && <Drawn draw={marks} item={lit} live={live} frame={frame} />}
           {marquee && <Drawn draw={drawMarquee} live={steps} frame={frame} />}
           {isHeld && <HeldHandle steps={steps} frame={frame} />}
           {handles && !isHeld && (
-            <Handles handlesIn={handlesIn} scheme={lit} live={live} frame={frame} />
+            <Handles mode={handles} scheme={lit} {...{ selection, live, frame }} />
           )}
         </ElementLayer>
       </Stage>
       <ScaleBar zoom={frame.zoom} stretch={frame.stretch} indent={left} />
-      {isHeld && <Magnifier {...{ steps, live, moving, stack, annotations, frame }} />}
+      {isHeld && <Magnifier {...{ steps, live, light, stack, frame }} />}
     </>
   );
 }

@@ -18,7 +18,7 @@ export function useCrowdLater(elements) {
 
 const Backdrop = ({ hasGrid, ...drawn }) => (
   <>
-    {hasGrid && <Grid frame={drawn.frame} originTestID="board-origin" />}
+    {hasGrid && <Grid frame={drawn.frame} />}
     <DrawnEach {...drawn} />
   </>
 );

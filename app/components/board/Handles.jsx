@@ -2,6 +2,7 @@ import { memo, useCallback } from "react";
 import { G } from "react-native-svg";
 
 import { guideShapes, handleShapes, stemShapes } from "../../../modules/drawing/index.js";
+import { handlesOf } from "../../../modules/editing/index.js";
 import { Drawn } from "./Drawn.jsx";
 import Shapes from "./Shapes.jsx";
 
@@ -23,19 +24,19 @@ export const HeldHandle = memo(function HeldHandle({ steps, frame }) {
   );
 });
 
-/** All of `handlesIn(scheme)`. They follow a `live` scheme that is edited from outside the board. */
-export const Handles = memo(function Handles({ handlesIn, scheme, live, frame }) {
+/** All of a selection's. They follow a `live` scheme that is edited from outside the board. */
+export const Handles = memo(function Handles({ selection, mode, scheme, live, frame }) {
   const drawAll = useCallback(
     (edited) => {
-      const handles = handlesIn(edited);
+      const handles = handlesOf(edited, selection, frame, mode);
       const discs = handles.flatMap((handle) => handleShapes(handle, frame, false));
       return [...stemShapes(handles, frame), ...discs];
     },
-    [handlesIn, frame],
+    [selection, mode, frame],
   );
   if (live) return <Drawn draw={drawAll} live={live} frame={frame} />;
 
-  const handles = handlesIn(scheme);
+  const handles = handlesOf(scheme, selection, frame, mode);
   return (
     <>
       <Shapes shapes={stemShapes(handles, frame)} />

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 import Svg, { G } from "react-native-svg";
 
@@ -7,26 +7,26 @@ import {
   annotationShapes,
   captionShapes,
   captionsSize,
-  draftRayShapes,
   elementsInView,
+  gridShapes,
   guideShapes,
-  magnifiedView,
+  magnifiedPart,
+  magnifierMatrix,
   magnifierSide,
   magnifierSize,
+  originShape,
   reticleShapes,
   shapesOverLight,
   shapesUnderLight,
 } from "../../../modules/drawing/index.js";
+import { replaceById } from "../../../modules/editing/index.js";
 import { formatAmount, t } from "../../../modules/text/index.js";
 import { useSignal } from "../../hooks/useSignal.js";
-import { deriveSignal } from "../../utils/signals.js";
+import { deriveSignal, NO_SIGNAL } from "../../utils/signals.js";
 import useStyles from "./board.styles.js";
-import { Drawn, DrawnEach } from "./Drawn.jsx";
+import { Drawn } from "./Drawn.jsx";
 import { isCrowd, useCrowdLater } from "./ElementLayer.jsx";
-import Grid from "./Grid.jsx";
 import { LiveAttribute, LiveShapes } from "./Live.jsx";
-
-const drawGuides = ({ drag }, frame) => guideShapes(drag.snap, frame);
 
 function captionsOf({ readings, snap }, frame) {
   const values = readings.map(({ value, unit }) =>
@@ -35,47 +35,46 @@ function captionsOf({ readings, snap }, frame) {
   return { value: values.join(" · "), snap: snap?.target && t(`board:snaps.${snap.target}`) };
 }
 
-/** The signals of a close-up. None changes while a snap holds the handle still. */
-function followHandle(steps, live, frame) {
+/** The signals of a close-up. Elements are the board's own drawings, enlarged. */
+function followHandle({ steps, live, light = NO_SIGNAL, frame }, stack) {
   const point = deriveSignal(steps, ({ drag }) => drag.handle.point);
-  const view = deriveSignal(point, (centre) => magnifiedView(centre, frame));
-  const seen = deriveSignal(steps, () => [live.get(), view.get().enlarged]);
+  const seen = deriveSignal(steps, ({ changes, drag }) => {
+    const moved = replaceById(stack, changes.elements);
+    return isCrowd(moved) ? elementsInView(moved, magnifiedPart(drag.handle.point, frame)) : moved;
+  });
+  const grid = [...gridShapes(frame), originShape(frame)];
+  const each = (items, draw) => items.flatMap((item) => draw(item, frame));
   return {
-    view,
-    viewBox: deriveSignal(view, ({ viewBox }) => viewBox),
-    transform: deriveSignal(view, ({ transform }) => transform),
-    rays: deriveSignal(seen, ([lit, enlarged]) => draftRayShapes(lit, enlarged)),
+    transform: deriveSignal(point, (centre) => magnifierMatrix(centre, frame)),
+    under: deriveSignal(seen, (elements) => [...grid, ...each(elements, shapesUnderLight)]),
+    rays: deriveSignal(light, (drawn) => drawn?.closeUp ?? []),
+    over: deriveSignal(steps, ({ drag }) => [
+      ...each(seen.get(), shapesOverLight),
+      ...each(live.get().annotations, annotationShapes),
+      ...guideShapes(drag.snap, frame),
+    ]),
   };
 }
 
-// Elements are the board's own drawings, enlarged. Rays are drawn afresh, as few pass this way.
-function CloseUp({ steps, live, moving, stack, annotations, frame }) {
+function CloseUp({ steps, live, light, stack, frame }) {
+  const styles = useStyles();
   const size = magnifierSize(frame);
-  const { view, viewBox, transform, rays } = useMemo(
-    () => followHandle(steps, live, frame),
-    [steps, live, frame],
+  const elements = useCrowdLater(stack);
+  const { transform, under, rays, over } = useMemo(
+    () => followHandle({ steps, live, light, frame }, elements),
+    [steps, live, light, frame, elements],
   );
-  // A few elements are all drawn from the start, so that none has to be mounted in mid-drag.
-  const inView = useMemo(
-    () => deriveSignal(view, ({ part }) => (isCrowd(stack) ? elementsInView(stack, part) : stack)),
-    [view, stack],
-  );
-  const near = useCrowdLater(useSignal(inView));
-  const shown = stack.filter((element) => moving.has(element.id) || near.includes(element));
   return (
-    <LiveAttribute of={Svg} name="viewBox" value={viewBox} width={size} height={size}>
-      <Grid frame={frame} />
-      <DrawnEach draw={shapesUnderLight} items={shown} moving={moving} frame={frame} />
-      <LiveAttribute of={G} name="transform" value={transform}>
-        <LiveShapes shapes={rays} />
-      </LiveAttribute>
-      <DrawnEach draw={shapesOverLight} items={shown} moving={moving} frame={frame} />
-      <DrawnEach draw={annotationShapes} items={annotations} moving={moving} frame={frame} />
-      <Drawn draw={drawGuides} live={steps} frame={frame} />
-      <LiveAttribute of={G} name="transform" value={transform}>
+    <View style={{ width: size, height: size }}>
+      <Svg width={size} height={size} style={styles.drawing}>
+        <LiveAttribute of={G} name="transform" value={transform}>
+          <LiveShapes shapes={under} />
+          <LiveShapes shapes={rays} />
+          <LiveShapes shapes={over} />
+        </LiveAttribute>
         <Drawn draw={reticleShapes} item={size} frame={frame} />
-      </LiveAttribute>
-    </LiveAttribute>
+      </Svg>
+    </View>
   );
 }
 
@@ -83,19 +82,21 @@ function CloseUp({ steps, live, moving, stack, annotations, frame }) {
 export default function Magnifier(props) {
   const { steps, frame } = props;
   const styles = useStyles();
-  const side = useSignal(steps, ({ drag }) => magnifierSide(drag, frame));
-  const drawCaptions = useCallback(
-    ({ drag }) => captionShapes(captionsOf(drag, frame), side, frame),
-    [side, frame],
-  );
+  const [side, setSide] = useState(() => magnifierSide(steps.get().drag.finger, null, frame));
+  const wanted = useSignal(steps, ({ drag }) => magnifierSide(drag.finger, side, frame));
+  if (wanted !== side) setSide(wanted);
+  const captions = useMemo(() => {
+    const words = deriveSignal(steps, ({ drag }) => captionsOf(drag, frame));
+    return deriveSignal(words, (now) => captionShapes(now, side, frame));
+  }, [steps, side, frame]);
   return (
     <View testID="magnifier" aria-hidden style={[styles.magnifier, styles[`${side}Corner`]]}>
       <View style={styles.closeUp}>
         <CloseUp {...props} />
       </View>
-      <View style={[styles.captions, { [side]: 0 }]}>
-        <Svg {...captionsSize(frame)}>
-          <Drawn draw={drawCaptions} live={steps} frame={frame} />
+      <View style={[styles.captions, captionsSize(frame), { [side]: 0 }]}>
+        <Svg {...captionsSize(frame)} style={styles.drawing}>
+          <LiveShapes shapes={captions} />
         </Svg>
       </View>
     </View>

@@ -1,10 +1,13 @@
 import { useCallback, useMemo } from "react";
 
+import { patternShapes } from "../../../modules/drawing/index.js";
+import { boardOverlays } from "../../../modules/editing/index.js";
 import { sightsOf } from "../../../modules/instruments/index.js";
+import { takesReadings } from "../../../modules/kinds/index.js";
 import { isCostly } from "../../hooks/board/useTrace.js";
 import { useLaterIf } from "../../hooks/useLaterIf.js";
 import { useSignal } from "../../hooks/useSignal.js";
-import { joinSignals } from "../../utils/signals.js";
+import { deriveSignal, joinSignals } from "../../utils/signals.js";
 import { Drawn } from "./Drawn.jsx";
 
 /** Shows nothing. The search keeps its result for the drawing, and React can pause between the two. */
@@ -13,29 +16,40 @@ function SightSearch({ elements }) {
   return null;
 }
 
-function StillOverlays({ draw, item, readings, frame }) {
+/** The overlays of a LitScheme at rest. Its `readings` arrive in their own time, in a signal. */
+export function StillOverlays({ lit, readings, wording, frame }) {
   const read = useSignal(readings);
-  const drawRead = useCallback((scheme) => draw(scheme, read), [draw, read]);
-  const isSlow = isCostly(item.elements);
-  const scheme = useLaterIf(isSlow, item);
+  const draw = useCallback(
+    (scheme) => boardOverlays(scheme, frame, read, wording),
+    [frame, read, wording],
+  );
+  const isSlow = isCostly(lit.elements);
+  const scheme = useLaterIf(isSlow, lit);
   if (!scheme) return null;
   return (
     <>
       {isSlow && <SightSearch elements={scheme.elements} />}
-      <Drawn draw={drawRead} item={scheme} frame={frame} />
+      <Drawn draw={draw} item={scheme} />
     </>
   );
 }
 
-function MovingOverlays({ draw, live, readings, frame }) {
-  const both = useMemo(() => joinSignals(live, readings), [live, readings]);
-  return (
-    <Drawn draw={useCallback((values) => draw(...values), [draw])} live={both} frame={frame} />
-  );
-}
+const overlaysIn = ({ overlays }) => overlays;
 
-/** As Drawn, for `draw(scheme, readings)`. Readings arrive in their own time, in a signal. */
-export default function Overlays(props) {
-  const followsDrag = props.live && !isCostly(props.item.elements);
-  return followsDrag ? <MovingOverlays {...props} /> : <StillOverlays {...props} />;
+const drawPatterns = ([readings, screens, darkSides], frame) =>
+  patternShapes(readings?.patterns ?? [], screens, darkSides, frame);
+
+/** The same for the `live` scheme of a drag, and the signal of its `light`, from useMovingLight. */
+export function MovingOverlays({ live, light, readings, frame }) {
+  const litScreens = useMemo(() => {
+    const screens = deriveSignal(live, ({ elements }) => elements.filter(takesReadings));
+    const darkSides = deriveSignal(light, (drawn) => drawn.darkSides);
+    return joinSignals(readings, screens, darkSides);
+  }, [live, light, readings]);
+  return (
+    <>
+      <Drawn draw={drawPatterns} live={litScreens} frame={frame} />
+      <Drawn draw={overlaysIn} live={light} />
+    </>
+  );
 }

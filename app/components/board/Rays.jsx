@@ -2,7 +2,6 @@ import { memo, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { draftRayShapes } from "../../../modules/drawing/index.js";
 import { MOTION } from "../../theme.js";
 import { Drawn } from "./Drawn.jsx";
 import Shapes from "./Shapes.jsx";
@@ -32,9 +31,12 @@ function RefinedRays({ picture }) {
   );
 }
 
-export const MovingRays = ({ live, frame }) => (
+const raysIn = ({ rays }) => rays;
+
+/** Those of the signal `light`, from useMovingLight. */
+export const MovingRays = ({ light, frame }) => (
   <Layer frame={frame} testID="board-rays">
-    <Drawn draw={draftRayShapes} live={live} frame={frame} />
+    <Drawn draw={raysIn} live={light} />
   </Layer>
 );
 

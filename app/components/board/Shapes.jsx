@@ -1,4 +1,4 @@
-import { Fragment, memo, useId } from "react";
+import { memo, useId } from "react";
 import {
   Defs,
   Image,
@@ -36,26 +36,29 @@ const Sheen = memo(function Sheen({ id, color }) {
   );
 });
 
+const Shape = memo(function Shape({ shape, sheenId }) {
+  if (shape.type === "image") return <Image {...imageAttributes(shape)} />;
+  if (shape.type === "text") {
+    return textLayers(shape).map((layer, depth) => (
+      <Text key={depth} {...layer} {...facesFor(currentLanguage()).medium}>
+        {shape.text}
+      </Text>
+    ));
+  }
+  return (
+    <>
+      {shape.sheen && <Sheen id={sheenId} color={shape.fill} />}
+      <Path {...pathAttributes(shape, sheenId)} transform={shape.matrix} />
+    </>
+  );
+});
+
 /** Draws a list of shapes from modules/drawing inside an `<Svg>`. */
 export default memo(function Shapes({ shapes }) {
   const prefix = `sheen${useId().replace(/\W/g, "")}`;
-  return shapes.filter(isDrawable).map((shape, index) => {
-    if (shape.type === "image") return <Image key={index} {...imageAttributes(shape)} />;
-    if (shape.type === "text") {
-      return textLayers(shape).map((layer, depth) => (
-        <Text key={`${index}-${depth}`} {...layer} {...facesFor(currentLanguage()).medium}>
-          {shape.text}
-        </Text>
-      ));
-    }
-    const key = keyOf(shape, index);
-    if (!shape.sheen) return <Path key={key} {...pathAttributes(shape)} />;
-    const id = `${prefix}-${index}`;
-    return (
-      <Fragment key={key}>
-        <Sheen id={id} color={shape.fill} />
-        <Path {...pathAttributes(shape, id)} />
-      </Fragment>
-    );
-  });
+  return shapes
+    .filter(isDrawable)
+    .map((shape, index) => (
+      <Shape key={keyOf(shape, index)} shape={shape} sheenId={`${prefix}-${index}`} />
+    ));
 });

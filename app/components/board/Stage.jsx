@@ -65,7 +65,7 @@ export function Layer({ frame, isCostly, testID, children }) {
   const { width, height } = frame;
   return (
     <View style={[useLayerStyle(frame), isCostly && styles.costlyLayer]}>
-      <Svg width={width} height={height} testID={testID}>
+      <Svg width={width} height={height} style={styles.drawing} testID={testID}>
         {children}
       </Svg>
     </View>

@@ -16,6 +16,8 @@ export default themedStyles(({ board: { palette }, colors, radii, sizes, space, 
 
   stage: { position: "absolute", pointerEvents: "none" },
   layer: { position: "absolute", left: "50%", top: "50%" },
+  // Out of the flow, a drawing that changes is laid out alone, and not with the whole page.
+  drawing: { position: "absolute", left: 0, top: 0 },
   // A browser then slides the layer's pixels, as a phone does, instead of painting them again.
   costlyLayer: Platform.select({ web: { willChange: "transform" }, default: {} }),
 

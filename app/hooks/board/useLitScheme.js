@@ -4,10 +4,20 @@ import { withChanges } from "../../../modules/editing/index.js";
 import { deriveSignal } from "../../utils/signals.js";
 import { traceAtOnce } from "./useTrace.js";
 
+/** It is traced only if its rays are read, which they need not be while another thread draws them. */
 function relit(lit, changes) {
   const edited = withChanges(lit, changes);
-  const isTraced = !lit.rays || edited.elements === lit.elements;
-  return isTraced ? edited : { ...edited, rays: traceAtOnce(edited.elements) };
+  if (!lit.rays || edited.elements === lit.elements) return edited;
+  const { elements, annotations, overlays } = edited;
+  let rays;
+  return {
+    elements,
+    annotations,
+    overlays,
+    get rays() {
+      return (rays ??= traceAtOnce(elements));
+    },
+  };
 }
 
 const asItIs = (lit) => lit;

@@ -1,8 +1,7 @@
 import { useMemo } from "react";
 import { Platform } from "react-native";
 
-import { affordableSegments, draftBudget } from "../../../modules/drawing/index.js";
-import { traceRays } from "../../../modules/engine/index.js";
+import { affordableSegments, traceDraft } from "../../../modules/drawing/index.js";
 import { MOTION } from "../../theme.js";
 import { useComputed } from "../compute/useComputed.js";
 
@@ -14,10 +13,7 @@ const COSTLY_UNDER_SEGMENTS = 800;
 export const isCostly = (elements) => affordableSegments(elements, DEVICE) < COSTLY_UNDER_SEGMENTS;
 
 /** As much of the light as can be traced within a frame. */
-export function traceAtOnce(elements) {
-  const rays = traceRays(elements, { budget: draftBudget(elements, DEVICE) });
-  return rays.pruned || rays.thinned ? { ...rays, isDraft: true } : rays;
-}
+export const traceAtOnce = (elements) => traceDraft(elements, DEVICE);
 
 /**
  * The light among `elements`, as `{rays}`. A heavy scene gets a draft at once

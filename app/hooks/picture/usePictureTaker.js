@@ -1,7 +1,9 @@
 import { useEffect, useState } from "react";
 
 import { useServices } from "../../context/ServicesContext.js";
+import { MOTION } from "../../theme.js";
 import { createPictureTaker } from "../../utils/picture/createPictureTaker.js";
+import { pacedSignal } from "../../utils/signals.js";
 import { useSignal } from "../useSignal.js";
 
 /** A taker that follows `elements`, or during a drag those of the scheme in the signal `dragged`. */
@@ -14,8 +16,11 @@ export function usePictureTaker({ elements, dragged, targetId, subject, isLarge 
   useEffect(() => {
     const show = () => taker.show(dragged?.get()?.elements ?? elements, Boolean(dragged?.get()));
     show();
-    return dragged?.subscribe(show);
-  }, [taker, elements, dragged]);
+    // An inset leaves the other thread time for the rays and the readings.
+    return (
+      dragged && (isLarge ? dragged : pacedSignal(dragged, MOTION.readingEveryMs)).subscribe(show)
+    );
+  }, [taker, elements, dragged, isLarge]);
   return taker;
 }
 

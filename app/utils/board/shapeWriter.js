@@ -1,70 +1,112 @@
 import { shallowEqual } from "react-redux";
 
-import { pathAttributes, svgName, textLayers } from "../../../modules/drawing/index.js";
+import {
+  isDrawable,
+  pathAttributes,
+  SHEEN,
+  svgName,
+  textLayers,
+} from "../../../modules/drawing/index.js";
+import { writeContent } from "../writeText.js";
+
+const SVG = "http://www.w3.org/2000/svg";
+const NO_ATTRIBUTES = {};
+
+let sheenCount = 0;
 
 /** Whether one shape's nodes can show another, by a change of their attributes and text alone. */
 function canShow(place, shape) {
   if (place.type !== shape.type) return false;
-  if (shape.type === "text")
-    return place.fontSize === shape.fontSize && !place.halo === !shape.halo;
+  if (shape.type === "text") return !place.halo === !shape.halo;
   return place.sheen ? shape.sheen && place.fill === shape.fill : !shape.sheen;
 }
-
-const blank = (shape) => (shape.d || shape.text ? { ...shape, d: "", text: "" } : shape);
-
-/**
- * Lays `shapes` over `places` in order, and blanks the places that are left over. The result is
- * longer than `places` if a shape found none.
- */
-export function layOver(places, shapes) {
-  const laid = [];
-  let next = 0;
-  for (const shape of shapes) {
-    let found = next;
-    while (found < places.length && !canShow(places[found], shape)) found++;
-    if (found < places.length) {
-      while (next < found) laid.push(blank(places[next++]));
-      next++;
-    }
-    laid.push(shape);
-  }
-  return laid.concat(places.slice(next).map(blank));
-}
-
-/** The attributes of each node that shows a shape. */
-const nodesFor = (shape) => (shape.type === "text" ? textLayers(shape) : [pathAttributes(shape)]);
 
 function writeAttributes(node, before, now) {
   for (const name in before) if (!(name in now)) node.removeAttribute(svgName(name));
   for (const name in now) {
-    if (now[name] === before[name]) continue;
-    node.setAttribute(svgName(name), name === "transform" ? `matrix(${now[name]})` : now[name]);
+    if (now[name] !== before[name]) node.setAttribute(svgName(name), now[name]);
   }
 }
 
-/**
- * Takes over the nodes in a browser's `group`, which show the shapes `mounted`. Its function shows
- * other shapes in them, or returns a longer list to mount if they do not fit.
- */
-export function createShapeWriter(group, mounted) {
-  const unclaimed = Array.from(group.querySelectorAll("path, text"));
-  const written = mounted.map(nodesFor);
-  const nodes = written.map(({ length }) => unclaimed.splice(0, length));
-  let shown = mounted;
+function createNode(name, attributes = NO_ATTRIBUTES) {
+  const node = document.createElementNS(SVG, name);
+  writeAttributes(node, NO_ATTRIBUTES, attributes);
+  return node;
+}
 
+function createSheen(id, stopColor) {
+  const gradient = createNode("linearGradient", { id, ...SHEEN.line });
+  gradient.append(...SHEEN.stops.map((stop) => createNode("stop", { ...stop, stopColor })));
+  return gradient;
+}
+
+/** The `nodes` for shapes like the `first`, which `show` one of them, or are blank for null. */
+function createPlace(first) {
+  const isText = first.type === "text";
+  const sheenId = first.sheen && `live-sheen-${++sheenCount}`;
+  const attributesOf = isText ? textLayers : (shape) => [pathAttributes(shape, sheenId)];
+  const layers = Array.from({ length: first.halo ? 2 : 1 }, () => createNode(first.type));
+  let written = layers.map(() => NO_ATTRIBUTES);
+  let shown = first;
+  let isBlank = true;
+
+  function show(shape) {
+    if (isBlank ? !shape : shape?.d === shown.d && shallowEqual(shape, shown)) return;
+    isBlank = !shape;
+    shown = shape ?? { ...shown, d: "", text: "" };
+    const attributes = attributesOf(shown);
+    for (let i = 0; i < layers.length; i++) {
+      writeAttributes(layers[i], written[i], attributes[i]);
+      if (isText) writeContent(layers[i], shown.text);
+    }
+    written = attributes;
+  }
+  return { first, show, nodes: sheenId ? [createSheen(sheenId, first.fill), ...layers] : layers };
+}
+
+/** A group in `parent`, with a function that shows shapes of one matrix in it, in as few new nodes as it can. */
+function createGroup(parent) {
+  const group = parent.appendChild(createNode("g"));
+  const places = [];
+  let transform = NO_ATTRIBUTES;
+
+  return function show(shapes) {
+    const matrix = shapes[0]?.matrix;
+    const wanted = matrix ? { transform: `matrix(${matrix})` } : NO_ATTRIBUTES;
+    writeAttributes(group, transform, wanted);
+    transform = wanted;
+
+    let next = 0;
+    for (const shape of shapes) {
+      let found = next;
+      while (found < places.length && !canShow(places[found].first, shape)) found++;
+      if (found < places.length) while (next < found) places[next++].show(null);
+      else {
+        const place = createPlace(shape);
+        for (const node of place.nodes) group.insertBefore(node, places[next]?.nodes[0] ?? null);
+        places.splice(next, 0, place);
+      }
+      places[next++].show(shape);
+    }
+    while (next < places.length) places[next++].show(null);
+  };
+}
+
+/**
+ * A function that shows paths and text in a browser's empty `parent`. Neighbours with the same matrix
+ * share a group, since each transform costs the browser far more than a path.
+ */
+export function createShapeWriter(parent) {
+  const groups = [];
   return function write(shapes) {
-    const laid = layOver(shown, shapes);
-    if (laid.length > shown.length) return laid;
-    laid.forEach((shape, i) => {
-      if (shape.d === shown[i].d && shallowEqual(shape, shown[i])) return;
-      const attributes = nodesFor(shape);
-      nodes[i].forEach((node, layer) => {
-        writeAttributes(node, written[i][layer], attributes[layer]);
-        if (shape.type === "text" && shape.text !== shown[i].text) node.textContent = shape.text;
-      });
-      written[i] = attributes;
-    });
-    shown = laid;
-    return null;
+    const runs = [];
+    let run = null;
+    for (const shape of shapes) {
+      if (!isDrawable(shape)) continue;
+      if (run && run[0].matrix === shape.matrix) run.push(shape);
+      else runs.push((run = [shape]));
+    }
+    while (groups.length < runs.length) groups.push(createGroup(parent));
+    groups.forEach((show, i) => show(runs[i] ?? []));
   };
 }

@@ -6,7 +6,7 @@ import { distanceShapes } from "./distances.js";
 import { eyeVerdictShapes } from "./eyeVerdicts.js";
 import { imageShapes, planeShapes } from "./images.js";
 import { normalShapes } from "./normals.js";
-import { patternShapes } from "./patterns.js";
+import { darkSidesOf, patternShapes } from "./patterns.js";
 import { directionShapes, polarizationShapes } from "./rayMarks.js";
 import { readoutShapes } from "./readouts.js";
 import { sightShapes } from "./sight.js";
@@ -43,7 +43,7 @@ export function overlayShapes(
   const readouts = set(readoutShapes(elements, readings, frame, taken));
   const normals = set(overlays.normals ? normalShapes(rays, frame, taken) : []);
   return [
-    ...patternShapes(readings.patterns, rays, frame),
+    ...patternShapes(readings.patterns, rays.elements, darkSidesOf(rays), frame),
     ...axes,
     ...distances,
     ...sight,

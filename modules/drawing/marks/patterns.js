@@ -1,5 +1,6 @@
-import { directionOf, sameData, toLocal, toWorld } from "../../basics/index.js";
+import { directionOf, memoized, sameData, toLocal, toWorld } from "../../basics/index.js";
 import { startOf } from "../../engine/index.js";
+import { takesReadings } from "../../kinds/index.js";
 import { isOnScreen, shownDeg, toScreen, zoomToward } from "../frame.js";
 import { bandShapes, patternColours } from "../pattern.js";
 
@@ -28,17 +29,22 @@ function placed(band, matrix) {
   return band.shapes;
 }
 
-/** 1 if a screen's +u side faces away from the light, and −1 if its other side does. */
-function darkSideOf(screen, rays) {
-  const first = rays.element.indexOf(rays.elements.indexOf(screen));
-  return first >= 0 && toLocal(screen, startOf(rays, first))[0] > 0 ? -1 : 1;
-}
+/** By each screen's id: 1 if its +u side faces away from the light, and −1 if its other side does. */
+export const darkSidesOf = memoized((rays) => {
+  const sides = {};
+  rays.elements.forEach((element, index) => {
+    if (!takesReadings(element)) return;
+    const first = rays.element.indexOf(index);
+    sides[element.id] = first >= 0 && toLocal(element, startOf(rays, first))[0] > 0 ? -1 : 1;
+  });
+  return sides;
+});
 
 /** Behind each screen, a band that shows what lands on it as an eye would see it. */
-export const patternShapes = (patterns, rays, frame) =>
+export const patternShapes = (patterns, elements, darkSides, frame) =>
   patterns.flatMap((pattern) => {
     const { elementId, fromMm, toMm } = pattern;
-    const screen = rays.elements.find(({ id, enabled }) => id === elementId && enabled);
+    const screen = elements.find(({ id, enabled }) => id === elementId && enabled);
     if (!screen) return [];
     const alongDeg = screen.angleDeg + 90;
     const length = Math.max(BAND.shortest, (toMm - fromMm) * zoomToward(frame, alongDeg));
@@ -48,7 +54,7 @@ export const patternShapes = (patterns, rays, frame) =>
     const density = Math.min(MOST_CELLS_PER_POINT, frame.pixelRatio);
     const band = bandOf(pattern, Math.floor((length - 1) * density));
     const [cos, sin] = directionOf(shownDeg(frame, alongDeg) - 90);
-    const away = darkSideOf(screen, rays) * frame.symbolScale;
+    const away = darkSides[elementId] * frame.symbolScale;
     // On the picture, y runs down: the screen's u is (cos, −sin), and its v is (−sin, −cos).
     const step = (u, v) => [u * cos - v * sin, -u * sin - v * cos];
     const [x, y] = step(away * BAND.gap, -length / 2);

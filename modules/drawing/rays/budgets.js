@@ -1,4 +1,5 @@
 // How many segments to trace. A `device` is "browser", or "phone", which has no compiling engine.
+import { traceRays } from "../../engine/index.js";
 import { faceCountOf } from "../../kinds/index.js";
 
 const DRAFT_SEGMENTS = { phone: 400, browser: 1000 };
@@ -14,6 +15,12 @@ export const affordableSegments = (elements, device) =>
 export function draftBudget(elements, device) {
   const usual = DRAFT_SEGMENTS[device] / (1 + (elements.length / HALVED_AT_ELEMENTS) ** 2);
   return Math.min(Math.max(LEAST_DRAFT_SEGMENTS, usual), affordableSegments(elements, device));
+}
+
+/** As much of the light as that. It `isDraft` if there is more. */
+export function traceDraft(elements, device) {
+  const rays = traceRays(elements, { budget: draftBudget(elements, device) });
+  return rays.pruned || rays.thinned ? { ...rays, isDraft: true } : rays;
 }
 
 /** A screen cannot tell more lines apart, so a larger trace is drawn from its brightest part. */

@@ -40,10 +40,10 @@ function markShapes({ x, y, share }, frame) {
 
 /**
  * A cross where light met the bounce limit or the budget, with its share of a source. Ends that lie
- * close together are counted at the brightest of them.
+ * close together are counted at the brightest of them. A draft has none.
  */
 export function truncationShapes(rays, frame) {
-  if (rays.power.truncated < LEAST_SHARE) return [];
+  if (rays.isDraft || rays.power.truncated < LEAST_SHARE) return [];
   const marks = [];
   for (const { point, share } of truncatedEnds(rays)) {
     const [x, y] = toScreen(frame, point);

@@ -1,5 +1,4 @@
-import { createFrame, draftBudget, fitView } from "../../../modules/drawing/index.js";
-import { traceRays } from "../../../modules/engine/index.js";
+import { createFrame, fitView, traceDraft } from "../../../modules/drawing/index.js";
 import { searchAhead } from "../../../modules/instruments/index.js";
 
 export const SIZE = { width: 200, height: 150 };
@@ -9,7 +8,7 @@ export const FIGURE = createFrame({ ...SIZE, view: { zoom: 1, cx: 0, cy: 0 } });
 /** The `rays` that a board shows at once, and the `frame` that it opens with. */
 export function* boardOf(scheme) {
   const { elements } = scheme;
-  const rays = traceRays(elements, { budget: draftBudget(elements, "browser") });
+  const rays = traceDraft(elements, "browser");
   yield rays;
   yield* searchAhead(scheme);
   const view = fitView(scheme, { ...SIZE, rays });

@@ -55,6 +55,14 @@ export const JOB_USERS = {
     yield* job("rayShapes", { ...scheme, count, frame });
   },
 
+  async *"light of a drag"(scheme) {
+    const { frame } = yield* boardOf(scheme);
+    const { id, x = 0, y = 0 } = scheme.elements[0] ?? {};
+    const wording = { selection: [id], handles: "all", corners: {}, wavelengthLabels: true };
+    const wanted = { frame, hasRays: true, magnified: [x, y], wording };
+    yield* job("stepLight", { scheme, device: "browser", wanted });
+  },
+
   async *preview(scheme) {
     const budget = drawing.draftBudget(scheme.elements, "browser");
     yield* job("drawScheme", { scheme, ...SIZE, budget, palette: "light", labels: false });

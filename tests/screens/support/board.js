@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { pathsIn, transformOf } from "./drawing.js";
+import { Path } from "react-native-svg";
+
+import { transformOf } from "./drawing.js";
 
 const BOARD_SIZE = { width: 374, height: 480 };
 
@@ -43,9 +45,6 @@ export async function dragOnBoard(points, { during } = {}) {
   await touch("up", [rest.at(-1)]);
 }
 
-/** The centre of a handle, whose disc is drawn from its leftmost point. */
-export function handlePoint(id) {
-  const [disc] = pathsIn(screen.getByTestId(`handle-${id}`));
-  const [left, y, radius] = disc.match(/-?[\d.]+/g).map(Number);
-  return [left + radius, y];
-}
+/** The centre of a handle, by the matrix of its disc. */
+export const handlePoint = (id) =>
+  screen.getByTestId(`handle-${id}`).findAllByType(Path)[0].props.transform.slice(4);

@@ -1,0 +1,48 @@
+import { useEffect, useMemo, useState } from "react";
+
+import { drawStepLight } from "../../../modules/editing/index.js";
+import { useServices } from "../../context/ServicesContext.js";
+import { createStepLighter } from "../../utils/board/createStepLighter.js";
+import { deriveSignal, joinSignals } from "../../utils/signals.js";
+import { DEVICE } from "./useTrace.js";
+
+// Up to so many, rays must keep up with the finger. More may take a tenth of a second.
+const MOST_PROMPT_SEGMENTS = 200;
+
+/** Patterns change with the readings alone, and are many shapes, so they are drawn apart. */
+const withoutPatterns = (readings) => readings && { ...readings, patterns: [] };
+
+/**
+ * During a drag, a signal of what drawStepLight gives for the `live` scheme; otherwise undefined. Unless it
+ * `isShareable`, it is drawn on this thread however long that takes.
+ */
+export function useMovingLight({ lit, live, steps, readings, isShareable, ...wanted }) {
+  const { compute } = useServices();
+  const { frame, hasRays, wording } = wanted;
+  const isLit = Boolean(live && lit.rays);
+  const isHeavy = lit.rays?.count > MOST_PROMPT_SEGMENTS || Boolean(lit.rays?.isDraft);
+
+  const requests = useMemo(() => {
+    if (!isLit) return null;
+    const magnified = deriveSignal(steps, ({ drag }) => drag?.handle.point);
+    const figures = deriveSignal(readings, withoutPatterns);
+    return deriveSignal(joinSignals(live, magnified, figures), ([now, point, read]) => [
+      now,
+      { frame, hasRays, wording, magnified: point, readings: read },
+    ]);
+  }, [isLit, live, steps, readings, frame, hasRays, wording]);
+
+  const [drag, setDrag] = useState({});
+  if (requests && drag.steps !== steps) {
+    const first = isShareable && isHeavy ? drawStepLight(lit, requests.get()[1]) : null;
+    setDrag({ steps, lighter: createStepLighter(compute, DEVICE, first) });
+  }
+  const lighter = requests && drag.steps === steps ? drag.lighter : null;
+
+  useEffect(() => lighter?.stop, [lighter]);
+  useEffect(
+    () => (isShareable ? lighter?.share(requests) : undefined),
+    [lighter, requests, isShareable],
+  );
+  return useMemo(() => lighter?.lightOf(requests), [lighter, requests]);
+}

@@ -1,0 +1,85 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { examples } from "../../app/content/index.js";
+import { createStepLighter } from "../../app/utils/board/createStepLighter.js";
+import { createSignal } from "../../app/utils/signals.js";
+import { runToEnd } from "../../modules/basics/index.js";
+import { createFrame, fitView, magnifierSide, traceDraft } from "../../modules/drawing/index.js";
+import { drawStepLight, traceStepLight } from "../../modules/editing/index.js";
+
+const SIZE = { width: 374, height: 480 };
+const { scheme } = examples.find(({ id }) => id === "real-image");
+const frame = createFrame({ ...SIZE, view: fitView(scheme, SIZE) });
+const wording = { selection: [], handles: "all", corners: {}, wavelengthLabels: true };
+
+function requestAt(shift) {
+  const elements = scheme.elements.map((it, i) => (i === 1 ? { ...it, x: it.x + shift } : it));
+  const lit = { ...scheme, elements, rays: traceDraft(elements, "browser") };
+  return [lit, { frame, hasRays: true, magnified: [shift, 0], wording }];
+}
+
+const lightAt = (shift) => drawStepLight(...requestAt(shift));
+
+/** A drag whose steps each take `drag.ms` to draw. `answer()` finishes the other thread's oldest job. */
+function openDrag(t, first) {
+  const jobs = [];
+  const run = (_name, input) => new Promise((resolve) => jobs.push({ input, resolve }));
+  const requests = createSignal(requestAt(0));
+  const lighter = createStepLighter({ run }, "browser", first);
+  const light = lighter.lightOf(requests);
+  lighter.share(requests);
+  const drag = {
+    jobs,
+    ms: 0,
+    moveTo(shift) {
+      requests.set(requestAt(shift));
+      return light.get();
+    },
+    async answer() {
+      const { input, resolve } = jobs.shift();
+      await resolve(structuredClone(runToEnd(traceStepLight(structuredClone(input)))));
+      return light.get();
+    },
+  };
+  let time = 0;
+  t.mock.method(performance, "now", () => (time += drag.ms));
+  return drag;
+}
+
+test("light that is quick to draw keeps up with every step, despite a slow one now and then", (t) => {
+  const drag = openDrag(t);
+  [9, 9, 1, 9, 1, 1].forEach((ms, step) => {
+    drag.ms = ms;
+    assert.deepEqual(drag.moveTo(step + 1), lightAt(step + 1));
+  });
+  assert.equal(drag.jobs.length, 0);
+});
+
+test("slow light passes to the other thread without a gap, and ends at the last step", async (t) => {
+  const drag = openDrag(t);
+  drag.ms = 9;
+  for (const shift of [1, 2, 3, 4, 5]) assert.deepEqual(drag.moveTo(shift), lightAt(shift));
+  await drag.answer();
+  drag.moveTo(6);
+  drag.moveTo(7);
+  assert.deepEqual(await drag.answer(), lightAt(5));
+  assert.deepEqual(await drag.answer(), lightAt(7));
+  assert.equal(drag.jobs.length, 0);
+});
+
+test("heavy light is never traced by the finger's thread", async (t) => {
+  const first = lightAt(-9);
+  const drag = openDrag(t, first);
+  assert.equal(drag.moveTo(1), first);
+  await drag.answer();
+  assert.deepEqual(await drag.answer(), lightAt(1));
+});
+
+test("the magnifier gives way to a finger, but not to one that trembles in the middle", () => {
+  let side = null;
+  const sides = [180, 195, 180, 300, 195, 180, 60].map(
+    (x) => (side = magnifierSide([x, 100], side, frame)),
+  );
+  assert.deepEqual(sides, ["right", "right", "right", "left", "left", "left", "right"]);
+});
