@@ -6,6 +6,7 @@ export { evenlyPicked, groupBy, keyedBy, middleItem, nearest, spreadOf, sumOf } 
 export {
   clamp,
   midRange,
+  MM_PER_METRE,
   powerOfTenUpTo,
   remainder,
   roundTo,
@@ -33,6 +34,7 @@ export {
 } from "./points.js";
 export {
   encloses,
+  gapToLine,
   gapToRun,
   legsOf,
   nearestFraction,

@@ -1,3 +1,5 @@
+export const MM_PER_METRE = 1000;
+
 export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
 /** Halfway between the least of some numbers and the greatest. */

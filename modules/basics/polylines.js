@@ -32,6 +32,10 @@ export function encloses(outline, [u, v]) {
 export const triangleArea = (a, b, c) =>
   ((b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0])) / 2;
 
+/** The distance from a point to the endless line through two others. */
+export const gapToLine = (point, [from, to]) =>
+  Math.abs(2 * triangleArea(from, to, point)) / distance(from, to);
+
 const straddles = (a, b, c, d) => triangleArea(a, b, c) * triangleArea(a, b, d) < 0;
 
 /** Whether a–b and c–d pass through each other. Merely touching is not crossing. */

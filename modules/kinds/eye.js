@@ -1,5 +1,5 @@
 // The eye: a pupil, an ideal lens that accommodates, and a retina. It looks along its −u.
-import { clamp } from "../basics/index.js";
+import { clamp, MM_PER_METRE } from "../basics/index.js";
 import { arc, line } from "./geometry/curves.js";
 import { sheet } from "./geometry/shapes.js";
 
@@ -31,7 +31,7 @@ export function eyeShape(props) {
 }
 
 /** The vergence, in dioptres, of light from a point so far in front. Null is infinity. */
-export const vergenceFrom = (distanceMm) => (distanceMm === null ? 0 : 1000 / distanceMm);
+export const vergenceFrom = (distanceMm) => (distanceMm === null ? 0 : MM_PER_METRE / distanceMm);
 
 /**
  * What an eye makes of light that diverges by `vergenceD`.

@@ -46,6 +46,7 @@ export { ELEMENT_LIMITS, TIE_MM } from "./limits.js";
 export { elementLabel, elementName, keepingNumbers, varietyOf } from "./names.js";
 export { ROLE } from "./roles.js";
 export { boxCornersOf, faceCountOf } from "./sizes.js";
+export { NORMAL_NEAR_POINT_MM } from "./table/detector.js";
 export { entryFor, KIND_NAMES, KINDS, modeOf } from "./table/index.js";
 export { hasShapedFaces, lensWidthMm } from "./table/lens.js";
 export { gradedIndex, gradedSlope, gradeRangeOf } from "./table/medium.js";

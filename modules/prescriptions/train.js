@@ -1,5 +1,6 @@
 // From elements to a list of surfaces, and an edited list back onto the same elements.
 import {
+  asinDeg,
   between,
   groupBy,
   headingDeg,
@@ -72,7 +73,7 @@ function alongAxis(station, { angleDeg }) {
 /** How far the axis turns from a tilted flat surface's normal to follow the light. */
 function turnBeyond({ surface, indexRatio }, tiltDeg) {
   if (surface.role === SURFACE.MIRROR) return tiltDeg;
-  return -Math.asin(indexRatio * sinDeg(tiltDeg)) / RADIANS_PER_DEGREE;
+  return -asinDeg(indexRatio * sinDeg(tiltDeg));
 }
 
 const lightsAmong = (elements) =>

@@ -3,6 +3,7 @@ import {
   between,
   distance,
   dot,
+  gapToLine,
   headingDeg,
   minus,
   originOf,
@@ -10,7 +11,6 @@ import {
   sumOf,
   toLocal,
   toWorld,
-  triangleArea,
   turnDeg,
   withValueAt,
 } from "../basics/index.js";
@@ -133,10 +133,8 @@ export const ofWave = (read) => onArrival((rays, i) => read(describeWave(rays, i
 export const pathLengthMm = (rays, i) =>
   sumOf(pathTo(rays, i), (segment) => distance(...endsOf(rays, segment)));
 
-export function displacementMm({ rays, path }) {
-  const first = endsOf(rays, 0);
-  return Math.abs(2 * triangleArea(...first, startOf(rays, path.at(-1)))) / distance(...first);
-}
+export const displacementMm = ({ rays, path }) =>
+  gapToLine(startOf(rays, path.at(-1)), endsOf(rays, 0));
 
 export const reflectionCount = ({ rays, path }) =>
   path.filter((i) => rays.began[i] === BEGAN.REFLECTED).length;

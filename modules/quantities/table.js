@@ -1,6 +1,6 @@
 // Every named quantity. A new one is a row here, a name in quantities.json and a line in
 // docs/contributing/quantities.md.
-import { RADIANS_PER_DEGREE, spreadOf } from "../basics/index.js";
+import { asinDeg, spreadOf } from "../basics/index.js";
 import { polarizationOf } from "../engine/index.js";
 import { deviationOf, focalLengths } from "../instruments/index.js";
 import {
@@ -44,7 +44,7 @@ export const QUANTITIES = Object.fromEntries([
     incidence: ["deg", ray.atSurface((face) => face.incidenceDeg)],
     reflection: ["deg", ray.atSurface(ray.reflectionDeg)],
     refraction: ["deg", ray.atSurface((face) => face.refractionDeg)],
-    criticalAngle: ["deg", ray.atSurface(({ n1, n2 }) => Math.asin(n2 / n1) / RADIANS_PER_DEGREE)],
+    criticalAngle: ["deg", ray.atSurface(({ n1, n2 }) => asinDeg(n2 / n1))],
     reflectanceS: ["share", ray.atSurface((face) => face.Rs)],
     reflectanceP: ["share", ray.atSurface((face) => face.Rp)],
     isTotallyReflected: [TRUTH, ray.atSurface((it) => it.isInterface && it.refractionDeg === null)],

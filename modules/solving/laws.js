@@ -1,13 +1,11 @@
 // The equations of a Working, rearranged for each of their quantities.
-import { asinDeg, atanDeg, sinDeg, tanDeg } from "../basics/index.js";
+import { asinDeg, atanDeg, MM_PER_METRE, sinDeg, tanDeg } from "../basics/index.js";
 import { MM_PER_NM } from "../engine/index.js";
 
 /**
  * How to find the quantity `id` from the values of those that it `needs`.
  * @typedef {{id: string, needs: string[], find: (...values: number[]) => number}} Rule
  */
-
-const MM_PER_METRE = 1000;
 
 const rule = (id, needs, find) => ({ id, needs, find });
 

@@ -1,13 +1,18 @@
-import { atanDeg, distance, triangleArea } from "../basics/index.js";
+import { atanDeg, gapToLine, MM_PER_METRE } from "../basics/index.js";
 import { endsOf } from "../engine/index.js";
 import { imagingOf, mainStagesOf, stagesToShow } from "../instruments/index.js";
-import { elementLabel, hasOpticalAxis, isIdealOptic, isLens, isMirror } from "../kinds/index.js";
+import {
+  elementLabel,
+  hasOpticalAxis,
+  isIdealOptic,
+  isLens,
+  isMirror,
+  NORMAL_NEAR_POINT_MM,
+} from "../kinds/index.js";
 import { phrase, SIGN_CONVENTIONS, subscriptOf } from "../text/index.js";
 import { scalesAlong, sizesAlong } from "./sizes.js";
 import { equation, over, quantity, TIMES, working } from "./working.js";
 
-const NEAR_POINT_MM = 250;
-const MM_PER_METRE = 1000;
 const SAME_SIZE_WITHIN = 5e-4;
 const HOLDS_WITHIN = 5e-3;
 const MOST_SOURCES = 3;
@@ -64,8 +69,7 @@ function missOf(rays, source, optic, { image: { point } }) {
     const leaves = elements[element[parent[i]]] === optic && elements[medium[i]] !== optic;
     if (!leaves || elements[rays.source[i]] !== source || intensity[i] < RAYS_READ.faintest)
       continue;
-    const ends = endsOf(rays, i);
-    most = Math.max(most, Math.abs(2 * triangleArea(...ends, point)) / distance(...ends));
+    most = Math.max(most, gapToLine(point, endsOf(rays, i)));
   }
   return quantity("aberration", most, "mm");
 }
@@ -81,11 +85,11 @@ function angularWorking(stages, lastOptic) {
   const isInstrument = isTelescope ? powered.length > 1 : last.focalMm > 0;
   if (!isInstrument || !isLens(lastOptic) || last.image.isReal || !last.object.point) return null;
   const slope = scalesAlong(stages).at(-2).heightMm / last.objectMm;
-  const M = quantity("angularMagnification", isTelescope ? slope : slope * NEAR_POINT_MM);
+  const M = quantity("angularMagnification", isTelescope ? slope : slope * NORMAL_NEAR_POINT_MM);
   const result = (others, ...terms) => ({ M, others, law: equation("angular", M, "=", ...terms) });
   const u = quantity("eyepieceDistance", last.objectMm, "mm");
   if (!isTelescope) {
-    const D = quantity("nearPoint", NEAR_POINT_MM, "mm");
+    const D = quantity("nearPoint", NORMAL_NEAR_POINT_MM, "mm");
     if (stages.length === 1) return result([D], over(D, u));
     const m = quantity("objectiveMagnification", slope * last.objectMm);
     return result([m, D, u], m, TIMES, over(D, u));

@@ -1,5 +1,14 @@
 // What each eye sees: the light that enters it, and where that light seems to come from.
-import { clamp, legsOf, minus, originOf, plus, times, toWorld } from "../../basics/index.js";
+import {
+  clamp,
+  legsOf,
+  minus,
+  MM_PER_METRE,
+  originOf,
+  plus,
+  times,
+  toWorld,
+} from "../../basics/index.js";
 import { showsImages, sightsOf } from "../../instruments/index.js";
 import { ELEMENT_LIMITS, eyeballOf, RETINA_MM } from "../../kinds/index.js";
 import { t } from "../../text/index.js";
@@ -26,7 +35,7 @@ function coneOf(eye, { rays, direction: [dx, dy], blurD }) {
   const depthMm = toMiddle + Math.sqrt(toMiddle ** 2 + radius ** 2 - centreU ** 2);
   const onRetina = [eye.x + depthMm * dx, eye.y + depthMm * dy];
   const starts = rays.map((ray) => ray.at(-1));
-  const unfocused = clamp((blurD * RETINA_MM) / 1000, -1, 1);
+  const unfocused = clamp((blurD * RETINA_MM) / MM_PER_METRE, -1, 1);
   return [
     ...starts,
     ...starts

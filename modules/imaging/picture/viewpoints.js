@@ -5,6 +5,7 @@ import {
   clamp,
   distance,
   midRange,
+  MM_PER_METRE,
   originOf,
   RADIANS_PER_DEGREE,
   spreadOf,
@@ -85,7 +86,7 @@ export function onScreen(views, held, isWhole) {
 /** The course, carried on through the pupil and an ideal lens to the retina. */
 function intoEye(course, gaze, focusedD) {
   const { legs, turns } = withSheet(course, course.legs.length - 1, course.end);
-  const lens = createSurface(gaze, { focalMm: 1 / (1 / RETINA_MM + focusedD / 1000) });
+  const lens = createSurface(gaze, { focalMm: 1 / (1 / RETINA_MM + focusedD / MM_PER_METRE) });
   const retina = { ...gaze, x: gaze.x + RETINA_MM * gaze.cos, y: gaze.y + RETINA_MM * gaze.sin };
   return {
     ...course,

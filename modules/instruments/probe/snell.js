@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, sinDeg } from "../../basics/index.js";
+import { asinDeg, sinDeg } from "../../basics/index.js";
 import { formatAngle, formatFixed, phrase, t } from "../../text/index.js";
 
 const AGREES_WITHIN = 5e-5;
@@ -9,7 +9,7 @@ export function snellsLaw({ n1, n2, incidenceDeg, refractionDeg }, units) {
     `${formatFixed(n, 4)} ${t("textbook:functions.sin")} ${formatAngle(degrees, units)}`;
   const before = n1 * sinDeg(incidenceDeg);
   if (refractionDeg === null) {
-    const critical = formatAngle(Math.asin(Math.min(1, n2 / n1)) / RADIANS_PER_DEGREE, units);
+    const critical = formatAngle(asinDeg(Math.min(1, n2 / n1)), units);
     return {
       sum: `${term(n1, incidenceDeg)} = ${formatFixed(before, 4)} > ${formatFixed(n2, 4)}`,
       note: phrase("measure:probe.totalReflection", { critical }),

@@ -1,4 +1,4 @@
-import { clamp, memoized, midpoint } from "../../basics/index.js";
+import { clamp, memoized, midpoint, MM_PER_METRE } from "../../basics/index.js";
 import { startOnSource } from "../../engine/index.js";
 import { focusOfEye, isEye, isObject, isSource } from "../../kinds/index.js";
 import { onePointOf } from "../onePoint.js";
@@ -86,7 +86,7 @@ function sightlineOf(bench, light, eye, route) {
     rays: rays.map(pointsOf),
     direction: midpoint([a.dx, a.dy], [b.dx, b.dy]),
     point: vergenceD > 0 ? meetingOf(a, b) : null,
-    distanceMm: 1000 / vergenceD,
+    distanceMm: MM_PER_METRE / vergenceD,
     vergenceD,
     ...focusOfEye(eye.props, vergenceD),
   };

@@ -6,7 +6,7 @@ import { halfTurn } from "../flips.js";
 import { plate } from "../geometry/shapes.js";
 import { ROLE } from "../roles.js";
 
-const NORMAL_NEAR_POINT_MM = 250;
+export const NORMAL_NEAR_POINT_MM = 250;
 
 const isEye = ({ mode }) => mode === "eye";
 

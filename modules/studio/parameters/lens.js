@@ -1,4 +1,4 @@
-import { roundToDigits, withValueAt } from "../../basics/index.js";
+import { MM_PER_METRE, roundToDigits, withValueAt } from "../../basics/index.js";
 import {
   bentToFocalLength,
   field,
@@ -16,7 +16,6 @@ const { idealFocalMm, r1Mm: RADIUS, widthMm: WIDTH } = KINDS.lens.fields;
 const THICKENING = 1.1;
 const WIDEST_PER_FOCAL_LENGTH = 1.2;
 const DIGITS = 12;
-const MM_PER_METRE = 1000;
 const STRONGEST_DIOPTRES = MM_PER_METRE / idealFocalMm.minMagnitude;
 
 /** A glass lens of the same shape with another focal length, or `{problem}`. */

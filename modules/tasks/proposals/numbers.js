@@ -1,5 +1,5 @@
 // The questions that a topic's facts give: a number, a table of it, and a target for it.
-import { roundTo, roundToDigits } from "../../basics/index.js";
+import { powerOfTenUpTo, roundTo, roundToDigits } from "../../basics/index.js";
 import { unitOf } from "../../quantities/index.js";
 import { judge, withValues } from "../../steps/index.js";
 import { phrase } from "../../text/index.js";
@@ -14,7 +14,7 @@ const SETTINGS_TRIED = 8;
 
 /** The largest of 1, 2, 5, 10, 20… that is no more than a size. */
 export function roundStep(size) {
-  const decade = Number(`1e${Math.floor(Math.log10(size))}`);
+  const decade = powerOfTenUpTo(size);
   return roundToDigits(decade * ([5, 2].find((digit) => digit * decade <= size) ?? 1), 1);
 }
 

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "../../../../modules/basics/index.js";
+import { asinDeg } from "../../../../modules/basics/index.js";
 import { angleAt, nameAt } from "../marks.js";
 import { aimedAt, along, amountBetween, preset } from "../parts.js";
 import {
@@ -117,7 +117,7 @@ export default {
   "prism-index": (random) => {
     const index = amountBetween(random, 1.4, 1.7, 0.02);
     // At the minimum, the ray inside makes half of the 60° apex with each normal.
-    const incidenceDeg = Math.asin(index / 2) / RADIANS_PER_DEGREE;
+    const incidenceDeg = asinDeg(index / 2);
     return {
       kind: "number",
       scheme: prismBench({ index, turnDeg: PRISM_RAY_DEG + 30 - incidenceDeg }),
