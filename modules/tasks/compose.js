@@ -26,14 +26,20 @@ function writtenQuestion({ prompt, right, wrong, isLit }, number, overlays) {
   };
 }
 
+const withoutMeasures = ({ annotations, ...scheme }) => ({
+  ...scheme,
+  annotations: annotations?.filter(({ kind }) => kind === "label"),
+});
+
 function contentOf({ scheme, overlays, proposals, vary }, { ticks, prompts = {}, own = [] }) {
   const ticked = proposals.filter((proposal) => isTicked(proposal, ticks));
+  const written = own.filter(({ isOn }) => isOn);
   const questions = [
     ...ticked.map(({ question }) => ({
       ...question,
       prompt: prompts[question.id]?.trim() ?? question.prompt,
     })),
-    ...own.filter(({ isOn }) => isOn).map((it, i) => writtenQuestion(it, i + 1, overlays)),
+    ...written.map((it, i) => writtenQuestion(it, i + 1, overlays)),
   ];
   if (questions.length === 0) throw refusal("noQuestions");
   if (questions.length > LIMITS.taskQuestions)
@@ -43,7 +49,9 @@ function contentOf({ scheme, overlays, proposals, vary }, { ticks, prompts = {},
     ticked.every(({ worksFor }) => worksFor.includes(value)),
   );
   if (values?.length < 2) throw refusal("cannotVary");
-  return worded({ scheme, questions, vary: values && { ...vary, values } });
+  // A ruler may measure the very answer, so it stays only for the teacher's own questions.
+  const shown = written.length > 0 ? scheme : withoutMeasures(scheme);
+  return worded({ scheme: shown, questions, vary: values && { ...vary, values } });
 }
 
 /**

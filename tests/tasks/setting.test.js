@@ -251,6 +251,14 @@ test("a hidden number that the scheme no longer has holds no question back", asy
   );
 });
 
+test("a ruler does not give the displacement away", async () => {
+  const plan = await planTask({ scheme: findExample("glass-block").scheme });
+  const own = [{ isOn: true, prompt: "What does the ruler show?", right: "A shift", wrong: "No" }];
+  const rulersWith = (edits) =>
+    questionsOf(composeTask(plan, { id: "a", title: "T", ...edits }).task)[0].scheme.annotations;
+  assert.deepEqual([rulersWith({}).length, rulersWith({ own }).length], [0, 1]);
+});
+
 test("the screen does not give an image away", async () => {
   const task = await taskOn(LENS, {
     ids: ["draw-rayDiagram", "number-imageDistance", "reach-focus"],
