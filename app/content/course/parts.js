@@ -23,6 +23,9 @@ export const eyeLookingAt = (id, [x, y], toward, props) =>
 /** The formula of one of an element's numbers in the inspector. */
 export const parameter = (elementId, id) => ["parameter", elementId, id];
 
+/** The speed of light as a question gives it, so that its working adds up to the last digit. */
+export const GIVEN_C = ["× 10⁸ m/s", 3];
+
 /** A practice problem's number: a multiple of `step` from `least` to `most`. */
 export const amountBetween = (random, least, most, step) =>
   roundTo(random.between(least, most), step);

@@ -81,8 +81,13 @@ export default {
     return {
       ...IN_BLOCK,
       kind: "number",
-      // Just short of the critical angle, where a refracted ray is still drawn.
-      scheme: blockBench({ incidenceDeg: criticalDeg - 0.01, index: 1 / sinDeg(criticalDeg) }),
+      // Just short of the critical angle a refracted ray is still drawn, but it would not read 90°.
+      scheme: blockBench({
+        incidenceDeg: criticalDeg - 0.01,
+        index: 1 / sinDeg(criticalDeg),
+        normals: false,
+      }),
+      marks: [normalAt(ENTRY)],
       value: N,
       label: "index",
       mistakes: [

@@ -1,6 +1,6 @@
 import { asinDeg } from "../../../../modules/basics/index.js";
 import { angleAt, nameAt } from "../marks.js";
-import { aimedAt, along, amountBetween, preset } from "../parts.js";
+import { aimedAt, along, amountBetween, GIVEN_C, preset } from "../parts.js";
 import {
   APEX,
   APPARENT_DEPTH,
@@ -21,8 +21,7 @@ import {
   REAL_DEPTH,
   semicircleBench,
   SINE_RATIO,
-  SPEED_INSIDE,
-  SPEED_OUTSIDE,
+  speedAt,
   withRays,
 } from "./bench.js";
 
@@ -86,9 +85,9 @@ export default {
     kind: "number",
     scheme: semicircleBench({ ...anyBlock(random), normals: false }),
     bounds: BOUNDS,
-    figures: { n: N, c: SPEED_OUTSIDE, v: SPEED_INSIDE },
-    value: SPEED_INSIDE,
-    mistakes: [{ id: "multiplied", value: ["*", SPEED_OUTSIDE, N] }],
+    figures: { n: N, c: GIVEN_C, v: speedAt(N) },
+    value: speedAt(N),
+    mistakes: [{ id: "multiplied", value: ["*", GIVEN_C, N] }],
   }),
 
   "into-the-air": (random) => {

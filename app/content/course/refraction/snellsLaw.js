@@ -1,5 +1,5 @@
 import { angleAt, nameAt, ringAt } from "../marks.js";
-import { ALL_SYLLABI, along, wall } from "../parts.js";
+import { ALL_SYLLABI, along, GIVEN_C, wall } from "../parts.js";
 import {
   BOUNDS,
   ENTRY,
@@ -12,7 +12,7 @@ import {
   semicircleBench,
   SINE_RATIO,
   SPEED_INSIDE,
-  SPEED_OUTSIDE,
+  speedAt,
   swingingRay,
   withRays,
 } from "./bench.js";
@@ -91,11 +91,11 @@ export default {
       kind: "number",
       phase: "measure",
       scheme: semicircleBench({ incidenceDeg: 65, index: INDEX.ice }),
-      figures: { n: N, c: SPEED_OUTSIDE, v: SPEED_INSIDE },
-      value: SPEED_INSIDE,
+      figures: { n: N, c: GIVEN_C, v: speedAt(N) },
+      value: speedAt(N),
       mistakes: [
-        { id: "multiplied", value: ["*", SPEED_OUTSIDE, N] },
-        { id: "same", value: SPEED_OUTSIDE },
+        { id: "multiplied", value: ["*", GIVEN_C, N] },
+        { id: "same", value: GIVEN_C },
       ],
     },
     {

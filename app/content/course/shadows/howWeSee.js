@@ -159,7 +159,7 @@ export default {
       phase: "observe",
       scheme: beam(mist(54)),
       marks: WITH_MIST,
-      controls: [{ of: "mist", set: "y", range: [-6, 56], label: "mistPosition" }],
+      controls: [{ of: "mist", set: "y", range: [-6, 56], step: 2, label: "mistPosition" }],
       until: SEES_LIGHT,
       solution: [4],
       mistakes: [{ id: "outside", when: SEES_NOTHING, example: [40] }],

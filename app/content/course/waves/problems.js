@@ -1,8 +1,7 @@
-import { amountBetween, parameter } from "../parts.js";
+import { amountBetween, GIVEN_C, parameter } from "../parts.js";
 import {
   FILM_INDEX,
   filmBench,
-  inAir,
   inBlock,
   INDEX,
   polarizerBench,
@@ -18,6 +17,8 @@ import {
   wavelengthInside,
 } from "./questions.js";
 import { someWavelength, WAVELENGTH } from "./slitBench.js";
+
+const FREQUENCY = ["THz", ["/", ["*", 1e5, GIVEN_C], WAVELENGTH]];
 
 const someSlits = (random) => ({
   wavelengthNm: someWavelength(random),
@@ -59,12 +60,12 @@ export default {
   frequency: (random) => ({
     ...intoBlock(random),
     figures: {
-      c: inAir("speed"),
+      c: GIVEN_C,
       wavelength: WAVELENGTH,
       nanometres: ["plain", WAVELENGTH],
-      answer: inAir("frequency"),
+      answer: FREQUENCY,
     },
-    value: inAir("frequency"),
+    value: FREQUENCY,
   }),
 
   "bright-film": (random) => {
