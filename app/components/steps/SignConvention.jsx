@@ -12,8 +12,8 @@ export default function SignConvention() {
   const [value, onChange] = useSetting("signConvention");
   const label = t("settings:names.signConvention");
   return (
-    <View style={styles.row}>
-      <Text variant="detail" tone="muted" style={[styles.inset, styles.fill]}>
+    <View style={styles.setting}>
+      <Text variant="detail" tone="muted" style={styles.inset}>
         {label}
       </Text>
       <Segmented choices={settingChoices("signConvention")} {...{ label, value, onChange }} />

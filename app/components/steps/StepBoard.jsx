@@ -23,10 +23,14 @@ import Readouts from "./Readouts.jsx";
 import useStyles from "./steps.styles.js";
 import TableGraph from "./TableGraph.jsx";
 
+function MeteredBoard({ isMetered, ...board }) {
+  const meter = useMeter();
+  return <PresentedBoard {...board} meter={isMetered ? meter : undefined} />;
+}
+
 /** A play's board, with all that follows it at each step of a drag. */
 export default function StepBoard({ ref, play, words, edits, drawing, table }) {
   const styles = useStyles();
-  const meter = useMeter();
   const [shown] = useState(() => createSignal(null));
   const [isAstray, setAstray] = useState(false);
   const { scheme, rays, isLit } = useStepLight(play);
@@ -34,7 +38,7 @@ export default function StepBoard({ ref, play, words, edits, drawing, table }) {
   const { heldId } = edits;
   const view = drawing?.view;
   const bounds = boundsOf(step);
-  // A board keeps its Glow or Waves until the next are painted, which must not outlast their step.
+  // A board keeps its Glow or Waves, and their readings, until the next are ready. They must not outlast their step.
   const isPainted = step.scheme.overlays.light !== "rays";
 
   const marks = useCallback(
@@ -55,11 +59,11 @@ export default function StepBoard({ ref, play, words, edits, drawing, table }) {
     <>
       <Viewfinder>
         <View style={styles.board}>
-          <PresentedBoard
+          <MeteredBoard
             key={isPainted ? step.id : null}
             {...{ ref, scheme, rays, marks, onViewChange }}
             {...(drawing && play.status !== "done" ? drawing.board : edits.board)}
-            meter={isLit && setup.showsReadings ? meter : undefined}
+            isMetered={isLit && setup.showsReadings}
             handles="move"
             fitTo={bounds}
             onShown={shown.set}

@@ -7,6 +7,13 @@ export default themedStyles(({ board, colors, faces, radii, sizes, space, textSc
   fill: { flex: 1 },
   inset: { paddingHorizontal: space.sm },
   centred: { textAlign: "center" },
+  setting: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 2 * space.hair,
+  },
   labelled: { gap: 2 * space.hair },
 
   prompt: { gap: space.hair, outlineWidth: 0, outlineStyle: "solid" },
