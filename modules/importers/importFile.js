@@ -18,8 +18,9 @@ import { refuseOtherFile } from "./otherFiles.js";
 
 const START_LENGTH = 1024;
 
-async function importSundog(text, name) {
-  const { notes, ...found } = await runWithPauses(parseImportInSteps(text));
+function* importSundog(text, name) {
+  yield;
+  const { notes, ...found } = yield* parseImportInSteps(text);
   if (found.format === "classwork") return { ...found, notes, texts: [{ name, text }] };
   return { ...found, scheme: found.schemes[0], notes: notes.map((note) => say(note)) };
 }
@@ -50,6 +51,15 @@ function bytesOfText(content, fileName) {
   return bytes;
 }
 
+function* importBytes(content, fileName, answers) {
+  const bytes = bytesOfText(content, fileName);
+  const other = otherFormatOf(legacyHookDecode(bytes), fileName);
+  yield;
+  if (!other) return yield* importSundog(exactText(bytes), fileName);
+  if (other.needsExactText) exactText(bytes);
+  return importOther(other, fileName, answers);
+}
+
 export const textOfFile = (content, fileName = "") => exactText(bytesOfText(content, fileName));
 
 /**
@@ -57,17 +67,12 @@ export const textOfFile = (content, fileName = "") => exactText(bytesOfText(cont
  * @param {import("./problems.js").Answers} [answers]
  * @returns {Promise<Imported>} It rejects with a SchemeError, which is fit to show.
  */
-export async function importFile(content, fileName = "", answers = {}) {
-  const bytes = bytesOfText(content, fileName);
-  const other = otherFormatOf(legacyHookDecode(bytes), fileName);
-  if (!other) return importSundog(exactText(bytes), fileName);
-  if (other.needsExactText) exactText(bytes);
-  return importOther(other, fileName, answers);
-}
+export const importFile = (content, fileName = "", answers = {}) =>
+  runWithPauses(importBytes(content, fileName, answers));
 
 /** The same for pasted text. */
 export async function importText(text, answers = {}) {
   refuseOtherFile(text.slice(0, START_LENGTH), "");
   const other = otherFormatOf(text, "");
-  return other ? importOther(other, "", answers) : importSundog(text);
+  return other ? importOther(other, "", answers) : runWithPauses(importSundog(text));
 }

@@ -14,7 +14,7 @@ export { findFoci, focusLabel } from "./lens/foci.js";
 export { focalLengths, lensMarks, lensReport, lensRouteOf } from "./lens/report.js";
 export { workingWavelength } from "./lens/testLight.js";
 export { measure, measureInSlices } from "./measure.js";
-export { deviationOf, traceOneRay } from "./oneRay.js";
+export { deviationOf, searchBudget, traceOneRay } from "./oneRay.js";
 export { branchesOf, headingOf, pathFrom, pathTo } from "./paths.js";
 export { isBall } from "./paraxial/bench.js";
 export { findRoutes } from "./paraxial/routes.js";

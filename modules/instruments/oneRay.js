@@ -6,6 +6,10 @@ import { headingOf, pathFrom } from "./paths.js";
 /** The brightest path is traced first, so a small budget loses nothing of it. */
 const BUDGET = { timesFaces: 400_000, least: 100, most: 2000 };
 
+/** As many segments as a search among some whole elements can trace without holding up a touch. */
+export const searchBudget = (elements, mostSegments = BUDGET.most) =>
+  clamp(BUDGET.timesFaces / faceCountOf(elements), BUDGET.least, mostSegments);
+
 const withoutGlow = (element) =>
   element.props.fluorescent ? withValueAt(element, ["props", "quantumYield"], 0) : element;
 
@@ -16,10 +20,10 @@ const benchOf = memoized((elements) => ({
 }));
 
 /** The few rays of one source, with every other source off. */
-export function traceAlone(source, elements, mostSegments = BUDGET.most) {
+export function traceAlone(source, elements, mostSegments) {
   const [{ others, traces }, key] = [benchOf(elements), JSON.stringify(source)];
   if (!traces.has(key)) {
-    const budget = clamp(BUDGET.timesFaces / faceCountOf(others), BUDGET.least, mostSegments);
+    const budget = searchBudget(others, mostSegments);
     traces.set(key, traceRays([source, ...others], { budget }));
   }
   return traces.get(key);

@@ -1,12 +1,10 @@
 // Images and orders, with the numbers and signs that the live equation shows.
 import { memoized, nearest } from "../basics/index.js";
 import { traceRays } from "../engine/index.js";
-import { imagingOf, sightsOf } from "../instruments/index.js";
+import { imagingOf, searchBudget, sightsOf } from "../instruments/index.js";
 import { diffractionWorkings, imageWorkings } from "../textbook/index.js";
 
-const SEGMENTS = 2000;
-
-const raysOf = memoized((elements) => traceRays(elements, { budget: SEGMENTS }));
+const raysOf = memoized((elements) => traceRays(elements, { budget: searchBudget(elements) }));
 
 /** What an optic makes of the light of the first source that it images, or of a given one. */
 export const stageAt = (optic, elements, sourceId) =>

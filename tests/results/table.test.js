@@ -164,10 +164,7 @@ test("every column that is offered for any preset can be named, saved and opened
   for (const { name } of ALL) {
     const scheme = bench("Laser", name);
     const table = Results.readyTable(scheme);
-    for (const quantity of numbersReadOn(
-      scheme.elements[name === "Block" ? 0 : 1],
-      scheme.elements,
-    )) {
+    for (const quantity of numbersReadOn(scheme.elements[name === "Block" ? 0 : 1])) {
       const results = Results.withColumn(table, quantity, scheme);
       assert.deepEqual(reopened({ ...scheme, results }).results, results);
     }

@@ -3,11 +3,11 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
-import { isCostly } from "../../hooks/board/useTrace.js";
 import { useInspected } from "../../hooks/editor/useInspected.js";
+import { useIsCostly } from "../../hooks/editor/useIsCostly.js";
 import { useRefusal } from "../../hooks/fields/useRefusal.js";
 import { selectChosenItems } from "../../store/editorCommands.js";
-import { selectContent, selectSelection } from "../../store/editorSlice.js";
+import { selectSelection } from "../../store/editorSlice.js";
 import LaterIf from "../LaterIf.jsx";
 import AnnotationInspector from "./AnnotationInspector.jsx";
 import useStyles from "./inspector.styles.js";
@@ -15,8 +15,6 @@ import InspectorHeader from "./InspectorHeader.jsx";
 import Overview from "./Overview.jsx";
 import ParameterDeck from "./ParameterDeck.jsx";
 import ParameterList from "./ParameterList.jsx";
-
-const selectIsCostly = (state) => isCostly(selectContent(state)?.elements ?? []);
 
 /**
  * The selection's essential parameters, and the others under More. In the `form` "deck" or "side"
@@ -28,7 +26,7 @@ export default memo(function Inspector({ form, stacksHeader, room, mode, command
   const ids = useSelector(selectSelection);
   const { items, subject, essentials, others, values, liveOf } = useInspected(ids, dragged);
   // Placing and tracing a new element in a crowd leave no time to mount its controls as well.
-  const isCrowded = useSelector(selectIsCostly);
+  const isCrowded = useIsCostly();
   const [pickedByKind, setPickedByKind] = useState({});
   const [showsMore, setShowsMore] = useState(false);
   const [refusal, refuse] = useRefusal(useSelector(selectChosenItems));

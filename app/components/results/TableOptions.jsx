@@ -1,11 +1,17 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { elementName } from "../../../modules/kinds/index.js";
-import { labelOf, measuresOf, numbersReadOn } from "../../../modules/quantities/index.js";
+import {
+  labelOf,
+  measuresOf,
+  needsLight,
+  numbersReadOn,
+} from "../../../modules/quantities/index.js";
 import { columnOf, withColumn, withoutColumn } from "../../../modules/results/index.js";
 import { itemsOf, LIMITS } from "../../../modules/scheme/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import { useMessages } from "../../context/MessagesContext.jsx";
+import { useQuantities } from "../../hooks/compute/useQuantities.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import Button from "../Button.jsx";
 import Icon from "../Icon.jsx";
@@ -16,9 +22,23 @@ import Section from "../Section.jsx";
 import ExportButton from "./ExportButton.jsx";
 import useStyles from "./results.styles.js";
 
+/** The numbers of the element with that id, without those that are known to have no value now. */
+function useNumbersOn(id, elements) {
+  const { numbers, quick, layouts } = useMemo(() => {
+    const all = elements.filter((it) => it.id === id).flatMap(numbersReadOn);
+    return { numbers: all, quick: all.filter((it) => !needsLight(it)), layouts: [elements] };
+  }, [id, elements]);
+  const [values] = useQuantities(quick, layouts);
+  // All come at once, so that no row moves under a finger.
+  return values.includes(undefined)
+    ? []
+    : numbers.filter((it) => values[quick.indexOf(it)] !== null);
+}
+
 function Additions({ scheme, table, onChange }) {
   const [openId, setOpenId] = useState(null);
   const { elements, annotations } = scheme;
+  const numbers = useNumbersOn(openId, elements);
   const offers = (quantities) =>
     quantities
       .filter((quantity) => columnOf(table, quantity) < 0)
@@ -43,7 +63,7 @@ function Additions({ scheme, table, onChange }) {
             trailing={<Icon name={isOpen ? "chevron-up" : "chevron-down"} tone="muted" small />}
             onPress={() => setOpenId(isOpen ? null : element.id)}
           />,
-          ...(isOpen ? offers(numbersReadOn(element, elements)) : []),
+          ...(isOpen ? offers(numbers) : []),
         ];
       })}
       {offers(measuresOf(annotations))}

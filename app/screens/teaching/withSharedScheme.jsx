@@ -3,8 +3,10 @@ import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
 import DeadEnd from "../../components/DeadEnd.jsx";
+import LaterIf from "../../components/LaterIf.jsx";
 import LoadingScreen from "../../components/LoadingScreen.jsx";
 import { findExample } from "../../content/examples/index.js";
+import { isCostly } from "../../hooks/board/useTrace.js";
 import { selectScheme } from "../../store/editorSlice.js";
 import { savedSchemes, selectSavedScheme } from "../../store/library/savedSchemes.js";
 
@@ -25,7 +27,12 @@ export function withSharedScheme(Content) {
     const isLoading = useSelector(savedSchemes.selectStatus) === "loading";
     if (stored) setScheme(stored);
 
-    if (scheme) return <Content scheme={scheme} />;
+    if (scheme)
+      return (
+        <LaterIf isSlow={isCostly(scheme.elements)}>
+          <Content scheme={scheme} />
+        </LaterIf>
+      );
     if (!isLoading)
       return <DeadEnd title={t("present:missing.title")} message={t("present:missing.message")} />;
     return <LoadingScreen name={route.name} />;

@@ -4,10 +4,20 @@ import { localRecords } from "./localRecords.js";
 
 const DATABASE = "sundog";
 const TABLE = "records";
+const WRITES_PER_TASK = 500;
 
 async function read(table, keys) {
   const texts = await Promise.all(keys.map((key) => promisifyRequest(table.get(key))));
   return Object.fromEntries(keys.map((key, i) => [key, texts[i] ?? null]));
+}
+
+/** Waiting for a request lets the screen be drawn, and unlike a timer keeps the transaction open. */
+async function write(table, changes) {
+  for (const [i, [key, text]] of Object.entries(changes).entries()) {
+    const request = text === null ? table.delete(key) : table.put(text, key);
+    if ((i + 1) % WRITES_PER_TASK === 0)
+      await new Promise((resume) => (request.onsuccess = resume));
+  }
 }
 
 /** Records in IndexedDB. A browser may hold localStorage in memory for minutes, and lose it. */
@@ -27,11 +37,7 @@ export function createStorage() {
         const transaction = db.transaction(TABLE, "readwrite", { durability: "strict" });
         const table = transaction.objectStore(TABLE);
         const changes = decide(await read(table, keys));
-        for (const [key, text] of Object.entries(changes)) {
-          if (text === null) table.delete(key);
-          else table.put(text, key);
-        }
-        await promisifyRequest(transaction);
+        await Promise.all([promisifyRequest(transaction), write(table, changes)]);
         otherTabs.postMessage(Object.keys(changes));
         return changes;
       }),

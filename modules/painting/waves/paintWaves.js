@@ -36,16 +36,21 @@ const LONE_FRONT_MM = 3 * 550 * MM_PER_NM;
 const FRONT_PER_SLITS_SPAN = 1.7;
 const OPACITY = { gamma: 0.48, typical: 0.8 };
 const COLOUR_STEP_NM = 10;
+const TRIES_PER_SLICE = 100_000;
 
 const hasFewSlits = ({ count }) => count > 1 && count <= MOST_SHOWN_OPENINGS;
 
 /** Calls `visit(tube, step)` for each piece of every `stride`th crest of some tubes, and `onEnd` after each crest. */
-function forEachPiece(tubes, stride, visit, onEnd) {
+function* forEachPiece(tubes, stride, visit, onEnd) {
   const first = tubes.reduce((least, { firstStep }) => min(least, firstStep), Infinity);
   const last = tubes.reduce((most, { lastStep }) => max(most, lastStep), -Infinity);
-  for (let step = first; step <= last; step += stride) {
+  for (let step = first, tries = 0; step <= last; step += stride) {
     for (const tube of tubes) if (tube.crossAt(step)) visit(tube, step);
     onEnd?.();
+    tries += tubes.length;
+    if (tries < TRIES_PER_SLICE) continue;
+    tries = 0;
+    yield;
   }
 }
 
@@ -58,7 +63,7 @@ function* surveyed(ribbons, frame, phases, meter) {
     const stepMm = (wavelengthNm * MM_PER_NM * enlargementOf(frame)) / phases;
     const tubes = tubesOf(ribbon, edgesOf(ribbon.rays), { stepMm, phases }, frame);
     const train = { tubes, wavelengthNm, brightest: 0, pieces: 0 };
-    forEachPiece(tubes, phases, ({ x1, y1, x2, y2, level }) => {
+    yield* forEachPiece(tubes, phases, ({ x1, y1, x2, y2, level }) => {
       meter.add(level, Math.abs(x2 - x1) + Math.abs(y2 - y1));
       train.brightest = max(train.brightest, level);
       train.pieces += 1;
@@ -101,7 +106,7 @@ function* crestsOf(ribbons, frame, brightness, { phases, shades }) {
       const phase = round(step - phases * Math.floor(step / phases));
       if (tube.level >= leastLevels[0]) pen.draw(layers[shade].phases, phase, tube);
     };
-    forEachPiece(tubes, 1, draw, () => pen.lift());
+    yield* forEachPiece(tubes, 1, draw, () => pen.lift());
     pieces += train.pieces * phases;
     yield;
   }

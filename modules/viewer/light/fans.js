@@ -58,7 +58,7 @@ function runsOf(fan) {
 }
 
 /** Diffracted light as a sheet, with a bright streak for each fringe. */
-function paintFringes(rays, box, paint) {
+function* paintFringes(rays, box, paint) {
   for (const light of groupsOf(rays, (ray) => ray.source)) {
     const angles = anglesCarried(light);
     const densityOf = (ray) => ray.share / angles.get(ray.fanRoot);
@@ -75,19 +75,21 @@ function paintFringes(rays, box, paint) {
         colorOf(ray.nm),
         (FRINGES.strength / crowd) * Math.sqrt(brightest.intensity * levelOf(ray)),
       );
-    for (const run of sheets.flatMap(runsOf))
+    for (const run of sheets.flatMap(runsOf)) {
       paint.haze(sheetBetween(run, box, colorAt, FRINGES.steps));
+      yield;
+    }
   }
 }
 
-export function paintFans({ rays, box }, paint) {
+export function* paintFans({ rays, box }, paint) {
   const scattered = rays.filter((ray) => ray.fanRoot);
   paintGlows(
     scattered.filter((ray) => ray.isGlow),
     box,
     paint,
   );
-  paintFringes(
+  yield* paintFringes(
     scattered.filter((ray) => !ray.isGlow),
     box,
     paint,

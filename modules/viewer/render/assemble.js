@@ -44,10 +44,10 @@ export function* assemble(scheme, notation, materials) {
   yield;
   paintLines(plan, light);
   yield* paintBeams(plan, light);
-  for (const paintPart of [paintFans, paintDyes, paintHazes]) {
-    paintPart(plan, light);
-    yield;
-  }
+  yield* paintFans(plan, light);
+  paintDyes(plan, light);
+  yield;
+  paintHazes(plan, light);
 
   return {
     plan,

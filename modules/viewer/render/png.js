@@ -20,5 +20,11 @@ export async function toPng({ svg, size, backdrop }) {
     Object.assign(image, { onload, onerror, src: `data:image/svg+xml,${encodeURIComponent(svg)}` });
   });
   context.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return canvas.toDataURL("image/png");
+  // Unlike toDataURL, this lets touches in while it packs the pixels.
+  const png = await new Promise((resolve) => canvas.toBlob(resolve));
+  const reader = new FileReader();
+  await new Promise((onload, onerror) =>
+    Object.assign(reader, { onload, onerror }).readAsDataURL(png),
+  );
+  return reader.result;
 }

@@ -133,7 +133,7 @@ export const TOOLS = {
 
   *"table's choices"({ elements }) {
     yield likeliestSetting(elements, [])?.element;
-    for (const element of someOf(elements)) yield numbersReadOn(element, elements);
+    yield someOf(elements).map(numbersReadOn);
   },
 
   *reveal(scheme) {
