@@ -1,9 +1,10 @@
-// node --expose-gc trial.js family seed count every
-// Takes schemes through the consumers, and names each trial before it begins, since one that runs out
-// of memory ends the process. With `every` at 3, each scheme gets a third of the consumers, in turn.
+// The child process of runTrials.js: node --expose-gc trial.js '{"family", "seed", "count", "every"}'
+// It prints a line before each trial as well as after, since one that runs out of memory ends the process.
 import assert from "node:assert/strict";
 import { writeSync } from "node:fs";
 import { getHeapStatistics } from "node:v8";
+
+import { freeze } from "@reduxjs/toolkit";
 
 import { CONSUMERS } from "./consumers.js";
 import { findNonFinite } from "./findNonFinite.js";
@@ -12,8 +13,9 @@ import { FAMILIES } from "./schemes.js";
 const MOST_SLICES = 200_000;
 const MOST_BUFFER_BYTES = 200 * 2 ** 20;
 
-const [family, ...numbers] = process.argv.slice(2);
-const [seed, count, every] = numbers.map(Number);
+const { family, seed, count, every } = JSON.parse(process.argv[2]);
+
+const print = (line) => writeSync(process.stdout.fd, `${JSON.stringify(line)}\n`);
 
 /** Typed arrays lie outside the heap and its limit. Only those that outlast a collection count. */
 function checkBuffers() {
@@ -23,19 +25,41 @@ function checkBuffers() {
   assert.ok(!areTooLarge(), "Its buffers take too much memory.");
 }
 
+/** Checks what some steps give, and times them apart from the checks. */
 async function tryOut(steps) {
-  let slices = 0;
-  for await (const shown of steps) {
-    assert.ok(++slices <= MOST_SLICES, "The work does not end.");
-    assert.equal(findNonFinite(shown), null);
-    checkBuffers();
+  const times = { wholeMs: 0, stretchMs: 0 };
+  let since = performance.now();
+  function notePause() {
+    const ms = performance.now() - since;
+    times.wholeMs += ms;
+    times.stretchMs = Math.max(times.stretchMs, ms);
+    since += ms;
+  }
+  // An async job pauses by letting timers run.
+  const timer = setInterval(notePause);
+  try {
+    for (let slices = 0, step = {}; !step.done; slices++) {
+      assert.ok(slices <= MOST_SLICES, "The work does not end.");
+      step = await steps.next();
+      notePause();
+      assert.equal(findNonFinite(step.value), null);
+      checkBuffers();
+      since = performance.now();
+    }
+    return times;
+  } catch (error) {
+    return { ...times, fault: error.stack };
+  } finally {
+    clearInterval(timer);
   }
 }
 
 for (let i = 0; i < count; i++) {
-  const scheme = FAMILIES[family].schemeOf(seed + i);
-  for (const name of Object.keys(CONSUMERS).filter((_, k) => (i + k) % every === 0)) {
-    writeSync(process.stdout.fd, `${name}: ${scheme.id}\n`);
-    await tryOut(CONSUMERS[name](scheme));
+  for (const name of Object.keys(CONSUMERS).filter((_, k) => (seed + i + k) % every === 0)) {
+    // As the store holds it, and anew, so that no consumer finds what an earlier one worked out.
+    const scheme = freeze(FAMILIES[family].schemeOf(seed + i), true);
+    const trial = { name, id: scheme.id };
+    print(trial);
+    print({ ...trial, ...(await tryOut(CONSUMERS[name](scheme))) });
   }
 }
