@@ -1,4 +1,5 @@
 // What lies on the grid.
+import { originOf } from "../basics/index.js";
 import {
   axisShapes,
   captionsBeside,
@@ -9,6 +10,7 @@ import {
   textBoxesIn,
   toScreen,
 } from "../drawing/index.js";
+import { findIncidences } from "../instruments/index.js";
 import { isSource } from "../kinds/index.js";
 import { inked } from "./ink.js";
 import { MM, SQUARE_MM } from "./scale.js";
@@ -22,11 +24,11 @@ const GRID_LINES = [
 // At fewer pixels to the point, glows and fringes would wash out.
 const ON_PAPER = { palette: "light", pixelRatio: 3, rayWeight: 0.85 };
 
-const HOUSING_REACH = 16;
+const KEPT_CLEAR = 16;
 
-function housingBox(source, frame) {
-  const [x, y] = toScreen(frame, [source.x, source.y]);
-  const reach = HOUSING_REACH;
+function boxAround(point, frame) {
+  const [x, y] = toScreen(frame, point);
+  const reach = KEPT_CLEAR;
   return { left: x - reach, right: x + reach, top: y - reach, bottom: y + reach };
 }
 
@@ -57,8 +59,12 @@ export function* drawDiagram(content, picture, { inks, paintLight }) {
   yield;
   const covered = [
     ...textBoxesIn(drawn),
-    ...elements.filter(isSource).map((source) => housingBox(source, frame)),
+    ...elements.filter(isSource).map((source) => boxAround(originOf(source), frame)),
   ];
+  // Pupils draw and measure from these points.
+  const avoided = findIncidences(rays)
+    .flat()
+    .map(({ point }) => boxAround(point, frame));
   return inked(
     [
       ...graphPaper(frame),
@@ -66,6 +72,7 @@ export function* drawDiagram(content, picture, { inks, paintLight }) {
       ...drawn,
       ...captionsBeside(values, elements, frame, {
         covered,
+        avoided,
         fill: frame.colors.ink,
         prefersAbove: true,
       }),

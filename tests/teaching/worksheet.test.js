@@ -41,6 +41,13 @@ test("its question page has the data and no answer, and its answer page has the 
   assert.match(wordsIn(answer.shapes).join(" "), /1\/\(100 mm\).*Real, inverted, diminished/);
 });
 
+test("a block’s index is not written on the point of incidence", () => {
+  const sheet = exampleSheet("snells-law");
+  const label = sheet.pages.question.diagram.find(({ text }) => text?.startsWith("n"));
+  const [x, y] = toScreen(frameOf(sheet), [0, 0]);
+  assert.ok(Math.hypot(label.x - x, label.y - y) > 10 * MM);
+});
+
 test("each thing that is hidden can be shown, and each that is shown hidden", () => {
   const shown = { rays: "all", images: true, foci: false, values: false };
   const { question, answer } = sheetOf(RAY_DIAGRAM, { shown }).pages;

@@ -3,7 +3,7 @@ import { formatIntensity, hitOn } from "../../instruments/index.js";
 import { boxCornersOf, isDetector, isTank } from "../../kinds/index.js";
 import { isOnScreen, toScreen } from "../frame.js";
 import { HANDLE_SIZE } from "../handles.js";
-import { boxesOverlap, text, textBox } from "../shapes.js";
+import { boxesOverlap, isClearOf, text, textBox } from "../shapes.js";
 import { keptInside } from "./pen.js";
 
 const GAP = 11;
@@ -33,9 +33,12 @@ function captionsAround({ left, right, top, bottom }, content, fill, frame) {
   ];
 }
 
-/** The words of each `[element, words]` beside it, clear of the `elements` and of what is `covered`. */
+/**
+ * The words of each `[element, words]` beside it, clear of the `elements` and of what is `covered`, and
+ * if there is room, of what is `avoided`.
+ */
 export function captionsBeside(captioned, elements, frame, options) {
-  const { covered, fill, prefersAbove } = options;
+  const { covered, avoided = [], fill, prefersAbove } = options;
   if (captioned.length === 0) return [];
   const taken = [
     ...covered,
@@ -49,7 +52,10 @@ export function captionsBeside(captioned, elements, frame, options) {
   return captioned.flatMap(([element, words]) => {
     const [below, above, ...beside] = captionsAround(screenBox(element, frame), words, fill, frame);
     const captions = [...(prefersAbove ? [above, below] : [below, above]), ...beside];
-    const caption = captions.find((shape) => fits(textBox(shape)));
+    const fitting = (shape) => fits(textBox(shape));
+    const caption =
+      captions.find((shape) => fitting(shape) && isClearOf(avoided, shape)) ??
+      captions.find(fitting);
     if (caption) taken.push(textBox(caption));
     return caption ?? [];
   });
