@@ -7,7 +7,7 @@ import { expectAccessible } from "./support/accessibility.js";
 import { openScheme } from "./support/editor.js";
 import { downloadFrom } from "./support/library.js";
 import { scanScreen } from "./support/qrCode.js";
-import { enterAnswer, mainButton } from "./support/steps.js";
+import { enterAnswer, mainButton, takeSteps } from "./support/steps.js";
 import { button, expect, test } from "./support/test.js";
 
 const tap = (page, role, name) => page.getByRole(role, { name }).tap();
@@ -90,6 +90,23 @@ test("a task goes from a scheme to a pupil, and the answers come back marked", a
   await button(page, "Delete all answers").tap();
   await button(page, "Delete").tap();
   await expect(page.getByText("No answers yet")).toBeVisible();
+});
+
+test("a lesson that is set as a task tells no result early, and counts in the course", async ({
+  page,
+}) => {
+  const { steps } = findLesson("half-a-lens");
+  await page.goto("?page=new-task/lesson/half-a-lens");
+  await button(page, "Set task").tap();
+  await page.goto(await scanQrCode(page));
+  await button(page, "Questions and hand in").tap();
+  await expect(button(page, "Question 3 · Not answered")).toBeVisible();
+  await tap(page, "button", "Question 1");
+  await takeSteps(page, steps);
+  await expect(page.getByText("Remember")).toBeVisible();
+  await button(page, "Back").tap();
+  await page.goto("?page=course");
+  await expect(page.getByRole("button", { name: /^Half a lens, done/ })).toBeVisible();
 });
 
 test("a drawing that a lesson showed cannot be copied for a mark", async ({ page }) => {

@@ -5,25 +5,21 @@ import { t } from "../../../modules/text/index.js";
 import { practicals, units } from "../../content/course/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
 import { useCourse } from "../../hooks/course/useCourse.js";
-import { useStepWords } from "../../hooks/steps/useStepWords.js";
 import { countDone } from "../../utils/course/progress.js";
 import SchemePreview from "../board/SchemePreview.jsx";
-import Section from "../Section.jsx";
-import SectionLabel from "../SectionLabel.jsx";
-import Prose from "../steps/Prose.jsx";
 import useStyles from "./course.styles.js";
 import Ending from "./Ending.jsx";
+import IdeaCard from "./IdeaCard.jsx";
 
 const PICTURE_FROM_HEIGHT = 700;
 
-/** The lesson's idea in exam words. After a unit's last lesson, its practice comes first. */
+/** After a unit's last lesson, its practice comes first. */
 export default function LessonEnd({ lesson }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { sizes, textScale } = useTheme();
   const hasRoomForPicture = useWindowDimensions().height > PICTURE_FROM_HEIGHT * textScale;
   const { lessons, records } = useCourse();
-  const words = useStepWords(lesson.steps.at(-1));
   const isPractical = practicals.lessons.includes(lesson);
   const endsUnit = (unit) => unit.lessons.findLast((other) => lessons.includes(other)) === lesson;
   const unit = units.find((it) => endsUnit(it) && it.problems.length > 0);
@@ -42,7 +38,7 @@ export default function LessonEnd({ lesson }) {
         }
       }
     >
-      <Section>
+      <IdeaCard lesson={lesson}>
         {hasRoomForPicture && (
           <View style={styles.endPicture}>
             <SchemePreview
@@ -53,11 +49,7 @@ export default function LessonEnd({ lesson }) {
             />
           </View>
         )}
-        <View style={styles.idea}>
-          <SectionLabel>{t("course:end.idea")}</SectionLabel>
-          <Prose text={lesson.idea} say={words.before} tone="prose" />
-        </View>
-      </Section>
+      </IdeaCard>
     </Ending>
   );
 }

@@ -7,8 +7,11 @@ import QuestionWords from "./QuestionWords.jsx";
 // No tick, which would be taken for a mark.
 const ICONS = { done: "ellipse", begun: "contrast", none: "ellipse-outline" };
 
-/** Which questions are `done`, or only have something `given`. Each leads back to its question. */
-export default function QuestionList({ questions, given, done, onPick }) {
+/**
+ * Which questions are `done`, or only have something `given`. Each leads back to its question. A lesson's
+ * later prompts are hidden, since they may tell the result of an earlier prediction.
+ */
+export default function QuestionList({ questions, isLesson, given, done, onPick }) {
   const states = done.map((isDone, i) => (isDone && "done") || (given[i] ? "begun" : "none"));
   return (
     <Section
@@ -23,7 +26,7 @@ export default function QuestionList({ questions, given, done, onPick }) {
                 number: i + 1,
                 state: t(`tasks:playing.states.${states[i]}`),
               })}
-              detail={prompt}
+              detail={isLesson && !done[i] ? undefined : prompt}
               onPress={() => onPick(i)}
             />
           )}

@@ -36,16 +36,13 @@ function PuzzleQuestion({ question: { kind, puzzle }, answer, place, tools, onAn
  * A lesson teaches by its feedback, so it plays as usual and the first try counts. Asking to see the
  * answer is a first try too, or it could be copied afterwards.
  */
-function StepQuestion({ question: step, isLesson, answer, place, onAnswer, onNext }) {
+function StepQuestion({ question: step, isLesson, answer, place, onAnswer, onStepDone, onNext }) {
   const [signConvention] = useSetting("signConvention");
-  if (isLesson)
-    return (
-      <StepPlayer
-        step={step}
-        onAttempt={(attempt) => answer || onAnswer(attempt.wasShown ? SHOWN : attempt.answer)}
-        onNext={onNext}
-      />
-    );
+  function onAttempt(attempt) {
+    if (!answer) onAnswer(attempt.wasShown ? SHOWN : attempt.answer);
+    if (attempt.isDone) onStepDone?.(step);
+  }
+  if (isLesson) return <StepPlayer step={step} onAttempt={onAttempt} onNext={onNext} />;
   return (
     <StepPlayer
       step={step}
@@ -63,9 +60,10 @@ function StepQuestion({ question: step, isLesson, answer, place, onAnswer, onNex
 
 /**
  * Plays a task from its first unfinished question. `answers` are by the question's id, and change
- * by `onAnswer(id, answer)`. The last page is `children({given, done, onPick})`.
+ * by `onAnswer(id, answer)`. `onStepDone(step)` hears of each finished step of a lesson. The last page
+ * is `children({given, done, onPick})`.
  */
-export default function TaskPlayer({ task, questions, answers, onAnswer, children }) {
+export default function TaskPlayer({ task, questions, answers, onAnswer, onStepDone, children }) {
   const given = useMemo(
     () => questions.map((it) => answerTo(it, answers[it.id])),
     [questions, answers],
@@ -105,7 +103,12 @@ export default function TaskPlayer({ task, questions, answers, onAnswer, childre
     <Screen>
       <ScreenBar title={task.title}>{tools}</ScreenBar>
       <StepMeter index={index} done={done} right={[]} />
-      <StepQuestion key={index} isLesson={Boolean(task.lesson)} {...playing} />
+      <StepQuestion
+        key={index}
+        isLesson={Boolean(task.lesson)}
+        onStepDone={onStepDone}
+        {...playing}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
 import { LessonShare } from "../../components/course/CourseShare.jsx";
@@ -13,25 +13,20 @@ import ScreenBar from "../../components/ScreenBar.jsx";
 import StepPlayer from "../../components/steps/StepPlayer.jsx";
 import { findLesson } from "../../content/course/index.js";
 import { useCourse } from "../../hooks/course/useCourse.js";
-import { selectLessons, stepDone } from "../../store/courseSlices.js";
+import { useStepDone } from "../../hooks/course/useStepDone.js";
+import { selectLessons } from "../../store/courseSlices.js";
 import { firstUndone } from "../../utils/course/progress.js";
 
 function Lesson({ lesson }) {
-  const dispatch = useDispatch();
+  const countStep = useStepDone();
   const record = useSelector(selectLessons)[lesson.id];
   const [index, setIndex] = useState(() => Math.max(0, firstUndone(lesson, record)));
   const [showsSteps, setShowsSteps] = useState(false);
   const { steps } = lesson;
   const step = steps[index];
-  const stepIds = steps.map(({ id }) => id);
-  const done = stepIds.map((id) => record?.doneSteps.includes(id));
+  const done = steps.map(({ id }) => record?.doneSteps.includes(id));
 
-  function onAttempt({ isDone }) {
-    if (isDone)
-      dispatch(
-        stepDone({ lessonId: lesson.id, stepId: step.id, stepIds, at: new Date().toISOString() }),
-      );
-  }
+  const onAttempt = ({ isDone }) => isDone && countStep(lesson, step);
   // A step that was passed over comes round again before the end.
   const goOn = () =>
     setIndex(index + 1 < steps.length || record?.isDone ? index + 1 : firstUndone(lesson, record));
