@@ -23,6 +23,8 @@ const FAINTEST_SPREAD = 2e-4;
 const ROUGH_HAZE = 0.25;
 // A dye's band is some 40 nm wide.
 const GLOW_COHERENCE_MM = 0.005;
+// A reading is good while the light that the budget lost is under one of these parts.
+const GOOD_WITHIN = { ofEmitted: 2e-4, ofReading: 5e-3 };
 const WHOLE = [{ part: 1, sheetsByWay: () => null }];
 
 /** Up to `count` of some items, evenly spread. */
@@ -69,13 +71,27 @@ export class Survey {
       this.origins.get(source).push(...originsOn(layout, strip, weight));
 
     const family = { light, tubes, colour, weight };
-    const canWait = sliceWidth === 0 && (yield* keepsTotals(layout, tubes, colour));
+    const canWait = sliceWidth === 0 && keepsTotals(layout, tubes, colour);
     // In a wide light the ripples of a wide opening are washed out.
     const widestMm = sliceWidth > 0 ? NARROW_MM : Infinity;
     const patches = yield* this.patchesOf(family, canWait ? 0 : widestMm);
-    if (canWait) this.unrippled.push({ family, patches });
-    this.patches.push(...patches.values());
+    this.keep(family, patches, canWait);
     return patches;
+  }
+
+  keep(family, patches, lacksRipples) {
+    if (lacksRipples) this.unrippled.push({ family, patches });
+    for (const patch of patches.values()) this.patches.push(patch);
+  }
+
+  /** Whether the limit on work may have spoilt a reading of this size. */
+  mayHaveSpoilt(intensity) {
+    const { emitted, cut } = this.power;
+    return (
+      this.isCut ||
+      this.layout.surfaces.some(({ plate }) => plate?.isCut) ||
+      cut > Math.max(GOOD_WITHIN.ofEmitted * emitted, GOOD_WITHIN.ofReading * intensity)
+    );
   }
 
   /** Gives the patches the diffraction that only their patterns show. */
@@ -218,7 +234,16 @@ export class Survey {
     const coloursOf = ({ element }) => element.props.wavelengthsNm.length;
     const sources = budget.among(tracer.sources, (source) => this.followSource(source), coloursOf);
     yield* budget.within(SHARES.sources, sources);
+    if (this.hasOrigins()) yield* this.followSpread();
+  }
 
+  hasOrigins() {
+    for (const origins of this.origins.values()) if (origins.length > 0) return true;
+    return false;
+  }
+
+  *followSpread() {
+    const { budget } = this.layout;
     const firstPowers = new Map();
     let lights = this.takeSpread(firstPowers);
     for (let generation = 0; generation < MOST_GENERATIONS && lights.length > 0; generation++) {

@@ -1,16 +1,14 @@
 import { clamp, groupBy, sumOf } from "../basics/index.js";
-import { takesReadings, withDefaults } from "../kinds/index.js";
+import { takesReadings, wholeOf } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
 import { layOut } from "./layout.js";
-import { ACCOUNT, DRAFT, FINAL, POWER } from "./quality.js";
+import { ACCOUNT, DRAFT, FINAL } from "./quality.js";
 import { patternOf } from "./screens/pattern.js";
 import { readingOf } from "./screens/reading.js";
 import { Survey } from "./Survey.js";
 
 const { max, min } = Math;
 
-// A reading is good while the light that the budget lost is under one of these parts.
-const GOOD_WITHIN = { ofEmitted: 2e-4, ofReading: 5e-3 };
 const CELLS = { usual: 240, most: 20_000 };
 
 /**
@@ -39,13 +37,12 @@ function accountOf({ power, patches }, detected) {
 }
 
 /** Follows the continuous light of some elements. index.js describes what it returns. */
-export function* followLight(given, { isDraft = false, powerOn = null } = {}) {
-  const elements = given.map(withDefaults);
-  const screens = elements.filter((it) => takesReadings(it) && (powerOn ?? it.id) === it.id);
+export function* followLight(given, { isDraft = false } = {}) {
+  const elements = given.map(wholeOf);
+  const screens = elements.filter(takesReadings);
   const isSeen = screens.some(({ enabled }) => enabled);
-  const final = powerOn === null ? FINAL : POWER;
-  const quality = isSeen ? (isDraft ? DRAFT : final) : ACCOUNT;
-  const layout = layOut(elements, quality, powerOn);
+  const quality = isSeen ? (isDraft ? DRAFT : FINAL) : ACCOUNT;
+  const layout = layOut(elements, quality);
   const survey = new Survey(layout);
   yield* survey.followAll();
 
@@ -55,17 +52,14 @@ export function* followLight(given, { isDraft = false, powerOn = null } = {}) {
     survey.patches,
     ({ surface }) => elements[layout.surfaces[surface].element].id,
   );
-  const { emitted, cut } = survey.power;
-  const isRough = survey.isCut || layout.surfaces.some(({ plate }) => plate?.isCut);
   const budget = freshBudget();
   const hits = [];
   for (const { id, enabled, props } of screens) {
     const patches = patchesOn.get(id) ?? [];
-    const reading = yield* readingOf(patches, props.lengthMm, budget, powerOn === null);
-    const lostTooMuch =
-      cut > max(GOOD_WITHIN.ofEmitted * emitted, GOOD_WITHIN.ofReading * reading.intensity);
+    const reading = yield* readingOf(patches, props.lengthMm, budget);
     const isCut =
-      enabled && (isRough || lostTooMuch || patches.some(({ exposure }) => exposure.isCut));
+      enabled &&
+      (survey.mayHaveSpoilt(reading.intensity) || patches.some(({ exposure }) => exposure.isCut));
     hits.push({ elementId: id, ...reading, isCut });
   }
 

@@ -9,5 +9,8 @@
 //     pattern({elementId, fromMm, toMm, cells}) → a generator that returns the light along a screen:
 //              {elementId, fromMm, toMm, powers, layers, pathDifferenceMm, isCut}
 //
-//   With `powerOn`, the id of a screen, it reads only that one, and gives it no spot and no pattern.
+//   readPower(elements, elementId, scale) → a generator that pauses, then returns no more of one hit than
+//     {elementId, intensity, isCut, error}, far sooner. Spread light is off at random by that `error`,
+//     which is 2% of the intensity, or of `scale` if that is more.
 export { followLight } from "./followLight.js";
+export { readPower } from "./readPower.js";

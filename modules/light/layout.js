@@ -19,6 +19,7 @@ const SCREEN_DETAIL_MM = 0.25;
  * @property {Way} root
  * @property {boolean} isFlat  whether nothing in it can bring rays together
  * @property {?string} powerOn  the id of a screen, if nothing is wanted but the power on it
+ * @property {number} leastLanded  the part of all the light that is so far known to land on that one
  *
  * @typedef {object} Plate  A slit's. A grating has one opening, which holds all of its lines.
  * @property {Map<number, {from: number, to: number}>} openings
@@ -103,6 +104,7 @@ export function layOut(elements, quality, powerOn = null) {
     root: new Way(),
     isFlat: tracer.surfaces.every(({ isFlat }, i) => isFlat && !surfaces[i].bendsLight),
     powerOn,
+    leastLanded: 0,
     quality: withSlicesFor(surfaces, quality),
     budget: new Budget(quality.work, surfaces.length),
   };

@@ -8,7 +8,7 @@
  * @property {number} faintestEcho  the same limit between partial mirrors, where fields add up
  * @property {number} directReflections  the partial reflections at glass that direct light may have
  * @property {number} bounces
- * @property {boolean} [findsWaysOnly]  whether it does not matter how much light goes each way
+ * @property {number} ofReading  the part of the light that has landed which the reading can do without
  */
 
 const SOURCE = {
@@ -19,6 +19,7 @@ const SOURCE = {
   faintestEcho: 1e-10,
   directReflections: 1,
   bounces: 2000,
+  ofReading: 0,
 };
 
 const SLICE = {
@@ -51,7 +52,8 @@ export const FINAL = {
 export const POWER = {
   ...FINAL,
   slices: 16,
-  source: { ...SOURCE, intervals: 8 },
+  source: { ...SOURCE, intervals: 8, tolerance: 4e-5, ofReading: 1e-3 },
+  slice: { ...SLICE, ofReading: 1e-3 },
 };
 
 export const DRAFT = {

@@ -51,18 +51,21 @@ function* valueOf(formula, bench) {
 /** The id of the screen whose power is all that some formulas ask of the light, which then needs fewer rays. */
 function onlyPowerOn(formulas) {
   const [first, ...others] = formulas.flatMap(quantitiesIn).filter(needsLight);
-  const isPower = ([name, id]) => name === "intensity" && id === first[1];
+  const isPower = ([name, id, ofPart]) => name === "intensity" && id === first[1] && !ofPart;
   return first && [first, ...others].every(isPower) ? first[1] : null;
 }
 
-/** Yields as it works, and returns one `value`, which `isCut` if the limit on work may have spoilt it. */
+/**
+ * Yields as it works, and returns one `value`, which `isCut` if the limit on work may have spoilt it.
+ * The power of spread light also has a random `error`, which a `scale` in the options lets be larger.
+ */
 export function* readQuantityInSlices(quantity, elements, options) {
   const bench = { ...options, elements, powerOn: onlyPowerOn([quantity]) };
   const value = isMeasure(quantity)
     ? readMeasure(quantity, bench)
     : yield* measured(quantity, bench);
   const hit = bench.light?.hits.find(({ elementId }) => elementId === quantity[1]);
-  return { value: orNull(value), isCut: Boolean(hit?.isCut) };
+  return { value: orNull(value), isCut: Boolean(hit?.isCut), error: hit?.error ?? 0 };
 }
 
 /** Yields as it works, and returns a row of values for each list of whole elements in `layouts`. */

@@ -2,15 +2,17 @@
 import { sumOf } from "../basics/index.js";
 import { hitOn, profileInSlices, readPatternAt } from "../instruments/index.js";
 import { isWall } from "../kinds/index.js";
-import { followLight } from "../light/index.js";
+import { followLight, readPower } from "../light/index.js";
 
 const CELLS = 2001;
 /** Parts of the unshaded light under which a place lies in the shadow, and in the umbra. */
 export const SHADE = { shadow: 0.99, umbra: 0.01 };
 
 function* lightOn(bench) {
-  const { elements, isDraft, powerOn } = bench;
-  bench.light ??= yield* followLight(elements, { isDraft, powerOn });
+  const { elements, isDraft, powerOn, scale } = bench;
+  bench.light ??= powerOn
+    ? { hits: [yield* readPower(elements, powerOn, scale)] }
+    : yield* followLight(elements, { isDraft });
   return bench.light;
 }
 
@@ -24,8 +26,9 @@ export function ofHit(read) {
   function* reader(screen, options, bench) {
     const hit = hitOn(screen, yield* lightOn(bench));
     if (!hit) return null;
+    if (!options.source) return read(hit, options);
     const ofSource = hit.sources.find(({ sourceId }) => sourceId === options.source);
-    return read(options.source ? (ofSource ?? { intensity: 0 }) : hit, options);
+    return read(ofSource ?? { intensity: 0 }, options);
   }
   return Object.assign(reader, { fromHit: (hit) => read(hit, {}) });
 }

@@ -13,6 +13,8 @@ const STRETCH = { steps: 10, probes: 40 };
 const TURNS = { tooMany: 8, smooth: 1 };
 const EVEN_PLACES = [0, 0.25, 0.5, 0.75, 1];
 const NARROWING = 3;
+// Light of short coherence has all its fringes within one step. Probes close in on those by this ratio.
+const BURST = { ratio: 0.75, probes: 32, turnsInFringe: 3 };
 
 /** Parts from 0 to 1 that have no period, so that no fringe can keep in step with them. */
 const unevenPart = (i) => ((i + 1) ** 2 * Math.SQRT2) % 1;
@@ -64,9 +66,31 @@ function sharpestBendOf(points) {
   return bends.indexOf(max(...bends));
 }
 
-/** The range about `middle` in which that many steps draw each fringe smoothly, or null. */
-function* smoothRangeAround(middle, steps, look) {
-  for (let step = spreadOf(look.range) / steps; ;) {
+/** If a burst of fringes lies about `middle`, how far its nearest ones reach; and otherwise null. */
+function* burstAround(middle, step, around, { range, swing, readAt }) {
+  const reachOf = (i) => step * BURST.ratio ** (BURST.probes - 1 - i);
+  const probe = (offset) => readAt(clamp(middle + offset, ...range));
+  const readings = [yield* probe(0)];
+  const near = [readings[0], yield* probe(reachOf(2))];
+  if (around.includes(null) || near.every((it) => abs(it - clamp(it, ...around)) <= swing))
+    return null;
+  let reach = null;
+  for (let i = 0; i < BURST.probes; i++) {
+    readings.unshift(yield* probe(-reachOf(i)));
+    readings.push(yield* probe(reachOf(i)));
+    const turns = turnsIn(
+      readings.filter((reading) => reading !== null),
+      swing,
+    );
+    if (turns >= BURST.turnsInFringe) reach ??= reachOf(i);
+    if (turns >= TURNS.tooMany) return reach;
+  }
+  return null;
+}
+
+/** The range about `middle` in which that many steps, finer than `step`, draw each fringe smoothly; or null. */
+function* smoothRangeAround(middle, steps, step, look) {
+  for (;;) {
     step = roundToDigits(step / NARROWING, 1);
     const range = partOf(look.range, roundTo(middle, step), steps * step);
     if (!isRange(...range)) return null;
@@ -78,7 +102,7 @@ function* smoothRangeAround(middle, steps, look) {
  * Null if a plan's steps follow its reading. If not, the `[from, to]` that they can follow, in fringes
  * near the element's own value. `readAt(value)` is a generator of one more reading.
  */
-export function* rangeForFringes({ element, number, reading }, { points, isCut }, readAt) {
+export function* rangeForFringes({ element, number, reading }, { points, isCut, error }, readAt) {
   const leastSwing = LEAST_SWING[reading.quantity[0]];
   const readings = points.flatMap((point) => point[1] ?? []);
   const range = [points[0][0], points.at(-1)[0]];
@@ -86,6 +110,7 @@ export function* rangeForFringes({ element, number, reading }, { points, isCut }
     return null;
   const swing = max(
     leastSwing,
+    2 * error,
     SWING_PART.ofHeight * spreadOf(readings),
     (isCut ? SWING_PART.ofRoughReading : SWING_PART.ofReading) * max(...readings),
   );
@@ -99,7 +124,10 @@ export function* rangeForFringes({ element, number, reading }, { points, isCut }
     if (!(yield* straysNear(i, points, look))) continue;
     const middle = i === nearest ? own : points[i][0];
     if ((yield* turnsAround(middle, step, look)) >= TURNS.tooMany)
-      return yield* smoothRangeAround(middle, steps, look);
+      return yield* smoothRangeAround(middle, steps, step, look);
   }
-  return null;
+  const around = [-1, 1].map((side) => points[clamp(nearest + side, 0, steps)][1]);
+  if (around[0] > around[1]) around.reverse();
+  const reach = yield* burstAround(own, step, around, look);
+  return reach && (yield* smoothRangeAround(own, steps, reach, look));
 }

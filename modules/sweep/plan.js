@@ -1,15 +1,12 @@
-import { clamp, roundTo, roundToDigits } from "../basics/index.js";
+import { clamp, roundToDigits } from "../basics/index.js";
 import { field, isSource } from "../kinds/index.js";
 import { distanceParameterOf, numbersOf } from "../studio/index.js";
 import { isLength } from "../text/index.js";
-import { isInInterferometer } from "./arms.js";
 import { ofElement, readingsOf } from "./readings.js";
 
 export const SWEEP_STEPS = field.count("steps", 200, { min: 2, max: 2000 });
 
 const PLACE_REACH = 20;
-// A mirror passes a fringe in half a wavelength, so this shows a few of them.
-const FRINGE_REACH_MM = 0.001;
 const NARROWEST_RANGE = 1e-8;
 // Sliding one of these along its beam changes nothing, so a sweep starts with another number.
 const FIRST_VARIED = {
@@ -39,9 +36,6 @@ function suggestedRange({ span, unit, minMagnitude }, value) {
   return [0.5, 1.5].map((part) => roundToDigits(part * value, 2)).sort((a, b) => a - b);
 }
 
-const fringeRange = (mm) =>
-  [-1, 1].map((side) => roundTo(mm + side * FRINGE_REACH_MM, FRINGE_REACH_MM));
-
 /** Whether the steps between two values are far enough apart to be told from one another. */
 export const isRange = (from, to) =>
   Math.abs(to - from) > NARROWEST_RANGE * Math.max(1, Math.abs(from));
@@ -64,10 +58,9 @@ export function planSweep(elements, choices) {
     element.id === choices.elementId && numbers.find(({ id }) => id === choices.numberId);
   const number = chosen || likeliestNumber(element) || numbers[0];
   const { min, max, label } = number.field;
-  const value = number.get(element);
-  const passesFringes = ["x", "y"].includes(number.id) && isInInterferometer(element, elements);
-  const range = passesFringes ? fringeRange(value) : suggestedRange(number.field, value);
-  const suggested = range.map((end) => clamp(end, min, max));
+  const suggested = suggestedRange(number.field, number.get(element)).map((end) =>
+    clamp(end, min, max),
+  );
   const [from, to] = ["from", "to"].map((end, i) => (chosen ? choices[end] : null) ?? suggested[i]);
   return {
     element,

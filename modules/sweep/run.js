@@ -2,10 +2,7 @@ import { roundToDigits } from "../basics/index.js";
 import { readQuantityInSlices } from "../quantities/index.js";
 import { rangeForFringes } from "./fringes.js";
 
-const STRIDES = [20, 10, 5, 1];
-const OUTLINE_STRIDE = 40;
-/** A step that takes more slices of work than this, as a glow does, is read from a draft. */
-const MOST_SLICES = 6;
+const STRIDES = [40, 20, 10, 5, 1];
 
 const rounded = (value) => roundToDigits(value, 12);
 
@@ -17,47 +14,44 @@ function valuesOf({ number, from, to, steps }) {
   return number.field.integer ? [...new Set(values.map(Math.round))] : values;
 }
 
-function* stepAt(value, elements, plan, isDraft) {
+function* readAt(value, elements, plan, scale) {
   const [varied] = plan.number.set(plan.element, value).elements ?? [];
   const trial = elements.map((element) => (element === plan.element ? varied : element));
   const read =
     varied &&
-    (yield* readQuantityInSlices(plan.reading.quantity, trial, { ...plan.options, isDraft }));
+    (yield* readQuantityInSlices(plan.reading.quantity, trial, { ...plan.options, scale }));
   yield;
-  return { point: [value, read?.value ?? null], isCut: read?.isCut };
-}
-
-function* unlessSlow(slices) {
-  for (let count = 0; count <= MOST_SLICES; count++) {
-    const { done, value } = slices.next();
-    if (done) return value;
-    yield;
-  }
-  return null;
+  return read ?? { value: null };
 }
 
 /**
- * Goes over the range in drafts and then in ever finer passes, so that a slow sweep shows its
- * whole shape early: `onProgress` gets the `part` that is done, and the `outline` of points so far.
+ * Goes over the range in ever finer passes, so that a slow sweep shows its whole shape early. From
+ * the first pass on, `onProgress` gets the `part` that is done, and the `outline` of points so far.
  */
 function* curveOf(elements, plan, onProgress) {
   const values = valuesOf(plan);
-  const every = (stride) =>
-    [...values.keys()].filter((i) => i % stride === 0 || i === values.length - 1);
-  const steps = [];
-  const pointsSoFar = () => steps.filter(Boolean).map(({ point }) => point);
-  for (const i of every(OUTLINE_STRIDE)) steps[i] = yield* stepAt(values[i], elements, plan, true);
-  onProgress?.({ part: 0, outline: pointsSoFar() });
-
+  const [outline, ...finer] = STRIDES.map((stride) =>
+    [...values.keys()].filter((i) => i % stride === 0 || i === values.length - 1),
+  );
+  // A glow is read as closely as the curve's height needs, which the middle is likeliest to show.
+  outline.sort((a, b) => Math.abs(2 * a - values.length) - Math.abs(2 * b - values.length));
+  const points = [];
+  const curve = { isCut: false, error: 0, highest: 0 };
   let done = 0;
-  let isSlow = false;
-  for (const i of new Set(STRIDES.flatMap(every))) {
-    const final = !isSlow && (yield* unlessSlow(stepAt(values[i], elements, plan, false)));
-    isSlow = !final;
-    steps[i] = final || steps[i] || (yield* stepAt(values[i], elements, plan, true));
-    onProgress?.({ part: ++done / values.length, outline: pointsSoFar() });
+  for (const i of new Set([outline, ...finer].flat())) {
+    const {
+      value,
+      isCut = false,
+      error = 0,
+    } = yield* readAt(values[i], elements, plan, curve.highest);
+    points[i] = [values[i], value];
+    curve.isCut ||= isCut;
+    curve.error = Math.max(curve.error, error);
+    curve.highest = Math.max(curve.highest, value);
+    if (++done >= outline.length)
+      onProgress?.({ part: done / values.length, outline: points.filter(Boolean) });
   }
-  return { points: pointsSoFar(), isCut: isSlow || steps.some(({ isCut }) => isCut) };
+  return { ...curve, points };
 }
 
 /**
@@ -69,9 +63,9 @@ function* curveOf(elements, plan, onProgress) {
 export function* sweep(elements, plan, onProgress) {
   const curve = yield* curveOf(elements, plan, onProgress);
   const range = yield* rangeForFringes(plan, curve, function* (value) {
-    return (yield* stepAt(value, elements, plan, curve.isCut)).point[1];
+    return (yield* readAt(value, elements, plan, curve.highest)).value;
   });
-  if (!range) return { ...curve, isNarrowed: false };
+  if (!range) return { points: curve.points, isCut: curve.isCut, isNarrowed: false };
   const [from, to] = range;
   return { ...(yield* sweep(elements, { ...plan, from, to }, onProgress)), isNarrowed: true };
 }

@@ -1,4 +1,5 @@
 import { Scene } from "../scene/Scene.js";
+import { BandRun } from "./BandRun.js";
 import { growTree } from "./growTree.js";
 import { TreeRun } from "./TreeRun.js";
 
@@ -37,6 +38,7 @@ function describeSurface(surface) {
  *   first(start, hasPhase)  a Start's first segment, in a list; two in a crystal
  *   next(segment, cutOff)   those that leave its end, the brightest first
  *   nextBy(segment, branch, cutOff)  only the one that leaves a face by a branch, or null
+ *   bands({element, corners})  a BandRun, which tells how much spread light lands
  *   launch(start, {cutOff, bounces, mostSegments, hasPhase, stopsAt}) → {segments, power}
  *   indexOn(segment, {x, y}) the refractive index at a point of a curved segment
  */
@@ -49,6 +51,7 @@ export function createTracer(elements, { hasRoutes = true } = {}) {
     first: (start, hasPhase = true) => run.first(start, hasPhase, DARK),
     next: (segment, cutOff = DARK) => run.next(segment, cutOff),
     nextBy: (segment, branch, cutOff = DARK) => run.nextBy(segment, branch, cutOff),
+    bands: (options) => new BandRun(scene, options),
     launch: (start, options) => growTree(run, start, options),
     indexOn: ({ medium, wavelengthNm }, point) =>
       scene.mediumOf(medium).indexAtPoint(point, wavelengthNm),

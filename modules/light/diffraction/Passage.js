@@ -28,6 +28,7 @@ export const fanFineness = (slice, faintest) => ({
   // A fan's beams hold only a part of its angles, so they are fainter than their rays.
   faintest: faintest / 20,
   mostStandIns: 0,
+  ofReading: 0,
 });
 
 const wholeViewOf = (piece, wave) => viewOf(piece, piece.fans[0], wave, piece.fans.slice(1));
@@ -47,14 +48,13 @@ function cutsAcross({ layout, spans }, wave) {
     const v = a.place + ((b.place - a.place) * (t - a.t)) / (b.t - a.t);
     if ([wave.from, wave.to, ...cuts].every((cut) => Math.abs(cut - v) > narrowestMm)) cuts.push(v);
   };
-  for (let ways = [wave.way]; ways.length > 0;) {
-    ways = ways
-      .flatMap((way) => Array.from(way.onward?.values() ?? []))
-      .filter((way) => spans.has(way) && !way.isGhost && way.surface >= 0);
-    for (const way of ways) {
-      if (!layout.surfaces[way.surface].isScreen) spans.get(way).flat().forEach(addCut);
-    }
-  }
+  // The spans are in the order in which the light took their ways, so each comes after its `before`.
+  const direct = new Set([wave.way]);
+  spans.forEach((stretches, way) => {
+    if (!direct.has(way.before) || way.isGhost) return;
+    direct.add(way);
+    if (!layout.surfaces[way.surface].isScreen) stretches.flat().forEach(addCut);
+  });
   return cuts.sort((a, b) => a - b);
 }
 

@@ -1,6 +1,6 @@
 import { clamp, groupBy } from "../../basics/index.js";
 import { Family } from "../tubes/Family.js";
-import { followFamily } from "../tubes/followFamily.js";
+import { followFamily, spansOf } from "../tubes/followFamily.js";
 import { heightAxisOf } from "../tubes/legs.js";
 import { isOneRay } from "../tubes/samples.js";
 import { raysOf, wavesOf } from "../waves/phase.js";
@@ -17,14 +17,15 @@ const SHARED_WITHIN = { place: 0.004, lobes: 2 };
 /** How far to each side a fan reaches, in sin θ. */
 export const reachOf = (lobe) => max(REACH.lobes * lobe, REACH.angle);
 
-/** The rays that leave a plate at height v, where `segment` ended on it. A ray's t is its angle. */
-export function fanFamily(layout, segment, v, { s1 = 0, s2 = 0, s3 = 0, pathAt } = {}) {
+const UNPOLARIZED = { s1: 0, s2: 0, s3: 0 };
+
+/** The Start of a ray that leaves a plate at height v, where `segment` ended on it. */
+export function startInOpening(segment, v, angle, { s1, s2, s3 } = UNPOLARIZED) {
   const { x2, y2, nx, ny, wavelengthNm } = segment;
   const [alongX, alongY] = heightAxisOf(segment);
-  const [x, y] = [x2 + (v - segment.v) * alongX, y2 + (v - segment.v) * alongY];
-  const startAt = (angle) => ({
-    x,
-    y,
+  return {
+    x: x2 + (v - segment.v) * alongX,
+    y: y2 + (v - segment.v) * alongY,
     dx: Math.cos(angle) * nx + sin(angle) * alongX,
     dy: Math.cos(angle) * ny + sin(angle) * alongY,
     wavelengthNm,
@@ -32,9 +33,14 @@ export function fanFamily(layout, segment, v, { s1 = 0, s2 = 0, s3 = 0, pathAt }
     s1,
     s2,
     s3,
-  });
+  };
+}
+
+/** All such rays from one height. A ray's t is its angle. */
+export function fanFamily(layout, segment, v, light = UNPOLARIZED) {
   const { root } = layout.surfaces[segment.surface].plate;
-  return Family.ofStarts(layout, startAt, { root, pathAt });
+  const startAt = (angle) => startInOpening(segment, v, angle, light);
+  return Family.ofStarts(layout, startAt, { root, pathAt: light.pathAt });
 }
 
 export const angleOfSine = (sine) => clamp(asin(clamp(sine, -1, 1)), -GRAZING, GRAZING);
@@ -62,7 +68,7 @@ class Fan {
     this.colour = { ...colour, jones: null };
     this.index = segment.index;
     this.x = x;
-    this.spans = tubes.spans;
+    this.spans = spansOf(tubes);
     this.isCut = tubes.power.cut > 0;
     this.strips = groupBy([...tubes.landings, ...tubes.inOpenings], ({ way }) => way);
     this.waves = new Map();

@@ -1,6 +1,7 @@
 // Replaces or corrects the arrivals behind each opening that has a lit edge, in the light's order.
 import { groupBy, nearest } from "../../basics/index.js";
 import { Arrival } from "../screens/Arrival.js";
+import { spansOf } from "../tubes/followFamily.js";
 import { FAINTEST, lightsEdge, NARROW_MM, Passage } from "./Passage.js";
 
 export { NARROW_MM };
@@ -17,11 +18,11 @@ const cutsPattern = ({ lobes, lobesToEnd }) =>
   lobes < LOBES.few || (lobesToEnd < LOBES.near && lobes < LOBES.most);
 
 class Diffraction {
-  constructor(layout, { inOpenings, spans }, landed, colour) {
+  constructor(layout, tubes, landed, colour) {
     this.layout = layout;
     this.colour = colour;
-    this.spans = spans;
-    const inSlits = inOpenings.map((strip) => new Arrival(layout, strip, colour));
+    this.spans = spansOf(tubes);
+    const inSlits = tubes.inOpenings.map((strip) => new Arrival(layout, strip, colour));
     this.arrivals = groupBy([...landed, ...inSlits], ({ way }) => way);
     this.asRays = new Map(this.arrivals);
     this.waiting = new Set(inSlits.map(({ way }) => way));

@@ -1,51 +1,76 @@
 // Diffraction only moves light about. Where nothing cuts into what an opening's edges spread, it
 // changes the pattern on a screen and not the reading, so it can wait until a pattern is asked for.
-import { memoized } from "../../basics/index.js";
-import { followFamily } from "../tubes/followFamily.js";
-import { sineOn } from "../tubes/legs.js";
-import { FAINTEST, fanFineness, lightsEdge, NARROW_MM } from "./Passage.js";
-import { angleOfSine, fanFamily, reachOf } from "./Piece.js";
+import { ENDED } from "../../engine/index.js";
+import { cornerBetween } from "../tubes/corners.js";
+import { firstLegs, legOn, legsAfter, sineOn } from "../tubes/legs.js";
+import { endPowerOf } from "../tubes/samples.js";
+import { lightsEdge, NARROW_MM } from "./Passage.js";
+import { angleOfSine, reachOf, startInOpening } from "./Piece.js";
 
-const MOST_STRIPS = 4;
+const { min, PI } = Math;
 
-const finenessFor = memoized((slice) => ({
-  ...fanFineness(slice, FAINTEST.wide),
-  findsWaysOnly: true,
-}));
+// The part of a reading that one edge may move unnoticed.
+const NEGLIGIBLE = 5e-4;
+const FAINTEST_BRANCH = 1e-3;
+const MOST_STEPS = 1000;
 
-/** Whether all of the wavelet from the end of a segment goes the same ways. */
-function* staysWhole(layout, segment, widthMm, { wavelengthMm, coherenceMm }) {
-  const { index, v } = segment;
-  const reach = reachOf(wavelengthMm / widthMm / index);
-  const angles = (layout.isFlat ? [-reach, reach] : [-reach, 0, reach]).map((aside) =>
-    angleOfSine(sineOn(segment) / index + aside),
-  );
-  const places = angles.map((t, i) => ({ t, share: i / (angles.length - 1), isPinned: true }));
-  const fineness = finenessFor(layout.quality.slice);
-  const fan = yield* followFamily(
-    layout,
-    fanFamily(layout, segment, v),
-    places,
-    fineness,
-    coherenceMm,
-  );
-  const isWhole = ([[from, to]]) => from === angles[0] && to === angles.at(-1);
-  return fan.power.cut === 0 && Array.from(fan.spans.values()).every(isWhole);
+/** The least power that a family's rays bring to any screen that is read. */
+function leastReadingOf({ surfaces }, { landings }) {
+  let least = Infinity;
+  for (let surface = 0; surface < surfaces.length; surface++) {
+    if (!surfaces[surface].isScreen || !surfaces[surface].isRead) continue;
+    let power = 0;
+    for (const strip of landings) if (strip.way.surface === surface) power += endPowerOf(strip);
+    least = min(least, power);
+  }
+  return least;
 }
 
-/** Whether a family passes openings, and gives each screen the same power with their diffraction as without. */
-export function* keepsTotals(layout, { inOpenings }, colour) {
-  if (inOpenings.length === 0 || inOpenings.length > MOST_STRIPS) return false;
-  for (const { way, samples } of inOpenings) {
-    const opening = layout.surfaces[way.surface].plate.openings.get(way.opening);
-    const ends = [samples[0], samples.at(-1)].map(({ leg }) => leg.segment);
-    if (ends[0].v > ends[1].v) ends.reverse();
-    const lit = { from: ends[0].v, to: ends[1].v };
-    if (opening === undefined || lit.to - lit.from <= NARROW_MM) return false;
-    for (const side of [0, 1]) {
-      if (!lightsEdge(lit, opening, 2 * side - 1)) continue;
-      if (!(yield* staysWhole(layout, ends[side], lit.to - lit.from, colour))) return false;
+/** Whether all the rays that leave the end of a segment, within `reach` of its sine, go the same ways. */
+function staysWhole(layout, segment, reach, faintest) {
+  const legsAt = (aside) => {
+    const angle = angleOfSine(sineOn(segment) / segment.index + aside);
+    return firstLegs(layout, startInOpening(segment, segment.v, angle), false);
+  };
+  const lows = [legsAt(-reach)];
+  const highs = [legsAt(reach)];
+  for (let step = 0; step < lows.length; step++) {
+    if (step === MOST_STEPS || lows[step].length !== highs[step].length) return false;
+    for (const low of lows[step]) {
+      const high = legOn(highs[step], low.branch);
+      if (high === null) return false;
+      const [a, b] = [low.segment, high.segment];
+      if (a.intensity + b.intensity < 2 * faintest) continue;
+      if (low.ending !== high.ending || cornerBetween(layout, layout.corners, a, b)) return false;
+      if (a.ended !== ENDED.FACE && a.ended !== ENDED.SHEET) continue;
+      lows.push(legsAfter(layout, low));
+      highs.push(legsAfter(layout, high));
     }
   }
   return true;
+}
+
+/** Whether a family passes openings, and gives each screen the same power with their diffraction as without. */
+export function keepsTotals(layout, tubes, { wavelengthMm }) {
+  if (tubes.inOpenings.length === 0) return false;
+  const unnoticed = NEGLIGIBLE * leastReadingOf(layout, tubes);
+  return tubes.inOpenings.every((strip) => {
+    const { way, samples } = strip;
+    const opening = layout.surfaces[way.surface].plate.openings.get(way.opening);
+    if (opening === undefined || opening.to - opening.from <= NARROW_MM) return false;
+    const power = endPowerOf(strip);
+    if (power < unnoticed || strip.isStandIn) return true;
+    const first = samples[0].leg.segment;
+    const last = samples[samples.length - 1].leg.segment;
+    const [low, high] = first.v < last.v ? [first, last] : [last, first];
+    const lit = { from: low.v, to: high.v };
+    const lobe = wavelengthMm / (high.v - low.v) / low.index;
+    // One edge sends 1/(4π²m) of the light further than m lobes.
+    const reach = min(reachOf(lobe), (lobe * power) / (4 * PI * PI * unnoticed));
+    const faintest = unnoticed / power || FAINTEST_BRANCH;
+    return (
+      (!lightsEdge(lit, opening, -1) || staysWhole(layout, low, reach, faintest)) &&
+      (!lightsEdge(lit, opening, 1) || staysWhole(layout, high, reach, faintest))
+    );
+  });
 }

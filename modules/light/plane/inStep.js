@@ -1,7 +1,7 @@
 // Beams that share both their edges add in field, as they do in the outputs of an interferometer.
 import { groupBy, sumOf } from "../../basics/index.js";
 import { jonesProduct, visibilityAt } from "../../engine/index.js";
-import { atStart, powerOf } from "../tubes/samples.js";
+import { startPowerOf } from "../tubes/samples.js";
 
 // Two rays lie together when this blend of their ends is equal to a ten-thousandth of a millimetre.
 const placeOf = ({ x1, y1, x2, y2 }) =>
@@ -33,9 +33,9 @@ function merged(together, colour) {
   });
   const apart = sumOf(fields, (field) => overlapOf(field, field, colour));
   const inField = sumOf(fields, (a) => sumOf(fields, (b) => overlapOf(a, b, colour)));
-  const power = sumOf(together, (strip) => powerOf(strip, atStart)) * (inField / apart || 0);
+  const power = sumOf(together, (strip) => startPowerOf(strip)) * (inField / apart || 0);
   const [first] = together;
-  return { ...first, gain: (first.gain * Math.max(0, power)) / powerOf(first, atStart) || 0 };
+  return { ...first, gain: (first.gain * Math.max(0, power)) / startPowerOf(first) || 0 };
 }
 
 /** The strips of one family, with those that coincide made into one. */

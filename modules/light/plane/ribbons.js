@@ -1,8 +1,8 @@
 // A strip as plain geometry, with as many rays as a picture of it needs.
 import { between, clamp, distance, remainder } from "../../basics/index.js";
 import { ENDED } from "../../engine/index.js";
-import { halved } from "../tubes/divide.js";
-import { atStart, bulgesOf, isOneRay, powerOf, tubePower } from "../tubes/samples.js";
+import { halved } from "../tubes/spacing.js";
+import { atStart, bulgesOf, isOneRay, startPowerOf, tubePower } from "../tubes/samples.js";
 import { raysOf } from "../waves/phase.js";
 import { fociOf, shiftsOf } from "./shifts.js";
 
@@ -178,7 +178,7 @@ export function ribbonsOf(layout, given, weight, fineness, beside) {
     : segments.map(({ pathMm }) => pathMm);
   const [first] = segments;
   const powers = first.isLoneRay
-    ? LONE.powers.map((part) => part * weight * powerOf(strip, atStart))
+    ? LONE.powers.map((part) => part * weight * startPowerOf(strip))
     : samples.slice(1).map((b, i) => weight * gain * tubePower(samples[i], b, atStart));
   const lossPerMm = lossOf(segments);
   const stretches = stretchesOf(layout, segments, endPaths);

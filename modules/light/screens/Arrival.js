@@ -1,4 +1,4 @@
-import { atEnd, powerOf, shareOf } from "../tubes/samples.js";
+import { endPowerOf, shareOf } from "../tubes/samples.js";
 import { raysOf, wavesOf } from "../waves/phase.js";
 import { fieldOf } from "../waves/TubeWave.js";
 import { sheetsOf } from "./Sheet.js";
@@ -22,7 +22,7 @@ export class Arrival {
       this.from = Math.min(this.from, leg.segment.v);
       this.to = Math.max(this.to, leg.segment.v);
     }
-    this.power = powerOf(strip, atEnd);
+    this.power = endPowerOf(strip);
     /** The mean of its rays', of 1 at the source. */
     this.intensity = this.power / strip.gain / shareOf(strip);
     /** The part of it that diffraction has not thrown past the optics on its way. */

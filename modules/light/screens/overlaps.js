@@ -1,5 +1,5 @@
 // Which of the arrivals on one screen interfere, and what they add up to.
-import { groupBy, spreadOf, sumOf } from "../../basics/index.js";
+import { clamp, groupBy, spreadOf, sumOf } from "../../basics/index.js";
 import { sineOn } from "../tubes/legs.js";
 import { atEnd, isOneRay, powerOf } from "../tubes/samples.js";
 import { interfere } from "../waves/interfere.js";
@@ -21,6 +21,9 @@ const { max, min } = Math;
 // A beam is at a focus when it has narrowed this much, and has fewer lobes than this across it.
 const FOCUS = { narrowing: 0.2, lobes: 16 };
 const PARALLEL_WITHIN = 1e-7;
+// So many change it by under 0.1%.
+const MANY_FRINGES = 300;
+const STRETCHES = 6;
 const MOST_PLAIN_CELLS = 2000;
 
 function rangeOf({ samples }, valueOf) {
@@ -61,15 +64,44 @@ function reachOf(arrival) {
   return { arrival, from: from - reachMm, to: to + reachMm, groupMm, isAtFocus: spotMm > 0 };
 }
 
+/** The least and the greatest sine of those of a strip's rays that land between two places. */
+function sinesBetween({ samples }, from, to) {
+  const sines = [];
+  for (let i = 1; i < samples.length; i++) {
+    const [a, b] = [samples[i - 1].leg.segment, samples[i].leg.segment];
+    if (max(a.v, b.v) < from || min(a.v, b.v) > to) continue;
+    for (const end of [a, b]) {
+      const part = (clamp(end.v, from, to) - end.v) / (b.v - a.v) || 0;
+      sines.push(sineOn(end) + part * (sineOn(b) - sineOn(a)));
+    }
+  }
+  return [min(...sines), max(...sines)];
+}
+
+/** Whether two beams cross so steeply that their fringes are too many to change the power on a screen. */
+function crossSteeply({ arrival: a, isAtFocus }, { arrival: b, isAtFocus: isOtherAtFocus }) {
+  const [from, to] = [max(a.from, b.from), min(a.to, b.to)];
+  if (a.isDiffracted || b.isDiffracted || isAtFocus || isOtherAtFocus || !(to > from)) return false;
+  const least =
+    (MANY_FRINGES * a.colour.wavelengthMm) / Math.sqrt((a.to - a.from) * (b.to - b.from));
+  const placeAt = (i) => from + ((to - from) * i) / STRETCHES;
+  for (let i = 0; i < STRETCHES; i++) {
+    const [own, other] = [a, b].map(({ strip }) => sinesBetween(strip, placeAt(i), placeAt(i + 1)));
+    if (max(own[0] - other[1], other[0] - own[1]) < least) return false;
+  }
+  return true;
+}
+
 /** Sets of reaches, each of which overlaps and is coherent with another of its set. */
-function clustersOf(reaches, { coherenceMm }) {
+function clustersOf(reaches, { coherenceMm }, isPlaced) {
   const withinMm = COHERENT_WITHIN * coherenceMm;
   const meet = (a, b) =>
     a !== b &&
     max(a.from, b.from) < min(a.to, b.to) &&
     max(a.groupMm[0], b.groupMm[0]) < min(a.groupMm[1], b.groupMm[1]) + withinMm &&
     (a.arrival.way !== b.arrival.way || b.arrival.isDiffracted) &&
-    a.arrival.way.interferesWith(b.arrival.way);
+    a.arrival.way.interferesWith(b.arrival.way) &&
+    (isPlaced || !crossSteeply(a, b));
   const clusters = [];
   let end = -Infinity;
   reaches
@@ -210,7 +242,7 @@ export function* expose(layout, arrivals, colour, isCoherent) {
     .map(reachOf)
     .filter((reach) => reach !== null);
   for (const kin of groupBy(reaches, kinOf).values()) {
-    for (const cluster of clustersOf(kin, colour)) {
+    for (const cluster of clustersOf(kin, colour, exposer.isPlaced)) {
       for (const arrival of yield* exposer.addCluster(cluster)) plain.delete(arrival);
     }
   }

@@ -26,7 +26,7 @@ const NO_SPOT = { centroidMm: null, spotMm: null, spanMm: null };
 const stokesOf = (patches, i) =>
   sumOf(patches, ({ weight, exposure }) => weight * exposure.stokes[i]);
 
-function intensityOf(patches) {
+export function intensityOf(patches) {
   const intensity = stokesOf(patches, 0);
   const asRays = sumOf(
     patches,
@@ -85,14 +85,13 @@ function* spotOn(patches, lengthMm, budget) {
   return spotOf(Array.from(powers, partOf).filter(({ power }) => power > 0));
 }
 
-/** All the figures of a screen or detector, from the patches on it; its spot only if it `isPlaced`. */
-export function* readingOf(patches, lengthMm, budget, isPlaced) {
+/** All the figures of a screen or detector, from the patches on it. */
+export function* readingOf(patches, lengthMm, budget) {
   const intensity = intensityOf(patches);
-  const spot = isPlaced ? yield* spotOn(patches, lengthMm, budget) : NO_SPOT;
+  const spot = yield* spotOn(patches, lengthMm, budget);
   const sources = [];
   for (const [sourceId, own] of groupBy(patches, (patch) => patch.sourceId)) {
-    const ownSpot =
-      own.length === patches.length || !isPlaced ? spot : yield* spotOn(own, lengthMm, budget);
+    const ownSpot = own.length === patches.length ? spot : yield* spotOn(own, lengthMm, budget);
     sources.push({ sourceId, intensity: intensityOf(own), ...ownSpot });
   }
   const spectrum = Array.from(

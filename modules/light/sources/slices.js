@@ -1,8 +1,8 @@
 // Light from many points in many directions, as slices that are each one family.
 import { clamp, nearest, sumOf } from "../../basics/index.js";
 import { evenPlaces, Family } from "../tubes/Family.js";
-import { followFamily } from "../tubes/followFamily.js";
-import { atEnd, powerOf } from "../tubes/samples.js";
+import { followFamily, spansOf } from "../tubes/followFamily.js";
+import { endPowerOf } from "../tubes/samples.js";
 
 /**
  * Its power is even in the slice's place `a` and in the ray's place `t`, each from 0 to 1.
@@ -57,7 +57,7 @@ function readingsOf({ landings, inOpenings }) {
   for (const strip of [...landings, ...inOpenings]) {
     const { surface, faces } = strip.way;
     if (strip.isStandIn || faces.length > 0) continue;
-    readings.set(surface, (readings.get(surface) ?? 0) + powerOf(strip, atEnd));
+    readings.set(surface, (readings.get(surface) ?? 0) + endPowerOf(strip));
   }
   return readings;
 }
@@ -75,10 +75,10 @@ function* sliceAt(layout, light, a, part) {
  * show which: these are the places at which such rays land for a short stretch only.
  */
 function* hiddenPlaces(layout, light, slices) {
-  const { spans } = slices[slices.length >> 1].tubes;
+  const spans = spansOf(slices[slices.length >> 1].tubes);
   const turns = [];
   const lensesFirst = Array.from(spans.keys())
-    .filter(({ faces, surface }) => faces.length === 0 && surface >= 0)
+    .filter(({ faces }) => faces.length === 0)
     .sort(
       (a, b) => Number(isImaging(layout, b)) - Number(isImaging(layout, a)) || a.depth - b.depth,
     );

@@ -54,14 +54,20 @@ class Origin {
     return [a.x + part * (b.x - a.x), a.y + part * (b.y - a.y)];
   }
 
-  startsAt(across, along) {
+  /** What one of its rays gives off. */
+  lightAt(across) {
     const { layout, strip, cause } = this;
+    if (isOneRay(strip)) return lightOf(strip.samples[0].leg, cause);
     const { ends, part } = this.tubeAt(across);
     const leg = legAt(layout, strip, ends[0].t + part * (ends[1].t - ends[0].t));
     if (leg !== null && leg.surface >= 0 && cause === BEGAN.DIFFUSED) legsAfter(layout, leg);
-    const light = [leg, ...ends.map((end) => end.leg)]
+    return [leg, ...ends.map((end) => end.leg)]
       .map((each) => each && lightOf(each, cause))
       .find(Boolean);
+  }
+
+  startsAt(across, along) {
+    const light = this.lightAt(across);
     return (turn) => light.start(along, turn);
   }
 

@@ -1,4 +1,5 @@
 import { firstLegs } from "./legs.js";
+import { sampleOf } from "./samples.js";
 
 const NONE = () => 0;
 
@@ -32,5 +33,8 @@ export class Family {
 }
 
 /** Even places from 0 to 1, for a family whose power is even in t. */
-export const evenPlaces = (intervals) =>
-  Array.from({ length: intervals + 1 }, (_, i) => ({ t: i / intervals, share: i / intervals }));
+export function evenPlaces(intervals) {
+  const places = [];
+  for (let i = 0; i <= intervals; i++) places.push(sampleOf(i / intervals, i / intervals, null));
+  return places;
+}

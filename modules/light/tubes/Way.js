@@ -1,5 +1,5 @@
 const NO_FACES = Object.freeze([]);
-const BRANCHES = 2 ** 18;
+const SCRAMBLE = 0x9e3779b1 | 0;
 
 /** Light that more faces than this have partly reflected has no steady phase. */
 const MOST_ECHOING_FACES = 2;
@@ -23,7 +23,10 @@ export class Way {
     /** The orders in which it has left gratings. */
     this.orders = before?.orders ?? "";
     if (this.order !== 0) this.orders += ` ${this.order}`;
+    // The ways that follow it form a search tree, since a Map for each would cost more than its rays.
     this.onward = null;
+    this.left = null;
+    this.right = null;
   }
 
   facesAfter(isGhost) {
@@ -33,10 +36,11 @@ export class Way {
   }
 
   next(step) {
-    const key = step.ending * BRANCHES + step.branch;
-    this.onward ??= new Map();
-    let way = this.onward.get(key);
-    if (way === undefined) this.onward.set(key, (way = new Way(this, step)));
+    const { ending, branch } = step;
+    let way = (this.onward ??= new Way(this, step));
+    let turns = Math.imul(Math.imul(ending, SCRAMBLE) + branch, SCRAMBLE);
+    for (; way.ending !== ending || way.branch !== branch; turns <<= 1)
+      way = turns < 0 ? (way.left ??= new Way(this, step)) : (way.right ??= new Way(this, step));
     return way;
   }
 

@@ -1,5 +1,5 @@
 // Anything that lies between two neighbouring rays has a corner there, at which a ray can be aimed.
-import { bulgesOf, sampleBetween } from "./samples.js";
+import { bulgeOf, sampleBetween } from "./samples.js";
 
 const { abs, max, min } = Math;
 
@@ -7,6 +7,7 @@ const { abs, max, min } = Math;
 const ON_CORNER_MM = 2e-8;
 const NARROWEST_GAP_MM = 3 * ON_CORNER_MM;
 const MOST_TRIES = 8;
+const FEW_CHECKS = 32;
 const CHECKS_PER_SEGMENT = 100;
 
 /** How far to the left of a segment's line a corner lies. */
@@ -47,6 +48,7 @@ function mayBeAmong(samples, corner) {
 
 /** The corners that some ray of a beam may touch. */
 export function cornersNear({ corners, budget }, samples) {
+  if (corners.length * (samples.length - 1) <= FEW_CHECKS) return corners;
   const { left, right, bottom, top } = boxAround(samples);
   const near = [];
   let checks = corners.length;
@@ -82,7 +84,10 @@ export function cornerBetween({ budget }, corners, a, b) {
     const corner = corners[i];
     const fromA = asideOf(a, corner);
     const fromB = asideOf(b, corner);
-    if (min(fromA, fromB) > ON_CORNER_MM || max(fromA, fromB) < -ON_CORNER_MM) continue;
+    if (
+      fromA > ON_CORNER_MM ? fromB > ON_CORNER_MM : fromA < -ON_CORNER_MM && fromB < -ON_CORNER_MM
+    )
+      continue;
     if (abs(fromA - fromB) < 4 * NARROWEST_GAP_MM) continue;
     if (!isAlongTube(a, b, corner, fromA / (fromA - fromB))) continue;
     if (nearest === null || beyondOf(a, corner) < beyondOf(a, nearest)) nearest = corner;
@@ -99,7 +104,8 @@ export function aimAt(layout, beam, corner, a, b, gap) {
   const fromB = asideOf(b.leg.segment, corner);
   const gapMm = max(NARROWEST_GAP_MM, gap * min(corner.sizeMm, abs(fromA - fromB)));
   const side = fromA > fromB ? 1 : -1;
-  let [low, high] = [a.t, b.t];
+  let low = a.t;
+  let high = b.t;
   let near = a;
   let miss = side * fromA - gapMm;
   let slope = (side * (fromB - fromA)) / (b.t - a.t);
@@ -107,7 +113,7 @@ export function aimAt(layout, beam, corner, a, b, gap) {
     const guess = near.t - miss / slope;
     const t = guess > low && guess < high && tries < MOST_TRIES ? guess : (low + high) / 2;
     const probe = sampleBetween(layout, beam, a, b, t);
-    if (probe.leg === null || tries === MOST_TRIES) return [probe, probe];
+    if (probe.leg === null || tries === MOST_TRIES) return { near: probe, past: probe };
     const nextMiss = side * asideOf(probe.leg.segment, corner) - gapMm;
     slope = (nextMiss - miss) / (t - near.t);
     if (nextMiss > 0) low = t;
@@ -116,21 +122,29 @@ export function aimAt(layout, beam, corner, a, b, gap) {
     miss = nextMiss;
   }
   const past = near.t + (miss + 2 * gapMm) / abs(slope);
-  return [near, past < b.t ? sampleBetween(layout, beam, a, b, past) : b];
+  return { near, past: past < b.t ? sampleBetween(layout, beam, a, b, past) : b };
 }
 
-/** The tubes in which rays may swing past a corner and back, as they do at a rainbow's edge. */
-export function tubesFoldingAt(corners, samples) {
-  const tubes = new Set();
-  for (const corner of corners) {
-    const asides = samples.map(({ leg }) => (leg === null ? NaN : asideOf(leg.segment, corner)));
-    bulgesOf(samples, asides).forEach((bulge, i) => {
-      const [fromA, fromB] = [asides[i], asides[i + 1]];
-      const mayFold = fromA * fromB > 0 && abs(fromB - fromA) < 6 * bulge;
-      if (!mayFold || bulge < NARROWEST_GAP_MM || min(abs(fromA), abs(fromB)) > 2 * bulge) return;
-      if (isAlongTube(samples[i].leg.segment, samples[i + 1].leg.segment, corner, 0.5))
-        tubes.add(i);
-    });
+/**
+ * Whether the rays of the tube before sample i may swing past a corner and back, as they do at a
+ * rainbow's edge.
+ */
+export function mayFoldPast(corners, samples, i) {
+  if (samples[i - 1].leg === null || samples[i].leg === null) return false;
+  const a = samples[i - 1].leg.segment;
+  const b = samples[i].leg.segment;
+  const earlier = i > 1 ? samples[i - 2].leg : null;
+  const later = i + 1 < samples.length ? samples[i + 1].leg : null;
+  for (let k = 0; k < corners.length; k++) {
+    const corner = corners[k];
+    const fromA = asideOf(a, corner);
+    const fromB = asideOf(b, corner);
+    if (fromA * fromB <= 0) continue;
+    const before = earlier === null ? NaN : asideOf(earlier.segment, corner);
+    const after = later === null ? NaN : asideOf(later.segment, corner);
+    const bulge = bulgeOf(samples, i, before, fromA, fromB, after);
+    const isNear = abs(fromB - fromA) < 6 * bulge && min(abs(fromA), abs(fromB)) <= 2 * bulge;
+    if (isNear && bulge >= NARROWEST_GAP_MM && isAlongTube(a, b, corner, 0.5)) return true;
   }
-  return tubes;
+  return false;
 }

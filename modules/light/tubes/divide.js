@@ -1,90 +1,110 @@
 // Cuts a beam into strips, by tracing more rays wherever its neighbours part.
-import { clamp } from "../../basics/index.js";
 import { ENDED } from "../../engine/index.js";
-import { aimAt, cornerBetween, cornersNear, tubesFoldingAt } from "./corners.js";
+import { aimAt, cornerBetween, cornersNear, mayFoldPast } from "./corners.js";
 import {
-  atEnd,
   atStart,
   beamLike,
-  bulgesOf,
   endingOf,
   isDirect,
   isOneRay,
-  powerOf,
   sampleBetween,
   sampleOf,
   shareOf,
-  tubePower,
+  startPowerOf,
 } from "./samples.js";
+import { halved, MOST_ROUNDS, NARROWEST_TUBE } from "./spacing.js";
 
 const { abs, max, min, sqrt } = Math;
 
-const NARROWEST_TUBE = 1e-13;
-const ROUNDING_MM = 1e-7;
+const NO_CORNERS = [];
 const WIDEST_GAP = 1e-3;
-const MOST_ROUNDS = 10;
 // A direct strip is judged as if it had at least this part of its family.
 const LEAST_DIRECT_SHARE = 0.05;
-// How far off centre the middle ray of a tube may land, as a part of the tube's width.
-const FLAT_WITHIN = 0.01;
-// Splitting a tube leaves a fourth of its error, and cubic curves through its ends far less.
-const FLATNESS_PER_TOLERANCE = 4;
-// In a focus, where tubes are narrower than this, diffraction would blur any finer detail.
-const IN_FOCUS = { widthMm: 0.01, leniency: 16 };
+// A tube is steep if its sides differ by this part of the brighter, and by this much power.
+const STEEP = { rise: 0.3, perTolerance: 4 };
 const FIELD_PER_TOLERANCE = 3;
 // A new ray is traced from the source, so after more legs than this it has to be worth more.
 const LONG_WAY = 8;
-const MOST_TUBES = 24;
-const FEWEST_DIRECT_TUBES = 4;
-// Such a grating makes hundreds of orders of each ray.
-const COARSE_GRATING_MM = 0.05;
-const WIDEST_TUBE_COS = 0.85;
-const EVEN_WITHIN = 1e-3;
 
-/** One beam may hold thousands of corners, so its division can pause. */
+/** Divides one beam at a time. One may hold thousands of corners, so it can pause. */
 export class Divider {
-  constructor(layout, beam, fineness) {
+  constructor(layout) {
     this.layout = layout;
-    this.beam = beam;
-    this.fineness = fineness;
-    this.least = (fineness.tolerance * beam.scale) / beam.gain;
-    this.hasEchoes = !beam.isStandIn && fineness.faintestEcho < fineness.faintest;
-    this.corners = isOneRay(beam) ? [] : cornersNear(layout, beam.samples);
-    const mayFold = this.corners.length > 0 && !layout.isFlat;
-    /** The samples still to come, the nearest last, and those of them that lie just past a corner. */
-    this.ahead = (mayFold ? this.unfolded(beam.samples) : beam.samples).slice().reverse();
+    this.beam = null;
+    this.fineness = null;
+    this.least = NaN;
+    this.corners = NO_CORNERS;
+    /** The samples that are done with, and the place of the beam's next one. */
+    this.settled = [];
+    this.place = 0;
+    /** New samples that come before that one, the nearest last, and those just past a corner. */
+    this.ahead = [];
     this.pastCorners = [];
-    this.settled = [this.ahead.pop()];
   }
 
-  matters(a, b) {
-    const power = tubePower(a, b, atStart);
-    if (power > this.least * max(1, this.beam.before.depth / LONG_WAY)) return true;
+  begin(beam, fineness, negligible) {
+    const { layout } = this;
+    this.beam = beam;
+    this.fineness = fineness;
+    this.least =
+      (max(fineness.tolerance * beam.scale, negligible) / beam.gain) *
+      max(1, beam.before.depth / LONG_WAY);
+    this.corners = isOneRay(beam) ? NO_CORNERS : cornersNear(layout, beam.samples);
+    if (this.corners.length > 0 && !layout.isFlat) this.unfold();
+    this.settled = beam.samples;
+    this.place = 1;
+  }
+
+  /** Halves those tubes that may hide a fold. */
+  unfold() {
+    const { layout, beam, corners } = this;
+    const mayFold = (a, b, i) => mayFoldPast(corners, beam.samples, i + 1) && this.matters(a, b);
+    for (let round = 0, before = null; round < MOST_ROUNDS && beam.samples !== before; round++) {
+      before = beam.samples;
+      if (before.length > 2) beam.samples = halved(layout, beam, before, mayFold);
+    }
+  }
+
+  matters({ leg, share }, b) {
+    const { beam, fineness } = this;
+    const intensity = leg === null ? 0 : atStart(leg);
+    const power = ((intensity + (b.leg === null ? 0 : atStart(b.leg))) * (b.share - share)) / 2;
+    if (power > this.least) return true;
     // Between partial mirrors it is the fields that add up, and a faint field counts for more.
-    const { leg } = a;
+    const hasEchoes = !beam.isStandIn && fineness.faintestEcho < fineness.faintest;
     const isEcho =
-      this.hasEchoes && leg !== null && leg.segment.glassReflections + leg.highestOrder === 0;
-    return isEcho && power > FIELD_PER_TOLERANCE * this.least * Math.sqrt(atStart(leg));
+      hasEchoes && leg !== null && leg.segment.glassReflections + leg.highestOrder === 0;
+    return (
+      isEcho &&
+      power * beam.gain > FIELD_PER_TOLERANCE * fineness.tolerance * beam.scale * sqrt(intensity)
+    );
+  }
+
+  /** Near the critical angle the light changes too fast for a tube's two sides to tell its power. */
+  isSteep(a, b) {
+    if (a.leg === null) return false;
+    const rise = abs(atStart(a.leg) - atStart(b.leg));
+    return (
+      rise * (b.share - a.share) > STEEP.perTolerance * this.least &&
+      rise > STEEP.rise * max(atStart(a.leg), atStart(b.leg))
+    );
   }
 
   /** Adds samples between two, and returns whether any may be needed there. */
   split(a, b) {
     const { layout, beam, fineness, corners } = this;
     if (b.t - a.t < NARROWEST_TUBE || layout.budget.isSpent()) return false;
-    const parts = endingOf(a) !== endingOf(b);
-    if (!parts && corners.length === 0) return false;
-    const matters = this.matters(a, b);
-    const direct = isDirect(a.leg, fineness);
-    const mayAim = (matters || direct) && a.leg !== null && b.leg !== null;
+    const mayAim = corners.length > 0 && a.leg !== null && b.leg !== null;
     const corner = mayAim ? cornerBetween(layout, corners, a.leg.segment, b.leg.segment) : null;
-    if (corner !== null) {
+    const direct = corner !== null && isDirect(a.leg, fineness);
+    if (direct || (corner !== null && this.matters(a, b))) {
       const gap = direct ? min(WIDEST_GAP, fineness.tolerance) : WIDEST_GAP;
       const tubes = beam.family.isParallel ? fineness.intervals : 1;
-      const [left, right] = aimAt(layout, beam, corner, a, b, gap / tubes);
-      this.insert(a, left, right, b);
+      const { near, past } = aimAt(layout, beam, corner, a, b, gap / tubes);
+      this.insert(a, near, past, b);
       return true;
     }
-    if (!parts || !matters) return false;
+    if (!(endingOf(a) === endingOf(b) ? this.isSteep(a, b) : this.matters(a, b))) return false;
     const middle = sampleBetween(layout, beam, a, b);
     this.insert(a, middle, middle, b);
     return true;
@@ -92,172 +112,67 @@ export class Divider {
 
   insert(a, left, right, b) {
     const hasLeft = left.t > a.t && left.t < b.t;
-    if (right.t > left.t && right.t < b.t) this.ahead.push(right);
-    if (right.t > left.t || !hasLeft) this.pastCorners.push(this.ahead[this.ahead.length - 1]);
+    const hasRight = right.t > left.t && right.t < b.t;
+    if (this.settled === this.beam.samples) this.settled = this.settled.slice(0, this.place);
+    if (hasRight) this.ahead.push(right);
+    if (right.t > left.t || !hasLeft) this.pastCorners.push(hasRight ? right : b);
     if (hasLeft) this.ahead.push(left);
   }
 
-  /** The samples, with those tubes halved that may hide a fold. */
-  unfolded(given) {
-    const { layout, beam, corners } = this;
-    let samples = given;
-    for (let round = 0; round < MOST_ROUNDS && samples.length > 2; round++) {
-      const folding = tubesFoldingAt(corners, samples);
-      if (folding.size === 0) break;
-      const more = halved(layout, beam, samples, (a, b, i) => folding.has(i) && this.matters(a, b));
-      if (more.length === samples.length) break;
-      samples = more;
-    }
-    return samples;
-  }
-
-  /** Returns the beam's strips, or null if it has to pause first. */
-  advance() {
-    const { ahead, pastCorners, settled } = this;
-    while (ahead.length > 0) {
-      const next = ahead[ahead.length - 1];
+  /** Goes on until a pause is due, or until it has pushed the beam's strips, the first last. */
+  advance(strips) {
+    const { beam, ahead, pastCorners } = this;
+    const { samples } = beam;
+    while (this.place < samples.length) {
+      const { settled, place } = this;
+      const last = settled === samples ? samples[place - 1] : settled[settled.length - 1];
+      const next = ahead.length > 0 ? ahead[ahead.length - 1] : samples[place];
       const isPastCorner = pastCorners.length > 0 && pastCorners[pastCorners.length - 1] === next;
       if (isPastCorner) pastCorners.pop();
-      if (isPastCorner || !this.split(settled[settled.length - 1], next)) settled.push(ahead.pop());
-      else if (this.layout.budget.isPauseDue()) return null;
+      if (!isPastCorner && this.split(last, next)) {
+        if (this.layout.budget.isPauseDue()) return;
+        continue;
+      }
+      if (settled !== samples) settled.push(next);
+      if (ahead.length > 0) ahead.pop();
+      else this.place += 1;
     }
-    return stripsOf(this.beam, settled, this.fineness);
+    pushStrips(strips, beam, this.settled, this.fineness);
+    this.beam = null;
   }
 }
 
-/** Halves the chosen tubes. In a strip, a new ray that ends elsewhere is left out. */
-export function halved(layout, beam, samples, isChosen) {
-  const out = [samples[0]];
-  for (let i = 1; i < samples.length; i++) {
-    const a = samples[i - 1];
-    const b = samples[i];
-    if (b.t - a.t > NARROWEST_TUBE && !layout.budget.isSpent() && isChosen(a, b, i - 1)) {
-      const middle = sampleBetween(layout, beam, a, b);
-      if (beam.way === null || endingOf(middle) === beam.way.ending) out.push(middle);
-    }
-    out.push(b);
-  }
-  return out;
-}
-
-function stripOf(beam, samples, first, last, fineness) {
-  // Each strip takes half of the light in the gaps beside it.
+/** The part of a beam from one sample to another, with half of the light in the gaps beside it. */
+function partOf(beam, samples, first, last) {
   const below = abs(samples[first].share - samples[max(0, first - 1)].share) / 2;
   const above = abs(samples[min(samples.length - 1, last + 1)].share - samples[last].share) / 2;
   const { t, share, leg } = samples[first];
-  const own =
-    first < last
-      ? samples.slice(first, last + 1)
-      : [sampleOf(t, share - below, leg), sampleOf(t, share + above, leg)];
-  const strip = beamLike(beam, beam.before.next(leg), own);
-  if (first < last && below + above > 0) {
-    const inGaps = beam.gain * (below * atStart(leg) + above * atStart(samples[last].leg));
-    strip.gain *= 1 + (inGaps / powerOf(strip, atStart) || 0);
-  }
+  if (first === last)
+    return beamLike(beam, null, [sampleOf(t, share - below, leg), sampleOf(t, share + above, leg)]);
+  const part = beamLike(beam, null, samples.slice(first, last + 1));
+  const inGaps = beam.gain * (below * atStart(leg) + above * atStart(samples[last].leg));
+  part.gain *= 1 + (inGaps / startPowerOf(part) || 0);
+  return part;
+}
+
+/** @returns {import("./samples.js").Strip} A beam that is all alike is its own strip. */
+function stripOf(beam, samples, first, last, fineness) {
+  const isWhole = samples === beam.samples && last - first === samples.length - 1;
+  const strip = isWhole ? beam : partOf(beam, samples, first, last);
+  const { leg } = samples[first];
   const { glassReflections, opening, ended } = leg.segment;
   const mayBeAll = glassReflections === 0 || opening >= 0 || ended === ENDED.DETECTED;
-  if (first < last && mayBeAll && isDirect(leg, fineness) && !beam.isStandIn) {
+  if (first < last && mayBeAll && isDirect(leg, fineness) && !beam.isStandIn)
     strip.scale = min(beam.scale, (shareOf(strip) * beam.gain) / LEAST_DIRECT_SHARE);
-  }
+  strip.way = beam.before.next(leg);
   return strip;
 }
 
-/** @returns {import("./samples.js").Strip[]} */
-function stripsOf(beam, samples, fineness) {
-  const strips = [];
-  for (let first = 0, last = 0; last < samples.length; last++) {
-    const ending = endingOf(samples[last]);
-    if (last + 1 < samples.length && endingOf(samples[last + 1]) === ending) continue;
+function pushStrips(strips, beam, samples, fineness) {
+  for (let last = samples.length - 1, first = last; first >= 0; first--) {
+    const ending = endingOf(samples[first]);
+    if (first > 0 && endingOf(samples[first - 1]) === ending) continue;
     if (ending >= 0) strips.push(stripOf(beam, samples, first, last, fineness));
-    first = last + 1;
+    last = first - 1;
   }
-  return strips;
-}
-
-/** Whether a strip of parallel rays is alike all across, and so is known from its two edges. */
-export function isEvenBeam({ family, samples }) {
-  if (!family.isParallel) return false;
-  const a = samples[0].leg.segment;
-  const b = samples[samples.length - 1].leg.segment;
-  const turned = abs(a.s1 - b.s1) + abs(a.s2 - b.s2) + abs(a.s3 - b.s3);
-  return turned + abs(a.endIntensity / b.endIntensity - 1) < EVEN_WITHIN;
-}
-
-/** Some of a strip's samples, with as many more as leave no tube wider than `widest`. */
-export function filledIn(layout, strip, samples, widest) {
-  const isTooWide = (a, b) => b.t - a.t > widest;
-  let filled = samples;
-  for (let count = 0; filled.length > count;) {
-    count = filled.length;
-    if (filled.some((b, i) => i > 0 && isTooWide(filled[i - 1], b)))
-      filled = halved(layout, strip, filled, isTooWide);
-  }
-  return filled;
-}
-
-/** For each tube, how far off centre its middle ray is likely to land. */
-function bulgesInPlace(samples) {
-  const inX = bulgesOf(
-    samples,
-    samples.map(({ leg }) => leg.segment.x2),
-  );
-  const inY = bulgesOf(
-    samples,
-    samples.map(({ leg }) => leg.segment.y2),
-  );
-  return inX.map((x, i) => sqrt(x * x + inY[i] * inY[i]));
-}
-
-/**
- * Adds rays to a strip until its light is nearly even within each tube; and if it `isPlaced`, until
- * that lands nearly evenly too.
- */
-export function smooth(layout, strip, { tolerance }, isPlaced) {
-  const least = (tolerance * strip.scale) / strip.gain;
-  if (isOneRay(strip) || powerOf(strip, atStart) * FLAT_WITHIN < least * strip.gain) return;
-  for (let round = 0; round < MOST_ROUNDS; round++) {
-    const { samples } = strip;
-    const inPlace = isPlaced ? bulgesInPlace(samples) : null;
-    const inLight = bulgesOf(
-      samples,
-      samples.map(({ leg }) => atEnd(leg)),
-    );
-    strip.samples = halved(layout, strip, samples, (a, b, i) => {
-      if (samples.length === 2 || inLight[i] * (b.share - a.share) > least) return true;
-      if (!isPlaced) return false;
-      const from = a.leg.segment;
-      const to = b.leg.segment;
-      const widthMm = sqrt((to.x2 - from.x2) ** 2 + (to.y2 - from.y2) ** 2) + ROUNDING_MM;
-      const offCentre = inPlace[i] / widthMm;
-      const misplaced = tubePower(a, b, atEnd) * min(1, offCentre);
-      const leniency = widthMm < IN_FOCUS.widthMm ? IN_FOCUS.leniency : 1;
-      return offCentre > FLAT_WITHIN && misplaced > leniency * FLATNESS_PER_TOLERANCE * least;
-    });
-    if (strip.samples.length === samples.length) break;
-  }
-}
-
-const isWide = ({ leg: { segment: a } }, { leg: { segment: b } }) =>
-  a.dx * b.dx + a.dy * b.dy < WIDEST_TUBE_COS || a.nx * b.nx + a.ny * b.ny < WIDEST_TUBE_COS;
-
-/** A strip with as many rays as its light deserves, about evenly spaced, with which to go on. */
-export function respaced(layout, strip, fineness) {
-  if (isOneRay(strip)) return strip;
-  const { samples } = strip;
-  const last = samples[samples.length - 1];
-  if (isEvenBeam(strip)) return beamLike(strip, strip.way, [samples[0], last]);
-  const deserved = sqrt(powerOf(strip, atEnd) / strip.scale / fineness.tolerance) / 3;
-  const { hasOrders, props } = layout.surfaces[strip.way.surface];
-  const most = hasOrders && props.pitchMm > COARSE_GRATING_MM ? FEWEST_DIRECT_TUBES : MOST_TUBES;
-  const spacing = (last.t - samples[0].t) / clamp(deserved, 1, most);
-  const kept = [samples[0]];
-  for (let i = 1; i + 1 < samples.length; i++) {
-    const before = kept[kept.length - 1];
-    const sample = samples[i];
-    const hasRoom = sample.t - before.t > 0.7 * spacing && last.t - sample.t > 0.3 * spacing;
-    if (hasRoom || sample.isPinned || isWide(before, samples[i + 1])) kept.push(sample);
-  }
-  kept.push(last);
-  const widest = 1.1 * max(2 * spacing, (last.t - samples[0].t) / FEWEST_DIRECT_TUBES);
-  return beamLike(strip, strip.way, filledIn(layout, strip, kept, widest));
 }

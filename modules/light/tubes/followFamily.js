@@ -1,11 +1,22 @@
 import { sumOf } from "../../basics/index.js";
 import { ENDED } from "../../engine/index.js";
 import { coarser, hurried } from "../quality.js";
+import { COHERENT_WITHIN } from "../waves/pairSum.js";
 import { BeamQueue } from "./BeamQueue.js";
-import { Divider, filledIn, isEvenBeam, respaced, smooth } from "./divide.js";
+import { Divider } from "./divide.js";
 import { legsAfter } from "./legs.js";
 import { widenedAtPlate } from "./loneRay.js";
-import { atEnd, atStart, beamLike, powerOf, sampleOf, shareOf } from "./samples.js";
+import {
+  atStart,
+  beamLike,
+  endPowerOf,
+  powerOf,
+  sampleOf,
+  shareOf,
+  startPowerOf,
+  wholeOf,
+} from "./samples.js";
+import { filledIn, isEvenBeam, respaced, smooth } from "./spacing.js";
 import { standInsFor } from "./standIns.js";
 
 /**
@@ -15,7 +26,7 @@ import { standInsFor } from "./standIns.js";
  * @property {Strip[]} inOpenings  that end in a slit's opening
  * @property {Strip[]} spreading  that give off light in many directions
  * @property {Strip[]} strips  all of them, if the fineness `keepsStrips`
- * @property {Map<Way, number[][]>} spans  the stretches of t that go each way
+ * @property {Stretch[]} stretches  of all the strips that end on a surface, brightest first
  * @property {object} power  `{absorbed, escaped, dropped, truncated, cut}`. What lands is not in
  *   it, and `cut` is how much the limit on work may have lost or misplaced
  */
@@ -32,16 +43,20 @@ const FAINTEST_STAND_IN = 2e-3;
 // So are all that are left, once together they have this part of it.
 const FAINTEST_POOL = 0.05;
 const STAND_IN_BOUNCES = 200;
+// Against the power that a reading can do without: a beam that is pooled, and a tube that is left whole.
+const NEGLIGIBLE_TIMES = { pooled: 2, unsplit: 0.2 };
 
 // Short of work, it stops splitting tubes so that the light still arrives, at this `risk` to it.
 const HURRY = { after: 0.6, risk: 0.1 };
 
 const isMainBranch = ({ intensity, parent }) => intensity > (parent?.endIntensity ?? 0) / 3;
-const spreadBy = ({ segment: { spread } }) =>
-  spread.length === 0 ? 0 : sumOf(spread, ({ power }) => power);
-const spreads = ({ leg }) => leg.segment.spread.length > 0;
-const lostOnTheWay = (leg) => atStart(leg) - atEnd(leg) - spreadBy(leg);
-const unspread = (leg) => atStart(leg) - spreadBy(leg);
+const spreadBy = ({ segment }) => sumOf(segment.spread, ({ power }) => power);
+
+function spreads({ samples }) {
+  for (let i = 0; i < samples.length; i++)
+    if (samples[i].leg.segment.spread.length > 0) return true;
+  return false;
+}
 
 /** The group path between a ray's last two partial reflections. */
 function echoMm(segment) {
@@ -51,17 +66,37 @@ function echoMm(segment) {
   return later.groupMm - earlier.groupMm;
 }
 
-const beamOn = (beams, { branch }) => beams.find((beam) => beam.branch === branch);
+/** Gives sample i of each of the beams that leave a strip its leg, and adds any beam that is new. */
+function addBranches(beams, strip, i, legs) {
+  for (let j = 0; j < legs.length; j++) {
+    const leg = legs[j];
+    // Neighbours nearly always list their branches in the same order.
+    let k = j < beams.length && beams[j].branch === leg.branch ? j : 0;
+    while (k < beams.length && beams[k].branch !== leg.branch) k++;
+    if (k === beams.length) beams.push(emptyBeam(strip, leg));
+    beams[k].samples[i].leg = leg;
+  }
+}
 
-/** A beam for the branch of a `leg`, which has no rays yet. */
-function emptyBeam(model, before, places, leg) {
-  const samples = places.map(({ t, share, isPinned }) => sampleOf(t, share, null, isPinned));
-  const beam = beamLike(model, null, samples);
-  beam.before = before;
+const withoutRay = ({ t, share, isPinned }) => sampleOf(t, share, null, isPinned);
+
+/** A beam that leaves a strip by the branch of a `leg`, and has no rays yet. */
+function emptyBeam(strip, leg) {
+  const beam = beamLike(strip, null, strip.samples.map(withoutRay));
+  beam.before = strip.way;
   beam.branch = leg.branch;
   beam.steps = null;
   beam.dimmest = atStart(leg) / 4;
   return beam;
+}
+
+/** What is kept of a strip once its rays are forgotten. */
+class Stretch {
+  constructor({ way, samples }) {
+    this.way = way;
+    this.from = samples[0].t;
+    this.to = samples[samples.length - 1].t;
+  }
 }
 
 class Follower {
@@ -71,52 +106,71 @@ class Follower {
     this.coherenceMm = coherenceMm;
     this.queue = new BeamQueue();
     this.pooled = [];
-    /** The beam that is being divided, and then its strips that wait, the first last. */
-    this.divider = null;
+    this.divider = new Divider(layout);
+    /** The strips of the last beam that wait, the first last. */
     this.divided = [];
     this.hurryAt = layout.budget.spent + HURRY.after * layout.budget.left();
     this.isHurried = false;
     this.taken = 0;
     this.echoes = 0;
+    this.landed = layout.leastLanded;
     this.power = { absorbed: 0, escaped: 0, dropped: 0, truncated: 0, cut: 0 };
     this.landings = [];
     this.inOpenings = [];
     this.spreading = [];
     this.strips = [];
-    this.spans = new Map();
+    this.stretches = [];
   }
 
   /** Whether a faint beam adds in field to a brighter one, which makes it count for much more. */
-  isEcho(beam, { segment }) {
+  isEcho(beam, segment) {
     if (beam.isStandIn || shareOf(beam) * beam.gain < NARROWEST_ECHO * beam.scale) return false;
     if (segment.glassReflections < 2) return true;
-    return beam.before.interferesWith(beam.before) && echoMm(segment) < this.coherenceMm;
+    return (
+      beam.before.interferesWith(beam.before) &&
+      echoMm(segment) < COHERENT_WITHIN * this.coherenceMm
+    );
+  }
+
+  /** The power that is too little to matter to the reading, whatever its beam's scale. */
+  negligible() {
+    return this.fineness.ofReading * this.landed;
+  }
+
+  /** The power under which a beam is pooled. */
+  faintest(scale) {
+    return Math.max(this.fineness.faintest * scale, NEGLIGIBLE_TIMES.pooled * this.negligible());
   }
 
   enqueue(beam, brightness) {
     this.queue.push(beam, brightness);
-    if (COARSER_AFTER.includes(++this.taken)) this.fineness = coarser(this.fineness);
+    if (++this.taken % COARSER_AFTER[0] === 0 && COARSER_AFTER.includes(this.taken))
+      this.fineness = coarser(this.fineness);
   }
 
   /** Returns the beam's power. */
   offer(beam) {
     const { fineness, power } = this;
-    const { leg } = beam.samples.find((sample) => sample.leg !== null);
-    const own = powerOf(beam, atStart);
+    let i = 0;
+    while (beam.samples[i].leg === null) i++;
+    const { segment } = beam.samples[i].leg;
+    const own = startPowerOf(beam);
     const brightness = own / beam.scale;
-    const least = fineness.faintest * (1 + this.taken / MANY_BEAMS);
+    const least = this.faintest(beam.scale) * (1 + this.taken / MANY_BEAMS);
     const mayEcho = brightness >= fineness.faintestEcho && this.echoes < MOST_ECHOES;
-    const mostBounces = Math.min(fineness.bounces, beam.isStandIn ? STAND_IN_BOUNCES : Infinity);
-    const isBright = brightness >= least || (this.isHurried && isMainBranch(leg.segment));
-    if (leg.segment.bounces > mostBounces) {
+    const mostBounces = beam.isStandIn
+      ? Math.min(fineness.bounces, STAND_IN_BOUNCES)
+      : fineness.bounces;
+    const isBright = own >= least || (this.isHurried && isMainBranch(segment));
+    if (segment.bounces > mostBounces) {
       power.truncated += own;
     } else if (isBright && !beam.isStandIn) {
       this.enqueue(beam, brightness);
-    } else if (mayEcho && this.isEcho(beam, leg)) {
+    } else if (mayEcho && this.isEcho(beam, segment)) {
       this.echoes += 1;
       this.queue.push(beam, brightness);
     } else if (fineness.mostStandIns > 0 && own > 0) {
-      this.pooled.push({ beam, power: own, segment: leg.segment });
+      this.pooled.push({ beam, power: own, segment });
     } else {
       power.dropped += own;
     }
@@ -124,70 +178,55 @@ class Follower {
   }
 
   queueStandIns() {
-    const { fineness } = this;
+    const { mostStandIns } = this.fineness;
     const pooled = this.pooled.splice(0);
-    if (
-      sumOf(pooled, ({ beam, power }) => power / beam.scale) <
-      FAINTEST_POOL * fineness.faintest
-    ) {
-      this.power.dropped += sumOf(pooled, ({ power }) => power);
+    const faintest = (scale) => this.faintest(scale);
+    const inAll = sumOf(pooled, ({ power }) => power);
+    const brightness = sumOf(pooled, ({ beam, power }) => power / beam.scale);
+    if (brightness < FAINTEST_POOL * this.fineness.faintest || inAll < this.negligible()) {
+      this.power.dropped += inAll;
       return;
     }
-    for (const { beam, power } of standInsFor(pooled, fineness)) {
-      if (power < FAINTEST_STAND_IN * fineness.faintest * beam.scale) this.power.dropped += power;
+    for (const { beam, power } of standInsFor(pooled, faintest, mostStandIns)) {
+      if (power < FAINTEST_STAND_IN * faintest(beam.scale)) this.power.dropped += power;
       else this.enqueue(beam, power / beam.scale);
     }
   }
 
-  /** Queues a beam for each branch that some samples' rays take, and returns their power. */
-  offerBranches(model, before, places, legsOf) {
-    const beams = [];
-    for (let i = 0; i < places.length; i++) {
-      const legs = legsOf(places[i]);
-      for (let j = 0; j < legs.length; j++) {
-        const leg = legs[j];
-        // Neighbours nearly always list their branches in the same order.
-        let beam =
-          j < beams.length && beams[j].branch === leg.branch ? beams[j] : beamOn(beams, leg);
-        if (beam === undefined) beams.push((beam = emptyBeam(model, before, places, leg)));
-        beam.samples[i].leg = leg;
-      }
-    }
+  /** Returns their power. */
+  offerAll(beams) {
     let offered = 0;
     for (let i = 0; i < beams.length; i++) offered += this.offer(beams[i]);
     return offered;
   }
 
-  goOn(given) {
-    const { layout } = this;
-    const strip = respaced(layout, given, this.fineness);
-    const onward = this.offerBranches(strip, strip.way, strip.samples, ({ leg }) =>
-      legsAfter(layout, leg),
-    );
-    this.power.absorbed += powerOf(strip, unspread) - onward;
-    return strip;
+  /** Queues a beam for each branch that a strip's rays take, and returns their power. */
+  goOn(strip) {
+    const { samples } = strip;
+    const beams = [];
+    for (let i = 0; i < samples.length; i++)
+      addBranches(beams, strip, i, legsAfter(this.layout, samples[i].leg));
+    return this.offerAll(beams);
   }
 
+  /** Books the light that reaches the end of a strip that goes no further, and returns what is not absorbed. */
   end(strip, ended) {
-    const { power } = this;
-    power.absorbed += powerOf(strip, lostOnTheWay);
-    if (ended === ENDED.DETECTED) this.landings.push(strip);
-    else if (ended === ENDED.ESCAPED) power.escaped += powerOf(strip, atEnd);
-    else if (ended === ENDED.ABSORBED) power.absorbed += powerOf(strip, atEnd);
-    else power.truncated += powerOf(strip, atEnd);
-    return strip;
-  }
-
-  note({ way, samples }) {
-    const span = [samples[0].t, samples[samples.length - 1].t];
-    if (this.spans.has(way)) this.spans.get(way).push(span);
-    else this.spans.set(way, [span]);
+    if (ended === ENDED.ABSORBED) return 0;
+    const { layout, power } = this;
+    const left = endPowerOf(strip);
+    if (ended === ENDED.ESCAPED) power.escaped += left;
+    else if (ended !== ENDED.DETECTED) power.truncated += left;
+    else if (layout.surfaces[strip.way.surface].isRead) {
+      this.landings.push(strip);
+      this.landed += left;
+    }
+    return left;
   }
 
   /** Gives a strip the rays that it needs for whatever will be read from it. */
   refine(strip, lands, glows) {
     const { layout, fineness } = this;
-    if (fineness.findsWaysOnly || isEvenBeam(strip)) return;
+    if (isEvenBeam(strip)) return;
     if (strip.family.isParallel && !strip.isStandIn)
       strip.samples = filledIn(layout, strip, strip.samples, 1.5 / fineness.intervals);
     const isRead = lands && layout.surfaces[strip.way.surface].isRead;
@@ -198,29 +237,36 @@ class Follower {
   take(strip) {
     const { layout, fineness } = this;
     const { ended, opening, isLoneRay } = strip.samples[0].leg.segment;
-    const glows = strip.samples.some(spreads);
+    const glows = spreads(strip);
     this.refine(strip, ended === ENDED.DETECTED, glows);
     if (fineness.keepsStrips) this.strips.push(strip);
     const widened = isLoneRay ? widenedAtPlate(layout, strip) : null;
+    let met = strip;
+    let kept;
     if (widened !== null) {
-      this.end(strip, ENDED.ABSORBED);
-      this.power.absorbed -= sumOf(widened, (each) => powerOf(each, atStart));
-      if (glows) this.spreading.push(strip);
-      widened.forEach((each) => this.take(each));
-      return;
+      kept = sumOf(widened, startPowerOf);
+    } else if (ended === ENDED.FACE || ended === ENDED.SHEET) {
+      met = respaced(layout, strip, fineness);
+      kept = this.goOn(met);
+    } else {
+      kept = this.end(strip, ended);
     }
-    this.note(strip);
+    if (widened === null && strip.way.surface >= 0) this.stretches.push(new Stretch(strip));
     if (opening >= 0 && !isLoneRay) this.inOpenings.push(strip);
-    const goesOn = ended === ENDED.FACE || ended === ENDED.SHEET;
-    const met = goesOn ? this.goOn(strip) : this.end(strip, ended);
     // What a rough mirror gives off is known only for the rays that have met it.
-    const origin = glows && ended !== ENDED.SHEET ? strip : met;
-    if (origin.samples.some(spreads)) this.spreading.push(origin);
+    const origin = ended === ENDED.SHEET ? met : strip;
+    if (ended === ENDED.SHEET ? spreads(met) : glows) {
+      this.spreading.push(origin);
+      kept += powerOf(met, spreadBy);
+    }
+    this.power.absorbed += startPowerOf(met) - kept;
+    for (let i = 0; i < (widened?.length ?? 0); i++) this.take(widened[i]);
   }
 
   hurry() {
-    const waiting = [...this.queue.beams(), ...this.pooled.map(({ beam }) => beam)];
-    this.power.cut += HURRY.risk * sumOf(waiting, (beam) => powerOf(beam, atStart));
+    const waiting =
+      sumOf(this.queue.beams(), startPowerOf) + sumOf(this.pooled, ({ power }) => power);
+    this.power.cut += HURRY.risk * waiting;
     this.fineness = hurried(this.fineness);
     this.isHurried = true;
   }
@@ -230,28 +276,22 @@ class Follower {
     if (!this.isHurried && layout.budget.spent > this.hurryAt) this.hurry();
     const beam = this.queue.pop();
     if (layout.budget.isSpent()) {
-      power.truncated += powerOf(beam, atStart);
-      power.cut += powerOf(beam, atStart);
+      power.truncated += startPowerOf(beam);
+      power.cut += startPowerOf(beam);
     } else {
       layout.budget.spent += 2;
-      this.divider = new Divider(layout, beam, this.fineness);
+      this.divider.begin(beam, this.fineness, NEGLIGIBLE_TIMES.unsplit * this.negligible());
     }
-  }
-
-  divideOn() {
-    const strips = this.divider.advance();
-    if (strips === null) return;
-    this.divided = strips.reverse();
-    this.divider = null;
   }
 
   /** Follows beams until a pause is due, and returns whether it has followed them all. */
   advance() {
+    const { divider, divided } = this;
     while (!this.layout.budget.takesPause()) {
-      if (this.divided.length > 0) {
-        const strip = this.divided.pop();
+      if (divided.length > 0) {
+        const strip = divided.pop();
         if (shareOf(strip) > 0) this.take(strip);
-      } else if (this.divider !== null) this.divideOn();
+      } else if (divider.beam !== null) divider.advance(divided);
       else if (this.queue.size > 0) this.startOnBeam();
       else if (this.pooled.length > 0) this.queueStandIns();
       else return true;
@@ -266,10 +306,22 @@ class Follower {
  */
 export function* followFamily(layout, family, places, fineness, coherenceMm) {
   const follower = new Follower(layout, fineness, coherenceMm);
-  const whole = { family, gain: 1, scale: 1, isStandIn: false };
-  follower.offerBranches(whole, family.root, places, ({ t }) => family.legsAt(t));
+  const whole = wholeOf(family, places);
+  const beams = [];
+  for (let i = 0; i < places.length; i++) addBranches(beams, whole, i, family.legsAt(places[i].t));
+  follower.offerAll(beams);
   while (!follower.advance()) yield;
   family.launched.clear();
-  const { landings, inOpenings, spreading, strips, spans, power } = follower;
-  return { landings, inOpenings, spreading, strips, spans, power };
+  const { landings, inOpenings, spreading, strips, stretches, power } = follower;
+  return { landings, inOpenings, spreading, strips, stretches, power };
+}
+
+/** The stretches of t, each `[from, to]`, that go each way which ends on a surface. */
+export function spansOf({ stretches }) {
+  const spans = new Map();
+  for (const { way, from, to } of stretches) {
+    if (!spans.has(way)) spans.set(way, []);
+    spans.get(way).push([from, to]);
+  }
+  return spans;
 }

@@ -62,28 +62,31 @@ export function legsAfter(layout, leg, dimmest = 0) {
   const cutOff = hasOrders
     ? Math.max(dimmest, FAINTEST_ORDER * segment.endIntensity)
     : ROUNDING * segment.endIntensity;
-  const segments = layout.tracer.next(segment, cutOff);
+  const legs = layout.tracer.next(segment, cutOff);
   const isInGrating = plate !== null && plate.isRuled && !segment.isLoneRay;
-  leg.cutOff = hasOrders ? dimmest : 0;
-  leg.onward = segments.map((next) => {
+  for (let i = 0; i < legs.length; i++) {
+    const next = legs[i];
     layout.budget.spent += workOf(next);
     // Behind an opening, branches are numbered as those of a fan that starts there.
-    return isInGrating
+    legs[i] = isInGrating
       ? orderInGrating(layout, next, leg)
       : new Leg(layout, next, leg, leg.opening < 0 ? next.branch : next.wave, next.order);
-  });
-  return leg.onward;
+  }
+  if (hasOrders) leg.cutOff = dimmest;
+  leg.onward = legs;
+  return legs;
 }
 
 export function firstLegs(layout, start, hasPhase) {
-  layout.budget.spent += 1;
-  return layout.tracer.first(start, hasPhase).map((segment) => {
-    layout.budget.spent += workOf(segment);
-    return new Leg(layout, segment, null, segment.wave);
-  });
+  const legs = layout.tracer.first(start, hasPhase);
+  for (let i = 0; i < legs.length; i++) {
+    layout.budget.spent += 1 + workOf(legs[i]);
+    legs[i] = new Leg(layout, legs[i], null, legs[i].wave);
+  }
+  return legs;
 }
 
-function legOn(legs, branch) {
+export function legOn(legs, branch) {
   for (let i = 0; i < legs.length; i++) if (legs[i].branch === branch) return legs[i];
   return null;
 }
@@ -106,15 +109,15 @@ function legAfter(layout, leg, branch, dimmest) {
 
 /** The ray of a beam or strip at the place `t` in its family, or null if that goes another way. */
 export function legAt(layout, beam, t) {
-  const { family, before, dimmest } = beam;
+  const { family, before, branch, dimmest } = beam;
   const steps = (beam.steps ??= before.stepsAfter(family.root));
-  const branchAt = (i) => (i < steps.length ? steps[i].branch : beam.branch);
-  let leg = legOn(family.legsAt(t), branchAt(0));
+  const first = steps.length > 0 ? steps[0].branch : branch;
+  let leg = legOn(family.legsAt(t), first);
+  layout.budget.spent += 1 + (steps.length >> 4);
   for (let i = 0; i < steps.length; i++) {
     if (leg === null || leg.ending !== steps[i].ending) return null;
-    leg = legAfter(layout, leg, branchAt(i + 1), dimmest);
+    leg = legAfter(layout, leg, i + 1 < steps.length ? steps[i + 1].branch : branch, dimmest);
   }
-  layout.budget.spent += 1 + (steps.length >> 4);
   return leg;
 }
 

@@ -54,6 +54,21 @@ export const sampleOf = (t, share, leg, isPinned = false) => new Sample(t, share
 /** A beam or strip like `model`, in which some fields differ. */
 export const beamLike = (model, way, samples) => new Beam(model, way, samples);
 
+/** A whole family, as the strip that its first beams leave. */
+export function wholeOf(family, places) {
+  const model = {
+    family,
+    before: null,
+    branch: 0,
+    steps: null,
+    dimmest: 0,
+    gain: 1,
+    scale: 1,
+    isStandIn: false,
+  };
+  return new Beam(model, family.root, places);
+}
+
 /** The greatest power of two, up to 1, that is no more than a positive number. */
 export function roundStep(most) {
   let step = 1;
@@ -93,6 +108,21 @@ export function powerOf({ samples, gain }, intensityOf) {
   return power * gain;
 }
 
+// The same for `atStart` and `atEnd`, which every beam needs, without a call for each ray.
+function powerAt({ samples, gain }, isAtEnd) {
+  let power = 0;
+  for (let i = 0, last = samples.length - 1; i <= last; i++) {
+    const { leg } = samples[i];
+    if (leg === null) continue;
+    const share = samples[i < last ? i + 1 : i].share - samples[i > 0 ? i - 1 : i].share;
+    power += share * (isAtEnd ? leg.segment.endIntensity : leg.segment.intensity);
+  }
+  return (power * gain) / 2;
+}
+
+export const startPowerOf = (beam) => powerAt(beam, false);
+export const endPowerOf = (beam) => powerAt(beam, true);
+
 /** The power before each sample. */
 export function runningPowers({ samples, gain }, intensityOf) {
   let power = 0;
@@ -112,16 +142,28 @@ export const isDirect = (leg, { directReflections }) =>
   leg.segment.bounces <= MOST_DIRECT_BOUNCES &&
   leg.highestOrder <= HIGHEST_DIRECT_ORDER;
 
-/** For each tube, how far from the mean of its ends a value at its middle is likely to be. */
+/** A quarter of how sharply the parabola through three values bends; 0 if one is missing. */
+const bendOf = (first, second, third, gap, nextGap) =>
+  Math.abs((third - second) / nextGap - (second - first) / gap) / (gap + nextGap) / 4 || 0;
+
+/**
+ * For the tube before sample i, how far from the mean of `a` and `b`, at its ends, a value at its
+ * middle is likely to be. The values at the samples `before` and `after` those may be NaN.
+ */
+export function bulgeOf(samples, i, before, a, b, after) {
+  const width = samples[i].t - samples[i - 1].t;
+  const below = i > 1 ? samples[i - 1].t - samples[i - 2].t : NaN;
+  const above = i + 1 < samples.length ? samples[i + 1].t - samples[i].t : NaN;
+  const bend = Math.max(bendOf(before, a, b, below, width), bendOf(a, b, after, width, above));
+  return bend * width * width;
+}
+
+/** The same for each tube, from a value for each sample. */
 export function bulgesOf(samples, values) {
-  const bulges = [0];
-  for (let i = 1; i + 1 < samples.length; i++) {
-    const before = samples[i].t - samples[i - 1].t;
-    const after = samples[i + 1].t - samples[i].t;
-    const kink = (values[i + 1] - values[i]) / after - (values[i] - values[i - 1]) / before;
-    const bend = Math.abs(kink) / (before + after) / 4 || 0;
-    bulges[i - 1] = Math.max(bulges[i - 1], bend * before * before);
-    bulges.push(bend * after * after);
+  const bulges = [];
+  for (let i = 1; i < values.length; i++) {
+    const after = i + 1 < values.length ? values[i + 1] : NaN;
+    bulges.push(bulgeOf(samples, i, i > 1 ? values[i - 2] : NaN, values[i - 1], values[i], after));
   }
   return bulges;
 }

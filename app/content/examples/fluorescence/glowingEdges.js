@@ -22,20 +22,20 @@ export default {
     flat: percent(53.5),
     solid: percent(74.5),
     glow: percent(64),
-    reading: percent(17.5),
+    reading: percent(17.2),
   },
   experiments: [
     {
       id: "lower",
       changes: { sheet: ofIndex(1.1) },
       answer: "less",
-      figures: { index: indexOf("sheet"), after: percent(10) },
+      figures: { index: indexOf("sheet"), after: percent(9) },
     },
     {
       id: "aside",
       changes: { daylight: { x: 45 } },
       answer: "same",
-      figures: { ratio: percent(96) },
+      figures: { ratio: percent(97) },
     },
   ],
 };
