@@ -22,6 +22,14 @@ function dot(a, b) {
   return sum;
 }
 
+/** The dot product of each two of some lists. Half of them mirror the others. */
+function productsOf(lists) {
+  const rows = [];
+  for (const [i, a] of lists.entries())
+    rows.push(lists.map((b, k) => (k < i ? rows[k][i] : dot(a, b))));
+  return rows;
+}
+
 export const squaresOf = ({ errors }) => dot(errors, errors);
 
 export const isAllowed = ({ slacks }) => slacks.every((slack) => slack >= 0);
@@ -71,11 +79,10 @@ function stepFrom(trial, { slopes, products, penalty }, damping) {
   for (let pass = 0; pass < LIMIT_PASSES; pass++) {
     const pushes = slopes.map(({ slacks }) => pressed.map((k) => slacks[k]));
     const lacks = pressed.map((k) => 1 - trial.slacks[k]);
+    const stiffnesses = productsOf(pushes);
     step = solve(
       products.map((row, i) =>
-        row.map(
-          (value, k) => value + penalty * dot(pushes[i], pushes[k]) + (i === k ? damping : 0),
-        ),
+        row.map((value, k) => value + penalty * stiffnesses[i][k] + (i === k ? damping : 0)),
       ),
       downhill.map((value, i) => value + penalty * dot(pushes[i], lacks)),
     );
@@ -110,7 +117,7 @@ export function* descend(start, tryAt, onBetter) {
     const costOf = (trial) =>
       squaresOf(trial) + penalty * sumOf(trial.slacks, (slack) => Math.max(0, 1 - slack) ** 2);
     const slopes = yield* slopesAt(here, tryAt);
-    const products = slopes.map((a) => slopes.map((b) => dot(a.errors, b.errors)));
+    const products = productsOf(slopes.map(({ errors }) => errors));
     const cost = costOf(here);
     let better;
     while (!better) {

@@ -1,6 +1,7 @@
 // From a point of the optimiser to a lens. Its focal length and its focus are solved for at every
 // point, so the optimiser moves only among lenses that have both right.
 import { cosDeg, sinDeg, sumOf } from "../basics/index.js";
+import { createSurface } from "../imaging/index.js";
 import { focusingRowOf, placeSurfaces } from "../prescriptions/index.js";
 
 const LARGE_CONIC = 10;
@@ -96,7 +97,7 @@ export function createRefitter({ prescription, rows, field }) {
       const row = rowsByEdge.get(edge);
       if (!row) return edge;
       const { x, y, radiusMm, conic, widthMm } = placed[row.number - 1];
-      const moved = { ...edge };
+      const moved = createSurface(edge);
       moved.x += x - row.x;
       moved.y += y - row.y;
       if (edge.blocks) return moved;

@@ -15,5 +15,6 @@ export { conesOf } from "./cones.js";
 export { fieldOf } from "./fieldOf.js";
 export { pictureOf } from "./picture/pictureOf.js";
 export { sunflower } from "./rays/starts.js";
+export { createSurface } from "./rays/surface.js";
 export { spotsOf } from "./spots.js";
 export { subjectPixels, SUBJECTS } from "./subjects/index.js";

@@ -1,22 +1,29 @@
 import { curveOf, indexOf, SURFACE } from "./surfaces.js";
 
-/** A paraxial ray's heights, and its height and reduced slope at the last surface. */
-function followParaxial({ surfaces, objectSubstance }, nm, height, slope) {
+/** Each surface's `power` and the `index` behind it, which is negative where light runs backward. */
+function refractionsOf({ surfaces, objectSubstance }, nm) {
   let index = indexOf(objectSubstance, nm);
-  const ray = { height, reduced: index * slope, atStop: height, heights: [] };
-  surfaces.forEach((surface, i) => {
+  return surfaces.map((surface) => {
     const { role, substance, focalMm } = surface;
-    ray.heights.push(ray.height);
-    if (surface.isStop) ray.atStop = ray.height;
-    if (role !== SURFACE.BREAK && role !== SURFACE.IMAGE) {
-      const next = role === SURFACE.MIRROR ? -index : Math.sign(index) * indexOf(substance, nm);
-      const bend = curveOf(surface).curvature + 2 * (surface.asphere?.[0] ?? 0);
-      ray.reduced -= ray.height * (focalMm ? 1 / focalMm : (next - index) * bend);
-      index = next;
-    }
-    if (i < surfaces.length - 1) ray.height += (surface.thicknessMm * ray.reduced) / index;
+    if (role === SURFACE.BREAK || role === SURFACE.IMAGE) return { power: 0, index };
+    const before = index;
+    index = role === SURFACE.MIRROR ? -index : Math.sign(index) * indexOf(substance, nm);
+    const bend = curveOf(surface).curvature + 2 * (surface.asphere?.[0] ?? 0);
+    return { power: focalMm ? 1 / focalMm : (index - before) * bend, index };
   });
-  return { ...ray, slope: ray.reduced / index };
+}
+
+/** A paraxial ray's heights, and its height and reduced slope at the last surface. */
+function followParaxial(surfaces, refractions, height, reduced) {
+  const ray = { height, reduced, atStop: height, heights: [] };
+  for (let i = 0; i < surfaces.length; i++) {
+    const { power, index } = refractions[i];
+    ray.heights.push(ray.height);
+    if (surfaces[i].isStop) ray.atStop = ray.height;
+    ray.reduced -= ray.height * power;
+    if (i < surfaces.length - 1) ray.height += (surfaces[i].thicknessMm * ray.reduced) / index;
+  }
+  return ray;
 }
 
 /**
@@ -29,11 +36,12 @@ function followParaxial({ surfaces, objectSubstance }, nm, height, slope) {
  *   defocusMm  from the last surface to the focus
  */
 export function firstOrderOf(prescription, nm = prescription.wavelengthsNm[0]) {
-  const follow = (height, slope) => followParaxial(prescription, nm, height, slope);
+  const { surfaces, objectMm, objectSubstance } = prescription;
+  const [first, refractions] = [indexOf(objectSubstance, nm), refractionsOf(prescription, nm)];
+  const follow = (height, slope) => followParaxial(surfaces, refractions, height, first * slope);
   const [level, tilted] = [follow(1, 0), follow(0, 1)];
-  const { objectMm } = prescription;
   const unit = objectMm === Infinity ? { height: 1, slope: 0 } : { height: objectMm, slope: 1 };
-  const { atStop, heights, height, slope, reduced } = follow(unit.height, unit.slope);
+  const { atStop, heights, height, reduced } = follow(unit.height, unit.slope);
   return {
     focalMm: -1 / level.reduced,
     pupilMm: tilted.atStop / level.atStop,
@@ -41,6 +49,6 @@ export function firstOrderOf(prescription, nm = prescription.wavelengthsNm[0]) {
     atStop,
     heights,
     convergence: reduced,
-    defocusMm: -height / slope,
+    defocusMm: -height / (reduced / (refractions.at(-1)?.index ?? first)),
   };
 }

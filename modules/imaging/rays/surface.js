@@ -4,7 +4,6 @@ const { abs, max, min, round, sqrt, tan } = Math;
 
 /**
  * A plane, or a conic turned about its u axis. Every one stands square to the board, whose z is 0.
- * @typedef {object} Surface
  * @property {?string} elementId  with `faceNumber`, which of a body's faces it is
  * @property {number} x  with `y`, its vertex; (cos, sin) is its u
  * @property {?object} asphere  its curve, if that has asphere terms
@@ -18,33 +17,33 @@ const { abs, max, min, round, sqrt, tan } = Math;
  * @property {boolean} isBare  a face that reflects by Fresnel's equations
  * @property {?object} outside  the medium beyond a face that reflects
  */
-const PLANE = {
-  elementId: null,
-  faceNumber: -1,
-  x: NaN,
-  y: NaN,
-  cos: NaN,
-  sin: NaN,
-  curvature: 0,
-  conic: 0,
-  asphere: null,
-  isBall: false,
-  way: 1,
-  outerMm: Infinity,
-  innerMm: 0,
-  zScale: 0,
-  isSquare: false,
-  bars: null,
-  blocks: false,
-  reflects: false,
-  focalMm: 0,
-  kickPerNm: 0,
-  isBare: false,
-  outside: null,
-};
+class Surface {
+  elementId = null;
+  faceNumber = -1;
+  x = NaN;
+  y = NaN;
+  cos = NaN;
+  sin = NaN;
+  curvature = 0;
+  conic = 0;
+  asphere = null;
+  isBall = false;
+  way = 1;
+  outerMm = Infinity;
+  innerMm = 0;
+  zScale = 0;
+  isSquare = false;
+  bars = null;
+  blocks = false;
+  reflects = false;
+  focalMm = 0;
+  kickPerNm = 0;
+  isBare = false;
+  outside = null;
+}
 
-/** @returns {Surface} */
-export const createSurface = (...parts) => Object.assign({ ...PLANE }, ...parts);
+/** All are of one class, since the tracing is compiled anew for each kind of object that it meets. */
+export const createSurface = (...parts) => Object.assign(new Surface(), ...parts);
 
 /** Whether its edge closes round the light, so that it may be the stop. */
 export const isBounded = ({ blocks, outerMm, zScale }) =>
