@@ -159,6 +159,7 @@ test("it draws only on a change, and frees the bench that it replaces", async ({
     document.dispatchEvent(new MessageEvent("message", { data: window.firstRequest })),
   );
   await expect.poll(async () => (await calls()).createBuffer).toBeGreaterThan(atFirst.createBuffer);
+  await benchDrawn(page);
   expect(held(await calls())).toEqual(held(atFirst));
 });
 

@@ -4,13 +4,17 @@ import { clamp, runToEnd } from "../../modules/basics/index.js";
 import { createScheme } from "../../modules/scheme/index.js";
 import { halfFieldOf } from "../../modules/viewer/plan/fit.js";
 import { openingView } from "../../modules/viewer/plan/framing.js";
-import { assemble } from "../../modules/viewer/render/assemble.js";
+import { assemble, lightScreens } from "../../modules/viewer/render/assemble.js";
 import { createMaterials } from "../../modules/viewer/render/materials.js";
 import { degrees } from "./optics.js";
 
 /** Everything that the 3D page works out before it needs a GPU. */
-export const sceneOf = (parts, notation) =>
-  runToEnd(assemble(createScheme(parts), notation, createMaterials()));
+export function sceneOf(parts, notation) {
+  const materials = createMaterials();
+  const scene = runToEnd(assemble(createScheme(parts), notation, materials));
+  runToEnd(lightScreens(scene, materials));
+  return scene;
+}
 
 /** The [x, y, z] of every vertex in one layer of a group, or another of their attributes. */
 export function verticesOf(group, layer, attribute = "position") {

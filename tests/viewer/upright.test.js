@@ -2,8 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { source } from "../../app/content/examples/parts.js";
-import { sumOf } from "../../modules/basics/index.js";
-import { assertNear, lens, screen } from "../support/optics.js";
+import { runToEnd, sumOf } from "../../modules/basics/index.js";
+import { createScheme } from "../../modules/scheme/index.js";
+import { assemble, lightScreens } from "../../modules/viewer/render/assemble.js";
+import { createMaterials } from "../../modules/viewer/render/materials.js";
+import { assertNear, detector, lens, screen } from "../support/optics.js";
 import { lightAt, sceneOf, verticesOf } from "../support/viewerScene.js";
 
 const arrow = (id, y) => source(id, { x: -120, y, mode: "object", heightMm: 15 });
@@ -34,6 +37,21 @@ test("the picture on the object is on the screen too, upside down and left to ri
   const differenceWith = (side) =>
     sumOf(places, ([y, z]) => Math.abs(redAt([-119.5, y, z]) - redAt([120, side * y, side * z])));
   assert.ok(differenceWith(-1) < 0.25 * differenceWith(1), `${differenceWith(-1)}`);
+});
+
+test("a first frame has room for the pictures and readings, which come after it", () => {
+  const meter = detector("meter", { x: 100, y: 200 });
+  const scheme = createScheme({ elements: [...benchAt(0), meter], upright: true });
+  const materials = createMaterials();
+  const scene = runToEnd(assemble(scheme, {}, materials));
+  const shown = () => [
+    scene.elements.getObjectsByProperty("name", "picture").length,
+    scene.plan.marks.captions.filter(({ text }) => /\d/.test(text)).length,
+  ];
+  assert.equal(scene.subject.hasPictures, true);
+  assert.deepEqual(shown(), [0, 0]);
+  runToEnd(lightScreens(scene, materials));
+  assert.deepEqual(shown(), [2, 1]);
 });
 
 test("an upright lens stands on a post, wherever it is on the board", () => {

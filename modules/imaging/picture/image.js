@@ -79,8 +79,11 @@ function standsOf(views) {
   }));
 }
 
-/** The picture of a subject that some Ways make on a screen or in an eye, or null if they make none. */
-export function* imagePicture(ways, stage, target, options) {
+/**
+ * The image of a subject that some Ways make on a screen or in an eye, or null if they make none.
+ * It is a Picture without its pixels, which are most of the work: the generator `pixelsOf` makes them.
+ */
+export function* aimImage(ways, stage, target, options) {
   const { loupe, held, isWhole } = options;
   const found = yield* viewsOf(ways, stage, target, held);
   if (found.length === 0) return null;
@@ -101,11 +104,13 @@ export function* imagePicture(ways, stage, target, options) {
     layouts: Object.fromEntries(found.map(({ field, layout }) => [keyOf(field.scene), layout])),
   };
   const subject = options.subject ?? usualSubject(main.field, main.layout, target);
-  const film = yield* expose(aimed, frame, hold, { ...options, subject, seesRoom: isEye(target) });
+  const exposure = { ...options, subject, seesRoom: isEye(target) };
 
   const widthDeg = 2 * atanDeg(frame.widthMm / 2 / RETINA_MM);
   return {
-    pixels: develop(film),
+    *pixelsOf() {
+      return develop(yield* expose(aimed, frame, hold, exposure));
+    },
     hold,
     finding: viewpoint.finding,
     subject: typeof subject === "string" ? subject : "own",
@@ -116,4 +121,12 @@ export function* imagePicture(ways, stage, target, options) {
       ? { widthDeg }
       : { widthMm: frame.widthMm, corners: cornersOf(frame, main.field.course.end) }),
   };
+}
+
+/** The same with its pixels. */
+export function* imagePicture(ways, stage, target, options) {
+  const image = yield* aimImage(ways, stage, target, options);
+  if (!image) return null;
+  const { pixelsOf, ...facts } = image;
+  return { ...facts, pixels: yield* pixelsOf() };
 }

@@ -19,7 +19,7 @@ import { isPinhole } from "../routes/shapes.js";
 import { isCurved, stageOf, waysTo } from "../routes/ways.js";
 import { fitInScenes } from "../scenes.js";
 import { spotsAlong } from "../spots.js";
-import { imagePicture } from "./image.js";
+import { aimImage, imagePicture } from "./image.js";
 import { impliedEye } from "./impliedEye.js";
 import { noteOf } from "./notes.js";
 import { patchPicture } from "./patch.js";
@@ -96,6 +96,14 @@ function imagingWays(ways, stage) {
   return { by: "pinhole", ways: through.filter(isScene) };
 }
 
+/** The same for a screen, or null if its light must be shown as a pattern. */
+function imagingOnScreen(ways, stage) {
+  if (ways.length === 0 || needsPattern(ways, stage)) return null;
+  const imaging = imagingWays(ways, stage);
+  // A screen with some of its images missing would be false, so too many are shown as their light.
+  return fitInScenes(imaging.ways) ? imaging : null;
+}
+
 function* shareOf(ways, stage, isDraft) {
   const sources = new Set(ways.map(({ source }) => source));
   const rays = Math.ceil((isDraft ? SHARE_RAYS.draft : SHARE_RAYS.final) / sources.size);
@@ -138,10 +146,8 @@ function* seenBy(eye, ways, stage, options) {
 }
 
 function* caughtBy(screen, ways, stage, options) {
-  if (ways.length > 0 && !needsPattern(ways, stage)) {
-    const { by, ways: imaging } = imagingWays(ways, stage);
-    // A screen with some of its images missing would be false, so too many are shown as their light.
-    if (!fitInScenes(imaging)) return yield* caughtBy(screen, [], stage, options);
+  const { by, ways: imaging } = imagingOnScreen(ways, stage) ?? {};
+  if (imaging) {
     const image = yield* held(by, screen, options, (it) =>
       imagePicture(imaging, stage, screen, it),
     );
@@ -209,4 +215,11 @@ export function* pictureOf({ elements, targetId, ...given }) {
     isEye: isEye(target),
     impliedEye: eye ?? null,
   };
+}
+
+/** A screen's image as `aimImage` gives it, to place long before its pixels are made; or null. */
+export function* imageOn({ elements, targetId, ...options }) {
+  const { target, ways, stage } = yield* chooseTarget(stageOf(elements), targetId);
+  const imaging = imagingOnScreen(ways, stage);
+  return imaging && (yield* aimImage(imaging.ways, stage, target, options));
 }

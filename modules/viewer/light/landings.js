@@ -85,9 +85,12 @@ function rowsOf(strip, rays, halfHeight, { cones, box }) {
   return bandRows(strip, spot, (part) => Math.min(halfHeight, ovalAt(part) + 1.6 * spot));
 }
 
+const landedOf = (rays) => rays.filter(({ target }) => target && takesReadings(target));
+
 /** A beam that lands on one point dazzles. */
-function paintBlooms(rays, spot, paint) {
-  const foci = groupsOf(rays, (ray) => `${ray.route} ${ray.nm}`).filter(
+export function paintBlooms({ rays, box }, paint) {
+  const spot = SPOT_RADIUS * box.span;
+  const foci = groupsOf(landedOf(rays), (ray) => `${ray.route} ${ray.nm}`).filter(
     (group) =>
       !group[0].fanRoot && spreadOf(group.map((ray) => toLocal(ray.target, ray.to)[1])) < 4 * spot,
   );
@@ -102,10 +105,9 @@ function paintBlooms(rays, spot, paint) {
 }
 
 /** The light on each screen and detector. It shows on both sides, as on ground glass. */
-export function* paintLandings(plan, paint) {
-  const { elements, rays, readings, pictures, box, sizes } = plan;
-  const landed = rays.filter(({ target }) => target && takesReadings(target));
-  const raysOn = groupBy(landed, ({ target }) => target);
+export function* paintLandings(plan, readings, paint) {
+  const { elements, rays, pictures, sizes } = plan;
+  const raysOn = groupBy(landedOf(rays), ({ target }) => target);
   const patches = readings.patterns
     .filter(({ elementId }) => !pictures.some(({ targetId }) => targetId === elementId))
     .flatMap((pattern) =>
@@ -133,5 +135,4 @@ export function* paintLandings(plan, paint) {
     const faces = [-sizes.skin, sizes.skin].map((u) => rows.map((row) => row.map(onFace(u))));
     paint.picture(faces, strip.pixels);
   }
-  paintBlooms(landed, SPOT_RADIUS * box.span, paint);
 }

@@ -17,8 +17,9 @@ function rowsOf([topLeft, topRight, bottomLeft], halfHeight, [dx, dy]) {
 }
 
 /** Each subject where it stands, and each image on both sides of its screen. */
-export function paintPictures({ elements, pictures, sizes }, paint) {
-  for (const { targetId, corners, pixels } of pictures) {
+export function* paintPictures({ elements, pictures, sizes }, paint) {
+  for (const { targetId, corners, pixelsOf } of pictures) {
+    const pixels = yield* pixelsOf();
     const screen = elements.find(({ id }) => id === targetId);
     const onFace = (side) => {
       const shift = directionOf(screen.angleDeg).map((part) => side * sizes.skin * part);

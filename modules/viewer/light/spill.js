@@ -8,7 +8,10 @@ const BLUR_PASSES = 4;
 const FULL_AT = 0.34;
 
 function blurred(cells, stride) {
-  return cells.map((value, i) => (value + (cells[i - stride] ?? 0) + (cells[i + stride] ?? 0)) / 3);
+  const soft = new Float32Array(cells.length);
+  for (let i = stride; i < cells.length - stride; i++)
+    soft[i] = (cells[i - stride] + cells[i] + cells[i + stride]) / 3;
+  return soft;
 }
 
 /** The light that beams scatter onto a square of the bench, as RGBA bytes. */

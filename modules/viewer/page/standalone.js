@@ -43,15 +43,15 @@ function createViewSwitch(views, onChosen) {
   return choose;
 }
 
-function present({ scheme: original, notes }, { allowsDragging, ...notation }) {
+function present({ scheme: original, notes }, fragment, { allowsDragging, ...notation }) {
   const appAddress = byId("open").getAttribute("href");
   const told = notes.map((note) => say(note));
-  let scheme = null;
+  let scheme = original;
   let view = null;
 
   function hold(edited) {
     scheme = edited;
-    write("open", t("viewer:page.open")).href = appAddress + encodeFragment(scheme);
+    byId("open").href = appAddress + encodeFragment(scheme);
   }
 
   function keepTo2D(reason) {
@@ -63,7 +63,7 @@ function present({ scheme: original, notes }, { allowsDragging, ...notation }) {
   document.title = t("viewer:page.title", { name: original.name });
   write("name", original.name);
   if (told.length > 0) write("note", told.join(" "));
-  hold(original);
+  write("open", t("viewer:page.open")).href = appAddress + fragment;
   if (window.parent !== window) shareScrolling(byId("stage"), (event) => view.takesHold?.(event));
 
   const views = {
@@ -96,7 +96,8 @@ function refuse(problem) {
 export async function showFragment() {
   window.addEventListener("hashchange", () => window.location.reload());
   const { hash, search } = window.location;
-  const { problem, ...found } = read(findFragment(hash) ?? hash.slice(1));
+  const fragment = findFragment(hash) ?? hash.slice(1);
+  const { problem, ...found } = read(fragment);
   if (problem) refuse(problem);
-  else await present(found, readEmbedOptions(search));
+  else await present(found, fragment, readEmbedOptions(search));
 }

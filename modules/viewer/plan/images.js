@@ -1,10 +1,10 @@
-import { pictureOf, subjectPixels } from "../../imaging/index.js";
+import { imageOn, subjectPixels } from "../../imaging/index.js";
 import { isObject, isScreen } from "../../kinds/index.js";
 
 /**
  * A picture that stands on the bench: on the screen `targetId`, or where `sourceIds` shine from.
  * @typedef {object} StandingPicture
- * @property {import("../../pixels/index.js").Pixels} pixels
+ * @property {() => Generator<undefined, import("../../pixels/index.js").Pixels>} pixelsOf
  * @property {number[][]} corners the [x, y, z] of its top left, top right and bottom left
  * @property {string} [targetId]
  * @property {string[]} [sourceIds]
@@ -18,12 +18,12 @@ export function* picturesOn(elements, isUpright) {
   if (!isUpright && !elements.some(isObject)) return [];
   const pictures = [];
   for (const { id: targetId } of elements.filter(isScreen).slice(0, MOST_SCREENS)) {
-    const made = yield* pictureOf({ elements, targetId, size: SIZE, isDraft: true });
-    if (made.kind !== "image") continue;
-    pictures.push({ targetId, pixels: made.pixels, corners: made.corners });
-    for (const { sourceIds, corners } of made.subjects) {
+    const image = yield* imageOn({ elements, targetId, size: SIZE, isDraft: true });
+    if (!image) continue;
+    pictures.push({ targetId, corners: image.corners, pixelsOf: image.pixelsOf });
+    for (const { sourceIds, corners } of image.subjects) {
       if (!corners || pictures.some((it) => it.sourceIds?.includes(sourceIds[0]))) continue;
-      pictures.push({ sourceIds, corners, pixels: yield* subjectPixels(made.subject, SIZE) });
+      pictures.push({ sourceIds, corners, pixelsOf: () => subjectPixels(image.subject, SIZE) });
     }
   }
   return pictures;

@@ -1,13 +1,8 @@
 import { clamp, sumOf } from "../../basics/index.js";
 import { PICTURE_BUDGET } from "../../drawing/index.js";
 import { SEGMENTS_PER_SLICE, traceInSlices } from "../../engine/index.js";
-import {
-  landmarksOfOverlays,
-  NO_READINGS,
-  readScreensInSlices,
-  searchAhead,
-} from "../../instruments/index.js";
-import { isSource, takesReadings } from "../../kinds/index.js";
+import { landmarksOfOverlays, NO_READINGS, searchAhead } from "../../instruments/index.js";
+import { isSource } from "../../kinds/index.js";
 import { extentOf } from "./extent.js";
 import {
   annotationMarks,
@@ -31,16 +26,11 @@ function budgetFor(elements) {
   return clamp(BUDGET.perLaunch * launches, BUDGET.least, PICTURE_BUDGET);
 }
 
-/** What there is to show of a scheme, in the board's own coordinates. It pauses while it measures. */
+/** What there is to show of a scheme, in the board's own coordinates, before its screens are read. */
 export function* planScene(scheme, { wavelengthLabels, ...units } = {}) {
   const { annotations, overlays } = scheme;
   const elements = scheme.elements.filter((element) => element.enabled);
   const pictures = yield* picturesOn(elements, scheme.upright);
-  const needsReading = (it) =>
-    takesReadings(it) && !pictures.some(({ targetId }) => targetId === it.id);
-  const readings = elements.some(needsReading)
-    ? yield* readScreensInSlices({ elements, hasDetectorPatterns: true })
-    : NO_READINGS;
   const trace = yield* traceInSlices(elements, SEGMENTS_PER_SLICE, { budget: budgetFor(elements) });
   const rays = visibleRays(trace, overlays.brightness);
   yield;
@@ -57,12 +47,12 @@ export function* planScene(scheme, { wavelengthLabels, ...units } = {}) {
   yield;
   const sizes = chooseSizes({ elements, rays, box, cones }, scheme.upright);
   const stance = scheme.upright ? uprightStance({ elements, rays, box, sizes }) : LYING;
-  const plan = { elements, readings, pictures, rays, beams, box, cones, sizes, stance };
+  const plan = { elements, pictures, rays, beams, box, cones, sizes, stance };
 
   yield;
   const { lines, captions: notes } = annotationMarks(annotations, units);
   const captions = [
-    ...readingCaptions(plan),
+    ...readingCaptions(plan, NO_READINGS),
     ...pinToParts(notes, plan),
     ...(wavelengthLabels ? wavelengthCaptions(plan) : []),
   ];

@@ -67,9 +67,9 @@ export function pinToParts(captions, plan) {
 }
 
 /** Each detector's reading, as the board gives it. */
-export const readingCaptions = (plan) =>
+export const readingCaptions = (plan, readings) =>
   plan.elements.filter(isDetector).map((detector) => ({
-    ...above(detector, formatIntensity(hitOn(detector, plan.readings)), plan),
+    ...above(detector, formatIntensity(hitOn(detector, readings)), plan),
     isReading: true,
   }));
 

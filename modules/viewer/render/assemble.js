@@ -1,14 +1,17 @@
+import { NO_READINGS, readScreensInSlices } from "../../instruments/index.js";
+import { takesReadings } from "../../kinds/index.js";
 import { paintBeams } from "../light/beams.js";
 import { paintDyes, paintHazes } from "../light/dyes.js";
 import { paintFans } from "../light/fans.js";
-import { paintLandings } from "../light/landings.js";
+import { paintBlooms, paintLandings } from "../light/landings.js";
 import { paintLines } from "../light/lines.js";
 import { paintPictures } from "../light/pictures.js";
 import { buildElements } from "../models/index.js";
 import { planScene } from "../plan/index.js";
+import { readingCaptions } from "../plan/marks.js";
 import { footprintOf } from "../plan/stance.js";
 import { subjectOf } from "../plan/subject.js";
-import { createPainter } from "./painter.js";
+import { createPainter, createPicturePainter } from "./painter.js";
 
 const CELL_GAUGES = 0.8;
 
@@ -36,8 +39,7 @@ export function* assemble(scheme, notation, materials) {
   const hardware = createPainter(plan.stance);
   const benchZ = yield* buildElements(plan, hardware);
   // The light on a screen goes when the screen is hidden.
-  yield* paintLandings(plan, hardware);
-  paintPictures(plan, hardware);
+  paintBlooms(plan, hardware);
   const elements = hardware.toGroup(materials);
 
   const light = createPainter(plan.stance);
@@ -56,4 +58,19 @@ export function* assemble(scheme, notation, materials) {
     benchZ,
     subject: subjectOf(plan, cornersOf(elements, plan)),
   };
+}
+
+/** Adds what a first frame does not wait for: the patterns and pictures on screens, and the readings. */
+export function* lightScreens({ plan, elements: group }, materials) {
+  const { elements, pictures, marks } = plan;
+  const needsReading = (it) =>
+    takesReadings(it) && !pictures.some(({ targetId }) => targetId === it.id);
+  const readings = elements.some(needsReading)
+    ? yield* readScreensInSlices({ elements, hasDetectorPatterns: true })
+    : NO_READINGS;
+  const paint = createPicturePainter(plan.stance, materials, group);
+  yield* paintLandings(plan, readings, paint);
+  yield* paintPictures(plan, paint);
+  const others = marks.captions.filter(({ isReading }) => !isReading);
+  marks.captions = [...readingCaptions(plan, readings), ...others];
 }

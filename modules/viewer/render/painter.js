@@ -115,18 +115,25 @@ const textureOf = ({ width, height, data }) =>
     needsUpdate: true,
   });
 
-function pictureMesh({ layer, pixels }, materials) {
-  const texture = textureOf(pixels);
-  return meshOf(layer, PICTURE, materials.picture, {
-    name: "picture",
-    renderOrder: Object.keys(LAYERS).length,
-    texture,
-    onBeforeRender() {
-      materials.set({ picture: texture });
-      materials.picture.uniformsNeedUpdate = true;
-    },
-  });
-}
+/** Adds a mesh to `group` for each picture, as each has a texture of its own. */
+export const createPicturePainter = (stance, materials, group) => ({
+  /** Light from RGBA `pixels`, on grids of stations that each add their `uv` among them. */
+  picture(grids, pixels) {
+    const layer = emptyLayer(PICTURE);
+    for (const rows of grids) addGrid(layer, rows, stance);
+    const texture = textureOf(pixels);
+    const options = {
+      name: "picture",
+      renderOrder: Object.keys(LAYERS).length,
+      texture,
+      onBeforeRender() {
+        materials.set({ picture: texture });
+        materials.picture.uniformsNeedUpdate = true;
+      },
+    };
+    group.add(meshOf(layer, PICTURE, materials.picture, options));
+  },
+});
 
 /**
  * Gathers parts and light into one mesh for each material, and stands them in the room. A station
@@ -136,7 +143,6 @@ export function createPainter(stance = LYING) {
   const layers = Object.fromEntries(
     Object.entries(LAYERS).map(([name, attributes]) => [name, emptyLayer(attributes)]),
   );
-  const pictures = [];
   const finished = (layer, standing) => (forms, finish, place) =>
     addForms(layer, forms, finish.color, finish.surface, place, standing);
 
@@ -153,17 +159,11 @@ export function createPainter(stance = LYING) {
       addRibbon(layers.glow, Array(2).fill({ point, color }), size, stance),
     haze: (rows) => addGrid(layers.haze, rows, stance),
     spectrum: (rows) => addGrid(layers.spectrum, rows, stance),
-    /** Light from RGBA `pixels`, on grids of stations that each add their `uv` among them. */
-    picture(grids, pixels) {
-      const layer = emptyLayer(PICTURE);
-      for (const rows of grids) addGrid(layer, rows, stance);
-      pictures.push({ layer, pixels });
-    },
     toGroup(materials) {
       const meshes = Object.entries(LAYERS).map(([name, attributes], i) =>
         meshOf(layers[name], attributes, materials[name], { name, renderOrder: i + 1 }),
       );
-      const group = new Group().add(...meshes, ...pictures.map((it) => pictureMesh(it, materials)));
+      const group = new Group().add(...meshes);
       // Glass bends only the bench, so that is drawn first and everything else goes over it.
       const bending = { name: "refraction", material: materials.refraction, renderOrder: 0 };
       return group.add(Object.assign(group.getObjectByName("glass").clone(), bending));

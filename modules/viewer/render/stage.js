@@ -4,7 +4,7 @@ import { clamp, runWithPauses } from "../../basics/index.js";
 import { shapesToSvg } from "../../drawing/index.js";
 import { t } from "../../text/index.js";
 import { ROOM } from "../palette.js";
-import { assemble } from "./assemble.js";
+import { assemble, lightScreens } from "./assemble.js";
 import { createBenchScene } from "./bench.js";
 import { markShapes } from "./marks.js";
 import { createMaterials } from "./materials.js";
@@ -32,6 +32,8 @@ export function createStage(holder, onLost) {
   renderer.setClearColor(new Color(...ROOM.map(Math.sqrt)));
   renderer.debug.onShaderError = onLost;
   const materials = createMaterials();
+  // While it showed, each pause in the work would wait for the GPU to finish warming up.
+  canvas.hidden = true;
   warmUp(renderer, materials);
   let pendingFrame = 0;
   const orbit = createOrbit(canvas, () => shown && (pendingFrame ||= requestAnimationFrame(draw)));
@@ -67,6 +69,15 @@ export function createStage(holder, onLost) {
   const drawOnScreen = () =>
     drawAt(sizeOnScreen(), Math.min(devicePixelRatio, HIGHEST_PIXEL_RATIO));
 
+  async function finish(assembled, { bench }) {
+    holder.setAttribute("aria-busy", true);
+    await new Promise((resume) => setTimeout(resume));
+    await runWithPauses(lightScreens(assembled, materials));
+    if (bench !== shown.bench) return;
+    draw();
+    holder.setAttribute("aria-busy", false);
+  }
+
   canvas.addEventListener("webglcontextlost", onLost);
   new ResizeObserver(() => {
     const { width, height } = sizeOnScreen();
@@ -74,7 +85,7 @@ export function createStage(holder, onLost) {
   }).observe(holder);
 
   return {
-    /** Returns once the first frame is on the canvas. */
+    /** Returns once the first frame is on the canvas. The holder is busy until the screens are lit. */
     async show({ scheme, elementsHidden = false, textScale = 1, notation }) {
       const assembling = (latest = runWithPauses(assemble(scheme, notation, materials)));
       const assembled = await assembling;
@@ -82,8 +93,11 @@ export function createStage(holder, onLost) {
       shown?.bench.dispose();
       shown = { bench: createBenchScene(assembled, renderer, materials), textScale };
       shown.bench.showElements(!elementsHidden);
+      canvas.hidden = false;
       drawOnScreen();
       context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));
+      shown.finished = finish(assembled, shown);
+      shown.finished.catch(onLost);
     },
 
     hideElements({ hidden }) {
@@ -96,7 +110,9 @@ export function createStage(holder, onLost) {
     zoomBy: orbit.zoomBy,
 
     /** What is on screen, or the same bench in a frame of another `size`, as a PNG data URL. */
-    photograph({ size: wanted = size }) {
+    async photograph(request) {
+      await shown.finished;
+      const { size: wanted = size } = request;
       const marks = drawAt(wanted, pictureScale(wanted));
       const png = toPng({ svg: marks, size: wanted, backdrop: canvas });
       drawOnScreen();

@@ -2,6 +2,7 @@ import { Camera, PlaneGeometry } from "three";
 
 import { FINISHES, TINTS } from "../palette.js";
 import { alwaysDrawn, createPainter } from "./painter.js";
+import { bakeShadows } from "./shadows.js";
 
 /**
  * Draws a speck with each material. The GPU then compiles its shaders while the scheme is being
@@ -20,6 +21,7 @@ export function warmUp(renderer, materials) {
 
   const group = paint.toGroup(materials).add(alwaysDrawn(speck, materials.bench));
   renderer.render(group, new Camera());
+  bakeShadows(renderer, materials, group).dispose();
   renderer.getContext().flush();
   for (const { geometry } of group.children) geometry.dispose();
 }

@@ -41,9 +41,11 @@ export const benchCanvas = (page) => benchFrame(page).contentFrame().locator("ca
 
 export const viewChoice = (page, name) => page.getByRole("radio", { name, exact: true });
 
-/** Waits for the first frame. */
-export const benchDrawn = (page) =>
-  expect(button(page, "Export image")).toBeVisible({ timeout: 60_000 });
+/** Waits for the first frame, and then for the light on its screens. */
+export async function benchDrawn(page) {
+  await expect(button(page, "Export image")).toBeVisible({ timeout: 60_000 });
+  await expect(benchCanvas(page).locator("..")).toHaveAttribute("aria-busy", "false");
+}
 
 export async function openIn3D(page, parts) {
   await openScheme(page, parts);

@@ -14,7 +14,7 @@ import { extremesOf, planSweep, sweepToCsv } from "../../../modules/sweep/index.
 import * as tasks from "../../../modules/tasks/index.js";
 import design from "../../../modules/text/en/design.json" with { type: "json" };
 import { addTopics } from "../../../modules/text/index.js";
-import { assemble } from "../../../modules/viewer/render/assemble.js";
+import { assemble, lightScreens } from "../../../modules/viewer/render/assemble.js";
 import { createMaterials } from "../../../modules/viewer/render/materials.js";
 import { boardOf, FIGURE, SIZE } from "./board.js";
 
@@ -129,7 +129,9 @@ export const JOB_USERS = {
   },
 
   *"3D"(scheme) {
-    const { elements, light } = yield* assemble(scheme, {}, createMaterials());
+    const materials = createMaterials();
+    const { plan, elements, light } = yield* assemble(scheme, {}, materials);
+    yield* lightScreens({ plan, elements }, materials);
     const coordinates = [];
     for (const group of [elements, light])
       group.traverse(({ geometry }) => coordinates.push(geometry?.attributes.position.array));
