@@ -20,7 +20,7 @@ export const TAGS = [
 // A fixed date keeps the bundled schemes the same on every launch.
 const BUNDLED_AT = "2027-01-01T00:00:00.000Z";
 
-function schemeOf({ id, elements, annotations = [], overlays, upright }) {
+function schemeOf(id, { elements, annotations = [], overlays, upright }) {
   return createScheme({
     id: `example-${id}`,
     name: t(`examples:cards.${id}.title`),
@@ -43,19 +43,27 @@ const ENGLISH_NAMES = keyedBy(Object.keys(BY_CATEGORY), (id) =>
 
 export const CATEGORIES = Object.values(ENGLISH_NAMES);
 
-/** Its words are read whenever they are used, and its scheme once for each language. */
-function defineExample(entry, sortIndex) {
-  const { id, categoryId, tags, figures = {}, experiments } = entry;
+/**
+ * Its file runs when `read` is first called, so the catalog waits only for those that it shows.
+ * Its words are read whenever they are used, and its scheme once for each language.
+ */
+function defineExample({ id, categoryId, read }, sortIndex) {
   const schemes = {};
   return {
     id,
     categoryId,
     category: ENGLISH_NAMES[categoryId],
-    tags,
-    figures,
-    experiments,
     supports3D: true,
     sortIndex,
+    get tags() {
+      return read().tags;
+    },
+    get figures() {
+      return read().figures ?? {};
+    },
+    get experiments() {
+      return read().experiments;
+    },
     get title() {
       return t(`examples:cards.${id}.title`);
     },
@@ -66,14 +74,16 @@ function defineExample(entry, sortIndex) {
       return t(`examples:cards.${id}.topics`).split(/\s*·\s*/);
     },
     get scheme() {
-      return (schemes[currentLanguage().locale] ??= schemeOf(entry));
+      return (schemes[currentLanguage().locale] ??= schemeOf(id, read()));
     },
   };
 }
 
 /** Every bundled example, in the catalog's order. notes.js, which loads later, has their notes. */
 export const examples = Object.entries(BY_CATEGORY)
-  .flatMap(([categoryId, entries]) => entries.map((entry) => ({ ...entry, categoryId })))
+  .flatMap(([categoryId, readers]) =>
+    Object.entries(readers).map(([id, read]) => ({ id, categoryId, read })),
+  )
   .map(defineExample);
 
 export const findExample = (id) => examples.find((example) => example.id === id);

@@ -32,7 +32,7 @@ function searchSections(examples, matches, { order, noteOf }) {
  * find every word of `query` on the card or in `noteOf(example)`.
  */
 export function catalogSections(examples, { order, query, tag, noteOf = ({ note }) => note }) {
-  const sorted = sortExamples(examples, order).filter(({ tags }) => !tag || tags.includes(tag));
+  const sorted = sortExamples(examples, order).filter((it) => !tag || it.tags.includes(tag));
   const matches = matcherFor(query);
   if (matches) return searchSections(sorted, matches, { order, noteOf });
   if (order === "title") return [{ title: t("catalog:sections.all"), items: sorted }];

@@ -2,7 +2,6 @@ import { deg, percent } from "../figures.js";
 import { BLUE, detector, filter, label, lens, medium, source } from "../parts.js";
 
 export default {
-  id: "fluorescence-microscope",
   tags: ["colour", "instruments"],
   elements: [
     source("lamp", {

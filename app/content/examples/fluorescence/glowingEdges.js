@@ -2,7 +2,6 @@ import { deg, indexOf, percent } from "../figures.js";
 import { BLUE, detector, medium, ofIndex, source } from "../parts.js";
 
 export default {
-  id: "glowing-edges",
   tags: ["totalReflection", "colour"],
   elements: [
     source("daylight", { y: 48, angleDeg: -90, wavelengthsNm: BLUE }),

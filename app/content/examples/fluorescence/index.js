@@ -4,4 +4,10 @@ import leaf from "./leaf.js";
 import quinine from "./quinine.js";
 import redCannotMakeGreen from "./redCannotMakeGreen.js";
 
-export default [quinine, redCannotMakeGreen, leaf, glowingEdges, fluorescenceMicroscope];
+export default {
+  quinine: () => quinine,
+  "red-cannot-make-green": () => redCannotMakeGreen,
+  leaf: () => leaf,
+  "glowing-edges": () => glowingEdges,
+  "fluorescence-microscope": () => fluorescenceMicroscope,
+};

@@ -5,7 +5,6 @@ import { glass, medium, screen, source } from "../parts.js";
 const FLASK = [[-26, -34], [26, -34], [26, 20], [8, 34], [8, 48], [-8, 48], [-8, 34], [-26, 20]];
 
 export default {
-  id: "leaf",
   tags: ["colour", "nature"],
   elements: [
     source("violet-blue", { x: -64, y: 6, wavelengthsNm: [429] }),

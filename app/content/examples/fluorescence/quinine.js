@@ -5,7 +5,6 @@ import { detector, glass, label, medium, source } from "../parts.js";
 const TUMBLER = [[-24, -40], [24, -40], [32, 40], [-32, 40]];
 
 export default {
-  id: "quinine",
   tags: ["colour"],
   elements: [
     source("ultraviolet", { x: -58, wavelengthsNm: [350] }),

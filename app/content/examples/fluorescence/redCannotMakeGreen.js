@@ -17,7 +17,6 @@ const row = (name, y, wavelengthsNm) => [
 ];
 
 export default {
-  id: "red-cannot-make-green",
   tags: ["colour"],
   elements: [
     ...row("blue", 30, BLUE),

@@ -10,7 +10,6 @@ const row = (name, y, wavelengthsNm, conic2) => [
 ];
 
 export default {
-  id: "aspheric-lens",
   tags: ["aberrations", "refraction"],
   elements: [...row("sphere", 48, ORANGE, 0), ...row("asphere", 0, CYAN, -2.25)],
   annotations: [label("spherical", [42, 68]), label("aspheric", [42, -20])],

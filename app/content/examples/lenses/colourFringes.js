@@ -8,7 +8,6 @@ const TWO_WHITE_RAYS = { x: -18, wavelengthsNm: WHITE_LIGHT_NM, rayCount: 2, bea
 const MAGNIFIER = { widthMm: 10, idealFocalMm: -1.5 };
 
 export default {
-  id: "colour-fringes",
   tags: ["aberrations", "colour"],
   elements: [
     source("upper-rays", { ...TWO_WHITE_RAYS, y: 56 }),

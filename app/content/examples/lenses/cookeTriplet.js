@@ -4,7 +4,6 @@ import { BLUE, GREEN, RED } from "../parts.js";
 import { camera } from "./camera.js";
 
 export default {
-  id: "cooke-triplet",
   tags: ["instruments", "aberrations"],
   elements: camera(cookeTriplet, {
     widthsMm: [22, 16, 19],

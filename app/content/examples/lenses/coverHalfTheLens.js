@@ -4,7 +4,6 @@ import { BLUE, fanningFrom, GREEN, label, lens, RED, screen, source, wall } from
 const lampAt = (y) => ({ ...fanningFrom([-100, y], [0, -36], [0, 36]), rayCount: 6 });
 
 export default {
-  id: "cover-half-the-lens",
   tags: ["basics", "images"],
   elements: [
     source("middle", { ...lampAt(0), wavelengthsNm: GREEN }),

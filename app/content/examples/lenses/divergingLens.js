@@ -2,7 +2,6 @@ import { apart, mm, plain, setting } from "../figures.js";
 import { CYAN, lens, object, RAY_DIAGRAM } from "../parts.js";
 
 export default {
-  id: "diverging-lens",
   tags: ["basics", "images"],
   elements: [
     object("object", { x: -150, heightMm: 64, wavelengthsNm: CYAN }),

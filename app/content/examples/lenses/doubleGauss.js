@@ -5,7 +5,6 @@ import { BLUE, ofIndex, YELLOW } from "../parts.js";
 import { camera } from "./camera.js";
 
 export default {
-  id: "double-gauss",
   tags: ["instruments", "aberrations"],
   elements: camera(doubleGauss, {
     widthsMm: [58, 50, 41, 41, 43, 48],

@@ -17,23 +17,23 @@ import telephoto from "./telephoto.js";
 import tessar from "./tessar.js";
 import whichWayRound from "./whichWayRound.js";
 
-export default [
-  principalFocus,
-  realImage,
-  magnifyingGlass,
-  divergingLens,
-  coverHalfTheLens,
-  shortSight,
-  longSight,
-  lensUnderWater,
-  microscope,
-  whichWayRound,
-  asphericLens,
-  colourFringes,
-  cookeTriplet,
-  tessar,
-  sonnar,
-  doubleGauss,
-  petzval,
-  telephoto,
-];
+export default {
+  "principal-focus": () => principalFocus,
+  "real-image": () => realImage,
+  "magnifying-glass": () => magnifyingGlass,
+  "diverging-lens": () => divergingLens,
+  "cover-half-the-lens": () => coverHalfTheLens,
+  "short-sight": () => shortSight,
+  "long-sight": () => longSight,
+  "lens-under-water": () => lensUnderWater,
+  microscope: () => microscope,
+  "which-way-round": () => whichWayRound,
+  "aspheric-lens": () => asphericLens,
+  "colour-fringes": () => colourFringes,
+  "cooke-triplet": () => cookeTriplet,
+  tessar: () => tessar,
+  sonnar: () => sonnar,
+  "double-gauss": () => doubleGauss,
+  petzval: () => petzval,
+  telephoto: () => telephoto,
+};

@@ -5,7 +5,6 @@ const BEAM = { x: -50, rayCount: 5, beamWidthMm: 36 };
 const LENS = { widthMm: 44, thicknessMm: 5, coated: true };
 
 export default {
-  id: "lens-under-water",
   tags: ["refraction", "eye"],
   elements: [
     source("wet-beam", { ...BEAM, wavelengthsNm: GREEN }),

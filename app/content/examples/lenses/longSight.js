@@ -2,7 +2,6 @@ import { apart, dioptres, mm, setting } from "../figures.js";
 import { eye, lens, object, YELLOW } from "../parts.js";
 
 export default {
-  id: "long-sight",
   tags: ["eye", "images"],
   elements: [
     object("page", {

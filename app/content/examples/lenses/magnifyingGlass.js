@@ -2,7 +2,6 @@ import { apart, mm, plain, setting } from "../figures.js";
 import { eye, GREEN, lens, object, RAY_DIAGRAM } from "../parts.js";
 
 export default {
-  id: "magnifying-glass",
   tags: ["basics", "images", "eye"],
   elements: [
     object("object", { x: -45, heightMm: 15, wavelengthsNm: GREEN }),

@@ -4,7 +4,6 @@ import { BLUE, fanningFrom, label, lens, mirror, RED, source } from "../parts.js
 const speckAt = (x) => ({ ...fanningFrom([x, -17.6], [-9, 0], [9, 0]), rayCount: 4 });
 
 export default {
-  id: "microscope",
   tags: ["instruments", "images"],
   elements: [
     source("left-speck", { ...speckAt(-1), wavelengthsNm: RED }),

@@ -4,7 +4,6 @@ import { BLUE, RED, YELLOW } from "../parts.js";
 import { camera } from "./camera.js";
 
 export default {
-  id: "petzval",
   tags: ["instruments", "aberrations"],
   elements: camera(petzval, {
     widthsMm: [54.5, 54.5, 39, 39],

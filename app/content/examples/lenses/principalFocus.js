@@ -2,7 +2,6 @@ import { dioptres, mm, setting } from "../figures.js";
 import { aimedAt, lens, screen, source, YELLOW } from "../parts.js";
 
 export default {
-  id: "principal-focus",
   tags: ["basics", "refraction", "images"],
   elements: [
     source("beam", { x: -100, wavelengthsNm: YELLOW, rayCount: 9, beamWidthMm: 88 }),

@@ -2,7 +2,6 @@ import { apart, mm, plain, setting } from "../figures.js";
 import { lens, object, ORANGE, RAY_DIAGRAM, screen } from "../parts.js";
 
 export default {
-  id: "real-image",
   tags: ["basics", "images"],
   elements: [
     object("object", { x: -150, heightMm: 48, wavelengthsNm: ORANGE }),

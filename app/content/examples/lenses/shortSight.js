@@ -22,7 +22,6 @@ const modelEye = (name, y) => [
 const FAR_LIGHT = { x: -90, rayCount: 7, beamWidthMm: 30 };
 
 export default {
-  id: "short-sight",
   tags: ["eye", "images"],
   elements: [
     source("aided-light", { ...FAR_LIGHT, wavelengthsNm: GREEN }),

@@ -4,7 +4,6 @@ import { CYAN, RED } from "../parts.js";
 import { camera } from "./camera.js";
 
 export default {
-  id: "sonnar",
   tags: ["instruments", "aberrations"],
   elements: camera(sonnarF2, {
     widthsMm: [57, 50, 47, 44, 33, 33],

@@ -7,7 +7,6 @@ const CENTRE = { wavelengthsNm: GREEN, beamWidthMm: 21, rayCount: 4 };
 const RISING = { wavelengthsNm: RED, beamWidthMm: 20, rayCount: 4 };
 
 export default {
-  id: "telephoto",
   tags: ["instruments", "images"],
   elements: [
     ...camera(telephoto, {

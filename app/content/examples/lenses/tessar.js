@@ -6,7 +6,6 @@ import { camera } from "./camera.js";
 const SLANTED = { pupilX: 11.8, beamWidthMm: 9, rayCount: 3 };
 
 export default {
-  id: "tessar",
   tags: ["instruments", "aberrations"],
   elements: camera(tessar, {
     widthsMm: [22, 16, 19, 19],

@@ -5,7 +5,6 @@ const BEAM = { x: -24, rayCount: 10, beamWidthMm: 36 };
 const LENS = { widthMm: 39, thicknessMm: 4, coated: true };
 
 export default {
-  id: "which-way-round",
   tags: ["aberrations", "refraction"],
   elements: [
     source("upper-beam", { ...BEAM, wavelengthsNm: GREEN }),

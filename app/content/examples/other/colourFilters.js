@@ -1,7 +1,6 @@
 import { filter, screen, source } from "../parts.js";
 
 export default {
-  id: "colour-filters",
   tags: ["basics", "colour"],
   elements: [
     source("lamp", { x: -40, wavelengthsNm: [460, 532, 635], rayCount: 9, beamWidthMm: 88 }),

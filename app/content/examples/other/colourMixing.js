@@ -12,7 +12,6 @@ const beam = (name, angleDeg, wavelengthNm) => [
 ];
 
 export default {
-  id: "colour-mixing",
   tags: ["basics", "colour", "eye"],
   elements: [...beam("red", 0, 635), ...beam("green", 120, 532), ...beam("blue", -120, 460)],
   overlays: { light: "glow" },

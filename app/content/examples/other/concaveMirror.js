@@ -2,7 +2,6 @@ import { apart, mm, plain, sizeOf } from "../figures.js";
 import { mirror, object, RAY_DIAGRAM, RED } from "../parts.js";
 
 export default {
-  id: "concave-mirror",
   tags: ["basics", "reflection", "images"],
   elements: [
     object("object", { x: -300, heightMm: 64, wavelengthsNm: RED }),

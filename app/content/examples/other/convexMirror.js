@@ -2,7 +2,6 @@ import { apart, mm, plain } from "../figures.js";
 import { CYAN, mirror, object, RAY_DIAGRAM } from "../parts.js";
 
 export default {
-  id: "convex-mirror",
   tags: ["basics", "reflection", "images"],
   elements: [
     object("object", { x: -150, heightMm: 64, wavelengthsNm: CYAN }),

@@ -6,7 +6,6 @@ const rayAt = (id, incidenceDeg, wavelengthsNm) =>
   source(id, { ...aimedAt([0, 0], 90 - incidenceDeg, 54), wavelengthsNm });
 
 export default {
-  id: "critical-angle",
   tags: ["basics", "totalReflection", "refraction"],
   elements: [
     rayAt("borderline", 41, GREEN),

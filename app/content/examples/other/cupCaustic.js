@@ -2,7 +2,6 @@ import { mm, sizeOf } from "../figures.js";
 import { BLUE, mirror, ORANGE, source } from "../parts.js";
 
 export default {
-  id: "cup-caustic",
   tags: ["reflection", "aberrations"],
   elements: [
     source("sunlight", { x: -100, wavelengthsNm: ORANGE, rayCount: 32, beamWidthMm: 94 }),

@@ -14,7 +14,6 @@ const side = (name, x, roughness) => [
 ];
 
 export default {
-  id: "diffuse-reflection",
   tags: ["basics", "reflection"],
   elements: [
     ...side("mirror", -56, 0),

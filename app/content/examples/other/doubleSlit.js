@@ -2,7 +2,6 @@ import { apart, fineMm, setting } from "../figures.js";
 import { screen, slit, source } from "../parts.js";
 
 export default {
-  id: "double-slit",
   tags: ["basics", "waves"],
   elements: [
     source("laser", { x: -50, wavelengthsNm: [633], coherenceMm: 20 }),

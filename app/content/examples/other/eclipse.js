@@ -2,7 +2,6 @@ import { apart, mm, setting } from "../figures.js";
 import { label, medium, ofIndex, ORANGE, screen, source } from "../parts.js";
 
 export default {
-  id: "eclipse",
   tags: ["basics", "shadows", "nature"],
   elements: [
     source("sun", {

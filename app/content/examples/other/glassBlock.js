@@ -2,7 +2,6 @@ import { deg, mm, setting } from "../figures.js";
 import { medium, rayBox, RED, ruler, screen } from "../parts.js";
 
 export default {
-  id: "glass-block",
   tags: ["basics", "refraction"],
   elements: [
     rayBox("ray", { x: -44, wavelengthsNm: RED }),

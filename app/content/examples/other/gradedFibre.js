@@ -8,7 +8,6 @@ const fibre = (name, y, wavelengthsNm, indexFallPerMm2) => [
 ];
 
 export default {
-  id: "graded-fibre",
   tags: ["totalReflection", "refraction"],
   elements: [...fibre("uniform", 62, ORANGE, 0), ...fibre("graded", 0, CYAN, 0.00076)],
   annotations: [label("stepIndex", [100, 88]), label("gradedIndex", [100, -26])],

@@ -3,7 +3,6 @@ import { deg, plain } from "../figures.js";
 import { screen, slit, source } from "../parts.js";
 
 export default {
-  id: "grating",
   tags: ["waves", "colour"],
   elements: [
     source("lamp", { x: -40, wavelengthsNm: WHITE_LIGHT_NM }),

@@ -4,7 +4,6 @@ import { aimedAt, mirror, rayBox, RED } from "../parts.js";
 const rayAt = (incidenceDeg) => aimedAt([0, 0], incidenceDeg - 90, 70);
 
 export default {
-  id: "law-of-reflection",
   tags: ["basics", "reflection"],
   elements: [
     rayBox("ray", { ...rayAt(40), wavelengthsNm: RED }),

@@ -4,7 +4,6 @@ import { detector, mirror, source } from "../parts.js";
 const MIRROR = { lengthMm: 34, opaqueBack: true };
 
 export default {
-  id: "michelson",
   tags: ["waves", "instruments"],
   elements: [
     source("laser", {

@@ -1,7 +1,6 @@
 import { CYAN, eye, label, medium, ofIndex, source, wall } from "../parts.js";
 
 export default {
-  id: "mirage",
   tags: ["nature", "refraction", "eye"],
   elements: [
     source("sky", {

@@ -2,7 +2,6 @@ import { mm, setting } from "../figures.js";
 import { lens, medium, mirror, screen, source, wall } from "../parts.js";
 
 export default {
-  id: "newtons-rings",
   tags: ["waves"],
   elements: [
     source("lamp", {

@@ -13,7 +13,6 @@ import {
 } from "../parts.js";
 
 export default {
-  id: "optical-fibre",
   tags: ["totalReflection"],
   elements: [
     source("guided", { ...aimedAt([0, 0], 14, 36), wavelengthsNm: GREEN }),

@@ -4,7 +4,6 @@ import { CYAN, eye, label, mirror, RED, source, wall } from "../parts.js";
 const MIRROR = { lengthMm: 64, opaqueBack: true };
 
 export default {
-  id: "periscope",
   tags: ["basics", "reflection", "instruments"],
   elements: [
     source("top", { x: -130, y: 66, wavelengthsNm: RED }),

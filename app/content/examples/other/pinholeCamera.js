@@ -13,7 +13,6 @@ const lamp = (id, y, wavelengthsNm) =>
   });
 
 export default {
-  id: "pinhole-camera",
   tags: ["basics", "shadows", "images"],
   elements: [
     lamp("red", 60, RED),

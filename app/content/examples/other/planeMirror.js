@@ -2,7 +2,6 @@ import { sizeOf } from "../figures.js";
 import { eye, GREEN, mirror, object } from "../parts.js";
 
 export default {
-  id: "plane-mirror",
   tags: ["basics", "reflection", "images", "eye"],
   elements: [
     object("object", {

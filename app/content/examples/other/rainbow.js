@@ -3,7 +3,6 @@ import { deg } from "../figures.js";
 import { aimedAt, along, label, madeOf, medium, screen, source } from "../parts.js";
 
 export default {
-  id: "rainbow",
   tags: ["nature", "colour", "refraction"],
   elements: [
     source("sunbeam", {

@@ -2,7 +2,6 @@ import { apart, mm, setting } from "../figures.js";
 import { screen, source, wall, YELLOW } from "../parts.js";
 
 export default {
-  id: "shadow",
   tags: ["basics", "shadows"],
   elements: [
     source("lamp", { wavelengthsNm: YELLOW, rayCount: 16, spreadDeg: 48 }),

@@ -2,7 +2,6 @@ import { indexOf, mm, sizeOf } from "../figures.js";
 import { eye, madeOf, medium, ofIndex, past, ruler, source, YELLOW } from "../parts.js";
 
 export default {
-  id: "shallow-pool",
   tags: ["basics", "refraction", "eye", "images"],
   elements: [
     source("coin", { y: -200, angleDeg: 90, wavelengthsNm: YELLOW, rayCount: 4, spreadDeg: 24 }),

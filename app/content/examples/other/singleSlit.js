@@ -2,7 +2,6 @@ import { apart, deg, fineMm, setting } from "../figures.js";
 import { screen, slit, source } from "../parts.js";
 
 export default {
-  id: "single-slit",
   tags: ["waves"],
   elements: [
     source("laser", { x: -40, wavelengthsNm: [532], coherenceMm: 20 }),

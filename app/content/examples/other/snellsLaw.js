@@ -4,7 +4,6 @@ import { aimedAt, madeOf, medium, rayBox, YELLOW } from "../parts.js";
 const rayAt = (incidenceDeg) => aimedAt([0, 0], incidenceDeg - 90, 60);
 
 export default {
-  id: "snells-law",
   tags: ["basics", "refraction"],
   elements: [
     rayBox("ray", { ...rayAt(40), wavelengthsNm: YELLOW }),

@@ -14,7 +14,6 @@ const STRIPS = [10, 200, 255, 300, 360, 415, 475, 530].map((filmNm, i) =>
 );
 
 export default {
-  id: "soap-film",
   tags: ["waves", "colour", "nature"],
   elements: [
     source("lamp", {

@@ -2,7 +2,6 @@ import { percent, plain } from "../figures.js";
 import { label, medium, ofIndex, source } from "../parts.js";
 
 export default {
-  id: "sunset",
   tags: ["nature", "colour"],
   elements: [
     source("sun", { x: -20, wavelengthsNm: [440, 540, 630], rayCount: 3, beamWidthMm: 24 }),

@@ -8,7 +8,6 @@ const row = (name, y, depthMm, wavelengthsNm = GREEN) => [
 ];
 
 export default {
-  id: "tinted-liquid",
   tags: ["colour"],
   elements: [
     ...row("near", 12, 10),

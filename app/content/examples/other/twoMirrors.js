@@ -2,7 +2,6 @@ import { deg, plain } from "../figures.js";
 import { mirror, past, source, YELLOW } from "../parts.js";
 
 export default {
-  id: "two-mirrors",
   tags: ["reflection", "images"],
   elements: [
     source("candle", { y: 50, angleDeg: 10, wavelengthsNm: YELLOW, rayCount: 18, spreadDeg: 360 }),

@@ -4,7 +4,6 @@ import { aimedAt, medium, ofIndex, RED, source } from "../parts.js";
 const beamAt = (incidenceDeg) => aimedAt([0, 0], incidenceDeg - 90, 80);
 
 export default {
-  id: "wavefronts",
   tags: ["waves", "refraction"],
   elements: [
     source("beam", { ...beamAt(50), wavelengthsNm: RED, rayCount: 5, beamWidthMm: 40 }),

@@ -21,7 +21,6 @@ const rayAt = (name, point, light) => [
 ];
 
 export default {
-  id: "brewster",
   tags: ["reflection", "waves"],
   elements: [
     ...rayAt("in-plane", [-24, 0], { wavelengthsNm: RED }),

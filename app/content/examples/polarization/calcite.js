@@ -2,7 +2,6 @@ import { deg, mm, setting } from "../figures.js";
 import { crystal, GREEN, label, screen, source } from "../parts.js";
 
 export default {
-  id: "calcite",
   tags: ["refraction", "waves"],
   elements: [
     source("lamp", { x: -88, wavelengthsNm: GREEN }),

@@ -9,7 +9,6 @@ const row = (name, y, axisDeg) => [
 ];
 
 export default {
-  id: "crossed-polarizers",
   tags: ["basics", "waves"],
   elements: [...row("crossed", 40, 90), ...row("slanted", 0, 60), ...row("parallel", -40, 0)],
   annotations: [

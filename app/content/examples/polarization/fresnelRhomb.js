@@ -6,7 +6,6 @@ import { CYAN, detector, medium, polarizer, source } from "../parts.js";
 const OUTLINE = [[-28, -34.9], [28, 4.9], [28, 34.9], [-28, -4.9]];
 
 export default {
-  id: "fresnel-rhomb",
   tags: ["totalReflection", "waves"],
   elements: [
     source("laser", {

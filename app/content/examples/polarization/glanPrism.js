@@ -6,7 +6,6 @@ import { crystal, detector, ORANGE, QUARTZ, source } from "../parts.js";
 const WEDGE = { shape: "polygon", vertices: [[-20.5, -25], [20.5, -25], [-20.5, 25]], axisDeg: 90 };
 
 export default {
-  id: "glan-prism",
   tags: ["totalReflection", "waves"],
   elements: [
     source("lamp", { x: -56, wavelengthsNm: ORANGE }),

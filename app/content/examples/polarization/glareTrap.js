@@ -10,7 +10,6 @@ const row = (name, y) => [
 ];
 
 export default {
-  id: "glare-trap",
   tags: ["waves", "reflection"],
   elements: [
     ...row("trap", 32),

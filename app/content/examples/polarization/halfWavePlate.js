@@ -10,7 +10,6 @@ const LASER = {
 };
 
 export default {
-  id: "half-wave-plate",
   tags: ["waves"],
   elements: [
     source("turned", { ...LASER, y: 28 }),

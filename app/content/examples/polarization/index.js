@@ -11,17 +11,17 @@ import sugar from "./sugar.js";
 import thirdPolarizer from "./thirdPolarizer.js";
 import wollaston from "./wollaston.js";
 
-export default [
-  crossedPolarizers,
-  thirdPolarizer,
-  brewster,
-  sugar,
-  calcite,
-  halfWavePlate,
-  quarterWavePlate,
-  glareTrap,
-  pileOfPlates,
-  glanPrism,
-  wollaston,
-  fresnelRhomb,
-];
+export default {
+  "crossed-polarizers": () => crossedPolarizers,
+  "third-polarizer": () => thirdPolarizer,
+  brewster: () => brewster,
+  sugar: () => sugar,
+  calcite: () => calcite,
+  "half-wave-plate": () => halfWavePlate,
+  "quarter-wave-plate": () => quarterWavePlate,
+  "glare-trap": () => glareTrap,
+  "pile-of-plates": () => pileOfPlates,
+  "glan-prism": () => glanPrism,
+  wollaston: () => wollaston,
+  "fresnel-rhomb": () => fresnelRhomb,
+};

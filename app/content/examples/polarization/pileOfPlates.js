@@ -2,7 +2,6 @@ import { forEach, percent, sizeOf } from "../figures.js";
 import { detector, GREEN, medium, source } from "../parts.js";
 
 export default {
-  id: "pile-of-plates",
   tags: ["reflection", "waves"],
   elements: [
     source("lamp", { x: -72, wavelengthsNm: GREEN }),

@@ -2,7 +2,6 @@ import { percent, setting } from "../figures.js";
 import { detector, GREEN, polarizer, source, wavePlate } from "../parts.js";
 
 export default {
-  id: "quarter-wave-plate",
   tags: ["waves"],
   elements: [
     source("laser", {

@@ -17,7 +17,6 @@ const row = (name, y, thicknessMm) => [
 ];
 
 export default {
-  id: "sugar",
   tags: ["colour", "waves"],
   elements: [
     ...row("short", 120, 210),

@@ -2,7 +2,6 @@ import { percent, setting } from "../figures.js";
 import { CYAN, detector, polarizer, source } from "../parts.js";
 
 export default {
-  id: "third-polarizer",
   tags: ["waves"],
   elements: [
     source("lamp", { x: -80, wavelengthsNm: CYAN, rayCount: 6, beamWidthMm: 55 }),

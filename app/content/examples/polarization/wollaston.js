@@ -6,7 +6,6 @@ import { crystal, detector, QUARTZ, source, YELLOW } from "../parts.js";
 const WEDGE = { shape: "polygon", vertices: [[-12, -36], [23.103, -36], [-3.103, 36], [-12, 36]] };
 
 export default {
-  id: "wollaston",
   tags: ["refraction", "waves", "instruments"],
   elements: [
     source("lamp", { x: -46, wavelengthsNm: YELLOW }),

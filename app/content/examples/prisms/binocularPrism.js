@@ -2,7 +2,6 @@ import { deg, percent } from "../figures.js";
 import { BLUE, detector, GREEN, madeOf, prism, RED, source } from "../parts.js";
 
 export default {
-  id: "binocular-prism",
   tags: ["totalReflection", "instruments"],
   elements: [
     source("top-ray", { x: -60, y: 30, wavelengthsNm: RED }),

@@ -15,7 +15,6 @@ const OVERHEAD = {
 };
 
 export default {
-  id: "diamond",
   tags: ["totalReflection", "colour"],
   elements: [
     source("right-lamp", { ...OVERHEAD, x: -8 }),

@@ -10,7 +10,6 @@ const fatCrown = (id, side) =>
   prism(id, { ...CROWN, x: side * 25.80298, y: -11.38068, angleDeg: side * -6.8, apexDeg: 76.4 });
 
 export default {
-  id: "direct-vision",
   tags: ["colour", "instruments"],
   elements: [
     source("upper-lamp", { x: -72, y: 44, wavelengthsNm: WHITE_LIGHT_NM }),

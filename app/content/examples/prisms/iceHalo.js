@@ -10,7 +10,6 @@ const iceCrystal = (id, place) =>
 const BEND = [1.42, 7.5];
 
 export default {
-  id: "ice-halo",
   tags: ["nature", "refraction", "colour"],
   elements: [
     source("sun", { x: -60, y: 7.5, wavelengthsNm: WHITE_LIGHT_NM, rayCount: 5, beamWidthMm: 100 }),

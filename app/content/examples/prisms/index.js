@@ -9,15 +9,15 @@ import thinWedge from "./thinWedge.js";
 import undoingAPrism from "./undoingAPrism.js";
 import whiteLight from "./whiteLight.js";
 
-export default [
-  whiteLight,
-  undoingAPrism,
-  thinWedge,
-  minimumDeviation,
-  binocularPrism,
-  diamond,
-  pentaprism,
-  spectrometer,
-  iceHalo,
-  directVision,
-];
+export default {
+  "white-light": () => whiteLight,
+  "undoing-a-prism": () => undoingAPrism,
+  "thin-wedge": () => thinWedge,
+  "minimum-deviation": () => minimumDeviation,
+  "binocular-prism": () => binocularPrism,
+  diamond: () => diamond,
+  pentaprism: () => pentaprism,
+  spectrometer: () => spectrometer,
+  "ice-halo": () => iceHalo,
+  "direct-vision": () => directVision,
+};

@@ -6,7 +6,6 @@ const deviation = (vertex, degrees) =>
   protractor(along(vertex, 0, 44), vertex, along(vertex, -degrees, 44));
 
 export default {
-  id: "minimum-deviation",
   tags: ["refraction"],
   elements: [
     source("middle-ray", { x: -40, y: 8, wavelengthsNm: YELLOW }),

@@ -20,7 +20,6 @@ function pentaprism(name, [x, y], tiltDeg) {
 }
 
 export default {
-  id: "pentaprism",
   tags: ["reflection", "instruments"],
   elements: [
     source("level-ray", { x: -48, wavelengthsNm: GREEN }),

@@ -6,7 +6,6 @@ const [ENTRY, EXIT] = [[-18.7, 8], [18.7, 8]]; // prettier-ignore
 const [IN_DEG, OUT_DEG] = [35, -35];
 
 export default {
-  id: "spectrometer",
   tags: ["colour", "instruments"],
   elements: [
     source("lamp", {

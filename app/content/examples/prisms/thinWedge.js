@@ -7,7 +7,6 @@ const row = (name, y, apexDeg) => [
 ];
 
 export default {
-  id: "thin-wedge",
   tags: ["refraction"],
   elements: [
     ...row("thin", 0, 4),

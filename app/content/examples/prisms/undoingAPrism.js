@@ -5,7 +5,6 @@ import { madeOf, prism, screen, source } from "../parts.js";
 const DENSE_FLINT = { sideMm: 60, ...madeOf("sf11"), coated: true };
 
 export default {
-  id: "undoing-a-prism",
   tags: ["colour", "refraction"],
   elements: [
     source("lamp", { x: -50, y: 14, wavelengthsNm: WHITE_LIGHT_NM }),

@@ -3,7 +3,6 @@ import { deg, plain } from "../figures.js";
 import { aimedAt, GREEN, madeOf, prism, screen, source } from "../parts.js";
 
 export default {
-  id: "white-light",
   tags: ["basics", "colour", "refraction"],
   elements: [
     source("lamp", { ...aimedAt([-12, 9], 14.1, 34), wavelengthsNm: WHITE_LIGHT_NM }),

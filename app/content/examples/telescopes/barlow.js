@@ -11,7 +11,6 @@ const telescope = (name, y) => [
 ];
 
 export default {
-  id: "barlow",
   tags: ["instruments", "images"],
   elements: [
     ...telescope("long", 0),

@@ -2,7 +2,6 @@ import { deg, mm, setting } from "../figures.js";
 import { label, lens, screen, source } from "../parts.js";
 
 export default {
-  id: "beam-expander",
   tags: ["instruments"],
   elements: [
     source("laser", { x: -40, wavelengthsNm: [633], rayCount: 9, beamWidthMm: 20 }),

@@ -2,7 +2,6 @@ import { apart, mm, plain } from "../figures.js";
 import { CYAN, label, mirror, screen, source } from "../parts.js";
 
 export default {
-  id: "cassegrain",
   tags: ["instruments", "reflection"],
   elements: [
     source("star", { x: -185, wavelengthsNm: CYAN, rayCount: 14, beamWidthMm: 143 }),

@@ -2,7 +2,6 @@ import { apart, mm, plain, setting } from "../figures.js";
 import { aimedAt, GREEN, label, lens, RED, source } from "../parts.js";
 
 export default {
-  id: "galileo",
   tags: ["instruments", "images"],
   elements: [
     source("centre-star", { x: -40, wavelengthsNm: GREEN, rayCount: 5, beamWidthMm: 96 }),

@@ -2,7 +2,6 @@ import { apart, mm } from "../figures.js";
 import { GREEN, label, mirror, screen, source } from "../parts.js";
 
 export default {
-  id: "gregorian",
   tags: ["instruments", "reflection"],
   elements: [
     source("star", { x: -285, wavelengthsNm: GREEN, rayCount: 12, beamWidthMm: 165 }),

@@ -9,15 +9,15 @@ import plossl from "./plossl.js";
 import sphereOrParabola from "./sphereOrParabola.js";
 import twoStars from "./twoStars.js";
 
-export default [
-  kepler,
-  galileo,
-  beamExpander,
-  sphereOrParabola,
-  newtonian,
-  cassegrain,
-  gregorian,
-  barlow,
-  plossl,
-  twoStars,
-];
+export default {
+  kepler: () => kepler,
+  galileo: () => galileo,
+  "beam-expander": () => beamExpander,
+  "sphere-or-parabola": () => sphereOrParabola,
+  newtonian: () => newtonian,
+  cassegrain: () => cassegrain,
+  gregorian: () => gregorian,
+  barlow: () => barlow,
+  plossl: () => plossl,
+  "two-stars": () => twoStars,
+};

@@ -2,7 +2,6 @@ import { mm, plain, setting, sizeOf } from "../figures.js";
 import { aimedAt, BLUE, label, lens, source, YELLOW } from "../parts.js";
 
 export default {
-  id: "kepler",
   tags: ["instruments", "images"],
   elements: [
     source("centre-star", { x: -50, wavelengthsNm: YELLOW, rayCount: 5, beamWidthMm: 120 }),

@@ -2,7 +2,6 @@ import { deg, mm } from "../figures.js";
 import { aimedAt, BLUE, label, mirror, screen, source, YELLOW } from "../parts.js";
 
 export default {
-  id: "newtonian",
   tags: ["instruments", "reflection"],
   elements: [
     source("moon-top", {

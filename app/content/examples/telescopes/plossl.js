@@ -6,7 +6,6 @@ import { BLUE, GREEN, label, RED, slit, source } from "../parts.js";
 const starImage = (y) => ({ x: 2.54, y, rayCount: 5, spreadDeg: 11 });
 
 export default {
-  id: "plossl",
   tags: ["instruments", "eye"],
   elements: [
     source("centre-star", { ...starImage(0), wavelengthsNm: GREEN }),

@@ -6,7 +6,6 @@ const DISH = { angleDeg: 90, lengthMm: 1200, curvatureMm: -1500 };
 const AT_FOCUS = { y: -750, angleDeg: 90, lengthMm: 40 };
 
 export default {
-  id: "sphere-or-parabola",
   tags: ["reflection", "aberrations"],
   elements: [
     source("left-star", { ...STARLIGHT, wavelengthsNm: ORANGE }),

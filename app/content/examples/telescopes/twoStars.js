@@ -5,7 +5,6 @@ const star = (id, angleDeg) =>
   source(id, { ...aimedAt([0, 0], angleDeg, 60), wavelengthsNm: YELLOW });
 
 export default {
-  id: "two-stars",
   tags: ["waves", "instruments"],
   elements: [
     star("first-star", 9),
