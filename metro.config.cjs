@@ -18,4 +18,8 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
+// Browsers compile a function in brackets while its script downloads. Metro makes each file a
+// function, which would otherwise be parsed again when it runs, on the thread that draws.
+config.transformer.minifierConfig.output.wrap_func_args = true;
+
 module.exports = config;

@@ -14,7 +14,7 @@ import LiveRegion from "./components/LiveRegion.jsx";
 import SecondTapCover from "./components/SecondTapCover.jsx";
 import ImageExporter from "./components/share/ImageExporter.jsx";
 import { ImageExportsProvider } from "./context/ImageExportsContext.jsx";
-import { LanguageProvider } from "./context/LanguageContext.jsx";
+import { LanguageProvider, preloadLanguage } from "./context/LanguageContext.jsx";
 import { MessagesProvider } from "./context/MessagesContext.jsx";
 import { ServicesContext } from "./context/ServicesContext.js";
 import { TapsProvider } from "./context/TapsContext.jsx";
@@ -36,6 +36,7 @@ SplashScreen.preventAutoHideAsync();
 /** The whole app. It reaches the platform only through the `services` that it is handed. */
 export default function App({ services }) {
   const [{ store, persistor, watch }] = useState(() => createAppStore(services));
+  useEffect(() => preloadLanguage(services), [services]);
   useEffect(() => watch(), [watch]);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ComputeHost = services.compute.Host;

@@ -19,8 +19,8 @@ export default function ScreenBar({ tab, title, pinned, children }) {
   // Beside the tabs of a wide screen, the bar does not reach the corner.
   const isUnderControls = useHasWindowControls() && !(tab && wide);
   const bar = useScreenFocus(tab);
-  // The browser shows this as the page's title.
-  const pageTitle = typeof title === "string" ? title : null;
+  // The browser shows this as the page's title. A tab's is known beforehand, which spares a render.
+  const pageTitle = !tab && typeof title === "string" ? title : null;
   useEffect(
     () => void (pageTitle && navigation.setOptions({ title: pageTitle })),
     [navigation, pageTitle],

@@ -6,6 +6,10 @@ import { useServices } from "./ServicesContext.js";
 
 const LanguageContext = createContext(null);
 
+/** Most users keep the device's language, so it loads while their settings are being read. */
+export const preloadLanguage = ({ languages, locales }) =>
+  void loadLanguage(languageFor(languages, locales.preferred())).catch(() => {});
+
 /** Shows its children once the user's language has loaded, or in English if it cannot. */
 export function LanguageProvider({ children }) {
   const { languages, locales } = useServices();

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 import { Platform } from "react-native";
 
+import { t } from "../../modules/text/index.js";
 import FileDrop from "../components/library/FileDrop.jsx";
 import { useLanguage } from "../context/LanguageContext.jsx";
 import { useTheme } from "../context/ThemeContext.jsx";
@@ -24,12 +25,17 @@ export default function HomeTabs() {
   const [lastTab, setLastTab] = useSetting("lastTab");
   const [firstTab] = useState(Object.hasOwn(TABS, lastTab) ? lastTab : undefined);
   const { locale } = useLanguage().shown;
+  const isOpeningLaunchLink = useIncomingLinks();
   // The other tabs keep words that they have worked out, so they start afresh in a new language.
   const layOut = ({ route, children }) => (
-    <TabPage key={route.name === "settings" ? route.name : locale}>{children}</TabPage>
+    <TabPage
+      key={route.name === "settings" ? route.name : locale}
+      isPassedOver={isOpeningLaunchLink}
+    >
+      {children}
+    </TabPage>
   );
   useLanguageChanges();
-  useIncomingLinks();
   useStorageProblems();
   useBackToStudio();
   return (
@@ -39,7 +45,11 @@ export default function HomeTabs() {
         backBehavior={BACK_BEHAVIOR}
         tabBar={(props) => <TabBar {...props} />}
         screenLayout={layOut}
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
+        screenOptions={({ route }) => ({
+          title: t(`shell:titles.${route.name}`),
+          headerShown: false,
+          tabBarPosition: wide ? "left" : "bottom",
+        })}
         screenListeners={({ route }) => ({ tabPress: () => setLastTab(route.name) })}
       >
         {Object.entries(TABS).map(([name, { getScreen }]) => (

@@ -10,7 +10,7 @@ const FOR_READING = [loadNotes, () => loadPart("lessons"), loadCourse];
 // In a browser, the first screen's pictures go first. A phone has nothing to fetch.
 const PLAN =
   Platform.OS === "web"
-    ? { firstPauseMs: 800, loads: [...FOR_A_BOARD, ...FOR_READING] }
+    ? { firstPauseMs: 300, loads: [...FOR_A_BOARD, ...FOR_READING] }
     : { firstPauseMs: 0, loads: FOR_A_BOARD };
 const PAUSE_MS = 50;
 

@@ -30,7 +30,8 @@ const SHORT_UNDER = 660;
 export default function StudioScreen({ navigation }) {
   const { textScale, wide } = useTheme();
   const { height } = useWindowDimensions();
-  const entries = useSelector(selectLibrary);
+  // A scheme that has just been imported opens before it is listed.
+  const entries = useDeferredValue(useSelector(selectLibrary));
   const today = useToday();
   const { create } = useLibraryActions();
   const [order, setOrder] = useSetting("librarySort");

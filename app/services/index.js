@@ -1,8 +1,5 @@
 import { Platform } from "react-native";
 
-import { createBrowserServices } from "./browser/index.js";
-import { createPhoneServices } from "./phone/index.js";
-
 /**
  * This platform's real services. Each `on…`, and `guardExit`, returns the function that stops it.
  *   storage    getAllKeys(), getItems(keys) → texts by key, update(keys, texts → changes) as one
@@ -17,7 +14,7 @@ import { createPhoneServices } from "./phone/index.js";
  *              toggleFullScreen(), or null; reducesMotion()
  *   previews   find(path) → uri or null, write(path, base64), remove(path); null in a browser
  *   clipboard  copy(text) → whether it surely worked; paste() → text
- *   links      siteUrl or null, linkTo(fragment), takeLaunchUrl() (only once), onUrl(url)
+ *   links      siteUrl or null, linkTo(fragment), hasLaunchLink, takeLaunchUrl() (only once), onUrl(url)
  *   lifecycle  windowId (kept through a reload), openWindowIds(), onVisibilityChange, guardExit()
  *   device     hasMouse; sitePath, which is null on a phone
  *   locales    preferred() → the device's, best first; declare(locale) of the words on the page
@@ -28,4 +25,7 @@ import { createPhoneServices } from "./phone/index.js";
  * Beside them are the list of languages, newId(), and nextRelease: a promise of `{install}`, or of null.
  */
 export const createServices = () =>
-  Platform.OS === "web" ? createBrowserServices() : createPhoneServices();
+  // With `import`, each platform's script would carry the other's services too.
+  Platform.OS === "web"
+    ? require("./browser/index.js").createBrowserServices()
+    : require("./phone/index.js").createPhoneServices();

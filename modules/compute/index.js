@@ -3,7 +3,8 @@
 //
 //   createCompute({connect, loadJobs}).run(name, input, {signal, onProgress}) → a promise of the result
 //   followJob(compute, name, onChange) → {update(input), stop()}, for input that keeps changing
+//
+// Only phones need textBridge.js. It is left out here, to stay out of the site's first download.
 
 export { createCompute } from "./createCompute.js";
 export { followJob } from "./followJob.js";
-export { createTextBridge } from "./textBridge.js";

@@ -2,3 +2,4 @@
 // docs/reference/importing.md. The app loads this only when it is asked to.
 export { importFile, importText, textOfFile } from "./importFile.js";
 export { exportZemax } from "./lenses/exportZemax.js";
+export { loadGlasses } from "./lenses/lensFile.js";

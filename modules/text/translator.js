@@ -42,7 +42,7 @@ export function t(key, values) {
 export function addTopics(topics, locale = "en") {
   said.clear();
   for (const [topic, messages] of Object.entries(topics)) {
-    translator.addResourceBundle(locale, topic, messages);
+    translator.addResourceBundle(locale, topic, messages, false, true, { skipCopy: true });
   }
 }
 

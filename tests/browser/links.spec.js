@@ -73,6 +73,7 @@ for (const [how, arrive] of Object.entries(ARRIVALS)) {
 test("a cut link says that it is damaged", async ({ page }) => {
   await page.goto(`#${FRAGMENT.slice(0, -20)}`);
   await expect(page.getByRole("alert")).toContainText("This link is damaged");
+  await expect(page.getByTestId("example-card").first()).toBeVisible();
   await expect(board(page)).toBeHidden();
 });
 

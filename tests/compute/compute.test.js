@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { createRunner } from "../../modules/compute/createRunner.js";
-import { createCompute, createTextBridge, followJob } from "../../modules/compute/index.js";
+import { createCompute, followJob } from "../../modules/compute/index.js";
+import { createTextBridge } from "../../modules/compute/textBridge.js";
 import { JOBS } from "../../modules/compute/jobs.js";
 import { traceRays } from "../../modules/engine/index.js";
 import { withDefaults } from "../../modules/kinds/index.js";

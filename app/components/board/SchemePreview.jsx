@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { PixelRatio, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
@@ -8,6 +8,7 @@ import { PALETTES } from "../../../modules/drawing/palette.js";
 import { currentLanguage } from "../../../modules/text/index.js";
 import { DEVICE, isCostly } from "../../hooks/board/useTrace.js";
 import { useComputed } from "../../hooks/compute/useComputed.js";
+import { useTurn } from "../../hooks/useTurn.js";
 import Shapes from "./Shapes.jsx";
 
 // A glow needs many more rays than a beam, or it looks like a scribble.
@@ -82,8 +83,7 @@ function Still({ scheme, palette, width, height, onDrawn }) {
 
 /** A still picture of a scheme, traced when first needed and kept. `onDrawn` gets its `<Svg>`. */
 export default memo(function SchemePreview({ width, height, palette, ...still }) {
-  // Traced after its card shows, one at a time, so that a row of them does not hold up a finger.
-  const isDue = useDeferredValue(true, false);
+  const isDue = useTurn();
   // A touch that began on the blank would lose its end when the picture takes the blank's place.
   const blank = { width, height, backgroundColor: PALETTES[palette].ground, pointerEvents: "none" };
   if (!isDue) return <View style={blank} />;

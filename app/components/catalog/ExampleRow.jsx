@@ -1,4 +1,4 @@
-import { useMemo, useRef } from "react";
+import { memo, useMemo, useRef } from "react";
 import { FlatList, View } from "react-native";
 
 import { t } from "../../../modules/text/index.js";
@@ -17,7 +17,7 @@ const CARDS_PER_STEP = 3;
 const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** The whole catalog, in its order, as one row that runs from edge to edge. */
-export default function ExampleRow() {
+function ExampleRow() {
   const styles = useStyles();
   const { space, widths } = useTheme();
   const { hasMouse } = useServices().device;
@@ -88,3 +88,5 @@ export default function ExampleRow() {
     </View>
   );
 }
+
+export default memo(ExampleRow);

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { KIND_NAMES, KINDS } from "../../../modules/kinds/index.js";
@@ -28,6 +28,8 @@ export default memo(function Palette({ columns, roomy, onAdd }) {
   const [chosen, setChosen] = useState(KIND_NAMES[0]);
   const [isFinding, setFinding] = useState(false);
   const pictures = PICTURES[roomy ? "large" : "small"];
+  // The editor opens without waiting for its pictures.
+  const isDue = useDeferredValue(true, false);
 
   const kinds = (
     <View role="tablist" aria-label={t("editor:palette.title")} style={styles.kinds}>
@@ -40,7 +42,7 @@ export default memo(function Palette({ columns, roomy, onAdd }) {
           ticks
           onPress={() => setChosen(kind)}
         >
-          <ElementPicture element={PRESETS[kind][0].element} {...pictures.kind} />
+          <ElementPicture element={isDue && PRESETS[kind][0].element} {...pictures.kind} />
           <Text variant="caption" tone={kind === chosen ? "accent" : "muted"} numberOfLines={1}>
             {say(KINDS[kind].label)}
           </Text>
@@ -56,7 +58,7 @@ export default memo(function Palette({ columns, roomy, onAdd }) {
       style={[styles.preset, columns ? styles[`oneOf${columns}`] : styles.sliding]}
       onPress={() => onAdd(element)}
     >
-      <ElementPicture lit element={element} {...pictures.preset} />
+      <ElementPicture lit element={isDue && element} {...pictures.preset} />
       <View style={styles.caption}>
         <Text variant="caption" style={styles.name}>
           {say(label)}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "react-redux";
 
 import {
@@ -18,7 +18,10 @@ import { reasonFor } from "../../utils/reasonFor.js";
 import { useDraftOffer } from "./useDrafts.js";
 import { showEditor, useOpenInStudio } from "./useOpenInStudio.js";
 
-/** Opens share links, at launch and later. Any other fresh launch offers back a stranded draft. */
+/**
+ * Opens share links, at launch and later. Any other fresh launch offers back a stranded draft.
+ * It is true while a link that is known to have launched the app is being opened.
+ */
 export function useIncomingLinks() {
   const store = useStore();
   const navigation = useNavigation();
@@ -27,6 +30,7 @@ export function useIncomingLinks() {
   const typing = useTyping();
   const open = useOpenInStudio();
   const offerDraft = useDraftOffer();
+  const [isOpeningLaunchLink, setOpeningLaunchLink] = useState(links.hasLaunchLink);
 
   async function openLink(fragment) {
     typing.settle();
@@ -42,14 +46,16 @@ export function useIncomingLinks() {
     }
   }
 
-  const arrive = useEffectEvent((url, isLaunch) => {
+  const arrive = useEffectEvent(async (url, isLaunch) => {
     const fragment = findFragment(url ?? "");
-    if (fragment) openLink(fragment);
+    if (fragment) await openLink(fragment);
     else if (isLaunch && !selectScheme(store.getState())) offerDraft();
+    if (isOpeningLaunchLink) setOpeningLaunchLink(false);
   });
 
   useEffect(() => {
     links.takeLaunchUrl().then((url) => arrive(url, true));
     return links.onUrl((url) => arrive(url, false));
   }, [links]);
+  return isOpeningLaunchLink;
 }

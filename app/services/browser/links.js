@@ -26,6 +26,7 @@ function catchLinks(deliver) {
 }
 
 export function createLinks() {
+  const hasLaunchLink = window.location.hash !== "";
   const launchUrls = [takeAddress()];
   const siteUrl = publishedSiteUrl() ?? new URL(".", window.location.href).href;
   const listeners = new Set();
@@ -36,6 +37,7 @@ export function createLinks() {
   return {
     siteUrl,
     linkTo: (fragment) => `${siteUrl}#${fragment}`,
+    hasLaunchLink,
     takeLaunchUrl: async () => launchUrls.pop() ?? null,
     onUrl(listener) {
       listeners.add(listener);

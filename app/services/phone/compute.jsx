@@ -1,7 +1,8 @@
 import { createRef } from "react";
 import { View } from "react-native";
 
-import { createCompute, createTextBridge } from "../../../modules/compute/index.js";
+import { createCompute } from "../../../modules/compute/index.js";
+import { createTextBridge } from "../../../modules/compute/textBridge.js";
 import { useSignal } from "../../hooks/useSignal.js";
 import { loadJobs } from "../../loadPart.js";
 import { createSignal } from "../../utils/signals.js";

@@ -9,6 +9,8 @@ export function createLinks() {
   return {
     siteUrl,
     linkTo: (fragment) => `${siteUrl ?? "sundog://"}#${fragment}`,
+    // A phone tells only later, and the tabs must not wait for that.
+    hasLaunchLink: false,
     takeLaunchUrl: async () => (await launchUrls.pop()) ?? null,
     onUrl(listener) {
       const subscription = Linking.addEventListener("url", ({ url }) => listener(url));

@@ -10,7 +10,10 @@ export const loadImporters = () =>
   import("../../../modules/importers/index.js").catch(failAs("notLoaded"));
 
 /** For while the user looks for a file. After a failure the import tries again, and reports its own. */
-export const preloadImporters = () => void loadImporters().catch(() => {});
+export const preloadImporters = () =>
+  void loadImporters()
+    .then(({ loadGlasses }) => loadGlasses())
+    .catch(() => {});
 
 /** The file that the user chose, or null if they cancelled. */
 export const chooseFile = (files) => files.pick().catch(failAs("unreadable"));
