@@ -4,7 +4,7 @@ import {
   gapOnScreen,
   HANDLE_SIZE,
   stackElements,
-  textBox,
+  textBoxesIn,
   toScreen,
   zoomToward,
 } from "../drawing/index.js";
@@ -39,10 +39,9 @@ function gapToElement(element, worldPoint, frame, sparesBackdrops) {
 
 function gapToWords(annotation, point, frame) {
   const [x, y] = toScreen(frame, point);
-  const gaps = annotationShapes(annotation, frame)
-    .filter(({ type }) => type === "text")
-    .map(textBox)
-    .map(({ left, right, top, bottom }) => Math.max(0, left - x, x - right, top - y, y - bottom));
+  const gaps = textBoxesIn(annotationShapes(annotation, frame)).map(
+    ({ left, right, top, bottom }) => Math.max(0, left - x, x - right, top - y, y - bottom),
+  );
   return Math.min(...gaps);
 }
 

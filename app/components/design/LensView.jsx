@@ -15,13 +15,13 @@ import useStyles from "./design.styles.js";
 /** The picture's side, as parts of the window's height and width. */
 const PICTURE = { ofHeight: 0.19, ofWidth: 0.38 };
 
-function Figures({ found: { focalMm, fNumber, rmsMm, isFar } = {}, isFinal }) {
+function Figures({ found: { focalMm, fNumber, rmsMm } = {}, isFinal }) {
   const units = useUnits();
   return (
     <Metrics
       announced
       rough={!isFinal}
-      labels={isFar ? undefined : { fNumber: t("design:figures.workingFNumber") }}
+      labels={{ fNumber: t("design:figures.workingFNumber") }}
       readings={{
         focalLength: focalMm ? formatLength(focalMm, units) : "–",
         fNumber: fNumber && t("measure:lens.fNumber", { value: formatReading(fNumber, 1, 1) }),

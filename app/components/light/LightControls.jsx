@@ -48,8 +48,7 @@ export default memo(function LightControls({
   const styles = useStyles();
   const clear = { marginLeft: covered.left, marginRight: covered.right };
   const corner = covered.top ? styles.atFoot : styles.atTop;
-  // Waves always have a note, so it keeps off the foot, where a diagram has its distances.
-  const isNoteAtTop = light === "waves" && hasDistances;
+  // A note keeps off the foot where a diagram has its distances.
   const top = covered.top ? { top: covered.top } : styles.besideButtons;
   return (
     <>
@@ -62,7 +61,7 @@ export default memo(function LightControls({
       <Notes
         pictures={painted.pictures}
         hint={hint}
-        style={isNoteAtTop ? top : [styles.overScale, clear]}
+        style={hasDistances ? top : [styles.overScale, clear]}
       />
     </>
   );

@@ -78,7 +78,7 @@ async function learning(guide) {
 }
 
 async function building(guide) {
-  const { page, find, text, dialog, open, go, pick, stop } = guide;
+  const { page, find, text, open, go, pick, stop } = guide;
   await open("studio");
   await stop("empty-studio", text("library:empty.title"));
   await go("library:newScheme");
@@ -93,9 +93,11 @@ async function building(guide) {
   await pick("tab", "measure:tools.results");
   await go("results:record");
   await stop("results", find("button", "results:deleteRow", { number: 1 }));
-  await go("results:graph.title");
-  await stop("graph", dialog);
-  await go("common:close");
+  // A desktop has the graph under the table.
+  const isInSheet = await find("button", "results:graph.title").isVisible();
+  if (isInSheet) await go("results:graph.title");
+  await stop("graph", find("radiogroup", "results:graph.axes.x"));
+  if (isInSheet) await go("common:close");
   await pick("switch", "editor:dock.measure");
   await pick("radio", "kinds:choices.showLight.glow");
   await stop("glow", page.getByTestId("board-glow"));

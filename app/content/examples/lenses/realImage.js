@@ -6,7 +6,7 @@ export default {
   elements: [
     object("object", { x: -150, heightMm: 48, wavelengthsNm: ORANGE }),
     lens("lens", { widthMm: 210, idealFocalMm: 100 }),
-    screen("screen", { x: 300, lengthMm: 210 }),
+    screen("screen", { x: 300, lengthMm: 230 }),
   ],
   overlays: RAY_DIAGRAM,
   upright: true,
