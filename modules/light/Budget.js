@@ -46,7 +46,8 @@ export class Budget {
   *among(items, stepsFor, needOf = () => 1) {
     let needed = sumOf(items, needOf);
     for (const item of items) {
-      yield* this.within(needOf(item) / needed, stepsFor(item));
+      const part = needOf(item) / needed;
+      yield* part < 1 ? this.within(part, stepsFor(item)) : stepsFor(item);
       needed -= needOf(item);
       if (this.takesPause()) yield;
     }

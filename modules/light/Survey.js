@@ -53,6 +53,15 @@ export class Survey {
     return (SHARES.tubes * this.layout.budget.left()) / this.rayWork;
   }
 
+  addLosses({ absorbed, escaped, dropped, truncated, cut }, weight) {
+    const { power } = this;
+    power.absorbed += weight * absorbed;
+    power.escaped += weight * escaped;
+    power.dropped += weight * dropped;
+    power.truncated += weight * truncated;
+    power.cut += weight * cut;
+  }
+
   /** Books the one family of a light, or one slice of it. Returns its patches by screen. */
   *book(light, tubes, sliceWidth = 0, sliceShift = 0) {
     const { layout } = this;
@@ -66,7 +75,7 @@ export class Survey {
       sliceShift,
       sharedFans,
     };
-    for (const fate in tubes.power) this.power[fate] += weight * tubes.power[fate];
+    this.addLosses(tubes.power, weight);
     for (const strip of tubes.spreading)
       this.origins.get(source).push(...originsOn(layout, strip, weight));
 
@@ -110,13 +119,19 @@ export class Survey {
     const landed = tubes.landings
       .map((strip) => new Arrival(layout, strip, colour))
       .filter(({ power }) => power > 0);
-    const { arrivals, isCut } = yield* diffract(layout, tubes, landed, colour, widestMm);
-    this.isCut ||= isCut;
+    let arrivals = landed;
+    if (tubes.inOpenings.length > 0 && widestMm > 0) {
+      const diffracted = yield* diffract(layout, tubes, landed, colour, widestMm);
+      arrivals = diffracted.arrivals;
+      this.isCut ||= diffracted.isCut;
+    }
     const patches = new Map();
     const isEmitted = began === BEGAN.EMITTED;
     const brightness = isEmitted ? 1 : light.power / source.element.props.power;
     const landedOn = groupBy(landed, ({ way }) => way.surface);
-    for (const [surface, own] of groupBy(arrivals, ({ way }) => way.surface)) {
+    const arrivedOn = arrivals === landed ? landedOn : groupBy(arrivals, ({ way }) => way.surface);
+    for (const own of arrivedOn.values()) {
+      const { surface } = own[0].way;
       if (!layout.surfaces[surface].isRead) continue;
       const exposure = yield* expose(layout, own, colour, isEmitted);
       patches.set(surface, {

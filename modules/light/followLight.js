@@ -1,4 +1,4 @@
-import { clamp, groupBy, sumOf } from "../basics/index.js";
+import { clamp, sumOf } from "../basics/index.js";
 import { takesReadings, wholeOf } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
 import { layOut } from "./layout.js";
@@ -36,61 +36,56 @@ function accountOf({ power, patches }, detected) {
   };
 }
 
+const patchesOn = ({ patches, layout }, id) =>
+  patches.filter(({ surface }) => layout.surfaces[surface].origin.id === id);
+
+/** What is asked for after the survey has a budget of its own. */
+const freshBudget = ({ layout }) =>
+  (layout.budget = new Budget(layout.quality.work / 2, layout.surfaces.length));
+
+function* patternOn(survey, hits, { elementId, fromMm, toMm, cells = CELLS.usual }) {
+  const hit = hits.find((each) => each.elementId === elementId);
+  if (hit === undefined) return null;
+  const { enabled, props } = survey.layout.elements.find(({ id }) => id === elementId);
+  const window = {
+    from: fromMm ?? -props.lengthMm / 2,
+    to: toMm ?? props.lengthMm / 2,
+    cells: clamp(Math.round(cells), 1, CELLS.most),
+  };
+  const patches = window.to > window.from ? patchesOn(survey, elementId) : [];
+  freshBudget(survey);
+  yield* survey.addRipples();
+  const light = yield* patternOf(patches, window, freshBudget(survey));
+  return {
+    elementId,
+    fromMm: window.from,
+    toMm: window.to,
+    ...light,
+    isCut: light.isCut || hit.isCut || (enabled && survey.isCut),
+  };
+}
+
 /** Follows the continuous light of some elements. index.js describes what it returns. */
 export function* followLight(given, { isDraft = false } = {}) {
   const elements = given.map(wholeOf);
   const screens = elements.filter(takesReadings);
   const isSeen = screens.some(({ enabled }) => enabled);
   const quality = isSeen ? (isDraft ? DRAFT : FINAL) : ACCOUNT;
-  const layout = layOut(elements, quality);
-  const survey = new Survey(layout);
+  const survey = new Survey(layOut(elements, quality));
   yield* survey.followAll();
 
-  // What is asked for afterwards has a budget of its own.
-  const freshBudget = () => (layout.budget = new Budget(quality.work / 2, layout.surfaces.length));
-  const patchesOn = groupBy(
-    survey.patches,
-    ({ surface }) => elements[layout.surfaces[surface].element].id,
-  );
-  const budget = freshBudget();
+  const budget = freshBudget(survey);
   const hits = [];
-  for (const { id, enabled, props } of screens) {
-    const patches = patchesOn.get(id) ?? [];
-    const reading = yield* readingOf(patches, props.lengthMm, budget);
-    const isCut =
-      enabled &&
-      (survey.mayHaveSpoilt(reading.intensity) || patches.some(({ exposure }) => exposure.isCut));
-    hits.push({ elementId: id, ...reading, isCut });
+  for (const screen of screens) {
+    const hit = yield* readingOf(screen, patchesOn(survey, screen.id), budget);
+    hit.isCut ||= screen.enabled && survey.mayHaveSpoilt(hit.intensity);
+    hits.push(hit);
   }
-
-  function* pattern({ elementId, fromMm, toMm, cells = CELLS.usual }) {
-    const i = screens.findIndex(({ id }) => id === elementId);
-    if (i < 0) return null;
-    const halfMm = screens[i].props.lengthMm / 2;
-    const window = {
-      from: fromMm ?? -halfMm,
-      to: toMm ?? halfMm,
-      cells: clamp(Math.round(cells), 1, CELLS.most),
-    };
-    const patches = window.to > window.from ? (patchesOn.get(elementId) ?? []) : [];
-    freshBudget();
-    yield* survey.addRipples();
-    const light = yield* patternOf(patches, window, freshBudget());
-    return {
-      elementId,
-      fromMm: window.from,
-      toMm: window.to,
-      ...light,
-      isCut: light.isCut || hits[i].isCut || (screens[i].enabled && survey.isCut),
-    };
-  }
-
+  const detected = sumOf(hits, ({ intensity }) => intensity);
+  const pattern = (request) => patternOn(survey, hits, request);
   return {
     hits,
-    power: accountOf(
-      survey,
-      sumOf(hits, ({ intensity }) => intensity),
-    ),
+    power: accountOf(survey, detected),
     isCut: hits.some((hit) => hit.isCut),
     pattern,
   };

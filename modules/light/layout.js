@@ -1,4 +1,4 @@
-import { between, distance, sumOf } from "../basics/index.js";
+import { sumOf } from "../basics/index.js";
 import { createTracer, isGrating, JOINT_MM } from "../engine/index.js";
 import { hasOpticalAxis, ROLE } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
@@ -17,7 +17,8 @@ const SCREEN_DETAIL_MM = 0.25;
  * @property {{x: number, y: number, sizeMm: number}[]} corners  the points at which light changes
  *   its way, each with the size of what it bounds
  * @property {Way} root
- * @property {boolean} isFlat  whether nothing in it can bring rays together
+ * @property {boolean} isFlat  whether it has no curved surface, so that only corners can part rays
+ * @property {boolean} mayFocus  whether anything in it can bring rays together
  * @property {?string} powerOn  the id of a screen, if nothing is wanted but the power on it
  * @property {number} leastLanded  the part of all the light that is so far known to land on that one
  *
@@ -50,21 +51,24 @@ function plateOf(surface) {
   };
 }
 
-function cornersOf({ role, ends: [from, to] }, { plate, isScreen }) {
-  const lengthMm = distance(from, to);
-  const cornerAt = (v, sizeMm) => {
-    const [x, y] = between(from, to, 0.5 + v / lengthMm);
-    return { x, y, sizeMm };
+function addCorners(corners, { role, ends }, { plate, isScreen }) {
+  const [x, y] = ends[0];
+  const alongX = ends[1][0] - x;
+  const alongY = ends[1][1] - y;
+  const lengthMm = Math.sqrt(alongX * alongX + alongY * alongY);
+  const add = (v, sizeMm) => {
+    const part = 0.5 + v / lengthMm;
+    corners.push({ x: x + part * alongX, y: y + part * alongY, sizeMm });
   };
   // A body's faces join end to end, and a sheet reaches a little past its ends.
-  if (role === ROLE.BODY) return [cornerAt(lengthMm / 2, lengthMm)];
+  if (role === ROLE.BODY) return add(lengthMm / 2, lengthMm);
   const sizeMm = isScreen ? Math.min(lengthMm, SCREEN_DETAIL_MM) : lengthMm;
-  const corners = [-1, 1].map((side) => cornerAt(side * (lengthMm / 2 + JOINT_MM), sizeMm));
-  plate?.openings.forEach((opening) => {
-    const widthMm = opening.to - opening.from;
-    corners.push(cornerAt(opening.from, widthMm), cornerAt(opening.to, widthMm));
+  add(-lengthMm / 2 - JOINT_MM, sizeMm);
+  add(lengthMm / 2 + JOINT_MM, sizeMm);
+  plate?.openings.forEach(({ from, to }) => {
+    add(from, to - from);
+    add(to, to - from);
   });
-  return corners;
 }
 
 /** Each slice of a wide light needs its own fans at each fine slit, so it starts with fewer slices. */
@@ -96,13 +100,17 @@ export function layOut(elements, quality, powerOn = null) {
       plate: hasOpenings ? plateOf(surface) : null,
     };
   });
+  const corners = [];
+  tracer.surfaces.forEach((surface, i) => addCorners(corners, surface, surfaces[i]));
+  const isFlat = tracer.surfaces.every((surface) => surface.isFlat);
   return {
     elements,
     tracer,
     surfaces,
-    corners: tracer.surfaces.flatMap((surface, i) => cornersOf(surface, surfaces[i])),
+    corners,
     root: new Way(),
-    isFlat: tracer.surfaces.every(({ isFlat }, i) => isFlat && !surfaces[i].bendsLight),
+    isFlat,
+    mayFocus: !isFlat || surfaces.some(({ bendsLight }) => bendsLight),
     powerOn,
     leastLanded: 0,
     quality: withSlicesFor(surfaces, quality),

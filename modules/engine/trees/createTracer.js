@@ -9,14 +9,14 @@ const DARK = 1e-14;
 function describeSurface(surface) {
   const { x, y, cos, sin, index, role, props, curves, surfaces, isGraded } = surface.part;
   const { from, to } = curves[surfaces.indexOf(surface)];
-  const onBoard = ([u, v]) => [x + u * cos - v * sin, y + u * sin + v * cos];
+  const onBoard = (u, v) => [x + u * cos - v * sin, y + u * sin + v * cos];
   return {
     element: index,
     role,
     props,
     isRim: surface.isRim,
     isFlat: surface.isFlat && !isGraded,
-    ends: [onBoard(from), onBoard(to)],
+    ends: [onBoard(from[0], from[1]), onBoard(to[0], to[1])],
   };
 }
 

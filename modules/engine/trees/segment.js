@@ -72,7 +72,8 @@ export const branchOf = ({ wave, began }, order = 0) => (order * 4 + wave) * 8 +
 export class Segment {
   constructor({ ray, hit, scene, isLoneRay }, ended, parent, focusMm, curve) {
     const { surface } = hit;
-    const lengthMm = curve?.lengthMm ?? (surface === null ? scene.escapeMm : hit.distance);
+    const straightMm = surface === null ? scene.escapeMm : hit.distance;
+    const lengthMm = curve === null ? straightMm : curve.lengthMm;
     const { began, medium } = ray;
     const intensity = ray.intensity * ray.weight;
     const { crystal } = medium;
@@ -87,7 +88,7 @@ export class Segment {
       parent.ended === ENDED.FACE &&
       intensity < parent.endIntensity * NEARLY_ALL;
     const ruledMm = order === 0 ? 0 : gratingPathMm(ray);
-    const pathMm = focusMm + (curve?.pathMm ?? index * lengthMm);
+    const pathMm = focusMm + (curve === null ? index * lengthMm : curve.pathMm);
     const groupExcess = medium === AIR ? 0 : medium.matter.at(ray.wavelengthNm).groupExcess;
     this.parent = parent;
     this.x1 = ray.x;

@@ -84,7 +84,6 @@ class Diffraction {
  * `arrivals` on screens, and whether the budget cut it short.
  */
 export function* diffract(layout, tubes, landed, colour, widestMm) {
-  if (tubes.inOpenings.length === 0 || widestMm === 0) return { arrivals: landed, isCut: false };
   const diffraction = new Diffraction(layout, tubes, landed, colour);
   const { waiting } = diffraction;
   while (waiting.size > 0) {

@@ -235,8 +235,12 @@ export function* expose(layout, arrivals, colour, isCoherent) {
     colour,
     layout.surfaces[arrivals[0].way.surface].props.lengthMm,
   );
-  const plain = new Set(arrivals);
   const mayInterfere = isCoherent && arrivals.length > 1;
+  if (!mayInterfere && !arrivals.some(({ isDiffracted }) => isDiffracted)) {
+    arrivals.forEach((arrival) => exposer.addPlain(arrival));
+    return exposer.exposure;
+  }
+  const plain = new Set(arrivals);
   const reaches = arrivals
     .filter(({ isDiffracted }) => isDiffracted || mayInterfere)
     .map(reachOf)

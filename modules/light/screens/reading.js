@@ -71,10 +71,10 @@ function spotOfRays(patches) {
   return spotOf(parts);
 }
 
-/** The spot is that of the rays. Where only diffracted light lands, it is that of the pattern. */
-function* spotOn(patches, lengthMm, budget) {
-  if (intensityOf(patches) === 0) return NO_SPOT;
-  if (patches.some(({ landed }) => landed.length > 0)) return spotOfRays(patches);
+const hasRays = ({ landed }) => landed.length > 0;
+
+/** Where only diffracted light lands, the spot is that of the pattern. */
+function* spotOfPattern(patches, lengthMm, budget) {
   const window = { from: -lengthMm / 2, to: lengthMm / 2, cells: CELLS_FOR_SPOT };
   const cellMm = lengthMm / CELLS_FOR_SPOT;
   const { powers } = yield* patternOf(patches, window, budget);
@@ -85,25 +85,46 @@ function* spotOn(patches, lengthMm, budget) {
   return spotOf(Array.from(powers, partOf).filter(({ power }) => power > 0));
 }
 
-/** All the figures of a screen or detector, from the patches on it. */
-export function* readingOf(patches, lengthMm, budget) {
+/** The `intensity` of some patches, and their spot. */
+function* lightOf(patches, lengthMm, budget) {
   const intensity = intensityOf(patches);
-  const spot = yield* spotOn(patches, lengthMm, budget);
+  let spot = NO_SPOT;
+  if (intensity > 0 && patches.some(hasRays)) spot = spotOfRays(patches);
+  else if (intensity > 0) spot = yield* spotOfPattern(patches, lengthMm, budget);
+  return { intensity, spot };
+}
+
+function spectrumOf(patches) {
+  const spectrum = [];
+  groupBy(patches, (patch) => patch.wavelengthNm).forEach((own, wavelengthNm) => {
+    const intensity = intensityOf(own);
+    if (intensity > 0) spectrum.push({ wavelengthNm, intensity });
+  });
+  return spectrum.length > 1 ? spectrum.sort((a, b) => a.wavelengthNm - b.wavelengthNm) : spectrum;
+}
+
+/** All the figures of a screen or detector, from the patches on it. */
+export function* readingOf({ id: elementId, props: { lengthMm } }, patches, budget) {
+  const all = yield* lightOf(patches, lengthMm, budget);
   const sources = [];
-  for (const [sourceId, own] of groupBy(patches, (patch) => patch.sourceId)) {
-    const ownSpot = own.length === patches.length ? spot : yield* spotOn(own, lengthMm, budget);
-    sources.push({ sourceId, intensity: intensityOf(own), ...ownSpot });
+  for (const own of groupBy(patches, (patch) => patch.sourceId).values()) {
+    const { intensity, spot } =
+      own.length === patches.length ? all : yield* lightOf(own, lengthMm, budget);
+    const { centroidMm, spotMm, spanMm } = spot;
+    if (intensity > 0)
+      sources.push({ sourceId: own[0].sourceId, intensity, centroidMm, spotMm, spanMm });
   }
-  const spectrum = Array.from(
-    groupBy(patches, (patch) => patch.wavelengthNm),
-    ([wavelengthNm, own]) => ({ wavelengthNm, intensity: intensityOf(own) }),
-  );
-  const isLit = (part) => part.intensity > 0;
+  const { intensity, spot } = all;
+  const stokesPart = (i) => stokesOf(patches, i) / intensity;
   return {
+    elementId,
     intensity,
-    ...spot,
-    stokes: intensity > 0 ? [1, 2, 3].map((i) => stokesOf(patches, i) / intensity) : null,
-    spectrum: spectrum.filter(isLit).sort((a, b) => a.wavelengthNm - b.wavelengthNm),
-    sources: sources.filter(isLit),
+    centroidMm: spot.centroidMm,
+    spotMm: spot.spotMm,
+    spanMm: spot.spanMm,
+    stokes: intensity > 0 ? [stokesPart(1), stokesPart(2), stokesPart(3)] : null,
+    spectrum: spectrumOf(patches),
+    sources,
+    isCut: patches.some(({ exposure }) => exposure.isCut),
   };
 }

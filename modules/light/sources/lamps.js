@@ -18,7 +18,7 @@ function startOf(element, wavelengthNm, across, turn, isLoneRay) {
 
 /**
  * The one `family` of any other source, the `places` of its first rays, and its middle `start`. If
- * it `mayUseEdges`, a beam that must stay parallel starts as only two rays.
+ * it `mayUseEdges`, a parallel beam among flat surfaces starts as only two rays.
  */
 export function familyOf(layout, element, wavelengthNm, intervals, mayUseEdges = false) {
   const { beamWidthMm, spreadDeg } = element.props;
@@ -29,15 +29,15 @@ export function familyOf(layout, element, wavelengthNm, intervals, mayUseEdges =
   const pathAt = (t) =>
     (family.legsAt(0.5)[0].segment.index * beamWidthMm * (1 - Math.cos((t - 0.5) * spread))) /
     spread;
-  const isParallel = mayUseEdges && spreadDeg === 0 && layout.isFlat;
+  const startsAsEdges = mayUseEdges && spreadDeg === 0 && layout.isFlat;
   const family = Family.ofStarts(
     layout,
     startAt,
-    beamWidthMm * spread > 0 ? { pathAt } : { isParallel },
+    beamWidthMm * spread > 0 ? { pathAt } : { startsAsEdges },
   );
   const places = isLoneRay
     ? [0, 1].map((share) => ({ t: 0.5, share }))
-    : evenPlaces(isParallel ? 1 : Math.max(intervals, Math.ceil(spreadDeg / WIDEST_TUBE_DEG)));
+    : evenPlaces(startsAsEdges ? 1 : Math.max(intervals, Math.ceil(spreadDeg / WIDEST_TUBE_DEG)));
   return { family, places, start: startAt(0.5) };
 }
 

@@ -7,15 +7,15 @@ const NONE = () => 0;
 export class Family {
   /**
    * `pathAt(t)` is how far the wave has gone where a ray starts. For one slice of a wider light,
-   * `driftAt(t)` is how fast a ray's path changes from slice to slice. One that `isParallel`
-   * stays so, whatever it meets.
+   * `driftAt(t)` is how fast a ray's path changes from slice to slice. One that `startsAsEdges`
+   * is a parallel beam, which gets more rays only where it needs them.
    */
-  constructor(root, launch, { pathAt = NONE, driftAt = NONE, isParallel = false } = {}) {
+  constructor(root, launch, { pathAt = NONE, driftAt = NONE, startsAsEdges = false } = {}) {
     this.root = root;
     this.launch = launch;
     this.pathAt = pathAt;
     this.driftAt = driftAt;
-    this.isParallel = isParallel;
+    this.startsAsEdges = startsAsEdges;
     this.launched = new Map();
   }
 

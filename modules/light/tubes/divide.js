@@ -50,7 +50,7 @@ export class Divider {
       (max(fineness.tolerance * beam.scale, negligible) / beam.gain) *
       max(1, beam.before.depth / LONG_WAY);
     this.corners = isOneRay(beam) ? NO_CORNERS : cornersNear(layout, beam.samples);
-    if (this.corners.length > 0 && !layout.isFlat) this.unfold();
+    if (this.corners.length > 0 && layout.mayFocus) this.unfold();
     this.settled = beam.samples;
     this.place = 1;
   }
@@ -99,7 +99,7 @@ export class Divider {
     const direct = corner !== null && isDirect(a.leg, fineness);
     if (direct || (corner !== null && this.matters(a, b))) {
       const gap = direct ? min(WIDEST_GAP, fineness.tolerance) : WIDEST_GAP;
-      const tubes = beam.family.isParallel ? fineness.intervals : 1;
+      const tubes = beam.family.startsAsEdges ? fineness.intervals : 1;
       const { near, past } = aimAt(layout, beam, corner, a, b, gap / tubes);
       this.insert(a, near, past, b);
       return true;

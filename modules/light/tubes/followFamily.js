@@ -16,7 +16,7 @@ import {
   startPowerOf,
   wholeOf,
 } from "./samples.js";
-import { filledIn, isEvenBeam, respaced, smooth } from "./spacing.js";
+import { fillIn, isEvenBeam, respaced, smooth } from "./spacing.js";
 import { standInsFor } from "./standIns.js";
 
 /**
@@ -227,8 +227,7 @@ class Follower {
   refine(strip, lands, glows) {
     const { layout, fineness } = this;
     if (isEvenBeam(strip)) return;
-    if (strip.family.isParallel && !strip.isStandIn)
-      strip.samples = filledIn(layout, strip, strip.samples, 1.5 / fineness.intervals);
+    if (strip.family.startsAsEdges && !strip.isStandIn) fillIn(layout, strip, fineness);
     const isRead = lands && layout.surfaces[strip.way.surface].isRead;
     const isPlaced = fineness.keepsStrips || (isRead && layout.powerOn === null);
     if (isRead || glows || isPlaced) smooth(layout, strip, fineness, isPlaced);

@@ -30,6 +30,7 @@ const FEWEST_DIRECT_TUBES = 4;
 const COARSE_GRATING_MM = 0.05;
 const WIDEST_TUBE_COS = 0.85;
 const EVEN_WITHIN = 1e-3;
+const PARALLEL_WITHIN = 1e-12;
 
 /**
  * Halves the chosen tubes, and returns the same list if there are none. In a strip, a new ray that
@@ -50,23 +51,37 @@ export function halved(layout, beam, samples, isChosen) {
   return more ?? samples;
 }
 
-/** Whether a strip of parallel rays is alike all across, and so is known from its two edges. */
-export function isEvenBeam({ family, samples }) {
-  if (!family.isParallel) return false;
+function isEvenlyLit({ samples }) {
   const a = samples[0].leg.segment;
   const b = samples[samples.length - 1].leg.segment;
   const turned = abs(a.s1 - b.s1) + abs(a.s2 - b.s2) + abs(a.s3 - b.s3);
   return turned + abs(a.endIntensity / b.endIntensity - 1) < EVEN_WITHIN;
 }
 
+/** Whether a strip's rays are parallel and alike all across, so that it is known from its two edges. */
+export function isEvenBeam(strip) {
+  const { family, samples } = strip;
+  if (!family.startsAsEdges) return false;
+  const a = samples[0].leg.segment;
+  const b = samples[samples.length - 1].leg.segment;
+  return abs(a.dx - b.dx) + abs(a.dy - b.dy) < PARALLEL_WITHIN && isEvenlyLit(strip);
+}
+
 /** Some of a strip's samples, with as many more as leave no tube wider than `widest`. */
-export function filledIn(layout, strip, samples, widest) {
+function filledIn(layout, strip, samples, widest) {
   for (let i = 1; i < samples.length; i++) {
     if (samples[i].t - samples[i - 1].t <= widest) continue;
     const more = halved(layout, strip, samples, (a, b) => b.t - a.t > widest);
     return more === samples ? samples : filledIn(layout, strip, more, widest);
   }
   return samples;
+}
+
+/** Gives a strip that started as two edges, and is no longer even, the rays that show how it varies. */
+export function fillIn(layout, strip, { intervals }) {
+  const { samples } = strip;
+  const forShape = (1.1 * (samples[samples.length - 1].t - samples[0].t)) / FEWEST_DIRECT_TUBES;
+  strip.samples = filledIn(layout, strip, samples, isEvenlyLit(strip) ? forShape : 1.5 / intervals);
 }
 
 /** For each tube, how far off centre its middle ray is likely to land. */
