@@ -66,6 +66,9 @@ async function learning(guide) {
   await stop("lesson", page.getByTestId("step-action"));
   await operate(page.getByTestId("step-action"));
   await stop("feedback", page.getByTestId("outcome"));
+  await go("common:share");
+  await stop("lesson-share", guide.dialog);
+  await go("common:close");
   await go("common:back");
   await guide.enter("shell:titles.practice");
   await stop("practice", page.getByTestId("step-action"));
@@ -75,6 +78,9 @@ async function learning(guide) {
   await find("textbox", "catalog:search.label").fill(title);
   await go("catalog:card", { title, category: t("catalog:categories.lenses") });
   await stop("example", drawnIn3D(guide));
+  await open("practice/mirrors/7");
+  await guide.pick("radio", "settings:choices.signConvention.cartesian");
+  await stop("signs", find("radiogroup", "settings:names.signConvention"));
 }
 
 async function building(guide) {
