@@ -44,12 +44,12 @@ export function overlayShapes(
   const normals = set(overlays.normals ? normalShapes(rays, frame, taken) : []);
   return [
     ...patternShapes(readings.patterns, rays.elements, darkSidesOf(rays), frame),
+    ...(overlays.arrows ? directionShapes(rays, frame) : []),
     ...axes,
     ...distances,
     ...sight,
     ...verdicts,
     ...planeShapes(rays, frame),
-    ...(overlays.arrows ? directionShapes(rays, frame) : []),
     ...normals,
     ...(showsImages(overlays) ? imageShapes(overlays, rays, frame, taken) : []),
     ...(overlays.polarization ? polarizationShapes(rays, frame) : []),
