@@ -4,6 +4,7 @@ import { diffract, NARROW_MM } from "./diffraction/diffract.js";
 import { keepsTotals } from "./diffraction/keepsTotals.js";
 import { Arrival } from "./screens/Arrival.js";
 import { expose } from "./screens/overlaps.js";
+import { linesOf, mayBeParted, partedColoursOf } from "./sources/colours.js";
 import { familyOf, fieldOfStart, isWide, slicesOf } from "./sources/lamps.js";
 import { followSlices } from "./sources/slices.js";
 import { lightsOf, originsOn } from "./sources/spread.js";
@@ -16,7 +17,9 @@ const WORK_PER_ELEMENT = 6;
 const RAYS_PER_SLICE = 12;
 const FEWEST_INTERVALS = 2;
 // The parts of what is left that go to tubes before their waves, and to sources before their glows.
-const SHARES = { tubes: 0.6, sources: 0.7, firstSpread: 0.6, laterSpread: 0.3 };
+const SHARES = { scouts: 0.1, tubes: 0.6, sources: 0.7, firstSpread: 0.6, laterSpread: 0.3 };
+// A band is cut into more colours only if the budget has room for so many times its own.
+const ROOM_FOR_PARTING = 5;
 const MOST_GENERATIONS = 40;
 const FAINTEST_SPREAD = 2e-4;
 // Light that is scattered again is followed roughly, once it is under this part of the first.
@@ -115,7 +118,7 @@ export class Survey {
   /** A family's patches by screen, when openings up to `widestMm` diffract. */
   *patchesOf({ light, tubes, colour, weight }, widestMm) {
     const { layout } = this;
-    const { source, wavelengthNm, began } = light;
+    const { source, began, lineNm: wavelengthNm = light.wavelengthNm } = light;
     const landed = tubes.landings
       .map((strip) => new Arrival(layout, strip, colour))
       .filter(({ power }) => power > 0);
@@ -178,11 +181,20 @@ export class Survey {
     );
   }
 
-  *followColour(source, wavelengthNm, power) {
+  *followColour(source, { wavelengthNm, lineNm, part }) {
     const { layout } = this;
     const { element } = source;
     const { coherenceMm } = element.props;
-    const light = { source, wavelengthNm, power, coherenceMm, began: BEGAN.EMITTED, start: null };
+    const power = part * element.props.power;
+    const light = {
+      source,
+      wavelengthNm,
+      lineNm,
+      power,
+      coherenceMm,
+      began: BEGAN.EMITTED,
+      start: null,
+    };
     if (isWide(element)) {
       const rules = { isSmooth: true, tolerance: 5e-4, fineness: this.layout.quality.slice };
       yield* this.followWide(
@@ -200,17 +212,18 @@ export class Survey {
   }
 
   *followSource(source) {
-    const { wavelengthsNm, power } = source.element.props;
-    const colours = someOf(
-      wavelengthsNm,
-      Math.max(1, floor(this.raysAfforded() / (FEWEST_INTERVALS + 1))),
-    );
-    this.isCut ||= colours.length < wavelengthsNm.length;
+    const { layout } = this;
+    const { element } = source;
+    const { wavelengthsNm, power } = element.props;
+    const most = Math.max(1, floor(this.raysAfforded() / (FEWEST_INTERVALS + 1)));
+    const colours =
+      most >= ROOM_FOR_PARTING * wavelengthsNm.length && mayBeParted(layout, element)
+        ? yield* layout.budget.within(SHARES.scouts, partedColoursOf(layout, element))
+        : linesOf(someOf(wavelengthsNm, most));
+    this.isCut ||= most < wavelengthsNm.length;
     this.power.emitted += power;
     this.origins.set(source, []);
-    yield* this.layout.budget.among(colours, (nm) =>
-      this.followColour(source, nm, power / colours.length),
-    );
+    yield* layout.budget.among(colours, (colour) => this.followColour(source, colour));
   }
 
   /** The lights that wait to spread. `firstPowers` is how much of each source's light first did. */

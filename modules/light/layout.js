@@ -89,6 +89,7 @@ export function layOut(elements, quality, powerOn = null) {
   const surfaces = tracer.surfaces.map((surface) => {
     const { element, role, props } = surface;
     const hasOpenings = role === ROLE.APERTURE || role === ROLE.DIFFRACTOR;
+    const hasOrders = isGrating(surface) || props.linesPerMm > 0;
     return {
       element,
       props,
@@ -96,7 +97,8 @@ export function layOut(elements, quality, powerOn = null) {
       isScreen: (role === ROLE.SCREEN || role === ROLE.DETECTOR) && !surface.isRim,
       isRead: powerOn === null || elements[element].id === powerOn,
       bendsLight: hasOpticalAxis(elements[element]),
-      hasOrders: isGrating(surface) || props.linesPerMm > 0,
+      hasOrders,
+      partsColours: hasOrders || (role === ROLE.BODY && Boolean(props.material || props.glass?.B)),
       plate: hasOpenings ? plateOf(surface) : null,
     };
   });

@@ -7,6 +7,7 @@
  * @property {number} mostStandIns  with none, dimmer beams are dropped
  * @property {number} faintestEcho  the same limit between partial mirrors, where fields add up
  * @property {number} directReflections  the partial reflections at glass that direct light may have
+ * @property {number} glassReflections  light that has had more is dropped
  * @property {number} bounces
  * @property {number} ofReading  the part of the light that has landed which the reading can do without
  */
@@ -18,6 +19,7 @@ const SOURCE = {
   mostStandIns: 200,
   faintestEcho: 1e-10,
   directReflections: 1,
+  glassReflections: Infinity,
   bounces: 2000,
   ofReading: 0,
 };
@@ -63,6 +65,17 @@ export const DRAFT = {
   source: { ...SOURCE, tolerance: 1e-4, faintest: 1e-3, mostStandIns: 24, faintestEcho: 1e-8 },
   slice: { ...SLICE, ...COARSE, faintestEcho: 1e-8 },
   spread: COARSE_SPREAD,
+};
+
+/** For a family that only has to find where its bright light goes. */
+export const SCOUT = {
+  ...SOURCE,
+  intervals: 2,
+  tolerance: 0.03,
+  faintest: 2e-4,
+  faintestEcho: 1,
+  glassReflections: 1,
+  mostStandIns: 0,
 };
 
 export const coarser = (fineness) => ({

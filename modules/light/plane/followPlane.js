@@ -4,6 +4,7 @@ import { BEGAN, MM_PER_NM } from "../../engine/index.js";
 import { continuousBandOf } from "../../materials/index.js";
 import { layOut } from "../layout.js";
 import { fieldOfStart, isWide } from "../sources/lamps.js";
+import { isDivided, setsOf } from "../sources/spectrum.js";
 import { originsOn } from "../sources/spread.js";
 import { followFamily } from "../tubes/followFamily.js";
 import { isOneRay } from "../tubes/samples.js";
@@ -11,14 +12,7 @@ import { FINENESS } from "./fineness.js";
 import { endsInFineSlit, fansBehind } from "./fringes.js";
 import { mergedInField } from "./inStep.js";
 import { ribbonsOf } from "./ribbons.js";
-import {
-  isDivided,
-  pointsOn,
-  sampleOfPoint,
-  sampleOfSource,
-  setsOf,
-  spacingOf,
-} from "./sampling.js";
+import { pointsOn, sampleOfPoint, sampleOfSource, spacingOf } from "./sampling.js";
 import { shiftOf } from "./shifts.js";
 
 /**

@@ -1,8 +1,8 @@
 // A light with many colours or many origins, as families that are spread evenly over both.
-import { groupBy, middleItem, sumOf } from "../../basics/index.js";
-import { isInBand } from "../../engine/index.js";
+import { middleItem, sumOf } from "../../basics/index.js";
 import { continuousBandOf } from "../../materials/index.js";
 import { familyOf, isWide, slicesOf } from "../sources/lamps.js";
+import { setsOf, wavelengthIn } from "../sources/spectrum.js";
 import { Family } from "../tubes/Family.js";
 
 /**
@@ -18,30 +18,9 @@ const GOLDEN = (sqrt(5) - 1) / 2;
 const PLASTIC = [0.7548776662466927, 0.5698402909980532];
 const scattered = (i, step) => (0.5 + i * step) % 1;
 
-const CLEAR_OF_EDGE_NM = 1e-6;
 const WIDEST_TUBE_DEG = 30;
 
-/** The bands that a layout's filters pass and its mirrors reflect. */
-const selectedBandsOf = ({ surfaces }) =>
-  surfaces.map(({ props }) => props.passBandNm ?? props.reflectBandNm).filter(Boolean);
-
-/** Whether a filter or a mirror selects only some of a band. */
-export const isDivided = (layout, [from, to]) =>
-  selectedBandsOf(layout).some((ends) => ends.some((nm) => nm > from && nm < to));
-
-/** Some wavelengths, in the sets that a layout's filters and mirrors treat alike. */
-export function setsOf(layout, wavelengthsNm) {
-  const bands = selectedBandsOf(layout);
-  const sidesOf = (nm) => bands.map((band) => isInBand(band, nm) || Math.sign(nm - band[0])).join();
-  return [
-    ...groupBy(
-      [...wavelengthsNm].sort((a, b) => a - b),
-      sidesOf,
-    ).values(),
-  ];
-}
-
-/** The same in `count` sets, by halving the largest. */
+/** Some sets of wavelengths as `count` sets, by halving the largest. */
 function halvedTo(count, sets) {
   if (sets.length >= count) return sets;
   const [largest, ...others] = [...sets].sort((a, b) => b.length - a.length);
@@ -55,24 +34,6 @@ function shuffled(i, count) {
   let stride = Math.round(count * GOLDEN);
   while (sharesFactor(count, stride)) stride++;
   return (((i * stride) % count) + 0.5) / count;
-}
-
-/**
- * The wavelength at a part, 0 to 1, of a band's power. Each line is spread toward its neighbours, but
- * never across the edge of a filter, so that a filter passes just what it does of the lines.
- */
-function wavelengthIn(layout, band, wavelengthsNm, part) {
-  const lines = [...wavelengthsNm].sort((a, b) => a - b);
-  const k = floor(part * lines.length);
-  const line = lines[k];
-  let from = k > 0 ? (lines[k - 1] + line) / 2 : band[0];
-  let to = k + 1 < lines.length ? (line + lines[k + 1]) / 2 : band[1];
-  for (const [low, high] of selectedBandsOf(layout)) {
-    if (line < low) to = min(to, low - CLEAR_OF_EDGE_NM);
-    else if (line > high) from = max(from, high + CLEAR_OF_EDGE_NM);
-    else [from, to] = [max(from, low), min(to, high)];
-  }
-  return from + (part * lines.length - k) * (to - from);
 }
 
 /** A family whose rays are not at the same places as those of the next, so that no edge builds up. */

@@ -5,7 +5,7 @@ import { patternOf } from "./pattern.js";
  * One family's light on one screen.
  * @typedef {object} Patch
  * @property {string} sourceId
- * @property {number} wavelengthNm
+ * @property {number} wavelengthNm  in a band, the source's own that stands for it
  * @property {number} weight  the family's power
  * @property {number} brightness  the intensity with which its rays start, of 1 at the source
  * @property {import("./Arrival.js").Arrival[]} landed  its rays; `arrivals` are those after diffraction

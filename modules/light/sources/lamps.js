@@ -11,7 +11,7 @@ const BENCH_MM = 100;
 export const isWide = (element) =>
   isExtendedSource(element) && element.props.beamWidthMm * element.props.spreadDeg > 0;
 
-function startOf(element, wavelengthNm, across, turn, isLoneRay) {
+export function startOf(element, wavelengthNm, across, turn, isLoneRay) {
   const { x, y, dx, dy, s1, s2, s3 } = startOnSource(element, across - 0.5, turn - 0.5);
   return { x, y, dx, dy, s1, s2, s3, wavelengthNm, isLoneRay };
 }

@@ -164,6 +164,8 @@ class Follower {
     const isBright = own >= least || (this.isHurried && isMainBranch(segment));
     if (segment.bounces > mostBounces) {
       power.truncated += own;
+    } else if (segment.glassReflections > fineness.glassReflections) {
+      power.dropped += own;
     } else if (isBright && !beam.isStandIn) {
       this.enqueue(beam, brightness);
     } else if (mayEcho && this.isEcho(beam, segment)) {
