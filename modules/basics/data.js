@@ -16,3 +16,9 @@ export function sameData(a, b) {
   const keys = Object.keys(a);
   return keys.length === Object.keys(b).length && keys.every((key) => sameData(a[key], b[key]));
 }
+
+/** Freezes plain data and all that it holds, as the store does. */
+export function deepFrozen(value) {
+  if (typeof value === "object" && value !== null) Object.values(value).forEach(deepFrozen);
+  return Object.freeze(value);
+}

@@ -1,5 +1,6 @@
 import { currentLanguage, ENGLISH, packLanguage, PhrasedError } from "../text/index.js";
 import { createRunner } from "./createRunner.js";
+import { createPatcher } from "./elementPatches.js";
 
 const READY_WITHIN_MS = 3000;
 const MOST_STARTS = 3;
@@ -17,6 +18,7 @@ export function createCompute({ connect, loadJobs, readyWithinMs = READY_WITHIN_
   let startsLeft = connect ? MOST_STARTS : 0;
   let thread = null;
   let threadLanguage = ENGLISH;
+  let patched = null;
   let runner = null;
 
   const inPlace = {
@@ -46,13 +48,14 @@ export function createCompute({ connect, loadJobs, readyWithinMs = READY_WITHIN_
   }
 
   function dispatch(request) {
+    const isForThread = thread && place === thread;
     // Results hold phrases, but a picture or a page is laid out with its words.
-    if (thread && place === thread && threadLanguage !== currentLanguage()) {
+    if (isForThread && threadLanguage !== currentLanguage()) {
       threadLanguage = currentLanguage();
       thread.send({ type: "language", language: packLanguage() });
     }
     request.place = place;
-    place?.send(request.message);
+    place?.send(isForThread ? patched(request.message) : request.message);
   }
 
   function moveTo(next, from = null) {
@@ -71,8 +74,9 @@ export function createCompute({ connect, loadJobs, readyWithinMs = READY_WITHIN_
         if (thread !== started) return;
         if (message.type !== "ready") return receive(message);
         clearTimeout(deadline);
-        // A page that has been loaded again has forgotten its jobs and its language.
+        // A page that has been loaded again has forgotten its jobs, elements and language.
         threadLanguage = ENGLISH;
+        patched = createPatcher();
         moveTo(started, started);
       },
       onGone() {

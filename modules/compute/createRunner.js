@@ -1,3 +1,5 @@
+import { createMender } from "./elementPatches.js";
+
 const SLICE_MS = 6;
 const REPORT_EVERY_MS = 100;
 
@@ -7,9 +9,10 @@ const REPORT_EVERY_MS = 100;
  */
 export function createRunner({ jobs, send, defer, now = Date.now }) {
   const tasks = new Map();
+  const inputOf = createMender();
   let isDue = false;
 
-  function* stepsOf({ name, input }, report) {
+  function* stepsOf(name, input, report) {
     if (!Object.hasOwn(jobs, name)) throw new Error(`There is no job named ${name}`);
     const work = jobs[name](input, report);
     return work.then ? work : yield* work;
@@ -23,8 +26,15 @@ export function createRunner({ jobs, send, defer, now = Date.now }) {
   }
 
   function start(message) {
+    const input = message.patch ? inputOf(message) : message.input;
+    // The job comes again, whole, once the app has heard that this thread is ready.
+    if (message.patch && !input) return;
     const task = { id: message.id, spentMs: 0, reportedAt: -Infinity, report: null };
-    task.steps = stepsOf(message, (progress) => (task.report = { type: "progress", progress }));
+    task.steps = stepsOf(
+      message.name,
+      input,
+      (progress) => (task.report = { type: "progress", progress }),
+    );
     tasks.set(task.id, task);
   }
 

@@ -11,8 +11,8 @@
  * Keeps a job's result up to date with changing input, and hands each new {@link Computed} to
  * `onChange`. The final run starts once the input has rested, and is dropped when it changes. With
  * `hasDraft`, runs on `{...input, isDraft: true}` follow one another until then. Each of those is
- * left to finish, or input that changes faster than they run would never show a result. After a rest of
- * Infinity there are only drafts.
+ * left to finish, or input that changes faster than they run would never show a result. With a rest of
+ * Infinity, no final run starts.
  */
 export function followJob(compute, name, onChange, { hasDraft = false } = {}) {
   let computed = {};

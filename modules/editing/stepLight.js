@@ -51,8 +51,8 @@ export const drawStepLight = (lit, { frame, hasRays, magnified, wording, reading
   darkSides: wording ? darkSidesOf(lit.rays) : {},
 });
 
-/** The same as a job, which traces the `scheme` as its `device` would. */
-export function* traceStepLight({ scheme, device, wanted }) {
+/** The same as a job, which traces a scheme as its `device` would. */
+export function* traceStepLight({ device, wanted, ...scheme }) {
   const rays = traceDraft(scheme.elements, device);
   yield;
   if (wanted.wording) yield* searchAhead(scheme);

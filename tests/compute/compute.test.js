@@ -80,6 +80,36 @@ test("typed arrays and what JSON lacks cross as text, in packets of bounded size
   assert.ok(texts.every((text) => text.length < 200_000));
 });
 
+test("an element crosses once while it stays among the jobs' elements, wherever it stands", async () => {
+  const [a, b, c, d] = ["first", "second", "third", "fourth"].map((id) => ({ id, props: { id } }));
+  const texts = [];
+  const compute = overText(texts);
+  for (const elements of [[a, b, c], [c, a, d], [], [d, a], [a]]) {
+    assert.deepEqual(await compute.run("echo", { elements, x: 1 }), { elements, x: 1 });
+  }
+  const starts = texts.filter((text) => text.includes("echo"));
+  const crossings = ({ id }) => starts.filter((text) => text.includes(id)).length;
+  assert.deepEqual([a, b, c, d].map(crossings), [2, 1, 1, 2]);
+});
+
+test("a thread that has been loaded again gets whole elements, and loses no job", async () => {
+  let thread;
+  let reload;
+  function connect({ onMessage }) {
+    reload = () => {
+      thread = createRunner({ jobs, send: onMessage, defer: setImmediate });
+      setImmediate(() => onMessage({ type: "ready" }));
+    };
+    reload();
+    return { send: (message) => thread.receive(structuredClone(message)) };
+  }
+  const compute = createCompute({ connect });
+  const input = { elements: [{ id: "lens" }] };
+  await compute.run("echo", input);
+  reload();
+  assert.deepEqual(await compute.run("echo", input), input);
+});
+
 test("jobs run in place when the thread stays silent", async () => {
   const compute = createCompute({ connect: () => ({}), loadJobs, readyWithinMs: 1 });
   assert.equal(await compute.run("echo", 7), 7);

@@ -42,7 +42,7 @@ export function createStepLighter(compute, device, first = null) {
       function send() {
         if (slowSteps < SLOW_STEPS) return;
         const [{ elements, annotations, overlays }, wanted] = requests.get();
-        follower.update({ scheme: { elements, annotations, overlays }, device, wanted }, Infinity);
+        follower.update({ elements, annotations, overlays, device, wanted }, Infinity);
       }
       send();
       return requests.subscribe(send);

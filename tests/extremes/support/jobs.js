@@ -60,7 +60,7 @@ export const JOB_USERS = {
     const { id, x = 0, y = 0 } = scheme.elements[0] ?? {};
     const wording = { selection: [id], handles: "all", corners: {}, wavelengthLabels: true };
     const wanted = { frame, hasRays: true, magnified: [x, y], wording };
-    yield* job("stepLight", { scheme, device: "browser", wanted });
+    yield* job("stepLight", { ...scheme, device: "browser", wanted });
   },
 
   async *preview(scheme) {
