@@ -58,10 +58,10 @@ export default function BoardLayers({
     () => ({ selection, handles, corners: { left, right }, wavelengthLabels }),
     [selection, handles, left, right, wavelengthLabels],
   );
-  const followsOverlays = !isCostly(elements);
+  const isShareable = movesLight && !isConcealed;
+  const followsOverlays = isShareable || !isCostly(elements);
   const light = useMovingLight({
-    ...{ lit, live, steps, readings, frame },
-    isShareable: movesLight && !isConcealed,
+    ...{ lit, live, steps, readings, frame, isShareable },
     hasRays: movesLight && !isPainted,
     wording: followsOverlays ? wording : null,
   });

@@ -13,36 +13,36 @@ import { followEachFrame } from "../../utils/followEachFrame.js";
 import Shapes from "./Shapes.jsx";
 
 // To React the group is empty. The writer makes its nodes, and keeps them when the signal is replaced.
-function WrittenShapes({ shapes }) {
+function WrittenShapes({ shapes, canWait }) {
   const group = useRef(null);
   const write = useRef(null);
   useLayoutEffect(
-    () => followEachFrame(shapes, (write.current ??= createShapeWriter(group.current))),
-    [shapes],
+    () => followEachFrame(shapes, (write.current ??= createShapeWriter(group.current)), canWait),
+    [shapes, canWait],
   );
   return <G forwardedRef={group} {...facesFor(currentLanguage()).medium} />;
 }
 
-function WrittenAttribute({ of: Element, name, value, ...props }) {
+function WrittenAttribute({ of: Element, name, value, canWait, children }) {
   const node = useRef(null);
   useLayoutEffect(
-    () => followEachFrame(value, (next) => node.current.setAttribute(name, next)),
-    [name, value],
+    () => followEachFrame(value, (next) => node.current.setAttribute(name, next), canWait),
+    [name, value, canWait],
   );
-  return <Element forwardedRef={node} {...props} />;
+  return <Element forwardedRef={node}>{children}</Element>;
 }
 
 function RenderedShapes({ shapes }) {
   return <Shapes shapes={useSignal(shapes)} />;
 }
 
-function RenderedAttribute({ of: Element, name, value, ...props }) {
-  return <Element {...{ [name]: useSignal(value) }} {...props} />;
+function RenderedAttribute({ of: Element, name, value, children }) {
+  return <Element {...{ [name]: useSignal(value) }}>{children}</Element>;
 }
 
 const inBrowser = Platform.OS === "web";
 
-/** Draws a signal of `shapes` inside an `<Svg>`. */
+/** Draws a signal of `shapes` inside an `<Svg>`. For `canWait`, see followEachFrame. */
 export const LiveShapes = memo(inBrowser ? WrittenShapes : RenderedShapes);
 
 /** An element `of` react-native-svg, whose attribute `name` follows the signal `value`. */

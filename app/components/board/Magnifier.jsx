@@ -46,7 +46,10 @@ function followHandle({ steps, live, light = NO_SIGNAL, frame }, stack) {
   const each = (items, draw) => items.flatMap((item) => draw(item, frame));
   return {
     transform: deriveSignal(point, (centre) => magnifierMatrix(centre, frame)),
-    under: deriveSignal(seen, (elements) => [...grid, ...each(elements, shapesUnderLight)]),
+    // A heap of bodies shows only its edges. Their fills would be painted over one another at every step.
+    under: deriveSignal(seen, (elements) =>
+      isCrowd(elements) ? grid : [...grid, ...each(elements, shapesUnderLight)],
+    ),
     rays: deriveSignal(light, (drawn) => drawn?.closeUp ?? []),
     over: deriveSignal(steps, ({ drag }) => [
       ...each(seen.get(), shapesOverLight),
@@ -67,10 +70,10 @@ function CloseUp({ steps, live, light, stack, frame }) {
   return (
     <View style={{ width: size, height: size }}>
       <Svg width={size} height={size} style={styles.drawing}>
-        <LiveAttribute of={G} name="transform" value={transform}>
-          <LiveShapes shapes={under} />
-          <LiveShapes shapes={rays} />
-          <LiveShapes shapes={over} />
+        <LiveAttribute of={G} name="transform" value={transform} canWait>
+          <LiveShapes shapes={under} canWait />
+          <LiveShapes shapes={rays} canWait />
+          <LiveShapes shapes={over} canWait />
         </LiveAttribute>
         <Drawn draw={reticleShapes} item={size} frame={frame} />
       </Svg>
@@ -96,7 +99,7 @@ export default function Magnifier(props) {
       </View>
       <View style={[styles.captions, captionsSize(frame), { [side]: 0 }]}>
         <Svg {...captionsSize(frame)} style={styles.drawing}>
-          <LiveShapes shapes={captions} />
+          <LiveShapes shapes={captions} canWait />
         </Svg>
       </View>
     </View>

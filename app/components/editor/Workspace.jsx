@@ -65,6 +65,9 @@ export default function Workspace() {
     return { isOpen, toggle: () => setMode(isOpen ? "build" : "overlays") };
   }, [mode]);
 
+  // The instruments and the full Picture read the store, and all else follows `dragged`. In a crowd
+  // each report would hold the finger up, so there they wait for a pause.
+  const reportsOften = (isMeasuring || picture.isOpen) && !isCostly(scheme.elements);
   const board = (
     <EditorBoard
       ref={boardRef}
@@ -75,8 +78,7 @@ export default function Workspace() {
       {...measure.board}
       {...diagram.board}
       onShown={onShown}
-      // The instruments and the full Picture read the store. All else follows `dragged`.
-      reports={isMeasuring || picture.isOpen || isCostly(scheme.elements) ? "often" : "atRest"}
+      reports={reportsOften ? "often" : "atRest"}
       onLayout={sight.onLayout}
       onDragging={setDragging}
       {...{ picture, overlaysPanel, isDragging }}

@@ -4,10 +4,12 @@ import { drawStepLight } from "../../../modules/editing/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { createStepLighter } from "../../utils/board/createStepLighter.js";
 import { deriveSignal, joinSignals } from "../../utils/signals.js";
-import { DEVICE } from "./useTrace.js";
+import { DEVICE, isCostly } from "./useTrace.js";
 
 // Up to so many, rays must keep up with the finger. More may take a tenth of a second.
 const MOST_PROMPT_SEGMENTS = 200;
+
+const isHeavy = ({ elements, rays }) => rays.count > MOST_PROMPT_SEGMENTS || isCostly(elements);
 
 /** Patterns change with the readings alone, and are many shapes, so they are drawn apart. */
 const withoutPatterns = (readings) => readings && { ...readings, patterns: [] };
@@ -20,7 +22,6 @@ export function useMovingLight({ lit, live, steps, readings, isShareable, ...wan
   const { compute } = useServices();
   const { frame, hasRays, wording } = wanted;
   const isLit = Boolean(live && lit.rays);
-  const isHeavy = lit.rays?.count > MOST_PROMPT_SEGMENTS || Boolean(lit.rays?.isDraft);
 
   const requests = useMemo(() => {
     if (!isLit) return null;
@@ -34,7 +35,7 @@ export function useMovingLight({ lit, live, steps, readings, isShareable, ...wan
 
   const [drag, setDrag] = useState({});
   if (requests && drag.steps !== steps) {
-    const first = isShareable && isHeavy ? drawStepLight(lit, requests.get()[1]) : null;
+    const first = isShareable && isHeavy(lit) ? drawStepLight(lit, requests.get()[1]) : null;
     setDrag({ steps, lighter: createStepLighter(compute, DEVICE, first) });
   }
   const lighter = requests && drag.steps === steps ? drag.lighter : null;

@@ -23,8 +23,8 @@ export const traceAtOnce = (elements) => traceDraft(elements, DEVICE);
 export function useTrace(elements, isHeld = false) {
   const draft = useMemo(() => traceAtOnce(elements), [elements]);
   const input = useMemo(() => (draft.isDraft ? { elements } : null), [draft, elements]);
-  // A finger often pauses, and a full trace that arrived then would only delay its next move.
-  const restMs = isHeld ? MOTION.readingRestMs : MOTION.sceneRestMs;
+  // A full trace that arrived in mid-drag would not be shown, and would hold up the next move.
+  const restMs = isHeld ? Infinity : MOTION.sceneRestMs;
   const { value, isFinal } = useComputed("trace", input, { restMs });
   const full = isFinal ? value : null;
 

@@ -68,13 +68,13 @@ function createPlace(first) {
 function createGroup(parent) {
   const group = parent.appendChild(createNode("g"));
   const places = [];
-  let transform = NO_ATTRIBUTES;
+  let matrix;
 
   return function show(shapes) {
-    const matrix = shapes[0]?.matrix;
-    const wanted = matrix ? { transform: `matrix(${matrix})` } : NO_ATTRIBUTES;
-    writeAttributes(group, transform, wanted);
-    transform = wanted;
+    const wanted = shapes[0]?.matrix;
+    if (!shallowEqual(wanted, matrix))
+      group.setAttribute("transform", wanted ? `matrix(${wanted})` : "");
+    matrix = wanted;
 
     let next = 0;
     for (const shape of shapes) {
