@@ -14,13 +14,14 @@ import { useSetting } from "../hooks/useSetting.js";
 import TabBar from "./TabBar.jsx";
 import TabPage from "./TabPage.jsx";
 import { TABS } from "./tabs.js";
+import { usePreloading } from "./usePreloading.js";
 
 const Tabs = createBottomTabNavigator();
 
 // A browser's Back retraces every step; Android's returns to the first tab, then leaves the app.
 const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "initialRoute";
 
-export default function HomeTabs() {
+export default function HomeTabs({ navigation }) {
   const { wide } = useTheme();
   const [lastTab, setLastTab] = useSetting("lastTab");
   const [firstTab] = useState(Object.hasOwn(TABS, lastTab) ? lastTab : undefined);
@@ -35,6 +36,7 @@ export default function HomeTabs() {
       {children}
     </TabPage>
   );
+  usePreloading({ startsAtTab: navigation.isFocused() && !isOpeningLaunchLink });
   useLanguageChanges();
   useStorageProblems();
   useBackToStudio();

@@ -11,7 +11,6 @@ import { loadCourse, loadDesign, loadStudio } from "../loadPart.js";
 import { COLORS } from "../theme.js";
 import { createAddresses } from "./addresses.js";
 import HomeTabs from "./HomeTabs.jsx";
-import { usePreloading } from "./usePreloading.js";
 
 const Stack = createNativeStackNavigator();
 
@@ -59,7 +58,6 @@ export default function Navigator() {
   const addresses = useMemo(() => createAddresses(sitePath), [sitePath]);
   const [restarted, setRestarted] = useState(false);
   useEffect(() => SplashScreen.hide(), []);
-  usePreloading();
   return (
     <ErrorBoundary onRestart={() => setRestarted(true)}>
       <NavigationContainer

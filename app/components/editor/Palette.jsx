@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from "react";
+import { memo, startTransition, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { KIND_NAMES, KINDS } from "../../../modules/kinds/index.js";
@@ -28,11 +28,17 @@ export default memo(function Palette({ columns, roomy, onAdd }) {
   const [chosen, setChosen] = useState(KIND_NAMES[0]);
   const [isFinding, setFinding] = useState(false);
   const pictures = PICTURES[roomy ? "large" : "small"];
-  // The editor opens without waiting for its pictures.
-  const isDue = useDeferredValue(true, false);
+  // The board is drawn once the editor has been laid out, and these pictures after it.
+  const [isDue, setDue] = useState(false);
+  const onLayout = () => startTransition(() => setDue(true));
 
   const kinds = (
-    <View role="tablist" aria-label={t("editor:palette.title")} style={styles.kinds}>
+    <View
+      role="tablist"
+      aria-label={t("editor:palette.title")}
+      style={styles.kinds}
+      onLayout={onLayout}
+    >
       {KIND_NAMES.map((kind) => (
         <Touchable
           key={kind}
