@@ -23,7 +23,7 @@ const FAN_PLACES = [0, 0.96, -0.96, 0.5, -0.5];
 const NARROWEST_PIECE = 0.004;
 const MOST_CUTS = 6;
 
-export const fanFineness = (slice, faintest) => ({
+const fanFineness = (slice, faintest) => ({
   ...slice,
   // A fan's beams hold only a part of its angles, so they are fainter than their rays.
   faintest: faintest / 20,

@@ -1,8 +1,9 @@
 import { clamp, groupBy } from "../../basics/index.js";
 import { Family } from "../tubes/Family.js";
-import { followFamily, spansOf } from "../tubes/followFamily.js";
+import { followFamily } from "../tubes/followFamily.js";
 import { heightAxisOf } from "../tubes/legs.js";
 import { isOneRay } from "../tubes/samples.js";
+import { spansOf } from "../tubes/stretches.js";
 import { raysOf, wavesOf } from "../waves/phase.js";
 
 const { abs, asin, max, min, PI, sin } = Math;

@@ -1,7 +1,7 @@
 // Replaces or corrects the arrivals behind each opening that has a lit edge, in the light's order.
 import { groupBy, nearest } from "../../basics/index.js";
 import { Arrival } from "../screens/Arrival.js";
-import { spansOf } from "../tubes/followFamily.js";
+import { spansOf } from "../tubes/stretches.js";
 import { FAINTEST, lightsEdge, NARROW_MM, Passage } from "./Passage.js";
 
 export { NARROW_MM };

@@ -1,8 +1,9 @@
 // Light from many points in many directions, as slices that are each one family.
 import { clamp, nearest, sumOf } from "../../basics/index.js";
 import { evenPlaces, Family } from "../tubes/Family.js";
-import { followFamily, spansOf } from "../tubes/followFamily.js";
+import { followFamily } from "../tubes/followFamily.js";
 import { endPowerOf } from "../tubes/samples.js";
+import { spansOf } from "../tubes/stretches.js";
 
 /**
  * Its power is even in the slice's place `a` and in the ray's place `t`, each from 0 to 1.

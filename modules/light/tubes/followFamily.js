@@ -3,21 +3,14 @@ import { ENDED } from "../../engine/index.js";
 import { coarser, hurried } from "../quality.js";
 import { COHERENT_WITHIN } from "../waves/pairSum.js";
 import { BeamQueue } from "./BeamQueue.js";
+import { addBranches } from "./branches.js";
 import { Divider } from "./divide.js";
 import { legsAfter } from "./legs.js";
 import { widenedAtPlate } from "./loneRay.js";
-import {
-  atStart,
-  beamLike,
-  endPowerOf,
-  powerOf,
-  sampleOf,
-  shareOf,
-  startPowerOf,
-  wholeOf,
-} from "./samples.js";
+import { endPowerOf, powerOf, shareOf, startPowerOf, wholeOf } from "./samples.js";
 import { fillIn, isEvenBeam, respaced, smooth } from "./spacing.js";
 import { standInsFor } from "./standIns.js";
+import { Stretch } from "./stretches.js";
 
 /**
  * Where the light of one family goes, as rays. Its powers are parts of the family's.
@@ -64,39 +57,6 @@ function echoMm(segment) {
   while (later.glassReflections === segment.glassReflections) later = later.parent;
   while (earlier.glassReflections >= later.glassReflections) earlier = earlier.parent;
   return later.groupMm - earlier.groupMm;
-}
-
-/** Gives sample i of each of the beams that leave a strip its leg, and adds any beam that is new. */
-function addBranches(beams, strip, i, legs) {
-  for (let j = 0; j < legs.length; j++) {
-    const leg = legs[j];
-    // Neighbours nearly always list their branches in the same order.
-    let k = j < beams.length && beams[j].branch === leg.branch ? j : 0;
-    while (k < beams.length && beams[k].branch !== leg.branch) k++;
-    if (k === beams.length) beams.push(emptyBeam(strip, leg));
-    beams[k].samples[i].leg = leg;
-  }
-}
-
-const withoutRay = ({ t, share, isPinned }) => sampleOf(t, share, null, isPinned);
-
-/** A beam that leaves a strip by the branch of a `leg`, and has no rays yet. */
-function emptyBeam(strip, leg) {
-  const beam = beamLike(strip, null, strip.samples.map(withoutRay));
-  beam.before = strip.way;
-  beam.branch = leg.branch;
-  beam.steps = null;
-  beam.dimmest = atStart(leg) / 4;
-  return beam;
-}
-
-/** What is kept of a strip once its rays are forgotten. */
-class Stretch {
-  constructor({ way, samples }) {
-    this.way = way;
-    this.from = samples[0].t;
-    this.to = samples[samples.length - 1].t;
-  }
 }
 
 class Follower {
@@ -315,14 +275,4 @@ export function* followFamily(layout, family, places, fineness, coherenceMm) {
   family.launched.clear();
   const { landings, inOpenings, spreading, strips, stretches, power } = follower;
   return { landings, inOpenings, spreading, strips, stretches, power };
-}
-
-/** The stretches of t, each `[from, to]`, that go each way which ends on a surface. */
-export function spansOf({ stretches }) {
-  const spans = new Map();
-  for (const { way, from, to } of stretches) {
-    if (!spans.has(way)) spans.set(way, []);
-    spans.get(way).push([from, to]);
-  }
-  return spans;
 }
