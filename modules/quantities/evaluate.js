@@ -1,15 +1,7 @@
 import { memoized, runToEnd } from "../basics/index.js";
-import {
-  isOperation,
-  needsLight,
-  PARAMETER,
-  parameterOf,
-  quantitiesIn,
-  subjectOf,
-  unitOf,
-} from "./describe.js";
+import { isOperation, PARAMETER, parameterOf, subjectOf } from "./describe.js";
 import { isMeasure, readMeasure } from "./measures.js";
-import { OPERATORS, TRUTH } from "./operators.js";
+import { OPERATORS } from "./operators.js";
 import { QUANTITIES } from "./table.js";
 
 const knownValuesOf = memoized(() => new Map());
@@ -33,7 +25,7 @@ function* valueOf(formula, bench) {
   }
   if (!isOperation(formula)) {
     const known = knownValuesOf(bench.elements);
-    const key = JSON.stringify([formula, bench.signConvention, bench.isDraft, bench.powerOn]);
+    const key = JSON.stringify([formula, bench.signConvention, bench.isDraft]);
     if (!known.has(key)) {
       known.set(key, orNull(yield* measured(formula, bench)));
       if (formula[0] !== PARAMETER) yield;
@@ -48,19 +40,13 @@ function* valueOf(formula, bench) {
   return takesNull || !values.includes(null) ? orNull(apply(...values)) : null;
 }
 
-/** The id of the screen whose power is all that some formulas ask of the light, which then needs fewer rays. */
-function onlyPowerOn(formulas) {
-  const [first, ...others] = formulas.flatMap(quantitiesIn).filter(needsLight);
-  const isPower = ([name, id, ofPart]) => name === "intensity" && id === first[1] && !ofPart;
-  return first && [first, ...others].every(isPower) ? first[1] : null;
-}
-
 /**
  * Yields as it works, and returns one `value`, which `isCut` if the limit on work may have spoilt it.
  * The power of spread light also has a random `error`, which a `scale` in the options lets be larger.
  */
 export function* readQuantityInSlices(quantity, elements, options) {
-  const bench = { ...options, elements, powerOn: onlyPowerOn([quantity]) };
+  const [name, id, ofPart] = quantity;
+  const bench = { ...options, elements, powerOn: name === "intensity" && !ofPart ? id : null };
   const value = isMeasure(quantity)
     ? readMeasure(quantity, bench)
     : yield* measured(quantity, bench);
@@ -70,10 +56,7 @@ export function* readQuantityInSlices(quantity, elements, options) {
 
 /** Yields as it works, and returns a row of values for each list of whole elements in `layouts`. */
 export function* readQuantitiesInSlices({ formulas, layouts, before, ...options }) {
-  // A number may stand beside the board's reading, so only conditions take the quicker way.
-  const areConditions = formulas.every((it) => unitOf(it, layouts[0] ?? []) === TRUTH);
-  const powerOn = areConditions ? onlyPowerOn(formulas) : null;
-  const benchOf = (elements) => ({ ...options, elements, powerOn });
+  const benchOf = (elements) => ({ ...options, elements });
   const earlier = before && benchOf(before);
   const rows = [];
   for (const elements of layouts) {

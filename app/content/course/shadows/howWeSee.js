@@ -63,6 +63,8 @@ const enters = (wavelengthNm) => [
 ];
 const [SEES_LIGHT, SEES_RED, SEES_GREEN] = [enters(), enters(NM.red), enters(NM.green)];
 const SEES_NOTHING = ["not", SEES_LIGHT];
+// Lit mist is seen from every side, and one ray is far quicker to mark than all that it scatters.
+const LIGHTS_MIST = ["meets", "laser", { element: "mist" }];
 
 export default {
   id: "how-we-see",
@@ -159,10 +161,10 @@ export default {
       phase: "observe",
       scheme: beam(mist(54)),
       marks: WITH_MIST,
-      controls: [{ of: "mist", set: "y", range: [-6, 56], step: 2, label: "mistPosition" }],
-      until: SEES_LIGHT,
+      controls: [{ of: "mist", set: "y", range: [-6, 56], label: "mistPosition" }],
+      until: LIGHTS_MIST,
       solution: [4],
-      mistakes: [{ id: "outside", when: SEES_NOTHING, example: [40] }],
+      mistakes: [{ id: "outside", when: ["not", LIGHTS_MIST], example: [40] }],
     },
     {
       id: "why",
