@@ -29,6 +29,6 @@ export { resampled } from "./screens/cells.js";
 export { patternToCsv } from "./screens/csv.js";
 export { formatIntensity, hitOn, NO_READINGS, withReadouts } from "./screens/hits.js";
 export { lightBudget } from "./screens/lightBudget.js";
-export { profileInSlices, readPatternAt, zoomedRange } from "./screens/profile.js";
+export { fringesInSlices, profileInSlices, readPatternAt, zoomedRange } from "./screens/profile.js";
 export { readScreensInSlices } from "./screens/readScreens.js";
 export { snapPoint } from "./snap.js";

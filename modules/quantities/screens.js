@@ -1,6 +1,6 @@
 // Readers of the continuous light on a screen or detector. All are generators.
 import { sumOf } from "../basics/index.js";
-import { hitOn, profileInSlices, readPatternAt } from "../instruments/index.js";
+import { fringesInSlices, hitOn, readPatternAt } from "../instruments/index.js";
 import { isWall } from "../kinds/index.js";
 import { followLight, readPower } from "../light/index.js";
 
@@ -46,7 +46,7 @@ export const atPlace = (figure) =>
 
 export function* fringeSpacing(screen, { source }, { elements, isDraft }) {
   const wanted = { elements, elementId: screen.id, sourceId: source, isDraft };
-  return (yield* profileInSlices(wanted))?.fringes?.spacingMm;
+  return (yield* fringesInSlices(wanted))?.spacingMm;
 }
 
 /** Between the first minima on the two sides of the brightest place. */

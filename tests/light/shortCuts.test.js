@@ -5,11 +5,13 @@ import { test } from "node:test";
 import { runToEnd, sumOf } from "../../modules/basics/index.js";
 import { withDefaults } from "../../modules/kinds/index.js";
 import { readPower } from "../../modules/light/index.js";
+import { exampleElements } from "../instruments/support/bench.js";
 import { detector, lens, medium, mirror, slit } from "../support/optics.js";
 import {
   assertReading,
   assertWithin,
   beam,
+  hitOf,
   lamp,
   meter,
   michelson,
@@ -93,4 +95,12 @@ test("a detector that is too small for bands to find still reads its part of a g
     (glow * 0.1) / (400 * Math.PI),
     0.02,
   );
+});
+
+test("a ray that is stuck where overlapping lenses cross does not use up the work of the rest", () => {
+  const [source, , first, ...others] = exampleElements("sonnar");
+  const bench = [source, { ...first, x: 17.8 }, ...others];
+  const { intensity, isCut } = hitOf(bench);
+  assertWithin(intensity, countedPower(bench, bench.at(-1).id, 2000), 0.005);
+  assert.ok(intensity > 0.5 && !isCut);
 });

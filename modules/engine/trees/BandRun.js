@@ -67,7 +67,8 @@ export class BandRun extends Run {
     super(scene, false);
     this.setLimits(DARK, MOST_BOUNCES);
     this.element = element;
-    this.corners = corners;
+    this.cornerXs = Float64Array.from(corners, ({ x }) => x);
+    this.cornerYs = Float64Array.from(corners, ({ y }) => y);
     this.isAllFlat = scene.surfaces.every(({ isFlat, part }) => isFlat && !part.isGraded);
     this.width = new Width();
     this.waiting = [];
@@ -164,7 +165,7 @@ export class BandRun extends Run {
 
   /** Narrows the band to the rays that end as its own does. */
   cutAtCorners() {
-    const { ray, hit, width, corners } = this;
+    const { ray, hit, width, cornerXs, cornerYs } = this;
     const { x, y, dx, dy } = ray;
     const { slideX, slideY } = width;
     const across = 1 / (dx * slideY - dy * slideX);
@@ -173,12 +174,13 @@ export class BandRun extends Run {
     let isCut = false;
     // Only among flat faces do all the rays between two corners agree on which others are hidden.
     const hidesCorners = this.isAllFlat && hit.surface !== null;
-    for (let i = 0; i < corners.length; i++) {
-      const corner = corners[i];
-      const place = (dx * (corner.y - y) - dy * (corner.x - x)) * across;
+    for (let i = 0; i < cornerXs.length; i++) {
+      const toX = cornerXs[i] - x;
+      const toY = cornerYs[i] - y;
+      const place = (dx * toY - dy * toX) * across;
       if (!(place > from && place < to)) continue;
-      const aheadMm = ((corner.x - x) * slideY - (corner.y - y) * slideX) * across;
-      const beyondMm = (corner.x - hit.x) * hit.nx + (corner.y - hit.y) * hit.ny;
+      const aheadMm = (toX * slideY - toY * slideX) * across;
+      const beyondMm = (cornerXs[i] - hit.x) * hit.nx + (cornerYs[i] - hit.y) * hit.ny;
       if (aheadMm < JOINT_MM || (hidesCorners && beyondMm > JOINT_MM)) continue;
       if (place < 0) from = place;
       else to = place;

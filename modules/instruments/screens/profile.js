@@ -23,18 +23,31 @@ function closeUpOf(screen, [from, to], fringes) {
   return widthMm < to - from ? rangeOn(screen, fringes.middleMm, widthMm) : [from, to];
 }
 
-/**
- * Yields as it works, and returns a Profile, or null where it is dark. It is of one source if given a
- * `sourceId`, and shows `rangeMm`, or without that a close-up of the light.
- */
-export function* profileInSlices({ elements, elementId, sourceId, rangeMm, isDraft }) {
+/** A screen's `light`, its `hit`, the range that is `lit` and its `fringes`; or null where it is dark. */
+function* lookAt({ elements, elementId, sourceId, isDraft }) {
   const present = elements.filter((it) => !sourceId || !isSource(it) || it.id === sourceId);
   const light = yield* followLight(present, { isDraft });
   const hit = light.hits.find((it) => it.elementId === elementId);
   if (!(hit?.intensity > 0)) return null;
   const screen = present.find(({ id }) => id === elementId);
   const lit = yield* litRange(light, screen, SKIRT);
-  const fringes = yield* findFringes(light, screen, lit);
+  return { light, hit, screen, lit, fringes: yield* findFringes(light, screen, lit) };
+}
+
+/** The `fringes` of a Profile, without the work of its pattern. */
+export function* fringesInSlices(request) {
+  return (yield* lookAt(request))?.fringes ?? null;
+}
+
+/**
+ * Yields as it works, and returns a Profile, or null where it is dark. It is of one source if given a
+ * `sourceId`, and shows `rangeMm`, or without that a close-up of the light.
+ */
+export function* profileInSlices(request) {
+  const { elementId, rangeMm, isDraft } = request;
+  const seen = yield* lookAt(request);
+  if (seen === null) return null;
+  const { light, hit, screen, lit, fringes } = seen;
   const range = rangeMm ?? closeUpOf(screen, lit, fringes);
   const pattern = yield* smoothPattern(
     light,
