@@ -11,7 +11,7 @@ import {
 } from "../instruments/index.js";
 import { paintLight } from "../painting/index.js";
 import { readQuantitiesInSlices } from "../quantities/index.js";
-import { planSweep, sweep } from "../sweep/index.js";
+import { firstSweep, planSweep, sweep } from "../sweep/index.js";
 import { TASK_JOBS } from "../tasks/index.js";
 import { picture, subjectThumbnails } from "./pictureJobs.js";
 import { exportBoard } from "../viewer/index.js";
@@ -27,6 +27,7 @@ export const JOBS = {
   stepLight: traceStepLight,
   drawScheme: ({ scheme, ...options }) => drawSchemeInSlices(scheme, options),
   paintLight,
+  firstSweep,
   sweep: ({ elements, choices }, report) => sweep(elements, planSweep(elements, choices), report),
   measure: ({ elements, ...options }) => measureInSlices(elements, options),
   readScreens: readScreensInSlices,

@@ -4,7 +4,6 @@ export { axisName, formsOf, graphOf, withUnit } from "./graph.js";
 export { headingsOf } from "./headings.js";
 export { plotOf } from "./plot.js";
 export { likeliestSetting } from "./settings.js";
-export { likeliestSweep } from "./sweep.js";
 export {
   columnOf,
   readingFor,

@@ -7,6 +7,7 @@ import { ofElement, readingsOf } from "./readings.js";
 export const SWEEP_STEPS = field.count("steps", 200, { min: 2, max: 2000 });
 
 const PLACE_REACH = 20;
+const PER_LENGTH = /^°?\/mm/;
 const NARROWEST_RANGE = 1e-8;
 // Sliding one of these along its beam changes nothing, so a sweep starts with another number.
 const FIRST_VARIED = {
@@ -23,17 +24,21 @@ export const likeliestNumber = (element) =>
   numbersOf(element).find(({ id }) => id === FIRST_VARIED[element.kind]);
 
 /** An element's own numbers, and the distance that a book would give if setting it moves the element. */
-function numbersToSweep(element, elements) {
+export function numbersToSweep(element, elements) {
   const distance = distanceParameterOf(element, elements);
   return [...numbersOf(element), ...(distance?.movedId === element.id ? [distance] : [])];
 }
 
+const ascending = (ends) => ends.sort((a, b) => a - b);
+
 function suggestedRange({ span, unit, minMagnitude }, value) {
   if (value === null) return [Math.max(span[0], span[1] / 10), span[1]];
+  // Absorption and its like act along the whole path, so far above their own value nothing is left to change.
+  if (PER_LENGTH.test(unit) && value !== 0) return ascending([0, roundToDigits(2 * value, 2)]);
   const isPlace = unit !== "" && span[0] < 0 && !minMagnitude;
   if (isPlace) return [Math.round(value) - PLACE_REACH, Math.round(value) + PLACE_REACH];
   if (!(isLength(unit) || minMagnitude) || value === 0) return span;
-  return [0.5, 1.5].map((part) => roundToDigits(part * value, 2)).sort((a, b) => a - b);
+  return ascending([0.5, 1.5].map((part) => roundToDigits(part * value, 2)));
 }
 
 /** Whether the steps between two values are far enough apart to be told from one another. */

@@ -2,6 +2,7 @@ import { imagingOf, stagesToShow } from "../instruments/index.js";
 import {
   elementLabel,
   hasOpticalAxis,
+  hasOrders,
   isBlock,
   isDiffractor,
   isSource,
@@ -42,6 +43,7 @@ function quantitiesToSweep(elements, annotations) {
       ...ifAny(isDiffractor, ["fringeSpacing"]),
     ]),
     ...each(imagingOptics(elements), OF_OPTIC),
+    ...each(present.filter(hasOrders), ["orderAngle"]),
     ...each(sources, ["deviation"]),
     ...each(sources, ifAny(isBlock, OF_SURFACE), AT_TURNING_SURFACE),
     ...each(sources.slice(0, 1), ifAny(hasOpticalAxis, OF_SYSTEM)),

@@ -14,7 +14,7 @@ function valuesOf({ number, from, to, steps }) {
   return number.field.integer ? [...new Set(values.map(Math.round))] : values;
 }
 
-function* readAt(value, elements, plan, scale) {
+export function* readAt(value, elements, plan, scale) {
   const [varied] = plan.number.set(plan.element, value).elements ?? [];
   const trial = elements.map((element) => (element === plan.element ? varied : element));
   const read =

@@ -13,7 +13,7 @@ import {
   parseScheme,
   serializeScheme,
 } from "../../modules/scheme/index.js";
-import { planSweep, sweep, sweepNow } from "../../modules/sweep/index.js";
+import { firstSweep, planSweep, sweep, sweepNow } from "../../modules/sweep/index.js";
 import { say } from "../../modules/text/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import { edited, lensBench, measured } from "../instruments/support/practicals.js";
@@ -172,8 +172,8 @@ test("every column that is offered for any preset can be named, saved and opened
 });
 
 test("a sweep starts from the number that the table would vary, and the reading that follows", () => {
-  const planOn = (scheme, selection = []) =>
-    planSweep(scheme.elements, { ...Results.likeliestSweep(scheme, selection), steps: 4 });
+  const planOn = ({ elements }, [selectedId]) =>
+    planSweep(elements, { ...runToEnd(firstSweep({ elements, selectedId })), steps: 4 });
   const lens = lensBench();
   for (const selection of [[], ["lens"]]) {
     const plan = planOn(lens, selection);

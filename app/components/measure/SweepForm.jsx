@@ -1,18 +1,28 @@
 import { View } from "react-native";
 
-import { elementName } from "../../../modules/kinds/index.js";
+import { catchesLight, elementName, isSource } from "../../../modules/kinds/index.js";
 import { SWEEP_STEPS } from "../../../modules/sweep/index.js";
 import { say, t } from "../../../modules/text/index.js";
 import Button from "../Button.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import Picker from "./Picker.jsx";
+import Remark from "./Remark.jsx";
 import ToolBody from "./ToolBody.jsx";
 import useStyles from "./measure.styles.js";
 
 const ENDS = ["from", "to"];
 const FRESH_RANGE = { from: null, to: null };
 
-export default function SweepForm({ elements, plan, setChoices, back, onRun }) {
+function whatToAdd(elements) {
+  if (!elements.some((it) => it.enabled && isSource(it))) return t("measure:noLight.message");
+  return t(
+    elements.some(catchesLight)
+      ? "measure:sweep.noLaw.needsOptic"
+      : "measure:sweep.noLaw.needsDetector",
+  );
+}
+
+export default function SweepForm({ elements, plan, setChoices, isTrying, hasNoLaw, back, onRun }) {
   const styles = useStyles();
   const { element, number, reading } = plan;
   const choose = (change) =>
@@ -46,7 +56,12 @@ export default function SweepForm({ elements, plan, setChoices, back, onRun }) {
         </>
       }
     >
-      <View style={styles.wrap}>
+      {hasNoLaw && (
+        <View aria-live="polite">
+          <Remark>{whatToAdd(elements)}</Remark>
+        </View>
+      )}
+      <View aria-busy={isTrying} style={styles.wrap}>
         <Picker
           label={t("measure:sweep.element")}
           choices={elements.map((other) => ({ id: other.id, name: elementName(other, elements) }))}

@@ -1,12 +1,10 @@
 import { useEffect, useMemo } from "react";
-import { useSelector } from "react-redux";
 
-import { likeliestSweep } from "../../../modules/results/index.js";
 import { planSweep } from "../../../modules/sweep/index.js";
 import { t } from "../../../modules/text/index.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { useFirstSweep } from "../../hooks/measure/useFirstSweep.js";
 import { useSetting } from "../../hooks/useSetting.js";
-import { selectSelection } from "../../store/editorSlice.js";
 import Button from "../Button.jsx";
 import Guidance from "./Guidance.jsx";
 import SweepForm from "./SweepForm.jsx";
@@ -17,11 +15,11 @@ export default function SweepTool({ scheme, meter, sweep }) {
   const { elements, annotations } = scheme;
   const [signConvention] = useSetting("signConvention");
   const { choices, setChoices, running, result, start, close } = sweep;
-  const selection = useSelector(selectSelection);
-  const plan = useMemo(() => {
-    const likeliest = likeliestSweep({ elements, annotations }, selection);
-    return planSweep(elements, { ...likeliest, ...choices, annotations });
-  }, [elements, annotations, selection, choices]);
+  const { offer, isTrying, hasNoLaw } = useFirstSweep(elements, !choices.elementId);
+  const plan = useMemo(
+    () => planSweep(elements, { ...offer, ...choices, annotations }),
+    [elements, annotations, offer, choices],
+  );
   const { compute } = useServices();
   useEffect(() => compute.prepare(), [compute]);
 
@@ -48,5 +46,7 @@ export default function SweepTool({ scheme, meter, sweep }) {
     setChoices((chosen) => ({ ...chosen, annotations, signConvention }));
     start(elements);
   }
-  return <SweepForm {...{ elements, plan, setChoices }} back={toTable} onRun={run} />;
+  return (
+    <SweepForm {...{ elements, plan, setChoices, isTrying, hasNoLaw }} back={toTable} onRun={run} />
+  );
 }

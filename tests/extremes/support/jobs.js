@@ -111,7 +111,7 @@ export const JOB_USERS = {
   },
 
   async *sweep({ elements, annotations }) {
-    const choices = { steps: 2, annotations };
+    const choices = { ...(yield* job("firstSweep", { elements })), steps: 2, annotations };
     const plan = planSweep(elements, choices);
     if (!plan?.hasRange) return;
     const { points } = yield* job("sweep", { elements, choices });
