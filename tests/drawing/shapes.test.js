@@ -73,3 +73,23 @@ test("the words of a small diagram keep clear of one another and of the inset, w
     assert.equal(boxes.findIndex(meets), -1, `${words} with the detector at ${x}`);
   }
 });
+
+test("the names of a focus and of an image change sides to clear a label", () => {
+  const frame = frameOf({ width: 340, height: 260, view: { zoom: 1, cx: 0, cy: 0 } });
+  const elements = [object("object", { x: -30, heightMm: 10 }), lens("lens", { idealFocalMm: 60 })];
+  const scheme = createScheme({ elements, overlays: RAY_DIAGRAM });
+  const rays = traceRays(scheme.elements);
+  const boxOf = (name, covered) =>
+    textBox(overlayShapes(scheme, rays, frame, { covered }).findLast((it) => name.test(it.text)));
+  const [above, below] = [
+    { left: 0, right: 340, top: 0, bottom: 128 },
+    { left: 0, right: 340, top: 132, bottom: 260 },
+  ];
+  for (const [name, usualSide] of [
+    [/^F/, below],
+    [/^Virtual/, above],
+  ]) {
+    assert.ok(boxesOverlap(boxOf(name, []), usualSide), `${name}`);
+    assert.ok(!boxesOverlap(boxOf(name, [usualSide]), usualSide), `${name}`);
+  }
+});

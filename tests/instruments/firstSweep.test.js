@@ -21,7 +21,10 @@ function lawOf(presets, selectedId) {
 
 test("every example has a first sweep whose reading changes", () => {
   const lawless = examples.filter(({ scheme }) => !offerFor(scheme.elements));
-  assert.deepEqual(lawless.map(({ id }) => id), []);
+  assert.deepEqual(
+    lawless.map(({ id }) => id),
+    [],
+  );
 });
 
 test("a bench made of presets is offered the law that it is known for", () => {

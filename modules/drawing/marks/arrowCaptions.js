@@ -15,7 +15,7 @@ const ASIDE = 15;
 const MOST_RAISE = 6 * GAP;
 const MOST_SEGMENTS_READ = 40;
 const MOST_PARTS_AVOIDED = 8;
-const COSTS = { aside: 1, raised: 2, onRay: 3, shortened: 3.5, onPart: 5, covered: 8 };
+const COSTS = { aside: 1, raised: 2, onRay: 3, shortened: 3.5, onPart: 5, under: 6, covered: 8 };
 
 function imageName({ isReal, magnification }, withSize) {
   if (!withSize || !magnification) return t(isReal ? "board:images.real" : "board:images.virtual");
@@ -24,7 +24,7 @@ function imageName({ isReal, magnification }, withSize) {
   });
 }
 
-/** Beyond the tip, or over the foot of an arrow that hangs; the foci are named under the axis. */
+/** Beyond the tip, or over the foot of an arrow that hangs. Under the axis comes last, as the foci are named there. */
 function placesBy({ point, foot }, frame) {
   const [x, y] = toScreen(frame, point);
   if (!isOnScreen(frame, [x, y])) return [];
@@ -33,7 +33,9 @@ function placesBy({ point, foot }, frame) {
   const beyond = (extra) => [x, y + (hangs ? 1 : -1) * (gap + extra)];
   const [footX, footY] = toScreen(frame, foot ?? point);
   const overFoot = (extra) => [footX, footY - gap - extra];
-  return hangs ? [beyond(0), overFoot(0), overFoot(PAST_HANDLE)] : [beyond(0), beyond(PAST_HANDLE)];
+  if (hangs) return [beyond(0), overFoot(0), overFoot(PAST_HANDLE)];
+  const underFoot = (extra) => [footX, footY + gap + extra, COSTS.under];
+  return [beyond(0), beyond(PAST_HANDLE), underFoot(0), underFoot(PAST_HANDLE)];
 }
 
 /** Over the tops of the `parts`, for a caption that is too long to stand between them. */

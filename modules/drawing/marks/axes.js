@@ -1,7 +1,7 @@
 import { distance } from "../../basics/index.js";
 import { findFoci, focusLabel, footOn, liesAlong, pointOn } from "../../instruments/index.js";
 import { isOnScreen, toScreen, zoomAcross } from "../frame.js";
-import { circle, polylines, text } from "../shapes.js";
+import { circle, isClearOf, polylines, text } from "../shapes.js";
 import { hasRoomForCaptions, visibleParts } from "./pen.js";
 
 const MOST_FOCI = 24;
@@ -24,7 +24,7 @@ function axisLines(axes, frame) {
   });
 }
 
-function focusShapes(foci, frame, labelOf = ({ name }) => name) {
+function focusShapes(foci, frame, { labelOf = ({ name }) => name, covered = [] } = {}) {
   const { ink, ground } = frame.colors;
   const named = [];
   return foci
@@ -36,14 +36,20 @@ function focusShapes(foci, frame, labelOf = ({ name }) => name) {
       const isNamed = named.some((other) => distance(other, [x, y]) < TOGETHER_WITHIN);
       if (isNamed || !hasRoomForCaptions(frame)) return [dot];
       named.push([x, y]);
-      return [dot, text(frame, [x, y + 13 * frame.textScale], labelOf(focus), { fontSize: 11 })];
+      const sides = [1, -1].map((side) =>
+        text(frame, [x, y + side * 13 * frame.textScale], labelOf(focus), { fontSize: 11 }),
+      );
+      return [dot, sides.find((name) => isClearOf(covered, name)) ?? sides[0]];
     });
 }
 
-export function axisShapes(elements, frame, { rays, hidesFoci = false } = {}) {
+export function axisShapes(elements, frame, { rays, hidesFoci = false, covered } = {}) {
   const { axes, foci } = findFoci(elements);
   const labelOf = (focus) => focusLabel(focus, elements, rays);
-  return [axisLines(axes, frame), ...focusShapes(hidesFoci ? [] : foci, frame, labelOf)];
+  return [
+    axisLines(axes, frame),
+    ...focusShapes(hidesFoci ? [] : foci, frame, { labelOf, covered }),
+  ];
 }
 
 /** The principal planes of a lens report, and whichever of its axes and foci no overlay shows. */

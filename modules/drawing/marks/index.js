@@ -35,7 +35,7 @@ export function overlayShapes(
     return shapes;
   }
   set(annotations.flatMap((annotation) => annotationShapes(annotation, frame)));
-  const axes = set(overlays.axis ? axisShapes(elements, frame, { rays }) : []);
+  const axes = set(overlays.axis ? axisShapes(elements, frame, { rays, covered: taken }) : []);
   const distances = set(overlays.equation ? distanceShapes(rays, frame, taken) : []);
   // What an eye sees is worked out afresh, so it would run ahead of light that is only partly shown.
   const sight = set(rays.isPartial ? [] : sightShapes({ elements, overlays }, frame));
