@@ -21,7 +21,7 @@ import { useTheme } from "../context/ThemeContext.jsx";
 import { useLibraryActions } from "../hooks/library/useLibraryActions.js";
 import { useToday } from "../hooks/library/useToday.js";
 import { settingChoices, useSetting } from "../hooks/useSetting.js";
-import { selectLibrary } from "../store/library/savedSchemes.js";
+import { savedSchemes, selectLibrary } from "../store/library/savedSchemes.js";
 import { librarySections } from "../utils/library/listing.js";
 
 const SEARCHABLE_FROM = 7;
@@ -32,6 +32,8 @@ export default function StudioScreen({ navigation }) {
   const { height } = useWindowDimensions();
   // A scheme that has just been imported opens before it is listed.
   const entries = useDeferredValue(useSelector(selectLibrary));
+  // It waits with them, or the list would be called empty before it is shown.
+  const status = useDeferredValue(useSelector(savedSchemes.selectStatus));
   const today = useToday();
   const { create } = useLibraryActions();
   const [order, setOrder] = useSetting("librarySort");
@@ -97,6 +99,7 @@ export default function StudioScreen({ navigation }) {
         empty={
           <>
             <NothingListed
+              status={status}
               searching={query !== ""}
               onClearSearch={() => setTyped("")}
               onCreate={create}

@@ -119,6 +119,20 @@ test("Studio home and its sheets are accessible, and work by keyboard", async ({
   }
 });
 
+test("a library that is being read is never called empty", async ({ page }) => {
+  const schemes = Array.from({ length: 30 }, (_, i) => ({ ...SAMPLE, id: `scheme-${i}` }));
+  await openStudioWith(page, recordsOf(schemes));
+  await expect(schemeCards(page).first()).toBeVisible();
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      window.seemedEmpty ||= document.documentElement.textContent.includes("No schemes yet");
+    }).observe(document, { subtree: true, childList: true }),
+  );
+  await page.reload();
+  await expect(schemeCards(page).first()).toBeVisible();
+  expect(await page.evaluate(() => window.seemedEmpty)).toBe(false);
+});
+
 test("Today becomes Yesterday at midnight, and the time a date", async ({ page }) => {
   const time = new Date(2027, 2, 9, 23, 50);
   await page.clock.install({ time });

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
 import { useTheme } from "../../context/ThemeContext.jsx";
@@ -17,11 +17,10 @@ function Reason({ id, icon, actionIcon, onPress }) {
 }
 
 /** Says why Studio home lists no scheme, and what to do about it. */
-export default function NothingListed({ searching, onClearSearch, onCreate }) {
+export default function NothingListed({ status, searching, onClearSearch, onCreate }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const { colors } = useTheme();
-  const status = useSelector(savedSchemes.selectStatus);
   const load = () => dispatch(savedSchemes.load());
 
   if (status === "loading") {
