@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
-import Svg from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
 import Shapes from "../../app/components/board/Shapes.jsx";
 import { examples } from "../../app/content/index.js";
@@ -192,3 +192,21 @@ test("a path that Android's parser would throw on never reaches it", () => {
   );
   expect(pathsIn(screen.root)).toEqual([shapes[1].d]);
 });
+
+test.each([{ dash: [4, 4] }, { matrix: [2, 0, 0, 2, 10, 10] }])(
+  "a path with %j, which iOS would keep, is not reused for one without",
+  (style) => {
+    const drawing = (extra) => (
+      <Svg>
+        <Shapes shapes={[circle([0, 0], 1, { stroke: "#fff", ...extra })]} />
+      </Svg>
+    );
+    const isReusedFor = (extra) => {
+      const before = screen.root.findByType(Path).instance;
+      screen.rerender(drawing(extra));
+      return screen.root.findByType(Path).instance === before;
+    };
+    render(drawing(style));
+    expect([isReusedFor(style), isReusedFor({})]).toEqual([true, false]);
+  },
+);

@@ -21,8 +21,9 @@ import { facesFor } from "../../theme.js";
 const Path = memo(SvgPath);
 const Text = memo(SvgText);
 
-// On iOS a path that has been dashed stays dashed, so it must not be reused for a solid one.
-const keyOf = (shape, index) => `${index}${shape.dash ? " dashed" : ""}`;
+// On iOS a path keeps a dash or a matrix once it has had one, so it must not be reused for one without.
+const keyOf = ({ dash, matrix }, index) =>
+  `${index}${dash ? " dashed" : ""}${matrix ? " placed" : ""}`;
 
 const Sheen = memo(function Sheen({ id, color }) {
   return (
