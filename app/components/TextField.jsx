@@ -8,11 +8,14 @@ import { KeyboardReady } from "./Overlay.jsx";
 import Text, { MAX_SYSTEM_SCALE } from "./Text.jsx";
 import useStyles from "./TextField.styles.js";
 
-/** A text input with its label above (unless `hideLabel`) and its error below. */
+const VERBATIM = { multiline: true, autoCapitalize: "none", autoCorrect: false, spellCheck: false };
+
+/** A text input with its label above (unless `hideLabel`) and its error below. Links and files are `verbatim`. */
 export default function TextField({
   inputRef,
   label,
   hideLabel,
+  verbatim,
   error,
   autoFocus,
   icon,
@@ -61,7 +64,7 @@ export default function TextField({
           selectionHandleColor={colors.accent}
           cursorColor={colors.accent}
           maxFontSizeMultiplier={MAX_SYSTEM_SCALE}
-          style={[styles.input, inputStyle]}
+          style={[styles.input, verbatim && styles.verbatim, inputStyle]}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -70,6 +73,7 @@ export default function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
+          {...(verbatim && VERBATIM)}
           {...input}
         />
         {trailing}

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { themedStyles } from "../hooks/themedStyles.js";
 
 // Safari on a phone zooms the page into any input with smaller text.
@@ -28,4 +30,6 @@ export default themedStyles(({ colors, radii, sizes, space, type }) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  // A browser lays out a long paste in a third of the time that Inter takes.
+  verbatim: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
 }));

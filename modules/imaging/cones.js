@@ -29,10 +29,10 @@ function rimRay(pupil, tuning, angle) {
 
 /**
  * The light of each source as true cones, one for each way that ends on a screen or runs free for
- * `freeMm`. Each has `count` rays round its rim, as [x, y, z] corners; null where that side is dark.
+ * `freeMm`, up to the `most`. Each has `count` rays round its rim, as [x, y, z] corners; null where that side is dark.
  * @returns {{sourceId: string, wavelengthNm: number, intensity: number, rays: ?number[][][]}[]}
  */
-export function conesOf(elements, { count = 24, freeMm = 200 } = {}) {
+export function conesOf(elements, { count = 24, freeMm = 200, most = Infinity } = {}) {
   const stage = stageOf(elements);
   const lights = stage.elements.filter(isSource).map((source) => lightOf(source, stage.elements));
   return lights
@@ -45,6 +45,7 @@ export function conesOf(elements, { count = 24, freeMm = 200 } = {}) {
       ).slice(0, MOST_WAYS);
     })
     .filter((way) => !isCurved(way))
+    .slice(0, most)
     .map((way) => {
       const course = courseOf(way, stage);
       const { x1, y1, dx, dy, wavelengthNm, intensity } = course.last;

@@ -84,11 +84,8 @@ export default function ImportSheet({ visible, onClose }) {
         <Banner kind="problem" text={problems.file} onDismiss={() => setProblems({})} />
       )}
       <TextField
-        multiline
+        verbatim
         label={t("importing:pasteHere")}
-        autoCapitalize="none"
-        autoCorrect={false}
-        spellCheck={false}
         value={typed}
         error={problems.typed}
         onChangeText={type}

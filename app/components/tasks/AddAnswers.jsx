@@ -60,11 +60,9 @@ export default function AddAnswers({ taskId, onAdded }) {
       />
       <Sheet title={t("tasks:adding.paste")} visible={isPasting} onClose={() => setPasting(false)}>
         <TextField
-          multiline
+          verbatim
           label={t("tasks:adding.pasteHere")}
           value={text}
-          autoCorrect={false}
-          spellCheck={false}
           inputStyle={styles.lines}
           onChangeText={setText}
         />

@@ -1,5 +1,6 @@
 // A few rays can all miss a narrow slit that their light falls on. The nearest is then moved onto
 // it, so that its fringes are drawn.
+import { sumOf } from "../../basics/index.js";
 import { ROLE } from "../../kinds/index.js";
 import { isAmongOpenings } from "../optics/slits.js";
 import { growTree } from "../trees/growTree.js";
@@ -8,6 +9,8 @@ import { TreeRun } from "../trees/TreeRun.js";
 const INTERVALS = 32;
 const MOST_HALVINGS = 24;
 const MOST_SEARCHES = 6;
+// Segments and the steps of their curves, which all sources share. Among many surfaces each costs more.
+const WORK = { most: 12_000, upToSurfaces: 400, least: 200 };
 
 const isSlit = ({ role }) => role === ROLE.DIFFRACTOR;
 
@@ -28,13 +31,17 @@ class SlitSearch {
     this.startAt = startAt;
     this.run = new TreeRun(scene);
     this.searches = 0;
+    const part = Math.min(1, WORK.upToSurfaces / scene.surfaces.length) / scene.sources.length;
+    this.workLeft = Math.max(WORK.least, part * WORK.most);
   }
 
   /** The bright segments of the ray at a place, as far as the first narrow slits, by how they start. */
   segmentsAt(t) {
+    if (this.workLeft <= 0) return new Map();
     const stopsAt = ({ surface }) => surface >= 0 && isSlit(this.scene.surfaces[surface].part);
     const limits = { cutOff: 0.03, mostSegments: 40, hasPhase: false, stopsAt };
     const { segments } = growTree(this.run, this.startAt(t), limits);
+    this.workLeft -= sumOf(segments, ({ bends }) => 1 + (bends?.length ?? 0));
     return new Map(segments.map((segment) => [startKey(segment), segment]));
   }
 

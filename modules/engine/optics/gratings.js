@@ -45,7 +45,7 @@ export function splitIntoOrders(run, hit, open, side) {
   const last = max(0, floor((grazing - tangential) / spacing));
   const faintest = (run.faintest * open) / incident.intensity;
   // Order m carries at most 1/(πm)² of a ray.
-  const highest = min(MOST_ORDERS, floor(1 / (PI * sqrt(faintest))));
+  const highest = min(MOST_ORDERS, max(last, -first), floor(1 / (PI * sqrt(faintest))));
 
   let inHigherOrders = open;
   let sent = 0;

@@ -14,7 +14,7 @@ import {
   isStraight,
   shapeOf,
   takesReadings,
-  worldOutlineOf,
+  outlinePointsOf,
 } from "../../kinds/index.js";
 
 /** More openings than these are finer than the rays, and only dim them. */
@@ -63,9 +63,11 @@ export function faceShape(element, faceNumber, heading) {
 
 /** Mirrors that meet along an edge, as in a kaleidoscope, leave no gap there. */
 function isHinged(mirror, elements) {
-  const endsOf = (element) => worldOutlineOf(element).flat();
-  const others = elements.filter((it) => it.id !== mirror.id && isMirror(it)).flatMap(endsOf);
-  return endsOf(mirror).some((end) => others.some((it) => distance(it, end) < HINGED_WITHIN_MM));
+  const ends = outlinePointsOf(mirror);
+  const isAtAnEnd = (point) => ends.some((end) => distance(point, end) < HINGED_WITHIN_MM);
+  const touches = (it) =>
+    it.id !== mirror.id && isMirror(it) && outlinePointsOf(it).some(isAtAnEnd);
+  return elements.some(touches);
 }
 
 /** A whole sheet, for light that meets it with the cosine `cos`. */

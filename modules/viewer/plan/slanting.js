@@ -64,8 +64,9 @@ function stretchBetween(starts, ends, beams, box) {
 /** @returns {Stretch[]} the true cones of some `sources`, whose light has no symmetry to be turned by */
 export function slantingCones(sources, { elements, beams, box }) {
   const lit = elements.filter((element) => !isSource(element) || sources.includes(element));
-  const cones = sources.length > 0 ? conesOf(lit, { count: RIM_RAYS, freeMm: box.span }) : [];
-  return cones.slice(0, MOST_CONES).flatMap(({ sourceId, rays: all }) => {
+  const wanted = { count: RIM_RAYS, freeMm: box.span, most: MOST_CONES };
+  const cones = sources.length > 0 ? conesOf(lit, wanted) : [];
+  return cones.flatMap(({ sourceId, rays: all }) => {
     const rays = all.filter(Boolean);
     if (rays.length < RIM_RAYS / 4) return [];
     const own = beams.filter(([[ray]]) => ray.source.id === sourceId && !ray.isStray);
