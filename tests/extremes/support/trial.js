@@ -6,6 +6,7 @@ import { getHeapStatistics } from "node:v8";
 
 import { freeze } from "@reduxjs/toolkit";
 
+import { sumOf } from "../../../modules/basics/index.js";
 import { CONSUMERS } from "./consumers.js";
 import { findNonFinite } from "./findNonFinite.js";
 import { FAMILIES } from "./schemes.js";
@@ -54,8 +55,11 @@ async function tryOut(steps) {
   }
 }
 
+/** It depends on the name alone, so that a new consumer changes no sample of the others. */
+const turnOf = (name) => sumOf([...name], (letter) => letter.codePointAt(0));
+
 for (let i = 0; i < count; i++) {
-  for (const name of Object.keys(CONSUMERS).filter((_, k) => (seed + i + k) % every === 0)) {
+  for (const name of Object.keys(CONSUMERS).filter((it) => (seed + i + turnOf(it)) % every === 0)) {
     // As the store holds it, and anew, so that no consumer finds what an earlier one worked out.
     const scheme = freeze(FAMILIES[family].schemeOf(seed + i), true);
     const trial = { name, id: scheme.id };
