@@ -31,5 +31,5 @@ export default themedStyles(({ colors, radii, sizes, space, type }) => ({
     outlineWidth: 0,
   },
   // A browser lays out a long paste in a third of the time that Inter takes.
-  verbatim: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
+  verbatim: Platform.select({ ios: { fontFamily: "Menlo" }, default: { fontFamily: "monospace" } }),
 }));
