@@ -48,6 +48,8 @@ export class Survey {
     this.isCut = false;
     /** For each source, the origins of the light that is next to spread. */
     this.origins = new Map();
+    /** The `origins` of what the sources' own light spread, and the power that was `lost` from that. */
+    this.firstSpread = null;
     /** The families whose diffraction no reading needs. */
     this.unrippled = [];
   }
@@ -143,6 +145,7 @@ export class Survey {
         wavelengthNm,
         weight,
         brightness,
+        isSpread: !isEmitted,
         colour,
         exposure,
         arrivals: own,
@@ -262,16 +265,14 @@ export class Survey {
     const coloursOf = ({ element }) => element.props.wavelengthsNm.length;
     const sources = budget.among(tracer.sources, (source) => this.followSource(source), coloursOf);
     yield* budget.within(SHARES.sources, sources);
-    if (this.hasOrigins()) yield* this.followSpread();
+    const origins = [];
+    this.origins.forEach((own) => own.forEach((origin) => origins.push(origin)));
+    if (origins.length > 0) yield* this.followSpread(origins);
   }
 
-  hasOrigins() {
-    for (const origins of this.origins.values()) if (origins.length > 0) return true;
-    return false;
-  }
-
-  *followSpread() {
+  *followSpread(origins) {
     const { budget } = this.layout;
+    const lostBefore = this.power.truncated + this.power.cut;
     const firstPowers = new Map();
     let lights = this.takeSpread(firstPowers);
     for (let generation = 0; generation < MOST_GENERATIONS && lights.length > 0; generation++) {
@@ -287,6 +288,7 @@ export class Survey {
     const left = sumOf(lights, ({ power }) => power);
     this.power.truncated += left;
     this.power.cut += left;
+    this.firstSpread = { origins, lost: this.power.truncated + this.power.cut - lostBefore };
   }
 }
 

@@ -1,6 +1,7 @@
 import { clamp, sumOf } from "../basics/index.js";
 import { takesReadings, wholeOf } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
+import { checkSpread } from "./checkSpread.js";
 import { layOut } from "./layout.js";
 import { ACCOUNT, DRAFT, FINAL } from "./quality.js";
 import { patternOf } from "./screens/pattern.js";
@@ -77,8 +78,11 @@ export function* followLight(given, { isDraft = false } = {}) {
   const budget = freshBudget(survey);
   const hits = [];
   for (const screen of screens) {
-    const hit = yield* readingOf(screen, patchesOn(survey, screen.id), budget);
-    hit.isCut ||= screen.enabled && survey.mayHaveSpoilt(hit.intensity);
+    const patches = patchesOn(survey, screen.id);
+    const isChecked = quality === FINAL && survey.firstSpread !== null;
+    const isMended = isChecked && (yield* checkSpread(survey, screen, patches, screens.length));
+    const hit = yield* readingOf(screen, patches, budget);
+    hit.isCut ||= isMended || (screen.enabled && survey.mayHaveSpoilt(hit.intensity));
     hits.push(hit);
   }
   const detected = sumOf(hits, ({ intensity }) => intensity);

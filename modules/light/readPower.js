@@ -1,19 +1,13 @@
 // The power on one screen, and nothing else, which is all that most sweeps ask for.
 import { sumOf } from "../basics/index.js";
 import { wholeOf } from "../kinds/index.js";
-import { NARROW_MM } from "./diffraction/diffract.js";
 import { layOut } from "./layout.js";
 import { POWER } from "./quality.js";
 import { intensityOf } from "./screens/reading.js";
-import { powerByBands } from "./sources/bands.js";
+import { BANDS_ERROR, powerByBands } from "./sources/bands.js";
 import { Survey } from "./Survey.js";
 
 const BANDS_SHARE = 0.2;
-// Of a reading with light that a dye, a haze or a rough mirror has spread.
-const SPREAD_ERROR = 0.02;
-
-const hasNarrowOpening = ({ plate }) =>
-  plate !== null && [...plate.openings.values()].some(({ from, to }) => to - from <= NARROW_MM);
 
 /** It keeps no rays, so that those of one family are forgotten before the next is traced. */
 class PowerSurvey extends Survey {
@@ -34,18 +28,12 @@ class PowerSurvey extends Survey {
     this.layout.leastLanded = (this.direct + this.spread) / this.toEmit;
   }
 
-  *followSpread() {
+  *followSpread(origins) {
     const { layout } = this;
-    const origins = [...this.origins.values()].flat();
+    const wanted = { elementId: layout.powerOn, known: this.direct, scale: this.scale };
     this.hasSpread = true;
-    // Bands do not diffract.
-    const bands = layout.surfaces.some(hasNarrowOpening)
-      ? null
-      : yield* layout.budget.within(
-          BANDS_SHARE,
-          powerByBands(layout, origins, this.direct, this.scale),
-        );
-    if (bands === null) return yield* super.followSpread();
+    const bands = yield* layout.budget.within(BANDS_SHARE, powerByBands(layout, origins, wanted));
+    if (bands === null) return yield* super.followSpread(origins);
     this.spread = bands.power;
     this.isCut ||= bands.isCut;
   }
@@ -56,6 +44,6 @@ export function* readPower(elements, elementId, scale = 0) {
   const survey = new PowerSurvey(layOut(elements.map(wholeOf), POWER, elementId), scale);
   yield* survey.followAll();
   const intensity = survey.direct + survey.spread;
-  const error = survey.hasSpread ? SPREAD_ERROR * Math.max(intensity, scale) : 0;
+  const error = survey.hasSpread ? BANDS_ERROR * Math.max(intensity, scale) : 0;
   return { elementId, intensity, error, isCut: survey.mayHaveSpoilt(intensity) };
 }

@@ -86,6 +86,20 @@ test("the glow on one screen is what a count of random rays finds there", () => 
   }
 });
 
+test("the end of a thin fluorescent sheet reads all that is trapped toward it", () => {
+  const sheet = medium("sheet", { ...dye, thicknessMm: 130, widthMm: 1, glass: { A: 1.5, B: 0 } });
+  const bench = [
+    ray({ x: 0, y: 48, angleDeg: -90, coherenceMm: 0.2 }),
+    sheet,
+    meter(65),
+    meter(-65),
+  ];
+  const [R, T] = [0.04, Math.exp(-0.15)];
+  const absorbed = ((1 - R) * (1 - T)) / (1 - R * T);
+  const glow = absorbed * withDefaults(sheet).props.quantumYield * (532 / 605);
+  assertWithin(read(bench), glow * (0.5 - Math.asin(1 / 1.5) / Math.PI), 0.02);
+});
+
 test("a detector that is too small for bands to find still reads its part of a glow", () => {
   const drop = medium("drop", { ...dye, shape: "disc", widthMm: 1, glass: { A: 1, B: 0 } });
   const bench = [ray({ x: 0, y: 48, angleDeg: -90 }), drop, meter(200, 0.1)];

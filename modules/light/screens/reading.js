@@ -8,6 +8,7 @@ import { patternOf } from "./pattern.js";
  * @property {number} wavelengthNm  in a band, the source's own that stands for it
  * @property {number} weight  the family's power
  * @property {number} brightness  the intensity with which its rays start, of 1 at the source
+ * @property {boolean} isSpread  whether a dye, a haze or a rough mirror gave it off
  * @property {import("./Arrival.js").Arrival[]} landed  its rays; `arrivals` are those after diffraction
  * @property {import("./overlaps.js").Exposure} exposure
  * @property {{part: number, sheetsByWay: Function}[]} sides  how much of it lies toward each

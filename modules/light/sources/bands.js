@@ -1,13 +1,17 @@
 // The power that spread light brings to one screen, from bands in more and more directions. It takes
 // far less work than tubes do, but tells nothing else, and cannot find a screen that gets very little.
 import { groupBy, sumOf } from "../../basics/index.js";
+import { NARROW_MM } from "../diffraction/diffract.js";
 
 const { abs, ceil, log2, max, min, sqrt } = Math;
+
+/** The part of a reading by which it may be off. */
+export const BANDS_ERROR = 0.02;
 
 const SECTORS = 32;
 const FIRST_BANDS = 4;
 // As parts of the reading: its likely error, and the most light that can pass between two bands.
-const WITHIN = { error: 0.006, gap: 0.02 };
+const WITHIN = { error: 0.3 * BANDS_ERROR, gap: BANDS_ERROR };
 const LEAST_PART_LANDED = 0.003;
 // A sector's error is judged by this part of each neighbour's too, as its own may be small by chance.
 const NEIGHBOURS = 0.25;
@@ -102,16 +106,20 @@ function crossingsOf(surfaces) {
   return crossings;
 }
 
+const hasNarrowOpening = ({ plate }) =>
+  plate !== null && [...plate.openings.values()].some(({ from, to }) => to - from <= NARROW_MM);
+
 /**
- * `{power, isCut}` of what some Origins bring to the layout's one screen, or null if that is too
- * little to find in this way. Its error is judged against the whole reading, with the light that is
- * `known` to land, or against `scale` if that is more.
+ * `{power, isCut}` of what some Origins bring to one screen; or null if that is too little to find in
+ * this way, or may be diffracted. Its error is judged against the whole reading, with the light that
+ * is `known` to land, or against `scale` if that is more.
  */
-export function* powerByBands(layout, origins, known, scale) {
+export function* powerByBands(layout, origins, { elementId, known, scale }) {
+  if (layout.surfaces.some(hasNarrowOpening)) return null;
   const { tracer, budget, corners } = layout;
   const hasFewSurfaces = tracer.surfaces.length <= MOST_SURFACES_WITH_CORNERS;
   const run = tracer.bands({
-    element: layout.elements.findIndex(({ id }) => id === layout.powerOn),
+    element: layout.elements.findIndex(({ id }) => id === elementId),
     corners: hasFewSurfaces ? [...corners, ...crossingsOf(tracer.surfaces)] : [],
   });
   const all = sumOf(origins, ({ power }) => power);
