@@ -107,3 +107,12 @@ export function movedView(frame, from, to, factor = 1) {
     cy: y + (to[1] - frame.height / 2) / zoom / frame.stretch,
   };
 }
+
+/** `draw(item, frame)`, which keeps each item's shapes for as long as the frame is the same. */
+export function keptForFrame(draw) {
+  const drawings = new WeakMap();
+  return (item, frame) => {
+    if (drawings.get(item)?.frame !== frame) drawings.set(item, { frame, shapes: draw(item, frame) });
+    return drawings.get(item).shapes;
+  };
+}

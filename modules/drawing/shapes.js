@@ -43,7 +43,16 @@ const TEXT_SIZE = 12;
 
 export const hundredths = (value) => Math.round(value * 100) / 100;
 
-export const pair = (point) => `${hundredths(point[0])} ${hundredths(point[1])}`;
+const DECIMALS = Array.from({ length: 100 }, (_, count) => String(count / 100).slice(1));
+
+/** The digits of `hundredths`. Hermes prints integers far faster than decimals. */
+function digitsOf(value) {
+  const count = Math.round(value * 100);
+  if (count >= 0 && count < 2 ** 31) return ((count / 100) | 0) + DECIMALS[count % 100];
+  return String(count / 100);
+}
+
+export const pair = (point) => digitsOf(point[0]) + " " + digitsOf(point[1]);
 const through = (points) => `M${points.map(pair).join("L")}`;
 const path = (d, style) => ({ type: "path", d, ...style });
 

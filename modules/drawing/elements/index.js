@@ -1,5 +1,5 @@
 import { enclosedArea, entryFor, shapeOf } from "../../kinds/index.js";
-import { isOnScreen, toScreen } from "../frame.js";
+import { isOnScreen, keptForFrame, toScreen } from "../frame.js";
 import { offBadge } from "./badges.js";
 import { crystalShapes, glassShapes, mediumShapes, outlineShapes } from "./bodies.js";
 import { eyeShapes } from "./eye.js";
@@ -62,14 +62,7 @@ function draw(element, frame) {
   ];
 }
 
-const drawings = new WeakMap();
-
-export function elementShapes(element, frame) {
-  if (drawings.get(element)?.frame !== frame) {
-    drawings.set(element, { frame, shapes: draw(element, frame) });
-  }
-  return drawings.get(element).shapes;
-}
+export const elementShapes = keptForFrame(draw);
 
 /** What light shows on: the inside of glass, and the face of a screen or detector. */
 export const shapesUnderLight = (element, frame) =>

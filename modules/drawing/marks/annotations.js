@@ -1,7 +1,7 @@
 import { clamp, cornerDeg, distance, headingDeg, midpoint, remainder } from "../../basics/index.js";
 import { annotationReading, isAdrift } from "../../instruments/index.js";
 import { t, withoutTrailingZeros } from "../../text/index.js";
-import { shownDeg, toScreen, zoomToward } from "../frame.js";
+import { keptForFrame, shownDeg, toScreen, zoomToward } from "../frame.js";
 import { roundStep } from "../grid.js";
 import { cutToWidth, fillLines, unbrokenPieces, widthInEms } from "../lettering.js";
 import { circle, polygon, polyline, polylines, text } from "../shapes.js";
@@ -176,13 +176,15 @@ const SHAPES_BY_KIND = {
 };
 
 /** One that is adrift is grey and broken. */
-export function annotationShapes(annotation, frame) {
+function drawAnnotation(annotation, frame) {
   const draw = SHAPES_BY_KIND[annotation.kind];
   if (!isAdrift(annotation)) return draw(annotation, frame);
   const { muted } = frame.colors;
   const grey = { ...frame, colors: { ...frame.colors, measure: muted, ink: muted } };
   return draw(annotation, grey).map((shape) => (shape.stroke ? { ...shape, dash: [2, 4] } : shape));
 }
+
+export const annotationShapes = keptForFrame(drawAnnotation);
 
 /** The points of an annotation that is still being placed. */
 export function draftShapes(points, frame) {

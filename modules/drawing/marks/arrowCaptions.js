@@ -3,7 +3,7 @@ import { originOf, segmentsCross } from "../../basics/index.js";
 import { endsOf, tipOf } from "../../engine/index.js";
 import { isObject } from "../../kinds/index.js";
 import { formatReading, t, withoutTrailingZeros } from "../../text/index.js";
-import { fromScreen, isOnScreen, toScreen } from "../frame.js";
+import { isOnScreen, toScreen } from "../frame.js";
 import { boxesOverlap, text, textBox } from "../shapes.js";
 import { keptInside } from "./pen.js";
 import { POINTER_RADIUS } from "./pointers.js";
@@ -52,14 +52,21 @@ function placesByPointer({ at: [x, y] }, frame) {
   return (y > frame.height / 2 ? [-gap, gap] : [gap]).map((drop) => [x, y + drop]);
 }
 
-function isCrossed({ left, right, top, bottom }, rays, frame) {
-  // prettier-ignore
-  const diagonals = [[[left, top], [right, bottom]], [[left, bottom], [right, top]]];
-  return diagonals.some((ends) => {
-    const [from, to] = ends.map((end) => fromScreen(frame, end));
-    const read = rays.intensity.subarray(0, MOST_SEGMENTS_READ);
-    return read.some(
-      (intensity, i) => intensity > 0.5 && segmentsCross(from, to, ...endsOf(rays, i)),
+/** The ends on screen of the first few bright segments. */
+function brightLines(rays, frame) {
+  const lines = [];
+  for (let i = 0; i < Math.min(rays.count, MOST_SEGMENTS_READ); i++) {
+    if (rays.intensity[i] > 0.5) lines.push(endsOf(rays, i).map((end) => toScreen(frame, end)));
+  }
+  return lines;
+}
+
+function isCrossed({ left, right, top, bottom }, lines) {
+  return lines.some(([from, to]) => {
+    if ((from[1] < top && to[1] < top) || (from[1] > bottom && to[1] > bottom)) return false;
+    return (
+      segmentsCross([left, top], [right, bottom], from, to) ||
+      segmentsCross([left, bottom], [right, top], from, to)
     );
   });
 }
@@ -79,7 +86,7 @@ function settingsOf(names, places, frame) {
   return names.flatMap((name, shortening) =>
     Object.entries(anchors).flatMap(([anchor, shift]) =>
       places.map(([x, y, cost = 0]) => ({
-        shape: keptInside(frame, text(frame, [x + shift, y], name, { fontSize: 11, anchor })),
+        draw: () => keptInside(frame, text(frame, [x + shift, y], name, { fontSize: 11, anchor })),
         cost: cost + shortening * COSTS.shortened + (shift ? COSTS.aside : 0),
       })),
     ),
@@ -90,6 +97,7 @@ function settingsOf(names, places, frame) {
 export function arrowCaptions({ images, pointers, rays, withSize, covered }, frame) {
   const namesOf = (image) => [...new Set([imageName(image, withSize), imageName(image, false)])];
   const parts = boxesOfParts(rays.elements, frame);
+  const lines = brightLines(rays, frame);
   function placesOf(image) {
     const near = placesBy(image, frame);
     return near.length > 0 ? [...near, ...placesOver(parts, image, frame)] : [];
@@ -108,8 +116,9 @@ export function arrowCaptions({ images, pointers, rays, withSize, covered }, fra
   for (const [names, places] of captions) {
     const taken = shapes.map(textBox);
     let best = { cost: Infinity };
-    for (const { shape, cost: least } of settingsOf(names, places, frame)) {
+    for (const { draw, cost: least } of settingsOf(names, places, frame)) {
       if (least >= best.cost) continue;
+      const shape = draw();
       const box = textBox(shape);
       const overlaps = (boxes) => boxes.some((other) => boxesOverlap(other, box));
       if (overlaps(taken)) continue;
@@ -117,7 +126,7 @@ export function arrowCaptions({ images, pointers, rays, withSize, covered }, fra
         least +
         COSTS.covered * overlaps(covered) +
         COSTS.onPart * overlaps(parts) +
-        COSTS.onRay * isCrossed(box, rays, frame);
+        COSTS.onRay * isCrossed(box, lines);
       if (cost < best.cost) best = { shape, cost };
     }
     if (best.shape) shapes.push(best.shape);

@@ -19,6 +19,14 @@ const DASHES = { [BAND.ULTRAVIOLET]: [3, 3], [BAND.INFRARED]: [10, 4] };
 
 const { max, min, sqrt } = Math;
 
+// By hue, as they are first needed.
+const INKS = { dark: {}, light: {} };
+
+function inkOf(hue, colors) {
+  const rgb = rgbOfHue(hue);
+  return { rgb, stroke: lightColor(rgb, colors) };
+}
+
 function batchIn(batches, step, hue, band, isVeil) {
   // Keys sort into painting order: faint before bright, colours before white, and veils last.
   const key = (isVeil ? 1 << 20 : 0) | (step << 14) | (band << 12) | hue;
@@ -76,19 +84,20 @@ export function createBatches(frame) {
     const glow =
       frame.colors.isDark && !frame.isCloseUp ? GLOW.opacity * clamp(1.5 * (1 - glowing), 0, 1) : 0;
 
+    const inks = INKS[frame.colors.isDark ? "dark" : "light"];
     const glows = [];
     const lines = sorted.map(({ step, band, hue, d }) => {
       const opacity = opacityOf(step);
       // A weak ray is drawn thinner as well as paler, with the same amount of ink.
       const isFine = isCrowded || opacity * fullWidth < hairline;
       const width = isFine ? hairline : fullWidth * sqrt(opacity);
-      const rgb = rgbOfHue(hue);
+      const { rgb, stroke } = (inks[hue] ??= inkOf(hue, frame.colors));
       const line = {
         type: "path",
         d,
         matrix: FROM_UNITS,
         rgb,
-        stroke: lightColor(rgb, frame.colors),
+        stroke,
         strokeWidth: width * UNITS,
         strokeOpacity: min(1, (opacity * fullWidth) / width),
         dash: DASHES[band]?.map((length) => length * UNITS),

@@ -4,6 +4,7 @@ const HUE_STEPS = 15;
 const PALE_ABOVE = 0.1;
 const WHITE = 0xfff;
 const COARSE_HUE = 5;
+const MOST_LIGHTS_KEPT = 2000;
 
 const { max, min, round, sqrt } = Math;
 
@@ -22,7 +23,15 @@ function hueOf(r, g, b) {
 /** The colour of a stroke: in linear light, where colours add, and as the hue in which it is drawn. */
 export const createLight = (r, g, b, band) => ({ r, g, b, band, hue: hueOf(r, g, b) });
 
-export const lightOfWavelength = (nm) => createLight(...linearRgb(nm), bandOf(nm));
+const lights = new Map();
+
+export function lightOfWavelength(nm) {
+  let light = lights.get(nm);
+  if (light) return light;
+  if (lights.size === MOST_LIGHTS_KEPT) lights.clear();
+  lights.set(nm, (light = createLight(...linearRgb(nm), bandOf(nm))));
+  return light;
+}
 
 export const rgbOfHue = (hue) => hueOfSum((hue >> 8) ** 2, ((hue >> 4) & 15) ** 2, (hue & 15) ** 2);
 

@@ -3,14 +3,8 @@ import { createLight, lightOfWavelength } from "./lights.js";
 /** The colours of an exposure's segments, alone and summed over the members of a bundle. */
 export function createMixer({ rays, levels, nextMember }) {
   const { wavelengthNm, share, endShare } = rays;
-  const lights = new Map();
 
-  function lightOf(i) {
-    const nm = wavelengthNm[i];
-    let light = lights.get(nm);
-    if (!light) lights.set(nm, (light = lightOfWavelength(nm)));
-    return light;
-  }
+  const lightOf = (i) => lightOfWavelength(wavelengthNm[i]);
 
   /** A segment's level, the part t of the way along it. */
   const levelAt = (i, t) => (t === 0 ? levels[i] : levels[i] * (endShare[i] / share[i]) ** t);
