@@ -112,7 +112,8 @@ export function movedView(frame, from, to, factor = 1) {
 export function keptForFrame(draw) {
   const drawings = new WeakMap();
   return (item, frame) => {
-    if (drawings.get(item)?.frame !== frame) drawings.set(item, { frame, shapes: draw(item, frame) });
+    if (drawings.get(item)?.frame !== frame)
+      drawings.set(item, { frame, shapes: draw(item, frame) });
     return drawings.get(item).shapes;
   };
 }
