@@ -21,6 +21,7 @@ export {
   replaceById,
   turnItems,
   withChanges,
+  withItems,
 } from "./moves.js";
 export { roundMm, wrapDeg } from "./rounding.js";
 export { boardOverlays, drawStepLight, traceStepLight } from "./stepLight.js";

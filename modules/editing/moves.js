@@ -14,13 +14,15 @@ export const replaceById = (list, changed = []) =>
     ? list
     : list.map((item) => changed.find(({ id }) => id === item.id) ?? item);
 
-/** A scheme with some changed items, and with whatever is attached brought along. */
-export const withChanges = (scheme, { elements, annotations }) =>
-  followAttachments({
-    ...scheme,
-    elements: replaceById(scheme.elements, elements),
-    annotations: replaceById(scheme.annotations, annotations),
-  });
+/** A scheme with some changed items. */
+export const withItems = (scheme, { elements, annotations }) => ({
+  ...scheme,
+  elements: replaceById(scheme.elements, elements),
+  annotations: replaceById(scheme.annotations, annotations),
+});
+
+/** The same, with whatever is attached brought along. */
+export const withChanges = (scheme, changes) => followAttachments(withItems(scheme, changes));
 
 /** The items among `ids` that may move: everything but locked elements. */
 export const movableItems = (scheme, ids) => ({

@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { parse, stringify } from "devalue";
+
 import { examples } from "../../app/content/index.js";
 import { createStepLighter } from "../../app/utils/board/createStepLighter.js";
+import { quickReadings } from "../../app/utils/measure/quickReadings.js";
 import { createSignal } from "../../app/utils/signals.js";
 import { runToEnd } from "../../modules/basics/index.js";
 import { createFrame, fitView, magnifierSide, traceDraft } from "../../modules/drawing/index.js";
@@ -11,13 +14,17 @@ import { drawStepLight, traceStepLight } from "../../modules/editing/index.js";
 const SIZE = { width: 374, height: 480 };
 const { scheme } = examples.find(({ id }) => id === "real-image");
 const frame = createFrame({ ...SIZE, view: fitView(scheme, SIZE) });
+const readings = { ...quickReadings(scheme.elements, "phone"), patterns: [] };
 const wording = { selection: [], handles: "all", corners: {}, wavelengthLabels: true };
 
 function requestAt(shift) {
   const elements = scheme.elements.map((it, i) => (i === 1 ? { ...it, x: it.x + shift } : it));
   const lit = { ...scheme, elements, rays: traceDraft(elements, "browser") };
-  return [lit, { frame, hasRays: true, magnified: [shift, 0], wording }];
+  return [lit, { frame, hasRays: true, magnified: [shift, 0], wording, readings }];
 }
+
+/** As it crosses to a phone's other thread. */
+const asText = (value) => parse(stringify(value));
 
 const lightAt = (shift) => drawStepLight(...requestAt(shift));
 
@@ -38,7 +45,7 @@ function openDrag(t, first) {
     },
     async answer() {
       const { input, resolve } = jobs.shift();
-      await resolve(structuredClone(runToEnd(traceStepLight(structuredClone(input)))));
+      await resolve(asText(runToEnd(traceStepLight(asText(input)))));
       return light.get();
     },
   };

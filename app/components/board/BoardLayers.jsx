@@ -62,6 +62,7 @@ export default function BoardLayers({
   const followsOverlays = isShareable || !isCostly(elements);
   const light = useMovingLight({
     ...{ lit, live, steps, readings, frame, isShareable },
+    isEditable: Boolean(handles),
     hasRays: movesLight && !isPainted,
     wording: followsOverlays ? wording : null,
   });

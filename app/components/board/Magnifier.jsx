@@ -35,6 +35,10 @@ function captionsOf({ readings, snap }, frame) {
   return { value: values.join(" · "), snap: snap?.target && t(`board:snaps.${snap.target}`) };
 }
 
+/** Of a crowd of annotations it shows only those that are dragged. */
+const notesIn = ({ annotations }, changes) =>
+  isCrowd(annotations) ? changes.annotations : annotations;
+
 /** The signals of a close-up. Elements are the board's own drawings, enlarged. */
 function followHandle({ steps, live, light = NO_SIGNAL, frame }, stack) {
   const point = deriveSignal(steps, ({ drag }) => drag.handle.point);
@@ -51,9 +55,9 @@ function followHandle({ steps, live, light = NO_SIGNAL, frame }, stack) {
       isCrowd(elements) ? grid : [...grid, ...each(elements, shapesUnderLight)],
     ),
     rays: deriveSignal(light, (drawn) => drawn?.closeUp ?? []),
-    over: deriveSignal(steps, ({ drag }) => [
+    over: deriveSignal(steps, ({ changes, drag }) => [
       ...each(seen.get(), shapesOverLight),
-      ...each(live.get().annotations, annotationShapes),
+      ...each(notesIn(live.get(), changes), annotationShapes),
       ...guideShapes(drag.snap, frame),
     ]),
   };

@@ -1,12 +1,23 @@
 import { useMemo } from "react";
 
-import { withChanges } from "../../../modules/editing/index.js";
+import { memoized } from "../../../modules/basics/index.js";
+import { withChanges, withItems } from "../../../modules/editing/index.js";
 import { deriveSignal } from "../../utils/signals.js";
 import { traceAtOnce } from "./useTrace.js";
 
+// Each may need a trace of its own, so more than these wait for the drag's next report.
+const MOST_FOLLOWED = 24;
+
+const isAttached = ({ attachments }) => Boolean(attachments);
+
+const areFollowed = memoized((annotations) => {
+  const count = annotations.filter(isAttached).length;
+  return count > 0 && count <= MOST_FOLLOWED;
+});
+
 /** It is traced only if its rays are read, which they need not be while another thread draws them. */
 function relit(lit, changes) {
-  const edited = withChanges(lit, changes);
+  const edited = (areFollowed(lit.annotations) ? withChanges : withItems)(lit, changes);
   if (!lit.rays || edited.elements === lit.elements) return edited;
   const { elements, annotations, overlays } = edited;
   let rays;
@@ -21,8 +32,6 @@ function relit(lit, changes) {
 }
 
 const asItIs = (lit) => lit;
-
-const isAttached = ({ attachments }) => Boolean(attachments);
 
 /** `[id, signal]` for the items of one `list` in a signal of items. */
 const signalsIn = (items, list, isWanted = () => true) =>
@@ -57,7 +66,7 @@ export function useLitScheme({ elements, annotations, overlays }, rays, steps, c
   );
   const moving = useMemo(
     () =>
-      live && annotations.some(isAttached)
+      live && areFollowed(annotations)
         ? new Map([...edited, ...signalsIn(live, "annotations", isAttached)])
         : edited,
     [annotations, edited, live],

@@ -18,10 +18,13 @@ const withoutPatterns = (readings) => readings && { ...readings, patterns: [] };
  * During a drag, a signal of what drawStepLight gives for the `live` scheme; otherwise undefined. Unless it
  * `isShareable`, it is drawn on this thread however long that takes.
  */
-export function useMovingLight({ lit, live, steps, readings, isShareable, ...wanted }) {
+export function useMovingLight({ lit, live, steps, readings, isEditable, isShareable, ...wanted }) {
   const { compute } = useServices();
   const { frame, hasRays, wording } = wanted;
   const isLit = Boolean(live && lit.rays);
+
+  const needsThread = Boolean(isEditable && lit.rays && isHeavy(lit));
+  useEffect(() => void (needsThread && compute.prepare()), [compute, needsThread]);
 
   const requests = useMemo(() => {
     if (!isLit) return null;
@@ -35,7 +38,7 @@ export function useMovingLight({ lit, live, steps, readings, isShareable, ...wan
 
   const [drag, setDrag] = useState({});
   if (requests && drag.steps !== steps) {
-    const first = isShareable && isHeavy(lit) ? drawStepLight(lit, requests.get()[1]) : null;
+    const first = isShareable && needsThread ? drawStepLight(lit, requests.get()[1]) : null;
     setDrag({ steps, lighter: createStepLighter(compute, DEVICE, first) });
   }
   const lighter = requests && drag.steps === steps ? drag.lighter : null;
