@@ -96,8 +96,10 @@ export function createStage(holder, onLost) {
       canvas.hidden = false;
       drawOnScreen();
       context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, new Uint8Array(4));
-      shown.finished = finish(assembled, shown);
-      shown.finished.catch(onLost);
+      shown.finished = finish(assembled, shown).catch((error) => {
+        onLost();
+        throw error;
+      });
     },
 
     hideElements({ hidden }) {
