@@ -28,26 +28,41 @@ const PLAN =
     ? { afterTabMs: 300, afterLinkMs: 4000, loads: [...FOR_A_BOARD, ...FOR_READING, ...REHEARSALS] }
     : { afterTabMs: 0, afterLinkMs: 0, loads: FOR_A_BOARD };
 const PAUSE_MS = 20;
+const HELD_PAUSE_MS = 500;
 
-/** Loads the other screens while the user looks at the first, a part at a time. */
+/** Until `signal` aborts, a function that tells whether a finger or a button is down in a browser. */
+function watchPointer(signal) {
+  let isDown = false;
+  const note = ({ type }) => (isDown = type === "pointerdown");
+  if (Platform.OS === "web") {
+    for (const type of ["pointerdown", "pointerup", "pointercancel"])
+      window.addEventListener(type, note, { capture: true, signal });
+  }
+  return () => isDown;
+}
+
+/** Loads the other screens while the user looks at the first, a part at a time, but never in mid-drag. */
 export function usePreloading({ startsAtTab }) {
   const [firstPauseMs] = useState(startsAtTab ? PLAN.afterTabMs : PLAN.afterLinkMs);
   useEffect(() => {
-    let isStopped = false;
+    const stopping = new AbortController();
+    const isHeld = watchPointer(stopping.signal);
     let timer;
-    function loadAfter(pauseMs, [load, ...rest]) {
-      if (isStopped || !load) return;
-      // A screen that is opened after a failure tries again, and says so if it fails.
-      const start = () =>
-        preload(load).then(
-          () => loadAfter(PAUSE_MS, rest),
+    function loadAfter(pauseMs, loads) {
+      if (stopping.signal.aborted || loads.length === 0) return;
+      function start() {
+        if (isHeld()) return loadAfter(HELD_PAUSE_MS, loads);
+        // A screen that is opened after a failure tries again, and says so if it fails.
+        return preload(loads[0]).then(
+          () => loadAfter(PAUSE_MS, loads.slice(1)),
           () => {},
         );
+      }
       timer = setTimeout(start, pauseMs);
     }
     loadAfter(firstPauseMs, PLAN.loads);
     return () => {
-      isStopped = true;
+      stopping.abort();
       clearTimeout(timer);
     };
   }, [firstPauseMs]);
