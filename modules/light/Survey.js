@@ -266,7 +266,7 @@ export class Survey {
     const sources = budget.among(tracer.sources, (source) => this.followSource(source), coloursOf);
     yield* budget.within(SHARES.sources, sources);
     const origins = [];
-    this.origins.forEach((own) => own.forEach((origin) => origins.push(origin)));
+    for (const own of this.origins.values()) for (const origin of own) origins.push(origin);
     if (origins.length > 0) yield* this.followSpread(origins);
   }
 

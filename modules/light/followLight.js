@@ -1,5 +1,5 @@
 import { clamp, sumOf } from "../basics/index.js";
-import { takesReadings, wholeOf } from "../kinds/index.js";
+import { takesReadings } from "../kinds/index.js";
 import { Budget } from "./Budget.js";
 import { checkSpread } from "./checkSpread.js";
 import { layOut } from "./layout.js";
@@ -67,12 +67,11 @@ function* patternOn(survey, hits, { elementId, fromMm, toMm, cells = CELLS.usual
 }
 
 /** Follows the continuous light of some elements. index.js describes what it returns. */
-export function* followLight(given, { isDraft = false } = {}) {
-  const elements = given.map(wholeOf);
-  const screens = elements.filter(takesReadings);
-  const isSeen = screens.some(({ enabled }) => enabled);
+export function* followLight(elements, { isDraft = false } = {}) {
+  const isSeen = elements.some((element) => takesReadings(element) && element.enabled !== false);
   const quality = isSeen ? (isDraft ? DRAFT : FINAL) : ACCOUNT;
   const survey = new Survey(layOut(elements, quality));
+  const screens = survey.layout.elements.filter(takesReadings);
   yield* survey.followAll();
 
   const budget = freshBudget(survey);

@@ -84,8 +84,9 @@ function withSlicesFor(surfaces, quality) {
 }
 
 /** @returns {Layout} */
-export function layOut(elements, quality, powerOn = null) {
-  const tracer = createTracer(elements, { hasRoutes: false });
+export function layOut(given, quality, powerOn = null) {
+  const tracer = createTracer(given, { hasRoutes: false });
+  const { elements } = tracer;
   const surfaces = tracer.surfaces.map((surface) => {
     const { element, role, props } = surface;
     const hasOpenings = role === ROLE.APERTURE || role === ROLE.DIFFRACTOR;

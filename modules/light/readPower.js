@@ -1,6 +1,5 @@
 // The power on one screen, and nothing else, which is all that most sweeps ask for.
 import { sumOf } from "../basics/index.js";
-import { wholeOf } from "../kinds/index.js";
 import { layOut } from "./layout.js";
 import { POWER } from "./quality.js";
 import { intensityOf } from "./screens/reading.js";
@@ -41,7 +40,7 @@ class PowerSurvey extends Survey {
 
 /** index.js describes what it returns. */
 export function* readPower(elements, elementId, scale = 0) {
-  const survey = new PowerSurvey(layOut(elements.map(wholeOf), POWER, elementId), scale);
+  const survey = new PowerSurvey(layOut(elements, POWER, elementId), scale);
   yield* survey.followAll();
   const intensity = survey.direct + survey.spread;
   const error = survey.hasSpread ? BANDS_ERROR * Math.max(intensity, scale) : 0;

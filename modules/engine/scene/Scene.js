@@ -42,6 +42,8 @@ const isImmutable = (value) =>
 export class Scene {
   constructor(elements, spare = null) {
     this.frozenElements = [];
+    /** Those that it prepared itself, with their defaults. */
+    this.wholeElements = [];
     this.partsByIndex = [];
     this.parts = [];
     this.bodies = [];
@@ -56,7 +58,7 @@ export class Scene {
       if (part !== null && part.curves.length > 0) this.parts.push(part);
       if (spare !== null) this.frozenElements.push(isSame || isImmutable(given) ? given : null);
     }
-    this.sources.sort(byId);
+    if (this.sources.length > 1) this.sources.sort(byId);
     this.parts.sort(byPrecedence).forEach((part, order) => this.place(part, order));
     this.aimObjects();
     this.findNeighbours();
@@ -67,6 +69,7 @@ export class Scene {
   /** Returns an element's part, or null for a source or one that is switched off. */
   admit(given, index) {
     const element = wholeOf(given);
+    this.wholeElements.push(element);
     if (!element.enabled) return null;
     if (!isSource(element)) return new Part(element, index);
     if (!givesLight(element.props)) return null;

@@ -33,6 +33,7 @@ function describeSurface(surface) {
 /**
  * Prepares elements once, to launch any number of single rays among them. Its segments are
  * TreeSegments (see segment.js), which have no `route` unless it `hasRoutes`.
+ *   elements                with their defaults
  *   sources                 `{id, index, element}` of each one that shines
  *   surfaces                `{element, role, props, isRim, isFlat, ends}`, by a segment's `surface`
  *   first(start, hasPhase)  a Start's first segment, in a list; two in a crystal
@@ -46,6 +47,7 @@ export function createTracer(elements, { hasRoutes = true } = {}) {
   const scene = new Scene(elements);
   const run = new TreeRun(scene, hasRoutes);
   return {
+    elements: scene.wholeElements,
     sources: scene.sources,
     surfaces: scene.surfaces.map(describeSurface),
     first: (start, hasPhase = true) => run.first(start, hasPhase, DARK),

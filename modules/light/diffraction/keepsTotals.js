@@ -62,7 +62,8 @@ export function keepsTotals(layout, tubes, { wavelengthMm }) {
     if (power < unnoticed || strip.isStandIn) return true;
     const first = samples[0].leg.segment;
     const last = samples[samples.length - 1].leg.segment;
-    const [low, high] = first.v < last.v ? [first, last] : [last, first];
+    const low = first.v < last.v ? first : last;
+    const high = low === first ? last : first;
     const lit = { from: low.v, to: high.v };
     const lobe = wavelengthMm / (high.v - low.v) / low.index;
     // One edge sends 1/(4π²m) of the light further than m lobes.

@@ -44,7 +44,8 @@ class Sheet {
   /** Its mean place, and the mean square of the distance from that. */
   moments() {
     const { curve, from } = this;
-    let [first, second] = [0, 0];
+    let first = 0;
+    let second = 0;
     for (let i = 0; i + 1 < curve.xs.length; i++) {
       const width = curve.xs[i + 1] - curve.xs[i];
       for (let g = 0; g < GAUSS.length; g++) {

@@ -1,7 +1,7 @@
 // Which of the arrivals on one screen interfere, and what they add up to.
 import { clamp, groupBy, spreadOf, sumOf } from "../../basics/index.js";
 import { sineOn } from "../tubes/legs.js";
-import { atEnd, isOneRay, powerOf } from "../tubes/samples.js";
+import { isOneRay, shareAround } from "../tubes/samples.js";
 import { interfere } from "../waves/interfere.js";
 import { COHERENT_WITHIN } from "../waves/pairSum.js";
 import { loneReachMm, loneWave, wavesByDirection } from "../waves/phase.js";
@@ -151,13 +151,13 @@ class Exposer {
     this.exposure = { sheets: [], groups: [], stokes: [0, 0, 0, 0], isCut: false };
   }
 
-  addStokes([power, s1, s2, s3], { isFromBehind }, gain = 1) {
+  addStokes(added, { isFromBehind }, gain = 1) {
     const { stokes } = this.exposure;
-    stokes[0] += gain * power;
-    stokes[1] += gain * s1;
+    stokes[0] += gain * added[0];
+    stokes[1] += gain * added[1];
     // Seen from behind, a slanted polarization leans the other way.
-    stokes[2] += gain * (isFromBehind ? -s2 : s2);
-    stokes[3] += gain * s3;
+    stokes[2] += (isFromBehind ? -gain : gain) * added[2];
+    stokes[3] += gain * added[3];
   }
 
   /** Lays an arrival's tubes on the screen, and returns the power that is within its ends. */
@@ -171,11 +171,17 @@ class Exposer {
 
   addPlain(arrival) {
     const { strip, power, segment } = arrival;
-    const s1 = powerOf(strip, (leg) => atEnd(leg) * leg.segment.s1);
-    const s2 = powerOf(strip, (leg) => atEnd(leg) * leg.segment.s2);
-    const s3 = powerOf(strip, (leg) => atEnd(leg) * leg.segment.s3);
+    const { samples, gain } = strip;
+    const stokes = [power, 0, 0, 0];
+    for (let i = 0; i < samples.length; i++) {
+      const { endIntensity, s1, s2, s3 } = samples[i].leg.segment;
+      const own = gain * endIntensity * shareAround(samples, i);
+      stokes[1] += own * s1;
+      stokes[2] += own * s2;
+      stokes[3] += own * s3;
+    }
     const landed = this.isPlaced ? this.addSheets(arrival, 1) / power : arrival.kept;
-    this.addStokes([power, s1, s2, s3], segment, landed);
+    this.addStokes(stokes, segment, landed);
   }
 
   *lightOf(waves, from, to) {

@@ -59,5 +59,7 @@ export function slicesOf(element, wavelengthNm) {
 export function fieldOfStart({ s1, s2, s3 }) {
   const mixed = Math.sqrt(Math.max(0, 1 - s1 * s1 - s2 * s2 - s3 * s3));
   const scale = 1 / (2 * Math.sqrt(1 + mixed));
-  return [1 + s1 + mixed, 0, s2, -s3, s2, s3, 1 - s1 + mixed, 0].map((part) => part * scale);
+  const re = s2 * scale;
+  const im = s3 * scale;
+  return [(1 + s1 + mixed) * scale, 0, re, -im, re, im, (1 - s1 + mixed) * scale, 0];
 }

@@ -7,7 +7,7 @@ import { addBranches } from "./branches.js";
 import { Divider } from "./divide.js";
 import { isStuck, legsAfter } from "./legs.js";
 import { widenedAtPlate } from "./loneRay.js";
-import { endPowerOf, powerOf, shareOf, startPowerOf, wholeOf } from "./samples.js";
+import { endPowerOf, runningPowers, shareOf, startPowerOf, wholeOf } from "./samples.js";
 import { fillIn, isEvenBeam, respaced, smooth } from "./spacing.js";
 import { standInsFor } from "./standIns.js";
 import { Stretch } from "./stretches.js";
@@ -218,7 +218,7 @@ class Follower {
     const origin = ended === ENDED.SHEET ? met : strip;
     if (ended === ENDED.SHEET ? spreads(met) : glows) {
       this.spreading.push(origin);
-      kept += powerOf(met, spreadBy);
+      kept += runningPowers(met, spreadBy).at(-1);
     }
     this.power.absorbed += startPowerOf(met) - kept;
     for (let i = 0; i < (widened?.length ?? 0); i++) this.take(widened[i]);

@@ -97,27 +97,19 @@ export const tubePower = (a, b, intensityOf) =>
   (((a.leg === null ? 0 : intensityOf(a.leg)) + (b.leg === null ? 0 : intensityOf(b.leg))) / 2) *
   (b.share - a.share);
 
-export function powerOf({ samples, gain }, intensityOf) {
-  let power = 0;
-  for (let i = 0, before = 0; i < samples.length; i++) {
-    const { leg, share } = samples[i];
-    const intensity = leg === null ? 0 : intensityOf(leg);
-    if (i > 0) power += ((before + intensity) / 2) * (share - samples[i - 1].share);
-    before = intensity;
-  }
-  return power * gain;
-}
+/** The part of its family that sample i stands for: half of each tube beside it. */
+export const shareAround = (samples, i) =>
+  (samples[i + 1 < samples.length ? i + 1 : i].share - samples[i > 0 ? i - 1 : i].share) / 2;
 
-// The same for `atStart` and `atEnd`, which every beam needs, without a call for each ray.
+// It takes no function to read a ray with, as every beam needs it several times.
 function powerAt({ samples, gain }, isAtEnd) {
   let power = 0;
-  for (let i = 0, last = samples.length - 1; i <= last; i++) {
+  for (let i = 0; i < samples.length; i++) {
     const { leg } = samples[i];
     if (leg === null) continue;
-    const share = samples[i < last ? i + 1 : i].share - samples[i > 0 ? i - 1 : i].share;
-    power += share * (isAtEnd ? leg.segment.endIntensity : leg.segment.intensity);
+    power += shareAround(samples, i) * (isAtEnd ? leg.segment.endIntensity : leg.segment.intensity);
   }
-  return (power * gain) / 2;
+  return power * gain;
 }
 
 export const startPowerOf = (beam) => powerAt(beam, false);
