@@ -6,6 +6,7 @@ import { readAt } from "./run.js";
 // Uneven parts of the range, so that neither a symmetric curve nor fringes pass for a level line.
 const PROBES = [0.5, 0, Math.SQRT1_2, 0.23, 1, 0.41];
 const FEWEST_POINTS = 3;
+const MOST_SLICES = 400;
 const CHANGE = { clear: 0.05, faint: 0.005 };
 // A reading that is really 0 may be left with this by rounding.
 const NOTHING = 1e-5;
@@ -29,14 +30,20 @@ function* changeOf(elements, plan) {
 
 /**
  * The first of the sweepOffers whose reading changes clearly, or else the first that changes at all,
- * or null. It yields often.
+ * or null if none does. On a scheme too heavy to try them all, it ends with the one that it has
+ * reached. It yields often.
  */
 export function* firstSweep({ elements, selectedId }) {
-  let faint = null;
+  let [faint, slices] = [null, 0];
   for (const offer of sweepOffers({ elements, selectedId })) {
-    const change = yield* changeOf(elements, planSweep(elements, offer));
-    if (change > CHANGE.clear) return offer;
-    if (change > CHANGE.faint) faint ??= offer;
+    const trial = changeOf(elements, planSweep(elements, offer));
+    let step;
+    while (!(step = trial.next()).done) {
+      if (++slices > MOST_SLICES) return faint ?? offer;
+      yield;
+    }
+    if (step.value > CHANGE.clear) return offer;
+    if (step.value > CHANGE.faint) faint ??= offer;
   }
   return faint;
 }

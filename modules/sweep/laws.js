@@ -88,19 +88,17 @@ function distanceLaws(element, elements) {
 
 function* offersOf(laws, candidates, elements, readings) {
   for (const [suits, number, names] of laws) {
+    const idOf = typeof number === "string" ? () => number : number;
     const varied = candidates
-      .filter((element) => suits(element, elements))
-      .map((element) => [element, typeof number === "string" ? number : number(element)])
-      .filter(([element, numberId]) => hasNumber(element, numberId, elements));
+      .filter((element) => suits(element, elements) && idOf(element))
+      .slice(0, MOST.elements)
+      .filter((it) => numbersToSweep(it, elements).some(({ id }) => id === idOf(it)));
     for (const name of names)
-      for (const [element, numberId] of varied.slice(0, MOST.elements))
+      for (const element of varied)
         for (const { id } of nearestReadings(name, element, elements, readings))
-          yield { elementId: element.id, numberId, readingId: id };
+          yield { elementId: element.id, numberId: idOf(element), readingId: id };
   }
 }
-
-const hasNumber = (element, numberId, elements) =>
-  numberId && numbersToSweep(element, elements).some(({ id }) => id === numberId);
 
 function nearestReadings(name, element, elements, readings) {
   const gapTo = ({ quantity }) =>
