@@ -5,5 +5,4 @@ export { extremesOf, nearestPoint, sweepNow } from "./curve.js";
 export { firstSweep } from "./first.js";
 export { sweepOffers } from "./laws.js";
 export { likeliestNumber, planSweep, SWEEP_STEPS } from "./plan.js";
-export { readingIdOf } from "./readings.js";
 export { sweep } from "./run.js";

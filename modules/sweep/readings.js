@@ -61,7 +61,7 @@ function labelFor(quantity, items) {
   return item.points || OF_SYSTEM.includes(quantity[0]) ? label : ofElement(label, item, items);
 }
 
-export const readingIdOf = ([name, itemId]) => `${name}:${itemId}`;
+const readingIdOf = ([name, itemId]) => `${name}:${itemId}`;
 
 /**
  * What a sweep can plot, as `{id, quantity, label, unit}`. A figure of a screen also has `ofHit`, to

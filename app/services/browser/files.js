@@ -1,3 +1,4 @@
+import { bytesOfBase64 } from "../../../modules/basics/index.js";
 import { pickDocuments } from "../pickDocuments.js";
 import { safeFileName } from "../safeFileName.js";
 import { listen } from "./listen.js";
@@ -7,14 +8,6 @@ const DOWNLOAD_LIFETIME_MS = 60_000;
 
 // eslint-disable-next-line no-restricted-syntax -- the browser's own name for the type
 const carriesFiles = (event) => event.dataTransfer?.types.includes("Files");
-
-// Uint8Array.from would take ten times as long over a picture, and hold up the screen.
-function bytesOf(base64) {
-  const characters = atob(base64);
-  const bytes = new Uint8Array(characters.length);
-  for (let i = 0; i < bytes.length; i++) bytes[i] = characters.charCodeAt(i);
-  return bytes;
-}
 
 export const files = {
   onDrop({ onHover, onFiles }) {
@@ -56,7 +49,7 @@ export const files = {
   },
 
   async share({ name, mimeType, text, base64 }) {
-    const content = text ?? bytesOf(base64);
+    const content = text ?? bytesOfBase64(base64);
     const anchor = document.createElement("a");
     anchor.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     anchor.download = safeFileName(name);
