@@ -111,7 +111,7 @@ test("a detector that is too small for bands to find still reads its part of a g
   );
 });
 
-test("a ray that is stuck where overlapping lenses cross does not use up the work of the rest", () => {
+test("a ray goes on from the point where the faces of overlapping lenses cross", () => {
   const [source, , first, ...others] = exampleElements("sonnar");
   const bench = [source, { ...first, x: 17.8 }, ...others];
   const { intensity, isCut } = hitOf(bench);

@@ -124,7 +124,7 @@ export class Hit {
    * path to that point is searched afresh, because the corner's other surface may hide it.
    */
   sidestep(scene, ray, stepMm) {
-    const { surface, distance } = this;
+    const { surface, distance, x, y } = this;
     const { dx, dy } = ray;
     const isAboveMiddle = this.v > (surface.minV + surface.maxV) / 2 + JOINT_MM;
     const inward = isAboveMiddle === this.isFromBehind ? stepMm : -stepMm;
@@ -137,18 +137,24 @@ export class Hit {
     const toX = this.x - step * this.ny - ray.x;
     const toY = this.y + step * this.nx - ray.y;
     const length = sqrt(toX * toX + toY * toY);
-    ray.dx = toX / length;
-    ray.dy = toY / length;
+    const stepDx = toX / length;
+    const stepDy = toY / length;
+    ray.dx = stepDx;
+    ray.dy = stepDy;
     findNearest(scene, ray, this);
-    if (this.distance < length + JOINT_MM) {
-      this.x = ray.x + this.distance * ray.dx;
-      this.y = ray.y + this.distance * ray.dy;
-    } else {
-      this.surface = surface;
-      this.distance = distance;
-    }
     ray.dx = dx;
     ray.dy = dy;
+    if (this.distance < length + JOINT_MM) {
+      this.x = ray.x + this.distance * stepDx;
+      this.y = ray.y + this.distance * stepDy;
+      this.survey(scene, ray);
+      // From a start in the corner itself, the step may lead back through the face just crossed.
+      if (this.surface.isSheet || this.isFromBehind !== (this.surface.part === ray.medium)) return;
+    }
+    this.surface = surface;
+    this.distance = distance;
+    this.x = x;
+    this.y = y;
     this.survey(scene, ray);
   }
 }

@@ -5,7 +5,7 @@ import { COHERENT_WITHIN } from "../waves/pairSum.js";
 import { BeamQueue } from "./BeamQueue.js";
 import { addBranches } from "./branches.js";
 import { Divider } from "./divide.js";
-import { isStuck, legsAfter } from "./legs.js";
+import { legsAfter } from "./legs.js";
 import { widenedAtPlate } from "./loneRay.js";
 import { endPowerOf, runningPowers, shareOf, startPowerOf, wholeOf } from "./samples.js";
 import { fillIn, isEvenBeam, respaced, smooth } from "./spacing.js";
@@ -122,7 +122,7 @@ class Follower {
       ? Math.min(fineness.bounces, STAND_IN_BOUNCES)
       : fineness.bounces;
     const isBright = own >= least || (this.isHurried && isMainBranch(segment));
-    if (segment.bounces > mostBounces || isStuck(segment)) {
+    if (segment.bounces > mostBounces) {
       power.truncated += own;
     } else if (segment.glassReflections > fineness.glassReflections) {
       power.dropped += own;

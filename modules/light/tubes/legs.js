@@ -4,8 +4,6 @@ import { ENDED } from "../../engine/index.js";
 // A coarse grating has thousands of orders, and those under this part of the ray are left out.
 const FAINTEST_ORDER = 2e-6;
 const ROUNDING = 1e-14;
-// No joint has so many surfaces.
-const STUCK = { legs: 400, withinMm: 1e-9 };
 const ENDINGS = 8;
 const OF_AN_ORDER = ["parent", "x1", "y1", "dx", "dy", "kx", "ky", "intensity", "jones", "focalMm"];
 
@@ -121,14 +119,6 @@ export function legAt(layout, beam, t) {
     leg = legAfter(layout, leg, i + 1 < steps.length ? steps[i + 1].branch : branch, dimmest);
   }
   return leg;
-}
-
-/** Where curved faces cross, a ray can pass from one to the other for ever, and get no further. */
-export function isStuck(segment) {
-  let count = 0;
-  for (let each = segment; each !== null && each.lengthMm < STUCK.withinMm; each = each.parent)
-    if (++count > STUCK.legs) return true;
-  return false;
 }
 
 /** The part of a segment's wave vector along the v of the flat sheet on which it ends. */
