@@ -22,11 +22,3 @@ export function deepFrozen(value) {
   if (typeof value === "object" && value !== null) Object.values(value).forEach(deepFrozen);
   return Object.freeze(value);
 }
-
-// Uint8Array.from would take ten times as long over a picture, and hold up the screen.
-export function bytesOfBase64(base64) {
-  const characters = atob(base64);
-  const bytes = new Uint8Array(characters.length);
-  for (let i = 0; i < bytes.length; i++) bytes[i] = characters.charCodeAt(i);
-  return bytes;
-}

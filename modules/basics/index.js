@@ -1,7 +1,7 @@
 // Numbers, lists and plane geometry, for every other module. Points are [x, y], and angles are
 // degrees, counter-clockwise from +x.
 export { asinDeg, atanDeg, cosDeg, RADIANS_PER_DEGREE, sinDeg, tanDeg, turnDeg } from "./angles.js";
-export { deepFrozen, bytesOfBase64, isRecord, sameData, withValueAt } from "./data.js";
+export { deepFrozen, isRecord, sameData, withValueAt } from "./data.js";
 export { evenlyPicked, groupBy, keyedBy, middleItem, nearest, spreadOf, sumOf } from "./lists.js";
 export {
   clamp,

@@ -1,7 +1,6 @@
 // The part of a link after its "#": a document as JSON, in a zlib stream, in base64url.
 import { deflate, Inflate } from "pako";
 
-import { bytesOfBase64 } from "../basics/index.js";
 import { LIMITS } from "./limits.js";
 import { refusal, SchemeError } from "./SchemeError.js";
 
@@ -14,7 +13,8 @@ export function packDocument(document) {
 export function bytesOfFragment(fragment) {
   // With the words after it, a fragment may have the one length that base64 cannot.
   const whole = fragment.length % 4 === 1 ? fragment.slice(0, -1) : fragment;
-  return bytesOfBase64(whole.replace(/-/g, "+").replace(/_/g, "/"));
+  const binary = atob(whole.replace(/-/g, "+").replace(/_/g, "/"));
+  return Uint8Array.from(binary, (character) => character.charCodeAt(0));
 }
 
 function checkSize(bytes) {

@@ -1,4 +1,5 @@
-import { bytesOfBase64 } from "../../../modules/basics/index.js";
+import { fromBase64 } from "@exodus/bytes/base64.js";
+
 import { pickDocuments } from "../pickDocuments.js";
 import { safeFileName } from "../safeFileName.js";
 import { listen } from "./listen.js";
@@ -49,7 +50,7 @@ export const files = {
   },
 
   async share({ name, mimeType, text, base64 }) {
-    const content = text ?? bytesOfBase64(base64);
+    const content = text ?? fromBase64(base64);
     const anchor = document.createElement("a");
     anchor.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     anchor.download = safeFileName(name);
