@@ -54,8 +54,8 @@ export const FINAL = {
 export const POWER = {
   ...FINAL,
   slices: 16,
-  source: { ...SOURCE, intervals: 8, tolerance: 4e-5, ofReading: 1e-3 },
-  slice: { ...SLICE, ofReading: 1e-3 },
+  source: { ...SOURCE, intervals: 8, tolerance: 4e-5, ofReading: 5e-4 },
+  slice: { ...SLICE, ofReading: 5e-4 },
 };
 
 export const DRAFT = {

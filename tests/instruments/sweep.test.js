@@ -18,6 +18,7 @@ import {
 import { say } from "../../modules/text/index.js";
 import { frameOf } from "../drawing/support/picture.js";
 import { assertWithin, michelson, ray, WAVE_MM } from "../light/support/benches.js";
+import { countedPower } from "../light/support/counting.js";
 import { readScreens } from "../support/atOnce.js";
 import {
   assertNear,
@@ -246,6 +247,16 @@ test("each step of a slow sweep is what Measure reads there, to 0.3%", () => {
 test("and to 2% in a glow", () => {
   for (const id of ["quinine", "fluorescence-microscope"])
     for (const [swept, measured] of sweptAndMeasured(id, 2)) assertWithin(swept, measured, 0.02);
+});
+
+test("a light guide that is turned through its detector is right to 2% of the curve's height", () => {
+  const guide = run(exampleElements("glowing-edges"), over("sheet", "angle", -16, 0, { steps: 2 }));
+  const { elements, plan, points } = guide;
+  for (const [angleDeg, reading] of points) {
+    const turned = elements.map((each) => (each === plan.element ? { ...each, angleDeg } : each));
+    const counted = countedPower(turned, plan.reading.quantity[1], 20_000);
+    assertNear(reading, counted, 0.02 * points[2][1] + 2 * Math.sqrt(counted / 20_000));
+  }
 });
 
 test("the random error of a level glow does not pass for fringes", () => {

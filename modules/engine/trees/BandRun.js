@@ -18,6 +18,8 @@ const DARK = 1e-7;
 const FAINT = 0.1;
 // Light that is trapped in a guide may come out only after many.
 const MOST_BOUNCES = 400;
+// A ray can be stuck where curved faces cross.
+const MOST_LEGS = 50_000;
 const MOST_GENERATIONS = 40;
 const NARROWEST_MM = 1e-6;
 // The most by which the optical depth of one leg may differ across a band.
@@ -212,7 +214,7 @@ export class BandRun extends Run {
 
   follow() {
     const { scene, hit, width } = this;
-    for (let { ray } = this; ;) {
+    for (let { ray } = this; this.legs < MOST_LEGS;) {
       const { medium } = ray;
       const curve = medium.isGraded ? followCurve(this) : null;
       if (curve === null) hit.find(scene, ray);
