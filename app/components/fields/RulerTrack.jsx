@@ -1,6 +1,6 @@
 import Slider from "@react-native-community/slider";
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform } from "react-native";
 
 import useStyles from "./fields.styles.js";
 import { TICK_PITCH } from "./RulerTicks.jsx";
@@ -15,7 +15,11 @@ const TRACK = {
   ...Platform.select({ android: { transform: [{ scaleY: 3 }], opacity: 0 } }),
 };
 
-function PhoneTrack({ disabled, onStart, onSlide, onEnd, onCancel }) {
+/**
+ * Lies unseen over a ruler and follows a finger. `onSlide` gets its place in ticks, from no zero in
+ * particular: only its travel counts, so a touch never makes the value jump.
+ */
+export default function RulerTrack({ disabled, onStart, onSlide, onEnd, onCancel }) {
   const styles = useStyles();
   const [scrubCount, setScrubCount] = useState(0);
   const finish = (tell) => () => {
@@ -43,22 +47,3 @@ function PhoneTrack({ disabled, onStart, onSlide, onEnd, onCancel }) {
     />
   );
 }
-
-// There the slider is only such a view, around three more that it would render at every move.
-const BrowserTrack = ({ disabled, onStart, onSlide, onEnd, onCancel }) => (
-  <View
-    style={StyleSheet.absoluteFill}
-    onStartShouldSetResponder={() => !disabled}
-    onResponderTerminationRequest={() => false}
-    onResponderGrant={() => void onStart()}
-    onResponderMove={({ nativeEvent }) => onSlide(nativeEvent.pageX / TICK_PITCH)}
-    onResponderRelease={onEnd}
-    onResponderTerminate={onCancel}
-  />
-);
-
-/**
- * Lies unseen over a ruler and follows a finger. `onSlide` gets its place in ticks, from no zero in
- * particular: only its travel counts, so a touch never makes the value jump.
- */
-export default Platform.OS === "web" ? BrowserTrack : PhoneTrack;
