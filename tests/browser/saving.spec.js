@@ -134,6 +134,7 @@ test("work left in a tab that has gone is offered again", async ({ context, page
   await button(dialog(next, "Restore unsaved work?"), "Keep for later").click();
   await next.reload();
   await button(next, "Restore Untitled 1").click();
+  await expect(board(next)).toBeVisible();
   await button(next, "Back").click();
   await button(question(next), "Save").click();
   await expect(schemeCards(next)).toHaveText(/Untitled 1.*1 element/);

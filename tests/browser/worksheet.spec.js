@@ -113,6 +113,8 @@ test("after a reload, a saved scheme's worksheet waits for a slow library", asyn
   await field.fill(QUESTION);
 
   await page.addInitScript(() => {
+    // The tab forgets what its editor had open, so only the library has the scheme.
+    sessionStorage.clear();
     const released = new Promise((resolve) => (window.releaseLibrary = resolve));
     const { getAllKeys } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.getAllKeys = function () {
