@@ -29,13 +29,12 @@ const asText = (value) => parse(stringify(value));
 const lightAt = (shift) => drawStepLight(...requestAt(shift));
 
 /** A drag whose steps each take `drag.ms` to draw. `answer()` finishes the other thread's oldest job. */
-function openDrag(t, first) {
+function openDrag(t, options) {
   const jobs = [];
   const run = (_name, input) => new Promise((resolve) => jobs.push({ input, resolve }));
   const requests = createSignal(requestAt(0));
-  const lighter = createStepLighter({ run }, "browser", first);
+  const lighter = createStepLighter({ run }, "browser", options);
   const light = lighter.lightOf(requests);
-  lighter.share(requests);
   const drag = {
     jobs,
     ms: 0,
@@ -51,6 +50,7 @@ function openDrag(t, first) {
   };
   let time = 0;
   t.mock.method(performance, "now", () => (time += drag.ms));
+  lighter.share(requests);
   return drag;
 }
 
@@ -75,9 +75,26 @@ test("slow light passes to the other thread without a gap, and ends at the last 
   assert.equal(drag.jobs.length, 0);
 });
 
-test("heavy light is never traced by the finger's thread", async (t) => {
+test("light that the other thread brings late is drawn here again, unless that is slower still", async (t) => {
   const first = lightAt(-9);
-  const drag = openDrag(t, first);
+  const drag = openDrag(t, { first });
+  drag.ms = 20;
+  const lights = [1, 2, 3, 4, 5, 6, 7, 8].map(drag.moveTo);
+  assert.deepEqual([lights[0], lights[7]], [first, lightAt(8)]);
+  assert.deepEqual(await drag.answer(), lightAt(8));
+  assert.equal(drag.jobs.length, 0);
+
+  drag.ms = 90;
+  [9, 10, 11, 12].forEach(drag.moveTo);
+  assert.deepEqual(await drag.answer(), lightAt(12));
+  [13, 14].forEach(drag.moveTo);
+  assert.deepEqual(drag.moveTo(15), lightAt(12));
+});
+
+test("costly light is never traced by the finger's thread", async (t) => {
+  const first = lightAt(-9);
+  const drag = openDrag(t, { first, isCostly: true });
+  drag.ms = 500;
   assert.equal(drag.moveTo(1), first);
   await drag.answer();
   assert.deepEqual(await drag.answer(), lightAt(1));

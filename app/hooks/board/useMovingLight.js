@@ -39,7 +39,8 @@ export function useMovingLight({ lit, live, steps, readings, isEditable, isShare
   const [drag, setDrag] = useState({});
   if (requests && drag.steps !== steps) {
     const first = isShareable && needsThread ? drawStepLight(lit, requests.get()[1]) : null;
-    setDrag({ steps, lighter: createStepLighter(compute, DEVICE, first) });
+    const lighter = createStepLighter(compute, DEVICE, { first, isCostly: isCostly(lit.elements) });
+    setDrag({ steps, lighter });
   }
   const lighter = requests && drag.steps === steps ? drag.lighter : null;
 
