@@ -35,9 +35,14 @@ export class Strand {
     const margin = CLEAR_MM / abs(gap);
     const startGain = this.startShiftX * dx + this.startShiftY * dy;
     const endGain = this.endShiftX * dx + this.endShiftY * dy;
+    // Most surfaces lie wholly to one side of the band that those rays would fill.
+    const bandMiddle = y * dx - x * dy + (gap * most) / 2;
+    const halfBand = (abs(gap) * most) / 2 + CLEAR_MM;
     let repeats = most;
     for (let i = 0; i < surfaces.length; i++) {
-      const { middleX, middleY, ux, uy, maxV } = surfaces[i];
+      const { middleX, middleY, maxV } = surfaces[i];
+      if (abs(middleY * dx - middleX * dy - bandMiddle) > halfBand + maxV) continue;
+      const { ux, uy } = surfaces[i];
       for (let side = -1; side <= 1; side += 2) {
         const toX = middleX - side * maxV * uy - x;
         const toY = middleY + side * maxV * ux - y;

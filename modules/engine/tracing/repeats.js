@@ -6,7 +6,7 @@ import { follow, followBranch } from "./follow.js";
 import { Strand } from "./Strand.js";
 
 // Each segment is checked against every corner. Past these, that costs more than it saves.
-const MOST_SURFACES = 32;
+const MOST_SURFACES = 128;
 const MOST_SEGMENTS_OF_A_RAY = 100;
 
 /**
