@@ -26,9 +26,15 @@ export function MessagesProvider({ children }) {
       },
       endNotice: () => setNotice(null),
       warn(text, action) {
-        const others = (all) => all.filter((problem) => problem.text !== text);
-        const dismiss = () => setProblems(others);
-        setProblems((all) => [...others(all), { text, action, dismiss }]);
+        const isSame = (other) => other.text === text;
+        const dismiss = () => setProblems((all) => all.filter((other) => !isSame(other)));
+        const problem = { text, action, dismiss };
+        // One that is repeated keeps its place, so that no button moves from under a finger.
+        setProblems((all) =>
+          all.some(isSame)
+            ? all.map((other) => (isSame(other) ? problem : other))
+            : [...all, problem],
+        );
         AccessibilityInfo.announceForAccessibility(text);
         return dismiss;
       },

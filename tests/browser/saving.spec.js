@@ -240,6 +240,10 @@ test("with storage full, the editor stays open, says so and offers the file", as
   const { text } = await downloadFrom(button(failure, "Export"));
   expect(JSON.parse(text).elements).toMatchObject([{ kind: "lens" }]);
   await expect(page.getByText("Unsaved", { exact: true })).toBeVisible();
+  await button(page, "Increase Focal length").click();
+  // Long enough for the draft of that change to be refused too.
+  await page.waitForTimeout(1500);
+  await expect(page.getByRole("alert")).toHaveText([/not stored yet/, /Could not save/]);
 
   await session.send("Storage.overrideQuotaForOrigin", { origin });
   await save(page);

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useSelector } from "react-redux";
 
 import { t } from "../../../modules/text/index.js";
@@ -14,8 +14,9 @@ export function useStorageProblems() {
   }, [unreadable, warn]);
 
   // The warning comes back with each change that fails, and goes once all have been stored.
-  useEffect(
-    () => (Object.keys(unstored).length > 0 ? warn(t("library:storage.unstored")) : undefined),
-    [unstored, warn],
-  );
+  const dismiss = useRef(null);
+  useEffect(() => {
+    if (Object.keys(unstored).length > 0) dismiss.current = warn(t("library:storage.unstored"));
+    else dismiss.current?.();
+  }, [unstored, warn]);
 }
