@@ -18,7 +18,7 @@ const DARK = 1e-7;
 const FAINT = 0.1;
 // Light that is trapped in a guide may come out only after many.
 const MOST_BOUNCES = 400;
-// A ray can be stuck where curved faces cross.
+// Bounds the work of one band, since a leg need not bounce.
 const MOST_LEGS = 50_000;
 const MOST_GENERATIONS = 40;
 const NARROWEST_MM = 1e-6;
